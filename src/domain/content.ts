@@ -1,0 +1,73 @@
+export type ContentKind = 'issue' | 'pull_request' | 'draft';
+
+/** `draft` covers both draft items and draft pull requests. */
+export type ContentState = 'open' | 'closed' | 'merged' | 'draft';
+
+export type StateReason =
+  'completed' | 'not_planned' | 'duplicate' | 'reopened';
+
+export type CheckState = 'passed' | 'failed' | 'running';
+
+export type ReviewDecision =
+  'approved' | 'changes_requested' | 'review_required';
+
+export interface Person {
+  id: string;
+  login: string;
+  avatarUrl?: string;
+}
+
+export interface Label {
+  id: string;
+  name: string;
+  /** Six hex digits without the hash, as GitHub gives it. */
+  color: string;
+}
+
+export interface Milestone {
+  id: string;
+  title: string;
+}
+
+export interface Repository {
+  id: string;
+  nameWithOwner: string;
+}
+
+/** What a row knows of an issue, pull request or draft. Held once, by id. */
+export interface Content {
+  id: string;
+  kind: ContentKind;
+  title: string;
+  state: ContentState;
+  updatedAt: string;
+  assignees: Person[];
+  labels: Label[];
+  /** Drafts have no repository, number or address. */
+  repository?: Repository;
+  number?: number;
+  url?: string;
+  milestone?: Milestone;
+
+  // Issues only.
+  stateReason?: StateReason;
+  issueType?: string;
+  parent?: {id: string; repository: string; number: number; title: string};
+  subIssues?: {completed: number; total: number};
+  /** How many open issues block this one. */
+  blockedBy?: number;
+  linkedPullRequests?: {id: string; number: number; state: ContentState}[];
+  /** Can exceed the length of `linkedPullRequests`, which holds the first ten. */
+  linkedPullRequestCount?: number;
+
+  // Pull requests only.
+  checks?: CheckState;
+  reviewDecision?: ReviewDecision;
+}
+
+export const isClosed = ({state}: Pick<Content, 'state'>): boolean =>
+  state === 'closed' || state === 'merged';
+
+/** "orbit/app #412", or "Draft". */
+export const referenceOf = ({repository, number}: Content): string =>
+  repository ? `${repository.nameWithOwner} #${number}` : 'Draft';

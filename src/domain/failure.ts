@@ -1,0 +1,68 @@
+export type FailureKind =
+  /** The device has no network, so nothing was sent. */
+  | 'offline'
+  /** The request may have been sent, but no answer came. */
+  | 'unreachable'
+  | 'timeout'
+  | 'unauthorized'
+  | 'forbidden'
+  | 'notFound'
+  | 'missingScope'
+  | 'appRestricted'
+  | 'singleSignOn'
+  /** The hourly budget is spent. */
+  | 'rateLimited'
+  /** A secondary limit: too much, too fast. */
+  | 'throttled'
+  | 'tooHeavy'
+  /** The input was refused; the message says why. */
+  | 'rejected'
+  | 'server'
+  | 'storage'
+  /** Nobody waits for the answer any more. Never shown. */
+  | 'cancelled'
+  | 'unexpected';
+
+export interface FailureFacts {
+  /** Who failed. GitHub, unless given. */
+  source?: 'github' | 'service';
+  /** When a limit lifts, in epoch milliseconds. */
+  retryAt?: number;
+  organization?: string;
+  /** Where in a GraphQL answer the failure belongs. */
+  path?: readonly (string | number)[];
+  /** The other side's own name for it. */
+  code?: string;
+}
+
+/** The one error that leaves the API and storage layers. */
+export class Failure extends Error {
+  readonly kind: FailureKind;
+  readonly facts: FailureFacts;
+
+  constructor(kind: FailureKind, message = '', facts: FailureFacts = {}) {
+    super(message);
+    this.name = 'Failure';
+    this.kind = kind;
+    this.facts = facts;
+  }
+}
+
+export const toFailure = (error: unknown): Failure =>
+  error instanceof Failure
+    ? error
+    : new Failure(
+        'unexpected',
+        error instanceof Error ? error.message : String(error),
+      );
+
+export const isNoAccess = ({kind}: Failure): boolean =>
+  kind === 'forbidden' || kind === 'notFound';
+
+/** Whether a write that failed this way may have been applied all the same. */
+export const isInconclusive = ({kind}: Failure): boolean =>
+  ['unreachable', 'timeout', 'server', 'tooHeavy'].includes(kind);
+
+/** How a user's action ended. Actions resolve to this and never throw. */
+export type Outcome<Value = void> =
+  {ok: true; value: Value} | {ok: false; failure: Failure};

@@ -1,0 +1,3 @@
+export interface Lifecycle {
+  subscribe(listener: (isForeground: boolean) => void): () => void;
+}

@@ -1,0 +1,3 @@
+export interface Sharing {
+  share(link: {title: string; url: string}): Promise<void>;
+}
