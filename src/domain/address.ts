@@ -1,0 +1,34 @@
+import uri from 'fast-uri';
+
+export interface WebAddress {
+  scheme: 'http' | 'https';
+  host: string;
+  /** Scheme, host and port, comparable as a string. */
+  origin: string;
+  path: string;
+}
+
+const DEFAULT_PORTS = {http: 80, https: 443};
+
+/** Parsers disagree on where the host ends in addresses that hold these. */
+const AMBIGUOUS = /[\\\s]/;
+
+/** The parts of an absolute http or https address that carries no login. */
+export function parseWebAddress(text: string): WebAddress | undefined {
+  const {scheme, userinfo, host, port, path, error} = uri.parse(text);
+  const isWeb = scheme === 'http' || scheme === 'https';
+  if (!isWeb || !host || userinfo || error || AMBIGUOUS.test(text)) {
+    return undefined;
+  }
+  const origin = `${scheme}://${host}:${port || DEFAULT_PORTS[scheme]}`;
+  return {scheme, host, origin, path: path || '/'};
+}
+
+/** The path of an address, if it is a page of the GitHub host in use. */
+export function pathOnGitHub(text: string, githubUrl: string) {
+  const address = parseWebAddress(text);
+  const origin = address?.origin.replace('://www.', '://');
+  return origin && origin === parseWebAddress(githubUrl)?.origin
+    ? address?.path
+    : undefined;
+}
