@@ -19,3 +19,14 @@ export interface Billing {
   restore(): Promise<string | null>;
   getEntitlement(): Promise<StoreEntitlement>;
 }
+
+const refuse = () =>
+  Promise.reject(new Error('This build of Laneway has no store.'));
+
+/** What a release hands in until a store is wired up: nothing to buy, and nobody entitled. */
+export const billingWithoutStore: Billing = {
+  getOffer: async () => null,
+  purchase: refuse,
+  restore: refuse,
+  getEntitlement: async () => ({automation: false}),
+};

@@ -1,3 +1,6 @@
+import {openAsync, type DB} from '@op-engineering/op-sqlite';
+import pLimit from 'p-limit';
+
 export type SqlValue = string | number | null;
 export type SqlRow = Record<string, unknown>;
 export type SqlStatement = [sql: string, params?: SqlValue[]];
@@ -10,3 +13,43 @@ export interface Database {
   /** Discards the file, however damaged. The next call starts an empty one. */
   erase(): Promise<void>;
 }
+
+/** `discard` closes a connection and leaves none of its data behind. */
+export function createDatabase(
+  discard: (connection: DB) => void | Promise<void>,
+): Database {
+  // The library defers batches, so a later read could overtake a write.
+  const inTurn = pLimit(1);
+  let current: DB | undefined;
+
+  const withConnection = <Result>(work: (connection: DB) => Promise<Result>) =>
+    inTurn(async () => {
+      current ??= await openAsync({name: 'cache.sqlite', location: 'Laneway'});
+      return work(current);
+    });
+
+  return {
+    query: (sql, params) =>
+      withConnection(
+        async connection => (await connection.execute(sql, params)).rows,
+      ),
+    transact: statements =>
+      withConnection(async connection => {
+        // The library refuses an empty batch.
+        if (statements.length > 0) {
+          await connection.executeBatch(
+            statements.map(([sql, params]) =>
+              params?.length ? [sql, params] : [sql],
+            ),
+          );
+        }
+      }),
+    erase: () =>
+      withConnection(async connection => {
+        current = undefined;
+        await discard(connection);
+      }),
+  };
+}
+
+export const database = createDatabase(connection => connection.delete());

@@ -1,0 +1,23 @@
+import {browser} from './browser';
+import {clipboard} from './clipboard';
+import {connectivity} from './connectivity';
+import {database} from './database';
+import {SystemDatePicker} from './datePicker';
+import {keyValueStore} from './keyValueStore';
+import {lifecycle} from './lifecycle';
+import {secureStore} from './secureStore';
+import type {Services} from './services';
+import {sharing} from './sharing';
+
+/** What a phone or tablet itself provides. The entry point adds the rest. */
+export const deviceServices: Omit<Services, 'addresses' | 'billing'> = {
+  secureStore,
+  database,
+  keyValueStore,
+  connectivity,
+  lifecycle,
+  clipboard,
+  browser,
+  sharing,
+  DatePicker: SystemDatePicker,
+};
