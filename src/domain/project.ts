@@ -100,8 +100,9 @@ export interface Entry {
   project: Project;
 }
 
-/** Items and contents as one answer from GitHub or the cache brings them. */
+/** What one answer from GitHub or the cache brings. */
 export interface Records {
+  projects?: Project[];
   items?: ProjectItem[];
   contents?: Content[];
 }

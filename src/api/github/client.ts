@@ -1,0 +1,202 @@
+import type {DocumentTypeDecoration} from '@graphql-typed-document-node/core';
+import pLimit from 'p-limit';
+import {Failure, toFailure} from '../../domain/failure';
+import {
+  sendAuthorized,
+  type Credentials,
+  type HttpReply,
+  type HttpRequest,
+} from '../http';
+import {graphqlFailure, httpFailure, type GitHubError} from './failures';
+import type {GitHubHost} from './host';
+import {createLimits} from './limits';
+import {createReadQueue, type ReadOptions} from './readQueue';
+
+/** A generated operation: its text, with the types of its answer and variables. */
+export type Operation<Data, Variables> = DocumentTypeDecoration<
+  Data,
+  Variables
+> & {toString(): string};
+
+/** Data that may have holes, each explained by one of the failures. */
+export interface Answer<Data> {
+  data: Data;
+  failures: Failure[];
+}
+
+export type GitHubClient = ReturnType<typeof createGitHubClient>;
+
+interface ClientParts {
+  host: GitHubHost;
+  credentials: Credentials;
+  /** Cancels every request that has no signal of its own. */
+  signal?: AbortSignal;
+  /** GitHub refused the token, and renewing didn't help. */
+  onUnauthorized?(): void;
+}
+
+const THROTTLED_TRIES = 3;
+
+/** The part of an answer that a caller can't do without. */
+export function required<Value>(
+  value: Value | null | undefined,
+  {failures}: Pick<Answer<unknown>, 'failures'> = {failures: []},
+): Value {
+  if (value === null || value === undefined) {
+    throw failures[0] ?? new Failure('notFound');
+  }
+  return value;
+}
+
+/** Whether a failure refuses a whole field, and not some detail inside it. */
+export const isTopLevel = ({facts}: Failure): boolean =>
+  (facts.path?.length ?? 0) <= 1;
+
+export function createGitHubClient(parts: ClientParts) {
+  const limits = createLimits();
+  const reads = createReadQueue();
+  const inTurn = pLimit(1);
+
+  async function request(outgoing: HttpRequest): Promise<HttpReply> {
+    const reply = await sendAuthorized(parts.credentials, outgoing);
+    if (outgoing.url === parts.host.graphqlUrl) {
+      limits.noteBudget(reply);
+    }
+    if (reply.status === 401) {
+      parts.onUnauthorized?.();
+    }
+    if (reply.status >= 300) {
+      throw httpFailure(reply);
+    }
+    return reply;
+  }
+
+  async function execute<Data, Variables>(
+    operation: Operation<Data, Variables>,
+    variables: Variables,
+    signal?: AbortSignal,
+  ): Promise<Answer<Data>> {
+    const query = operation.toString();
+    const operationName = /(?:query|mutation) (\w+)/.exec(query)?.[1];
+    const reply = await request({
+      method: 'POST',
+      url: parts.host.graphqlUrl,
+      body: {query, operationName, variables},
+      signal,
+    });
+    const {data, errors = []} = (reply.body ?? {}) as {
+      data?: Data | null;
+      errors?: GitHubError[];
+    };
+    const failures = errors.map(error => graphqlFailure(error, reply));
+    if (!data) {
+      throw failures[0] ?? new Failure('server');
+    }
+    return {data, failures};
+  }
+
+  /** Records what a refusal says about the limits. */
+  function heed(failure: Failure): Failure {
+    if (failure.kind === 'rateLimited') {
+      limits.noteExhausted(failure);
+    }
+    if (failure.kind !== 'throttled') {
+      return failure;
+    }
+    reads.narrowToOneLane();
+    return limits.noteThrottled(failure);
+  }
+
+  /** A throttled request was not run, so even a write can be sent again. */
+  async function politely<Result>(
+    attempt: (signal?: AbortSignal) => Promise<Result>,
+    signal = parts.signal,
+  ): Promise<Result> {
+    for (let tries = 1; ; tries += 1) {
+      await limits.waitOutPause(signal);
+      try {
+        const result = await attempt(signal);
+        limits.noteSuccess();
+        return result;
+      } catch (error) {
+        const failure = heed(toFailure(error));
+        if (failure.kind !== 'throttled' || tries === THROTTLED_TRIES) {
+          throw failure;
+        }
+      }
+    }
+  }
+
+  const read = <Result>(
+    attempt: (signal?: AbortSignal) => Promise<Result>,
+    {signal = parts.signal, priority}: ReadOptions = {},
+  ) => reads.run(() => politely(attempt, signal), {signal, priority});
+
+  /** Writes go out one at a time, in the order in which they were made. */
+  const write = <Data, Variables>(
+    operation: Operation<Data, Variables>,
+    variables: NoInfer<Variables>,
+  ): Promise<Answer<Data>> =>
+    inTurn(async () => {
+      const {data, failures} = await politely(signal =>
+        execute(operation, variables, signal),
+      );
+      return {data, failures: failures.map(heed)};
+    });
+
+  return {
+    host: parts.host,
+    isBudgetLow: limits.isBudgetLow,
+    write,
+
+    /** Resolves with partial data. Rejects when there is none, or a limit cut it short. */
+    query: <Data extends object, Variables>(
+      operation: Operation<Data, Variables>,
+      variables: NoInfer<Variables>,
+      options?: ReadOptions,
+    ): Promise<Answer<Data>> =>
+      read(async signal => {
+        const answer = await execute(operation, variables, signal);
+        const isEmpty = Object.values(answer.data).every(part => part === null);
+        const fatal =
+          answer.failures.find(({kind}) =>
+            ['tooHeavy', 'throttled', 'rateLimited'].includes(kind),
+          ) ?? (isEmpty ? answer.failures[0] : undefined);
+        if (fatal) {
+          throw fatal;
+        }
+        return answer;
+      }, options),
+
+    /** One mutation. Rejects when GitHub refuses it. */
+    async mutate<Data, Variables>(
+      operation: Operation<Data, Variables>,
+      variables: NoInfer<Variables>,
+    ): Promise<Data> {
+      const {data, failures} = await write(operation, variables);
+      const refusal = failures.find(isTopLevel);
+      if (refusal) {
+        throw refusal;
+      }
+      return data;
+    },
+
+    /** A GET on the REST API. The caller encodes the path's segments. */
+    rest: (
+      path: string,
+      params?: HttpRequest['params'],
+      options?: ReadOptions,
+    ): Promise<HttpReply> =>
+      read(
+        signal =>
+          request({
+            method: 'GET',
+            url: parts.host.restUrl + path,
+            headers: {Accept: 'application/vnd.github+json'},
+            params,
+            signal,
+          }),
+        options,
+      ),
+  };
+}

@@ -1,0 +1,160 @@
+import pLimit from 'p-limit';
+import {chunksOf} from '../domain/chunks';
+import type {Content} from '../domain/content';
+import type {Project, ProjectItem} from '../domain/project';
+import type {Database, SqlStatement} from '../native/database';
+
+/** Raise it when a cached shape changes: a cache of another format is started afresh. */
+const CACHE_FORMAT = 1;
+const ROWS_PER_TRANSACTION = 400;
+
+export interface Cached {
+  project: Project;
+  item: ProjectItem;
+  content: Content;
+  /** A project's item ids, by position. */
+  order: {id: string; itemIds: string[]};
+  resource: {id: string; data: unknown; fetchedAt?: number};
+}
+
+type Kind = keyof Cached;
+
+interface Change {
+  kind: Kind;
+  id: string;
+  /** Missing for a removal. */
+  value?: Cached[Kind];
+}
+
+/** One account's view of the cache. Nothing here rejects: a fault reads as a miss. */
+export interface Cache {
+  read<K extends Kind>(kind: K, ids: readonly string[]): Promise<Cached[K][]>;
+  itemsHolding(contentId: string): Promise<ProjectItem[]>;
+  write<K extends Kind>(kind: K, value: Cached[K]): void;
+  remove(kind: Kind, id: string): void;
+  /** Rises each time a fault has emptied the cache. */
+  generation(): number;
+  /** Resolves once everything written so far is stored. */
+  flushed(): Promise<void>;
+}
+
+const SCHEMA: SqlStatement[] = [
+  ['CREATE TABLE IF NOT EXISTS owner (name TEXT NOT NULL)'],
+  [
+    `CREATE TABLE IF NOT EXISTS entries (
+       kind TEXT NOT NULL, id TEXT NOT NULL, content_id TEXT, json TEXT NOT NULL,
+       PRIMARY KEY (kind, id))`,
+  ],
+  [
+    `CREATE INDEX IF NOT EXISTS entries_by_content ON entries (content_id)
+     WHERE content_id IS NOT NULL`,
+  ],
+];
+
+function statementFor({kind, id, value}: Change): SqlStatement {
+  if (!value) {
+    return ['DELETE FROM entries WHERE kind = ? AND id = ?', [kind, id]];
+  }
+  const contentId = ('contentId' in value && value.contentId) || null;
+  return [
+    'INSERT OR REPLACE INTO entries VALUES (?, ?, ?, ?)',
+    [kind, id, contentId, JSON.stringify(value)],
+  ];
+}
+
+/** The SQLite file behind the cache. It holds one account's data at a time. */
+export function createCacheFile(database: Database) {
+  const inTurn = pLimit(1);
+  // If even erasing fails, the owner check still keeps other accounts out.
+  const erase = () => database.erase().catch(() => {});
+
+  async function claimFor(owner: string): Promise<void> {
+    await database.transact(SCHEMA);
+    const [row] = await database.query('SELECT name FROM owner');
+    if (row?.name === owner) {
+      return;
+    }
+    if (row) {
+      await database.erase();
+    }
+    await database.transact([
+      ...SCHEMA,
+      ['INSERT INTO owner VALUES (?)', [owner]],
+    ]);
+  }
+
+  function openFor(accountKey: string, signal: AbortSignal): Cache {
+    const unsaved = new Map<string, Change>();
+    let isClaimed = false;
+    let generation = 0;
+
+    const guarded = <Result>(work: () => Promise<Result>) =>
+      inTurn(async () => {
+        if (signal.aborted) {
+          return undefined;
+        }
+        try {
+          if (!isClaimed) {
+            await claimFor(`${CACHE_FORMAT} ${accountKey}`);
+            isClaimed = true;
+          }
+          return await work();
+        } catch {
+          // Corrupt or full. GitHub has all of it, so the cure is to start afresh.
+          isClaimed = false;
+          generation += 1;
+          unsaved.clear();
+          await erase();
+          return undefined;
+        }
+      });
+
+    // One string crosses from SQLite, which is much quicker than a row for each entry.
+    const select = async <Value>(where: string, params: string[]) =>
+      (await guarded(async () => {
+        const [row] = await database.query(
+          `SELECT group_concat(json) AS list FROM entries WHERE ${where}`,
+          params,
+        );
+        return JSON.parse(`[${row?.list ?? ''}]`) as Value[];
+      })) ?? [];
+
+    async function save(): Promise<void> {
+      const changes = [...unsaved.values()];
+      unsaved.clear();
+      for (const chunk of chunksOf(changes, ROWS_PER_TRANSACTION)) {
+        if (!signal.aborted) {
+          await database.transact(chunk.map(statementFor));
+        }
+      }
+    }
+
+    function note(change: Change): void {
+      const isSaveQueued = unsaved.size > 0;
+      const key = `${change.kind} ${change.id}`;
+      // Moved to the end, so that a list is never stored ahead of what it names.
+      unsaved.delete(key);
+      unsaved.set(key, change);
+      if (!isSaveQueued) {
+        guarded(save);
+      }
+    }
+
+    return {
+      read: async (kind, ids) =>
+        ids.length === 0
+          ? []
+          : select('kind = ? AND id IN (SELECT value FROM json_each(?))', [
+              kind,
+              JSON.stringify(ids),
+            ]),
+      itemsHolding: contentId => select('content_id = ?', [contentId]),
+      write: (kind, value) => note({kind, id: value.id, value}),
+      remove: (kind, id) => note({kind, id}),
+      generation: () => generation,
+      flushed: () => inTurn(() => {}),
+    };
+  }
+
+  return {openFor, erase: () => inTurn(erase)};
+}

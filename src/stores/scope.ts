@@ -1,0 +1,90 @@
+import {createContext, useContext, type Context} from 'react';
+import {createStore, useStore, type StateCreator, type StoreApi} from 'zustand';
+import type {GitHubClient} from '../api/github/client';
+import type {Credentials} from '../api/http';
+import type {Person} from '../domain/content';
+import type {Access} from '../domain/scopes';
+import type {Services} from '../native/services';
+import type {Cache} from '../storage/cache';
+
+/** One run of the app. */
+export interface AppScope {
+  services: Services;
+  signal: AbortSignal;
+  /** Ends every timer, subscription and request. */
+  stop(): void;
+}
+
+/** One signed-in person on one host. Its stores end with it. */
+export interface Account {
+  app: AppScope;
+  /** Host and user id: whom stored data belongs to. */
+  key: string;
+  viewer: Person;
+  access: Access;
+  /** The host's web address, without a trailing slash. */
+  webUrl: string;
+  github: GitHubClient;
+  credentials: Credentials;
+  cache: Cache;
+  /** Aborts at sign-out. */
+  signal: AbortSignal;
+}
+
+export function createApp(services: Services): AppScope {
+  const life = new AbortController();
+  return {services, signal: life.signal, stop: () => life.abort()};
+}
+
+export function onEnd({signal}: {signal: AbortSignal}, cleanUp: () => void) {
+  if (signal.aborted) {
+    cleanUp();
+  } else {
+    signal.addEventListener('abort', () => cleanUp());
+  }
+}
+
+export const AppContext = createContext<AppScope | null>(null);
+export const AccountContext = createContext<Account | null>(null);
+
+function useScope<Scope>(context: Context<Scope | null>): Scope {
+  const scope = useContext(context);
+  if (!scope) {
+    throw new Error('A store was used outside its provider.');
+  }
+  return scope;
+}
+
+export const useServices = (): Services => useScope(AppContext).services;
+export const useAccount = (): Account => useScope(AccountContext);
+
+/** One value for each scope, made on first use. */
+export function perScope<Scope extends object, Value>(
+  create: (scope: Scope) => Value,
+): (scope: Scope) => Value {
+  const values = new WeakMap<Scope, Value>();
+  return scope => {
+    const value = values.get(scope) ?? create(scope);
+    values.set(scope, value);
+    return value;
+  };
+}
+
+export interface ScopedStore<Scope, State> {
+  <Selected>(selector: (state: State) => Selected): Selected;
+  of(scope: Scope): StoreApi<State>;
+}
+
+const storesIn =
+  <Scope extends object>(context: Context<Scope | null>) =>
+  <State>(
+    create: (scope: Scope) => StateCreator<State>,
+  ): ScopedStore<Scope, State> => {
+    const of = perScope((scope: Scope) => createStore(create(scope)));
+    const useSelection = <Selected>(selector: (state: State) => Selected) =>
+      useStore(of(useScope(context)), selector);
+    return Object.assign(useSelection, {of});
+  };
+
+export const defineStore = storesIn(AppContext);
+export const defineAccountStore = storesIn(AccountContext);
