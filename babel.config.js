@@ -1,3 +1,26 @@
-module.exports = {
-  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+const {
+  assertFitForRelease,
+  readBuildSettings,
+} = require('./scripts/buildSettings');
+
+module.exports = api => {
+  const settings = readBuildSettings();
+  if (api.env('production')) {
+    assertFitForRelease(settings);
+  }
+  const inlined = Object.fromEntries(
+    Object.entries(settings).map(([name, value]) => [
+      `process.env.${name}`,
+      value,
+    ]),
+  );
+  return {
+    presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+    overrides: [
+      {
+        test: file => file === require.resolve('./index.js'),
+        plugins: [['transform-define', inlined]],
+      },
+    ],
+  };
 };
