@@ -1,0 +1,99 @@
+import {View} from 'react-native';
+import type {ContentKind, ContentState, Label} from '../../domain/content';
+import type {FieldOption, OptionColor} from '../../domain/project';
+import {
+  palettes,
+  tintOf,
+  useColors,
+  useOptionColors,
+  useScheme,
+} from '../../theme';
+import {Icon} from './Icon';
+import type {IconName} from './icons';
+import {Text, type Tone} from './Text';
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  /** Any colour, in place of a tone. It is adjusted until it reads. */
+  color?: string;
+}
+
+export function Badge({label, tone = 'ink-faint', color}: BadgeProps) {
+  const scheme = useScheme();
+  const tint = tintOf(color ?? palettes[scheme][tone], scheme);
+  return (
+    <View
+      className="max-w-full shrink rounded-full px-2 py-0.5"
+      style={{backgroundColor: tint.background}}>
+      <Text
+        size="caption"
+        font="medium"
+        numberOfLines={1}
+        style={{color: tint.text}}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function LabelBadge({label}: {label: Pick<Label, 'name' | 'color'>}) {
+  return <Badge label={label.name} color={`#${label.color}`} />;
+}
+
+export function OptionBadge({
+  option,
+}: {
+  option: Pick<FieldOption, 'name' | 'color'>;
+}) {
+  return <Badge label={option.name} color={useOptionColors()[option.color]} />;
+}
+
+const STATES: Record<ContentState, BadgeProps> = {
+  open: {label: 'Open', tone: 'good'},
+  closed: {label: 'Closed', tone: 'brand-ink'},
+  merged: {label: 'Merged', tone: 'brand-ink'},
+  draft: {label: 'Draft', tone: 'ink-faint'},
+};
+
+export function StateBadge({
+  state,
+  kind,
+}: {
+  state: ContentState;
+  kind?: ContentKind;
+}) {
+  const {label, tone} = STATES[state];
+  const isAbandoned = kind === 'pull_request' && state === 'closed';
+  return <Badge label={label} tone={isAbandoned ? 'bad' : tone} />;
+}
+
+/** The ring beside a status. Without a colour it stands for "none". */
+export function OptionDot({color}: {color?: OptionColor}) {
+  const colors = useColors();
+  const options = useOptionColors();
+  return (
+    <View
+      className="h-3 w-3 rounded-full border-2"
+      style={{borderColor: color ? options[color] : colors['line-bold']}}
+    />
+  );
+}
+
+export interface FactProps {
+  icon: IconName;
+  label: string;
+  tone?: Tone;
+}
+
+/** A small icon and a few words, for the last line of a row. */
+export function Fact({icon, label, tone = 'ink-faint'}: FactProps) {
+  return (
+    <View className="max-w-full shrink flex-row items-center gap-1">
+      <Icon name={icon} size={13} tone={tone} />
+      <Text size="caption" tone={tone} numberOfLines={1} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}

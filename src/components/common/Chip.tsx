@@ -1,0 +1,56 @@
+import clsx from 'clsx';
+import {Pressable, View} from 'react-native';
+import {Icon} from './Icon';
+import type {IconName} from './icons';
+import {Text} from './Text';
+
+interface ChipProps {
+  label: string;
+  icon?: IconName;
+  /** Given, the chip is a checkbox; otherwise it is a button. */
+  selected?: boolean;
+  disabled?: boolean;
+  onPress?(): void;
+  /** Makes the whole chip a "Remove …" button. */
+  onRemove?(): void;
+}
+
+export function Chip({
+  label,
+  icon,
+  selected,
+  disabled,
+  onPress,
+  onRemove,
+}: ChipProps) {
+  const isToggle = selected !== undefined && !onRemove;
+  const isTinted = selected ?? Boolean(onRemove);
+  const tone = isTinted ? 'brand-ink' : 'ink-soft';
+  return (
+    <Pressable
+      role={isToggle ? 'checkbox' : 'button'}
+      aria-checked={isToggle ? selected : undefined}
+      aria-label={onRemove ? `Remove ${label}` : label}
+      disabled={disabled}
+      onPress={() => (onRemove ?? onPress)?.()}
+      className="min-h-11 min-w-11 max-w-full justify-center rounded-full py-1 active:opacity-60">
+      <View
+        className={clsx(
+          'min-h-[34px] flex-row items-center justify-center gap-1.5 rounded-full border px-3.5',
+          isTinted ? 'border-brand-tint bg-brand-tint' : 'border-line bg-card',
+          disabled && 'opacity-40',
+        )}>
+        {icon && <Icon name={icon} size={14} tone={tone} />}
+        <Text
+          size="footnote"
+          font="medium"
+          tone={tone}
+          numberOfLines={1}
+          className="shrink">
+          {label}
+        </Text>
+        {onRemove && <Icon name="x" size={14} tone={tone} />}
+      </View>
+    </Pressable>
+  );
+}

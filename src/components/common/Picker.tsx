@@ -1,0 +1,156 @@
+import {useState, type ReactNode} from 'react';
+import {FlatList, View} from 'react-native';
+import type {Failure} from '../../domain/failure';
+import {Button} from './Button';
+import {CardSlice} from './Card';
+import {Spinner} from './Icon';
+import {FailureNotice} from './Notice';
+import {PickerRow, type PickerOption} from './PickerRow';
+import {SearchField} from './SearchField';
+import {Sheet} from './Sheet';
+import {Text} from './Text';
+
+const MOST_OPTIONS_WITHOUT_SEARCH = 8;
+
+export interface PickerProps {
+  title: string;
+  subtitle?: string;
+  options: readonly PickerOption[];
+  selected?: readonly string[];
+  multiple?: boolean;
+  /** Offers a button that picks nothing. */
+  clearLabel?: string;
+  /** Gets the chosen ids, after `onClose`. Empty when cleared. */
+  onPick(ids: string[]): void;
+  onClose(): void;
+  /** Given when the owner searches. Otherwise long lists are searched here. */
+  search?: {value: string; onChange(text: string): void};
+  loading?: boolean;
+  failure?: Failure;
+  onRetry?(): void;
+  onEndReached?(): void;
+  emptyText?: string;
+  /** Shown above the options. */
+  header?: ReactNode;
+}
+
+function matching(options: readonly PickerOption[], query: string) {
+  const wanted = query.trim().toLowerCase();
+  return options.filter(({label, detail = ''}) =>
+    `${label} ${detail}`.toLowerCase().includes(wanted),
+  );
+}
+
+export function Picker({
+  title,
+  subtitle,
+  options,
+  selected = [],
+  multiple,
+  clearLabel,
+  onPick,
+  onClose,
+  search,
+  loading,
+  failure,
+  onRetry,
+  onEndReached,
+  emptyText = 'Nothing to choose from',
+  header,
+}: PickerProps) {
+  const [localQuery, setLocalQuery] = useState('');
+  const [edited, setEdited] = useState<readonly string[]>();
+  const chosen = edited ?? selected;
+  const query = search?.value ?? localQuery;
+  const shown = search ? options : matching(options, query);
+  const isSearchable = search || options.length > MOST_OPTIONS_WITHOUT_SEARCH;
+
+  const finish = (ids: readonly string[]) => {
+    onClose();
+    onPick([...ids]);
+  };
+  const toggle = (id: string) =>
+    setEdited(
+      chosen.includes(id)
+        ? chosen.filter(other => other !== id)
+        : [...chosen, id],
+    );
+
+  const buttons = (clearLabel || multiple) && (
+    <View className="flex-row flex-wrap gap-2.5">
+      {clearLabel ? (
+        <Button
+          label={clearLabel}
+          variant="secondary"
+          onPress={() => finish([])}
+          className="grow"
+        />
+      ) : null}
+      {multiple && (
+        <Button
+          label="Apply"
+          onPress={() => finish(chosen)}
+          className="grow-[3]"
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Sheet
+      title={title}
+      subtitle={subtitle}
+      onClose={onClose}
+      scroll={false}
+      footer={buttons}>
+      <View className="gap-2 px-4 pb-1.5">
+        {header}
+        {isSearchable && (
+          <SearchField
+            label="Search"
+            value={query}
+            onChangeText={search?.onChange ?? setLocalQuery}
+          />
+        )}
+        {failure && <FailureNotice failure={failure} onRetry={onRetry} />}
+      </View>
+      {/* A steady height keeps the search box still while results come and go. */}
+      <View className={isSearchable ? 'h-96 shrink' : 'shrink'}>
+        <FlatList
+          data={shown}
+          keyExtractor={option => option.id}
+          initialNumToRender={16}
+          windowSize={5}
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          onEndReached={loading || failure ? undefined : () => onEndReached?.()}
+          contentContainerClassName={buttons ? 'px-4 pb-2' : 'px-4 pb-4'}
+          renderItem={({item, index}) => (
+            <CardSlice first={index === 0} last={index === shown.length - 1}>
+              <PickerRow
+                option={item}
+                checked={chosen.includes(item.id)}
+                multiple={multiple}
+                onPress={() => (multiple ? toggle(item.id) : finish([item.id]))}
+              />
+            </CardSlice>
+          )}
+          ListEmptyComponent={
+            loading || failure ? undefined : (
+              <Text tone="ink-faint" className="py-8 text-center">
+                {query.trim() ? 'No matches' : emptyText}
+              </Text>
+            )
+          }
+          ListFooterComponent={
+            loading ? (
+              <View className="py-6">
+                <Spinner />
+              </View>
+            ) : undefined
+          }
+        />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,113 @@
+import clsx from 'clsx';
+import type {ReactNode} from 'react';
+import {Pressable, View} from 'react-native';
+import {Icon, Spinner} from './Icon';
+import type {IconName} from './icons';
+import {Text, type Tone} from './Text';
+
+export const ROW_FRAME =
+  'min-h-[46px] flex-row items-center gap-3 px-3.5 py-2.5';
+
+interface RowLabelProps {
+  label: string;
+  /** A second line under the label. */
+  detail?: string;
+  tone?: Tone;
+  className?: string;
+}
+
+export function RowLabel({
+  label,
+  detail,
+  tone,
+  className = 'flex-1',
+}: RowLabelProps) {
+  return (
+    <View className={className}>
+      <Text tone={tone}>{label}</Text>
+      {detail ? (
+        <Text size="caption" tone="ink-faint">
+          {detail}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export interface RowProps extends Omit<RowLabelProps, 'className'> {
+  icon?: IconName;
+  leading?: ReactNode;
+  /** The right side: children first, then this text. */
+  value?: string;
+  children?: ReactNode;
+  onPress?(): void;
+  /** Shown at the end of a row that can be pressed. */
+  trailingIcon?: IconName | null;
+  busy?: boolean;
+  disabled?: boolean;
+  hint?: string;
+  'aria-label'?: string;
+}
+
+export function Row({
+  label,
+  detail,
+  tone,
+  icon,
+  leading,
+  value,
+  children,
+  onPress,
+  trailingIcon = 'chevron-right',
+  busy,
+  disabled,
+  hint,
+  'aria-label': spokenLabel,
+}: RowProps) {
+  const hasValue = Boolean(value || children);
+  const usualTone = hasValue ? 'ink-soft' : 'ink';
+  const ownTone = disabled ? 'ink-faint' : tone;
+  const content = (
+    <>
+      {icon && <Icon name={icon} tone={ownTone} />}
+      {leading}
+      <RowLabel
+        label={label}
+        detail={detail}
+        tone={ownTone ?? usualTone}
+        className={hasValue ? 'max-w-[60%]' : undefined}
+      />
+      {hasValue && (
+        <View className="flex-1 flex-row flex-wrap items-center justify-end gap-1.5">
+          {children}
+          {value ? (
+            <Text numberOfLines={3} className="shrink text-right">
+              {value}
+            </Text>
+          ) : null}
+        </View>
+      )}
+      {busy && <Spinner />}
+      {onPress && trailingIcon && !busy && !disabled && (
+        <View className="-mx-1">
+          <Icon name={trailingIcon} size={16} tone="ink-faint" />
+        </View>
+      )}
+    </>
+  );
+
+  return onPress ? (
+    <Pressable
+      role="button"
+      aria-label={spokenLabel}
+      aria-busy={busy}
+      accessibilityHint={hint}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      className={clsx(ROW_FRAME, 'active:bg-pressed')}>
+      {content}
+    </Pressable>
+  ) : (
+    <View className={ROW_FRAME}>{content}</View>
+  );
+}

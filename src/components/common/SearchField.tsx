@@ -1,0 +1,59 @@
+import clsx from 'clsx';
+import {useState} from 'react';
+import {View} from 'react-native';
+import {Icon} from './Icon';
+import {IconButton} from './IconButton';
+import {Input, type InputProps} from './TextField';
+
+export interface SearchFieldProps extends InputProps {
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+}
+
+export function SearchField({
+  label,
+  className,
+  onFocus,
+  onBlur,
+  ...input
+}: SearchFieldProps) {
+  const [isFocused, setFocused] = useState(false);
+  return (
+    <View className={clsx('min-h-11 flex-row items-center', className)}>
+      {/* The frame is as tall as an icon button's; the target is taller. */}
+      <View
+        className={clsx(
+          'absolute inset-x-0 inset-y-[3px] justify-center rounded-md border bg-card pl-3',
+          isFocused ? 'border-brand' : 'border-line',
+        )}>
+        <Icon name="search" size={16} tone="ink-faint" />
+      </View>
+      <Input
+        aria-label={label}
+        placeholder={label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onFocus={event => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        className="relative min-h-11 min-w-0 flex-1 py-2 pl-9 pr-1"
+        {...input}
+      />
+      {input.value !== '' && (
+        <IconButton
+          icon="x"
+          label="Clear search"
+          variant="plain"
+          onPress={() => input.onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import clsx from 'clsx';
+import {Pressable, View} from 'react-native';
+import {Text} from './Text';
+
+interface SegmentedProps<Value> {
+  label: string;
+  options: readonly {value: Value; label: string}[];
+  value: Value;
+  onChange(value: Value): void;
+  className?: string;
+}
+
+export function Segmented<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  className,
+}: SegmentedProps<Value>) {
+  return (
+    <View
+      role="tablist"
+      aria-label={label}
+      className={clsx(
+        'flex-row rounded-md border border-line bg-panel px-[3px]',
+        className,
+      )}>
+      {options.map(option => {
+        const isChosen = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="tab"
+            aria-selected={isChosen}
+            onPress={() => onChange(option.value)}
+            className="min-h-11 shrink grow rounded-sm py-[3px] active:opacity-60">
+            <View
+              className={clsx(
+                'grow justify-center rounded-sm px-1.5 py-1',
+                isChosen && 'bg-brand-tint',
+              )}>
+              <Text
+                size="footnote"
+                font="medium"
+                tone={isChosen ? 'brand-ink' : 'ink-soft'}
+                maxFontSizeMultiplier={1.4}
+                className="text-center">
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

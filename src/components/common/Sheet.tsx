@@ -1,0 +1,162 @@
+import clsx from 'clsx';
+import {useLayoutEffect, type ComponentRef, type ReactNode} from 'react';
+import {
+  Animated,
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsWide} from '../../theme';
+import {IconButton} from './IconButton';
+import {Portal, useIsTopLayer} from './Overlay';
+import {Text} from './Text';
+import {useBackButton} from './useBackButton';
+import {useDragToDismiss} from './useDragToDismiss';
+import {useEntrance} from './useEntrance';
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  onClose(): void;
+  children?: ReactNode;
+  /** Stays in view under the content. */
+  footer?: ReactNode;
+  /** False for content that pads and scrolls itself. */
+  scroll?: boolean;
+  /** An alert is centred on every screen size. */
+  role?: 'dialog' | 'alertdialog';
+}
+
+/** Open while it is mounted: from the bottom on phones, centred when wide. */
+export function Sheet(props: SheetProps) {
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Portal>
+      <SheetLayer {...props} />
+    </Portal>
+  );
+}
+
+const takeFocus = (view: ComponentRef<typeof View> | null) => view?.focus();
+
+function SheetLayer({
+  title,
+  subtitle,
+  onClose,
+  children,
+  footer,
+  scroll = true,
+  role = 'dialog',
+}: SheetProps) {
+  const isAlert = role === 'alertdialog';
+  const isCentred = useIsWide() || isAlert;
+  const isTop = useIsTopLayer();
+  const insets = useSafeAreaInsets();
+  const entrance = useEntrance();
+  const drag = useDragToDismiss(onClose);
+  useBackButton(onClose, isTop);
+
+  const rise = entrance.interpolate({
+    inputRange: [0, 1],
+    outputRange: [isCentred ? 12 : 64, 0],
+  });
+
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <Animated.View style={[StyleSheet.absoluteFill, {opacity: entrance}]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          testID="scrim"
+          onPress={() => onClose()}
+          className="flex-1 bg-scrim/70"
+        />
+      </Animated.View>
+      <View
+        className={clsx(
+          'flex-1 items-center',
+          isCentred ? 'justify-center p-6' : 'justify-end',
+        )}
+        style={[styles.stage, {paddingTop: insets.top + 24}]}>
+        <Animated.View
+          style={[
+            styles.panel,
+            isAlert && styles.alert,
+            {
+              opacity: entrance,
+              transform: [{translateY: rise}, {translateY: drag.offset}],
+            },
+          ]}>
+          <View
+            role={role}
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            className={clsx(
+              'shrink overflow-hidden border-line-bold bg-panel',
+              isCentred ? 'rounded-xl border' : 'rounded-t-xl border-t',
+            )}
+            style={isCentred ? undefined : {paddingBottom: insets.bottom}}>
+            <View {...(isCentred ? undefined : drag.handlers)} className="pt-2">
+              {!isCentred && (
+                <View className="h-1 w-9 self-center rounded-full bg-line-bold" />
+              )}
+              <View className="min-h-11 flex-row items-center pl-4 pr-1.5">
+                <View
+                  ref={isTop ? takeFocus : undefined}
+                  tabIndex={-1}
+                  className="flex-1 py-1.5 pr-2.5">
+                  <Text
+                    role="heading"
+                    size="heading"
+                    font="semibold"
+                    numberOfLines={3}>
+                    {title}
+                  </Text>
+                  {subtitle ? (
+                    <Text size="footnote" tone="ink-faint" numberOfLines={2}>
+                      {subtitle}
+                    </Text>
+                  ) : null}
+                </View>
+                {!isAlert && (
+                  <IconButton
+                    icon="x"
+                    label="Close"
+                    variant="plain"
+                    onPress={onClose}
+                  />
+                )}
+              </View>
+            </View>
+            {scroll ? (
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                className="grow-0"
+                contentContainerClassName="px-4 pb-4 pt-1">
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+            {footer ? (
+              <View className="gap-2 px-4 pb-4 pt-2">{footer}</View>
+            ) : null}
+          </View>
+        </Animated.View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+// Animated views take no classes, and no class lets touches pass a box alone.
+const styles = StyleSheet.create({
+  stage: {pointerEvents: 'box-none'},
+  panel: {width: '100%', maxWidth: 520, flexShrink: 1},
+  alert: {maxWidth: 400},
+});

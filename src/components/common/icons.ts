@@ -1,0 +1,171 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import Ban from 'lucide-react-native/icons/ban';
+import Bold from 'lucide-react-native/icons/bold';
+import BookMarked from 'lucide-react-native/icons/book-marked';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Clock from 'lucide-react-native/icons/clock';
+import Code from 'lucide-react-native/icons/code';
+import Columns3 from 'lucide-react-native/icons/columns-3';
+import Copy from 'lucide-react-native/icons/copy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Eye from 'lucide-react-native/icons/eye';
+import FileDiff from 'lucide-react-native/icons/file-diff';
+import FileText from 'lucide-react-native/icons/file-text';
+import Ghost from 'lucide-react-native/icons/ghost';
+import GitBranch from 'lucide-react-native/icons/git-branch';
+import GitMerge from 'lucide-react-native/icons/git-merge';
+import GitPullRequest from 'lucide-react-native/icons/git-pull-request';
+import GitPullRequestClosed from 'lucide-react-native/icons/git-pull-request-closed';
+import GitPullRequestDraft from 'lucide-react-native/icons/git-pull-request-draft';
+import Hash from 'lucide-react-native/icons/hash';
+import Image from 'lucide-react-native/icons/image';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Info from 'lucide-react-native/icons/info';
+import Italic from 'lucide-react-native/icons/italic';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Layers from 'lucide-react-native/icons/layers';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Link from 'lucide-react-native/icons/link';
+import List from 'lucide-react-native/icons/list';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import ListTree from 'lucide-react-native/icons/list-tree';
+import Lock from 'lucide-react-native/icons/lock';
+import LogOut from 'lucide-react-native/icons/log-out';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Milestone from 'lucide-react-native/icons/milestone';
+import Minus from 'lucide-react-native/icons/minus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Quote from 'lucide-react-native/icons/quote';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Scale from 'lucide-react-native/icons/scale';
+import Search from 'lucide-react-native/icons/search';
+import Send from 'lucide-react-native/icons/send';
+import Settings from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import SquareKanban from 'lucide-react-native/icons/square-kanban';
+import Star from 'lucide-react-native/icons/star';
+import Tag from 'lucide-react-native/icons/tag';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import User from 'lucide-react-native/icons/user';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import X from 'lucide-react-native/icons/x';
+import Zap from 'lucide-react-native/icons/zap';
+
+export const icons = {
+  archive: Archive,
+  'archive-restore': ArchiveRestore,
+  'arrow-down': ArrowDown,
+  'arrow-down-to-line': ArrowDownToLine,
+  'arrow-right': ArrowRight,
+  'arrow-up': ArrowUp,
+  'arrow-up-down': ArrowUpDown,
+  'arrow-up-to-line': ArrowUpToLine,
+  'at-sign': AtSign,
+  ban: Ban,
+  bold: Bold,
+  'book-marked': BookMarked,
+  bookmark: Bookmark,
+  'bookmark-plus': BookmarkPlus,
+  calendar: Calendar,
+  check: Check,
+  'chevron-down': ChevronDown,
+  'chevron-left': ChevronLeft,
+  'chevron-right': ChevronRight,
+  'chevron-up': ChevronUp,
+  circle: Circle,
+  'circle-alert': CircleAlert,
+  'circle-check': CircleCheck,
+  'circle-dashed': CircleDashed,
+  'circle-dot': CircleDot,
+  'circle-slash': CircleSlash,
+  'circle-x': CircleX,
+  clock: Clock,
+  code: Code,
+  'columns-3': Columns3,
+  copy: Copy,
+  ellipsis: Ellipsis,
+  'external-link': ExternalLink,
+  eye: Eye,
+  'file-diff': FileDiff,
+  'file-text': FileText,
+  ghost: Ghost,
+  'git-branch': GitBranch,
+  'git-merge': GitMerge,
+  'git-pull-request': GitPullRequest,
+  'git-pull-request-closed': GitPullRequestClosed,
+  'git-pull-request-draft': GitPullRequestDraft,
+  hash: Hash,
+  image: Image,
+  inbox: Inbox,
+  info: Info,
+  italic: Italic,
+  'key-round': KeyRound,
+  layers: Layers,
+  lightbulb: Lightbulb,
+  link: Link,
+  list: List,
+  'list-checks': ListChecks,
+  'list-filter': ListFilter,
+  'list-tree': ListTree,
+  lock: Lock,
+  'log-out': LogOut,
+  'message-square': MessageSquare,
+  milestone: Milestone,
+  minus: Minus,
+  pencil: Pencil,
+  plus: Plus,
+  quote: Quote,
+  'refresh-cw': RefreshCw,
+  repeat: Repeat,
+  scale: Scale,
+  search: Search,
+  send: Send,
+  settings: Settings,
+  share: Share,
+  'shield-check': ShieldCheck,
+  'sliders-horizontal': SlidersHorizontal,
+  square: Square,
+  'square-check': SquareCheck,
+  'square-kanban': SquareKanban,
+  star: Star,
+  tag: Tag,
+  'trash-2': Trash2,
+  'triangle-alert': TriangleAlert,
+  user: User,
+  'wifi-off': WifiOff,
+  x: X,
+  zap: Zap,
+};
+
+export type IconName = keyof typeof icons;

@@ -1,0 +1,4 @@
+export * from './ContentIcon';
+export * from './ContentRow';
+export * from './ContentSummary';
+export * from './PullRequestFacts';

@@ -1,0 +1,3 @@
+export * from './tints';
+export * from './tokens';
+export * from './useTheme';

@@ -1,0 +1,70 @@
+import {colord, extend} from 'colord';
+import a11y from 'colord/plugins/a11y';
+import mix from 'colord/plugins/mix';
+import type {OptionColor} from '../domain/project';
+import {palettes, type Scheme} from './tokens';
+
+extend([a11y, mix]);
+
+const READABLE_CONTRAST = 4.6;
+const TINT_STRENGTH = 0.16;
+const LIGHTNESS_STEP = 0.03;
+
+export interface Tint {
+  background: string;
+  text: string;
+}
+
+const knownTints = new Map<string, Tint>();
+
+/** A wash of any colour, and that colour shifted until it reads on the wash. */
+export function tintOf(color: string, scheme: Scheme): Tint {
+  const key = scheme + color;
+  let tint = knownTints.get(key);
+  if (!tint) {
+    const background = colord(palettes[scheme].card)
+      .mix(color, TINT_STRENGTH)
+      .toHex();
+    let text = colord(color);
+    while (text.contrast(background) < READABLE_CONTRAST) {
+      text = text.lighten(scheme === 'dark' ? LIGHTNESS_STEP : -LIGHTNESS_STEP);
+    }
+    tint = {background, text: text.toHex()};
+    knownTints.set(key, tint);
+  }
+  return tint;
+}
+
+const optionsOf = (
+  scheme: Scheme,
+  own: Record<'ORANGE' | 'PINK', string>,
+): Record<OptionColor, string> => ({
+  GRAY: palettes[scheme]['ink-faint'],
+  BLUE: palettes[scheme].link,
+  GREEN: palettes[scheme].good,
+  YELLOW: palettes[scheme].caution,
+  RED: palettes[scheme].bad,
+  PURPLE: palettes[scheme]['brand-ink'],
+  ...own,
+});
+
+/** GitHub's eight colours for select options. */
+export const optionColors = {
+  dark: optionsOf('dark', {ORANGE: '#ff9d5c', PINK: '#f78fcb'}),
+  light: optionsOf('light', {ORANGE: '#a84300', PINK: '#ad2a7a'}),
+};
+
+const AVATAR_COLORS = [
+  '#33708f',
+  '#8f338a',
+  '#8f5233',
+  '#2f7a57',
+  '#5a4fbf',
+  '#a13a52',
+];
+
+/** A steady ground for someone's initial. */
+export function avatarColorOf(login: string): string | undefined {
+  const sum = [...login].reduce((total, char) => total + char.charCodeAt(0), 0);
+  return AVATAR_COLORS[sum % AVATAR_COLORS.length];
+}

@@ -1,0 +1,38 @@
+import {useSyncExternalStore} from 'react';
+import {Appearance, Dimensions} from 'react-native';
+import {optionColors} from './tints';
+import {palettes, type Scheme} from './tokens';
+
+const WIDE_WINDOW = 900;
+const TABLET_SHORT_SIDE = 500;
+
+function onSchemeChange(listener: () => void) {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+const currentScheme = (): Scheme =>
+  Appearance.getColorScheme() === 'dark' ? 'dark' : 'light';
+
+export const useScheme = () =>
+  useSyncExternalStore(onSchemeChange, currentScheme);
+
+export const useColors = () => palettes[useScheme()];
+
+export const useOptionColors = () => optionColors[useScheme()];
+
+function onResize(listener: () => void) {
+  const subscription = Dimensions.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+function isWide(): boolean {
+  const {width, height} = Dimensions.get('screen');
+  return (
+    Dimensions.get('window').width >= WIDE_WINDOW &&
+    Math.min(width, height) >= TABLET_SHORT_SIDE
+  );
+}
+
+/** Whether there is room for the rail and the board. A phone on its side has none. */
+export const useIsWide = () => useSyncExternalStore(onResize, isWide);
