@@ -1,4 +1,3 @@
-/// <reference types="nativewind/types" />
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
@@ -43,9 +42,9 @@ function CalendarDialogButton(props: DatePickerProps) {
     <Pressable
       role="button"
       aria-label={`${props.label}, ${day}`}
-      className="min-h-[48px] justify-center rounded-[10px] border border-line-bold bg-card px-[12px] active:bg-pressed"
+      className="min-h-12 justify-center rounded-md border border-line-bold bg-card px-3 active:bg-pressed"
       onPress={() => DateTimePickerAndroid.open(pickerOptions(props))}>
-      <Text className="text-ink">{day}</Text>
+      <Text className="font-regular text-body text-ink">{day}</Text>
     </Pressable>
   );
 }
