@@ -1,13 +1,8 @@
-const {
-  assertFitForRelease,
-  readBuildSettings,
-} = require('./scripts/buildSettings');
+const {assertUsable, readBuildSettings} = require('./scripts/buildSettings');
 
 module.exports = api => {
   const settings = readBuildSettings();
-  if (api.env('production')) {
-    assertFitForRelease(settings);
-  }
+  assertUsable(settings, {isRelease: api.env('production')});
   const inlined = Object.fromEntries(
     Object.entries(settings).map(([name, value]) => [
       `process.env.${name}`,

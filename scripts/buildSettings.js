@@ -18,19 +18,22 @@ function readBuildSettings(
   };
 }
 
-function assertFitForRelease({LANEWAY_CLIENT_ID, ...addresses}) {
-  if (!LANEWAY_CLIENT_ID) {
+const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
+
+/** The token travels to both addresses, so plain http is for loopback, in development. */
+function assertUsable({LANEWAY_CLIENT_ID, ...addresses}, {isRelease}) {
+  if (isRelease && !LANEWAY_CLIENT_ID) {
     throw new Error(
       'A release build needs LANEWAY_CLIENT_ID, in the environment or in .env. See docs/devices.md.',
     );
   }
   for (const [name, address] of Object.entries(addresses)) {
-    if (address && URL.parse(address)?.protocol !== 'https:') {
-      throw new Error(
-        `A release build needs an https address in ${name}, not "${address}".`,
-      );
+    const {protocol, hostname} = URL.parse(address) ?? {};
+    const isLocal = protocol === 'http:' && LOOPBACK.includes(hostname);
+    if (address && protocol !== 'https:' && (isRelease || !isLocal)) {
+      throw new Error(`${name} must be an https address, not "${address}".`);
     }
   }
 }
 
-module.exports = {readBuildSettings, assertFitForRelease};
+module.exports = {readBuildSettings, assertUsable};
