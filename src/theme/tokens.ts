@@ -73,3 +73,6 @@ export const fonts = {
 } as const;
 
 export const radii = {none: 0, sm: 7, md: 10, lg: 14, xl: 22, full: 999};
+
+/** The one shadow, for what floats over a list. */
+export const floatingShadow = '0 6px 16px rgba(0, 0, 0, 0.28)';

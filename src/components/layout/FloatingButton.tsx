@@ -1,0 +1,50 @@
+import clsx from 'clsx';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {floatingShadow} from '../../theme';
+import {Icon, type IconName} from '../common';
+import {useObstacle} from './clearance';
+
+/** The room that a list leaves at its end, so its last row clears the button. */
+export const FLOATING_BUTTON_ROOM = 88;
+
+interface FloatingButtonProps {
+  label: string;
+  icon?: IconName;
+  onPress(): void;
+  disabled?: boolean;
+  hint?: string;
+}
+
+export function FloatingButton({
+  label,
+  icon = 'plus',
+  onPress,
+  disabled,
+  hint,
+}: FloatingButtonProps) {
+  return (
+    <View
+      onLayout={useObstacle('button')}
+      className="absolute bottom-0 right-4 pb-4">
+      <Pressable
+        role="button"
+        aria-label={label}
+        accessibilityHint={hint}
+        disabled={disabled}
+        onPress={() => onPress()}
+        style={styles.raised}
+        className={clsx(
+          'h-[54px] w-[54px] items-center justify-center rounded-[17px] active:opacity-80',
+          disabled ? 'bg-pressed' : 'bg-brand',
+        )}>
+        <Icon
+          name={icon}
+          size={24}
+          tone={disabled ? 'ink-faint' : 'on-brand'}
+        />
+      </Pressable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({raised: {boxShadow: floatingShadow}});

@@ -1,0 +1,27 @@
+import {View} from 'react-native';
+import {OFFLINE_HINT} from '../../domain/failureText';
+import {useDevice} from '../../stores/deviceStore';
+import {Icon, Text, useIsScreenFocused} from '../common';
+
+export function OfflineBanner({hint = OFFLINE_HINT}: {hint?: string}) {
+  const isOnline = useDevice(state => state.isOnline);
+  // Screens further back stay mounted, and would each announce it again.
+  const isFocused = useIsScreenFocused();
+  if (isOnline || !isFocused) {
+    return null;
+  }
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      className="flex-row flex-wrap items-center gap-x-2 bg-caution-tint px-4 py-2">
+      <Icon name="wifi-off" size={15} tone="caution" />
+      <Text size="footnote" font="semibold" tone="caution">
+        Offline
+      </Text>
+      <Text size="footnote" tone="caution" className="shrink">
+        {hint}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,77 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo, Animated, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useToasts, type Toast} from '../../stores/toastStore';
+import {Button, Icon, IconButton, Text, useEntrance} from '../common';
+import {useClearance} from './clearance';
+import {useIsKeyboardOpen} from './useIsKeyboardOpen';
+
+const MARGIN = 12;
+
+function ToastView({toast: {id, message, tone, action}}: {toast: Toast}) {
+  const dismiss = useToasts(state => state.dismiss);
+  const entrance = useEntrance();
+  useEffect(
+    () => AccessibilityInfo.announceForAccessibility(message),
+    [message],
+  );
+
+  return (
+    <Animated.View style={[styles.toast, {opacity: entrance}]}>
+      <View className="flex-row items-center gap-2.5 rounded-md border border-line-bold bg-pressed pl-3.5">
+        {tone === 'bad' ? (
+          <Icon name="circle-alert" tone="bad" />
+        ) : (
+          <Icon name="info" />
+        )}
+        <Text className="flex-1 py-2.5">{message}</Text>
+        {action ? (
+          <Button
+            label={action.label}
+            variant="plain"
+            compact
+            onPress={() => {
+              dismiss(id);
+              action.run();
+            }}
+          />
+        ) : (
+          <IconButton
+            icon="x"
+            label="Dismiss"
+            variant="plain"
+            onPress={() => dismiss(id)}
+          />
+        )}
+      </View>
+    </Animated.View>
+  );
+}
+
+/** Toasts move to the top while a sheet or the keyboard takes the bottom. */
+export function Toasts({isSheetOpen}: {isSheetOpen: boolean}) {
+  const toasts = useToasts(state => state.toasts);
+  const insets = useSafeAreaInsets();
+  const clearance = useClearance();
+  const edge =
+    useIsKeyboardOpen() || isSheetOpen
+      ? {top: insets.top + MARGIN}
+      : {bottom: insets.bottom + clearance + MARGIN};
+
+  return (
+    <View
+      role="log"
+      aria-label="Messages"
+      className="absolute inset-x-4 items-center gap-2"
+      style={[styles.stack, edge]}>
+      {toasts.map(toast => (
+        <ToastView key={toast.id} toast={toast} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: {pointerEvents: 'box-none'},
+  toast: {width: '100%', maxWidth: 480},
+});

@@ -1,0 +1,95 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {goBack, openScreen} from '../../navigation/routes';
+import {useIsWide} from '../../theme';
+import {IconButton, Mark, Text} from '../common';
+
+/** The two screens that are no tab: in the top bar on phones, else in the rail. */
+export function AppShortcuts() {
+  return (
+    <>
+      <IconButton
+        icon="bookmark"
+        label="Saved Views"
+        onPress={() => openScreen('SavedViews')}
+      />
+      <IconButton
+        icon="settings"
+        label="Settings"
+        onPress={() => openScreen('Settings')}
+      />
+    </>
+  );
+}
+
+export interface TopBarProps {
+  title: string;
+  subtitle?: ReactNode;
+  actions?: ReactNode;
+  /** A tab's first screen has the mark in place of Back. */
+  tabRoot?: boolean;
+  /** Puts a cross in place of Back or the mark. */
+  onClose?(): void;
+  closeLabel?: string;
+}
+
+export function TopBar({
+  title,
+  subtitle,
+  actions,
+  tabRoot,
+  onClose,
+  closeLabel = 'Close',
+}: TopBarProps) {
+  const isHome = !useIsWide() && tabRoot && !onClose;
+  return (
+    <View className="min-h-[60px] flex-row items-center border-b border-line pl-4 pr-[13px]">
+      {isHome && (
+        <View className="mr-2.5">
+          <Mark />
+        </View>
+      )}
+      {(onClose || !tabRoot) && (
+        <View className="-ml-2.5">
+          <IconButton
+            icon={onClose ? 'x' : 'chevron-left'}
+            label={onClose ? closeLabel : 'Back'}
+            variant="plain"
+            onPress={onClose ?? goBack}
+          />
+        </View>
+      )}
+      <View className="flex-1 py-2 pr-1">
+        <Text
+          role="heading"
+          size="heading"
+          font="semibold"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}>
+          {title}
+        </Text>
+        {typeof subtitle === 'string' ? (
+          <Subtitle>{subtitle}</Subtitle>
+        ) : (
+          subtitle
+        )}
+      </View>
+      <View className="flex-row items-center gap-0.5">
+        {actions}
+        {isHome && <AppShortcuts />}
+      </View>
+    </View>
+  );
+}
+
+export function Subtitle({children}: {children: string}) {
+  return (
+    <Text
+      size="caption"
+      tone="ink-faint"
+      numberOfLines={2}
+      maxFontSizeMultiplier={1.5}>
+      {children}
+    </Text>
+  );
+}
