@@ -1,0 +1,139 @@
+import type {Content} from './content';
+import {oncePerRecord, oncePerText} from './memo';
+import type {Entry, FieldValue, Project, ProjectField} from './project';
+import {groupEntries} from './grouping';
+import {alphabeticalKey} from './text';
+import {fieldFor, type NamedRef, type Sort, type SortRule} from './view';
+
+/** What an entry sorts by. Undefined comes last in either direction. */
+type Rank = string | number | undefined;
+
+const titleRank = oncePerRecord(({title}: Content) => alphabeticalKey(title));
+const textRank = oncePerRecord(({text}: FieldValue) =>
+  text ? alphabeticalKey(text) : undefined,
+);
+
+const CONTENT_NAMES = {
+  assignee: ({assignees}: Content) => assignees[0]?.login,
+  label: ({labels}: Content) => labels[0]?.name,
+  milestone: ({milestone}: Content) => milestone?.title,
+  repository: ({repository}: Content) => repository?.nameWithOwner,
+};
+
+function valueRanker(
+  {type, options, iterations}: ProjectField,
+  optionOrder: (string | undefined)[],
+): (value: FieldValue) => Rank {
+  switch (type) {
+    case 'single_select': {
+      const places = new Map(optionOrder.map((id, place) => [id, place]));
+      return ({optionId = ''}) => places.get(optionId);
+    }
+    case 'multi_select':
+      return ({optionIds = []}) => {
+        const place = options.findIndex(({id}) => optionIds.includes(id));
+        return place < 0 ? undefined : place;
+      };
+    case 'iteration': {
+      const starts = new Map(iterations.map(it => [it.id, it.startDate]));
+      return ({iterationId = ''}) => starts.get(iterationId);
+    }
+    case 'text':
+      return textRank;
+    default:
+      return value => value[type];
+  }
+}
+
+function fieldRanker(ref: NamedRef, projects: readonly Project[]) {
+  // Options sort in the order of their groups, which spans all the projects.
+  const groups = groupEntries([], projects, {by: 'field', field: ref});
+  const rankerFor = oncePerRecord((project: Project) => {
+    const field = fieldFor(project, ref);
+    if (!field) {
+      return () => undefined;
+    }
+    const order = groups.map(({values}) => values[project.id]?.optionId);
+    const rank = valueRanker(field, order);
+    return ({item}: Entry) => {
+      const value = item.fieldValues[field.id];
+      return value && rank(value);
+    };
+  });
+  return (entry: Entry): Rank => rankerFor(entry.project)(entry);
+}
+
+function ranker(
+  rule: SortRule,
+  projects: readonly Project[],
+): (entry: Entry) => Rank {
+  switch (rule.by) {
+    case 'updated':
+      return lastUpdateOf;
+    case 'title':
+      return ({content}) => content && titleRank(content);
+    case 'field':
+      return fieldRanker(rule.field, projects);
+    default: {
+      const nameOf = CONTENT_NAMES[rule.by];
+      const rank = oncePerText(alphabeticalKey);
+      return ({content}) => {
+        const name = content && nameOf(content);
+        return name && rank(name);
+      };
+    }
+  }
+}
+
+/** The later of the item's and its content's stamps. */
+export const lastUpdateOf = ({item, content}: Entry): string =>
+  content && content.updatedAt > item.updatedAt
+    ? content.updatedAt
+    : item.updatedAt;
+
+/**
+ * Sorts the distinct ranks and not the entries, and with no comparison
+ * callback: without a JIT, those calls are most of a sort's cost.
+ */
+function sortByRule(
+  entries: readonly Entry[],
+  projects: readonly Project[],
+  rule: SortRule,
+): Entry[] {
+  const rankOf = ranker(rule, projects);
+  const tied = new Map<Rank, Entry[]>();
+  const numbers: number[] = [];
+  const texts: string[] = [];
+  entries.forEach(entry => {
+    const rank = rankOf(entry);
+    const peers = tied.get(rank);
+    if (peers) {
+      peers.push(entry);
+      return;
+    }
+    tied.set(rank, [entry]);
+    if (typeof rank === 'number') {
+      numbers.push(rank);
+    } else if (rank !== undefined) {
+      texts.push(rank);
+    }
+  });
+
+  const ranks: Rank[] = [...Float64Array.from(numbers).sort(), ...texts.sort()];
+  if (rule.direction === 'desc') {
+    ranks.reverse();
+  }
+  ranks.push(undefined);
+  return ranks.flatMap(rank => tied.get(rank) ?? []);
+}
+
+/** Entries that tie on every rule keep their position. */
+export const sortEntries = (
+  entries: readonly Entry[],
+  projects: readonly Project[],
+  sort: Sort,
+): readonly Entry[] =>
+  sort.reduceRight(
+    (sorted, rule) => sortByRule(sorted, projects, rule),
+    entries,
+  );

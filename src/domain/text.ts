@@ -1,0 +1,59 @@
+const BEYOND_ASCII = /[^ -~]/;
+
+/** Accents, Hebrew and Arabic vowel signs, and invisible formatting marks. */
+const MARKS =
+  /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|[\u00ad\u200b\u200e\u200f]|\ufe0f/g;
+
+/** What Unicode doesn't decompose, but people type the plain way. */
+const PLAIN_FORMS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  đ: 'd',
+  ł: 'l',
+  ı: 'i',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+  '–': '-',
+  '—': '-',
+};
+const HAS_PLAIN_FORM = new RegExp(
+  `[${Object.keys(PLAIN_FORMS).join('')}]`,
+  'g',
+);
+
+/** Text as searches compare it: without case, accents or typographic forms. */
+export const fold = (text: string): string =>
+  BEYOND_ASCII.test(text)
+    ? text
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(MARKS, '')
+        .replace(HAS_PLAIN_FORM, letter => PLAIN_FORMS[letter] ?? letter)
+    : text.toLowerCase();
+
+/** Names that differ only in case or outer spaces are the same name. */
+export const nameKey = (name: string): string => name.trim().toLowerCase();
+
+/**
+ * Compare these with `<`, as `localeCompare` is very slow on Hermes.
+ * Numbers are padded, so that "v2" comes before "v10".
+ */
+export const alphabeticalKey = (text: string): string =>
+  fold(text).replace(/\d+/g, digits => digits.padStart(10, '0'));
+
+export function sortedByName<Thing>(
+  things: Iterable<Thing>,
+  nameOf: (thing: Thing) => string,
+): Thing[] {
+  return Array.from(things, thing => ({
+    thing,
+    key: alphabeticalKey(nameOf(thing)),
+  }))
+    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+    .map(({thing}) => thing);
+}

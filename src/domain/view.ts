@@ -1,0 +1,145 @@
+import type {ContentKind} from './content';
+import type {Project, ProjectField} from './project';
+import {nameKey} from './text';
+
+export type ViewScope =
+  {kind: 'project'; projectId: string} | {kind: 'followed'};
+
+export const scopeKey = (scope: ViewScope): string =>
+  scope.kind === 'project' ? scope.projectId : scope.kind;
+
+/**
+ * A field, option or iteration as a view remembers it. Ids mean something only
+ * within one project, so a view over several goes by the name alone.
+ */
+export interface NamedRef {
+  id?: string;
+  name: string;
+}
+
+export const fieldFor = (
+  {fields}: Project,
+  {id, name}: NamedRef,
+): ProjectField | undefined =>
+  fields.find(field =>
+    id ? field.id === id : nameKey(field.name) === nameKey(name),
+  );
+
+export const CRITERIA = [
+  'status',
+  'assignee',
+  'label',
+  'milestone',
+  'iteration',
+] as const;
+export type Criterion = (typeof CRITERIA)[number];
+
+export const KEYWORDS = ['none', 'me', 'previous', 'current', 'next'] as const;
+
+/** One value picked in the Filter sheet. */
+export interface Choice extends NamedRef {
+  /** Stands for no value, or one that depends on the viewer or the day. */
+  keyword?: (typeof KEYWORDS)[number];
+}
+
+/** An item must meet every criterion, by any one of its values. */
+export interface Filter extends Record<Criterion, Choice[]> {
+  query: string;
+  types: ContentKind[];
+  states: ('open' | 'closed')[];
+}
+
+export const EMPTY_FILTER: Filter = {
+  query: '',
+  types: [],
+  states: [],
+  status: [],
+  assignee: [],
+  label: [],
+  milestone: [],
+  iteration: [],
+};
+
+export const BUILT_IN_GROUPINGS = [
+  'status',
+  'iteration',
+  'assignee',
+  'milestone',
+  'repository',
+  'project',
+  'none',
+] as const;
+
+export type Grouping =
+  {by: (typeof BUILT_IN_GROUPINGS)[number]} | {by: 'field'; field: NamedRef};
+
+export const BUILT_IN_SORTS = [
+  'updated',
+  'title',
+  'assignee',
+  'label',
+  'milestone',
+  'repository',
+] as const;
+
+export type SortSubject =
+  {by: (typeof BUILT_IN_SORTS)[number]} | {by: 'field'; field: NamedRef};
+
+export type SortRule = SortSubject & {direction: 'asc' | 'desc'};
+
+/** Later rules break ties. With none, items keep their position. */
+export type Sort = SortRule[];
+
+export interface SavedView {
+  id: string;
+  name: string;
+  scope: ViewScope;
+  filter: Filter;
+  grouping: Grouping;
+  sort: Sort;
+  createdAt: string;
+}
+
+export const MAX_VIEW_NAME = 40;
+
+export const tidyViewName = (name: string): string =>
+  name.normalize('NFC').trim().replace(/\s+/g, ' ');
+
+export const viewNameLength = (name: string): number =>
+  Array.from(tidyViewName(name)).length;
+
+/** What is wrong with a view's name, if anything. */
+export function viewNameProblem(name: string): string | undefined {
+  const length = viewNameLength(name);
+  if (length === 0) {
+    return 'Give the view a name.';
+  }
+  return length > MAX_VIEW_NAME
+    ? `A name can have up to ${MAX_VIEW_NAME} characters. This one has ${length}.`
+    : undefined;
+}
+
+export interface FollowedProject {
+  projectId: string;
+  followedAt: string;
+}
+
+export type PhoneLayout = 'list' | 'board';
+
+export interface DisplaySettings {
+  /** How items are grouped until a view says otherwise. */
+  grouping: Grouping;
+  density: 'compact' | 'comfortable';
+  showClosed: boolean;
+  /** In points. */
+  boardColumnWidth: number;
+}
+
+export const COLUMN_WIDTH = {min: 220, max: 420, step: 20};
+
+export const DEFAULT_DISPLAY: DisplaySettings = {
+  grouping: {by: 'status'},
+  density: 'comfortable',
+  showClosed: true,
+  boardColumnWidth: 280,
+};
