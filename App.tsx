@@ -1,0 +1,35 @@
+import './global.css';
+import {useEffect, useState} from 'react';
+import {StatusBar} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import {ScreenBoundary} from './src/components/layout';
+import type {Services} from './src/native/services';
+import {Navigation} from './src/navigation/Navigation';
+import {AppContext, createApp, type AppScope} from './src/stores/scope';
+import {useScheme} from './src/theme';
+
+export function App({services}: {services: Services}) {
+  const [app, setApp] = useState<AppScope | null>(null);
+  const barStyle = useScheme() === 'dark' ? 'light-content' : 'dark-content';
+
+  useEffect(() => {
+    const started = createApp(services);
+    setApp(started);
+    return started.stop;
+  }, [services]);
+
+  return (
+    <GestureHandlerRootView>
+      <StatusBar barStyle={barStyle} />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ScreenBoundary>
+          <AppContext value={app}>{app && <Navigation />}</AppContext>
+        </ScreenBoundary>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

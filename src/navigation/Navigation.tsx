@@ -1,0 +1,46 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import {OverlayHost} from '../components/common';
+import {Toasts} from '../components/layout';
+import {palettes, useScheme, type Scheme} from '../theme';
+import {RootStack} from './RootStack';
+import {navigationRef} from './routes';
+
+function themeOf(scheme: Scheme): Theme {
+  const {brand, page, ink, line, bad} = palettes[scheme];
+  return {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: {
+      primary: brand,
+      background: page,
+      card: page,
+      text: ink,
+      border: line,
+      notification: bad,
+    },
+  };
+}
+
+const THEMES = {light: themeOf('light'), dark: themeOf('dark')};
+
+const renderToasts = (isSheetOpen: boolean) => (
+  <Toasts isSheetOpen={isSheetOpen} />
+);
+
+/** Everything that a signed-in person sees. */
+export function Navigation() {
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={THEMES[useScheme()]}
+      documentTitle={{enabled: false}}>
+      <OverlayHost renderAbove={renderToasts}>
+        <RootStack />
+      </OverlayHost>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,98 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import clsx from 'clsx';
+import {Pressable, View} from 'react-native';
+import {Icon, Mark, Text, type IconName} from '../components/common';
+import {AppShortcuts, useHasBottomBar, useObstacle} from '../components/layout';
+import {useIsWide} from '../theme';
+import type {TabRoutes} from './routes';
+
+const TABS: {name: keyof TabRoutes; label: string; icon: IconName}[] = [
+  {name: 'MyWork', label: 'My Work', icon: 'inbox'},
+  {name: 'ProjectsTab', label: 'Projects', icon: 'square-kanban'},
+  {name: 'Followed', label: 'Followed', icon: 'star'},
+];
+
+function TabButtons({
+  state,
+  navigation,
+  className,
+}: BottomTabBarProps & {className: string}) {
+  return TABS.map(({name, label, icon}) => {
+    const isCurrent = state.routes[state.index]?.name === name;
+    const tone = isCurrent ? 'brand-ink' : 'ink-faint';
+    const press = () => {
+      // On the current tab, this event returns its stack and list to the top.
+      const target = state.routes.find(route => route.name === name)?.key;
+      navigation.emit({type: 'tabPress', target, canPreventDefault: true});
+      if (!isCurrent) {
+        navigation.navigate(name);
+      }
+    };
+    return (
+      <Pressable
+        key={name}
+        role="tab"
+        aria-label={label}
+        aria-selected={isCurrent}
+        onPress={press}
+        className={clsx(
+          'min-h-[50px] items-center justify-center gap-0.5 rounded-lg py-1 active:opacity-60',
+          isCurrent && 'bg-brand-tint',
+          className,
+        )}>
+        <Icon name={icon} size={22} tone={tone} />
+        <Text
+          size="micro"
+          font="medium"
+          tone={tone}
+          maxFontSizeMultiplier={1.3}>
+          {label}
+        </Text>
+      </Pressable>
+    );
+  });
+}
+
+function Rail(props: BottomTabBarProps) {
+  const {top, bottom, left} = props.insets;
+  return (
+    <View
+      className="border-r border-line bg-page"
+      style={{paddingTop: top, paddingBottom: bottom, paddingLeft: left}}>
+      <View className="flex-1 items-center px-2 py-3">
+        <Mark />
+        <View
+          role="tablist"
+          aria-label="Sections"
+          className="flex-1 gap-2 pt-6">
+          <TabButtons {...props} className="w-16" />
+        </View>
+        <AppShortcuts />
+      </View>
+    </View>
+  );
+}
+
+function BottomTabs(props: BottomTabBarProps) {
+  return (
+    <View
+      className="border-t border-line bg-page"
+      style={{paddingBottom: props.insets.bottom}}>
+      <View
+        role="tablist"
+        aria-label="Sections"
+        onLayout={useObstacle('tabs')}
+        className="flex-row justify-evenly py-2">
+        <TabButtons {...props} className="w-24" />
+      </View>
+    </View>
+  );
+}
+
+export function TabBar(props: BottomTabBarProps) {
+  const hasBottomBar = useHasBottomBar();
+  if (useIsWide()) {
+    return <Rail {...props} />;
+  }
+  return hasBottomBar ? null : <BottomTabs {...props} />;
+}

@@ -1,0 +1,5 @@
+import {Screen} from '../components/layout';
+
+export function ProjectsScreen() {
+  return <Screen title="Projects" tabRoot />;
+}

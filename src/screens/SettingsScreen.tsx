@@ -1,0 +1,5 @@
+import {Screen} from '../components/layout';
+
+export function SettingsScreen() {
+  return <Screen title="Settings" />;
+}
