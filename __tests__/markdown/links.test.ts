@@ -1,0 +1,112 @@
+import {
+  imageAddress,
+  readRenderedImages,
+} from '../../src/domain/markdown/images';
+import {parseMarkdown} from '../../src/domain/markdown/parse';
+import {all, GITHUB, shownText} from './reading';
+
+const linksOf = body =>
+  all('span', body)
+    .filter(span => span.marks.link)
+    .map(span => ({text: span.content, ...span.marks.link}));
+
+test.each([
+  ['see #12.', '#12', 'orbit/app'],
+  ['(orbit/api#12)', 'orbit/api#12', 'orbit/api'],
+  [`${GITHUB}/orbit/app/pull/12`, '#12', 'orbit/app'],
+  [`${GITHUB}/orbit/api/issues/12`, 'orbit/api#12', 'orbit/api'],
+  ['[that](../pull/12)', 'that', 'orbit/app'],
+])('%j refers to an issue', (body, text, repository) => {
+  expect(linksOf(body)).toMatchObject([
+    {text, reference: {repository, number: 12}},
+  ]);
+});
+
+test.each([
+  ['thanks @mira-k!', `${GITHUB}/mira-k`],
+  ['@orbit/core', `${GITHUB}/orgs/orbit/teams/core`],
+  ['(https://example.test/a_b#12).', 'https://example.test/a_b#12'],
+  ['www.example.test/a, then', 'https://www.example.test/a'],
+  ['mira@example.com', 'mailto:mira@example.com'],
+  ['<a href=" HTTP://example.test/a b">x</a>', 'http://example.test/a%20b'],
+])('%j links to %s', (body, url) => {
+  expect(linksOf(body).map(link => link.url)).toEqual([url]);
+});
+
+test.each(['`#12 @mira`', 'a#12', '#12b', '#0', 'setup.py', '[top](#top)'])(
+  '%j holds no link',
+  body => {
+    expect(linksOf(body)).toEqual([]);
+  },
+);
+
+test.each([
+  '[x](javascript:alert(1))',
+  '[x](tel:555)',
+  '[x](intent://scan)',
+  '[x](file:///etc/hosts)',
+  '<a href="data:text/html,hi">x</a>',
+  '<a href=" JaVaScRiPt:alert(1)">x</a>',
+])('%j keeps its text and opens nothing', body => {
+  expect(linksOf(body)).toEqual([]);
+  expect(shownText(body)).toBe('x');
+});
+
+test('a number alone means nothing in a draft', () => {
+  const [paragraph] = parseMarkdown('#12', {githubUrl: GITHUB});
+  expect(paragraph.children[0].marks).toEqual({});
+});
+
+describe('images', () => {
+  const CAMO = 'https://camo.githubusercontent.com';
+  const SIGNED = 'https://private-user-images.githubusercontent.com/1';
+  const ID = '0a1b2c3d-4e5f-4a6b-8c7d-9e0f1a2b3c4d';
+  const addresses = (body, html) =>
+    all('picture', body).map(picture =>
+      imageAddress(picture, readRenderedImages(html), GITHUB),
+    );
+
+  test('from other hosts load through the proxy, also in a table', () => {
+    const body =
+      'a|b\n-|-\n![old](https://example.test/a.png)|<img alt="new" src="https://example.test/b.png">';
+    const html = ['b', 'a']
+      .map(
+        n =>
+          `<img src="${CAMO}/${n}" data-canonical-src="https://example.test/${n}.png">`,
+      )
+      .join('');
+    expect(addresses(body, html)).toEqual([`${CAMO}/a`, `${CAMO}/b`]);
+  });
+
+  test('that are attachments load from their signed address', () => {
+    const html = `<img src="${SIGNED}/other.png"><img src="${SIGNED}/7-${ID}.png?jwt=a&amp;v=1">`;
+    expect(
+      addresses(`![](${GITHUB}/user-attachments/assets/${ID})`, html),
+    ).toEqual([`${SIGNED}/7-${ID}.png?jwt=a&v=1`]);
+  });
+
+  test('that GitHub moved are matched by their place', () => {
+    const html = `<img class="emoji" src="${GITHUB}/e.png"><img src="${SIGNED}/b.png">`;
+    expect(addresses('![](../blob/main/a.png)', html)).toEqual([
+      `${SIGNED}/b.png`,
+    ]);
+  });
+
+  test('that GitHub serves need no rendering', () => {
+    const url = 'https://raw.githubusercontent.com/orbit/app/main/a.png';
+    expect(addresses(`![](${url})`)).toEqual([url]);
+  });
+
+  test.each([
+    'https://example.test/a.png',
+    '//example.test/a.png',
+    'https://githubusercontent.com.example.test/a.png',
+    'https://github.com@example.test/a.png',
+    'http://raw.githubusercontent.com/a.png',
+    'file:///a.png',
+  ])('at %s are never requested directly', url => {
+    const tag = `<img src="${url}">`;
+    expect(addresses(tag)).toEqual([undefined]);
+    expect(addresses(tag, tag)).toEqual([undefined]);
+  });
+});

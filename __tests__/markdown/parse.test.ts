@@ -1,0 +1,144 @@
+import fc from 'fast-check';
+import {highlight} from '../../src/domain/markdown/highlight';
+import {textOf} from '../../src/domain/markdown/nodes';
+import {takePortion} from '../../src/domain/markdown/portion';
+import {all, flatten, read, shownText} from './reading';
+
+test('a template comment is hidden in prose and shown in a fence', () => {
+  const body = '<!-- say what broke -->\nLamp flickers';
+  expect(shownText(body)).toBe('Lamp flickers');
+  expect(shownText('```\n' + body + '\n```')).toBe(body);
+});
+
+test('details start closed and hold Markdown', () => {
+  const body = '<details><summary>Log</summary>\n\n**Dim**\n\n</details>';
+  expect(read(body)).toMatchObject([
+    {
+      summary: 'Log',
+      startsOpen: false,
+      body: [{children: [{content: 'Dim', marks: {bold: true}}]}],
+    },
+  ]);
+});
+
+test('an alert loses its marker', () => {
+  const body = '> [!WARNING]\n> The kiln is hot';
+  expect(read(body)).toMatchObject([{type: 'quote', alert: 'warning'}]);
+  expect(shownText(body)).toBe('The kiln is hot');
+});
+
+test.each([
+  `"quoted" -- it's (c) 1/2... :) +-`,
+  'costs $5 or $10',
+  'matches ^[a-z]+ at 10:30:15',
+  ':constructor: and :no_such_emoji:',
+  'a <script>alert(1)</script> and a <textarea> here',
+  'one\ntwo',
+])('%j is shown as written', body => {
+  expect(shownText(body)).toBe(body);
+});
+
+test.each([
+  [':tada: :+1: `:tada:`', '🎉 👍 :tada:'],
+  ['H<sub>2</sub>O, x<sup>2</sup>', 'H₂O, x²'],
+  ['a<br>b &amp; <blink>c</blink>', 'a\nb & c'],
+  ['one\r\ntwo\r\n\r\n<p>\n  three\n  four\n</p>', 'one\ntwo\nthree four'],
+  ['Hot[^k] kiln[^k]\n\n[^k]: Very.', 'Hot¹ kiln¹\n\nVery.'],
+])('%j reads as %j', (body, text) => {
+  expect(shownText(body)).toBe(text);
+});
+
+test('marks add up through Markdown and HTML', () => {
+  const marks = all('span', '~~*<kbd>Esc</kbd>*~~').map(span => span.marks);
+  expect(marks).toEqual([{struck: true, italic: true, code: true, bold: true}]);
+});
+
+test('a numbered list counts from its first number', () => {
+  expect(all('entry', '9. a\n1. b').map(e => e.marker)).toEqual(['9.', '10.']);
+});
+
+test('diagrams and formulas keep their source', () => {
+  expect(read('```mermaid\nA-->B\n```\n$$\na_1 * b_1\n$$')).toMatchObject([
+    {language: 'mermaid', content: 'A-->B'},
+    {language: 'math', content: 'a_1 * b_1'},
+  ]);
+  expect(all('span', '$a*b*c<d$')).toMatchObject([
+    {content: '$a*b*c<d$', marks: {math: true}},
+  ]);
+});
+
+test('a table keeps its alignment, and its columns line up', () => {
+  const body = '| Part | n |\n|---|--:|\n| A long part name | 7 |';
+  const [head, row] = all('row', body).map(r => r.children.map(c => c.width));
+  expect(head).toEqual(row);
+  expect(row[0]).toBeGreaterThan(row[1]);
+  expect(all('paragraph', body).at(-1).align).toBe('right');
+});
+
+test('cells stay in their columns beside cells that span', () => {
+  const [top, middle, bottom] = all(
+    'row',
+    '<table><tr><td rowspan=2>a<td>b<tr><td>c<tr><td colspan=2>d</table>',
+  ).map(row => row.children);
+  expect(middle.map(textOf)).toEqual(['', 'c']);
+  expect(bottom[0].width).toBe(top[0].width + top[1].width);
+});
+
+test('highlighting colours code and changes none of it', () => {
+  const code = 'const tag = "<b>&amp;"; // why';
+  const runs = highlight(code, 'js');
+  expect(runs.map(run => run.text).join('')).toBe(code);
+  expect(runs).toContainEqual({text: 'const', role: 'keyword'});
+  expect(highlight(code, 'klingon')).toEqual([{text: code}]);
+});
+
+describe('a huge body', () => {
+  const depthOf = nodes =>
+    Math.max(0, ...nodes.map(n => 1 + depthOf(n.body ?? n.children)));
+  const stairs = Array.from({length: 100}, (_, n) => '  '.repeat(n) + '- a');
+
+  test.each([
+    ['quotes', '> '.repeat(100) + 'core'],
+    ['lists', stairs.join('\n') + ' core'],
+    ['HTML', '<blockquote>'.repeat(100) + 'core'],
+    ['endless HTML', '<b>'.repeat(20_000) + 'core'],
+  ])('of nested %s stays shallow and loses no text', (_, body) => {
+    const source = `${body}\n\nafter`;
+    expect(depthOf(read(source))).toBeLessThan(40);
+    expect(shownText(source)).toMatch(/core\s+after$/);
+  });
+
+  test.each([
+    ['list', '- a\n'.repeat(16_000)],
+    ['paragraph', '**a** b '.repeat(8_000)],
+    ['word', 'a'.repeat(65_536)],
+    ['fence', '```\n' + 'line\n'.repeat(13_000)],
+    ['table', 'a|b\n-|-\n' + 'c|d\n'.repeat(16_000)],
+  ])('that is one %s comes in portions that add up', (_, body) => {
+    const blocks = read(body);
+    const first = takePortion(blocks, 500);
+    expect(first.hasMore).toBe(true);
+    expect(flatten(first.blocks).length).toBeLessThan(520);
+    expect(textOf(blocks[0]).startsWith(textOf(first.blocks[0]))).toBe(true);
+    const whole = takePortion(blocks, 1e6);
+    expect(whole.hasMore).toBe(false);
+    expect(whole.blocks[0]).toBe(blocks[0]);
+  });
+});
+
+test('any mix of syntax is read, and gives each node its own key', () => {
+  const piece = fc.constantFrom(
+    ...'- |> |\n|\r\n|[ ] |**|`|```|$|$$|[^a]|: |#1|@a|%|\\|//|[|](|)|\0'.split(
+      '|',
+    ),
+    ...'table tr td details summary ul li pre br'.split(' ').map(t => `<${t}>`),
+    ...['<a href="', '<img src="', '">', '</td>', '<!--', 'http://', 'x'],
+  );
+  fc.assert(
+    fc.property(fc.array(piece, {maxLength: 40, size: 'max'}), pieces => {
+      const keys = flatten(read(pieces.join(''))).map(node => node.key);
+      expect(new Set(keys).size).toBe(keys.length);
+    }),
+    {seed: 7, numRuns: 1000},
+  );
+});

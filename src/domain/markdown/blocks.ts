@@ -1,0 +1,154 @@
+import {Flow, type Inherited} from './flow';
+import {findElements, rawTextOf, type Element, type HtmlNode} from './html';
+import {inherit} from './inheritance';
+import {resolveLink} from './links';
+import {ALERT_KINDS} from './nodes';
+import type {Block, ListEntry, Origin, Picture, Task} from './nodes';
+import {readProse, withEmoji} from './prose';
+import {readTable} from './tables';
+
+/** Tags that start a new paragraph and draw nothing of their own. */
+const PARAGRAPH_TAG =
+  /^(?:p|div|h[1-6]|section|center|figure|figcaption|d[ltd]|li|tr|summary)$/;
+
+const BULLETS = ['•', '◦', '▪'];
+
+const pixels = (written = '') =>
+  /^\d+(?:px)?$/.test(written) ? parseInt(written, 10) || undefined : undefined;
+
+const isBlank = (node: HtmlNode) => typeof node === 'string' && !node.trim();
+
+const hasTag = (node: HtmlNode, tag: string): node is Element =>
+  typeof node !== 'string' && node.tag === tag;
+
+/**
+ * Turns HTML into the few blocks that the app draws. Like GitHub's sanitizer,
+ * it drops every other tag and attribute and keeps the text.
+ */
+export function toBlocks(
+  html: HtmlNode[],
+  origin: Origin,
+  taskOf: (entry: Element) => Task | undefined,
+): Block[] {
+  let keys = 0;
+  let pictures = 0;
+  const nextKey = () => String(keys++);
+  const leaf = () => ({key: nextKey(), children: []});
+
+  function readAll(nodes: HtmlNode[], inherited: Inherited): Block[] {
+    const flow = new Flow(nextKey);
+    nodes.forEach(node => pour(node, inherited, flow));
+    flow.endParagraph();
+    return flow.blocks;
+  }
+
+  function pour(node: HtmlNode, outer: Inherited, flow: Flow) {
+    if (typeof node === 'string') {
+      const text = node.replace(/[ \t\r\n]+/g, ' ');
+      readProse(text, outer.marks, origin).forEach(r => flow.addText(r, outer));
+      return;
+    }
+    const inherited = inherit(node, outer, origin);
+    const block = readBlock(node, inherited);
+    if (block) {
+      flow.addBlock(block);
+    } else if (node.tag === 'br') {
+      flow.addLineBreak(inherited);
+    } else if (node.tag === 'img') {
+      flow.addPicture(readPicture(node, outer), outer);
+    } else if (node.tag === 'video') {
+      const link = resolveLink(node.attributes.src, origin);
+      flow.addText({content: 'Video', marks: {link}}, inherited);
+      node.children.forEach(child => pour(child, inherited, flow));
+    } else if (PARAGRAPH_TAG.test(node.tag)) {
+      flow.endParagraph();
+      node.children.forEach(child => pour(child, inherited, flow));
+      flow.endParagraph();
+    } else {
+      node.children.forEach(child => pour(child, inherited, flow));
+    }
+  }
+
+  function readBlock(node: Element, inherited: Inherited): Block | undefined {
+    switch (node.tag) {
+      case 'hr':
+        return {type: 'divider', ...leaf()};
+      case 'pre':
+        return readCode(node);
+      case 'ul':
+      case 'ol':
+        return readList(node, inherited);
+      case 'details':
+        return readDetails(node, inherited);
+      case 'table':
+        return readTable(node, cell => readAll([cell], inherited), nextKey);
+      case 'blockquote':
+      case 'div':
+        return readQuote(node, inherited);
+    }
+  }
+
+  function readQuote(node: Element, inherited: Inherited): Block | undefined {
+    const alert = ALERT_KINDS.find(kind =>
+      node.attributes.class?.endsWith(`markdown-alert-${kind}`),
+    );
+    if (alert || node.tag === 'blockquote') {
+      const children = readAll(node.children, inherited);
+      return {type: 'quote', key: nextKey(), children, alert};
+    }
+  }
+
+  function readCode(pre: Element): Block {
+    const [code] = findElements(pre.children, 'code');
+    const language = code?.attributes.class ?? pre.attributes.lang ?? '';
+    return {
+      type: 'code',
+      ...leaf(),
+      content: rawTextOf(pre).replace(/^\n|\n$/g, ''),
+      language: language.replace('language-', '').toLowerCase(),
+    };
+  }
+
+  function readList(list: Element, inherited: Inherited): Block {
+    const start = parseInt(list.attributes.start ?? '1', 10) || 0;
+    const bullet = BULLETS[inherited.listDepth - 1] ?? '▪';
+    const children = list.children
+      .filter(node => !isBlank(node))
+      .map((node, index): ListEntry => ({
+        type: 'entry',
+        key: nextKey(),
+        marker: list.tag === 'ol' ? `${start + index}.` : bullet,
+        task: hasTag(node, 'li') ? taskOf(node) : undefined,
+        children: readAll([node], inherited),
+      }));
+    return {type: 'list', key: nextKey(), children};
+  }
+
+  function readDetails(details: Element, inherited: Inherited): Block {
+    const summary = details.children.find(node => hasTag(node, 'summary'));
+    const title = summary && rawTextOf(summary).replace(/\s+/g, ' ').trim();
+    const rest = details.children.filter(node => node !== summary);
+    return {
+      type: 'details',
+      ...leaf(),
+      summary: withEmoji(title || 'Details'),
+      startsOpen: 'open' in details.attributes,
+      body: readAll(rest, inherited),
+    };
+  }
+
+  function readPicture({attributes}: Element, {marks}: Inherited): Picture {
+    return {
+      type: 'picture',
+      ...leaf(),
+      source: resolveLink(attributes.src, origin),
+      position: pictures++,
+      alt: attributes.alt?.trim() || 'Image',
+      width: pixels(attributes.width),
+      height: pixels(attributes.height),
+      link: marks.link,
+    };
+  }
+
+  return readAll(html, {marks: {}, listDepth: 0});
+}

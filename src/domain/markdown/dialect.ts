@@ -1,0 +1,51 @@
+import {alert} from '@mdit/plugin-alert';
+import {footnote} from '@mdit/plugin-footnote';
+import {tex} from '@mdit/plugin-tex';
+import MarkdownIt, {type StateBlock} from 'markdown-it';
+
+/** Eight lists or sixteen quotes. Any deeper leaves no room for text. */
+const MAX_LEVEL = 16;
+
+/** Reads deeper lines as plain paragraphs, where markdown-it would drop them. */
+function flattenDeepLine(state: StateBlock, line: number): boolean {
+  if (state.level <= MAX_LEVEL) {
+    return false;
+  }
+  state.line = line + 1;
+  state.push('paragraph_open', 'p', 1);
+  Object.assign(state.push('inline', '', 0), {
+    content: state.getLines(line, line + 1, 0, false).trim(),
+    map: [line, line + 1],
+    children: [],
+  });
+  state.push('paragraph_close', 'p', -1);
+  return true;
+}
+
+function mathAsSource(formula: string, isBlock: boolean): string {
+  const source = markdownIt.utils.escapeHtml(formula);
+  return isBlock
+    ? `<pre><code class="language-math">${source}</code></pre>`
+    : `<code class="language-math">$${source}$</code>`;
+}
+
+/** Markdown as GitHub reads it in issues and comments. */
+export const markdownIt = new MarkdownIt({
+  html: true,
+  breaks: true,
+  linkify: true,
+});
+
+markdownIt
+  .use(alert, {titleRenderer: () => ''})
+  .use(tex, {render: mathAsSource})
+  .use(footnote)
+  // GitHub has no ^[inline notes], and they would swallow patterns like ^[a-z].
+  .disable('footnoteInline');
+markdownIt.linkify.add('//', null);
+markdownIt.block.ruler.before('table', 'deep_line', flattenDeepLine);
+markdownIt.renderer.rules.footnote_anchor = () => '';
+markdownIt.renderer.rules.footnote_ref = (tokens, index) =>
+  `<sup>${Number(tokens[index]?.meta?.id) + 1}</sup>`;
+// Every address passes resolveLink later, which keeps the text of a refused one.
+markdownIt.validateLink = () => true;

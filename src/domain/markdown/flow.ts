@@ -1,0 +1,77 @@
+import type {Alignment, Block, Marks, Picture, Span} from './nodes';
+import type {Run} from './prose';
+
+/** What an element passes down to everything inside it. */
+export interface Inherited {
+  marks: Marks;
+  listDepth: number;
+  headingLevel?: number;
+  align?: Alignment;
+}
+
+/** Gathers loose text and images into blocks, collapsing spaces as HTML does. */
+export class Flow {
+  readonly blocks: Block[] = [];
+  private spans: Span[] = [];
+  private pictures: Picture[] = [];
+  private readonly nextKey: () => string;
+
+  constructor(nextKey: () => string) {
+    this.nextKey = nextKey;
+  }
+
+  addText({content, marks}: Run, {headingLevel, align}: Inherited) {
+    const previous = this.spans.at(-1);
+    const followsGap = !previous || /[ \n]/.test(previous.content.slice(-1));
+    const text = followsGap ? content.replace(/^ /, '') : content;
+    if (!text) {
+      return;
+    }
+    if (!previous) {
+      this.pictures = [];
+      this.blocks.push({
+        type: 'paragraph',
+        key: this.nextKey(),
+        children: this.spans,
+        headingLevel,
+        align,
+      });
+    }
+    const key = this.nextKey();
+    this.spans.push({type: 'span', key, children: [], content: text, marks});
+  }
+
+  addLineBreak(inherited: Inherited) {
+    const previous = this.spans.at(-1);
+    if (!previous) {
+      this.endParagraph();
+    } else if (previous.marks === inherited.marks) {
+      previous.content += '\n';
+    } else {
+      this.addText({content: '\n', marks: inherited.marks}, inherited);
+    }
+  }
+
+  addPicture(picture: Picture, {align}: Inherited) {
+    if (this.pictures.length === 0) {
+      this.endParagraph();
+      const key = this.nextKey();
+      this.blocks.push({type: 'gallery', key, children: this.pictures, align});
+    }
+    this.pictures.push(picture);
+  }
+
+  addBlock(block: Block) {
+    this.endParagraph();
+    this.blocks.push(block);
+  }
+
+  endParagraph() {
+    const last = this.spans.at(-1);
+    if (last) {
+      last.content = last.content.trimEnd();
+    }
+    this.spans = [];
+    this.pictures = [];
+  }
+}

@@ -1,0 +1,55 @@
+import {Parser} from 'htmlparser2';
+
+export interface Element {
+  tag: string;
+  attributes: Partial<Record<string, string>>;
+  children: HtmlNode[];
+}
+export type HtmlNode = Element | string;
+
+/** Deeper elements are laid side by side, which bounds every later recursion. */
+const MAX_DEPTH = 32;
+/** The parser's time grows with the square of the depth, so it stops here. */
+const HOPELESS_DEPTH = 500;
+
+/** Gives nothing for HTML that is nested too deeply to be read in good time. */
+export function parseHtml(html: string): HtmlNode[] | undefined {
+  const top: HtmlNode[] = [];
+  const open: Element[] = [];
+  const siblings = () =>
+    open[Math.min(open.length, MAX_DEPTH) - 1]?.children ?? top;
+  const parser = new Parser({
+    onopentag(tag, attributes) {
+      const element = {tag, attributes, children: []};
+      siblings().push(element);
+      if (open.push(element) > HOPELESS_DEPTH) {
+        parser.pause();
+      }
+    },
+    onclosetag: () => open.pop(),
+    ontext(text) {
+      // Text arrives in pieces, split at each entity.
+      const nodes = siblings();
+      nodes.push(typeof nodes.at(-1) === 'string' ? nodes.pop() + text : text);
+    },
+  });
+  parser.end(html);
+  return open.length > HOPELESS_DEPTH ? undefined : top;
+}
+
+export const rawTextOf = (node: HtmlNode): string =>
+  typeof node === 'string'
+    ? node
+    : node.tag === 'br'
+      ? '\n'
+      : node.children.map(rawTextOf).join('');
+
+/** The outermost elements with one of these tags, in order. */
+export const findElements = (nodes: HtmlNode[], ...tags: string[]): Element[] =>
+  nodes.flatMap(node =>
+    typeof node === 'string'
+      ? []
+      : tags.includes(node.tag)
+        ? node
+        : findElements(node.children, ...tags),
+  );

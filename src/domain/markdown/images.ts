@@ -1,0 +1,67 @@
+import {parseWebAddress} from '../address';
+import {findElements, parseHtml} from './html';
+import type {Picture} from './nodes';
+
+/** An image in GitHub's own rendering of a body. */
+export interface RenderedImage {
+  address: string;
+  /** The written address, where GitHub put its proxy in front of it. */
+  proxied?: string;
+}
+
+export function readRenderedImages(bodyHTML = ''): RenderedImage[] {
+  const nodes = bodyHTML.includes('<img') ? parseHtml(bodyHTML) : undefined;
+  return findElements(nodes ?? [], 'img')
+    .filter(({attributes}) => attributes.class !== 'emoji')
+    .map(({attributes}) => ({
+      address: attributes.src ?? '',
+      proxied: attributes['data-canonical-src'],
+    }));
+}
+
+function isServedByGitHub(url: string, githubUrl: string): boolean {
+  const address = parseWebAddress(url);
+  const github = parseWebAddress(githubUrl);
+  if (!address || !github) {
+    return false;
+  }
+  const domain =
+    github.host === 'github.com' ? 'githubusercontent.com' : github.host;
+  return (
+    address.origin === github.origin ||
+    (address.scheme === 'https' && address.host.endsWith(`.${domain}`))
+  );
+}
+
+const ATTACHMENT_ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/i;
+
+/**
+ * The address to load an image from, if there is one that tells no third party
+ * who is reading: GitHub's proxied or signed one, or one that GitHub serves.
+ */
+export function imageAddress(
+  {source, position}: Pick<Picture, 'source' | 'position'>,
+  rendered: RenderedImage[],
+  githubUrl: string,
+): string | undefined {
+  if (!source) {
+    return undefined;
+  }
+  const written = source.url;
+  const proxy = rendered.find(({proxied}) => proxied === written);
+  if (proxy && parseWebAddress(proxy.address)) {
+    return proxy.address;
+  }
+  const id = ATTACHMENT_ID.exec(written)?.[0];
+  const same = rendered.find(({address}) =>
+    id ? address.includes(id) : address === written,
+  );
+  const counterpart = same ?? rendered[position];
+  const isOfAnotherImage =
+    counterpart?.proxied &&
+    parseWebAddress(counterpart.proxied)?.path !==
+      parseWebAddress(written)?.path;
+  return [isOfAnotherImage ? undefined : counterpart?.address, written].find(
+    address => address && isServedByGitHub(address, githubUrl),
+  );
+}

@@ -1,0 +1,59 @@
+import {canHighlight} from './highlight';
+import type {Block, Code, MarkdownNode, Span} from './nodes';
+
+/** How much text takes about as long to draw as one node does. */
+const charactersPerUnit = (node: Span | Code) =>
+  node.type === 'code' && canHighlight(node.content, node.language) ? 20 : 40;
+
+/** Text shorter than this is never cut in the middle. */
+const MIN_CUT = 2_000;
+
+export interface Portion {
+  blocks: Block[];
+  hasMore: boolean;
+}
+
+/**
+ * The start of a body, as far as `budget` nodes or their worth in text.
+ * Nodes that fit whole stay the same objects, so they are not drawn again.
+ */
+export function takePortion(blocks: Block[], budget: number): Portion {
+  let left = budget;
+  let hasMore = false;
+
+  function takeAll<Node extends MarkdownNode>(nodes: Node[]): Node[] {
+    const taken: Node[] = [];
+    for (const node of nodes) {
+      // A started list entry or table row is worth a small overdraft.
+      const floor = node.type === 'cell' || taken.length === 0 ? -100 : 0;
+      if (hasMore || left <= floor) {
+        hasMore = true;
+        break;
+      }
+      taken.push(take(node));
+    }
+    return taken;
+  }
+
+  function take<Node extends MarkdownNode>(node: Node): Node {
+    left--;
+    if (node.type === 'span' || node.type === 'code') {
+      const rate = charactersPerUnit(node);
+      const content = node.content.slice(0, Math.max(left * rate, MIN_CUT));
+      left -= content.length / rate;
+      hasMore = content.length < node.content.length;
+      return hasMore
+        ? {...node, content: content.replace(/[\ud800-\udbff]$/, '')}
+        : node;
+    }
+    const children = takeAll<MarkdownNode>(node.children);
+    if (node.type === 'details' && node.startsOpen) {
+      // It takes portions of its own, which count here but cut nothing here.
+      takeAll(node.body);
+      hasMore = false;
+    }
+    return hasMore ? {...node, children} : node;
+  }
+
+  return {blocks: takeAll(blocks), hasMore};
+}

@@ -1,0 +1,91 @@
+import {findElements, type Element} from './html';
+import {textOf, type Block, type Table} from './nodes';
+
+// Native layout has no tables, so columns are sized from their text, in points.
+const CHARACTER_WIDTH = 9;
+const CELL_PADDING = 24;
+const MIN_WIDTH = 48;
+const MAX_WIDTH = 260;
+const PICTURE_WIDTH = 140;
+const MAX_COLUMN_SPAN = 50;
+
+function widthOf(block: Block): number {
+  if (block.type === 'gallery') {
+    return PICTURE_WIDTH;
+  }
+  if (block.type !== 'paragraph') {
+    return MAX_WIDTH;
+  }
+  const longestLine = textOf(block)
+    .split('\n')
+    .reduce((longest, line) => Math.max(longest, line.length), 0);
+  return Math.min(longestLine * CHARACTER_WIDTH + CELL_PADDING, MAX_WIDTH);
+}
+
+const spanOf = (written = '') => Math.max(parseInt(written, 10) || 1, 1);
+
+const sum = (numbers: number[]) => numbers.reduce((a, b) => a + b, 0);
+
+interface Slot {
+  /** Missing below a cell that spans several rows. */
+  cell?: Element;
+  column: number;
+  span: number;
+}
+
+function placeCells(table: Element): Slot[][] {
+  const coveredUntilRow: number[] = [];
+  return findElements(table.children, 'tr').map((row, rowIndex) => {
+    const slots: Slot[] = [];
+    let column = 0;
+    for (const cell of findElements(row.children, 'td', 'th')) {
+      const start = column;
+      while ((coveredUntilRow[column] ?? 0) > rowIndex) {
+        column++;
+      }
+      if (column > start) {
+        slots.push({column: start, span: column - start});
+      }
+      const span = Math.min(spanOf(cell.attributes.colspan), MAX_COLUMN_SPAN);
+      slots.push({cell, column, span});
+      for (const end = column + span; column < end; column++) {
+        coveredUntilRow[column] = rowIndex + spanOf(cell.attributes.rowspan);
+      }
+    }
+    return slots;
+  });
+}
+
+export function readTable(
+  table: Element,
+  readCell: (cell: Element) => Block[],
+  nextKey: () => string,
+): Table {
+  const widths: number[] = [];
+  const rows = placeCells(table).map(slots =>
+    slots.map(({cell, column, span}) => {
+      const children = cell ? readCell(cell) : [];
+      const wanted = children.reduce((w, b) => Math.max(w, widthOf(b)), 0);
+      for (let index = column; index < column + span; index++) {
+        widths[index] = Math.max(widths[index] ?? MIN_WIDTH, wanted / span);
+      }
+      return {children, column, span, isHeader: cell?.tag === 'th'};
+    }),
+  );
+  return {
+    type: 'table',
+    key: nextKey(),
+    width: sum(widths),
+    children: rows.map(cells => ({
+      type: 'row',
+      key: nextKey(),
+      children: cells.map(({children, column, span, isHeader}) => ({
+        type: 'cell',
+        key: nextKey(),
+        width: sum(widths.slice(column, column + span)),
+        children,
+        isHeader,
+      })),
+    })),
+  };
+}
