@@ -6,13 +6,23 @@ import {palettes, type Scheme} from './tokens';
 
 extend([a11y, mix]);
 
-const READABLE_CONTRAST = 4.6;
+const READABLE_CONTRAST = 5;
+const VISIBLE_CONTRAST = 3;
 const TINT_STRENGTH = 0.16;
 const LIGHTNESS_STEP = 0.03;
 
 export interface Tint {
   background: string;
   text: string;
+}
+
+function shiftedUntil(contrast: number, color: string, ground: string): string {
+  const step = colord(ground).isDark() ? LIGHTNESS_STEP : -LIGHTNESS_STEP;
+  let shifted = colord(color);
+  while (shifted.contrast(ground) < contrast) {
+    shifted = shifted.lighten(step);
+  }
+  return shifted.toHex();
 }
 
 const knownTints = new Map<string, Tint>();
@@ -22,14 +32,13 @@ export function tintOf(color: string, scheme: Scheme): Tint {
   const key = scheme + color;
   let tint = knownTints.get(key);
   if (!tint) {
-    const background = colord(palettes[scheme].card)
-      .mix(color, TINT_STRENGTH)
-      .toHex();
-    let text = colord(color);
-    while (text.contrast(background) < READABLE_CONTRAST) {
-      text = text.lighten(scheme === 'dark' ? LIGHTNESS_STEP : -LIGHTNESS_STEP);
-    }
-    tint = {background, text: text.toHex()};
+    const {card} = palettes[scheme];
+    const visible = shiftedUntil(VISIBLE_CONTRAST, color, card);
+    const background = colord(card).mix(visible, TINT_STRENGTH).toHex();
+    tint = {
+      background,
+      text: shiftedUntil(READABLE_CONTRAST, color, background),
+    };
     knownTints.set(key, tint);
   }
   return tint;

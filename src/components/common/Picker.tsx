@@ -1,6 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {FlatList, View} from 'react-native';
 import type {Failure} from '../../domain/failure';
+import {fold} from '../../domain/text';
 import {Button} from './Button';
 import {CardSlice} from './Card';
 import {Spinner} from './Icon';
@@ -35,9 +36,9 @@ export interface PickerProps {
 }
 
 function matching(options: readonly PickerOption[], query: string) {
-  const wanted = query.trim().toLowerCase();
+  const wanted = fold(query.trim());
   return options.filter(({label, detail = ''}) =>
-    `${label} ${detail}`.toLowerCase().includes(wanted),
+    fold(`${label} ${detail}`).includes(wanted),
   );
 }
 

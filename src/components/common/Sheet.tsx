@@ -73,7 +73,7 @@ function SheetLayer({
           tabIndex={-1}
           testID="scrim"
           onPress={() => onClose()}
-          className="flex-1 bg-scrim/70"
+          className="flex-1 bg-scrim/50 dark:bg-scrim/70"
         />
       </Animated.View>
       <View
