@@ -1,0 +1,58 @@
+import {clipboard} from '../../src/native/clipboard';
+import {connectivity} from '../../src/native/connectivity';
+import {createDatabase} from '../../src/native/database';
+import {keyValueStore} from '../../src/native/keyValueStore';
+import {lifecycle} from '../../src/native/lifecycle';
+import type {Addresses, Services} from '../../src/native/services';
+import {createFakeBilling} from '../billing/fakeBilling';
+import {DateInput} from './DateInput';
+
+const SECRET_KEY = 'laneway-keychain';
+
+const secureStore: Services['secureStore'] = {
+  read: async () => localStorage.getItem(SECRET_KEY),
+  write: async secret => localStorage.setItem(SECRET_KEY, secret),
+  clear: async () => localStorage.removeItem(SECRET_KEY),
+};
+
+// The library's web build cannot delete its file.
+const database = createDatabase(async connection => {
+  const {rows} = await connection.execute(
+    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
+  );
+  for (const {name} of rows) {
+    await connection.execute(`DROP TABLE "${name}"`);
+  }
+  await connection.execute('PRAGMA user_version = 0');
+  await connection.closeAsync();
+});
+
+const browser: Services['browser'] = {
+  async open(url) {
+    window.open(url, '_blank', 'noopener,noreferrer');
+  },
+  // A tab that cannot reach this page cannot be closed from it either.
+  close() {},
+};
+
+const sharing: Services['sharing'] = {
+  share: async link =>
+    'share' in navigator ? navigator.share(link) : clipboard.copy(link.url),
+};
+
+export const browserServices = (addresses: Addresses): Services => ({
+  addresses,
+  secureStore,
+  database,
+  keyValueStore,
+  connectivity,
+  lifecycle,
+  clipboard,
+  browser,
+  sharing,
+  DatePicker: DateInput,
+  billing: createFakeBilling(
+    keyValueStore,
+    new URLSearchParams(location.search).get('store'),
+  ),
+});

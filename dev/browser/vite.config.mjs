@@ -1,0 +1,86 @@
+import path from 'node:path';
+import {transformAsync} from '@babel/core';
+import tailwind from 'tailwindcss';
+import {defineConfig} from 'vite';
+
+const inProject = name => path.join(import.meta.dirname, '../..', name);
+
+// Libraries ship their web builds as `.web.js` files, and some ship JSX in `.js`.
+const extensions = ['.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+const moduleTypes = {'.js': 'jsx'};
+
+const SYNTAXES = {
+  '.js': ['jsx'],
+  '.ts': ['typescript'],
+  '.tsx': ['typescript', 'jsx'],
+};
+const ANIMATION_LIBRARY = /react-native-(reanimated|worklets|gesture-handler)/;
+const WORKLET = /['"]worklet['"]|useAnimated|useDerivedValue/;
+
+const hasWorklets = (filename, code) =>
+  filename.includes('/node_modules/')
+    ? ANIMATION_LIBRARY.test(path.dirname(filename)) && WORKLET.test(code)
+    : ANIMATION_LIBRARY.test(code) || WORKLET.test(code);
+
+/** Worklets need their Babel plug-in, and Vite runs no Babel of its own. */
+const worklets = {
+  name: 'worklets',
+  async transform(source, id) {
+    const [filename] = id.split('?');
+    if (!SYNTAXES[path.extname(filename)] || !hasWorklets(filename, source)) {
+      return null;
+    }
+    const {code, map} = await transformAsync(source, {
+      filename,
+      babelrc: false,
+      configFile: false,
+      sourceMaps: true,
+      parserOpts: {plugins: SYNTAXES[path.extname(filename)]},
+      plugins: [['react-native-worklets/plugin', {omitNativeOnlyData: true}]],
+    });
+    return {code, map};
+  },
+};
+
+/** op-sqlite imports its WebAssembly file as Metro would: for its address. */
+const wasmAddress = {
+  name: 'wasm-address',
+  enforce: 'pre',
+  transform: (code, id) =>
+    id.includes('opsqlite-web-wasm-asset')
+      ? code.replaceAll('/sqlite3.wasm"', '/sqlite3.wasm?url"')
+      : null,
+};
+
+export default defineConfig(({mode}) => ({
+  root: import.meta.dirname,
+  envDir: false,
+  logLevel: 'warn',
+  clearScreen: false,
+  plugins: [worklets],
+  define: {global: 'globalThis', __DEV__: String(mode !== 'production')},
+  resolve: {
+    extensions,
+    alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
+  },
+  oxc: {jsx: {runtime: 'automatic', importSource: 'nativewind'}},
+  css: {postcss: {plugins: [tailwind(inProject('tailwind.config.js'))]}},
+  worker: {format: 'es', plugins: () => [wasmAddress]},
+  optimizeDeps: {
+    // Whatever the scan misses would reload the page on the first visit.
+    include: ['nativewind/jsx-dev-runtime'],
+    exclude: ['@op-engineering/op-sqlite', '@sqlite.org/sqlite-wasm'],
+    rolldownOptions: {resolve: {extensions}, moduleTypes, plugins: [worklets]},
+  },
+  build: {
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: Infinity,
+    rolldownOptions: {
+      moduleTypes,
+      checks: {pluginTimings: false},
+      onLog: (level, log, report) =>
+        log.code === 'MODULE_LEVEL_DIRECTIVE' || report(level, log),
+    },
+  },
+}));
