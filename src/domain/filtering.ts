@@ -1,0 +1,125 @@
+import {iterationFieldOf} from './calendar';
+import {isClosed, type ContentKind} from './content';
+import {statusFieldOf, type Entry} from './project';
+import {compile, type Answers, type Compiled} from './query/compile';
+import {allOf, anyOf, parseQuery, type Condition} from './query/parse';
+import {both, never, type QueryContext} from './query/subject';
+import type {Term} from './query/tokens';
+import {CRITERIA, type Choice, type Criterion, type Filter} from './view';
+
+const term = (qualifier: string, text: string): Term => ({
+  kind: 'term',
+  qualifier,
+  values: [{text}],
+});
+
+const TYPE_CONDITIONS: Record<ContentKind, Condition> = {
+  issue: term('is', 'issue'),
+  pull_request: term('is', 'pr'),
+  // `is:draft` takes in draft pull requests, which the sheet's Draft doesn't.
+  draft: allOf([term('is', 'draft'), {...term('is', 'pr'), isNegated: true}]),
+};
+
+const builtIn = () => undefined;
+
+export const CRITERION_FIELDS: Record<Criterion, Required<Term>['fieldOf']> = {
+  status: statusFieldOf,
+  iteration: iterationFieldOf,
+  assignee: builtIn,
+  label: builtIn,
+  milestone: builtIn,
+};
+
+function choiceCondition(criterion: Criterion, choice: Choice): Condition {
+  const {id, name, keyword} = choice;
+  if (keyword === 'none') {
+    return term('no', criterion);
+  }
+  return {
+    kind: 'term',
+    qualifier: criterion,
+    fieldOf: CRITERION_FIELDS[criterion],
+    values: [
+      keyword ? {text: `@${keyword}`} : {text: name, id, isLiteral: true},
+    ],
+  };
+}
+
+const sheetCondition = (filter: Filter): Condition =>
+  allOf([
+    anyOf(filter.types.map(type => TYPE_CONDITIONS[type])),
+    anyOf(filter.states.map(state => term('is', state))),
+    ...CRITERIA.map(criterion =>
+      anyOf(filter[criterion].map(it => choiceCondition(criterion, it))),
+    ),
+  ]);
+
+export interface FilterContext extends QueryContext {
+  /** The filter of the chosen view from GitHub, which applies as well. */
+  viewQuery?: string;
+  answers?: Answers;
+}
+
+export function compileFilter(
+  filter: Filter,
+  context: FilterContext,
+): Compiled {
+  const {viewQuery = '', answers} = context;
+  const compileQuery = (query: string, isFromGitHub: boolean): Compiled => {
+    const parsed = parseQuery(query);
+    if ('condition' in parsed) {
+      return compile(parsed.condition, context, {answers, isFromGitHub});
+    }
+    const problem = {title: 'This search is too big', detail: parsed.refusal};
+    return {
+      test: never,
+      problems: [problem],
+      questions: [],
+      wantsClosed: false,
+    };
+  };
+  const parts = [
+    compile(sheetCondition(filter), context),
+    compileQuery(viewQuery, true),
+    compileQuery(filter.query, false),
+  ];
+
+  const questions = [...new Set(parts.flatMap(part => part.questions))];
+  const problems = parts.flatMap(part => part.problems);
+  // Without GitHub's answer, any list would be a guess.
+  const tests = questions.every(question => answers?.[question])
+    ? parts.flatMap(({test}) => test ?? [])
+    : [never];
+  return {
+    test: tests.length > 0 ? tests.reduce(both) : undefined,
+    questions,
+    problems: [...new Map(problems.map(it => [it.title, it])).values()],
+    wantsClosed: parts.some(({wantsClosed}) => wantsClosed),
+  };
+}
+
+export interface Selection {
+  matches: readonly Entry[];
+  /** Items that match, but are left out by "Show closed items". */
+  hiddenClosedCount: number;
+}
+
+export function selectEntries(
+  entries: readonly Entry[],
+  {test, wantsClosed}: Compiled,
+  showClosed: boolean,
+): Selection {
+  const found = test ? entries.filter(test) : entries;
+  const matches =
+    showClosed || wantsClosed
+      ? found
+      : found.filter(({content}) => !content || !isClosed(content));
+  return {matches, hiddenClosedCount: found.length - matches.length};
+}
+
+/** How many values are picked in the Filter sheet. */
+export const criteriaCountOf = (filter: Filter): number =>
+  CRITERIA.reduce(
+    (count, criterion) => count + filter[criterion].length,
+    filter.types.length + filter.states.length,
+  );

@@ -1,0 +1,140 @@
+import {addDays, startOfDay, type Day} from '../calendar';
+import {isClosed, type Content} from '../content';
+import {oncePerRecord, oncePerText} from '../memo';
+import type {Entry} from '../project';
+import {lastUpdateOf} from '../sorting';
+import {fold, sortedByName} from '../text';
+import {readDay, readRange, TAKES_DAYS, type Span} from './ranges';
+import {qualifierOf, type Subject, type Test} from './subject';
+import {foldedTitle, wholeText} from './words';
+
+/** Whether any of a content's names, such as those of its labels, passes. */
+type AnyName = (content: Content, passes: (name: string) => boolean) => boolean;
+
+function named(anyName: AnyName): Subject {
+  const having =
+    (passes: (name: string) => boolean): Test =>
+    ({content}) =>
+      content !== undefined && anyName(content, passes);
+  return {
+    takes: 'a name',
+    isSet: having(() => true),
+    matching(value) {
+      const matches = wholeText(value);
+      return having(oncePerText(name => matches(fold(name).trim())));
+    },
+    offer: oncePerRecord((entries: readonly Entry[]) => {
+      const names = new Set<string>();
+      entries.forEach(
+        having(name => {
+          names.add(name);
+          return false;
+        }),
+      );
+      return sortedByName(names, name => name);
+    }),
+  };
+}
+
+const namedOnce = (nameOf: (content: Content) => string | undefined) =>
+  named((content, passes) => {
+    const name = nameOf(content);
+    return name !== undefined && passes(name);
+  });
+
+function oneOf(tests: Record<string, Test>): Subject {
+  const words = Object.keys(tests);
+  const byKey = new Map(words.map(word => [qualifierOf(word), tests[word]]));
+  const all = Object.values(tests);
+  return {
+    takes: `${words.slice(0, -1).join(', ')} or ${words.at(-1)}`,
+    isSet: entry => all.some(test => test(entry)),
+    matching: ({text}) => byKey.get(qualifierOf(text.replace('_', ' '))),
+    offer: () => words,
+  };
+}
+
+const logins = named(({assignees}, passes) =>
+  assignees.some(({login}) => passes(login)),
+);
+
+const assignee: Subject = {
+  ...logins,
+  offer: entries => ['@me', ...logins.offer(entries)],
+  matching(value, context) {
+    const isViewer = value.text.toLowerCase() === '@me';
+    const text = isViewer ? context.viewer : value.text.replace(/^@/, '');
+    return logins.matching({...value, text}, context);
+  },
+};
+
+/** Ends that compare rightly with stamps that have milliseconds or don't. */
+function stampsOf(day: Day | undefined): Span<string> | undefined {
+  if (!day) {
+    return undefined;
+  }
+  const lastSecond = new Date(startOfDay(addDays(day, 1)).getTime() - 1);
+  const toSeconds = (time: Date) => time.toISOString().slice(0, 19);
+  return [toSeconds(startOfDay(day)), `${toSeconds(lastSecond)}Z`];
+}
+
+const updated: Subject = {
+  takes: TAKES_DAYS,
+  isSet: () => true,
+  offer: () => ['@today', '>@today-1w', '<@today-30d'],
+  matching({text}, {today}) {
+    const covers = readRange(text, end => stampsOf(readDay(end, today)));
+    return covers && (entry => covers(lastUpdateOf(entry)));
+  },
+};
+
+const untouched: Subject = {
+  ...updated,
+  takes: 'a number of days, such as 5days',
+  offer: () => ['7days', '14days', '30days'],
+  matching({text}, context) {
+    const days = /^(\d+)(?:d|days?)?$/i.exec(text)?.[1];
+    return updated.matching({text: `<=@today-${days}`}, context);
+  },
+};
+
+/** The qualifiers that every project has, in the order in which they're offered. */
+export const CONTENT_SUBJECTS = new Map<string, Subject>(
+  Object.entries({
+    assignee,
+    label: named(({labels}, passes) => labels.some(({name}) => passes(name))),
+    is: oneOf({
+      open: ({content}) => content !== undefined && !isClosed(content),
+      closed: ({content}) => content !== undefined && isClosed(content),
+      merged: ({content}) => content?.state === 'merged',
+      issue: ({item}) => item.type === 'issue',
+      pr: ({item}) => item.type === 'pull_request',
+      draft: ({item, content}) =>
+        item.type === 'draft' || content?.state === 'draft',
+    }),
+    milestone: namedOnce(({milestone}) => milestone?.title),
+    repo: namedOnce(({repository}) => repository?.nameWithOwner),
+    type: namedOnce(({issueType}) => issueType),
+    updated,
+    'last-updated': untouched,
+    reason: oneOf({
+      completed: ({content}) => content?.stateReason === 'completed',
+      'not planned': ({content}) => content?.stateReason === 'not_planned',
+      duplicate: ({content}) => content?.stateReason === 'duplicate',
+      reopened: ({content}) => content?.stateReason === 'reopened',
+    }),
+    'parent-issue': namedOnce(
+      ({parent}) => parent && `${parent.repository}#${parent.number}`,
+    ),
+    title: {
+      takes: 'text',
+      isSet: ({content}) => content !== undefined,
+      offer: () => [],
+      matching(value) {
+        const matches = wholeText(value);
+        return ({content}) =>
+          content !== undefined && matches(foldedTitle(content));
+      },
+    } satisfies Subject,
+  }),
+);

@@ -1,0 +1,52 @@
+import {iterationFieldOf} from '../calendar';
+import {oncePerRecord} from '../memo';
+import type {Project} from '../project';
+import {CONTENT_SUBJECTS} from './contentSubjects';
+import {fieldSubject} from './fieldSubjects';
+import {qualifierOf, type Subject} from './subject';
+
+/** GitHub's column names work as qualifiers too. */
+const ALIASES = new Map([
+  ['assignees', 'assignee'],
+  ['labels', 'label'],
+  ['repository', 'repo'],
+]);
+
+/** Qualifiers about things that rows don't hold, so GitHub must be asked. */
+export const REMOTE_QUALIFIERS = [
+  'reviewers',
+  'reviews',
+  'created',
+  'closed',
+  'linked-pull-requests',
+  'sub-issues-progress',
+  'tracks',
+  'tracked-by',
+];
+
+export const asksForPresence = (qualifier: string): boolean =>
+  qualifier === 'has' || qualifier === 'no';
+
+const fieldsByQualifier = oncePerRecord(
+  (fields: Project['fields']) =>
+    new Map(fields.map(field => [qualifierOf(field.name), field])),
+);
+
+/** A project's own field wins over a built-in qualifier, such as `type`. */
+export function subjectIn(
+  project: Project,
+  qualifier: string,
+): Subject | undefined {
+  const field =
+    fieldsByQualifier(project.fields).get(qualifier) ??
+    (qualifier === 'iteration' ? iterationFieldOf(project) : undefined);
+  return field
+    ? fieldSubject(field)
+    : CONTENT_SUBJECTS.get(ALIASES.get(qualifier) ?? qualifier);
+}
+
+export const fieldQualifiers = (projects: readonly Project[]): string[] => [
+  ...new Set(
+    projects.flatMap(({fields}) => [...fieldsByQualifier(fields).keys()]),
+  ),
+];

@@ -1,0 +1,138 @@
+import type {Entry, Project} from '../project';
+import {fold} from '../text';
+import {CONTENT_SUBJECTS} from './contentSubjects';
+import {isTooLong} from './parse';
+import {asksForPresence, fieldQualifiers, subjectIn} from './qualifiers';
+import {TAKES_DAYS} from './ranges';
+import {qualifierOf} from './subject';
+import {quote, tokenize} from './tokens';
+
+export interface Suggestion {
+  label: string;
+  /** The whole query once the suggestion is taken. */
+  query: string;
+}
+
+/** Where qualifiers and values are drawn from. */
+interface Source {
+  projects: readonly Project[];
+  entries: readonly Entry[];
+}
+
+const MOST_SUGGESTIONS = 12;
+const EVERYDAY_QUALIFIERS = ['status', 'assignee', 'label'];
+const OPTIONAL_PARTS = [
+  'assignee',
+  'label',
+  'milestone',
+  'type',
+  'parent-issue',
+];
+
+function valuesFor(qualifier: string, source: Source): string[] {
+  const {projects, entries} = source;
+  if (qualifier === 'reviewers') {
+    return valuesFor('assignee', source);
+  }
+  const subjects = new Set(projects.map(it => subjectIn(it, qualifier)));
+  const values = asksForPresence(qualifier)
+    ? [...OPTIONAL_PARTS, ...fieldQualifiers(projects)]
+    : [...subjects].flatMap(subject => subject?.offer(entries) ?? []);
+  return [...new Map(values.map(value => [fold(value), value])).values()];
+}
+
+function qualifiersFor({projects}: Source): string[] {
+  const fields = fieldQualifiers(projects);
+  return [
+    ...new Set([
+      ...fields.filter(name => name === 'status'),
+      ...['assignee', 'label', 'is', 'no', 'has'],
+      ...fields,
+      ...CONTENT_SUBJECTS.keys(),
+      'reviewers',
+    ]),
+  ];
+}
+
+/** The term that the query ends in, split at the start of its last value. */
+function ending(query: string) {
+  const last = tokenize(query).at(-1);
+  if (last?.kind !== 'term' || last.end < query.length) {
+    return {before: query, typed: '', taken: []};
+  }
+  const texts = last.values.map(({text}) => fold(text));
+  return {
+    before: query.slice(0, last.valueStart),
+    qualifier: last.qualifier && qualifierOf(last.qualifier),
+    typed: texts.at(-1) ?? '',
+    taken: texts.slice(0, -1),
+  };
+}
+
+const startingWith = (typed: string, values: string[]) =>
+  values.filter(value => fold(value).startsWith(typed));
+
+/** Ways to go on from the end of a query. */
+export function suggest(query: string, source: Source): Suggestion[] {
+  if (isTooLong(query)) {
+    return [];
+  }
+  const {before, qualifier, typed, taken} = ending(query);
+
+  if (qualifier) {
+    const values = valuesFor(qualifier, source).filter(
+      value => fold(value).includes(typed) && !taken.includes(fold(value)),
+    );
+    return [...new Set([...startingWith(typed, values), ...values])]
+      .slice(0, MOST_SUGGESTIONS)
+      .map(label => ({label, query: `${before}${quote(label)} `}));
+  }
+
+  const qualifiers = startingWith(typed, qualifiersFor(source)).map(name => ({
+    label: `${name}:`,
+    query: `${before}${name}:`,
+  }));
+  const terms = (typed.length < 2 ? [] : EVERYDAY_QUALIFIERS).flatMap(name =>
+    startingWith(typed, valuesFor(name, source))
+      .map(value => `${name}:${quote(value)}`)
+      .map(label => ({label, query: `${before}${label} `})),
+  );
+  return [...qualifiers, ...terms].slice(0, MOST_SUGGESTIONS);
+}
+
+const AWAITS_OPERAND = /^-$|^[<>]=?$|[\d*]\.$|\.\.$|@\w+[.+-]$/;
+const PARTIAL_DAY = /(?:^|[<>=.])\d{1,4}(?:-\d{0,2}(?:-0?)?)?$/;
+const KEYWORDS = ['@today', '@current', '@next', '@previous'];
+
+/**
+ * The query to run while its last value is still being typed, so that the list
+ * narrows as letters come and doesn't go blank or complain in between.
+ */
+export function anticipate(query: string, source: Source): string {
+  const {before, qualifier, typed} = ending(isTooLong(query) ? '' : query);
+  if (!qualifier || !typed) {
+    return query;
+  }
+  const endings = startingWith(typed, valuesFor(qualifier, source));
+  if (endings.some(value => fold(value) === typed)) {
+    return query;
+  }
+
+  const subject = source.projects
+    .map(project => subjectIn(project, qualifier))
+    .find(Boolean);
+  const keyword = /[<>=.](@\w*)$/.exec(typed)?.[1];
+  const isUnfinished =
+    AWAITS_OPERAND.test(typed) ||
+    (subject?.takes === TAKES_DAYS && PARTIAL_DAY.test(typed)) ||
+    (keyword && startingWith(keyword, KEYWORDS).some(it => it !== keyword));
+
+  // "<@today-3" is whole already, though "<@today-30d" starts with it.
+  const isWholeCount =
+    /@today.*\d$/.test(typed) || qualifier === 'last-updated';
+  if (endings.length > 0 && !isWholeCount) {
+    const listed = before + endings.map(quote).join(',');
+    return isTooLong(listed) ? before + quote(`${typed}*`) : listed;
+  }
+  return subject && isUnfinished ? before : query;
+}

@@ -1,0 +1,105 @@
+import type {Content} from '../content';
+import {oncePerRecord} from '../memo';
+import type {FieldValue} from '../project';
+import {parseReference} from '../reference';
+import {fold} from '../text';
+import {either, type QueryContext, type Test} from './subject';
+import type {Value} from './tokens';
+
+type TextTest = (folded: string) => boolean;
+
+export const foldedTitle = oncePerRecord(({title}: Content) =>
+  fold(title).trim(),
+);
+export const foldedText = oncePerRecord(({text = ''}: FieldValue) =>
+  fold(text).trim(),
+);
+
+/** The whole text must match. No regular expression, so stars can't backtrack. */
+export function wholeText({text, isLiteral}: Value): TextTest {
+  const wanted = fold(text).trim();
+  const [first = '', ...middle] = wanted.split('*');
+  const last = middle.pop();
+  if (isLiteral || last === undefined) {
+    return folded => folded === wanted;
+  }
+  const pieces = middle.filter(Boolean);
+  return folded => {
+    if (!folded.startsWith(first) || !folded.endsWith(last)) {
+      return false;
+    }
+    let at = first.length;
+    for (const piece of pieces) {
+      const found = folded.indexOf(piece, at);
+      if (found < 0) {
+        return false;
+      }
+      at = found + piece.length;
+    }
+    return at <= folded.length - last.length;
+  };
+}
+
+/**
+ * Digits, Latin, Greek, Cyrillic and Armenian. Other scripts have no spaces, or
+ * attach articles and particles, so a word may start anywhere in them.
+ */
+const joinsWord = (code: number) =>
+  (code >= 0x61 && code <= 0x7a) ||
+  (code >= 0x30 && code <= 0x39) ||
+  (code >= 0xdf && code <= 0x58f);
+
+function wordStart(text: string): TextTest {
+  if (text.includes('*')) {
+    return wholeText({text: `*${text}*`});
+  }
+  const wanted = fold(text);
+  if (!joinsWord(wanted.charCodeAt(0))) {
+    return folded => folded.includes(wanted);
+  }
+  return folded => {
+    let at = folded.indexOf(wanted);
+    while (at > 0 && joinsWord(folded.charCodeAt(at - 1))) {
+      at = folded.indexOf(wanted, at + 1);
+    }
+    return at >= 0;
+  };
+}
+
+function byReference(text: string, webUrl: string): Test | undefined {
+  const reference = parseReference(text, webUrl);
+  const repository = reference?.repository?.toLowerCase();
+  return (
+    reference &&
+    (({content}) =>
+      content?.number === reference.number &&
+      (!repository ||
+        content.repository?.nameWithOwner.toLowerCase() === repository))
+  );
+}
+
+/** Plain text: the start of a word in the title or a text field, or a number. */
+export function byWord(text: string, {projects, webUrl}: QueryContext): Test {
+  const isIn = wordStart(text.replace(/\*$/, ''));
+  const textFieldIds = new Map(
+    projects.map(({id, fields}) => [
+      id,
+      fields.filter(({type}) => type === 'text').map(field => field.id),
+    ]),
+  );
+
+  const inText: Test = ({content, item}) => {
+    if (content && isIn(foldedTitle(content))) {
+      return true;
+    }
+    for (const fieldId of textFieldIds.get(item.projectId) ?? []) {
+      const value = item.fieldValues[fieldId];
+      if (value && isIn(foldedText(value))) {
+        return true;
+      }
+    }
+    return false;
+  };
+  const isReferenced = byReference(text, webUrl);
+  return isReferenced ? either(isReferenced, inText) : inText;
+}
