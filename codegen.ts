@@ -12,6 +12,8 @@ const config: CodegenConfig = {
       config: {
         documentMode: 'string',
         useTypeImports: true,
+        mergeFragmentTypes: true,
+        disableDescriptions: true,
         defaultScalarType: 'string',
       },
     },

@@ -1,0 +1,148 @@
+fragment FieldId on ProjectV2FieldCommon {
+  id
+}
+
+fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
+  __typename
+  ... on IssueFieldSingleSelectValue {
+    optionId
+  }
+  ... on IssueFieldMultiSelectValue {
+    options {
+      id
+    }
+  }
+  ... on IssueFieldDateValue {
+    date: value
+  }
+  ... on IssueFieldNumberValue {
+    number: value
+  }
+  ... on IssueFieldTextValue {
+    text: value
+  }
+}
+
+fragment ItemValues on ProjectV2Item {
+  id
+  type
+  isArchived
+  updatedAt
+  fieldValues(first: 100) {
+    nodes {
+      __typename
+      ... on ProjectV2ItemFieldValueCommon {
+        field {
+          ...FieldId
+        }
+      }
+      ... on ProjectV2ItemFieldSingleSelectValue {
+        optionId
+      }
+      ... on ProjectV2ItemFieldMultiSelectValue {
+        options {
+          id
+        }
+      }
+      ... on ProjectV2ItemFieldIterationValue {
+        iterationId
+      }
+      ... on ProjectV2ItemFieldDateValue {
+        date
+      }
+      ... on ProjectV2ItemFieldNumberValue {
+        number
+      }
+      ... on ProjectV2ItemFieldTextValue {
+        text
+      }
+      ... on ProjectV2ItemIssueFieldValue {
+        field {
+          ...FieldId
+        }
+        issueFieldValue {
+          ...IssueFieldValueRow
+        }
+      }
+    }
+  }
+}
+
+fragment ItemRow on ProjectV2Item {
+  ...ItemValues
+  content {
+    ...IssueRow
+    ...PullRequestRow
+    ...DraftRow
+  }
+}
+
+query ItemsPage($id: ID!, $first: Int!, $after: String, $query: String = "") {
+  node(id: $id) {
+    __typename
+    ... on ProjectV2 {
+      items(first: $first, after: $after, query: $query) {
+        totalCount
+        pageInfo {
+          hasNextPage
+          endCursor
+        }
+        nodes {
+          ...ItemRow
+        }
+      }
+    }
+  }
+}
+
+query Hydrate($ids: [ID!]!) {
+  nodes(ids: $ids) {
+    __typename
+    ...ItemRow
+  }
+}
+
+query Sweep(
+  $id: ID!
+  $first: Int
+  $after: String
+  $last: Int
+  $before: String
+  $query: String = ""
+) {
+  node(id: $id) {
+    __typename
+    ... on ProjectV2 {
+      items(
+        first: $first
+        after: $after
+        last: $last
+        before: $before
+        query: $query
+      ) {
+        totalCount
+        pageInfo {
+          hasNextPage
+          endCursor
+          hasPreviousPage
+          startCursor
+        }
+        nodes {
+          id
+          updatedAt
+          content {
+            ... on Issue {
+              updatedAt
+            }
+            ... on PullRequest {
+              updatedAt
+            }
+            ... on DraftIssue {
+              updatedAt
+            }
+          }
+        }
+      }
+    }
+  }
+}

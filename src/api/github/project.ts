@@ -1,0 +1,55 @@
+import {chunksOf} from '../../domain/chunks';
+import type {Project, ProjectSummary} from '../../domain/project';
+import {
+  ProbeDocument,
+  ProjectMetaDocument,
+  ProjectViewsDocument,
+} from './generated/project';
+import {nodeOfType, nodesOfType} from './nodes';
+import {LARGEST_PAGE, nodesOf, withRemainingPages} from './paging';
+import {toField, toProjectSummary, toView} from './projectMapping';
+import type {Reader} from './reader';
+
+/** A project with its fields and views, without its items. */
+export async function readProject(
+  github: Reader,
+  id: string,
+): Promise<Project> {
+  const row = nodeOfType(
+    await github.query(ProjectMetaDocument, {id}),
+    'ProjectV2',
+  );
+  const views = await withRemainingPages(row.views, async page => {
+    const answer = await github.query(ProjectViewsDocument, {id, ...page});
+    return nodeOfType(answer, 'ProjectV2').views;
+  });
+  return {
+    ...toProjectSummary(row),
+    fields: nodesOf(row.fields).flatMap(field => toField(field) ?? []),
+    views: views.map(toView),
+  };
+}
+
+export type ProjectPulse = Pick<
+  ProjectSummary,
+  'id' | 'updatedAt' | 'itemCount'
+>;
+
+/** The cheapest look at whether projects changed: one point for a hundred. */
+export async function probeProjects(
+  github: Reader,
+  projectIds: string[],
+): Promise<ProjectPulse[]> {
+  const answers = await Promise.all(
+    chunksOf(projectIds, LARGEST_PAGE).map(ids =>
+      github.query(ProbeDocument, {ids}),
+    ),
+  );
+  return answers
+    .flatMap(({data}) => nodesOfType(data.nodes, 'ProjectV2'))
+    .map(({id, updatedAt, items}) => ({
+      id,
+      updatedAt,
+      itemCount: items.totalCount,
+    }));
+}

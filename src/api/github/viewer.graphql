@@ -1,0 +1,5 @@
+query Viewer {
+  viewer {
+    ...PersonRow
+  }
+}
