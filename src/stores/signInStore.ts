@@ -1,0 +1,126 @@
+import {
+  pollDeviceCode,
+  requestDeviceCode,
+  type DeviceCode,
+} from '../api/github/deviceFlow';
+import type {Grant} from '../api/github/oauth';
+import {readTokenOwner} from '../api/github/viewer';
+import {sleep, throwIfCancelled} from '../api/sleep';
+import {isInconclusive, toFailure, type Failure} from '../domain/failure';
+import {defineStore, onEnd} from './scope';
+import {oauthAppOf, useSession} from './sessionStore';
+
+export type SignInStep =
+  | {name: 'welcome' | 'requesting' | 'finishing' | 'expired' | 'denied'}
+  | {
+      name: 'waiting';
+      userCode: string;
+      verificationUrl: string;
+      expiresAt: number;
+    }
+  | {name: 'failed'; failure: Failure};
+
+interface SignInState {
+  step: SignInStep;
+  /** Asks for a code and polls until it is answered. */
+  start(): Promise<void>;
+  cancel(): void;
+  /** Signs out and starts over, so that the person can grant more access. */
+  restart(): Promise<void>;
+}
+
+// Android pauses timers behind the in-app browser. Short naps against the
+// clock make a poll that fell due there go out right after the return.
+const NAP_MS = 250;
+
+export const useSignIn = defineStore<SignInState>(app => (set, get) => {
+  const oauthApp = oauthAppOf(app);
+  const session = useSession.of(app);
+  let attempt = new AbortController();
+  onEnd(app, () => attempt.abort());
+
+  async function napUntil(time: number, signal: AbortSignal): Promise<void> {
+    while (Date.now() <= time) {
+      await sleep(Math.min(NAP_MS, time - Date.now() + 1), signal);
+    }
+  }
+
+  async function awaitAnswer(
+    code: DeviceCode,
+    signal: AbortSignal,
+  ): Promise<SignInStep> {
+    let {intervalSeconds} = code;
+    // A code yields its token once, so the grant outlives a fault that follows.
+    let grant: Grant | undefined;
+    for (;;) {
+      const nextPoll = Date.now() + intervalSeconds * 1000;
+      await napUntil(Math.min(nextPoll, code.expiresAt), signal);
+      if (Date.now() > code.expiresAt) {
+        return {name: 'expired'};
+      }
+      try {
+        if (!grant) {
+          const result = await pollDeviceCode(
+            oauthApp,
+            {...code, intervalSeconds},
+            signal,
+          );
+          if (result.state === 'pending') {
+            intervalSeconds = result.intervalSeconds;
+            continue;
+          }
+          if (result.state !== 'granted') {
+            return {name: result.state};
+          }
+          grant = result.grant;
+          set({step: {name: 'finishing'}});
+          app.services.browser.close();
+        }
+        const viewer = await readTokenOwner(
+          oauthApp.host,
+          grant.accessToken,
+          signal,
+        );
+        await session.getState().signIn(grant, viewer);
+        return {name: 'welcome'};
+      } catch (error) {
+        const failure = toFailure(error);
+        if (!isInconclusive(failure) && failure.kind !== 'throttled') {
+          throw failure;
+        }
+      }
+    }
+  }
+
+  return {
+    step: {name: 'welcome'},
+
+    async start() {
+      attempt.abort();
+      attempt = new AbortController();
+      const {signal} = attempt;
+      set({step: {name: 'requesting'}});
+      try {
+        const code = await requestDeviceCode(oauthApp, signal);
+        const {userCode, verificationUrl, expiresAt} = code;
+        set({step: {name: 'waiting', userCode, verificationUrl, expiresAt}});
+        const step = await awaitAnswer(code, signal);
+        throwIfCancelled(signal);
+        set({step});
+      } catch (error) {
+        if (!signal.aborted) {
+          set({step: {name: 'failed', failure: toFailure(error)}});
+        }
+      }
+    },
+
+    cancel() {
+      attempt.abort();
+      set({step: {name: 'welcome'}});
+    },
+
+    async restart() {
+      await Promise.all([session.getState().signOut(), get().start()]);
+    },
+  };
+});
