@@ -1,0 +1,191 @@
+import {sendItemChanges, sendItemPosition} from '../api/github/itemChanges';
+import {isInconclusive, type Failure, type Outcome} from '../domain/failure';
+import {
+  applyChange,
+  isChangeApplied,
+  type FieldChange,
+  type ItemChange,
+} from '../domain/itemChange';
+import {joinIds, placeAfter} from '../domain/order';
+import {statusFieldOf, type ProjectItem, type Records} from '../domain/project';
+import {runEdit} from './editStore';
+import {useRecords} from './recordStore';
+import {restoreHoldings} from './resource';
+import type {Account} from './scope';
+import {changeOrder} from './sync/localOrder';
+import {rereadAfterWorkflows, rereadFields, rereadItems} from './sync/reread';
+import {useToasts} from './toastStore';
+
+export {WRITES_A_REQUEST} from '../api/github/batch';
+
+const recordsOf = (account: Account) => useRecords.of(account).getState();
+
+const ensureListed = (account: Account, {id, projectId}: ProjectItem) =>
+  changeOrder(account, projectId, ids =>
+    ids.includes(id) ? ids : [...ids, id],
+  );
+
+/** The content's items in every project that this device has seen. */
+export async function knownItemsHolding(
+  account: Account,
+  contentId: string,
+): Promise<ProjectItem[]> {
+  const itemIds = (await account.cache.itemsHolding(contentId)).map(
+    ({id}) => id,
+  );
+  await restoreHoldings(account, {itemIds});
+  return [...recordsOf(account).items.values()].filter(
+    item => item.contentId === contentId,
+  );
+}
+
+/** An issue field's value lives on the issue, so it changes in every project that shows it. */
+async function echoesOf(
+  account: Account,
+  change: ItemChange,
+): Promise<FieldChange[]> {
+  if (
+    !('field' in change) ||
+    !change.field.issueFieldId ||
+    !change.item.contentId
+  ) {
+    return [];
+  }
+  const items = await knownItemsHolding(account, change.item.contentId);
+  return items.flatMap(item =>
+    (recordsOf(account).projects.get(item.projectId)?.fields ?? [])
+      .filter(field => field.issueFieldId === change.field.issueFieldId)
+      .map(field => ({...change, item, field})),
+  );
+}
+
+async function applyConfirmed(account: Account, change: ItemChange) {
+  const amend = (made: ItemChange) =>
+    recordsOf(account).amendItem(made.item, item => applyChange(item, made));
+  amend(change);
+  if ('archived' in change && !change.archived) {
+    await ensureListed(account, change.item);
+  }
+  (await echoesOf(account, change)).forEach(amend);
+}
+
+/**
+ * Sends up to WRITES_A_REQUEST changes in one request, with an outcome for each
+ * and no toast. Status moves show at once and roll back if they fail.
+ */
+export async function changeItems(
+  account: Account,
+  changes: ItemChange[],
+): Promise<Outcome[]> {
+  const records = recordsOf(account);
+  const items = changes.map(({item}) => item);
+  const isStatusMove = (change: ItemChange) => {
+    const project = records.projects.get(change.item.projectId);
+    return (
+      project &&
+      'field' in change &&
+      statusFieldOf(project)?.id === change.field.id
+    );
+  };
+  const endPreviews = changes
+    .filter(isStatusMove)
+    .map(change =>
+      records.preview(change.item, item => applyChange(item, change)),
+    );
+
+  /** Clears each inconclusive failure whose change did happen. */
+  async function verified(failures: (Failure | undefined)[]) {
+    if (!failures.some(failure => failure && isInconclusive(failure))) {
+      return failures;
+    }
+    await rereadItems(account, items).catch(() => {});
+    return changes.map((change, index) => {
+      const item = records.confirmedItem(change.item.id);
+      return item && isChangeApplied(item, change)
+        ? undefined
+        : failures[index];
+    });
+  }
+
+  const outcome = await runEdit(account, {
+    isQuiet: true,
+    targets: changes.map(change => ({
+      id: change.item.id,
+      aspect: 'field' in change ? change.field.id : 'archived',
+    })),
+    send: async () => verified(await sendItemChanges(account.github, changes)),
+    readBack: failure => verified(changes.map(() => failure)),
+    async apply(failures) {
+      const confirmed = changes.filter((_, index) => !failures[index]);
+      await Promise.all(
+        confirmed.map(change => applyConfirmed(account, change)),
+      );
+    },
+  });
+  endPreviews.forEach(end => end());
+  rereadAfterWorkflows(account, items);
+
+  const failures = outcome.ok
+    ? outcome.value
+    : changes.map(() => outcome.failure);
+  // The usual cause of a refusal is an option or a right that is gone.
+  const refused = items.filter((_, index) =>
+    ['rejected', 'notFound', 'forbidden'].includes(failures[index]?.kind ?? ''),
+  );
+  for (const projectId of joinIds(refused.map(item => item.projectId))) {
+    rereadFields(account, projectId).catch(() => {});
+  }
+  return failures.map(failure =>
+    failure ? {ok: false, failure} : {ok: true, value: undefined},
+  );
+}
+
+/** Sets a field, archives or unarchives, and toasts a failure. */
+export async function changeItem(
+  account: Account,
+  change: ItemChange,
+): Promise<Outcome> {
+  const refusal = (await changeItems(account, [change])).find(
+    outcome => !outcome.ok,
+  );
+  if (refusal) {
+    useToasts.of(account.app).getState().showFailure(refusal.failure);
+  }
+  return refusal ?? {ok: true, value: undefined};
+}
+
+/** Moves an item behind another, or to the top by null. Pending, as "position", until confirmed. */
+export const placeItem = (
+  account: Account,
+  item: ProjectItem,
+  afterId: string | null,
+): Promise<Outcome> =>
+  runEdit(account, {
+    targets: [{id: item.id, aspect: 'position'}],
+    send: () => sendItemPosition(account.github, item, afterId),
+    // Only the lagging list shows a position, so the next refresh has to tell.
+    readBack: async () => undefined,
+    apply: () =>
+      changeOrder(account, item.projectId, ids =>
+        placeAfter(ids, item.id, afterId),
+      ),
+  });
+
+/** Shows items that a mutation just added, and keeps them while GitHub's lists lag. */
+export async function acceptAddedItems(
+  account: Account,
+  added: Records,
+): Promise<void> {
+  const {items = []} = added;
+  recordsOf(account).put(added);
+  await Promise.all(items.map(item => ensureListed(account, item)));
+  rereadAfterWorkflows(account, items);
+}
+
+/** Hides an item that a mutation just removed. Marked as archived, no slower read brings it back. */
+export function acceptRemovedItem(
+  account: Account,
+  removed: ProjectItem,
+): void {
+  recordsOf(account).amendItem(removed, item => ({...item, archived: true}));
+}

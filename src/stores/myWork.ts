@@ -1,0 +1,79 @@
+import {allPages} from '../api/github/paging';
+import {searchContent} from '../api/github/search';
+import type {Content} from '../domain/content';
+import type {MyWorkBucket, MyWorkList} from '../domain/myWork';
+import {joinIds} from '../domain/order';
+import {defineResource, loaderOf} from './resource';
+import {perScope, type Account} from './scope';
+
+const QUALIFIERS: Record<MyWorkBucket, string> = {
+  assigned: 'is:issue is:open assignee:@me',
+  authored_pr: 'is:pr is:open author:@me',
+  review_requested: 'is:pr is:open review-requested:@me',
+};
+const PAGE_SIZE = 50;
+const SEARCH_LIMIT = 1_000;
+const SEARCH_LAG_MS = 120_000;
+
+interface Correction {
+  bucket: MyWorkBucket;
+  contentId: string;
+  belongs: boolean;
+  madeAt: number;
+}
+
+const correctionsOf = perScope<Account, Correction[]>(() => []);
+
+function corrected(ids: string[], {contentId, belongs}: Correction): string[] {
+  if (!belongs) {
+    return ids.filter(id => id !== contentId);
+  }
+  return ids.includes(contentId) ? ids : [contentId, ...ids];
+}
+
+export const myWork = defineResource<MyWorkBucket, MyWorkList>({
+  name: 'myWork',
+  holds: ({contentIds}) => ({contentIds}),
+
+  async fetch(bucket, {account, github, previous, put, publish}) {
+    const query = `${QUALIFIERS[bucket]} archived:false sort:updated-desc`;
+    let total = 0;
+    const listOf = (contents: Content[]): MyWorkList => ({
+      beyondLimit: Math.max(0, total - SEARCH_LIMIT),
+      contentIds: correctionsOf(account)
+        .filter(
+          made =>
+            made.bucket === bucket && Date.now() - made.madeAt < SEARCH_LAG_MS,
+        )
+        .reduce(corrected, joinIds(contents.map(({id}) => id))),
+    });
+
+    const contents = await allPages(
+      async range => {
+        const page = await searchContent(github, query, range);
+        put({contents: page.nodes});
+        total = page.total;
+        return page;
+      },
+      {
+        pageSize: PAGE_SIZE,
+        // A list that is already on screen must not shrink to its first page.
+        onProgress: previous ? undefined : soFar => publish(listOf(soFar)),
+      },
+    );
+    return listOf(contents);
+  },
+});
+
+/** Adds or removes an entry after an edit, and holds to that while GitHub's search lags. */
+export function correctMyWork(
+  account: Account,
+  change: Omit<Correction, 'madeAt'>,
+): Promise<void> {
+  const correction = {...change, madeAt: Date.now()};
+  correctionsOf(account).push(correction);
+  return loaderOf(account, myWork, change.bucket).update(list => ({
+    ...list,
+    contentIds: corrected(list.contentIds, correction),
+  }));
+}

@@ -1,0 +1,34 @@
+import {
+  readOrganizationProjects,
+  readPersonalProjects,
+  type OrganizationProjects,
+} from '../api/github/directory';
+import {Failure} from '../domain/failure';
+import type {ProjectSummary} from '../domain/project';
+import {defineResource} from './resource';
+
+export interface ProjectDirectory {
+  personal: ProjectSummary[];
+  /** Empty without organization scope. */
+  organizations: OrganizationProjects[];
+}
+
+export const allProjectsIn = ({personal, organizations}: ProjectDirectory) => [
+  ...personal,
+  ...organizations.flatMap(({projects}) => projects),
+];
+
+/** Every project that the viewer can browse. Its only key is null. */
+export const projectDirectory = defineResource<null, ProjectDirectory>({
+  name: 'projectDirectory',
+  async fetch(_, {account: {access}, github}) {
+    if (!access.readProjects) {
+      throw new Failure('missingScope');
+    }
+    const [personal, organizations] = await Promise.all([
+      readPersonalProjects(github),
+      access.readOrganizations ? readOrganizationProjects(github) : [],
+    ]);
+    return {personal, organizations};
+  },
+});

@@ -1,0 +1,61 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+} from 'react';
+import {useShallow} from 'zustand/react/shallow';
+import {useAccount} from '../scope';
+import {loaderOf, watchResource} from './registry';
+import {idOf, stateIn, useResourceStates} from './stateStore';
+import type {Resource, ResourceState} from './types';
+
+/** Whether the surrounding screen is the one in view. The navigators provide it. */
+export const VisibilityContext = createContext(true);
+
+export interface LiveResource<Data> extends ResourceState<Data> {
+  refresh(): void;
+}
+
+const UNASKED: ResourceState<never> = {isLoading: false, isRefreshing: false};
+
+/** Several keys of one resource, each loading by itself. Keys are compared by value. */
+export function useResources<Key, Data>(
+  resource: Resource<Key, Data>,
+  givenKeys: readonly NoInfer<Key>[],
+): {states: ResourceState<Data>[]; refresh(): void} {
+  const account = useAccount();
+  const isVisible = useContext(VisibilityContext);
+  const keysText = JSON.stringify(givenKeys);
+  const keys = useMemo(() => JSON.parse(keysText) as Key[], [keysText]);
+
+  useEffect(() => {
+    const stops = keys.map(key =>
+      watchResource(account, resource, key, {isVisible}),
+    );
+    return () => stops.forEach(stop => stop());
+  }, [account, resource, keys, isVisible]);
+
+  const states = useResourceStates(
+    useShallow(all => keys.map(key => stateIn<Data>(all, idOf(resource, key)))),
+  );
+  const refresh = useCallback(
+    () => keys.forEach(key => loaderOf(account, resource, key).load('pull')),
+    [account, resource, keys],
+  );
+  return {states, refresh};
+}
+
+/** The cache at once, then GitHub's answer. An undefined key loads nothing. */
+export function useResource<Key, Data>(
+  resource: Resource<Key, Data>,
+  key: NoInfer<Key> | undefined,
+): LiveResource<Data> {
+  const {states, refresh} = useResources(
+    resource,
+    key === undefined ? [] : [key],
+  );
+  const state = states[0] ?? UNASKED;
+  return useMemo(() => ({...state, refresh}), [state, refresh]);
+}

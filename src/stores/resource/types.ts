@@ -1,0 +1,56 @@
+import type {Reader} from '../../api/github/reader';
+import type {Failure} from '../../domain/failure';
+import type {Records} from '../../domain/project';
+import type {Account} from '../scope';
+import type {Holdings} from './holdings';
+
+/**
+ * `open`: a screen came into view; skipped while the data is fresh.
+ * `pull`: the person asked.
+ * `changed`: an edit outdated the data, and any read under way.
+ * `background`: time passed, or the app resumed; paused on a low rate budget.
+ */
+export type LoadReason = 'open' | 'pull' | 'changed' | 'background';
+
+export interface ResourceState<Data> {
+  data?: Data;
+  /** When GitHub last confirmed the data, in epoch milliseconds. */
+  fetchedAt?: number;
+  /** Why the last load failed. `offline` is set only when there is no data. */
+  failure?: Failure;
+  /** Why the data has holes. */
+  notice?: Failure;
+  /** Reading the cache or GitHub. */
+  isLoading: boolean;
+  /** The load is one that the person asked for. */
+  isRefreshing: boolean;
+}
+
+export interface FetchContext<Data> {
+  account: Account;
+  /** Bound to this load: cancelled with it, queued by its visibility, holes reported. */
+  github: Reader;
+  signal: AbortSignal;
+  reason: LoadReason;
+  previous?: Data;
+  /** Stores records, except where an edit or a later read has overtaken this load. */
+  put(records: Records): void;
+  /** Shows and caches data while more is on its way. */
+  publish(data: Data): void;
+  /** Ends the load as people see it. The fetch goes on behind the scenes. */
+  settle(data: Data): void;
+}
+
+/** Something read from the network. Keys and cached data must survive JSON. */
+export interface Resource<Key, Data> {
+  name: string;
+  fetch(key: Key, context: FetchContext<Data>): Promise<Data>;
+  /** Held records are restored with the data, and stay in memory while it does. */
+  holds?(data: Data, key: Key): Holdings;
+  /** Default true. */
+  isCached?: boolean;
+  /** Default 30 s. With Infinity, only a failure or a request loads it again. */
+  staleAfterMs?: number;
+  /** It takes many pages: they queue behind small reads, and fewer stay in memory. */
+  isBulky?: boolean;
+}

@@ -1,0 +1,173 @@
+import {LARGEST_PAGE} from '../../api/github/paging';
+import {readProject} from '../../api/github/project';
+import {addDays, today} from '../../domain/calendar';
+import {toFailure} from '../../domain/failure';
+import type {Project} from '../../domain/project';
+import {allProjectsIn, projectDirectory} from '../projectDirectory';
+import {useRecords} from '../recordStore';
+import {defineResource, loaderOf, type FetchContext} from '../resource';
+import type {Account} from '../scope';
+import {itemLoadsOf, type ItemLoads} from './itemLoads';
+import {LIST_LAG_MS} from './localOrder';
+import {proberOf, stampOf} from './probe';
+
+/** How far a project has been read. The project and its items are in the record store. */
+export interface ProjectSync {
+  /** Every item has arrived at least once. */
+  isComplete: boolean;
+  /** Where an interrupted first load goes on. */
+  resumeAfter?: string;
+  /** While GitHub shows this stamp, nothing has changed. */
+  stamp?: string;
+  /** When the last complete listing began. */
+  listedAt?: number;
+  readInFullAt?: number;
+}
+
+type Context = FetchContext<ProjectSync>;
+
+const FIRST_ROWS = 20;
+/** Above this, GitHub's processing limit makes one lane of plain pages the faster way. */
+const LARGEST_SWEPT_LOAD = 2_000;
+/** Some changes, such as a renamed label, move no timestamp. */
+const REREAD_AFTER_MS = 30 * 60_000;
+
+function knownItemCount(account: Account, projectId: string) {
+  const directory = loaderOf(account, projectDirectory, null).state().data;
+  const listed =
+    directory && allProjectsIn(directory).find(({id}) => id === projectId);
+  return (useRecords.of(account).getState().projects.get(projectId) ?? listed)
+    ?.itemCount;
+}
+
+/** False if the cache lost a part of what it once held. */
+function isWhole(account: Account, projectId: string): boolean {
+  const {projects, orders, items, contents} = useRecords.of(account).getState();
+  const isHeld = (id: string) => {
+    const item = items.get(id);
+    return item && (!item.contentId || contents.has(item.contentId));
+  };
+  return projects.has(projectId) && !!orders.get(projectId)?.every(isHeld);
+}
+
+async function loadForFirstTime(
+  loads: ItemLoads,
+  count: Promise<number>,
+  {previous, publish}: Context,
+) {
+  const pageOn = (after?: string) =>
+    loads.pageThrough({listedIds: loads.order(), after}, resumeAfter =>
+      publish({isComplete: false, resumeAfter}),
+    );
+  if (previous?.resumeAfter) {
+    try {
+      return await pageOn(previous.resumeAfter);
+    } catch (error) {
+      // A cursor that GitHub no longer takes means starting over.
+      if (toFailure(error).kind !== 'rejected') {
+        throw error;
+      }
+    }
+  }
+  const firstRows = loads.readPage({}, FIRST_ROWS);
+  const rest = count.then(async total => {
+    if (total > FIRST_ROWS + LARGEST_PAGE && total <= LARGEST_SWEPT_LOAD) {
+      return loads.sweep(total, {firstRows});
+    }
+    const {ids, next} = await firstRows;
+    return next ? pageOn(next) : loads.reconcile(ids);
+  });
+  await Promise.all([firstRows, rest]);
+}
+
+async function catchUp(
+  loads: ItemLoads,
+  count: number,
+  {listedAt = 0}: ProjectSync,
+) {
+  if (count > LARGEST_SWEPT_LOAD) {
+    // Sweeping this many takes a while, so the latest changes come first.
+    await loads.readPage({query: `updated:>=${addDays(today(), -1)}`});
+  }
+  // A row read just after a change can miss a second one that bears the same stamp.
+  await loads.sweep(count, {doubtedFrom: listedAt - LIST_LAG_MS});
+}
+
+function completed(
+  project: Project,
+  listedAt: number,
+  readInFullAt = listedAt,
+): ProjectSync {
+  const isSettled = Date.parse(project.updatedAt) < listedAt - LIST_LAG_MS;
+  return {
+    isComplete: true,
+    listedAt,
+    readInFullAt,
+    stamp: isSettled ? stampOf(project) : undefined,
+  };
+}
+
+/** A project's fields and items, by its id. */
+export const projectSync = defineResource<string, ProjectSync>({
+  name: 'projectSync',
+  isBulky: true,
+  holds: (_, wholeProjectId) => ({wholeProjectId}),
+
+  async fetch(projectId, context) {
+    const {account, github, reason, previous, put, publish, settle} = context;
+    const startedAt = Date.now();
+    const knownCount = knownItemCount(account, projectId);
+    const loads = itemLoadsOf(projectId, context);
+    const readFields = async () => {
+      const project = await readProject(github, projectId);
+      put({projects: [project]});
+      return project;
+    };
+
+    if (!previous?.isComplete || !isWhole(account, projectId)) {
+      const fields = readFields();
+      const count = Promise.resolve(
+        knownCount ?? fields.then(({itemCount}) => itemCount),
+      );
+      const [project] = await Promise.all([
+        fields,
+        count,
+        fields.then(() => previous ?? publish({isComplete: false})),
+        loadForFirstTime(loads, count, context),
+      ]);
+      // What was read before an interruption is of unknown age.
+      return previous?.resumeAfter
+        ? {isComplete: true, listedAt: startedAt, readInFullAt: startedAt}
+        : completed(project, startedAt);
+    }
+
+    const count = knownCount ?? 0;
+    const fitsOnePage = count <= LARGEST_PAGE;
+    const isOld = startedAt - (previous.readInFullAt ?? 0) > REREAD_AFTER_MS;
+    const rereads =
+      reason === 'pull' || (reason !== 'background' && (isOld || fitsOnePage));
+    if (
+      !rereads &&
+      previous.stamp &&
+      previous.stamp === (await proberOf(account)(projectId))
+    ) {
+      return previous;
+    }
+    if (fitsOnePage) {
+      const [project] = await Promise.all([readFields(), loads.pageThrough()]);
+      return completed(project, startedAt);
+    }
+
+    const [project] = await Promise.all([
+      readFields(),
+      catchUp(loads, count, previous),
+    ]);
+    const caughtUp = completed(project, startedAt, previous.readInFullAt);
+    if (!rereads) {
+      return caughtUp;
+    }
+    settle(caughtUp);
+    await loads.pageThrough();
+    return completed(project, startedAt);
+  },
+});

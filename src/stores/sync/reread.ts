@@ -1,0 +1,58 @@
+import {readProject} from '../../api/github/project';
+import {sleep} from '../../api/sleep';
+import {joinIds} from '../../domain/order';
+import type {ProjectItem} from '../../domain/project';
+import {useRecords} from '../recordStore';
+import type {Account} from '../scope';
+import {itemLoadsOf} from './itemLoads';
+
+// GitHub's workflows act within five seconds of a change.
+const WORKFLOW_DELAY_MS = 6_000;
+
+/** Reads items by id into the record store, and drops those that are gone. */
+export async function rereadItems(
+  account: Account,
+  items: ProjectItem[],
+): Promise<void> {
+  const {github, signal} = account;
+  const records = useRecords.of(account).getState();
+  const asOf = records.mark();
+  for (const projectId of joinIds(items.map(item => item.projectId))) {
+    const loads = itemLoadsOf(projectId, {
+      account,
+      github,
+      signal,
+      put: found => records.put(found, asOf),
+    });
+    await loads.hydrate(
+      items.filter(item => item.projectId === projectId).map(({id}) => id),
+    );
+    if (records.orders.has(projectId)) {
+      loads.dropGone();
+    }
+  }
+}
+
+/** Picks up what a project's workflows do after a change, such as closing an issue moved to Done. */
+export async function rereadAfterWorkflows(
+  account: Account,
+  items: ProjectItem[],
+): Promise<void> {
+  try {
+    await sleep(WORKFLOW_DELAY_MS, account.signal);
+    if (!account.github.isBudgetLow()) {
+      await rereadItems(account, items);
+    }
+  } catch {
+    // The next refresh brings the same news.
+  }
+}
+
+export async function rereadFields(
+  account: Account,
+  projectId: string,
+): Promise<void> {
+  const records = useRecords.of(account).getState();
+  const asOf = records.mark();
+  records.put({projects: [await readProject(account.github, projectId)]}, asOf);
+}
