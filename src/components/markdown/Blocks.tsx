@@ -1,0 +1,65 @@
+import {memo, useMemo, useState, useTransition} from 'react';
+import {View} from 'react-native';
+import type {Block} from '../../domain/markdown/nodes';
+import {takePortion} from '../../domain/markdown/portion';
+import {Button} from '../common';
+import {Callout} from './Callout';
+import {CodeBlock} from './CodeBlock';
+import {Disclosure} from './Disclosure';
+import {displayWith} from './display';
+import {Entry} from './Entry';
+import {Gallery, PictureView} from './Pictures';
+import {ParagraphText, spanOf} from './Prose';
+import {TableCell, TableFrame} from './Table';
+
+const Display = displayWith({
+  span: spanOf,
+  paragraph: (node, spans) => (
+    <ParagraphText node={node}>{spans}</ParagraphText>
+  ),
+  code: node => <CodeBlock node={node} />,
+  quote: (node, blocks) => <Callout alert={node.alert}>{blocks}</Callout>,
+  list: (_, entries) => <View>{entries}</View>,
+  entry: (node, blocks) => <Entry node={node}>{blocks}</Entry>,
+  table: (node, rows) => <TableFrame node={node}>{rows}</TableFrame>,
+  row: (_, cells) => (
+    <View role="row" className="flex-row border-t border-line">
+      {cells}
+    </View>
+  ),
+  cell: (node, blocks) => <TableCell node={node}>{blocks}</TableCell>,
+  gallery: (node, pictures) => <Gallery align={node.align}>{pictures}</Gallery>,
+  picture: node => <PictureView node={node} />,
+  divider: () => <View className="my-1.5 h-px bg-line-bold" />,
+  details: node => (
+    <Disclosure summary={node.summary} startsOpen={node.startsOpen}>
+      <Blocks blocks={node.body} />
+    </Disclosure>
+  ),
+});
+
+// In nodes. The first portion holds about four phone screens of prose.
+const FIRST_PORTION = 400;
+const NEXT_PORTION = 1_000;
+
+/** Draws a long body a portion at a time, so that no frame has to mount it all. */
+export const Blocks = memo(function BlockPortions({blocks}: {blocks: Block[]}) {
+  const [budget, setBudget] = useState(FIRST_PORTION);
+  const [isGrowing, startGrowing] = useTransition();
+  const portion = useMemo(() => takePortion(blocks, budget), [blocks, budget]);
+  return (
+    <View className="gap-2.5">
+      <Display blocks={portion.blocks} />
+      {portion.hasMore && (
+        <Button
+          label="Show more"
+          icon="chevron-down"
+          variant="secondary"
+          compact
+          busy={isGrowing}
+          onPress={() => startGrowing(() => setBudget(budget + NEXT_PORTION))}
+        />
+      )}
+    </View>
+  );
+});

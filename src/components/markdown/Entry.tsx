@@ -1,0 +1,58 @@
+import clsx from 'clsx';
+import {useContext, useState, type PropsWithChildren} from 'react';
+import {Pressable, View} from 'react-native';
+import {textOf, type ListEntry, type Task} from '../../domain/markdown/nodes';
+import {CheckMark, Spinner, Text} from '../common';
+import {SurroundingsContext} from './surroundings';
+
+function TaskBox({task, label}: {task: Task; label: string}) {
+  const {onToggleTask} = useContext(SurroundingsContext);
+  const [isPending, setIsPending] = useState(false);
+
+  async function toggle() {
+    setIsPending(true);
+    await onToggleTask?.(task);
+    setIsPending(false);
+  }
+
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={task.checked}
+      aria-busy={isPending}
+      disabled={!onToggleTask || isPending}
+      onPress={toggle}
+      hitSlop={4}
+      className="z-10 -ml-2.5 -mr-1.5 h-9 w-11 items-start justify-center pl-2.5 active:opacity-60">
+      {isPending ? (
+        <Spinner label="Saving" />
+      ) : (
+        <CheckMark checked={task.checked} />
+      )}
+    </Pressable>
+  );
+}
+
+/** One item of a list, behind its bullet, number or box. */
+export function Entry({node, children}: PropsWithChildren<{node: ListEntry}>) {
+  const {task, marker} = node;
+  const [firstBlock] = node.children;
+  return (
+    <View className="flex-row">
+      {task ? (
+        <TaskBox
+          task={task}
+          label={(firstBlock && textOf(firstBlock)) || task.text}
+        />
+      ) : (
+        <Text tone="ink-faint" className="min-w-5 py-0.5 pr-1.5 text-right">
+          {marker}
+        </Text>
+      )}
+      <View className={clsx('flex-1 gap-1', task ? 'pt-[7px]' : 'py-0.5')}>
+        {children}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,4 @@
+export * from './Disclosure';
+export * from './Markdown';
+export * from './OpenOnGitHub';
+export * from './useOpenLink';
