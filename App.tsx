@@ -8,7 +8,7 @@ import {
 } from 'react-native-safe-area-context';
 import {ScreenBoundary} from './src/components/layout';
 import type {Services} from './src/native/services';
-import {Navigation} from './src/navigation/Navigation';
+import {SessionGate} from './src/navigation/SessionGate';
 import {AppContext, createApp, type AppScope} from './src/stores/scope';
 import {useScheme} from './src/theme';
 
@@ -27,7 +27,7 @@ export function App({services}: {services: Services}) {
       <StatusBar barStyle={barStyle} />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ScreenBoundary>
-          <AppContext value={app}>{app && <Navigation />}</AppContext>
+          <AppContext value={app}>{app && <SessionGate />}</AppContext>
         </ScreenBoundary>
       </SafeAreaProvider>
     </GestureHandlerRootView>

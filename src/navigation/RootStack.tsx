@@ -1,20 +1,18 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {PropsWithChildren} from 'react';
-import {ScreenBoundary} from '../components/layout';
 import {SettingsScreen} from '../screens/SettingsScreen';
 import type {RootRoutes} from './routes';
+import {Scene} from './Scene';
 import {Tabs} from './Tabs';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
-const inBoundary = ({children}: PropsWithChildren) => (
-  <ScreenBoundary>{children}</ScreenBoundary>
-);
+const inScene = ({children}: PropsWithChildren) => <Scene>{children}</Scene>;
 
 export function RootStack() {
   return (
     <Stack.Navigator
-      screenLayout={inBoundary}
+      screenLayout={inScene}
       screenOptions={{headerShown: false}}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Settings" component={SettingsScreen} />

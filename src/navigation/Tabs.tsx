@@ -8,11 +8,12 @@ import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import {ScreenBoundary, useHasBottomBar} from '../components/layout';
+import {useHasBottomBar} from '../components/layout';
 import {MyWorkScreen} from '../screens/MyWorkScreen';
 import {ProjectsScreen} from '../screens/ProjectsScreen';
 import {useIsWide} from '../theme';
 import type {ProjectStackRoutes, TabRoutes} from './routes';
+import {Scene} from './Scene';
 import {TabBar} from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -33,7 +34,7 @@ function TabScene({children}: PropsWithChildren) {
   );
   return (
     <SafeAreaInsetsContext value={remaining}>
-      <ScreenBoundary>{children}</ScreenBoundary>
+      <Scene>{children}</Scene>
     </SafeAreaInsetsContext>
   );
 }

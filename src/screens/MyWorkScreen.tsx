@@ -1,5 +1,77 @@
-import {Screen} from '../components/layout';
+import {useState} from 'react';
+import {View} from 'react-native';
+import {EmptyState, Segmented} from '../components/common';
+import {ContentList} from '../components/item';
+import {
+  COLUMN,
+  ResourceAge,
+  ResourceView,
+  Screen,
+  usePullToRefresh,
+} from '../components/layout';
+import type {MyWorkBucket, MyWorkList} from '../domain/myWork';
+import {myWork} from '../stores/myWork';
+import {useResource, useResources} from '../stores/resource';
+
+const SEGMENTS = [
+  {value: 'assigned', label: 'Assigned issues'},
+  {value: 'authored_pr', label: 'My pull requests'},
+  {value: 'review_requested', label: 'Review requests'},
+] as const;
+
+const BUCKETS = SEGMENTS.map(({value}) => value);
+
+const WHEN_EMPTY: Record<MyWorkBucket, string> = {
+  assigned: 'Open issues with your name on them show up here.',
+  authored_pr: 'Pull requests that you open show up here until they close.',
+  review_requested: 'When someone asks for your review, it shows up here.',
+};
+
+const extentOf = ({contentIds: {length}, beyondLimit}: MyWorkList) =>
+  beyondLimit > 0 ? `Newest ${length} of ${length + beyondLimit}` : undefined;
 
 export function MyWorkScreen() {
-  return <Screen title="My Work" tabRoot />;
+  const [bucket, setBucket] = useState<MyWorkBucket>('assigned');
+  // All three load and refresh together, so each is there offline and at a tap.
+  const {refresh} = useResources(myWork, BUCKETS);
+  const work = {...useResource(myWork, bucket), refresh};
+  const refreshControl = usePullToRefresh(work);
+
+  return (
+    <Screen
+      tabRoot
+      title="My Work"
+      subtitle={
+        <ResourceAge
+          resource={work}
+          prefix={work.data && extentOf(work.data)}
+        />
+      }>
+      <View className={`${COLUMN} pt-3`}>
+        <Segmented
+          label="Kind of work"
+          options={SEGMENTS}
+          value={bucket}
+          onChange={setBucket}
+        />
+      </View>
+      <ResourceView key={bucket} resource={work}>
+        {({contentIds}) =>
+          contentIds.length > 0 ? (
+            <ContentList
+              contentIds={contentIds}
+              refreshControl={refreshControl}
+            />
+          ) : (
+            <EmptyState
+              icon="inbox"
+              title="Nothing assigned to you"
+              detail={WHEN_EMPTY[bucket]}
+              refreshControl={refreshControl}
+            />
+          )
+        }
+      </ResourceView>
+    </Screen>
+  );
 }

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, View, type ScrollViewProps} from 'react-native';
 import {isNoAccess, type Failure} from '../../domain/failure';
 import {describeFailure} from '../../domain/failureText';
 import {Button, type ButtonProps} from './Button';
@@ -7,7 +7,7 @@ import {Icon} from './Icon';
 import type {IconName} from './icons';
 import {Text} from './Text';
 
-interface EmptyStateProps {
+interface EmptyStateProps extends Pick<ScrollViewProps, 'refreshControl'> {
   icon: IconName;
   title: string;
   detail?: string;
@@ -21,10 +21,12 @@ export function EmptyState({
   detail,
   action,
   children,
+  refreshControl,
 }: EmptyStateProps) {
   return (
     <ScrollView
-      alwaysBounceVertical={false}
+      refreshControl={refreshControl}
+      alwaysBounceVertical={Boolean(refreshControl)}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow items-center justify-center px-8 py-10">
       <View className="mb-4 h-14 w-14 items-center justify-center rounded-lg bg-brand-tint">

@@ -6,7 +6,7 @@ interface SegmentedProps<Value> {
   label: string;
   options: readonly {value: Value; label: string}[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   className?: string;
 }
 

@@ -1,4 +1,5 @@
 export * from './ContentIcon';
+export * from './ContentList';
 export * from './ContentRow';
 export * from './ContentSummary';
 export * from './PullRequestFacts';

@@ -55,6 +55,14 @@ export function Screen({children, bottomBar, ...topBar}: ScreenFrameProps) {
 /** The page's margins, and a width that stays readable on a tablet. */
 export const COLUMN = 'w-full max-w-3xl self-center px-4';
 
+/** The props of a FlashList that fills a screen. */
+export const PAGE_LIST = {
+  contentContainerStyle: {paddingBottom: 24},
+  keyboardShouldPersistTaps: 'handled',
+  // Left on, rows that arrive at the top would land out of sight.
+  maintainVisibleContentPosition: {disabled: true},
+} as const;
+
 export function ScrollBody({
   children,
   className,

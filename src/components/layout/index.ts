@@ -1,6 +1,7 @@
 export * from './clearance';
 export * from './FloatingButton';
 export * from './OfflineBanner';
+export * from './ResourceView';
 export * from './Screen';
 export * from './ScreenBoundary';
 export * from './Toasts';

@@ -1,0 +1,95 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useMemo, useRef, useState} from 'react';
+import {View, type ScrollViewProps} from 'react-native';
+import {
+  allProjectsIn,
+  type ProjectDirectory,
+} from '../../stores/projectDirectory';
+import {CardSlice, EmptyState, SearchField, SectionLabel} from '../common';
+import {COLUMN, PAGE_LIST} from '../layout';
+import {ClosedProjectsToggle, DirectoryEntry} from './DirectoryEntry';
+import {directoryRows, type DirectoryRow} from './directoryRows';
+
+interface DirectoryListProps extends Pick<ScrollViewProps, 'refreshControl'> {
+  directory: ProjectDirectory;
+}
+
+export function DirectoryList({directory, refreshControl}: DirectoryListProps) {
+  const [query, setQuery] = useState('');
+  const [unfolded, setUnfolded] = useState<string[]>([]);
+  const rows = useMemo(
+    () => directoryRows(directory, query, unfolded),
+    [directory, query, unfolded],
+  );
+  const list = useRef<FlashListRef<DirectoryRow>>(null);
+  useScrollToTop(list);
+
+  if (allProjectsIn(directory).length === 0) {
+    return (
+      <EmptyState
+        icon="square-kanban"
+        title="No projects yet"
+        detail="Projects that you or your organizations create on GitHub show up here."
+        refreshControl={refreshControl}
+      />
+    );
+  }
+
+  const search = (text: string) => {
+    setQuery(text);
+    list.current?.scrollToTop({animated: false});
+  };
+  const toggle = (key: string) =>
+    setUnfolded(keys =>
+      keys.includes(key) ? keys.filter(other => other !== key) : [...keys, key],
+    );
+
+  const renderRow = (row: DirectoryRow) =>
+    row.type === 'owner' ? (
+      <SectionLabel>{row.title}</SectionLabel>
+    ) : (
+      <CardSlice first={row.first} last={row.last}>
+        {row.type === 'project' ? (
+          <DirectoryEntry project={row.project} />
+        ) : (
+          <ClosedProjectsToggle
+            count={row.count}
+            isUnfolded={row.isUnfolded}
+            onPress={() => toggle(row.key)}
+          />
+        )}
+      </CardSlice>
+    );
+
+  return (
+    <>
+      <View className={`${COLUMN} pt-2.5`}>
+        <SearchField
+          label="Search projects"
+          value={query}
+          onChangeText={search}
+        />
+      </View>
+      {rows.length === 0 ? (
+        <EmptyState
+          icon="search"
+          title="No matching projects"
+          detail="Try another part of the name."
+        />
+      ) : (
+        <FlashList
+          {...PAGE_LIST}
+          ref={list}
+          data={rows}
+          keyExtractor={row => row.key}
+          getItemType={row => row.type}
+          refreshControl={refreshControl}
+          renderItem={({item}) => (
+            <View className={COLUMN}>{renderRow(item)}</View>
+          )}
+        />
+      )}
+    </>
+  );
+}

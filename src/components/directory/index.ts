@@ -1,0 +1,2 @@
+export * from './DirectoryList';
+export * from './FollowStar';

@@ -1,0 +1,113 @@
+import type {ReactNode} from 'react';
+import {RefreshControl, View} from 'react-native';
+import {useDevice} from '../../stores/deviceStore';
+import type {LiveResource} from '../../stores/resource';
+import {useSignIn} from '../../stores/signInStore';
+import {useColors} from '../../theme';
+import {EmptyState, ErrorState, FailureNotice, Skeleton} from '../common';
+import {COLUMN} from './Screen';
+import {UpdatedAgo} from './UpdatedAgo';
+
+interface ResourceProps<Data = unknown> {
+  resource: LiveResource<Data>;
+}
+
+function GrantAccess() {
+  const restart = useSignIn(state => state.restart);
+  const isOnline = useDevice(state => state.isOnline);
+  return (
+    <EmptyState
+      icon="key-round"
+      title="More access needed"
+      detail="This sign-in doesn’t cover your projects. Approve a new code on GitHub to add them."
+      action={{
+        label: 'Grant project access',
+        onPress: restart,
+        disabled: !isOnline,
+      }}
+    />
+  );
+}
+
+/** What shows while there is no data: its outline, or why it won't come. */
+export function ResourcePlaceholder({
+  resource: {failure, refresh},
+}: ResourceProps) {
+  if (!failure) {
+    return (
+      <View className="flex-1 overflow-hidden pt-3">
+        <Skeleton className={COLUMN} />
+      </View>
+    );
+  }
+  return failure.kind === 'missingScope' ? (
+    <GrantAccess />
+  ) : (
+    <ErrorState failure={failure} onRetry={refresh} />
+  );
+}
+
+/** Says why the data on screen is old or has holes. */
+export function ResourceNotice({
+  resource: {failure, notice, refresh},
+}: ResourceProps) {
+  const cause = failure ?? notice;
+  return cause ? (
+    <View className={`${COLUMN} pt-3`}>
+      <FailureNotice
+        failure={cause}
+        tone="caution"
+        onRetry={failure && refresh}
+      />
+    </View>
+  ) : null;
+}
+
+interface ResourceViewProps<Data> extends ResourceProps<Data> {
+  children(data: Data): ReactNode;
+}
+
+export function ResourceView<Data>({
+  resource,
+  children,
+}: ResourceViewProps<Data>) {
+  return resource.data === undefined ? (
+    <ResourcePlaceholder resource={resource} />
+  ) : (
+    <>
+      <ResourceNotice resource={resource} />
+      {children(resource.data)}
+    </>
+  );
+}
+
+export function ResourceAge({
+  resource,
+  prefix,
+}: ResourceProps & {prefix?: string}) {
+  return (
+    <UpdatedAgo
+      prefix={prefix}
+      at={resource.fetchedAt}
+      isRefreshing={resource.isRefreshing}
+      onRefresh={resource.refresh}
+    />
+  );
+}
+
+/** The `refreshControl` of a list or scroll view. */
+export function usePullToRefresh({
+  isRefreshing,
+  refresh,
+}: Pick<LiveResource<unknown>, 'isRefreshing' | 'refresh'>) {
+  const colors = useColors();
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={refresh}
+      tintColor={colors['ink-faint']}
+      colors={[colors['brand-ink']]}
+      progressBackgroundColor={colors.card}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import {Text} from '../common';
+
+export function IndependenceNote() {
+  return (
+    <Text size="caption" tone="ink-faint" className="pt-6 text-center">
+      An independent app, not affiliated with GitHub.{'\n'}No analytics.
+    </Text>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './AboutSection';
+export * from './AccountSection';
+export * from './IndependenceNote';

@@ -1,0 +1,4 @@
+export * from './Headline';
+export * from './Setback';
+export * from './UserCode';
+export * from './Welcome';

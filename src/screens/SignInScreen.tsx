@@ -1,0 +1,63 @@
+import clsx from 'clsx';
+import {ScrollView, View} from 'react-native';
+import {Mark, Spinner} from '../components/common';
+import {OfflineBanner, SafeFrame} from '../components/layout';
+import {IndependenceNote} from '../components/settings';
+import {Headline, Setback, UserCode, Welcome} from '../components/signIn';
+import {describeFailure} from '../domain/failureText';
+import {useSignIn} from '../stores/signInStore';
+import {useIsWide} from '../theme';
+
+function CurrentStep() {
+  const step = useSignIn(state => state.step);
+  switch (step.name) {
+    case 'welcome':
+    case 'requesting':
+      return <Welcome />;
+    case 'waiting':
+      return <UserCode {...step} />;
+    case 'finishing':
+      return (
+        <>
+          <Headline title="Approved" detail="Getting your account ready." />
+          <Spinner />
+        </>
+      );
+    case 'expired':
+      return (
+        <Setback
+          title="Code expired"
+          detail="It wasn’t approved in time. A new one takes a moment."
+        />
+      );
+    case 'denied':
+      return (
+        <Setback
+          title="Access denied"
+          detail="The request was declined on GitHub, so Laneway has no access to your account."
+        />
+      );
+    case 'failed':
+      return <Setback {...describeFailure(step.failure)} />;
+  }
+}
+
+export function SignInScreen() {
+  const isWide = useIsWide();
+  return (
+    <SafeFrame>
+      <OfflineBanner hint="Signing in needs a connection" />
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerClassName="grow items-center p-6">
+        <View className="w-full max-w-sm grow">
+          <View className={clsx('grow', !isWide && 'max-h-[72px]')} />
+          <Mark size={56} />
+          <CurrentStep />
+          <View className="grow" />
+          <IndependenceNote />
+        </View>
+      </ScrollView>
+    </SafeFrame>
+  );
+}
