@@ -64,7 +64,7 @@ export async function allPages<Node>(
     if (!cursor) {
       return nodes;
     }
-    onProgress?.(nodes);
+    onProgress?.([...nodes]);
   }
 }
 

@@ -1,0 +1,28 @@
+import {joinIds} from './order';
+import type {ViewerRepository} from './repositories';
+
+/** GitHub's limit, not counting qualifiers. */
+export const LONGEST_SEARCH = 256;
+
+const HAS_MEANING = /[:()*,']|^-|^(AND|OR|NOT)$/;
+
+/** Words for GitHub's search, quoted where it would take them for qualifiers or operators. */
+export const literalWords = (text: string): string =>
+  text
+    .replace(/[‘’]/g, "'")
+    .split(/[\s"“”„\\]+/)
+    .filter(Boolean)
+    .map(word => (HAS_MEANING.test(word) ? `"${word}"` : word))
+    .join(' ');
+
+/** Without these qualifiers, a search covers all of public GitHub. */
+export function searchScope(viewerLogin: string, repositories: ViewerRepository[]): string {
+  const qualifiers = repositories.map(({nameWithOwner, isInOrganization}) => {
+    const [owner] = nameWithOwner.split('/');
+    if (isInOrganization) {
+      return `org:${owner}`;
+    }
+    return owner === viewerLogin ? `user:${owner}` : `repo:${nameWithOwner}`;
+  });
+  return joinIds([`user:${viewerLogin}`], qualifiers).join(' ');
+}
