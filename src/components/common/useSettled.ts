@@ -1,0 +1,13 @@
+import {useEffect, useState} from 'react';
+
+const TYPING_PAUSE_MS = 300;
+
+/** The value, once it has stopped changing: one request for a word, not one a letter. */
+export function useSettled<Value>(value: Value): Value {
+  const [settled, setSettled] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(value), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+  return settled;
+}
