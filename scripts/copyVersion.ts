@@ -1,0 +1,3 @@
+import {copyVersionToXcode} from './release/version';
+
+copyVersionToXcode();
