@@ -1,0 +1,10 @@
+import {Screen} from '../components/layout';
+import {LicenceList} from '../components/licences';
+
+export function LicencesScreen() {
+  return (
+    <Screen title="Licences">
+      <LicenceList />
+    </Screen>
+  );
+}
