@@ -1,0 +1,128 @@
+import {hasScope} from '../oauth/tokens';
+import {isOfType} from '../world/find';
+import type {
+  Owner,
+  Project,
+  Repository,
+  Role,
+  Topic,
+  WorldNode,
+  Writing,
+} from '../world/model';
+import {hasRole} from '../world/roles';
+import type {Caller} from './context';
+import {apiError, unknownId} from './errors';
+
+/** The repository or project whose permissions cover a node. */
+function placeOf(node: WorldNode): Repository | Project | undefined {
+  if (node.__typename === 'Repository' || node.__typename === 'ProjectV2') {
+    return node;
+  }
+  if ('topic' in node) {
+    return node.topic.repository;
+  }
+  if ('repository' in node) {
+    return node.repository;
+  }
+  return 'project' in node ? node.project : undefined;
+}
+
+export function canSee({world, viewer, token}: Caller, node: WorldNode) {
+  const place = placeOf(node);
+  if (!place) {
+    return true;
+  }
+  const lacksScope =
+    place.__typename === 'Repository' &&
+    place.isPrivate &&
+    !hasScope(token, 'repo');
+  const isDeleted = node.__typename === 'Issue' && !world.nodes.has(node.id);
+  return !lacksScope && !isDeleted && hasRole(viewer, place, 'READ');
+}
+
+function policyError({token}: Caller, owner: Owner, isPrivileged: boolean) {
+  if (owner.__typename === 'User') {
+    return undefined;
+  }
+  if (owner.samlRequired) {
+    return apiError(
+      'FORBIDDEN',
+      'Resource protected by organization SAML enforcement. You must grant your OAuth token access to this organization.',
+      {saml_failure: true},
+    );
+  }
+  if (isPrivileged && owner.restrictedApps.includes(token.app)) {
+    return apiError(
+      'FORBIDDEN',
+      `Although you appear to have the correct authorization credentials, the \`${owner.login}\` organization has enabled OAuth App access restrictions, meaning that data access to third-parties is limited. For more information on these restrictions, including how to enable this app, visit https://docs.github.com/articles/restricting-access-to-your-organization-s-data/`,
+      {saml_failure: false},
+    );
+  }
+  return undefined;
+}
+
+/** The error that an organization's policy puts in place of a node, if any. */
+export function barrier(caller: Caller, node: WorldNode) {
+  if (node.__typename === 'Organization') {
+    return policyError(caller, node, false);
+  }
+  const place = placeOf(node);
+  return place && policyError(caller, place.owner, place.isPrivate);
+}
+
+/** A mutation's subject. What is invisible is reported as missing. */
+export function load<Node extends WorldNode>(
+  caller: Caller,
+  id: string,
+  ...types: Node['__typename'][]
+) {
+  const node = caller.world.nodes.get(id);
+  if (!isOfType<Node>(node, types) || !canSee(caller, node)) {
+    throw unknownId(id);
+  }
+  const error = barrier(caller, node);
+  if (error) {
+    throw error;
+  }
+  return node;
+}
+
+export const may = (
+  {viewer}: Caller,
+  place: Repository | Project,
+  role: Role,
+) =>
+  hasRole(viewer, place, role) &&
+  !(place.__typename === 'Repository' && place.isArchived);
+
+/** Authors need no role to change what they wrote. */
+export const roleToChange = (
+  {viewer}: Caller,
+  {author}: Writing,
+  otherwise: Role = 'WRITE',
+) => (author === viewer ? 'READ' : otherwise);
+
+export const roleToClose = (caller: Caller, topic: Topic) =>
+  roleToChange(caller, topic, 'TRIAGE');
+
+/** Throws unless the caller may write here in this role. */
+export function demand(
+  caller: Caller,
+  place: Repository | Project,
+  role: Role,
+) {
+  const error = policyError(caller, place.owner, true);
+  if (error) {
+    throw error;
+  }
+  if (place.__typename === 'Repository' && place.isArchived) {
+    throw apiError('FORBIDDEN', 'Repository was archived so is read-only.');
+  }
+  if (!may(caller, place, role)) {
+    throw apiError(
+      'FORBIDDEN',
+      `${caller.viewer.login} does not have the correct permissions to execute this mutation.`,
+      {saml_failure: false},
+    );
+  }
+}

@@ -1,0 +1,71 @@
+import {readFileSync} from 'node:fs';
+import path from 'node:path';
+import {
+  buildClientSchema,
+  getOperationAST,
+  GraphQLError,
+  Kind,
+  parse,
+  validate,
+  type DocumentNode,
+  type GraphQLSchema,
+} from 'graphql';
+
+// The package's entry point would build a second copy of the schema on import.
+const SCHEMA_FILE = path.join(
+  __dirname,
+  '../../../node_modules/@octokit/graphql-schema/schema.json',
+);
+
+let schema: GraphQLSchema | undefined;
+
+export function githubSchema() {
+  schema ??= buildClientSchema(JSON.parse(readFileSync(SCHEMA_FILE, 'utf8')), {
+    assumeValid: true,
+  });
+  return schema;
+}
+
+interface Checked {
+  document?: DocumentNode;
+  errors: readonly GraphQLError[];
+}
+
+const checked = new Map<string, Checked>();
+
+function check(query: string): Checked {
+  try {
+    const document = parse(query);
+    return {document, errors: validate(githubSchema(), document)};
+  } catch (error) {
+    if (error instanceof GraphQLError) {
+      return {errors: [error]};
+    }
+    throw error;
+  }
+}
+
+export function readDocument(query: string, operationName?: string) {
+  const result = checked.get(query) ?? check(query);
+  checked.set(query, result);
+  return {
+    ...result,
+    operation:
+      result.document &&
+      getOperationAST(result.document, operationName || undefined),
+  };
+}
+
+export function outlineOf(query: string, operationName?: string) {
+  const {operation} = readDocument(query, operationName);
+  return {
+    operation: operationName ?? operation?.name?.value ?? '',
+    kind:
+      operation?.operation === 'mutation'
+        ? ('mutation' as const)
+        : ('query' as const),
+    fields: (operation?.selectionSet.selections ?? []).flatMap(selection =>
+      selection.kind === Kind.FIELD ? [selection.name.value] : [],
+    ),
+  };
+}

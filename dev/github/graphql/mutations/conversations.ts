@@ -1,0 +1,157 @@
+import {
+  addComment,
+  addReview,
+  deleteComment,
+  editComment,
+} from '../../world/conversations';
+import type {
+  Comment,
+  PullRequest,
+  Review,
+  ReviewComment,
+  Topic,
+} from '../../world/model';
+import {demand, load, may, roleToChange} from '../access';
+import {cursorFor} from '../connection';
+import type {Call, Mutations} from '../context';
+import {unprocessable} from '../errors';
+import {nonBlank, refuseOthers, validBody} from './checks';
+
+type Remark = Comment | Review | ReviewComment;
+
+const VERDICTS = {
+  APPROVE: 'APPROVED',
+  REQUEST_CHANGES: 'CHANGES_REQUESTED',
+  COMMENT: 'COMMENTED',
+  DISMISS: 'DISMISSED',
+} as const;
+
+interface ReviewInput {
+  pullRequestId: string;
+  event?: keyof typeof VERDICTS | null;
+  body?: string | null;
+  commitOID?: string | null;
+}
+
+const validRemark = (body: string) => validBody(nonBlank('Body', body));
+
+const edgeTo = (node: Comment | Review) => ({
+  node,
+  cursor: cursorFor(node, node.topic.entries.indexOf(node)),
+});
+
+function demandVoice(call: Call, topic: Topic) {
+  demand(call, topic.repository, 'READ');
+  if (topic.locked && !may(call, topic.repository, 'WRITE')) {
+    throw unprocessable('Unable to create comment because issue is locked.');
+  }
+}
+
+function changeable(call: Call, id: string, type: Remark['__typename']) {
+  const remark = load<Remark>(call, id, type);
+  demand(call, remark.topic.repository, roleToChange(call, remark));
+  return remark;
+}
+
+function rewrite(
+  call: Call,
+  id: string,
+  type: Remark['__typename'],
+  body: string,
+) {
+  const remark = changeable(call, id, type);
+  editComment(call.world, remark, validRemark(body));
+  return remark;
+}
+
+export const conversationMutations: Mutations = {
+  addComment: ({subjectId, body}: {subjectId: string; body: string}, call) => {
+    const subject = load<Topic>(call, subjectId, 'Issue', 'PullRequest');
+    demandVoice(call, subject);
+    const edge = edgeTo(
+      addComment(call.world, subject, validRemark(body), call.viewer),
+    );
+    return {subject, commentEdge: edge, timelineEdge: edge};
+  },
+
+  updateIssueComment: ({id, body}: {id: string; body: string}, call) => ({
+    issueComment: rewrite(call, id, 'IssueComment', body),
+  }),
+
+  deleteIssueComment: ({id}: {id: string}, call) => {
+    deleteComment(call.world, changeable(call, id, 'IssueComment'));
+    return {};
+  },
+
+  addPullRequestReview: (
+    {pullRequestId, event, body, commitOID, ...others}: ReviewInput,
+    call,
+  ) => {
+    refuseOthers(others);
+    const pull = load<PullRequest>(call, pullRequestId, 'PullRequest');
+    demandVoice(call, pull);
+    if (
+      pull.author === call.viewer &&
+      (event === 'APPROVE' || event === 'REQUEST_CHANGES')
+    ) {
+      throw unprocessable(
+        `Can not ${event === 'APPROVE' ? 'approve' : 'request changes on'} your own pull request`,
+      );
+    }
+    if (event && event !== 'APPROVE' && !body?.trim()) {
+      throw unprocessable(
+        'You need to leave a comment indicating the requested changes.',
+      );
+    }
+    const oid = commitOID ?? pull.headRefOid;
+    if (!pull.oids.includes(oid)) {
+      throw unprocessable('The commitOID is not part of the pull request');
+    }
+    const review = addReview(call.world, pull, {
+      by: call.viewer,
+      state: event ? VERDICTS[event] : 'PENDING',
+      body: validBody(body),
+      oid,
+    });
+    return {pullRequestReview: review, reviewEdge: edgeTo(review)};
+  },
+
+  updatePullRequestReview: (
+    input: {pullRequestReviewId: string; body: string},
+    call,
+  ) => ({
+    pullRequestReview: rewrite(
+      call,
+      input.pullRequestReviewId,
+      'PullRequestReview',
+      input.body,
+    ),
+  }),
+
+  updatePullRequestReviewComment: (
+    input: {pullRequestReviewCommentId: string; body: string},
+    call,
+  ) => ({
+    pullRequestReviewComment: rewrite(
+      call,
+      input.pullRequestReviewCommentId,
+      'PullRequestReviewComment',
+      input.body,
+    ),
+  }),
+
+  deletePullRequestReviewComment: ({id}: {id: string}, call) => {
+    const {pullRequestReview} = load<ReviewComment>(
+      call,
+      id,
+      'PullRequestReviewComment',
+    );
+    const pullRequestReviewComment = changeable(
+      call,
+      id,
+      'PullRequestReviewComment',
+    );
+    deleteComment(call.world, pullRequestReviewComment);
+    return {pullRequestReview, pullRequestReviewComment};
+  },
+};

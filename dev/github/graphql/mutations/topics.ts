@@ -1,0 +1,246 @@
+import {changeContent} from '../../world/changes';
+import {addItem} from '../../world/items';
+import type {
+  CloseReason,
+  Label,
+  Milestone,
+  Repository,
+  Role,
+  Topic,
+  TopicParts,
+} from '../../world/model';
+import {grantedRole} from '../../world/roles';
+import {addIssue, close, reopen} from '../../world/topics';
+import {demand, load, may, roleToChange, roleToClose} from '../access';
+import type {Call, Mutations} from '../context';
+import {unknownId, unprocessable} from '../errors';
+import {
+  loadUsers,
+  refuseOthers,
+  repositoryForIssues,
+  validBody,
+  validText,
+  validTitle,
+  writableProject,
+  type TextInput,
+} from './checks';
+
+type TopicType = Topic['__typename'];
+
+interface TriageInput {
+  assigneeIds?: string[] | null;
+  labelIds?: string[] | null;
+  milestoneId?: string | null;
+}
+
+type UpdateInput = TextInput & TriageInput;
+
+const MAX_ASSIGNEES = 10;
+
+function loadFrom<Node extends Label | Milestone>(
+  call: Call,
+  repository: Repository,
+  id: string,
+  type: Node['__typename'],
+) {
+  const node = load<Node>(call, id, type);
+  if (node.repository !== repository) {
+    throw unknownId(id);
+  }
+  return node;
+}
+
+function triageParts(
+  call: Call,
+  repository: Repository,
+  {assigneeIds, labelIds, milestoneId, ...others}: TriageInput,
+) {
+  refuseOthers(others);
+  const parts: Partial<TopicParts> = {};
+  if (assigneeIds) {
+    // GitHub drops people who cannot be assigned, without a word.
+    parts.assignees = loadUsers(call, [...new Set(assigneeIds)]).filter(
+      user => grantedRole(user, repository) !== 'NONE',
+    );
+    if (parts.assignees.length > MAX_ASSIGNEES) {
+      throw unprocessable(
+        `Assignees is too long (maximum is ${MAX_ASSIGNEES})`,
+      );
+    }
+  }
+  if (labelIds) {
+    parts.labels = [...new Set(labelIds)].map(id =>
+      loadFrom<Label>(call, repository, id, 'Label'),
+    );
+  }
+  if (milestoneId !== undefined) {
+    parts.milestone =
+      milestoneId === null
+        ? null
+        : loadFrom<Milestone>(call, repository, milestoneId, 'Milestone');
+  }
+  return parts;
+}
+
+function update(
+  call: Call,
+  topic: Topic,
+  {title, body, ...triage}: UpdateInput,
+) {
+  const text = validText({title, body});
+  const parts = triageParts(call, topic.repository, triage);
+  const demandFor = (changes: object, role: Role) =>
+    demand(
+      call,
+      topic.repository,
+      Object.keys(changes).length > 0 ? role : 'READ',
+    );
+  demandFor(text, roleToChange(call, topic));
+  demandFor(parts, 'TRIAGE');
+  changeContent(call.world, topic, {
+    ...text,
+    ...parts,
+    ...('body' in text && {lastEditedAt: call.world.now()}),
+  });
+  return topic;
+}
+
+const loadTopic = (call: Call, id: string) =>
+  load<Topic>(call, id, 'Issue', 'PullRequest');
+
+const idsOf = (nodes: {id: string}[]) => nodes.map(({id}) => id);
+
+type Combine = (held: string[], given: string[]) => string[];
+
+const adding: Combine = (held, given) => [...held, ...given];
+const removing: Combine = (held, given) =>
+  held.filter(id => !given.includes(id));
+
+const assigner =
+  (combine: Combine) =>
+  (input: TriageInput & {assignableId: string}, call: Call) => {
+    const {assignableId, assigneeIds, ...others} = input;
+    const topic = loadTopic(call, assignableId);
+    return {
+      assignable: update(call, topic, {
+        ...others,
+        assigneeIds: combine(idsOf(topic.assignees), assigneeIds ?? []),
+      }),
+    };
+  };
+
+const labeller =
+  (combine: Combine) =>
+  (input: TriageInput & {labelableId: string}, call: Call) => {
+    const {labelableId, labelIds, ...others} = input;
+    const topic = loadTopic(call, labelableId);
+    return {
+      labelable: update(call, topic, {
+        ...others,
+        labelIds: combine(idsOf(topic.labels), labelIds ?? []),
+      }),
+    };
+  };
+
+/** Closes for the reason given, or reopens. */
+function setState(
+  call: Call,
+  id: string,
+  type: TopicType,
+  reason: CloseReason | 'REOPENED',
+) {
+  const topic = load<Topic>(call, id, type);
+  demand(call, topic.repository, roleToClose(call, topic));
+  if (topic.state === 'MERGED') {
+    throw unprocessable(
+      'The state of a merged pull request cannot be changed.',
+    );
+  }
+  if (reason === 'REOPENED') {
+    reopen(call.world, topic, call.viewer);
+  } else {
+    close(call.world, topic, {by: call.viewer, reason});
+  }
+  return topic;
+}
+
+export const topicMutations: Mutations = {
+  createIssue: (
+    input: UpdateInput & {
+      repositoryId: string;
+      title: string;
+      projectV2Ids?: string[] | null;
+    },
+    call,
+  ) => {
+    const {world, viewer} = call;
+    const {repositoryId, title, body, projectV2Ids, ...triage} = input;
+    const repository = repositoryForIssues(call, repositoryId);
+    const parts = triageParts(call, repository, triage);
+    const projects = (projectV2Ids ?? []).map(id => writableProject(call, id));
+    const issue = addIssue(world, repository, {
+      title: validTitle(title),
+      body: validBody(body),
+      author: viewer,
+    });
+    if (may(call, repository, 'TRIAGE')) {
+      Object.assign(issue, parts);
+    }
+    for (const project of projects) {
+      world.later(world.settings.workflowDelay, () => {
+        if (!issue.items.some(item => item.project === project)) {
+          addItem(world, project, issue, {}, viewer);
+        }
+      });
+    }
+    return {issue};
+  },
+
+  updateIssue: ({id, ...input}: UpdateInput & {id: string}, call) => ({
+    issue: update(call, load<Topic>(call, id, 'Issue'), input),
+    actor: call.viewer,
+  }),
+
+  updatePullRequest: (
+    {pullRequestId, ...input}: UpdateInput & {pullRequestId: string},
+    call,
+  ) => ({
+    pullRequest: update(
+      call,
+      load<Topic>(call, pullRequestId, 'PullRequest'),
+      input,
+    ),
+    actor: call.viewer,
+  }),
+
+  addAssigneesToAssignable: assigner(adding),
+  removeAssigneesFromAssignable: assigner(removing),
+  addLabelsToLabelable: labeller(adding),
+  removeLabelsFromLabelable: labeller(removing),
+
+  closeIssue: (
+    input: {issueId: string; stateReason?: CloseReason | null},
+    call,
+  ) => ({
+    issue: setState(
+      call,
+      input.issueId,
+      'Issue',
+      input.stateReason ?? 'COMPLETED',
+    ),
+  }),
+  reopenIssue: (input: {issueId: string}, call) => ({
+    issue: setState(call, input.issueId, 'Issue', 'REOPENED'),
+  }),
+  closePullRequest: (input: {pullRequestId: string}, call) => ({
+    pullRequest: setState(
+      call,
+      input.pullRequestId,
+      'PullRequest',
+      'COMPLETED',
+    ),
+  }),
+  reopenPullRequest: (input: {pullRequestId: string}, call) => ({
+    pullRequest: setState(call, input.pullRequestId, 'PullRequest', 'REOPENED'),
+  }),
+};

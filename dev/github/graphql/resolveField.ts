@@ -1,0 +1,114 @@
+import {
+  getNamedType,
+  isLeafType,
+  responsePathAsArray,
+  type GraphQLFieldResolver,
+  type GraphQLResolveInfo,
+} from 'graphql';
+import type {ErrorFault} from '../http/faults';
+import {isRecord} from '../http/requestLog';
+import type {WorldNode} from '../world/model';
+import {toStamp} from '../world/time';
+import {barrier, canSee} from './access';
+import {paginate} from './connection';
+import type {Call} from './context';
+import {injectedError, notImplemented} from './errors';
+import {mutations} from './mutations';
+import {resolvers} from './resolvers';
+
+type Fields = Record<string, unknown>;
+
+const isNode = (value: unknown): value is WorldNode =>
+  isRecord(value) && 'databaseId' in value;
+
+const isVisible = (call: Call, value: unknown) =>
+  !isNode(value) || canSee(call, value);
+
+/** The executor reports an error that it meets as a value, and leaves null there. */
+const orBarrier = (call: Call, value: unknown) =>
+  (isNode(value) && barrier(call, value)) || value;
+
+// The executor has checked arguments against the schema, hence the casts.
+function lookUp(
+  source: Fields,
+  args: Fields,
+  call: Call,
+  {parentType, fieldName}: GraphQLResolveInfo,
+) {
+  if (parentType.name === 'Mutation') {
+    const input = args.input as Fields;
+    const payload = mutations[fieldName]?.(input as never, call);
+    return (
+      payload && {clientMutationId: input.clientMutationId ?? null, ...payload}
+    );
+  }
+  const resolver = resolvers[parentType.name]?.[fieldName];
+  if (resolver) {
+    return resolver(source as never, args as never, call) ?? null;
+  }
+  return fieldName === 'fullDatabaseId'
+    ? source.databaseId?.toString()
+    : source[fieldName];
+}
+
+function shape(
+  value: unknown,
+  args: Fields,
+  call: Call,
+  info: GraphQLResolveInfo,
+) {
+  const type = getNamedType(info.returnType);
+  if (isLeafType(type) || value === null) {
+    return type.name === 'DateTime' && typeof value === 'number'
+      ? toStamp(value)
+      : value;
+  }
+  if (type.name.endsWith('Connection')) {
+    const {rows, ...extras} = isRecord(value) ? value : {rows: value};
+    const visible = (rows as unknown[]).filter(row => isVisible(call, row));
+    return Object.assign(paginate(visible, args), extras);
+  }
+  const guard = (entry: unknown) =>
+    isVisible(call, entry) ? orBarrier(call, entry) : null;
+  return Array.isArray(value) ? value.map(guard) : guard(value);
+}
+
+function withFault(
+  fault: ErrorFault,
+  info: GraphQLResolveInfo,
+  resolve: () => unknown,
+) {
+  const path = responsePathAsArray(info.path).join('.');
+  if (path === fault.at) {
+    throw injectedError(fault);
+  }
+  const value = resolve();
+  return Array.isArray(value)
+    ? value.map((entry, index) =>
+        `${path}.${index}` === fault.at ? injectedError(fault) : entry,
+      )
+    : value;
+}
+
+/** Resolves every field: by its resolver, else by the stored property, else as an error. */
+export const resolveField: GraphQLFieldResolver<Fields, Call, Fields> = (
+  source,
+  args,
+  call,
+  info,
+) => {
+  if (info.parentType.name === 'ProjectV2Item') {
+    call.itemsRead.set(
+      source.id,
+      call.itemsRead.get(source.id) || info.fieldName.startsWith('fieldValue'),
+    );
+  }
+  const resolve = () => {
+    const value = lookUp(source, args, call, info);
+    if (value === undefined) {
+      throw notImplemented(`${info.parentType.name}.${info.fieldName}`);
+    }
+    return shape(value, args, call, info);
+  };
+  return call.fault ? withFault(call.fault, info, resolve) : resolve();
+};

@@ -1,0 +1,123 @@
+import type {
+  Field,
+  Issue,
+  IssueField,
+  Item,
+  Option,
+  StoredValue,
+  Value,
+} from '../../world/model';
+import {isWritable, KIND_NAMES} from '../../world/projects';
+
+function optionParts(options: Option[], value: Value) {
+  const chosen = options.filter(({id}) => [value].flat().includes(id));
+  return {
+    ...chosen[0],
+    optionId: chosen[0]?.id,
+    options: chosen,
+    value: chosen.map(({name}) => name).join(', '),
+  };
+}
+
+export function issueValueNode(issue: Issue, field: IssueField) {
+  const value = issue.values.get(field);
+  return value === undefined
+    ? undefined
+    : {
+        ...(field.dataType.endsWith('_SELECT')
+          ? optionParts(field.options, value)
+          : {value}),
+        __typename: `${field.__typename}Value`,
+        id: `IFV_${issue.databaseId}_${field.databaseId}`,
+        field,
+      };
+}
+
+function ownValueNode(
+  item: Item,
+  field: Field,
+  kind: string,
+  {value, ...stamps}: StoredValue,
+) {
+  return {
+    ...(kind.endsWith('Select') && optionParts(field.options, value)),
+    ...field.iterations.find(({id}) => id === value),
+    ...stamps,
+    __typename: `ProjectV2ItemField${kind}Value`,
+    id: `PVTFV_${item.databaseId}_${field.databaseId}`,
+    field,
+    item,
+    text: value,
+    number: value,
+    date: value,
+    iterationId: value,
+  };
+}
+
+/** The values that GitHub derives from an item's content. */
+function derivedValueNode({content}: Item, field: Field) {
+  const node = (kind: string, key: string, value: object | null) =>
+    [value ?? []].flat().length > 0
+      ? {__typename: `ProjectV2ItemField${kind}Value`, field, [key]: value}
+      : undefined;
+  const topic = content.__typename === 'DraftIssue' ? null : content;
+  switch (field.dataType) {
+    case 'ASSIGNEES':
+      return node('User', 'users', content.assignees);
+    case 'LABELS':
+      return node('Label', 'labels', topic && topic.labels);
+    case 'MILESTONE':
+      return node('Milestone', 'milestone', topic && topic.milestone);
+    case 'REPOSITORY':
+      return node('Repository', 'repository', topic && topic.repository);
+    case 'LINKED_PULL_REQUESTS':
+      return node(
+        'PullRequest',
+        'pullRequests',
+        topic?.__typename === 'Issue' ? topic.linkedPulls : null,
+      );
+    case 'REVIEWERS':
+      return node(
+        'Reviewer',
+        'reviewers',
+        topic?.__typename === 'PullRequest' ? topic.reviewers : null,
+      );
+    default:
+      return undefined;
+  }
+}
+
+/** An item's value for a field, or nothing if it is unset. */
+export function valueNode(item: Item, field: Field) {
+  const {content, creator, createdAt, updatedAt} = item;
+  if (field.issueField) {
+    const issueFieldValue =
+      content.__typename === 'Issue'
+        ? issueValueNode(content, field.issueField)
+        : undefined;
+    return (
+      issueFieldValue && {
+        __typename: 'ProjectV2ItemIssueFieldValue',
+        field,
+        issueFieldValue,
+      }
+    );
+  }
+  if (isWritable(field.dataType)) {
+    const stored = item.values.get(field);
+    const isGone =
+      field.dataType === 'ITERATION' &&
+      !field.iterations.some(({id}) => id === stored?.value);
+    return stored && !isGone
+      ? ownValueNode(item, field, KIND_NAMES[field.dataType], stored)
+      : undefined;
+  }
+  return field.dataType === 'TITLE'
+    ? ownValueNode(item, field, 'Text', {
+        value: content.title,
+        creator,
+        createdAt,
+        updatedAt,
+      })
+    : derivedValueNode(item, field);
+}

@@ -1,0 +1,124 @@
+import {sameName} from '../../world/find';
+import type * as Model from '../../world/model';
+import {collaborators, roleOf} from '../../world/roles';
+import {may} from '../access';
+import type {Call, Resolvers} from '../context';
+import {notImplemented} from '../errors';
+import {
+  filterProjects,
+  located,
+  mentions,
+  orUnresolved,
+  type QueryArgs,
+} from './shared';
+
+interface TopicFilter {
+  assignee?: string | null;
+  createdBy?: string | null;
+  labels?: string[] | null;
+  since?: string | null;
+  states?: string[] | null;
+}
+
+interface TopicArgs {
+  labels?: string[] | null;
+  filterBy?: TopicFilter | null;
+}
+
+const listOf =
+  (type: Model.Topic['__typename']) =>
+  ({topics}: Model.Repository, args: TopicArgs) => {
+    const {
+      assignee,
+      createdBy,
+      labels = args.labels,
+      since,
+      states,
+      ...others
+    } = args.filterBy ?? {};
+    const unknown = Object.entries(others).find(([, value]) => value);
+    if (unknown) {
+      throw notImplemented(`filterBy.${unknown[0]}`);
+    }
+    return [...topics.values()].filter(
+      topic =>
+        topic.__typename === type &&
+        (!assignee ||
+          topic.assignees.some(
+            ({login}) => assignee === '*' || sameName(login, assignee),
+          )) &&
+        (!createdBy || sameName(topic.author?.login ?? '', createdBy)) &&
+        (!labels || topic.labels.some(({name}) => labels.includes(name))) &&
+        (!since || topic.updatedAt >= Date.parse(since)) &&
+        (!states || states.includes(topic.state)),
+    );
+  };
+
+const numbered =
+  (what: string, ...types: Model.Topic['__typename'][]) =>
+  ({topics}: Model.Repository, {number}: {number: number}) => {
+    const topic = topics.get(number);
+    return orUnresolved(
+      topic && types.includes(topic.__typename) && topic,
+      `${what} with the number of ${number}`,
+    );
+  };
+
+const people = (repository: Model.Repository, args: QueryArgs, {world}: Call) =>
+  collaborators(world, repository)
+    .filter(({login, name}) => mentions(args, login, name))
+    .sort((a, b) => a.login.localeCompare(b.login));
+
+export const Repository: Resolvers<Model.Repository> = {
+  ...located(({nameWithOwner}) => `/${nameWithOwner}`),
+  issues: listOf('Issue'),
+  pullRequests: listOf('PullRequest'),
+  issue: numbered('an Issue', 'Issue'),
+  pullRequest: numbered('a PullRequest', 'PullRequest'),
+  issueOrPullRequest: numbered(
+    'an issue or pull request',
+    'Issue',
+    'PullRequest',
+  ),
+  assignableUsers: people,
+  mentionableUsers: people,
+  labels: ({labels}, args: QueryArgs) =>
+    labels.filter(({name, description}) => mentions(args, name, description)),
+  label: ({labels}, args: {name: string}) =>
+    labels.find(({name}) => sameName(name, args.name)),
+  milestones: ({milestones}, args: QueryArgs) =>
+    milestones.filter(({title}) => mentions(args, title)),
+  milestone: ({milestones}, args: {number: number}) =>
+    milestones.find(({number}) => number === args.number),
+  issueTypes: ({owner}) =>
+    owner.__typename === 'Organization' ? owner.issueTypes : null,
+  issueFields: ({owner}) =>
+    owner.__typename === 'Organization' ? owner.issueFields : null,
+  projectsV2: (repository, args: QueryArgs, {world}) =>
+    filterProjects(
+      world.projects.filter(({repositories}) =>
+        repositories.includes(repository),
+      ),
+      args,
+    ),
+  visibility: ({isPrivate}) => (isPrivate ? 'PRIVATE' : 'PUBLIC'),
+  isFork: () => false,
+  isInOrganization: ({owner}) => owner.__typename === 'Organization',
+  viewerPermission: (repository, _, {viewer}) => roleOf(viewer, repository),
+  viewerCanCreateIssues: (repository, _, call) =>
+    repository.hasIssuesEnabled && may(call, repository, 'READ'),
+};
+
+export const Label = located<Model.Label>(
+  ({repository, name}) =>
+    `/${repository.nameWithOwner}/labels/${encodeURIComponent(name)}`,
+);
+
+export const Milestone: Resolvers<Model.Milestone> = {
+  ...located(
+    ({repository, number}) =>
+      `/${repository.nameWithOwner}/milestone/${number}`,
+  ),
+  closed: ({state}) => state === 'CLOSED',
+  description: () => null,
+};

@@ -1,0 +1,127 @@
+import {
+  executeSync,
+  getVariableValues,
+  GraphQLError,
+  type ExecutionResult,
+} from 'graphql';
+import type {Handler} from 'hono';
+import type {Call} from '../graphql/context';
+import {price} from '../graphql/cost';
+import {githubSchema, readDocument} from '../graphql/documents';
+import {apiError, toWire} from '../graphql/errors';
+import {resolveField} from '../graphql/resolveField';
+import {scopeErrors} from '../graphql/scopes';
+import type {Host, HostEnv} from '../host';
+import type {Token} from '../oauth/tokens';
+import {partialFault} from './faults';
+import type {Budget} from './limits';
+import type {LoggedRequest} from './requestLog';
+
+/** Milliseconds. They give the 1.9 s a page that users of GitHub's CLI report. */
+const PACE = {request: 300, itemWithValues: 16, bareItem: 4};
+
+function spend(budget: Budget, cost: number, {user}: Token) {
+  if (budget.remaining === 0) {
+    throw apiError(
+      'RATE_LIMIT',
+      `API rate limit already exceeded for user ID ${user.databaseId}.`,
+    );
+  }
+  if (cost > budget.remaining) {
+    throw apiError(
+      'RATE_LIMITED',
+      `API rate limit exceeded for user ID ${user.databaseId}.`,
+    );
+  }
+  budget.remaining -= cost;
+}
+
+function run(
+  {world, limits}: Host,
+  token: Token,
+  request: LoggedRequest,
+  itemsRead: Call['itemsRead'],
+): ExecutionResult {
+  const schema = githubSchema();
+  const {document, operation, errors} = readDocument(
+    request.query,
+    request.operation,
+  );
+  if (!document || errors.length > 0) {
+    return {errors};
+  }
+  if (!operation) {
+    throw new GraphQLError(`No operation named "${request.operation}"`);
+  }
+  const variables = getVariableValues(
+    schema,
+    operation.variableDefinitions ?? [],
+    request.variables,
+  );
+  const refusals = variables.errors ?? scopeErrors(document, token);
+  if (!variables.coerced || refusals.length > 0) {
+    return {errors: refusals};
+  }
+  const priced = price({document, variables: variables.coerced}, operation);
+  const budget = limits.budget(token.user);
+  spend(budget, priced.cost, token);
+  request.points = priced.cost;
+  const call: Call = {
+    world,
+    token,
+    viewer: token.user,
+    rateLimit: {...budget, ...priced, used: budget.limit - budget.remaining},
+    fault: partialFault(request.fault),
+    itemsRead,
+  };
+  return executeSync({
+    schema,
+    document,
+    operationName: operation.name?.value,
+    variableValues: request.variables,
+    rootValue: {},
+    contextValue: call,
+    fieldResolver: resolveField,
+  });
+}
+
+function orRefusal(attempt: () => ExecutionResult): ExecutionResult {
+  try {
+    return attempt();
+  } catch (error) {
+    if (error instanceof GraphQLError) {
+      return {errors: [error]};
+    }
+    throw error;
+  }
+}
+
+export const graphqlRoute =
+  (host: Host): Handler<HostEnv> =>
+  async c => {
+    const request = c.get('logged');
+    if (request.kind === 'http') {
+      return c.json({
+        errors: [
+          {
+            message:
+              'A query attribute must be specified and must be a string.',
+          },
+        ],
+      });
+    }
+    const began = Date.now();
+    const itemsRead: Call['itemsRead'] = new Map();
+    const {data, errors} = orRefusal(() =>
+      run(host, c.get('token'), request, itemsRead),
+    );
+    if (host.world.settings.paced) {
+      request.processing = [...itemsRead.values()].reduce(
+        (sum, hasValues) =>
+          sum + (hasValues ? PACE.itemWithValues : PACE.bareItem),
+        PACE.request,
+      );
+      await host.world.wait(began + request.processing - Date.now());
+    }
+    return Response.json({data, errors: errors?.map(toWire)});
+  };

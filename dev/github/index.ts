@@ -1,0 +1,64 @@
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import type {AddressInfo} from 'node:net';
+import {getRequestListener} from '@hono/node-server';
+import {createControls} from './controls';
+import {createHost} from './host';
+import {createApp} from './http/app';
+import {APPS} from './oauth/tokens';
+import {addSampleWorkspace} from './sample';
+import {DEFAULT_SETTINGS, type Settings} from './settings';
+import {startWorkflows} from './world/workflows';
+
+export type {Fault, Match} from './http/faults';
+export type {LoggedRequest} from './http/requestLog';
+export {APPS} from './oauth/tokens';
+export {ALL_WORKFLOWS, DEFAULT_WORKFLOWS} from './world/workflows';
+
+export interface GitHubOptions extends Partial<Settings> {
+  /** Any free port by default. */
+  port?: number;
+  /** Without the sample workspace, only the viewer exists. */
+  sample?: boolean;
+  /** Adds the sample's project of 5,000 items. */
+  largeProject?: boolean;
+}
+
+/** Starts a stand-in for GitHub on loopback: see docs/stand-in.md. */
+export async function startGitHub({
+  port = 0,
+  sample = true,
+  largeProject = false,
+  ...settings
+}: GitHubOptions = {}) {
+  const host = createHost({...DEFAULT_SETTINGS, ...settings});
+  const {world} = host;
+  const server = createServer(
+    getRequestListener(createApp(host).fetch, {overrideGlobalObjects: false}),
+  );
+  // Closing idle connections would race with clients that reuse them.
+  server.keepAliveTimeout = 0;
+  await once(server.listen(port, '127.0.0.1'), 'listening');
+  world.origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+
+  if (sample) {
+    world.lag.bypass(() => addSampleWorkspace(world, {largeProject}));
+  }
+  startWorkflows(world);
+
+  return {
+    url: world.origin,
+    clientId: APPS.phone.clientId,
+    clientSecret: APPS.phone.clientSecret,
+    automationApp: APPS.automation,
+    ...createControls(host),
+    async stop() {
+      world.cancelTimers();
+      const closed = new Promise(resolve => server.close(resolve));
+      server.closeAllConnections();
+      await closed;
+    },
+  };
+}
+
+export type GitHub = Awaited<ReturnType<typeof startGitHub>>;

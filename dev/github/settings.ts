@@ -1,0 +1,43 @@
+/** How the stand-in behaves. Each can be changed while it runs. */
+export interface Settings {
+  /** Milliseconds added to every reply. */
+  latency: number;
+  /** Whether GraphQL replies take as long as GitHub's are reported to. */
+  paced: boolean;
+  /** Milliseconds by which a project's item list trails writes. */
+  listLag: number;
+  /** Milliseconds by which search trails writes. */
+  searchLag: number;
+  /** Milliseconds before a project's built-in workflows act. */
+  workflowDelay: number;
+  /** Seconds that a device must leave between polls. */
+  deviceInterval: number;
+  /** Seconds that a device code lasts. */
+  deviceCodeLifetime: number;
+  /** Seconds that a token lasts; null gives lasting tokens with no refresh token. */
+  tokenLifetime: number | null;
+  /** Seconds that a signed image address lasts. */
+  imageLifetime: number;
+  /** Points an hour for each user. */
+  hourlyPoints: number;
+  secondaryLimits: boolean;
+  /** How many of the latest requests the log keeps. */
+  logSize: number;
+  clock: () => number;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  latency: 0,
+  paced: false,
+  listLag: 0,
+  searchLag: 0,
+  workflowDelay: 3000,
+  deviceInterval: 5,
+  deviceCodeLifetime: 900,
+  tokenLifetime: 28_800,
+  imageLifetime: 300,
+  hourlyPoints: 5000,
+  secondaryLimits: true,
+  logSize: 20_000,
+  clock: () => Date.now(),
+};

@@ -1,0 +1,42 @@
+import type {
+  Actor,
+  Content,
+  EventType,
+  Item,
+  TimelineEvent,
+  Topic,
+} from './model';
+import type {World} from './world';
+
+/** Applies a change, and moves the stamps that GitHub moves for it. */
+export function changeItem(world: World, item: Item, apply?: () => void) {
+  world.lag.beforeItemChange(item);
+  apply?.();
+  item.updatedAt = Math.max(item.updatedAt, world.now());
+  item.project.updatedAt = Math.max(item.project.updatedAt, world.now());
+}
+
+export function changeContent<Changed extends Content>(
+  world: World,
+  content: Changed,
+  changes: Partial<Changed> = {},
+) {
+  if (content.__typename !== 'DraftIssue') {
+    world.lag.beforeTopicChange(content);
+  }
+  Object.assign(content, changes);
+  content.updatedAt = Math.max(content.updatedAt, world.now());
+  content.items.forEach(item => changeItem(world, item));
+}
+
+export function recordEvent(
+  world: World,
+  topic: Topic,
+  type: EventType,
+  actor: Actor | null,
+  details: object = {},
+) {
+  topic.entries.push(
+    world.create<TimelineEvent>(type, {topic, actor, ...details}),
+  );
+}

@@ -1,0 +1,127 @@
+import {changeContent} from './changes';
+import * as find from './find';
+import type {Ref} from './find';
+import type {
+  Actor,
+  Comment,
+  PullRequest,
+  Review,
+  ReviewComment,
+  Topic,
+  Verdict,
+} from './model';
+import {authorOf} from './topics';
+import type {World} from './world';
+
+export const commentsOf = (topic: Topic) =>
+  topic.entries.filter(entry => entry.__typename === 'IssueComment');
+
+export const reviewsOf = (topic: Topic) =>
+  topic.entries.filter(entry => entry.__typename === 'PullRequestReview');
+
+/** Each reviewer's last review among those with one of these verdicts. */
+export function latestReviews(pull: PullRequest, verdicts: Verdict[]) {
+  const reviews = reviewsOf(pull).filter(({state}) => verdicts.includes(state));
+  return [...new Map(reviews.map(review => [review.author, review])).values()];
+}
+
+export function reviewDecision(pull: PullRequest) {
+  const opinions = latestReviews(pull, ['APPROVED', 'CHANGES_REQUESTED']);
+  if (opinions.length === 0) {
+    return pull.reviewers.length > 0 ? 'REVIEW_REQUIRED' : null;
+  }
+  return opinions.every(({state}) => state === 'APPROVED')
+    ? 'APPROVED'
+    : 'CHANGES_REQUESTED';
+}
+
+export function addComment(
+  world: World,
+  ref: Ref<Topic>,
+  body: string,
+  by?: Ref<Actor> | null,
+) {
+  const topic = find.topic(world, ref);
+  const comment = world.create<Comment>('IssueComment', {
+    topic,
+    body,
+    author: authorOf(world, by),
+    lastEditedAt: null,
+    minimizedReason: null,
+  });
+  changeContent(world, topic, {entries: [...topic.entries, comment]});
+  return comment;
+}
+
+export function editComment(
+  world: World,
+  comment: Comment | Review | ReviewComment,
+  body: string,
+) {
+  Object.assign(comment, {
+    body,
+    updatedAt: world.now(),
+    lastEditedAt: world.now(),
+  });
+  changeContent(world, comment.topic);
+}
+
+export function deleteComment(
+  world: World,
+  comment: Comment | Review | ReviewComment,
+) {
+  const {topic} = comment;
+  if (comment.__typename === 'PullRequestReviewComment') {
+    const review = comment.pullRequestReview;
+    review.comments = review.comments.filter(other => other !== comment);
+  }
+  changeContent(world, topic, {
+    entries: topic.entries.filter(entry => entry !== comment),
+  });
+  world.nodes.delete(comment.id);
+}
+
+interface ReviewSeed {
+  by?: Ref<Actor> | null;
+  state?: Verdict;
+  body?: string;
+  oid?: string;
+  comments?: Pick<ReviewComment, 'path' | 'line' | 'body'>[];
+}
+
+/** Submits a review, an approval by default, which answers its author's request. */
+export function addReview(
+  world: World,
+  ref: Ref<PullRequest>,
+  {by, state = 'APPROVED', body = '', oid, comments = []}: ReviewSeed = {},
+) {
+  const topic = find.pull(world, ref);
+  const author = authorOf(world, by);
+  const shared = {topic, author, lastEditedAt: null};
+  const review = world.create<Review>('PullRequestReview', {
+    ...shared,
+    state,
+    body,
+    oid: oid ?? topic.headRefOid,
+    comments: [],
+  });
+  review.comments = comments.map(comment =>
+    world.create<ReviewComment>('PullRequestReviewComment', {
+      ...shared,
+      ...comment,
+      pullRequestReview: review,
+      diffHunk:
+        topic.files.find(({path}) => path === comment.path)?.patch ?? '',
+    }),
+  );
+  const isAnswered = (reviewer: PullRequest['reviewers'][number]) =>
+    state !== 'PENDING' &&
+    (reviewer.__typename === 'Team' ? reviewer.members : [reviewer]).some(
+      person => person === author,
+    );
+  changeContent(world, topic, {
+    entries: [...topic.entries, review],
+    reviewers: topic.reviewers.filter(reviewer => !isAnswered(reviewer)),
+  });
+  return review;
+}
