@@ -9,7 +9,7 @@
     <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove" />
     <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
 
-    <!-- The interface is in English, so it is not mirrored. Right-to-left text still reads rightly. -->
+    <!-- The interface is in English, so it is not mirrored. Right-to-left text is unaffected. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
