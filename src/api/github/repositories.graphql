@@ -35,3 +35,12 @@ query NumberInRepositories($ids: [ID!]!, $number: Int!) {
     }
   }
 }
+
+query NumberInRepository($owner: String!, $name: String!, $number: Int!) {
+  repository(owner: $owner, name: $name) {
+    issueOrPullRequest(number: $number) {
+      ...IssueRow
+      ...PullRequestRow
+    }
+  }
+}

@@ -4,6 +4,7 @@ import {chunksOf} from '../../domain/chunks';
 import {toContent} from './content';
 import {
   NumberInRepositoriesDocument,
+  NumberInRepositoryDocument,
   ViewerRepositoriesDocument,
 } from './generated/repositories';
 import {nodesOfType} from './nodes';
@@ -46,4 +47,20 @@ export async function readNumberInRepositories(
   return answers
     .flatMap(({data}) => nodesOfType(data.nodes, 'Repository'))
     .flatMap(({issueOrPullRequest: row}) => (row ? toContent(row) : []));
+}
+
+/** Empty if the repository has no such number. */
+export async function readNumberInRepository(
+  github: Reader,
+  nameWithOwner: string,
+  number: number,
+): Promise<Content[]> {
+  const [owner = '', name = ''] = nameWithOwner.split('/');
+  const {data} = await github.query(NumberInRepositoryDocument, {
+    owner,
+    name,
+    number,
+  });
+  const row = data.repository?.issueOrPullRequest;
+  return row ? [toContent(row)] : [];
 }

@@ -26,6 +26,8 @@ export interface PickerProps {
   onClose(): void;
   /** Given when the owner searches. Otherwise long lists are searched here. */
   search?: {value: string; onChange(text: string): void};
+  /** Shows the search box however short the list is. */
+  searchable?: boolean;
   loading?: boolean;
   failure?: Failure;
   onRetry?(): void;
@@ -52,6 +54,7 @@ export function Picker({
   onPick,
   onClose,
   search,
+  searchable = options.length > MOST_OPTIONS_WITHOUT_SEARCH,
   loading,
   failure,
   onRetry,
@@ -64,7 +67,7 @@ export function Picker({
   const chosen = edited ?? selected;
   const query = search?.value ?? localQuery;
   const shown = search ? options : matching(options, query);
-  const isSearchable = search || options.length > MOST_OPTIONS_WITHOUT_SEARCH;
+  const isSearchable = search || searchable;
 
   const finish = (ids: readonly string[]) => {
     onClose();

@@ -75,6 +75,24 @@ export type NumberInRepositoriesQuery = { nodes: Array<
     )
    | null> };
 
+export type NumberInRepositoryQueryVariables = Exact<{
+  owner: string;
+  name: string;
+  number: number;
+}>;
+
+
+export type NumberInRepositoryQuery = { repository: { issueOrPullRequest:
+      | (
+        { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+        & { __typename: 'Issue' }
+      )
+      | (
+        { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+        & { __typename: 'PullRequest' }
+      )
+     | null } | null };
+
 export class TypedDocumentString<TResult, TVariables>
   extends String
   implements DocumentTypeDecoration<TResult, TVariables>
@@ -229,3 +247,108 @@ fragment PullRequestRow on PullRequest {
     state
   }
 }`) as unknown as TypedDocumentString<NumberInRepositoriesQuery, NumberInRepositoriesQueryVariables>;
+export const NumberInRepositoryDocument = new TypedDocumentString(`
+    query NumberInRepository($owner: String!, $name: String!, $number: Int!) {
+  repository(owner: $owner, name: $name) {
+    issueOrPullRequest(number: $number) {
+      ...IssueRow
+      ...PullRequestRow
+    }
+  }
+}
+    fragment IssueRow on Issue {
+  __typename
+  id
+  number
+  title
+  url
+  updatedAt
+  issueState: state
+  stateReason
+  repository {
+    id
+    nameWithOwner
+  }
+  milestone {
+    id
+    title
+  }
+  assignees(first: 10) {
+    nodes {
+      ...PersonRow
+    }
+  }
+  labels(first: 100) {
+    nodes {
+      id
+      name
+      color
+    }
+  }
+  issueType {
+    name
+  }
+  parent {
+    id
+    number
+    title
+    repository {
+      nameWithOwner
+    }
+  }
+  subIssuesSummary {
+    completed
+    total
+  }
+  issueDependenciesSummary {
+    blockedBy
+  }
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+    totalCount
+    nodes {
+      id
+      number
+      state
+      isDraft
+    }
+  }
+}
+fragment PersonRow on User {
+  id
+  login
+  avatarUrl(size: 96)
+}
+fragment PullRequestRow on PullRequest {
+  __typename
+  id
+  number
+  title
+  url
+  updatedAt
+  pullState: state
+  isDraft
+  repository {
+    id
+    nameWithOwner
+  }
+  milestone {
+    id
+    title
+  }
+  assignees(first: 10) {
+    nodes {
+      ...PersonRow
+    }
+  }
+  labels(first: 100) {
+    nodes {
+      id
+      name
+      color
+    }
+  }
+  reviewDecision
+  statusCheckRollup {
+    state
+  }
+}`) as unknown as TypedDocumentString<NumberInRepositoryQuery, NumberInRepositoryQueryVariables>;

@@ -1,0 +1,3 @@
+export {ProjectPicker} from './ProjectPicker';
+export {RepositoryPicker} from './RepositoryPicker';
+export {ResendDialog} from './ResendDialog';

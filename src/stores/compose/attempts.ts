@@ -1,0 +1,109 @@
+import {
+  readNewestDrafts,
+  readNewestIssues,
+  sendNewDraft,
+  sendNewIssue,
+} from '../../api/github/creation';
+import type {ItemRecords} from '../../api/github/itemMapping';
+import {readItemsById} from '../../api/github/items';
+import {sleep} from '../../api/sleep';
+import type {Attempt, NewItem} from '../../domain/composition';
+import {cleanTitle} from '../../domain/itemText';
+import {entriesOf} from '../entries';
+import {useRecords} from '../recordStore';
+import type {Account} from '../scope';
+
+/** A draft is born in its project. An issue has yet to be added. */
+export type Made = {issueId: string} | {draft: ItemRecords};
+
+const LOOK_AGAIN_MS = 1_500;
+const CLOCK_DRIFT_MS = 10 * 60_000;
+
+/** Notes what exists now, so that nothing older is ever taken for this attempt. */
+export async function prepareAttempt(
+  account: Account,
+  item: NewItem,
+): Promise<Attempt> {
+  const title = cleanTitle(item.title);
+  const newest = item.repository
+    ? await readNewestIssues(account.github, item.repository.id)
+    : [];
+  return {
+    ...item,
+    title,
+    sentAt: Date.now(),
+    afterNumber: Math.max(0, ...newest.map(({number}) => number)),
+    namesakeIds: entriesOf(useRecords.of(account).getState(), [item.projectId])
+      .filter(({content}) => content?.title === title)
+      .map(entry => entry.item.id),
+  };
+}
+
+export async function sendAttempt(
+  {github}: Account,
+  {projectId, repository, title, body, assigneeIds}: Attempt,
+): Promise<Made> {
+  return repository
+    ? {
+        issueId: await sendNewIssue(github, {
+          repositoryId: repository.id,
+          title,
+          body,
+        }),
+      }
+    : {
+        draft: await sendNewDraft(github, {
+          projectId,
+          title,
+          body,
+          assigneeIds,
+        }),
+      };
+}
+
+async function lookFor(
+  {github, viewer}: Account,
+  attempt: Attempt,
+): Promise<Made | undefined> {
+  const {projectId, repository, title, afterNumber, issueId} = attempt;
+  if (issueId) {
+    return {issueId};
+  }
+  if (repository) {
+    const issue = (
+      await readNewestIssues(github, repository.id, afterNumber)
+    ).find(
+      found =>
+        found.number > afterNumber &&
+        found.title === title &&
+        found.author?.login === viewer.login,
+    );
+    return issue && {issueId: issue.id};
+  }
+  const draft = (await readNewestDrafts(github, projectId)).find(
+    found =>
+      found.title === title &&
+      found.creator?.login === viewer.login &&
+      Date.parse(found.createdAt) > attempt.sentAt - CLOCK_DRIFT_MS &&
+      !attempt.namesakeIds.includes(found.itemId),
+  );
+  return (
+    draft && {draft: await readItemsById(github, projectId, [draft.itemId])}
+  );
+}
+
+/** Looks for what an attempt made, again and again until it is `patienceMs` old. */
+export async function findAttempt(
+  account: Account,
+  attempt: Attempt,
+  patienceMs: number,
+): Promise<Made | undefined> {
+  const until = Math.min(attempt.sentAt, Date.now()) + patienceMs;
+  for (;;) {
+    const made = await lookFor(account, attempt);
+    if (made || Date.now() >= until) {
+      return made;
+    }
+    await sleep(LOOK_AGAIN_MS, account.signal);
+  }
+}

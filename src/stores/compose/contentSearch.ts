@@ -1,0 +1,93 @@
+import {nextCursor} from '../../api/github/paging';
+import {
+  readNumberInRepositories,
+  readNumberInRepository,
+} from '../../api/github/repositories';
+import {searchContent} from '../../api/github/search';
+import type {Content} from '../../domain/content';
+import {Failure} from '../../domain/failure';
+import {joinIds} from '../../domain/order';
+import {parseReference} from '../../domain/reference';
+import {
+  literalWords,
+  LONGEST_SEARCH,
+  searchScope,
+} from '../../domain/searchQuery';
+import {defineResource, loaderOf, type FetchContext} from '../resource';
+import {viewerRepositories} from './viewerRepositories';
+
+export interface ContentSearch {
+  text: string;
+  /** The `next` of the page before. */
+  after?: string;
+}
+
+export interface ContentMatches {
+  contentIds: string[];
+  next?: string;
+}
+
+const PAGE_SIZE = 30;
+
+async function find(
+  {text, after}: ContentSearch,
+  {account, github}: FetchContext<ContentMatches>,
+): Promise<{contents: Content[]; next?: string}> {
+  const reference = parseReference(text, account.webUrl);
+  if (reference?.repository) {
+    return {
+      contents: await readNumberInRepository(
+        github,
+        reference.repository,
+        reference.number,
+      ),
+    };
+  }
+  const words = literalWords(text);
+  if (words.length > LONGEST_SEARCH) {
+    throw new Failure(
+      'rejected',
+      `A search can have ${LONGEST_SEARCH} characters.`,
+    );
+  }
+  const {data: repositories, failure} = await loaderOf(
+    account,
+    viewerRepositories,
+    null,
+  ).load('open');
+  if (!repositories) {
+    throw failure;
+  }
+  const scope = searchScope(account.viewer.login, repositories);
+  const query = `${words || 'is:open'} ${scope} sort:updated-desc`;
+  // Bare digits can be a word too, as in "404".
+  const isText = !reference || /^\d+$/.test(words);
+  const [numbered, page] = await Promise.all([
+    reference && !after
+      ? readNumberInRepositories(
+          github,
+          repositories.map(({id}) => id),
+          reference.number,
+        )
+      : [],
+    isText
+      ? searchContent(github, query, {first: PAGE_SIZE, after})
+      : undefined,
+  ]);
+  return {
+    contents: [...numbered, ...(page?.nodes ?? [])],
+    next: page && nextCursor(page),
+  };
+}
+
+/** One page of the viewer's issues and pull requests, by words, number or link. No text gives recent ones. */
+export const contentSearch = defineResource<ContentSearch, ContentMatches>({
+  name: 'contentSearch',
+  isCached: false,
+  holds: ({contentIds}) => ({contentIds}),
+  async fetch(search, context) {
+    const {contents, next} = await find(search, context);
+    context.put({contents});
+    return {contentIds: joinIds(contents.map(({id}) => id)), next};
+  },
+});

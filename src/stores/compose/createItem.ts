@@ -1,0 +1,148 @@
+import {required} from '../../api/github/client';
+import {
+  asComposition,
+  revisionKey,
+  type Attempt,
+  type NewItem,
+  type Revision,
+} from '../../domain/composition';
+import {
+  Failure,
+  isInconclusive,
+  toFailure,
+  valueOf,
+  type Outcome,
+} from '../../domain/failure';
+import {isSameText} from '../../domain/itemText';
+import type {ProjectItem} from '../../domain/project';
+import {runEdit} from '../editStore';
+import {acceptAddedItems} from '../itemEdits';
+import {perScope, type Account} from '../scope';
+import {useUnsentText} from '../unsentTextStore';
+import {addToProject} from './addToProject';
+import {findAttempt, prepareAttempt, sendAttempt, type Made} from './attempts';
+
+export interface Created {
+  contentId: string;
+  /** Missing only if something else added the new issue to the project first. */
+  item?: ProjectItem;
+  /** An earlier attempt had made it. What was typed since is kept as an unsent edit. */
+  hasUnsentChanges: boolean;
+}
+
+const AFTER_LOST_REPLY_MS = 3_000;
+// GitHub works on a request for ten seconds at most.
+const BEFORE_RESENDING_MS = 10_000;
+const UNCONFIRMED = 'unconfirmed';
+
+/** A draft may exist unseen. Only the person can decide to send it again, by `mayResend`. */
+export const isUnconfirmed = ({facts}: Failure): boolean =>
+  facts.code === UNCONFIRMED;
+
+const creationsOf = perScope<Account, Map<string, Promise<Outcome<Created>>>>(
+  () => new Map(),
+);
+
+async function create(
+  account: Account,
+  key: string,
+  wanted: NewItem,
+  mayResend: boolean,
+): Promise<Outcome<Created>> {
+  const unsent = () => useUnsentText.of(account).getState();
+  await unsent().whenLoaded;
+  const earlier = asComposition(unsent().values[key])?.attempt;
+  const remember = (attempt?: Attempt) =>
+    unsent().keep(key, {...wanted, attempt});
+  let unanswered: Attempt | undefined;
+
+  async function enterProject(attempt: Attempt, made: Made) {
+    if ('issueId' in made) {
+      await remember({...attempt, issueId: made.issueId});
+      const {item} = valueOf(
+        await addToProject(account, wanted.projectId, made.issueId),
+      );
+      return {item, contentId: made.issueId};
+    }
+    await acceptAddedItems(account, made.draft);
+    const [item] = made.draft.items;
+    return {item, contentId: required(item?.contentId)};
+  }
+
+  async function finish(attempt: Attempt, made: Made): Promise<Created> {
+    unanswered = undefined;
+    const entered = await enterProject(attempt, made);
+    const hasUnsentChanges = !isSameText(attempt, wanted);
+    if (hasUnsentChanges) {
+      const base = {title: attempt.title, body: attempt.body};
+      const revision: Revision = {title: wanted.title, body: wanted.body, base};
+      valueOf(await unsent().keep(revisionKey(entered.contentId), revision));
+    }
+    return {...entered, hasUnsentChanges};
+  }
+
+  async function sendAnew(): Promise<Created> {
+    const attempt = await prepareAttempt(account, wanted);
+    try {
+      valueOf(await remember(attempt));
+      unanswered = attempt;
+      return finish(attempt, await sendAttempt(account, attempt));
+    } catch (error) {
+      const failure = toFailure(error);
+      if (!isInconclusive(failure) && failure.kind !== 'cancelled') {
+        await remember(earlier);
+      }
+      throw failure;
+    }
+  }
+
+  return runEdit(account, {
+    isQuiet: true,
+    targets: [{id: key, aspect: 'creation'}],
+    async send() {
+      const made =
+        earlier && (await findAttempt(account, earlier, BEFORE_RESENDING_MS));
+      if (made) {
+        return finish(earlier, made);
+      }
+      // A repository's list of issues is current. A project's list can lag by minutes.
+      if (earlier && !earlier.repository && !mayResend) {
+        throw new Failure(
+          'rejected',
+          'GitHub may already have this draft, and doesn’t list it yet.',
+          {code: UNCONFIRMED},
+        );
+      }
+      return sendAnew();
+    },
+    async readBack() {
+      const attempt = unanswered;
+      const made =
+        attempt && (await findAttempt(account, attempt, AFTER_LOST_REPLY_MS));
+      return made && finish(attempt, made);
+    },
+    async apply() {
+      await unsent().discard(key);
+    },
+  });
+}
+
+/**
+ * Creates an issue, or without a repository a draft, in a project. However often
+ * it is called with one key, across restarts too, it makes one. No toast.
+ */
+export function createItem(
+  account: Account,
+  key: string,
+  wanted: NewItem,
+  {mayResend = false} = {},
+): Promise<Outcome<Created>> {
+  const creations = creationsOf(account);
+  const creation =
+    creations.get(key) ??
+    create(account, key, wanted, mayResend).finally(() =>
+      creations.delete(key),
+    );
+  creations.set(key, creation);
+  return creation;
+}

@@ -1,0 +1,31 @@
+import {useMemo} from 'react';
+import {readViewerRepositories} from '../../api/github/repositories';
+import {
+  issueRepositories,
+  usualRepositories,
+  type ViewerRepository,
+} from '../../domain/repositories';
+import {useEntries} from '../entries';
+import {defineResource, useResource} from '../resource';
+
+/** Its only key is null. */
+export const viewerRepositories = defineResource<null, ViewerRepository[]>({
+  name: 'viewerRepositories',
+  staleAfterMs: 10 * 60_000,
+  fetch: (_, {github, previous, publish}) =>
+    readViewerRepositories(github, previous ? undefined : publish),
+});
+
+/** Where an issue for this project can be opened, and where that is usually done. */
+export function useIssueRepositories(projectId: string) {
+  const resource = useResource(viewerRepositories, null);
+  const entries = useEntries(useMemo(() => [projectId], [projectId]));
+  return useMemo(() => {
+    const used = usualRepositories(entries);
+    const choices = issueRepositories(used, resource.data);
+    const [first] = choices;
+    const isObvious =
+      choices.length === 1 || used.some(({id}) => id === first?.id);
+    return {resource, choices, usual: isObvious ? first : undefined};
+  }, [entries, resource]);
+}
