@@ -3,7 +3,7 @@ import {isClosed, type ContentKind} from './content';
 import {statusFieldOf, type Entry} from './project';
 import {compile, type Answers, type Compiled} from './query/compile';
 import {allOf, anyOf, parseQuery, type Condition} from './query/parse';
-import {both, never, type QueryContext} from './query/subject';
+import {both, never, type QueryContext, type Test} from './query/subject';
 import type {Term} from './query/tokens';
 import {CRITERIA, type Choice, type Criterion, type Filter} from './view';
 
@@ -60,6 +60,21 @@ export interface FilterContext extends QueryContext {
   answers?: Answers;
 }
 
+/** Until GitHub has answered for a project, to list its items would be a guess. */
+function isAnswered(
+  questions: string[],
+  {projects, answers = []}: FilterContext,
+): Test {
+  const answered = projects
+    .map(({id}) => id)
+    .filter(id =>
+      questions.every(question =>
+        answers.some(it => it.projectId === id && it.question === question),
+      ),
+    );
+  return ({project}) => answered.includes(project.id);
+}
+
 export function compileFilter(
   filter: Filter,
   context: FilterContext,
@@ -86,10 +101,10 @@ export function compileFilter(
 
   const questions = [...new Set(parts.flatMap(part => part.questions))];
   const problems = parts.flatMap(part => part.problems);
-  // Without GitHub's answer, any list would be a guess.
-  const tests = questions.every(question => answers?.[question])
-    ? parts.flatMap(({test}) => test ?? [])
-    : [never];
+  const tests = parts.flatMap(({test}) => test ?? []);
+  if (questions.length > 0) {
+    tests.push(isAnswered(questions, context));
+  }
   return {
     test: tests.length > 0 ? tests.reduce(both) : undefined,
     questions,

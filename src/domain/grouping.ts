@@ -11,7 +11,7 @@ import {
   type ProjectField,
 } from './project';
 import {nameKey, sortedByName} from './text';
-import {fieldFor, type Grouping} from './view';
+import {fieldFor, type ContentPart, type Grouping} from './view';
 
 /** A section of the list, or a column of the board. */
 export interface Group {
@@ -165,23 +165,25 @@ function groupByField(
   ];
 }
 
-const CONTENT_TITLES = {
+export const CONTENT_TITLES: Record<
+  ContentPart,
+  (content: Content) => string | undefined
+> = {
   // As on GitHub, people who share an item make a group of their own.
-  assignee: ({assignees}: Content) =>
+  assignee: ({assignees}) =>
     assignees.length > 1
       ? assignees
           .map(({login}) => login)
           .sort()
           .join(', ')
       : assignees[0]?.login,
-  milestone: ({milestone}: Content) => milestone?.title,
-  repository: ({repository}: Content) => repository?.nameWithOwner,
+  milestone: ({milestone}) => milestone?.title,
+  repository: ({repository}) => repository?.nameWithOwner,
+  type: ({issueType}) => issueType,
+  parent: ({parent}) => parent && `${parent.title} #${parent.number}`,
 };
 
-function groupByContent(
-  entries: readonly Entry[],
-  by: keyof typeof CONTENT_TITLES,
-): Group[] {
+function groupByContent(entries: readonly Entry[], by: ContentPart): Group[] {
   const titleOf = CONTENT_TITLES[by];
   const groups = new Map<string, Group>();
   const groupFor = oncePerText(title => {
@@ -234,11 +236,11 @@ export function groupEntries(
       ];
     case 'project':
       return groupByProject(entries, projects);
-    case 'assignee':
-    case 'milestone':
-    case 'repository':
-      return groupByContent(entries, grouping.by);
-    default:
+    case 'status':
+    case 'iteration':
+    case 'field':
       return groupByField(entries, projects, grouping, day);
+    default:
+      return groupByContent(entries, grouping.by);
   }
 }

@@ -1,4 +1,5 @@
 import {
+  CONTENT_TITLES,
   goesByField,
   groupingFieldOf,
   groupingNoun,
@@ -54,7 +55,7 @@ export function placementForDraft(group: Group, project: Project): Placement {
   if (group.isUnset) {
     return {ok: true};
   }
-  if (by === 'assignee' || by === 'milestone' || by === 'repository') {
+  if (by in CONTENT_TITLES) {
     return refuse(`A new draft has no ${by}.`);
   }
   const placement = placementForMove(group, project);

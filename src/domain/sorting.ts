@@ -1,7 +1,7 @@
 import type {Content} from './content';
+import {CONTENT_TITLES, groupEntries} from './grouping';
 import {oncePerRecord, oncePerText} from './memo';
 import type {Entry, FieldValue, Project, ProjectField} from './project';
-import {groupEntries} from './grouping';
 import {alphabeticalKey} from './text';
 import {fieldFor, type NamedRef, type Sort, type SortRule} from './view';
 
@@ -14,10 +14,8 @@ const textRank = oncePerRecord(({text}: FieldValue) =>
 );
 
 const CONTENT_NAMES = {
-  assignee: ({assignees}: Content) => assignees[0]?.login,
+  ...CONTENT_TITLES,
   label: ({labels}: Content) => labels[0]?.name,
-  milestone: ({milestone}: Content) => milestone?.title,
-  repository: ({repository}: Content) => repository?.nameWithOwner,
 };
 
 function valueRanker(

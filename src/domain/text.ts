@@ -57,3 +57,26 @@ export function sortedByName<Thing>(
     .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
     .map(({thing}) => thing);
 }
+
+export const capitalized = (word: string): string =>
+  word.charAt(0).toUpperCase() + word.slice(1);
+
+/** Keeps the first of the things that share a name. */
+export function distinctByName<Thing>(
+  things: Iterable<Thing>,
+  nameOf: (thing: Thing) => string,
+): Thing[] {
+  const byName = new Map<string, Thing>();
+  for (const thing of things) {
+    const name = nameKey(nameOf(thing));
+    byName.set(name, byName.get(name) ?? thing);
+  }
+  return [...byName.values()];
+}
+
+export const withCommas = (count: number): string =>
+  String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
+/** "1 item", "5,000 items". */
+export const countOf = (count: number, noun: string): string =>
+  `${withCommas(count)} ${noun}${count === 1 ? '' : 's'}`;

@@ -17,13 +17,16 @@ export interface NamedRef {
   name: string;
 }
 
+export const refWithin = (scope: ViewScope, {id, name}: NamedRef): NamedRef =>
+  scope.kind === 'project' ? {id, name} : {name};
+
+export const isReferredTo = ({id, name}: NamedRef, thing: NamedRef): boolean =>
+  id ? thing.id === id : nameKey(thing.name) === nameKey(name);
+
 export const fieldFor = (
   {fields}: Project,
-  {id, name}: NamedRef,
-): ProjectField | undefined =>
-  fields.find(field =>
-    id ? field.id === id : nameKey(field.name) === nameKey(name),
-  );
+  ref: NamedRef,
+): ProjectField | undefined => fields.find(field => isReferredTo(ref, field));
 
 export const CRITERIA = [
   'status',
@@ -60,12 +63,20 @@ export const EMPTY_FILTER: Filter = {
   iteration: [],
 };
 
-export const BUILT_IN_GROUPINGS = [
-  'status',
-  'iteration',
+/** Parts of an issue or pull request that items can be grouped and sorted by. */
+export const CONTENT_PARTS = [
   'assignee',
   'milestone',
   'repository',
+  'type',
+  'parent',
+] as const;
+export type ContentPart = (typeof CONTENT_PARTS)[number];
+
+export const BUILT_IN_GROUPINGS = [
+  'status',
+  'iteration',
+  ...CONTENT_PARTS,
   'project',
   'none',
 ] as const;
@@ -76,10 +87,8 @@ export type Grouping =
 export const BUILT_IN_SORTS = [
   'updated',
   'title',
-  'assignee',
   'label',
-  'milestone',
-  'repository',
+  ...CONTENT_PARTS,
 ] as const;
 
 export type SortSubject =

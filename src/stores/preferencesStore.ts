@@ -1,3 +1,4 @@
+import {useShallow} from 'zustand/react/shallow';
 import {Failure, toFailure, type Outcome} from '../domain/failure';
 import {sortedByName} from '../domain/text';
 import {
@@ -160,3 +161,6 @@ export const useIsFollowed = (projectId: string): boolean =>
   usePreferences(({followed}) =>
     followed.some(entry => entry.projectId === projectId),
   );
+
+export const useFollowedIds = (): string[] =>
+  usePreferences(useShallow(({followed}) => followed.map(it => it.projectId)));

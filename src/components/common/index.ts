@@ -28,4 +28,4 @@ export * from './useEntrance';
 export * from './useIsScreenFocused';
 export type {IconName} from './icons';
 export * from './useNow';
-export {useSettled} from './useSettled';
+export {useSettled} from '../../stores/useSettled';

@@ -22,8 +22,12 @@ export interface Problem {
   detail: string;
 }
 
-/** For each question put to GitHub, the ids of the items that match. */
-export type Answers = Record<string, readonly string[]>;
+/** The items that GitHub found, for each project and question put to it. */
+export type Answers = readonly {
+  projectId: string;
+  question: string;
+  itemIds: readonly string[];
+}[];
 
 export interface Compiled {
   /** Missing when the condition rules nothing out. */
@@ -46,9 +50,11 @@ interface Job extends Options {
   result: Compiled;
 }
 
-function ask(question: string, {result, answers}: Job): Test {
+function ask(question: string, {result, answers = []}: Job): Test {
   result.questions.push(question);
-  const ids = new Set(answers?.[question]);
+  const ids = new Set(
+    answers.flatMap(it => (it.question === question ? it.itemIds : [])),
+  );
   return ({item}) => ids.has(item.id);
 }
 

@@ -1,0 +1,37 @@
+import {EMPTY_FILTER} from '../../domain/view';
+import {activeChoices} from '../../domain/viewSummary';
+import type {ItemView} from '../../stores/itemView';
+import {useViewStates} from '../../stores/viewStateStore';
+import {Button, Chip} from '../common';
+import {ChipRow} from './ChipRow';
+
+export function FilterChips({
+  view: {scope, state, projects},
+}: {
+  view: ItemView;
+}) {
+  const changeFilter = useViewStates(all => all.changeFilter);
+  const active = activeChoices(state.filter, projects);
+  if (active.length === 0) {
+    return null;
+  }
+  return (
+    <ChipRow label="Active filters">
+      {active.map(({key, label, removal}) => (
+        <Chip
+          key={key}
+          label={label}
+          onRemove={() => changeFilter(scope, removal)}
+        />
+      ))}
+      {active.length > 1 && (
+        <Button
+          label="Clear all"
+          variant="plain"
+          compact
+          onPress={() => changeFilter(scope, EMPTY_FILTER)}
+        />
+      )}
+    </ChipRow>
+  );
+}

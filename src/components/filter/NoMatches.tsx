@@ -1,0 +1,45 @@
+import {countOf} from '../../domain/text';
+import {useDevice} from '../../stores/deviceStore';
+import type {ItemView} from '../../stores/itemView';
+import {usePreferences} from '../../stores/preferencesStore';
+import {useViewStates} from '../../stores/viewStateStore';
+import {EmptyState} from '../common';
+
+export function NoMatches({view}: {view: ItemView}) {
+  const {scope, hiddenClosedCount, remote} = view;
+  const clearFilter = useViewStates(all => all.clearFilter);
+  const setDisplay = usePreferences(preferences => preferences.setDisplay);
+  const isOnline = useDevice(device => device.isOnline);
+  const clear = {label: 'Clear filters', onPress: () => clearFilter(scope)};
+
+  if (!remote.isComplete) {
+    return (
+      <EmptyState
+        icon={isOnline ? 'clock' : 'wifi-off'}
+        title="No answer from GitHub yet"
+        action={{...clear, variant: 'secondary'}}
+      />
+    );
+  }
+  if (hiddenClosedCount > 0) {
+    return (
+      <EmptyState
+        icon="circle-check"
+        title="Nothing open here"
+        detail={`Your settings hide ${countOf(hiddenClosedCount, 'closed item')}.`}
+        action={{
+          label: 'Show closed items',
+          onPress: () => setDisplay('showClosed', true),
+        }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="search"
+      title="No matching items"
+      detail="Try other words, or fewer filters."
+      action={clear}
+    />
+  );
+}

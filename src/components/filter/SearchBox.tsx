@@ -1,0 +1,45 @@
+import {useEffect, useRef, type ComponentRef} from 'react';
+import {Keyboard, type TextInput} from 'react-native';
+import type {ItemView} from '../../stores/itemView';
+import {useViewStates, viewStateIn} from '../../stores/viewStateStore';
+import {SearchField} from '../common';
+
+export function SearchBox({view: {scope}}: {view: ItemView}) {
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
+  const query = useViewStates(all => viewStateIn(all, scope).filter.query);
+  const isTyping = useViewStates(all => viewStateIn(all, scope).isTyping);
+  const update = useViewStates(all => all.update);
+  const changeFilter = useViewStates(all => all.changeFilter);
+
+  // In a browser, taking a suggestion moves the focus to it.
+  const shownQuery = useRef(query);
+  useEffect(() => {
+    if (isTyping && query !== shownQuery.current) {
+      input.current?.focus();
+    }
+    shownQuery.current = query;
+  }, [isTyping, query]);
+
+  useEffect(() => {
+    // Android's back button hides the keyboard and leaves the focus.
+    const hiding = Keyboard.addListener('keyboardDidHide', () =>
+      input.current?.blur(),
+    );
+    return () => {
+      hiding.remove();
+      update(scope, {isTyping: false});
+    };
+  }, [scope, update]);
+
+  return (
+    <SearchField
+      ref={input}
+      label="Search items"
+      value={query}
+      onChangeText={text => changeFilter(scope, {query: text})}
+      onFocus={() => update(scope, {isTyping: true})}
+      onBlur={() => update(scope, {isTyping: false})}
+      className="flex-1"
+    />
+  );
+}

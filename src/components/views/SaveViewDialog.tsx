@@ -1,0 +1,39 @@
+import {joinQueries} from '../../domain/query/parse';
+import {summarizeView} from '../../domain/viewSummary';
+import type {ItemView} from '../../stores/itemView';
+import {usePreferences} from '../../stores/preferencesStore';
+import {useToasts} from '../../stores/toastStore';
+import {useViewStates} from '../../stores/viewStateStore';
+import {ViewNameSheet} from './ViewNameSheet';
+
+export function SaveViewDialog({
+  view,
+  onClose,
+}: {
+  view: ItemView;
+  onClose(): void;
+}) {
+  const {scope, grouping, sort, state, context} = view;
+  const showToast = useToasts(toasts => toasts.show);
+  const showSavedView = useViewStates(all => all.showSavedView);
+  const name = usePreferences(
+    ({savedViews}) =>
+      savedViews.find(({id}) => id === state.savedViewId)?.name ?? '',
+  );
+  // A saved view stands alone, whatever becomes of the GitHub view that it began as.
+  const query = joinQueries(context.viewQuery ?? '', state.filter.query);
+  const draft = {name, scope, grouping, sort, filter: {...state.filter, query}};
+
+  return (
+    <ViewNameSheet
+      title="Save view"
+      subtitle={summarizeView(draft, view.projects)}
+      view={draft}
+      onSaved={saved => {
+        showSavedView(saved);
+        showToast({message: `Saved “${saved.name}”`});
+      }}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {nameKey} from '../../domain/text';
+import {
+  MAX_VIEW_NAME,
+  scopeKey,
+  tidyViewName,
+  viewNameLength,
+  viewNameProblem,
+  type SavedView,
+} from '../../domain/view';
+import {usePreferences, type NewView} from '../../stores/preferencesStore';
+import {Button, Sheet, TextField} from '../common';
+
+interface ViewNameSheetProps {
+  title: string;
+  subtitle?: string;
+  /** One that has an id is renamed. A new one replaces its namesake. */
+  view: NewView | SavedView;
+  onSaved?(view: SavedView): void;
+  onClose(): void;
+}
+
+export function ViewNameSheet({view, onSaved, ...sheet}: ViewNameSheetProps) {
+  const [name, setName] = useState(view.name);
+  const [isSaving, setSaving] = useState(false);
+  const saveView = usePreferences(it => it.saveView);
+  const ownId = 'id' in view ? view.id : undefined;
+  const namesake = usePreferences(({savedViews}) =>
+    savedViews.find(
+      other =>
+        other.id !== ownId &&
+        scopeKey(other.scope) === scopeKey(view.scope) &&
+        nameKey(other.name) === nameKey(tidyViewName(name)),
+    ),
+  );
+  const problem =
+    ownId && namesake
+      ? 'Another view here has this name.'
+      : viewNameProblem(name);
+
+  async function save() {
+    if (problem || isSaving) {
+      return;
+    }
+    setSaving(true);
+    const outcome = await saveView({...namesake, ...view, name});
+    setSaving(false);
+    if (outcome.ok) {
+      sheet.onClose();
+      onSaved?.(outcome.value);
+    }
+  }
+
+  const buttons = (
+    <View className="flex-row flex-wrap gap-2.5">
+      <Button
+        label="Cancel"
+        variant="secondary"
+        onPress={sheet.onClose}
+        className="grow"
+      />
+      <Button
+        label={namesake && !ownId ? 'Replace' : 'Save'}
+        disabled={problem !== undefined}
+        busy={isSaving}
+        onPress={save}
+        className="grow-[3]"
+      />
+    </View>
+  );
+
+  return (
+    <Sheet {...sheet} footer={buttons}>
+      <TextField
+        label="Name"
+        value={name}
+        onChangeText={setName}
+        autoFocus
+        selectTextOnFocus
+        enterKeyHint="done"
+        onSubmitEditing={save}
+        error={name ? problem : undefined}
+        hint={
+          namesake
+            ? `This replaces the saved view “${namesake.name}”.`
+            : `${viewNameLength(name)} of ${MAX_VIEW_NAME} characters`
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,4 @@
+export * from './DisplaySection';
+export * from './SavedViewList';
+export * from './SaveViewDialog';
+export * from './ViewBar';

@@ -1,0 +1,64 @@
+import {EmptyState, FailureNotice, Skeleton, Text} from '../components/common';
+import {Screen, ScrollBody} from '../components/layout';
+import {SavedViewList} from '../components/views';
+import type {SavedView} from '../domain/view';
+import {openScreen} from '../navigation/routes';
+import {usePreferences} from '../stores/preferencesStore';
+import {useViewStates} from '../stores/viewStateStore';
+
+function SavedViews() {
+  const isLoaded = usePreferences(it => it.isLoaded);
+  const views = usePreferences(it => it.savedViews);
+  const showSavedView = useViewStates(all => all.showSavedView);
+
+  function open(view: SavedView) {
+    showSavedView(view);
+    if (view.scope.kind === 'project') {
+      openScreen('Project', {projectId: view.scope.projectId});
+    } else {
+      openScreen('Followed');
+    }
+  }
+
+  if (!isLoaded) {
+    return <Skeleton rows={3} />;
+  }
+  if (views.length === 0) {
+    return (
+      <EmptyState
+        icon="bookmark"
+        title="No saved views yet"
+        detail="Filter a project or Followed, then tap “Save view” to come back to it here."
+        action={{
+          label: 'Browse projects',
+          onPress: () => openScreen('Projects'),
+        }}
+      />
+    );
+  }
+  return (
+    <ScrollBody>
+      <SavedViewList views={views} onOpen={open} />
+      <Text size="caption" tone="ink-faint" className="pt-3 text-center">
+        Swipe a view to rename or delete it.
+      </Text>
+    </ScrollBody>
+  );
+}
+
+export function SavedViewsScreen() {
+  const failure = usePreferences(it => it.failure);
+  const reload = usePreferences(it => it.reload);
+  return (
+    <Screen title="Saved Views" subtitle="Kept on this device">
+      {failure && (
+        <FailureNotice
+          failure={failure}
+          onRetry={reload}
+          className="mx-4 mt-3"
+        />
+      )}
+      <SavedViews />
+    </Screen>
+  );
+}

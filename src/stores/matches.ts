@@ -1,0 +1,57 @@
+import {useMemo} from 'react';
+import {
+  compileFilter,
+  selectEntries,
+  type FilterContext,
+  type Selection,
+} from '../domain/filtering';
+import type {Entry} from '../domain/project';
+import type {Problem} from '../domain/query/compile';
+import {anticipate} from '../domain/query/suggestions';
+import type {Filter} from '../domain/view';
+import {useFilterAnswers, type FilterAnswers} from './filterAnswers';
+import {usePreferences} from './preferencesStore';
+
+export interface Matches extends Selection {
+  problems: Problem[];
+  remote: FilterAnswers;
+}
+
+/** The entries that a filter lets through, in their order. */
+export function useMatches(
+  entries: readonly Entry[],
+  filter: Filter,
+  context: FilterContext,
+  isTyping: boolean,
+): Matches {
+  const {projects} = context;
+  const showClosed = usePreferences(({display}) => display.showClosed);
+  const query = useMemo(
+    () =>
+      isTyping ? anticipate(filter.query, {projects, entries}) : filter.query,
+    [isTyping, filter.query, projects, entries],
+  );
+
+  const unanswered = useMemo(
+    () => compileFilter({...filter, query}, context),
+    [filter, query, context],
+  );
+  const remote = useFilterAnswers(projects, unanswered.questions, isTyping);
+  const {answers} = remote;
+  const compiled = useMemo(
+    () =>
+      answers.length > 0
+        ? compileFilter({...filter, query}, {...context, answers})
+        : unanswered,
+    [filter, query, context, answers, unanswered],
+  );
+
+  const selection = useMemo(
+    () => selectEntries(entries, compiled, showClosed),
+    [entries, compiled, showClosed],
+  );
+  return useMemo(
+    () => ({...selection, problems: compiled.problems, remote}),
+    [selection, compiled, remote],
+  );
+}
