@@ -1,0 +1,39 @@
+import type {Content} from '../../domain/content';
+import type {Detail, Right} from '../../domain/detail';
+import {OFFLINE_HINT} from '../../domain/failureText';
+import {useDevice} from '../deviceStore';
+import {useEditBarrierOf} from '../editBarrier';
+import {useResource} from '../resource';
+import {contentDetail} from './contentDetail';
+
+function refusalOf({repository}: Content, detail: Detail, right: Right) {
+  const name = repository?.nameWithOwner;
+  if (detail.isRepositoryArchived) {
+    return `${name} is archived`;
+  }
+  if (detail.rights[right]) {
+    return undefined;
+  }
+  return right === 'text'
+    ? `Only the author and people with write access to ${name} can edit this`
+    : `Changing this needs triage access to ${name}`;
+}
+
+/**
+ * Why a part of the content can't be changed now, or undefined if it can.
+ * Until the rights are known nothing is barred: GitHub has the last word anyway.
+ */
+export function useContentBarrier(
+  content: Content | undefined,
+  right: Right,
+): string | undefined {
+  const isOnline = useDevice(state => state.isOnline);
+  const projectBarrierOf = useEditBarrierOf();
+  const detail = useResource(contentDetail, content?.id).data;
+  if (content?.kind === 'draft') {
+    return projectBarrierOf({viewerCanUpdate: detail?.rights[right] ?? true});
+  }
+  return isOnline
+    ? content && detail && refusalOf(content, detail, right)
+    : OFFLINE_HINT;
+}

@@ -1,0 +1,38 @@
+import {readSnapshot, type Snapshot} from '../../api/github/detail';
+import type {Reader} from '../../api/github/reader';
+import type {Detail} from '../../domain/detail';
+import {useRecords} from '../recordStore';
+import {defineResource, loaderOf} from '../resource';
+import type {Account} from '../scope';
+
+export function readPresent(
+  account: Account,
+  contentId: string,
+  github: Reader = account.github,
+): Promise<Snapshot> {
+  const known = useRecords.of(account).getState().contents.get(contentId);
+  return readSnapshot(github, contentId, known?.kind);
+}
+
+/** Body, author and rights, by content id. Loading it renews the row as well. */
+export const contentDetail = defineResource<string, Detail>({
+  name: 'contentDetail',
+  holds: (_, contentId) => ({contentIds: [contentId]}),
+  async fetch(contentId, {account, github, put}) {
+    const {content, detail} = await readPresent(account, contentId, github);
+    put({contents: [content]});
+    return detail;
+  },
+});
+
+/** Shows GitHub's word on every screen, and caches it. */
+export function acceptSnapshot(
+  account: Account,
+  {content, detail}: Snapshot,
+): Promise<void> {
+  useRecords
+    .of(account)
+    .getState()
+    .put({contents: [content]});
+  return loaderOf(account, contentDetail, content.id).update(() => detail);
+}

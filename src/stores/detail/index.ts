@@ -1,0 +1,3 @@
+export * from './barriers';
+export {contentDetail} from './contentDetail';
+export * from './textEdits';

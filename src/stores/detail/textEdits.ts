@@ -1,0 +1,83 @@
+import pLimit from 'p-limit';
+import {sendUpdate, type Snapshot} from '../../api/github/detail';
+import type {Outcome} from '../../domain/failure';
+import type {ItemText} from '../../domain/itemText';
+import {toggleTask, type Task} from '../../domain/markdown/tasks';
+import {
+  changedText,
+  isNoChange,
+  touchSamePart,
+  type TextChange,
+} from '../../domain/textChange';
+import {runEdit} from '../editStore';
+import {perScope, type Account} from '../scope';
+import {acceptSnapshot, readPresent} from './contentDetail';
+
+const textOf = ({content, detail}: Snapshot): ItemText => ({
+  title: content.title,
+  body: detail.body,
+});
+
+// Two rewrites that both read before either wrote would lose the first.
+const queueOf = perScope((_: Account) => pLimit(1));
+
+/** Reads the present text, and sends the parts that `revise` wants otherwise. */
+function rewrite(
+  account: Account,
+  contentId: string,
+  revise: (present: ItemText) => TextChange,
+  {isQuiet = false} = {},
+): Promise<Outcome<Snapshot>> {
+  let sent: TextChange | undefined;
+  return runEdit(account, {
+    isQuiet,
+    targets: [{id: contentId, aspect: 'text'}],
+    send: () =>
+      queueOf(account)(async () => {
+        const present = await readPresent(account, contentId);
+        sent = changedText(textOf(present), revise(textOf(present)));
+        return isNoChange(sent)
+          ? present
+          : sendUpdate(account.github, present.content, sent);
+      }),
+    async readBack() {
+      if (!sent) {
+        return undefined;
+      }
+      const found = await readPresent(account, contentId);
+      return isNoChange(changedText(textOf(found), sent)) ? found : undefined;
+    },
+    apply: snapshot => acceptSnapshot(account, snapshot),
+  });
+}
+
+interface TextEdit {
+  /** The text from which the person started. */
+  original: ItemText;
+  edited: ItemText;
+  overwrite?: boolean;
+}
+
+/**
+ * Saves the parts that were edited, without a toast. If someone else changed
+ * one of those meanwhile, nothing is sent and `conflict` holds GitHub's text.
+ */
+export async function saveText(
+  account: Account,
+  contentId: string,
+  {original, edited, overwrite}: TextEdit,
+): Promise<Outcome<{conflict?: ItemText}>> {
+  let conflict: ItemText | undefined;
+  function revise(present: ItemText): TextChange {
+    const mine = changedText(present, changedText(original, edited));
+    const theirs = changedText(original, present);
+    conflict = !overwrite && touchSamePart(mine, theirs) ? present : undefined;
+    return conflict ? {} : mine;
+  }
+  const outcome = await rewrite(account, contentId, revise, {isQuiet: true});
+  return outcome.ok ? {ok: true, value: {conflict}} : outcome;
+}
+
+/** Flips one box in the body as GitHub has it now. */
+export const tickTask = (account: Account, contentId: string, task: Task) =>
+  rewrite(account, contentId, ({body}) => ({body: toggleTask(body, task)}));
