@@ -1,0 +1,158 @@
+import {isNotNull} from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  foreignKey,
+  index,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  unique,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
+import {PULL_EVENTS, type AutomationProblem} from '../../src/domain/automation';
+
+const instant = () => timestamp({withTimezone: true});
+
+/** GitHub's numeric id, which survives a change of login. */
+const userId = () => bigint({mode: 'number'}).notNull();
+
+export const pullEvent = pgEnum('pull_event', PULL_EVENTS);
+
+export const entitlements = pgTable(
+  'entitlements',
+  {
+    /** `purchase:<the store's id>` or `operator:<user id>`. */
+    id: text().primaryKey(),
+    userId: userId(),
+    /** When it last became active. */
+    startedAt: instant().notNull(),
+    expiresAt: instant(),
+    sealedReceipt: text(),
+    recheckAt: instant(),
+    /** The store has said that the purchase ran out. */
+    lapsed: boolean().notNull().default(false),
+  },
+  table => [index().on(table.userId)],
+);
+
+/** Web flows that were started and have not come back yet. */
+export const authorizations = pgTable('authorizations', {
+  userId: userId().primaryKey(),
+  /** Cleared by the first callback that brings it. */
+  stateHash: text().unique(),
+  sealedVerifier: text().notNull(),
+  expiresAt: instant().notNull(),
+});
+
+export const links = pgTable(
+  'links',
+  {
+    userId: userId().primaryKey(),
+    sealedTokens: text().notNull(),
+    revoked: boolean().notNull().default(false),
+    connectedAt: instant().notNull(),
+    /** Null while there is nothing to do. */
+    nextTurnAt: instant(),
+    /** When the user's allowance of points is whole again. */
+    allowanceFullAt: instant().notNull(),
+  },
+  table => [index().on(table.nextTurnAt)],
+);
+
+const linkedUserId = () =>
+  userId().references(() => links.userId, {onDelete: 'cascade'});
+
+/** Where a pass over a project's items stands. */
+export interface SweepProgress {
+  startedAt: number;
+  cursor: string | null;
+  pageSize: number;
+  problems: AutomationProblem[];
+}
+
+/** The projects that have rules. */
+export const watches = pgTable(
+  'watches',
+  {
+    userId: linkedUserId(),
+    projectId: text().notNull(),
+    createdAt: instant().notNull(),
+    statusOptionIds: text().array().notNull(),
+    dueAt: instant().notNull(),
+    sweep: jsonb().$type<SweepProgress>(),
+    /** When the last whole sweep began. */
+    sweptAt: instant(),
+    problems: jsonb().$type<AutomationProblem[]>().notNull().default([]),
+  },
+  table => [primaryKey({columns: [table.userId, table.projectId]})],
+);
+
+const belongsToWatch = (table: {userId: AnyPgColumn; projectId: AnyPgColumn}) =>
+  foreignKey({
+    columns: [table.userId, table.projectId],
+    foreignColumns: [watches.userId, watches.projectId],
+  }).onDelete('cascade');
+
+export const rules = pgTable(
+  'rules',
+  {
+    userId: userId(),
+    projectId: text().notNull(),
+    event: pullEvent().notNull(),
+    statusOptionId: text().notNull(),
+    createdAt: instant().notNull(),
+  },
+  table => [
+    primaryKey({columns: [table.userId, table.projectId, table.event]}),
+    belongsToWatch(table),
+  ],
+);
+
+/** The items that are, or are linked to, pull requests. */
+export const items = pgTable(
+  'items',
+  {
+    userId: userId(),
+    projectId: text().notNull(),
+    itemId: text().notNull(),
+    /** A digest of its pull requests, as the last sweep saw them. */
+    fingerprint: text().notNull(),
+    /** Set while a change waits to be looked at. */
+    dueAt: instant(),
+    /** A status write was begun, and its result is not known. */
+    writing: boolean().notNull().default(false),
+    handledEvent: pullEvent(),
+    handledAt: instant(),
+  },
+  table => [
+    primaryKey({columns: [table.userId, table.projectId, table.itemId]}),
+    belongsToWatch(table),
+    index().on(table.userId, table.dueAt).where(isNotNull(table.dueAt)),
+  ],
+);
+
+export const moves = pgTable(
+  'moves',
+  {
+    id: bigint({mode: 'number'}).primaryKey().generatedAlwaysAsIdentity(),
+    userId: linkedUserId(),
+    itemId: text().notNull(),
+    itemTitle: text().notNull(),
+    pull: text().notNull(),
+    event: pullEvent().notNull(),
+    eventAt: instant().notNull(),
+    statusName: text().notNull(),
+    appliedAt: instant().notNull(),
+  },
+  table => [
+    unique().on(table.userId, table.itemId, table.event, table.eventAt),
+  ],
+);
+
+export type Link = typeof links.$inferSelect;
+export type Watch = typeof watches.$inferSelect;
+export type TrackedItem = typeof items.$inferSelect;

@@ -1,0 +1,22 @@
+/*
+ * The service spends the user's own 5,000 points an hour, and takes at most 500.
+ * An hour holds one burst and one refill; the other 30 cover saving rules and
+ * turns that were killed before they could count their spending.
+ */
+const BURST_POINTS = 40;
+const POINTS_PER_HOUR = 430;
+const MS_PER_POINT = Math.ceil(3_600_000 / POINTS_PER_HOUR);
+
+/** A token bucket whose whole state is the time at which it is full again. */
+export class Allowance {
+  constructor(public fullAt: number) {}
+
+  /** When this many points are there to spend. */
+  availableAt(points: number): number {
+    return this.fullAt - (BURST_POINTS - points) * MS_PER_POINT;
+  }
+
+  spendPoint(now: number): void {
+    this.fullAt = Math.max(this.fullAt, now) + MS_PER_POINT;
+  }
+}
