@@ -1,4 +1,4 @@
-import {isNotNull} from 'drizzle-orm';
+import {isNotNull, relations} from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -57,6 +57,8 @@ export const links = pgTable(
     connectedAt: instant().notNull(),
     /** Null while there is nothing to do. */
     nextTurnAt: instant(),
+    /** GitHub asked to be left alone until then. */
+    pausedUntil: instant(),
     /** When the user's allowance of points is whole again. */
     allowanceFullAt: instant().notNull(),
   },
@@ -69,7 +71,9 @@ const linkedUserId = () =>
 /** Where a pass over a project's items stands. */
 export interface SweepProgress {
   startedAt: number;
-  cursor: string | null;
+  /** When the items with open pull requests were last read out of turn. */
+  glancedAt: number;
+  cursor?: string;
   pageSize: number;
   problems: AutomationProblem[];
 }
@@ -121,6 +125,7 @@ export const items = pgTable(
     itemId: text().notNull(),
     /** A digest of its pull requests, as the last sweep saw them. */
     fingerprint: text().notNull(),
+    hasOpenPull: boolean().notNull(),
     /** Set while a change waits to be looked at. */
     dueAt: instant(),
     /** A status write was begun, and its result is not known. */
@@ -153,6 +158,22 @@ export const moves = pgTable(
   ],
 );
 
+export const linkRelations = relations(links, ({many}) => ({
+  entitlements: many(entitlements),
+  watches: many(watches),
+  items: many(items),
+}));
+
+const linkOf = (table: typeof entitlements | typeof watches | typeof items) =>
+  relations(table, ({one}) => ({
+    link: one(links, {fields: [table.userId], references: [links.userId]}),
+  }));
+
+export const entitlementRelations = linkOf(entitlements);
+export const watchRelations = linkOf(watches);
+export const itemRelations = linkOf(items);
+
+export type EntitlementRow = typeof entitlements.$inferSelect;
 export type Link = typeof links.$inferSelect;
 export type Watch = typeof watches.$inferSelect;
 export type TrackedItem = typeof items.$inferSelect;
