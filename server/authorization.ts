@@ -124,7 +124,10 @@ export async function finishAuthorization(
     await context.db
       .delete(authorizations)
       .where(
-        and(eq(authorizations.userId, userId), isNull(authorizations.stateHash)),
+        and(
+          eq(authorizations.userId, userId),
+          isNull(authorizations.stateHash),
+        ),
       );
   }
 }

@@ -107,7 +107,10 @@ export async function redeemReceipt(
 ): Promise<void> {
   const purchase = await context.checkReceipt(receipt);
   if (!purchase) {
-    throw new Refusal('invalid_receipt', 'The store doesn’t know this purchase.');
+    throw new Refusal(
+      'invalid_receipt',
+      'The store doesn’t know this purchase.',
+    );
   }
   if (purchase.expiresAt.getTime() <= context.now()) {
     throw new Refusal('invalid_receipt', 'This subscription has ended.');

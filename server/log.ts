@@ -16,7 +16,4 @@ function describeError(error: unknown): object {
 }
 
 export const createLog = (level: string, output?: DestinationStream): Logger =>
-  pino(
-    {level, serializers: {error: describeError}, errorKey: 'error'},
-    output,
-  );
+  pino({level, serializers: {error: describeError}, errorKey: 'error'}, output);

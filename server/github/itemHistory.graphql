@@ -48,6 +48,40 @@ fragment LinkEnd on ReferencedSubject {
   }
 }
 
+fragment LinkedPulls on Issue {
+  closedByPullRequestsReferences(last: 25, includeClosedPrs: true) {
+    nodes {
+      ...PullProgress
+    }
+  }
+  linkEvents: timelineItems(
+    last: 50
+    itemTypes: [CONNECTED_EVENT, CROSS_REFERENCED_EVENT]
+  ) {
+    nodes {
+      __typename
+      ... on ConnectedEvent {
+        createdAt
+        source {
+          ...LinkEnd
+        }
+        subject {
+          ...LinkEnd
+        }
+      }
+      ... on CrossReferencedEvent {
+        createdAt
+        source {
+          ...LinkEnd
+        }
+        subject: target {
+          ...LinkEnd
+        }
+      }
+    }
+  }
+}
+
 query AutomationItem($itemId: ID!) {
   node(id: $itemId) {
     __typename
@@ -90,11 +124,7 @@ query AutomationItem($itemId: ID!) {
         }
         ... on Issue {
           title
-          closedByPullRequestsReferences(last: 25, includeClosedPrs: true) {
-            nodes {
-              ...PullProgress
-            }
-          }
+          ...LinkedPulls
           statusEvents: timelineItems(
             last: 50
             itemTypes: [PROJECT_V2_ITEM_STATUS_CHANGED_EVENT]
@@ -102,32 +132,6 @@ query AutomationItem($itemId: ID!) {
             nodes {
               __typename
               ...StatusEvent
-            }
-          }
-          linkEvents: timelineItems(
-            last: 50
-            itemTypes: [CONNECTED_EVENT, CROSS_REFERENCED_EVENT]
-          ) {
-            nodes {
-              __typename
-              ... on ConnectedEvent {
-                createdAt
-                source {
-                  ...LinkEnd
-                }
-                subject {
-                  ...LinkEnd
-                }
-              }
-              ... on CrossReferencedEvent {
-                createdAt
-                source {
-                  ...LinkEnd
-                }
-                subject: target {
-                  ...LinkEnd
-                }
-              }
             }
           }
         }

@@ -7,13 +7,17 @@ const BURST_POINTS = 40;
 const POINTS_PER_HOUR = 430;
 const MS_PER_POINT = Math.ceil(3_600_000 / POINTS_PER_HOUR);
 
-/** A token bucket whose whole state is the time at which it is full again. */
+/** A token bucket kept as the time at which it is full again. */
 export class Allowance {
-  constructor(public fullAt: number) {}
+  constructor(
+    public fullAt: number,
+    public pausedUntil = 0,
+  ) {}
 
   /** When this many points are there to spend. */
   availableAt(points: number): number {
-    return this.fullAt - (BURST_POINTS - points) * MS_PER_POINT;
+    const refilledAt = this.fullAt - (BURST_POINTS - points) * MS_PER_POINT;
+    return Math.max(refilledAt, this.pausedUntil);
   }
 
   spendPoint(now: number): void {

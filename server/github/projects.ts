@@ -1,0 +1,95 @@
+import {hash} from 'node:crypto';
+import {required} from '../../src/api/github/client';
+import {nextCursor, nodesOf} from '../../src/api/github/paging';
+import type {Reader} from '../../src/api/github/reader';
+import {statusFieldOf, type ProjectField} from '../../src/domain/project';
+import {
+  AutomationGlanceDocument,
+  AutomationSweepDocument,
+  RuleTargetsDocument,
+  type SelectFieldsFragment,
+  type SweptItemFragment,
+} from './generated/projects';
+
+/** An item as a sweep sees it: just enough to tell that its pull requests changed. */
+export interface Sighting {
+  itemId: string;
+  /** Empty when it has no pull request. */
+  fingerprint: string;
+  hasOpenPull: boolean;
+  changedAt: number;
+}
+
+export const statusFieldIn = (
+  project: SelectFieldsFragment,
+): ProjectField | undefined =>
+  statusFieldOf({
+    fields: nodesOf(project.fields)
+      .filter(field => field.__typename === 'ProjectV2SingleSelectField')
+      .map(field => ({...field, type: 'single_select', iterations: []})),
+  });
+
+const statusOptionIdsIn = (project: SelectFieldsFragment): string[] =>
+  statusFieldIn(project)?.options.map(option => option.id) ?? [];
+
+function sightingsOf({id, content}: SweptItemFragment): Sighting[] {
+  if (!content || content.__typename === 'DraftIssue') {
+    return [];
+  }
+  const pulls =
+    content.__typename === 'Issue'
+      ? nodesOf(content.closedByPullRequestsReferences)
+      : [content];
+  const stamps = pulls
+    .map(pull => [pull.id, pull.pullState, pull.isDraft, pull.updatedAt].join())
+    .sort()
+    .join();
+  return [
+    {
+      itemId: id,
+      fingerprint: stamps && hash('sha1', stamps, 'base64url'),
+      hasOpenPull: pulls.some(pull => pull.pullState === 'OPEN'),
+      changedAt: Math.max(
+        ...[content, ...pulls].map(part => Date.parse(part.updatedAt)),
+      ),
+    },
+  ];
+}
+
+/** Those of the projects that the user can see. */
+export async function readRuleTargets(github: Reader, ids: string[]) {
+  const {data} = await github.query(RuleTargetsDocument, {ids});
+  return nodesOf(data)
+    .filter(node => node.__typename === 'ProjectV2')
+    .map(({owner, ...project}) => ({
+      id: project.id,
+      title: project.title,
+      isPersonal: owner.__typename === 'User' && owner.id === data.viewer.id,
+      statusOptionIds: statusOptionIdsIn(project),
+    }));
+}
+
+export async function readSweepPage(
+  github: Reader,
+  page: {projectId: string; first: number; after?: string},
+) {
+  const answer = await github.query(AutomationSweepDocument, page);
+  const {node} = answer.data;
+  const project = required(
+    node?.__typename === 'ProjectV2' ? node : null,
+    answer,
+  );
+  return {
+    statusOptionIds: statusOptionIdsIn(project),
+    sightings: nodesOf(project.items).flatMap(sightingsOf),
+    cursor: nextCursor(project.items),
+    failures: answer.failures,
+  };
+}
+
+export async function readSightings(github: Reader, ids: string[]) {
+  const {data} = await github.query(AutomationGlanceDocument, {ids});
+  return nodesOf(data)
+    .filter(node => node.__typename === 'ProjectV2Item')
+    .flatMap(sightingsOf);
+}

@@ -1,0 +1,156 @@
+import {and, eq, sql} from 'drizzle-orm';
+import {LARGEST_PAGE} from '../../src/api/github/paging';
+import type {AutomationProblem} from '../../src/domain/automation';
+import {isNoAccess, type Failure} from '../../src/domain/failure';
+import {items, watches, type SweepProgress, type Watch} from '../db/schema';
+import {readSightings, readSweepPage, type Sighting} from '../github/projects';
+import {SETTLE_MS, wholeSecond} from './decide';
+import type {Turn} from './turn';
+
+const SMALLEST_PAGE = 25;
+
+const itemsOf = ({userId, projectId}: Watch) =>
+  and(eq(items.userId, userId), eq(items.projectId, projectId));
+
+async function update({context}: Turn, watch: Watch, changes: Partial<Watch>) {
+  await context.db
+    .update(watches)
+    .set(changes)
+    .where(
+      and(
+        eq(watches.userId, watch.userId),
+        eq(watches.projectId, watch.projectId),
+      ),
+    );
+}
+
+const progressOf = (watch: Watch, now: number): SweepProgress =>
+  watch.sweep ?? {
+    startedAt: now,
+    glancedAt: now,
+    pageSize: LARGEST_PAGE,
+    problems: [],
+  };
+
+/** Marks the items whose pull requests differ from the last sighting. */
+async function noteChanges(turn: Turn, watch: Watch, sightings: Sighting[]) {
+  const {db, now} = turn.context;
+  const ids = sightings.map(({itemId}) => itemId);
+  const rows = await db
+    .select({itemId: items.itemId, fingerprint: items.fingerprint})
+    .from(items)
+    .where(and(itemsOf(watch), sql`${items.itemId} = any(${sql.param(ids)})`));
+  const known = new Map(rows.map(row => [row.itemId, row.fingerprint]));
+
+  // The first sweep finds everything changed. What predates it isn't worth a point.
+  const since = Math.max(turn.since, Number(watch.createdAt));
+  const horizon = Number(watch.sweptAt) < since ? wholeSecond(since) : 0;
+
+  const changed = sightings
+    .filter(
+      ({itemId, fingerprint}) => fingerprint !== (known.get(itemId) ?? ''),
+    )
+    .map(({changedAt, ...sighting}) => ({
+      ...sighting,
+      userId: watch.userId,
+      projectId: watch.projectId,
+      dueAt:
+        changedAt >= horizon
+          ? new Date(Math.min(changedAt, now()) + SETTLE_MS)
+          : null,
+    }));
+  if (changed.length > 0) {
+    await db
+      .insert(items)
+      .values(changed)
+      .onConflictDoUpdate({
+        target: [items.userId, items.projectId, items.itemId],
+        set: {
+          fingerprint: sql`excluded.fingerprint`,
+          hasOpenPull: sql`excluded.has_open_pull`,
+          dueAt: sql`least(${items.dueAt}, excluded.due_at)`,
+        },
+      });
+  }
+}
+
+/** A long sweep would be slow to notice reviews and merges, so open pull requests are read in between. */
+async function glanceAtOpenPulls(turn: Turn, watch: Watch) {
+  const open = await turn.context.db
+    .select({itemId: items.itemId})
+    .from(items)
+    .where(and(itemsOf(watch), items.hasOpenPull))
+    .orderBy(sql`random()`)
+    .limit(LARGEST_PAGE);
+  if (open.length > 0) {
+    turn.spendPoint();
+    const ids = open.map(({itemId}) => itemId);
+    await noteChanges(turn, watch, await readSightings(turn.github, ids));
+  }
+}
+
+function withRestrictions(known: AutomationProblem[], failures: Failure[]) {
+  const found = failures
+    .filter(({kind}) => kind === 'appRestricted' || kind === 'singleSignOn')
+    .map(({kind, facts}): AutomationProblem => ({
+      kind:
+        kind === 'appRestricted' ? 'organization_restricted' : 'single_sign_on',
+      organization: facts.organization,
+    }));
+  const byCause = new Map(
+    [...known, ...found].map(one => [one.kind + one.organization, one]),
+  );
+  return [...byCause.values()];
+}
+
+/** Reads one page, so that a sweep can stop anywhere and projects share the allowance. */
+export async function sweepNextPage(turn: Turn, watch: Watch): Promise<void> {
+  const {now, sweepIntervalMs} = turn.context;
+  const sweep = progressOf(watch, now());
+  if (sweep.cursor && now() >= sweep.glancedAt + sweepIntervalMs) {
+    sweep.glancedAt = now();
+    await glanceAtOpenPulls(turn, watch);
+  }
+
+  turn.spendPoint();
+  const {statusOptionIds, sightings, cursor, failures} = await readSweepPage(
+    turn.github,
+    {projectId: watch.projectId, first: sweep.pageSize, after: sweep.cursor},
+  );
+  await noteChanges(turn, watch, sightings);
+
+  const problems = withRestrictions(sweep.problems, failures);
+  const progress = cursor
+    ? {sweep: {...sweep, cursor, problems}, dueAt: new Date(now())}
+    : {
+        sweep: null,
+        problems,
+        sweptAt: new Date(sweep.startedAt),
+        dueAt: new Date(sweep.startedAt + sweepIntervalMs),
+      };
+  await update(turn, watch, {statusOptionIds, ...progress});
+}
+
+function remedyFor(cause: Failure, watch: Watch, now: number): Partial<Watch> {
+  if (isNoAccess(cause) || cause.kind === 'missingScope') {
+    return {sweep: null, problems: [{kind: 'project_unavailable'}]};
+  }
+  if (['timeout', 'tooHeavy', 'server'].includes(cause.kind)) {
+    const sweep = progressOf(watch, now);
+    const pageSize = Math.max(SMALLEST_PAGE, sweep.pageSize / 2);
+    return {sweep: {...sweep, pageSize}};
+  }
+  // All that GitHub can reject in a sweep is its cursor.
+  return cause.kind === 'rejected' ? {sweep: null} : {};
+}
+
+export const postponeSweep = (
+  turn: Turn,
+  watch: Watch,
+  until: Date,
+  cause: Failure,
+): Promise<void> =>
+  update(turn, watch, {
+    ...remedyFor(cause, watch, until.getTime()),
+    dueAt: until,
+  });
