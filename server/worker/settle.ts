@@ -1,5 +1,5 @@
 import {and, desc, eq, notInArray} from 'drizzle-orm';
-import {setFieldValue} from '../../src/api/github/itemChanges';
+import {SetFieldValueDocument} from '../../src/api/github/generated/itemChanges';
 import {sleep} from '../../src/api/sleep';
 import {isNoAccess, toFailure, type Failure} from '../../src/domain/failure';
 import {items, moves, rules, type TrackedItem} from '../db/schema';
@@ -107,12 +107,7 @@ async function applyNewestEvent(turn: Turn, tracked: TrackedItem) {
       return;
     }
     turn.spendPoint();
-    await setFieldValue(turn.github, {
-      projectId,
-      itemId,
-      fieldId: item.statusField.id,
-      optionId: option.id,
-    });
+    await turn.github.mutate(SetFieldValueDocument, {input: {projectId, itemId, fieldId: item.statusField.id, value: {singleSelectOptionId: option.id}}});
   }
   await recordMove(turn, tracked, cause, {
     itemTitle: item.title,
