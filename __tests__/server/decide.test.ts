@@ -66,7 +66,9 @@ test('linking an old pull request counts only while it is open', () => {
   const rules = rulesSince(500 * SECOND);
   const merged = {state: 'MERGED', endedAt: 200};
   expect(outcome(itemWith(pull({linkedAt: 600})), rules)).toBe('opened');
-  expect(outcome(itemWith(pull({...merged, linkedAt: 600})), rules)).toBe('none');
+  expect(outcome(itemWith(pull({...merged, linkedAt: 600})), rules)).toBe(
+    'none',
+  );
 });
 
 test('an event waits 15 seconds for GitHub’s workflows', () => {
@@ -97,10 +99,17 @@ test('in whatever order states are seen, each event applies once and none over a
     fc.property(fc.array(fc.array(anyPull, {maxLength: 3})), sightings => {
       const applied = [];
       for (const pulls of [...sightings, ...sightings]) {
-        const {cause} = decide(itemWith(...pulls), RULES, applied.at(-1), LATER);
+        const {cause} = decide(
+          itemWith(...pulls),
+          RULES,
+          applied.at(-1),
+          LATER,
+        );
         applied.push(...(cause ? [cause] : []));
       }
-      const order = applied.map(({at, event}) => at + PULL_EVENTS.indexOf(event));
+      const order = applied.map(
+        ({at, event}) => at + PULL_EVENTS.indexOf(event),
+      );
       expect(order).toEqual([...new Set(order)].sort((a, b) => a - b));
     }),
     {seed: 5},

@@ -28,6 +28,7 @@ export async function createScratchDatabase(purpose: string) {
   await runOn(serverUrl, `create database ${name}`);
   return {
     url: Object.assign(new URL(serverUrl), {pathname: name}).href,
-    drop: () => runOn(serverUrl, `drop database if exists ${name} with (force)`),
+    drop: () =>
+      runOn(serverUrl, `drop database if exists ${name} with (force)`),
   };
 }

@@ -107,7 +107,14 @@ async function applyNewestEvent(turn: Turn, tracked: TrackedItem) {
       return;
     }
     turn.spendPoint();
-    await turn.github.mutate(SetFieldValueDocument, {input: {projectId, itemId, fieldId: item.statusField.id, value: {singleSelectOptionId: option.id}}});
+    await turn.github.mutate(SetFieldValueDocument, {
+      input: {
+        projectId,
+        itemId,
+        fieldId: item.statusField.id,
+        value: {singleSelectOptionId: option.id},
+      },
+    });
   }
   await recordMove(turn, tracked, cause, {
     itemTitle: item.title,

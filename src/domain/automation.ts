@@ -75,6 +75,26 @@ export interface AutomationLink extends AutomationStatus {
   rules: Rule[];
 }
 
+export const isAuthorized = (status: AutomationStatus): boolean =>
+  status.connected &&
+  status.problems.every(({kind}) => kind !== 'grant_revoked');
+
+export type LinkCondition =
+  'off' | 'revoked' | 'lapsed' | 'troubled' | 'running';
+
+export function conditionOf(link?: AutomationStatus | null): LinkCondition {
+  if (!link?.connected) {
+    return 'off';
+  }
+  if (!link.entitlement.automation) {
+    return 'lapsed';
+  }
+  if (!isAuthorized(link)) {
+    return 'revoked';
+  }
+  return link.problems.length > 0 ? 'troubled' : 'running';
+}
+
 export const projectIdsOf = (rules: readonly Rule[]): string[] => [
   ...new Set(rules.map(rule => rule.projectId)),
 ];

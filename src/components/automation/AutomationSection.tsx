@@ -1,0 +1,39 @@
+import {conditionOf} from '../../domain/automation';
+import {openScreen} from '../../navigation/routes';
+import {useAutomationLink} from '../../stores/automation';
+import {Badge, Card, FailureNotice, Row, SectionLabel} from '../common';
+import {LastEventRow} from './LastEventRow';
+import {CONDITION_BADGES, describeTerm} from './looks';
+
+/** The part of Settings that leads to Automation and the Paywall. */
+export function AutomationSection() {
+  const {data: link, failure, refresh} = useAutomationLink();
+  const entitlement = link?.entitlement;
+  return (
+    <>
+      <SectionLabel>Automation</SectionLabel>
+      <Card>
+        <Row
+          icon="zap"
+          label="Automation"
+          tone="ink"
+          onPress={() => openScreen('Automation')}>
+          <Badge {...CONDITION_BADGES[conditionOf(link)]} />
+        </Row>
+        <Row
+          icon="tag"
+          label="Subscription"
+          tone="ink"
+          value={
+            entitlement?.automation ? describeTerm(entitlement) : undefined
+          }
+          onPress={() => openScreen('Paywall')}
+        />
+        {link?.connected && <LastEventRow appliedAt={link.lastAppliedAt} />}
+      </Card>
+      {failure && (
+        <FailureNotice failure={failure} onRetry={refresh} className="mt-2" />
+      )}
+    </>
+  );
+}

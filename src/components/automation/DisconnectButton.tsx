@@ -1,0 +1,35 @@
+import {useState} from 'react';
+import {OFFLINE_HINT} from '../../domain/failureText';
+import {useConnection} from '../../stores/automation';
+import {useDevice} from '../../stores/deviceStore';
+import {Button, ConfirmDialog} from '../common';
+
+export function DisconnectButton() {
+  const [isAsking, setIsAsking] = useState(false);
+  const isOnline = useDevice(state => state.isOnline);
+  const isBusy = useConnection(state => state.phase === 'disconnecting');
+  const disconnect = useConnection(state => state.disconnect);
+  return (
+    <>
+      <Button
+        label="Disconnect"
+        variant="danger"
+        busy={isBusy}
+        disabled={!isOnline}
+        hint={isOnline ? undefined : OFFLINE_HINT}
+        onPress={() => setIsAsking(true)}
+        className="mt-6"
+      />
+      {isAsking && (
+        <ConfirmDialog
+          title="Disconnect automation?"
+          message="The service gives up its access to GitHub and deletes your rules and recent moves. This doesn’t cancel a subscription."
+          confirmLabel="Disconnect"
+          destructive
+          onConfirm={disconnect}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import {View} from 'react-native';
+import {conditionOf, type AutomationLink} from '../../domain/automation';
+import {openScreen} from '../../navigation/routes';
+import {Badge, Card, Notice, Row} from '../common';
+import {LastEventRow} from './LastEventRow';
+import {CONDITION_BADGES} from './looks';
+
+export function LinkStatus({link}: {link?: AutomationLink | null}) {
+  const condition = conditionOf(link);
+  return (
+    <View className="gap-2">
+      <Card>
+        <Row icon="zap" label="Status">
+          <Badge {...CONDITION_BADGES[condition]} />
+        </Row>
+        {link?.connected && <LastEventRow appliedAt={link.lastAppliedAt} />}
+      </Card>
+      {condition === 'lapsed' && (
+        <Notice
+          tone="caution"
+          title="Your subscription has ended"
+          detail="Your rules are kept, and run again once you renew."
+          action={{label: 'Renew', onPress: () => openScreen('Paywall')}}
+        />
+      )}
+      {condition === 'revoked' && (
+        <Notice
+          tone="bad"
+          title="GitHub no longer lets the service in"
+          detail="Your rules are kept, and run again once you connect."
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import {View} from 'react-native';
+import {Button, Spinner, Text, type Action} from '../common';
+
+interface WaitingProps {
+  label: string;
+  action?: Action;
+  onCancel(): void;
+}
+
+/** Takes the place of a screen's buttons while another party has the next move. */
+export function Waiting({label, action, onCancel}: WaitingProps) {
+  return (
+    <View className="gap-2.5">
+      <View
+        role="status"
+        aria-live="polite"
+        className="min-h-8 flex-row items-center justify-center gap-2.5">
+        <Spinner />
+        <Text tone="ink-soft" className="shrink">
+          {label}
+        </Text>
+      </View>
+      <View className="flex-row flex-wrap gap-2.5">
+        <Button
+          label="Cancel"
+          variant="secondary"
+          onPress={onCancel}
+          className="grow"
+        />
+        {action && <Button {...action} className="grow" />}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+import * as v from 'valibot';
+import type {KeyValueStore} from '../native/keyValueStore';
+import {openShelf, type Shelf} from './shelf';
+
+const schema = v.object({
+  /** Until this is true, the service is called only when someone taps for it. */
+  isInUse: v.boolean(),
+  /** A purchase that the service has not acknowledged yet. */
+  unsentReceipt: v.optional(v.string()),
+});
+
+export type ServiceUse = v.InferOutput<typeof schema>;
+
+/** One entry for each account. It outlives signing out, as the automation does. */
+export const openServiceUse = (store: KeyValueStore): Shelf<ServiceUse> =>
+  openShelf(store, {name: 'automation', version: 1, schema});

@@ -1,0 +1,106 @@
+import {
+  createAutomationClient,
+  type AutomationClient,
+} from '../../api/automation/client';
+import type {AutomationLink} from '../../domain/automation';
+import {Failure, toFailure} from '../../domain/failure';
+import {openServiceUse, type ServiceUse} from '../../storage/serviceUse';
+import {useDevice} from '../deviceStore';
+import {defineResource, loaderOf, useResource} from '../resource';
+import {defineAccountStore, useServices, type Account} from '../scope';
+import {useToasts} from '../toastStore';
+
+interface ServiceUseState extends ServiceUse {
+  whenLoaded: Promise<void>;
+  remember(changes: Partial<ServiceUse>): Promise<void>;
+}
+
+export const useServiceUse = defineAccountStore<ServiceUseState>(
+  ({app, key}) =>
+    (set, get) => {
+      const shelf = openServiceUse(app.services.keyValueStore);
+      return {
+        isInUse: false,
+        whenLoaded: shelf
+          .readAll()
+          .then(({values}) => set({...values.get(key)})),
+
+        async remember(changes) {
+          await get().whenLoaded;
+          set(changes);
+          const {isInUse, unsentReceipt} = get();
+          // Connect and Restore bring back whatever can't be stored.
+          await shelf.write(key, {isInUse, unsentReceipt}).catch(() => {});
+        },
+      };
+    },
+);
+
+/** The session stays: only GitHub's own refusal signs anyone out. */
+async function clearLink(account: Account): Promise<void> {
+  const {isInUse, remember} = useServiceUse.of(account).getState();
+  if (isInUse) {
+    useToasts.of(account.app).getState().show({
+      tone: 'bad',
+      message: 'Automation has to be connected again on this device.',
+    });
+    await remember({isInUse: false});
+    await linkLoaderOf(account).update(() => null);
+  }
+}
+
+export const serviceOf =
+  (account: Account): AutomationClient =>
+  async (...call) => {
+    const {app, credentials, signal} = account;
+    const {serviceUrl} = app.services.addresses;
+    if (!serviceUrl) {
+      throw new Failure('rejected', 'This build has no automation service.');
+    }
+    if (!useDevice.of(app).getState().isOnline) {
+      throw new Failure('offline');
+    }
+    try {
+      const client = createAutomationClient({serviceUrl, credentials, signal});
+      return await client(...call);
+    } catch (error) {
+      if (toFailure(error).kind === 'unauthorized') {
+        await clearLink(account);
+      }
+      throw error;
+    }
+  };
+
+const automationLink = defineResource<null, AutomationLink | null>({
+  name: 'automationLink',
+  staleAfterMs: 2_000,
+  async fetch(_, {account}): Promise<AutomationLink | null> {
+    const serviceUse = useServiceUse.of(account);
+    await serviceUse.getState().whenLoaded;
+    if (!serviceUse.getState().isInUse) {
+      return null;
+    }
+    const call = serviceOf(account);
+    const status = await call('getStatus');
+    const {rules} = status.connected ? await call('getRules') : {rules: []};
+    return {...status, rules};
+  },
+});
+
+export const linkLoaderOf = (account: Account) =>
+  loaderOf(account, automationLink, null);
+
+/** Reads the link now, and lets screens keep it current from here on. */
+export async function adoptLink(account: Account): Promise<void> {
+  await useServiceUse.of(account).getState().remember({isInUse: true});
+  await linkLoaderOf(account).load('changed');
+}
+
+export const useHasService = (): boolean =>
+  Boolean(useServices().addresses.serviceUrl);
+
+export function useAutomationLink() {
+  const isInUse = useServiceUse(state => state.isInUse);
+  const isWanted = useHasService() && isInUse;
+  return useResource(automationLink, isWanted ? null : undefined);
+}
