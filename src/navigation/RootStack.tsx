@@ -1,9 +1,12 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {PropsWithChildren} from 'react';
+import {AutomationScreen} from '../screens/AutomationScreen';
 import {ScreenBoundary} from '../components/layout';
 import {LicencesScreen} from '../screens/LicencesScreen';
 import {SavedViewsScreen} from '../screens/SavedViewsScreen';
+import {PaywallScreen} from '../screens/PaywallScreen';
 import {SettingsScreen} from '../screens/SettingsScreen';
+import {useReceiptDelivery} from '../stores/automation';
 import type {RootRoutes} from './routes';
 import {Scene} from './Scene';
 import {Tabs} from './Tabs';
@@ -13,6 +16,7 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 const inScene = ({children}: PropsWithChildren) => <Scene>{children}</Scene>;
 
 export function RootStack() {
+  useReceiptDelivery();
   return (
     <Stack.Navigator
       screenLayout={inScene}
@@ -21,6 +25,8 @@ export function RootStack() {
       <Stack.Screen name="SavedViews" component={SavedViewsScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Licences" component={LicencesScreen} />
+      <Stack.Screen name="Automation" component={AutomationScreen} />
+      <Stack.Screen name="Paywall" component={PaywallScreen} />
     </Stack.Navigator>
   );
 }

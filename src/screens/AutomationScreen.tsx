@@ -1,4 +1,4 @@
-import {RefreshControl, View} from 'react-native';
+import {View} from 'react-native';
 import {
   AutomatedProjects,
   ConnectBar,
@@ -9,8 +9,14 @@ import {
   Pitch,
   RecentMoves,
 } from '../components/automation';
-import {ErrorState, FailureNotice, Spinner} from '../components/common';
-import {Screen, ScrollBody, UpdatedAgo} from '../components/layout';
+import {FailureNotice} from '../components/common';
+import {
+  ResourceAge,
+  ResourcePlaceholder,
+  Screen,
+  ScrollBody,
+  usePullToRefresh,
+} from '../components/layout';
 import {conditionOf} from '../domain/automation';
 import {
   useAutomationLink,
@@ -23,7 +29,9 @@ const TITLE = 'Automation';
 export function AutomationScreen() {
   const hasService = useHasService();
   const isIdle = useConnection(state => state.phase === 'idle');
-  const {data: link, failure, refresh, ...load} = useAutomationLink();
+  const resource = useAutomationLink();
+  const refreshControl = usePullToRefresh(resource);
+  const {data: link, failure, refresh, isLoading} = resource;
   const notice = failure && (
     <FailureNotice failure={failure} onRetry={refresh} className="mb-3" />
   );
@@ -36,16 +44,10 @@ export function AutomationScreen() {
     );
   }
 
-  if (link === undefined && isIdle && (load.isLoading || failure)) {
+  if (link === undefined && isIdle && (isLoading || failure)) {
     return (
       <Screen title={TITLE}>
-        {failure ? (
-          <ErrorState failure={failure} onRetry={refresh} />
-        ) : (
-          <View className="flex-1 justify-center">
-            <Spinner />
-          </View>
-        )}
+        <ResourcePlaceholder resource={resource} />
       </Screen>
     );
   }
@@ -68,18 +70,9 @@ export function AutomationScreen() {
   return (
     <Screen
       title={TITLE}
-      subtitle={
-        <UpdatedAgo
-          at={load.fetchedAt}
-          isRefreshing={load.isRefreshing}
-          onRefresh={refresh}
-        />
-      }
+      subtitle={<ResourceAge resource={resource} />}
       bottomBar={conditionOf(link) === 'revoked' && <ConnectBar />}>
-      <ScrollBody
-        refreshControl={
-          <RefreshControl refreshing={load.isRefreshing} onRefresh={refresh} />
-        }>
+      <ScrollBody refreshControl={refreshControl}>
         {notice}
         <LinkStatus link={link} />
         <AutomatedProjects link={link} />

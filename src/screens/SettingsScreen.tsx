@@ -1,3 +1,4 @@
+import {AutomationSection} from '../components/automation';
 import {Screen, ScrollBody} from '../components/layout';
 import {AboutSection, AccountSection} from '../components/settings';
 import {DisplaySection} from '../components/views';
@@ -8,6 +9,7 @@ export function SettingsScreen() {
       <ScrollBody className="-mt-3">
         <AccountSection />
         <DisplaySection />
+        <AutomationSection />
         <AboutSection />
       </ScrollBody>
     </Screen>

@@ -34,7 +34,7 @@ function failureOf({status, body, header}: HttpReply): Failure {
 
 export type AutomationClient = <Name extends RouteName>(
   name: Name,
-  ...body: Body<Name> extends void ? [] : [Body<Name>]
+  body?: Body<Name>,
 ) => Promise<Reply<Name>>;
 
 interface ClientParts {
@@ -45,7 +45,7 @@ interface ClientParts {
 
 export const createAutomationClient =
   ({serviceUrl, credentials, signal}: ClientParts): AutomationClient =>
-  async (name, ...[body]) => {
+  async (name, body) => {
     const route = ROUTES[name];
     const reply = await sendAuthorized(credentials, {
       method: route.method,

@@ -96,7 +96,7 @@ export type Body<Name extends RouteName> = Routes[Name] extends {
   body: infer Schema extends v.GenericSchema;
 }
   ? v.InferOutput<Schema>
-  : void;
+  : never;
 
 /** Each way in which the service says no, with its HTTP status. */
 export const REFUSAL_STATUS = {
