@@ -1,6 +1,7 @@
 import {
   withFieldValue,
   type FieldValue,
+  type Project,
   type ProjectField,
   type ProjectItem,
 } from './project';
@@ -39,3 +40,26 @@ export const isChangeApplied = (
   'field' in change
     ? comparable(item.fieldValues[change.field.id]) === comparable(change.value)
     : item.archived === change.archived;
+
+const choicesOf = ({options, iterations}: ProjectField) => [
+  ...options,
+  ...iterations.map(({id, title}) => ({id, name: title})),
+];
+
+/** Names the field or choice that a change refers to and the project no longer has. */
+export function whatIsGone(
+  {field, value = {}}: FieldChange,
+  project: Project,
+): string | undefined {
+  const current = project.fields.find(({id}) => id === field.id);
+  if (!current) {
+    return `${project.title} no longer has the field ${field.name}.`;
+  }
+  const chosenIds = value.optionIds ?? [value.optionId, value.iterationId];
+  const gone = choicesOf(field).find(
+    ({id}) =>
+      chosenIds.includes(id) &&
+      !choicesOf(current).some(choice => choice.id === id),
+  );
+  return gone && `“${gone.name}” is no longer an option of ${field.name}.`;
+}

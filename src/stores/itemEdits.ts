@@ -1,8 +1,9 @@
 import {sendItemChanges, sendItemPosition} from '../api/github/itemChanges';
-import {isInconclusive, type Failure, type Outcome} from '../domain/failure';
+import {Failure, isInconclusive, type Outcome} from '../domain/failure';
 import {
   applyChange,
   isChangeApplied,
+  whatIsGone,
   type FieldChange,
   type ItemChange,
 } from '../domain/itemChange';
@@ -69,6 +70,31 @@ async function applyConfirmed(account: Account, change: ItemChange) {
   (await echoesOf(account, change)).forEach(amend);
 }
 
+/** A refusal usually means that an option or a right is gone, so the fields are read again. */
+async function explained(
+  account: Account,
+  changes: ItemChange[],
+  failures: (Failure | undefined)[],
+): Promise<Outcome[]> {
+  const refused = changes.filter((_, index) =>
+    ['rejected', 'notFound', 'forbidden'].includes(failures[index]?.kind ?? ''),
+  );
+  await Promise.allSettled(
+    joinIds(refused.map(({item}) => item.projectId)).map(id =>
+      rereadFields(account, id),
+    ),
+  );
+  return changes.map((change, index) => {
+    const failure = failures[index];
+    if (!failure) {
+      return {ok: true, value: undefined};
+    }
+    const project = recordsOf(account).projects.get(change.item.projectId);
+    const loss = project && 'field' in change && whatIsGone(change, project);
+    return {ok: false, failure: loss ? new Failure('rejected', loss) : failure};
+  });
+}
+
 /**
  * Sends up to WRITES_A_REQUEST changes in one request, with an outcome for each
  * and no toast. Status moves show at once and roll back if they fail.
@@ -128,16 +154,7 @@ export async function changeItems(
   const failures = outcome.ok
     ? outcome.value
     : changes.map(() => outcome.failure);
-  // The usual cause of a refusal is an option or a right that is gone.
-  const refused = items.filter((_, index) =>
-    ['rejected', 'notFound', 'forbidden'].includes(failures[index]?.kind ?? ''),
-  );
-  for (const projectId of joinIds(refused.map(item => item.projectId))) {
-    rereadFields(account, projectId).catch(() => {});
-  }
-  return failures.map(failure =>
-    failure ? {ok: false, failure} : {ok: true, value: undefined},
-  );
+  return explained(account, changes, failures);
 }
 
 /** Sets a field, archives or unarchives, and toasts a failure. */

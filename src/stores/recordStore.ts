@@ -3,6 +3,8 @@ import {isSameList} from '../domain/order';
 import type {Project, ProjectItem, Records} from '../domain/project';
 import {defineAccountStore} from './scope';
 
+const LONGEST_LAG_MS = 10 * 60_000;
+
 type ItemEffect = (item: ProjectItem) => ProjectItem;
 
 /**
@@ -23,6 +25,8 @@ export interface RecordState {
   put(records: Records, asOf?: number): void;
   /** Stores and caches what GitHub confirmed without sending the item back. */
   amendItem(item: ProjectItem, effect: ItemEffect): void;
+  /** Whether GitHub's lists may still show the item as it was before an edit. */
+  wasJustAmended(itemId: string): boolean;
   /** Shows an unconfirmed change until the returned function is called. */
   preview(item: ProjectItem, effect: ItemEffect): () => void;
   /** The item without its previews. */
@@ -44,6 +48,7 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
     {confirmed: ProjectItem; effects: ItemEffect[]}
   >();
   const knownAsOf = new Map<string, number>();
+  const amendedAt = new Map<string, number>();
   let clock = 0;
 
   const mark = () => (clock += 1);
@@ -123,8 +128,13 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
     put,
     confirmedItem,
 
-    amendItem: (item, effect) =>
-      put({items: [effect(confirmedItem(item.id) ?? item)]}),
+    amendItem(item, effect) {
+      amendedAt.set(item.id, Date.now());
+      put({items: [effect(confirmedItem(item.id) ?? item)]});
+    },
+
+    wasJustAmended: id =>
+      Date.now() - (amendedAt.get(id) ?? 0) < LONGEST_LAG_MS,
 
     preview(item, effect) {
       const preview = previews.get(item.id) ?? {

@@ -98,7 +98,7 @@ export function createGitHubClient(parts: ClientParts) {
   /** Records what a refusal says about the limits. */
   function heed(failure: Failure): Failure {
     if (failure.kind === 'rateLimited') {
-      limits.noteExhausted(failure);
+      return limits.noteExhausted(failure);
     }
     if (failure.kind !== 'throttled') {
       return failure;

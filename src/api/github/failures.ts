@@ -64,7 +64,7 @@ function failureOf(
     ? 'singleSignOn'
     : (KIND_BY_WORDING.find(([wording]) => wording.test(message))?.[1] ??
       otherwise);
-  return new Failure(kind, kind === 'server' ? '' : message, {
+  return new Failure(kind, message, {
     path,
     code: type,
     retryAt: retryTimeOf(kind, reply),
@@ -74,7 +74,12 @@ function failureOf(
 
 /** One entry of a GraphQL answer's `errors`. */
 export const graphqlFailure = (error: GitHubError, reply: HttpReply): Failure =>
-  failureOf(error, reply, KIND_BY_TYPE[error.type ?? ''] ?? 'rejected');
+  // GitHub's own faults and time-outs come without a type.
+  failureOf(
+    error,
+    reply,
+    error.type ? (KIND_BY_TYPE[error.type] ?? 'rejected') : 'server',
+  );
 
 function kindByStatus({status, header}: HttpReply): FailureKind {
   if (status === 403 || status === 429) {

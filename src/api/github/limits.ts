@@ -27,8 +27,10 @@ export function createLimits() {
     },
 
     /** GitHub can refuse for the budget while its headers show plenty left. */
-    noteExhausted({facts}: Failure) {
+    noteExhausted({facts, message}: Failure): Failure {
       budget = {remaining: 0, resetAt: facts.retryAt ?? budget.resetAt};
+      const retryAt = budget.resetAt > Date.now() ? budget.resetAt : undefined;
+      return new Failure('rateLimited', message, {...facts, retryAt});
     },
 
     /** Starts a pause, and returns the failure with the time at which it ends. */
@@ -39,7 +41,10 @@ export function createLimits() {
         pausedUntil = Date.now() + nextPauseMs;
         nextPauseMs *= 2;
       }
-      return new Failure('throttled', message, {retryAt: pausedUntil});
+      return new Failure('throttled', message, {
+        ...facts,
+        retryAt: pausedUntil,
+      });
     },
 
     noteSuccess() {

@@ -61,10 +61,14 @@ export function itemLoadsOf(
       size,
     );
     const ids = page.items.map(({id}) => id);
-    put(page);
+    put({
+      ...page,
+      items: page.items.filter(({id}) => !records.wasJustAmended(id)),
+    });
     const fresh = new Set(ids);
     order().forEach(id => fresh.delete(id));
     setOrder([...order(), ...fresh]);
+    await hydrate(ids.filter(records.wasJustAmended));
     return {ids, next: page.next, total: page.total};
   }
 
