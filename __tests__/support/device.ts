@@ -1,0 +1,111 @@
+import {readFileSync} from 'node:fs';
+import initSqlJs from 'sql.js';
+import {createFakeBilling} from '../../dev/billing/fakeBilling';
+
+let engine;
+const loadEngine = () =>
+  (engine ??= initSqlJs({
+    wasmBinary: readFileSync(require.resolve('sql.js/dist/sql-wasm.wasm')),
+  }));
+
+/** Makes the methods asynchronous, and lets a test break them by setting `fault`. */
+function breakable(methods, contents) {
+  const part = {...contents, fault: undefined};
+  for (const [name, method] of Object.entries(methods)) {
+    part[name] = async (...args) => {
+      if (part.fault?.(name, ...args)) {
+        throw new Error(`${name} failed`);
+      }
+      return method(...args);
+    };
+  }
+  return part;
+}
+
+function createDatabase() {
+  let file;
+  const open = () => (file ??= loadEngine().then(SQL => new SQL.Database()));
+  return breakable({
+    async query(sql, params) {
+      const [{columns = [], values = []} = {}] = (await open()).exec(
+        sql,
+        params,
+      );
+      return values.map(row =>
+        Object.fromEntries(columns.map((name, index) => [name, row[index]])),
+      );
+    },
+    async transact(statements) {
+      const database = await open();
+      database.run('BEGIN');
+      try {
+        statements.forEach(([sql, params]) => database.run(sql, params));
+        database.run('COMMIT');
+      } catch (error) {
+        database.run('ROLLBACK');
+        throw error;
+      }
+    },
+    async erase() {
+      const erased = file;
+      file = undefined;
+      (await erased)?.close();
+    },
+  });
+}
+
+function createKeyValueStore() {
+  const values = new Map();
+  return breakable(
+    {
+      getItem: key => values.get(key) ?? null,
+      setItem: (key, value) => values.set(key, value),
+      removeItem: key => values.delete(key),
+      getAllKeys: () => [...values.keys()],
+    },
+    {values},
+  );
+}
+
+function createSecureStore() {
+  let secret = null;
+  return breakable({
+    read: () => secret,
+    write: value => (secret = value),
+    clear: () => (secret = null),
+  });
+}
+
+function createSwitch() {
+  const listeners = new Set();
+  let isOn = true;
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(isOn);
+      return () => listeners.delete(listener);
+    },
+    set(value) {
+      isOn = value;
+      listeners.forEach(listener => listener(value));
+    },
+  };
+}
+
+/** A phone's services, in memory. What it stores outlives the apps launched on it. */
+export function createDevice(github, {serviceUrl} = {}) {
+  const keyValueStore = createKeyValueStore();
+  return {
+    addresses: {clientId: github.clientId, githubUrl: github.url, serviceUrl},
+    keyValueStore,
+    secureStore: createSecureStore(),
+    database: createDatabase(),
+    connectivity: createSwitch(),
+    lifecycle: createSwitch(),
+    clipboard: {copy: jest.fn()},
+    browser: {open: jest.fn(async () => {}), close: jest.fn()},
+    sharing: {share: jest.fn(async () => {})},
+    DatePicker: () => null,
+    billing: createFakeBilling(keyValueStore),
+  };
+}
