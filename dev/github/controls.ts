@@ -112,9 +112,9 @@ export const createControls = ({
   viewer: world.viewer,
   settings: world.settings,
   now: world.now.bind(world),
-  advance: world.advance.bind(world),
+  advance: world.clock.advance.bind(world.clock),
   earlier: <Result>(milliseconds: number, action: () => Result) =>
-    world.earlier(milliseconds, action),
+    world.clock.earlier(milliseconds, action),
   catchUp: () => world.lag.catchUp(),
 
   issueToken: tokens.issue.bind(tokens),

@@ -53,7 +53,7 @@ export async function startGitHub({
     automationApp: APPS.automation,
     ...createControls(host),
     async stop() {
-      world.cancelTimers();
+      world.clock.cancelTasks();
       const closed = new Promise(resolve => server.close(resolve));
       server.closeAllConnections();
       await closed;

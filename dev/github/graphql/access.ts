@@ -37,7 +37,13 @@ export function canSee({world, viewer, token}: Caller, node: WorldNode) {
     place.isPrivate &&
     !hasScope(token, 'repo');
   const isDeleted = node.__typename === 'Issue' && !world.nodes.has(node.id);
-  return !lacksScope && !isDeleted && hasRole(viewer, place, 'READ');
+  const isUnsent =
+    node.__typename === 'PullRequestReview' &&
+    node.state === 'PENDING' &&
+    node.author !== viewer;
+  return (
+    !lacksScope && !isDeleted && !isUnsent && hasRole(viewer, place, 'READ')
+  );
 }
 
 function policyError({token}: Caller, owner: Owner, isPrivileged: boolean) {

@@ -138,7 +138,7 @@ function weighField(
   if (count > MAX_PAGE) {
     throw apiError(
       'ARGUMENT_LIMIT',
-      `You may only request ${MAX_PAGE} node ids at a time; you asked for ${count}.`,
+      `You may not provide more than ${MAX_PAGE} node ids; you provided ${count}.`,
     );
   }
   return {connections: count * inner.connections, nodes: count * inner.nodes};

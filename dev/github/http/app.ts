@@ -5,7 +5,7 @@ import {applicationPages} from '../pages/applications';
 import {consentPages} from '../pages/consent';
 import {contentPages} from '../pages/content';
 import {pullPages} from '../pages/pulls';
-import {authenticate} from './authenticate';
+import {authenticate, reportBudget} from './authenticate';
 import {graphqlRoute} from './graphqlRoute';
 import {imageRoutes} from './imageRoutes';
 import {injectFaults} from './injectFaults';
@@ -62,13 +62,8 @@ const GRAPHQL_PATHS = ['/api/graphql', '/graphql'];
 export const createApp = (host: Host) =>
   new Hono<HostEnv>()
     .use('/api/*', apiCors)
-    .use(logRequests(host), injectFaults(host))
-    .on(
-      'POST',
-      GRAPHQL_PATHS,
-      authenticate(host, 'graphql'),
-      graphqlRoute(host),
-    )
+    .use(logRequests(host), reportBudget(host), injectFaults(host))
+    .on('POST', GRAPHQL_PATHS, authenticate(host), graphqlRoute(host))
     .route('/api/v3', restRoutes(host))
     .route('/', oauthRoutes(host))
     .route('/', imageRoutes(host))

@@ -3,12 +3,9 @@ import type {Host, HostEnv} from '../host';
 import {restError, secondaryLimit} from './replies';
 import {bearerOf} from './requestLog';
 
-/** Admits a live token within the secondary limits, and reports its scopes and budget. */
+/** Admits a live token within the secondary limits. */
 export const authenticate =
-  (
-    {tokens, limits}: Host,
-    resource: 'graphql' | 'core',
-  ): MiddlewareHandler<HostEnv> =>
+  ({tokens, limits}: Host): MiddlewareHandler<HostEnv> =>
   async (c, next) => {
     if (!c.req.header('user-agent')) {
       return c.text(
@@ -26,16 +23,27 @@ export const authenticate =
       );
     }
     c.set('token', token);
-    if (limits.admit(token.user, c.get('logged'))) {
-      await next();
-    } else {
-      c.res = secondaryLimit(60);
+    return limits.admit(token.user, c.get('logged'))
+      ? next()
+      : secondaryLimit(60);
+  };
+
+/** Adds the caller's scopes and budget to a reply, unless a fault has given its own. */
+export const reportBudget =
+  ({tokens, limits}: Host): MiddlewareHandler<HostEnv> =>
+  async (c, next) => {
+    const token = tokens.live(bearerOf(c));
+    await next();
+    if (token && c.res.status !== 401 && c.res.status < 500) {
+      const headers = {
+        'x-oauth-scopes': token.scopes.join(', '),
+        ...limits.headers(
+          token.user,
+          c.get('logged').kind === 'http' ? 'core' : 'graphql',
+        ),
+      };
+      for (const [name, value] of Object.entries(headers)) {
+        c.header(name, c.res.headers.get(name) ?? String(value));
+      }
     }
-    c.header('x-oauth-scopes', token.scopes.join(', '));
-    for (const [name, value] of Object.entries(
-      limits.headers(token.user, resource),
-    )) {
-      c.header(name, String(value));
-    }
-    return c.res;
   };

@@ -15,10 +15,13 @@ import type {Host, HostEnv} from '../host';
 import type {Token} from '../oauth/tokens';
 import {partialFault} from './faults';
 import type {Budget} from './limits';
+import {badGateway} from './replies';
 import type {LoggedRequest} from './requestLog';
 
 /** Milliseconds. They give the 1.9 s a page that users of GitHub's CLI report. */
 const PACE = {request: 300, itemWithValues: 16, bareItem: 4};
+
+const TIME_LIMIT = 10_000;
 
 function spend(budget: Budget, cost: number, {user}: Token) {
   if (budget.remaining === 0) {
@@ -121,7 +124,11 @@ export const graphqlRoute =
           sum + (hasValues ? PACE.itemWithValues : PACE.bareItem),
         PACE.request,
       );
-      await host.world.wait(began + request.processing - Date.now());
+      await host.world.clock.wait(
+        began + Math.min(request.processing, TIME_LIMIT) - Date.now(),
+      );
     }
-    return Response.json({data, errors: errors?.map(toWire)});
+    return request.processing > TIME_LIMIT
+      ? badGateway()
+      : Response.json({data, errors: errors?.map(toWire)});
   };

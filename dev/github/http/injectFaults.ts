@@ -50,7 +50,7 @@ export const injectFaults =
     if (hold && !hold.beforeApplying) {
       await hold.wait(logged);
     }
-    await world.wait(world.settings.latency);
+    await world.clock.wait(world.settings.latency);
 
     if (fault === 'drop') {
       logged.status = 0;
@@ -58,8 +58,6 @@ export const injectFaults =
       c.env.incoming.socket.end('HTTP/1.1 ');
       c.res = new Response();
     } else if (fault) {
-      // Hono would otherwise carry the true reply's headers over.
-      c.res = undefined;
       c.res = faultyReply(fault);
     }
   };

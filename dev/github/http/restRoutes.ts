@@ -125,7 +125,7 @@ export function restRoutes(host: Host) {
       const owner = world.owners.get(c.req.param('login').toLowerCase());
       return owner ? c.json(accountJson(world, owner)) : notFound();
     })
-    .use(authenticate(host, 'core'), spendRequest(host))
+    .use(authenticate(host), spendRequest(host))
     .get('/user', c => c.json(accountJson(world, c.get('token').user)))
     .get('/repos/:owner/:name/pulls/:number/files', c => {
       const {owner, name, number} = c.req.param();

@@ -14,7 +14,7 @@ export function addConversations(world: World) {
     by: string | null,
     body: string,
   ) =>
-    world.earlier(hoursAgo * HOUR, () =>
+    world.clock.earlier(hoursAgo * HOUR, () =>
       addComment(world, `orbit/${topic}`, body, by),
     );
   const review = (
@@ -22,7 +22,7 @@ export function addConversations(world: World) {
     hoursAgo: number,
     seed: Parameters<typeof addReview>[2],
   ) =>
-    world.earlier(hoursAgo * HOUR, () =>
+    world.clock.earlier(hoursAgo * HOUR, () =>
       addReview(world, `orbit/${pull}`, seed),
     );
   const screenshot = attachmentUrl(
@@ -100,7 +100,7 @@ export function addConversations(world: World) {
 
 /** A conversation of 300 comments, and a diff of 5,000 lines. */
 export function addLongReads(world: World) {
-  const issue = world.earlier(20 * DAY, () =>
+  const issue = world.clock.earlier(20 * DAY, () =>
     addIssue(world, 'orbit/infra', {
       number: 190,
       title: 'Move every shard to the new storage',
@@ -110,7 +110,7 @@ export function addLongReads(world: World) {
     }),
   );
   for (let shard = 1; shard <= 300; shard++) {
-    world.earlier(20 * DAY - shard * HOUR, () =>
+    world.clock.earlier(20 * DAY - shard * HOUR, () =>
       addComment(
         world,
         issue,
@@ -119,7 +119,7 @@ export function addLongReads(world: World) {
       ),
     );
   }
-  world.earlier(5 * DAY, () =>
+  world.clock.earlier(5 * DAY, () =>
     addPullRequest(world, 'orbit/api', {
       number: 86,
       title: 'Generate the storage error codes',

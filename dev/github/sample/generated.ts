@@ -174,7 +174,7 @@ export function fillProject(
   const random = dice(seed);
   return world.lag.bypass(() =>
     Array.from({length: count}, () =>
-      world.earlier(4 * DAY + random.roll(2000) * HOUR, () =>
+      world.clock.earlier(4 * DAY + random.roll(2000) * HOUR, () =>
         addRandomItem(world, random, project, home),
       ),
     ),
@@ -192,7 +192,7 @@ export function addLargeProject(
   }: FillOptions & {owner?: Ref<Owner>; title?: string} = {},
 ) {
   const sprints = sprintField(world);
-  const project = world.earlier(3 * DAY, () =>
+  const project = world.clock.earlier(3 * DAY, () =>
     addProject(world, {
       owner,
       title,

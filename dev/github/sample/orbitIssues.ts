@@ -52,7 +52,7 @@ export function addOrbitIssues(world: World) {
     daysAgo: number,
     seed: IssueSeed,
   ) =>
-    world.earlier(daysAgo * DAY, () =>
+    world.clock.earlier(daysAgo * DAY, () =>
       addIssue(world, `orbit/${repository}`, {number, author: 'ravi', ...seed}),
     );
 

@@ -90,7 +90,7 @@ function releaseItems(world: World): Record<string, ValuesSeed> {
 function addRelease(world: World) {
   const items = releaseItems(world);
   const sprints = sprintField(world);
-  world.earlier(HOUR, () => {
+  world.clock.earlier(HOUR, () => {
     const project = addProject(world, {
       owner: 'orbit',
       title: 'Orbit 2.0',
@@ -227,7 +227,7 @@ function addReadOnlyProject(world: World) {
 
 export function addOrbitProjects(world: World) {
   addRelease(world);
-  world.earlier(DAY, () => addRoadmap(world));
-  world.earlier(30 * DAY, () => addClosedProject(world));
-  world.earlier(8 * DAY, () => addReadOnlyProject(world));
+  world.clock.earlier(DAY, () => addRoadmap(world));
+  world.clock.earlier(30 * DAY, () => addClosedProject(world));
+  world.clock.earlier(8 * DAY, () => addReadOnlyProject(world));
 }

@@ -17,7 +17,7 @@ export function addOrbitPulls(world: World) {
     daysAgo: number,
     seed: PullSeed,
   ) =>
-    world.earlier(daysAgo * DAY, () =>
+    world.clock.earlier(daysAgo * DAY, () =>
       addPullRequest(world, `orbit/${repository}`, {number, ...seed}),
     );
 
@@ -53,6 +53,7 @@ export function addOrbitPulls(world: World) {
     author: 'jonas',
     reviewers: ['mira', 'tomas'],
     checks: PASSING,
+    commitStatuses: {'deploy/preview': 'SUCCESS'},
     files: diffs.AUDIT_LOG,
   });
   add('app', 431, 1.4, {

@@ -91,6 +91,6 @@ function addReadingList(world: World) {
 }
 
 export function addPersonalProjects(world: World) {
-  world.earlier(2 * DAY, () => addSideProjects(world));
-  world.earlier(12 * DAY, () => addReadingList(world));
+  world.clock.earlier(2 * DAY, () => addSideProjects(world));
+  world.clock.earlier(12 * DAY, () => addReadingList(world));
 }

@@ -86,7 +86,12 @@ interface ReviewSeed {
   state?: Verdict;
   body?: string;
   oid?: string;
-  comments?: Pick<ReviewComment, 'path' | 'line' | 'body'>[];
+  comments?: {
+    path: string;
+    line: number;
+    body: string;
+    replyTo?: ReviewComment;
+  }[];
 }
 
 /** Submits a review, an approval by default, which answers its author's request. */
@@ -108,6 +113,7 @@ export function addReview(
   review.comments = comments.map(comment =>
     world.create<ReviewComment>('PullRequestReviewComment', {
       ...shared,
+      replyTo: null,
       ...comment,
       pullRequestReview: review,
       diffHunk:

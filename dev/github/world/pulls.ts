@@ -18,7 +18,9 @@ export type FileSeed = Partial<ChangedFile> & {path: string};
 export interface PullSeed
   extends
     TopicSeed,
-    Partial<Pick<PullRequest, 'state' | 'isDraft' | 'checks'>> {
+    Partial<
+      Pick<PullRequest, 'state' | 'isDraft' | 'checks' | 'commitStatuses'>
+    > {
   /** Issues that it links by a closing keyword. */
   closes?: Ref<Issue>[];
   reviewers?: Ref<User | Team>[];
@@ -56,6 +58,7 @@ export function addPullRequest(
     state,
     isDraft,
     checks,
+    commitStatuses: seed.commitStatuses ?? {},
     mergedAt: state === 'MERGED' ? world.now() : null,
     mergedBy: state === 'MERGED' ? parts.author : null,
     headRefName: seed.title.toLowerCase().split(/\W+/).slice(0, 3).join('-'),

@@ -85,7 +85,8 @@ export function storeValue(
       project: item.project,
       previousStatus: previous ?? '',
       status: current ?? '',
-      wasAutomated: by === world.workflowBot,
+      // Reported to be false even for workflows, which only the actor reveals.
+      wasAutomated: false,
     });
     if (current === 'Done') {
       world.announce('Auto-close issue', [item]);

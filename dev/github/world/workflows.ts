@@ -47,7 +47,7 @@ export function startWorkflows(world: World) {
   world.announce = (trigger, items) => {
     for (const item of items) {
       if (item.project.enabledWorkflows.includes(trigger)) {
-        world.later(world.settings.workflowDelay, () => {
+        world.clock.later(world.settings.workflowDelay, () => {
           if (world.nodes.has(item.id) && !item.isArchived) {
             ACTIONS[trigger](world, item);
           }

@@ -1,5 +1,6 @@
 import {createHash} from 'node:crypto';
 import type {Settings} from '../settings';
+import {Clock} from './clock';
 import {Lag} from './lag';
 import type {
   Bot,
@@ -34,6 +35,7 @@ export class World {
   readonly owners = new Map<string, Owner>();
   readonly repositories = new Map<string, Repository>();
   readonly projects: Project[] = [];
+  readonly clock: Clock;
   readonly lag: Lag;
   /** Who signs in, and who acts, unless someone else is named. */
   readonly viewer: User;
@@ -41,11 +43,10 @@ export class World {
   /** Hears of everything that can set off a built-in workflow. */
   announce: (trigger: WorkflowName, items: Item[]) => void = () => {};
   private serial = 1000;
-  private clockShift = 0;
-  private readonly timers = new Set<NodeJS.Timeout>();
 
   constructor(settings: Settings) {
     this.settings = settings;
+    this.clock = new Clock(settings);
     this.lag = new Lag(settings, () => this.now());
     this.viewer = this.create<User>('User', {
       login: 'mira',
@@ -58,21 +59,7 @@ export class World {
   }
 
   now() {
-    return this.settings.clock() + this.clockShift;
-  }
-
-  advance(milliseconds: number) {
-    this.clockShift += milliseconds;
-  }
-
-  /** Runs `action` as if it were that long ago. */
-  earlier<Result>(milliseconds: number, action: () => Result) {
-    this.advance(-milliseconds);
-    try {
-      return action();
-    } finally {
-      this.advance(milliseconds);
-    }
+    return this.clock.now();
   }
 
   create<Node extends WorldNode>(
@@ -97,24 +84,5 @@ export class World {
   /** An id in the form that options and iterations have. */
   shortId() {
     return digest(String(++this.serial)).slice(0, 8);
-  }
-
-  later(milliseconds: number, action: () => void) {
-    const timer = setTimeout(() => {
-      this.timers.delete(timer);
-      action();
-    }, milliseconds);
-    this.timers.add(timer);
-  }
-
-  async wait(milliseconds: number) {
-    if (milliseconds > 0) {
-      await new Promise<void>(resolve => this.later(milliseconds, resolve));
-    }
-  }
-
-  cancelTimers() {
-    this.timers.forEach(timer => clearTimeout(timer));
-    this.timers.clear();
   }
 }

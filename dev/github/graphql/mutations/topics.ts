@@ -187,7 +187,7 @@ export const topicMutations: Mutations = {
       Object.assign(issue, parts);
     }
     for (const project of projects) {
-      world.later(world.settings.workflowDelay, () => {
+      world.clock.later(world.settings.workflowDelay, () => {
         if (!issue.items.some(item => item.project === project)) {
           addItem(world, project, issue, {}, viewer);
         }

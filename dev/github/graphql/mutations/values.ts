@@ -64,7 +64,7 @@ function validValue(
     );
     insist(
       Number(value.toFixed(MAX_DECIMALS)) === value,
-      `Column value must not exceed precision of ${MAX_DECIMALS}`,
+      `Number values cannot exceed ${MAX_DECIMALS} decimal places`,
     );
   } else if (field.dataType === 'TEXT') {
     insist(

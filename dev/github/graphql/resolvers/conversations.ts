@@ -44,5 +44,4 @@ export const PullRequestReviewComment: Resolvers<Model.ReviewComment> = {
   outdated: ({topic, pullRequestReview}) =>
     pullRequestReview.oid !== topic.headRefOid,
   startLine: () => null,
-  replyTo: () => null,
 };

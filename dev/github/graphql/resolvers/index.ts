@@ -1,5 +1,6 @@
 import type {Resolvers} from '../context';
 import * as accounts from './accounts';
+import * as checks from './checks';
 import * as conversations from './conversations';
 import * as projects from './projects';
 import * as pulls from './pulls';
@@ -14,6 +15,7 @@ export const resolvers: Record<string, Resolvers<never>> = {
   ...repositories,
   ...issues,
   ...pulls,
+  ...checks,
   ...conversations,
   ...projects,
 };

@@ -1,7 +1,7 @@
 import {renderBody} from '../../media/bodyHtml';
 import {commentsOf} from '../../world/conversations';
 import {sameName} from '../../world/find';
-import type {Project, Topic, Writing} from '../../world/model';
+import type {Project, PullRequest, Topic, Writing} from '../../world/model';
 import {grantedRole} from '../../world/roles';
 import {may, roleToChange, roleToClose} from '../access';
 import type {Resolvers} from '../context';
@@ -136,3 +136,9 @@ export const topicFields: Resolvers<Topic> = {
     topic.state !== 'MERGED' &&
     may(call, topic.repository, roleToClose(call, topic)),
 };
+
+/** A commit that nothing checks has no rollup. */
+export const rollupOf = (pull: PullRequest) =>
+  Object.keys({...pull.checks, ...pull.commitStatuses}).length > 0
+    ? {pull, oid: pull.headRefOid}
+    : null;
