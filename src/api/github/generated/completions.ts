@@ -1,0 +1,49 @@
+/** Internal type. DO NOT USE DIRECTLY. */
+type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
+/** Internal type. DO NOT USE DIRECTLY. */
+export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
+import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+export type MentionableUsersQueryVariables = Exact<{
+  owner: string;
+  name: string;
+  query: string;
+}>;
+
+
+export type MentionableUsersQuery = { repository: { mentionableUsers: { nodes: Array<{ name: string | null, id: string, login: string, avatarUrl: string } | null> | null } } | null };
+
+export class TypedDocumentString<TResult, TVariables>
+  extends String
+  implements DocumentTypeDecoration<TResult, TVariables>
+{
+  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
+  private value: string;
+  public __meta__?: Record<string, any> | undefined;
+
+  constructor(value: string, __meta__?: Record<string, any> | undefined) {
+    super(value);
+    this.value = value;
+    this.__meta__ = __meta__;
+  }
+
+  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
+    return this.value;
+  }
+}
+
+export const MentionableUsersDocument = new TypedDocumentString(`
+    query MentionableUsers($owner: String!, $name: String!, $query: String!) {
+  repository(owner: $owner, name: $name) {
+    mentionableUsers(query: $query, first: 50) {
+      nodes {
+        ...PersonRow
+        name
+      }
+    }
+  }
+}
+    fragment PersonRow on User {
+  id
+  login
+  avatarUrl(size: 96)
+}`) as unknown as TypedDocumentString<MentionableUsersQuery, MentionableUsersQueryVariables>;

@@ -1,0 +1,125 @@
+fragment RemarkParts on Comment {
+  id
+  body
+  bodyHTML
+  createdAt
+  lastEditedAt
+  viewerDidAuthor
+  author {
+    login
+    avatarUrl(size: 96)
+  }
+}
+
+fragment CommentRemark on IssueComment {
+  __typename
+  ...RemarkParts
+  url
+  viewerCanUpdate
+  viewerCanDelete
+  minimizedReason
+}
+
+fragment ReviewRemark on PullRequestReview {
+  __typename
+  ...RemarkParts
+  url
+  viewerCanUpdate
+  minimizedReason
+  state
+  submittedAt
+}
+
+fragment LineRemark on PullRequestReviewComment {
+  __typename
+  ...RemarkParts
+  url
+  viewerCanUpdate
+  viewerCanDelete
+  minimizedReason
+  path
+  line
+  originalLine
+  diffHunk
+  outdated
+  replyTo {
+    id
+  }
+  pullRequestReview {
+    id
+  }
+}
+
+query OneRemark($id: ID!) {
+  node(id: $id) {
+    __typename
+    ...CommentRemark
+    ...ReviewRemark
+    ...LineRemark
+  }
+}
+
+mutation AddComment($id: ID!, $body: String!) {
+  addComment(input: {subjectId: $id, body: $body}) {
+    commentEdge {
+      node {
+        ...CommentRemark
+      }
+    }
+  }
+}
+
+mutation AddReview(
+  $id: ID!
+  $commit: GitObjectID!
+  $event: PullRequestReviewEvent!
+  $body: String!
+) {
+  addPullRequestReview(
+    input: {pullRequestId: $id, commitOID: $commit, event: $event, body: $body}
+  ) {
+    pullRequestReview {
+      ...ReviewRemark
+    }
+  }
+}
+
+mutation UpdateComment($id: ID!, $body: String!) {
+  update: updateIssueComment(input: {id: $id, body: $body}) {
+    remark: issueComment {
+      ...CommentRemark
+    }
+  }
+}
+
+mutation UpdateReview($id: ID!, $body: String!) {
+  update: updatePullRequestReview(
+    input: {pullRequestReviewId: $id, body: $body}
+  ) {
+    remark: pullRequestReview {
+      ...ReviewRemark
+    }
+  }
+}
+
+mutation UpdateLineComment($id: ID!, $body: String!) {
+  update: updatePullRequestReviewComment(
+    input: {pullRequestReviewCommentId: $id, body: $body}
+  ) {
+    remark: pullRequestReviewComment {
+      ...LineRemark
+    }
+  }
+}
+
+mutation DeleteComment($id: ID!) {
+  deletion: deleteIssueComment(input: {id: $id}) {
+    clientMutationId
+  }
+}
+
+mutation DeleteLineComment($id: ID!) {
+  deletion: deletePullRequestReviewComment(input: {id: $id}) {
+    clientMutationId
+  }
+}

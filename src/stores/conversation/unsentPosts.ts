@@ -1,0 +1,97 @@
+import * as v from 'valibot';
+import {readsAlike, VERDICTS, type Remark} from '../../domain/conversation';
+import type {Account} from '../scope';
+import {useUnsentText} from '../unsentTextStore';
+
+const POST_KINDS = ['comment', 'review'] as const;
+
+/** The comment or the review that is being written on one issue or pull request. */
+export interface Post {
+  kind: (typeof POST_KINDS)[number];
+  contentId: string;
+}
+
+/** Something that was sent, and may or may not have arrived. */
+const Attempt = v.object({
+  body: v.string(),
+  verdict: v.optional(v.picklist(VERDICTS)),
+  /** By GitHub's clock, it is no older than this. */
+  since: v.string(),
+  /** The viewer's earlier remarks with the same words. */
+  twinIds: v.array(v.string()),
+});
+export type Attempt = v.InferOutput<typeof Attempt>;
+
+const UnsentPost = v.object({text: v.string(), attempt: v.optional(Attempt)});
+type UnsentPost = v.InferOutput<typeof UnsentPost>;
+
+const NOTHING: UnsentPost = {text: ''};
+
+export const postKey = ({kind, contentId}: Post) => `${kind}/${contentId}`;
+
+function postIn(values: Record<string, unknown>, post: Post): UnsentPost {
+  const value = values[postKey(post)];
+  return v.is(UnsentPost, value) ? value : NOTHING;
+}
+
+export const usePostText = (post: Post): string =>
+  useUnsentText(({values}) => postIn(values, post).text);
+
+export const unsentPost = (account: Account, post: Post): UnsentPost =>
+  postIn(useUnsentText.of(account).getState().values, post);
+
+export function changePost(
+  account: Account,
+  post: Post,
+  changes: Partial<UnsentPost>,
+) {
+  const next = {...unsentPost(account, post), ...changes};
+  const {keep, discard} = useUnsentText.of(account).getState();
+  return next.text || next.attempt
+    ? keep(postKey(post), next)
+    : discard(postKey(post));
+}
+
+/** Emptying the box starts afresh: what comes next repeats no earlier attempt. */
+export const setPostText = (account: Account, post: Post, text: string) =>
+  changePost(account, post, text ? {text} : {text, attempt: undefined});
+
+export const saysTheSame = (
+  one: Pick<Remark, 'body' | 'verdict'>,
+  other: Pick<Remark, 'body' | 'verdict'>,
+): boolean => one.verdict === other.verdict && readsAlike(one.body, other.body);
+
+export const findArrival = (remarks: Remark[], attempt: Attempt) =>
+  remarks.find(
+    remark =>
+      remark.isOwn &&
+      !remark.place &&
+      saysTheSame(remark, attempt) &&
+      Date.parse(remark.createdAt) >= Date.parse(attempt.since) &&
+      !attempt.twinIds.includes(remark.id),
+  );
+
+/** Forgets the attempt, and the text too unless it has changed since. */
+export function settlePost(account: Account, post: Post, arrived: Remark) {
+  const {text} = unsentPost(account, post);
+  return changePost(account, post, {
+    text: readsAlike(text, arrived.body) ? '' : text,
+    attempt: undefined,
+  });
+}
+
+/** Settles attempts whose reply never came, but whose remark is there. */
+export async function settleArrivedPosts(
+  account: Account,
+  contentId: string,
+  remarks: Remark[],
+) {
+  await useUnsentText.of(account).getState().whenLoaded;
+  for (const kind of POST_KINDS) {
+    const {attempt} = unsentPost(account, {kind, contentId});
+    const arrived = attempt && findArrival(remarks, attempt);
+    if (arrived) {
+      await settlePost(account, {kind, contentId}, arrived);
+    }
+  }
+}
