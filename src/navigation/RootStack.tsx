@@ -2,6 +2,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {PropsWithChildren} from 'react';
 import {AutomationScreen} from '../screens/AutomationScreen';
 import {ScreenBoundary} from '../components/layout';
+import {FilesScreen} from '../screens/FilesScreen';
 import {LicencesScreen} from '../screens/LicencesScreen';
 import {SavedViewsScreen} from '../screens/SavedViewsScreen';
 import {PaywallScreen} from '../screens/PaywallScreen';
@@ -23,6 +24,7 @@ export function RootStack() {
       screenOptions={{headerShown: false}}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="SavedViews" component={SavedViewsScreen} />
+      <Stack.Screen name="Files" component={FilesScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Licences" component={LicencesScreen} />
       <Stack.Screen name="Automation" component={AutomationScreen} />

@@ -1,0 +1,61 @@
+import {Pressable, ScrollView, View} from 'react-native';
+import {rankCompletions, type Stub} from '../../domain/completion';
+import {completions} from '../../stores/completions';
+import {useResources} from '../../stores/resource';
+import {Avatar, Text, useSettled} from '../common';
+
+const MOST_SHOWN = 8;
+
+interface CompletionsProps {
+  repository: string;
+  stub: Stub;
+  onPick(value: string): void;
+}
+
+/** The usual choices narrow at once; GitHub is asked for more when typing pauses. */
+export function Completions({repository, stub, onPick}: CompletionsProps) {
+  const {sign} = stub;
+  const queries = new Set(['', useSettled(stub.query)]);
+  const {states} = useResources(
+    completions,
+    Array.from(queries, query => ({repository, sign, query})),
+  );
+  const offers = rankCompletions(
+    states.flatMap(({data}) => data ?? []),
+    stub.query,
+  ).slice(0, MOST_SHOWN);
+
+  return offers.length === 0 ? null : (
+    <ScrollView
+      horizontal
+      role="toolbar"
+      aria-label="Suggestions"
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      className="shrink-0 grow-0"
+      contentContainerClassName="gap-1.5">
+      {offers.map(({value, detail, avatarUrl}) => (
+        <Pressable
+          key={value}
+          role="button"
+          aria-label={`${sign}${value} ${detail}`.trim()}
+          onPress={() => onPick(value)}
+          className="min-h-11 justify-center rounded-md active:opacity-60">
+          <View className="min-h-9 max-w-72 flex-row items-center gap-1.5 rounded-md border border-line bg-card px-2.5">
+            {sign === '@' && <Avatar person={{login: value, avatarUrl}} />}
+            <Text size="footnote" font="semibold">
+              {sign === '@' ? value : `#${value}`}
+            </Text>
+            <Text
+              size="footnote"
+              tone="ink-soft"
+              numberOfLines={1}
+              className="shrink">
+              {detail}
+            </Text>
+          </View>
+        </Pressable>
+      ))}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,76 @@
+import {View} from 'react-native';
+import type {Content} from '../../domain/content';
+import {conversation} from '../../stores/conversation';
+import {useDevice} from '../../stores/deviceStore';
+import {loaderOf} from '../../stores/resource';
+import {useAccount} from '../../stores/scope';
+import {CardSlice, FailureNotice, SectionLabel, Spinner, Text} from '../common';
+import type {ConversationRow} from './conversationRows';
+import {RemarkView} from './RemarkView';
+
+interface RowProps<Row = ConversationRow> {
+  row: Row;
+  content: Content;
+}
+
+function ConversationEnd({
+  row: {failure, isComplete, isEmpty},
+  content,
+}: RowProps<Extract<ConversationRow, {type: 'conversationEnd'}>>) {
+  const account = useAccount();
+  const isOnline = useDevice(state => state.isOnline);
+  if (failure && failure.kind !== 'offline') {
+    const retry = () =>
+      loaderOf(account, conversation, content.id).load('pull');
+    return <FailureNotice failure={failure} tone="caution" onRetry={retry} />;
+  }
+  if (isComplete && !isEmpty) {
+    return null;
+  }
+  const unsaved = isEmpty
+    ? 'Offline — no saved comments'
+    : 'Offline — later comments aren’t saved';
+  return (
+    <View className="items-center rounded-lg border border-dashed border-line-bold p-4">
+      {isComplete || !isOnline ? (
+        <Text size="footnote" tone="ink-faint">
+          {isComplete ? 'No comments yet' : unsaved}
+        </Text>
+      ) : (
+        <Spinner label="Loading comments" />
+      )}
+    </View>
+  );
+}
+
+export function ConversationRowView({row, content}: RowProps) {
+  switch (row.type) {
+    case 'conversationLabel':
+      return (
+        <SectionLabel>
+          {row.count ? `Conversation · ${row.count}` : 'Conversation'}
+        </SectionLabel>
+      );
+    case 'remark':
+      return (
+        <CardSlice
+          first={row.first}
+          last={row.last}
+          className={row.last ? 'mb-2.5' : undefined}>
+          {/* The key keeps what was unfolded from passing to a recycled row. */}
+          <RemarkView
+            key={row.key}
+            remark={row.remark}
+            contentId={content.id}
+            repository={content.repository?.nameWithOwner}
+          />
+        </CardSlice>
+      );
+    case 'conversationEnd':
+      return (
+        <View className="pb-1">
+          <ConversationEnd row={row} content={content} />
+        </View>
+      );
+  }
+}

@@ -1,0 +1,7 @@
+export * from './CommentBox';
+export * from './ConversationRowView';
+export type {ConversationRow} from './conversationRows';
+export * from './SuggestingField';
+export * from './useConversation';
+export * from './useTalkBarrier';
+export * from './verdictLooks';

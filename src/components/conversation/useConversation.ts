@@ -1,0 +1,30 @@
+import {useCallback, useMemo} from 'react';
+import type {Content} from '../../domain/content';
+import {conversation} from '../../stores/conversation';
+import {useResource} from '../../stores/resource';
+import {reviewSummary} from '../../stores/review';
+import {conversationRows} from './conversationRows';
+
+/** The rows under an issue or pull request. Drafts have none. */
+export function useConversation(content: Content | undefined) {
+  const id = content?.kind === 'draft' ? undefined : content?.id;
+  const {
+    data,
+    failure,
+    notice,
+    refresh: refreshRemarks,
+  } = useResource(conversation, id);
+  const {refresh: refreshSummary} = useResource(
+    reviewSummary,
+    content?.kind === 'pull_request' ? id : undefined,
+  );
+  const rows = useMemo(
+    () => (id ? conversationRows(data, failure ?? notice) : []),
+    [id, data, failure, notice],
+  );
+  const refresh = useCallback(() => {
+    refreshRemarks();
+    refreshSummary();
+  }, [refreshRemarks, refreshSummary]);
+  return {rows, refresh};
+}

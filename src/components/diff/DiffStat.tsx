@@ -1,0 +1,21 @@
+import {View} from 'react-native';
+import {Text} from '../common';
+
+export function DiffStat({
+  additions,
+  deletions,
+}: {
+  additions: number;
+  deletions: number;
+}) {
+  return (
+    <View className="flex-row gap-1.5">
+      <Text size="caption" font="medium" tone="good">
+        +{additions}
+      </Text>
+      <Text size="caption" font="medium" tone="bad">
+        −{deletions}
+      </Text>
+    </View>
+  );
+}

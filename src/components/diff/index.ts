@@ -1,0 +1,3 @@
+export * from './DiffExcerpt';
+export * from './DiffList';
+export * from './DiffStat';

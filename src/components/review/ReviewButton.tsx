@@ -1,0 +1,36 @@
+import {useState} from 'react';
+import {isClosed, type Content} from '../../domain/content';
+import {useResource} from '../../stores/resource';
+import {reviewSummary, useCommitsRead} from '../../stores/review';
+import {useUnsentText} from '../../stores/unsentTextStore';
+import {Button} from '../common';
+import {useTalkBarrier} from '../conversation';
+import {ReviewSheet} from './ReviewSheet';
+
+export function ReviewButton({content}: {content: Content}) {
+  const summary = useResource(reviewSummary, content.id).data;
+  const commitRead = useCommitsRead(commits => commits[content.id]);
+  const isLoaded = useUnsentText(state => state.isLoaded);
+  const barrier = useTalkBarrier(summary?.barrier);
+  // Fixed as the sheet opens, so that a push can't change what is approved.
+  const [commit, setCommit] = useState<string>();
+  return (
+    <>
+      <Button
+        label="Review changes"
+        variant={summary?.isOwn || isClosed(content) ? 'secondary' : 'primary'}
+        disabled={!summary || !isLoaded || Boolean(barrier)}
+        hint={barrier}
+        onPress={() => setCommit(commitRead ?? summary?.headCommit)}
+      />
+      {commit && summary && (
+        <ReviewSheet
+          content={content}
+          summary={summary}
+          commit={commit}
+          onClose={() => setCommit(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import {View} from 'react-native';
+import type {Content} from '../../domain/content';
+import {countOf} from '../../domain/text';
+import type {ReviewSummary} from '../../domain/review';
+import {openScreen} from '../../navigation/routes';
+import {useResource} from '../../stores/resource';
+import {reviewSummary} from '../../stores/review';
+import {
+  Avatar,
+  Card,
+  Fact,
+  FailureNotice,
+  Row,
+  SectionLabel,
+  Spinner,
+} from '../common';
+import {VERDICT_LOOKS} from '../conversation';
+import {DiffStat} from '../diff';
+import {ChecksRow} from './ChecksRow';
+import {ReviewButton} from './ReviewButton';
+
+const reviewerRows = ({reviewers}: ReviewSummary) =>
+  reviewers.map(({person, stance}) => {
+    const login = person?.login ?? 'ghost';
+    return (
+      <Row
+        key={login}
+        label={login}
+        tone="ink"
+        leading={<Avatar person={person} />}>
+        <Fact {...VERDICT_LOOKS[stance]} />
+      </Row>
+    );
+  });
+
+/** A pull request's changes, checks and reviewers. Nothing for other items. */
+export function ReviewSection({content}: {content: Content}) {
+  const id = content.kind === 'pull_request' ? content.id : undefined;
+  const {
+    data: summary,
+    failure,
+    notice,
+    isLoading,
+    refresh,
+  } = useResource(reviewSummary, id);
+  const cause = failure ?? notice;
+  if (!id) {
+    return null;
+  }
+  return (
+    <View>
+      <SectionLabel>Review</SectionLabel>
+      {cause && cause.kind !== 'offline' && (
+        <FailureNotice
+          failure={cause}
+          tone="caution"
+          onRetry={refresh}
+          className="mb-2.5"
+        />
+      )}
+      <Card className="mb-2.5">
+        <Row
+          label="Files changed"
+          value={summary && countOf(summary.fileCount, 'file')}
+          onPress={() => openScreen('Files', {contentId: id})}>
+          {summary ? (
+            <DiffStat
+              additions={summary.additions}
+              deletions={summary.deletions}
+            />
+          ) : (
+            isLoading && <Spinner />
+          )}
+        </Row>
+        {summary && (
+          <Row
+            label="Branch"
+            value={`${summary.headBranch} → ${summary.baseBranch}`}
+          />
+        )}
+        {summary && summary.checks.length > 0 && (
+          <ChecksRow checks={summary.checks} />
+        )}
+        {summary && reviewerRows(summary)}
+        {summary && summary.requestedTeams > 0 && (
+          <Row
+            label={countOf(summary.requestedTeams, 'team')}
+            tone="ink"
+            icon="user">
+            <Fact {...VERDICT_LOOKS.requested} />
+          </Row>
+        )}
+      </Card>
+      <ReviewButton content={content} />
+    </View>
+  );
+}

@@ -1,0 +1,137 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {isClosed, type Content} from '../../domain/content';
+import type {Verdict} from '../../domain/conversation';
+import type {Failure} from '../../domain/failure';
+import {bodyProblem} from '../../domain/itemText';
+import {shortCommit, type ReviewSummary} from '../../domain/review';
+import {
+  setPostText,
+  submitReview,
+  usePostText,
+} from '../../stores/conversation';
+import {useIsPending} from '../../stores/editStore';
+import {useAccount} from '../../stores/scope';
+import {useToasts} from '../../stores/toastStore';
+import {Button, FailureNotice, Notice, Sheet} from '../common';
+import {SuggestingField, useTalkBarrier} from '../conversation';
+
+const CHOICES = [
+  {
+    verdict: 'commented',
+    label: 'Comment',
+    variant: 'secondary',
+    done: 'Review submitted',
+  },
+  {
+    verdict: 'changes_requested',
+    label: 'Request changes',
+    variant: 'danger',
+    done: 'Changes requested',
+  },
+  {
+    verdict: 'approved',
+    label: 'Approve',
+    variant: 'primary',
+    done: 'Pull request approved',
+  },
+] as const;
+
+interface ReviewSheetProps {
+  content: Content;
+  summary: ReviewSummary;
+  commit: string;
+  onClose(): void;
+}
+
+function whyOnlyComment(content: Content, {isOwn}: ReviewSummary) {
+  if (isOwn) {
+    return 'On your own pull request, you can only comment.';
+  }
+  return isClosed(content)
+    ? `This pull request is ${content.state}, so you can only comment.`
+    : undefined;
+}
+
+export function ReviewSheet({
+  content,
+  summary,
+  commit,
+  onClose,
+}: ReviewSheetProps) {
+  const account = useAccount();
+  const post = {kind: 'review', contentId: content.id} as const;
+  const text = usePostText(post);
+  const isSending = useIsPending(content.id, post.kind);
+  const barrier = useTalkBarrier(summary.barrier);
+  const showToast = useToasts(state => state.show);
+  const [chosen, setChosen] = useState<Verdict>();
+  const [failure, setFailure] = useState<Failure>();
+  const problem = bodyProblem(text, 'A review');
+  const limit = whyOnlyComment(content, summary);
+
+  const isAllowed = (verdict: Verdict) =>
+    !barrier &&
+    !problem &&
+    (verdict === 'commented' || !limit) &&
+    (verdict === 'approved' || text.trim() !== '');
+
+  async function submit(verdict: Verdict, message: string) {
+    setChosen(verdict);
+    setFailure(undefined);
+    const outcome = await submitReview(account, content, {verdict, commit});
+    if (outcome.ok) {
+      onClose();
+      showToast({message});
+    } else {
+      setFailure(outcome.failure);
+    }
+  }
+
+  return (
+    <Sheet
+      title="Review changes"
+      subtitle={`As of commit ${shortCommit(commit)}`}
+      // It stays until GitHub answers, so that a refusal is seen.
+      onClose={() => isSending || onClose()}
+      footer={
+        <View className="flex-row flex-wrap gap-2">
+          {CHOICES.map(({verdict, label, variant, done}) => (
+            <Button
+              key={verdict}
+              label={label}
+              variant={variant}
+              busy={isSending && verdict === chosen}
+              disabled={isSending ? verdict !== chosen : !isAllowed(verdict)}
+              hint={barrier}
+              onPress={() => submit(verdict, done)}
+              className="grow"
+            />
+          ))}
+        </View>
+      }>
+      <View className="gap-2.5">
+        {commit !== summary.headCommit && (
+          <Notice
+            tone="caution"
+            title="New commits were pushed"
+            detail="Your review covers the changes that you read, and not these."
+          />
+        )}
+        {failure && <FailureNotice failure={failure} />}
+        <SuggestingField
+          label="Review summary"
+          hideLabel
+          placeholder="Leave a comment"
+          repository={content.repository?.nameWithOwner}
+          value={text}
+          onChangeText={typed => setPostText(account, post, typed)}
+          readOnly={isSending}
+          error={problem}
+          hint={barrier ?? limit ?? 'Optional when you approve.'}
+          inputClassName="max-h-56 min-h-28"
+        />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './ChangesView';
+export * from './ReviewButton';
+export * from './ReviewSection';

@@ -1,0 +1,36 @@
+import {ResourceAge, ResourceView, Screen} from '../components/layout';
+import {ChangesView, ReviewButton} from '../components/review';
+import {referenceOf} from '../domain/content';
+import type {ScreenProps} from '../navigation/routes';
+import {useContent} from '../stores/recordStore';
+import {useResource} from '../stores/resource';
+import {changes} from '../stores/review';
+
+export function FilesScreen({route}: ScreenProps<'Files'>) {
+  const {contentId} = route.params;
+  const content = useContent(contentId);
+  const resource = useResource(changes, contentId);
+  return (
+    <Screen
+      title="Files changed"
+      subtitle={
+        <ResourceAge
+          resource={resource}
+          prefix={content && referenceOf(content)}
+        />
+      }
+      bottomBar={
+        content && resource.data && <ReviewButton content={content} />
+      }>
+      <ResourceView resource={resource}>
+        {data => (
+          <ChangesView
+            contentId={contentId}
+            changes={data}
+            resource={resource}
+          />
+        )}
+      </ResourceView>
+    </Screen>
+  );
+}
