@@ -1,0 +1,116 @@
+import {expect, test} from '../support/browser';
+
+const ASSIGNED = 'Uploads stall when the network changes mid-transfer';
+const REQUESTED = 'Paginate the audit log endpoint';
+
+const row = (page, name) => page.getByRole('button', {name});
+
+test('all three segments load without following anything', async ({
+  app,
+  page,
+}) => {
+  await app.signIn();
+  await expect(row(page, ASSIGNED)).toHaveText(
+    /orbit\/app #412.*(ago|just now).*Open/,
+  );
+
+  await app.openTab('My pull requests');
+  await expect(row(page, 'Write tracks as GPX 1.1')).toContainText('Draft');
+  await expect(row(page, ASSIGNED)).toBeHidden();
+
+  await app.openTab('Review requests');
+  await expect(row(page, REQUESTED)).toContainText('Checks passed');
+  await expect(row(page, 'Two-pane layout')).toContainText('Checks failed');
+  await expect(row(page, 'Move nightly builds')).toContainText(
+    'Checks running',
+  );
+  await app.expectAccessible();
+});
+
+test('a first load shows an outline, then its failure, then a retry’s rows', async ({
+  app,
+  page,
+  github,
+}) => {
+  const isAssigned = ({variables}) => variables.query?.includes('assignee:');
+  const reply = github.hold(isAssigned);
+  const recover = github.fail(isAssigned, 'drop', {times: Infinity});
+  await app.signIn();
+  await expect(page.getByRole('progressbar', {name: 'Loading'})).toBeVisible();
+
+  reply.release();
+  await expect(app.heading('GitHub can’t be reached')).toBeVisible();
+
+  recover();
+  await app.button('Retry').tap();
+  await expect(row(page, ASSIGNED)).toBeVisible();
+});
+
+test('a spent rate budget shows its reset time above the saved rows', async ({
+  app,
+  page,
+  github,
+}) => {
+  await app.signIn();
+  await expect(row(page, ASSIGNED)).toBeVisible();
+
+  github.budget().remaining = 0;
+  await app.refresh();
+  await expect(page.getByRole('alert')).toContainText(/resets at \d+:\d\d/);
+  await expect(row(page, ASSIGNED)).toBeVisible();
+});
+
+test('rows that single sign-on withholds are explained beside the rest', async ({
+  app,
+  page,
+  github,
+}) => {
+  github.organization('orbit').samlRequired = true;
+  await app.signIn();
+  await app.openTab('My pull requests');
+  await expect(page.getByRole('alert')).toContainText(
+    'requires single sign-on',
+  );
+  await expect(row(page, 'Write tracks as GPX 1.1')).toBeVisible();
+});
+
+test('offline, every segment opens from the cache, and the rest loads on reconnecting', async ({
+  app,
+  page,
+}) => {
+  await app.signIn();
+  await app.openTab('Review requests');
+  await expect(row(page, REQUESTED)).toBeVisible();
+
+  await app.goOffline();
+  await app.relaunch();
+  await expect(row(page, ASSIGNED)).toBeVisible();
+  await expect(app.text('Editing needs a connection')).toBeVisible();
+  await expect(app.text(/^Updated /)).toBeVisible();
+  await app.openTab('Review requests');
+  await expect(row(page, REQUESTED)).toBeVisible();
+
+  await app.openTab('Projects');
+  await expect(app.heading('Offline — no saved data')).toBeVisible();
+  await app.goOnline();
+  await expect(app.text('Orbit 2.0')).toBeVisible();
+  await expect(app.text('Editing needs a connection')).toBeHidden();
+});
+
+test.describe('for a new account', () => {
+  test.use({githubOptions: {sample: false}});
+
+  test('nothing is assigned until a refresh brings something', async ({
+    app,
+    page,
+    github,
+  }) => {
+    await app.signIn();
+    await expect(app.heading('Nothing assigned to you')).toBeVisible();
+
+    github.addRepository('mira/lamp');
+    github.addIssue('mira/lamp', {title: 'Trim the wick', assignees: ['mira']});
+    await app.refresh();
+    await expect(row(page, 'Trim the wick')).toBeVisible();
+  });
+});

@@ -1,0 +1,87 @@
+import {expect, test} from '../support/browser';
+
+test('projects are listed by owner with their item counts, closed ones folded away', async ({
+  app,
+  page,
+}) => {
+  await app.signIn();
+  await app.openTab('Projects');
+  await expect(page.getByRole('heading')).toHaveText([
+    'Projects',
+    'Personal',
+    'open-atlas',
+    'orbit',
+  ]);
+  await expect(app.button('Reading list 4 items')).toBeVisible();
+  await expect(
+    app.button('Community wishlist 4 items · Read-only'),
+  ).toBeVisible();
+  await expect(app.text('Orbit 1.9')).toBeHidden();
+  await app.expectAccessible();
+
+  await app.button('1 closed').tap();
+  await expect(app.text('Orbit 1.9')).toBeVisible();
+});
+
+test('a search finds projects by name, closed ones too', async ({
+  app,
+  page,
+}) => {
+  await app.signIn();
+  await app.openTab('Projects');
+  const search = page.getByLabel('Search projects');
+
+  await search.fill(' ÓRBIT ');
+  await expect(app.text(/^Orbit \d/)).toHaveCount(2);
+  await expect(app.text('Reading list')).toBeHidden();
+
+  await search.fill('zeppelin');
+  await expect(app.heading('No matching projects')).toBeVisible();
+  await app.button('Clear search').tap();
+  await expect(app.text('Reading list')).toBeVisible();
+});
+
+test('a star follows and unfollows, and is remembered', async ({app}) => {
+  await app.signIn();
+  await app.openTab('Projects');
+  await app.button('Follow Orbit 2.0').tap();
+  await app.button('Follow Roadmap').tap();
+  await app.button('Unfollow Roadmap').tap();
+
+  await app.relaunch();
+  await app.openTab('Projects');
+  await expect(app.button('Unfollow Orbit 2.0')).toBeVisible();
+  await expect(app.button('Follow Roadmap')).toBeVisible();
+});
+
+test('without project scope, My Work loads and Projects restarts the sign-in', async ({
+  app,
+}) => {
+  await app.signIn({scopes: ['repo', 'read:org']});
+  await expect(app.text('Uploads stall when the network')).toBeVisible();
+
+  await app.openTab('Projects');
+  await app.button('Grant project access').tap();
+  await app.approve();
+  await app.openTab('Projects');
+  await expect(app.text('Orbit 2.0')).toBeVisible();
+});
+
+test('without organization scope, personal projects show with a notice', async ({
+  app,
+}) => {
+  await app.signIn({scopes: ['repo', 'project']});
+  await app.openTab('Projects');
+  await expect(app.text('Side projects')).toBeVisible();
+  await expect(app.text('Organization projects are hidden')).toBeVisible();
+});
+
+test.describe('for a new account', () => {
+  test.use({githubOptions: {sample: false}});
+
+  test('the list says where projects come from', async ({app}) => {
+    await app.signIn();
+    await app.openTab('Projects');
+    await expect(app.heading('No projects yet')).toBeVisible();
+  });
+});

@@ -1,0 +1,74 @@
+import AxeBuilder from '@axe-core/playwright';
+import {expect} from '@playwright/test';
+
+/** What a person does to the app as a whole, rather than on one screen. */
+export function driveApp(page, github, url) {
+  const context = page.context();
+  const ownFiles = address =>
+    address.origin === url && !address.pathname.startsWith('/login/');
+
+  const app = {
+    url,
+
+    button: name => page.getByRole('button', {name, exact: true}),
+    heading: name => page.getByRole('heading', {name, exact: true}),
+    /** Covered screens stay in the page, so plain text is matched where it shows. */
+    text: text => page.getByText(text).filter({visible: true}),
+    toast: text => page.getByRole('log').getByText(text),
+
+    open: (search = '') => page.goto(`${url}/${search}`),
+
+    /** Runs the real sign-in. `approval` may name another login, or fewer scopes. */
+    async signIn({search = '', ...approval} = {}) {
+      await app.open(search);
+      await app.button('Sign in').click();
+      await app.approve(approval);
+    },
+
+    async approve(approval = {}) {
+      github.approveDevice(
+        await page.getByTestId('user-code').innerText(),
+        approval,
+      );
+      await expect(app.heading('My Work')).toBeVisible();
+    },
+
+    relaunch: () => page.reload(),
+
+    openTab: name => page.getByRole('tab', {name, exact: true}).click(),
+
+    async openProject(title) {
+      await app.openTab('Projects');
+      await page
+        .getByRole('button')
+        .filter({has: page.getByText(title, {exact: true})})
+        .click();
+      await expect(app.heading(title)).toBeVisible();
+    },
+
+    refresh: () =>
+      page.getByRole('button', {name: /Updated .*(ago|now)$/}).click(),
+
+    /** An installed app starts without a network, so its own files stay in reach. */
+    async goOffline() {
+      await context.route(ownFiles, async route =>
+        route.fulfill({response: await route.fetch()}),
+      );
+      await context.setOffline(true);
+    },
+
+    async goOnline() {
+      await context.setOffline(false);
+      await context.unroute(ownFiles);
+    },
+
+    async expectAccessible() {
+      const {violations} = await new AxeBuilder({page}).analyze();
+      const serious = violations
+        .filter(({impact}) => impact === 'serious' || impact === 'critical')
+        .flatMap(({id, nodes}) => nodes.map(({html}) => `${id}: ${html}`));
+      expect(serious).toEqual([]);
+    },
+  };
+  return app;
+}
