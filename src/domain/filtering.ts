@@ -30,19 +30,20 @@ export const CRITERION_FIELDS: Record<Criterion, Required<Term>['fieldOf']> = {
   milestone: builtIn,
 };
 
-function choiceCondition(criterion: Criterion, choice: Choice): Condition {
-  const {id, name, keyword} = choice;
-  if (keyword === 'none') {
-    return term('no', criterion);
-  }
-  return {
-    kind: 'term',
-    qualifier: criterion,
-    fieldOf: CRITERION_FIELDS[criterion],
-    values: [
+function criterionCondition(
+  criterion: Criterion,
+  choices: Choice[],
+): Condition {
+  const values = choices
+    .filter(({keyword}) => keyword !== 'none')
+    .map(({id, name, keyword}) =>
       keyword ? {text: `@${keyword}`} : {text: name, id, isLiteral: true},
-    ],
-  };
+    );
+  const fieldOf = CRITERION_FIELDS[criterion];
+  const picked: Term = {kind: 'term', qualifier: criterion, fieldOf, values};
+  return values.length < choices.length
+    ? anyOf([picked, term('no', criterion)])
+    : picked;
 }
 
 const sheetCondition = (filter: Filter): Condition =>
@@ -50,7 +51,7 @@ const sheetCondition = (filter: Filter): Condition =>
     anyOf(filter.types.map(type => TYPE_CONDITIONS[type])),
     anyOf(filter.states.map(state => term('is', state))),
     ...CRITERIA.map(criterion =>
-      anyOf(filter[criterion].map(it => choiceCondition(criterion, it))),
+      criterionCondition(criterion, filter[criterion]),
     ),
   ]);
 

@@ -9,6 +9,7 @@ import {fieldFor, type NamedRef, type Sort, type SortRule} from './view';
 type Rank = string | number | undefined;
 
 const titleRank = oncePerRecord(({title}: Content) => alphabeticalKey(title));
+export const titleRankOf = ({content}: Entry) => content && titleRank(content);
 const textRank = oncePerRecord(({text}: FieldValue) =>
   text ? alphabeticalKey(text) : undefined,
 );
@@ -69,7 +70,7 @@ function ranker(
     case 'updated':
       return lastUpdateOf;
     case 'title':
-      return ({content}) => content && titleRank(content);
+      return titleRankOf;
     case 'field':
       return fieldRanker(rule.field, projects);
     default: {

@@ -14,22 +14,24 @@ const PLAIN_FORMS: Record<string, string> = {
   ł: 'l',
   ı: 'i',
   ς: 'σ',
-  '‘': "'",
-  '’': "'",
-  '“': '"',
-  '”': '"',
-  '–': '-',
-  '—': '-',
 };
 const HAS_PLAIN_FORM = new RegExp(
   `[${Object.keys(PLAIN_FORMS).join('')}]`,
   'g',
 );
 
+/** Replaces a keyboard's typographic forms one for one, so positions hold. */
+export const straighten = (text: string): string =>
+  text
+    .replace(/[“”„«»]/g, '"')
+    .replace(/[‘’‚]/g, "'")
+    .replace(/[–—−]/g, '-')
+    .replace(/[：，（）＃＠＊]/g, sign => sign.normalize('NFKC'));
+
 /** Text as searches compare it: without case, accents or typographic forms. */
 export const fold = (text: string): string =>
   BEYOND_ASCII.test(text)
-    ? text
+    ? straighten(text)
         .normalize('NFKD')
         .toLowerCase()
         .replace(MARKS, '')

@@ -8,9 +8,11 @@ import {
 import type {Entry} from '../domain/project';
 import type {Problem} from '../domain/query/compile';
 import {anticipate} from '../domain/query/suggestions';
+import {searchableText} from '../domain/query/words';
 import type {Filter} from '../domain/view';
 import {useFilterAnswers, type FilterAnswers} from './filterAnswers';
 import {usePreferences} from './preferencesStore';
+import {useHeadStart} from './useHeadStart';
 
 export interface Matches extends Selection {
   problems: Problem[];
@@ -26,10 +28,11 @@ export function useMatches(
 ): Matches {
   const {projects} = context;
   const showClosed = usePreferences(({display}) => display.showClosed);
+  useHeadStart(entries, isTyping ? searchableText : undefined);
   const query = useMemo(
     () =>
-      isTyping ? anticipate(filter.query, {projects, entries}) : filter.query,
-    [isTyping, filter.query, projects, entries],
+      isTyping ? anticipate(filter.query, {...context, entries}) : filter.query,
+    [isTyping, filter.query, context, entries],
   );
 
   const unanswered = useMemo(

@@ -1,18 +1,11 @@
 import {useEffect} from 'react';
 import {useShallow} from 'zustand/react/shallow';
-import {readProject} from '../api/github/project';
 import {isNoAccess} from '../domain/failure';
 import type {Project} from '../domain/project';
+import {projectFields} from './projectFields';
 import {useRecords} from './recordStore';
-import {defineResource, restoreHoldings, useResources} from './resource';
+import {restoreHoldings, useResources} from './resource';
 import {useAccount} from './scope';
-
-/** A project's title and fields, without its items. */
-const projectOutline = defineResource<string, Project>({
-  name: 'projectOutline',
-  isCached: false,
-  fetch: (id, {github}) => readProject(github, id),
-});
 
 /** The projects in memory, with these brought in from the cache. */
 export function useKnownProjects(projectIds: readonly string[]): Project[] {
@@ -28,12 +21,12 @@ export function useProjectOutlines(
   projectIds: readonly string[],
 ): Map<string, Project | 'gone' | undefined> {
   const known = useKnownProjects(projectIds);
-  const {states} = useResources(projectOutline, projectIds);
+  const {states} = useResources(projectFields, projectIds);
   return new Map(
     projectIds.map((id, index) => {
-      const {data, failure} = states[index] ?? {};
+      const failure = states[index]?.failure;
       const isGone = failure && isNoAccess(failure);
-      return [id, isGone ? 'gone' : (data ?? known.find(it => it.id === id))];
+      return [id, isGone ? 'gone' : known.find(it => it.id === id)];
     }),
   );
 }

@@ -1,8 +1,10 @@
 import {View} from 'react-native';
 import {BY_POSITION, groupingsFor, sortsFor} from '../../domain/arrangement';
+import {titleRankOf} from '../../domain/sorting';
 import {scopeKey, type SortSubject} from '../../domain/view';
 import type {ItemView} from '../../stores/itemView';
 import {usePreferences} from '../../stores/preferencesStore';
+import {useHeadStart} from '../../stores/useHeadStart';
 import {useViewStates} from '../../stores/viewStateStore';
 import {useIsWide} from '../../theme';
 import {Button, Card, Segmented, Sheet} from '../common';
@@ -34,6 +36,7 @@ export function ArrangeSheet({
   );
   const setPhoneLayout = usePreferences(it => it.setPhoneLayout);
   const hasLayoutChoice = !useIsWide() && grouping.by !== 'none';
+  useHeadStart(view.entries, titleRankOf);
 
   const sortBy = (way: SortSubject | typeof BY_POSITION) =>
     update(scope, {

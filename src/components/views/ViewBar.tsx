@@ -14,11 +14,11 @@ interface ViewBarProps {
 
 /** Everything between the toolbar and the items. */
 export function ViewBar({view, isLoading}: ViewBarProps) {
-  const {scope, projects, entries} = view;
+  const {scope, context, entries} = view;
   const {isTyping, filter} = view.state;
   const suggestions = useMemo(
-    () => (isTyping ? suggest(filter.query, {projects, entries}) : []),
-    [isTyping, filter.query, projects, entries],
+    () => (isTyping ? suggest(filter.query, {...context, entries}) : []),
+    [isTyping, filter.query, context, entries],
   );
 
   // Suggestions take the place of the views, so that the list stays where it is.

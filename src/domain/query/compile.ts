@@ -14,7 +14,7 @@ import {
   type Subject,
   type Test,
 } from './subject';
-import {sourceOf, type Term} from './tokens';
+import {sourceOf, type Term, type Value} from './tokens';
 import {byWord} from './words';
 
 export interface Problem {
@@ -117,29 +117,41 @@ function unknownQualifier(term: Term, job: Job): Test | undefined {
 const anyTest = (tests: Test[]) =>
   tests.length > 0 ? tests.reduce(either) : undefined;
 
-function compileTerm(term: Term, job: Job): Test | undefined {
-  const {context, result} = job;
-  const {values, fieldOf} = term;
-  if (!term.qualifier) {
-    return anyTest(values.map(({text}) => byWord(text, context)));
-  }
-  const qualifier = qualifierOf(term.qualifier);
-  if (asksForPresence(qualifier)) {
-    return anyTest(values.map(({text}) => presence(qualifier, text, job)));
-  }
-
-  const subjectOf = (project: Project) => {
+function subjectFinder({qualifier = '', fieldOf}: Term) {
+  const key = qualifierOf(qualifier);
+  return (project: Project) => {
     if (!fieldOf) {
-      return subjectIn(project, qualifier);
+      return subjectIn(project, key);
     }
     const field = fieldOf(project);
-    return field ? fieldSubject(field) : CONTENT_SUBJECTS.get(qualifier);
+    return field ? fieldSubject(field) : CONTENT_SUBJECTS.get(key);
   };
-  if (!fieldOf && !context.projects.some(subjectOf)) {
-    return unknownQualifier(term, job);
-  }
+}
 
-  const source = sourceOf({...term, qualifier}).toLowerCase();
+function compileValue(value: Value, term: Term, job: Job): Test {
+  const {context} = job;
+  const subjectOf = subjectFinder(term);
+  const test = acrossProjects(context.projects, subjectOf, subject =>
+    subject.matching(value, context),
+  );
+  // A picked value that is gone has a notice of its own.
+  if (test || term.fieldOf) {
+    return test ?? never;
+  }
+  const qualifier = qualifierOf(term.qualifier ?? '');
+  if (job.isFromGitHub && CONTENT_SUBJECTS.has(qualifier)) {
+    return ask(sourceOf({...term, values: [value]}), job);
+  }
+  const subject = context.projects.map(subjectOf).find(Boolean);
+  job.result.problems.push({
+    title: `Unknown value “${value.text}”`,
+    detail: `${qualifier}: takes ${subject?.takes}.`,
+  });
+  return never;
+}
+
+function noteIntent(term: Term, {result}: Job): void {
+  const source = sourceOf(term).toLowerCase();
   const closed = term.isNegated ? /^is:open/ : /^reason:|^is:.*(closed|merged)/;
   result.wantsClosed ||= closed.test(source);
   if (/(?:[<>]=?|\.\.)\d+,\d+$/.test(source)) {
@@ -148,26 +160,30 @@ function compileTerm(term: Term, job: Job): Test | undefined {
       detail: 'Write decimals with a point, such as 2.5.',
     });
   }
+}
 
-  return anyTest(
-    values.map(value => {
-      const test = acrossProjects(context.projects, subjectOf, subject =>
-        subject.matching(value, context),
-      );
-      if (test || fieldOf) {
-        return test ?? never;
-      }
-      if (job.isFromGitHub && CONTENT_SUBJECTS.has(qualifier)) {
-        return ask(sourceOf({...term, values: [value]}), job);
-      }
-      const subject = context.projects.map(subjectOf).find(Boolean);
-      result.problems.push({
-        title: `Unknown value “${value.text}”`,
-        detail: `${qualifier}: takes ${subject?.takes}.`,
-      });
-      return never;
-    }),
+function compileTerm(term: Term, job: Job): Test | undefined {
+  const {context} = job;
+  const {values} = term;
+  if (!term.qualifier) {
+    return anyTest(values.map(({text}) => byWord(text, context)));
+  }
+  const qualifier = qualifierOf(term.qualifier);
+  if (asksForPresence(qualifier)) {
+    return anyTest(values.map(({text}) => presence(qualifier, text, job)));
+  }
+
+  const [subject, ...others] = new Set(
+    context.projects.map(subjectFinder(term)),
   );
+  const isShared = others.length === 0;
+  if (isShared && !subject && !term.fieldOf) {
+    return unknownQualifier(term, job);
+  }
+  noteIntent(term, job);
+  return isShared && subject?.matchingAny && values.length > 0
+    ? subject.matchingAny(values, context)
+    : anyTest(values.map(value => compileValue(value, term, job)));
 }
 
 function compileCondition(condition: Condition, job: Job): Test | undefined {

@@ -5,24 +5,37 @@ import type {Entry} from '../project';
 import {lastUpdateOf} from '../sorting';
 import {fold, sortedByName} from '../text';
 import {readDay, readRange, TAKES_DAYS, type Span} from './ranges';
-import {qualifierOf, type Subject, type Test} from './subject';
+import {
+  qualifierOf,
+  type QueryContext,
+  type Subject,
+  type Test,
+} from './subject';
+import type {Value} from './tokens';
 import {foldedTitle, wholeText} from './words';
 
 /** Whether any of a content's names, such as those of its labels, passes. */
 type AnyName = (content: Content, passes: (name: string) => boolean) => boolean;
 
-function named(anyName: AnyName): Subject {
+function named(
+  anyName: AnyName,
+  resolve: (value: Value, context: QueryContext) => Value = value => value,
+): Subject {
   const having =
     (passes: (name: string) => boolean): Test =>
     ({content}) =>
       content !== undefined && anyName(content, passes);
+  function matchingAny(values: Value[], context: QueryContext) {
+    const tests = values.map(value => wholeText(resolve(value, context)));
+    return having(
+      oncePerText(name => tests.some(test => test(fold(name).trim()))),
+    );
+  }
   return {
     takes: 'a name',
     isSet: having(() => true),
-    matching(value) {
-      const matches = wholeText(value);
-      return having(oncePerText(name => matches(fold(name).trim())));
-    },
+    matchingAny,
+    matching: (value, context) => matchingAny([value], context),
     offer: oncePerRecord((entries: readonly Entry[]) => {
       const names = new Set<string>();
       entries.forEach(
@@ -54,18 +67,16 @@ function oneOf(tests: Record<string, Test>): Subject {
   };
 }
 
-const logins = named(({assignees}, passes) =>
-  assignees.some(({login}) => passes(login)),
+const logins = named(
+  ({assignees}, passes) => assignees.some(({login}) => passes(login)),
+  ({text}, {viewer}) => ({
+    text: text.toLowerCase() === '@me' ? viewer : text.replace(/^@/, ''),
+  }),
 );
 
 const assignee: Subject = {
   ...logins,
   offer: entries => ['@me', ...logins.offer(entries)],
-  matching(value, context) {
-    const isViewer = value.text.toLowerCase() === '@me';
-    const text = isViewer ? context.viewer : value.text.replace(/^@/, '');
-    return logins.matching({...value, text}, context);
-  },
 };
 
 /** Ends that compare rightly with stamps that have milliseconds or don't. */

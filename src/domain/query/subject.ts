@@ -19,6 +19,8 @@ export interface Subject {
   isSet: Test;
   /** Undefined for a value that this subject can't have. */
   matching(value: Value, context: QueryContext): Test | undefined;
+  /** One pass for a whole list, where no value can be wrong. */
+  matchingAny?(values: Value[], context: QueryContext): Test;
   /** What it can have, worded to follow "takes". */
   takes: string;
   /** Values worth suggesting. */

@@ -1,10 +1,9 @@
-import type {Entry, Project} from '../project';
+import type {Entry} from '../project';
 import {fold} from '../text';
 import {CONTENT_SUBJECTS} from './contentSubjects';
 import {isTooLong} from './parse';
 import {asksForPresence, fieldQualifiers, subjectIn} from './qualifiers';
-import {TAKES_DAYS} from './ranges';
-import {qualifierOf} from './subject';
+import {qualifierOf, type QueryContext} from './subject';
 import {quote, tokenize} from './tokens';
 
 export interface Suggestion {
@@ -14,8 +13,7 @@ export interface Suggestion {
 }
 
 /** Where qualifiers and values are drawn from. */
-interface Source {
-  projects: readonly Project[];
+interface Source extends QueryContext {
   entries: readonly Entry[];
 }
 
@@ -100,9 +98,10 @@ export function suggest(query: string, source: Source): Suggestion[] {
   return [...qualifiers, ...terms].slice(0, MOST_SUGGESTIONS);
 }
 
-const AWAITS_OPERAND = /^-$|^[<>]=?$|[\d*]\.$|\.\.$|@\w+[.+-]$/;
-const PARTIAL_DAY = /(?:^|[<>=.])\d{1,4}(?:-\d{0,2}(?:-0?)?)?$/;
-const KEYWORDS = ['@today', '@current', '@next', '@previous'];
+const STARTS_A_RANGE = /^[<>@*\d-]|\.$|\.\./;
+const ENDS_IN_A_DAY = /\d{4}-\d\d-\d\d$/;
+/** "<@today-3" is whole already, though "<@today-30d" starts with it. */
+const ENDS_IN_A_COUNT = /@today.*\d$/;
 
 /**
  * The query to run while its last value is still being typed, so that the list
@@ -118,21 +117,18 @@ export function anticipate(query: string, source: Source): string {
     return query;
   }
 
-  const subject = source.projects
-    .map(project => subjectIn(project, qualifier))
-    .find(Boolean);
-  const keyword = /[<>=.](@\w*)$/.exec(typed)?.[1];
-  const isUnfinished =
-    AWAITS_OPERAND.test(typed) ||
-    (subject?.takes === TAKES_DAYS && PARTIAL_DAY.test(typed)) ||
-    (keyword && startingWith(keyword, KEYWORDS).some(it => it !== keyword));
-
-  // "<@today-3" is whole already, though "<@today-30d" starts with it.
-  const isWholeCount =
-    /@today.*\d$/.test(typed) || qualifier === 'last-updated';
-  if (endings.length > 0 && !isWholeCount) {
+  if (endings.length > 0 && !ENDS_IN_A_COUNT.test(typed)) {
     const listed = before + endings.map(quote).join(',');
     return isTooLong(listed) ? before + quote(`${typed}*`) : listed;
   }
-  return subject && isUnfinished ? before : query;
+
+  const subjects = source.projects.flatMap(
+    it => subjectIn(it, qualifier) ?? [],
+  );
+  const isUnfinished =
+    subjects.length > 0 &&
+    STARTS_A_RANGE.test(typed) &&
+    !ENDS_IN_A_DAY.test(typed) &&
+    !subjects.some(subject => subject.matching({text: typed}, source));
+  return isUnfinished ? before : query;
 }

@@ -1,4 +1,5 @@
 import type {Project, ProjectField} from '../project';
+import {straighten} from '../text';
 
 export interface Value {
   text: string;
@@ -29,17 +30,9 @@ export type Token =
   | {kind: 'open'; isNegated: boolean}
   | {kind: 'close' | 'and' | 'or'};
 
-/** Replaces a keyboard's typographic forms one for one, so positions hold. */
-const straighten = (query: string) =>
-  query
-    .replace(/[“”„«»]/g, '"')
-    .replace(/[‘’‚]/g, "'")
-    .replace(/[–—−]/g, '-')
-    .replace(/[：，（）＃＠＊]/g, sign => sign.normalize('NFKC'));
-
 // An open quote runs to the end, and an apostrophe inside a word closes none.
 const QUOTED = String.raw`"(?:\\["\\]|[^"])*"?|'(?:[^']|'(?=[^\s,.*)]))*'?`;
-const OPERAND = String.raw`(?:[<>]=? *|\*)?(?:${QUOTED})?`;
+const OPERAND = String.raw`(?:[<>]=?(?: +(?=[\d@"']))?|\*)?(?:${QUOTED})?`;
 
 const SPACE = /\s*/y;
 const MINUS = /-/y;
@@ -64,7 +57,7 @@ const unquote = (text: string) =>
 
 /** A value as it must be typed. */
 export const quote = (value: string): string =>
-  /[\s,:()"']/.test(straighten(value))
+  /[\s,:()"']|[<>=]$/.test(straighten(value))
     ? `"${value.replace(/["“”„«»\\]/g, '\\$&')}"`
     : value;
 

@@ -1,6 +1,6 @@
 import type {Content} from '../content';
 import {oncePerRecord} from '../memo';
-import type {FieldValue} from '../project';
+import type {Entry, FieldValue, Project} from '../project';
 import {parseReference} from '../reference';
 import {fold} from '../text';
 import {either, type QueryContext, type Test} from './subject';
@@ -13,6 +13,21 @@ export const foldedTitle = oncePerRecord(({title}: Content) =>
 );
 export const foldedText = oncePerRecord(({text = ''}: FieldValue) =>
   fold(text).trim(),
+);
+
+const textFieldsOf = oncePerRecord(({fields}: Project) =>
+  fields.filter(({type}) => type === 'text'),
+);
+
+/** The title and the text fields, a line each. */
+export const searchableText = oncePerRecord(({content, item, project}: Entry) =>
+  textFieldsOf(project).reduce(
+    (text, {id}) => {
+      const value = item.fieldValues[id];
+      return value ? `${text}\n${foldedText(value)}` : text;
+    },
+    content ? foldedTitle(content) : '',
+  ),
 );
 
 /** The whole text must match. No regular expression, so stars can't backtrack. */
@@ -79,27 +94,9 @@ function byReference(text: string, webUrl: string): Test | undefined {
 }
 
 /** Plain text: the start of a word in the title or a text field, or a number. */
-export function byWord(text: string, {projects, webUrl}: QueryContext): Test {
+export function byWord(text: string, {webUrl}: QueryContext): Test {
   const isIn = wordStart(text.replace(/\*$/, ''));
-  const textFieldIds = new Map(
-    projects.map(({id, fields}) => [
-      id,
-      fields.filter(({type}) => type === 'text').map(field => field.id),
-    ]),
-  );
-
-  const inText: Test = ({content, item}) => {
-    if (content && isIn(foldedTitle(content))) {
-      return true;
-    }
-    for (const fieldId of textFieldIds.get(item.projectId) ?? []) {
-      const value = item.fieldValues[fieldId];
-      if (value && isIn(foldedText(value))) {
-        return true;
-      }
-    }
-    return false;
-  };
+  const inText: Test = entry => isIn(searchableText(entry));
   const isReferenced = byReference(text, webUrl);
   return isReferenced ? either(isReferenced, inText) : inText;
 }
