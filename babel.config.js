@@ -11,6 +11,8 @@ module.exports = api => {
   );
   return {
     presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+    // htmlparser2 uses `export * as`, which React Native's preset leaves out.
+    plugins: ['@babel/plugin-transform-export-namespace-from'],
     overrides: [
       {
         test: file => file === require.resolve('./index.js'),
