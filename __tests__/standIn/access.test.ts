@@ -130,3 +130,15 @@ test('a pending review is seen by its author alone', async () => {
     (await as({login: 'jonas'}).read(topic, count)).reviews.totalCount,
   ).toBe(1);
 });
+
+test('an item can omit issue fields that its issue still has', async () => {
+  const {github, read} = await start();
+  const item = github.item('Orbit 2.0', 'orbit/app#412');
+  const urgency = 'value: fieldValueByName(name: "Urgency") { __typename }';
+  expect((await read(item, urgency)).value).not.toBeNull();
+  github.settings.omitsIssueFieldValues = true;
+  expect((await read(item, urgency)).value).toBeNull();
+  expect(await read(item.content, 'issueFieldValues { totalCount }')).toEqual({
+    issueFieldValues: {totalCount: 1},
+  });
+});

@@ -168,6 +168,21 @@ describe('issues and pull requests', () => {
     expect(issue.labels.map(({name}) => name)).toEqual(['P1', 'sync']);
   });
 
+  test('an issue takes one of its organization’s types, or none', async () => {
+    const {github, mutate} = await start();
+    const issue = github.issue('orbit/app#412');
+    const setType = login =>
+      mutate('updateIssueIssueType', {
+        issueId: issue.id,
+        issueTypeId: login && github.organization(login).issueTypes[0].id,
+      });
+    expect(errorTypes(await setType('open-atlas'))).toEqual(['NOT_FOUND']);
+    await setType('orbit');
+    expect(issue.issueType.name).toBe('Task');
+    await setType(null);
+    expect(issue.issueType).toBeNull();
+  });
+
   test('a reader edits their own issue, but assigns nobody and edits no other', async () => {
     const {github, mutate} = await start();
     const {id} = github.addIssue('open-atlas/tiles', {title: 'Mine'});

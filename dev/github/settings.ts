@@ -21,6 +21,8 @@ export interface Settings {
   /** Points an hour for each user. */
   hourlyPoints: number;
   secondaryLimits: boolean;
+  /** Leaves issue fields out of an item's values, as GitHub is reported to at times. */
+  omitsIssueFieldValues: boolean;
   /** How many of the latest requests the log keeps. */
   logSize: number;
   clock: () => number;
@@ -38,6 +40,7 @@ export const DEFAULT_SETTINGS: Settings = {
   imageLifetime: 300,
   hourlyPoints: 5000,
   secondaryLimits: true,
+  omitsIssueFieldValues: false,
   logSize: 20_000,
   clock: () => Date.now(),
 };

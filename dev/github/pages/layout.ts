@@ -4,7 +4,7 @@ const STYLE = `
   :root { color-scheme: light dark; font: 16px/1.5 system-ui, sans-serif; }
   body { max-width: 40rem; margin: 0 auto; padding: 1rem; }
   nav { display: flex; flex-wrap: wrap; gap: .25rem 1rem; padding-bottom: .75rem; border-bottom: 1px solid #8886; }
-  nav strong { margin-right: auto; }
+  nav strong { width: 100%; }
   h1 { font-size: 1.5rem; } h2 { font-size: 1.1rem; margin: 0 0 .5rem; }
   section { margin: .75rem 0; padding: 1rem; border: 1px solid #8886; border-radius: .75rem; }
   section p { margin: 0 0 .5rem; }

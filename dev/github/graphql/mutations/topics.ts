@@ -2,6 +2,7 @@ import {changeContent} from '../../world/changes';
 import {addItem} from '../../world/items';
 import type {
   CloseReason,
+  Issue,
   Label,
   Milestone,
   Repository,
@@ -212,6 +213,22 @@ export const topicMutations: Mutations = {
     ),
     actor: call.viewer,
   }),
+
+  updateIssueIssueType: (
+    {issueId, issueTypeId}: {issueId: string; issueTypeId?: string | null},
+    call,
+  ) => {
+    const issue = load<Issue>(call, issueId, 'Issue');
+    demand(call, issue.repository, 'TRIAGE');
+    const {owner} = issue.repository;
+    const types = owner.__typename === 'Organization' ? owner.issueTypes : [];
+    const issueType = types.find(({id}) => id === issueTypeId) ?? null;
+    if (issueTypeId && !issueType) {
+      throw unknownId(issueTypeId);
+    }
+    changeContent(call.world, issue, {issueType});
+    return {issue};
+  },
 
   addAssigneesToAssignable: assigner(adding),
   removeAssigneesFromAssignable: assigner(removing),

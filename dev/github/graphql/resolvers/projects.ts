@@ -68,7 +68,10 @@ function readableFields(
   const hasContent =
     !contentMissing && canSee(call, content) && !barrier(call, content);
   return hasContent
-    ? project.fields
+    ? project.fields.filter(
+        ({issueField}) =>
+          !issueField || !call.world.settings.omitsIssueFieldValues,
+      )
     : project.fields.filter(field => values.has(field));
 }
 
