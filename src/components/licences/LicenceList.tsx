@@ -3,7 +3,7 @@ import clsx from 'clsx';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {CardSlice, Row, Sheet, Text} from '../common';
-import {COLUMN} from '../layout';
+import {COLUMN, PAGE_LIST} from '../layout';
 import inventory from './generated/inventory.json';
 
 const {works, terms} = inventory;
@@ -20,9 +20,9 @@ export function LicenceList() {
   return (
     <>
       <FlashList
+        {...PAGE_LIST}
         data={works}
         ListHeaderComponent={INTRODUCTION}
-        ListFooterComponent={<View className="h-6" />}
         renderItem={({item, index}) => (
           <View className={COLUMN}>
             <CardSlice first={index === 0} last={index === works.length - 1}>
