@@ -15,6 +15,9 @@ export const writeOf = <Input>(
 /** GitHub runs out of resources on larger batches. */
 export const WRITES_A_REQUEST = 5;
 
+/** GitHub asks for this much between requests that write. */
+export const WRITE_PAUSE_MS = 1_000;
+
 const MUTATION = /\(\$input: (\w+!)\) \{([^]*)\}/;
 
 function combine(writes: Write[]) {

@@ -7,6 +7,7 @@ export * from './Checkbox';
 export * from './Chip';
 export * from './ConfirmDialog';
 export * from './EmptyState';
+export {FailureSheet} from './FailureSheet';
 export * from './Icon';
 export * from './IconButton';
 export * from './Mark';
