@@ -33,12 +33,15 @@ const comparable = (value: FieldValue | undefined): string =>
     value?.optionIds ? [...value.optionIds].sort() : (value ?? null),
   );
 
+export const isSameValue = (one?: FieldValue, other?: FieldValue): boolean =>
+  comparable(one) === comparable(other);
+
 export const isChangeApplied = (
   item: ProjectItem,
   change: ItemChange,
 ): boolean =>
   'field' in change
-    ? comparable(item.fieldValues[change.field.id]) === comparable(change.value)
+    ? isSameValue(item.fieldValues[change.field.id], change.value)
     : item.archived === change.archived;
 
 const choicesOf = ({options, iterations}: ProjectField) => [

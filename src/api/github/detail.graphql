@@ -13,6 +13,7 @@ fragment IssueDetail on Issue {
   }
   repository {
     isArchived
+    isInOrganization
   }
   viewerCanUpdate
   viewerCanClose

@@ -58,6 +58,8 @@ const toSnapshot = (row: DetailRow): Snapshot => ({
     createdAt: row.createdAt,
     rights: rightsOf(row),
     isRepositoryArchived: 'repository' in row && row.repository.isArchived,
+    takesIssueType:
+      row.__typename === 'Issue' && row.repository.isInOrganization,
   },
 });
 

@@ -1,5 +1,5 @@
 import type {FieldChange, ItemChange} from '../../domain/itemChange';
-import type {ProjectItem} from '../../domain/project';
+import type {FieldValue, ProjectItem} from '../../domain/project';
 import {writeOf, writeTogether, type Write} from './batch';
 import {required, type GitHubClient} from './client';
 import {
@@ -13,22 +13,30 @@ import {
 
 const addressOf = ({id, projectId}: ProjectItem) => ({projectId, itemId: id});
 
+/** An undefined value clears the field. */
+export const issueFieldWrite = (
+  issueId: string,
+  fieldId: string,
+  value: FieldValue | undefined,
+): Write =>
+  writeOf(SetIssueFieldValueDocument, {
+    issueId,
+    issueFields: [
+      {
+        fieldId,
+        delete: value ? undefined : true,
+        singleSelectOptionId: value?.optionId,
+        multiSelectOptionIds: value?.optionIds,
+        dateValue: value?.date,
+        numberValue: value?.number,
+        textValue: value?.text,
+      },
+    ],
+  });
+
 function fieldWrite({item, field, value}: FieldChange): Write {
   if (field.issueFieldId) {
-    return writeOf(SetIssueFieldValueDocument, {
-      issueId: required(item.contentId),
-      issueFields: [
-        {
-          fieldId: field.issueFieldId,
-          delete: value ? undefined : true,
-          singleSelectOptionId: value?.optionId,
-          multiSelectOptionIds: value?.optionIds,
-          dateValue: value?.date,
-          numberValue: value?.number,
-          textValue: value?.text,
-        },
-      ],
-    });
+    return issueFieldWrite(required(item.contentId), field.issueFieldId, value);
   }
   const target = {...addressOf(item), fieldId: field.id};
   if (!value) {

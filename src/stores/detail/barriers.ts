@@ -1,6 +1,8 @@
 import type {Content} from '../../domain/content';
 import type {Detail, Right} from '../../domain/detail';
 import {OFFLINE_HINT} from '../../domain/failureText';
+import type {ProjectSummary} from '../../domain/project';
+import {nameKey} from '../../domain/text';
 import {useDevice} from '../deviceStore';
 import {useEditBarrierOf} from '../editBarrier';
 import {useResource} from '../resource';
@@ -36,4 +38,15 @@ export function useContentBarrier(
   return isOnline
     ? content && detail && refusalOf(content, detail, right)
     : OFFLINE_HINT;
+}
+
+/** An organization's fields exist only on that organization's issues. */
+export function issueFieldBarrier(
+  {kind, repository}: Content,
+  {ownerLogin}: ProjectSummary,
+): string | undefined {
+  const owner = repository?.nameWithOwner.split('/')[0] ?? '';
+  return kind === 'issue' && nameKey(owner) === nameKey(ownerLogin)
+    ? undefined
+    : `Only for issues in ${ownerLogin}`;
 }

@@ -1,0 +1,1364 @@
+/** Internal type. DO NOT USE DIRECTLY. */
+type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
+/** Internal type. DO NOT USE DIRECTLY. */
+export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
+import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+export type ConvertProjectV2DraftIssueItemToIssueInput = {
+  clientMutationId?: string | null | undefined;
+  itemId: string | number;
+  repositoryId: string | number;
+};
+
+export type DeleteProjectV2ItemInput = {
+  clientMutationId?: string | null | undefined;
+  itemId: string | number;
+  projectId: string | number;
+};
+
+export type IssueFieldSingleSelectOptionColor =
+  | 'BLUE'
+  | 'GRAY'
+  | 'GREEN'
+  | 'ORANGE'
+  | 'PINK'
+  | 'PURPLE'
+  | 'RED'
+  | 'YELLOW';
+
+export type IssueState =
+  | 'CLOSED'
+  | 'OPEN';
+
+export type IssueStateReason =
+  | 'COMPLETED'
+  | 'DUPLICATE'
+  | 'NOT_PLANNED'
+  | 'REOPENED';
+
+export type ProjectV2ItemType =
+  | 'DRAFT_ISSUE'
+  | 'ISSUE'
+  | 'PULL_REQUEST'
+  | 'REDACTED';
+
+export type PullRequestReviewDecision =
+  | 'APPROVED'
+  | 'CHANGES_REQUESTED'
+  | 'REVIEW_REQUIRED';
+
+export type PullRequestState =
+  | 'CLOSED'
+  | 'MERGED'
+  | 'OPEN';
+
+export type StatusState =
+  | 'ERROR'
+  | 'EXPECTED'
+  | 'FAILURE'
+  | 'PENDING'
+  | 'SUCCESS';
+
+export type MembershipPageFragment = { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
+        | (
+          { date: string | null, field: { id: string } }
+          & { __typename: 'ProjectV2ItemFieldDateValue' }
+        )
+        | (
+          { iterationId: string, field: { id: string } }
+          & { __typename: 'ProjectV2ItemFieldIterationValue' }
+        )
+        | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
+        | (
+          { field: { id: string }, options: Array<{ id: string }> | null }
+          & { __typename: 'ProjectV2ItemFieldMultiSelectValue' }
+        )
+        | (
+          { number: number | null, field: { id: string } }
+          & { __typename: 'ProjectV2ItemFieldNumberValue' }
+        )
+        | (
+          { optionId: string | null, field: { id: string } }
+          & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
+        )
+        | (
+          { text: string | null, field: { id: string } }
+          & { __typename: 'ProjectV2ItemFieldTextValue' }
+        )
+        | (
+          { field: { id: string }, issueFieldValue:
+            | (
+              { date: string }
+              & { __typename: 'IssueFieldDateValue' }
+            )
+            | (
+              { options: Array<{ id: string }> }
+              & { __typename: 'IssueFieldMultiSelectValue' }
+            )
+            | (
+              { number: number }
+              & { __typename: 'IssueFieldNumberValue' }
+            )
+            | (
+              { optionId: string | null }
+              & { __typename: 'IssueFieldSingleSelectValue' }
+            )
+            | (
+              { text: string }
+              & { __typename: 'IssueFieldTextValue' }
+            )
+           | null }
+          & { __typename: 'ProjectV2ItemIssueFieldValue' }
+        )
+       | null> | null } } | null> | null };
+
+export type IssueValuesFragment = { issueFieldValues: { nodes: Array<
+      | (
+        { date: string, definition:
+          | (
+            { name: string, id: string }
+            & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
+          )
+          | (
+            { name: string, id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+            & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+          )
+         | null }
+        & { __typename: 'IssueFieldDateValue' }
+      )
+      | (
+        { definition:
+          | (
+            { name: string, id: string }
+            & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
+          )
+          | (
+            { name: string, id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+            & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+          )
+         | null, options: Array<{ id: string }> }
+        & { __typename: 'IssueFieldMultiSelectValue' }
+      )
+      | (
+        { number: number, definition:
+          | (
+            { name: string, id: string }
+            & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
+          )
+          | (
+            { name: string, id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+            & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+          )
+         | null }
+        & { __typename: 'IssueFieldNumberValue' }
+      )
+      | (
+        { optionId: string | null, definition:
+          | (
+            { name: string, id: string }
+            & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
+          )
+          | (
+            { name: string, id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+            & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+          )
+         | null }
+        & { __typename: 'IssueFieldSingleSelectValue' }
+      )
+      | (
+        { text: string, definition:
+          | (
+            { name: string, id: string }
+            & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
+          )
+          | (
+            { name: string, id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+            & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+          )
+         | null }
+        & { __typename: 'IssueFieldTextValue' }
+      )
+     | null> | null } | null };
+
+export type MembershipsQueryVariables = Exact<{
+  id: string | number;
+  first: number;
+  after?: string | null | undefined;
+}>;
+
+
+export type MembershipsQuery = { node:
+    | { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'App' | 'AssignedEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'Blob' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' }
+    | { __typename: 'Bot' | 'BranchProtectionRule' | 'BypassForcePushAllowance' | 'BypassPullRequestAllowance' | 'CWE' | 'CheckRun' | 'CheckSuite' | 'ClosedEvent' | 'CodeOfConduct' | 'CommentDeletedEvent' | 'Commit' | 'CommitComment' | 'CommitCommentThread' | 'Comparison' | 'ConnectedEvent' | 'ConvertToDraftEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' }
+    | { __typename: 'DemilestonedEvent' | 'DependencyGraphManifest' | 'DeployKey' | 'DeployedEvent' | 'Deployment' | 'DeploymentEnvironmentChangedEvent' | 'DeploymentReview' | 'DeploymentStatus' | 'DisconnectedEvent' | 'Discussion' | 'DiscussionCategory' | 'DiscussionComment' | 'DiscussionPoll' | 'DiscussionPollOption' | 'Enterprise' | 'EnterpriseAdministratorInvitation' | 'EnterpriseIdentityProvider' | 'EnterpriseMemberInvitation' | 'EnterpriseRepositoryInfo' | 'EnterpriseServerInstallation' }
+    | { __typename: 'EnterpriseServerUserAccount' | 'EnterpriseServerUserAccountEmail' | 'EnterpriseServerUserAccountsUpload' | 'EnterpriseTeam' | 'EnterpriseUserAccount' | 'Environment' | 'ExternalIdentity' | 'Gist' | 'GistComment' | 'HeadRefDeletedEvent' | 'HeadRefForcePushedEvent' | 'HeadRefRestoredEvent' | 'IpAllowListEntry' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldDate' | 'IssueFieldDateValue' }
+    | { __typename: 'IssueFieldMultiSelect' | 'IssueFieldMultiSelectValue' | 'IssueFieldNumber' | 'IssueFieldNumberValue' | 'IssueFieldRemovedEvent' | 'IssueFieldSingleSelect' | 'IssueFieldSingleSelectOption' | 'IssueFieldSingleSelectValue' | 'IssueFieldText' | 'IssueFieldTextValue' | 'IssueType' | 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'Label' | 'LabeledEvent' | 'Language' | 'License' | 'LinkedBranch' | 'LockedEvent' }
+    | { __typename: 'Mannequin' | 'MarkedAsDuplicateEvent' | 'MarketplaceCategory' | 'MarketplaceListing' | 'MemberFeatureRequestNotification' | 'MembersCanDeleteReposClearAuditEntry' | 'MembersCanDeleteReposDisableAuditEntry' | 'MembersCanDeleteReposEnableAuditEntry' | 'MentionedEvent' | 'MergeQueue' | 'MergeQueueEntry' | 'MergedEvent' | 'MigrationSource' | 'Milestone' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'OIDCProvider' | 'OauthApplicationCreateAuditEntry' | 'OrgAddBillingManagerAuditEntry' | 'OrgAddMemberAuditEntry' }
+    | { __typename: 'OrgBlockUserAuditEntry' | 'OrgConfigDisableCollaboratorsOnlyAuditEntry' | 'OrgConfigEnableCollaboratorsOnlyAuditEntry' | 'OrgCreateAuditEntry' | 'OrgDisableOauthAppRestrictionsAuditEntry' | 'OrgDisableSamlAuditEntry' | 'OrgDisableTwoFactorRequirementAuditEntry' | 'OrgEnableOauthAppRestrictionsAuditEntry' | 'OrgEnableSamlAuditEntry' | 'OrgEnableTwoFactorRequirementAuditEntry' | 'OrgInviteMemberAuditEntry' | 'OrgInviteToBusinessAuditEntry' | 'OrgOauthAppAccessApprovedAuditEntry' | 'OrgOauthAppAccessBlockedAuditEntry' | 'OrgOauthAppAccessDeniedAuditEntry' | 'OrgOauthAppAccessRequestedAuditEntry' | 'OrgOauthAppAccessUnblockedAuditEntry' | 'OrgRemoveBillingManagerAuditEntry' | 'OrgRemoveMemberAuditEntry' | 'OrgRemoveOutsideCollaboratorAuditEntry' }
+    | { __typename: 'OrgRestoreMemberAuditEntry' | 'OrgUnblockUserAuditEntry' | 'OrgUpdateDefaultRepositoryPermissionAuditEntry' | 'OrgUpdateMemberAuditEntry' | 'OrgUpdateMemberRepositoryCreationPermissionAuditEntry' | 'OrgUpdateMemberRepositoryInvitationPermissionAuditEntry' | 'Organization' | 'OrganizationIdentityProvider' | 'OrganizationInvitation' | 'OrganizationMigration' | 'Package' | 'PackageFile' | 'PackageTag' | 'PackageVersion' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PendingAssigneeSuggestion' | 'PendingCloseSuggestion' | 'PendingFieldSuggestion' | 'PendingLabelSuggestion' }
+    | { __typename: 'PendingTypeSuggestion' | 'PinnedDiscussion' | 'PinnedEnvironment' | 'PinnedEvent' | 'PinnedIssue' | 'PinnedIssueComment' | 'PlanningStatus' | 'PrivateRepositoryForkingDisableAuditEntry' | 'PrivateRepositoryForkingEnableAuditEntry' | 'Project' | 'ProjectCard' | 'ProjectColumn' | 'ProjectV2' | 'ProjectV2Field' | 'ProjectV2Item' | 'ProjectV2ItemFieldDateValue' | 'ProjectV2ItemFieldIterationValue' | 'ProjectV2ItemFieldMultiSelectValue' | 'ProjectV2ItemFieldNumberValue' | 'ProjectV2ItemFieldSingleSelectValue' }
+    | { __typename: 'ProjectV2ItemFieldTextValue' | 'ProjectV2ItemStatusChangedEvent' | 'ProjectV2IterationField' | 'ProjectV2MultiSelectField' | 'ProjectV2SingleSelectField' | 'ProjectV2StatusUpdate' | 'ProjectV2View' | 'ProjectV2Workflow' | 'PublicKey' | 'PullRequestCommit' | 'PullRequestCommitCommentThread' | 'PullRequestReview' | 'PullRequestReviewComment' | 'PullRequestReviewThread' | 'PullRequestStack' | 'PullRequestStackEntry' | 'PullRequestThread' | 'Push' | 'PushAllowance' | 'Query' }
+    | { __typename: 'Reaction' | 'ReadyForReviewEvent' | 'Ref' | 'ReferencedEvent' | 'Release' | 'ReleaseAsset' | 'RemovedFromMergeQueueEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RemovedFromStackEvent' | 'RenamedTitleEvent' | 'ReopenedEvent' | 'RepoAccessAuditEntry' | 'RepoAddMemberAuditEntry' | 'RepoAddTopicAuditEntry' | 'RepoArchivedAuditEntry' | 'RepoChangeMergeSettingAuditEntry' | 'RepoConfigDisableAnonymousGitAccessAuditEntry' | 'RepoConfigDisableCollaboratorsOnlyAuditEntry' | 'RepoConfigDisableContributorsOnlyAuditEntry' }
+    | { __typename: 'RepoConfigDisableSockpuppetDisallowedAuditEntry' | 'RepoConfigEnableAnonymousGitAccessAuditEntry' | 'RepoConfigEnableCollaboratorsOnlyAuditEntry' | 'RepoConfigEnableContributorsOnlyAuditEntry' | 'RepoConfigEnableSockpuppetDisallowedAuditEntry' | 'RepoConfigLockAnonymousGitAccessAuditEntry' | 'RepoConfigUnlockAnonymousGitAccessAuditEntry' | 'RepoCreateAuditEntry' | 'RepoDestroyAuditEntry' | 'RepoRemoveMemberAuditEntry' | 'RepoRemoveTopicAuditEntry' | 'Repository' | 'RepositoryCustomProperty' | 'RepositoryInvitation' | 'RepositoryMigration' | 'RepositoryRule' | 'RepositoryRuleset' | 'RepositoryRulesetBypassActor' | 'RepositoryTopic' | 'RepositoryVisibilityChangeDisableAuditEntry' }
+    | { __typename: 'RepositoryVisibilityChangeEnableAuditEntry' | 'RepositoryVulnerabilityAlert' | 'ReviewDismissalAllowance' | 'ReviewDismissedEvent' | 'ReviewRequest' | 'ReviewRequestRemovedEvent' | 'ReviewRequestedEvent' | 'SavedReply' | 'SecurityAdvisory' | 'SponsorsActivity' | 'SponsorsListing' | 'SponsorsListingFeaturedItem' | 'SponsorsTier' | 'Sponsorship' | 'SponsorshipNewsletter' | 'Status' | 'StatusCheckRollup' | 'StatusContext' | 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' }
+    | { __typename: 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' | 'UserBlockedEvent' | 'UserContentEdit' }
+    | { __typename: 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
+    | (
+      { projectV2Items: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
+              | (
+                { date: string | null, field: { id: string } }
+                & { __typename: 'ProjectV2ItemFieldDateValue' }
+              )
+              | (
+                { iterationId: string, field: { id: string } }
+                & { __typename: 'ProjectV2ItemFieldIterationValue' }
+              )
+              | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
+              | (
+                { field: { id: string }, options: Array<{ id: string }> | null }
+                & { __typename: 'ProjectV2ItemFieldMultiSelectValue' }
+              )
+              | (
+                { number: number | null, field: { id: string } }
+                & { __typename: 'ProjectV2ItemFieldNumberValue' }
+              )
+              | (
+                { optionId: string | null, field: { id: string } }
+                & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
+              )
+              | (
+                { text: string | null, field: { id: string } }
+                & { __typename: 'ProjectV2ItemFieldTextValue' }
+              )
+              | (
+                { field: { id: string }, issueFieldValue:
+                  | (
+                    { date: string }
+                    & { __typename: 'IssueFieldDateValue' }
+                  )
+                  | (
+                    { options: Array<{ id: string }> }
+                    & { __typename: 'IssueFieldMultiSelectValue' }
+                  )
+                  | (
+                    { number: number }
+                    & { __typename: 'IssueFieldNumberValue' }
+                  )
+                  | (
+                    { optionId: string | null }
+                    & { __typename: 'IssueFieldSingleSelectValue' }
+                  )
+                  | (
+                    { text: string }
+                    & { __typename: 'IssueFieldTextValue' }
+                  )
+                 | null }
+                & { __typename: 'ProjectV2ItemIssueFieldValue' }
+              )
+             | null> | null } } | null> | null } }
+      & { __typename: 'DraftIssue' }
+    )
+    | (
+      { projectItems: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
+              | (
+                { date: string | null, field: { id: string } }
+                & { __typename: 'ProjectV2ItemFieldDateValue' }
+              )
+              | (
+                { iterationId: string, field: { id: string } }
+                & { __typename: 'ProjectV2ItemFieldIterationValue' }
+              )
+              | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
+              | (
+                { field: { id: string }, options: Array<{ id: string }> | null }
+                & { __typename: 'ProjectV2ItemFieldMultiSelectValue' }
+              )
+              | (
+                { number: number | null, field: { id: string } }
+                & { __typename: 'ProjectV2ItemFieldNumberValue' }
+              )
+              | (
+                { optionId: string | null, field: { id: string } }
+                & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
+              )
+              | (
+                { text: string | null, field: { id: string } }
+                & { __typename: 'ProjectV2ItemFieldTextValue' }
+              )
+              | (
+                { field: { id: string }, issueFieldValue:
+                  | (
+                    { date: string }
+                    & { __typename: 'IssueFieldDateValue' }
+                  )
+                  | (
+                    { options: Array<{ id: string }> }
+                    & { __typename: 'IssueFieldMultiSelectValue' }
+                  )
+                  | (
+                    { number: number }
+                    & { __typename: 'IssueFieldNumberValue' }
+                  )
+                  | (
+                    { optionId: string | null }
+                    & { __typename: 'IssueFieldSingleSelectValue' }
+                  )
+                  | (
+                    { text: string }
+                    & { __typename: 'IssueFieldTextValue' }
+                  )
+                 | null }
+                & { __typename: 'ProjectV2ItemIssueFieldValue' }
+              )
+             | null> | null } } | null> | null } | null, issueFieldValues: { nodes: Array<
+          | (
+            { date: string, definition:
+              | (
+                { name: string, id: string }
+                & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
+              )
+              | (
+                { name: string, id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+                & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+              )
+             | null }
+            & { __typename: 'IssueFieldDateValue' }
+          )
+          | (
+            { definition:
+              | (
+                { name: string, id: string }
+                & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
+              )
+              | (
+                { name: string, id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+                & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+              )
+             | null, options: Array<{ id: string }> }
+            & { __typename: 'IssueFieldMultiSelectValue' }
+          )
+          | (
+            { number: number, definition:
+              | (
+                { name: string, id: string }
+                & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
+              )
+              | (
+                { name: string, id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+                & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+              )
+             | null }
+            & { __typename: 'IssueFieldNumberValue' }
+          )
+          | (
+            { optionId: string | null, definition:
+              | (
+                { name: string, id: string }
+                & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
+              )
+              | (
+                { name: string, id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+                & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+              )
+             | null }
+            & { __typename: 'IssueFieldSingleSelectValue' }
+          )
+          | (
+            { text: string, definition:
+              | (
+                { name: string, id: string }
+                & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
+              )
+              | (
+                { name: string, id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+                & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+              )
+             | null }
+            & { __typename: 'IssueFieldTextValue' }
+          )
+         | null> | null } | null }
+      & { __typename: 'Issue' }
+    )
+    | (
+      { pullItems: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
+              | (
+                { date: string | null, field: { id: string } }
+                & { __typename: 'ProjectV2ItemFieldDateValue' }
+              )
+              | (
+                { iterationId: string, field: { id: string } }
+                & { __typename: 'ProjectV2ItemFieldIterationValue' }
+              )
+              | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
+              | (
+                { field: { id: string }, options: Array<{ id: string }> | null }
+                & { __typename: 'ProjectV2ItemFieldMultiSelectValue' }
+              )
+              | (
+                { number: number | null, field: { id: string } }
+                & { __typename: 'ProjectV2ItemFieldNumberValue' }
+              )
+              | (
+                { optionId: string | null, field: { id: string } }
+                & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
+              )
+              | (
+                { text: string | null, field: { id: string } }
+                & { __typename: 'ProjectV2ItemFieldTextValue' }
+              )
+              | (
+                { field: { id: string }, issueFieldValue:
+                  | (
+                    { date: string }
+                    & { __typename: 'IssueFieldDateValue' }
+                  )
+                  | (
+                    { options: Array<{ id: string }> }
+                    & { __typename: 'IssueFieldMultiSelectValue' }
+                  )
+                  | (
+                    { number: number }
+                    & { __typename: 'IssueFieldNumberValue' }
+                  )
+                  | (
+                    { optionId: string | null }
+                    & { __typename: 'IssueFieldSingleSelectValue' }
+                  )
+                  | (
+                    { text: string }
+                    & { __typename: 'IssueFieldTextValue' }
+                  )
+                 | null }
+                & { __typename: 'ProjectV2ItemIssueFieldValue' }
+              )
+             | null> | null } } | null> | null } | null }
+      & { __typename: 'PullRequest' }
+    )
+   | null };
+
+export type MatchingItemsFragment = { id: string, items: { nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content: { id: string } | null, fieldValues: { nodes: Array<
+          | (
+            { date: string | null, field: { id: string } }
+            & { __typename: 'ProjectV2ItemFieldDateValue' }
+          )
+          | (
+            { iterationId: string, field: { id: string } }
+            & { __typename: 'ProjectV2ItemFieldIterationValue' }
+          )
+          | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
+          | (
+            { field: { id: string }, options: Array<{ id: string }> | null }
+            & { __typename: 'ProjectV2ItemFieldMultiSelectValue' }
+          )
+          | (
+            { number: number | null, field: { id: string } }
+            & { __typename: 'ProjectV2ItemFieldNumberValue' }
+          )
+          | (
+            { optionId: string | null, field: { id: string } }
+            & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
+          )
+          | (
+            { text: string | null, field: { id: string } }
+            & { __typename: 'ProjectV2ItemFieldTextValue' }
+          )
+          | (
+            { field: { id: string }, issueFieldValue:
+              | (
+                { date: string }
+                & { __typename: 'IssueFieldDateValue' }
+              )
+              | (
+                { options: Array<{ id: string }> }
+                & { __typename: 'IssueFieldMultiSelectValue' }
+              )
+              | (
+                { number: number }
+                & { __typename: 'IssueFieldNumberValue' }
+              )
+              | (
+                { optionId: string | null }
+                & { __typename: 'IssueFieldSingleSelectValue' }
+              )
+              | (
+                { text: string }
+                & { __typename: 'IssueFieldTextValue' }
+              )
+             | null }
+            & { __typename: 'ProjectV2ItemIssueFieldValue' }
+          )
+         | null> | null } } | null> | null } };
+
+export type ForeignMembershipsQueryVariables = Exact<{
+  query: string;
+  projectIds: Array<string | number> | string | number;
+}>;
+
+
+export type ForeignMembershipsQuery = { viewer: { projectsV2: { nodes: Array<{ id: string, items: { nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content: { id: string } | null, fieldValues: { nodes: Array<
+                | (
+                  { date: string | null, field: { id: string } }
+                  & { __typename: 'ProjectV2ItemFieldDateValue' }
+                )
+                | (
+                  { iterationId: string, field: { id: string } }
+                  & { __typename: 'ProjectV2ItemFieldIterationValue' }
+                )
+                | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
+                | (
+                  { field: { id: string }, options: Array<{ id: string }> | null }
+                  & { __typename: 'ProjectV2ItemFieldMultiSelectValue' }
+                )
+                | (
+                  { number: number | null, field: { id: string } }
+                  & { __typename: 'ProjectV2ItemFieldNumberValue' }
+                )
+                | (
+                  { optionId: string | null, field: { id: string } }
+                  & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
+                )
+                | (
+                  { text: string | null, field: { id: string } }
+                  & { __typename: 'ProjectV2ItemFieldTextValue' }
+                )
+                | (
+                  { field: { id: string }, issueFieldValue:
+                    | (
+                      { date: string }
+                      & { __typename: 'IssueFieldDateValue' }
+                    )
+                    | (
+                      { options: Array<{ id: string }> }
+                      & { __typename: 'IssueFieldMultiSelectValue' }
+                    )
+                    | (
+                      { number: number }
+                      & { __typename: 'IssueFieldNumberValue' }
+                    )
+                    | (
+                      { optionId: string | null }
+                      & { __typename: 'IssueFieldSingleSelectValue' }
+                    )
+                    | (
+                      { text: string }
+                      & { __typename: 'IssueFieldTextValue' }
+                    )
+                   | null }
+                  & { __typename: 'ProjectV2ItemIssueFieldValue' }
+                )
+               | null> | null } } | null> | null } } | null> | null } }, nodes: Array<
+    | { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'App' | 'AssignedEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'Blob' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' }
+    | { __typename: 'Bot' | 'BranchProtectionRule' | 'BypassForcePushAllowance' | 'BypassPullRequestAllowance' | 'CWE' | 'CheckRun' | 'CheckSuite' | 'ClosedEvent' | 'CodeOfConduct' | 'CommentDeletedEvent' | 'Commit' | 'CommitComment' | 'CommitCommentThread' | 'Comparison' | 'ConnectedEvent' | 'ConvertToDraftEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' }
+    | { __typename: 'DemilestonedEvent' | 'DependencyGraphManifest' | 'DeployKey' | 'DeployedEvent' | 'Deployment' | 'DeploymentEnvironmentChangedEvent' | 'DeploymentReview' | 'DeploymentStatus' | 'DisconnectedEvent' | 'Discussion' | 'DiscussionCategory' | 'DiscussionComment' | 'DiscussionPoll' | 'DiscussionPollOption' | 'DraftIssue' | 'Enterprise' | 'EnterpriseAdministratorInvitation' | 'EnterpriseIdentityProvider' | 'EnterpriseMemberInvitation' | 'EnterpriseRepositoryInfo' }
+    | { __typename: 'EnterpriseServerInstallation' | 'EnterpriseServerUserAccount' | 'EnterpriseServerUserAccountEmail' | 'EnterpriseServerUserAccountsUpload' | 'EnterpriseTeam' | 'EnterpriseUserAccount' | 'Environment' | 'ExternalIdentity' | 'Gist' | 'GistComment' | 'HeadRefDeletedEvent' | 'HeadRefForcePushedEvent' | 'HeadRefRestoredEvent' | 'IpAllowListEntry' | 'Issue' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' }
+    | { __typename: 'IssueFieldDate' | 'IssueFieldDateValue' | 'IssueFieldMultiSelect' | 'IssueFieldMultiSelectValue' | 'IssueFieldNumber' | 'IssueFieldNumberValue' | 'IssueFieldRemovedEvent' | 'IssueFieldSingleSelect' | 'IssueFieldSingleSelectOption' | 'IssueFieldSingleSelectValue' | 'IssueFieldText' | 'IssueFieldTextValue' | 'IssueType' | 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'Label' | 'LabeledEvent' | 'Language' | 'License' }
+    | { __typename: 'LinkedBranch' | 'LockedEvent' | 'Mannequin' | 'MarkedAsDuplicateEvent' | 'MarketplaceCategory' | 'MarketplaceListing' | 'MemberFeatureRequestNotification' | 'MembersCanDeleteReposClearAuditEntry' | 'MembersCanDeleteReposDisableAuditEntry' | 'MembersCanDeleteReposEnableAuditEntry' | 'MentionedEvent' | 'MergeQueue' | 'MergeQueueEntry' | 'MergedEvent' | 'MigrationSource' | 'Milestone' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'OIDCProvider' | 'OauthApplicationCreateAuditEntry' }
+    | { __typename: 'OrgAddBillingManagerAuditEntry' | 'OrgAddMemberAuditEntry' | 'OrgBlockUserAuditEntry' | 'OrgConfigDisableCollaboratorsOnlyAuditEntry' | 'OrgConfigEnableCollaboratorsOnlyAuditEntry' | 'OrgCreateAuditEntry' | 'OrgDisableOauthAppRestrictionsAuditEntry' | 'OrgDisableSamlAuditEntry' | 'OrgDisableTwoFactorRequirementAuditEntry' | 'OrgEnableOauthAppRestrictionsAuditEntry' | 'OrgEnableSamlAuditEntry' | 'OrgEnableTwoFactorRequirementAuditEntry' | 'OrgInviteMemberAuditEntry' | 'OrgInviteToBusinessAuditEntry' | 'OrgOauthAppAccessApprovedAuditEntry' | 'OrgOauthAppAccessBlockedAuditEntry' | 'OrgOauthAppAccessDeniedAuditEntry' | 'OrgOauthAppAccessRequestedAuditEntry' | 'OrgOauthAppAccessUnblockedAuditEntry' | 'OrgRemoveBillingManagerAuditEntry' }
+    | { __typename: 'OrgRemoveMemberAuditEntry' | 'OrgRemoveOutsideCollaboratorAuditEntry' | 'OrgRestoreMemberAuditEntry' | 'OrgUnblockUserAuditEntry' | 'OrgUpdateDefaultRepositoryPermissionAuditEntry' | 'OrgUpdateMemberAuditEntry' | 'OrgUpdateMemberRepositoryCreationPermissionAuditEntry' | 'OrgUpdateMemberRepositoryInvitationPermissionAuditEntry' | 'Organization' | 'OrganizationIdentityProvider' | 'OrganizationInvitation' | 'OrganizationMigration' | 'Package' | 'PackageFile' | 'PackageTag' | 'PackageVersion' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PendingAssigneeSuggestion' | 'PendingCloseSuggestion' }
+    | { __typename: 'PendingFieldSuggestion' | 'PendingLabelSuggestion' | 'PendingTypeSuggestion' | 'PinnedDiscussion' | 'PinnedEnvironment' | 'PinnedEvent' | 'PinnedIssue' | 'PinnedIssueComment' | 'PlanningStatus' | 'PrivateRepositoryForkingDisableAuditEntry' | 'PrivateRepositoryForkingEnableAuditEntry' | 'Project' | 'ProjectCard' | 'ProjectColumn' | 'ProjectV2Field' | 'ProjectV2Item' | 'ProjectV2ItemFieldDateValue' | 'ProjectV2ItemFieldIterationValue' | 'ProjectV2ItemFieldMultiSelectValue' | 'ProjectV2ItemFieldNumberValue' }
+    | { __typename: 'ProjectV2ItemFieldSingleSelectValue' | 'ProjectV2ItemFieldTextValue' | 'ProjectV2ItemStatusChangedEvent' | 'ProjectV2IterationField' | 'ProjectV2MultiSelectField' | 'ProjectV2SingleSelectField' | 'ProjectV2StatusUpdate' | 'ProjectV2View' | 'ProjectV2Workflow' | 'PublicKey' | 'PullRequest' | 'PullRequestCommit' | 'PullRequestCommitCommentThread' | 'PullRequestReview' | 'PullRequestReviewComment' | 'PullRequestReviewThread' | 'PullRequestStack' | 'PullRequestStackEntry' | 'PullRequestThread' | 'Push' }
+    | { __typename: 'PushAllowance' | 'Query' | 'Reaction' | 'ReadyForReviewEvent' | 'Ref' | 'ReferencedEvent' | 'Release' | 'ReleaseAsset' | 'RemovedFromMergeQueueEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RemovedFromStackEvent' | 'RenamedTitleEvent' | 'ReopenedEvent' | 'RepoAccessAuditEntry' | 'RepoAddMemberAuditEntry' | 'RepoAddTopicAuditEntry' | 'RepoArchivedAuditEntry' | 'RepoChangeMergeSettingAuditEntry' | 'RepoConfigDisableAnonymousGitAccessAuditEntry' }
+    | { __typename: 'RepoConfigDisableCollaboratorsOnlyAuditEntry' | 'RepoConfigDisableContributorsOnlyAuditEntry' | 'RepoConfigDisableSockpuppetDisallowedAuditEntry' | 'RepoConfigEnableAnonymousGitAccessAuditEntry' | 'RepoConfigEnableCollaboratorsOnlyAuditEntry' | 'RepoConfigEnableContributorsOnlyAuditEntry' | 'RepoConfigEnableSockpuppetDisallowedAuditEntry' | 'RepoConfigLockAnonymousGitAccessAuditEntry' | 'RepoConfigUnlockAnonymousGitAccessAuditEntry' | 'RepoCreateAuditEntry' | 'RepoDestroyAuditEntry' | 'RepoRemoveMemberAuditEntry' | 'RepoRemoveTopicAuditEntry' | 'Repository' | 'RepositoryCustomProperty' | 'RepositoryInvitation' | 'RepositoryMigration' | 'RepositoryRule' | 'RepositoryRuleset' | 'RepositoryRulesetBypassActor' }
+    | { __typename: 'RepositoryTopic' | 'RepositoryVisibilityChangeDisableAuditEntry' | 'RepositoryVisibilityChangeEnableAuditEntry' | 'RepositoryVulnerabilityAlert' | 'ReviewDismissalAllowance' | 'ReviewDismissedEvent' | 'ReviewRequest' | 'ReviewRequestRemovedEvent' | 'ReviewRequestedEvent' | 'SavedReply' | 'SecurityAdvisory' | 'SponsorsActivity' | 'SponsorsListing' | 'SponsorsListingFeaturedItem' | 'SponsorsTier' | 'Sponsorship' | 'SponsorshipNewsletter' | 'Status' | 'StatusCheckRollup' | 'StatusContext' }
+    | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
+    | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
+    | (
+      { id: string, items: { nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content: { id: string } | null, fieldValues: { nodes: Array<
+              | (
+                { date: string | null, field: { id: string } }
+                & { __typename: 'ProjectV2ItemFieldDateValue' }
+              )
+              | (
+                { iterationId: string, field: { id: string } }
+                & { __typename: 'ProjectV2ItemFieldIterationValue' }
+              )
+              | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
+              | (
+                { field: { id: string }, options: Array<{ id: string }> | null }
+                & { __typename: 'ProjectV2ItemFieldMultiSelectValue' }
+              )
+              | (
+                { number: number | null, field: { id: string } }
+                & { __typename: 'ProjectV2ItemFieldNumberValue' }
+              )
+              | (
+                { optionId: string | null, field: { id: string } }
+                & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
+              )
+              | (
+                { text: string | null, field: { id: string } }
+                & { __typename: 'ProjectV2ItemFieldTextValue' }
+              )
+              | (
+                { field: { id: string }, issueFieldValue:
+                  | (
+                    { date: string }
+                    & { __typename: 'IssueFieldDateValue' }
+                  )
+                  | (
+                    { options: Array<{ id: string }> }
+                    & { __typename: 'IssueFieldMultiSelectValue' }
+                  )
+                  | (
+                    { number: number }
+                    & { __typename: 'IssueFieldNumberValue' }
+                  )
+                  | (
+                    { optionId: string | null }
+                    & { __typename: 'IssueFieldSingleSelectValue' }
+                  )
+                  | (
+                    { text: string }
+                    & { __typename: 'IssueFieldTextValue' }
+                  )
+                 | null }
+                & { __typename: 'ProjectV2ItemIssueFieldValue' }
+              )
+             | null> | null } } | null> | null } }
+      & { __typename: 'ProjectV2' }
+    )
+   | null> };
+
+export type RemoveItemMutationVariables = Exact<{
+  input: DeleteProjectV2ItemInput;
+}>;
+
+
+export type RemoveItemMutation = { deleteProjectV2Item: { deletedItemId: string | null } | null };
+
+export type ConvertDraftMutationVariables = Exact<{
+  input: ConvertProjectV2DraftIssueItemToIssueInput;
+}>;
+
+
+export type ConvertDraftMutation = { convertProjectV2DraftIssueItemToIssue: { item: { id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content:
+        | (
+          { id: string, title: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null } }
+          & { __typename: 'DraftIssue' }
+        )
+        | (
+          { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+          & { __typename: 'Issue' }
+        )
+        | (
+          { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+          & { __typename: 'PullRequest' }
+        )
+       | null, fieldValues: { nodes: Array<
+          | (
+            { date: string | null, field: { id: string } }
+            & { __typename: 'ProjectV2ItemFieldDateValue' }
+          )
+          | (
+            { iterationId: string, field: { id: string } }
+            & { __typename: 'ProjectV2ItemFieldIterationValue' }
+          )
+          | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
+          | (
+            { field: { id: string }, options: Array<{ id: string }> | null }
+            & { __typename: 'ProjectV2ItemFieldMultiSelectValue' }
+          )
+          | (
+            { number: number | null, field: { id: string } }
+            & { __typename: 'ProjectV2ItemFieldNumberValue' }
+          )
+          | (
+            { optionId: string | null, field: { id: string } }
+            & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
+          )
+          | (
+            { text: string | null, field: { id: string } }
+            & { __typename: 'ProjectV2ItemFieldTextValue' }
+          )
+          | (
+            { field: { id: string }, issueFieldValue:
+              | (
+                { date: string }
+                & { __typename: 'IssueFieldDateValue' }
+              )
+              | (
+                { options: Array<{ id: string }> }
+                & { __typename: 'IssueFieldMultiSelectValue' }
+              )
+              | (
+                { number: number }
+                & { __typename: 'IssueFieldNumberValue' }
+              )
+              | (
+                { optionId: string | null }
+                & { __typename: 'IssueFieldSingleSelectValue' }
+              )
+              | (
+                { text: string }
+                & { __typename: 'IssueFieldTextValue' }
+              )
+             | null }
+            & { __typename: 'ProjectV2ItemIssueFieldValue' }
+          )
+         | null> | null } } | null } | null };
+
+export class TypedDocumentString<TResult, TVariables>
+  extends String
+  implements DocumentTypeDecoration<TResult, TVariables>
+{
+  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
+  private value: string;
+  public __meta__?: Record<string, any> | undefined;
+
+  constructor(value: string, __meta__?: Record<string, any> | undefined) {
+    super(value);
+    this.value = value;
+    this.__meta__ = __meta__;
+  }
+
+  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
+    return this.value;
+  }
+}
+export const MembershipPageFragmentDoc = new TypedDocumentString(`
+    fragment MembershipPage on ProjectV2ItemConnection {
+  pageInfo {
+    hasNextPage
+    endCursor
+  }
+  nodes {
+    ...ItemValues
+    project {
+      id
+    }
+  }
+}
+    fragment ItemValues on ProjectV2Item {
+  id
+  type
+  isArchived
+  updatedAt
+  fieldValues(first: 100) {
+    nodes {
+      __typename
+      ... on ProjectV2ItemFieldValueCommon {
+        field {
+          ...FieldId
+        }
+      }
+      ... on ProjectV2ItemFieldSingleSelectValue {
+        optionId
+      }
+      ... on ProjectV2ItemFieldMultiSelectValue {
+        options {
+          id
+        }
+      }
+      ... on ProjectV2ItemFieldIterationValue {
+        iterationId
+      }
+      ... on ProjectV2ItemFieldDateValue {
+        date
+      }
+      ... on ProjectV2ItemFieldNumberValue {
+        number
+      }
+      ... on ProjectV2ItemFieldTextValue {
+        text
+      }
+      ... on ProjectV2ItemIssueFieldValue {
+        field {
+          ...FieldId
+        }
+        issueFieldValue {
+          ...IssueFieldValueRow
+        }
+      }
+    }
+  }
+}
+fragment FieldId on ProjectV2FieldCommon {
+  id
+}
+fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
+  __typename
+  ... on IssueFieldSingleSelectValue {
+    optionId
+  }
+  ... on IssueFieldMultiSelectValue {
+    options {
+      id
+    }
+  }
+  ... on IssueFieldDateValue {
+    date: value
+  }
+  ... on IssueFieldNumberValue {
+    number: value
+  }
+  ... on IssueFieldTextValue {
+    text: value
+  }
+}`, {"fragmentName":"MembershipPage"}) as unknown as TypedDocumentString<MembershipPageFragment, unknown>;
+export const IssueValuesFragmentDoc = new TypedDocumentString(`
+    fragment IssueValues on Issue {
+  issueFieldValues(first: 100) {
+    nodes {
+      ...IssueFieldValueRow
+      ... on IssueFieldValueCommon {
+        definition: field {
+          ...IssueFieldRow
+          ... on IssueFieldCommon {
+            name
+          }
+        }
+      }
+    }
+  }
+}
+    fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
+  __typename
+  ... on IssueFieldSingleSelectValue {
+    optionId
+  }
+  ... on IssueFieldMultiSelectValue {
+    options {
+      id
+    }
+  }
+  ... on IssueFieldDateValue {
+    date: value
+  }
+  ... on IssueFieldNumberValue {
+    number: value
+  }
+  ... on IssueFieldTextValue {
+    text: value
+  }
+}
+fragment IssueFieldRow on IssueFields {
+  __typename
+  ... on Node {
+    id
+  }
+  ... on IssueFieldSingleSelect {
+    options {
+      id
+      name
+      color
+    }
+  }
+  ... on IssueFieldMultiSelect {
+    options {
+      id
+      name
+      color
+    }
+  }
+}`, {"fragmentName":"IssueValues"}) as unknown as TypedDocumentString<IssueValuesFragment, unknown>;
+export const MatchingItemsFragmentDoc = new TypedDocumentString(`
+    fragment MatchingItems on ProjectV2 {
+  id
+  items(first: 5, query: $query) {
+    nodes {
+      ...ItemValues
+      content {
+        ... on Node {
+          id
+        }
+      }
+    }
+  }
+}
+    fragment ItemValues on ProjectV2Item {
+  id
+  type
+  isArchived
+  updatedAt
+  fieldValues(first: 100) {
+    nodes {
+      __typename
+      ... on ProjectV2ItemFieldValueCommon {
+        field {
+          ...FieldId
+        }
+      }
+      ... on ProjectV2ItemFieldSingleSelectValue {
+        optionId
+      }
+      ... on ProjectV2ItemFieldMultiSelectValue {
+        options {
+          id
+        }
+      }
+      ... on ProjectV2ItemFieldIterationValue {
+        iterationId
+      }
+      ... on ProjectV2ItemFieldDateValue {
+        date
+      }
+      ... on ProjectV2ItemFieldNumberValue {
+        number
+      }
+      ... on ProjectV2ItemFieldTextValue {
+        text
+      }
+      ... on ProjectV2ItemIssueFieldValue {
+        field {
+          ...FieldId
+        }
+        issueFieldValue {
+          ...IssueFieldValueRow
+        }
+      }
+    }
+  }
+}
+fragment FieldId on ProjectV2FieldCommon {
+  id
+}
+fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
+  __typename
+  ... on IssueFieldSingleSelectValue {
+    optionId
+  }
+  ... on IssueFieldMultiSelectValue {
+    options {
+      id
+    }
+  }
+  ... on IssueFieldDateValue {
+    date: value
+  }
+  ... on IssueFieldNumberValue {
+    number: value
+  }
+  ... on IssueFieldTextValue {
+    text: value
+  }
+}`, {"fragmentName":"MatchingItems"}) as unknown as TypedDocumentString<MatchingItemsFragment, unknown>;
+export const MembershipsDocument = new TypedDocumentString(`
+    query Memberships($id: ID!, $first: Int!, $after: String) {
+  node(id: $id) {
+    __typename
+    ... on Issue {
+      ...IssueValues
+      projectItems(first: $first, after: $after) {
+        ...MembershipPage
+      }
+    }
+    ... on PullRequest {
+      pullItems: projectItems(first: $first, after: $after) {
+        ...MembershipPage
+      }
+    }
+    ... on DraftIssue {
+      projectV2Items(first: $first, after: $after) {
+        ...MembershipPage
+      }
+    }
+  }
+}
+    fragment MembershipPage on ProjectV2ItemConnection {
+  pageInfo {
+    hasNextPage
+    endCursor
+  }
+  nodes {
+    ...ItemValues
+    project {
+      id
+    }
+  }
+}
+fragment IssueValues on Issue {
+  issueFieldValues(first: 100) {
+    nodes {
+      ...IssueFieldValueRow
+      ... on IssueFieldValueCommon {
+        definition: field {
+          ...IssueFieldRow
+          ... on IssueFieldCommon {
+            name
+          }
+        }
+      }
+    }
+  }
+}
+fragment ItemValues on ProjectV2Item {
+  id
+  type
+  isArchived
+  updatedAt
+  fieldValues(first: 100) {
+    nodes {
+      __typename
+      ... on ProjectV2ItemFieldValueCommon {
+        field {
+          ...FieldId
+        }
+      }
+      ... on ProjectV2ItemFieldSingleSelectValue {
+        optionId
+      }
+      ... on ProjectV2ItemFieldMultiSelectValue {
+        options {
+          id
+        }
+      }
+      ... on ProjectV2ItemFieldIterationValue {
+        iterationId
+      }
+      ... on ProjectV2ItemFieldDateValue {
+        date
+      }
+      ... on ProjectV2ItemFieldNumberValue {
+        number
+      }
+      ... on ProjectV2ItemFieldTextValue {
+        text
+      }
+      ... on ProjectV2ItemIssueFieldValue {
+        field {
+          ...FieldId
+        }
+        issueFieldValue {
+          ...IssueFieldValueRow
+        }
+      }
+    }
+  }
+}
+fragment FieldId on ProjectV2FieldCommon {
+  id
+}
+fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
+  __typename
+  ... on IssueFieldSingleSelectValue {
+    optionId
+  }
+  ... on IssueFieldMultiSelectValue {
+    options {
+      id
+    }
+  }
+  ... on IssueFieldDateValue {
+    date: value
+  }
+  ... on IssueFieldNumberValue {
+    number: value
+  }
+  ... on IssueFieldTextValue {
+    text: value
+  }
+}
+fragment IssueFieldRow on IssueFields {
+  __typename
+  ... on Node {
+    id
+  }
+  ... on IssueFieldSingleSelect {
+    options {
+      id
+      name
+      color
+    }
+  }
+  ... on IssueFieldMultiSelect {
+    options {
+      id
+      name
+      color
+    }
+  }
+}`) as unknown as TypedDocumentString<MembershipsQuery, MembershipsQueryVariables>;
+export const ForeignMembershipsDocument = new TypedDocumentString(`
+    query ForeignMemberships($query: String!, $projectIds: [ID!]!) {
+  viewer {
+    projectsV2(
+      first: 20
+      query: "is:open"
+      orderBy: {field: UPDATED_AT, direction: DESC}
+    ) {
+      nodes {
+        ...MatchingItems
+      }
+    }
+  }
+  nodes(ids: $projectIds) {
+    __typename
+    ...MatchingItems
+  }
+}
+    fragment MatchingItems on ProjectV2 {
+  id
+  items(first: 5, query: $query) {
+    nodes {
+      ...ItemValues
+      content {
+        ... on Node {
+          id
+        }
+      }
+    }
+  }
+}
+fragment ItemValues on ProjectV2Item {
+  id
+  type
+  isArchived
+  updatedAt
+  fieldValues(first: 100) {
+    nodes {
+      __typename
+      ... on ProjectV2ItemFieldValueCommon {
+        field {
+          ...FieldId
+        }
+      }
+      ... on ProjectV2ItemFieldSingleSelectValue {
+        optionId
+      }
+      ... on ProjectV2ItemFieldMultiSelectValue {
+        options {
+          id
+        }
+      }
+      ... on ProjectV2ItemFieldIterationValue {
+        iterationId
+      }
+      ... on ProjectV2ItemFieldDateValue {
+        date
+      }
+      ... on ProjectV2ItemFieldNumberValue {
+        number
+      }
+      ... on ProjectV2ItemFieldTextValue {
+        text
+      }
+      ... on ProjectV2ItemIssueFieldValue {
+        field {
+          ...FieldId
+        }
+        issueFieldValue {
+          ...IssueFieldValueRow
+        }
+      }
+    }
+  }
+}
+fragment FieldId on ProjectV2FieldCommon {
+  id
+}
+fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
+  __typename
+  ... on IssueFieldSingleSelectValue {
+    optionId
+  }
+  ... on IssueFieldMultiSelectValue {
+    options {
+      id
+    }
+  }
+  ... on IssueFieldDateValue {
+    date: value
+  }
+  ... on IssueFieldNumberValue {
+    number: value
+  }
+  ... on IssueFieldTextValue {
+    text: value
+  }
+}`) as unknown as TypedDocumentString<ForeignMembershipsQuery, ForeignMembershipsQueryVariables>;
+export const RemoveItemDocument = new TypedDocumentString(`
+    mutation RemoveItem($input: DeleteProjectV2ItemInput!) {
+  deleteProjectV2Item(input: $input) {
+    deletedItemId
+  }
+}
+    `) as unknown as TypedDocumentString<RemoveItemMutation, RemoveItemMutationVariables>;
+export const ConvertDraftDocument = new TypedDocumentString(`
+    mutation ConvertDraft($input: ConvertProjectV2DraftIssueItemToIssueInput!) {
+  convertProjectV2DraftIssueItemToIssue(input: $input) {
+    item {
+      ...ItemRow
+    }
+  }
+}
+    fragment ItemValues on ProjectV2Item {
+  id
+  type
+  isArchived
+  updatedAt
+  fieldValues(first: 100) {
+    nodes {
+      __typename
+      ... on ProjectV2ItemFieldValueCommon {
+        field {
+          ...FieldId
+        }
+      }
+      ... on ProjectV2ItemFieldSingleSelectValue {
+        optionId
+      }
+      ... on ProjectV2ItemFieldMultiSelectValue {
+        options {
+          id
+        }
+      }
+      ... on ProjectV2ItemFieldIterationValue {
+        iterationId
+      }
+      ... on ProjectV2ItemFieldDateValue {
+        date
+      }
+      ... on ProjectV2ItemFieldNumberValue {
+        number
+      }
+      ... on ProjectV2ItemFieldTextValue {
+        text
+      }
+      ... on ProjectV2ItemIssueFieldValue {
+        field {
+          ...FieldId
+        }
+        issueFieldValue {
+          ...IssueFieldValueRow
+        }
+      }
+    }
+  }
+}
+fragment FieldId on ProjectV2FieldCommon {
+  id
+}
+fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
+  __typename
+  ... on IssueFieldSingleSelectValue {
+    optionId
+  }
+  ... on IssueFieldMultiSelectValue {
+    options {
+      id
+    }
+  }
+  ... on IssueFieldDateValue {
+    date: value
+  }
+  ... on IssueFieldNumberValue {
+    number: value
+  }
+  ... on IssueFieldTextValue {
+    text: value
+  }
+}
+fragment ItemRow on ProjectV2Item {
+  ...ItemValues
+  content {
+    ...IssueRow
+    ...PullRequestRow
+    ...DraftRow
+  }
+}
+fragment IssueRow on Issue {
+  __typename
+  id
+  number
+  title
+  url
+  updatedAt
+  issueState: state
+  stateReason
+  repository {
+    id
+    nameWithOwner
+  }
+  milestone {
+    id
+    title
+  }
+  assignees(first: 10) {
+    nodes {
+      ...PersonRow
+    }
+  }
+  labels(first: 100) {
+    nodes {
+      id
+      name
+      color
+    }
+  }
+  issueType {
+    name
+  }
+  parent {
+    id
+    number
+    title
+    repository {
+      nameWithOwner
+    }
+  }
+  subIssuesSummary {
+    completed
+    total
+  }
+  issueDependenciesSummary {
+    blockedBy
+  }
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+    totalCount
+    nodes {
+      id
+      number
+      state
+      isDraft
+    }
+  }
+}
+fragment PersonRow on User {
+  id
+  login
+  avatarUrl(size: 96)
+}
+fragment PullRequestRow on PullRequest {
+  __typename
+  id
+  number
+  title
+  url
+  updatedAt
+  pullState: state
+  isDraft
+  repository {
+    id
+    nameWithOwner
+  }
+  milestone {
+    id
+    title
+  }
+  assignees(first: 10) {
+    nodes {
+      ...PersonRow
+    }
+  }
+  labels(first: 100) {
+    nodes {
+      id
+      name
+      color
+    }
+  }
+  reviewDecision
+  statusCheckRollup {
+    state
+  }
+}
+fragment DraftRow on DraftIssue {
+  __typename
+  id
+  title
+  updatedAt
+  assignees(first: 10) {
+    nodes {
+      ...PersonRow
+    }
+  }
+}`) as unknown as TypedDocumentString<ConvertDraftMutation, ConvertDraftMutationVariables>;

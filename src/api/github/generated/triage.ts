@@ -1,0 +1,1269 @@
+/** Internal type. DO NOT USE DIRECTLY. */
+type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
+/** Internal type. DO NOT USE DIRECTLY. */
+export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
+import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+export type AddAssigneesToAssignableInput = {
+  agentAssignment?: AgentAssignmentInput | null | undefined;
+  assignableId: string | number;
+  assigneeIds?: Array<string | number> | null | undefined;
+  assignees?: Array<AssigneeUpdateInput> | null | undefined;
+  clientMutationId?: string | null | undefined;
+};
+
+export type AddLabelsToLabelableInput = {
+  clientMutationId?: string | null | undefined;
+  labelIds?: Array<string | number> | null | undefined;
+  labelableId: string | number;
+  labels?: Array<LabelUpdateInput> | null | undefined;
+};
+
+export type AgentAssignmentInput = {
+  baseRef?: string | null | undefined;
+  customAgent?: string | null | undefined;
+  customInstructions?: string | null | undefined;
+  targetRepositoryId?: string | number | null | undefined;
+};
+
+export type AssigneeUpdateInput = {
+  actorId: string | number;
+  confidence?: IssueEventConfidenceLevel | null | undefined;
+  rationale?: string | null | undefined;
+  suggest?: boolean | null | undefined;
+};
+
+export type CloseIssueInput = {
+  clientMutationId?: string | null | undefined;
+  confidence?: IssueEventConfidenceLevel | null | undefined;
+  duplicateIssueId?: string | number | null | undefined;
+  isSuggestion?: boolean | null | undefined;
+  issueId: string | number;
+  rationale?: string | null | undefined;
+  stateReason?: IssueClosedStateReason | null | undefined;
+};
+
+export type ClosePullRequestInput = {
+  clientMutationId?: string | null | undefined;
+  pullRequestId: string | number;
+};
+
+export type IssueClosedStateReason =
+  | 'COMPLETED'
+  | 'DUPLICATE'
+  | 'NOT_PLANNED';
+
+export type IssueEventConfidenceLevel =
+  | 'HIGH'
+  | 'LOW'
+  | 'MEDIUM';
+
+export type IssueState =
+  | 'CLOSED'
+  | 'OPEN';
+
+export type IssueStateReason =
+  | 'COMPLETED'
+  | 'DUPLICATE'
+  | 'NOT_PLANNED'
+  | 'REOPENED';
+
+export type LabelUpdateInput = {
+  confidence?: IssueEventConfidenceLevel | null | undefined;
+  labelId: string | number;
+  rationale?: string | null | undefined;
+  suggest?: boolean | null | undefined;
+};
+
+export type PullRequestReviewDecision =
+  | 'APPROVED'
+  | 'CHANGES_REQUESTED'
+  | 'REVIEW_REQUIRED';
+
+export type PullRequestState =
+  | 'CLOSED'
+  | 'MERGED'
+  | 'OPEN';
+
+export type RemoveAssigneesFromAssignableInput = {
+  assignableId: string | number;
+  assigneeIds: Array<string | number>;
+  clientMutationId?: string | null | undefined;
+};
+
+export type RemoveLabelsFromLabelableInput = {
+  clientMutationId?: string | null | undefined;
+  labelIds: Array<string | number>;
+  labelableId: string | number;
+};
+
+export type ReopenIssueInput = {
+  clientMutationId?: string | null | undefined;
+  issueId: string | number;
+};
+
+export type ReopenPullRequestInput = {
+  clientMutationId?: string | null | undefined;
+  pullRequestId: string | number;
+};
+
+export type StatusState =
+  | 'ERROR'
+  | 'EXPECTED'
+  | 'FAILURE'
+  | 'PENDING'
+  | 'SUCCESS';
+
+export type UpdateIssueIssueTypeInput = {
+  clientMutationId?: string | null | undefined;
+  issueId: string | number;
+  issueTypeId?: string | number | null | undefined;
+};
+
+export type AddAssigneesMutationVariables = Exact<{
+  input: AddAssigneesToAssignableInput;
+}>;
+
+
+export type AddAssigneesMutation = { change: { subject:
+      | (
+        { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, viewerCanSetMilestone: boolean, viewerCanSetFields: boolean | null, viewerCanType: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, isInOrganization: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+        & { __typename: 'Issue' }
+      )
+      | (
+        { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+        & { __typename: 'PullRequest' }
+      )
+     | null } | null };
+
+export type RemoveAssigneesMutationVariables = Exact<{
+  input: RemoveAssigneesFromAssignableInput;
+}>;
+
+
+export type RemoveAssigneesMutation = { change: { subject:
+      | (
+        { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, viewerCanSetMilestone: boolean, viewerCanSetFields: boolean | null, viewerCanType: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, isInOrganization: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+        & { __typename: 'Issue' }
+      )
+      | (
+        { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+        & { __typename: 'PullRequest' }
+      )
+     | null } | null };
+
+export type AddLabelsMutationVariables = Exact<{
+  input: AddLabelsToLabelableInput;
+}>;
+
+
+export type AddLabelsMutation = { change: { subject:
+      | { __typename: 'Discussion' }
+      | (
+        { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, viewerCanSetMilestone: boolean, viewerCanSetFields: boolean | null, viewerCanType: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, isInOrganization: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+        & { __typename: 'Issue' }
+      )
+      | (
+        { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+        & { __typename: 'PullRequest' }
+      )
+     | null } | null };
+
+export type RemoveLabelsMutationVariables = Exact<{
+  input: RemoveLabelsFromLabelableInput;
+}>;
+
+
+export type RemoveLabelsMutation = { change: { subject:
+      | { __typename: 'Discussion' }
+      | (
+        { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, viewerCanSetMilestone: boolean, viewerCanSetFields: boolean | null, viewerCanType: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, isInOrganization: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+        & { __typename: 'Issue' }
+      )
+      | (
+        { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+        & { __typename: 'PullRequest' }
+      )
+     | null } | null };
+
+export type SetIssueTypeMutationVariables = Exact<{
+  input: UpdateIssueIssueTypeInput;
+}>;
+
+
+export type SetIssueTypeMutation = { change: { subject: (
+      { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, viewerCanSetMilestone: boolean, viewerCanSetFields: boolean | null, viewerCanType: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, isInOrganization: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+      & { __typename: 'Issue' }
+    ) | null } | null };
+
+export type CloseIssueMutationVariables = Exact<{
+  input: CloseIssueInput;
+}>;
+
+
+export type CloseIssueMutation = { change: { subject: (
+      { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, viewerCanSetMilestone: boolean, viewerCanSetFields: boolean | null, viewerCanType: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, isInOrganization: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+      & { __typename: 'Issue' }
+    ) | null } | null };
+
+export type ReopenIssueMutationVariables = Exact<{
+  input: ReopenIssueInput;
+}>;
+
+
+export type ReopenIssueMutation = { change: { subject: (
+      { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, viewerCanSetMilestone: boolean, viewerCanSetFields: boolean | null, viewerCanType: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, isInOrganization: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+      & { __typename: 'Issue' }
+    ) | null } | null };
+
+export type ClosePullRequestMutationVariables = Exact<{
+  input: ClosePullRequestInput;
+}>;
+
+
+export type ClosePullRequestMutation = { change: { subject: (
+      { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+      & { __typename: 'PullRequest' }
+    ) | null } | null };
+
+export type ReopenPullRequestMutationVariables = Exact<{
+  input: ReopenPullRequestInput;
+}>;
+
+
+export type ReopenPullRequestMutation = { change: { subject: (
+      { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+      & { __typename: 'PullRequest' }
+    ) | null } | null };
+
+export class TypedDocumentString<TResult, TVariables>
+  extends String
+  implements DocumentTypeDecoration<TResult, TVariables>
+{
+  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
+  private value: string;
+  public __meta__?: Record<string, any> | undefined;
+
+  constructor(value: string, __meta__?: Record<string, any> | undefined) {
+    super(value);
+    this.value = value;
+    this.__meta__ = __meta__;
+  }
+
+  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
+    return this.value;
+  }
+}
+
+export const AddAssigneesDocument = new TypedDocumentString(`
+    mutation AddAssignees($input: AddAssigneesToAssignableInput!) {
+  change: addAssigneesToAssignable(input: $input) {
+    subject: assignable {
+      __typename
+      ...IssueDetail
+      ...PullRequestDetail
+    }
+  }
+}
+    fragment IssueDetail on Issue {
+  ...IssueRow
+  body
+  bodyHTML
+  createdAt
+  author {
+    ...AuthorRow
+  }
+  repository {
+    isArchived
+    isInOrganization
+  }
+  viewerCanUpdate
+  viewerCanClose
+  viewerCanReopen
+  viewerCanAssign
+  viewerCanLabel
+  viewerCanSetMilestone
+  viewerCanSetFields
+  viewerCanType
+}
+fragment IssueRow on Issue {
+  __typename
+  id
+  number
+  title
+  url
+  updatedAt
+  issueState: state
+  stateReason
+  repository {
+    id
+    nameWithOwner
+  }
+  milestone {
+    id
+    title
+  }
+  assignees(first: 10) {
+    nodes {
+      ...PersonRow
+    }
+  }
+  labels(first: 100) {
+    nodes {
+      id
+      name
+      color
+    }
+  }
+  issueType {
+    name
+  }
+  parent {
+    id
+    number
+    title
+    repository {
+      nameWithOwner
+    }
+  }
+  subIssuesSummary {
+    completed
+    total
+  }
+  issueDependenciesSummary {
+    blockedBy
+  }
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+    totalCount
+    nodes {
+      id
+      number
+      state
+      isDraft
+    }
+  }
+}
+fragment PersonRow on User {
+  id
+  login
+  avatarUrl(size: 96)
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96)
+}
+fragment PullRequestDetail on PullRequest {
+  ...PullRequestRow
+  body
+  bodyHTML
+  createdAt
+  author {
+    ...AuthorRow
+  }
+  repository {
+    isArchived
+  }
+  viewerCanUpdate
+  viewerCanClose
+  viewerCanReopen
+  viewerCanAssign
+  viewerCanLabel
+}
+fragment PullRequestRow on PullRequest {
+  __typename
+  id
+  number
+  title
+  url
+  updatedAt
+  pullState: state
+  isDraft
+  repository {
+    id
+    nameWithOwner
+  }
+  milestone {
+    id
+    title
+  }
+  assignees(first: 10) {
+    nodes {
+      ...PersonRow
+    }
+  }
+  labels(first: 100) {
+    nodes {
+      id
+      name
+      color
+    }
+  }
+  reviewDecision
+  statusCheckRollup {
+    state
+  }
+}`) as unknown as TypedDocumentString<AddAssigneesMutation, AddAssigneesMutationVariables>;
+export const RemoveAssigneesDocument = new TypedDocumentString(`
+    mutation RemoveAssignees($input: RemoveAssigneesFromAssignableInput!) {
+  change: removeAssigneesFromAssignable(input: $input) {
+    subject: assignable {
+      __typename
+      ...IssueDetail
+      ...PullRequestDetail
+    }
+  }
+}
+    fragment IssueDetail on Issue {
+  ...IssueRow
+  body
+  bodyHTML
+  createdAt
+  author {
+    ...AuthorRow
+  }
+  repository {
+    isArchived
+    isInOrganization
+  }
+  viewerCanUpdate
+  viewerCanClose
+  viewerCanReopen
+  viewerCanAssign
+  viewerCanLabel
+  viewerCanSetMilestone
+  viewerCanSetFields
+  viewerCanType
+}
+fragment IssueRow on Issue {
+  __typename
+  id
+  number
+  title
+  url
+  updatedAt
+  issueState: state
+  stateReason
+  repository {
+    id
+    nameWithOwner
+  }
+  milestone {
+    id
+    title
+  }
+  assignees(first: 10) {
+    nodes {
+      ...PersonRow
+    }
+  }
+  labels(first: 100) {
+    nodes {
+      id
+      name
+      color
+    }
+  }
+  issueType {
+    name
+  }
+  parent {
+    id
+    number
+    title
+    repository {
+      nameWithOwner
+    }
+  }
+  subIssuesSummary {
+    completed
+    total
+  }
+  issueDependenciesSummary {
+    blockedBy
+  }
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+    totalCount
+    nodes {
+      id
+      number
+      state
+      isDraft
+    }
+  }
+}
+fragment PersonRow on User {
+  id
+  login
+  avatarUrl(size: 96)
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96)
+}
+fragment PullRequestDetail on PullRequest {
+  ...PullRequestRow
+  body
+  bodyHTML
+  createdAt
+  author {
+    ...AuthorRow
+  }
+  repository {
+    isArchived
+  }
+  viewerCanUpdate
+  viewerCanClose
+  viewerCanReopen
+  viewerCanAssign
+  viewerCanLabel
+}
+fragment PullRequestRow on PullRequest {
+  __typename
+  id
+  number
+  title
+  url
+  updatedAt
+  pullState: state
+  isDraft
+  repository {
+    id
+    nameWithOwner
+  }
+  milestone {
+    id
+    title
+  }
+  assignees(first: 10) {
+    nodes {
+      ...PersonRow
+    }
+  }
+  labels(first: 100) {
+    nodes {
+      id
+      name
+      color
+    }
+  }
+  reviewDecision
+  statusCheckRollup {
+    state
+  }
+}`) as unknown as TypedDocumentString<RemoveAssigneesMutation, RemoveAssigneesMutationVariables>;
+export const AddLabelsDocument = new TypedDocumentString(`
+    mutation AddLabels($input: AddLabelsToLabelableInput!) {
+  change: addLabelsToLabelable(input: $input) {
+    subject: labelable {
+      __typename
+      ...IssueDetail
+      ...PullRequestDetail
+    }
+  }
+}
+    fragment IssueDetail on Issue {
+  ...IssueRow
+  body
+  bodyHTML
+  createdAt
+  author {
+    ...AuthorRow
+  }
+  repository {
+    isArchived
+    isInOrganization
+  }
+  viewerCanUpdate
+  viewerCanClose
+  viewerCanReopen
+  viewerCanAssign
+  viewerCanLabel
+  viewerCanSetMilestone
+  viewerCanSetFields
+  viewerCanType
+}
+fragment IssueRow on Issue {
+  __typename
+  id
+  number
+  title
+  url
+  updatedAt
+  issueState: state
+  stateReason
+  repository {
+    id
+    nameWithOwner
+  }
+  milestone {
+    id
+    title
+  }
+  assignees(first: 10) {
+    nodes {
+      ...PersonRow
+    }
+  }
+  labels(first: 100) {
+    nodes {
+      id
+      name
+      color
+    }
+  }
+  issueType {
+    name
+  }
+  parent {
+    id
+    number
+    title
+    repository {
+      nameWithOwner
+    }
+  }
+  subIssuesSummary {
+    completed
+    total
+  }
+  issueDependenciesSummary {
+    blockedBy
+  }
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+    totalCount
+    nodes {
+      id
+      number
+      state
+      isDraft
+    }
+  }
+}
+fragment PersonRow on User {
+  id
+  login
+  avatarUrl(size: 96)
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96)
+}
+fragment PullRequestDetail on PullRequest {
+  ...PullRequestRow
+  body
+  bodyHTML
+  createdAt
+  author {
+    ...AuthorRow
+  }
+  repository {
+    isArchived
+  }
+  viewerCanUpdate
+  viewerCanClose
+  viewerCanReopen
+  viewerCanAssign
+  viewerCanLabel
+}
+fragment PullRequestRow on PullRequest {
+  __typename
+  id
+  number
+  title
+  url
+  updatedAt
+  pullState: state
+  isDraft
+  repository {
+    id
+    nameWithOwner
+  }
+  milestone {
+    id
+    title
+  }
+  assignees(first: 10) {
+    nodes {
+      ...PersonRow
+    }
+  }
+  labels(first: 100) {
+    nodes {
+      id
+      name
+      color
+    }
+  }
+  reviewDecision
+  statusCheckRollup {
+    state
+  }
+}`) as unknown as TypedDocumentString<AddLabelsMutation, AddLabelsMutationVariables>;
+export const RemoveLabelsDocument = new TypedDocumentString(`
+    mutation RemoveLabels($input: RemoveLabelsFromLabelableInput!) {
+  change: removeLabelsFromLabelable(input: $input) {
+    subject: labelable {
+      __typename
+      ...IssueDetail
+      ...PullRequestDetail
+    }
+  }
+}
+    fragment IssueDetail on Issue {
+  ...IssueRow
+  body
+  bodyHTML
+  createdAt
+  author {
+    ...AuthorRow
+  }
+  repository {
+    isArchived
+    isInOrganization
+  }
+  viewerCanUpdate
+  viewerCanClose
+  viewerCanReopen
+  viewerCanAssign
+  viewerCanLabel
+  viewerCanSetMilestone
+  viewerCanSetFields
+  viewerCanType
+}
+fragment IssueRow on Issue {
+  __typename
+  id
+  number
+  title
+  url
+  updatedAt
+  issueState: state
+  stateReason
+  repository {
+    id
+    nameWithOwner
+  }
+  milestone {
+    id
+    title
+  }
+  assignees(first: 10) {
+    nodes {
+      ...PersonRow
+    }
+  }
+  labels(first: 100) {
+    nodes {
+      id
+      name
+      color
+    }
+  }
+  issueType {
+    name
+  }
+  parent {
+    id
+    number
+    title
+    repository {
+      nameWithOwner
+    }
+  }
+  subIssuesSummary {
+    completed
+    total
+  }
+  issueDependenciesSummary {
+    blockedBy
+  }
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+    totalCount
+    nodes {
+      id
+      number
+      state
+      isDraft
+    }
+  }
+}
+fragment PersonRow on User {
+  id
+  login
+  avatarUrl(size: 96)
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96)
+}
+fragment PullRequestDetail on PullRequest {
+  ...PullRequestRow
+  body
+  bodyHTML
+  createdAt
+  author {
+    ...AuthorRow
+  }
+  repository {
+    isArchived
+  }
+  viewerCanUpdate
+  viewerCanClose
+  viewerCanReopen
+  viewerCanAssign
+  viewerCanLabel
+}
+fragment PullRequestRow on PullRequest {
+  __typename
+  id
+  number
+  title
+  url
+  updatedAt
+  pullState: state
+  isDraft
+  repository {
+    id
+    nameWithOwner
+  }
+  milestone {
+    id
+    title
+  }
+  assignees(first: 10) {
+    nodes {
+      ...PersonRow
+    }
+  }
+  labels(first: 100) {
+    nodes {
+      id
+      name
+      color
+    }
+  }
+  reviewDecision
+  statusCheckRollup {
+    state
+  }
+}`) as unknown as TypedDocumentString<RemoveLabelsMutation, RemoveLabelsMutationVariables>;
+export const SetIssueTypeDocument = new TypedDocumentString(`
+    mutation SetIssueType($input: UpdateIssueIssueTypeInput!) {
+  change: updateIssueIssueType(input: $input) {
+    subject: issue {
+      ...IssueDetail
+    }
+  }
+}
+    fragment IssueDetail on Issue {
+  ...IssueRow
+  body
+  bodyHTML
+  createdAt
+  author {
+    ...AuthorRow
+  }
+  repository {
+    isArchived
+    isInOrganization
+  }
+  viewerCanUpdate
+  viewerCanClose
+  viewerCanReopen
+  viewerCanAssign
+  viewerCanLabel
+  viewerCanSetMilestone
+  viewerCanSetFields
+  viewerCanType
+}
+fragment IssueRow on Issue {
+  __typename
+  id
+  number
+  title
+  url
+  updatedAt
+  issueState: state
+  stateReason
+  repository {
+    id
+    nameWithOwner
+  }
+  milestone {
+    id
+    title
+  }
+  assignees(first: 10) {
+    nodes {
+      ...PersonRow
+    }
+  }
+  labels(first: 100) {
+    nodes {
+      id
+      name
+      color
+    }
+  }
+  issueType {
+    name
+  }
+  parent {
+    id
+    number
+    title
+    repository {
+      nameWithOwner
+    }
+  }
+  subIssuesSummary {
+    completed
+    total
+  }
+  issueDependenciesSummary {
+    blockedBy
+  }
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+    totalCount
+    nodes {
+      id
+      number
+      state
+      isDraft
+    }
+  }
+}
+fragment PersonRow on User {
+  id
+  login
+  avatarUrl(size: 96)
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96)
+}`) as unknown as TypedDocumentString<SetIssueTypeMutation, SetIssueTypeMutationVariables>;
+export const CloseIssueDocument = new TypedDocumentString(`
+    mutation CloseIssue($input: CloseIssueInput!) {
+  change: closeIssue(input: $input) {
+    subject: issue {
+      ...IssueDetail
+    }
+  }
+}
+    fragment IssueDetail on Issue {
+  ...IssueRow
+  body
+  bodyHTML
+  createdAt
+  author {
+    ...AuthorRow
+  }
+  repository {
+    isArchived
+    isInOrganization
+  }
+  viewerCanUpdate
+  viewerCanClose
+  viewerCanReopen
+  viewerCanAssign
+  viewerCanLabel
+  viewerCanSetMilestone
+  viewerCanSetFields
+  viewerCanType
+}
+fragment IssueRow on Issue {
+  __typename
+  id
+  number
+  title
+  url
+  updatedAt
+  issueState: state
+  stateReason
+  repository {
+    id
+    nameWithOwner
+  }
+  milestone {
+    id
+    title
+  }
+  assignees(first: 10) {
+    nodes {
+      ...PersonRow
+    }
+  }
+  labels(first: 100) {
+    nodes {
+      id
+      name
+      color
+    }
+  }
+  issueType {
+    name
+  }
+  parent {
+    id
+    number
+    title
+    repository {
+      nameWithOwner
+    }
+  }
+  subIssuesSummary {
+    completed
+    total
+  }
+  issueDependenciesSummary {
+    blockedBy
+  }
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+    totalCount
+    nodes {
+      id
+      number
+      state
+      isDraft
+    }
+  }
+}
+fragment PersonRow on User {
+  id
+  login
+  avatarUrl(size: 96)
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96)
+}`) as unknown as TypedDocumentString<CloseIssueMutation, CloseIssueMutationVariables>;
+export const ReopenIssueDocument = new TypedDocumentString(`
+    mutation ReopenIssue($input: ReopenIssueInput!) {
+  change: reopenIssue(input: $input) {
+    subject: issue {
+      ...IssueDetail
+    }
+  }
+}
+    fragment IssueDetail on Issue {
+  ...IssueRow
+  body
+  bodyHTML
+  createdAt
+  author {
+    ...AuthorRow
+  }
+  repository {
+    isArchived
+    isInOrganization
+  }
+  viewerCanUpdate
+  viewerCanClose
+  viewerCanReopen
+  viewerCanAssign
+  viewerCanLabel
+  viewerCanSetMilestone
+  viewerCanSetFields
+  viewerCanType
+}
+fragment IssueRow on Issue {
+  __typename
+  id
+  number
+  title
+  url
+  updatedAt
+  issueState: state
+  stateReason
+  repository {
+    id
+    nameWithOwner
+  }
+  milestone {
+    id
+    title
+  }
+  assignees(first: 10) {
+    nodes {
+      ...PersonRow
+    }
+  }
+  labels(first: 100) {
+    nodes {
+      id
+      name
+      color
+    }
+  }
+  issueType {
+    name
+  }
+  parent {
+    id
+    number
+    title
+    repository {
+      nameWithOwner
+    }
+  }
+  subIssuesSummary {
+    completed
+    total
+  }
+  issueDependenciesSummary {
+    blockedBy
+  }
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+    totalCount
+    nodes {
+      id
+      number
+      state
+      isDraft
+    }
+  }
+}
+fragment PersonRow on User {
+  id
+  login
+  avatarUrl(size: 96)
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96)
+}`) as unknown as TypedDocumentString<ReopenIssueMutation, ReopenIssueMutationVariables>;
+export const ClosePullRequestDocument = new TypedDocumentString(`
+    mutation ClosePullRequest($input: ClosePullRequestInput!) {
+  change: closePullRequest(input: $input) {
+    subject: pullRequest {
+      ...PullRequestDetail
+    }
+  }
+}
+    fragment PersonRow on User {
+  id
+  login
+  avatarUrl(size: 96)
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96)
+}
+fragment PullRequestDetail on PullRequest {
+  ...PullRequestRow
+  body
+  bodyHTML
+  createdAt
+  author {
+    ...AuthorRow
+  }
+  repository {
+    isArchived
+  }
+  viewerCanUpdate
+  viewerCanClose
+  viewerCanReopen
+  viewerCanAssign
+  viewerCanLabel
+}
+fragment PullRequestRow on PullRequest {
+  __typename
+  id
+  number
+  title
+  url
+  updatedAt
+  pullState: state
+  isDraft
+  repository {
+    id
+    nameWithOwner
+  }
+  milestone {
+    id
+    title
+  }
+  assignees(first: 10) {
+    nodes {
+      ...PersonRow
+    }
+  }
+  labels(first: 100) {
+    nodes {
+      id
+      name
+      color
+    }
+  }
+  reviewDecision
+  statusCheckRollup {
+    state
+  }
+}`) as unknown as TypedDocumentString<ClosePullRequestMutation, ClosePullRequestMutationVariables>;
+export const ReopenPullRequestDocument = new TypedDocumentString(`
+    mutation ReopenPullRequest($input: ReopenPullRequestInput!) {
+  change: reopenPullRequest(input: $input) {
+    subject: pullRequest {
+      ...PullRequestDetail
+    }
+  }
+}
+    fragment PersonRow on User {
+  id
+  login
+  avatarUrl(size: 96)
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96)
+}
+fragment PullRequestDetail on PullRequest {
+  ...PullRequestRow
+  body
+  bodyHTML
+  createdAt
+  author {
+    ...AuthorRow
+  }
+  repository {
+    isArchived
+  }
+  viewerCanUpdate
+  viewerCanClose
+  viewerCanReopen
+  viewerCanAssign
+  viewerCanLabel
+}
+fragment PullRequestRow on PullRequest {
+  __typename
+  id
+  number
+  title
+  url
+  updatedAt
+  pullState: state
+  isDraft
+  repository {
+    id
+    nameWithOwner
+  }
+  milestone {
+    id
+    title
+  }
+  assignees(first: 10) {
+    nodes {
+      ...PersonRow
+    }
+  }
+  labels(first: 100) {
+    nodes {
+      id
+      name
+      color
+    }
+  }
+  reviewDecision
+  statusCheckRollup {
+    state
+  }
+}`) as unknown as TypedDocumentString<ReopenPullRequestMutation, ReopenPullRequestMutationVariables>;

@@ -1,0 +1,97 @@
+fragment MembershipPage on ProjectV2ItemConnection {
+  pageInfo {
+    hasNextPage
+    endCursor
+  }
+  nodes {
+    ...ItemValues
+    project {
+      id
+    }
+  }
+}
+
+fragment IssueValues on Issue {
+  # An organization has at most 25 issue fields.
+  issueFieldValues(first: 100) {
+    nodes {
+      ...IssueFieldValueRow
+      ... on IssueFieldValueCommon {
+        definition: field {
+          ...IssueFieldRow
+          ... on IssueFieldCommon {
+            name
+          }
+        }
+      }
+    }
+  }
+}
+
+query Memberships($id: ID!, $first: Int!, $after: String) {
+  node(id: $id) {
+    __typename
+    ... on Issue {
+      ...IssueValues
+      projectItems(first: $first, after: $after) {
+        ...MembershipPage
+      }
+    }
+    ... on PullRequest {
+      pullItems: projectItems(first: $first, after: $after) {
+        ...MembershipPage
+      }
+    }
+    ... on DraftIssue {
+      projectV2Items(first: $first, after: $after) {
+        ...MembershipPage
+      }
+    }
+  }
+}
+
+fragment MatchingItems on ProjectV2 {
+  id
+  items(first: 5, query: $query) {
+    nodes {
+      ...ItemValues
+      content {
+        ... on Node {
+          id
+        }
+      }
+    }
+  }
+}
+
+query ForeignMemberships($query: String!, $projectIds: [ID!]!) {
+  viewer {
+    projectsV2(
+      first: 20
+      query: "is:open"
+      orderBy: {field: UPDATED_AT, direction: DESC}
+    ) {
+      nodes {
+        ...MatchingItems
+      }
+    }
+  }
+  nodes(ids: $projectIds) {
+    __typename
+    ...MatchingItems
+  }
+}
+
+mutation RemoveItem($input: DeleteProjectV2ItemInput!) {
+  deleteProjectV2Item(input: $input) {
+    deletedItemId
+  }
+}
+
+mutation ConvertDraft($input: ConvertProjectV2DraftIssueItemToIssueInput!) {
+  convertProjectV2DraftIssueItemToIssue(input: $input) {
+    item {
+      ...ItemRow
+    }
+  }
+}

@@ -1,0 +1,52 @@
+import {useState} from 'react';
+import {readChoices, type ChoiceRequest} from '../../api/github/choices';
+import type {ChoicePage, Property} from '../../domain/detail';
+import {defineResource, useResources, useResource} from '../resource';
+import {useSettled} from '../useSettled';
+
+const choicePage = defineResource<ChoiceRequest, ChoicePage>({
+  name: 'choicePage',
+  isCached: false,
+  fetch: (request, {github}) => readChoices(github, request),
+});
+
+/**
+ * A repository's people, labels, milestones or types, a page at a time. GitHub
+ * is asked to search only where one page doesn't hold them all, and what it
+ * finds joins that first page: narrowing the list is the caller's job.
+ */
+export function useChoices<Name extends Property>(
+  property: Name,
+  repositoryId: string | undefined,
+  searchText: string,
+) {
+  const source = repositoryId ? {property, repositoryId} : undefined;
+  const first = useResource(choicePage, source);
+  const typed = first.data?.next ? searchText : '';
+  const query = useSettled(typed);
+  const [cursors, setCursors] = useState<{query: string; after: string}[]>([]);
+
+  const ranges = [
+    ...(query ? [{query}] : []),
+    ...cursors.filter(cursor => cursor.query === query),
+  ];
+  const later = useResources(
+    choicePage,
+    source
+      ? ranges.map(range => ({...source, ...range, query: query || undefined}))
+      : [],
+  );
+  const pages = [first, ...later.states];
+  const after = pages[pages.length - 1]?.data?.next;
+
+  return {
+    choices: pages.flatMap(
+      ({data}) => data?.choices ?? [],
+    ) as ChoicePage<Name>['choices'],
+    loading:
+      typed !== query || pages.some(page => page.isLoading && !page.data),
+    failure: pages.find(page => page.failure)?.failure,
+    onRetry: first.failure ? first.refresh : later.refresh,
+    onEndReached: () => after && setCursors([...cursors, {query, after}]),
+  };
+}

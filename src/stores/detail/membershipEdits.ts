@@ -1,0 +1,119 @@
+import {writeTogether} from '../../api/github/batch';
+import {issueFieldWrite} from '../../api/github/itemChanges';
+import {readItemsById} from '../../api/github/items';
+import {
+  readMemberships,
+  sendConversion,
+  sendRemoval,
+} from '../../api/github/memberships';
+import type {IssueValue} from '../../domain/detail';
+import type {Outcome} from '../../domain/failure';
+import {isSameValue, type FieldChange} from '../../domain/itemChange';
+import type {ProjectItem, ProjectSummary} from '../../domain/project';
+import {addToProject} from '../compose/addToProject';
+import {runEdit} from '../editStore';
+import {acceptAddedItems, acceptRemovedItem, changeItem} from '../itemEdits';
+import {loaderOf} from '../resource';
+import type {Account} from '../scope';
+import {useToasts} from '../toastStore';
+import {memberships} from './memberships';
+import {correctAssigned} from './myWorkCorrections';
+
+const readAgain = ({github}: Account, {id, projectId}: ProjectItem) =>
+  readItemsById(github, projectId, [id]);
+
+const acceptIssueValue = (
+  account: Account,
+  issueId: string,
+  {field, value}: IssueValue,
+) =>
+  loaderOf(account, memberships, issueId).update(known => ({
+    ...known,
+    issueValues: known.issueValues.map(held =>
+      held.field.id === field.issueFieldId ? {...held, value} : held,
+    ),
+  }));
+
+export async function setItemField(
+  account: Account,
+  change: FieldChange,
+): Promise<Outcome> {
+  const outcome = await changeItem(account, change);
+  if (outcome.ok && change.field.issueFieldId && change.item.contentId) {
+    await acceptIssueValue(account, change.item.contentId, change);
+  }
+  return outcome;
+}
+
+/** Sets an organization's field that none of the issue's projects shows. */
+export const setIssueField = (
+  account: Account,
+  issueId: string,
+  wanted: IssueValue,
+) =>
+  runEdit(account, {
+    targets: [{id: issueId, aspect: wanted.field.id}],
+    async send() {
+      const write = issueFieldWrite(issueId, wanted.field.id, wanted.value);
+      const [refusal] = await writeTogether(account.github, [write]);
+      if (refusal) {
+        throw refusal;
+      }
+      return wanted;
+    },
+    async readBack() {
+      const {issueValues} = await readMemberships(account.github, issueId);
+      const found = issueValues.find(({field}) => field.id === wanted.field.id);
+      return isSameValue(found?.value, wanted.value) ? wanted : undefined;
+    },
+    apply: confirmed => acceptIssueValue(account, issueId, confirmed),
+  });
+
+/** An issue or pull request lives on outside the project. A draft is deleted. */
+export const removeFromProject = (account: Account, item: ProjectItem) =>
+  runEdit(account, {
+    targets: [{id: item.id, aspect: 'archived'}],
+    send: () => sendRemoval(account.github, item).then(() => item),
+    readBack: async () =>
+      (await readAgain(account, item)).goneIds.length > 0 ? item : undefined,
+    apply: removed => acceptRemovedItem(account, removed),
+  });
+
+/** The item keeps its place and values, and gets the new issue as its content. */
+export const convertDraft = (
+  account: Account,
+  item: ProjectItem,
+  repositoryId: string,
+) =>
+  runEdit(account, {
+    targets: [{id: item.contentId ?? item.id, aspect: 'state'}],
+    send: () => sendConversion(account.github, item, repositoryId),
+    async readBack() {
+      const found = await readAgain(account, item);
+      return found.items[0]?.type === 'issue' ? found : undefined;
+    },
+    async apply(converted) {
+      await acceptAddedItems(account, converted);
+      await Promise.all(
+        converted.contents.map(issue => correctAssigned(account, issue)),
+      );
+    },
+  });
+
+export async function joinProject(
+  account: Account,
+  contentId: string,
+  project: ProjectSummary,
+) {
+  const toasts = useToasts.of(account.app).getState();
+  const outcome = await addToProject(account, project.id, contentId);
+  if (outcome.ok) {
+    const verdict = outcome.value.wasPresent ? 'Already in' : 'Added to';
+    toasts.show({message: `${verdict} ${project.title}`});
+    // The new card needs the project's fields.
+    await loaderOf(account, memberships, contentId).load('changed');
+  } else {
+    toasts.showFailure(outcome.failure);
+  }
+  return outcome;
+}

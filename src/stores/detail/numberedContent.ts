@@ -1,0 +1,42 @@
+import {useMemo} from 'react';
+import {required} from '../../api/github/client';
+import {readNumberInRepository} from '../../api/github/repositories';
+import type {Reference} from '../../domain/reference';
+import {useRecords} from '../recordStore';
+import {defineResource, useResource, type LiveResource} from '../resource';
+import {useAccount} from '../scope';
+
+type Numbered = Required<Reference>;
+
+const numberedContent = defineResource<Numbered, string>({
+  name: 'numberedContent',
+  staleAfterMs: Infinity,
+  holds: contentId => ({contentIds: [contentId]}),
+  async fetch({repository, number}, {github, put}) {
+    const contents = await readNumberInRepository(github, repository, number);
+    put({contents});
+    return required(contents[0]).id;
+  },
+});
+
+/** The id behind "owner/name#12". GitHub is asked only if no row in memory has it. */
+export function useNumberedContent(reference?: Numbered): LiveResource<string> {
+  const {contents} = useRecords.of(useAccount()).getState();
+  const repository = reference?.repository.toLowerCase();
+  const number = reference?.number;
+  const knownId = useMemo(
+    () =>
+      repository &&
+      [...contents.values()].find(
+        content =>
+          content.number === number &&
+          content.repository?.nameWithOwner.toLowerCase() === repository,
+      )?.id,
+    [contents, repository, number],
+  );
+  const lookup = useResource(
+    numberedContent,
+    repository && number && !knownId ? {repository, number} : undefined,
+  );
+  return knownId ? {...lookup, data: knownId} : lookup;
+}

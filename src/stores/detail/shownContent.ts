@@ -1,0 +1,28 @@
+import {useEffect, useState} from 'react';
+import type {Content} from '../../domain/content';
+import {useContent, useItem} from '../recordStore';
+import {restoreHoldings} from '../resource';
+import {useAccount} from '../scope';
+import {useDraftHome} from './memberships';
+
+/**
+ * What to show for an id, from memory or else the cache. A draft that becomes
+ * an issue, here or elsewhere, gets a new id, which its item leads to.
+ */
+export function useShownContent(openedId: string | undefined): {
+  contentId?: string;
+  content?: Content;
+} {
+  const account = useAccount();
+  const [draftItemId, setDraftItemId] = useState<string>();
+  const holderId = useDraftHome(useContent(openedId))?.id;
+  if (holderId && !draftItemId) {
+    setDraftItemId(holderId);
+  }
+  useEffect(() => {
+    restoreHoldings(account, {contentIds: openedId ? [openedId] : []});
+  }, [account, openedId]);
+
+  const contentId = useItem(draftItemId)?.contentId ?? openedId;
+  return {contentId, content: useContent(contentId)};
+}
