@@ -3,6 +3,7 @@ import type {PropsWithChildren} from 'react';
 import {AutomationScreen} from '../screens/AutomationScreen';
 import {ScreenBoundary} from '../components/layout';
 import {FilesScreen} from '../screens/FilesScreen';
+import {ItemScreen} from '../screens/ItemScreen';
 import {LicencesScreen} from '../screens/LicencesScreen';
 import {SavedViewsScreen} from '../screens/SavedViewsScreen';
 import {PaywallScreen} from '../screens/PaywallScreen';
@@ -24,6 +25,7 @@ export function RootStack() {
       screenOptions={{headerShown: false}}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="SavedViews" component={SavedViewsScreen} />
+      <Stack.Screen name="Item" component={ItemScreen} />
       <Stack.Screen name="Files" component={FilesScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Licences" component={LicencesScreen} />

@@ -26,7 +26,7 @@ export function SafeFrame({children}: PropsWithChildren) {
   );
 }
 
-function BottomBar({children}: PropsWithChildren) {
+export function BottomBar({children}: PropsWithChildren) {
   return (
     <View
       onLayout={useObstacle('bar')}

@@ -1,0 +1,120 @@
+import {useState} from 'react';
+import {isClosed, referenceOf, type Content} from '../../domain/content';
+import type {CloseReason} from '../../domain/detail';
+import {
+  closeContent,
+  convertDraft,
+  reopenContent,
+  useContentBarrier,
+  useDraftHome,
+} from '../../stores/detail';
+import {useIsPending} from '../../stores/editStore';
+import {useAccount, useServices, type Account} from '../../stores/scope';
+import {useToasts} from '../../stores/toastStore';
+import {
+  ActionSheet,
+  IconButton,
+  type IconName,
+  type SheetAction,
+} from '../common';
+import {RepositoryPicker} from '../editor';
+import {usePageUrl} from './usePageUrl';
+
+const ISSUE_CLOSINGS: {reason: CloseReason; label: string; icon: IconName}[] = [
+  {reason: 'completed', label: 'Close as completed', icon: 'circle-check'},
+  {reason: 'not_planned', label: 'Close as not planned', icon: 'circle-slash'},
+  {reason: 'duplicate', label: 'Close as duplicate', icon: 'copy'},
+];
+
+function stateActions(account: Account, content: Content): SheetAction[] {
+  if (content.state === 'merged') {
+    return [];
+  }
+  if (isClosed(content)) {
+    return [
+      {
+        label: 'Reopen',
+        icon: 'refresh-cw',
+        onPress: () => reopenContent(account, content),
+      },
+    ];
+  }
+  return content.kind === 'issue'
+    ? ISSUE_CLOSINGS.map(({reason, ...look}) => ({
+        ...look,
+        onPress: () => closeContent(account, content, reason),
+      }))
+    : [
+        {
+          label: 'Close pull request',
+          icon: 'git-pull-request-closed',
+          onPress: () => closeContent(account, content),
+        },
+      ];
+}
+
+export function ItemMenu({content}: {content: Content}) {
+  const account = useAccount();
+  const {clipboard} = useServices();
+  const toast = useToasts(state => state.show);
+  const [step, setStep] = useState<'menu' | 'convert'>();
+  const close = () => setStep(undefined);
+  const isDraft = content.kind === 'draft';
+  const barrier = useContentBarrier(content, isDraft ? 'text' : 'state');
+  const draftItem = useDraftHome(content);
+  const url = usePageUrl(content);
+
+  const changes: SheetAction[] = isDraft
+    ? [
+        {
+          label: 'Convert to issue',
+          icon: 'circle-dot',
+          onPress: () => setStep('convert'),
+        },
+      ]
+    : stateActions(account, content);
+  const copyLink: SheetAction = {
+    label: 'Copy link',
+    icon: 'link',
+    disabled: !url,
+    onPress() {
+      clipboard.copy(url ?? '');
+      toast({message: 'Link copied'});
+    },
+  };
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis"
+        label="More actions"
+        variant="plain"
+        busy={useIsPending(content.id, 'state')}
+        onPress={() => setStep('menu')}
+      />
+      {step === 'menu' && (
+        <ActionSheet
+          title={referenceOf(content)}
+          subtitle={content.title}
+          actions={[
+            ...changes.map(action => ({
+              ...action,
+              disabled: Boolean(barrier),
+              detail: barrier,
+            })),
+            copyLink,
+          ]}
+          onClose={close}
+        />
+      )}
+      {step === 'convert' && draftItem && (
+        <RepositoryPicker
+          title="Convert to an issue in…"
+          projectId={draftItem.projectId}
+          onPick={repository => convertDraft(account, draftItem, repository.id)}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type {Content} from '../../domain/content';
+import {toFailure} from '../../domain/failure';
+import {openScreen} from '../../navigation/routes';
+import {useContentBarrier} from '../../stores/detail';
+import {useServices} from '../../stores/scope';
+import {useToasts} from '../../stores/toastStore';
+import {Button, IconButton} from '../common';
+import {usePageUrl} from './usePageUrl';
+
+export function TopBarActions({content}: {content: Content}) {
+  const {sharing} = useServices();
+  const showFailure = useToasts(state => state.showFailure);
+  const barrier = useContentBarrier(content, 'text');
+  const url = usePageUrl(content);
+  return (
+    <>
+      {url ? (
+        <IconButton
+          icon="share"
+          label="Share"
+          onPress={() =>
+            sharing
+              .share({title: content.title, url})
+              .catch(error => showFailure(toFailure(error)))
+          }
+        />
+      ) : null}
+      <Button
+        label="Edit"
+        variant="secondary"
+        compact
+        disabled={Boolean(barrier)}
+        hint={barrier}
+        onPress={() =>
+          openScreen('Editor', {mode: 'edit', contentId: content.id})
+        }
+        className="px-[3px]"
+      />
+    </>
+  );
+}

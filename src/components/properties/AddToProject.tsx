@@ -1,0 +1,42 @@
+import {useState} from 'react';
+import type {Entry} from '../../domain/project';
+import {joinProject} from '../../stores/detail';
+import {useEditBarrier} from '../../stores/editBarrier';
+import {useIsPending} from '../../stores/editStore';
+import {useAccount} from '../../stores/scope';
+import {Button} from '../common';
+import {ProjectPicker} from '../editor';
+
+interface AddToProjectProps {
+  contentId: string;
+  entries: readonly Entry[];
+}
+
+export function AddToProject({contentId, entries}: AddToProjectProps) {
+  const account = useAccount();
+  const barrier = useEditBarrier();
+  const [isPicking, setIsPicking] = useState(false);
+  return (
+    <>
+      <Button
+        label="Add to project"
+        icon="plus"
+        variant="plain"
+        compact
+        busy={useIsPending(contentId, 'projects')}
+        disabled={Boolean(barrier)}
+        hint={barrier}
+        onPress={() => setIsPicking(true)}
+        className="-mb-2 -ml-2.5 mt-1 self-start"
+      />
+      {isPicking && (
+        <ProjectPicker
+          title="Add to project"
+          exceptIds={entries.map(({project}) => project.id)}
+          onPick={project => joinProject(account, contentId, project)}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}

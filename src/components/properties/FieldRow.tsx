@@ -1,0 +1,67 @@
+import type {Outcome} from '../../domain/failure';
+import {chosenOptions, valueText} from '../../domain/fieldValues';
+import {isSameValue} from '../../domain/itemChange';
+import type {FieldValue, ProjectField} from '../../domain/project';
+import {OptionBadge, OptionDot, Text} from '../common';
+import {FieldValuePicker} from '../fields';
+import {PropertyRow} from './PropertyRow';
+
+interface FieldRowProps {
+  /** The item or issue that has the value. */
+  ownerId: string;
+  field: ProjectField;
+  value?: FieldValue;
+  isStatus?: boolean;
+  subtitle?: string;
+  barrier?: string;
+  detail?: string;
+  warningFor?(value: FieldValue): string | undefined;
+  onSave(value: FieldValue | undefined): Promise<Outcome<unknown>>;
+}
+
+export function FieldRow({
+  ownerId,
+  field,
+  value,
+  isStatus,
+  barrier,
+  detail,
+  onSave,
+  ...sheet
+}: FieldRowProps) {
+  const options = chosenOptions(field, value);
+  const text = valueText(field, value);
+  const drawing = isStatus ? (
+    <>
+      <OptionDot color={options[0]?.color} />
+      <Text className="shrink text-right">{text}</Text>
+    </>
+  ) : (
+    options.map(option => <OptionBadge key={option.id} option={option} />)
+  );
+  return (
+    <PropertyRow
+      label={field.name}
+      text={text}
+      target={{id: ownerId, aspect: field.id}}
+      barrier={barrier}
+      detail={detail}
+      renderPicker={({onClose, busy}) => (
+        <FieldValuePicker
+          {...sheet}
+          field={field}
+          value={value}
+          keepsTypedText
+          busy={busy}
+          onPick={async picked => {
+            if (isSameValue(picked, value) || (await onSave(picked)).ok) {
+              onClose();
+            }
+          }}
+          onClose={onClose}
+        />
+      )}>
+      {options.length > 0 && drawing}
+    </PropertyRow>
+  );
+}

@@ -1,0 +1,90 @@
+import {View} from 'react-native';
+import {startFieldOf, targetFieldOf} from '../../domain/calendar';
+import type {Content} from '../../domain/content';
+import type {IssueValue} from '../../domain/detail';
+import {OFFLINE_HINT} from '../../domain/failureText';
+import {dateOrderWarning} from '../../domain/fieldValues';
+import {
+  statusFieldOf,
+  type Entry,
+  type FieldValue,
+  type ProjectField,
+} from '../../domain/project';
+import {
+  issueFieldBarrier,
+  setItemField,
+  useContentBarrier,
+} from '../../stores/detail';
+import {useEditBarrier} from '../../stores/editBarrier';
+import {useAccount} from '../../stores/scope';
+import {Card, Notice, SectionLabel} from '../common';
+import {BarrierNote} from './BarrierNote';
+import {FieldRow} from './FieldRow';
+import {MembershipMenu} from './MembershipMenu';
+
+interface MembershipCardProps {
+  content: Content;
+  entry: Entry;
+  issueValues: readonly IssueValue[];
+}
+
+/** One project's fields for the content, with Status first. */
+export function MembershipCard({
+  content,
+  entry,
+  issueValues,
+}: MembershipCardProps) {
+  const {item, project} = entry;
+  const account = useAccount();
+  const projectBarrier = useEditBarrier(project);
+  const rightsBarrier = useContentBarrier(content, 'issueFields');
+  const issueBarrier = issueFieldBarrier(content, project) ?? rightsBarrier;
+  const status = statusFieldOf(project);
+  const fields = [...new Set([status ?? [], project.fields].flat())];
+
+  const valueOf = ({id, issueFieldId}: ProjectField) =>
+    item.fieldValues[id] ??
+    issueValues.find(({field}) => field.id === issueFieldId)?.value;
+  const warning = dateOrderWarning(project, valueOf);
+  const warningFor = (edited: ProjectField, value: FieldValue) =>
+    [startFieldOf(project), targetFieldOf(project)].includes(edited)
+      ? dateOrderWarning(project, field =>
+          field === edited ? value : valueOf(field),
+        )
+      : undefined;
+
+  return (
+    <View role="group" aria-label={project.title}>
+      <View className="flex-row items-end justify-between">
+        <SectionLabel className="shrink">{project.title}</SectionLabel>
+        <MembershipMenu entry={entry} barrier={projectBarrier} />
+      </View>
+      {fields.length > 0 && (
+        <Card>
+          {fields.map(field => (
+            <FieldRow
+              key={field.id}
+              ownerId={item.id}
+              field={field}
+              value={valueOf(field)}
+              isStatus={field === status}
+              subtitle={project.title}
+              barrier={field.issueFieldId ? issueBarrier : projectBarrier}
+              detail={
+                field.issueFieldId && issueBarrier !== OFFLINE_HINT
+                  ? issueBarrier
+                  : undefined
+              }
+              warningFor={value => warningFor(field, value)}
+              onSave={value => setItemField(account, {item, field, value})}
+            />
+          ))}
+        </Card>
+      )}
+      {warning ? (
+        <Notice tone="caution" title={warning} className="mt-2" />
+      ) : null}
+      <BarrierNote barrier={projectBarrier} />
+    </View>
+  );
+}

@@ -1,0 +1,74 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+import type {Content} from '../../domain/content';
+import {memberships, useMemberEntries} from '../../stores/detail';
+import {useDevice} from '../../stores/deviceStore';
+import {useResource} from '../../stores/resource';
+import {useAccount} from '../../stores/scope';
+import {useSignIn} from '../../stores/signInStore';
+import {Notice, SectionLabel} from '../common';
+import {AddToProject} from './AddToProject';
+import {DetailsCard} from './DetailsCard';
+import {IssueFieldsCard} from './IssueFieldsCard';
+import {MembershipCard} from './MembershipCard';
+
+function AccessRequest() {
+  const restart = useSignIn(state => state.restart);
+  const isOnline = useDevice(state => state.isOnline);
+  return (
+    <>
+      <SectionLabel>Projects</SectionLabel>
+      <Notice
+        title="This sign-in doesn’t cover your projects"
+        detail="Status, dates and other project fields show once it does."
+        action={
+          isOnline
+            ? {label: 'Grant project access', onPress: restart}
+            : undefined
+        }
+      />
+    </>
+  );
+}
+
+function ProjectCards({content}: {content: Content}) {
+  const {data} = useResource(memberships, content.id);
+  const entries = useMemberEntries(content.id);
+  const issueValues = data?.issueValues ?? [];
+  const onCards = entries.flatMap(({project}) =>
+    project.fields.map(field => field.issueFieldId),
+  );
+  const onNoCard = issueValues.filter(({field}) => !onCards.includes(field.id));
+  return (
+    <>
+      {onNoCard.length > 0 && (
+        <IssueFieldsCard issue={content} values={onNoCard} />
+      )}
+      {entries.map(entry => (
+        <MembershipCard
+          key={entry.item.id}
+          content={content}
+          entry={entry}
+          issueValues={issueValues}
+        />
+      ))}
+      {content.kind !== 'draft' && (
+        <AddToProject contentId={content.id} entries={entries} />
+      )}
+    </>
+  );
+}
+
+export const Properties = memo(function PropertyPanel({
+  content,
+}: {
+  content: Content;
+}) {
+  const {readProjects} = useAccount().access;
+  return (
+    <View>
+      <DetailsCard content={content} />
+      {readProjects ? <ProjectCards content={content} /> : <AccessRequest />}
+    </View>
+  );
+});

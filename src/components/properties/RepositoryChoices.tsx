@@ -1,0 +1,54 @@
+import {useState} from 'react';
+import type {Choices, Property} from '../../domain/detail';
+import {fold} from '../../domain/text';
+import {useChoices} from '../../stores/detail';
+import {Picker, type PickerOption, type PickerProps} from '../common';
+
+interface RepositoryChoicesProps<Name extends Property> extends Pick<
+  PickerProps,
+  'title' | 'multiple' | 'emptyText' | 'onClose'
+> {
+  property: Name;
+  repositoryId?: string;
+  /** Offered at the top, and before the repository has answered. */
+  pinned?: Choices[Name][];
+  isSelected(choice: Choices[Name]): boolean;
+  describe(choice: Choices[Name]): Omit<PickerOption, 'id'>;
+  onPick(ids: string[], offered: Choices[Name][]): void;
+}
+
+/** A picker over one of a repository's lists, which searches and pages. */
+export function RepositoryChoices<Name extends Property>({
+  property,
+  repositoryId,
+  pinned = [],
+  isSelected,
+  describe,
+  onPick,
+  ...picker
+}: RepositoryChoicesProps<Name>) {
+  const [typed, setTyped] = useState('');
+  const wanted = typed.trim().replace(/^@/, '');
+  const {choices, ...paging} = useChoices(property, repositoryId, wanted);
+  const offered = [
+    ...new Map(
+      [...pinned, ...choices].map(choice => [choice.id, choice]),
+    ).values(),
+  ];
+  const options = offered
+    .map(choice => ({id: choice.id, ...describe(choice)}))
+    .filter(({label, detail = ''}) =>
+      fold(`${label} ${detail}`).includes(fold(wanted)),
+    );
+  return (
+    <Picker
+      {...picker}
+      {...paging}
+      options={options}
+      selected={offered.filter(isSelected).map(({id}) => id)}
+      search={{value: typed, onChange: setTyped}}
+      clearLabel="Clear"
+      onPick={ids => onPick(ids, offered)}
+    />
+  );
+}
