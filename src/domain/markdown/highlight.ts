@@ -1,69 +1,80 @@
-import hljs from 'highlight.js/lib/core';
-import bash from 'highlight.js/lib/languages/bash';
-import cpp from 'highlight.js/lib/languages/cpp';
-import csharp from 'highlight.js/lib/languages/csharp';
-import css from 'highlight.js/lib/languages/css';
-import diff from 'highlight.js/lib/languages/diff';
-import go from 'highlight.js/lib/languages/go';
-import ini from 'highlight.js/lib/languages/ini';
-import java from 'highlight.js/lib/languages/java';
-import json from 'highlight.js/lib/languages/json';
-import kotlin from 'highlight.js/lib/languages/kotlin';
-import php from 'highlight.js/lib/languages/php';
-import python from 'highlight.js/lib/languages/python';
-import ruby from 'highlight.js/lib/languages/ruby';
-import rust from 'highlight.js/lib/languages/rust';
-import sql from 'highlight.js/lib/languages/sql';
-import swift from 'highlight.js/lib/languages/swift';
-import typescript from 'highlight.js/lib/languages/typescript';
-import xml from 'highlight.js/lib/languages/xml';
-import yaml from 'highlight.js/lib/languages/yaml';
-import {parseHtml, type HtmlNode} from './html';
+import bash from 'refractor/bash';
+import c from 'refractor/c';
+import {refractor} from 'refractor/core';
+import cpp from 'refractor/cpp';
+import csharp from 'refractor/csharp';
+import css from 'refractor/css';
+import dart from 'refractor/dart';
+import diff from 'refractor/diff';
+import docker from 'refractor/docker';
+import go from 'refractor/go';
+import graphql from 'refractor/graphql';
+import java from 'refractor/java';
+import json from 'refractor/json';
+import jsx from 'refractor/jsx';
+import kotlin from 'refractor/kotlin';
+import objectivec from 'refractor/objectivec';
+import php from 'refractor/php';
+import python from 'refractor/python';
+import ruby from 'refractor/ruby';
+import rust from 'refractor/rust';
+import sql from 'refractor/sql';
+import swift from 'refractor/swift';
+import toml from 'refractor/toml';
+import tsx from 'refractor/tsx';
+import yaml from 'refractor/yaml';
 
-Object.entries({
+// Each brings the grammars it builds on: HTML, JavaScript, TypeScript.
+const GRAMMARS = [
   bash,
+  c,
   cpp,
   csharp,
   css,
+  dart,
   diff,
+  docker,
   go,
-  ini,
+  graphql,
   java,
   json,
+  jsx,
   kotlin,
+  objectivec,
   php,
   python,
   ruby,
   rust,
   sql,
   swift,
-  typescript,
-  xml,
+  toml,
+  tsx,
   yaml,
-}).forEach(([name, grammar]) => hljs.registerLanguage(name, grammar));
+];
+GRAMMARS.forEach(grammar => refractor.register(grammar));
+refractor.alias({
+  bash: ['zsh', 'console'],
+  cpp: ['c++'],
+  csharp: ['c#'],
+  diff: ['patch'],
+  go: ['golang'],
+  json: ['jsonc', 'json5'],
+  rust: ['rs'],
+});
 
-// A superset's grammar reads these well, and each grammar adds to the bundle.
-Object.entries({
-  typescript: ['javascript', 'js', 'jsx', 'mjs', 'cjs'],
-  cpp: ['c', 'h'],
-  bash: ['shell', 'console'],
-}).forEach(([languageName, aliases]) =>
-  hljs.registerAliases(aliases, {languageName}),
-);
-
-const SCOPES = {
-  keyword: 'keyword selector-tag name section',
-  string: 'string regexp addition',
-  value: 'number literal type built_in symbol',
-  name: 'title attr attribute variable selector-class selector-id',
-  comment: 'comment meta',
-  removed: 'deletion',
+const TOKEN_TYPES = {
+  keyword: 'keyword tag selector atrule directive',
+  string: 'string char regex attr-value inserted',
+  value: 'number boolean constant class-name builtin symbol',
+  name: 'function function-definition property attr-name variable key',
+  comment: 'comment coord',
+  removed: 'deleted',
 };
-export type CodeRole = keyof typeof SCOPES;
+export type CodeRole = keyof typeof TOKEN_TYPES;
 
-const ROLE_BY_CLASS = new Map(
-  (Object.keys(SCOPES) as CodeRole[]).flatMap(role =>
-    SCOPES[role].split(' ').map(scope => [`hljs-${scope}`, role]),
+const ROLE_BY_TYPE = new Map(
+  (Object.keys(TOKEN_TYPES) as CodeRole[]).flatMap(role =>
+    TOKEN_TYPES[role].split(' ').map(type => [type, role]),
   ),
 );
 
@@ -76,23 +87,29 @@ export interface CodeRun {
 const MAX_LENGTH = 8_000;
 const MAX_LINE_LENGTH = 300;
 
+const LANGUAGES = new Set(refractor.listLanguages());
+
 export const canHighlight = (code: string, language: string): boolean =>
   code.length <= MAX_LENGTH &&
-  hljs.getLanguage(language) !== undefined &&
+  LANGUAGES.has(language) &&
   code.split('\n').every(line => line.length <= MAX_LINE_LENGTH);
 
-function runsOf(node: HtmlNode, role?: CodeRole): CodeRun[] {
-  if (typeof node === 'string') {
-    return [{text: node, role}];
+type Token = ReturnType<typeof refractor.highlight>['children'][number];
+
+function runsOf(token: Token, role?: CodeRole): CodeRun[] {
+  if (token.type !== 'element') {
+    return token.type === 'text' ? [{text: token.value, role}] : [];
   }
-  const [scope = ''] = node.attributes.class?.split(' ') ?? [];
-  const inner = ROLE_BY_CLASS.get(scope) ?? role;
-  return node.children.flatMap(child => runsOf(child, inner));
+  const own = String(token.properties.className)
+    .split(',')
+    .map(type => ROLE_BY_TYPE.get(type))
+    .find(Boolean);
+  return token.children.flatMap(child => runsOf(child, own ?? role));
 }
 
-export function highlight(code: string, language: string): CodeRun[] {
-  const nodes = canHighlight(code, language)
-    ? parseHtml(hljs.highlight(code, {language, ignoreIllegals: true}).value)
-    : undefined;
-  return (nodes ?? [code]).flatMap(node => runsOf(node));
-}
+export const highlight = (code: string, language: string): CodeRun[] =>
+  canHighlight(code, language)
+    ? refractor
+        .highlight(code, language)
+        .children.flatMap(token => runsOf(token))
+    : [{text: code}];
