@@ -34,6 +34,8 @@ export interface Remark {
   /** Why a moderator hid it, such as "off-topic". */
   hiddenAs?: string;
   verdict?: Verdict | 'dismissed';
+  /** The commit that a review is about. */
+  commit?: string;
   place?: Place;
 }
 

@@ -28,6 +28,9 @@ fragment ReviewRemark on PullRequestReview {
   minimizedReason
   state
   submittedAt
+  commit {
+    oid
+  }
 }
 
 fragment LineRemark on PullRequestReviewComment {

@@ -31,6 +31,7 @@ function particularsOf(node: RemarkFragment) {
         kind: 'review',
         // Only a review that was never submitted can be deleted.
         canDelete: false,
+        commit: node.commit?.oid,
         createdAt: node.submittedAt ?? node.createdAt,
         verdict: node.state === 'PENDING' ? undefined : lowerCased(node.state),
       } as const;

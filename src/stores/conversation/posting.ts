@@ -21,6 +21,7 @@ import {
 } from './unsentPosts';
 
 type Topic = Pick<Content, 'id' | 'updatedAt'>;
+type Review = {verdict: Verdict; commit: string};
 
 const underWayIn = perScope<Account, Map<string, Promise<Outcome<Remark>>>>(
   () => new Map(),
@@ -33,15 +34,15 @@ const underWayIn = perScope<Account, Map<string, Promise<Outcome<Remark>>>>(
 function postOnce(
   account: Account,
   topic: Topic,
-  verdict: Verdict | undefined,
+  review: Review | undefined,
   send: (body: string) => Promise<Remark>,
 ): Promise<Outcome<Remark>> {
   const post: Post = {
-    kind: verdict ? 'review' : 'comment',
+    kind: review ? 'review' : 'comment',
     contentId: topic.id,
   };
   const {text, attempt: earlier} = unsentPost(account, post);
-  const words = {body: trimBody(text), verdict};
+  const words = {body: trimBody(text), ...review};
   const known = loaderOf(account, conversation, topic.id).state().data;
   const attempt: Attempt = {
     ...words,
@@ -97,9 +98,9 @@ export const postComment = (account: Account, topic: Topic) =>
 export async function submitReview(
   account: Account,
   pull: Topic,
-  review: {verdict: Verdict; commit: string},
+  review: Review,
 ): Promise<Outcome<Remark>> {
-  const outcome = await postOnce(account, pull, review.verdict, body =>
+  const outcome = await postOnce(account, pull, review, body =>
     addReview(account.github, pull.id, {...review, body}),
   );
   if (outcome.ok) {

@@ -15,6 +15,7 @@ export interface Post {
 const Attempt = v.object({
   body: v.string(),
   verdict: v.optional(v.picklist(VERDICTS)),
+  commit: v.optional(v.string()),
   /** By GitHub's clock, it is no older than this. */
   since: v.string(),
   /** The viewer's earlier remarks with the same words. */
@@ -56,10 +57,12 @@ export function changePost(
 export const setPostText = (account: Account, post: Post, text: string) =>
   changePost(account, post, text ? {text} : {text, attempt: undefined});
 
-export const saysTheSame = (
-  one: Pick<Remark, 'body' | 'verdict'>,
-  other: Pick<Remark, 'body' | 'verdict'>,
-): boolean => one.verdict === other.verdict && readsAlike(one.body, other.body);
+type Words = Pick<Remark, 'body' | 'verdict' | 'commit'>;
+
+export const saysTheSame = (one: Words, other: Words): boolean =>
+  one.verdict === other.verdict &&
+  one.commit === other.commit &&
+  readsAlike(one.body, other.body);
 
 export const findArrival = (remarks: Remark[], attempt: Attempt) =>
   remarks.find(

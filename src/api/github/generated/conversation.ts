@@ -70,7 +70,7 @@ export type ConversationPageQuery = { node:
             { url: string, viewerCanUpdate: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
                 { url: string, viewerCanUpdate: boolean, viewerCanDelete: boolean, minimizedReason: string | null, path: string, line: number | null, originalLine: number | null, diffHunk: string, outdated: boolean, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, replyTo: { id: string } | null, pullRequestReview: { id: string } | null, author: { login: string, avatarUrl: string } | null }
                 & { __typename: 'PullRequestReviewComment' }
-              ) | null> | null }, author: { login: string, avatarUrl: string } | null }
+              ) | null> | null }, commit: { oid: string } | null, author: { login: string, avatarUrl: string } | null }
             & { __typename: 'PullRequestReview' }
           )
          | null> | null } }
@@ -143,7 +143,7 @@ export type NewestRemarksQuery = { node:
           { url: string, viewerCanUpdate: boolean, viewerCanDelete: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl: string } | null }
           & { __typename: 'IssueComment' }
         ) | null> | null }, reviews: { nodes: Array<(
-          { url: string, viewerCanUpdate: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl: string } | null }
+          { url: string, viewerCanUpdate: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl: string } | null }
           & { __typename: 'PullRequestReview' }
         ) | null> | null } | null }
       & { __typename: 'PullRequest' }
@@ -322,6 +322,9 @@ fragment ReviewRemark on PullRequestReview {
   minimizedReason
   state
   submittedAt
+  commit {
+    oid
+  }
 }`) as unknown as TypedDocumentString<ConversationPageQuery, ConversationPageQueryVariables>;
 export const LineCommentsPageDocument = new TypedDocumentString(`
     query LineCommentsPage($id: ID!, $first: Int!, $after: String) {
@@ -427,4 +430,7 @@ fragment ReviewRemark on PullRequestReview {
   minimizedReason
   state
   submittedAt
+  commit {
+    oid
+  }
 }`) as unknown as TypedDocumentString<NewestRemarksQuery, NewestRemarksQueryVariables>;

@@ -24,7 +24,7 @@ export type CommentRemarkFragment = (
 );
 
 export type ReviewRemarkFragment = (
-  { url: string, viewerCanUpdate: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl: string } | null }
+  { url: string, viewerCanUpdate: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl: string } | null }
   & { __typename: 'PullRequestReview' }
 );
 
@@ -59,7 +59,7 @@ export type OneRemarkQuery = { node:
       & { __typename: 'IssueComment' }
     )
     | (
-      { url: string, viewerCanUpdate: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl: string } | null }
+      { url: string, viewerCanUpdate: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl: string } | null }
       & { __typename: 'PullRequestReview' }
     )
     | (
@@ -88,7 +88,7 @@ export type AddReviewMutationVariables = Exact<{
 
 
 export type AddReviewMutation = { addPullRequestReview: { pullRequestReview: (
-      { url: string, viewerCanUpdate: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl: string } | null }
+      { url: string, viewerCanUpdate: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl: string } | null }
       & { __typename: 'PullRequestReview' }
     ) | null } | null };
 
@@ -110,7 +110,7 @@ export type UpdateReviewMutationVariables = Exact<{
 
 
 export type UpdateReviewMutation = { update: { remark: (
-      { url: string, viewerCanUpdate: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl: string } | null }
+      { url: string, viewerCanUpdate: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl: string } | null }
       & { __typename: 'PullRequestReview' }
     ) | null } | null };
 
@@ -201,6 +201,9 @@ export const ReviewRemarkFragmentDoc = new TypedDocumentString(`
   minimizedReason
   state
   submittedAt
+  commit {
+    oid
+  }
 }
     fragment RemarkParts on Comment {
   id
@@ -283,6 +286,9 @@ fragment ReviewRemark on PullRequestReview {
   minimizedReason
   state
   submittedAt
+  commit {
+    oid
+  }
 }
 fragment LineRemark on PullRequestReviewComment {
   __typename
@@ -363,6 +369,9 @@ fragment ReviewRemark on PullRequestReview {
   minimizedReason
   state
   submittedAt
+  commit {
+    oid
+  }
 }`) as unknown as TypedDocumentString<AddReviewMutation, AddReviewMutationVariables>;
 export const UpdateCommentDocument = new TypedDocumentString(`
     mutation UpdateComment($id: ID!, $body: String!) {
@@ -420,6 +429,9 @@ fragment ReviewRemark on PullRequestReview {
   minimizedReason
   state
   submittedAt
+  commit {
+    oid
+  }
 }`) as unknown as TypedDocumentString<UpdateReviewMutation, UpdateReviewMutationVariables>;
 export const UpdateLineCommentDocument = new TypedDocumentString(`
     mutation UpdateLineComment($id: ID!, $body: String!) {

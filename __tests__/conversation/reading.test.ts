@@ -1,0 +1,104 @@
+import {groupRemarks} from '../../src/domain/conversation';
+import {conversation} from '../../src/stores/conversation';
+import {eventually} from '../support/app';
+import {issueThread, pullThread} from './thread';
+
+const numbers = count => Array.from({length: count}, (_, n) => String(n));
+const reload = ({phone, topic}) =>
+  phone.loader(conversation, topic.id).load('pull');
+const laterPage = request =>
+  request.operation === 'ConversationPage' && Boolean(request.variables.after);
+
+test('a long conversation shows its first page early, and ends whole and in order', async () => {
+  const thread = await issueThread();
+  numbers(300).forEach(n => thread.github.addComment(thread.topic, n, 'ravi'));
+  const rest = thread.github.hold(laterPage);
+  const loading = reload(thread);
+  await eventually(() => expect(thread.shown()).toEqual(numbers(50)));
+  rest.release();
+  expect((await loading).data.isComplete).toBe(true);
+  expect(thread.shown()).toEqual(numbers(300));
+});
+
+test('a page that fails leaves the conversation marked as incomplete', async () => {
+  const thread = await issueThread();
+  numbers(60).forEach(n => thread.github.addComment(thread.topic, n, 'ravi'));
+  thread.github.fail(laterPage, 'drop', {times: Infinity});
+  expect(await reload(thread)).toMatchObject({
+    data: {isComplete: false},
+    failure: {kind: 'unreachable'},
+  });
+});
+
+test('a conversation and a new comment read offline after a relaunch', async () => {
+  const thread = await issueThread('first');
+  await thread.type('second');
+  await thread.send();
+  expect((await thread.relaunch({online: false})).shown()).toEqual([
+    'first',
+    'second',
+  ]);
+});
+
+test('a comment of a deleted account has no author', async () => {
+  const thread = await issueThread();
+  thread.github.addComment(thread.topic, 'Boo', null);
+  await reload(thread);
+  expect(thread.remarks()).toMatchObject([
+    {body: 'Boo', author: undefined, isOwn: false},
+  ]);
+});
+
+test('reviews stand among the comments, with each reply under its thread', async () => {
+  const {github, topic, open, remarks} = await pullThread();
+  const onLine = (body, replyTo) => ({path: 'wick.ts', line: 1, body, replyTo});
+  github.addComment(topic, 'Ready', 'ravi');
+  const {comments} = github.addReview(topic, {
+    by: 'jonas',
+    state: 'CHANGES_REQUESTED',
+    body: 'Not yet',
+    comments: [onLine('Why?'), onLine('Typo')],
+  });
+  github.addComment(topic, 'On it', 'ravi');
+  github.addReview(topic, {
+    by: 'ravi',
+    state: 'COMMENTED',
+    comments: [onLine('Soot', comments[0])],
+  });
+  github.addReview(topic, {by: 'mira', state: 'PENDING', body: 'Unfinished'});
+  await open();
+  expect(
+    groupRemarks(remarks()).map(group => group.map(({body}) => body)),
+  ).toEqual([['Ready'], ['Not yet', 'Why?', 'Soot', 'Typo'], ['On it']]);
+});
+
+test('a review with many line comments loses none', async () => {
+  const {github, topic, open, shown} = await pullThread();
+  const comments = numbers(130).map(body => ({path: 'wick.ts', line: 1, body}));
+  github.addReview(topic, {by: 'jonas', comments});
+  await open();
+  expect(shown()).toEqual(['', ...numbers(130)]);
+});
+
+test.each([
+  [{locked: true, role: 'READ'}, 'locked'],
+  [{locked: true, role: 'WRITE'}, undefined],
+  [{locked: false, role: 'READ'}, undefined],
+  [{isArchived: true, role: 'WRITE'}, 'archived'],
+])(
+  'with %j, what bars commenting is %s',
+  async ({locked = false, isArchived = false, role}, barrier) => {
+    const {github, phone} = await issueThread();
+    const repository = github.addRepository('jonas/lamp', {
+      isArchived,
+      roles: {mira: role},
+    });
+    const issue = Object.assign(
+      github.addIssue(repository, {title: 'Dim', author: 'jonas'}),
+      {locked},
+    );
+    expect((await phone.open(conversation, issue.id)).data.barrier).toBe(
+      barrier,
+    );
+  },
+);
