@@ -48,11 +48,12 @@ export function buildBundle(platform: Platform): Bundle {
   return {file, sources};
 }
 
-/** Returns the size of the bytecode. */
+/** Compiles with the flags of a release, and returns the size of the bytecode. */
 export function compileWithHermes({file}: Bundle): number {
   const host = process.platform === 'darwin' ? 'osx' : 'linux64';
   const hermesc = `node_modules/hermes-compiler/hermesc/${host}-bin/hermesc`;
-  run(hermesc, ['-O', '-w', '-emit-binary', '-out', `${file}.hbc`, file]);
+  const flags = ['-O', '-w', '-emit-binary', '-output-source-map'];
+  run(hermesc, [...flags, '-out', `${file}.hbc`, file]);
   return statSync(`${file}.hbc`).size;
 }
 
