@@ -13,6 +13,7 @@ const FONT_FOLDER = 'src/assets/fonts';
 const PERMITTED = [
   '0BSD',
   'Apache-2.0',
+  'Beerware',
   'blessing',
   'BSD-2-Clause',
   'BSD-3-Clause',
