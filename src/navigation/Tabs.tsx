@@ -9,7 +9,9 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import {useHasBottomBar} from '../components/layout';
+import {FollowedScreen} from '../screens/FollowedScreen';
 import {MyWorkScreen} from '../screens/MyWorkScreen';
+import {ProjectScreen} from '../screens/ProjectScreen';
 import {ProjectsScreen} from '../screens/ProjectsScreen';
 import {useIsWide} from '../theme';
 import type {ProjectStackRoutes, TabRoutes} from './routes';
@@ -50,6 +52,11 @@ function ProjectStack() {
       screenLayout={inTabScene}
       screenOptions={{headerShown: false}}>
       <Stack.Screen name="Projects" component={ProjectsScreen} />
+      <Stack.Screen
+        name="Project"
+        component={ProjectScreen}
+        getId={({params}) => params.projectId}
+      />
     </Stack.Navigator>
   );
 }
@@ -63,6 +70,7 @@ export function Tabs() {
       screenOptions={{headerShown: false, tabBarPosition}}>
       <Tab.Screen name="MyWork" component={MyWorkScreen} />
       <Tab.Screen name="ProjectsTab" component={ProjectStack} />
+      <Tab.Screen name="Followed" component={FollowedScreen} />
     </Tab.Navigator>
   );
 }

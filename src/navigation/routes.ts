@@ -7,13 +7,13 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 export type ProjectStackRoutes = {
   Projects: undefined;
-  Project: {projectId: string; savedViewId?: string};
+  Project: {projectId: string};
 };
 
 export type TabRoutes = {
   MyWork: undefined;
   ProjectsTab: NavigatorScreenParams<ProjectStackRoutes> | undefined;
-  Followed: {savedViewId?: string} | undefined;
+  Followed: undefined;
 };
 
 /** Screens that cover the tabs. */
@@ -65,9 +65,8 @@ function isShowing(name: string, params: object | undefined): boolean {
 export function openScreen(...[name, params]: Destination): void {
   switch (name) {
     case 'MyWork':
-      return showTab({screen: name});
     case 'Followed':
-      return showTab({screen: name, params});
+      return showTab({screen: name});
     case 'Projects':
       return showTab({
         screen: 'ProjectsTab',

@@ -29,6 +29,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Code from 'lucide-react-native/icons/code';
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import Copy from 'lucide-react-native/icons/copy';
+import CornerLeftUp from 'lucide-react-native/icons/corner-left-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Eye from 'lucide-react-native/icons/eye';
@@ -67,6 +68,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import Search from 'lucide-react-native/icons/search';
 import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
+import Shapes from 'lucide-react-native/icons/shapes';
 import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -114,6 +116,7 @@ export const icons = {
   code: Code,
   'columns-3': Columns3,
   copy: Copy,
+  'corner-left-up': CornerLeftUp,
   ellipsis: Ellipsis,
   'external-link': ExternalLink,
   eye: Eye,
@@ -152,6 +155,7 @@ export const icons = {
   search: Search,
   send: Send,
   settings: Settings,
+  shapes: Shapes,
   share: Share,
   'shield-check': ShieldCheck,
   'sliders-horizontal': SlidersHorizontal,

@@ -1,0 +1,61 @@
+import {useState} from 'react';
+import type {Project} from '../../domain/project';
+import {openScreen} from '../../navigation/routes';
+import {ActionSheet} from '../common';
+import {FloatingButton} from '../layout';
+import {useItemControls} from './itemsContext';
+import {ProjectChoice} from './ProjectChoice';
+
+const ADDITIONS = [
+  {
+    label: 'New issue',
+    icon: 'circle-dot',
+    open: (projectId: string) =>
+      openScreen('Editor', {mode: 'issue', projectId}),
+  },
+  {
+    label: 'New draft',
+    icon: 'circle-dashed',
+    open: (projectId: string) =>
+      openScreen('Editor', {mode: 'draft', projectId}),
+  },
+  {
+    label: 'Add existing',
+    icon: 'search',
+    open: (projectId: string) => openScreen('AddExisting', {projectId}),
+  },
+] as const;
+
+type Addition = (typeof ADDITIONS)[number];
+
+export function AddButton({projects}: {projects: readonly Project[]}) {
+  const {barrier} = useItemControls();
+  const [step, setStep] = useState<'menu' | Addition>();
+  const only = projects.length === 1 ? projects[0] : undefined;
+  const close = () => setStep(undefined);
+
+  return (
+    <>
+      <FloatingButton
+        label="Add"
+        disabled={Boolean(barrier)}
+        hint={barrier}
+        onPress={() => setStep('menu')}
+      />
+      {step === 'menu' && (
+        <ActionSheet
+          title={`Add to ${only?.title ?? 'a project'}`}
+          actions={ADDITIONS.map(addition => ({
+            label: addition.label,
+            icon: addition.icon,
+            onPress: () => (only ? addition.open(only.id) : setStep(addition)),
+          }))}
+          onClose={close}
+        />
+      )}
+      {typeof step === 'object' && (
+        <ProjectChoice projects={projects} onPick={step.open} onClose={close} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+import {isClosed} from '../../domain/content';
+import type {Entry} from '../../domain/project';
+import {useToday} from '../../stores/todayStore';
+import {Avatars, Badge, Fact, Icon, LabelBadge, Spinner, Text} from '../common';
+import {ContentSummary, PullRequestFacts} from '../item';
+import {factsOf, titleOf} from './entryFacts';
+
+const MOST_LABELS = 4;
+
+export interface EntryLook {
+  /** One line of title, and of the facts only those that call for action. */
+  isCompact: boolean;
+  showsProject: boolean;
+}
+
+interface EntrySummaryProps extends EntryLook {
+  entry: Entry;
+  isPending?: boolean;
+}
+
+/** The inside of a project's row or card. */
+export const EntrySummary = memo(function Summary({
+  entry,
+  isCompact,
+  showsProject,
+  isPending,
+}: EntrySummaryProps) {
+  const today = useToday(state => state.day);
+  const {item, content, project} = entry;
+  const spinner = isPending && <Spinner label="Saving" tone="brand-ink" />;
+  const projectTag = showsProject && (
+    <Fact icon="square-kanban" label={project.title} tone="brand-ink" />
+  );
+
+  if (!content) {
+    const isHidden = item.type === 'redacted';
+    return (
+      <View className="shrink grow gap-1">
+        <View className="flex-row items-center gap-1.5">
+          <Icon
+            name={isHidden ? 'lock' : 'circle-alert'}
+            size={14}
+            tone="ink-faint"
+          />
+          <Text font="medium" tone="ink-soft" className="flex-1">
+            {titleOf(entry)}
+          </Text>
+          {spinner}
+        </View>
+        <Text size="caption" tone="ink-faint">
+          {isHidden
+            ? 'It’s in a repository that your account can’t see.'
+            : 'GitHub couldn’t say what this item holds.'}
+        </Text>
+        {projectTag}
+      </View>
+    );
+  }
+
+  const {assignees, checks, reviewDecision} = content;
+  const labels = isCompact ? [] : content.labels;
+  const facts = factsOf(entry, today).filter(
+    ({tone}) => !isCompact || tone === 'bad',
+  );
+  const isUnderReview = !isClosed(content) && Boolean(checks ?? reviewDecision);
+  // Keyed by place, so that a recycled row keeps its views.
+  return (
+    <ContentSummary
+      content={content}
+      titleLines={isCompact ? 1 : 3}
+      corner={
+        spinner || (assignees.length > 0 && <Avatars people={assignees} />)
+      }>
+      {projectTag}
+      {labels.slice(0, MOST_LABELS).map((label, place) => (
+        <LabelBadge key={place} label={label} />
+      ))}
+      {labels.length > MOST_LABELS && (
+        <Badge label={`+${labels.length - MOST_LABELS}`} />
+      )}
+      {facts.map(fact => (
+        <Fact key={fact.icon} {...fact} />
+      ))}
+      {isUnderReview && !isCompact && <PullRequestFacts content={content} />}
+    </ContentSummary>
+  );
+});

@@ -1,0 +1,42 @@
+import clsx from 'clsx';
+import {View} from 'react-native';
+import type {ItemView} from '../../stores/itemView';
+import type {ProjectItems} from '../../stores/projectItems';
+import {useIsWide} from '../../theme';
+import {ProgressBar} from '../common';
+import {ViewBar} from '../views';
+import {GroupShares} from './GroupShares';
+import {ProjectNotices} from './ProjectNotices';
+import {Toolbar} from './Toolbar';
+
+/** What stands between the top bar and the items. */
+export function ItemsHead({
+  view,
+  items,
+}: {
+  view: ItemView;
+  items: ProjectItems;
+}) {
+  const {entries, expectedCount, isComplete, loads, resource} = items;
+  const isWide = useIsWide();
+  return (
+    <>
+      <View className={clsx('pt-2', !isWide && 'pl-4 pr-[13px]')}>
+        {!isWide && <Toolbar view={view} />}
+      </View>
+      <ViewBar view={view} isLoading={!isComplete} />
+      <View className="h-2 justify-end px-4">
+        {!isComplete && resource.isLoading ? (
+          <ProgressBar
+            label="Loading items"
+            value={entries.length / expectedCount}
+            className={clsx(isWide && 'mb-1')}
+          />
+        ) : (
+          !isWide && <GroupShares groups={view.groups} />
+        )}
+      </View>
+      <ProjectNotices loads={loads} onRetry={resource.refresh} />
+    </>
+  );
+}

@@ -1,0 +1,129 @@
+import {useRef, useState, type ComponentRef} from 'react';
+import {View, type TextInput} from 'react-native';
+import type {Group} from '../../domain/grouping';
+import {cleanTitle, titleProblem} from '../../domain/itemText';
+import {placementForDraft} from '../../domain/placement';
+import type {Project} from '../../domain/project';
+import type {ItemView} from '../../stores/itemView';
+import {useQuickAdd, useQuickTitle} from '../../stores/quickAddStore';
+import {useUnsentText} from '../../stores/unsentTextStore';
+import {
+  Button,
+  Chip,
+  IconButton,
+  Text,
+  TextField,
+  useBackButton,
+} from '../common';
+import {useItemControls} from './itemsContext';
+import {ProjectChoice} from './ProjectChoice';
+import {QuickDrafts} from './QuickDrafts';
+
+export const projectsTakingDrafts = (
+  projects: readonly Project[],
+  group: Group,
+) =>
+  projects.filter(
+    project => project.viewerCanUpdate && placementForDraft(group, project).ok,
+  );
+
+interface QuickAddProps {
+  view: ItemView;
+  group: Group;
+  onAdded(itemId: string): void;
+  onClose(): void;
+}
+
+/** Makes a draft of each title entered, and is ready for the next one at once. */
+export function QuickAdd({view, group, onAdded, onClose}: QuickAddProps) {
+  const {scopeKey, barrier, look} = useItemControls();
+  const isLoaded = useUnsentText(state => state.isLoaded);
+  const add = useQuickAdd(state => state.add);
+  const [title, setTitle] = useQuickTitle(scopeKey);
+  const [chosenId, setChosenId] = useState<string>();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const field = useRef<ComponentRef<typeof TextInput>>(null);
+  useBackButton(onClose);
+
+  const candidates = projectsTakingDrafts(view.projects, group);
+  const project = candidates.find(({id}) => id === chosenId) ?? candidates[0];
+  const problem = titleProblem(title);
+  const canAdd = project && !problem && !barrier;
+
+  async function submit() {
+    field.current?.focus();
+    if (canAdd) {
+      const adding = add(scopeKey, group, {projectId: project.id, title});
+      setTitle('');
+      const outcome = await adding;
+      if (outcome.ok && outcome.value.item) {
+        onAdded(outcome.value.item.id);
+      }
+    }
+  }
+
+  return (
+    <View role="form" aria-label="Quick add" className="-mt-3">
+      <View className="-mr-[3px] flex-row items-center gap-1">
+        <Text
+          size="footnote"
+          font="semibold"
+          tone="ink-soft"
+          numberOfLines={1}
+          className="min-w-16 flex-1 pl-1">
+          New draft in {group.title}
+        </Text>
+        <IconButton
+          icon="x"
+          label="Close quick add"
+          variant="plain"
+          onPress={onClose}
+        />
+      </View>
+      <QuickDrafts groups={view.groups} openGroup={group} />
+      {isLoaded && (
+        <View className="flex-row items-start gap-2">
+          <TextField
+            ref={field}
+            label="Draft title"
+            hideLabel
+            placeholder="Type a title"
+            autoFocus
+            enterKeyHint="send"
+            submitBehavior="submit"
+            value={title}
+            onChangeText={setTitle}
+            onSubmitEditing={submit}
+            error={cleanTitle(title) && problem}
+            className="flex-1"
+          />
+          <Button
+            label="Add"
+            aria-label="Add draft"
+            compact
+            disabled={!canAdd}
+            hint={barrier}
+            onPress={submit}
+          />
+        </View>
+      )}
+      {look.showsProject && project && (
+        <View className="-mb-1.5 flex-row">
+          <Chip
+            icon="square-kanban"
+            label={project.title}
+            onPress={() => setIsChoosing(true)}
+          />
+        </View>
+      )}
+      {isChoosing && (
+        <ProjectChoice
+          projects={candidates}
+          selectedId={project?.id}
+          onPick={setChosenId}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </View>
+  );
+}

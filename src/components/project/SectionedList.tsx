@@ -1,0 +1,147 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
+import {
+  memo,
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import {Pressable, View, type ScrollViewProps} from 'react-native';
+import type {Group} from '../../domain/grouping';
+import type {Entry} from '../../domain/project';
+import type {ItemView} from '../../stores/itemView';
+import {CardSlice, Icon} from '../common';
+import {COLUMN, FLOATING_BUTTON_ROOM, PAGE_LIST} from '../layout';
+import {EntryButton} from './EntryButton';
+import {GroupAction, GroupTitle, spokenTitleOf} from './GroupHeader';
+import {listModelOf, type ListRow} from './rowModel';
+import {useListPlace} from './useListPlace';
+
+const CLEAR_OF_BUTTON = {paddingBottom: FLOATING_BUTTON_ROOM};
+
+const keyOf = (row: ListRow) => row.key;
+const typeOf = (row: ListRow) => row.type;
+
+const EntryRow = memo(function Slice({
+  entry,
+  ...edges
+}: {
+  entry: Entry;
+  first: boolean;
+  last: boolean;
+}) {
+  return (
+    <View className={COLUMN}>
+      <CardSlice {...edges}>
+        <EntryButton entry={entry} />
+      </CardSlice>
+    </View>
+  );
+});
+
+interface SectionHeaderProps {
+  group: Group;
+  isCollapsed: boolean;
+  onToggle(): void;
+}
+
+function SectionHeader({group, isCollapsed, onToggle}: SectionHeaderProps) {
+  return (
+    <View className={`${COLUMN} bg-page`}>
+      <View className="-mr-1 flex-row items-center">
+        <Pressable
+          role="button"
+          aria-label={spokenTitleOf(group)}
+          aria-expanded={!isCollapsed}
+          onPress={onToggle}
+          className="min-h-11 flex-1 flex-row items-center gap-2 active:opacity-60">
+          <Icon
+            name={isCollapsed ? 'chevron-right' : 'chevron-down'}
+            size={16}
+            tone="ink-faint"
+          />
+          <GroupTitle group={group} />
+        </Pressable>
+        <GroupAction group={group} />
+      </View>
+    </View>
+  );
+}
+
+export interface ItemLayoutProps extends Pick<
+  ScrollViewProps,
+  'refreshControl'
+> {
+  view: ItemView;
+  /** An item to scroll to, once. */
+  revealedId?: string;
+}
+
+export function SectionedList({
+  view,
+  revealedId,
+  refreshControl,
+  footer,
+}: ItemLayoutProps & {footer?: ReactElement}) {
+  const {groups, collapsed, toggleGroup} = view;
+  const {rows, headerIndices} = useMemo(
+    () => listModelOf(groups, collapsed),
+    [groups, collapsed],
+  );
+  const list = useRef<FlashListRef<ListRow>>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
+  useScrollToTop(list);
+  useListPlace(list, {view, rows, keyOf, revealedId});
+
+  const renderRow = useCallback(
+    ({item: row, index, target}: ListRenderItemInfo<ListRow>) => {
+      if (row.type === 'entry') {
+        return <EntryRow entry={row.entry} first={row.first} last={row.last} />;
+      }
+      const isPinned = target === 'StickyHeader';
+      const toggle = () => {
+        // Folding from deep inside a section would otherwise end far below it.
+        if (isPinned) {
+          list.current?.scrollToOffset({
+            offset: list.current.getLayout(index)?.y ?? 0,
+            animated: false,
+          });
+        }
+        toggleGroup(row.key);
+      };
+      return isPinned && !isScrolled ? null : (
+        <SectionHeader
+          group={row.group}
+          isCollapsed={row.isCollapsed}
+          onToggle={toggle}
+        />
+      );
+    },
+    [isScrolled, toggleGroup],
+  );
+
+  return (
+    <FlashList
+      {...PAGE_LIST}
+      ref={list}
+      testID="item-list"
+      data={rows}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={renderRow}
+      stickyHeaderIndices={headerIndices}
+      onScroll={({nativeEvent}) =>
+        setIsScrolled(nativeEvent.contentOffset.y > 0)
+      }
+      contentContainerStyle={CLEAR_OF_BUTTON}
+      refreshControl={refreshControl}
+      ListFooterComponent={footer}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import moment from 'moment';
+import {iterationFieldOf, targetFieldOf, type Day} from '../../domain/calendar';
+import {isClosed, type Content} from '../../domain/content';
+import {oncePerRecord} from '../../domain/memo';
+import type {Entry, Project} from '../../domain/project';
+import type {FactProps} from '../common';
+
+const MOST_PULL_REQUESTS = 2;
+
+const plannedFieldsOf = oncePerRecord((project: Project) => ({
+  target: targetFieldOf(project),
+  iteration: iterationFieldOf(project),
+}));
+
+export const titleOf = ({item, content}: Entry): string =>
+  content?.title ??
+  (item.type === 'redacted' ? 'No access' : 'Item unavailable');
+
+/** "Jan 12", with the year if it isn't this one. */
+export const shortDay = (day: Day, today: Day): string =>
+  moment
+    .utc(day)
+    .format(day.slice(0, 4) === today.slice(0, 4) ? 'MMM D' : 'MMM D, YYYY');
+
+function targetFact(
+  {item, content, project}: Entry,
+  today: Day,
+): FactProps | undefined {
+  const {target} = plannedFieldsOf(project);
+  const day = target && item.fieldValues[target.id]?.date;
+  if (!day) {
+    return undefined;
+  }
+  const label = shortDay(day, today);
+  return day < today && !(content && isClosed(content))
+    ? {icon: 'calendar', label: `${label} · overdue`, tone: 'bad'}
+    : {icon: 'calendar', label};
+}
+
+function iterationFact({item, project}: Entry): FactProps | undefined {
+  const field = plannedFieldsOf(project).iteration;
+  const iteration = field?.iterations.find(
+    ({id}) => id === item.fieldValues[field.id]?.iterationId,
+  );
+  return iteration && {icon: 'repeat', label: iteration.title};
+}
+
+function pullRequestFact({
+  linkedPullRequests = [],
+  linkedPullRequestCount,
+}: Content): FactProps | undefined {
+  const count = linkedPullRequestCount ?? linkedPullRequests.length;
+  if (linkedPullRequests.length === 0) {
+    return undefined;
+  }
+  const areMerged = linkedPullRequests.every(({state}) => state === 'merged');
+  return {
+    icon: areMerged ? 'git-merge' : 'git-pull-request',
+    label:
+      count > MOST_PULL_REQUESTS
+        ? `${count} pull requests`
+        : linkedPullRequests.map(({number}) => `#${number}`).join(', '),
+  };
+}
+
+/** What a row says about an item's dates and relations. */
+export function factsOf(entry: Entry, today: Day): FactProps[] {
+  const {content} = entry;
+  if (!content) {
+    return [];
+  }
+  const {blockedBy, issueType, parent, subIssues} = content;
+  const facts: (FactProps | undefined)[] = [
+    blockedBy && !isClosed(content)
+      ? {icon: 'ban', label: 'Blocked', tone: 'bad'}
+      : undefined,
+    targetFact(entry, today),
+    iterationFact(entry),
+    issueType ? {icon: 'shapes', label: issueType} : undefined,
+    subIssues?.total
+      ? {
+          icon: 'list-tree',
+          label: `${subIssues.completed} of ${subIssues.total}`,
+        }
+      : undefined,
+    pullRequestFact(content),
+    parent && {
+      icon: 'corner-left-up',
+      label: `Part of ${parent.repository === content.repository?.nameWithOwner ? '' : parent.repository}#${parent.number}`,
+    },
+  ];
+  return facts.filter(fact => fact !== undefined);
+}

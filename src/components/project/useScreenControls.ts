@@ -1,0 +1,55 @@
+import {useEffect, useMemo, useState} from 'react';
+import {scopeKey as keyOf} from '../../domain/view';
+import {useEditBarrierOf} from '../../stores/editBarrier';
+import type {ItemView} from '../../stores/itemView';
+import {usePreferences} from '../../stores/preferencesStore';
+import {useSelection} from '../../stores/selectionStore';
+import type {ItemControls} from './itemsContext';
+import {projectsTakingDrafts} from './QuickAdd';
+
+/** The modes of a screen of items, and the controls by which its rows enter them. */
+export function useScreenControls({scope, projects, groups}: ItemView) {
+  const scopeKey = keyOf(scope);
+  const showsProject = scope.kind === 'followed';
+  const isCompact = usePreferences(
+    ({display}) => display.density === 'compact',
+  );
+  const isSelecting = useSelection(
+    ({selected}) => selected[scopeKey] !== undefined,
+  );
+  const leaveSelection = useSelection(state => state.leave);
+  const barrier = useEditBarrierOf()(
+    projects.find(project => project.viewerCanUpdate) ?? projects[0],
+  );
+  const [movingId, setMovingId] = useState<string>();
+  const [addingKey, setAddingKey] = useState<string>();
+  const [revealedId, reveal] = useState<string>();
+
+  useEffect(() => () => leaveSelection(scopeKey), [leaveSelection, scopeKey]);
+
+  const controls = useMemo<ItemControls>(
+    () => ({
+      scopeKey,
+      isSelecting,
+      barrier,
+      look: {isCompact, showsProject},
+      offerMove: ({item}) => setMovingId(item.id),
+      canAddTo: group => projectsTakingDrafts(projects, group).length > 0,
+      startAdding: ({key}) => setAddingKey(key),
+    }),
+    [scopeKey, isSelecting, barrier, isCompact, showsProject, projects],
+  );
+
+  return {
+    controls,
+    movingId,
+    revealedId,
+    reveal,
+    addingTo: isSelecting
+      ? undefined
+      : groups.find(({key}) => key === addingKey),
+    stopMoving: () => setMovingId(undefined),
+    stopAdding: () => setAddingKey(undefined),
+    stopSelecting: () => leaveSelection(scopeKey),
+  };
+}

@@ -1,0 +1,191 @@
+import type {ReactNode} from 'react';
+import {isNoAccess} from '../../domain/failure';
+import {countOf, withCommas} from '../../domain/text';
+import {scopeKey, type ViewScope} from '../../domain/view';
+import {useBulk} from '../../stores/bulkStore';
+import {useItemView} from '../../stores/itemView';
+import {usePreferences} from '../../stores/preferencesStore';
+import {useProjectItems, type ProjectItems} from '../../stores/projectItems';
+import {MOST_SELECTED, useSelection} from '../../stores/selectionStore';
+import {useIsWide} from '../../theme';
+import {Board} from '../board';
+import {EmptyState, useBackButton} from '../common';
+import {NoMatches} from '../filter';
+import {
+  ResourceAge,
+  ResourcePlaceholder,
+  Screen,
+  usePullToRefresh,
+  type TopBarProps,
+} from '../layout';
+import {
+  AddButton,
+  ItemControlsContext,
+  ItemsHead,
+  MoveSheet,
+  ProjectNotices,
+  QuickAdd,
+  SectionedList,
+  Toolbar,
+  useScreenControls,
+} from '../project';
+import {BulkFailures, BulkProgress, SelectionBar} from '../selection';
+
+const NO_ITEMS = (
+  <EmptyState
+    icon="square-kanban"
+    title="No items yet"
+    detail="Issues, pull requests and drafts show up here once they’re added."
+  />
+);
+
+function extentOf({entries, expectedCount, resource}: ProjectItems): string {
+  const total = countOf(expectedCount, 'item');
+  if (!resource.data) {
+    return '';
+  }
+  return entries.length < expectedCount
+    ? `${withCommas(entries.length)} of ${total}`
+    : total;
+}
+
+interface ProjectViewProps {
+  scope: ViewScope;
+  projectIds: readonly string[];
+  title: string;
+  /** Starts the top bar's second line. */
+  caption?: string;
+  actions?: ReactNode;
+}
+
+/** The items of one project, or of all followed ones, as a list or a board. */
+export function ProjectView({
+  scope,
+  projectIds,
+  title,
+  caption,
+  actions,
+}: ProjectViewProps) {
+  const items = useProjectItems(projectIds);
+  const {projects, entries, resource} = items;
+  const view = useItemView(scope, projects, entries);
+  const modes = useScreenControls(view);
+  const {controls, addingTo, movingId} = modes;
+  const selectedCount = useSelection(
+    ({selected}) => selected[controls.scopeKey]?.length,
+  );
+  const isBulkRunning = useBulk(({progress}) => progress !== undefined);
+  const prefersBoard = usePreferences(
+    ({phoneLayouts}) => phoneLayouts[scopeKey(scope)] === 'board',
+  );
+  const refreshControl = usePullToRefresh(resource);
+  const isWide = useIsWide();
+  useBackButton(modes.stopSelecting, controls.isSelecting);
+
+  const isFollowed = scope.kind === 'followed';
+  const isBoard = view.grouping.by !== 'none' && (isWide || prefersBoard);
+  const hasNoMatches = view.totalCount > 0 && view.matchCount === 0;
+  const quickAdd = addingTo && !hasNoMatches && (
+    <QuickAdd
+      key={addingTo.key}
+      view={view}
+      group={addingTo}
+      onAdded={modes.reveal}
+      onClose={modes.stopAdding}
+    />
+  );
+
+  const topBar: TopBarProps = controls.isSelecting
+    ? {
+        title: `${selectedCount} selected`,
+        subtitle: `Up to ${MOST_SELECTED} at a time`,
+        closeLabel: 'Stop selecting',
+        onClose: modes.stopSelecting,
+      }
+    : {
+        title,
+        tabRoot: isFollowed,
+        subtitle: (
+          <ResourceAge
+            resource={resource}
+            prefix={[
+              caption,
+              !(isFollowed && items.isComplete) && extentOf(items),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+          />
+        ),
+        actions: (
+          <>
+            {isWide && resource.data && <Toolbar view={view} />}
+            {actions}
+          </>
+        ),
+      };
+
+  function bottomBar() {
+    if (isBulkRunning) {
+      return <BulkProgress />;
+    }
+    return controls.isSelecting ? (
+      <SelectionBar view={view} />
+    ) : (
+      !isBoard && quickAdd
+    );
+  }
+
+  function layout() {
+    const shared = {view, refreshControl, revealedId: modes.revealedId};
+    if (hasNoMatches) {
+      return <NoMatches view={view} />;
+    }
+    return isBoard ? (
+      <Board
+        {...shared}
+        isPaged={!isWide}
+        quickAdd={quickAdd}
+        quickAddKey={addingTo?.key}
+      />
+    ) : (
+      // Moving the tab bar resets a list's scroll position without telling it.
+      <SectionedList
+        key={String(isWide)}
+        {...shared}
+        footer={entries.length === 0 && items.isComplete ? NO_ITEMS : undefined}
+      />
+    );
+  }
+
+  // A lost project can be unfollowed only from its notice, so Followed shows them all.
+  const showsLosses =
+    isFollowed &&
+    items.loads.some(({failure}) => failure && isNoAccess(failure));
+
+  return (
+    <ItemControlsContext value={controls}>
+      <Screen {...topBar} bottomBar={bottomBar()}>
+        {resource.data ? (
+          <>
+            {!controls.isSelecting && <ItemsHead view={view} items={items} />}
+            {layout()}
+            {!controls.isSelecting && !quickAdd && (
+              <AddButton projects={projects} />
+            )}
+          </>
+        ) : (
+          <>
+            {showsLosses && (
+              <ProjectNotices loads={items.loads} onRetry={resource.refresh} />
+            )}
+            <ResourcePlaceholder resource={resource} />
+          </>
+        )}
+        {movingId ? (
+          <MoveSheet itemId={movingId} view={view} onClose={modes.stopMoving} />
+        ) : null}
+        <BulkFailures />
+      </Screen>
+    </ItemControlsContext>
+  );
+}

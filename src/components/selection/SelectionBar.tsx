@@ -1,0 +1,154 @@
+import {useEffect, useMemo, useState} from 'react';
+import {View} from 'react-native';
+import {planArchiving, planSharedWrite, type Plan} from '../../domain/plans';
+import {
+  statusFieldOf,
+  type Entry,
+  type FieldType,
+  type ProjectField,
+} from '../../domain/project';
+import {sharedFieldsOf} from '../../domain/sharedFields';
+import {countOf} from '../../domain/text';
+import {useEditBarrierOf} from '../../stores/editBarrier';
+import type {ItemView} from '../../stores/itemView';
+import {useSelection} from '../../stores/selectionStore';
+import {
+  ActionSheet,
+  Button,
+  ConfirmDialog,
+  IconButton,
+  type IconName,
+  type SheetAction,
+} from '../common';
+import {FieldValuePicker} from '../fields';
+import {useItemControls} from '../project';
+import {useBulkRun} from './useBulkRun';
+
+const FIELD_ICONS: Record<FieldType, IconName> = {
+  single_select: 'circle-dot',
+  multi_select: 'list-checks',
+  iteration: 'repeat',
+  date: 'calendar',
+  text: 'file-text',
+  number: 'hash',
+};
+
+/** The selected entries in the view's order. One that leaves the view leaves the selection. */
+function useSelectedEntries({matches}: ItemView): Entry[] {
+  const {scopeKey} = useItemControls();
+  const ids = useSelection(({selected}) => selected[scopeKey]);
+  const select = useSelection(state => state.select);
+  const entries = useMemo(() => {
+    const wanted = new Set(ids);
+    return matches.filter(({item}) => wanted.has(item.id));
+  }, [ids, matches]);
+
+  useEffect(() => {
+    if (ids && entries.length < ids.length) {
+      select(
+        scopeKey,
+        entries.map(({item}) => item.id),
+      );
+    }
+  }, [entries, ids, scopeKey, select]);
+  return entries;
+}
+
+export function SelectionBar({view}: {view: ItemView}) {
+  const {barrier, offerMove} = useItemControls();
+  const entries = useSelectedEntries(view);
+  const barrierOf = useEditBarrierOf();
+  const run = useBulkRun();
+  const [sheet, setSheet] = useState<'more' | 'archive' | ProjectField>();
+
+  const fields = sharedFieldsOf([
+    ...new Set(entries.map(({project}) => project)),
+  ]);
+  const status = statusFieldOf({fields});
+  const itemCount = countOf(entries.length, 'item');
+  const access = {
+    disabled: Boolean(barrier) || entries.length === 0,
+    hint: barrier,
+  };
+  const close = () => setSheet(undefined);
+
+  const runForEach = (plan: (entry: Entry) => Plan) =>
+    run(
+      entries.map(entry => {
+        const refusal = barrierOf(entry.project);
+        return refusal ? {entry, refusal} : plan(entry);
+      }),
+    );
+
+  const moreActions: SheetAction[] = [
+    ...fields
+      .filter(field => field !== status)
+      .map(field => ({
+        label: `Set ${field.name}…`,
+        icon: FIELD_ICONS[field.type],
+        onPress: () => setSheet(field),
+      })),
+    {
+      label: 'Move to…',
+      icon: 'arrow-right',
+      detail: entries.length > 1 ? 'For one item at a time' : undefined,
+      disabled: entries.length > 1,
+      onPress: () => entries.forEach(offerMove),
+    },
+  ];
+
+  return (
+    <View className="-mr-[3px] flex-row items-center gap-1.5">
+      <View className="flex-1 flex-row flex-wrap gap-2.5">
+        <Button
+          {...access}
+          label="Set status…"
+          disabled={access.disabled || !status}
+          onPress={() => setSheet(status)}
+          className="grow"
+        />
+        <Button
+          {...access}
+          label={`Archive (${entries.length})`}
+          variant="secondary"
+          onPress={() => setSheet('archive')}
+          className="grow"
+        />
+      </View>
+      <IconButton
+        {...access}
+        icon="ellipsis"
+        label="More actions"
+        onPress={() => setSheet('more')}
+      />
+
+      {sheet === 'more' && (
+        <ActionSheet
+          title="More actions"
+          subtitle={itemCount}
+          actions={moreActions}
+          onClose={close}
+        />
+      )}
+      {sheet === 'archive' && (
+        <ConfirmDialog
+          title={`Archive ${itemCount}?`}
+          message="Archived items are hidden from the project. They can be restored on GitHub."
+          confirmLabel="Archive"
+          onConfirm={() => runForEach(entry => planArchiving(entry, true))}
+          onClose={close}
+        />
+      )}
+      {typeof sheet === 'object' && (
+        <FieldValuePicker
+          field={sheet}
+          subtitle={itemCount}
+          onPick={value =>
+            runForEach(entry => planSharedWrite(entry, {field: sheet, value}))
+          }
+          onClose={close}
+        />
+      )}
+    </View>
+  );
+}

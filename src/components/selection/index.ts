@@ -1,0 +1,3 @@
+export * from './BulkFailures';
+export * from './BulkProgress';
+export * from './SelectionBar';

@@ -1,0 +1,34 @@
+import {EmptyState} from '../components/common';
+import {Screen} from '../components/layout';
+import {ProjectView} from '../components/projectView';
+import {countOf} from '../domain/text';
+import {openScreen} from '../navigation/routes';
+import {useFollowedIds, usePreferences} from '../stores/preferencesStore';
+
+export function FollowedScreen() {
+  const projectIds = useFollowedIds();
+  const isLoaded = usePreferences(state => state.isLoaded);
+
+  return projectIds.length > 0 ? (
+    <ProjectView
+      scope={{kind: 'followed'}}
+      projectIds={projectIds}
+      title="Followed"
+      caption={countOf(projectIds.length, 'project')}
+    />
+  ) : (
+    <Screen tabRoot title="Followed" subtitle={isLoaded && 'No projects yet'}>
+      {isLoaded && (
+        <EmptyState
+          icon="star"
+          title="Follow a project"
+          detail="Items from every project you follow come together here."
+          action={{
+            label: 'Browse projects',
+            onPress: () => openScreen('Projects'),
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

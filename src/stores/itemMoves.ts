@@ -1,0 +1,33 @@
+import type {Group} from '../domain/grouping';
+import {isChangeApplied} from '../domain/itemChange';
+import {planMove} from '../domain/plans';
+import type {Entry} from '../domain/project';
+import type {Position} from '../domain/slots';
+import {changeItem, placeItem} from './itemEdits';
+import type {Account} from './scope';
+import {useToasts} from './toastStore';
+
+export interface Move {
+  group?: Group;
+  position?: Position;
+}
+
+/** Gives an item a group's value, then a position. Failures are toasted. */
+export async function moveEntry(
+  account: Account,
+  entry: Entry,
+  {group, position}: Move,
+): Promise<void> {
+  const {change, refusal} = (group && planMove(entry, group)) ?? {};
+  if (refusal) {
+    useToasts.of(account.app).getState().show({message: refusal, tone: 'bad'});
+    return;
+  }
+  const isInGroup =
+    !change ||
+    isChangeApplied(entry.item, change) ||
+    (await changeItem(account, change)).ok;
+  if (isInGroup && position) {
+    await placeItem(account, entry.item, position.afterId);
+  }
+}
