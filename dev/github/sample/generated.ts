@@ -156,7 +156,7 @@ interface FillOptions {
   repository?: Ref<Repository>;
 }
 
-/** Adds issues, pull requests and drafts from the last months, with values for the project's fields. */
+/** Adds issues, pull requests and drafts of days ago or more, with values for the project's fields. */
 export function fillProject(
   world: World,
   within: Ref<Project>,
@@ -172,13 +172,17 @@ export function fillProject(
       addRepository(world, backlog),
   );
   const random = dice(seed);
-  return world.lag.bypass(() =>
-    Array.from({length: count}, () =>
-      world.clock.earlier(4 * DAY + random.roll(2000) * HOUR, () =>
-        addRandomItem(world, random, project, home),
-      ),
-    ),
-  );
+  // Numbers rise with the time of creation, as they do on GitHub.
+  const addAged = (_: unknown, index: number) => {
+    const hours = count - index;
+    const item = world.clock.earlier(4 * DAY + hours * HOUR, () =>
+      addRandomItem(world, random, project, home),
+    );
+    item.updatedAt += random.roll(hours) * HOUR;
+    item.content.updatedAt = item.updatedAt;
+    return item;
+  };
+  return world.lag.bypass(() => Array.from({length: count}, addAged));
 }
 
 /** A filled project with the fields and views that teams commonly have. */

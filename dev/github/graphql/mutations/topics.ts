@@ -1,23 +1,11 @@
 import {changeContent} from '../../world/changes';
 import {addItem} from '../../world/items';
-import type {
-  CloseReason,
-  Issue,
-  Label,
-  Milestone,
-  Repository,
-  Role,
-  Topic,
-  TopicParts,
-} from '../../world/model';
-import {grantedRole} from '../../world/roles';
+import type {CloseReason, Issue, Role, Topic} from '../../world/model';
 import {addIssue, close, reopen} from '../../world/topics';
 import {demand, load, may, roleToChange, roleToClose} from '../access';
 import type {Call, Mutations} from '../context';
 import {unknownId, unprocessable} from '../errors';
 import {
-  loadUsers,
-  refuseOthers,
   repositoryForIssues,
   validBody,
   validText,
@@ -25,63 +13,11 @@ import {
   writableProject,
   type TextInput,
 } from './checks';
+import {triageParts, type TriageInput} from './triage';
 
 type TopicType = Topic['__typename'];
 
-interface TriageInput {
-  assigneeIds?: string[] | null;
-  labelIds?: string[] | null;
-  milestoneId?: string | null;
-}
-
 type UpdateInput = TextInput & TriageInput;
-
-const MAX_ASSIGNEES = 10;
-
-function loadFrom<Node extends Label | Milestone>(
-  call: Call,
-  repository: Repository,
-  id: string,
-  type: Node['__typename'],
-) {
-  const node = load<Node>(call, id, type);
-  if (node.repository !== repository) {
-    throw unknownId(id);
-  }
-  return node;
-}
-
-function triageParts(
-  call: Call,
-  repository: Repository,
-  {assigneeIds, labelIds, milestoneId, ...others}: TriageInput,
-) {
-  refuseOthers(others);
-  const parts: Partial<TopicParts> = {};
-  if (assigneeIds) {
-    // GitHub drops people who cannot be assigned, without a word.
-    parts.assignees = loadUsers(call, [...new Set(assigneeIds)]).filter(
-      user => grantedRole(user, repository) !== 'NONE',
-    );
-    if (parts.assignees.length > MAX_ASSIGNEES) {
-      throw unprocessable(
-        `Assignees is too long (maximum is ${MAX_ASSIGNEES})`,
-      );
-    }
-  }
-  if (labelIds) {
-    parts.labels = [...new Set(labelIds)].map(id =>
-      loadFrom<Label>(call, repository, id, 'Label'),
-    );
-  }
-  if (milestoneId !== undefined) {
-    parts.milestone =
-      milestoneId === null
-        ? null
-        : loadFrom<Milestone>(call, repository, milestoneId, 'Milestone');
-  }
-  return parts;
-}
 
 function update(
   call: Call,
