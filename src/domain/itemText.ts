@@ -1,3 +1,5 @@
+import {withCommas} from './text';
+
 export interface ItemText {
   title: string;
   body: string;
@@ -22,7 +24,7 @@ function excessIn(
   // GitHub counts an emoji as one character, where `length` counts two.
   const excess = text.length > limit ? [...text].length - limit : 0;
   return excess > 0
-    ? `${what} can have ${limit.toLocaleString()} characters. This has ${excess.toLocaleString()} more.`
+    ? `${what} can have ${withCommas(limit)} characters. This has ${withCommas(excess)} more.`
     : undefined;
 }
 

@@ -1,7 +1,9 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {PropsWithChildren} from 'react';
+import {AddExistingScreen} from '../screens/AddExistingScreen';
 import {AutomationScreen} from '../screens/AutomationScreen';
 import {ScreenBoundary} from '../components/layout';
+import {EditorScreen} from '../screens/EditorScreen';
 import {FilesScreen} from '../screens/FilesScreen';
 import {ItemScreen} from '../screens/ItemScreen';
 import {LicencesScreen} from '../screens/LicencesScreen';
@@ -27,6 +29,8 @@ export function RootStack() {
       <Stack.Screen name="SavedViews" component={SavedViewsScreen} />
       <Stack.Screen name="Item" component={ItemScreen} />
       <Stack.Screen name="Files" component={FilesScreen} />
+      <Stack.Screen name="Editor" component={EditorScreen} />
+      <Stack.Screen name="AddExisting" component={AddExistingScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Licences" component={LicencesScreen} />
       <Stack.Screen name="Automation" component={AutomationScreen} />

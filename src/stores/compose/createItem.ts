@@ -55,6 +55,7 @@ async function create(
   const remember = (attempt?: Attempt) =>
     unsent().keep(key, {...wanted, attempt});
   let unanswered: Attempt | undefined;
+  remember(earlier);
 
   async function enterProject(attempt: Attempt, made: Made) {
     if ('issueId' in made) {

@@ -17,9 +17,14 @@ export const viewerRepositories = defineResource<null, ViewerRepository[]>({
 });
 
 /** Where an issue for this project can be opened, and where that is usually done. */
-export function useIssueRepositories(projectId: string) {
-  const resource = useResource(viewerRepositories, null);
-  const entries = useEntries(useMemo(() => [projectId], [projectId]));
+export function useIssueRepositories(projectId: string | undefined) {
+  const resource = useResource(
+    viewerRepositories,
+    projectId ? null : undefined,
+  );
+  const entries = useEntries(
+    useMemo(() => (projectId ? [projectId] : []), [projectId]),
+  );
   return useMemo(() => {
     const used = usualRepositories(entries);
     const choices = issueRepositories(used, resource.data);

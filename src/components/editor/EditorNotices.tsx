@@ -1,0 +1,35 @@
+import {View} from 'react-native';
+import type {Attempt} from '../../domain/composition';
+import type {Failure} from '../../domain/failure';
+import {OFFLINE_HINT} from '../../domain/failureText';
+import {FailureNotice, Notice} from '../common';
+import {COLUMN} from '../layout';
+
+const CREATED = {
+  title: 'The issue was created',
+  detail: 'It isn’t in the project yet. Saving again only adds it.',
+};
+
+const UNCONFIRMED = {
+  title: 'GitHub didn’t confirm the last try',
+  detail: 'Saving again looks for it first, so that you don’t end up with two.',
+};
+
+interface EditorNoticesProps {
+  barrier?: string;
+  failure?: Failure;
+  /** An attempt to create that has not been seen through. */
+  attempt?: Attempt;
+}
+
+export function EditorNotices({barrier, failure, attempt}: EditorNoticesProps) {
+  // The banner already says so when offline.
+  const obstacle = barrier === OFFLINE_HINT ? undefined : barrier;
+  return obstacle || failure || attempt ? (
+    <View className={`${COLUMN} gap-2 pt-3`}>
+      {obstacle ? <Notice tone="caution" title={obstacle} /> : null}
+      {failure && <FailureNotice failure={failure} />}
+      {attempt && <Notice {...(attempt.issueId ? CREATED : UNCONFIRMED)} />}
+    </View>
+  ) : null;
+}

@@ -1,0 +1,122 @@
+import {FlashList} from '@shopify/flash-list';
+import {useMemo, useState} from 'react';
+import {View} from 'react-native';
+import {
+  Button,
+  EmptyState,
+  FailureSheet,
+  SearchField,
+  Spinner,
+} from '../components/common';
+import {
+  CandidateRow,
+  useAdditions,
+  useContentSearch,
+} from '../components/editor';
+import {COLUMN, PAGE_LIST, ResourceView, Screen} from '../components/layout';
+import {failureLine} from '../domain/failureText';
+import type {ScreenProps} from '../navigation/routes';
+import {useEditBarrier} from '../stores/editBarrier';
+import {useEntries} from '../stores/entries';
+import {useProject} from '../stores/recordStore';
+import {MOST_SELECTED} from '../stores/selectionStore';
+
+function progressText(count: number, done?: number): string | undefined {
+  if (done !== undefined) {
+    return `Adding ${done + 1} of ${count}…`;
+  }
+  return count > 0
+    ? `${count} selected · Up to ${MOST_SELECTED} at a time`
+    : undefined;
+}
+
+export function AddExistingScreen({route}: ScreenProps<'AddExisting'>) {
+  const {projectId} = route.params;
+  const project = useProject(projectId);
+  const barrier = useEditBarrier(project);
+  const entries = useEntries(useMemo(() => [projectId], [projectId]));
+  const presentIds = useMemo(
+    () => new Set(entries.map(({item}) => item.contentId)),
+    [entries],
+  );
+  const [text, setText] = useState('');
+  const search = useContentSearch(text);
+  const {chosen, toggle, add, done, failed, dismissFailed} =
+    useAdditions(projectId);
+  const isChosen = (id: string) => chosen.some(content => content.id === id);
+  const isAdding = done !== undefined;
+  const isFull = chosen.length >= MOST_SELECTED;
+
+  return (
+    <Screen
+      title="Add existing"
+      subtitle={progressText(chosen.length, done) ?? project?.title}
+      bottomBar={
+        <Button
+          label="Add to project"
+          busy={isAdding}
+          disabled={chosen.length === 0 || Boolean(barrier)}
+          hint={barrier}
+          onPress={add}
+        />
+      }>
+      <View className={`${COLUMN} pt-2.5`}>
+        <SearchField
+          label="Search issues and pull requests"
+          placeholder="Search by text, number or link"
+          value={text}
+          onChangeText={setText}
+        />
+      </View>
+      <ResourceView resource={search}>
+        {ids =>
+          ids.length === 0 ? (
+            <EmptyState
+              icon="search"
+              title="No matches"
+              detail="Try whole words, a number such as #12, owner/repo#12, or a pasted link."
+            />
+          ) : (
+            <FlashList
+              {...PAGE_LIST}
+              data={ids}
+              keyExtractor={id => id}
+              keyboardDismissMode="on-drag"
+              onEndReached={search.loadMore}
+              ListFooterComponent={
+                search.isLoading ? (
+                  <View className="pt-4">
+                    <Spinner />
+                  </View>
+                ) : null
+              }
+              renderItem={({item: id, index}) => (
+                <CandidateRow
+                  id={id}
+                  first={index === 0}
+                  last={index === ids.length - 1}
+                  isChosen={isChosen(id)}
+                  isPresent={presentIds.has(id)}
+                  disabled={isAdding || (isFull && !isChosen(id))}
+                  onToggle={toggle}
+                />
+              )}
+            />
+          )
+        }
+      </ResourceView>
+      {failed.length > 0 && (
+        <FailureSheet
+          title={`${failed.length} not added`}
+          failures={failed.map(({content, failure}) => ({
+            id: content.id,
+            title: content.title,
+            reason: failureLine(failure),
+          }))}
+          onRetry={add}
+          onClose={dismissFailed}
+        />
+      )}
+    </Screen>
+  );
+}
