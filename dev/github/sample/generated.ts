@@ -156,7 +156,7 @@ interface FillOptions {
   repository?: Ref<Repository>;
 }
 
-/** Adds issues, pull requests and drafts of days ago or more, with values for the project's fields. */
+/** Adds issues, pull requests and drafts, all days old, with values for the project's fields. */
 export function fillProject(
   world: World,
   within: Ref<Project>,

@@ -1,9 +1,8 @@
-import {clearTimeout, setTimeout} from 'node:timers';
 import type {Settings} from '../settings';
 
 interface Task {
   dueAt: number;
-  timer: NodeJS.Timeout;
+  cancel: () => void;
   action: () => void;
 }
 
@@ -48,9 +47,10 @@ export class Clock {
   }
 
   later(milliseconds: number, action: () => void) {
+    const timer = setTimeout(() => this.run(task), milliseconds);
     const task: Task = {
       dueAt: this.now() + milliseconds,
-      timer: setTimeout(() => this.run(task), milliseconds),
+      cancel: () => clearTimeout(timer),
       action,
     };
     this.tasks.add(task);
@@ -63,7 +63,7 @@ export class Clock {
   }
 
   cancelTasks() {
-    this.tasks.forEach(({timer}) => clearTimeout(timer));
+    this.tasks.forEach(task => task.cancel());
     this.tasks.clear();
   }
 
@@ -72,7 +72,7 @@ export class Clock {
   }
 
   private run(task: Task) {
-    clearTimeout(task.timer);
+    task.cancel();
     this.tasks.delete(task);
     task.action();
   }
