@@ -1,42 +1,64 @@
-import {
-  NavigationContext,
-  NavigationRouteContext,
-} from '@react-navigation/native';
+import clsx from 'clsx';
 import {
   createContext,
   useContext,
-  useId,
-  useLayoutEffect,
+  useMemo,
   useState,
-  type Dispatch,
   type PropsWithChildren,
   type ReactNode,
-  type SetStateAction,
 } from 'react';
-import {View} from 'react-native';
-import {useIsScreenFocused} from './useIsScreenFocused';
+import {Animated, KeyboardAvoidingView, View} from 'react-native';
+import {usePresence} from './usePresence';
 
-/** By portal, in the order of opening. */
-type Layers = ReadonlyMap<string, ReactNode>;
-
-const SetLayersContext = createContext<Dispatch<SetStateAction<Layers>>>(() => {
-  throw new Error('A Portal needs an OverlayHost above it.');
-});
-
-const IsTopLayerContext = createContext(false);
-export const useIsTopLayer = () => useContext(IsTopLayerContext);
-
-interface LayerProps extends PropsWithChildren {
-  isTop: boolean;
-  className: string;
+interface Layer {
+  id: string;
+  content: ReactNode;
+  isLeaving?: boolean;
 }
 
-function Layer({isTop, className, children}: LayerProps) {
-  // `inert` keeps a browser's keyboard focus out, as `aria-hidden` does readers.
-  const covered = {'aria-hidden': !isTop, inert: !isTop};
+interface Overlay {
+  show(id: string, content: ReactNode): void;
+  hide(id: string): void;
+}
+
+export const OverlayContext = createContext<Overlay | null>(null);
+
+const LayerContext = createContext({
+  isTop: true,
+  presence: new Animated.Value(1),
+});
+
+/** Whether the surrounding layer is the one in use, and how far it has eased in. */
+export const useLayer = () => useContext(LayerContext);
+
+/** Out of reach for screen readers and, in a browser, for the keyboard. */
+const covered = (isCovered: boolean) => ({
+  collapsable: false,
+  'aria-hidden': isCovered,
+  inert: isCovered,
+});
+
+interface LayerViewProps {
+  layer: Layer;
+  isTop: boolean;
+  onGone(): void;
+}
+
+function LayerView({
+  layer: {content, isLeaving},
+  isTop,
+  onGone,
+}: LayerViewProps) {
+  const presence = usePresence(isLeaving, onGone);
+  const state = useMemo(() => ({isTop, presence}), [isTop, presence]);
   return (
-    <View collapsable={false} className={className} {...covered}>
-      <IsTopLayerContext value={isTop}>{children}</IsTopLayerContext>
+    <View
+      className={clsx(
+        'absolute inset-0 overflow-hidden',
+        isLeaving && 'pointer-events-none',
+      )}
+      {...covered(!isTop)}>
+      <LayerContext value={state}>{content}</LayerContext>
     </View>
   );
 }
@@ -51,56 +73,48 @@ interface OverlayHostProps extends PropsWithChildren {
  * fail when chained on iOS, and each need a gesture root of their own.
  */
 export function OverlayHost({children, renderAbove}: OverlayHostProps) {
-  const [layers, setLayers] = useState<Layers>(new Map());
+  const [layers, setLayers] = useState<Layer[]>([]);
+  const [overlay] = useState<Overlay>({
+    show: (id, content) =>
+      setLayers(all =>
+        all.some(layer => layer.id === id)
+          ? all.map(layer => (layer.id === id ? {id, content} : layer))
+          : [...all, {id, content}],
+      ),
+    hide: id =>
+      setLayers(all =>
+        all.map(layer =>
+          layer.id === id ? {...layer, isLeaving: true} : layer,
+        ),
+      ),
+  });
+  const remove = (id: string) =>
+    setLayers(all => all.filter(layer => layer.id !== id));
+  const top = layers.filter(layer => !layer.isLeaving).at(-1);
+
   return (
-    <SetLayersContext value={setLayers}>
-      <Layer isTop={layers.size === 0} className="flex-1 bg-page">
+    <OverlayContext value={overlay}>
+      <View className="flex-1 bg-page" {...covered(Boolean(top))}>
         {children}
-      </Layer>
-      {[...layers].map(([id, content], index) => (
-        <Layer
-          key={id}
-          isTop={index === layers.size - 1}
-          className="absolute inset-0 overflow-hidden">
-          {content}
-        </Layer>
-      ))}
-      {renderAbove(layers.size > 0)}
-    </SetLayersContext>
+      </View>
+      {/* Always mounted: it would not notice a keyboard that was open before it. */}
+      <View
+        className={clsx('absolute inset-0', !top && 'pointer-events-none')}
+        {...covered(!top)}>
+        <KeyboardAvoidingView behavior="padding" className="flex-1">
+          <View className="flex-1">
+            {layers.map(layer => (
+              <LayerView
+                key={layer.id}
+                layer={layer}
+                isTop={layer === top}
+                onGone={() => remove(layer.id)}
+              />
+            ))}
+          </View>
+        </KeyboardAvoidingView>
+      </View>
+      {renderAbove(Boolean(top))}
+    </OverlayContext>
   );
-}
-
-/**
- * Shows its children in the overlay while its screen is in front. Of the
- * contexts below the host, only the navigation's reach them.
- */
-export function Portal({children}: PropsWithChildren) {
-  return useIsScreenFocused() ? <OpenPortal>{children}</OpenPortal> : null;
-}
-
-function OpenPortal({children}: PropsWithChildren) {
-  const id = useId();
-  const setLayers = useContext(SetLayersContext);
-  const navigation = useContext(NavigationContext);
-  const route = useContext(NavigationRouteContext);
-
-  // Before paint, or a controlled input inside would lose its cursor.
-  useLayoutEffect(() => {
-    const content = (
-      <NavigationContext value={navigation}>
-        <NavigationRouteContext value={route}>
-          {children}
-        </NavigationRouteContext>
-      </NavigationContext>
-    );
-    setLayers(layers => new Map(layers).set(id, content));
-  }, [children, id, navigation, route, setLayers]);
-
-  useLayoutEffect(
-    () => () =>
-      setLayers(layers => new Map([...layers].filter(([key]) => key !== id))),
-    [id, setLayers],
-  );
-
-  return null;
 }

@@ -1,9 +1,10 @@
 import clsx from 'clsx';
 import {useLayoutEffect, type ComponentRef, type ReactNode} from 'react';
 import {
+  AccessibilityInfo,
   Animated,
   Keyboard,
-  KeyboardAvoidingView,
+  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -12,11 +13,12 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsWide} from '../../theme';
 import {IconButton} from './IconButton';
-import {Portal, useIsTopLayer} from './Overlay';
+import {useLayer} from './Overlay';
+import {Portal} from './Portal';
 import {Text} from './Text';
 import {useBackButton} from './useBackButton';
 import {useDragToDismiss} from './useDragToDismiss';
-import {useEntrance} from './useEntrance';
+import {useIsKeyboardOpen} from './useIsKeyboardOpen';
 
 export interface SheetProps {
   title: string;
@@ -41,7 +43,13 @@ export function Sheet(props: SheetProps) {
   );
 }
 
-const takeFocus = (view: ComponentRef<typeof View> | null) => view?.focus();
+function takeFocus(view: ComponentRef<typeof View> | null): void {
+  if (Platform.OS === 'web') {
+    view?.focus();
+  } else if (view) {
+    AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+  }
+}
 
 function SheetLayer({
   title,
@@ -54,20 +62,20 @@ function SheetLayer({
 }: SheetProps) {
   const isAlert = role === 'alertdialog';
   const isCentred = useIsWide() || isAlert;
-  const isTop = useIsTopLayer();
+  const {isTop, presence} = useLayer();
   const insets = useSafeAreaInsets();
-  const entrance = useEntrance();
+  const isOnHomeBar = !useIsKeyboardOpen() && !isCentred;
   const drag = useDragToDismiss(onClose);
   useBackButton(onClose, isTop);
 
-  const rise = entrance.interpolate({
+  const rise = presence.interpolate({
     inputRange: [0, 1],
-    outputRange: [isCentred ? 12 : 64, 0],
+    outputRange: [isCentred ? 12 : 120, 0],
   });
 
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1">
-      <Animated.View style={[StyleSheet.absoluteFill, {opacity: entrance}]}>
+    <>
+      <Animated.View style={[StyleSheet.absoluteFill, {opacity: presence}]}>
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -87,7 +95,7 @@ function SheetLayer({
             styles.panel,
             isAlert && styles.alert,
             {
-              opacity: entrance,
+              opacity: presence,
               transform: [{translateY: rise}, {translateY: drag.offset}],
             },
           ]}>
@@ -100,7 +108,7 @@ function SheetLayer({
               'shrink overflow-hidden border-line-bold bg-panel',
               isCentred ? 'rounded-xl border' : 'rounded-t-xl border-t',
             )}
-            style={isCentred ? undefined : {paddingBottom: insets.bottom}}>
+            style={isOnHomeBar ? {paddingBottom: insets.bottom} : undefined}>
             <View {...(isCentred ? undefined : drag.handlers)} className="pt-2">
               {!isCentred && (
                 <View className="h-1 w-9 self-center rounded-full bg-line-bold" />
@@ -150,7 +158,7 @@ function SheetLayer({
           </View>
         </Animated.View>
       </View>
-    </KeyboardAvoidingView>
+    </>
   );
 }
 

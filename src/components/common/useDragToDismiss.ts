@@ -1,6 +1,6 @@
 import {useLayoutEffect, useRef, useState} from 'react';
 import {Animated, PanResponder} from 'react-native';
-import {useNativeDriver} from './useEntrance';
+import {EASE} from './usePresence';
 
 const DISMISS_DISTANCE = 80;
 const DISMISS_SPEED = 0.8;
@@ -14,20 +14,17 @@ export function useDragToDismiss(onDismiss: () => void) {
 
   const [drag] = useState(() => {
     const offset = new Animated.Value(0);
-    const settle = () =>
-      Animated.timing(offset, {
-        toValue: 0,
-        duration: 150,
-        useNativeDriver,
-      }).start();
+    const settle = (delay = 0) =>
+      Animated.timing(offset, {...EASE, toValue: 0, delay}).start();
     const {panHandlers} = PanResponder.create({
       onMoveShouldSetPanResponder: (_, {dy}) => dy > 4,
       onPanResponderMove: (_, {dy}) => offset.setValue(Math.max(0, dy)),
-      onPanResponderTerminate: settle,
+      onPanResponderTerminate: () => settle(),
       onPanResponderRelease: (_, {dy, vy}) => {
-        // The owner may keep the sheet open, to ask about unsaved text.
-        settle();
-        if (dy > DISMISS_DISTANCE || vy > DISMISS_SPEED) {
+        const isDismissed = dy > DISMISS_DISTANCE || vy > DISMISS_SPEED;
+        // It returns even then, as its owner may keep it open to ask a question.
+        settle(isDismissed ? EASE.duration : 0);
+        if (isDismissed) {
           dismiss.current();
         }
       },

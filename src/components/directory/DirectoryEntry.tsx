@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import {Pressable, View} from 'react-native';
 import type {ProjectSummary} from '../../domain/project';
+import {countOf} from '../../domain/text';
 import {openScreen} from '../../navigation/routes';
 import {Icon, ROW_FRAME, Text} from '../common';
 import {FollowStar} from './FollowStar';
@@ -11,7 +12,7 @@ function summaryOf({
   viewerCanUpdate,
 }: ProjectSummary): string {
   return [
-    `${itemCount.toLocaleString('en-US')} ${itemCount === 1 ? 'item' : 'items'}`,
+    countOf(itemCount, 'item'),
     closed && 'Closed',
     !viewerCanUpdate && 'Read-only',
   ]

@@ -2,10 +2,10 @@ import clsx from 'clsx';
 import type {ComponentProps, PropsWithChildren, ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsKeyboardOpen} from '../common';
 import {useObstacle} from './clearance';
 import {OfflineBanner} from './OfflineBanner';
 import {TopBar, type TopBarProps} from './TopBar';
-import {useIsKeyboardOpen} from './useIsKeyboardOpen';
 
 /** Fills the window, clear of the system's bars and the keyboard. */
 export function SafeFrame({children}: PropsWithChildren) {

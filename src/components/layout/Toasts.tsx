@@ -2,22 +2,28 @@ import {useEffect} from 'react';
 import {AccessibilityInfo, Animated, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useToasts, type Toast} from '../../stores/toastStore';
-import {Button, Icon, IconButton, Text, useEntrance} from '../common';
+import {
+  Button,
+  Icon,
+  IconButton,
+  Text,
+  useIsKeyboardOpen,
+  usePresence,
+} from '../common';
 import {useClearance} from './clearance';
-import {useIsKeyboardOpen} from './useIsKeyboardOpen';
 
 const MARGIN = 12;
 
 function ToastView({toast: {id, message, tone, action}}: {toast: Toast}) {
   const dismiss = useToasts(state => state.dismiss);
-  const entrance = useEntrance();
+  const presence = usePresence();
   useEffect(
     () => AccessibilityInfo.announceForAccessibility(message),
     [message],
   );
 
   return (
-    <Animated.View style={[styles.toast, {opacity: entrance}]}>
+    <Animated.View style={[styles.toast, {opacity: presence}]}>
       <View className="flex-row items-center gap-2.5 rounded-md border border-line-bold bg-pressed pl-3.5">
         {tone === 'bad' ? (
           <Icon name="circle-alert" tone="bad" />

@@ -34,5 +34,8 @@ export function useObstacle(kind: Obstacle['kind']) {
 export const useClearance = () =>
   useObstacles(all => all.reduce((sum, {height}) => sum + height, 0));
 
-export const useHasBottomBar = () =>
-  useObstacles(all => all.some(({kind}) => kind === 'bar'));
+/** Whether this screen, or one inside it, is in front and has a bottom bar. */
+export function useHasBottomBar(): boolean {
+  const isFocused = useIsScreenFocused();
+  return useObstacles(all => isFocused && all.some(({kind}) => kind === 'bar'));
+}

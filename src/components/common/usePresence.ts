@@ -1,0 +1,34 @@
+import {useEffect, useEffectEvent, useState} from 'react';
+import {Animated, Easing, Platform} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
+
+export const EASE = {
+  duration: 220,
+  easing: Easing.out(Easing.cubic),
+  useNativeDriver: Platform.OS !== 'web',
+};
+
+/** Eases from 0 to 1 on arriving, and back on leaving. Under reduced motion it stays at 1. */
+export function usePresence(
+  isLeaving = false,
+  onGone?: () => void,
+): Animated.Value {
+  const isStill = useReducedMotion();
+  const [presence] = useState(() => new Animated.Value(isStill ? 1 : 0));
+  const finish = useEffectEvent(() => isLeaving && onGone?.());
+
+  useEffect(() => {
+    if (isStill) {
+      finish();
+      return;
+    }
+    const animation = Animated.timing(presence, {
+      ...EASE,
+      toValue: isLeaving ? 0 : 1,
+    });
+    animation.start(({finished}) => finished && finish());
+    return () => animation.stop();
+  }, [isLeaving, isStill, presence]);
+
+  return presence;
+}
