@@ -1,3 +1,10 @@
+const swc = ['@swc/jest', {jsc: {target: 'es2022'}}];
+// Every other package is transformed, since many ship as ES modules only.
+const transformIgnorePatterns = ['node_modules/sql.js/'];
+
+/** These need React Native's Babel preset, which is too slow for the rest. */
+const NATIVE_PACKAGES = 'react-native|@react-navigation|flash-list|nativewind';
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -5,9 +12,22 @@ module.exports = {
       displayName: 'logic',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
-      transform: {'\\.m?[jt]sx?$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
-      // Many of the packages ship as ES modules only.
-      transformIgnorePatterns: ['node_modules/sql.js/'],
+      transform: {'\\.m?[jt]sx?$': swc},
+      transformIgnorePatterns,
+    },
+    {
+      displayName: 'native',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/__tests__/support/native/setup.js'],
+      transform: {
+        [`node_modules/(?!.*(${NATIVE_PACKAGES})).*\\.m?js$`]: swc,
+        '\\.(mjs|jsx)$': 'babel-jest',
+        '\\.css$': '<rootDir>/__tests__/support/native/stylesheet.js',
+      },
+      transformIgnorePatterns,
     },
   ],
 };

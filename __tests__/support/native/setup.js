@@ -1,0 +1,20 @@
+import {configure} from '@testing-library/react-native';
+import {View} from 'react-native';
+// NativeWind leaves the core components unregistered under test.
+import 'react-native-css-interop/dist/runtime/components';
+import {FRAME} from './phone';
+
+const ROW_HEIGHT = 60;
+
+configure({asyncUtilTimeout: 20_000});
+
+// Answers come from a real server, at moments that no `act` can surround.
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+// Nothing is laid out here, and a list whose rows measure nothing mounts them all.
+View.prototype.measureLayout.mockImplementation(function (_relativeTo, report) {
+  const isRow = this.props.index !== undefined;
+  report(0, 0, FRAME.width, isRow ? ROW_HEIGHT : FRAME.height);
+});
