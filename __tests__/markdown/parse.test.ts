@@ -69,7 +69,7 @@ test('diagrams and formulas keep their source', () => {
 
 test('a table keeps its alignment, and its columns line up', () => {
   const body = '| Part | n |\n|---|--:|\n| A long part name | 7 |';
-  const [head, row] = all('row', body).map(r => r.children.map(c => c.width));
+  const [head, row] = all('row', body).map(r => r.children.map(c => c.share));
   expect(head).toEqual(row);
   expect(row[0]).toBeGreaterThan(row[1]);
   expect(all('paragraph', body).at(-1).align).toBe('right');
@@ -81,7 +81,7 @@ test('cells stay in their columns beside cells that span', () => {
     '<table><tr><td rowspan=2>a<td>b<tr><td>c<tr><td colspan=2>d</table>',
   ).map(row => row.children);
   expect(middle.map(textOf)).toEqual(['', 'c']);
-  expect(bottom[0].width).toBe(top[0].width + top[1].width);
+  expect(bottom[0].share).toBe(top[0].share + top[1].share);
 });
 
 test('highlighting colours code and changes none of it', () => {

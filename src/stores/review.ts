@@ -24,7 +24,10 @@ export const changes = defineResource<string, Changes>({
   // A diff must not turn into another commit's while someone is reading it.
   staleAfterMs: Infinity,
 
-  async fetch(id, {account, github, previous, publish}) {
+  async fetch(id, {account, github, previous, publish, reason}) {
+    if (reason === 'background' && previous?.isComplete) {
+      return previous;
+    }
     const whole = await readChanges(github, id, soFar => {
       if (!previous?.isComplete) {
         publish(soFar);

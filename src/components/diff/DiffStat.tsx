@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {withCommas} from '../../domain/text';
 import {Text} from '../common';
 
 export function DiffStat({
@@ -11,10 +12,10 @@ export function DiffStat({
   return (
     <View className="flex-row gap-1.5">
       <Text size="caption" font="medium" tone="good">
-        +{additions}
+        +{withCommas(additions)}
       </Text>
       <Text size="caption" font="medium" tone="bad">
-        −{deletions}
+        −{withCommas(deletions)}
       </Text>
     </View>
   );

@@ -4,21 +4,21 @@ import {PixelRatio, ScrollView, View} from 'react-native';
 import type {Cell, Table} from '../../domain/markdown/nodes';
 import {MAX_TEXT_SCALE} from '../common';
 
-/** Columns grow with the system's text size. */
-const scaled = (width: number) => ({
-  width: width * Math.min(PixelRatio.getFontScale(), MAX_TEXT_SCALE),
-});
-
+/** Fills the page's width, and scrolls sideways where its text needs more. */
 export function TableFrame({node, children}: PropsWithChildren<{node: Table}>) {
+  const textScale = Math.min(PixelRatio.getFontScale(), MAX_TEXT_SCALE);
   return (
-    <ScrollView horizontal tabIndex={0}>
-      <View className="overflow-hidden rounded-sm border border-line">
-        {/* Each cell draws its top and left line; the frame hides the outer ones. */}
-        <View role="table" className="-ml-px -mt-px" style={scaled(node.width)}>
+    <View className="overflow-hidden rounded-md border border-line">
+      <ScrollView horizontal tabIndex={0} contentContainerClassName="grow">
+        {/* Each cell has a top and a left line; the frame hides the outer ones. */}
+        <View
+          role="table"
+          className="-ml-px -mt-px grow"
+          style={{width: node.width * textScale}}>
           {children}
         </View>
-      </View>
-    </ScrollView>
+      </ScrollView>
+    </View>
   );
 }
 
@@ -26,7 +26,7 @@ export function TableCell({node, children}: PropsWithChildren<{node: Cell}>) {
   return (
     <View
       role={node.isHeader ? 'columnheader' : 'cell'}
-      style={scaled(node.width)}
+      style={{width: `${node.share * 100}%`}}
       className={clsx(
         'gap-1.5 border-l border-line px-2.5 py-1.5',
         node.isHeader && 'bg-panel',

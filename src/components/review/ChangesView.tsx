@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {View} from 'react-native';
-import {countOf} from '../../domain/text';
+import {countOf, withCommas} from '../../domain/text';
 import type {Changes} from '../../domain/diff';
 import {useContent} from '../../stores/recordStore';
 import {useResource, type LiveResource} from '../../stores/resource';
@@ -44,7 +44,7 @@ export function ChangesView({contentId, changes, resource}: ChangesViewProps) {
       )}
       {isAtRest && files.length < fileCount && (
         <Notice
-          title={`Showing ${files.length} of ${countOf(fileCount, 'file')}`}
+          title={`Showing ${withCommas(files.length)} of ${countOf(fileCount, 'file')}`}
           detail={
             isComplete
               ? 'GitHub lists no more than these.'

@@ -73,7 +73,8 @@ export type Picture = Node<
   }
 >;
 export type ListEntry = Node<'entry', Block, {marker: string; task?: Task}>;
-export type Cell = Node<'cell', Block, {width: number; isHeader: boolean}>;
+/** `share` is its part of the table's width. */
+export type Cell = Node<'cell', Block, {share: number; isHeader: boolean}>;
 export type TableRow = Node<'row', Cell>;
 
 export interface Details extends Node<'details', never> {

@@ -5,7 +5,7 @@ import {textOf, type Block, type Table} from './nodes';
 const CHARACTER_WIDTH = 9;
 const CELL_PADDING = 24;
 const MIN_WIDTH = 48;
-const MAX_WIDTH = 260;
+const MAX_WIDTH = 220;
 const PICTURE_WIDTH = 140;
 const MAX_COLUMN_SPAN = 50;
 
@@ -72,17 +72,18 @@ export function readTable(
       return {children, column, span, isHeader: cell?.tag === 'th'};
     }),
   );
+  const width = sum(widths);
   return {
     type: 'table',
     key: nextKey(),
-    width: sum(widths),
+    width,
     children: rows.map(cells => ({
       type: 'row',
       key: nextKey(),
       children: cells.map(({children, column, span, isHeader}) => ({
         type: 'cell',
         key: nextKey(),
-        width: sum(widths.slice(column, column + span)),
+        share: sum(widths.slice(column, column + span)) / width,
         children,
         isHeader,
       })),
