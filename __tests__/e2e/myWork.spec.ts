@@ -79,6 +79,7 @@ test('offline, every segment opens from the cache, and the rest loads on reconne
   page,
 }) => {
   await app.signIn();
+  await expect(row(page, ASSIGNED)).toBeVisible();
   await app.openTab('Review requests');
   await expect(row(page, REQUESTED)).toBeVisible();
 

@@ -1,10 +1,10 @@
 import {clipboard} from '../../src/native/clipboard';
 import {connectivity} from '../../src/native/connectivity';
-import {createDatabase} from '../../src/native/database';
 import {keyValueStore} from '../../src/native/keyValueStore';
 import {lifecycle} from '../../src/native/lifecycle';
 import type {Addresses, Services} from '../../src/native/services';
 import {createFakeBilling} from '../billing/fakeBilling';
+import {database} from './database';
 import {DateInput} from './DateInput';
 
 const SECRET_KEY = 'laneway-keychain';
@@ -14,18 +14,6 @@ const secureStore: Services['secureStore'] = {
   write: async secret => localStorage.setItem(SECRET_KEY, secret),
   clear: async () => localStorage.removeItem(SECRET_KEY),
 };
-
-// The library's web build cannot delete its file.
-const database = createDatabase(async connection => {
-  const {rows} = await connection.execute(
-    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
-  );
-  for (const {name} of rows) {
-    await connection.execute(`DROP TABLE "${name}"`);
-  }
-  await connection.execute('PRAGMA user_version = 0');
-  await connection.closeAsync();
-});
 
 const browser: Services['browser'] = {
   async open(url) {

@@ -33,7 +33,11 @@ export function driveApp(page, github, url) {
       await expect(app.heading('My Work')).toBeVisible();
     },
 
-    relaunch: () => page.reload(),
+    /** Quits once the cache is written, and starts again. `page.reload()` is a kill. */
+    async relaunch() {
+      await expect(page.locator('[data-database-busy]')).toHaveCount(0);
+      await page.reload();
+    },
 
     openTab: name => page.getByRole('tab', {name, exact: true}).click(),
 

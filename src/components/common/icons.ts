@@ -36,7 +36,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import FileDiff from 'lucide-react-native/icons/file-diff';
 import FileText from 'lucide-react-native/icons/file-text';
 import Ghost from 'lucide-react-native/icons/ghost';
-import GitBranch from 'lucide-react-native/icons/git-branch';
+import Branch from 'lucide-react-native/icons/git-branch';
 import GitMerge from 'lucide-react-native/icons/git-merge';
 import GitPullRequest from 'lucide-react-native/icons/git-pull-request';
 import GitPullRequestClosed from 'lucide-react-native/icons/git-pull-request-closed';
@@ -123,7 +123,7 @@ export const icons = {
   'file-diff': FileDiff,
   'file-text': FileText,
   ghost: Ghost,
-  'git-branch': GitBranch,
+  'git-branch': Branch,
   'git-merge': GitMerge,
   'git-pull-request': GitPullRequest,
   'git-pull-request-closed': GitPullRequestClosed,

@@ -1,0 +1,30 @@
+import {createDatabase, type Database} from '../../src/native/database';
+
+// The library's web build cannot delete its file.
+const file = createDatabase(async connection => {
+  const {rows} = await connection.execute(
+    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
+  );
+  for (const {name} of rows) {
+    await connection.execute(`DROP TABLE "${name}"`);
+  }
+  await connection.closeAsync();
+});
+
+let callsUnderWay = 0;
+
+/** Marks the page while SQLite works, so that a test can let it finish before reloading. */
+function marked<Result>(call: Promise<Result>): Promise<Result> {
+  const count = (step: number) => {
+    callsUnderWay += step;
+    document.body.toggleAttribute('data-database-busy', callsUnderWay > 0);
+  };
+  count(1);
+  return call.finally(() => count(-1));
+}
+
+export const database: Database = {
+  query: (sql, params) => marked(file.query(sql, params)),
+  transact: statements => marked(file.transact(statements)),
+  erase: () => marked(file.erase()),
+};
