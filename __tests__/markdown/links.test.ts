@@ -53,7 +53,7 @@ test.each([
 });
 
 test('a number alone means nothing in a draft', () => {
-  const [paragraph] = parseMarkdown('#12', {githubUrl: GITHUB});
+  const [paragraph] = parseMarkdown('#12', {githubUrl: GITHUB}).blocks;
   expect(paragraph.children[0].marks).toEqual({});
 });
 

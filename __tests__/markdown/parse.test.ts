@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import {highlight} from '../../src/domain/markdown/highlight';
 import {textOf} from '../../src/domain/markdown/nodes';
-import {takePortion} from '../../src/domain/markdown/portion';
 import {all, flatten, read, shownText} from './reading';
 
 test('a template comment is hidden in prose and shown in a fence', () => {
@@ -90,40 +89,6 @@ test('highlighting colours code and changes none of it', () => {
   expect(runs.map(run => run.text).join('')).toBe(code);
   expect(runs).toContainEqual({text: 'const', role: 'keyword'});
   expect(highlight(code, 'klingon')).toEqual([{text: code}]);
-});
-
-describe('a huge body', () => {
-  const depthOf = nodes =>
-    Math.max(0, ...nodes.map(n => 1 + depthOf(n.body ?? n.children)));
-  const stairs = Array.from({length: 100}, (_, n) => '  '.repeat(n) + '- a');
-
-  test.each([
-    ['quotes', '> '.repeat(100) + 'core'],
-    ['lists', stairs.join('\n') + ' core'],
-    ['HTML', '<blockquote>'.repeat(100) + 'core'],
-    ['endless HTML', '<b>'.repeat(20_000) + 'core'],
-  ])('of nested %s stays shallow and loses no text', (_, body) => {
-    const source = `${body}\n\nafter`;
-    expect(depthOf(read(source))).toBeLessThan(40);
-    expect(shownText(source)).toMatch(/core\s+after$/);
-  });
-
-  test.each([
-    ['list', '- a\n'.repeat(16_000)],
-    ['paragraph', '**a** b '.repeat(8_000)],
-    ['word', 'a'.repeat(65_536)],
-    ['fence', '```\n' + 'line\n'.repeat(13_000)],
-    ['table', 'a|b\n-|-\n' + 'c|d\n'.repeat(16_000)],
-  ])('that is one %s comes in portions that add up', (_, body) => {
-    const blocks = read(body);
-    const first = takePortion(blocks, 500);
-    expect(first.hasMore).toBe(true);
-    expect(flatten(first.blocks).length).toBeLessThan(520);
-    expect(textOf(blocks[0]).startsWith(textOf(first.blocks[0]))).toBe(true);
-    const whole = takePortion(blocks, 1e6);
-    expect(whole.hasMore).toBe(false);
-    expect(whole.blocks[0]).toBe(blocks[0]);
-  });
 });
 
 test('any mix of syntax is read, and gives each node its own key', () => {

@@ -4,7 +4,7 @@ import {parseMarkdown} from '../../src/domain/markdown/parse';
 export const GITHUB = 'https://github.com';
 
 export const read = source =>
-  parseMarkdown(source, {githubUrl: GITHUB, repository: 'orbit/app'});
+  parseMarkdown(source, {githubUrl: GITHUB, repository: 'orbit/app'}).blocks;
 
 export const flatten = nodes =>
   nodes.flatMap(node => [node, ...flatten(node.body ?? node.children)]);

@@ -48,7 +48,7 @@ export const releasePlan = (
 ) => `<!-- Keep this up to date: support reads it. -->
 # Orbit 2.0 beta :rocket:
 
-The beta goes to **500 workspaces**, _not_ to ~~everyone~~. @lena runs the release; questions go in #398 or orbit/api#93. The schedule is at https://example.com/orbit/beta.[^size]
+The beta goes to **500 workspaces**[^size], _not_ to ~~everyone~~. @lena runs the release; questions go in #398 or orbit/api#93. The schedule is at https://example.com/orbit/beta.
 
 > [!WARNING]
 > The new sync format cannot be rolled back once a device has written to it.

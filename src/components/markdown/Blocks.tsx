@@ -38,26 +38,41 @@ const Display = displayWith({
   ),
 });
 
-// In nodes. The first portion holds about four phone screens of prose.
+// In nodes. The first portion holds several phone screens of prose.
 const FIRST_PORTION = 400;
 const NEXT_PORTION = 1_000;
 
+interface BlocksProps {
+  blocks: Block[];
+  /** Given while the blocks are only the start of the body. */
+  onReadAll?(): void;
+}
+
 /** Draws a long body a portion at a time, so that no frame has to mount it all. */
-export const Blocks = memo(function BlockPortions({blocks}: {blocks: Block[]}) {
+export const Blocks = memo(function BlockPortions({
+  blocks,
+  onReadAll,
+}: BlocksProps) {
   const [budget, setBudget] = useState(FIRST_PORTION);
   const [isGrowing, startGrowing] = useTransition();
   const portion = useMemo(() => takePortion(blocks, budget), [blocks, budget]);
+
+  function grow() {
+    setBudget(budget + NEXT_PORTION);
+    onReadAll?.();
+  }
+
   return (
     <View className="gap-2.5">
       <Display blocks={portion.blocks} />
-      {portion.hasMore && (
+      {(portion.hasMore || onReadAll) && (
         <Button
           label="Show more"
           icon="chevron-down"
           variant="secondary"
           compact
           busy={isGrowing}
-          onPress={() => startGrowing(() => setBudget(budget + NEXT_PORTION))}
+          onPress={() => startGrowing(grow)}
         />
       )}
     </View>

@@ -1,4 +1,4 @@
-import {memo, useMemo} from 'react';
+import {memo, useCallback, useMemo, useState} from 'react';
 import {readRenderedImages} from '../../domain/markdown/images';
 import {parseMarkdown} from '../../domain/markdown/parse';
 import {useAccount} from '../../stores/scope';
@@ -17,6 +17,9 @@ interface MarkdownProps extends Surroundings {
   repository?: string;
 }
 
+/** In characters. The rest of a longer body is read when it is asked for. */
+const FIRST_READ = 10_000;
+
 export const Markdown = memo(function MarkdownBody({
   source,
   bodyHTML,
@@ -26,9 +29,11 @@ export const Markdown = memo(function MarkdownBody({
   onToggleTask,
 }: MarkdownProps) {
   const githubUrl = useAccount().webUrl;
-  const blocks = useMemo(
-    () => parseMarkdown(source, {githubUrl, repository}),
-    [source, githubUrl, repository],
+  const [limit, setLimit] = useState(FIRST_READ);
+  const readAll = useCallback(() => setLimit(Infinity), []);
+  const {blocks, hasMore} = useMemo(
+    () => parseMarkdown(source, {githubUrl, repository}, limit),
+    [source, githubUrl, repository, limit],
   );
   const images = useMemo(() => readRenderedImages(bodyHTML), [bodyHTML]);
   const surroundings = useMemo(
@@ -38,7 +43,7 @@ export const Markdown = memo(function MarkdownBody({
   return (
     <SurroundingsContext value={surroundings}>
       <RenderedImagesContext value={images}>
-        <Blocks blocks={blocks} />
+        <Blocks blocks={blocks} onReadAll={hasMore ? readAll : undefined} />
       </RenderedImagesContext>
     </SurroundingsContext>
   );

@@ -1,7 +1,7 @@
 import {alert} from '@mdit/plugin-alert';
 import {footnote} from '@mdit/plugin-footnote';
 import {tex} from '@mdit/plugin-tex';
-import MarkdownIt, {type StateBlock} from 'markdown-it';
+import MarkdownIt, {type StateBlock, type Token} from 'markdown-it';
 
 /** Eight lists or sixteen quotes. Any deeper leaves no room for text. */
 const MAX_LEVEL = 16;
@@ -49,3 +49,13 @@ markdownIt.renderer.rules.footnote_ref = (tokens, index) =>
   `<sup>${Number(tokens[index]?.meta?.id) + 1}</sup>`;
 // Every address passes resolveLink later, which keeps the text of a refused one.
 markdownIt.validateLink = () => true;
+
+type BlockFilter = (blocks: Token[]) => Token[];
+
+markdownIt.core.ruler.after('block', 'filter_blocks', state => {
+  state.tokens = (state.env.filter as BlockFilter)(state.tokens);
+});
+
+/** Only the blocks that `filter` returns go through the slower, inline half. */
+export const tokenize = (source: string, filter: BlockFilter): Token[] =>
+  markdownIt.parse(source, {filter});

@@ -4,6 +4,7 @@ import {parseReference} from '../reference';
 import type {Link, Origin} from './nodes';
 
 const HAS_SCHEME = /^[a-z][a-z\d+.-]*:/i;
+const MAY_BE_ISSUE = /\/(?:issues|pull)\/\d/i;
 
 /** Where an address in a body leads. Only http, https and mailto lead anywhere. */
 export function resolveLink(
@@ -25,7 +26,9 @@ export function resolveLink(
   if (!parseWebAddress(url)) {
     return undefined;
   }
-  const found = parseReference(url, githubUrl);
+  const found = MAY_BE_ISSUE.test(url)
+    ? parseReference(url, githubUrl)
+    : undefined;
   return found?.repository
     ? {url, reference: {repository: found.repository, number: found.number}}
     : {url};

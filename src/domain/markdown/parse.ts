@@ -1,8 +1,10 @@
+import type {Token} from 'markdown-it';
 import {toBlocks} from './blocks';
-import {markdownIt} from './dialect';
+import {markdownIt, tokenize} from './dialect';
 import {parseHtml} from './html';
-import type {Block, Origin} from './nodes';
-import {locateTasks} from './taskSyntax';
+import type {Origin} from './nodes';
+import type {Portion} from './portion';
+import {locateTasks, type LocatedTask} from './taskSyntax';
 
 /** No body can forge this, since markdown-it replaces every NUL in its input. */
 const TASK_ATTRIBUTE = '\0task';
@@ -11,21 +13,57 @@ const TASK_ATTRIBUTE = '\0task';
 const DISALLOWED_TAG =
   /<(?=\/?(?:title|textarea|style|xmp|iframe|noembed|noframes|script|plaintext)[\s/>])/gi;
 
-/** Reads a body the way GitHub does: Markdown to HTML, then HTML to what is safe. */
-export function parseMarkdown(source: string, origin: Origin): Block[] {
-  const env = {};
-  const tokens = markdownIt.parse(source, env);
-  const tasks = locateTasks(source, tokens);
-  tasks.forEach(({item, box}, index) => {
-    item.attrSet(TASK_ATTRIBUTE, index);
-    box.content = box.content.slice('[ ]'.length);
+/** Reading a token takes about as long as reading this many characters. */
+const TOKEN_COST = 8;
+
+/** The first blocks, as far as `limit` characters. Code costs next to nothing. */
+function leadingBlocks(blocks: Token[], limit: number) {
+  let left = limit;
+  for (const [index, token] of blocks.entries()) {
+    const isMarkup = token.type === 'inline' || token.type === 'html_block';
+    if (left < 0 && token.nesting !== -1 && token.type !== 'inline') {
+      return {kept: blocks.slice(0, index), isCut: true};
+    }
+    if (isMarkup && token.content.length > limit) {
+      token.content = token.content.slice(0, limit);
+      return {kept: blocks.slice(0, index + 1), isCut: true};
+    }
+    left -= TOKEN_COST + (isMarkup ? token.content.length : 0);
+  }
+  return {kept: blocks, isCut: false};
+}
+
+/**
+ * Reads a body the way GitHub does: Markdown to HTML, then HTML to what is safe.
+ * With a limit, it reads only about that many characters.
+ */
+export function parseMarkdown(
+  source: string,
+  origin: Origin,
+  limit = Infinity,
+): Portion {
+  let tasks: LocatedTask[] = [];
+  let hasMore = false;
+  const tokens = tokenize(source, blocks => {
+    tasks = locateTasks(source, blocks);
+    tasks.forEach(({item, inline}, index) => {
+      item.attrSet(TASK_ATTRIBUTE, index);
+      inline.content = inline.content.slice('[ ]'.length);
+    });
+    const {kept, isCut} = leadingBlocks(blocks, limit);
+    hasMore = isCut;
+    return kept;
   });
+  // Footnotes belong at the real end.
+  const notesAt = tokens.findIndex(({type}) => type === 'footnote_block_open');
+  const shown = hasMore && notesAt >= 0 ? tokens.slice(0, notesAt) : tokens;
   const html = markdownIt.renderer
-    .render(tokens, markdownIt.options, env)
+    .render(shown, markdownIt.options, {})
     .replace(DISALLOWED_TAG, '&lt;');
-  return toBlocks(
+  const blocks = toBlocks(
     parseHtml(html) ?? [{tag: 'pre', attributes: {}, children: [source]}],
     origin,
     entry => tasks[Number(entry.attributes[TASK_ATTRIBUTE])]?.task,
   );
+  return {blocks, hasMore};
 }

@@ -5,8 +5,8 @@ export interface LocatedTask {
   task: Task;
   /** The token that opens its list item. */
   item: Token;
-  /** The text token that starts with its brackets. */
-  box: Token;
+  /** The token whose content starts with its brackets. */
+  inline: Token;
   /** Where in the source the character between the brackets is. */
   offset: number;
 }
@@ -28,8 +28,7 @@ export function locateTasks(source: string, tokens: Token[]): LocatedTask[] {
       tokens[index + 1]?.type === 'paragraph_open';
     const inline = isEntry ? tokens[index + 2] : undefined;
     const [, mark, rest = ''] = (inline && TASK.exec(inline.content)) ?? [];
-    const box = inline?.children?.[0];
-    if (!mark || !inline?.map || !box?.content.startsWith(`[${mark}]`)) {
+    if (!mark || !inline?.map) {
       return [];
     }
     const text = rest.trim();
@@ -38,7 +37,7 @@ export function locateTasks(source: string, tokens: Token[]): LocatedTask[] {
     return {
       task: {text, checked: mark !== ' ', occurrence, occurrences: 0},
       item,
-      box,
+      inline,
       offset: source.indexOf(`[${mark}]`, lineStarts[inline.map[0]]) + 1,
     };
   });

@@ -1,7 +1,7 @@
 import {Failure} from '../failure';
-import {markdownIt} from './dialect';
+import {tokenize} from './dialect';
 import type {Task} from './nodes';
-import {locateTasks} from './taskSyntax';
+import {locateTasks, type LocatedTask} from './taskSyntax';
 
 export type {Task};
 
@@ -10,7 +10,12 @@ export type {Task};
  * At most one character changes: none if someone else flipped it first.
  */
 export function toggleTask(body: string, seen: Task): string {
-  const found = locateTasks(body, markdownIt.parse(body, {})).find(
+  let tasks: LocatedTask[] = [];
+  tokenize(body, blocks => {
+    tasks = locateTasks(body, blocks);
+    return [];
+  });
+  const found = tasks.find(
     ({task}) =>
       task.text === seen.text &&
       task.occurrence === seen.occurrence &&
