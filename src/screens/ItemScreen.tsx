@@ -1,8 +1,10 @@
+import {useEffect} from 'react';
+import {useIsScreenFocused} from '../components/common';
 import {ItemDetail} from '../components/detail';
 import {ResourcePlaceholder, Screen} from '../components/layout';
 import {referenceOf} from '../domain/content';
 import {isNoAccess} from '../domain/failure';
-import type {ScreenProps} from '../navigation/routes';
+import {goBack, type ScreenProps} from '../navigation/routes';
 import {
   contentDetail,
   useNumberedContent,
@@ -13,10 +15,17 @@ import {useResource} from '../stores/resource';
 export function ItemScreen({route: {params}}: ScreenProps<'Item'>) {
   const isById = 'contentId' in params;
   const lookup = useNumberedContent(isById ? undefined : params);
-  const {contentId, content} = useShownContent(
+  const {contentId, content, isDraftGone} = useShownContent(
     isById ? params.contentId : lookup.data,
   );
   const detail = useResource(contentDetail, contentId);
+
+  const mustLeave = useIsScreenFocused() && isDraftGone;
+  useEffect(() => {
+    if (mustLeave) {
+      goBack();
+    }
+  }, [mustLeave]);
 
   if (content && !(detail.failure && isNoAccess(detail.failure))) {
     return <ItemDetail key={content.id} content={content} />;

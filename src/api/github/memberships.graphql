@@ -54,7 +54,7 @@ fragment MatchingItems on ProjectV2 {
   id
   items(first: 5, query: $query) {
     nodes {
-      ...ItemValues
+      id
       content {
         ... on Node {
           id

@@ -19,6 +19,8 @@ import {nodeOfType, nodesOfType} from './nodes';
 import {allPages, LARGEST_PAGE, nodesOf} from './paging';
 import type {Reader} from './reader';
 
+export type ItemAddress = Pick<ProjectItem, 'id' | 'projectId'>;
+
 const MEMBERSHIPS_A_PAGE = 20;
 
 const ISSUE_FIELD_TYPES = {
@@ -73,7 +75,7 @@ export async function searchMemberships(
   github: Reader,
   {id, repository, number}: Content,
   projectIds: string[],
-): Promise<ProjectItem[]> {
+): Promise<ItemAddress[]> {
   const {data} = await github.query(ForeignMembershipsDocument, {
     query: `repo:${repository?.nameWithOwner} #${number}`,
     projectIds: projectIds.slice(-LARGEST_PAGE),
@@ -84,7 +86,7 @@ export async function searchMemberships(
   ].flatMap(project =>
     nodesOf(project.items)
       .filter(row => row.content?.id === id)
-      .map(row => toItem(project.id, row, id)),
+      .map(row => ({id: row.id, projectId: project.id})),
   );
 }
 

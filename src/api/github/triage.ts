@@ -1,7 +1,7 @@
 import type {Content} from '../../domain/content';
 import type {CloseReason} from '../../domain/detail';
 import type {GitHubClient} from './client';
-import {sendChange} from './detail';
+import {readSnapshot, sendChange, sendUpdate} from './detail';
 import {
   AddAssigneesDocument,
   AddLabelsDocument,
@@ -20,11 +20,31 @@ export interface ListChange {
   isAdding: boolean;
 }
 
+/** A draft takes only a whole list, which is therefore read just before. */
+async function sendDraftAssignees(
+  github: GitHubClient,
+  draft: Content,
+  {ids, isAdding}: ListChange,
+) {
+  const {content} = await readSnapshot(github, draft.id, 'draft');
+  const others = content.assignees
+    .map(({id}) => id)
+    .filter(id => !ids.includes(id));
+  return sendUpdate(github, draft, {
+    assigneeIds: isAdding ? [...others, ...ids] : others,
+  });
+}
+
 export function sendListChange(
   github: GitHubClient,
-  {id}: Content,
-  {list, ids, isAdding}: ListChange,
+  content: Content,
+  change: ListChange,
 ) {
+  const {id, kind} = content;
+  const {list, ids, isAdding} = change;
+  if (kind === 'draft') {
+    return sendDraftAssignees(github, content, change);
+  }
   if (list === 'labels') {
     const input = {labelableId: id, labelIds: ids};
     return isAdding

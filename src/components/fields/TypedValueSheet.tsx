@@ -6,7 +6,14 @@ import {
   typedTextOf,
   type TypedFieldType,
 } from '../../domain/typedValues';
-import {Button, Notice, Sheet, TextField, type InputProps} from '../common';
+import {
+  Button,
+  ConfirmDialog,
+  Notice,
+  Sheet,
+  TextField,
+  type InputProps,
+} from '../common';
 import {DayChooser} from './DayChooser';
 import type {FieldValuePickerProps} from './types';
 
@@ -37,8 +44,11 @@ export function TypedValueSheet({
   const [typed, setTyped] = useState(typedTextOf(value));
   // Half-typed text is no mistake, so a problem shows only once Save was tried.
   const [refused, setRefused] = useState<string>();
+  const [isLeaving, setIsLeaving] = useState(false);
   const reading = readTyped(type, typed);
   const warning = reading.value && warningFor?.(reading.value);
+  const hasNewWords =
+    Boolean(reading.value?.text) && reading.value?.text !== value?.text;
 
   function finish(picked: FieldValue | undefined) {
     if (!keepsTypedText) {
@@ -59,7 +69,7 @@ export function TypedValueSheet({
     <Sheet
       title={field.name}
       subtitle={subtitle}
-      onClose={onClose}
+      onClose={hasNewWords && !busy ? () => setIsLeaving(true) : onClose}
       footer={
         <View className="flex-row flex-wrap gap-2.5">
           <Button
@@ -95,6 +105,16 @@ export function TypedValueSheet({
           <DayChooser day={reading.value?.date} onChange={setTyped} />
         )}
       </View>
+      {isLeaving && (
+        <ConfirmDialog
+          title="Discard what you typed?"
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          destructive
+          onConfirm={onClose}
+          onClose={() => setIsLeaving(false)}
+        />
+      )}
     </Sheet>
   );
 }

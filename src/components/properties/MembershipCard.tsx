@@ -40,6 +40,7 @@ export function MembershipCard({
   const rightsBarrier = useContentBarrier(content, 'issueFields');
   const issueBarrier = issueFieldBarrier(content, project) ?? rightsBarrier;
   const status = statusFieldOf(project);
+  const target = targetFieldOf(project);
   const fields = [...new Set([status ?? [], project.fields].flat())];
 
   const valueOf = ({id, issueFieldId}: ProjectField) =>
@@ -47,7 +48,7 @@ export function MembershipCard({
     issueValues.find(({field}) => field.id === issueFieldId)?.value;
   const warning = dateOrderWarning(project, valueOf);
   const warningFor = (edited: ProjectField, value: FieldValue) =>
-    [startFieldOf(project), targetFieldOf(project)].includes(edited)
+    [startFieldOf(project), target].includes(edited)
       ? dateOrderWarning(project, field =>
           field === edited ? value : valueOf(field),
         )
@@ -62,28 +63,30 @@ export function MembershipCard({
       {fields.length > 0 && (
         <Card>
           {fields.map(field => (
-            <FieldRow
-              key={field.id}
-              ownerId={item.id}
-              field={field}
-              value={valueOf(field)}
-              isStatus={field === status}
-              subtitle={project.title}
-              barrier={field.issueFieldId ? issueBarrier : projectBarrier}
-              detail={
-                field.issueFieldId && issueBarrier !== OFFLINE_HINT
-                  ? issueBarrier
-                  : undefined
-              }
-              warningFor={value => warningFor(field, value)}
-              onSave={value => setItemField(account, {item, field, value})}
-            />
+            <View key={field.id}>
+              <FieldRow
+                ownerId={item.id}
+                field={field}
+                value={valueOf(field)}
+                isStatus={field === status}
+                subtitle={project.title}
+                barrier={field.issueFieldId ? issueBarrier : projectBarrier}
+                detail={
+                  field.issueFieldId && issueBarrier !== OFFLINE_HINT
+                    ? issueBarrier
+                    : undefined
+                }
+                warningFor={value => warningFor(field, value)}
+                onSave={value => setItemField(account, {item, field, value})}
+              />
+              {warning && field === target ? (
+                <Notice tone="caution" title={warning} className="mx-2 mb-2" />
+              ) : null}
+            </View>
           ))}
         </Card>
       )}
-      {warning ? (
-        <Notice tone="caution" title={warning} className="mt-2" />
-      ) : null}
+
       <BarrierNote barrier={projectBarrier} />
     </View>
   );

@@ -1,9 +1,12 @@
 import {readSnapshot, type Snapshot} from '../../api/github/detail';
 import type {Reader} from '../../api/github/reader';
 import type {Detail} from '../../domain/detail';
+import {toFailure} from '../../domain/failure';
+import {knownItemsHolding} from '../itemEdits';
 import {useRecords} from '../recordStore';
 import {defineResource, loaderOf} from '../resource';
 import type {Account} from '../scope';
+import {rereadItems} from '../sync/reread';
 
 export function readPresent(
   account: Account,
@@ -19,9 +22,20 @@ export const contentDetail = defineResource<string, Detail>({
   name: 'contentDetail',
   holds: (_, contentId) => ({contentIds: [contentId]}),
   async fetch(contentId, {account, github, put}) {
-    const {content, detail} = await readPresent(account, contentId, github);
-    put({contents: [content]});
-    return detail;
+    try {
+      const {content, detail} = await readPresent(account, contentId, github);
+      put({contents: [content]});
+      return detail;
+    } catch (error) {
+      if (toFailure(error).kind === 'notFound') {
+        // Its items went with it or, if it was a draft, may now hold an issue.
+        await rereadItems(
+          account,
+          await knownItemsHolding(account, contentId),
+        ).catch(() => {});
+      }
+      throw error;
+    }
   },
 });
 

@@ -14,12 +14,12 @@ import {
   type Right,
 } from '../../domain/detail';
 import {Failure, type Outcome} from '../../domain/failure';
-import {joinIds} from '../../domain/order';
 import {runEdit} from '../editStore';
 import {knownItemsHolding} from '../itemEdits';
 import {loaderOf} from '../resource';
 import type {Account} from '../scope';
 import {rereadAfterWorkflows} from '../sync/reread';
+import {useToasts} from '../toastStore';
 import {acceptSnapshot, readPresent} from './contentDetail';
 import {placeInMyWork} from './myWorkCorrections';
 import {relations} from './relations';
@@ -30,24 +30,24 @@ interface ContentEdit {
   isApplied(content: Content): boolean;
 }
 
-async function accept(account: Account, snapshot: Snapshot): Promise<void> {
-  await Promise.all([
-    acceptSnapshot(account, snapshot),
-    placeInMyWork(account, snapshot),
-  ]);
-}
-
 function editContent(
   account: Account,
   {id}: Content,
   {aspect, send, isApplied}: ContentEdit,
 ): Promise<Outcome<Snapshot>> {
+  async function accept(snapshot: Snapshot) {
+    await acceptSnapshot(account, snapshot);
+    if (aspect === 'assignees' || aspect === 'state') {
+      await placeInMyWork(account, snapshot);
+    }
+  }
+
   /** What GitHub holds is shown even where it falls short of the edit. */
   async function ifApplied(snapshot: Snapshot) {
     if (isApplied(snapshot.content)) {
       return snapshot;
     }
-    await accept(account, snapshot);
+    await accept(snapshot);
     return undefined;
   }
 
@@ -62,9 +62,20 @@ function editContent(
       return applied;
     },
     readBack: async () => ifApplied(await readPresent(account, id)),
-    apply: snapshot => accept(account, snapshot),
+    apply: accept,
   });
 }
+
+const editList = (account: Account, content: Content, change: ListChange) =>
+  editContent(account, content, {
+    aspect: change.list,
+    send: () => sendListChange(account.github, content, change),
+    isApplied: edited =>
+      change.ids.every(
+        id =>
+          edited[change.list].some(held => held.id === id) === change.isAdding,
+      ),
+  });
 
 /** Sends the difference from `seen`, so that what others added or removed meanwhile stands. */
 export async function setListed(
@@ -72,50 +83,28 @@ export async function setListed(
   seen: Content,
   list: ListChange['list'],
   wantedIds: string[],
-): Promise<Outcome<unknown>> {
-  const {github} = account;
-  const idsIn = (content: Content) => content[list].map(({id}) => id);
-  const added = wantedIds.filter(id => !idsIn(seen).includes(id));
-  const removed = idsIn(seen).filter(id => !wantedIds.includes(id));
-  if (added.length + removed.length === 0) {
-    return {ok: true, value: undefined};
+): Promise<Outcome> {
+  if (list === 'assignees' && wantedIds.length > MOST_ASSIGNEES) {
+    const failure = new Failure(
+      'rejected',
+      `GitHub allows at most ${MOST_ASSIGNEES} assignees.`,
+    );
+    useToasts.of(account.app).getState().showFailure(failure);
+    return {ok: false, failure};
   }
-
-  async function send(): Promise<Snapshot> {
-    if (list === 'assignees' && wantedIds.length > MOST_ASSIGNEES) {
-      throw new Failure(
-        'rejected',
-        `GitHub allows at most ${MOST_ASSIGNEES} assignees.`,
-      );
+  const seenIds = seen[list].map(({id}) => id);
+  // Removals go first, to make room below the limit.
+  const changes = [
+    {list, isAdding: false, ids: seenIds.filter(id => !wantedIds.includes(id))},
+    {list, isAdding: true, ids: wantedIds.filter(id => !seenIds.includes(id))},
+  ];
+  for (const change of changes.filter(({ids}) => ids.length > 0)) {
+    const outcome = await editList(account, seen, change);
+    if (!outcome.ok) {
+      return outcome;
     }
-    if (seen.kind === 'draft') {
-      // A draft takes only a whole list.
-      const {content} = await readPresent(account, seen.id);
-      const kept = idsIn(content).filter(id => !removed.includes(id));
-      return sendUpdate(github, seen, {assigneeIds: joinIds(kept, added)});
-    }
-    // Removals go first, to make room below the limit.
-    if (removed.length > 0) {
-      const rest = await sendListChange(github, seen, {
-        list,
-        ids: removed,
-        isAdding: false,
-      });
-      if (added.length === 0) {
-        return rest;
-      }
-      await accept(account, rest);
-    }
-    return sendListChange(github, seen, {list, ids: added, isAdding: true});
   }
-
-  return editContent(account, seen, {
-    aspect: list,
-    send,
-    isApplied: content =>
-      added.every(id => idsIn(content).includes(id)) &&
-      !removed.some(id => idsIn(content).includes(id)),
-  });
+  return {ok: true, value: undefined};
 }
 
 export const setMilestone = (

@@ -1,7 +1,11 @@
 import {useEffect, useMemo} from 'react';
 import {useShallow} from 'zustand/react/shallow';
 import {readItemsById} from '../../api/github/items';
-import {readMemberships, searchMemberships} from '../../api/github/memberships';
+import {
+  readMemberships,
+  searchMemberships,
+  type ItemAddress,
+} from '../../api/github/memberships';
 import {readerWith} from '../../api/github/reader';
 import type {Content} from '../../domain/content';
 import type {IssueValue} from '../../domain/detail';
@@ -39,12 +43,16 @@ async function searchElsewhere(contentId: string, {account, signal}: Context) {
   return searchMemberships(github, content, followedIds).catch(() => []);
 }
 
-/** Reads an item again that this device knows and GitHub didn't list. */
-async function recheck(item: ProjectItem, {account, github, put}: Context) {
-  const found = await readItemsById(github, item.projectId, [item.id]);
+/** The cache may be old and a search may lag, but a read by id is current. */
+async function recheck(
+  {id, projectId}: ItemAddress,
+  {account, github, put}: Context,
+) {
+  const found = await readItemsById(github, projectId, [id]);
   put(found);
-  if (found.goneIds.length > 0) {
-    acceptRemovedItem(account, item);
+  const held = useRecords.of(account).getState().items.get(id);
+  if (held && found.goneIds.length > 0) {
+    acceptRemovedItem(account, held);
   }
   return found.items;
 }
@@ -88,23 +96,25 @@ export const memberships = defineResource<string, Memberships>({
       throw new Failure('missingScope');
     }
     const listing = readMemberships(github, contentId);
-    const [known, ...found] = await Promise.all([
-      knownItemsHolding(account, contentId),
+    const [listed, known, searched] = await Promise.all([
       listing.then(({items}) => showWithProjects(items, context)),
-      searchElsewhere(contentId, context).then(items =>
-        showWithProjects(items, context),
-      ),
+      knownItemsHolding(account, contentId),
+      searchElsewhere(contentId, context),
     ]);
-    const foundIds = found.flat().map(({id}) => id);
+    const unlisted = new Map(
+      [...known.filter(item => !item.archived), ...searched].map(item => [
+        item.id,
+        item,
+      ]),
+    );
+    listed.forEach(({id}) => unlisted.delete(id));
     const rechecked = await Promise.all(
-      known
-        .filter(({id, archived}) => !archived && !foundIds.includes(id))
-        .map(async item =>
-          showWithProjects(await recheck(item, context), context),
-        ),
+      [...unlisted.values()].map(async item =>
+        showWithProjects(await recheck(item, context), context),
+      ),
     );
 
-    const items = [...found, ...rechecked].flat();
+    const items = [listed, ...rechecked].flat();
     const records = useRecords.of(account).getState();
     return {
       itemIds: joinIds(items.map(({id}) => id)),

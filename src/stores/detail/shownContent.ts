@@ -12,6 +12,8 @@ import {useDraftHome} from './memberships';
 export function useShownContent(openedId: string | undefined): {
   contentId?: string;
   content?: Content;
+  /** The draft was archived or deleted since it was opened. */
+  isDraftGone: boolean;
 } {
   const account = useAccount();
   const [draftItemId, setDraftItemId] = useState<string>();
@@ -23,6 +25,11 @@ export function useShownContent(openedId: string | undefined): {
     restoreHoldings(account, {contentIds: openedId ? [openedId] : []});
   }, [account, openedId]);
 
-  const contentId = useItem(draftItemId)?.contentId ?? openedId;
-  return {contentId, content: useContent(contentId)};
+  const draftItem = useItem(draftItemId);
+  const contentId = draftItem?.contentId ?? openedId;
+  return {
+    contentId,
+    content: useContent(contentId),
+    isDraftGone: draftItem?.archived ?? false,
+  };
 }

@@ -35,6 +35,7 @@ function rewrite(
     send: () =>
       queueOf(account)(async () => {
         const present = await readPresent(account, contentId);
+        await acceptSnapshot(account, present);
         sent = changedText(textOf(present), revise(textOf(present)));
         return isNoChange(sent)
           ? present

@@ -1,0 +1,51 @@
+import {contentDetail, memberships, relations} from '../../src/stores/detail';
+
+export const STALL = 'orbit/app#412';
+export const RESUME = 'orbit/app#433';
+export const SKETCH = 'Sketch the onboarding checklist';
+export const REFUSAL = {type: 'FORBIDDEN', message: 'Not today.'};
+
+/** Loads what Item Detail does, for a reference or the title of a draft in Orbit 2.0. */
+export async function openDetail(phone, name) {
+  const {github} = phone;
+  const isDraft = !name.includes('#');
+  const onGitHub = isDraft
+    ? github.item('Orbit 2.0', name).content
+    : github.topic(name);
+  const {id} = onGitHub;
+  await phone.open(contentDetail, id);
+  await Promise.all([
+    phone.open(memberships, id),
+    isDraft || phone.open(relations, id),
+  ]);
+
+  const items = () =>
+    [...phone.records().items.values()].filter(
+      item => item.contentId === id && !item.archived,
+    );
+  return {
+    id,
+    onGitHub,
+    content: () => phone.records().contents.get(id),
+    detail: () => phone.loader(contentDetail, id).state().data,
+    item: (project = 'Orbit 2.0') =>
+      items().find(item => item.projectId === github.project(project).id),
+    projectTitles: () =>
+      items()
+        .map(item => phone.records().projects.get(item.projectId).title)
+        .sort(),
+    issueValues: () => phone.loader(memberships, id).state().data.issueValues,
+    related: relation =>
+      phone
+        .loader(relations, id)
+        .state()
+        .data[relation].map(relatedId =>
+          phone.records().contents.get(relatedId),
+        ),
+  };
+}
+
+export const inputsSent = github =>
+  github
+    .requestsFor(({kind}) => kind === 'mutation')
+    .map(({variables}) => variables.input);
