@@ -1,0 +1,58 @@
+import {expect, test as base} from '.';
+
+export const STALL_TITLE =
+  'Uploads stall when the network changes mid-transfer';
+
+function driveDetail(app, page) {
+  const sheet = page.getByRole('dialog');
+  const detail = {
+    sheet,
+    /** Opens the row with that title on the screen in view. */
+    async open(title) {
+      await page.getByRole('button').filter({hasText: title}).click();
+      await expect(app.heading(title)).toBeVisible();
+    },
+    async openIn(project, title) {
+      await app.openProject(project);
+      await page.getByPlaceholder('Search items').fill(title);
+      await detail.open(title);
+    },
+    property: name =>
+      page.getByRole('button', {name: new RegExp(`^${name}, `)}),
+    expectValue: (name, value) =>
+      expect(app.button(`${name}, ${value}`)).toBeEnabled(),
+    async choose(name, option) {
+      await detail.property(name).click();
+      await sheet.getByRole('radio', {name: option, exact: true}).click();
+    },
+    async toggle(name, ...options) {
+      await detail.property(name).click();
+      for (const option of options) {
+        await sheet.getByRole('checkbox', {name: option, exact: true}).click();
+      }
+      await app.button('Apply').click();
+    },
+    async type(name, text) {
+      await detail.property(name).click();
+      await sheet.getByRole('textbox', {name}).fill(text);
+      await app.button('Save').click();
+    },
+    async act(action, menu = 'More actions') {
+      await app.button(menu).click();
+      await app.button(action).click();
+    },
+    /** Rows far below the fold aren't mounted until they come near. */
+    async scrollTo(locator) {
+      await page.mouse.move(200, 400);
+      await expect(async () => {
+        await page.mouse.wheel(0, 250);
+        await expect(locator).toBeVisible({timeout: 500});
+      }).toPass();
+    },
+  };
+  return detail;
+}
+
+export const test = base.extend({
+  detail: ({app, page}, provide) => provide(driveDetail(app, page)),
+});
