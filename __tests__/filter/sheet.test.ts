@@ -105,13 +105,18 @@ test('an iteration that came back with a new id is gone, and its namesake is off
 
 test('a view names the deleted options and fields that it relies on', () => {
   const view = {
-    filter: {...EMPTY_FILTER, status: [{id: 'parked', name: 'Parked'}]},
+    filter: {
+      ...EMPTY_FILTER,
+      query: 'hinge areas:tin',
+      status: [{id: 'parked', name: 'Parked'}],
+    },
     grouping: {by: 'field', field: {id: 'phase', name: 'Phase'}},
     sort: [{by: 'field', field: {name: 'points'}, direction: 'asc'}],
   };
   expect(viewFlaws(view, [workshop])).toEqual([
     'The status “Parked” is gone',
     'The field “Phase” is gone',
+    'Unknown value “tin”',
   ]);
 });
 

@@ -54,6 +54,7 @@ describe('built-in qualifiers', () =>
     'is:issue': 'Hinge Wick Kiln',
     'is:pr': 'Polish Shade',
     'is:draft': 'Shade Sketch',
+    'is:blocked': 'Wick',
     'reason:"not planned"': 'Kiln',
     'reason:completed,reopened': '',
     'has:label': 'Hinge Wick',
@@ -270,9 +271,9 @@ describe('what only GitHub knows', () => {
 
   test('unknown syntax in a view from GitHub goes back to GitHub', () => {
     expect(
-      run('', {viewQuery: 'is:blocked novelty:"a b" label:bug'}),
+      run('', {viewQuery: 'is:locked novelty:"a b" label:bug'}),
     ).toMatchObject({
-      questions: ['is:blocked', 'novelty:"a b"'],
+      questions: ['is:locked', 'novelty:"a b"'],
       problems: [],
     });
   });

@@ -126,6 +126,7 @@ export const items = [
   }),
   entry(workshop, 'Wick burns in the Café Zürich', {
     number: 120,
+    blockedBy: 1,
     labels: ['bugfix', 'docs'],
     assignees: ['ravi', 'mira'],
     updated: '2027-03-09T23:59:59',

@@ -24,6 +24,9 @@ export const addDays = (day: Day, days: number): Day =>
 export const lastDayOf = ({startDate, duration}: Iteration): Day =>
   addDays(startDate, duration - 1);
 
+export const daysOf = (iteration: Iteration): string =>
+  `${iteration.startDate} to ${lastDayOf(iteration)}`;
+
 export type IterationTiming = 'previous' | 'current' | 'next';
 
 /** During a break, or after the last iteration, none is current. */

@@ -150,5 +150,5 @@ export const DEFAULT_DISPLAY: DisplaySettings = {
   grouping: {by: 'status'},
   density: 'comfortable',
   showClosed: true,
-  boardColumnWidth: 280,
+  boardColumnWidth: 260,
 };

@@ -1,4 +1,5 @@
 import {arrangementLabel, missingFields} from './arrangement';
+import {today} from './calendar';
 import {
   choiceKey,
   choiceName,
@@ -6,6 +7,7 @@ import {
   goneChoices,
   TYPE_LABELS,
 } from './choices';
+import {compileFilter} from './filtering';
 import type {Project} from './project';
 import {capitalized} from './text';
 import {CRITERIA, type Filter, type SavedView} from './view';
@@ -72,11 +74,16 @@ export function summarizeView(
 export const describeMissingField = (name: string): string =>
   `The field “${name}” is gone`;
 
-/** What a view relies on that its projects no longer have. */
-export const viewFlaws = (
+/** What a view relies on that its projects don't have. */
+export function viewFlaws(
   view: ViewContents,
   projects: readonly Project[],
-): string[] => [
-  ...goneChoices(view.filter, projects).map(describeGone),
-  ...missingFields(view, projects).map(describeMissingField),
-];
+): string[] {
+  // Whether a query makes sense depends on neither the viewer nor the host.
+  const context = {projects, today: today(), viewer: '', webUrl: ''};
+  return [
+    ...goneChoices(view.filter, projects).map(describeGone),
+    ...missingFields(view, projects).map(describeMissingField),
+    ...compileFilter(view.filter, context).problems.map(({title}) => title),
+  ];
+}

@@ -1,6 +1,6 @@
 import {canSee} from '../graphql/access';
 import type {Caller} from '../graphql/context';
-import {reviewDecision} from '../world/conversations';
+import {reviewDecision, reviewsOf} from '../world/conversations';
 import {referenceTo, sameName} from '../world/find';
 import type {Field, Item, Project} from '../world/model';
 import {isWritable} from '../world/projects';
@@ -130,11 +130,15 @@ function facetsOf(project: Project, now: number) {
     'sub-issues-progress': textFacet(item =>
       issueOf(item)?.subIssues.map(referenceTo),
     ),
-    reviewers: textFacet(item =>
-      pullOf(item)?.reviewers.map(reviewer =>
+    reviewers: textFacet(item => {
+      const pull = pullOf(item);
+      const authors = pull
+        ? reviewsOf(pull).flatMap(({author}) => author ?? [])
+        : [];
+      return [...(pull?.reviewers ?? []), ...authors].map(reviewer =>
         reviewer.__typename === 'User' ? reviewer.login : reviewer.slug,
-      ),
-    ),
+      );
+    }),
     reviews: textFacet(item => {
       const pull = pullOf(item);
       return pull && reviewDecision(pull);

@@ -41,6 +41,15 @@ export function LabelBadge({label}: {label: Pick<Label, 'name' | 'color'>}) {
   return <Badge label={label.name} color={`#${label.color}`} />;
 }
 
+export function LabelDot({color}: Pick<Label, 'color'>) {
+  return (
+    <View
+      className="h-3 w-3 rounded-full border border-line-bold"
+      style={{backgroundColor: `#${color}`}}
+    />
+  );
+}
+
 export function OptionBadge({
   option,
 }: {

@@ -1,12 +1,17 @@
 import {useMemo} from 'react';
-import {View} from 'react-native';
-import {lastDayOf} from '../../domain/calendar';
+import {daysOf} from '../../domain/calendar';
 import {choiceKey, offersFor, type Offer} from '../../domain/choices';
 import {capitalized} from '../../domain/text';
 import type {Choice, Criterion} from '../../domain/view';
 import type {ItemView} from '../../stores/itemView';
 import {useAccount} from '../../stores/scope';
-import {Avatar, OptionDot, Picker, type PickerOption} from '../common';
+import {
+  Avatar,
+  LabelDot,
+  OptionDot,
+  Picker,
+  type PickerOption,
+} from '../common';
 
 interface ChoicePickerProps {
   view: ItemView;
@@ -32,12 +37,7 @@ function OfferMark({offer, criterion}: {offer: Offer; criterion: Criterion}) {
     return <Avatar person={person} />;
   }
   if (offer.label) {
-    return (
-      <View
-        className="h-3 w-3 rounded-full border border-line-bold"
-        style={{backgroundColor: `#${offer.label.color}`}}
-      />
-    );
+    return <LabelDot color={offer.label.color} />;
   }
   return criterion === 'status' || criterion === 'label' ? (
     <OptionDot color={offer.color} />
@@ -65,8 +65,7 @@ export function ChoicePicker({
     label: offer.choice.name,
     detail: leftOver.includes(offer)
       ? 'No item here has this'
-      : offer.iteration &&
-        `${offer.iteration.startDate} to ${lastDayOf(offer.iteration)}`,
+      : offer.iteration && daysOf(offer.iteration),
     leading: <OfferMark offer={offer} criterion={criterion} />,
   });
 

@@ -1,3 +1,5 @@
+import clsx from 'clsx';
+import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {fieldGroupings, arrangementKey} from '../../domain/arrangement';
 import {distinctByName} from '../../domain/text';
@@ -11,7 +13,8 @@ import {useKnownProjects} from '../../stores/projectOutlines';
 import {
   Card,
   IconButton,
-  Row,
+  ROW_FRAME,
+  RowLabel,
   SectionLabel,
   Segmented,
   SwitchRow,
@@ -24,6 +27,16 @@ const DENSITIES = [
   {value: 'comfortable', label: 'Comfortable'},
 ] as const;
 
+/** The control drops under its label where the two don't fit side by side. */
+function ControlRow({label, children}: PropsWithChildren<{label: string}>) {
+  return (
+    <View className={clsx(ROW_FRAME, 'flex-wrap justify-between')}>
+      <RowLabel label={label} tone="ink-soft" className="max-w-full" />
+      <View className="-my-1 -mr-1 max-w-full">{children}</View>
+    </View>
+  );
+}
+
 function ColumnWidthRow({
   width,
   onChange,
@@ -33,8 +46,8 @@ function ColumnWidthRow({
 }) {
   const {min, max, step} = COLUMN_WIDTH;
   return (
-    <Row label="Board column width">
-      <View className="-my-1.5 -mr-1 flex-row items-center">
+    <ControlRow label="Board column width">
+      <View className="flex-row items-center">
         <IconButton
           icon="minus"
           label="Narrower columns"
@@ -51,7 +64,7 @@ function ColumnWidthRow({
           onPress={() => onChange(Math.min(max, width + step))}
         />
       </View>
-    </Row>
+    </ControlRow>
   );
 }
 
@@ -80,15 +93,15 @@ export function DisplaySection() {
           value={display.grouping}
           onChange={grouping => setDisplay('grouping', grouping)}
         />
-        <Row label="Density">
+        <ControlRow label="Density">
           <Segmented
             label="Density"
             options={DENSITIES}
             value={display.density}
             onChange={density => setDisplay('density', density)}
-            className="-my-1.5 max-w-56 flex-1"
+            className="min-w-48"
           />
-        </Row>
+        </ControlRow>
         <SwitchRow
           label="Show closed items"
           value={display.showClosed}

@@ -1,16 +1,18 @@
-import {useState} from 'react';
-import {View} from 'react-native';
+import {useEffect, useRef, useState, type ComponentRef} from 'react';
+import {View, type ScrollView} from 'react-native';
 import type {GitHubView} from '../../domain/project';
 import {nameKey} from '../../domain/text';
 import {scopeKey, type SavedView} from '../../domain/view';
 import type {ItemView} from '../../stores/itemView';
 import {usePreferences} from '../../stores/preferencesStore';
 import {useViewStates} from '../../stores/viewStateStore';
-import {Chip, IconButton} from '../common';
+import {Chip, IconButton, type IconName} from '../common';
 import {ChipRow} from '../filter';
 import {ArrangeSheet} from './ArrangeSheet';
 
 const ALL_ITEMS = 'All items';
+/** Where the chosen chip rests, so that the one before it stays in reach. */
+const RESTING_LEFT = 110;
 
 const repeatsAllItems = ({name, filter, sortBy, groupBy}: GitHubView) =>
   nameKey(name) === nameKey(ALL_ITEMS) &&
@@ -18,65 +20,95 @@ const repeatsAllItems = ({name, filter, sortBy, groupBy}: GitHubView) =>
   sortBy.length === 0 &&
   nameKey(groupBy?.name ?? 'status') === 'status';
 
-/** The project's views on GitHub, then the ones saved here. */
-export function ViewChips({view}: {view: ItemView}) {
-  const {scope, projects, state, githubView} = view;
-  const [isArranging, setArranging] = useState(false);
+interface ViewChoice {
+  id: string;
+  label: string;
+  icon?: IconName;
+  selected: boolean;
+  onPress(): void;
+}
+
+/** All items, the project's views on GitHub, then the ones saved here. */
+function useViewChoices({
+  scope,
+  projects,
+  state,
+  githubView,
+  isFiltered,
+}: ItemView): ViewChoice[] {
   const showGitHubView = useViewStates(all => all.showGitHubView);
   const showSavedView = useViewStates(all => all.showSavedView);
   const savedViews = usePreferences(it => it.savedViews).filter(
     saved => scopeKey(saved.scope) === scopeKey(scope),
   );
   const githubViews = (scope.kind === 'project' && projects[0]?.views) || [];
-
   const isShown = ({id, filter}: SavedView) =>
     id === state.savedViewId &&
     JSON.stringify(filter) === JSON.stringify(state.filter);
-  const showAll = () => showGitHubView(scope, undefined);
+
+  return [
+    {
+      id: ALL_ITEMS,
+      label: ALL_ITEMS,
+      selected: !isFiltered && !githubView && !savedViews.some(isShown),
+      onPress: () => showGitHubView(scope, undefined),
+    },
+    ...githubViews
+      .filter(it => !repeatsAllItems(it))
+      .map(({id, name}) => ({
+        id,
+        label: name,
+        selected: id === githubView?.id,
+        onPress: () => showGitHubView(scope, id),
+      })),
+    ...savedViews.map(saved => ({
+      id: saved.id,
+      label: saved.name,
+      icon: 'bookmark' as const,
+      selected: isShown(saved),
+      onPress: () => showSavedView(saved),
+    })),
+  ];
+}
+
+export function ViewChips({view}: {view: ItemView}) {
+  const choices = useViewChoices(view);
+  const [isArranging, setArranging] = useState(false);
+
+  const row = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [lefts, setLefts] = useState<Record<string, number>>({});
+  const chosenLeft = lefts[choices.find(({selected}) => selected)?.id ?? ''];
+  useEffect(() => {
+    if (chosenLeft !== undefined) {
+      row.current?.scrollTo({
+        x: Math.max(0, chosenLeft - RESTING_LEFT),
+        animated: false,
+      });
+    }
+  }, [chosenLeft]);
 
   return (
-    <>
-      <ChipRow label="Views">
-        <View className="-mx-[3px]">
-          <IconButton
-            icon="sliders-horizontal"
-            label="Group and sort"
-            active={view.sort.length > 0}
-            onPress={() => setArranging(true)}
-          />
-        </View>
-        <Chip
-          label={ALL_ITEMS}
-          selected={!githubView && !savedViews.some(isShown)}
-          onPress={showAll}
-        />
-        {githubViews
-          .filter(it => !repeatsAllItems(it))
-          .map(({id, name}) => (
-            <Chip
-              key={id}
-              label={name}
-              selected={id === githubView?.id}
-              onPress={
-                id === githubView?.id
-                  ? showAll
-                  : () => showGitHubView(scope, id)
-              }
-            />
-          ))}
-        {savedViews.map(saved => (
-          <Chip
-            key={saved.id}
-            icon="bookmark"
-            label={saved.name}
-            selected={isShown(saved)}
-            onPress={isShown(saved) ? showAll : () => showSavedView(saved)}
-          />
+    <View className="flex-row items-center gap-[5px] pl-[13px]">
+      <IconButton
+        icon="sliders-horizontal"
+        label="Group and sort"
+        active={view.sort.length > 0}
+        onPress={() => setArranging(true)}
+      />
+      <ChipRow ref={row} label="Views" followsButton>
+        {choices.map(({id, ...chip}) => (
+          <View
+            key={id}
+            onLayout={({nativeEvent: {layout}}) =>
+              setLefts(known => ({...known, [id]: layout.x}))
+            }>
+            <Chip {...chip} />
+          </View>
         ))}
       </ChipRow>
       {isArranging && (
         <ArrangeSheet view={view} onClose={() => setArranging(false)} />
       )}
-    </>
+    </View>
   );
 }

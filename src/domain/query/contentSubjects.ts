@@ -122,6 +122,7 @@ export const CONTENT_SUBJECTS = new Map<string, Subject>(
       pr: ({item}) => item.type === 'pull_request',
       draft: ({item, content}) =>
         item.type === 'draft' || content?.state === 'draft',
+      blocked: ({content}) => Boolean(content?.blockedBy),
     }),
     milestone: namedOnce(({milestone}) => milestone?.title),
     repo: namedOnce(({repository}) => repository?.nameWithOwner),
