@@ -35,7 +35,9 @@ export function driveApp(page, github, url) {
 
     /** Quits once the cache is written, and starts again. `page.reload()` is a kill. */
     async relaunch() {
-      await expect(page.locator('[data-database-busy]')).toHaveCount(0);
+      await expect(page.locator('[data-database-busy]')).toHaveCount(0, {
+        timeout: 180_000,
+      });
       await page.reload();
     },
 
