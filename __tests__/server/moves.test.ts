@@ -1,0 +1,164 @@
+import {ALL_WORKFLOWS} from '../../dev/github';
+import {MINUTE, setUpService} from '../support/service';
+
+async function automated() {
+  const setUp = await setUpService();
+  await setUp.mira.automate();
+  return {...setUp, task: setUp.mira.addIssue()};
+}
+
+test('a linked issue and the pull request’s own item follow it from draft to merge', async () => {
+  const {github, mira, task, turnAfter, writes} = await automated();
+  const pull = task.openPull({isDraft: true});
+  const pullItem = github.addItem(mira.project, pull);
+
+  for (const [step, status] of [
+    [() => {}, 'Started'],
+    [() => github.markReady(pull), 'In review'],
+    [
+      () =>
+        github.addReview(pull, {by: 'reviewer', state: 'CHANGES_REQUESTED'}),
+      'In review',
+    ],
+    [() => github.addReview(pull, {by: 'reviewer'}), 'Approved'],
+    [() => github.close(pull), 'Parked'],
+    [() => github.reopen(pull), 'Started'],
+    [() => github.merge(pull), 'Shipped'],
+    [() => github.addComment(pull, 'Thanks!'), 'Shipped'],
+  ]) {
+    step();
+    await turnAfter();
+    expect([task.status(), github.fieldValue(pullItem, 'Status')]).toEqual([
+      status,
+      status,
+    ]);
+  }
+
+  const {recentMoves, lastAppliedAt} = await mira.status();
+  expect(writes()).toHaveLength(12);
+  expect(recentMoves).toHaveLength(12);
+  expect(recentMoves[0]).toMatchObject({
+    event: 'merged',
+    statusName: 'Shipped',
+    pull: 'mira/lamp#2',
+    appliedAt: lastAppliedAt,
+  });
+});
+
+test('linking an older pull request by hand counts as opening it', async () => {
+  const {github, task, turnAfter} = await automated();
+  const pull = github.earlier(90 * MINUTE, () => task.openPull({closes: []}));
+  await turnAfter();
+  github.linkPullRequest(pull, task.issue);
+  await turnAfter();
+  expect(task.status()).toBe('Started');
+});
+
+test('an approval from someone without write access moves nothing', async () => {
+  const {github, task, turnAfter} = await automated();
+  github.addReview(task.openPull(), {by: github.addUser('passer-by')});
+  await turnAfter();
+  expect(task.status()).toBe('Started');
+});
+
+test.each([3_000, 30_000])(
+  'the rule wins over GitHub’s workflows that run %d ms late',
+  async delay => {
+    const {github, mira, task, turnAfter} = await automated();
+    mira.project.enabledWorkflows = ALL_WORKFLOWS;
+    github.settings.workflowDelay = delay;
+    github.merge(task.openPull());
+    await turnAfter(0);
+    github.advance(delay + 1000);
+    expect(task.status()).toBe('Done');
+    await turnAfter(15_000);
+    expect(task.status()).toBe('Shipped');
+  },
+);
+
+test.each([['Doing'], [null]])(
+  'a person’s later move to %s stays, until the next event',
+  async status => {
+    const {github, task, turnAfter, writes} = await automated();
+    const pull = task.openPull();
+    github.advance(20_000);
+    github.setValue(task.item, 'Status', status);
+    await turnAfter();
+    expect(writes()).toEqual([]);
+
+    github.merge(pull);
+    await turnAfter();
+    expect(task.status()).toBe('Shipped');
+  },
+);
+
+test('a move in another project is no objection', async () => {
+  const {github, task, turnAfter} = await automated();
+  const elsewhere = github.addItem(
+    github.addProject({title: 'Other'}),
+    task.issue,
+  );
+  task.openPull();
+  github.advance(20_000);
+  github.setValue(elsewhere, 'Status', 'Doing');
+  await turnAfter();
+  expect([task.status(), github.fieldValue(elsewhere, 'Status')]).toEqual([
+    'Started',
+    'Doing',
+  ]);
+});
+
+test('the Status field is found whatever its case and spacing', async () => {
+  const {github, mira, task, turnAfter} = await automated();
+  const field = github.field(mira.project, 'Status');
+  field.name = ' STATUS ';
+  task.openPull();
+  await turnAfter();
+  field.name = 'Status';
+  expect(task.status()).toBe('Started');
+});
+
+test.each(['setArchived', 'removeItem'])(
+  'an item is left alone after %s, though its event was seen',
+  async change => {
+    const {github, task, turnAfter, writes} = await automated();
+    task.openPull();
+    await turnAfter(0);
+    github[change](task.item);
+    await turnAfter();
+    await turnAfter();
+    expect(github.requestsFor('AutomationItem')).toHaveLength(1);
+    expect(writes()).toEqual([]);
+  },
+);
+
+test('disconnecting stops a move that was under way', async () => {
+  const {github, mira, task, turnAfter, writes} = await automated();
+  task.openPull();
+  const read = github.hold('AutomationItem');
+  const turn = turnAfter();
+  await read.arrived;
+  await mira.call('disconnect');
+  read.release();
+  await turn;
+  expect(writes()).toEqual([]);
+});
+
+test('a long sweep reaches its last item, and notices a merge before it gets there', async () => {
+  const {github, mira, turnAfter} = await automated();
+  github.fillProject(mira.project, 2000);
+  const last = mira.addIssue('Last of all');
+  const pull = last.openPull();
+  for (let turns = 0; turns < 3; turns += 1) {
+    await turnAfter();
+  }
+  expect(last.status()).toBe('Started');
+
+  github.merge(pull);
+  await turnAfter();
+  expect(last.status()).toBe('Shipped');
+  const calls = github.requestsFor(
+    ({app, kind}) => app === 'automation' && kind !== 'http',
+  );
+  expect(new Set(calls.map(({points}) => points))).toEqual(new Set([1]));
+});

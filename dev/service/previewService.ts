@@ -1,0 +1,43 @@
+import {toFailure} from '../../src/domain/failure';
+import {STORE_BEHAVIOURS} from '../billing/fakeBilling';
+import {startLocalService} from './localService';
+import {createScratchDatabase} from './scratchDatabase';
+
+// Quicker than when deployed, and still within one project's allowance of points.
+const SWEEP_INTERVAL_MS = 10_000;
+
+/** The service and its worker, on a database that lasts as long as they do. */
+export async function startPreviewService(githubUrl: string) {
+  const database = await createScratchDatabase('dev');
+  const service = await startLocalService({
+    databaseUrl: database.url,
+    githubUrl,
+    sweepIntervalMs: SWEEP_INTERVAL_MS,
+  });
+  await service.startWorker();
+  return {
+    ...service,
+    async stop() {
+      await service.stop();
+      await database.drop();
+    },
+  };
+}
+
+/** For `npm run dev`: says how to try automation, or why it is off. */
+export async function offerPreviewService(githubUrl: string) {
+  try {
+    const service = await startPreviewService(githubUrl);
+    console.log(`Automation service: ${service.url}`);
+    console.log(
+      `  Open, approve and merge pull requests at ${githubUrl}/pulls`,
+    );
+    console.log(
+      `  Steer the fake store with /?store=${STORE_BEHAVIOURS.join('|')}`,
+    );
+    return service;
+  } catch (error) {
+    console.log(`Automation is off: ${toFailure(error).message}`);
+    return undefined;
+  }
+}
