@@ -115,7 +115,7 @@ const USUAL_NAMES: Record<PullEvent, string[]> = {
     'code review',
     'review',
   ],
-  review_approved: ['approved', 'ready to merge', 'reviewed'],
+  review_approved: ['approved', 'ready to merge', 'ready to ship', 'reviewed'],
   merged: ['merged', 'done', 'shipped', 'completed', 'complete', 'finished'],
   closed: [],
 };
