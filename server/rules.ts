@@ -1,4 +1,4 @@
-import {and, eq, notInArray} from 'drizzle-orm';
+import {and, eq, notInArray, sql} from 'drizzle-orm';
 import {
   isSameRule,
   projectIdsOf,
@@ -7,11 +7,13 @@ import {
 } from '../src/domain/automation';
 import {toFailure} from '../src/domain/failure';
 import type {Context} from './context';
+import {inTransaction} from './db/database';
 import {links, rules, watches, type Link} from './db/schema';
 import {githubAs} from './github/credentials';
 import {readRuleTargets} from './github/projects';
 import {findLink} from './links';
 import {Refusal} from './refusal';
+import {MS_PER_POINT} from './worker/allowance';
 
 const notConnected = () =>
   new Refusal('not_connected', 'Connect automation to GitHub first.');
@@ -67,12 +69,16 @@ export async function replaceRules(
   );
   const checked = await checkAgainstGitHub(context, link, fresh);
   const now = new Date(context.now());
+  const spentMs = checked.length > 0 ? MS_PER_POINT : 0;
 
-  await context.db.transaction(async tx => {
+  await inTransaction(context.db, async tx => {
     // Updating the link first also makes one user's saves take turns.
     await tx
       .update(links)
-      .set({nextTurnAt: now})
+      .set({
+        nextTurnAt: now,
+        allowanceFullAt: sql`greatest(${links.allowanceFullAt}, ${now}) + ${spentMs} * interval '1 ms'`,
+      })
       .where(eq(links.userId, userId));
     const previous = await tx
       .delete(rules)

@@ -58,7 +58,7 @@ export async function createService(parts: ServiceParts) {
     fetch: createHttpApp(context, parts.trustedProxies ?? 0).fetch,
 
     async startWorker(): Promise<void> {
-      stopWorker = await startWorker(context, databaseUrl);
+      stopWorker = await startWorker(context);
     },
 
     /** Lets running turns end first. */

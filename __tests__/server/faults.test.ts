@@ -1,5 +1,6 @@
 import {localEnvironment} from '../../dev/service/localService';
 import {startServerProcess} from '../../dev/service/serverProcess';
+import {inTransaction} from '../../server/db/database';
 import {eventually, stopAfterTest} from '../support/app';
 import {databaseUrl, DAY, MINUTE, setUpService} from '../support/service';
 import {startRelay} from '../support/service/relay';
@@ -137,6 +138,14 @@ describe('when the database drops out', () => {
   test('between a write and its record, the move is recorded and not repeated', async () => {
     const {writes} = await cutDuring(WRITE);
     expect(writes()).toHaveLength(1);
+  });
+
+  test('as a transaction begins, its connection goes back to the pool', async () => {
+    const relay = stopAfterTest(await startRelay(databaseUrl()));
+    const {db} = (await setUpService({databaseUrl: relay.url})).service.context;
+    relay.cut();
+    await expect(inTransaction(db, async () => {})).rejects.toThrow();
+    expect(db.$client.totalCount).toBe(db.$client.idleCount);
   });
 
   test('while a token is renewed, the new pair is not lost', async () => {

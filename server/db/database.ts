@@ -8,6 +8,7 @@ const MIGRATION_LOCK = 5_263_929;
 const CONNECT_TIMEOUT_MS = 5_000;
 // Longer than a token renewal, which holds a row that others wait for.
 const QUERY_TIMEOUT_MS = 30_000;
+const CONFIG = {schema, casing: 'snake_case'} as const;
 
 export type Database = ReturnType<typeof openDatabase>;
 
@@ -21,7 +22,22 @@ export function openDatabase(url: string, onLost: (error: Error) => void) {
   pool.on('error', onLost);
   // The pool listens only to idle connections; one in use fails its next query.
   pool.on('connect', client => client.on('error', () => {}));
-  return drizzle(pool, {schema, casing: 'snake_case'});
+  return drizzle(pool, CONFIG);
+}
+
+/** Drizzle's own way never returns a connection on which BEGIN failed, so outages would drain the pool. */
+export async function inTransaction(
+  db: Database,
+  work: Parameters<Database['transaction']>[0],
+): Promise<void> {
+  const client = await db.$client.connect();
+  let isSpoiled = true;
+  try {
+    await drizzle(client, CONFIG).transaction(work);
+    isSpoiled = false;
+  } finally {
+    client.release(isSpoiled);
+  }
 }
 
 /** Processes that start together take turns. */

@@ -3,6 +3,7 @@ import {createGitHubClient} from '../../src/api/github/client';
 import {grantOf, requestToken, type Grant} from '../../src/api/github/oauth';
 import type {Credentials} from '../../src/api/http';
 import type {Context, Renewal} from '../context';
+import {inTransaction} from '../db/database';
 import {links, type Link} from '../db/schema';
 
 type Tokens = Pick<Grant, 'accessToken' | 'refreshToken'>;
@@ -52,7 +53,7 @@ export function credentialsOf(context: Context, link: Link): Credentials {
   async function renew(refused: string): Promise<string> {
     let renewal: Renewal | undefined;
     try {
-      await context.db.transaction(async tx => {
+      await inTransaction(context.db, async tx => {
         // A refresh token works once: the lock makes other processes wait for the result.
         const [latest] = await tx
           .select()

@@ -1,11 +1,11 @@
 /*
  * The service spends the user's own 5,000 points an hour, and takes at most 500.
- * An hour holds one burst and one refill; the other 30 cover saving rules and
- * turns that were killed before they could count their spending.
+ * An hour holds one burst and one refill; the other 30 cover turns that were
+ * killed before they could count their spending.
  */
 const BURST_POINTS = 40;
 const POINTS_PER_HOUR = 430;
-const MS_PER_POINT = Math.ceil(3_600_000 / POINTS_PER_HOUR);
+export const MS_PER_POINT = Math.ceil(3_600_000 / POINTS_PER_HOUR);
 
 /** A token bucket kept as the time at which it is full again. */
 export class Allowance {

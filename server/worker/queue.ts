@@ -8,12 +8,17 @@ import {createTurnTaker} from './turn';
 
 const QUEUE = 'turns';
 const TICK_MS = 500;
-const USERS_PER_TICK = 2000;
+const BATCHES_AT_ONCE = 20;
+const TURNS_IN_BATCH = 25;
 /** A finished turn sets the time of the next. One that died doesn't, and is queued again after this. */
 const REQUEUE_MS = 10_000;
 const SHUTDOWN_GRACE_MS = 20_000;
 
-async function queueDueTurns(context: Context, boss: PgBoss): Promise<void> {
+async function queueDueTurns(
+  context: Context,
+  boss: PgBoss,
+  room: number,
+): Promise<void> {
   const {db, now} = context;
   await saveUnsavedRenewals(context);
   const due = db
@@ -21,7 +26,7 @@ async function queueDueTurns(context: Context, boss: PgBoss): Promise<void> {
     .from(links)
     .where(lte(links.nextTurnAt, new Date(now())))
     .orderBy(links.nextTurnAt)
-    .limit(USERS_PER_TICK)
+    .limit(room)
     .for('no key update', {skipLocked: true});
   const users = await db
     .update(links)
@@ -37,10 +42,10 @@ async function queueDueTurns(context: Context, boss: PgBoss): Promise<void> {
 }
 
 /** Any number of these can share a database. Resolves to a function that stops this one. */
-export async function startWorker(context: Context, databaseUrl: string) {
-  const {log} = context;
+export async function startWorker(context: Context) {
+  const {db, log} = context;
   const boss = new PgBoss({
-    connectionString: databaseUrl,
+    db: {executeSql: (text, values) => db.$client.query(text, values)},
     schedule: false,
     superviseIntervalSeconds: 5,
     monitorIntervalSeconds: 5,
@@ -57,15 +62,17 @@ export async function startWorker(context: Context, databaseUrl: string) {
   });
 
   const takeTurn = createTurnTaker(context);
+  let runningTurns = 0;
   await boss.work<{userId: number}>(
     QUEUE,
     {
-      localConcurrency: 20,
-      batchSize: 25,
+      localConcurrency: BATCHES_AT_ONCE,
+      batchSize: TURNS_IN_BATCH,
       burstWhenBatchFull: true,
       pollingIntervalSeconds: 0.5,
     },
     async jobs => {
+      runningTurns += jobs.length;
       await Promise.all(
         jobs.map(({data: {userId}}) =>
           takeTurn(userId).catch(error =>
@@ -73,13 +80,16 @@ export async function startWorker(context: Context, databaseUrl: string) {
           ),
         ),
       );
+      runningTurns -= jobs.length;
     },
   );
 
   let isStopping = false;
   const scheduling = (async () => {
     while (!isStopping) {
-      await queueDueTurns(context, boss).catch(error =>
+      // A backlog waits in the links table, oldest first, and not in the queue.
+      const room = BATCHES_AT_ONCE * TURNS_IN_BATCH - runningTurns;
+      await queueDueTurns(context, boss, room).catch(error =>
         log.error({error}, 'Turns could not be queued'),
       );
       await sleep(TICK_MS);

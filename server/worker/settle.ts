@@ -2,6 +2,7 @@ import {and, desc, eq, notInArray} from 'drizzle-orm';
 import {SetFieldValueDocument} from '../../src/api/github/generated/itemChanges';
 import {sleep} from '../../src/api/sleep';
 import {isNoAccess, toFailure, type Failure} from '../../src/domain/failure';
+import {inTransaction} from '../db/database';
 import {items, moves, rules, type TrackedItem} from '../db/schema';
 import {readMovableItem} from '../github/itemHistory';
 import {decide, type ActiveRule, type EventStamp} from './decide';
@@ -49,7 +50,7 @@ async function recordMove(
   cause: EventStamp,
   facts: {itemTitle: string; pull: string; statusName: string},
 ) {
-  await context.db.transaction(async tx => {
+  await inTransaction(context.db, async tx => {
     await tx.update(items).set(settled(cause)).where(rowOf(item));
     await tx
       .insert(moves)

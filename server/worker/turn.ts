@@ -11,6 +11,7 @@ import {postponeSweep, sweepNextPage} from './sweep';
 
 /** A turn is short, so that a large project keeps no other user waiting. */
 const TASKS_PER_TURN = 8;
+const TURN_MS = 15_000;
 const POINTS_TO_SETTLE = 2;
 /** Sweeps leave this much for the moves that they turn up. */
 const POINTS_TO_SWEEP = 12;
@@ -127,6 +128,7 @@ export function createTurnTaker(context: Context) {
       Number(agenda.allowanceFullAt),
       Number(agenda.pausedUntil),
     );
+    const endAt = now() + TURN_MS;
     const spendPoint = () => allowance.spendPoint(now());
 
     for (let done = 0; agenda; done += 1) {
@@ -139,7 +141,7 @@ export function createTurnTaker(context: Context) {
       }
       const tasks = tasksOf(agenda, allowance);
       const task = tasks.find(({readyAt}) => readyAt <= now());
-      if (!task || done === TASKS_PER_TURN) {
+      if (!task || done === TASKS_PER_TURN || now() > endAt) {
         const readyTimes = tasks.map(({readyAt}) => readyAt);
         return finish(agenda, allowance, Math.min(...readyTimes));
       }
