@@ -3,6 +3,7 @@ import type {Addresses} from '../src/native/services';
 import {hosting} from './browser/hosting';
 import {VITE_CONFIG} from './browser/preview';
 import {startGitHub} from './github';
+import {offerPreviewService} from './service/previewService';
 
 const DEFAULT_PORT = 8080;
 
@@ -16,7 +17,8 @@ async function startStandIns(): Promise<Addresses> {
     searchLag: 2000,
   });
   console.log(`GitHub stand-in: ${github.url}`);
-  return {clientId: github.clientId, githubUrl: github.url};
+  const serviceUrl = await offerPreviewService(github.url);
+  return {clientId: github.clientId, githubUrl: github.url, serviceUrl};
 }
 
 async function findAddresses(): Promise<Addresses> {

@@ -8,7 +8,7 @@ const SWEEP_INTERVAL_MS = 10_000;
 
 /** The service and its worker, on a database that lasts as long as they do. */
 export async function startPreviewService(githubUrl: string) {
-  const database = await createScratchDatabase('dev');
+  const database = await createScratchDatabase();
   const service = await startLocalService({
     databaseUrl: database.url,
     githubUrl,
@@ -24,7 +24,7 @@ export async function startPreviewService(githubUrl: string) {
   };
 }
 
-/** For `npm run dev`: says how to try automation, or why it is off. */
+/** For `npm run dev`: gives the address and says how to try it, or says why automation is off. */
 export async function offerPreviewService(githubUrl: string) {
   try {
     const service = await startPreviewService(githubUrl);
@@ -35,7 +35,8 @@ export async function offerPreviewService(githubUrl: string) {
     console.log(
       `  Steer the fake store with /?store=${STORE_BEHAVIOURS.join('|')}`,
     );
-    return service;
+    process.once('SIGINT', () => service.stop().finally(() => process.exit()));
+    return service.url;
   } catch (error) {
     console.log(`Automation is off: ${toFailure(error).message}`);
     return undefined;

@@ -22,7 +22,7 @@ const STATUSES = ['Todo', 'Doing', 'Done', ...Object.values(EVERY_EVENT)];
 
 let database;
 beforeAll(async () => {
-  database = await createScratchDatabase('test');
+  database = await createScratchDatabase();
 });
 afterAll(() => database?.drop());
 

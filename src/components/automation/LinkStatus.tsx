@@ -10,7 +10,7 @@ export function LinkStatus({link}: {link?: AutomationLink | null}) {
   return (
     <View className="gap-2">
       <Card>
-        <Row icon="zap" label="Status">
+        <Row icon="zap" label="Connection">
           <Badge {...CONDITION_BADGES[condition]} />
         </Row>
         {link?.connected && <LastEventRow appliedAt={link.lastAppliedAt} />}

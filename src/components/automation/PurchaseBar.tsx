@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {View} from 'react-native';
+import {describeFailure} from '../../domain/failureText';
 import {goBack} from '../../navigation/routes';
 import {
   subscriptionOffer,
@@ -48,11 +49,14 @@ export function PurchaseBar() {
       {offering.failure && (
         <FailureNotice failure={offering.failure} onRetry={offering.refresh} />
       )}
-      {failure && <FailureNotice failure={failure} />}
+      {failure && !isUnconfirmed && <FailureNotice failure={failure} />}
       {isUnconfirmed && (
         <Notice
-          title="Your purchase is safe"
-          detail="Laneway keeps trying until the service has confirmed it."
+          tone="caution"
+          title={
+            failure ? describeFailure(failure).title : WAITING_LABELS.service
+          }
+          detail="Your purchase is safe. Laneway keeps trying until it is confirmed."
         />
       )}
       {offer && (
@@ -61,8 +65,7 @@ export function PurchaseBar() {
             {`${offer.price} a ${offer.period}`}
           </Text>
           <Text size="caption" tone="ink-faint" className="text-center">
-            Renews until you cancel it in the store. The rest of Laneway is
-            free.
+            Renews until you cancel it in the store.
           </Text>
         </View>
       )}
