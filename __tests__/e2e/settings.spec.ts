@@ -66,6 +66,27 @@ test('a dialog hides what is behind it, and closes by Escape or a tap outside', 
   await expect(app.heading('Settings')).toBeVisible();
 });
 
+test.describe('with motion', () => {
+  test.use({contextOptions: {reducedMotion: 'no-preference'}});
+
+  test('a sheet closes when it is pulled down by its head', async ({
+    app,
+    page,
+  }) => {
+    await app.signIn();
+    await app.button('Settings').tap();
+    await page.getByRole('button', {name: 'Grouping field'}).tap();
+
+    await page.getByRole('dialog').getByRole('heading').hover();
+    await page.mouse.down();
+    await page.mouse.move(150, PHONE.viewport.height - 5, {steps: 10});
+    await page.mouse.up();
+    await expect(page.getByTestId('scrim')).toHaveCount(0);
+    await app.button('Back').tap();
+    await expect(app.heading('My Work')).toBeVisible();
+  });
+});
+
 test.describe('on a tablet', () => {
   test.use(TABLET);
 

@@ -33,6 +33,8 @@ body {
   overflow: hidden;
   background: rgb(var(--page));
   -webkit-font-smoothing: antialiased;
+  /* As on a device, where a drag selects only text that asks for it. */
+  user-select: none;
 }
 
 #root {

@@ -71,22 +71,27 @@ export function Row({
     <>
       {icon && <Icon name={icon} tone={ownTone} />}
       {leading}
-      <RowLabel
-        label={label}
-        detail={detail}
-        tone={ownTone ?? usualTone}
-        className={hasValue ? 'max-w-[60%]' : undefined}
-      />
-      {hasValue && (
-        <View className="flex-1 flex-row flex-wrap items-center justify-end gap-1.5">
-          {children}
-          {value ? (
-            <Text numberOfLines={3} className="shrink text-right">
-              {value}
-            </Text>
-          ) : null}
-        </View>
-      )}
+      {/* A value that is too long for the label's line moves under it. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
+        <RowLabel
+          label={label}
+          detail={detail}
+          tone={ownTone ?? usualTone}
+          className={
+            hasValue && !detail ? 'shrink' : 'shrink grow-[9] basis-32'
+          }
+        />
+        {hasValue && (
+          <View className="shrink grow flex-row flex-wrap items-center justify-end gap-1.5">
+            {children}
+            {value ? (
+              <Text numberOfLines={3} className="shrink text-right">
+                {value}
+              </Text>
+            ) : null}
+          </View>
+        )}
+      </View>
       {busy && <Spinner />}
       {onPress && trailingIcon && !busy && !disabled && (
         <View className="-mx-1">

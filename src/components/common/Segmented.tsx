@@ -36,14 +36,14 @@ export function Segmented<Value extends string | number>({
             className="min-h-11 shrink grow rounded-sm py-[3px] active:opacity-60">
             <View
               className={clsx(
-                'grow justify-center rounded-sm px-1.5 py-1',
+                'grow justify-center rounded-sm px-1 py-1',
                 isChosen && 'bg-brand-tint',
               )}>
               <Text
                 size="footnote"
                 font="medium"
                 tone={isChosen ? 'brand-ink' : 'ink-soft'}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={1.25}
                 className="text-center">
                 {option.label}
               </Text>

@@ -17,7 +17,7 @@ export function useDragToDismiss(onDismiss: () => void) {
     const settle = (delay = 0) =>
       Animated.timing(offset, {...EASE, toValue: 0, delay}).start();
     const {panHandlers} = PanResponder.create({
-      onMoveShouldSetPanResponder: (_, {dy}) => dy > 4,
+      onStartShouldSetPanResponder: () => true,
       onPanResponderMove: (_, {dy}) => offset.setValue(Math.max(0, dy)),
       onPanResponderTerminate: () => settle(),
       onPanResponderRelease: (_, {dy, vy}) => {

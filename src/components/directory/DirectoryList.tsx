@@ -64,7 +64,7 @@ export function DirectoryList({directory, refreshControl}: DirectoryListProps) {
 
   return (
     <>
-      <View className={`${COLUMN} pt-2.5`}>
+      <View className={`${COLUMN} pb-1 pt-2.5`}>
         <SearchField
           label="Search projects"
           value={query}

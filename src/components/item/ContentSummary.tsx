@@ -27,8 +27,7 @@ export function ContentSummary({
         <Text
           size="caption"
           tone="ink-faint"
-          numberOfLines={1}
-          ellipsizeMode="middle"
+          numberOfLines={2}
           className="flex-1">
           {referenceOf(content)}
         </Text>
