@@ -11,6 +11,8 @@ module.exports = {
     {
       displayName: 'logic',
       testEnvironment: 'node',
+      // Globals are slow in Jest's sandbox, and GraphQL reads this one for every field.
+      sandboxInjectedGlobals: ['Symbol'],
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
       transform: {'\\.m?[jt]sx?$': swc},
       transformIgnorePatterns,

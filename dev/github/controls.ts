@@ -50,6 +50,7 @@ const ON_WORLD = {
   field,
   item,
   fieldValue,
+  exists: (world: World, {id}: {id: string}) => world.nodes.has(id),
   comments: (world: World, ref: Ref<Topic>) => commentsOf(topic(world, ref)),
   reviews: (world: World, ref: Ref<Topic>) => reviewsOf(topic(world, ref)),
   attachmentUrl,

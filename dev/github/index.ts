@@ -24,36 +24,53 @@ export interface GitHubOptions extends Partial<Settings> {
   largeProject?: boolean;
 }
 
-/** Starts a stand-in for GitHub on loopback: see docs/stand-in.md. */
-export async function startGitHub({
-  port = 0,
-  sample = true,
-  largeProject = false,
-  ...settings
-}: GitHubOptions = {}) {
+/** A stand-in without a socket: requests for `origin` are handed to its `fetch`. */
+export function createGitHub(
+  origin: string,
+  {
+    sample = true,
+    largeProject = false,
+    ...settings
+  }: Omit<GitHubOptions, 'port'> = {},
+) {
   const host = createHost({...DEFAULT_SETTINGS, ...settings});
   const {world} = host;
-  const server = createServer(
-    getRequestListener(createApp(host).fetch, {overrideGlobalObjects: false}),
-  );
-  // Closing idle connections would race with clients that reuse them.
-  server.keepAliveTimeout = 0;
-  await once(server.listen(port, '127.0.0.1'), 'listening');
-  world.origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-
+  world.origin = origin;
   if (sample) {
     world.lag.bypass(() => addSampleWorkspace(world, {largeProject}));
   }
   startWorkflows(world);
 
   return {
-    url: world.origin,
+    url: origin,
     clientId: APPS.phone.clientId,
     clientSecret: APPS.phone.clientSecret,
     automationApp: APPS.automation,
     ...createControls(host),
+    fetch: createApp(host).fetch,
+    stop: () => world.clock.cancelTasks(),
+  };
+}
+
+/** Starts a stand-in for GitHub on loopback: see docs/stand-in.md. */
+export async function startGitHub({port = 0, ...options}: GitHubOptions = {}) {
+  const server = createServer();
+  // Closing idle connections would race with clients that reuse them.
+  server.keepAliveTimeout = 0;
+  await once(server.listen(port, '127.0.0.1'), 'listening');
+  const github = createGitHub(
+    `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    options,
+  );
+  server.on(
+    'request',
+    getRequestListener(github.fetch, {overrideGlobalObjects: false}),
+  );
+
+  return {
+    ...github,
     async stop() {
-      world.clock.cancelTasks();
+      github.stop();
       const closed = new Promise(resolve => server.close(resolve));
       server.closeAllConnections();
       await closed;

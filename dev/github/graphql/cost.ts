@@ -178,12 +178,25 @@ function weigh(
     );
 }
 
+const knownWeights = new WeakMap<OperationDefinitionNode, Map<string, Weight>>();
+
+/** Weighing walks every branch of `Node`, and no text among the variables changes the result. */
+function weighOnce(scope: Scope, operation: OperationDefinitionNode): Weight {
+  const root = githubSchema().getRootType(operation.operation);
+  const known = knownWeights.get(operation) ?? new Map<string, Weight>();
+  const sizes = JSON.stringify(scope.variables, (_, value) =>
+    typeof value === 'string' ? '' : value,
+  );
+  const weight =
+    known.get(sizes) ??
+    (root ? weigh(scope, root, operation.selectionSet.selections) : FREE);
+  knownWeights.set(operation, known.set(sizes, weight));
+  return weight;
+}
+
 /** Prices an operation in points. Throws if it breaks a page or node limit. */
 export function price(scope: Scope, operation: OperationDefinitionNode) {
-  const root = githubSchema().getRootType(operation.operation);
-  const {connections, nodes} = root
-    ? weigh(scope, root, operation.selectionSet.selections)
-    : FREE;
+  const {connections, nodes} = weighOnce(scope, operation);
   if (nodes > MAX_NODES) {
     throw apiError(
       'MAX_NODE_LIMIT_EXCEEDED',

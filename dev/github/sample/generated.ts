@@ -9,6 +9,7 @@ import {DAY, HOUR} from '../world/time';
 import {addIssue} from '../world/topics';
 import type {World} from '../world/world';
 import {inDays, sprintField} from './calendar';
+import {dice, type Dice} from './dice';
 import {PASSING} from './orbitPulls';
 
 const VERBS = [
@@ -53,22 +54,6 @@ const CASES = [
 ];
 const LABELS = ['bug', 'enhancement', 'backend', 'docs', 'performance', 'P1'];
 const NOTES = ['Asked for by support', 'Needs a design', 'Waiting for numbers'];
-
-/** A Lehmer generator, so that a seed always gives the same project. */
-function dice(seed: number) {
-  let state = 1 + ((seed * 7919) % 2_147_483_646);
-  const roll = (sides: number) => {
-    state = (state * 48_271) % 2_147_483_647;
-    return Math.floor((state / 2_147_483_647) * sides);
-  };
-  const pick = <Choice>(choices: readonly Choice[]) =>
-    choices[roll(choices.length)];
-  const few = <Choice>(choices: Choice[]) =>
-    choices.filter(() => roll(choices.length + 1) === 0);
-  return {roll, pick, few};
-}
-
-type Dice = ReturnType<typeof dice>;
 
 function randomValue(world: World, {roll, pick, few}: Dice, field: Field) {
   if (field.issueField || roll(field.name === 'Status' ? 20 : 3) === 0) {
