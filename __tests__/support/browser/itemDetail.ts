@@ -15,6 +15,7 @@ function driveDetail(app, page) {
     async openIn(project, title) {
       await app.openProject(project);
       await page.getByPlaceholder('Search items').fill(title);
+      await expect(page.getByTestId('item')).toHaveCount(1);
       await detail.open(title);
     },
     property: name =>

@@ -4,6 +4,7 @@ import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsKeyboardOpen} from '../common';
 import {useObstacle} from './clearance';
+import {ListCell} from './ListCell';
 import {OfflineBanner} from './OfflineBanner';
 import {TopBar, type TopBarProps} from './TopBar';
 
@@ -57,6 +58,7 @@ export const COLUMN = 'w-full max-w-3xl self-center px-4';
 
 /** The props of a FlashList that fills a screen. */
 export const PAGE_LIST = {
+  CellRendererComponent: ListCell,
   contentContainerStyle: {paddingBottom: 24},
   keyboardShouldPersistTaps: 'handled',
   // Left on, rows that arrive at the top would land out of sight.
