@@ -92,6 +92,13 @@ describe('images', () => {
     ]);
   });
 
+  test('added in the editor never show as the image that stood there', () => {
+    const html = `<img src="${SIGNED}/7-${ID}.png">`;
+    expect(addresses('![](https://example.test/new.png)', html)).toEqual([
+      undefined,
+    ]);
+  });
+
   test('that GitHub serves need no rendering', () => {
     const url = 'https://raw.githubusercontent.com/orbit/app/main/a.png';
     expect(addresses(`![](${url})`)).toEqual([url]);

@@ -39,6 +39,8 @@ test.each([
 
 test.each([
   [':tada: :+1: `:tada:`', '🎉 👍 :tada:'],
+  ['the <table> tag breaks', 'the tag breaks'],
+  ['<table><caption>Parts</caption><tr><td>wick</table>', 'Parts\nwick'],
   ['H<sub>2</sub>O, x<sup>2</sup>', 'H₂O, x²'],
   ['a<br>b &amp; <blink>c</blink>', 'a\nb & c'],
   ['one\r\ntwo\r\n\r\n<p>\n  three\n  four\n</p>', 'one\ntwo\nthree four'],

@@ -13,6 +13,8 @@ describe('a huge body', () => {
     ['quotes', '> '.repeat(100) + 'core'],
     ['lists', stairs.join('\n') + ' core'],
     ['HTML', '<blockquote>'.repeat(100) + 'core'],
+    ['tables', '<table><tr><td>'.repeat(100) + 'core'],
+    ['stray tables', '<table><tr><b>'.repeat(100) + 'core'],
     ['endless HTML', '<b>'.repeat(20_000) + 'core'],
   ])('of nested %s stays shallow and loses no text', (_, body) => {
     const source = `${body}\n\nafter`;
@@ -36,6 +38,11 @@ describe('a huge body', () => {
     expect(whole.hasMore).toBe(false);
     expect(whole.blocks[0]).toBe(blocks[0]);
   });
+});
+
+test('list items too deep to indent keep a line each', () => {
+  const body = Array.from({length: 11}, (_, n) => `${'  '.repeat(n)}- ${n}`);
+  expect(shownText(body.join('\n'))).toMatch(/\n7\n8\n- 9\n- 10$/);
 });
 
 describe('reading only the start of a body', () => {

@@ -24,7 +24,7 @@ interface CommentBoxProps {
   onPosted?(): void;
 }
 
-/** Text that fits the box while it is one line tall. */
+/** Fits one line. A device grows the box with its text; a browser must be told. */
 const SHORT_TEXT = /^.{0,20}$/;
 
 function NewComment({
@@ -67,7 +67,7 @@ function NewComment({
         readOnly={isSending || Boolean(barrier && !text)}
         error={problem}
         inputClassName={
-          SHORT_TEXT.test(text) ? 'max-h-44 web:h-11' : 'max-h-44 min-h-28'
+          SHORT_TEXT.test(text) ? 'max-h-44 web:h-11' : 'max-h-44 web:h-28'
         }
         beside={
           <Button

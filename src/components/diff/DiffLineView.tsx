@@ -25,9 +25,15 @@ const LOOKS = {
 /** A minified file's one line would make a row many screens tall. */
 const LONGEST_LINE = 2_000;
 
+const unbreakable = (text: string) => text.replaceAll(' ', '\u00a0');
+
 function fitted(text: string): string {
   const excess = text.length - LONGEST_LINE;
-  const start = text.slice(0, LONGEST_LINE).replaceAll('\t', '  ');
+  // A line must not wrap right after its indent.
+  const start = text
+    .slice(0, LONGEST_LINE)
+    .replaceAll('\t', '  ')
+    .replace(/^ +/, unbreakable);
   return excess > 0
     ? `${start}… (${countOf(excess, 'more character')} on GitHub)`
     : start;
@@ -56,7 +62,7 @@ export const DiffLineView = memo(function DiffLineRow({
     <View className={`flex-row gap-1.5 px-2 py-0.5 ${ground}`}>
       <Text size="caption" font="mono" tone={gutter}>
         {/* Native text drops trailing spaces, but not no-break ones. */}
-        {(numbers + sign).replaceAll(' ', '\u00a0')}
+        {unbreakable(numbers + sign)}
       </Text>
       <Text size="caption" font="mono" tone={tone} className="flex-1">
         {fitted(line.text)}

@@ -5,7 +5,7 @@ import {resolveLink} from './links';
 import {ALERT_KINDS} from './nodes';
 import type {Block, ListEntry, Origin, Picture, Task} from './nodes';
 import {readProse, withEmoji} from './prose';
-import {readTable} from './tables';
+import {outsideCells, readTable} from './tables';
 
 /** Tags that start a new paragraph and draw nothing of their own. */
 const PARAGRAPH_TAG =
@@ -52,6 +52,8 @@ export function toBlocks(
     const block = readBlock(node, inherited);
     if (block) {
       flow.addBlock(block);
+    } else if (node.tag === 'table') {
+      pourTable(node, inherited, flow);
     } else if (node.tag === 'br') {
       flow.addLineBreak(inherited);
     } else if (node.tag === 'img') {
@@ -69,6 +71,14 @@ export function toBlocks(
     }
   }
 
+  function pourTable(node: Element, inherited: Inherited, flow: Flow) {
+    outsideCells(node).forEach(child => pour(child, inherited, flow));
+    const table = readTable(node, cell => readAll([cell], inherited), nextKey);
+    if (table.width > 0) {
+      flow.addBlock(table);
+    }
+  }
+
   function readBlock(node: Element, inherited: Inherited): Block | undefined {
     switch (node.tag) {
       case 'hr':
@@ -80,8 +90,6 @@ export function toBlocks(
         return readList(node, inherited);
       case 'details':
         return readDetails(node, inherited);
-      case 'table':
-        return readTable(node, cell => readAll([cell], inherited), nextKey);
       case 'blockquote':
       case 'div':
         return readQuote(node, inherited);

@@ -12,13 +12,13 @@ function flattenDeepLine(state: StateBlock, line: number): boolean {
     return false;
   }
   state.line = line + 1;
-  state.push('paragraph_open', 'p', 1);
+  state.push('deep_line_open', 'p', 1);
   Object.assign(state.push('inline', '', 0), {
-    content: state.getLines(line, line + 1, 0, false).trim(),
+    content: state.getLines(line, line + 1, state.blkIndent, false).trim(),
     map: [line, line + 1],
     children: [],
   });
-  state.push('paragraph_close', 'p', -1);
+  state.push('deep_line_close', 'p', -1);
   return true;
 }
 

@@ -35,6 +35,12 @@ function isServedByGitHub(url: string, githubUrl: string): boolean {
 
 const ATTACHMENT_ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/i;
 
+/** A rendering can be of an older body, whose images stood in other places. */
+const mayStandFor = (written: string, {address, proxied}: RenderedImage) =>
+  proxied
+    ? parseWebAddress(proxied)?.path === parseWebAddress(written)?.path
+    : !ATTACHMENT_ID.test(address);
+
 /**
  * The address to load an image from, if there is one that tells no third party
  * who is reading: GitHub's proxied or signed one, or one that GitHub serves.
@@ -53,15 +59,14 @@ export function imageAddress(
     return proxy.address;
   }
   const id = ATTACHMENT_ID.exec(written)?.[0];
-  const same = rendered.find(({address}) =>
-    id ? address.includes(id) : address === written,
-  );
-  const counterpart = same ?? rendered[position];
-  const isOfAnotherImage =
-    counterpart?.proxied &&
-    parseWebAddress(counterpart.proxied)?.path !==
-      parseWebAddress(written)?.path;
-  return [isOfAnotherImage ? undefined : counterpart?.address, written].find(
+  const counterpart =
+    rendered.find(({address}) =>
+      id ? address.includes(id) : address === written,
+    ) ??
+    rendered
+      .slice(position, position + 1)
+      .find(image => mayStandFor(written, image));
+  return [counterpart?.address, written].find(
     address => address && isServedByGitHub(address, githubUrl),
   );
 }

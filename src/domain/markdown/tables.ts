@@ -1,4 +1,4 @@
-import {findElements, type Element} from './html';
+import {findElements, type Element, type HtmlNode} from './html';
 import {textOf, type Block, type Table} from './nodes';
 
 // Native layout has no tables, so columns are sized from their text, in points.
@@ -26,6 +26,9 @@ const spanOf = (written = '') => Math.max(parseInt(written, 10) || 1, 1);
 
 const sum = (numbers: number[]) => numbers.reduce((a, b) => a + b, 0);
 
+const isCell = (node: HtmlNode): node is Element =>
+  typeof node !== 'string' && (node.tag === 'td' || node.tag === 'th');
+
 interface Slot {
   /** Missing below a cell that spans several rows. */
   cell?: Element;
@@ -38,7 +41,7 @@ function placeCells(table: Element): Slot[][] {
   return findElements(table.children, 'tr').map((row, rowIndex) => {
     const slots: Slot[] = [];
     let column = 0;
-    for (const cell of findElements(row.children, 'td', 'th')) {
+    for (const cell of row.children.filter(isCell)) {
       const start = column;
       while ((coveredUntilRow[column] ?? 0) > rowIndex) {
         column++;
@@ -55,6 +58,17 @@ function placeCells(table: Element): Slot[][] {
     return slots;
   });
 }
+
+/** A caption, or text after a stray tag. Browsers show it above the table. */
+export const outsideCells = ({tag, children}: Element): HtmlNode[] =>
+  children
+    .filter(node => tag !== 'tr' || !isCell(node))
+    .map(node => {
+      if (typeof node === 'string') {
+        return node;
+      }
+      return {...node, children: outsideCells(node)};
+    });
 
 export function readTable(
   table: Element,
