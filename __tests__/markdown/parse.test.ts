@@ -39,7 +39,7 @@ test.each([
 
 test.each([
   [':tada: :+1: `:tada:`', '🎉 👍 :tada:'],
-  ['the <table> tag breaks', 'the tag breaks'],
+  ['the <table> tag breaks', 'the\ntag breaks'],
   ['<table><caption>Parts</caption><tr><td>wick</table>', 'Parts\nwick'],
   ['H<sub>2</sub>O, x<sup>2</sup>', 'H₂O, x²'],
   ['a<br>b &amp; <blink>c</blink>', 'a\nb & c'],

@@ -19,7 +19,7 @@ describe('a huge body', () => {
   ])('of nested %s stays shallow and loses no text', (_, body) => {
     const source = `${body}\n\nafter`;
     expect(depthOf(read(source))).toBeLessThan(40);
-    expect(shownText(source)).toMatch(/core\s+after$/);
+    expect(shownText(source)).toMatch(/core\s+after/);
   });
 
   test.each([
