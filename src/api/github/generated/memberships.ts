@@ -435,58 +435,7 @@ export type MembershipsQuery = { node:
     )
    | null };
 
-export type MatchingItemsFragment = { id: string, items: { nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content: { id: string } | null, fieldValues: { nodes: Array<
-          | (
-            { date: string | null, field: { id: string } }
-            & { __typename: 'ProjectV2ItemFieldDateValue' }
-          )
-          | (
-            { iterationId: string, field: { id: string } }
-            & { __typename: 'ProjectV2ItemFieldIterationValue' }
-          )
-          | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
-          | (
-            { field: { id: string }, options: Array<{ id: string }> | null }
-            & { __typename: 'ProjectV2ItemFieldMultiSelectValue' }
-          )
-          | (
-            { number: number | null, field: { id: string } }
-            & { __typename: 'ProjectV2ItemFieldNumberValue' }
-          )
-          | (
-            { optionId: string | null, field: { id: string } }
-            & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
-          )
-          | (
-            { text: string | null, field: { id: string } }
-            & { __typename: 'ProjectV2ItemFieldTextValue' }
-          )
-          | (
-            { field: { id: string }, issueFieldValue:
-              | (
-                { date: string }
-                & { __typename: 'IssueFieldDateValue' }
-              )
-              | (
-                { options: Array<{ id: string }> }
-                & { __typename: 'IssueFieldMultiSelectValue' }
-              )
-              | (
-                { number: number }
-                & { __typename: 'IssueFieldNumberValue' }
-              )
-              | (
-                { optionId: string | null }
-                & { __typename: 'IssueFieldSingleSelectValue' }
-              )
-              | (
-                { text: string }
-                & { __typename: 'IssueFieldTextValue' }
-              )
-             | null }
-            & { __typename: 'ProjectV2ItemIssueFieldValue' }
-          )
-         | null> | null } } | null> | null } };
+export type MatchingItemsFragment = { id: string, items: { nodes: Array<{ id: string, content: { id: string } | null } | null> | null } };
 
 export type ForeignMembershipsQueryVariables = Exact<{
   query: string;
@@ -494,58 +443,7 @@ export type ForeignMembershipsQueryVariables = Exact<{
 }>;
 
 
-export type ForeignMembershipsQuery = { viewer: { projectsV2: { nodes: Array<{ id: string, items: { nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content: { id: string } | null, fieldValues: { nodes: Array<
-                | (
-                  { date: string | null, field: { id: string } }
-                  & { __typename: 'ProjectV2ItemFieldDateValue' }
-                )
-                | (
-                  { iterationId: string, field: { id: string } }
-                  & { __typename: 'ProjectV2ItemFieldIterationValue' }
-                )
-                | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
-                | (
-                  { field: { id: string }, options: Array<{ id: string }> | null }
-                  & { __typename: 'ProjectV2ItemFieldMultiSelectValue' }
-                )
-                | (
-                  { number: number | null, field: { id: string } }
-                  & { __typename: 'ProjectV2ItemFieldNumberValue' }
-                )
-                | (
-                  { optionId: string | null, field: { id: string } }
-                  & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
-                )
-                | (
-                  { text: string | null, field: { id: string } }
-                  & { __typename: 'ProjectV2ItemFieldTextValue' }
-                )
-                | (
-                  { field: { id: string }, issueFieldValue:
-                    | (
-                      { date: string }
-                      & { __typename: 'IssueFieldDateValue' }
-                    )
-                    | (
-                      { options: Array<{ id: string }> }
-                      & { __typename: 'IssueFieldMultiSelectValue' }
-                    )
-                    | (
-                      { number: number }
-                      & { __typename: 'IssueFieldNumberValue' }
-                    )
-                    | (
-                      { optionId: string | null }
-                      & { __typename: 'IssueFieldSingleSelectValue' }
-                    )
-                    | (
-                      { text: string }
-                      & { __typename: 'IssueFieldTextValue' }
-                    )
-                   | null }
-                  & { __typename: 'ProjectV2ItemIssueFieldValue' }
-                )
-               | null> | null } } | null> | null } } | null> | null } }, nodes: Array<
+export type ForeignMembershipsQuery = { viewer: { projectsV2: { nodes: Array<{ id: string, items: { nodes: Array<{ id: string, content: { id: string } | null } | null> | null } } | null> | null } }, nodes: Array<
     | { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'App' | 'AssignedEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'Blob' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' }
     | { __typename: 'Bot' | 'BranchProtectionRule' | 'BypassForcePushAllowance' | 'BypassPullRequestAllowance' | 'CWE' | 'CheckRun' | 'CheckSuite' | 'ClosedEvent' | 'CodeOfConduct' | 'CommentDeletedEvent' | 'Commit' | 'CommitComment' | 'CommitCommentThread' | 'Comparison' | 'ConnectedEvent' | 'ConvertToDraftEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' }
     | { __typename: 'DemilestonedEvent' | 'DependencyGraphManifest' | 'DeployKey' | 'DeployedEvent' | 'Deployment' | 'DeploymentEnvironmentChangedEvent' | 'DeploymentReview' | 'DeploymentStatus' | 'DisconnectedEvent' | 'Discussion' | 'DiscussionCategory' | 'DiscussionComment' | 'DiscussionPoll' | 'DiscussionPollOption' | 'DraftIssue' | 'Enterprise' | 'EnterpriseAdministratorInvitation' | 'EnterpriseIdentityProvider' | 'EnterpriseMemberInvitation' | 'EnterpriseRepositoryInfo' }
@@ -562,58 +460,7 @@ export type ForeignMembershipsQuery = { viewer: { projectsV2: { nodes: Array<{ i
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { id: string, items: { nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content: { id: string } | null, fieldValues: { nodes: Array<
-              | (
-                { date: string | null, field: { id: string } }
-                & { __typename: 'ProjectV2ItemFieldDateValue' }
-              )
-              | (
-                { iterationId: string, field: { id: string } }
-                & { __typename: 'ProjectV2ItemFieldIterationValue' }
-              )
-              | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
-              | (
-                { field: { id: string }, options: Array<{ id: string }> | null }
-                & { __typename: 'ProjectV2ItemFieldMultiSelectValue' }
-              )
-              | (
-                { number: number | null, field: { id: string } }
-                & { __typename: 'ProjectV2ItemFieldNumberValue' }
-              )
-              | (
-                { optionId: string | null, field: { id: string } }
-                & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
-              )
-              | (
-                { text: string | null, field: { id: string } }
-                & { __typename: 'ProjectV2ItemFieldTextValue' }
-              )
-              | (
-                { field: { id: string }, issueFieldValue:
-                  | (
-                    { date: string }
-                    & { __typename: 'IssueFieldDateValue' }
-                  )
-                  | (
-                    { options: Array<{ id: string }> }
-                    & { __typename: 'IssueFieldMultiSelectValue' }
-                  )
-                  | (
-                    { number: number }
-                    & { __typename: 'IssueFieldNumberValue' }
-                  )
-                  | (
-                    { optionId: string | null }
-                    & { __typename: 'IssueFieldSingleSelectValue' }
-                  )
-                  | (
-                    { text: string }
-                    & { __typename: 'IssueFieldTextValue' }
-                  )
-                 | null }
-                & { __typename: 'ProjectV2ItemIssueFieldValue' }
-              )
-             | null> | null } } | null> | null } }
+      { id: string, items: { nodes: Array<{ id: string, content: { id: string } | null } | null> | null } }
       & { __typename: 'ProjectV2' }
     )
    | null> };
@@ -855,7 +702,7 @@ export const MatchingItemsFragmentDoc = new TypedDocumentString(`
   id
   items(first: 5, query: $query) {
     nodes {
-      ...ItemValues
+      id
       content {
         ... on Node {
           id
@@ -864,73 +711,7 @@ export const MatchingItemsFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    fragment ItemValues on ProjectV2Item {
-  id
-  type
-  isArchived
-  updatedAt
-  fieldValues(first: 100) {
-    nodes {
-      __typename
-      ... on ProjectV2ItemFieldValueCommon {
-        field {
-          ...FieldId
-        }
-      }
-      ... on ProjectV2ItemFieldSingleSelectValue {
-        optionId
-      }
-      ... on ProjectV2ItemFieldMultiSelectValue {
-        options {
-          id
-        }
-      }
-      ... on ProjectV2ItemFieldIterationValue {
-        iterationId
-      }
-      ... on ProjectV2ItemFieldDateValue {
-        date
-      }
-      ... on ProjectV2ItemFieldNumberValue {
-        number
-      }
-      ... on ProjectV2ItemFieldTextValue {
-        text
-      }
-      ... on ProjectV2ItemIssueFieldValue {
-        field {
-          ...FieldId
-        }
-        issueFieldValue {
-          ...IssueFieldValueRow
-        }
-      }
-    }
-  }
-}
-fragment FieldId on ProjectV2FieldCommon {
-  id
-}
-fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
-  __typename
-  ... on IssueFieldSingleSelectValue {
-    optionId
-  }
-  ... on IssueFieldMultiSelectValue {
-    options {
-      id
-    }
-  }
-  ... on IssueFieldDateValue {
-    date: value
-  }
-  ... on IssueFieldNumberValue {
-    number: value
-  }
-  ... on IssueFieldTextValue {
-    text: value
-  }
-}`, {"fragmentName":"MatchingItems"}) as unknown as TypedDocumentString<MatchingItemsFragment, unknown>;
+    `, {"fragmentName":"MatchingItems"}) as unknown as TypedDocumentString<MatchingItemsFragment, unknown>;
 export const MembershipsDocument = new TypedDocumentString(`
     query Memberships($id: ID!, $first: Int!, $after: String) {
   node(id: $id) {
@@ -1089,80 +870,13 @@ export const ForeignMembershipsDocument = new TypedDocumentString(`
   id
   items(first: 5, query: $query) {
     nodes {
-      ...ItemValues
+      id
       content {
         ... on Node {
           id
         }
       }
     }
-  }
-}
-fragment ItemValues on ProjectV2Item {
-  id
-  type
-  isArchived
-  updatedAt
-  fieldValues(first: 100) {
-    nodes {
-      __typename
-      ... on ProjectV2ItemFieldValueCommon {
-        field {
-          ...FieldId
-        }
-      }
-      ... on ProjectV2ItemFieldSingleSelectValue {
-        optionId
-      }
-      ... on ProjectV2ItemFieldMultiSelectValue {
-        options {
-          id
-        }
-      }
-      ... on ProjectV2ItemFieldIterationValue {
-        iterationId
-      }
-      ... on ProjectV2ItemFieldDateValue {
-        date
-      }
-      ... on ProjectV2ItemFieldNumberValue {
-        number
-      }
-      ... on ProjectV2ItemFieldTextValue {
-        text
-      }
-      ... on ProjectV2ItemIssueFieldValue {
-        field {
-          ...FieldId
-        }
-        issueFieldValue {
-          ...IssueFieldValueRow
-        }
-      }
-    }
-  }
-}
-fragment FieldId on ProjectV2FieldCommon {
-  id
-}
-fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
-  __typename
-  ... on IssueFieldSingleSelectValue {
-    optionId
-  }
-  ... on IssueFieldMultiSelectValue {
-    options {
-      id
-    }
-  }
-  ... on IssueFieldDateValue {
-    date: value
-  }
-  ... on IssueFieldNumberValue {
-    number: value
-  }
-  ... on IssueFieldTextValue {
-    text: value
   }
 }`) as unknown as TypedDocumentString<ForeignMembershipsQuery, ForeignMembershipsQueryVariables>;
 export const RemoveItemDocument = new TypedDocumentString(`
