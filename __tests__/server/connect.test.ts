@@ -1,4 +1,4 @@
-import {createTurnTaker} from '../../server/worker/turn';
+import {takeTurn} from '../../server/worker/turn';
 import {DAY, MINUTE, setUpService} from '../support/service';
 
 async function subscribed() {
@@ -149,9 +149,7 @@ test('processes that find the token expired together renew it once', async () =>
   ];
   github.advance(DAY);
 
-  await Promise.all(
-    processes.map(({context}) => createTurnTaker(context)(mira.id)),
-  );
+  await Promise.all(processes.map(({context}) => takeTurn(context, mira.id)));
   expect(
     github.requestsFor(
       ({variables}) => variables.grant_type === 'refresh_token',

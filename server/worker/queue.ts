@@ -4,7 +4,7 @@ import {sleep} from '../../src/api/sleep';
 import type {Context} from '../context';
 import {links} from '../db/schema';
 import {saveUnsavedRenewals} from '../github/credentials';
-import {createTurnTaker} from './turn';
+import {takeTurn} from './turn';
 
 const QUEUE = 'turns';
 const TICK_MS = 500;
@@ -61,7 +61,6 @@ export async function startWorker(context: Context) {
     deleteAfterSeconds: 60,
   });
 
-  const takeTurn = createTurnTaker(context);
   let runningTurns = 0;
   await boss.work<{userId: number}>(
     QUEUE,
@@ -75,7 +74,7 @@ export async function startWorker(context: Context) {
       runningTurns += jobs.length;
       await Promise.all(
         jobs.map(({data: {userId}}) =>
-          takeTurn(userId).catch(error =>
+          takeTurn(context, userId).catch(error =>
             log.error({error, userId}, 'A turn failed'),
           ),
         ),

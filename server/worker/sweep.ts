@@ -5,12 +5,10 @@ import {isNoAccess, type Failure} from '../../src/domain/failure';
 import {items, watches, type SweepProgress, type Watch} from '../db/schema';
 import {readSightings, readSweepPage, type Sighting} from '../github/projects';
 import {SETTLE_MS, wholeSecond} from './decide';
+import {statementsOf} from './statements';
 import type {Turn} from './turn';
 
 const SMALLEST_PAGE = 25;
-
-const itemsOf = ({userId, projectId}: Watch) =>
-  and(eq(items.userId, userId), eq(items.projectId, projectId));
 
 async function update({context}: Turn, watch: Watch, changes: Partial<Watch>) {
   await context.db
@@ -35,11 +33,11 @@ const progressOf = (watch: Watch, now: number): SweepProgress =>
 /** Marks the items whose pull requests differ from the last sighting. */
 async function noteChanges(turn: Turn, watch: Watch, sightings: Sighting[]) {
   const {db, now} = turn.context;
-  const ids = sightings.map(({itemId}) => itemId);
-  const rows = await db
-    .select({itemId: items.itemId, fingerprint: items.fingerprint})
-    .from(items)
-    .where(and(itemsOf(watch), sql`${items.itemId} = any(${sql.param(ids)})`));
+  const itemIds = sightings.map(({itemId}) => itemId);
+  const rows = await statementsOf(db).readFingerprints.execute({
+    ...watch,
+    itemIds,
+  });
   const known = new Map(rows.map(row => [row.itemId, row.fingerprint]));
 
   // The first sweep finds everything changed. What predates it isn't worth a point.
@@ -79,7 +77,13 @@ async function glanceAtOpenPulls(turn: Turn, watch: Watch) {
   const open = await turn.context.db
     .select({itemId: items.itemId})
     .from(items)
-    .where(and(itemsOf(watch), items.hasOpenPull))
+    .where(
+      and(
+        eq(items.userId, watch.userId),
+        eq(items.projectId, watch.projectId),
+        items.hasOpenPull,
+      ),
+    )
     .orderBy(sql`random()`)
     .limit(LARGEST_PAGE);
   if (open.length > 0) {
@@ -105,7 +109,7 @@ function withRestrictions(known: AutomationProblem[], failures: Failure[]) {
 
 /** Reads one page, so that a sweep can stop anywhere and projects share the allowance. */
 export async function sweepNextPage(turn: Turn, watch: Watch): Promise<void> {
-  const {now, sweepIntervalMs} = turn.context;
+  const {db, now, sweepIntervalMs} = turn.context;
   const sweep = progressOf(watch, now());
   if (sweep.cursor && now() >= sweep.glancedAt + sweepIntervalMs) {
     sweep.glancedAt = now();
@@ -120,15 +124,20 @@ export async function sweepNextPage(turn: Turn, watch: Watch): Promise<void> {
   await noteChanges(turn, watch, sightings);
 
   const problems = withRestrictions(sweep.problems, failures);
-  const progress = cursor
-    ? {sweep: {...sweep, cursor, problems}, dueAt: new Date(now())}
-    : {
-        sweep: null,
-        problems,
-        sweptAt: new Date(sweep.startedAt),
-        dueAt: new Date(sweep.startedAt + sweepIntervalMs),
-      };
-  await update(turn, watch, {statusOptionIds, ...progress});
+  if (cursor) {
+    return update(turn, watch, {
+      statusOptionIds,
+      sweep: {...sweep, cursor, problems},
+      dueAt: new Date(now()),
+    });
+  }
+  await statementsOf(db).finishSweep.execute({
+    ...watch,
+    statusOptionIds,
+    problemsJson: JSON.stringify(problems),
+    sweptAt: new Date(sweep.startedAt),
+    dueAt: new Date(sweep.startedAt + sweepIntervalMs),
+  });
 }
 
 function remedyFor(cause: Failure, watch: Watch, now: number): Partial<Watch> {

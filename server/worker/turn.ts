@@ -1,12 +1,12 @@
-import {eq, isNotNull, sql} from 'drizzle-orm';
 import type {GitHubClient} from '../../src/api/github/client';
 import {Failure} from '../../src/domain/failure';
 import type {Context} from '../context';
-import {items, links} from '../db/schema';
+import type {Link, TrackedItem, Watch} from '../db/schema';
 import {activeAmong} from '../entitlements';
 import {githubAs} from '../github/credentials';
 import {Allowance} from './allowance';
 import {postponeItem, settleItem} from './settle';
+import {statementsOf} from './statements';
 import {postponeSweep, sweepNextPage} from './sweep';
 
 /** A turn is short, so that a large project keeps no other user waiting. */
@@ -38,21 +38,7 @@ interface Task {
   postpone(turn: Turn, until: Date, cause: Failure): Promise<void>;
 }
 
-const prepareAgenda = ({db}: Context) =>
-  db.query.links
-    .findFirst({
-      where: eq(links.userId, sql.placeholder('userId')),
-      with: {
-        entitlements: true,
-        watches: true,
-        items: {where: isNotNull(items.dueAt), orderBy: items.dueAt, limit: 1},
-      },
-    })
-    .prepare('agenda');
-
-type Agenda = NonNullable<
-  Awaited<ReturnType<ReturnType<typeof prepareAgenda>['execute']>>
->;
+type Agenda = Link & {watches: Watch[]; items: TrackedItem[]};
 
 /** Changed items come before sweeps, and the longest-waiting sweep before the others. */
 function tasksOf(agenda: Agenda, allowance: Allowance): Task[] {
@@ -92,66 +78,63 @@ async function attempt(task: Task, turn: Turn): Promise<number> {
   }
 }
 
+async function finish(
+  {db}: Context,
+  link: Link,
+  allowance: Allowance,
+  wakeTimes: number[],
+) {
+  await statementsOf(db).finishTurn.execute({
+    userId: link.userId,
+    allowanceFullAt: new Date(allowance.fullAt),
+    pausedUntil: new Date(allowance.pausedUntil),
+    seenTurnAt: link.nextTurnAt,
+    nextTurnAt: wakeTimes.length > 0 ? new Date(Math.min(...wakeTimes)) : null,
+  });
+}
+
 /**
- * A turn does what is due for a user and sets the time of the next. All that it
- * knows is in the database, so one that dies or runs twice does no harm.
+ * Does what is due for a user and sets the time of the next turn. All that it
+ * knows is in the database, so a turn that dies or runs twice does no harm.
  */
-export function createTurnTaker(context: Context) {
+export async function takeTurn(
+  context: Context,
+  userId: number,
+): Promise<void> {
   const {db, now} = context;
-  const agendaQuery = prepareAgenda(context);
-
-  async function finish(
-    {userId, nextTurnAt}: Agenda,
-    allowance: Allowance,
-    wakeAt: number,
-  ) {
-    const next = Number.isFinite(wakeAt) ? new Date(wakeAt) : null;
-    await db
-      .update(links)
-      .set({
-        allowanceFullAt: new Date(allowance.fullAt),
-        pausedUntil: new Date(allowance.pausedUntil),
-        // If someone has asked for a turn since the agenda was read, that stands.
-        nextTurnAt: sql`case when ${links.nextTurnAt} is distinct from ${nextTurnAt}
-          then ${links.nextTurnAt} else ${next} end`,
-      })
-      .where(eq(links.userId, userId));
+  const readAgenda = () => statementsOf(db).readAgenda.execute({userId});
+  let agenda = await readAgenda();
+  if (!agenda) {
+    return;
   }
+  const github = githubAs(context, agenda);
+  const allowance = new Allowance(
+    Number(agenda.allowanceFullAt),
+    Number(agenda.pausedUntil),
+  );
+  const spendPoint = () => allowance.spendPoint(now());
+  const endAt = now() + TURN_MS;
 
-  return async function takeTurn(userId: number): Promise<void> {
-    let agenda = await agendaQuery.execute({userId});
-    if (!agenda) {
-      return;
-    }
-    const github = githubAs(context, agenda);
-    const allowance = new Allowance(
-      Number(agenda.allowanceFullAt),
-      Number(agenda.pausedUntil),
-    );
-    const endAt = now() + TURN_MS;
-    const spendPoint = () => allowance.spendPoint(now());
-
-    for (let done = 0; agenda; done += 1) {
-      const active = await activeAmong(context, agenda.entitlements);
-      if (agenda.revoked || active.length === 0) {
-        const rechecks = agenda.entitlements.map(
-          row => row.recheckAt?.getTime() ?? Infinity,
-        );
-        return finish(agenda, allowance, Math.min(...rechecks));
-      }
-      const tasks = tasksOf(agenda, allowance);
-      const task = tasks.find(({readyAt}) => readyAt <= now());
-      if (!task || done === TASKS_PER_TURN || now() > endAt) {
-        const readyTimes = tasks.map(({readyAt}) => readyAt);
-        return finish(agenda, allowance, Math.min(...readyTimes));
-      }
-      const since = Math.max(
-        Number(agenda.connectedAt),
-        Math.min(...active.map(row => Number(row.startedAt))),
+  for (let done = 0; agenda; done += 1) {
+    const active = await activeAmong(context, agenda.entitlements);
+    if (agenda.revoked || active.length === 0) {
+      const rechecks = agenda.entitlements.flatMap(
+        row => row.recheckAt?.getTime() ?? [],
       );
-      const turn = {context, userId, github, since, spendPoint};
-      allowance.pausedUntil = await attempt(task, turn);
-      agenda = await agendaQuery.execute({userId});
+      return finish(context, agenda, allowance, rechecks);
     }
-  };
+    const tasks = tasksOf(agenda, allowance);
+    const task = tasks.find(({readyAt}) => readyAt <= now());
+    if (!task || done === TASKS_PER_TURN || now() > endAt) {
+      const readyTimes = tasks.map(({readyAt}) => readyAt);
+      return finish(context, agenda, allowance, readyTimes);
+    }
+    const since = Math.max(
+      Number(agenda.connectedAt),
+      Math.min(...active.map(row => Number(row.startedAt))),
+    );
+    const turn = {context, userId, github, since, spendPoint};
+    allowance.pausedUntil = await attempt(task, turn);
+    agenda = await readAgenda();
+  }
 }

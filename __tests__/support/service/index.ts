@@ -4,7 +4,7 @@ import {startGitHub} from '../../../dev/github';
 import {startLocalService} from '../../../dev/service/localService';
 import {createScratchDatabase} from '../../../dev/service/scratchDatabase';
 import {createLog} from '../../../server/log';
-import {createTurnTaker} from '../../../server/worker/turn';
+import {takeTurn} from '../../../server/worker/turn';
 import {ROUTES} from '../../../src/api/automation/contract';
 import {stopAfterTest} from '../app';
 
@@ -126,7 +126,6 @@ export async function setUpService(parts = {}) {
   await query(
     'truncate entitlements, authorizations, links cascade; drop schema if exists pgboss cascade',
   );
-  const takeTurn = createTurnTaker(service.context);
   const mira = addPerson({github, service}, 'mira');
 
   return {
@@ -142,7 +141,7 @@ export async function setUpService(parts = {}) {
     /** Lets time pass, then does what a worker would. */
     async turnAfter(ms = MINUTE, person = mira) {
       github.advance(ms);
-      await takeTurn(person.id);
+      await takeTurn(service.context, person.id);
     },
 
     /** The rows of each of the service's tables that has any. */
