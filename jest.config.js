@@ -5,17 +5,28 @@ const transformIgnorePatterns = ['node_modules/sql.js/'];
 /** These need React Native's Babel preset, which is too slow for the rest. */
 const NATIVE_PACKAGES = 'react-native|@react-navigation|flash-list|nativewind';
 
+const inNode = {
+  testEnvironment: 'node',
+  // Globals are slow in Jest's sandbox, and GraphQL reads this one for every field.
+  sandboxInjectedGlobals: ['Symbol'],
+  transform: {'\\.m?[jt]sx?$': swc},
+  transformIgnorePatterns,
+};
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
     {
+      ...inNode,
       displayName: 'logic',
-      testEnvironment: 'node',
-      // Globals are slow in Jest's sandbox, and GraphQL reads this one for every field.
-      sandboxInjectedGlobals: ['Symbol'],
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
-      transform: {'\\.m?[jt]sx?$': swc},
-      transformIgnorePatterns,
+      testPathIgnorePatterns: ['<rootDir>/__tests__/server/'],
+    },
+    {
+      ...inNode,
+      displayName: 'server',
+      testMatch: ['<rootDir>/__tests__/server/*.test.ts'],
+      globalSetup: '<rootDir>/__tests__/support/service/requirePostgres.ts',
     },
     {
       displayName: 'native',
