@@ -125,3 +125,18 @@ test('deleting a draft returns to its project', async ({
   await expect(app.text(SKETCH)).toHaveCount(0);
   expect(() => github.item('Orbit 2.0', SKETCH)).toThrow();
 });
+
+test('an edited title shows in the detail and in My Work', async ({
+  app,
+  detail,
+  page,
+}) => {
+  await app.signIn();
+  await detail.open(STALL_TITLE);
+  await app.button('Edit').click();
+  await page.getByRole('textbox', {name: 'Title'}).fill('Uploads hang');
+  await app.button('Save').click();
+  await expect(app.heading('Uploads hang')).toBeVisible();
+  await app.button('Back').click();
+  await expect(page.getByRole('button', {name: 'Uploads hang'})).toBeVisible();
+});

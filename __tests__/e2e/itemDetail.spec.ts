@@ -141,6 +141,9 @@ test('what the viewer may not change is disabled, with the reason', async ({
   await expect(app.button('Edit')).toBeDisabled();
   await app.button('More actions').click();
   await expect(
+    app.text('Only the author and people with write access'),
+  ).toBeVisible();
+  await expect(
     page.getByRole('button', {name: 'Close as completed'}),
   ).toBeDisabled();
 });

@@ -31,6 +31,20 @@ const KIND_NAMES: Record<ContentKind, string | undefined> = {
   draft: undefined,
 };
 
+const LONGEST_PHONE_TITLE = 18;
+
+/** A long repository name moves to the second line, or it would push the number out. */
+function namesOf(content: Content, isWide: boolean) {
+  const reference = referenceOf(content);
+  const kind = KIND_NAMES[content.kind];
+  return isWide || reference.length <= LONGEST_PHONE_TITLE
+    ? {title: reference, prefix: kind}
+    : {
+        title: `${kind} #${content.number}`,
+        prefix: content.repository?.nameWithOwner,
+      };
+}
+
 const DetailRowView = memo(function AnyRow({
   row,
   content,
@@ -58,13 +72,12 @@ const DetailRowView = memo(function AnyRow({
 export function ItemDetail({content}: {content: Content}) {
   const isWide = useIsWide();
   const {rows, whole} = useItemDetail(content, {withProperties: !isWide});
+  const {title, prefix} = namesOf(content, isWide);
   const list = useRef<FlashListRef<DetailRow>>(null);
   return (
     <Screen
-      title={referenceOf(content)}
-      subtitle={
-        <ResourceAge resource={whole} prefix={KIND_NAMES[content.kind]} />
-      }
+      title={title}
+      subtitle={<ResourceAge resource={whole} prefix={prefix} />}
       actions={<TopBarActions content={content} />}>
       <View className="flex-1 flex-row">
         <View className="flex-1">
@@ -93,7 +106,9 @@ export function ItemDetail({content}: {content: Content}) {
         </View>
         {isWide && (
           <View className="w-[360px] border-l border-line">
-            <ScrollView contentContainerClassName="px-4 pb-6">
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="px-4 pb-6">
               <Properties content={content} />
             </ScrollView>
           </View>

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {isClosed, referenceOf, type Content} from '../../domain/content';
 import type {CloseReason} from '../../domain/detail';
+import {openScreen} from '../../navigation/routes';
 import {
   closeContent,
   convertDraft,
@@ -53,6 +54,12 @@ function stateActions(account: Account, content: Content): SheetAction[] {
       ];
 }
 
+const barredBy = (barrier: string | undefined, action: SheetAction) => ({
+  ...action,
+  disabled: Boolean(barrier),
+  detail: barrier,
+});
+
 export function ItemMenu({content}: {content: Content}) {
   const account = useAccount();
   const {clipboard} = useServices();
@@ -61,6 +68,7 @@ export function ItemMenu({content}: {content: Content}) {
   const close = () => setStep(undefined);
   const isDraft = content.kind === 'draft';
   const barrier = useContentBarrier(content, isDraft ? 'text' : 'state');
+  const textBarrier = useContentBarrier(content, 'text');
   const draftItem = useDraftHome(content);
   const url = usePageUrl(content);
 
@@ -73,6 +81,11 @@ export function ItemMenu({content}: {content: Content}) {
         },
       ]
     : stateActions(account, content);
+  const edit: SheetAction = {
+    label: 'Edit title and description',
+    icon: 'pencil',
+    onPress: () => openScreen('Editor', {mode: 'edit', contentId: content.id}),
+  };
   const copyLink: SheetAction = {
     label: 'Copy link',
     icon: 'link',
@@ -97,11 +110,8 @@ export function ItemMenu({content}: {content: Content}) {
           title={referenceOf(content)}
           subtitle={content.title}
           actions={[
-            ...changes.map(action => ({
-              ...action,
-              disabled: Boolean(barrier),
-              detail: barrier,
-            })),
+            ...changes.map(action => barredBy(barrier, action)),
+            barredBy(textBarrier, edit),
             copyLink,
           ]}
           onClose={close}

@@ -1,4 +1,4 @@
-import {iterationAt, lastDayOf, today} from '../../domain/calendar';
+import {daysOf, iterationAt, lastDayOf, today} from '../../domain/calendar';
 import type {Iteration, ProjectField} from '../../domain/project';
 import {Picker, type PickerOption} from '../common';
 import type {FieldValuePickerProps} from './types';
@@ -11,7 +11,7 @@ function optionsOf(field: ProjectField): PickerOption[] {
   const option = (iteration: Iteration, timing: string) => ({
     id: iteration.id,
     label: iteration.title,
-    detail: `${timing} · ${iteration.startDate} to ${lastDayOf(iteration)}`,
+    detail: `${timing} · ${daysOf(iteration)}`,
   });
   return [
     ...field.iterations

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {Platform, View} from 'react-native';
+import {today} from '../../domain/calendar';
 import type {FieldValue} from '../../domain/project';
 import {
   readTyped,
@@ -41,7 +42,9 @@ export function TypedValueSheet({
   keepsTypedText,
   busy,
 }: FieldValuePickerProps & {type: TypedFieldType}) {
-  const [typed, setTyped] = useState(typedTextOf(value));
+  const [typed, setTyped] = useState(
+    typedTextOf(value) || (type === 'date' ? today() : ''),
+  );
   // Half-typed text is no mistake, so a problem shows only once Save was tried.
   const [refused, setRefused] = useState<string>();
   const [isLeaving, setIsLeaving] = useState(false);

@@ -1,6 +1,6 @@
 import type {ComponentType, ReactNode} from 'react';
 import type {Content} from '../../domain/content';
-import type {Property} from '../../domain/detail';
+import {MOST_ASSIGNEES, type Property} from '../../domain/detail';
 import {contentDetail, useContentBarrier} from '../../stores/detail';
 import {useResource} from '../../stores/resource';
 import {Avatars, Card, LabelBadge, SectionLabel, Text} from '../common';
@@ -13,6 +13,8 @@ import {
   type ContentPickerProps,
 } from './contentPickers';
 import {PropertyRow} from './PropertyRow';
+
+const MOST_NAMED = 2;
 
 const PROPERTIES: Record<
   Property,
@@ -57,8 +59,10 @@ export function DetailsCard({content}: {content: Content}) {
       <SectionLabel>Details</SectionLabel>
       <Card>
         <ContentProperty content={content} property="assignees" text={logins}>
-          <Avatars people={assignees} />
-          <Text className="shrink text-right">{logins}</Text>
+          <Avatars people={assignees} max={MOST_ASSIGNEES} />
+          {assignees.length <= MOST_NAMED && (
+            <Text className="shrink text-right">{logins}</Text>
+          )}
         </ContentProperty>
         {kind !== 'draft' && (
           <ContentProperty

@@ -6,7 +6,7 @@ import {useDevice} from '../../stores/deviceStore';
 import {useResource} from '../../stores/resource';
 import {useAccount} from '../../stores/scope';
 import {useSignIn} from '../../stores/signInStore';
-import {Notice, SectionLabel} from '../common';
+import {Notice, SectionLabel, Skeleton} from '../common';
 import {AddToProject} from './AddToProject';
 import {DetailsCard} from './DetailsCard';
 import {IssueFieldsCard} from './IssueFieldsCard';
@@ -32,13 +32,21 @@ function AccessRequest() {
 }
 
 function ProjectCards({content}: {content: Content}) {
-  const {data} = useResource(memberships, content.id);
+  const {data, isLoading} = useResource(memberships, content.id);
   const entries = useMemberEntries(content.id);
   const issueValues = data?.issueValues ?? [];
   const onCards = entries.flatMap(({project}) =>
     project.fields.map(field => field.issueFieldId),
   );
   const onNoCard = issueValues.filter(({field}) => !onCards.includes(field.id));
+  if (isLoading && !data && entries.length === 0) {
+    return (
+      <>
+        <SectionLabel>Projects</SectionLabel>
+        <Skeleton rows={1} />
+      </>
+    );
+  }
   return (
     <>
       {onNoCard.length > 0 && (

@@ -1,5 +1,4 @@
 import {useMemo, useState} from 'react';
-import {View} from 'react-native';
 import type {Content} from '../../domain/content';
 import {usualRepositories} from '../../domain/repositories';
 import {distinctByName} from '../../domain/text';
@@ -11,7 +10,7 @@ import {
 } from '../../stores/detail';
 import {useEntries} from '../../stores/entries';
 import {useAccount} from '../../stores/scope';
-import {Avatar, Icon, OptionDot} from '../common';
+import {Avatar, Icon, LabelDot, OptionDot} from '../common';
 import {RepositoryChoices} from './RepositoryChoices';
 
 export interface ContentPickerProps {
@@ -81,12 +80,7 @@ export function LabelPicker({content, onClose}: ContentPickerProps) {
       describe={({name, color, description}) => ({
         label: name,
         detail: description ?? undefined,
-        leading: (
-          <View
-            className="h-3.5 w-3.5 rounded-full border border-line-bold"
-            style={{backgroundColor: `#${color}`}}
-          />
-        ),
+        leading: <LabelDot color={color} />,
       })}
       emptyText="This repository has no labels"
       onClose={onClose}

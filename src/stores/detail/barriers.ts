@@ -18,7 +18,7 @@ function refusalOf({repository}: Content, detail: Detail, right: Right) {
   }
   return right === 'text'
     ? `Only the author and people with write access to ${name} can edit this`
-    : `Changing this needs triage access to ${name}`;
+    : `Needs triage access to ${name}`;
 }
 
 /**

@@ -10,6 +10,7 @@ import {readerWith} from '../../api/github/reader';
 import type {Content} from '../../domain/content';
 import type {IssueValue} from '../../domain/detail';
 import {Failure} from '../../domain/failure';
+import {oncePerRecord, oncePerText} from '../../domain/memo';
 import {joinIds} from '../../domain/order';
 import type {Entry, ProjectItem} from '../../domain/project';
 import {sortedByName} from '../../domain/text';
@@ -125,22 +126,24 @@ export const memberships = defineResource<string, Memberships>({
   },
 });
 
-/** The content's unarchived items in memory, wherever they came from. */
-function itemsHolding({items}: RecordState, contentId: string): ProjectItem[] {
-  const held: ProjectItem[] = [];
-  items.forEach(item => {
-    if (item.contentId === contentId && !item.archived) {
-      held.push(item);
-    }
-  });
-  return held;
-}
+/** The content's unarchived items in memory, sought once for each state of the store. */
+const itemsHolding = oncePerRecord(({items}: RecordState) =>
+  oncePerText(contentId => {
+    const held: ProjectItem[] = [];
+    items.forEach(item => {
+      if (item.contentId === contentId && !item.archived) {
+        held.push(item);
+      }
+    });
+    return held;
+  }),
+);
 
 /** The one item that holds a draft. Undefined for other content. */
 export const useDraftHome = (content?: Content): ProjectItem | undefined =>
   useRecords(records =>
     content?.kind === 'draft'
-      ? itemsHolding(records, content.id)[0]
+      ? itemsHolding(records)(content.id)[0]
       : undefined,
   );
 
@@ -151,7 +154,7 @@ export function useMemberEntries(contentId: string): Entry[] {
     knownItemsHolding(account, contentId);
   }, [account, contentId]);
   const items = useRecords(
-    useShallow(records => itemsHolding(records, contentId)),
+    useShallow(records => itemsHolding(records)(contentId)),
   );
   const projects = useRecords(
     useShallow(records =>
