@@ -2,6 +2,7 @@ import axios from 'axios';
 import {createRoot} from 'react-dom/client';
 import {App} from '../../App';
 import type {Addresses} from '../../src/native/services';
+import {keepHeldTouches} from './heldTouches';
 import './page.css';
 import {ADDRESSES_PATH, OAUTH_PATHS} from './paths';
 import {browserServices} from './services';
@@ -24,6 +25,8 @@ window.addEventListener(
   },
   {capture: true},
 );
+
+keepHeldTouches();
 
 axios.get<Addresses>(ADDRESSES_PATH).then(({data: addresses}) => {
   createRoot(document.getElementById('root')!).render(

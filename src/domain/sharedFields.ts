@@ -58,14 +58,15 @@ export function translateValue(
   const picked = [...shared.options, ...shared.iterations].filter(({id}) =>
     pickedIds.includes(id),
   );
-  if (shared.id === own.id || picked.length === 0) {
+  if (picked.length === 0) {
     return {value};
   }
   const ids: string[] = [];
   for (const choice of picked) {
-    const match = [...own.options, ...own.iterations].find(other =>
+    const namesakes = [...own.options, ...own.iterations].filter(other =>
       areNamesakes(choice, other),
     );
+    const match = namesakes.find(({id}) => id === choice.id) ?? namesakes[0];
     if (!match) {
       return {missing: nameOf(choice)};
     }

@@ -1,15 +1,13 @@
 import pLimit from 'p-limit';
+import {WRITE_PAUSE_MS, WRITES_A_REQUEST} from '../api/github/batch';
 import {sleep} from '../api/sleep';
 import {chunksOf} from '../domain/chunks';
 import type {FailureKind, Outcome} from '../domain/failure';
 import {failureLine} from '../domain/failureText';
 import {planArchiving, type Plan} from '../domain/plans';
-import {changeItems, WRITES_A_REQUEST} from './itemEdits';
+import {changeItems} from './itemEdits';
 import {defineAccountStore, onEnd} from './scope';
 import {useToasts} from './toastStore';
-
-/** GitHub asks for this much between requests that write. */
-const PAUSE_MS = 1_000;
 
 /** After one of these, every later request would fail the same way. */
 const LASTING: FailureKind[] = [
@@ -37,7 +35,7 @@ interface BulkState {
   dismissReport(): void;
 }
 
-export const summaryOf = ({updated, total}: BulkReport): string =>
+const summaryOf = ({updated, total}: BulkReport): string =>
   `${updated.length} of ${total} updated`;
 
 const isArchiving = ({change}: Plan) =>
@@ -69,7 +67,7 @@ export const useBulk = defineAccountStore<BulkState>(account => (set, get) => {
         },
       });
       if (turn > 0 && !lasting) {
-        await sleep(PAUSE_MS, signal).catch(() => {});
+        await sleep(WRITE_PAUSE_MS, signal).catch(() => {});
       }
       if (signal.aborted) {
         break;

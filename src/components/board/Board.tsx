@@ -1,5 +1,5 @@
-import {useRef, useState, type ReactNode} from 'react';
-import {FlatList, View} from 'react-native';
+import {useRef, useState, type ComponentRef, type ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {
   useAnimatedRef,
@@ -7,18 +7,21 @@ import {
   useScrollOffset,
 } from 'react-native-reanimated';
 import {useStore} from 'zustand';
-import {groupingNoun, type Group} from '../../domain/grouping';
+import {groupingNoun} from '../../domain/grouping';
 import {useEditBarrierOf} from '../../stores/editBarrier';
 import {moveEntry} from '../../stores/itemMoves';
 import {usePreferences} from '../../stores/preferencesStore';
 import {useAccount} from '../../stores/scope';
 import {useItemControls, type ItemLayoutProps} from '../project';
 import {Column} from './Column';
-import {columnAt, geometryOf} from './columnModel';
+import {columnAt, pagedGeometryOf, wideGeometryOf} from './columnModel';
 import {ColumnTabs} from './ColumnTabs';
 import {EdgeScroller} from './EdgeScroller';
 import {LiftedCard} from './LiftedCard';
 import {useCardDrag} from './useCardDrag';
+
+/** No drag starts on the quick add field, where holding selects text. */
+const QUICK_ADD_HEIGHT = 120;
 
 interface BoardProps extends ItemLayoutProps {
   /** One column a page, as on a phone. */
@@ -41,13 +44,16 @@ function Columns({
   const barrierOf = useEditBarrierOf();
   const {isSelecting, offerMove} = useItemControls();
   const columnWidth = usePreferences(({display}) => display.boardColumnWidth);
-  const geometry = geometryOf(columnWidth, isPaged ? width : undefined);
+  const geometry = isPaged
+    ? pagedGeometryOf(width)
+    : wideGeometryOf(width, columnWidth, groups.length);
   const {stride, gutter, margin} = geometry;
 
-  const scroller = useAnimatedRef<FlatList<Group>>();
+  const scroller = useAnimatedRef<ComponentRef<typeof ScrollView>>();
   const offset = useScrollOffset(scroller);
   const scrollX = useRef(0);
-  const [page, setPage] = useState(0);
+  const [scrolledTo, setScrolledTo] = useState(0);
+  const leading = Math.min(scrolledTo, groups.length - 1);
   const animated = !useReducedMotion();
 
   const {gesture, drag} = useCardDrag(
@@ -59,64 +65,68 @@ function Columns({
       canMove: ({project}) => !barrierOf(project),
       move: (entry, move) => moveEntry(account, entry, move),
     },
-    // Holding the quick add field has to select text.
-    !isSelecting && !quickAdd,
+    {
+      enabled: !isSelecting,
+      hitSlop: {bottom: quickAdd ? -QUICK_ADD_HEIGHT : 0},
+    },
   );
   const isDragging = useStore(drag.store, state => state.hovered !== undefined);
+  const originKey = useStore(drag.store, state => state.lifted?.groupKey);
 
   function noteScroll(x: number) {
     scrollX.current = x;
     drag.store.getState().aim();
-    setPage(isPaged ? columnAt(x + width / 2, geometry, groups.length) : 0);
+    setScrolledTo(columnAt(x + stride / 2, geometry, groups.length));
   }
+
+  // A column that holds the touch or the keyboard stays, however far away.
+  const isMounted = (key: string, index: number) =>
+    (index >= leading - 1 && index < leading + width / stride + 0.5) ||
+    key === originKey ||
+    key === quickAddKey;
 
   return (
     <>
       {isPaged && (
         <ColumnTabs
           groups={groups}
-          page={Math.min(page, groups.length - 1)}
-          onTurn={index => scroller.current?.scrollToIndex({index, animated})}
+          page={leading}
+          onTurn={page =>
+            scroller.current?.scrollTo({x: page * stride, animated})
+          }
         />
       )}
       <GestureDetector gesture={gesture} touchAction="manipulation">
         <View collapsable={false} className="flex-1">
-          <FlatList
+          <ScrollView
             ref={scroller}
             testID="board"
             horizontal
             pagingEnabled={isPaged}
             showsHorizontalScrollIndicator={!isPaged}
             keyboardShouldPersistTaps="handled"
-            removeClippedSubviews={false}
-            data={groups}
-            initialNumToRender={Math.ceil(width / stride)}
-            maxToRenderPerBatch={1}
-            windowSize={isPaged ? 3 : 2}
-            getItemLayout={(_, index) => ({
-              index,
-              length: stride,
-              offset: margin + index * stride,
-            })}
             contentContainerStyle={{paddingHorizontal: margin}}
             scrollEventThrottle={16}
             onScroll={({nativeEvent}) =>
               noteScroll(nativeEvent.contentOffset.x)
-            }
-            renderItem={({item: group}) => (
+            }>
+            {groups.map((group, index) => (
               <View
-                className={isPaged ? 'pb-2' : 'pb-4'}
+                key={group.key}
+                className={isPaged ? 'h-full pb-2' : 'h-full pb-4'}
                 style={{width: stride, paddingHorizontal: gutter}}>
-                <Column
-                  {...layout}
-                  group={group}
-                  drag={drag}
-                  hasHeader={!isPaged}
-                  footer={group.key === quickAddKey && quickAdd}
-                />
+                {isMounted(group.key, index) && (
+                  <Column
+                    {...layout}
+                    group={group}
+                    drag={drag}
+                    hasHeader={!isPaged}
+                    footer={group.key === quickAddKey && quickAdd}
+                  />
+                )}
               </View>
-            )}
-          />
+            ))}
+          </ScrollView>
           <LiftedCard drag={drag} columnWidth={stride - 2 * gutter} />
           {isDragging && (
             <EdgeScroller

@@ -1,6 +1,6 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import clsx from 'clsx';
-import {useCallback, useMemo, useState, type ReactNode} from 'react';
+import {memo, useCallback, useMemo, useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useAnimatedRef, useScrollOffset} from 'react-native-reanimated';
 import {useStore} from 'zustand';
@@ -53,7 +53,7 @@ interface ColumnProps extends ItemLayoutProps {
   footer?: ReactNode;
 }
 
-export function Column({
+export const Column = memo(function CardColumn({
   view,
   group,
   drag,
@@ -132,4 +132,4 @@ export function Column({
       )}
     </View>
   );
-}
+});

@@ -50,13 +50,28 @@ export interface BoardGeometry {
   margin: number;
 }
 
-export const geometryOf = (
+/** How much narrower than chosen a column may get, if that makes them all fit. */
+const SQUEEZE = 24;
+
+export function wideGeometryOf(
+  boardWidth: number,
   columnWidth: number,
-  pageWidth?: number,
-): BoardGeometry =>
-  pageWidth === undefined
-    ? {stride: columnWidth + 12, gutter: 6, margin: 10}
-    : {stride: pageWidth, gutter: 16, margin: 0};
+  count: number,
+): BoardGeometry {
+  const gutter = 6;
+  const margin = 10;
+  const chosen = columnWidth + 2 * gutter;
+  const fitting = Math.floor((boardWidth - 2 * margin) / count);
+  const stride =
+    fitting < chosen - SQUEEZE ? chosen : Math.min(chosen, fitting);
+  return {stride, gutter, margin};
+}
+
+export const pagedGeometryOf = (boardWidth: number): BoardGeometry => ({
+  stride: boardWidth,
+  gutter: 16,
+  margin: 0,
+});
 
 /** The column at or nearest to a point of the board's whole width. */
 export const columnAt = (

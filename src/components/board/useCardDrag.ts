@@ -1,5 +1,8 @@
 import {useLayoutEffect, useMemo, useRef, useState} from 'react';
-import {usePanGesture} from 'react-native-gesture-handler';
+import {
+  usePanGesture,
+  type PanGestureConfig,
+} from 'react-native-gesture-handler';
 import {useSharedValue, type SharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {HOLD_MS} from '../project';
@@ -22,7 +25,10 @@ export interface CardDrag {
 }
 
 /** One gesture for the whole board, so that a card needs none of its own. */
-export function useCardDrag(setting: DragSetting, enabled: boolean) {
+export function useCardDrag(
+  setting: DragSetting,
+  {enabled, hitSlop}: Pick<PanGestureConfig, 'enabled' | 'hitSlop'>,
+) {
   const latest = useRef(setting);
   useLayoutEffect(() => {
     latest.current = setting;
@@ -34,6 +40,7 @@ export function useCardDrag(setting: DragSetting, enabled: boolean) {
 
   const gesture = usePanGesture({
     enabled,
+    hitSlop,
     activateAfterLongPress: LIFT_MS,
     maxPointers: 1,
     onActivate: ({x, y}) => {

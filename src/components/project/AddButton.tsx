@@ -1,6 +1,8 @@
 import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import type {Project} from '../../domain/project';
 import {openScreen} from '../../navigation/routes';
+import {useIsWide} from '../../theme';
 import {ActionSheet} from '../common';
 import {FloatingButton} from '../layout';
 import {useItemControls} from './itemsContext';
@@ -31,17 +33,22 @@ type Addition = (typeof ADDITIONS)[number];
 export function AddButton({projects}: {projects: readonly Project[]}) {
   const {barrier} = useItemControls();
   const [step, setStep] = useState<'menu' | Addition>();
+  const isWide = useIsWide();
   const only = projects.length === 1 ? projects[0] : undefined;
   const close = () => setStep(undefined);
 
   return (
     <>
-      <FloatingButton
-        label="Add"
-        disabled={Boolean(barrier)}
-        hint={barrier}
-        onPress={() => setStep('menu')}
-      />
+      <View
+        className={isWide ? 'absolute inset-3' : 'absolute inset-0'}
+        style={styles.stage}>
+        <FloatingButton
+          label="Add"
+          disabled={Boolean(barrier)}
+          hint={barrier}
+          onPress={() => setStep('menu')}
+        />
+      </View>
       {step === 'menu' && (
         <ActionSheet
           title={`Add to ${only?.title ?? 'a project'}`}
@@ -59,3 +66,5 @@ export function AddButton({projects}: {projects: readonly Project[]}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({stage: {pointerEvents: 'box-none'}});

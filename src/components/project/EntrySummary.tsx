@@ -59,7 +59,7 @@ export const EntrySummary = memo(function Summary({
     );
   }
 
-  const {assignees, checks, reviewDecision} = content;
+  const {assignees, checks, issueType, reviewDecision} = content;
   const labels = isCompact ? [] : content.labels;
   const facts = factsOf(entry, today).filter(
     ({tone}) => !isCompact || tone === 'bad',
@@ -71,7 +71,14 @@ export const EntrySummary = memo(function Summary({
       content={content}
       titleLines={isCompact ? 1 : 3}
       corner={
-        spinner || (assignees.length > 0 && <Avatars people={assignees} />)
+        <>
+          {issueType ? (
+            <View className="max-w-[35%]">
+              <Fact icon="shapes" label={issueType} />
+            </View>
+          ) : null}
+          {spinner || (assignees.length > 0 && <Avatars people={assignees} />)}
+        </>
       }>
       {projectTag}
       {labels.slice(0, MOST_LABELS).map((label, place) => (

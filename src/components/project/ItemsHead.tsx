@@ -17,7 +17,7 @@ export function ItemsHead({
   view: ItemView;
   items: ProjectItems;
 }) {
-  const {entries, expectedCount, isComplete, loads, resource} = items;
+  const {entries, expectedCount, isComplete, resource} = items;
   const isWide = useIsWide();
   return (
     <>
@@ -36,7 +36,7 @@ export function ItemsHead({
           !isWide && <GroupShares groups={view.groups} />
         )}
       </View>
-      <ProjectNotices loads={loads} onRetry={resource.refresh} />
+      <ProjectNotices items={items} />
     </>
   );
 }

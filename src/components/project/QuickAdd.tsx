@@ -7,6 +7,7 @@ import type {Project} from '../../domain/project';
 import type {ItemView} from '../../stores/itemView';
 import {useQuickAdd, useQuickTitle} from '../../stores/quickAddStore';
 import {useUnsentText} from '../../stores/unsentTextStore';
+import {useViewStates} from '../../stores/viewStateStore';
 import {
   Button,
   Chip,
@@ -39,6 +40,7 @@ export function QuickAdd({view, group, onAdded, onClose}: QuickAddProps) {
   const {scopeKey, barrier, look} = useItemControls();
   const isLoaded = useUnsentText(state => state.isLoaded);
   const add = useQuickAdd(state => state.add);
+  const updateView = useViewStates(state => state.update);
   const [title, setTitle] = useQuickTitle(scopeKey);
   const [chosenId, setChosenId] = useState<string>();
   const [isChoosing, setIsChoosing] = useState(false);
@@ -55,6 +57,9 @@ export function QuickAdd({view, group, onAdded, onClose}: QuickAddProps) {
     if (canAdd) {
       const adding = add(scopeKey, group, {projectId: project.id, title});
       setTitle('');
+      updateView(view.scope, {
+        collapsed: {...view.collapsed, [group.key]: false},
+      });
       const outcome = await adding;
       if (outcome.ok && outcome.value.item) {
         onAdded(outcome.value.item.id);

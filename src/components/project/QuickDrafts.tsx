@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import type {Group} from '../../domain/grouping';
+import {countOf} from '../../domain/text';
 import {isUnconfirmed} from '../../stores/compose/createItem';
 import {
   isMeantFor,
@@ -9,7 +10,7 @@ import {
   type QuickDraft,
 } from '../../stores/quickAddStore';
 import {useUnsentText} from '../../stores/unsentTextStore';
-import {Button, Icon, IconButton, Spinner, Text} from '../common';
+import {Button, Icon, IconButton, Notice, Spinner, Text} from '../common';
 import {ResendDialog} from '../editor';
 import {useItemControls} from './itemsContext';
 
@@ -92,5 +93,25 @@ export function QuickDrafts({groups, openGroup}: QuickDraftsProps) {
         />
       ))}
     </ScrollView>
+  ) : null;
+}
+
+/** Leads back to titles that were left behind when quick add closed. */
+export function UnsentDraftsNotice({groups}: Pick<QuickDraftsProps, 'groups'>) {
+  const {scopeKey, startAdding} = useItemControls();
+  const sending = useQuickAdd(state => state.sending);
+  const drafts = useQuickDrafts(scopeKey).filter(
+    ({key}) => !sending.includes(key),
+  );
+  const [first] = drafts;
+  const group =
+    first && (groups.find(it => isMeantFor(first, it)) ?? groups[0]);
+  return group ? (
+    <Notice
+      tone="caution"
+      title={`${countOf(drafts.length, 'draft')} ${drafts.length > 1 ? 'weren’t' : 'wasn’t'} added`}
+      action={{label: 'Show', onPress: () => startAdding(group)}}
+      className="mx-4 my-1.5"
+    />
   ) : null;
 }

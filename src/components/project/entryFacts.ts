@@ -69,14 +69,13 @@ export function factsOf(entry: Entry, today: Day): FactProps[] {
   if (!content) {
     return [];
   }
-  const {blockedBy, issueType, parent, subIssues} = content;
+  const {blockedBy, parent, subIssues} = content;
   const facts: (FactProps | undefined)[] = [
     blockedBy && !isClosed(content)
       ? {icon: 'ban', label: 'Blocked', tone: 'bad'}
       : undefined,
     targetFact(entry, today),
     iterationFact(entry),
-    issueType ? {icon: 'shapes', label: issueType} : undefined,
     subIssues?.total
       ? {
           icon: 'list-tree',

@@ -8,6 +8,7 @@ export * from './ItemsHead';
 export * from './MoveSheet';
 export * from './ProjectNotices';
 export * from './QuickAdd';
+export * from './QuickDrafts';
 export * from './SectionedList';
 export * from './Toolbar';
 export * from './useListPlace';

@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {isNoAccess} from '../../domain/failure';
 import {countOf, withCommas} from '../../domain/text';
 import {scopeKey, type ViewScope} from '../../domain/view';
 import {useBulk} from '../../stores/bulkStore';
@@ -27,6 +26,7 @@ import {
   QuickAdd,
   SectionedList,
   Toolbar,
+  UnsentDraftsNotice,
   useScreenControls,
 } from '../project';
 import {BulkFailures, BulkProgress, SelectionBar} from '../selection';
@@ -94,6 +94,7 @@ export function ProjectView({
       onClose={modes.stopAdding}
     />
   );
+  const isBrowsing = !controls.isSelecting && !quickAdd;
 
   const topBar: TopBarProps = controls.isSelecting
     ? {
@@ -157,27 +158,19 @@ export function ProjectView({
     );
   }
 
-  // A lost project can be unfollowed only from its notice, so Followed shows them all.
-  const showsLosses =
-    isFollowed &&
-    items.loads.some(({failure}) => failure && isNoAccess(failure));
-
   return (
     <ItemControlsContext value={controls}>
       <Screen {...topBar} bottomBar={bottomBar()}>
         {resource.data ? (
           <>
             {!controls.isSelecting && <ItemsHead view={view} items={items} />}
+            {isBrowsing && <UnsentDraftsNotice groups={view.groups} />}
             {layout()}
-            {!controls.isSelecting && !quickAdd && (
-              <AddButton projects={projects} />
-            )}
+            {isBrowsing && <AddButton projects={projects} />}
           </>
         ) : (
           <>
-            {showsLosses && (
-              <ProjectNotices loads={items.loads} onRetry={resource.refresh} />
-            )}
+            <ProjectNotices items={items} />
             <ResourcePlaceholder resource={resource} />
           </>
         )}

@@ -1,46 +1,29 @@
 import {countOf} from '../../domain/text';
 import {useBulk} from '../../stores/bulkStore';
-import {Button, Card, Icon, Row, Sheet} from '../common';
+import {FailureSheet} from '../common';
 import {titleOf, useItemControls} from '../project';
 import {useBulkRun} from './useBulkRun';
 
-/** Lists what the last bulk action couldn't update, and why. */
 export function BulkFailures() {
   const {barrier} = useItemControls();
-  const report = useBulk(state => state.report);
+  const failed = useBulk(({report}) => report?.failed);
   const dismiss = useBulk(state => state.dismissReport);
   const run = useBulkRun();
-  if (!report) {
+  if (!failed) {
     return null;
   }
-  const retry = () => {
-    dismiss();
-    run(report.failed);
-  };
+  const canRetry = !barrier && failed.some(({change}) => change);
   return (
-    <Sheet
-      title={`${countOf(report.failed.length, 'item')} not updated`}
+    <FailureSheet
+      title={`${countOf(failed.length, 'item')} not updated`}
+      subtitle={barrier}
+      failures={failed.map(({entry, refusal}) => ({
+        id: entry.item.id,
+        title: titleOf(entry),
+        reason: refusal,
+      }))}
+      onRetry={canRetry ? () => run(failed) : undefined}
       onClose={dismiss}
-      footer={
-        report.failed.some(({change}) => change) && (
-          <Button
-            label="Retry"
-            disabled={Boolean(barrier)}
-            hint={barrier}
-            onPress={retry}
-          />
-        )
-      }>
-      <Card>
-        {report.failed.map(({entry, refusal}) => (
-          <Row
-            key={entry.item.id}
-            leading={<Icon name="circle-alert" tone="bad" />}
-            label={titleOf(entry)}
-            detail={refusal}
-          />
-        ))}
-      </Card>
-    </Sheet>
+    />
   );
 }

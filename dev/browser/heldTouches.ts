@@ -1,0 +1,25 @@
+const isCardLifted = () =>
+  document.querySelector('[data-testid=lifted-card]') !== null;
+
+/**
+ * On a device, a hold that lifts a card or opens a sheet owns the rest of its
+ * touch. A browser would go on to scroll with it, or click what just opened.
+ */
+export function keepHeldTouches(): void {
+  function claim(event: Event) {
+    const isCovered = (event.target as Element).closest('[inert]') !== null;
+    if (event.cancelable && (isCovered || isCardLifted())) {
+      event.preventDefault();
+    }
+  }
+
+  // A touch stays with its first target, even once that has left the page.
+  window.addEventListener(
+    'touchstart',
+    ({target}) => {
+      target?.addEventListener('touchmove', claim, {passive: false});
+      target?.addEventListener('touchend', claim);
+    },
+    {passive: false},
+  );
+}
