@@ -9,6 +9,8 @@ const inProject = name => path.join(import.meta.dirname, '../..', name);
 const extensions = ['.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 const moduleTypes = {'.js': 'jsx'};
 
+const checks = {bundlerTimings: false};
+
 const SYNTAXES = {
   '.js': ['jsx'],
   '.ts': ['typescript'],
@@ -65,7 +67,11 @@ export default defineConfig(({mode}) => ({
   },
   oxc: {jsx: {runtime: 'automatic', importSource: 'nativewind'}},
   css: {postcss: {plugins: [tailwind(inProject('tailwind.config.js'))]}},
-  worker: {format: 'es', plugins: () => [wasmAddress]},
+  worker: {
+    format: 'es',
+    plugins: () => [wasmAddress],
+    rolldownOptions: {checks},
+  },
   optimizeDeps: {
     // Whatever the scan misses would reload the page on the first visit.
     include: ['nativewind/jsx-dev-runtime'],
@@ -78,7 +84,7 @@ export default defineConfig(({mode}) => ({
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {
       moduleTypes,
-      checks: {pluginTimings: false},
+      checks,
       onLog: (level, log, report) =>
         log.code === 'MODULE_LEVEL_DIRECTIVE' || report(level, log),
     },

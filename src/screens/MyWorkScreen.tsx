@@ -10,6 +10,7 @@ import {
   usePullToRefresh,
 } from '../components/layout';
 import type {MyWorkBucket, MyWorkList} from '../domain/myWork';
+import {withCommas} from '../domain/text';
 import {myWork} from '../stores/myWork';
 import {useResource, useResources} from '../stores/resource';
 
@@ -28,7 +29,9 @@ const WHEN_EMPTY: Record<MyWorkBucket, string> = {
 };
 
 const extentOf = ({contentIds: {length}, beyondLimit}: MyWorkList) =>
-  beyondLimit > 0 ? `Newest ${length} of ${length + beyondLimit}` : undefined;
+  beyondLimit > 0
+    ? `Newest ${withCommas(length)} of ${withCommas(length + beyondLimit)}`
+    : undefined;
 
 export function MyWorkScreen() {
   const [bucket, setBucket] = useState<MyWorkBucket>('assigned');

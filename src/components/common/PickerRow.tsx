@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import type {ReactNode} from 'react';
 import {Pressable} from 'react-native';
-import {CheckMark} from './Checkbox';
+import {CheckMark} from './CheckMark';
 import {Icon} from './Icon';
 import {ROW_FRAME, RowLabel} from './Row';
 

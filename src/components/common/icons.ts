@@ -1,12 +1,9 @@
 import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
-import AtSign from 'lucide-react-native/icons/at-sign';
 import Ban from 'lucide-react-native/icons/ban';
 import Bold from 'lucide-react-native/icons/bold';
 import BookMarked from 'lucide-react-native/icons/book-marked';
@@ -17,17 +14,12 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import Circle from 'lucide-react-native/icons/circle';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
-import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
-import Code from 'lucide-react-native/icons/code';
-import Columns3 from 'lucide-react-native/icons/columns-3';
 import Copy from 'lucide-react-native/icons/copy';
 import CornerLeftUp from 'lucide-react-native/icons/corner-left-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -36,7 +28,6 @@ import Eye from 'lucide-react-native/icons/eye';
 import FileDiff from 'lucide-react-native/icons/file-diff';
 import FileText from 'lucide-react-native/icons/file-text';
 import Ghost from 'lucide-react-native/icons/ghost';
-import Branch from 'lucide-react-native/icons/git-branch';
 import GitMerge from 'lucide-react-native/icons/git-merge';
 import GitPullRequest from 'lucide-react-native/icons/git-pull-request';
 import GitPullRequestClosed from 'lucide-react-native/icons/git-pull-request-closed';
@@ -47,7 +38,6 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import Info from 'lucide-react-native/icons/info';
 import Italic from 'lucide-react-native/icons/italic';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Layers from 'lucide-react-native/icons/layers';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Link from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
@@ -64,13 +54,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import Quote from 'lucide-react-native/icons/quote';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Repeat from 'lucide-react-native/icons/repeat';
-import Scale from 'lucide-react-native/icons/scale';
 import Search from 'lucide-react-native/icons/search';
 import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Share from 'lucide-react-native/icons/share';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
@@ -86,14 +74,11 @@ import Zap from 'lucide-react-native/icons/zap';
 
 export const icons = {
   archive: Archive,
-  'archive-restore': ArchiveRestore,
   'arrow-down': ArrowDown,
   'arrow-down-to-line': ArrowDownToLine,
   'arrow-right': ArrowRight,
   'arrow-up': ArrowUp,
-  'arrow-up-down': ArrowUpDown,
   'arrow-up-to-line': ArrowUpToLine,
-  'at-sign': AtSign,
   ban: Ban,
   bold: Bold,
   'book-marked': BookMarked,
@@ -104,17 +89,12 @@ export const icons = {
   'chevron-down': ChevronDown,
   'chevron-left': ChevronLeft,
   'chevron-right': ChevronRight,
-  'chevron-up': ChevronUp,
-  circle: Circle,
   'circle-alert': CircleAlert,
   'circle-check': CircleCheck,
   'circle-dashed': CircleDashed,
   'circle-dot': CircleDot,
   'circle-slash': CircleSlash,
-  'circle-x': CircleX,
   clock: Clock,
-  code: Code,
-  'columns-3': Columns3,
   copy: Copy,
   'corner-left-up': CornerLeftUp,
   ellipsis: Ellipsis,
@@ -123,7 +103,6 @@ export const icons = {
   'file-diff': FileDiff,
   'file-text': FileText,
   ghost: Ghost,
-  'git-branch': Branch,
   'git-merge': GitMerge,
   'git-pull-request': GitPullRequest,
   'git-pull-request-closed': GitPullRequestClosed,
@@ -134,7 +113,6 @@ export const icons = {
   info: Info,
   italic: Italic,
   'key-round': KeyRound,
-  layers: Layers,
   lightbulb: Lightbulb,
   link: Link,
   list: List,
@@ -151,13 +129,11 @@ export const icons = {
   quote: Quote,
   'refresh-cw': RefreshCw,
   repeat: Repeat,
-  scale: Scale,
   search: Search,
   send: Send,
   settings: Settings,
   shapes: Shapes,
   share: Share,
-  'shield-check': ShieldCheck,
   'sliders-horizontal': SlidersHorizontal,
   square: Square,
   'square-check': SquareCheck,

@@ -3,7 +3,7 @@ export * from './Avatar';
 export * from './Badge';
 export * from './Button';
 export * from './Card';
-export * from './Checkbox';
+export * from './CheckMark';
 export * from './Chip';
 export * from './ConfirmDialog';
 export * from './EmptyState';

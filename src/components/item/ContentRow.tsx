@@ -2,9 +2,11 @@ import {memo} from 'react';
 import {Pressable} from 'react-native';
 import type {Content} from '../../domain/content';
 import {shortTimeAgo} from '../../domain/timeAgo';
-import {StateBadge, Text, useNow} from '../common';
+import {LabelBadge, StateBadge, Text, useNow} from '../common';
 import {ContentSummary} from './ContentSummary';
 import {PullRequestFacts} from './PullRequestFacts';
+
+const MOST_LABELS = 3;
 
 function Age({since}: {since: string}) {
   return (
@@ -32,6 +34,9 @@ export const ContentRow = memo(function PressableContent({
         content={content}
         corner={<Age since={content.updatedAt} />}>
         <StateBadge state={content.state} kind={content.kind} />
+        {content.labels.slice(0, MOST_LABELS).map(label => (
+          <LabelBadge key={label.id} label={label} />
+        ))}
         <PullRequestFacts content={content} />
       </ContentSummary>
     </Pressable>
