@@ -1,4 +1,4 @@
-import {expect, test} from '../support/browser';
+import {expect, TABLET, test} from '../support/browser';
 
 const ASSIGNED = 'Uploads stall when the network changes mid-transfer';
 const REQUESTED = 'Paginate the audit log endpoint';
@@ -113,5 +113,50 @@ test.describe('for a new account', () => {
     github.addIssue('mira/lamp', {title: 'Trim the wick', assignees: ['mira']});
     await app.refresh();
     await expect(row(page, 'Trim the wick')).toBeVisible();
+  });
+});
+
+test.describe('with more work than GitHub’s search lists', () => {
+  test.use({...TABLET, githubOptions: {sample: false}});
+
+  test('the list says so, mounts few rows, and keeps its place as the window resizes', async ({
+    app,
+    page,
+    github,
+  }) => {
+    github.addRepository('mira/lamp');
+    for (let number = 1; number <= 1020; number += 1) {
+      github.addIssue('mira/lamp', {
+        title: `Chore ${number}`,
+        assignees: ['mira'],
+      });
+    }
+    await app.signIn();
+    await expect(app.text('Newest 1,000 of 1,020')).toBeVisible();
+
+    const chores = row(page, 'Chore');
+    const first = await app
+      .text(/^Chore/)
+      .first()
+      .innerText();
+    await chores.first().hover();
+    await page.mouse.wheel(0, 20_000);
+    await expect(row(page, first)).toBeHidden();
+    expect(await chores.count()).toBeLessThan(60);
+
+    const titleAtCentre = () =>
+      page.evaluate(
+        'document.elementFromPoint(500, 400).closest("button")?.innerText.match(/Chore \\d+/)[0]',
+      );
+    const settingsTop = async () =>
+      (await app.button('Settings').boundingBox())?.y;
+    await expect.poll(titleAtCentre).toBeTruthy();
+    const before = await titleAtCentre();
+    await page.setViewportSize({width: 820, height: 800});
+    await expect.poll(settingsTop).toBeLessThan(60);
+    await expect.poll(titleAtCentre).toBe(before);
+    await page.setViewportSize(TABLET.viewport);
+    await expect.poll(settingsTop).toBeGreaterThan(600);
+    await expect.poll(titleAtCentre).toBe(before);
   });
 });

@@ -23,6 +23,21 @@ test('projects are listed by owner with their item counts, closed ones folded aw
   await expect(app.text('Orbit 1.9')).toBeVisible();
 });
 
+test('a project keeps the tab bar, and its tab leads back to the list', async ({
+  app,
+}) => {
+  await app.signIn();
+  await app.openProject('Orbit 2.0');
+  await app.button('Back').tap();
+  await app.openProject('Orbit 2.0');
+
+  await app.openTab('My Work');
+  await app.openTab('Projects');
+  await expect(app.heading('Orbit 2.0')).toBeVisible();
+  await app.openTab('Projects');
+  await expect(app.heading('Projects')).toBeVisible();
+});
+
 test('a search finds projects by name, closed ones too', async ({
   app,
   page,

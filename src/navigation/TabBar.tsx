@@ -1,10 +1,14 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import clsx from 'clsx';
+import type {PropsWithChildren} from 'react';
 import {Pressable, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, Mark, Text, type IconName} from '../components/common';
 import {AppShortcuts, useHasBottomBar, useObstacle} from '../components/layout';
 import {useIsWide} from '../theme';
 import type {TabRoutes} from './routes';
+
+export type TabsProps = Pick<BottomTabBarProps, 'state' | 'navigation'>;
 
 const TABS: {name: keyof TabRoutes; label: string; icon: IconName}[] = [
   {name: 'MyWork', label: 'My Work', icon: 'inbox'},
@@ -16,7 +20,7 @@ function TabButtons({
   state,
   navigation,
   className,
-}: BottomTabBarProps & {className: string}) {
+}: TabsProps & {className: string}) {
   return TABS.map(({name, label, icon}) => {
     const isCurrent = state.routes[state.index]?.name === name;
     const tone = isCurrent ? 'brand-ink' : 'ink-faint';
@@ -53,8 +57,8 @@ function TabButtons({
   });
 }
 
-function Rail(props: BottomTabBarProps) {
-  const {top, bottom, left} = props.insets;
+function Rail(props: TabsProps) {
+  const {top, bottom, left} = useSafeAreaInsets();
   return (
     <View
       className="border-r border-line bg-page"
@@ -73,11 +77,11 @@ function Rail(props: BottomTabBarProps) {
   );
 }
 
-function BottomTabs(props: BottomTabBarProps) {
+function BottomTabs(props: TabsProps) {
   return (
     <View
       className="border-t border-line bg-page"
-      style={{paddingBottom: props.insets.bottom}}>
+      style={{paddingBottom: useSafeAreaInsets().bottom}}>
       <View
         role="tablist"
         aria-label="Sections"
@@ -89,10 +93,20 @@ function BottomTabs(props: BottomTabBarProps) {
   );
 }
 
-export function TabBar(props: BottomTabBarProps) {
+export function TabBar(props: TabsProps) {
   const hasBottomBar = useHasBottomBar();
-  if (useIsWide()) {
-    return <Rail {...props} />;
-  }
-  return hasBottomBar ? null : <BottomTabs {...props} />;
+  return useIsWide() || hasBottomBar ? null : <BottomTabs {...props} />;
+}
+
+/**
+ * Puts the rail beside the screens when wide. The navigator's own side bar
+ * would move them in the view tree, and their lists would lose their place.
+ */
+export function RailLayout({children, ...tabs}: PropsWithChildren<TabsProps>) {
+  return (
+    <View className="flex-1 flex-row">
+      {useIsWide() && <Rail {...tabs} />}
+      <View className="flex-1">{children}</View>
+    </View>
+  );
 }

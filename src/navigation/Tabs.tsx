@@ -1,7 +1,4 @@
-import {
-  createBottomTabNavigator,
-  type BottomTabBarProps,
-} from '@react-navigation/bottom-tabs';
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo, type PropsWithChildren} from 'react';
 import {
@@ -16,7 +13,7 @@ import {ProjectsScreen} from '../screens/ProjectsScreen';
 import {useIsWide} from '../theme';
 import type {ProjectStackRoutes, TabRoutes} from './routes';
 import {Scene} from './Scene';
-import {TabBar} from './TabBar';
+import {RailLayout, TabBar, type TabsProps} from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<ProjectStackRoutes>();
@@ -44,7 +41,11 @@ function TabScene({children}: PropsWithChildren) {
 const inTabScene = ({children}: PropsWithChildren) => (
   <TabScene>{children}</TabScene>
 );
-const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+const renderTabBar = (props: TabsProps) => <TabBar {...props} />;
+// A layout is given the tab bar's `navigation`, though typed without its events.
+const besideRail = (props: PropsWithChildren) => (
+  <RailLayout {...(props as PropsWithChildren<TabsProps>)} />
+);
 
 function ProjectStack() {
   return (
@@ -62,12 +63,12 @@ function ProjectStack() {
 }
 
 export function Tabs() {
-  const tabBarPosition = useIsWide() ? 'left' : 'bottom';
   return (
     <Tab.Navigator
+      layout={besideRail}
       tabBar={renderTabBar}
       screenLayout={inTabScene}
-      screenOptions={{headerShown: false, tabBarPosition}}>
+      screenOptions={{headerShown: false}}>
       <Tab.Screen name="MyWork" component={MyWorkScreen} />
       <Tab.Screen name="ProjectsTab" component={ProjectStack} />
       <Tab.Screen name="Followed" component={FollowedScreen} />
