@@ -124,7 +124,11 @@ export async function changeItems(
     if (!failures.some(failure => failure && isInconclusive(failure))) {
       return failures;
     }
-    await rereadItems(account, items).catch(() => {});
+    try {
+      await rereadItems(account, items);
+    } catch {
+      return failures;
+    }
     return changes.map((change, index) => {
       const item = records.confirmedItem(change.item.id);
       return item && isChangeApplied(item, change)

@@ -3,7 +3,8 @@ import {isSameList} from '../domain/order';
 import type {Project, ProjectItem, Records} from '../domain/project';
 import {defineAccountStore} from './scope';
 
-const LONGEST_LAG_MS = 10 * 60_000;
+/** GitHub's lists trail a write by seconds as a rule, and at times by minutes. */
+export const LONGEST_LAG_MS = 5 * 60_000;
 
 type ItemEffect = (item: ProjectItem) => ProjectItem;
 
@@ -34,6 +35,8 @@ export interface RecordState {
   setOrder(projectId: string, itemIds: string[]): void;
   /** Fills gaps from the cache. */
   adopt(records: Records, orders?: {id: string; itemIds: string[]}[]): void;
+  /** Writes every record again if a fault has emptied the cache. */
+  refillCache(): void;
   /** Frees memory. The cache keeps the records. */
   release(recordIds: Iterable<string>, orderIds?: Iterable<string>): void;
 }
@@ -50,6 +53,7 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
   const knownAsOf = new Map<string, number>();
   const amendedAt = new Map<string, number>();
   let clock = 0;
+  let cacheGeneration = cache.generation();
 
   const mark = () => (clock += 1);
   const announce = () => set(({revision}) => ({revision: revision + 1}));
@@ -171,6 +175,18 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
         .filter(({id}) => !orders.has(id))
         .forEach(({id, itemIds}) => orders.set(id, itemIds));
       announce();
+    },
+
+    refillCache() {
+      if (cacheGeneration !== cache.generation()) {
+        cacheGeneration = cache.generation();
+        projects.forEach(project => cache.write('project', project));
+        contents.forEach(content => cache.write('content', content));
+        items.forEach(item =>
+          cache.write('item', confirmedItem(item.id) ?? item),
+        );
+        orders.forEach((itemIds, id) => cache.write('order', {id, itemIds}));
+      }
     },
 
     release(recordIds, orderIds = []) {

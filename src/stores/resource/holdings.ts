@@ -88,19 +88,3 @@ export async function restoreHoldings(
     await restore(chunk);
   }
 }
-
-/** Writes the records again after a fault emptied the cache. */
-export function recacheHoldings(account: Account, holdings: Holdings): void {
-  const {cache} = account;
-  const records = useRecords.of(account).getState();
-  const ids = [...recordIdsIn(records, holdings)];
-  const among = <Held>(held: ReadonlyMap<string, Held>) =>
-    ids.flatMap(id => held.get(id) ?? []);
-  among(records.projects).forEach(project => cache.write('project', project));
-  among(records.contents).forEach(content => cache.write('content', content));
-  among(records.items).forEach(item => cache.write('item', item));
-  if (holdings.wholeProjectId) {
-    const itemIds = [...itemIdsIn(records, holdings)];
-    cache.write('order', {id: holdings.wholeProjectId, itemIds});
-  }
-}

@@ -5,7 +5,7 @@ import {Failure, isNoAccess, toFailure} from '../../domain/failure';
 import {useDevice} from '../deviceStore';
 import {useRecords} from '../recordStore';
 import type {Account} from '../scope';
-import {recacheHoldings, restoreHoldings, type Holdings} from './holdings';
+import {restoreHoldings, type Holdings} from './holdings';
 import {idOf, stateIn, useResourceStates} from './stateStore';
 import type {LoadReason, Resource, ResourceState} from './types';
 
@@ -27,11 +27,11 @@ export function createLoader<Key, Data>(
   const states = useResourceStates.of(account);
   const records = useRecords.of(account).getState();
   const watchers = {mounted: 0, visible: 0};
-  let cacheGeneration = cache.generation();
   let restored: Promise<void> | undefined;
   let running: {life: AbortController; done: Promise<void>} | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let succeededAt: number | undefined;
+  let isRestoring = false;
   let isClosed = false;
 
   const state = () => stateIn<Data>(states.getState(), id);
@@ -46,17 +46,14 @@ export function createLoader<Key, Data>(
 
   function store(data: Data, changes: Partial<ResourceState<Data>> = {}): void {
     show({data, fetchedAt: state().fetchedAt ?? Date.now(), ...changes});
-    if (!isCached) {
-      return;
+    if (isCached) {
+      records.refillCache();
+      cache.write('resource', {id, data, fetchedAt: state().fetchedAt});
     }
-    if (cacheGeneration !== cache.generation()) {
-      cacheGeneration = cache.generation();
-      recacheHoldings(account, holdingsOf(data));
-    }
-    cache.write('resource', {id, data, fetchedAt: state().fetchedAt});
   }
 
   async function restore(): Promise<void> {
+    isRestoring = true;
     const [saved] = isCached ? await cache.read('resource', [id]) : [];
     if (saved) {
       const data = saved.data as Data;
@@ -64,6 +61,7 @@ export function createLoader<Key, Data>(
         show({data, fetchedAt: saved.fetchedAt}),
       );
     }
+    isRestoring = false;
   }
 
   function priority(): Priority {
@@ -186,6 +184,8 @@ export function createLoader<Key, Data>(
     state,
     load,
     finished,
+    /** A read under way, which counts on records that `holdings` may not name yet. */
+    work: () => (isRestoring ? restored : activeRun()?.done),
     holdings: () => holdingsOf(state().data),
 
     async update(change: (data: Data) => Data): Promise<void> {

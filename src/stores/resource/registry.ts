@@ -1,7 +1,7 @@
 import {onResume, useDevice} from '../deviceStore';
 import {useRecords} from '../recordStore';
 import {onEnd, perScope, type Account} from '../scope';
-import {recordIdsIn} from './holdings';
+import {recordIdsIn, type Holdings} from './holdings';
 import {createLoader, type Loader} from './loader';
 import {idOf, useResourceStates} from './stateStore';
 import type {Resource} from './types';
@@ -22,23 +22,32 @@ const registryOf = perScope((account: Account) => {
     }
   }
 
-  function evict(loader: Loader<unknown>): void {
+  const workUnderWay = () => all().flatMap(loader => loader.work() ?? []);
+
+  function release(holdings: Holdings): void {
     const records = useRecords.of(account).getState();
-    const holdings = loader.holdings();
+    const kept = all().map(loader => loader.holdings());
     const unused = recordIdsIn(records, holdings);
+    for (const others of unused.size > 0 ? kept : []) {
+      recordIdsIn(records, others).forEach(id => unused.delete(id));
+    }
+    const {wholeProjectId: listId} = holdings;
+    const isReopened = kept.some(others => others.wholeProjectId === listId);
+    records.release(unused, listId && !isReopened ? [listId] : []);
+  }
+
+  async function evict(loader: Loader<unknown>): Promise<void> {
+    const holdings = loader.holdings();
     loader.close();
     loaders.delete(loader.id);
-    for (const other of unused.size > 0 ? all() : []) {
-      recordIdsIn(records, other.holdings()).forEach(id => unused.delete(id));
-    }
     const states = useResourceStates.of(account);
     const remaining = {...states.getState()};
     delete remaining[loader.id];
     states.setState(remaining, true);
-    records.release(
-      unused,
-      holdings.wholeProjectId ? [holdings.wholeProjectId] : [],
-    );
+    while (workUnderWay().length > 0) {
+      await Promise.all(workUnderWay());
+    }
+    release(holdings);
   }
 
   function evictIdle(): void {

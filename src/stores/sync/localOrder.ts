@@ -2,7 +2,7 @@ import {useRecords} from '../recordStore';
 import {perScope, type Account} from '../scope';
 
 /** How long GitHub's lists and timestamps usually trail a write. */
-export const LIST_LAG_MS = 10_000;
+const LIST_LAG_MS = 10_000;
 
 type Reordering = (ids: string[]) => string[];
 

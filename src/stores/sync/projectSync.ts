@@ -4,11 +4,10 @@ import {addDays, today} from '../../domain/calendar';
 import {toFailure} from '../../domain/failure';
 import type {Project} from '../../domain/project';
 import {allProjectsIn, projectDirectory} from '../projectDirectory';
-import {useRecords} from '../recordStore';
+import {LONGEST_LAG_MS, useRecords} from '../recordStore';
 import {defineResource, loaderOf, type FetchContext} from '../resource';
 import type {Account} from '../scope';
 import {itemLoadsOf, type ItemLoads} from './itemLoads';
-import {LIST_LAG_MS} from './localOrder';
 import {proberOf, stampOf} from './probe';
 
 /** How far a project has been read. The project and its items are in the record store. */
@@ -90,7 +89,7 @@ async function catchUp(
     await loads.readPage({query: `updated:>=${addDays(today(), -1)}`});
   }
   // A row read just after a change can miss a second one that bears the same stamp.
-  await loads.sweep(count, {doubtedFrom: listedAt - LIST_LAG_MS});
+  await loads.sweep(count, {doubtedFrom: listedAt - LONGEST_LAG_MS});
 }
 
 function completed(
@@ -98,7 +97,8 @@ function completed(
   listedAt: number,
   readInFullAt = listedAt,
 ): ProjectSync {
-  const isSettled = Date.parse(project.updatedAt) < listedAt - LIST_LAG_MS;
+  // The project's stamp is current while its list lags, so a recent one vouches for nothing.
+  const isSettled = Date.parse(project.updatedAt) < listedAt - LONGEST_LAG_MS;
   return {
     isComplete: true,
     listedAt,

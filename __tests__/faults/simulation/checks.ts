@@ -1,0 +1,105 @@
+import {preferencesShown} from './browsing';
+import {allContents, wordsIn} from './model';
+import {remarksOn, shownValue} from './screens';
+
+const repeatsIn = list =>
+  list.length === new Set(list).size
+    ? []
+    : list.filter((value, index) => list.indexOf(value) !== index);
+
+function expectNone(complaint, offenders) {
+  if (offenders.length > 0) {
+    throw new Error(`${complaint}: ${offenders.join(', ')}`);
+  }
+}
+
+export function expectSameAsGitHub({phone, github}) {
+  const {name, shown, actual} = phone.screen;
+  expect({[name]: shown(phone)}).toEqual({[name]: actual(github, phone.login)});
+}
+
+export function expectNothingTwice(run) {
+  const contents = allContents(run);
+  expectNone(
+    'Created twice',
+    repeatsIn(wordsIn(contents.map(({title, body}) => [title, body]))),
+  );
+  expectNone(
+    'Posted twice',
+    contents.flatMap(content =>
+      repeatsIn(remarksOn(content).map(({body}) => body)),
+    ),
+  );
+  expectNone(
+    'Listed twice',
+    repeatsIn(run.phone.entries().map(({item}) => item.id)),
+  );
+}
+
+/** No slow or lagging read takes back an edit that GitHub confirmed and still has. */
+export function expectEditsToStand({model, phone, github}) {
+  if ([...model.underWay].some(({isEdit}) => isEdit)) {
+    return;
+  }
+  const undone = [...model.confirmed.values()].filter(
+    ({account, item, field, value, updatedAt}) => {
+      const shown = phone.records().items.get(item.id);
+      return (
+        shown &&
+        account === phone.account &&
+        item.updatedAt === updatedAt &&
+        github.fieldValue(item, field.name) === value &&
+        shownValue(shown, field) !== value
+      );
+    },
+  );
+  expectNone(
+    'Edit undone',
+    undone.map(({item, field}) => `${field.name} of ${item.id}`),
+  );
+}
+
+export function expectOnlyOwnText({model, phone}) {
+  expectNone(
+    'Another account’s text',
+    wordsIn(phone.unsent().values).filter(word => {
+      const {login, hasArrived} = model.words.get(word);
+      return login !== phone.login && !hasArrived;
+    }),
+  );
+}
+
+export function expectNoTextGone({model, phone}) {
+  const kept = wordsIn(
+    Object.values(phone.unsent().values).map(({title, body, text}) => [
+      title,
+      body,
+      text,
+    ]),
+  );
+  expectNone(
+    'Text gone',
+    [...model.words]
+      .filter(([, {login}]) => login === phone.login)
+      .filter(([, {hasArrived, mayBeLost}]) => !hasArrived && !mayBeLost)
+      .map(([word]) => word)
+      .filter(word => !kept.includes(word)),
+  );
+}
+
+export function expectPreferencesKept({model, phone}) {
+  const shown = preferencesShown(phone.preferences());
+  expectNone(
+    'Preference changed',
+    [...model.preferences]
+      .filter(([key, allowed]) => !allowed.includes(shown.get(key)))
+      .map(([key]) => key),
+  );
+}
+
+export function expectNoSurprises({failures}) {
+  expectNone(
+    'Unexpected failure',
+    failures.filter(({kind}) => kind === 'unexpected'),
+  );
+}

@@ -1,0 +1,70 @@
+import {remarksOn} from './screens';
+
+const WORD = /word\d+x/g;
+/** How long the app may take to store text once storage works again. */
+const RETRY_MS = 10_000;
+
+export const wordsIn = value => JSON.stringify(value)?.match(WORD) ?? [];
+
+export const allContents = ({repository, projects}) => [
+  ...new Set([
+    ...repository.topics.values(),
+    ...projects.flatMap(({items}) => items.map(({content}) => content)),
+  ]),
+];
+
+/** What the person has done, and may therefore count on. */
+export function createModel(stage) {
+  const model = {
+    /** Each word is typed once, so it can be followed wherever it goes. */
+    words: new Map(),
+    /** By key, the values that a preference may have: two if a kill cut a change short. */
+    preferences: new Map(),
+    /** By item id, the last field value that the app reported as saved. */
+    confirmed: new Map(),
+    underWay: new Set(),
+    storageFailedAt: 0,
+
+    /** `keep` puts the word into a field, and resolves when that is stored. */
+    type(keep) {
+      const word = `word${model.words.size}x`;
+      const typed = {login: stage.phone.login, at: Date.now()};
+      model.words.set(word, typed);
+      keep(word)?.then(({ok}) => (typed.isStored = ok));
+    },
+
+    noteArrivals(words) {
+      const contents = allContents(stage);
+      const texts = [...contents, ...contents.flatMap(remarksOn)];
+      for (const word of words) {
+        model.words.get(word).hasArrived ||= texts.some(({title, body}) =>
+          `${title} ${body}`.includes(word),
+        );
+      }
+    },
+
+    async prefer(key, value, change) {
+      const before = model.preferences.get(key) ?? [undefined];
+      model.preferences.set(key, [...before, value]);
+      const outcome = await change();
+      model.preferences.set(key, outcome.ok ? [value] : before);
+      return outcome;
+    },
+
+    /** Only text that storage had no chance to take may go down with the app. */
+    noteKill() {
+      for (const typed of model.words.values()) {
+        const chanceFrom = Math.max(typed.at, model.storageFailedAt);
+        typed.mayBeLost ??=
+          !typed.isStored && Date.now() - chanceFrom < RETRY_MS;
+      }
+      model.confirmed.clear();
+      model.underWay.clear();
+    },
+  };
+  stage.network.onHandled = ({data}) => {
+    const words = wordsIn(data);
+    return words.length > 0 && model.noteArrivals(words);
+  };
+  return model;
+}

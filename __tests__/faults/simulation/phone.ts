@@ -1,0 +1,138 @@
+import {REQUESTED_SCOPES} from '../../../src/domain/scopes';
+import {entriesOf} from '../../../src/stores/entries';
+import {usePreferences} from '../../../src/stores/preferencesStore';
+import {useRecords} from '../../../src/stores/recordStore';
+import {watchResource} from '../../../src/stores/resource';
+import {
+  idOf,
+  stateIn,
+  useResourceStates,
+} from '../../../src/stores/resource/stateStore';
+import {createApp} from '../../../src/stores/scope';
+import {useSession} from '../../../src/stores/sessionStore';
+import {useUnsentText} from '../../../src/stores/unsentTextStore';
+import {delay, finish} from './time';
+
+export const STORES = ['keyValueStore', 'secureStore', 'database'];
+
+const never = () => new Promise(() => {});
+
+/** A store as one process sees it: calls take time, in order, and die with the process. */
+function forProcess(store, life, timeTaken) {
+  let last = Promise.resolve();
+  const call =
+    name =>
+    (...args) => {
+      const turn = Promise.all([last, delay(timeTaken())]);
+      const result = turn.then(() =>
+        life.isAlive ? store[name](...args) : never(),
+      );
+      last = result.catch(() => {});
+      return result;
+    };
+  return new Proxy({}, {get: (_, name) => call(name)});
+}
+
+/** The app's stores on a device, with a stack of screens that watch them. */
+export function createPhone(github, device, network) {
+  let life;
+  let stopWatching = [];
+
+  const phone = {
+    device,
+    app: undefined,
+    screens: [],
+    storageMs: () => 2,
+    session: () => useSession.of(phone.app).getState(),
+    get account() {
+      return phone.session().account;
+    },
+    get login() {
+      return phone.account.viewer.login;
+    },
+    get screen() {
+      return phone.screens.at(-1);
+    },
+    records: () => useRecords.of(phone.account).getState(),
+    unsent: () => useUnsentText.of(phone.account).getState(),
+    preferences: () => usePreferences.of(phone.app).getState(),
+    state: (resource, key) =>
+      stateIn(
+        useResourceStates.of(phone.account).getState(),
+        idOf(resource, key),
+      ),
+    data: (resource, key) => phone.state(resource, key).data,
+    entries: () =>
+      entriesOf(
+        phone.records(),
+        (phone.screen?.projects ?? []).map(({id}) => id),
+      ),
+
+    /** The last is in view. The others stay mounted beneath it. */
+    show(...screens) {
+      stopWatching.forEach(stop => stop());
+      phone.screens = screens;
+      stopWatching = screens.flatMap(screen =>
+        screen.loads.map(([resource, key]) =>
+          watchResource(phone.account, resource, key, {
+            isVisible: screen === phone.screen,
+          }),
+        ),
+      );
+    },
+
+    setOnline(isOnline) {
+      network.isUp = isOnline;
+      if (!isOnline) {
+        network.cut();
+      }
+      device.connectivity.set(isOnline);
+    },
+
+    async launch() {
+      const own = (life = {isAlive: true});
+      const stores = STORES.map(name => [
+        name,
+        forProcess(device[name], own, () => phone.storageMs()),
+      ]);
+      phone.app = createApp({...device, ...Object.fromEntries(stores)});
+      await finish(
+        Promise.all([
+          phone.session().restore(),
+          phone.preferences().whenLoaded,
+        ]),
+      );
+    },
+
+    /** Storage and replies are cut off first, so that stopping can't tidy up. */
+    kill() {
+      life.isAlive = false;
+      network.abandon();
+      phone.app.stop();
+      phone.screens = [];
+      stopWatching = [];
+    },
+
+    async relaunch() {
+      phone.kill();
+      await phone.launch();
+      await finish(phone.account && phone.unsent().whenLoaded);
+    },
+
+    async signIn(login = github.viewer.login) {
+      const scopes = REQUESTED_SCOPES;
+      const {accessToken, refreshToken} = github.issueToken({login, scopes});
+      phone.show();
+      await finish(
+        phone
+          .session()
+          .signIn(
+            {accessToken, refreshToken, scopes},
+            {id: github.user(login).id, login},
+          ),
+      );
+      await finish(phone.unsent().whenLoaded);
+    },
+  };
+  return phone;
+}

@@ -1,0 +1,136 @@
+import {conversation} from '../../../src/stores/conversation';
+import {contentDetail, memberships} from '../../../src/stores/detail';
+import {entriesOf} from '../../../src/stores/entries';
+import {myWork} from '../../../src/stores/myWork';
+import {reviewSummary} from '../../../src/stores/review';
+import {projectSync} from '../../../src/stores/sync/projectSync';
+
+// A screen names what it loads, and words what the app shows and what GitHub has alike.
+
+export const isDraft = content => content.__typename === 'DraftIssue';
+export const isPull = content => content.__typename === 'PullRequest';
+
+const contentLine = ({id, title, state = 'draft', labels = [], assignees}) =>
+  [
+    id,
+    title,
+    state.toLowerCase(),
+    labels.map(({name}) => name).sort(),
+    assignees.map(({login}) => login).sort(),
+  ].join(' | ');
+
+export function shownValue(item, {id, options}) {
+  const value = item.fieldValues[id] ?? {};
+  return (
+    options.find(option => option.id === value.optionId)?.name ??
+    value.number ??
+    null
+  );
+}
+
+export const FIELD_NAMES = ['Status', 'Estimate', 'Urgency'];
+
+const valuesLine = (item, {fields}, valueOf) =>
+  [
+    item.id,
+    ...fields.filter(({name}) => FIELD_NAMES.includes(name)).map(valueOf),
+  ].join(' | ');
+
+const shownValues = (item, project) =>
+  valuesLine(item, project, field => shownValue(item, field));
+
+const actualValues = (github, item) =>
+  valuesLine(item, item.project, ({name}) => github.fieldValue(item, name));
+
+const unarchived = items => items.filter(item => !item.isArchived);
+
+export const projectsScreen = projects => ({
+  name: projects.map(({title}) => title).join(' and '),
+  projects,
+  loads: projects.map(({id}) => [projectSync, id]),
+  shown: phone =>
+    entriesOf(
+      phone.records(),
+      projects.map(({id}) => id).filter(id => phone.data(projectSync, id)),
+    ).map(
+      ({item, content, project}) =>
+        `${shownValues(item, project)} | ${content && contentLine(content)}`,
+    ),
+  actual: github =>
+    unarchived(projects.flatMap(({items}) => items)).map(
+      item => `${actualValues(github, item)} | ${contentLine(item.content)}`,
+    ),
+});
+
+const BELONGS = {
+  assigned: (topic, user) => !isPull(topic) && topic.assignees.includes(user),
+  review_requested: (topic, user) => topic.reviewers?.includes(user),
+};
+
+export const myWorkScreen = (repository, bucket) => ({
+  name: `My Work, ${bucket}`,
+  loads: [[myWork, bucket]],
+  shown: phone =>
+    phone
+      .data(myWork, bucket)
+      ?.contentIds.map(id => phone.records().contents.get(id))
+      .map(content => content && contentLine(content))
+      .sort(),
+  actual: (github, login) =>
+    [...repository.topics.values()]
+      .filter(topic => topic.state === 'OPEN')
+      .filter(topic => BELONGS[bucket](topic, github.user(login)))
+      .map(contentLine)
+      .sort(),
+});
+
+/** From an issue, GitHub offers no way to another person's own projects. */
+const isFindable = (owner, login) => owner === 'kiln' || owner === login;
+
+export const itemScreen = content => ({
+  name: `Item ${content.id}`,
+  content,
+  loads: [
+    contentDetail,
+    memberships,
+    ...(isDraft(content) ? [] : [conversation]),
+    ...(isPull(content) ? [reviewSummary] : []),
+  ].map(resource => [resource, content.id]),
+
+  shown(phone) {
+    const {contents, items, projects} = phone.records();
+    const detail = phone.data(contentDetail, content.id);
+    const row = contents.get(content.id);
+    const {remarks = []} = phone.data(conversation, content.id) ?? {};
+    return (
+      detail && [
+        row && contentLine(row),
+        detail.body,
+        ...[...items.values()]
+          .filter(item => item.contentId === content.id && !item.archived)
+          .filter(({projectId}) =>
+            isFindable(projects.get(projectId)?.ownerLogin, phone.login),
+          )
+          .map(item => shownValues(item, projects.get(item.projectId)))
+          .sort(),
+        ...remarks.map(({id, body}) => `${id} | ${body}`),
+      ]
+    );
+  },
+
+  actual: (github, login) =>
+    github.exists(content)
+      ? [
+          contentLine(content),
+          content.body,
+          ...unarchived(content.items)
+            .filter(({project}) => isFindable(project.owner.login, login))
+            .map(item => actualValues(github, item))
+            .sort(),
+          ...remarksOn(content).map(({id, body}) => `${id} | ${body}`),
+        ]
+      : undefined,
+});
+
+export const remarksOn = ({entries = []}) =>
+  entries.filter(entry => 'body' in entry);

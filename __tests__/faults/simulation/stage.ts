@@ -1,0 +1,95 @@
+import {
+  createGitHub,
+  DEFAULT_WORKFLOWS,
+  ALL_WORKFLOWS,
+} from '../../../dev/github';
+import {DAY} from '../../../dev/github/world/time';
+import {stopAfterTest} from '../../support/app';
+import {createDevice} from '../../support/device';
+import {connect} from './network';
+import {createPhone} from './phone';
+import {startVirtualTime} from './time';
+
+/** With a backlog this long, the large project is read by sweeps. */
+export const LONG_BACKLOG = 118;
+export const LOGINS = ['mira', 'ravi', 'jonas'];
+export const LABELS = ['bug', 'docs', 'urgent'];
+export const STATUSES = ['Todo', 'Doing', 'Done'];
+export const URGENCIES = ['Now', 'Soon'];
+
+/** Four projects, so that some leave memory, which share a few issues and pull requests. */
+function addWorkspace(github, backlog) {
+  LOGINS.slice(1).forEach(login => github.addUser(login));
+  github.addOrganization('kiln', {members: LOGINS});
+  github.addIssueField('kiln', {
+    name: 'Urgency',
+    type: 'SINGLE_SELECT',
+    options: URGENCIES,
+  });
+  const repository = github.addRepository('kiln/works');
+  LABELS.forEach(name => github.addLabel(repository, name));
+  const addIssues = (count, name, assignees = []) =>
+    Array.from({length: count}, (_, index) =>
+      github.addIssue(repository, {title: `${name} ${index}`, assignees}),
+    );
+  const issues = [...addIssues(2, 'Glaze', ['mira']), ...addIssues(3, 'Fire')];
+  const pulls = ['Mend the door', 'Line the flue'].map(title =>
+    github.addPullRequest(repository, {
+      title,
+      author: 'jonas',
+      reviewers: ['mira', 'ravi'],
+    }),
+  );
+
+  function addProject(title, contents, seed) {
+    const project = github.addProject({
+      title,
+      owner: 'kiln',
+      fields: [
+        {name: 'Estimate', type: 'NUMBER'},
+        {name: 'Urgency', type: 'ISSUE_FIELD'},
+      ],
+      ...seed,
+    });
+    github.addDraft(project, {title: `Plan ${title}`});
+    contents.forEach(topic => github.addItem(project, topic, {Status: 'Todo'}));
+    return project;
+  }
+  const large = addProject('Large', [...issues, ...addIssues(backlog, 'Pot')]);
+  const small = addProject('Small', [...issues.slice(0, 4), ...pulls]);
+  const automated = addProject('Automated', issues.slice(2));
+  const personal = addProject('Personal', [issues[0], pulls[0]], {
+    owner: 'mira',
+    roles: {ravi: 'WRITE'},
+    fields: [{name: 'Estimate', type: 'NUMBER'}],
+  });
+  large.enabledWorkflows = DEFAULT_WORKFLOWS;
+  automated.enabledWorkflows = ALL_WORKFLOWS;
+  const projects = [large, small, automated, personal];
+  return {repository, issues, pulls, projects, large, small, personal};
+}
+
+/** A signed-in phone and a stand-in, in one process on virtual time. */
+export async function setStage({backlog = 0, ...settings} = {}) {
+  startVirtualTime();
+  const github = createGitHub('https://github.test', {sample: false});
+  const workspace = github.earlier(DAY, () => addWorkspace(github, backlog));
+  Object.assign(github.settings, settings);
+  const device = createDevice(github);
+  // SQLite loads in real time.
+  await device.database.query('SELECT 1');
+  const network = connect(github);
+  const phone = createPhone(github, device, network);
+  stopAfterTest({
+    async stop() {
+      phone.kill();
+      jest.clearAllTimers();
+      jest.useRealTimers();
+      device.database.fault = undefined;
+      await device.database.erase();
+    },
+  });
+  await phone.launch();
+  await phone.signIn();
+  return {github, device, network, phone, ...workspace};
+}

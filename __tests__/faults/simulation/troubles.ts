@@ -1,0 +1,172 @@
+import {busyContents} from './browsing';
+import {pickNearEnds} from './editing';
+import {STORES} from './phone';
+import {isDraft} from './screens';
+import {LABELS, LOGINS, STATUSES, URGENCIES} from './stage';
+import {delay, finish, pass} from './time';
+
+/** Places where an otherwise good answer has a null and an error. */
+const HOLES = [
+  'node.items.nodes.1',
+  'node.items.nodes.2.content',
+  'nodes.0',
+  'nodes.0.content',
+  'node.issues.nodes.0',
+  'write1',
+];
+
+const FATES = [
+  () => ({fault: 'drop'}),
+  () => ({fault: 'drop', afterApplying: true}),
+  ({pick, roll}) => ({
+    fault: pick(['badGateway', 'internal']),
+    afterApplying: roll(2) > 0,
+  }),
+  ({pick}) => ({fault: {type: 'INTERNAL', at: pick(HOLES)}}),
+  // GitHub works on a request for ten seconds at most, also once the connection is gone.
+  ({roll}) => ({upMs: roll(9_000), cutMs: 1 + roll(500)}),
+  ({roll}) => ({upMs: roll(9_000)}),
+  ({roll}) => ({downMs: roll(5_000)}),
+  ({roll}) => ({downMs: roll(20_000)}),
+  ({pick}) => ({
+    fault: pick([
+      {retryAfter: 1},
+      {retryAfter: 3},
+      {retryAfter: 8},
+      pick([{retryAfter: 30}, 'secondaryLimit']),
+    ]),
+  }),
+];
+
+export const randomFate = (run, percentSpoiled) => ({
+  upMs: 10 + run.roll(200),
+  downMs: 10 + run.roll(400),
+  ...(run.roll(100) < percentSpoiled && run.pick(FATES)(run)),
+});
+
+const pickProject = ({pick, phone, projects}) =>
+  pick([...(phone.screen?.projects ?? []), pick(projects)]);
+
+/** Runs a teammate's change on an item, most likely one that the person is looking at. */
+const onItem = change => run => {
+  const {items} = run.phone.screen?.content ?? pickProject(run);
+  const item = pickNearEnds(run, items);
+  if (item) {
+    change(run, item);
+  }
+};
+
+const onTopic = change =>
+  onItem((run, {content}) => isDraft(content) || change(run, content));
+
+export const teammates = {
+  theyMove: onItem(({github, pick}, item) =>
+    github.setValue(item, 'Status', pick([...STATUSES, null]), 'jonas'),
+  ),
+  theyEstimate: onItem(({github, roll}, item) =>
+    github.setValue(item, 'Estimate', roll(50), 'jonas'),
+  ),
+  theySetUrgency: onItem(
+    ({github, pick, personal}, item) =>
+      item.content.__typename === 'Issue' &&
+      item.project !== personal &&
+      github.setValue(item, 'Urgency', pick(URGENCIES), 'jonas'),
+  ),
+  theyReorder: onItem((run, item) =>
+    run.github.moveItem(item, pickNearEnds(run, item.project.items)),
+  ),
+  theyArchiveOrRestore: onItem(({github}, item) =>
+    github.setArchived(item, !item.isArchived),
+  ),
+  theyRemove: onItem(({github}, item) => github.removeItem(item)),
+  theyReword: onItem(({github, pick}, {content}) => {
+    const part = pick(['title', 'body']);
+    github.edit(content, {[part]: `${content[part]} too`.trim()});
+  }),
+  theyRetitleNewest({github, repository}) {
+    const newest = repository.topics.get(repository.lastNumber);
+    github.edit(newest, {title: `${newest.title} [triaged]`});
+  },
+  theyTriage: onTopic(({github, few}, topic) =>
+    github.edit(topic, {labels: few(LABELS), assignees: few(LOGINS)}),
+  ),
+  theyCloseOrReopen: onTopic(({github}, topic) =>
+    topic.state === 'OPEN' ? github.close(topic) : github.reopen(topic),
+  ),
+  theyComment: onTopic(({github}, topic) =>
+    github.addComment(topic, `Remark ${topic.entries.length}`, 'jonas'),
+  ),
+  theyAdd(run) {
+    const project = pickProject(run);
+    const content = run.pick(busyContents(run));
+    if (isDraft(content)) {
+      run.github.addDraft(project, {title: 'Their idea'}, {}, 'jonas');
+    } else if (!content.items.some(item => item.project === project)) {
+      run.github.addItem(project, content, {}, 'jonas');
+    }
+  },
+};
+
+export async function killAndReopen(run) {
+  const {phone, device, model} = run;
+  model.noteKill();
+  phone.kill();
+  await pass(300 + run.roll(2_000));
+  // A renewed pair that wasn't stored yet is gone, and so is one still on its way.
+  run.mayBeSignedOut ||= Boolean(run.tokensExpiredAt);
+  device.lifecycle.set(true);
+  await phone.launch();
+}
+
+/** The run waits for each of these to end. */
+export const interruptions = {
+  killAndReopen,
+
+  async signOut(run) {
+    run.mayBeSignedOut = true;
+    await finish(run.phone.session().signOut());
+  },
+};
+
+export const mishaps = {
+  async loseNetwork({phone, roll}) {
+    phone.setOnline(false);
+    await delay(roll(8_000));
+    phone.setOnline(true);
+  },
+
+  async leaveForeground({device, roll}) {
+    device.lifecycle.set(false);
+    await delay(roll(8_000));
+    device.lifecycle.set(true);
+  },
+
+  async breakStorage({device, model, pick, roll}) {
+    const name = pick(STORES);
+    const percentFailing = pick([30, 100]);
+    device[name].fault = () => {
+      const fails = roll(100) < percentFailing;
+      if (fails && name === 'keyValueStore') {
+        model.storageFailedAt = Date.now();
+      }
+      return fails;
+    };
+    await delay(roll(15_000));
+    device[name].fault = undefined;
+  },
+
+  /** No token expires while the request that renewed it is still under way. */
+  expireTokens(run) {
+    if (Date.now() - (run.tokensExpiredAt ?? 0) > 45_000) {
+      run.tokensExpiredAt = Date.now();
+      run.github.expireTokens();
+    }
+  },
+
+  spendBudget({github, phone, pick, roll}) {
+    Object.assign(github.budget(phone.login), {
+      remaining: pick([0, 50, 90]),
+      resetAt: github.now() + roll(20_000),
+    });
+  },
+};

@@ -1,0 +1,181 @@
+import {revisionKey} from '../../../src/domain/composition';
+import {groupEntries} from '../../../src/domain/grouping';
+import {
+  createItem,
+  isUnconfirmed,
+} from '../../../src/stores/compose/createItem';
+import {saveRevision} from '../../../src/stores/compose/saveRevision';
+import {
+  postComment,
+  setPostText,
+  submitReview,
+  unsentPost,
+} from '../../../src/stores/conversation';
+import {contentDetail} from '../../../src/stores/detail';
+import {useQuickAdd} from '../../../src/stores/quickAddStore';
+import {perScope} from '../../../src/stores/scope';
+import {contentInView} from './editing';
+import {allContents, wordsIn} from './model';
+import {isDraft, isPull} from './screens';
+
+/** A form takes no typing while it is being saved. */
+const savingIn = perScope(() => new Set());
+
+const groupIn = ({pick}, project) =>
+  pick(groupEntries([], [project], {by: 'status'}));
+
+/** Asked whether to send a draft again, the person looks on GitHub first. */
+async function withConsent({model}, text, send) {
+  const outcome = await send({mayResend: false});
+  const isThere = wordsIn(text).some(word => model.words.get(word).hasArrived);
+  return !outcome.ok && isUnconfirmed(outcome.failure) && !isThere
+    ? send({mayResend: true})
+    : outcome;
+}
+
+/** By the first part of an unsent text's key: what its Save button does. */
+const SENDERS = {
+  new(run, account, key, {attempt: _, ...typed}) {
+    return withConsent(run, typed, consent =>
+      createItem(account, key, typed, consent),
+    );
+  },
+
+  quickDraft(run, account, key, draft) {
+    const project = run.phone.records().projects.get(draft.projectId);
+    const {send, sending} = useQuickAdd.of(account).getState();
+    return (
+      project &&
+      !sending.includes(key) &&
+      withConsent(run, draft, consent =>
+        send({...draft, key}, groupIn(run, project), consent),
+      )
+    );
+  },
+
+  async edit(_, account, key, revision) {
+    const id = contentIdIn(key);
+    const outcome = await saveRevision(account, id, revision);
+    return outcome.value?.conflict
+      ? saveRevision(account, id, revision, {overwrite: true})
+      : outcome;
+  },
+
+  comment({phone}, account, key, {text}) {
+    const topic = phone.records().contents.get(contentIdIn(key));
+    return text && topic && postComment(account, topic);
+  },
+
+  review({phone, github}, account, key, {text}) {
+    const {id, number, headRefOid: commit} = github.pull(contentIdIn(key));
+    const verdict = number % 2 ? 'approved' : 'changes_requested';
+    const pull = phone.records().contents.get(id);
+    return text && pull && submitReview(account, pull, {verdict, commit});
+  },
+};
+
+const contentIdIn = key => key.split('/')[1];
+
+export const contentOfKey = (run, key) =>
+  allContents(run).find(({id}) => id === contentIdIn(key));
+
+export async function sendUnsent(run, key) {
+  const {account} = run.phone;
+  const saving = savingIn(account);
+  if (saving.has(key)) {
+    return undefined;
+  }
+  saving.add(key);
+  const kept = run.phone.unsent().values[key];
+  const outcome = await SENDERS[key.split('/')[0]](run, account, key, kept);
+  saving.delete(key);
+  return outcome;
+}
+
+/** Adds a word to a form. Mostly it is then sent, and at once again if that fails. */
+async function write(run, key, keep) {
+  const {account} = run.phone;
+  if (savingIn(account).has(key)) {
+    return undefined;
+  }
+  run.model.type(keep);
+  const [sends, insists] = [run.roll(4) > 0, run.roll(2) > 0];
+  const outcome = sends && (await sendUnsent(run, key));
+  const canRetry =
+    run.phone.account === account && key in run.phone.unsent().values;
+  return outcome?.failure && insists && canRetry
+    ? sendUnsent(run, key)
+    : outcome;
+}
+
+function writeInEditor(run, key, blank) {
+  const {values, keep} = run.phone.unsent();
+  const kept = values[key] ?? blank;
+  const part = kept.title ? run.pick(['title', 'body']) : 'title';
+  return write(run, key, word =>
+    keep(key, {...kept, [part]: `${kept[part]} ${word}`.trim()}),
+  );
+}
+
+function writeNew(run, mode, details) {
+  const projectId = run.pick(run.phone.screen.projects).id;
+  return writeInEditor(run, `new/${mode}/${projectId}`, {
+    projectId,
+    title: '',
+    body: '',
+    ...details,
+  });
+}
+
+function writePost(run, kind) {
+  const {account, screen} = run.phone;
+  const post = {kind, contentId: screen.content.id};
+  const {text} = unsentPost(account, post);
+  return write(run, `${kind}/${post.contentId}`, word =>
+    setPostText(account, post, `${text} ${word}`.trim()),
+  );
+}
+
+/** On a screen with project items. */
+export const creating = {
+  newIssue(run) {
+    const {id, nameWithOwner} = run.repository;
+    return writeNew(run, 'issue', {repository: {id, nameWithOwner}});
+  },
+
+  newDraft: run => writeNew(run, 'draft'),
+
+  quickAdd(run) {
+    const {project} = run.pick(run.phone.entries());
+    const {add} = useQuickAdd.of(run.phone.account).getState();
+    let adding;
+    run.model.type(title => {
+      adding = add('scope', groupIn(run, project), {
+        projectId: project.id,
+        title,
+      });
+    });
+    return adding;
+  },
+};
+
+/** On Item Detail. */
+export const discussing = {
+  editText(run) {
+    const {id, title} = contentInView(run);
+    const base = {title, body: run.phone.data(contentDetail, id).body};
+    return writeInEditor(run, revisionKey(id), {...base, base});
+  },
+
+  comment: run =>
+    isDraft(run.phone.screen.content) || writePost(run, 'comment'),
+
+  review: run => isPull(run.phone.screen.content) && writePost(run, 'review'),
+};
+
+export const retrying = {
+  sendAgain(run) {
+    const key = run.pick(Object.keys(run.phone.unsent().values));
+    return key && sendUnsent(run, key);
+  },
+};
