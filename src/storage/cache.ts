@@ -51,15 +51,29 @@ const SCHEMA: SqlStatement[] = [
   ],
 ];
 
-function statementFor({kind, id, value}: Change): SqlStatement {
-  if (!value) {
-    return ['DELETE FROM entries WHERE kind = ? AND id = ?', [kind, id]];
+/** All rows go in one statement, since each statement is a trip to SQLite. */
+function statementsFor(changes: Change[]): SqlStatement[] {
+  const statements: SqlStatement[] = [];
+  const rows = [];
+  for (const {kind, id, value} of changes) {
+    if (value) {
+      const contentId = ('contentId' in value && value.contentId) || null;
+      rows.push([kind, id, contentId, JSON.stringify(value)]);
+    } else {
+      statements.push([
+        'DELETE FROM entries WHERE kind = ? AND id = ?',
+        [kind, id],
+      ]);
+    }
   }
-  const contentId = ('contentId' in value && value.contentId) || null;
-  return [
-    'INSERT OR REPLACE INTO entries VALUES (?, ?, ?, ?)',
-    [kind, id, contentId, JSON.stringify(value)],
-  ];
+  if (rows.length > 0) {
+    const slots = rows.map(() => '(?, ?, ?, ?)').join();
+    statements.push([
+      `INSERT OR REPLACE INTO entries VALUES ${slots}`,
+      rows.flat(),
+    ]);
+  }
+  return statements;
 }
 
 /** The SQLite file behind the cache. It holds one account's data at a time. */
@@ -124,7 +138,7 @@ export function createCacheFile(database: Database) {
       unsaved.clear();
       for (const chunk of chunksOf(changes, ROWS_PER_TRANSACTION)) {
         if (!signal.aborted) {
-          await database.transact(chunk.map(statementFor));
+          await database.transact(statementsFor(chunk));
         }
       }
     }
