@@ -1,6 +1,13 @@
+import {sleep} from '../api/sleep';
 import {toFailure, type Failure, type Outcome} from '../domain/failure';
+import type {Shelf} from '../storage/shelf';
 import {openUnsentText} from '../storage/unsentText';
-import {defineAccountStore} from './scope';
+import {
+  defineAccountStore,
+  perScope,
+  type Account,
+  type AppScope,
+} from './scope';
 import {useToasts} from './toastStore';
 
 interface UnsentTextState {
@@ -14,6 +21,35 @@ interface UnsentTextState {
   discard(key: string): Promise<Outcome>;
 }
 
+const READ_TRIES = 10;
+const READ_AGAIN_MS = 2_000;
+
+const shelvesOf = perScope<AppScope, Map<string, Shelf<unknown>>>(
+  () => new Map(),
+);
+
+/** It outlasts a sign-out, since it may hold text that the disk has yet to take. */
+function shelfOf({app, key}: Account): Shelf<unknown> {
+  const shelves = shelvesOf(app);
+  const shelf =
+    shelves.get(key) ??
+    openUnsentText(app.services.keyValueStore, key, app.signal);
+  shelves.set(key, shelf);
+  return shelf;
+}
+
+/** A field whose kept text is unread can store nothing new, so reading is worth a wait. */
+async function readPatiently(account: Account) {
+  for (let tries = 1; ; tries += 1) {
+    const contents = await shelfOf(account).readAll();
+    const isUnread = contents.failure?.facts.code === 'unread';
+    if (!isUnread || tries === READ_TRIES || account.signal.aborted) {
+      return contents;
+    }
+    await sleep(READ_AGAIN_MS, account.signal).catch(() => {});
+  }
+}
+
 /**
  * What someone typed and GitHub doesn't have yet. It outlives the cache and
  * signing out, and comes back only to the same account.
@@ -21,18 +57,18 @@ interface UnsentTextState {
 export const useUnsentText = defineAccountStore<UnsentTextState>(
   account => (set, get) => {
     const {app} = account;
-    const shelf = openUnsentText(app.services.keyValueStore, account.key);
+    const shelf = shelfOf(account);
     let isFailing = false;
 
     // Every keystroke writes, so a run of failures is reported once.
     function report(failure: Failure) {
-      if (!isFailing) {
+      if (!isFailing && !account.signal.aborted) {
         useToasts.of(app).getState().showFailure(failure);
       }
     }
 
     async function load() {
-      const {values, failure} = await shelf.readAll();
+      const {values, failure} = await readPatiently(account);
       set({
         isLoaded: true,
         values: {...Object.fromEntries(values), ...get().values},

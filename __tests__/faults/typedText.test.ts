@@ -1,0 +1,58 @@
+import {SECOND} from '../../dev/github/world/time';
+import {setStage} from './simulation/stage';
+import {finish, pass} from './simulation/time';
+
+test('text that the disk refused is stored once the disk works again', async () => {
+  const {phone, device} = await setStage();
+  device.keyValueStore.fault = name => name === 'setItem';
+  await finish(phone.unsent().keep('title', 'Oil the hinge'));
+
+  device.keyValueStore.fault = undefined;
+  await pass(5 * SECOND);
+  await phone.relaunch();
+
+  expect(phone.unsent().values).toEqual({title: 'Oil the hinge'});
+});
+
+test('text that the disk still refuses outlasts signing out and in', async () => {
+  const {phone, device} = await setStage();
+  device.keyValueStore.fault = (name, key) =>
+    name === 'setItem' && key.endsWith('title');
+  await finish(phone.unsent().keep('title', 'Oil the hinge'));
+
+  await finish(phone.session().signOut());
+  await phone.signIn();
+
+  expect(phone.unsent().values).toEqual({title: 'Oil the hinge'});
+});
+
+async function withUnreadableText() {
+  const {phone, device} = await setStage();
+  await finish(phone.unsent().keep('title', 'An hour’s work'));
+  device.keyValueStore.fault = (name, key) =>
+    name === 'getItem' && key.endsWith('title');
+  return {phone, mend: () => (device.keyValueStore.fault = undefined)};
+}
+
+test('text that can’t be read at first is waited for', async () => {
+  const {phone, mend} = await withUnreadableText();
+  setTimeout(mend, 5 * SECOND);
+
+  await phone.relaunch();
+
+  expect(phone.unsent().values).toEqual({title: 'An hour’s work'});
+});
+
+test('text that stays unreadable is not typed over', async () => {
+  const {phone, mend} = await withUnreadableText();
+  await phone.relaunch();
+  mend();
+
+  expect(await finish(phone.unsent().keep('title', 'x'))).toMatchObject({
+    ok: false,
+  });
+  await pass(5 * SECOND);
+  await phone.relaunch();
+
+  expect(phone.unsent().values).toEqual({title: 'An hour’s work'});
+});
