@@ -63,6 +63,10 @@ export const isNoAccess = ({kind}: Failure): boolean =>
 export const isInconclusive = ({kind}: Failure): boolean =>
   ['unreachable', 'timeout', 'server', 'tooHeavy'].includes(kind);
 
+/** Whether a write that failed this way was certainly not applied. */
+export const isRefusal = (failure: Failure): boolean =>
+  !isInconclusive(failure) && failure.kind !== 'cancelled';
+
 /** How a user's action ended. Actions resolve to this and never throw. */
 export type Outcome<Value = void> =
   {ok: true; value: Value} | {ok: false; failure: Failure};

@@ -1,4 +1,4 @@
-import {throwIfCancelled} from '../api/sleep';
+import {sleep, throwIfCancelled} from '../api/sleep';
 import {
   Failure,
   isInconclusive,
@@ -42,6 +42,24 @@ export const useIsPending = (
       target => target.id === id && (!aspect || target.aspect === aspect),
     ),
   );
+
+const LOOK_AGAIN_MS = 1_500;
+
+/** Looks for what an unanswered write made, for as long as GitHub may be working on it. */
+export async function lookForWrite<Found>(
+  {github, signal}: Account,
+  look: () => Promise<Found | undefined>,
+  until = github.inDoubtUntil(),
+): Promise<Found | undefined> {
+  for (;;) {
+    const isLastLook = Date.now() >= until;
+    const found = await look();
+    if (found || isLastLook) {
+      return found;
+    }
+    await sleep(LOOK_AGAIN_MS, signal);
+  }
+}
 
 async function sendOrReadBack<Value>(edit: Edit<Value>): Promise<Value> {
   try {

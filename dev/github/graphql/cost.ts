@@ -178,7 +178,10 @@ function weigh(
     );
 }
 
-const knownWeights = new WeakMap<OperationDefinitionNode, Map<string, Weight>>();
+const knownWeights = new WeakMap<
+  OperationDefinitionNode,
+  Map<string, Weight>
+>();
 
 /** Weighing walks every branch of `Node`, and no text among the variables changes the result. */
 function weighOnce(scope: Scope, operation: OperationDefinitionNode): Weight {

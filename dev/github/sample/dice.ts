@@ -13,4 +13,3 @@ export function dice(seed: number) {
 }
 
 export type Dice = ReturnType<typeof dice>;
-

@@ -23,6 +23,12 @@ export function changeContent<Changed extends Content>(
 ) {
   if (content.__typename !== 'DraftIssue') {
     world.lag.beforeTopicChange(content);
+    if (changes.title && changes.title !== content.title) {
+      recordEvent(world, content, 'RenamedTitleEvent', null, {
+        previousTitle: content.title,
+        currentTitle: changes.title,
+      });
+    }
   }
   Object.assign(content, changes);
   content.updatedAt = Math.max(content.updatedAt, world.now());

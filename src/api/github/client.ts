@@ -1,6 +1,6 @@
 import type {DocumentTypeDecoration} from '@graphql-typed-document-node/core';
 import pLimit from 'p-limit';
-import {Failure, toFailure} from '../../domain/failure';
+import {Failure, isInconclusive, toFailure} from '../../domain/failure';
 import {
   sendAuthorized,
   type Credentials,
@@ -36,6 +36,8 @@ interface ClientParts {
 }
 
 const THROTTLED_TRIES = 3;
+/** GitHub gives up on a request after this long. */
+const LONGEST_WORK_MS = 10_000;
 
 /** The part of an answer that a caller can't do without. */
 export function required<Value>(
@@ -56,6 +58,8 @@ export function createGitHubClient(parts: ClientParts) {
   const limits = createLimits();
   const reads = createReadQueue();
   const inTurn = pLimit(1);
+  // The run or session before this one may have ended in the middle of a write.
+  let unansweredAt = Date.now();
 
   async function request(outgoing: HttpRequest): Promise<HttpReply> {
     const reply = await sendAuthorized(parts.credentials, outgoing);
@@ -138,9 +142,17 @@ export function createGitHubClient(parts: ClientParts) {
     variables: NoInfer<Variables>,
   ): Promise<Answer<Data>> =>
     inTurn(async () => {
-      const {data, failures} = await politely(signal =>
-        execute(operation, variables, signal),
-      );
+      const {data, failures} = await politely(async signal => {
+        const sentAt = Date.now();
+        try {
+          return await execute(operation, variables, signal);
+        } catch (error) {
+          if (isInconclusive(toFailure(error))) {
+            unansweredAt = sentAt;
+          }
+          throw error;
+        }
+      });
       return {data, failures: failures.map(heed)};
     });
 
@@ -148,6 +160,9 @@ export function createGitHubClient(parts: ClientParts) {
     host: parts.host,
     isBudgetLow: limits.isBudgetLow,
     write,
+
+    /** Until then, a write that got no answer may still take effect. */
+    inDoubtUntil: () => unansweredAt + LONGEST_WORK_MS,
 
     /** Resolves with partial data. Rejects when there is none, or a limit cut it short. */
     query: <Data extends object, Variables>(

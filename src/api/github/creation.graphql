@@ -43,6 +43,14 @@ query NewestIssues($id: ID!, $first: Int!, $after: String) {
           author {
             login
           }
+          timelineItems(first: 1, itemTypes: [RENAMED_TITLE_EVENT]) {
+            nodes {
+              __typename
+              ... on RenamedTitleEvent {
+                previousTitle
+              }
+            }
+          }
         }
       }
     }

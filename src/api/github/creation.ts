@@ -8,7 +8,7 @@ import {
   NewestIssuesDocument,
 } from './generated/creation';
 import {toItemRecords, type ItemRecords} from './itemMapping';
-import {nodeOfType} from './nodes';
+import {nodeOfType, nodesOfType} from './nodes';
 import {allPages, nextCursor, nodesOf} from './paging';
 import type {Reader} from './reader';
 
@@ -66,7 +66,10 @@ export async function readNewestIssues(
     issues.push(...nodesOf(page));
     after = nextCursor(page);
   } while (after && issues.every(({number}) => number > downTo));
-  return issues;
+  return issues.map(({title, timelineItems, ...issue}) => {
+    const [renaming] = nodesOfType(nodesOf(timelineItems), 'RenamedTitleEvent');
+    return {...issue, firstTitle: renaming?.previousTitle ?? title};
+  });
 }
 
 /** The drafts at the end of a project, where new ones land. This list lags. */

@@ -6,9 +6,9 @@ import {
 } from '../../api/github/creation';
 import type {ItemRecords} from '../../api/github/itemMapping';
 import {readItemsById} from '../../api/github/items';
-import {sleep} from '../../api/sleep';
 import type {Attempt, NewItem} from '../../domain/composition';
 import {cleanTitle} from '../../domain/itemText';
+import {lookForWrite} from '../editStore';
 import {entriesOf} from '../entries';
 import {useRecords} from '../recordStore';
 import type {Account} from '../scope';
@@ -16,7 +16,6 @@ import type {Account} from '../scope';
 /** A draft is born in its project. An issue has yet to be added. */
 export type Made = {issueId: string} | {draft: ItemRecords};
 
-const LOOK_AGAIN_MS = 1_500;
 const CLOCK_DRIFT_MS = 10 * 60_000;
 
 /** Notes what exists now, so that nothing older is ever taken for this attempt. */
@@ -75,7 +74,7 @@ async function lookFor(
     ).find(
       found =>
         found.number > afterNumber &&
-        found.title === title &&
+        found.firstTitle === title &&
         found.author?.login === viewer.login,
     );
     return issue && {issueId: issue.id};
@@ -92,18 +91,8 @@ async function lookFor(
   );
 }
 
-/** Looks for what an attempt made, again and again until it is `patienceMs` old. */
-export async function findAttempt(
+export const findAttempt = (
   account: Account,
   attempt: Attempt,
-  patienceMs: number,
-): Promise<Made | undefined> {
-  const until = Math.min(attempt.sentAt, Date.now()) + patienceMs;
-  for (;;) {
-    const made = await lookFor(account, attempt);
-    if (made || Date.now() >= until) {
-      return made;
-    }
-    await sleep(LOOK_AGAIN_MS, account.signal);
-  }
-}
+  until?: number,
+) => lookForWrite(account, () => lookFor(account, attempt), until);

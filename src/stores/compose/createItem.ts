@@ -8,7 +8,7 @@ import {
 } from '../../domain/composition';
 import {
   Failure,
-  isInconclusive,
+  isRefusal,
   toFailure,
   valueOf,
   type Outcome,
@@ -31,8 +31,6 @@ export interface Created {
 }
 
 const AFTER_LOST_REPLY_MS = 3_000;
-// GitHub works on a request for ten seconds at most.
-const BEFORE_RESENDING_MS = 10_000;
 const UNCONFIRMED = 'unconfirmed';
 
 /** A draft may exist unseen. Only the person can decide to send it again, by `mayResend`. */
@@ -90,7 +88,7 @@ async function create(
       return finish(attempt, await sendAttempt(account, attempt));
     } catch (error) {
       const failure = toFailure(error);
-      if (!isInconclusive(failure) && failure.kind !== 'cancelled') {
+      if (isRefusal(failure)) {
         await remember(earlier);
       }
       throw failure;
@@ -101,8 +99,7 @@ async function create(
     isQuiet: true,
     targets: [{id: key, aspect: 'creation'}],
     async send() {
-      const made =
-        earlier && (await findAttempt(account, earlier, BEFORE_RESENDING_MS));
+      const made = earlier && (await findAttempt(account, earlier));
       if (made) {
         return finish(earlier, made);
       }
@@ -119,7 +116,12 @@ async function create(
     async readBack() {
       const attempt = unanswered;
       const made =
-        attempt && (await findAttempt(account, attempt, AFTER_LOST_REPLY_MS));
+        attempt &&
+        (await findAttempt(
+          account,
+          attempt,
+          attempt.sentAt + AFTER_LOST_REPLY_MS,
+        ));
       return made && finish(attempt, made);
     },
     async apply() {

@@ -2,8 +2,14 @@ import {readNewestRemarks} from '../../api/github/conversation';
 import {addComment, addReview} from '../../api/github/remarks';
 import type {Content} from '../../domain/content';
 import {trimBody, type Remark, type Verdict} from '../../domain/conversation';
-import {Failure, type Outcome} from '../../domain/failure';
-import {runEdit} from '../editStore';
+import {
+  Failure,
+  isRefusal,
+  toFailure,
+  valueOf,
+  type Outcome,
+} from '../../domain/failure';
+import {lookForWrite, runEdit} from '../editStore';
 import {correctMyWork} from '../myWork';
 import {loaderOf} from '../resource';
 import {reviewSummary} from '../review';
@@ -61,7 +67,8 @@ function postOnce(
   }
 
   async function sendUnlessThere(): Promise<Remark> {
-    const arrived = earlier && (await lookFor(earlier));
+    const arrived =
+      earlier && (await lookForWrite(account, () => lookFor(earlier)));
     if (arrived && !saysTheSame(arrived, words)) {
       await apply(arrived);
       throw new Failure(
@@ -72,8 +79,15 @@ function postOnce(
     if (arrived) {
       return arrived;
     }
-    await changePost(account, post, {attempt});
-    return send(words.body);
+    try {
+      valueOf(await changePost(account, post, {attempt}));
+      return await send(words.body);
+    } catch (error) {
+      if (isRefusal(toFailure(error))) {
+        await changePost(account, post, {attempt: undefined});
+      }
+      throw error;
+    }
   }
 
   const underWay = underWayIn(account);

@@ -113,6 +113,7 @@ export interface ReviewComment
 export type EventType =
   | 'ClosedEvent'
   | 'ReopenedEvent'
+  | 'RenamedTitleEvent'
   | 'MergedEvent'
   | 'ReadyForReviewEvent'
   | 'ConvertToDraftEvent'

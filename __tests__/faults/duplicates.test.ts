@@ -1,0 +1,92 @@
+import {SECOND} from '../../dev/github/world/time';
+import {createItem} from '../../src/stores/compose/createItem';
+import {postComment, setPostText} from '../../src/stores/conversation';
+import {setStage} from './simulation/stage';
+import {finish, pass} from './simulation/time';
+
+async function withComment() {
+  const stage = await setStage();
+  const {phone, github, issues} = stage;
+  const [{id, updatedAt}] = issues;
+  const topic = {id, updatedAt: new Date(updatedAt).toISOString()};
+  await finish(
+    setPostText(phone.account, {kind: 'comment', contentId: id}, 'Once'),
+  );
+  return {
+    ...stage,
+    send: () => postComment(phone.account, topic),
+    copies: () => github.comments(id).length,
+  };
+}
+
+async function withIssue() {
+  const stage = await setStage();
+  const {id, nameWithOwner, topics, lastNumber} = stage.repository;
+  const wanted = {
+    title: 'Once',
+    body: '',
+    projectId: stage.small.id,
+    repository: {id, nameWithOwner},
+  };
+  return {
+    ...stage,
+    send: () => createItem(stage.phone.account, 'new', wanted),
+    copies: () => topics.size - lastNumber,
+  };
+}
+
+function delayFirstWrite(network, fate) {
+  const fates = [{upMs: 8 * SECOND, ...fate}];
+  network.fateOf = ({data}) => data.includes('mutation') && fates.pop();
+}
+
+describe.each([
+  ['a comment', withComment],
+  ['an issue', withIssue],
+])('%s', (_, prepare) => {
+  test('that GitHub is still working on when the connection breaks is not sent again', async () => {
+    const {network, send, copies} = await prepare();
+    delayFirstWrite(network, {cutMs: 100});
+
+    expect(await finish(send())).toMatchObject({ok: false});
+    expect(await finish(send())).toMatchObject({ok: true});
+
+    await pass(20 * SECOND);
+    expect(copies()).toBe(1);
+  });
+
+  test('that is on its way when the app is killed is not sent again', async () => {
+    const {network, phone, send, copies} = await prepare();
+    delayFirstWrite(network);
+    send();
+    await pass(SECOND);
+
+    await phone.relaunch();
+    expect(await finish(send())).toMatchObject({ok: true});
+
+    await pass(20 * SECOND);
+    expect(copies()).toBe(1);
+  });
+
+  test('is not sent while the attempt can’t be stored', async () => {
+    const {device, send, copies} = await prepare();
+    device.keyValueStore.fault = name => name === 'setItem';
+
+    expect(await finish(send())).toMatchObject({failure: {kind: 'storage'}});
+    expect(copies()).toBe(0);
+  });
+});
+
+test('an issue whose reply was lost is found under the title that someone gave it since', async () => {
+  const {github, phone, repository, send, copies} = await withIssue();
+  github.hold('createIssue');
+  send();
+  await pass(SECOND);
+  await phone.relaunch();
+  github.edit(repository.topics.get(repository.lastNumber), {
+    title: '[Bug] Something else',
+  });
+
+  expect(await finish(send())).toMatchObject({ok: true});
+  expect(copies()).toBe(1);
+});
