@@ -53,6 +53,37 @@ test.each([
   expectSameAsGitHub(phone, project);
 });
 
+test('pages grow back after a passing fault', async () => {
+  const {phone, github, project} = await withProjectOf(2_100);
+  github.fail(request => pageSizeOf(request) === 100, 'badGateway');
+
+  await phone.openProject(project);
+
+  expectSameAsGitHub(phone, project);
+  expect(github.requestsFor('ItemsPage').slice(1, 8).map(pageSizeOf)).toEqual([
+    100, 50, 50, 50, 50, 100, 100,
+  ]);
+});
+
+test.each([
+  ['added', (github, project) => github.fillProject(project, 3)],
+  ['removed', (github, {items}) => github.removeItem(items[250])],
+])('an item %s while the middle is read leaves no gap', async (_, change) => {
+  const {phone, github, project} = await withProjectOf(500);
+  const held = github.hold(
+    ({operation, variables}) => operation === 'ItemsPage' && !!variables.after,
+    {beforeApplying: true},
+  );
+  const loading = phone.openProject(project);
+  await held.arrived;
+
+  change(github, project);
+  held.release();
+  await loading;
+
+  expectSameAsGitHub(phone, project);
+});
+
 test('an interrupted load resumes after a relaunch, where it stopped', async () => {
   const {phone, github, project} = await withProjectOf(2_100);
   github.fail(() => github.requestsFor('ItemsPage').length === 15, 'drop');
@@ -140,4 +171,15 @@ test('after a short throttling, the load goes on one request at a time', async (
   expect(
     new Set(github.requestsFor(/Sweep|Hydrate/).map(({inFlight}) => inFlight)),
   ).toEqual(new Set([1]));
+});
+
+test('reads that were throttled together are repeated one at a time', async () => {
+  const {phone, github, project} = await withProjectOf(20, {latency: 200});
+  github.fail(/ProjectMeta|ItemsPage/, {retryAfter: 1}, {times: 2});
+
+  await phone.openProject(project);
+
+  expectSameAsGitHub(phone, project);
+  const repeated = github.requests.filter(({fault}) => !fault);
+  expect(repeated.map(({inFlight}) => inFlight)).toEqual([1, 1]);
 });

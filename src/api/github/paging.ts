@@ -2,6 +2,7 @@ import {toFailure} from '../../domain/failure';
 
 export const LARGEST_PAGE = 100;
 const SMALLEST_PAGE = 6;
+const FIRST_PROBATION = 2;
 
 interface Nodes<Node> {
   nodes?: readonly (Node | null)[] | null;
@@ -20,9 +21,14 @@ export const nextCursor = ({pageInfo}: Page<unknown>): string | undefined =>
 
 export type PageSizer = ReturnType<typeof createPageSizer>;
 
-/** Runs reads at the largest page size that GitHub manages, and remembers that size. */
+/**
+ * Runs reads at the largest page size that GitHub manages. A failure may have
+ * been a passing one, so the size grows back, more warily each time.
+ */
 export function createPageSizer(largest = LARGEST_PAGE) {
   let manageable = largest;
+  let probation = FIRST_PROBATION;
+  let successes = 0;
   return async function sized<Result>(
     read: (size: number) => Promise<Result>,
     wanted = largest,
@@ -30,7 +36,12 @@ export function createPageSizer(largest = LARGEST_PAGE) {
     for (;;) {
       const size = Math.min(wanted, manageable);
       try {
-        return await read(size);
+        const result = await read(size);
+        successes += 1;
+        if (successes % probation === 0) {
+          manageable = Math.min(largest, manageable * 2);
+        }
+        return result;
       } catch (error) {
         const {kind} = toFailure(error);
         const mayBeTooLarge = ['timeout', 'tooHeavy', 'server'].includes(kind);
@@ -38,6 +49,8 @@ export function createPageSizer(largest = LARGEST_PAGE) {
           throw error;
         }
         manageable = Math.min(manageable, Math.floor(size / 2));
+        probation *= 2;
+        successes = 0;
       }
     }
   };

@@ -1,3 +1,4 @@
+import {joinIds} from '../../domain/order';
 import {readStampsPage} from './items';
 import {createPageSizer, LARGEST_PAGE, nextCursor, nodesOf} from './paging';
 import type {Reader} from './reader';
@@ -6,6 +7,15 @@ export interface ItemStamp {
   id: string;
   updatedAt: string;
   content: {updatedAt: string} | null;
+}
+
+/** Items between the two walks that the caller would rather read in full. */
+export interface Middle {
+  count: number;
+  read(
+    after: string | undefined,
+    size: number,
+  ): Promise<{ids: string[]; next?: string; total: number}>;
 }
 
 /**
@@ -17,6 +27,7 @@ export async function sweepItems(
   projectId: string,
   expectedCount: number,
   onPage: (stamps: ItemStamp[], listedSoFar: () => string[]) => void,
+  middle?: Middle,
 ): Promise<string[]> {
   const sized = createPageSizer();
   const seen = new Set<string>();
@@ -26,9 +37,17 @@ export async function sweepItems(
     cursor: undefined as string | undefined,
   };
   const back = {...front, ids: [] as string[]};
-  const listed = () => [...front.ids, ...back.ids];
+  // Where the front walk has gone past the other, it knows the later order.
+  const listed = () => joinIds(front.ids, back.ids);
   let total = expectedCount;
   let hasEnded = false;
+
+  function advanceFront(ids: string[], next: string | undefined): void {
+    ids.forEach(id => seen.add(id));
+    front.ids.push(...ids);
+    front.cursor = next;
+    hasEnded = !next;
+  }
 
   async function step(walk: typeof front, wanted: number): Promise<void> {
     const claimedBefore = walk.claimed;
@@ -43,26 +62,25 @@ export async function sweepItems(
       );
     }, wanted);
     const stamps = nodesOf(page).filter(({id}) => !seen.has(id));
-    const ids = stamps.map(({id}) => id);
-    ids.forEach(id => seen.add(id));
+    const ids = nodesOf(page).map(({id}) => id);
     total = page.totalCount;
     if (walk === front) {
-      walk.ids.push(...ids);
-      walk.cursor = nextCursor(page);
-      hasEnded = !walk.cursor;
+      advanceFront(ids, nextCursor(page));
     } else {
       const {hasPreviousPage, startCursor} = page.pageInfo;
-      walk.ids.unshift(...ids);
+      ids.forEach(id => seen.add(id));
+      walk.ids.unshift(...stamps.map(({id}) => id));
       walk.cursor = (hasPreviousPage && startCursor) || undefined;
     }
     onPage(stamps, listed);
   }
 
   const unclaimed = () => total - front.claimed - back.claimed;
+  const leftToWalk = () => unclaimed() - (middle?.count ?? 0);
 
   async function walkOn(walk: typeof front): Promise<void> {
-    while (!hasEnded && unclaimed() > 0 && (walk.cursor || !walk.claimed)) {
-      await step(walk, unclaimed());
+    while (!hasEnded && leftToWalk() > 0 && (walk.cursor || !walk.claimed)) {
+      await step(walk, leftToWalk());
     }
   }
 
@@ -70,6 +88,13 @@ export async function sweepItems(
     step(front, LARGEST_PAGE).then(() => walkOn(front)),
     walkOn(back),
   ]);
+  while (middle && !hasEnded && unclaimed() > 0) {
+    const page = await middle.read(front.cursor, unclaimed());
+    total = page.total;
+    advanceFront(page.ids, page.next);
+    front.claimed += page.ids.length;
+    onPage([], listed);
+  }
   // Items that came or went meanwhile can leave a gap between the walks.
   while (!hasEnded && seen.size !== total) {
     await step(front, LARGEST_PAGE);

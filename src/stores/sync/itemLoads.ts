@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import {readItemsById, readItemsPage} from '../../api/github/items';
 import {createPageSizer, LARGEST_PAGE} from '../../api/github/paging';
 import {READ_LANES} from '../../api/github/readQueue';
-import {sweepItems, type ItemStamp} from '../../api/github/sweep';
+import {sweepItems, type ItemStamp, type Middle} from '../../api/github/sweep';
 import {throwIfCancelled} from '../../api/sleep';
 import {joinIds} from '../../domain/order';
 import {useRecords} from '../recordStore';
@@ -10,6 +10,8 @@ import type {FetchContext} from '../resource';
 import {withOwnChanges} from './localOrder';
 
 const SWEEP_LANES = 2;
+/** While three lanes read the listed rows by id, the fourth has time to page through this much. */
+const UNLISTED_SHARE = 1 / 5;
 
 export type ItemLoads = ReturnType<typeof itemLoadsOf>;
 
@@ -112,6 +114,14 @@ export function itemLoadsOf(
       Date.parse(updatedAt) >= doubtedFrom ||
       Date.parse(content?.updatedAt ?? '') >= doubtedFrom;
 
+    const middle: Middle = {
+      count: Math.floor(expectedCount * UNLISTED_SHARE),
+      read(after, size) {
+        inLane.concurrency = READ_LANES - 1;
+        return readPage({after}, size);
+      },
+    };
+
     const listed = await sweepItems(
       github,
       projectId,
@@ -132,6 +142,7 @@ export function itemLoadsOf(
         hydration.catch(() => {});
         hydrations.push(hydration);
       },
+      firstRows && middle,
     );
     inLane.concurrency = READ_LANES;
     await Promise.all(hydrations);
