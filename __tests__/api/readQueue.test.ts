@@ -48,6 +48,23 @@ test('no minute holds more than 60 seconds of processing', async () => {
   }
 });
 
+test.each([
+  ['background', 'visible'],
+  ['visible', 'opening'],
+])('%s reads leave processing time for %s ones', async (lower, higher) => {
+  const {reads, read} = recordingQueue();
+  for (let page = 0; page < 100; page += 1) {
+    read(page, lower, 1_900);
+  }
+  await jest.advanceTimersByTimeAsync(30_000);
+  const sentBefore = reads.length;
+
+  read('urgent', higher, 600);
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(reads.slice(sentBefore).map(({name}) => name)).toEqual(['urgent']);
+});
+
 test('a read that is cancelled while waiting is never sent', async () => {
   const {queue, reads, read} = recordingQueue();
   const life = new AbortController();

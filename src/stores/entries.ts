@@ -3,11 +3,16 @@ import {isSameList} from '../domain/order';
 import type {Entry, ProjectItem} from '../domain/project';
 import {useRecords, type RecordState} from './recordStore';
 
+type HeldRecords = Pick<
+  RecordState,
+  'projects' | 'orders' | 'items' | 'contents'
+>;
+
 const lastEntryOf = new WeakMap<ProjectItem, Entry>();
 
 /** The projects' unarchived items that have arrived, by project and position. */
 export function entriesOf(
-  {projects, orders, items, contents}: RecordState,
+  {projects, orders, items, contents}: HeldRecords,
   projectIds: readonly string[],
 ): Entry[] {
   const entries: Entry[] = [];

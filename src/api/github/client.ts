@@ -54,6 +54,21 @@ export function required<Value>(
 export const isTopLevel = ({facts}: Failure): boolean =>
   (facts.path?.length ?? 0) <= 1;
 
+/** A throttled request was not run, so even a write can be sent again. */
+async function againIfThrottled<Result>(
+  send: () => Promise<Result>,
+): Promise<Result> {
+  for (let tries = 1; ; tries += 1) {
+    try {
+      return await send();
+    } catch (error) {
+      if (toFailure(error).kind !== 'throttled' || tries === THROTTLED_TRIES) {
+        throw error;
+      }
+    }
+  }
+}
+
 export function createGitHubClient(parts: ClientParts) {
   const limits = createLimits();
   const reads = createReadQueue();
@@ -111,30 +126,28 @@ export function createGitHubClient(parts: ClientParts) {
     return limits.noteThrottled(failure);
   }
 
-  /** A throttled request was not run, so even a write can be sent again. */
   async function politely<Result>(
     attempt: (signal?: AbortSignal) => Promise<Result>,
     signal = parts.signal,
   ): Promise<Result> {
-    for (let tries = 1; ; tries += 1) {
-      await limits.waitOutPause(signal);
-      try {
-        const result = await attempt(signal);
-        limits.noteSuccess();
-        return result;
-      } catch (error) {
-        const failure = heed(toFailure(error));
-        if (failure.kind !== 'throttled' || tries === THROTTLED_TRIES) {
-          throw failure;
-        }
-      }
+    await limits.waitOutPause(signal);
+    try {
+      const result = await attempt(signal);
+      limits.noteSuccess();
+      return result;
+    } catch (error) {
+      throw heed(toFailure(error));
     }
   }
 
+  /** Each try queues anew, so reads that were throttled together come back one by one. */
   const read = <Result>(
     attempt: (signal?: AbortSignal) => Promise<Result>,
     {signal = parts.signal, priority}: ReadOptions = {},
-  ) => reads.run(() => politely(attempt, signal), {signal, priority});
+  ) =>
+    againIfThrottled(() =>
+      reads.run(() => politely(attempt, signal), {signal, priority}),
+    );
 
   /** Writes go out one at a time, in the order in which they were made. */
   const write = <Data, Variables>(
@@ -142,7 +155,7 @@ export function createGitHubClient(parts: ClientParts) {
     variables: NoInfer<Variables>,
   ): Promise<Answer<Data>> =>
     inTurn(async () => {
-      const {data, failures} = await politely(async signal => {
+      const send = async (signal?: AbortSignal) => {
         const sentAt = Date.now();
         try {
           return await execute(operation, variables, signal);
@@ -152,7 +165,8 @@ export function createGitHubClient(parts: ClientParts) {
           }
           throw error;
         }
-      });
+      };
+      const {data, failures} = await againIfThrottled(() => politely(send));
       return {data, failures: failures.map(heed)};
     });
 

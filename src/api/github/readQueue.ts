@@ -1,7 +1,8 @@
 import {throwIfCancelled} from '../sleep';
 
-/** Small reads that someone waits for, then pages on screen, then the rest. */
-export type Priority = 'interactive' | 'visible' | 'background';
+/** Small reads that someone waits for, an empty screen's first pages, its others, then the rest. */
+const PRIORITIES = ['interactive', 'opening', 'visible', 'background'] as const;
+export type Priority = (typeof PRIORITIES)[number];
 
 export interface ReadOptions {
   signal?: AbortSignal;
@@ -9,11 +10,17 @@ export interface ReadOptions {
   priority?: () => Priority;
 }
 
-const PRIORITIES: Priority[] = ['interactive', 'visible', 'background'];
 export const READ_LANES = 4;
 const MINUTE_MS = 60_000;
-// GitHub allows 60 s of processing a minute. The rest is kept for taps and edits.
-const BULK_PROCESSING_MS = 54_000;
+// GitHub allows 60 s of processing a minute. Each kind leaves some for the more urgent.
+const PROCESSING_MS: Record<Priority, number> = {
+  interactive: Infinity,
+  opening: 58_000,
+  visible: 54_000,
+  background: 40_000,
+};
+// Time frees the allowance, and a read that waits may come on screen.
+const RECHECK_MS = 200;
 
 /** Keeps all reads together inside GitHub's secondary limits. */
 export function createReadQueue() {
@@ -23,16 +30,13 @@ export function createReadQueue() {
   let running = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  /** How long bulk reads must wait for processing time; 0 if they needn't. */
-  function processingDelay(): number {
+  function hasProcessingTime(priority: Priority): boolean {
     const minuteAgo = Date.now() - MINUTE_MS;
     recent = recent.filter(({endedAt}) => endedAt > minuteAgo);
     const durations = recent.map(({duration}) => duration);
     const spent = durations.reduce((sum, duration) => sum + duration, 0);
     const coming = (running + 1) * Math.max(0, ...durations.slice(-8));
-    return recent[0] && spent + coming > BULK_PROCESSING_MS
-      ? recent[0].endedAt - minuteAgo
-      : 0;
+    return spent + coming <= PROCESSING_MS[priority];
   }
 
   function startNext(): void {
@@ -45,9 +49,8 @@ export function createReadQueue() {
         if (read.priority() !== priority) {
           continue;
         }
-        const delay = priority === 'interactive' ? 0 : processingDelay();
-        if (delay > 0) {
-          timer = setTimeout(startNext, delay);
+        if (!hasProcessingTime(priority)) {
+          timer = setTimeout(startNext, RECHECK_MS);
           return;
         }
         read.start();

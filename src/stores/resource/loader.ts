@@ -70,7 +70,10 @@ export function createLoader<Key, Data>(
         ? 'background'
         : 'interactive';
     }
-    return resource.isBulky ? 'visible' : 'interactive';
+    if (!resource.isBulky) {
+      return 'interactive';
+    }
+    return state().data === undefined ? 'opening' : 'visible';
   }
 
   function fail(failure: Failure): void {
