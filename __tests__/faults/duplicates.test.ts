@@ -90,3 +90,17 @@ test('an issue whose reply was lost is found under the title that someone gave i
   expect(await finish(send())).toMatchObject({ok: true});
   expect(copies()).toBe(1);
 });
+
+test('a hole in the list of newest issues is not taken for proof that one is missing', async () => {
+  const {github, phone, send, copies} = await withIssue();
+  github.hold('createIssue');
+  send();
+  await pass(SECOND);
+  await phone.relaunch();
+  await pass(20 * SECOND);
+  github.fail('NewestIssues', {type: 'INTERNAL', at: 'node.issues.nodes.0'});
+
+  await finish(send());
+
+  expect(copies()).toBe(1);
+});

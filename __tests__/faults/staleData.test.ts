@@ -73,3 +73,16 @@ test('an edit is not reported as saved on the word of an old row', async () => {
 
   expect(await finish(clearing)).toMatchObject({ok: false});
 });
+
+test('a hole that a fault left in a quiet project is filled by the next refresh', async () => {
+  const stage = await setStage();
+  stage.github.fail('ItemsPage', {
+    type: 'INTERNAL',
+    at: 'node.items.nodes.1.content',
+  });
+  await visit(stage, stage.small);
+
+  await pass(3 * MINUTE);
+
+  expectSameAsGitHub(stage);
+});

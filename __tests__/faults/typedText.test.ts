@@ -1,4 +1,6 @@
 import {SECOND} from '../../dev/github/world/time';
+import {revisionKey} from '../../src/domain/composition';
+import {createItem} from '../../src/stores/compose/createItem';
 import {setStage} from './simulation/stage';
 import {finish, pass} from './simulation/time';
 
@@ -55,4 +57,28 @@ test('text that stays unreadable is not typed over', async () => {
   await phone.relaunch();
 
   expect(phone.unsent().values).toEqual({title: 'An hour’s work'});
+});
+
+test('finishing a half-made issue doesn’t replace an unsent edit of it', async () => {
+  const {phone, github, repository, small} = await setStage();
+  const {id, nameWithOwner} = repository;
+  const wanted = {
+    title: 'Oil',
+    projectId: small.id,
+    repository: {id, nameWithOwner},
+  };
+  const save = body =>
+    finish(createItem(phone.account, 'new', {...wanted, body}));
+  github.fail('AddItem', 'drop');
+  await save('');
+  const key = revisionKey(repository.topics.get(repository.lastNumber).id);
+  const base = {title: 'Oil', body: ''};
+  phone.unsent().keep(key, {...base, body: 'From the issue', base});
+
+  await save('From the form');
+
+  expect(phone.unsent().values).toMatchObject({
+    [key]: {body: 'From the issue'},
+    new: {body: 'From the form'},
+  });
 });

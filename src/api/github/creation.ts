@@ -63,7 +63,8 @@ export async function readNewestIssues(
       first: NEWEST_ISSUES_A_PAGE,
     });
     const page = nodeOfType(answer, 'Repository').issues;
-    issues.push(...nodesOf(page));
+    // A hole could be the very issue that is looked for.
+    issues.push(...(page.nodes ?? []).map(issue => required(issue, answer)));
     after = nextCursor(page);
   } while (after && issues.every(({number}) => number > downTo));
   return issues.map(({title, timelineItems, ...issue}) => {

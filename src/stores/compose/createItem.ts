@@ -1,6 +1,7 @@
 import {required} from '../../api/github/client';
 import {
   asComposition,
+  asRevision,
   revisionKey,
   type Attempt,
   type NewItem,
@@ -68,14 +69,25 @@ async function create(
     return {item, contentId: required(item?.contentId)};
   }
 
+  async function keepAsEdit(attempt: Attempt, contentId: string) {
+    const begun = asRevision(unsent().values[revisionKey(contentId)]);
+    if (begun && !isSameText(begun, wanted)) {
+      throw new Failure(
+        'rejected',
+        'The first try did go through, and you have begun to edit it. Save or discard that edit first.',
+      );
+    }
+    const base = {title: attempt.title, body: attempt.body};
+    const revision: Revision = {title: wanted.title, body: wanted.body, base};
+    valueOf(await unsent().keep(revisionKey(contentId), revision));
+  }
+
   async function finish(attempt: Attempt, made: Made): Promise<Created> {
     unanswered = undefined;
     const entered = await enterProject(attempt, made);
     const hasUnsentChanges = !isSameText(attempt, wanted);
     if (hasUnsentChanges) {
-      const base = {title: attempt.title, body: attempt.body};
-      const revision: Revision = {title: wanted.title, body: wanted.body, base};
-      valueOf(await unsent().keep(revisionKey(entered.contentId), revision));
+      await keepAsEdit(attempt, entered.contentId);
     }
     return {...entered, hasUnsentChanges};
   }

@@ -121,6 +121,7 @@ export function createLoader<Key, Data>(
           reason,
           settle,
           previous: state().data,
+          notice: () => notice,
           put: whileWanted(fetched => records.put(fetched, asOf)),
           publish: whileWanted(store),
           github: readerWith(account.github, {signal, priority}, cause => {

@@ -33,6 +33,8 @@ export interface FetchContext<Data> {
   signal: AbortSignal;
   reason: LoadReason;
   previous?: Data;
+  /** Why this load's answers have had holes so far. */
+  notice(): Failure | undefined;
   /** Stores records, except where an edit or a later read has overtaken this load. */
   put(records: Records): void;
   /** Shows and caches data while more is on its way. */

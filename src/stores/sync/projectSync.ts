@@ -1,7 +1,7 @@
 import {LARGEST_PAGE} from '../../api/github/paging';
 import {readProject} from '../../api/github/project';
 import {addDays, today} from '../../domain/calendar';
-import {toFailure} from '../../domain/failure';
+import {isInconclusive, toFailure} from '../../domain/failure';
 import type {Project} from '../../domain/project';
 import {allProjectsIn, projectDirectory} from '../projectDirectory';
 import {LONGEST_LAG_MS, useRecords} from '../recordStore';
@@ -93,17 +93,20 @@ async function catchUp(
 }
 
 function completed(
+  context: Context,
   project: Project,
   listedAt: number,
   readInFullAt = listedAt,
 ): ProjectSync {
   // The project's stamp is current while its list lags, so a recent one vouches for nothing.
   const isSettled = Date.parse(project.updatedAt) < listedAt - LONGEST_LAG_MS;
+  const cause = context.notice();
+  const hasPassingHoles = cause && isInconclusive(cause);
   return {
     isComplete: true,
     listedAt,
     readInFullAt,
-    stamp: isSettled ? stampOf(project) : undefined,
+    stamp: isSettled && !hasPassingHoles ? stampOf(project) : undefined,
   };
 }
 
@@ -138,7 +141,7 @@ export const projectSync = defineResource<string, ProjectSync>({
       // What was read before an interruption is of unknown age.
       return previous?.resumeAfter
         ? {isComplete: true, listedAt: startedAt, readInFullAt: startedAt}
-        : completed(project, startedAt);
+        : completed(context, project, startedAt);
     }
 
     const count = knownCount ?? 0;
@@ -155,19 +158,24 @@ export const projectSync = defineResource<string, ProjectSync>({
     }
     if (fitsOnePage) {
       const [project] = await Promise.all([readFields(), loads.pageThrough()]);
-      return completed(project, startedAt);
+      return completed(context, project, startedAt);
     }
 
     const [project] = await Promise.all([
       readFields(),
       catchUp(loads, count, previous),
     ]);
-    const caughtUp = completed(project, startedAt, previous.readInFullAt);
+    const caughtUp = completed(
+      context,
+      project,
+      startedAt,
+      previous.readInFullAt,
+    );
     if (!rereads) {
       return caughtUp;
     }
     settle(caughtUp);
     await loads.pageThrough();
-    return completed(project, startedAt);
+    return completed(context, project, startedAt);
   },
 });
