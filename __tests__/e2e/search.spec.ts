@@ -199,3 +199,33 @@ test('display settings apply to projects after a relaunch', async ({
   await app.button('Show closed items').tap();
   await expect(app.button('orbit/app, 1 item')).toBeVisible();
 });
+
+test('a list that a search shortens in mid-scroll doesn’t throw', async ({
+  app,
+  find,
+  github,
+  page,
+}) => {
+  github.addLargeProject(300);
+  await app.signIn();
+  await app.openProject('Backlog of 300');
+  await expect(app.text(/· 300 items/)).toBeVisible();
+
+  await page.getByTestId('item-list').evaluate(list => {
+    const parts = [list, ...list.children];
+    setInterval(() =>
+      parts.forEach(part => part.dispatchEvent(new Event('scroll'))),
+    );
+  });
+  for (const [query, shown] of [
+    ['is:draft', 'Draft'],
+    ['is:issue', '#'],
+    ['is:draft no:priority', 'Draft'],
+  ]) {
+    await find.box.fill(query);
+    await expect(
+      page.getByTestId('item').filter({hasNotText: shown}),
+    ).toHaveCount(0);
+  }
+  await expect(page.getByTestId('item').first()).toBeVisible();
+});

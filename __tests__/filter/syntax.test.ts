@@ -11,7 +11,7 @@ import {
   projectWith,
   run,
   select,
-  TODAY,
+  source,
   workshop,
 } from './workshop';
 
@@ -318,12 +318,6 @@ describe('any input', () => {
     .map(pairs => pairs.flat().slice(1).join(''));
 
   test('is parsed, completed and run without throwing', () => {
-    const source = {
-      projects: [workshop],
-      entries: items,
-      viewer: 'mira',
-      today: TODAY,
-    };
     fc.assert(
       fc.property(garble, query => {
         const variants = [

@@ -168,6 +168,14 @@ export const items = [
   entry(workshop, 'Hidden', {kind: 'redacted'}),
 ];
 
+export const source = {
+  projects: [workshop],
+  entries: items,
+  viewer: 'mira',
+  today: TODAY,
+  webUrl: 'https://github.com',
+};
+
 /** The first word of each entry's title. */
 export const namesOf = entries =>
   entries.map(({item}) => item.id.split(' ')[0]).join(' ');
@@ -182,10 +190,8 @@ export function run(
       ...(typeof filter === 'string' ? {query: filter} : filter),
     },
     {
+      ...source,
       projects: [...new Set(entries.map(({project}) => project))],
-      viewer: 'mira',
-      today: TODAY,
-      webUrl: 'https://github.com',
       ...context,
     },
   );

@@ -136,7 +136,7 @@ function facetsOf(project: Project, now: number) {
         ? reviewsOf(pull).flatMap(({author}) => author ?? [])
         : [];
       return [...(pull?.reviewers ?? []), ...authors].map(reviewer =>
-        reviewer.__typename === 'User' ? reviewer.login : reviewer.slug,
+        reviewer.__typename === 'Team' ? reviewer.slug : reviewer.login,
       );
     }),
     reviews: textFacet(item => {

@@ -5,7 +5,7 @@ import {capitalized, countOf, withCommas} from '../../domain/text';
 import {CRITERIA, EMPTY_FILTER, type Filter} from '../../domain/view';
 import type {ItemView} from '../../stores/itemView';
 import {useMatches} from '../../stores/matches';
-import {useViewStates} from '../../stores/viewStateStore';
+import {useViewStates, viewStateIn} from '../../stores/viewStateStore';
 import {
   Button,
   Card,
@@ -66,7 +66,9 @@ export function FilterSheet({
 }) {
   const {scope, entries, context} = view;
   const changeFilter = useViewStates(all => all.changeFilter);
-  const [draft, setDraft] = useState(view.state.filter);
+  const [draft, setDraft] = useState(
+    useViewStates(all => viewStateIn(all, scope).filter),
+  );
   const [isTyping, setTyping] = useState(false);
   const found = useMatches(entries, useDeferredValue(draft), context, isTyping);
   const count = found.matches.length;

@@ -7,3 +7,4 @@ export * from './ScreenBoundary';
 export * from './Toasts';
 export * from './TopBar';
 export * from './UpdatedAgo';
+export {renderListScroller} from './listGuards';

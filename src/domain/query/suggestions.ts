@@ -1,7 +1,8 @@
 import type {Entry} from '../project';
 import {fold} from '../text';
+import {compile} from './compile';
 import {CONTENT_SUBJECTS} from './contentSubjects';
-import {isTooLong} from './parse';
+import {isTooLong, parseQuery} from './parse';
 import {asksForPresence, fieldQualifiers, subjectIn} from './qualifiers';
 import {qualifierOf, type QueryContext} from './subject';
 import {quote, tokenize} from './tokens';
@@ -103,14 +104,25 @@ const ENDS_IN_A_DAY = /\d{4}-\d\d-\d\d$/;
 /** "<@today-3" is whole already, though "<@today-30d" starts with it. */
 const ENDS_IN_A_COUNT = /@today.*\d$/;
 
+function findsNothing(query: string, source: Source): boolean {
+  const parsed = parseQuery(query);
+  const test = 'condition' in parsed && compile(parsed.condition, source).test;
+  return test ? !source.entries.some(test) : false;
+}
+
 /**
- * The query to run while its last value is still being typed, so that the list
+ * The query to run while its last term is still being typed, so that the list
  * narrows as letters come and doesn't go blank or complain in between.
  */
 export function anticipate(query: string, source: Source): string {
   const {before, qualifier, typed} = ending(isTooLong(query) ? '' : query);
-  if (!qualifier || !typed) {
+  if (!typed) {
     return query;
+  }
+  if (!qualifier) {
+    const mayBeQualifier =
+      startingWith(typed, qualifiersFor(source)).length > 0;
+    return mayBeQualifier && findsNothing(query, source) ? before : query;
   }
   const endings = startingWith(typed, valuesFor(qualifier, source));
   if (endings.some(value => fold(value) === typed)) {
