@@ -59,7 +59,7 @@ test('a bulk move writes each project’s own option, and says where there is no
   await items.choose('Sown');
 
   await expect(app.toast('1 of 3 updated')).toBeVisible();
-  const failures = items.sheet('2 items not updated');
+  const failures = items.sheet('1 of 3 updated');
   await expect(failures).toContainText('Shed has no Status “Sown”.');
   await expect(failures).toContainText(
     'You can view this project but not edit it',

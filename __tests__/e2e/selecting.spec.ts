@@ -70,7 +70,7 @@ test('a failure is listed with its reason and can be retried', async ({
   await items.choose('Done');
 
   await expect(app.toast('2 of 3 updated')).toBeVisible();
-  await expect(items.sheet('1 item not updated')).toContainText(
+  await expect(items.sheet('2 of 3 updated')).toContainText(
     /Sharpen the saw.*The item is locked\./,
   );
   await app.button('Retry').click();

@@ -35,7 +35,7 @@ interface BulkState {
   dismissReport(): void;
 }
 
-const summaryOf = ({updated, total}: BulkReport): string =>
+export const summaryOf = ({updated, total}: BulkReport): string =>
   `${updated.length} of ${total} updated`;
 
 const isArchiving = ({change}: Plan) =>

@@ -147,12 +147,13 @@ function Columns({
 
 /** Groups as columns. Only the columns and cards in or near view are mounted. */
 export function Board(props: BoardProps) {
+  const {isSelecting} = useItemControls();
   const [width, setWidth] = useState(0);
   // Pages of another width, or other columns, start again from the first.
   const key = `${props.isPaged && width}/${groupingNoun(props.view.grouping)}`;
   return (
     <View
-      className="flex-1"
+      className={isSelecting && !props.isPaged ? 'flex-1 pt-4' : 'flex-1'}
       onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width || width)}>
       {width > 0 && <Columns key={key} {...props} width={width} />}
     </View>

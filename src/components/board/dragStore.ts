@@ -68,14 +68,11 @@ export const createDragStore = (setting: () => DragSetting) =>
 
     function slotsIn(group: Group, entry: Entry): Slots {
       if (target?.group !== group) {
-        target = {
-          group,
-          slots: slotsFor(
-            entry,
-            cardsOf(group, get().landings),
-            setting().view,
-          ),
-        };
+        const {landings} = get();
+        const slots = slotsFor(entry, cardsOf(group, landings), setting().view);
+        // The view's order doesn't know earlier drops yet, so no slot comes by itself.
+        const isUnsettled = landings.length > 0 && slots.first < slots.last;
+        target = {group, slots: isUnsettled ? {...slots, natural: -1} : slots};
       }
       return target.slots;
     }

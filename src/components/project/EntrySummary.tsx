@@ -10,7 +10,7 @@ import {factsOf, titleOf} from './entryFacts';
 const MOST_LABELS = 4;
 
 export interface EntryLook {
-  /** One line of title, and of the facts only those that call for action. */
+  /** No labels, and of the facts only those that call for action. */
   isCompact: boolean;
   showsProject: boolean;
 }
@@ -69,7 +69,7 @@ export const EntrySummary = memo(function Summary({
   return (
     <ContentSummary
       content={content}
-      titleLines={isCompact ? 1 : 3}
+      titleLines={isCompact ? 2 : 3}
       corner={
         <>
           {issueType ? (

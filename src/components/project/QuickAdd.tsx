@@ -99,6 +99,9 @@ export function QuickAdd({view, group, onAdded, onClose}: QuickAddProps) {
             value={title}
             onChangeText={setTitle}
             onSubmitEditing={submit}
+            hint={
+              view.isFiltered ? 'The filter may hide new drafts.' : undefined
+            }
             error={cleanTitle(title) && problem}
             className="flex-1"
           />

@@ -8,7 +8,7 @@ import {useProjectItems, type ProjectItems} from '../../stores/projectItems';
 import {MOST_SELECTED, useSelection} from '../../stores/selectionStore';
 import {useIsWide} from '../../theme';
 import {Board} from '../board';
-import {EmptyState, useBackButton} from '../common';
+import {EmptyState, useBackButton, useIsScreenFocused} from '../common';
 import {NoMatches} from '../filter';
 import {
   ResourceAge,
@@ -75,6 +75,7 @@ export function ProjectView({
     ({selected}) => selected[controls.scopeKey]?.length,
   );
   const isBulkRunning = useBulk(({progress}) => progress !== undefined);
+  const isFocused = useIsScreenFocused();
   const prefersBoard = usePreferences(
     ({phoneLayouts}) => phoneLayouts[scopeKey(scope)] === 'board',
   );
@@ -108,7 +109,11 @@ export function ProjectView({
         tabRoot: isFollowed,
         subtitle: (
           <ResourceAge
-            resource={resource}
+            resource={
+              items.isComplete
+                ? resource
+                : {...resource, isRefreshing: resource.isLoading}
+            }
             prefix={[
               caption,
               !(isFollowed && items.isComplete) && extentOf(items),
@@ -126,7 +131,7 @@ export function ProjectView({
       };
 
   function bottomBar() {
-    if (isBulkRunning) {
+    if (isBulkRunning && isFocused) {
       return <BulkProgress />;
     }
     return controls.isSelecting ? (

@@ -1,22 +1,23 @@
 import {countOf} from '../../domain/text';
-import {useBulk} from '../../stores/bulkStore';
+import {summaryOf, useBulk} from '../../stores/bulkStore';
 import {FailureSheet} from '../common';
 import {titleOf, useItemControls} from '../project';
 import {useBulkRun} from './useBulkRun';
 
 export function BulkFailures() {
   const {barrier} = useItemControls();
-  const failed = useBulk(({report}) => report?.failed);
+  const report = useBulk(state => state.report);
   const dismiss = useBulk(state => state.dismissReport);
   const run = useBulkRun();
-  if (!failed) {
+  if (!report) {
     return null;
   }
+  const {failed} = report;
   const canRetry = !barrier && failed.some(({change}) => change);
   return (
     <FailureSheet
-      title={`${countOf(failed.length, 'item')} not updated`}
-      subtitle={barrier}
+      title={summaryOf(report)}
+      subtitle={`${countOf(failed.length, 'item')} failed`}
       failures={failed.map(({entry, refusal}) => ({
         id: entry.item.id,
         title: titleOf(entry),
