@@ -1,4 +1,4 @@
-import {useCallback, useDeferredValue, useMemo} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 import {arrangementOf, settleGrouping} from '../domain/arrangement';
 import {criteriaCountOf, type FilterContext} from '../domain/filtering';
 import {groupEntries, type Group} from '../domain/grouping';
@@ -42,6 +42,19 @@ function useSteadyScope(given: ViewScope): ViewScope {
   );
 }
 
+/**
+ * Not `useDeferredValue`: FlashList changes its own state while it renders, and
+ * throws after a render that React has paused or abandoned.
+ */
+function useOneTaskLater(state: ViewState): ViewState {
+  const [later, setLater] = useState(state);
+  useEffect(() => {
+    const timer = setTimeout(() => setLater(state), 0);
+    return () => clearTimeout(timer);
+  }, [state]);
+  return later;
+}
+
 /** Each step is kept until its own inputs change, so typing never sorts again. */
 export function useItemView(
   givenScope: ViewScope,
@@ -50,7 +63,7 @@ export function useItemView(
 ): ItemView {
   const scope = useSteadyScope(givenScope);
   // The search box shows a keystroke at once, and the list follows.
-  const state = useDeferredValue(useViewStates(all => viewStateIn(all, scope)));
+  const state = useOneTaskLater(useViewStates(all => viewStateIn(all, scope)));
   const usualGrouping = usePreferences(({display}) => display.grouping);
   const today = useToday(({day}) => day);
   const {viewer, webUrl} = useAccount();

@@ -4,7 +4,7 @@ import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsKeyboardOpen} from '../common';
 import {useObstacle} from './clearance';
-import {ListCell} from './listGuards';
+import {ListCell} from './ListCell';
 import {OfflineBanner} from './OfflineBanner';
 import {TopBar, type TopBarProps} from './TopBar';
 

@@ -7,4 +7,3 @@ export * from './ScreenBoundary';
 export * from './Toasts';
 export * from './TopBar';
 export * from './UpdatedAgo';
-export {renderListScroller} from './listGuards';

@@ -17,12 +17,7 @@ import type {Group} from '../../domain/grouping';
 import type {Entry} from '../../domain/project';
 import type {ItemView} from '../../stores/itemView';
 import {CardSlice, Icon} from '../common';
-import {
-  COLUMN,
-  FLOATING_BUTTON_ROOM,
-  PAGE_LIST,
-  renderListScroller,
-} from '../layout';
+import {COLUMN, FLOATING_BUTTON_ROOM, PAGE_LIST} from '../layout';
 import {EntryButton} from './EntryButton';
 import {GroupAction, GroupTitle, spokenTitleOf} from './GroupHeader';
 import {listModelOf, type ListRow} from './rowModel';
@@ -141,7 +136,6 @@ export function SectionedList({
       getItemType={typeOf}
       renderItem={renderRow}
       stickyHeaderIndices={headerIndices}
-      renderScrollComponent={renderListScroller}
       onScroll={({nativeEvent}) =>
         setIsScrolled(nativeEvent.contentOffset.y > 0)
       }
