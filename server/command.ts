@@ -10,9 +10,7 @@ export async function runCommand(
   try {
     await command(readSettings(process.env));
   } catch (error) {
-    // A host name with several addresses fails with one error for each.
-    const cause = error instanceof AggregateError ? error.errors[0] : error;
-    console.error(toFailure(cause).message);
+    console.error(toFailure(error).message);
     process.exit(1);
   }
 }

@@ -54,6 +54,17 @@ test('linking an older pull request by hand counts as opening it', async () => {
   expect(task.status()).toBe('Started');
 });
 
+test('an event is not applied again when its pull request changes otherwise', async () => {
+  const {github, task, turnAfter, writes} = await automated();
+  const pull = task.openPull();
+  await turnAfter();
+  github.setValue(task.item, 'Status', 'Doing');
+  github.pushCommit(pull);
+  await turnAfter();
+  expect(task.status()).toBe('Doing');
+  expect(writes()).toHaveLength(1);
+});
+
 test('an approval from someone without write access moves nothing', async () => {
   const {github, task, turnAfter} = await automated();
   github.addReview(task.openPull(), {by: github.addUser('passer-by')});

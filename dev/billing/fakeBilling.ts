@@ -58,7 +58,8 @@ export function createFakeBilling(
     async getEntitlement() {
       const receipt = (await storage.getItem(PURCHASE_KEY)) ?? '';
       const purchase = readReceipt(receipt);
-      return purchase
+      // An earlier purchase would keep Subscribe from showing the other behaviours.
+      return purchase && behaviour === 'succeed'
         ? {
             automation: purchase.expiresAt > Date.now(),
             expiresAt: new Date(purchase.expiresAt).toISOString(),

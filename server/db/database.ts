@@ -46,7 +46,11 @@ export async function migrateDatabase(url: string): Promise<void> {
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   });
-  await client.connect();
+  await client.connect().catch(({message, code}) => {
+    throw new Error(
+      `The database at DATABASE_URL can’t be used: ${message || code}`,
+    );
+  });
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await migrate(drizzle(client), {

@@ -11,6 +11,7 @@ import {
 } from './generated/itemHistory';
 import {statusFieldIn} from './projects';
 
+// GitHub is reported to leave `wasAutomated` false, so the actor counts too.
 const WORKFLOW_ACTOR = 'github-project-automation';
 // A value and its timeline entry are stamped separately.
 const STAMP_DRIFT_MS = 10_000;
@@ -47,19 +48,24 @@ function pullHistoryOf(pull: PullProgressFragment): PullHistory {
   };
 }
 
-function linkedPullsOf(issue: LinkedPullsFragment): PullHistory[] {
-  const linkings = nodesOf(issue.linkEvents).filter(event => 'source' in event);
-  return nodesOf(issue.closedByPullRequestsReferences).map(pull => ({
-    ...pullHistoryOf(pull),
-    linkedAt: latest(
-      linkings
-        .filter(({source, subject}) =>
-          [source, subject].some(end => 'id' in end && end.id === pull.id),
-        )
-        .map(event => event.createdAt),
-    ),
-  }));
+/** When it was linked by hand, or else first named the issue. Later mentions link nothing. */
+function linkTimeOf(issue: LinkedPullsFragment, pullId: string) {
+  const events = nodesOf(issue.linkEvents)
+    .filter(event => 'source' in event)
+    .filter(({source, subject}) =>
+      [source, subject].some(end => 'id' in end && end.id === pullId),
+    );
+  const linking =
+    events.findLast(event => event.__typename === 'ConnectedEvent') ??
+    events[0];
+  return linking && Date.parse(linking.createdAt);
 }
+
+const linkedPullsOf = (issue: LinkedPullsFragment): PullHistory[] =>
+  nodesOf(issue.closedByPullRequestsReferences).map(pull => ({
+    ...pullHistoryOf(pull),
+    linkedAt: linkTimeOf(issue, pull.id),
+  }));
 
 /** The timeline can miss a change. A value that it doesn't explain counts as a person's. */
 function statusChangesOf(

@@ -21,7 +21,7 @@ export function Pitch({title}: {title: string}) {
       </Text>
       <Text tone="ink-soft" className="max-w-md text-center">
         Items in your personal projects move as their pull requests progress,
-        even while Laneway is closed. Nothing to install.
+        even while Laneway is closed.
       </Text>
     </View>
   );

@@ -115,7 +115,7 @@ export function ProjectRules({
           />
         )}
       </Card>
-      {failure && !project && (
+      {failure && !project && problems.length === 0 && (
         <FailureNotice failure={failure} onRetry={refresh} />
       )}
       {problems.map(problem => (
