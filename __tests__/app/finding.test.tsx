@@ -1,0 +1,33 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {signedIn} from '../support/app';
+import {renderApp} from '../support/native/app';
+import {press} from '../support/native/phone';
+
+test('a search is narrowed in the sheet, saved as a view and deleted again', async () => {
+  const {app, device} = await signedIn();
+  app.stop();
+  await renderApp(device);
+  await press('Projects', 'tab');
+  await fireEvent.press(await screen.findByText('Orbit 2.0'));
+
+  await fireEvent.changeText(
+    await screen.findByLabelText('Search items'),
+    'status:doing',
+  );
+  await press('Filter');
+  await press('Pull request', 'checkbox');
+  expect(await screen.findByText('1 of 34 items matches')).toBeOnTheScreen();
+  await press('Apply');
+  await screen.findByRole('button', {name: 'Remove Pull request'});
+
+  await press('Save view');
+  await fireEvent.changeText(await screen.findByLabelText('Name'), 'In flight');
+  await press('Save');
+  await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
+
+  await press('My Work', 'tab');
+  await press('Saved Views');
+  await press('Actions for In flight');
+  await press('Delete');
+  expect(await screen.findByText('No saved views yet')).toBeOnTheScreen();
+});
