@@ -66,7 +66,7 @@ async function getIn(run) {
   const {phone, network} = run;
   while (!phone.account) {
     await pass(2 * SECOND);
-    if (phone.session().status === 'locked') {
+    if (phone.session().status !== 'signedOut') {
       await finish(phone.session().restore());
     } else if (run.mayBeSignedOut || network.hasLostRenewal) {
       const login = run.pick(['mira', 'mira', 'ravi']);
