@@ -67,7 +67,7 @@ async function exchangeCode(
     context.log.warn({userId, reason: reply.error}, 'GitHub refused a code');
     throw refuse('GitHub didn’t confirm the authorization. Connect again.');
   }
-  const grant = grantOf(reply);
+  const grant = grantOf(reply, SCOPES);
   const objection = await objectionTo(context, userId, grant);
   if (objection) {
     // Only this token: the other account may have a link of its own.

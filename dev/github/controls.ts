@@ -111,6 +111,7 @@ export const createControls = ({
 }: Host) => ({
   ...bindTo(world, ON_WORLD),
   viewer: world.viewer,
+  bot: world.workflowBot,
   settings: world.settings,
   now: world.now.bind(world),
   advance: world.clock.advance.bind(world.clock),

@@ -23,6 +23,10 @@ export interface Settings {
   secondaryLimits: boolean;
   /** Leaves issue fields out of an item's values, as GitHub is reported to at times. */
   omitsIssueFieldValues: boolean;
+  /** `Type`, `Type.field` or `Type.field.argument`: what an older Enterprise Server lacks. */
+  absentFromSchema: string[];
+  /** `Type.field`: fields that fail wherever they are read. */
+  failingFields: string[];
   /** How many of the latest requests the log keeps. */
   logSize: number;
   clock: () => number;
@@ -41,6 +45,8 @@ export const DEFAULT_SETTINGS: Settings = {
   hourlyPoints: 5000,
   secondaryLimits: true,
   omitsIssueFieldValues: false,
+  absentFromSchema: [],
+  failingFields: [],
   logSize: 20_000,
   clock: () => Date.now(),
 };

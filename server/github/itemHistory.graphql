@@ -7,7 +7,7 @@ fragment PullProgress on PullRequest {
   repository {
     nameWithOwner
   }
-  latestOpinionatedReviews(last: 100, writersOnly: true) {
+  latestOpinionatedReviews(last: 100, writersOnly: true) @include(if: true) {
     nodes {
       state
       submittedAt
@@ -16,7 +16,7 @@ fragment PullProgress on PullRequest {
   steps: timelineItems(
     last: 20
     itemTypes: [READY_FOR_REVIEW_EVENT, REOPENED_EVENT]
-  ) {
+  ) @include(if: true) {
     nodes {
       __typename
       ... on ReadyForReviewEvent {
@@ -57,7 +57,7 @@ fragment LinkedPulls on Issue {
   linkEvents: timelineItems(
     last: 50
     itemTypes: [CONNECTED_EVENT, CROSS_REFERENCED_EVENT]
-  ) {
+  ) @include(if: true) {
     nodes {
       __typename
       ... on ConnectedEvent {
@@ -115,7 +115,7 @@ query AutomationItem($itemId: ID!) {
           statusEvents: timelineItems(
             last: 50
             itemTypes: [PROJECT_V2_ITEM_STATUS_CHANGED_EVENT]
-          ) {
+          ) @include(if: true) {
             nodes {
               __typename
               ...StatusEvent
@@ -128,7 +128,7 @@ query AutomationItem($itemId: ID!) {
           statusEvents: timelineItems(
             last: 50
             itemTypes: [PROJECT_V2_ITEM_STATUS_CHANGED_EVENT]
-          ) {
+          ) @include(if: true) {
             nodes {
               __typename
               ...StatusEvent

@@ -15,10 +15,13 @@ import {statusFieldIn} from './projects';
 const WORKFLOW_ACTOR = 'github-project-automation';
 // A value and its timeline entry are stamped separately.
 const STAMP_DRIFT_MS = 10_000;
+const DOUBT_MS = 60 * 60_000;
 
 export interface MovableItem extends ItemHistory {
   title: string;
   statusField: ProjectField;
+  /** When GitHub failed to give a part of the history: until when asking again is worth it. */
+  doubtedUntil: number;
 }
 
 function latest(stamps: (string | null)[]): number | undefined {
@@ -117,8 +120,16 @@ export async function readMovableItem(
     .filter(event => 'wasAutomated' in event)
     .filter(event => event.project?.id === project.id);
 
+  const pulls =
+    content.__typename === 'Issue'
+      ? nodesOf(content.closedByPullRequestsReferences)
+      : [content];
+  const changedAt = latest(pulls.map(pull => pull.updatedAt)) ?? 0;
+  const isPartial = failures.some(({kind}) => kind === 'incomplete');
+
   return {
     title: content.title,
+    doubtedUntil: isPartial ? changedAt + DOUBT_MS : 0,
     statusField,
     statusOptionId: value?.optionId ?? undefined,
     statusChanges: statusChangesOf(statusEvents, value),

@@ -9,6 +9,7 @@ import {decide, type ActiveRule, type EventStamp} from './decide';
 import type {Turn} from './turn';
 
 const MOVES_KEPT = 20;
+const LOOK_AGAIN_MS = 5 * 60_000;
 /** GitHub asks for a second between writes. */
 const WRITE_GAP_MS = 1000;
 
@@ -92,7 +93,10 @@ async function applyNewestEvent(turn: Turn, tracked: TrackedItem) {
     return postponeItem(turn, tracked, new Date(decision.until));
   }
   if (decision.action === 'none') {
-    return update(turn, tracked, settled());
+    const nextLook = turn.context.now() + LOOK_AGAIN_MS;
+    return nextLook < item.doubtedUntil
+      ? postponeItem(turn, tracked, new Date(nextLook))
+      : update(turn, tracked, settled());
   }
 
   const {action, cause, statusOptionId} = decision;

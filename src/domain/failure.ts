@@ -15,6 +15,8 @@ export type FailureKind =
   /** A secondary limit: too much, too fast. */
   | 'throttled'
   | 'tooHeavy'
+  /** An answer lacks secondary details; the message lists them. */
+  | 'incomplete'
   /** The input was refused; the message says why. */
   | 'rejected'
   | 'server'
@@ -31,6 +33,8 @@ export interface FailureFacts {
   organization?: string;
   /** Where in a GraphQL answer the failure belongs. */
   path?: readonly (string | number)[];
+  /** The line for which a GraphQL operation was refused without being run. */
+  refusedLine?: number;
   /** The other side's own name for it. */
   code?: string;
 }

@@ -76,6 +76,11 @@ export function describeFailure({kind, message, facts}: Failure): FailureText {
           ? `Try again after ${clockTime(facts.retryAt)}.`
           : 'Try again in a minute.',
       };
+    case 'incomplete':
+      return {
+        title: 'Some details are missing',
+        detail: `GitHub couldn’t give ${message}.`,
+      };
     case 'rejected':
       return {title: 'Not accepted', detail: message};
     case 'server':

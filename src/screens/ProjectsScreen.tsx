@@ -39,7 +39,7 @@ export function ProjectsScreen() {
       tabRoot
       title="Projects"
       subtitle={<ResourceAge resource={projects} />}>
-      <HiddenOrganizations />
+      {!projects.data?.organizations.length && <HiddenOrganizations />}
       <ResourceView resource={projects}>
         {directory => (
           <DirectoryList

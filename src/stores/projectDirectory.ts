@@ -3,7 +3,7 @@ import {
   readPersonalProjects,
   type OrganizationProjects,
 } from '../api/github/directory';
-import {Failure} from '../domain/failure';
+import {Failure, toFailure} from '../domain/failure';
 import type {ProjectSummary} from '../domain/project';
 import {defineResource} from './resource';
 
@@ -18,6 +18,13 @@ export const allProjectsIn = ({personal, organizations}: ProjectDirectory) => [
   ...organizations.flatMap(({projects}) => projects),
 ];
 
+function noneWithoutScope(error: unknown): [] {
+  if (toFailure(error).kind !== 'missingScope') {
+    throw error;
+  }
+  return [];
+}
+
 /** Every project that the viewer can browse. Its only key is null. */
 export const projectDirectory = defineResource<null, ProjectDirectory>({
   name: 'projectDirectory',
@@ -27,7 +34,7 @@ export const projectDirectory = defineResource<null, ProjectDirectory>({
     }
     const [personal, organizations] = await Promise.all([
       readPersonalProjects(github),
-      access.readOrganizations ? readOrganizationProjects(github) : [],
+      readOrganizationProjects(github).catch(noneWithoutScope),
     ]);
     return {personal, organizations};
   },

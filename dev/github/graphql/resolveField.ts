@@ -1,5 +1,6 @@
 import {
   getNamedType,
+  GraphQLError,
   isLeafType,
   responsePathAsArray,
   type GraphQLFieldResolver,
@@ -12,7 +13,7 @@ import {toStamp} from '../world/time';
 import {barrier, canSee} from './access';
 import {paginate} from './connection';
 import type {Call} from './context';
-import {injectedError, notImplemented} from './errors';
+import {injectedError, INTERNAL_MESSAGE, notImplemented} from './errors';
 import {mutations} from './mutations';
 import {resolvers} from './resolvers';
 
@@ -102,6 +103,14 @@ export const resolveField: GraphQLFieldResolver<Fields, Call, Fields> = (
       source.id,
       call.itemsRead.get(source.id) || info.fieldName.startsWith('fieldValue'),
     );
+  }
+  const {failingFields} = call.world.settings;
+  if (
+    failingFields.some(
+      name => name === `${info.parentType.name}.${info.fieldName}`,
+    )
+  ) {
+    throw new GraphQLError(INTERNAL_MESSAGE);
   }
   const resolve = () => {
     const value = lookUp(source, args, call, info);

@@ -9,6 +9,7 @@ import type {Call} from '../graphql/context';
 import {price} from '../graphql/cost';
 import {githubSchema, readDocument} from '../graphql/documents';
 import {apiError, toWire} from '../graphql/errors';
+import {absenceErrors} from '../graphql/olderSchema';
 import {resolveField} from '../graphql/resolveField';
 import {scopeErrors} from '../graphql/scopes';
 import type {Host, HostEnv} from '../host';
@@ -61,7 +62,10 @@ function run(
     operation.variableDefinitions ?? [],
     request.variables,
   );
-  const refusals = variables.errors ?? scopeErrors(document, token);
+  const refusals = variables.errors ?? [
+    ...absenceErrors(document, world.settings.absentFromSchema),
+    ...scopeErrors(document, token),
+  ];
   if (!variables.coerced || refusals.length > 0) {
     return {errors: refusals};
   }

@@ -8,7 +8,6 @@ import type {
   PullRequest,
   Repository,
   Team,
-  User,
 } from './model';
 import {close, fileTopic, topicParts, type TopicSeed} from './topics';
 import {digest, type World} from './world';
@@ -23,7 +22,7 @@ export interface PullSeed
     > {
   /** Issues that it links by a closing keyword. */
   closes?: Ref<Issue>[];
-  reviewers?: Ref<User | Team>[];
+  reviewers?: Ref<Actor | Team>[];
   files?: FileSeed[];
 }
 

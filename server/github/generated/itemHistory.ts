@@ -25,7 +25,7 @@ export type PullRequestState =
   | 'MERGED'
   | 'OPEN';
 
-export type PullProgressFragment = { number: number, createdAt: string, closedAt: string | null, mergedAt: string | null, id: string, isDraft: boolean, updatedAt: string, pullState: PullRequestState, repository: { nameWithOwner: string }, latestOpinionatedReviews: { nodes: Array<{ state: PullRequestReviewState, submittedAt: string | null } | null> | null } | null, steps: { nodes: Array<
+export type PullProgressFragment = { number: number, createdAt: string, closedAt: string | null, mergedAt: string | null, id: string, isDraft: boolean, updatedAt: string, pullState: PullRequestState, repository: { nameWithOwner: string }, latestOpinionatedReviews?: { nodes: Array<{ state: PullRequestReviewState, submittedAt: string | null } | null> | null } | null, steps?: { nodes: Array<
       | { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'AssignedEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'ClosedEvent' | 'CommentDeletedEvent' }
       | { __typename: 'ConnectedEvent' | 'ConvertToDraftEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DeployedEvent' | 'DeploymentEnvironmentChangedEvent' | 'DisconnectedEvent' | 'HeadRefDeletedEvent' | 'HeadRefForcePushedEvent' | 'HeadRefRestoredEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' | 'IssueTypeAddedEvent' }
       | { __typename: 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MergedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'PullRequestCommit' | 'PullRequestCommitCommentThread' | 'PullRequestReview' | 'PullRequestReviewThread' | 'PullRequestRevisionMarker' | 'ReferencedEvent' | 'RemovedFromMergeQueueEvent' }
@@ -50,7 +50,7 @@ export type LinkEndFragment =
   | LinkEnd_PullRequest_Fragment
 ;
 
-export type LinkedPullsFragment = { closedByPullRequestsReferences: { nodes: Array<{ number: number, createdAt: string, closedAt: string | null, mergedAt: string | null, id: string, isDraft: boolean, updatedAt: string, pullState: PullRequestState, repository: { nameWithOwner: string }, latestOpinionatedReviews: { nodes: Array<{ state: PullRequestReviewState, submittedAt: string | null } | null> | null } | null, steps: { nodes: Array<
+export type LinkedPullsFragment = { closedByPullRequestsReferences: { nodes: Array<{ number: number, createdAt: string, closedAt: string | null, mergedAt: string | null, id: string, isDraft: boolean, updatedAt: string, pullState: PullRequestState, repository: { nameWithOwner: string }, latestOpinionatedReviews?: { nodes: Array<{ state: PullRequestReviewState, submittedAt: string | null } | null> | null } | null, steps?: { nodes: Array<
           | { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'AssignedEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'ClosedEvent' | 'CommentDeletedEvent' }
           | { __typename: 'ConnectedEvent' | 'ConvertToDraftEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DeployedEvent' | 'DeploymentEnvironmentChangedEvent' | 'DisconnectedEvent' | 'HeadRefDeletedEvent' | 'HeadRefForcePushedEvent' | 'HeadRefRestoredEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' | 'IssueTypeAddedEvent' }
           | { __typename: 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MergedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'PullRequestCommit' | 'PullRequestCommitCommentThread' | 'PullRequestReview' | 'PullRequestReviewThread' | 'PullRequestRevisionMarker' | 'ReferencedEvent' | 'RemovedFromMergeQueueEvent' }
@@ -59,7 +59,7 @@ export type LinkedPullsFragment = { closedByPullRequestsReferences: { nodes: Arr
             { createdAt: string }
             & { __typename: 'ReadyForReviewEvent' | 'ReopenedEvent' }
           )
-         | null> | null } } | null> | null } | null, linkEvents: { nodes: Array<
+         | null> | null } } | null> | null } | null, linkEvents?: { nodes: Array<
       | { __typename: 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AssignedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'ClosedEvent' | 'CommentDeletedEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'DemilestonedEvent' | 'DisconnectedEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' }
       | { __typename: 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'ReferencedEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RenamedTitleEvent' | 'ReopenedEvent' | 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' }
       | { __typename: 'SubscribedEvent' | 'TransferredEvent' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'UserBlockedEvent' }
@@ -124,7 +124,7 @@ export type AutomationItemQuery = { node:
          | null> | null }, content:
         | { __typename: 'DraftIssue' }
         | (
-          { title: string, statusEvents: { nodes: Array<
+          { title: string, statusEvents?: { nodes: Array<
               | { __typename: 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AssignedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'ClosedEvent' | 'CommentDeletedEvent' | 'ConnectedEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DisconnectedEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' }
               | { __typename: 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' | 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ReferencedEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RenamedTitleEvent' | 'ReopenedEvent' | 'SubIssueAddedEvent' }
               | { __typename: 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'TransferredEvent' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'UserBlockedEvent' }
@@ -132,7 +132,7 @@ export type AutomationItemQuery = { node:
                 { createdAt: string, status: string, wasAutomated: boolean, actor: { login: string } | null, project: { id: string } | null }
                 & { __typename: 'ProjectV2ItemStatusChangedEvent' }
               )
-             | null> | null }, closedByPullRequestsReferences: { nodes: Array<{ number: number, createdAt: string, closedAt: string | null, mergedAt: string | null, id: string, isDraft: boolean, updatedAt: string, pullState: PullRequestState, repository: { nameWithOwner: string }, latestOpinionatedReviews: { nodes: Array<{ state: PullRequestReviewState, submittedAt: string | null } | null> | null } | null, steps: { nodes: Array<
+             | null> | null }, closedByPullRequestsReferences: { nodes: Array<{ number: number, createdAt: string, closedAt: string | null, mergedAt: string | null, id: string, isDraft: boolean, updatedAt: string, pullState: PullRequestState, repository: { nameWithOwner: string }, latestOpinionatedReviews?: { nodes: Array<{ state: PullRequestReviewState, submittedAt: string | null } | null> | null } | null, steps?: { nodes: Array<
                   | { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'AssignedEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'ClosedEvent' | 'CommentDeletedEvent' }
                   | { __typename: 'ConnectedEvent' | 'ConvertToDraftEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DeployedEvent' | 'DeploymentEnvironmentChangedEvent' | 'DisconnectedEvent' | 'HeadRefDeletedEvent' | 'HeadRefForcePushedEvent' | 'HeadRefRestoredEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' | 'IssueTypeAddedEvent' }
                   | { __typename: 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MergedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'PullRequestCommit' | 'PullRequestCommitCommentThread' | 'PullRequestReview' | 'PullRequestReviewThread' | 'PullRequestRevisionMarker' | 'ReferencedEvent' | 'RemovedFromMergeQueueEvent' }
@@ -141,7 +141,7 @@ export type AutomationItemQuery = { node:
                     { createdAt: string }
                     & { __typename: 'ReadyForReviewEvent' | 'ReopenedEvent' }
                   )
-                 | null> | null } } | null> | null } | null, linkEvents: { nodes: Array<
+                 | null> | null } } | null> | null } | null, linkEvents?: { nodes: Array<
               | { __typename: 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AssignedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'ClosedEvent' | 'CommentDeletedEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'DemilestonedEvent' | 'DisconnectedEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' }
               | { __typename: 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'ReferencedEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RenamedTitleEvent' | 'ReopenedEvent' | 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' }
               | { __typename: 'SubscribedEvent' | 'TransferredEvent' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'UserBlockedEvent' }
@@ -165,7 +165,7 @@ export type AutomationItemQuery = { node:
           & { __typename: 'Issue' }
         )
         | (
-          { title: string, number: number, createdAt: string, closedAt: string | null, mergedAt: string | null, id: string, isDraft: boolean, updatedAt: string, pullState: PullRequestState, statusEvents: { nodes: Array<
+          { title: string, number: number, createdAt: string, closedAt: string | null, mergedAt: string | null, id: string, isDraft: boolean, updatedAt: string, pullState: PullRequestState, statusEvents?: { nodes: Array<
               | { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'AssignedEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'ClosedEvent' | 'CommentDeletedEvent' }
               | { __typename: 'ConnectedEvent' | 'ConvertToDraftEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DeployedEvent' | 'DeploymentEnvironmentChangedEvent' | 'DisconnectedEvent' | 'HeadRefDeletedEvent' | 'HeadRefForcePushedEvent' | 'HeadRefRestoredEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' | 'IssueTypeAddedEvent' }
               | { __typename: 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MergedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'PullRequestCommit' | 'PullRequestCommitCommentThread' | 'PullRequestReview' | 'PullRequestReviewThread' | 'PullRequestRevisionMarker' | 'ReadyForReviewEvent' | 'ReferencedEvent' | 'RemovedFromMergeQueueEvent' }
@@ -174,7 +174,7 @@ export type AutomationItemQuery = { node:
                 { createdAt: string, status: string, wasAutomated: boolean, actor: { login: string } | null, project: { id: string } | null }
                 & { __typename: 'ProjectV2ItemStatusChangedEvent' }
               )
-             | null> | null }, repository: { nameWithOwner: string }, latestOpinionatedReviews: { nodes: Array<{ state: PullRequestReviewState, submittedAt: string | null } | null> | null } | null, steps: { nodes: Array<
+             | null> | null }, repository: { nameWithOwner: string }, latestOpinionatedReviews?: { nodes: Array<{ state: PullRequestReviewState, submittedAt: string | null } | null> | null } | null, steps?: { nodes: Array<
               | { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'AssignedEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'ClosedEvent' | 'CommentDeletedEvent' }
               | { __typename: 'ConnectedEvent' | 'ConvertToDraftEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DeployedEvent' | 'DeploymentEnvironmentChangedEvent' | 'DisconnectedEvent' | 'HeadRefDeletedEvent' | 'HeadRefForcePushedEvent' | 'HeadRefRestoredEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' | 'IssueTypeAddedEvent' }
               | { __typename: 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MergedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'PullRequestCommit' | 'PullRequestCommitCommentThread' | 'PullRequestReview' | 'PullRequestReviewThread' | 'PullRequestRevisionMarker' | 'ReferencedEvent' | 'RemovedFromMergeQueueEvent' }
@@ -232,7 +232,7 @@ export const PullProgressFragmentDoc = new TypedDocumentString(`
   repository {
     nameWithOwner
   }
-  latestOpinionatedReviews(last: 100, writersOnly: true) {
+  latestOpinionatedReviews(last: 100, writersOnly: true) @include(if: true) {
     nodes {
       state
       submittedAt
@@ -241,7 +241,7 @@ export const PullProgressFragmentDoc = new TypedDocumentString(`
   steps: timelineItems(
     last: 20
     itemTypes: [READY_FOR_REVIEW_EVENT, REOPENED_EVENT]
-  ) {
+  ) @include(if: true) {
     nodes {
       __typename
       ... on ReadyForReviewEvent {
@@ -277,7 +277,7 @@ export const LinkedPullsFragmentDoc = new TypedDocumentString(`
   linkEvents: timelineItems(
     last: 50
     itemTypes: [CONNECTED_EVENT, CROSS_REFERENCED_EVENT]
-  ) {
+  ) @include(if: true) {
     nodes {
       __typename
       ... on ConnectedEvent {
@@ -310,7 +310,7 @@ export const LinkedPullsFragmentDoc = new TypedDocumentString(`
   repository {
     nameWithOwner
   }
-  latestOpinionatedReviews(last: 100, writersOnly: true) {
+  latestOpinionatedReviews(last: 100, writersOnly: true) @include(if: true) {
     nodes {
       state
       submittedAt
@@ -319,7 +319,7 @@ export const LinkedPullsFragmentDoc = new TypedDocumentString(`
   steps: timelineItems(
     last: 20
     itemTypes: [READY_FOR_REVIEW_EVENT, REOPENED_EVENT]
-  ) {
+  ) @include(if: true) {
     nodes {
       __typename
       ... on ReadyForReviewEvent {
@@ -377,7 +377,7 @@ export const AutomationItemDocument = new TypedDocumentString(`
           statusEvents: timelineItems(
             last: 50
             itemTypes: [PROJECT_V2_ITEM_STATUS_CHANGED_EVENT]
-          ) {
+          ) @include(if: true) {
             nodes {
               __typename
               ...StatusEvent
@@ -390,7 +390,7 @@ export const AutomationItemDocument = new TypedDocumentString(`
           statusEvents: timelineItems(
             last: 50
             itemTypes: [PROJECT_V2_ITEM_STATUS_CHANGED_EVENT]
-          ) {
+          ) @include(if: true) {
             nodes {
               __typename
               ...StatusEvent
@@ -410,7 +410,7 @@ export const AutomationItemDocument = new TypedDocumentString(`
   repository {
     nameWithOwner
   }
-  latestOpinionatedReviews(last: 100, writersOnly: true) {
+  latestOpinionatedReviews(last: 100, writersOnly: true) @include(if: true) {
     nodes {
       state
       submittedAt
@@ -419,7 +419,7 @@ export const AutomationItemDocument = new TypedDocumentString(`
   steps: timelineItems(
     last: 20
     itemTypes: [READY_FOR_REVIEW_EVENT, REOPENED_EVENT]
-  ) {
+  ) @include(if: true) {
     nodes {
       __typename
       ... on ReadyForReviewEvent {
@@ -457,7 +457,7 @@ fragment LinkedPulls on Issue {
   linkEvents: timelineItems(
     last: 50
     itemTypes: [CONNECTED_EVENT, CROSS_REFERENCED_EVENT]
-  ) {
+  ) @include(if: true) {
     nodes {
       __typename
       ... on ConnectedEvent {

@@ -7,7 +7,13 @@ import {
   type HttpReply,
   type HttpRequest,
 } from '../http';
-import {graphqlFailure, httpFailure, type GitHubError} from './failures';
+import {createExtrasGuard, type Reply} from './extras';
+import {
+  clockErrorOf,
+  graphqlFailure,
+  httpFailure,
+  type GitHubError,
+} from './failures';
 import type {GitHubHost} from './host';
 import {createLimits} from './limits';
 import {createReadQueue, type ReadOptions} from './readQueue';
@@ -50,9 +56,22 @@ export function required<Value>(
   return value;
 }
 
+/** For a list in which a write is looked for: a hole could be that very write. */
+export function withoutHoles<Data>(answer: Answer<Data>): Answer<Data> {
+  const hole = answer.failures.find(({kind}) => kind !== 'incomplete');
+  if (hole) {
+    throw hole;
+  }
+  return answer;
+}
+
+/** What a mutation made. A hole there is no refusal, so the write must be looked for. */
+export const confirmed = <Value>(value: Value | null | undefined): Value =>
+  required(value, {failures: [new Failure('server')]});
+
 /** Whether a failure refuses a whole field, and not some detail inside it. */
-export const isTopLevel = ({facts}: Failure): boolean =>
-  (facts.path?.length ?? 0) <= 1;
+export const isTopLevel = ({kind, facts}: Failure): boolean =>
+  kind !== 'incomplete' && (facts.path?.length ?? 0) <= 1;
 
 /** A throttled request was not run, so even a write can be sent again. */
 async function againIfThrottled<Result>(
@@ -72,12 +91,15 @@ async function againIfThrottled<Result>(
 export function createGitHubClient(parts: ClientParts) {
   const limits = createLimits();
   const reads = createReadQueue();
+  const guardExtras = createExtrasGuard();
   const inTurn = pLimit(1);
+  let clockError = 0;
   // The run or session before this one may have ended in the middle of a write.
   let unansweredAt = Date.now();
 
   async function request(outgoing: HttpRequest): Promise<HttpReply> {
     const reply = await sendAuthorized(parts.credentials, outgoing);
+    clockError = clockErrorOf(reply);
     if (outgoing.url === parts.host.graphqlUrl) {
       limits.noteBudget(reply);
     }
@@ -90,12 +112,11 @@ export function createGitHubClient(parts: ClientParts) {
     return reply;
   }
 
-  async function execute<Data, Variables>(
-    operation: Operation<Data, Variables>,
-    variables: Variables,
+  async function post<Data>(
+    query: string,
+    variables: unknown,
     signal?: AbortSignal,
-  ): Promise<Answer<Data>> {
-    const query = operation.toString();
+  ): Promise<Reply<Data>> {
     const operationName = /(?:query|mutation) (\w+)/.exec(query)?.[1];
     const reply = await request({
       method: 'POST',
@@ -103,11 +124,24 @@ export function createGitHubClient(parts: ClientParts) {
       body: {query, operationName, variables},
       signal,
     });
-    const {data, errors = []} = (reply.body ?? {}) as {
+    const {data, errors} = (reply.body ?? {}) as {
       data?: Data | null;
-      errors?: GitHubError[];
+      errors?: GitHubError[] | null;
     };
-    const failures = errors.map(error => graphqlFailure(error, reply));
+    const failures = (errors ?? []).map(error =>
+      graphqlFailure(error, reply, data),
+    );
+    return {data, failures};
+  }
+
+  async function execute<Data, Variables>(
+    operation: Operation<Data, Variables>,
+    variables: Variables,
+    signal?: AbortSignal,
+  ): Promise<Answer<Data>> {
+    const {data, failures} = await guardExtras(operation.toString(), text =>
+      post<Data>(text, variables, signal),
+    );
     if (!data) {
       throw failures[0] ?? new Failure('server');
     }
@@ -174,6 +208,9 @@ export function createGitHubClient(parts: ClientParts) {
     host: parts.host,
     isBudgetLow: limits.isBudgetLow,
     write,
+
+    /** A time of this device's, made comparable with GitHub's stamps. */
+    byOwnClock: (time: number) => time - clockError,
 
     /** Until then, a write that got no answer may still take effect. */
     inDoubtUntil: () => unansweredAt + LONGEST_WORK_MS,

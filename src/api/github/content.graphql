@@ -1,9 +1,10 @@
 # Issue and pull request rows need neither project nor organization scope.
+# Here and elsewhere, `@include` marks what may be left out: see extras.ts.
 
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 
 fragment IssueRow on Issue {
@@ -36,10 +37,10 @@ fragment IssueRow on Issue {
       color
     }
   }
-  issueType {
+  issueType @include(if: true) {
     name
   }
-  parent {
+  parent @include(if: true) {
     id
     number
     title
@@ -47,14 +48,15 @@ fragment IssueRow on Issue {
       nameWithOwner
     }
   }
-  subIssuesSummary {
+  subIssuesSummary @include(if: true) {
     completed
     total
   }
-  issueDependenciesSummary {
+  issueDependenciesSummary @include(if: true) {
     blockedBy
   }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true)
+    @include(if: true) {
     totalCount
     nodes {
       id
@@ -94,8 +96,8 @@ fragment PullRequestRow on PullRequest {
       color
     }
   }
-  reviewDecision
-  statusCheckRollup {
+  reviewDecision @include(if: true)
+  statusCheckRollup @include(if: true) {
     state
   }
 }

@@ -41,8 +41,8 @@ function issueFacts(issue: IssueRowFragment) {
           title: parent.title,
         }
       : undefined,
-    subIssues: subIssuesSummary.total > 0 ? subIssuesSummary : undefined,
-    blockedBy: issue.issueDependenciesSummary.blockedBy || undefined,
+    subIssues: subIssuesSummary?.total ? subIssuesSummary : undefined,
+    blockedBy: issue.issueDependenciesSummary?.blockedBy || undefined,
     linkedPullRequestCount: linked?.totalCount || undefined,
     linkedPullRequests: linked?.totalCount
       ? nodesOf(linked).map(({id, number, state, isDraft}) => ({

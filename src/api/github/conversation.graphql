@@ -1,5 +1,5 @@
 fragment RepositoryBarrier on Repository {
-  isArchived
+  isArchived @include(if: true)
   viewerPermission
 }
 
@@ -17,7 +17,7 @@ query ConversationPage($id: ID!, $first: Int!, $after: String) {
   node(id: $id) {
     __typename
     ... on Issue {
-      locked
+      locked @include(if: true)
       repository {
         ...RepositoryBarrier
       }
@@ -32,7 +32,7 @@ query ConversationPage($id: ID!, $first: Int!, $after: String) {
       }
     }
     ... on PullRequest {
-      locked
+      locked @include(if: true)
       repository {
         ...RepositoryBarrier
       }

@@ -1,4 +1,5 @@
 import type {Barrier, Conversation, Remark} from '../../domain/conversation';
+import {withoutHoles} from './client';
 import {
   ConversationPageDocument,
   LineCommentsPageDocument,
@@ -24,7 +25,7 @@ export function barrierOf({
   locked,
   repository,
 }: {
-  locked: boolean;
+  locked?: boolean;
   repository: RepositoryBarrierFragment;
 }): Barrier | undefined {
   if (repository.isArchived) {
@@ -95,11 +96,7 @@ export async function readNewestRemarks(
   id: string,
 ): Promise<Remark[]> {
   const answer = await github.query(NewestRemarksDocument, {id});
-  const topic = nodeOfType(answer, 'Issue', 'PullRequest');
-  if (answer.failures[0]) {
-    // A hole could be the very remark that is looked for.
-    throw answer.failures[0];
-  }
+  const topic = nodeOfType(withoutHoles(answer), 'Issue', 'PullRequest');
   const reviews = topic.__typename === 'Issue' ? [] : nodesOf(topic.reviews);
   return [...nodesOf(topic.comments), ...reviews]
     .filter(isSubmitted)

@@ -18,7 +18,6 @@ mutation AddItem($input: AddProjectV2ItemByIdInput!) {
   addProjectV2ItemById(input: $input) {
     item {
       ...ItemRow
-      createdAt
     }
   }
 }
@@ -43,7 +42,8 @@ query NewestIssues($id: ID!, $first: Int!, $after: String) {
           author {
             login
           }
-          timelineItems(first: 1, itemTypes: [RENAMED_TITLE_EVENT]) {
+          timelineItems(first: 1, itemTypes: [RENAMED_TITLE_EVENT])
+            @include(if: true) {
             nodes {
               __typename
               ... on RenamedTitleEvent {

@@ -1,4 +1,4 @@
-import {required, type GitHubClient} from './client';
+import {confirmed, required, withoutHoles, type GitHubClient} from './client';
 import {
   AddDraftDocument,
   AddItemDocument,
@@ -20,7 +20,7 @@ export async function sendNewIssue(
   input: {repositoryId: string; title: string; body: string},
 ): Promise<string> {
   const {createIssue} = await github.mutate(CreateIssueDocument, {input});
-  return required(createIssue?.issue).id;
+  return confirmed(createIssue?.issue).id;
 }
 
 export async function sendNewDraft(
@@ -34,7 +34,7 @@ export async function sendNewDraft(
 ): Promise<ItemRecords> {
   const data = await github.mutate(AddDraftDocument, {input});
   return toItemRecords(input.projectId, [
-    required(data.addProjectV2DraftIssue?.projectItem),
+    confirmed(data.addProjectV2DraftIssue?.projectItem),
   ]);
 }
 
@@ -42,10 +42,10 @@ export async function sendNewDraft(
 export async function sendProjectAddition(
   github: GitHubClient,
   input: {projectId: string; contentId: string},
-): Promise<ItemRecords & {createdAt: string}> {
+): Promise<ItemRecords> {
   const data = await github.mutate(AddItemDocument, {input});
-  const row = required(data.addProjectV2ItemById?.item);
-  return {...toItemRecords(input.projectId, [row]), createdAt: row.createdAt};
+  const row = confirmed(data.addProjectV2ItemById?.item);
+  return toItemRecords(input.projectId, [row]);
 }
 
 /** Back to the given number, or else one page. Unlike search, this list is current. */
@@ -62,9 +62,8 @@ export async function readNewestIssues(
       after,
       first: NEWEST_ISSUES_A_PAGE,
     });
-    const page = nodeOfType(answer, 'Repository').issues;
-    // A hole could be the very issue that is looked for.
-    issues.push(...(page.nodes ?? []).map(issue => required(issue, answer)));
+    const page = nodeOfType(withoutHoles(answer), 'Repository').issues;
+    issues.push(...nodesOf(page));
     after = nextCursor(page);
   } while (after && issues.every(({number}) => number > downTo));
   return issues.map(({title, timelineItems, ...issue}) => {

@@ -1,57 +1,59 @@
 fragment AuthorRow on Actor {
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 
 fragment IssueDetail on Issue {
   ...IssueRow
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   author {
     ...AuthorRow
   }
   repository {
-    isArchived
-    isInOrganization
+    id
+    isArchived @include(if: true)
+    isInOrganization @include(if: true)
   }
-  viewerCanUpdate
-  viewerCanClose
-  viewerCanReopen
-  viewerCanAssign
-  viewerCanLabel
-  viewerCanSetMilestone
-  viewerCanSetFields
-  viewerCanType
+  viewerCanUpdate @include(if: true)
+  viewerCanClose @include(if: true)
+  viewerCanReopen @include(if: true)
+  viewerCanAssign @include(if: true)
+  viewerCanLabel @include(if: true)
+  viewerCanSetMilestone @include(if: true)
+  viewerCanSetFields @include(if: true)
+  viewerCanType @include(if: true)
 }
 
 fragment PullRequestDetail on PullRequest {
   ...PullRequestRow
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   author {
     ...AuthorRow
   }
   repository {
-    isArchived
+    id
+    isArchived @include(if: true)
   }
-  viewerCanUpdate
-  viewerCanClose
-  viewerCanReopen
-  viewerCanAssign
-  viewerCanLabel
+  viewerCanUpdate @include(if: true)
+  viewerCanClose @include(if: true)
+  viewerCanReopen @include(if: true)
+  viewerCanAssign @include(if: true)
+  viewerCanLabel @include(if: true)
 }
 
 fragment DraftDetail on DraftIssue {
   ...DraftRow
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   author: creator {
     ...AuthorRow
   }
-  projectsV2(first: 1) {
+  projectsV2(first: 1) @include(if: true) {
     nodes {
       viewerCanUpdate
     }

@@ -1,8 +1,7 @@
 import type {Content, ContentKind} from '../../domain/content';
 import type {Detail} from '../../domain/detail';
-import {Failure} from '../../domain/failure';
 import type {TextChange} from '../../domain/textChange';
-import type {GitHubClient, Operation} from './client';
+import {confirmed, type GitHubClient, type Operation} from './client';
 import {toContent} from './content';
 import {
   ReadDetailDocument,
@@ -34,7 +33,7 @@ function rightsOf(row: DetailRow): Detail['rights'] {
   }
   const common = {
     text: row.viewerCanUpdate,
-    state: row.viewerCanClose || row.viewerCanReopen,
+    state: row.viewerCanClose !== false || row.viewerCanReopen !== false,
     assignees: row.viewerCanAssign,
     labels: row.viewerCanLabel,
   };
@@ -53,13 +52,12 @@ const toSnapshot = (row: DetailRow): Snapshot => ({
   content: toContent(row),
   detail: {
     body: row.body,
-    bodyHTML: row.bodyHTML,
+    bodyHTML: row.bodyHTML ?? '',
     author: row.author ?? undefined,
     createdAt: row.createdAt,
     rights: rightsOf(row),
-    isRepositoryArchived: 'repository' in row && row.repository.isArchived,
-    takesIssueType:
-      row.__typename === 'Issue' && row.repository.isInOrganization,
+    isRepositoryArchived: 'repository' in row && !!row.repository.isArchived,
+    takesIssueType: 'issueType' in row && !!row.repository.isInOrganization,
   },
 });
 
@@ -96,10 +94,7 @@ export async function sendChange<Input>(
     'PullRequest',
     'DraftIssue',
   );
-  if (!row) {
-    throw new Failure('server');
-  }
-  return toSnapshot(row);
+  return toSnapshot(confirmed(row));
 }
 
 /** Changes only the parts that are given. */

@@ -85,6 +85,6 @@ export async function pollDeviceCode(
     case 'access_denied':
       return {state: 'denied'};
     default:
-      return {state: 'granted', grant: grantOf(reply)};
+      return {state: 'granted', grant: grantOf(reply, REQUESTED_SCOPES)};
   }
 }

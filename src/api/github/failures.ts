@@ -5,8 +5,11 @@ export interface GitHubError {
   type?: string;
   message?: string;
   path?: (string | number)[];
+  locations?: {line: number}[];
   extensions?: {saml_failure?: boolean};
 }
+
+const MINUTE_MS = 60_000;
 
 const KIND_BY_TYPE: Record<string, FailureKind> = {
   NOT_FOUND: 'notFound',
@@ -35,11 +38,20 @@ const KIND_BY_WORDING: [RegExp, FailureKind][] = [
   [/API rate limit (already )?exceeded/i, 'rateLimited'],
   [/OAuth App access restrictions/i, 'appRestricted'],
   [/SAML enforcement/i, 'singleSignOn'],
+  [/^Could not resolve to/i, 'notFound'],
   [/^Something went wrong/i, 'server'],
 ];
 
+/** How far this device's clock is ahead of GitHub's, in whole minutes. Browsers hide the header. */
+export function clockErrorOf(reply: HttpReply): number {
+  const lead = Date.now() - Date.parse(reply.header('date') ?? '') || 0;
+  return Math.round(lead / MINUTE_MS) * MINUTE_MS;
+}
+
+/** By this device's clock. */
 export function resetTimeOf(reply: HttpReply): number | undefined {
-  return Number(reply.header('x-ratelimit-reset')) * 1000 || undefined;
+  const seconds = Number(reply.header('x-ratelimit-reset'));
+  return seconds ? seconds * 1000 + clockErrorOf(reply) : undefined;
 }
 
 function retryTimeOf(kind: FailureKind, reply: HttpReply): number | undefined {
@@ -59,6 +71,7 @@ function failureOf(
   {message = '', path, type, extensions}: GitHubError,
   reply: HttpReply,
   otherwise: FailureKind,
+  refusedLine?: number,
 ): Failure {
   const kind = extensions?.saml_failure
     ? 'singleSignOn'
@@ -66,6 +79,7 @@ function failureOf(
       otherwise);
   return new Failure(kind, message, {
     path,
+    refusedLine,
     code: type,
     retryAt: retryTimeOf(kind, reply),
     organization: organizationOf(message, reply),
@@ -73,13 +87,18 @@ function failureOf(
 }
 
 /** One entry of a GraphQL answer's `errors`. */
-export const graphqlFailure = (error: GitHubError, reply: HttpReply): Failure =>
-  // GitHub's own faults and time-outs come without a type.
-  failureOf(
-    error,
-    reply,
-    error.type ? (KIND_BY_TYPE[error.type] ?? 'rejected') : 'server',
-  );
+export function graphqlFailure(
+  error: GitHubError,
+  reply: HttpReply,
+  data: unknown,
+): Failure {
+  const wasRun = data || (data === null && error.path);
+  const refusedLine = wasRun ? undefined : error.locations?.[0]?.line;
+  // Invalid operations come without a type, as GitHub's own faults and time-outs do.
+  const otherwise = error.type || refusedLine ? 'rejected' : 'server';
+  const kind = KIND_BY_TYPE[error.type ?? ''] ?? otherwise;
+  return failureOf(error, reply, kind, refusedLine);
+}
 
 function kindByStatus({status, header}: HttpReply): FailureKind {
   if (status === 403 || status === 429) {

@@ -53,7 +53,7 @@ export function toItem(
   const fieldValues: ProjectItem['fieldValues'] = {};
   for (const valueRow of nodesOf(row.fieldValues)) {
     const value = toFieldValue(valueRow);
-    if (value && 'field' in valueRow) {
+    if (value && 'field' in valueRow && valueRow.field) {
       fieldValues[valueRow.field.id] = value;
     }
   }

@@ -8,7 +8,7 @@ fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
     optionId
   }
   ... on IssueFieldMultiSelectValue {
-    options {
+    options @include(if: true) {
       id
     }
   }
@@ -40,7 +40,7 @@ fragment ItemValues on ProjectV2Item {
         optionId
       }
       ... on ProjectV2ItemFieldMultiSelectValue {
-        options {
+        options @include(if: true) {
           id
         }
       }
@@ -57,10 +57,10 @@ fragment ItemValues on ProjectV2Item {
         text
       }
       ... on ProjectV2ItemIssueFieldValue {
-        field {
+        field @include(if: true) {
           ...FieldId
         }
-        issueFieldValue {
+        issueFieldValue @include(if: true) {
           ...IssueFieldValueRow
         }
       }
@@ -77,19 +77,40 @@ fragment ItemRow on ProjectV2Item {
   }
 }
 
-query ItemsPage($id: ID!, $first: Int!, $after: String, $query: String = "") {
+fragment ItemRows on ProjectV2ItemConnection {
+  totalCount
+  pageInfo {
+    hasNextPage
+    endCursor
+  }
+  nodes {
+    ...ItemRow
+  }
+}
+
+query ItemsPage($id: ID!, $first: Int!, $after: String) {
+  node(id: $id) {
+    __typename
+    ... on ProjectV2 {
+      items(first: $first, after: $after) {
+        ...ItemRows
+      }
+    }
+  }
+}
+
+# Apart from the other, as older Enterprise Servers take no `query`.
+query FilteredItemsPage(
+  $id: ID!
+  $first: Int!
+  $after: String
+  $query: String!
+) {
   node(id: $id) {
     __typename
     ... on ProjectV2 {
       items(first: $first, after: $after, query: $query) {
-        totalCount
-        pageInfo {
-          hasNextPage
-          endCursor
-        }
-        nodes {
-          ...ItemRow
-        }
+        ...ItemRows
       }
     }
   }
@@ -108,18 +129,11 @@ query Sweep(
   $after: String
   $last: Int
   $before: String
-  $query: String = ""
 ) {
   node(id: $id) {
     __typename
     ... on ProjectV2 {
-      items(
-        first: $first
-        after: $after
-        last: $last
-        before: $before
-        query: $query
-      ) {
+      items(first: $first, after: $after, last: $last, before: $before) {
         totalCount
         pageInfo {
           hasNextPage

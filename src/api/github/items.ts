@@ -1,4 +1,5 @@
 import {
+  FilteredItemsPageDocument,
   HydrateDocument,
   ItemsPageDocument,
   SweepDocument,
@@ -16,12 +17,12 @@ export interface ItemsPage extends ItemRecords {
 export async function readItemsPage(
   github: Reader,
   projectId: string,
-  page: {first: number; after?: string; query?: string},
+  {query, ...range}: {first: number; after?: string; query?: string},
 ): Promise<ItemsPage> {
-  const answer = await github.query(ItemsPageDocument, {
-    id: projectId,
-    ...page,
-  });
+  const page = {id: projectId, ...range};
+  const answer = await (query
+    ? github.query(FilteredItemsPageDocument, {...page, query})
+    : github.query(ItemsPageDocument, page));
   const {items} = nodeOfType(answer, 'ProjectV2');
   return {
     ...toItemRecords(projectId, nodesOf(items)),
@@ -38,7 +39,10 @@ export async function readItemsById(
 ): Promise<ItemRecords & {goneIds: string[]}> {
   const {data, failures} = await github.query(HydrateDocument, {ids});
   // A hole left by a fault says nothing about whether the item exists.
-  const fault = failures.find(({kind}) => kind === 'server');
+  const fault = failures.find(
+    ({kind, facts: {path = []}}) =>
+      kind === 'server' || (path.length > 2 && !data.nodes[Number(path[1])]),
+  );
   if (fault && data.nodes.includes(null)) {
     throw fault;
   }
@@ -48,9 +52,8 @@ export async function readItemsById(
   };
 }
 
-type StampRange = {query?: string} & (
-  {first: number; after?: string} | {last: number; before?: string}
-);
+type StampRange =
+  {first: number; after?: string} | {last: number; before?: string};
 
 /** A page of ids and timestamps: a quarter of the time and points of full rows. */
 export async function readStampsPage(

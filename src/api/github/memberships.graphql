@@ -12,8 +12,9 @@ fragment MembershipPage on ProjectV2ItemConnection {
 }
 
 fragment IssueValues on Issue {
+  id
   # An organization has at most 25 issue fields.
-  issueFieldValues(first: 100) {
+  issueFieldValues(first: 100) @include(if: true) {
     nodes {
       ...IssueFieldValueRow
       ... on IssueFieldValueCommon {

@@ -1,7 +1,7 @@
 import type {Content} from '../../domain/content';
 import type {IssueValue} from '../../domain/detail';
 import type {ProjectItem} from '../../domain/project';
-import {required, type GitHubClient} from './client';
+import {confirmed, required, type GitHubClient} from './client';
 import {
   ConvertDraftDocument,
   ForeignMembershipsDocument,
@@ -17,6 +17,7 @@ import {
 } from './itemMapping';
 import {nodeOfType, nodesOfType} from './nodes';
 import {allPages, LARGEST_PAGE, nodesOf} from './paging';
+import {optionsOf} from './projectMapping';
 import type {Reader} from './reader';
 
 export type ItemAddress = Pick<ProjectItem, 'id' | 'projectId'>;
@@ -42,7 +43,7 @@ const toIssueValues = (issue: IssueValuesFragment): IssueValue[] =>
       issueFieldId: definition.id,
       name: definition.name,
       type: ISSUE_FIELD_TYPES[definition.__typename],
-      options: 'options' in definition ? definition.options : [],
+      options: optionsOf(definition),
       iterations: [],
     };
     return {field, value: toFieldValue(row)};
@@ -105,6 +106,6 @@ export async function sendConversion(
   const reply = await github.mutate(ConvertDraftDocument, {
     input: {itemId: id, repositoryId},
   });
-  const row = required(reply.convertProjectV2DraftIssueItemToIssue?.item);
+  const row = confirmed(reply.convertProjectV2DraftIssueItemToIssue?.item);
   return toItemRecords(projectId, [row]);
 }

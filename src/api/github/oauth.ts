@@ -78,15 +78,18 @@ export const requestToken = (
 ): Promise<TokenReply> =>
   postOAuth(app, '/login/oauth/access_token', parameters, signal);
 
-export function grantOf(reply: TokenReply): Grant {
+/** OAuth lets a reply leave out the scopes when they are those requested. */
+export function grantOf(reply: TokenReply, requested: string[] = []): Grant {
   if (!reply.access_token) {
     throw refusalOf(reply);
   }
   return {
     accessToken: reply.access_token,
-    scopes: reply.scope?.split(/[,\s]+/).filter(Boolean) ?? [],
-    refreshToken: reply.refresh_token,
-    expiresAt: reply.expires_in && Date.now() + reply.expires_in * 1000,
+    scopes: reply.scope?.split(/[,\s]+/).filter(Boolean) ?? requested,
+    refreshToken: reply.refresh_token || undefined,
+    expiresAt: reply.expires_in
+      ? Date.now() + reply.expires_in * 1000
+      : undefined,
   };
 }
 

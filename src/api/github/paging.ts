@@ -12,6 +12,8 @@ export interface Page<Node> extends Nodes<Node> {
   pageInfo: {hasNextPage: boolean; endCursor?: string | null};
 }
 
+export const NO_NODES: Page<never> = {pageInfo: {hasNextPage: false}};
+
 /** A connection's nodes, without the holes that GitHub leaves for hidden ones. */
 export const nodesOf = <Node>(connection?: Nodes<Node> | null): Node[] =>
   connection?.nodes?.filter(node => node !== null) ?? [];

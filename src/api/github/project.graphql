@@ -4,9 +4,16 @@ fragment ProjectRow on ProjectV2 {
   title
   url
   closed
+  # Asked of an Organization, the same login would need organization scope.
+  owner {
+    __typename
+    ... on RepositoryOwner {
+      login
+    }
+  }
   updatedAt
-  viewerCanUpdate
-  items {
+  viewerCanUpdate @include(if: true)
+  items(first: 1) {
     totalCount
   }
 }
@@ -24,7 +31,7 @@ fragment IssueFieldRow on IssueFields {
     }
   }
   ... on IssueFieldMultiSelect {
-    options {
+    options @include(if: true) {
       id
       name
       color
@@ -42,12 +49,12 @@ fragment FieldRow on ProjectV2FieldConfiguration {
   __typename
   ...FieldName
   ... on ProjectV2Field {
-    issueField {
+    issueField @include(if: true) {
       ...IssueFieldRow
     }
   }
   ... on ProjectV2SingleSelectField {
-    issueField {
+    issueField @include(if: true) {
       ...IssueFieldRow
     }
     options {
@@ -57,10 +64,10 @@ fragment FieldRow on ProjectV2FieldConfiguration {
     }
   }
   ... on ProjectV2MultiSelectField {
-    issueField {
+    issueField @include(if: true) {
       ...IssueFieldRow
     }
-    multiSelectOptions {
+    multiSelectOptions @include(if: true) {
       id
       name
       color
@@ -120,7 +127,7 @@ query ProjectMeta($id: ID!) {
           ...FieldRow
         }
       }
-      views(first: 30) {
+      views(first: 30) @include(if: true) {
         pageInfo {
           hasNextPage
           endCursor
@@ -156,7 +163,7 @@ query Probe($ids: [ID!]!) {
     ... on ProjectV2 {
       id
       updatedAt
-      items {
+      items(first: 1) {
         totalCount
       }
     }

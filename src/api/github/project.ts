@@ -6,7 +6,7 @@ import {
   ProjectViewsDocument,
 } from './generated/project';
 import {nodeOfType, nodesOfType} from './nodes';
-import {LARGEST_PAGE, nodesOf, withRemainingPages} from './paging';
+import {LARGEST_PAGE, NO_NODES, nodesOf, withRemainingPages} from './paging';
 import {toField, toProjectSummary, toView} from './projectMapping';
 import type {Reader} from './reader';
 
@@ -19,7 +19,7 @@ export async function readProject(
     await github.query(ProjectMetaDocument, {id}),
     'ProjectV2',
   );
-  const views = await withRemainingPages(row.views, async page => {
+  const views = await withRemainingPages(row.views ?? NO_NODES, async page => {
     const answer = await github.query(ProjectViewsDocument, {id, ...page});
     return nodeOfType(answer, 'ProjectV2').views;
   });

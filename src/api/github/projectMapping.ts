@@ -7,6 +7,7 @@ import type {
 import {lowerCased} from './content';
 import type {
   FieldRowFragment,
+  IssueFieldRowFragment,
   ProjectRowFragment,
   ViewRowFragment,
 } from './generated/project';
@@ -28,22 +29,22 @@ const LAYOUTS = {
 } as const;
 
 export function toProjectSummary(row: ProjectRowFragment): ProjectSummary {
-  // Asking for an organization's login would need a scope that the address doesn't.
-  const [, owners, ownerLogin = ''] =
-    /\/(orgs|users)\/([^/]+)\/projects\//.exec(row.url) ?? [];
   return {
     id: row.id,
-    ownerType: owners === 'orgs' ? 'org' : 'user',
-    ownerLogin,
+    ownerType: row.owner.__typename === 'User' ? 'user' : 'org',
+    ownerLogin: 'login' in row.owner ? row.owner.login : '',
     number: row.number,
     title: row.title,
     url: row.url,
     closed: row.closed,
-    viewerCanUpdate: row.viewerCanUpdate,
+    viewerCanUpdate: row.viewerCanUpdate ?? true,
     itemCount: row.items.totalCount,
     updatedAt: row.updatedAt,
   };
 }
+
+export const optionsOf = (issueField: IssueFieldRowFragment) =>
+  ('options' in issueField && issueField.options) || [];
 
 /** Undefined for built-in fields, which have no values of their own. */
 export function toField(row: FieldRowFragment): ProjectField | undefined {
@@ -62,11 +63,11 @@ export function toField(row: FieldRowFragment): ProjectField | undefined {
     };
   }
   if (row.issueField) {
-    const options = 'options' in row.issueField ? row.issueField.options : [];
+    const options = optionsOf(row.issueField);
     return {...field, options, issueFieldId: row.issueField.id};
   }
   if ('multiSelectOptions' in row) {
-    return {...field, options: row.multiSelectOptions};
+    return {...field, options: row.multiSelectOptions ?? []};
   }
   return 'options' in row ? {...field, options: row.options} : field;
 }

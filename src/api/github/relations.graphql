@@ -21,7 +21,7 @@ query ReadRelations(
   node(id: $id) {
     __typename
     ... on Issue {
-      parent {
+      parent @include(if: true) {
         ...IssueRow
       }
       closedByPullRequestsReferences(

@@ -3,7 +3,7 @@ import type {Relation} from '../../domain/detail';
 import {toContent, type ContentRowFragment} from './content';
 import {ReadRelationsDocument} from './generated/relations';
 import {nodeOfType} from './nodes';
-import {withRemainingPages, type Page} from './paging';
+import {NO_NODES, withRemainingPages, type Page} from './paging';
 import type {Reader} from './reader';
 
 type Rows = Page<ContentRowFragment>;
@@ -16,7 +16,6 @@ const RELATIONS: Relation[] = [
   'blocking',
 ];
 const FIRST_PAGE = {first: 15};
-const NONE: Rows = {pageInfo: {hasNextPage: false}};
 
 export async function readRelations(
   github: Reader,
@@ -40,7 +39,7 @@ export async function readRelations(
       : {
           ...node,
           linked: node.closedByPullRequestsReferences,
-          parent: {...NONE, nodes: [node.parent]},
+          parent: {...NO_NODES, nodes: [node.parent ?? null]},
         };
   }
 
@@ -48,8 +47,8 @@ export async function readRelations(
   return Promise.all(
     RELATIONS.map(async relation => {
       const rows = await withRemainingPages(
-        firstPages[relation] ?? NONE,
-        async page => (await readPages([relation], page))[relation] ?? NONE,
+        firstPages[relation] ?? NO_NODES,
+        async page => (await readPages([relation], page))[relation] ?? NO_NODES,
       );
       return {relation, contents: rows.map(toContent)};
     }),

@@ -1,13 +1,12 @@
 fragment RemarkParts on Comment {
   id
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   lastEditedAt
   viewerDidAuthor
   author {
-    login
-    avatarUrl(size: 96)
+    ...AuthorRow
   }
 }
 
@@ -15,8 +14,8 @@ fragment CommentRemark on IssueComment {
   __typename
   ...RemarkParts
   url
-  viewerCanUpdate
-  viewerCanDelete
+  viewerCanUpdate @include(if: true)
+  viewerCanDelete @include(if: true)
   minimizedReason
 }
 
@@ -24,7 +23,7 @@ fragment ReviewRemark on PullRequestReview {
   __typename
   ...RemarkParts
   url
-  viewerCanUpdate
+  viewerCanUpdate @include(if: true)
   minimizedReason
   state
   submittedAt
@@ -37,8 +36,8 @@ fragment LineRemark on PullRequestReviewComment {
   __typename
   ...RemarkParts
   url
-  viewerCanUpdate
-  viewerCanDelete
+  viewerCanUpdate @include(if: true)
+  viewerCanDelete @include(if: true)
   minimizedReason
   path
   line

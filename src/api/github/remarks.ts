@@ -1,5 +1,6 @@
 import type {Remark, RemarkRef, Verdict} from '../../domain/conversation';
-import {required, type GitHubClient, type Operation} from './client';
+import {Failure, toFailure} from '../../domain/failure';
+import {confirmed, type GitHubClient, type Operation} from './client';
 import {lowerCased} from './content';
 import {
   AddCommentDocument,
@@ -25,7 +26,10 @@ const EXCERPT_LINES = 4;
 function particularsOf(node: RemarkFragment) {
   switch (node.__typename) {
     case 'IssueComment':
-      return {kind: 'comment', canDelete: node.viewerCanDelete} as const;
+      return {
+        kind: 'comment',
+        canDelete: node.viewerCanDelete ?? node.viewerDidAuthor,
+      } as const;
     case 'PullRequestReview':
       return {
         kind: 'review',
@@ -38,7 +42,7 @@ function particularsOf(node: RemarkFragment) {
     case 'PullRequestReviewComment':
       return {
         kind: 'line_comment',
-        canDelete: node.viewerCanDelete,
+        canDelete: node.viewerCanDelete ?? node.viewerDidAuthor,
         place: {
           reviewId: node.pullRequestReview?.id ?? node.id,
           path: node.path,
@@ -59,12 +63,12 @@ export const toRemark = (node: RemarkFragment): Remark => ({
   id: node.id,
   author: node.author ?? undefined,
   body: node.body,
-  bodyHTML: node.bodyHTML.includes('<img') ? node.bodyHTML : undefined,
+  bodyHTML: node.bodyHTML?.includes('<img') ? node.bodyHTML : undefined,
   url: node.url,
   createdAt: node.createdAt,
   isEdited: Boolean(node.lastEditedAt),
   isOwn: node.viewerDidAuthor,
-  canUpdate: node.viewerCanUpdate,
+  canUpdate: node.viewerCanUpdate ?? node.viewerDidAuthor,
   hiddenAs: node.minimizedReason?.toLowerCase().replace('_', '-'),
   ...particularsOf(node),
 });
@@ -91,7 +95,7 @@ export async function addComment(
   body: string,
 ): Promise<Remark> {
   const data = await github.mutate(AddCommentDocument, {id, body});
-  return toRemark(required(data.addComment?.commentEdge?.node));
+  return toRemark(confirmed(data.addComment?.commentEdge?.node));
 }
 
 const REVIEW_EVENTS = {
@@ -100,14 +104,26 @@ const REVIEW_EVENTS = {
   commented: 'COMMENT',
 } as const;
 
+/** Submitting that review from here would publish line comments that Laneway doesn't show. */
+function explainPendingReview(error: unknown): never {
+  throw /one pending review/i.test(toFailure(error).message)
+    ? new Failure(
+        'rejected',
+        'You have an unfinished review of this pull request on GitHub. Submit or discard it there first.',
+      )
+    : error;
+}
+
 export async function addReview(
   github: GitHubClient,
   id: string,
   {verdict, ...review}: {verdict: Verdict; commit: string; body: string},
 ): Promise<Remark> {
   const event = REVIEW_EVENTS[verdict];
-  const data = await github.mutate(AddReviewDocument, {id, event, ...review});
-  return toRemark(required(data.addPullRequestReview?.pullRequestReview));
+  const data = await github
+    .mutate(AddReviewDocument, {id, event, ...review})
+    .catch(explainPendingReview);
+  return toRemark(confirmed(data.addPullRequestReview?.pullRequestReview));
 }
 
 type Update = Operation<
@@ -127,7 +143,7 @@ export async function updateRemark(
   body: string,
 ): Promise<Remark> {
   const {update} = await github.mutate(UPDATES[kind], {id, body});
-  return toRemark(required(update?.remark));
+  return toRemark(confirmed(update?.remark));
 }
 
 export async function deleteRemark(

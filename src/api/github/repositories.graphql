@@ -14,8 +14,8 @@ query ViewerRepositories($first: Int!, $after: String) {
       nodes {
         id
         nameWithOwner
-        hasIssuesEnabled
-        isArchived
+        hasIssuesEnabled @include(if: true)
+        isArchived @include(if: true)
         owner {
           __typename
         }

@@ -25,7 +25,7 @@ export const readViewerRepositories = (
         nodes: nodesOf(repositories).map(row => ({
           id: row.id,
           nameWithOwner: row.nameWithOwner,
-          takesIssues: row.hasIssuesEnabled && !row.isArchived,
+          takesIssues: row.hasIssuesEnabled !== false && !row.isArchived,
           isInOrganization: row.owner.__typename === 'Organization',
         })),
       };

@@ -2,8 +2,7 @@ fragment ReviewerPage on PullRequestReviewConnection {
   nodes {
     state
     author {
-      login
-      avatarUrl(size: 96)
+      ...AuthorRow
     }
   }
 }
@@ -20,22 +19,22 @@ query PullRequestStanding($id: ID!) {
       deletions
       changedFiles
       viewerDidAuthor
-      locked
+      locked @include(if: true)
       repository {
         ...RepositoryBarrier
       }
       # GitHub allows a hundred reviewers.
-      latestReviews(first: 100) {
+      latestReviews(first: 100) @include(if: true) {
         ...ReviewerPage
       }
-      latestOpinionatedReviews(first: 100) {
+      latestOpinionatedReviews(first: 100) @include(if: true) {
         ...ReviewerPage
       }
-      reviewRequests(first: 100) {
+      reviewRequests(first: 100) @include(if: true) {
         nodes {
           requestedReviewer {
             __typename
-            ...PersonRow
+            ...AuthorRow
           }
         }
       }
@@ -47,7 +46,7 @@ query ChecksPage($id: ID!, $first: Int!, $after: String) {
   node(id: $id) {
     __typename
     ... on PullRequest {
-      statusCheckRollup {
+      statusCheckRollup @include(if: true) {
         contexts(first: $first, after: $after) {
           pageInfo {
             hasNextPage

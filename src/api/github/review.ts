@@ -10,7 +10,7 @@ import {
   type ReviewerPageFragment,
 } from './generated/review';
 import {nodeOfType, nodesOfType} from './nodes';
-import {allPages, nodesOf} from './paging';
+import {allPages, NO_NODES, nodesOf} from './paging';
 import type {Reader} from './reader';
 
 const CONCLUSIONS: Record<CheckConclusionState, Check['state']> = {
@@ -33,9 +33,7 @@ async function readChecks(github: Reader, id: string): Promise<Check[]> {
   const checks = await allPages(async page => {
     const answer = await github.query(ChecksPageDocument, {id, ...page});
     const {statusCheckRollup} = nodeOfType(answer, 'PullRequest');
-    return (
-      statusCheckRollup?.contexts ?? {nodes: [], pageInfo: {hasNextPage: false}}
-    );
+    return statusCheckRollup?.contexts ?? NO_NODES;
   });
   return checks.map(check =>
     check.__typename === 'CheckRun'
@@ -54,7 +52,7 @@ async function readChecks(github: Reader, id: string): Promise<Check[]> {
   );
 }
 
-const reviewersIn = (reviews: ReviewerPageFragment | null): Reviewer[] =>
+const reviewersIn = (reviews?: ReviewerPageFragment | null): Reviewer[] =>
   nodesOf(reviews).flatMap(({author, state}) =>
     state === 'PENDING'
       ? []
@@ -77,7 +75,7 @@ export async function readReviewSummary(
   const stances: Reviewer[] = [
     ...reviewersIn(pull.latestReviews),
     ...reviewersIn(pull.latestOpinionatedReviews),
-    ...nodesOfType(requested, 'User').map(person => ({
+    ...nodesOfType(requested, 'User', 'Bot', 'Mannequin').map(person => ({
       person,
       stance: 'requested' as const,
     })),

@@ -18,13 +18,12 @@ export interface Addition {
 
 type Reply = Partial<ItemRecords> & {wasPresent: boolean};
 
-const JUST_NOW_MS = 60_000;
-
 /** Adds an issue or pull request to a project, or brings it back from the archive. No toast. */
 export async function addToProject(
   account: Account,
   projectId: string,
   contentId: string,
+  {isNew = false} = {},
 ): Promise<Outcome<Addition>> {
   const {github} = account;
 
@@ -33,18 +32,20 @@ export async function addToProject(
     return id ? readItemsById(github, projectId, [id]) : undefined;
   }
 
-  // A repeat answers like an addition, with an item that is known or isn't new.
-  const isRepeat = ({items, createdAt}: ItemRecords & {createdAt: string}) =>
-    items.some(({id}) => useRecords.of(account).getState().items.has(id)) ||
-    Date.parse(createdAt) < Date.now() - JUST_NOW_MS;
+  const isKnown = ({items}: ItemRecords) =>
+    items.some(({id}) => useRecords.of(account).getState().items.has(id));
 
   const outcome = await runEdit<Reply>(account, {
     isQuiet: true,
     targets: [{id: contentId, aspect: 'projects'}],
     async send() {
+      // A repeat answers just like an addition, so it is asked about beforehand.
+      const listedId =
+        !isNew &&
+        (await findItemId(github, projectId, contentId).catch(() => undefined));
       try {
         const added = await sendProjectAddition(github, {projectId, contentId});
-        return {...added, wasPresent: isRepeat(added)};
+        return {...added, wasPresent: !!listedId || isKnown(added)};
       } catch (error) {
         if (/already exists/i.test(toFailure(error).message)) {
           return {...(await findExisting()), wasPresent: true};

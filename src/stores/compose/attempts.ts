@@ -7,6 +7,7 @@ import {
 import type {ItemRecords} from '../../api/github/itemMapping';
 import {readItemsById} from '../../api/github/items';
 import type {Attempt, NewItem} from '../../domain/composition';
+import {toFailure} from '../../domain/failure';
 import {cleanTitle} from '../../domain/itemText';
 import {lookForWrite} from '../editStore';
 import {entriesOf} from '../entries';
@@ -18,20 +19,36 @@ export type Made = {issueId: string} | {draft: ItemRecords};
 
 const CLOCK_DRIFT_MS = 10 * 60_000;
 
+/** If GitHub answers but can't list the issues, those on this device have to do. */
+async function newestNumbersIn(account: Account, repositoryId: string) {
+  const issues = await readNewestIssues(account.github, repositoryId).catch(
+    error => {
+      if (!toFailure(error).facts.path) {
+        throw error;
+      }
+      const {contents} = useRecords.of(account).getState();
+      return [...contents.values()].filter(
+        ({repository}) => repository?.id === repositoryId,
+      );
+    },
+  );
+  return issues.map(({number = 0}) => number);
+}
+
 /** Notes what exists now, so that nothing older is ever taken for this attempt. */
 export async function prepareAttempt(
   account: Account,
   item: NewItem,
 ): Promise<Attempt> {
   const title = cleanTitle(item.title);
-  const newest = item.repository
-    ? await readNewestIssues(account.github, item.repository.id)
+  const numbers = item.repository
+    ? await newestNumbersIn(account, item.repository.id)
     : [];
   return {
     ...item,
     title,
     sentAt: Date.now(),
-    afterNumber: Math.max(0, ...newest.map(({number}) => number)),
+    afterNumber: Math.max(0, ...numbers),
     namesakeIds: entriesOf(useRecords.of(account).getState(), [item.projectId])
       .filter(({content}) => content?.title === title)
       .map(entry => entry.item.id),
@@ -83,7 +100,8 @@ async function lookFor(
     found =>
       found.title === title &&
       found.creator?.login === viewer.login &&
-      Date.parse(found.createdAt) > attempt.sentAt - CLOCK_DRIFT_MS &&
+      Date.parse(found.createdAt) >
+        github.byOwnClock(attempt.sentAt) - CLOCK_DRIFT_MS &&
       !attempt.namesakeIds.includes(found.itemId),
   );
   return (

@@ -60,7 +60,9 @@ async function create(
     if ('issueId' in made) {
       await remember({...attempt, issueId: made.issueId});
       const {item} = valueOf(
-        await addToProject(account, wanted.projectId, made.issueId),
+        await addToProject(account, wanted.projectId, made.issueId, {
+          isNew: true,
+        }),
       );
       return {item, contentId: made.issueId};
     }

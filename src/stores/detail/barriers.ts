@@ -13,7 +13,7 @@ function refusalOf({repository}: Content, detail: Detail, right: Right) {
   if (detail.isRepositoryArchived) {
     return `${name} is archived`;
   }
-  if (detail.rights[right]) {
+  if (detail.rights[right] !== false) {
     return undefined;
   }
   return right === 'text'

@@ -110,9 +110,10 @@ export function itemLoadsOf(
   ) {
     const inLane = pLimit(READ_LANES - SWEEP_LANES);
     const hydrations: Promise<void>[] = [];
+    const since = account.github.byOwnClock(doubtedFrom);
     const isDoubted = ({updatedAt, content}: ItemStamp) =>
-      Date.parse(updatedAt) >= doubtedFrom ||
-      Date.parse(content?.updatedAt ?? '') >= doubtedFrom;
+      Date.parse(updatedAt) >= since ||
+      Date.parse(content?.updatedAt ?? '') >= since;
 
     const middle: Middle = {
       count: Math.floor(expectedCount * UNLISTED_SHARE),

@@ -99,7 +99,9 @@ function completed(
   readInFullAt = listedAt,
 ): ProjectSync {
   // The project's stamp is current while its list lags, so a recent one vouches for nothing.
-  const isSettled = Date.parse(project.updatedAt) < listedAt - LONGEST_LAG_MS;
+  const isSettled =
+    Date.parse(project.updatedAt) <
+    context.account.github.byOwnClock(listedAt) - LONGEST_LAG_MS;
   const cause = context.notice();
   const hasPassingHoles = cause && isInconclusive(cause);
   return {

@@ -3,6 +3,7 @@ import {
   addReview,
   deleteComment,
   editComment,
+  reviewsOf,
 } from '../../world/conversations';
 import type {
   Comment,
@@ -101,6 +102,15 @@ export const conversationMutations: Mutations = {
     if (event && event !== 'APPROVE' && !body?.trim()) {
       throw unprocessable(
         'You need to leave a comment indicating the requested changes.',
+      );
+    }
+    if (
+      reviewsOf(pull).some(
+        ({state, author}) => state === 'PENDING' && author === call.viewer,
+      )
+    ) {
+      throw unprocessable(
+        'User can only have one pending review per pull request',
       );
     }
     const oid = commitOID ?? pull.headRefOid;

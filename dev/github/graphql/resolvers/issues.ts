@@ -12,13 +12,6 @@ const mayTriage = ({repository}: Model.Issue, _: unknown, call: Call) =>
 
 export const Issue: Resolvers<Model.Issue> = {
   ...topicFields,
-  stateReason: (
-    {stateReason},
-    {enableDuplicate}: {enableDuplicate: boolean},
-  ) =>
-    stateReason === 'DUPLICATE' && !enableDuplicate
-      ? 'NOT_PLANNED'
-      : stateReason,
   // Merged pull requests appear even without the flag.
   closedByPullRequestsReferences: (
     {linkedPulls},

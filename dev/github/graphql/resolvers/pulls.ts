@@ -14,7 +14,7 @@ const total = (side: 'additions' | 'deletions') => (pull: Model.PullRequest) =>
 
 const requestFor = (
   pullRequest: Model.PullRequest,
-  requestedReviewer: Model.User | Model.Team,
+  requestedReviewer: Model.Actor | Model.Team,
 ) => ({
   id: `RR_${pullRequest.databaseId}_${requestedReviewer.databaseId}`,
   asCodeOwner: false,

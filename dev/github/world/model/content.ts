@@ -64,7 +64,7 @@ export interface PullRequest extends Entity<'PullRequest'>, TopicParts {
   headRefOid: string;
   oids: string[];
   closes: Issue[];
-  reviewers: (User | Team)[];
+  reviewers: (Actor | Team)[];
   checks: Record<string, CheckResult>;
   /** Results from the older status API, which outside services still use. */
   commitStatuses: Record<string, 'SUCCESS' | 'FAILURE' | 'ERROR' | 'PENDING'>;

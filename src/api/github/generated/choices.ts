@@ -37,7 +37,7 @@ export type AssigneeChoicesQuery = { node:
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { choices: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ name: string | null, id: string, login: string, avatarUrl: string } | null> | null } }
+      { choices: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ name: string | null, id: string, login: string, avatarUrl?: string } | null> | null } }
       & { __typename: 'Repository' }
     )
    | null };
@@ -168,7 +168,7 @@ export const AssigneeChoicesDocument = new TypedDocumentString(`
     fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }`) as unknown as TypedDocumentString<AssigneeChoicesQuery, AssigneeChoicesQueryVariables>;
 export const LabelChoicesDocument = new TypedDocumentString(`
     query LabelChoices($id: ID!, $query: String, $after: String) {

@@ -10,7 +10,7 @@ export type MentionableUsersQueryVariables = Exact<{
 }>;
 
 
-export type MentionableUsersQuery = { repository: { mentionableUsers: { nodes: Array<{ name: string | null, id: string, login: string, avatarUrl: string } | null> | null } } | null };
+export type MentionableUsersQuery = { repository: { mentionableUsers: { nodes: Array<{ name: string | null, id: string, login: string, avatarUrl?: string } | null> | null } } | null };
 
 export class TypedDocumentString<TResult, TVariables>
   extends String
@@ -45,5 +45,5 @@ export const MentionableUsersDocument = new TypedDocumentString(`
     fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }`) as unknown as TypedDocumentString<MentionableUsersQuery, MentionableUsersQueryVariables>;

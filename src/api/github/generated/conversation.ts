@@ -19,10 +19,10 @@ export type RepositoryPermission =
   | 'TRIAGE_PLUS'
   | 'WRITE';
 
-export type RepositoryBarrierFragment = { isArchived: boolean, viewerPermission: RepositoryPermission | null };
+export type RepositoryBarrierFragment = { isArchived?: boolean, viewerPermission: RepositoryPermission | null };
 
 export type LineRemarkPageFragment = { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
-    { url: string, viewerCanUpdate: boolean, viewerCanDelete: boolean, minimizedReason: string | null, path: string, line: number | null, originalLine: number | null, diffHunk: string, outdated: boolean, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, replyTo: { id: string } | null, pullRequestReview: { id: string } | null, author: { login: string, avatarUrl: string } | null }
+    { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, path: string, line: number | null, originalLine: number | null, diffHunk: string, outdated: boolean, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, replyTo: { id: string } | null, pullRequestReview: { id: string } | null, author: { login: string, avatarUrl?: string } | null }
     & { __typename: 'PullRequestReviewComment' }
   ) | null> | null };
 
@@ -50,27 +50,27 @@ export type ConversationPageQuery = { node:
     | { __typename: 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' | 'UserBlockedEvent' }
     | { __typename: 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { locked: boolean, repository: { isArchived: boolean, viewerPermission: RepositoryPermission | null }, comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
-          { url: string, viewerCanUpdate: boolean, viewerCanDelete: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl: string } | null }
+      { locked?: boolean, repository: { isArchived?: boolean, viewerPermission: RepositoryPermission | null }, comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
+          { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl?: string } | null }
           & { __typename: 'IssueComment' }
         ) | null> | null } }
       & { __typename: 'Issue' }
     )
     | (
-      { locked: boolean, repository: { isArchived: boolean, viewerPermission: RepositoryPermission | null }, timelineItems: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<
+      { locked?: boolean, repository: { isArchived?: boolean, viewerPermission: RepositoryPermission | null }, timelineItems: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<
           | { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'AssignedEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'ClosedEvent' | 'CommentDeletedEvent' }
           | { __typename: 'ConnectedEvent' | 'ConvertToDraftEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DeployedEvent' | 'DeploymentEnvironmentChangedEvent' | 'DisconnectedEvent' | 'HeadRefDeletedEvent' | 'HeadRefForcePushedEvent' | 'HeadRefRestoredEvent' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' | 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' }
           | { __typename: 'IssueTypeRemovedEvent' | 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MergedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'PullRequestCommit' | 'PullRequestCommitCommentThread' | 'PullRequestReviewThread' | 'PullRequestRevisionMarker' | 'ReadyForReviewEvent' | 'ReferencedEvent' | 'RemovedFromMergeQueueEvent' | 'RemovedFromProjectEvent' }
           | { __typename: 'RemovedFromProjectV2Event' | 'RemovedFromStackEvent' | 'RenamedTitleEvent' | 'ReopenedEvent' | 'ReviewDismissedEvent' | 'ReviewRequestRemovedEvent' | 'ReviewRequestedEvent' | 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'TransferredEvent' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'UserBlockedEvent' }
           | (
-            { url: string, viewerCanUpdate: boolean, viewerCanDelete: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl: string } | null }
+            { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl?: string } | null }
             & { __typename: 'IssueComment' }
           )
           | (
-            { url: string, viewerCanUpdate: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
-                { url: string, viewerCanUpdate: boolean, viewerCanDelete: boolean, minimizedReason: string | null, path: string, line: number | null, originalLine: number | null, diffHunk: string, outdated: boolean, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, replyTo: { id: string } | null, pullRequestReview: { id: string } | null, author: { login: string, avatarUrl: string } | null }
+            { url: string, viewerCanUpdate?: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
+                { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, path: string, line: number | null, originalLine: number | null, diffHunk: string, outdated: boolean, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, replyTo: { id: string } | null, pullRequestReview: { id: string } | null, author: { login: string, avatarUrl?: string } | null }
                 & { __typename: 'PullRequestReviewComment' }
-              ) | null> | null }, commit: { oid: string } | null, author: { login: string, avatarUrl: string } | null }
+              ) | null> | null }, commit: { oid: string } | null, author: { login: string, avatarUrl?: string } | null }
             & { __typename: 'PullRequestReview' }
           )
          | null> | null } }
@@ -103,7 +103,7 @@ export type LineCommentsPageQuery = { node:
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
       { comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
-          { url: string, viewerCanUpdate: boolean, viewerCanDelete: boolean, minimizedReason: string | null, path: string, line: number | null, originalLine: number | null, diffHunk: string, outdated: boolean, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, replyTo: { id: string } | null, pullRequestReview: { id: string } | null, author: { login: string, avatarUrl: string } | null }
+          { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, path: string, line: number | null, originalLine: number | null, diffHunk: string, outdated: boolean, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, replyTo: { id: string } | null, pullRequestReview: { id: string } | null, author: { login: string, avatarUrl?: string } | null }
           & { __typename: 'PullRequestReviewComment' }
         ) | null> | null } }
       & { __typename: 'PullRequestReview' }
@@ -133,17 +133,17 @@ export type NewestRemarksQuery = { node:
     | { __typename: 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
       { comments: { nodes: Array<(
-          { url: string, viewerCanUpdate: boolean, viewerCanDelete: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl: string } | null }
+          { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl?: string } | null }
           & { __typename: 'IssueComment' }
         ) | null> | null } }
       & { __typename: 'Issue' }
     )
     | (
       { comments: { nodes: Array<(
-          { url: string, viewerCanUpdate: boolean, viewerCanDelete: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl: string } | null }
+          { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl?: string } | null }
           & { __typename: 'IssueComment' }
         ) | null> | null }, reviews: { nodes: Array<(
-          { url: string, viewerCanUpdate: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl: string } | null }
+          { url: string, viewerCanUpdate?: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl?: string } | null }
           & { __typename: 'PullRequestReview' }
         ) | null> | null } | null }
       & { __typename: 'PullRequest' }
@@ -170,7 +170,7 @@ export class TypedDocumentString<TResult, TVariables>
 }
 export const RepositoryBarrierFragmentDoc = new TypedDocumentString(`
     fragment RepositoryBarrier on Repository {
-  isArchived
+  isArchived @include(if: true)
   viewerPermission
 }
     `, {"fragmentName":"RepositoryBarrier"}) as unknown as TypedDocumentString<RepositoryBarrierFragment, unknown>;
@@ -188,8 +188,8 @@ export const LineRemarkPageFragmentDoc = new TypedDocumentString(`
   __typename
   ...RemarkParts
   url
-  viewerCanUpdate
-  viewerCanDelete
+  viewerCanUpdate @include(if: true)
+  viewerCanDelete @include(if: true)
   minimizedReason
   path
   line
@@ -206,21 +206,24 @@ export const LineRemarkPageFragmentDoc = new TypedDocumentString(`
 fragment RemarkParts on Comment {
   id
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   lastEditedAt
   viewerDidAuthor
   author {
-    login
-    avatarUrl(size: 96)
+    ...AuthorRow
   }
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96) @include(if: true)
 }`, {"fragmentName":"LineRemarkPage"}) as unknown as TypedDocumentString<LineRemarkPageFragment, unknown>;
 export const ConversationPageDocument = new TypedDocumentString(`
     query ConversationPage($id: ID!, $first: Int!, $after: String) {
   node(id: $id) {
     __typename
     ... on Issue {
-      locked
+      locked @include(if: true)
       repository {
         ...RepositoryBarrier
       }
@@ -235,7 +238,7 @@ export const ConversationPageDocument = new TypedDocumentString(`
       }
     }
     ... on PullRequest {
-      locked
+      locked @include(if: true)
       repository {
         ...RepositoryBarrier
       }
@@ -263,7 +266,7 @@ export const ConversationPageDocument = new TypedDocumentString(`
   }
 }
     fragment RepositoryBarrier on Repository {
-  isArchived
+  isArchived @include(if: true)
   viewerPermission
 }
 fragment LineRemarkPage on PullRequestReviewCommentConnection {
@@ -279,8 +282,8 @@ fragment LineRemark on PullRequestReviewComment {
   __typename
   ...RemarkParts
   url
-  viewerCanUpdate
-  viewerCanDelete
+  viewerCanUpdate @include(if: true)
+  viewerCanDelete @include(if: true)
   minimizedReason
   path
   line
@@ -297,28 +300,31 @@ fragment LineRemark on PullRequestReviewComment {
 fragment RemarkParts on Comment {
   id
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   lastEditedAt
   viewerDidAuthor
   author {
-    login
-    avatarUrl(size: 96)
+    ...AuthorRow
   }
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment CommentRemark on IssueComment {
   __typename
   ...RemarkParts
   url
-  viewerCanUpdate
-  viewerCanDelete
+  viewerCanUpdate @include(if: true)
+  viewerCanDelete @include(if: true)
   minimizedReason
 }
 fragment ReviewRemark on PullRequestReview {
   __typename
   ...RemarkParts
   url
-  viewerCanUpdate
+  viewerCanUpdate @include(if: true)
   minimizedReason
   state
   submittedAt
@@ -350,8 +356,8 @@ fragment LineRemark on PullRequestReviewComment {
   __typename
   ...RemarkParts
   url
-  viewerCanUpdate
-  viewerCanDelete
+  viewerCanUpdate @include(if: true)
+  viewerCanDelete @include(if: true)
   minimizedReason
   path
   line
@@ -368,14 +374,17 @@ fragment LineRemark on PullRequestReviewComment {
 fragment RemarkParts on Comment {
   id
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   lastEditedAt
   viewerDidAuthor
   author {
-    login
-    avatarUrl(size: 96)
+    ...AuthorRow
   }
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96) @include(if: true)
 }`) as unknown as TypedDocumentString<LineCommentsPageQuery, LineCommentsPageQueryVariables>;
 export const NewestRemarksDocument = new TypedDocumentString(`
     query NewestRemarks($id: ID!) {
@@ -405,28 +414,31 @@ export const NewestRemarksDocument = new TypedDocumentString(`
     fragment RemarkParts on Comment {
   id
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   lastEditedAt
   viewerDidAuthor
   author {
-    login
-    avatarUrl(size: 96)
+    ...AuthorRow
   }
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment CommentRemark on IssueComment {
   __typename
   ...RemarkParts
   url
-  viewerCanUpdate
-  viewerCanDelete
+  viewerCanUpdate @include(if: true)
+  viewerCanDelete @include(if: true)
   minimizedReason
 }
 fragment ReviewRemark on PullRequestReview {
   __typename
   ...RemarkParts
   url
-  viewerCanUpdate
+  viewerCanUpdate @include(if: true)
   minimizedReason
   state
   submittedAt

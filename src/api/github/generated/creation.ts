@@ -107,15 +107,15 @@ export type AddDraftMutationVariables = Exact<{
 
 export type AddDraftMutation = { addProjectV2DraftIssue: { projectItem: { id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content:
         | (
-          { id: string, title: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null } }
+          { id: string, title: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
           & { __typename: 'DraftIssue' }
         )
         | (
-          { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+          { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
           & { __typename: 'Issue' }
         )
         | (
-          { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+          { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
           & { __typename: 'PullRequest' }
         )
        | null, fieldValues: { nodes: Array<
@@ -129,7 +129,7 @@ export type AddDraftMutation = { addProjectV2DraftIssue: { projectItem: { id: st
           )
           | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
           | (
-            { field: { id: string }, options: Array<{ id: string }> | null }
+            { field: { id: string }, options?: Array<{ id: string }> | null }
             & { __typename: 'ProjectV2ItemFieldMultiSelectValue' }
           )
           | (
@@ -145,13 +145,13 @@ export type AddDraftMutation = { addProjectV2DraftIssue: { projectItem: { id: st
             & { __typename: 'ProjectV2ItemFieldTextValue' }
           )
           | (
-            { field: { id: string }, issueFieldValue:
+            { field?: { id: string }, issueFieldValue?:
               | (
                 { date: string }
                 & { __typename: 'IssueFieldDateValue' }
               )
               | (
-                { options: Array<{ id: string }> }
+                { options?: Array<{ id: string }> }
                 & { __typename: 'IssueFieldMultiSelectValue' }
               )
               | (
@@ -176,17 +176,17 @@ export type AddItemMutationVariables = Exact<{
 }>;
 
 
-export type AddItemMutation = { addProjectV2ItemById: { item: { createdAt: string, id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content:
+export type AddItemMutation = { addProjectV2ItemById: { item: { id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content:
         | (
-          { id: string, title: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null } }
+          { id: string, title: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
           & { __typename: 'DraftIssue' }
         )
         | (
-          { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+          { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
           & { __typename: 'Issue' }
         )
         | (
-          { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+          { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
           & { __typename: 'PullRequest' }
         )
        | null, fieldValues: { nodes: Array<
@@ -200,7 +200,7 @@ export type AddItemMutation = { addProjectV2ItemById: { item: { createdAt: strin
           )
           | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
           | (
-            { field: { id: string }, options: Array<{ id: string }> | null }
+            { field: { id: string }, options?: Array<{ id: string }> | null }
             & { __typename: 'ProjectV2ItemFieldMultiSelectValue' }
           )
           | (
@@ -216,13 +216,13 @@ export type AddItemMutation = { addProjectV2ItemById: { item: { createdAt: strin
             & { __typename: 'ProjectV2ItemFieldTextValue' }
           )
           | (
-            { field: { id: string }, issueFieldValue:
+            { field?: { id: string }, issueFieldValue?:
               | (
                 { date: string }
                 & { __typename: 'IssueFieldDateValue' }
               )
               | (
-                { options: Array<{ id: string }> }
+                { options?: Array<{ id: string }> }
                 & { __typename: 'IssueFieldMultiSelectValue' }
               )
               | (
@@ -266,7 +266,7 @@ export type NewestIssuesQuery = { node:
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { issues: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, number: number, title: string, author: { login: string } | null, timelineItems: { nodes: Array<
+      { issues: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, number: number, title: string, author: { login: string } | null, timelineItems?: { nodes: Array<
               | { __typename: 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AssignedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'ClosedEvent' | 'CommentDeletedEvent' | 'ConnectedEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DisconnectedEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' }
               | { __typename: 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' | 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'ReferencedEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'ReopenedEvent' | 'SubIssueAddedEvent' }
               | { __typename: 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'TransferredEvent' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'UserBlockedEvent' }
@@ -421,7 +421,7 @@ fragment ItemValues on ProjectV2Item {
         optionId
       }
       ... on ProjectV2ItemFieldMultiSelectValue {
-        options {
+        options @include(if: true) {
           id
         }
       }
@@ -438,10 +438,10 @@ fragment ItemValues on ProjectV2Item {
         text
       }
       ... on ProjectV2ItemIssueFieldValue {
-        field {
+        field @include(if: true) {
           ...FieldId
         }
-        issueFieldValue {
+        issueFieldValue @include(if: true) {
           ...IssueFieldValueRow
         }
       }
@@ -457,7 +457,7 @@ fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
     optionId
   }
   ... on IssueFieldMultiSelectValue {
-    options {
+    options @include(if: true) {
       id
     }
   }
@@ -500,10 +500,10 @@ fragment IssueRow on Issue {
       color
     }
   }
-  issueType {
+  issueType @include(if: true) {
     name
   }
-  parent {
+  parent @include(if: true) {
     id
     number
     title
@@ -511,14 +511,14 @@ fragment IssueRow on Issue {
       nameWithOwner
     }
   }
-  subIssuesSummary {
+  subIssuesSummary @include(if: true) {
     completed
     total
   }
-  issueDependenciesSummary {
+  issueDependenciesSummary @include(if: true) {
     blockedBy
   }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
     totalCount
     nodes {
       id
@@ -531,7 +531,7 @@ fragment IssueRow on Issue {
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment PullRequestRow on PullRequest {
   __typename
@@ -562,8 +562,8 @@ fragment PullRequestRow on PullRequest {
       color
     }
   }
-  reviewDecision
-  statusCheckRollup {
+  reviewDecision @include(if: true)
+  statusCheckRollup @include(if: true) {
     state
   }
 }
@@ -583,7 +583,6 @@ export const AddItemDocument = new TypedDocumentString(`
   addProjectV2ItemById(input: $input) {
     item {
       ...ItemRow
-      createdAt
     }
   }
 }
@@ -612,7 +611,7 @@ fragment ItemValues on ProjectV2Item {
         optionId
       }
       ... on ProjectV2ItemFieldMultiSelectValue {
-        options {
+        options @include(if: true) {
           id
         }
       }
@@ -629,10 +628,10 @@ fragment ItemValues on ProjectV2Item {
         text
       }
       ... on ProjectV2ItemIssueFieldValue {
-        field {
+        field @include(if: true) {
           ...FieldId
         }
-        issueFieldValue {
+        issueFieldValue @include(if: true) {
           ...IssueFieldValueRow
         }
       }
@@ -648,7 +647,7 @@ fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
     optionId
   }
   ... on IssueFieldMultiSelectValue {
-    options {
+    options @include(if: true) {
       id
     }
   }
@@ -691,10 +690,10 @@ fragment IssueRow on Issue {
       color
     }
   }
-  issueType {
+  issueType @include(if: true) {
     name
   }
-  parent {
+  parent @include(if: true) {
     id
     number
     title
@@ -702,14 +701,14 @@ fragment IssueRow on Issue {
       nameWithOwner
     }
   }
-  subIssuesSummary {
+  subIssuesSummary @include(if: true) {
     completed
     total
   }
-  issueDependenciesSummary {
+  issueDependenciesSummary @include(if: true) {
     blockedBy
   }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
     totalCount
     nodes {
       id
@@ -722,7 +721,7 @@ fragment IssueRow on Issue {
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment PullRequestRow on PullRequest {
   __typename
@@ -753,8 +752,8 @@ fragment PullRequestRow on PullRequest {
       color
     }
   }
-  reviewDecision
-  statusCheckRollup {
+  reviewDecision @include(if: true)
+  statusCheckRollup @include(if: true) {
     state
   }
 }
@@ -790,7 +789,7 @@ export const NewestIssuesDocument = new TypedDocumentString(`
           author {
             login
           }
-          timelineItems(first: 1, itemTypes: [RENAMED_TITLE_EVENT]) {
+          timelineItems(first: 1, itemTypes: [RENAMED_TITLE_EVENT]) @include(if: true) {
             nodes {
               __typename
               ... on RenamedTitleEvent {

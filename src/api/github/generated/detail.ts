@@ -135,20 +135,20 @@ export type UpdatePullRequestInput = {
   title?: string | null | undefined;
 };
 
-export type AuthorRowFragment = { login: string, avatarUrl: string };
+export type AuthorRowFragment = { login: string, avatarUrl?: string };
 
 export type IssueDetailFragment = (
-  { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, viewerCanSetMilestone: boolean, viewerCanSetFields: boolean | null, viewerCanType: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, isInOrganization: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+  { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, isInOrganization?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
   & { __typename: 'Issue' }
 );
 
 export type PullRequestDetailFragment = (
-  { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+  { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
   & { __typename: 'PullRequest' }
 );
 
 export type DraftDetailFragment = (
-  { body: string, bodyHTML: string, createdAt: string, id: string, title: string, updatedAt: string, author: { login: string, avatarUrl: string } | null, projectsV2: { nodes: Array<{ viewerCanUpdate: boolean } | null> | null }, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null } }
+  { body: string, bodyHTML?: string, createdAt: string, id: string, title: string, updatedAt: string, author: { login: string, avatarUrl?: string } | null, projectsV2?: { nodes: Array<{ viewerCanUpdate: boolean } | null> | null }, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
   & { __typename: 'DraftIssue' }
 );
 
@@ -174,11 +174,11 @@ export type ReadDetailQuery = { node:
     | { __typename: 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' | 'UserBlockedEvent' }
     | { __typename: 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, viewerCanSetMilestone: boolean, viewerCanSetFields: boolean | null, viewerCanType: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, isInOrganization: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, isInOrganization?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
       & { __typename: 'Issue' }
     )
     | (
-      { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
       & { __typename: 'PullRequest' }
     )
    | null };
@@ -205,7 +205,7 @@ export type ReadDraftDetailQuery = { node:
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { body: string, bodyHTML: string, createdAt: string, id: string, title: string, updatedAt: string, author: { login: string, avatarUrl: string } | null, projectsV2: { nodes: Array<{ viewerCanUpdate: boolean } | null> | null }, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null } }
+      { body: string, bodyHTML?: string, createdAt: string, id: string, title: string, updatedAt: string, author: { login: string, avatarUrl?: string } | null, projectsV2?: { nodes: Array<{ viewerCanUpdate: boolean } | null> | null }, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
       & { __typename: 'DraftIssue' }
     )
    | null };
@@ -216,7 +216,7 @@ export type UpdateIssueMutationVariables = Exact<{
 
 
 export type UpdateIssueMutation = { change: { subject: (
-      { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, viewerCanSetMilestone: boolean, viewerCanSetFields: boolean | null, viewerCanType: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, isInOrganization: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, isInOrganization?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
       & { __typename: 'Issue' }
     ) | null } | null };
 
@@ -226,7 +226,7 @@ export type UpdatePullRequestMutationVariables = Exact<{
 
 
 export type UpdatePullRequestMutation = { change: { subject: (
-      { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
       & { __typename: 'PullRequest' }
     ) | null } | null };
 
@@ -236,7 +236,7 @@ export type UpdateDraftMutationVariables = Exact<{
 
 
 export type UpdateDraftMutation = { change: { subject: (
-      { body: string, bodyHTML: string, createdAt: string, id: string, title: string, updatedAt: string, author: { login: string, avatarUrl: string } | null, projectsV2: { nodes: Array<{ viewerCanUpdate: boolean } | null> | null }, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null } }
+      { body: string, bodyHTML?: string, createdAt: string, id: string, title: string, updatedAt: string, author: { login: string, avatarUrl?: string } | null, projectsV2?: { nodes: Array<{ viewerCanUpdate: boolean } | null> | null }, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
       & { __typename: 'DraftIssue' }
     ) | null } | null };
 
@@ -261,34 +261,35 @@ export class TypedDocumentString<TResult, TVariables>
 export const AuthorRowFragmentDoc = new TypedDocumentString(`
     fragment AuthorRow on Actor {
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
     `, {"fragmentName":"AuthorRow"}) as unknown as TypedDocumentString<AuthorRowFragment, unknown>;
 export const IssueDetailFragmentDoc = new TypedDocumentString(`
     fragment IssueDetail on Issue {
   ...IssueRow
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   author {
     ...AuthorRow
   }
   repository {
-    isArchived
-    isInOrganization
+    id
+    isArchived @include(if: true)
+    isInOrganization @include(if: true)
   }
-  viewerCanUpdate
-  viewerCanClose
-  viewerCanReopen
-  viewerCanAssign
-  viewerCanLabel
-  viewerCanSetMilestone
-  viewerCanSetFields
-  viewerCanType
+  viewerCanUpdate @include(if: true)
+  viewerCanClose @include(if: true)
+  viewerCanReopen @include(if: true)
+  viewerCanAssign @include(if: true)
+  viewerCanLabel @include(if: true)
+  viewerCanSetMilestone @include(if: true)
+  viewerCanSetFields @include(if: true)
+  viewerCanType @include(if: true)
 }
     fragment AuthorRow on Actor {
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment IssueRow on Issue {
   __typename
@@ -319,10 +320,10 @@ fragment IssueRow on Issue {
       color
     }
   }
-  issueType {
+  issueType @include(if: true) {
     name
   }
-  parent {
+  parent @include(if: true) {
     id
     number
     title
@@ -330,14 +331,14 @@ fragment IssueRow on Issue {
       nameWithOwner
     }
   }
-  subIssuesSummary {
+  subIssuesSummary @include(if: true) {
     completed
     total
   }
-  issueDependenciesSummary {
+  issueDependenciesSummary @include(if: true) {
     blockedBy
   }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
     totalCount
     nodes {
       id
@@ -350,34 +351,35 @@ fragment IssueRow on Issue {
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }`, {"fragmentName":"IssueDetail"}) as unknown as TypedDocumentString<IssueDetailFragment, unknown>;
 export const PullRequestDetailFragmentDoc = new TypedDocumentString(`
     fragment PullRequestDetail on PullRequest {
   ...PullRequestRow
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   author {
     ...AuthorRow
   }
   repository {
-    isArchived
+    id
+    isArchived @include(if: true)
   }
-  viewerCanUpdate
-  viewerCanClose
-  viewerCanReopen
-  viewerCanAssign
-  viewerCanLabel
+  viewerCanUpdate @include(if: true)
+  viewerCanClose @include(if: true)
+  viewerCanReopen @include(if: true)
+  viewerCanAssign @include(if: true)
+  viewerCanLabel @include(if: true)
 }
     fragment AuthorRow on Actor {
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment PullRequestRow on PullRequest {
   __typename
@@ -408,8 +410,8 @@ fragment PullRequestRow on PullRequest {
       color
     }
   }
-  reviewDecision
-  statusCheckRollup {
+  reviewDecision @include(if: true)
+  statusCheckRollup @include(if: true) {
     state
   }
 }`, {"fragmentName":"PullRequestDetail"}) as unknown as TypedDocumentString<PullRequestDetailFragment, unknown>;
@@ -417,12 +419,12 @@ export const DraftDetailFragmentDoc = new TypedDocumentString(`
     fragment DraftDetail on DraftIssue {
   ...DraftRow
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   author: creator {
     ...AuthorRow
   }
-  projectsV2(first: 1) {
+  projectsV2(first: 1) @include(if: true) {
     nodes {
       viewerCanUpdate
     }
@@ -430,12 +432,12 @@ export const DraftDetailFragmentDoc = new TypedDocumentString(`
 }
     fragment AuthorRow on Actor {
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment DraftRow on DraftIssue {
   __typename
@@ -458,45 +460,47 @@ export const ReadDetailDocument = new TypedDocumentString(`
 }
     fragment AuthorRow on Actor {
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment IssueDetail on Issue {
   ...IssueRow
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   author {
     ...AuthorRow
   }
   repository {
-    isArchived
-    isInOrganization
+    id
+    isArchived @include(if: true)
+    isInOrganization @include(if: true)
   }
-  viewerCanUpdate
-  viewerCanClose
-  viewerCanReopen
-  viewerCanAssign
-  viewerCanLabel
-  viewerCanSetMilestone
-  viewerCanSetFields
-  viewerCanType
+  viewerCanUpdate @include(if: true)
+  viewerCanClose @include(if: true)
+  viewerCanReopen @include(if: true)
+  viewerCanAssign @include(if: true)
+  viewerCanLabel @include(if: true)
+  viewerCanSetMilestone @include(if: true)
+  viewerCanSetFields @include(if: true)
+  viewerCanType @include(if: true)
 }
 fragment PullRequestDetail on PullRequest {
   ...PullRequestRow
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   author {
     ...AuthorRow
   }
   repository {
-    isArchived
+    id
+    isArchived @include(if: true)
   }
-  viewerCanUpdate
-  viewerCanClose
-  viewerCanReopen
-  viewerCanAssign
-  viewerCanLabel
+  viewerCanUpdate @include(if: true)
+  viewerCanClose @include(if: true)
+  viewerCanReopen @include(if: true)
+  viewerCanAssign @include(if: true)
+  viewerCanLabel @include(if: true)
 }
 fragment IssueRow on Issue {
   __typename
@@ -527,10 +531,10 @@ fragment IssueRow on Issue {
       color
     }
   }
-  issueType {
+  issueType @include(if: true) {
     name
   }
-  parent {
+  parent @include(if: true) {
     id
     number
     title
@@ -538,14 +542,14 @@ fragment IssueRow on Issue {
       nameWithOwner
     }
   }
-  subIssuesSummary {
+  subIssuesSummary @include(if: true) {
     completed
     total
   }
-  issueDependenciesSummary {
+  issueDependenciesSummary @include(if: true) {
     blockedBy
   }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
     totalCount
     nodes {
       id
@@ -558,7 +562,7 @@ fragment IssueRow on Issue {
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment PullRequestRow on PullRequest {
   __typename
@@ -589,8 +593,8 @@ fragment PullRequestRow on PullRequest {
       color
     }
   }
-  reviewDecision
-  statusCheckRollup {
+  reviewDecision @include(if: true)
+  statusCheckRollup @include(if: true) {
     state
   }
 }`) as unknown as TypedDocumentString<ReadDetailQuery, ReadDetailQueryVariables>;
@@ -603,17 +607,17 @@ export const ReadDraftDetailDocument = new TypedDocumentString(`
 }
     fragment AuthorRow on Actor {
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment DraftDetail on DraftIssue {
   ...DraftRow
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   author: creator {
     ...AuthorRow
   }
-  projectsV2(first: 1) {
+  projectsV2(first: 1) @include(if: true) {
     nodes {
       viewerCanUpdate
     }
@@ -622,7 +626,7 @@ fragment DraftDetail on DraftIssue {
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment DraftRow on DraftIssue {
   __typename
@@ -645,28 +649,29 @@ export const UpdateIssueDocument = new TypedDocumentString(`
 }
     fragment AuthorRow on Actor {
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment IssueDetail on Issue {
   ...IssueRow
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   author {
     ...AuthorRow
   }
   repository {
-    isArchived
-    isInOrganization
+    id
+    isArchived @include(if: true)
+    isInOrganization @include(if: true)
   }
-  viewerCanUpdate
-  viewerCanClose
-  viewerCanReopen
-  viewerCanAssign
-  viewerCanLabel
-  viewerCanSetMilestone
-  viewerCanSetFields
-  viewerCanType
+  viewerCanUpdate @include(if: true)
+  viewerCanClose @include(if: true)
+  viewerCanReopen @include(if: true)
+  viewerCanAssign @include(if: true)
+  viewerCanLabel @include(if: true)
+  viewerCanSetMilestone @include(if: true)
+  viewerCanSetFields @include(if: true)
+  viewerCanType @include(if: true)
 }
 fragment IssueRow on Issue {
   __typename
@@ -697,10 +702,10 @@ fragment IssueRow on Issue {
       color
     }
   }
-  issueType {
+  issueType @include(if: true) {
     name
   }
-  parent {
+  parent @include(if: true) {
     id
     number
     title
@@ -708,14 +713,14 @@ fragment IssueRow on Issue {
       nameWithOwner
     }
   }
-  subIssuesSummary {
+  subIssuesSummary @include(if: true) {
     completed
     total
   }
-  issueDependenciesSummary {
+  issueDependenciesSummary @include(if: true) {
     blockedBy
   }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
     totalCount
     nodes {
       id
@@ -728,7 +733,7 @@ fragment IssueRow on Issue {
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }`) as unknown as TypedDocumentString<UpdateIssueMutation, UpdateIssueMutationVariables>;
 export const UpdatePullRequestDocument = new TypedDocumentString(`
     mutation UpdatePullRequest($input: UpdatePullRequestInput!) {
@@ -740,29 +745,30 @@ export const UpdatePullRequestDocument = new TypedDocumentString(`
 }
     fragment AuthorRow on Actor {
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment PullRequestDetail on PullRequest {
   ...PullRequestRow
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   author {
     ...AuthorRow
   }
   repository {
-    isArchived
+    id
+    isArchived @include(if: true)
   }
-  viewerCanUpdate
-  viewerCanClose
-  viewerCanReopen
-  viewerCanAssign
-  viewerCanLabel
+  viewerCanUpdate @include(if: true)
+  viewerCanClose @include(if: true)
+  viewerCanReopen @include(if: true)
+  viewerCanAssign @include(if: true)
+  viewerCanLabel @include(if: true)
 }
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment PullRequestRow on PullRequest {
   __typename
@@ -793,8 +799,8 @@ fragment PullRequestRow on PullRequest {
       color
     }
   }
-  reviewDecision
-  statusCheckRollup {
+  reviewDecision @include(if: true)
+  statusCheckRollup @include(if: true) {
     state
   }
 }`) as unknown as TypedDocumentString<UpdatePullRequestMutation, UpdatePullRequestMutationVariables>;
@@ -808,17 +814,17 @@ export const UpdateDraftDocument = new TypedDocumentString(`
 }
     fragment AuthorRow on Actor {
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment DraftDetail on DraftIssue {
   ...DraftRow
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   author: creator {
     ...AuthorRow
   }
-  projectsV2(first: 1) {
+  projectsV2(first: 1) @include(if: true) {
     nodes {
       viewerCanUpdate
     }
@@ -827,7 +833,7 @@ fragment DraftDetail on DraftIssue {
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment DraftRow on DraftIssue {
   __typename

@@ -3,7 +3,13 @@ type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
 import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
-export type ProjectRowsFragment = { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, number: number, title: string, url: string, closed: boolean, updatedAt: string, viewerCanUpdate: boolean, items: { totalCount: number } } | null> | null };
+export type ProjectRowsFragment = { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, number: number, title: string, url: string, closed: boolean, updatedAt: string, viewerCanUpdate?: boolean, owner:
+      | { __typename: 'Issue' | 'PullRequest' }
+      | (
+        { login: string }
+        & { __typename: 'Organization' | 'User' }
+      )
+    , items: { totalCount: number } } | null> | null };
 
 export type PersonalProjectsQueryVariables = Exact<{
   first: number;
@@ -11,7 +17,13 @@ export type PersonalProjectsQueryVariables = Exact<{
 }>;
 
 
-export type PersonalProjectsQuery = { viewer: { projectsV2: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, number: number, title: string, url: string, closed: boolean, updatedAt: string, viewerCanUpdate: boolean, items: { totalCount: number } } | null> | null } } };
+export type PersonalProjectsQuery = { viewer: { projectsV2: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, number: number, title: string, url: string, closed: boolean, updatedAt: string, viewerCanUpdate?: boolean, owner:
+          | { __typename: 'Issue' | 'PullRequest' }
+          | (
+            { login: string }
+            & { __typename: 'Organization' | 'User' }
+          )
+        , items: { totalCount: number } } | null> | null } } };
 
 export type OrganizationsQueryVariables = Exact<{
   first: number;
@@ -19,7 +31,13 @@ export type OrganizationsQueryVariables = Exact<{
 }>;
 
 
-export type OrganizationsQuery = { viewer: { organizations: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ login: string, projectsV2: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, number: number, title: string, url: string, closed: boolean, updatedAt: string, viewerCanUpdate: boolean, items: { totalCount: number } } | null> | null } } | null> | null } } };
+export type OrganizationsQuery = { viewer: { organizations: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ login: string, projectsV2: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, number: number, title: string, url: string, closed: boolean, updatedAt: string, viewerCanUpdate?: boolean, owner:
+              | { __typename: 'Issue' | 'PullRequest' }
+              | (
+                { login: string }
+                & { __typename: 'Organization' | 'User' }
+              )
+            , items: { totalCount: number } } | null> | null } } | null> | null } } };
 
 export type OrganizationProjectsQueryVariables = Exact<{
   login: string;
@@ -28,7 +46,13 @@ export type OrganizationProjectsQueryVariables = Exact<{
 }>;
 
 
-export type OrganizationProjectsQuery = { organization: { projectsV2: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, number: number, title: string, url: string, closed: boolean, updatedAt: string, viewerCanUpdate: boolean, items: { totalCount: number } } | null> | null } } | null };
+export type OrganizationProjectsQuery = { organization: { projectsV2: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, number: number, title: string, url: string, closed: boolean, updatedAt: string, viewerCanUpdate?: boolean, owner:
+          | { __typename: 'Issue' | 'PullRequest' }
+          | (
+            { login: string }
+            & { __typename: 'Organization' | 'User' }
+          )
+        , items: { totalCount: number } } | null> | null } } | null };
 
 export class TypedDocumentString<TResult, TVariables>
   extends String
@@ -64,9 +88,15 @@ export const ProjectRowsFragmentDoc = new TypedDocumentString(`
   title
   url
   closed
+  owner {
+    __typename
+    ... on RepositoryOwner {
+      login
+    }
+  }
   updatedAt
-  viewerCanUpdate
-  items {
+  viewerCanUpdate @include(if: true)
+  items(first: 1) {
     totalCount
   }
 }`, {"fragmentName":"ProjectRows"}) as unknown as TypedDocumentString<ProjectRowsFragment, unknown>;
@@ -93,9 +123,15 @@ fragment ProjectRow on ProjectV2 {
   title
   url
   closed
+  owner {
+    __typename
+    ... on RepositoryOwner {
+      login
+    }
+  }
   updatedAt
-  viewerCanUpdate
-  items {
+  viewerCanUpdate @include(if: true)
+  items(first: 1) {
     totalCount
   }
 }`) as unknown as TypedDocumentString<PersonalProjectsQuery, PersonalProjectsQueryVariables>;
@@ -131,9 +167,15 @@ fragment ProjectRow on ProjectV2 {
   title
   url
   closed
+  owner {
+    __typename
+    ... on RepositoryOwner {
+      login
+    }
+  }
   updatedAt
-  viewerCanUpdate
-  items {
+  viewerCanUpdate @include(if: true)
+  items(first: 1) {
     totalCount
   }
 }`) as unknown as TypedDocumentString<OrganizationsQuery, OrganizationsQueryVariables>;
@@ -160,9 +202,15 @@ fragment ProjectRow on ProjectV2 {
   title
   url
   closed
+  owner {
+    __typename
+    ... on RepositoryOwner {
+      login
+    }
+  }
   updatedAt
-  viewerCanUpdate
-  items {
+  viewerCanUpdate @include(if: true)
+  items(first: 1) {
     totalCount
   }
 }`) as unknown as TypedDocumentString<OrganizationProjectsQuery, OrganizationProjectsQueryVariables>;

@@ -44,7 +44,7 @@ export type IssueFieldValueRow_IssueFieldDateValue_Fragment = (
 );
 
 export type IssueFieldValueRow_IssueFieldMultiSelectValue_Fragment = (
-  { options: Array<{ id: string }> }
+  { options?: Array<{ id: string }> }
   & { __typename: 'IssueFieldMultiSelectValue' }
 );
 
@@ -82,7 +82,7 @@ export type ItemValuesFragment = { id: string, type: ProjectV2ItemType, isArchiv
       )
       | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
       | (
-        { field: { id: string }, options: Array<{ id: string }> | null }
+        { field: { id: string }, options?: Array<{ id: string }> | null }
         & { __typename: 'ProjectV2ItemFieldMultiSelectValue' }
       )
       | (
@@ -98,13 +98,13 @@ export type ItemValuesFragment = { id: string, type: ProjectV2ItemType, isArchiv
         & { __typename: 'ProjectV2ItemFieldTextValue' }
       )
       | (
-        { field: { id: string }, issueFieldValue:
+        { field?: { id: string }, issueFieldValue?:
           | (
             { date: string }
             & { __typename: 'IssueFieldDateValue' }
           )
           | (
-            { options: Array<{ id: string }> }
+            { options?: Array<{ id: string }> }
             & { __typename: 'IssueFieldMultiSelectValue' }
           )
           | (
@@ -126,15 +126,15 @@ export type ItemValuesFragment = { id: string, type: ProjectV2ItemType, isArchiv
 
 export type ItemRowFragment = { id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content:
     | (
-      { id: string, title: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null } }
+      { id: string, title: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
       & { __typename: 'DraftIssue' }
     )
     | (
-      { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+      { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
       & { __typename: 'Issue' }
     )
     | (
-      { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+      { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
       & { __typename: 'PullRequest' }
     )
    | null, fieldValues: { nodes: Array<
@@ -148,7 +148,7 @@ export type ItemRowFragment = { id: string, type: ProjectV2ItemType, isArchived:
       )
       | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
       | (
-        { field: { id: string }, options: Array<{ id: string }> | null }
+        { field: { id: string }, options?: Array<{ id: string }> | null }
         & { __typename: 'ProjectV2ItemFieldMultiSelectValue' }
       )
       | (
@@ -164,13 +164,13 @@ export type ItemRowFragment = { id: string, type: ProjectV2ItemType, isArchived:
         & { __typename: 'ProjectV2ItemFieldTextValue' }
       )
       | (
-        { field: { id: string }, issueFieldValue:
+        { field?: { id: string }, issueFieldValue?:
           | (
             { date: string }
             & { __typename: 'IssueFieldDateValue' }
           )
           | (
-            { options: Array<{ id: string }> }
+            { options?: Array<{ id: string }> }
             & { __typename: 'IssueFieldMultiSelectValue' }
           )
           | (
@@ -190,11 +190,76 @@ export type ItemRowFragment = { id: string, type: ProjectV2ItemType, isArchived:
       )
      | null> | null } };
 
+export type ItemRowsFragment = { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content:
+      | (
+        { id: string, title: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
+        & { __typename: 'DraftIssue' }
+      )
+      | (
+        { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+        & { __typename: 'Issue' }
+      )
+      | (
+        { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
+        & { __typename: 'PullRequest' }
+      )
+     | null, fieldValues: { nodes: Array<
+        | (
+          { date: string | null, field: { id: string } }
+          & { __typename: 'ProjectV2ItemFieldDateValue' }
+        )
+        | (
+          { iterationId: string, field: { id: string } }
+          & { __typename: 'ProjectV2ItemFieldIterationValue' }
+        )
+        | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
+        | (
+          { field: { id: string }, options?: Array<{ id: string }> | null }
+          & { __typename: 'ProjectV2ItemFieldMultiSelectValue' }
+        )
+        | (
+          { number: number | null, field: { id: string } }
+          & { __typename: 'ProjectV2ItemFieldNumberValue' }
+        )
+        | (
+          { optionId: string | null, field: { id: string } }
+          & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
+        )
+        | (
+          { text: string | null, field: { id: string } }
+          & { __typename: 'ProjectV2ItemFieldTextValue' }
+        )
+        | (
+          { field?: { id: string }, issueFieldValue?:
+            | (
+              { date: string }
+              & { __typename: 'IssueFieldDateValue' }
+            )
+            | (
+              { options?: Array<{ id: string }> }
+              & { __typename: 'IssueFieldMultiSelectValue' }
+            )
+            | (
+              { number: number }
+              & { __typename: 'IssueFieldNumberValue' }
+            )
+            | (
+              { optionId: string | null }
+              & { __typename: 'IssueFieldSingleSelectValue' }
+            )
+            | (
+              { text: string }
+              & { __typename: 'IssueFieldTextValue' }
+            )
+           | null }
+          & { __typename: 'ProjectV2ItemIssueFieldValue' }
+        )
+       | null> | null } } | null> | null };
+
 export type ItemsPageQueryVariables = Exact<{
   id: string | number;
   first: number;
   after?: string | null | undefined;
-  query?: string | null | undefined;
 }>;
 
 
@@ -217,15 +282,15 @@ export type ItemsPageQuery = { node:
     | (
       { items: { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content:
             | (
-              { id: string, title: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null } }
+              { id: string, title: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
               & { __typename: 'DraftIssue' }
             )
             | (
-              { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+              { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
               & { __typename: 'Issue' }
             )
             | (
-              { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+              { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
               & { __typename: 'PullRequest' }
             )
            | null, fieldValues: { nodes: Array<
@@ -239,7 +304,7 @@ export type ItemsPageQuery = { node:
               )
               | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
               | (
-                { field: { id: string }, options: Array<{ id: string }> | null }
+                { field: { id: string }, options?: Array<{ id: string }> | null }
                 & { __typename: 'ProjectV2ItemFieldMultiSelectValue' }
               )
               | (
@@ -255,13 +320,107 @@ export type ItemsPageQuery = { node:
                 & { __typename: 'ProjectV2ItemFieldTextValue' }
               )
               | (
-                { field: { id: string }, issueFieldValue:
+                { field?: { id: string }, issueFieldValue?:
                   | (
                     { date: string }
                     & { __typename: 'IssueFieldDateValue' }
                   )
                   | (
-                    { options: Array<{ id: string }> }
+                    { options?: Array<{ id: string }> }
+                    & { __typename: 'IssueFieldMultiSelectValue' }
+                  )
+                  | (
+                    { number: number }
+                    & { __typename: 'IssueFieldNumberValue' }
+                  )
+                  | (
+                    { optionId: string | null }
+                    & { __typename: 'IssueFieldSingleSelectValue' }
+                  )
+                  | (
+                    { text: string }
+                    & { __typename: 'IssueFieldTextValue' }
+                  )
+                 | null }
+                & { __typename: 'ProjectV2ItemIssueFieldValue' }
+              )
+             | null> | null } } | null> | null } }
+      & { __typename: 'ProjectV2' }
+    )
+   | null };
+
+export type FilteredItemsPageQueryVariables = Exact<{
+  id: string | number;
+  first: number;
+  after?: string | null | undefined;
+  query: string;
+}>;
+
+
+export type FilteredItemsPageQuery = { node:
+    | { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'App' | 'AssignedEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'Blob' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' }
+    | { __typename: 'Bot' | 'BranchProtectionRule' | 'BypassForcePushAllowance' | 'BypassPullRequestAllowance' | 'CWE' | 'CheckRun' | 'CheckSuite' | 'ClosedEvent' | 'CodeOfConduct' | 'CommentDeletedEvent' | 'Commit' | 'CommitComment' | 'CommitCommentThread' | 'Comparison' | 'ConnectedEvent' | 'ConvertToDraftEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' }
+    | { __typename: 'DemilestonedEvent' | 'DependencyGraphManifest' | 'DeployKey' | 'DeployedEvent' | 'Deployment' | 'DeploymentEnvironmentChangedEvent' | 'DeploymentReview' | 'DeploymentStatus' | 'DisconnectedEvent' | 'Discussion' | 'DiscussionCategory' | 'DiscussionComment' | 'DiscussionPoll' | 'DiscussionPollOption' | 'DraftIssue' | 'Enterprise' | 'EnterpriseAdministratorInvitation' | 'EnterpriseIdentityProvider' | 'EnterpriseMemberInvitation' | 'EnterpriseRepositoryInfo' }
+    | { __typename: 'EnterpriseServerInstallation' | 'EnterpriseServerUserAccount' | 'EnterpriseServerUserAccountEmail' | 'EnterpriseServerUserAccountsUpload' | 'EnterpriseTeam' | 'EnterpriseUserAccount' | 'Environment' | 'ExternalIdentity' | 'Gist' | 'GistComment' | 'HeadRefDeletedEvent' | 'HeadRefForcePushedEvent' | 'HeadRefRestoredEvent' | 'IpAllowListEntry' | 'Issue' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' }
+    | { __typename: 'IssueFieldDate' | 'IssueFieldDateValue' | 'IssueFieldMultiSelect' | 'IssueFieldMultiSelectValue' | 'IssueFieldNumber' | 'IssueFieldNumberValue' | 'IssueFieldRemovedEvent' | 'IssueFieldSingleSelect' | 'IssueFieldSingleSelectOption' | 'IssueFieldSingleSelectValue' | 'IssueFieldText' | 'IssueFieldTextValue' | 'IssueType' | 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'Label' | 'LabeledEvent' | 'Language' | 'License' }
+    | { __typename: 'LinkedBranch' | 'LockedEvent' | 'Mannequin' | 'MarkedAsDuplicateEvent' | 'MarketplaceCategory' | 'MarketplaceListing' | 'MemberFeatureRequestNotification' | 'MembersCanDeleteReposClearAuditEntry' | 'MembersCanDeleteReposDisableAuditEntry' | 'MembersCanDeleteReposEnableAuditEntry' | 'MentionedEvent' | 'MergeQueue' | 'MergeQueueEntry' | 'MergedEvent' | 'MigrationSource' | 'Milestone' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'OIDCProvider' | 'OauthApplicationCreateAuditEntry' }
+    | { __typename: 'OrgAddBillingManagerAuditEntry' | 'OrgAddMemberAuditEntry' | 'OrgBlockUserAuditEntry' | 'OrgConfigDisableCollaboratorsOnlyAuditEntry' | 'OrgConfigEnableCollaboratorsOnlyAuditEntry' | 'OrgCreateAuditEntry' | 'OrgDisableOauthAppRestrictionsAuditEntry' | 'OrgDisableSamlAuditEntry' | 'OrgDisableTwoFactorRequirementAuditEntry' | 'OrgEnableOauthAppRestrictionsAuditEntry' | 'OrgEnableSamlAuditEntry' | 'OrgEnableTwoFactorRequirementAuditEntry' | 'OrgInviteMemberAuditEntry' | 'OrgInviteToBusinessAuditEntry' | 'OrgOauthAppAccessApprovedAuditEntry' | 'OrgOauthAppAccessBlockedAuditEntry' | 'OrgOauthAppAccessDeniedAuditEntry' | 'OrgOauthAppAccessRequestedAuditEntry' | 'OrgOauthAppAccessUnblockedAuditEntry' | 'OrgRemoveBillingManagerAuditEntry' }
+    | { __typename: 'OrgRemoveMemberAuditEntry' | 'OrgRemoveOutsideCollaboratorAuditEntry' | 'OrgRestoreMemberAuditEntry' | 'OrgUnblockUserAuditEntry' | 'OrgUpdateDefaultRepositoryPermissionAuditEntry' | 'OrgUpdateMemberAuditEntry' | 'OrgUpdateMemberRepositoryCreationPermissionAuditEntry' | 'OrgUpdateMemberRepositoryInvitationPermissionAuditEntry' | 'Organization' | 'OrganizationIdentityProvider' | 'OrganizationInvitation' | 'OrganizationMigration' | 'Package' | 'PackageFile' | 'PackageTag' | 'PackageVersion' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PendingAssigneeSuggestion' | 'PendingCloseSuggestion' }
+    | { __typename: 'PendingFieldSuggestion' | 'PendingLabelSuggestion' | 'PendingTypeSuggestion' | 'PinnedDiscussion' | 'PinnedEnvironment' | 'PinnedEvent' | 'PinnedIssue' | 'PinnedIssueComment' | 'PlanningStatus' | 'PrivateRepositoryForkingDisableAuditEntry' | 'PrivateRepositoryForkingEnableAuditEntry' | 'Project' | 'ProjectCard' | 'ProjectColumn' | 'ProjectV2Field' | 'ProjectV2Item' | 'ProjectV2ItemFieldDateValue' | 'ProjectV2ItemFieldIterationValue' | 'ProjectV2ItemFieldMultiSelectValue' | 'ProjectV2ItemFieldNumberValue' }
+    | { __typename: 'ProjectV2ItemFieldSingleSelectValue' | 'ProjectV2ItemFieldTextValue' | 'ProjectV2ItemStatusChangedEvent' | 'ProjectV2IterationField' | 'ProjectV2MultiSelectField' | 'ProjectV2SingleSelectField' | 'ProjectV2StatusUpdate' | 'ProjectV2View' | 'ProjectV2Workflow' | 'PublicKey' | 'PullRequest' | 'PullRequestCommit' | 'PullRequestCommitCommentThread' | 'PullRequestReview' | 'PullRequestReviewComment' | 'PullRequestReviewThread' | 'PullRequestStack' | 'PullRequestStackEntry' | 'PullRequestThread' | 'Push' }
+    | { __typename: 'PushAllowance' | 'Query' | 'Reaction' | 'ReadyForReviewEvent' | 'Ref' | 'ReferencedEvent' | 'Release' | 'ReleaseAsset' | 'RemovedFromMergeQueueEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RemovedFromStackEvent' | 'RenamedTitleEvent' | 'ReopenedEvent' | 'RepoAccessAuditEntry' | 'RepoAddMemberAuditEntry' | 'RepoAddTopicAuditEntry' | 'RepoArchivedAuditEntry' | 'RepoChangeMergeSettingAuditEntry' | 'RepoConfigDisableAnonymousGitAccessAuditEntry' }
+    | { __typename: 'RepoConfigDisableCollaboratorsOnlyAuditEntry' | 'RepoConfigDisableContributorsOnlyAuditEntry' | 'RepoConfigDisableSockpuppetDisallowedAuditEntry' | 'RepoConfigEnableAnonymousGitAccessAuditEntry' | 'RepoConfigEnableCollaboratorsOnlyAuditEntry' | 'RepoConfigEnableContributorsOnlyAuditEntry' | 'RepoConfigEnableSockpuppetDisallowedAuditEntry' | 'RepoConfigLockAnonymousGitAccessAuditEntry' | 'RepoConfigUnlockAnonymousGitAccessAuditEntry' | 'RepoCreateAuditEntry' | 'RepoDestroyAuditEntry' | 'RepoRemoveMemberAuditEntry' | 'RepoRemoveTopicAuditEntry' | 'Repository' | 'RepositoryCustomProperty' | 'RepositoryInvitation' | 'RepositoryMigration' | 'RepositoryRule' | 'RepositoryRuleset' | 'RepositoryRulesetBypassActor' }
+    | { __typename: 'RepositoryTopic' | 'RepositoryVisibilityChangeDisableAuditEntry' | 'RepositoryVisibilityChangeEnableAuditEntry' | 'RepositoryVulnerabilityAlert' | 'ReviewDismissalAllowance' | 'ReviewDismissedEvent' | 'ReviewRequest' | 'ReviewRequestRemovedEvent' | 'ReviewRequestedEvent' | 'SavedReply' | 'SecurityAdvisory' | 'SponsorsActivity' | 'SponsorsListing' | 'SponsorsListingFeaturedItem' | 'SponsorsTier' | 'Sponsorship' | 'SponsorshipNewsletter' | 'Status' | 'StatusCheckRollup' | 'StatusContext' }
+    | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
+    | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
+    | (
+      { items: { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content:
+            | (
+              { id: string, title: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
+              & { __typename: 'DraftIssue' }
+            )
+            | (
+              { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+              & { __typename: 'Issue' }
+            )
+            | (
+              { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
+              & { __typename: 'PullRequest' }
+            )
+           | null, fieldValues: { nodes: Array<
+              | (
+                { date: string | null, field: { id: string } }
+                & { __typename: 'ProjectV2ItemFieldDateValue' }
+              )
+              | (
+                { iterationId: string, field: { id: string } }
+                & { __typename: 'ProjectV2ItemFieldIterationValue' }
+              )
+              | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
+              | (
+                { field: { id: string }, options?: Array<{ id: string }> | null }
+                & { __typename: 'ProjectV2ItemFieldMultiSelectValue' }
+              )
+              | (
+                { number: number | null, field: { id: string } }
+                & { __typename: 'ProjectV2ItemFieldNumberValue' }
+              )
+              | (
+                { optionId: string | null, field: { id: string } }
+                & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
+              )
+              | (
+                { text: string | null, field: { id: string } }
+                & { __typename: 'ProjectV2ItemFieldTextValue' }
+              )
+              | (
+                { field?: { id: string }, issueFieldValue?:
+                  | (
+                    { date: string }
+                    & { __typename: 'IssueFieldDateValue' }
+                  )
+                  | (
+                    { options?: Array<{ id: string }> }
                     & { __typename: 'IssueFieldMultiSelectValue' }
                   )
                   | (
@@ -308,15 +467,15 @@ export type HydrateQuery = { nodes: Array<
     | (
       { id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content:
         | (
-          { id: string, title: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null } }
+          { id: string, title: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
           & { __typename: 'DraftIssue' }
         )
         | (
-          { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+          { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
           & { __typename: 'Issue' }
         )
         | (
-          { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+          { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
           & { __typename: 'PullRequest' }
         )
        | null, fieldValues: { nodes: Array<
@@ -330,7 +489,7 @@ export type HydrateQuery = { nodes: Array<
           )
           | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
           | (
-            { field: { id: string }, options: Array<{ id: string }> | null }
+            { field: { id: string }, options?: Array<{ id: string }> | null }
             & { __typename: 'ProjectV2ItemFieldMultiSelectValue' }
           )
           | (
@@ -346,13 +505,13 @@ export type HydrateQuery = { nodes: Array<
             & { __typename: 'ProjectV2ItemFieldTextValue' }
           )
           | (
-            { field: { id: string }, issueFieldValue:
+            { field?: { id: string }, issueFieldValue?:
               | (
                 { date: string }
                 & { __typename: 'IssueFieldDateValue' }
               )
               | (
-                { options: Array<{ id: string }> }
+                { options?: Array<{ id: string }> }
                 & { __typename: 'IssueFieldMultiSelectValue' }
               )
               | (
@@ -381,7 +540,6 @@ export type SweepQueryVariables = Exact<{
   after?: string | null | undefined;
   last?: number | null | undefined;
   before?: string | null | undefined;
-  query?: string | null | undefined;
 }>;
 
 
@@ -437,7 +595,7 @@ export const IssueFieldValueRowFragmentDoc = new TypedDocumentString(`
     optionId
   }
   ... on IssueFieldMultiSelectValue {
-    options {
+    options @include(if: true) {
       id
     }
   }
@@ -470,7 +628,7 @@ export const ItemValuesFragmentDoc = new TypedDocumentString(`
         optionId
       }
       ... on ProjectV2ItemFieldMultiSelectValue {
-        options {
+        options @include(if: true) {
           id
         }
       }
@@ -487,10 +645,10 @@ export const ItemValuesFragmentDoc = new TypedDocumentString(`
         text
       }
       ... on ProjectV2ItemIssueFieldValue {
-        field {
+        field @include(if: true) {
           ...FieldId
         }
-        issueFieldValue {
+        issueFieldValue @include(if: true) {
           ...IssueFieldValueRow
         }
       }
@@ -506,7 +664,7 @@ fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
     optionId
   }
   ... on IssueFieldMultiSelectValue {
-    options {
+    options @include(if: true) {
       id
     }
   }
@@ -538,7 +696,7 @@ fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
     optionId
   }
   ... on IssueFieldMultiSelectValue {
-    options {
+    options @include(if: true) {
       id
     }
   }
@@ -569,7 +727,7 @@ fragment ItemValues on ProjectV2Item {
         optionId
       }
       ... on ProjectV2ItemFieldMultiSelectValue {
-        options {
+        options @include(if: true) {
           id
         }
       }
@@ -586,10 +744,10 @@ fragment ItemValues on ProjectV2Item {
         text
       }
       ... on ProjectV2ItemIssueFieldValue {
-        field {
+        field @include(if: true) {
           ...FieldId
         }
-        issueFieldValue {
+        issueFieldValue @include(if: true) {
           ...IssueFieldValueRow
         }
       }
@@ -625,10 +783,10 @@ fragment IssueRow on Issue {
       color
     }
   }
-  issueType {
+  issueType @include(if: true) {
     name
   }
-  parent {
+  parent @include(if: true) {
     id
     number
     title
@@ -636,14 +794,14 @@ fragment IssueRow on Issue {
       nameWithOwner
     }
   }
-  subIssuesSummary {
+  subIssuesSummary @include(if: true) {
     completed
     total
   }
-  issueDependenciesSummary {
+  issueDependenciesSummary @include(if: true) {
     blockedBy
   }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
     totalCount
     nodes {
       id
@@ -656,7 +814,7 @@ fragment IssueRow on Issue {
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment PullRequestRow on PullRequest {
   __typename
@@ -687,8 +845,8 @@ fragment PullRequestRow on PullRequest {
       color
     }
   }
-  reviewDecision
-  statusCheckRollup {
+  reviewDecision @include(if: true)
+  statusCheckRollup @include(if: true) {
     state
   }
 }
@@ -703,22 +861,15 @@ fragment DraftRow on DraftIssue {
     }
   }
 }`, {"fragmentName":"ItemRow"}) as unknown as TypedDocumentString<ItemRowFragment, unknown>;
-export const ItemsPageDocument = new TypedDocumentString(`
-    query ItemsPage($id: ID!, $first: Int!, $after: String, $query: String = "") {
-  node(id: $id) {
-    __typename
-    ... on ProjectV2 {
-      items(first: $first, after: $after, query: $query) {
-        totalCount
-        pageInfo {
-          hasNextPage
-          endCursor
-        }
-        nodes {
-          ...ItemRow
-        }
-      }
-    }
+export const ItemRowsFragmentDoc = new TypedDocumentString(`
+    fragment ItemRows on ProjectV2ItemConnection {
+  totalCount
+  pageInfo {
+    hasNextPage
+    endCursor
+  }
+  nodes {
+    ...ItemRow
   }
 }
     fragment FieldId on ProjectV2FieldCommon {
@@ -730,7 +881,7 @@ fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
     optionId
   }
   ... on IssueFieldMultiSelectValue {
-    options {
+    options @include(if: true) {
       id
     }
   }
@@ -761,7 +912,7 @@ fragment ItemValues on ProjectV2Item {
         optionId
       }
       ... on ProjectV2ItemFieldMultiSelectValue {
-        options {
+        options @include(if: true) {
           id
         }
       }
@@ -778,10 +929,10 @@ fragment ItemValues on ProjectV2Item {
         text
       }
       ... on ProjectV2ItemIssueFieldValue {
-        field {
+        field @include(if: true) {
           ...FieldId
         }
-        issueFieldValue {
+        issueFieldValue @include(if: true) {
           ...IssueFieldValueRow
         }
       }
@@ -825,10 +976,10 @@ fragment IssueRow on Issue {
       color
     }
   }
-  issueType {
+  issueType @include(if: true) {
     name
   }
-  parent {
+  parent @include(if: true) {
     id
     number
     title
@@ -836,14 +987,14 @@ fragment IssueRow on Issue {
       nameWithOwner
     }
   }
-  subIssuesSummary {
+  subIssuesSummary @include(if: true) {
     completed
     total
   }
-  issueDependenciesSummary {
+  issueDependenciesSummary @include(if: true) {
     blockedBy
   }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
     totalCount
     nodes {
       id
@@ -856,7 +1007,7 @@ fragment IssueRow on Issue {
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment PullRequestRow on PullRequest {
   __typename
@@ -887,8 +1038,211 @@ fragment PullRequestRow on PullRequest {
       color
     }
   }
-  reviewDecision
-  statusCheckRollup {
+  reviewDecision @include(if: true)
+  statusCheckRollup @include(if: true) {
+    state
+  }
+}
+fragment DraftRow on DraftIssue {
+  __typename
+  id
+  title
+  updatedAt
+  assignees(first: 10) {
+    nodes {
+      ...PersonRow
+    }
+  }
+}`, {"fragmentName":"ItemRows"}) as unknown as TypedDocumentString<ItemRowsFragment, unknown>;
+export const ItemsPageDocument = new TypedDocumentString(`
+    query ItemsPage($id: ID!, $first: Int!, $after: String) {
+  node(id: $id) {
+    __typename
+    ... on ProjectV2 {
+      items(first: $first, after: $after) {
+        ...ItemRows
+      }
+    }
+  }
+}
+    fragment FieldId on ProjectV2FieldCommon {
+  id
+}
+fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
+  __typename
+  ... on IssueFieldSingleSelectValue {
+    optionId
+  }
+  ... on IssueFieldMultiSelectValue {
+    options @include(if: true) {
+      id
+    }
+  }
+  ... on IssueFieldDateValue {
+    date: value
+  }
+  ... on IssueFieldNumberValue {
+    number: value
+  }
+  ... on IssueFieldTextValue {
+    text: value
+  }
+}
+fragment ItemValues on ProjectV2Item {
+  id
+  type
+  isArchived
+  updatedAt
+  fieldValues(first: 100) {
+    nodes {
+      __typename
+      ... on ProjectV2ItemFieldValueCommon {
+        field {
+          ...FieldId
+        }
+      }
+      ... on ProjectV2ItemFieldSingleSelectValue {
+        optionId
+      }
+      ... on ProjectV2ItemFieldMultiSelectValue {
+        options @include(if: true) {
+          id
+        }
+      }
+      ... on ProjectV2ItemFieldIterationValue {
+        iterationId
+      }
+      ... on ProjectV2ItemFieldDateValue {
+        date
+      }
+      ... on ProjectV2ItemFieldNumberValue {
+        number
+      }
+      ... on ProjectV2ItemFieldTextValue {
+        text
+      }
+      ... on ProjectV2ItemIssueFieldValue {
+        field @include(if: true) {
+          ...FieldId
+        }
+        issueFieldValue @include(if: true) {
+          ...IssueFieldValueRow
+        }
+      }
+    }
+  }
+}
+fragment ItemRow on ProjectV2Item {
+  ...ItemValues
+  content {
+    ...IssueRow
+    ...PullRequestRow
+    ...DraftRow
+  }
+}
+fragment ItemRows on ProjectV2ItemConnection {
+  totalCount
+  pageInfo {
+    hasNextPage
+    endCursor
+  }
+  nodes {
+    ...ItemRow
+  }
+}
+fragment IssueRow on Issue {
+  __typename
+  id
+  number
+  title
+  url
+  updatedAt
+  issueState: state
+  stateReason
+  repository {
+    id
+    nameWithOwner
+  }
+  milestone {
+    id
+    title
+  }
+  assignees(first: 10) {
+    nodes {
+      ...PersonRow
+    }
+  }
+  labels(first: 100) {
+    nodes {
+      id
+      name
+      color
+    }
+  }
+  issueType @include(if: true) {
+    name
+  }
+  parent @include(if: true) {
+    id
+    number
+    title
+    repository {
+      nameWithOwner
+    }
+  }
+  subIssuesSummary @include(if: true) {
+    completed
+    total
+  }
+  issueDependenciesSummary @include(if: true) {
+    blockedBy
+  }
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
+    totalCount
+    nodes {
+      id
+      number
+      state
+      isDraft
+    }
+  }
+}
+fragment PersonRow on User {
+  id
+  login
+  avatarUrl(size: 96) @include(if: true)
+}
+fragment PullRequestRow on PullRequest {
+  __typename
+  id
+  number
+  title
+  url
+  updatedAt
+  pullState: state
+  isDraft
+  repository {
+    id
+    nameWithOwner
+  }
+  milestone {
+    id
+    title
+  }
+  assignees(first: 10) {
+    nodes {
+      ...PersonRow
+    }
+  }
+  labels(first: 100) {
+    nodes {
+      id
+      name
+      color
+    }
+  }
+  reviewDecision @include(if: true)
+  statusCheckRollup @include(if: true) {
     state
   }
 }
@@ -903,6 +1257,209 @@ fragment DraftRow on DraftIssue {
     }
   }
 }`) as unknown as TypedDocumentString<ItemsPageQuery, ItemsPageQueryVariables>;
+export const FilteredItemsPageDocument = new TypedDocumentString(`
+    query FilteredItemsPage($id: ID!, $first: Int!, $after: String, $query: String!) {
+  node(id: $id) {
+    __typename
+    ... on ProjectV2 {
+      items(first: $first, after: $after, query: $query) {
+        ...ItemRows
+      }
+    }
+  }
+}
+    fragment FieldId on ProjectV2FieldCommon {
+  id
+}
+fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
+  __typename
+  ... on IssueFieldSingleSelectValue {
+    optionId
+  }
+  ... on IssueFieldMultiSelectValue {
+    options @include(if: true) {
+      id
+    }
+  }
+  ... on IssueFieldDateValue {
+    date: value
+  }
+  ... on IssueFieldNumberValue {
+    number: value
+  }
+  ... on IssueFieldTextValue {
+    text: value
+  }
+}
+fragment ItemValues on ProjectV2Item {
+  id
+  type
+  isArchived
+  updatedAt
+  fieldValues(first: 100) {
+    nodes {
+      __typename
+      ... on ProjectV2ItemFieldValueCommon {
+        field {
+          ...FieldId
+        }
+      }
+      ... on ProjectV2ItemFieldSingleSelectValue {
+        optionId
+      }
+      ... on ProjectV2ItemFieldMultiSelectValue {
+        options @include(if: true) {
+          id
+        }
+      }
+      ... on ProjectV2ItemFieldIterationValue {
+        iterationId
+      }
+      ... on ProjectV2ItemFieldDateValue {
+        date
+      }
+      ... on ProjectV2ItemFieldNumberValue {
+        number
+      }
+      ... on ProjectV2ItemFieldTextValue {
+        text
+      }
+      ... on ProjectV2ItemIssueFieldValue {
+        field @include(if: true) {
+          ...FieldId
+        }
+        issueFieldValue @include(if: true) {
+          ...IssueFieldValueRow
+        }
+      }
+    }
+  }
+}
+fragment ItemRow on ProjectV2Item {
+  ...ItemValues
+  content {
+    ...IssueRow
+    ...PullRequestRow
+    ...DraftRow
+  }
+}
+fragment ItemRows on ProjectV2ItemConnection {
+  totalCount
+  pageInfo {
+    hasNextPage
+    endCursor
+  }
+  nodes {
+    ...ItemRow
+  }
+}
+fragment IssueRow on Issue {
+  __typename
+  id
+  number
+  title
+  url
+  updatedAt
+  issueState: state
+  stateReason
+  repository {
+    id
+    nameWithOwner
+  }
+  milestone {
+    id
+    title
+  }
+  assignees(first: 10) {
+    nodes {
+      ...PersonRow
+    }
+  }
+  labels(first: 100) {
+    nodes {
+      id
+      name
+      color
+    }
+  }
+  issueType @include(if: true) {
+    name
+  }
+  parent @include(if: true) {
+    id
+    number
+    title
+    repository {
+      nameWithOwner
+    }
+  }
+  subIssuesSummary @include(if: true) {
+    completed
+    total
+  }
+  issueDependenciesSummary @include(if: true) {
+    blockedBy
+  }
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
+    totalCount
+    nodes {
+      id
+      number
+      state
+      isDraft
+    }
+  }
+}
+fragment PersonRow on User {
+  id
+  login
+  avatarUrl(size: 96) @include(if: true)
+}
+fragment PullRequestRow on PullRequest {
+  __typename
+  id
+  number
+  title
+  url
+  updatedAt
+  pullState: state
+  isDraft
+  repository {
+    id
+    nameWithOwner
+  }
+  milestone {
+    id
+    title
+  }
+  assignees(first: 10) {
+    nodes {
+      ...PersonRow
+    }
+  }
+  labels(first: 100) {
+    nodes {
+      id
+      name
+      color
+    }
+  }
+  reviewDecision @include(if: true)
+  statusCheckRollup @include(if: true) {
+    state
+  }
+}
+fragment DraftRow on DraftIssue {
+  __typename
+  id
+  title
+  updatedAt
+  assignees(first: 10) {
+    nodes {
+      ...PersonRow
+    }
+  }
+}`) as unknown as TypedDocumentString<FilteredItemsPageQuery, FilteredItemsPageQueryVariables>;
 export const HydrateDocument = new TypedDocumentString(`
     query Hydrate($ids: [ID!]!) {
   nodes(ids: $ids) {
@@ -919,7 +1476,7 @@ fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
     optionId
   }
   ... on IssueFieldMultiSelectValue {
-    options {
+    options @include(if: true) {
       id
     }
   }
@@ -950,7 +1507,7 @@ fragment ItemValues on ProjectV2Item {
         optionId
       }
       ... on ProjectV2ItemFieldMultiSelectValue {
-        options {
+        options @include(if: true) {
           id
         }
       }
@@ -967,10 +1524,10 @@ fragment ItemValues on ProjectV2Item {
         text
       }
       ... on ProjectV2ItemIssueFieldValue {
-        field {
+        field @include(if: true) {
           ...FieldId
         }
-        issueFieldValue {
+        issueFieldValue @include(if: true) {
           ...IssueFieldValueRow
         }
       }
@@ -1014,10 +1571,10 @@ fragment IssueRow on Issue {
       color
     }
   }
-  issueType {
+  issueType @include(if: true) {
     name
   }
-  parent {
+  parent @include(if: true) {
     id
     number
     title
@@ -1025,14 +1582,14 @@ fragment IssueRow on Issue {
       nameWithOwner
     }
   }
-  subIssuesSummary {
+  subIssuesSummary @include(if: true) {
     completed
     total
   }
-  issueDependenciesSummary {
+  issueDependenciesSummary @include(if: true) {
     blockedBy
   }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
     totalCount
     nodes {
       id
@@ -1045,7 +1602,7 @@ fragment IssueRow on Issue {
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment PullRequestRow on PullRequest {
   __typename
@@ -1076,8 +1633,8 @@ fragment PullRequestRow on PullRequest {
       color
     }
   }
-  reviewDecision
-  statusCheckRollup {
+  reviewDecision @include(if: true)
+  statusCheckRollup @include(if: true) {
     state
   }
 }
@@ -1093,11 +1650,11 @@ fragment DraftRow on DraftIssue {
   }
 }`) as unknown as TypedDocumentString<HydrateQuery, HydrateQueryVariables>;
 export const SweepDocument = new TypedDocumentString(`
-    query Sweep($id: ID!, $first: Int, $after: String, $last: Int, $before: String, $query: String = "") {
+    query Sweep($id: ID!, $first: Int, $after: String, $last: Int, $before: String) {
   node(id: $id) {
     __typename
     ... on ProjectV2 {
-      items(first: $first, after: $after, last: $last, before: $before, query: $query) {
+      items(first: $first, after: $after, last: $last, before: $before) {
         totalCount
         pageInfo {
           hasNextPage

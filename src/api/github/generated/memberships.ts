@@ -69,7 +69,7 @@ export type MembershipPageFragment = { pageInfo: { hasNextPage: boolean, endCurs
         )
         | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
         | (
-          { field: { id: string }, options: Array<{ id: string }> | null }
+          { field: { id: string }, options?: Array<{ id: string }> | null }
           & { __typename: 'ProjectV2ItemFieldMultiSelectValue' }
         )
         | (
@@ -85,13 +85,13 @@ export type MembershipPageFragment = { pageInfo: { hasNextPage: boolean, endCurs
           & { __typename: 'ProjectV2ItemFieldTextValue' }
         )
         | (
-          { field: { id: string }, issueFieldValue:
+          { field?: { id: string }, issueFieldValue?:
             | (
               { date: string }
               & { __typename: 'IssueFieldDateValue' }
             )
             | (
-              { options: Array<{ id: string }> }
+              { options?: Array<{ id: string }> }
               & { __typename: 'IssueFieldMultiSelectValue' }
             )
             | (
@@ -111,7 +111,7 @@ export type MembershipPageFragment = { pageInfo: { hasNextPage: boolean, endCurs
         )
        | null> | null } } | null> | null };
 
-export type IssueValuesFragment = { issueFieldValues: { nodes: Array<
+export type IssueValuesFragment = { id: string, issueFieldValues?: { nodes: Array<
       | (
         { date: string, definition:
           | (
@@ -119,8 +119,12 @@ export type IssueValuesFragment = { issueFieldValues: { nodes: Array<
             & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
           )
           | (
+            { name: string, id: string, options?: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+            & { __typename: 'IssueFieldMultiSelect' }
+          )
+          | (
             { name: string, id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
-            & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+            & { __typename: 'IssueFieldSingleSelect' }
           )
          | null }
         & { __typename: 'IssueFieldDateValue' }
@@ -132,10 +136,14 @@ export type IssueValuesFragment = { issueFieldValues: { nodes: Array<
             & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
           )
           | (
-            { name: string, id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
-            & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+            { name: string, id: string, options?: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+            & { __typename: 'IssueFieldMultiSelect' }
           )
-         | null, options: Array<{ id: string }> }
+          | (
+            { name: string, id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+            & { __typename: 'IssueFieldSingleSelect' }
+          )
+         | null, options?: Array<{ id: string }> }
         & { __typename: 'IssueFieldMultiSelectValue' }
       )
       | (
@@ -145,8 +153,12 @@ export type IssueValuesFragment = { issueFieldValues: { nodes: Array<
             & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
           )
           | (
+            { name: string, id: string, options?: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+            & { __typename: 'IssueFieldMultiSelect' }
+          )
+          | (
             { name: string, id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
-            & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+            & { __typename: 'IssueFieldSingleSelect' }
           )
          | null }
         & { __typename: 'IssueFieldNumberValue' }
@@ -158,8 +170,12 @@ export type IssueValuesFragment = { issueFieldValues: { nodes: Array<
             & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
           )
           | (
+            { name: string, id: string, options?: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+            & { __typename: 'IssueFieldMultiSelect' }
+          )
+          | (
             { name: string, id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
-            & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+            & { __typename: 'IssueFieldSingleSelect' }
           )
          | null }
         & { __typename: 'IssueFieldSingleSelectValue' }
@@ -171,8 +187,12 @@ export type IssueValuesFragment = { issueFieldValues: { nodes: Array<
             & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
           )
           | (
+            { name: string, id: string, options?: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+            & { __typename: 'IssueFieldMultiSelect' }
+          )
+          | (
             { name: string, id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
-            & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+            & { __typename: 'IssueFieldSingleSelect' }
           )
          | null }
         & { __typename: 'IssueFieldTextValue' }
@@ -214,7 +234,7 @@ export type MembershipsQuery = { node:
               )
               | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
               | (
-                { field: { id: string }, options: Array<{ id: string }> | null }
+                { field: { id: string }, options?: Array<{ id: string }> | null }
                 & { __typename: 'ProjectV2ItemFieldMultiSelectValue' }
               )
               | (
@@ -230,13 +250,13 @@ export type MembershipsQuery = { node:
                 & { __typename: 'ProjectV2ItemFieldTextValue' }
               )
               | (
-                { field: { id: string }, issueFieldValue:
+                { field?: { id: string }, issueFieldValue?:
                   | (
                     { date: string }
                     & { __typename: 'IssueFieldDateValue' }
                   )
                   | (
-                    { options: Array<{ id: string }> }
+                    { options?: Array<{ id: string }> }
                     & { __typename: 'IssueFieldMultiSelectValue' }
                   )
                   | (
@@ -258,7 +278,7 @@ export type MembershipsQuery = { node:
       & { __typename: 'DraftIssue' }
     )
     | (
-      { projectItems: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
+      { id: string, projectItems: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
               | (
                 { date: string | null, field: { id: string } }
                 & { __typename: 'ProjectV2ItemFieldDateValue' }
@@ -269,7 +289,7 @@ export type MembershipsQuery = { node:
               )
               | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
               | (
-                { field: { id: string }, options: Array<{ id: string }> | null }
+                { field: { id: string }, options?: Array<{ id: string }> | null }
                 & { __typename: 'ProjectV2ItemFieldMultiSelectValue' }
               )
               | (
@@ -285,13 +305,13 @@ export type MembershipsQuery = { node:
                 & { __typename: 'ProjectV2ItemFieldTextValue' }
               )
               | (
-                { field: { id: string }, issueFieldValue:
+                { field?: { id: string }, issueFieldValue?:
                   | (
                     { date: string }
                     & { __typename: 'IssueFieldDateValue' }
                   )
                   | (
-                    { options: Array<{ id: string }> }
+                    { options?: Array<{ id: string }> }
                     & { __typename: 'IssueFieldMultiSelectValue' }
                   )
                   | (
@@ -309,7 +329,7 @@ export type MembershipsQuery = { node:
                  | null }
                 & { __typename: 'ProjectV2ItemIssueFieldValue' }
               )
-             | null> | null } } | null> | null } | null, issueFieldValues: { nodes: Array<
+             | null> | null } } | null> | null } | null, issueFieldValues?: { nodes: Array<
           | (
             { date: string, definition:
               | (
@@ -317,8 +337,12 @@ export type MembershipsQuery = { node:
                 & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
               )
               | (
+                { name: string, id: string, options?: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+                & { __typename: 'IssueFieldMultiSelect' }
+              )
+              | (
                 { name: string, id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
-                & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+                & { __typename: 'IssueFieldSingleSelect' }
               )
              | null }
             & { __typename: 'IssueFieldDateValue' }
@@ -330,10 +354,14 @@ export type MembershipsQuery = { node:
                 & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
               )
               | (
-                { name: string, id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
-                & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+                { name: string, id: string, options?: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+                & { __typename: 'IssueFieldMultiSelect' }
               )
-             | null, options: Array<{ id: string }> }
+              | (
+                { name: string, id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+                & { __typename: 'IssueFieldSingleSelect' }
+              )
+             | null, options?: Array<{ id: string }> }
             & { __typename: 'IssueFieldMultiSelectValue' }
           )
           | (
@@ -343,8 +371,12 @@ export type MembershipsQuery = { node:
                 & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
               )
               | (
+                { name: string, id: string, options?: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+                & { __typename: 'IssueFieldMultiSelect' }
+              )
+              | (
                 { name: string, id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
-                & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+                & { __typename: 'IssueFieldSingleSelect' }
               )
              | null }
             & { __typename: 'IssueFieldNumberValue' }
@@ -356,8 +388,12 @@ export type MembershipsQuery = { node:
                 & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
               )
               | (
+                { name: string, id: string, options?: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+                & { __typename: 'IssueFieldMultiSelect' }
+              )
+              | (
                 { name: string, id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
-                & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+                & { __typename: 'IssueFieldSingleSelect' }
               )
              | null }
             & { __typename: 'IssueFieldSingleSelectValue' }
@@ -369,8 +405,12 @@ export type MembershipsQuery = { node:
                 & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
               )
               | (
+                { name: string, id: string, options?: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+                & { __typename: 'IssueFieldMultiSelect' }
+              )
+              | (
                 { name: string, id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
-                & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+                & { __typename: 'IssueFieldSingleSelect' }
               )
              | null }
             & { __typename: 'IssueFieldTextValue' }
@@ -390,7 +430,7 @@ export type MembershipsQuery = { node:
               )
               | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
               | (
-                { field: { id: string }, options: Array<{ id: string }> | null }
+                { field: { id: string }, options?: Array<{ id: string }> | null }
                 & { __typename: 'ProjectV2ItemFieldMultiSelectValue' }
               )
               | (
@@ -406,13 +446,13 @@ export type MembershipsQuery = { node:
                 & { __typename: 'ProjectV2ItemFieldTextValue' }
               )
               | (
-                { field: { id: string }, issueFieldValue:
+                { field?: { id: string }, issueFieldValue?:
                   | (
                     { date: string }
                     & { __typename: 'IssueFieldDateValue' }
                   )
                   | (
-                    { options: Array<{ id: string }> }
+                    { options?: Array<{ id: string }> }
                     & { __typename: 'IssueFieldMultiSelectValue' }
                   )
                   | (
@@ -479,15 +519,15 @@ export type ConvertDraftMutationVariables = Exact<{
 
 export type ConvertDraftMutation = { convertProjectV2DraftIssueItemToIssue: { item: { id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content:
         | (
-          { id: string, title: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null } }
+          { id: string, title: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
           & { __typename: 'DraftIssue' }
         )
         | (
-          { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+          { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
           & { __typename: 'Issue' }
         )
         | (
-          { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+          { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
           & { __typename: 'PullRequest' }
         )
        | null, fieldValues: { nodes: Array<
@@ -501,7 +541,7 @@ export type ConvertDraftMutation = { convertProjectV2DraftIssueItemToIssue: { it
           )
           | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
           | (
-            { field: { id: string }, options: Array<{ id: string }> | null }
+            { field: { id: string }, options?: Array<{ id: string }> | null }
             & { __typename: 'ProjectV2ItemFieldMultiSelectValue' }
           )
           | (
@@ -517,13 +557,13 @@ export type ConvertDraftMutation = { convertProjectV2DraftIssueItemToIssue: { it
             & { __typename: 'ProjectV2ItemFieldTextValue' }
           )
           | (
-            { field: { id: string }, issueFieldValue:
+            { field?: { id: string }, issueFieldValue?:
               | (
                 { date: string }
                 & { __typename: 'IssueFieldDateValue' }
               )
               | (
-                { options: Array<{ id: string }> }
+                { options?: Array<{ id: string }> }
                 & { __typename: 'IssueFieldMultiSelectValue' }
               )
               | (
@@ -591,7 +631,7 @@ export const MembershipPageFragmentDoc = new TypedDocumentString(`
         optionId
       }
       ... on ProjectV2ItemFieldMultiSelectValue {
-        options {
+        options @include(if: true) {
           id
         }
       }
@@ -608,10 +648,10 @@ export const MembershipPageFragmentDoc = new TypedDocumentString(`
         text
       }
       ... on ProjectV2ItemIssueFieldValue {
-        field {
+        field @include(if: true) {
           ...FieldId
         }
-        issueFieldValue {
+        issueFieldValue @include(if: true) {
           ...IssueFieldValueRow
         }
       }
@@ -627,7 +667,7 @@ fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
     optionId
   }
   ... on IssueFieldMultiSelectValue {
-    options {
+    options @include(if: true) {
       id
     }
   }
@@ -643,7 +683,8 @@ fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
 }`, {"fragmentName":"MembershipPage"}) as unknown as TypedDocumentString<MembershipPageFragment, unknown>;
 export const IssueValuesFragmentDoc = new TypedDocumentString(`
     fragment IssueValues on Issue {
-  issueFieldValues(first: 100) {
+  id
+  issueFieldValues(first: 100) @include(if: true) {
     nodes {
       ...IssueFieldValueRow
       ... on IssueFieldValueCommon {
@@ -663,7 +704,7 @@ export const IssueValuesFragmentDoc = new TypedDocumentString(`
     optionId
   }
   ... on IssueFieldMultiSelectValue {
-    options {
+    options @include(if: true) {
       id
     }
   }
@@ -690,7 +731,7 @@ fragment IssueFieldRow on IssueFields {
     }
   }
   ... on IssueFieldMultiSelect {
-    options {
+    options @include(if: true) {
       id
       name
       color
@@ -747,7 +788,8 @@ export const MembershipsDocument = new TypedDocumentString(`
   }
 }
 fragment IssueValues on Issue {
-  issueFieldValues(first: 100) {
+  id
+  issueFieldValues(first: 100) @include(if: true) {
     nodes {
       ...IssueFieldValueRow
       ... on IssueFieldValueCommon {
@@ -778,7 +820,7 @@ fragment ItemValues on ProjectV2Item {
         optionId
       }
       ... on ProjectV2ItemFieldMultiSelectValue {
-        options {
+        options @include(if: true) {
           id
         }
       }
@@ -795,10 +837,10 @@ fragment ItemValues on ProjectV2Item {
         text
       }
       ... on ProjectV2ItemIssueFieldValue {
-        field {
+        field @include(if: true) {
           ...FieldId
         }
-        issueFieldValue {
+        issueFieldValue @include(if: true) {
           ...IssueFieldValueRow
         }
       }
@@ -814,7 +856,7 @@ fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
     optionId
   }
   ... on IssueFieldMultiSelectValue {
-    options {
+    options @include(if: true) {
       id
     }
   }
@@ -841,7 +883,7 @@ fragment IssueFieldRow on IssueFields {
     }
   }
   ... on IssueFieldMultiSelect {
-    options {
+    options @include(if: true) {
       id
       name
       color
@@ -911,7 +953,7 @@ export const ConvertDraftDocument = new TypedDocumentString(`
         optionId
       }
       ... on ProjectV2ItemFieldMultiSelectValue {
-        options {
+        options @include(if: true) {
           id
         }
       }
@@ -928,10 +970,10 @@ export const ConvertDraftDocument = new TypedDocumentString(`
         text
       }
       ... on ProjectV2ItemIssueFieldValue {
-        field {
+        field @include(if: true) {
           ...FieldId
         }
-        issueFieldValue {
+        issueFieldValue @include(if: true) {
           ...IssueFieldValueRow
         }
       }
@@ -947,7 +989,7 @@ fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
     optionId
   }
   ... on IssueFieldMultiSelectValue {
-    options {
+    options @include(if: true) {
       id
     }
   }
@@ -998,10 +1040,10 @@ fragment IssueRow on Issue {
       color
     }
   }
-  issueType {
+  issueType @include(if: true) {
     name
   }
-  parent {
+  parent @include(if: true) {
     id
     number
     title
@@ -1009,14 +1051,14 @@ fragment IssueRow on Issue {
       nameWithOwner
     }
   }
-  subIssuesSummary {
+  subIssuesSummary @include(if: true) {
     completed
     total
   }
-  issueDependenciesSummary {
+  issueDependenciesSummary @include(if: true) {
     blockedBy
   }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
     totalCount
     nodes {
       id
@@ -1029,7 +1071,7 @@ fragment IssueRow on Issue {
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment PullRequestRow on PullRequest {
   __typename
@@ -1060,8 +1102,8 @@ fragment PullRequestRow on PullRequest {
       color
     }
   }
-  reviewDecision
-  statusCheckRollup {
+  reviewDecision @include(if: true)
+  statusCheckRollup @include(if: true) {
     state
   }
 }

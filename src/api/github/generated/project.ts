@@ -55,34 +55,50 @@ export type ProjectV2ViewLayout =
   | 'ROADMAP_LAYOUT'
   | 'TABLE_LAYOUT';
 
-export type ProjectRowFragment = { id: string, number: number, title: string, url: string, closed: boolean, updatedAt: string, viewerCanUpdate: boolean, items: { totalCount: number } };
+export type ProjectRowFragment = { id: string, number: number, title: string, url: string, closed: boolean, updatedAt: string, viewerCanUpdate?: boolean, owner:
+    | { __typename: 'Issue' | 'PullRequest' }
+    | (
+      { login: string }
+      & { __typename: 'Organization' | 'User' }
+    )
+  , items: { totalCount: number } };
 
 export type IssueFieldRow_IssueFieldDate_IssueFieldNumber_IssueFieldText_Fragment = (
   { id: string }
   & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
 );
 
-export type IssueFieldRow_IssueFieldMultiSelect_IssueFieldSingleSelect_Fragment = (
+export type IssueFieldRow_IssueFieldMultiSelect_Fragment = (
+  { id: string, options?: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+  & { __typename: 'IssueFieldMultiSelect' }
+);
+
+export type IssueFieldRow_IssueFieldSingleSelect_Fragment = (
   { id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
-  & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+  & { __typename: 'IssueFieldSingleSelect' }
 );
 
 export type IssueFieldRowFragment =
   | IssueFieldRow_IssueFieldDate_IssueFieldNumber_IssueFieldText_Fragment
-  | IssueFieldRow_IssueFieldMultiSelect_IssueFieldSingleSelect_Fragment
+  | IssueFieldRow_IssueFieldMultiSelect_Fragment
+  | IssueFieldRow_IssueFieldSingleSelect_Fragment
 ;
 
 export type FieldNameFragment = { id: string, name: string, dataType: ProjectV2FieldType };
 
 export type FieldRow_ProjectV2Field_Fragment = (
-  { id: string, name: string, dataType: ProjectV2FieldType, issueField:
+  { id: string, name: string, dataType: ProjectV2FieldType, issueField?:
     | (
       { id: string }
       & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
     )
     | (
+      { id: string, options?: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+      & { __typename: 'IssueFieldMultiSelect' }
+    )
+    | (
       { id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
-      & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+      & { __typename: 'IssueFieldSingleSelect' }
     )
    | null }
   & { __typename: 'ProjectV2Field' }
@@ -94,28 +110,36 @@ export type FieldRow_ProjectV2IterationField_Fragment = (
 );
 
 export type FieldRow_ProjectV2MultiSelectField_Fragment = (
-  { id: string, name: string, dataType: ProjectV2FieldType, issueField:
+  { id: string, name: string, dataType: ProjectV2FieldType, issueField?:
     | (
       { id: string }
       & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
     )
     | (
-      { id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
-      & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+      { id: string, options?: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+      & { __typename: 'IssueFieldMultiSelect' }
     )
-   | null, multiSelectOptions: Array<{ id: string, name: string, color: ProjectV2SingleSelectFieldOptionColor }> }
+    | (
+      { id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+      & { __typename: 'IssueFieldSingleSelect' }
+    )
+   | null, multiSelectOptions?: Array<{ id: string, name: string, color: ProjectV2SingleSelectFieldOptionColor }> }
   & { __typename: 'ProjectV2MultiSelectField' }
 );
 
 export type FieldRow_ProjectV2SingleSelectField_Fragment = (
-  { id: string, name: string, dataType: ProjectV2FieldType, issueField:
+  { id: string, name: string, dataType: ProjectV2FieldType, issueField?:
     | (
       { id: string }
       & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
     )
     | (
+      { id: string, options?: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+      & { __typename: 'IssueFieldMultiSelect' }
+    )
+    | (
       { id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
-      & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+      & { __typename: 'IssueFieldSingleSelect' }
     )
    | null, options: Array<{ id: string, name: string, color: ProjectV2SingleSelectFieldOptionColor }> }
   & { __typename: 'ProjectV2SingleSelectField' }
@@ -152,16 +176,20 @@ export type ProjectMetaQuery = { node:
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { id: string, number: number, title: string, url: string, closed: boolean, updatedAt: string, viewerCanUpdate: boolean, fields: { nodes: Array<
+      { id: string, number: number, title: string, url: string, closed: boolean, updatedAt: string, viewerCanUpdate?: boolean, fields: { nodes: Array<
           | (
-            { id: string, name: string, dataType: ProjectV2FieldType, issueField:
+            { id: string, name: string, dataType: ProjectV2FieldType, issueField?:
               | (
                 { id: string }
                 & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
               )
               | (
+                { id: string, options?: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+                & { __typename: 'IssueFieldMultiSelect' }
+              )
+              | (
                 { id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
-                & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+                & { __typename: 'IssueFieldSingleSelect' }
               )
              | null }
             & { __typename: 'ProjectV2Field' }
@@ -171,32 +199,46 @@ export type ProjectMetaQuery = { node:
             & { __typename: 'ProjectV2IterationField' }
           )
           | (
-            { id: string, name: string, dataType: ProjectV2FieldType, issueField:
+            { id: string, name: string, dataType: ProjectV2FieldType, issueField?:
               | (
                 { id: string }
                 & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
               )
               | (
-                { id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
-                & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+                { id: string, options?: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+                & { __typename: 'IssueFieldMultiSelect' }
               )
-             | null, multiSelectOptions: Array<{ id: string, name: string, color: ProjectV2SingleSelectFieldOptionColor }> }
+              | (
+                { id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+                & { __typename: 'IssueFieldSingleSelect' }
+              )
+             | null, multiSelectOptions?: Array<{ id: string, name: string, color: ProjectV2SingleSelectFieldOptionColor }> }
             & { __typename: 'ProjectV2MultiSelectField' }
           )
           | (
-            { id: string, name: string, dataType: ProjectV2FieldType, issueField:
+            { id: string, name: string, dataType: ProjectV2FieldType, issueField?:
               | (
                 { id: string }
                 & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
               )
               | (
+                { id: string, options?: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+                & { __typename: 'IssueFieldMultiSelect' }
+              )
+              | (
                 { id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
-                & { __typename: 'IssueFieldMultiSelect' | 'IssueFieldSingleSelect' }
+                & { __typename: 'IssueFieldSingleSelect' }
               )
              | null, options: Array<{ id: string, name: string, color: ProjectV2SingleSelectFieldOptionColor }> }
             & { __typename: 'ProjectV2SingleSelectField' }
           )
-         | null> | null }, views: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, name: string, layout: ProjectV2ViewLayout, filter: string | null, groupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, verticalGroupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, sortByFields: { nodes: Array<{ direction: OrderDirection, field: { id: string, name: string, dataType: ProjectV2FieldType } } | null> | null } | null } | null> | null }, items: { totalCount: number } }
+         | null> | null }, views?: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, name: string, layout: ProjectV2ViewLayout, filter: string | null, groupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, verticalGroupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, sortByFields: { nodes: Array<{ direction: OrderDirection, field: { id: string, name: string, dataType: ProjectV2FieldType } } | null> | null } | null } | null> | null }, owner:
+        | { __typename: 'Issue' | 'PullRequest' }
+        | (
+          { login: string }
+          & { __typename: 'Organization' | 'User' }
+        )
+      , items: { totalCount: number } }
       & { __typename: 'ProjectV2' }
     )
    | null };
@@ -282,9 +324,15 @@ export const ProjectRowFragmentDoc = new TypedDocumentString(`
   title
   url
   closed
+  owner {
+    __typename
+    ... on RepositoryOwner {
+      login
+    }
+  }
   updatedAt
-  viewerCanUpdate
-  items {
+  viewerCanUpdate @include(if: true)
+  items(first: 1) {
     totalCount
   }
 }
@@ -310,7 +358,7 @@ export const IssueFieldRowFragmentDoc = new TypedDocumentString(`
     }
   }
   ... on IssueFieldMultiSelect {
-    options {
+    options @include(if: true) {
       id
       name
       color
@@ -323,12 +371,12 @@ export const FieldRowFragmentDoc = new TypedDocumentString(`
   __typename
   ...FieldName
   ... on ProjectV2Field {
-    issueField {
+    issueField @include(if: true) {
       ...IssueFieldRow
     }
   }
   ... on ProjectV2SingleSelectField {
-    issueField {
+    issueField @include(if: true) {
       ...IssueFieldRow
     }
     options {
@@ -338,10 +386,10 @@ export const FieldRowFragmentDoc = new TypedDocumentString(`
     }
   }
   ... on ProjectV2MultiSelectField {
-    issueField {
+    issueField @include(if: true) {
       ...IssueFieldRow
     }
-    multiSelectOptions {
+    multiSelectOptions @include(if: true) {
       id
       name
       color
@@ -377,7 +425,7 @@ export const FieldRowFragmentDoc = new TypedDocumentString(`
     }
   }
   ... on IssueFieldMultiSelect {
-    options {
+    options @include(if: true) {
       id
       name
       color
@@ -430,7 +478,7 @@ export const ProjectMetaDocument = new TypedDocumentString(`
           ...FieldRow
         }
       }
-      views(first: 30) {
+      views(first: 30) @include(if: true) {
         pageInfo {
           hasNextPage
           endCursor
@@ -448,9 +496,15 @@ export const ProjectMetaDocument = new TypedDocumentString(`
   title
   url
   closed
+  owner {
+    __typename
+    ... on RepositoryOwner {
+      login
+    }
+  }
   updatedAt
-  viewerCanUpdate
-  items {
+  viewerCanUpdate @include(if: true)
+  items(first: 1) {
     totalCount
   }
 }
@@ -467,7 +521,7 @@ fragment IssueFieldRow on IssueFields {
     }
   }
   ... on IssueFieldMultiSelect {
-    options {
+    options @include(if: true) {
       id
       name
       color
@@ -483,12 +537,12 @@ fragment FieldRow on ProjectV2FieldConfiguration {
   __typename
   ...FieldName
   ... on ProjectV2Field {
-    issueField {
+    issueField @include(if: true) {
       ...IssueFieldRow
     }
   }
   ... on ProjectV2SingleSelectField {
-    issueField {
+    issueField @include(if: true) {
       ...IssueFieldRow
     }
     options {
@@ -498,10 +552,10 @@ fragment FieldRow on ProjectV2FieldConfiguration {
     }
   }
   ... on ProjectV2MultiSelectField {
-    issueField {
+    issueField @include(if: true) {
       ...IssueFieldRow
     }
-    multiSelectOptions {
+    multiSelectOptions @include(if: true) {
       id
       name
       color
@@ -601,7 +655,7 @@ export const ProbeDocument = new TypedDocumentString(`
     ... on ProjectV2 {
       id
       updatedAt
-      items {
+      items(first: 1) {
         totalCount
       }
     }

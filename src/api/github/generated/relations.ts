@@ -31,7 +31,7 @@ export type StatusState =
   | 'SUCCESS';
 
 export type IssuePageFragment = { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
-    { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+    { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
     & { __typename: 'Issue' }
   ) | null> | null };
 
@@ -63,27 +63,27 @@ export type ReadRelationsQuery = { node:
     | { __typename: 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' | 'UserBlockedEvent' }
     | { __typename: 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { parent: (
-        { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+      { parent?: (
+        { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
         & { __typename: 'Issue' }
       ) | null, closedByPullRequestsReferences?: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
-          { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+          { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
           & { __typename: 'PullRequest' }
         ) | null> | null } | null, subIssues?: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
-          { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+          { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
           & { __typename: 'Issue' }
         ) | null> | null }, blockedBy?: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
-          { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+          { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
           & { __typename: 'Issue' }
         ) | null> | null }, blocking?: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
-          { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+          { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
           & { __typename: 'Issue' }
         ) | null> | null } }
       & { __typename: 'Issue' }
     )
     | (
       { closingIssuesReferences?: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
-          { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+          { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
           & { __typename: 'Issue' }
         ) | null> | null } | null }
       & { __typename: 'PullRequest' }
@@ -147,10 +147,10 @@ export const IssuePageFragmentDoc = new TypedDocumentString(`
       color
     }
   }
-  issueType {
+  issueType @include(if: true) {
     name
   }
-  parent {
+  parent @include(if: true) {
     id
     number
     title
@@ -158,14 +158,14 @@ export const IssuePageFragmentDoc = new TypedDocumentString(`
       nameWithOwner
     }
   }
-  subIssuesSummary {
+  subIssuesSummary @include(if: true) {
     completed
     total
   }
-  issueDependenciesSummary {
+  issueDependenciesSummary @include(if: true) {
     blockedBy
   }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
     totalCount
     nodes {
       id
@@ -178,14 +178,14 @@ export const IssuePageFragmentDoc = new TypedDocumentString(`
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }`, {"fragmentName":"IssuePage"}) as unknown as TypedDocumentString<IssuePageFragment, unknown>;
 export const ReadRelationsDocument = new TypedDocumentString(`
     query ReadRelations($id: ID!, $first: Int!, $after: String, $linked: Boolean!, $subIssues: Boolean!, $blockedBy: Boolean!, $blocking: Boolean!) {
   node(id: $id) {
     __typename
     ... on Issue {
-      parent {
+      parent @include(if: true) {
         ...IssueRow
       }
       closedByPullRequestsReferences(
@@ -256,10 +256,10 @@ fragment IssueRow on Issue {
       color
     }
   }
-  issueType {
+  issueType @include(if: true) {
     name
   }
-  parent {
+  parent @include(if: true) {
     id
     number
     title
@@ -267,14 +267,14 @@ fragment IssueRow on Issue {
       nameWithOwner
     }
   }
-  subIssuesSummary {
+  subIssuesSummary @include(if: true) {
     completed
     total
   }
-  issueDependenciesSummary {
+  issueDependenciesSummary @include(if: true) {
     blockedBy
   }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
     totalCount
     nodes {
       id
@@ -287,7 +287,7 @@ fragment IssueRow on Issue {
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment PullRequestRow on PullRequest {
   __typename
@@ -318,8 +318,8 @@ fragment PullRequestRow on PullRequest {
       color
     }
   }
-  reviewDecision
-  statusCheckRollup {
+  reviewDecision @include(if: true)
+  statusCheckRollup @include(if: true) {
     state
   }
 }`) as unknown as TypedDocumentString<ReadRelationsQuery, ReadRelationsQueryVariables>;

@@ -16,20 +16,20 @@ export type PullRequestReviewState =
   | 'DISMISSED'
   | 'PENDING';
 
-export type RemarkPartsFragment = { id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl: string } | null };
+export type RemarkPartsFragment = { id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl?: string } | null };
 
 export type CommentRemarkFragment = (
-  { url: string, viewerCanUpdate: boolean, viewerCanDelete: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl: string } | null }
+  { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl?: string } | null }
   & { __typename: 'IssueComment' }
 );
 
 export type ReviewRemarkFragment = (
-  { url: string, viewerCanUpdate: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl: string } | null }
+  { url: string, viewerCanUpdate?: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl?: string } | null }
   & { __typename: 'PullRequestReview' }
 );
 
 export type LineRemarkFragment = (
-  { url: string, viewerCanUpdate: boolean, viewerCanDelete: boolean, minimizedReason: string | null, path: string, line: number | null, originalLine: number | null, diffHunk: string, outdated: boolean, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, replyTo: { id: string } | null, pullRequestReview: { id: string } | null, author: { login: string, avatarUrl: string } | null }
+  { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, path: string, line: number | null, originalLine: number | null, diffHunk: string, outdated: boolean, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, replyTo: { id: string } | null, pullRequestReview: { id: string } | null, author: { login: string, avatarUrl?: string } | null }
   & { __typename: 'PullRequestReviewComment' }
 );
 
@@ -55,15 +55,15 @@ export type OneRemarkQuery = { node:
     | { __typename: 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' | 'UserBlockedEvent' | 'UserContentEdit' }
     | { __typename: 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { url: string, viewerCanUpdate: boolean, viewerCanDelete: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl: string } | null }
+      { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl?: string } | null }
       & { __typename: 'IssueComment' }
     )
     | (
-      { url: string, viewerCanUpdate: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl: string } | null }
+      { url: string, viewerCanUpdate?: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl?: string } | null }
       & { __typename: 'PullRequestReview' }
     )
     | (
-      { url: string, viewerCanUpdate: boolean, viewerCanDelete: boolean, minimizedReason: string | null, path: string, line: number | null, originalLine: number | null, diffHunk: string, outdated: boolean, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, replyTo: { id: string } | null, pullRequestReview: { id: string } | null, author: { login: string, avatarUrl: string } | null }
+      { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, path: string, line: number | null, originalLine: number | null, diffHunk: string, outdated: boolean, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, replyTo: { id: string } | null, pullRequestReview: { id: string } | null, author: { login: string, avatarUrl?: string } | null }
       & { __typename: 'PullRequestReviewComment' }
     )
    | null };
@@ -75,7 +75,7 @@ export type AddCommentMutationVariables = Exact<{
 
 
 export type AddCommentMutation = { addComment: { commentEdge: { node: (
-        { url: string, viewerCanUpdate: boolean, viewerCanDelete: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl: string } | null }
+        { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl?: string } | null }
         & { __typename: 'IssueComment' }
       ) | null } | null } | null };
 
@@ -88,7 +88,7 @@ export type AddReviewMutationVariables = Exact<{
 
 
 export type AddReviewMutation = { addPullRequestReview: { pullRequestReview: (
-      { url: string, viewerCanUpdate: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl: string } | null }
+      { url: string, viewerCanUpdate?: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl?: string } | null }
       & { __typename: 'PullRequestReview' }
     ) | null } | null };
 
@@ -99,7 +99,7 @@ export type UpdateCommentMutationVariables = Exact<{
 
 
 export type UpdateCommentMutation = { update: { remark: (
-      { url: string, viewerCanUpdate: boolean, viewerCanDelete: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl: string } | null }
+      { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl?: string } | null }
       & { __typename: 'IssueComment' }
     ) | null } | null };
 
@@ -110,7 +110,7 @@ export type UpdateReviewMutationVariables = Exact<{
 
 
 export type UpdateReviewMutation = { update: { remark: (
-      { url: string, viewerCanUpdate: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl: string } | null }
+      { url: string, viewerCanUpdate?: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl?: string } | null }
       & { __typename: 'PullRequestReview' }
     ) | null } | null };
 
@@ -121,7 +121,7 @@ export type UpdateLineCommentMutationVariables = Exact<{
 
 
 export type UpdateLineCommentMutation = { update: { remark: (
-      { url: string, viewerCanUpdate: boolean, viewerCanDelete: boolean, minimizedReason: string | null, path: string, line: number | null, originalLine: number | null, diffHunk: string, outdated: boolean, id: string, body: string, bodyHTML: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, replyTo: { id: string } | null, pullRequestReview: { id: string } | null, author: { login: string, avatarUrl: string } | null }
+      { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, path: string, line: number | null, originalLine: number | null, diffHunk: string, outdated: boolean, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, replyTo: { id: string } | null, pullRequestReview: { id: string } | null, author: { login: string, avatarUrl?: string } | null }
       & { __typename: 'PullRequestReviewComment' }
     ) | null } | null };
 
@@ -161,43 +161,48 @@ export const RemarkPartsFragmentDoc = new TypedDocumentString(`
     fragment RemarkParts on Comment {
   id
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   lastEditedAt
   viewerDidAuthor
   author {
-    login
-    avatarUrl(size: 96)
+    ...AuthorRow
   }
 }
-    `, {"fragmentName":"RemarkParts"}) as unknown as TypedDocumentString<RemarkPartsFragment, unknown>;
+    fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96) @include(if: true)
+}`, {"fragmentName":"RemarkParts"}) as unknown as TypedDocumentString<RemarkPartsFragment, unknown>;
 export const CommentRemarkFragmentDoc = new TypedDocumentString(`
     fragment CommentRemark on IssueComment {
   __typename
   ...RemarkParts
   url
-  viewerCanUpdate
-  viewerCanDelete
+  viewerCanUpdate @include(if: true)
+  viewerCanDelete @include(if: true)
   minimizedReason
 }
     fragment RemarkParts on Comment {
   id
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   lastEditedAt
   viewerDidAuthor
   author {
-    login
-    avatarUrl(size: 96)
+    ...AuthorRow
   }
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96) @include(if: true)
 }`, {"fragmentName":"CommentRemark"}) as unknown as TypedDocumentString<CommentRemarkFragment, unknown>;
 export const ReviewRemarkFragmentDoc = new TypedDocumentString(`
     fragment ReviewRemark on PullRequestReview {
   __typename
   ...RemarkParts
   url
-  viewerCanUpdate
+  viewerCanUpdate @include(if: true)
   minimizedReason
   state
   submittedAt
@@ -208,22 +213,25 @@ export const ReviewRemarkFragmentDoc = new TypedDocumentString(`
     fragment RemarkParts on Comment {
   id
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   lastEditedAt
   viewerDidAuthor
   author {
-    login
-    avatarUrl(size: 96)
+    ...AuthorRow
   }
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96) @include(if: true)
 }`, {"fragmentName":"ReviewRemark"}) as unknown as TypedDocumentString<ReviewRemarkFragment, unknown>;
 export const LineRemarkFragmentDoc = new TypedDocumentString(`
     fragment LineRemark on PullRequestReviewComment {
   __typename
   ...RemarkParts
   url
-  viewerCanUpdate
-  viewerCanDelete
+  viewerCanUpdate @include(if: true)
+  viewerCanDelete @include(if: true)
   minimizedReason
   path
   line
@@ -240,14 +248,17 @@ export const LineRemarkFragmentDoc = new TypedDocumentString(`
     fragment RemarkParts on Comment {
   id
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   lastEditedAt
   viewerDidAuthor
   author {
-    login
-    avatarUrl(size: 96)
+    ...AuthorRow
   }
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96) @include(if: true)
 }`, {"fragmentName":"LineRemark"}) as unknown as TypedDocumentString<LineRemarkFragment, unknown>;
 export const OneRemarkDocument = new TypedDocumentString(`
     query OneRemark($id: ID!) {
@@ -261,28 +272,27 @@ export const OneRemarkDocument = new TypedDocumentString(`
     fragment RemarkParts on Comment {
   id
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   lastEditedAt
   viewerDidAuthor
   author {
-    login
-    avatarUrl(size: 96)
+    ...AuthorRow
   }
 }
 fragment CommentRemark on IssueComment {
   __typename
   ...RemarkParts
   url
-  viewerCanUpdate
-  viewerCanDelete
+  viewerCanUpdate @include(if: true)
+  viewerCanDelete @include(if: true)
   minimizedReason
 }
 fragment ReviewRemark on PullRequestReview {
   __typename
   ...RemarkParts
   url
-  viewerCanUpdate
+  viewerCanUpdate @include(if: true)
   minimizedReason
   state
   submittedAt
@@ -294,8 +304,8 @@ fragment LineRemark on PullRequestReviewComment {
   __typename
   ...RemarkParts
   url
-  viewerCanUpdate
-  viewerCanDelete
+  viewerCanUpdate @include(if: true)
+  viewerCanDelete @include(if: true)
   minimizedReason
   path
   line
@@ -308,6 +318,10 @@ fragment LineRemark on PullRequestReviewComment {
   pullRequestReview {
     id
   }
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96) @include(if: true)
 }`) as unknown as TypedDocumentString<OneRemarkQuery, OneRemarkQueryVariables>;
 export const AddCommentDocument = new TypedDocumentString(`
     mutation AddComment($id: ID!, $body: String!) {
@@ -322,22 +336,25 @@ export const AddCommentDocument = new TypedDocumentString(`
     fragment RemarkParts on Comment {
   id
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   lastEditedAt
   viewerDidAuthor
   author {
-    login
-    avatarUrl(size: 96)
+    ...AuthorRow
   }
 }
 fragment CommentRemark on IssueComment {
   __typename
   ...RemarkParts
   url
-  viewerCanUpdate
-  viewerCanDelete
+  viewerCanUpdate @include(if: true)
+  viewerCanDelete @include(if: true)
   minimizedReason
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96) @include(if: true)
 }`) as unknown as TypedDocumentString<AddCommentMutation, AddCommentMutationVariables>;
 export const AddReviewDocument = new TypedDocumentString(`
     mutation AddReview($id: ID!, $commit: GitObjectID!, $event: PullRequestReviewEvent!, $body: String!) {
@@ -352,26 +369,29 @@ export const AddReviewDocument = new TypedDocumentString(`
     fragment RemarkParts on Comment {
   id
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   lastEditedAt
   viewerDidAuthor
   author {
-    login
-    avatarUrl(size: 96)
+    ...AuthorRow
   }
 }
 fragment ReviewRemark on PullRequestReview {
   __typename
   ...RemarkParts
   url
-  viewerCanUpdate
+  viewerCanUpdate @include(if: true)
   minimizedReason
   state
   submittedAt
   commit {
     oid
   }
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96) @include(if: true)
 }`) as unknown as TypedDocumentString<AddReviewMutation, AddReviewMutationVariables>;
 export const UpdateCommentDocument = new TypedDocumentString(`
     mutation UpdateComment($id: ID!, $body: String!) {
@@ -384,22 +404,25 @@ export const UpdateCommentDocument = new TypedDocumentString(`
     fragment RemarkParts on Comment {
   id
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   lastEditedAt
   viewerDidAuthor
   author {
-    login
-    avatarUrl(size: 96)
+    ...AuthorRow
   }
 }
 fragment CommentRemark on IssueComment {
   __typename
   ...RemarkParts
   url
-  viewerCanUpdate
-  viewerCanDelete
+  viewerCanUpdate @include(if: true)
+  viewerCanDelete @include(if: true)
   minimizedReason
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96) @include(if: true)
 }`) as unknown as TypedDocumentString<UpdateCommentMutation, UpdateCommentMutationVariables>;
 export const UpdateReviewDocument = new TypedDocumentString(`
     mutation UpdateReview($id: ID!, $body: String!) {
@@ -412,26 +435,29 @@ export const UpdateReviewDocument = new TypedDocumentString(`
     fragment RemarkParts on Comment {
   id
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   lastEditedAt
   viewerDidAuthor
   author {
-    login
-    avatarUrl(size: 96)
+    ...AuthorRow
   }
 }
 fragment ReviewRemark on PullRequestReview {
   __typename
   ...RemarkParts
   url
-  viewerCanUpdate
+  viewerCanUpdate @include(if: true)
   minimizedReason
   state
   submittedAt
   commit {
     oid
   }
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96) @include(if: true)
 }`) as unknown as TypedDocumentString<UpdateReviewMutation, UpdateReviewMutationVariables>;
 export const UpdateLineCommentDocument = new TypedDocumentString(`
     mutation UpdateLineComment($id: ID!, $body: String!) {
@@ -446,21 +472,20 @@ export const UpdateLineCommentDocument = new TypedDocumentString(`
     fragment RemarkParts on Comment {
   id
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   lastEditedAt
   viewerDidAuthor
   author {
-    login
-    avatarUrl(size: 96)
+    ...AuthorRow
   }
 }
 fragment LineRemark on PullRequestReviewComment {
   __typename
   ...RemarkParts
   url
-  viewerCanUpdate
-  viewerCanDelete
+  viewerCanUpdate @include(if: true)
+  viewerCanDelete @include(if: true)
   minimizedReason
   path
   line
@@ -473,6 +498,10 @@ fragment LineRemark on PullRequestReviewComment {
   pullRequestReview {
     id
   }
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96) @include(if: true)
 }`) as unknown as TypedDocumentString<UpdateLineCommentMutation, UpdateLineCommentMutationVariables>;
 export const DeleteCommentDocument = new TypedDocumentString(`
     mutation DeleteComment($id: ID!) {

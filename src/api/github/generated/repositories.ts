@@ -36,7 +36,7 @@ export type ViewerRepositoriesQueryVariables = Exact<{
 }>;
 
 
-export type ViewerRepositoriesQuery = { viewer: { repositories: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, nameWithOwner: string, hasIssuesEnabled: boolean, isArchived: boolean, owner: { __typename: 'Organization' | 'User' } } | null> | null } } };
+export type ViewerRepositoriesQuery = { viewer: { repositories: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, nameWithOwner: string, hasIssuesEnabled?: boolean, isArchived?: boolean, owner: { __typename: 'Organization' | 'User' } } | null> | null } } };
 
 export type NumberInRepositoriesQueryVariables = Exact<{
   ids: Array<string | number> | string | number;
@@ -63,11 +63,11 @@ export type NumberInRepositoriesQuery = { nodes: Array<
     | (
       { issueOrPullRequest:
         | (
-          { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+          { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
           & { __typename: 'Issue' }
         )
         | (
-          { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+          { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
           & { __typename: 'PullRequest' }
         )
        | null }
@@ -84,11 +84,11 @@ export type NumberInRepositoryQueryVariables = Exact<{
 
 export type NumberInRepositoryQuery = { repository: { issueOrPullRequest:
       | (
-        { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+        { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
         & { __typename: 'Issue' }
       )
       | (
-        { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+        { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
         & { __typename: 'PullRequest' }
       )
      | null } | null };
@@ -129,8 +129,8 @@ export const ViewerRepositoriesDocument = new TypedDocumentString(`
       nodes {
         id
         nameWithOwner
-        hasIssuesEnabled
-        isArchived
+        hasIssuesEnabled @include(if: true)
+        isArchived @include(if: true)
         owner {
           __typename
         }
@@ -180,10 +180,10 @@ export const NumberInRepositoriesDocument = new TypedDocumentString(`
       color
     }
   }
-  issueType {
+  issueType @include(if: true) {
     name
   }
-  parent {
+  parent @include(if: true) {
     id
     number
     title
@@ -191,14 +191,14 @@ export const NumberInRepositoriesDocument = new TypedDocumentString(`
       nameWithOwner
     }
   }
-  subIssuesSummary {
+  subIssuesSummary @include(if: true) {
     completed
     total
   }
-  issueDependenciesSummary {
+  issueDependenciesSummary @include(if: true) {
     blockedBy
   }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
     totalCount
     nodes {
       id
@@ -211,7 +211,7 @@ export const NumberInRepositoriesDocument = new TypedDocumentString(`
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment PullRequestRow on PullRequest {
   __typename
@@ -242,8 +242,8 @@ fragment PullRequestRow on PullRequest {
       color
     }
   }
-  reviewDecision
-  statusCheckRollup {
+  reviewDecision @include(if: true)
+  statusCheckRollup @include(if: true) {
     state
   }
 }`) as unknown as TypedDocumentString<NumberInRepositoriesQuery, NumberInRepositoriesQueryVariables>;
@@ -285,10 +285,10 @@ export const NumberInRepositoryDocument = new TypedDocumentString(`
       color
     }
   }
-  issueType {
+  issueType @include(if: true) {
     name
   }
-  parent {
+  parent @include(if: true) {
     id
     number
     title
@@ -296,14 +296,14 @@ export const NumberInRepositoryDocument = new TypedDocumentString(`
       nameWithOwner
     }
   }
-  subIssuesSummary {
+  subIssuesSummary @include(if: true) {
     completed
     total
   }
-  issueDependenciesSummary {
+  issueDependenciesSummary @include(if: true) {
     blockedBy
   }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
     totalCount
     nodes {
       id
@@ -316,7 +316,7 @@ export const NumberInRepositoryDocument = new TypedDocumentString(`
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment PullRequestRow on PullRequest {
   __typename
@@ -347,8 +347,8 @@ fragment PullRequestRow on PullRequest {
       color
     }
   }
-  reviewDecision
-  statusCheckRollup {
+  reviewDecision @include(if: true)
+  statusCheckRollup @include(if: true) {
     state
   }
 }`) as unknown as TypedDocumentString<NumberInRepositoryQuery, NumberInRepositoryQueryVariables>;

@@ -47,7 +47,7 @@ export type StatusState =
   | 'PENDING'
   | 'SUCCESS';
 
-export type ReviewerPageFragment = { nodes: Array<{ state: PullRequestReviewState, author: { login: string, avatarUrl: string } | null } | null> | null };
+export type ReviewerPageFragment = { nodes: Array<{ state: PullRequestReviewState, author: { login: string, avatarUrl?: string } | null } | null> | null };
 
 export type PullRequestStandingQueryVariables = Exact<{
   id: string | number;
@@ -71,13 +71,13 @@ export type PullRequestStandingQuery = { node:
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { headRefOid: string, headRefName: string, baseRefName: string, additions: number, deletions: number, changedFiles: number, viewerDidAuthor: boolean, locked: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string, isArchived: boolean, viewerPermission: RepositoryPermission | null }, latestReviews: { nodes: Array<{ state: PullRequestReviewState, author: { login: string, avatarUrl: string } | null } | null> | null } | null, latestOpinionatedReviews: { nodes: Array<{ state: PullRequestReviewState, author: { login: string, avatarUrl: string } | null } | null> | null } | null, reviewRequests: { nodes: Array<{ requestedReviewer:
-            | { __typename: 'Bot' | 'EnterpriseTeam' | 'Mannequin' | 'Team' }
+      { headRefOid: string, headRefName: string, baseRefName: string, additions: number, deletions: number, changedFiles: number, viewerDidAuthor: boolean, locked?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string, isArchived?: boolean, viewerPermission: RepositoryPermission | null }, latestReviews?: { nodes: Array<{ state: PullRequestReviewState, author: { login: string, avatarUrl?: string } | null } | null> | null } | null, latestOpinionatedReviews?: { nodes: Array<{ state: PullRequestReviewState, author: { login: string, avatarUrl?: string } | null } | null> | null } | null, reviewRequests?: { nodes: Array<{ requestedReviewer:
             | (
-              { id: string, login: string, avatarUrl: string }
-              & { __typename: 'User' }
+              { login: string, avatarUrl?: string }
+              & { __typename: 'Bot' | 'Mannequin' | 'User' }
             )
-           | null } | null> | null } | null, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+            | { __typename: 'EnterpriseTeam' | 'Team' }
+           | null } | null> | null } | null, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
       & { __typename: 'PullRequest' }
     )
    | null };
@@ -106,7 +106,7 @@ export type ChecksPageQuery = { node:
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { statusCheckRollup: { contexts: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<
+      { statusCheckRollup?: { contexts: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<
             | (
               { id: string, name: string, conclusion: CheckConclusionState | null, detailsUrl: string | null }
               & { __typename: 'CheckRun' }
@@ -170,12 +170,14 @@ export const ReviewerPageFragmentDoc = new TypedDocumentString(`
   nodes {
     state
     author {
-      login
-      avatarUrl(size: 96)
+      ...AuthorRow
     }
   }
 }
-    `, {"fragmentName":"ReviewerPage"}) as unknown as TypedDocumentString<ReviewerPageFragment, unknown>;
+    fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96) @include(if: true)
+}`, {"fragmentName":"ReviewerPage"}) as unknown as TypedDocumentString<ReviewerPageFragment, unknown>;
 export const PullRequestStandingDocument = new TypedDocumentString(`
     query PullRequestStanding($id: ID!) {
   node(id: $id) {
@@ -189,21 +191,21 @@ export const PullRequestStandingDocument = new TypedDocumentString(`
       deletions
       changedFiles
       viewerDidAuthor
-      locked
+      locked @include(if: true)
       repository {
         ...RepositoryBarrier
       }
-      latestReviews(first: 100) {
+      latestReviews(first: 100) @include(if: true) {
         ...ReviewerPage
       }
-      latestOpinionatedReviews(first: 100) {
+      latestOpinionatedReviews(first: 100) @include(if: true) {
         ...ReviewerPage
       }
-      reviewRequests(first: 100) {
+      reviewRequests(first: 100) @include(if: true) {
         nodes {
           requestedReviewer {
             __typename
-            ...PersonRow
+            ...AuthorRow
           }
         }
       }
@@ -214,10 +216,13 @@ export const PullRequestStandingDocument = new TypedDocumentString(`
   nodes {
     state
     author {
-      login
-      avatarUrl(size: 96)
+      ...AuthorRow
     }
   }
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment PullRequestRow on PullRequest {
   __typename
@@ -248,18 +253,18 @@ fragment PullRequestRow on PullRequest {
       color
     }
   }
-  reviewDecision
-  statusCheckRollup {
+  reviewDecision @include(if: true)
+  statusCheckRollup @include(if: true) {
     state
   }
 }
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment RepositoryBarrier on Repository {
-  isArchived
+  isArchived @include(if: true)
   viewerPermission
 }`) as unknown as TypedDocumentString<PullRequestStandingQuery, PullRequestStandingQueryVariables>;
 export const ChecksPageDocument = new TypedDocumentString(`
@@ -267,7 +272,7 @@ export const ChecksPageDocument = new TypedDocumentString(`
   node(id: $id) {
     __typename
     ... on PullRequest {
-      statusCheckRollup {
+      statusCheckRollup @include(if: true) {
         contexts(first: $first, after: $after) {
           pageInfo {
             hasNextPage

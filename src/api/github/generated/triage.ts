@@ -126,11 +126,11 @@ export type AddAssigneesMutationVariables = Exact<{
 
 export type AddAssigneesMutation = { change: { subject:
       | (
-        { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, viewerCanSetMilestone: boolean, viewerCanSetFields: boolean | null, viewerCanType: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, isInOrganization: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, isInOrganization?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
         & { __typename: 'Issue' }
       )
       | (
-        { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
         & { __typename: 'PullRequest' }
       )
      | null } | null };
@@ -142,11 +142,11 @@ export type RemoveAssigneesMutationVariables = Exact<{
 
 export type RemoveAssigneesMutation = { change: { subject:
       | (
-        { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, viewerCanSetMilestone: boolean, viewerCanSetFields: boolean | null, viewerCanType: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, isInOrganization: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, isInOrganization?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
         & { __typename: 'Issue' }
       )
       | (
-        { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
         & { __typename: 'PullRequest' }
       )
      | null } | null };
@@ -159,11 +159,11 @@ export type AddLabelsMutationVariables = Exact<{
 export type AddLabelsMutation = { change: { subject:
       | { __typename: 'Discussion' }
       | (
-        { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, viewerCanSetMilestone: boolean, viewerCanSetFields: boolean | null, viewerCanType: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, isInOrganization: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, isInOrganization?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
         & { __typename: 'Issue' }
       )
       | (
-        { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
         & { __typename: 'PullRequest' }
       )
      | null } | null };
@@ -176,11 +176,11 @@ export type RemoveLabelsMutationVariables = Exact<{
 export type RemoveLabelsMutation = { change: { subject:
       | { __typename: 'Discussion' }
       | (
-        { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, viewerCanSetMilestone: boolean, viewerCanSetFields: boolean | null, viewerCanType: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, isInOrganization: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, isInOrganization?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
         & { __typename: 'Issue' }
       )
       | (
-        { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
         & { __typename: 'PullRequest' }
       )
      | null } | null };
@@ -191,7 +191,7 @@ export type SetIssueTypeMutationVariables = Exact<{
 
 
 export type SetIssueTypeMutation = { change: { subject: (
-      { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, viewerCanSetMilestone: boolean, viewerCanSetFields: boolean | null, viewerCanType: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, isInOrganization: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, isInOrganization?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
       & { __typename: 'Issue' }
     ) | null } | null };
 
@@ -201,7 +201,7 @@ export type CloseIssueMutationVariables = Exact<{
 
 
 export type CloseIssueMutation = { change: { subject: (
-      { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, viewerCanSetMilestone: boolean, viewerCanSetFields: boolean | null, viewerCanType: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, isInOrganization: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, isInOrganization?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
       & { __typename: 'Issue' }
     ) | null } | null };
 
@@ -211,7 +211,7 @@ export type ReopenIssueMutationVariables = Exact<{
 
 
 export type ReopenIssueMutation = { change: { subject: (
-      { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, viewerCanSetMilestone: boolean, viewerCanSetFields: boolean | null, viewerCanType: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, isInOrganization: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType: { name: string } | null, parent: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary: { completed: number, total: number }, issueDependenciesSummary: { blockedBy: number }, closedByPullRequestsReferences: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, isInOrganization?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
       & { __typename: 'Issue' }
     ) | null } | null };
 
@@ -221,7 +221,7 @@ export type ClosePullRequestMutationVariables = Exact<{
 
 
 export type ClosePullRequestMutation = { change: { subject: (
-      { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
       & { __typename: 'PullRequest' }
     ) | null } | null };
 
@@ -231,7 +231,7 @@ export type ReopenPullRequestMutationVariables = Exact<{
 
 
 export type ReopenPullRequestMutation = { change: { subject: (
-      { body: string, bodyHTML: string, createdAt: string, viewerCanUpdate: boolean, viewerCanClose: boolean, viewerCanReopen: boolean, viewerCanAssign: boolean, viewerCanLabel: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl: string } | null, repository: { isArchived: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup: { state: StatusState } | null }
+      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
       & { __typename: 'PullRequest' }
     ) | null } | null };
 
@@ -267,23 +267,24 @@ export const AddAssigneesDocument = new TypedDocumentString(`
     fragment IssueDetail on Issue {
   ...IssueRow
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   author {
     ...AuthorRow
   }
   repository {
-    isArchived
-    isInOrganization
+    id
+    isArchived @include(if: true)
+    isInOrganization @include(if: true)
   }
-  viewerCanUpdate
-  viewerCanClose
-  viewerCanReopen
-  viewerCanAssign
-  viewerCanLabel
-  viewerCanSetMilestone
-  viewerCanSetFields
-  viewerCanType
+  viewerCanUpdate @include(if: true)
+  viewerCanClose @include(if: true)
+  viewerCanReopen @include(if: true)
+  viewerCanAssign @include(if: true)
+  viewerCanLabel @include(if: true)
+  viewerCanSetMilestone @include(if: true)
+  viewerCanSetFields @include(if: true)
+  viewerCanType @include(if: true)
 }
 fragment IssueRow on Issue {
   __typename
@@ -314,10 +315,10 @@ fragment IssueRow on Issue {
       color
     }
   }
-  issueType {
+  issueType @include(if: true) {
     name
   }
-  parent {
+  parent @include(if: true) {
     id
     number
     title
@@ -325,14 +326,14 @@ fragment IssueRow on Issue {
       nameWithOwner
     }
   }
-  subIssuesSummary {
+  subIssuesSummary @include(if: true) {
     completed
     total
   }
-  issueDependenciesSummary {
+  issueDependenciesSummary @include(if: true) {
     blockedBy
   }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
     totalCount
     nodes {
       id
@@ -345,28 +346,29 @@ fragment IssueRow on Issue {
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment AuthorRow on Actor {
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment PullRequestDetail on PullRequest {
   ...PullRequestRow
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   author {
     ...AuthorRow
   }
   repository {
-    isArchived
+    id
+    isArchived @include(if: true)
   }
-  viewerCanUpdate
-  viewerCanClose
-  viewerCanReopen
-  viewerCanAssign
-  viewerCanLabel
+  viewerCanUpdate @include(if: true)
+  viewerCanClose @include(if: true)
+  viewerCanReopen @include(if: true)
+  viewerCanAssign @include(if: true)
+  viewerCanLabel @include(if: true)
 }
 fragment PullRequestRow on PullRequest {
   __typename
@@ -397,8 +399,8 @@ fragment PullRequestRow on PullRequest {
       color
     }
   }
-  reviewDecision
-  statusCheckRollup {
+  reviewDecision @include(if: true)
+  statusCheckRollup @include(if: true) {
     state
   }
 }`) as unknown as TypedDocumentString<AddAssigneesMutation, AddAssigneesMutationVariables>;
@@ -415,23 +417,24 @@ export const RemoveAssigneesDocument = new TypedDocumentString(`
     fragment IssueDetail on Issue {
   ...IssueRow
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   author {
     ...AuthorRow
   }
   repository {
-    isArchived
-    isInOrganization
+    id
+    isArchived @include(if: true)
+    isInOrganization @include(if: true)
   }
-  viewerCanUpdate
-  viewerCanClose
-  viewerCanReopen
-  viewerCanAssign
-  viewerCanLabel
-  viewerCanSetMilestone
-  viewerCanSetFields
-  viewerCanType
+  viewerCanUpdate @include(if: true)
+  viewerCanClose @include(if: true)
+  viewerCanReopen @include(if: true)
+  viewerCanAssign @include(if: true)
+  viewerCanLabel @include(if: true)
+  viewerCanSetMilestone @include(if: true)
+  viewerCanSetFields @include(if: true)
+  viewerCanType @include(if: true)
 }
 fragment IssueRow on Issue {
   __typename
@@ -462,10 +465,10 @@ fragment IssueRow on Issue {
       color
     }
   }
-  issueType {
+  issueType @include(if: true) {
     name
   }
-  parent {
+  parent @include(if: true) {
     id
     number
     title
@@ -473,14 +476,14 @@ fragment IssueRow on Issue {
       nameWithOwner
     }
   }
-  subIssuesSummary {
+  subIssuesSummary @include(if: true) {
     completed
     total
   }
-  issueDependenciesSummary {
+  issueDependenciesSummary @include(if: true) {
     blockedBy
   }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
     totalCount
     nodes {
       id
@@ -493,28 +496,29 @@ fragment IssueRow on Issue {
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment AuthorRow on Actor {
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment PullRequestDetail on PullRequest {
   ...PullRequestRow
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   author {
     ...AuthorRow
   }
   repository {
-    isArchived
+    id
+    isArchived @include(if: true)
   }
-  viewerCanUpdate
-  viewerCanClose
-  viewerCanReopen
-  viewerCanAssign
-  viewerCanLabel
+  viewerCanUpdate @include(if: true)
+  viewerCanClose @include(if: true)
+  viewerCanReopen @include(if: true)
+  viewerCanAssign @include(if: true)
+  viewerCanLabel @include(if: true)
 }
 fragment PullRequestRow on PullRequest {
   __typename
@@ -545,8 +549,8 @@ fragment PullRequestRow on PullRequest {
       color
     }
   }
-  reviewDecision
-  statusCheckRollup {
+  reviewDecision @include(if: true)
+  statusCheckRollup @include(if: true) {
     state
   }
 }`) as unknown as TypedDocumentString<RemoveAssigneesMutation, RemoveAssigneesMutationVariables>;
@@ -563,23 +567,24 @@ export const AddLabelsDocument = new TypedDocumentString(`
     fragment IssueDetail on Issue {
   ...IssueRow
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   author {
     ...AuthorRow
   }
   repository {
-    isArchived
-    isInOrganization
+    id
+    isArchived @include(if: true)
+    isInOrganization @include(if: true)
   }
-  viewerCanUpdate
-  viewerCanClose
-  viewerCanReopen
-  viewerCanAssign
-  viewerCanLabel
-  viewerCanSetMilestone
-  viewerCanSetFields
-  viewerCanType
+  viewerCanUpdate @include(if: true)
+  viewerCanClose @include(if: true)
+  viewerCanReopen @include(if: true)
+  viewerCanAssign @include(if: true)
+  viewerCanLabel @include(if: true)
+  viewerCanSetMilestone @include(if: true)
+  viewerCanSetFields @include(if: true)
+  viewerCanType @include(if: true)
 }
 fragment IssueRow on Issue {
   __typename
@@ -610,10 +615,10 @@ fragment IssueRow on Issue {
       color
     }
   }
-  issueType {
+  issueType @include(if: true) {
     name
   }
-  parent {
+  parent @include(if: true) {
     id
     number
     title
@@ -621,14 +626,14 @@ fragment IssueRow on Issue {
       nameWithOwner
     }
   }
-  subIssuesSummary {
+  subIssuesSummary @include(if: true) {
     completed
     total
   }
-  issueDependenciesSummary {
+  issueDependenciesSummary @include(if: true) {
     blockedBy
   }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
     totalCount
     nodes {
       id
@@ -641,28 +646,29 @@ fragment IssueRow on Issue {
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment AuthorRow on Actor {
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment PullRequestDetail on PullRequest {
   ...PullRequestRow
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   author {
     ...AuthorRow
   }
   repository {
-    isArchived
+    id
+    isArchived @include(if: true)
   }
-  viewerCanUpdate
-  viewerCanClose
-  viewerCanReopen
-  viewerCanAssign
-  viewerCanLabel
+  viewerCanUpdate @include(if: true)
+  viewerCanClose @include(if: true)
+  viewerCanReopen @include(if: true)
+  viewerCanAssign @include(if: true)
+  viewerCanLabel @include(if: true)
 }
 fragment PullRequestRow on PullRequest {
   __typename
@@ -693,8 +699,8 @@ fragment PullRequestRow on PullRequest {
       color
     }
   }
-  reviewDecision
-  statusCheckRollup {
+  reviewDecision @include(if: true)
+  statusCheckRollup @include(if: true) {
     state
   }
 }`) as unknown as TypedDocumentString<AddLabelsMutation, AddLabelsMutationVariables>;
@@ -711,23 +717,24 @@ export const RemoveLabelsDocument = new TypedDocumentString(`
     fragment IssueDetail on Issue {
   ...IssueRow
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   author {
     ...AuthorRow
   }
   repository {
-    isArchived
-    isInOrganization
+    id
+    isArchived @include(if: true)
+    isInOrganization @include(if: true)
   }
-  viewerCanUpdate
-  viewerCanClose
-  viewerCanReopen
-  viewerCanAssign
-  viewerCanLabel
-  viewerCanSetMilestone
-  viewerCanSetFields
-  viewerCanType
+  viewerCanUpdate @include(if: true)
+  viewerCanClose @include(if: true)
+  viewerCanReopen @include(if: true)
+  viewerCanAssign @include(if: true)
+  viewerCanLabel @include(if: true)
+  viewerCanSetMilestone @include(if: true)
+  viewerCanSetFields @include(if: true)
+  viewerCanType @include(if: true)
 }
 fragment IssueRow on Issue {
   __typename
@@ -758,10 +765,10 @@ fragment IssueRow on Issue {
       color
     }
   }
-  issueType {
+  issueType @include(if: true) {
     name
   }
-  parent {
+  parent @include(if: true) {
     id
     number
     title
@@ -769,14 +776,14 @@ fragment IssueRow on Issue {
       nameWithOwner
     }
   }
-  subIssuesSummary {
+  subIssuesSummary @include(if: true) {
     completed
     total
   }
-  issueDependenciesSummary {
+  issueDependenciesSummary @include(if: true) {
     blockedBy
   }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
     totalCount
     nodes {
       id
@@ -789,28 +796,29 @@ fragment IssueRow on Issue {
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment AuthorRow on Actor {
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment PullRequestDetail on PullRequest {
   ...PullRequestRow
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   author {
     ...AuthorRow
   }
   repository {
-    isArchived
+    id
+    isArchived @include(if: true)
   }
-  viewerCanUpdate
-  viewerCanClose
-  viewerCanReopen
-  viewerCanAssign
-  viewerCanLabel
+  viewerCanUpdate @include(if: true)
+  viewerCanClose @include(if: true)
+  viewerCanReopen @include(if: true)
+  viewerCanAssign @include(if: true)
+  viewerCanLabel @include(if: true)
 }
 fragment PullRequestRow on PullRequest {
   __typename
@@ -841,8 +849,8 @@ fragment PullRequestRow on PullRequest {
       color
     }
   }
-  reviewDecision
-  statusCheckRollup {
+  reviewDecision @include(if: true)
+  statusCheckRollup @include(if: true) {
     state
   }
 }`) as unknown as TypedDocumentString<RemoveLabelsMutation, RemoveLabelsMutationVariables>;
@@ -857,23 +865,24 @@ export const SetIssueTypeDocument = new TypedDocumentString(`
     fragment IssueDetail on Issue {
   ...IssueRow
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   author {
     ...AuthorRow
   }
   repository {
-    isArchived
-    isInOrganization
+    id
+    isArchived @include(if: true)
+    isInOrganization @include(if: true)
   }
-  viewerCanUpdate
-  viewerCanClose
-  viewerCanReopen
-  viewerCanAssign
-  viewerCanLabel
-  viewerCanSetMilestone
-  viewerCanSetFields
-  viewerCanType
+  viewerCanUpdate @include(if: true)
+  viewerCanClose @include(if: true)
+  viewerCanReopen @include(if: true)
+  viewerCanAssign @include(if: true)
+  viewerCanLabel @include(if: true)
+  viewerCanSetMilestone @include(if: true)
+  viewerCanSetFields @include(if: true)
+  viewerCanType @include(if: true)
 }
 fragment IssueRow on Issue {
   __typename
@@ -904,10 +913,10 @@ fragment IssueRow on Issue {
       color
     }
   }
-  issueType {
+  issueType @include(if: true) {
     name
   }
-  parent {
+  parent @include(if: true) {
     id
     number
     title
@@ -915,14 +924,14 @@ fragment IssueRow on Issue {
       nameWithOwner
     }
   }
-  subIssuesSummary {
+  subIssuesSummary @include(if: true) {
     completed
     total
   }
-  issueDependenciesSummary {
+  issueDependenciesSummary @include(if: true) {
     blockedBy
   }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
     totalCount
     nodes {
       id
@@ -935,11 +944,11 @@ fragment IssueRow on Issue {
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment AuthorRow on Actor {
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }`) as unknown as TypedDocumentString<SetIssueTypeMutation, SetIssueTypeMutationVariables>;
 export const CloseIssueDocument = new TypedDocumentString(`
     mutation CloseIssue($input: CloseIssueInput!) {
@@ -952,23 +961,24 @@ export const CloseIssueDocument = new TypedDocumentString(`
     fragment IssueDetail on Issue {
   ...IssueRow
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   author {
     ...AuthorRow
   }
   repository {
-    isArchived
-    isInOrganization
+    id
+    isArchived @include(if: true)
+    isInOrganization @include(if: true)
   }
-  viewerCanUpdate
-  viewerCanClose
-  viewerCanReopen
-  viewerCanAssign
-  viewerCanLabel
-  viewerCanSetMilestone
-  viewerCanSetFields
-  viewerCanType
+  viewerCanUpdate @include(if: true)
+  viewerCanClose @include(if: true)
+  viewerCanReopen @include(if: true)
+  viewerCanAssign @include(if: true)
+  viewerCanLabel @include(if: true)
+  viewerCanSetMilestone @include(if: true)
+  viewerCanSetFields @include(if: true)
+  viewerCanType @include(if: true)
 }
 fragment IssueRow on Issue {
   __typename
@@ -999,10 +1009,10 @@ fragment IssueRow on Issue {
       color
     }
   }
-  issueType {
+  issueType @include(if: true) {
     name
   }
-  parent {
+  parent @include(if: true) {
     id
     number
     title
@@ -1010,14 +1020,14 @@ fragment IssueRow on Issue {
       nameWithOwner
     }
   }
-  subIssuesSummary {
+  subIssuesSummary @include(if: true) {
     completed
     total
   }
-  issueDependenciesSummary {
+  issueDependenciesSummary @include(if: true) {
     blockedBy
   }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
     totalCount
     nodes {
       id
@@ -1030,11 +1040,11 @@ fragment IssueRow on Issue {
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment AuthorRow on Actor {
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }`) as unknown as TypedDocumentString<CloseIssueMutation, CloseIssueMutationVariables>;
 export const ReopenIssueDocument = new TypedDocumentString(`
     mutation ReopenIssue($input: ReopenIssueInput!) {
@@ -1047,23 +1057,24 @@ export const ReopenIssueDocument = new TypedDocumentString(`
     fragment IssueDetail on Issue {
   ...IssueRow
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   author {
     ...AuthorRow
   }
   repository {
-    isArchived
-    isInOrganization
+    id
+    isArchived @include(if: true)
+    isInOrganization @include(if: true)
   }
-  viewerCanUpdate
-  viewerCanClose
-  viewerCanReopen
-  viewerCanAssign
-  viewerCanLabel
-  viewerCanSetMilestone
-  viewerCanSetFields
-  viewerCanType
+  viewerCanUpdate @include(if: true)
+  viewerCanClose @include(if: true)
+  viewerCanReopen @include(if: true)
+  viewerCanAssign @include(if: true)
+  viewerCanLabel @include(if: true)
+  viewerCanSetMilestone @include(if: true)
+  viewerCanSetFields @include(if: true)
+  viewerCanType @include(if: true)
 }
 fragment IssueRow on Issue {
   __typename
@@ -1094,10 +1105,10 @@ fragment IssueRow on Issue {
       color
     }
   }
-  issueType {
+  issueType @include(if: true) {
     name
   }
-  parent {
+  parent @include(if: true) {
     id
     number
     title
@@ -1105,14 +1116,14 @@ fragment IssueRow on Issue {
       nameWithOwner
     }
   }
-  subIssuesSummary {
+  subIssuesSummary @include(if: true) {
     completed
     total
   }
-  issueDependenciesSummary {
+  issueDependenciesSummary @include(if: true) {
     blockedBy
   }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) {
+  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
     totalCount
     nodes {
       id
@@ -1125,11 +1136,11 @@ fragment IssueRow on Issue {
 fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment AuthorRow on Actor {
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }`) as unknown as TypedDocumentString<ReopenIssueMutation, ReopenIssueMutationVariables>;
 export const ClosePullRequestDocument = new TypedDocumentString(`
     mutation ClosePullRequest($input: ClosePullRequestInput!) {
@@ -1142,28 +1153,29 @@ export const ClosePullRequestDocument = new TypedDocumentString(`
     fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment AuthorRow on Actor {
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment PullRequestDetail on PullRequest {
   ...PullRequestRow
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   author {
     ...AuthorRow
   }
   repository {
-    isArchived
+    id
+    isArchived @include(if: true)
   }
-  viewerCanUpdate
-  viewerCanClose
-  viewerCanReopen
-  viewerCanAssign
-  viewerCanLabel
+  viewerCanUpdate @include(if: true)
+  viewerCanClose @include(if: true)
+  viewerCanReopen @include(if: true)
+  viewerCanAssign @include(if: true)
+  viewerCanLabel @include(if: true)
 }
 fragment PullRequestRow on PullRequest {
   __typename
@@ -1194,8 +1206,8 @@ fragment PullRequestRow on PullRequest {
       color
     }
   }
-  reviewDecision
-  statusCheckRollup {
+  reviewDecision @include(if: true)
+  statusCheckRollup @include(if: true) {
     state
   }
 }`) as unknown as TypedDocumentString<ClosePullRequestMutation, ClosePullRequestMutationVariables>;
@@ -1210,28 +1222,29 @@ export const ReopenPullRequestDocument = new TypedDocumentString(`
     fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment AuthorRow on Actor {
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }
 fragment PullRequestDetail on PullRequest {
   ...PullRequestRow
   body
-  bodyHTML
+  bodyHTML @include(if: true)
   createdAt
   author {
     ...AuthorRow
   }
   repository {
-    isArchived
+    id
+    isArchived @include(if: true)
   }
-  viewerCanUpdate
-  viewerCanClose
-  viewerCanReopen
-  viewerCanAssign
-  viewerCanLabel
+  viewerCanUpdate @include(if: true)
+  viewerCanClose @include(if: true)
+  viewerCanReopen @include(if: true)
+  viewerCanAssign @include(if: true)
+  viewerCanLabel @include(if: true)
 }
 fragment PullRequestRow on PullRequest {
   __typename
@@ -1262,8 +1275,8 @@ fragment PullRequestRow on PullRequest {
       color
     }
   }
-  reviewDecision
-  statusCheckRollup {
+  reviewDecision @include(if: true)
+  statusCheckRollup @include(if: true) {
     state
   }
 }`) as unknown as TypedDocumentString<ReopenPullRequestMutation, ReopenPullRequestMutationVariables>;

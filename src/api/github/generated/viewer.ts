@@ -6,7 +6,7 @@ import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
 export type ViewerQueryVariables = Exact<{ [key: string]: never; }>;
 
 
-export type ViewerQuery = { viewer: { id: string, login: string, avatarUrl: string } };
+export type ViewerQuery = { viewer: { id: string, login: string, avatarUrl?: string } };
 
 export class TypedDocumentString<TResult, TVariables>
   extends String
@@ -36,5 +36,5 @@ export const ViewerDocument = new TypedDocumentString(`
     fragment PersonRow on User {
   id
   login
-  avatarUrl(size: 96)
+  avatarUrl(size: 96) @include(if: true)
 }`) as unknown as TypedDocumentString<ViewerQuery, ViewerQueryVariables>;
