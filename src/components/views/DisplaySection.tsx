@@ -1,5 +1,3 @@
-import clsx from 'clsx';
-import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {fieldGroupings, arrangementKey} from '../../domain/arrangement';
 import {distinctByName} from '../../domain/text';
@@ -13,8 +11,7 @@ import {useKnownProjects} from '../../stores/projectOutlines';
 import {
   Card,
   IconButton,
-  ROW_FRAME,
-  RowLabel,
+  Row,
   SectionLabel,
   Segmented,
   SwitchRow,
@@ -27,16 +24,6 @@ const DENSITIES = [
   {value: 'comfortable', label: 'Comfortable'},
 ] as const;
 
-/** The control drops under its label where the two don't fit side by side. */
-function ControlRow({label, children}: PropsWithChildren<{label: string}>) {
-  return (
-    <View className={clsx(ROW_FRAME, 'flex-wrap justify-between')}>
-      <RowLabel label={label} tone="ink-soft" className="max-w-full" />
-      <View className="-my-1 -mr-1 max-w-full">{children}</View>
-    </View>
-  );
-}
-
 function ColumnWidthRow({
   width,
   onChange,
@@ -46,8 +33,8 @@ function ColumnWidthRow({
 }) {
   const {min, max, step} = COLUMN_WIDTH;
   return (
-    <ControlRow label="Board column width">
-      <View className="flex-row items-center">
+    <Row label="Board column width">
+      <View className="-my-1 -mr-1 flex-row items-center">
         <IconButton
           icon="minus"
           label="Narrower columns"
@@ -64,7 +51,7 @@ function ColumnWidthRow({
           onPress={() => onChange(Math.min(max, width + step))}
         />
       </View>
-    </ControlRow>
+    </Row>
   );
 }
 
@@ -93,15 +80,15 @@ export function DisplaySection() {
           value={display.grouping}
           onChange={grouping => setDisplay('grouping', grouping)}
         />
-        <ControlRow label="Density">
+        <Row label="Density">
           <Segmented
             label="Density"
             options={DENSITIES}
             value={display.density}
             onChange={density => setDisplay('density', density)}
-            className="min-w-48"
+            className="-my-1 w-52 shrink"
           />
-        </ControlRow>
+        </Row>
         <SwitchRow
           label="Show closed items"
           value={display.showClosed}
