@@ -20,6 +20,7 @@ export const PULL_EVENT_LABELS: Record<PullEvent, string> = {
 };
 
 export const MAX_AUTOMATED_PROJECTS = 20;
+export const TOO_MANY_PROJECTS = `At most ${MAX_AUTOMATED_PROJECTS} projects can be automated.`;
 
 export interface Rule {
   projectId: string;

@@ -1,5 +1,5 @@
 import {iterationAt, type Day, type IterationTiming} from './calendar';
-import type {Content, ContentKind, Label, Person} from './content';
+import type {Content, Label, Person} from './content';
 import {CRITERION_FIELDS} from './filtering';
 import {groupEntries} from './grouping';
 import type {Entry, Iteration, OptionColor, Project} from './project';
@@ -13,12 +13,6 @@ import {
   type NamedRef,
   type ViewScope,
 } from './view';
-
-export const TYPE_LABELS: Record<ContentKind, string> = {
-  issue: 'Issue',
-  pull_request: 'Pull request',
-  draft: 'Draft',
-};
 
 /** A choice that the Filter sheet offers, with what it takes to draw it. */
 export interface Offer {

@@ -71,3 +71,13 @@ export const isClosed = ({state}: Pick<Content, 'state'>): boolean =>
 /** "orbit/app #412", or "Draft". */
 export const referenceOf = ({repository, number}: Content): string =>
   repository ? `${repository.nameWithOwner} #${number}` : 'Draft';
+
+/** GitHub calls a deleted account "ghost". */
+export const loginOf = (person?: Pick<Person, 'login'> | null): string =>
+  person?.login ?? 'ghost';
+
+export const KIND_LABELS: Record<ContentKind, string> = {
+  issue: 'Issue',
+  pull_request: 'Pull request',
+  draft: 'Draft',
+};

@@ -1,12 +1,7 @@
 import {arrangementLabel, missingFields} from './arrangement';
 import {today} from './calendar';
-import {
-  choiceKey,
-  choiceName,
-  describeGone,
-  goneChoices,
-  TYPE_LABELS,
-} from './choices';
+import {choiceKey, choiceName, describeGone, goneChoices} from './choices';
+import {KIND_LABELS} from './content';
 import {compileFilter} from './filtering';
 import type {Project} from './project';
 import {capitalized} from './text';
@@ -28,7 +23,7 @@ export const activeChoices = (
 ): ActiveChoice[] => [
   ...filter.types.map(type => ({
     key: type,
-    label: TYPE_LABELS[type],
+    label: KIND_LABELS[type],
     removal: {types: without(filter.types, type)},
   })),
   ...filter.states.map(state => ({

@@ -16,8 +16,8 @@ import {
 import {COLUMN, PAGE_LIST, ResourceView, Screen} from '../components/layout';
 import {failureLine} from '../domain/failureText';
 import type {ScreenProps} from '../navigation/routes';
-import {useEditBarrier} from '../stores/editBarrier';
-import {useEntries} from '../stores/entries';
+import {useProjectBarrier} from '../stores/barriers';
+import {useProjectEntries} from '../stores/entries';
 import {useProject} from '../stores/recordStore';
 import {MOST_SELECTED} from '../stores/selectionStore';
 
@@ -33,8 +33,8 @@ function progressText(count: number, done?: number): string | undefined {
 export function AddExistingScreen({route}: ScreenProps<'AddExisting'>) {
   const {projectId} = route.params;
   const project = useProject(projectId);
-  const barrier = useEditBarrier(project);
-  const entries = useEntries(useMemo(() => [projectId], [projectId]));
+  const barrier = useProjectBarrier(project);
+  const entries = useProjectEntries(projectId);
   const presentIds = useMemo(
     () => new Set(entries.map(({item}) => item.contentId)),
     [entries],

@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {
   AutomatedProjects,
   ConnectBar,
-  Disclosure,
+  HeldData,
   DisconnectButton,
   LinkStatus,
   NoService,
@@ -61,7 +61,7 @@ export function AutomationScreen() {
             <Pitch title="Let pull requests move your items" />
             <LinkStatus />
           </View>
-          <Disclosure />
+          <HeldData />
         </ScrollBody>
       </Screen>
     );

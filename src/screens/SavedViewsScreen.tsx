@@ -7,9 +7,9 @@ import {usePreferences} from '../stores/preferencesStore';
 import {useViewStates} from '../stores/viewStateStore';
 
 function SavedViews() {
-  const isLoaded = usePreferences(it => it.isLoaded);
-  const views = usePreferences(it => it.savedViews);
-  const showSavedView = useViewStates(all => all.showSavedView);
+  const isLoaded = usePreferences(state => state.isLoaded);
+  const views = usePreferences(state => state.savedViews);
+  const showSavedView = useViewStates(state => state.showSavedView);
 
   function open(view: SavedView) {
     showSavedView(view);
@@ -47,8 +47,8 @@ function SavedViews() {
 }
 
 export function SavedViewsScreen() {
-  const failure = usePreferences(it => it.failure);
-  const reload = usePreferences(it => it.reload);
+  const failure = usePreferences(state => state.failure);
+  const reload = usePreferences(state => state.reload);
   return (
     <Screen title="Saved Views" subtitle="Kept on this device">
       {failure && (

@@ -19,6 +19,8 @@ export const useDevice = defineStore<DeviceState>(app => (set, get) => {
   return get();
 });
 
+export const useIsOnline = (): boolean => useDevice(state => state.isOnline);
+
 /** Calls back when the app returns to the foreground or the network comes back. */
 export const onResume = (app: AppScope, listener: () => void): (() => void) =>
   useDevice.of(app).subscribe((now, before) => {

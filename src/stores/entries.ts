@@ -50,3 +50,6 @@ export function useEntries(projectIds: readonly string[]): Entry[] {
   }, [projectIds]);
   return useRecords(select);
 }
+
+export const useProjectEntries = (projectId: string | undefined): Entry[] =>
+  useEntries(useMemo(() => (projectId ? [projectId] : []), [projectId]));

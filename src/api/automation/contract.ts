@@ -5,10 +5,10 @@ import {
   PROBLEM_KINDS,
   projectIdsOf,
   PULL_EVENTS,
+  TOO_MANY_PROJECTS,
 } from '../../domain/automation';
 
 const MAX_RECEIPT_LENGTH = 50_000;
-const TOO_MANY = `At most ${MAX_AUTOMATED_PROJECTS} projects can be automated.`;
 
 const id = v.pipe(
   v.string(),
@@ -22,7 +22,7 @@ const ruleList = v.object({
     v.array(v.object({projectId: id, event, statusOptionId: id})),
     v.check(
       rules => projectIdsOf(rules).length <= MAX_AUTOMATED_PROJECTS,
-      TOO_MANY,
+      TOO_MANY_PROJECTS,
     ),
     v.checkItems(
       (rule, index, rules) =>

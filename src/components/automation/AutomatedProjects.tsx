@@ -3,45 +3,20 @@ import {View} from 'react-native';
 import {
   MAX_AUTOMATED_PROJECTS,
   projectIdsOf,
+  TOO_MANY_PROJECTS,
   type AutomationLink,
 } from '../../domain/automation';
 import {useRules} from '../../stores/automation';
-import {useDevice} from '../../stores/deviceStore';
-import {projectDirectory} from '../../stores/projectDirectory';
-import {useResource} from '../../stores/resource';
-import {Card, ConfirmDialog, Picker, Row, SectionLabel} from '../common';
+import {useIsOnline} from '../../stores/deviceStore';
+import {Card, ConfirmDialog, Row, SectionLabel} from '../common';
+import {DirectoryPicker} from '../directory';
 import {ProjectRules} from './ProjectRules';
 
-interface ProjectChooserProps {
-  takenIds: string[];
-  onPick(ids: string[]): void;
-  onClose(): void;
-}
-
-function PersonalProjectPicker({takenIds, ...handlers}: ProjectChooserProps) {
-  const {data, failure, refresh} = useResource(projectDirectory, null);
-  const choices = (data?.personal ?? []).filter(
-    ({id, closed}) => !closed && !takenIds.includes(id),
-  );
-  return (
-    <Picker
-      {...handlers}
-      title="Add project"
-      subtitle="Automation works on personal projects"
-      options={choices.map(({id, title}) => ({id, label: title}))}
-      loading={!data && !failure}
-      failure={failure}
-      onRetry={refresh}
-      emptyText="No personal project left to add"
-    />
-  );
-}
-
 export function AutomatedProjects({link}: {link: AutomationLink}) {
-  const isOnline = useDevice(state => state.isOnline);
+  const isOnline = useIsOnline();
   const setProjectRules = useRules(state => state.setProjectRules);
   const [isAdding, setIsAdding] = useState(false);
-  const [doomedId, setDoomedId] = useState<string>();
+  const [removingId, setRemovingId] = useState<string>();
 
   // A card keeps its place while it has no rules, although the service then forgets it.
   const [shownIds, setShownIds] = useState<string[]>([]);
@@ -70,7 +45,9 @@ export function AutomatedProjects({link}: {link: AutomationLink}) {
           projectId={id}
           rules={link.rules.filter(({projectId}) => projectId === id)}
           problems={link.problems.filter(({projectId}) => projectId === id)}
-          onRemove={() => (ruledIds.includes(id) ? setDoomedId(id) : hide(id))}
+          onRemove={() =>
+            ruledIds.includes(id) ? setRemovingId(id) : hide(id)
+          }
         />
       ))}
       <Card>
@@ -79,7 +56,7 @@ export function AutomatedProjects({link}: {link: AutomationLink}) {
           label="Add project"
           detail={
             isFull
-              ? `At most ${MAX_AUTOMATED_PROJECTS} projects can be automated.`
+              ? TOO_MANY_PROJECTS
               : 'Then choose a status for each pull request event.'
           }
           tone="brand-ink"
@@ -89,20 +66,24 @@ export function AutomatedProjects({link}: {link: AutomationLink}) {
         />
       </Card>
       {isAdding && (
-        <PersonalProjectPicker
-          takenIds={shownIds}
-          onPick={ids => setShownIds([...shownIds, ...ids])}
+        <DirectoryPicker
+          title="Add project"
+          subtitle="Automation works on personal projects"
+          onlyPersonal
+          exceptIds={shownIds}
+          emptyText="No personal project left to add"
+          onPick={({id}) => setShownIds([...shownIds, id])}
           onClose={() => setIsAdding(false)}
         />
       )}
-      {doomedId !== undefined && (
+      {removingId !== undefined && (
         <ConfirmDialog
           title="Remove this project’s rules?"
           message="Its items stay where they are and no longer move by themselves."
           confirmLabel="Remove"
           destructive
-          onConfirm={() => remove(doomedId)}
-          onClose={() => setDoomedId(undefined)}
+          onConfirm={() => remove(removingId)}
+          onClose={() => setRemovingId(undefined)}
         />
       )}
     </View>

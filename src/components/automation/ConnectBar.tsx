@@ -1,13 +1,12 @@
 import {View} from 'react-native';
-import {OFFLINE_HINT} from '../../domain/failureText';
 import {navigationRef, openScreen} from '../../navigation/routes';
 import {useConnection} from '../../stores/automation';
-import {useDevice} from '../../stores/deviceStore';
+import {useBarrier} from '../../stores/barriers';
 import {Button, FailureNotice} from '../common';
 import {Waiting} from './Waiting';
 
 export function ConnectBar() {
-  const isOnline = useDevice(state => state.isOnline);
+  const barrier = useBarrier();
   const phase = useConnection(state => state.phase);
   const failure = useConnection(state => state.failure);
   const connect = useConnection(state => state.connect);
@@ -35,8 +34,8 @@ export function ConnectBar() {
         <Button
           label="Connect"
           busy={phase === 'starting'}
-          disabled={!isOnline || phase === 'disconnecting'}
-          hint={isOnline ? undefined : OFFLINE_HINT}
+          disabled={Boolean(barrier) || phase === 'disconnecting'}
+          hint={barrier}
           onPress={connectOrSubscribe}
         />
       )}

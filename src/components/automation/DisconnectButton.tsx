@@ -1,12 +1,11 @@
 import {useState} from 'react';
-import {OFFLINE_HINT} from '../../domain/failureText';
 import {useConnection} from '../../stores/automation';
-import {useDevice} from '../../stores/deviceStore';
+import {useBarrier} from '../../stores/barriers';
 import {Button, ConfirmDialog} from '../common';
 
 export function DisconnectButton() {
   const [isAsking, setIsAsking] = useState(false);
-  const isOnline = useDevice(state => state.isOnline);
+  const barrier = useBarrier();
   const isBusy = useConnection(state => state.phase === 'disconnecting');
   const disconnect = useConnection(state => state.disconnect);
   return (
@@ -15,8 +14,8 @@ export function DisconnectButton() {
         label="Disconnect"
         variant="danger"
         busy={isBusy}
-        disabled={!isOnline}
-        hint={isOnline ? undefined : OFFLINE_HINT}
+        disabled={Boolean(barrier)}
+        hint={barrier}
         onPress={() => setIsAsking(true)}
         className="mt-6"
       />

@@ -9,7 +9,7 @@ import {
 } from '../../domain/automation';
 import {statusFieldOf, type FieldOption} from '../../domain/project';
 import {rulesTargetOf, useRules} from '../../stores/automation';
-import {useDevice} from '../../stores/deviceStore';
+import {useIsOnline} from '../../stores/deviceStore';
 import {useIsPending} from '../../stores/editStore';
 import {projectFields} from '../../stores/projectFields';
 import {useProject} from '../../stores/recordStore';
@@ -61,7 +61,7 @@ export function ProjectRules({
   const {failure, refresh} = useResource(projectFields, projectId);
   const project = useProject(projectId);
   const isSaving = useIsPending(rulesTargetOf(projectId), 'all');
-  const isLocked = useDevice(state => !state.isOnline) || isSaving;
+  const isLocked = !useIsOnline() || isSaving;
 
   const options = project && statusFieldOf(project)?.options;
   const title =

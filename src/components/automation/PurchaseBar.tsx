@@ -7,9 +7,9 @@ import {
   useServiceUse,
   useSubscription,
 } from '../../stores/automation';
-import {useDevice} from '../../stores/deviceStore';
+import {useIsOnline} from '../../stores/deviceStore';
 import {useResource} from '../../stores/resource';
-import {Button, FailureNotice, Notice, Text} from '../common';
+import {Button, ButtonRow, FailureNotice, Notice, Text} from '../common';
 import {Waiting} from './Waiting';
 
 const WAITING_LABELS = {
@@ -19,7 +19,7 @@ const WAITING_LABELS = {
 
 export function PurchaseBar() {
   const offering = useResource(subscriptionOffer, null);
-  const isOnline = useDevice(state => state.isOnline);
+  const isOnline = useIsOnline();
   const isUnconfirmed = useServiceUse(state => Boolean(state.unsentReceipt));
   const waitingFor = useSubscription(state => state.waitingFor);
   const failure = useSubscription(state => state.failure);
@@ -69,7 +69,7 @@ export function PurchaseBar() {
           </Text>
         </View>
       )}
-      <View className="flex-row flex-wrap gap-2.5">
+      <ButtonRow>
         <Button
           label="Restore"
           variant="secondary"
@@ -83,7 +83,7 @@ export function PurchaseBar() {
           onPress={subscribe}
           className="grow-[3]"
         />
-      </View>
+      </ButtonRow>
     </View>
   );
 }

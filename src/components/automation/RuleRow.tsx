@@ -4,10 +4,9 @@ import {
   suggestOption,
   type PullEvent,
 } from '../../domain/automation';
-import {OFFLINE_HINT} from '../../domain/failureText';
 import type {FieldOption} from '../../domain/project';
 import {rulesTargetOf, useRules} from '../../stores/automation';
-import {useDevice} from '../../stores/deviceStore';
+import {useBarrier} from '../../stores/barriers';
 import {useIsPending} from '../../stores/editStore';
 import {Badge, OptionBadge, OptionDot, Picker, Row, Text} from '../common';
 import {EVENT_ICONS} from './looks';
@@ -32,7 +31,7 @@ export function RuleRow({
   isFlagged,
 }: RuleRowProps) {
   const [isPicking, setIsPicking] = useState(false);
-  const isOnline = useDevice(state => state.isOnline);
+  const barrier = useBarrier();
   const isSaving = useIsPending(rulesTargetOf(projectId), event);
   const setRule = useRules(state => state.setRule);
 
@@ -49,8 +48,8 @@ export function RuleRow({
         label={label}
         aria-label={`${label}: ${value}`}
         busy={isSaving}
-        disabled={!isOnline}
-        hint={isOnline ? undefined : OFFLINE_HINT}
+        disabled={Boolean(barrier)}
+        hint={barrier}
         onPress={() => setIsPicking(true)}>
         {option && <OptionBadge option={option} />}
         {!option && statusOptionId ? <Badge label={value} tone="bad" /> : null}

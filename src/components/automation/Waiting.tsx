@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {Button, Spinner, Text, type Action} from '../common';
+import {Button, ButtonRow, Spinner, Text, type Action} from '../common';
 
 interface WaitingProps {
   label: string;
@@ -20,7 +20,7 @@ export function Waiting({label, action, onCancel}: WaitingProps) {
           {label}
         </Text>
       </View>
-      <View className="flex-row flex-wrap gap-2.5">
+      <ButtonRow>
         <Button
           label="Cancel"
           variant="secondary"
@@ -28,7 +28,7 @@ export function Waiting({label, action, onCancel}: WaitingProps) {
           className="grow"
         />
         {action && <Button {...action} className="grow" />}
-      </View>
+      </ButtonRow>
     </View>
   );
 }

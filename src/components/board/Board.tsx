@@ -8,7 +8,7 @@ import {
 } from 'react-native-reanimated';
 import {useStore} from 'zustand';
 import {groupingNoun} from '../../domain/grouping';
-import {useEditBarrierOf} from '../../stores/editBarrier';
+import {useProjectBarrierOf} from '../../stores/barriers';
 import {moveEntry} from '../../stores/itemMoves';
 import {usePreferences} from '../../stores/preferencesStore';
 import {useAccount} from '../../stores/scope';
@@ -41,7 +41,7 @@ function Columns({
   const {view} = layout;
   const {groups} = view;
   const account = useAccount();
-  const barrierOf = useEditBarrierOf();
+  const barrierOf = useProjectBarrierOf();
   const {isSelecting, offerMove} = useItemControls();
   const columnWidth = usePreferences(({display}) => display.boardColumnWidth);
   const geometry = isPaged

@@ -7,7 +7,7 @@ import {useStore} from 'zustand';
 import type {Group} from '../../domain/grouping';
 import type {Entry} from '../../domain/project';
 import {Text} from '../common';
-import {FLOATING_BUTTON_ROOM, PAGE_LIST} from '../layout';
+import {CLEAR_OF_BUTTON, PAGE_LIST} from '../layout';
 import {
   GroupAction,
   GroupTitle,
@@ -21,7 +21,6 @@ import {EdgeScroller} from './EdgeScroller';
 import type {CardDrag} from './useCardDrag';
 import {useColumnProbe} from './useColumnProbe';
 
-const CLEAR_OF_BUTTON = {paddingBottom: FLOATING_BUTTON_ROOM};
 /** Less than a list's usual, since several columns draw at once. */
 const DRAW_DISTANCE = 150;
 

@@ -1,10 +1,11 @@
-import {useLayoutEffect, useMemo, useRef, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {
   usePanGesture,
   type PanGestureConfig,
 } from 'react-native-gesture-handler';
 import {useSharedValue, type SharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
+import {useLatest} from '../common';
 import {HOLD_MS} from '../project';
 import {
   createDragStore,
@@ -29,10 +30,7 @@ export function useCardDrag(
   setting: DragSetting,
   {enabled, hitSlop}: Pick<PanGestureConfig, 'enabled' | 'hitSlop'>,
 ) {
-  const latest = useRef(setting);
-  useLayoutEffect(() => {
-    latest.current = setting;
-  });
+  const latest = useLatest(setting);
   const [store] = useState(() => createDragStore(() => latest.current));
   const {lift, aim, release} = store.getState();
   const pointer = useSharedValue<Point>({x: 0, y: 0});

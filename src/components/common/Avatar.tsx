@@ -1,5 +1,5 @@
 import {Image, View} from 'react-native';
-import type {Person} from '../../domain/content';
+import {loginOf, type Person} from '../../domain/content';
 import {avatarColorOf} from '../../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -7,7 +7,7 @@ import {Text} from './Text';
 type Face = Pick<Person, 'login' | 'avatarUrl'>;
 
 interface AvatarProps {
-  /** Missing for a deleted account, which GitHub calls "ghost". */
+  /** Missing for a deleted account. */
   person?: Face | null;
   size?: number;
 }
@@ -18,7 +18,7 @@ export function Avatar({person, size = 20}: AvatarProps) {
   return (
     <View
       role="img"
-      aria-label={person?.login ?? 'ghost'}
+      aria-label={loginOf(person)}
       className="items-center justify-center overflow-hidden rounded-full bg-pressed"
       style={
         person

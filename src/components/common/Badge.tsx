@@ -8,8 +8,6 @@ import {
   useOptionColors,
   useScheme,
 } from '../../theme';
-import {Icon} from './Icon';
-import type {IconName} from './icons';
 import {Text, type Tone} from './Text';
 
 interface BadgeProps {
@@ -86,23 +84,5 @@ export function OptionDot({color}: {color?: OptionColor}) {
       className="h-3 w-3 rounded-full border-2"
       style={{borderColor: color ? options[color] : colors['line-bold']}}
     />
-  );
-}
-
-export interface FactProps {
-  icon: IconName;
-  label: string;
-  tone?: Tone;
-}
-
-/** A small icon and a few words, for the last line of a row. */
-export function Fact({icon, label, tone = 'ink-faint'}: FactProps) {
-  return (
-    <View className="max-w-full shrink flex-row items-center gap-1">
-      <Icon name={icon} size={13} tone={tone} />
-      <Text size="caption" tone={tone} numberOfLines={1} className="shrink">
-        {label}
-      </Text>
-    </View>
   );
 }

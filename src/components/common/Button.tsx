@@ -1,7 +1,9 @@
 import clsx from 'clsx';
 import {Pressable, View} from 'react-native';
-import {Icon, Spinner} from './Icon';
+import type {PropsWithChildren} from 'react';
+import {Icon} from './Icon';
 import type {IconName} from './icons';
+import {Spinner} from './Spinner';
 import {Text} from './Text';
 
 const VARIANTS = {
@@ -76,4 +78,9 @@ export function Button({
       </View>
     </Pressable>
   );
+}
+
+/** Buttons side by side, which wrap where large text needs the room. */
+export function ButtonRow({children}: PropsWithChildren) {
+  return <View className="flex-row flex-wrap gap-2.5">{children}</View>;
 }

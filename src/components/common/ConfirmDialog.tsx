@@ -1,11 +1,14 @@
-import {View} from 'react-native';
-import {Button} from './Button';
+import type {ReactNode} from 'react';
+import {Button, ButtonRow} from './Button';
 import {Sheet} from './Sheet';
 import {Text} from './Text';
 
 interface ConfirmDialogProps {
   title: string;
+  subtitle?: string;
   message?: string;
+  /** Shown under the message. */
+  children?: ReactNode;
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
@@ -16,7 +19,9 @@ interface ConfirmDialogProps {
 
 export function ConfirmDialog({
   title,
+  subtitle,
   message,
+  children,
   confirmLabel,
   cancelLabel = 'Cancel',
   destructive,
@@ -27,9 +32,10 @@ export function ConfirmDialog({
     <Sheet
       role="alertdialog"
       title={title}
+      subtitle={subtitle}
       onClose={onClose}
       footer={
-        <View className="flex-row flex-wrap gap-2.5">
+        <ButtonRow>
           <Button
             label={cancelLabel}
             variant="secondary"
@@ -45,9 +51,10 @@ export function ConfirmDialog({
             }}
             className="min-w-[45%] grow"
           />
-        </View>
+        </ButtonRow>
       }>
       {message ? <Text tone="ink-soft">{message}</Text> : null}
+      {children}
     </Sheet>
   );
 }

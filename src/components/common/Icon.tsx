@@ -1,5 +1,4 @@
 import {memo} from 'react';
-import {ActivityIndicator} from 'react-native';
 import {useColors, type ColorName} from '../../theme';
 import {icons, type IconName} from './icons';
 
@@ -30,12 +29,3 @@ export const Icon = memo(function IconGlyph({
     />
   );
 });
-
-interface SpinnerProps {
-  label?: string;
-  tone?: ColorName;
-}
-
-export function Spinner({label = 'Loading', tone = 'ink-faint'}: SpinnerProps) {
-  return <ActivityIndicator aria-label={label} color={useColors()[tone]} />;
-}

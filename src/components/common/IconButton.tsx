@@ -1,8 +1,9 @@
 import clsx from 'clsx';
 import {Pressable, View} from 'react-native';
 import type {Action} from './Button';
-import {Icon, Spinner} from './Icon';
+import {Icon} from './Icon';
 import type {IconName} from './icons';
+import {Spinner} from './Spinner';
 import {Text} from './Text';
 
 export interface IconButtonProps extends Action {

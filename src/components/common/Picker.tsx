@@ -2,13 +2,13 @@ import {useState, type ReactNode} from 'react';
 import {FlatList, View} from 'react-native';
 import type {Failure} from '../../domain/failure';
 import {fold} from '../../domain/text';
-import {Button} from './Button';
+import {Button, ButtonRow} from './Button';
 import {CardSlice} from './Card';
-import {Spinner} from './Icon';
 import {FailureNotice} from './Notice';
 import {PickerRow, type PickerOption} from './PickerRow';
 import {SearchField} from './SearchField';
 import {Sheet} from './Sheet';
+import {Spinner} from './Spinner';
 import {Text} from './Text';
 
 const MOST_OPTIONS_WITHOUT_SEARCH = 8;
@@ -37,7 +37,10 @@ export interface PickerProps {
   header?: ReactNode;
 }
 
-function matching(options: readonly PickerOption[], query: string) {
+export function matchingOptions(
+  options: readonly PickerOption[],
+  query: string,
+) {
   const wanted = fold(query.trim());
   return options.filter(({label, detail = ''}) =>
     fold(`${label} ${detail}`).includes(wanted),
@@ -66,7 +69,7 @@ export function Picker({
   const [edited, setEdited] = useState<readonly string[]>();
   const chosen = edited ?? selected;
   const query = search?.value ?? localQuery;
-  const shown = search ? options : matching(options, query);
+  const shown = search ? options : matchingOptions(options, query);
   const isSearchable = search || searchable;
 
   const finish = (ids: readonly string[]) => {
@@ -81,7 +84,7 @@ export function Picker({
     );
 
   const buttons = (clearLabel || multiple) && (
-    <View className="flex-row flex-wrap gap-2.5">
+    <ButtonRow>
       {clearLabel ? (
         <Button
           label={clearLabel}
@@ -97,7 +100,7 @@ export function Picker({
           className="grow-[3]"
         />
       )}
-    </View>
+    </ButtonRow>
   );
 
   return (

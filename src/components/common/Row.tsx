@@ -1,8 +1,9 @@
 import clsx from 'clsx';
 import type {ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
-import {Icon, Spinner} from './Icon';
+import {Icon} from './Icon';
 import type {IconName} from './icons';
+import {Spinner} from './Spinner';
 import {Text, type Tone} from './Text';
 
 export const ROW_FRAME =

@@ -18,7 +18,7 @@ export function SearchField({
   onBlur,
   ...input
 }: SearchFieldProps) {
-  const [isFocused, setFocused] = useState(false);
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <View className={clsx('min-h-11 flex-row items-center', className)}>
       {/* The frame is as tall as an icon button's; the target is taller. */}
@@ -36,11 +36,11 @@ export function SearchField({
         autoCorrect={false}
         enterKeyHint="search"
         onFocus={event => {
-          setFocused(true);
+          setIsFocused(true);
           onFocus?.(event);
         }}
         onBlur={event => {
-          setFocused(false);
+          setIsFocused(false);
           onBlur?.(event);
         }}
         className="relative min-h-11 min-w-0 flex-1 py-2 pl-9 pr-1"

@@ -1,5 +1,6 @@
-import {useLayoutEffect, useRef, useState} from 'react';
+import {useState} from 'react';
 import {Animated, PanResponder} from 'react-native';
+import {useLatest} from './useLatest';
 import {EASE} from './usePresence';
 
 const DISMISS_DISTANCE = 80;
@@ -7,10 +8,7 @@ const DISMISS_SPEED = 0.8;
 
 /** Handlers for a sheet's head, and how far down it has been pulled. */
 export function useDragToDismiss(onDismiss: () => void) {
-  const dismiss = useRef(onDismiss);
-  useLayoutEffect(() => {
-    dismiss.current = onDismiss;
-  });
+  const dismiss = useLatest(onDismiss);
 
   const [drag] = useState(() => {
     const offset = new Animated.Value(0);

@@ -3,6 +3,7 @@ import {Keyboard, View} from 'react-native';
 import type {Content} from '../../domain/content';
 import type {Failure} from '../../domain/failure';
 import {bodyProblem} from '../../domain/itemText';
+import {useConversationBarrier} from '../../stores/barriers';
 import {
   conversation,
   postComment,
@@ -17,7 +18,6 @@ import {useUnsentText} from '../../stores/unsentTextStore';
 import {Button, FailureNotice, Text} from '../common';
 import {RevisionBox} from './RevisionBox';
 import {SuggestingField} from './SuggestingField';
-import {useTalkBarrier} from './useTalkBarrier';
 
 interface CommentBoxProps {
   content: Content;
@@ -93,7 +93,7 @@ function NewComment({
 export function CommentBox({content, onPosted}: CommentBoxProps) {
   const isLoaded = useUnsentText(state => state.isLoaded);
   const revision = useRevision(content.id);
-  const barrier = useTalkBarrier(
+  const barrier = useConversationBarrier(
     useResource(conversation, content.id).data?.barrier,
   );
   if (!isLoaded) {

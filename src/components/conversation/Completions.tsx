@@ -2,7 +2,8 @@ import {Pressable, ScrollView, View} from 'react-native';
 import {rankCompletions, type Stub} from '../../domain/completion';
 import {completions} from '../../stores/completions';
 import {useResources} from '../../stores/resource';
-import {Avatar, Text, useSettled} from '../common';
+import {useSettled} from '../../stores/useSettled';
+import {Avatar, Text} from '../common';
 
 const MOST_SHOWN = 8;
 

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import type {Content} from '../../domain/content';
 import {conversation} from '../../stores/conversation';
-import {useDevice} from '../../stores/deviceStore';
+import {useIsOnline} from '../../stores/deviceStore';
 import {loaderOf} from '../../stores/resource';
 import {useAccount} from '../../stores/scope';
 import {CardSlice, FailureNotice, SectionLabel, Spinner, Text} from '../common';
@@ -18,7 +18,7 @@ function ConversationEnd({
   content,
 }: RowProps<Extract<ConversationRow, {type: 'conversationEnd'}>>) {
   const account = useAccount();
-  const isOnline = useDevice(state => state.isOnline);
+  const isOnline = useIsOnline();
   if (failure && failure.kind !== 'offline') {
     const retry = () =>
       loaderOf(account, conversation, content.id).load('pull');

@@ -1,5 +1,7 @@
 import {useState} from 'react';
+import {loginOf} from '../../domain/content';
 import {withQuote, type Remark} from '../../domain/conversation';
+import {useConversationBarrier} from '../../stores/barriers';
 import {
   beginRevision,
   conversation,
@@ -19,7 +21,6 @@ import {
   type SheetAction,
 } from '../common';
 import {useOpenLink} from '../markdown';
-import {useTalkBarrier} from './useTalkBarrier';
 
 interface RemarkMenuProps {
   remark: Remark;
@@ -42,7 +43,7 @@ function RemarkActions({
   const {clipboard} = useServices();
   const openLink = useOpenLink();
   const revision = useRevision(contentId);
-  const barrier = useTalkBarrier(
+  const barrier = useConversationBarrier(
     loaderOf(account, conversation, contentId).state().data?.barrier,
   );
   const unfinished = revision && 'Save or cancel your edit first';
@@ -104,7 +105,7 @@ export function RemarkMenu({remark, contentId}: RemarkMenuProps) {
   const isPending = useIsPending(remark.id, 'removal');
   const [open, setOpen] = useState<'actions' | 'confirmation'>();
   const close = () => setOpen(undefined);
-  const author = remark.author?.login ?? 'ghost';
+  const author = loginOf(remark.author);
   const title = `${author}’s ${remark.kind === 'review' ? 'review' : 'comment'}`;
   return (
     <>

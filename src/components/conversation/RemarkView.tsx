@@ -1,10 +1,11 @@
 import clsx from 'clsx';
 import {memo} from 'react';
 import {View} from 'react-native';
+import {loginOf} from '../../domain/content';
 import type {Remark} from '../../domain/conversation';
 import {shortTimeAgo} from '../../domain/timeAgo';
 import {refreshRemark, toggleRemarkTask} from '../../stores/conversation';
-import {useDevice} from '../../stores/deviceStore';
+import {useIsOnline} from '../../stores/deviceStore';
 import {useAccount} from '../../stores/scope';
 import {Avatar, Fact, Text, useNow} from '../common';
 import {DiffExcerpt} from '../diff';
@@ -27,7 +28,7 @@ function Byline({
   return (
     <View className="flex-1 flex-row flex-wrap items-center gap-x-2 py-1.5">
       <Text size="footnote" font="semibold" numberOfLines={1}>
-        {author?.login ?? 'ghost'}
+        {loginOf(author)}
       </Text>
       {verdict && <Fact {...VERDICT_LOOKS[verdict]} />}
       <Text size="caption" tone="ink-faint">
@@ -39,7 +40,7 @@ function Byline({
 
 function RemarkBody({remark, contentId, repository}: RemarkProps) {
   const account = useAccount();
-  const mayTick = useDevice(state => state.isOnline) && remark.canUpdate;
+  const mayTick = useIsOnline() && remark.canUpdate;
   return (
     <Markdown
       source={remark.body}

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import type {Content, StateReason} from '../../domain/content';
+import {loginOf, type Content, type StateReason} from '../../domain/content';
 import type {Detail} from '../../domain/detail';
 import {timeAgo} from '../../domain/timeAgo';
 import {contentDetail} from '../../stores/detail';
@@ -26,7 +26,7 @@ function Byline({
       <Avatar person={author} />
       <Text size="footnote" tone="ink-faint" className="shrink">
         <Text size="footnote" font="medium" tone="ink-soft">
-          {author?.login ?? 'ghost'}
+          {loginOf(author)}
         </Text>
         {` ${verb} ${timeAgo(createdAt, useNow())}`}
       </Text>

@@ -1,11 +1,7 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {memo, useRef} from 'react';
 import {ScrollView, View} from 'react-native';
-import {
-  referenceOf,
-  type Content,
-  type ContentKind,
-} from '../../domain/content';
+import {KIND_LABELS, referenceOf, type Content} from '../../domain/content';
 import {useIsWide} from '../../theme';
 import {CommentBox, ConversationRowView} from '../conversation';
 import {
@@ -25,18 +21,12 @@ import {RelationRowView} from './RelationRowView';
 import {TopBarActions} from './TopBarActions';
 import {useItemDetail, type DetailRow} from './useItemDetail';
 
-const KIND_NAMES: Record<ContentKind, string | undefined> = {
-  issue: 'Issue',
-  pull_request: 'Pull request',
-  draft: undefined,
-};
-
 const LONGEST_PHONE_TITLE = 18;
 
 /** A long repository name moves to the second line, or it would push the number out. */
 function namesOf(content: Content, isWide: boolean) {
   const reference = referenceOf(content);
-  const kind = KIND_NAMES[content.kind];
+  const kind = content.kind === 'draft' ? undefined : KIND_LABELS[content.kind];
   return isWide || reference.length <= LONGEST_PHONE_TITLE
     ? {title: reference, prefix: kind}
     : {

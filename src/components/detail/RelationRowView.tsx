@@ -1,8 +1,13 @@
 import {Pressable, View} from 'react-native';
-import {isClosed, referenceOf, type Content} from '../../domain/content';
+import {referenceOf, type Content} from '../../domain/content';
 import {openScreen} from '../../navigation/routes';
 import {Avatars, CardSlice, ProgressBar, SectionLabel, Text} from '../common';
-import {contentLookOf, ContentSummary, PullRequestFacts} from '../item';
+import {
+  contentLookOf,
+  ContentSummary,
+  hasPullRequestFacts,
+  PullRequestFacts,
+} from '../item';
 import type {RelationRow} from './detailRows';
 
 function Progress({completed, total}: NonNullable<Content['subIssues']>) {
@@ -19,8 +24,7 @@ function Progress({completed, total}: NonNullable<Content['subIssues']>) {
 }
 
 function Related({content}: {content: Content}) {
-  const {id, title, assignees, checks, reviewDecision} = content;
-  const hasFacts = !isClosed(content) && Boolean(checks ?? reviewDecision);
+  const {id, title, assignees} = content;
   return (
     <Pressable
       role="button"
@@ -28,7 +32,7 @@ function Related({content}: {content: Content}) {
       onPress={() => openScreen('Item', {contentId: id})}
       className="px-3.5 py-3 active:bg-pressed">
       <ContentSummary content={content} corner={<Avatars people={assignees} />}>
-        {hasFacts && <PullRequestFacts content={content} />}
+        {hasPullRequestFacts(content) && <PullRequestFacts content={content} />}
       </ContentSummary>
     </Pressable>
   );

@@ -30,7 +30,7 @@ export function useItemDetail(
   const detail = useResource(contentDetail, id);
   const projects = useResource(memberships, readProjects ? id : undefined);
   const ties = useResource(relations, kind === 'draft' ? undefined : id);
-  const talk = useConversation(content);
+  const conversation = useConversation(content);
 
   const relatedIds = useMemo(
     () => ties.data ?? relationsOnRow(content),
@@ -48,9 +48,9 @@ export function useItemDetail(
       ...LEADING_ROWS,
       ...(withProperties ? PROPERTY_ROWS : []),
       ...relationRows(content, relatedIds, related),
-      ...talk.rows,
+      ...conversation.rows,
     ],
-    [content, withProperties, relatedIds, related, talk.rows],
+    [content, withProperties, relatedIds, related, conversation.rows],
   );
 
   const reads = [detail, projects, ties];
@@ -60,7 +60,7 @@ export function useItemDetail(
       ?.failure,
     notice: reads.find(({notice}) => notice)?.notice,
     isRefreshing: reads.some(({isRefreshing}) => isRefreshing),
-    refresh: () => [...reads, talk].forEach(({refresh}) => refresh()),
+    refresh: () => [...reads, conversation].forEach(({refresh}) => refresh()),
   };
   return {rows, whole};
 }

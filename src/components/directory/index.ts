@@ -1,2 +1,3 @@
 export * from './DirectoryList';
 export * from './FollowStar';
+export * from './ProjectPicker';

@@ -42,8 +42,8 @@ export function EditorFrame({
   notices,
   children,
 }: EditorFrameProps) {
-  const [isDiscarding, setDiscarding] = useState(false);
-  const [isTitleTouched, setTitleTouched] = useState(false);
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const [isTitleTouched, setIsTitleTouched] = useState(false);
   const titleError = titleProblem(text.title);
   const bodyError = bodyProblem(text.body);
 
@@ -68,7 +68,7 @@ export function EditorFrame({
           label="Title"
           value={text.title}
           onChangeText={title => {
-            setTitleTouched(true);
+            setIsTitleTouched(true);
             onChange({title});
           }}
           error={
@@ -99,7 +99,7 @@ export function EditorFrame({
               label="Discard"
               variant="plain"
               disabled={isSaving}
-              onPress={() => setDiscarding(true)}
+              onPress={() => setIsDiscarding(true)}
               className="self-center"
             />
           </>
@@ -113,7 +113,7 @@ export function EditorFrame({
           cancelLabel="Keep"
           destructive
           onConfirm={onDiscard}
-          onClose={() => setDiscarding(false)}
+          onClose={() => setIsDiscarding(false)}
         />
       )}
     </Screen>

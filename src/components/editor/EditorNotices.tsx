@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import type {Attempt} from '../../domain/composition';
 import type {Failure} from '../../domain/failure';
-import {OFFLINE_HINT} from '../../domain/failureText';
+import {unlessOffline} from '../../stores/barriers';
 import {FailureNotice, Notice} from '../common';
 import {COLUMN} from '../layout';
 
@@ -23,8 +23,7 @@ interface EditorNoticesProps {
 }
 
 export function EditorNotices({barrier, failure, attempt}: EditorNoticesProps) {
-  // The banner already says so when offline.
-  const obstacle = barrier === OFFLINE_HINT ? undefined : barrier;
+  const obstacle = unlessOffline(barrier);
   return obstacle || failure || attempt ? (
     <View className={`${COLUMN} gap-2 pt-3`}>
       {obstacle ? <Notice tone="caution" title={obstacle} /> : null}

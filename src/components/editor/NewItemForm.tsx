@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {asComposition, type NewItem} from '../../domain/composition';
 import {goBack, openScreen, replaceScreen} from '../../navigation/routes';
+import {useProjectBarrier} from '../../stores/barriers';
 import {
   createItem,
   isUnconfirmed,
   type Created,
 } from '../../stores/compose/createItem';
 import {useIssueRepositories} from '../../stores/compose/viewerRepositories';
-import {useEditBarrier} from '../../stores/editBarrier';
 import {useIsPending} from '../../stores/editStore';
 import {projectFields} from '../../stores/projectFields';
 import {useProject} from '../../stores/recordStore';
@@ -16,9 +16,9 @@ import {useAccount} from '../../stores/scope';
 import {useToasts} from '../../stores/toastStore';
 import {useUnsentText} from '../../stores/unsentTextStore';
 import {Card, Row} from '../common';
+import {DirectoryPicker} from '../directory';
 import {EditorFrame} from './EditorFrame';
 import {EditorNotices} from './EditorNotices';
-import {ProjectPicker} from './ProjectPicker';
 import {RepositoryPicker} from './RepositoryPicker';
 import {ResendDialog} from './ResendDialog';
 import {useSaving} from './useSaving';
@@ -46,7 +46,7 @@ export function NewItemForm({mode, projectId}: NewItemFormProps) {
   const project = useProject(typed.projectId);
   const {usual} = useIssueRepositories(isIssue ? typed.projectId : undefined);
   const repository = typed.repository ?? usual;
-  const barrier = useEditBarrier(project);
+  const barrier = useProjectBarrier(project);
   const isSaving = useIsPending(key);
   const {failure, follow, dismissFailure} = useSaving();
   const [picking, setPicking] = useState<'repository' | 'project'>();
@@ -123,7 +123,8 @@ export function NewItemForm({mode, projectId}: NewItemFormProps) {
         />
       )}
       {picking === 'project' && (
-        <ProjectPicker
+        <DirectoryPicker
+          title="Project"
           selectedId={typed.projectId}
           onPick={({id}) => change({projectId: id, repository})}
           onClose={() => setPicking(undefined)}

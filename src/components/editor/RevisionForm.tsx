@@ -9,7 +9,7 @@ import {useContentBarrier} from '../../stores/detail';
 import {useIsPending} from '../../stores/editStore';
 import {useAccount} from '../../stores/scope';
 import {useUnsentText} from '../../stores/unsentTextStore';
-import {ConflictSheet} from './ConflictSheet';
+import {ConflictDialog} from './ConflictDialog';
 import {EditorFrame} from './EditorFrame';
 import {EditorNotices} from './EditorNotices';
 import {useSaving} from './useSaving';
@@ -41,7 +41,6 @@ export function RevisionForm({
   }
 
   function save(overwrite = false) {
-    setTheirs(undefined);
     follow(
       saveRevision(account, content.id, revision, {overwrite}),
       ({conflict}) => (conflict ? setTheirs(conflict) : goBack()),
@@ -63,7 +62,7 @@ export function RevisionForm({
       onDiscard={kept && (() => discard(key))}
       notices={<EditorNotices barrier={barrier} failure={failure} />}>
       {theirs && (
-        <ConflictSheet
+        <ConflictDialog
           theirs={theirs}
           onOverwrite={() => save(true)}
           onClose={() => setTheirs(undefined)}

@@ -9,6 +9,7 @@ import {
 } from '../../domain/typedValues';
 import {
   Button,
+  ButtonRow,
   ConfirmDialog,
   Notice,
   Sheet,
@@ -74,7 +75,7 @@ export function TypedValueSheet({
       subtitle={subtitle}
       onClose={hasNewWords && !busy ? () => setIsLeaving(true) : onClose}
       footer={
-        <View className="flex-row flex-wrap gap-2.5">
+        <ButtonRow>
           <Button
             label="Clear"
             variant="secondary"
@@ -89,7 +90,7 @@ export function TypedValueSheet({
             onPress={save}
             className="grow-[3]"
           />
-        </View>
+        </ButtonRow>
       }>
       <View className="gap-2">
         <TextField

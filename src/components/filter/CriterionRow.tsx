@@ -34,18 +34,18 @@ function ChosenBadges({view, criterion, chosen}: CriterionRowProps) {
 }
 
 export function CriterionRow(props: CriterionRowProps) {
-  const [isPicking, setPicking] = useState(false);
+  const [isPicking, setIsPicking] = useState(false);
   const isAny = props.chosen.length === 0;
   return (
     <>
       <Row
         label={capitalized(props.criterion)}
         value={isAny ? 'Any' : undefined}
-        onPress={() => setPicking(true)}>
+        onPress={() => setIsPicking(true)}>
         {!isAny && <ChosenBadges {...props} />}
       </Row>
       {isPicking && (
-        <ChoicePicker {...props} onClose={() => setPicking(false)} />
+        <ChoicePicker {...props} onClose={() => setIsPicking(false)} />
       )}
     </>
   );

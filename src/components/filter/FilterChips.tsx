@@ -5,13 +5,10 @@ import {useViewStates} from '../../stores/viewStateStore';
 import {Button, Chip} from '../common';
 import {ChipRow} from './ChipRow';
 
-export function FilterChips({
-  view: {scope, state, projects},
-}: {
-  view: ItemView;
-}) {
-  const changeFilter = useViewStates(all => all.changeFilter);
-  const active = activeChoices(state.filter, projects);
+export function FilterChips({view}: {view: ItemView}) {
+  const {scope, projects} = view;
+  const changeFilter = useViewStates(state => state.changeFilter);
+  const active = activeChoices(view.state.filter, projects);
   if (active.length === 0) {
     return null;
   }

@@ -1,6 +1,6 @@
 import {useDeferredValue, useState} from 'react';
 import {View} from 'react-native';
-import {TYPE_LABELS} from '../../domain/choices';
+import {KIND_LABELS} from '../../domain/content';
 import {capitalized, countOf, withCommas} from '../../domain/text';
 import {CRITERIA, EMPTY_FILTER, type Filter} from '../../domain/view';
 import type {ItemView} from '../../stores/itemView';
@@ -8,6 +8,7 @@ import {useMatches} from '../../stores/matches';
 import {useViewStates, viewStateIn} from '../../stores/viewStateStore';
 import {
   Button,
+  ButtonRow,
   Card,
   Chip,
   SearchField,
@@ -65,11 +66,11 @@ export function FilterSheet({
   onClose(): void;
 }) {
   const {scope, entries, context} = view;
-  const changeFilter = useViewStates(all => all.changeFilter);
+  const changeFilter = useViewStates(state => state.changeFilter);
   const [draft, setDraft] = useState(
     useViewStates(all => viewStateIn(all, scope).filter),
   );
-  const [isTyping, setTyping] = useState(false);
+  const [isTyping, setIsTyping] = useState(false);
   const found = useMatches(entries, useDeferredValue(draft), context, isTyping);
   const count = found.matches.length;
 
@@ -94,7 +95,7 @@ export function FilterSheet({
         className="text-center">
         {`${withCommas(count)} of ${countOf(entries.length, 'item')} ${count === 1 ? 'matches' : 'match'}`}
       </Text>
-      <View className="flex-row flex-wrap gap-2.5">
+      <ButtonRow>
         <Button
           label="Reset"
           variant="secondary"
@@ -102,7 +103,7 @@ export function FilterSheet({
           className="grow"
         />
         <Button label="Apply" onPress={apply} className="grow-[3]" />
-      </View>
+      </ButtonRow>
     </>
   );
 
@@ -121,15 +122,15 @@ export function FilterSheet({
           label="Text query"
           value={draft.query}
           onChangeText={query => change({query})}
-          onFocus={() => setTyping(true)}
-          onBlur={() => setTyping(false)}
+          onFocus={() => setIsTyping(true)}
+          onBlur={() => setIsTyping(false)}
         />
         <QueryNotices found={found} />
       </View>
       <ToggleChips
         title="Type"
         values={['issue', 'pull_request', 'draft']}
-        labelOf={type => TYPE_LABELS[type]}
+        labelOf={type => KIND_LABELS[type]}
         chosen={draft.types}
         onChange={types => change({types})}
       />

@@ -1,5 +1,5 @@
 import {countOf} from '../../domain/text';
-import {useDevice} from '../../stores/deviceStore';
+import {useIsOnline} from '../../stores/deviceStore';
 import type {ItemView} from '../../stores/itemView';
 import {usePreferences} from '../../stores/preferencesStore';
 import {useViewStates} from '../../stores/viewStateStore';
@@ -7,9 +7,9 @@ import {EmptyState} from '../common';
 
 export function NoMatches({view}: {view: ItemView}) {
   const {scope, hiddenClosedCount, remote} = view;
-  const clearFilter = useViewStates(all => all.clearFilter);
-  const setDisplay = usePreferences(preferences => preferences.setDisplay);
-  const isOnline = useDevice(device => device.isOnline);
+  const clearFilter = useViewStates(state => state.clearFilter);
+  const setDisplay = usePreferences(state => state.setDisplay);
+  const isOnline = useIsOnline();
   const clear = {label: 'Clear filters', onPress: () => clearFilter(scope)};
 
   if (!remote.isComplete) {

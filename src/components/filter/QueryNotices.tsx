@@ -1,4 +1,4 @@
-import {useDevice} from '../../stores/deviceStore';
+import {useIsOnline} from '../../stores/deviceStore';
 import type {FilterAnswers} from '../../stores/filterAnswers';
 import type {Matches} from '../../stores/matches';
 import {FailureNotice, Notice} from '../common';
@@ -10,7 +10,7 @@ function AnswerNotice({
   remote: FilterAnswers;
   className?: string;
 }) {
-  const isOnline = useDevice(device => device.isOnline);
+  const isOnline = useIsOnline();
   const {questions, isComplete, failure, refresh} = remote;
   const terms = questions.join(' and ');
 

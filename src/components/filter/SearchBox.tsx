@@ -8,8 +8,8 @@ export function SearchBox({view: {scope}}: {view: ItemView}) {
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   const query = useViewStates(all => viewStateIn(all, scope).filter.query);
   const isTyping = useViewStates(all => viewStateIn(all, scope).isTyping);
-  const update = useViewStates(all => all.update);
-  const changeFilter = useViewStates(all => all.changeFilter);
+  const update = useViewStates(state => state.update);
+  const changeFilter = useViewStates(state => state.changeFilter);
 
   // In a browser, taking a suggestion moves the focus to it.
   const shownQuery = useRef(query);

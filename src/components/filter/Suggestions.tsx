@@ -11,8 +11,8 @@ interface SuggestionsProps {
 
 /** Focus in here counts as typing, or a click would hide what it aims at. */
 export function Suggestions({scope, suggestions}: SuggestionsProps) {
-  const update = useViewStates(all => all.update);
-  const changeFilter = useViewStates(all => all.changeFilter);
+  const update = useViewStates(state => state.update);
+  const changeFilter = useViewStates(state => state.changeFilter);
   return (
     <ChipRow
       // A new key scrolls new suggestions back to the first.

@@ -12,7 +12,7 @@ export const CHECK_FACTS: Record<CheckState, FactProps> = {
   running: {icon: 'clock', tone: 'caution', label: 'Checks running'},
 };
 
-export const REVIEW_FACTS: Record<ReviewDecision, FactProps> = {
+const REVIEW_FACTS: Record<ReviewDecision, FactProps> = {
   approved: {icon: 'circle-check', tone: 'good', label: 'Approved'},
   changes_requested: {
     icon: 'file-diff',
@@ -21,6 +21,10 @@ export const REVIEW_FACTS: Record<ReviewDecision, FactProps> = {
   },
   review_required: {icon: 'eye', label: 'Review required'},
 };
+
+/** A row asks first, so as to keep no line for facts that it lacks. */
+export const hasPullRequestFacts = (content: Content): boolean =>
+  !isClosed(content) && Boolean(content.checks ?? content.reviewDecision);
 
 /** Check and review state, for as long as they can still change anything. */
 export function PullRequestFacts({content}: {content: Content}) {

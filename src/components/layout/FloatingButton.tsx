@@ -4,8 +4,8 @@ import {floatingShadow} from '../../theme';
 import {Icon, type IconName} from '../common';
 import {useObstacle} from './clearance';
 
-/** The room that a list leaves at its end, so its last row clears the button. */
-export const FLOATING_BUTTON_ROOM = 88;
+/** A list's content style, with room at the end for its last row to clear the button. */
+export const CLEAR_OF_BUTTON = {paddingBottom: 88};
 
 interface FloatingButtonProps {
   label: string;

@@ -1,10 +1,10 @@
 import {View} from 'react-native';
 import {OFFLINE_HINT} from '../../domain/failureText';
-import {useDevice} from '../../stores/deviceStore';
+import {useIsOnline} from '../../stores/deviceStore';
 import {Icon, Text, useIsScreenFocused} from '../common';
 
 export function OfflineBanner({hint = OFFLINE_HINT}: {hint?: string}) {
-  const isOnline = useDevice(state => state.isOnline);
+  const isOnline = useIsOnline();
   // Screens further back stay mounted, and would each announce it again.
   const isFocused = useIsScreenFocused();
   if (isOnline || !isFocused) {

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {RefreshControl, View} from 'react-native';
-import {useDevice} from '../../stores/deviceStore';
+import {useIsOnline} from '../../stores/deviceStore';
 import type {LiveResource} from '../../stores/resource';
 import {useSignIn} from '../../stores/signInStore';
 import {useColors} from '../../theme';
@@ -14,7 +14,7 @@ interface ResourceProps<Data = unknown> {
 
 function GrantAccess() {
   const restart = useSignIn(state => state.restart);
-  const isOnline = useDevice(state => state.isOnline);
+  const isOnline = useIsOnline();
   return (
     <EmptyState
       icon="key-round"

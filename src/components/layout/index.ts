@@ -1,3 +1,4 @@
+export * from './AccessNotice';
 export * from './clearance';
 export * from './FloatingButton';
 export * from './OfflineBanner';

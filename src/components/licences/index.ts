@@ -1,1 +1,1 @@
-export {LicenceList} from './LicenceList';
+export * from './LicenceList';

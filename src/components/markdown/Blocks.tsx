@@ -7,7 +7,7 @@ import {Callout} from './Callout';
 import {CodeBlock} from './CodeBlock';
 import {Disclosure} from './Disclosure';
 import {displayWith} from './display';
-import {Entry} from './Entry';
+import {ListEntryView} from './ListEntryView';
 import {Gallery, PictureView} from './Pictures';
 import {ParagraphText, spanOf} from './Prose';
 import {TableCell, TableFrame} from './Table';
@@ -20,7 +20,7 @@ const Display = displayWith({
   code: node => <CodeBlock node={node} />,
   quote: (node, blocks) => <Callout alert={node.alert}>{blocks}</Callout>,
   list: (_, entries) => <View>{entries}</View>,
-  entry: (node, blocks) => <Entry node={node}>{blocks}</Entry>,
+  entry: (node, blocks) => <ListEntryView node={node}>{blocks}</ListEntryView>,
   table: (node, rows) => <TableFrame node={node}>{rows}</TableFrame>,
   row: (_, cells) => (
     <View role="row" className="flex-row border-t border-line">

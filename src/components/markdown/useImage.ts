@@ -1,6 +1,6 @@
 import {useContext, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {Image} from 'react-native';
-import {useDevice} from '../../stores/deviceStore';
+import {useIsOnline} from '../../stores/deviceStore';
 import {SurroundingsContext} from './surroundings';
 
 export interface LoadedImage {
@@ -12,7 +12,7 @@ export interface LoadedImage {
 /** Measures an image. The first failure asks for a newly signed address. */
 export function useImage(address: string) {
   const {onImageExpired} = useContext(SurroundingsContext);
-  const isOnline = useDevice(state => state.isOnline);
+  const isOnline = useIsOnline();
   const [image, setImage] = useState<LoadedImage>();
   const [failedAddress, setFailedAddress] = useState<string>();
   const hasAskedAgain = useRef(false);

@@ -2,11 +2,12 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Project} from '../../domain/project';
 import {openScreen} from '../../navigation/routes';
+import {useProjectBarrierOf} from '../../stores/barriers';
 import {useIsWide} from '../../theme';
 import {ActionSheet} from '../common';
+import {ProjectPicker} from '../directory';
 import {FloatingButton} from '../layout';
 import {useItemControls} from './itemsContext';
-import {ProjectChoice} from './ProjectChoice';
 
 const ADDITIONS = [
   {
@@ -32,6 +33,7 @@ type Addition = (typeof ADDITIONS)[number];
 
 export function AddButton({projects}: {projects: readonly Project[]}) {
   const {barrier} = useItemControls();
+  const barrierOf = useProjectBarrierOf();
   const [step, setStep] = useState<'menu' | Addition>();
   const isWide = useIsWide();
   const only = projects.length === 1 ? projects[0] : undefined;
@@ -61,7 +63,13 @@ export function AddButton({projects}: {projects: readonly Project[]}) {
         />
       )}
       {typeof step === 'object' && (
-        <ProjectChoice projects={projects} onPick={step.open} onClose={close} />
+        <ProjectPicker
+          title="Choose a project"
+          projects={projects}
+          barrierOf={barrierOf}
+          onPick={({id}) => step.open(id)}
+          onClose={close}
+        />
       )}
     </>
   );

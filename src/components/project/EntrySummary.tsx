@@ -1,10 +1,9 @@
 import {memo} from 'react';
 import {View} from 'react-native';
-import {isClosed} from '../../domain/content';
 import type {Entry} from '../../domain/project';
 import {useToday} from '../../stores/todayStore';
 import {Avatars, Badge, Fact, Icon, LabelBadge, Spinner, Text} from '../common';
-import {ContentSummary, PullRequestFacts} from '../item';
+import {ContentSummary, hasPullRequestFacts, PullRequestFacts} from '../item';
 import {factsOf, titleOf} from './entryFacts';
 
 const MOST_LABELS = 4;
@@ -59,12 +58,12 @@ export const EntrySummary = memo(function Summary({
     );
   }
 
-  const {assignees, checks, issueType, reviewDecision} = content;
+  const {assignees, issueType} = content;
   const labels = isCompact ? [] : content.labels;
   const facts = factsOf(entry, today).filter(
     ({tone}) => !isCompact || tone === 'bad',
   );
-  const isUnderReview = !isClosed(content) && Boolean(checks ?? reviewDecision);
+  const showsReview = !isCompact && hasPullRequestFacts(content);
   // Keyed by place, so that a recycled row keeps its views.
   return (
     <ContentSummary
@@ -90,7 +89,7 @@ export const EntrySummary = memo(function Summary({
       {facts.map(fact => (
         <Fact key={fact.icon} {...fact} />
       ))}
-      {isUnderReview && !isCompact && <PullRequestFacts content={content} />}
+      {showsReview && <PullRequestFacts content={content} />}
     </ContentSummary>
   );
 });

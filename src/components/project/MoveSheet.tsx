@@ -3,7 +3,7 @@ import {groupEntries, groupingFieldOf, type Group} from '../../domain/grouping';
 import {planMove} from '../../domain/plans';
 import {statusFieldOf, type Entry} from '../../domain/project';
 import {positionFor, slotsFor} from '../../domain/slots';
-import {useEditBarrier} from '../../stores/editBarrier';
+import {useProjectBarrier} from '../../stores/barriers';
 import {moveEntry, type Move} from '../../stores/itemMoves';
 import type {ItemView} from '../../stores/itemView';
 import {useAccount} from '../../stores/scope';
@@ -111,7 +111,7 @@ interface MoveSheetProps {
 export function MoveSheet({itemId, view, onClose}: MoveSheetProps) {
   const account = useAccount();
   const entry = view.entries.find(({item}) => item.id === itemId);
-  const barrier = useEditBarrier(entry?.project);
+  const barrier = useProjectBarrier(entry?.project);
   if (!entry) {
     return null;
   }

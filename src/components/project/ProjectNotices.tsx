@@ -2,15 +2,15 @@ import {useEffect, useState} from 'react';
 import {ScrollView} from 'react-native';
 import {isNoAccess} from '../../domain/failure';
 import {describeFailure, type FailureText} from '../../domain/failureText';
-import {READ_ONLY_HINT, SCOPE_HINT} from '../../stores/editBarrier';
+import {READ_ONLY_HINT, SCOPE_HINT} from '../../stores/barriers';
 import {usePreferences} from '../../stores/preferencesStore';
 import {
   useProjectSummary,
   type ProjectItems,
   type ProjectLoad,
 } from '../../stores/projectItems';
-import {useSignIn} from '../../stores/signInStore';
 import {FailureNotice, Notice} from '../common';
+import {AccessNotice} from '../layout';
 import {useItemControls} from './itemsContext';
 
 const SPACING = 'mx-4 my-1.5';
@@ -18,15 +18,8 @@ const SLOW_MS = 4_000;
 
 function RightsNotice() {
   const {barrier, look} = useItemControls();
-  const restart = useSignIn(state => state.restart);
   if (barrier === SCOPE_HINT) {
-    return (
-      <Notice
-        title={barrier}
-        action={{label: 'Grant project access', onPress: restart}}
-        className={SPACING}
-      />
-    );
+    return <AccessNotice title={barrier} className={SPACING} />;
   }
   return barrier === READ_ONLY_HINT ? (
     <Notice

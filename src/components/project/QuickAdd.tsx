@@ -4,6 +4,7 @@ import type {Group} from '../../domain/grouping';
 import {cleanTitle, titleProblem} from '../../domain/itemText';
 import {placementForDraft} from '../../domain/placement';
 import type {Project} from '../../domain/project';
+import {useProjectBarrierOf} from '../../stores/barriers';
 import type {ItemView} from '../../stores/itemView';
 import {useQuickAdd, useQuickTitle} from '../../stores/quickAddStore';
 import {useUnsentText} from '../../stores/unsentTextStore';
@@ -16,8 +17,8 @@ import {
   TextField,
   useBackButton,
 } from '../common';
+import {ProjectPicker} from '../directory';
 import {useItemControls} from './itemsContext';
-import {ProjectChoice} from './ProjectChoice';
 import {QuickDrafts} from './QuickDrafts';
 
 export const projectsTakingDrafts = (
@@ -38,6 +39,7 @@ interface QuickAddProps {
 /** Makes a draft of each title entered, and is ready for the next one at once. */
 export function QuickAdd({view, group, onAdded, onClose}: QuickAddProps) {
   const {scopeKey, barrier, look} = useItemControls();
+  const barrierOf = useProjectBarrierOf();
   const isLoaded = useUnsentText(state => state.isLoaded);
   const add = useQuickAdd(state => state.add);
   const updateView = useViewStates(state => state.update);
@@ -125,10 +127,12 @@ export function QuickAdd({view, group, onAdded, onClose}: QuickAddProps) {
         </View>
       )}
       {isChoosing && (
-        <ProjectChoice
+        <ProjectPicker
+          title="Choose a project"
           projects={candidates}
           selectedId={project?.id}
-          onPick={setChosenId}
+          barrierOf={barrierOf}
+          onPick={({id}) => setChosenId(id)}
           onClose={() => setIsChoosing(false)}
         />
       )}

@@ -17,13 +17,11 @@ import type {Group} from '../../domain/grouping';
 import type {Entry} from '../../domain/project';
 import type {ItemView} from '../../stores/itemView';
 import {CardSlice, Icon} from '../common';
-import {COLUMN, FLOATING_BUTTON_ROOM, PAGE_LIST} from '../layout';
+import {CLEAR_OF_BUTTON, COLUMN, PAGE_LIST} from '../layout';
 import {EntryButton} from './EntryButton';
 import {GroupAction, GroupTitle, spokenTitleOf} from './GroupHeader';
 import {listModelOf, type ListRow} from './rowModel';
 import {useListPlace} from './useListPlace';
-
-const CLEAR_OF_BUTTON = {paddingBottom: FLOATING_BUTTON_ROOM};
 
 const keyOf = (row: ListRow) => row.key;
 const typeOf = (row: ListRow) => row.type;

@@ -5,7 +5,7 @@ import {useSelection} from '../../stores/selectionStore';
 import {useIsWide} from '../../theme';
 import {IconButton} from '../common';
 import {FilterSheet, SearchBox} from '../filter';
-import {SaveViewDialog} from '../views';
+import {SaveViewSheet} from '../views';
 import {useItemControls} from './itemsContext';
 
 /** The window width from which the buttons' labels leave room for the title. */
@@ -50,7 +50,7 @@ export function Toolbar({view}: {view: ItemView}) {
         onPress={() => select(scopeKey, [])}
       />
       {sheet === 'filter' && <FilterSheet view={view} onClose={close} />}
-      {sheet === 'save' && <SaveViewDialog view={view} onClose={close} />}
+      {sheet === 'save' && <SaveViewSheet view={view} onClose={close} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import {useEffect, useMemo, useState} from 'react';
 import {scopeKey as keyOf} from '../../domain/view';
-import {useEditBarrierOf} from '../../stores/editBarrier';
+import {useProjectBarrierOf} from '../../stores/barriers';
 import type {ItemView} from '../../stores/itemView';
 import {usePreferences} from '../../stores/preferencesStore';
 import {useSelection} from '../../stores/selectionStore';
@@ -18,7 +18,7 @@ export function useScreenControls({scope, projects, groups}: ItemView) {
     ({selected}) => selected[scopeKey] !== undefined,
   );
   const leaveSelection = useSelection(state => state.leave);
-  const barrier = useEditBarrierOf()(
+  const barrier = useProjectBarrierOf()(
     projects.find(project => project.viewerCanUpdate) ?? projects[0],
   );
   const [movingId, setMovingId] = useState<string>();

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import type {Entry} from '../../domain/project';
+import {useProjectBarrier} from '../../stores/barriers';
 import {joinProject} from '../../stores/detail';
-import {useEditBarrier} from '../../stores/editBarrier';
 import {useIsPending} from '../../stores/editStore';
 import {useAccount} from '../../stores/scope';
 import {Button} from '../common';
-import {ProjectPicker} from '../editor';
+import {DirectoryPicker} from '../directory';
 
 interface AddToProjectProps {
   contentId: string;
@@ -14,7 +14,7 @@ interface AddToProjectProps {
 
 export function AddToProject({contentId, entries}: AddToProjectProps) {
   const account = useAccount();
-  const barrier = useEditBarrier();
+  const barrier = useProjectBarrier();
   const [isPicking, setIsPicking] = useState(false);
   return (
     <>
@@ -30,7 +30,7 @@ export function AddToProject({contentId, entries}: AddToProjectProps) {
         className="-mb-2 -ml-2.5 mt-1 self-start"
       />
       {isPicking && (
-        <ProjectPicker
+        <DirectoryPicker
           title="Add to project"
           exceptIds={entries.map(({project}) => project.id)}
           onPick={project => joinProject(account, contentId, project)}

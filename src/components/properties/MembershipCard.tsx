@@ -2,7 +2,6 @@ import {View} from 'react-native';
 import {startFieldOf, targetFieldOf} from '../../domain/calendar';
 import type {Content} from '../../domain/content';
 import type {IssueValue} from '../../domain/detail';
-import {OFFLINE_HINT} from '../../domain/failureText';
 import {dateOrderWarning} from '../../domain/fieldValues';
 import {
   statusFieldOf,
@@ -10,12 +9,12 @@ import {
   type FieldValue,
   type ProjectField,
 } from '../../domain/project';
+import {unlessOffline, useProjectBarrier} from '../../stores/barriers';
 import {
   issueFieldBarrier,
   setItemField,
   useContentBarrier,
 } from '../../stores/detail';
-import {useEditBarrier} from '../../stores/editBarrier';
 import {useAccount} from '../../stores/scope';
 import {Card, Notice, SectionLabel} from '../common';
 import {BarrierNote} from './BarrierNote';
@@ -36,7 +35,7 @@ export function MembershipCard({
 }: MembershipCardProps) {
   const {item, project} = entry;
   const account = useAccount();
-  const projectBarrier = useEditBarrier(project);
+  const projectBarrier = useProjectBarrier(project);
   const rightsBarrier = useContentBarrier(content, 'issueFields');
   const issueBarrier = issueFieldBarrier(content, project) ?? rightsBarrier;
   const status = statusFieldOf(project);
@@ -71,11 +70,7 @@ export function MembershipCard({
                 isStatus={field === status}
                 subtitle={project.title}
                 barrier={field.issueFieldId ? issueBarrier : projectBarrier}
-                detail={
-                  field.issueFieldId && issueBarrier !== OFFLINE_HINT
-                    ? issueBarrier
-                    : undefined
-                }
+                detail={field.issueFieldId && unlessOffline(issueBarrier)}
                 warningFor={value => warningFor(field, value)}
                 onSave={value => setItemField(account, {item, field, value})}
               />

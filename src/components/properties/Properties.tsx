@@ -2,30 +2,22 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import type {Content} from '../../domain/content';
 import {memberships, useMemberEntries} from '../../stores/detail';
-import {useDevice} from '../../stores/deviceStore';
 import {useResource} from '../../stores/resource';
 import {useAccount} from '../../stores/scope';
-import {useSignIn} from '../../stores/signInStore';
-import {Notice, SectionLabel, Skeleton} from '../common';
+import {SectionLabel, Skeleton} from '../common';
+import {AccessNotice} from '../layout';
 import {AddToProject} from './AddToProject';
 import {DetailsCard} from './DetailsCard';
 import {IssueFieldsCard} from './IssueFieldsCard';
 import {MembershipCard} from './MembershipCard';
 
 function AccessRequest() {
-  const restart = useSignIn(state => state.restart);
-  const isOnline = useDevice(state => state.isOnline);
   return (
     <>
       <SectionLabel>Projects</SectionLabel>
-      <Notice
+      <AccessNotice
         title="This sign-in doesn’t cover your projects"
         detail="Status, dates and other project fields show once it does."
-        action={
-          isOnline
-            ? {label: 'Grant project access', onPress: restart}
-            : undefined
-        }
       />
     </>
   );

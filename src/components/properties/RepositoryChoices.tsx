@@ -1,8 +1,12 @@
 import {useState} from 'react';
 import type {Choices, Property} from '../../domain/detail';
-import {fold} from '../../domain/text';
 import {useChoices} from '../../stores/detail';
-import {Picker, type PickerOption, type PickerProps} from '../common';
+import {
+  matchingOptions,
+  Picker,
+  type PickerOption,
+  type PickerProps,
+} from '../common';
 
 interface RepositoryChoicesProps<Name extends Property> extends Pick<
   PickerProps,
@@ -35,11 +39,10 @@ export function RepositoryChoices<Name extends Property>({
       [...pinned, ...choices].map(choice => [choice.id, choice]),
     ).values(),
   ];
-  const options = offered
-    .map(choice => ({id: choice.id, ...describe(choice)}))
-    .filter(({label, detail = ''}) =>
-      fold(`${label} ${detail}`).includes(fold(wanted)),
-    );
+  const options = matchingOptions(
+    offered.map(choice => ({id: choice.id, ...describe(choice)})),
+    wanted,
+  );
   return (
     <Picker
       {...picker}

@@ -8,7 +8,7 @@ import {
   setMilestone,
   useDraftHome,
 } from '../../stores/detail';
-import {useEntries} from '../../stores/entries';
+import {useProjectEntries} from '../../stores/entries';
 import {useAccount} from '../../stores/scope';
 import {Avatar, Icon, LabelDot, OptionDot} from '../common';
 import {RepositoryChoices} from './RepositoryChoices';
@@ -34,9 +34,7 @@ function useListPicker(content: Content, list: 'assignees' | 'labels') {
 function useAssigneeSource(content: Content) {
   const {repository} = content;
   const projectId = useDraftHome(content)?.projectId;
-  const entries = useEntries(
-    useMemo(() => (projectId ? [projectId] : []), [projectId]),
-  );
+  const entries = useProjectEntries(projectId);
   return useMemo(
     () => ({
       repositoryId: (repository ?? usualRepositories(entries)[0])?.id,

@@ -1,17 +1,17 @@
 import {useState} from 'react';
 import {isClosed, type Content} from '../../domain/content';
+import {useConversationBarrier} from '../../stores/barriers';
 import {useResource} from '../../stores/resource';
 import {reviewSummary, useCommitsRead} from '../../stores/review';
 import {useUnsentText} from '../../stores/unsentTextStore';
 import {Button} from '../common';
-import {useTalkBarrier} from '../conversation';
 import {ReviewSheet} from './ReviewSheet';
 
 export function ReviewButton({content}: {content: Content}) {
   const summary = useResource(reviewSummary, content.id).data;
   const commitRead = useCommitsRead(commits => commits[content.id]);
   const isLoaded = useUnsentText(state => state.isLoaded);
-  const barrier = useTalkBarrier(summary?.barrier);
+  const barrier = useConversationBarrier(summary?.barrier);
   // Fixed as the sheet opens, so that a push can't change what is approved.
   const [commit, setCommit] = useState<string>();
   return (

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
-import type {Content} from '../../domain/content';
-import {countOf} from '../../domain/text';
+import {loginOf, type Content} from '../../domain/content';
 import type {ReviewSummary} from '../../domain/review';
+import {countOf} from '../../domain/text';
 import {openScreen} from '../../navigation/routes';
 import {useResource} from '../../stores/resource';
 import {reviewSummary} from '../../stores/review';
@@ -21,7 +21,7 @@ import {ReviewButton} from './ReviewButton';
 
 const reviewerRows = ({reviewers}: ReviewSummary) =>
   reviewers.map(({person, stance}) => {
-    const login = person?.login ?? 'ghost';
+    const login = loginOf(person);
     return (
       <Row
         key={login}

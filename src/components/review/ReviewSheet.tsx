@@ -5,6 +5,7 @@ import type {Verdict} from '../../domain/conversation';
 import type {Failure} from '../../domain/failure';
 import {bodyProblem} from '../../domain/itemText';
 import {shortCommit, type ReviewSummary} from '../../domain/review';
+import {useConversationBarrier} from '../../stores/barriers';
 import {
   setPostText,
   submitReview,
@@ -14,7 +15,7 @@ import {useIsPending} from '../../stores/editStore';
 import {useAccount} from '../../stores/scope';
 import {useToasts} from '../../stores/toastStore';
 import {Button, FailureNotice, Notice, Sheet} from '../common';
-import {SuggestingField, useTalkBarrier} from '../conversation';
+import {SuggestingField} from '../conversation';
 
 const CHOICES = [
   {
@@ -63,7 +64,7 @@ export function ReviewSheet({
   const post = {kind: 'review', contentId: content.id} as const;
   const text = usePostText(post);
   const isSending = useIsPending(content.id, post.kind);
-  const barrier = useTalkBarrier(summary.barrier);
+  const barrier = useConversationBarrier(summary.barrier);
   const showToast = useToasts(state => state.show);
   const [chosen, setChosen] = useState<Verdict>();
   const [failure, setFailure] = useState<Failure>();

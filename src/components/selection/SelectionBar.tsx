@@ -9,7 +9,7 @@ import {
 } from '../../domain/project';
 import {sharedFieldsOf} from '../../domain/sharedFields';
 import {countOf} from '../../domain/text';
-import {useEditBarrierOf} from '../../stores/editBarrier';
+import {useProjectBarrierOf} from '../../stores/barriers';
 import type {ItemView} from '../../stores/itemView';
 import {useSelection} from '../../stores/selectionStore';
 import {
@@ -57,7 +57,7 @@ function useSelectedEntries({matches}: ItemView): Entry[] {
 export function SelectionBar({view}: {view: ItemView}) {
   const {barrier, offerMove} = useItemControls();
   const entries = useSelectedEntries(view);
-  const barrierOf = useEditBarrierOf();
+  const barrierOf = useProjectBarrierOf();
   const run = useBulkRun();
   const [sheet, setSheet] = useState<'more' | 'archive' | ProjectField>();
 

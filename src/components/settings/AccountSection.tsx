@@ -1,21 +1,20 @@
 import {useState} from 'react';
-import {toFailure} from '../../domain/failure';
 import {useAccount, useServices} from '../../stores/scope';
 import {useSession} from '../../stores/sessionStore';
-import {useToasts} from '../../stores/toastStore';
 import {Avatar, Card, ConfirmDialog, Row, SectionLabel} from '../common';
+import {useOpenLink} from '../markdown';
 
 export function AccountSection() {
   const {viewer, webUrl} = useAccount();
-  const {addresses, browser} = useServices();
+  const {addresses} = useServices();
   const signOut = useSession(state => state.signOut);
-  const showFailure = useToasts(state => state.showFailure);
-  const [isConfirming, setConfirming] = useState(false);
+  const openLink = useOpenLink();
+  const [isConfirming, setIsConfirming] = useState(false);
 
   const reviewAccess = () =>
-    browser
-      .open(`${webUrl}/settings/connections/applications/${addresses.clientId}`)
-      .catch(error => showFailure(toFailure(error)));
+    openLink({
+      url: `${webUrl}/settings/connections/applications/${addresses.clientId}`,
+    });
 
   return (
     <>
@@ -37,7 +36,7 @@ export function AccountSection() {
           label="Sign out"
           tone="bad"
           trailingIcon={null}
-          onPress={() => setConfirming(true)}
+          onPress={() => setIsConfirming(true)}
         />
       </Card>
       {isConfirming && (
@@ -47,7 +46,7 @@ export function AccountSection() {
           confirmLabel="Sign out"
           destructive
           onConfirm={signOut}
-          onClose={() => setConfirming(false)}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

@@ -31,16 +31,16 @@ export function UserCode({
 }: UserCodeProps) {
   const {browser, clipboard} = useServices();
   const cancel = useSignIn(state => state.cancel);
-  const [isCopied, setCopied] = useState(false);
-  const [hasNoBrowser, setNoBrowser] = useState(false);
+  const [isCopied, setIsCopied] = useState(false);
+  const [hasNoBrowser, setHasNoBrowser] = useState(false);
   useBackButton(cancel);
 
   const copy = () => {
     clipboard.copy(userCode);
-    setCopied(true);
+    setIsCopied(true);
   };
   const openPage = () =>
-    browser.open(verificationUrl).catch(() => setNoBrowser(true));
+    browser.open(verificationUrl).catch(() => setHasNoBrowser(true));
 
   return (
     <>

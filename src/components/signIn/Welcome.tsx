@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {useDevice} from '../../stores/deviceStore';
+import {useIsOnline} from '../../stores/deviceStore';
 import {useSession} from '../../stores/sessionStore';
 import {useSignIn} from '../../stores/signInStore';
 import {Button, Icon, Notice, Text, type IconName} from '../common';
@@ -29,7 +29,7 @@ export function Welcome() {
   const start = useSignIn(state => state.start);
   const isRequesting = useSignIn(state => state.step.name === 'requesting');
   const wasRevoked = useSession(state => state.wasRevoked);
-  const isOnline = useDevice(state => state.isOnline);
+  const isOnline = useIsOnline();
 
   return (
     <>

@@ -30,11 +30,11 @@ export function ArrangeSheet({
 }) {
   const {scope, projects, grouping} = view;
   const [rule, ...tieBreakers] = view.sort;
-  const update = useViewStates(all => all.update);
+  const update = useViewStates(state => state.update);
   const layout = usePreferences(
-    it => it.phoneLayouts[scopeKey(scope)] ?? 'list',
+    state => state.phoneLayouts[scopeKey(scope)] ?? 'list',
   );
-  const setPhoneLayout = usePreferences(it => it.setPhoneLayout);
+  const setPhoneLayout = usePreferences(state => state.setPhoneLayout);
   const hasLayoutChoice = !useIsWide() && grouping.by !== 'none';
   useHeadStart(view.entries, titleRankOf);
 

@@ -20,13 +20,13 @@ export function ArrangementRow<Way extends Arrangeable>({
   value,
   onChange,
 }: ArrangementRowProps<Way>) {
-  const [isPicking, setPicking] = useState(false);
+  const [isPicking, setIsPicking] = useState(false);
   return (
     <>
       <Row
         label={label}
         value={arrangementLabel(value)}
-        onPress={() => setPicking(true)}
+        onPress={() => setIsPicking(true)}
       />
       {isPicking && (
         <Picker
@@ -39,7 +39,7 @@ export function ArrangementRow<Way extends Arrangeable>({
           onPick={([key]) =>
             onChange(ways.find(way => arrangementKey(way) === key) ?? value)
           }
-          onClose={() => setPicking(false)}
+          onClose={() => setIsPicking(false)}
         />
       )}
     </>

@@ -56,8 +56,8 @@ function ColumnWidthRow({
 }
 
 export function DisplaySection() {
-  const display = usePreferences(it => it.display);
-  const setDisplay = usePreferences(it => it.setDisplay);
+  const display = usePreferences(state => state.display);
+  const setDisplay = usePreferences(state => state.setDisplay);
   const projects = useKnownProjects(useFollowedIds());
   // The setting spans all projects, so like Followed it names fields.
   const groupings = distinctByName<Grouping>(

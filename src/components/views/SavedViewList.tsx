@@ -41,9 +41,9 @@ function describe(view: SavedView, outlines: (Project | 'gone' | undefined)[]) {
 export function SavedViewList({views, onOpen}: SavedViewListProps) {
   const [renaming, setRenaming] = useState<SavedView>();
   const followedIds = useFollowedIds();
-  const saveView = usePreferences(it => it.saveView);
-  const deleteView = usePreferences(it => it.deleteView);
-  const showToast = useToasts(toasts => toasts.show);
+  const saveView = usePreferences(state => state.saveView);
+  const deleteView = usePreferences(state => state.deleteView);
+  const showToast = useToasts(state => state.show);
 
   const outlines = useProjectOutlines(
     useMemo(

@@ -55,8 +55,8 @@ export function SavedViewRow({
   onDelete,
 }: SavedViewRowProps) {
   const swipeable = useRef<SwipeableMethods>(null);
-  const [isSwiped, setSwiped] = useState(false);
-  const [isMenuOpen, setMenuOpen] = useState(false);
+  const [isSwiped, setIsSwiped] = useState(false);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const actions: RowAction[] = [
     {label: 'Rename', icon: 'pencil', onPress: onRename},
     {label: 'Delete', icon: 'trash-2', destructive: true, onPress: onDelete},
@@ -85,8 +85,8 @@ export function SavedViewRow({
         overshootRight={false}
         rightThreshold={40}
         renderRightActions={renderActions}
-        onSwipeableOpenStartDrag={() => setSwiped(true)}
-        onSwipeableClose={() => setSwiped(false)}>
+        onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+        onSwipeableClose={() => setIsSwiped(false)}>
         <View className="flex-row items-center bg-card pr-1">
           {/* With a mouse, the end of a swipe is also a click. */}
           <Pressable
@@ -113,7 +113,7 @@ export function SavedViewRow({
             label={`Actions for ${name}`}
             variant="plain"
             disabled={isSwiped}
-            onPress={() => setMenuOpen(true)}
+            onPress={() => setIsMenuOpen(true)}
           />
         </View>
       </Swipeable>
@@ -121,7 +121,7 @@ export function SavedViewRow({
         <ActionSheet
           title={name}
           actions={actions}
-          onClose={() => setMenuOpen(false)}
+          onClose={() => setIsMenuOpen(false)}
         />
       )}
     </>

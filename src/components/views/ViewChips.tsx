@@ -32,19 +32,19 @@ interface ViewChoice {
 function useViewChoices({
   scope,
   projects,
-  state,
+  state: shown,
   githubView,
   isFiltered,
 }: ItemView): ViewChoice[] {
-  const showGitHubView = useViewStates(all => all.showGitHubView);
-  const showSavedView = useViewStates(all => all.showSavedView);
-  const savedViews = usePreferences(it => it.savedViews).filter(
+  const showGitHubView = useViewStates(state => state.showGitHubView);
+  const showSavedView = useViewStates(state => state.showSavedView);
+  const savedViews = usePreferences(state => state.savedViews).filter(
     saved => scopeKey(saved.scope) === scopeKey(scope),
   );
   const githubViews = (scope.kind === 'project' && projects[0]?.views) || [];
   const isShown = ({id, filter}: SavedView) =>
-    id === state.savedViewId &&
-    JSON.stringify(filter) === JSON.stringify(state.filter);
+    id === shown.savedViewId &&
+    JSON.stringify(filter) === JSON.stringify(shown.filter);
 
   return [
     {
@@ -73,7 +73,7 @@ function useViewChoices({
 
 export function ViewChips({view}: {view: ItemView}) {
   const choices = useViewChoices(view);
-  const [isArranging, setArranging] = useState(false);
+  const [isArranging, setIsArranging] = useState(false);
 
   const row = useRef<ComponentRef<typeof ScrollView>>(null);
   const [lefts, setLefts] = useState<Record<string, number>>({});
@@ -93,7 +93,7 @@ export function ViewChips({view}: {view: ItemView}) {
         icon="sliders-horizontal"
         label="Group and sort"
         active={view.sort.length > 0}
-        onPress={() => setArranging(true)}
+        onPress={() => setIsArranging(true)}
       />
       <ChipRow ref={row} label="Views" followsButton>
         {choices.map(({id, ...chip}) => (
@@ -107,7 +107,7 @@ export function ViewChips({view}: {view: ItemView}) {
         ))}
       </ChipRow>
       {isArranging && (
-        <ArrangeSheet view={view} onClose={() => setArranging(false)} />
+        <ArrangeSheet view={view} onClose={() => setIsArranging(false)} />
       )}
     </View>
   );

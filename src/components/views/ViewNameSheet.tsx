@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {View} from 'react-native';
 import {nameKey} from '../../domain/text';
 import {
   MAX_VIEW_NAME,
@@ -10,7 +9,7 @@ import {
   type SavedView,
 } from '../../domain/view';
 import {usePreferences, type NewView} from '../../stores/preferencesStore';
-import {Button, Sheet, TextField} from '../common';
+import {Button, ButtonRow, Sheet, TextField} from '../common';
 
 interface ViewNameSheetProps {
   title: string;
@@ -23,8 +22,8 @@ interface ViewNameSheetProps {
 
 export function ViewNameSheet({view, onSaved, ...sheet}: ViewNameSheetProps) {
   const [name, setName] = useState(view.name);
-  const [isSaving, setSaving] = useState(false);
-  const saveView = usePreferences(it => it.saveView);
+  const [isSaving, setIsSaving] = useState(false);
+  const saveView = usePreferences(state => state.saveView);
   const ownId = 'id' in view ? view.id : undefined;
   const namesake = usePreferences(({savedViews}) =>
     savedViews.find(
@@ -43,9 +42,9 @@ export function ViewNameSheet({view, onSaved, ...sheet}: ViewNameSheetProps) {
     if (problem || isSaving) {
       return;
     }
-    setSaving(true);
+    setIsSaving(true);
     const outcome = await saveView({...namesake, ...view, name});
-    setSaving(false);
+    setIsSaving(false);
     if (outcome.ok) {
       sheet.onClose();
       onSaved?.(outcome.value);
@@ -53,7 +52,7 @@ export function ViewNameSheet({view, onSaved, ...sheet}: ViewNameSheetProps) {
   }
 
   const buttons = (
-    <View className="flex-row flex-wrap gap-2.5">
+    <ButtonRow>
       <Button
         label="Cancel"
         variant="secondary"
@@ -67,7 +66,7 @@ export function ViewNameSheet({view, onSaved, ...sheet}: ViewNameSheetProps) {
         onPress={save}
         className="grow-[3]"
       />
-    </View>
+    </ButtonRow>
   );
 
   return (

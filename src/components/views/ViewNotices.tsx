@@ -17,8 +17,8 @@ const SPACING = 'mx-4 my-1';
 
 function GoneNotice({view, gone}: {view: ItemView; gone: GoneChoice}) {
   const {criterion, namesake} = gone;
-  const [isPicking, setPicking] = useState(false);
-  const replaceChoice = useViewStates(all => all.replaceChoice);
+  const [isPicking, setIsPicking] = useState(false);
+  const replaceChoice = useViewStates(state => state.replaceChoice);
   return (
     <>
       <Notice
@@ -35,7 +35,7 @@ function GoneNotice({view, gone}: {view: ItemView; gone: GoneChoice}) {
                 label: 'Use the new one',
                 onPress: () => replaceChoice(view.scope, gone, [namesake]),
               }
-            : {label: 'Replace', onPress: () => setPicking(true)}
+            : {label: 'Replace', onPress: () => setIsPicking(true)}
         }
         className={SPACING}
       />
@@ -45,7 +45,7 @@ function GoneNotice({view, gone}: {view: ItemView; gone: GoneChoice}) {
           criterion={criterion}
           chosen={[]}
           onPick={choices => replaceChoice(view.scope, gone, choices)}
-          onClose={() => setPicking(false)}
+          onClose={() => setIsPicking(false)}
         />
       )}
     </>

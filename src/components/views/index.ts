@@ -1,4 +1,4 @@
 export * from './DisplaySection';
 export * from './SavedViewList';
-export * from './SaveViewDialog';
+export * from './SaveViewSheet';
 export * from './ViewBar';

@@ -5,7 +5,7 @@ import {
   usualRepositories,
   type ViewerRepository,
 } from '../../domain/repositories';
-import {useEntries} from '../entries';
+import {useProjectEntries} from '../entries';
 import {defineResource, useResource} from '../resource';
 
 /** Its only key is null. */
@@ -22,9 +22,7 @@ export function useIssueRepositories(projectId: string | undefined) {
     viewerRepositories,
     projectId ? null : undefined,
   );
-  const entries = useEntries(
-    useMemo(() => (projectId ? [projectId] : []), [projectId]),
-  );
+  const entries = useProjectEntries(projectId);
   return useMemo(() => {
     const used = usualRepositories(entries);
     const choices = issueRepositories(used, resource.data);

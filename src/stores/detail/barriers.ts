@@ -1,10 +1,8 @@
 import type {Content} from '../../domain/content';
 import type {Detail, Right} from '../../domain/detail';
-import {OFFLINE_HINT} from '../../domain/failureText';
 import type {ProjectSummary} from '../../domain/project';
 import {nameKey} from '../../domain/text';
-import {useDevice} from '../deviceStore';
-import {useEditBarrierOf} from '../editBarrier';
+import {useBarrier, useProjectBarrier} from '../barriers';
 import {useResource} from '../resource';
 import {contentDetail} from './contentDetail';
 
@@ -29,15 +27,14 @@ export function useContentBarrier(
   content: Content | undefined,
   right: Right,
 ): string | undefined {
-  const isOnline = useDevice(state => state.isOnline);
-  const projectBarrierOf = useEditBarrierOf();
   const detail = useResource(contentDetail, content?.id).data;
-  if (content?.kind === 'draft') {
-    return projectBarrierOf({viewerCanUpdate: detail?.rights[right] ?? true});
-  }
-  return isOnline
-    ? content && detail && refusalOf(content, detail, right)
-    : OFFLINE_HINT;
+  const ofProject = useProjectBarrier({
+    viewerCanUpdate: detail?.rights[right] ?? true,
+  });
+  const ofRepository = useBarrier(
+    content && detail && refusalOf(content, detail, right),
+  );
+  return content?.kind === 'draft' ? ofProject : ofRepository;
 }
 
 /** An organization's fields exist only on that organization's issues. */

@@ -35,7 +35,10 @@ function TaskBox({task, label}: {task: Task; label: string}) {
 }
 
 /** One item of a list, behind its bullet, number or box. */
-export function Entry({node, children}: PropsWithChildren<{node: ListEntry}>) {
+export function ListEntryView({
+  node,
+  children,
+}: PropsWithChildren<{node: ListEntry}>) {
   const {task, marker} = node;
   const [firstBlock] = node.children;
   return (

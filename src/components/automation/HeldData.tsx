@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {Card, Row, SectionLabel} from '../common';
 
 /** What the service will keep, said before anyone connects. */
-export function Disclosure() {
+export function HeldData() {
   return (
     <View>
       <SectionLabel>What the service will hold</SectionLabel>

@@ -1,40 +1,27 @@
 import {View} from 'react-native';
 import type {ItemText} from '../../domain/itemText';
-import {Button, Sheet, Text} from '../common';
+import {ConfirmDialog, Text} from '../common';
 
-interface ConflictSheetProps {
+interface ConflictDialogProps {
   theirs: ItemText;
   onOverwrite(): void;
   onClose(): void;
 }
 
-export function ConflictSheet({
+export function ConflictDialog({
   theirs,
   onOverwrite,
   onClose,
-}: ConflictSheetProps) {
+}: ConflictDialogProps) {
   return (
-    <Sheet
-      role="alertdialog"
+    <ConfirmDialog
       title="Someone else changed this"
       subtitle="GitHub now has the text below. Overwriting replaces the parts that you edited."
-      onClose={onClose}
-      footer={
-        <View className="flex-row flex-wrap gap-2.5">
-          <Button
-            label="Keep editing"
-            variant="secondary"
-            onPress={onClose}
-            className="grow"
-          />
-          <Button
-            label="Overwrite"
-            variant="danger"
-            onPress={onOverwrite}
-            className="grow"
-          />
-        </View>
-      }>
+      confirmLabel="Overwrite"
+      cancelLabel="Keep editing"
+      destructive
+      onConfirm={onOverwrite}
+      onClose={onClose}>
       <View className="gap-2 rounded-lg border border-line bg-card p-3.5">
         <Text selectable font="semibold">
           {theirs.title}
@@ -43,6 +30,6 @@ export function ConflictSheet({
           {theirs.body || 'No description'}
         </Text>
       </View>
-    </Sheet>
+    </ConfirmDialog>
   );
 }

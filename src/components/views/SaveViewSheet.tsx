@@ -6,23 +6,23 @@ import {useToasts} from '../../stores/toastStore';
 import {useViewStates} from '../../stores/viewStateStore';
 import {ViewNameSheet} from './ViewNameSheet';
 
-export function SaveViewDialog({
+export function SaveViewSheet({
   view,
   onClose,
 }: {
   view: ItemView;
   onClose(): void;
 }) {
-  const {scope, grouping, sort, state, context} = view;
-  const showToast = useToasts(toasts => toasts.show);
-  const showSavedView = useViewStates(all => all.showSavedView);
+  const {scope, grouping, sort, context} = view;
+  const {filter, savedViewId} = view.state;
+  const showToast = useToasts(state => state.show);
+  const showSavedView = useViewStates(state => state.showSavedView);
   const name = usePreferences(
-    ({savedViews}) =>
-      savedViews.find(({id}) => id === state.savedViewId)?.name ?? '',
+    ({savedViews}) => savedViews.find(({id}) => id === savedViewId)?.name ?? '',
   );
   // A saved view stands alone, whatever becomes of the GitHub view that it began as.
-  const query = joinQueries(context.viewQuery ?? '', state.filter.query);
-  const draft = {name, scope, grouping, sort, filter: {...state.filter, query}};
+  const query = joinQueries(context.viewQuery ?? '', filter.query);
+  const draft = {name, scope, grouping, sort, filter: {...filter, query}};
 
   return (
     <ViewNameSheet

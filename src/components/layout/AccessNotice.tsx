@@ -1,0 +1,20 @@
+import {useIsOnline} from '../../stores/deviceStore';
+import {useSignIn} from '../../stores/signInStore';
+import {Notice} from '../common';
+
+interface AccessNoticeProps {
+  title: string;
+  detail?: string;
+  label?: string;
+  className?: string;
+}
+
+/** Names what this sign-in doesn't cover, and offers to sign in again. */
+export function AccessNotice({
+  label = 'Grant project access',
+  ...notice
+}: AccessNoticeProps) {
+  const restart = useSignIn(state => state.restart);
+  const action = useIsOnline() ? {label, onPress: restart} : undefined;
+  return <Notice {...notice} action={action} />;
+}
