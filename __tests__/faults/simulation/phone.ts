@@ -1,3 +1,4 @@
+import {setMaxListeners} from 'node:events';
 import {REQUESTED_SCOPES} from '../../../src/domain/scopes';
 import {entriesOf} from '../../../src/stores/entries';
 import {usePreferences} from '../../../src/stores/preferencesStore';
@@ -96,6 +97,12 @@ export function createPhone(github, device, network) {
         forProcess(device[name], own, () => phone.storageMs()),
       ]);
       phone.app = createApp({...device, ...Object.fromEntries(stores)});
+      // Node takes more than ten waits on one signal for a leak.
+      useSession
+        .of(phone.app)
+        .subscribe(
+          ({account}) => account && setMaxListeners(100, account.signal),
+        );
       await finish(
         Promise.all([
           phone.session().restore(),
