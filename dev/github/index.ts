@@ -1,7 +1,4 @@
-import {once} from 'node:events';
-import {createServer} from 'node:http';
-import type {AddressInfo} from 'node:net';
-import {getRequestListener} from '@hono/node-server';
+import {listenOnLoopback} from '../loopback';
 import {createControls} from './controls';
 import {createHost} from './host';
 import {createApp} from './http/app';
@@ -54,26 +51,15 @@ export function createGitHub(
 
 /** Starts a stand-in for GitHub on loopback: see docs/stand-in.md. */
 export async function startGitHub({port = 0, ...options}: GitHubOptions = {}) {
-  const server = createServer();
-  // Closing idle connections would race with clients that reuse them.
-  server.keepAliveTimeout = 0;
-  await once(server.listen(port, '127.0.0.1'), 'listening');
-  const github = createGitHub(
-    `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    options,
-  );
-  server.on(
-    'request',
-    getRequestListener(github.fetch, {overrideGlobalObjects: false}),
-  );
+  const listener = await listenOnLoopback(port);
+  const github = createGitHub(listener.url, options);
+  listener.serve(github.fetch);
 
   return {
     ...github,
     async stop() {
       github.stop();
-      const closed = new Promise(resolve => server.close(resolve));
-      server.closeAllConnections();
-      await closed;
+      await listener.stop();
     },
   };
 }
