@@ -115,6 +115,13 @@ test('an item emptied by a refusal inside it is not taken for deleted', async ()
   ).rejects.toMatchObject({kind: 'forbidden'});
 });
 
+test('a role gives its rights where GitHub doesn’t spell them out', async () => {
+  const phone = await signedIn({absentFromSchema: ['Issue.viewerCanAssign']});
+  phone.github.repository('orbit/app').roles.mira = 'TRIAGE';
+
+  expect((await openDetail(phone, STALL)).detail().rights.assignees).toBe(true);
+});
+
 test('an issue closed as a duplicate says so', async () => {
   const phone = await signedIn();
   const issue = await openDetail(phone, STALL);

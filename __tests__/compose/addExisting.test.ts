@@ -101,3 +101,14 @@ test('adding an archived item brings it back', async () => {
   expect(item.isArchived).toBe(false);
   expect(phone.entries(project)).toHaveLength(1);
 });
+
+test('search finds the same where several owners in one query must all hold', async () => {
+  const titlesWith = async options => {
+    const {search} = await inWorkshop(options);
+    return (await search('')).map(({title}) => title).sort();
+  };
+  const usual = await titlesWith();
+
+  expect(usual.length).toBeGreaterThan(1);
+  expect(await titlesWith({advancedSearchOnly: true})).toEqual(usual);
+});

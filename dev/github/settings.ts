@@ -23,6 +23,8 @@ export interface Settings {
   secondaryLimits: boolean;
   /** Leaves issue fields out of an item's values, as GitHub is reported to at times. */
   omitsIssueFieldValues: boolean;
+  /** Reads every issue search in the newer syntax, where repeated qualifiers must all hold. */
+  advancedSearchOnly: boolean;
   /** `Type`, `Type.field` or `Type.field.argument`: what an older Enterprise Server lacks. */
   absentFromSchema: string[];
   /** `Type.field`: fields that fail wherever they are read. */
@@ -45,6 +47,7 @@ export const DEFAULT_SETTINGS: Settings = {
   hourlyPoints: 5000,
   secondaryLimits: true,
   omitsIssueFieldValues: false,
+  advancedSearchOnly: false,
   absentFromSchema: [],
   failingFields: [],
   logSize: 20_000,

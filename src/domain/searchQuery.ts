@@ -16,7 +16,10 @@ export const literalWords = (text: string): string =>
     .join(' ');
 
 /** Without these qualifiers, a search covers all of public GitHub. */
-export function searchScope(viewerLogin: string, repositories: ViewerRepository[]): string {
+export function searchScopes(
+  viewerLogin: string,
+  repositories: ViewerRepository[],
+): string[] {
   const qualifiers = repositories.map(({nameWithOwner, isInOrganization}) => {
     const [owner] = nameWithOwner.split('/');
     if (isInOrganization) {
@@ -24,5 +27,5 @@ export function searchScope(viewerLogin: string, repositories: ViewerRepository[
     }
     return owner === viewerLogin ? `user:${owner}` : `repo:${nameWithOwner}`;
   });
-  return joinIds([`user:${viewerLogin}`], qualifiers).join(' ');
+  return joinIds([`user:${viewerLogin}`], qualifiers);
 }

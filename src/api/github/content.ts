@@ -19,6 +19,8 @@ export const CHECK_STATES: Record<StatusState, CheckState> = {
   EXPECTED: 'running',
 };
 
+export const WRITING_ROLES = ['WRITE', 'MAINTAIN', 'ADMIN'];
+
 export const lowerCased = <Text extends string>(text: Text) =>
   text.toLowerCase() as Lowercase<Text>;
 

@@ -1,5 +1,6 @@
 import type {Barrier, Conversation, Remark} from '../../domain/conversation';
 import {withoutHoles} from './client';
+import {WRITING_ROLES} from './content';
 import {
   ConversationPageDocument,
   LineCommentsPageDocument,
@@ -19,8 +20,6 @@ import {isSubmitted, toRemark} from './remarks';
 /** GitHub renders the HTML of each comment, which makes full pages slow. */
 const PAGE_SIZE = 50;
 
-const MAY_PASS_LOCKS = ['WRITE', 'MAINTAIN', 'ADMIN'];
-
 export function barrierOf({
   locked,
   repository,
@@ -31,7 +30,7 @@ export function barrierOf({
   if (repository.isArchived) {
     return 'archived';
   }
-  const mayPass = MAY_PASS_LOCKS.includes(repository.viewerPermission ?? '');
+  const mayPass = WRITING_ROLES.includes(repository.viewerPermission ?? '');
   return locked && !mayPass ? 'locked' : undefined;
 }
 

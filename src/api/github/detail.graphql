@@ -12,7 +12,7 @@ fragment IssueDetail on Issue {
     ...AuthorRow
   }
   repository {
-    id
+    viewerPermission
     isArchived @include(if: true)
     isInOrganization @include(if: true)
   }
@@ -35,7 +35,7 @@ fragment PullRequestDetail on PullRequest {
     ...AuthorRow
   }
   repository {
-    id
+    viewerPermission
     isArchived @include(if: true)
   }
   viewerCanUpdate @include(if: true)

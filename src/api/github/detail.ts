@@ -2,7 +2,7 @@ import type {Content, ContentKind} from '../../domain/content';
 import type {Detail} from '../../domain/detail';
 import type {TextChange} from '../../domain/textChange';
 import {confirmed, type GitHubClient, type Operation} from './client';
-import {toContent} from './content';
+import {toContent, WRITING_ROLES} from './content';
 import {
   ReadDetailDocument,
   ReadDraftDetailDocument,
@@ -31,20 +31,25 @@ function rightsOf(row: DetailRow): Detail['rights'] {
     const mayEdit = nodesOf(row.projectsV2)[0]?.viewerCanUpdate;
     return {text: mayEdit, assignees: mayEdit};
   }
+  // A role grants these by itself. The flags add authors' rights and custom roles.
+  const role = row.repository.viewerPermission ?? '';
+  const mayWrite = WRITING_ROLES.includes(role);
+  const mayTriage = mayWrite || role === 'TRIAGE';
+  const labels = mayTriage || row.viewerCanLabel;
   const common = {
-    text: row.viewerCanUpdate,
-    state: row.viewerCanClose !== false || row.viewerCanReopen !== false,
-    assignees: row.viewerCanAssign,
-    labels: row.viewerCanLabel,
+    text: mayWrite || row.viewerCanUpdate,
+    state: mayTriage || row.viewerCanClose !== false || row.viewerCanReopen,
+    assignees: mayTriage || row.viewerCanAssign,
+    labels,
   };
   // Where GitHub doesn't say, the role that may label may do the rest of triage.
   return row.__typename === 'PullRequest'
-    ? {...common, milestone: common.labels}
+    ? {...common, milestone: labels}
     : {
         ...common,
-        milestone: row.viewerCanSetMilestone,
-        issueType: row.viewerCanType ?? common.labels,
-        issueFields: row.viewerCanSetFields ?? common.labels,
+        milestone: mayTriage || row.viewerCanSetMilestone,
+        issueType: row.viewerCanType ?? labels,
+        issueFields: row.viewerCanSetFields ?? labels,
       };
 }
 

@@ -3,7 +3,7 @@ import {
   readNumberInRepositories,
   readNumberInRepository,
 } from '../../api/github/repositories';
-import {searchContent} from '../../api/github/search';
+import {searchWithin} from '../../api/github/search';
 import type {Content} from '../../domain/content';
 import {Failure} from '../../domain/failure';
 import {joinIds} from '../../domain/order';
@@ -11,7 +11,7 @@ import {parseReference} from '../../domain/reference';
 import {
   literalWords,
   LONGEST_SEARCH,
-  searchScope,
+  searchScopes,
 } from '../../domain/searchQuery';
 import {defineResource, loaderOf, type FetchContext} from '../resource';
 import {viewerRepositories} from './viewerRepositories';
@@ -58,8 +58,8 @@ async function find(
   if (!repositories) {
     throw failure;
   }
-  const scope = searchScope(account.viewer.login, repositories);
-  const query = `${words || 'is:open'} ${scope} sort:updated-desc`;
+  const scopes = searchScopes(account.viewer.login, repositories);
+  const query = `${words || 'is:open'} sort:updated-desc`;
   // Bare digits can be a word too, as in "404".
   const isText = !reference || /^\d+$/.test(words);
   const [numbered, page] = await Promise.all([
@@ -71,7 +71,7 @@ async function find(
         )
       : [],
     isText
-      ? searchContent(github, query, {first: PAGE_SIZE, after})
+      ? searchWithin(github, scopes, query, {first: PAGE_SIZE, after})
       : undefined,
   ]);
   return {

@@ -86,7 +86,10 @@ async function catchUp(
 ) {
   if (count > LARGEST_SWEPT_LOAD) {
     // Sweeping this many takes a while, so the latest changes come first.
-    await loads.readPage({query: `updated:>=${addDays(today(), -1)}`});
+    // The sweep finds them too, where a host can't filter.
+    await loads
+      .readPage({query: `updated:>=${addDays(today(), -1)}`})
+      .catch(() => {});
   }
   // A row read just after a change can miss a second one that bears the same stamp.
   await loads.sweep(count, {doubtedFrom: listedAt - LONGEST_LAG_MS});

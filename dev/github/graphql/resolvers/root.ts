@@ -70,7 +70,8 @@ export const Query: Resolvers<object> = {
       throw notImplemented(`search of type ${type}`);
     }
     const found = searchTopics(call, query, {
-      advanced: type === 'ISSUE_ADVANCED',
+      advanced:
+        type === 'ISSUE_ADVANCED' || call.world.settings.advancedSearchOnly,
     });
     return {
       rows: found.slice(0, MAX_RESULTS),

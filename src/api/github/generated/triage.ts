@@ -106,6 +106,15 @@ export type ReopenPullRequestInput = {
   pullRequestId: string | number;
 };
 
+export type RepositoryPermission =
+  | 'ADMIN'
+  | 'MAINTAIN'
+  | 'MODERATE'
+  | 'READ'
+  | 'TRIAGE'
+  | 'TRIAGE_PLUS'
+  | 'WRITE';
+
 export type StatusState =
   | 'ERROR'
   | 'EXPECTED'
@@ -126,11 +135,11 @@ export type AddAssigneesMutationVariables = Exact<{
 
 export type AddAssigneesMutation = { change: { subject:
       | (
-        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, isInOrganization?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
         & { __typename: 'Issue' }
       )
       | (
-        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
+        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
         & { __typename: 'PullRequest' }
       )
      | null } | null };
@@ -142,11 +151,11 @@ export type RemoveAssigneesMutationVariables = Exact<{
 
 export type RemoveAssigneesMutation = { change: { subject:
       | (
-        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, isInOrganization?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
         & { __typename: 'Issue' }
       )
       | (
-        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
+        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
         & { __typename: 'PullRequest' }
       )
      | null } | null };
@@ -159,11 +168,11 @@ export type AddLabelsMutationVariables = Exact<{
 export type AddLabelsMutation = { change: { subject:
       | { __typename: 'Discussion' }
       | (
-        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, isInOrganization?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
         & { __typename: 'Issue' }
       )
       | (
-        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
+        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
         & { __typename: 'PullRequest' }
       )
      | null } | null };
@@ -176,11 +185,11 @@ export type RemoveLabelsMutationVariables = Exact<{
 export type RemoveLabelsMutation = { change: { subject:
       | { __typename: 'Discussion' }
       | (
-        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, isInOrganization?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
         & { __typename: 'Issue' }
       )
       | (
-        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
+        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
         & { __typename: 'PullRequest' }
       )
      | null } | null };
@@ -191,7 +200,7 @@ export type SetIssueTypeMutationVariables = Exact<{
 
 
 export type SetIssueTypeMutation = { change: { subject: (
-      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, isInOrganization?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
       & { __typename: 'Issue' }
     ) | null } | null };
 
@@ -201,7 +210,7 @@ export type CloseIssueMutationVariables = Exact<{
 
 
 export type CloseIssueMutation = { change: { subject: (
-      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, isInOrganization?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
       & { __typename: 'Issue' }
     ) | null } | null };
 
@@ -211,7 +220,7 @@ export type ReopenIssueMutationVariables = Exact<{
 
 
 export type ReopenIssueMutation = { change: { subject: (
-      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, isInOrganization?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
       & { __typename: 'Issue' }
     ) | null } | null };
 
@@ -221,7 +230,7 @@ export type ClosePullRequestMutationVariables = Exact<{
 
 
 export type ClosePullRequestMutation = { change: { subject: (
-      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
+      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
       & { __typename: 'PullRequest' }
     ) | null } | null };
 
@@ -231,7 +240,7 @@ export type ReopenPullRequestMutationVariables = Exact<{
 
 
 export type ReopenPullRequestMutation = { change: { subject: (
-      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { id: string, isArchived?: boolean, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
+      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
       & { __typename: 'PullRequest' }
     ) | null } | null };
 
@@ -273,7 +282,7 @@ export const AddAssigneesDocument = new TypedDocumentString(`
     ...AuthorRow
   }
   repository {
-    id
+    viewerPermission
     isArchived @include(if: true)
     isInOrganization @include(if: true)
   }
@@ -361,7 +370,7 @@ fragment PullRequestDetail on PullRequest {
     ...AuthorRow
   }
   repository {
-    id
+    viewerPermission
     isArchived @include(if: true)
   }
   viewerCanUpdate @include(if: true)
@@ -423,7 +432,7 @@ export const RemoveAssigneesDocument = new TypedDocumentString(`
     ...AuthorRow
   }
   repository {
-    id
+    viewerPermission
     isArchived @include(if: true)
     isInOrganization @include(if: true)
   }
@@ -511,7 +520,7 @@ fragment PullRequestDetail on PullRequest {
     ...AuthorRow
   }
   repository {
-    id
+    viewerPermission
     isArchived @include(if: true)
   }
   viewerCanUpdate @include(if: true)
@@ -573,7 +582,7 @@ export const AddLabelsDocument = new TypedDocumentString(`
     ...AuthorRow
   }
   repository {
-    id
+    viewerPermission
     isArchived @include(if: true)
     isInOrganization @include(if: true)
   }
@@ -661,7 +670,7 @@ fragment PullRequestDetail on PullRequest {
     ...AuthorRow
   }
   repository {
-    id
+    viewerPermission
     isArchived @include(if: true)
   }
   viewerCanUpdate @include(if: true)
@@ -723,7 +732,7 @@ export const RemoveLabelsDocument = new TypedDocumentString(`
     ...AuthorRow
   }
   repository {
-    id
+    viewerPermission
     isArchived @include(if: true)
     isInOrganization @include(if: true)
   }
@@ -811,7 +820,7 @@ fragment PullRequestDetail on PullRequest {
     ...AuthorRow
   }
   repository {
-    id
+    viewerPermission
     isArchived @include(if: true)
   }
   viewerCanUpdate @include(if: true)
@@ -871,7 +880,7 @@ export const SetIssueTypeDocument = new TypedDocumentString(`
     ...AuthorRow
   }
   repository {
-    id
+    viewerPermission
     isArchived @include(if: true)
     isInOrganization @include(if: true)
   }
@@ -967,7 +976,7 @@ export const CloseIssueDocument = new TypedDocumentString(`
     ...AuthorRow
   }
   repository {
-    id
+    viewerPermission
     isArchived @include(if: true)
     isInOrganization @include(if: true)
   }
@@ -1063,7 +1072,7 @@ export const ReopenIssueDocument = new TypedDocumentString(`
     ...AuthorRow
   }
   repository {
-    id
+    viewerPermission
     isArchived @include(if: true)
     isInOrganization @include(if: true)
   }
@@ -1168,7 +1177,7 @@ fragment PullRequestDetail on PullRequest {
     ...AuthorRow
   }
   repository {
-    id
+    viewerPermission
     isArchived @include(if: true)
   }
   viewerCanUpdate @include(if: true)
@@ -1237,7 +1246,7 @@ fragment PullRequestDetail on PullRequest {
     ...AuthorRow
   }
   repository {
-    id
+    viewerPermission
     isArchived @include(if: true)
   }
   viewerCanUpdate @include(if: true)
