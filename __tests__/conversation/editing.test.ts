@@ -1,7 +1,7 @@
 import {
   keepRevision,
   removeRemark,
-  saveRevision,
+  saveRemarkRevision,
   toggleRemarkTask,
 } from '../../src/stores/conversation';
 import {useUnsentText} from '../../src/stores/unsentTextStore';
@@ -16,7 +16,7 @@ const keptTexts = ({account}) =>
 async function edit({account, topic}, {id, kind, body}, text, options) {
   const revision = {id, kind, base: body, text};
   await keepRevision(account, topic.id, revision);
-  return saveRevision(account, topic.id, revision, options);
+  return saveRemarkRevision(account, topic.id, revision, options);
 }
 
 describe('editing', () => {

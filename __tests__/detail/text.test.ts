@@ -1,4 +1,4 @@
-import {saveText, tickTask} from '../../src/stores/detail';
+import {saveText, toggleContentTask} from '../../src/stores/detail';
 import {signedIn} from '../support/app';
 import {
   inputsSent,
@@ -94,7 +94,7 @@ describe('ticking a task', () => {
     const {phone, github, page} = await editing();
     github.edit(STALL, {body: KIT});
     const tick = occurrence =>
-      tickTask(phone.account, page.id, {
+      toggleContentTask(phone.account, page.id, {
         text: 'saw',
         checked: false,
         occurrence,

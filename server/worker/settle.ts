@@ -1,6 +1,6 @@
 import {and, desc, eq, notInArray} from 'drizzle-orm';
+import {pauseBetweenWrites} from '../../src/api/github/batch';
 import {SetFieldValueDocument} from '../../src/api/github/generated/itemChanges';
-import {sleep} from '../../src/api/sleep';
 import {isNoAccess, toFailure, type Failure} from '../../src/domain/failure';
 import {inTransaction} from '../db/database';
 import {items, moves, rules, type TrackedItem} from '../db/schema';
@@ -10,8 +10,6 @@ import type {Turn} from './turn';
 
 const MOVES_KEPT = 20;
 const LOOK_AGAIN_MS = 5 * 60_000;
-/** GitHub asks for a second between writes. */
-const WRITE_GAP_MS = 1000;
 
 const rowOf = ({userId, projectId, itemId}: TrackedItem) =>
   and(
@@ -126,7 +124,7 @@ async function applyNewestEvent(turn: Turn, tracked: TrackedItem) {
     pull: cause.pull,
     statusName: option.name,
   });
-  await sleep(WRITE_GAP_MS);
+  await pauseBetweenWrites();
 }
 
 /** Reads a changed item afresh, and moves it if an event calls for that. */

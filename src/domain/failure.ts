@@ -70,15 +70,3 @@ export const isInconclusive = ({kind}: Failure): boolean =>
 /** Whether a write that failed this way was certainly not applied. */
 export const isRefusal = (failure: Failure): boolean =>
   !isInconclusive(failure) && failure.kind !== 'cancelled';
-
-/** How a user's action ended. Actions resolve to this and never throw. */
-export type Outcome<Value = void> =
-  {ok: true; value: Value} | {ok: false; failure: Failure};
-
-/** For a step inside another action: its value, or its failure thrown. */
-export function valueOf<Value>(outcome: Outcome<Value>): Value {
-  if (!outcome.ok) {
-    throw outcome.failure;
-  }
-  return outcome.value;
-}

@@ -8,15 +8,12 @@ import {
   SearchField,
   Spinner,
 } from '../components/common';
-import {
-  CandidateRow,
-  useAdditions,
-  useContentSearch,
-} from '../components/editor';
+import {CandidateRow, useAdditions} from '../components/editor';
 import {COLUMN, PAGE_LIST, ResourceView, Screen} from '../components/layout';
 import {failureLine} from '../domain/failureText';
 import type {ScreenProps} from '../navigation/routes';
 import {useProjectBarrier} from '../stores/barriers';
+import {useContentSearch} from '../stores/compose/contentSearch';
 import {useProjectEntries} from '../stores/entries';
 import {useProject} from '../stores/recordStore';
 import {MOST_SELECTED} from '../stores/selectionStore';

@@ -1,13 +1,13 @@
 import pLimit from 'p-limit';
-import {WRITE_PAUSE_MS, WRITES_A_REQUEST} from '../api/github/batch';
-import {sleep} from '../api/sleep';
+import {pauseBetweenWrites, WRITES_A_REQUEST} from '../api/github/batch';
 import {chunksOf} from '../domain/chunks';
-import type {FailureKind, Outcome} from '../domain/failure';
+import type {FailureKind} from '../domain/failure';
 import {failureLine} from '../domain/failureText';
+import type {Outcome} from '../domain/outcome';
 import {planArchiving, type Plan} from '../domain/plans';
 import {changeItems} from './itemEdits';
-import {defineAccountStore, onEnd} from './scope';
-import {useToasts} from './toastStore';
+import {createRuns, defineAccountStore} from './scope';
+import {toastsOf} from './toastStore';
 
 /** After one of these, every later request would fail the same way. */
 const LASTING: FailureKind[] = [
@@ -43,8 +43,7 @@ const isArchiving = ({change}: Plan) =>
 
 export const useBulk = defineAccountStore<BulkState>(account => (set, get) => {
   const inTurn = pLimit(1);
-  let current = new AbortController();
-  onEnd(account, () => current.abort());
+  const runs = createRuns(account);
 
   async function send(plans: Plan[], signal: AbortSignal): Promise<BulkReport> {
     const total = plans.length;
@@ -67,7 +66,7 @@ export const useBulk = defineAccountStore<BulkState>(account => (set, get) => {
         },
       });
       if (turn > 0 && !lasting) {
-        await sleep(WRITE_PAUSE_MS, signal).catch(() => {});
+        await pauseBetweenWrites(signal);
       }
       if (signal.aborted) {
         break;
@@ -99,25 +98,21 @@ export const useBulk = defineAccountStore<BulkState>(account => (set, get) => {
       .filter(isArchiving)
       .map(({entry}) => planArchiving(entry, false));
     set({progress: undefined, report: hasFailures ? report : get().report});
-    useToasts
-      .of(account.app)
-      .getState()
-      .show({
-        message: summaryOf(report),
-        // A bad toast stays longer than Undo may.
-        tone: hasFailures && undoing.length === 0 ? 'bad' : 'plain',
-        action:
-          undoing.length > 0
-            ? {label: 'Undo', run: () => get().run(undoing)}
-            : undefined,
-      });
+    toastsOf(account.app).show({
+      message: summaryOf(report),
+      // A bad toast stays longer than Undo may.
+      tone: hasFailures && undoing.length === 0 ? 'bad' : 'plain',
+      action:
+        undoing.length > 0
+          ? {label: 'Undo', run: () => get().run(undoing)}
+          : undefined,
+    });
   }
 
   return {
     run: plans =>
       inTurn(async () => {
-        current = new AbortController();
-        const report = await send(plans, current.signal);
+        const report = await send(plans, runs.begin());
         if (!account.signal.aborted) {
           announce(report);
         }
@@ -125,7 +120,7 @@ export const useBulk = defineAccountStore<BulkState>(account => (set, get) => {
       }),
 
     cancel() {
-      current.abort();
+      runs.cancel();
       set(({progress}) => ({
         progress: progress && {...progress, isCancelled: true},
       }));

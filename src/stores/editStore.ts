@@ -1,14 +1,11 @@
-import {sleep, throwIfCancelled} from '../api/sleep';
-import {
-  Failure,
-  isInconclusive,
-  toFailure,
-  type Outcome,
-} from '../domain/failure';
+import pLimit from 'p-limit';
+import {throwIfCancelled} from '../api/sleep';
+import {Failure, isInconclusive, toFailure} from '../domain/failure';
 import {OFFLINE_HINT} from '../domain/failureText';
+import type {Outcome} from '../domain/outcome';
 import {useDevice} from './deviceStore';
-import {defineAccountStore, type Account} from './scope';
-import {useToasts} from './toastStore';
+import {defineAccountStore, perScope, type Account} from './scope';
+import {toastsOf} from './toastStore';
 
 /** A record, and the part of it that an edit changes: a field's id, "labels", … */
 export interface EditTarget {
@@ -43,23 +40,8 @@ export const useIsPending = (
     ),
   );
 
-const LOOK_AGAIN_MS = 1_500;
-
-/** Looks for what an unanswered write made, for as long as GitHub may be working on it. */
-export async function lookForWrite<Found>(
-  {github, signal}: Account,
-  look: () => Promise<Found | undefined>,
-  until = github.inDoubtUntil(),
-): Promise<Found | undefined> {
-  for (;;) {
-    const isLastLook = Date.now() >= until;
-    const found = await look();
-    if (found || isLastLook) {
-      return found;
-    }
-    await sleep(LOOK_AGAIN_MS, signal);
-  }
-}
+/** For edits that read a text and write it back: of two that both read first, one would be lost. */
+export const rewriteQueueOf = perScope((_: Account) => pLimit(1));
 
 async function sendOrReadBack<Value>(edit: Edit<Value>): Promise<Value> {
   try {
@@ -96,7 +78,7 @@ export async function runEdit<Value>(
       ? new Failure('cancelled')
       : toFailure(error);
     if (!edit.isQuiet) {
-      useToasts.of(account.app).getState().showFailure(failure);
+      toastsOf(account.app).showFailure(failure);
     }
     return {ok: false, failure};
   } finally {

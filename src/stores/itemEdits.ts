@@ -1,5 +1,5 @@
 import {sendItemChanges, sendItemPosition} from '../api/github/itemChanges';
-import {Failure, isInconclusive, type Outcome} from '../domain/failure';
+import {Failure, isInconclusive} from '../domain/failure';
 import {
   applyChange,
   isChangeApplied,
@@ -8,37 +8,17 @@ import {
   type ItemChange,
 } from '../domain/itemChange';
 import {joinIds, placeAfter} from '../domain/order';
-import {statusFieldOf, type ProjectItem, type Records} from '../domain/project';
+import {DONE, type Outcome} from '../domain/outcome';
+import {statusFieldOf, type ProjectItem} from '../domain/project';
 import {runEdit} from './editStore';
-import {useRecords} from './recordStore';
-import {restoreHoldings} from './resource';
+import {ensureListed, knownItemsHolding} from './heldItems';
+import {projectFields} from './projectFields';
+import {recordsOf} from './recordStore';
+import {loaderOf} from './resource';
 import type {Account} from './scope';
 import {changeOrder} from './sync/localOrder';
-import {rereadAfterWorkflows, rereadFields, rereadItems} from './sync/reread';
-import {useToasts} from './toastStore';
-
-export {WRITES_A_REQUEST} from '../api/github/batch';
-
-const recordsOf = (account: Account) => useRecords.of(account).getState();
-
-const ensureListed = (account: Account, {id, projectId}: ProjectItem) =>
-  changeOrder(account, projectId, ids =>
-    ids.includes(id) ? ids : [...ids, id],
-  );
-
-/** The content's items in every project that this device has seen. */
-export async function knownItemsHolding(
-  account: Account,
-  contentId: string,
-): Promise<ProjectItem[]> {
-  const itemIds = (await account.cache.itemsHolding(contentId)).map(
-    ({id}) => id,
-  );
-  await restoreHoldings(account, {itemIds});
-  return [...recordsOf(account).items.values()].filter(
-    item => item.contentId === contentId,
-  );
-}
+import {rereadAfterWorkflows, rereadItems} from './sync/reread';
+import {toastsOf} from './toastStore';
 
 /** An issue field's value lives on the issue, so it changes in every project that shows it. */
 async function echoesOf(
@@ -79,15 +59,15 @@ async function explained(
   const refused = changes.filter((_, index) =>
     ['rejected', 'notFound', 'forbidden'].includes(failures[index]?.kind ?? ''),
   );
-  await Promise.allSettled(
+  await Promise.all(
     joinIds(refused.map(({item}) => item.projectId)).map(id =>
-      rereadFields(account, id),
+      loaderOf(account, projectFields, id).load('changed'),
     ),
   );
   return changes.map((change, index) => {
     const failure = failures[index];
     if (!failure) {
-      return {ok: true, value: undefined};
+      return DONE;
     }
     const project = recordsOf(account).projects.get(change.item.projectId);
     const loss = project && 'field' in change && whatIsGone(change, project);
@@ -170,9 +150,9 @@ export async function changeItem(
     outcome => !outcome.ok,
   );
   if (refusal) {
-    useToasts.of(account.app).getState().showFailure(refusal.failure);
+    toastsOf(account.app).showFailure(refusal.failure);
   }
-  return refusal ?? {ok: true, value: undefined};
+  return refusal ?? DONE;
 }
 
 /** Moves an item behind another, or to the top by null. Pending, as "position", until confirmed. */
@@ -191,22 +171,3 @@ export const placeItem = (
         placeAfter(ids, item.id, afterId),
       ),
   });
-
-/** Shows items that a mutation just added, and keeps them while GitHub's lists lag. */
-export async function acceptAddedItems(
-  account: Account,
-  added: Records,
-): Promise<void> {
-  const {items = []} = added;
-  recordsOf(account).put(added);
-  await Promise.all(items.map(item => ensureListed(account, item)));
-  rereadAfterWorkflows(account, items);
-}
-
-/** Hides an item that a mutation just removed. Marked as archived, no slower read brings it back. */
-export function acceptRemovedItem(
-  account: Account,
-  removed: ProjectItem,
-): void {
-  recordsOf(account).amendItem(removed, item => ({...item, archived: true}));
-}

@@ -5,7 +5,7 @@ import type {Entry} from '../domain/project';
 import type {Position} from '../domain/slots';
 import {changeItem, placeItem} from './itemEdits';
 import type {Account} from './scope';
-import {useToasts} from './toastStore';
+import {toastsOf} from './toastStore';
 
 export interface Move {
   group?: Group;
@@ -20,7 +20,7 @@ export async function moveEntry(
 ): Promise<void> {
   const {change, refusal} = (group && planMove(entry, group)) ?? {};
   if (refusal) {
-    useToasts.of(account.app).getState().show({message: refusal, tone: 'bad'});
+    toastsOf(account.app).show({message: refusal, tone: 'bad'});
     return;
   }
   const isInGroup =

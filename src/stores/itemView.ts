@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useMemo, useState} from 'react';
+import {useCallback, useMemo} from 'react';
 import {arrangementOf, settleGrouping} from '../domain/arrangement';
 import {criteriaCountOf, type FilterContext} from '../domain/filtering';
 import {groupEntries, type Group} from '../domain/grouping';
@@ -9,6 +9,7 @@ import {useMatches, type Matches} from './matches';
 import {usePreferences} from './preferencesStore';
 import {useAccount} from './scope';
 import {useToday} from './todayStore';
+import {useSettled} from './useSettled';
 import {useViewStates, viewStateIn, type ViewState} from './viewStateStore';
 
 /** A scope's items as they are shown: sorted, filtered and grouped. */
@@ -42,19 +43,6 @@ function useSteadyScope(given: ViewScope): ViewScope {
   );
 }
 
-/**
- * Not `useDeferredValue`: FlashList changes its own state while it renders, and
- * throws after a render that React has paused or abandoned.
- */
-function useOneTaskLater(state: ViewState): ViewState {
-  const [later, setLater] = useState(state);
-  useEffect(() => {
-    const timer = setTimeout(() => setLater(state), 0);
-    return () => clearTimeout(timer);
-  }, [state]);
-  return later;
-}
-
 /** Each step is kept until its own inputs change, so typing never sorts again. */
 export function useItemView(
   givenScope: ViewScope,
@@ -62,8 +50,10 @@ export function useItemView(
   inPosition: readonly Entry[],
 ): ItemView {
   const scope = useSteadyScope(givenScope);
-  // The search box shows a keystroke at once, and the list follows.
-  const state = useOneTaskLater(useViewStates(all => viewStateIn(all, scope)));
+  const latest = useViewStates(all => viewStateIn(all, scope));
+  // The search box shows a keystroke at once, and the list follows a task later.
+  // Not `useDeferredValue`: FlashList throws after a render that React abandoned.
+  const state = useSettled(latest, 0);
   const usualGrouping = usePreferences(({display}) => display.grouping);
   const today = useToday(({day}) => day);
   const {viewer, webUrl} = useAccount();

@@ -1,5 +1,6 @@
 import {useShallow} from 'zustand/react/shallow';
-import {Failure, toFailure, type Outcome} from '../domain/failure';
+import {Failure} from '../domain/failure';
+import {outcomeOf, type Outcome} from '../domain/outcome';
 import {sortedByName} from '../domain/text';
 import {
   DEFAULT_DISPLAY,
@@ -12,7 +13,7 @@ import {
 } from '../domain/view';
 import {openPreferences} from '../storage/preferences';
 import {defineStore} from './scope';
-import {useToasts} from './toastStore';
+import {toastsOf} from './toastStore';
 
 export type NewView = Omit<SavedView, 'id' | 'createdAt'>;
 
@@ -54,7 +55,7 @@ const byName = (views: Iterable<SavedView>) =>
 export const usePreferences = defineStore<PreferencesState>(
   app => (set, get) => {
     const shelves = openPreferences(app.services.keyValueStore);
-    const report = useToasts.of(app).getState().showFailure;
+    const report = toastsOf(app).showFailure;
 
     async function reload() {
       const all = await Promise.all([
@@ -86,13 +87,11 @@ export const usePreferences = defineStore<PreferencesState>(
       if (get().failure?.facts.code === 'unread') {
         await reload();
       }
-      try {
-        return {ok: true, value: await storeAndShow()};
-      } catch (error) {
-        const failure = toFailure(error);
-        report(failure);
-        return {ok: false, failure};
+      const outcome = await outcomeOf(storeAndShow());
+      if (!outcome.ok) {
+        report(outcome.failure);
       }
+      return outcome;
     }
 
     const viewsWithout = (id: string) =>

@@ -25,6 +25,11 @@ function noneWithoutScope(error: unknown): [] {
   return [];
 }
 
+export const projectIn = (
+  directory: ProjectDirectory | undefined,
+  projectId: string,
+) => directory && allProjectsIn(directory).find(({id}) => id === projectId);
+
 /** Every project that the viewer can browse. Its only key is null. */
 export const projectDirectory = defineResource<null, ProjectDirectory>({
   name: 'projectDirectory',

@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import {useShallow} from 'zustand/react/shallow';
 import type {Entry, Project, ProjectSummary} from '../domain/project';
 import {useEntries} from './entries';
-import {allProjectsIn, projectDirectory} from './projectDirectory';
+import {projectDirectory, projectIn} from './projectDirectory';
 import {useProject, useRecords} from './recordStore';
 import {
   useResource,
@@ -81,7 +81,5 @@ export function useProjectSummary(
 ): ProjectSummary | undefined {
   const project = useProject(projectId);
   const {data} = useResource(projectDirectory, project ? undefined : null);
-  return (
-    project ?? (data && allProjectsIn(data).find(({id}) => id === projectId))
-  );
+  return project ?? projectIn(data, projectId);
 }

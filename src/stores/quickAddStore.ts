@@ -1,16 +1,16 @@
 import pLimit from 'p-limit';
 import {useMemo} from 'react';
 import {is, object, string} from 'valibot';
-import type {Outcome} from '../domain/failure';
 import type {Group} from '../domain/grouping';
 import {cleanTitle} from '../domain/itemText';
+import type {Outcome} from '../domain/outcome';
 import {placementForDraft} from '../domain/placement';
 import {createItem, isUnconfirmed, type Created} from './compose/createItem';
 import {changeItem} from './itemEdits';
-import {useRecords} from './recordStore';
+import {recordsOf} from './recordStore';
 import {defineAccountStore} from './scope';
-import {useToasts} from './toastStore';
-import {useUnsentText} from './unsentTextStore';
+import {toastsOf} from './toastStore';
+import {unsentTextOf, useUnsentText} from './unsentTextStore';
 
 /** A title that was entered, and is kept on the device until GitHub has it. */
 export interface QuickDraft {
@@ -61,12 +61,12 @@ export const useQuickAdd = defineAccountStore<QuickAddState>(
       );
       if (!outcome.ok) {
         if (!isUnconfirmed(outcome.failure)) {
-          useToasts.of(account.app).getState().showFailure(outcome.failure);
+          toastsOf(account.app).showFailure(outcome.failure);
         }
         return outcome;
       }
       const {item} = outcome.value;
-      const project = useRecords.of(account).getState().projects.get(projectId);
+      const project = recordsOf(account).projects.get(projectId);
       const placement = project && placementForDraft(group, project);
       if (item && placement?.ok && placement.write) {
         await changeItem(account, {item, ...placement.write});
@@ -81,7 +81,7 @@ export const useQuickAdd = defineAccountStore<QuickAddState>(
         lastStamp = Math.max(Date.now(), lastStamp + 1);
         const key = `${prefixOf(scopeKey)}${lastStamp}/${group.key}`;
         const kept = {...wanted, title: cleanTitle(wanted.title), body: ''};
-        useUnsentText.of(account).getState().keep(key, kept);
+        unsentTextOf(account).keep(key, kept);
         return get().send({...kept, key}, group);
       },
 

@@ -1,7 +1,7 @@
 import type {Content} from '../domain/content';
 import {isSameList} from '../domain/order';
 import type {Project, ProjectItem, Records} from '../domain/project';
-import {defineAccountStore} from './scope';
+import {defineAccountStore, type Account} from './scope';
 
 /** GitHub's lists trail a write by seconds as a rule, and at times by minutes. */
 export const LONGEST_LAG_MS = 5 * 60_000;
@@ -200,6 +200,9 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
     },
   };
 });
+
+export const recordsOf = (account: Account): RecordState =>
+  useRecords.of(account).getState();
 
 export const useProject = (id?: string) =>
   useRecords(({projects}) => (id ? projects.get(id) : undefined));

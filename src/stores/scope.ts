@@ -44,6 +44,21 @@ export function onEnd({signal}: {signal: AbortSignal}, cleanUp: () => void) {
   }
 }
 
+/** Hands out a signal for each run of an action. The next run or the scope's end aborts it. */
+export function createRuns(scope: {signal: AbortSignal}) {
+  let current = new AbortController();
+  const cancel = () => current.abort();
+  onEnd(scope, cancel);
+  return {
+    cancel,
+    begin(): AbortSignal {
+      cancel();
+      current = new AbortController();
+      return current.signal;
+    },
+  };
+}
+
 export const AppContext = createContext<AppScope | null>(null);
 export const AccountContext = createContext<Account | null>(null);
 

@@ -1,6 +1,6 @@
 import {joinIds} from '../domain/order';
 import {defineAccountStore} from './scope';
-import {useToasts} from './toastStore';
+import {toastsOf} from './toastStore';
 
 export const MOST_SELECTED = 50;
 
@@ -38,12 +38,9 @@ export const useSelection = defineAccountStore<SelectionState>(
           selected: {...get().selected, [key]: itemIds.slice(0, MOST_SELECTED)},
         });
         if (itemIds.length > MOST_SELECTED) {
-          useToasts
-            .of(app)
-            .getState()
-            .show({
-              message: `You can select up to ${MOST_SELECTED} items at a time.`,
-            });
+          toastsOf(app).show({
+            message: `You can select up to ${MOST_SELECTED} items at a time.`,
+          });
         }
       },
 

@@ -1,6 +1,6 @@
 import type {Failure} from '../domain/failure';
 import {failureLine} from '../domain/failureText';
-import {defineStore, onEnd} from './scope';
+import {defineStore, onEnd, type AppScope} from './scope';
 
 export interface Toast {
   id: number;
@@ -56,3 +56,6 @@ export const useToasts = defineStore<ToastState>(app => (set, get) => {
     },
   };
 });
+
+export const toastsOf = (app: AppScope): ToastState =>
+  useToasts.of(app).getState();

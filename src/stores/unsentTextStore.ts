@@ -1,5 +1,6 @@
 import {sleep} from '../api/sleep';
-import {toFailure, type Failure, type Outcome} from '../domain/failure';
+import type {Failure} from '../domain/failure';
+import {outcomeOf, type Outcome} from '../domain/outcome';
 import type {Shelf} from '../storage/shelf';
 import {openUnsentText} from '../storage/unsentText';
 import {
@@ -8,7 +9,7 @@ import {
   type Account,
   type AppScope,
 } from './scope';
-import {useToasts} from './toastStore';
+import {toastsOf} from './toastStore';
 
 interface UnsentTextState {
   /** Show no field before this is true, or typing would hide what was kept. */
@@ -63,7 +64,7 @@ export const useUnsentText = defineAccountStore<UnsentTextState>(
     // Every keystroke writes, so a run of failures is reported once.
     function report(failure: Failure) {
       if (!isFailing && !account.signal.aborted) {
-        useToasts.of(app).getState().showFailure(failure);
+        toastsOf(app).showFailure(failure);
       }
     }
 
@@ -84,16 +85,12 @@ export const useUnsentText = defineAccountStore<UnsentTextState>(
         delete values[key];
       }
       set({values});
-      try {
-        await shelf.write(key, value);
-        isFailing = false;
-        return {ok: true, value: undefined};
-      } catch (error) {
-        const failure = toFailure(error);
-        report(failure);
-        isFailing = true;
-        return {ok: false, failure};
+      const outcome = await outcomeOf(shelf.write(key, value));
+      if (!outcome.ok) {
+        report(outcome.failure);
       }
+      isFailing = !outcome.ok;
+      return outcome;
     }
 
     return {
@@ -105,3 +102,6 @@ export const useUnsentText = defineAccountStore<UnsentTextState>(
     };
   },
 );
+
+export const unsentTextOf = (account: Account): UnsentTextState =>
+  useUnsentText.of(account).getState();

@@ -3,11 +3,14 @@ import {useEffect, useState} from 'react';
 const TYPING_PAUSE_MS = 300;
 
 /** The value, once it has stopped changing: one request for a word, not one a letter. */
-export function useSettled<Value>(value: Value): Value {
+export function useSettled<Value>(
+  value: Value,
+  pauseMs = TYPING_PAUSE_MS,
+): Value {
   const [settled, setSettled] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), TYPING_PAUSE_MS);
+    const timer = setTimeout(() => setSettled(value), pauseMs);
     return () => clearTimeout(timer);
-  }, [value]);
+  }, [value, pauseMs]);
   return settled;
 }

@@ -4,14 +4,13 @@ import {
   createItem,
   isUnconfirmed,
 } from '../../../src/stores/compose/createItem';
-import {saveRevision} from '../../../src/stores/compose/saveRevision';
 import {
   postComment,
   setPostText,
   submitReview,
   unsentPost,
 } from '../../../src/stores/conversation';
-import {contentDetail} from '../../../src/stores/detail';
+import {contentDetail, saveRevision} from '../../../src/stores/detail';
 import {useQuickAdd} from '../../../src/stores/quickAddStore';
 import {perScope} from '../../../src/stores/scope';
 import {contentInView} from './editing';

@@ -1,4 +1,5 @@
 import {Failure} from '../../domain/failure';
+import {sleep} from '../sleep';
 import {isTopLevel, type GitHubClient, type Operation} from './client';
 
 /** A mutation whose only variable is `$input`, and which uses no fragments. */
@@ -15,8 +16,11 @@ export const writeOf = <Input>(
 /** GitHub runs out of resources on larger batches. */
 export const WRITES_A_REQUEST = 5;
 
-/** GitHub asks for this much between requests that write. */
-export const WRITE_PAUSE_MS = 1_000;
+const WRITE_PAUSE_MS = 1_000;
+
+/** GitHub asks for this between requests that write. It ends early when cancelled. */
+export const pauseBetweenWrites = (signal?: AbortSignal): Promise<void> =>
+  sleep(WRITE_PAUSE_MS, signal).catch(() => {});
 
 const MUTATION = /\(\$input: (\w+!)\) \{([^]*)\}/;
 

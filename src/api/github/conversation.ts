@@ -20,7 +20,7 @@ import {isSubmitted, toRemark} from './remarks';
 /** GitHub renders the HTML of each comment, which makes full pages slow. */
 const PAGE_SIZE = 50;
 
-export function barrierOf({
+export function conversationBarrierOf({
   locked,
   repository,
 }: {
@@ -65,7 +65,7 @@ export async function readConversation(
         ...page,
       });
       const topic = nodeOfType(answer, 'Issue', 'PullRequest');
-      barrier = barrierOf(topic);
+      barrier = conversationBarrierOf(topic);
       const isIssue = topic.__typename === 'Issue';
       const entries: TimelineEntry[] = isIssue
         ? nodesOf(topic.comments)

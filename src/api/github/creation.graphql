@@ -79,32 +79,3 @@ query NewestDrafts($id: ID!) {
     }
   }
 }
-
-fragment ItemHomes on ProjectV2ItemConnection {
-  pageInfo {
-    hasNextPage
-    endCursor
-  }
-  nodes {
-    id
-    project {
-      id
-    }
-  }
-}
-
-query ItemsOfContent($id: ID!, $first: Int!, $after: String) {
-  node(id: $id) {
-    __typename
-    ... on Issue {
-      issueItems: projectItems(first: $first, after: $after) {
-        ...ItemHomes
-      }
-    }
-    ... on PullRequest {
-      pullItems: projectItems(first: $first, after: $after) {
-        ...ItemHomes
-      }
-    }
-  }
-}

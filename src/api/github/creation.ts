@@ -1,15 +1,14 @@
-import {confirmed, required, withoutHoles, type GitHubClient} from './client';
+import {confirmed, withoutHoles, type GitHubClient} from './client';
 import {
   AddDraftDocument,
   AddItemDocument,
   CreateIssueDocument,
-  ItemsOfContentDocument,
   NewestDraftsDocument,
   NewestIssuesDocument,
 } from './generated/creation';
 import {toItemRecords, type ItemRecords} from './itemMapping';
 import {nodeOfType, nodesOfType} from './nodes';
-import {allPages, nextCursor, nodesOf} from './paging';
+import {nextCursor, nodesOf} from './paging';
 import type {Reader} from './reader';
 
 const NEWEST_ISSUES_A_PAGE = 25;
@@ -80,24 +79,4 @@ export async function readNewestDrafts(github: Reader, id: string) {
       ? {...item.content, itemId: item.id}
       : [],
   );
-}
-
-/** GitHub leaves out projects whose owner isn't the repository's, so a miss proves nothing. */
-export async function findItemId(
-  github: Reader,
-  projectId: string,
-  contentId: string,
-): Promise<string | undefined> {
-  const items = await allPages(async page => {
-    const answer = await github.query(ItemsOfContentDocument, {
-      id: contentId,
-      ...page,
-    });
-    const content = nodeOfType(answer, 'Issue', 'PullRequest');
-    return required(
-      content.__typename === 'Issue' ? content.issueItems : content.pullItems,
-      answer,
-    );
-  });
-  return items.find(({project}) => project.id === projectId)?.id;
 }

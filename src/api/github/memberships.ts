@@ -91,7 +91,7 @@ export async function searchMemberships(
   );
 }
 
-export async function sendRemoval(
+export async function sendItemRemoval(
   github: GitHubClient,
   {id, projectId}: ProjectItem,
 ): Promise<void> {

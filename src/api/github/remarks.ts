@@ -89,7 +89,7 @@ export async function readRemark(github: Reader, id: string): Promise<Remark> {
   );
 }
 
-export async function addComment(
+export async function sendComment(
   github: GitHubClient,
   id: string,
   body: string,
@@ -114,7 +114,7 @@ function explainPendingReview(error: unknown): never {
     : error;
 }
 
-export async function addReview(
+export async function sendReview(
   github: GitHubClient,
   id: string,
   {verdict, ...review}: {verdict: Verdict; commit: string; body: string},
@@ -137,7 +137,7 @@ const UPDATES: Record<Remark['kind'], Update> = {
   line_comment: UpdateLineCommentDocument,
 };
 
-export async function updateRemark(
+export async function sendRemarkUpdate(
   github: GitHubClient,
   {id, kind}: RemarkRef,
   body: string,
@@ -146,7 +146,7 @@ export async function updateRemark(
   return toRemark(confirmed(update?.remark));
 }
 
-export async function deleteRemark(
+export async function sendRemarkRemoval(
   github: GitHubClient,
   {id, kind}: RemarkRef,
 ): Promise<void> {

@@ -2,7 +2,7 @@ import {parseWebAddress} from '../../domain/address';
 import type {Content} from '../../domain/content';
 import type {Check, Reviewer, ReviewSummary} from '../../domain/review';
 import {CHECK_STATES, lowerCased, toContent} from './content';
-import {barrierOf} from './conversation';
+import {conversationBarrierOf} from './conversation';
 import {
   ChecksPageDocument,
   PullRequestStandingDocument,
@@ -95,7 +95,7 @@ export async function readReviewSummary(
       ],
       requestedTeams: nodesOfType(requested, 'Team', 'EnterpriseTeam').length,
       isOwn: pull.viewerDidAuthor,
-      barrier: barrierOf(pull),
+      barrier: conversationBarrierOf(pull),
     },
   };
 }

@@ -8,8 +8,8 @@ import {
   hasChanges,
   isConflict,
   keepRevision,
-  saveRevision,
-  type Revision,
+  saveRemarkRevision,
+  type RemarkRevision,
 } from '../../stores/conversation';
 import {useIsPending} from '../../stores/editStore';
 import {useAccount} from '../../stores/scope';
@@ -18,7 +18,7 @@ import {SuggestingField} from './SuggestingField';
 
 interface RevisionBoxProps {
   content: Content;
-  revision: Revision;
+  revision: RemarkRevision;
   barrier?: string;
 }
 
@@ -33,7 +33,7 @@ export function RevisionBox({content, revision, barrier}: RevisionBoxProps) {
 
   async function save(overwrite: boolean) {
     setFailure(undefined);
-    const outcome = await saveRevision(account, content.id, revision, {
+    const outcome = await saveRemarkRevision(account, content.id, revision, {
       overwrite,
     });
     setFailure(outcome.ok ? undefined : outcome.failure);

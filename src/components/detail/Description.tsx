@@ -2,7 +2,11 @@ import {useCallback} from 'react';
 import {View} from 'react-native';
 import type {Content} from '../../domain/content';
 import type {Task} from '../../domain/markdown/tasks';
-import {contentDetail, tickTask, useContentBarrier} from '../../stores/detail';
+import {
+  contentDetail,
+  toggleContentTask,
+  useContentBarrier,
+} from '../../stores/detail';
 import {loaderOf, useResource} from '../../stores/resource';
 import {useAccount} from '../../stores/scope';
 import {Text} from '../common';
@@ -30,7 +34,7 @@ export function Description({content}: {content: Content}) {
   const barrier = useContentBarrier(content, 'text');
   const url = usePageUrl(content);
   const tick = useCallback(
-    (task: Task) => tickTask(account, id, task),
+    (task: Task) => toggleContentTask(account, id, task),
     [account, id],
   );
   const reload = useCallback(

@@ -4,4 +4,3 @@ export * from './RepositoryPicker';
 export * from './ResendDialog';
 export * from './RevisionForm';
 export * from './useAdditions';
-export * from './useContentSearch';

@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
-import type {Failure, Outcome} from '../../domain/failure';
+import type {Failure} from '../../domain/failure';
+import type {Outcome} from '../../domain/outcome';
 import {useToasts} from '../../stores/toastStore';
 
 /** Runs an editor's saves. One that ends after the editor was left navigates nowhere, and toasts its failure. */

@@ -1,6 +1,6 @@
-import type {Outcome} from '../../domain/failure';
 import {chosenOptions, valueText} from '../../domain/fieldValues';
 import {isSameValue} from '../../domain/itemChange';
+import type {Outcome} from '../../domain/outcome';
 import type {FieldValue, ProjectField} from '../../domain/project';
 import {OptionBadge, OptionDot, Text} from '../common';
 import {FieldValuePicker} from '../fields';

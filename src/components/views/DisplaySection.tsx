@@ -7,7 +7,7 @@ import {
   type Grouping,
 } from '../../domain/view';
 import {useFollowedIds, usePreferences} from '../../stores/preferencesStore';
-import {useKnownProjects} from '../../stores/projectOutlines';
+import {useKnownProjects} from '../../stores/projectFields';
 import {
   Card,
   IconButton,

@@ -3,7 +3,7 @@ import type {Project} from '../../domain/project';
 import type {SavedView} from '../../domain/view';
 import {summarizeView, viewFlaws} from '../../domain/viewSummary';
 import {useFollowedIds, usePreferences} from '../../stores/preferencesStore';
-import {useProjectOutlines} from '../../stores/projectOutlines';
+import {useProjectOutlines} from '../../stores/projectFields';
 import {useToasts} from '../../stores/toastStore';
 import {Card} from '../common';
 import {SavedViewRow} from './SavedViewRow';

@@ -1,9 +1,10 @@
 import {sleep, throwIfCancelled} from '../../api/sleep';
 import {pathOnGitHub} from '../../domain/address';
 import {isAuthorized} from '../../domain/automation';
-import {Failure, toFailure, type Outcome} from '../../domain/failure';
+import {Failure, toFailure} from '../../domain/failure';
+import type {Outcome} from '../../domain/outcome';
 import {runEdit} from '../editStore';
-import {defineAccountStore, onEnd} from '../scope';
+import {createRuns, defineAccountStore} from '../scope';
 import {adoptLink, linkLoaderOf, serviceOf} from './link';
 import {useSubscription} from './subscriptionStore';
 
@@ -26,9 +27,8 @@ export const useConnection = defineAccountStore<ConnectionState>(
   account => set => {
     const {browser} = account.app.services;
     const call = serviceOf(account);
-    let attempt = new AbortController();
+    const runs = createRuns(account);
     let pageUrl = '';
-    onEnd(account, () => attempt.abort());
 
     function openPage(): void {
       browser.open(pageUrl).catch(error => set({failure: toFailure(error)}));
@@ -96,9 +96,7 @@ export const useConnection = defineAccountStore<ConnectionState>(
       openPage,
 
       async connect() {
-        attempt.abort();
-        attempt = new AbortController();
-        const {signal} = attempt;
+        const signal = runs.begin();
         set({phase: 'starting', failure: undefined});
         try {
           const value = await connect(signal);
@@ -115,12 +113,12 @@ export const useConnection = defineAccountStore<ConnectionState>(
       },
 
       cancel() {
-        attempt.abort();
+        runs.cancel();
         set({phase: 'idle', failure: undefined});
       },
 
       async disconnect() {
-        attempt.abort();
+        runs.cancel();
         set({phase: 'disconnecting', failure: undefined});
         const outcome = await runEdit(account, {
           targets: [],

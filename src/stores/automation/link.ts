@@ -8,7 +8,7 @@ import {openServiceUse, type ServiceUse} from '../../storage/serviceUse';
 import {useDevice} from '../deviceStore';
 import {defineResource, loaderOf, useResource} from '../resource';
 import {defineAccountStore, useServices, type Account} from '../scope';
-import {useToasts} from '../toastStore';
+import {toastsOf} from '../toastStore';
 
 interface ServiceUseState extends ServiceUse {
   whenLoaded: Promise<void>;
@@ -40,7 +40,7 @@ export const useServiceUse = defineAccountStore<ServiceUseState>(
 async function clearLink(account: Account): Promise<void> {
   const {isInUse, remember} = useServiceUse.of(account).getState();
   if (isInUse) {
-    useToasts.of(account.app).getState().show({
+    toastsOf(account.app).show({
       tone: 'bad',
       message: 'Automation has to be connected again on this device.',
     });

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import {isSameRule, type Rule} from '../../domain/automation';
-import type {Outcome} from '../../domain/failure';
+import type {Outcome} from '../../domain/outcome';
 import {runEdit} from '../editStore';
 import {defineAccountStore} from '../scope';
 import {linkLoaderOf, serviceOf} from './link';

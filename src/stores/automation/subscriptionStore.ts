@@ -1,8 +1,9 @@
-import {Failure, toFailure, type Outcome} from '../../domain/failure';
+import {Failure, toFailure} from '../../domain/failure';
+import {DONE, type Outcome} from '../../domain/outcome';
 import type {Offer} from '../../native/billing';
 import {onResume} from '../deviceStore';
 import {defineResource} from '../resource';
-import {defineAccountStore, onEnd} from '../scope';
+import {createRuns, defineAccountStore, onEnd} from '../scope';
 import {adoptLink, serviceOf, useServiceUse} from './link';
 
 const FIRST_RETRY_MS = 3_000;
@@ -31,7 +32,7 @@ export const useSubscription = defineAccountStore<SubscriptionState>(
     const {billing} = account.app.services;
     const serviceUse = useServiceUse.of(account);
     const {remember, whenLoaded} = serviceUse.getState();
-    let attempt = new AbortController();
+    const runs = createRuns(account);
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
     let retryMs = FIRST_RETRY_MS;
 
@@ -63,9 +64,7 @@ export const useSubscription = defineAccountStore<SubscriptionState>(
     }
 
     async function obtain(askStore: () => Promise<string>): Promise<Outcome> {
-      attempt.abort();
-      attempt = new AbortController();
-      const {signal} = attempt;
+      const signal = runs.begin();
       const show = (changes: Partial<SubscriptionState>) =>
         signal.aborted || set(changes);
 
@@ -74,7 +73,7 @@ export const useSubscription = defineAccountStore<SubscriptionState>(
         await remember({unsentReceipt: await askStore()});
         show({waitingFor: 'service'});
         await deliverReceipt();
-        return {ok: true, value: undefined};
+        return DONE;
       } catch (error) {
         const failure = toFailure(error);
         show({failure: failure.kind === 'cancelled' ? undefined : failure});
@@ -118,7 +117,7 @@ export const useSubscription = defineAccountStore<SubscriptionState>(
           ),
         ),
       cancel() {
-        attempt.abort();
+        runs.cancel();
         set({waitingFor: undefined, failure: undefined});
       },
     };

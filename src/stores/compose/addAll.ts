@@ -1,5 +1,4 @@
-import {WRITE_PAUSE_MS} from '../../api/github/batch';
-import {sleep} from '../../api/sleep';
+import {pauseBetweenWrites} from '../../api/github/batch';
 import type {Content} from '../../domain/content';
 import type {Failure} from '../../domain/failure';
 import type {Account} from '../scope';
@@ -19,14 +18,11 @@ export async function addAllToProject(
   onProgress?: (done: number) => void,
 ): Promise<AdditionReport> {
   const report: AdditionReport = {added: [], present: [], failed: []};
-  let sentAt = 0;
   for (const [index, content] of contents.entries()) {
     onProgress?.(index);
-    await sleep(
-      Math.max(0, sentAt + WRITE_PAUSE_MS - Date.now()),
-      account.signal,
-    ).catch(() => {});
-    sentAt = Date.now();
+    if (index > 0) {
+      await pauseBetweenWrites(account.signal);
+    }
     const outcome = await addToProject(account, projectId, content.id);
     if (outcome.ok) {
       report[outcome.value.wasPresent ? 'present' : 'added'].push(content);

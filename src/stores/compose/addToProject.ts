@@ -1,11 +1,14 @@
-import {findItemId, sendProjectAddition} from '../../api/github/creation';
+import {sendProjectAddition} from '../../api/github/creation';
 import type {ItemRecords} from '../../api/github/itemMapping';
 import {readItemsById} from '../../api/github/items';
-import {toFailure, type Outcome} from '../../domain/failure';
+import {readMemberships} from '../../api/github/memberships';
+import {toFailure} from '../../domain/failure';
+import type {Outcome} from '../../domain/outcome';
 import type {ProjectItem} from '../../domain/project';
 import {runEdit} from '../editStore';
-import {acceptAddedItems, changeItems} from '../itemEdits';
-import {useRecords} from '../recordStore';
+import {acceptAddedItems} from '../heldItems';
+import {changeItems} from '../itemEdits';
+import {recordsOf} from '../recordStore';
 import {loaderOf} from '../resource';
 import type {Account} from '../scope';
 import {projectSync} from '../sync/projectSync';
@@ -27,25 +30,29 @@ export async function addToProject(
 ): Promise<Outcome<Addition>> {
   const {github} = account;
 
+  // A miss proves nothing: see readMemberships.
+  async function findItemId(): Promise<string | undefined> {
+    const {items} = await readMemberships(github, contentId);
+    return items.find(item => item.projectId === projectId)?.id;
+  }
+
   async function findExisting(): Promise<ItemRecords | undefined> {
-    const id = await findItemId(github, projectId, contentId);
+    const id = await findItemId();
     return id ? readItemsById(github, projectId, [id]) : undefined;
   }
 
   const isKnown = ({items}: ItemRecords) =>
-    items.some(({id}) => useRecords.of(account).getState().items.has(id));
+    items.some(({id}) => recordsOf(account).items.has(id));
 
   const outcome = await runEdit<Reply>(account, {
     isQuiet: true,
     targets: [{id: contentId, aspect: 'projects'}],
     async send() {
       // A repeat answers just like an addition, so it is asked about beforehand.
-      const listedId =
-        !isNew &&
-        (await findItemId(github, projectId, contentId).catch(() => undefined));
+      const listedId = !isNew && (await findItemId().catch(() => undefined));
       try {
         const added = await sendProjectAddition(github, {projectId, contentId});
-        return {...added, wasPresent: !!listedId || isKnown(added)};
+        return {...added, wasPresent: Boolean(listedId) || isKnown(added)};
       } catch (error) {
         if (/already exists/i.test(toFailure(error).message)) {
           return {...(await findExisting()), wasPresent: true};

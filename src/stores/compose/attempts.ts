@@ -9,10 +9,10 @@ import {readItemsById} from '../../api/github/items';
 import type {Attempt, NewItem} from '../../domain/composition';
 import {toFailure} from '../../domain/failure';
 import {cleanTitle} from '../../domain/itemText';
-import {lookForWrite} from '../editStore';
 import {entriesOf} from '../entries';
-import {useRecords} from '../recordStore';
+import {recordsOf} from '../recordStore';
 import type {Account} from '../scope';
+import {lookForWrite} from '../sendOnce';
 
 /** A draft is born in its project. An issue has yet to be added. */
 export type Made = {issueId: string} | {draft: ItemRecords};
@@ -26,7 +26,7 @@ async function newestNumbersIn(account: Account, repositoryId: string) {
       if (!toFailure(error).facts.path) {
         throw error;
       }
-      const {contents} = useRecords.of(account).getState();
+      const {contents} = recordsOf(account);
       return [...contents.values()].filter(
         ({repository}) => repository?.id === repositoryId,
       );
@@ -49,7 +49,7 @@ export async function prepareAttempt(
     title,
     sentAt: Date.now(),
     afterNumber: Math.max(0, ...numbers),
-    namesakeIds: entriesOf(useRecords.of(account).getState(), [item.projectId])
+    namesakeIds: entriesOf(recordsOf(account), [item.projectId])
       .filter(({content}) => content?.title === title)
       .map(entry => entry.item.id),
   };

@@ -13,7 +13,14 @@ import {
   LONGEST_SEARCH,
   searchScopes,
 } from '../../domain/searchQuery';
-import {defineResource, loaderOf, type FetchContext} from '../resource';
+import {
+  defineResource,
+  loaderOf,
+  usePages,
+  type FetchContext,
+  type LiveResource,
+} from '../resource';
+import {useSettled} from '../useSettled';
 import {viewerRepositories} from './viewerRepositories';
 
 export interface ContentSearch {
@@ -91,3 +98,22 @@ export const contentSearch = defineResource<ContentSearch, ContentMatches>({
     return {contentIds: joinIds(contents.map(({id}) => id)), next};
   },
 });
+
+/** The ids that match what is typed, a page at a time. */
+export function useContentSearch(
+  typed: string,
+): LiveResource<string[]> & {loadMore(): void} {
+  const text = useSettled(typed.trim());
+  const {pages, refresh, loadMore} = usePages(contentSearch, {text});
+  return {
+    data:
+      pages[0]?.data &&
+      joinIds(...pages.map(({data}) => data?.contentIds ?? [])),
+    failure: pages.at(-1)?.failure,
+    notice: pages.find(({notice}) => notice)?.notice,
+    isLoading: pages.some(({isLoading}) => isLoading),
+    isRefreshing: false,
+    refresh,
+    loadMore,
+  };
+}

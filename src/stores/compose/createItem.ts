@@ -7,19 +7,15 @@ import {
   type NewItem,
   type Revision,
 } from '../../domain/composition';
-import {
-  Failure,
-  isRefusal,
-  toFailure,
-  valueOf,
-  type Outcome,
-} from '../../domain/failure';
+import {Failure} from '../../domain/failure';
 import {isSameText} from '../../domain/itemText';
+import {valueOf, type Outcome} from '../../domain/outcome';
 import type {ProjectItem} from '../../domain/project';
 import {runEdit} from '../editStore';
-import {acceptAddedItems} from '../itemEdits';
-import {perScope, type Account} from '../scope';
-import {useUnsentText} from '../unsentTextStore';
+import {acceptAddedItems} from '../heldItems';
+import type {Account} from '../scope';
+import {createJoiner, sendNoted} from '../sendOnce';
+import {unsentTextOf} from '../unsentTextStore';
 import {addToProject} from './addToProject';
 import {findAttempt, prepareAttempt, sendAttempt, type Made} from './attempts';
 
@@ -38,9 +34,7 @@ const UNCONFIRMED = 'unconfirmed';
 export const isUnconfirmed = ({facts}: Failure): boolean =>
   facts.code === UNCONFIRMED;
 
-const creationsOf = perScope<Account, Map<string, Promise<Outcome<Created>>>>(
-  () => new Map(),
-);
+const startOrJoin = createJoiner<Outcome<Created>>();
 
 async function create(
   account: Account,
@@ -48,7 +42,7 @@ async function create(
   wanted: NewItem,
   mayResend: boolean,
 ): Promise<Outcome<Created>> {
-  const unsent = () => useUnsentText.of(account).getState();
+  const unsent = () => unsentTextOf(account);
   await unsent().whenLoaded;
   const earlier = asComposition(unsent().values[key])?.attempt;
   const remember = (attempt?: Attempt) =>
@@ -96,17 +90,15 @@ async function create(
 
   async function sendAnew(): Promise<Created> {
     const attempt = await prepareAttempt(account, wanted);
-    try {
-      valueOf(await remember(attempt));
-      unanswered = attempt;
-      return finish(attempt, await sendAttempt(account, attempt));
-    } catch (error) {
-      const failure = toFailure(error);
-      if (isRefusal(failure)) {
-        await remember(earlier);
-      }
-      throw failure;
-    }
+    const made = await sendNoted({
+      note: () => remember(attempt),
+      send() {
+        unanswered = attempt;
+        return sendAttempt(account, attempt);
+      },
+      withdraw: () => remember(earlier),
+    });
+    return finish(attempt, made);
   }
 
   return runEdit(account, {
@@ -154,12 +146,7 @@ export function createItem(
   wanted: NewItem,
   {mayResend = false} = {},
 ): Promise<Outcome<Created>> {
-  const creations = creationsOf(account);
-  const creation =
-    creations.get(key) ??
-    create(account, key, wanted, mayResend).finally(() =>
-      creations.delete(key),
-    );
-  creations.set(key, creation);
-  return creation;
+  return startOrJoin(account, key, () =>
+    create(account, key, wanted, mayResend),
+  );
 }

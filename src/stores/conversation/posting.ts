@@ -1,19 +1,15 @@
 import {readNewestRemarks} from '../../api/github/conversation';
-import {addComment, addReview} from '../../api/github/remarks';
+import {sendComment, sendReview} from '../../api/github/remarks';
 import type {Content} from '../../domain/content';
 import {trimBody, type Remark, type Verdict} from '../../domain/conversation';
-import {
-  Failure,
-  isRefusal,
-  toFailure,
-  valueOf,
-  type Outcome,
-} from '../../domain/failure';
-import {lookForWrite, runEdit} from '../editStore';
+import {Failure} from '../../domain/failure';
+import type {Outcome} from '../../domain/outcome';
+import {runEdit} from '../editStore';
 import {correctMyWork} from '../myWork';
 import {loaderOf} from '../resource';
 import {reviewSummary} from '../review';
-import {perScope, type Account} from '../scope';
+import type {Account} from '../scope';
+import {createJoiner, lookForWrite, sendNoted} from '../sendOnce';
 import {conversation, showRemark} from './conversation';
 import {
   changePost,
@@ -22,16 +18,14 @@ import {
   saysTheSame,
   settlePost,
   unsentPost,
-  type Attempt,
+  type PostAttempt,
   type Post,
 } from './unsentPosts';
 
 type Topic = Pick<Content, 'id' | 'updatedAt'>;
 type Review = {verdict: Verdict; commit: string};
 
-const underWayIn = perScope<Account, Map<string, Promise<Outcome<Remark>>>>(
-  () => new Map(),
-);
+const startOrJoin = createJoiner<Outcome<Remark>>();
 
 /**
  * Sends the unsent text so that it can't appear twice. The attempt is on the
@@ -50,7 +44,7 @@ function postOnce(
   const {text, attempt: earlier} = unsentPost(account, post);
   const words = {body: trimBody(text), ...review};
   const known = loaderOf(account, conversation, topic.id).state().data;
-  const attempt: Attempt = {
+  const attempt: PostAttempt = {
     ...words,
     since: topic.updatedAt,
     twinIds: (known?.remarks ?? [])
@@ -58,7 +52,7 @@ function postOnce(
       .map(({id}) => id),
   };
 
-  const lookFor = async (sent: Attempt) =>
+  const lookFor = async (sent: PostAttempt) =>
     findArrival(await readNewestRemarks(account.github, topic.id), sent);
 
   async function apply(remark: Remark) {
@@ -79,34 +73,27 @@ function postOnce(
     if (arrived) {
       return arrived;
     }
-    try {
-      valueOf(await changePost(account, post, {attempt}));
-      return await send(words.body);
-    } catch (error) {
-      if (isRefusal(toFailure(error))) {
-        await changePost(account, post, {attempt: undefined});
-      }
-      throw error;
-    }
+    return sendNoted({
+      note: () => changePost(account, post, {attempt}),
+      send: () => send(words.body),
+      withdraw: () => changePost(account, post, {attempt: undefined}),
+    });
   }
 
-  const underWay = underWayIn(account);
-  const outcome =
-    underWay.get(postKey(post)) ??
+  return startOrJoin(account, postKey(post), () =>
     runEdit(account, {
       targets: [{id: topic.id, aspect: post.kind}],
       isQuiet: true,
       send: sendUnlessThere,
       readBack: () => lookFor(attempt),
       apply,
-    }).finally(() => underWay.delete(postKey(post)));
-  underWay.set(postKey(post), outcome);
-  return outcome;
+    }),
+  );
 }
 
 export const postComment = (account: Account, topic: Topic) =>
   postOnce(account, topic, undefined, body =>
-    addComment(account.github, topic.id, body),
+    sendComment(account.github, topic.id, body),
   );
 
 export async function submitReview(
@@ -115,7 +102,7 @@ export async function submitReview(
   review: Review,
 ): Promise<Outcome<Remark>> {
   const outcome = await postOnce(account, pull, review, body =>
-    addReview(account.github, pull.id, {...review, body}),
+    sendReview(account.github, pull.id, {...review, body}),
   );
   if (outcome.ok) {
     loaderOf(account, reviewSummary, pull.id).load('changed');

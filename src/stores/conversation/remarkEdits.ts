@@ -1,5 +1,8 @@
-import pLimit from 'p-limit';
-import {deleteRemark, readRemark, updateRemark} from '../../api/github/remarks';
+import {
+  sendRemarkRemoval,
+  readRemark,
+  sendRemarkUpdate,
+} from '../../api/github/remarks';
 import {
   readsAlike,
   type Remark,
@@ -7,12 +10,9 @@ import {
 } from '../../domain/conversation';
 import {toFailure} from '../../domain/failure';
 import {toggleTask, type Task} from '../../domain/markdown/tasks';
-import {runEdit} from '../editStore';
-import {perScope, type Account} from '../scope';
+import {rewriteQueueOf, runEdit} from '../editStore';
+import type {Account} from '../scope';
 import {dropRemark, showRemark} from './conversation';
-
-/** Two quick ticks must not both start from the same body. */
-const inTurnFor = perScope((_: Account) => pLimit(1));
 
 /** Replaces a remark's body with one worked out from what GitHub has right now. */
 export function rewriteRemark(
@@ -27,13 +27,13 @@ export function rewriteRemark(
     targets: [{id: remark.id, aspect: 'body'}],
     isQuiet,
     send: () =>
-      inTurnFor(account)(async () => {
+      rewriteQueueOf(account)(async () => {
         const current = await readRemark(github, remark.id);
         await showRemark(account, contentId, current);
         wanted = rewrite(current.body);
         return wanted === current.body
           ? current
-          : updateRemark(github, remark, wanted);
+          : sendRemarkUpdate(github, remark, wanted);
       }),
     async readBack() {
       const current = await readRemark(github, remark.id);
@@ -68,7 +68,7 @@ export const removeRemark = (
   runEdit(account, {
     targets: [{id: remark.id, aspect: 'removal'}],
     send: () =>
-      deleteRemark(account.github, remark).then(() => true, trueIfGone),
+      sendRemarkRemoval(account.github, remark).then(() => true, trueIfGone),
     readBack: () =>
       readRemark(account.github, remark.id).then(() => undefined, trueIfGone),
     apply: () => dropRemark(account, contentId, remark.id),
@@ -84,7 +84,7 @@ export async function refreshRemark(
 ) {
   if (!refreshed.has(remark)) {
     refreshed.add(remark);
-    await inTurnFor(account)(async () =>
+    await rewriteQueueOf(account)(async () =>
       showRemark(
         account,
         contentId,

@@ -2,34 +2,35 @@ import * as v from 'valibot';
 import {readsAlike, trimBody, type Remark} from '../../domain/conversation';
 import {Failure} from '../../domain/failure';
 import type {Account} from '../scope';
-import {useUnsentText} from '../unsentTextStore';
+import {unsentTextOf, useUnsentText} from '../unsentTextStore';
 import {rewriteRemark} from './remarkEdits';
 
 /** An edit of a remark that isn't saved yet. A conversation has at most one. */
-const Revision = v.object({
+const RemarkRevision = v.object({
   id: v.string(),
   kind: v.picklist(['comment', 'review', 'line_comment']),
   /** The body that the edit began from. */
   base: v.string(),
   text: v.string(),
 });
-export type Revision = v.InferOutput<typeof Revision>;
+export type RemarkRevision = v.InferOutput<typeof RemarkRevision>;
 
 const keyOf = (contentId: string) => `revision/${contentId}`;
 
-export const useRevision = (contentId: string): Revision | undefined =>
+export const useRevision = (contentId: string): RemarkRevision | undefined =>
   useUnsentText(({values}) => {
     const value = values[keyOf(contentId)];
-    return v.is(Revision, value) ? value : undefined;
+    return v.is(RemarkRevision, value) ? value : undefined;
   });
 
-export const hasChanges = ({base, text}: Revision) => !readsAlike(base, text);
+export const hasChanges = ({base, text}: RemarkRevision) =>
+  !readsAlike(base, text);
 
 export const keepRevision = (
   account: Account,
   contentId: string,
-  revision: Revision,
-) => useUnsentText.of(account).getState().keep(keyOf(contentId), revision);
+  revision: RemarkRevision,
+) => unsentTextOf(account).keep(keyOf(contentId), revision);
 
 export const beginRevision = (
   account: Account,
@@ -38,16 +39,16 @@ export const beginRevision = (
 ) => keepRevision(account, contentId, {id, kind, base: body, text: body});
 
 export const discardRevision = (account: Account, contentId: string) =>
-  useUnsentText.of(account).getState().discard(keyOf(contentId));
+  unsentTextOf(account).discard(keyOf(contentId));
 
 const CONFLICT = 'CHANGED_MEANWHILE';
 
 export const isConflict = ({facts}: Failure) => facts.code === CONFLICT;
 
-export async function saveRevision(
+export async function saveRemarkRevision(
   account: Account,
   contentId: string,
-  revision: Revision,
+  revision: RemarkRevision,
   {overwrite = false} = {},
 ) {
   const outcome = await rewriteRemark(account, contentId, revision, {

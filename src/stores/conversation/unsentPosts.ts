@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {readsAlike, VERDICTS, type Remark} from '../../domain/conversation';
 import type {Account} from '../scope';
-import {useUnsentText} from '../unsentTextStore';
+import {unsentTextOf, useUnsentText} from '../unsentTextStore';
 
 const POST_KINDS = ['comment', 'review'] as const;
 
@@ -12,7 +12,7 @@ export interface Post {
 }
 
 /** Something that was sent, and may or may not have arrived. */
-const Attempt = v.object({
+const PostAttempt = v.object({
   body: v.string(),
   verdict: v.optional(v.picklist(VERDICTS)),
   commit: v.optional(v.string()),
@@ -21,9 +21,12 @@ const Attempt = v.object({
   /** The viewer's earlier remarks with the same words. */
   twinIds: v.array(v.string()),
 });
-export type Attempt = v.InferOutput<typeof Attempt>;
+export type PostAttempt = v.InferOutput<typeof PostAttempt>;
 
-const UnsentPost = v.object({text: v.string(), attempt: v.optional(Attempt)});
+const UnsentPost = v.object({
+  text: v.string(),
+  attempt: v.optional(PostAttempt),
+});
 type UnsentPost = v.InferOutput<typeof UnsentPost>;
 
 const NOTHING: UnsentPost = {text: ''};
@@ -39,7 +42,7 @@ export const usePostText = (post: Post): string =>
   useUnsentText(({values}) => postIn(values, post).text);
 
 export const unsentPost = (account: Account, post: Post): UnsentPost =>
-  postIn(useUnsentText.of(account).getState().values, post);
+  postIn(unsentTextOf(account).values, post);
 
 export function changePost(
   account: Account,
@@ -47,7 +50,7 @@ export function changePost(
   changes: Partial<UnsentPost>,
 ) {
   const next = {...unsentPost(account, post), ...changes};
-  const {keep, discard} = useUnsentText.of(account).getState();
+  const {keep, discard} = unsentTextOf(account);
   return next.text || next.attempt
     ? keep(postKey(post), next)
     : discard(postKey(post));
@@ -64,7 +67,7 @@ export const saysTheSame = (one: Words, other: Words): boolean =>
   one.commit === other.commit &&
   readsAlike(one.body, other.body);
 
-export const findArrival = (remarks: Remark[], attempt: Attempt) =>
+export const findArrival = (remarks: Remark[], attempt: PostAttempt) =>
   remarks.find(
     remark =>
       remark.isOwn &&
@@ -89,7 +92,7 @@ export async function settleArrivedPosts(
   contentId: string,
   remarks: Remark[],
 ) {
-  await useUnsentText.of(account).getState().whenLoaded;
+  await unsentTextOf(account).whenLoaded;
   for (const kind of POST_KINDS) {
     const {attempt} = unsentPost(account, {kind, contentId});
     const arrived = attempt && findArrival(remarks, attempt);

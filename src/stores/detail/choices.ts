@@ -1,7 +1,6 @@
-import {useState} from 'react';
 import {readChoices, type ChoiceRequest} from '../../api/github/choices';
 import type {ChoicePage, Property} from '../../domain/detail';
-import {defineResource, useResources, useResource} from '../resource';
+import {defineResource, usePages, useResource} from '../resource';
 import {useSettled} from '../useSettled';
 
 const choicePage = defineResource<ChoiceRequest, ChoicePage>({
@@ -24,20 +23,11 @@ export function useChoices<Name extends Property>(
   const first = useResource(choicePage, source);
   const typed = first.data?.next ? searchText : '';
   const query = useSettled(typed);
-  const [cursors, setCursors] = useState<{query: string; after: string}[]>([]);
-
-  const ranges = [
-    ...(query ? [{query}] : []),
-    ...cursors.filter(cursor => cursor.query === query),
-  ];
-  const later = useResources(
+  const found = usePages(
     choicePage,
-    source
-      ? ranges.map(range => ({...source, ...range, query: query || undefined}))
-      : [],
+    source && {...source, query: query || undefined},
   );
-  const pages = [first, ...later.states];
-  const after = pages[pages.length - 1]?.data?.next;
+  const pages = query ? [first, ...found.pages] : found.pages;
 
   return {
     choices: pages.flatMap(
@@ -46,7 +36,7 @@ export function useChoices<Name extends Property>(
     loading:
       typed !== query || pages.some(page => page.isLoading && !page.data),
     failure: pages.find(page => page.failure)?.failure,
-    onRetry: first.failure ? first.refresh : later.refresh,
-    onEndReached: () => after && setCursors([...cursors, {query, after}]),
+    onRetry: first.failure ? first.refresh : found.refresh,
+    onEndReached: found.loadMore,
   };
 }

@@ -2,8 +2,8 @@ import {readSnapshot, type Snapshot} from '../../api/github/detail';
 import type {Reader} from '../../api/github/reader';
 import type {Detail} from '../../domain/detail';
 import {toFailure} from '../../domain/failure';
-import {knownItemsHolding} from '../itemEdits';
-import {useRecords} from '../recordStore';
+import {knownItemsHolding} from '../heldItems';
+import {recordsOf} from '../recordStore';
 import {defineResource, loaderOf} from '../resource';
 import type {Account} from '../scope';
 import {rereadItems} from '../sync/reread';
@@ -13,7 +13,7 @@ export function readPresent(
   contentId: string,
   github: Reader = account.github,
 ): Promise<Snapshot> {
-  const known = useRecords.of(account).getState().contents.get(contentId);
+  const known = recordsOf(account).contents.get(contentId);
   return readSnapshot(github, contentId, known?.kind);
 }
 
@@ -44,9 +44,6 @@ export function acceptSnapshot(
   account: Account,
   {content, detail}: Snapshot,
 ): Promise<void> {
-  useRecords
-    .of(account)
-    .getState()
-    .put({contents: [content]});
+  recordsOf(account).put({contents: [content]});
   return loaderOf(account, contentDetail, content.id).update(() => detail);
 }

@@ -13,13 +13,14 @@ import {
   type IssueType,
   type Right,
 } from '../../domain/detail';
-import {Failure, type Outcome} from '../../domain/failure';
+import {Failure} from '../../domain/failure';
+import {DONE, type Outcome} from '../../domain/outcome';
 import {runEdit} from '../editStore';
-import {knownItemsHolding} from '../itemEdits';
+import {knownItemsHolding} from '../heldItems';
 import {loaderOf} from '../resource';
 import type {Account} from '../scope';
 import {rereadAfterWorkflows} from '../sync/reread';
-import {useToasts} from '../toastStore';
+import {toastsOf} from '../toastStore';
 import {acceptSnapshot, readPresent} from './contentDetail';
 import {placeInMyWork} from './myWorkCorrections';
 import {relations} from './relations';
@@ -89,7 +90,7 @@ export async function setListed(
       'rejected',
       `GitHub allows at most ${MOST_ASSIGNEES} assignees.`,
     );
-    useToasts.of(account.app).getState().showFailure(failure);
+    toastsOf(account.app).showFailure(failure);
     return {ok: false, failure};
   }
   const seenIds = seen[list].map(({id}) => id);
@@ -104,7 +105,7 @@ export async function setListed(
       return outcome;
     }
   }
-  return {ok: true, value: undefined};
+  return DONE;
 }
 
 export const setMilestone = (

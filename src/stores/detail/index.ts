@@ -2,6 +2,7 @@ export * from './barriers';
 export * from './choices';
 export {contentDetail} from './contentDetail';
 export * from './contentEdits';
+export * from './memberEntries';
 export * from './membershipEdits';
 export * from './memberships';
 export * from './numberedContent';

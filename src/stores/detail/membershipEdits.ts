@@ -4,18 +4,19 @@ import {readItemsById} from '../../api/github/items';
 import {
   readMemberships,
   sendConversion,
-  sendRemoval,
+  sendItemRemoval,
 } from '../../api/github/memberships';
 import type {IssueValue} from '../../domain/detail';
-import type {Outcome} from '../../domain/failure';
 import {isSameValue, type FieldChange} from '../../domain/itemChange';
+import type {Outcome} from '../../domain/outcome';
 import type {ProjectItem, ProjectSummary} from '../../domain/project';
 import {addToProject} from '../compose/addToProject';
 import {runEdit} from '../editStore';
-import {acceptAddedItems, acceptRemovedItem, changeItem} from '../itemEdits';
+import {acceptAddedItems, acceptRemovedItem} from '../heldItems';
+import {changeItem} from '../itemEdits';
 import {loaderOf} from '../resource';
 import type {Account} from '../scope';
-import {useToasts} from '../toastStore';
+import {toastsOf} from '../toastStore';
 import {memberships} from './memberships';
 import {correctAssigned} from './myWorkCorrections';
 
@@ -73,7 +74,7 @@ export const setIssueField = (
 export const removeFromProject = (account: Account, item: ProjectItem) =>
   runEdit(account, {
     targets: [{id: item.id, aspect: 'archived'}],
-    send: () => sendRemoval(account.github, item).then(() => item),
+    send: () => sendItemRemoval(account.github, item).then(() => item),
     readBack: async () =>
       (await readAgain(account, item)).goneIds.length > 0 ? item : undefined,
     apply: removed => acceptRemovedItem(account, removed),
@@ -105,7 +106,7 @@ export async function joinProject(
   contentId: string,
   project: ProjectSummary,
 ) {
-  const toasts = useToasts.of(account.app).getState();
+  const toasts = toastsOf(account.app);
   const outcome = await addToProject(account, project.id, contentId);
   if (outcome.ok) {
     const verdict = outcome.value.wasPresent ? 'Already in' : 'Added to';

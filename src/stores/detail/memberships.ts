@@ -1,5 +1,3 @@
-import {useEffect, useMemo} from 'react';
-import {useShallow} from 'zustand/react/shallow';
 import {readItemsById} from '../../api/github/items';
 import {
   readMemberships,
@@ -7,19 +5,15 @@ import {
   type ItemAddress,
 } from '../../api/github/memberships';
 import {readerWith} from '../../api/github/reader';
-import type {Content} from '../../domain/content';
 import type {IssueValue} from '../../domain/detail';
 import {Failure} from '../../domain/failure';
-import {oncePerRecord, oncePerText} from '../../domain/memo';
 import {joinIds} from '../../domain/order';
-import type {Entry, ProjectItem} from '../../domain/project';
-import {sortedByName} from '../../domain/text';
-import {acceptRemovedItem, knownItemsHolding} from '../itemEdits';
+import type {ProjectItem} from '../../domain/project';
+import {acceptRemovedItem, knownItemsHolding} from '../heldItems';
 import {usePreferences} from '../preferencesStore';
 import {projectFields} from '../projectFields';
-import {useRecords, type RecordState} from '../recordStore';
+import {recordsOf, type RecordState} from '../recordStore';
 import {defineResource, loaderOf, type FetchContext} from '../resource';
-import {useAccount} from '../scope';
 
 export interface Memberships {
   itemIds: string[];
@@ -31,7 +25,7 @@ type Context = FetchContext<Memberships>;
 
 /** Other owners' projects that the viewer cares about. One that fails may not even hold the content. */
 async function searchElsewhere(contentId: string, {account, signal}: Context) {
-  const content = useRecords.of(account).getState().contents.get(contentId);
+  const content = recordsOf(account).contents.get(contentId);
   if (!content?.repository) {
     return [];
   }
@@ -51,7 +45,7 @@ async function recheck(
 ) {
   const found = await readItemsById(github, projectId, [id]);
   put(found);
-  const held = useRecords.of(account).getState().items.get(id);
+  const held = recordsOf(account).items.get(id);
   if (held && found.goneIds.length > 0) {
     acceptRemovedItem(account, held);
   }
@@ -116,7 +110,7 @@ export const memberships = defineResource<string, Memberships>({
     );
 
     const items = [listed, ...rechecked].flat();
-    const records = useRecords.of(account).getState();
+    const records = recordsOf(account);
     return {
       itemIds: joinIds(items.map(({id}) => id)),
       issueValues: (await listing).issueValues.filter(
@@ -125,47 +119,3 @@ export const memberships = defineResource<string, Memberships>({
     };
   },
 });
-
-/** The content's unarchived items in memory, sought once for each state of the store. */
-const itemsHolding = oncePerRecord(({items}: RecordState) =>
-  oncePerText(contentId => {
-    const held: ProjectItem[] = [];
-    items.forEach(item => {
-      if (item.contentId === contentId && !item.archived) {
-        held.push(item);
-      }
-    });
-    return held;
-  }),
-);
-
-/** The one item that holds a draft. Undefined for other content. */
-export const useDraftHome = (content?: Content): ProjectItem | undefined =>
-  useRecords(records =>
-    content?.kind === 'draft'
-      ? itemsHolding(records)(content.id)[0]
-      : undefined,
-  );
-
-/** By project title. What this device knows shows before GitHub answers. */
-export function useMemberEntries(contentId: string): Entry[] {
-  const account = useAccount();
-  useEffect(() => {
-    knownItemsHolding(account, contentId);
-  }, [account, contentId]);
-  const items = useRecords(
-    useShallow(records => itemsHolding(records)(contentId)),
-  );
-  const projects = useRecords(
-    useShallow(records =>
-      items.map(item => records.projects.get(item.projectId)),
-    ),
-  );
-  return useMemo(() => {
-    const entries = items.flatMap((item, index) => {
-      const project = projects[index];
-      return project ? {item, project} : [];
-    });
-    return sortedByName(entries, ({project}) => project.title);
-  }, [items, projects]);
-}

@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import {required} from '../../api/github/client';
 import {readNumberInRepository} from '../../api/github/repositories';
 import type {Reference} from '../../domain/reference';
-import {useRecords} from '../recordStore';
+import {recordsOf} from '../recordStore';
 import {defineResource, useResource, type LiveResource} from '../resource';
 import {useAccount} from '../scope';
 
@@ -21,7 +21,7 @@ const numberedContent = defineResource<Numbered, string>({
 
 /** The id behind "owner/name#12". GitHub is asked only if no row in memory has it. */
 export function useNumberedContent(reference?: Numbered): LiveResource<string> {
-  const {contents} = useRecords.of(useAccount()).getState();
+  const {contents} = recordsOf(useAccount());
   const repository = reference?.repository.toLowerCase();
   const number = reference?.number;
   const knownId = useMemo(

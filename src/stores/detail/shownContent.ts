@@ -3,7 +3,7 @@ import type {Content} from '../../domain/content';
 import {useContent, useItem} from '../recordStore';
 import {restoreHoldings} from '../resource';
 import {useAccount} from '../scope';
-import {useDraftHome} from './memberships';
+import {useDraftHome} from './memberEntries';
 
 /**
  * What to show for an id, from memory or else the cache. A draft that becomes

@@ -1,25 +1,23 @@
-import pLimit from 'p-limit';
 import {sendUpdate, type Snapshot} from '../../api/github/detail';
-import type {Outcome} from '../../domain/failure';
+import {revisionKey, type Revision} from '../../domain/composition';
 import type {ItemText} from '../../domain/itemText';
 import {toggleTask, type Task} from '../../domain/markdown/tasks';
+import type {Outcome} from '../../domain/outcome';
 import {
   changedText,
   isNoChange,
   touchSamePart,
   type TextChange,
 } from '../../domain/textChange';
-import {runEdit} from '../editStore';
-import {perScope, type Account} from '../scope';
+import {rewriteQueueOf, runEdit} from '../editStore';
+import type {Account} from '../scope';
+import {unsentTextOf} from '../unsentTextStore';
 import {acceptSnapshot, readPresent} from './contentDetail';
 
 const textOf = ({content, detail}: Snapshot): ItemText => ({
   title: content.title,
   body: detail.body,
 });
-
-// Two rewrites that both read before either wrote would lose the first.
-const queueOf = perScope((_: Account) => pLimit(1));
 
 /** Reads the present text, and sends the parts that `revise` wants otherwise. */
 function rewrite(
@@ -33,7 +31,7 @@ function rewrite(
     isQuiet,
     targets: [{id: contentId, aspect: 'text'}],
     send: () =>
-      queueOf(account)(async () => {
+      rewriteQueueOf(account)(async () => {
         const present = await readPresent(account, contentId);
         await acceptSnapshot(account, present);
         sent = changedText(textOf(present), revise(textOf(present)));
@@ -80,5 +78,26 @@ export async function saveText(
 }
 
 /** Flips one box in the body as GitHub has it now. */
-export const tickTask = (account: Account, contentId: string, task: Task) =>
-  rewrite(account, contentId, ({body}) => ({body: toggleTask(body, task)}));
+export const toggleContentTask = (
+  account: Account,
+  contentId: string,
+  task: Task,
+) => rewrite(account, contentId, ({body}) => ({body: toggleTask(body, task)}));
+
+/** Saves edited text, and lets go of it only once GitHub has it. */
+export async function saveRevision(
+  account: Account,
+  contentId: string,
+  {base, ...edited}: Revision,
+  {overwrite = false} = {},
+): ReturnType<typeof saveText> {
+  const outcome = await saveText(account, contentId, {
+    original: base,
+    edited,
+    overwrite,
+  });
+  if (outcome.ok && !outcome.value.conflict) {
+    await unsentTextOf(account).discard(revisionKey(contentId));
+  }
+  return outcome;
+}

@@ -4,6 +4,7 @@ import {
   useContext,
   useEffect,
   useMemo,
+  useState,
 } from 'react';
 import {useShallow} from 'zustand/react/shallow';
 import {useAccount} from '../scope';
@@ -58,4 +59,27 @@ export function useResource<Key, Data>(
   );
   const state = states[0] ?? UNASKED;
   return useMemo(() => ({...state, refresh}), [state, refresh]);
+}
+
+/** The pages of a list that were asked for so far. Another key starts again from the first. */
+export function usePages<
+  Key extends {after?: string},
+  Page extends {next?: string},
+>(resource: Resource<Key, Page>, key: NoInfer<Key> | undefined) {
+  const list = JSON.stringify(key);
+  const [reached, setReached] = useState({list, cursors: [] as string[]});
+  const cursors = reached.list === list ? reached.cursors : [];
+  const {states: pages, refresh} = useResources(
+    resource,
+    key ? [key, ...cursors.map(after => ({...key, after}))] : [],
+  );
+  const next = pages.at(-1)?.data?.next;
+
+  function loadMore(): void {
+    if (next) {
+      setReached({list, cursors: [...cursors, next]});
+    }
+  }
+
+  return {pages, refresh, loadMore};
 }

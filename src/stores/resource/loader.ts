@@ -3,7 +3,7 @@ import type {Priority} from '../../api/github/readQueue';
 import {throwIfCancelled} from '../../api/sleep';
 import {Failure, isNoAccess, toFailure} from '../../domain/failure';
 import {useDevice} from '../deviceStore';
-import {useRecords} from '../recordStore';
+import {recordsOf} from '../recordStore';
 import type {Account} from '../scope';
 import {restoreHoldings, type Holdings} from './holdings';
 import {idOf, stateIn, useResourceStates} from './stateStore';
@@ -25,7 +25,7 @@ export function createLoader<Key, Data>(
   const {isCached = true, staleAfterMs = FRESH_MS} = resource;
   const id = idOf(resource, key);
   const states = useResourceStates.of(account);
-  const records = useRecords.of(account).getState();
+  const records = recordsOf(account);
   const watchers = {mounted: 0, visible: 0};
   let restored: Promise<void> | undefined;
   let running: {life: AbortController; done: Promise<void>} | undefined;

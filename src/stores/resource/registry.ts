@@ -1,5 +1,5 @@
 import {onResume, useDevice} from '../deviceStore';
-import {useRecords} from '../recordStore';
+import {recordsOf} from '../recordStore';
 import {onEnd, perScope, type Account} from '../scope';
 import {recordIdsIn, type Holdings} from './holdings';
 import {createLoader, type Loader} from './loader';
@@ -25,7 +25,7 @@ const registryOf = perScope((account: Account) => {
   const workUnderWay = () => all().flatMap(loader => loader.work() ?? []);
 
   function release(holdings: Holdings): void {
-    const records = useRecords.of(account).getState();
+    const records = recordsOf(account);
     const kept = all().map(loader => loader.holdings());
     const unused = recordIdsIn(records, holdings);
     for (const others of unused.size > 0 ? kept : []) {

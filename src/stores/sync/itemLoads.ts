@@ -5,7 +5,7 @@ import {READ_LANES} from '../../api/github/readQueue';
 import {sweepItems, type ItemStamp, type Middle} from '../../api/github/sweep';
 import {throwIfCancelled} from '../../api/sleep';
 import {joinIds} from '../../domain/order';
-import {useRecords} from '../recordStore';
+import {recordsOf} from '../recordStore';
 import type {FetchContext} from '../resource';
 import {withOwnChanges} from './localOrder';
 
@@ -25,7 +25,7 @@ export function itemLoadsOf(
     put,
   }: Pick<FetchContext<unknown>, 'account' | 'github' | 'signal' | 'put'>,
 ) {
-  const records = useRecords.of(account).getState();
+  const records = recordsOf(account);
   const startedAt = Date.now();
   const sized = createPageSizer();
   const goneIds = new Set<string>();

@@ -1,4 +1,4 @@
-import {useRecords} from '../recordStore';
+import {recordsOf} from '../recordStore';
 import {perScope, type Account} from '../scope';
 
 /** How long GitHub's lists and timestamps usually trail a write. */
@@ -17,7 +17,7 @@ export async function changeOrder(
   projectId: string,
   reorder: Reordering,
 ): Promise<void> {
-  const records = useRecords.of(account).getState();
+  const records = recordsOf(account);
   historyOf(account).push({projectId, madeAt: Date.now(), reorder});
   if (!records.orders.has(projectId)) {
     records.adopt({}, await account.cache.read('order', [projectId]));

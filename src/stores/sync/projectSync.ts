@@ -3,8 +3,8 @@ import {readProject} from '../../api/github/project';
 import {addDays, today} from '../../domain/calendar';
 import {isInconclusive, toFailure} from '../../domain/failure';
 import type {Project} from '../../domain/project';
-import {allProjectsIn, projectDirectory} from '../projectDirectory';
-import {LONGEST_LAG_MS, useRecords} from '../recordStore';
+import {projectDirectory, projectIn} from '../projectDirectory';
+import {LONGEST_LAG_MS, recordsOf} from '../recordStore';
 import {defineResource, loaderOf, type FetchContext} from '../resource';
 import type {Account} from '../scope';
 import {itemLoadsOf, type ItemLoads} from './itemLoads';
@@ -33,15 +33,13 @@ const REREAD_AFTER_MS = 30 * 60_000;
 
 function knownItemCount(account: Account, projectId: string) {
   const directory = loaderOf(account, projectDirectory, null).state().data;
-  const listed =
-    directory && allProjectsIn(directory).find(({id}) => id === projectId);
-  return (useRecords.of(account).getState().projects.get(projectId) ?? listed)
-    ?.itemCount;
+  const held = recordsOf(account).projects.get(projectId);
+  return (held ?? projectIn(directory, projectId))?.itemCount;
 }
 
 /** False if the cache lost a part of what it once held. */
 function isWhole(account: Account, projectId: string): boolean {
-  const {projects, orders, items, contents} = useRecords.of(account).getState();
+  const {projects, orders, items, contents} = recordsOf(account);
   const isHeld = (id: string) => {
     const item = items.get(id);
     return item && (!item.contentId || contents.has(item.contentId));

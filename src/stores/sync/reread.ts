@@ -1,8 +1,7 @@
-import {readProject} from '../../api/github/project';
 import {sleep} from '../../api/sleep';
 import {joinIds} from '../../domain/order';
 import type {ProjectItem} from '../../domain/project';
-import {useRecords} from '../recordStore';
+import {recordsOf} from '../recordStore';
 import type {Account} from '../scope';
 import {itemLoadsOf} from './itemLoads';
 
@@ -15,7 +14,7 @@ export async function rereadItems(
   items: ProjectItem[],
 ): Promise<void> {
   const {github, signal} = account;
-  const records = useRecords.of(account).getState();
+  const records = recordsOf(account);
   const asOf = records.mark();
   for (const projectId of joinIds(items.map(item => item.projectId))) {
     const loads = itemLoadsOf(projectId, {
@@ -46,13 +45,4 @@ export async function rereadAfterWorkflows(
   } catch {
     // The next refresh brings the same news.
   }
-}
-
-export async function rereadFields(
-  account: Account,
-  projectId: string,
-): Promise<void> {
-  const records = useRecords.of(account).getState();
-  const asOf = records.mark();
-  records.put({projects: [await readProject(account.github, projectId)]}, asOf);
 }
