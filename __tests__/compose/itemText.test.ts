@@ -10,6 +10,7 @@ test.each([
   [` ${'a'.repeat(256)} `, undefined],
   ['🧰'.repeat(256), undefined],
   [' \u00a0\n', 'A title is required.'],
+  ['\u200b \u2060', 'A title is required.'],
   ['a'.repeat(258), 'A title can have 256 characters. This has 2 more.'],
 ])('title %# gives %s', (title, problem) => {
   expect(titleProblem(title)).toBe(problem);

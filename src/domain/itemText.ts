@@ -8,12 +8,14 @@ export interface ItemText {
 export const LONGEST_TITLE = 256;
 export const LONGEST_BODY = 65_536;
 
+const VISIBLE = /[^\s\u200b-\u200f\u2060]/;
+
 /** A title is one line, whatever was pasted. */
 export const cleanTitle = (title: string): string =>
   title
     .split(/[\r\n\u2028\u2029]+/)
     .map(line => line.trim())
-    .filter(Boolean)
+    .filter(line => VISIBLE.test(line))
     .join(' ');
 
 function excessIn(
