@@ -3,7 +3,7 @@ import {
   NavigationContainer,
   type Theme,
 } from '@react-navigation/native';
-import {OverlayHost} from '../components/common';
+import {DoubleTapGuard, OverlayHost} from '../components/common';
 import {Toasts} from '../components/layout';
 import {palettes, useScheme, type Scheme} from '../theme';
 import {RootStack} from './RootStack';
@@ -38,9 +38,11 @@ export function Navigation() {
       ref={navigationRef}
       theme={THEMES[useScheme()]}
       documentTitle={{enabled: false}}>
-      <OverlayHost renderAbove={renderToasts}>
-        <RootStack />
-      </OverlayHost>
+      <DoubleTapGuard>
+        <OverlayHost renderAbove={renderToasts}>
+          <RootStack />
+        </OverlayHost>
+      </DoubleTapGuard>
     </NavigationContainer>
   );
 }

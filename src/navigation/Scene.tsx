@@ -1,12 +1,15 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {PropsWithChildren} from 'react';
+import {useDoubleTapGuard} from '../components/common';
 import {ScreenBoundary} from '../components/layout';
 import {VisibilityContext} from '../stores/resource';
 
 /** Surrounds every screen: catches its errors, and tells its reads whether it is in view. */
 export function Scene({children}: PropsWithChildren) {
+  const isFocused = useIsFocused();
+  useDoubleTapGuard(isFocused);
   return (
-    <VisibilityContext value={useIsFocused()}>
+    <VisibilityContext value={isFocused}>
       <ScreenBoundary>{children}</ScreenBoundary>
     </VisibilityContext>
   );

@@ -1,4 +1,4 @@
-import {useSyncExternalStore} from 'react';
+import {createContext, useContext, useSyncExternalStore} from 'react';
 import {Appearance, Dimensions} from 'react-native';
 import {optionColors} from './tints';
 import {palettes, type Scheme} from './tokens';
@@ -34,5 +34,11 @@ function isWide(): boolean {
   );
 }
 
+/** Holds a part of the app in one layout, whatever the window does. */
+export const WideContext = createContext<boolean | undefined>(undefined);
+
 /** Whether there is room for the rail and the board. A phone on its side has none. */
-export const useIsWide = () => useSyncExternalStore(onResize, isWide);
+export function useIsWide(): boolean {
+  const isWindowWide = useSyncExternalStore(onResize, isWide);
+  return useContext(WideContext) ?? isWindowWide;
+}

@@ -8,6 +8,8 @@ import {
   type ReactNode,
 } from 'react';
 import {Animated, KeyboardAvoidingView, View} from 'react-native';
+import {useIsWide, WideContext} from '../../theme';
+import {useDoubleTapGuard} from './DoubleTapGuard';
 import {usePresence} from './usePresence';
 
 interface Layer {
@@ -32,7 +34,7 @@ const LayerContext = createContext({
 export const useLayer = () => useContext(LayerContext);
 
 /** Out of reach for screen readers and, in a browser, for the keyboard. */
-const covered = (isCovered: boolean) => ({
+export const covered = (isCovered: boolean) => ({
   collapsable: false,
   'aria-hidden': isCovered,
   inert: isCovered,
@@ -63,6 +65,16 @@ function LayerView({
   );
 }
 
+/** A change of layout would unmount an open sheet's owner, and with it what was typed. */
+function useIsWideBeneath(hasLayers: boolean): boolean {
+  const isWide = useIsWide();
+  const [held, setHeld] = useState(isWide);
+  if (!hasLayers && held !== isWide) {
+    setHeld(isWide);
+  }
+  return held;
+}
+
 interface OverlayHostProps extends PropsWithChildren {
   /** Draws what stays above every layer. */
   renderAbove(hasLayers: boolean): ReactNode;
@@ -91,11 +103,13 @@ export function OverlayHost({children, renderAbove}: OverlayHostProps) {
   const remove = (id: string) =>
     setLayers(all => all.filter(layer => layer.id !== id));
   const top = layers.filter(layer => !layer.isLeaving).at(-1);
+  const isWideBeneath = useIsWideBeneath(Boolean(top));
+  useDoubleTapGuard(top?.id);
 
   return (
     <OverlayContext value={overlay}>
       <View className="flex-1 bg-page" {...covered(Boolean(top))}>
-        {children}
+        <WideContext value={isWideBeneath}>{children}</WideContext>
       </View>
       {/* Always mounted: it would not notice a keyboard that was open before it. */}
       <View

@@ -1,0 +1,95 @@
+import {expect, TABLET} from '../support/browser';
+import {pointIn, test} from '../support/browser/items';
+import {addShed, SHED} from '../support/shed';
+
+const PORTRAIT = {width: 800, height: 1200};
+
+/** The page's clock stands still in between, however slow the machine is. */
+async function doubleTap(page, target, result) {
+  const {x, y} = await pointIn(target);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 30_000);
+  await page.touchscreen.tap(x, y);
+  await expect(result).toBeVisible();
+  await page.touchscreen.tap(x, y);
+  await page.clock.resume();
+}
+
+test('the second tap of a double tap presses nothing that the first one opened', async ({
+  app,
+  items,
+  github,
+  page,
+}) => {
+  const shed = addShed(github);
+  await page.clock.install();
+  await app.signIn();
+  await app.openProject(SHED);
+
+  await items.select('Oil the hinge');
+  await doubleTap(page, app.button('Set status…'), app.button('Clear'));
+  await items.choose('Done');
+  await expect(app.toast('1 of 1 updated')).toBeVisible();
+  expect(shed.value('Oil the hinge')).toBe('Done');
+
+  await items.row('Trim the wick').tap();
+  await expect(app.heading('Trim the wick')).toBeVisible();
+  await doubleTap(page, app.button('Back'), app.heading(SHED));
+  await items.row('Sharpen the saw').tap();
+  await expect(app.heading('Sharpen the saw')).toBeVisible();
+});
+
+test.describe('on a tablet', () => {
+  test.use(TABLET);
+
+  test('turning the device keeps an open sheet, and what was typed in it', async ({
+    app,
+    items,
+    github,
+    page,
+  }) => {
+    const shed = addShed(github);
+    github.addField(shed.project, {name: 'Notes', type: 'TEXT'});
+    await app.signIn();
+    await app.openProject(SHED);
+
+    await app.button('Save view').tap();
+    await page.getByRole('textbox', {name: 'Name'}).fill('Chores');
+    await page.setViewportSize(PORTRAIT);
+    await app.button('Save').tap();
+    await expect(app.toast('Saved “Chores”')).toBeVisible();
+    await expect(items.section('Todo')).toBeVisible();
+
+    await items.row('Oil the hinge').tap();
+    await app.button('Notes, None').tap();
+    await page.getByRole('textbox', {name: 'Notes'}).fill('The top one');
+    await page.setViewportSize(TABLET.viewport);
+    await app.button('Save').tap();
+    await expect(app.button('Notes, The top one')).toBeVisible();
+    expect(shed.value('Oil the hinge', 'Notes')).toBe('The top one');
+  });
+
+  test('turning the device drops a dragged card nowhere, and keeps a selection', async ({
+    app,
+    items,
+    github,
+    page,
+  }) => {
+    const shed = addShed(github);
+    await app.signIn();
+    await app.openProject(SHED);
+
+    const hand = await items.lift('Oil the hinge');
+    await hand.moveOver(items.column('Done'));
+    await page.setViewportSize(PORTRAIT);
+    await expect(items.section('Todo')).toBeVisible();
+    await hand.drop();
+
+    await items.select('Trim the wick');
+    await page.setViewportSize(TABLET.viewport);
+    await expect(items.column('Todo')).toBeVisible();
+    await app.button('Set status…').tap();
+    await items.choose('Done');
+    await expect(app.toast('1 of 1 updated')).toBeVisible();
+    expect(shed.titlesIn('Done')).toEqual(['Trim the wick']);
+  });
+});
