@@ -82,6 +82,28 @@ test('without project scope, My Work loads and Projects restarts the sign-in', a
   await expect(app.text('Orbit 2.0')).toBeVisible();
 });
 
+test('a request for more access that is cancelled or denied leaves the session as it was', async ({
+  app,
+  github,
+  page,
+}) => {
+  await app.signIn({scopes: ['repo', 'read:org']});
+  await expect(app.text('Uploads stall when the network')).toBeVisible();
+  await app.openTab('Projects');
+
+  await app.button('Grant project access').tap();
+  await app.button('Cancel').tap();
+  await app.button('Grant project access').tap();
+  github.denyDevice(await page.getByTestId('user-code').innerText());
+  await expect(app.heading('Access denied')).toBeVisible();
+  await app.button('Cancel').tap();
+  await expect(app.heading('Projects')).toBeVisible();
+
+  await app.goOffline();
+  await app.relaunch();
+  await expect(app.text('Uploads stall when the network')).toBeVisible();
+});
+
 test('without organization scope, personal projects show with a notice', async ({
   app,
 }) => {

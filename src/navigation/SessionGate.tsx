@@ -1,11 +1,35 @@
 import {useEffect} from 'react';
 import {View} from 'react-native';
-import {ErrorState, Mark} from '../components/common';
+import {covered, ErrorState, Mark} from '../components/common';
 import {SafeFrame} from '../components/layout';
 import {SignInScreen} from '../screens/SignInScreen';
-import {AccountContext} from '../stores/scope';
+import {AccountContext, type Account} from '../stores/scope';
 import {useSession} from '../stores/sessionStore';
+import {useSignIn} from '../stores/signInStore';
 import {Navigation} from './Navigation';
+
+/** While more access is being asked for, Sign-in covers the app, so that Cancel leads back. */
+function SignedIn({account}: {account: Account}) {
+  const step = useSignIn(state => state.step.name);
+  const isAsking = step !== 'welcome';
+  return (
+    <>
+      <View className="flex-1" {...covered(isAsking)}>
+        {/* No screen's state is carried over into the new session. */}
+        {step !== 'finishing' && (
+          <AccountContext value={account}>
+            <Navigation />
+          </AccountContext>
+        )}
+      </View>
+      {isAsking && (
+        <View className="absolute inset-0">
+          <SignInScreen />
+        </View>
+      )}
+    </>
+  );
+}
 
 /** Shows the app to whoever is signed in, and Sign-in to everyone else. */
 export function SessionGate() {
@@ -19,11 +43,7 @@ export function SessionGate() {
   }, [restore]);
 
   if (account) {
-    return (
-      <AccountContext key={account.key} value={account}>
-        <Navigation />
-      </AccountContext>
-    );
+    return <SignedIn key={account.key} account={account} />;
   }
   if (status === 'signedOut') {
     return <SignInScreen />;

@@ -5,24 +5,35 @@ import {OfflineBanner, SafeFrame} from '../components/layout';
 import {IndependenceNote} from '../components/settings';
 import {Headline, Setback, UserCode, Welcome} from '../components/signIn';
 import {describeFailure} from '../domain/failureText';
+import {useSession} from '../stores/sessionStore';
 import {useSignIn} from '../stores/signInStore';
 import {useIsWide} from '../theme';
 
+function Pause(text: {title: string; detail: string}) {
+  return (
+    <>
+      <Headline {...text} />
+      <Spinner />
+    </>
+  );
+}
+
 function CurrentStep() {
+  const isSignedIn = useSession(state => state.status === 'signedIn');
   const step = useSignIn(state => state.step);
   switch (step.name) {
     case 'welcome':
-    case 'requesting':
       return <Welcome />;
+    case 'requesting':
+      return isSignedIn ? (
+        <Pause title="More access" detail="Asking GitHub for a code." />
+      ) : (
+        <Welcome />
+      );
     case 'waiting':
       return <UserCode {...step} />;
     case 'finishing':
-      return (
-        <>
-          <Headline title="Approved" detail="Getting your account ready." />
-          <Spinner />
-        </>
-      );
+      return <Pause title="Approved" detail="Getting your account ready." />;
     case 'expired':
       return (
         <Setback
@@ -34,7 +45,7 @@ function CurrentStep() {
       return (
         <Setback
           title="Access denied"
-          detail="The request was declined on GitHub, so Laneway has no access to your account."
+          detail="The request was declined on GitHub, so nothing was granted to Laneway."
         />
       );
     case 'failed':

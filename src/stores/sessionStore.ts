@@ -44,8 +44,15 @@ export const useSession = defineStore<SessionState>(app => (set, get) => {
     }
   });
 
-  function open(session: Session): void {
+  function endAccount(): void {
     life.abort();
+    useToasts.of(app).setState({toasts: []});
+  }
+
+  function open(session: Session): void {
+    if (get().account) {
+      endAccount();
+    }
     life = new AbortController();
     const {signal} = life;
     const key = `${host.webUrl} ${session.viewer.id}`;
@@ -78,8 +85,7 @@ export const useSession = defineStore<SessionState>(app => (set, get) => {
   }
 
   async function close({wasRevoked}: {wasRevoked: boolean}): Promise<void> {
-    life.abort();
-    useToasts.of(app).setState({toasts: []});
+    endAccount();
     set({
       status: 'signedOut',
       account: undefined,

@@ -22,18 +22,16 @@ export type SignInStep =
 
 interface SignInState {
   step: SignInStep;
-  /** Asks for a code and polls until it is answered. */
+  /** Asks for a code and polls until it is answered. A present session lasts until a new one replaces it. */
   start(): Promise<void>;
   cancel(): void;
-  /** Signs out and starts over, so that the person can grant more access. */
-  restart(): Promise<void>;
 }
 
 // Android pauses timers behind the in-app browser. Short naps against the
 // clock make a poll that fell due there go out right after the return.
 const NAP_MS = 250;
 
-export const useSignIn = defineStore<SignInState>(app => (set, get) => {
+export const useSignIn = defineStore<SignInState>(app => set => {
   const oauthApp = oauthAppOf(app);
   const session = useSession.of(app);
   let attempt = new AbortController();
@@ -117,10 +115,6 @@ export const useSignIn = defineStore<SignInState>(app => (set, get) => {
     cancel() {
       attempt.abort();
       set({step: {name: 'welcome'}});
-    },
-
-    async restart() {
-      await Promise.all([session.getState().signOut(), get().start()]);
     },
   };
 });

@@ -14,7 +14,7 @@ export function AccessNotice({
   label = 'Grant project access',
   ...notice
 }: AccessNoticeProps) {
-  const restart = useSignIn(state => state.restart);
-  const action = useIsOnline() ? {label, onPress: restart} : undefined;
+  const signInAgain = useSignIn(state => state.start);
+  const action = useIsOnline() ? {label, onPress: signInAgain} : undefined;
   return <Notice {...notice} action={action} />;
 }

@@ -13,7 +13,7 @@ interface ResourceProps<Data = unknown> {
 }
 
 function GrantAccess() {
-  const restart = useSignIn(state => state.restart);
+  const signInAgain = useSignIn(state => state.start);
   const isOnline = useIsOnline();
   return (
     <EmptyState
@@ -22,7 +22,7 @@ function GrantAccess() {
       detail="This sign-in doesn’t cover your projects. Approve a new code on GitHub to add them."
       action={{
         label: 'Grant project access',
-        onPress: restart,
+        onPress: signInAgain,
         disabled: !isOnline,
       }}
     />
