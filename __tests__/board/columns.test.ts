@@ -5,7 +5,7 @@ import {
   slotAt,
   wideGeometryOf,
 } from '../../src/components/board/columnModel';
-import {placeAfter} from '../../src/domain/order';
+import {placeAfter} from '../../src/domain/lists';
 import {nearestSlot, positionFor, slotsFor} from '../../src/domain/slots';
 import {entryOf, idsOf, projectOf} from './records';
 

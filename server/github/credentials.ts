@@ -1,6 +1,6 @@
 import {and, eq} from 'drizzle-orm';
 import {createGitHubClient} from '../../src/api/github/client';
-import {grantOf, requestToken, type Grant} from '../../src/api/github/oauth';
+import {grantOf, requestRenewal, type Grant} from '../../src/api/github/oauth';
 import type {Credentials} from '../../src/api/http';
 import type {Context, Renewal} from '../context';
 import {inTransaction} from '../db/database';
@@ -37,10 +37,7 @@ async function renewTokens({serviceApp}: Context, {refreshToken}: Tokens) {
   if (!refreshToken) {
     return null;
   }
-  const reply = await requestToken(serviceApp, {
-    grant_type: 'refresh_token',
-    refresh_token: refreshToken,
-  });
+  const reply = await requestRenewal(serviceApp, refreshToken);
   return reply.error === 'bad_refresh_token' ? null : grantOf(reply);
 }
 

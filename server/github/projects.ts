@@ -1,8 +1,9 @@
 import {hash} from 'node:crypto';
-import {required} from '../../src/api/github/client';
+import {nodeOfType} from '../../src/api/github/answer';
 import {nextCursor, nodesOf} from '../../src/api/github/paging';
 import type {Reader} from '../../src/api/github/reader';
-import {statusFieldOf, type ProjectField} from '../../src/domain/project';
+import {statusFieldOf} from '../../src/domain/fields';
+import type {ProjectField} from '../../src/domain/project';
 import {
   AutomationGlanceDocument,
   AutomationSweepDocument,
@@ -74,11 +75,7 @@ export async function readSweepPage(
   page: {projectId: string; first: number; after?: string},
 ) {
   const answer = await github.query(AutomationSweepDocument, page);
-  const {node} = answer.data;
-  const project = required(
-    node?.__typename === 'ProjectV2' ? node : null,
-    answer,
-  );
+  const project = nodeOfType(answer, 'ProjectV2');
   return {
     statusOptionIds: statusOptionIdsIn(project),
     sightings: nodesOf(project.items).flatMap(sightingsOf),

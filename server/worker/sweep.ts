@@ -1,7 +1,8 @@
 import {and, eq, sql} from 'drizzle-orm';
-import {LARGEST_PAGE} from '../../src/api/github/paging';
+import {LARGEST_PAGE, mayBeTooLarge} from '../../src/api/github/paging';
 import type {AutomationProblem} from '../../src/domain/automation';
 import {isNoAccess, type Failure} from '../../src/domain/failure';
+import {lastOfEach} from '../../src/domain/lists';
 import {items, watches, type SweepProgress, type Watch} from '../db/schema';
 import {readSightings, readSweepPage, type Sighting} from '../github/projects';
 import {SETTLE_MS, wholeSecond} from './decide';
@@ -101,10 +102,7 @@ function withRestrictions(known: AutomationProblem[], failures: Failure[]) {
         kind === 'appRestricted' ? 'organization_restricted' : 'single_sign_on',
       organization: facts.organization,
     }));
-  const byCause = new Map(
-    [...known, ...found].map(one => [one.kind + one.organization, one]),
-  );
-  return [...byCause.values()];
+  return lastOfEach([...known, ...found], one => one.kind + one.organization);
 }
 
 /** Reads one page, so that a sweep can stop anywhere and projects share the allowance. */
@@ -144,7 +142,7 @@ function remedyFor(cause: Failure, watch: Watch, now: number): Partial<Watch> {
   if (isNoAccess(cause) || cause.kind === 'missingScope') {
     return {sweep: null, problems: [{kind: 'project_unavailable'}]};
   }
-  if (['timeout', 'tooHeavy', 'server'].includes(cause.kind)) {
+  if (mayBeTooLarge(cause)) {
     const sweep = progressOf(watch, now);
     const pageSize = Math.max(SMALLEST_PAGE, sweep.pageSize / 2);
     return {sweep: {...sweep, pageSize}};

@@ -1,12 +1,6 @@
-import {iterationFieldOf} from './calendar';
+import {iterationFieldOf, statusFieldOf} from './fields';
 import {canGroupBy, groupingFits} from './grouping';
-import {
-  statusFieldOf,
-  type GitHubView,
-  type Project,
-  type ProjectField,
-  type ViewField,
-} from './project';
+import type {GitHubView, Project, ProjectField, ViewField} from './project';
 import {capitalized, distinctByName, nameKey} from './text';
 import {
   BUILT_IN_GROUPINGS,

@@ -1,10 +1,10 @@
 import moment from 'moment';
-import type {Iteration, Project, ProjectField} from './project';
+import type {Iteration, ProjectField} from './project';
 
 /** A calendar day, YYYY-MM-DD. It has no time zone, and compares as text. */
 export type Day = string;
 
-const DAY_FORMAT = 'YYYY-MM-DD';
+export const DAY_FORMAT = 'YYYY-MM-DD';
 
 /** The day that an instant falls on where the device is. */
 export const dayOf = (instant: Date | number | string): Day =>
@@ -43,37 +43,5 @@ export function iterationAt(
     timing === 'current'
       ? lastDayOf(iteration) >= day
       : lastDayOf(iteration) < day,
-  );
-}
-
-type HasFields = Pick<Project, 'fields'>;
-
-/** A project's first iteration field, whatever it is called. */
-export const iterationFieldOf = ({
-  fields,
-}: HasFields): ProjectField | undefined =>
-  fields.find(({type}) => type === 'iteration');
-
-const dateFieldWith = ({fields}: HasFields, word: string) =>
-  fields.find(
-    ({type, name}) =>
-      type === 'date' &&
-      name
-        .toLowerCase()
-        .split(/[^a-z0-9\u00c0-\u024f]+/)
-        .includes(word),
-  );
-
-export const startFieldOf = (project: HasFields): ProjectField | undefined =>
-  dateFieldWith(project, 'start');
-
-export function targetFieldOf(project: HasFields): ProjectField | undefined {
-  // "Target start" beside "Target end" is the start, and can't be both.
-  const start = startFieldOf(project);
-  const rest = {fields: project.fields.filter(field => field !== start)};
-  return (
-    dateFieldWith(rest, 'target') ??
-    dateFieldWith(rest, 'due') ??
-    dateFieldWith(rest, 'end')
   );
 }

@@ -1,5 +1,6 @@
 import {iterationAt, type Day, type IterationTiming} from './calendar';
 import type {Content, Label, Person} from './content';
+import {namedValuesOf} from './fieldValues';
 import {CRITERION_FIELDS} from './filtering';
 import {groupEntries} from './grouping';
 import type {Entry, Iteration, OptionColor, Project} from './project';
@@ -124,10 +125,7 @@ const valuesOf = (
 ): NamedRef[] =>
   projects
     .flatMap(project => CRITERION_FIELDS[criterion](project) ?? [])
-    .flatMap(({options, iterations}) => [
-      ...options.map(({id, name}) => ({id, name})),
-      ...iterations.map(({id, title}) => ({id, name: title})),
-    ]);
+    .flatMap(namedValuesOf);
 
 /** What a choice is called now: options and iterations can be renamed. */
 export const choiceName = (

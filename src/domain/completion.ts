@@ -1,3 +1,4 @@
+import {lastOfEach} from './lists';
 import {fold} from './text';
 
 export type Sign = '@' | '#';
@@ -46,7 +47,7 @@ export function rankCompletions(
   query: string,
 ): Completion[] {
   const wanted = fold(query);
-  const distinct = [...new Map(offers.map(one => [one.value, one])).values()];
+  const distinct = lastOfEach(offers, ({value}) => value);
   return [
     ...new Set([
       ...distinct.filter(({value}) => fold(value) === wanted),

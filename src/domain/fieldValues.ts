@@ -1,4 +1,4 @@
-import {startFieldOf, targetFieldOf} from './calendar';
+import {startFieldOf, targetFieldOf} from './fields';
 import type {FieldOption, FieldValue, Project, ProjectField} from './project';
 import {typedTextOf} from './typedValues';
 
@@ -11,9 +11,8 @@ export const chosenOptions = (
 
 /** A value in words. Empty if it is unset, or its option or iteration is gone. */
 export function valueText(field: ProjectField, value?: FieldValue): string {
-  const iteration = field.iterations.find(({id}) => id === value?.iterationId);
-  const names = chosenOptions(field, value).map(({name}) => name);
-  return iteration?.title ?? (names.join(', ') || typedTextOf(value));
+  const names = pickedIn(field, value).map(({name}) => name);
+  return names.join(', ') || typedTextOf(value);
 }
 
 export function dateOrderWarning(
@@ -26,4 +25,24 @@ export function dateOrderWarning(
   return start && target && target < start
     ? `The target date (${target}) is before the start date (${start})`
     : undefined;
+}
+
+const comparable = (value: FieldValue | undefined): string =>
+  JSON.stringify(
+    value?.optionIds ? [...value.optionIds].sort() : (value ?? null),
+  );
+
+export const isSameValue = (one?: FieldValue, other?: FieldValue): boolean =>
+  comparable(one) === comparable(other);
+
+/** A field's options or iterations, alike. */
+export const namedValuesOf = ({options, iterations}: ProjectField) => [
+  ...options.map(({id, name}) => ({id, name})),
+  ...iterations.map(({id, title}) => ({id, name: title})),
+];
+
+/** Those of them that a value refers to. */
+export function pickedIn(field: ProjectField, value: FieldValue = {}) {
+  const ids = value.optionIds ?? [value.optionId ?? value.iterationId];
+  return namedValuesOf(field).filter(({id}) => ids.includes(id));
 }

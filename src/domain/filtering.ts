@@ -1,6 +1,7 @@
-import {iterationFieldOf} from './calendar';
 import {isClosed, type ContentKind} from './content';
-import {statusFieldOf, type Entry} from './project';
+import {iterationFieldOf, statusFieldOf} from './fields';
+import {lastOfEach} from './lists';
+import type {Entry} from './project';
 import {compile, type Answers, type Compiled} from './query/compile';
 import {allOf, anyOf, parseQuery, type Condition} from './query/parse';
 import {both, never, type QueryContext, type Test} from './query/subject';
@@ -109,7 +110,7 @@ export function compileFilter(
   return {
     test: tests.length > 0 ? tests.reduce(both) : undefined,
     questions,
-    problems: [...new Map(problems.map(it => [it.title, it])).values()],
+    problems: lastOfEach(problems, ({title}) => title),
     wantsClosed: parts.some(({wantsClosed}) => wantsClosed),
   };
 }

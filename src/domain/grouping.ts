@@ -1,14 +1,14 @@
-import {iterationFieldOf, lastDayOf, today, type Day} from './calendar';
+import {lastDayOf, today, type Day} from './calendar';
 import type {Content} from './content';
+import {iterationFieldOf, statusFieldOf} from './fields';
 import {oncePerText} from './memo';
-import {
-  statusFieldOf,
-  type Entry,
-  type FieldValue,
-  type Iteration,
-  type OptionColor,
-  type Project,
-  type ProjectField,
+import type {
+  Entry,
+  FieldValue,
+  Iteration,
+  OptionColor,
+  Project,
+  ProjectField,
 } from './project';
 import {nameKey, sortedByName} from './text';
 import {fieldFor, type ContentPart, type Grouping} from './view';

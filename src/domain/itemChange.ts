@@ -1,3 +1,4 @@
+import {isSameValue, namedValuesOf, pickedIn} from './fieldValues';
 import {
   withFieldValue,
   type FieldValue,
@@ -28,14 +29,6 @@ export const applyChange = (
     ? withFieldValue(item, change.field.id, change.value)
     : {...item, archived: change.archived};
 
-const comparable = (value: FieldValue | undefined): string =>
-  JSON.stringify(
-    value?.optionIds ? [...value.optionIds].sort() : (value ?? null),
-  );
-
-export const isSameValue = (one?: FieldValue, other?: FieldValue): boolean =>
-  comparable(one) === comparable(other);
-
 export const isChangeApplied = (
   item: ProjectItem,
   change: ItemChange,
@@ -44,25 +37,16 @@ export const isChangeApplied = (
     ? isSameValue(item.fieldValues[change.field.id], change.value)
     : item.archived === change.archived;
 
-const choicesOf = ({options, iterations}: ProjectField) => [
-  ...options,
-  ...iterations.map(({id, title}) => ({id, name: title})),
-];
-
 /** Names the field or choice that a change refers to and the project no longer has. */
 export function whatIsGone(
-  {field, value = {}}: FieldChange,
+  {field, value}: FieldChange,
   project: Project,
 ): string | undefined {
   const current = project.fields.find(({id}) => id === field.id);
   if (!current) {
     return `${project.title} no longer has the field ${field.name}.`;
   }
-  const chosenIds = value.optionIds ?? [value.optionId, value.iterationId];
-  const gone = choicesOf(field).find(
-    ({id}) =>
-      chosenIds.includes(id) &&
-      !choicesOf(current).some(choice => choice.id === id),
-  );
+  const remaining = namedValuesOf(current).map(({id}) => id);
+  const gone = pickedIn(field, value).find(({id}) => !remaining.includes(id));
   return gone && `“${gone.name}” is no longer an option of ${field.name}.`;
 }

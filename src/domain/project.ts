@@ -107,15 +107,6 @@ export interface Records {
   contents?: Content[];
 }
 
-export const statusFieldOf = ({
-  fields,
-}: Pick<Project, 'fields'>): ProjectField | undefined =>
-  fields.find(
-    field =>
-      field.type === 'single_select' &&
-      field.name.trim().toLowerCase() === 'status',
-  );
-
 /** A copy of the item with one field set, or cleared by `undefined`. */
 export function withFieldValue(
   item: ProjectItem,

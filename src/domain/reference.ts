@@ -1,4 +1,5 @@
 import {parseWebAddress, pathOnGitHub} from './address';
+import type {Content} from './content';
 
 /** An issue or pull request, as people name one. */
 export interface Reference {
@@ -31,3 +32,13 @@ export function parseReference(
   const number = Number(digits);
   return number > 0 && number <= MAX_NUMBER ? {repository, number} : undefined;
 }
+
+/** Without a repository, a reference names that number in any of them. */
+export const refersTo = (
+  {repository, number}: Reference,
+  content: Content,
+): boolean =>
+  content.number === number &&
+  (!repository ||
+    content.repository?.nameWithOwner.toLowerCase() ===
+      repository.toLowerCase());

@@ -9,11 +9,18 @@ export interface ViewerRepository extends Repository {
 
 /** The repositories behind a project's items: most issues first, then most pull requests. */
 export function usualRepositories(entries: Entry[]): Repository[] {
-  const tallies = new Map<string, {repository: Repository; issues: number; all: number}>();
+  const tallies = new Map<
+    string,
+    {repository: Repository; issues: number; all: number}
+  >();
   for (const {content} of entries) {
     if (content?.repository) {
       const {repository, kind} = content;
-      const tally = tallies.get(repository.id) ?? {repository, issues: 0, all: 0};
+      const tally = tallies.get(repository.id) ?? {
+        repository,
+        issues: 0,
+        all: 0,
+      };
       tally.issues += kind === 'issue' ? 1 : 0;
       tally.all += 1;
       tallies.set(repository.id, tally);
@@ -25,8 +32,23 @@ export function usualRepositories(entries: Entry[]): Repository[] {
 }
 
 /** Where an issue can be opened, the project's usual places first. */
-export function issueRepositories(usual: Repository[], viewers: ViewerRepository[] = []): Repository[] {
-  const byId = new Map([...usual, ...viewers].map(({id, nameWithOwner}) => [id, {id, nameWithOwner}]));
-  viewers.filter(({takesIssues}) => !takesIssues).forEach(({id}) => byId.delete(id));
+export function issueRepositories(
+  usual: Repository[],
+  viewers: ViewerRepository[] = [],
+): Repository[] {
+  const byId = new Map(
+    [...usual, ...viewers].map(({id, nameWithOwner}) => [
+      id,
+      {id, nameWithOwner},
+    ]),
+  );
+  viewers
+    .filter(({takesIssues}) => !takesIssues)
+    .forEach(({id}) => byId.delete(id));
   return [...byId.values()];
+}
+
+export function ownerAndName(nameWithOwner: string) {
+  const [owner = '', name = ''] = nameWithOwner.split('/');
+  return {owner, name};
 }

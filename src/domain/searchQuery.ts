@@ -1,5 +1,5 @@
-import {joinIds} from './order';
-import type {ViewerRepository} from './repositories';
+import {joinIds} from './lists';
+import {ownerAndName, type ViewerRepository} from './repositories';
 
 /** GitHub's limit, not counting qualifiers. */
 export const LONGEST_SEARCH = 256;
@@ -21,7 +21,7 @@ export function searchScopes(
   repositories: ViewerRepository[],
 ): string[] {
   const qualifiers = repositories.map(({nameWithOwner, isInOrganization}) => {
-    const [owner] = nameWithOwner.split('/');
+    const {owner} = ownerAndName(nameWithOwner);
     if (isInOrganization) {
       return `org:${owner}`;
     }

@@ -1,3 +1,4 @@
+import {namedValuesOf, pickedIn} from './fieldValues';
 import type {
   FieldOption,
   FieldValue,
@@ -7,7 +8,7 @@ import type {
 } from './project';
 import {nameKey, sortedByName} from './text';
 
-type Choice = FieldOption | Iteration;
+type Choice = Pick<FieldOption, 'id' | 'name'> | Iteration;
 
 const nameOf = (choice: Choice) =>
   'name' in choice ? choice.name : choice.title;
@@ -54,21 +55,18 @@ export function translateValue(
   shared: ProjectField,
   own: ProjectField,
 ): {value: FieldValue} | {missing: string} {
-  const pickedIds = value.optionIds ?? [value.optionId ?? value.iterationId];
-  const picked = [...shared.options, ...shared.iterations].filter(({id}) =>
-    pickedIds.includes(id),
-  );
+  const picked = pickedIn(shared, value);
   if (picked.length === 0) {
     return {value};
   }
   const ids: string[] = [];
   for (const choice of picked) {
-    const namesakes = [...own.options, ...own.iterations].filter(other =>
+    const namesakes = namedValuesOf(own).filter(other =>
       areNamesakes(choice, other),
     );
     const match = namesakes.find(({id}) => id === choice.id) ?? namesakes[0];
     if (!match) {
-      return {missing: nameOf(choice)};
+      return {missing: choice.name};
     }
     ids.push(match.id);
   }

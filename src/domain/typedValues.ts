@@ -1,5 +1,5 @@
 import moment from 'moment';
-import {addDays, today} from './calendar';
+import {addDays, DAY_FORMAT, today} from './calendar';
 import type {FieldValue} from './project';
 
 /** What typed text stands for. Empty text has neither member: it clears the field. */
@@ -69,7 +69,7 @@ function readNumber(typed: string): Reading {
 }
 
 /** A number as it would be typed: small ones without an exponent. */
-export const numberText = (number: number): string =>
+const numberText = (number: number): string =>
   String(number).includes('e-')
     ? number.toFixed(MOST_DECIMALS).replace(/\.?0+$/, '')
     : String(number);
@@ -104,7 +104,7 @@ function readDate(typed: string): Reading {
   const [date, otherDate] = new Set(
     DATE_FORMATS.map(format => moment.utc(text, format, true))
       .filter(day => day.isValid())
-      .map(day => day.format('YYYY-MM-DD')),
+      .map(day => day.format(DAY_FORMAT)),
   );
   if (otherDate) {
     return {problem: `That could be ${date} or ${otherDate}. Use YYYY-MM-DD.`};

@@ -3,6 +3,7 @@ import {today} from './calendar';
 import {choiceKey, choiceName, describeGone, goneChoices} from './choices';
 import {KIND_LABELS} from './content';
 import {compileFilter} from './filtering';
+import {without} from './lists';
 import type {Project} from './project';
 import {capitalized} from './text';
 import {CRITERIA, type Filter, type SavedView} from './view';
@@ -13,9 +14,6 @@ export interface ActiveChoice {
   label: string;
   removal: Partial<Filter>;
 }
-
-const without = <Value>(values: Value[], value: Value) =>
-  values.filter(other => other !== value);
 
 export const activeChoices = (
   filter: Filter,

@@ -4,25 +4,22 @@ import DateTimePicker, {
 import moment from 'moment';
 import type {ComponentType} from 'react';
 import {Platform, Pressable, Text} from 'react-native';
+import {DAY_FORMAT, dayOf, type Day} from '../domain/calendar';
 
 export interface DatePickerProps {
   label: string;
-  /** A calendar day, YYYY-MM-DD. */
-  value: string;
-  onChange(day: string): void;
+  value: Day;
+  onChange(day: Day): void;
 }
 
 /** A control that sits inside a sheet and chooses one day. */
 export type DatePicker = ComponentType<DatePickerProps>;
 
-const DAY_FORMAT = 'YYYY-MM-DD';
-
 /** The pickers deal in instants. Local noon is clear of every clock change. */
 const pickerOptions = ({value, onChange}: DatePickerProps) => ({
   mode: 'date' as const,
   value: moment(`${value} 12`, `${DAY_FORMAT} HH`).toDate(),
-  onValueChange: (_event: unknown, chosen: Date) =>
-    onChange(moment(chosen).format(DAY_FORMAT)),
+  onValueChange: (_event: unknown, chosen: Date) => onChange(dayOf(chosen)),
 });
 
 function InlineCalendar(props: DatePickerProps) {

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
-import {chunksOf} from '../domain/chunks';
 import type {Content} from '../domain/content';
+import {chunksOf} from '../domain/lists';
 import type {Project, ProjectItem} from '../domain/project';
 import type {Database, SqlStatement} from '../native/database';
 

@@ -1,12 +1,14 @@
 import * as v from 'valibot';
 import {
-  BUILT_IN_GROUPINGS,
-  BUILT_IN_SORTS,
   COLUMN_WIDTH,
-  KEYWORDS,
   type DisplaySettings,
   type FollowedProject,
   type PhoneLayout,
+} from '../domain/preferences';
+import {
+  BUILT_IN_GROUPINGS,
+  BUILT_IN_SORTS,
+  KEYWORDS,
   type SavedView,
 } from '../domain/view';
 import type {KeyValueStore} from '../native/keyValueStore';

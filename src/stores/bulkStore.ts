@@ -1,8 +1,8 @@
 import pLimit from 'p-limit';
 import {pauseBetweenWrites, WRITES_A_REQUEST} from '../api/github/batch';
-import {chunksOf} from '../domain/chunks';
 import type {FailureKind} from '../domain/failure';
 import {failureLine} from '../domain/failureText';
+import {chunksOf} from '../domain/lists';
 import type {Outcome} from '../domain/outcome';
 import {planArchiving, type Plan} from '../domain/plans';
 import {changeItems} from './itemEdits';

@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {isSameList} from '../domain/order';
+import {isSameList} from '../domain/lists';
 import type {Entry, ProjectItem} from '../domain/project';
 import {useRecords, type RecordState} from './recordStore';
 

@@ -1,5 +1,6 @@
 import {sendItemChanges, sendItemPosition} from '../api/github/itemChanges';
 import {Failure, isInconclusive} from '../domain/failure';
+import {statusFieldOf} from '../domain/fields';
 import {
   applyChange,
   isChangeApplied,
@@ -7,9 +8,9 @@ import {
   type FieldChange,
   type ItemChange,
 } from '../domain/itemChange';
-import {joinIds, placeAfter} from '../domain/order';
+import {joinIds, placeAfter} from '../domain/lists';
 import {DONE, type Outcome} from '../domain/outcome';
-import {statusFieldOf, type ProjectItem} from '../domain/project';
+import type {ProjectItem} from '../domain/project';
 import {runEdit} from './editStore';
 import {ensureListed, knownItemsHolding} from './heldItems';
 import {projectFields} from './projectFields';

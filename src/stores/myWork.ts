@@ -1,8 +1,8 @@
 import {allPages} from '../api/github/paging';
 import {searchContent} from '../api/github/search';
 import type {Content} from '../domain/content';
+import {joinIds} from '../domain/lists';
 import type {MyWorkBucket, MyWorkList} from '../domain/myWork';
-import {joinIds} from '../domain/order';
 import {defineResource, loaderOf} from './resource';
 import {perScope, type Account} from './scope';
 

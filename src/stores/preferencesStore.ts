@@ -1,16 +1,15 @@
 import {useShallow} from 'zustand/react/shallow';
 import {Failure} from '../domain/failure';
 import {outcomeOf, type Outcome} from '../domain/outcome';
-import {sortedByName} from '../domain/text';
 import {
   DEFAULT_DISPLAY,
-  tidyViewName,
-  viewNameProblem,
   type DisplaySettings,
   type FollowedProject,
   type PhoneLayout,
-  type SavedView,
-} from '../domain/view';
+} from '../domain/preferences';
+import {sortedByName} from '../domain/text';
+import type {SavedView} from '../domain/view';
+import {cleanViewName, viewNameProblem} from '../domain/viewNames';
 import {openPreferences} from '../storage/preferences';
 import {defineStore} from './scope';
 import {toastsOf} from './toastStore';
@@ -140,7 +139,7 @@ export const usePreferences = defineStore<PreferencesState>(
             id: randomUuid(),
             createdAt: new Date().toISOString(),
             ...draft,
-            name: tidyViewName(draft.name),
+            name: cleanViewName(draft.name),
           };
           await shelves.views.write(view.id, view);
           set({savedViews: byName([...viewsWithout(view.id), view])});

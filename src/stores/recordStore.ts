@@ -1,5 +1,5 @@
 import type {Content} from '../domain/content';
-import {isSameList} from '../domain/order';
+import {isSameList} from '../domain/lists';
 import type {Project, ProjectItem, Records} from '../domain/project';
 import {defineAccountStore, type Account} from './scope';
 

@@ -1,4 +1,4 @@
-import {joinIds} from '../domain/order';
+import {joinIds} from '../domain/lists';
 import {defineAccountStore} from './scope';
 import {toastsOf} from './toastStore';
 

@@ -1,6 +1,7 @@
 import {Failure} from '../../domain/failure';
 import {sleep} from '../sleep';
-import {isTopLevel, type GitHubClient, type Operation} from './client';
+import {isTopLevel} from './answer';
+import type {GitHubClient, Operation} from './client';
 
 /** A mutation whose only variable is `$input`, and which uses no fragments. */
 export interface Write {

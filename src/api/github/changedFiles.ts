@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import type {ChangedFile, Changes} from '../../domain/diff';
 import {Failure} from '../../domain/failure';
+import {nodeOfType} from './answer';
 import {PullRequestHeadDocument} from './generated/review';
-import {nodeOfType} from './nodes';
 import {LARGEST_PAGE} from './paging';
 import type {Reader} from './reader';
 

@@ -1,6 +1,6 @@
 import type {ChoicePage, Property} from '../../domain/detail';
 import {sortedByName} from '../../domain/text';
-import type {Answer} from './client';
+import type {Answer} from './answer';
 import {
   AssigneeChoicesDocument,
   IssueTypeChoicesDocument,

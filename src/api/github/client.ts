@@ -7,6 +7,7 @@ import {
   type HttpReply,
   type HttpRequest,
 } from '../http';
+import {isTopLevel, type Answer} from './answer';
 import {createExtrasGuard, type Reply} from './extras';
 import {
   clockErrorOf,
@@ -24,12 +25,6 @@ export type Operation<Data, Variables> = DocumentTypeDecoration<
   Variables
 > & {toString(): string};
 
-/** Data that may have holes, each explained by one of the failures. */
-export interface Answer<Data> {
-  data: Data;
-  failures: Failure[];
-}
-
 export type GitHubClient = ReturnType<typeof createGitHubClient>;
 
 interface ClientParts {
@@ -44,34 +39,6 @@ interface ClientParts {
 const THROTTLED_TRIES = 3;
 /** GitHub gives up on a request after this long. */
 const LONGEST_WORK_MS = 10_000;
-
-/** The part of an answer that a caller can't do without. */
-export function required<Value>(
-  value: Value | null | undefined,
-  {failures}: Pick<Answer<unknown>, 'failures'> = {failures: []},
-): Value {
-  if (value === null || value === undefined) {
-    throw failures[0] ?? new Failure('notFound');
-  }
-  return value;
-}
-
-/** For a list in which a write is looked for: a hole could be that very write. */
-export function withoutHoles<Data>(answer: Answer<Data>): Answer<Data> {
-  const hole = answer.failures.find(({kind}) => kind !== 'incomplete');
-  if (hole) {
-    throw hole;
-  }
-  return answer;
-}
-
-/** What a mutation made. A hole there is no refusal, so the write must be looked for. */
-export const confirmed = <Value>(value: Value | null | undefined): Value =>
-  required(value, {failures: [new Failure('server')]});
-
-/** Whether a failure refuses a whole field, and not some detail inside it. */
-export const isTopLevel = ({kind, facts}: Failure): boolean =>
-  kind !== 'incomplete' && (facts.path?.length ?? 0) <= 1;
 
 /** A throttled request was not run, so even a write can be sent again. */
 async function againIfThrottled<Result>(

@@ -1,11 +1,11 @@
 import type {Completion, Sign} from '../../domain/completion';
 import type {Content} from '../../domain/content';
+import {ownerAndName} from '../../domain/repositories';
 import {literalWords} from '../../domain/searchQuery';
 import {MentionableUsersDocument} from './generated/completions';
 import {nodesOf} from './paging';
 import type {Reader} from './reader';
-import {readNumberInRepository} from './repositories';
-import {searchContent} from './search';
+import {readNumberInRepository, searchContent} from './search';
 
 export interface CompletionQuery {
   /** "owner/name" */
@@ -25,7 +25,7 @@ export async function readCompletions(
   github: Reader,
   {repository, sign, query}: CompletionQuery,
 ): Promise<Completion[]> {
-  const [owner = '', name = ''] = repository.split('/');
+  const {owner, name} = ownerAndName(repository);
   if (sign === '@') {
     const {data} = await github.query(MentionableUsersDocument, {
       owner,

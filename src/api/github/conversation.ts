@@ -1,5 +1,5 @@
 import type {Barrier, Conversation, Remark} from '../../domain/conversation';
-import {withoutHoles} from './client';
+import {nodeOfType, nodesOfType, withoutHoles} from './answer';
 import {WRITING_ROLES} from './content';
 import {
   ConversationPageDocument,
@@ -12,7 +12,6 @@ import type {
   CommentRemarkFragment,
   ReviewRemarkFragment,
 } from './generated/remarks';
-import {nodeOfType, nodesOfType} from './nodes';
 import {allPages, nodesOf, withRemainingPages} from './paging';
 import type {Reader} from './reader';
 import {isSubmitted, toRemark} from './remarks';

@@ -1,4 +1,5 @@
-import {confirmed, withoutHoles, type GitHubClient} from './client';
+import {confirmed, nodeOfType, nodesOfType, withoutHoles} from './answer';
+import type {GitHubClient} from './client';
 import {
   AddDraftDocument,
   AddItemDocument,
@@ -7,7 +8,6 @@ import {
   NewestIssuesDocument,
 } from './generated/creation';
 import {toItemRecords, type ItemRecords} from './itemMapping';
-import {nodeOfType, nodesOfType} from './nodes';
 import {nextCursor, nodesOf} from './paging';
 import type {Reader} from './reader';
 

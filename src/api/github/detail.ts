@@ -1,7 +1,8 @@
 import type {Content, ContentKind} from '../../domain/content';
 import type {Detail} from '../../domain/detail';
 import type {TextChange} from '../../domain/textChange';
-import {confirmed, type GitHubClient, type Operation} from './client';
+import {confirmed, nodeOfType, nodesOfType} from './answer';
+import type {GitHubClient, Operation} from './client';
 import {toContent, WRITING_ROLES} from './content';
 import {
   ReadDetailDocument,
@@ -13,7 +14,6 @@ import {
   type IssueDetailFragment,
   type PullRequestDetailFragment,
 } from './generated/detail';
-import {nodeOfType, nodesOfType} from './nodes';
 import {nodesOf} from './paging';
 import type {Reader} from './reader';
 

@@ -1,5 +1,5 @@
 import type {ProjectSummary} from '../../domain/project';
-import {required} from './client';
+import {required} from './answer';
 import {
   OrganizationProjectsDocument,
   OrganizationsDocument,

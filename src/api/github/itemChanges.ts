@@ -1,7 +1,8 @@
 import type {FieldChange, ItemChange} from '../../domain/itemChange';
 import type {FieldValue, ProjectItem} from '../../domain/project';
+import {required} from './answer';
 import {writeOf, writeTogether, type Write} from './batch';
-import {required, type GitHubClient} from './client';
+import type {GitHubClient} from './client';
 import {
   ArchiveItemDocument,
   ClearFieldValueDocument,

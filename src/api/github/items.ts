@@ -1,3 +1,4 @@
+import {nodeOfType, nodesOfType} from './answer';
 import {
   FilteredItemsPageDocument,
   HydrateDocument,
@@ -5,7 +6,6 @@ import {
   SweepDocument,
 } from './generated/items';
 import {toItemRecords, type ItemRecords} from './itemMapping';
-import {nodeOfType, nodesOfType} from './nodes';
 import {nextCursor, nodesOf} from './paging';
 import type {Reader} from './reader';
 

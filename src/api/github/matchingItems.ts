@@ -1,4 +1,4 @@
-import {nodeOfType} from './nodes';
+import {nodeOfType} from './answer';
 import {MatchingItemsDocument} from './generated/matchingItems';
 import {allPages} from './paging';
 import type {Reader} from './reader';

@@ -1,7 +1,8 @@
 import type {Content} from '../../domain/content';
 import type {IssueValue} from '../../domain/detail';
 import type {ProjectItem} from '../../domain/project';
-import {confirmed, required, type GitHubClient} from './client';
+import {confirmed, nodeOfType, nodesOfType, required} from './answer';
+import type {GitHubClient} from './client';
 import {
   ConvertDraftDocument,
   ForeignMembershipsDocument,
@@ -15,7 +16,6 @@ import {
   toItemRecords,
   type ItemRecords,
 } from './itemMapping';
-import {nodeOfType, nodesOfType} from './nodes';
 import {allPages, LARGEST_PAGE, nodesOf} from './paging';
 import {optionsOf} from './projectMapping';
 import type {Reader} from './reader';

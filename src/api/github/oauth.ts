@@ -93,14 +93,14 @@ export function grantOf(reply: TokenReply, requested: string[] = []): Grant {
   };
 }
 
+export const requestRenewal = (app: OAuthApp, refreshToken: string) =>
+  requestToken(app, {grant_type: 'refresh_token', refresh_token: refreshToken});
+
 /** A new pair, which ends the old one; null when GitHub refuses the refresh token. */
 export async function renewGrant(
   app: OAuthApp,
   refreshToken: string,
 ): Promise<Grant | null> {
-  const reply = await requestToken(app, {
-    grant_type: 'refresh_token',
-    refresh_token: refreshToken,
-  });
+  const reply = await requestRenewal(app, refreshToken);
   return reply.error ? null : grantOf(reply);
 }

@@ -1,4 +1,4 @@
-import {toFailure} from '../../domain/failure';
+import {Failure, toFailure} from '../../domain/failure';
 
 export const LARGEST_PAGE = 100;
 const SMALLEST_PAGE = 6;
@@ -21,7 +21,9 @@ export const nodesOf = <Node>(connection?: Nodes<Node> | null): Node[] =>
 export const nextCursor = ({pageInfo}: Page<unknown>): string | undefined =>
   (pageInfo.hasNextPage && pageInfo.endCursor) || undefined;
 
-export type PageSizer = ReturnType<typeof createPageSizer>;
+/** Whether a read that failed this way may succeed with a smaller page. */
+export const mayBeTooLarge = ({kind}: Failure): boolean =>
+  ['timeout', 'tooHeavy', 'server'].includes(kind);
 
 /**
  * Runs reads at the largest page size that GitHub manages. A failure may have
@@ -45,9 +47,7 @@ export function createPageSizer(largest = LARGEST_PAGE) {
         }
         return result;
       } catch (error) {
-        const {kind} = toFailure(error);
-        const mayBeTooLarge = ['timeout', 'tooHeavy', 'server'].includes(kind);
-        if (!mayBeTooLarge || size <= SMALLEST_PAGE) {
+        if (!mayBeTooLarge(toFailure(error)) || size <= SMALLEST_PAGE) {
           throw error;
         }
         manageable = Math.min(manageable, Math.floor(size / 2));

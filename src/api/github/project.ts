@@ -1,11 +1,11 @@
-import {chunksOf} from '../../domain/chunks';
+import {chunksOf} from '../../domain/lists';
 import type {Project, ProjectSummary} from '../../domain/project';
+import {nodeOfType, nodesOfType} from './answer';
 import {
   ProbeDocument,
   ProjectMetaDocument,
   ProjectViewsDocument,
 } from './generated/project';
-import {nodeOfType, nodesOfType} from './nodes';
 import {LARGEST_PAGE, NO_NODES, nodesOf, withRemainingPages} from './paging';
 import {toField, toProjectSummary, toView} from './projectMapping';
 import type {Reader} from './reader';

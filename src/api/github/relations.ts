@@ -1,8 +1,8 @@
 import type {Content} from '../../domain/content';
 import type {Relation} from '../../domain/detail';
+import {nodeOfType} from './answer';
 import {toContent, type ContentRowFragment} from './content';
 import {ReadRelationsDocument} from './generated/relations';
-import {nodeOfType} from './nodes';
 import {NO_NODES, withRemainingPages, type Page} from './paging';
 import type {Reader} from './reader';
 

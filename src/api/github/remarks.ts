@@ -1,6 +1,7 @@
 import type {Remark, RemarkRef, Verdict} from '../../domain/conversation';
 import {Failure, toFailure} from '../../domain/failure';
-import {confirmed, type GitHubClient, type Operation} from './client';
+import {confirmed, nodeOfType} from './answer';
+import type {GitHubClient, Operation} from './client';
 import {lowerCased} from './content';
 import {
   AddCommentDocument,
@@ -15,7 +16,6 @@ import {
   type LineRemarkFragment,
   type ReviewRemarkFragment,
 } from './generated/remarks';
-import {nodeOfType} from './nodes';
 import type {Reader} from './reader';
 
 type RemarkFragment =

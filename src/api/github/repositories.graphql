@@ -23,24 +23,3 @@ query ViewerRepositories($first: Int!, $after: String) {
     }
   }
 }
-
-query NumberInRepositories($ids: [ID!]!, $number: Int!) {
-  nodes(ids: $ids) {
-    __typename
-    ... on Repository {
-      issueOrPullRequest(number: $number) {
-        ...IssueRow
-        ...PullRequestRow
-      }
-    }
-  }
-}
-
-query NumberInRepository($owner: String!, $name: String!, $number: Int!) {
-  repository(owner: $owner, name: $name) {
-    issueOrPullRequest(number: $number) {
-      ...IssueRow
-      ...PullRequestRow
-    }
-  }
-}

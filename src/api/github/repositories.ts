@@ -1,14 +1,6 @@
-import type {Content} from '../../domain/content';
 import type {ViewerRepository} from '../../domain/repositories';
-import {chunksOf} from '../../domain/chunks';
-import {toContent} from './content';
-import {
-  NumberInRepositoriesDocument,
-  NumberInRepositoryDocument,
-  ViewerRepositoriesDocument,
-} from './generated/repositories';
-import {nodesOfType} from './nodes';
-import {allPages, LARGEST_PAGE, nodesOf} from './paging';
+import {ViewerRepositoriesDocument} from './generated/repositories';
+import {allPages, nodesOf} from './paging';
 import type {Reader} from './reader';
 
 /** Most recently pushed to first. */
@@ -32,35 +24,3 @@ export const readViewerRepositories = (
     },
     {onProgress},
   );
-
-/** Search has no qualifier for numbers, so each repository is asked. */
-export async function readNumberInRepositories(
-  github: Reader,
-  repositoryIds: string[],
-  number: number,
-): Promise<Content[]> {
-  const answers = await Promise.all(
-    chunksOf(repositoryIds, LARGEST_PAGE).map(ids =>
-      github.query(NumberInRepositoriesDocument, {ids, number}),
-    ),
-  );
-  return answers
-    .flatMap(({data}) => nodesOfType(data.nodes, 'Repository'))
-    .flatMap(({issueOrPullRequest: row}) => (row ? toContent(row) : []));
-}
-
-/** Empty if the repository has no such number. */
-export async function readNumberInRepository(
-  github: Reader,
-  nameWithOwner: string,
-  number: number,
-): Promise<Content[]> {
-  const [owner = '', name = ''] = nameWithOwner.split('/');
-  const {data} = await github.query(NumberInRepositoryDocument, {
-    owner,
-    name,
-    number,
-  });
-  const row = data.repository?.issueOrPullRequest;
-  return row ? [toContent(row)] : [];
-}

@@ -1,6 +1,8 @@
 import {parseWebAddress} from '../../domain/address';
 import type {Content} from '../../domain/content';
+import {lastOfEach} from '../../domain/lists';
 import type {Check, Reviewer, ReviewSummary} from '../../domain/review';
+import {nodeOfType, nodesOfType} from './answer';
 import {CHECK_STATES, lowerCased, toContent} from './content';
 import {conversationBarrierOf} from './conversation';
 import {
@@ -9,7 +11,6 @@ import {
   type CheckConclusionState,
   type ReviewerPageFragment,
 } from './generated/review';
-import {nodeOfType, nodesOfType} from './nodes';
 import {allPages, NO_NODES, nodesOf} from './paging';
 import type {Reader} from './reader';
 
@@ -90,9 +91,7 @@ export async function readReviewSummary(
       deletions: pull.deletions,
       fileCount: pull.changedFiles,
       checks,
-      reviewers: [
-        ...new Map(stances.map(one => [one.person?.login, one])).values(),
-      ],
+      reviewers: lastOfEach(stances, ({person}) => person?.login),
       requestedTeams: nodesOfType(requested, 'Team', 'EnterpriseTeam').length,
       isOwn: pull.viewerDidAuthor,
       barrier: conversationBarrierOf(pull),

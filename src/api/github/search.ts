@@ -1,8 +1,14 @@
 import type {Content} from '../../domain/content';
+import {chunksOf} from '../../domain/lists';
+import {ownerAndName} from '../../domain/repositories';
+import {nodesOfType} from './answer';
 import {toContent} from './content';
-import {SearchContentDocument} from './generated/search';
-import {nodesOfType} from './nodes';
-import {nodesOf, type Page} from './paging';
+import {
+  NumberInRepositoriesDocument,
+  NumberInRepositoryDocument,
+  SearchContentDocument,
+} from './generated/search';
+import {LARGEST_PAGE, nodesOf, type Page} from './paging';
 import type {Reader} from './reader';
 
 export interface SearchPage extends Page<Content> {
@@ -47,4 +53,36 @@ export async function searchWithin(
     scopes.slice(0, MOST_SEPARATE_SEARCHES).map(searchIn),
   );
   return {...together, nodes: apart.flatMap(({nodes}) => nodes)};
+}
+
+/** Search has no qualifier for numbers, so each repository is asked. */
+export async function readNumberInRepositories(
+  github: Reader,
+  repositoryIds: string[],
+  number: number,
+): Promise<Content[]> {
+  const answers = await Promise.all(
+    chunksOf(repositoryIds, LARGEST_PAGE).map(ids =>
+      github.query(NumberInRepositoriesDocument, {ids, number}),
+    ),
+  );
+  return answers
+    .flatMap(({data}) => nodesOfType(data.nodes, 'Repository'))
+    .flatMap(({issueOrPullRequest: row}) => (row ? toContent(row) : []));
+}
+
+/** Empty if the repository has no such number. */
+export async function readNumberInRepository(
+  github: Reader,
+  nameWithOwner: string,
+  number: number,
+): Promise<Content[]> {
+  const {owner, name} = ownerAndName(nameWithOwner);
+  const {data} = await github.query(NumberInRepositoryDocument, {
+    owner,
+    name,
+    number,
+  });
+  const row = data.repository?.issueOrPullRequest;
+  return row ? [toContent(row)] : [];
 }

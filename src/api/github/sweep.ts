@@ -1,4 +1,4 @@
-import {joinIds} from '../../domain/order';
+import {joinIds} from '../../domain/lists';
 import {readStampsPage} from './items';
 import {createPageSizer, LARGEST_PAGE, nextCursor, nodesOf} from './paging';
 import type {Reader} from './reader';

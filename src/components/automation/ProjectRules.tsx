@@ -7,7 +7,8 @@ import {
   type AutomationProblem,
   type Rule,
 } from '../../domain/automation';
-import {statusFieldOf, type FieldOption} from '../../domain/project';
+import {statusFieldOf} from '../../domain/fields';
+import type {FieldOption} from '../../domain/project';
 import {rulesTargetOf, useRules} from '../../stores/automation';
 import {useIsOnline} from '../../stores/deviceStore';
 import {useIsPending} from '../../stores/editStore';

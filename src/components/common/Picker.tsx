@@ -1,6 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {FlatList, View} from 'react-native';
 import type {Failure} from '../../domain/failure';
+import {toggled} from '../../domain/lists';
 import {fold} from '../../domain/text';
 import {Button, ButtonRow} from './Button';
 import {CardSlice} from './Card';
@@ -76,12 +77,7 @@ export function Picker({
     onClose();
     onPick([...ids]);
   };
-  const toggle = (id: string) =>
-    setEdited(
-      chosen.includes(id)
-        ? chosen.filter(other => other !== id)
-        : [...chosen, id],
-    );
+  const toggle = (id: string) => setEdited(toggled(chosen, id));
 
   const buttons = (clearLabel || multiple) && (
     <ButtonRow>

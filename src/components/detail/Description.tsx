@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
 import {View} from 'react-native';
 import type {Content} from '../../domain/content';
-import type {Task} from '../../domain/markdown/tasks';
+import type {Task} from '../../domain/markdown/nodes';
 import {
   contentDetail,
   toggleContentTask,

@@ -2,6 +2,7 @@ import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useMemo, useRef, useState} from 'react';
 import {View, type ScrollViewProps} from 'react-native';
+import {toggled} from '../../domain/lists';
 import {
   allProjectsIn,
   type ProjectDirectory,
@@ -40,10 +41,7 @@ export function DirectoryList({directory, refreshControl}: DirectoryListProps) {
     setQuery(text);
     list.current?.scrollToTop({animated: false});
   };
-  const toggle = (key: string) =>
-    setUnfolded(keys =>
-      keys.includes(key) ? keys.filter(other => other !== key) : [...keys, key],
-    );
+  const toggle = (key: string) => setUnfolded(keys => toggled(keys, key));
 
   const renderRow = (row: DirectoryRow) =>
     row.type === 'owner' ? (

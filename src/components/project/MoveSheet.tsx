@@ -1,7 +1,8 @@
 import {View} from 'react-native';
+import {statusFieldOf} from '../../domain/fields';
 import {groupEntries, groupingFieldOf, type Group} from '../../domain/grouping';
 import {planMove} from '../../domain/plans';
-import {statusFieldOf, type Entry} from '../../domain/project';
+import type {Entry} from '../../domain/project';
 import {positionFor, slotsFor} from '../../domain/slots';
 import {useProjectBarrier} from '../../stores/barriers';
 import {moveEntry, type Move} from '../../stores/itemMoves';

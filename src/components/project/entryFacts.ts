@@ -1,6 +1,7 @@
 import moment from 'moment';
-import {iterationFieldOf, targetFieldOf, type Day} from '../../domain/calendar';
+import type {Day} from '../../domain/calendar';
 import {isClosed, type Content} from '../../domain/content';
+import {iterationFieldOf, targetFieldOf} from '../../domain/fields';
 import {oncePerRecord} from '../../domain/memo';
 import type {Entry, Project} from '../../domain/project';
 import type {FactProps} from '../common';
@@ -17,7 +18,7 @@ export const titleOf = ({item, content}: Entry): string =>
   (item.type === 'redacted' ? 'No access' : 'Item unavailable');
 
 /** "Jan 12", with the year if it isn't this one. */
-export const shortDay = (day: Day, today: Day): string =>
+const shortDay = (day: Day, today: Day): string =>
   moment
     .utc(day)
     .format(day.slice(0, 4) === today.slice(0, 4) ? 'MMM D' : 'MMM D, YYYY');

@@ -1,5 +1,4 @@
-import {chosenOptions, valueText} from '../../domain/fieldValues';
-import {isSameValue} from '../../domain/itemChange';
+import {chosenOptions, isSameValue, valueText} from '../../domain/fieldValues';
 import type {Outcome} from '../../domain/outcome';
 import type {FieldValue, ProjectField} from '../../domain/project';
 import {OptionBadge, OptionDot, Text} from '../common';

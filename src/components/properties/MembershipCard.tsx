@@ -1,14 +1,9 @@
 import {View} from 'react-native';
-import {startFieldOf, targetFieldOf} from '../../domain/calendar';
 import type {Content} from '../../domain/content';
 import type {IssueValue} from '../../domain/detail';
+import {startFieldOf, statusFieldOf, targetFieldOf} from '../../domain/fields';
 import {dateOrderWarning} from '../../domain/fieldValues';
-import {
-  statusFieldOf,
-  type Entry,
-  type FieldValue,
-  type ProjectField,
-} from '../../domain/project';
+import type {Entry, FieldValue, ProjectField} from '../../domain/project';
 import {unlessOffline, useProjectBarrier} from '../../stores/barriers';
 import {
   issueFieldBarrier,

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import type {Choices, Property} from '../../domain/detail';
+import {lastOfEach} from '../../domain/lists';
 import {useChoices} from '../../stores/detail';
 import {
   matchingOptions,
@@ -34,11 +35,7 @@ export function RepositoryChoices<Name extends Property>({
   const [typed, setTyped] = useState('');
   const wanted = typed.trim().replace(/^@/, '');
   const {choices, ...paging} = useChoices(property, repositoryId, wanted);
-  const offered = [
-    ...new Map(
-      [...pinned, ...choices].map(choice => [choice.id, choice]),
-    ).values(),
-  ];
+  const offered = lastOfEach([...pinned, ...choices], ({id}) => id);
   const options = matchingOptions(
     offered.map(choice => ({id: choice.id, ...describe(choice)})),
     wanted,

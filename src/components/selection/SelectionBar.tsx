@@ -1,12 +1,8 @@
 import {useEffect, useMemo, useState} from 'react';
 import {View} from 'react-native';
+import {statusFieldOf} from '../../domain/fields';
 import {planArchiving, planSharedWrite, type Plan} from '../../domain/plans';
-import {
-  statusFieldOf,
-  type Entry,
-  type FieldType,
-  type ProjectField,
-} from '../../domain/project';
+import type {Entry, FieldType, ProjectField} from '../../domain/project';
 import {sharedFieldsOf} from '../../domain/sharedFields';
 import {countOf} from '../../domain/text';
 import {useProjectBarrierOf} from '../../stores/barriers';

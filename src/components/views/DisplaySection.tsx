@@ -1,11 +1,8 @@
 import {View} from 'react-native';
 import {fieldGroupings, arrangementKey} from '../../domain/arrangement';
+import {COLUMN_WIDTH} from '../../domain/preferences';
 import {distinctByName} from '../../domain/text';
-import {
-  BUILT_IN_GROUPINGS,
-  COLUMN_WIDTH,
-  type Grouping,
-} from '../../domain/view';
+import {BUILT_IN_GROUPINGS, type Grouping} from '../../domain/view';
 import {useFollowedIds, usePreferences} from '../../stores/preferencesStore';
 import {useKnownProjects} from '../../stores/projectFields';
 import {

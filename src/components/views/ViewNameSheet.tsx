@@ -1,13 +1,12 @@
 import {useState} from 'react';
 import {nameKey} from '../../domain/text';
+import {scopeKey, type SavedView} from '../../domain/view';
 import {
+  cleanViewName,
   MAX_VIEW_NAME,
-  scopeKey,
-  tidyViewName,
   viewNameLength,
   viewNameProblem,
-  type SavedView,
-} from '../../domain/view';
+} from '../../domain/viewNames';
 import {usePreferences, type NewView} from '../../stores/preferencesStore';
 import {Button, ButtonRow, Sheet, TextField} from '../common';
 
@@ -30,7 +29,7 @@ export function ViewNameSheet({view, onSaved, ...sheet}: ViewNameSheetProps) {
       other =>
         other.id !== ownId &&
         scopeKey(other.scope) === scopeKey(view.scope) &&
-        nameKey(other.name) === nameKey(tidyViewName(name)),
+        nameKey(other.name) === nameKey(cleanViewName(name)),
     ),
   );
   const problem =

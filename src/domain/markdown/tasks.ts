@@ -3,8 +3,6 @@ import {tokenize} from './dialect';
 import type {Task} from './nodes';
 import {locateTasks, type LocatedTask} from './taskSyntax';
 
-export type {Task};
-
 /**
  * Flips a task as the user saw it, in a body that may have changed since.
  * At most one character changes: none if someone else flipped it first.

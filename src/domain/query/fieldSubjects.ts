@@ -1,10 +1,11 @@
 import {iterationAt, type Day} from '../calendar';
+import {namedValuesOf} from '../fieldValues';
 import {oncePerRecord} from '../memo';
 import type {FieldValue, ProjectField} from '../project';
+import {fold} from '../text';
 import {exactly, readDay, readNumber, readRange, TAKES_DAYS} from './ranges';
 import type {Subject} from './subject';
 import type {Value} from './tokens';
-import {fold} from '../text';
 import {foldedText, wholeText} from './words';
 
 type ValueTest = (value: FieldValue) => boolean;
@@ -40,7 +41,7 @@ function placeOf(text: string, field: ProjectField, today: Day) {
 }
 
 function iterationIds(value: Value, field: ProjectField, today: Day) {
-  const named = field.iterations.map(({id, title}) => ({id, name: title}));
+  const named = namedValuesOf(field);
   const ids = idsNamed(value, named);
   if (ids || value.isLiteral) {
     return ids;

@@ -1,4 +1,4 @@
-import {iterationFieldOf} from '../calendar';
+import {iterationFieldOf} from '../fields';
 import {oncePerRecord} from '../memo';
 import type {Project} from '../project';
 import {CONTENT_SUBJECTS} from './contentSubjects';

@@ -1,3 +1,4 @@
+import {lastOfEach} from '../lists';
 import type {Entry} from '../project';
 import {fold} from '../text';
 import {compile} from './compile';
@@ -37,7 +38,7 @@ function valuesFor(qualifier: string, source: Source): string[] {
   const values = asksForPresence(qualifier)
     ? [...OPTIONAL_PARTS, ...fieldQualifiers(projects)]
     : [...subjects].flatMap(subject => subject?.offer(entries) ?? []);
-  return [...new Map(values.map(value => [fold(value), value])).values()];
+  return lastOfEach(values, fold);
 }
 
 function qualifiersFor({projects}: Source): string[] {

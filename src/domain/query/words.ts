@@ -1,7 +1,7 @@
 import type {Content} from '../content';
 import {oncePerRecord} from '../memo';
 import type {Entry, FieldValue, Project} from '../project';
-import {parseReference} from '../reference';
+import {parseReference, refersTo} from '../reference';
 import {fold} from '../text';
 import {either, type QueryContext, type Test} from './subject';
 import type {Value} from './tokens';
@@ -83,13 +83,9 @@ function wordStart(text: string): TextTest {
 
 function byReference(text: string, webUrl: string): Test | undefined {
   const reference = parseReference(text, webUrl);
-  const repository = reference?.repository?.toLowerCase();
   return (
     reference &&
-    (({content}) =>
-      content?.number === reference.number &&
-      (!repository ||
-        content.repository?.nameWithOwner.toLowerCase() === repository))
+    (({content}) => content !== undefined && refersTo(reference, content))
   );
 }
 

@@ -2,11 +2,11 @@ import {nextCursor} from '../../api/github/paging';
 import {
   readNumberInRepositories,
   readNumberInRepository,
-} from '../../api/github/repositories';
-import {searchWithin} from '../../api/github/search';
+  searchWithin,
+} from '../../api/github/search';
 import type {Content} from '../../domain/content';
 import {Failure} from '../../domain/failure';
-import {joinIds} from '../../domain/order';
+import {joinIds} from '../../domain/lists';
 import {parseReference} from '../../domain/reference';
 import {
   literalWords,

@@ -1,4 +1,4 @@
-import {required} from '../../api/github/client';
+import {required} from '../../api/github/answer';
 import {
   asComposition,
   asRevision,

@@ -9,7 +9,8 @@ import {
   type RemarkRef,
 } from '../../domain/conversation';
 import {toFailure} from '../../domain/failure';
-import {toggleTask, type Task} from '../../domain/markdown/tasks';
+import type {Task} from '../../domain/markdown/nodes';
+import {toggleTask} from '../../domain/markdown/tasks';
 import {rewriteQueueOf, runEdit} from '../editStore';
 import type {Account} from '../scope';
 import {dropRemark, showRemark} from './conversation';

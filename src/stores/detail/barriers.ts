@@ -1,6 +1,7 @@
 import type {Content} from '../../domain/content';
 import type {Detail, Right} from '../../domain/detail';
 import type {ProjectSummary} from '../../domain/project';
+import {ownerAndName} from '../../domain/repositories';
 import {nameKey} from '../../domain/text';
 import {useBarrier, useProjectBarrier} from '../barriers';
 import {useResource} from '../resource';
@@ -42,7 +43,7 @@ export function issueFieldBarrier(
   {kind, repository}: Content,
   {ownerLogin}: ProjectSummary,
 ): string | undefined {
-  const owner = repository?.nameWithOwner.split('/')[0] ?? '';
+  const {owner} = ownerAndName(repository?.nameWithOwner ?? '');
   return kind === 'issue' && nameKey(owner) === nameKey(ownerLogin)
     ? undefined
     : `Only for issues in ${ownerLogin}`;

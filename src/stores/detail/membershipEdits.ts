@@ -7,7 +7,8 @@ import {
   sendItemRemoval,
 } from '../../api/github/memberships';
 import type {IssueValue} from '../../domain/detail';
-import {isSameValue, type FieldChange} from '../../domain/itemChange';
+import {isSameValue} from '../../domain/fieldValues';
+import type {FieldChange} from '../../domain/itemChange';
 import type {Outcome} from '../../domain/outcome';
 import type {ProjectItem, ProjectSummary} from '../../domain/project';
 import {addToProject} from '../compose/addToProject';

@@ -7,7 +7,7 @@ import {
 import {readerWith} from '../../api/github/reader';
 import type {IssueValue} from '../../domain/detail';
 import {Failure} from '../../domain/failure';
-import {joinIds} from '../../domain/order';
+import {joinIds} from '../../domain/lists';
 import type {ProjectItem} from '../../domain/project';
 import {acceptRemovedItem, knownItemsHolding} from '../heldItems';
 import {usePreferences} from '../preferencesStore';

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
-import {required} from '../../api/github/client';
-import {readNumberInRepository} from '../../api/github/repositories';
-import type {Reference} from '../../domain/reference';
+import {required} from '../../api/github/answer';
+import {readNumberInRepository} from '../../api/github/search';
+import {refersTo, type Reference} from '../../domain/reference';
 import {recordsOf} from '../recordStore';
 import {defineResource, useResource, type LiveResource} from '../resource';
 import {useAccount} from '../scope';
@@ -26,12 +26,11 @@ export function useNumberedContent(reference?: Numbered): LiveResource<string> {
   const number = reference?.number;
   const knownId = useMemo(
     () =>
-      repository &&
-      [...contents.values()].find(
-        content =>
-          content.number === number &&
-          content.repository?.nameWithOwner.toLowerCase() === repository,
-      )?.id,
+      repository && number
+        ? [...contents.values()].find(content =>
+            refersTo({repository, number}, content),
+          )?.id
+        : undefined,
     [contents, repository, number],
   );
   const lookup = useResource(

@@ -1,7 +1,8 @@
 import {sendUpdate, type Snapshot} from '../../api/github/detail';
 import {revisionKey, type Revision} from '../../domain/composition';
 import type {ItemText} from '../../domain/itemText';
-import {toggleTask, type Task} from '../../domain/markdown/tasks';
+import type {Task} from '../../domain/markdown/nodes';
+import {toggleTask} from '../../domain/markdown/tasks';
 import type {Outcome} from '../../domain/outcome';
 import {
   changedText,

@@ -1,5 +1,4 @@
-import {chunksOf} from '../../domain/chunks';
-import {joinIds} from '../../domain/order';
+import {chunksOf, joinIds} from '../../domain/lists';
 import {useRecords, type RecordState} from '../recordStore';
 import type {Account} from '../scope';
 

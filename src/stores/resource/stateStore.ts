@@ -1,7 +1,7 @@
 import {defineAccountStore} from '../scope';
 import type {Resource, ResourceState} from './types';
 
-export const NOT_LOADED: ResourceState<never> = {
+const NOT_LOADED: ResourceState<never> = {
   isLoading: true,
   isRefreshing: false,
 };

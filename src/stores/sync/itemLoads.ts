@@ -4,7 +4,7 @@ import {createPageSizer, LARGEST_PAGE} from '../../api/github/paging';
 import {READ_LANES} from '../../api/github/readQueue';
 import {sweepItems, type ItemStamp, type Middle} from '../../api/github/sweep';
 import {throwIfCancelled} from '../../api/sleep';
-import {joinIds} from '../../domain/order';
+import {joinIds} from '../../domain/lists';
 import {recordsOf} from '../recordStore';
 import type {FetchContext} from '../resource';
 import {withOwnChanges} from './localOrder';

@@ -1,5 +1,5 @@
 import {sleep} from '../../api/sleep';
-import {joinIds} from '../../domain/order';
+import {joinIds} from '../../domain/lists';
 import type {ProjectItem} from '../../domain/project';
 import {recordsOf} from '../recordStore';
 import type {Account} from '../scope';

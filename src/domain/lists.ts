@@ -1,0 +1,49 @@
+export function chunksOf<Value>(
+  values: readonly Value[],
+  size: number,
+): Value[][] {
+  return Array.from({length: Math.ceil(values.length / size)}, (_, index) =>
+    values.slice(index * size, (index + 1) * size),
+  );
+}
+
+/** The ids with one of them moved behind another, or to the top by null. */
+export function placeAfter(
+  ids: readonly string[],
+  movedId: string,
+  afterId: string | null,
+): string[] {
+  const others = ids.filter(id => id !== movedId);
+  const index =
+    afterId === null ? 0 : others.indexOf(afterId) + 1 || others.length;
+  others.splice(index, 0, movedId);
+  return others;
+}
+
+/** The ids in order, each once. */
+export const joinIds = (...lists: (readonly string[])[]): string[] => [
+  ...new Set(lists.flat()),
+];
+
+export const isSameList = <Value>(
+  a: readonly Value[],
+  b: readonly Value[],
+): boolean =>
+  a.length === b.length && a.every((value, index) => value === b[index]);
+
+export const without = <Value>(
+  values: readonly Value[],
+  value: Value,
+): Value[] => values.filter(other => other !== value);
+
+export const toggled = <Value>(
+  values: readonly Value[],
+  value: Value,
+): Value[] =>
+  values.includes(value) ? without(values, value) : [...values, value];
+
+/** One value for each key: the last, in the place of the first. */
+export const lastOfEach = <Value>(
+  values: readonly Value[],
+  keyOf: (value: Value) => unknown,
+): Value[] => [...new Map(values.map(value => [keyOf(value), value])).values()];
