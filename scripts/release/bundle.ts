@@ -5,6 +5,7 @@ import {run} from './run';
 export const PLATFORMS = ['android', 'ios'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 
+export const BYTECODE_LIMIT = 6_500_000;
 export const OUTPUT_FOLDER = 'build/release';
 
 export interface Bundle {

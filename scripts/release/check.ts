@@ -7,6 +7,7 @@ import {
 } from '../licences/inventory';
 import {
   buildBundle,
+  BYTECODE_LIMIT,
   compileWithHermes,
   packageFolders,
   PLATFORMS,
@@ -19,8 +20,6 @@ import {
 } from './nativeModules';
 import {run} from './run';
 import {versionProblems} from './version';
-
-const BYTECODE_LIMIT = 6_500_000;
 
 const megabytes = (bytes: number) => `${(bytes / 1e6).toFixed(2)} MB`;
 
