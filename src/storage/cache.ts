@@ -7,6 +7,7 @@ import type {Database, SqlStatement} from '../native/database';
 /** Raise it when a cached shape changes: a cache of another format is started afresh. */
 const CACHE_FORMAT = 1;
 const ROWS_PER_TRANSACTION = 400;
+const ROWS_PER_QUERY = 1_000;
 
 export interface Cached {
   project: Project;
@@ -133,6 +134,19 @@ export function createCacheFile(database: Database) {
         return JSON.parse(`[${row?.list ?? ''}]`) as Value[];
       })) ?? [];
 
+    async function read<K extends Kind>(kind: K, ids: readonly string[]) {
+      const found: Cached[K][] = [];
+      for (const chunk of chunksOf(ids, ROWS_PER_QUERY)) {
+        found.push(
+          ...(await select<Cached[K]>(
+            'kind = ? AND id IN (SELECT value FROM json_each(?))',
+            [kind, JSON.stringify(chunk)],
+          )),
+        );
+      }
+      return found;
+    }
+
     async function save(): Promise<void> {
       const changes = [...unsaved.values()];
       unsaved.clear();
@@ -155,13 +169,7 @@ export function createCacheFile(database: Database) {
     }
 
     return {
-      read: async (kind, ids) =>
-        ids.length === 0
-          ? []
-          : select('kind = ? AND id IN (SELECT value FROM json_each(?))', [
-              kind,
-              JSON.stringify(ids),
-            ]),
+      read,
       itemsHolding: contentId => select('content_id = ?', [contentId]),
       write: (kind, value) => note({kind, id: value.id, value}),
       remove: (kind, id) => note({kind, id}),

@@ -1,4 +1,4 @@
-import {chunksOf, joinIds} from '../../domain/lists';
+import {joinIds} from '../../domain/lists';
 import {useRecords, type RecordState} from '../recordStore';
 import type {Account} from '../scope';
 
@@ -14,7 +14,8 @@ export interface Holdings {
 
 // A screenful comes first, so that rows show as soon at 10,000 items as at 100.
 const FIRST_CHUNK = 100;
-const LATER_CHUNKS = 1_000;
+// Each step regroups all before it, so even steps would cost the square of the size.
+const GROWTH = 3;
 
 const itemIdsIn = (
   {orders}: RecordState,
@@ -83,7 +84,7 @@ export async function restoreHoldings(
   const itemIds = itemIdsIn(records, holdings);
   await restore(itemIds.slice(0, FIRST_CHUNK), holdings);
   onFirstChunk();
-  for (const chunk of chunksOf(itemIds.slice(FIRST_CHUNK), LATER_CHUNKS)) {
-    await restore(chunk);
+  for (let done = FIRST_CHUNK; done < itemIds.length; done *= GROWTH) {
+    await restore(itemIds.slice(done, done * GROWTH));
   }
 }
