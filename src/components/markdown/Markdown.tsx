@@ -1,4 +1,4 @@
-import {memo, useCallback, useMemo, useState} from 'react';
+import {memo, useCallback, useDeferredValue, useMemo, useState} from 'react';
 import {readRenderedImages} from '../../domain/markdown/images';
 import {parseMarkdown} from '../../domain/markdown/parse';
 import {useAccount} from '../../stores/scope';
@@ -19,6 +19,8 @@ interface MarkdownProps extends Surroundings {
 
 /** In characters. The rest of a longer body is read when it is asked for. */
 const FIRST_READ = 10_000;
+/** A screenful of a long body, so that its screen can open before the rest is drawn. */
+const FIRST_GLANCE = 2_000;
 
 export const Markdown = memo(function MarkdownBody({
   source,
@@ -29,8 +31,12 @@ export const Markdown = memo(function MarkdownBody({
   onToggleTask,
 }: MarkdownProps) {
   const githubUrl = useAccount().webUrl;
-  const [limit, setLimit] = useState(FIRST_READ);
-  const readAll = useCallback(() => setLimit(Infinity), []);
+  const [wanted, setWanted] = useState(FIRST_READ);
+  const readAll = useCallback(() => setWanted(Infinity), []);
+  const limit = useDeferredValue(
+    wanted,
+    source.length > FIRST_READ ? FIRST_GLANCE : undefined,
+  );
   const {blocks, hasMore} = useMemo(
     () => parseMarkdown(source, {githubUrl, repository}, limit),
     [source, githubUrl, repository, limit],
