@@ -12,7 +12,12 @@ import {useProjectBarrierOf} from '../../stores/barriers';
 import {moveEntry} from '../../stores/itemMoves';
 import {usePreferences} from '../../stores/preferencesStore';
 import {useAccount} from '../../stores/scope';
-import {useItemControls, type ItemLayoutProps} from '../project';
+import {
+  useItemControls,
+  useTurn,
+  WhenDue,
+  type ItemLayoutProps,
+} from '../project';
 import {Column} from './Column';
 import {columnAt, pagedGeometryOf, wideGeometryOf} from './columnModel';
 import {ColumnTabs} from './ColumnTabs';
@@ -54,6 +59,7 @@ function Columns({
   const scrollX = useRef(0);
   const [scrolledTo, setScrolledTo] = useState(0);
   const leading = Math.min(scrolledTo, groups.length - 1);
+  const turn = useTurn(view.state, width / stride + 1);
   const animated = !useReducedMotion();
 
   const {gesture, drag} = useCardDrag(
@@ -116,13 +122,15 @@ function Columns({
                 className={isPaged ? 'h-full pb-2' : 'h-full pb-4'}
                 style={{width: stride, paddingHorizontal: gutter}}>
                 {isMounted(group.key, index) && (
-                  <Column
-                    {...layout}
-                    group={group}
-                    drag={drag}
-                    hasHeader={!isPaged}
-                    footer={group.key === quickAddKey && quickAdd}
-                  />
+                  <WhenDue isDue={index - leading < turn}>
+                    <Column
+                      {...layout}
+                      group={group}
+                      drag={drag}
+                      hasHeader={!isPaged}
+                      footer={group.key === quickAddKey && quickAdd}
+                    />
+                  </WhenDue>
                 )}
               </View>
             ))}

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import type {ContentKind, ContentState, Label} from '../../domain/content';
 import type {FieldOption, OptionColor} from '../../domain/project';
@@ -17,7 +18,11 @@ interface BadgeProps {
   color?: string;
 }
 
-export function Badge({label, tone = 'ink-faint', color}: BadgeProps) {
+export const Badge = memo(function Pill({
+  label,
+  tone = 'ink-faint',
+  color,
+}: BadgeProps) {
   const scheme = useScheme();
   const tint = tintOf(color ?? palettes[scheme][tone], scheme);
   return (
@@ -33,7 +38,7 @@ export function Badge({label, tone = 'ink-faint', color}: BadgeProps) {
       </Text>
     </View>
   );
-}
+});
 
 export function LabelBadge({label}: {label: Pick<Label, 'name' | 'color'>}) {
   return <Badge label={label.name} color={`#${label.color}`} />;

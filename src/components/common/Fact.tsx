@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {Icon} from './Icon';
 import type {IconName} from './icons';
@@ -10,7 +11,11 @@ export interface FactProps {
 }
 
 /** A small icon and a few words, for the last line of a row. */
-export function Fact({icon, label, tone = 'ink-faint'}: FactProps) {
+export const Fact = memo(function IconAndWords({
+  icon,
+  label,
+  tone = 'ink-faint',
+}: FactProps) {
   return (
     <View className="max-w-full shrink flex-row items-center gap-1">
       <Icon name={icon} size={13} tone={tone} />
@@ -19,4 +24,4 @@ export function Fact({icon, label, tone = 'ink-faint'}: FactProps) {
       </Text>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useMemo, type ReactNode} from 'react';
 import {RefreshControl, View} from 'react-native';
 import {useIsOnline} from '../../stores/deviceStore';
 import type {LiveResource} from '../../stores/resource';
@@ -101,13 +101,16 @@ export function usePullToRefresh({
   refresh,
 }: Pick<LiveResource<unknown>, 'isRefreshing' | 'refresh'>) {
   const colors = useColors();
-  return (
-    <RefreshControl
-      refreshing={isRefreshing}
-      onRefresh={refresh}
-      tintColor={colors['ink-faint']}
-      colors={[colors['brand-ink']]}
-      progressBackgroundColor={colors.card}
-    />
+  return useMemo(
+    () => (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={refresh}
+        tintColor={colors['ink-faint']}
+        colors={[colors['brand-ink']]}
+        progressBackgroundColor={colors.card}
+      />
+    ),
+    [isRefreshing, refresh, colors],
   );
 }

@@ -21,6 +21,7 @@ import {CLEAR_OF_BUTTON, COLUMN, PAGE_LIST} from '../layout';
 import {EntryButton} from './EntryButton';
 import {GroupAction, GroupTitle, spokenTitleOf} from './GroupHeader';
 import {listModelOf, type ListRow} from './rowModel';
+import {useTurn, WhenDue} from './turns';
 import {useListPlace} from './useListPlace';
 
 const keyOf = (row: ListRow) => row.key;
@@ -81,12 +82,14 @@ export interface ItemLayoutProps extends Pick<
   revealedId?: string;
 }
 
-export function SectionedList({
+type ListProps = ItemLayoutProps & {footer?: ReactElement};
+
+const Sections = memo(function SectionRows({
   view,
   revealedId,
   refreshControl,
   footer,
-}: ItemLayoutProps & {footer?: ReactElement}) {
+}: ListProps) {
   const {groups, collapsed, toggleGroup} = view;
   const {rows, headerIndices} = useMemo(
     () => listModelOf(groups, collapsed),
@@ -141,5 +144,15 @@ export function SectionedList({
       refreshControl={refreshControl}
       ListFooterComponent={footer}
     />
+  );
+});
+
+/** Finding the rows and drawing them take a task each. */
+export function SectionedList(props: ListProps) {
+  const turn = useTurn(props.view.state, 1);
+  return (
+    <WhenDue isDue={turn > 0}>
+      <Sections {...props} />
+    </WhenDue>
   );
 }

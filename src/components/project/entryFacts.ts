@@ -2,7 +2,7 @@ import moment from 'moment';
 import type {Day} from '../../domain/calendar';
 import {isClosed, type Content} from '../../domain/content';
 import {iterationFieldOf, targetFieldOf} from '../../domain/fields';
-import {oncePerRecord} from '../../domain/memo';
+import {oncePerRecord, oncePerText} from '../../domain/memo';
 import type {Entry, Project} from '../../domain/project';
 import type {FactProps} from '../common';
 
@@ -17,11 +17,13 @@ export const titleOf = ({item, content}: Entry): string =>
   content?.title ??
   (item.type === 'redacted' ? 'No access' : 'Item unavailable');
 
+const monthAndDay = oncePerText(day => moment.utc(day).format('MMM D'));
+
 /** "Jan 12", with the year if it isn't this one. */
 const shortDay = (day: Day, today: Day): string =>
-  moment
-    .utc(day)
-    .format(day.slice(0, 4) === today.slice(0, 4) ? 'MMM D' : 'MMM D, YYYY');
+  day.slice(0, 4) === today.slice(0, 4)
+    ? monthAndDay(day)
+    : `${monthAndDay(day)}, ${day.slice(0, 4)}`;
 
 function targetFact(
   {item, content, project}: Entry,

@@ -13,3 +13,4 @@ export * from './SectionedList';
 export * from './Toolbar';
 export * from './useListPlace';
 export * from './useScreenControls';
+export {useTurn, WhenDue} from './turns';
