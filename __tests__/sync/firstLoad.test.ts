@@ -84,7 +84,7 @@ test.each([
   expectSameAsGitHub(phone, project);
 });
 
-test('an interrupted load resumes after a relaunch, where it stopped', async () => {
+test('an interrupted load resumes after a relaunch, where it stopped, and catches up on the rest', async () => {
   const {phone, github, project} = await withProjectOf(2_100);
   github.fail(() => github.requestsFor('ItemsPage').length === 15, 'drop');
   expect(await phone.openProject(project)).toMatchObject({
@@ -94,6 +94,11 @@ test('an interrupted load resumes after a relaunch, where it stopped', async () 
   expect(phone.entries(project)).toHaveLength(1_320);
 
   const again = await phone.relaunch();
+  const [first, second] = project.items.filter(
+    item => github.fieldValue(item, 'Status') === 'Todo',
+  );
+  github.setValue(first, 'Status', 'Doing');
+  github.removeItem(second);
   await again.openProject(project);
 
   expectSameAsGitHub(again, project);

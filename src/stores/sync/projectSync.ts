@@ -47,18 +47,26 @@ function isWhole(account: Account, projectId: string): boolean {
   return projects.has(projectId) && !!orders.get(projectId)?.every(isHeld);
 }
 
+/** Goes ahead of a sweep that takes a while, and that finds the same where a host can't filter. */
+const readLatestChanges = (loads: ItemLoads) =>
+  loads.readPage({query: `updated:>=${addDays(today(), -1)}`}).catch(() => {});
+
 async function loadForFirstTime(
   loads: ItemLoads,
   count: Promise<number>,
   {previous, publish}: Context,
 ) {
-  const pageOn = (after?: string) =>
-    loads.pageThrough({listedIds: loads.order(), after}, resumeAfter =>
+  const pageOn = (after?: string, listedIds = loads.order()) =>
+    loads.pageThrough({listedIds, after}, resumeAfter =>
       publish({isComplete: false, resumeAfter}),
     );
   if (previous?.resumeAfter) {
+    const readBefore = loads.order();
+    await readLatestChanges(loads);
     try {
-      return await pageOn(previous.resumeAfter);
+      await pageOn(previous.resumeAfter, readBefore);
+      // What was read before the interruption may have changed since.
+      return await loads.sweep(await count);
     } catch (error) {
       // A cursor that GitHub no longer takes means starting over.
       if (toFailure(error).kind !== 'rejected') {
@@ -83,11 +91,7 @@ async function catchUp(
   {listedAt = 0}: ProjectSync,
 ) {
   if (count > LARGEST_SWEPT_LOAD) {
-    // Sweeping this many takes a while, so the latest changes come first.
-    // The sweep finds them too, where a host can't filter.
-    await loads
-      .readPage({query: `updated:>=${addDays(today(), -1)}`})
-      .catch(() => {});
+    await readLatestChanges(loads);
   }
   // A row read just after a change can miss a second one that bears the same stamp.
   await loads.sweep(count, {doubtedFrom: listedAt - LONGEST_LAG_MS});
