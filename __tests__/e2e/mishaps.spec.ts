@@ -38,6 +38,30 @@ test('the second tap of a double tap presses nothing that the first one opened',
   await expect(app.heading('Sharpen the saw')).toBeVisible();
 });
 
+test('a save that ends after going back says so, and opens nothing', async ({
+  app,
+  items,
+  github,
+  page,
+}) => {
+  const shed = addShed(github);
+  await app.signIn();
+  await app.openProject(SHED);
+  await app.button('Add').tap();
+  await app.button('New draft').tap();
+  await page.getByRole('textbox', {name: 'Title'}).fill('Sweep the floor');
+
+  const reply = github.hold('addProjectV2DraftIssue');
+  await app.button('Save').tap();
+  await app.button('Back').tap();
+  await expect(app.heading(SHED)).toBeVisible();
+  reply.release();
+
+  await expect(app.toast('Saved to GitHub')).toBeVisible();
+  await expect(items.row('Sweep the floor')).toBeVisible();
+  expect(shed.titlesIn(null)).toEqual(['Sweep the floor']);
+});
+
 test.describe('on a tablet', () => {
   test.use(TABLET);
 

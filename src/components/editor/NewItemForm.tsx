@@ -70,6 +70,10 @@ export function NewItemForm({mode, projectId}: NewItemFormProps) {
     follow(
       createItem(account, key, {...typed, repository}, {mayResend}),
       showCreated,
+      ({hasUnsentChanges}) =>
+        hasUnsentChanges
+          ? 'The first try did go through. Your later changes are kept under Edit.'
+          : undefined,
     );
 
   return (

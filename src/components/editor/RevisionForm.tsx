@@ -43,6 +43,9 @@ export function RevisionForm({
     follow(
       saveRevision(account, content.id, revision, {overwrite}),
       ({conflict}) => (conflict ? setTheirs(conflict) : goBack()),
+      ({conflict}) =>
+        conflict &&
+        'Not saved: someone else changed this text. Yours is kept under Edit.',
     );
   }
 

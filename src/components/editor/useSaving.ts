@@ -1,27 +1,35 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 import type {Failure} from '../../domain/failure';
 import type {Outcome} from '../../domain/outcome';
 import {useToasts} from '../../stores/toastStore';
 
-/** Runs an editor's saves. One that ends after the editor was left navigates nowhere, and toasts its failure. */
+/** Runs an editor's saves. One that ends after the editor was left navigates nowhere, and toasts how it went. */
 export function useSaving() {
   const navigation = useNavigation();
+  const showToast = useToasts(state => state.show);
   const showFailure = useToasts(state => state.showFailure);
   const [failure, setFailure] = useState<Failure>();
+  // A double tap follows one save twice, and the first has left the editor by then.
+  const hasFollowed = useRef(false);
 
   async function follow<Value>(
     saving: Promise<Outcome<Value>>,
     onSaved: (value: Value) => void,
+    leftUndone: (value: Value) => string | undefined,
   ) {
     Keyboard.dismiss();
     setFailure(undefined);
+    hasFollowed.current = false;
     const outcome = await saving;
     if (!outcome.ok) {
       (navigation.isFocused() ? setFailure : showFailure)(outcome.failure);
     } else if (navigation.isFocused()) {
+      hasFollowed.current = true;
       onSaved(outcome.value);
+    } else if (!hasFollowed.current) {
+      showToast({message: leftUndone(outcome.value) ?? 'Saved to GitHub'});
     }
   }
 
