@@ -3,6 +3,7 @@ import type {Content, Label, Person} from './content';
 import {namedValuesOf} from './fieldValues';
 import {CRITERION_FIELDS} from './filtering';
 import {groupEntries} from './grouping';
+import {unsetTitle} from './namesakes';
 import type {Entry, Iteration, OptionColor, Project} from './project';
 import {capitalized, distinctByName, nameKey, sortedByName} from './text';
 import {
@@ -114,8 +115,12 @@ const OFFERS: Record<Criterion, (source: OfferSource) => Offer[]> = {
 /** Empty where the items have nothing of the kind. */
 export function offersFor(criterion: Criterion, source: OfferSource): Offer[] {
   const offers = OFFERS[criterion](source);
+  const name = unsetTitle(
+    criterion,
+    offers.map(({choice}) => choice.name),
+  );
   return offers.length > 0
-    ? [...offers, {choice: {keyword: 'none', name: `No ${criterion}`}}]
+    ? [...offers, {choice: {keyword: 'none', name}}]
     : [];
 }
 

@@ -2,6 +2,7 @@ import {lastDayOf, today, type Day} from './calendar';
 import type {Content} from './content';
 import {iterationFieldOf, statusFieldOf} from './fields';
 import {oncePerText} from './memo';
+import {titleAmong, unsetTitle} from './namesakes';
 import type {
   Entry,
   FieldValue,
@@ -72,8 +73,15 @@ const newGroup = (grouping: Grouping, key: string, title: string): Group => ({
   values: {},
 });
 
-const unsetGroup = (grouping: Grouping): Group => ({
-  ...newGroup(grouping, '', `No ${groupingNoun(grouping)}`),
+const unsetGroup = (grouping: Grouping, others: Group[] = []): Group => ({
+  ...newGroup(
+    grouping,
+    '',
+    unsetTitle(
+      groupingNoun(grouping),
+      others.map(({title}) => title),
+    ),
+  ),
   isUnset: true,
 });
 
@@ -146,7 +154,7 @@ function groupByField(
     }
   }
 
-  const unset = unsetGroup(grouping);
+  const unset = unsetGroup(grouping, groups);
   entries.forEach(entry => {
     const route = routes.get(entry.project.id);
     const value = route && entry.item.fieldValues[route.fieldId];
@@ -206,8 +214,9 @@ function groupByProject(
   projects: readonly Project[],
 ): Group[] {
   const groups = new Map<string, Group>();
-  const open = ({id, title}: Project) => {
-    const group = newGroup({by: 'project'}, id, title);
+  const open = (project: Project) => {
+    const {id} = project;
+    const group = newGroup({by: 'project'}, id, titleAmong(project, projects));
     group.values[id] = {};
     groups.set(id, group);
     return group;

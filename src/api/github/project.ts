@@ -1,4 +1,5 @@
 import {chunksOf} from '../../domain/lists';
+import {withDistinctNames} from '../../domain/namesakes';
 import type {Project, ProjectSummary} from '../../domain/project';
 import {nodeOfType, nodesOfType} from './answer';
 import {
@@ -25,7 +26,9 @@ export async function readProject(
   });
   return {
     ...toProjectSummary(row),
-    fields: nodesOf(row.fields).flatMap(field => toField(field) ?? []),
+    fields: withDistinctNames(
+      nodesOf(row.fields).flatMap(field => toField(field) ?? []),
+    ),
     views: views.map(toView),
   };
 }

@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {View} from 'react-native';
-import type {Entry} from '../../domain/project';
+import {titleAmong} from '../../domain/namesakes';
+import type {Entry, Project} from '../../domain/project';
 import {useToday} from '../../stores/todayStore';
 import {Avatars, Badge, Fact, Icon, LabelBadge, Spinner, Text} from '../common';
 import {ContentSummary, hasPullRequestFacts, PullRequestFacts} from '../item';
@@ -12,6 +13,7 @@ export interface EntryLook {
   /** No labels, and of the facts only those that call for action. */
   isCompact: boolean;
   showsProject: boolean;
+  projects: readonly Project[];
 }
 
 interface EntrySummaryProps extends EntryLook {
@@ -24,13 +26,18 @@ export const EntrySummary = memo(function Summary({
   entry,
   isCompact,
   showsProject,
+  projects,
   isPending,
 }: EntrySummaryProps) {
   const today = useToday(state => state.day);
   const {item, content, project} = entry;
   const spinner = isPending && <Spinner label="Saving" tone="brand-ink" />;
   const projectTag = showsProject && (
-    <Fact icon="square-kanban" label={project.title} tone="brand-ink" />
+    <Fact
+      icon="square-kanban"
+      label={titleAmong(project, projects)}
+      tone="brand-ink"
+    />
   );
 
   if (!content) {

@@ -2,6 +2,7 @@ import {useRef, useState, type ComponentRef} from 'react';
 import {View, type TextInput} from 'react-native';
 import type {Group} from '../../domain/grouping';
 import {cleanTitle, titleProblem} from '../../domain/itemText';
+import {titleAmong} from '../../domain/namesakes';
 import {placementForDraft} from '../../domain/placement';
 import type {Project} from '../../domain/project';
 import {useProjectBarrierOf} from '../../stores/barriers';
@@ -121,7 +122,7 @@ export function QuickAdd({view, group, onAdded, onClose}: QuickAddProps) {
         <View className="-mb-1.5 flex-row">
           <Chip
             icon="square-kanban"
-            label={project.title}
+            label={titleAmong(project, view.projects)}
             onPress={() => setIsChoosing(true)}
           />
         </View>

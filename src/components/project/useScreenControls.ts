@@ -32,7 +32,7 @@ export function useScreenControls({scope, projects, groups}: ItemView) {
       scopeKey,
       isSelecting,
       barrier,
-      look: {isCompact, showsProject},
+      look: {isCompact, showsProject, projects},
       offerMove: ({item}) => setMovingId(item.id),
       canAddTo: group => projectsTakingDrafts(projects, group).length > 0,
       startAdding: ({key}) => setAddingKey(key),

@@ -19,6 +19,7 @@ import {MembershipMenu} from './MembershipMenu';
 interface MembershipCardProps {
   content: Content;
   entry: Entry;
+  title: string;
   issueValues: readonly IssueValue[];
 }
 
@@ -26,6 +27,7 @@ interface MembershipCardProps {
 export function MembershipCard({
   content,
   entry,
+  title,
   issueValues,
 }: MembershipCardProps) {
   const {item, project} = entry;
@@ -49,9 +51,9 @@ export function MembershipCard({
       : undefined;
 
   return (
-    <View role="group" aria-label={project.title}>
+    <View role="group" aria-label={title}>
       <View className="flex-row items-end justify-between">
-        <SectionLabel className="shrink">{project.title}</SectionLabel>
+        <SectionLabel className="shrink">{title}</SectionLabel>
         <MembershipMenu entry={entry} barrier={projectBarrier} />
       </View>
       {fields.length > 0 && (
@@ -63,7 +65,7 @@ export function MembershipCard({
                 field={field}
                 value={valueOf(field)}
                 isStatus={field === status}
-                subtitle={project.title}
+                subtitle={title}
                 barrier={field.issueFieldId ? issueBarrier : projectBarrier}
                 detail={field.issueFieldId && unlessOffline(issueBarrier)}
                 warningFor={value => warningFor(field, value)}

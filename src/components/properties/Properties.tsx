@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 import type {Content} from '../../domain/content';
+import {titleAmong} from '../../domain/namesakes';
 import {memberships, useMemberEntries} from '../../stores/detail';
 import {useResource} from '../../stores/resource';
 import {useAccount} from '../../stores/scope';
@@ -27,7 +28,8 @@ function ProjectCards({content}: {content: Content}) {
   const {data, isLoading} = useResource(memberships, content.id);
   const entries = useMemberEntries(content.id);
   const issueValues = data?.issueValues ?? [];
-  const onCards = entries.flatMap(({project}) =>
+  const projects = entries.map(({project}) => project);
+  const onCards = projects.flatMap(project =>
     project.fields.map(field => field.issueFieldId),
   );
   const onNoCard = issueValues.filter(({field}) => !onCards.includes(field.id));
@@ -49,6 +51,7 @@ function ProjectCards({content}: {content: Content}) {
           key={entry.item.id}
           content={content}
           entry={entry}
+          title={titleAmong(entry.project, projects)}
           issueValues={issueValues}
         />
       ))}
