@@ -1,42 +1,78 @@
-const UI_PACKAGES = ['react', 'react-native', 'react-native-*', '@react-*'];
+/** What each folder may import: see docs/architecture.md. */
+const LAYERS = {
+  'src/navigation': ['screens', 'components', 'stores', 'theme', 'domain'],
+  'src/screens': [
+    'navigation/routes',
+    'components',
+    'stores',
+    'theme',
+    'domain',
+  ],
+  'src/components': ['navigation/routes', 'stores', 'theme', 'domain'],
+  'src/stores': ['api', 'storage', 'domain'],
+  'src/api': ['domain'],
+  'src/storage': ['domain'],
+  'src/native': ['domain'],
+  'src/theme': ['domain'],
+  'src/domain': [],
+  server: ['api', 'domain'],
+};
 
-/** Imports run one way: screens, components, stores, api and storage, domain. */
-const layer = (files, folders, packages = []) => ({
-  files,
-  rules: {
-    'no-restricted-imports': [
-      'error',
+const NATIVE_PACKAGES = ['*react-native*', '@react-*', 'nativewind'];
+const UI_PACKAGES = [...NATIVE_PACKAGES, 'react', 'zustand'];
+
+/** These layers also run in plain Node. */
+const BANNED_PACKAGES = {
+  'src/stores': NATIVE_PACKAGES,
+  'src/api': UI_PACKAGES,
+  'src/storage': UI_PACKAGES,
+  'src/domain': [...UI_PACKAGES, 'axios'],
+  server: UI_PACKAGES,
+};
+
+const nameOf = layer => layer.replace('src/', '');
+const NEVER_SHIPPED = ['dev', 'bench', 'scripts', '__tests__'];
+const FOLDERS = [...Object.keys(LAYERS).map(nameOf), ...NEVER_SHIPPED];
+
+const pathsTo = folder => [
+  `./${folder}`,
+  `**/../${folder}`,
+  `**/src/${folder}`,
+];
+
+function restrictImports(files, allowed, packages = []) {
+  const options = {
+    patterns: [
+      ...FOLDERS.filter(folder => !allowed.includes(folder)).map(folder => ({
+        group: allowed.includes(`${folder}/routes`)
+          ? [...pathsTo(`${folder}/*`), '!routes']
+          : pathsTo(folder),
+        // Services are handed in, so every layer may name their interfaces.
+        allowTypeImports: folder === 'native',
+        message: 'Imports run one way: see docs/architecture.md.',
+      })),
+      ...packages.map(name => ({
+        group: [name],
+        message: 'This layer must run without that package.',
+      })),
+    ],
+    paths: [
       {
-        patterns: [
-          {
-            group: [
-              ...['dev', ...folders].flatMap(folder => [
-                `./${folder}`,
-                `**/../${folder}`,
-                `**/src/${folder}`,
-              ]),
-              ...packages,
-            ],
-            message: 'This layer may not import it: see docs/architecture.md.',
-          },
-        ],
-        paths: [
-          {
-            name: 'lucide-react-native',
-            message:
-              'The index adds every icon to the bundle. Import one icon.',
-          },
-        ],
+        name: 'lucide-react-native',
+        message: 'The index adds every icon to the bundle. Import one icon.',
       },
     ],
-  },
-});
-
-const ABOVE_STORES = ['server', 'screens', 'navigation', 'components'];
+  };
+  return {
+    files,
+    rules: {'@typescript-eslint/no-restricted-imports': ['error', options]},
+  };
+}
 
 module.exports = {
   root: true,
   extends: '@react-native',
+  plugins: ['@typescript-eslint'],
   ignorePatterns: ['generated/', 'build/', 'android/', 'ios/'],
   parserOptions: {ecmaVersion: 'latest', sourceType: 'module'},
   rules: {'react/react-in-jsx-scope': 'off'},
@@ -44,7 +80,6 @@ module.exports = {
     {
       files: ['*.ts', '*.mts', '*.tsx'],
       parser: '@typescript-eslint/parser',
-      plugins: ['@typescript-eslint'],
       rules: {
         'no-undef': 'off',
         '@typescript-eslint/no-explicit-any': 'error',
@@ -53,6 +88,10 @@ module.exports = {
     {
       files: ['src/**', 'App.tsx'],
       rules: {
+        'no-restricted-imports': [
+          'error',
+          {patterns: [{group: ['node:*'], message: 'A device has no Node.'}]},
+        ],
         'no-restricted-globals': [
           'error',
           {name: 'URL', message: 'Incomplete in React Native. Use fast-uri.'},
@@ -65,27 +104,14 @@ module.exports = {
       files: ['server/**', 'dev/**', 'scripts/**', 'bench/**', '__tests__/**'],
       env: {node: true},
     },
-    layer(['src/**', 'App.tsx', 'index.js'], ['server']),
-    layer(
-      ['src/screens/**', 'src/navigation/**'],
-      ['server', 'api', 'storage'],
-    ),
-    layer(['src/components/**'], ['server', 'screens', 'api', 'storage']),
-    layer(['src/stores/**'], ABOVE_STORES, ['react-native']),
-    layer(
-      ['src/api/**', 'src/storage/**'],
-      [...ABOVE_STORES, 'stores'],
-      UI_PACKAGES,
-    ),
-    layer(
-      ['src/domain/**'],
-      [...ABOVE_STORES, 'stores', 'api', 'storage', 'native'],
-      UI_PACKAGES,
-    ),
-    layer(
-      ['server/**'],
-      ['screens', 'navigation', 'components', 'stores', 'storage', 'native'],
-      UI_PACKAGES,
+    restrictImports(['./index.js'], ['native']),
+    restrictImports(['./App.tsx'], ['navigation', ...LAYERS['src/navigation']]),
+    ...Object.entries(LAYERS).map(([layer, allowed]) =>
+      restrictImports(
+        [`${layer}/**`],
+        [nameOf(layer), ...allowed],
+        BANNED_PACKAGES[layer],
+      ),
     ),
   ],
 };
