@@ -5,8 +5,9 @@ import {myWork} from '../../src/stores/myWork';
 import {projectDirectory} from '../../src/stores/projectDirectory';
 import {reviewSummary} from '../../src/stores/review';
 import {issueThread, pullThread} from '../conversation/thread';
-import {openDetail, STALL} from '../detail/opening';
+import {openDetail} from '../detail/opening';
 import {signedIn} from '../support/app';
+import {STALL} from '../support/sample';
 
 const NEWER_THAN_THE_HOST = `
   Issue.issueType Issue.parent Issue.subIssues Issue.subIssuesSummary

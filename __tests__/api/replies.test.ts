@@ -1,3 +1,4 @@
+import {MINUTE} from '../../dev/github/world/time';
 import {pollDeviceCode} from '../../src/api/github/deviceFlow';
 import {readItemsById} from '../../src/api/github/items';
 import {failureLine} from '../../src/domain/failureText';
@@ -11,10 +12,9 @@ import {projectDirectory} from '../../src/stores/projectDirectory';
 import {reviewSummary} from '../../src/stores/review';
 import {oauthAppOf} from '../../src/stores/sessionStore';
 import {pullThread} from '../conversation/thread';
-import {openDetail, STALL} from '../detail/opening';
+import {openDetail} from '../detail/opening';
 import {signedIn} from '../support/app';
-
-const MINUTE = 60_000;
+import {STALL} from '../support/sample';
 
 test('a grant that lists no scopes has those that were requested', async () => {
   const {github, app} = await signedIn({sample: false});

@@ -2,7 +2,8 @@ import {submitReview} from '../../src/stores/conversation';
 import {myWork} from '../../src/stores/myWork';
 import {reviewSummary} from '../../src/stores/review';
 import {eventually} from '../support/app';
-import {pullThread, REFUSAL} from './thread';
+import {REFUSAL} from '../support/requests';
+import {pullThread} from './thread';
 
 const submit = (
   {account, content, topic},

@@ -6,8 +6,6 @@ import {
 } from '../../src/stores/conversation';
 import {signedIn} from '../support/app';
 
-export const REFUSAL = {type: 'FORBIDDEN', message: 'Not for you.'};
-
 /** An issue or pull request on the stand-in, as one phone sees and writes to it. */
 export function threadOn(phone, topic) {
   const post = kind => ({kind, contentId: topic.id});

@@ -3,7 +3,7 @@ import {SystemDatePicker} from '../../src/native/datePicker';
 import {signedIn} from '../support/app';
 import {renderApp} from '../support/native/app';
 import {press} from '../support/native/phone';
-import {STALL} from './opening';
+import {STALL} from '../support/sample';
 
 test('a day chosen in the system’s calendar, however late in that day, reaches GitHub', async () => {
   const {app, device, github} = await signedIn();

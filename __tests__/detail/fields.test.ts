@@ -1,7 +1,9 @@
 import {valueText} from '../../src/domain/fieldValues';
 import {setIssueField, setItemField} from '../../src/stores/detail';
 import {signedIn} from '../support/app';
-import {openDetail, REFUSAL, STALL} from './opening';
+import {REFUSAL} from '../support/requests';
+import {STALL} from '../support/sample';
+import {openDetail} from './opening';
 
 const option = name => field => ({
   optionId: field.options.find(it => it.name === name).id,

@@ -7,7 +7,9 @@ import {
 import {myWork} from '../../src/stores/myWork';
 import {usePreferences} from '../../src/stores/preferencesStore';
 import {signedIn} from '../support/app';
-import {openDetail, REFUSAL, SKETCH, STALL} from './opening';
+import {REFUSAL} from '../support/requests';
+import {SKETCH, STALL} from '../support/sample';
+import {openDetail} from './opening';
 
 describe('the projects of an issue', () => {
   async function withForeignProject() {

@@ -1,10 +1,5 @@
 import {contentDetail, memberships, relations} from '../../src/stores/detail';
 
-export const STALL = 'orbit/app#412';
-export const RESUME = 'orbit/app#433';
-export const SKETCH = 'Sketch the onboarding checklist';
-export const REFUSAL = {type: 'FORBIDDEN', message: 'Not today.'};
-
 /** Loads what Item Detail does, for a reference or the title of a draft in Orbit 2.0. */
 export async function openDetail(phone, name) {
   const {github} = phone;
@@ -44,8 +39,3 @@ export async function openDetail(phone, name) {
         ),
   };
 }
-
-export const inputsSent = github =>
-  github
-    .requestsFor(({kind}) => kind === 'mutation')
-    .map(({variables}) => variables.input);

@@ -7,14 +7,9 @@ import {
 } from '../../src/stores/detail';
 import {myWork} from '../../src/stores/myWork';
 import {eventually, signedIn} from '../support/app';
-import {
-  inputsSent,
-  openDetail,
-  REFUSAL,
-  RESUME,
-  SKETCH,
-  STALL,
-} from './opening';
+import {inputsSent, REFUSAL} from '../support/requests';
+import {RESUME, SKETCH, STALL} from '../support/sample';
+import {openDetail} from './opening';
 
 const logins = ({assignees}) => assignees.map(({login}) => login);
 const labelNames = ({labels}) => labels.map(({name}) => name).sort();

@@ -1,6 +1,7 @@
 import {contentDetail, memberships} from '../../src/stores/detail';
 import {signedIn} from '../support/app';
-import {openDetail, RESUME, SKETCH, STALL} from './opening';
+import {RESUME, SKETCH, STALL} from '../support/sample';
+import {openDetail} from './opening';
 
 const numbers = contents => contents.map(({number}) => number);
 

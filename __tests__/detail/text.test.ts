@@ -1,13 +1,8 @@
 import {saveText, toggleContentTask} from '../../src/stores/detail';
 import {signedIn} from '../support/app';
-import {
-  inputsSent,
-  openDetail,
-  REFUSAL,
-  RESUME,
-  SKETCH,
-  STALL,
-} from './opening';
+import {inputsSent, REFUSAL} from '../support/requests';
+import {RESUME, SKETCH, STALL} from '../support/sample';
+import {openDetail} from './opening';
 
 async function editing(name = STALL) {
   const phone = await signedIn();

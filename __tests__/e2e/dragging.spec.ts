@@ -1,8 +1,8 @@
-import {expect, TABLET} from '../support/browser';
-import {fingerOf, pointIn, test} from '../support/browser/items';
+import {expect, TABLET, test} from '../support/browser';
+import {fingerOf, pointIn} from '../support/browser/items';
+import {SET_VALUE} from '../support/requests';
 import {addShed, SHED, TITLES} from '../support/shed';
 
-const SET_VALUE = 'updateProjectV2ItemFieldValue';
 const SET_POSITION = 'updateProjectV2ItemPosition';
 
 test.describe('on a tablet', () => {
@@ -181,7 +181,7 @@ test.describe('on a tablet', () => {
 
     await items.row('Oil the hinge').hover();
     await page.mouse.down();
-    await expect(items.sheet('Move to…')).toContainText(
+    await expect(app.sheet('Move to…')).toContainText(
       'Editing needs a connection',
     );
     await expect(page.getByTestId('lifted-card')).toBeHidden();

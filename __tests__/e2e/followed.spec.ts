@@ -1,5 +1,4 @@
-import {expect, TABLET} from '../support/browser';
-import {test} from '../support/browser/items';
+import {expect, TABLET, test} from '../support/browser';
 import {addShed, SHED} from '../support/shed';
 
 /** Its first status has the id of the shed's "Todo", and it has no "Doing". */
@@ -59,7 +58,7 @@ test('a bulk move writes each project’s own option, and says where there is no
   await items.choose('Sown');
 
   await expect(app.toast('1 of 3 updated')).toBeVisible();
-  const failures = items.sheet('1 of 3 updated');
+  const failures = app.sheet('1 of 3 updated');
   await expect(failures).toContainText('Shed has no Status “Sown”.');
   await expect(failures).toContainText(
     'You can view this project but not edit it',

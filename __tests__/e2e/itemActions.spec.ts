@@ -1,7 +1,5 @@
-import {expect} from '../support/browser';
-import {STALL_TITLE, test} from '../support/browser/itemDetail';
-
-const SKETCH = 'Sketch the onboarding checklist';
+import {expect, test} from '../support/browser';
+import {SKETCH, STALL_TITLE} from '../support/sample';
 
 test.use({githubOptions: {listLag: Infinity, searchLag: Infinity}});
 

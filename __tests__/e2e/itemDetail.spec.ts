@@ -1,5 +1,5 @@
-import {expect, TABLET} from '../support/browser';
-import {STALL_TITLE, test} from '../support/browser/itemDetail';
+import {expect, TABLET, test} from '../support/browser';
+import {STALL_TITLE} from '../support/sample';
 
 const RESUME_TITLE = 'Resume uploads after a network change';
 

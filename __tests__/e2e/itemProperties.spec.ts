@@ -1,7 +1,6 @@
-import {expect} from '../support/browser';
-import {STALL_TITLE, test} from '../support/browser/itemDetail';
+import {expect, test} from '../support/browser';
+import {STALL, STALL_TITLE} from '../support/sample';
 
-const STALL = 'orbit/app#412';
 const stored = (github, field, project = 'Orbit 2.0') =>
   github.fieldValue(github.item(project, STALL), field) ?? undefined;
 

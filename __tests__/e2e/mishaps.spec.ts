@@ -1,5 +1,5 @@
-import {expect, TABLET} from '../support/browser';
-import {pointIn, test} from '../support/browser/items';
+import {expect, TABLET, test} from '../support/browser';
+import {pointIn} from '../support/browser/items';
 import {addShed, SHED} from '../support/shed';
 
 const PORTRAIT = {width: 800, height: 1200};

@@ -1,5 +1,4 @@
-import {expect, TABLET} from '../support/browser';
-import {test} from '../support/browser/items';
+import {expect, TABLET, test} from '../support/browser';
 
 const PROJECT = 'Orbit 2.0';
 const REQUEST = 'Paginate the audit log endpoint';

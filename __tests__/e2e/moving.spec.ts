@@ -1,8 +1,7 @@
-import {expect} from '../support/browser';
-import {fingerOf, pointIn, test} from '../support/browser/items';
+import {expect, test} from '../support/browser';
+import {fingerOf, pointIn} from '../support/browser/items';
+import {SET_VALUE} from '../support/requests';
 import {addShed, SHED, TITLES} from '../support/shed';
-
-const SET_VALUE = 'updateProjectV2ItemFieldValue';
 
 test('holding a row sets its status at once, and it stays after a relaunch', async ({
   app,

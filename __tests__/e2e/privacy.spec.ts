@@ -1,6 +1,6 @@
 import {ADDRESSES_PATH} from '../../dev/browser/paths';
 import {startServiceStandIn} from '../../dev/service/standIn';
-import {expect, test as base} from '../support/browser/finding';
+import {expect, test as base} from '../support/browser';
 
 const test = base.extend({
   service: async ({github}, provide) => {
@@ -88,7 +88,7 @@ async function review({app, page}) {
   await app.button('Back').click();
 }
 
-async function followAndPlan({app, page, find}) {
+async function followAndPlan({app, page, find, items}) {
   await app.openTab('Projects');
   await app.button('Follow Orbit 2.0').click();
   await app.openProject('Orbit 2.0');
@@ -105,7 +105,7 @@ async function followAndPlan({app, page, find}) {
   await find.row('Zebra watch').click();
   await expect(app.text('Uploads stall')).toBeVisible();
   await app.openTab('Followed');
-  await expect(find.section('Todo').first()).toBeVisible();
+  await expect(items.section('Todo')).toBeVisible();
 }
 
 async function visitSettings({app, page}) {
@@ -120,6 +120,7 @@ test('a whole journey reaches GitHub alone, uploads no preference and leaks no t
   app,
   context,
   find,
+  items,
   github,
   page,
   service,
@@ -141,7 +142,7 @@ test('a whole journey reaches GitHub alone, uploads no preference and leaks no t
 
   await app.signIn();
   for (const part of [readAndComment, review, followAndPlan, visitSettings]) {
-    await part({app, page, find, github});
+    await part({app, page, find, items, github});
   }
   const stored = await storedOutsideKeychain({app, page, context});
 

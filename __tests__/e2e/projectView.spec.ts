@@ -1,5 +1,4 @@
-import {expect, TABLET} from '../support/browser';
-import {test} from '../support/browser/items';
+import {expect, TABLET, test} from '../support/browser';
 import {addShed, SHED, TITLES} from '../support/shed';
 
 const SECTIONS = [
@@ -108,7 +107,7 @@ test('offline, a visited project shows its saved items and disables every edit',
     await expect(app.button(name)).toBeDisabled();
   }
   await items.hold('Oil the hinge');
-  await expect(items.sheet('Move to…')).toContainText(
+  await expect(app.sheet('Move to…')).toContainText(
     'Editing needs a connection',
   );
   await expect(page.getByRole('radio', {name: 'Done'})).toBeDisabled();
@@ -173,7 +172,6 @@ test('a failed refresh keeps the items, and a lost project shows "No access"', a
 
 test('an empty project says so, and its floating button offers three ways to add', async ({
   app,
-  items,
   github,
 }) => {
   github.addProject({title: 'Attic'});
@@ -182,7 +180,7 @@ test('an empty project says so, and its floating button offers three ways to add
   await expect(app.heading('No items yet')).toBeVisible();
 
   await app.button('Add').click();
-  await expect(items.sheet('Add to Attic').getByRole('button')).toHaveText([
+  await expect(app.sheet('Add to Attic').getByRole('button')).toHaveText([
     '',
     'New issue',
     'New draft',

@@ -1,5 +1,4 @@
-import {expect, TABLET} from '../support/browser';
-import {test} from '../support/browser/items';
+import {expect, TABLET, test} from '../support/browser';
 import {addShed, SHED} from '../support/shed';
 
 const ADD_DRAFT = 'addProjectV2DraftIssue';

@@ -1,4 +1,4 @@
-import {expect, test} from '../support/browser/finding';
+import {expect, test} from '../support/browser';
 
 const TITLE = 'Oil the hinge';
 

@@ -1,9 +1,9 @@
-import {expect, test} from '../support/browser/finding';
+import {expect, test} from '../support/browser';
 
-test.beforeEach(async ({app, find}) => {
+test.beforeEach(async ({app, items}) => {
   await app.signIn();
   await app.openProject('Orbit 2.0');
-  await expect(find.section('Todo')).toBeVisible();
+  await expect(items.section('Todo')).toBeVisible();
 });
 
 async function relaunchToSavedViews(app) {

@@ -1,4 +1,4 @@
-import {expect, test} from '../support/browser/finding';
+import {expect, test} from '../support/browser';
 
 test.describe('in a loaded project', () => {
   test.beforeEach(async ({app}) => {
@@ -76,9 +76,10 @@ test.describe('in a loaded project', () => {
     app,
     find,
     page,
+    items,
   }) => {
     await find.search('status:doing');
-    await find.arrange('Group by', 'Priority');
+    await items.arrange('Group by', 'Priority');
     await expect(app.button('High, 2 items')).toBeVisible();
 
     await app.button('Group and sort').tap();
@@ -124,6 +125,7 @@ test('a view that the device can’t evaluate asks GitHub, and says so offline',
   app,
   find,
   github,
+  items,
 }) => {
   github.addView('Orbit 2.0', {
     name: 'For Tomas',
@@ -131,7 +133,7 @@ test('a view that the device can’t evaluate asks GitHub, and says so offline',
   });
   await app.signIn();
   await app.openProject('Orbit 2.0');
-  await expect(find.section('Todo')).toBeVisible();
+  await expect(items.section('Todo')).toBeVisible();
 
   await app.goOffline();
   await find.chip('For Tomas').tap();
@@ -168,14 +170,14 @@ test('results are called partial until the project has loaded', async ({
 
 test('a project without Status is one list until it is grouped by another select', async ({
   app,
-  find,
+  items,
 }) => {
   await app.signIn();
   await app.openProject('Reading list');
   await expect(app.text('How write-ahead logs work')).toBeVisible();
-  await expect(find.section('No status')).toBeHidden();
+  await expect(items.section('No status')).toBeHidden();
 
-  await find.arrange('Group by', 'Topic');
+  await items.arrange('Group by', 'Topic');
   await expect(app.button('Databases, 2 items')).toBeVisible();
 });
 

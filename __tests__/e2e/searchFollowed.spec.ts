@@ -1,4 +1,4 @@
-import {expect, test} from '../support/browser/finding';
+import {expect, test} from '../support/browser';
 
 async function follow(app, titles) {
   await app.openTab('Projects');
@@ -11,14 +11,15 @@ async function follow(app, titles) {
 test('Followed finds the items of two projects, each tagged with its own', async ({
   app,
   find,
+  items,
 }) => {
   await app.signIn();
   await follow(app, ['Side projects', 'Orbit 2.0']);
-  await expect(find.section('Todo')).toBeVisible();
+  await expect(items.section('Todo')).toBeVisible();
 
   await find.filterBy('Status', 'Doing');
   await find.expectRows('Side projects', 'Orbit 2.0', 'Orbit 2.0', 'Orbit 2.0');
-  await find.arrange('Group by', 'Project');
+  await items.arrange('Group by', 'Project');
   await find.saveView('Under way');
 
   await app.relaunch();
@@ -33,6 +34,7 @@ test('ten projects with 10,000 items are searched, grouped and saved as a view o
   app,
   find,
   github,
+  items,
 }) => {
   test.slow();
   const titles = Array.from({length: 10}, (_, index) => `Team ${index}`);
@@ -61,8 +63,8 @@ test('ten projects with 10,000 items are searched, grouped and saved as a view o
   await find.chip('Draft').tap();
   await app.button('Apply').tap();
   await find.search('zurich offs priority:high');
-  await find.arrange('Group by', 'Priority');
-  await find.arrange('Sort by', 'Estimate');
+  await items.arrange('Group by', 'Priority');
+  await items.arrange('Sort by', 'Estimate');
   await find.saveView('Offsites');
 
   await app.relaunch();

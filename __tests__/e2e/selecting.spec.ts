@@ -1,5 +1,4 @@
-import {expect, TABLET} from '../support/browser';
-import {test} from '../support/browser/items';
+import {expect, TABLET, test} from '../support/browser';
 import {addShed, SHED, TITLES} from '../support/shed';
 
 const THREE = TITLES.slice(1, 4);
@@ -70,7 +69,7 @@ test('a failure is listed with its reason and can be retried', async ({
   await items.choose('Done');
 
   await expect(app.toast('2 of 3 updated')).toBeVisible();
-  await expect(items.sheet('2 of 3 updated')).toContainText(
+  await expect(app.sheet('2 of 3 updated')).toContainText(
     /Sharpen the saw.*The item is locked\./,
   );
   await app.button('Retry').click();

@@ -1,6 +1,11 @@
 import {SECOND} from '../../dev/github/world/time';
-import {createItem} from '../../src/stores/compose/createItem';
-import {postComment, setPostText} from '../../src/stores/conversation';
+import {createItem, isUnconfirmed} from '../../src/stores/compose/createItem';
+import {
+  conversation,
+  postComment,
+  setPostText,
+} from '../../src/stores/conversation';
+import {loaderOf} from '../../src/stores/resource';
 import {setStage} from './simulation/stage';
 import {finish, pass} from './simulation/time';
 
@@ -103,4 +108,36 @@ test('a hole in the list of newest issues is not taken for proof that one is mis
   await finish(send());
 
   expect(copies()).toBe(1);
+});
+
+test('an earlier comment with the same words is not taken for a lost one', async () => {
+  const {github, phone, issues, send} = await withComment();
+  const [issue] = issues;
+  github.addComment(issue, 'Once', 'mira');
+  await finish(loaderOf(phone.account, conversation, issue.id).load('open'));
+  github.fail('addComment', 'drop');
+
+  expect((await finish(send())).ok).toBe(false);
+  expect((await finish(send())).ok).toBe(true);
+  expect(github.comments(issue).map(({body}) => body)).toEqual([
+    'Once',
+    'Once',
+  ]);
+});
+
+test('a draft that may exist unseen is sent again only when the person says so', async () => {
+  const {github, phone, small} = await setStage();
+  const wanted = {title: 'Once', body: '', projectId: small.id};
+  const save = options =>
+    finish(createItem(phone.account, 'new', wanted, options));
+  const made = () =>
+    small.items.filter(({content}) => content.title === 'Once');
+  github.fail('addProjectV2DraftIssue', 'drop');
+  await save();
+
+  expect(isUnconfirmed((await save()).failure)).toBe(true);
+  expect(made()).toHaveLength(0);
+
+  await save({mayResend: true});
+  expect(made()).toHaveLength(1);
 });

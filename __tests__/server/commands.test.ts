@@ -1,14 +1,15 @@
 import {execFile} from 'node:child_process';
+import {writeReceipt} from '../../dev/billing/receipt';
+import {DAY} from '../../dev/github/world/time';
 import {localEnvironment} from '../../dev/service/localService';
 import {startServerProcess} from '../../dev/service/serverProcess';
-import {writeReceipt} from '../../dev/billing/receipt';
 import {readSettings} from '../../server/settings';
 import {billingWithoutStore} from '../../src/native/billing';
 import {useConnection} from '../../src/stores/automation';
 import {serviceOf} from '../../src/stores/automation/link';
 import {launch, stopAfterTest} from '../support/app';
 import {createDevice} from '../support/device';
-import {databaseUrl, DAY, setUpService} from '../support/service';
+import {databaseUrl, setUpService} from '../support/service';
 
 async function deployed() {
   const setUp = await setUpService();

@@ -1,5 +1,6 @@
+import {DAY, MINUTE} from '../../dev/github/world/time';
 import {takeTurn} from '../../server/worker/turn';
-import {DAY, MINUTE, setUpService} from '../support/service';
+import {setUpService} from '../support/service';
 
 async function subscribed() {
   const setUp = await setUpService();

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
+import {SECOND} from '../../dev/github/world/time';
 import {Allowance} from '../../server/worker/allowance';
 import {decide} from '../../server/worker/decide';
 import {PULL_EVENTS} from '../../src/domain/automation';
 
-const SECOND = 1000;
 const LATER = 10_000 * SECOND;
 const rulesSince = (since, events = PULL_EVENTS) =>
   events.map(event => ({event, statusOptionId: `on-${event}`, since}));

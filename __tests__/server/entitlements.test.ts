@@ -1,6 +1,7 @@
 import {fakeReceiptCheck} from '../../dev/billing/fakeReceiptCheck';
 import {writeReceipt} from '../../dev/billing/receipt';
-import {DAY, EVERY_EVENT, MINUTE, setUpService} from '../support/service';
+import {DAY, MINUTE} from '../../dev/github/world/time';
+import {EVERY_EVENT, setUpService} from '../support/service';
 
 test('a forged or ended receipt entitles nobody, whatever else the app claims', async () => {
   const {github, mira} = await setUpService();

@@ -1,8 +1,9 @@
+import {DAY, MINUTE} from '../../dev/github/world/time';
 import {localEnvironment} from '../../dev/service/localService';
 import {startServerProcess} from '../../dev/service/serverProcess';
 import {inTransaction} from '../../server/db/database';
 import {eventually, stopAfterTest} from '../support/app';
-import {databaseUrl, DAY, MINUTE, setUpService} from '../support/service';
+import {databaseUrl, setUpService} from '../support/service';
 import {startRelay} from '../support/service/relay';
 
 const WRITE = 'updateProjectV2ItemFieldValue';

@@ -1,5 +1,6 @@
 import {ALL_WORKFLOWS} from '../../dev/github';
-import {MINUTE, setUpService} from '../support/service';
+import {MINUTE} from '../../dev/github/world/time';
+import {setUpService} from '../support/service';
 
 async function automated() {
   const setUp = await setUpService();

@@ -1,4 +1,5 @@
-import {MINUTE, setUpService} from '../support/service';
+import {MINUTE} from '../../dev/github/world/time';
+import {setUpService} from '../support/service';
 
 async function withoutTimelines(statuses) {
   const {github, mira, turnAfter} = await setUpService();

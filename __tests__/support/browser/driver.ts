@@ -12,6 +12,7 @@ export function driveApp(page, github, url) {
 
     button: name => page.getByRole('button', {name, exact: true}),
     heading: name => page.getByRole('heading', {name, exact: true}),
+    sheet: name => page.getByRole('dialog', {name, exact: true}),
     /** Covered screens stay in the page, so plain text is matched where it shows. */
     text: text => page.getByText(text).filter({visible: true}),
     toast: text => page.getByRole('log').getByText(text),

@@ -1,17 +1,10 @@
-import {expect, test as base} from '.';
-
-export {expect};
+import {expect} from '@playwright/test';
 
 /** What a person does to narrow down the items of a project or of Followed. */
-function driveFinding(page, app) {
+export function driveFinding(page, app, items) {
   const find = {
     box: page.getByRole('textbox', {name: 'Search items'}),
-    sheet: name => page.getByRole('dialog', {name, exact: true}),
     chip: name => page.getByRole('checkbox', {name, exact: true}),
-    section: title =>
-      page.getByRole('button', {
-        name: new RegExp(`^${title}, [\\d,]+ items?$`),
-      }),
     row: label => page.getByRole('button', {name: new RegExp(`^${label}`)}),
 
     async search(query) {
@@ -26,7 +19,7 @@ function driveFinding(page, app) {
         await find.chip(name).tap();
       }
       await app.button('Apply').tap();
-      await expect(find.sheet('Filter')).toBeVisible();
+      await expect(app.sheet('Filter')).toBeVisible();
     },
 
     async filterBy(criterion, ...names) {
@@ -37,13 +30,7 @@ function driveFinding(page, app) {
 
     async choose(row, name) {
       await find.row(row).tap();
-      await page.getByRole('radio', {name, exact: true}).tap();
-    },
-
-    async arrange(row, name) {
-      await app.button('Group and sort').tap();
-      await find.choose(row, name);
-      await app.button('Done').tap();
+      await items.choose(name);
     },
 
     async saveView(name) {
@@ -74,7 +61,3 @@ function driveFinding(page, app) {
   };
   return find;
 }
-
-export const test = base.extend({
-  find: ({page, app}, provide) => provide(driveFinding(page, app)),
-});

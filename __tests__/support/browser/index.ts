@@ -2,6 +2,9 @@ import {test as base, expect} from '@playwright/test';
 import {servePreview} from '../../../dev/browser/preview';
 import {startGitHub} from '../../../dev/github';
 import {driveApp} from './driver';
+import {driveFinding} from './finding';
+import {driveDetail} from './itemDetail';
+import {driveItems} from './items';
 
 export {expect};
 export {PHONE, TABLET} from '../../../dev/browser/chromium';
@@ -45,4 +48,9 @@ export const test = base.extend({
     await page.context().unrouteAll({behavior: 'ignoreErrors'});
     await preview.stop();
   },
+
+  items: ({page, app}, provide) => provide(driveItems(page, app)),
+  find: ({page, app, items}, provide) =>
+    provide(driveFinding(page, app, items)),
+  detail: ({page, app}, provide) => provide(driveDetail(page, app)),
 });

@@ -1,9 +1,6 @@
-import {expect, test as base} from '.';
+import {expect} from '@playwright/test';
 
-export const STALL_TITLE =
-  'Uploads stall when the network changes mid-transfer';
-
-function driveDetail(app, page) {
+export function driveDetail(page, app) {
   const sheet = page.getByRole('dialog');
   const detail = {
     sheet,
@@ -53,7 +50,3 @@ function driveDetail(app, page) {
   };
   return detail;
 }
-
-export const test = base.extend({
-  detail: ({app, page}, provide) => provide(driveDetail(app, page)),
-});

@@ -1,4 +1,4 @@
-import {expect, test as base} from '.';
+import {expect} from '@playwright/test';
 
 const escaped = text => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 
@@ -19,7 +19,6 @@ export function driveItems(page, app) {
         })
         .last(),
     column: title => page.getByRole('region', {name: title, exact: true}),
-    sheet: name => page.getByRole('dialog', {name, exact: true}),
     choose: name => page.getByRole('radio', {name, exact: true}).click(),
 
     /** The names of the sections or columns, with their counts, in reading order. */
@@ -48,10 +47,10 @@ export function driveItems(page, app) {
       await items.row(title).hover();
       await page.mouse.down();
       await expect(
-        items.sheet('Move to…').or(page.getByTestId('lifted-card')),
+        app.sheet('Move to…').or(page.getByTestId('lifted-card')),
       ).toBeVisible();
       await page.mouse.up();
-      await expect(items.sheet('Move to…')).toBeVisible();
+      await expect(app.sheet('Move to…')).toBeVisible();
     },
 
     async select(...titles) {
@@ -65,12 +64,12 @@ export function driveItems(page, app) {
       await app.button('Group and sort').click();
       await page.getByRole('button', {name: way}).click();
       await items.choose(choice);
-      await app.button('Close').click();
+      await app.button('Done').click();
     },
 
     async showAsBoard() {
       await app.button('Group and sort').click();
-      await items
+      await app
         .sheet('Group and sort')
         .getByText('Board', {exact: true})
         .click();
@@ -151,7 +150,3 @@ export async function fingerOf(page) {
     up: () => send('touchEnd'),
   };
 }
-
-export const test = base.extend({
-  items: ({page, app}, provide) => provide(driveItems(page, app)),
-});

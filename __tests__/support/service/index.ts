@@ -1,15 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import {writeReceipt} from '../../../dev/billing/receipt';
 import {startGitHub} from '../../../dev/github';
+import {DAY, MINUTE} from '../../../dev/github/world/time';
 import {startLocalService} from '../../../dev/service/localService';
 import {createScratchDatabase} from '../../../dev/service/scratchDatabase';
 import {createLog} from '../../../server/log';
 import {takeTurn} from '../../../server/worker/turn';
 import {ROUTES} from '../../../src/api/automation/contract';
 import {stopAfterTest} from '../app';
-
-export const MINUTE = 60_000;
-export const DAY = 24 * 60 * MINUTE;
 
 export const EVERY_EVENT = {
   opened: 'Started',
