@@ -91,6 +91,8 @@ export interface ProjectItem {
   /** By field id. Unset fields are absent. */
   fieldValues: Record<string, FieldValue>;
   updatedAt: string;
+  /** When GitHub confirmed an edit that `updatedAt` doesn't show yet. */
+  amendedAt?: number;
 }
 
 /** An item with what it refers to. It keeps its identity until a part changes. */

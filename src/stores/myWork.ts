@@ -2,9 +2,9 @@ import {allPages} from '../api/github/paging';
 import {searchContent} from '../api/github/search';
 import type {Content} from '../domain/content';
 import {joinIds} from '../domain/lists';
-import type {MyWorkBucket, MyWorkList} from '../domain/myWork';
+import type {Correction, MyWorkBucket, MyWorkList} from '../domain/myWork';
 import {defineResource, loaderOf} from './resource';
-import {perScope, type Account} from './scope';
+import type {Account} from './scope';
 
 const QUALIFIERS: Record<MyWorkBucket, string> = {
   assigned: 'is:issue is:open assignee:@me',
@@ -14,15 +14,6 @@ const QUALIFIERS: Record<MyWorkBucket, string> = {
 const PAGE_SIZE = 50;
 const SEARCH_LIMIT = 1_000;
 const SEARCH_LAG_MS = 120_000;
-
-interface Correction {
-  bucket: MyWorkBucket;
-  contentId: string;
-  belongs: boolean;
-  madeAt: number;
-}
-
-const correctionsOf = perScope<Account, Correction[]>(() => []);
 
 function corrected(ids: string[], {contentId, belongs}: Correction): string[] {
   if (!belongs) {
@@ -35,17 +26,19 @@ export const myWork = defineResource<MyWorkBucket, MyWorkList>({
   name: 'myWork',
   holds: ({contentIds}) => ({contentIds}),
 
-  async fetch(bucket, {account, github, previous, put, publish}) {
+  async fetch(bucket, {github, previous, put, publish}) {
     const query = `${QUALIFIERS[bucket]} archived:false sort:updated-desc`;
+    const corrections = (previous?.corrections ?? []).filter(
+      ({madeAt}) => Date.now() - madeAt < SEARCH_LAG_MS,
+    );
     let total = 0;
     const listOf = (contents: Content[]): MyWorkList => ({
       beyondLimit: Math.max(0, total - SEARCH_LIMIT),
-      contentIds: correctionsOf(account)
-        .filter(
-          made =>
-            made.bucket === bucket && Date.now() - made.madeAt < SEARCH_LAG_MS,
-        )
-        .reduce(corrected, joinIds(contents.map(({id}) => id))),
+      corrections,
+      contentIds: corrections.reduce(
+        corrected,
+        joinIds(contents.map(({id}) => id)),
+      ),
     });
 
     const contents = await allPages(
@@ -68,12 +61,12 @@ export const myWork = defineResource<MyWorkBucket, MyWorkList>({
 /** Adds or removes an entry after an edit, and holds to that while GitHub's search lags. */
 export function correctMyWork(
   account: Account,
-  change: Omit<Correction, 'madeAt'>,
+  {bucket, ...change}: {bucket: MyWorkBucket} & Omit<Correction, 'madeAt'>,
 ): Promise<void> {
   const correction = {...change, madeAt: Date.now()};
-  correctionsOf(account).push(correction);
-  return loaderOf(account, myWork, change.bucket).update(list => ({
+  return loaderOf(account, myWork, bucket).update(list => ({
     ...list,
+    corrections: [...list.corrections, correction],
     contentIds: corrected(list.contentIds, correction),
   }));
 }

@@ -133,12 +133,14 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
     confirmedItem,
 
     amendItem(item, effect) {
+      const amended = effect(confirmedItem(item.id) ?? item);
       amendedAt.set(item.id, Date.now());
-      put({items: [effect(confirmedItem(item.id) ?? item)]});
+      put({items: [{...amended, amendedAt: Date.now()}]});
     },
 
     wasJustAmended: id =>
-      Date.now() - (amendedAt.get(id) ?? 0) < LONGEST_LAG_MS,
+      Date.now() - (amendedAt.get(id) ?? items.get(id)?.amendedAt ?? 0) <
+      LONGEST_LAG_MS,
 
     preview(item, effect) {
       const preview = previews.get(item.id) ?? {
