@@ -116,6 +116,8 @@ describe('wildcards and words', () =>
     '120': 'Wick',
     'guild/ovens#3': 'Kiln',
     'guild/lamps#3': '',
+    'Guild/ovens #3': 'Kiln',
+    'guild/lamps #3': '',
     'https://github.com/guild/lamps/pull/4': 'Polish',
   }));
 

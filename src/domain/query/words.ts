@@ -81,7 +81,15 @@ function wordStart(text: string): TextTest {
   };
 }
 
+const REPOSITORY = /^[\w-]+\/[\w.-]+$/;
+
 function byReference(text: string, webUrl: string): Test | undefined {
+  // Rows show "owner/name #12", which arrives as two words.
+  if (REPOSITORY.test(text)) {
+    const wanted = text.toLowerCase();
+    return ({content}) =>
+      content?.repository?.nameWithOwner.toLowerCase() === wanted;
+  }
   const reference = parseReference(text, webUrl);
   return (
     reference &&
@@ -89,7 +97,7 @@ function byReference(text: string, webUrl: string): Test | undefined {
   );
 }
 
-/** Plain text: the start of a word in the title or a text field, or a number. */
+/** Plain text: the start of a word in the title or a text field, a number, or a repository. */
 export function byWord(text: string, {webUrl}: QueryContext): Test {
   const isIn = wordStart(text.replace(/\*$/, ''));
   const inText: Test = entry => isIn(searchableText(entry));
