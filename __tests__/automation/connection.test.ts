@@ -99,6 +99,21 @@ test('refusals and outages leave everything as it was, and say so', async () => 
   ]);
 });
 
+test('a call that hangs is given up after 15 seconds, and changes nothing', async () => {
+  const {service, phone, connection, link} = await connected();
+  const before = link();
+  service.hanging.add('disconnect');
+  const startedAt = Date.now();
+
+  await connection().disconnect();
+
+  expect(Date.now() - startedAt).toBeGreaterThan(14_900);
+  expect(phone.toasts()).toEqual([
+    expect.stringContaining('The automation service took too long'),
+  ]);
+  expect(link()).toEqual(before);
+});
+
 test('edits made together, or on another device, all stay', async () => {
   const {service, rules, link} = await connected();
   service.link.rules = [

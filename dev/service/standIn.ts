@@ -1,3 +1,4 @@
+import {once} from 'node:events';
 import {Hono, type Context} from 'hono';
 import {cors} from 'hono/cors';
 import * as v from 'valibot';
@@ -39,6 +40,7 @@ export async function startServiceStandIn(github: GitHub) {
   };
   const calls: RouteName[] = [];
   const refusals: Partial<Record<RouteName, RefusalCode>> = {};
+  const hanging = new Set<RouteName>();
   const consentQuery = new URLSearchParams({
     client_id: github.automationApp.clientId,
     redirect_uri: `${listener.url}/connect/callback`,
@@ -91,6 +93,10 @@ export async function startServiceStandIn(github: GitHub) {
     const {method, path, reply} = ROUTES[name];
     app.on(method, path, async c => {
       calls.push(name);
+      if (hanging.has(name)) {
+        await once(c.req.raw.signal, 'abort');
+        return refuse(c, 'unavailable');
+      }
       const refusal = isSignedIn(c) ? refusals[name] : 'unauthorized';
       const body = await c.req.json().catch(() => undefined);
       const answer = refusal ?? (await handlers[name](body));
@@ -101,5 +107,12 @@ export async function startServiceStandIn(github: GitHub) {
   }
   listener.serve(app.fetch);
 
-  return {url: listener.url, stop: listener.stop, link, calls, refusals};
+  return {
+    url: listener.url,
+    stop: listener.stop,
+    link,
+    calls,
+    refusals,
+    hanging,
+  };
 }
