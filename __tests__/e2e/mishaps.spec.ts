@@ -62,6 +62,43 @@ test('a save that ends after going back says so, and opens nothing', async ({
   expect(shed.titlesIn(null)).toEqual(['Sweep the floor']);
 });
 
+test('a bulk change chosen as the network goes is retried once it is back', async ({
+  app,
+  items,
+  github,
+  page,
+}) => {
+  const shed = addShed(github);
+  await app.signIn();
+  await app.openProject(SHED);
+  await items.select('Oil the hinge');
+  await app.button('Set status…').tap();
+
+  await app.goOffline();
+  await expect(page.getByText('Editing needs a connection')).not.toHaveCount(0);
+  await items.choose('Done');
+  await expect(items.sheet('0 of 1 updated')).toBeVisible();
+  await app.goOnline();
+  await expect(page.getByText('Offline', {exact: true})).toHaveCount(0);
+  expect(shed.titlesIn('Done')).toEqual([]);
+  await app.button('Retry').tap();
+
+  await expect.poll(() => shed.titlesIn('Done')).toEqual(['Oil the hinge']);
+});
+
+test('a phone on its side keeps its list', async ({
+  app,
+  items,
+  github,
+  page,
+}) => {
+  addShed(github);
+  await page.setViewportSize({width: 932, height: 430});
+  await app.signIn();
+  await app.openProject(SHED);
+  await expect(items.section('Todo')).toBeVisible();
+});
+
 test.describe('on a tablet', () => {
   test.use(TABLET);
 

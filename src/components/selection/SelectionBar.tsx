@@ -5,7 +5,7 @@ import {planArchiving, planSharedWrite, type Plan} from '../../domain/plans';
 import type {Entry, FieldType, ProjectField} from '../../domain/project';
 import {sharedFieldsOf} from '../../domain/sharedFields';
 import {countOf} from '../../domain/text';
-import {useProjectBarrierOf} from '../../stores/barriers';
+import {unlessOffline, useProjectBarrierOf} from '../../stores/barriers';
 import type {ItemView} from '../../stores/itemView';
 import {useSelection} from '../../stores/selectionStore';
 import {
@@ -71,7 +71,8 @@ export function SelectionBar({view}: {view: ItemView}) {
   const runForEach = (plan: (entry: Entry) => Plan) =>
     run(
       entries.map(entry => {
-        const refusal = barrierOf(entry.project);
+        // Offline, the run itself fails, and so keeps the change for Retry.
+        const refusal = unlessOffline(barrierOf(entry.project));
         return refusal ? {entry, refusal} : plan(entry);
       }),
     );
