@@ -6,7 +6,7 @@ import {inTransaction} from '../db/database';
 import {items, moves, rules, type TrackedItem} from '../db/schema';
 import {readMovableItem} from '../github/itemHistory';
 import {decide, type ActiveRule, type EventStamp} from './decide';
-import type {Turn} from './turn';
+import type {Turn} from './types';
 
 const MOVES_KEPT = 20;
 const LOOK_AGAIN_MS = 5 * 60_000;

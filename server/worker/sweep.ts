@@ -7,7 +7,7 @@ import {items, watches, type SweepProgress, type Watch} from '../db/schema';
 import {readSightings, readSweepPage, type Sighting} from '../github/projects';
 import {SETTLE_MS, wholeSecond} from './decide';
 import {statementsOf} from './statements';
-import type {Turn} from './turn';
+import type {Turn} from './types';
 
 const SMALLEST_PAGE = 25;
 

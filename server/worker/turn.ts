@@ -1,4 +1,3 @@
-import type {GitHubClient} from '../../src/api/github/client';
 import {Failure} from '../../src/domain/failure';
 import type {Context} from '../context';
 import type {Link, TrackedItem, Watch} from '../db/schema';
@@ -8,6 +7,7 @@ import {Allowance} from './allowance';
 import {postponeItem, settleItem} from './settle';
 import {statementsOf} from './statements';
 import {postponeSweep, sweepNextPage} from './sweep';
+import type {Turn} from './types';
 
 /** A turn is short, so that a large project keeps no other user waiting. */
 const TASKS_PER_TURN = 8;
@@ -19,17 +19,6 @@ const RETRY_MS = 20_000;
 const PAUSE_MS = 60_000;
 /** The user's last points of the hour are left to the user. */
 const LOW_BUDGET_PAUSE_MS = 5 * 60_000;
-
-/** One worker's go at one user's projects. */
-export interface Turn {
-  context: Context;
-  userId: number;
-  github: GitHubClient;
-  /** Connected and entitled without a break since then. */
-  since: number;
-  /** Each of our requests costs one point. Call this before sending it. */
-  spendPoint(): void;
-}
 
 interface Task {
   dueAt: number;

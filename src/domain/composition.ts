@@ -7,7 +7,6 @@ const newItem = {
   projectId: v.string(),
   /** Missing for a draft, and for an issue until one is chosen. */
   repository: v.optional(v.object({id: v.string(), nameWithOwner: v.string()})),
-  assigneeIds: v.optional(v.array(v.string())),
 };
 
 const AttemptSchema = v.object({

@@ -86,7 +86,8 @@ export function groupRemarks(remarks: Remark[]): Remark[][] {
   for (const remark of remarks) {
     const thread = threads.get(remark.place?.replyToId) ?? [];
     threads.set(remark.id, thread);
-    if (thread.push(remark) === 1) {
+    thread.push(remark);
+    if (thread.length === 1) {
       const groupId = remark.place?.reviewId ?? remark.id;
       const group = groups.get(groupId) ?? [];
       group.push(thread);

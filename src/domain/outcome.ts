@@ -17,7 +17,7 @@ export async function outcomeOf<Value>(
 }
 
 /** For a step inside another action: its value, or its failure thrown. */
-export function valueOf<Value>(outcome: Outcome<Value>): Value {
+export function valueOrThrow<Value>(outcome: Outcome<Value>): Value {
   if (!outcome.ok) {
     throw outcome.failure;
   }

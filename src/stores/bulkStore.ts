@@ -52,12 +52,10 @@ export const useBulk = defineAccountStore<BulkState>(account => (set, get) => {
     const sendable = plans.flatMap(({entry, change}) =>
       change ? [{entry, change}] : [],
     );
+    const batches = chunksOf(sendable, WRITES_A_REQUEST);
     let lasting: Outcome | undefined;
 
-    for (const [turn, batch] of chunksOf(
-      sendable,
-      WRITES_A_REQUEST,
-    ).entries()) {
+    for (const [turn, batch] of batches.entries()) {
       set({
         progress: {
           done: updated.length + failed.length,

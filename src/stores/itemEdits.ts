@@ -52,7 +52,7 @@ async function applyConfirmed(account: Account, change: ItemChange) {
 }
 
 /** A refusal usually means that an option or a right is gone, so the fields are read again. */
-async function explained(
+async function explainedOutcomes(
   account: Account,
   changes: ItemChange[],
   failures: (Failure | undefined)[],
@@ -139,7 +139,7 @@ export async function changeItems(
   const failures = outcome.ok
     ? outcome.value
     : changes.map(() => outcome.failure);
-  return explained(account, changes, failures);
+  return explainedOutcomes(account, changes, failures);
 }
 
 /** Sets a field, archives or unarchives, and toasts a failure. */

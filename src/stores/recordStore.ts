@@ -72,6 +72,7 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
     items.set(confirmed.id, shown ?? confirmed);
   }
 
+  /** Those of the records that are neither outdated nor already held. */
   function news<Fresh extends {id: string; updatedAt: string}>(
     records: Fresh[] = [],
     held: (id: string) => Fresh | undefined,

@@ -1,6 +1,6 @@
 import {sleep} from '../api/sleep';
 import {isRefusal, toFailure} from '../domain/failure';
-import {valueOf, type Outcome} from '../domain/outcome';
+import {valueOrThrow, type Outcome} from '../domain/outcome';
 import {perScope, type Account} from './scope';
 
 // What creating an item and posting a comment share: neither may happen twice.
@@ -36,7 +36,7 @@ export async function sendNoted<Value>({
   withdraw,
 }: NotedWrite<Value>): Promise<Value> {
   try {
-    valueOf(await note());
+    valueOrThrow(await note());
     return await send();
   } catch (error) {
     if (isRefusal(toFailure(error))) {

@@ -8,7 +8,7 @@ import {accessOf} from '../domain/scopes';
 import {createCacheFile} from '../storage/cache';
 import {createSessionVault, type Session} from '../storage/sessionVault';
 import {useDevice} from './deviceStore';
-import {defineStore, onEnd, type Account, type AppScope} from './scope';
+import {createRuns, defineStore, type Account, type AppScope} from './scope';
 import {useToasts} from './toastStore';
 
 interface SessionState {
@@ -35,8 +35,7 @@ export const useSession = defineStore<SessionState>(app => (set, get) => {
   const {host, clientId} = oauthApp;
   const vault = createSessionVault(app.services);
   const cacheFile = createCacheFile(app.services.database);
-  let life = new AbortController();
-  onEnd(app, () => life.abort());
+  const sessions = createRuns(app);
 
   useDevice.of(app).subscribe(({isForeground}) => {
     if (isForeground && get().status === 'locked') {
@@ -45,7 +44,7 @@ export const useSession = defineStore<SessionState>(app => (set, get) => {
   });
 
   function endAccount(): void {
-    life.abort();
+    sessions.cancel();
     useToasts.of(app).setState({toasts: []});
   }
 
@@ -53,8 +52,7 @@ export const useSession = defineStore<SessionState>(app => (set, get) => {
     if (get().account) {
       endAccount();
     }
-    life = new AbortController();
-    const {signal} = life;
+    const signal = sessions.begin();
     const key = `${host.webUrl} ${session.viewer.id}`;
     const credentials = createCredentials(
       oauthApp,
@@ -65,7 +63,11 @@ export const useSession = defineStore<SessionState>(app => (set, get) => {
         }
       },
     );
-    const onUnauthorized = () => signal.aborted || close({wasRevoked: true});
+    function onUnauthorized(): void {
+      if (!signal.aborted) {
+        close({wasRevoked: true});
+      }
+    }
     set({
       status: 'signedIn',
       failure: undefined,

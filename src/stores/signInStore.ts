@@ -7,7 +7,7 @@ import type {Grant} from '../api/github/oauth';
 import {readTokenOwner} from '../api/github/viewer';
 import {sleep, throwIfCancelled} from '../api/sleep';
 import {isInconclusive, toFailure, type Failure} from '../domain/failure';
-import {defineStore, onEnd} from './scope';
+import {createRuns, defineStore} from './scope';
 import {oauthAppOf, useSession} from './sessionStore';
 
 export type SignInStep =
@@ -34,8 +34,7 @@ const NAP_MS = 250;
 export const useSignIn = defineStore<SignInState>(app => set => {
   const oauthApp = oauthAppOf(app);
   const session = useSession.of(app);
-  let attempt = new AbortController();
-  onEnd(app, () => attempt.abort());
+  const runs = createRuns(app);
 
   async function napUntil(time: number, signal: AbortSignal): Promise<void> {
     while (Date.now() <= time) {
@@ -94,9 +93,7 @@ export const useSignIn = defineStore<SignInState>(app => set => {
     step: {name: 'welcome'},
 
     async start() {
-      attempt.abort();
-      attempt = new AbortController();
-      const {signal} = attempt;
+      const signal = runs.begin();
       set({step: {name: 'requesting'}});
       try {
         const code = await requestDeviceCode(oauthApp, signal);
@@ -113,7 +110,7 @@ export const useSignIn = defineStore<SignInState>(app => set => {
     },
 
     cancel() {
-      attempt.abort();
+      runs.cancel();
       set({step: {name: 'welcome'}});
     },
   };

@@ -176,8 +176,8 @@ export function createGitHubClient(parts: ClientParts) {
     isBudgetLow: limits.isBudgetLow,
     write,
 
-    /** A time of this device's, made comparable with GitHub's stamps. */
-    byOwnClock: (time: number) => time - clockError,
+    /** Turns a time by this device's clock into one comparable with GitHub's stamps. */
+    toGitHubTime: (time: number) => time - clockError,
 
     /** Until then, a write that got no answer may still take effect. */
     inDoubtUntil: () => unansweredAt + LONGEST_WORK_MS,

@@ -24,12 +24,7 @@ export async function sendNewIssue(
 
 export async function sendNewDraft(
   github: GitHubClient,
-  input: {
-    projectId: string;
-    title: string;
-    body: string;
-    assigneeIds?: string[];
-  },
+  input: {projectId: string; title: string; body: string},
 ): Promise<ItemRecords> {
   const data = await github.mutate(AddDraftDocument, {input});
   return toItemRecords(input.projectId, [

@@ -51,16 +51,15 @@ export function Avatar({person, size = 20}: AvatarProps) {
 
 interface AvatarsProps {
   people: readonly Face[];
-  size?: number;
   max?: number;
 }
 
-export function Avatars({people, size, max = 3}: AvatarsProps) {
+export function Avatars({people, max = 3}: AvatarsProps) {
   return (
     <View className="flex-row items-center pl-1">
       {people.slice(0, max).map(person => (
         <View key={person.login} className="-ml-1">
-          <Avatar person={person} size={size} />
+          <Avatar person={person} />
         </View>
       ))}
       {people.length > max && (

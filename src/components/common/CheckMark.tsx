@@ -1,16 +1,11 @@
 import {Icon} from './Icon';
 
-interface CheckMarkProps {
-  checked: boolean;
-  size?: number;
-}
-
 /** Only the drawing: the row around it is the checkbox. */
-export function CheckMark({checked, size = 20}: CheckMarkProps) {
+export function CheckMark({checked}: {checked: boolean}) {
   return (
     <Icon
       name={checked ? 'square-check' : 'square'}
-      size={size}
+      size={20}
       tone={checked ? 'brand-ink' : 'ink-faint'}
     />
   );

@@ -9,20 +9,12 @@ interface ChipProps {
   icon?: IconName;
   /** Given, the chip is a checkbox; otherwise it is a button. */
   selected?: boolean;
-  disabled?: boolean;
   onPress?(): void;
   /** Makes the whole chip a "Remove …" button. */
   onRemove?(): void;
 }
 
-export function Chip({
-  label,
-  icon,
-  selected,
-  disabled,
-  onPress,
-  onRemove,
-}: ChipProps) {
+export function Chip({label, icon, selected, onPress, onRemove}: ChipProps) {
   const isToggle = selected !== undefined && !onRemove;
   const isTinted = selected ?? Boolean(onRemove);
   const tone = isTinted ? 'brand-ink' : 'ink-soft';
@@ -31,14 +23,13 @@ export function Chip({
       role={isToggle ? 'checkbox' : 'button'}
       aria-checked={isToggle ? selected : undefined}
       aria-label={onRemove ? `Remove ${label}` : label}
-      disabled={disabled}
+
       onPress={() => (onRemove ?? onPress)?.()}
       className="min-h-11 min-w-11 max-w-full justify-center rounded-full py-1 active:opacity-60">
       <View
         className={clsx(
           'min-h-[34px] flex-row items-center justify-center gap-1.5 rounded-full border px-3.5',
           isTinted ? 'border-brand-tint bg-brand-tint' : 'border-line bg-card',
-          disabled && 'opacity-40',
         )}>
         {icon && <Icon name={icon} size={14} tone={tone} />}
         <Text

@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {useState} from 'react';
 import {FlatList, View} from 'react-native';
 import type {Failure} from '../../domain/failure';
 import {toggled} from '../../domain/lists';
@@ -34,8 +34,6 @@ export interface PickerProps {
   onRetry?(): void;
   onEndReached?(): void;
   emptyText?: string;
-  /** Shown above the options. */
-  header?: ReactNode;
 }
 
 export function matchingOptions(
@@ -64,7 +62,6 @@ export function Picker({
   onRetry,
   onEndReached,
   emptyText = 'Nothing to choose from',
-  header,
 }: PickerProps) {
   const [localQuery, setLocalQuery] = useState('');
   const [edited, setEdited] = useState<readonly string[]>();
@@ -107,7 +104,6 @@ export function Picker({
       scroll={false}
       footer={buttons}>
       <View className="gap-2 px-4 pb-1.5">
-        {header}
         {isSearchable && (
           <SearchField
             label="Search"

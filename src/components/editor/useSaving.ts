@@ -23,11 +23,12 @@ export function useSaving() {
     setFailure(undefined);
     hasFollowed.current = false;
     const outcome = await saving;
-    if (!outcome.ok) {
-      (navigation.isFocused() ? setFailure : showFailure)(outcome.failure);
-    } else if (navigation.isFocused()) {
-      hasFollowed.current = true;
+    const isStillOpen = navigation.isFocused();
+    if (outcome.ok && isStillOpen) {
       onSaved(outcome.value);
+    } else if (!outcome.ok) {
+      const report = isStillOpen ? setFailure : showFailure;
+      report(outcome.failure);
     } else if (!hasFollowed.current) {
       showToast({message: leftUndone(outcome.value) ?? 'Saved to GitHub'});
     }

@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {floatingShadow} from '../../theme';
-import {Icon, type IconName} from '../common';
+import {Icon} from '../common';
 import {useObstacle} from './clearance';
 
 /** A list's content style, with room at the end for its last row to clear the button. */
@@ -9,7 +9,6 @@ export const CLEAR_OF_BUTTON = {paddingBottom: 88};
 
 interface FloatingButtonProps {
   label: string;
-  icon?: IconName;
   onPress(): void;
   disabled?: boolean;
   hint?: string;
@@ -17,7 +16,6 @@ interface FloatingButtonProps {
 
 export function FloatingButton({
   label,
-  icon = 'plus',
   onPress,
   disabled,
   hint,
@@ -38,7 +36,7 @@ export function FloatingButton({
           disabled ? 'bg-pressed' : 'bg-brand',
         )}>
         <Icon
-          name={icon}
+          name="plus"
           size={24}
           tone={disabled ? 'ink-faint' : 'on-brand'}
         />

@@ -22,7 +22,8 @@ export function parseHtml(html: string): HtmlNode[] | undefined {
     onopentag(tag, attributes) {
       const element = {tag, attributes, children: []};
       siblings().push(element);
-      if (open.push(element) > HOPELESS_DEPTH) {
+      open.push(element);
+      if (open.length > HOPELESS_DEPTH) {
         parser.pause();
       }
     },

@@ -65,8 +65,11 @@ export const useSubscription = defineAccountStore<SubscriptionState>(
 
     async function obtain(askStore: () => Promise<string>): Promise<Outcome> {
       const signal = runs.begin();
-      const show = (changes: Partial<SubscriptionState>) =>
-        signal.aborted || set(changes);
+      function show(changes: Partial<SubscriptionState>): void {
+        if (!signal.aborted) {
+          set(changes);
+        }
+      }
 
       show({waitingFor: 'store', failure: undefined});
       try {

@@ -57,7 +57,7 @@ export async function prepareAttempt(
 
 export async function sendAttempt(
   {github}: Account,
-  {projectId, repository, title, body, assigneeIds}: Attempt,
+  {projectId, repository, title, body}: Attempt,
 ): Promise<Made> {
   return repository
     ? {
@@ -68,12 +68,7 @@ export async function sendAttempt(
         }),
       }
     : {
-        draft: await sendNewDraft(github, {
-          projectId,
-          title,
-          body,
-          assigneeIds,
-        }),
+        draft: await sendNewDraft(github, {projectId, title, body}),
       };
 }
 
@@ -101,7 +96,7 @@ async function lookFor(
       found.title === title &&
       found.creator?.login === viewer.login &&
       Date.parse(found.createdAt) >
-        github.byOwnClock(attempt.sentAt) - CLOCK_DRIFT_MS &&
+        github.toGitHubTime(attempt.sentAt) - CLOCK_DRIFT_MS &&
       !attempt.namesakeIds.includes(found.itemId),
   );
   return (

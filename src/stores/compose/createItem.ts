@@ -9,7 +9,7 @@ import {
 } from '../../domain/composition';
 import {Failure} from '../../domain/failure';
 import {isSameText} from '../../domain/itemText';
-import {valueOf, type Outcome} from '../../domain/outcome';
+import {valueOrThrow, type Outcome} from '../../domain/outcome';
 import type {ProjectItem} from '../../domain/project';
 import {runEdit} from '../editStore';
 import {acceptAddedItems} from '../heldItems';
@@ -53,7 +53,7 @@ async function create(
   async function enterProject(attempt: Attempt, made: Made) {
     if ('issueId' in made) {
       await remember({...attempt, issueId: made.issueId});
-      const {item} = valueOf(
+      const {item} = valueOrThrow(
         await addToProject(account, wanted.projectId, made.issueId, {
           isNew: true,
         }),
@@ -75,7 +75,7 @@ async function create(
     }
     const base = {title: attempt.title, body: attempt.body};
     const revision: Revision = {title: wanted.title, body: wanted.body, base};
-    valueOf(await unsent().keep(revisionKey(contentId), revision));
+    valueOrThrow(await unsent().keep(revisionKey(contentId), revision));
   }
 
   async function finish(attempt: Attempt, made: Made): Promise<Created> {

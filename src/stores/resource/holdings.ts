@@ -1,5 +1,5 @@
 import {joinIds} from '../../domain/lists';
-import {useRecords, type RecordState} from '../recordStore';
+import {recordsOf, type RecordState} from '../recordStore';
 import type {Account} from '../scope';
 
 /** The records that a resource's data names. An item brings its content and project. */
@@ -51,7 +51,7 @@ export async function restoreHoldings(
   onFirstChunk: () => void = () => {},
 ): Promise<void> {
   const {cache} = account;
-  const records = useRecords.of(account).getState();
+  const records = recordsOf(account);
   const absent = (
     held: ReadonlyMap<string, unknown>,
     ...lists: (readonly string[])[]

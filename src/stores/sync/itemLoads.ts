@@ -110,7 +110,7 @@ export function itemLoadsOf(
   ) {
     const inLane = pLimit(READ_LANES - SWEEP_LANES);
     const hydrations: Promise<void>[] = [];
-    const since = account.github.byOwnClock(doubtedFrom);
+    const since = account.github.toGitHubTime(doubtedFrom);
     const isDoubted = ({updatedAt, content}: ItemStamp) =>
       Date.parse(updatedAt) >= since ||
       Date.parse(content?.updatedAt ?? '') >= since;

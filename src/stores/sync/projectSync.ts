@@ -106,7 +106,7 @@ function completed(
   // The project's stamp is current while its list lags, so a recent one vouches for nothing.
   const isSettled =
     Date.parse(project.updatedAt) <
-    context.account.github.byOwnClock(listedAt) - LONGEST_LAG_MS;
+    context.account.github.toGitHubTime(listedAt) - LONGEST_LAG_MS;
   const cause = context.notice();
   const hasPassingHoles = cause && isInconclusive(cause);
   return {
