@@ -1,5 +1,12 @@
 import {View} from 'react-native';
-import {Button, ButtonRow, Spinner, Text, type Action} from '../common';
+import {
+  Button,
+  ButtonRow,
+  Spinner,
+  Text,
+  useDoubleTapGuard,
+  type Action,
+} from '../common';
 
 interface WaitingProps {
   label: string;
@@ -9,6 +16,7 @@ interface WaitingProps {
 
 /** Takes the place of a screen's buttons while another party has the next move. */
 export function Waiting({label, action, onCancel}: WaitingProps) {
+  useDoubleTapGuard(label);
   return (
     <View className="gap-2.5">
       <View
