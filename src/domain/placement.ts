@@ -49,10 +49,16 @@ export function placementForMove(group: Group, project: Project): Placement {
     : refuse(`${project.title} has no ${noun} “${title}”.`);
 }
 
+/** Whom the items of a group by assignee are assigned to. */
+export const assigneeIdsOf = ({grouping, entries}: Group): string[] =>
+  grouping.by === 'assignee'
+    ? (entries[0]?.content?.assignees ?? []).map(({id}) => id)
+    : [];
+
 /** How a new draft of this project gets into the group. */
 export function placementForDraft(group: Group, project: Project): Placement {
   const {by} = group.grouping;
-  if (group.isUnset) {
+  if (group.isUnset || by === 'assignee') {
     return {ok: true};
   }
   if (by in CONTENT_TITLES) {

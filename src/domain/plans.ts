@@ -1,8 +1,10 @@
+import type {Content} from './content';
 import type {Group} from './grouping';
 import type {ItemChange} from './itemChange';
-import {placementForMove, type FieldWrite} from './placement';
+import {assigneeIdsOf, placementForMove, type FieldWrite} from './placement';
 import type {Entry} from './project';
 import {isSameField, translateValue} from './sharedFields';
+import type {Grouping} from './view';
 
 /** What to send for an entry, or why nothing can be. With neither, nothing is needed. */
 export interface Plan {
@@ -18,7 +20,48 @@ function planWrite(entry: Entry, {field, value}: FieldWrite): Plan {
   return {entry, change: {item: entry.item, field, value}};
 }
 
-export function planMove(entry: Entry, group: Group): Plan {
+/** A move that changes the issue, pull request or draft itself, and so shows in every project. */
+export type ContentMove = {content: Content} & (
+  {assigneeIds: string[]} | {milestoneId: string | undefined}
+);
+
+export interface MovePlan extends Plan {
+  contentMove?: ContentMove;
+}
+
+export const movesContent = ({by}: Grouping): boolean =>
+  by === 'assignee' || by === 'milestone';
+
+function planContentMove(
+  entry: Entry,
+  content: Content,
+  group: Group,
+): MovePlan {
+  const {repository} = content;
+  if (group.grouping.by === 'assignee') {
+    return {entry, contentMove: {content, assigneeIds: assigneeIdsOf(group)}};
+  }
+  // Milestones are grouped by title, but each belongs to one repository.
+  const milestoneId = group.entries.find(
+    member => member.content?.repository?.id === repository?.id,
+  )?.content?.milestone?.id;
+  if (!milestoneId && !group.isUnset) {
+    return {
+      entry,
+      refusal: repository
+        ? `No item from ${repository.nameWithOwner} has this milestone. Open the item to choose one.`
+        : 'A draft has no milestone.',
+    };
+  }
+  return milestoneId === content.milestone?.id
+    ? {entry}
+    : {entry, contentMove: {content, milestoneId}};
+}
+
+export function planMove(entry: Entry, group: Group): MovePlan {
+  if (entry.content && movesContent(group.grouping)) {
+    return planContentMove(entry, entry.content, group);
+  }
   const placement = placementForMove(group, entry.project);
   if (!placement.ok) {
     return {entry, refusal: placement.reason};

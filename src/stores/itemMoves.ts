@@ -1,8 +1,9 @@
 import type {Group} from '../domain/grouping';
 import {isChangeApplied} from '../domain/itemChange';
-import {planMove} from '../domain/plans';
+import {planMove, type ContentMove} from '../domain/plans';
 import type {Entry} from '../domain/project';
 import type {Position} from '../domain/slots';
+import {setListed, setMilestone} from './detail/contentEdits';
 import {changeItem, placeItem} from './itemEdits';
 import type {Account} from './scope';
 import {toastsOf} from './toastStore';
@@ -12,21 +13,28 @@ export interface Move {
   position?: Position;
 }
 
+const moveContent = (account: Account, move: ContentMove) =>
+  'assigneeIds' in move
+    ? setListed(account, move.content, 'assignees', move.assigneeIds)
+    : setMilestone(account, move.content, move.milestoneId);
+
 /** Gives an item a group's value, then a position. Failures are toasted. */
 export async function moveEntry(
   account: Account,
   entry: Entry,
   {group, position}: Move,
 ): Promise<void> {
-  const {change, refusal} = (group && planMove(entry, group)) ?? {};
+  const {change, contentMove, refusal} =
+    (group && planMove(entry, group)) ?? {};
   if (refusal) {
     toastsOf(account.app).show({message: refusal, tone: 'bad'});
     return;
   }
-  const isInGroup =
-    !change ||
-    isChangeApplied(entry.item, change) ||
-    (await changeItem(account, change)).ok;
+  const isInGroup = contentMove
+    ? (await moveContent(account, contentMove)).ok
+    : !change ||
+      isChangeApplied(entry.item, change) ||
+      (await changeItem(account, change)).ok;
   if (isInGroup && position) {
     await placeItem(account, entry.item, position.afterId);
   }

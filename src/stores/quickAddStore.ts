@@ -4,8 +4,9 @@ import {is, object, string} from 'valibot';
 import type {Group} from '../domain/grouping';
 import {cleanTitle} from '../domain/itemText';
 import type {Outcome} from '../domain/outcome';
-import {placementForDraft} from '../domain/placement';
+import {assigneeIdsOf, placementForDraft} from '../domain/placement';
 import {createItem, isUnconfirmed, type Created} from './compose/createItem';
+import {setListed} from './detail/contentEdits';
 import {changeItem} from './itemEdits';
 import {recordsOf} from './recordStore';
 import {defineAccountStore} from './scope';
@@ -65,11 +66,16 @@ export const useQuickAdd = defineAccountStore<QuickAddState>(
         }
         return outcome;
       }
-      const {item} = outcome.value;
+      const {item, contentId} = outcome.value;
       const project = recordsOf(account).projects.get(projectId);
       const placement = project && placementForDraft(group, project);
       if (item && placement?.ok && placement.write) {
         await changeItem(account, {item, ...placement.write});
+      }
+      const content = recordsOf(account).contents.get(contentId);
+      const assigneeIds = assigneeIdsOf(group);
+      if (content && assigneeIds.length > 0) {
+        await setListed(account, content, 'assignees', assigneeIds);
       }
       return outcome;
     };

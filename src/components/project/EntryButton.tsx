@@ -27,7 +27,8 @@ interface EntryButtonProps {
 export function EntryButton({entry, isDraggable, className}: EntryButtonProps) {
   const {item, content} = entry;
   const {scopeKey, look, isSelecting, offerMove} = useItemControls();
-  const isPending = useIsPending(item.id);
+  const isContentPending = useIsPending(item.contentId);
+  const isPending = useIsPending(item.id) || isContentPending;
   const toggle = useSelection(state => state.toggle);
   const isSelected = useSelection(
     ({selected}) => selected[scopeKey]?.includes(item.id) ?? false,

@@ -1,7 +1,8 @@
 import {View} from 'react-native';
+import {arrangementLabel} from '../../domain/arrangement';
 import {statusFieldOf} from '../../domain/fields';
 import {groupEntries, groupingFieldOf, type Group} from '../../domain/grouping';
-import {planMove} from '../../domain/plans';
+import {movesContent, planMove} from '../../domain/plans';
 import type {Entry} from '../../domain/project';
 import {positionFor, slotsFor} from '../../domain/slots';
 import {useProjectBarrier} from '../../stores/barriers';
@@ -20,22 +21,25 @@ import {
 } from '../common';
 import {titleOf} from './entryFacts';
 
-/** The view's own groups if a field makes them, and otherwise the project's statuses. */
+/** The view's own groups where a move can set them. Status is offered unless another field is. */
 function destinationsOf(
   entry: Entry,
   view: ItemView,
-): {name: string; groups: Group[]} | undefined {
+): {name: string; groups: Group[]}[] {
   const grouped = groupingFieldOf(entry.project, view.grouping);
   const status = statusFieldOf(entry.project);
   if (grouped) {
-    return {name: grouped.name, groups: view.groups};
+    return [{name: grouped.name, groups: view.groups}];
   }
-  return (
+  return [
     status && {
       name: status.name,
       groups: groupEntries([entry], [entry.project], {by: 'status'}),
-    }
-  );
+    },
+    movesContent(view.grouping)
+      ? {name: arrangementLabel(view.grouping), groups: view.groups}
+      : undefined,
+  ].filter(destinations => destinations !== undefined);
 }
 
 interface ChoicesProps {
@@ -46,12 +50,11 @@ interface ChoicesProps {
 }
 
 function Destinations({entry, view, disabled, onMove}: ChoicesProps) {
-  const destinations = destinationsOf(entry, view);
-  return destinations ? (
-    <>
-      <SectionLabel>{destinations.name}</SectionLabel>
+  return destinationsOf(entry, view).map(({name, groups}) => (
+    <View key={name}>
+      <SectionLabel>{name}</SectionLabel>
       <Card>
-        {destinations.groups.map(group => {
+        {groups.map(group => {
           const {refusal} = planMove(entry, group);
           return (
             <PickerRow
@@ -69,8 +72,8 @@ function Destinations({entry, view, disabled, onMove}: ChoicesProps) {
           );
         })}
       </Card>
-    </>
-  ) : null;
+    </View>
+  ));
 }
 
 function Positions({entry, view, disabled, onMove}: ChoicesProps) {
