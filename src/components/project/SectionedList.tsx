@@ -89,7 +89,8 @@ const Sections = memo(function SectionRows({
   revealedId,
   refreshControl,
   footer,
-}: ListProps) {
+  drawDistance,
+}: ListProps & {drawDistance?: number}) {
   const {groups, collapsed, toggleGroup} = view;
   const {rows, headerIndices} = useMemo(
     () => listModelOf(groups, collapsed),
@@ -136,6 +137,7 @@ const Sections = memo(function SectionRows({
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={renderRow}
+      drawDistance={drawDistance}
       stickyHeaderIndices={headerIndices}
       onScroll={({nativeEvent}) =>
         setIsScrolled(nativeEvent.contentOffset.y > 0)
@@ -147,12 +149,12 @@ const Sections = memo(function SectionRows({
   );
 });
 
-/** Finding the rows and drawing them take a task each. */
+/** Finding the rows, drawing those in view and drawing ahead take a task each. */
 export function SectionedList(props: ListProps) {
-  const turn = useTurn(props.view.state, 1);
+  const turn = useTurn(props.view.state, 2);
   return (
     <WhenDue isDue={turn > 0}>
-      <Sections {...props} />
+      <Sections {...props} drawDistance={turn === 1 ? 0 : undefined} />
     </WhenDue>
   );
 }
