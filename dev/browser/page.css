@@ -58,6 +58,11 @@ body {
   visibility: hidden;
 }
 
+/* As on a device, a field of several lines grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 input[type='date'] {
   min-height: 48px;
   padding: 0 12px;

@@ -13,6 +13,7 @@ import {useReceiptDelivery} from '../stores/automation';
 import type {RootRoutes} from './routes';
 import {Scene} from './Scene';
 import {Tabs} from './Tabs';
+import {useStackOptions} from './useStackOptions';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
@@ -21,9 +22,7 @@ const inScene = ({children}: PropsWithChildren) => <Scene>{children}</Scene>;
 export function RootStack() {
   useReceiptDelivery();
   return (
-    <Stack.Navigator
-      screenLayout={inScene}
-      screenOptions={{headerShown: false}}>
+    <Stack.Navigator screenLayout={inScene} screenOptions={useStackOptions()}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="SavedViews" component={SavedViewsScreen} />
       <Stack.Screen name="Item" component={ItemScreen} />

@@ -1,7 +1,7 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import clsx from 'clsx';
 import type {PropsWithChildren} from 'react';
-import {Pressable, View} from 'react-native';
+import {Pressable, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, Mark, Text, type IconName} from '../components/common';
 import {AppShortcuts, useHasBottomBar, useObstacle} from '../components/layout';
@@ -40,7 +40,7 @@ function TabButtons({
         aria-selected={isCurrent}
         onPress={press}
         className={clsx(
-          'min-h-[50px] items-center justify-center gap-0.5 rounded-lg py-1 active:opacity-60',
+          'items-center justify-center rounded-lg py-1 active:opacity-60',
           isCurrent && 'bg-brand-tint',
           className,
         )}>
@@ -69,7 +69,7 @@ function Rail(props: TabsProps) {
           role="tablist"
           aria-label="Sections"
           className="flex-1 gap-2 pt-6">
-          <TabButtons {...props} className="w-16" />
+          <TabButtons {...props} className="min-h-[50px] w-16 gap-0.5" />
         </View>
         <AppShortcuts />
       </View>
@@ -77,7 +77,11 @@ function Rail(props: TabsProps) {
   );
 }
 
+/** Below this height, as on a phone on its side, labels stand beside their icons. */
+const LOW_WINDOW = 500;
+
 function BottomTabs(props: TabsProps) {
+  const isLow = useWindowDimensions().height < LOW_WINDOW;
   return (
     <View
       className="border-t border-line bg-page"
@@ -86,8 +90,13 @@ function BottomTabs(props: TabsProps) {
         role="tablist"
         aria-label="Sections"
         onLayout={useObstacle('tabs')}
-        className="flex-row justify-evenly py-2">
-        <TabButtons {...props} className="w-24" />
+        className={clsx('flex-row justify-evenly', isLow ? 'py-0.5' : 'py-2')}>
+        <TabButtons
+          {...props}
+          className={
+            isLow ? 'min-h-11 flex-row gap-2 px-4' : 'min-h-[50px] w-24 gap-0.5'
+          }
+        />
       </View>
     </View>
   );

@@ -14,6 +14,7 @@ import {useIsWide} from '../theme';
 import type {ProjectStackRoutes, TabRoutes} from './routes';
 import {Scene} from './Scene';
 import {RailLayout, TabBar, type TabsProps} from './TabBar';
+import {useStackOptions} from './useStackOptions';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<ProjectStackRoutes>();
@@ -51,7 +52,7 @@ function ProjectStack() {
   return (
     <Stack.Navigator
       screenLayout={inTabScene}
-      screenOptions={{headerShown: false}}>
+      screenOptions={useStackOptions()}>
       <Stack.Screen name="Projects" component={ProjectsScreen} />
       <Stack.Screen
         name="Project"

@@ -5,6 +5,7 @@ import {
   Spinner,
   Text,
   useDoubleTapGuard,
+  useAnnouncement,
   type Action,
 } from '../common';
 
@@ -17,6 +18,7 @@ interface WaitingProps {
 /** Takes the place of a screen's buttons while another party has the next move. */
 export function Waiting({label, action, onCancel}: WaitingProps) {
   useDoubleTapGuard(label);
+  useAnnouncement(label);
   return (
     <View className="gap-2.5">
       <View

@@ -29,7 +29,8 @@ export function Chip({label, icon, selected, onPress, onRemove}: ChipProps) {
       <View
         className={clsx(
           'min-h-[34px] flex-row items-center justify-center gap-1.5 rounded-full border px-3.5',
-          isTinted ? 'border-brand-tint bg-brand-tint' : 'border-line bg-card',
+          // The border tells a chosen chip to those who can't see its tint.
+          isTinted ? 'border-brand bg-brand-tint' : 'border-line bg-card',
         )}>
         {icon && <Icon name={icon} size={14} tone={tone} />}
         <Text

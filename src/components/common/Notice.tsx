@@ -5,6 +5,7 @@ import {describeFailure} from '../../domain/failureText';
 import {Button, type Action} from './Button';
 import {Icon} from './Icon';
 import {Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 const LOOKS = {
   info: {ground: 'bg-brand-tint', ink: 'brand-ink', icon: 'info'},
@@ -28,6 +29,7 @@ export function Notice({
   className,
 }: NoticeProps) {
   const {ground, ink, icon} = LOOKS[tone];
+  useAnnouncement(title, detail);
   return (
     <View
       role={tone === 'info' ? 'status' : 'alert'}

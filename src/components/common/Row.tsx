@@ -25,9 +25,11 @@ export function RowLabel({
 }: RowLabelProps) {
   return (
     <View className={className}>
-      <Text tone={tone}>{label}</Text>
+      <Text tone={tone} className="text-left">
+        {label}
+      </Text>
       {detail ? (
-        <Text size="caption" tone="ink-faint">
+        <Text size="caption" tone="ink-faint" className="text-left">
           {detail}
         </Text>
       ) : null}

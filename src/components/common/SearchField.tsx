@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
+import {PINNED_TEXT_SCALE} from './Text';
 import {Input, type InputProps} from './TextField';
 
 export interface SearchFieldProps extends InputProps {
@@ -35,6 +36,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={PINNED_TEXT_SCALE}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);

@@ -15,7 +15,7 @@ import {useIsWide} from '../../theme';
 import {IconButton} from './IconButton';
 import {useLayer} from './Overlay';
 import {Portal} from './Portal';
-import {Text} from './Text';
+import {PINNED_TEXT_SCALE, Text} from './Text';
 import {useBackButton} from './useBackButton';
 import {useDragToDismiss} from './useDragToDismiss';
 import {useIsKeyboardOpen} from './useIsKeyboardOpen';
@@ -106,27 +106,37 @@ function SheetLayer({
             onAccessibilityEscape={onClose}
             className={clsx(
               'shrink overflow-hidden border-line-bold bg-panel',
-              isCentred ? 'rounded-xl border' : 'rounded-t-xl border-t',
+              isCentred
+                ? 'rounded-xl border'
+                : '-mx-px rounded-t-xl border-x border-t',
             )}
             style={isOnHomeBar ? {paddingBottom: insets.bottom} : undefined}>
             <View {...(isCentred ? undefined : drag.handlers)} className="pt-2">
               {!isCentred && (
                 <View className="h-1 w-9 self-center rounded-full bg-line-bold" />
               )}
-              <View className="min-h-11 flex-row items-center pl-4 pr-1.5">
+              <View className="min-h-11 flex-row items-start pl-4 pr-1.5">
                 <View
                   ref={isTop ? takeFocus : undefined}
                   tabIndex={-1}
-                  className="flex-1 py-1.5 pr-2.5">
+                  accessible
+                  className="flex-1 self-center py-1.5 pr-2.5">
                   <Text
                     role="heading"
                     size="heading"
                     font="semibold"
-                    numberOfLines={3}>
+                    numberOfLines={3}
+                    maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+                    className="text-left">
                     {title}
                   </Text>
                   {subtitle ? (
-                    <Text size="footnote" tone="ink-faint" numberOfLines={2}>
+                    <Text
+                      size="footnote"
+                      tone="ink-faint"
+                      numberOfLines={2}
+                      maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+                      className="text-left">
                       {subtitle}
                     </Text>
                   ) : null}
@@ -143,6 +153,7 @@ function SheetLayer({
             </View>
             {scroll ? (
               <ScrollView
+                tabIndex={0}
                 alwaysBounceVertical={false}
                 keyboardShouldPersistTaps="handled"
                 className="grow-0"

@@ -44,6 +44,9 @@ export interface TextProps extends ComponentProps<typeof NativeText> {
 /** The largest system text size that the layouts are made for. */
 export const MAX_TEXT_SCALE = 2;
 
+/** Text that never scrolls away grows less, to leave room for what does. */
+export const PINNED_TEXT_SCALE = 1.5;
+
 export function Text({
   size = 'body',
   tone = 'ink',

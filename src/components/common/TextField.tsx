@@ -3,6 +3,7 @@ import type {ComponentProps} from 'react';
 import {TextInput, View} from 'react-native';
 import {useColors} from '../../theme';
 import {MAX_TEXT_SCALE, Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 export type InputProps = ComponentProps<typeof TextInput>;
 
@@ -45,6 +46,7 @@ export function TextField({
   ...input
 }: TextFieldProps) {
   const note = error || hint;
+  useAnnouncement(error);
   return (
     <View className={clsx('gap-1.5', className)}>
       {!hideLabel && (
@@ -66,6 +68,7 @@ export function TextField({
       {note ? (
         <Text
           role={error ? 'alert' : undefined}
+          aria-live={error ? 'polite' : undefined}
           size="caption"
           tone={error ? 'bad' : 'ink-faint'}>
           {note}

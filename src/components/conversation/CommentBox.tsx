@@ -24,9 +24,6 @@ interface CommentBoxProps {
   onPosted?(): void;
 }
 
-/** Fits one line. A device grows the box with its text; a browser must be told. */
-const SHORT_TEXT = /^.{0,20}$/;
-
 function NewComment({
   content,
   barrier,
@@ -66,9 +63,7 @@ function NewComment({
         // Someone who is mid-sentence when the network drops can finish it.
         readOnly={isSending || Boolean(barrier && !text)}
         error={problem}
-        inputClassName={
-          SHORT_TEXT.test(text) ? 'max-h-44 web:h-11' : 'max-h-44 web:h-28'
-        }
+        inputClassName="max-h-44"
         beside={
           <Button
             label="Comment"

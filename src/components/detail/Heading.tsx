@@ -4,7 +4,15 @@ import type {Detail} from '../../domain/detail';
 import {timeAgo} from '../../domain/timeAgo';
 import {contentDetail} from '../../stores/detail';
 import {useResource} from '../../stores/resource';
-import {Avatar, Badge, IconButton, StateBadge, Text, useNow} from '../common';
+import {
+  Avatar,
+  Badge,
+  IconButton,
+  isRightToLeft,
+  StateBadge,
+  Text,
+  useNow,
+} from '../common';
 import {useOpenLink} from '../markdown';
 import {ItemMenu} from './ItemMenu';
 import {usePageUrl} from './usePageUrl';
@@ -42,7 +50,12 @@ export function Heading({content}: {content: Content}) {
   const setAside = state === 'closed' && stateReason && SET_ASIDE[stateReason];
   return (
     <View className="pt-4">
-      <Text role="heading" selectable size="title" font="bold">
+      <Text
+        role="heading"
+        selectable
+        size="title"
+        font="bold"
+        className={isRightToLeft(title) ? 'text-right' : 'text-left'}>
         {title}
       </Text>
       <View className="-mr-2.5 flex-row items-center">

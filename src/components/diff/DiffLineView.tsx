@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {countOf} from '../../domain/text';
 import type {DiffLine} from '../../domain/diff';
-import {Text} from '../common';
+import {isRightToLeft, Text} from '../common';
 
 const LOOKS = {
   added: {ground: 'bg-good/10', sign: '+', tone: 'ink', gutter: 'good'},
@@ -26,6 +26,10 @@ const LOOKS = {
 const LONGEST_LINE = 2_000;
 
 const unbreakable = (text: string) => text.replaceAll(' ', '\u00a0');
+
+/** Code runs left to right, also where its first word is Arabic or Hebrew. */
+const leftToRight = (code: string) =>
+  isRightToLeft(code) ? `\u200e${code}` : code;
 
 function fitted(text: string): string {
   const excess = text.length - LONGEST_LINE;
@@ -65,7 +69,7 @@ export const DiffLineView = memo(function DiffLineRow({
         {unbreakable(numbers + sign)}
       </Text>
       <Text size="caption" font="mono" tone={tone} className="flex-1">
-        {fitted(line.text)}
+        {leftToRight(fitted(line.text))}
       </Text>
     </View>
   );

@@ -1,6 +1,6 @@
 import {Pressable, View} from 'react-native';
 import type {ChangedFile} from '../../domain/diff';
-import {Badge, Icon, Text} from '../common';
+import {Badge, Icon, PINNED_TEXT_SCALE, Text} from '../common';
 import {DiffStat} from './DiffStat';
 
 interface FileHeaderProps {
@@ -19,7 +19,10 @@ export function FileHeader({file, isFolded, onPress}: FileHeaderProps) {
       className="min-h-11 flex-row items-center gap-2 border-y border-line bg-panel px-3 py-1.5 active:bg-pressed">
       <Icon name={isFolded ? 'chevron-right' : 'chevron-down'} size={16} />
       <View className="flex-1">
-        <Text size="footnote" font="semibold">
+        <Text
+          size="footnote"
+          font="semibold"
+          maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
           {path}
         </Text>
         {previousPath && (

@@ -1,6 +1,6 @@
 import {Children, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {referenceOf, type Content} from '../../domain/content';
+import type {Content} from '../../domain/content';
 import {Text} from '../common';
 import {ContentIcon} from './ContentIcon';
 
@@ -11,6 +11,25 @@ interface ContentSummaryProps {
   titleLines?: number;
   /** Badges and facts, which wrap under the title. */
   children?: ReactNode;
+}
+
+/** A long repository name gives way, so that the number always shows. */
+function Reference({content: {repository, number}}: {content: Content}) {
+  return (
+    <View className="flex-1 flex-row">
+      <Text
+        size="caption"
+        tone="ink-faint"
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        className="shrink">
+        {repository?.nameWithOwner ?? 'Draft'}
+      </Text>
+      {repository && (
+        <Text size="caption" tone="ink-faint">{` #${number}`}</Text>
+      )}
+    </View>
+  );
 }
 
 /** The inside of every row and card. It has no padding and takes no presses. */
@@ -24,16 +43,10 @@ export function ContentSummary({
     <View className="shrink grow gap-0.5">
       <View className="min-h-5 flex-row items-center gap-1.5">
         <ContentIcon content={content} />
-        <Text
-          size="caption"
-          tone="ink-faint"
-          numberOfLines={2}
-          className="flex-1">
-          {referenceOf(content)}
-        </Text>
+        <Reference content={content} />
         {corner}
       </View>
-      <Text font="medium" numberOfLines={titleLines}>
+      <Text font="medium" numberOfLines={titleLines} className="text-left">
         {content.title}
       </Text>
       {Children.toArray(children).length > 0 && (

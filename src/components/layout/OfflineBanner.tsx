@@ -1,12 +1,13 @@
 import {View} from 'react-native';
 import {OFFLINE_HINT} from '../../domain/failureText';
 import {useIsOnline} from '../../stores/deviceStore';
-import {Icon, Text, useIsScreenFocused} from '../common';
+import {Icon, Text, useAnnouncement, useIsScreenFocused} from '../common';
 
 export function OfflineBanner({hint = OFFLINE_HINT}: {hint?: string}) {
   const isOnline = useIsOnline();
   // Screens further back stay mounted, and would each announce it again.
   const isFocused = useIsScreenFocused();
+  useAnnouncement(!isOnline && `Offline. ${hint}`);
   if (isOnline || !isFocused) {
     return null;
   }

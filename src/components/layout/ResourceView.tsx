@@ -32,13 +32,10 @@ function GrantAccess() {
 /** What shows while there is no data: its outline, or why it won't come. */
 export function ResourcePlaceholder({
   resource: {failure, refresh},
-}: ResourceProps) {
+  outline = <Skeleton className={COLUMN} />,
+}: ResourceProps & {outline?: ReactNode}) {
   if (!failure) {
-    return (
-      <View className="flex-1 overflow-hidden pt-3">
-        <Skeleton className={COLUMN} />
-      </View>
-    );
+    return <View className="flex-1 overflow-hidden pt-3">{outline}</View>;
   }
   return failure.kind === 'missingScope' ? (
     <GrantAccess />

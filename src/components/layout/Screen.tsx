@@ -53,8 +53,8 @@ export function Screen({children, bottomBar, ...topBar}: ScreenFrameProps) {
   );
 }
 
-/** The page's margins, and a width that stays readable on a tablet. */
-export const COLUMN = 'w-full max-w-3xl self-center px-4';
+/** The page's margins. It fills a narrow window, and is centred in a wide one. */
+export const COLUMN = 'w-full max-w-[900px] self-center px-4';
 
 /** The props of a FlashList that fills a screen. */
 export const PAGE_LIST = {

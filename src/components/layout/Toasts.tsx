@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 import {AccessibilityInfo, Animated, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useToasts, type Toast} from '../../stores/toastStore';
+import {floatingShadow} from '../../theme';
 import {
   Button,
   Icon,
@@ -24,7 +25,9 @@ function ToastView({toast: {id, message, tone, action}}: {toast: Toast}) {
 
   return (
     <Animated.View style={[styles.toast, {opacity: presence}]}>
-      <View className="flex-row items-center gap-2.5 rounded-md border border-line-bold bg-pressed pl-3.5">
+      <View
+        className="flex-row items-center gap-2.5 rounded-md border border-line-bold bg-pressed pl-3.5"
+        style={styles.raised}>
         {tone === 'bad' ? (
           <Icon name="circle-alert" tone="bad" />
         ) : (
@@ -78,6 +81,7 @@ export function Toasts({isSheetOpen}: {isSheetOpen: boolean}) {
 }
 
 const styles = StyleSheet.create({
+  raised: {boxShadow: floatingShadow},
   stack: {pointerEvents: 'box-none'},
   toast: {width: '100%', maxWidth: 480},
 });

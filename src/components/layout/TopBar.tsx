@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {goBack, openScreen} from '../../navigation/routes';
 import {useIsWide} from '../../theme';
-import {IconButton, Mark, Text} from '../common';
+import {IconButton, Mark, PINNED_TEXT_SCALE, Text} from '../common';
 
 /** The two screens that are no tab: in the top bar on phones, else in the rail. */
 export function AppShortcuts() {
@@ -65,7 +65,8 @@ export function TopBar({
           size="heading"
           font="semibold"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.5}>
+          maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+          className="text-left">
           {title}
         </Text>
         {typeof subtitle === 'string' ? (
@@ -88,7 +89,8 @@ export function Subtitle({children}: {children: string}) {
       size="caption"
       tone="ink-faint"
       numberOfLines={2}
-      maxFontSizeMultiplier={1.5}>
+      maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+      className="text-left">
       {children}
     </Text>
   );

@@ -31,7 +31,7 @@ export function UpdatedAgo({
       role="button"
       accessibilityHint="Refreshes"
       onPress={() => onRefresh()}
-      className="-mb-2 -mt-5 max-w-full self-start pb-2 pt-5 active:opacity-60">
+      className="-mb-2 -mt-5 min-w-11 max-w-full self-start pb-2 pt-5 active:opacity-60">
       <Subtitle>{line}</Subtitle>
     </Pressable>
   ) : null;

@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import {useContext, useState, type PropsWithChildren} from 'react';
 import {Pressable, View} from 'react-native';
 import {textOf, type ListEntry, type Task} from '../../domain/markdown/nodes';
-import {CheckMark, Spinner, Text} from '../common';
+import {CheckMark, isRightToLeft, Spinner, Text} from '../common';
 import {SurroundingsContext} from './surroundings';
 
 function TaskBox({task, label}: {task: Task; label: string}) {
@@ -41,15 +41,19 @@ export function ListEntryView({
 }: PropsWithChildren<{node: ListEntry}>) {
   const {task, marker} = node;
   const [firstBlock] = node.children;
+  const text = firstBlock ? textOf(firstBlock) : '';
+  const isMirrored = isRightToLeft(text);
   return (
-    <View className="flex-row">
+    <View className={isMirrored ? 'flex-row-reverse' : 'flex-row'}>
       {task ? (
-        <TaskBox
-          task={task}
-          label={(firstBlock && textOf(firstBlock)) || task.text}
-        />
+        <TaskBox task={task} label={text || task.text} />
       ) : (
-        <Text tone="ink-faint" className="min-w-5 py-0.5 pr-1.5 text-right">
+        <Text
+          tone="ink-faint"
+          className={clsx(
+            'min-w-5 py-0.5',
+            isMirrored ? 'pl-1.5 text-left' : 'pr-1.5 text-right',
+          )}>
           {marker}
         </Text>
       )}

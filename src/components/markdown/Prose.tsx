@@ -1,8 +1,13 @@
 import clsx from 'clsx';
 import {useContext, type PropsWithChildren} from 'react';
 import {Text as NativeText, Platform, type TextStyle} from 'react-native';
-import type {Marks, Paragraph, Span} from '../../domain/markdown/nodes';
-import {Text} from '../common';
+import {
+  textOf,
+  type Marks,
+  type Paragraph,
+  type Span,
+} from '../../domain/markdown/nodes';
+import {isRightToLeft, Text} from '../common';
 import {SurroundingsContext} from './surroundings';
 import {useOpenLink} from './useOpenLink';
 
@@ -14,10 +19,12 @@ const ALIGNMENTS = {
 const HEADING_SIZES = ['title', 'heading', 'body', 'body'] as const;
 
 export function ParagraphText({
-  node: {headingLevel, align},
+  node,
   children,
 }: PropsWithChildren<{node: Paragraph}>) {
-  const alignment = align && ALIGNMENTS[align];
+  const {headingLevel, align} = node;
+  const alignment =
+    ALIGNMENTS[align ?? (isRightToLeft(textOf(node)) ? 'right' : 'left')];
   return headingLevel ? (
     <Text
       selectable

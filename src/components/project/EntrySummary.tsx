@@ -77,14 +77,7 @@ export const EntrySummary = memo(function Summary({
       content={content}
       titleLines={isCompact ? 2 : 3}
       corner={
-        <>
-          {issueType ? (
-            <View className="max-w-[35%]">
-              <Fact icon="shapes" label={issueType} />
-            </View>
-          ) : null}
-          {spinner || (assignees.length > 0 && <Avatars people={assignees} />)}
-        </>
+        spinner || (assignees.length > 0 && <Avatars people={assignees} />)
       }>
       {projectTag}
       {labels.slice(0, MOST_LABELS).map((label, place) => (
@@ -93,6 +86,9 @@ export const EntrySummary = memo(function Summary({
       {labels.length > MOST_LABELS && (
         <Badge label={`+${labels.length - MOST_LABELS}`} />
       )}
+      {issueType && !isCompact ? (
+        <Fact icon="shapes" label={issueType} />
+      ) : null}
       {facts.map(fact => (
         <Fact key={fact.icon} {...fact} />
       ))}

@@ -7,7 +7,7 @@ import {usePreferences} from '../../stores/preferencesStore';
 import {useProjectItems, type ProjectItems} from '../../stores/projectItems';
 import {MOST_SELECTED, useSelection} from '../../stores/selectionStore';
 import {useIsWide} from '../../theme';
-import {Board} from '../board';
+import {Board, BoardSkeleton} from '../board';
 import {EmptyState, useBackButton, useIsScreenFocused} from '../common';
 import {NoMatches} from '../filter';
 import {
@@ -176,7 +176,10 @@ export function ProjectView({
         ) : (
           <>
             <ProjectNotices items={items} />
-            <ResourcePlaceholder resource={resource} />
+            <ResourcePlaceholder
+              resource={resource}
+              outline={isWide ? <BoardSkeleton /> : undefined}
+            />
           </>
         )}
         {movingId ? (

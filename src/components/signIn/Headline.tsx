@@ -1,7 +1,8 @@
 import {View} from 'react-native';
-import {Text} from '../common';
+import {Text, useAnnouncement} from '../common';
 
 export function Headline({title, detail}: {title: string; detail: string}) {
+  useAnnouncement(title, detail);
   return (
     <View aria-live="polite" className="mb-7 mt-6 gap-2">
       <Text
