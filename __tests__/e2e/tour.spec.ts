@@ -1,0 +1,27 @@
+import {expect, PHONE, TABLET} from '../support/browser';
+import {LEGS, test} from '../support/tour';
+import {findLayoutFaults} from '../support/tour/layoutFaults';
+
+const WINDOWS = [
+  {viewport: {width: 320, height: 568}, colorScheme: 'light'},
+  {viewport: TABLET.viewport, colorScheme: 'dark'},
+];
+
+for (const [subject, leg] of Object.entries(LEGS)) {
+  test(`the screens for ${subject} fit their window, suit thumbs and pass axe`, async ({
+    app,
+    page,
+    walk,
+  }) => {
+    test.slow();
+    await walk(leg, async () => {
+      for (const {viewport, colorScheme} of WINDOWS) {
+        await page.setViewportSize(viewport);
+        await page.emulateMedia({colorScheme});
+        await expect.poll(() => page.evaluate(findLayoutFaults)).toEqual([]);
+        await app.expectAccessible();
+      }
+      await page.setViewportSize(PHONE.viewport);
+    });
+  });
+}

@@ -1,0 +1,56 @@
+import {startServiceStandIn} from '../../../dev/service/standIn';
+import {expect, test as base} from '../browser';
+import {addAwkwardNames} from './awkwardNames';
+
+export {LEGS} from './legs';
+
+function stepsOf(page, app, inspect) {
+  const button = name => page.getByRole('button', {name}).first();
+  const steps = {
+    tap: name => button(name).click(),
+
+    async stop(name, awaitedText) {
+      if (awaitedText) {
+        await expect(app.text(awaitedText).first()).toBeVisible();
+      }
+      await base.step(name, () => inspect(name));
+    },
+
+    /** Stops at the sheet that a button opens, and closes it. */
+    async peek(name) {
+      const sheet = page.locator('[aria-modal]');
+      await steps.tap(name);
+      await expect(sheet).toBeVisible();
+      await expect(sheet.getByRole('progressbar')).toHaveCount(0);
+      await steps.stop(await sheet.getAttribute('aria-label'));
+      await page.keyboard.press('Escape');
+      await expect(sheet).toBeHidden();
+    },
+
+    async scrollTo(name) {
+      await page.mouse.move(150, 300);
+      await expect(async () => {
+        await page.mouse.wheel(0, 400);
+        await expect(button(name)).toBeInViewport({timeout: 500});
+      }).toPass();
+    },
+  };
+  return steps;
+}
+
+export const test = base.extend({
+  service: async ({github}, provide) => {
+    const service = await startServiceStandIn(github);
+    await provide(service);
+    await service.stop();
+  },
+  serviceUrl: ({service}, provide) => provide(service.url),
+
+  /** Walks a leg of the tour, and awaits `inspect` at each stop. */
+  walk: ({page, app, github, service}, provide) => {
+    addAwkwardNames(github);
+    return provide((leg, inspect) =>
+      leg({page, app, github, service, ...stepsOf(page, app, inspect)}),
+    );
+  },
+});

@@ -1,0 +1,167 @@
+import {expect} from '@playwright/test';
+import {
+  ARABIC_TITLE,
+  LONG_TITLE,
+  PROJECT,
+  STATUS,
+  UNBROKEN_TITLE,
+} from './awkwardNames';
+
+const GRAPHQL = '/api/graphql';
+
+/** Between them, these legs call `stop` at each screen and kind of sheet. */
+export const LEGS = {
+  async 'signing in and the tabs'({app, github, stop, tap}) {
+    await app.open();
+    await stop('Welcome', 'Sign in');
+    await tap('Sign in');
+    await stop('Code', 'Open verification page');
+    github.expireDevice();
+    await stop('Expired code', 'Code expired');
+    await tap('Retry');
+    await app.approve();
+    await stop('My Work', LONG_TITLE);
+    await app.openTab('Followed');
+    await stop('Followed, empty', 'Browse projects');
+    await app.openTab('Projects');
+    await tap(`Follow ${PROJECT}`);
+    await stop('Projects');
+    await app.openTab('Followed');
+    await stop('Followed', STATUS);
+  },
+
+  async 'waiting, failing and offline'({app, github, stop, tap}) {
+    await app.signIn();
+    await app.openProject(PROJECT);
+    await expect(app.text('3 items · Updated')).toBeVisible();
+    github.fail(GRAPHQL, {status: 500}, {times: Infinity});
+    await app.refresh();
+    await stop('Failed refresh', 'Retry');
+    await tap('Back');
+    await tap('Orbit 2.0');
+    await stop('Failed load', 'Retry');
+    github.clearFaults();
+    await tap('Back');
+    const held = [1, 2, 3].map(() => github.hold(GRAPHQL));
+    await tap('Side projects');
+    await stop('Loading');
+    held.forEach(reply => reply.release());
+    await tap('Back');
+    await app.goOffline();
+    await tap('Reading list');
+    await stop('Offline, nothing saved', 'no saved data');
+    await app.openTab('My Work');
+    await tap(LONG_TITLE);
+    await stop('Offline item');
+  },
+
+  async 'finding items'({app, page, stop, tap, peek}) {
+    await app.signIn();
+    await app.openProject(PROJECT);
+    await stop('Project View', LONG_TITLE);
+    await peek('Group and sort');
+    await tap('Filter');
+    await tap(/^Label/);
+    await page.getByRole('checkbox', {name: /^needs a decision/}).click();
+    await stop('Label picker');
+    await tap('Apply');
+    await stop('Filter');
+    await tap('Apply');
+    await tap('Save view');
+    await page.getByLabel('Name', {exact: true}).fill(LONG_TITLE.slice(0, 40));
+    await stop('Save view');
+    await tap(/^Save$/);
+    await stop('Filtered');
+    await page.getByPlaceholder('Search items').fill('colour:red label:');
+    await stop('Search');
+    await tap(/^Back$/);
+    await tap('Saved Views');
+    await stop('Saved Views');
+    await peek(/^Actions for/);
+  },
+
+  async 'moving and adding items'({app, page, stop, tap, peek}) {
+    await app.signIn();
+    await app.openProject(PROJECT);
+    await page.getByRole('button', {name: ARABIC_TITLE}).hover();
+    await page.mouse.down();
+    await expect(app.heading('Move to…')).toBeVisible();
+    await page.mouse.up();
+    await stop('Move to');
+    await tap(/^Close$/);
+    await tap(/^Select$/);
+    await page.getByRole('checkbox', {name: ARABIC_TITLE}).click();
+    await stop('Select mode');
+    await peek('Set status…');
+    await peek('Archive (1)');
+    await tap(/^(Close|Cancel|Done|Stop)/);
+    await tap(/^Add$/);
+    await stop('Add');
+    await tap('Add existing');
+    await page.getByRole('textbox').fill('the');
+    await stop('Add Existing', LONG_TITLE);
+    await tap(/^(Back|Close)$/);
+    await tap(/^Add$/);
+    await tap('New issue');
+    await page.getByLabel('Title', {exact: true}).fill(LONG_TITLE.repeat(2));
+    await stop('Editor');
+  },
+
+  async 'an issue'({app, stop, tap, peek, scrollTo}) {
+    await app.signIn();
+    await tap(ARABIC_TITLE);
+    await stop('Item Detail', STATUS);
+    await peek('More actions');
+    await peek(/^Assignees,/);
+    await peek(/^Milestone,/);
+    await peek(/^Date promised/);
+    await peek(/^Actions in/);
+    await stop('Properties');
+    await scrollTo('Actions for mira’s comment');
+    await stop('Conversation');
+    await scrollTo('Actions for mira’s comment');
+    await peek('Actions for mira’s comment');
+  },
+
+  async 'a pull request'({app, stop, tap, peek}) {
+    await app.signIn();
+    await app.openTab('Review requests');
+    await tap(UNBROKEN_TITLE);
+    await stop('Pull request', 'Files changed');
+    await peek(/^Checks/);
+    await tap(/^Files changed/);
+    await stop('Files', 'class');
+    await peek('Review changes');
+  },
+
+  async 'settings and automation'({app, github, service, stop, tap, peek}) {
+    await app.signIn();
+    await tap('Settings');
+    await stop('Settings');
+    await peek('Sign out');
+    await tap('Licences');
+    await stop('Licences', 'axios');
+    await peek(/^@babel\/runtime/);
+    await tap(/^Back$/);
+    await tap(/^Automation/);
+    await stop('Automation');
+    await tap(/^Connect$/);
+    await stop('Paywall', '$2.99');
+    await tap(/^Subscribe$/);
+    await tap('Continue');
+    const rule = {
+      projectId: github.project('Side projects').id,
+      event: 'opened',
+    };
+    Object.assign(service.link, {
+      connected: true,
+      rules: [{...rule, statusOptionId: 'deleted'}],
+      problems: [{...rule, kind: 'option_deleted'}],
+    });
+    await app.relaunch();
+    await tap('Settings');
+    await tap(/^Automation/);
+    await stop('Rules', 'Status deleted');
+    await peek('Opened: Status deleted');
+  },
+};
