@@ -77,7 +77,7 @@ test('a bulk change chosen as the network goes is retried once it is back', asyn
   await app.goOffline();
   await expect(page.getByText('Editing needs a connection')).not.toHaveCount(0);
   await items.choose('Done');
-  await expect(items.sheet('0 of 1 updated')).toBeVisible();
+  await expect(app.sheet('0 of 1 updated')).toBeVisible();
   await app.goOnline();
   await expect(page.getByText('Offline', {exact: true})).toHaveCount(0);
   expect(shed.titlesIn('Done')).toEqual([]);
