@@ -1,6 +1,6 @@
 import {hash, randomBytes} from 'node:crypto';
 import {and, eq, gt, isNull} from 'drizzle-orm';
-import {grantOf, requestToken, type Grant} from '../src/api/github/oauth';
+import {grantOf, requestToken, type Grant} from '../src/api/github/auth/oauth';
 import type {Context} from './context';
 import {authorizations, links} from './db/schema';
 import {entitlementOf} from './entitlements';

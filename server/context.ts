@@ -1,5 +1,5 @@
 import type {Logger} from 'pino';
-import type {OAuthApp} from '../src/api/github/oauth';
+import type {OAuthApp} from '../src/api/github/auth/oauth';
 import type {Database} from './db/database';
 import type {Vault} from './vault';
 

@@ -1,8 +1,8 @@
 import {parseArgs} from 'node:util';
 import moment from 'moment';
 import * as v from 'valibot';
-import {httpFailure} from '../src/api/github/failures';
-import {hostAt} from '../src/api/github/host';
+import {httpFailure} from '../src/api/github/transport/failures';
+import {hostAt} from '../src/api/github/transport/host';
 import {send} from '../src/api/http';
 import {toFailure} from '../src/domain/failure';
 import {failureLine} from '../src/domain/failureText';

@@ -1,5 +1,5 @@
 import type {Logger} from 'pino';
-import {hostAt} from '../src/api/github/host';
+import {hostAt} from '../src/api/github/transport/host';
 import type {Context, ReceiptCheck} from './context';
 import {migrateDatabase, openDatabase} from './db/database';
 import {createHttpApp} from './http/app';

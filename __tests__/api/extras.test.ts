@@ -1,11 +1,11 @@
 import {failureLine} from '../../src/domain/failureText';
+import {reviewSummary} from '../../src/stores/conversation';
 import {closeContent, contentDetail} from '../../src/stores/detail';
-import {changeItem} from '../../src/stores/itemEdits';
-import {myWork} from '../../src/stores/myWork';
-import {projectDirectory} from '../../src/stores/projectDirectory';
-import {reviewSummary} from '../../src/stores/review';
-import {issueThread, pullThread} from '../conversation/thread';
-import {openDetail} from '../detail/opening';
+import {changeItem} from '../../src/stores/items/itemEdits';
+import {myWork} from '../../src/stores/myWork/myWork';
+import {projectDirectory} from '../../src/stores/project/projectDirectory';
+import {issueThread, pullThread} from '../conversation/fixtures';
+import {openDetail} from '../detail/fixtures';
 import {signedIn} from '../support/app';
 import {STALL} from '../support/sample';
 

@@ -1,4 +1,4 @@
-import {hostAt} from '../../src/api/github/host';
+import {hostAt} from '../../src/api/github/transport/host';
 
 test.each([
   [

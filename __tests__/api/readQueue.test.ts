@@ -1,4 +1,4 @@
-import {createReadQueue} from '../../src/api/github/readQueue';
+import {createReadQueue} from '../../src/api/github/transport/readQueue';
 import {sleep} from '../../src/api/sleep';
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,18 +1,17 @@
 import {MINUTE} from '../../dev/github/world/time';
-import {pollDeviceCode} from '../../src/api/github/deviceFlow';
-import {readItemsById} from '../../src/api/github/items';
+import {pollDeviceCode} from '../../src/api/github/auth/deviceFlow';
+import {readItemsById} from '../../src/api/github/items/items';
 import {failureLine} from '../../src/domain/failureText';
 import {REQUESTED_SCOPES} from '../../src/domain/scopes';
 import {addToProject} from '../../src/stores/compose/addToProject';
 import {createItem} from '../../src/stores/compose/createItem';
-import {submitReview} from '../../src/stores/conversation';
+import {reviewSummary, submitReview} from '../../src/stores/conversation';
 import {closeContent} from '../../src/stores/detail';
-import {myWork} from '../../src/stores/myWork';
-import {projectDirectory} from '../../src/stores/projectDirectory';
-import {reviewSummary} from '../../src/stores/review';
-import {oauthAppOf} from '../../src/stores/sessionStore';
-import {pullThread} from '../conversation/thread';
-import {openDetail} from '../detail/opening';
+import {myWork} from '../../src/stores/myWork/myWork';
+import {projectDirectory} from '../../src/stores/project/projectDirectory';
+import {oauthAppOf} from '../../src/stores/session/sessionStore';
+import {pullThread} from '../conversation/fixtures';
+import {openDetail} from '../detail/fixtures';
 import {signedIn} from '../support/app';
 import {STALL} from '../support/sample';
 

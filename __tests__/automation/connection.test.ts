@@ -1,5 +1,5 @@
 import {eventually} from '../support/app';
-import {connected, storesOf, withService} from './setUp';
+import {connected, storesOf, withService} from './fixtures';
 
 const MERGED = {projectId: 'PVT_1', event: 'merged'};
 

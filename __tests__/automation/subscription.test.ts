@@ -1,5 +1,5 @@
 import {eventually} from '../support/app';
-import {storesOf, withService} from './setUp';
+import {storesOf, withService} from './fixtures';
 
 test.each([
   ['cancel', undefined],

@@ -1,5 +1,5 @@
-import {planArchiving, planSharedWrite} from '../../src/domain/plans';
-import {useBulk} from '../../src/stores/bulkStore';
+import {planArchiving, planSharedWrite} from '../../src/domain/moves/plans';
+import {useBulk} from '../../src/stores/board/bulkStore';
 import {useToasts} from '../../src/stores/toastStore';
 import {eventually, signedIn} from '../support/app';
 

@@ -6,8 +6,8 @@ import {
   wideGeometryOf,
 } from '../../src/components/board/columnModel';
 import {placeAfter} from '../../src/domain/lists';
-import {nearestSlot, positionFor, slotsFor} from '../../src/domain/slots';
-import {entryOf, idsOf, projectOf} from './records';
+import {nearestSlot, positionFor, slotsFor} from '../../src/domain/moves/slots';
+import {entryOf, idsOf, projectOf} from './fixtures';
 
 const projects = [projectOf('Shed'), projectOf('Garden')];
 const [a, b, c, d] = [...'abcd'].map(id => entryOf(id, projects[0]));

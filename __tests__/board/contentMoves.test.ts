@@ -1,6 +1,6 @@
-import {groupEntries} from '../../src/domain/grouping';
-import {moveEntry} from '../../src/stores/itemMoves';
-import {useQuickAdd} from '../../src/stores/quickAddStore';
+import {groupEntries} from '../../src/domain/view/grouping';
+import {moveEntry} from '../../src/stores/board/itemMoves';
+import {useQuickAdd} from '../../src/stores/board/quickAddStore';
 import {signedIn} from '../support/app';
 
 const PROJECT = 'Orbit 2.0';

@@ -1,6 +1,6 @@
 import {createDragStore} from '../../src/components/board/dragStore';
-import {groupEntries} from '../../src/domain/grouping';
-import {entryOf, projectOf, selectOf} from './records';
+import {groupEntries} from '../../src/domain/view/grouping';
+import {entryOf, projectOf, selectOf} from './fixtures';
 
 const SIZE = 100;
 const at = (column, row) => ({x: column * SIZE + 10, y: row * SIZE + 10});

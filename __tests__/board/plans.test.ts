@@ -1,6 +1,6 @@
-import {planSharedWrite} from '../../src/domain/plans';
-import {sharedFieldsOf} from '../../src/domain/sharedFields';
-import {entryOf, fieldOf, projectOf, selectOf} from './records';
+import {planSharedWrite} from '../../src/domain/moves/plans';
+import {sharedFieldsOf} from '../../src/domain/project/sharedFields';
+import {entryOf, fieldOf, projectOf, selectOf} from './fixtures';
 
 const lapsOf = (id, ...titles) =>
   fieldOf('Lap', 'iteration', {

@@ -1,9 +1,9 @@
-import {groupEntries} from '../../src/domain/grouping';
+import {groupEntries} from '../../src/domain/view/grouping';
 import {
   isMeantFor,
   quickDraftsIn,
   useQuickAdd,
-} from '../../src/stores/quickAddStore';
+} from '../../src/stores/board/quickAddStore';
 import {useUnsentText} from '../../src/stores/unsentTextStore';
 import {eventually, signedIn} from '../support/app';
 import {addShed} from '../support/shed';

@@ -1,6 +1,6 @@
 import {factsOf, titleOf} from '../../src/components/project/entryFacts';
 import {listModelOf} from '../../src/components/project/rowModel';
-import {entryOf, fieldOf, projectOf} from './records';
+import {entryOf, fieldOf, projectOf} from './fixtures';
 
 const TODAY = '2027-01-07';
 const shed = projectOf('Shed', [

@@ -1,4 +1,4 @@
-import {useSelection} from '../../src/stores/selectionStore';
+import {useSelection} from '../../src/stores/board/selectionStore';
 import {signedIn} from '../support/app';
 
 async function withSelection() {

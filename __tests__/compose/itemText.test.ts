@@ -3,7 +3,7 @@ import {
   cleanTitle,
   isSameBody,
   titleProblem,
-} from '../../src/domain/itemText';
+} from '../../src/domain/content/itemText';
 
 test.each([
   ['a', undefined],

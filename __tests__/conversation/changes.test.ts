@@ -1,6 +1,6 @@
-import {parsePatch, whyNoPatch} from '../../src/domain/diff';
-import {changes} from '../../src/stores/review';
-import {pullThread} from './thread';
+import {parsePatch, whyNoPatch} from '../../src/domain/conversation/diff';
+import {changes} from '../../src/stores/conversation';
+import {pullThread} from './fixtures';
 
 const FILES = /\/files$/;
 const added = path => ({path, patch: '@@ -0,0 +1 @@\n+new'});

@@ -3,8 +3,8 @@ import {
   cursorAfterEdit,
   rankCompletions,
   stubAt,
-} from '../../src/domain/completion';
-import {completions} from '../../src/stores/completions';
+} from '../../src/domain/conversation/completion';
+import {completions} from '../../src/stores/conversation';
 import {signedIn} from '../support/app';
 
 // A bar stands for the cursor.

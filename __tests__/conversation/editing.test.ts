@@ -5,9 +5,9 @@ import {
   toggleRemarkTask,
 } from '../../src/stores/conversation';
 import {useUnsentText} from '../../src/stores/unsentTextStore';
-import {all} from '../markdown/reading';
+import {all} from '../markdown/fixtures';
 import {REFUSAL} from '../support/requests';
-import {issueThread, pullThread} from './thread';
+import {issueThread, pullThread} from './fixtures';
 
 const keptTexts = ({account}) =>
   Object.values(useUnsentText.of(account).getState().values).map(

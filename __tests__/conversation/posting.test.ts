@@ -1,5 +1,5 @@
 import {REFUSAL} from '../support/requests';
-import {issueThread} from './thread';
+import {issueThread} from './fixtures';
 
 /** The comment arrives, but neither its reply nor the check for it does. */
 async function sendUnconfirmed(thread, text) {

@@ -1,7 +1,7 @@
 import {groupRemarks} from '../../src/domain/conversation';
 import {conversation} from '../../src/stores/conversation';
 import {eventually} from '../support/app';
-import {issueThread, pullThread} from './thread';
+import {issueThread, pullThread} from './fixtures';
 
 const numbers = count => Array.from({length: count}, (_, n) => String(n));
 const reload = ({phone, topic}) =>

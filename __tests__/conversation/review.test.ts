@@ -1,9 +1,8 @@
-import {submitReview} from '../../src/stores/conversation';
-import {myWork} from '../../src/stores/myWork';
-import {reviewSummary} from '../../src/stores/review';
+import {reviewSummary, submitReview} from '../../src/stores/conversation';
+import {myWork} from '../../src/stores/myWork/myWork';
 import {eventually} from '../support/app';
 import {REFUSAL} from '../support/requests';
-import {pullThread} from './thread';
+import {pullThread} from './fixtures';
 
 const submit = (
   {account, content, topic},

@@ -1,9 +1,9 @@
-import {valueText} from '../../src/domain/fieldValues';
+import {valueText} from '../../src/domain/project/fieldValues';
 import {setIssueField, setItemField} from '../../src/stores/detail';
 import {signedIn} from '../support/app';
 import {REFUSAL} from '../support/requests';
 import {STALL} from '../support/sample';
-import {openDetail} from './opening';
+import {openDetail} from './fixtures';
 
 const option = name => field => ({
   optionId: field.options.find(it => it.name === name).id,

@@ -4,12 +4,12 @@ import {
   memberships,
   removeFromProject,
 } from '../../src/stores/detail';
-import {myWork} from '../../src/stores/myWork';
+import {myWork} from '../../src/stores/myWork/myWork';
 import {usePreferences} from '../../src/stores/preferencesStore';
 import {signedIn} from '../support/app';
 import {REFUSAL} from '../support/requests';
 import {SKETCH, STALL} from '../support/sample';
-import {openDetail} from './opening';
+import {openDetail} from './fixtures';
 
 describe('the projects of an issue', () => {
   async function withForeignProject() {

@@ -5,11 +5,11 @@ import {
   setListed,
   setMilestone,
 } from '../../src/stores/detail';
-import {myWork} from '../../src/stores/myWork';
+import {myWork} from '../../src/stores/myWork/myWork';
 import {eventually, signedIn} from '../support/app';
 import {inputsSent, REFUSAL} from '../support/requests';
 import {RESUME, SKETCH, STALL} from '../support/sample';
-import {openDetail} from './opening';
+import {openDetail} from './fixtures';
 
 const logins = ({assignees}) => assignees.map(({login}) => login);
 const labelNames = ({labels}) => labels.map(({name}) => name).sort();

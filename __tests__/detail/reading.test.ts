@@ -1,7 +1,7 @@
 import {contentDetail, memberships} from '../../src/stores/detail';
 import {signedIn} from '../support/app';
 import {RESUME, SKETCH, STALL} from '../support/sample';
-import {openDetail} from './opening';
+import {openDetail} from './fixtures';
 
 const numbers = contents => contents.map(({number}) => number);
 

@@ -2,7 +2,7 @@ import {saveText, toggleContentTask} from '../../src/stores/detail';
 import {signedIn} from '../support/app';
 import {inputsSent, REFUSAL} from '../support/requests';
 import {RESUME, SKETCH, STALL} from '../support/sample';
-import {openDetail} from './opening';
+import {openDetail} from './fixtures';
 
 async function editing(name = STALL) {
   const phone = await signedIn();

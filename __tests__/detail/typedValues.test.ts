@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 import {addDays, today} from '../../src/domain/calendar';
-import {dateOrderWarning, valueText} from '../../src/domain/fieldValues';
-import {readTyped, typedTextOf} from '../../src/domain/typedValues';
+import {
+  dateOrderWarning,
+  valueText,
+} from '../../src/domain/project/fieldValues';
+import {readTyped, typedTextOf} from '../../src/domain/project/typedValues';
 
 describe('numbers', () => {
   test.each([

@@ -1,5 +1,5 @@
 import {addDays, dayOf, isDay, startOfDay} from '../../src/domain/calendar';
-import {startFieldOf, targetFieldOf} from '../../src/domain/fields';
+import {startFieldOf, targetFieldOf} from '../../src/domain/project/fields';
 
 test('days add up across months, leap days and years', () => {
   expect(addDays('2028-02-28', 2)).toBe('2028-03-01');

@@ -1,8 +1,11 @@
-import {arrangementLabel, groupingsFor} from '../../src/domain/arrangement';
-import {groupEntries} from '../../src/domain/grouping';
-import {titleAmong} from '../../src/domain/namesakes';
-import {projectWith, select} from '../filter/workshop';
+import {titleAmong} from '../../src/domain/project/namesakes';
+import {
+  arrangementLabel,
+  groupingsFor,
+} from '../../src/domain/view/arrangement';
+import {groupEntries} from '../../src/domain/view/grouping';
 import {signedIn} from '../support/app';
+import {projectWith, select} from '../view/fixtures';
 
 test('projects with one title are told apart by owner, and then by number', () => {
   const projects = [

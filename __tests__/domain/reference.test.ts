@@ -1,4 +1,4 @@
-import {parseReference} from '../../src/domain/reference';
+import {parseReference} from '../../src/domain/content/reference';
 
 const GITHUB = 'https://github.com';
 

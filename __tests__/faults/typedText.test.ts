@@ -1,5 +1,5 @@
 import {SECOND} from '../../dev/github/world/time';
-import {revisionKey} from '../../src/domain/composition';
+import {revisionKey} from '../../src/domain/content/composition';
 import {createItem} from '../../src/stores/compose/createItem';
 import {setStage} from './simulation/stage';
 import {finish, pass} from './simulation/time';

@@ -3,7 +3,7 @@ import {
   readRenderedImages,
 } from '../../src/domain/markdown/images';
 import {parseMarkdown} from '../../src/domain/markdown/parse';
-import {all, GITHUB, shownText} from './reading';
+import {all, GITHUB, shownText} from './fixtures';
 
 const linksOf = body =>
   all('span', body)

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {highlight} from '../../src/domain/markdown/highlight';
 import {textOf} from '../../src/domain/markdown/nodes';
-import {all, flatten, read, shownText} from './reading';
+import {all, flatten, read, shownText} from './fixtures';
 
 test('a template comment is hidden in prose and shown in a fence', () => {
   const body = '<!-- say what broke -->\nLamp flickers';

@@ -2,7 +2,7 @@ import {textOf} from '../../src/domain/markdown/nodes';
 import {parseMarkdown} from '../../src/domain/markdown/parse';
 import {takePortion} from '../../src/domain/markdown/portion';
 import {toggleTask} from '../../src/domain/markdown/tasks';
-import {flatten, GITHUB, read, shownText} from './reading';
+import {flatten, GITHUB, read, shownText} from './fixtures';
 
 describe('a huge body', () => {
   const depthOf = nodes =>

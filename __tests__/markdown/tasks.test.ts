@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {toggleTask} from '../../src/domain/markdown/tasks';
-import {all, shownText} from './reading';
+import {all, shownText} from './fixtures';
 
 const tasksOf = body => all('entry', body).flatMap(entry => entry.task ?? []);
 

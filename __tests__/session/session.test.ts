@@ -1,5 +1,5 @@
 import {startGitHub} from '../../dev/github';
-import {myWork} from '../../src/stores/myWork';
+import {myWork} from '../../src/stores/myWork/myWork';
 import {usePreferences} from '../../src/stores/preferencesStore';
 import {eventually, launch, signedIn, stopAfterTest} from '../support/app';
 

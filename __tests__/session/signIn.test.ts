@@ -1,5 +1,5 @@
 import {startGitHub} from '../../dev/github';
-import {useSignIn} from '../../src/stores/signInStore';
+import {useSignIn} from '../../src/stores/session/signInStore';
 import {eventually, launch, stopAfterTest} from '../support/app';
 
 const POLL = '/login/oauth/access_token';

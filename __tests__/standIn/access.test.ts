@@ -1,4 +1,4 @@
-import {errorTypes, start} from './caller';
+import {errorTypes, start} from './fixtures';
 
 const OPEN_PULLS = `{ search(type: ISSUE, first: 10, query: "is:pr is:open author:@me") { nodes { ... on PullRequest { number } } } }`;
 

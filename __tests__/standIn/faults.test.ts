@@ -1,4 +1,4 @@
-import {errorTypes, start, VIEWER} from './caller';
+import {errorTypes, start, VIEWER} from './fixtures';
 
 async function startCommenting() {
   const caller = await start();

@@ -1,4 +1,4 @@
-import {start} from './caller';
+import {start} from './fixtures';
 
 async function render(bodyFor) {
   const {github, read} = await start();

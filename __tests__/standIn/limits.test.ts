@@ -1,4 +1,4 @@
-import {errorTypes, start, VIEWER} from './caller';
+import {errorTypes, start, VIEWER} from './fixtures';
 
 const NESTED = `items(first: 100) { nodes { fieldValues(first: 100) { nodes {
   ... on ProjectV2ItemFieldLabelValue { labels(first: SIZE) { nodes { name } } }

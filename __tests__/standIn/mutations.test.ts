@@ -1,4 +1,4 @@
-import {errorTypes, start} from './caller';
+import {errorTypes, start} from './fixtures';
 
 async function startOnItem(name = 'orbit/app#420') {
   const caller = await start();

@@ -1,5 +1,5 @@
 import {createHash} from 'node:crypto';
-import {start, VIEWER} from './caller';
+import {start, VIEWER} from './fixtures';
 
 const TOKEN_PATH = '/login/oauth/access_token';
 

@@ -1,5 +1,5 @@
 import {ALL_WORKFLOWS} from '../../dev/github';
-import {start} from './caller';
+import {start} from './fixtures';
 
 test('the page takes a pull request from draft to merged, which closes its issue', async () => {
   const {github, submit, request, read} = await start();

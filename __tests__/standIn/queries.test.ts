@@ -1,4 +1,4 @@
-import {start} from './caller';
+import {start} from './fixtures';
 
 const NUMBER = '... on Issue { number } ... on PullRequest { number }';
 

@@ -1,4 +1,4 @@
-import {start} from './caller';
+import {start} from './fixtures';
 
 test('a seed always gives the same project, and another seed a different one', async () => {
   const generate = async seed => {

@@ -1,11 +1,11 @@
 import {setTimeout as pause} from 'node:timers/promises';
 import {startGitHub} from '../../dev/github';
 import {REQUESTED_SCOPES} from '../../src/domain/scopes';
-import {entriesOf} from '../../src/stores/entries';
-import {useRecords} from '../../src/stores/recordStore';
+import {entriesOf} from '../../src/stores/records/entries';
+import {useRecords} from '../../src/stores/records/recordStore';
 import {loaderOf, watchResource} from '../../src/stores/resource';
 import {createApp} from '../../src/stores/scope';
-import {useSession} from '../../src/stores/sessionStore';
+import {useSession} from '../../src/stores/session/sessionStore';
 import {projectSync} from '../../src/stores/sync/projectSync';
 import {useToasts} from '../../src/stores/toastStore';
 import {createDevice} from './device';

@@ -1,7 +1,7 @@
 import {watchResource} from '../../src/stores/resource';
 import {projectSync} from '../../src/stores/sync/projectSync';
 import {signedIn} from '../support/app';
-import {expectSameAsGitHub, withProjectOf} from './listing';
+import {expectSameAsGitHub, withProjectOf} from './fixtures';
 
 test('a visited project opens offline, with the time of its last refresh', async () => {
   const {phone, github, project} = await withProjectOf(1_200);

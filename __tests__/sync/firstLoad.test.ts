@@ -1,5 +1,5 @@
 import {eventually, signedIn} from '../support/app';
-import {expectSameAsGitHub, withProjectOf} from './listing';
+import {expectSameAsGitHub, withProjectOf} from './fixtures';
 
 const pageSizeOf = ({variables: {first, last, ids}}) =>
   first ?? last ?? ids?.length;

@@ -1,7 +1,11 @@
-import {changeItem, changeItems, placeItem} from '../../src/stores/itemEdits';
 import {ALL_WORKFLOWS} from '../../dev/github';
+import {
+  changeItem,
+  changeItems,
+  placeItem,
+} from '../../src/stores/items/itemEdits';
 import {eventually, signedIn} from '../support/app';
-import {expectSameAsGitHub} from './listing';
+import {expectSameAsGitHub} from './fixtures';
 
 const PROJECT = 'Orbit 2.0';
 const TITLE = 'Rate-limit the export endpoint';

@@ -1,6 +1,6 @@
 import {describeFailure} from '../../src/domain/failureText';
-import {myWork} from '../../src/stores/myWork';
-import {projectDirectory} from '../../src/stores/projectDirectory';
+import {myWork} from '../../src/stores/myWork/myWork';
+import {projectDirectory} from '../../src/stores/project/projectDirectory';
 import {signedIn} from '../support/app';
 
 const times = (count, make) =>

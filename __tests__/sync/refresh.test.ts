@@ -1,7 +1,7 @@
 import {failureLine} from '../../src/domain/failureText';
 import {projectSync} from '../../src/stores/sync/projectSync';
 import {eventually, signedIn} from '../support/app';
-import {expectSameAsGitHub, withProjectOf} from './listing';
+import {expectSameAsGitHub, withProjectOf} from './fixtures';
 
 async function opened(count, options) {
   const setting = await withProjectOf(count, options);

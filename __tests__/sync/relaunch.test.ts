@@ -1,8 +1,8 @@
-import {changeItem} from '../../src/stores/itemEdits';
-import {correctMyWork, myWork} from '../../src/stores/myWork';
+import {changeItem} from '../../src/stores/items/itemEdits';
+import {correctMyWork, myWork} from '../../src/stores/myWork/myWork';
 import {signedIn} from '../support/app';
 import {addShed, SHED} from '../support/shed';
-import {expectSameAsGitHub} from './listing';
+import {expectSameAsGitHub} from './fixtures';
 
 test('a move and an archiving hold through a relaunch while the list lags', async () => {
   const phone = await signedIn({sample: false});

@@ -1,5 +1,5 @@
 import type {Connect, Plugin} from 'vite';
-import {hostAt} from '../../src/api/github/host';
+import {hostAt} from '../../src/api/github/transport/host';
 import type {Addresses} from '../../src/native/services';
 import {ADDRESSES_PATH, OAUTH_PATHS} from './paths';
 

@@ -1,6 +1,10 @@
 import {and, eq} from 'drizzle-orm';
-import {createGitHubClient} from '../../src/api/github/client';
-import {grantOf, requestRenewal, type Grant} from '../../src/api/github/oauth';
+import {
+  grantOf,
+  requestRenewal,
+  type Grant,
+} from '../../src/api/github/auth/oauth';
+import {createGitHubClient} from '../../src/api/github/transport/client';
 import type {Credentials} from '../../src/api/http';
 import type {Context, Renewal} from '../context';
 import {inTransaction} from '../db/database';

@@ -1,5 +1,5 @@
-import {nodesOf} from '../../src/api/github/paging';
-import type {Reader} from '../../src/api/github/reader';
+import {nodesOf} from '../../src/api/github/transport/paging';
+import type {Reader} from '../../src/api/github/transport/reader';
 import {isInconclusive} from '../../src/domain/failure';
 import type {ProjectField} from '../../src/domain/project';
 import type {ItemHistory, PullHistory, StatusChange} from '../worker/decide';

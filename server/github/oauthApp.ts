@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import {httpFailure} from '../../src/api/github/failures';
-import type {OAuthApp} from '../../src/api/github/oauth';
+import type {OAuthApp} from '../../src/api/github/auth/oauth';
+import {httpFailure} from '../../src/api/github/transport/failures';
 import {send} from '../../src/api/http';
 
 type App = Required<OAuthApp>;

@@ -1,9 +1,9 @@
 import {hash} from 'node:crypto';
-import {nodeOfType} from '../../src/api/github/answer';
-import {nextCursor, nodesOf} from '../../src/api/github/paging';
-import type {Reader} from '../../src/api/github/reader';
-import {statusFieldOf} from '../../src/domain/fields';
+import {nodeOfType} from '../../src/api/github/transport/answer';
+import {nextCursor, nodesOf} from '../../src/api/github/transport/paging';
+import type {Reader} from '../../src/api/github/transport/reader';
 import type {ProjectField} from '../../src/domain/project';
+import {statusFieldOf} from '../../src/domain/project/fields';
 import {
   AutomationGlanceDocument,
   AutomationSweepDocument,

@@ -1,6 +1,6 @@
 import {and, desc, eq, notInArray} from 'drizzle-orm';
-import {pauseBetweenWrites} from '../../src/api/github/batch';
-import {SetFieldValueDocument} from '../../src/api/github/generated/itemChanges';
+import {SetFieldValueDocument} from '../../src/api/github/items/generated/itemChanges';
+import {pauseBetweenWrites} from '../../src/api/github/transport/batch';
 import {isNoAccess, toFailure, type Failure} from '../../src/domain/failure';
 import {inTransaction} from '../db/database';
 import {items, moves, rules, type TrackedItem} from '../db/schema';

@@ -1,5 +1,8 @@
 import {and, eq, sql} from 'drizzle-orm';
-import {LARGEST_PAGE, mayBeTooLarge} from '../../src/api/github/paging';
+import {
+  LARGEST_PAGE,
+  mayBeTooLarge,
+} from '../../src/api/github/transport/paging';
 import type {AutomationProblem} from '../../src/domain/automation';
 import {isNoAccess, type Failure} from '../../src/domain/failure';
 import {lastOfEach} from '../../src/domain/lists';

@@ -1,4 +1,4 @@
-import type {GitHubClient} from '../../src/api/github/client';
+import type {GitHubClient} from '../../src/api/github/transport/client';
 import type {Context} from '../context';
 
 /** One worker's go at one user's projects. */

@@ -4,8 +4,8 @@ import {covered, ErrorState, Mark} from '../components/common';
 import {SafeFrame} from '../components/layout';
 import {SignInScreen} from '../screens/SignInScreen';
 import {AccountContext, type Account} from '../stores/scope';
-import {useSession} from '../stores/sessionStore';
-import {useSignIn} from '../stores/signInStore';
+import {useSession} from '../stores/session/sessionStore';
+import {useSignIn} from '../stores/session/signInStore';
 import {Navigation} from './Navigation';
 
 /** While more access is being asked for, Sign-in covers the app, so that Cancel leads back. */

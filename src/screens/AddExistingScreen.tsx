@@ -12,18 +12,18 @@ import {CandidateRow, useAdditions} from '../components/editor';
 import {COLUMN, PAGE_LIST, ResourceView, Screen} from '../components/layout';
 import {failureLine} from '../domain/failureText';
 import type {ScreenProps} from '../navigation/routes';
-import {useProjectBarrier} from '../stores/barriers';
+import {MAX_SELECTED} from '../stores/board/selectionStore';
 import {useContentSearch} from '../stores/compose/contentSearch';
-import {useProjectEntries} from '../stores/entries';
-import {useProject} from '../stores/recordStore';
-import {MOST_SELECTED} from '../stores/selectionStore';
+import {useProjectBarrier} from '../stores/edits/barriers';
+import {useProjectEntries} from '../stores/records/entries';
+import {useProject} from '../stores/records/recordStore';
 
 function progressText(count: number, done?: number): string | undefined {
   if (done !== undefined) {
     return `Adding ${done + 1} of ${count}…`;
   }
   return count > 0
-    ? `${count} selected · Up to ${MOST_SELECTED} at a time`
+    ? `${count} selected · Up to ${MAX_SELECTED} at a time`
     : undefined;
 }
 
@@ -42,7 +42,7 @@ export function AddExistingScreen({route}: ScreenProps<'AddExisting'>) {
     useAdditions(projectId);
   const isChosen = (id: string) => chosen.some(content => content.id === id);
   const isAdding = done !== undefined;
-  const isFull = chosen.length >= MOST_SELECTED;
+  const isFull = chosen.length >= MAX_SELECTED;
 
   return (
     <Screen

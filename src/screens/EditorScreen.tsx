@@ -2,7 +2,7 @@ import {NewItemForm, RevisionForm} from '../components/editor';
 import {ResourcePlaceholder, SafeFrame, Screen} from '../components/layout';
 import type {ScreenProps} from '../navigation/routes';
 import {contentDetail} from '../stores/detail';
-import {useContent} from '../stores/recordStore';
+import {useContent} from '../stores/records/recordStore';
 import {useResource} from '../stores/resource';
 import {useUnsentText} from '../stores/unsentTextStore';
 

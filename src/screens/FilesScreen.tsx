@@ -2,9 +2,9 @@ import {ResourceAge, ResourceView, Screen} from '../components/layout';
 import {ChangesView, ReviewButton} from '../components/review';
 import {referenceOf} from '../domain/content';
 import type {ScreenProps} from '../navigation/routes';
-import {useContent} from '../stores/recordStore';
+import {changes} from '../stores/conversation';
+import {useContent} from '../stores/records/recordStore';
 import {useResource} from '../stores/resource';
-import {changes} from '../stores/review';
 
 export function FilesScreen({route}: ScreenProps<'Files'>) {
   const {contentId} = route.params;

@@ -9,9 +9,9 @@ import {
   Screen,
   usePullToRefresh,
 } from '../components/layout';
-import type {MyWorkBucket, MyWorkList} from '../domain/myWork';
+import type {MyWorkBucket, MyWorkList} from '../domain/content/myWork';
 import {withCommas} from '../domain/text';
-import {myWork} from '../stores/myWork';
+import {myWork} from '../stores/myWork/myWork';
 import {useResource, useResources} from '../stores/resource';
 
 const SEGMENTS = [

@@ -1,7 +1,7 @@
 import {FollowStar} from '../components/directory';
 import {ProjectView} from '../components/projectView';
 import type {ScreenProps} from '../navigation/routes';
-import {useProjectSummary} from '../stores/projectItems';
+import {useProjectSummary} from '../stores/sync/projectItems';
 
 export function ProjectScreen({route}: ScreenProps<'Project'>) {
   const {projectId} = route.params;

@@ -8,7 +8,7 @@ import {
   Screen,
   usePullToRefresh,
 } from '../components/layout';
-import {projectDirectory} from '../stores/projectDirectory';
+import {projectDirectory} from '../stores/project/projectDirectory';
 import {useResource} from '../stores/resource';
 import {useAccount} from '../stores/scope';
 

@@ -4,7 +4,7 @@ import {SavedViewList} from '../components/views';
 import type {SavedView} from '../domain/view';
 import {openScreen} from '../navigation/routes';
 import {usePreferences} from '../stores/preferencesStore';
-import {useViewStates} from '../stores/viewStateStore';
+import {useViewStates} from '../stores/view/viewStateStore';
 
 function SavedViews() {
   const isLoaded = usePreferences(state => state.isLoaded);

@@ -5,8 +5,8 @@ import {OfflineBanner, SafeFrame} from '../components/layout';
 import {IndependenceNote} from '../components/settings';
 import {Headline, Setback, UserCode, Welcome} from '../components/signIn';
 import {describeFailure} from '../domain/failureText';
-import {useSession} from '../stores/sessionStore';
-import {useSignIn} from '../stores/signInStore';
+import {useSession} from '../stores/session/sessionStore';
+import {useSignIn} from '../stores/session/signInStore';
 import {useIsWide} from '../theme';
 
 function Pause(text: {title: string; detail: string}) {

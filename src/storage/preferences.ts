@@ -1,16 +1,16 @@
 import * as v from 'valibot';
 import {
-  COLUMN_WIDTH,
-  type DisplaySettings,
-  type FollowedProject,
-  type PhoneLayout,
-} from '../domain/preferences';
-import {
   BUILT_IN_GROUPINGS,
   BUILT_IN_SORTS,
   KEYWORDS,
   type SavedView,
 } from '../domain/view';
+import {
+  COLUMN_WIDTH,
+  type DisplaySettings,
+  type FollowedProject,
+  type PhoneLayout,
+} from '../domain/view/preferences';
 import type {KeyValueStore} from '../native/keyValueStore';
 import {openShelf, type ShelfFormat} from './shelf';
 

@@ -1,6 +1,6 @@
 import {createContext, useContext, type Context} from 'react';
 import {createStore, useStore, type StateCreator, type StoreApi} from 'zustand';
-import type {GitHubClient} from '../api/github/client';
+import type {GitHubClient} from '../api/github/transport/client';
 import type {Credentials} from '../api/http';
 import type {Person} from '../domain/content';
 import type {Access} from '../domain/scopes';

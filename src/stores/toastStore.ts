@@ -19,7 +19,7 @@ interface ToastState {
 
 const PLAIN_MS = 5_000;
 const BAD_MS = 8_000;
-const MOST_AT_ONCE = 3;
+const MAX_AT_ONCE = 3;
 
 export const useToasts = defineStore<ToastState>(app => (set, get) => {
   const timers = new Map<number, ReturnType<typeof setTimeout>>();
@@ -35,7 +35,7 @@ export const useToasts = defineStore<ToastState>(app => (set, get) => {
       const others = get().toasts.filter(
         ({message, action}) => action || message !== toast.message,
       );
-      set({toasts: [...others, {...toast, id}].slice(-MOST_AT_ONCE)});
+      set({toasts: [...others, {...toast, id}].slice(-MAX_AT_ONCE)});
       const lifetime = toast.tone === 'bad' ? BAD_MS : PLAIN_MS;
       timers.set(
         id,

@@ -1,5 +1,5 @@
-import {planArchiving, planSharedWrite} from '../../../src/domain/plans';
-import {useBulk} from '../../../src/stores/bulkStore';
+import {planArchiving, planSharedWrite} from '../../../src/domain/moves/plans';
+import {useBulk} from '../../../src/stores/board/bulkStore';
 import {addAllToProject} from '../../../src/stores/compose/addAll';
 import {
   closeContent,
@@ -9,7 +9,7 @@ import {
   setItemField,
   setListed,
 } from '../../../src/stores/detail';
-import {placeItem} from '../../../src/stores/itemEdits';
+import {placeItem} from '../../../src/stores/items/itemEdits';
 import {useToasts} from '../../../src/stores/toastStore';
 import {busyContents} from './browsing';
 import {isDraft, shownValue} from './screens';

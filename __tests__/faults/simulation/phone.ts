@@ -1,8 +1,8 @@
 import {setMaxListeners} from 'node:events';
 import {REQUESTED_SCOPES} from '../../../src/domain/scopes';
-import {entriesOf} from '../../../src/stores/entries';
 import {usePreferences} from '../../../src/stores/preferencesStore';
-import {useRecords} from '../../../src/stores/recordStore';
+import {entriesOf} from '../../../src/stores/records/entries';
+import {useRecords} from '../../../src/stores/records/recordStore';
 import {watchResource} from '../../../src/stores/resource';
 import {
   idOf,
@@ -10,7 +10,7 @@ import {
   useResourceStates,
 } from '../../../src/stores/resource/stateStore';
 import {createApp} from '../../../src/stores/scope';
-import {useSession} from '../../../src/stores/sessionStore';
+import {useSession} from '../../../src/stores/session/sessionStore';
 import {useUnsentText} from '../../../src/stores/unsentTextStore';
 import {delay, finish} from './time';
 

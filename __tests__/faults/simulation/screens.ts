@@ -1,8 +1,7 @@
-import {conversation} from '../../../src/stores/conversation';
+import {conversation, reviewSummary} from '../../../src/stores/conversation';
 import {contentDetail, memberships} from '../../../src/stores/detail';
-import {entriesOf} from '../../../src/stores/entries';
-import {myWork} from '../../../src/stores/myWork';
-import {reviewSummary} from '../../../src/stores/review';
+import {myWork} from '../../../src/stores/myWork/myWork';
+import {entriesOf} from '../../../src/stores/records/entries';
 import {projectSync} from '../../../src/stores/sync/projectSync';
 
 // A screen names what it loads, and words what the app shows and what GitHub has alike.

@@ -1,5 +1,6 @@
-import {revisionKey} from '../../../src/domain/composition';
-import {groupEntries} from '../../../src/domain/grouping';
+import {revisionKey} from '../../../src/domain/content/composition';
+import {groupEntries} from '../../../src/domain/view/grouping';
+import {useQuickAdd} from '../../../src/stores/board/quickAddStore';
 import {
   createItem,
   isUnconfirmed,
@@ -11,7 +12,6 @@ import {
   unsentPost,
 } from '../../../src/stores/conversation';
 import {contentDetail, saveRevision} from '../../../src/stores/detail';
-import {useQuickAdd} from '../../../src/stores/quickAddStore';
 import {perScope} from '../../../src/stores/scope';
 import {contentInView} from './editing';
 import {allContents, wordsIn} from './model';

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {navigationRef, openScreen} from '../../navigation/routes';
 import {useConnection} from '../../stores/automation';
-import {useBarrier} from '../../stores/barriers';
+import {useBarrier} from '../../stores/edits/barriers';
 import {Button, FailureNotice} from '../common';
 import {Waiting} from './Waiting';
 

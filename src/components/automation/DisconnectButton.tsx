@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useConnection} from '../../stores/automation';
-import {useBarrier} from '../../stores/barriers';
+import {useBarrier} from '../../stores/edits/barriers';
 import {Button, ConfirmDialog} from '../common';
 
 export function DisconnectButton() {

@@ -7,13 +7,13 @@ import {
   type AutomationProblem,
   type Rule,
 } from '../../domain/automation';
-import {statusFieldOf} from '../../domain/fields';
 import type {FieldOption} from '../../domain/project';
+import {statusFieldOf} from '../../domain/project/fields';
 import {rulesTargetOf, useRules} from '../../stores/automation';
 import {useIsOnline} from '../../stores/deviceStore';
-import {useIsPending} from '../../stores/editStore';
-import {projectFields} from '../../stores/projectFields';
-import {useProject} from '../../stores/recordStore';
+import {useIsPending} from '../../stores/edits/editStore';
+import {projectFields} from '../../stores/project/projectFields';
+import {useProject} from '../../stores/records/recordStore';
 import {useResource} from '../../stores/resource';
 import {Card, FailureNotice, IconButton, Row, Spinner, Text} from '../common';
 import {ProblemNotice} from './ProblemNotice';

@@ -6,8 +6,8 @@ import {
 } from '../../domain/automation';
 import type {FieldOption} from '../../domain/project';
 import {rulesTargetOf, useRules} from '../../stores/automation';
-import {useBarrier} from '../../stores/barriers';
-import {useIsPending} from '../../stores/editStore';
+import {useBarrier} from '../../stores/edits/barriers';
+import {useIsPending} from '../../stores/edits/editStore';
 import {Badge, OptionBadge, OptionDot, Picker, Row, Text} from '../common';
 import {EVENT_ICONS} from './looks';
 

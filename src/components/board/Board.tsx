@@ -7,9 +7,9 @@ import {
   useScrollOffset,
 } from 'react-native-reanimated';
 import {useStore} from 'zustand';
-import {groupingNoun} from '../../domain/grouping';
-import {useProjectBarrierOf} from '../../stores/barriers';
-import {moveEntry} from '../../stores/itemMoves';
+import {groupingNoun} from '../../domain/view/grouping';
+import {moveEntry} from '../../stores/board/itemMoves';
+import {useProjectBarrierOf} from '../../stores/edits/barriers';
 import {usePreferences} from '../../stores/preferencesStore';
 import {useAccount} from '../../stores/scope';
 import {

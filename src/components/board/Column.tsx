@@ -4,8 +4,8 @@ import {memo, useCallback, useMemo, useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useAnimatedRef, useScrollOffset} from 'react-native-reanimated';
 import {useStore} from 'zustand';
-import type {Group} from '../../domain/grouping';
 import type {Entry} from '../../domain/project';
+import type {Group} from '../../domain/view/grouping';
 import {Text} from '../common';
 import {CLEAR_OF_BUTTON, PAGE_LIST} from '../layout';
 import {

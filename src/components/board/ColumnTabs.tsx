@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import {useEffect, useRef} from 'react';
 import {FlatList, Pressable, View} from 'react-native';
-import type {Group} from '../../domain/grouping';
+import type {Group} from '../../domain/view/grouping';
 import {GroupAction, GroupTitle, spokenTitleOf} from '../project';
 
 interface ColumnTabsProps {

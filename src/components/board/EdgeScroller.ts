@@ -13,7 +13,7 @@ import type {Point} from './dragStore';
 const EDGE = 56;
 /** In points a millisecond. */
 const TOP_SPEED = 1.1;
-const LONGEST_FRAME_MS = 50;
+const MAX_FRAME_MS = 50;
 const PAGE_TURN_MS = 600;
 
 /** From -1 at or before the start, through 0 in the middle, to 1 at or past the end. */
@@ -56,7 +56,7 @@ export function EdgeScroller<Scroller extends Scrollable>({
       ({timeSincePreviousFrame}: FrameInfo) => {
         'worklet';
         const pull = pullAt(pointer.get()[axis], start, end);
-        const elapsed = Math.min(LONGEST_FRAME_MS, timeSincePreviousFrame ?? 0);
+        const elapsed = Math.min(MAX_FRAME_MS, timeSincePreviousFrame ?? 0);
         waited.set(pull === 0 ? 0 : waited.get() + elapsed);
         if (pageSize && waited.get() > PAGE_TURN_MS) {
           waited.set(0);

@@ -1,5 +1,5 @@
-import type {Group} from '../../domain/grouping';
 import type {Entry} from '../../domain/project';
+import type {Group} from '../../domain/view/grouping';
 
 /** Where a card shows while it is dragged, or until GitHub confirms its drop. */
 export interface Seat {

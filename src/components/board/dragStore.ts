@@ -1,15 +1,15 @@
 import {createStore} from 'zustand';
-import type {Group} from '../../domain/grouping';
-import {planMove} from '../../domain/plans';
-import type {Entry} from '../../domain/project';
+import {planMove} from '../../domain/moves/plans';
 import {
   nearestSlot,
   positionFor,
   slotsFor,
   type Ordering,
   type Slots,
-} from '../../domain/slots';
-import type {Move} from '../../stores/itemMoves';
+} from '../../domain/moves/slots';
+import type {Entry} from '../../domain/project';
+import type {Group} from '../../domain/view/grouping';
+import type {Move} from '../../stores/board/itemMoves';
 import {cardsOf, columnAt, type BoardGeometry, type Seat} from './columnModel';
 
 /** In points from the board's top left corner. */

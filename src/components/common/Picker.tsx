@@ -12,7 +12,7 @@ import {Sheet} from './Sheet';
 import {Spinner} from './Spinner';
 import {Text} from './Text';
 
-const MOST_OPTIONS_WITHOUT_SEARCH = 8;
+const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 
 export interface PickerProps {
   title: string;
@@ -56,7 +56,7 @@ export function Picker({
   onPick,
   onClose,
   search,
-  searchable = options.length > MOST_OPTIONS_WITHOUT_SEARCH,
+  searchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH,
   loading,
   failure,
   onRetry,

@@ -1,9 +1,8 @@
 import {useState} from 'react';
 import {Keyboard, View} from 'react-native';
 import type {Content} from '../../domain/content';
+import {bodyProblem} from '../../domain/content/itemText';
 import type {Failure} from '../../domain/failure';
-import {bodyProblem} from '../../domain/itemText';
-import {useConversationBarrier} from '../../stores/barriers';
 import {
   conversation,
   postComment,
@@ -11,7 +10,8 @@ import {
   usePostText,
   useRevision,
 } from '../../stores/conversation';
-import {useIsPending} from '../../stores/editStore';
+import {useConversationBarrier} from '../../stores/edits/barriers';
+import {useIsPending} from '../../stores/edits/editStore';
 import {useResource} from '../../stores/resource';
 import {useAccount} from '../../stores/scope';
 import {useUnsentText} from '../../stores/unsentTextStore';

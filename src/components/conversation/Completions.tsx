@@ -1,11 +1,11 @@
 import {Pressable, ScrollView, View} from 'react-native';
-import {rankCompletions, type Stub} from '../../domain/completion';
-import {completions} from '../../stores/completions';
+import {rankCompletions, type Stub} from '../../domain/conversation/completion';
+import {completions} from '../../stores/conversation';
 import {useResources} from '../../stores/resource';
 import {useSettled} from '../../stores/useSettled';
 import {Avatar, Text} from '../common';
 
-const MOST_SHOWN = 8;
+const MAX_SHOWN = 8;
 
 interface CompletionsProps {
   repository: string;
@@ -24,7 +24,7 @@ export function Completions({repository, stub, onPick}: CompletionsProps) {
   const offers = rankCompletions(
     states.flatMap(({data}) => data ?? []),
     stub.query,
-  ).slice(0, MOST_SHOWN);
+  ).slice(0, MAX_SHOWN);
 
   return offers.length === 0 ? null : (
     <ScrollView

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {loginOf} from '../../domain/content';
 import {withQuote, type Remark} from '../../domain/conversation';
-import {useConversationBarrier} from '../../stores/barriers';
 import {
   beginRevision,
   conversation,
@@ -11,7 +10,8 @@ import {
   unsentPost,
   useRevision,
 } from '../../stores/conversation';
-import {useIsPending} from '../../stores/editStore';
+import {useConversationBarrier} from '../../stores/edits/barriers';
+import {useIsPending} from '../../stores/edits/editStore';
 import {loaderOf} from '../../stores/resource';
 import {useAccount, useServices} from '../../stores/scope';
 import {

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import type {Content} from '../../domain/content';
+import {bodyProblem} from '../../domain/content/itemText';
 import type {Failure} from '../../domain/failure';
-import {bodyProblem} from '../../domain/itemText';
 import {
   discardRevision,
   hasChanges,
@@ -11,7 +11,7 @@ import {
   saveRemarkRevision,
   type RemarkRevision,
 } from '../../stores/conversation';
-import {useIsPending} from '../../stores/editStore';
+import {useIsPending} from '../../stores/edits/editStore';
 import {useAccount} from '../../stores/scope';
 import {Button, ConfirmDialog, FailureNotice} from '../common';
 import {SuggestingField} from './SuggestingField';

@@ -12,7 +12,7 @@ import {
   cursorAfterEdit,
   stubAt,
   type Stub,
-} from '../../domain/completion';
+} from '../../domain/conversation/completion';
 import {TextField, type TextFieldProps} from '../common';
 import {Completions} from './Completions';
 

@@ -1,8 +1,7 @@
 import {useCallback, useMemo} from 'react';
 import type {Content} from '../../domain/content';
-import {conversation} from '../../stores/conversation';
+import {conversation, reviewSummary} from '../../stores/conversation';
 import {useResource} from '../../stores/resource';
-import {reviewSummary} from '../../stores/review';
 import {conversationRows} from './conversationRows';
 
 /** The rows under an issue or pull request. Drafts have none. */

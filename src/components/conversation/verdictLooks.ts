@@ -1,4 +1,4 @@
-import type {Reviewer} from '../../domain/review';
+import type {Reviewer} from '../../domain/conversation/review';
 import type {FactProps} from '../common';
 
 export const VERDICT_LOOKS: Record<Reviewer['stance'], FactProps> = {

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {loginOf, type Content, type StateReason} from '../../domain/content';
-import type {Detail} from '../../domain/detail';
+import type {Detail} from '../../domain/content/detail';
 import {timeAgo} from '../../domain/timeAgo';
 import {contentDetail} from '../../stores/detail';
 import {useResource} from '../../stores/resource';

@@ -21,13 +21,13 @@ import {RelationRowView} from './RelationRowView';
 import {TopBarActions} from './TopBarActions';
 import {useItemDetail, type DetailRow} from './useItemDetail';
 
-const LONGEST_PHONE_TITLE = 18;
+const MAX_PHONE_TITLE_LENGTH = 18;
 
 /** A long repository name moves to the second line, or it would push the number out. */
 function namesOf(content: Content, isWide: boolean) {
   const reference = referenceOf(content);
   const kind = content.kind === 'draft' ? undefined : KIND_LABELS[content.kind];
-  return isWide || reference.length <= LONGEST_PHONE_TITLE
+  return isWide || reference.length <= MAX_PHONE_TITLE_LENGTH
     ? {title: reference, prefix: kind}
     : {
         title: `${kind} #${content.number}`,

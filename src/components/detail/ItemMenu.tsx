@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {isClosed, referenceOf, type Content} from '../../domain/content';
-import type {CloseReason} from '../../domain/detail';
+import type {CloseReason} from '../../domain/content/detail';
 import {openScreen} from '../../navigation/routes';
 import {
   closeContent,
@@ -9,7 +9,7 @@ import {
   useContentBarrier,
   useDraftHome,
 } from '../../stores/detail';
-import {useIsPending} from '../../stores/editStore';
+import {useIsPending} from '../../stores/edits/editStore';
 import {useAccount, useServices, type Account} from '../../stores/scope';
 import {useToasts} from '../../stores/toastStore';
 import {

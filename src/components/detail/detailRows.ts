@@ -1,5 +1,5 @@
 import type {Content} from '../../domain/content';
-import type {Relation, Relations} from '../../domain/detail';
+import type {Relation, Relations} from '../../domain/content/detail';
 
 export type RelationRow = {key: string} & (
   | {type: 'relationLabel'; title: string; progress?: Content['subIssues']}

@@ -1,9 +1,9 @@
 import {useMemo} from 'react';
 import {useShallow} from 'zustand/react/shallow';
 import type {Content} from '../../domain/content';
-import type {Detail} from '../../domain/detail';
+import type {Detail} from '../../domain/content/detail';
 import {contentDetail, memberships, relations} from '../../stores/detail';
-import {useRecords} from '../../stores/recordStore';
+import {useRecords} from '../../stores/records/recordStore';
 import {useResource, type LiveResource} from '../../stores/resource';
 import {useAccount} from '../../stores/scope';
 import {useConversation, type ConversationRow} from '../conversation';

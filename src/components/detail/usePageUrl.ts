@@ -1,6 +1,6 @@
 import type {Content} from '../../domain/content';
 import {useDraftHome} from '../../stores/detail';
-import {useProject} from '../../stores/recordStore';
+import {useProject} from '../../stores/records/recordStore';
 
 /** The content's page on GitHub. A draft has only its project's. */
 export function usePageUrl(content: Content): string | undefined {

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import type {Place} from '../../domain/conversation';
-import {parsePatch} from '../../domain/diff';
+import {parsePatch} from '../../domain/conversation/diff';
 import {Badge, Text} from '../common';
 import {DiffLineView} from './DiffLineView';
 

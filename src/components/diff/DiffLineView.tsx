@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {View} from 'react-native';
+import type {DiffLine} from '../../domain/conversation/diff';
 import {countOf} from '../../domain/text';
-import type {DiffLine} from '../../domain/diff';
 import {isRightToLeft, Text} from '../common';
 
 const LOOKS = {
@@ -23,7 +23,7 @@ const LOOKS = {
 } as const;
 
 /** A minified file's one line would make a row many screens tall. */
-const LONGEST_LINE = 2_000;
+const MAX_LINE_LENGTH = 2_000;
 
 const unbreakable = (text: string) => text.replaceAll(' ', '\u00a0');
 
@@ -32,10 +32,10 @@ const leftToRight = (code: string) =>
   isRightToLeft(code) ? `\u200e${code}` : code;
 
 function fitted(text: string): string {
-  const excess = text.length - LONGEST_LINE;
+  const excess = text.length - MAX_LINE_LENGTH;
   // A line must not wrap right after its indent.
   const start = text
-    .slice(0, LONGEST_LINE)
+    .slice(0, MAX_LINE_LENGTH)
     .replaceAll('\t', '  ')
     .replace(/^ +/, unbreakable);
   return excess > 0

@@ -5,7 +5,7 @@ import {
 } from '@shopify/flash-list';
 import {useCallback, useMemo, useRef, useState} from 'react';
 import {View} from 'react-native';
-import {whyNoPatch, type ChangedFile} from '../../domain/diff';
+import {whyNoPatch, type ChangedFile} from '../../domain/conversation/diff';
 import {useIsWide} from '../../theme';
 import {Text} from '../common';
 import {PAGE_LIST} from '../layout';

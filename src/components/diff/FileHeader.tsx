@@ -1,5 +1,5 @@
 import {Pressable, View} from 'react-native';
-import type {ChangedFile} from '../../domain/diff';
+import type {ChangedFile} from '../../domain/conversation/diff';
 import {Badge, Icon, PINNED_TEXT_SCALE, Text} from '../common';
 import {DiffStat} from './DiffStat';
 

@@ -1,4 +1,8 @@
-import {parsePatch, type ChangedFile, type DiffLine} from '../../domain/diff';
+import {
+  parsePatch,
+  type ChangedFile,
+  type DiffLine,
+} from '../../domain/conversation/diff';
 import {oncePerRecord} from '../../domain/memo';
 
 export type DiffRow = {key: string} & (

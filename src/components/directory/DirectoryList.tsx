@@ -6,7 +6,7 @@ import {toggled} from '../../domain/lists';
 import {
   allProjectsIn,
   type ProjectDirectory,
-} from '../../stores/projectDirectory';
+} from '../../stores/project/projectDirectory';
 import {CardSlice, EmptyState, SearchField, SectionLabel} from '../common';
 import {COLUMN, PAGE_LIST} from '../layout';
 import {ClosedProjectsToggle, DirectoryEntry} from './DirectoryEntry';

@@ -1,5 +1,8 @@
 import type {ProjectSummary} from '../../domain/project';
-import {allProjectsIn, projectDirectory} from '../../stores/projectDirectory';
+import {
+  allProjectsIn,
+  projectDirectory,
+} from '../../stores/project/projectDirectory';
 import {useResource} from '../../stores/resource';
 import {Icon, Picker, type PickerOption, type PickerProps} from '../common';
 

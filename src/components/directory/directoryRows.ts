@@ -1,6 +1,6 @@
 import type {ProjectSummary} from '../../domain/project';
 import {fold, sortedByName} from '../../domain/text';
-import type {ProjectDirectory} from '../../stores/projectDirectory';
+import type {ProjectDirectory} from '../../stores/project/projectDirectory';
 
 type CardRow =
   | {type: 'project'; key: string; project: ProjectSummary}

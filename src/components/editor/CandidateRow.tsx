@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import {memo} from 'react';
 import {Pressable, View} from 'react-native';
 import type {Content} from '../../domain/content';
-import {useContent} from '../../stores/recordStore';
+import {useContent} from '../../stores/records/recordStore';
 import {CardSlice, CheckMark, Fact, Icon, StateBadge} from '../common';
 import {ContentSummary} from '../item';
 import {COLUMN} from '../layout';

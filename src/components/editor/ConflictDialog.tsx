@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import type {ItemText} from '../../domain/itemText';
+import type {ItemText} from '../../domain/content/itemText';
 import {ConfirmDialog, Text} from '../common';
 
 interface ConflictDialogProps {

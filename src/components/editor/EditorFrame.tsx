@@ -1,5 +1,9 @@
 import {useState, type ReactNode} from 'react';
-import {bodyProblem, titleProblem, type ItemText} from '../../domain/itemText';
+import {
+  bodyProblem,
+  titleProblem,
+  type ItemText,
+} from '../../domain/content/itemText';
 import {Button, ConfirmDialog, Text, TextField} from '../common';
 import {Screen, ScrollBody} from '../layout';
 import {BodyField} from './BodyField';

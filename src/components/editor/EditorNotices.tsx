@@ -1,7 +1,7 @@
 import {View} from 'react-native';
-import type {Attempt} from '../../domain/composition';
+import type {Attempt} from '../../domain/content/composition';
 import type {Failure} from '../../domain/failure';
-import {unlessOffline} from '../../stores/barriers';
+import {unlessOffline} from '../../stores/edits/barriers';
 import {FailureNotice, Notice} from '../common';
 import {COLUMN} from '../layout';
 

@@ -1,16 +1,16 @@
 import {useState} from 'react';
-import {asComposition, type NewItem} from '../../domain/composition';
+import {asComposition, type NewItem} from '../../domain/content/composition';
 import {goBack, openScreen, replaceScreen} from '../../navigation/routes';
-import {useProjectBarrier} from '../../stores/barriers';
 import {
   createItem,
   isUnconfirmed,
   type Created,
 } from '../../stores/compose/createItem';
 import {useIssueRepositories} from '../../stores/compose/viewerRepositories';
-import {useIsPending} from '../../stores/editStore';
-import {projectFields} from '../../stores/projectFields';
-import {useProject} from '../../stores/recordStore';
+import {useProjectBarrier} from '../../stores/edits/barriers';
+import {useIsPending} from '../../stores/edits/editStore';
+import {projectFields} from '../../stores/project/projectFields';
+import {useProject} from '../../stores/records/recordStore';
 import {useResource} from '../../stores/resource';
 import {useAccount} from '../../stores/scope';
 import {useToasts} from '../../stores/toastStore';

@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {asRevision, revisionKey} from '../../domain/composition';
 import {referenceOf, type Content} from '../../domain/content';
-import type {Detail} from '../../domain/detail';
-import {isSameText, type ItemText} from '../../domain/itemText';
+import {asRevision, revisionKey} from '../../domain/content/composition';
+import type {Detail} from '../../domain/content/detail';
+import {isSameText, type ItemText} from '../../domain/content/itemText';
 import {goBack} from '../../navigation/routes';
 import {saveRevision, useContentBarrier} from '../../stores/detail';
-import {useIsPending} from '../../stores/editStore';
+import {useIsPending} from '../../stores/edits/editStore';
 import {useAccount} from '../../stores/scope';
 import {useUnsentText} from '../../stores/unsentTextStore';
 import {ConflictDialog} from './ConflictDialog';

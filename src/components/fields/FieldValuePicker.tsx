@@ -1,4 +1,4 @@
-import {isTyped} from '../../domain/typedValues';
+import {isTyped} from '../../domain/project/typedValues';
 import {IterationPicker} from './IterationPicker';
 import {OptionPicker} from './OptionPicker';
 import {TypedValueSheet} from './TypedValueSheet';

@@ -1,4 +1,4 @@
-import {chosenOptions} from '../../domain/fieldValues';
+import {chosenOptions} from '../../domain/project/fieldValues';
 import {OptionDot, Picker} from '../common';
 import type {FieldValuePickerProps} from './types';
 

@@ -6,7 +6,7 @@ import {
   readTyped,
   typedTextOf,
   type TypedFieldType,
-} from '../../domain/typedValues';
+} from '../../domain/project/typedValues';
 import {
   Button,
   ButtonRow,

@@ -1,10 +1,10 @@
 import {useMemo} from 'react';
 import {daysOf} from '../../domain/calendar';
-import {choiceKey, offersFor, type Offer} from '../../domain/choices';
 import {capitalized} from '../../domain/text';
 import type {Choice, Criterion} from '../../domain/view';
-import type {ItemView} from '../../stores/itemView';
+import {choiceKey, offersFor, type Offer} from '../../domain/view/choices';
 import {useAccount} from '../../stores/scope';
+import type {ItemView} from '../../stores/view/itemView';
 import {
   Avatar,
   LabelDot,

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {choiceKey} from '../../domain/choices';
 import {capitalized} from '../../domain/text';
 import type {Choice, Criterion} from '../../domain/view';
-import type {ItemView} from '../../stores/itemView';
+import {choiceKey} from '../../domain/view/choices';
+import type {ItemView} from '../../stores/view/itemView';
 import {Badge, LabelBadge, OptionBadge, Row} from '../common';
 import {ChoicePicker, useOffers} from './ChoicePicker';
 

@@ -1,7 +1,7 @@
 import {EMPTY_FILTER} from '../../domain/view';
-import {activeChoices} from '../../domain/viewSummary';
-import type {ItemView} from '../../stores/itemView';
-import {useViewStates} from '../../stores/viewStateStore';
+import {activeChoices} from '../../domain/view/summary';
+import type {ItemView} from '../../stores/view/itemView';
+import {useViewStates} from '../../stores/view/viewStateStore';
 import {Button, Chip} from '../common';
 import {ChipRow} from './ChipRow';
 

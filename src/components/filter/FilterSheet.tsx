@@ -3,9 +3,9 @@ import {View} from 'react-native';
 import {KIND_LABELS} from '../../domain/content';
 import {capitalized, countOf, withCommas} from '../../domain/text';
 import {CRITERIA, EMPTY_FILTER, type Filter} from '../../domain/view';
-import type {ItemView} from '../../stores/itemView';
-import {useMatches} from '../../stores/matches';
-import {useViewStates, viewStateIn} from '../../stores/viewStateStore';
+import type {ItemView} from '../../stores/view/itemView';
+import {useMatches} from '../../stores/view/matches';
+import {useViewStates, viewStateIn} from '../../stores/view/viewStateStore';
 import {
   Button,
   ButtonRow,

@@ -1,8 +1,8 @@
 import {countOf} from '../../domain/text';
 import {useIsOnline} from '../../stores/deviceStore';
-import type {ItemView} from '../../stores/itemView';
 import {usePreferences} from '../../stores/preferencesStore';
-import {useViewStates} from '../../stores/viewStateStore';
+import type {ItemView} from '../../stores/view/itemView';
+import {useViewStates} from '../../stores/view/viewStateStore';
 import {EmptyState} from '../common';
 
 export function NoMatches({view}: {view: ItemView}) {

@@ -1,6 +1,6 @@
 import {useIsOnline} from '../../stores/deviceStore';
-import type {FilterAnswers} from '../../stores/filterAnswers';
-import type {Matches} from '../../stores/matches';
+import type {FilterAnswers} from '../../stores/view/filterAnswers';
+import type {Matches} from '../../stores/view/matches';
 import {FailureNotice, Notice} from '../common';
 
 function AnswerNotice({

@@ -1,7 +1,7 @@
 import {useEffect, useRef, type ComponentRef} from 'react';
 import {Keyboard, type TextInput} from 'react-native';
-import type {ItemView} from '../../stores/itemView';
-import {useViewStates, viewStateIn} from '../../stores/viewStateStore';
+import type {ItemView} from '../../stores/view/itemView';
+import {useViewStates, viewStateIn} from '../../stores/view/viewStateStore';
 import {SearchField} from '../common';
 
 export function SearchBox({view: {scope}}: {view: ItemView}) {

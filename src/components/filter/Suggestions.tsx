@@ -1,6 +1,6 @@
 import type {Suggestion} from '../../domain/query/suggestions';
 import type {ViewScope} from '../../domain/view';
-import {useViewStates} from '../../stores/viewStateStore';
+import {useViewStates} from '../../stores/view/viewStateStore';
 import {Chip} from '../common';
 import {ChipRow} from './ChipRow';
 

@@ -4,7 +4,7 @@ import {useRef} from 'react';
 import {View, type ScrollViewProps} from 'react-native';
 import type {Content} from '../../domain/content';
 import {openScreen} from '../../navigation/routes';
-import {useContent} from '../../stores/recordStore';
+import {useContent} from '../../stores/records/recordStore';
 import {CardSlice} from '../common';
 import {COLUMN, PAGE_LIST} from '../layout';
 import {ContentRow} from './ContentRow';

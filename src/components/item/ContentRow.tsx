@@ -6,7 +6,7 @@ import {LabelBadge, StateBadge, Text, useNow} from '../common';
 import {ContentSummary} from './ContentSummary';
 import {PullRequestFacts} from './PullRequestFacts';
 
-const MOST_LABELS = 3;
+const MAX_LABELS = 3;
 
 function Age({since}: {since: string}) {
   return (
@@ -34,7 +34,7 @@ export const ContentRow = memo(function PressableContent({
         content={content}
         corner={<Age since={content.updatedAt} />}>
         <StateBadge state={content.state} kind={content.kind} />
-        {content.labels.slice(0, MOST_LABELS).map(label => (
+        {content.labels.slice(0, MAX_LABELS).map(label => (
           <LabelBadge key={label.id} label={label} />
         ))}
         <PullRequestFacts content={content} />

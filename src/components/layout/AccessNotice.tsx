@@ -1,5 +1,5 @@
 import {useIsOnline} from '../../stores/deviceStore';
-import {useSignIn} from '../../stores/signInStore';
+import {useSignIn} from '../../stores/session/signInStore';
 import {Notice} from '../common';
 
 interface AccessNoticeProps {

@@ -2,7 +2,7 @@ import {useMemo, type ReactNode} from 'react';
 import {RefreshControl, View} from 'react-native';
 import {useIsOnline} from '../../stores/deviceStore';
 import type {LiveResource} from '../../stores/resource';
-import {useSignIn} from '../../stores/signInStore';
+import {useSignIn} from '../../stores/session/signInStore';
 import {useColors} from '../../theme';
 import {EmptyState, ErrorState, FailureNotice, Skeleton} from '../common';
 import {COLUMN} from './Screen';

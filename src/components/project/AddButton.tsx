@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Project} from '../../domain/project';
 import {openScreen} from '../../navigation/routes';
-import {useProjectBarrierOf} from '../../stores/barriers';
+import {useProjectBarrierOf} from '../../stores/edits/barriers';
 import {useIsWide} from '../../theme';
 import {ActionSheet} from '../common';
 import {ProjectPicker} from '../directory';

@@ -1,13 +1,13 @@
 import {memo} from 'react';
 import {View} from 'react-native';
-import {titleAmong} from '../../domain/namesakes';
 import type {Entry, Project} from '../../domain/project';
+import {titleAmong} from '../../domain/project/namesakes';
 import {useToday} from '../../stores/todayStore';
 import {Avatars, Badge, Fact, Icon, LabelBadge, Spinner, Text} from '../common';
 import {ContentSummary, hasPullRequestFacts, PullRequestFacts} from '../item';
 import {factsOf, titleOf} from './entryFacts';
 
-const MOST_LABELS = 4;
+const MAX_LABELS = 4;
 
 export interface EntryLook {
   /** No labels, and of the facts only those that call for action. */
@@ -80,11 +80,11 @@ export const EntrySummary = memo(function Summary({
         spinner || (assignees.length > 0 && <Avatars people={assignees} />)
       }>
       {projectTag}
-      {labels.slice(0, MOST_LABELS).map((label, place) => (
+      {labels.slice(0, MAX_LABELS).map((label, place) => (
         <LabelBadge key={place} label={label} />
       ))}
-      {labels.length > MOST_LABELS && (
-        <Badge label={`+${labels.length - MOST_LABELS}`} />
+      {labels.length > MAX_LABELS && (
+        <Badge label={`+${labels.length - MAX_LABELS}`} />
       )}
       {issueType && !isCompact ? (
         <Fact icon="shapes" label={issueType} />

@@ -1,10 +1,10 @@
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import {lastDayOf} from '../../domain/calendar';
-import type {Group} from '../../domain/grouping';
 import type {Iteration} from '../../domain/project';
 import {countOf, withCommas} from '../../domain/text';
-import {isSaturated, useSelection} from '../../stores/selectionStore';
+import type {Group} from '../../domain/view/grouping';
+import {isSaturated, useSelection} from '../../stores/board/selectionStore';
 import {useToday} from '../../stores/todayStore';
 import {Badge, Button, IconButton, OptionDot, Text} from '../common';
 import {useItemControls} from './itemsContext';

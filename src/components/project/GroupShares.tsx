@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import type {Group} from '../../domain/grouping';
+import type {Group} from '../../domain/view/grouping';
 import {useColors, useOptionColors} from '../../theme';
 import {spokenTitleOf} from './GroupHeader';
 

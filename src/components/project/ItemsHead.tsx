@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import {View} from 'react-native';
-import type {ItemView} from '../../stores/itemView';
-import type {ProjectItems} from '../../stores/projectItems';
+import type {ProjectItems} from '../../stores/sync/projectItems';
+import type {ItemView} from '../../stores/view/itemView';
 import {useIsWide} from '../../theme';
 import {ProgressBar} from '../common';
 import {ViewBar} from '../views';

@@ -1,14 +1,18 @@
 import {View} from 'react-native';
-import {arrangementLabel} from '../../domain/arrangement';
-import {statusFieldOf} from '../../domain/fields';
-import {groupEntries, groupingFieldOf, type Group} from '../../domain/grouping';
-import {movesContent, planMove} from '../../domain/plans';
+import {movesContent, planMove} from '../../domain/moves/plans';
+import {positionFor, slotsFor} from '../../domain/moves/slots';
 import type {Entry} from '../../domain/project';
-import {positionFor, slotsFor} from '../../domain/slots';
-import {useProjectBarrier} from '../../stores/barriers';
-import {moveEntry, type Move} from '../../stores/itemMoves';
-import type {ItemView} from '../../stores/itemView';
+import {statusFieldOf} from '../../domain/project/fields';
+import {arrangementLabel} from '../../domain/view/arrangement';
+import {
+  groupEntries,
+  groupingFieldOf,
+  type Group,
+} from '../../domain/view/grouping';
+import {moveEntry, type Move} from '../../stores/board/itemMoves';
+import {useProjectBarrier} from '../../stores/edits/barriers';
 import {useAccount} from '../../stores/scope';
+import type {ItemView} from '../../stores/view/itemView';
 import {
   Button,
   Card,

@@ -2,13 +2,13 @@ import {useEffect, useState} from 'react';
 import {ScrollView} from 'react-native';
 import {isNoAccess} from '../../domain/failure';
 import {describeFailure, type FailureText} from '../../domain/failureText';
-import {READ_ONLY_HINT, SCOPE_HINT} from '../../stores/barriers';
+import {READ_ONLY_HINT, SCOPE_HINT} from '../../stores/edits/barriers';
 import {usePreferences} from '../../stores/preferencesStore';
 import {
   useProjectSummary,
   type ProjectItems,
   type ProjectLoad,
-} from '../../stores/projectItems';
+} from '../../stores/sync/projectItems';
 import {FailureNotice, Notice} from '../common';
 import {AccessNotice} from '../layout';
 import {useItemControls} from './itemsContext';

@@ -1,15 +1,15 @@
 import {useRef, useState, type ComponentRef} from 'react';
 import {View, type TextInput} from 'react-native';
-import type {Group} from '../../domain/grouping';
-import {cleanTitle, titleProblem} from '../../domain/itemText';
-import {titleAmong} from '../../domain/namesakes';
-import {placementForDraft} from '../../domain/placement';
+import {cleanTitle, titleProblem} from '../../domain/content/itemText';
+import {placementForDraft} from '../../domain/moves/placement';
 import type {Project} from '../../domain/project';
-import {useProjectBarrierOf} from '../../stores/barriers';
-import type {ItemView} from '../../stores/itemView';
-import {useQuickAdd, useQuickTitle} from '../../stores/quickAddStore';
+import {titleAmong} from '../../domain/project/namesakes';
+import type {Group} from '../../domain/view/grouping';
+import {useQuickAdd, useQuickTitle} from '../../stores/board/quickAddStore';
+import {useProjectBarrierOf} from '../../stores/edits/barriers';
 import {useUnsentText} from '../../stores/unsentTextStore';
-import {useViewStates} from '../../stores/viewStateStore';
+import type {ItemView} from '../../stores/view/itemView';
+import {useViewStates} from '../../stores/view/viewStateStore';
 import {
   Button,
   Chip,

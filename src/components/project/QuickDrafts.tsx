@@ -1,14 +1,14 @@
 import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
-import type {Group} from '../../domain/grouping';
 import {countOf} from '../../domain/text';
-import {isUnconfirmed} from '../../stores/compose/createItem';
+import type {Group} from '../../domain/view/grouping';
 import {
   isMeantFor,
   useQuickAdd,
   useQuickDrafts,
   type QuickDraft,
-} from '../../stores/quickAddStore';
+} from '../../stores/board/quickAddStore';
+import {isUnconfirmed} from '../../stores/compose/createItem';
 import {useUnsentText} from '../../stores/unsentTextStore';
 import {Button, Icon, IconButton, Notice, Spinner, Text} from '../common';
 import {ResendDialog} from '../editor';

@@ -13,9 +13,9 @@ import {
   type ReactElement,
 } from 'react';
 import {Pressable, View, type ScrollViewProps} from 'react-native';
-import type {Group} from '../../domain/grouping';
 import type {Entry} from '../../domain/project';
-import type {ItemView} from '../../stores/itemView';
+import type {Group} from '../../domain/view/grouping';
+import type {ItemView} from '../../stores/view/itemView';
 import {CardSlice, Icon} from '../common';
 import {CLEAR_OF_BUTTON, COLUMN, PAGE_LIST} from '../layout';
 import {EntryButton} from './EntryButton';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
-import type {ItemView} from '../../stores/itemView';
-import {useSelection} from '../../stores/selectionStore';
+import {useSelection} from '../../stores/board/selectionStore';
+import type {ItemView} from '../../stores/view/itemView';
 import {useIsWide} from '../../theme';
 import {IconButton} from '../common';
 import {FilterSheet, SearchBox} from '../filter';

@@ -1,12 +1,12 @@
 import moment from 'moment';
 import type {Day} from '../../domain/calendar';
 import {isClosed, type Content} from '../../domain/content';
-import {iterationFieldOf, targetFieldOf} from '../../domain/fields';
 import {oncePerRecord, oncePerText} from '../../domain/memo';
 import type {Entry, Project} from '../../domain/project';
+import {iterationFieldOf, targetFieldOf} from '../../domain/project/fields';
 import type {FactProps} from '../common';
 
-const MOST_PULL_REQUESTS = 2;
+const MAX_PULL_REQUESTS = 2;
 
 const plannedFieldsOf = oncePerRecord((project: Project) => ({
   target: targetFieldOf(project),
@@ -60,7 +60,7 @@ function pullRequestFact({
   return {
     icon: areMerged ? 'git-merge' : 'git-pull-request',
     label:
-      count > MOST_PULL_REQUESTS
+      count > MAX_PULL_REQUESTS
         ? `${count} pull requests`
         : linkedPullRequests.map(({number}) => `#${number}`).join(', '),
   };

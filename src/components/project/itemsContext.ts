@@ -1,6 +1,6 @@
 import {createContext, useContext} from 'react';
-import type {Group} from '../../domain/grouping';
 import type {Entry} from '../../domain/project';
+import type {Group} from '../../domain/view/grouping';
 import type {EntryLook} from './EntrySummary';
 
 /** What every row and header of a screen shares. It changes seldom, since they all redraw. */

@@ -1,5 +1,5 @@
-import type {Group} from '../../domain/grouping';
 import type {Entry} from '../../domain/project';
+import type {Group} from '../../domain/view/grouping';
 
 export type ListRow =
   | {type: 'header'; key: string; group: Group; isCollapsed: boolean}

@@ -1,6 +1,6 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef, type RefObject} from 'react';
-import type {ItemView} from '../../stores/itemView';
+import type {ItemView} from '../../stores/view/itemView';
 
 interface Place<Row> {
   view: Pick<ItemView, 'state'>;

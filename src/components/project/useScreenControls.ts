@@ -1,9 +1,9 @@
 import {useEffect, useMemo, useState} from 'react';
 import {scopeKey as keyOf} from '../../domain/view';
-import {useProjectBarrierOf} from '../../stores/barriers';
-import type {ItemView} from '../../stores/itemView';
+import {useSelection} from '../../stores/board/selectionStore';
+import {useProjectBarrierOf} from '../../stores/edits/barriers';
 import {usePreferences} from '../../stores/preferencesStore';
-import {useSelection} from '../../stores/selectionStore';
+import type {ItemView} from '../../stores/view/itemView';
 import type {ItemControls} from './itemsContext';
 import {projectsTakingDrafts} from './QuickAdd';
 

@@ -1,11 +1,14 @@
 import type {ReactNode} from 'react';
 import {countOf, withCommas} from '../../domain/text';
 import {scopeKey, type ViewScope} from '../../domain/view';
-import {useBulk} from '../../stores/bulkStore';
-import {useItemView} from '../../stores/itemView';
+import {useBulk} from '../../stores/board/bulkStore';
+import {MAX_SELECTED, useSelection} from '../../stores/board/selectionStore';
 import {usePreferences} from '../../stores/preferencesStore';
-import {useProjectItems, type ProjectItems} from '../../stores/projectItems';
-import {MOST_SELECTED, useSelection} from '../../stores/selectionStore';
+import {
+  useProjectItems,
+  type ProjectItems,
+} from '../../stores/sync/projectItems';
+import {useItemView} from '../../stores/view/itemView';
 import {useIsWide} from '../../theme';
 import {Board, BoardSkeleton} from '../board';
 import {EmptyState, useBackButton, useIsScreenFocused} from '../common';
@@ -100,7 +103,7 @@ export function ProjectView({
   const topBar: TopBarProps = controls.isSelecting
     ? {
         title: `${selectedCount} selected`,
-        subtitle: `Up to ${MOST_SELECTED} at a time`,
+        subtitle: `Up to ${MAX_SELECTED} at a time`,
         closeLabel: 'Stop selecting',
         onClose: modes.stopSelecting,
       }

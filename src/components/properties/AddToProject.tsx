@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import type {Entry} from '../../domain/project';
-import {useProjectBarrier} from '../../stores/barriers';
 import {joinProject} from '../../stores/detail';
-import {useIsPending} from '../../stores/editStore';
+import {useProjectBarrier} from '../../stores/edits/barriers';
+import {useIsPending} from '../../stores/edits/editStore';
 import {useAccount} from '../../stores/scope';
 import {Button} from '../common';
 import {DirectoryPicker} from '../directory';

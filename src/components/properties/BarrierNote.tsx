@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {unlessOffline} from '../../stores/barriers';
+import {unlessOffline} from '../../stores/edits/barriers';
 import {Icon, Text} from '../common';
 
 /** Says under a card why its rows are disabled. */

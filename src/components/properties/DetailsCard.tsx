@@ -1,6 +1,6 @@
 import type {ComponentType, ReactNode} from 'react';
 import type {Content} from '../../domain/content';
-import {MOST_ASSIGNEES, type Property} from '../../domain/detail';
+import {MAX_ASSIGNEES, type Property} from '../../domain/content/detail';
 import {contentDetail, useContentBarrier} from '../../stores/detail';
 import {useResource} from '../../stores/resource';
 import {Avatars, Card, LabelBadge, SectionLabel, Text} from '../common';
@@ -14,7 +14,7 @@ import {
 } from './contentPickers';
 import {PropertyRow} from './PropertyRow';
 
-const MOST_NAMED = 2;
+const MAX_NAMED = 2;
 
 const PROPERTIES: Record<
   Property,
@@ -59,8 +59,8 @@ export function DetailsCard({content}: {content: Content}) {
       <SectionLabel>Details</SectionLabel>
       <Card>
         <ContentProperty content={content} property="assignees" text={logins}>
-          <Avatars people={assignees} max={MOST_ASSIGNEES} />
-          {assignees.length <= MOST_NAMED && (
+          <Avatars people={assignees} max={MAX_ASSIGNEES} />
+          {assignees.length <= MAX_NAMED && (
             <Text className="shrink text-right">{logins}</Text>
           )}
         </ContentProperty>

@@ -1,6 +1,10 @@
-import {chosenOptions, isSameValue, valueText} from '../../domain/fieldValues';
 import type {Outcome} from '../../domain/outcome';
 import type {FieldValue, ProjectField} from '../../domain/project';
+import {
+  chosenOptions,
+  isSameValue,
+  valueText,
+} from '../../domain/project/fieldValues';
 import {OptionBadge, OptionDot, Text} from '../common';
 import {FieldValuePicker} from '../fields';
 import {PropertyRow} from './PropertyRow';

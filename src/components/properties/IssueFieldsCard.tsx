@@ -1,5 +1,5 @@
 import type {Content} from '../../domain/content';
-import type {IssueValue} from '../../domain/detail';
+import type {IssueValue} from '../../domain/content/detail';
 import {setIssueField, useContentBarrier} from '../../stores/detail';
 import {useAccount} from '../../stores/scope';
 import {Card, SectionLabel} from '../common';

@@ -1,15 +1,19 @@
 import {View} from 'react-native';
 import type {Content} from '../../domain/content';
-import type {IssueValue} from '../../domain/detail';
-import {startFieldOf, statusFieldOf, targetFieldOf} from '../../domain/fields';
-import {dateOrderWarning} from '../../domain/fieldValues';
+import type {IssueValue} from '../../domain/content/detail';
 import type {Entry, FieldValue, ProjectField} from '../../domain/project';
-import {unlessOffline, useProjectBarrier} from '../../stores/barriers';
+import {
+  startFieldOf,
+  statusFieldOf,
+  targetFieldOf,
+} from '../../domain/project/fields';
+import {dateOrderWarning} from '../../domain/project/fieldValues';
 import {
   issueFieldBarrier,
   setItemField,
   useContentBarrier,
 } from '../../stores/detail';
+import {unlessOffline, useProjectBarrier} from '../../stores/edits/barriers';
 import {useAccount} from '../../stores/scope';
 import {Card, Notice, SectionLabel} from '../common';
 import {BarrierNote} from './BarrierNote';

@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 import type {Content} from '../../domain/content';
-import {titleAmong} from '../../domain/namesakes';
+import {titleAmong} from '../../domain/project/namesakes';
 import {memberships, useMemberEntries} from '../../stores/detail';
 import {useResource} from '../../stores/resource';
 import {useAccount} from '../../stores/scope';

@@ -1,5 +1,5 @@
 import {useState, type ReactNode} from 'react';
-import {useIsPending, type EditTarget} from '../../stores/editStore';
+import {useIsPending, type EditTarget} from '../../stores/edits/editStore';
 import {Row, Text} from '../common';
 
 interface PropertyRowProps {

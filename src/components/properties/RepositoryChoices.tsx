@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import type {Choices, Property} from '../../domain/detail';
+import type {Choices, Property} from '../../domain/content/detail';
 import {lastOfEach} from '../../domain/lists';
 import {useChoices} from '../../stores/detail';
 import {

@@ -1,6 +1,6 @@
 import {useMemo, useState} from 'react';
 import type {Content} from '../../domain/content';
-import {usualRepositories} from '../../domain/repositories';
+import {usualRepositories} from '../../domain/content/repositories';
 import {distinctByName} from '../../domain/text';
 import {
   setIssueType,
@@ -8,7 +8,7 @@ import {
   setMilestone,
   useDraftHome,
 } from '../../stores/detail';
-import {useProjectEntries} from '../../stores/entries';
+import {useProjectEntries} from '../../stores/records/entries';
 import {useAccount} from '../../stores/scope';
 import {Avatar, Icon, LabelDot, OptionDot} from '../common';
 import {RepositoryChoices} from './RepositoryChoices';

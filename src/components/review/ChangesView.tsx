@@ -1,10 +1,10 @@
 import {useEffect} from 'react';
 import {View} from 'react-native';
+import type {Changes} from '../../domain/conversation/diff';
 import {countOf, withCommas} from '../../domain/text';
-import type {Changes} from '../../domain/diff';
-import {useContent} from '../../stores/recordStore';
+import {reviewSummary, useCommitsRead} from '../../stores/conversation';
+import {useContent} from '../../stores/records/recordStore';
 import {useResource, type LiveResource} from '../../stores/resource';
-import {reviewSummary, useCommitsRead} from '../../stores/review';
 import {useAccount} from '../../stores/scope';
 import {EmptyState, Notice, ProgressBar} from '../common';
 import {DiffList} from '../diff';

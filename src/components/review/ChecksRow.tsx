@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {FlatList} from 'react-native';
-import {checksByState, type Check} from '../../domain/review';
+import {checksByState, type Check} from '../../domain/conversation/review';
 import {CardSlice, Fact, Row, Sheet, type FactProps} from '../common';
 import {CHECK_FACTS} from '../item';
 import {useOpenLink} from '../markdown';

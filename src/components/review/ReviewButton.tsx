@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {isClosed, type Content} from '../../domain/content';
-import {useConversationBarrier} from '../../stores/barriers';
+import {reviewSummary, useCommitsRead} from '../../stores/conversation';
+import {useConversationBarrier} from '../../stores/edits/barriers';
 import {useResource} from '../../stores/resource';
-import {reviewSummary, useCommitsRead} from '../../stores/review';
 import {useUnsentText} from '../../stores/unsentTextStore';
 import {Button} from '../common';
 import {ReviewSheet} from './ReviewSheet';

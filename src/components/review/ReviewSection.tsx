@@ -1,10 +1,10 @@
 import {View} from 'react-native';
 import {loginOf, type Content} from '../../domain/content';
-import type {ReviewSummary} from '../../domain/review';
+import type {ReviewSummary} from '../../domain/conversation/review';
 import {countOf} from '../../domain/text';
 import {openScreen} from '../../navigation/routes';
+import {reviewSummary} from '../../stores/conversation';
 import {useResource} from '../../stores/resource';
-import {reviewSummary} from '../../stores/review';
 import {
   Avatar,
   Card,

@@ -1,17 +1,20 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {isClosed, type Content} from '../../domain/content';
+import {bodyProblem} from '../../domain/content/itemText';
 import type {Verdict} from '../../domain/conversation';
+import {
+  shortCommit,
+  type ReviewSummary,
+} from '../../domain/conversation/review';
 import type {Failure} from '../../domain/failure';
-import {bodyProblem} from '../../domain/itemText';
-import {shortCommit, type ReviewSummary} from '../../domain/review';
-import {useConversationBarrier} from '../../stores/barriers';
 import {
   setPostText,
   submitReview,
   usePostText,
 } from '../../stores/conversation';
-import {useIsPending} from '../../stores/editStore';
+import {useConversationBarrier} from '../../stores/edits/barriers';
+import {useIsPending} from '../../stores/edits/editStore';
 import {useAccount} from '../../stores/scope';
 import {useToasts} from '../../stores/toastStore';
 import {Button, FailureNotice, Notice, Sheet} from '../common';

@@ -1,5 +1,5 @@
 import {countOf} from '../../domain/text';
-import {summaryOf, useBulk} from '../../stores/bulkStore';
+import {summaryOf, useBulk} from '../../stores/board/bulkStore';
 import {FailureSheet} from '../common';
 import {titleOf, useItemControls} from '../project';
 import {useBulkRun} from './useBulkRun';

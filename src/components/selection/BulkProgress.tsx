@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {useBulk} from '../../stores/bulkStore';
+import {useBulk} from '../../stores/board/bulkStore';
 import {Button, ProgressBar, Text} from '../common';
 
 export function BulkProgress() {

@@ -1,13 +1,17 @@
 import {useEffect, useMemo, useState} from 'react';
 import {View} from 'react-native';
-import {statusFieldOf} from '../../domain/fields';
-import {planArchiving, planSharedWrite, type Plan} from '../../domain/plans';
+import {
+  planArchiving,
+  planSharedWrite,
+  type Plan,
+} from '../../domain/moves/plans';
 import type {Entry, FieldType, ProjectField} from '../../domain/project';
-import {sharedFieldsOf} from '../../domain/sharedFields';
+import {statusFieldOf} from '../../domain/project/fields';
+import {sharedFieldsOf} from '../../domain/project/sharedFields';
 import {countOf} from '../../domain/text';
-import {unlessOffline, useProjectBarrierOf} from '../../stores/barriers';
-import type {ItemView} from '../../stores/itemView';
-import {useSelection} from '../../stores/selectionStore';
+import {useSelection} from '../../stores/board/selectionStore';
+import {unlessOffline, useProjectBarrierOf} from '../../stores/edits/barriers';
+import type {ItemView} from '../../stores/view/itemView';
 import {
   ActionSheet,
   Button,

@@ -1,6 +1,6 @@
-import type {Plan} from '../../domain/plans';
-import {useBulk} from '../../stores/bulkStore';
-import {useSelection} from '../../stores/selectionStore';
+import type {Plan} from '../../domain/moves/plans';
+import {useBulk} from '../../stores/board/bulkStore';
+import {useSelection} from '../../stores/board/selectionStore';
 import {useItemControls} from '../project';
 
 /** Runs a bulk action. What it didn't update stays selected. */

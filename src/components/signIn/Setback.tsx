@@ -1,5 +1,5 @@
 import type {FailureText} from '../../domain/failureText';
-import {useSignIn} from '../../stores/signInStore';
+import {useSignIn} from '../../stores/session/signInStore';
 import {Button, useBackButton} from '../common';
 import {Headline} from './Headline';
 

@@ -2,7 +2,7 @@ import moment from 'moment';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {useServices} from '../../stores/scope';
-import {useSignIn} from '../../stores/signInStore';
+import {useSignIn} from '../../stores/session/signInStore';
 import {Button, Notice, Spinner, Text, useBackButton, useNow} from '../common';
 import {Headline} from './Headline';
 

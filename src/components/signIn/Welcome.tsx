@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {useIsOnline} from '../../stores/deviceStore';
-import {useSession} from '../../stores/sessionStore';
-import {useSignIn} from '../../stores/signInStore';
+import {useSession} from '../../stores/session/sessionStore';
+import {useSignIn} from '../../stores/session/signInStore';
 import {Button, Icon, Notice, Text, type IconName} from '../common';
 import {Headline} from './Headline';
 

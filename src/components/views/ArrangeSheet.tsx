@@ -1,11 +1,15 @@
 import {View} from 'react-native';
-import {BY_POSITION, groupingsFor, sortsFor} from '../../domain/arrangement';
-import {titleRankOf} from '../../domain/sorting';
 import {scopeKey, type SortSubject} from '../../domain/view';
-import type {ItemView} from '../../stores/itemView';
+import {
+  BY_POSITION,
+  groupingsFor,
+  sortsFor,
+} from '../../domain/view/arrangement';
+import {titleRankOf} from '../../domain/view/sorting';
 import {usePreferences} from '../../stores/preferencesStore';
-import {useHeadStart} from '../../stores/useHeadStart';
-import {useViewStates} from '../../stores/viewStateStore';
+import type {ItemView} from '../../stores/view/itemView';
+import {useHeadStart} from '../../stores/view/useHeadStart';
+import {useViewStates} from '../../stores/view/viewStateStore';
 import {useIsWide} from '../../theme';
 import {Button, Card, Segmented, Sheet} from '../common';
 import {ArrangementRow} from './ArrangementRow';

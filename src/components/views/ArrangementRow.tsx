@@ -3,7 +3,7 @@ import {
   arrangementKey,
   arrangementLabel,
   type Arrangeable,
-} from '../../domain/arrangement';
+} from '../../domain/view/arrangement';
 import {Picker, Row} from '../common';
 
 interface ArrangementRowProps<Way> {

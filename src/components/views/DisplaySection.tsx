@@ -1,10 +1,10 @@
 import {View} from 'react-native';
-import {fieldGroupings, arrangementKey} from '../../domain/arrangement';
-import {COLUMN_WIDTH} from '../../domain/preferences';
 import {distinctByName} from '../../domain/text';
 import {BUILT_IN_GROUPINGS, type Grouping} from '../../domain/view';
+import {fieldGroupings, arrangementKey} from '../../domain/view/arrangement';
+import {COLUMN_WIDTH} from '../../domain/view/preferences';
 import {useFollowedIds, usePreferences} from '../../stores/preferencesStore';
-import {useKnownProjects} from '../../stores/projectFields';
+import {useKnownProjects} from '../../stores/project/projectFields';
 import {
   Card,
   IconButton,

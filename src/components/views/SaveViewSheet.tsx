@@ -1,9 +1,9 @@
 import {joinQueries} from '../../domain/query/parse';
-import {summarizeView} from '../../domain/viewSummary';
-import type {ItemView} from '../../stores/itemView';
+import {summarizeView} from '../../domain/view/summary';
 import {usePreferences} from '../../stores/preferencesStore';
 import {useToasts} from '../../stores/toastStore';
-import {useViewStates} from '../../stores/viewStateStore';
+import type {ItemView} from '../../stores/view/itemView';
+import {useViewStates} from '../../stores/view/viewStateStore';
 import {ViewNameSheet} from './ViewNameSheet';
 
 export function SaveViewSheet({

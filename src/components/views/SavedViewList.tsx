@@ -1,9 +1,9 @@
 import {useMemo, useState} from 'react';
 import type {Project} from '../../domain/project';
 import type {SavedView} from '../../domain/view';
-import {summarizeView, viewFlaws} from '../../domain/viewSummary';
+import {summarizeView, viewFlaws} from '../../domain/view/summary';
 import {useFollowedIds, usePreferences} from '../../stores/preferencesStore';
-import {useProjectOutlines} from '../../stores/projectFields';
+import {useProjectOutlines} from '../../stores/project/projectFields';
 import {useToasts} from '../../stores/toastStore';
 import {Card} from '../common';
 import {SavedViewRow} from './SavedViewRow';

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import {suggest} from '../../domain/query/suggestions';
-import type {ItemView} from '../../stores/itemView';
+import type {ItemView} from '../../stores/view/itemView';
 import {FilterChips, Suggestions} from '../filter';
 import {ViewChips} from './ViewChips';
 import {ViewNotices} from './ViewNotices';

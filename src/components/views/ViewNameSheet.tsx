@@ -3,10 +3,10 @@ import {nameKey} from '../../domain/text';
 import {scopeKey, type SavedView} from '../../domain/view';
 import {
   cleanViewName,
-  MAX_VIEW_NAME,
+  MAX_VIEW_NAME_LENGTH,
   viewNameLength,
   viewNameProblem,
-} from '../../domain/viewNames';
+} from '../../domain/view/names';
 import {usePreferences, type NewView} from '../../stores/preferencesStore';
 import {Button, ButtonRow, Sheet, TextField} from '../common';
 
@@ -82,7 +82,7 @@ export function ViewNameSheet({view, onSaved, ...sheet}: ViewNameSheetProps) {
         hint={
           namesake
             ? `This replaces the saved view “${namesake.name}”.`
-            : `${viewNameLength(name)} of ${MAX_VIEW_NAME} characters`
+            : `${viewNameLength(name)} of ${MAX_VIEW_NAME_LENGTH} characters`
         }
       />
     </Sheet>

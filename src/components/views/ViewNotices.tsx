@@ -1,15 +1,15 @@
 import {useState} from 'react';
 import {ScrollView} from 'react-native';
-import {missingFields} from '../../domain/arrangement';
+import {missingFields} from '../../domain/view/arrangement';
 import {
   choiceKey,
   describeGone,
   goneChoices,
   type GoneChoice,
-} from '../../domain/choices';
-import {describeMissingField} from '../../domain/viewSummary';
-import type {ItemView} from '../../stores/itemView';
-import {useViewStates} from '../../stores/viewStateStore';
+} from '../../domain/view/choices';
+import {describeMissingField} from '../../domain/view/summary';
+import type {ItemView} from '../../stores/view/itemView';
+import {useViewStates} from '../../stores/view/viewStateStore';
 import {Notice} from '../common';
 import {ChoicePicker, QueryNotices} from '../filter';
 

@@ -1,6 +1,6 @@
 import uri from 'fast-uri';
 import {parseWebAddress} from '../address';
-import {parseReference} from '../reference';
+import {parseReference} from '../content/reference';
 import type {Link, Origin} from './nodes';
 
 const HAS_SCHEME = /^[a-z][a-z\d+.-]*:/i;

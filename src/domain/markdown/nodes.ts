@@ -1,4 +1,4 @@
-import type {Reference} from '../reference';
+import type {Reference} from '../content/reference';
 
 /** Where a body was written, which gives "#12" and relative links a meaning. */
 export interface Origin {

@@ -1,5 +1,5 @@
 import emojiByName from 'markdown-it-emoji/lib/data/full.mjs';
-import {parseReference} from '../reference';
+import {parseReference} from '../content/reference';
 import {resolveLink} from './links';
 import type {Link, Marks, Origin} from './nodes';
 

@@ -1,8 +1,7 @@
 import {addDays, startOfDay, type Day} from '../calendar';
 import {isClosed, type Content} from '../content';
 import {oncePerRecord, oncePerText} from '../memo';
-import type {Entry} from '../project';
-import {lastUpdateOf} from '../sorting';
+import {lastUpdateOf, type Entry} from '../project';
 import {fold, sortedByName} from '../text';
 import {readDay, readRange, TAKES_DAYS, type Span} from './ranges';
 import {

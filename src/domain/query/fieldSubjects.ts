@@ -1,7 +1,7 @@
 import {iterationAt, type Day} from '../calendar';
-import {namedValuesOf} from '../fieldValues';
 import {oncePerRecord} from '../memo';
 import type {FieldValue, ProjectField} from '../project';
+import {namedValuesOf} from '../project/fieldValues';
 import {fold} from '../text';
 import {exactly, readDay, readNumber, readRange, TAKES_DAYS} from './ranges';
 import type {Subject} from './subject';

@@ -1,6 +1,6 @@
-import {iterationFieldOf} from '../fields';
 import {oncePerRecord} from '../memo';
 import type {Project} from '../project';
+import {iterationFieldOf} from '../project/fields';
 import {CONTENT_SUBJECTS} from './contentSubjects';
 import {fieldSubject} from './fieldSubjects';
 import {qualifierOf, type Subject} from './subject';

@@ -19,7 +19,7 @@ interface Source extends QueryContext {
   entries: readonly Entry[];
 }
 
-const MOST_SUGGESTIONS = 12;
+const MAX_SUGGESTIONS = 12;
 const EVERYDAY_QUALIFIERS = ['status', 'assignee', 'label'];
 const OPTIONAL_PARTS = [
   'assignee',
@@ -84,7 +84,7 @@ export function suggest(query: string, source: Source): Suggestion[] {
       value => fold(value).includes(typed) && !taken.includes(fold(value)),
     );
     return [...new Set([...startingWith(typed, values), ...values])]
-      .slice(0, MOST_SUGGESTIONS)
+      .slice(0, MAX_SUGGESTIONS)
       .map(label => ({label, query: `${before}${quote(label)} `}));
   }
 
@@ -97,7 +97,7 @@ export function suggest(query: string, source: Source): Suggestion[] {
       .map(value => `${name}:${quote(value)}`)
       .map(label => ({label, query: `${before}${label} `})),
   );
-  return [...qualifiers, ...terms].slice(0, MOST_SUGGESTIONS);
+  return [...qualifiers, ...terms].slice(0, MAX_SUGGESTIONS);
 }
 
 const STARTS_A_RANGE = /^[<>@*\d-]|\.$|\.\./;

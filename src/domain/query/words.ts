@@ -1,7 +1,7 @@
 import type {Content} from '../content';
+import {parseReference, refersTo} from '../content/reference';
 import {oncePerRecord} from '../memo';
 import type {Entry, FieldValue, Project} from '../project';
-import {parseReference, refersTo} from '../reference';
 import {fold} from '../text';
 import {either, type QueryContext, type Test} from './subject';
 import type {Value} from './tokens';

@@ -7,7 +7,7 @@ import {createRuns, defineAccountStore, onEnd} from '../scope';
 import {adoptLink, serviceOf, useServiceUse} from './link';
 
 const FIRST_RETRY_MS = 3_000;
-const LONGEST_RETRY_MS = 5 * 60_000;
+const MAX_RETRY_MS = 5 * 60_000;
 
 /** Null when the store has nothing to sell. Its only key is null. */
 export const subscriptionOffer = defineResource<null, Offer | null>({
@@ -50,7 +50,7 @@ export const useSubscription = defineAccountStore<SubscriptionState>(
         } else if (!account.signal.aborted) {
           clearTimeout(retryTimer);
           retryTimer = setTimeout(deliverQuietly, retryMs);
-          retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
+          retryMs = Math.min(retryMs * 2, MAX_RETRY_MS);
         }
         throw error;
       }

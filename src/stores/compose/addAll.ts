@@ -1,4 +1,4 @@
-import {pauseBetweenWrites} from '../../api/github/batch';
+import {pauseBetweenWrites} from '../../api/github/transport/batch';
 import type {Content} from '../../domain/content';
 import type {Failure} from '../../domain/failure';
 import type {Account} from '../scope';

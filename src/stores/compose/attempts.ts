@@ -3,16 +3,16 @@ import {
   readNewestIssues,
   sendNewDraft,
   sendNewIssue,
-} from '../../api/github/creation';
-import type {ItemRecords} from '../../api/github/itemMapping';
-import {readItemsById} from '../../api/github/items';
-import type {Attempt, NewItem} from '../../domain/composition';
+} from '../../api/github/items/creation';
+import type {ItemRecords} from '../../api/github/items/itemMapping';
+import {readItemsById} from '../../api/github/items/items';
+import type {Attempt, NewItem} from '../../domain/content/composition';
+import {cleanTitle} from '../../domain/content/itemText';
 import {toFailure} from '../../domain/failure';
-import {cleanTitle} from '../../domain/itemText';
-import {entriesOf} from '../entries';
-import {recordsOf} from '../recordStore';
+import {lookForWrite} from '../edits/sendOnce';
+import {entriesOf} from '../records/entries';
+import {recordsOf} from '../records/recordStore';
 import type {Account} from '../scope';
-import {lookForWrite} from '../sendOnce';
 
 /** A draft is born in its project. An issue has yet to be added. */
 export type Made = {issueId: string} | {draft: ItemRecords};

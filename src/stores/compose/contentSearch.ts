@@ -1,18 +1,18 @@
-import {nextCursor} from '../../api/github/paging';
 import {
   readNumberInRepositories,
   readNumberInRepository,
   searchWithin,
-} from '../../api/github/search';
+} from '../../api/github/content/search';
+import {nextCursor} from '../../api/github/transport/paging';
 import type {Content} from '../../domain/content';
-import {Failure} from '../../domain/failure';
-import {joinIds} from '../../domain/lists';
-import {parseReference} from '../../domain/reference';
+import {parseReference} from '../../domain/content/reference';
 import {
   literalWords,
-  LONGEST_SEARCH,
+  MAX_SEARCH_LENGTH,
   searchScopes,
-} from '../../domain/searchQuery';
+} from '../../domain/content/searchQuery';
+import {Failure} from '../../domain/failure';
+import {joinIds} from '../../domain/lists';
 import {
   defineResource,
   loaderOf,
@@ -51,10 +51,10 @@ async function find(
     };
   }
   const words = literalWords(text);
-  if (words.length > LONGEST_SEARCH) {
+  if (words.length > MAX_SEARCH_LENGTH) {
     throw new Failure(
       'rejected',
-      `A search can have ${LONGEST_SEARCH} characters.`,
+      `A search can have ${MAX_SEARCH_LENGTH} characters.`,
     );
   }
   const {data: repositories, failure} = await loaderOf(

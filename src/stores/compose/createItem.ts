@@ -1,4 +1,4 @@
-import {required} from '../../api/github/answer';
+import {required} from '../../api/github/transport/answer';
 import {
   asComposition,
   asRevision,
@@ -6,15 +6,15 @@ import {
   type Attempt,
   type NewItem,
   type Revision,
-} from '../../domain/composition';
+} from '../../domain/content/composition';
+import {isSameText} from '../../domain/content/itemText';
 import {Failure} from '../../domain/failure';
-import {isSameText} from '../../domain/itemText';
 import {valueOrThrow, type Outcome} from '../../domain/outcome';
 import type {ProjectItem} from '../../domain/project';
-import {runEdit} from '../editStore';
-import {acceptAddedItems} from '../heldItems';
+import {runEdit} from '../edits/editStore';
+import {createJoiner, sendNoted} from '../edits/sendOnce';
+import {acceptAddedItems} from '../items/heldItems';
 import type {Account} from '../scope';
-import {createJoiner, sendNoted} from '../sendOnce';
 import {unsentTextOf} from '../unsentTextStore';
 import {addToProject} from './addToProject';
 import {findAttempt, prepareAttempt, sendAttempt, type Made} from './attempts';

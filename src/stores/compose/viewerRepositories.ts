@@ -1,11 +1,11 @@
 import {useMemo} from 'react';
-import {readViewerRepositories} from '../../api/github/repositories';
+import {readViewerRepositories} from '../../api/github/content/repositories';
 import {
   issueRepositories,
   usualRepositories,
   type ViewerRepository,
-} from '../../domain/repositories';
-import {useProjectEntries} from '../entries';
+} from '../../domain/content/repositories';
+import {useProjectEntries} from '../records/entries';
 import {defineResource, useResource} from '../resource';
 
 /** Its only key is null. */

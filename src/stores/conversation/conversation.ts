@@ -1,4 +1,4 @@
-import {readConversation} from '../../api/github/conversation';
+import {readConversation} from '../../api/github/conversation/conversation';
 import {
   withRemark,
   type Conversation,

@@ -1,16 +1,16 @@
-import {readNewestRemarks} from '../../api/github/conversation';
-import {sendComment, sendReview} from '../../api/github/remarks';
+import {readNewestRemarks} from '../../api/github/conversation/conversation';
+import {sendComment, sendReview} from '../../api/github/conversation/remarks';
 import type {Content} from '../../domain/content';
 import {trimBody, type Remark, type Verdict} from '../../domain/conversation';
 import {Failure} from '../../domain/failure';
 import type {Outcome} from '../../domain/outcome';
-import {runEdit} from '../editStore';
-import {correctMyWork} from '../myWork';
+import {runEdit} from '../edits/editStore';
+import {createJoiner, lookForWrite, sendNoted} from '../edits/sendOnce';
+import {correctMyWork} from '../myWork/myWork';
 import {loaderOf} from '../resource';
-import {reviewSummary} from '../review';
 import type {Account} from '../scope';
-import {createJoiner, lookForWrite, sendNoted} from '../sendOnce';
 import {conversation, showRemark} from './conversation';
+import {reviewSummary} from './review';
 import {
   changePost,
   findArrival,

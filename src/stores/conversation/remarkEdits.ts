@@ -2,7 +2,7 @@ import {
   sendRemarkRemoval,
   readRemark,
   sendRemarkUpdate,
-} from '../../api/github/remarks';
+} from '../../api/github/conversation/remarks';
 import {
   readsAlike,
   type Remark,
@@ -11,7 +11,7 @@ import {
 import {toFailure} from '../../domain/failure';
 import type {Task} from '../../domain/markdown/nodes';
 import {toggleTask} from '../../domain/markdown/tasks';
-import {rewriteQueueOf, runEdit} from '../editStore';
+import {rewriteQueueOf, runEdit} from '../edits/editStore';
 import type {Account} from '../scope';
 import {dropRemark, showRemark} from './conversation';
 

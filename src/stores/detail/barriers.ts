@@ -1,9 +1,9 @@
 import type {Content} from '../../domain/content';
-import type {Detail, Right} from '../../domain/detail';
+import type {Detail, Right} from '../../domain/content/detail';
+import {ownerAndName} from '../../domain/content/repositories';
 import type {ProjectSummary} from '../../domain/project';
-import {ownerAndName} from '../../domain/repositories';
 import {nameKey} from '../../domain/text';
-import {useBarrier, useProjectBarrier} from '../barriers';
+import {useBarrier, useProjectBarrier} from '../edits/barriers';
 import {useResource} from '../resource';
 import {contentDetail} from './contentDetail';
 

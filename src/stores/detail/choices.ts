@@ -1,5 +1,8 @@
-import {readChoices, type ChoiceRequest} from '../../api/github/choices';
-import type {ChoicePage, Property} from '../../domain/detail';
+import {
+  readChoices,
+  type ChoiceRequest,
+} from '../../api/github/content/choices';
+import type {ChoicePage, Property} from '../../domain/content/detail';
 import {defineResource, usePages, useResource} from '../resource';
 import {useSettled} from '../useSettled';
 

@@ -1,9 +1,9 @@
-import {readSnapshot, type Snapshot} from '../../api/github/detail';
-import type {Reader} from '../../api/github/reader';
-import type {Detail} from '../../domain/detail';
+import {readSnapshot, type Snapshot} from '../../api/github/content/detail';
+import type {Reader} from '../../api/github/transport/reader';
+import type {Detail} from '../../domain/content/detail';
 import {toFailure} from '../../domain/failure';
-import {knownItemsHolding} from '../heldItems';
-import {recordsOf} from '../recordStore';
+import {knownItemsHolding} from '../items/heldItems';
+import {recordsOf} from '../records/recordStore';
 import {defineResource, loaderOf} from '../resource';
 import type {Account} from '../scope';
 import {rereadItems} from '../sync/reread';

@@ -1,28 +1,28 @@
-import {sendUpdate, type Snapshot} from '../../api/github/detail';
+import {sendUpdate, type Snapshot} from '../../api/github/content/detail';
 import {
   sendClosing,
   sendIssueType,
   sendListChange,
   sendReopening,
   type ListChange,
-} from '../../api/github/triage';
+} from '../../api/github/content/triage';
 import {isClosed, type Content} from '../../domain/content';
 import {
-  MOST_ASSIGNEES,
+  MAX_ASSIGNEES,
   type CloseReason,
   type IssueType,
   type Right,
-} from '../../domain/detail';
+} from '../../domain/content/detail';
 import {Failure} from '../../domain/failure';
 import {DONE, type Outcome} from '../../domain/outcome';
-import {runEdit} from '../editStore';
-import {knownItemsHolding} from '../heldItems';
+import {runEdit} from '../edits/editStore';
+import {knownItemsHolding} from '../items/heldItems';
+import {placeInMyWork} from '../myWork/corrections';
 import {loaderOf} from '../resource';
 import type {Account} from '../scope';
 import {rereadAfterWorkflows} from '../sync/reread';
 import {toastsOf} from '../toastStore';
 import {acceptSnapshot, readPresent} from './contentDetail';
-import {placeInMyWork} from './myWorkCorrections';
 import {relations} from './relations';
 
 interface ContentEdit {
@@ -85,10 +85,10 @@ export async function setListed(
   list: ListChange['list'],
   wantedIds: string[],
 ): Promise<Outcome> {
-  if (list === 'assignees' && wantedIds.length > MOST_ASSIGNEES) {
+  if (list === 'assignees' && wantedIds.length > MAX_ASSIGNEES) {
     const failure = new Failure(
       'rejected',
-      `GitHub allows at most ${MOST_ASSIGNEES} assignees.`,
+      `GitHub allows at most ${MAX_ASSIGNEES} assignees.`,
     );
     toastsOf(account.app).showFailure(failure);
     return {ok: false, failure};

@@ -4,8 +4,8 @@ import type {Content} from '../../domain/content';
 import {oncePerRecord, oncePerText} from '../../domain/memo';
 import type {Entry, ProjectItem} from '../../domain/project';
 import {sortedByName} from '../../domain/text';
-import {knownItemsHolding} from '../heldItems';
-import {useRecords, type RecordState} from '../recordStore';
+import {knownItemsHolding} from '../items/heldItems';
+import {useRecords, type RecordState} from '../records/recordStore';
 import {useAccount} from '../scope';
 
 /** The content's unarchived items in memory, sought once for each state of the store. */

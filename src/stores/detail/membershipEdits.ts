@@ -1,25 +1,25 @@
-import {writeTogether} from '../../api/github/batch';
-import {issueFieldWrite} from '../../api/github/itemChanges';
-import {readItemsById} from '../../api/github/items';
+import {issueFieldWrite} from '../../api/github/items/itemChanges';
+import {readItemsById} from '../../api/github/items/items';
 import {
   readMemberships,
   sendConversion,
   sendItemRemoval,
-} from '../../api/github/memberships';
-import type {IssueValue} from '../../domain/detail';
-import {isSameValue} from '../../domain/fieldValues';
-import type {FieldChange} from '../../domain/itemChange';
+} from '../../api/github/items/memberships';
+import {writeTogether} from '../../api/github/transport/batch';
+import type {IssueValue} from '../../domain/content/detail';
 import type {Outcome} from '../../domain/outcome';
 import type {ProjectItem, ProjectSummary} from '../../domain/project';
+import {isSameValue} from '../../domain/project/fieldValues';
+import type {FieldChange} from '../../domain/project/itemChange';
 import {addToProject} from '../compose/addToProject';
-import {runEdit} from '../editStore';
-import {acceptAddedItems, acceptRemovedItem} from '../heldItems';
-import {changeItem} from '../itemEdits';
+import {runEdit} from '../edits/editStore';
+import {acceptAddedItems, acceptRemovedItem} from '../items/heldItems';
+import {changeItem} from '../items/itemEdits';
+import {correctAssigned} from '../myWork/corrections';
 import {loaderOf} from '../resource';
 import type {Account} from '../scope';
 import {toastsOf} from '../toastStore';
 import {memberships} from './memberships';
-import {correctAssigned} from './myWorkCorrections';
 
 const readAgain = ({github}: Account, {id, projectId}: ProjectItem) =>
   readItemsById(github, projectId, [id]);

@@ -1,18 +1,18 @@
-import {readItemsById} from '../../api/github/items';
+import {readItemsById} from '../../api/github/items/items';
 import {
   readMemberships,
   searchMemberships,
   type ItemAddress,
-} from '../../api/github/memberships';
-import {readerWith} from '../../api/github/reader';
-import type {IssueValue} from '../../domain/detail';
+} from '../../api/github/items/memberships';
+import {readerWith} from '../../api/github/transport/reader';
+import type {IssueValue} from '../../domain/content/detail';
 import {Failure} from '../../domain/failure';
 import {joinIds} from '../../domain/lists';
 import type {ProjectItem} from '../../domain/project';
-import {acceptRemovedItem, knownItemsHolding} from '../heldItems';
+import {acceptRemovedItem, knownItemsHolding} from '../items/heldItems';
 import {usePreferences} from '../preferencesStore';
-import {projectFields} from '../projectFields';
-import {recordsOf, type RecordState} from '../recordStore';
+import {projectFields} from '../project/projectFields';
+import {recordsOf, type RecordState} from '../records/recordStore';
 import {defineResource, loaderOf, type FetchContext} from '../resource';
 
 export interface Memberships {

@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
-import {required} from '../../api/github/answer';
-import {readNumberInRepository} from '../../api/github/search';
-import {refersTo, type Reference} from '../../domain/reference';
-import {recordsOf} from '../recordStore';
+import {readNumberInRepository} from '../../api/github/content/search';
+import {required} from '../../api/github/transport/answer';
+import {refersTo, type Reference} from '../../domain/content/reference';
+import {recordsOf} from '../records/recordStore';
 import {defineResource, useResource, type LiveResource} from '../resource';
 import {useAccount} from '../scope';
 

@@ -1,5 +1,5 @@
-import {readRelations} from '../../api/github/relations';
-import type {Relations} from '../../domain/detail';
+import {readRelations} from '../../api/github/content/relations';
+import type {Relations} from '../../domain/content/detail';
 import {defineResource} from '../resource';
 
 /** What an issue or pull request is tied to, by its id. */

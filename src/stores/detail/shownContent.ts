@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import type {Content} from '../../domain/content';
-import {useContent, useItem} from '../recordStore';
+import {useContent, useItem} from '../records/recordStore';
 import {restoreHoldings} from '../resource';
 import {useAccount} from '../scope';
 import {useDraftHome} from './memberEntries';

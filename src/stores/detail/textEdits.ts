@@ -1,16 +1,16 @@
-import {sendUpdate, type Snapshot} from '../../api/github/detail';
-import {revisionKey, type Revision} from '../../domain/composition';
-import type {ItemText} from '../../domain/itemText';
-import type {Task} from '../../domain/markdown/nodes';
-import {toggleTask} from '../../domain/markdown/tasks';
-import type {Outcome} from '../../domain/outcome';
+import {sendUpdate, type Snapshot} from '../../api/github/content/detail';
+import {revisionKey, type Revision} from '../../domain/content/composition';
+import type {ItemText} from '../../domain/content/itemText';
 import {
   changedText,
   isNoChange,
   touchSamePart,
   type TextChange,
-} from '../../domain/textChange';
-import {rewriteQueueOf, runEdit} from '../editStore';
+} from '../../domain/content/textChange';
+import type {Task} from '../../domain/markdown/nodes';
+import {toggleTask} from '../../domain/markdown/tasks';
+import type {Outcome} from '../../domain/outcome';
+import {rewriteQueueOf, runEdit} from '../edits/editStore';
 import type {Account} from '../scope';
 import {unsentTextOf} from '../unsentTextStore';
 import {acceptSnapshot, readPresent} from './contentDetail';

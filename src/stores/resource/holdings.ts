@@ -1,5 +1,5 @@
 import {joinIds} from '../../domain/lists';
-import {recordsOf, type RecordState} from '../recordStore';
+import {recordsOf, type RecordState} from '../records/recordStore';
 import type {Account} from '../scope';
 
 /** The records that a resource's data names. An item brings its content and project. */

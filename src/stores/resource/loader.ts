@@ -1,9 +1,9 @@
-import {readerWith} from '../../api/github/reader';
-import type {Priority} from '../../api/github/readQueue';
+import {readerWith} from '../../api/github/transport/reader';
+import type {Priority} from '../../api/github/transport/readQueue';
 import {throwIfCancelled} from '../../api/sleep';
 import {Failure, isNoAccess, toFailure} from '../../domain/failure';
 import {useDevice} from '../deviceStore';
-import {recordsOf} from '../recordStore';
+import {recordsOf} from '../records/recordStore';
 import type {Account} from '../scope';
 import {restoreHoldings, type Holdings} from './holdings';
 import {idOf, stateIn, useResourceStates} from './stateStore';

@@ -1,5 +1,5 @@
 import {onResume, useDevice} from '../deviceStore';
-import {recordsOf} from '../recordStore';
+import {recordsOf} from '../records/recordStore';
 import {onEnd, perScope, type Account} from '../scope';
 import {recordIdsIn, type Holdings} from './holdings';
 import {createLoader, type Loader} from './loader';

@@ -1,4 +1,4 @@
-import type {Reader} from '../../api/github/reader';
+import type {Reader} from '../../api/github/transport/reader';
 import type {Failure} from '../../domain/failure';
 import type {Records} from '../../domain/project';
 import type {Account} from '../scope';

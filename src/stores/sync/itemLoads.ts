@@ -1,11 +1,15 @@
 import pLimit from 'p-limit';
-import {readItemsById, readItemsPage} from '../../api/github/items';
-import {createPageSizer, LARGEST_PAGE} from '../../api/github/paging';
-import {READ_LANES} from '../../api/github/readQueue';
-import {sweepItems, type ItemStamp, type Middle} from '../../api/github/sweep';
+import {readItemsById, readItemsPage} from '../../api/github/items/items';
+import {
+  sweepItems,
+  type ItemStamp,
+  type Middle,
+} from '../../api/github/items/sweep';
+import {createPageSizer, LARGEST_PAGE} from '../../api/github/transport/paging';
+import {READ_LANES} from '../../api/github/transport/readQueue';
 import {throwIfCancelled} from '../../api/sleep';
 import {joinIds} from '../../domain/lists';
-import {recordsOf} from '../recordStore';
+import {recordsOf} from '../records/recordStore';
 import type {FetchContext} from '../resource';
 import {withOwnChanges} from './localOrder';
 

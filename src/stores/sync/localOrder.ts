@@ -1,4 +1,4 @@
-import {recordsOf} from '../recordStore';
+import {recordsOf} from '../records/recordStore';
 import {perScope, type Account} from '../scope';
 
 /** How long GitHub's lists and timestamps usually trail a write. */

@@ -1,4 +1,7 @@
-import {probeProjects, type ProjectPulse} from '../../api/github/project';
+import {
+  probeProjects,
+  type ProjectPulse,
+} from '../../api/github/project/project';
 import {sleep} from '../../api/sleep';
 import {perScope, type Account} from '../scope';
 

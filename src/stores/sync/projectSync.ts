@@ -1,10 +1,10 @@
-import {LARGEST_PAGE} from '../../api/github/paging';
-import {readProject} from '../../api/github/project';
+import {readProject} from '../../api/github/project/project';
+import {LARGEST_PAGE} from '../../api/github/transport/paging';
 import {addDays, today} from '../../domain/calendar';
 import {isInconclusive, toFailure} from '../../domain/failure';
 import type {Project} from '../../domain/project';
-import {projectDirectory, projectIn} from '../projectDirectory';
-import {LONGEST_LAG_MS, recordsOf} from '../recordStore';
+import {projectDirectory, projectIn} from '../project/projectDirectory';
+import {MAX_LAG_MS, recordsOf} from '../records/recordStore';
 import {defineResource, loaderOf, type FetchContext} from '../resource';
 import type {Account} from '../scope';
 import {itemLoadsOf, type ItemLoads} from './itemLoads';
@@ -94,7 +94,7 @@ async function catchUp(
     await readLatestChanges(loads);
   }
   // A row read just after a change can miss a second one that bears the same stamp.
-  await loads.sweep(count, {doubtedFrom: listedAt - LONGEST_LAG_MS});
+  await loads.sweep(count, {doubtedFrom: listedAt - MAX_LAG_MS});
 }
 
 function completed(
@@ -106,7 +106,7 @@ function completed(
   // The project's stamp is current while its list lags, so a recent one vouches for nothing.
   const isSettled =
     Date.parse(project.updatedAt) <
-    context.account.github.toGitHubTime(listedAt) - LONGEST_LAG_MS;
+    context.account.github.toGitHubTime(listedAt) - MAX_LAG_MS;
   const cause = context.notice();
   const hasPassingHoles = cause && isInconclusive(cause);
   return {

@@ -1,7 +1,7 @@
 import {sleep} from '../../api/sleep';
 import {joinIds} from '../../domain/lists';
 import type {ProjectItem} from '../../domain/project';
-import {recordsOf} from '../recordStore';
+import {recordsOf} from '../records/recordStore';
 import type {Account} from '../scope';
 import {itemLoadsOf} from './itemLoads';
 

@@ -1,0 +1,93 @@
+import type {CheckState, Content, ContentState} from '../../../domain/content';
+import {nodesOf} from '../transport/paging';
+import type {
+  DraftRowFragment,
+  IssueRowFragment,
+  PullRequestRowFragment,
+  PullRequestState,
+  StatusState,
+} from './generated/content';
+
+export type ContentRowFragment =
+  IssueRowFragment | PullRequestRowFragment | DraftRowFragment;
+
+export const CHECK_STATES: Record<StatusState, CheckState> = {
+  SUCCESS: 'passed',
+  FAILURE: 'failed',
+  ERROR: 'failed',
+  PENDING: 'running',
+  EXPECTED: 'running',
+};
+
+export const WRITING_ROLES = ['WRITE', 'MAINTAIN', 'ADMIN'];
+
+export const lowerCased = <Text extends string>(text: Text) =>
+  text.toLowerCase() as Lowercase<Text>;
+
+const pullState = (state: PullRequestState, isDraft: boolean): ContentState =>
+  state === 'OPEN' && isDraft ? 'draft' : lowerCased(state);
+
+function issueFacts(issue: IssueRowFragment) {
+  const {parent, subIssuesSummary} = issue;
+  const linked = issue.closedByPullRequestsReferences;
+  return {
+    kind: 'issue',
+    state: lowerCased(issue.issueState),
+    stateReason: issue.stateReason ? lowerCased(issue.stateReason) : undefined,
+    issueType: issue.issueType?.name,
+    parent: parent
+      ? {
+          id: parent.id,
+          repository: parent.repository.nameWithOwner,
+          number: parent.number,
+          title: parent.title,
+        }
+      : undefined,
+    subIssues: subIssuesSummary?.total ? subIssuesSummary : undefined,
+    blockedBy: issue.issueDependenciesSummary?.blockedBy || undefined,
+    linkedPullRequestCount: linked?.totalCount || undefined,
+    linkedPullRequests: linked?.totalCount
+      ? nodesOf(linked).map(({id, number, state, isDraft}) => ({
+          id,
+          number,
+          state: pullState(state, isDraft),
+        }))
+      : undefined,
+  } satisfies Partial<Content>;
+}
+
+const pullRequestFacts = (pull: PullRequestRowFragment) =>
+  ({
+    kind: 'pull_request',
+    state: pullState(pull.pullState, pull.isDraft),
+    checks: pull.statusCheckRollup
+      ? CHECK_STATES[pull.statusCheckRollup.state]
+      : undefined,
+    reviewDecision: pull.reviewDecision
+      ? lowerCased(pull.reviewDecision)
+      : undefined,
+  }) satisfies Partial<Content>;
+
+export function toContent(row: ContentRowFragment): Content {
+  const common = {
+    id: row.id,
+    title: row.title,
+    updatedAt: row.updatedAt,
+    assignees: nodesOf(row.assignees),
+  };
+  if (row.__typename === 'DraftIssue') {
+    return {...common, kind: 'draft', state: 'draft', labels: []};
+  }
+  return {
+    ...common,
+    number: row.number,
+    url: row.url,
+    repository: {
+      id: row.repository.id,
+      nameWithOwner: row.repository.nameWithOwner,
+    },
+    labels: nodesOf(row.labels),
+    milestone: row.milestone ?? undefined,
+    ...(row.__typename === 'Issue' ? issueFacts(row) : pullRequestFacts(row)),
+  };
+}

@@ -1,0 +1,77 @@
+import type {FieldValue, ProjectItem, Records} from '../../../domain/project';
+import {toContent} from '../content/content';
+import {nodesOf} from '../transport/paging';
+import type {
+  IssueFieldValueRowFragment,
+  ItemRowFragment,
+  ItemValuesFragment,
+} from './generated/items';
+
+export type ItemRecords = Required<Pick<Records, 'items' | 'contents'>>;
+
+type ValueRow = NonNullable<
+  NonNullable<ItemValuesFragment['fieldValues']['nodes']>[number]
+>;
+
+const ITEM_TYPES = {
+  ISSUE: 'issue',
+  PULL_REQUEST: 'pull_request',
+  DRAFT_ISSUE: 'draft',
+  REDACTED: 'redacted',
+} as const;
+
+export function toFieldValue(
+  row: ValueRow | IssueFieldValueRowFragment,
+): FieldValue | undefined {
+  if ('issueFieldValue' in row && row.issueFieldValue) {
+    return toFieldValue(row.issueFieldValue);
+  }
+  if ('optionId' in row && row.optionId) {
+    return {optionId: row.optionId};
+  }
+  if ('options' in row && row.options?.length) {
+    return {optionIds: row.options.map(({id}) => id)};
+  }
+  if ('iterationId' in row) {
+    return {iterationId: row.iterationId};
+  }
+  if ('date' in row && row.date) {
+    // Some dates come with a midnight attached.
+    return {date: row.date.slice(0, 10)};
+  }
+  if ('number' in row && row.number !== null) {
+    return {number: row.number};
+  }
+  return 'text' in row && row.text ? {text: row.text} : undefined;
+}
+
+export function toItem(
+  projectId: string,
+  row: ItemValuesFragment,
+  contentId: string | undefined,
+): ProjectItem {
+  const fieldValues: ProjectItem['fieldValues'] = {};
+  for (const valueRow of nodesOf(row.fieldValues)) {
+    const value = toFieldValue(valueRow);
+    if (value && 'field' in valueRow && valueRow.field) {
+      fieldValues[valueRow.field.id] = value;
+    }
+  }
+  return {
+    id: row.id,
+    projectId,
+    type: ITEM_TYPES[row.type],
+    contentId,
+    archived: row.isArchived,
+    fieldValues,
+    updatedAt: row.updatedAt,
+  };
+}
+
+export const toItemRecords = (
+  projectId: string,
+  rows: ItemRowFragment[],
+): ItemRecords => ({
+  items: rows.map(row => toItem(projectId, row, row.content?.id)),
+  contents: rows.flatMap(({content}) => (content ? toContent(content) : [])),
+});

@@ -1,0 +1,57 @@
+import {Failure} from '../../../domain/failure';
+
+/** Data that may have holes, each explained by one of the failures. */
+export interface Answer<Data> {
+  data: Data;
+  failures: Failure[];
+}
+
+/** The part of an answer that a caller can't do without. */
+export function required<Value>(
+  value: Value | null | undefined,
+  {failures}: Pick<Answer<unknown>, 'failures'> = {failures: []},
+): Value {
+  if (value === null || value === undefined) {
+    throw failures[0] ?? new Failure('notFound');
+  }
+  return value;
+}
+
+/** For a list in which a write is looked for: a hole could be that very write. */
+export function withoutHoles<Data>(answer: Answer<Data>): Answer<Data> {
+  const hole = answer.failures.find(({kind}) => kind !== 'incomplete');
+  if (hole) {
+    throw hole;
+  }
+  return answer;
+}
+
+/** What a mutation made. A hole there is no refusal, so the write must be looked for. */
+export const confirmed = <Value>(value: Value | null | undefined): Value =>
+  required(value, {failures: [new Failure('server')]});
+
+/** Whether a failure refuses a whole field, and not some detail inside it. */
+export const isTopLevel = ({kind, facts}: Failure): boolean =>
+  kind !== 'incomplete' && (facts.path?.length ?? 0) <= 1;
+
+type Typed = {__typename: string};
+type OfType<Node, Name> = Extract<Node, {__typename: Name}>;
+
+/** The answer to `node(id:)`, which must exist and be of the given type. */
+export function nodeOfType<Node extends Typed, Name extends Node['__typename']>(
+  answer: Answer<{node?: Node | null}>,
+  ...names: Name[]
+): OfType<Node, Name> {
+  return required(nodesOfType([answer.data.node], ...names)[0], answer);
+}
+
+export const nodesOfType = <
+  Node extends Typed,
+  Name extends Node['__typename'],
+>(
+  nodes: readonly (Node | null | undefined)[],
+  ...names: Name[]
+): OfType<Node, Name>[] =>
+  nodes.filter((node): node is OfType<Node, Name> =>
+    names.some(name => name === node?.__typename),
+  );

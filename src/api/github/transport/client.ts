@@ -1,0 +1,235 @@
+import type {DocumentTypeDecoration} from '@graphql-typed-document-node/core';
+import pLimit from 'p-limit';
+import {Failure, isInconclusive, toFailure} from '../../../domain/failure';
+import {
+  sendAuthorized,
+  type Credentials,
+  type HttpReply,
+  type HttpRequest,
+} from '../../http';
+import {isTopLevel, type Answer} from './answer';
+import {createExtrasGuard, type Reply} from './extras';
+import {
+  clockErrorOf,
+  graphqlFailure,
+  httpFailure,
+  type GitHubError,
+} from './failures';
+import type {GitHubHost} from './host';
+import {createLimits} from './limits';
+import {createReadQueue, type ReadOptions} from './readQueue';
+
+/** A generated operation: its text, with the types of its answer and variables. */
+export type Operation<Data, Variables> = DocumentTypeDecoration<
+  Data,
+  Variables
+> & {toString(): string};
+
+export type GitHubClient = ReturnType<typeof createGitHubClient>;
+
+interface ClientParts {
+  host: GitHubHost;
+  credentials: Credentials;
+  /** Cancels every request that has no signal of its own. */
+  signal?: AbortSignal;
+  /** GitHub refused the token, and renewing didn't help. */
+  onUnauthorized?(): void;
+}
+
+const THROTTLED_TRIES = 3;
+/** GitHub gives up on a request after this long. */
+const MAX_WORK_MS = 10_000;
+
+/** A throttled request was not run, so even a write can be sent again. */
+async function againIfThrottled<Result>(
+  send: () => Promise<Result>,
+): Promise<Result> {
+  for (let tries = 1; ; tries += 1) {
+    try {
+      return await send();
+    } catch (error) {
+      if (toFailure(error).kind !== 'throttled' || tries === THROTTLED_TRIES) {
+        throw error;
+      }
+    }
+  }
+}
+
+export function createGitHubClient(parts: ClientParts) {
+  const limits = createLimits();
+  const reads = createReadQueue();
+  const guardExtras = createExtrasGuard();
+  const inTurn = pLimit(1);
+  let clockError = 0;
+  // The run or session before this one may have ended in the middle of a write.
+  let unansweredAt = Date.now();
+
+  async function request(outgoing: HttpRequest): Promise<HttpReply> {
+    const reply = await sendAuthorized(parts.credentials, outgoing);
+    clockError = clockErrorOf(reply);
+    if (outgoing.url === parts.host.graphqlUrl) {
+      limits.noteBudget(reply);
+    }
+    if (reply.status === 401) {
+      parts.onUnauthorized?.();
+    }
+    if (reply.status >= 300) {
+      throw httpFailure(reply);
+    }
+    return reply;
+  }
+
+  async function post<Data>(
+    query: string,
+    variables: unknown,
+    signal?: AbortSignal,
+  ): Promise<Reply<Data>> {
+    const operationName = /(?:query|mutation) (\w+)/.exec(query)?.[1];
+    const reply = await request({
+      method: 'POST',
+      url: parts.host.graphqlUrl,
+      body: {query, operationName, variables},
+      signal,
+    });
+    const {data, errors} = (reply.body ?? {}) as {
+      data?: Data | null;
+      errors?: GitHubError[] | null;
+    };
+    const failures = (errors ?? []).map(error =>
+      graphqlFailure(error, reply, data),
+    );
+    return {data, failures};
+  }
+
+  async function execute<Data, Variables>(
+    operation: Operation<Data, Variables>,
+    variables: Variables,
+    signal?: AbortSignal,
+  ): Promise<Answer<Data>> {
+    const {data, failures} = await guardExtras(operation.toString(), text =>
+      post<Data>(text, variables, signal),
+    );
+    if (!data) {
+      throw failures[0] ?? new Failure('server');
+    }
+    return {data, failures};
+  }
+
+  /** Records what a refusal says about the limits. */
+  function heed(failure: Failure): Failure {
+    if (failure.kind === 'rateLimited') {
+      return limits.noteExhausted(failure);
+    }
+    if (failure.kind !== 'throttled') {
+      return failure;
+    }
+    reads.narrowToOneLane();
+    return limits.noteThrottled(failure);
+  }
+
+  async function politely<Result>(
+    attempt: (signal?: AbortSignal) => Promise<Result>,
+    signal = parts.signal,
+  ): Promise<Result> {
+    await limits.waitOutPause(signal);
+    try {
+      const result = await attempt(signal);
+      limits.noteSuccess();
+      return result;
+    } catch (error) {
+      throw heed(toFailure(error));
+    }
+  }
+
+  /** Each try queues anew, so reads that were throttled together come back one by one. */
+  const read = <Result>(
+    attempt: (signal?: AbortSignal) => Promise<Result>,
+    {signal = parts.signal, priority}: ReadOptions = {},
+  ) =>
+    againIfThrottled(() =>
+      reads.run(() => politely(attempt, signal), {signal, priority}),
+    );
+
+  /** Writes go out one at a time, in the order in which they were made. */
+  const write = <Data, Variables>(
+    operation: Operation<Data, Variables>,
+    variables: NoInfer<Variables>,
+  ): Promise<Answer<Data>> =>
+    inTurn(async () => {
+      const send = async (signal?: AbortSignal) => {
+        const sentAt = Date.now();
+        try {
+          return await execute(operation, variables, signal);
+        } catch (error) {
+          if (isInconclusive(toFailure(error))) {
+            unansweredAt = sentAt;
+          }
+          throw error;
+        }
+      };
+      const {data, failures} = await againIfThrottled(() => politely(send));
+      return {data, failures: failures.map(heed)};
+    });
+
+  return {
+    host: parts.host,
+    isBudgetLow: limits.isBudgetLow,
+    write,
+
+    /** Turns a time by this device's clock into one comparable with GitHub's stamps. */
+    toGitHubTime: (time: number) => time - clockError,
+
+    /** Until then, a write that got no answer may still take effect. */
+    inDoubtUntil: () => unansweredAt + MAX_WORK_MS,
+
+    /** Resolves with partial data. Rejects when there is none, or a limit cut it short. */
+    query: <Data extends object, Variables>(
+      operation: Operation<Data, Variables>,
+      variables: NoInfer<Variables>,
+      options?: ReadOptions,
+    ): Promise<Answer<Data>> =>
+      read(async signal => {
+        const answer = await execute(operation, variables, signal);
+        const isEmpty = Object.values(answer.data).every(part => part === null);
+        const fatal =
+          answer.failures.find(({kind}) =>
+            ['tooHeavy', 'throttled', 'rateLimited'].includes(kind),
+          ) ?? (isEmpty ? answer.failures[0] : undefined);
+        if (fatal) {
+          throw fatal;
+        }
+        return answer;
+      }, options),
+
+    /** One mutation. Rejects when GitHub refuses it. */
+    async mutate<Data, Variables>(
+      operation: Operation<Data, Variables>,
+      variables: NoInfer<Variables>,
+    ): Promise<Data> {
+      const {data, failures} = await write(operation, variables);
+      const refusal = failures.find(isTopLevel);
+      if (refusal) {
+        throw refusal;
+      }
+      return data;
+    },
+
+    /** A GET on the REST API. The caller encodes the path's segments. */
+    rest: (
+      path: string,
+      params?: HttpRequest['params'],
+      options?: ReadOptions,
+    ): Promise<HttpReply> =>
+      read(
+        signal =>
+          request({
+            method: 'GET',
+            url: parts.host.restUrl + path,
+            headers: {Accept: 'application/vnd.github+json'},
+            params,
+            signal,
+          }),
+        options,
+      ),
+  };
+}

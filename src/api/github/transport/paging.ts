@@ -1,0 +1,94 @@
+import {Failure, toFailure} from '../../../domain/failure';
+
+export const LARGEST_PAGE = 100;
+const SMALLEST_PAGE = 6;
+const FIRST_PROBATION = 2;
+
+interface Nodes<Node> {
+  nodes?: readonly (Node | null)[] | null;
+}
+
+export interface Page<Node> extends Nodes<Node> {
+  pageInfo: {hasNextPage: boolean; endCursor?: string | null};
+}
+
+export const NO_NODES: Page<never> = {pageInfo: {hasNextPage: false}};
+
+/** A connection's nodes, without the holes that GitHub leaves for hidden ones. */
+export const nodesOf = <Node>(connection?: Nodes<Node> | null): Node[] =>
+  connection?.nodes?.filter(node => node !== null) ?? [];
+
+export const nextCursor = ({pageInfo}: Page<unknown>): string | undefined =>
+  (pageInfo.hasNextPage && pageInfo.endCursor) || undefined;
+
+/** Whether a read that failed this way may succeed with a smaller page. */
+export const mayBeTooLarge = ({kind}: Failure): boolean =>
+  ['timeout', 'tooHeavy', 'server'].includes(kind);
+
+/**
+ * Runs reads at the largest page size that GitHub manages. A failure may have
+ * been a passing one, so the size grows back, more warily each time.
+ */
+export function createPageSizer(largest = LARGEST_PAGE) {
+  let manageable = largest;
+  let probation = FIRST_PROBATION;
+  let successes = 0;
+  return async function sized<Result>(
+    read: (size: number) => Promise<Result>,
+    wanted = largest,
+  ): Promise<Result> {
+    for (;;) {
+      const size = Math.min(wanted, manageable);
+      try {
+        const result = await read(size);
+        successes += 1;
+        if (successes % probation === 0) {
+          manageable = Math.min(largest, manageable * 2);
+        }
+        return result;
+      } catch (error) {
+        if (!mayBeTooLarge(toFailure(error)) || size <= SMALLEST_PAGE) {
+          throw error;
+        }
+        manageable = Math.min(manageable, Math.floor(size / 2));
+        probation *= 2;
+        successes = 0;
+      }
+    }
+  };
+}
+
+interface PagingOptions<Node> {
+  after?: string;
+  pageSize?: number;
+  /** Gets all nodes so far, after each page but the last. */
+  onProgress?(nodes: Node[]): void;
+}
+
+/** Reads a connection to its end. */
+export async function allPages<Node>(
+  readPage: (page: {first: number; after?: string}) => Promise<Page<Node>>,
+  {after, pageSize, onProgress}: PagingOptions<Node> = {},
+): Promise<Node[]> {
+  const sized = createPageSizer(pageSize);
+  const nodes: Node[] = [];
+  for (let cursor = after; ;) {
+    const page = await sized(first => readPage({first, after: cursor}));
+    nodes.push(...nodesOf(page));
+    cursor = nextCursor(page);
+    if (!cursor) {
+      return nodes;
+    }
+    onProgress?.([...nodes]);
+  }
+}
+
+/** Completes a connection whose first page came inside another answer. */
+export async function withRemainingPages<Node>(
+  firstPage: Page<Node>,
+  readPage: (page: {first: number; after?: string}) => Promise<Page<Node>>,
+): Promise<Node[]> {
+  const after = nextCursor(firstPage);
+  const rest = after ? await allPages(readPage, {after}) : [];
+  return [...nodesOf(firstPage), ...rest];
+}

@@ -1,0 +1,103 @@
+import type {Person} from '../content';
+import {isSameBody} from '../content/itemText';
+
+export const VERDICTS = ['approved', 'changes_requested', 'commented'] as const;
+export type Verdict = (typeof VERDICTS)[number];
+
+/** Where in a pull request's changes a comment was left. */
+export interface Place {
+  reviewId: string;
+  path: string;
+  line?: number;
+  /** The last lines of the diff up to that place. */
+  excerpt: string;
+  isOutdated: boolean;
+  /** The comment that began its thread. */
+  replyToId?: string;
+}
+
+/** Anything said under an issue or pull request. */
+export interface Remark {
+  id: string;
+  kind: 'comment' | 'review' | 'line_comment';
+  /** Missing for a deleted account. */
+  author?: Pick<Person, 'login' | 'avatarUrl'>;
+  body: string;
+  /** Kept only where it has image addresses. */
+  bodyHTML?: string;
+  url: string;
+  createdAt: string;
+  isEdited: boolean;
+  isOwn: boolean;
+  canUpdate: boolean;
+  canDelete: boolean;
+  /** Why a moderator hid it, such as "off-topic". */
+  hiddenAs?: string;
+  verdict?: Verdict | 'dismissed';
+  /** The commit that a review is about. */
+  commit?: string;
+  place?: Place;
+}
+
+export type RemarkRef = Pick<Remark, 'id' | 'kind'>;
+
+export const BARRIER_REASONS = {
+  locked: 'This conversation is locked to collaborators',
+  archived: 'This repository is archived',
+};
+
+/** What keeps the viewer from commenting and reviewing. */
+export type Barrier = keyof typeof BARRIER_REASONS;
+
+export interface Conversation {
+  /** Oldest first, each review before its line comments. */
+  remarks: Remark[];
+  isComplete: boolean;
+  barrier?: Barrier;
+}
+
+/** Without outer blank lines. The first line's indent stays, since it can mean code. */
+export const trimBody = (text: string): string =>
+  text.trimEnd().replace(/^\s*\n/, '');
+
+/** GitHub may trim what it is sent. */
+export const readsAlike = (one: string, other: string): boolean =>
+  isSameBody(one.trim(), other.trim());
+
+/** Adds a quotation to a reply that may already be begun. */
+export const withQuote = (reply: string, quoted: string): string =>
+  `${reply.trimEnd()}\n\n> ${trimBody(quoted).replace(/\r?\n/g, '\n> ')}\n\n`.replace(
+    /^\n+/,
+    '',
+  );
+
+export const withRemark = (remarks: Remark[], remark: Remark): Remark[] =>
+  remarks.some(({id}) => id === remark.id)
+    ? remarks.map(known => (known.id === remark.id ? remark : known))
+    : [...remarks, remark];
+
+/**
+ * Remarks as they are read: a comment alone, or a review with its line
+ * comments, each followed by its replies.
+ */
+export function groupRemarks(remarks: Remark[]): Remark[][] {
+  const groups = new Map<string, Remark[][]>();
+  const threads = new Map<string | undefined, Remark[]>();
+  for (const remark of remarks) {
+    const thread = threads.get(remark.place?.replyToId) ?? [];
+    threads.set(remark.id, thread);
+    thread.push(remark);
+    if (thread.length === 1) {
+      const groupId = remark.place?.reviewId ?? remark.id;
+      const group = groups.get(groupId) ?? [];
+      group.push(thread);
+      groups.set(groupId, group);
+    }
+  }
+  // GitHub wraps each reply in a review that says nothing itself.
+  const isWrapper = ({verdict, body}: Remark) =>
+    verdict === 'commented' && !body;
+  return [...groups.values()]
+    .map(group => group.flat())
+    .filter(group => !group.every(isWrapper));
+}

@@ -1,0 +1,217 @@
+import type {Content} from '../../domain/content';
+import {isSameList} from '../../domain/lists';
+import type {Project, ProjectItem, Records} from '../../domain/project';
+import {defineAccountStore, type Account} from '../scope';
+
+/** GitHub's lists trail a write by seconds as a rule, and at times by minutes. */
+export const MAX_LAG_MS = 5 * 60_000;
+
+type ItemEffect = (item: ProjectItem) => ProjectItem;
+
+/**
+ * Every project, item and content, each held once. Records never change, so
+ * selectors can compare them. The maps do change in place, since copying
+ * 50,000 entries for each edit would be felt; `revision` rises when they do.
+ */
+export interface RecordState {
+  revision: number;
+  projects: ReadonlyMap<string, Project>;
+  items: ReadonlyMap<string, ProjectItem>;
+  contents: ReadonlyMap<string, Content>;
+  /** Each project's item ids, by position. */
+  orders: ReadonlyMap<string, string[]>;
+  /** A point in the order of events, to take before a read and give to `put`. */
+  mark(): number;
+  /** Stores and caches GitHub's word, unless something later than `asOf` is known. */
+  put(records: Records, asOf?: number): void;
+  /** Stores and caches what GitHub confirmed without sending the item back. */
+  amendItem(item: ProjectItem, effect: ItemEffect): void;
+  /** Whether GitHub's lists may still show the item as it was before an edit. */
+  wasJustAmended(itemId: string): boolean;
+  /** Shows an unconfirmed change until the returned function is called. */
+  preview(item: ProjectItem, effect: ItemEffect): () => void;
+  /** The item without its previews. */
+  confirmedItem(id: string): ProjectItem | undefined;
+  setOrder(projectId: string, itemIds: string[]): void;
+  /** Fills gaps from the cache. */
+  adopt(records: Records, orders?: {id: string; itemIds: string[]}[]): void;
+  /** Writes every record again if a fault has emptied the cache. */
+  refillCache(): void;
+  /** Frees memory. The cache keeps the records. */
+  release(recordIds: Iterable<string>, orderIds?: Iterable<string>): void;
+}
+
+export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
+  const projects = new Map<string, Project>();
+  const items = new Map<string, ProjectItem>();
+  const contents = new Map<string, Content>();
+  const orders = new Map<string, string[]>();
+  const previews = new Map<
+    string,
+    {confirmed: ProjectItem; effects: ItemEffect[]}
+  >();
+  const knownAsOf = new Map<string, number>();
+  const amendedAt = new Map<string, number>();
+  let clock = 0;
+  let cacheGeneration = cache.generation();
+
+  const mark = () => (clock += 1);
+  const announce = () => set(({revision}) => ({revision: revision + 1}));
+  const confirmedItem = (id: string) =>
+    previews.get(id)?.confirmed ?? items.get(id);
+
+  function showItem(confirmed: ProjectItem): void {
+    const preview = previews.get(confirmed.id);
+    if (preview) {
+      preview.confirmed = confirmed;
+    }
+    const shown = preview?.effects.reduce(
+      (item, effect) => effect(item),
+      confirmed,
+    );
+    items.set(confirmed.id, shown ?? confirmed);
+  }
+
+  /** Those of the records that are neither outdated nor already held. */
+  function news<Fresh extends {id: string; updatedAt: string}>(
+    records: Fresh[] = [],
+    held: (id: string) => Fresh | undefined,
+    asOf: number,
+  ): Fresh[] {
+    return records.filter(record => {
+      const known = held(record.id);
+      const isOutdated =
+        asOf < (knownAsOf.get(record.id) ?? 0) ||
+        (known && Date.parse(record.updatedAt) < Date.parse(known.updatedAt));
+      if (isOutdated) {
+        return false;
+      }
+      knownAsOf.set(record.id, asOf);
+      return !known || JSON.stringify(known) !== JSON.stringify(record);
+    });
+  }
+
+  function put(records: Records, asOf = mark()): void {
+    const fresh = {
+      projects: news(records.projects, id => projects.get(id), asOf),
+      contents: news(records.contents, id => contents.get(id), asOf),
+      items: news(records.items, confirmedItem, asOf),
+    };
+    for (const project of fresh.projects) {
+      projects.set(project.id, project);
+      cache.write('project', project);
+    }
+    for (const content of fresh.contents) {
+      contents.set(content.id, content);
+      cache.write('content', content);
+    }
+    for (const item of fresh.items) {
+      showItem(item);
+      cache.write('item', item);
+    }
+    if (Object.values(fresh).some(list => list.length > 0)) {
+      announce();
+    }
+  }
+
+  function fillGaps<Held extends {id: string}>(
+    held: Map<string, Held>,
+    records: Held[] = [],
+  ) {
+    records
+      .filter(({id}) => !held.has(id))
+      .forEach(record => held.set(record.id, record));
+  }
+
+  return {
+    revision: 0,
+    projects,
+    items,
+    contents,
+    orders,
+    mark,
+    put,
+    confirmedItem,
+
+    amendItem(item, effect) {
+      const amended = effect(confirmedItem(item.id) ?? item);
+      amendedAt.set(item.id, Date.now());
+      put({items: [{...amended, amendedAt: Date.now()}]});
+    },
+
+    wasJustAmended: id =>
+      Date.now() - (amendedAt.get(id) ?? items.get(id)?.amendedAt ?? 0) <
+      MAX_LAG_MS,
+
+    preview(item, effect) {
+      const preview = previews.get(item.id) ?? {
+        confirmed: items.get(item.id) ?? item,
+        effects: [],
+      };
+      previews.set(item.id, preview);
+      const show = (effects: ItemEffect[]) => {
+        preview.effects = effects;
+        showItem(preview.confirmed);
+        if (effects.length === 0) {
+          previews.delete(item.id);
+        }
+        announce();
+      };
+      show([...preview.effects, effect]);
+      return () => show(preview.effects.filter(other => other !== effect));
+    },
+
+    setOrder(id, itemIds) {
+      const known = orders.get(id);
+      if (!known || !isSameList(known, itemIds)) {
+        orders.set(id, itemIds);
+        cache.write('order', {id, itemIds});
+        announce();
+      }
+    },
+
+    adopt(records, cachedOrders = []) {
+      fillGaps(projects, records.projects);
+      fillGaps(contents, records.contents);
+      fillGaps(items, records.items);
+      cachedOrders
+        .filter(({id}) => !orders.has(id))
+        .forEach(({id, itemIds}) => orders.set(id, itemIds));
+      announce();
+    },
+
+    refillCache() {
+      if (cacheGeneration !== cache.generation()) {
+        cacheGeneration = cache.generation();
+        projects.forEach(project => cache.write('project', project));
+        contents.forEach(content => cache.write('content', content));
+        items.forEach(item =>
+          cache.write('item', confirmedItem(item.id) ?? item),
+        );
+        orders.forEach((itemIds, id) => cache.write('order', {id, itemIds}));
+      }
+    },
+
+    release(recordIds, orderIds = []) {
+      for (const id of recordIds) {
+        [projects, items, contents, knownAsOf].forEach(held => held.delete(id));
+      }
+      for (const id of orderIds) {
+        orders.delete(id);
+      }
+      announce();
+    },
+  };
+});
+
+export const recordsOf = (account: Account): RecordState =>
+  useRecords.of(account).getState();
+
+export const useProject = (id?: string) =>
+  useRecords(({projects}) => (id ? projects.get(id) : undefined));
+
+export const useItem = (id?: string) =>
+  useRecords(({items}) => (id ? items.get(id) : undefined));
+
+export const useContent = (id?: string) =>
+  useRecords(({contents}) => (id ? contents.get(id) : undefined));
