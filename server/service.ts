@@ -29,7 +29,7 @@ export interface ServiceParts {
   now?(): number;
 }
 
-export type Service = Awaited<ReturnType<typeof createService>>;
+type Service = Awaited<ReturnType<typeof createService>>;
 
 /** Brings the database up to date and puts the service together. The caller serves `fetch`. */
 export async function createService(parts: ServiceParts) {

@@ -3,9 +3,9 @@ import type {KeyValueStore} from '../../src/native/keyValueStore';
 import {readReceipt, writeReceipt} from './receipt';
 
 export const STORE_BEHAVIOURS = ['succeed', 'cancel', 'fail', 'hang'] as const;
-export type StoreBehaviour = (typeof STORE_BEHAVIOURS)[number];
+type StoreBehaviour = (typeof STORE_BEHAVIOURS)[number];
 
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   /** Sets how purchases and restores end from now on. */
   behave(behaviour: StoreBehaviour): void;
 }

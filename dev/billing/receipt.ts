@@ -1,4 +1,4 @@
-export interface FakePurchase {
+interface FakePurchase {
   id: string;
   /** In epoch milliseconds. */
   expiresAt: number;

@@ -7,7 +7,6 @@ import {addSampleWorkspace} from './sample';
 import {DEFAULT_SETTINGS, type Settings} from './settings';
 import {startWorkflows} from './world/workflows';
 
-export type {Fault, Match} from './http/faults';
 export type {LoggedRequest} from './http/requestLog';
 export {APPS} from './oauth/tokens';
 export {ALL_WORKFLOWS, DEFAULT_WORKFLOWS} from './world/workflows';

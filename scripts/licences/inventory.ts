@@ -24,7 +24,7 @@ const PERMITTED = [
   'OFL-1.1',
 ];
 
-export interface Work {
+interface Work {
   name: string;
   /** An SPDX expression. */
   licence: string;

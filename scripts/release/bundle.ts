@@ -8,7 +8,7 @@ export type Platform = (typeof PLATFORMS)[number];
 export const BYTECODE_LIMIT = 6_500_000;
 export const OUTPUT_FOLDER = 'build/release';
 
-export interface Bundle {
+interface Bundle {
   file: string;
   /** Every module in it, as a path from the project's root. */
   sources: string[];

@@ -17,7 +17,7 @@ const WORKFLOW_ACTOR = 'github-project-automation';
 const STAMP_DRIFT_MS = 10_000;
 const DOUBT_MS = 60 * 60_000;
 
-export interface MovableItem extends ItemHistory {
+interface MovableItem extends ItemHistory {
   title: string;
   statusField: ProjectField;
   /** When GitHub failed to give a part of the history: until when asking again is worth it. */

@@ -33,7 +33,7 @@ export interface EventStamp {
   at: number;
 }
 
-export interface Occurrence extends EventStamp {
+interface Occurrence extends EventStamp {
   pull: string;
 }
 
@@ -44,7 +44,7 @@ export interface ActiveRule {
   since: number;
 }
 
-export type Decision =
+type Decision =
   | {action: 'none'}
   | {action: 'wait'; until: number}
   | {

@@ -1,6 +1,6 @@
 import uri from 'fast-uri';
 
-export interface WebAddress {
+interface WebAddress {
   scheme: 'http' | 'https';
   host: string;
   /** Scheme, host and port, comparable as a string. */

@@ -85,7 +85,7 @@ export function perScope<Scope extends object, Value>(
   };
 }
 
-export interface ScopedStore<Scope, State> {
+interface ScopedStore<Scope, State> {
   <Selected>(selector: (state: State) => Selected): Selected;
   of(scope: Scope): StoreApi<State>;
 }

@@ -11,7 +11,7 @@ const VISIBLE_CONTRAST = 3;
 const TINT_STRENGTH = 0.16;
 const LIGHTNESS_STEP = 0.03;
 
-export interface Tint {
+interface Tint {
   background: string;
   text: string;
 }

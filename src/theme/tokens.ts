@@ -24,7 +24,7 @@ const dark = {
 };
 
 export type ColorName = keyof typeof dark;
-export type Palette = Record<ColorName, string>;
+type Palette = Record<ColorName, string>;
 
 const light: Palette = {
   page: '#f5f6fa',

@@ -1,7 +1,7 @@
 import {isRecord} from '../http/requestLog';
 import {apiError, notImplemented} from './errors';
 
-export interface PageArgs {
+interface PageArgs {
   first?: number | null;
   last?: number | null;
   after?: string | null;

@@ -24,7 +24,7 @@ export type Fault =
   | {status: number; body?: object | string; headers?: Record<string, string>}
   | ErrorFault;
 
-export interface FaultOptions {
+interface FaultOptions {
   /** How many requests fail: one by default, or Infinity. */
   times?: number;
   /** Lets the request take effect, and spoils only its reply. */

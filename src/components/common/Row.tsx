@@ -37,7 +37,7 @@ export function RowLabel({
   );
 }
 
-export interface RowProps extends Omit<RowLabelProps, 'className'> {
+interface RowProps extends Omit<RowLabelProps, 'className'> {
   icon?: IconName;
   leading?: ReactNode;
   /** The right side: children first, then this text. */

@@ -6,7 +6,7 @@ import {IconButton} from './IconButton';
 import {PINNED_TEXT_SCALE} from './Text';
 import {Input, type InputProps} from './TextField';
 
-export interface SearchFieldProps extends InputProps {
+interface SearchFieldProps extends InputProps {
   label: string;
   value: string;
   onChangeText(text: string): void;

@@ -20,7 +20,7 @@ import {useBackButton} from './useBackButton';
 import {useDragToDismiss} from './useDragToDismiss';
 import {useIsKeyboardOpen} from './useIsKeyboardOpen';
 
-export interface SheetProps {
+interface SheetProps {
   title: string;
   subtitle?: string;
   onClose(): void;

@@ -35,7 +35,7 @@ const FONTS = {
 
 export type Tone = keyof typeof TONES;
 
-export interface TextProps extends ComponentProps<typeof NativeText> {
+interface TextProps extends ComponentProps<typeof NativeText> {
   size?: keyof typeof SIZES;
   tone?: Tone;
   font?: keyof typeof FONTS;

@@ -3,7 +3,7 @@ import {Image} from 'react-native';
 import {useIsOnline} from '../../stores/deviceStore';
 import {SurroundingsContext} from './surroundings';
 
-export interface LoadedImage {
+interface LoadedImage {
   uri: string;
   width: number;
   height: number;

@@ -5,7 +5,7 @@ export type ListRow =
   | {type: 'header'; key: string; group: Group; isCollapsed: boolean}
   | {type: 'entry'; key: string; entry: Entry; first: boolean; last: boolean};
 
-export interface ListModel {
+interface ListModel {
   rows: ListRow[];
   headerIndices: number[];
 }

@@ -5,8 +5,8 @@ export interface ItemText {
   body: string;
 }
 
-export const MAX_TITLE_LENGTH = 256;
-export const MAX_BODY_LENGTH = 65_536;
+const MAX_TITLE_LENGTH = 256;
+const MAX_BODY_LENGTH = 65_536;
 
 const VISIBLE = /[^\s\u200b-\u200f\u2060]/;
 

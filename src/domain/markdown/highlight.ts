@@ -78,7 +78,7 @@ const ROLE_BY_TYPE = new Map(
   ),
 );
 
-export interface CodeRun {
+interface CodeRun {
   text: string;
   role?: CodeRole;
 }

@@ -14,8 +14,7 @@ export interface FieldWrite {
 }
 
 /** What puts an item in a group (nothing, without `write`), or why nothing can. */
-export type Placement =
-  {ok: true; write?: FieldWrite} | {ok: false; reason: string};
+type Placement = {ok: true; write?: FieldWrite} | {ok: false; reason: string};
 
 const refuse = (reason: string): Placement => ({ok: false, reason});
 

@@ -25,7 +25,7 @@ export type ContentMove = {content: Content} & (
   {assigneeIds: string[]} | {milestoneId: string | undefined}
 );
 
-export interface MovePlan extends Plan {
+interface MovePlan extends Plan {
   contentMove?: ContentMove;
 }
 

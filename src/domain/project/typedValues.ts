@@ -3,7 +3,7 @@ import {addDays, DAY_FORMAT, today} from '../calendar';
 import type {FieldValue} from '.';
 
 /** What typed text stands for. Empty text has neither member: it clears the field. */
-export interface Reading {
+interface Reading {
   value?: FieldValue;
   problem?: string;
 }

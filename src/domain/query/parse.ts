@@ -9,7 +9,7 @@ export type Condition =
 export const allOf = (parts: Condition[]): Condition => ({kind: 'all', parts});
 export const anyOf = (parts: Condition[]): Condition => ({kind: 'any', parts});
 
-export type Parsed = {condition: Condition} | {refusal: string};
+type Parsed = {condition: Condition} | {refusal: string};
 
 export const isTooLong = (query: string): boolean =>
   Array.from(query.slice(0, 2 * MAX_LENGTH + 1)).length > MAX_LENGTH;

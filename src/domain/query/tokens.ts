@@ -19,13 +19,13 @@ export interface Term {
   fieldOf?(project: Project): ProjectField | undefined;
 }
 
-export interface TermToken extends Term {
+interface TermToken extends Term {
   /** Where the last value starts in the query. */
   valueStart: number;
   end: number;
 }
 
-export type Token =
+type Token =
   | TermToken
   | {kind: 'open'; isNegated: boolean}
   | {kind: 'close' | 'and' | 'or'};

@@ -153,7 +153,7 @@ function sortFor(
     : fieldFor(project, {id, name}) && {by: 'field', field: {id, name}};
 }
 
-export interface Arrangement {
+interface Arrangement {
   grouping: Grouping;
   sort: Sort;
   /** The names of the fields that the view goes by and the app can't. */

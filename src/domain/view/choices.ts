@@ -25,7 +25,7 @@ export interface Offer {
   iteration?: Iteration;
 }
 
-export interface OfferSource {
+interface OfferSource {
   scope: ViewScope;
   projects: readonly Project[];
   entries: readonly Entry[];

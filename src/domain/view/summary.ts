@@ -9,7 +9,7 @@ import {choiceKey, choiceName, describeGone, goneChoices} from './choices';
 import {compileFilter} from './filtering';
 
 /** One picked value of a filter, and the change that takes it out. */
-export interface ActiveChoice {
+interface ActiveChoice {
   key: string;
   label: string;
   removal: Partial<Filter>;

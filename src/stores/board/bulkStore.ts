@@ -20,7 +20,7 @@ const LASTING: FailureKind[] = [
   'missingScope',
 ];
 
-export interface BulkReport {
+interface BulkReport {
   total: number;
   updated: Plan[];
   /** Each has its `refusal`. Those that also have a `change` can be tried again. */

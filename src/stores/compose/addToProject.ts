@@ -13,7 +13,7 @@ import {loaderOf} from '../resource';
 import type {Account} from '../scope';
 import {projectSync} from '../sync/projectSync';
 
-export interface Addition {
+interface Addition {
   /** Missing if GitHub says that it is there, but not yet where. */
   item?: ProjectItem;
   wasPresent: boolean;

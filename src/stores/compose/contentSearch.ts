@@ -23,13 +23,13 @@ import {
 import {useSettled} from '../useSettled';
 import {viewerRepositories} from './viewerRepositories';
 
-export interface ContentSearch {
+interface ContentSearch {
   text: string;
   /** The `next` of the page before. */
   after?: string;
 }
 
-export interface ContentMatches {
+interface ContentMatches {
   contentIds: string[];
   next?: string;
 }

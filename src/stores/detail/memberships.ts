@@ -15,7 +15,7 @@ import {projectFields} from '../project/projectFields';
 import {recordsOf, type RecordState} from '../records/recordStore';
 import {defineResource, loaderOf, type FetchContext} from '../resource';
 
-export interface Memberships {
+interface Memberships {
   itemIds: string[];
   /** The issue's own field values that none of its items carries. */
   issueValues: IssueValue[];

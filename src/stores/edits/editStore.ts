@@ -13,7 +13,7 @@ export interface EditTarget {
   aspect: string;
 }
 
-export interface Edit<Value> {
+interface Edit<Value> {
   /** Shown as pending until the edit ends. */
   targets: EditTarget[];
   send(): Promise<Value>;

@@ -10,7 +10,7 @@ import {isInconclusive, toFailure, type Failure} from '../../domain/failure';
 import {createRuns, defineStore} from '../scope';
 import {oauthAppOf, useSession} from './sessionStore';
 
-export type SignInStep =
+type SignInStep =
   | {name: 'welcome' | 'requesting' | 'finishing' | 'expired' | 'denied'}
   | {
       name: 'waiting';

@@ -16,7 +16,7 @@ export interface DeviceCode {
   intervalSeconds: number;
 }
 
-export type PollResult =
+type PollResult =
   | {state: 'pending'; intervalSeconds: number}
   | {state: 'granted'; grant: Grant}
   | {state: 'expired' | 'denied'};

@@ -23,7 +23,7 @@ interface Refusal {
   error_description?: string;
 }
 
-export interface TokenReply extends Refusal {
+interface TokenReply extends Refusal {
   access_token?: string;
   scope?: string;
   refresh_token?: string;

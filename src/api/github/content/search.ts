@@ -11,7 +11,7 @@ import {
   SearchContentDocument,
 } from './generated/search';
 
-export interface SearchPage extends Page<Content> {
+interface SearchPage extends Page<Content> {
   nodes: Content[];
   /** Can exceed the 1,000 results that GitHub lists. */
   total: number;

@@ -9,7 +9,7 @@ import {
 } from './generated/items';
 import {toItemRecords, type ItemRecords} from './itemMapping';
 
-export interface ItemsPage extends ItemRecords {
+interface ItemsPage extends ItemRecords {
   total: number;
   next?: string;
 }
