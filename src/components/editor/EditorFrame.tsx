@@ -80,6 +80,9 @@ export function EditorFrame({
           }
           readOnly={isSaving}
           autoFocus={!text.title}
+          // A long title wraps, so that all of it can be read and corrected.
+          multiline
+          submitBehavior="blurAndSubmit"
           enterKeyHint="done"
         />
         {children}

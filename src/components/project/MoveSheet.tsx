@@ -101,7 +101,7 @@ function Positions({entry, view, disabled, onMove}: ChoicesProps) {
             compact
             disabled={disabled || !position}
             onPress={() => onMove({position})}
-            className="grow"
+            className="min-w-[45%] grow"
           />
         );
       })}

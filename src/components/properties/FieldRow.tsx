@@ -1,3 +1,4 @@
+import {View} from 'react-native';
 import type {Outcome} from '../../domain/outcome';
 import type {FieldValue, ProjectField} from '../../domain/project';
 import {
@@ -35,10 +36,11 @@ export function FieldRow({
   const options = chosenOptions(field, value);
   const text = valueText(field, value);
   const drawing = isStatus ? (
-    <>
+    <View className="shrink flex-row items-center gap-1.5">
+      {' '}
       <OptionDot color={options[0]?.color} />
       <Text className="shrink text-right">{text}</Text>
-    </>
+    </View>
   ) : (
     options.map(option => <OptionBadge key={option.id} option={option} />)
   );

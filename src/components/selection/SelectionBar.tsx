@@ -1,5 +1,5 @@
 import {useEffect, useMemo, useState} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {
   planArchiving,
   planSharedWrite,
@@ -23,6 +23,9 @@ import {
 import {FieldValuePicker} from '../fields';
 import {useItemControls} from '../project';
 import {useBulkRun} from './useBulkRun';
+
+/** The window width from which full-size buttons fit side by side. */
+const FULL_SIZE_WIDTH = 360;
 
 const FIELD_ICONS: Record<FieldType, IconName> = {
   single_select: 'circle-dot',
@@ -59,6 +62,7 @@ export function SelectionBar({view}: {view: ItemView}) {
   const entries = useSelectedEntries(view);
   const barrierOf = useProjectBarrierOf();
   const run = useBulkRun();
+  const isNarrow = useWindowDimensions().width < FULL_SIZE_WIDTH;
   const [sheet, setSheet] = useState<'more' | 'archive' | ProjectField>();
 
   const fields = sharedFieldsOf([
@@ -104,6 +108,7 @@ export function SelectionBar({view}: {view: ItemView}) {
         <Button
           {...access}
           label="Set status…"
+          compact={isNarrow}
           disabled={access.disabled || !status}
           onPress={() => setSheet(status)}
           className="grow"
@@ -112,6 +117,7 @@ export function SelectionBar({view}: {view: ItemView}) {
           {...access}
           label={`Archive (${entries.length})`}
           variant="secondary"
+          compact={isNarrow}
           onPress={() => setSheet('archive')}
           className="grow"
         />
