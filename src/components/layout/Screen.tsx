@@ -73,6 +73,8 @@ export function ScrollBody({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      // A keyboard can then scroll a page that has no controls.
+      tabIndex={0}
       contentContainerClassName="grow"
       {...props}>
       <View className={clsx(COLUMN, 'grow pb-6 pt-3', className)}>
