@@ -103,7 +103,7 @@ async function followAndPlan({app, page, find, items}) {
   await app.relaunch();
   await app.button('Saved Views').click();
   await find.row('Zebra watch').click();
-  await expect(app.text('Uploads stall')).toBeVisible();
+  await expect(items.row('Uploads stall')).toBeVisible();
   await app.openTab('Followed');
   await expect(items.section('Todo')).toBeVisible();
 }
