@@ -28,6 +28,23 @@ test.each([
   },
 );
 
+test('a busy project that takes long to read is refreshed less often, and stays current', async () => {
+  const stage = await setStage({backlog: 1_000});
+  const {github, large} = stage;
+  await visit(stage, large);
+  stage.network.fateOf = () => ({downMs: 9 * SECOND});
+  github.requests.length = 0;
+
+  for (let minute = 0; minute < 20; minute += 1) {
+    github.setValue(large.items[minute], 'Status', 'Done', 'jonas');
+    await pass(MINUTE);
+  }
+
+  expect(github.requestsFor('ProjectMeta').length).toBeLessThanOrEqual(3);
+  await pass(12 * MINUTE);
+  expectSameAsGitHub(stage);
+});
+
 test('a project that leaves memory takes no row from the one that is opening', async () => {
   const stage = await setStage();
   const [large, small, automated, personal] = stage.projects;

@@ -11,6 +11,8 @@ import type {LoadReason, Resource, ResourceState} from './types';
 
 const FRESH_MS = 30_000;
 const SOONEST_RETRY_MS = 5_000;
+/** A long read spends many points, so it earns a rest of this many times its length. */
+const REST_FACTOR = 8;
 const AT_REST = {isLoading: false, isRefreshing: false};
 
 export type Loader<Data> = ReturnType<typeof createLoader<unknown, Data>>;
@@ -31,6 +33,7 @@ export function createLoader<Key, Data>(
   let running: {life: AbortController; done: Promise<void>} | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let succeededAt: number | undefined;
+  let restsUntil = 0;
   let isRestoring = false;
   let isClosed = false;
 
@@ -93,6 +96,7 @@ export function createLoader<Key, Data>(
   async function fetch(reason: LoadReason, life: AbortController) {
     const {signal} = life;
     const asOf = records.mark();
+    const startedAt = Date.now();
     let notice: Failure | undefined;
     const whileWanted =
       <Value>(apply: (value: Value) => void) =>
@@ -129,6 +133,7 @@ export function createLoader<Key, Data>(
           }),
         }),
       );
+      restsUntil = Date.now() + (Date.now() - startedAt) * REST_FACTOR;
     } catch (error) {
       if (!signal.aborted) {
         succeededAt = undefined;
@@ -188,6 +193,7 @@ export function createLoader<Key, Data>(
     state,
     load,
     finished,
+    restsUntil: () => restsUntil,
     /** A read under way, which counts on records that `holdings` may not name yet. */
     work: () => (isRestoring ? restored : activeRun()?.done),
     holdings: () => holdingsOf(state().data),

@@ -10,15 +10,20 @@ const BACKGROUND_REFRESH_MS = 120_000;
 /** How many that no screen shows stay in memory, for a quick return. */
 const IDLE_KEPT = {bulky: 2, small: 60};
 
+const isMounted = ({watchers}: Loader<unknown>) => watchers.mounted > 0;
+
+const isDueOnTimer = ({watchers, restsUntil}: Loader<unknown>) =>
+  watchers.visible > 0 && restsUntil() < Date.now() + BACKGROUND_REFRESH_MS;
+
 /** An account's loaders: refreshes the ones in use, and frees the ones long unused. */
 const registryOf = perScope((account: Account) => {
   // Least recently used first.
   const loaders = new Map<string, Loader<unknown>>();
   const all = () => [...loaders.values()];
 
-  function refreshInBackground(count: 'mounted' | 'visible'): void {
-    for (const loader of all().filter(({watchers}) => watchers[count] > 0)) {
-      loader.finished().then(() => loader.load('background'));
+  function refreshInBackground(isDue: (loader: Loader<unknown>) => boolean) {
+    for (const loader of all().filter(isDue)) {
+      loader.finished().then(() => isDue(loader) && loader.load('background'));
     }
   }
 
@@ -59,11 +64,11 @@ const registryOf = perScope((account: Account) => {
   }
 
   const stopListening = onResume(account.app, () =>
-    refreshInBackground('mounted'),
+    refreshInBackground(isMounted),
   );
   const timer = setInterval(() => {
     if (useDevice.of(account.app).getState().isForeground) {
-      refreshInBackground('visible');
+      refreshInBackground(isDueOnTimer);
     }
   }, BACKGROUND_REFRESH_MS);
   onEnd(account, () => {
