@@ -23,6 +23,8 @@ import {GroupAction, GroupTitle, spokenTitleOf} from './GroupHeader';
 import {listModelOf, type ListRow} from './rowModel';
 import {useTurn, WhenDue} from './turns';
 import {useListPlace} from './useListPlace';
+/** FlashList's default on phones, which it doesn't return to by itself. */
+const DRAW_DISTANCE = 250;
 
 const keyOf = (row: ListRow) => row.key;
 const typeOf = (row: ListRow) => row.type;
@@ -90,7 +92,7 @@ const Sections = memo(function SectionRows({
   refreshControl,
   footer,
   drawDistance,
-}: ListProps & {drawDistance?: number}) {
+}: ListProps & {drawDistance: number}) {
   const {groups, collapsed, toggleGroup} = view;
   const {rows, headerIndices} = useMemo(
     () => listModelOf(groups, collapsed),
@@ -154,7 +156,7 @@ export function SectionedList(props: ListProps) {
   const turn = useTurn(props.view.state, 2);
   return (
     <WhenDue isDue={turn > 0}>
-      <Sections {...props} drawDistance={turn === 1 ? 0 : undefined} />
+      <Sections {...props} drawDistance={turn === 1 ? 0 : DRAW_DISTANCE} />
     </WhenDue>
   );
 }
