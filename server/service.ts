@@ -29,8 +29,6 @@ export interface ServiceParts {
   now?(): number;
 }
 
-type Service = Awaited<ReturnType<typeof createService>>;
-
 /** Brings the database up to date and puts the service together. The caller serves `fetch`. */
 export async function createService(parts: ServiceParts) {
   const {databaseUrl, log} = parts;
