@@ -13,7 +13,10 @@ export async function listenOnLoopback(port = 0) {
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     serve(fetch: Parameters<typeof getRequestListener>[0]) {
-      server.on('request', getRequestListener(fetch, {overrideGlobalObjects: false}));
+      server.on(
+        'request',
+        getRequestListener(fetch, {overrideGlobalObjects: false}),
+      );
     },
     async stop() {
       const closed = new Promise(resolve => server.close(resolve));

@@ -22,9 +22,14 @@ const registryOf = perScope((account: Account) => {
   const all = () => [...loaders.values()];
 
   function refreshInBackground(isDue: (loader: Loader<unknown>) => boolean) {
-    for (const loader of all().filter(isDue)) {
-      loader.finished().then(() => isDue(loader) && loader.load('background'));
-    }
+    all()
+      .filter(isDue)
+      .forEach(async loader => {
+        await loader.finished();
+        if (isDue(loader)) {
+          loader.load('background');
+        }
+      });
   }
 
   const workUnderWay = () => all().flatMap(loader => loader.work() ?? []);
