@@ -37,7 +37,6 @@ export function FieldRow({
   const text = valueText(field, value);
   const drawing = isStatus ? (
     <View className="shrink flex-row items-center gap-1.5">
-      {' '}
       <OptionDot color={options[0]?.color} />
       <Text className="shrink text-right">{text}</Text>
     </View>
