@@ -1,3 +1,4 @@
+import {createItem} from '../../src/stores/compose/createItem';
 import {eventually, signedIn} from '../support/app';
 import {expectSameAsGitHub, withProjectOf} from './fixtures';
 
@@ -187,4 +188,17 @@ test('reads that were throttled together are repeated one at a time', async () =
   expectSameAsGitHub(phone, project);
   const repeated = github.requests.filter(({fault}) => !fault);
   expect(repeated.map(({inFlight}) => inFlight)).toEqual([1, 1]);
+});
+
+test('a draft added before the project was first opened takes its place at the end', async () => {
+  const {phone, project} = await withProjectOf(30);
+  await createItem(phone.account, 'new', {
+    projectId: project.id,
+    title: 'Early',
+    body: '',
+  });
+
+  await phone.openProject(project);
+
+  expect(phone.entries(project).at(-1).content.title).toBe('Early');
 });

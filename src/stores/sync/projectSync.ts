@@ -56,7 +56,7 @@ async function loadForFirstTime(
   count: Promise<number>,
   {previous, publish}: Context,
 ) {
-  const pageOn = (after?: string, listedIds = loads.order()) =>
+  const pageOn = (after: string, listedIds: string[]) =>
     loads.pageThrough({listedIds, after}, resumeAfter =>
       publish({isComplete: false, resumeAfter}),
     );
@@ -80,7 +80,7 @@ async function loadForFirstTime(
       return loads.sweep(total, {firstRows});
     }
     const {ids, next} = await firstRows;
-    return next ? pageOn(next) : loads.reconcile(ids);
+    return next ? pageOn(next, ids) : loads.reconcile(ids);
   });
   await Promise.all([firstRows, rest]);
 }
