@@ -158,7 +158,10 @@ test('disconnecting stops a move that was under way', async () => {
 
 test('a long sweep reaches its last item, and notices a merge before it gets there', async () => {
   const {github, mira, turnAfter} = await automated();
-  github.fillProject(mira.project, 2000);
+  // Drafts, since beyond a hundred open pull requests a glance takes a random sample.
+  for (let count = 0; count < 2000; count += 1) {
+    github.addDraft(mira.project, {title: `Note ${count}`});
+  }
   const last = mira.addIssue('Last of all');
   const pull = last.openPull();
   for (let turns = 0; turns < 3; turns += 1) {
