@@ -1,14 +1,8 @@
 /** What each folder may import: see docs/architecture.md. */
 const LAYERS = {
   'src/navigation': ['screens', 'components', 'stores', 'theme', 'domain'],
-  'src/screens': [
-    'navigation/routes',
-    'components',
-    'stores',
-    'theme',
-    'domain',
-  ],
-  'src/components': ['navigation/routes', 'stores', 'theme', 'domain'],
+  'src/screens': ['components', 'stores', 'theme', 'domain'],
+  'src/components': ['stores', 'theme', 'domain'],
   'src/stores': ['api', 'storage', 'domain'],
   'src/api': ['domain'],
   'src/storage': ['domain'],
@@ -44,9 +38,7 @@ function restrictImports(files, allowed, packages = []) {
   const options = {
     patterns: [
       ...FOLDERS.filter(folder => !allowed.includes(folder)).map(folder => ({
-        group: allowed.includes(`${folder}/routes`)
-          ? [...pathsTo(`${folder}/*`), '!routes']
-          : pathsTo(folder),
+        group: pathsTo(folder),
         // Services are handed in, so every layer may name their interfaces.
         allowTypeImports: folder === 'native',
         message: 'Imports run one way: see docs/architecture.md.',

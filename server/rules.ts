@@ -10,7 +10,7 @@ import type {Context} from './context';
 import {inTransaction} from './db/database';
 import {links, rules, watches, type Link} from './db/schema';
 import {githubAs} from './github/credentials';
-import {readRuleTargets} from './github/projects';
+import {fetchRuleTargets} from './github/projects';
 import {findLink} from './links';
 import {Refusal} from './refusal';
 import {MS_PER_POINT} from './worker/allowance';
@@ -31,7 +31,7 @@ async function checkAgainstGitHub(context: Context, link: Link, fresh: Rule[]) {
     return [];
   }
   const github = githubAs(context, link);
-  const projects = await readRuleTargets(github, projectIdsOf(fresh)).catch(
+  const projects = await fetchRuleTargets(github, projectIdsOf(fresh)).catch(
     error => {
       throw toFailure(error).kind === 'unauthorized' ? notConnected() : error;
     },

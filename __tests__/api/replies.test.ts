@@ -1,17 +1,18 @@
 import {MINUTE} from '../../dev/github/world/time';
 import {pollDeviceCode} from '../../src/api/github/auth/deviceFlow';
-import {readItemsById} from '../../src/api/github/items/items';
+import {fetchItemsById} from '../../src/api/github/projectItem/items';
+import {REQUESTED_SCOPES} from '../../src/domain/auth/scopes';
 import {failureLine} from '../../src/domain/failureText';
-import {REQUESTED_SCOPES} from '../../src/domain/scopes';
-import {addToProject} from '../../src/stores/compose/addToProject';
-import {createItem} from '../../src/stores/compose/createItem';
-import {reviewSummary, submitReview} from '../../src/stores/conversation';
-import {closeContent} from '../../src/stores/detail';
+import {oauthAppOf} from '../../src/stores/auth/sessionStore';
+import {closeContent} from '../../src/stores/content/contentEdits';
+import {createItem} from '../../src/stores/content/createItem';
+import {submitReview} from '../../src/stores/conversation/posting';
 import {myWork} from '../../src/stores/myWork/myWork';
 import {projectDirectory} from '../../src/stores/project/projectDirectory';
-import {oauthAppOf} from '../../src/stores/session/sessionStore';
+import {addToProject} from '../../src/stores/projectItem/addToProject';
+import {reviewSummary} from '../../src/stores/review/review';
+import {openDetail} from '../content/fixtures';
 import {pullThread} from '../conversation/fixtures';
-import {openDetail} from '../detail/fixtures';
 import {signedIn} from '../support/app';
 import {STALL} from '../support/sample';
 
@@ -110,7 +111,7 @@ test('an item emptied by a refusal inside it is not taken for deleted', async ()
   github.fail('Hydrate', {type: 'FORBIDDEN', at: 'nodes.0.fieldValues'});
 
   await expect(
-    readItemsById(account.github, project.id, [id]),
+    fetchItemsById(account.github, project.id, [id]),
   ).rejects.toMatchObject({kind: 'forbidden'});
 });
 
@@ -131,10 +132,10 @@ test('an issue closed as a duplicate says so', async () => {
 });
 
 test('a bot that was asked to review is among the reviewers', async () => {
-  const {phone, github, topic} = await pullThread();
-  topic.reviewers = [github.bot];
+  const {phone, github, issuable} = await pullThread();
+  issuable.reviewers = [github.bot];
 
-  const {data} = await phone.open(reviewSummary, topic.id);
+  const {data} = await phone.open(reviewSummary, issuable.id);
 
   expect(data.reviewers).toMatchObject([
     {person: {login: github.bot.login}, stance: 'requested'},
@@ -143,14 +144,14 @@ test('a bot that was asked to review is among the reviewers', async () => {
 
 test('a review begun on GitHub is pointed out, and the new one’s text is kept', async () => {
   const thread = await pullThread();
-  const {github, topic, account} = thread;
-  github.addReview(topic, {by: 'mira', state: 'PENDING'});
+  const {github, issuable, account} = thread;
+  github.addReview(issuable, {by: 'mira', state: 'PENDING'});
   await thread.open();
   await thread.type('Fine by me', 'review');
 
   const {failure} = await submitReview(account, thread.content(), {
     verdict: 'approved',
-    commit: topic.headRefOid,
+    commit: issuable.headRefOid,
   });
 
   expect(failureLine(failure)).toMatch(/unfinished review/);

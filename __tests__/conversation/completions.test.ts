@@ -2,13 +2,13 @@ import {
   complete,
   cursorAfterEdit,
   rankCompletions,
-  stubAt,
+  prefixAt,
 } from '../../src/domain/conversation/completion';
-import {completions} from '../../src/stores/conversation';
+import {completions} from '../../src/stores/conversation/completions';
 import {signedIn} from '../support/app';
 
 // A bar stands for the cursor.
-const stubIn = typed => stubAt(typed.replace('|', ''), typed.indexOf('|'));
+const prefixIn = typed => prefixAt(typed.replace('|', ''), typed.indexOf('|'));
 
 test.each([
   ['@|', 'ravi', '@ravi |'],
@@ -16,7 +16,7 @@ test.each([
   ['ask @r|avo', 'ravi', 'ask @ravi |'],
   ['🧰\n(#übel|)', '12', '🧰\n(#12 |)'],
 ])('in %j, picking %s gives %j', (typed, value, result) => {
-  expect(complete(typed.replace('|', ''), stubIn(typed), value)).toEqual({
+  expect(complete(typed.replace('|', ''), prefixIn(typed), value)).toEqual({
     text: result.replace('|', ''),
     cursor: result.indexOf('|'),
   });
@@ -25,7 +25,7 @@ test.each([
 test.each(['mira@exa|', '# |', '##|', 'page#top|', '|@ra', '@ravi |'])(
   '%j asks for no suggestions',
   typed => {
-    expect(stubIn(typed)).toBeUndefined();
+    expect(prefixIn(typed)).toBeUndefined();
   },
 );
 

@@ -1,9 +1,11 @@
 import {
-  keepRevision,
-  removeRemark,
-  saveRemarkRevision,
-  toggleRemarkTask,
-} from '../../src/stores/conversation';
+  removeComment,
+  toggleCommentTask,
+} from '../../src/stores/conversation/commentEdits';
+import {
+  keepCommentEdit,
+  saveCommentEdit,
+} from '../../src/stores/conversation/unsavedCommentEdit';
 import {useUnsentText} from '../../src/stores/unsentTextStore';
 import {all} from '../markdown/fixtures';
 import {REFUSAL} from '../support/requests';
@@ -14,18 +16,18 @@ const keptTexts = ({account}) =>
     ({text}) => text,
   );
 
-async function edit({account, topic}, {id, kind, body}, text, options) {
+async function edit({account, issuable}, {id, kind, body}, text, options) {
   const revision = {id, kind, base: body, text};
-  await keepRevision(account, topic.id, revision);
-  return saveRemarkRevision(account, topic.id, revision, options);
+  await keepCommentEdit(account, issuable.id, revision);
+  return saveCommentEdit(account, issuable.id, revision, options);
 }
 
 describe('editing', () => {
   test('changes the comment on GitHub and on screen', async () => {
     const thread = await issueThread('Teh hinge');
-    await edit(thread, thread.remarks()[0], '<!-- kept -->\nThe hinge');
+    await edit(thread, thread.comments()[0], '<!-- kept -->\nThe hinge');
     expect(thread.onGitHub()).toEqual(['<!-- kept -->\nThe hinge']);
-    expect(thread.remarks()).toMatchObject([
+    expect(thread.comments()).toMatchObject([
       {body: '<!-- kept -->\nThe hinge', isEdited: true},
     ]);
     expect(keptTexts(thread)).toEqual([]);
@@ -34,22 +36,22 @@ describe('editing', () => {
   test('keeps the text when GitHub refuses', async () => {
     const thread = await issueThread('Old');
     thread.github.fail('updateIssueComment', REFUSAL);
-    expect((await edit(thread, thread.remarks()[0], 'New')).ok).toBe(false);
+    expect((await edit(thread, thread.comments()[0], 'New')).ok).toBe(false);
     expect([thread.shown(), keptTexts(thread)]).toEqual([['Old'], ['New']]);
   });
 
   test('succeeds when only the reply is lost', async () => {
     const thread = await issueThread('Old');
     thread.github.fail('updateIssueComment', 'drop', {afterApplying: true});
-    expect((await edit(thread, thread.remarks()[0], 'New')).ok).toBe(true);
+    expect((await edit(thread, thread.comments()[0], 'New')).ok).toBe(true);
     expect(thread.shown()).toEqual(['New']);
   });
 
   test('overwrites a change made elsewhere only when told to', async () => {
     const thread = await issueThread('Old');
-    const {github, topic} = thread;
-    const [seen] = thread.remarks();
-    github.editComment(github.comments(topic)[0], 'From the laptop');
+    const {github, issuable} = thread;
+    const [seen] = thread.comments();
+    github.editComment(github.comments(issuable)[0], 'From the laptop');
     expect((await edit(thread, seen, 'New')).ok).toBe(false);
     expect([thread.onGitHub(), thread.shown()]).toEqual([
       ['From the laptop'],
@@ -63,16 +65,16 @@ describe('editing', () => {
 test('a review and its line comments can be edited, and the latter deleted', async () => {
   const thread = await pullThread();
   const comments = ['a', 'b'].map(body => ({path: 'wick.ts', line: 1, body}));
-  const review = thread.github.addReview(thread.topic, {
+  const review = thread.github.addReview(thread.issuable, {
     by: 'mira',
     body: 'Fine',
     comments,
   });
   await thread.open();
-  const [summary, first, second] = thread.remarks();
+  const [summary, first, second] = thread.comments();
   await edit(thread, summary, 'Great');
   await edit(thread, first, 'A');
-  await removeRemark(thread.account, thread.topic.id, second);
+  await removeComment(thread.account, thread.issuable.id, second);
   expect([review, ...review.comments].map(({body}) => body)).toEqual([
     'Great',
     'A',
@@ -81,8 +83,8 @@ test('a review and its line comments can be edited, and the latter deleted', asy
 });
 
 describe('deleting', () => {
-  const removeFirst = ({account, topic, remarks}) =>
-    removeRemark(account, topic.id, remarks()[0]);
+  const removeFirst = ({account, issuable, comments}) =>
+    removeComment(account, issuable.id, comments()[0]);
 
   test.each([
     ['all goes well', () => {}],
@@ -93,11 +95,11 @@ describe('deleting', () => {
     ],
     [
       'it is already gone',
-      (github, topic) => github.deleteComment(github.comments(topic)[0]),
+      (github, issuable) => github.deleteComment(github.comments(issuable)[0]),
     ],
   ])('removes the comment when %s', async (_, arrange) => {
     const thread = await issueThread('Oops', 'Stays');
-    arrange(thread.github, thread.topic);
+    arrange(thread.github, thread.issuable);
     expect((await removeFirst(thread)).ok).toBe(true);
     expect([thread.onGitHub(), thread.shown()]).toEqual([['Stays'], ['Stays']]);
   });
@@ -114,13 +116,13 @@ describe('deleting', () => {
 describe('ticking a task in a comment', () => {
   const BODY = '- [ ] oil\r\n- [ ] wick';
   const [oil, wick] = all('entry', BODY).map(({task}) => task);
-  const tick = ({account, topic, remarks}, task) =>
-    toggleRemarkTask(account, topic.id, remarks()[0], task);
+  const tick = ({account, issuable, comments}, task) =>
+    toggleCommentTask(account, issuable.id, comments()[0], task);
 
   test('keeps what was written there meanwhile', async () => {
     const thread = await issueThread(BODY);
     thread.github.editComment(
-      thread.github.comments(thread.topic)[0],
+      thread.github.comments(thread.issuable)[0],
       `- [ ] new\r\n${BODY}`,
     );
     await tick(thread, oil);

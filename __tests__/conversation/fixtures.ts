@@ -1,36 +1,36 @@
+import {conversation} from '../../src/stores/conversation/conversation';
+import {postComment} from '../../src/stores/conversation/posting';
 import {
-  conversation,
-  postComment,
   setPostText,
   unsentPost,
-} from '../../src/stores/conversation';
+} from '../../src/stores/conversation/unsentPosts';
 import {signedIn} from '../support/app';
 
 /** An issue or pull request on the stand-in, as one phone sees and writes to it. */
-export function threadOn(phone, topic) {
-  const post = kind => ({kind, contentId: topic.id});
+export function threadOn(phone, issuable) {
+  const post = kind => ({kind, contentId: issuable.id});
   const thread = {
     phone,
-    topic,
+    issuable,
     github: phone.github,
     account: phone.account,
     content: () => ({
-      id: topic.id,
+      id: issuable.id,
       updatedAt: new Date(
-        topic.updatedAt - (topic.updatedAt % 1000),
+        issuable.updatedAt - (issuable.updatedAt % 1000),
       ).toISOString(),
     }),
-    open: () => phone.open(conversation, topic.id),
-    remarks: () =>
-      phone.loader(conversation, topic.id).state().data?.remarks ?? [],
-    shown: () => thread.remarks().map(({body}) => body),
-    onGitHub: () => phone.github.comments(topic).map(({body}) => body),
+    open: () => phone.open(conversation, issuable.id),
+    comments: () =>
+      phone.loader(conversation, issuable.id).state().data?.comments ?? [],
+    shown: () => thread.comments().map(({body}) => body),
+    onGitHub: () => phone.github.comments(issuable).map(({body}) => body),
     type: (text, kind = 'comment') =>
       setPostText(phone.account, post(kind), text),
     unsent: (kind = 'comment') => unsentPost(phone.account, post(kind)).text,
     send: () => postComment(phone.account, thread.content()),
     async relaunch(options) {
-      const next = threadOn(await phone.relaunch(options), topic);
+      const next = threadOn(await phone.relaunch(options), issuable);
       await next.open();
       return next;
     },

@@ -4,7 +4,7 @@ import {issueThread} from './fixtures';
 /** The comment arrives, but neither its reply nor the check for it does. */
 async function sendUnconfirmed(thread, text) {
   thread.github.fail('addComment', 'drop', {afterApplying: true});
-  const mend = thread.github.fail('NewestRemarks', 'drop', {times: Infinity});
+  const mend = thread.github.fail('NewestComments', 'drop', {times: Infinity});
   await thread.type(text);
   expect((await thread.send()).ok).toBe(false);
   expect(thread.unsent()).toBe(text);

@@ -1,17 +1,19 @@
-import {groupRemarks} from '../../src/domain/conversation';
-import {conversation} from '../../src/stores/conversation';
+import {groupComments} from '../../src/domain/conversation';
+import {conversation} from '../../src/stores/conversation/conversation';
 import {eventually} from '../support/app';
 import {issueThread, pullThread} from './fixtures';
 
 const numbers = count => Array.from({length: count}, (_, n) => String(n));
-const reload = ({phone, topic}) =>
-  phone.loader(conversation, topic.id).load('pull');
+const reload = ({phone, issuable}) =>
+  phone.loader(conversation, issuable.id).load('pull');
 const laterPage = request =>
   request.operation === 'ConversationPage' && Boolean(request.variables.after);
 
 test('a long conversation shows its first page early, and ends whole and in order', async () => {
   const thread = await issueThread();
-  numbers(300).forEach(n => thread.github.addComment(thread.topic, n, 'ravi'));
+  numbers(300).forEach(n =>
+    thread.github.addComment(thread.issuable, n, 'ravi'),
+  );
   const rest = thread.github.hold(laterPage);
   const loading = reload(thread);
   await eventually(() => expect(thread.shown()).toEqual(numbers(50)));
@@ -22,7 +24,9 @@ test('a long conversation shows its first page early, and ends whole and in orde
 
 test('a page that fails leaves the conversation marked as incomplete', async () => {
   const thread = await issueThread();
-  numbers(60).forEach(n => thread.github.addComment(thread.topic, n, 'ravi'));
+  numbers(60).forEach(n =>
+    thread.github.addComment(thread.issuable, n, 'ravi'),
+  );
   thread.github.fail(laterPage, 'drop', {times: Infinity});
   expect(await reload(thread)).toMatchObject({
     data: {isComplete: false},
@@ -42,40 +46,44 @@ test('a conversation and a new comment read offline after a relaunch', async () 
 
 test('a comment of a deleted account has no author', async () => {
   const thread = await issueThread();
-  thread.github.addComment(thread.topic, 'Boo', null);
+  thread.github.addComment(thread.issuable, 'Boo', null);
   await reload(thread);
-  expect(thread.remarks()).toMatchObject([
+  expect(thread.comments()).toMatchObject([
     {body: 'Boo', author: undefined, isOwn: false},
   ]);
 });
 
 test('reviews stand among the comments, with each reply under its thread', async () => {
-  const {github, topic, open, remarks} = await pullThread();
+  const {github, issuable, open, comments} = await pullThread();
   const onLine = (body, replyTo) => ({path: 'wick.ts', line: 1, body, replyTo});
-  github.addComment(topic, 'Ready', 'ravi');
-  const {comments} = github.addReview(topic, {
+  github.addComment(issuable, 'Ready', 'ravi');
+  const review = github.addReview(issuable, {
     by: 'jonas',
     state: 'CHANGES_REQUESTED',
     body: 'Not yet',
     comments: [onLine('Why?'), onLine('Typo')],
   });
-  github.addComment(topic, 'On it', 'ravi');
-  github.addReview(topic, {
+  github.addComment(issuable, 'On it', 'ravi');
+  github.addReview(issuable, {
     by: 'ravi',
     state: 'COMMENTED',
-    comments: [onLine('Soot', comments[0])],
+    comments: [onLine('Soot', review.comments[0])],
   });
-  github.addReview(topic, {by: 'mira', state: 'PENDING', body: 'Unfinished'});
+  github.addReview(issuable, {
+    by: 'mira',
+    state: 'PENDING',
+    body: 'Unfinished',
+  });
   await open();
   expect(
-    groupRemarks(remarks()).map(group => group.map(({body}) => body)),
+    groupComments(comments()).map(group => group.map(({body}) => body)),
   ).toEqual([['Ready'], ['Not yet', 'Why?', 'Soot', 'Typo'], ['On it']]);
 });
 
 test('a review with many line comments loses none', async () => {
-  const {github, topic, open, shown} = await pullThread();
+  const {github, issuable, open, shown} = await pullThread();
   const comments = numbers(130).map(body => ({path: 'wick.ts', line: 1, body}));
-  github.addReview(topic, {by: 'jonas', comments});
+  github.addReview(issuable, {by: 'jonas', comments});
   await open();
   expect(shown()).toEqual(['', ...numbers(130)]);
 });
@@ -87,7 +95,7 @@ test.each([
   [{isArchived: true, role: 'WRITE'}, 'archived'],
 ])(
   'with %j, what bars commenting is %s',
-  async ({locked = false, isArchived = false, role}, barrier) => {
+  async ({locked = false, isArchived = false, role}, disabledReason) => {
     const {github, phone} = await issueThread();
     const repository = github.addRepository('jonas/lamp', {
       isArchived,
@@ -97,8 +105,8 @@ test.each([
       github.addIssue(repository, {title: 'Dim', author: 'jonas'}),
       {locked},
     );
-    expect((await phone.open(conversation, issue.id)).data.barrier).toBe(
-      barrier,
+    expect((await phone.open(conversation, issue.id)).data.disabledReason).toBe(
+      disabledReason,
     );
   },
 );

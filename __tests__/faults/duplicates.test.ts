@@ -1,10 +1,8 @@
 import {SECOND} from '../../dev/github/world/time';
-import {createItem, isUnconfirmed} from '../../src/stores/compose/createItem';
-import {
-  conversation,
-  postComment,
-  setPostText,
-} from '../../src/stores/conversation';
+import {createItem, isUnconfirmed} from '../../src/stores/content/createItem';
+import {conversation} from '../../src/stores/conversation/conversation';
+import {postComment} from '../../src/stores/conversation/posting';
+import {setPostText} from '../../src/stores/conversation/unsentPosts';
 import {loaderOf} from '../../src/stores/resource';
 import {setStage} from './simulation/stage';
 import {finish, pass} from './simulation/time';
@@ -13,20 +11,20 @@ async function withComment() {
   const stage = await setStage();
   const {phone, github, issues} = stage;
   const [{id, updatedAt}] = issues;
-  const topic = {id, updatedAt: new Date(updatedAt).toISOString()};
+  const issuable = {id, updatedAt: new Date(updatedAt).toISOString()};
   await finish(
     setPostText(phone.account, {kind: 'comment', contentId: id}, 'Once'),
   );
   return {
     ...stage,
-    send: () => postComment(phone.account, topic),
+    send: () => postComment(phone.account, issuable),
     copies: () => github.comments(id).length,
   };
 }
 
 async function withIssue() {
   const stage = await setStage();
-  const {id, nameWithOwner, topics, lastNumber} = stage.repository;
+  const {id, nameWithOwner, issuables, lastNumber} = stage.repository;
   const wanted = {
     title: 'Once',
     body: '',
@@ -36,7 +34,7 @@ async function withIssue() {
   return {
     ...stage,
     send: () => createItem(stage.phone.account, 'new', wanted),
-    copies: () => topics.size - lastNumber,
+    copies: () => issuables.size - lastNumber,
   };
 }
 
@@ -88,7 +86,7 @@ test('an issue whose reply was lost is found under the title that someone gave i
   send();
   await pass(SECOND);
   await phone.relaunch();
-  github.edit(repository.topics.get(repository.lastNumber), {
+  github.edit(repository.issuables.get(repository.lastNumber), {
     title: '[Bug] Something else',
   });
 

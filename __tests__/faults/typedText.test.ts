@@ -1,6 +1,6 @@
 import {SECOND} from '../../dev/github/world/time';
-import {revisionKey} from '../../src/domain/content/composition';
-import {createItem} from '../../src/stores/compose/createItem';
+import {unsavedEditKey} from '../../src/domain/content/unsaved';
+import {createItem} from '../../src/stores/content/createItem';
 import {setStage} from './simulation/stage';
 import {finish, pass} from './simulation/time';
 
@@ -71,7 +71,9 @@ test('finishing a half-made issue doesn’t replace an unsent edit of it', async
     finish(createItem(phone.account, 'new', {...wanted, body}));
   github.fail('AddItem', 'drop');
   await save('');
-  const key = revisionKey(repository.topics.get(repository.lastNumber).id);
+  const key = unsavedEditKey(
+    repository.issuables.get(repository.lastNumber).id,
+  );
   const base = {title: 'Oil', body: ''};
   phone.unsent().keep(key, {...base, body: 'From the issue', base});
 

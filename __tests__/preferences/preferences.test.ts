@@ -1,5 +1,5 @@
-import {EMPTY_FILTER} from '../../src/domain/view';
-import {DEFAULT_DISPLAY} from '../../src/domain/view/preferences';
+import {DEFAULT_DISPLAY} from '../../src/domain/preferences';
+import {EMPTY_FILTER} from '../../src/domain/projectView/viewConfig';
 import {usePreferences} from '../../src/stores/preferencesStore';
 import {signedIn} from '../support/app';
 

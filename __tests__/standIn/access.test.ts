@@ -120,14 +120,14 @@ test('an issue does not list projects of another owner', async () => {
 
 test('a pending review is seen by its author alone', async () => {
   const {github, read, as} = await start();
-  const {topic} = github.addReview('orbit/app#431', {
+  const {issuable} = github.addReview('orbit/app#431', {
     by: 'jonas',
     state: 'PENDING',
   });
   const count = 'reviews { totalCount }';
-  expect((await read(topic, count)).reviews.totalCount).toBe(0);
+  expect((await read(issuable, count)).reviews.totalCount).toBe(0);
   expect(
-    (await as({login: 'jonas'}).read(topic, count)).reviews.totalCount,
+    (await as({login: 'jonas'}).read(issuable, count)).reviews.totalCount,
   ).toBe(1);
 });
 

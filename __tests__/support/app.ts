@@ -1,12 +1,12 @@
 import {setTimeout as pause} from 'node:timers/promises';
 import {startGitHub} from '../../dev/github';
-import {REQUESTED_SCOPES} from '../../src/domain/scopes';
+import {REQUESTED_SCOPES} from '../../src/domain/auth/scopes';
+import {useSession} from '../../src/stores/auth/sessionStore';
+import {projectSync} from '../../src/stores/projectItem/sync/projectSync';
 import {entriesOf} from '../../src/stores/records/entries';
 import {useRecords} from '../../src/stores/records/recordStore';
 import {loaderOf, watchResource} from '../../src/stores/resource';
 import {createApp} from '../../src/stores/scope';
-import {useSession} from '../../src/stores/session/sessionStore';
-import {projectSync} from '../../src/stores/sync/projectSync';
 import {useToasts} from '../../src/stores/toastStore';
 import {createDevice} from './device';
 

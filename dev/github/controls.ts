@@ -20,12 +20,13 @@ import {
   project,
   pull,
   repository,
-  topic,
+  issuable,
   user,
   type Ref,
 } from './world/find';
+import {addIssue, close, deleteIssue, edit, reopen} from './world/issuables';
 import * as items from './world/items';
-import type {Topic, User} from './world/model';
+import type {Issuable, User} from './world/model';
 import {
   addField,
   addIssueField,
@@ -35,7 +36,6 @@ import {
   deleteProject,
 } from './world/projects';
 import * as pulls from './world/pulls';
-import {addIssue, close, deleteIssue, edit, reopen} from './world/topics';
 import {fieldValue, setValue} from './world/values';
 import type {World} from './world/world';
 
@@ -45,14 +45,16 @@ const ON_WORLD = {
   repository,
   issue,
   pull,
-  topic,
+  issuable,
   project,
   field,
   item,
   fieldValue,
   exists: (world: World, {id}: {id: string}) => world.nodes.has(id),
-  comments: (world: World, ref: Ref<Topic>) => commentsOf(topic(world, ref)),
-  reviews: (world: World, ref: Ref<Topic>) => reviewsOf(topic(world, ref)),
+  comments: (world: World, ref: Ref<Issuable>) =>
+    commentsOf(issuable(world, ref)),
+  reviews: (world: World, ref: Ref<Issuable>) =>
+    reviewsOf(issuable(world, ref)),
   attachmentUrl,
   ...accounts,
   addProject,

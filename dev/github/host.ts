@@ -1,7 +1,7 @@
 import type {HttpBindings} from '@hono/node-server';
 import {Faults} from './http/faults';
 import {Limits} from './http/limits';
-import type {LoggedRequest} from './http/requestLog';
+import type {LoggedRequest} from './request';
 import {Devices} from './oauth/devices';
 import {Tokens, type Token} from './oauth/tokens';
 import {WebFlow} from './oauth/webFlow';

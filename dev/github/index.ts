@@ -7,7 +7,7 @@ import {addSampleWorkspace} from './sample';
 import {DEFAULT_SETTINGS, type Settings} from './settings';
 import {startWorkflows} from './world/workflows';
 
-export type {LoggedRequest} from './http/requestLog';
+export type {LoggedRequest} from './request';
 export {APPS} from './oauth/tokens';
 export {ALL_WORKFLOWS, DEFAULT_WORKFLOWS} from './world/workflows';
 

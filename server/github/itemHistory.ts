@@ -93,7 +93,7 @@ function statusChangesOf(
 }
 
 /** Read by id, which doesn't lag as lists do. Nothing for an item that can't be moved. */
-export async function readMovableItem(
+export async function fetchMovableItem(
   github: Reader,
   itemId: string,
 ): Promise<MovableItem | undefined> {

@@ -58,7 +58,7 @@ function sightingsOf({id, content}: SweptItemFragment): Sighting[] {
 }
 
 /** Those of the projects that the user can see. */
-export async function readRuleTargets(github: Reader, ids: string[]) {
+export async function fetchRuleTargets(github: Reader, ids: string[]) {
   const {data} = await github.query(RuleTargetsDocument, {ids});
   return nodesOf(data)
     .filter(node => node.__typename === 'ProjectV2')
@@ -70,7 +70,7 @@ export async function readRuleTargets(github: Reader, ids: string[]) {
     }));
 }
 
-export async function readSweepPage(
+export async function fetchSweepPage(
   github: Reader,
   page: {projectId: string; first: number; after?: string},
 ) {
@@ -84,7 +84,7 @@ export async function readSweepPage(
   };
 }
 
-export async function readSightings(github: Reader, ids: string[]) {
+export async function fetchSightings(github: Reader, ids: string[]) {
   const {data} = await github.query(AutomationGlanceDocument, {ids});
   return nodesOf(data)
     .filter(node => node.__typename === 'ProjectV2Item')

@@ -1,7 +1,7 @@
 import {PULL_EVENTS, type PullEvent} from '../../src/domain/automation';
 
 /** GitHub's workflows act within this time of an event, so ours goes after it. */
-export const SETTLE_MS = 15_000;
+export const WORKFLOW_GRACE_MS = 15_000;
 
 /** Times are epoch milliseconds, cut to whole seconds as GitHub gives them. */
 export interface PullHistory {
@@ -99,16 +99,16 @@ export function decide(
   if (!rule || (handled && compareEvents(cause, handled) <= 0)) {
     return {action: 'none'};
   }
-  const settledAt = cause.at + SETTLE_MS;
-  if (now < settledAt) {
-    return {action: 'wait', until: settledAt};
+  const graceEndsAt = cause.at + WORKFLOW_GRACE_MS;
+  if (now < graceEndsAt) {
+    return {action: 'wait', until: graceEndsAt};
   }
   const {statusOptionId} = rule;
   if (item.statusOptionId === statusOptionId) {
     return {action: 'alreadyThere', cause, statusOptionId};
   }
   const movedByPerson = item.statusChanges.some(
-    change => !change.byWorkflow && change.at > settledAt,
+    change => !change.byWorkflow && change.at > graceEndsAt,
   );
   return {action: movedByPerson ? 'overruled' : 'move', cause, statusOptionId};
 }

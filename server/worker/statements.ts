@@ -1,12 +1,12 @@
 import {and, eq, isNotNull, sql} from 'drizzle-orm';
-import {oncePerRecord} from '../../src/domain/memo';
+import {weakMemoize} from '../../src/domain/memo';
 import type {Database} from '../db/database';
 import {items, links, watches} from '../db/schema';
 
 const given = (name: string) => sql`${sql.placeholder(name)}`;
 
 /** What every turn runs, hundreds of times a second, is built and planned once. */
-export const statementsOf = oncePerRecord((db: Database) => ({
+export const statementsOf = weakMemoize((db: Database) => ({
   readAgenda: db.query.links
     .findFirst({
       where: eq(links.userId, given('userId')),

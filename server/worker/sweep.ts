@@ -7,8 +7,12 @@ import type {AutomationProblem} from '../../src/domain/automation';
 import {isNoAccess, type Failure} from '../../src/domain/failure';
 import {lastOfEach} from '../../src/domain/lists';
 import {items, watches, type SweepProgress, type Watch} from '../db/schema';
-import {readSightings, readSweepPage, type Sighting} from '../github/projects';
-import {SETTLE_MS, wholeSecond} from './decide';
+import {
+  fetchSightings,
+  fetchSweepPage,
+  type Sighting,
+} from '../github/projects';
+import {WORKFLOW_GRACE_MS, wholeSecond} from './decide';
 import {statementsOf} from './statements';
 import type {Turn} from './types';
 
@@ -58,7 +62,7 @@ async function noteChanges(turn: Turn, watch: Watch, sightings: Sighting[]) {
       projectId: watch.projectId,
       dueAt:
         changedAt >= horizon
-          ? new Date(Math.min(changedAt, now()) + SETTLE_MS)
+          ? new Date(Math.min(changedAt, now()) + WORKFLOW_GRACE_MS)
           : null,
     }));
   if (changed.length > 0) {
@@ -93,7 +97,7 @@ async function glanceAtOpenPulls(turn: Turn, watch: Watch) {
   if (open.length > 0) {
     turn.spendPoint();
     const ids = open.map(({itemId}) => itemId);
-    await noteChanges(turn, watch, await readSightings(turn.github, ids));
+    await noteChanges(turn, watch, await fetchSightings(turn.github, ids));
   }
 }
 
@@ -118,7 +122,7 @@ export async function sweepNextPage(turn: Turn, watch: Watch): Promise<void> {
   }
 
   turn.spendPoint();
-  const {statusOptionIds, sightings, cursor, failures} = await readSweepPage(
+  const {statusOptionIds, sightings, cursor, failures} = await fetchSweepPage(
     turn.github,
     {projectId: watch.projectId, first: sweep.pageSize, after: sweep.cursor},
   );

@@ -4,7 +4,7 @@ import type {Link, TrackedItem, Watch} from '../db/schema';
 import {activeAmong} from '../entitlements';
 import {githubAs} from '../github/credentials';
 import {Allowance} from './allowance';
-import {postponeItem, settleItem} from './settle';
+import {postponeItem, applyRules} from './applyRules';
 import {statementsOf} from './statements';
 import {postponeSweep, sweepNextPage} from './sweep';
 import type {Turn} from './types';
@@ -12,7 +12,7 @@ import type {Turn} from './types';
 /** A turn is short, so that a large project keeps no other user waiting. */
 const TASKS_PER_TURN = 8;
 const TURN_MS = 15_000;
-const POINTS_TO_SETTLE = 2;
+const POINTS_TO_APPLY = 2;
 /** Sweeps leave this much for the moves that they turn up. */
 const POINTS_TO_SWEEP = 12;
 const RETRY_MS = 20_000;
@@ -35,9 +35,9 @@ function tasksOf(agenda: Agenda, allowance: Allowance): Task[] {
     dueAt: Number(dueAt),
     readyAt: Math.max(Number(dueAt), allowance.availableAt(points)),
   });
-  const settling = agenda.items.map((item): Task => ({
-    ...timing(item.dueAt, POINTS_TO_SETTLE),
-    run: turn => settleItem(turn, item),
+  const applying = agenda.items.map((item): Task => ({
+    ...timing(item.dueAt, POINTS_TO_APPLY),
+    run: turn => applyRules(turn, item),
     postpone: (turn, until) => postponeItem(turn, item, until),
   }));
   const sweeping = agenda.watches.map((watch): Task => ({
@@ -45,7 +45,7 @@ function tasksOf(agenda: Agenda, allowance: Allowance): Task[] {
     run: turn => sweepNextPage(turn, watch),
     postpone: (turn, until, cause) => postponeSweep(turn, watch, until, cause),
   }));
-  return [...settling, ...sweeping.sort((a, b) => a.dueAt - b.dueAt)];
+  return [...applying, ...sweeping.sort((a, b) => a.dueAt - b.dueAt)];
 }
 
 /** Resolves to the time until which GitHub should be left alone; 0 if it needn't be. */

@@ -21,7 +21,7 @@ export function placeAfter(
 }
 
 /** The ids in order, each once. */
-export const joinIds = (...lists: (readonly string[])[]): string[] => [
+export const union = (...lists: (readonly string[])[]): string[] => [
   ...new Set(lists.flat()),
 ];
 

@@ -3,7 +3,7 @@ interface Memory<Key, Value> {
   set(key: Key, value: Value): unknown;
 }
 
-const remembering =
+const memoizeIn =
   <Key, Value>(memory: Memory<Key, Value>, compute: (key: Key) => Value) =>
   (key: Key): Value => {
     let value = memory.get(key);
@@ -15,10 +15,10 @@ const remembering =
   };
 
 /** Computes once for each record, and forgets the result with the record. */
-export const oncePerRecord = <Key extends object, Value>(
+export const weakMemoize = <Key extends object, Value>(
   compute: (record: Key) => Value,
-) => remembering(new WeakMap<Key, Value>(), compute);
+) => memoizeIn(new WeakMap<Key, Value>(), compute);
 
 /** Computes once for each text, for as long as the returned function lives. */
-export const oncePerText = <Value>(compute: (text: string) => Value) =>
-  remembering(new Map<string, Value>(), compute);
+export const memoize = <Value>(compute: (text: string) => Value) =>
+  memoizeIn(new Map<string, Value>(), compute);

@@ -4,10 +4,10 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import {DoubleTapGuard, OverlayHost} from '../components/common';
-import {Toasts} from '../components/layout';
+import {RouterContext, Toasts} from '../components/layout';
 import {palettes, useScheme, type Scheme} from '../theme';
 import {RootStack} from './RootStack';
-import {navigationRef} from './routes';
+import {navigationRef, router} from './router';
 
 function themeOf(scheme: Scheme): Theme {
   const {brand, page, ink, line, bad} = palettes[scheme];
@@ -38,11 +38,13 @@ export function Navigation() {
       ref={navigationRef}
       theme={THEMES[useScheme()]}
       documentTitle={{enabled: false}}>
-      <DoubleTapGuard>
-        <OverlayHost renderAbove={renderToasts}>
-          <RootStack />
-        </OverlayHost>
-      </DoubleTapGuard>
+      <RouterContext value={router}>
+        <DoubleTapGuard>
+          <OverlayHost renderAbove={renderToasts}>
+            <RootStack />
+          </OverlayHost>
+        </DoubleTapGuard>
+      </RouterContext>
     </NavigationContainer>
   );
 }

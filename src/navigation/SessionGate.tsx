@@ -3,9 +3,9 @@ import {View} from 'react-native';
 import {covered, ErrorState, Mark} from '../components/common';
 import {SafeFrame} from '../components/layout';
 import {SignInScreen} from '../screens/SignInScreen';
+import {useSession} from '../stores/auth/sessionStore';
+import {useSignIn} from '../stores/auth/signInStore';
 import {AccountContext, type Account} from '../stores/scope';
-import {useSession} from '../stores/session/sessionStore';
-import {useSignIn} from '../stores/session/signInStore';
 import {Navigation} from './Navigation';
 
 /** While more access is being asked for, Sign-in covers the app, so that Cancel leads back. */

@@ -8,15 +8,20 @@ import {
   SearchField,
   Spinner,
 } from '../components/common';
-import {CandidateRow, useAdditions} from '../components/editor';
-import {COLUMN, PAGE_LIST, ResourceView, Screen} from '../components/layout';
+import {CandidateRow, useAdditions} from '../components/content/editor';
+import {
+  COLUMN,
+  PAGE_LIST,
+  ResourceView,
+  Screen,
+  type ScreenProps,
+} from '../components/layout';
 import {failureLine} from '../domain/failureText';
-import type {ScreenProps} from '../navigation/routes';
-import {MAX_SELECTED} from '../stores/board/selectionStore';
-import {useContentSearch} from '../stores/compose/contentSearch';
-import {useProjectBarrier} from '../stores/edits/barriers';
+import {useProjectDisabledReason} from '../stores/edit/disabledReasons';
+import {MAX_SELECTED} from '../stores/projectView/selectionStore';
 import {useProjectEntries} from '../stores/records/entries';
 import {useProject} from '../stores/records/recordStore';
+import {useContentSearch} from '../stores/search/contentSearch';
 
 function progressText(count: number, done?: number): string | undefined {
   if (done !== undefined) {
@@ -30,7 +35,7 @@ function progressText(count: number, done?: number): string | undefined {
 export function AddExistingScreen({route}: ScreenProps<'AddExisting'>) {
   const {projectId} = route.params;
   const project = useProject(projectId);
-  const barrier = useProjectBarrier(project);
+  const disabledReason = useProjectDisabledReason(project);
   const entries = useProjectEntries(projectId);
   const presentIds = useMemo(
     () => new Set(entries.map(({item}) => item.contentId)),
@@ -52,8 +57,8 @@ export function AddExistingScreen({route}: ScreenProps<'AddExisting'>) {
         <Button
           label="Add to project"
           busy={isAdding}
-          disabled={chosen.length === 0 || Boolean(barrier)}
-          hint={barrier}
+          disabled={chosen.length === 0 || Boolean(disabledReason)}
+          hint={disabledReason}
           onPress={add}
         />
       }>

@@ -1,7 +1,11 @@
-import {NewItemForm, RevisionForm} from '../components/editor';
-import {ResourcePlaceholder, SafeFrame, Screen} from '../components/layout';
-import type {ScreenProps} from '../navigation/routes';
-import {contentDetail} from '../stores/detail';
+import {NewItemForm, EditItemForm} from '../components/content/editor';
+import {
+  ResourcePlaceholder,
+  SafeFrame,
+  Screen,
+  type ScreenProps,
+} from '../components/layout';
+import {contentDetail} from '../stores/content/contentDetail';
 import {useContent} from '../stores/records/recordStore';
 import {useResource} from '../stores/resource';
 import {useUnsentText} from '../stores/unsentTextStore';
@@ -10,7 +14,7 @@ function ContentEditor({contentId}: {contentId: string}) {
   const content = useContent(contentId);
   const detail = useResource(contentDetail, contentId);
   return content && detail.data ? (
-    <RevisionForm content={content} detail={detail.data} />
+    <EditItemForm content={content} detail={detail.data} />
   ) : (
     <Screen title="Edit">
       <ResourcePlaceholder resource={detail} />

@@ -1,10 +1,14 @@
-import {ResourceAge, ResourceView, Screen} from '../components/layout';
+import {
+  ResourceAge,
+  ResourceView,
+  Screen,
+  type ScreenProps,
+} from '../components/layout';
 import {ChangesView, ReviewButton} from '../components/review';
 import {referenceOf} from '../domain/content';
-import type {ScreenProps} from '../navigation/routes';
-import {changes} from '../stores/conversation';
 import {useContent} from '../stores/records/recordStore';
 import {useResource} from '../stores/resource';
+import {changes} from '../stores/review/review';
 
 export function FilesScreen({route}: ScreenProps<'Files'>) {
   const {contentId} = route.params;

@@ -1,11 +1,11 @@
 import {EmptyState} from '../components/common';
-import {Screen} from '../components/layout';
+import {Screen, useRouter} from '../components/layout';
 import {ProjectView} from '../components/projectView';
 import {countOf} from '../domain/text';
-import {openScreen} from '../navigation/routes';
 import {useFollowedIds, usePreferences} from '../stores/preferencesStore';
 
 export function FollowedScreen() {
+  const {openScreen} = useRouter();
   const projectIds = useFollowedIds();
   const isLoaded = usePreferences(state => state.isLoaded);
 

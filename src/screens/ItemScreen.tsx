@@ -1,18 +1,21 @@
 import {useEffect} from 'react';
 import {useIsScreenFocused} from '../components/common';
-import {ItemDetail} from '../components/detail';
-import {ResourcePlaceholder, Screen} from '../components/layout';
+import {ItemDetail} from '../components/content/detail';
+import {
+  ResourcePlaceholder,
+  Screen,
+  useRouter,
+  type ScreenProps,
+} from '../components/layout';
 import {referenceOf} from '../domain/content';
 import {isNoAccess} from '../domain/failure';
-import {goBack, type ScreenProps} from '../navigation/routes';
-import {
-  contentDetail,
-  useNumberedContent,
-  useShownContent,
-} from '../stores/detail';
+import {contentDetail} from '../stores/content/contentDetail';
+import {useNumberedContent} from '../stores/content/numberedContent';
+import {useShownContent} from '../stores/content/shownContent';
 import {useResource} from '../stores/resource';
 
 export function ItemScreen({route: {params}}: ScreenProps<'Item'>) {
+  const {goBack} = useRouter();
   const isById = 'contentId' in params;
   const lookup = useNumberedContent(isById ? undefined : params);
   const {contentId, content, isDraftGone} = useShownContent(
@@ -25,7 +28,7 @@ export function ItemScreen({route: {params}}: ScreenProps<'Item'>) {
     if (mustLeave) {
       goBack();
     }
-  }, [mustLeave]);
+  }, [mustLeave, goBack]);
 
   if (content && !(detail.failure && isNoAccess(detail.failure))) {
     return <ItemDetail key={content.id} content={content} />;

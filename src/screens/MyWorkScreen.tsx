@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {EmptyState, Segmented} from '../components/common';
-import {ContentList} from '../components/item';
+import {ContentList} from '../components/content/list';
 import {
   COLUMN,
   ResourceAge,
@@ -9,7 +9,7 @@ import {
   Screen,
   usePullToRefresh,
 } from '../components/layout';
-import type {MyWorkBucket, MyWorkList} from '../domain/content/myWork';
+import type {MyWorkBucket, MyWorkList} from '../domain/myWork';
 import {withCommas} from '../domain/text';
 import {myWork} from '../stores/myWork/myWork';
 import {useResource, useResources} from '../stores/resource';

@@ -6,20 +6,20 @@ import {
   PurchaseBar,
 } from '../components/automation';
 import {EmptyState} from '../components/common';
-import {Screen, ScrollBody} from '../components/layout';
-import {goBack, openScreen} from '../navigation/routes';
+import {Screen, ScrollBody, useRouter} from '../components/layout';
 import {useAutomationLink, useHasService} from '../stores/automation';
 
 const TITLE = 'Subscription';
 
-function continueToAutomation() {
-  goBack();
-  openScreen('Automation');
-}
-
 export function PaywallScreen() {
+  const {goBack, openScreen} = useRouter();
   const hasService = useHasService();
   const entitlement = useAutomationLink().data?.entitlement;
+
+  function continueToAutomation() {
+    goBack();
+    openScreen('Automation');
+  }
 
   if (!hasService) {
     return (

@@ -1,7 +1,7 @@
-import {FollowStar} from '../components/directory';
+import {FollowStar} from '../components/project';
 import {ProjectView} from '../components/projectView';
-import type {ScreenProps} from '../navigation/routes';
-import {useProjectSummary} from '../stores/sync/projectItems';
+import {useProjectSummary} from '../stores/projectItem/sync/projectItems';
+import {type ScreenProps} from '../components/layout';
 
 export function ProjectScreen({route}: ScreenProps<'Project'>) {
   const {projectId} = route.params;

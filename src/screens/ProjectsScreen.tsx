@@ -1,5 +1,4 @@
 import {View} from 'react-native';
-import {DirectoryList} from '../components/directory';
 import {
   AccessNotice,
   COLUMN,
@@ -8,6 +7,7 @@ import {
   Screen,
   usePullToRefresh,
 } from '../components/layout';
+import {DirectoryList} from '../components/project';
 import {projectDirectory} from '../stores/project/projectDirectory';
 import {useResource} from '../stores/resource';
 import {useAccount} from '../stores/scope';

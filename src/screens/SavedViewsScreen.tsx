@@ -1,12 +1,12 @@
 import {EmptyState, FailureNotice, Skeleton, Text} from '../components/common';
-import {Screen, ScrollBody} from '../components/layout';
-import {SavedViewList} from '../components/views';
-import type {SavedView} from '../domain/view';
-import {openScreen} from '../navigation/routes';
+import {Screen, ScrollBody, useRouter} from '../components/layout';
+import {SavedViewList} from '../components/projectView';
+import type {SavedView} from '../domain/projectView/viewConfig';
 import {usePreferences} from '../stores/preferencesStore';
-import {useViewStates} from '../stores/view/viewStateStore';
+import {useViewStates} from '../stores/projectView/viewStateStore';
 
 function SavedViews() {
+  const {openScreen} = useRouter();
   const isLoaded = usePreferences(state => state.isLoaded);
   const views = usePreferences(state => state.savedViews);
   const showSavedView = useViewStates(state => state.showSavedView);

@@ -1,7 +1,10 @@
 import {AutomationSection} from '../components/automation';
 import {Screen, ScrollBody} from '../components/layout';
-import {AboutSection, AccountSection} from '../components/settings';
-import {DisplaySection} from '../components/views';
+import {
+  AboutSection,
+  AccountSection,
+  DisplaySection,
+} from '../components/settings';
 
 export function SettingsScreen() {
   return (

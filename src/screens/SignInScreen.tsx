@@ -1,12 +1,12 @@
 import clsx from 'clsx';
 import {ScrollView, View} from 'react-native';
+import {Headline, SignInProblem, UserCode, Welcome} from '../components/auth';
 import {Mark, Spinner} from '../components/common';
 import {OfflineBanner, SafeFrame} from '../components/layout';
 import {IndependenceNote} from '../components/settings';
-import {Headline, Setback, UserCode, Welcome} from '../components/signIn';
 import {describeFailure} from '../domain/failureText';
-import {useSession} from '../stores/session/sessionStore';
-import {useSignIn} from '../stores/session/signInStore';
+import {useSession} from '../stores/auth/sessionStore';
+import {useSignIn} from '../stores/auth/signInStore';
 import {useIsWide} from '../theme';
 
 function Pause(text: {title: string; detail: string}) {
@@ -36,20 +36,20 @@ function CurrentStep() {
       return <Pause title="Approved" detail="Getting your account ready." />;
     case 'expired':
       return (
-        <Setback
+        <SignInProblem
           title="Code expired"
           detail="It wasn’t approved in time. A new one takes a moment."
         />
       );
     case 'denied':
       return (
-        <Setback
+        <SignInProblem
           title="Access denied"
           detail="The request was declined on GitHub, so nothing was granted to Laneway."
         />
       );
     case 'failed':
-      return <Setback {...describeFailure(step.failure)} />;
+      return <SignInProblem {...describeFailure(step.failure)} />;
   }
 }
 

@@ -30,7 +30,7 @@ interface Change {
 /** One account's view of the cache. Nothing here rejects: a fault reads as a miss. */
 export interface Cache {
   read<K extends Kind>(kind: K, ids: readonly string[]): Promise<Cached[K][]>;
-  itemsHolding(contentId: string): Promise<ProjectItem[]>;
+  itemsOfContent(contentId: string): Promise<ProjectItem[]>;
   write<K extends Kind>(kind: K, value: Cached[K]): void;
   remove(kind: Kind, id: string): void;
   /** Rises each time a fault has emptied the cache. */
@@ -170,7 +170,7 @@ export function createCacheFile(database: Database) {
 
     return {
       read,
-      itemsHolding: contentId => select('content_id = ?', [contentId]),
+      itemsOfContent: contentId => select('content_id = ?', [contentId]),
       write: (kind, value) => note({kind, id: value.id, value}),
       remove: (kind, id) => note({kind, id}),
       generation: () => generation,

@@ -1,18 +1,18 @@
 import * as v from 'valibot';
 import {
-  BUILT_IN_GROUPINGS,
-  BUILT_IN_SORTS,
-  KEYWORDS,
-  type SavedView,
-} from '../domain/view';
-import {
   COLUMN_WIDTH,
   type DisplaySettings,
   type FollowedProject,
   type PhoneLayout,
-} from '../domain/view/preferences';
+} from '../domain/preferences';
+import {
+  BUILT_IN_GROUPINGS,
+  BUILT_IN_SORTS,
+  KEYWORDS,
+  type SavedView,
+} from '../domain/projectView/viewConfig';
 import type {KeyValueStore} from '../native/keyValueStore';
-import {openShelf, type ShelfFormat} from './shelf';
+import {openVersionedStore, type StoreFormat} from './versionedStore';
 
 const FORMAT_VERSION = 1;
 
@@ -69,20 +69,29 @@ const displaySetting = v.partial(
 
 /** Each followed project, saved view and single setting is its own entry. */
 export function openPreferences(store: KeyValueStore) {
-  const shelf = <Value>(name: string, schema: ShelfFormat<Value>['schema']) =>
-    openShelf(store, {
+  const versionedStore = <Value>(
+    name: string,
+    schema: StoreFormat<Value>['schema'],
+  ) =>
+    openVersionedStore(store, {
       name: `preferences/${name}`,
       version: FORMAT_VERSION,
       schema,
     });
 
   return {
-    followed: shelf<FollowedProject>(
+    followed: versionedStore<FollowedProject>(
       'followed',
       v.object({projectId: v.string(), followedAt: v.string()}),
     ),
-    views: shelf<SavedView>('views', savedView),
-    display: shelf<Partial<DisplaySettings>>('display', displaySetting),
-    layouts: shelf<PhoneLayout>('layouts', v.picklist(['list', 'board'])),
+    views: versionedStore<SavedView>('views', savedView),
+    display: versionedStore<Partial<DisplaySettings>>(
+      'display',
+      displaySetting,
+    ),
+    layouts: versionedStore<PhoneLayout>(
+      'layouts',
+      v.picklist(['list', 'board']),
+    ),
   };
 }

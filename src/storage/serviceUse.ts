@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type {KeyValueStore} from '../native/keyValueStore';
-import {openShelf, type Shelf} from './shelf';
+import {openVersionedStore, type VersionedStore} from './versionedStore';
 
 const schema = v.object({
   /** Until this is true, the service is called only when someone taps for it. */
@@ -12,5 +12,7 @@ const schema = v.object({
 export type ServiceUse = v.InferOutput<typeof schema>;
 
 /** One entry for each account. It outlives signing out, as the automation does. */
-export const openServiceUse = (store: KeyValueStore): Shelf<ServiceUse> =>
-  openShelf(store, {name: 'automation', version: 1, schema});
+export const openServiceUse = (
+  store: KeyValueStore,
+): VersionedStore<ServiceUse> =>
+  openVersionedStore(store, {name: 'automation', version: 1, schema});

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type {KeyValueStore} from '../native/keyValueStore';
-import {openShelf, type Shelf} from './shelf';
+import {openVersionedStore, type VersionedStore} from './versionedStore';
 
 /** Raise it when any writer changes the shape of what it keeps. */
 const FORMAT_VERSION = 1;
@@ -11,8 +11,8 @@ export function openUnsentText(
   store: KeyValueStore,
   accountKey: string,
   signal: AbortSignal,
-): Shelf<unknown> {
-  const shelf = openShelf(store, {
+): VersionedStore<unknown> {
+  const versionedStore = openVersionedStore(store, {
     name: `unsent/${encodeURIComponent(accountKey)}`,
     version: FORMAT_VERSION,
     schema: v.unknown(),
@@ -28,7 +28,7 @@ export function openUnsentText(
     const latest = {value};
     unwritten.set(key, latest);
     try {
-      await shelf.write(key, value);
+      await versionedStore.write(key, value);
     } catch (error) {
       clearTimeout(timer);
       timer = signal.aborted ? undefined : setTimeout(retry, RETRY_MS);
@@ -40,7 +40,7 @@ export function openUnsentText(
   }
 
   async function readAll() {
-    const contents = await shelf.readAll();
+    const contents = await versionedStore.readAll();
     unwritten.forEach(({value}, key) =>
       value === undefined
         ? contents.values.delete(key)

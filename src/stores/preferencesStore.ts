@@ -1,15 +1,15 @@
 import {useShallow} from 'zustand/react/shallow';
 import {Failure} from '../domain/failure';
 import {outcomeOf, type Outcome} from '../domain/outcome';
-import {sortedByName} from '../domain/text';
-import type {SavedView} from '../domain/view';
-import {cleanViewName, viewNameProblem} from '../domain/view/names';
 import {
   DEFAULT_DISPLAY,
   type DisplaySettings,
   type FollowedProject,
   type PhoneLayout,
-} from '../domain/view/preferences';
+} from '../domain/preferences';
+import {cleanViewName, viewNameProblem} from '../domain/projectView/names';
+import type {SavedView} from '../domain/projectView/viewConfig';
+import {sortedByName} from '../domain/text';
 import {openPreferences} from '../storage/preferences';
 import {defineStore} from './scope';
 import {toastsOf} from './toastStore';

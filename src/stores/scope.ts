@@ -2,8 +2,8 @@ import {createContext, useContext, type Context} from 'react';
 import {createStore, useStore, type StateCreator, type StoreApi} from 'zustand';
 import type {GitHubClient} from '../api/github/transport/client';
 import type {Credentials} from '../api/http';
+import type {Access} from '../domain/auth/scopes';
 import type {Person} from '../domain/content';
-import type {Access} from '../domain/scopes';
 import type {Services} from '../native/services';
 import type {Cache} from '../storage/cache';
 

@@ -1,8 +1,8 @@
 import {sleep} from '../api/sleep';
 import type {Failure} from '../domain/failure';
 import {outcomeOf, type Outcome} from '../domain/outcome';
-import type {Shelf} from '../storage/shelf';
 import {openUnsentText} from '../storage/unsentText';
+import type {VersionedStore} from '../storage/versionedStore';
 import {
   defineAccountStore,
   perScope,
@@ -25,24 +25,24 @@ interface UnsentTextState {
 const READ_TRIES = 10;
 const READ_AGAIN_MS = 2_000;
 
-const shelvesOf = perScope<AppScope, Map<string, Shelf<unknown>>>(
+const shelvesOf = perScope<AppScope, Map<string, VersionedStore<unknown>>>(
   () => new Map(),
 );
 
 /** It outlasts a sign-out, since it may hold text that the disk has yet to take. */
-function shelfOf({app, key}: Account): Shelf<unknown> {
+function versionedStoreOf({app, key}: Account): VersionedStore<unknown> {
   const shelves = shelvesOf(app);
-  const shelf =
+  const versionedStore =
     shelves.get(key) ??
     openUnsentText(app.services.keyValueStore, key, app.signal);
-  shelves.set(key, shelf);
-  return shelf;
+  shelves.set(key, versionedStore);
+  return versionedStore;
 }
 
 /** A field whose kept text is unread can store nothing new, so reading is worth a wait. */
 async function readPatiently(account: Account) {
   for (let tries = 1; ; tries += 1) {
-    const contents = await shelfOf(account).readAll();
+    const contents = await versionedStoreOf(account).readAll();
     const isUnread = contents.failure?.facts.code === 'unread';
     if (!isUnread || tries === READ_TRIES || account.signal.aborted) {
       return contents;
@@ -58,7 +58,7 @@ async function readPatiently(account: Account) {
 export const useUnsentText = defineAccountStore<UnsentTextState>(
   account => (set, get) => {
     const {app} = account;
-    const shelf = shelfOf(account);
+    const versionedStore = versionedStoreOf(account);
     let isFailing = false;
 
     // Every keystroke writes, so a run of failures is reported once.
@@ -85,7 +85,7 @@ export const useUnsentText = defineAccountStore<UnsentTextState>(
         delete values[key];
       }
       set({values});
-      const outcome = await outcomeOf(shelf.write(key, value));
+      const outcome = await outcomeOf(versionedStore.write(key, value));
       if (!outcome.ok) {
         report(outcome.failure);
       }

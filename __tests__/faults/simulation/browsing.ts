@@ -1,4 +1,4 @@
-import {EMPTY_FILTER} from '../../../src/domain/view';
+import {EMPTY_FILTER} from '../../../src/domain/projectView/viewConfig';
 import {loaderOf} from '../../../src/stores/resource';
 import {allContents} from './model';
 import {itemScreen, myWorkScreen, projectsScreen} from './screens';

@@ -1,6 +1,6 @@
 import {preferencesShown} from './browsing';
 import {allContents, wordsIn} from './model';
-import {remarksOn, shownValue} from './screens';
+import {commentsOn, shownValue} from './screens';
 
 const repeatsIn = list =>
   list.length === new Set(list).size
@@ -27,7 +27,7 @@ export function expectNothingTwice(run) {
   expectNone(
     'Posted twice',
     contents.flatMap(content =>
-      repeatsIn(remarksOn(content).map(({body}) => body)),
+      repeatsIn(commentsOn(content).map(({body}) => body)),
     ),
   );
   expectNone(

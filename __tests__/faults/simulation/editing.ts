@@ -1,15 +1,20 @@
-import {planArchiving, planSharedWrite} from '../../../src/domain/moves/plans';
-import {useBulk} from '../../../src/stores/board/bulkStore';
-import {addAllToProject} from '../../../src/stores/compose/addAll';
+import {
+  planArchiving,
+  planSharedWrite,
+} from '../../../src/domain/projectItem/plans';
 import {
   closeContent,
+  reopenContent,
+  setListed,
+} from '../../../src/stores/content/contentEdits';
+import {useBulk} from '../../../src/stores/edit/bulkStore';
+import {addAllToProject} from '../../../src/stores/projectItem/addAll';
+import {placeItem} from '../../../src/stores/projectItem/itemEdits';
+import {
   convertDraft,
   removeFromProject,
-  reopenContent,
   setItemField,
-  setListed,
-} from '../../../src/stores/detail';
-import {placeItem} from '../../../src/stores/items/itemEdits';
+} from '../../../src/stores/projectItem/membershipEdits';
 import {useToasts} from '../../../src/stores/toastStore';
 import {busyContents} from './browsing';
 import {isDraft, shownValue} from './screens';
@@ -117,9 +122,9 @@ export const arranging = {
   },
 
   addExisting(run) {
-    const topics = busyContents(run).filter(content => !isDraft(content));
+    const issuables = busyContents(run).filter(content => !isDraft(content));
     return addAllToProject(run.phone.account, pickEntry(run).project.id, [
-      ...new Set([run.pick(topics), run.pick(topics)]),
+      ...new Set([run.pick(issuables), run.pick(issuables)]),
     ]);
   },
 

@@ -1,4 +1,4 @@
-import {remarksOn} from './screens';
+import {commentsOn} from './screens';
 
 const WORD = /word\d+x/g;
 /** How long the app may take to store text once storage works again. */
@@ -8,7 +8,7 @@ export const wordsIn = value => JSON.stringify(value)?.match(WORD) ?? [];
 
 export const allContents = ({repository, projects}) => [
   ...new Set([
-    ...repository.topics.values(),
+    ...repository.issuables.values(),
     ...projects.flatMap(({items}) => items.map(({content}) => content)),
   ]),
 ];
@@ -35,7 +35,7 @@ export function createModel(stage) {
 
     noteArrivals(words) {
       const contents = allContents(stage);
-      const texts = [...contents, ...contents.flatMap(remarksOn)];
+      const texts = [...contents, ...contents.flatMap(commentsOn)];
       for (const word of words) {
         model.words.get(word).hasArrived ||= texts.some(({title, body}) =>
           `${title} ${body}`.includes(word),

@@ -1,5 +1,6 @@
 import {setMaxListeners} from 'node:events';
-import {REQUESTED_SCOPES} from '../../../src/domain/scopes';
+import {REQUESTED_SCOPES} from '../../../src/domain/auth/scopes';
+import {useSession} from '../../../src/stores/auth/sessionStore';
 import {usePreferences} from '../../../src/stores/preferencesStore';
 import {entriesOf} from '../../../src/stores/records/entries';
 import {useRecords} from '../../../src/stores/records/recordStore';
@@ -10,7 +11,6 @@ import {
   useResourceStates,
 } from '../../../src/stores/resource/stateStore';
 import {createApp} from '../../../src/stores/scope';
-import {useSession} from '../../../src/stores/session/sessionStore';
 import {useUnsentText} from '../../../src/stores/unsentTextStore';
 import {delay, finish} from './time';
 

@@ -1,6 +1,6 @@
 import {dice} from '../../../dev/github/sample/dice';
 import {MINUTE, SECOND} from '../../../dev/github/world/time';
-import {contentDetail} from '../../../src/stores/detail';
+import {contentDetail} from '../../../src/stores/content/contentDetail';
 import {browsing, listScreens, preferring} from './browsing';
 import * as checks from './checks';
 import {arranging, contentInView, triaging} from './editing';

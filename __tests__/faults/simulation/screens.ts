@@ -1,8 +1,10 @@
-import {conversation, reviewSummary} from '../../../src/stores/conversation';
-import {contentDetail, memberships} from '../../../src/stores/detail';
+import {contentDetail} from '../../../src/stores/content/contentDetail';
+import {conversation} from '../../../src/stores/conversation/conversation';
 import {myWork} from '../../../src/stores/myWork/myWork';
+import {memberships} from '../../../src/stores/projectItem/memberships';
+import {projectSync} from '../../../src/stores/projectItem/sync/projectSync';
 import {entriesOf} from '../../../src/stores/records/entries';
-import {projectSync} from '../../../src/stores/sync/projectSync';
+import {reviewSummary} from '../../../src/stores/review/review';
 
 // A screen names what it loads, and words what the app shows and what GitHub has alike.
 
@@ -62,8 +64,9 @@ export const projectsScreen = projects => ({
 });
 
 const BELONGS = {
-  assigned: (topic, user) => !isPull(topic) && topic.assignees.includes(user),
-  review_requested: (topic, user) => topic.reviewers?.includes(user),
+  assigned: (issuable, user) =>
+    !isPull(issuable) && issuable.assignees.includes(user),
+  review_requested: (issuable, user) => issuable.reviewers?.includes(user),
 };
 
 export const myWorkScreen = (repository, bucket) => ({
@@ -76,9 +79,9 @@ export const myWorkScreen = (repository, bucket) => ({
       .map(content => content && contentLine(content))
       .sort(),
   actual: (github, login) =>
-    [...repository.topics.values()]
-      .filter(topic => topic.state === 'OPEN')
-      .filter(topic => BELONGS[bucket](topic, github.user(login)))
+    [...repository.issuables.values()]
+      .filter(issuable => issuable.state === 'OPEN')
+      .filter(issuable => BELONGS[bucket](issuable, github.user(login)))
       .map(contentLine)
       .sort(),
 });
@@ -100,7 +103,7 @@ export const itemScreen = content => ({
     const {contents, items, projects} = phone.records();
     const detail = phone.data(contentDetail, content.id);
     const row = contents.get(content.id);
-    const {remarks = []} = phone.data(conversation, content.id) ?? {};
+    const {comments = []} = phone.data(conversation, content.id) ?? {};
     return (
       detail && [
         row && contentLine(row),
@@ -112,7 +115,7 @@ export const itemScreen = content => ({
           )
           .map(item => shownValues(item, projects.get(item.projectId)))
           .sort(),
-        ...remarks.map(({id, body}) => `${id} | ${body}`),
+        ...comments.map(({id, body}) => `${id} | ${body}`),
       ]
     );
   },
@@ -126,10 +129,10 @@ export const itemScreen = content => ({
             .filter(({project}) => isFindable(project.owner.login, login))
             .map(item => actualValues(github, item))
             .sort(),
-          ...remarksOn(content).map(({id, body}) => `${id} | ${body}`),
+          ...commentsOn(content).map(({id, body}) => `${id} | ${body}`),
         ]
       : undefined,
 });
 
-export const remarksOn = ({entries = []}) =>
+export const commentsOn = ({entries = []}) =>
   entries.filter(entry => 'body' in entry);

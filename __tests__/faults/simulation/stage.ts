@@ -52,7 +52,9 @@ function addWorkspace(github, backlog) {
       ...seed,
     });
     github.addDraft(project, {title: `Plan ${title}`});
-    contents.forEach(topic => github.addItem(project, topic, {Status: 'Todo'}));
+    contents.forEach(issuable =>
+      github.addItem(project, issuable, {Status: 'Todo'}),
+    );
     return project;
   }
   const large = addProject('Large', [...issues, ...addIssues(backlog, 'Pot')]);

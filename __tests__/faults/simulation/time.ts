@@ -14,10 +14,10 @@ const PATIENCE_MS = 60 * 60_000;
 /** Jumps from timer to timer until the promise settles. */
 export async function finish(promise) {
   const deadline = Date.now() + PATIENCE_MS;
-  let isSettled = false;
-  Promise.allSettled([promise]).then(() => (isSettled = true));
+  let isStampReliable = false;
+  Promise.allSettled([promise]).then(() => (isStampReliable = true));
   await promisesSettled();
-  while (!isSettled) {
+  while (!isStampReliable) {
     if (jest.getTimerCount() === 0 || Date.now() > deadline) {
       throw new Error('Something that was begun never ends.');
     }

@@ -56,7 +56,7 @@ const onItem = change => run => {
   }
 };
 
-const onTopic = change =>
+const onIssuable = change =>
   onItem((run, {content}) => isDraft(content) || change(run, content));
 
 export const teammates = {
@@ -84,17 +84,19 @@ export const teammates = {
     github.edit(content, {[part]: `${content[part]} too`.trim()});
   }),
   theyRetitleNewest({github, repository}) {
-    const newest = repository.topics.get(repository.lastNumber);
+    const newest = repository.issuables.get(repository.lastNumber);
     github.edit(newest, {title: `${newest.title} [triaged]`});
   },
-  theyTriage: onTopic(({github, few}, topic) =>
-    github.edit(topic, {labels: few(LABELS), assignees: few(LOGINS)}),
+  theyTriage: onIssuable(({github, few}, issuable) =>
+    github.edit(issuable, {labels: few(LABELS), assignees: few(LOGINS)}),
   ),
-  theyCloseOrReopen: onTopic(({github}, topic) =>
-    topic.state === 'OPEN' ? github.close(topic) : github.reopen(topic),
+  theyCloseOrReopen: onIssuable(({github}, issuable) =>
+    issuable.state === 'OPEN'
+      ? github.close(issuable)
+      : github.reopen(issuable),
   ),
-  theyComment: onTopic(({github}, topic) =>
-    github.addComment(topic, `Remark ${topic.entries.length}`, 'jonas'),
+  theyComment: onIssuable(({github}, issuable) =>
+    github.addComment(issuable, `Comment ${issuable.entries.length}`, 'jonas'),
   ),
   theyAdd(run) {
     const project = pickProject(run);

@@ -1,17 +1,20 @@
-import {revisionKey} from '../../../src/domain/content/composition';
-import {groupEntries} from '../../../src/domain/view/grouping';
-import {useQuickAdd} from '../../../src/stores/board/quickAddStore';
+import {unsavedEditKey} from '../../../src/domain/content/unsaved';
+import {groupEntries} from '../../../src/domain/projectView/grouping';
+import {contentDetail} from '../../../src/stores/content/contentDetail';
 import {
   createItem,
   isUnconfirmed,
-} from '../../../src/stores/compose/createItem';
+} from '../../../src/stores/content/createItem';
+import {saveEdit} from '../../../src/stores/content/textEdits';
 import {
   postComment,
-  setPostText,
   submitReview,
+} from '../../../src/stores/conversation/posting';
+import {
+  setPostText,
   unsentPost,
-} from '../../../src/stores/conversation';
-import {contentDetail, saveRevision} from '../../../src/stores/detail';
+} from '../../../src/stores/conversation/unsentPosts';
+import {useQuickAdd} from '../../../src/stores/projectView/quickAddStore';
 import {perScope} from '../../../src/stores/scope';
 import {contentInView} from './editing';
 import {allContents, wordsIn} from './model';
@@ -54,15 +57,15 @@ const SENDERS = {
 
   async edit(_, account, key, revision) {
     const id = contentIdIn(key);
-    const outcome = await saveRevision(account, id, revision);
+    const outcome = await saveEdit(account, id, revision);
     return outcome.value?.conflict
-      ? saveRevision(account, id, revision, {overwrite: true})
+      ? saveEdit(account, id, revision, {overwrite: true})
       : outcome;
   },
 
   comment({phone}, account, key, {text}) {
-    const topic = phone.records().contents.get(contentIdIn(key));
-    return text && topic && postComment(account, topic);
+    const issuable = phone.records().contents.get(contentIdIn(key));
+    return text && issuable && postComment(account, issuable);
   },
 
   review({phone, github}, account, key, {text}) {
@@ -163,7 +166,7 @@ export const discussing = {
   editText(run) {
     const {id, title} = contentInView(run);
     const base = {title, body: run.phone.data(contentDetail, id).body};
-    return writeInEditor(run, revisionKey(id), {...base, base});
+    return writeInEditor(run, unsavedEditKey(id), {...base, base});
   },
 
   comment: run =>

@@ -34,7 +34,7 @@ export function addAwkwardNames(github) {
     labels: ['needs a decision from the architecture group', 'דחוף', 'bug'],
     milestone,
   };
-  for (const topic of [
+  for (const issuable of [
     github.addIssue(REPOSITORY, {...shared, title: ARABIC_TITLE}),
     github.addIssue(REPOSITORY, {...shared, title: LONG_TITLE}),
     github.addPullRequest(REPOSITORY, {
@@ -50,8 +50,8 @@ export function addAwkwardNames(github) {
       ],
     }),
   ]) {
-    github.addItem(project, topic, {Status: STATUS});
-    github.addComment(topic, LONG_TITLE, LOGIN);
-    github.addComment(topic, ARABIC_TITLE, 'mira');
+    github.addItem(project, issuable, {Status: STATUS});
+    github.addComment(issuable, LONG_TITLE, LOGIN);
+    github.addComment(issuable, ARABIC_TITLE, 'mira');
   }
 }

@@ -5,7 +5,7 @@ import type {
   Project,
   Repository,
   Role,
-  Topic,
+  Issuable,
   WorldNode,
   Writing,
 } from '../world/model';
@@ -18,8 +18,8 @@ function placeOf(node: WorldNode): Repository | Project | undefined {
   if (node.__typename === 'Repository' || node.__typename === 'ProjectV2') {
     return node;
   }
-  if ('topic' in node) {
-    return node.topic.repository;
+  if ('issuable' in node) {
+    return node.issuable.repository;
   }
   if ('repository' in node) {
     return node.repository;
@@ -68,7 +68,7 @@ function policyError({token}: Caller, owner: Owner, isPrivileged: boolean) {
 }
 
 /** The error that an organization's policy puts in place of a node, if any. */
-export function barrier(caller: Caller, node: WorldNode) {
+export function disabledReason(caller: Caller, node: WorldNode) {
   if (node.__typename === 'Organization') {
     return policyError(caller, node, false);
   }
@@ -86,7 +86,7 @@ export function load<Node extends WorldNode>(
   if (!isOfType<Node>(node, types) || !canSee(caller, node)) {
     throw unknownId(id);
   }
-  const error = barrier(caller, node);
+  const error = disabledReason(caller, node);
   if (error) {
     throw error;
   }
@@ -108,8 +108,8 @@ export const roleToChange = (
   otherwise: Role = 'WRITE',
 ) => (author === viewer ? 'READ' : otherwise);
 
-export const roleToClose = (caller: Caller, topic: Topic) =>
-  roleToChange(caller, topic, 'TRIAGE');
+export const roleToClose = (caller: Caller, issuable: Issuable) =>
+  roleToChange(caller, issuable, 'TRIAGE');
 
 /** Throws unless the caller may write here in this role. */
 export function demand(

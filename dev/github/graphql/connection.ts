@@ -1,4 +1,4 @@
-import {isRecord} from '../http/requestLog';
+import {isRecord} from '../request';
 import {apiError, notImplemented} from './errors';
 
 interface PageArgs {

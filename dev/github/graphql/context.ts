@@ -1,4 +1,4 @@
-import type {ErrorFault} from '../http/faults';
+import type {ErrorFault} from '../request';
 import type {Token} from '../oauth/tokens';
 import type {User} from '../world/model';
 import type {World} from '../world/world';

@@ -1,5 +1,5 @@
 import {GraphQLError} from 'graphql';
-import type {ErrorFault} from '../http/faults';
+import type {ErrorFault} from '../request';
 
 export const INTERNAL_MESSAGE =
   'Something went wrong while executing your query. This may be the result of a timeout, or it could be a GitHub bug.';

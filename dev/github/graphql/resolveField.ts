@@ -6,11 +6,10 @@ import {
   type GraphQLFieldResolver,
   type GraphQLResolveInfo,
 } from 'graphql';
-import type {ErrorFault} from '../http/faults';
-import {isRecord} from '../http/requestLog';
+import {isRecord, type ErrorFault} from '../request';
 import type {WorldNode} from '../world/model';
 import {toStamp} from '../world/time';
-import {barrier, canSee} from './access';
+import {disabledReason, canSee} from './access';
 import {paginate} from './connection';
 import type {Call} from './context';
 import {injectedError, INTERNAL_MESSAGE, notImplemented} from './errors';
@@ -26,8 +25,8 @@ const isVisible = (call: Call, value: unknown) =>
   !isNode(value) || canSee(call, value);
 
 /** The executor reports an error that it meets as a value, and leaves null there. */
-const orBarrier = (call: Call, value: unknown) =>
-  (isNode(value) && barrier(call, value)) || value;
+const orDisabledReason = (call: Call, value: unknown) =>
+  (isNode(value) && disabledReason(call, value)) || value;
 
 // The executor has checked arguments against the schema, hence the casts.
 function lookUp(
@@ -70,7 +69,7 @@ function shape(
     return Object.assign(paginate(visible, args), extras);
   }
   const guard = (entry: unknown) =>
-    isVisible(call, entry) ? orBarrier(call, entry) : null;
+    isVisible(call, entry) ? orDisabledReason(call, entry) : null;
   return Array.isArray(value) ? value.map(guard) : guard(value);
 }
 

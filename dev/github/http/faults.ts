@@ -1,28 +1,10 @@
-import type {LoggedRequest} from './requestLog';
+import type {Fault, LoggedRequest} from '../request';
 
 /**
  * An operation's name, one of its top fields (`createIssue`) or a path; a
  * pattern for any of these; or a test of the whole request.
  */
 export type Match = string | RegExp | ((request: LoggedRequest) => boolean);
-
-export interface ErrorFault {
-  /** `FORBIDDEN`, `RATE_LIMITED` and so on. */
-  type: string;
-  message?: string;
-  extensions?: Record<string, unknown>;
-  /** Fails only this place in the reply, such as `search.nodes.1` or an alias. */
-  at?: string;
-}
-
-export type Fault =
-  | 'drop'
-  | 'badGateway'
-  | 'internal'
-  | 'secondaryLimit'
-  | {retryAfter: number}
-  | {status: number; body?: object | string; headers?: Record<string, string>}
-  | ErrorFault;
 
 interface FaultOptions {
   /** How many requests fail: one by default, or Infinity. */
@@ -56,8 +38,8 @@ export const partialFault = (fault?: Fault) =>
 
 function deferred<Result>() {
   let resolve: (result: Result) => void = () => {};
-  const promise = new Promise<Result>(settle => {
-    resolve = settle;
+  const promise = new Promise<Result>(fulfil => {
+    resolve = fulfil;
   });
   return {promise, resolve};
 }

@@ -17,7 +17,7 @@ import type {Token} from '../oauth/tokens';
 import {partialFault} from './faults';
 import type {Budget} from './limits';
 import {badGateway} from './replies';
-import type {LoggedRequest} from './requestLog';
+import type {LoggedRequest} from '../request';
 
 /** Milliseconds. They give the 1.9 s a page that users of GitHub's CLI report. */
 const PACE = {request: 300, itemWithValues: 16, bareItem: 4};

@@ -1,7 +1,8 @@
 import type {MiddlewareHandler} from 'hono';
 import {injectedError, INTERNAL_MESSAGE, toWire} from '../graphql/errors';
 import type {Host, HostEnv} from '../host';
-import {partialFault, type Fault} from './faults';
+import type {Fault} from '../request';
+import {partialFault} from './faults';
 import {badGateway, secondaryLimit} from './replies';
 import {STATUS_CODES} from 'node:http';
 

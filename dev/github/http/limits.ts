@@ -1,7 +1,7 @@
 import type {User} from '../world/model';
 import {HOUR, MINUTE, SECOND} from '../world/time';
 import type {World} from '../world/world';
-import type {LoggedRequest} from './requestLog';
+import type {LoggedRequest} from '../request';
 
 type Resource = 'graphql' | 'core';
 

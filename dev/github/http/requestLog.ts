@@ -1,39 +1,7 @@
 import type {Context, MiddlewareHandler} from 'hono';
 import {outlineOf} from '../graphql/documents';
 import type {Host, HostEnv} from '../host';
-import type {AppName} from '../world/model';
-import type {Fault} from './faults';
-
-export interface LoggedRequest {
-  /** The GraphQL operation's name, or else the path. */
-  operation: string;
-  kind: 'query' | 'mutation' | 'http';
-  /** The operation's top fields by name, once for each alias. */
-  fields: string[];
-  query: string;
-  /** GraphQL variables, or else the parameters in the address and the body. */
-  variables: Record<string, unknown>;
-  method: string;
-  path: string;
-  url: string;
-  headers: Record<string, string>;
-  body: string;
-  login?: string;
-  app?: AppName;
-  points: number;
-  /** Milliseconds that the pace gives it. */
-  processing: number;
-  /** Requests under way when it arrived, itself included. */
-  inFlight: number;
-  startedAt: number;
-  endedAt?: number;
-  /** Zero if the connection was dropped. */
-  status?: number;
-  fault?: Fault;
-}
-
-export const isRecord = (value: unknown): value is Record<string, unknown> =>
-  typeof value === 'object' && value !== null && !Array.isArray(value);
+import {isRecord, type LoggedRequest} from '../request';
 
 /** Parameters from the address, and from a JSON or form body. */
 export async function readParameters(

@@ -1,5 +1,5 @@
 import {Hono, type Context, type MiddlewareHandler} from 'hono';
-import {barrier, canSee} from '../graphql/access';
+import {disabledReason, canSee} from '../graphql/access';
 import type {Host, HostEnv} from '../host';
 import {APPS, appWithId} from '../oauth/tokens';
 import type {ChangedFile, Owner, PullRequest} from '../world/model';
@@ -133,11 +133,11 @@ export function restRoutes(host: Host) {
       const caller = {world, token, viewer: token.user};
       const pull = world.repositories
         .get(`${owner}/${name}`.toLowerCase())
-        ?.topics.get(Number(number));
+        ?.issuables.get(Number(number));
       if (pull?.__typename !== 'PullRequest' || !canSee(caller, pull)) {
         return notFound();
       }
-      const refusal = barrier(caller, pull);
+      const refusal = disabledReason(caller, pull);
       if (refusal) {
         return restError(
           403,

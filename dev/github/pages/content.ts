@@ -26,13 +26,13 @@ export const contentPages = ({world}: Host) =>
     })
     .get('/:owner/:name/:kind/:number/:tab?', c => {
       const {owner, name, kind, number} = c.req.param();
-      const topic = world.repositories
+      const issuable = world.repositories
         .get(`${owner}/${name}`.toLowerCase())
-        ?.topics.get(Number(number));
-      if (!topic || !['issues', 'pull'].includes(kind)) {
+        ?.issuables.get(Number(number));
+      if (!issuable || !['issues', 'pull'].includes(kind)) {
         return c.notFound();
       }
-      const writings = [topic, ...commentsOf(topic)].map(
+      const writings = [issuable, ...commentsOf(issuable)].map(
         ({author, body}) =>
           html`<section>
             <h2>${author?.login ?? 'ghost'}</h2>
@@ -41,8 +41,8 @@ export const contentPages = ({world}: Host) =>
       );
       return c.html(
         page(
-          topic.title,
-          html`<p>${referenceTo(topic)} · ${topic.state.toLowerCase()}</p>
+          issuable.title,
+          html`<p>${referenceTo(issuable)} · ${issuable.state.toLowerCase()}</p>
             ${writings}`,
         ),
       );

@@ -3,10 +3,10 @@ import {html} from 'hono/html';
 import type {Host, HostEnv} from '../host';
 import {addReview, reviewDecision} from '../world/conversations';
 import * as find from '../world/find';
-import type {PullRequest, Topic} from '../world/model';
+import {close, reopen} from '../world/issuables';
+import type {PullRequest, Issuable} from '../world/model';
 import {addPullRequest, markReady, merge} from '../world/pulls';
 import {collaborators} from '../world/roles';
-import {close, reopen} from '../world/topics';
 import {shownValue} from '../world/values';
 import type {World} from '../world/world';
 import {actionButton, page} from './layout';
@@ -46,9 +46,10 @@ const STEPS: Record<string, Step> = {
   },
 };
 
-const nameOf = (topic: Topic) => `${find.referenceTo(topic)} ${topic.title}`;
+const nameOf = (issuable: Issuable) =>
+  `${find.referenceTo(issuable)} ${issuable.title}`;
 
-const statusesOf = ({items}: Topic) =>
+const statusesOf = ({items}: Issuable) =>
   items.flatMap(item =>
     item.project.fields
       .filter(({name}) => name === 'Status')
@@ -74,8 +75,8 @@ const pullCard = (pull: PullRequest) =>
     </form>
   </section>`;
 
-function openingForm(topics: Topic[]) {
-  const issues = topics.filter(
+function openingForm(issuables: Issuable[]) {
+  const issues = issuables.filter(
     ({__typename, state, items}) =>
       __typename === 'Issue' &&
       state === 'OPEN' &&
@@ -99,13 +100,13 @@ export const pullPages = ({world}: Host) =>
   new Hono<HostEnv>()
     .get('/', c => c.redirect('/pulls'))
     .get('/pulls', c => {
-      const topics = find.allTopics(world);
-      const pulls = topics
-        .filter(topic => topic.__typename === 'PullRequest')
+      const issuables = find.allIssuables(world);
+      const pulls = issuables
+        .filter(issuable => issuable.__typename === 'PullRequest')
         .sort((a, b) => b.updatedAt - a.updatedAt);
       return c.html(
         page('Pull requests', [
-          openingForm(topics),
+          openingForm(issuables),
           ...pulls.slice(0, SHOWN).map(pullCard),
         ]),
       );

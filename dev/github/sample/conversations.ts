@@ -1,21 +1,21 @@
 import {attachmentUrl} from '../media/addresses';
 import {addComment, addReview} from '../world/conversations';
+import {addIssue} from '../world/issuables';
 import {addPullRequest} from '../world/pulls';
 import {DAY, HOUR} from '../world/time';
-import {addIssue} from '../world/topics';
 import type {World} from '../world/world';
 import {longDiff} from './diffs';
 import {PASSING} from './orbitPulls';
 
 export function addConversations(world: World) {
   const comment = (
-    topic: string,
+    issuable: string,
     hoursAgo: number,
     by: string | null,
     body: string,
   ) =>
     world.clock.earlier(hoursAgo * HOUR, () =>
-      addComment(world, `orbit/${topic}`, body, by),
+      addComment(world, `orbit/${issuable}`, body, by),
     );
   const review = (
     pull: string,

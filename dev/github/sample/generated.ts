@@ -1,12 +1,12 @@
 import {addRepository} from '../world/accounts';
 import * as find from '../world/find';
 import type {Ref} from '../world/find';
+import {addIssue} from '../world/issuables';
 import {addDraft, addItem, type ValuesSeed} from '../world/items';
 import type {Field, Owner, Project, Repository} from '../world/model';
 import {addProject, addView} from '../world/projects';
 import {addPullRequest} from '../world/pulls';
 import {DAY, HOUR} from '../world/time';
-import {addIssue} from '../world/topics';
 import type {World} from '../world/world';
 import {inDays, sprintField} from './calendar';
 import {dice, type Dice} from './dice';
@@ -121,7 +121,7 @@ function addRandomItem(
     labels: few(LABELS),
     milestone: pick(['2.0 beta', '2.0', null, null]),
   };
-  const topic =
+  const issuable =
     kind === 1
       ? addPullRequest(world, repository, {
           ...seed,
@@ -132,7 +132,7 @@ function addRandomItem(
           ...seed,
           state: isDone ? 'CLOSED' : 'OPEN',
         });
-  return addItem(world, project, topic, values);
+  return addItem(world, project, issuable, values);
 }
 
 interface FillOptions {

@@ -1,6 +1,6 @@
 import {attachmentUrl} from '../media/addresses';
+import {addIssue, type IssueSeed} from '../world/issuables';
 import {DAY} from '../world/time';
-import {addIssue, type IssueSeed} from '../world/topics';
 import type {World} from '../world/world';
 import {
   EXPORT_LIMIT,

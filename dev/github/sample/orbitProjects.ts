@@ -1,7 +1,7 @@
+import {addIssue} from '../world/issuables';
 import {addDraft, addItem, type ValuesSeed} from '../world/items';
 import {addProject, addView} from '../world/projects';
 import {DAY, HOUR} from '../world/time';
-import {addIssue} from '../world/topics';
 import {DEFAULT_WORKFLOWS} from '../world/workflows';
 import type {World} from '../world/world';
 import {inDays, sprintField} from './calendar';
@@ -74,8 +74,8 @@ function releaseItems(world: World): Record<string, ValuesSeed> {
     },
     'app#409': {Status: 'Done', Estimate: 2},
     ...Object.fromEntries(
-      finished.map((topic, index) => [
-        topic,
+      finished.map((issuable, index) => [
+        issuable,
         {
           Status: 'Done',
           Estimate: 1 + (index % 3),
@@ -116,8 +116,8 @@ function addRelease(world: World) {
         {name: 'Urgency', type: 'ISSUE_FIELD'},
       ],
     });
-    Object.entries(items).forEach(([topic, values]) =>
-      addItem(world, project, `orbit/${topic}`, values),
+    Object.entries(items).forEach(([issuable, values]) =>
+      addItem(world, project, `orbit/${issuable}`, values),
     );
     addDraft(
       world,
@@ -171,8 +171,8 @@ function addRoadmap(world: World) {
     'app#398': 'Building',
     'api#93': 'Planned',
     'app#403': 'Exploring',
-  }).forEach(([topic, Status], index) =>
-    addItem(world, project, `orbit/${topic}`, {
+  }).forEach(([issuable, Status], index) =>
+    addItem(world, project, `orbit/${issuable}`, {
       Status,
       Effort: 2 + index * 3,
       'Start date': inDays(world, index * 25 - 40),
@@ -192,8 +192,8 @@ function addClosedProject(world: World) {
     title: 'Orbit 1.9',
     closed: true,
   });
-  ['infra#188', 'infra#192', 'infra#197'].forEach(topic =>
-    addItem(world, project, `orbit/${topic}`, {Status: 'Done'}),
+  ['infra#188', 'infra#192', 'infra#197'].forEach(issuable =>
+    addItem(world, project, `orbit/${issuable}`, {Status: 'Done'}),
   );
 }
 

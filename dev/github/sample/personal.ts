@@ -1,8 +1,8 @@
+import {addIssue} from '../world/issuables';
 import {addDraft, addItem} from '../world/items';
 import {addProject} from '../world/projects';
 import {addPullRequest} from '../world/pulls';
 import {DAY} from '../world/time';
-import {addIssue} from '../world/topics';
 import {DEFAULT_WORKFLOWS} from '../world/workflows';
 import type {World} from '../world/world';
 import {inDays} from './calendar';

@@ -91,7 +91,7 @@ export function addRepository(
     roles: {},
     labels: [],
     milestones: [],
-    topics: new Map(),
+    issuables: new Map(),
     lastNumber: 0,
     ...seed,
   });

@@ -4,7 +4,7 @@ import type {
   EventType,
   Item,
   TimelineEvent,
-  Topic,
+  Issuable,
 } from './model';
 import type {World} from './world';
 
@@ -22,7 +22,7 @@ export function changeContent<Changed extends Content>(
   changes: Partial<Changed> = {},
 ) {
   if (content.__typename !== 'DraftIssue') {
-    world.lag.beforeTopicChange(content);
+    world.lag.beforeIssuableChange(content);
     if (changes.title && changes.title !== content.title) {
       recordEvent(world, content, 'RenamedTitleEvent', null, {
         previousTitle: content.title,
@@ -37,12 +37,12 @@ export function changeContent<Changed extends Content>(
 
 export function recordEvent(
   world: World,
-  topic: Topic,
+  issuable: Issuable,
   type: EventType,
   actor: Actor | null,
   details: object = {},
 ) {
-  topic.entries.push(
-    world.create<TimelineEvent>(type, {topic, actor, ...details}),
+  issuable.entries.push(
+    world.create<TimelineEvent>(type, {issuable, actor, ...details}),
   );
 }

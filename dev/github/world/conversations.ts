@@ -1,23 +1,23 @@
 import {changeContent} from './changes';
 import * as find from './find';
 import type {Ref} from './find';
+import {authorOf} from './issuables';
 import type {
   Actor,
   Comment,
   PullRequest,
   Review,
   ReviewComment,
-  Topic,
+  Issuable,
   Verdict,
 } from './model';
-import {authorOf} from './topics';
 import type {World} from './world';
 
-export const commentsOf = (topic: Topic) =>
-  topic.entries.filter(entry => entry.__typename === 'IssueComment');
+export const commentsOf = (issuable: Issuable) =>
+  issuable.entries.filter(entry => entry.__typename === 'IssueComment');
 
-export const reviewsOf = (topic: Topic) =>
-  topic.entries.filter(entry => entry.__typename === 'PullRequestReview');
+export const reviewsOf = (issuable: Issuable) =>
+  issuable.entries.filter(entry => entry.__typename === 'PullRequestReview');
 
 /** Each reviewer's last review among those with one of these verdicts. */
 export function latestReviews(pull: PullRequest, verdicts: Verdict[]) {
@@ -37,19 +37,19 @@ export function reviewDecision(pull: PullRequest) {
 
 export function addComment(
   world: World,
-  ref: Ref<Topic>,
+  ref: Ref<Issuable>,
   body: string,
   by?: Ref<Actor> | null,
 ) {
-  const topic = find.topic(world, ref);
+  const issuable = find.issuable(world, ref);
   const comment = world.create<Comment>('IssueComment', {
-    topic,
+    issuable,
     body,
     author: authorOf(world, by),
     lastEditedAt: null,
     minimizedReason: null,
   });
-  changeContent(world, topic, {entries: [...topic.entries, comment]});
+  changeContent(world, issuable, {entries: [...issuable.entries, comment]});
   return comment;
 }
 
@@ -63,20 +63,20 @@ export function editComment(
     updatedAt: world.now(),
     lastEditedAt: world.now(),
   });
-  changeContent(world, comment.topic);
+  changeContent(world, comment.issuable);
 }
 
 export function deleteComment(
   world: World,
   comment: Comment | Review | ReviewComment,
 ) {
-  const {topic} = comment;
+  const {issuable} = comment;
   if (comment.__typename === 'PullRequestReviewComment') {
     const review = comment.pullRequestReview;
     review.comments = review.comments.filter(other => other !== comment);
   }
-  changeContent(world, topic, {
-    entries: topic.entries.filter(entry => entry !== comment),
+  changeContent(world, issuable, {
+    entries: issuable.entries.filter(entry => entry !== comment),
   });
   world.nodes.delete(comment.id);
 }
@@ -100,14 +100,14 @@ export function addReview(
   ref: Ref<PullRequest>,
   {by, state = 'APPROVED', body = '', oid, comments = []}: ReviewSeed = {},
 ) {
-  const topic = find.pull(world, ref);
+  const issuable = find.pull(world, ref);
   const author = authorOf(world, by);
-  const shared = {topic, author, lastEditedAt: null};
+  const shared = {issuable, author, lastEditedAt: null};
   const review = world.create<Review>('PullRequestReview', {
     ...shared,
     state,
     body,
-    oid: oid ?? topic.headRefOid,
+    oid: oid ?? issuable.headRefOid,
     comments: [],
   });
   review.comments = comments.map(comment =>
@@ -117,7 +117,7 @@ export function addReview(
       ...comment,
       pullRequestReview: review,
       diffHunk:
-        topic.files.find(({path}) => path === comment.path)?.patch ?? '',
+        issuable.files.find(({path}) => path === comment.path)?.patch ?? '',
     }),
   );
   const isAnswered = (reviewer: PullRequest['reviewers'][number]) =>
@@ -125,9 +125,9 @@ export function addReview(
     (reviewer.__typename === 'Team' ? reviewer.members : [reviewer]).some(
       person => person === author,
     );
-  changeContent(world, topic, {
-    entries: [...topic.entries, review],
-    reviewers: topic.reviewers.filter(reviewer => !isAnswered(reviewer)),
+  changeContent(world, issuable, {
+    entries: [...issuable.entries, review],
+    reviewers: issuable.reviewers.filter(reviewer => !isAnswered(reviewer)),
   });
   return review;
 }

@@ -7,7 +7,7 @@ import type {
   Project,
   PullRequest,
   Repository,
-  Topic,
+  Issuable,
   User,
   WorldNode,
 } from './model';
@@ -19,7 +19,7 @@ export type Ref<Node> = Node | string;
 export const sameName = (a: string, b: string) =>
   a.toLowerCase() === b.toLowerCase();
 
-export const referenceTo = ({repository: home, number}: Topic) =>
+export const referenceTo = ({repository: home, number}: Issuable) =>
   `${home.nameWithOwner}#${number}`;
 
 export function required<Found>(found: Found | undefined, name: string) {
@@ -67,14 +67,16 @@ const ownerByLogin = (world: World, login: string) =>
 const repositoryByName = (world: World, name: string) =>
   world.repositories.get(name.toLowerCase());
 
-export const allTopics = (world: World) =>
-  [...world.repositories.values()].flatMap(({topics}) => [...topics.values()]);
+export const allIssuables = (world: World) =>
+  [...world.repositories.values()].flatMap(({issuables}) => [
+    ...issuables.values(),
+  ]);
 
-function topicByName(world: World, name: string) {
+function issuableByName(world: World, name: string) {
   const [, home, number] = /^(\S+\/\S+)#(\d+)$/.exec(name) ?? [];
   return home
-    ? repositoryByName(world, home)?.topics.get(Number(number))
-    : allTopics(world).find(({title}) => title === name);
+    ? repositoryByName(world, home)?.issuables.get(Number(number))
+    : allIssuables(world).find(({title}) => title === name);
 }
 
 export const user = finder<User>(['User'], ownerByLogin);
@@ -85,9 +87,12 @@ export const organization = finder<Organization>(
 );
 export const owner = finder<Owner>(['User', 'Organization'], ownerByLogin);
 export const repository = finder<Repository>(['Repository'], repositoryByName);
-export const issue = finder<Issue>(['Issue'], topicByName);
-export const pull = finder<PullRequest>(['PullRequest'], topicByName);
-export const topic = finder<Topic>(['Issue', 'PullRequest'], topicByName);
+export const issue = finder<Issue>(['Issue'], issuableByName);
+export const pull = finder<PullRequest>(['PullRequest'], issuableByName);
+export const issuable = finder<Issuable>(
+  ['Issue', 'PullRequest'],
+  issuableByName,
+);
 export const project = finder<Project>(['ProjectV2'], (world, name) =>
   world.projects.find(({title}) => title === name),
 );

@@ -16,7 +16,7 @@ export function addItem(
   by: Ref<Actor> = world.viewer,
 ) {
   const project = find.project(world, within);
-  const content = typeof ref === 'string' ? find.topic(world, ref) : ref;
+  const content = typeof ref === 'string' ? find.issuable(world, ref) : ref;
   const item = world.create<Item>('ProjectV2Item', {
     project,
     content,

@@ -1,5 +1,5 @@
 import type {Settings} from '../settings';
-import type {Item, Project, Topic} from './model';
+import type {Item, Project, Issuable} from './model';
 
 interface ListChange {
   at: number;
@@ -7,16 +7,16 @@ interface ListChange {
   before: Item;
 }
 
-interface TopicChange {
+interface IssuableChange {
   at: number;
-  topic: Topic;
-  before: Topic | null;
+  issuable: Issuable;
+  before: Issuable | null;
 }
 
 /** Remembers how things were, so that lists and search can trail writes. */
 export class Lag {
   private listChanges: ListChange[] = [];
-  private topicChanges: TopicChange[] = [];
+  private issuableChanges: IssuableChange[] = [];
   private readonly settings: Settings;
   private readonly now: () => number;
 
@@ -35,12 +35,12 @@ export class Lag {
     }
   }
 
-  beforeTopicChange(topic: Topic, {isNew = false} = {}) {
+  beforeIssuableChange(issuable: Issuable, {isNew = false} = {}) {
     if (this.settings.searchLag > 0) {
-      this.topicChanges.push({
+      this.issuableChanges.push({
         at: this.now(),
-        topic,
-        before: isNew ? null : {...topic},
+        issuable,
+        before: isNew ? null : {...issuable},
       });
     }
   }
@@ -58,12 +58,16 @@ export class Lag {
     return order?.map(item => oldest.get(item.id) ?? item) ?? project.items;
   }
 
-  /** What the search index holds where it is behind; null if it lacks the topic. */
-  staleTopics() {
+  /** What the search index holds where it is behind; null if it has no entry yet. */
+  staleIssuables() {
     const seenUntil = this.now() - this.settings.searchLag;
-    this.topicChanges = this.topicChanges.filter(({at}) => at > seenUntil);
+    this.issuableChanges = this.issuableChanges.filter(
+      ({at}) => at > seenUntil,
+    );
     return new Map(
-      this.topicChanges.toReversed().map(({topic, before}) => [topic, before]),
+      this.issuableChanges
+        .toReversed()
+        .map(({issuable, before}) => [issuable, before]),
     );
   }
 
@@ -80,6 +84,6 @@ export class Lag {
 
   catchUp() {
     this.listChanges = [];
-    this.topicChanges = [];
+    this.issuableChanges = [];
   }
 }

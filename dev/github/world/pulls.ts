@@ -1,6 +1,12 @@
 import {changeContent, recordEvent} from './changes';
 import * as find from './find';
 import type {Ref} from './find';
+import {
+  close,
+  fileIssuable,
+  issuableParts,
+  type IssuableSeed,
+} from './issuables';
 import type {
   Actor,
   ChangedFile,
@@ -9,14 +15,13 @@ import type {
   Repository,
   Team,
 } from './model';
-import {close, fileTopic, topicParts, type TopicSeed} from './topics';
 import {digest, type World} from './world';
 
 export type FileSeed = Partial<ChangedFile> & {path: string};
 
 export interface PullSeed
   extends
-    TopicSeed,
+    IssuableSeed,
     Partial<
       Pick<PullRequest, 'state' | 'isDraft' | 'checks' | 'commitStatuses'>
     > {
@@ -49,7 +54,7 @@ export function addPullRequest(
   within: Ref<Repository>,
   seed: PullSeed,
 ) {
-  const parts = topicParts(world, within, seed);
+  const parts = issuableParts(world, within, seed);
   const {state = 'OPEN', isDraft = false, checks = {}} = seed;
   const headRefOid = digest(world.shortId());
   const pull = world.create<PullRequest>('PullRequest', {
@@ -69,7 +74,7 @@ export function addPullRequest(
     ),
     files: (seed.files ?? []).map(changedFile),
   });
-  fileTopic(world, pull);
+  fileIssuable(world, pull);
   for (const ref of seed.closes ?? []) {
     const issue = find.issue(world, ref);
     link(world, pull, issue);

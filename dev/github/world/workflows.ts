@@ -1,5 +1,5 @@
+import {close} from './issuables';
 import type {Item, WorkflowName} from './model';
-import {close} from './topics';
 import {storeValue} from './values';
 import type {World} from './world';
 

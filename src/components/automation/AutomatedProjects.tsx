@@ -9,7 +9,7 @@ import {
 import {useRules} from '../../stores/automation';
 import {useIsOnline} from '../../stores/deviceStore';
 import {Card, ConfirmDialog, Row, SectionLabel} from '../common';
-import {DirectoryPicker} from '../directory';
+import {DirectoryPicker} from '../project';
 import {ProjectRules} from './ProjectRules';
 
 export function AutomatedProjects({link}: {link: AutomationLink}) {

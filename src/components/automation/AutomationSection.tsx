@@ -1,12 +1,13 @@
 import {conditionOf} from '../../domain/automation';
-import {openScreen} from '../../navigation/routes';
 import {useAutomationLink} from '../../stores/automation';
 import {Badge, Card, FailureNotice, Row, SectionLabel} from '../common';
+import {useRouter} from '../layout';
+import {CONDITION_BADGES, describeTerm} from './labels';
 import {LastEventRow} from './LastEventRow';
-import {CONDITION_BADGES, describeTerm} from './looks';
 
 /** The part of Settings that leads to Automation and the Paywall. */
 export function AutomationSection() {
+  const {openScreen} = useRouter();
   const {data: link, failure, refresh} = useAutomationLink();
   const entitlement = link?.entitlement;
   return (

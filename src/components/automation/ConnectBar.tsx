@@ -1,12 +1,13 @@
 import {View} from 'react-native';
-import {navigationRef, openScreen} from '../../navigation/routes';
 import {useConnection} from '../../stores/automation';
-import {useBarrier} from '../../stores/edits/barriers';
+import {useDisabledReason} from '../../stores/edit/disabledReasons';
 import {Button, FailureNotice} from '../common';
+import {useRouter} from '../layout';
 import {Waiting} from './Waiting';
 
 export function ConnectBar() {
-  const barrier = useBarrier();
+  const {currentScreen, openScreen} = useRouter();
+  const disabledReason = useDisabledReason();
   const phase = useConnection(state => state.phase);
   const failure = useConnection(state => state.failure);
   const connect = useConnection(state => state.connect);
@@ -15,7 +16,7 @@ export function ConnectBar() {
 
   async function connectOrSubscribe() {
     const outcome = await connect();
-    const isStillHere = navigationRef.getCurrentRoute()?.name === 'Automation';
+    const isStillHere = currentScreen() === 'Automation';
     if (outcome.ok && outcome.value === 'needsSubscription' && isStillHere) {
       openScreen('Paywall');
     }
@@ -34,8 +35,8 @@ export function ConnectBar() {
         <Button
           label="Connect"
           busy={phase === 'starting'}
-          disabled={Boolean(barrier) || phase === 'disconnecting'}
-          hint={barrier}
+          disabled={Boolean(disabledReason) || phase === 'disconnecting'}
+          hint={disabledReason}
           onPress={connectOrSubscribe}
         />
       )}

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useConnection} from '../../stores/automation';
-import {useBarrier} from '../../stores/edits/barriers';
+import {useDisabledReason} from '../../stores/edit/disabledReasons';
 import {Button, ConfirmDialog} from '../common';
 
 export function DisconnectButton() {
   const [isAsking, setIsAsking] = useState(false);
-  const barrier = useBarrier();
+  const disabledReason = useDisabledReason();
   const isBusy = useConnection(state => state.phase === 'disconnecting');
   const disconnect = useConnection(state => state.disconnect);
   return (
@@ -14,8 +14,8 @@ export function DisconnectButton() {
         label="Disconnect"
         variant="danger"
         busy={isBusy}
-        disabled={Boolean(barrier)}
-        hint={barrier}
+        disabled={Boolean(disabledReason)}
+        hint={disabledReason}
         onPress={() => setIsAsking(true)}
         className="mt-6"
       />

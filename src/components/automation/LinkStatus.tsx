@@ -1,11 +1,12 @@
 import {View} from 'react-native';
 import {conditionOf, type AutomationLink} from '../../domain/automation';
-import {openScreen} from '../../navigation/routes';
 import {Badge, Card, Notice, Row} from '../common';
+import {useRouter} from '../layout';
+import {CONDITION_BADGES} from './labels';
 import {LastEventRow} from './LastEventRow';
-import {CONDITION_BADGES} from './looks';
 
 export function LinkStatus({link}: {link?: AutomationLink | null}) {
+  const {openScreen} = useRouter();
   const condition = conditionOf(link);
   return (
     <View className="gap-2">

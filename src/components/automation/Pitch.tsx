@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {PULL_EVENT_LABELS} from '../../domain/automation';
 import {Card, Icon, OptionBadge, Row, SectionLabel, Text} from '../common';
-import {EVENT_ICONS} from './looks';
+import {EVENT_ICONS} from './labels';
 
 const EXAMPLE = [
   {event: 'opened', name: 'In progress', color: 'YELLOW'},

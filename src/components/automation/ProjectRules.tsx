@@ -11,7 +11,7 @@ import type {FieldOption} from '../../domain/project';
 import {statusFieldOf} from '../../domain/project/fields';
 import {rulesTargetOf, useRules} from '../../stores/automation';
 import {useIsOnline} from '../../stores/deviceStore';
-import {useIsPending} from '../../stores/edits/editStore';
+import {useIsPending} from '../../stores/edit/editStore';
 import {projectFields} from '../../stores/project/projectFields';
 import {useProject} from '../../stores/records/recordStore';
 import {useResource} from '../../stores/resource';

@@ -1,7 +1,6 @@
 import {useEffect} from 'react';
 import {View} from 'react-native';
 import {describeFailure} from '../../domain/failureText';
-import {goBack} from '../../navigation/routes';
 import {
   subscriptionOffer,
   useServiceUse,
@@ -10,6 +9,7 @@ import {
 import {useIsOnline} from '../../stores/deviceStore';
 import {useResource} from '../../stores/resource';
 import {Button, ButtonRow, FailureNotice, Notice, Text} from '../common';
+import {useRouter} from '../layout';
 import {Waiting} from './Waiting';
 
 const WAITING_LABELS = {
@@ -18,6 +18,7 @@ const WAITING_LABELS = {
 };
 
 export function PurchaseBar() {
+  const {goBack} = useRouter();
   const offering = useResource(subscriptionOffer, null);
   const isOnline = useIsOnline();
   const isUnconfirmed = useServiceUse(state => Boolean(state.unsentReceipt));

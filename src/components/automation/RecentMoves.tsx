@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {PULL_EVENT_LABELS, type AppliedMove} from '../../domain/automation';
 import {shortTimeAgo} from '../../domain/timeAgo';
 import {Card, Row, SectionLabel, useNow} from '../common';
-import {EVENT_ICONS} from './looks';
+import {EVENT_ICONS} from './labels';
 
 const describeMove = (move: AppliedMove, now: number) =>
   [

@@ -6,10 +6,10 @@ import {
 } from '../../domain/automation';
 import type {FieldOption} from '../../domain/project';
 import {rulesTargetOf, useRules} from '../../stores/automation';
-import {useBarrier} from '../../stores/edits/barriers';
-import {useIsPending} from '../../stores/edits/editStore';
+import {useDisabledReason} from '../../stores/edit/disabledReasons';
+import {useIsPending} from '../../stores/edit/editStore';
 import {Badge, OptionBadge, OptionDot, Picker, Row, Text} from '../common';
-import {EVENT_ICONS} from './looks';
+import {EVENT_ICONS} from './labels';
 
 const NO_RULE = 'Don’t move';
 const DELETED = 'Status deleted';
@@ -31,7 +31,7 @@ export function RuleRow({
   isFlagged,
 }: RuleRowProps) {
   const [isPicking, setIsPicking] = useState(false);
-  const barrier = useBarrier();
+  const disabledReason = useDisabledReason();
   const isSaving = useIsPending(rulesTargetOf(projectId), event);
   const setRule = useRules(state => state.setRule);
 
@@ -48,8 +48,8 @@ export function RuleRow({
         label={label}
         aria-label={`${label}: ${value}`}
         busy={isSaving}
-        disabled={Boolean(barrier)}
-        hint={barrier}
+        disabled={Boolean(disabledReason)}
+        hint={disabledReason}
         onPress={() => setIsPicking(true)}>
         {option && <OptionBadge option={option} />}
         {!option && statusOptionId ? <Badge label={value} tone="bad" /> : null}

@@ -8,4 +8,4 @@ export * from './NoService';
 export * from './Pitch';
 export * from './PurchaseBar';
 export * from './RecentMoves';
-export {describeTerm} from './looks';
+export {describeTerm} from './labels';

@@ -12,16 +12,16 @@ export function useDragToDismiss(onDismiss: () => void) {
 
   const [drag] = useState(() => {
     const offset = new Animated.Value(0);
-    const settle = (delay = 0) =>
+    const springBack = (delay = 0) =>
       Animated.timing(offset, {...EASE, toValue: 0, delay}).start();
     const {panHandlers} = PanResponder.create({
       onStartShouldSetPanResponder: () => true,
       onPanResponderMove: (_, {dy}) => offset.setValue(Math.max(0, dy)),
-      onPanResponderTerminate: () => settle(),
+      onPanResponderTerminate: () => springBack(),
       onPanResponderRelease: (_, {dy, vy}) => {
         const isDismissed = dy > DISMISS_DISTANCE || vy > DISMISS_SPEED;
         // It returns even then, as its owner may keep it open to ask a question.
-        settle(isDismissed ? EASE.duration : 0);
+        springBack(isDismissed ? EASE.duration : 0);
         if (isDismissed) {
           dismiss.current();
         }

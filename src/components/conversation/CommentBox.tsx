@@ -3,20 +3,17 @@ import {Keyboard, View} from 'react-native';
 import type {Content} from '../../domain/content';
 import {bodyProblem} from '../../domain/content/itemText';
 import type {Failure} from '../../domain/failure';
-import {
-  conversation,
-  postComment,
-  setPostText,
-  usePostText,
-  useRevision,
-} from '../../stores/conversation';
-import {useConversationBarrier} from '../../stores/edits/barriers';
-import {useIsPending} from '../../stores/edits/editStore';
+import {conversation} from '../../stores/conversation/conversation';
+import {postComment} from '../../stores/conversation/posting';
+import {useCommentEdit} from '../../stores/conversation/unsavedCommentEdit';
+import {setPostText, usePostText} from '../../stores/conversation/unsentPosts';
+import {useConversationDisabledReason} from '../../stores/edit/disabledReasons';
+import {useIsPending} from '../../stores/edit/editStore';
 import {useResource} from '../../stores/resource';
 import {useAccount} from '../../stores/scope';
 import {useUnsentText} from '../../stores/unsentTextStore';
 import {Button, FailureNotice, Text} from '../common';
-import {RevisionBox} from './RevisionBox';
+import {EditCommentBox} from './EditCommentBox';
 import {SuggestingField} from './SuggestingField';
 
 interface CommentBoxProps {
@@ -26,9 +23,9 @@ interface CommentBoxProps {
 
 function NewComment({
   content,
-  barrier,
+  disabledReason,
   onPosted,
-}: CommentBoxProps & {barrier?: string}) {
+}: CommentBoxProps & {disabledReason?: string}) {
   const account = useAccount();
   const post = {kind: 'comment', contentId: content.id} as const;
   const text = usePostText(post);
@@ -61,7 +58,7 @@ function NewComment({
           setPostText(account, post, typed);
         }}
         // Someone who is mid-sentence when the network drops can finish it.
-        readOnly={isSending || Boolean(barrier && !text)}
+        readOnly={isSending || Boolean(disabledReason && !text)}
         error={problem}
         inputClassName="max-h-44"
         beside={
@@ -69,15 +66,15 @@ function NewComment({
             label="Comment"
             compact
             busy={isSending}
-            disabled={Boolean(barrier || problem) || !text.trim()}
-            hint={barrier}
+            disabled={Boolean(disabledReason || problem) || !text.trim()}
+            hint={disabledReason}
             onPress={send}
           />
         }
       />
-      {barrier && (
+      {disabledReason && (
         <Text size="caption" tone="ink-faint">
-          {barrier}
+          {disabledReason}
         </Text>
       )}
     </View>
@@ -87,21 +84,25 @@ function NewComment({
 /** Writes a new comment, or edits the one that was chosen for it. */
 export function CommentBox({content, onPosted}: CommentBoxProps) {
   const isLoaded = useUnsentText(state => state.isLoaded);
-  const revision = useRevision(content.id);
-  const barrier = useConversationBarrier(
-    useResource(conversation, content.id).data?.barrier,
+  const unsavedEdit = useCommentEdit(content.id);
+  const disabledReason = useConversationDisabledReason(
+    useResource(conversation, content.id).data?.disabledReason,
   );
   if (!isLoaded) {
     return null;
   }
-  return revision ? (
-    <RevisionBox
-      key={revision.id}
+  return unsavedEdit ? (
+    <EditCommentBox
+      key={unsavedEdit.id}
       content={content}
-      revision={revision}
-      barrier={barrier}
+      unsavedEdit={unsavedEdit}
+      disabledReason={disabledReason}
     />
   ) : (
-    <NewComment content={content} barrier={barrier} onPosted={onPosted} />
+    <NewComment
+      content={content}
+      disabledReason={disabledReason}
+      onPosted={onPosted}
+    />
   );
 }

@@ -1,29 +1,32 @@
 import {Pressable, ScrollView, View} from 'react-native';
-import {rankCompletions, type Stub} from '../../domain/conversation/completion';
-import {completions} from '../../stores/conversation';
+import {
+  rankCompletions,
+  type CompletionPrefix,
+} from '../../domain/conversation/completion';
+import {completions} from '../../stores/conversation/completions';
 import {useResources} from '../../stores/resource';
-import {useSettled} from '../../stores/useSettled';
+import {useDebouncedValue} from '../../stores/useDebouncedValue';
 import {Avatar, Text} from '../common';
 
 const MAX_SHOWN = 8;
 
 interface CompletionsProps {
   repository: string;
-  stub: Stub;
+  prefix: CompletionPrefix;
   onPick(value: string): void;
 }
 
 /** The usual choices narrow at once; GitHub is asked for more when typing pauses. */
-export function Completions({repository, stub, onPick}: CompletionsProps) {
-  const {sign} = stub;
-  const queries = new Set(['', useSettled(stub.query)]);
+export function Completions({repository, prefix, onPick}: CompletionsProps) {
+  const {sign} = prefix;
+  const queries = new Set(['', useDebouncedValue(prefix.query)]);
   const {states} = useResources(
     completions,
     Array.from(queries, query => ({repository, sign, query})),
   );
   const offers = rankCompletions(
     states.flatMap(({data}) => data ?? []),
-    stub.query,
+    prefix.query,
   ).slice(0, MAX_SHOWN);
 
   return offers.length === 0 ? null : (

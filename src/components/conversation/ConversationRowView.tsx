@@ -1,12 +1,12 @@
 import {View} from 'react-native';
 import type {Content} from '../../domain/content';
-import {conversation} from '../../stores/conversation';
+import {conversation} from '../../stores/conversation/conversation';
 import {useIsOnline} from '../../stores/deviceStore';
 import {loaderOf} from '../../stores/resource';
 import {useAccount} from '../../stores/scope';
 import {CardSlice, FailureNotice, SectionLabel, Spinner, Text} from '../common';
+import {CommentView} from './CommentView';
 import type {ConversationRow} from './conversationRows';
-import {RemarkView} from './RemarkView';
 
 interface RowProps<Row = ConversationRow> {
   row: Row;
@@ -51,16 +51,16 @@ export function ConversationRowView({row, content}: RowProps) {
           {row.count ? `Conversation · ${row.count}` : 'Conversation'}
         </SectionLabel>
       );
-    case 'remark':
+    case 'comment':
       return (
         <CardSlice
           first={row.first}
           last={row.last}
           className={row.last ? 'mb-2.5' : undefined}>
           {/* The key keeps what was unfolded from passing to a recycled row. */}
-          <RemarkView
+          <CommentView
             key={row.key}
-            remark={row.remark}
+            comment={row.comment}
             contentId={content.id}
             repository={content.repository?.nameWithOwner}
           />

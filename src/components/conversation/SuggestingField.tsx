@@ -10,8 +10,8 @@ import {View, type TextInput} from 'react-native';
 import {
   complete,
   cursorAfterEdit,
-  stubAt,
-  type Stub,
+  prefixAt,
+  type CompletionPrefix,
 } from '../../domain/conversation/completion';
 import {TextField, type TextFieldProps} from '../common';
 import {Completions} from './Completions';
@@ -38,9 +38,9 @@ export function SuggestingField({
   // The field moves its own cursor, except just after a suggestion was picked.
   const [cursor, setCursor] = useState({at: 0, isPlaced: false});
   const follow = (at: number) => setCursor({at, isPlaced: false});
-  const stub = field.readOnly ? undefined : stubAt(field.value, cursor.at);
+  const prefix = field.readOnly ? undefined : prefixAt(field.value, cursor.at);
 
-  function pick(picked: Stub, value: string) {
+  function pick(picked: CompletionPrefix, value: string) {
     const completed = complete(field.value, picked, value);
     field.onChangeText(completed.text);
     input.current?.focus();
@@ -71,12 +71,12 @@ export function SuggestingField({
         />
         {beside && <View className="justify-end">{beside}</View>}
       </View>
-      {repository && stub && (
+      {repository && prefix && (
         <Completions
-          key={stub.start}
+          key={prefix.start}
           repository={repository}
-          stub={stub}
-          onPick={value => pick(stub, value)}
+          prefix={prefix}
+          onPick={value => pick(prefix, value)}
         />
       )}
     </View>

@@ -1,13 +1,13 @@
 import {
-  groupRemarks,
+  groupComments,
   type Conversation,
-  type Remark,
+  type Comment,
 } from '../../domain/conversation';
 import type {Failure} from '../../domain/failure';
 
 export type ConversationRow = {key: string} & (
   | {type: 'conversationLabel'; count?: number}
-  | {type: 'remark'; remark: Remark; first: boolean; last: boolean}
+  | {type: 'comment'; comment: Comment; first: boolean; last: boolean}
   | {
       type: 'conversationEnd';
       isComplete: boolean;
@@ -20,12 +20,12 @@ export function conversationRows(
   conversation: Conversation | undefined,
   failure: Failure | undefined,
 ): ConversationRow[] {
-  const {remarks = [], isComplete = false} = conversation ?? {};
-  const rows = groupRemarks(remarks).flatMap(group =>
-    group.map((remark, index): ConversationRow => ({
-      type: 'remark',
-      key: remark.id,
-      remark,
+  const {comments = [], isComplete = false} = conversation ?? {};
+  const rows = groupComments(comments).flatMap(group =>
+    group.map((comment, index): ConversationRow => ({
+      type: 'comment',
+      key: comment.id,
+      comment,
       first: index === 0,
       last: index === group.length - 1,
     })),

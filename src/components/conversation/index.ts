@@ -3,4 +3,4 @@ export * from './ConversationRowView';
 export type {ConversationRow} from './conversationRows';
 export * from './SuggestingField';
 export * from './useConversation';
-export * from './verdictLooks';
+export * from './verdictStyles';

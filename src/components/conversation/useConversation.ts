@@ -1,7 +1,8 @@
 import {useCallback, useMemo} from 'react';
 import type {Content} from '../../domain/content';
-import {conversation, reviewSummary} from '../../stores/conversation';
+import {conversation} from '../../stores/conversation/conversation';
 import {useResource} from '../../stores/resource';
+import {reviewSummary} from '../../stores/review/review';
 import {conversationRows} from './conversationRows';
 
 /** The rows under an issue or pull request. Drafts have none. */
@@ -11,7 +12,7 @@ export function useConversation(content: Content | undefined) {
     data,
     failure,
     notice,
-    refresh: refreshRemarks,
+    refresh: refreshComments,
   } = useResource(conversation, id);
   const {refresh: refreshSummary} = useResource(
     reviewSummary,
@@ -22,8 +23,8 @@ export function useConversation(content: Content | undefined) {
     [id, data, failure, notice],
   );
   const refresh = useCallback(() => {
-    refreshRemarks();
+    refreshComments();
     refreshSummary();
-  }, [refreshRemarks, refreshSummary]);
+  }, [refreshComments, refreshSummary]);
   return {rows, refresh};
 }

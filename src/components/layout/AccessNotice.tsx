@@ -1,5 +1,5 @@
+import {useSignIn} from '../../stores/auth/signInStore';
 import {useIsOnline} from '../../stores/deviceStore';
-import {useSignIn} from '../../stores/session/signInStore';
 import {Notice} from '../common';
 
 interface AccessNoticeProps {

@@ -1,8 +1,8 @@
 import {useMemo, type ReactNode} from 'react';
 import {RefreshControl, View} from 'react-native';
+import {useSignIn} from '../../stores/auth/signInStore';
 import {useIsOnline} from '../../stores/deviceStore';
 import type {LiveResource} from '../../stores/resource';
-import {useSignIn} from '../../stores/session/signInStore';
 import {useColors} from '../../theme';
 import {EmptyState, ErrorState, FailureNotice, Skeleton} from '../common';
 import {COLUMN} from './Screen';

@@ -1,10 +1,12 @@
-import type {PropsWithChildren} from 'react';
+import {useContext, type PropsWithChildren} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
-import {goBack, navigationRef} from '../../navigation/routes';
 import {Button, EmptyState} from '../common';
+import {RouterContext} from './router';
 import {SafeFrame} from './Screen';
 
 function Crash({resetErrorBoundary}: FallbackProps) {
+  // The outermost boundary lies outside the navigators.
+  const router = useContext(RouterContext);
   return (
     <SafeFrame>
       <EmptyState
@@ -12,11 +14,11 @@ function Crash({resetErrorBoundary}: FallbackProps) {
         title="This screen ran into a problem"
         detail="Your work on GitHub and your saved views are safe."
         action={{label: 'Try again', onPress: resetErrorBoundary}}>
-        {navigationRef.isReady() && navigationRef.canGoBack() && (
+        {router?.canGoBack() && (
           <Button
             label="Go back"
             variant="plain"
-            onPress={goBack}
+            onPress={router.goBack}
             className="mt-2"
           />
         )}

@@ -1,11 +1,12 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {goBack, openScreen} from '../../navigation/routes';
 import {useIsWide} from '../../theme';
 import {IconButton, Mark, PINNED_TEXT_SCALE, Text} from '../common';
+import {useRouter} from './router';
 
 /** The two screens that are no tab: in the top bar on phones, else in the rail. */
 export function AppShortcuts() {
+  const {openScreen} = useRouter();
   return (
     <>
       <IconButton
@@ -41,6 +42,7 @@ export function TopBar({
   onClose,
   closeLabel = 'Close',
 }: TopBarProps) {
+  const {goBack} = useRouter();
   const isHome = !useIsWide() && tabRoot && !onClose;
   return (
     <View className="min-h-[60px] flex-row items-center border-b border-line pl-4 pr-[13px]">

@@ -3,6 +3,7 @@ export * from './clearance';
 export * from './FloatingButton';
 export * from './OfflineBanner';
 export * from './ResourceView';
+export * from './router';
 export * from './Screen';
 export * from './ScreenBoundary';
 export * from './Toasts';

@@ -3,8 +3,8 @@ import {Text as NativeText, ScrollView, View} from 'react-native';
 import {highlight, type CodeRole} from '../../domain/markdown/highlight';
 import type {Code} from '../../domain/markdown/nodes';
 import {Text} from '../common';
+import {MarkdownContext} from './context';
 import {OpenOnGitHub} from './OpenOnGitHub';
-import {SurroundingsContext} from './surroundings';
 
 const ROLE_CLASSES: Record<CodeRole, string> = {
   keyword: 'text-brand-ink',
@@ -36,7 +36,7 @@ const coloured = ({content, language}: Code) =>
   );
 
 export function CodeBlock({node}: {node: Code}) {
-  const {url} = useContext(SurroundingsContext);
+  const {url} = useContext(MarkdownContext);
   // The first frame shows plain code; the colours follow when there is time.
   const hasTime = useDeferredValue(true, false);
   const code = useMemo(

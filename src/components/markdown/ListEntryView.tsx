@@ -3,10 +3,10 @@ import {useContext, useState, type PropsWithChildren} from 'react';
 import {Pressable, View} from 'react-native';
 import {textOf, type ListEntry, type Task} from '../../domain/markdown/nodes';
 import {CheckMark, isRightToLeft, Spinner, Text} from '../common';
-import {SurroundingsContext} from './surroundings';
+import {MarkdownContext} from './context';
 
 function TaskBox({task, label}: {task: Task; label: string}) {
-  const {onToggleTask} = useContext(SurroundingsContext);
+  const {onToggleTask} = useContext(MarkdownContext);
   const [isPending, setIsPending] = useState(false);
 
   async function toggle() {

@@ -5,11 +5,11 @@ import {useAccount} from '../../stores/scope';
 import {Blocks} from './Blocks';
 import {
   RenderedImagesContext,
-  SurroundingsContext,
-  type Surroundings,
-} from './surroundings';
+  MarkdownContext,
+  type MarkdownContextValue,
+} from './context';
 
-interface MarkdownProps extends Surroundings {
+interface MarkdownProps extends MarkdownContextValue {
   source: string;
   /** GitHub's rendering of the source, read only for its image addresses. */
   bodyHTML?: string;
@@ -42,15 +42,15 @@ export const Markdown = memo(function MarkdownBody({
     [source, githubUrl, repository, limit],
   );
   const images = useMemo(() => readRenderedImages(bodyHTML), [bodyHTML]);
-  const surroundings = useMemo(
+  const markdownContext = useMemo(
     () => ({url, onImageExpired, onToggleTask}),
     [url, onImageExpired, onToggleTask],
   );
   return (
-    <SurroundingsContext value={surroundings}>
+    <MarkdownContext value={markdownContext}>
       <RenderedImagesContext value={images}>
         <Blocks blocks={blocks} onReadAll={hasMore ? readAll : undefined} />
       </RenderedImagesContext>
-    </SurroundingsContext>
+    </MarkdownContext>
   );
 });

@@ -6,7 +6,7 @@ import {imageAddress} from '../../domain/markdown/images';
 import type {Alignment, Link, Picture} from '../../domain/markdown/nodes';
 import {useAccount} from '../../stores/scope';
 import {Icon, Text} from '../common';
-import {RenderedImagesContext, SurroundingsContext} from './surroundings';
+import {RenderedImagesContext, MarkdownContext} from './context';
 import {useImage} from './useImage';
 import {useOpenLink} from './useOpenLink';
 
@@ -65,7 +65,7 @@ function AltText({alt, link, offer}: AltTextProps) {
 const MAX_HEIGHT = 640;
 
 function LoadingPicture({node, address}: {node: Picture; address: string}) {
-  const {url} = useContext(SurroundingsContext);
+  const {url} = useContext(MarkdownContext);
   const openLink = useOpenLink();
   const {image, hasFailed} = useImage(address);
   if (!image) {

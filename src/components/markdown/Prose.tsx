@@ -8,7 +8,7 @@ import {
   type Span,
 } from '../../domain/markdown/nodes';
 import {isRightToLeft, Text} from '../common';
-import {SurroundingsContext} from './surroundings';
+import {MarkdownContext} from './context';
 import {useOpenLink} from './useOpenLink';
 
 const ALIGNMENTS = {
@@ -67,7 +67,7 @@ const slantOf = ({italic, bold}: Marks): TextStyle | undefined =>
 
 function LinkedSpan({node: {content, marks}}: {node: Span}) {
   const openLink = useOpenLink();
-  const {url} = useContext(SurroundingsContext);
+  const {url} = useContext(MarkdownContext);
   // A formula leads to the page that can typeset it.
   const link = marks.link ?? (url ? {url} : undefined);
   return (

@@ -1,7 +1,7 @@
 import {useContext, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {Image} from 'react-native';
 import {useIsOnline} from '../../stores/deviceStore';
-import {SurroundingsContext} from './surroundings';
+import {MarkdownContext} from './context';
 
 interface LoadedImage {
   uri: string;
@@ -11,7 +11,7 @@ interface LoadedImage {
 
 /** Measures an image. The first failure asks for a newly signed address. */
 export function useImage(address: string) {
-  const {onImageExpired} = useContext(SurroundingsContext);
+  const {onImageExpired} = useContext(MarkdownContext);
   const isOnline = useIsOnline();
   const [image, setImage] = useState<LoadedImage>();
   const [failedAddress, setFailedAddress] = useState<string>();

@@ -1,18 +1,19 @@
 import type {ReactNode} from 'react';
+import {scopeKey, type ViewScope} from '../../domain/projectView/viewConfig';
 import {countOf, withCommas} from '../../domain/text';
-import {scopeKey, type ViewScope} from '../../domain/view';
-import {useBulk} from '../../stores/board/bulkStore';
-import {MAX_SELECTED, useSelection} from '../../stores/board/selectionStore';
+import {useBulk} from '../../stores/edit/bulkStore';
 import {usePreferences} from '../../stores/preferencesStore';
 import {
   useProjectItems,
   type ProjectItems,
-} from '../../stores/sync/projectItems';
-import {useItemView} from '../../stores/view/itemView';
+} from '../../stores/projectItem/sync/projectItems';
+import {useItemView} from '../../stores/projectView/itemView';
+import {
+  MAX_SELECTED,
+  useSelection,
+} from '../../stores/projectView/selectionStore';
 import {useIsWide} from '../../theme';
-import {Board, BoardSkeleton} from '../board';
 import {EmptyState, useBackButton, useIsScreenFocused} from '../common';
-import {NoMatches} from '../filter';
 import {
   ResourceAge,
   ResourcePlaceholder,
@@ -20,19 +21,22 @@ import {
   usePullToRefresh,
   type TopBarProps,
 } from '../layout';
-import {
-  AddButton,
-  ItemControlsContext,
-  ItemsHead,
-  MoveSheet,
-  ProjectNotices,
-  QuickAdd,
-  SectionedList,
-  Toolbar,
-  UnsentDraftsNotice,
-  useScreenControls,
-} from '../project';
-import {BulkFailures, BulkProgress, SelectionBar} from '../selection';
+import {AddButton} from './actions/AddButton';
+import {BulkFailures} from './actions/BulkFailures';
+import {BulkProgress} from './actions/BulkProgress';
+import {MoveSheet} from './actions/MoveSheet';
+import {QuickAdd} from './actions/QuickAdd';
+import {UnsentDraftsNotice} from './actions/QuickDrafts';
+import {SelectionBar} from './actions/SelectionBar';
+import {NoMatches} from './filter/NoMatches';
+import {ItemControlsContext} from './itemsContext';
+import {ItemsHeader} from './ItemsHeader';
+import {Board} from './layouts/board/Board';
+import {BoardSkeleton} from './layouts/board/BoardSkeleton';
+import {SectionedList} from './layouts/list/SectionedList';
+import {ProjectNotices} from './ProjectNotices';
+import {Toolbar} from './toolbar/Toolbar';
+import {useScreenControls} from './useScreenControls';
 
 const NO_ITEMS = (
   <EmptyState
@@ -171,7 +175,7 @@ export function ProjectView({
       <Screen {...topBar} bottomBar={bottomBar()}>
         {resource.data ? (
           <>
-            {!controls.isSelecting && <ItemsHead view={view} items={items} />}
+            {!controls.isSelecting && <ItemsHeader view={view} items={items} />}
             {isBrowsing && <UnsentDraftsNotice groups={view.groups} />}
             {layout()}
             {isBrowsing && <AddButton projects={projects} />}

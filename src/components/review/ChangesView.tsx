@@ -1,14 +1,14 @@
 import {useEffect} from 'react';
 import {View} from 'react-native';
-import type {Changes} from '../../domain/conversation/diff';
+import type {Changes} from '../../domain/review/diff';
 import {countOf, withCommas} from '../../domain/text';
-import {reviewSummary, useCommitsRead} from '../../stores/conversation';
 import {useContent} from '../../stores/records/recordStore';
 import {useResource, type LiveResource} from '../../stores/resource';
+import {reviewSummary, useCommitsRead} from '../../stores/review/review';
 import {useAccount} from '../../stores/scope';
 import {EmptyState, Notice, ProgressBar} from '../common';
-import {DiffList} from '../diff';
 import {usePullToRefresh} from '../layout';
+import {DiffList} from './diff';
 
 interface ChangesViewProps {
   contentId: string;

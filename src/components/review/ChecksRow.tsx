@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {FlatList} from 'react-native';
-import {checksByState, type Check} from '../../domain/conversation/review';
+import {checksByState, type Check} from '../../domain/review';
 import {CardSlice, Fact, Row, Sheet, type FactProps} from '../common';
-import {CHECK_FACTS} from '../item';
+import {CHECK_FACTS} from '../content/list';
 import {useOpenLink} from '../markdown';
 
 const LOOKS: Record<Check['state'], FactProps> = {

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {isClosed, type Content} from '../../domain/content';
-import {reviewSummary, useCommitsRead} from '../../stores/conversation';
-import {useConversationBarrier} from '../../stores/edits/barriers';
+import {useConversationDisabledReason} from '../../stores/edit/disabledReasons';
 import {useResource} from '../../stores/resource';
+import {reviewSummary, useCommitsRead} from '../../stores/review/review';
 import {useUnsentText} from '../../stores/unsentTextStore';
 import {Button} from '../common';
 import {ReviewSheet} from './ReviewSheet';
@@ -11,7 +11,7 @@ export function ReviewButton({content}: {content: Content}) {
   const summary = useResource(reviewSummary, content.id).data;
   const commitRead = useCommitsRead(commits => commits[content.id]);
   const isLoaded = useUnsentText(state => state.isLoaded);
-  const barrier = useConversationBarrier(summary?.barrier);
+  const disabledReason = useConversationDisabledReason(summary?.disabledReason);
   // Fixed as the sheet opens, so that a push can't change what is approved.
   const [commit, setCommit] = useState<string>();
   return (
@@ -19,8 +19,8 @@ export function ReviewButton({content}: {content: Content}) {
       <Button
         label="Review changes"
         variant={summary?.isOwn || isClosed(content) ? 'secondary' : 'primary'}
-        disabled={!summary || !isLoaded || Boolean(barrier)}
-        hint={barrier}
+        disabled={!summary || !isLoaded || Boolean(disabledReason)}
+        hint={disabledReason}
         onPress={() => setCommit(commitRead ?? summary?.headCommit)}
       />
       {commit && summary && (

@@ -1,10 +1,9 @@
 import {View} from 'react-native';
 import {loginOf, type Content} from '../../domain/content';
-import type {ReviewSummary} from '../../domain/conversation/review';
+import type {ReviewSummary} from '../../domain/review';
 import {countOf} from '../../domain/text';
-import {openScreen} from '../../navigation/routes';
-import {reviewSummary} from '../../stores/conversation';
 import {useResource} from '../../stores/resource';
+import {reviewSummary} from '../../stores/review/review';
 import {
   Avatar,
   Card,
@@ -14,9 +13,10 @@ import {
   SectionLabel,
   Spinner,
 } from '../common';
-import {VERDICT_LOOKS} from '../conversation';
-import {DiffStat} from '../diff';
+import {VERDICT_STYLES} from '../conversation';
+import {useRouter} from '../layout';
 import {ChecksRow} from './ChecksRow';
+import {DiffStat} from './diff';
 import {ReviewButton} from './ReviewButton';
 
 const reviewerRows = ({reviewers}: ReviewSummary) =>
@@ -28,13 +28,14 @@ const reviewerRows = ({reviewers}: ReviewSummary) =>
         label={login}
         tone="ink"
         leading={<Avatar person={person} />}>
-        <Fact {...VERDICT_LOOKS[stance]} />
+        <Fact {...VERDICT_STYLES[stance]} />
       </Row>
     );
   });
 
 /** A pull request's changes, checks and reviewers. Nothing for other items. */
 export function ReviewSection({content}: {content: Content}) {
+  const {openScreen} = useRouter();
   const id = content.kind === 'pull_request' ? content.id : undefined;
   const {
     data: summary,
@@ -87,7 +88,7 @@ export function ReviewSection({content}: {content: Content}) {
             label={countOf(summary.requestedTeams, 'team')}
             tone="ink"
             icon="user">
-            <Fact {...VERDICT_LOOKS.requested} />
+            <Fact {...VERDICT_STYLES.requested} />
           </Row>
         )}
       </Card>

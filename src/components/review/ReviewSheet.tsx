@@ -3,18 +3,12 @@ import {View} from 'react-native';
 import {isClosed, type Content} from '../../domain/content';
 import {bodyProblem} from '../../domain/content/itemText';
 import type {Verdict} from '../../domain/conversation';
-import {
-  shortCommit,
-  type ReviewSummary,
-} from '../../domain/conversation/review';
 import type {Failure} from '../../domain/failure';
-import {
-  setPostText,
-  submitReview,
-  usePostText,
-} from '../../stores/conversation';
-import {useConversationBarrier} from '../../stores/edits/barriers';
-import {useIsPending} from '../../stores/edits/editStore';
+import {shortCommit, type ReviewSummary} from '../../domain/review';
+import {submitReview} from '../../stores/conversation/posting';
+import {setPostText, usePostText} from '../../stores/conversation/unsentPosts';
+import {useConversationDisabledReason} from '../../stores/edit/disabledReasons';
+import {useIsPending} from '../../stores/edit/editStore';
 import {useAccount} from '../../stores/scope';
 import {useToasts} from '../../stores/toastStore';
 import {Button, FailureNotice, Notice, Sheet} from '../common';
@@ -67,7 +61,7 @@ export function ReviewSheet({
   const post = {kind: 'review', contentId: content.id} as const;
   const text = usePostText(post);
   const isSending = useIsPending(content.id, post.kind);
-  const barrier = useConversationBarrier(summary.barrier);
+  const disabledReason = useConversationDisabledReason(summary.disabledReason);
   const showToast = useToasts(state => state.show);
   const [chosen, setChosen] = useState<Verdict>();
   const [failure, setFailure] = useState<Failure>();
@@ -75,7 +69,7 @@ export function ReviewSheet({
   const limit = whyOnlyComment(content, summary);
 
   const isAllowed = (verdict: Verdict) =>
-    !barrier &&
+    !disabledReason &&
     !problem &&
     (verdict === 'commented' || !limit) &&
     (verdict === 'approved' || text.trim() !== '');
@@ -107,7 +101,7 @@ export function ReviewSheet({
               variant={variant}
               busy={isSending && verdict === chosen}
               disabled={isSending ? verdict !== chosen : !isAllowed(verdict)}
-              hint={barrier}
+              hint={disabledReason}
               onPress={() => submit(verdict, done)}
               className="grow"
             />
@@ -132,7 +126,7 @@ export function ReviewSheet({
           onChangeText={typed => setPostText(account, post, typed)}
           readOnly={isSending}
           error={problem}
-          hint={barrier ?? limit ?? 'Optional when you approve.'}
+          hint={disabledReason ?? limit ?? 'Optional when you approve.'}
           inputClassName="max-h-56 min-h-28"
         />
       </View>

@@ -1,9 +1,10 @@
 import {version} from '../../../package.json';
-import {openScreen} from '../../navigation/routes';
 import {Card, Row, SectionLabel} from '../common';
+import {useRouter} from '../layout';
 import {IndependenceNote} from './IndependenceNote';
 
 export function AboutSection() {
+  const {openScreen} = useRouter();
   return (
     <>
       <SectionLabel>About</SectionLabel>

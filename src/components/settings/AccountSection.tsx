@@ -1,6 +1,6 @@
 import {useState} from 'react';
+import {useSession} from '../../stores/auth/sessionStore';
 import {useAccount, useServices} from '../../stores/scope';
-import {useSession} from '../../stores/session/sessionStore';
 import {Avatar, Card, ConfirmDialog, Row, SectionLabel} from '../common';
 import {useOpenLink} from '../markdown';
 

@@ -1,3 +1,4 @@
 export * from './AboutSection';
 export * from './AccountSection';
+export * from './DisplaySection';
 export * from './IndependenceNote';

@@ -4,7 +4,7 @@ import {fold} from '../text';
 export type Sign = '@' | '#';
 
 /** A mention or reference that is being typed. */
-export interface Stub {
+export interface CompletionPrefix {
   sign: Sign;
   query: string;
   /** Where its sign is in the text. */
@@ -20,11 +20,14 @@ export interface Completion {
 }
 
 const MAX_QUERY = 40;
-const STUB = /(?:^|[\s([{,;])([@#])([^\s@#.,;:!?()[\]{}"'`\\]*)$/;
+const PREFIX = /(?:^|[\s([{,;])([@#])([^\s@#.,;:!?()[\]{}"'`\\]*)$/;
 
-export function stubAt(text: string, cursor: number): Stub | undefined {
+export function prefixAt(
+  text: string,
+  cursor: number,
+): CompletionPrefix | undefined {
   const before = text.slice(Math.max(0, cursor - MAX_QUERY - 2), cursor);
-  const [, sign, query = ''] = STUB.exec(before) ?? [];
+  const [, sign, query = ''] = PREFIX.exec(before) ?? [];
   return (sign === '@' || sign === '#') && query.length <= MAX_QUERY
     ? {sign, query, start: cursor - query.length - 1}
     : undefined;
@@ -33,7 +36,7 @@ export function stubAt(text: string, cursor: number): Stub | undefined {
 /** Replaces the word that holds the stub, and puts the cursor behind a space. */
 export function complete(
   text: string,
-  {sign, query, start}: Stub,
+  {sign, query, start}: CompletionPrefix,
   value: string,
 ) {
   const head = `${text.slice(0, start)}${sign}${value} `;

@@ -17,7 +17,7 @@ export interface Place {
 }
 
 /** Anything said under an issue or pull request. */
-export interface Remark {
+export interface Comment {
   id: string;
   kind: 'comment' | 'review' | 'line_comment';
   /** Missing for a deleted account. */
@@ -39,21 +39,21 @@ export interface Remark {
   place?: Place;
 }
 
-export type RemarkRef = Pick<Remark, 'id' | 'kind'>;
+export type CommentRef = Pick<Comment, 'id' | 'kind'>;
 
-export const BARRIER_REASONS = {
+export const CONVERSATION_LOCK_REASONS = {
   locked: 'This conversation is locked to collaborators',
   archived: 'This repository is archived',
 };
 
 /** What keeps the viewer from commenting and reviewing. */
-export type Barrier = keyof typeof BARRIER_REASONS;
+export type ConversationLock = keyof typeof CONVERSATION_LOCK_REASONS;
 
 export interface Conversation {
   /** Oldest first, each review before its line comments. */
-  remarks: Remark[];
+  comments: Comment[];
   isComplete: boolean;
-  barrier?: Barrier;
+  disabledReason?: ConversationLock;
 }
 
 /** Without outer blank lines. The first line's indent stays, since it can mean code. */
@@ -71,31 +71,34 @@ export const withQuote = (reply: string, quoted: string): string =>
     '',
   );
 
-export const withRemark = (remarks: Remark[], remark: Remark): Remark[] =>
-  remarks.some(({id}) => id === remark.id)
-    ? remarks.map(known => (known.id === remark.id ? remark : known))
-    : [...remarks, remark];
+export const withComment = (
+  comments: Comment[],
+  comment: Comment,
+): Comment[] =>
+  comments.some(({id}) => id === comment.id)
+    ? comments.map(known => (known.id === comment.id ? comment : known))
+    : [...comments, comment];
 
 /**
- * Remarks as they are read: a comment alone, or a review with its line
+ * Comments as they are read: a comment alone, or a review with its line
  * comments, each followed by its replies.
  */
-export function groupRemarks(remarks: Remark[]): Remark[][] {
-  const groups = new Map<string, Remark[][]>();
-  const threads = new Map<string | undefined, Remark[]>();
-  for (const remark of remarks) {
-    const thread = threads.get(remark.place?.replyToId) ?? [];
-    threads.set(remark.id, thread);
-    thread.push(remark);
+export function groupComments(comments: Comment[]): Comment[][] {
+  const groups = new Map<string, Comment[][]>();
+  const threads = new Map<string | undefined, Comment[]>();
+  for (const comment of comments) {
+    const thread = threads.get(comment.place?.replyToId) ?? [];
+    threads.set(comment.id, thread);
+    thread.push(comment);
     if (thread.length === 1) {
-      const groupId = remark.place?.reviewId ?? remark.id;
+      const groupId = comment.place?.reviewId ?? comment.id;
       const group = groups.get(groupId) ?? [];
       group.push(thread);
       groups.set(groupId, group);
     }
   }
   // GitHub wraps each reply in a review that says nothing itself.
-  const isWrapper = ({verdict, body}: Remark) =>
+  const isWrapper = ({verdict, body}: Comment) =>
     verdict === 'commented' && !body;
   return [...groups.values()]
     .map(group => group.flat())

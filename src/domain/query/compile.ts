@@ -1,4 +1,4 @@
-import {oncePerRecord} from '../memo';
+import {weakMemoize} from '../memo';
 import type {Project} from '../project';
 import {CONTENT_SUBJECTS} from './contentSubjects';
 import {fieldSubject} from './fieldSubjects';
@@ -64,7 +64,7 @@ function acrossProjects(
   subjectOf: (project: Project) => Subject | undefined,
   testOf: (subject: Subject) => Test | undefined,
 ): Test | undefined {
-  const sharedTestOf = oncePerRecord(testOf);
+  const sharedTestOf = weakMemoize(testOf);
   const tests = new Map(
     projects.map(project => {
       const subject = subjectOf(project);

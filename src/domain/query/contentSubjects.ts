@@ -1,6 +1,6 @@
 import {addDays, startOfDay, type Day} from '../calendar';
 import {isClosed, type Content} from '../content';
-import {oncePerRecord, oncePerText} from '../memo';
+import {weakMemoize, memoize} from '../memo';
 import {lastUpdateOf, type Entry} from '../project';
 import {fold, sortedByName} from '../text';
 import {readDay, readRange, TAKES_DAYS, type Span} from './ranges';
@@ -26,16 +26,14 @@ function named(
       content !== undefined && anyName(content, passes);
   function matchingAny(values: Value[], context: QueryContext) {
     const tests = values.map(value => wholeText(resolve(value, context)));
-    return having(
-      oncePerText(name => tests.some(test => test(fold(name).trim()))),
-    );
+    return having(memoize(name => tests.some(test => test(fold(name).trim()))));
   }
   return {
     takes: 'a name',
     isSet: having(() => true),
     matchingAny,
     matching: (value, context) => matchingAny([value], context),
-    offer: oncePerRecord((entries: readonly Entry[]) => {
+    offer: weakMemoize((entries: readonly Entry[]) => {
       const names = new Set<string>();
       entries.forEach(
         having(name => {

@@ -1,5 +1,5 @@
 import {iterationAt, type Day} from '../calendar';
-import {oncePerRecord} from '../memo';
+import {weakMemoize} from '../memo';
 import type {FieldValue, ProjectField} from '../project';
 import {namedValuesOf} from '../project/fieldValues';
 import {fold} from '../text';
@@ -113,7 +113,7 @@ function guidance({type, options, iterations}: ProjectField) {
   }
 }
 
-export const fieldSubject = oncePerRecord((field: ProjectField): Subject => {
+export const fieldSubject = weakMemoize((field: ProjectField): Subject => {
   const {takes, values} = guidance(field);
   return {
     takes,

@@ -1,4 +1,4 @@
-import {oncePerRecord} from '../memo';
+import {weakMemoize} from '../memo';
 import type {Project} from '../project';
 import {iterationFieldOf} from '../project/fields';
 import {CONTENT_SUBJECTS} from './contentSubjects';
@@ -27,7 +27,7 @@ export const REMOTE_QUALIFIERS = [
 export const asksForPresence = (qualifier: string): boolean =>
   qualifier === 'has' || qualifier === 'no';
 
-const fieldsByQualifier = oncePerRecord(
+const fieldsByQualifier = weakMemoize(
   (fields: Project['fields']) =>
     new Map(fields.map(field => [qualifierOf(field.name), field])),
 );

@@ -1,6 +1,6 @@
 import type {Content} from '../content';
 import {parseReference, refersTo} from '../content/reference';
-import {oncePerRecord} from '../memo';
+import {weakMemoize} from '../memo';
 import type {Entry, FieldValue, Project} from '../project';
 import {fold} from '../text';
 import {either, type QueryContext, type Test} from './subject';
@@ -8,19 +8,19 @@ import type {Value} from './tokens';
 
 type TextTest = (folded: string) => boolean;
 
-export const foldedTitle = oncePerRecord(({title}: Content) =>
+export const foldedTitle = weakMemoize(({title}: Content) =>
   fold(title).trim(),
 );
-export const foldedText = oncePerRecord(({text = ''}: FieldValue) =>
+export const foldedText = weakMemoize(({text = ''}: FieldValue) =>
   fold(text).trim(),
 );
 
-const textFieldsOf = oncePerRecord(({fields}: Project) =>
+const textFieldsOf = weakMemoize(({fields}: Project) =>
   fields.filter(({type}) => type === 'text'),
 );
 
 /** The title and the text fields, a line each. */
-export const searchableText = oncePerRecord(({content, item, project}: Entry) =>
+export const searchableText = weakMemoize(({content, item, project}: Entry) =>
   textFieldsOf(project).reduce(
     (text, {id}) => {
       const value = item.fieldValues[id];

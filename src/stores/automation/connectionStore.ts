@@ -3,7 +3,7 @@ import {pathOnGitHub} from '../../domain/address';
 import {isAuthorized} from '../../domain/automation';
 import {Failure, toFailure} from '../../domain/failure';
 import type {Outcome} from '../../domain/outcome';
-import {runEdit} from '../edits/editStore';
+import {runEdit} from '../edit/editStore';
 import {createRuns, defineAccountStore} from '../scope';
 import {adoptLink, linkLoaderOf, serviceOf} from './link';
 import {useSubscription} from './subscriptionStore';

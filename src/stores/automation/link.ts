@@ -18,10 +18,10 @@ interface ServiceUseState extends ServiceUse {
 export const useServiceUse = defineAccountStore<ServiceUseState>(
   ({app, key}) =>
     (set, get) => {
-      const shelf = openServiceUse(app.services.keyValueStore);
+      const versionedStore = openServiceUse(app.services.keyValueStore);
       return {
         isInUse: false,
-        whenLoaded: shelf
+        whenLoaded: versionedStore
           .readAll()
           .then(({values}) => set({...values.get(key)})),
 
@@ -30,7 +30,9 @@ export const useServiceUse = defineAccountStore<ServiceUseState>(
           set(changes);
           const {isInUse, unsentReceipt} = get();
           // Connect and Restore bring back whatever can't be stored.
-          await shelf.write(key, {isInUse, unsentReceipt}).catch(() => {});
+          await versionedStore
+            .write(key, {isInUse, unsentReceipt})
+            .catch(() => {});
         },
       };
     },

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import {isSameRule, type Rule} from '../../domain/automation';
 import type {Outcome} from '../../domain/outcome';
-import {runEdit} from '../edits/editStore';
+import {runEdit} from '../edit/editStore';
 import {defineAccountStore} from '../scope';
 import {linkLoaderOf, serviceOf} from './link';
 

@@ -1,5 +1,5 @@
 import {
-  readCompletions,
+  fetchCompletions,
   type CompletionQuery,
 } from '../../api/github/conversation/completions';
 import type {Completion} from '../../domain/conversation/completion';
@@ -8,5 +8,5 @@ import {defineResource} from '../resource';
 export const completions = defineResource<CompletionQuery, Completion[]>({
   name: 'completions',
   isCached: false,
-  fetch: (query, {github}) => readCompletions(github, query),
+  fetch: (query, {github}) => fetchCompletions(github, query),
 });

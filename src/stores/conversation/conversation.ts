@@ -1,50 +1,53 @@
-import {readConversation} from '../../api/github/conversation/conversation';
+import {fetchConversation} from '../../api/github/conversation/conversation';
 import {
-  withRemark,
+  withComment,
   type Conversation,
-  type Remark,
+  type Comment,
 } from '../../domain/conversation';
 import {defineResource, loaderOf} from '../resource';
 import type {Account} from '../scope';
-import {settleArrivedPosts} from './unsentPosts';
+import {markArrivedPosts} from './unsentPosts';
 
 /** By the id of an issue or pull request. */
 export const conversation = defineResource<string, Conversation>({
   name: 'conversation',
 
   async fetch(id, {account, github, previous, publish}) {
-    const whole = await readConversation(github, id, soFar => {
+    const whole = await fetchConversation(github, id, soFar => {
       // What is already on screen must not shrink to its first page.
-      if (soFar.remarks.length > (previous?.remarks.length ?? 0)) {
+      if (soFar.comments.length > (previous?.comments.length ?? 0)) {
         publish(soFar);
       }
     });
-    await settleArrivedPosts(account, id, whole.remarks);
+    await markArrivedPosts(account, id, whole.comments);
     return whole;
   },
 });
 
-const changeRemarks = (
+const changeComments = (
   account: Account,
   contentId: string,
-  change: (remarks: Remark[]) => Remark[],
+  change: (comments: Comment[]) => Comment[],
 ) =>
   loaderOf(account, conversation, contentId).update(data => ({
     ...data,
-    remarks: change(data.remarks),
+    comments: change(data.comments),
   }));
 
-export const showRemark = (
+export const showComment = (
   account: Account,
   contentId: string,
-  remark: Remark,
-) => changeRemarks(account, contentId, remarks => withRemark(remarks, remark));
-
-export const dropRemark = (
-  account: Account,
-  contentId: string,
-  remarkId: string,
+  comment: Comment,
 ) =>
-  changeRemarks(account, contentId, remarks =>
-    remarks.filter(({id}) => id !== remarkId),
+  changeComments(account, contentId, comments =>
+    withComment(comments, comment),
+  );
+
+export const dropComment = (
+  account: Account,
+  contentId: string,
+  commentId: string,
+) =>
+  changeComments(account, contentId, comments =>
+    comments.filter(({id}) => id !== commentId),
   );

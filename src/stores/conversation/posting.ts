@@ -1,31 +1,31 @@
-import {readNewestRemarks} from '../../api/github/conversation/conversation';
-import {sendComment, sendReview} from '../../api/github/conversation/remarks';
+import {addComment, addReview} from '../../api/github/conversation/comments';
+import {fetchNewestComments} from '../../api/github/conversation/conversation';
 import type {Content} from '../../domain/content';
-import {trimBody, type Remark, type Verdict} from '../../domain/conversation';
+import {trimBody, type Comment, type Verdict} from '../../domain/conversation';
 import {Failure} from '../../domain/failure';
 import type {Outcome} from '../../domain/outcome';
-import {runEdit} from '../edits/editStore';
-import {createJoiner, lookForWrite, sendNoted} from '../edits/sendOnce';
+import {runEdit} from '../edit/editStore';
+import {singleFlight, lookForWrite, sendNoted} from '../edit/sendOnce';
 import {correctMyWork} from '../myWork/myWork';
 import {loaderOf} from '../resource';
+import {reviewSummary} from '../review/review';
 import type {Account} from '../scope';
-import {conversation, showRemark} from './conversation';
-import {reviewSummary} from './review';
+import {conversation, showComment} from './conversation';
 import {
   changePost,
   findArrival,
   postKey,
   saysTheSame,
-  settlePost,
+  markPosted,
   unsentPost,
   type PostAttempt,
   type Post,
 } from './unsentPosts';
 
-type Topic = Pick<Content, 'id' | 'updatedAt'>;
+type Subject = Pick<Content, 'id' | 'updatedAt'>;
 type Review = {verdict: Verdict; commit: string};
 
-const startOrJoin = createJoiner<Outcome<Remark>>();
+const startOrJoin = singleFlight<Outcome<Comment>>();
 
 /**
  * Sends the unsent text so that it can't appear twice. The attempt is on the
@@ -33,34 +33,34 @@ const startOrJoin = createJoiner<Outcome<Remark>>();
  */
 function postOnce(
   account: Account,
-  topic: Topic,
+  content: Subject,
   review: Review | undefined,
-  send: (body: string) => Promise<Remark>,
-): Promise<Outcome<Remark>> {
+  send: (body: string) => Promise<Comment>,
+): Promise<Outcome<Comment>> {
   const post: Post = {
     kind: review ? 'review' : 'comment',
-    contentId: topic.id,
+    contentId: content.id,
   };
   const {text, attempt: earlier} = unsentPost(account, post);
   const words = {body: trimBody(text), ...review};
-  const known = loaderOf(account, conversation, topic.id).state().data;
+  const known = loaderOf(account, conversation, content.id).state().data;
   const attempt: PostAttempt = {
     ...words,
-    since: topic.updatedAt,
-    twinIds: (known?.remarks ?? [])
-      .filter(remark => remark.isOwn && saysTheSame(remark, words))
+    since: content.updatedAt,
+    twinIds: (known?.comments ?? [])
+      .filter(comment => comment.isOwn && saysTheSame(comment, words))
       .map(({id}) => id),
   };
 
   const lookFor = async (sent: PostAttempt) =>
-    findArrival(await readNewestRemarks(account.github, topic.id), sent);
+    findArrival(await fetchNewestComments(account.github, content.id), sent);
 
-  async function apply(remark: Remark) {
-    await showRemark(account, topic.id, remark);
-    await settlePost(account, post, remark);
+  async function apply(comment: Comment) {
+    await showComment(account, content.id, comment);
+    await markPosted(account, post, comment);
   }
 
-  async function sendUnlessThere(): Promise<Remark> {
+  async function sendUnlessThere(): Promise<Comment> {
     const arrived =
       earlier && (await lookForWrite(account, () => lookFor(earlier)));
     if (arrived && !saysTheSame(arrived, words)) {
@@ -82,7 +82,7 @@ function postOnce(
 
   return startOrJoin(account, postKey(post), () =>
     runEdit(account, {
-      targets: [{id: topic.id, aspect: post.kind}],
+      targets: [{id: content.id, aspect: post.kind}],
       isQuiet: true,
       send: sendUnlessThere,
       readBack: () => lookFor(attempt),
@@ -91,18 +91,18 @@ function postOnce(
   );
 }
 
-export const postComment = (account: Account, topic: Topic) =>
-  postOnce(account, topic, undefined, body =>
-    sendComment(account.github, topic.id, body),
+export const postComment = (account: Account, content: Subject) =>
+  postOnce(account, content, undefined, body =>
+    addComment(account.github, content.id, body),
   );
 
 export async function submitReview(
   account: Account,
-  pull: Topic,
+  pull: Subject,
   review: Review,
-): Promise<Outcome<Remark>> {
+): Promise<Outcome<Comment>> {
   const outcome = await postOnce(account, pull, review, body =>
-    sendReview(account.github, pull.id, {...review, body}),
+    addReview(account.github, pull.id, {...review, body}),
   );
   if (outcome.ok) {
     loaderOf(account, reviewSummary, pull.id).load('changed');

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {readsAlike, VERDICTS, type Remark} from '../../domain/conversation';
+import {readsAlike, VERDICTS, type Comment} from '../../domain/conversation';
 import type {Account} from '../scope';
 import {unsentTextOf, useUnsentText} from '../unsentTextStore';
 
@@ -18,7 +18,7 @@ const PostAttempt = v.object({
   commit: v.optional(v.string()),
   /** By GitHub's clock, it is no older than this. */
   since: v.string(),
-  /** The viewer's earlier remarks with the same words. */
+  /** The viewer's earlier comments with the same words. */
   twinIds: v.array(v.string()),
 });
 export type PostAttempt = v.InferOutput<typeof PostAttempt>;
@@ -60,25 +60,25 @@ export function changePost(
 export const setPostText = (account: Account, post: Post, text: string) =>
   changePost(account, post, text ? {text} : {text, attempt: undefined});
 
-type Words = Pick<Remark, 'body' | 'verdict' | 'commit'>;
+type Words = Pick<Comment, 'body' | 'verdict' | 'commit'>;
 
 export const saysTheSame = (one: Words, other: Words): boolean =>
   one.verdict === other.verdict &&
   one.commit === other.commit &&
   readsAlike(one.body, other.body);
 
-export const findArrival = (remarks: Remark[], attempt: PostAttempt) =>
-  remarks.find(
-    remark =>
-      remark.isOwn &&
-      !remark.place &&
-      saysTheSame(remark, attempt) &&
-      Date.parse(remark.createdAt) >= Date.parse(attempt.since) &&
-      !attempt.twinIds.includes(remark.id),
+export const findArrival = (comments: Comment[], attempt: PostAttempt) =>
+  comments.find(
+    comment =>
+      comment.isOwn &&
+      !comment.place &&
+      saysTheSame(comment, attempt) &&
+      Date.parse(comment.createdAt) >= Date.parse(attempt.since) &&
+      !attempt.twinIds.includes(comment.id),
   );
 
 /** Forgets the attempt, and the text too unless it has changed since. */
-export function settlePost(account: Account, post: Post, arrived: Remark) {
+export function markPosted(account: Account, post: Post, arrived: Comment) {
   const {text} = unsentPost(account, post);
   return changePost(account, post, {
     text: readsAlike(text, arrived.body) ? '' : text,
@@ -86,18 +86,18 @@ export function settlePost(account: Account, post: Post, arrived: Remark) {
   });
 }
 
-/** Settles attempts whose reply never came, but whose remark is there. */
-export async function settleArrivedPosts(
+/** Settles attempts whose reply never came, but whose comment is there. */
+export async function markArrivedPosts(
   account: Account,
   contentId: string,
-  remarks: Remark[],
+  comments: Comment[],
 ) {
   await unsentTextOf(account).whenLoaded;
   for (const kind of POST_KINDS) {
     const {attempt} = unsentPost(account, {kind, contentId});
-    const arrived = attempt && findArrival(remarks, attempt);
+    const arrived = attempt && findArrival(comments, attempt);
     if (arrived) {
-      await settlePost(account, {kind, contentId}, arrived);
+      await markPosted(account, {kind, contentId}, arrived);
     }
   }
 }

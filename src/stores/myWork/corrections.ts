@@ -1,4 +1,4 @@
-import type {Snapshot} from '../../api/github/content/detail';
+import type {ContentSnapshot} from '../../api/github/content/detail';
 import {isClosed, type Content} from '../../domain/content';
 import type {Account} from '../scope';
 import {correctMyWork} from './myWork';
@@ -15,7 +15,7 @@ export const correctAssigned = (account: Account, issue: Content) =>
 /** Puts edited content into My Work, or takes it out, ahead of GitHub's search. */
 export async function placeInMyWork(
   account: Account,
-  {content, detail}: Snapshot,
+  {content, detail}: ContentSnapshot,
 ): Promise<void> {
   const change = {contentId: content.id, belongs: !isClosed(content)};
   if (content.kind === 'issue') {

@@ -1,12 +1,8 @@
-import {searchContent} from '../../api/github/content/search';
+import {searchContent} from '../../api/github/search/search';
 import {allPages} from '../../api/github/transport/paging';
 import type {Content} from '../../domain/content';
-import type {
-  Correction,
-  MyWorkBucket,
-  MyWorkList,
-} from '../../domain/content/myWork';
-import {joinIds} from '../../domain/lists';
+import {union} from '../../domain/lists';
+import type {Correction, MyWorkBucket, MyWorkList} from '../../domain/myWork';
 import {defineResource, loaderOf} from '../resource';
 import type {Account} from '../scope';
 
@@ -41,7 +37,7 @@ export const myWork = defineResource<MyWorkBucket, MyWorkList>({
       corrections,
       contentIds: corrections.reduce(
         corrected,
-        joinIds(contents.map(({id}) => id)),
+        union(contents.map(({id}) => id)),
       ),
     });
 

@@ -1,6 +1,6 @@
 import {
-  readOrganizationProjects,
-  readPersonalProjects,
+  fetchOrganizationProjects,
+  fetchPersonalProjects,
   type OrganizationProjects,
 } from '../../api/github/project/directory';
 import {Failure, toFailure} from '../../domain/failure';
@@ -38,8 +38,8 @@ export const projectDirectory = defineResource<null, ProjectDirectory>({
       throw new Failure('missingScope');
     }
     const [personal, organizations] = await Promise.all([
-      readPersonalProjects(github),
-      readOrganizationProjects(github).catch(noneWithoutScope),
+      fetchPersonalProjects(github),
+      fetchOrganizationProjects(github).catch(noneWithoutScope),
     ]);
     return {personal, organizations};
   },

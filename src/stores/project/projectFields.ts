@@ -1,10 +1,10 @@
 import {useEffect} from 'react';
 import {useShallow} from 'zustand/react/shallow';
-import {readProject} from '../../api/github/project/project';
+import {fetchProject} from '../../api/github/project/project';
 import {isNoAccess} from '../../domain/failure';
 import type {Project} from '../../domain/project';
 import {useRecords} from '../records/recordStore';
-import {defineResource, restoreHoldings, useResources} from '../resource';
+import {defineResource, restoreRecords, useResources} from '../resource';
 import {useAccount} from '../scope';
 
 /** A project's title and fields without its items, by id. Read it with `useProject`. */
@@ -12,7 +12,7 @@ export const projectFields = defineResource<string, true>({
   name: 'projectFields',
   holds: (_, projectId) => ({projectIds: [projectId]}),
   async fetch(projectId, {github, put}) {
-    put({projects: [await readProject(github, projectId)]});
+    put({projects: [await fetchProject(github, projectId)]});
     return true;
   },
 });
@@ -21,7 +21,7 @@ export const projectFields = defineResource<string, true>({
 export function useKnownProjects(projectIds: readonly string[]): Project[] {
   const account = useAccount();
   useEffect(() => {
-    restoreHoldings(account, {projectIds});
+    restoreRecords(account, {projectIds});
   }, [account, projectIds]);
   return useRecords(useShallow(({projects}) => [...projects.values()]));
 }

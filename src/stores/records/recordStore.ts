@@ -73,7 +73,7 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
   }
 
   /** Those of the records that are neither outdated nor already held. */
-  function news<Fresh extends {id: string; updatedAt: string}>(
+  function changedRecords<Fresh extends {id: string; updatedAt: string}>(
     records: Fresh[] = [],
     held: (id: string) => Fresh | undefined,
     asOf: number,
@@ -93,9 +93,9 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
 
   function put(records: Records, asOf = mark()): void {
     const fresh = {
-      projects: news(records.projects, id => projects.get(id), asOf),
-      contents: news(records.contents, id => contents.get(id), asOf),
-      items: news(records.items, confirmedItem, asOf),
+      projects: changedRecords(records.projects, id => projects.get(id), asOf),
+      contents: changedRecords(records.contents, id => contents.get(id), asOf),
+      items: changedRecords(records.items, confirmedItem, asOf),
     };
     for (const project of fresh.projects) {
       projects.set(project.id, project);

@@ -1,6 +1,6 @@
 import type {Resource} from './types';
 
-export {restoreHoldings} from './holdings';
+export {restoreRecords} from './recordRefs';
 export {
   usePages,
   useResource,

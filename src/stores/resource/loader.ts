@@ -5,7 +5,7 @@ import {Failure, isNoAccess, toFailure} from '../../domain/failure';
 import {useDevice} from '../deviceStore';
 import {recordsOf} from '../records/recordStore';
 import type {Account} from '../scope';
-import {restoreHoldings, type Holdings} from './holdings';
+import {restoreRecords, type RecordRefs} from './recordRefs';
 import {idOf, stateIn, useResourceStates} from './stateStore';
 import type {LoadReason, Resource, ResourceState} from './types';
 
@@ -38,7 +38,7 @@ export function createLoader<Key, Data>(
   let isClosed = false;
 
   const state = () => stateIn<Data>(states.getState(), id);
-  const holdingsOf = (data: Data | undefined): Holdings =>
+  const recordRefsOf = (data: Data | undefined): RecordRefs =>
     (data !== undefined && resource.holds?.(data, key)) || {};
 
   function show(changes: Partial<ResourceState<Data>>): void {
@@ -60,7 +60,7 @@ export function createLoader<Key, Data>(
     const [saved] = isCached ? await cache.read('resource', [id]) : [];
     if (saved) {
       const data = saved.data as Data;
-      await restoreHoldings(account, holdingsOf(data), () =>
+      await restoreRecords(account, recordRefsOf(data), () =>
         show({data, fetchedAt: saved.fetchedAt}),
       );
     }
@@ -104,7 +104,7 @@ export function createLoader<Key, Data>(
         throwIfCancelled(signal);
         apply(value);
       };
-    const settle = whileWanted((data: Data) => {
+    const complete = whileWanted((data: Data) => {
       succeededAt = Date.now();
       // Data that was only confirmed still has the holes that it had.
       const cause =
@@ -118,12 +118,12 @@ export function createLoader<Key, Data>(
       failure: undefined,
     });
     try {
-      settle(
+      complete(
         await resource.fetch(key, {
           account,
           signal,
           reason,
-          settle,
+          complete,
           previous: state().data,
           notice: () => notice,
           put: whileWanted(fetched => records.put(fetched, asOf)),
@@ -194,9 +194,9 @@ export function createLoader<Key, Data>(
     load,
     finished,
     restsUntil: () => restsUntil,
-    /** A read under way, which counts on records that `holdings` may not name yet. */
+    /** A read under way, which counts on records that `recordRefs` may not name yet. */
     work: () => (isRestoring ? restored : activeRun()?.done),
-    holdings: () => holdingsOf(state().data),
+    recordRefs: () => recordRefsOf(state().data),
 
     async update(change: (data: Data) => Data): Promise<void> {
       if (state().data === undefined) {

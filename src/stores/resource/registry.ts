@@ -1,8 +1,8 @@
 import {onResume, useDevice} from '../deviceStore';
 import {recordsOf} from '../records/recordStore';
 import {onEnd, perScope, type Account} from '../scope';
-import {recordIdsIn, type Holdings} from './holdings';
 import {createLoader, type Loader} from './loader';
+import {recordIdsIn, type RecordRefs} from './recordRefs';
 import {idOf, useResourceStates} from './stateStore';
 import type {Resource} from './types';
 
@@ -34,20 +34,20 @@ const registryOf = perScope((account: Account) => {
 
   const workUnderWay = () => all().flatMap(loader => loader.work() ?? []);
 
-  function release(holdings: Holdings): void {
+  function release(recordRefs: RecordRefs): void {
     const records = recordsOf(account);
-    const kept = all().map(loader => loader.holdings());
-    const unused = recordIdsIn(records, holdings);
+    const kept = all().map(loader => loader.recordRefs());
+    const unused = recordIdsIn(records, recordRefs);
     for (const others of unused.size > 0 ? kept : []) {
       recordIdsIn(records, others).forEach(id => unused.delete(id));
     }
-    const {wholeProjectId: listId} = holdings;
+    const {wholeProjectId: listId} = recordRefs;
     const isReopened = kept.some(others => others.wholeProjectId === listId);
     records.release(unused, listId && !isReopened ? [listId] : []);
   }
 
   async function evict(loader: Loader<unknown>): Promise<void> {
-    const holdings = loader.holdings();
+    const recordRefs = loader.recordRefs();
     loader.close();
     loaders.delete(loader.id);
     const states = useResourceStates.of(account);
@@ -57,7 +57,7 @@ const registryOf = perScope((account: Account) => {
     while (workUnderWay().length > 0) {
       await Promise.all(workUnderWay());
     }
-    release(holdings);
+    release(recordRefs);
   }
 
   function evictIdle(): void {

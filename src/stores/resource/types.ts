@@ -2,7 +2,7 @@ import type {Reader} from '../../api/github/transport/reader';
 import type {Failure} from '../../domain/failure';
 import type {Records} from '../../domain/project';
 import type {Account} from '../scope';
-import type {Holdings} from './holdings';
+import type {RecordRefs} from './recordRefs';
 
 /**
  * `open`: a screen came into view; skipped while the data is fresh.
@@ -40,7 +40,7 @@ export interface FetchContext<Data> {
   /** Shows and caches data while more is on its way. */
   publish(data: Data): void;
   /** Ends the load as people see it. The fetch goes on behind the scenes. */
-  settle(data: Data): void;
+  complete(data: Data): void;
 }
 
 /** Something read from the network. Keys and cached data must survive JSON. */
@@ -48,7 +48,7 @@ export interface Resource<Key, Data> {
   name: string;
   fetch(key: Key, context: FetchContext<Data>): Promise<Data>;
   /** Held records are restored with the data, and stay in memory while it does. */
-  holds?(data: Data, key: Key): Holdings;
+  holds?(data: Data, key: Key): RecordRefs;
   /** Default true. */
   isCached?: boolean;
   /** Default 30 s. With Infinity, only a failure or a request loads it again. */

@@ -10,7 +10,7 @@ import type {
   PullRequest,
   Review,
   ReviewComment,
-  Topic,
+  Issuable,
 } from '../../world/model';
 import {demand, load, may, roleToChange} from '../access';
 import {cursorFor} from '../connection';
@@ -18,7 +18,7 @@ import type {Call, Mutations} from '../context';
 import {unprocessable} from '../errors';
 import {nonBlank, refuseOthers, validBody} from './checks';
 
-type Remark = Comment | Review | ReviewComment;
+type AnyComment = Comment | Review | ReviewComment;
 
 const VERDICTS = {
   APPROVE: 'APPROVED',
@@ -34,43 +34,43 @@ interface ReviewInput {
   commitOID?: string | null;
 }
 
-const validRemark = (body: string) => validBody(nonBlank('Body', body));
+const validComment = (body: string) => validBody(nonBlank('Body', body));
 
 const edgeTo = (node: Comment | Review) => ({
   node,
-  cursor: cursorFor(node, node.topic.entries.indexOf(node)),
+  cursor: cursorFor(node, node.issuable.entries.indexOf(node)),
 });
 
-function demandVoice(call: Call, topic: Topic) {
-  demand(call, topic.repository, 'READ');
-  if (topic.locked && !may(call, topic.repository, 'WRITE')) {
+function demandVoice(call: Call, issuable: Issuable) {
+  demand(call, issuable.repository, 'READ');
+  if (issuable.locked && !may(call, issuable.repository, 'WRITE')) {
     throw unprocessable('Unable to create comment because issue is locked.');
   }
 }
 
-function changeable(call: Call, id: string, type: Remark['__typename']) {
-  const remark = load<Remark>(call, id, type);
-  demand(call, remark.topic.repository, roleToChange(call, remark));
-  return remark;
+function changeable(call: Call, id: string, type: AnyComment['__typename']) {
+  const comment = load<AnyComment>(call, id, type);
+  demand(call, comment.issuable.repository, roleToChange(call, comment));
+  return comment;
 }
 
 function rewrite(
   call: Call,
   id: string,
-  type: Remark['__typename'],
+  type: AnyComment['__typename'],
   body: string,
 ) {
-  const remark = changeable(call, id, type);
-  editComment(call.world, remark, validRemark(body));
-  return remark;
+  const comment = changeable(call, id, type);
+  editComment(call.world, comment, validComment(body));
+  return comment;
 }
 
 export const conversationMutations: Mutations = {
   addComment: ({subjectId, body}: {subjectId: string; body: string}, call) => {
-    const subject = load<Topic>(call, subjectId, 'Issue', 'PullRequest');
+    const subject = load<Issuable>(call, subjectId, 'Issue', 'PullRequest');
     demandVoice(call, subject);
     const edge = edgeTo(
-      addComment(call.world, subject, validRemark(body), call.viewer),
+      addComment(call.world, subject, validComment(body), call.viewer),
     );
     return {subject, commentEdge: edge, timelineEdge: edge};
   },

@@ -1,12 +1,12 @@
 import type {Mutations} from '../context';
 import {conversationMutations} from './conversations';
+import {issuableMutations} from './issuables';
 import {itemMutations} from './items';
-import {topicMutations} from './topics';
 import {valueMutations} from './values';
 
 export const mutations: Mutations = {
   ...itemMutations,
   ...valueMutations,
-  ...topicMutations,
+  ...issuableMutations,
   ...conversationMutations,
 };

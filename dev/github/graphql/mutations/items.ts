@@ -1,4 +1,5 @@
 import {changeContent, changeItem} from '../../world/changes';
+import {addIssue} from '../../world/issuables';
 import {
   addDraft,
   addItem,
@@ -6,8 +7,7 @@ import {
   removeItem,
   setArchived,
 } from '../../world/items';
-import type {Draft, Item, Project, Topic} from '../../world/model';
-import {addIssue} from '../../world/topics';
+import type {Draft, Item, Project, Issuable} from '../../world/model';
 import {demand, load} from '../access';
 import type {Call, Mutations} from '../context';
 import {unprocessable} from '../errors';
@@ -48,11 +48,16 @@ export const itemMutations: Mutations = {
     call,
   ) => {
     const project = writableProject(call, input.projectId);
-    const topic = load<Topic>(call, input.contentId, 'Issue', 'PullRequest');
+    const issuable = load<Issuable>(
+      call,
+      input.contentId,
+      'Issue',
+      'PullRequest',
+    );
     return {
       item:
-        topic.items.find(item => item.project === project) ??
-        addItem(call.world, withRoom(project), topic, {}, call.viewer),
+        issuable.items.find(item => item.project === project) ??
+        addItem(call.world, withRoom(project), issuable, {}, call.viewer),
     };
   },
 

@@ -1,4 +1,4 @@
-import {allTopics} from '../../world/find';
+import {allIssuables} from '../../world/find';
 import type * as Model from '../../world/model';
 import {grantedRole} from '../../world/roles';
 import {canSee} from '../access';
@@ -69,7 +69,7 @@ const ownerFields: Resolvers<Model.Owner> = {
 
 const contributedTo = (user: Model.User, {world}: Call) => [
   ...new Set(
-    allTopics(world)
+    allIssuables(world)
       .filter(({author}) => author === user)
       .map(({repository}) => repository),
   ),

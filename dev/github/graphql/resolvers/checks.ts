@@ -1,6 +1,6 @@
 import type {PullRequest} from '../../world/model';
 import type {Resolvers} from '../context';
-import {rollupOf, topicPath} from './shared';
+import {rollupOf, issuablePath} from './shared';
 
 interface PullCommit {
   pull: PullRequest;
@@ -35,7 +35,7 @@ export const StatusCheckRollup: Resolvers<PullCommit> = {
       : 'SUCCESS';
   },
   contexts: ({pull, oid}, _, {world}) => {
-    const url = `${world.origin}${topicPath(pull)}/checks`;
+    const url = `${world.origin}${issuablePath(pull)}/checks`;
     const runs = Object.entries(pull.checks).map(([name, result], index) => ({
       __typename: 'CheckRun',
       id: `CR_${oid}_${index}`,

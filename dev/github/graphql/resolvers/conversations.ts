@@ -2,46 +2,49 @@ import type * as Model from '../../world/model';
 import {hasRole} from '../../world/roles';
 import {may, roleToChange} from '../access';
 import type {Resolvers} from '../context';
-import {located, topicPath, writingFields} from './shared';
+import {located, issuablePath, writingFields} from './shared';
 
-type Remark = Model.Comment | Model.Review | Model.ReviewComment;
+type AnyComment = Model.Comment | Model.Review | Model.ReviewComment;
 
-const minimizedReason = (remark: Remark) =>
-  remark.__typename === 'IssueComment' ? remark.minimizedReason : null;
+const minimizedReason = (comment: AnyComment) =>
+  comment.__typename === 'IssueComment' ? comment.minimizedReason : null;
 
-const remarkFields = (anchor: string): Resolvers<Remark> => ({
+const commentFields = (anchor: string): Resolvers<AnyComment> => ({
   ...located(
-    ({topic, databaseId}) => `${topicPath(topic)}#${anchor}${databaseId}`,
+    ({issuable, databaseId}) =>
+      `${issuablePath(issuable)}#${anchor}${databaseId}`,
   ),
-  ...writingFields<Remark>(({topic}) => topic),
-  pullRequest: ({topic}) => (topic.__typename === 'PullRequest' ? topic : null),
+  ...writingFields<AnyComment>(({issuable}) => issuable),
+  pullRequest: ({issuable}) =>
+    issuable.__typename === 'PullRequest' ? issuable : null,
   minimizedReason,
-  isMinimized: remark => minimizedReason(remark) !== null,
-  viewerCanDelete: (remark, _, call) =>
-    may(call, remark.topic.repository, roleToChange(call, remark)),
+  isMinimized: comment => minimizedReason(comment) !== null,
+  viewerCanDelete: (comment, _, call) =>
+    may(call, comment.issuable.repository, roleToChange(call, comment)),
 });
 
 export const IssueComment: Resolvers<Model.Comment> = {
-  ...remarkFields('issuecomment-'),
-  issue: ({topic}) => topic,
+  ...commentFields('issuecomment-'),
+  issue: ({issuable}) => issuable,
 };
 
 export const PullRequestReview: Resolvers<Model.Review> = {
-  ...remarkFields('pullrequestreview-'),
+  ...commentFields('pullrequestreview-'),
   submittedAt: ({state, createdAt}) => (state === 'PENDING' ? null : createdAt),
-  commit: ({topic, oid}) => ({pull: topic, oid}),
-  authorCanPushToRepository: ({author, topic}) =>
-    author?.__typename === 'User' && hasRole(author, topic.repository, 'WRITE'),
+  commit: ({issuable, oid}) => ({pull: issuable, oid}),
+  authorCanPushToRepository: ({author, issuable}) =>
+    author?.__typename === 'User' &&
+    hasRole(author, issuable.repository, 'WRITE'),
   viewerCanDelete: ({state, author}, _, {viewer}) =>
     state === 'PENDING' && author === viewer,
 };
 
 export const PullRequestReviewComment: Resolvers<Model.ReviewComment> = {
-  ...remarkFields('discussion_r'),
-  line: ({topic, pullRequestReview, line}) =>
-    pullRequestReview.oid === topic.headRefOid ? line : null,
+  ...commentFields('discussion_r'),
+  line: ({issuable, pullRequestReview, line}) =>
+    pullRequestReview.oid === issuable.headRefOid ? line : null,
   originalLine: ({line}) => line,
-  outdated: ({topic, pullRequestReview}) =>
-    pullRequestReview.oid !== topic.headRefOid,
+  outdated: ({issuable, pullRequestReview}) =>
+    pullRequestReview.oid !== issuable.headRefOid,
   startLine: () => null,
 };

@@ -60,27 +60,27 @@ function derivedValueNode({content}: Item, field: Field) {
     [value ?? []].flat().length > 0
       ? {__typename: `ProjectV2ItemField${kind}Value`, field, [key]: value}
       : undefined;
-  const topic = content.__typename === 'DraftIssue' ? null : content;
+  const issuable = content.__typename === 'DraftIssue' ? null : content;
   switch (field.dataType) {
     case 'ASSIGNEES':
       return node('User', 'users', content.assignees);
     case 'LABELS':
-      return node('Label', 'labels', topic && topic.labels);
+      return node('Label', 'labels', issuable && issuable.labels);
     case 'MILESTONE':
-      return node('Milestone', 'milestone', topic && topic.milestone);
+      return node('Milestone', 'milestone', issuable && issuable.milestone);
     case 'REPOSITORY':
-      return node('Repository', 'repository', topic && topic.repository);
+      return node('Repository', 'repository', issuable && issuable.repository);
     case 'LINKED_PULL_REQUESTS':
       return node(
         'PullRequest',
         'pullRequests',
-        topic?.__typename === 'Issue' ? topic.linkedPulls : null,
+        issuable?.__typename === 'Issue' ? issuable.linkedPulls : null,
       );
     case 'REVIEWERS':
       return node(
         'Reviewer',
         'reviewers',
-        topic?.__typename === 'PullRequest' ? topic.reviewers : null,
+        issuable?.__typename === 'PullRequest' ? issuable.reviewers : null,
       );
     default:
       return undefined;

@@ -2,7 +2,7 @@ import type * as Model from '../../world/model';
 import {may} from '../access';
 import type {Call, Resolvers} from '../context';
 import {issueValueNode} from './fieldValues';
-import {topicFields} from './shared';
+import {issuableFields} from './shared';
 
 const countOpen = (issues: Model.Issue[]) =>
   issues.filter(({state}) => state === 'OPEN').length;
@@ -11,7 +11,7 @@ const mayTriage = ({repository}: Model.Issue, _: unknown, call: Call) =>
   may(call, repository, 'TRIAGE');
 
 export const Issue: Resolvers<Model.Issue> = {
-  ...topicFields,
+  ...issuableFields,
   // Merged pull requests appear even without the flag.
   closedByPullRequestsReferences: (
     {linkedPulls},

@@ -1,9 +1,9 @@
 import {renderBody} from '../../media/bodyHtml';
-import {itemFilter} from '../../query/itemFilter';
+import {itemFilter} from '../query/itemFilter';
 import type * as Model from '../../world/model';
 import {hasEnded} from '../../world/time';
 import {ALL_WORKFLOWS} from '../../world/workflows';
-import {barrier, canSee, may} from '../access';
+import {disabledReason, canSee, may} from '../access';
 import type {Call, Resolvers} from '../context';
 import {valueNode} from './fieldValues';
 import {located, orUnresolved} from './shared';
@@ -66,7 +66,7 @@ function readableFields(
   call: Call,
 ) {
   const hasContent =
-    !contentMissing && canSee(call, content) && !barrier(call, content);
+    !contentMissing && canSee(call, content) && !disabledReason(call, content);
   return hasContent
     ? project.fields.filter(
         ({issueField}) =>

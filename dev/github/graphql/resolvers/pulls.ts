@@ -7,7 +7,7 @@ import {
 import type * as Model from '../../world/model';
 import {hasRole} from '../../world/roles';
 import type {Resolvers} from '../context';
-import {rollupOf, topicFields} from './shared';
+import {rollupOf, issuableFields} from './shared';
 
 const total = (side: 'additions' | 'deletions') => (pull: Model.PullRequest) =>
   pull.files.reduce((sum, file) => sum + file[side], 0);
@@ -23,7 +23,7 @@ const requestFor = (
 });
 
 export const PullRequest: Resolvers<Model.PullRequest> = {
-  ...topicFields,
+  ...issuableFields,
   merged: ({state}) => state === 'MERGED',
   mergeable: ({state}) => (state === 'OPEN' ? 'MERGEABLE' : 'UNKNOWN'),
   baseRefName: () => 'main',

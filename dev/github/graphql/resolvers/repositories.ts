@@ -12,7 +12,7 @@ import {
   type QueryArgs,
 } from './shared';
 
-interface TopicFilter {
+interface IssuableFilter {
   assignee?: string | null;
   createdBy?: string | null;
   labels?: string[] | null;
@@ -20,14 +20,14 @@ interface TopicFilter {
   states?: string[] | null;
 }
 
-interface TopicArgs {
+interface IssuableArgs {
   labels?: string[] | null;
-  filterBy?: TopicFilter | null;
+  filterBy?: IssuableFilter | null;
 }
 
 const listOf =
-  (type: Model.Topic['__typename']) =>
-  ({topics}: Model.Repository, args: TopicArgs) => {
+  (type: Model.Issuable['__typename']) =>
+  ({issuables}: Model.Repository, args: IssuableArgs) => {
     const {
       assignee,
       createdBy,
@@ -40,26 +40,26 @@ const listOf =
     if (unknown) {
       throw notImplemented(`filterBy.${unknown[0]}`);
     }
-    return [...topics.values()].filter(
-      topic =>
-        topic.__typename === type &&
+    return [...issuables.values()].filter(
+      issuable =>
+        issuable.__typename === type &&
         (!assignee ||
-          topic.assignees.some(
+          issuable.assignees.some(
             ({login}) => assignee === '*' || sameName(login, assignee),
           )) &&
-        (!createdBy || sameName(topic.author?.login ?? '', createdBy)) &&
-        (!labels || topic.labels.some(({name}) => labels.includes(name))) &&
-        (!since || topic.updatedAt >= Date.parse(since)) &&
-        (!states || states.includes(topic.state)),
+        (!createdBy || sameName(issuable.author?.login ?? '', createdBy)) &&
+        (!labels || issuable.labels.some(({name}) => labels.includes(name))) &&
+        (!since || issuable.updatedAt >= Date.parse(since)) &&
+        (!states || states.includes(issuable.state)),
     );
   };
 
 const numbered =
-  (what: string, ...types: Model.Topic['__typename'][]) =>
-  ({topics}: Model.Repository, {number}: {number: number}) => {
-    const topic = topics.get(number);
+  (what: string, ...types: Model.Issuable['__typename'][]) =>
+  ({issuables}: Model.Repository, {number}: {number: number}) => {
+    const issuable = issuables.get(number);
     return orUnresolved(
-      topic && types.includes(topic.__typename) && topic,
+      issuable && types.includes(issuable.__typename) && issuable,
       `${what} with the number of ${number}`,
     );
   };

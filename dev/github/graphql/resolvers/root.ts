@@ -1,5 +1,5 @@
-import {searchRepositories, searchTopics} from '../../query/search';
-import {barrier, canSee} from '../access';
+import {searchRepositories, searchIssuables} from '../query/search';
+import {disabledReason, canSee} from '../access';
 import type {Call, Resolvers} from '../context';
 import {notImplemented, unknownId} from '../errors';
 import {orUnresolved} from './shared';
@@ -9,7 +9,7 @@ const MAX_RESULTS = 1000;
 function nodeWithId(id: string, call: Call) {
   const node = call.world.nodes.get(id);
   return node && canSee(call, node)
-    ? (barrier(call, node) ?? node)
+    ? (disabledReason(call, node) ?? node)
     : unknownId(id);
 }
 
@@ -55,7 +55,7 @@ export const Query: Resolvers<object> = {
       origin === world.origin
         ? world.repositories.get(name.toLowerCase())
         : undefined;
-    return number ? repository?.topics.get(Number(number)) : repository;
+    return number ? repository?.issuables.get(Number(number)) : repository;
   },
   search: (_, {query, type}: {query: string; type: string}, call) => {
     if (type === 'REPOSITORY') {
@@ -69,7 +69,7 @@ export const Query: Resolvers<object> = {
     if (type !== 'ISSUE' && type !== 'ISSUE_ADVANCED') {
       throw notImplemented(`search of type ${type}`);
     }
-    const found = searchTopics(call, query, {
+    const found = searchIssuables(call, query, {
       advanced:
         type === 'ISSUE_ADVANCED' || call.world.settings.advancedSearchOnly,
     });

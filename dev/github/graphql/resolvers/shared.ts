@@ -1,7 +1,7 @@
 import {renderBody} from '../../media/bodyHtml';
 import {commentsOf} from '../../world/conversations';
 import {sameName} from '../../world/find';
-import type {Project, PullRequest, Topic, Writing} from '../../world/model';
+import type {Project, PullRequest, Issuable, Writing} from '../../world/model';
 import {grantedRole} from '../../world/roles';
 import {may, roleToChange, roleToClose} from '../access';
 import type {Resolvers} from '../context';
@@ -33,8 +33,8 @@ export const located = <Source>(
   url: (source, _, {world}) => world.origin + pathOf(source),
 });
 
-export const topicPath = (topic: Topic) =>
-  `/${topic.repository.nameWithOwner}/${topic.__typename === 'Issue' ? 'issues' : 'pull'}/${topic.number}`;
+export const issuablePath = (issuable: Issuable) =>
+  `/${issuable.repository.nameWithOwner}/${issuable.__typename === 'Issue' ? 'issues' : 'pull'}/${issuable.number}`;
 
 export function filterProjects(projects: Project[], {query}: QueryArgs) {
   const words = query?.split(/\s+/) ?? [];
@@ -48,15 +48,15 @@ export function filterProjects(projects: Project[], {query}: QueryArgs) {
 }
 
 export const writingFields = <Source extends Writing & {createdAt: number}>(
-  topicOf: (source: Source) => Topic,
+  issuableOf: (source: Source) => Issuable,
 ): Resolvers<Source> => ({
   bodyHTML: ({body}, _, {world}) => renderBody(world, body),
   publishedAt: ({createdAt}) => createdAt,
   includesCreatedEdit: ({lastEditedAt}) => lastEditedAt !== null,
-  repository: source => topicOf(source).repository,
+  repository: source => issuableOf(source).repository,
   authorAssociation: source => {
     const {author} = source;
-    const {repository} = topicOf(source);
+    const {repository} = issuableOf(source);
     if (
       author?.__typename !== 'User' ||
       grantedRole(author, repository) === 'NONE'
@@ -71,7 +71,7 @@ export const writingFields = <Source extends Writing & {createdAt: number}>(
   },
   viewerDidAuthor: ({author}, _, {viewer}) => author === viewer,
   viewerCanUpdate: (source, _, call) =>
-    may(call, topicOf(source).repository, roleToChange(call, source)),
+    may(call, issuableOf(source).repository, roleToChange(call, source)),
 });
 
 interface TimelineArgs {
@@ -80,18 +80,18 @@ interface TimelineArgs {
   skip?: number | null;
 }
 
-export const topicFields: Resolvers<Topic> = {
-  ...located(topicPath),
-  ...writingFields<Topic>(topic => topic),
+export const issuableFields: Resolvers<Issuable> = {
+  ...located(issuablePath),
+  ...writingFields<Issuable>(issuable => issuable),
   closed: ({state}) => state !== 'OPEN',
   comments: commentsOf,
   assignedActors: ({assignees}) => assignees,
-  participants: topic =>
+  participants: issuable =>
     [
       ...new Set([
-        topic.author,
-        ...topic.assignees,
-        ...commentsOf(topic).map(({author}) => author),
+        issuable.author,
+        ...issuable.assignees,
+        ...commentsOf(issuable).map(({author}) => author),
       ]),
     ].filter(person => person?.__typename === 'User'),
   timelineItems: (
@@ -130,11 +130,11 @@ export const topicFields: Resolvers<Topic> = {
     ),
   viewerCanAssign: ({repository}, _, call) => may(call, repository, 'TRIAGE'),
   viewerCanLabel: ({repository}, _, call) => may(call, repository, 'TRIAGE'),
-  viewerCanClose: (topic, _, call) =>
-    may(call, topic.repository, roleToClose(call, topic)),
-  viewerCanReopen: (topic, _, call) =>
-    topic.state !== 'MERGED' &&
-    may(call, topic.repository, roleToClose(call, topic)),
+  viewerCanClose: (issuable, _, call) =>
+    may(call, issuable.repository, roleToClose(call, issuable)),
+  viewerCanReopen: (issuable, _, call) =>
+    issuable.state !== 'MERGED' &&
+    may(call, issuable.repository, roleToClose(call, issuable)),
 };
 
 /** A commit that nothing checks has no rollup. */

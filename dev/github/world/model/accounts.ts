@@ -1,6 +1,5 @@
-import type {Topic} from './content';
 import type {Color, Entity} from './entity';
-import type {IssueField} from './projects';
+import type {IssueField} from './fields';
 
 export type Role = 'NONE' | 'READ' | 'TRIAGE' | 'WRITE' | 'ADMIN';
 export type AppName = 'phone' | 'automation';
@@ -42,33 +41,6 @@ export interface Guarded {
   isPrivate: boolean;
   /** By login; overrides what ownership or membership gives. */
   roles: Record<string, Role>;
-}
-
-export interface Repository extends Entity<'Repository'>, Guarded {
-  name: string;
-  nameWithOwner: string;
-  description: string | null;
-  isArchived: boolean;
-  hasIssuesEnabled: boolean;
-  labels: Label[];
-  milestones: Milestone[];
-  topics: Map<number, Topic>;
-  lastNumber: number;
-}
-
-export interface Label extends Entity<'Label'> {
-  repository: Repository;
-  name: string;
-  color: string;
-  description: string | null;
-}
-
-export interface Milestone extends Entity<'Milestone'> {
-  repository: Repository;
-  number: number;
-  title: string;
-  state: 'OPEN' | 'CLOSED';
-  dueOn: number | null;
 }
 
 export interface IssueType extends Entity<'IssueType'> {

@@ -1,14 +1,41 @@
-import type {
-  Actor,
-  IssueType,
-  Label,
-  Milestone,
-  Repository,
-  Team,
-  User,
-} from './accounts';
+import type {Actor, Guarded, IssueType, Team, User} from './accounts';
 import type {Entity} from './entity';
-import type {IssueField, Item, Project, Value} from './projects';
+import type {
+  BuiltInKind,
+  IssueField,
+  Iteration,
+  Option,
+  WritableKind,
+} from './fields';
+
+// Repositories, their content and projects refer to each other, so they share a file.
+
+export interface Repository extends Entity<'Repository'>, Guarded {
+  name: string;
+  nameWithOwner: string;
+  description: string | null;
+  isArchived: boolean;
+  hasIssuesEnabled: boolean;
+  labels: Label[];
+  milestones: Milestone[];
+  issuables: Map<number, Issuable>;
+  lastNumber: number;
+}
+
+export interface Label extends Entity<'Label'> {
+  repository: Repository;
+  name: string;
+  color: string;
+  description: string | null;
+}
+
+export interface Milestone extends Entity<'Milestone'> {
+  repository: Repository;
+  number: number;
+  title: string;
+  state: 'OPEN' | 'CLOSED';
+  dueOn: number | null;
+}
 
 export interface Writing {
   author: Actor | null;
@@ -16,7 +43,7 @@ export interface Writing {
   lastEditedAt: number | null;
 }
 
-export interface TopicParts extends Writing {
+export interface IssuableParts extends Writing {
   repository: Repository;
   number: number;
   title: string;
@@ -31,7 +58,7 @@ export interface TopicParts extends Writing {
 
 export type CloseReason = 'COMPLETED' | 'NOT_PLANNED' | 'DUPLICATE';
 
-export interface Issue extends Entity<'Issue'>, TopicParts {
+export interface Issue extends Entity<'Issue'>, IssuableParts {
   state: 'OPEN' | 'CLOSED';
   stateReason: CloseReason | 'REOPENED' | null;
   issueType: IssueType | null;
@@ -55,7 +82,7 @@ export interface ChangedFile {
 
 export type CheckResult = 'SUCCESS' | 'FAILURE' | 'SKIPPED' | 'IN_PROGRESS';
 
-export interface PullRequest extends Entity<'PullRequest'>, TopicParts {
+export interface PullRequest extends Entity<'PullRequest'>, IssuableParts {
   state: 'OPEN' | 'CLOSED' | 'MERGED';
   isDraft: boolean;
   mergedAt: number | null;
@@ -72,7 +99,7 @@ export interface PullRequest extends Entity<'PullRequest'>, TopicParts {
 }
 
 /** An issue or a pull request. */
-export type Topic = Issue | PullRequest;
+export type Issuable = Issue | PullRequest;
 
 export interface Draft extends Entity<'DraftIssue'> {
   project: Project;
@@ -83,10 +110,10 @@ export interface Draft extends Entity<'DraftIssue'> {
   items: Item[];
 }
 
-export type Content = Topic | Draft;
+export type Content = Issuable | Draft;
 
 export interface Comment extends Entity<'IssueComment'>, Writing {
-  topic: Topic;
+  issuable: Issuable;
   minimizedReason: string | null;
 }
 
@@ -94,7 +121,7 @@ export type Verdict =
   'APPROVED' | 'CHANGES_REQUESTED' | 'COMMENTED' | 'DISMISSED' | 'PENDING';
 
 export interface Review extends Entity<'PullRequestReview'>, Writing {
-  topic: PullRequest;
+  issuable: PullRequest;
   state: Verdict;
   oid: string;
   comments: ReviewComment[];
@@ -102,7 +129,7 @@ export interface Review extends Entity<'PullRequestReview'>, Writing {
 
 export interface ReviewComment
   extends Entity<'PullRequestReviewComment'>, Writing {
-  topic: PullRequest;
+  issuable: PullRequest;
   pullRequestReview: Review;
   path: string;
   line: number;
@@ -122,8 +149,68 @@ export type EventType =
   | 'ProjectV2ItemStatusChangedEvent';
 
 export interface TimelineEvent extends Entity<EventType> {
-  topic: Topic;
+  issuable: Issuable;
   actor: Actor | null;
 }
 
 export type TimelineEntry = Comment | Review | TimelineEvent;
+
+export interface Field extends Entity<`ProjectV2${'' | 'SingleSelect' | 'MultiSelect' | 'Iteration'}Field`> {
+  project: Project;
+  name: string;
+  dataType: WritableKind | BuiltInKind;
+  options: Option[];
+  iterations: Iteration[];
+  issueField: IssueField | null;
+}
+
+/** Text, a number, a day, or the ids of options or an iteration. */
+export type Value = string | number | string[];
+
+export interface StoredValue {
+  value: Value;
+  /** Who set it first: GitHub has no field for who set it last. */
+  creator: Actor;
+  createdAt: number;
+  updatedAt: number;
+}
+
+export interface Item extends Entity<'ProjectV2Item'> {
+  project: Project;
+  content: Content;
+  creator: Actor;
+  isArchived: boolean;
+  /** Serves null content under the item's usual type, as GitHub sometimes does. */
+  contentMissing: boolean;
+  values: Map<Field, StoredValue>;
+}
+
+export interface View extends Entity<'ProjectV2View'> {
+  project: Project;
+  number: number;
+  name: string;
+  layout: 'BOARD_LAYOUT' | 'TABLE_LAYOUT' | 'ROADMAP_LAYOUT';
+  filter: string | null;
+  groupByFields: Field[];
+  verticalGroupByFields: Field[];
+  sortByFields: {field: Field; direction: 'ASC' | 'DESC'}[];
+}
+
+export type WorkflowName =
+  | 'Item closed'
+  | 'Pull request merged'
+  | 'Item added to project'
+  | 'Pull request linked to issue'
+  | 'Auto-close issue';
+
+export interface Project extends Entity<'ProjectV2'>, Guarded {
+  number: number;
+  title: string;
+  shortDescription: string | null;
+  closed: boolean;
+  fields: Field[];
+  items: Item[];
+  views: View[];
+  repositories: Repository[];
+  enabledWorkflows: WorkflowName[];
+}

@@ -1,19 +1,22 @@
+import type {Actor, IssueType, Organization, Team} from './accounts';
 import type {
-  Actor,
-  IssueType,
+  Content,
+  Field,
+  Item,
   Label,
   Milestone,
-  Organization,
+  Project,
   Repository,
-  Team,
-} from './accounts';
-import type {Content, ReviewComment, TimelineEntry} from './content';
-import type {Field, IssueField, Item, Project, View} from './projects';
+  ReviewComment,
+  TimelineEntry,
+  View,
+} from './content';
+import type {IssueField} from './fields';
 
 export type * from './accounts';
 export type * from './content';
 export type * from './entity';
-export type * from './projects';
+export type * from './fields';
 
 export type WorldNode =
   | Actor

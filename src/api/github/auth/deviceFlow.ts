@@ -1,4 +1,4 @@
-import {REQUESTED_SCOPES} from '../../../domain/scopes';
+import {REQUESTED_SCOPES} from '../../../domain/auth/scopes';
 import {
   grantOf,
   postOAuth,

@@ -4,7 +4,7 @@ import type {GitHubHost} from '../transport/host';
 import {ViewerDocument} from './generated/viewer';
 
 /** Whom a newly issued token belongs to. */
-export async function readTokenOwner(
+export async function fetchTokenOwner(
   host: GitHubHost,
   accessToken: string,
   signal?: AbortSignal,

@@ -21,7 +21,7 @@ type DetailRow =
   IssueDetailFragment | PullRequestDetailFragment | DraftDetailFragment;
 
 /** An issue, pull request or draft as GitHub had it at one moment. */
-export interface Snapshot {
+export interface ContentSnapshot {
   content: Content;
   detail: Detail;
 }
@@ -53,7 +53,7 @@ function rightsOf(row: DetailRow): Detail['rights'] {
       };
 }
 
-const toSnapshot = (row: DetailRow): Snapshot => ({
+const toSnapshot = (row: DetailRow): ContentSnapshot => ({
   content: toContent(row),
   detail: {
     body: row.body,
@@ -67,18 +67,18 @@ const toSnapshot = (row: DetailRow): Snapshot => ({
 });
 
 /** Knowing that it is a draft saves a request. */
-export async function readSnapshot(
+export async function fetchContentSnapshot(
   github: Reader,
   id: string,
   kind?: ContentKind,
-): Promise<Snapshot> {
+): Promise<ContentSnapshot> {
   if (kind === 'draft') {
     const answer = await github.query(ReadDraftDetailDocument, {id});
     return toSnapshot(nodeOfType(answer, 'DraftIssue'));
   }
   const answer = await github.query(ReadDetailDocument, {id});
   return answer.data.node?.__typename === 'DraftIssue'
-    ? readSnapshot(github, id, 'draft')
+    ? fetchContentSnapshot(github, id, 'draft')
     : toSnapshot(nodeOfType(answer, 'Issue', 'PullRequest'));
 }
 
@@ -91,7 +91,7 @@ export async function sendChange<Input>(
   github: GitHubClient,
   operation: Operation<ChangeReply, {input: Input}>,
   input: NoInfer<Input>,
-): Promise<Snapshot> {
+): Promise<ContentSnapshot> {
   const {change} = await github.mutate(operation, {input});
   const [row] = nodesOfType(
     [change?.subject],
@@ -103,11 +103,11 @@ export async function sendChange<Input>(
 }
 
 /** Changes only the parts that are given. */
-export function sendUpdate(
+export function updateContent(
   github: GitHubClient,
   {id, kind}: Content,
   parts: TextChange | {milestoneId: string | null} | {assigneeIds: string[]},
-): Promise<Snapshot> {
+): Promise<ContentSnapshot> {
   switch (kind) {
     case 'issue':
       return sendChange(github, UpdateIssueDocument, {id, ...parts});

@@ -17,7 +17,7 @@ const RELATIONS: Relation[] = [
 ];
 const FIRST_PAGE = {first: 15};
 
-export async function readRelations(
+export async function fetchRelations(
   github: Reader,
   id: string,
 ): Promise<{relation: Relation; contents: Content[]}[]> {

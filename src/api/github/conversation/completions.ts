@@ -1,8 +1,8 @@
 import type {Content} from '../../../domain/content';
-import {ownerAndName} from '../../../domain/content/repositories';
-import {literalWords} from '../../../domain/content/searchQuery';
 import type {Completion, Sign} from '../../../domain/conversation/completion';
-import {readNumberInRepository, searchContent} from '../content/search';
+import {ownerAndName} from '../../../domain/repository';
+import {literalWords} from '../../../domain/search/searchQuery';
+import {fetchNumberInRepository, searchContent} from '../search/search';
 import {nodesOf} from '../transport/paging';
 import type {Reader} from '../transport/reader';
 import {MentionableUsersDocument} from './generated/completions';
@@ -15,13 +15,13 @@ export interface CompletionQuery {
   query: string;
 }
 
-const toCompletion = (topic: Content): Completion => ({
-  value: String(topic.number),
-  detail: topic.title,
+const toCompletion = (content: Content): Completion => ({
+  value: String(content.number),
+  detail: content.title,
 });
 
 /** The best few people or issues for what was typed after @ or #. */
-export async function readCompletions(
+export async function fetchCompletions(
   github: Reader,
   {repository, sign, query}: CompletionQuery,
 ): Promise<Completion[]> {
@@ -39,7 +39,7 @@ export async function readCompletions(
     }));
   }
   if (/^\d{1,9}$/.test(query)) {
-    const found = await readNumberInRepository(
+    const found = await fetchNumberInRepository(
       github,
       repository,
       Number(query),

@@ -1,15 +1,15 @@
-fragment RepositoryBarrier on Repository {
+fragment RepositoryAccess on Repository {
   isArchived @include(if: true)
   viewerPermission
 }
 
-fragment LineRemarkPage on PullRequestReviewCommentConnection {
+fragment LineCommentPage on PullRequestReviewCommentConnection {
   pageInfo {
     hasNextPage
     endCursor
   }
   nodes {
-    ...LineRemark
+    ...LineCommentParts
   }
 }
 
@@ -19,7 +19,7 @@ query ConversationPage($id: ID!, $first: Int!, $after: String) {
     ... on Issue {
       locked @include(if: true)
       repository {
-        ...RepositoryBarrier
+        ...RepositoryAccess
       }
       comments(first: $first, after: $after) {
         pageInfo {
@@ -27,14 +27,14 @@ query ConversationPage($id: ID!, $first: Int!, $after: String) {
           endCursor
         }
         nodes {
-          ...CommentRemark
+          ...IssueCommentParts
         }
       }
     }
     ... on PullRequest {
       locked @include(if: true)
       repository {
-        ...RepositoryBarrier
+        ...RepositoryAccess
       }
       timelineItems(
         first: $first
@@ -47,11 +47,11 @@ query ConversationPage($id: ID!, $first: Int!, $after: String) {
         }
         nodes {
           __typename
-          ...CommentRemark
+          ...IssueCommentParts
           ... on PullRequestReview {
-            ...ReviewRemark
+            ...ReviewParts
             comments(first: 20) {
-              ...LineRemarkPage
+              ...LineCommentPage
             }
           }
         }
@@ -65,31 +65,31 @@ query LineCommentsPage($id: ID!, $first: Int!, $after: String) {
     __typename
     ... on PullRequestReview {
       comments(first: $first, after: $after) {
-        ...LineRemarkPage
+        ...LineCommentPage
       }
     }
   }
 }
 
-query NewestRemarks($id: ID!) {
+query NewestComments($id: ID!) {
   node(id: $id) {
     __typename
     ... on Issue {
       comments(last: 50) {
         nodes {
-          ...CommentRemark
+          ...IssueCommentParts
         }
       }
     }
     ... on PullRequest {
       comments(last: 50) {
         nodes {
-          ...CommentRemark
+          ...IssueCommentParts
         }
       }
       reviews(last: 50) {
         nodes {
-          ...ReviewRemark
+          ...ReviewParts
         }
       }
     }

@@ -1,31 +1,35 @@
-import type {Barrier, Conversation, Remark} from '../../../domain/conversation';
+import type {
+  ConversationLock,
+  Conversation,
+  Comment,
+} from '../../../domain/conversation';
 import {WRITING_ROLES} from '../content/content';
 import {nodeOfType, nodesOfType, withoutHoles} from '../transport/answer';
 import {allPages, nodesOf, withRemainingPages} from '../transport/paging';
 import type {Reader} from '../transport/reader';
+import {isSubmitted, toComment} from './comments';
+import type {
+  IssueCommentPartsFragment,
+  ReviewPartsFragment,
+} from './generated/comments';
 import {
   ConversationPageDocument,
   LineCommentsPageDocument,
-  NewestRemarksDocument,
-  type LineRemarkPageFragment,
-  type RepositoryBarrierFragment,
+  NewestCommentsDocument,
+  type LineCommentPageFragment,
+  type RepositoryAccessFragment,
 } from './generated/conversation';
-import type {
-  CommentRemarkFragment,
-  ReviewRemarkFragment,
-} from './generated/remarks';
-import {isSubmitted, toRemark} from './remarks';
 
 /** GitHub renders the HTML of each comment, which makes full pages slow. */
 const PAGE_SIZE = 50;
 
-export function conversationBarrierOf({
+export function conversationLockOf({
   locked,
   repository,
 }: {
   locked?: boolean;
-  repository: RepositoryBarrierFragment;
-}): Barrier | undefined {
+  repository: RepositoryAccessFragment;
+}): ConversationLock | undefined {
   if (repository.isArchived) {
     return 'archived';
   }
@@ -34,12 +38,12 @@ export function conversationBarrierOf({
 }
 
 type TimelineEntry =
-  | CommentRemarkFragment
-  | (ReviewRemarkFragment & {comments: LineRemarkPageFragment});
+  | IssueCommentPartsFragment
+  | (ReviewPartsFragment & {comments: LineCommentPageFragment});
 
-async function remarksIn(github: Reader, entry: TimelineEntry) {
+async function commentsIn(github: Reader, entry: TimelineEntry) {
   if (entry.__typename === 'IssueComment') {
-    return [toRemark(entry)];
+    return [toComment(entry)];
   }
   const lineComments = await withRemainingPages(entry.comments, async page => {
     const answer = await github.query(LineCommentsPageDocument, {
@@ -48,55 +52,56 @@ async function remarksIn(github: Reader, entry: TimelineEntry) {
     });
     return nodeOfType(answer, 'PullRequestReview').comments;
   });
-  return [entry, ...lineComments].map(toRemark);
+  return [entry, ...lineComments].map(toComment);
 }
 
-export async function readConversation(
+export async function fetchConversation(
   github: Reader,
   id: string,
   onProgress: (soFar: Conversation) => void,
 ): Promise<Conversation> {
-  let barrier: Barrier | undefined;
-  const remarks = await allPages(
+  let disabledReason: ConversationLock | undefined;
+  const comments = await allPages(
     async page => {
       const answer = await github.query(ConversationPageDocument, {
         id,
         ...page,
       });
-      const topic = nodeOfType(answer, 'Issue', 'PullRequest');
-      barrier = conversationBarrierOf(topic);
-      const isIssue = topic.__typename === 'Issue';
+      const content = nodeOfType(answer, 'Issue', 'PullRequest');
+      disabledReason = conversationLockOf(content);
+      const isIssue = content.__typename === 'Issue';
       const entries: TimelineEntry[] = isIssue
-        ? nodesOf(topic.comments)
+        ? nodesOf(content.comments)
         : nodesOfType(
-            nodesOf(topic.timelineItems),
+            nodesOf(content.timelineItems),
             'IssueComment',
             'PullRequestReview',
           );
       const nodes = await Promise.all(
-        entries.filter(isSubmitted).map(entry => remarksIn(github, entry)),
+        entries.filter(isSubmitted).map(entry => commentsIn(github, entry)),
       );
-      const {pageInfo} = isIssue ? topic.comments : topic.timelineItems;
+      const {pageInfo} = isIssue ? content.comments : content.timelineItems;
       return {pageInfo, nodes: nodes.flat()};
     },
     {
       pageSize: PAGE_SIZE,
       onProgress: soFar =>
-        onProgress({remarks: [...soFar], barrier, isComplete: false}),
+        onProgress({comments: [...soFar], disabledReason, isComplete: false}),
     },
   );
-  return {remarks, barrier, isComplete: true};
+  return {comments, disabledReason, isComplete: true};
 }
 
 /** Where a comment or review would be, if it was just made. */
-export async function readNewestRemarks(
+export async function fetchNewestComments(
   github: Reader,
   id: string,
-): Promise<Remark[]> {
-  const answer = await github.query(NewestRemarksDocument, {id});
-  const topic = nodeOfType(withoutHoles(answer), 'Issue', 'PullRequest');
-  const reviews = topic.__typename === 'Issue' ? [] : nodesOf(topic.reviews);
-  return [...nodesOf(topic.comments), ...reviews]
+): Promise<Comment[]> {
+  const answer = await github.query(NewestCommentsDocument, {id});
+  const content = nodeOfType(withoutHoles(answer), 'Issue', 'PullRequest');
+  const reviews =
+    content.__typename === 'Issue' ? [] : nodesOf(content.reviews);
+  return [...nodesOf(content.comments), ...reviews]
     .filter(isSubmitted)
-    .map(toRemark);
+    .map(toComment);
 }

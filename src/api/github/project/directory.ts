@@ -17,7 +17,7 @@ export interface OrganizationProjects {
 // Each organization brings twenty projects with their item counts.
 const ORGANIZATIONS_A_PAGE = 20;
 
-export async function readPersonalProjects(
+export async function fetchPersonalProjects(
   github: Reader,
 ): Promise<ProjectSummary[]> {
   const rows = await allPages(async page => {
@@ -27,7 +27,7 @@ export async function readPersonalProjects(
   return rows.map(toProjectSummary);
 }
 
-export async function readOrganizationProjects(
+export async function fetchOrganizationProjects(
   github: Reader,
 ): Promise<OrganizationProjects[]> {
   const organizations = await allPages(

@@ -1,6 +1,6 @@
 import {chunksOf} from '../../../domain/lists';
 import type {Project, ProjectSummary} from '../../../domain/project';
-import {withDistinctNames} from '../../../domain/project/namesakes';
+import {withDistinctNames} from '../../../domain/project/duplicateNames';
 import {nodeOfType, nodesOfType} from '../transport/answer';
 import {
   LARGEST_PAGE,
@@ -17,7 +17,7 @@ import {
 import {toField, toProjectSummary, toView} from './projectMapping';
 
 /** A project with its fields and views, without its items. */
-export async function readProject(
+export async function fetchProject(
   github: Reader,
   id: string,
 ): Promise<Project> {
@@ -38,7 +38,7 @@ export async function readProject(
   };
 }
 
-export type ProjectPulse = Pick<
+export type ProjectStamp = Pick<
   ProjectSummary,
   'id' | 'updatedAt' | 'itemCount'
 >;
@@ -47,7 +47,7 @@ export type ProjectPulse = Pick<
 export async function probeProjects(
   github: Reader,
   projectIds: string[],
-): Promise<ProjectPulse[]> {
+): Promise<ProjectStamp[]> {
   const answers = await Promise.all(
     chunksOf(projectIds, LARGEST_PAGE).map(ids =>
       github.query(ProbeDocument, {ids}),

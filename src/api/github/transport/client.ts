@@ -8,7 +8,6 @@ import {
   type HttpRequest,
 } from '../../http';
 import {isTopLevel, type Answer} from './answer';
-import {createExtrasGuard, type Reply} from './extras';
 import {
   clockErrorOf,
   graphqlFailure,
@@ -17,6 +16,7 @@ import {
 } from './failures';
 import type {GitHubHost} from './host';
 import {createLimits} from './limits';
+import {createOptionalFieldGuard, type Reply} from './optionalFieldGuard';
 import {createReadQueue, type ReadOptions} from './readQueue';
 
 /** A generated operation: its text, with the types of its answer and variables. */
@@ -58,7 +58,7 @@ async function againIfThrottled<Result>(
 export function createGitHubClient(parts: ClientParts) {
   const limits = createLimits();
   const reads = createReadQueue();
-  const guardExtras = createExtrasGuard();
+  const guardOptionalFields = createOptionalFieldGuard();
   const inTurn = pLimit(1);
   let clockError = 0;
   // The run or session before this one may have ended in the middle of a write.
@@ -106,8 +106,9 @@ export function createGitHubClient(parts: ClientParts) {
     variables: Variables,
     signal?: AbortSignal,
   ): Promise<Answer<Data>> {
-    const {data, failures} = await guardExtras(operation.toString(), text =>
-      post<Data>(text, variables, signal),
+    const {data, failures} = await guardOptionalFields(
+      operation.toString(),
+      text => post<Data>(text, variables, signal),
     );
     if (!data) {
       throw failures[0] ?? new Failure('server');
@@ -116,7 +117,7 @@ export function createGitHubClient(parts: ClientParts) {
   }
 
   /** Records what a refusal says about the limits. */
-  function heed(failure: Failure): Failure {
+  function recordRateLimit(failure: Failure): Failure {
     if (failure.kind === 'rateLimited') {
       return limits.noteExhausted(failure);
     }
@@ -127,7 +128,7 @@ export function createGitHubClient(parts: ClientParts) {
     return limits.noteThrottled(failure);
   }
 
-  async function politely<Result>(
+  async function withRateLimit<Result>(
     attempt: (signal?: AbortSignal) => Promise<Result>,
     signal = parts.signal,
   ): Promise<Result> {
@@ -137,7 +138,7 @@ export function createGitHubClient(parts: ClientParts) {
       limits.noteSuccess();
       return result;
     } catch (error) {
-      throw heed(toFailure(error));
+      throw recordRateLimit(toFailure(error));
     }
   }
 
@@ -147,7 +148,7 @@ export function createGitHubClient(parts: ClientParts) {
     {signal = parts.signal, priority}: ReadOptions = {},
   ) =>
     againIfThrottled(() =>
-      reads.run(() => politely(attempt, signal), {signal, priority}),
+      reads.run(() => withRateLimit(attempt, signal), {signal, priority}),
     );
 
   /** Writes go out one at a time, in the order in which they were made. */
@@ -167,8 +168,10 @@ export function createGitHubClient(parts: ClientParts) {
           throw error;
         }
       };
-      const {data, failures} = await againIfThrottled(() => politely(send));
-      return {data, failures: failures.map(heed)};
+      const {data, failures} = await againIfThrottled(() =>
+        withRateLimit(send),
+      );
+      return {data, failures: failures.map(recordRateLimit)};
     });
 
   return {

@@ -19,9 +19,9 @@ export type RepositoryPermission =
   | 'TRIAGE_PLUS'
   | 'WRITE';
 
-export type RepositoryBarrierFragment = { isArchived?: boolean, viewerPermission: RepositoryPermission | null };
+export type RepositoryAccessFragment = { isArchived?: boolean, viewerPermission: RepositoryPermission | null };
 
-export type LineRemarkPageFragment = { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
+export type LineCommentPageFragment = { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
     { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, path: string, line: number | null, originalLine: number | null, diffHunk: string, outdated: boolean, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, replyTo: { id: string } | null, pullRequestReview: { id: string } | null, author: { login: string, avatarUrl?: string } | null }
     & { __typename: 'PullRequestReviewComment' }
   ) | null> | null };
@@ -110,12 +110,12 @@ export type LineCommentsPageQuery = { node:
     )
    | null };
 
-export type NewestRemarksQueryVariables = Exact<{
+export type NewestCommentsQueryVariables = Exact<{
   id: string | number;
 }>;
 
 
-export type NewestRemarksQuery = { node:
+export type NewestCommentsQuery = { node:
     | { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'App' | 'AssignedEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'Blob' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' }
     | { __typename: 'Bot' | 'BranchProtectionRule' | 'BypassForcePushAllowance' | 'BypassPullRequestAllowance' | 'CWE' | 'CheckRun' | 'CheckSuite' | 'ClosedEvent' | 'CodeOfConduct' | 'CommentDeletedEvent' | 'Commit' | 'CommitComment' | 'CommitCommentThread' | 'Comparison' | 'ConnectedEvent' | 'ConvertToDraftEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' }
     | { __typename: 'DemilestonedEvent' | 'DependencyGraphManifest' | 'DeployKey' | 'DeployedEvent' | 'Deployment' | 'DeploymentEnvironmentChangedEvent' | 'DeploymentReview' | 'DeploymentStatus' | 'DisconnectedEvent' | 'Discussion' | 'DiscussionCategory' | 'DiscussionComment' | 'DiscussionPoll' | 'DiscussionPollOption' | 'DraftIssue' | 'Enterprise' | 'EnterpriseAdministratorInvitation' | 'EnterpriseIdentityProvider' | 'EnterpriseMemberInvitation' | 'EnterpriseRepositoryInfo' }
@@ -168,25 +168,25 @@ export class TypedDocumentString<TResult, TVariables>
     return this.value;
   }
 }
-export const RepositoryBarrierFragmentDoc = new TypedDocumentString(`
-    fragment RepositoryBarrier on Repository {
+export const RepositoryAccessFragmentDoc = new TypedDocumentString(`
+    fragment RepositoryAccess on Repository {
   isArchived @include(if: true)
   viewerPermission
 }
-    `, {"fragmentName":"RepositoryBarrier"}) as unknown as TypedDocumentString<RepositoryBarrierFragment, unknown>;
-export const LineRemarkPageFragmentDoc = new TypedDocumentString(`
-    fragment LineRemarkPage on PullRequestReviewCommentConnection {
+    `, {"fragmentName":"RepositoryAccess"}) as unknown as TypedDocumentString<RepositoryAccessFragment, unknown>;
+export const LineCommentPageFragmentDoc = new TypedDocumentString(`
+    fragment LineCommentPage on PullRequestReviewCommentConnection {
   pageInfo {
     hasNextPage
     endCursor
   }
   nodes {
-    ...LineRemark
+    ...LineCommentParts
   }
 }
-    fragment LineRemark on PullRequestReviewComment {
+    fragment LineCommentParts on PullRequestReviewComment {
   __typename
-  ...RemarkParts
+  ...CommentParts
   url
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
@@ -203,7 +203,7 @@ export const LineRemarkPageFragmentDoc = new TypedDocumentString(`
     id
   }
 }
-fragment RemarkParts on Comment {
+fragment CommentParts on Comment {
   id
   body
   bodyHTML @include(if: true)
@@ -217,7 +217,7 @@ fragment RemarkParts on Comment {
 fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
-}`, {"fragmentName":"LineRemarkPage"}) as unknown as TypedDocumentString<LineRemarkPageFragment, unknown>;
+}`, {"fragmentName":"LineCommentPage"}) as unknown as TypedDocumentString<LineCommentPageFragment, unknown>;
 export const ConversationPageDocument = new TypedDocumentString(`
     query ConversationPage($id: ID!, $first: Int!, $after: String) {
   node(id: $id) {
@@ -225,7 +225,7 @@ export const ConversationPageDocument = new TypedDocumentString(`
     ... on Issue {
       locked @include(if: true)
       repository {
-        ...RepositoryBarrier
+        ...RepositoryAccess
       }
       comments(first: $first, after: $after) {
         pageInfo {
@@ -233,14 +233,14 @@ export const ConversationPageDocument = new TypedDocumentString(`
           endCursor
         }
         nodes {
-          ...CommentRemark
+          ...IssueCommentParts
         }
       }
     }
     ... on PullRequest {
       locked @include(if: true)
       repository {
-        ...RepositoryBarrier
+        ...RepositoryAccess
       }
       timelineItems(
         first: $first
@@ -253,11 +253,11 @@ export const ConversationPageDocument = new TypedDocumentString(`
         }
         nodes {
           __typename
-          ...CommentRemark
+          ...IssueCommentParts
           ... on PullRequestReview {
-            ...ReviewRemark
+            ...ReviewParts
             comments(first: 20) {
-              ...LineRemarkPage
+              ...LineCommentPage
             }
           }
         }
@@ -265,22 +265,22 @@ export const ConversationPageDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment RepositoryBarrier on Repository {
+    fragment RepositoryAccess on Repository {
   isArchived @include(if: true)
   viewerPermission
 }
-fragment LineRemarkPage on PullRequestReviewCommentConnection {
+fragment LineCommentPage on PullRequestReviewCommentConnection {
   pageInfo {
     hasNextPage
     endCursor
   }
   nodes {
-    ...LineRemark
+    ...LineCommentParts
   }
 }
-fragment LineRemark on PullRequestReviewComment {
+fragment LineCommentParts on PullRequestReviewComment {
   __typename
-  ...RemarkParts
+  ...CommentParts
   url
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
@@ -297,7 +297,7 @@ fragment LineRemark on PullRequestReviewComment {
     id
   }
 }
-fragment RemarkParts on Comment {
+fragment CommentParts on Comment {
   id
   body
   bodyHTML @include(if: true)
@@ -312,17 +312,17 @@ fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
 }
-fragment CommentRemark on IssueComment {
+fragment IssueCommentParts on IssueComment {
   __typename
-  ...RemarkParts
+  ...CommentParts
   url
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
   minimizedReason
 }
-fragment ReviewRemark on PullRequestReview {
+fragment ReviewParts on PullRequestReview {
   __typename
-  ...RemarkParts
+  ...CommentParts
   url
   viewerCanUpdate @include(if: true)
   minimizedReason
@@ -338,23 +338,23 @@ export const LineCommentsPageDocument = new TypedDocumentString(`
     __typename
     ... on PullRequestReview {
       comments(first: $first, after: $after) {
-        ...LineRemarkPage
+        ...LineCommentPage
       }
     }
   }
 }
-    fragment LineRemarkPage on PullRequestReviewCommentConnection {
+    fragment LineCommentPage on PullRequestReviewCommentConnection {
   pageInfo {
     hasNextPage
     endCursor
   }
   nodes {
-    ...LineRemark
+    ...LineCommentParts
   }
 }
-fragment LineRemark on PullRequestReviewComment {
+fragment LineCommentParts on PullRequestReviewComment {
   __typename
-  ...RemarkParts
+  ...CommentParts
   url
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
@@ -371,7 +371,7 @@ fragment LineRemark on PullRequestReviewComment {
     id
   }
 }
-fragment RemarkParts on Comment {
+fragment CommentParts on Comment {
   id
   body
   bodyHTML @include(if: true)
@@ -386,32 +386,32 @@ fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
 }`) as unknown as TypedDocumentString<LineCommentsPageQuery, LineCommentsPageQueryVariables>;
-export const NewestRemarksDocument = new TypedDocumentString(`
-    query NewestRemarks($id: ID!) {
+export const NewestCommentsDocument = new TypedDocumentString(`
+    query NewestComments($id: ID!) {
   node(id: $id) {
     __typename
     ... on Issue {
       comments(last: 50) {
         nodes {
-          ...CommentRemark
+          ...IssueCommentParts
         }
       }
     }
     ... on PullRequest {
       comments(last: 50) {
         nodes {
-          ...CommentRemark
+          ...IssueCommentParts
         }
       }
       reviews(last: 50) {
         nodes {
-          ...ReviewRemark
+          ...ReviewParts
         }
       }
     }
   }
 }
-    fragment RemarkParts on Comment {
+    fragment CommentParts on Comment {
   id
   body
   bodyHTML @include(if: true)
@@ -426,17 +426,17 @@ fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
 }
-fragment CommentRemark on IssueComment {
+fragment IssueCommentParts on IssueComment {
   __typename
-  ...RemarkParts
+  ...CommentParts
   url
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
   minimizedReason
 }
-fragment ReviewRemark on PullRequestReview {
+fragment ReviewParts on PullRequestReview {
   __typename
-  ...RemarkParts
+  ...CommentParts
   url
   viewerCanUpdate @include(if: true)
   minimizedReason
@@ -445,4 +445,4 @@ fragment ReviewRemark on PullRequestReview {
   commit {
     oid
   }
-}`) as unknown as TypedDocumentString<NewestRemarksQuery, NewestRemarksQueryVariables>;
+}`) as unknown as TypedDocumentString<NewestCommentsQuery, NewestCommentsQueryVariables>;

@@ -1,0 +1,120 @@
+import {startGitHub} from '../../dev/github';
+import {useSignIn} from '../../src/stores/auth/signInStore';
+import {eventually, launch, stopAfterTest} from '../support/app';
+
+const POLL = '/login/oauth/access_token';
+
+// Polls are timed by the clock, so a fast clock shortens the waits.
+beforeEach(() => {
+  const realNow = Date.now;
+  const start = realNow();
+  jest
+    .spyOn(Date, 'now')
+    .mockImplementation(() => start + (realNow() - start) * 20);
+});
+afterEach(() => jest.restoreAllMocks());
+
+async function signingIn(options = {}, arrange = () => {}) {
+  const github = stopAfterTest(await startGitHub({sample: false, ...options}));
+  const phone = await launch(github);
+  const signIn = () => useSignIn.of(phone.app).getState();
+  arrange(github);
+  const ended = signIn().start();
+  await eventually(() => expect(signIn().step.name).not.toBe('requesting'));
+  return {github, phone, signIn, ended};
+}
+
+test('approval signs in and closes the in-app browser', async () => {
+  const {github, phone, signIn, ended} = await signingIn();
+
+  github.approveDevice(signIn().step.userCode);
+  await ended;
+
+  expect(phone.account.viewer.login).toBe('mira');
+  expect(phone.account.access).toEqual({
+    readProjects: true,
+    writeProjects: true,
+    readOrganizations: true,
+  });
+  expect(phone.device.browser.close).toHaveBeenCalled();
+});
+
+test('each “slow down” adds five seconds, or takes the longer interval that GitHub names', async () => {
+  const {github, phone, ended} = await signingIn({}, ({fail}) => {
+    fail(POLL, {status: 200, body: {error: 'slow_down'}});
+    fail(POLL, {status: 200, body: {error: 'slow_down', interval: 20}});
+  });
+
+  github.approveDevice();
+  await ended;
+
+  const times = github
+    .requestsFor(/^\/login\//)
+    .map(({startedAt}) => startedAt);
+  expect(times).toHaveLength(4);
+  [5_000, 10_000, 20_000].forEach((least, index) =>
+    expect(times[index + 1] - times[index]).toBeGreaterThanOrEqual(least),
+  );
+  expect(phone.session().status).toBe('signedIn');
+});
+
+test('dropped connections and the background interrupt nothing', async () => {
+  const {github, phone, ended} = await signingIn({}, ({fail}) => {
+    fail(POLL, 'drop');
+    fail(POLL, 'badGateway');
+    fail('Viewer', 'drop');
+  });
+  phone.device.lifecycle.set(false);
+
+  github.approveDevice();
+  await ended;
+
+  expect(phone.session().status).toBe('signedIn');
+});
+
+test.each([
+  ['denyDevice', 'denied'],
+  ['expireDevice', 'expired'],
+])('%s ends as %s', async (answer, name) => {
+  const {github, phone, signIn, ended} = await signingIn();
+
+  github[answer]();
+  await ended;
+
+  expect(signIn().step).toEqual({name});
+  expect(phone.session().status).toBe('signedOut');
+});
+
+test('polling stops when the code runs out, even if GitHub is unreachable', async () => {
+  const {github, signIn, ended} = await signingIn(
+    {deviceCodeLifetime: 14},
+    ({fail}) => fail(POLL, 'drop', {times: Infinity}),
+  );
+
+  await ended;
+
+  expect(signIn().step.name).toBe('expired');
+  expect(github.requestsFor(POLL).length).toBeLessThanOrEqual(2);
+});
+
+test('cancelling stops the polling', async () => {
+  const {github, phone, signIn, ended} = await signingIn({deviceInterval: 600});
+
+  signIn().cancel();
+  github.approveDevice();
+  await ended;
+
+  expect(signIn().step.name).toBe('welcome');
+  expect(phone.session().status).toBe('signedOut');
+});
+
+test('an OAuth app without device flow is named as the cause', async () => {
+  const {signIn} = await signingIn({}, ({fail}) =>
+    fail('/login/device/code', {
+      status: 400,
+      body: {error: 'device_flow_disabled'},
+    }),
+  );
+
+  expect(signIn().step.failure.message).toMatch(/Device flow is switched off/);
+});

@@ -1,0 +1,63 @@
+import {groupEntries} from '../../src/domain/projectView/grouping';
+import {moveEntry} from '../../src/stores/projectItem/itemMoves';
+import {useQuickAdd} from '../../src/stores/projectView/quickAddStore';
+import {signedIn} from '../support/app';
+
+const PROJECT = 'Orbit 2.0';
+const DRAFT = 'Decide on the pricing page layout';
+
+const loginsOf = ({assignees}) => assignees.map(({login}) => login).sort();
+
+async function groupedBy(by) {
+  const phone = await signedIn();
+  await phone.openProject(PROJECT);
+  const group = name =>
+    groupEntries(phone.entries(PROJECT), [], {by}).find(
+      ({title}) => title === name,
+    );
+  const move = ({title}, name) =>
+    moveEntry(phone.account, phone.entry(PROJECT, title), {group: group(name)});
+  return {phone, github: phone.github, group, move};
+}
+
+test('grouped by assignee, a move gives an item exactly its new group’s people', async () => {
+  const {github, move} = await groupedBy('assignee');
+  const issue = github.issue('orbit/app#412');
+
+  await move(issue, 'jonas');
+  expect(loginsOf(issue)).toEqual(['jonas']);
+  await move(issue, 'mira, ravi');
+  expect(loginsOf(issue)).toEqual(['mira', 'ravi']);
+  await move(issue, 'No assignee');
+  expect(loginsOf(issue)).toEqual([]);
+});
+
+test('quick add under a person assigns the draft to them', async () => {
+  const {phone, github, group} = await groupedBy('assignee');
+  const wanted = {projectId: github.project(PROJECT).id, title: 'Sweep'};
+
+  await useQuickAdd
+    .of(phone.account)
+    .getState()
+    .add('orbit', group('ravi'), wanted);
+
+  expect(loginsOf(github.item(PROJECT, 'Sweep').content)).toEqual(['ravi']);
+});
+
+test('grouped by milestone, a move sets the one of the item’s own repository', async () => {
+  const {phone, github, move} = await groupedBy('milestone');
+  const issue = github.issue('orbit/app#412');
+  const {milestone} = issue;
+
+  await move(issue, 'No milestone');
+  expect(issue.milestone).toBeNull();
+  await move(issue, milestone.title);
+  expect(issue.milestone.id).toBe(milestone.id);
+
+  await move({title: DRAFT}, milestone.title);
+  await move(github.issue('orbit/docs#60'), milestone.title);
+  expect(phone.toasts()).toEqual([
+    'A draft has no milestone.',
+    'No item from orbit/docs has this milestone. Open the item to choose one.',
+  ]);
+});

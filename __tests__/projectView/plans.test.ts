@@ -1,0 +1,95 @@
+import {sharedFieldsOf} from '../../src/domain/project/sharedFields';
+import {planSharedWrite} from '../../src/domain/projectItem/plans';
+import {entryOf, fieldOf, projectOf, selectOf} from './boardFixtures';
+
+const lapsOf = (id, ...titles) =>
+  fieldOf('Lap', 'iteration', {
+    id,
+    iterations: titles.map(title => ({
+      id: `${id} ${title}`,
+      title,
+      startDate: `2027-0${title}-01`,
+      duration: 7,
+    })),
+  });
+
+const shed = projectOf('Shed', [
+  selectOf('shedStatus', 'Status', ['Todo', 'Done']),
+  selectOf('shedTools', 'Tools', ['Saw', 'Rake'], 'multi_select'),
+  lapsOf('shedLap', '2'),
+  fieldOf('Cost', 'number'),
+  fieldOf('Risk', 'text', {issueFieldId: 'risk'}),
+]);
+const garden = projectOf('Garden', [
+  selectOf('gardenStatus', ' status', ['Sown', 'DONE', 'Todo']),
+  selectOf('gardenTools', 'Tools', ['Rake', 'Hoe', 'Saw'], 'multi_select'),
+  lapsOf('gardenLap', '1', '2'),
+]);
+const [status, tools, lap, cost, risk] = sharedFieldsOf([shed, garden]);
+
+const idOf = (field, name) =>
+  field.options.find(option => option.name === name).id;
+
+function written(project, field, value, content) {
+  const {change, refusal} = planSharedWrite(
+    entryOf('a', project, {}, content),
+    {field, value},
+  );
+  return refusal ?? (change && [change.field.id, change.value]);
+}
+
+test('fields and their choices merge by name, leaving the projects as they were', () => {
+  expect(status.options.map(({name}) => name)).toEqual([
+    'Todo',
+    'Done',
+    'Sown',
+  ]);
+  expect(lap.iterations.map(({title}) => title)).toEqual(['1', '2']);
+  expect(shed.fields[0].options).toHaveLength(2);
+});
+
+test('each project gets its own option, though another of its options has the same id', () => {
+  const todo = {optionId: idOf(status, 'Todo')};
+  expect(written(shed, status, todo)).toEqual([
+    'shedStatus',
+    {optionId: 'option0'},
+  ]);
+  expect(written(garden, status, todo)).toEqual([
+    'gardenStatus',
+    {optionId: 'option2'},
+  ]);
+});
+
+test('a project that lacks the choice or the field says so', () => {
+  const sown = {optionId: idOf(status, 'Sown')};
+  expect(written(garden, status, sown)).toEqual([
+    'gardenStatus',
+    {optionId: 'option0'},
+  ]);
+  expect(written(shed, status, sown)).toBe('Shed has no Status “Sown”.');
+  expect(written(garden, cost, {number: 0})).toBe('Garden has no Cost field.');
+});
+
+test('multi-selects, iterations, zero and clearing all carry over', () => {
+  const both = {optionIds: [idOf(tools, 'Saw'), idOf(tools, 'Rake')]};
+  expect(written(garden, tools, both)).toEqual([
+    'gardenTools',
+    {optionIds: ['option2', 'option0']},
+  ]);
+  expect(written(garden, lap, {iterationId: 'shedLap 2'})).toEqual([
+    'gardenLap',
+    {iterationId: 'gardenLap 2'},
+  ]);
+  expect(written(shed, cost, {number: 0})).toEqual(['Cost', {number: 0}]);
+  expect(written(garden, status, undefined)).toEqual([
+    'gardenStatus',
+    undefined,
+  ]);
+});
+
+test('an issue field is refused for a draft, which has nothing to clear either', () => {
+  expect(written(shed, risk, {text: 'Rot'}, {kind: 'draft'})).toBe(
+    'Only issues can have Risk.',
+  );
+  expect(written(shed, risk, undefined, {kind: 'draft'})).toBeUndefined();
+});

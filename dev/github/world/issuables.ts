@@ -1,0 +1,196 @@
+import {addLabel, addMilestone} from './accounts';
+import {changeContent, recordEvent} from './changes';
+import * as find from './find';
+import type {Ref} from './find';
+import {removeItem} from './items';
+import type {
+  Actor,
+  CloseReason,
+  Content,
+  Issue,
+  Repository,
+  Issuable,
+  IssuableParts,
+  User,
+} from './model';
+import type {World} from './world';
+
+interface IssuableEdit {
+  title?: string;
+  body?: string;
+  assignees?: Ref<User>[];
+  /** Labels and milestones that the repository lacks are created. */
+  labels?: string[];
+  milestone?: string | null;
+}
+
+export interface IssuableSeed extends IssuableEdit {
+  title: string;
+  number?: number;
+  /** Null is a deleted account. */
+  author?: Ref<Actor> | null;
+}
+
+export interface IssueSeed extends IssuableSeed {
+  state?: Issue['state'];
+  stateReason?: CloseReason;
+  type?: string;
+  parent?: Ref<Issue>;
+  blockedBy?: Ref<Issue>[];
+}
+
+function resolveEdit(
+  world: World,
+  repository: Repository | null,
+  {title, body, assignees, labels, milestone}: IssuableEdit,
+) {
+  const parts: Partial<IssuableParts> = {
+    ...(title !== undefined && {title}),
+    ...(body !== undefined && {body}),
+    ...(assignees && {assignees: assignees.map(ref => find.user(world, ref))}),
+    ...(milestone === null && {milestone}),
+  };
+  if (repository && labels) {
+    parts.labels = labels.map(
+      name =>
+        repository.labels.find(label => label.name === name) ??
+        addLabel(world, repository, name),
+    );
+  }
+  if (repository && milestone) {
+    parts.milestone =
+      repository.milestones.find(known => known.title === milestone) ??
+      addMilestone(world, repository, milestone);
+  }
+  return parts;
+}
+
+export const authorOf = (
+  world: World,
+  ref: Ref<Actor> | null = world.viewer,
+) => (ref === null ? null : find.actor(world, ref));
+
+export function issuableParts(
+  world: World,
+  within: Ref<Repository>,
+  seed: IssuableSeed & {state?: Issuable['state']},
+): IssuableParts {
+  const repository = find.repository(world, within);
+  return {
+    repository,
+    number: seed.number ?? repository.lastNumber + 1,
+    title: seed.title,
+    body: '',
+    author: authorOf(world, seed.author),
+    lastEditedAt: null,
+    closedAt: (seed.state ?? 'OPEN') === 'OPEN' ? null : world.now(),
+    locked: false,
+    assignees: [],
+    labels: [],
+    milestone: null,
+    entries: [],
+    items: [],
+    ...resolveEdit(world, repository, seed),
+  };
+}
+
+export function fileIssuable(world: World, issuable: Issuable) {
+  const {repository, number} = issuable;
+  if (repository.issuables.has(number)) {
+    throw new Error(`${find.referenceTo(issuable)} exists already.`);
+  }
+  repository.issuables.set(number, issuable);
+  repository.lastNumber = Math.max(repository.lastNumber, number);
+  world.lag.beforeIssuableChange(issuable, {isNew: true});
+}
+
+export function addIssue(
+  world: World,
+  within: Ref<Repository>,
+  seed: IssueSeed,
+) {
+  const parts = issuableParts(world, within, seed);
+  const {state = 'OPEN', stateReason = 'COMPLETED', type, parent} = seed;
+  const issue = world.create<Issue>('Issue', {
+    ...parts,
+    state,
+    stateReason: state === 'OPEN' ? null : stateReason,
+    issueType: type
+      ? find.named(
+          find.organization(world, parts.repository.owner.login).issueTypes,
+          type,
+        )
+      : null,
+    parent: parent ? find.issue(world, parent) : null,
+    subIssues: [],
+    blockedBy: (seed.blockedBy ?? []).map(ref => find.issue(world, ref)),
+    blocking: [],
+    linkedPulls: [],
+    values: new Map(),
+  });
+  issue.parent?.subIssues.push(issue);
+  issue.blockedBy.forEach(blocker => blocker.blocking.push(issue));
+  fileIssuable(world, issue);
+  return issue;
+}
+
+/** Changes an issue, a pull request or a draft. */
+export function edit(world: World, ref: Ref<Content>, changes: IssuableEdit) {
+  const content = typeof ref === 'string' ? find.issuable(world, ref) : ref;
+  const repository =
+    content.__typename === 'DraftIssue' ? null : content.repository;
+  changeContent(world, content, {
+    ...resolveEdit(world, repository, changes),
+    ...(changes.body !== undefined && {lastEditedAt: world.now()}),
+  });
+}
+
+export function close(
+  world: World,
+  ref: Ref<Issuable>,
+  {
+    by = world.viewer,
+    reason = 'COMPLETED',
+  }: {by?: Ref<Actor>; reason?: CloseReason} = {},
+) {
+  const issuable = find.issuable(world, ref);
+  const wasOpen = issuable.state === 'OPEN';
+  const stateReason = issuable.__typename === 'Issue' ? reason : null;
+  changeContent(world, issuable, {
+    state: 'CLOSED',
+    closedAt: issuable.closedAt ?? world.now(),
+    stateReason,
+  });
+  if (wasOpen) {
+    recordEvent(world, issuable, 'ClosedEvent', find.actor(world, by), {
+      stateReason,
+    });
+    world.announce('Item closed', issuable.items);
+  }
+}
+
+export function reopen(
+  world: World,
+  ref: Ref<Issuable>,
+  by: Ref<Actor> = world.viewer,
+) {
+  const issuable = find.issuable(world, ref);
+  if (issuable.state === 'CLOSED') {
+    const stateReason = issuable.__typename === 'Issue' ? 'REOPENED' : null;
+    changeContent<Issuable>(world, issuable, {
+      state: 'OPEN',
+      closedAt: null,
+      stateReason,
+    });
+    recordEvent(world, issuable, 'ReopenedEvent', find.actor(world, by), {
+      stateReason,
+    });
+  }
+}
+
+export function deleteIssue(world: World, ref: Ref<Issue>) {
+  const issue = find.issue(world, ref);
+  issue.items.forEach(item => removeItem(world, item));
+  issue.repository.issuables.delete(issue.number);
+  world.nodes.delete(issue.id);
+}

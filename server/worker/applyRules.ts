@@ -1,0 +1,145 @@
+import {and, desc, eq, notInArray} from 'drizzle-orm';
+import {SetFieldValueDocument} from '../../src/api/github/projectItem/generated/itemChanges';
+import {pauseBetweenWrites} from '../../src/api/github/transport/batch';
+import {isNoAccess, toFailure, type Failure} from '../../src/domain/failure';
+import {inTransaction} from '../db/database';
+import {items, moves, rules, type TrackedItem} from '../db/schema';
+import {fetchMovableItem} from '../github/itemHistory';
+import {decide, type ActiveRule, type EventStamp} from './decide';
+import type {Turn} from './types';
+
+const MOVES_KEPT = 20;
+const LOOK_AGAIN_MS = 5 * 60_000;
+
+const rowOf = ({userId, projectId, itemId}: TrackedItem) =>
+  and(
+    eq(items.userId, userId),
+    eq(items.projectId, projectId),
+    eq(items.itemId, itemId),
+  );
+
+const update = (turn: Turn, item: TrackedItem, changes: Partial<TrackedItem>) =>
+  turn.context.db.update(items).set(changes).where(rowOf(item));
+
+const handled = (cause?: EventStamp): Partial<TrackedItem> => ({
+  dueAt: null,
+  writing: false,
+  ...(cause && {handledEvent: cause.event, handledAt: new Date(cause.at)}),
+});
+
+/** Trying again would get the same answer. */
+const isFinal = (failure: Failure): boolean =>
+  isNoAccess(failure) ||
+  ['appRestricted', 'singleSignOn'].includes(failure.kind) ||
+  (failure.kind === 'rejected' && failure.facts.path !== undefined);
+
+async function activeRules(turn: Turn, projectId: string) {
+  const rows = await turn.context.db.query.rules.findMany({
+    where: and(eq(rules.userId, turn.userId), eq(rules.projectId, projectId)),
+  });
+  return rows.map((rule): ActiveRule => ({
+    ...rule,
+    since: Math.max(turn.since, Number(rule.createdAt)),
+  }));
+}
+
+async function recordMove(
+  {context, userId}: Turn,
+  item: TrackedItem,
+  cause: EventStamp,
+  facts: {itemTitle: string; pull: string; statusName: string},
+) {
+  await inTransaction(context.db, async tx => {
+    await tx.update(items).set(handled(cause)).where(rowOf(item));
+    await tx
+      .insert(moves)
+      .values({
+        ...facts,
+        userId,
+        itemId: item.itemId,
+        event: cause.event,
+        eventAt: new Date(cause.at),
+        appliedAt: new Date(context.now()),
+      })
+      .onConflictDoNothing();
+    const newest = tx
+      .select({id: moves.id})
+      .from(moves)
+      .where(eq(moves.userId, userId))
+      .orderBy(desc(moves.id))
+      .limit(MOVES_KEPT);
+    await tx
+      .delete(moves)
+      .where(and(eq(moves.userId, userId), notInArray(moves.id, newest)));
+  });
+}
+
+async function applyNewestEvent(turn: Turn, tracked: TrackedItem) {
+  const {projectId, itemId, handledEvent, handledAt} = tracked;
+  turn.spendPoint();
+  const item = await fetchMovableItem(turn.github, itemId);
+  if (!item) {
+    return update(turn, tracked, {...handled(), hasOpenPull: false});
+  }
+  const decision = decide(
+    item,
+    await activeRules(turn, projectId),
+    handledEvent ? {event: handledEvent, at: Number(handledAt)} : undefined,
+    turn.context.now(),
+  );
+  if (decision.action === 'wait') {
+    return postponeItem(turn, tracked, new Date(decision.until));
+  }
+  if (decision.action === 'none') {
+    const nextLook = turn.context.now() + LOOK_AGAIN_MS;
+    return nextLook < item.doubtedUntil
+      ? postponeItem(turn, tracked, new Date(nextLook))
+      : update(turn, tracked, handled());
+  }
+
+  const {action, cause, statusOptionId} = decision;
+  const option = item.statusField.options.find(({id}) => id === statusOptionId);
+  const wasOurWrite = action === 'alreadyThere' && tracked.writing;
+  if (!option || (action !== 'move' && !wasOurWrite)) {
+    return update(turn, tracked, handled(cause));
+  }
+  if (action === 'move') {
+    // Noted first, so that a write whose reply never arrives is recognized later.
+    const {rowCount} = await update(turn, tracked, {writing: true});
+    if (rowCount === 0) {
+      return;
+    }
+    turn.spendPoint();
+    await turn.github.mutate(SetFieldValueDocument, {
+      input: {
+        projectId,
+        itemId,
+        fieldId: item.statusField.id,
+        value: {singleSelectOptionId: option.id},
+      },
+    });
+  }
+  await recordMove(turn, tracked, cause, {
+    itemTitle: item.title,
+    pull: cause.pull,
+    statusName: option.name,
+  });
+  await pauseBetweenWrites();
+}
+
+/** Reads a changed item afresh, and moves it if an event calls for that. */
+export async function applyRules(turn: Turn, item: TrackedItem): Promise<void> {
+  try {
+    await applyNewestEvent(turn, item);
+  } catch (error) {
+    if (!isFinal(toFailure(error))) {
+      throw error;
+    }
+    turn.context.log.info({error, userId: turn.userId}, 'An item was skipped');
+    await update(turn, item, handled());
+  }
+}
+
+export async function postponeItem(turn: Turn, item: TrackedItem, until: Date) {
+  await update(turn, item, {dueAt: until});
+}

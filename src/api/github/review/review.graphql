@@ -1,0 +1,88 @@
+fragment ReviewerPage on PullRequestReviewConnection {
+  nodes {
+    state
+    author {
+      ...AuthorRow
+    }
+  }
+}
+
+query PullRequestStanding($id: ID!) {
+  node(id: $id) {
+    __typename
+    ... on PullRequest {
+      ...PullRequestRow
+      headRefOid
+      headRefName
+      baseRefName
+      additions
+      deletions
+      changedFiles
+      viewerDidAuthor
+      locked @include(if: true)
+      repository {
+        ...RepositoryAccess
+      }
+      # GitHub allows a hundred reviewers.
+      latestReviews(first: 100) @include(if: true) {
+        ...ReviewerPage
+      }
+      latestOpinionatedReviews(first: 100) @include(if: true) {
+        ...ReviewerPage
+      }
+      reviewRequests(first: 100) @include(if: true) {
+        nodes {
+          requestedReviewer {
+            __typename
+            ...AuthorRow
+          }
+        }
+      }
+    }
+  }
+}
+
+query ChecksPage($id: ID!, $first: Int!, $after: String) {
+  node(id: $id) {
+    __typename
+    ... on PullRequest {
+      statusCheckRollup @include(if: true) {
+        contexts(first: $first, after: $after) {
+          pageInfo {
+            hasNextPage
+            endCursor
+          }
+          nodes {
+            __typename
+            ... on CheckRun {
+              id
+              name
+              conclusion
+              detailsUrl
+            }
+            ... on StatusContext {
+              id
+              context
+              state
+              targetUrl
+            }
+          }
+        }
+      }
+    }
+  }
+}
+
+query PullRequestHead($id: ID!) {
+  node(id: $id) {
+    __typename
+    ... on PullRequest {
+      number
+      headRefOid
+      changedFiles
+      repository {
+        nameWithOwner
+      }
+    }
+  }
+}

@@ -1,0 +1,88 @@
+import type {Content} from '../../../domain/content';
+import {chunksOf} from '../../../domain/lists';
+import {ownerAndName} from '../../../domain/repository';
+import {toContent} from '../content/content';
+import {nodesOfType} from '../transport/answer';
+import {LARGEST_PAGE, nodesOf, type Page} from '../transport/paging';
+import type {Reader} from '../transport/reader';
+import {
+  NumberInRepositoriesDocument,
+  NumberInRepositoryDocument,
+  SearchContentDocument,
+} from './generated/search';
+
+interface SearchPage extends Page<Content> {
+  nodes: Content[];
+  /** Can exceed the 1,000 results that GitHub lists. */
+  total: number;
+}
+
+export async function searchContent(
+  github: Reader,
+  query: string,
+  page: {first: number; after?: string},
+): Promise<SearchPage> {
+  const answer = await github.query(SearchContentDocument, {query, ...page});
+  const {search} = answer.data;
+  return {
+    nodes: nodesOfType(nodesOf(search), 'Issue', 'PullRequest').map(toContent),
+    pageInfo: search.pageInfo,
+    total: search.issueCount,
+  };
+}
+
+const MAX_SEPARATE_SEARCHES = 5;
+
+/**
+ * Searches in any of the scopes. GitHub is retiring the syntax in which they
+ * are alternatives, so the first few are tried apart if together they find nothing.
+ */
+export async function searchWithin(
+  github: Reader,
+  scopes: string[],
+  query: string,
+  page: {first: number; after?: string},
+): Promise<Page<Content> & {nodes: Content[]}> {
+  const searchIn = (scope: string) =>
+    searchContent(github, `${query} ${scope}`, page);
+  const together = await searchIn(scopes.join(' '));
+  if (together.nodes.length > 0 || page.after || scopes.length === 1) {
+    return together;
+  }
+  const apart = await Promise.all(
+    scopes.slice(0, MAX_SEPARATE_SEARCHES).map(searchIn),
+  );
+  return {...together, nodes: apart.flatMap(({nodes}) => nodes)};
+}
+
+/** Search has no qualifier for numbers, so each repository is asked. */
+export async function fetchNumberInRepositories(
+  github: Reader,
+  repositoryIds: string[],
+  number: number,
+): Promise<Content[]> {
+  const answers = await Promise.all(
+    chunksOf(repositoryIds, LARGEST_PAGE).map(ids =>
+      github.query(NumberInRepositoriesDocument, {ids, number}),
+    ),
+  );
+  return answers
+    .flatMap(({data}) => nodesOfType(data.nodes, 'Repository'))
+    .flatMap(({issueOrPullRequest: row}) => (row ? toContent(row) : []));
+}
+
+/** Empty if the repository has no such number. */
+export async function fetchNumberInRepository(
+  github: Reader,
+  nameWithOwner: string,
+  number: number,
+): Promise<Content[]> {
+  const {owner, name} = ownerAndName(nameWithOwner);
+  const {data} = await github.query(NumberInRepositoryDocument, {
+    owner,
+    name,
+    number,
+  });
+  const row = data.repository?.issueOrPullRequest;
+  return row ? [toContent(row)] : [];
+}

@@ -1,0 +1,4 @@
+export * from './Headline';
+export * from './SignInProblem';
+export * from './UserCode';
+export * from './Welcome';

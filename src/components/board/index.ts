@@ -1,2 +1,0 @@
-export * from './Board';
-export * from './BoardSkeleton';

@@ -1,0 +1,90 @@
+import {View} from 'react-native';
+import {loginOf, type Content, type StateReason} from '../../../domain/content';
+import type {Detail} from '../../../domain/content/detail';
+import {timeAgo} from '../../../domain/timeAgo';
+import {contentDetail} from '../../../stores/content/contentDetail';
+import {useResource} from '../../../stores/resource';
+import {
+  Avatar,
+  Badge,
+  IconButton,
+  isRightToLeft,
+  StateBadge,
+  Text,
+  useNow,
+} from '../../common';
+import {useOpenLink} from '../../markdown';
+import {ItemMenu} from './ItemMenu';
+import {usePageUrl} from './usePageUrl';
+
+const SET_ASIDE: Partial<Record<StateReason, string>> = {
+  not_planned: 'Closed as not planned',
+  duplicate: 'Closed as duplicate',
+};
+
+function Byline({
+  detail: {author, createdAt},
+  verb,
+}: {
+  detail: Detail;
+  verb: string;
+}) {
+  return (
+    <View className="shrink flex-row items-center gap-1.5">
+      <Avatar person={author} />
+      <Text size="footnote" tone="ink-faint" className="shrink">
+        <Text size="footnote" font="medium" tone="ink-soft">
+          {loginOf(author)}
+        </Text>
+        {` ${verb} ${timeAgo(createdAt, useNow())}`}
+      </Text>
+    </View>
+  );
+}
+
+export function Heading({content}: {content: Content}) {
+  const {id, kind, title, state, stateReason, blockedBy} = content;
+  const detail = useResource(contentDetail, id).data;
+  const url = usePageUrl(content);
+  const openLink = useOpenLink();
+  const setAside = state === 'closed' && stateReason && SET_ASIDE[stateReason];
+  return (
+    <View className="pt-4">
+      <Text
+        role="heading"
+        selectable
+        size="title"
+        font="bold"
+        className={isRightToLeft(title) ? 'text-right' : 'text-left'}>
+        {title}
+      </Text>
+      <View className="-mr-2.5 flex-row items-center">
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1.5 py-2">
+          {setAside ? (
+            <Badge label={setAside} />
+          ) : (
+            <StateBadge state={state} kind={kind} />
+          )}
+          {state === 'open' && blockedBy ? (
+            <Badge label="Blocked" tone="bad" />
+          ) : null}
+          {detail && (
+            <Byline
+              detail={detail}
+              verb={kind === 'draft' ? 'added' : 'opened'}
+            />
+          )}
+        </View>
+        {url ? (
+          <IconButton
+            icon="external-link"
+            label="Open on GitHub"
+            variant="plain"
+            onPress={() => openLink({url})}
+          />
+        ) : null}
+        <ItemMenu content={content} />
+      </View>
+    </View>
+  );
+}

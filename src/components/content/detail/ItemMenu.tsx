@@ -1,0 +1,134 @@
+import {useState} from 'react';
+import {isClosed, referenceOf, type Content} from '../../../domain/content';
+import type {CloseReason} from '../../../domain/content/detail';
+import {
+  closeContent,
+  reopenContent,
+} from '../../../stores/content/contentEdits';
+import {useContentDisabledReason} from '../../../stores/content/disabledReasons';
+import {useIsPending} from '../../../stores/edit/editStore';
+import {useDraftHome} from '../../../stores/projectItem/memberEntries';
+import {convertDraft} from '../../../stores/projectItem/membershipEdits';
+import {useAccount, useServices, type Account} from '../../../stores/scope';
+import {useToasts} from '../../../stores/toastStore';
+import {
+  ActionSheet,
+  IconButton,
+  type IconName,
+  type SheetAction,
+} from '../../common';
+import {RepositoryPicker} from '../editor';
+import {useRouter} from '../../layout';
+import {usePageUrl} from './usePageUrl';
+
+const ISSUE_CLOSINGS: {reason: CloseReason; label: string; icon: IconName}[] = [
+  {reason: 'completed', label: 'Close as completed', icon: 'circle-check'},
+  {reason: 'not_planned', label: 'Close as not planned', icon: 'circle-slash'},
+  {reason: 'duplicate', label: 'Close as duplicate', icon: 'copy'},
+];
+
+function stateActions(account: Account, content: Content): SheetAction[] {
+  if (content.state === 'merged') {
+    return [];
+  }
+  if (isClosed(content)) {
+    return [
+      {
+        label: 'Reopen',
+        icon: 'refresh-cw',
+        onPress: () => reopenContent(account, content),
+      },
+    ];
+  }
+  return content.kind === 'issue'
+    ? ISSUE_CLOSINGS.map(({reason, ...look}) => ({
+        ...look,
+        onPress: () => closeContent(account, content, reason),
+      }))
+    : [
+        {
+          label: 'Close pull request',
+          icon: 'git-pull-request-closed',
+          onPress: () => closeContent(account, content),
+        },
+      ];
+}
+
+const barredBy = (disabledReason: string | undefined, action: SheetAction) => ({
+  ...action,
+  disabled: Boolean(disabledReason),
+  detail: disabledReason,
+});
+
+export function ItemMenu({content}: {content: Content}) {
+  const {openScreen} = useRouter();
+  const account = useAccount();
+  const {clipboard} = useServices();
+  const toast = useToasts(state => state.show);
+  const [step, setStep] = useState<'menu' | 'convert'>();
+  const close = () => setStep(undefined);
+  const isDraft = content.kind === 'draft';
+  const disabledReason = useContentDisabledReason(
+    content,
+    isDraft ? 'text' : 'state',
+  );
+  const textDisabledReason = useContentDisabledReason(content, 'text');
+  const draftItem = useDraftHome(content);
+  const url = usePageUrl(content);
+
+  const changes: SheetAction[] = isDraft
+    ? [
+        {
+          label: 'Convert to issue',
+          icon: 'circle-dot',
+          onPress: () => setStep('convert'),
+        },
+      ]
+    : stateActions(account, content);
+  const edit: SheetAction = {
+    label: 'Edit title and description',
+    icon: 'pencil',
+    onPress: () => openScreen('Editor', {mode: 'edit', contentId: content.id}),
+  };
+  const copyLink: SheetAction = {
+    label: 'Copy link',
+    icon: 'link',
+    disabled: !url,
+    onPress() {
+      clipboard.copy(url ?? '');
+      toast({message: 'Link copied'});
+    },
+  };
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis"
+        label="More actions"
+        variant="plain"
+        busy={useIsPending(content.id, 'state')}
+        onPress={() => setStep('menu')}
+      />
+      {step === 'menu' && (
+        <ActionSheet
+          title={referenceOf(content)}
+          subtitle={content.title}
+          actions={[
+            ...changes.map(action => barredBy(disabledReason, action)),
+            barredBy(textDisabledReason, edit),
+            copyLink,
+          ]}
+          onClose={close}
+        />
+      )}
+      {step === 'convert' && draftItem && (
+        <RepositoryPicker
+          title="Convert to an issue in…"
+          projectId={draftItem.projectId}
+          onPick={repository => convertDraft(account, draftItem, repository.id)}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,130 @@
+import {useState, type ReactNode} from 'react';
+import {
+  bodyProblem,
+  titleProblem,
+  type ItemText,
+} from '../../../domain/content/itemText';
+import {Button, ConfirmDialog, Text, TextField} from '../../common';
+import {Screen, ScrollBody} from '../../layout';
+import {BodyField} from './BodyField';
+
+interface EditorFrameProps {
+  heading: string;
+  subtitle?: string;
+  text: ItemText;
+  onChange(changes: Partial<ItemText>): void;
+  /** "owner/name", for suggestions and the preview's links. */
+  repository?: string;
+  bodyHTML?: string;
+  /** Why nothing can be saved now. Typing goes on. */
+  disabledReason?: string;
+  /** Whether everything but the text allows saving. */
+  isReady: boolean;
+  isSaving: boolean;
+  onSave(): void;
+  /** Given while there is unsent text. */
+  onDiscard?(): void;
+  /** Stays in view, however far the form is scrolled. */
+  notices?: ReactNode;
+  /** Between the title and the description. */
+  children?: ReactNode;
+}
+
+/** The form that creating and editing share. */
+export function EditorFrame({
+  heading,
+  subtitle,
+  text,
+  onChange,
+  repository,
+  bodyHTML,
+  disabledReason,
+  isReady,
+  isSaving,
+  onSave,
+  onDiscard,
+  notices,
+  children,
+}: EditorFrameProps) {
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const [isTitleTouched, setIsTitleTouched] = useState(false);
+  const titleError = titleProblem(text.title);
+  const bodyError = bodyProblem(text.body);
+
+  return (
+    <Screen
+      title={heading}
+      subtitle={subtitle}
+      actions={
+        <Button
+          label="Save"
+          compact
+          busy={isSaving}
+          disabled={
+            !isReady || Boolean(disabledReason ?? titleError ?? bodyError)
+          }
+          hint={disabledReason ?? titleError ?? bodyError}
+          onPress={onSave}
+          className="mr-[3px] min-w-[72px]"
+        />
+      }>
+      {notices}
+      <ScrollBody className="gap-4">
+        <TextField
+          label="Title"
+          value={text.title}
+          onChangeText={title => {
+            setIsTitleTouched(true);
+            onChange({title});
+          }}
+          error={
+            isTitleTouched || text.title || text.body ? titleError : undefined
+          }
+          readOnly={isSaving}
+          autoFocus={!text.title}
+          // A long title wraps, so that all of it can be read and corrected.
+          multiline
+          submitBehavior="blurAndSubmit"
+          enterKeyHint="done"
+        />
+        {children}
+        <BodyField
+          value={text.body}
+          onChangeText={body => onChange({body})}
+          error={bodyError}
+          readOnly={isSaving}
+          repository={repository}
+          bodyHTML={bodyHTML}
+        />
+        {onDiscard && (
+          <>
+            <Text
+              size="footnote"
+              tone="ink-faint"
+              className="-mb-3 text-center">
+              Your text stays on this device until you save or discard it.
+            </Text>
+            <Button
+              label="Discard"
+              variant="plain"
+              disabled={isSaving}
+              onPress={() => setIsDiscarding(true)}
+              className="self-center"
+            />
+          </>
+        )}
+      </ScrollBody>
+      {isDiscarding && onDiscard && (
+        <ConfirmDialog
+          title="Discard what you typed?"
+          message="It can’t be brought back."
+          confirmLabel="Discard"
+          cancelLabel="Keep"
+          destructive
+          onConfirm={onDiscard}
+          onClose={() => setIsDiscarding(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import {View} from 'react-native';
+import type {Attempt} from '../../../domain/content/unsaved';
+import type {Failure} from '../../../domain/failure';
+import {unlessOffline} from '../../../stores/edit/disabledReasons';
+import {FailureNotice, Notice} from '../../common';
+import {COLUMN} from '../../layout';
+
+const CREATED = {
+  title: 'The issue was created',
+  detail: 'It isn’t in the project yet. Saving again only adds it.',
+};
+
+const UNCONFIRMED = {
+  title: 'GitHub didn’t confirm the last try',
+  detail: 'Saving again looks for it first, so that you don’t end up with two.',
+};
+
+interface EditorNoticesProps {
+  disabledReason?: string;
+  failure?: Failure;
+  /** An attempt to create that has not been seen through. */
+  attempt?: Attempt;
+}
+
+export function EditorNotices({
+  disabledReason,
+  failure,
+  attempt,
+}: EditorNoticesProps) {
+  const obstacle = unlessOffline(disabledReason);
+  return obstacle || failure || attempt ? (
+    <View className={`${COLUMN} gap-2 pt-3`}>
+      {obstacle ? <Notice tone="caution" title={obstacle} /> : null}
+      {failure && <FailureNotice failure={failure} />}
+      {attempt && <Notice {...(attempt.issueId ? CREATED : UNCONFIRMED)} />}
+    </View>
+  ) : null;
+}

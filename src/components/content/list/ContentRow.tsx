@@ -1,0 +1,44 @@
+import {memo} from 'react';
+import {Pressable} from 'react-native';
+import type {Content} from '../../../domain/content';
+import {shortTimeAgo} from '../../../domain/timeAgo';
+import {LabelBadge, StateBadge, Text, useNow} from '../../common';
+import {ContentSummary} from './ContentSummary';
+import {PullRequestFacts} from './PullRequestFacts';
+
+const MAX_LABELS = 3;
+
+function Age({since}: {since: string}) {
+  return (
+    <Text size="caption" tone="ink-faint">
+      {shortTimeAgo(since, useNow())}
+    </Text>
+  );
+}
+
+interface ContentRowProps {
+  content: Content;
+  onPress(content: Content): void;
+}
+
+export const ContentRow = memo(function PressableContent({
+  content,
+  onPress,
+}: ContentRowProps) {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress(content)}
+      className="px-3.5 py-3 active:bg-pressed">
+      <ContentSummary
+        content={content}
+        corner={<Age since={content.updatedAt} />}>
+        <StateBadge state={content.state} kind={content.kind} />
+        {content.labels.slice(0, MAX_LABELS).map(label => (
+          <LabelBadge key={label.id} label={label} />
+        ))}
+        <PullRequestFacts content={content} />
+      </ContentSummary>
+    </Pressable>
+  );
+});

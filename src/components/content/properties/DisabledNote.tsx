@@ -1,0 +1,15 @@
+import {View} from 'react-native';
+import {unlessOffline} from '../../../stores/edit/disabledReasons';
+import {Icon, Text} from '../../common';
+
+/** Says under a card why its rows are disabled. */
+export function DisabledNote({disabledReason}: {disabledReason?: string}) {
+  return unlessOffline(disabledReason) ? (
+    <View className="flex-row items-center gap-1.5 px-0.5 pt-2">
+      <Icon name="lock" size={13} tone="ink-faint" />
+      <Text size="caption" tone="ink-faint" className="shrink">
+        {disabledReason}
+      </Text>
+    </View>
+  ) : null;
+}

@@ -1,3 +1,0 @@
-export * from './DirectoryList';
-export * from './FollowStar';
-export * from './ProjectPicker';

@@ -1,0 +1,15 @@
+import {createContext} from 'react';
+import type {RenderedImage} from '../../domain/markdown/images';
+import type {Task} from '../../domain/markdown/nodes';
+
+export interface MarkdownContextValue {
+  /** The page on GitHub that shows this body. */
+  url?: string;
+  /** Asks for the body again, since signed image addresses last five minutes. */
+  onImageExpired?(): void;
+  /** Without it, the boxes are disabled. A box waits until this settles. */
+  onToggleTask?(task: Task): Promise<unknown>;
+}
+
+export const MarkdownContext = createContext<MarkdownContextValue>({});
+export const RenderedImagesContext = createContext<RenderedImage[]>([]);

@@ -1,0 +1,124 @@
+import {useState} from 'react';
+import {Platform, View} from 'react-native';
+import {today} from '../../../domain/calendar';
+import type {FieldValue} from '../../../domain/project';
+import {
+  readTyped,
+  typedTextOf,
+  type TypedFieldType,
+} from '../../../domain/project/typedValues';
+import {
+  Button,
+  ButtonRow,
+  ConfirmDialog,
+  Notice,
+  Sheet,
+  TextField,
+  type InputProps,
+} from '../../common';
+import {DayChooser} from './DayChooser';
+import type {FieldValuePickerProps} from './types';
+
+const FIGURES: InputProps = {
+  // The number pads of iOS have no minus sign.
+  keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric',
+  autoCorrect: false,
+  selectTextOnFocus: true,
+};
+
+const INPUTS: Record<TypedFieldType, InputProps> = {
+  text: {autoFocus: true},
+  number: {...FIGURES, autoFocus: true},
+  date: {...FIGURES, placeholder: 'YYYY-MM-DD'},
+};
+
+export function TypedValueSheet({
+  type,
+  field,
+  value,
+  subtitle,
+  onPick,
+  onClose,
+  warningFor,
+  keepsTypedText,
+  busy,
+}: FieldValuePickerProps & {type: TypedFieldType}) {
+  const [typed, setTyped] = useState(
+    typedTextOf(value) || (type === 'date' ? today() : ''),
+  );
+  // Half-typed text is no mistake, so a problem shows only once Save was tried.
+  const [refused, setRefused] = useState<string>();
+  const [isLeaving, setIsLeaving] = useState(false);
+  const reading = readTyped(type, typed);
+  const warning = reading.value && warningFor?.(reading.value);
+  const hasNewWords =
+    Boolean(reading.value?.text) && reading.value?.text !== value?.text;
+
+  function finish(picked: FieldValue | undefined) {
+    if (!keepsTypedText) {
+      onClose();
+    }
+    onPick(picked);
+  }
+
+  function save() {
+    if (reading.problem) {
+      setRefused(typed);
+    } else if (!busy && (reading.value || value)) {
+      finish(reading.value);
+    }
+  }
+
+  return (
+    <Sheet
+      title={field.name}
+      subtitle={subtitle}
+      onClose={hasNewWords && !busy ? () => setIsLeaving(true) : onClose}
+      footer={
+        <ButtonRow>
+          <Button
+            label="Clear"
+            variant="secondary"
+            disabled={busy}
+            onPress={() => finish(undefined)}
+            className="grow"
+          />
+          <Button
+            label="Save"
+            busy={busy}
+            disabled={!typed.trim() && !value}
+            onPress={save}
+            className="grow-[3]"
+          />
+        </ButtonRow>
+      }>
+      <View className="gap-2">
+        <TextField
+          {...INPUTS[type]}
+          label={field.name}
+          hideLabel
+          value={typed}
+          error={typed === refused ? reading.problem : undefined}
+          onChangeText={setTyped}
+          returnKeyType="done"
+          submitBehavior="submit"
+          onSubmitEditing={save}
+        />
+        {warning ? <Notice tone="caution" title={warning} /> : null}
+        {type === 'date' && (
+          <DayChooser day={reading.value?.date} onChange={setTyped} />
+        )}
+      </View>
+      {isLeaving && (
+        <ConfirmDialog
+          title="Discard what you typed?"
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          destructive
+          onConfirm={onClose}
+          onClose={() => setIsLeaving(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,113 @@
+import {useEffect, useState} from 'react';
+import {ScrollView} from 'react-native';
+import {isNoAccess} from '../../domain/failure';
+import {describeFailure, type FailureText} from '../../domain/failureText';
+import {READ_ONLY_HINT, SCOPE_HINT} from '../../stores/edit/disabledReasons';
+import {usePreferences} from '../../stores/preferencesStore';
+import {
+  useProjectSummary,
+  type ProjectItems,
+  type ProjectLoad,
+} from '../../stores/projectItem/sync/projectItems';
+import {FailureNotice, Notice} from '../common';
+import {AccessNotice} from '../layout';
+import {useItemControls} from './itemsContext';
+
+const SPACING = 'mx-4 my-1.5';
+const SLOW_MS = 4_000;
+
+function RightsNotice() {
+  const {disabledReason, look} = useItemControls();
+  if (disabledReason === SCOPE_HINT) {
+    return <AccessNotice title={disabledReason} className={SPACING} />;
+  }
+  return disabledReason === READ_ONLY_HINT ? (
+    <Notice
+      title={
+        look.showsProject
+          ? 'You can view these projects but not edit them'
+          : disabledReason
+      }
+      className={SPACING}
+    />
+  ) : null;
+}
+
+interface FollowedNoticeProps extends Partial<FailureText> {
+  projectId: string;
+}
+
+function FollowedNotice({projectId, title, detail}: FollowedNoticeProps) {
+  const name = useProjectSummary(projectId)?.title ?? 'A followed project';
+  const setFollowed = usePreferences(state => state.setFollowed);
+  return (
+    <Notice
+      tone="caution"
+      title={`${name}: ${title}`}
+      detail={detail}
+      action={{label: 'Unfollow', onPress: () => setFollowed(projectId, false)}}
+      className={SPACING}
+    />
+  );
+}
+
+function SlowNotice({projectId}: FollowedNoticeProps) {
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), SLOW_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isSlow ? (
+    <FollowedNotice projectId={projectId} title="Still loading" />
+  ) : null;
+}
+
+function followedNoticeFor({projectId, data, failure, notice}: ProjectLoad) {
+  const cause = failure ?? notice;
+  if (!cause) {
+    return data ? null : <SlowNotice key={projectId} projectId={projectId} />;
+  }
+  const text =
+    cause.kind === 'offline'
+      ? {title: 'Offline — no saved data'}
+      : describeFailure(cause);
+  return <FollowedNotice key={projectId} projectId={projectId} {...text} />;
+}
+
+/** A fault that hits every followed project alike is no reason to unfollow one. */
+function isOutage({loads, resource: {failure}}: ProjectItems): boolean {
+  return (
+    failure !== undefined &&
+    !isNoAccess(failure) &&
+    (loads.length > 1 || failure.kind === 'offline') &&
+    loads.every(
+      load =>
+        load.failure?.kind === failure.kind && !load.failure.facts.organization,
+    )
+  );
+}
+
+/** Why items are missing, old or can't be edited. Many notices scroll, to leave the items room. */
+export function ProjectNotices({items}: {items: ProjectItems}) {
+  const {showsProject} = useItemControls().look;
+  const {data, failure, refresh} = items.resource;
+  const cause = failure ?? items.loads[0]?.notice;
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      className="max-h-[35%] shrink-0 grow-0">
+      {data && <RightsNotice />}
+      {showsProject && !isOutage(items)
+        ? items.loads.map(followedNoticeFor)
+        : data &&
+          cause && (
+            <FailureNotice
+              failure={cause}
+              tone="caution"
+              onRetry={failure && refresh}
+              className={SPACING}
+            />
+          )}
+    </ScrollView>
+  );
+}

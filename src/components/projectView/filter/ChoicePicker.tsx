@@ -1,0 +1,94 @@
+import {useMemo} from 'react';
+import {daysOf} from '../../../domain/calendar';
+import {
+  choiceKey,
+  offersFor,
+  type Offer,
+} from '../../../domain/projectView/choices';
+import type {Choice, Criterion} from '../../../domain/projectView/viewConfig';
+import {capitalized} from '../../../domain/text';
+import type {ItemView} from '../../../stores/projectView/itemView';
+import {useAccount} from '../../../stores/scope';
+import {
+  Avatar,
+  LabelDot,
+  OptionDot,
+  Picker,
+  type PickerOption,
+} from '../../common';
+
+interface ChoicePickerProps {
+  view: ItemView;
+  criterion: Criterion;
+  chosen: Choice[];
+  onPick(choices: Choice[]): void;
+  onClose(): void;
+}
+
+export const useOffers = (
+  {scope, entries, context}: ItemView,
+  criterion: Criterion,
+) =>
+  useMemo(
+    () => offersFor(criterion, {...context, scope, entries}),
+    [criterion, context, scope, entries],
+  );
+
+function OfferMark({offer, criterion}: {offer: Offer; criterion: Criterion}) {
+  const {viewer} = useAccount();
+  const person = offer.choice.keyword === 'me' ? viewer : offer.person;
+  if (person) {
+    return <Avatar person={person} />;
+  }
+  if (offer.label) {
+    return <LabelDot color={offer.label.color} />;
+  }
+  return criterion === 'status' || criterion === 'label' ? (
+    <OptionDot color={offer.color} />
+  ) : null;
+}
+
+export function ChoicePicker({
+  view,
+  criterion,
+  chosen,
+  onPick,
+  onClose,
+}: ChoicePickerProps) {
+  const offered = useOffers(view, criterion);
+  // What is chosen stays listed, so that it can be unticked.
+  const leftOver = chosen
+    .filter(
+      choice => !offered.some(it => choiceKey(it.choice) === choiceKey(choice)),
+    )
+    .map((choice): Offer => ({choice}));
+  const offers = [...leftOver, ...offered];
+
+  const optionOf = (offer: Offer): PickerOption => ({
+    id: choiceKey(offer.choice),
+    label: offer.choice.name,
+    detail: leftOver.includes(offer)
+      ? 'No item here has this'
+      : offer.iteration && daysOf(offer.iteration),
+    leading: <OfferMark offer={offer} criterion={criterion} />,
+  });
+
+  return (
+    <Picker
+      multiple
+      title={capitalized(criterion)}
+      options={offers.map(optionOf)}
+      selected={chosen.map(choiceKey)}
+      clearLabel="Any"
+      emptyText={`No item here has any ${criterion}`}
+      onPick={keys =>
+        onPick(
+          offers
+            .map(({choice}) => choice)
+            .filter(choice => keys.includes(choiceKey(choice))),
+        )
+      }
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import {useState} from 'react';
+import {choiceKey} from '../../../domain/projectView/choices';
+import type {Choice, Criterion} from '../../../domain/projectView/viewConfig';
+import {capitalized} from '../../../domain/text';
+import type {ItemView} from '../../../stores/projectView/itemView';
+import {Badge, LabelBadge, OptionBadge, Row} from '../../common';
+import {ChoicePicker, useOffers} from './ChoicePicker';
+
+interface CriterionRowProps {
+  view: ItemView;
+  criterion: Criterion;
+  chosen: Choice[];
+  onPick(choices: Choice[]): void;
+}
+
+function ChosenBadges({view, criterion, chosen}: CriterionRowProps) {
+  const offers = useOffers(view, criterion);
+  return chosen.map(picked => {
+    const key = choiceKey(picked);
+    const {
+      choice = picked,
+      label,
+      color,
+    } = offers.find(it => choiceKey(it.choice) === key) ?? {};
+    if (label) {
+      return <LabelBadge key={key} label={label} />;
+    }
+    return color ? (
+      <OptionBadge key={key} option={{name: choice.name, color}} />
+    ) : (
+      <Badge key={key} label={choice.name} tone="brand-ink" />
+    );
+  });
+}
+
+export function CriterionRow(props: CriterionRowProps) {
+  const [isPicking, setIsPicking] = useState(false);
+  const isAny = props.chosen.length === 0;
+  return (
+    <>
+      <Row
+        label={capitalized(props.criterion)}
+        value={isAny ? 'Any' : undefined}
+        onPress={() => setIsPicking(true)}>
+        {!isAny && <ChosenBadges {...props} />}
+      </Row>
+      {isPicking && (
+        <ChoicePicker {...props} onClose={() => setIsPicking(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,164 @@
+import {useDeferredValue, useState} from 'react';
+import {View} from 'react-native';
+import {KIND_LABELS} from '../../../domain/content';
+import {
+  CRITERIA,
+  EMPTY_FILTER,
+  type Filter,
+} from '../../../domain/projectView/viewConfig';
+import {capitalized, countOf, withCommas} from '../../../domain/text';
+import type {ItemView} from '../../../stores/projectView/itemView';
+import {useMatches} from '../../../stores/projectView/matches';
+import {
+  useViewStates,
+  viewStateIn,
+} from '../../../stores/projectView/viewStateStore';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  Chip,
+  SearchField,
+  SectionLabel,
+  Sheet,
+  Text,
+} from '../../common';
+import {CriterionRow} from './CriterionRow';
+import {QueryNotices} from './QueryNotices';
+
+interface ToggleChipsProps<Value> {
+  title: string;
+  values: Value[];
+  labelOf(value: NoInfer<Value>): string;
+  chosen: Value[];
+  onChange(chosen: Value[]): void;
+}
+
+function ToggleChips<Value extends string>({
+  title,
+  values,
+  labelOf,
+  chosen,
+  onChange,
+}: ToggleChipsProps<Value>) {
+  const toggle = (toggled: Value) =>
+    onChange(
+      values.filter(value => chosen.includes(value) !== (value === toggled)),
+    );
+  return (
+    <>
+      <SectionLabel className="-mb-1 -mt-2">{title}</SectionLabel>
+      <View
+        role="group"
+        aria-label={title}
+        className="flex-row flex-wrap gap-x-2">
+        {values.map(value => (
+          <Chip
+            key={value}
+            label={labelOf(value)}
+            selected={chosen.includes(value)}
+            onPress={() => toggle(value)}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+export function FilterSheet({
+  view,
+  onClose,
+}: {
+  view: ItemView;
+  onClose(): void;
+}) {
+  const {scope, entries, context} = view;
+  const changeFilter = useViewStates(state => state.changeFilter);
+  const [draft, setDraft] = useState(
+    useViewStates(all => viewStateIn(all, scope).filter),
+  );
+  const [isTyping, setIsTyping] = useState(false);
+  const found = useMatches(entries, useDeferredValue(draft), context, isTyping);
+  const count = found.matches.length;
+
+  const change = (changes: Partial<Filter>) =>
+    setDraft(current => ({...current, ...changes}));
+  const reset = () => {
+    setDraft(EMPTY_FILTER);
+    changeFilter(scope, EMPTY_FILTER);
+  };
+  const apply = () => {
+    changeFilter(scope, draft);
+    onClose();
+  };
+
+  const footer = (
+    <>
+      <Text
+        role="status"
+        aria-live="polite"
+        size="caption"
+        tone="ink-faint"
+        className="text-center">
+        {`${withCommas(count)} of ${countOf(entries.length, 'item')} ${count === 1 ? 'matches' : 'match'}`}
+      </Text>
+      <ButtonRow>
+        <Button
+          label="Reset"
+          variant="secondary"
+          onPress={reset}
+          className="grow"
+        />
+        <Button label="Apply" onPress={apply} className="grow-[3]" />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Sheet
+      title="Filter"
+      subtitle={
+        context.viewQuery
+          ? `Within “${view.githubView?.name}”: ${context.viewQuery}`
+          : undefined
+      }
+      onClose={onClose}
+      footer={footer}>
+      <View className="gap-2">
+        <SearchField
+          label="Text query"
+          value={draft.query}
+          onChangeText={query => change({query})}
+          onFocus={() => setIsTyping(true)}
+          onBlur={() => setIsTyping(false)}
+        />
+        <QueryNotices found={found} />
+      </View>
+      <ToggleChips
+        title="Type"
+        values={['issue', 'pull_request', 'draft']}
+        labelOf={type => KIND_LABELS[type]}
+        chosen={draft.types}
+        onChange={types => change({types})}
+      />
+      <ToggleChips
+        title="State"
+        values={['open', 'closed']}
+        labelOf={capitalized}
+        chosen={draft.states}
+        onChange={states => change({states})}
+      />
+      <Card className="mt-3">
+        {CRITERIA.map(criterion => (
+          <CriterionRow
+            key={criterion}
+            view={view}
+            criterion={criterion}
+            chosen={draft[criterion]}
+            onPick={choices => change({[criterion]: choices})}
+          />
+        ))}
+      </Card>
+    </Sheet>
+  );
+}

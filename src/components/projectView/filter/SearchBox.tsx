@@ -1,0 +1,48 @@
+import {useEffect, useRef, type ComponentRef} from 'react';
+import {Keyboard, type TextInput} from 'react-native';
+import type {ItemView} from '../../../stores/projectView/itemView';
+import {
+  useViewStates,
+  viewStateIn,
+} from '../../../stores/projectView/viewStateStore';
+import {SearchField} from '../../common';
+
+export function SearchBox({view: {scope}}: {view: ItemView}) {
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
+  const query = useViewStates(all => viewStateIn(all, scope).filter.query);
+  const isTyping = useViewStates(all => viewStateIn(all, scope).isTyping);
+  const update = useViewStates(state => state.update);
+  const changeFilter = useViewStates(state => state.changeFilter);
+
+  // In a browser, taking a suggestion moves the focus to it.
+  const shownQuery = useRef(query);
+  useEffect(() => {
+    if (isTyping && query !== shownQuery.current) {
+      input.current?.focus();
+    }
+    shownQuery.current = query;
+  }, [isTyping, query]);
+
+  useEffect(() => {
+    // Android's back button hides the keyboard and leaves the focus.
+    const hiding = Keyboard.addListener('keyboardDidHide', () =>
+      input.current?.blur(),
+    );
+    return () => {
+      hiding.remove();
+      update(scope, {isTyping: false});
+    };
+  }, [scope, update]);
+
+  return (
+    <SearchField
+      ref={input}
+      label="Search items"
+      value={query}
+      onChangeText={text => changeFilter(scope, {query: text})}
+      onFocus={() => update(scope, {isTyping: true})}
+      onBlur={() => update(scope, {isTyping: false})}
+      className="flex-1"
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import clsx from 'clsx';
+import {memo} from 'react';
+import {View} from 'react-native';
+import {useStore} from 'zustand';
+import type {Entry} from '../../../../domain/project';
+import {EntryButton} from '../../card/EntryButton';
+import type {DragStore} from './dragStore';
+
+/** From a column's outer edge to its cards: its border, and the margin below. */
+export const CARD_INSET = 11;
+
+const FRAMES = {
+  resting: 'border-solid border-line bg-card',
+  gap: 'border-dashed border-brand-ink bg-brand-tint',
+  landing: 'border-dashed border-brand-ink bg-card',
+};
+
+/** While it is dragged, a card is the gap that shows where it will land. */
+export const BoardCard = memo(function Card({
+  entry,
+  store,
+}: {
+  entry: Entry;
+  store: DragStore;
+}) {
+  const {id} = entry.item;
+  const phase = useStore(store, ({lifted, pendingDrops}) => {
+    if (lifted?.entry.item.id === id) {
+      return 'gap';
+    }
+    return pendingDrops.some(dropPosition => dropPosition.entry.item.id === id)
+      ? 'landing'
+      : 'resting';
+  });
+  return (
+    <View
+      testID={phase === 'gap' ? 'gap' : undefined}
+      className={clsx('mx-2.5 mb-2 rounded-md border', FRAMES[phase])}>
+      <EntryButton
+        entry={entry}
+        isDraggable
+        className={clsx(
+          'rounded-[9px]',
+          phase === 'gap' ? 'opacity-0' : 'opacity-100',
+        )}
+      />
+    </View>
+  );
+});

@@ -1,0 +1,132 @@
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import clsx from 'clsx';
+import {memo, useCallback, useMemo, useState, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {useAnimatedRef, useScrollOffset} from 'react-native-reanimated';
+import {useStore} from 'zustand';
+import type {Entry} from '../../../../domain/project';
+import type {Group} from '../../../../domain/projectView/grouping';
+import {Text} from '../../../common';
+import {CLEAR_OF_BUTTON, PAGE_LIST} from '../../../layout';
+import {GroupAction, GroupTitle, spokenTitleOf} from '../GroupHeader';
+import {type ItemLayoutProps} from '../list/SectionedList';
+import {useScrollPosition} from '../useScrollPosition';
+import {BoardCard} from './BoardCard';
+import {cardsOf} from './columnModel';
+import {EdgeScroller} from './EdgeScroller';
+import type {CardDrag} from './useCardDrag';
+import {useColumnProbe} from './useColumnProbe';
+
+/** Less than a list's usual, since several columns draw at once. */
+const DRAW_DISTANCE = 150;
+
+const NO_CARDS = (
+  <Text size="footnote" tone="ink-faint" className="py-6 text-center">
+    No items
+  </Text>
+);
+
+const keyOf = ({item}: Entry) => item.id;
+
+function useCards(group: Group, {store}: CardDrag): Entry[] {
+  const pendingDrops = useStore(store, state => state.pendingDrops);
+  const gap = useStore(store, state =>
+    [state.lifted, state.gap].some(
+      dropPosition => dropPosition?.groupKey === group.key,
+    )
+      ? state.gap
+      : undefined,
+  );
+  return useMemo(
+    () => cardsOf(group, gap ? [...pendingDrops, gap] : pendingDrops),
+    [group, pendingDrops, gap],
+  );
+}
+
+interface ColumnProps extends ItemLayoutProps {
+  group: Group;
+  drag: CardDrag;
+  hasHeader: boolean;
+  footer?: ReactNode;
+}
+
+export const Column = memo(function CardColumn({
+  view,
+  group,
+  drag,
+  hasHeader,
+  footer,
+  revealedId,
+  refreshControl,
+}: ColumnProps) {
+  const {store, pointer} = drag;
+  const cards = useCards(group, drag);
+  const hovered = useStore(store, state =>
+    state.hovered?.groupKey === group.key ? state.hovered : undefined,
+  );
+  const list = useAnimatedRef<FlashListRef<Entry>>();
+  const offset = useScrollOffset(list);
+  const [frame, setFrame] = useState({y: 0, height: 0});
+  useScrollPosition(list, {view, rows: cards, keyOf, revealedId});
+  useColumnProbe(store, {groupKey: group.key, cards, list, top: frame.y});
+
+  const renderCard = useCallback(
+    ({item}: {item: Entry}) => <BoardCard entry={item} store={store} />,
+    [store],
+  );
+
+  return (
+    <View
+      role="region"
+      aria-label={group.title}
+      className={clsx(
+        'flex-1 overflow-hidden rounded-lg border bg-panel',
+        !hovered && 'border-line',
+        hovered && (hovered.isRefused ? 'border-bad' : 'border-brand'),
+      )}>
+      {hasHeader ? (
+        <View className="min-h-11 flex-row items-center justify-between pl-3.5">
+          <View
+            accessible
+            role="heading"
+            aria-label={spokenTitleOf(group)}
+            className="shrink flex-row">
+            <GroupTitle group={group} />
+          </View>
+          <GroupAction group={group} />
+        </View>
+      ) : (
+        <View className="h-2.5" />
+      )}
+      <View
+        className="flex-1"
+        onLayout={({nativeEvent}) => setFrame(nativeEvent.layout)}>
+        <FlashList
+          {...PAGE_LIST}
+          ref={list}
+          data={cards}
+          keyExtractor={keyOf}
+          renderItem={renderCard}
+          drawDistance={DRAW_DISTANCE}
+          onScroll={() => store.getState().aim()}
+          contentContainerStyle={footer ? undefined : CLEAR_OF_BUTTON}
+          refreshControl={refreshControl}
+          ListEmptyComponent={NO_CARDS}
+        />
+      </View>
+      {footer ? (
+        <View className="border-t border-line px-2.5 py-3">{footer}</View>
+      ) : null}
+      {hovered && (
+        <EdgeScroller
+          scroller={list}
+          offset={offset}
+          pointer={pointer}
+          axis="y"
+          start={frame.y}
+          end={frame.y + frame.height}
+        />
+      )}
+    </View>
+  );
+});

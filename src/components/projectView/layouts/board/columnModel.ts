@@ -1,0 +1,82 @@
+import type {Entry} from '../../../../domain/project';
+import type {Group} from '../../../../domain/projectView/grouping';
+
+/** Where a card shows while it is dragged, or until GitHub confirms its drop. */
+export interface DropPosition {
+  entry: Entry;
+  groupKey: string;
+  /** Among the column's other cards. */
+  index: number;
+}
+
+/** A column's cards, with the seated ones taken out and put where they sit. */
+export function cardsOf(
+  {key, entries}: Pick<Group, 'key' | 'entries'>,
+  drops: readonly DropPosition[],
+): Entry[] {
+  return drops.reduce((cards, {entry, groupKey, index}) => {
+    const others = cards.filter(({item}) => item.id !== entry.item.id);
+    if (groupKey !== key) {
+      return others.length < cards.length ? others : cards;
+    }
+    others.splice(index, 0, entry);
+    return others;
+  }, entries);
+}
+
+export interface CardFrame {
+  index: number;
+  y: number;
+  height: number;
+}
+
+/** The slot under a point, given the cards in view and the index of the gap, or -1. */
+export function slotAt(
+  y: number,
+  frames: readonly CardFrame[],
+  gapIndex: number,
+): number {
+  const passed = frames.filter(frame => frame.y + frame.height / 2 < y).length;
+  const next = (frames[0]?.index ?? 0) + passed;
+  return gapIndex >= 0 && gapIndex < next ? next - 1 : next;
+}
+
+export interface BoardGeometry {
+  /** From one column to the next, gutters included. */
+  stride: number;
+  /** On each side of a column. */
+  gutter: number;
+  /** Before the first column's gutter. */
+  margin: number;
+}
+
+/** How much narrower than chosen a column may get, if that makes them all fit. */
+const SQUEEZE = 24;
+
+export function wideGeometryOf(
+  boardWidth: number,
+  columnWidth: number,
+  count: number,
+): BoardGeometry {
+  const gutter = 6;
+  const margin = 10;
+  const chosen = columnWidth + 2 * gutter;
+  const fitting = Math.floor((boardWidth - 2 * margin) / count);
+  const stride =
+    fitting < chosen - SQUEEZE ? chosen : Math.min(chosen, fitting);
+  return {stride, gutter, margin};
+}
+
+export const pagedGeometryOf = (boardWidth: number): BoardGeometry => ({
+  stride: boardWidth,
+  gutter: 16,
+  margin: 0,
+});
+
+/** The column at or nearest to a point of the board's whole width. */
+export const columnAt = (
+  x: number,
+  {stride, margin}: BoardGeometry,
+  count: number,
+): number =>
+  Math.min(count - 1, Math.max(0, Math.floor((x - margin) / stride)));

@@ -1,0 +1,33 @@
+import type {FlashListRef} from '@shopify/flash-list';
+import {useEffect, useRef, type RefObject} from 'react';
+import type {ItemView} from '../../../stores/projectView/itemView';
+
+interface Place<Row> {
+  view: Pick<ItemView, 'state'>;
+  rows: readonly Row[];
+  keyOf(row: Row): string;
+  revealedId?: string;
+}
+
+/** Scrolls a list to its top when it answers a new question, and to an item just added. */
+export function useScrollPosition<Row>(
+  list: RefObject<FlashListRef<Row> | null>,
+  {view, rows, keyOf, revealedId}: Place<Row>,
+): void {
+  const {filter, grouping, sort, githubViewId} = view.state;
+  useEffect(() => {
+    list.current?.scrollToTop({animated: false});
+  }, [list, filter, grouping, sort, githubViewId]);
+
+  const lastRevealed = useRef(revealedId);
+  useEffect(() => {
+    const index =
+      revealedId === lastRevealed.current
+        ? -1
+        : rows.findIndex(row => keyOf(row) === revealedId);
+    if (index >= 0) {
+      lastRevealed.current = revealedId;
+      list.current?.scrollToIndex({index, viewPosition: 0.8, animated: false});
+    }
+  }, [list, rows, keyOf, revealedId]);
+}

@@ -1,0 +1,97 @@
+import {View} from 'react-native';
+import {
+  BY_POSITION,
+  groupingsFor,
+  sortsFor,
+} from '../../../domain/projectView/arrangement';
+import {titleRankOf} from '../../../domain/projectView/sorting';
+import {
+  scopeKey,
+  type SortSubject,
+} from '../../../domain/projectView/viewConfig';
+import {usePreferences} from '../../../stores/preferencesStore';
+import type {ItemView} from '../../../stores/projectView/itemView';
+import {usePrecompute} from '../../../stores/projectView/usePrecompute';
+import {useViewStates} from '../../../stores/projectView/viewStateStore';
+import {useIsWide} from '../../../theme';
+import {Button, Card, Segmented, Sheet} from '../../common';
+import {ArrangementRow} from './ArrangementRow';
+
+const LAYOUTS = [
+  {value: 'list', label: 'List'},
+  {value: 'board', label: 'Board'},
+] as const;
+
+const DIRECTIONS = [
+  {value: 'asc', label: 'Ascending'},
+  {value: 'desc', label: 'Descending'},
+] as const;
+
+/** Each change shows at once, behind the sheet. */
+export function ArrangeSheet({
+  view,
+  onClose,
+}: {
+  view: ItemView;
+  onClose(): void;
+}) {
+  const {scope, projects, grouping} = view;
+  const [rule, ...tieBreakers] = view.sort;
+  const update = useViewStates(state => state.update);
+  const layout = usePreferences(
+    state => state.phoneLayouts[scopeKey(scope)] ?? 'list',
+  );
+  const setPhoneLayout = usePreferences(state => state.setPhoneLayout);
+  const hasLayoutChoice = !useIsWide() && grouping.by !== 'none';
+  usePrecompute(view.entries, titleRankOf);
+
+  const sortBy = (way: SortSubject | typeof BY_POSITION) =>
+    update(scope, {
+      sort:
+        way.by === 'position'
+          ? []
+          : [{...way, direction: way.by === 'updated' ? 'desc' : 'asc'}],
+    });
+
+  return (
+    <Sheet
+      title="Group and sort"
+      onClose={onClose}
+      footer={<Button label="Done" onPress={onClose} />}>
+      <View className="gap-3">
+        {hasLayoutChoice && (
+          <Segmented
+            label="Layout"
+            options={LAYOUTS}
+            value={layout}
+            onChange={chosen => setPhoneLayout(scopeKey(scope), chosen)}
+          />
+        )}
+        <Card>
+          <ArrangementRow
+            label="Group by"
+            ways={groupingsFor(projects, scope)}
+            value={grouping}
+            onChange={chosen => update(scope, {grouping: chosen})}
+          />
+          <ArrangementRow
+            label="Sort by"
+            ways={[BY_POSITION, ...sortsFor(projects, scope)]}
+            value={rule ?? BY_POSITION}
+            onChange={sortBy}
+          />
+        </Card>
+        {rule && (
+          <Segmented
+            label="Sort direction"
+            options={DIRECTIONS}
+            value={rule.direction}
+            onChange={direction =>
+              update(scope, {sort: [{...rule, direction}, ...tieBreakers]})
+            }
+          />
+        )}
+      </View>
+    </Sheet>
+  );
+}

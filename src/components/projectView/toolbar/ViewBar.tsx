@@ -1,0 +1,37 @@
+import {useMemo} from 'react';
+import {View} from 'react-native';
+import {suggest} from '../../../domain/query/suggestions';
+import type {ItemView} from '../../../stores/projectView/itemView';
+import {FilterChips} from '../filter/FilterChips';
+import {Suggestions} from '../filter/Suggestions';
+import {ViewChips} from './ViewChips';
+import {ViewNotices} from './ViewNotices';
+
+interface ViewBarProps {
+  view: ItemView;
+  /** Some of the scope's items have yet to arrive. */
+  isLoading: boolean;
+}
+
+/** Everything between the toolbar and the items. */
+export function ViewBar({view, isLoading}: ViewBarProps) {
+  const {scope, context, entries} = view;
+  const {isTyping, filter} = view.state;
+  const suggestions = useMemo(
+    () => (isTyping ? suggest(filter.query, {...context, entries}) : []),
+    [isTyping, filter.query, context, entries],
+  );
+
+  // Suggestions take the place of the views, so that the list stays where it is.
+  return (
+    <View>
+      {suggestions.length > 0 ? (
+        <Suggestions scope={scope} suggestions={suggestions} />
+      ) : (
+        <ViewChips view={view} />
+      )}
+      <FilterChips view={view} />
+      <ViewNotices view={view} isLoading={isLoading} />
+    </View>
+  );
+}

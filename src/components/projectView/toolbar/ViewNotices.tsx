@@ -1,0 +1,107 @@
+import {useState} from 'react';
+import {ScrollView} from 'react-native';
+import {missingFields} from '../../../domain/projectView/arrangement';
+import {
+  choiceKey,
+  describeGone,
+  goneChoices,
+  type GoneChoice,
+} from '../../../domain/projectView/choices';
+import {describeMissingField} from '../../../domain/projectView/summary';
+import type {ItemView} from '../../../stores/projectView/itemView';
+import {useViewStates} from '../../../stores/projectView/viewStateStore';
+import {Notice} from '../../common';
+import {ChoicePicker} from '../filter/ChoicePicker';
+import {QueryNotices} from '../filter/QueryNotices';
+
+const SPACING = 'mx-4 my-1';
+
+function GoneNotice({view, gone}: {view: ItemView; gone: GoneChoice}) {
+  const {criterion, namesake} = gone;
+  const [isPicking, setIsPicking] = useState(false);
+  const replaceChoice = useViewStates(state => state.replaceChoice);
+  return (
+    <>
+      <Notice
+        tone="caution"
+        title={describeGone(gone)}
+        detail={
+          namesake
+            ? 'A new one has the same name.'
+            : 'It was deleted or renamed on GitHub.'
+        }
+        action={
+          namesake
+            ? {
+                label: 'Use the new one',
+                onPress: () => replaceChoice(view.scope, gone, [namesake]),
+              }
+            : {label: 'Replace', onPress: () => setIsPicking(true)}
+        }
+        className={SPACING}
+      />
+      {isPicking && (
+        <ChoicePicker
+          view={view}
+          criterion={criterion}
+          chosen={[]}
+          onPick={choices => replaceChoice(view.scope, gone, choices)}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function ViewNotices({
+  view,
+  isLoading,
+}: {
+  view: ItemView;
+  isLoading: boolean;
+}) {
+  const {scope, projects, state, githubView, isFiltered} = view;
+  // A project that has yet to load may have what the others lack.
+  const knowsFields =
+    projects.length > 0 && (scope.kind === 'project' || !isLoading);
+  const gone = knowsFields ? goneChoices(state.filter, projects) : [];
+  const missing = knowsFields ? missingFields(state, projects) : [];
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      className="max-h-52 grow-0">
+      <QueryNotices found={view} className={SPACING} />
+      {gone.map(it => (
+        <GoneNotice
+          key={it.criterion + choiceKey(it.choice)}
+          view={view}
+          gone={it}
+        />
+      ))}
+      {missing.map(name => (
+        <Notice
+          key={name}
+          tone="caution"
+          title={describeMissingField(name)}
+          detail="Items can’t be grouped or sorted by it any more."
+          className={SPACING}
+        />
+      ))}
+      {githubView && githubView.unsupported.length > 0 && (
+        <Notice
+          title="This view is arranged differently on GitHub"
+          detail={`Laneway can’t group or sort by ${githubView.unsupported.join(' or ')}.`}
+          className={SPACING}
+        />
+      )}
+      {isLoading && isFiltered && (
+        <Notice
+          title="Results are partial until all items have loaded"
+          className={SPACING}
+        />
+      )}
+    </ScrollView>
+  );
+}

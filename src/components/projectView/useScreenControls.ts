@@ -1,0 +1,55 @@
+import {useEffect, useMemo, useState} from 'react';
+import {scopeKey as keyOf} from '../../domain/projectView/viewConfig';
+import {useProjectDisabledReasonOf} from '../../stores/edit/disabledReasons';
+import {usePreferences} from '../../stores/preferencesStore';
+import type {ItemView} from '../../stores/projectView/itemView';
+import {useSelection} from '../../stores/projectView/selectionStore';
+import {projectsTakingDrafts} from './actions/QuickAdd';
+import type {ItemControls} from './itemsContext';
+
+/** The modes of a screen of items, and the controls by which its rows enter them. */
+export function useScreenControls({scope, projects, groups}: ItemView) {
+  const scopeKey = keyOf(scope);
+  const showsProject = scope.kind === 'followed';
+  const isCompact = usePreferences(
+    ({display}) => display.density === 'compact',
+  );
+  const isSelecting = useSelection(
+    ({selected}) => selected[scopeKey] !== undefined,
+  );
+  const leaveSelection = useSelection(state => state.leave);
+  const disabledReason = useProjectDisabledReasonOf()(
+    projects.find(project => project.viewerCanUpdate) ?? projects[0],
+  );
+  const [movingId, setMovingId] = useState<string>();
+  const [addingKey, setAddingKey] = useState<string>();
+  const [revealedId, reveal] = useState<string>();
+
+  useEffect(() => () => leaveSelection(scopeKey), [leaveSelection, scopeKey]);
+
+  const controls = useMemo<ItemControls>(
+    () => ({
+      scopeKey,
+      isSelecting,
+      disabledReason,
+      look: {isCompact, showsProject, projects},
+      offerMove: ({item}) => setMovingId(item.id),
+      canAddTo: group => projectsTakingDrafts(projects, group).length > 0,
+      startAdding: ({key}) => setAddingKey(key),
+    }),
+    [scopeKey, isSelecting, disabledReason, isCompact, showsProject, projects],
+  );
+
+  return {
+    controls,
+    movingId,
+    revealedId,
+    reveal,
+    addingTo: isSelecting
+      ? undefined
+      : groups.find(({key}) => key === addingKey),
+    stopMoving: () => setMovingId(undefined),
+    stopAdding: () => setAddingKey(undefined),
+    stopSelecting: () => leaveSelection(scopeKey),
+  };
+}

@@ -1,3 +1,0 @@
-export * from './BulkFailures';
-export * from './BulkProgress';
-export * from './SelectionBar';

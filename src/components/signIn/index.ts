@@ -1,4 +1,0 @@
-export * from './Headline';
-export * from './Setback';
-export * from './UserCode';
-export * from './Welcome';

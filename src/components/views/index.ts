@@ -1,4 +1,0 @@
-export * from './DisplaySection';
-export * from './SavedViewList';
-export * from './SaveViewSheet';
-export * from './ViewBar';

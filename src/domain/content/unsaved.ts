@@ -1,0 +1,47 @@
+import * as v from 'valibot';
+
+const text = {title: v.string(), body: v.string()};
+
+const newItem = {
+  ...text,
+  projectId: v.string(),
+  /** Missing for a draft, and for an issue until one is chosen. */
+  repository: v.optional(v.object({id: v.string(), nameWithOwner: v.string()})),
+};
+
+const AttemptSchema = v.object({
+  ...newItem,
+  sentAt: v.number(),
+  /** The repository's highest issue number before sending. */
+  afterNumber: v.number(),
+  /** Items that bore the same title before sending. */
+  namesakeIds: v.array(v.string()),
+  /** Set once the issue exists, and only has to be added to the project. */
+  issueId: v.optional(v.string()),
+});
+
+const UnsavedItemSchema = v.object({
+  ...newItem,
+  attempt: v.optional(AttemptSchema),
+});
+const UnsavedEditSchema = v.object({...text, base: v.object(text)});
+
+/** A request to create something, stored before it is sent, so that it can be looked for. */
+export type Attempt = v.InferOutput<typeof AttemptSchema>;
+
+/** An issue or draft that is being written. */
+export type UnsavedItem = v.InferOutput<typeof UnsavedItemSchema>;
+
+export type NewItem = Omit<UnsavedItem, 'attempt'>;
+
+/** Edited text, with the text that the edit began from. */
+export type UnsavedEdit = v.InferOutput<typeof UnsavedEditSchema>;
+
+export const asUnsavedItem = (stored: unknown): UnsavedItem | undefined =>
+  v.is(UnsavedItemSchema, stored) ? stored : undefined;
+
+export const asUnsavedEdit = (stored: unknown): UnsavedEdit | undefined =>
+  v.is(UnsavedEditSchema, stored) ? stored : undefined;
+
+export const unsavedEditKey = (contentId: string): string =>
+  `edit/${contentId}`;

@@ -1,0 +1,70 @@
+import type {FieldValue, Project, ProjectField} from '../project';
+import {
+  CONTENT_TITLES,
+  goesByField,
+  groupingFieldOf,
+  groupingNoun,
+  type Group,
+} from '../projectView/grouping';
+
+export interface FieldWrite {
+  field: ProjectField;
+  /** Undefined clears the field. */
+  value: FieldValue | undefined;
+}
+
+/** What puts an item in a group (nothing, without `write`), or why nothing can. */
+type Placement = {ok: true; write?: FieldWrite} | {ok: false; reason: string};
+
+const refuse = (reason: string): Placement => ({ok: false, reason});
+
+/** How an item of this project moves into the group from another one. */
+export function placementForMove(group: Group, project: Project): Placement {
+  const {grouping, title, isUnset} = group;
+  const noun = groupingNoun(grouping);
+  const value = group.values[project.id];
+
+  if (grouping.by === 'none') {
+    return {ok: true};
+  }
+  if (grouping.by === 'project') {
+    return value ? {ok: true} : refuse('Items can’t move between projects.');
+  }
+  if (grouping.by === 'repository') {
+    return refuse('Items can’t move between repositories.');
+  }
+  if (!goesByField(grouping)) {
+    return refuse(`Open the item to change its ${noun}.`);
+  }
+
+  const field = groupingFieldOf(project, grouping);
+  if (!field) {
+    return isUnset
+      ? {ok: true}
+      : refuse(`${project.title} has no ${noun} field.`);
+  }
+  return value || isUnset
+    ? {ok: true, write: {field, value}}
+    : refuse(`${project.title} has no ${noun} “${title}”.`);
+}
+
+/** Whom the items of a group by assignee are assigned to. */
+export const assigneeIdsOf = ({grouping, entries}: Group): string[] =>
+  grouping.by === 'assignee'
+    ? (entries[0]?.content?.assignees ?? []).map(({id}) => id)
+    : [];
+
+/** How a new draft of this project gets into the group. */
+export function placementForDraft(group: Group, project: Project): Placement {
+  const {by} = group.grouping;
+  if (group.isUnset || by === 'assignee') {
+    return {ok: true};
+  }
+  if (by in CONTENT_TITLES) {
+    return refuse(`A new draft has no ${by}.`);
+  }
+  const placement = placementForMove(group, project);
+  return placement.ok && placement.write?.field.issueFieldId
+    ? refuse(`Only issues can have ${placement.write.field.name}.`)
+    : placement;
+}

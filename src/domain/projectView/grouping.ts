@@ -1,0 +1,255 @@
+import {lastDayOf, today, type Day} from '../calendar';
+import type {Content} from '../content';
+import {memoize} from '../memo';
+import type {
+  Entry,
+  FieldValue,
+  Iteration,
+  OptionColor,
+  Project,
+  ProjectField,
+} from '../project';
+import {titleAmong, unsetTitle} from '../project/duplicateNames';
+import {iterationFieldOf, statusFieldOf} from '../project/fields';
+import {nameKey, sortedByName} from '../text';
+import {fieldFor, type ContentPart, type Grouping} from './viewConfig';
+
+/** A section of the list, or a column of the board. */
+export interface Group {
+  key: string;
+  title: string;
+  grouping: Grouping;
+  entries: Entry[];
+  /** "No status" and its like. */
+  isUnset: boolean;
+  color?: OptionColor;
+  iteration?: Iteration;
+  /** By project id, the field value that puts an item here. */
+  values: Record<string, FieldValue>;
+}
+
+/** The field of this project that a grouping goes by. */
+export function groupingFieldOf(
+  project: Project,
+  grouping: Grouping,
+): ProjectField | undefined {
+  switch (grouping.by) {
+    case 'status':
+      return statusFieldOf(project);
+    case 'iteration':
+      return iterationFieldOf(project);
+    case 'field': {
+      const field = fieldFor(project, grouping.field);
+      return field && canGroupBy(field) ? field : undefined;
+    }
+    default:
+      return undefined;
+  }
+}
+
+export const canGroupBy = ({type}: ProjectField): boolean =>
+  type === 'single_select' || type === 'iteration';
+
+export const goesByField = ({by}: Grouping): boolean =>
+  by === 'status' || by === 'iteration' || by === 'field';
+
+export const groupingFits = (
+  grouping: Grouping,
+  projects: readonly Project[],
+): boolean =>
+  !goesByField(grouping) ||
+  projects.some(project => groupingFieldOf(project, grouping));
+
+/** "status", "assignee" or a field's own name, for use in a sentence. */
+export const groupingNoun = (grouping: Grouping): string =>
+  grouping.by === 'field' ? grouping.field.name : grouping.by;
+
+const newGroup = (grouping: Grouping, key: string, title: string): Group => ({
+  key: `${groupingNoun(grouping)}/${key}`,
+  title,
+  grouping,
+  entries: [],
+  isUnset: false,
+  values: {},
+});
+
+const unsetGroup = (grouping: Grouping, others: Group[] = []): Group => ({
+  ...newGroup(
+    grouping,
+    '',
+    unsetTitle(
+      groupingNoun(grouping),
+      others.map(({title}) => title),
+    ),
+  ),
+  isUnset: true,
+});
+
+interface Slot extends Pick<Group, 'title' | 'color' | 'iteration'> {
+  id: string;
+  value: FieldValue;
+}
+
+const slotsOf = ({options, iterations}: ProjectField): Slot[] => [
+  ...options.map(({id, name, color}) => ({
+    id,
+    title: name,
+    color,
+    value: {optionId: id},
+  })),
+  ...iterations.map(iteration => ({
+    id: iteration.id,
+    title: iteration.title,
+    iteration,
+    value: {iterationId: iteration.id},
+  })),
+];
+
+/**
+ * Merges one project's options into `groups` by name, and gives each option's
+ * group. A new name goes before the next known one, to keep the project's order.
+ */
+function mergeSlots(
+  groups: Group[],
+  grouping: Grouping,
+  projectId: string,
+  slots: Slot[],
+): Map<string, Group> {
+  const known = new Map(groups.map(group => [group.key, group]));
+  const namesakes = new Map<string, number>();
+  const bySlot = new Map<string, Group>();
+  const unplaced: Group[] = [];
+
+  for (const {id, title, value, color, iteration} of slots) {
+    const name = nameKey(title);
+    const count = (namesakes.get(name) ?? 0) + 1;
+    namesakes.set(name, count);
+    const fresh = newGroup(grouping, `${count}/${name}`, title);
+    const group = known.get(fresh.key) ?? {...fresh, color, iteration};
+    if (known.has(group.key)) {
+      groups.splice(groups.indexOf(group), 0, ...unplaced.splice(0));
+    } else {
+      unplaced.push(group);
+    }
+    group.values[projectId] = value;
+    bySlot.set(id, group);
+  }
+  groups.push(...unplaced);
+  return bySlot;
+}
+
+function groupByField(
+  entries: readonly Entry[],
+  projects: readonly Project[],
+  grouping: Grouping,
+  day: Day,
+): Group[] {
+  const groups: Group[] = [];
+  const routes = new Map<string, {fieldId: string; to: Map<string, Group>}>();
+  for (const project of projects) {
+    const field = groupingFieldOf(project, grouping);
+    if (field) {
+      const to = mergeSlots(groups, grouping, project.id, slotsOf(field));
+      routes.set(project.id, {fieldId: field.id, to});
+    }
+  }
+
+  const unset = unsetGroup(grouping, groups);
+  entries.forEach(entry => {
+    const route = routes.get(entry.project.id);
+    const value = route && entry.item.fieldValues[route.fieldId];
+    const group = route?.to.get(value?.optionId ?? value?.iterationId ?? '');
+    (group ?? unset).entries.push(entry);
+  });
+
+  const isSpent = (group: Group) =>
+    group.iteration &&
+    group.entries.length === 0 &&
+    lastDayOf(group.iteration) < day;
+  const shown = groups.filter(group => !isSpent(group));
+  return [
+    ...sortedByName(shown, ({iteration}) => iteration?.startDate ?? ''),
+    unset,
+  ];
+}
+
+export const CONTENT_TITLES: Record<
+  ContentPart,
+  (content: Content) => string | undefined
+> = {
+  // As on GitHub, people who share an item make a group of their own.
+  assignee: ({assignees}) =>
+    assignees.length > 1
+      ? assignees
+          .map(({login}) => login)
+          .sort()
+          .join(', ')
+      : assignees[0]?.login,
+  milestone: ({milestone}) => milestone?.title,
+  repository: ({repository}) => repository?.nameWithOwner,
+  type: ({issueType}) => issueType,
+  parent: ({parent}) => parent && `${parent.title} #${parent.number}`,
+};
+
+function groupByContent(entries: readonly Entry[], by: ContentPart): Group[] {
+  const titleOf = CONTENT_TITLES[by];
+  const groups = new Map<string, Group>();
+  const groupFor = memoize(title => {
+    const name = nameKey(title);
+    const group = groups.get(name) ?? newGroup({by}, `/${name}`, title);
+    groups.set(name, group);
+    return group;
+  });
+
+  const unset = unsetGroup({by});
+  entries.forEach(entry => {
+    const title = entry.content && titleOf(entry.content);
+    (title ? groupFor(title) : unset).entries.push(entry);
+  });
+  return [...sortedByName(groups.values(), ({title}) => title), unset];
+}
+
+function groupByProject(
+  entries: readonly Entry[],
+  projects: readonly Project[],
+): Group[] {
+  const groups = new Map<string, Group>();
+  const open = (project: Project) => {
+    const {id} = project;
+    const group = newGroup({by: 'project'}, id, titleAmong(project, projects));
+    group.values[id] = {};
+    groups.set(id, group);
+    return group;
+  };
+  projects.forEach(open);
+  entries.forEach(entry =>
+    (groups.get(entry.project.id) ?? open(entry.project)).entries.push(entry),
+  );
+  return [...groups.values()];
+}
+
+/**
+ * Puts each entry in exactly one group, keeping their order. Every option has a
+ * group, even an empty one, and so has every iteration that isn't over.
+ */
+export function groupEntries(
+  entries: readonly Entry[],
+  projects: readonly Project[],
+  grouping: Grouping,
+  day: Day = today(),
+): Group[] {
+  switch (grouping.by) {
+    case 'none':
+      return [
+        {...newGroup(grouping, '', 'All items'), entries: entries.slice()},
+      ];
+    case 'project':
+      return groupByProject(entries, projects);
+    case 'status':
+    case 'iteration':
+    case 'field':
+      return groupByField(entries, projects, grouping, day);
+    default:
+      return groupByContent(entries, grouping.by);
+  }
+}

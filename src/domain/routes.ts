@@ -1,0 +1,28 @@
+/** Screens that cover the tabs. */
+export type StackRoutes = {
+  SavedViews: undefined;
+  Item: {contentId: string} | {repository: string; number: number};
+  Editor:
+    | {mode: 'issue' | 'draft'; projectId: string}
+    | {mode: 'edit'; contentId: string};
+  AddExisting: {projectId: string};
+  Files: {contentId: string};
+  Settings: undefined;
+  Licences: undefined;
+  Automation: undefined;
+  Paywall: undefined;
+};
+
+/** Every screen and its parameters, whichever navigator holds it. */
+export type Routes = StackRoutes & {
+  MyWork: undefined;
+  Projects: undefined;
+  Project: {projectId: string};
+  Followed: undefined;
+};
+
+export type Destination<Names extends keyof Routes = keyof Routes> = {
+  [Name in Names]: undefined extends Routes[Name]
+    ? [name: Name, params?: Routes[Name]]
+    : [name: Name, params: Routes[Name]];
+}[Names];

@@ -1,0 +1,111 @@
+import {
+  fetchNewestDrafts,
+  fetchNewestIssues,
+  addDraftIssue,
+  createIssue,
+} from '../../api/github/projectItem/creation';
+import type {ItemRecords} from '../../api/github/projectItem/itemMapping';
+import {fetchItemsById} from '../../api/github/projectItem/items';
+import {cleanTitle} from '../../domain/content/itemText';
+import type {Attempt, NewItem} from '../../domain/content/unsaved';
+import {toFailure} from '../../domain/failure';
+import {lookForWrite} from '../edit/sendOnce';
+import {entriesOf} from '../records/entries';
+import {recordsOf} from '../records/recordStore';
+import type {Account} from '../scope';
+
+/** A draft is born in its project. An issue has yet to be added. */
+export type Made = {issueId: string} | {draft: ItemRecords};
+
+const CLOCK_DRIFT_MS = 10 * 60_000;
+
+/** If GitHub answers but can't list the issues, those on this device have to do. */
+async function newestNumbersIn(account: Account, repositoryId: string) {
+  const issues = await fetchNewestIssues(account.github, repositoryId).catch(
+    error => {
+      if (!toFailure(error).facts.path) {
+        throw error;
+      }
+      const {contents} = recordsOf(account);
+      return [...contents.values()].filter(
+        ({repository}) => repository?.id === repositoryId,
+      );
+    },
+  );
+  return issues.map(({number = 0}) => number);
+}
+
+/** Notes what exists now, so that nothing older is ever taken for this attempt. */
+export async function prepareAttempt(
+  account: Account,
+  item: NewItem,
+): Promise<Attempt> {
+  const title = cleanTitle(item.title);
+  const numbers = item.repository
+    ? await newestNumbersIn(account, item.repository.id)
+    : [];
+  return {
+    ...item,
+    title,
+    sentAt: Date.now(),
+    afterNumber: Math.max(0, ...numbers),
+    namesakeIds: entriesOf(recordsOf(account), [item.projectId])
+      .filter(({content}) => content?.title === title)
+      .map(entry => entry.item.id),
+  };
+}
+
+export async function sendAttempt(
+  {github}: Account,
+  {projectId, repository, title, body}: Attempt,
+): Promise<Made> {
+  return repository
+    ? {
+        issueId: await createIssue(github, {
+          repositoryId: repository.id,
+          title,
+          body,
+        }),
+      }
+    : {
+        draft: await addDraftIssue(github, {projectId, title, body}),
+      };
+}
+
+async function lookFor(
+  {github, viewer}: Account,
+  attempt: Attempt,
+): Promise<Made | undefined> {
+  const {projectId, repository, title, afterNumber, issueId} = attempt;
+  if (issueId) {
+    return {issueId};
+  }
+  if (repository) {
+    const issue = (
+      await fetchNewestIssues(github, repository.id, afterNumber)
+    ).find(
+      found =>
+        found.number > afterNumber &&
+        found.firstTitle === title &&
+        found.author?.login === viewer.login,
+    );
+    return issue && {issueId: issue.id};
+  }
+  const draft = (await fetchNewestDrafts(github, projectId)).find(
+    found =>
+      found.title === title &&
+      found.creator?.login === viewer.login &&
+      Date.parse(found.createdAt) >
+        github.toGitHubTime(attempt.sentAt) - CLOCK_DRIFT_MS &&
+      !attempt.namesakeIds.includes(found.itemId),
+  );
+  return (
+    draft && {draft: await fetchItemsById(github, projectId, [draft.itemId])}
+  );
+}
+
+export const findAttempt = (
+  account: Account,
+  attempt: Attempt,
+  until?: number,
+) => lookForWrite(account, () => lookFor(account, attempt), until);

@@ -1,0 +1,53 @@
+import {useEffect, useMemo} from 'react';
+import {useShallow} from 'zustand/react/shallow';
+import type {Content} from '../../domain/content';
+import {weakMemoize, memoize} from '../../domain/memo';
+import type {Entry, ProjectItem} from '../../domain/project';
+import {sortedByName} from '../../domain/text';
+import {useRecords, type RecordState} from '../records/recordStore';
+import {useAccount} from '../scope';
+import {knownItemsOfContent} from './heldItems';
+
+/** The content's unarchived items in memory, sought once for each state of the store. */
+const itemsOfContent = weakMemoize(({items}: RecordState) =>
+  memoize(contentId => {
+    const held: ProjectItem[] = [];
+    items.forEach(item => {
+      if (item.contentId === contentId && !item.archived) {
+        held.push(item);
+      }
+    });
+    return held;
+  }),
+);
+
+/** The one item that holds a draft. Undefined for other content. */
+export const useDraftHome = (content?: Content): ProjectItem | undefined =>
+  useRecords(records =>
+    content?.kind === 'draft'
+      ? itemsOfContent(records)(content.id)[0]
+      : undefined,
+  );
+
+/** By project title. What this device knows shows before GitHub answers. */
+export function useMemberEntries(contentId: string): Entry[] {
+  const account = useAccount();
+  useEffect(() => {
+    knownItemsOfContent(account, contentId);
+  }, [account, contentId]);
+  const items = useRecords(
+    useShallow(records => itemsOfContent(records)(contentId)),
+  );
+  const projects = useRecords(
+    useShallow(records =>
+      items.map(item => records.projects.get(item.projectId)),
+    ),
+  );
+  return useMemo(() => {
+    const entries = items.flatMap((item, index) => {
+      const project = projects[index];
+      return project ? {item, project} : [];
+    });
+    return sortedByName(entries, ({project}) => project.title);
+  }, [items, projects]);
+}

@@ -1,0 +1,40 @@
+import {recordsOf} from '../../records/recordStore';
+import {perScope, type Account} from '../../scope';
+
+/** How long GitHub's lists and timestamps usually trail a write. */
+const LIST_LAG_MS = 10_000;
+
+type Reordering = (ids: string[]) => string[];
+
+const historyOf = perScope<
+  Account,
+  {projectId: string; madeAt: number; reorder: Reordering}[]
+>(() => []);
+
+/** Applies an addition, removal or move that GitHub confirmed, also to a project that is only cached. */
+export async function changeOrder(
+  account: Account,
+  projectId: string,
+  reorder: Reordering,
+): Promise<void> {
+  const records = recordsOf(account);
+  historyOf(account).push({projectId, madeAt: Date.now(), reorder});
+  if (!records.orders.has(projectId)) {
+    records.adopt({}, await account.cache.read('order', [projectId]));
+  }
+  records.setOrder(projectId, reorder(records.orders.get(projectId) ?? []));
+}
+
+/** Replays the changes that a listing begun at that time may have missed. */
+export const withOwnChanges = (
+  account: Account,
+  projectId: string,
+  ids: string[],
+  listedAt: number,
+): string[] =>
+  historyOf(account)
+    .filter(
+      made =>
+        made.projectId === projectId && made.madeAt > listedAt - LIST_LAG_MS,
+    )
+    .reduce((order, {reorder}) => reorder(order), ids);
