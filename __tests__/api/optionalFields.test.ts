@@ -40,7 +40,7 @@ describe('on a host with an older schema', () => {
     await phone.openProject('Orbit 2.0');
     const {item} = phone.entries('Orbit 2.0')[0];
     const field = phone.field('Orbit 2.0', 'Status');
-    const value = {optionId: field.options.at(-1).id};
+    const value = {type: 'single_select', optionId: field.options.at(-1).id};
 
     expect((await changeItem(phone.account, {item, field, value})).ok).toBe(
       true,

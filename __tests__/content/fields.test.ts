@@ -9,9 +9,11 @@ import {STALL} from '../support/sample';
 import {openDetail} from './fixtures';
 
 const option = name => field => ({
+  type: 'single_select',
   optionId: field.options.find(it => it.name === name).id,
 });
 const sprint = title => field => ({
+  type: 'iteration',
   iterationId: field.iterations.find(it => it.title === title).id,
 });
 
@@ -38,14 +40,17 @@ describe.each([
   ['Priority', option('Low'), 'Low'],
   [
     'Platforms',
-    ({options}) => ({optionIds: options.slice(1).map(({id}) => id)}),
+    ({options}) => ({
+      type: 'multi_select',
+      optionIds: options.slice(1).map(({id}) => id),
+    }),
     ['Android', 'Web'],
   ],
   ['Iteration', sprint('Sprint 11'), 'Sprint 11'],
-  ['Target date', () => ({date: '2031-01-01'}), '2031-01-01'],
-  ['Notes', () => ({text: '"} mutation {'}), '"} mutation {'],
-  ['Estimate', () => ({number: 12.37}), 12.37],
-  ['Estimate', () => ({number: 0}), 0],
+  ['Target date', () => ({type: 'date', date: '2031-01-01'}), '2031-01-01'],
+  ['Notes', () => ({type: 'text', text: '"} mutation {'}), '"} mutation {'],
+  ['Estimate', () => ({type: 'number', number: 12.37}), 12.37],
+  ['Estimate', () => ({type: 'number', number: 0}), 0],
   ['Urgency', option('Soon'), 'Soon'],
 ])('%s', (name, valueFor, expected) => {
   test(`is set to ${expected}, and reads so after a relaunch offline`, async () => {

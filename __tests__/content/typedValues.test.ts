@@ -29,7 +29,9 @@ describe('numbers', () => {
     ['0.12345678', 0.12345678],
     ['1.5000000000', 1.5],
   ])('%j is %d', (typed, number) => {
-    expect(readTyped('number', typed)).toEqual({value: {number}});
+    expect(readTyped('number', typed)).toEqual({
+      value: {type: 'number', number},
+    });
   });
 
   test.each([
@@ -51,7 +53,10 @@ describe('numbers', () => {
         fc.integer(),
         fc.integer({min: 0, max: 8}),
         (digits, places) => {
-          const value = {number: Number(`${digits}e-${places}`)};
+          const value = {
+            type: 'number',
+            number: Number(`${digits}e-${places}`),
+          };
           expect(readTyped('number', typedTextOf(value))).toEqual({value});
         },
       ),
@@ -60,7 +65,9 @@ describe('numbers', () => {
   });
 
   test('zero shows as a value', () => {
-    expect(valueText({options: [], iterations: []}, {number: 0})).toBe('0');
+    expect(
+      valueText({options: [], iterations: []}, {type: 'number', number: 0}),
+    ).toBe('0');
   });
 });
 
@@ -76,11 +83,14 @@ describe('dates', () => {
     'Mar 25, 2027',
     '25 march 2027',
   ])('%j is one day', typed => {
-    expect(readTyped('date', typed)).toEqual({value: {date: '2027-03-25'}});
+    expect(readTyped('date', typed)).toEqual({
+      value: {type: 'date', date: '2027-03-25'},
+    });
   });
 
   test('tomorrow is counted from the day on the device', () => {
     expect(readTyped('date', 'Tomorrow').value).toEqual({
+      type: 'date',
       date: addDays(today(), 1),
     });
   });
@@ -109,6 +119,7 @@ describe('dates', () => {
     const dates = {'Start date': '2027-03-25', 'Target date': target};
     const fields = Object.keys(dates).map(name => ({name, type: 'date'}));
     const warning = dateOrderWarning({fields}, ({name}) => ({
+      type: 'date',
       date: dates[name],
     }));
     expect(Boolean(warning)).toBe(warns);
@@ -116,7 +127,10 @@ describe('dates', () => {
 });
 
 test('pasted text becomes one line', () => {
-  expect(readTyped('text', ' oil\r\nwick ').value).toEqual({text: 'oil wick'});
+  expect(readTyped('text', ' oil\r\nwick ').value).toEqual({
+    type: 'text',
+    text: 'oil wick',
+  });
 });
 
 test.each(['text', 'number', 'date'])(

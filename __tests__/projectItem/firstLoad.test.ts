@@ -152,16 +152,25 @@ test('every kind of field value arrives', async () => {
   const optionId = (name, option) =>
     field(name).options.find(found => found.name === option).id;
 
-  expect(value('Priority')).toEqual({optionId: optionId('Priority', 'High')});
-  expect(value('Urgency')).toEqual({optionId: optionId('Urgency', 'Now')});
+  expect(value('Priority')).toEqual({
+    type: 'single_select',
+    optionId: optionId('Priority', 'High'),
+  });
+  expect(value('Urgency')).toEqual({
+    type: 'single_select',
+    optionId: optionId('Urgency', 'Now'),
+  });
   expect(value('Platforms').optionIds).toEqual(
     ['iOS', 'Android'].map(name => optionId('Platforms', name)),
   );
   expect(value('Iteration').iterationId).toBe(
     field('Iteration').iterations.find(({title}) => title === 'Sprint 14').id,
   );
-  expect(value('Estimate')).toEqual({number: 5});
-  expect(value('Notes')).toEqual({text: 'Three customer reports'});
+  expect(value('Estimate')).toEqual({type: 'number', number: 5});
+  expect(value('Notes')).toEqual({
+    type: 'text',
+    text: 'Three customer reports',
+  });
   expect(value('Target date').date).toMatch(/^\d{4}-\d\d-\d\d$/);
 });
 

@@ -17,6 +17,7 @@ async function onBoard(options) {
   const field = phone.field(PROJECT, 'Status');
   const {item} = phone.entry(PROJECT, TITLE);
   const valueOf = name => ({
+    type: 'single_select',
     optionId: field.options.find(option => option.name === name).id,
   });
   const statusIn = ({entry}) =>

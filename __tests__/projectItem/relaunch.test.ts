@@ -11,7 +11,7 @@ test('a move and an archiving hold through a relaunch while the list lags', asyn
   phone.github.settings.listLag = Infinity;
   const field = phone.field(SHED, 'Status');
   const [moved, archived] = phone.entries(SHED);
-  const value = {optionId: field.options.at(-1).id};
+  const value = {type: 'single_select', optionId: field.options.at(-1).id};
   await changeItem(phone.account, {item: moved.item, field, value});
   await changeItem(phone.account, {item: archived.item, archived: true});
 

@@ -20,7 +20,7 @@ async function withNails(count) {
   }
   await phone.openProject(project);
   const field = phone.field(project, 'Status');
-  const value = {optionId: field.options[1].id};
+  const value = {type: 'single_select', optionId: field.options[1].id};
   return {
     phone,
     github,

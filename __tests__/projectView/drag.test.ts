@@ -14,7 +14,9 @@ function withBoard() {
     a: 'option0',
     b: 'option0',
     c: 'option1',
-  }).map(([id, optionId]) => entryOf(id, shed, {status: {optionId}}));
+  }).map(([id, optionId]) =>
+    entryOf(id, shed, {status: {type: 'single_select', optionId}}),
+  );
   const groups = groupEntries(entries, [shed], {by: 'status'});
   const moves = [];
   const store = createDragStore(() => ({

@@ -49,13 +49,16 @@ function valueFor({type, options, iterations}, value) {
   const idOf = name => options.find(option => option.name === name)?.id ?? name;
   switch (type) {
     case 'single_select':
-      return {optionId: idOf(value)};
+      return {type, optionId: idOf(value)};
     case 'multi_select':
-      return {optionIds: value.map(idOf)};
+      return {type, optionIds: value.map(idOf)};
     case 'iteration':
-      return {iterationId: iterations.find(({title}) => title === value).id};
+      return {
+        type,
+        iterationId: iterations.find(({title}) => title === value).id,
+      };
     default:
-      return {[type]: value};
+      return {type, [type]: value};
   }
 }
 

@@ -125,9 +125,11 @@ describe('moving into a group', () => {
   test('writes each project’s own option', () => {
     const done = groupCalled('Done', projects, STATUS);
     expect(placementForMove(done, workshop).write.value).toEqual({
+      type: 'single_select',
       optionId: 'Done',
     });
     expect(placementForMove(done, garden).write.value).toEqual({
+      type: 'single_select',
       optionId: 'garden-Done',
     });
   });
@@ -137,7 +139,7 @@ describe('moving into a group', () => {
       placementForMove(groupCalled('Reap', projects, PHASE), garden).write,
     ).toEqual({
       field: garden.fields[1],
-      value: {optionId: 'Reap'},
+      value: {type: 'single_select', optionId: 'Reap'},
     });
   });
 

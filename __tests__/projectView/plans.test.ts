@@ -49,38 +49,45 @@ test('fields and their choices merge by name, leaving the projects as they were'
 });
 
 test('each project gets its own option, though another of its options has the same id', () => {
-  const todo = {optionId: idOf(status, 'Todo')};
+  const todo = {type: 'single_select', optionId: idOf(status, 'Todo')};
   expect(written(shed, status, todo)).toEqual([
     'shedStatus',
-    {optionId: 'option0'},
+    {type: 'single_select', optionId: 'option0'},
   ]);
   expect(written(garden, status, todo)).toEqual([
     'gardenStatus',
-    {optionId: 'option2'},
+    {type: 'single_select', optionId: 'option2'},
   ]);
 });
 
 test('a project that lacks the choice or the field says so', () => {
-  const sown = {optionId: idOf(status, 'Sown')};
+  const sown = {type: 'single_select', optionId: idOf(status, 'Sown')};
   expect(written(garden, status, sown)).toEqual([
     'gardenStatus',
-    {optionId: 'option0'},
+    {type: 'single_select', optionId: 'option0'},
   ]);
   expect(written(shed, status, sown)).toBe('Shed has no Status “Sown”.');
-  expect(written(garden, cost, {number: 0})).toBe('Garden has no Cost field.');
+  expect(written(garden, cost, {type: 'number', number: 0})).toBe(
+    'Garden has no Cost field.',
+  );
 });
 
 test('multi-selects, iterations, zero and clearing all carry over', () => {
-  const both = {optionIds: [idOf(tools, 'Saw'), idOf(tools, 'Rake')]};
+  const both = {
+    type: 'multi_select',
+    optionIds: [idOf(tools, 'Saw'), idOf(tools, 'Rake')],
+  };
   expect(written(garden, tools, both)).toEqual([
     'gardenTools',
-    {optionIds: ['option2', 'option0']},
+    {type: 'multi_select', optionIds: ['option2', 'option0']},
   ]);
-  expect(written(garden, lap, {iterationId: 'shedLap 2'})).toEqual([
-    'gardenLap',
-    {iterationId: 'gardenLap 2'},
+  expect(
+    written(garden, lap, {type: 'iteration', iterationId: 'shedLap 2'}),
+  ).toEqual(['gardenLap', {type: 'iteration', iterationId: 'gardenLap 2'}]);
+  expect(written(shed, cost, {type: 'number', number: 0})).toEqual([
+    'Cost',
+    {type: 'number', number: 0},
   ]);
-  expect(written(shed, cost, {number: 0})).toEqual(['Cost', {number: 0}]);
   expect(written(garden, status, undefined)).toEqual([
     'gardenStatus',
     undefined,
@@ -88,8 +95,8 @@ test('multi-selects, iterations, zero and clearing all carry over', () => {
 });
 
 test('an issue field is refused for a draft, which has nothing to clear either', () => {
-  expect(written(shed, risk, {text: 'Rot'}, {kind: 'draft'})).toBe(
-    'Only issues can have Risk.',
-  );
+  expect(
+    written(shed, risk, {type: 'text', text: 'Rot'}, {kind: 'draft'}),
+  ).toBe('Only issues can have Risk.');
   expect(written(shed, risk, undefined, {kind: 'draft'})).toBeUndefined();
 });

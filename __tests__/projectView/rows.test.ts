@@ -50,9 +50,9 @@ test.each([
 ])(
   'a target of %s on an item that is %s reads "%s"',
   (date, state, label, tone) => {
-    expect(factsOf(entryOf('a', shed, {Due: {date}}, {state}), TODAY)).toEqual([
-      {icon: 'calendar', label, tone},
-    ]);
+    expect(
+      factsOf(entryOf('a', shed, {Due: {type: 'date', date}}, {state}), TODAY),
+    ).toEqual([{icon: 'calendar', label, tone}]);
   },
 );
 
@@ -80,7 +80,7 @@ test.each([
 
 test('a past iteration is named, and one that is gone is left out', () => {
   const factsIn = iterationId =>
-    factsOf(entryOf('a', shed, {Lap: {iterationId}}), TODAY);
+    factsOf(entryOf('a', shed, {Lap: {type: 'iteration', iterationId}}), TODAY);
   expect(factsIn('lap2')).toMatchObject([{label: 'Lap 2'}]);
   expect(factsIn('gone')).toEqual([]);
 });

@@ -5,7 +5,7 @@ import type {Project, ProjectItem} from '../domain/project';
 import type {Database, SqlStatement} from '../native/database';
 
 /** Raise it when a cached shape changes: a cache of another format is started afresh. */
-const CACHE_FORMAT = 1;
+const CACHE_FORMAT = 2;
 const ROWS_PER_TRANSACTION = 400;
 const ROWS_PER_QUERY = 1_000;
 

@@ -39,8 +39,11 @@ const pickValue = ({pick, roll}, {options}) =>
   pick([
     undefined,
     ...(options.length > 0
-      ? options.map(({id}) => ({optionId: id}))
-      : [{number: roll(50)}, {number: roll(50)}]),
+      ? options.map(({id}) => ({type: 'single_select', optionId: id}))
+      : [
+          {type: 'number', number: roll(50)},
+          {type: 'number', number: roll(50)},
+        ]),
   ]);
 
 const statusOf = ({project}) =>

@@ -1,13 +1,61 @@
-import type {FieldOption, FieldValue, Project, ProjectField} from '.';
+import type {
+  FieldOption,
+  FieldType,
+  FieldValue,
+  Project,
+  ProjectField,
+} from '.';
 import {startFieldOf, targetFieldOf} from './fields';
 import {typedTextOf} from './typedValues';
+
+export const dateOf = (value?: FieldValue): string | undefined =>
+  value?.type === 'date' ? value.date : undefined;
+
+export const numberOf = (value?: FieldValue): number | undefined =>
+  value?.type === 'number' ? value.number : undefined;
+
+export const textOf = (value?: FieldValue): string | undefined =>
+  value?.type === 'text' ? value.text : undefined;
+
+/** The id of a single select's option, or of an iteration. */
+export function choiceIdOf(value?: FieldValue): string | undefined {
+  if (value?.type === 'single_select') {
+    return value.optionId;
+  }
+  return value?.type === 'iteration' ? value.iterationId : undefined;
+}
+
+/** The ids of every option or iteration that a value refers to. */
+export function choiceIdsOf(value?: FieldValue): string[] {
+  if (value?.type === 'multi_select') {
+    return value.optionIds;
+  }
+  const id = choiceIdOf(value);
+  return id ? [id] : [];
+}
+
+/** The value of a select or iteration field with these choices. None clears it. */
+export function choiceValue(
+  type: FieldType,
+  ids: string[],
+): FieldValue | undefined {
+  const [id] = ids;
+  if (id === undefined) {
+    return undefined;
+  }
+  if (type === 'multi_select') {
+    return {type, optionIds: ids};
+  }
+  return type === 'iteration'
+    ? {type, iterationId: id}
+    : {type: 'single_select', optionId: id};
+}
 
 /** The options of a select's value that still exist. */
 export const chosenOptions = (
   {options}: ProjectField,
-  {optionId, optionIds}: FieldValue = {},
-): FieldOption[] =>
-  options.filter(({id}) => id === optionId || optionIds?.includes(id));
+  value?: FieldValue,
+): FieldOption[] => options.filter(({id}) => choiceIdsOf(value).includes(id));
 
 /** A value in words. Empty if it is unset, or its option or iteration is gone. */
 export function valueText(field: ProjectField, value?: FieldValue): string {
@@ -20,7 +68,7 @@ export function dateOrderWarning(
   valueOf: (field: ProjectField) => FieldValue | undefined,
 ): string | undefined {
   const [start, target] = [startFieldOf(project), targetFieldOf(project)].map(
-    field => field && valueOf(field)?.date,
+    field => field && dateOf(valueOf(field)),
   );
   return start && target && target < start
     ? `The target date (${target}) is before the start date (${start})`
@@ -28,9 +76,11 @@ export function dateOrderWarning(
 }
 
 const comparable = (value: FieldValue | undefined): string =>
-  JSON.stringify(
-    value?.optionIds ? [...value.optionIds].sort() : (value ?? null),
-  );
+  JSON.stringify([
+    value?.type,
+    typedTextOf(value),
+    [...choiceIdsOf(value)].sort(),
+  ]);
 
 export const isSameValue = (one?: FieldValue, other?: FieldValue): boolean =>
   comparable(one) === comparable(other);
@@ -42,7 +92,7 @@ export const namedValuesOf = ({options, iterations}: ProjectField) => [
 ];
 
 /** Those of them that a value refers to. */
-export function pickedIn(field: ProjectField, value: FieldValue = {}) {
-  const ids = value.optionIds ?? [value.optionId ?? value.iterationId];
+export function pickedIn(field: ProjectField, value?: FieldValue) {
+  const ids = choiceIdsOf(value);
   return namedValuesOf(field).filter(({id}) => ids.includes(id));
 }

@@ -34,15 +34,14 @@ export interface ProjectField {
   issueFieldId?: string;
 }
 
-/** Exactly one member is set: the one that fits the field's type. */
-export interface FieldValue {
-  optionId?: string;
-  optionIds?: string[];
-  iterationId?: string;
-  date?: string;
-  text?: string;
-  number?: number;
-}
+/** Its `type` is its field's. */
+export type FieldValue =
+  | {type: 'single_select'; optionId: string}
+  | {type: 'multi_select'; optionIds: string[]}
+  | {type: 'iteration'; iterationId: string}
+  | {type: 'date'; date: string}
+  | {type: 'text'; text: string}
+  | {type: 'number'; number: number};
 
 /** Any field as a view names it, built-in ones (ASSIGNEES, TITLE, …) included. */
 export interface ViewField {

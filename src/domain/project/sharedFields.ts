@@ -6,7 +6,7 @@ import type {
   Project,
   ProjectField,
 } from '.';
-import {namedValuesOf, pickedIn} from './fieldValues';
+import {choiceValue, namedValuesOf, pickedIn} from './fieldValues';
 
 type Choice = Pick<FieldOption, 'id' | 'name'> | Iteration;
 
@@ -70,8 +70,5 @@ export function translateValue(
     }
     ids.push(match.id);
   }
-  if (value.optionIds) {
-    return {value: {optionIds: ids}};
-  }
-  return {value: value.optionId ? {optionId: ids[0]} : {iterationId: ids[0]}};
+  return {value: choiceValue(value.type, ids) ?? value};
 }

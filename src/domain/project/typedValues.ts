@@ -65,7 +65,12 @@ function readNumber(typed: string): Reading {
   if ((whole + decimals).replace(/^0+/, '').length > MAX_DIGITS) {
     return {problem: `A number can have at most ${MAX_DIGITS} digits.`};
   }
-  return {value: {number: Number(`${sign}0${whole}.${decimals}`) || 0}};
+  return {
+    value: {
+      type: 'number',
+      number: Number(`${sign}0${whole}.${decimals}`) || 0,
+    },
+  };
 }
 
 /** A number as it would be typed: small ones without an exponent. */
@@ -99,7 +104,7 @@ function readDate(typed: string): Reading {
     .trim();
   const offset = DAYS_FROM_TODAY.get(text);
   if (offset !== undefined) {
-    return {value: {date: addDays(today(), offset)}};
+    return {value: {type: 'date', date: addDays(today(), offset)}};
   }
   const [date, otherDate] = new Set(
     DATE_FORMATS.map(format => moment.utc(text, format, true))
@@ -110,13 +115,13 @@ function readDate(typed: string): Reading {
     return {problem: `That could be ${date} or ${otherDate}. Use YYYY-MM-DD.`};
   }
   return date
-    ? {value: {date}}
+    ? {value: {type: 'date', date}}
     : {problem: `Enter a real date as YYYY-MM-DD, such as ${today()}.`};
 }
 
 /** A text field holds one line, whatever was pasted. */
 const readText = (typed: string): Reading => ({
-  value: {text: typed.trim().replace(/[\r\n]+/g, ' ')},
+  value: {type: 'text', text: typed.trim().replace(/[\r\n]+/g, ' ')},
 });
 
 const READERS = {number: readNumber, date: readDate, text: readText};
@@ -130,5 +135,15 @@ export const readTyped = (type: TypedFieldType, typed: string): Reading =>
   typed.trim() ? READERS[type](typed) : {};
 
 /** The text that reads back as this value. */
-export const typedTextOf = ({number, date, text}: FieldValue = {}): string =>
-  number === undefined ? (date ?? text ?? '') : numberText(number);
+export function typedTextOf(value?: FieldValue): string {
+  switch (value?.type) {
+    case 'number':
+      return numberText(value.number);
+    case 'date':
+      return value.date;
+    case 'text':
+      return value.text;
+    default:
+      return '';
+  }
+}

@@ -28,7 +28,9 @@ export function placementForMove(group: Group, project: Project): Placement {
     return {ok: true};
   }
   if (grouping.by === 'project') {
-    return value ? {ok: true} : refuse('Items can’t move between projects.');
+    return group.projectId === project.id
+      ? {ok: true}
+      : refuse('Items can’t move between projects.');
   }
   if (grouping.by === 'repository') {
     return refuse('Items can’t move between repositories.');

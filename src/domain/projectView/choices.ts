@@ -2,7 +2,7 @@ import {iterationAt, type Day, type IterationTiming} from '../calendar';
 import type {Content, Label, Person} from '../content';
 import type {Entry, Iteration, OptionColor, Project} from '../project';
 import {unsetTitle} from '../project/duplicateNames';
-import {namedValuesOf} from '../project/fieldValues';
+import {choiceIdOf, namedValuesOf} from '../project/fieldValues';
 import {capitalized, distinctByName, nameKey, sortedByName} from '../text';
 import {CRITERION_FIELDS} from './filtering';
 import {groupEntries} from './grouping';
@@ -78,7 +78,7 @@ const OFFERS: Record<Criterion, (source: OfferSource) => Offer[]> = {
       .filter(({isUnset}) => !isUnset)
       .map(({title: name, color, values}) => ({
         choice: refWithin(scope, {
-          id: Object.values(values)[0]?.optionId,
+          id: choiceIdOf(Object.values(values)[0]),
           name,
         }),
         color,

@@ -11,6 +11,7 @@ import type {
 } from '../project';
 import {titleAmong, unsetTitle} from '../project/duplicateNames';
 import {iterationFieldOf, statusFieldOf} from '../project/fields';
+import {choiceIdOf} from '../project/fieldValues';
 import {nameKey, sortedByName} from '../text';
 import {fieldFor, type ContentPart, type Grouping} from './viewConfig';
 
@@ -24,6 +25,8 @@ export interface Group {
   isUnset: boolean;
   color?: OptionColor;
   iteration?: Iteration;
+  /** Set when grouping by project. */
+  projectId?: string;
   /** By project id, the field value that puts an item here. */
   values: Record<string, FieldValue>;
 }
@@ -95,13 +98,13 @@ const slotsOf = ({options, iterations}: ProjectField): Slot[] => [
     id,
     title: name,
     color,
-    value: {optionId: id},
+    value: {type: 'single_select' as const, optionId: id},
   })),
   ...iterations.map(iteration => ({
     id: iteration.id,
     title: iteration.title,
     iteration,
-    value: {iterationId: iteration.id},
+    value: {type: 'iteration' as const, iterationId: iteration.id},
   })),
 ];
 
@@ -158,7 +161,7 @@ function groupByField(
   entries.forEach(entry => {
     const route = routes.get(entry.project.id);
     const value = route && entry.item.fieldValues[route.fieldId];
-    const group = route?.to.get(value?.optionId ?? value?.iterationId ?? '');
+    const group = route?.to.get(choiceIdOf(value) ?? '');
     (group ?? unset).entries.push(entry);
   });
 
@@ -217,7 +220,7 @@ function groupByProject(
   const open = (project: Project) => {
     const {id} = project;
     const group = newGroup({by: 'project'}, id, titleAmong(project, projects));
-    group.values[id] = {};
+    group.projectId = id;
     groups.set(id, group);
     return group;
   };

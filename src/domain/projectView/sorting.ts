@@ -7,6 +7,13 @@ import {
   type Project,
   type ProjectField,
 } from '../project';
+import {
+  choiceIdOf,
+  choiceIdsOf,
+  dateOf,
+  numberOf,
+  textOf,
+} from '../project/fieldValues';
 import {alphabeticalKey} from '../text';
 import {CONTENT_TITLES, groupEntries} from './grouping';
 import {fieldFor, type NamedRef, type Sort, type SortRule} from './viewConfig';
@@ -16,9 +23,10 @@ type Rank = string | number | undefined;
 
 const titleRank = weakMemoize(({title}: Content) => alphabeticalKey(title));
 export const titleRankOf = ({content}: Entry) => content && titleRank(content);
-const textRank = weakMemoize(({text}: FieldValue) =>
-  text ? alphabeticalKey(text) : undefined,
-);
+const textRank = weakMemoize((value: FieldValue) => {
+  const text = textOf(value);
+  return text ? alphabeticalKey(text) : undefined;
+});
 
 const CONTENT_NAMES = {
   ...CONTENT_TITLES,
@@ -32,21 +40,24 @@ function valueRanker(
   switch (type) {
     case 'single_select': {
       const places = new Map(optionOrder.map((id, place) => [id, place]));
-      return ({optionId = ''}) => places.get(optionId);
+      return value => places.get(choiceIdOf(value) ?? '');
     }
     case 'multi_select':
-      return ({optionIds = []}) => {
+      return value => {
+        const optionIds = choiceIdsOf(value);
         const place = options.findIndex(({id}) => optionIds.includes(id));
         return place < 0 ? undefined : place;
       };
     case 'iteration': {
       const starts = new Map(iterations.map(it => [it.id, it.startDate]));
-      return ({iterationId = ''}) => starts.get(iterationId);
+      return value => starts.get(choiceIdOf(value) ?? '');
     }
     case 'text':
       return textRank;
-    default:
-      return value => value[type];
+    case 'date':
+      return dateOf;
+    case 'number':
+      return numberOf;
   }
 }
 
@@ -58,7 +69,7 @@ function fieldRanker(ref: NamedRef, projects: readonly Project[]) {
     if (!field) {
       return () => undefined;
     }
-    const order = groups.map(({values}) => values[project.id]?.optionId);
+    const order = groups.map(({values}) => choiceIdOf(values[project.id]));
     const rank = valueRanker(field, order);
     return ({item}: Entry) => {
       const value = item.fieldValues[field.id];

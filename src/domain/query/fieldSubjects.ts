@@ -63,23 +63,32 @@ function valueTest(
   switch (field.type) {
     case 'single_select': {
       const ids = idsNamed(value, field.options);
-      return ids && (({optionId = ''}) => ids.has(optionId));
+      return (
+        ids && (held => held.type === 'single_select' && ids.has(held.optionId))
+      );
     }
     case 'multi_select': {
       const ids = idsNamed(value, field.options);
-      return ids && (({optionIds = []}) => optionIds.some(id => ids.has(id)));
+      return (
+        ids &&
+        (held =>
+          held.type === 'multi_select' &&
+          held.optionIds.some(id => ids.has(id)))
+      );
     }
     case 'iteration': {
       const ids = iterationIds(value, field, today);
-      return ids && (({iterationId = ''}) => ids.has(iterationId));
+      return (
+        ids && (held => held.type === 'iteration' && ids.has(held.iterationId))
+      );
     }
     case 'date': {
       const covers = readRange(value.text, it => exactly(readDay(it, today)));
-      return covers && (({date}) => date !== undefined && covers(date));
+      return covers && (held => held.type === 'date' && covers(held.date));
     }
     case 'number': {
       const covers = readRange(value.text, it => exactly(readNumber(it)));
-      return covers && (({number}) => number !== undefined && covers(number));
+      return covers && (held => held.type === 'number' && covers(held.number));
     }
     case 'text': {
       const matches = wholeText(value);

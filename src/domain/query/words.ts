@@ -2,6 +2,7 @@ import type {Content} from '../content';
 import {parseReference, refersTo} from '../content/reference';
 import {weakMemoize} from '../memo';
 import type {Entry, FieldValue, Project} from '../project';
+import {textOf} from '../project/fieldValues';
 import {fold} from '../text';
 import {either, type QueryContext, type Test} from './subject';
 import type {Value} from './tokens';
@@ -11,8 +12,8 @@ type TextTest = (folded: string) => boolean;
 export const foldedTitle = weakMemoize(({title}: Content) =>
   fold(title).trim(),
 );
-export const foldedText = weakMemoize(({text = ''}: FieldValue) =>
-  fold(text).trim(),
+export const foldedText = weakMemoize((value: FieldValue) =>
+  fold(textOf(value) ?? '').trim(),
 );
 
 const textFieldsOf = weakMemoize(({fields}: Project) =>

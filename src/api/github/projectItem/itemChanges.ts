@@ -17,6 +17,36 @@ import {
 
 const addressOf = ({id, projectId}: ProjectItem) => ({projectId, itemId: id});
 
+function fieldInput(value: FieldValue) {
+  switch (value.type) {
+    case 'single_select':
+      return {singleSelectOptionId: value.optionId};
+    case 'multi_select':
+      return {multiSelectOptionIds: value.optionIds};
+    case 'iteration':
+      return {iterationId: value.iterationId};
+    case 'date':
+      return {date: value.date};
+    case 'number':
+      return {number: value.number};
+    case 'text':
+      return {text: value.text};
+  }
+}
+
+/** Issue fields name some inputs differently. */
+function issueFieldInput(value: FieldValue) {
+  const {singleSelectOptionId, multiSelectOptionIds, date, number, text} =
+    fieldInput(value);
+  return {
+    singleSelectOptionId,
+    multiSelectOptionIds,
+    dateValue: date,
+    numberValue: number,
+    textValue: text,
+  };
+}
+
 /** An undefined value clears the field. */
 export const issueFieldWrite = (
   issueId: string,
@@ -26,15 +56,7 @@ export const issueFieldWrite = (
   writeOf(SetIssueFieldValueDocument, {
     issueId,
     issueFields: [
-      {
-        fieldId,
-        delete: value ? undefined : true,
-        singleSelectOptionId: value?.optionId,
-        multiSelectOptionIds: value?.optionIds,
-        dateValue: value?.date,
-        numberValue: value?.number,
-        textValue: value?.text,
-      },
+      {fieldId, ...(value ? issueFieldInput(value) : {delete: true})},
     ],
   });
 
@@ -46,15 +68,7 @@ function fieldWrite({item, field, value}: FieldChange): Write {
   if (!value) {
     return writeOf(ClearFieldValueDocument, target);
   }
-  const {optionId, optionIds, ...plain} = value;
-  return writeOf(SetFieldValueDocument, {
-    ...target,
-    value: {
-      ...plain,
-      singleSelectOptionId: optionId,
-      multiSelectOptionIds: optionIds,
-    },
-  });
+  return writeOf(SetFieldValueDocument, {...target, value: fieldInput(value)});
 }
 
 const writeFor = (change: ItemChange): Write =>

@@ -27,22 +27,22 @@ export function toFieldValue(
     return toFieldValue(row.issueFieldValue);
   }
   if ('optionId' in row && row.optionId) {
-    return {optionId: row.optionId};
+    return {type: 'single_select', optionId: row.optionId};
   }
   if ('options' in row && row.options?.length) {
-    return {optionIds: row.options.map(({id}) => id)};
+    return {type: 'multi_select', optionIds: row.options.map(({id}) => id)};
   }
   if ('iterationId' in row) {
-    return {iterationId: row.iterationId};
+    return {type: 'iteration', iterationId: row.iterationId};
   }
   if ('date' in row && row.date) {
     // Some dates come with a midnight attached.
-    return {date: row.date.slice(0, 10)};
+    return {type: 'date', date: row.date.slice(0, 10)};
   }
   if ('number' in row && row.number !== null) {
-    return {number: row.number};
+    return {type: 'number', number: row.number};
   }
-  return 'text' in row && row.text ? {text: row.text} : undefined;
+  return 'text' in row && row.text ? {type: 'text', text: row.text} : undefined;
 }
 
 export function toItem(

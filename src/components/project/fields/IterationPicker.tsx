@@ -1,5 +1,6 @@
 import {daysOf, iterationAt, lastDayOf, today} from '../../../domain/calendar';
 import type {Iteration, ProjectField} from '../../../domain/project';
+import {choiceIdsOf, choiceValue} from '../../../domain/project/fieldValues';
 import {Picker, type PickerOption} from '../../common';
 import type {FieldValuePickerProps} from './types';
 
@@ -38,12 +39,10 @@ export function IterationPicker({
       title={field.name}
       subtitle={subtitle}
       options={optionsOf(field)}
-      selected={value?.iterationId ? [value.iterationId] : []}
+      selected={choiceIdsOf(value)}
       clearLabel="Clear"
       emptyText="This field has no iterations yet"
-      onPick={([iterationId]) =>
-        onPick(iterationId ? {iterationId} : undefined)
-      }
+      onPick={ids => onPick(choiceValue('iteration', ids))}
       onClose={onClose}
     />
   );

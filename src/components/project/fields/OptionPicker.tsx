@@ -1,4 +1,4 @@
-import {chosenOptions} from '../../../domain/project/fieldValues';
+import {choiceValue, chosenOptions} from '../../../domain/project/fieldValues';
 import {OptionDot, Picker} from '../../common';
 import type {FieldValuePickerProps} from './types';
 
@@ -9,14 +9,11 @@ export function OptionPicker({
   onPick,
   onClose,
 }: FieldValuePickerProps) {
-  const multiple = field.type === 'multi_select';
-  const valueOf = (ids: string[]) =>
-    multiple ? {optionIds: ids} : {optionId: ids[0]};
   return (
     <Picker
       title={field.name}
       subtitle={subtitle}
-      multiple={multiple}
+      multiple={field.type === 'multi_select'}
       options={field.options.map(({id, name, color}) => ({
         id,
         label: name,
@@ -25,7 +22,7 @@ export function OptionPicker({
       selected={chosenOptions(field, value).map(({id}) => id)}
       clearLabel="Clear"
       emptyText="This field has no options yet"
-      onPick={ids => onPick(ids.length > 0 ? valueOf(ids) : undefined)}
+      onPick={ids => onPick(choiceValue(field.type, ids))}
       onClose={onClose}
     />
   );

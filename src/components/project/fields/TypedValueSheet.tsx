@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {Platform, View} from 'react-native';
 import {today} from '../../../domain/calendar';
 import type {FieldValue} from '../../../domain/project';
+import {dateOf, textOf} from '../../../domain/project/fieldValues';
 import {
   readTyped,
   typedTextOf,
@@ -52,7 +53,7 @@ export function TypedValueSheet({
   const reading = readTyped(type, typed);
   const warning = reading.value && warningFor?.(reading.value);
   const hasNewWords =
-    Boolean(reading.value?.text) && reading.value?.text !== value?.text;
+    Boolean(textOf(reading.value)) && textOf(reading.value) !== textOf(value);
 
   function finish(picked: FieldValue | undefined) {
     if (!keepsTypedText) {
@@ -106,7 +107,7 @@ export function TypedValueSheet({
         />
         {warning ? <Notice tone="caution" title={warning} /> : null}
         {type === 'date' && (
-          <DayChooser day={reading.value?.date} onChange={setTyped} />
+          <DayChooser day={dateOf(reading.value)} onChange={setTyped} />
         )}
       </View>
       {isLeaving && (

@@ -4,6 +4,7 @@ import {isClosed, type Content} from '../../../domain/content';
 import {weakMemoize, memoize} from '../../../domain/memo';
 import type {Entry, Project} from '../../../domain/project';
 import {iterationFieldOf, targetFieldOf} from '../../../domain/project/fields';
+import {choiceIdOf, dateOf} from '../../../domain/project/fieldValues';
 import type {FactProps} from '../../common';
 
 const MAX_PULL_REQUESTS = 2;
@@ -30,7 +31,7 @@ function targetFact(
   today: Day,
 ): FactProps | undefined {
   const {target} = plannedFieldsOf(project);
-  const day = target && item.fieldValues[target.id]?.date;
+  const day = target && dateOf(item.fieldValues[target.id]);
   if (!day) {
     return undefined;
   }
@@ -43,7 +44,7 @@ function targetFact(
 function iterationFact({item, project}: Entry): FactProps | undefined {
   const field = plannedFieldsOf(project).iteration;
   const iteration = field?.iterations.find(
-    ({id}) => id === item.fieldValues[field.id]?.iterationId,
+    ({id}) => id === choiceIdOf(item.fieldValues[field.id]),
   );
   return iteration && {icon: 'repeat', label: iteration.title};
 }
