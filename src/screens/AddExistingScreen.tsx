@@ -16,6 +16,7 @@ import {
   Screen,
   type ScreenProps,
 } from '../components/layout';
+import {disabledText} from '../domain/disabledReason';
 import {failureLine} from '../domain/failureText';
 import {useProjectDisabledReason} from '../stores/edit/disabledReasons';
 import {MAX_SELECTED} from '../stores/projectView/selectionStore';
@@ -58,7 +59,7 @@ export function AddExistingScreen({route}: ScreenProps<'AddExisting'>) {
           label="Add to project"
           busy={isAdding}
           disabled={chosen.length === 0 || Boolean(disabledReason)}
-          hint={disabledReason}
+          hint={disabledText(disabledReason)}
           onPress={add}
         />
       }>

@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {disabledText} from '../../domain/disabledReason';
 import {useConnection} from '../../stores/automation';
 import {useDisabledReason} from '../../stores/edit/disabledReasons';
 import {Button, FailureNotice} from '../common';
@@ -36,7 +37,7 @@ export function ConnectBar() {
           label="Connect"
           busy={phase === 'starting'}
           disabled={Boolean(disabledReason) || phase === 'disconnecting'}
-          hint={disabledReason}
+          hint={disabledText(disabledReason)}
           onPress={connectOrSubscribe}
         />
       )}

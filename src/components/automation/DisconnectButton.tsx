@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {disabledText} from '../../domain/disabledReason';
 import {useConnection} from '../../stores/automation';
 import {useDisabledReason} from '../../stores/edit/disabledReasons';
 import {Button, ConfirmDialog} from '../common';
@@ -15,7 +16,7 @@ export function DisconnectButton() {
         variant="danger"
         busy={isBusy}
         disabled={Boolean(disabledReason)}
-        hint={disabledReason}
+        hint={disabledText(disabledReason)}
         onPress={() => setIsAsking(true)}
         className="mt-6"
       />

@@ -4,6 +4,7 @@ import {
   suggestOption,
   type PullEvent,
 } from '../../domain/automation';
+import {disabledText} from '../../domain/disabledReason';
 import type {FieldOption} from '../../domain/project';
 import {rulesTargetOf, useRules} from '../../stores/automation';
 import {useDisabledReason} from '../../stores/edit/disabledReasons';
@@ -49,7 +50,7 @@ export function RuleRow({
         aria-label={`${label}: ${value}`}
         busy={isSaving}
         disabled={Boolean(disabledReason)}
-        hint={disabledReason}
+        hint={disabledText(disabledReason)}
         onPress={() => setIsPicking(true)}>
         {option && <OptionBadge option={option} />}
         {!option && statusOptionId ? <Badge label={value} tone="bad" /> : null}

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {Keyboard, View} from 'react-native';
 import type {Content} from '../../domain/content';
 import {bodyProblem} from '../../domain/content/itemText';
+import {disabledText, type DisabledReason} from '../../domain/disabledReason';
 import type {Failure} from '../../domain/failure';
 import {conversation} from '../../stores/conversation/conversation';
 import {postComment} from '../../stores/conversation/posting';
@@ -25,7 +26,7 @@ function NewComment({
   content,
   disabledReason,
   onPosted,
-}: CommentBoxProps & {disabledReason?: string}) {
+}: CommentBoxProps & {disabledReason?: DisabledReason}) {
   const account = useAccount();
   const post = {kind: 'comment', contentId: content.id} as const;
   const text = usePostText(post);
@@ -67,14 +68,14 @@ function NewComment({
             compact
             busy={isSending}
             disabled={Boolean(disabledReason || problem) || !text.trim()}
-            hint={disabledReason}
+            hint={disabledText(disabledReason)}
             onPress={send}
           />
         }
       />
       {disabledReason && (
         <Text size="caption" tone="ink-faint">
-          {disabledReason}
+          {disabledText(disabledReason)}
         </Text>
       )}
     </View>

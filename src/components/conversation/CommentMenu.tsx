@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {loginOf} from '../../domain/content';
 import {withQuote, type Comment} from '../../domain/conversation';
+import {disabledText} from '../../domain/disabledReason';
 import {removeComment} from '../../stores/conversation/commentEdits';
 import {conversation} from '../../stores/conversation/conversation';
 import {
@@ -52,7 +53,7 @@ function CommentActions({
     comment.body !== '' && {
       label: 'Quote reply',
       icon: 'quote',
-      ...unless(disabledReason ?? unfinished),
+      ...unless(disabledText(disabledReason) ?? unfinished),
       onPress: () =>
         setPostText(
           account,
@@ -76,7 +77,7 @@ function CommentActions({
         label: 'Edit',
         icon: 'pencil',
         ...unless(
-          disabledReason ??
+          disabledText(disabledReason) ??
             (unsavedEdit && hasChanges(unsavedEdit) ? unfinished : undefined),
         ),
         onPress: () => beginCommentEdit(account, contentId, comment),
@@ -86,7 +87,7 @@ function CommentActions({
         label: 'Delete',
         icon: 'trash-2',
         destructive: true,
-        ...unless(disabledReason),
+        ...unless(disabledText(disabledReason)),
         onPress: onDelete,
       },
   ];

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import type {Content} from '../../domain/content';
 import {bodyProblem} from '../../domain/content/itemText';
+import {disabledText, type DisabledReason} from '../../domain/disabledReason';
 import type {Failure} from '../../domain/failure';
 import {
   discardCommentEdit,
@@ -19,7 +20,7 @@ import {SuggestingField} from './SuggestingField';
 interface EditCommentBoxProps {
   content: Content;
   unsavedEdit: UnsavedCommentEdit;
-  disabledReason?: string;
+  disabledReason?: DisabledReason;
 }
 
 export function EditCommentBox({
@@ -56,7 +57,7 @@ export function EditCommentBox({
         }
         readOnly={isSaving}
         error={problem}
-        hint={disabledReason}
+        hint={disabledText(disabledReason)}
         inputClassName="max-h-44 min-h-28"
       />
       <View className="flex-row justify-end gap-2">
@@ -76,7 +77,7 @@ export function EditCommentBox({
             !isChanged ||
             !unsavedEdit.text.trim()
           }
-          hint={disabledReason}
+          hint={disabledText(disabledReason)}
           onPress={() => save(false)}
         />
       </View>

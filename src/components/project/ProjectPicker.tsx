@@ -1,3 +1,4 @@
+import {disabledText, type DisabledReason} from '../../domain/disabledReason';
 import type {ProjectSummary} from '../../domain/project';
 import {
   allProjectsIn,
@@ -13,7 +14,7 @@ interface ProjectPickerProps extends Omit<
   projects: readonly ProjectSummary[];
   selectedId?: string;
   /** A project that has a barrier shows it, and can't be picked. */
-  disabledReasonOf?(project: ProjectSummary): string | undefined;
+  disabledReasonOf?(project: ProjectSummary): DisabledReason | undefined;
   onPick(project: ProjectSummary): void;
 }
 
@@ -29,7 +30,7 @@ export function ProjectPicker({
     return {
       id: project.id,
       label: project.title,
-      detail: disabledReason ?? project.ownerLogin,
+      detail: disabledText(disabledReason) ?? project.ownerLogin,
       leading: <Icon name="square-kanban" size={16} tone="ink-faint" />,
       disabled: Boolean(disabledReason),
     };

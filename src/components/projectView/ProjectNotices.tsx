@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
 import {ScrollView} from 'react-native';
+import {disabledText} from '../../domain/disabledReason';
 import {isNoAccess} from '../../domain/failure';
 import {describeFailure, type FailureText} from '../../domain/failureText';
-import {READ_ONLY_HINT, SCOPE_HINT} from '../../stores/edit/disabledReasons';
 import {usePreferences} from '../../stores/preferencesStore';
 import {
   useProjectSummary,
@@ -18,15 +18,17 @@ const SLOW_MS = 4_000;
 
 function RightsNotice() {
   const {disabledReason, look} = useItemControls();
-  if (disabledReason === SCOPE_HINT) {
-    return <AccessNotice title={disabledReason} className={SPACING} />;
+  if (disabledReason?.kind === 'missingScope') {
+    return (
+      <AccessNotice title={disabledText(disabledReason)} className={SPACING} />
+    );
   }
-  return disabledReason === READ_ONLY_HINT ? (
+  return disabledReason?.kind === 'readOnlyProject' ? (
     <Notice
       title={
         look.showsProject
           ? 'You can view these projects but not edit them'
-          : disabledReason
+          : disabledText(disabledReason)
       }
       className={SPACING}
     />

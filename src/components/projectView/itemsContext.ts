@@ -1,4 +1,5 @@
 import {createContext, useContext} from 'react';
+import type {DisabledReason} from '../../domain/disabledReason';
 import type {Entry} from '../../domain/project';
 import type {Group} from '../../domain/projectView/grouping';
 import type {EntryLook} from './card/EntrySummary';
@@ -9,7 +10,7 @@ export interface ItemControls {
   look: EntryLook;
   isSelecting: boolean;
   /** Why none of the screen's projects can be edited. */
-  disabledReason?: string;
+  disabledReason?: DisabledReason;
   offerMove(entry: Entry): void;
   canAddTo(group: Group): boolean;
   startAdding(group: Group): void;

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {isClosed, type Content} from '../../domain/content';
+import {disabledText} from '../../domain/disabledReason';
 import {useConversationDisabledReason} from '../../stores/edit/disabledReasons';
 import {useResource} from '../../stores/resource';
 import {reviewSummary, useCommitsRead} from '../../stores/review/review';
@@ -20,7 +21,7 @@ export function ReviewButton({content}: {content: Content}) {
         label="Review changes"
         variant={summary?.isOwn || isClosed(content) ? 'secondary' : 'primary'}
         disabled={!summary || !isLoaded || Boolean(disabledReason)}
-        hint={disabledReason}
+        hint={disabledText(disabledReason)}
         onPress={() => setCommit(commitRead ?? summary?.headCommit)}
       />
       {commit && summary && (

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {isClosed, type Content} from '../../domain/content';
 import {bodyProblem} from '../../domain/content/itemText';
 import type {Verdict} from '../../domain/conversation';
+import {disabledText} from '../../domain/disabledReason';
 import type {Failure} from '../../domain/failure';
 import {shortCommit, type ReviewSummary} from '../../domain/review';
 import {submitReview} from '../../stores/conversation/posting';
@@ -101,7 +102,7 @@ export function ReviewSheet({
               variant={variant}
               busy={isSending && verdict === chosen}
               disabled={isSending ? verdict !== chosen : !isAllowed(verdict)}
-              hint={disabledReason}
+              hint={disabledText(disabledReason)}
               onPress={() => submit(verdict, done)}
               className="grow"
             />
@@ -126,7 +127,11 @@ export function ReviewSheet({
           onChangeText={typed => setPostText(account, post, typed)}
           readOnly={isSending}
           error={problem}
-          hint={disabledReason ?? limit ?? 'Optional when you approve.'}
+          hint={
+            disabledText(disabledReason) ??
+            limit ??
+            'Optional when you approve.'
+          }
           inputClassName="max-h-56 min-h-28"
         />
       </View>

@@ -41,13 +41,8 @@ export interface Comment {
 
 export type CommentRef = Pick<Comment, 'id' | 'kind'>;
 
-export const CONVERSATION_LOCK_REASONS = {
-  locked: 'This conversation is locked to collaborators',
-  archived: 'This repository is archived',
-};
-
 /** What keeps the viewer from commenting and reviewing. */
-export type ConversationLock = keyof typeof CONVERSATION_LOCK_REASONS;
+export type ConversationLock = 'locked' | 'archived';
 
 export interface Conversation {
   /** Oldest first, each review before its line comments. */

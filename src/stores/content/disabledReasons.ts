@@ -1,5 +1,6 @@
 import type {Content} from '../../domain/content';
 import type {Detail, Right} from '../../domain/content/detail';
+import type {DisabledReason} from '../../domain/disabledReason';
 import type {ProjectSummary} from '../../domain/project';
 import {ownerAndName} from '../../domain/repository';
 import {nameKey} from '../../domain/text';
@@ -10,27 +11,28 @@ import {
 import {useResource} from '../resource';
 import {contentDetail} from './contentDetail';
 
-function refusalOf({repository}: Content, detail: Detail, right: Right) {
-  const name = repository?.nameWithOwner;
+function refusalOf(
+  content: Content,
+  detail: Detail,
+  right: Right,
+): DisabledReason | undefined {
+  const repository = content.repository?.nameWithOwner ?? '';
   if (detail.isRepositoryArchived) {
-    return `${name} is archived`;
+    return {kind: 'archived', repository};
   }
-  if (detail.rights[right] !== false) {
-    return undefined;
-  }
-  return right === 'text'
-    ? `Only the author and people with write access to ${name} can edit this`
-    : `Needs triage access to ${name}`;
+  return detail.rights[right] === false
+    ? {kind: right === 'text' ? 'notAuthor' : 'needsTriage', repository}
+    : undefined;
 }
 
 /**
  * Why a part of the content can't be changed now, or undefined if it can.
- * Until the rights are known nothing is barred: GitHub has the last word anyway.
+ * Until the rights are known nothing is disabled: GitHub has the last word anyway.
  */
 export function useContentDisabledReason(
   content: Content | undefined,
   right: Right,
-): string | undefined {
+): DisabledReason | undefined {
   const detail = useResource(contentDetail, content?.id).data;
   const ofProject = useProjectDisabledReason({
     viewerCanUpdate: detail?.rights[right] ?? true,
@@ -45,9 +47,9 @@ export function useContentDisabledReason(
 export function issueFieldDisabledReason(
   {kind, repository}: Content,
   {ownerLogin}: ProjectSummary,
-): string | undefined {
+): DisabledReason | undefined {
   const {owner} = ownerAndName(repository?.nameWithOwner ?? '');
   return kind === 'issue' && nameKey(owner) === nameKey(ownerLogin)
     ? undefined
-    : `Only for issues in ${ownerLogin}`;
+    : {kind: 'outsideOrganization', organization: ownerLogin};
 }

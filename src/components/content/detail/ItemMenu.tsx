@@ -2,6 +2,10 @@ import {useState} from 'react';
 import {isClosed, referenceOf, type Content} from '../../../domain/content';
 import type {CloseReason} from '../../../domain/content/detail';
 import {
+  disabledText,
+  type DisabledReason,
+} from '../../../domain/disabledReason';
+import {
   closeContent,
   reopenContent,
 } from '../../../stores/content/contentEdits';
@@ -54,10 +58,13 @@ function stateActions(account: Account, content: Content): SheetAction[] {
       ];
 }
 
-const barredBy = (disabledReason: string | undefined, action: SheetAction) => ({
+const disabledBy = (
+  disabledReason: DisabledReason | undefined,
+  action: SheetAction,
+) => ({
   ...action,
   disabled: Boolean(disabledReason),
-  detail: disabledReason,
+  detail: disabledText(disabledReason),
 });
 
 export function ItemMenu({content}: {content: Content}) {
@@ -114,8 +121,8 @@ export function ItemMenu({content}: {content: Content}) {
           title={referenceOf(content)}
           subtitle={content.title}
           actions={[
-            ...changes.map(action => barredBy(disabledReason, action)),
-            barredBy(textDisabledReason, edit),
+            ...changes.map(action => disabledBy(disabledReason, action)),
+            disabledBy(textDisabledReason, edit),
             copyLink,
           ]}
           onClose={close}

@@ -1,4 +1,5 @@
 import type {Content} from '../../../domain/content';
+import {disabledText} from '../../../domain/disabledReason';
 import {toFailure} from '../../../domain/failure';
 import {useContentDisabledReason} from '../../../stores/content/disabledReasons';
 import {useServices} from '../../../stores/scope';
@@ -31,7 +32,7 @@ export function TopBarActions({content}: {content: Content}) {
         variant="secondary"
         compact
         disabled={Boolean(disabledReason)}
-        hint={disabledReason}
+        hint={disabledText(disabledReason)}
         onPress={() =>
           openScreen('Editor', {mode: 'edit', contentId: content.id})
         }

@@ -4,6 +4,10 @@ import {
   titleProblem,
   type ItemText,
 } from '../../../domain/content/itemText';
+import {
+  disabledText,
+  type DisabledReason,
+} from '../../../domain/disabledReason';
 import {Button, ConfirmDialog, Text, TextField} from '../../common';
 import {Screen, ScrollBody} from '../../layout';
 import {BodyField} from './BodyField';
@@ -17,7 +21,7 @@ interface EditorFrameProps {
   repository?: string;
   bodyHTML?: string;
   /** Why nothing can be saved now. Typing goes on. */
-  disabledReason?: string;
+  disabledReason?: DisabledReason;
   /** Whether everything but the text allows saving. */
   isReady: boolean;
   isSaving: boolean;
@@ -63,7 +67,7 @@ export function EditorFrame({
           disabled={
             !isReady || Boolean(disabledReason ?? titleError ?? bodyError)
           }
-          hint={disabledReason ?? titleError ?? bodyError}
+          hint={disabledText(disabledReason) ?? titleError ?? bodyError}
           onPress={onSave}
           className="mr-[3px] min-w-[72px]"
         />

@@ -1,7 +1,11 @@
 import {View} from 'react-native';
 import type {Attempt} from '../../../domain/content/unsaved';
+import {
+  disabledText,
+  unlessOffline,
+  type DisabledReason,
+} from '../../../domain/disabledReason';
 import type {Failure} from '../../../domain/failure';
-import {unlessOffline} from '../../../stores/edit/disabledReasons';
 import {FailureNotice, Notice} from '../../common';
 import {COLUMN} from '../../layout';
 
@@ -16,7 +20,7 @@ const UNCONFIRMED = {
 };
 
 interface EditorNoticesProps {
-  disabledReason?: string;
+  disabledReason?: DisabledReason;
   failure?: Failure;
   /** An attempt to create that has not been seen through. */
   attempt?: Attempt;
@@ -27,7 +31,7 @@ export function EditorNotices({
   failure,
   attempt,
 }: EditorNoticesProps) {
-  const obstacle = unlessOffline(disabledReason);
+  const obstacle = disabledText(unlessOffline(disabledReason));
   return obstacle || failure || attempt ? (
     <View className={`${COLUMN} gap-2 pt-3`}>
       {obstacle ? <Notice tone="caution" title={obstacle} /> : null}

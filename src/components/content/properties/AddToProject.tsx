@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {disabledText} from '../../../domain/disabledReason';
 import type {Entry} from '../../../domain/project';
 import {useProjectDisabledReason} from '../../../stores/edit/disabledReasons';
 import {useIsPending} from '../../../stores/edit/editStore';
@@ -25,7 +26,7 @@ export function AddToProject({contentId, entries}: AddToProjectProps) {
         compact
         busy={useIsPending(contentId, 'projects')}
         disabled={Boolean(disabledReason)}
-        hint={disabledReason}
+        hint={disabledText(disabledReason)}
         onPress={() => setIsPicking(true)}
         className="-mb-2 -ml-2.5 mt-1 self-start"
       />

@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import type {DisabledReason} from '../../../domain/disabledReason';
 import type {Outcome} from '../../../domain/outcome';
 import type {FieldValue, ProjectField} from '../../../domain/project';
 import {
@@ -17,7 +18,7 @@ interface FieldRowProps {
   value?: FieldValue;
   isStatus?: boolean;
   subtitle?: string;
-  disabledReason?: string;
+  disabledReason?: DisabledReason;
   detail?: string;
   warningFor?(value: FieldValue): string | undefined;
   onSave(value: FieldValue | undefined): Promise<Outcome<unknown>>;

@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import type {Content} from '../../../domain/content';
 import type {IssueValue} from '../../../domain/content/detail';
+import {disabledText, unlessOffline} from '../../../domain/disabledReason';
 import type {Entry, FieldValue, ProjectField} from '../../../domain/project';
 import {
   startFieldOf,
@@ -12,10 +13,7 @@ import {
   issueFieldDisabledReason,
   useContentDisabledReason,
 } from '../../../stores/content/disabledReasons';
-import {
-  unlessOffline,
-  useProjectDisabledReason,
-} from '../../../stores/edit/disabledReasons';
+import {useProjectDisabledReason} from '../../../stores/edit/disabledReasons';
 import {setItemField} from '../../../stores/projectItem/membershipEdits';
 import {useAccount} from '../../../stores/scope';
 import {Card, Notice, SectionLabel} from '../../common';
@@ -80,7 +78,8 @@ export function MembershipCard({
                     : projectDisabledReason
                 }
                 detail={
-                  field.issueFieldId && unlessOffline(issueDisabledReason)
+                  field.issueFieldId &&
+                  disabledText(unlessOffline(issueDisabledReason))
                 }
                 warningFor={value => warningFor(field, value)}
                 onSave={value => setItemField(account, {item, field, value})}

@@ -1,5 +1,9 @@
 import {useState} from 'react';
 import {View} from 'react-native';
+import {
+  disabledText,
+  type DisabledReason,
+} from '../../../domain/disabledReason';
 import type {Entry} from '../../../domain/project';
 import {useIsPending} from '../../../stores/edit/editStore';
 import {changeItem} from '../../../stores/projectItem/itemEdits';
@@ -11,7 +15,7 @@ import {useRouter} from '../../layout';
 
 interface MembershipMenuProps {
   entry: Entry;
-  disabledReason?: string;
+  disabledReason?: DisabledReason;
 }
 
 export function MembershipMenu({
@@ -24,7 +28,10 @@ export function MembershipMenu({
   const [step, setStep] = useState<'menu' | 'archive' | 'remove'>();
   const close = () => setStep(undefined);
   const isDraft = item.type === 'draft';
-  const guarded = {disabled: Boolean(disabledReason), detail: disabledReason};
+  const guarded = {
+    disabled: Boolean(disabledReason),
+    detail: disabledText(disabledReason),
+  };
 
   async function archive() {
     if ((await changeItem(account, {item, archived: true})).ok) {

@@ -1,4 +1,8 @@
 import {useState, type ReactNode} from 'react';
+import {
+  disabledText,
+  type DisabledReason,
+} from '../../../domain/disabledReason';
 import {useIsPending, type EditTarget} from '../../../stores/edit/editStore';
 import {Row, Text} from '../../common';
 
@@ -11,7 +15,7 @@ interface PropertyRowProps {
   /** What shows as pending while an edit is under way. */
   target: EditTarget;
   /** Why it can't be changed. */
-  disabledReason?: string;
+  disabledReason?: DisabledReason;
   detail?: string;
   renderPicker(picker: {onClose(): void; busy: boolean}): ReactNode;
 }
@@ -34,7 +38,7 @@ export function PropertyRow({
         detail={detail}
         aria-label={`${label}, ${text || 'None'}`}
         value={children ? undefined : text}
-        hint={disabledReason}
+        hint={disabledText(disabledReason)}
         disabled={Boolean(disabledReason)}
         busy={busy}
         onPress={() => setIsOpen(true)}>

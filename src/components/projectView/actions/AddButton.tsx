@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {disabledText} from '../../../domain/disabledReason';
 import type {Project} from '../../../domain/project';
 import type {Destination} from '../../../domain/routes';
 import {useProjectDisabledReasonOf} from '../../../stores/edit/disabledReasons';
@@ -55,7 +56,7 @@ export function AddButton({projects}: {projects: readonly Project[]}) {
         <FloatingButton
           label="Add"
           disabled={Boolean(disabledReason)}
-          hint={disabledReason}
+          hint={disabledText(disabledReason)}
           onPress={() => setStep('menu')}
         />
       </View>

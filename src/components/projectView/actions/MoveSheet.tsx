@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {disabledText} from '../../../domain/disabledReason';
 import type {Entry} from '../../../domain/project';
 import {statusFieldOf} from '../../../domain/project/fields';
 import {movesContent, planMove} from '../../../domain/projectItem/plans';
@@ -135,7 +136,11 @@ export function MoveSheet({itemId, view, onClose}: MoveSheetProps) {
   return (
     <Sheet title="Move to…" subtitle={titleOf(entry)} onClose={onClose}>
       {disabledReason ? (
-        <Notice tone="caution" title={disabledReason} className="mb-3" />
+        <Notice
+          tone="caution"
+          title={disabledText(disabledReason)}
+          className="mb-3"
+        />
       ) : null}
       <View className="-mt-3">
         <Destinations {...choices} />

@@ -1,6 +1,7 @@
 import {useRef, useState, type ComponentRef} from 'react';
 import {View, type TextInput} from 'react-native';
 import {cleanTitle, titleProblem} from '../../../domain/content/itemText';
+import {disabledText} from '../../../domain/disabledReason';
 import type {Project} from '../../../domain/project';
 import {titleAmong} from '../../../domain/project/duplicateNames';
 import {placementForDraft} from '../../../domain/projectItem/placement';
@@ -116,7 +117,7 @@ export function QuickAdd({view, group, onAdded, onClose}: QuickAddProps) {
             aria-label="Add draft"
             compact
             disabled={!canAdd}
-            hint={disabledReason}
+            hint={disabledText(disabledReason)}
             onPress={submit}
           />
         </View>

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
+import {disabledText} from '../../../domain/disabledReason';
 import type {Group} from '../../../domain/projectView/grouping';
 import {countOf} from '../../../domain/text';
 import {isUnconfirmed} from '../../../stores/content/createItem';
@@ -51,7 +52,7 @@ function KeptDraft({draft, group}: {draft: QuickDraft; group: Group}) {
             variant="plain"
             compact
             disabled={Boolean(disabledReason)}
-            hint={disabledReason}
+            hint={disabledText(disabledReason)}
             onPress={retry}
           />
           <IconButton

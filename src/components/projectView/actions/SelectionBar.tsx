@@ -1,5 +1,6 @@
 import {useEffect, useMemo, useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
+import {disabledText, unlessOffline} from '../../../domain/disabledReason';
 import type {Entry, FieldType, ProjectField} from '../../../domain/project';
 import {statusFieldOf} from '../../../domain/project/fields';
 import {sharedFieldsOf} from '../../../domain/project/sharedFields';
@@ -9,10 +10,7 @@ import {
   type Plan,
 } from '../../../domain/projectItem/plans';
 import {countOf} from '../../../domain/text';
-import {
-  unlessOffline,
-  useProjectDisabledReasonOf,
-} from '../../../stores/edit/disabledReasons';
+import {useProjectDisabledReasonOf} from '../../../stores/edit/disabledReasons';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {useSelection} from '../../../stores/projectView/selectionStore';
 import {
@@ -75,7 +73,7 @@ export function SelectionBar({view}: {view: ItemView}) {
   const itemCount = countOf(entries.length, 'item');
   const access = {
     disabled: Boolean(disabledReason) || entries.length === 0,
-    hint: disabledReason,
+    hint: disabledText(disabledReason),
   };
   const close = () => setSheet(undefined);
 
@@ -83,7 +81,9 @@ export function SelectionBar({view}: {view: ItemView}) {
     run(
       entries.map(entry => {
         // Offline, the run itself fails, and so keeps the change for Retry.
-        const refusal = unlessOffline(disabledReasonOf(entry.project));
+        const refusal = disabledText(
+          unlessOffline(disabledReasonOf(entry.project)),
+        );
         return refusal ? {entry, refusal} : plan(entry);
       }),
     );

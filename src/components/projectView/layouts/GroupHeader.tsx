@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import {lastDayOf} from '../../../domain/calendar';
+import {disabledText} from '../../../domain/disabledReason';
 import type {Iteration} from '../../../domain/project';
 import type {Group} from '../../../domain/projectView/grouping';
 import {countOf, withCommas} from '../../../domain/text';
@@ -75,7 +76,7 @@ export function GroupAction({group}: GroupProps) {
       label={`Quick add to ${group.title}`}
       variant="plain"
       disabled={Boolean(disabledReason)}
-      hint={disabledReason}
+      hint={disabledText(disabledReason)}
       onPress={() => startAdding(group)}
     />
   ) : null;

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
+import {disabledText} from '../../../domain/disabledReason';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {useSelection} from '../../../stores/projectView/selectionStore';
 import {useIsWide} from '../../../theme';
@@ -47,7 +48,7 @@ export function Toolbar({view}: {view: ItemView}) {
         label="Select"
         showLabel={showLabel}
         disabled={Boolean(disabledReason) || view.matchCount === 0}
-        hint={disabledReason}
+        hint={disabledText(disabledReason)}
         onPress={() => select(scopeKey, [])}
       />
       {sheet === 'filter' && <FilterSheet view={view} onClose={close} />}
