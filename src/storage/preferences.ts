@@ -14,8 +14,6 @@ import {
 import type {KeyValueStore} from '../native/keyValueStore';
 import {openVersionedStore, type StoreFormat} from './versionedStore';
 
-const FORMAT_VERSION = 1;
-
 const namedRef = v.object({id: v.optional(v.string()), name: v.string()});
 const byField = v.object({by: v.literal('field'), field: namedRef});
 const choices = v.array(
@@ -75,7 +73,6 @@ export function openPreferences(store: KeyValueStore) {
   ) =>
     openVersionedStore(store, {
       name: `preferences/${name}`,
-      version: FORMAT_VERSION,
       schema,
     });
 

@@ -15,4 +15,4 @@ export type ServiceUse = v.InferOutput<typeof schema>;
 export const openServiceUse = (
   store: KeyValueStore,
 ): VersionedStore<ServiceUse> =>
-  openVersionedStore(store, {name: 'automation', version: 1, schema});
+  openVersionedStore(store, {name: 'automation', schema});

@@ -2,13 +2,13 @@ import pLimit from 'p-limit';
 import * as v from 'valibot';
 import {Failure} from '../domain/failure';
 import type {Services} from '../native/services';
+import {decode, storageFailure, versionOf, type Format} from './format';
 
 // iOS keeps the keychain after an uninstall, but not this mark. A secret
 // without it is a leftover, also one that a sign-out failed to clear.
 const SIGNED_IN_MARK = 'signedIn';
 
 const SessionSchema = v.object({
-  format: v.literal(1),
   webUrl: v.string(),
   clientId: v.string(),
   createdAt: v.string(),
@@ -25,9 +25,26 @@ const SessionSchema = v.object({
   }),
 });
 
-const StoredSession = v.pipe(v.string(), v.parseJson(), SessionSchema);
+export type Session = v.InferOutput<typeof SessionSchema>;
 
-export type Session = Omit<v.InferOutput<typeof SessionSchema>, 'format'>;
+const SESSION_FORMAT: Format<Session> = {schema: SessionSchema};
+
+const StoredSession = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.looseObject({format: v.number()}),
+);
+
+function parseSession(text: string | null): Session | undefined {
+  const {success, output} = v.safeParse(StoredSession, text);
+  const decoded =
+    success && decode(SESSION_FORMAT, {version: output.format, value: output});
+  if (decoded === 'newer') {
+    // Reading it as "no session" would sign out, and so erase it.
+    throw storageFailure('newer');
+  }
+  return typeof decoded === 'object' ? decoded.value : undefined;
+}
 
 /** The session in secure storage. Each call rejects while that is locked. */
 export function createSessionVault({
@@ -42,17 +59,17 @@ export function createSessionVault({
 
   return {
     read: () =>
-      inTurn(async (): Promise<Session | undefined> => {
-        if (!(await keyValueStore.getItem(SIGNED_IN_MARK))) {
-          return undefined;
-        }
-        const parsed = v.safeParse(StoredSession, await secureStore.read());
-        return parsed.success ? parsed.output : undefined;
-      }),
+      inTurn(async () =>
+        (await keyValueStore.getItem(SIGNED_IN_MARK))
+          ? secureStore.read()
+          : null,
+      ).then(parseSession),
 
     write: (session: Session) =>
       inTurn(async () => {
-        await secureStore.write(JSON.stringify({format: 1, ...session}));
+        await secureStore.write(
+          JSON.stringify({...session, format: versionOf(SESSION_FORMAT)}),
+        );
         await keyValueStore.setItem(SIGNED_IN_MARK, 'true');
       }),
 

@@ -1,30 +1,31 @@
-import * as v from 'valibot';
 import type {KeyValueStore} from '../native/keyValueStore';
-import {openVersionedStore, type VersionedStore} from './versionedStore';
+import type {Versioned} from './format';
+import {openEntries, type VersionedStore} from './versionedStore';
 
-/** Raise it when any writer changes the shape of what it keeps. */
-const FORMAT_VERSION = 1;
 const RETRY_MS = 2_000;
 
-/** A write that fails is repeated until it succeeds, is superseded, or `signal` aborts. */
+/**
+ * Entries come with their version, since each kind of text has its own format.
+ * A write that fails is repeated until it succeeds, is superseded, or `signal` aborts.
+ */
 export function openUnsentText(
   store: KeyValueStore,
   accountKey: string,
   signal: AbortSignal,
-): VersionedStore<unknown> {
-  const versionedStore = openVersionedStore(store, {
-    name: `unsent/${encodeURIComponent(accountKey)}`,
-    version: FORMAT_VERSION,
-    schema: v.unknown(),
-  });
-  const unwritten = new Map<string, {value: unknown}>();
+): VersionedStore<Versioned> {
+  const versionedStore = openEntries<Versioned>(
+    store,
+    `unsent/${encodeURIComponent(accountKey)}`,
+    {decode: stored => ({value: stored}), encode: stored => stored},
+  );
+  const unwritten = new Map<string, {value?: Versioned}>();
   let timer: ReturnType<typeof setTimeout> | undefined;
   signal.addEventListener('abort', () => clearTimeout(timer));
 
   const retry = () =>
     unwritten.forEach(({value}, key) => write(key, value).catch(() => {}));
 
-  async function write(key: string, value: unknown): Promise<void> {
+  async function write(key: string, value?: Versioned): Promise<void> {
     const latest = {value};
     unwritten.set(key, latest);
     try {

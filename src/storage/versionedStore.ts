@@ -1,13 +1,24 @@
 import pLimit from 'p-limit';
 import * as v from 'valibot';
-import {Failure} from '../domain/failure';
+import type {Failure} from '../domain/failure';
 import type {KeyValueStore} from '../native/keyValueStore';
+import {
+  decode,
+  storageFailure,
+  versionOf,
+  type Decoded,
+  type Format,
+  type Versioned,
+} from './format';
 
-export interface StoreFormat<Value> {
+export interface StoreFormat<Value> extends Format<Value> {
   /** Starts the key of each entry. */
   name: string;
-  version: number;
-  schema: v.GenericSchema<unknown, Value>;
+}
+
+interface Codec<Value> {
+  decode(stored: Versioned): Decoded<Value>;
+  encode(value: Value): Versioned;
 }
 
 export interface StoreContents<Value> {
@@ -26,27 +37,16 @@ export interface VersionedStore<Value> {
   write(key: string, value: Value | undefined): Promise<void>;
 }
 
-const PROBLEMS = {
-  unread:
-    'Some of what was saved on this device couldn’t be read. It was left as it is.',
-  newer:
-    'A newer version of Laneway saved some of this. Update the app to use it.',
-  damaged: 'Something saved on this device was damaged and has been set aside.',
-  unwritten: 'The change couldn’t be saved. Free some space and try again.',
-};
-
-const problem = (code: keyof typeof PROBLEMS) =>
-  new Failure('storage', PROBLEMS[code], {code});
-
 const Envelope = v.pipe(
   v.string(),
   v.parseJson(),
   v.object({version: v.number(), value: v.optional(v.unknown())}),
 );
 
-export function openVersionedStore<Value>(
+export function openEntries<Value>(
   store: KeyValueStore,
-  {name, version, schema}: StoreFormat<Value>,
+  name: string,
+  codec: Codec<Value>,
 ): VersionedStore<Value> {
   const prefix = `${name}/`;
   const inTurn = pLimit(1);
@@ -54,16 +54,9 @@ export function openVersionedStore<Value>(
   const seen = new Set<string>();
   const waiting = new Map<string, {text?: string; done: Promise<void>}>();
 
-  function decode(text: string): {value: Value} | 'newer' | 'damaged' {
+  function parse(text: string): Decoded<Value> {
     const envelope = v.safeParse(Envelope, text);
-    if (!envelope.success) {
-      return 'damaged';
-    }
-    if (envelope.output.version > version) {
-      return 'newer';
-    }
-    const result = v.safeParse(schema, envelope.output.value);
-    return result.success ? {value: result.output} : 'damaged';
+    return envelope.success ? codec.decode(envelope.output) : 'damaged';
   }
 
   async function readInto(contents: StoreContents<Value>, key: string) {
@@ -71,7 +64,7 @@ export function openVersionedStore<Value>(
     if (text === null) {
       return;
     }
-    const decoded = decode(text);
+    const decoded = parse(text);
     if (typeof decoded === 'object') {
       contents.values.set(key, decoded.value);
       seen.add(key);
@@ -81,13 +74,13 @@ export function openVersionedStore<Value>(
       await store.setItem(`damaged/${Date.now()}/${prefix}${key}`, text);
       await store.removeItem(prefix + key);
     }
-    contents.failure ??= problem(decoded);
+    contents.failure ??= storageFailure(decoded);
   }
 
   async function readAll() {
     const contents: StoreContents<Value> = {values: new Map()};
     const noteUnread = () => {
-      contents.failure = problem('unread');
+      contents.failure = storageFailure('unread');
     };
     const keys = (await store.getAllKeys().catch(noteUnread)) ?? [];
     await Promise.all(
@@ -103,10 +96,10 @@ export function openVersionedStore<Value>(
   async function replace(key: string, text: string | undefined) {
     if (!seen.has(key)) {
       const existing = await store.getItem(prefix + key).catch(() => {
-        throw problem('unread');
+        throw storageFailure('unread');
       });
       if (existing !== null) {
-        throw problem(decode(existing) === 'newer' ? 'newer' : 'unread');
+        throw storageFailure(parse(existing) === 'newer' ? 'newer' : 'unread');
       }
       seen.add(key);
     }
@@ -115,7 +108,7 @@ export function openVersionedStore<Value>(
         ? store.removeItem(prefix + key)
         : store.setItem(prefix + key, text);
     await writing.catch(() => {
-      throw problem('unwritten');
+      throw storageFailure('unwritten');
     });
   }
 
@@ -132,9 +125,19 @@ export function openVersionedStore<Value>(
           return replace(key, latest);
         });
       const text =
-        value === undefined ? undefined : JSON.stringify({version, value});
+        value === undefined ? undefined : JSON.stringify(codec.encode(value));
       waiting.set(key, {text, done});
       return done;
     },
   };
 }
+
+/** An older entry is migrated as it is read, and stays as it is until the next write. */
+export const openVersionedStore = <Value>(
+  store: KeyValueStore,
+  format: StoreFormat<Value>,
+): VersionedStore<Value> =>
+  openEntries(store, format.name, {
+    decode: stored => decode(format, stored),
+    encode: value => ({version: versionOf(format), value}),
+  });

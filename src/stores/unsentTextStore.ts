@@ -1,6 +1,7 @@
 import {sleep} from '../api/sleep';
 import type {Failure} from '../domain/failure';
 import {outcomeOf, type Outcome} from '../domain/outcome';
+import {storageFailure, type Versioned} from '../storage/format';
 import {openUnsentText} from '../storage/unsentText';
 import type {VersionedStore} from '../storage/versionedStore';
 import {
@@ -11,31 +12,35 @@ import {
 } from './scope';
 import {toastsOf} from './toastStore';
 
-interface UnsentTextState {
+export interface UnsentEntries {
+  /** As stored, by key. */
+  values: Record<string, unknown>;
+  versions: Record<string, number>;
+}
+
+interface UnsentTextState extends UnsentEntries {
   /** Show no field before this is true, or typing would hide what was kept. */
   isLoaded: boolean;
   whenLoaded: Promise<void>;
-  /** Anything that JSON can hold, by a key of its writer's choosing. */
-  values: Record<string, unknown>;
-  /** Shows the value at once, and resolves when it is on the disk. */
-  keep(key: string, value: unknown): Promise<Outcome>;
+  /** For `defineUnsent`, which gives each kind of text its type. Undefined discards. */
+  keep(key: string, value: unknown, version?: number): Promise<Outcome>;
   discard(key: string): Promise<Outcome>;
 }
 
 const READ_TRIES = 10;
 const READ_AGAIN_MS = 2_000;
 
-const shelvesOf = perScope<AppScope, Map<string, VersionedStore<unknown>>>(
+const openStoresOf = perScope<AppScope, Map<string, VersionedStore<Versioned>>>(
   () => new Map(),
 );
 
 /** It outlasts a sign-out, since it may hold text that the disk has yet to take. */
-function versionedStoreOf({app, key}: Account): VersionedStore<unknown> {
-  const shelves = shelvesOf(app);
+function versionedStoreOf({app, key}: Account): VersionedStore<Versioned> {
+  const openStores = openStoresOf(app);
   const versionedStore =
-    shelves.get(key) ??
+    openStores.get(key) ??
     openUnsentText(app.services.keyValueStore, key, app.signal);
-  shelves.set(key, versionedStore);
+  openStores.set(key, versionedStore);
   return versionedStore;
 }
 
@@ -59,6 +64,7 @@ export const useUnsentText = defineAccountStore<UnsentTextState>(
   account => (set, get) => {
     const {app} = account;
     const versionedStore = versionedStoreOf(account);
+    const versionsRead: UnsentEntries['versions'] = {};
     let isFailing = false;
 
     // Every keystroke writes, so a run of failures is reported once.
@@ -69,23 +75,43 @@ export const useUnsentText = defineAccountStore<UnsentTextState>(
     }
 
     async function load() {
-      const {values, failure} = await readPatiently(account);
+      const {values: entries, failure} = await readPatiently(account);
+      const values: UnsentEntries['values'] = {};
+      entries.forEach(({version, value}, key) => {
+        values[key] = value;
+        versionsRead[key] = version;
+      });
       set({
         isLoaded: true,
-        values: {...Object.fromEntries(values), ...get().values},
+        values: {...values, ...get().values},
+        versions: {...versionsRead, ...get().versions},
       });
       if (failure) {
         report(failure);
       }
     }
 
-    async function keep(key: string, value: unknown): Promise<Outcome> {
+    async function write(key: string, value: unknown, version: number) {
+      if ((versionsRead[key] ?? 0) > version) {
+        throw storageFailure('newer');
+      }
+      await versionedStore.write(
+        key,
+        value === undefined ? undefined : {version, value},
+      );
+    }
+
+    async function keep(
+      key: string,
+      value: unknown,
+      version = 1,
+    ): Promise<Outcome> {
       const values = {...get().values, [key]: value};
       if (value === undefined) {
         delete values[key];
       }
-      set({values});
-      const outcome = await outcomeOf(versionedStore.write(key, value));
+      set({values, versions: {...get().versions, [key]: version}});
+      const outcome = await outcomeOf(write(key, value, version));
       if (!outcome.ok) {
         report(outcome.failure);
       }
@@ -97,6 +123,7 @@ export const useUnsentText = defineAccountStore<UnsentTextState>(
       isLoaded: false,
       whenLoaded: load(),
       values: {},
+      versions: {},
       keep,
       discard: key => keep(key, undefined),
     };
