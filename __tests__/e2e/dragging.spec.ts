@@ -85,6 +85,44 @@ test.describe('on a tablet', () => {
     });
   }
 
+  test('after quick adds the card under the finger moves, and none when let go over the top bar or the rail', async ({
+    app,
+    items,
+    github,
+    page,
+  }) => {
+    const shed = addShed(github);
+    await app.signIn();
+    await app.openProject(SHED);
+    await app.button('Quick add to Done').tap();
+    await page.getByLabel('Draft title').pressSequentially('Rake\nWeed\nSow\n');
+    await expect(app.heading('Done, 3 items')).toBeVisible();
+    await expect(page.getByLabel('Adding')).toBeHidden();
+
+    const hand = await items.lift('Weed');
+    await hand.moveOver(items.row('Mend the roof'), 0.1);
+    await hand.drop();
+    await expect
+      .poll(() => shed.titlesIn('Doing'))
+      .toEqual(['Paint the door', 'Weed', 'Mend the roof']);
+    await expect(page.getByLabel('Saving')).toBeHidden();
+
+    const writes = () => github.requestsFor(({kind}) => kind === 'mutation');
+    const writesBefore = writes().length;
+    for (const outside of [
+      {x: 1000, y: 30},
+      {x: 30, y: 400},
+    ]) {
+      const straying = await items.lift('Sow');
+      await straying.moveTo(outside);
+      await expect(items.column('Done').getByTestId('gap')).toBeVisible();
+      await straying.drop();
+    }
+    await expect(app.heading('Done, 2 items')).toBeVisible();
+    expect(shed.titlesIn('Done')).toEqual(['Rake', 'Sow']);
+    expect(writes()).toHaveLength(writesBefore);
+  });
+
   test('a reordered card waits where it was dropped, and goes back when GitHub refuses', async ({
     app,
     items,

@@ -16,7 +16,7 @@ import {entryOf, idsOf, projectOf} from './boardFixtures';
 const projects = [projectOf('Shed'), projectOf('Garden')];
 const [a, b, c, d] = [...'abcd'].map(id => entryOf(id, projects[0]));
 
-test('a seated card leaves its column for its seat, and other columns keep their array', () => {
+test('a dropped card leaves its column for its drop position, and other columns keep their array', () => {
   const drops = [{entry: a, groupKey: 'doing', index: 1}];
   const done = {key: 'done', entries: []};
 
@@ -36,9 +36,8 @@ test.each([
   [251, 11, 12],
   [51, 3, 10],
 ])('at %d points, with the gap at %d, the slot is %d', (y, gapIndex, slot) => {
-  const frames = [10, 11, 12].map((index, place) => ({
-    index,
-    y: place * 100,
+  const frames = Array.from({length: 13}, (_, index) => ({
+    y: (index - 10) * 100,
     height: 100,
   }));
   expect(slotAt(y, frames, gapIndex)).toBe(slot);

@@ -23,6 +23,7 @@ function withBoard() {
     view: {entries, groups, sort: []},
     geometry: {stride: SIZE, gutter: 0, margin: 0},
     scrollX: () => 0,
+    contains: ({x, y}) => x >= 0 && y >= 0,
     canMove: () => true,
     move({item}, {group, position}) {
       moves.push([item.id, group?.title, position?.afterId]);
@@ -30,29 +31,25 @@ function withBoard() {
     },
   }));
   for (const group of groups) {
-    const slotAt = y => Math.floor(y / SIZE);
-    const cardAt = y =>
-      group.entries[slotAt(y)] && {
-        entry: group.entries[slotAt(y)],
-        index: slotAt(y),
-        top: 0,
-      };
-    store.getState().probes.set(group.key, {slotAt, cardAt});
+    store.getState().slotFinders.set(group.key, y => Math.floor(y / SIZE));
   }
-  function drag(from, to, ending = 'dropped') {
-    const {lift, aim, release} = store.getState();
-    lift(from);
+  function drag(itemId, to, ending = 'dropped') {
+    const {touch, lift, aim, release} = store.getState();
+    touch(itemId && {itemId, grip: at(0, 0)});
+    lift();
     aim(to);
     release(ending);
   }
   return {store, moves, drag};
 }
 
-test('a drag that the system cancels, or that began on no card, moves nothing', () => {
+test('a drag that the system cancels, that began on no card or that ends off the board moves nothing', () => {
   const {store, moves, drag} = withBoard();
 
-  drag(at(0, 0), at(1, 1), 'cancelled');
-  drag(at(0, 5), at(1, 1));
+  drag('a', at(1, 1), 'cancelled');
+  drag(undefined, at(1, 1));
+  drag('a', at(1, -1));
+  drag('c', at(-1, 0));
 
   expect(moves).toEqual([]);
   expect(store.getState()).toMatchObject({
@@ -65,8 +62,8 @@ test('a drag that the system cancels, or that began on no card, moves nothing', 
 test('a card dropped behind one that is still landing is placed after it', () => {
   const {moves, drag} = withBoard();
 
-  drag(at(1, 0), at(0, 0));
-  drag(at(0, 1), at(0, 1));
+  drag('c', at(0, 0));
+  drag('b', at(0, 1));
 
   expect(moves).toEqual([
     ['c', 'Todo', null],

@@ -9,6 +9,19 @@ interface Place<Row> {
   revealedId?: string;
 }
 
+/** How far down the window a revealed row stands. */
+const VIEW_POSITION = 0.8;
+
+function reveal<Row>(list: FlashListRef<Row>, index: number) {
+  const {y = 0, height = 0} = list.getLayout(index) ?? {};
+  // Asked to scroll above its top, FlashList believes that it did, and draws too few rows.
+  if (y + height <= list.getWindowSize().height) {
+    list.scrollToTop({animated: false});
+  } else {
+    list.scrollToIndex({index, viewPosition: VIEW_POSITION, animated: false});
+  }
+}
+
 /** Scrolls a list to its top when it answers a new question, and to an item just added. */
 export function useScrollPosition<Row>(
   list: RefObject<FlashListRef<Row> | null>,
@@ -25,9 +38,9 @@ export function useScrollPosition<Row>(
       revealedId === lastRevealed.current
         ? -1
         : rows.findIndex(row => keyOf(row) === revealedId);
-    if (index >= 0) {
+    if (index >= 0 && list.current) {
       lastRevealed.current = revealedId;
-      list.current?.scrollToIndex({index, viewPosition: 0.8, animated: false});
+      reveal(list.current, index);
     }
   }, [list, rows, keyOf, revealedId]);
 }

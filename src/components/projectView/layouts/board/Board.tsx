@@ -22,7 +22,7 @@ import {EdgeScroller} from './EdgeScroller';
 import {LiftedCard} from './LiftedCard';
 import {useCardDrag} from './useCardDrag';
 
-/** No drag starts on the quick add field, where holding selects text. */
+/** The gesture leaves out the quick add field, where holding selects text. */
 const QUICK_ADD_HEIGHT = 120;
 
 interface BoardProps extends ItemLayoutProps {
@@ -54,6 +54,7 @@ function Columns({
   const scroller = useAnimatedRef<ComponentRef<typeof ScrollView>>();
   const offset = useScrollOffset(scroller);
   const scrollX = useRef(0);
+  const height = useRef(0);
   const [scrolledTo, setScrolledTo] = useState(0);
   const leading = Math.min(scrolledTo, groups.length - 1);
   const turn = useStaggeredRender(view.state, width / stride + 1);
@@ -65,6 +66,8 @@ function Columns({
       geometry,
       offerMove,
       scrollX: () => scrollX.current,
+      contains: ({x, y}) =>
+        x >= 0 && x <= width && y >= 0 && y <= height.current,
       canMove: ({project}) => !disabledReasonOf(project),
       move: (entry, move) => moveEntry(account, entry, move),
     },
@@ -73,7 +76,10 @@ function Columns({
       hitSlop: {bottom: quickAdd ? -QUICK_ADD_HEIGHT : 0},
     },
   );
-  const isDragging = useStore(drag.store, state => state.hovered !== undefined);
+  const isDragging = useStore(
+    drag.store,
+    state => state.hovered !== undefined || state.isOutside,
+  );
   const originKey = useStore(drag.store, state => state.lifted?.groupKey);
 
   function noteScroll(x: number) {
@@ -100,7 +106,17 @@ function Columns({
         />
       )}
       <GestureDetector gesture={gesture} touchAction="manipulation">
-        <View collapsable={false} className="flex-1">
+        <View
+          collapsable={false}
+          className="flex-1"
+          onLayout={({nativeEvent}) =>
+            (height.current = nativeEvent.layout.height)
+          }
+          // Runs before the touched card's own, so a touch beside the cards lifts none.
+          onStartShouldSetResponderCapture={() => {
+            drag.store.getState().touch(undefined);
+            return false;
+          }}>
           <ScrollView
             ref={scroller}
             testID="board"

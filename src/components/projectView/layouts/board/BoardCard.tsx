@@ -35,6 +35,11 @@ export const BoardCard = memo(function Card({
   return (
     <View
       testID={phase === 'gap' ? 'gap' : undefined}
+      onStartShouldSetResponderCapture={({nativeEvent}) => {
+        const grip = {x: nativeEvent.locationX, y: nativeEvent.locationY};
+        store.getState().touch({itemId: id, grip});
+        return false;
+      }}
       className={clsx('mx-2.5 mb-2 rounded-md border', FRAMES[phase])}>
       <EntryButton
         entry={entry}

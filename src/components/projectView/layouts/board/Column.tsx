@@ -15,7 +15,7 @@ import {BoardCard} from './BoardCard';
 import {cardsOf} from './columnModel';
 import {EdgeScroller} from './EdgeScroller';
 import type {CardDrag} from './useCardDrag';
-import {useColumnProbe} from './useColumnProbe';
+import {useSlotFinder} from './useSlotFinder';
 
 /** Less than a list's usual, since several columns draw at once. */
 const DRAW_DISTANCE = 150;
@@ -68,7 +68,12 @@ export const Column = memo(function CardColumn({
   const offset = useScrollOffset(list);
   const [frame, setFrame] = useState({y: 0, height: 0});
   useScrollPosition(list, {view, rows: cards, keyOf, revealedId});
-  useColumnProbe(store, {groupKey: group.key, cards, list, top: frame.y});
+  const onScroll = useSlotFinder(store, {
+    groupKey: group.key,
+    cards,
+    list,
+    frame,
+  });
 
   const renderCard = useCallback(
     ({item}: {item: Entry}) => <BoardCard entry={item} store={store} />,
@@ -108,7 +113,7 @@ export const Column = memo(function CardColumn({
           keyExtractor={keyOf}
           renderItem={renderCard}
           drawDistance={DRAW_DISTANCE}
-          onScroll={() => store.getState().aim()}
+          onScroll={onScroll}
           contentContainerStyle={footer ? undefined : CLEAR_OF_BUTTON}
           refreshControl={refreshControl}
           ListEmptyComponent={NO_CARDS}

@@ -16,15 +16,16 @@ interface LiftedCardProps {
 }
 
 function CardInHand({
-  drag: {pointer},
+  drag: {pointer, store},
   columnWidth,
   lifted,
 }: LiftedCardProps & Required<Pick<DragState, 'lifted'>>) {
   const {look} = useItemControls();
   const {entry, grip} = lifted;
+  const isOutside = useStore(store, state => state.isOutside);
   const following = useAnimatedStyle(() => ({
     transform: [
-      {translateX: pointer.get().x - grip.x + CARD_INSET},
+      {translateX: pointer.get().x - grip.x},
       {translateY: pointer.get().y - grip.y},
       {rotate: '-2deg'},
     ],
@@ -36,7 +37,8 @@ function CardInHand({
       style={[styles.card, {width: columnWidth - 2 * CARD_INSET}, following]}>
       <View
         className={clsx(
-          'rounded-md border border-brand-ink bg-card',
+          'rounded-md border bg-card',
+          isOutside ? 'border-line opacity-60' : 'border-brand-ink opacity-100',
           entryPadding(look.isCompact),
         )}
         style={styles.raised}>
@@ -46,7 +48,7 @@ function CardInHand({
   );
 }
 
-/** The card that follows the finger. */
+/** The card that follows the finger. It fades where letting go would cancel. */
 export function LiftedCard(props: LiftedCardProps) {
   const lifted = useStore(props.drag.store, state => state.lifted);
   return lifted ? <CardInHand {...props} lifted={lifted} /> : null;

@@ -9,7 +9,7 @@ export interface DropPosition {
   index: number;
 }
 
-/** A column's cards, with the seated ones taken out and put where they sit. */
+/** A column's cards, with each dropped one moved to its drop position. */
 export function cardsOf(
   {key, entries}: Pick<Group, 'key' | 'entries'>,
   drops: readonly DropPosition[],
@@ -25,20 +25,18 @@ export function cardsOf(
 }
 
 export interface CardFrame {
-  index: number;
   y: number;
   height: number;
 }
 
-/** The slot under a point, given the cards in view and the index of the gap, or -1. */
+/** The slot at a height in a column's list, given the index of the gap, or -1. */
 export function slotAt(
   y: number,
   frames: readonly CardFrame[],
   gapIndex: number,
 ): number {
-  const passed = frames.filter(frame => frame.y + frame.height / 2 < y).length;
-  const next = (frames[0]?.index ?? 0) + passed;
-  return gapIndex >= 0 && gapIndex < next ? next - 1 : next;
+  const above = frames.filter(frame => frame.y + frame.height / 2 < y).length;
+  return gapIndex >= 0 && gapIndex < above ? above - 1 : above;
 }
 
 export interface BoardGeometry {

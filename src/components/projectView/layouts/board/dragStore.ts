@@ -23,10 +23,10 @@ export interface Point {
   y: number;
 }
 
-/** What a mounted column knows about its cards, by height on the board. */
-export interface ColumnProbe {
-  cardAt(y: number): {entry: Entry; index: number; top: number} | undefined;
-  slotAt(y: number): number;
+/** The card that a finger came down on, and where on that card. */
+interface CardTouch {
+  itemId: string;
+  grip: Point;
 }
 
 /** The board as it is now. */
@@ -34,6 +34,7 @@ export interface DragSetting {
   view: Ordering & {groups: readonly Group[]};
   geometry: BoardGeometry;
   scrollX(): number;
+  contains(point: Point): boolean;
   canMove(entry: Entry): boolean;
   offerMove(entry: Entry): void;
   move(entry: Entry, move: Move): Promise<void>;
@@ -45,10 +46,15 @@ export interface DragState {
   /** Where it would land. Over a column that can't take it, that is where it came from. */
   gap?: DropPosition;
   hovered?: {groupKey: string; isRefused: boolean};
+  /** The finger has left the board, so letting go cancels. */
+  isOutside: boolean;
   /** Dropped cards that wait for GitHub. */
   pendingDrops: DropPosition[];
-  probes: Map<string, ColumnProbe>;
-  lift(point: Point): void;
+  /** For each mounted column, the slot at a height on the board. */
+  slotFinders: Map<string, (y: number) => number>;
+  touch(card: CardTouch | undefined): void;
+  /** Lifts the touched card. */
+  lift(): void;
   /** Without a point, the board has scrolled under the last one. */
   aim(point?: Point): void;
   release(how: 'dropped' | 'held' | 'cancelled'): void;
@@ -59,79 +65,97 @@ export type DragStore = ReturnType<typeof createDragStore>;
 /** Decides what a drag means. Following the finger and scrolling happen on the UI thread. */
 export const createDragStore = (setting: () => DragSetting) =>
   createStore<DragState>((set, get) => {
+    let touched: CardTouch | undefined;
     let pointer: Point | undefined;
-    let target: {group: Group; slots: Slots} | undefined;
+    let lastSlots: {group: Group; slots: Slots} | undefined;
 
-    function columnUnder({x}: Point) {
+    const cardsIn = (group: Group) => cardsOf(group, get().pendingDrops);
+
+    function positionOf(itemId: string): DropPosition | undefined {
+      for (const group of setting().view.groups) {
+        const cards = cardsIn(group);
+        const index = cards.findIndex(({item}) => item.id === itemId);
+        const entry = cards[index];
+        if (entry) {
+          return {entry, index, groupKey: group.key};
+        }
+      }
+    }
+
+    function groupAt({x}: Point) {
       const {view, geometry, scrollX} = setting();
-      const offset = scrollX();
-      const index = columnAt(x + offset, geometry, view.groups.length);
-      const left =
-        geometry.margin + index * geometry.stride + geometry.gutter - offset;
-      return {group: view.groups[index], left};
+      return view.groups[columnAt(x + scrollX(), geometry, view.groups.length)];
     }
 
     function slotsIn(group: Group, entry: Entry): Slots {
-      if (target?.group !== group) {
-        const {pendingDrops} = get();
-        const slots = slotsFor(
-          entry,
-          cardsOf(group, pendingDrops),
-          setting().view,
-        );
+      if (lastSlots?.group !== group) {
+        const slots = slotsFor(entry, cardsIn(group), setting().view);
         // The view's order doesn't know earlier drops yet, so no slot comes by itself.
         const hasPendingDrop =
-          pendingDrops.length > 0 && slots.first < slots.last;
-        target = {
+          get().pendingDrops.length > 0 && slots.first < slots.last;
+        lastSlots = {
           group,
           slots: hasPendingDrop ? {...slots, natural: -1} : slots,
         };
       }
-      return target.slots;
+      return lastSlots.slots;
     }
 
-    async function land(dropPosition: DropPosition, move: Move) {
-      set({pendingDrops: [...get().pendingDrops, dropPosition]});
-      await setting().move(dropPosition.entry, move);
-      set({
-        pendingDrops: get().pendingDrops.filter(
-          other => other !== dropPosition,
-        ),
-      });
+    /** Goes by the board as it is now, since a refresh may have changed it under the finger. */
+    async function drop(gap: DropPosition, groupKey: string) {
+      const origin = positionOf(gap.entry.item.id);
+      const group = setting().view.groups.find(({key}) => key === groupKey);
+      if (!origin || !group) {
+        return;
+      }
+      const {entry} = origin;
+      const move = {
+        group: groupKey === origin.groupKey ? undefined : group,
+        position:
+          groupKey === gap.groupKey
+            ? positionFor(slotsIn(group, entry), gap.index)
+            : undefined,
+      };
+      set({pendingDrops: [...get().pendingDrops, gap]});
+      await setting().move(entry, move);
+      set({pendingDrops: get().pendingDrops.filter(other => other !== gap)});
     }
 
     return {
+      isOutside: false,
       pendingDrops: [],
-      probes: new Map(),
+      slotFinders: new Map(),
 
-      lift(point) {
-        const {group, left} = columnUnder(point);
-        const card = group && get().probes.get(group.key)?.cardAt(point.y);
-        const {geometry, canMove, offerMove} = setting();
-        if (!card || point.x > left + geometry.stride) {
+      touch(card) {
+        touched = card;
+      },
+
+      lift() {
+        const origin = touched && positionOf(touched.itemId);
+        if (!touched || !origin) {
           return;
         }
-        const {entry, index, top} = card;
-        if (!canMove(entry)) {
-          return offerMove(entry);
+        if (setting().canMove(origin.entry)) {
+          lastSlots = undefined;
+          set({lifted: {...origin, grip: touched.grip}, gap: origin});
+        } else {
+          setting().offerMove(origin.entry);
         }
-        const dropPosition = {entry, index, groupKey: group.key};
-        set({
-          lifted: {
-            ...dropPosition,
-            grip: {x: point.x - left, y: point.y - top},
-          },
-          gap: dropPosition,
-        });
       },
 
       aim(point = pointer) {
-        const {lifted, gap, hovered, probes} = get();
-        const group = lifted && point && columnUnder(point).group;
+        const {lifted, gap, hovered, isOutside, slotFinders} = get();
+        const group = lifted && point && groupAt(point);
         if (!group) {
           return;
         }
         pointer = point;
+        if (!setting().contains(point)) {
+          if (!isOutside) {
+            set({isOutside: true, hovered: undefined, gap: lifted});
+          }
+          return;
+        }
         const {entry} = lifted;
         const groupKey = group.key;
         const isRefused =
@@ -139,35 +163,30 @@ export const createDragStore = (setting: () => DragSetting) =>
           Boolean(planMove(entry, group).refusal);
         const index = nearestSlot(
           slotsIn(group, entry),
-          probes.get(groupKey)?.slotAt(point.y) ?? 0,
+          slotFinders.get(groupKey)?.(point.y) ?? 0,
         );
-        const dropPosition = isRefused ? lifted : {entry, groupKey, index};
+        const aimed = isRefused ? lifted : {entry, groupKey, index};
         if (hovered?.groupKey !== groupKey) {
-          set({hovered: {groupKey, isRefused}});
+          set({isOutside: false, hovered: {groupKey, isRefused}});
         }
-        if (
-          dropPosition.groupKey !== gap?.groupKey ||
-          dropPosition.index !== gap.index
-        ) {
-          set({gap: dropPosition});
+        if (aimed.groupKey !== gap?.groupKey || aimed.index !== gap.index) {
+          set({gap: aimed});
         }
       },
 
       release(how) {
         const {lifted, gap, hovered} = get();
-        const aimed = target;
-        pointer = target = undefined;
-        set({lifted: undefined, gap: undefined, hovered: undefined});
+        pointer = lastSlots = undefined;
+        set({
+          lifted: undefined,
+          gap: undefined,
+          hovered: undefined,
+          isOutside: false,
+        });
         if (lifted && how === 'held') {
           setting().offerMove(lifted.entry);
-        } else if (lifted && gap && aimed && how === 'dropped') {
-          land(gap, {
-            group:
-              aimed.group.key === lifted.groupKey ? undefined : aimed.group,
-            position: hovered?.isRefused
-              ? undefined
-              : positionFor(aimed.slots, gap.index),
-          });
+        } else if (gap && hovered && how === 'dropped') {
+          drop(gap, hovered.groupKey);
         }
       },
     };

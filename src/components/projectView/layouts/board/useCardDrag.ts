@@ -45,7 +45,7 @@ export function useCardDrag(
       'worklet';
       pointer.set({x, y});
       hasMoved.set(false);
-      scheduleOnRN(lift, {x, y});
+      scheduleOnRN(lift);
     },
     onUpdate: ({x, y, translationX, translationY}) => {
       'worklet';
