@@ -1,7 +1,8 @@
 import {hash, randomBytes} from 'node:crypto';
-import {and, eq, gt, isNull} from 'drizzle-orm';
+import {and, eq, gt} from 'drizzle-orm';
 import {grantOf, requestToken, type Grant} from '../src/api/github/auth/oauth';
 import type {Context} from './context';
+import {inTransaction, type Database} from './db/database';
 import {authorizations, links} from './db/schema';
 import {entitlementOf} from './entitlements';
 import {sealTokens} from './github/credentials';
@@ -11,6 +12,8 @@ import {Refusal} from './refusal';
 export const CALLBACK_PATH = '/connect/callback';
 const SCOPES = ['repo', 'project'];
 const LIFETIME_MS = 10 * 60_000;
+
+type PendingAuthorization = typeof authorizations.$inferSelect;
 
 const randomSecret = () => randomBytes(32).toString('base64url');
 const digest = (secret: string) => hash('sha256', secret, 'base64url');
@@ -44,7 +47,12 @@ export async function beginAuthorization(context: Context, userId: number) {
   return `${context.serviceApp.host.webUrl}/login/oauth/authorize?${query}`;
 }
 
-async function objectionTo(context: Context, userId: number, grant: Grant) {
+/** Voids the page that `beginAuthorization` gave, even if its callback is under way. */
+export async function cancelAuthorization({db}: Context, userId: number) {
+  await db.delete(authorizations).where(eq(authorizations.userId, userId));
+}
+
+async function reasonToRefuse(context: Context, userId: number, grant: Grant) {
   if ((await ownerOfToken(context.serviceApp, grant.accessToken)) !== userId) {
     return 'This browser is signed in to another GitHub account than Laneway is. Switch accounts on GitHub, then connect again.';
   }
@@ -55,7 +63,7 @@ async function objectionTo(context: Context, userId: number, grant: Grant) {
 
 async function exchangeCode(
   context: Context,
-  {userId, sealedVerifier}: typeof authorizations.$inferSelect,
+  {userId, sealedVerifier}: PendingAuthorization,
   code: string,
 ): Promise<Grant> {
   const reply = await requestToken(context.serviceApp, {
@@ -68,17 +76,17 @@ async function exchangeCode(
     throw refuse('GitHub didn’t confirm the authorization. Connect again.');
   }
   const grant = grantOf(reply, SCOPES);
-  const objection = await objectionTo(context, userId, grant);
-  if (objection) {
+  const reason = await reasonToRefuse(context, userId, grant);
+  if (reason) {
     // Only this token: the other account may have a link of its own.
     await revokeToken(context.serviceApp, grant.accessToken);
-    throw refuse(objection);
+    throw refuse(reason);
   }
   return grant;
 }
 
 export async function saveLink(
-  context: Pick<Context, 'db' | 'now' | 'vault'>,
+  context: Pick<Context, 'now' | 'vault'> & {db: Pick<Database, 'insert'>},
   userId: number,
   grant: Pick<Grant, 'accessToken' | 'refreshToken'>,
 ): Promise<void> {
@@ -111,23 +119,32 @@ export async function finishAuthorization(
     )
     .returning();
   if (!pending) {
-    throw refuse('This link has expired or was already used.');
+    throw refuse('This link has expired, was cancelled or was already used.');
   }
-  const {userId} = pending;
+  const {userId, sealedVerifier} = pending;
+  const isPending = and(
+    eq(authorizations.userId, userId),
+    eq(authorizations.sealedVerifier, sealedVerifier),
+  );
   try {
     if (!code) {
       throw refuse('Access was not granted, so nothing has changed.');
     }
-    await saveLink(context, userId, await exchangeCode(context, pending, code));
-  } finally {
+    const grant = await exchangeCode(context, pending, code);
+    const isSaved = await inTransaction(context.db, async db => {
+      const {rowCount} = await db.delete(authorizations).where(isPending);
+      if (rowCount) {
+        await saveLink({...context, db}, userId, grant);
+      }
+      return Boolean(rowCount);
+    });
+    if (!isSaved) {
+      await revokeToken(context.serviceApp, grant.accessToken);
+      throw refuse('Connecting was cancelled in Laneway.');
+    }
+  } catch (error) {
     // The app waits for as long as this row is there.
-    await context.db
-      .delete(authorizations)
-      .where(
-        and(
-          eq(authorizations.userId, userId),
-          isNull(authorizations.stateHash),
-        ),
-      );
+    await context.db.delete(authorizations).where(isPending);
+    throw error;
   }
 }

@@ -1,6 +1,7 @@
 import {eq} from 'drizzle-orm';
+import {cancelAuthorization} from './authorization';
 import type {Context} from './context';
-import {authorizations, links} from './db/schema';
+import {links} from './db/schema';
 import {credentialsOf} from './github/credentials';
 import {revokeGrant} from './github/oauthApp';
 
@@ -21,6 +22,7 @@ export async function requestTurn(
 /** Revokes first: once the tokens are deleted, nothing could end the grant. */
 export async function disconnect(context: Context, userId: number) {
   const {db, serviceApp} = context;
+  await cancelAuthorization(context, userId);
   const link = await findLink(context, userId);
   if (link) {
     const credentials = credentialsOf(context, link);
@@ -30,6 +32,5 @@ export async function disconnect(context: Context, userId: number) {
       await revokeGrant(serviceApp, await credentials.renew(token));
     }
   }
-  await db.delete(authorizations).where(eq(authorizations.userId, userId));
   await db.delete(links).where(eq(links.userId, userId));
 }

@@ -2,6 +2,7 @@ import {and, desc, eq, gt} from 'drizzle-orm';
 import type {
   AutomationProblem,
   AutomationStatus,
+  HandledEvent,
   Rule,
 } from '../src/domain/automation';
 import type {Context} from './context';
@@ -25,7 +26,7 @@ function problemsOf(watch: Watch, rules: Rule[]): AutomationProblem[] {
 export async function statusOf(
   context: Context,
   userId: number,
-): Promise<AutomationStatus> {
+): Promise<AutomationStatus & {recentMoves: HandledEvent[]}> {
   const {db} = context;
   // Read before the link, so that an authorization never seems to have ended without one.
   const pendingCount = await db.$count(
@@ -35,7 +36,7 @@ export async function statusOf(
       gt(authorizations.expiresAt, new Date(context.now())),
     ),
   );
-  const [link, entitlement, rules, watched, applied] = await Promise.all([
+  const [link, entitlement, rules, watched, handled] = await Promise.all([
     findLink(context, userId),
     entitlementOf(context, userId),
     rulesOf(context, userId),
@@ -46,9 +47,9 @@ export async function statusOf(
       orderBy: desc(moves.id),
     }),
   ]);
-  const recentMoves = applied.map(move => ({
-    ...move,
-    appliedAt: move.appliedAt.toISOString(),
+  const recentEvents = handled.map(row => ({
+    ...row,
+    appliedAt: row.appliedAt.toISOString(),
   }));
 
   return {
@@ -56,8 +57,10 @@ export async function statusOf(
     connected: link !== undefined,
     authorizing: pendingCount > 0,
     entitlement,
-    lastAppliedAt: recentMoves[0]?.appliedAt,
-    recentMoves,
+    lastAppliedAt: recentEvents[0]?.appliedAt,
+    recentEvents,
+    // Version 1.0.0 of the app requires this list, and words each entry as a move.
+    recentMoves: recentEvents.filter(({outcome}) => outcome === 'moved'),
     problems: link?.revoked
       ? [{kind: 'grant_revoked'}]
       : watched.flatMap(watch => problemsOf(watch, rules)),

@@ -1,3 +1,4 @@
+import {conditionOf} from '../../src/domain/automation';
 import {eventually} from '../support/app';
 import {storesOf, withService} from './fixtures';
 
@@ -12,7 +13,7 @@ test.each([
     expect((await subscription().subscribe()).ok).toBe(false);
     expect(subscription().waitingFor).toBeUndefined();
     expect(subscription().failure?.message).toBe(message);
-    expect(service.calls).toEqual([]);
+    expect(service.calls).toEqual(['getEntitlement']);
   },
 );
 
@@ -71,5 +72,34 @@ test('a refused receipt is not posted again', async () => {
   service.refusals.redeemReceipt = 'receipt_taken';
   expect((await subscription().subscribe()).failure.kind).toBe('rejected');
   await subscription().deliverReceipt();
-  expect(service.calls).toEqual(['redeemReceipt']);
+  expect(service.calls).toEqual(['getEntitlement', 'redeemReceipt']);
+});
+
+test.each(['subscribe', 'restore'])(
+  'on a subscriber’s second device, %s takes up the link and sells nothing',
+  async action => {
+    const {service, device, subscription, link, refresh} = await withService();
+    Object.assign(service.link, {
+      connected: true,
+      entitlement: {automation: true},
+    });
+    expect(conditionOf((await refresh()).data)).toBe('unasked');
+
+    expect((await subscription()[action]()).ok).toBe(true);
+
+    expect(await device.billing.restore()).toBeNull();
+    expect(conditionOf(link())).toBe('running');
+  },
+);
+
+test('nothing is sold while the service can’t say who is entitled, or after Cancel', async () => {
+  const {service, device, subscription} = await withService();
+  const cancelled = subscription().subscribe();
+  subscription().cancel();
+  expect((await cancelled).failure.kind).toBe('cancelled');
+
+  service.refusals.getEntitlement = 'unavailable';
+  await subscription().subscribe();
+  expect(subscription().failure.kind).toBe('server');
+  expect(await device.billing.restore()).toBeNull();
 });

@@ -97,7 +97,7 @@ withStandIn(
     await openFromSettings(app, 'Subscription');
     await app.button('Subscribe').click();
     await expect(app.text('The store declined the request.')).toBeVisible();
-    expect(service.calls).toEqual([]);
+    expect(service.calls).toEqual(['getEntitlement', 'getEntitlement']);
   },
 );
 
@@ -116,6 +116,8 @@ withStandIn(
     });
     await app.signIn();
     await openFromSettings(app, 'Automation');
+    await expect(app.text(/Already use it on another device/)).toBeVisible();
+    await expect(app.text('Not connected')).toHaveCount(0);
     await app.button('Connect').click();
     await expect(app.text('Needs attention')).toBeVisible();
     await expect(app.button('Opened: Status deleted')).toBeEnabled();

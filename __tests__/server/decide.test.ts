@@ -22,8 +22,8 @@ const pull = ({state = 'OPEN', ...times}) => ({
 });
 const itemWith = (...pulls) => ({pulls, statusChanges: []});
 const outcome = (item, rules = RULES, handled = undefined) => {
-  const {action, cause} = decide(item, rules, handled, LATER);
-  return action === 'move' ? cause.event : action;
+  const decision = decide(item, rules, handled, LATER);
+  return decision.outcome === 'moved' ? decision.cause.event : decision.outcome;
 };
 
 test.each([
@@ -41,6 +41,22 @@ test.each([
 test('an event without a rule hides no earlier one', () => {
   const item = itemWith(pull({approvedAt: 200}));
   expect(outcome(item, rulesSince(0, ['opened']))).toBe('opened');
+});
+
+test.each([
+  ['opened', 'item_closed'],
+  ['ready_for_review', 'item_closed'],
+  ['review_approved', 'item_closed'],
+  ['merged', 'merged'],
+])('with a rule only for %s, a merged item gives %s', (event, expected) => {
+  const merged = pull({
+    state: 'MERGED',
+    readyAt: 200,
+    approvedAt: 300,
+    endedAt: 304,
+  });
+  const item = {...itemWith(merged), isClosed: true};
+  expect(outcome(item, rulesSince(0, [event]))).toBe(expected);
 });
 
 test('a merge is not also a close', () => {
@@ -73,7 +89,7 @@ test('linking an old pull request counts only while it is open', () => {
 
 test('an event waits 15 seconds for GitHub’s workflows', () => {
   expect(decide(itemWith(pull({})), RULES, undefined, 114 * SECOND)).toEqual({
-    action: 'wait',
+    outcome: 'wait',
     until: 115 * SECOND,
   });
 });
@@ -81,7 +97,7 @@ test('an event waits 15 seconds for GitHub’s workflows', () => {
 test.each([
   ['a person before the event', 90, false, 'opened'],
   ['anyone within 15 seconds', 115, false, 'opened'],
-  ['a person afterwards', 116, false, 'overruled'],
+  ['a person afterwards', 116, false, 'set_by_person'],
   ['a workflow, however late', 900, true, 'opened'],
 ])('a status set by %s', (_, seconds, byWorkflow, expected) => {
   const statusChanges = [{at: seconds * SECOND, byWorkflow}];

@@ -22,7 +22,7 @@ const UNLINKED = {
   connected: false,
   authorizing: false,
   lastAppliedAt: undefined,
-  recentMoves: [],
+  recentEvents: [],
   problems: [],
   rules: [],
 };
@@ -51,6 +51,7 @@ export async function startServiceStandIn(github: GitHub) {
     getStatus: async () => link,
     getEntitlement: async () => link.entitlement,
     getRules: async () => link,
+    cancelConnect: async () => Object.assign(link, {authorizing: false}),
     disconnect: async () => Object.assign(link, UNLINKED),
     putRules: async body =>
       link.connected
@@ -83,10 +84,10 @@ export async function startServiceStandIn(github: GitHub) {
       );
 
   const app = new Hono().use(cors()).get('/connect/callback', c => {
-    link.authorizing = false;
-    if (c.req.query('code')) {
+    if (link.authorizing && c.req.query('code')) {
       Object.assign(link, {connected: true, problems: []});
     }
+    link.authorizing = false;
     return c.text('Close this page to return to Laneway.');
   });
   for (const name of Object.keys(ROUTES) as RouteName[]) {

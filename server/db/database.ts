@@ -11,6 +11,7 @@ const QUERY_TIMEOUT_MS = 30_000;
 const CONFIG = {schema, casing: 'snake_case'} as const;
 
 export type Database = ReturnType<typeof openDatabase>;
+type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 
 export function openDatabase(url: string, onLost: (error: Error) => void) {
   const pool = new Pool({
@@ -26,17 +27,18 @@ export function openDatabase(url: string, onLost: (error: Error) => void) {
 }
 
 /** Drizzle's own way never returns a connection on which BEGIN failed, so outages would drain the pool. */
-export async function inTransaction(
+export async function inTransaction<Result>(
   db: Database,
-  work: Parameters<Database['transaction']>[0],
-): Promise<void> {
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
   const client = await db.$client.connect();
-  let isSpoiled = true;
+  let hasFailed = true;
   try {
-    await drizzle(client, CONFIG).transaction(work);
-    isSpoiled = false;
+    const result = await drizzle(client, CONFIG).transaction(work);
+    hasFailed = false;
+    return result;
   } finally {
-    client.release(isSpoiled);
+    client.release(hasFailed);
   }
 }
 

@@ -13,7 +13,11 @@ import {
   unique,
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
-import {PULL_EVENTS, type AutomationProblem} from '../../src/domain/automation';
+import {
+  EVENT_OUTCOMES,
+  PULL_EVENTS,
+  type AutomationProblem,
+} from '../../src/domain/automation';
 
 const instant = () => timestamp({withTimezone: true});
 
@@ -21,6 +25,7 @@ const instant = () => timestamp({withTimezone: true});
 const userId = () => bigint({mode: 'number'}).notNull();
 
 export const pullEvent = pgEnum('pull_event', PULL_EVENTS);
+export const eventOutcome = pgEnum('event_outcome', EVENT_OUTCOMES);
 
 export const entitlements = pgTable(
   'entitlements',
@@ -57,7 +62,11 @@ export const links = pgTable(
     connectedAt: instant().notNull(),
     /** Null while there is nothing to do. */
     nextTurnAt: instant(),
-    /** GitHub asked to be left alone until then. */
+    /** A worker has the user's turn, and keeps extending this while it lives. */
+    leasedUntil: instant(),
+    /** A process is renewing the tokens, and others wait for its result until then. */
+    renewingUntil: instant(),
+    /** No call to GitHub is made before then. */
     pausedUntil: instant(),
     /** When the user's allowance of points is whole again. */
     allowanceFullAt: instant().notNull(),
@@ -140,6 +149,7 @@ export const items = pgTable(
   ],
 );
 
+/** Each user's latest handled events, also those that needed no move. */
 export const moves = pgTable(
   'moves',
   {
@@ -150,6 +160,7 @@ export const moves = pgTable(
     pull: text().notNull(),
     event: pullEvent().notNull(),
     eventAt: instant().notNull(),
+    outcome: eventOutcome().notNull().default('moved'),
     statusName: text().notNull(),
     appliedAt: instant().notNull(),
   },

@@ -111,6 +111,7 @@ query AutomationItem($itemId: ID!) {
         __typename
         ... on PullRequest {
           title
+          closed
           ...PullProgress
           statusEvents: timelineItems(
             last: 50
@@ -124,6 +125,7 @@ query AutomationItem($itemId: ID!) {
         }
         ... on Issue {
           title
+          closed
           ...LinkedPulls
           statusEvents: timelineItems(
             last: 50

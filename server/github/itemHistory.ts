@@ -129,6 +129,7 @@ export async function fetchMovableItem(
 
   return {
     title: content.title,
+    isClosed: content.closed,
     doubtedUntil: isPartial ? changedAt + DOUBT_MS : 0,
     statusField,
     statusOptionId: value?.optionId ?? undefined,

@@ -15,6 +15,7 @@ import {
 import {
   beginAuthorization,
   CALLBACK_PATH,
+  cancelAuthorization,
   finishAuthorization,
 } from '../authorization';
 import type {Context} from '../context';
@@ -78,6 +79,10 @@ function callerRoutes(context: Context) {
     .post(ROUTES.connect.path, async c =>
       c.json({authorizeUrl: await beginAuthorization(context, c.var.userId)}),
     )
+    .delete(ROUTES.cancelConnect.path, async c => {
+      await cancelAuthorization(context, c.var.userId);
+      return c.json(await statusOf(context, c.var.userId));
+    })
     .post(ROUTES.disconnect.path, async c => {
       await disconnect(context, c.var.userId);
       return c.json(await statusOf(context, c.var.userId));

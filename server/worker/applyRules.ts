@@ -1,6 +1,7 @@
 import {and, desc, eq, notInArray} from 'drizzle-orm';
 import {SetFieldValueDocument} from '../../src/api/github/projectItem/generated/itemChanges';
 import {pauseBetweenWrites} from '../../src/api/github/transport/batch';
+import type {HandledEvent} from '../../src/domain/automation';
 import {isNoAccess, toFailure, type Failure} from '../../src/domain/failure';
 import {inTransaction} from '../db/database';
 import {items, moves, rules, type TrackedItem} from '../db/schema';
@@ -8,7 +9,7 @@ import {fetchMovableItem} from '../github/itemHistory';
 import {decide, type ActiveRule, type EventStamp} from './decide';
 import type {Turn} from './types';
 
-const MOVES_KEPT = 20;
+const EVENTS_KEPT = 20;
 const LOOK_AGAIN_MS = 5 * 60_000;
 
 const rowOf = ({userId, projectId, itemId}: TrackedItem) =>
@@ -43,14 +44,14 @@ async function activeRules(turn: Turn, projectId: string) {
   }));
 }
 
-async function recordMove(
+async function recordEvent(
   {context, userId}: Turn,
   item: TrackedItem,
-  cause: EventStamp,
-  facts: {itemTitle: string; pull: string; statusName: string},
+  {cause, newest}: {cause: EventStamp; newest: EventStamp},
+  facts: Pick<HandledEvent, 'itemTitle' | 'pull' | 'statusName' | 'outcome'>,
 ) {
   await inTransaction(context.db, async tx => {
-    await tx.update(items).set(handled(cause)).where(rowOf(item));
+    await tx.update(items).set(handled(newest)).where(rowOf(item));
     await tx
       .insert(moves)
       .values({
@@ -62,15 +63,15 @@ async function recordMove(
         appliedAt: new Date(context.now()),
       })
       .onConflictDoNothing();
-    const newest = tx
+    const kept = tx
       .select({id: moves.id})
       .from(moves)
       .where(eq(moves.userId, userId))
       .orderBy(desc(moves.id))
-      .limit(MOVES_KEPT);
+      .limit(EVENTS_KEPT);
     await tx
       .delete(moves)
-      .where(and(eq(moves.userId, userId), notInArray(moves.id, newest)));
+      .where(and(eq(moves.userId, userId), notInArray(moves.id, kept)));
   });
 }
 
@@ -87,23 +88,22 @@ async function applyNewestEvent(turn: Turn, tracked: TrackedItem) {
     handledEvent ? {event: handledEvent, at: Number(handledAt)} : undefined,
     turn.context.now(),
   );
-  if (decision.action === 'wait') {
+  if (decision.outcome === 'wait') {
     return postponeItem(turn, tracked, new Date(decision.until));
   }
-  if (decision.action === 'none') {
+  if (decision.outcome === 'none') {
     const nextLook = turn.context.now() + LOOK_AGAIN_MS;
     return nextLook < item.doubtedUntil
       ? postponeItem(turn, tracked, new Date(nextLook))
       : update(turn, tracked, handled());
   }
 
-  const {action, cause, statusOptionId} = decision;
+  const {outcome, cause, newest, statusOptionId} = decision;
   const option = item.statusField.options.find(({id}) => id === statusOptionId);
-  const wasOurWrite = action === 'alreadyThere' && tracked.writing;
-  if (!option || (action !== 'move' && !wasOurWrite)) {
-    return update(turn, tracked, handled(cause));
+  if (!option) {
+    return update(turn, tracked, handled(newest));
   }
-  if (action === 'move') {
+  if (outcome === 'moved') {
     // Noted first, so that a write whose reply never arrives is recognized later.
     const {rowCount} = await update(turn, tracked, {writing: true});
     if (rowCount === 0) {
@@ -119,7 +119,9 @@ async function applyNewestEvent(turn: Turn, tracked: TrackedItem) {
       },
     });
   }
-  await recordMove(turn, tracked, cause, {
+  const wasOurWrite = outcome === 'already_there' && tracked.writing;
+  await recordEvent(turn, tracked, decision, {
+    outcome: wasOurWrite ? 'moved' : outcome,
     itemTitle: item.title,
     pull: cause.pull,
     statusName: option.name,

@@ -1,7 +1,18 @@
-import {PULL_EVENTS, type PullEvent} from '../../src/domain/automation';
+import {
+  PULL_EVENTS,
+  type EventOutcome,
+  type PullEvent,
+} from '../../src/domain/automation';
 
 /** GitHub's workflows act within this time of an event, so ours goes after it. */
 export const WORKFLOW_GRACE_MS = 15_000;
+
+/** These say that work is under way, so they never move a closed item. */
+const PROGRESS_EVENTS: PullEvent[] = [
+  'opened',
+  'ready_for_review',
+  'review_approved',
+];
 
 /** Times are epoch milliseconds, cut to whole seconds as GitHub gives them. */
 export interface PullHistory {
@@ -23,6 +34,8 @@ export interface StatusChange {
 }
 
 export interface ItemHistory {
+  /** The item's own issue or pull request is closed or merged. */
+  isClosed: boolean;
   pulls: PullHistory[];
   statusOptionId?: string;
   statusChanges: StatusChange[];
@@ -40,16 +53,18 @@ interface Occurrence extends EventStamp {
 export interface ActiveRule {
   event: PullEvent;
   statusOptionId: string;
-  /** Anything earlier is history. */
+  /** Earlier events don't trigger it. */
   since: number;
 }
 
 type Decision =
-  | {action: 'none'}
-  | {action: 'wait'; until: number}
+  | {outcome: 'none'}
+  | {outcome: 'wait'; until: number}
   | {
-      action: 'move' | 'alreadyThere' | 'overruled';
+      outcome: EventOutcome;
       cause: Occurrence;
+      /** This event and all before it are done with. */
+      newest: EventStamp;
       statusOptionId: string;
     };
 
@@ -65,10 +80,10 @@ function occurrencesOf(pull: PullHistory, allClosed: boolean): Occurrence[] {
     ready_for_review: pull.readyAt,
     review_approved: pull.approvedAt,
     merged: pull.state === 'MERGED' ? pull.endedAt : undefined,
-    // An abandoned attempt says nothing while another is open or merged.
+    // Closing one counts only when no other is open or merged.
     closed: allClosed ? pull.endedAt : undefined,
   };
-  // What an open pull request has reached happens to an issue when they are linked.
+  // For an issue, an open pull request's earlier events count from when they were linked.
   const earliest = pull.state === 'OPEN' ? (pull.linkedAt ?? 0) : 0;
 
   return PULL_EVENTS.flatMap(event => {
@@ -79,7 +94,7 @@ function occurrencesOf(pull: PullHistory, allClosed: boolean): Occurrence[] {
   });
 }
 
-/** What to do about an item. Only its newest event that has a rule counts. */
+/** What to do about an item. Only the newest event that has a rule and may move it counts. */
 export function decide(
   item: ItemHistory,
   rules: readonly ActiveRule[],
@@ -89,26 +104,35 @@ export function decide(
   const allClosed = item.pulls.every(pull => pull.state === 'CLOSED');
   const ruleFor = ({event, at}: EventStamp) =>
     rules.find(rule => rule.event === event && at >= wholeSecond(rule.since));
+  const mayMove = ({event}: EventStamp) =>
+    !(item.isClosed && PROGRESS_EVENTS.includes(event));
 
-  const cause = item.pulls
+  const unhandled = item.pulls
     .flatMap(pull => occurrencesOf(pull, allClosed))
-    .sort(compareEvents)
-    .findLast(ruleFor);
+    .filter(
+      one => ruleFor(one) && (!handled || compareEvents(one, handled) > 0),
+    )
+    .sort(compareEvents);
+  const newest = unhandled.at(-1);
+  const cause = unhandled.findLast(mayMove) ?? newest;
   const rule = cause && ruleFor(cause);
-
-  if (!rule || (handled && compareEvents(cause, handled) <= 0)) {
-    return {action: 'none'};
+  if (!newest || !rule) {
+    return {outcome: 'none'};
   }
   const graceEndsAt = cause.at + WORKFLOW_GRACE_MS;
   if (now < graceEndsAt) {
-    return {action: 'wait', until: graceEndsAt};
+    return {outcome: 'wait', until: graceEndsAt};
   }
-  const {statusOptionId} = rule;
-  if (item.statusOptionId === statusOptionId) {
-    return {action: 'alreadyThere', cause, statusOptionId};
+
+  const facts = {cause, newest, statusOptionId: rule.statusOptionId};
+  if (item.statusOptionId === rule.statusOptionId) {
+    return {outcome: 'already_there', ...facts};
   }
-  const movedByPerson = item.statusChanges.some(
+  if (!mayMove(cause)) {
+    return {outcome: 'item_closed', ...facts};
+  }
+  const isSetByPerson = item.statusChanges.some(
     change => !change.byWorkflow && change.at > graceEndsAt,
   );
-  return {action: movedByPerson ? 'overruled' : 'move', cause, statusOptionId};
+  return {outcome: isSetByPerson ? 'set_by_person' : 'moved', ...facts};
 }

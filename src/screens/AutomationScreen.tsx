@@ -7,7 +7,7 @@ import {
   LinkStatus,
   NoService,
   Pitch,
-  RecentMoves,
+  RecentEvents,
 } from '../components/automation';
 import {FailureNotice} from '../components/common';
 import {
@@ -59,7 +59,7 @@ export function AutomationScreen() {
           {notice}
           <View className="gap-5">
             <Pitch title="Let pull requests move your items" />
-            <LinkStatus />
+            <LinkStatus link={link} />
           </View>
           <HeldData />
         </ScrollBody>
@@ -76,7 +76,7 @@ export function AutomationScreen() {
         {notice}
         <LinkStatus link={link} />
         <AutomatedProjects link={link} />
-        <RecentMoves moves={link.recentMoves} />
+        <RecentEvents events={link.recentEvents} />
         <DisconnectButton />
       </ScrollBody>
     </Screen>

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {
+  EVENT_OUTCOMES,
   isSameTrigger,
   MAX_AUTOMATED_PROJECTS,
   PROBLEM_KINDS,
@@ -47,12 +48,13 @@ const status = v.object({
   authorizing: v.boolean(),
   entitlement,
   lastAppliedAt: v.optional(instant),
-  recentMoves: v.array(
+  recentEvents: v.array(
     v.object({
       id: v.number(),
       itemTitle: v.string(),
       pull: v.string(),
       event,
+      outcome: v.picklist(EVENT_OUTCOMES),
       statusName: v.string(),
       appliedAt: instant,
     }),
@@ -69,7 +71,10 @@ const status = v.object({
 
 const authorization = v.object({authorizeUrl: v.string()});
 
-/** The calls that the app makes. Each carries its GitHub token as a bearer token. */
+/**
+ * The calls that the app makes. Each carries its GitHub token as a bearer token.
+ * Released apps ignore a new key in a reply, but reject a new value in a picklist.
+ */
 export const ROUTES = {
   getStatus: {method: 'GET', path: '/v1/status', reply: status},
   getEntitlement: {method: 'GET', path: '/v1/entitlement', reply: entitlement},
@@ -80,6 +85,7 @@ export const ROUTES = {
     reply: entitlement,
   },
   connect: {method: 'POST', path: '/v1/connect', reply: authorization},
+  cancelConnect: {method: 'DELETE', path: '/v1/connect', reply: status},
   disconnect: {method: 'POST', path: '/v1/disconnect', reply: status},
   getRules: {method: 'GET', path: '/v1/rules', reply: ruleList},
   putRules: {method: 'PUT', path: '/v1/rules', body: ruleList, reply: ruleList},

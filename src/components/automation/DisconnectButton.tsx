@@ -23,7 +23,7 @@ export function DisconnectButton() {
       {isAsking && (
         <ConfirmDialog
           title="Disconnect automation?"
-          message="The service gives up its access to GitHub and deletes your rules and recent moves. This doesn’t cancel a subscription."
+          message="The service gives up its access to GitHub and deletes your rules and recent events. This doesn’t cancel a subscription."
           confirmLabel="Disconnect"
           destructive
           onConfirm={disconnect}

@@ -14,8 +14,8 @@ export function HeldData() {
         />
         <Row
           icon="list-checks"
-          label="Your rules and last 20 moves"
-          detail="With the titles of the moved items, and the ids of items that have pull requests."
+          label="Your rules and last 20 events"
+          detail="With the titles of their items, and the ids of items that have pull requests."
         />
         <Row
           icon="user"

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {conditionOf, type AutomationLink} from '../../domain/automation';
-import {Badge, Card, Notice, Row} from '../common';
+import {Badge, Card, Notice, Row, Text} from '../common';
 import {useRouter} from '../layout';
 import {CONDITION_BADGES} from './labels';
 import {LastEventRow} from './LastEventRow';
@@ -16,6 +16,12 @@ export function LinkStatus({link}: {link?: AutomationLink | null}) {
         </Row>
         {link?.connected && <LastEventRow appliedAt={link.lastAppliedAt} />}
       </Card>
+      {condition === 'unasked' && (
+        <Text size="caption" tone="ink-faint" className="px-3.5">
+          Already use it on another device? Connect finds your subscription and
+          rules.
+        </Text>
+      )}
       {condition === 'lapsed' && (
         <Notice
           tone="caution"

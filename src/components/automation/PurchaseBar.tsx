@@ -13,6 +13,7 @@ import {useRouter} from '../layout';
 import {Waiting} from './Waiting';
 
 const WAITING_LABELS = {
+  entitlement: 'Looking for your subscription…',
   store: 'Waiting for the store…',
   service: 'Confirming your purchase…',
 };

@@ -7,5 +7,5 @@ export * from './LinkStatus';
 export * from './NoService';
 export * from './Pitch';
 export * from './PurchaseBar';
-export * from './RecentMoves';
+export * from './RecentEvents';
 export {describeTerm} from './labels';

@@ -15,6 +15,7 @@ export const EVENT_ICONS: Record<PullEvent, IconName> = {
 };
 
 export const CONDITION_BADGES = {
+  unasked: {label: 'Not set up here', tone: 'ink-faint'},
   off: {label: 'Not connected', tone: 'ink-faint'},
   revoked: {label: 'Access revoked', tone: 'bad'},
   lapsed: {label: 'Paused', tone: 'caution'},

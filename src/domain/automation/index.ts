@@ -34,12 +34,24 @@ export interface Entitlement {
   expiresAt?: string;
 }
 
-export interface AppliedMove {
+export const EVENT_OUTCOMES = [
+  'moved',
+  'already_there',
+  'set_by_person',
+  'item_closed',
+] as const;
+
+export type EventOutcome = (typeof EVENT_OUTCOMES)[number];
+
+/** An event that matched a rule, and what the service did about it. */
+export interface HandledEvent {
   id: number;
   itemTitle: string;
   /** The pull request, as owner/name#12. */
   pull: string;
   event: PullEvent;
+  outcome: EventOutcome;
+  /** The rule's status, whether or not the item went there. */
   statusName: string;
   appliedAt: string;
 }
@@ -68,7 +80,7 @@ export interface AutomationStatus {
   entitlement: Entitlement;
   lastAppliedAt?: string;
   /** Newest first. */
-  recentMoves: AppliedMove[];
+  recentEvents: HandledEvent[];
   problems: AutomationProblem[];
 }
 
@@ -81,10 +93,14 @@ export const isAuthorized = (status: AutomationStatus): boolean =>
   status.problems.every(({kind}) => kind !== 'grant_revoked');
 
 export type LinkCondition =
-  'off' | 'revoked' | 'lapsed' | 'troubled' | 'running';
+  'unasked' | 'off' | 'revoked' | 'lapsed' | 'troubled' | 'running';
 
+/** Without a link, this device has not asked the service, which may know the user from another. */
 export function conditionOf(link?: AutomationStatus | null): LinkCondition {
-  if (!link?.connected) {
+  if (!link) {
+    return 'unasked';
+  }
+  if (!link.connected) {
     return 'off';
   }
   if (!link.entitlement.automation) {

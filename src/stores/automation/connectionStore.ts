@@ -1,15 +1,13 @@
-import {sleep, throwIfCancelled} from '../../api/sleep';
+import {throwIfCancelled} from '../../api/sleep';
 import {pathOnGitHub} from '../../domain/address';
 import {isAuthorized} from '../../domain/automation';
 import {Failure, toFailure} from '../../domain/failure';
 import type {Outcome} from '../../domain/outcome';
 import {runEdit} from '../edit/editStore';
 import {createRuns, defineAccountStore} from '../scope';
+import {createAuthorizationPoller} from './authorizationPoller';
 import {adoptLink, linkLoaderOf, serviceOf} from './link';
 import {useSubscription} from './subscriptionStore';
-
-const POLL_MS = 2_000;
-const PATIENCE_MS = 10 * 60_000;
 
 type ConnectResult = 'connected' | 'needsSubscription';
 
@@ -19,6 +17,7 @@ interface ConnectionState {
   connect(): Promise<Outcome<ConnectResult>>;
   /** Shows GitHub's page again while authorizing. */
   openPage(): void;
+  /** Also has the service void GitHub's page, which may still be open. */
   cancel(): void;
   disconnect(): Promise<Outcome<unknown>>;
 }
@@ -28,25 +27,19 @@ export const useConnection = defineAccountStore<ConnectionState>(
     const {browser} = account.app.services;
     const call = serviceOf(account);
     const runs = createRuns(account);
+    const poller = createAuthorizationPoller(account);
     let pageUrl = '';
+    let cancelling: Promise<unknown> | undefined;
 
     function openPage(): void {
-      browser.open(pageUrl).catch(error => set({failure: toFailure(error)}));
-    }
-
-    /** Rides out a dropped connection: the person is busy in the browser. */
-    async function pollStatus() {
-      try {
-        return await call('getStatus');
-      } catch (error) {
-        if (toFailure(error).kind === 'unauthorized') {
-          throw error;
-        }
-        return undefined;
-      }
+      browser
+        .open(pageUrl)
+        .then(poller.pollNow, error => set({failure: toFailure(error)}));
     }
 
     async function authorize(signal: AbortSignal): Promise<void> {
+      // A Cancel that arrived after this call would void the new page.
+      await cancelling?.catch(() => {});
       const {authorizeUrl} = await call('connect');
       throwIfCancelled(signal);
       if (!pathOnGitHub(authorizeUrl, account.webUrl)) {
@@ -55,13 +48,7 @@ export const useConnection = defineAccountStore<ConnectionState>(
       pageUrl = authorizeUrl;
       set({phase: 'authorizing'});
       openPage();
-
-      const deadline = Date.now() + PATIENCE_MS;
-      let status;
-      do {
-        await sleep(POLL_MS, signal);
-        status = await pollStatus();
-      } while (status ? status.authorizing : Date.now() < deadline);
+      const status = await poller.untilEnded(signal);
 
       // After a failure the page stays open, as it gives the reason.
       if (!status || !isAuthorized(status)) {
@@ -113,8 +100,15 @@ export const useConnection = defineAccountStore<ConnectionState>(
       },
 
       cancel() {
-        runs.cancel();
+        const signal = runs.begin();
         set({phase: 'idle', failure: undefined});
+        browser.close();
+        cancelling = call('cancelConnect');
+        cancelling
+          // The service didn't hear of it, so the page can still connect.
+          .catch(() => poller.untilEnded(signal))
+          .then(() => linkLoaderOf(account).load('changed'))
+          .catch(() => {});
       },
 
       async disconnect() {

@@ -1,3 +1,4 @@
+import {throwIfCancelled} from '../../api/sleep';
 import {Failure, toFailure} from '../../domain/failure';
 import {DONE, type Outcome} from '../../domain/outcome';
 import type {Offer} from '../../native/billing';
@@ -17,7 +18,7 @@ export const subscriptionOffer = defineResource<null, Offer | null>({
 });
 
 interface SubscriptionState {
-  waitingFor?: 'store' | 'service';
+  waitingFor?: 'entitlement' | 'store' | 'service';
   failure?: Failure;
   subscribe(): Promise<Outcome>;
   restore(): Promise<Outcome>;
@@ -71,8 +72,15 @@ export const useSubscription = defineAccountStore<SubscriptionState>(
         }
       }
 
-      show({waitingFor: 'store', failure: undefined});
+      show({waitingFor: 'entitlement', failure: undefined});
       try {
+        // This store doesn't know of a purchase in another, or of an operator's grant.
+        if ((await serviceOf(account)('getEntitlement')).automation) {
+          await adoptLink(account);
+          return DONE;
+        }
+        throwIfCancelled(signal);
+        show({waitingFor: 'store'});
         await remember({unsentReceipt: await askStore()});
         show({waitingFor: 'service'});
         await deliverReceipt();
