@@ -2,6 +2,7 @@ import './global.css';
 import {useEffect, useState} from 'react';
 import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -26,9 +27,11 @@ export function App({services}: {services: Services}) {
     <GestureHandlerRootView>
       <StatusBar barStyle={barStyle} />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ScreenBoundary>
-          <AppContext value={app}>{app && <SessionGate />}</AppContext>
-        </ScreenBoundary>
+        <KeyboardProvider>
+          <ScreenBoundary>
+            <AppContext value={app}>{app && <SessionGate />}</AppContext>
+          </ScreenBoundary>
+        </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

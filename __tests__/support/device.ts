@@ -105,6 +105,7 @@ export function createDevice(github, {serviceUrl} = {}) {
     clipboard: {copy: jest.fn()},
     browser: {open: jest.fn(async () => {}), close: jest.fn()},
     sharing: {share: jest.fn(async () => {})},
+    haptics: {play: jest.fn()},
     DatePicker: () => null,
     billing: createFakeBilling(keyValueStore),
   };

@@ -38,6 +38,7 @@ export const browserServices = (addresses: Addresses): Services => ({
   clipboard,
   browser,
   sharing,
+  haptics: {play() {}},
   DatePicker: DateInput,
   billing: createFakeBilling(
     keyValueStore,

@@ -16,7 +16,8 @@ const SYNTAXES = {
   '.ts': ['typescript'],
   '.tsx': ['typescript', 'jsx'],
 };
-const ANIMATION_LIBRARY = /react-native-(reanimated|worklets|gesture-handler)/;
+const ANIMATION_LIBRARY =
+  /react-native-(reanimated|worklets|gesture-handler|keyboard-controller)/;
 const WORKLET = /['"]worklet['"]|useAnimated|useDerivedValue/;
 
 const hasWorklets = (filename, code) =>

@@ -3,6 +3,7 @@ import {clipboard} from './clipboard';
 import {connectivity} from './connectivity';
 import {database} from './database';
 import {SystemDatePicker} from './datePicker';
+import {haptics} from './haptics';
 import {keyValueStore} from './keyValueStore';
 import {lifecycle} from './lifecycle';
 import {secureStore} from './secureStore';
@@ -19,5 +20,6 @@ export const deviceServices: Omit<Services, 'addresses' | 'billing'> = {
   clipboard,
   browser,
   sharing,
+  haptics,
   DatePicker: SystemDatePicker,
 };

@@ -4,6 +4,7 @@ import type {Clipboard} from './clipboard';
 import type {Connectivity} from './connectivity';
 import type {Database} from './database';
 import type {DatePicker} from './datePicker';
+import type {Haptics} from './haptics';
 import type {KeyValueStore} from './keyValueStore';
 import type {Lifecycle} from './lifecycle';
 import type {SecureStore} from './secureStore';
@@ -27,6 +28,7 @@ export interface Services {
   clipboard: Clipboard;
   browser: Browser;
   sharing: Sharing;
+  haptics: Haptics;
   DatePicker: DatePicker;
   billing: Billing;
 }

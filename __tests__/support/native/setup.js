@@ -4,6 +4,10 @@ import {View} from 'react-native';
 import 'react-native-css-interop/dist/runtime/components';
 import {FRAME} from './phone';
 
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+
 const ROW_HEIGHT = 60;
 
 configure({asyncUtilTimeout: 20_000});
