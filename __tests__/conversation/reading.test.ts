@@ -1,4 +1,4 @@
-import {groupComments} from '../../src/domain/conversation';
+import {groupComments} from '../../src/domain/conversation/threads';
 import {conversation} from '../../src/stores/conversation/conversation';
 import {eventually} from '../support/app';
 import {issueThread, pullThread} from './fixtures';
@@ -6,6 +6,9 @@ import {issueThread, pullThread} from './fixtures';
 const numbers = count => Array.from({length: count}, (_, n) => String(n));
 const reload = ({phone, issuable}) =>
   phone.loader(conversation, issuable.id).load('pull');
+const onLine = (body, replyTo) => ({path: 'wick.ts', line: 1, body, replyTo});
+const groupedBodies = ({data}) =>
+  groupComments(data).map(group => group.map(({comment}) => comment.body));
 const laterPage = request =>
   request.operation === 'ConversationPage' && Boolean(request.variables.after);
 
@@ -54,8 +57,7 @@ test('a comment of a deleted account has no author', async () => {
 });
 
 test('reviews stand among the comments, with each reply under its thread', async () => {
-  const {github, issuable, open, comments} = await pullThread();
-  const onLine = (body, replyTo) => ({path: 'wick.ts', line: 1, body, replyTo});
+  const {github, issuable, open} = await pullThread();
   github.addComment(issuable, 'Ready', 'ravi');
   const review = github.addReview(issuable, {
     by: 'jonas',
@@ -73,11 +75,13 @@ test('reviews stand among the comments, with each reply under its thread', async
     by: 'mira',
     state: 'PENDING',
     body: 'Unfinished',
+    comments: [onLine('Unsent'), onLine('Unsent reply', review.comments[1])],
   });
-  await open();
-  expect(
-    groupComments(comments()).map(group => group.map(({body}) => body)),
-  ).toEqual([['Ready'], ['Not yet', 'Why?', 'Soot', 'Typo'], ['On it']]);
+  expect(groupedBodies(await open())).toEqual([
+    ['Ready'],
+    ['Not yet', 'Why?', 'Soot', 'Typo'],
+    ['On it'],
+  ]);
 });
 
 test('a review with many line comments loses none', async () => {
@@ -86,6 +90,32 @@ test('a review with many line comments loses none', async () => {
   github.addReview(issuable, {by: 'jonas', comments});
   await open();
   expect(shown()).toEqual(['', ...numbers(130)]);
+});
+
+test('a long thread keeps its replies and its place when it is outdated, resolved and its first comment deleted', async () => {
+  const {github, issuable, open} = await pullThread();
+  const say = comment =>
+    github.addReview(issuable, {
+      by: 'jonas',
+      state: 'COMMENTED',
+      comments: [comment],
+    }).comments[0];
+  const first = say(onLine('Why?'));
+  numbers(30).forEach(n => say(onLine(n, first)));
+  github.deleteComment(first);
+  github.pushCommit(issuable);
+  issuable.threads[0].isResolved = true;
+  const state = await open();
+  expect(groupedBodies(state)).toEqual([numbers(30)]);
+  expect(state.data.threads).toMatchObject([
+    {
+      path: 'wick.ts',
+      line: 1,
+      excerpt: '-long\n+short',
+      isOutdated: true,
+      isResolved: true,
+    },
+  ]);
 });
 
 test.each([

@@ -70,3 +70,16 @@ test('a diff on screen changes only when asked to', async () => {
   expect((await loader.load('background')).data.commit).toBe(read);
   expect((await loader.load('pull')).data.commit).toBe(pushed);
 });
+
+test.each([0, 100])(
+  'all 230 files show although GitHub counts %i',
+  async reportedFileCount => {
+    const files = Array.from({length: 230}, (_, n) => added(`file${n}.ts`));
+    const {phone, issuable} = await pullThread({files});
+    Object.assign(issuable, {reportedFileCount});
+    expect((await phone.open(changes, issuable.id)).data).toMatchObject({
+      files,
+      fileCount: 230,
+    });
+  },
+);

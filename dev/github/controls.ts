@@ -4,6 +4,7 @@ import {attachmentUrl} from './media/addresses';
 import type {TokenFilter} from './oauth/tokens';
 import {addLargeProject, fillProject} from './sample/generated';
 import * as accounts from './world/accounts';
+import {addCheckRun} from './world/checks';
 import {
   addComment,
   addReview,
@@ -73,6 +74,7 @@ const ON_WORLD = {
   reopen,
   deleteIssue,
   ...pulls,
+  addCheckRun,
   addComment,
   editComment,
   deleteComment,

@@ -37,10 +37,11 @@ export function canSee({world, viewer, token}: Caller, node: WorldNode) {
     place.isPrivate &&
     !hasScope(token, 'repo');
   const isDeleted = node.__typename === 'Issue' && !world.nodes.has(node.id);
+  const review = 'pullRequestReview' in node ? node.pullRequestReview : node;
   const isUnsent =
-    node.__typename === 'PullRequestReview' &&
-    node.state === 'PENDING' &&
-    node.author !== viewer;
+    review.__typename === 'PullRequestReview' &&
+    review.state === 'PENDING' &&
+    review.author !== viewer;
   return (
     !lacksScope && !isDeleted && !isUnsent && hasRole(viewer, place, 'READ')
   );

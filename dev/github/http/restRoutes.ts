@@ -2,7 +2,8 @@ import {Hono, type Context, type MiddlewareHandler} from 'hono';
 import {disabledReason, canSee} from '../graphql/access';
 import type {Host, HostEnv} from '../host';
 import {APPS, appWithId} from '../oauth/tokens';
-import type {ChangedFile, Owner, PullRequest} from '../world/model';
+import type {ChangedFile, Owner, PullRequest, Repository} from '../world/model';
+import {grantedRole} from '../world/roles';
 import {toStamp} from '../world/time';
 import {digest, type World} from '../world/world';
 import {authenticate} from './authenticate';
@@ -21,6 +22,16 @@ const accountJson = (
   type: __typename,
   avatar_url: `${origin}/avatars/${login}`,
   html_url: `${origin}/${login}`,
+});
+
+const repositoryJson = (world: World, repository: Repository) => ({
+  id: repository.databaseId,
+  node_id: repository.id,
+  full_name: repository.nameWithOwner,
+  owner: accountJson(world, repository.owner),
+  private: repository.isPrivate,
+  archived: repository.isArchived,
+  has_issues: repository.hasIssuesEnabled,
 });
 
 const fileJson = (
@@ -127,6 +138,18 @@ export function restRoutes(host: Host) {
     })
     .use(authenticate(host), spendRequest(host))
     .get('/user', c => c.json(accountJson(world, c.get('token').user)))
+    .get('/user/repos', c => {
+      const token = c.get('token');
+      const caller = {world, token, viewer: token.user};
+      const repositories = [...world.repositories.values()]
+        .filter(one => grantedRole(token.user, one) !== 'NONE')
+        .filter(one => canSee(caller, one) && !disabledReason(caller, one))
+        .sort((a, b) => a.updatedAt - b.updatedAt)
+        .reverse();
+      return c.json(
+        pageOf(c, repositories).map(one => repositoryJson(world, one)),
+      );
+    })
     .get('/repos/:owner/:name/pulls/:number/files', c => {
       const {owner, name, number} = c.req.param();
       const token = c.get('token');

@@ -1,3 +1,4 @@
+import {addAssignableBot} from '../world/accounts';
 import type {World} from '../world/world';
 import {addAccounts} from './accounts';
 import {addConversations, addLongReads} from './conversations';
@@ -23,4 +24,5 @@ export function addSampleWorkspace(world: World, {largeProject = false}) {
     });
     addLongReads(world);
   }
+  addAssignableBot(world, 'orbit/app');
 }

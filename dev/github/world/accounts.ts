@@ -1,6 +1,7 @@
 import * as find from './find';
 import type {Ref} from './find';
 import type {
+  Bot,
   Color,
   IssueType,
   Label,
@@ -70,7 +71,12 @@ export function addTeam(
 type RepositorySeed = Partial<
   Pick<
     Repository,
-    'description' | 'isPrivate' | 'isArchived' | 'hasIssuesEnabled' | 'roles'
+    | 'description'
+    | 'isPrivate'
+    | 'isArchived'
+    | 'hasIssuesEnabled'
+    | 'isUnlisted'
+    | 'roles'
   >
 >;
 
@@ -88,15 +94,28 @@ export function addRepository(
     isPrivate: true,
     isArchived: false,
     hasIssuesEnabled: true,
+    isUnlisted: false,
     roles: {},
     labels: [],
     milestones: [],
+    assignableBots: [],
     issuables: new Map(),
     lastNumber: 0,
     ...seed,
   });
   world.repositories.set(nameWithOwner.toLowerCase(), repository);
   return repository;
+}
+
+/** A bot that the repository's issues can be assigned to: Copilot by default. */
+export function addAssignableBot(
+  world: World,
+  within: Ref<Repository>,
+  login = 'copilot-swe-agent',
+) {
+  const bot = world.create<Bot>('Bot', {login});
+  find.repository(world, within).assignableBots.push(bot);
+  return bot;
 }
 
 export function addLabel(

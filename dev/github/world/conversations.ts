@@ -8,6 +8,7 @@ import type {
   PullRequest,
   Review,
   ReviewComment,
+  ReviewThread,
   Issuable,
   Verdict,
 } from './model';
@@ -18,6 +19,13 @@ export const commentsOf = (issuable: Issuable) =>
 
 export const reviewsOf = (issuable: Issuable) =>
   issuable.entries.filter(entry => entry.__typename === 'PullRequestReview');
+
+/** GitHub wraps each reply to a thread in a review of its own. */
+export const holdsOnlyReplies = ({state, body, comments}: Review) =>
+  state === 'COMMENTED' &&
+  !body &&
+  comments.length > 0 &&
+  comments.every(({replyTo}) => replyTo);
 
 /** Each reviewer's last review among those with one of these verdicts. */
 export function latestReviews(pull: PullRequest, verdicts: Verdict[]) {
@@ -72,8 +80,12 @@ export function deleteComment(
 ) {
   const {issuable} = comment;
   if (comment.__typename === 'PullRequestReviewComment') {
-    const review = comment.pullRequestReview;
-    review.comments = review.comments.filter(other => other !== comment);
+    for (const holder of [
+      comment.pullRequestReview,
+      ...comment.issuable.threads,
+    ]) {
+      holder.comments = holder.comments.filter(other => other !== comment);
+    }
   }
   changeContent(world, issuable, {
     entries: issuable.entries.filter(entry => entry !== comment),
@@ -92,6 +104,32 @@ interface ReviewSeed {
     body: string;
     replyTo?: ReviewComment;
   }[];
+}
+
+function addToThread(world: World, comment: ReviewComment) {
+  const {issuable, path, line, replyTo, pullRequestReview} = comment;
+  const thread = issuable.threads.find(
+    ({comments}) => replyTo && comments.includes(replyTo),
+  );
+  if (thread) {
+    thread.comments.push(comment);
+    return;
+  }
+  const begun: ReviewThread = {
+    __typename: 'PullRequestReviewThread',
+    id: comment.id.replace('PRRC', 'PRRT'),
+    databaseId: comment.databaseId,
+    createdAt: comment.createdAt,
+    updatedAt: comment.updatedAt,
+    issuable,
+    path,
+    line,
+    oid: pullRequestReview.oid,
+    isResolved: false,
+    comments: [comment],
+  };
+  world.nodes.set(begun.id, begun);
+  issuable.threads.push(begun);
 }
 
 /** Submits a review, an approval by default, which answers its author's request. */
@@ -120,6 +158,7 @@ export function addReview(
         issuable.files.find(({path}) => path === comment.path)?.patch ?? '',
     }),
   );
+  review.comments.forEach(comment => addToThread(world, comment));
   const isAnswered = (reviewer: PullRequest['reviewers'][number]) =>
     state !== 'PENDING' &&
     (reviewer.__typename === 'Team' ? reviewer.members : [reviewer]).some(

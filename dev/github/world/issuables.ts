@@ -11,14 +11,13 @@ import type {
   Repository,
   Issuable,
   IssuableParts,
-  User,
 } from './model';
 import type {World} from './world';
 
 interface IssuableEdit {
   title?: string;
   body?: string;
-  assignees?: Ref<User>[];
+  assignees?: Ref<Actor>[];
   /** Labels and milestones that the repository lacks are created. */
   labels?: string[];
   milestone?: string | null;
@@ -47,7 +46,7 @@ function resolveEdit(
   const parts: Partial<IssuableParts> = {
     ...(title !== undefined && {title}),
     ...(body !== undefined && {body}),
-    ...(assignees && {assignees: assignees.map(ref => find.user(world, ref))}),
+    ...(assignees && {assignees: assignees.map(ref => find.actor(world, ref))}),
     ...(milestone === null && {milestone}),
   };
   if (repository && labels) {

@@ -62,6 +62,8 @@ export function addPullRequest(
     state,
     isDraft,
     checks,
+    laterCheckRuns: [],
+    threads: [],
     commitStatuses: seed.commitStatuses ?? {},
     mergedAt: state === 'MERGED' ? world.now() : null,
     mergedBy: state === 'MERGED' ? parts.author : null,

@@ -34,6 +34,7 @@ export interface PickerProps {
   onRetry?(): void;
   onEndReached?(): void;
   emptyText?: string;
+  noMatchText?: string;
 }
 
 export function matchingOptions(
@@ -62,6 +63,7 @@ export function Picker({
   onRetry,
   onEndReached,
   emptyText = 'Nothing to choose from',
+  noMatchText = 'No matches',
 }: PickerProps) {
   const [localQuery, setLocalQuery] = useState('');
   const [edited, setEdited] = useState<readonly string[]>();
@@ -137,7 +139,7 @@ export function Picker({
           ListEmptyComponent={
             loading || failure ? undefined : (
               <Text tone="ink-faint" className="py-8 text-center">
-                {query.trim() ? 'No matches' : emptyText}
+                {query.trim() ? noMatchText : emptyText}
               </Text>
             )
           }

@@ -3,6 +3,7 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {loginOf} from '../../domain/content';
 import type {Comment} from '../../domain/conversation';
+import type {ThreadedComment} from '../../domain/conversation/threads';
 import {shortTimeAgo} from '../../domain/timeAgo';
 import {
   refreshComment,
@@ -60,12 +61,16 @@ function CommentBody({comment, contentId, repository}: CommentProps) {
   );
 }
 
-export const CommentView = memo(function CommentCard(props: CommentProps) {
+export const CommentView = memo(function CommentCard({
+  thread,
+  isReply,
+  ...props
+}: CommentProps & ThreadedComment) {
   const {comment, contentId} = props;
-  const {place, hiddenAs} = comment;
+  const {hiddenAs} = comment;
   return (
-    <View role="article" className={clsx(place?.replyToId && 'pl-5')}>
-      {place && !place.replyToId && <DiffExcerpt place={place} />}
+    <View role="article" className={clsx(isReply && 'pl-5')}>
+      {thread && !isReply && <DiffExcerpt thread={thread} />}
       <View className="flex-row items-center gap-2 pl-3.5 pr-1">
         <Avatar person={comment.author} size={22} />
         <Byline comment={comment} />

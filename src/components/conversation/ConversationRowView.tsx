@@ -61,6 +61,8 @@ export function ConversationRowView({row, content}: RowProps) {
           <CommentView
             key={row.key}
             comment={row.comment}
+            thread={row.thread}
+            isReply={row.isReply}
             contentId={content.id}
             repository={content.repository?.nameWithOwner}
           />

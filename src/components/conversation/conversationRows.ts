@@ -1,13 +1,13 @@
+import type {Conversation} from '../../domain/conversation';
 import {
   groupComments,
-  type Conversation,
-  type Comment,
-} from '../../domain/conversation';
+  type ThreadedComment,
+} from '../../domain/conversation/threads';
 import type {Failure} from '../../domain/failure';
 
 export type ConversationRow = {key: string} & (
   | {type: 'conversationLabel'; count?: number}
-  | {type: 'comment'; comment: Comment; first: boolean; last: boolean}
+  | ({type: 'comment'; first: boolean; last: boolean} & ThreadedComment)
   | {
       type: 'conversationEnd';
       isComplete: boolean;
@@ -20,12 +20,12 @@ export function conversationRows(
   conversation: Conversation | undefined,
   failure: Failure | undefined,
 ): ConversationRow[] {
-  const {comments = [], isComplete = false} = conversation ?? {};
-  const rows = groupComments(comments).flatMap(group =>
-    group.map((comment, index): ConversationRow => ({
+  const {comments = [], threads = [], isComplete = false} = conversation ?? {};
+  const rows = groupComments({comments, threads}).flatMap(group =>
+    group.map((member, index): ConversationRow => ({
+      ...member,
       type: 'comment',
-      key: comment.id,
-      comment,
+      key: member.comment.id,
       first: index === 0,
       last: index === group.length - 1,
     })),

@@ -42,9 +42,13 @@ export function ChangesView({contentId, changes, resource}: ChangesViewProps) {
           className="m-3"
         />
       )}
-      {isAtRest && files.length < fileCount && (
+      {isAtRest && (!isComplete || files.length < fileCount) && (
         <Notice
-          title={`Showing ${withCommas(files.length)} of ${countOf(fileCount, 'file')}`}
+          title={
+            files.length < fileCount
+              ? `Showing ${withCommas(files.length)} of ${countOf(fileCount, 'file')}`
+              : `Showing the first ${countOf(fileCount, 'file')}`
+          }
           detail={
             isComplete
               ? 'GitHub lists no more than these.'

@@ -62,7 +62,10 @@ export function ReviewSection({content}: {content: Content}) {
       <Card className="mb-2.5">
         <Row
           label="Files changed"
-          value={summary && countOf(summary.fileCount, 'file')}
+          // GitHub counts 0 for some large pull requests.
+          value={
+            summary?.fileCount ? countOf(summary.fileCount, 'file') : undefined
+          }
           onPress={() => openScreen('Files', {contentId: id})}>
           {summary ? (
             <DiffStat

@@ -15,6 +15,7 @@ export interface Person {
   id: string;
   login: string;
   avatarUrl?: string;
+  isBot?: boolean;
 }
 
 export interface Label {
@@ -61,6 +62,7 @@ export interface Content {
   linkedPullRequestCount?: number;
 
   // Pull requests only.
+  /** `failed` may stem from a superseded run: see `useCheckState`. */
   checks?: CheckState;
   reviewDecision?: ReviewDecision;
 }

@@ -14,7 +14,8 @@ const MAX_NUMBER = 2 ** 31 - 1;
 const TYPED = /^(?:([\w-]+\/[\w.-]+)\s*#|#|gh-)?\s*(\d+)$/i;
 const LINKED = /^\/([\w-]+\/[\w.-]+)\/(?:issues|pull)\/(\d+)(?:\/|$)/i;
 
-function linkedPath(text: string, githubUrl: string) {
+/** The path of a link to the GitHub host in use, with or without its scheme. */
+export function linkedPath(text: string, githubUrl: string) {
   const scheme = parseWebAddress(githubUrl)?.scheme;
   const address = text.includes('://') ? text : `${scheme}://${text}`;
   return pathOnGitHub(address, githubUrl) ?? '';

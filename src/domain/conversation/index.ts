@@ -1,20 +1,9 @@
 import type {Person} from '../content';
 import {isSameBody} from '../content/itemText';
+import type {Thread} from './threads';
 
 export const VERDICTS = ['approved', 'changes_requested', 'commented'] as const;
 export type Verdict = (typeof VERDICTS)[number];
-
-/** Where in a pull request's changes a comment was left. */
-export interface Place {
-  reviewId: string;
-  path: string;
-  line?: number;
-  /** The last lines of the diff up to that place. */
-  excerpt: string;
-  isOutdated: boolean;
-  /** The comment that began its thread. */
-  replyToId?: string;
-}
 
 /** Anything said under an issue or pull request. */
 export interface Comment {
@@ -36,7 +25,6 @@ export interface Comment {
   verdict?: Verdict | 'dismissed';
   /** The commit that a review is about. */
   commit?: string;
-  place?: Place;
 }
 
 export type CommentRef = Pick<Comment, 'id' | 'kind'>;
@@ -45,8 +33,9 @@ export type CommentRef = Pick<Comment, 'id' | 'kind'>;
 export type ConversationLock = 'locked' | 'archived';
 
 export interface Conversation {
-  /** Oldest first, each review before its line comments. */
+  /** Comments and reviews oldest first. Line comments get their order from `threads`. */
   comments: Comment[];
+  threads: Thread[];
   isComplete: boolean;
   disabledReason?: ConversationLock;
 }
@@ -73,29 +62,3 @@ export const withComment = (
   comments.some(({id}) => id === comment.id)
     ? comments.map(known => (known.id === comment.id ? comment : known))
     : [...comments, comment];
-
-/**
- * Comments as they are read: a comment alone, or a review with its line
- * comments, each followed by its replies.
- */
-export function groupComments(comments: Comment[]): Comment[][] {
-  const groups = new Map<string, Comment[][]>();
-  const threads = new Map<string | undefined, Comment[]>();
-  for (const comment of comments) {
-    const thread = threads.get(comment.place?.replyToId) ?? [];
-    threads.set(comment.id, thread);
-    thread.push(comment);
-    if (thread.length === 1) {
-      const groupId = comment.place?.reviewId ?? comment.id;
-      const group = groups.get(groupId) ?? [];
-      group.push(thread);
-      groups.set(groupId, group);
-    }
-  }
-  // GitHub wraps each reply in a review that says nothing itself.
-  const isWrapper = ({verdict, body}: Comment) =>
-    verdict === 'commented' && !body;
-  return [...groups.values()]
-    .map(group => group.flat())
-    .filter(group => !group.every(isWrapper));
-}

@@ -1,4 +1,5 @@
 import type {Repository} from '../content';
+import {linkedPath} from '../content/reference';
 import type {Entry} from '../project';
 
 /** A repository that the viewer owns, collaborates on, or reaches through an organization. */
@@ -51,4 +52,17 @@ export function issueRepositories(
 export function ownerAndName(nameWithOwner: string) {
   const [owner = '', name = ''] = nameWithOwner.split('/');
   return {owner, name};
+}
+
+const NAME_WITH_OWNER = /^[@/]?([\w-]+) *\/ *([\w.-]+?)(?:\.git)?(?:\/|$)/;
+
+/** Reads "owner/name" or a link on the GitHub host in use. */
+export function parseRepositoryName(
+  input: string,
+  githubUrl: string,
+): string | undefined {
+  const text = input.normalize('NFKC').trim();
+  const [, owner, name] =
+    NAME_WITH_OWNER.exec(linkedPath(text, githubUrl) || text) ?? [];
+  return name && `${owner}/${name}`;
 }

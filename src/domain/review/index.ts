@@ -44,4 +44,10 @@ export const checksByState = (checks: Check[]) =>
     checks: checks.filter(check => check.state === state),
   })).filter(group => group.checks.length > 0);
 
+/** The most urgent state among the checks. Skipping counts as passing, as on GitHub. */
+export function overallState(checks: Check[]): CheckState | undefined {
+  const state = checksByState(checks)[0]?.state;
+  return state === 'skipped' ? 'passed' : state;
+}
+
 export const shortCommit = (commit: string): string => commit.slice(0, 7);

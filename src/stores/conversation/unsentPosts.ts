@@ -71,7 +71,7 @@ export const findArrival = (comments: Comment[], attempt: PostAttempt) =>
   comments.find(
     comment =>
       comment.isOwn &&
-      !comment.place &&
+      comment.kind !== 'line_comment' &&
       saysTheSame(comment, attempt) &&
       Date.parse(comment.createdAt) >= Date.parse(attempt.since) &&
       !attempt.twinIds.includes(comment.id),

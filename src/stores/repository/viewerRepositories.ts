@@ -1,12 +1,19 @@
 import {useMemo} from 'react';
-import {fetchViewerRepositories} from '../../api/github/repository/repositories';
+import {
+  fetchRepositoryByName,
+  fetchViewerRepositories,
+} from '../../api/github/repository/repositories';
+import type {Repository} from '../../domain/content';
 import {
   issueRepositories,
+  parseRepositoryName,
   usualRepositories,
   type ViewerRepository,
 } from '../../domain/repository';
 import {useProjectEntries} from '../records/entries';
 import {defineResource, useResource} from '../resource';
+import {useAccount} from '../scope';
+import {useDebouncedValue} from '../useDebouncedValue';
 
 /** Its only key is null. */
 export const viewerRepositories = defineResource<null, ViewerRepository[]>({
@@ -15,6 +22,29 @@ export const viewerRepositories = defineResource<null, ViewerRepository[]>({
   fetch: (_, {github, previous, publish}) =>
     fetchViewerRepositories(github, previous ? undefined : publish),
 });
+
+/** By "owner/name". */
+export const namedRepository = defineResource<string, ViewerRepository[]>({
+  name: 'namedRepository',
+  isCached: false,
+  fetch: (name, {github}) => fetchRepositoryByName(github, name),
+});
+
+/** Looks up a typed "owner/name" or link that is not among the known repositories. */
+export function useTypedRepository(typed: string, known: Repository[]) {
+  const name = parseRepositoryName(typed, useAccount().webUrl);
+  const isKnown = known.some(
+    ({nameWithOwner}) => nameWithOwner.toLowerCase() === name?.toLowerCase(),
+  );
+  const wanted = isKnown ? undefined : name;
+  const isTyping = useDebouncedValue(wanted) !== wanted;
+  const lookup = useResource(namedRepository, isTyping ? undefined : wanted);
+  return {
+    ...lookup,
+    name,
+    isLoading: !!wanted && (isTyping || lookup.isLoading),
+  };
+}
 
 /** Where an issue for this project can be opened, and where that is usually done. */
 export function useIssueRepositories(projectId: string | undefined) {

@@ -29,7 +29,17 @@ interface DraftInput extends TextInput {
   assigneeIds?: string[] | null;
 }
 
+function claimPosition(project: Project) {
+  if (project.conflicts) {
+    project.conflicts--;
+    throw unprocessable(
+      'Your attempt to move this item created a temporary conflict. Please try again.',
+    );
+  }
+}
+
 function withRoom(project: Project) {
+  claimPosition(project);
   if (project.items.length >= MAX_ITEMS) {
     throw unprocessable(`Projects cannot have more than ${MAX_ITEMS} items.`);
   }
@@ -114,6 +124,7 @@ export const itemMutations: Mutations = {
     call,
   ) => {
     const item = writableItem(call, input);
+    claimPosition(item.project);
     moveItem(
       call.world,
       item,

@@ -1,4 +1,5 @@
 import type {
+  Actor,
   Label,
   Milestone,
   Repository,
@@ -8,7 +9,7 @@ import {grantedRole} from '../../world/roles';
 import {load} from '../access';
 import type {Call} from '../context';
 import {unknownId, unprocessable} from '../errors';
-import {loadUsers, refuseOthers} from './checks';
+import {refuseOthers} from './checks';
 
 export interface TriageInput {
   assigneeIds?: string[] | null;
@@ -41,9 +42,13 @@ export function triageParts(
   const parts: Partial<IssuableParts> = {};
   if (assigneeIds) {
     // GitHub drops people who cannot be assigned, without a word.
-    parts.assignees = loadUsers(call, [...new Set(assigneeIds)]).filter(
-      user => grantedRole(user, repository) !== 'NONE',
-    );
+    parts.assignees = [...new Set(assigneeIds)]
+      .map(id => load<Actor>(call, id, 'User', 'Bot'))
+      .filter(actor =>
+        actor.__typename === 'Bot'
+          ? repository.assignableBots.includes(actor)
+          : grantedRole(actor, repository) !== 'NONE',
+      );
     if (parts.assignees.length > MAX_ASSIGNEES) {
       throw unprocessable(
         `Assignees is too long (maximum is ${MAX_ASSIGNEES})`,

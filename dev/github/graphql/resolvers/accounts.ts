@@ -63,7 +63,8 @@ const ownerFields: Resolvers<Model.Owner> = {
         args.hasIssuesEnabled !== !repository.hasIssuesEnabled &&
         args.isArchived !== !repository.isArchived &&
         args.privacy !== (repository.isPrivate ? 'PUBLIC' : 'PRIVATE') &&
-        !args.isFork,
+        !args.isFork &&
+        !(repository.isUnlisted && owner !== repository.owner),
     ),
 };
 

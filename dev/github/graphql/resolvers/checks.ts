@@ -1,3 +1,4 @@
+import {checkResultsOf, checkRunsOf} from '../../world/checks';
 import type {PullRequest} from '../../world/model';
 import type {Resolvers} from '../context';
 import {rollupOf, issuablePath} from './shared';
@@ -7,13 +8,13 @@ interface PullCommit {
   oid: string;
 }
 
-const countsByState = (results: Record<string, string>) => {
-  const states = Object.values(results);
-  return [...new Set(states)].map(state => ({
+const FAILING = ['FAILURE', 'ERROR', 'CANCELLED'];
+
+const countsByState = (states: string[]) =>
+  [...new Set(states)].map(state => ({
     state,
     count: states.filter(other => other === state).length,
   }));
-};
 
 export const Commit: Resolvers<PullCommit> = {
   id: ({oid}) => `C_${oid}`,
@@ -25,9 +26,10 @@ export const Commit: Resolvers<PullCommit> = {
 export const StatusCheckRollup: Resolvers<PullCommit> = {
   id: ({oid}) => `SCR_${oid}`,
   commit: commit => commit,
+  // Superseded runs count too.
   state: ({pull}) => {
-    const results = Object.values({...pull.checks, ...pull.commitStatuses});
-    if (results.includes('FAILURE') || results.includes('ERROR')) {
+    const results = checkResultsOf(pull);
+    if (results.some(result => FAILING.includes(result))) {
       return 'FAILURE';
     }
     return results.includes('IN_PROGRESS') || results.includes('PENDING')
@@ -36,14 +38,19 @@ export const StatusCheckRollup: Resolvers<PullCommit> = {
   },
   contexts: ({pull, oid}, _, {world}) => {
     const url = `${world.origin}${issuablePath(pull)}/checks`;
-    const runs = Object.entries(pull.checks).map(([name, result], index) => ({
+    const runs = checkRunsOf(pull).map(({workflow, event, ...run}, index) => ({
+      ...run,
       __typename: 'CheckRun',
       id: `CR_${oid}_${index}`,
-      name,
-      status: result === 'IN_PROGRESS' ? result : 'COMPLETED',
-      conclusion: result === 'IN_PROGRESS' ? null : result,
+      databaseId: index + 1,
+      status: run.result === 'IN_PROGRESS' ? run.result : 'COMPLETED',
+      conclusion: run.result === 'IN_PROGRESS' ? null : run.result,
       url,
       detailsUrl: url,
+      checkSuite: {
+        id: `CS_${oid}_${index}`,
+        workflowRun: {event, workflow: {id: `W_${workflow}`, name: workflow}},
+      },
     }));
     const statuses = Object.entries(pull.commitStatuses).map(
       ([context, state], index) => ({
@@ -55,11 +62,17 @@ export const StatusCheckRollup: Resolvers<PullCommit> = {
       }),
     );
     return {
-      rows: [...runs, ...statuses],
+      // GitHub promises no order, so the last listed need not be the latest.
+      rows: [
+        ...runs.toSorted((a, b) => b.startedAt - a.startedAt),
+        ...statuses,
+      ],
       checkRunCount: runs.length,
-      checkRunCountsByState: countsByState(pull.checks),
+      checkRunCountsByState: countsByState(runs.map(({result}) => result)),
       statusContextCount: statuses.length,
-      statusContextCountsByState: countsByState(pull.commitStatuses),
+      statusContextCountsByState: countsByState(
+        Object.values(pull.commitStatuses),
+      ),
     };
   },
 };

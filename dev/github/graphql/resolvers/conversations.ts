@@ -47,4 +47,20 @@ export const PullRequestReviewComment: Resolvers<Model.ReviewComment> = {
   outdated: ({issuable, pullRequestReview}) =>
     pullRequestReview.oid !== issuable.headRefOid,
   startLine: () => null,
+  state: ({pullRequestReview}) =>
+    pullRequestReview.state === 'PENDING' ? 'PENDING' : 'SUBMITTED',
+};
+
+const isOutdated = ({issuable, oid}: Model.ReviewThread) =>
+  oid !== issuable.headRefOid;
+
+export const PullRequestReviewThread: Resolvers<Model.ReviewThread> = {
+  isOutdated,
+  line: thread => (isOutdated(thread) ? null : thread.line),
+  originalLine: ({line}) => line,
+  startLine: () => null,
+  originalStartLine: () => null,
+  diffSide: () => 'RIGHT',
+  subjectType: () => 'LINE',
+  pullRequest: ({issuable}) => issuable,
 };

@@ -8,6 +8,7 @@ import type {
   Value,
 } from '../../world/model';
 import {isWritable, KIND_NAMES} from '../../world/projects';
+import {usersAssignedTo} from './shared';
 
 function optionParts(options: Option[], value: Value) {
   const chosen = options.filter(({id}) => [value].flat().includes(id));
@@ -63,7 +64,7 @@ function derivedValueNode({content}: Item, field: Field) {
   const issuable = content.__typename === 'DraftIssue' ? null : content;
   switch (field.dataType) {
     case 'ASSIGNEES':
-      return node('User', 'users', content.assignees);
+      return node('User', 'users', usersAssignedTo(content));
     case 'LABELS':
       return node('Label', 'labels', issuable && issuable.labels);
     case 'MILESTONE':

@@ -6,6 +6,7 @@ import {
 } from '../../world/conversations';
 import type * as Model from '../../world/model';
 import {hasRole} from '../../world/roles';
+import {canSee} from '../access';
 import type {Resolvers} from '../context';
 import {rollupOf, issuableFields} from './shared';
 
@@ -30,7 +31,8 @@ export const PullRequest: Resolvers<Model.PullRequest> = {
   isCrossRepository: () => false,
   additions: total('additions'),
   deletions: total('deletions'),
-  changedFiles: ({files}) => files.length,
+  changedFiles: ({reportedFileCount, files}) =>
+    reportedFileCount ?? files.length,
   commits: pull =>
     pull.oids.map(oid => ({id: `PRC_${oid}`, commit: {pull, oid}})),
   statusCheckRollup: rollupOf,
@@ -39,6 +41,8 @@ export const PullRequest: Resolvers<Model.PullRequest> = {
     commentsOf(pull).length +
     reviewsOf(pull).flatMap(({comments}) => comments).length,
   reviewDecision,
+  reviewThreads: ({threads}, _, call) =>
+    threads.filter(({comments}) => comments.some(one => canSee(call, one))),
   reviews: (pull, {author}: {author?: string}) =>
     reviewsOf(pull).filter(
       review => !author || review.author?.login === author,

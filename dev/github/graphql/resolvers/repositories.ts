@@ -81,6 +81,10 @@ export const Repository: Resolvers<Model.Repository> = {
     'PullRequest',
   ),
   assignableUsers: people,
+  suggestedActors: (repository, args: QueryArgs, call) => [
+    ...repository.assignableBots.filter(({login}) => mentions(args, login)),
+    ...people(repository, args, call),
+  ],
   mentionableUsers: people,
   labels: ({labels}, args: QueryArgs) =>
     labels.filter(({name, description}) => mentions(args, name, description)),

@@ -1,7 +1,14 @@
 import {renderBody} from '../../media/bodyHtml';
-import {commentsOf} from '../../world/conversations';
+import {checkResultsOf} from '../../world/checks';
+import {commentsOf, holdsOnlyReplies} from '../../world/conversations';
 import {sameName} from '../../world/find';
-import type {Project, PullRequest, Issuable, Writing} from '../../world/model';
+import type {
+  Actor,
+  Project,
+  PullRequest,
+  Issuable,
+  Writing,
+} from '../../world/model';
 import {grantedRole} from '../../world/roles';
 import {may, roleToChange, roleToClose} from '../access';
 import type {Resolvers} from '../context';
@@ -74,6 +81,9 @@ export const writingFields = <Source extends Writing & {createdAt: number}>(
     may(call, issuableOf(source).repository, roleToChange(call, source)),
 });
 
+export const usersAssignedTo = ({assignees}: {assignees: Actor[]}) =>
+  assignees.filter(actor => actor.__typename === 'User');
+
 interface TimelineArgs {
   itemTypes?: string[] | null;
   since?: string | null;
@@ -85,6 +95,7 @@ export const issuableFields: Resolvers<Issuable> = {
   ...writingFields<Issuable>(issuable => issuable),
   closed: ({state}) => state !== 'OPEN',
   comments: commentsOf,
+  assignees: usersAssignedTo,
   assignedActors: ({assignees}) => assignees,
   participants: issuable =>
     [
@@ -104,6 +115,10 @@ export const issuableFields: Resolvers<Issuable> = {
           itemTypes?.some(type =>
             sameName(type.replaceAll('_', ''), entry.__typename),
           ) ?? true,
+      )
+      .filter(
+        entry =>
+          entry.__typename !== 'PullRequestReview' || !holdsOnlyReplies(entry),
       )
       .filter(entry => !since || entry.createdAt >= Date.parse(since))
       .slice(skip ?? 0),
@@ -139,6 +154,4 @@ export const issuableFields: Resolvers<Issuable> = {
 
 /** A commit that nothing checks has no rollup. */
 export const rollupOf = (pull: PullRequest) =>
-  Object.keys({...pull.checks, ...pull.commitStatuses}).length > 0
-    ? {pull, oid: pull.headRefOid}
-    : null;
+  checkResultsOf(pull).length > 0 ? {pull, oid: pull.headRefOid} : null;

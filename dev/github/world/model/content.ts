@@ -1,4 +1,4 @@
-import type {Actor, Guarded, IssueType, Team, User} from './accounts';
+import type {Actor, Bot, Guarded, IssueType, Team, User} from './accounts';
 import type {Entity} from './entity';
 import type {
   BuiltInKind,
@@ -16,8 +16,11 @@ export interface Repository extends Entity<'Repository'>, Guarded {
   description: string | null;
   isArchived: boolean;
   hasIssuesEnabled: boolean;
+  /** Left out of `viewer.repositories`, as GitHub leaves out some of an organization's. */
+  isUnlisted: boolean;
   labels: Label[];
   milestones: Milestone[];
+  assignableBots: Bot[];
   issuables: Map<number, Issuable>;
   lastNumber: number;
 }
@@ -49,7 +52,7 @@ export interface IssuableParts extends Writing {
   title: string;
   closedAt: number | null;
   locked: boolean;
-  assignees: User[];
+  assignees: Actor[];
   labels: Label[];
   milestone: Milestone | null;
   entries: TimelineEntry[];
@@ -80,7 +83,16 @@ export interface ChangedFile {
   patch?: string;
 }
 
-export type CheckResult = 'SUCCESS' | 'FAILURE' | 'SKIPPED' | 'IN_PROGRESS';
+export type CheckResult =
+  'SUCCESS' | 'FAILURE' | 'CANCELLED' | 'SKIPPED' | 'IN_PROGRESS';
+
+export interface CheckRun {
+  name: string;
+  result: CheckResult;
+  workflow: string;
+  event: string;
+  startedAt: number;
+}
 
 export interface PullRequest extends Entity<'PullRequest'>, IssuableParts {
   state: 'OPEN' | 'CLOSED' | 'MERGED';
@@ -92,10 +104,15 @@ export interface PullRequest extends Entity<'PullRequest'>, IssuableParts {
   oids: string[];
   closes: Issue[];
   reviewers: (Actor | Team)[];
+  /** The first run of each check. */
   checks: Record<string, CheckResult>;
+  laterCheckRuns: CheckRun[];
   /** Results from the older status API, which outside services still use. */
   commitStatuses: Record<string, 'SUCCESS' | 'FAILURE' | 'ERROR' | 'PENDING'>;
   files: ChangedFile[];
+  /** What `changedFiles` answers where GitHub miscounts. */
+  reportedFileCount?: number;
+  threads: ReviewThread[];
 }
 
 /** An issue or a pull request. */
@@ -135,6 +152,16 @@ export interface ReviewComment
   line: number;
   diffHunk: string;
   replyTo: ReviewComment | null;
+}
+
+export interface ReviewThread extends Entity<'PullRequestReviewThread'> {
+  issuable: PullRequest;
+  /** The commit that it was begun on. */
+  oid: string;
+  path: string;
+  line: number;
+  isResolved: boolean;
+  comments: ReviewComment[];
 }
 
 export type EventType =
@@ -213,4 +240,6 @@ export interface Project extends Entity<'ProjectV2'>, Guarded {
   views: View[];
   repositories: Repository[];
   enabledWorkflows: WorkflowName[];
+  /** How many more writes to its order collide with someone else's. */
+  conflicts?: number;
 }

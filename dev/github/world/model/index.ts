@@ -8,6 +8,7 @@ import type {
   Project,
   Repository,
   ReviewComment,
+  ReviewThread,
   TimelineEntry,
   View,
 } from './content';
@@ -30,6 +31,7 @@ export type WorldNode =
   | Content
   | TimelineEntry
   | ReviewComment
+  | ReviewThread
   | Project
   | Field
   | Item

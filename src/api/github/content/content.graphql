@@ -1,10 +1,19 @@
 # Issue and pull request rows need neither project nor organization scope.
-# Here and elsewhere, `@include` marks what may be left out: see extras.ts.
+# Here and elsewhere, `@include` marks what may be left out: see optionalFields.ts.
 
 fragment PersonRow on User {
   id
   login
   avatarUrl(size: 96) @include(if: true)
+}
+
+fragment AssigneeRow on Actor {
+  __typename
+  login
+  avatarUrl(size: 96) @include(if: true)
+  ... on Node {
+    id
+  }
 }
 
 fragment IssueRow on Issue {
@@ -25,9 +34,9 @@ fragment IssueRow on Issue {
     title
   }
   # Ten assignees and a hundred labels are the most that GitHub allows.
-  assignees(first: 10) {
+  assignees: assignedActors(first: 10) {
     nodes {
-      ...PersonRow
+      ...AssigneeRow
     }
   }
   labels(first: 100) {
@@ -84,9 +93,9 @@ fragment PullRequestRow on PullRequest {
     id
     title
   }
-  assignees(first: 10) {
+  assignees: assignedActors(first: 10) {
     nodes {
-      ...PersonRow
+      ...AssigneeRow
     }
   }
   labels(first: 100) {

@@ -1,6 +1,12 @@
-import type {CheckState, Content, ContentState} from '../../../domain/content';
+import type {
+  CheckState,
+  Content,
+  ContentState,
+  Person,
+} from '../../../domain/content';
 import {nodesOf} from '../transport/paging';
 import type {
+  AssigneeRowFragment,
   DraftRowFragment,
   IssueRowFragment,
   PullRequestRowFragment,
@@ -26,6 +32,20 @@ export const lowerCased = <Text extends string>(text: Text) =>
 
 const pullState = (state: PullRequestState, isDraft: boolean): ContentState =>
   state === 'OPEN' && isDraft ? 'draft' : lowerCased(state);
+
+/** GitHub's pages and filters call this bot Copilot. */
+const COPILOT_LOGIN = 'copilot-swe-agent';
+
+export function toAssignee({
+  __typename,
+  ...actor
+}: AssigneeRowFragment): Person {
+  if (__typename !== 'Bot') {
+    return actor;
+  }
+  const login = actor.login === COPILOT_LOGIN ? 'Copilot' : actor.login;
+  return {...actor, login, isBot: true};
+}
 
 function issueFacts(issue: IssueRowFragment) {
   const {parent, subIssuesSummary} = issue;
@@ -73,10 +93,15 @@ export function toContent(row: ContentRowFragment): Content {
     id: row.id,
     title: row.title,
     updatedAt: row.updatedAt,
-    assignees: nodesOf(row.assignees),
   };
   if (row.__typename === 'DraftIssue') {
-    return {...common, kind: 'draft', state: 'draft', labels: []};
+    return {
+      ...common,
+      kind: 'draft',
+      state: 'draft',
+      assignees: nodesOf(row.assignees),
+      labels: [],
+    };
   }
   return {
     ...common,
@@ -86,6 +111,7 @@ export function toContent(row: ContentRowFragment): Content {
       id: row.repository.id,
       nameWithOwner: row.repository.nameWithOwner,
     },
+    assignees: nodesOf(row.assignees).map(toAssignee),
     labels: nodesOf(row.labels),
     milestone: row.milestone ?? undefined,
     ...(row.__typename === 'Issue' ? issueFacts(row) : pullRequestFacts(row)),

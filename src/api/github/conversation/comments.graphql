@@ -39,17 +39,7 @@ fragment LineCommentParts on PullRequestReviewComment {
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
   minimizedReason
-  path
-  line
-  originalLine
-  diffHunk
-  outdated
-  replyTo {
-    id
-  }
-  pullRequestReview {
-    id
-  }
+  lineCommentState: state
 }
 
 query OneComment($id: ID!) {

@@ -21,7 +21,8 @@ import {
 type CommentFragment =
   IssueCommentPartsFragment | ReviewPartsFragment | LineCommentPartsFragment;
 
-const EXCERPT_LINES = 4;
+/** GitHub renders the HTML of each comment, which makes full pages slow. */
+export const COMMENTS_A_PAGE = 50;
 
 function particularsOf(node: CommentFragment) {
   switch (node.__typename) {
@@ -43,18 +44,6 @@ function particularsOf(node: CommentFragment) {
       return {
         kind: 'line_comment',
         canDelete: node.viewerCanDelete ?? node.viewerDidAuthor,
-        place: {
-          reviewId: node.pullRequestReview?.id ?? node.id,
-          path: node.path,
-          line: node.line ?? node.originalLine ?? undefined,
-          excerpt: node.diffHunk
-            .split('\n')
-            .slice(1)
-            .slice(-EXCERPT_LINES)
-            .join('\n'),
-          isOutdated: node.outdated,
-          replyToId: node.replyTo?.id,
-        },
       } as const;
   }
 }
@@ -75,7 +64,8 @@ export const toComment = (node: CommentFragment): Comment => ({
 
 /** A review begun on the web shows only to its author, until it is submitted. */
 export const isSubmitted = (node: CommentFragment): boolean =>
-  node.__typename !== 'PullRequestReview' || node.state !== 'PENDING';
+  node.__typename === 'IssueComment' ||
+  ('state' in node ? node.state : node.lineCommentState) !== 'PENDING';
 
 export async function fetchComment(
   github: Reader,

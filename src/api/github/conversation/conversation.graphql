@@ -3,16 +3,6 @@ fragment RepositoryAccess on Repository {
   viewerPermission
 }
 
-fragment LineCommentPage on PullRequestReviewCommentConnection {
-  pageInfo {
-    hasNextPage
-    endCursor
-  }
-  nodes {
-    ...LineCommentParts
-  }
-}
-
 query ConversationPage($id: ID!, $first: Int!, $after: String) {
   node(id: $id) {
     __typename
@@ -36,6 +26,9 @@ query ConversationPage($id: ID!, $first: Int!, $after: String) {
       repository {
         ...RepositoryAccess
       }
+      reviewThreads {
+        totalCount
+      }
       timelineItems(
         first: $first
         after: $after
@@ -48,24 +41,8 @@ query ConversationPage($id: ID!, $first: Int!, $after: String) {
         nodes {
           __typename
           ...IssueCommentParts
-          ... on PullRequestReview {
-            ...ReviewParts
-            comments(first: 20) {
-              ...LineCommentPage
-            }
-          }
+          ...ReviewParts
         }
-      }
-    }
-  }
-}
-
-query LineCommentsPage($id: ID!, $first: Int!, $after: String) {
-  node(id: $id) {
-    __typename
-    ... on PullRequestReview {
-      comments(first: $first, after: $after) {
-        ...LineCommentPage
       }
     }
   }

@@ -5,23 +5,15 @@ import type {
 } from '../../../domain/conversation';
 import {WRITING_ROLES} from '../content/content';
 import {nodeOfType, nodesOfType, withoutHoles} from '../transport/answer';
-import {allPages, nodesOf, withRemainingPages} from '../transport/paging';
+import {allPages, nodesOf} from '../transport/paging';
 import type {Reader} from '../transport/reader';
-import {isSubmitted, toComment} from './comments';
-import type {
-  IssueCommentPartsFragment,
-  ReviewPartsFragment,
-} from './generated/comments';
+import {COMMENTS_A_PAGE, isSubmitted, toComment} from './comments';
 import {
   ConversationPageDocument,
-  LineCommentsPageDocument,
   NewestCommentsDocument,
-  type LineCommentPageFragment,
   type RepositoryAccessFragment,
 } from './generated/conversation';
-
-/** GitHub renders the HTML of each comment, which makes full pages slow. */
-const PAGE_SIZE = 50;
+import {fetchThreads} from './threads';
 
 export function conversationLockOf({
   locked,
@@ -37,31 +29,16 @@ export function conversationLockOf({
   return locked && !mayPass ? 'locked' : undefined;
 }
 
-type TimelineEntry =
-  | IssueCommentPartsFragment
-  | (ReviewPartsFragment & {comments: LineCommentPageFragment});
-
-async function commentsIn(github: Reader, entry: TimelineEntry) {
-  if (entry.__typename === 'IssueComment') {
-    return [toComment(entry)];
-  }
-  const lineComments = await withRemainingPages(entry.comments, async page => {
-    const answer = await github.query(LineCommentsPageDocument, {
-      id: entry.id,
-      ...page,
-    });
-    return nodeOfType(answer, 'PullRequestReview').comments;
-  });
-  return [entry, ...lineComments].map(toComment);
-}
-
 export async function fetchConversation(
   github: Reader,
   id: string,
   onProgress: (soFar: Conversation) => void,
 ): Promise<Conversation> {
   let disabledReason: ConversationLock | undefined;
-  const comments = await allPages(
+  let hasThreads = false;
+  const showSoFar = (comments: Comment[]) =>
+    onProgress({comments, threads: [], disabledReason, isComplete: false});
+  const timeline = await allPages(
     async page => {
       const answer = await github.query(ConversationPageDocument, {
         id,
@@ -69,27 +46,33 @@ export async function fetchConversation(
       });
       const content = nodeOfType(answer, 'Issue', 'PullRequest');
       disabledReason = conversationLockOf(content);
-      const isIssue = content.__typename === 'Issue';
-      const entries: TimelineEntry[] = isIssue
-        ? nodesOf(content.comments)
-        : nodesOfType(
-            nodesOf(content.timelineItems),
-            'IssueComment',
-            'PullRequestReview',
-          );
-      const nodes = await Promise.all(
-        entries.filter(isSubmitted).map(entry => commentsIn(github, entry)),
-      );
-      const {pageInfo} = isIssue ? content.comments : content.timelineItems;
-      return {pageInfo, nodes: nodes.flat()};
+      if (content.__typename === 'Issue') {
+        const nodes = nodesOf(content.comments).map(toComment);
+        return {...content.comments, nodes};
+      }
+      hasThreads = content.reviewThreads.totalCount > 0;
+      const nodes = nodesOfType(
+        nodesOf(content.timelineItems),
+        'IssueComment',
+        'PullRequestReview',
+      )
+        .filter(isSubmitted)
+        .map(toComment);
+      return {...content.timelineItems, nodes};
     },
-    {
-      pageSize: PAGE_SIZE,
-      onProgress: soFar =>
-        onProgress({comments: [...soFar], disabledReason, isComplete: false}),
-    },
+    {pageSize: COMMENTS_A_PAGE, onProgress: showSoFar},
   );
-  return {comments, disabledReason, isComplete: true};
+  if (!hasThreads) {
+    return {comments: timeline, threads: [], disabledReason, isComplete: true};
+  }
+  showSoFar(timeline);
+  const {threads, comments} = await fetchThreads(github, id);
+  return {
+    comments: [...timeline, ...comments],
+    threads,
+    disabledReason,
+    isComplete: true,
+  };
 }
 
 /** Where a comment or review would be, if it was just made. */

@@ -7,6 +7,7 @@ import {
 import type {GitHubClient} from '../transport/client';
 import {nextCursor, nodesOf} from '../transport/paging';
 import type {Reader} from '../transport/reader';
+import {retryOnConflict} from './conflicts';
 import {
   AddDraftDocument,
   AddItemDocument,
@@ -31,7 +32,9 @@ export async function addDraftIssue(
   github: GitHubClient,
   input: {projectId: string; title: string; body: string},
 ): Promise<ItemRecords> {
-  const data = await github.mutate(AddDraftDocument, {input});
+  const data = await retryOnConflict(() =>
+    github.mutate(AddDraftDocument, {input}),
+  );
   return toItemRecords(input.projectId, [
     confirmed(data.addProjectV2DraftIssue?.projectItem),
   ]);
@@ -42,7 +45,9 @@ export async function addProjectItem(
   github: GitHubClient,
   input: {projectId: string; contentId: string},
 ): Promise<ItemRecords> {
-  const data = await github.mutate(AddItemDocument, {input});
+  const data = await retryOnConflict(() =>
+    github.mutate(AddItemDocument, {input}),
+  );
   const row = confirmed(data.addProjectV2ItemById?.item);
   return toItemRecords(input.projectId, [row]);
 }

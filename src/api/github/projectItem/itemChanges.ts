@@ -6,6 +6,7 @@ import type {
 import {required} from '../transport/answer';
 import {writeOf, writeTogether, type Write} from '../transport/batch';
 import type {GitHubClient} from '../transport/client';
+import {retryOnConflict} from './conflicts';
 import {
   ArchiveItemDocument,
   ClearFieldValueDocument,
@@ -89,7 +90,6 @@ export async function updateItemPosition(
   item: ProjectItem,
   afterId: string | null,
 ): Promise<void> {
-  await github.mutate(PlaceItemDocument, {
-    input: {...addressOf(item), afterId},
-  });
+  const input = {...addressOf(item), afterId};
+  await retryOnConflict(() => github.mutate(PlaceItemDocument, {input}));
 }

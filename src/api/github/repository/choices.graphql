@@ -2,14 +2,21 @@ query AssigneeChoices($id: ID!, $query: String, $after: String) {
   node(id: $id) {
     __typename
     ... on Repository {
-      choices: assignableUsers(query: $query, first: 100, after: $after) {
+      choices: suggestedActors(
+        capabilities: [CAN_BE_ASSIGNED]
+        query: $query
+        first: 100
+        after: $after
+      ) {
         pageInfo {
           hasNextPage
           endCursor
         }
         nodes {
-          ...PersonRow
-          name
+          ...AssigneeRow
+          ... on User {
+            name
+          }
         }
       }
     }

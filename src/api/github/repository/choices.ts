@@ -1,5 +1,6 @@
 import type {ChoicePage, Property} from '../../../domain/content/detail';
 import {sortedByName} from '../../../domain/text';
+import {toAssignee} from '../content/content';
 import type {Answer} from '../transport/answer';
 import {nextCursor, nodesOf, type Page} from '../transport/paging';
 import type {Reader} from '../transport/reader';
@@ -30,8 +31,10 @@ export async function fetchChoices(
 ): Promise<ChoicePage> {
   const search = {id, query, after};
   switch (property) {
-    case 'assignees':
-      return pageOf(await github.query(AssigneeChoicesDocument, search));
+    case 'assignees': {
+      const page = pageOf(await github.query(AssigneeChoicesDocument, search));
+      return {...page, choices: page.choices.map(toAssignee)};
+    }
     case 'labels':
       return pageOf(await github.query(LabelChoicesDocument, search));
     case 'milestone': {

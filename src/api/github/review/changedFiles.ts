@@ -2,14 +2,13 @@ import * as v from 'valibot';
 import {Failure} from '../../../domain/failure';
 import type {ChangedFile, Changes} from '../../../domain/review/diff';
 import {nodeOfType} from '../transport/answer';
-import {LARGEST_PAGE} from '../transport/paging';
 import type {Reader} from '../transport/reader';
+import {allRestPages} from '../transport/restPages';
 import {PullRequestHeadDocument} from './generated/review';
 
-const MAX_LISTED = 3_000;
 const TRIES = 3;
 
-const FilesPage = v.array(
+const FileRow = v.pipe(
   v.object({
     filename: v.string(),
     previous_filename: v.nullish(v.string()),
@@ -18,26 +17,15 @@ const FilesPage = v.array(
     deletions: v.number(),
     patch: v.nullish(v.string()),
   }),
-);
-
-async function readFilesPage(
-  github: Reader,
-  path: string,
-  page: number,
-): Promise<ChangedFile[]> {
-  const {body} = await github.rest(path, {per_page: LARGEST_PAGE, page});
-  if (!v.is(FilesPage, body)) {
-    throw new Failure('server');
-  }
-  return body.map(file => ({
+  v.transform((file): ChangedFile => ({
     path: file.filename,
     previousPath: file.previous_filename ?? undefined,
     status: file.status,
     additions: file.additions,
     deletions: file.deletions,
     patch: file.patch ?? undefined,
-  }));
-}
+  })),
+);
 
 const readHead = async (github: Reader, id: string) =>
   nodeOfType(await github.query(PullRequestHeadDocument, {id}), 'PullRequest');
@@ -53,17 +41,22 @@ export async function fetchChanges(
 ): Promise<Changes> {
   let head = await readHead(github, id);
   for (let tries = 0; tries < TRIES; tries += 1) {
-    const {headRefOid: commit, changedFiles: fileCount} = head;
-    const path = `/repos/${head.repository.nameWithOwner}/pulls/${head.number}/files`;
-    const pageCount = Math.ceil(Math.min(fileCount, MAX_LISTED) / LARGEST_PAGE);
-    let files: ChangedFile[] = [];
-    for (let page = 1; page <= pageCount; page += 1) {
-      files = [...files, ...(await readFilesPage(github, path, page))];
-      onProgress({commit, files, fileCount, isComplete: false});
-    }
+    const {headRefOid: commit, changedFiles, repository, number} = head;
+    // GitHub's count can be too low, or even 0.
+    const changesOf = (files: ChangedFile[], isComplete: boolean) => ({
+      commit,
+      files,
+      fileCount: Math.max(changedFiles, files.length),
+      isComplete,
+    });
+    const files = await allRestPages(github, {
+      path: `/repos/${repository.nameWithOwner}/pulls/${number}/files`,
+      row: FileRow,
+      onProgress: soFar => onProgress(changesOf(soFar, false)),
+    });
     head = await readHead(github, id);
     if (head.headRefOid === commit) {
-      return {commit, files, fileCount, isComplete: true};
+      return changesOf(files, true);
     }
   }
   throw new Failure(

@@ -42,37 +42,6 @@ query PullRequestStanding($id: ID!) {
   }
 }
 
-query ChecksPage($id: ID!, $first: Int!, $after: String) {
-  node(id: $id) {
-    __typename
-    ... on PullRequest {
-      statusCheckRollup @include(if: true) {
-        contexts(first: $first, after: $after) {
-          pageInfo {
-            hasNextPage
-            endCursor
-          }
-          nodes {
-            __typename
-            ... on CheckRun {
-              id
-              name
-              conclusion
-              detailsUrl
-            }
-            ... on StatusContext {
-              id
-              context
-              state
-              targetUrl
-            }
-          }
-        }
-      }
-    }
-  }
-}
-
 query PullRequestHead($id: ID!) {
   node(id: $id) {
     __typename

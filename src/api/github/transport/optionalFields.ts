@@ -22,10 +22,31 @@ export interface OptionalField {
   node: ASTNode;
 }
 
+/** Fields that give way to an older one. The older ones omit bots. */
+const PREDECESSORS: Record<string, {name: string; lacksArgument?: string}> = {
+  assignedActors: {name: 'assignees'},
+  suggestedActors: {name: 'assignableUsers', lacksArgument: 'capabilities'},
+};
+
+function predecessorOf(node: ASTNode): FieldNode | null {
+  const older = node.kind === Kind.FIELD && PREDECESSORS[node.name.value];
+  return older
+    ? {
+        ...node,
+        alias: node.alias ?? node.name,
+        name: {kind: Kind.NAME, value: older.name},
+        arguments: node.arguments?.filter(
+          ({name}) => name.value !== older.lacksArgument,
+        ),
+      }
+    : null;
+}
+
 const isOptional = (node: SelectionNode): boolean =>
   node.kind === Kind.INLINE_FRAGMENT
     ? node.selectionSet.selections.every(isOptional)
-    : !!node.directives?.some(({name}) => name.value === 'include');
+    : node.name.value in PREDECESSORS ||
+      !!node.directives?.some(({name}) => name.value === 'include');
 
 export function optionalFieldsIn({definitions}: DocumentNode): OptionalField[] {
   const optionalFields: OptionalField[] = [];
@@ -99,7 +120,7 @@ export const textWithout = (
       visit(document, {
         enter: node =>
           optionalFields.some(optionalField => optionalField.node === node)
-            ? null
+            ? predecessorOf(node)
             : undefined,
         leave: node =>
           node.kind === Kind.INLINE_FRAGMENT &&

@@ -4,6 +4,7 @@ import {
   type Content,
   type ReviewDecision,
 } from '../../../domain/content';
+import {useCheckState} from '../../../stores/review/checks';
 import {Fact, type FactProps} from '../../common';
 
 export const CHECK_FACTS: Record<CheckState, FactProps> = {
@@ -28,7 +29,8 @@ export const hasPullRequestFacts = (content: Content): boolean =>
 
 /** Check and review state, for as long as they can still change anything. */
 export function PullRequestFacts({content}: {content: Content}) {
-  const {checks, reviewDecision} = content;
+  const {reviewDecision} = content;
+  const checks = useCheckState(content);
   return isClosed(content) ? null : (
     <>
       {checks && <Fact {...CHECK_FACTS[checks]} />}

@@ -17,6 +17,7 @@ interface RepositoryChoicesProps<Name extends Property> extends Pick<
   repositoryId?: string;
   /** Offered at the top, and before the repository has answered. */
   pinned?: Choices[Name][];
+  isOffered?(choice: Choices[Name]): boolean;
   isSelected(choice: Choices[Name]): boolean;
   describe(choice: Choices[Name]): Omit<PickerOption, 'id'>;
   onPick(ids: string[], offered: Choices[Name][]): void;
@@ -27,6 +28,7 @@ export function RepositoryChoices<Name extends Property>({
   property,
   repositoryId,
   pinned = [],
+  isOffered = () => true,
   isSelected,
   describe,
   onPick,
@@ -35,7 +37,9 @@ export function RepositoryChoices<Name extends Property>({
   const [typed, setTyped] = useState('');
   const wanted = typed.trim().replace(/^@/, '');
   const {choices, ...paging} = useChoices(property, repositoryId, wanted);
-  const offered = lastOfEach([...pinned, ...choices], ({id}) => id);
+  const offered = lastOfEach([...pinned, ...choices], ({id}) => id).filter(
+    isOffered,
+  );
   const options = matchingOptions(
     offered.map(choice => ({id: choice.id, ...describe(choice)})),
     wanted,

@@ -57,9 +57,10 @@ export function AssigneePicker({content, onClose}: ContentPickerProps) {
       property="assignees"
       repositoryId={repositoryId}
       pinned={[...content.assignees, viewer, ...colleagues]}
+      isOffered={({isBot}) => !isBot || content.kind !== 'draft'}
       describe={person => ({
         label: person.login,
-        detail: person.name ?? undefined,
+        detail: person.isBot ? 'Bot' : (person.name ?? undefined),
         leading: <Avatar person={person} size={24} />,
       })}
       onClose={onClose}

@@ -2,7 +2,7 @@ import {
   probeProjects,
   type ProjectStamp,
 } from '../../../api/github/project/project';
-import {sleep} from '../../../api/sleep';
+import {batchById} from '../../batchById';
 import {perScope, type Account} from '../../scope';
 
 export const stampOf = ({updatedAt, itemCount}: ProjectStamp): string =>
@@ -10,19 +10,9 @@ export const stampOf = ({updatedAt, itemCount}: ProjectStamp): string =>
 
 /** Gives a project's stamp on GitHub. Projects asked about together share one request. */
 export const proberOf = perScope((account: Account) => {
-  let batch: {ids: string[]; pulses: Promise<ProjectStamp[]>} | undefined;
-
-  async function gather(ids: string[]): Promise<ProjectStamp[]> {
-    await sleep(0);
-    batch = undefined;
-    return probeProjects(account.github, ids);
-  }
-
+  const probe = batchById(ids => probeProjects(account.github, ids));
   return async (projectId: string): Promise<string | undefined> => {
-    const ids = batch?.ids ?? [];
-    ids.push(projectId);
-    batch ??= {ids, pulses: gather(ids)};
-    const pulse = (await batch.pulses).find(({id}) => id === projectId);
-    return pulse && stampOf(pulse);
+    const stamp = await probe(projectId);
+    return stamp && stampOf(stamp);
   };
 });

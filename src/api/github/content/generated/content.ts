@@ -30,13 +30,24 @@ export type StatusState =
 
 export type PersonRowFragment = { id: string, login: string, avatarUrl?: string };
 
+export type AssigneeRowFragment = (
+  { id: string, login: string, avatarUrl?: string }
+  & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+);
+
 export type IssueRowFragment = (
-  { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+  { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+      { id: string, login: string, avatarUrl?: string }
+      & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
+    ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
   & { __typename: 'Issue' }
 );
 
 export type PullRequestRowFragment = (
-  { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
+  { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+      { id: string, login: string, avatarUrl?: string }
+      & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
+    ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
   & { __typename: 'PullRequest' }
 );
 
@@ -63,13 +74,16 @@ export class TypedDocumentString<TResult, TVariables>
     return this.value;
   }
 }
-export const PersonRowFragmentDoc = new TypedDocumentString(`
-    fragment PersonRow on User {
-  id
+export const AssigneeRowFragmentDoc = new TypedDocumentString(`
+    fragment AssigneeRow on Actor {
+  __typename
   login
   avatarUrl(size: 96) @include(if: true)
+  ... on Node {
+    id
+  }
 }
-    `, {"fragmentName":"PersonRow"}) as unknown as TypedDocumentString<PersonRowFragment, unknown>;
+    `, {"fragmentName":"AssigneeRow"}) as unknown as TypedDocumentString<AssigneeRowFragment, unknown>;
 export const IssueRowFragmentDoc = new TypedDocumentString(`
     fragment IssueRow on Issue {
   __typename
@@ -88,9 +102,9 @@ export const IssueRowFragmentDoc = new TypedDocumentString(`
     id
     title
   }
-  assignees(first: 10) {
+  assignees: assignedActors(first: 10) {
     nodes {
-      ...PersonRow
+      ...AssigneeRow
     }
   }
   labels(first: 100) {
@@ -128,10 +142,13 @@ export const IssueRowFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    fragment PersonRow on User {
-  id
+    fragment AssigneeRow on Actor {
+  __typename
   login
   avatarUrl(size: 96) @include(if: true)
+  ... on Node {
+    id
+  }
 }`, {"fragmentName":"IssueRow"}) as unknown as TypedDocumentString<IssueRowFragment, unknown>;
 export const PullRequestRowFragmentDoc = new TypedDocumentString(`
     fragment PullRequestRow on PullRequest {
@@ -151,9 +168,9 @@ export const PullRequestRowFragmentDoc = new TypedDocumentString(`
     id
     title
   }
-  assignees(first: 10) {
+  assignees: assignedActors(first: 10) {
     nodes {
-      ...PersonRow
+      ...AssigneeRow
     }
   }
   labels(first: 100) {
@@ -168,11 +185,21 @@ export const PullRequestRowFragmentDoc = new TypedDocumentString(`
     state
   }
 }
+    fragment AssigneeRow on Actor {
+  __typename
+  login
+  avatarUrl(size: 96) @include(if: true)
+  ... on Node {
+    id
+  }
+}`, {"fragmentName":"PullRequestRow"}) as unknown as TypedDocumentString<PullRequestRowFragment, unknown>;
+export const PersonRowFragmentDoc = new TypedDocumentString(`
     fragment PersonRow on User {
   id
   login
   avatarUrl(size: 96) @include(if: true)
-}`, {"fragmentName":"PullRequestRow"}) as unknown as TypedDocumentString<PullRequestRowFragment, unknown>;
+}
+    `, {"fragmentName":"PersonRow"}) as unknown as TypedDocumentString<PersonRowFragment, unknown>;
 export const DraftRowFragmentDoc = new TypedDocumentString(`
     fragment DraftRow on DraftIssue {
   __typename

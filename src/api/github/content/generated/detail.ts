@@ -147,12 +147,18 @@ export type UpdatePullRequestInput = {
 export type AuthorRowFragment = { login: string, avatarUrl?: string };
 
 export type IssueDetailFragment = (
-  { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+  { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+      { id: string, login: string, avatarUrl?: string }
+      & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
+    ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
   & { __typename: 'Issue' }
 );
 
 export type PullRequestDetailFragment = (
-  { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
+  { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+      { id: string, login: string, avatarUrl?: string }
+      & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
+    ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
   & { __typename: 'PullRequest' }
 );
 
@@ -183,11 +189,17 @@ export type ReadDetailQuery = { node:
     | { __typename: 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' | 'UserBlockedEvent' }
     | { __typename: 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+          { id: string, login: string, avatarUrl?: string }
+          & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
       & { __typename: 'Issue' }
     )
     | (
-      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
+      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+          { id: string, login: string, avatarUrl?: string }
+          & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
       & { __typename: 'PullRequest' }
     )
    | null };
@@ -225,7 +237,10 @@ export type UpdateIssueMutationVariables = Exact<{
 
 
 export type UpdateIssueMutation = { change: { subject: (
-      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+          { id: string, login: string, avatarUrl?: string }
+          & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
       & { __typename: 'Issue' }
     ) | null } | null };
 
@@ -235,7 +250,10 @@ export type UpdatePullRequestMutationVariables = Exact<{
 
 
 export type UpdatePullRequestMutation = { change: { subject: (
-      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
+      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+          { id: string, login: string, avatarUrl?: string }
+          & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
       & { __typename: 'PullRequest' }
     ) | null } | null };
 
@@ -317,9 +335,9 @@ fragment IssueRow on Issue {
     id
     title
   }
-  assignees(first: 10) {
+  assignees: assignedActors(first: 10) {
     nodes {
-      ...PersonRow
+      ...AssigneeRow
     }
   }
   labels(first: 100) {
@@ -357,10 +375,13 @@ fragment IssueRow on Issue {
     }
   }
 }
-fragment PersonRow on User {
-  id
+fragment AssigneeRow on Actor {
+  __typename
   login
   avatarUrl(size: 96) @include(if: true)
+  ... on Node {
+    id
+  }
 }`, {"fragmentName":"IssueDetail"}) as unknown as TypedDocumentString<IssueDetailFragment, unknown>;
 export const PullRequestDetailFragmentDoc = new TypedDocumentString(`
     fragment PullRequestDetail on PullRequest {
@@ -385,10 +406,13 @@ export const PullRequestDetailFragmentDoc = new TypedDocumentString(`
   login
   avatarUrl(size: 96) @include(if: true)
 }
-fragment PersonRow on User {
-  id
+fragment AssigneeRow on Actor {
+  __typename
   login
   avatarUrl(size: 96) @include(if: true)
+  ... on Node {
+    id
+  }
 }
 fragment PullRequestRow on PullRequest {
   __typename
@@ -407,9 +431,9 @@ fragment PullRequestRow on PullRequest {
     id
     title
   }
-  assignees(first: 10) {
+  assignees: assignedActors(first: 10) {
     nodes {
-      ...PersonRow
+      ...AssigneeRow
     }
   }
   labels(first: 100) {
@@ -443,11 +467,6 @@ export const DraftDetailFragmentDoc = new TypedDocumentString(`
   login
   avatarUrl(size: 96) @include(if: true)
 }
-fragment PersonRow on User {
-  id
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
 fragment DraftRow on DraftIssue {
   __typename
   id
@@ -458,6 +477,11 @@ fragment DraftRow on DraftIssue {
       ...PersonRow
     }
   }
+}
+fragment PersonRow on User {
+  id
+  login
+  avatarUrl(size: 96) @include(if: true)
 }`, {"fragmentName":"DraftDetail"}) as unknown as TypedDocumentString<DraftDetailFragment, unknown>;
 export const ReadDetailDocument = new TypedDocumentString(`
     query ReadDetail($id: ID!) {
@@ -528,9 +552,9 @@ fragment IssueRow on Issue {
     id
     title
   }
-  assignees(first: 10) {
+  assignees: assignedActors(first: 10) {
     nodes {
-      ...PersonRow
+      ...AssigneeRow
     }
   }
   labels(first: 100) {
@@ -568,10 +592,13 @@ fragment IssueRow on Issue {
     }
   }
 }
-fragment PersonRow on User {
-  id
+fragment AssigneeRow on Actor {
+  __typename
   login
   avatarUrl(size: 96) @include(if: true)
+  ... on Node {
+    id
+  }
 }
 fragment PullRequestRow on PullRequest {
   __typename
@@ -590,9 +617,9 @@ fragment PullRequestRow on PullRequest {
     id
     title
   }
-  assignees(first: 10) {
+  assignees: assignedActors(first: 10) {
     nodes {
-      ...PersonRow
+      ...AssigneeRow
     }
   }
   labels(first: 100) {
@@ -632,11 +659,6 @@ fragment DraftDetail on DraftIssue {
     }
   }
 }
-fragment PersonRow on User {
-  id
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
 fragment DraftRow on DraftIssue {
   __typename
   id
@@ -647,6 +669,11 @@ fragment DraftRow on DraftIssue {
       ...PersonRow
     }
   }
+}
+fragment PersonRow on User {
+  id
+  login
+  avatarUrl(size: 96) @include(if: true)
 }`) as unknown as TypedDocumentString<ReadDraftDetailQuery, ReadDraftDetailQueryVariables>;
 export const UpdateIssueDocument = new TypedDocumentString(`
     mutation UpdateIssue($input: UpdateIssueInput!) {
@@ -699,9 +726,9 @@ fragment IssueRow on Issue {
     id
     title
   }
-  assignees(first: 10) {
+  assignees: assignedActors(first: 10) {
     nodes {
-      ...PersonRow
+      ...AssigneeRow
     }
   }
   labels(first: 100) {
@@ -739,10 +766,13 @@ fragment IssueRow on Issue {
     }
   }
 }
-fragment PersonRow on User {
-  id
+fragment AssigneeRow on Actor {
+  __typename
   login
   avatarUrl(size: 96) @include(if: true)
+  ... on Node {
+    id
+  }
 }`) as unknown as TypedDocumentString<UpdateIssueMutation, UpdateIssueMutationVariables>;
 export const UpdatePullRequestDocument = new TypedDocumentString(`
     mutation UpdatePullRequest($input: UpdatePullRequestInput!) {
@@ -774,10 +804,13 @@ fragment PullRequestDetail on PullRequest {
   viewerCanAssign @include(if: true)
   viewerCanLabel @include(if: true)
 }
-fragment PersonRow on User {
-  id
+fragment AssigneeRow on Actor {
+  __typename
   login
   avatarUrl(size: 96) @include(if: true)
+  ... on Node {
+    id
+  }
 }
 fragment PullRequestRow on PullRequest {
   __typename
@@ -796,9 +829,9 @@ fragment PullRequestRow on PullRequest {
     id
     title
   }
-  assignees(first: 10) {
+  assignees: assignedActors(first: 10) {
     nodes {
-      ...PersonRow
+      ...AssigneeRow
     }
   }
   labels(first: 100) {
@@ -839,11 +872,6 @@ fragment DraftDetail on DraftIssue {
     }
   }
 }
-fragment PersonRow on User {
-  id
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
 fragment DraftRow on DraftIssue {
   __typename
   id
@@ -854,4 +882,9 @@ fragment DraftRow on DraftIssue {
       ...PersonRow
     }
   }
+}
+fragment PersonRow on User {
+  id
+  login
+  avatarUrl(size: 96) @include(if: true)
 }`) as unknown as TypedDocumentString<UpdateDraftMutation, UpdateDraftMutationVariables>;

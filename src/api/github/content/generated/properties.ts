@@ -135,11 +135,17 @@ export type AddAssigneesMutationVariables = Exact<{
 
 export type AddAssigneesMutation = { change: { subject:
       | (
-        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+            { id: string, login: string, avatarUrl?: string }
+            & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
         & { __typename: 'Issue' }
       )
       | (
-        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
+        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+            { id: string, login: string, avatarUrl?: string }
+            & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
         & { __typename: 'PullRequest' }
       )
      | null } | null };
@@ -151,11 +157,17 @@ export type RemoveAssigneesMutationVariables = Exact<{
 
 export type RemoveAssigneesMutation = { change: { subject:
       | (
-        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+            { id: string, login: string, avatarUrl?: string }
+            & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
         & { __typename: 'Issue' }
       )
       | (
-        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
+        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+            { id: string, login: string, avatarUrl?: string }
+            & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
         & { __typename: 'PullRequest' }
       )
      | null } | null };
@@ -168,11 +180,17 @@ export type AddLabelsMutationVariables = Exact<{
 export type AddLabelsMutation = { change: { subject:
       | { __typename: 'Discussion' }
       | (
-        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+            { id: string, login: string, avatarUrl?: string }
+            & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
         & { __typename: 'Issue' }
       )
       | (
-        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
+        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+            { id: string, login: string, avatarUrl?: string }
+            & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
         & { __typename: 'PullRequest' }
       )
      | null } | null };
@@ -185,11 +203,17 @@ export type RemoveLabelsMutationVariables = Exact<{
 export type RemoveLabelsMutation = { change: { subject:
       | { __typename: 'Discussion' }
       | (
-        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+            { id: string, login: string, avatarUrl?: string }
+            & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
         & { __typename: 'Issue' }
       )
       | (
-        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
+        { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+            { id: string, login: string, avatarUrl?: string }
+            & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
         & { __typename: 'PullRequest' }
       )
      | null } | null };
@@ -200,7 +224,10 @@ export type SetIssueTypeMutationVariables = Exact<{
 
 
 export type SetIssueTypeMutation = { change: { subject: (
-      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+          { id: string, login: string, avatarUrl?: string }
+          & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
       & { __typename: 'Issue' }
     ) | null } | null };
 
@@ -210,7 +237,10 @@ export type CloseIssueMutationVariables = Exact<{
 
 
 export type CloseIssueMutation = { change: { subject: (
-      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+          { id: string, login: string, avatarUrl?: string }
+          & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
       & { __typename: 'Issue' }
     ) | null } | null };
 
@@ -220,7 +250,10 @@ export type ReopenIssueMutationVariables = Exact<{
 
 
 export type ReopenIssueMutation = { change: { subject: (
-      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+          { id: string, login: string, avatarUrl?: string }
+          & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
       & { __typename: 'Issue' }
     ) | null } | null };
 
@@ -230,7 +263,10 @@ export type ClosePullRequestMutationVariables = Exact<{
 
 
 export type ClosePullRequestMutation = { change: { subject: (
-      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
+      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+          { id: string, login: string, avatarUrl?: string }
+          & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
       & { __typename: 'PullRequest' }
     ) | null } | null };
 
@@ -240,7 +276,10 @@ export type ReopenPullRequestMutationVariables = Exact<{
 
 
 export type ReopenPullRequestMutation = { change: { subject: (
-      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
+      { body: string, bodyHTML?: string, createdAt: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+          { id: string, login: string, avatarUrl?: string }
+          & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
       & { __typename: 'PullRequest' }
     ) | null } | null };
 
@@ -312,9 +351,9 @@ fragment IssueRow on Issue {
     id
     title
   }
-  assignees(first: 10) {
+  assignees: assignedActors(first: 10) {
     nodes {
-      ...PersonRow
+      ...AssigneeRow
     }
   }
   labels(first: 100) {
@@ -352,10 +391,13 @@ fragment IssueRow on Issue {
     }
   }
 }
-fragment PersonRow on User {
-  id
+fragment AssigneeRow on Actor {
+  __typename
   login
   avatarUrl(size: 96) @include(if: true)
+  ... on Node {
+    id
+  }
 }
 fragment AuthorRow on Actor {
   login
@@ -396,9 +438,9 @@ fragment PullRequestRow on PullRequest {
     id
     title
   }
-  assignees(first: 10) {
+  assignees: assignedActors(first: 10) {
     nodes {
-      ...PersonRow
+      ...AssigneeRow
     }
   }
   labels(first: 100) {
@@ -462,9 +504,9 @@ fragment IssueRow on Issue {
     id
     title
   }
-  assignees(first: 10) {
+  assignees: assignedActors(first: 10) {
     nodes {
-      ...PersonRow
+      ...AssigneeRow
     }
   }
   labels(first: 100) {
@@ -502,10 +544,13 @@ fragment IssueRow on Issue {
     }
   }
 }
-fragment PersonRow on User {
-  id
+fragment AssigneeRow on Actor {
+  __typename
   login
   avatarUrl(size: 96) @include(if: true)
+  ... on Node {
+    id
+  }
 }
 fragment AuthorRow on Actor {
   login
@@ -546,9 +591,9 @@ fragment PullRequestRow on PullRequest {
     id
     title
   }
-  assignees(first: 10) {
+  assignees: assignedActors(first: 10) {
     nodes {
-      ...PersonRow
+      ...AssigneeRow
     }
   }
   labels(first: 100) {
@@ -612,9 +657,9 @@ fragment IssueRow on Issue {
     id
     title
   }
-  assignees(first: 10) {
+  assignees: assignedActors(first: 10) {
     nodes {
-      ...PersonRow
+      ...AssigneeRow
     }
   }
   labels(first: 100) {
@@ -652,10 +697,13 @@ fragment IssueRow on Issue {
     }
   }
 }
-fragment PersonRow on User {
-  id
+fragment AssigneeRow on Actor {
+  __typename
   login
   avatarUrl(size: 96) @include(if: true)
+  ... on Node {
+    id
+  }
 }
 fragment AuthorRow on Actor {
   login
@@ -696,9 +744,9 @@ fragment PullRequestRow on PullRequest {
     id
     title
   }
-  assignees(first: 10) {
+  assignees: assignedActors(first: 10) {
     nodes {
-      ...PersonRow
+      ...AssigneeRow
     }
   }
   labels(first: 100) {
@@ -762,9 +810,9 @@ fragment IssueRow on Issue {
     id
     title
   }
-  assignees(first: 10) {
+  assignees: assignedActors(first: 10) {
     nodes {
-      ...PersonRow
+      ...AssigneeRow
     }
   }
   labels(first: 100) {
@@ -802,10 +850,13 @@ fragment IssueRow on Issue {
     }
   }
 }
-fragment PersonRow on User {
-  id
+fragment AssigneeRow on Actor {
+  __typename
   login
   avatarUrl(size: 96) @include(if: true)
+  ... on Node {
+    id
+  }
 }
 fragment AuthorRow on Actor {
   login
@@ -846,9 +897,9 @@ fragment PullRequestRow on PullRequest {
     id
     title
   }
-  assignees(first: 10) {
+  assignees: assignedActors(first: 10) {
     nodes {
-      ...PersonRow
+      ...AssigneeRow
     }
   }
   labels(first: 100) {
@@ -910,9 +961,9 @@ fragment IssueRow on Issue {
     id
     title
   }
-  assignees(first: 10) {
+  assignees: assignedActors(first: 10) {
     nodes {
-      ...PersonRow
+      ...AssigneeRow
     }
   }
   labels(first: 100) {
@@ -950,10 +1001,13 @@ fragment IssueRow on Issue {
     }
   }
 }
-fragment PersonRow on User {
-  id
+fragment AssigneeRow on Actor {
+  __typename
   login
   avatarUrl(size: 96) @include(if: true)
+  ... on Node {
+    id
+  }
 }
 fragment AuthorRow on Actor {
   login
@@ -1006,9 +1060,9 @@ fragment IssueRow on Issue {
     id
     title
   }
-  assignees(first: 10) {
+  assignees: assignedActors(first: 10) {
     nodes {
-      ...PersonRow
+      ...AssigneeRow
     }
   }
   labels(first: 100) {
@@ -1046,10 +1100,13 @@ fragment IssueRow on Issue {
     }
   }
 }
-fragment PersonRow on User {
-  id
+fragment AssigneeRow on Actor {
+  __typename
   login
   avatarUrl(size: 96) @include(if: true)
+  ... on Node {
+    id
+  }
 }
 fragment AuthorRow on Actor {
   login
@@ -1102,9 +1159,9 @@ fragment IssueRow on Issue {
     id
     title
   }
-  assignees(first: 10) {
+  assignees: assignedActors(first: 10) {
     nodes {
-      ...PersonRow
+      ...AssigneeRow
     }
   }
   labels(first: 100) {
@@ -1142,10 +1199,13 @@ fragment IssueRow on Issue {
     }
   }
 }
-fragment PersonRow on User {
-  id
+fragment AssigneeRow on Actor {
+  __typename
   login
   avatarUrl(size: 96) @include(if: true)
+  ... on Node {
+    id
+  }
 }
 fragment AuthorRow on Actor {
   login
@@ -1159,10 +1219,13 @@ export const ClosePullRequestDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment PersonRow on User {
-  id
+    fragment AssigneeRow on Actor {
+  __typename
   login
   avatarUrl(size: 96) @include(if: true)
+  ... on Node {
+    id
+  }
 }
 fragment AuthorRow on Actor {
   login
@@ -1203,9 +1266,9 @@ fragment PullRequestRow on PullRequest {
     id
     title
   }
-  assignees(first: 10) {
+  assignees: assignedActors(first: 10) {
     nodes {
-      ...PersonRow
+      ...AssigneeRow
     }
   }
   labels(first: 100) {
@@ -1228,10 +1291,13 @@ export const ReopenPullRequestDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment PersonRow on User {
-  id
+    fragment AssigneeRow on Actor {
+  __typename
   login
   avatarUrl(size: 96) @include(if: true)
+  ... on Node {
+    id
+  }
 }
 fragment AuthorRow on Actor {
   login
@@ -1272,9 +1338,9 @@ fragment PullRequestRow on PullRequest {
     id
     title
   }
-  assignees(first: 10) {
+  assignees: assignedActors(first: 10) {
     nodes {
-      ...PersonRow
+      ...AssigneeRow
     }
   }
   labels(first: 100) {

@@ -3,6 +3,10 @@ type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
 import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+export type PullRequestReviewCommentState =
+  | 'PENDING'
+  | 'SUBMITTED';
+
 export type PullRequestReviewEvent =
   | 'APPROVE'
   | 'COMMENT'
@@ -29,7 +33,7 @@ export type ReviewPartsFragment = (
 );
 
 export type LineCommentPartsFragment = (
-  { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, path: string, line: number | null, originalLine: number | null, diffHunk: string, outdated: boolean, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, replyTo: { id: string } | null, pullRequestReview: { id: string } | null, author: { login: string, avatarUrl?: string } | null }
+  { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, lineCommentState: PullRequestReviewCommentState, author: { login: string, avatarUrl?: string } | null }
   & { __typename: 'PullRequestReviewComment' }
 );
 
@@ -63,7 +67,7 @@ export type OneCommentQuery = { node:
       & { __typename: 'PullRequestReview' }
     )
     | (
-      { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, path: string, line: number | null, originalLine: number | null, diffHunk: string, outdated: boolean, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, replyTo: { id: string } | null, pullRequestReview: { id: string } | null, author: { login: string, avatarUrl?: string } | null }
+      { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, lineCommentState: PullRequestReviewCommentState, author: { login: string, avatarUrl?: string } | null }
       & { __typename: 'PullRequestReviewComment' }
     )
    | null };
@@ -121,7 +125,7 @@ export type UpdateLineCommentMutationVariables = Exact<{
 
 
 export type UpdateLineCommentMutation = { update: { comment: (
-      { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, path: string, line: number | null, originalLine: number | null, diffHunk: string, outdated: boolean, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, replyTo: { id: string } | null, pullRequestReview: { id: string } | null, author: { login: string, avatarUrl?: string } | null }
+      { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, lineCommentState: PullRequestReviewCommentState, author: { login: string, avatarUrl?: string } | null }
       & { __typename: 'PullRequestReviewComment' }
     ) | null } | null };
 
@@ -233,17 +237,7 @@ export const LineCommentPartsFragmentDoc = new TypedDocumentString(`
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
   minimizedReason
-  path
-  line
-  originalLine
-  diffHunk
-  outdated
-  replyTo {
-    id
-  }
-  pullRequestReview {
-    id
-  }
+  lineCommentState: state
 }
     fragment CommentParts on Comment {
   id
@@ -307,17 +301,7 @@ fragment LineCommentParts on PullRequestReviewComment {
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
   minimizedReason
-  path
-  line
-  originalLine
-  diffHunk
-  outdated
-  replyTo {
-    id
-  }
-  pullRequestReview {
-    id
-  }
+  lineCommentState: state
 }
 fragment AuthorRow on Actor {
   login
@@ -487,17 +471,7 @@ fragment LineCommentParts on PullRequestReviewComment {
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
   minimizedReason
-  path
-  line
-  originalLine
-  diffHunk
-  outdated
-  replyTo {
-    id
-  }
-  pullRequestReview {
-    id
-  }
+  lineCommentState: state
 }
 fragment AuthorRow on Actor {
   login

@@ -21,11 +21,6 @@ export type RepositoryPermission =
 
 export type RepositoryAccessFragment = { isArchived?: boolean, viewerPermission: RepositoryPermission | null };
 
-export type LineCommentPageFragment = { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
-    { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, path: string, line: number | null, originalLine: number | null, diffHunk: string, outdated: boolean, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, replyTo: { id: string } | null, pullRequestReview: { id: string } | null, author: { login: string, avatarUrl?: string } | null }
-    & { __typename: 'PullRequestReviewComment' }
-  ) | null> | null };
-
 export type ConversationPageQueryVariables = Exact<{
   id: string | number;
   first: number;
@@ -57,7 +52,7 @@ export type ConversationPageQuery = { node:
       & { __typename: 'Issue' }
     )
     | (
-      { locked?: boolean, repository: { isArchived?: boolean, viewerPermission: RepositoryPermission | null }, timelineItems: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<
+      { locked?: boolean, repository: { isArchived?: boolean, viewerPermission: RepositoryPermission | null }, reviewThreads: { totalCount: number }, timelineItems: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<
           | { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'AssignedEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'ClosedEvent' | 'CommentDeletedEvent' }
           | { __typename: 'ConnectedEvent' | 'ConvertToDraftEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DeployedEvent' | 'DeploymentEnvironmentChangedEvent' | 'DisconnectedEvent' | 'HeadRefDeletedEvent' | 'HeadRefForcePushedEvent' | 'HeadRefRestoredEvent' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' | 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' }
           | { __typename: 'IssueTypeRemovedEvent' | 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MergedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'PullRequestCommit' | 'PullRequestCommitCommentThread' | 'PullRequestReviewThread' | 'PullRequestRevisionMarker' | 'ReadyForReviewEvent' | 'ReferencedEvent' | 'RemovedFromMergeQueueEvent' | 'RemovedFromProjectEvent' }
@@ -67,46 +62,11 @@ export type ConversationPageQuery = { node:
             & { __typename: 'IssueComment' }
           )
           | (
-            { url: string, viewerCanUpdate?: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
-                { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, path: string, line: number | null, originalLine: number | null, diffHunk: string, outdated: boolean, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, replyTo: { id: string } | null, pullRequestReview: { id: string } | null, author: { login: string, avatarUrl?: string } | null }
-                & { __typename: 'PullRequestReviewComment' }
-              ) | null> | null }, commit: { oid: string } | null, author: { login: string, avatarUrl?: string } | null }
+            { url: string, viewerCanUpdate?: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl?: string } | null }
             & { __typename: 'PullRequestReview' }
           )
          | null> | null } }
       & { __typename: 'PullRequest' }
-    )
-   | null };
-
-export type LineCommentsPageQueryVariables = Exact<{
-  id: string | number;
-  first: number;
-  after?: string | null | undefined;
-}>;
-
-
-export type LineCommentsPageQuery = { node:
-    | { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'App' | 'AssignedEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'Blob' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' }
-    | { __typename: 'Bot' | 'BranchProtectionRule' | 'BypassForcePushAllowance' | 'BypassPullRequestAllowance' | 'CWE' | 'CheckRun' | 'CheckSuite' | 'ClosedEvent' | 'CodeOfConduct' | 'CommentDeletedEvent' | 'Commit' | 'CommitComment' | 'CommitCommentThread' | 'Comparison' | 'ConnectedEvent' | 'ConvertToDraftEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' }
-    | { __typename: 'DemilestonedEvent' | 'DependencyGraphManifest' | 'DeployKey' | 'DeployedEvent' | 'Deployment' | 'DeploymentEnvironmentChangedEvent' | 'DeploymentReview' | 'DeploymentStatus' | 'DisconnectedEvent' | 'Discussion' | 'DiscussionCategory' | 'DiscussionComment' | 'DiscussionPoll' | 'DiscussionPollOption' | 'DraftIssue' | 'Enterprise' | 'EnterpriseAdministratorInvitation' | 'EnterpriseIdentityProvider' | 'EnterpriseMemberInvitation' | 'EnterpriseRepositoryInfo' }
-    | { __typename: 'EnterpriseServerInstallation' | 'EnterpriseServerUserAccount' | 'EnterpriseServerUserAccountEmail' | 'EnterpriseServerUserAccountsUpload' | 'EnterpriseTeam' | 'EnterpriseUserAccount' | 'Environment' | 'ExternalIdentity' | 'Gist' | 'GistComment' | 'HeadRefDeletedEvent' | 'HeadRefForcePushedEvent' | 'HeadRefRestoredEvent' | 'IpAllowListEntry' | 'Issue' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' }
-    | { __typename: 'IssueFieldDate' | 'IssueFieldDateValue' | 'IssueFieldMultiSelect' | 'IssueFieldMultiSelectValue' | 'IssueFieldNumber' | 'IssueFieldNumberValue' | 'IssueFieldRemovedEvent' | 'IssueFieldSingleSelect' | 'IssueFieldSingleSelectOption' | 'IssueFieldSingleSelectValue' | 'IssueFieldText' | 'IssueFieldTextValue' | 'IssueType' | 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'Label' | 'LabeledEvent' | 'Language' | 'License' }
-    | { __typename: 'LinkedBranch' | 'LockedEvent' | 'Mannequin' | 'MarkedAsDuplicateEvent' | 'MarketplaceCategory' | 'MarketplaceListing' | 'MemberFeatureRequestNotification' | 'MembersCanDeleteReposClearAuditEntry' | 'MembersCanDeleteReposDisableAuditEntry' | 'MembersCanDeleteReposEnableAuditEntry' | 'MentionedEvent' | 'MergeQueue' | 'MergeQueueEntry' | 'MergedEvent' | 'MigrationSource' | 'Milestone' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'OIDCProvider' | 'OauthApplicationCreateAuditEntry' }
-    | { __typename: 'OrgAddBillingManagerAuditEntry' | 'OrgAddMemberAuditEntry' | 'OrgBlockUserAuditEntry' | 'OrgConfigDisableCollaboratorsOnlyAuditEntry' | 'OrgConfigEnableCollaboratorsOnlyAuditEntry' | 'OrgCreateAuditEntry' | 'OrgDisableOauthAppRestrictionsAuditEntry' | 'OrgDisableSamlAuditEntry' | 'OrgDisableTwoFactorRequirementAuditEntry' | 'OrgEnableOauthAppRestrictionsAuditEntry' | 'OrgEnableSamlAuditEntry' | 'OrgEnableTwoFactorRequirementAuditEntry' | 'OrgInviteMemberAuditEntry' | 'OrgInviteToBusinessAuditEntry' | 'OrgOauthAppAccessApprovedAuditEntry' | 'OrgOauthAppAccessBlockedAuditEntry' | 'OrgOauthAppAccessDeniedAuditEntry' | 'OrgOauthAppAccessRequestedAuditEntry' | 'OrgOauthAppAccessUnblockedAuditEntry' | 'OrgRemoveBillingManagerAuditEntry' }
-    | { __typename: 'OrgRemoveMemberAuditEntry' | 'OrgRemoveOutsideCollaboratorAuditEntry' | 'OrgRestoreMemberAuditEntry' | 'OrgUnblockUserAuditEntry' | 'OrgUpdateDefaultRepositoryPermissionAuditEntry' | 'OrgUpdateMemberAuditEntry' | 'OrgUpdateMemberRepositoryCreationPermissionAuditEntry' | 'OrgUpdateMemberRepositoryInvitationPermissionAuditEntry' | 'Organization' | 'OrganizationIdentityProvider' | 'OrganizationInvitation' | 'OrganizationMigration' | 'Package' | 'PackageFile' | 'PackageTag' | 'PackageVersion' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PendingAssigneeSuggestion' | 'PendingCloseSuggestion' }
-    | { __typename: 'PendingFieldSuggestion' | 'PendingLabelSuggestion' | 'PendingTypeSuggestion' | 'PinnedDiscussion' | 'PinnedEnvironment' | 'PinnedEvent' | 'PinnedIssue' | 'PinnedIssueComment' | 'PlanningStatus' | 'PrivateRepositoryForkingDisableAuditEntry' | 'PrivateRepositoryForkingEnableAuditEntry' | 'Project' | 'ProjectCard' | 'ProjectColumn' | 'ProjectV2' | 'ProjectV2Field' | 'ProjectV2Item' | 'ProjectV2ItemFieldDateValue' | 'ProjectV2ItemFieldIterationValue' | 'ProjectV2ItemFieldMultiSelectValue' }
-    | { __typename: 'ProjectV2ItemFieldNumberValue' | 'ProjectV2ItemFieldSingleSelectValue' | 'ProjectV2ItemFieldTextValue' | 'ProjectV2ItemStatusChangedEvent' | 'ProjectV2IterationField' | 'ProjectV2MultiSelectField' | 'ProjectV2SingleSelectField' | 'ProjectV2StatusUpdate' | 'ProjectV2View' | 'ProjectV2Workflow' | 'PublicKey' | 'PullRequest' | 'PullRequestCommit' | 'PullRequestCommitCommentThread' | 'PullRequestReviewComment' | 'PullRequestReviewThread' | 'PullRequestStack' | 'PullRequestStackEntry' | 'PullRequestThread' | 'Push' }
-    | { __typename: 'PushAllowance' | 'Query' | 'Reaction' | 'ReadyForReviewEvent' | 'Ref' | 'ReferencedEvent' | 'Release' | 'ReleaseAsset' | 'RemovedFromMergeQueueEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RemovedFromStackEvent' | 'RenamedTitleEvent' | 'ReopenedEvent' | 'RepoAccessAuditEntry' | 'RepoAddMemberAuditEntry' | 'RepoAddTopicAuditEntry' | 'RepoArchivedAuditEntry' | 'RepoChangeMergeSettingAuditEntry' | 'RepoConfigDisableAnonymousGitAccessAuditEntry' }
-    | { __typename: 'RepoConfigDisableCollaboratorsOnlyAuditEntry' | 'RepoConfigDisableContributorsOnlyAuditEntry' | 'RepoConfigDisableSockpuppetDisallowedAuditEntry' | 'RepoConfigEnableAnonymousGitAccessAuditEntry' | 'RepoConfigEnableCollaboratorsOnlyAuditEntry' | 'RepoConfigEnableContributorsOnlyAuditEntry' | 'RepoConfigEnableSockpuppetDisallowedAuditEntry' | 'RepoConfigLockAnonymousGitAccessAuditEntry' | 'RepoConfigUnlockAnonymousGitAccessAuditEntry' | 'RepoCreateAuditEntry' | 'RepoDestroyAuditEntry' | 'RepoRemoveMemberAuditEntry' | 'RepoRemoveTopicAuditEntry' | 'Repository' | 'RepositoryCustomProperty' | 'RepositoryInvitation' | 'RepositoryMigration' | 'RepositoryRule' | 'RepositoryRuleset' | 'RepositoryRulesetBypassActor' }
-    | { __typename: 'RepositoryTopic' | 'RepositoryVisibilityChangeDisableAuditEntry' | 'RepositoryVisibilityChangeEnableAuditEntry' | 'RepositoryVulnerabilityAlert' | 'ReviewDismissalAllowance' | 'ReviewDismissedEvent' | 'ReviewRequest' | 'ReviewRequestRemovedEvent' | 'ReviewRequestedEvent' | 'SavedReply' | 'SecurityAdvisory' | 'SponsorsActivity' | 'SponsorsListing' | 'SponsorsListingFeaturedItem' | 'SponsorsTier' | 'Sponsorship' | 'SponsorshipNewsletter' | 'Status' | 'StatusCheckRollup' | 'StatusContext' }
-    | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
-    | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
-    | (
-      { comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
-          { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, path: string, line: number | null, originalLine: number | null, diffHunk: string, outdated: boolean, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, replyTo: { id: string } | null, pullRequestReview: { id: string } | null, author: { login: string, avatarUrl?: string } | null }
-          & { __typename: 'PullRequestReviewComment' }
-        ) | null> | null } }
-      & { __typename: 'PullRequestReview' }
     )
    | null };
 
@@ -174,50 +134,6 @@ export const RepositoryAccessFragmentDoc = new TypedDocumentString(`
   viewerPermission
 }
     `, {"fragmentName":"RepositoryAccess"}) as unknown as TypedDocumentString<RepositoryAccessFragment, unknown>;
-export const LineCommentPageFragmentDoc = new TypedDocumentString(`
-    fragment LineCommentPage on PullRequestReviewCommentConnection {
-  pageInfo {
-    hasNextPage
-    endCursor
-  }
-  nodes {
-    ...LineCommentParts
-  }
-}
-    fragment LineCommentParts on PullRequestReviewComment {
-  __typename
-  ...CommentParts
-  url
-  viewerCanUpdate @include(if: true)
-  viewerCanDelete @include(if: true)
-  minimizedReason
-  path
-  line
-  originalLine
-  diffHunk
-  outdated
-  replyTo {
-    id
-  }
-  pullRequestReview {
-    id
-  }
-}
-fragment CommentParts on Comment {
-  id
-  body
-  bodyHTML @include(if: true)
-  createdAt
-  lastEditedAt
-  viewerDidAuthor
-  author {
-    ...AuthorRow
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`, {"fragmentName":"LineCommentPage"}) as unknown as TypedDocumentString<LineCommentPageFragment, unknown>;
 export const ConversationPageDocument = new TypedDocumentString(`
     query ConversationPage($id: ID!, $first: Int!, $after: String) {
   node(id: $id) {
@@ -242,6 +158,9 @@ export const ConversationPageDocument = new TypedDocumentString(`
       repository {
         ...RepositoryAccess
       }
+      reviewThreads {
+        totalCount
+      }
       timelineItems(
         first: $first
         after: $after
@@ -254,12 +173,7 @@ export const ConversationPageDocument = new TypedDocumentString(`
         nodes {
           __typename
           ...IssueCommentParts
-          ... on PullRequestReview {
-            ...ReviewParts
-            comments(first: 20) {
-              ...LineCommentPage
-            }
-          }
+          ...ReviewParts
         }
       }
     }
@@ -269,33 +183,13 @@ export const ConversationPageDocument = new TypedDocumentString(`
   isArchived @include(if: true)
   viewerPermission
 }
-fragment LineCommentPage on PullRequestReviewCommentConnection {
-  pageInfo {
-    hasNextPage
-    endCursor
-  }
-  nodes {
-    ...LineCommentParts
-  }
-}
-fragment LineCommentParts on PullRequestReviewComment {
+fragment IssueCommentParts on IssueComment {
   __typename
   ...CommentParts
   url
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
   minimizedReason
-  path
-  line
-  originalLine
-  diffHunk
-  outdated
-  replyTo {
-    id
-  }
-  pullRequestReview {
-    id
-  }
 }
 fragment CommentParts on Comment {
   id
@@ -311,14 +205,6 @@ fragment CommentParts on Comment {
 fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
-}
-fragment IssueCommentParts on IssueComment {
-  __typename
-  ...CommentParts
-  url
-  viewerCanUpdate @include(if: true)
-  viewerCanDelete @include(if: true)
-  minimizedReason
 }
 fragment ReviewParts on PullRequestReview {
   __typename
@@ -332,60 +218,6 @@ fragment ReviewParts on PullRequestReview {
     oid
   }
 }`) as unknown as TypedDocumentString<ConversationPageQuery, ConversationPageQueryVariables>;
-export const LineCommentsPageDocument = new TypedDocumentString(`
-    query LineCommentsPage($id: ID!, $first: Int!, $after: String) {
-  node(id: $id) {
-    __typename
-    ... on PullRequestReview {
-      comments(first: $first, after: $after) {
-        ...LineCommentPage
-      }
-    }
-  }
-}
-    fragment LineCommentPage on PullRequestReviewCommentConnection {
-  pageInfo {
-    hasNextPage
-    endCursor
-  }
-  nodes {
-    ...LineCommentParts
-  }
-}
-fragment LineCommentParts on PullRequestReviewComment {
-  __typename
-  ...CommentParts
-  url
-  viewerCanUpdate @include(if: true)
-  viewerCanDelete @include(if: true)
-  minimizedReason
-  path
-  line
-  originalLine
-  diffHunk
-  outdated
-  replyTo {
-    id
-  }
-  pullRequestReview {
-    id
-  }
-}
-fragment CommentParts on Comment {
-  id
-  body
-  bodyHTML @include(if: true)
-  createdAt
-  lastEditedAt
-  viewerDidAuthor
-  author {
-    ...AuthorRow
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`) as unknown as TypedDocumentString<LineCommentsPageQuery, LineCommentsPageQueryVariables>;
 export const NewestCommentsDocument = new TypedDocumentString(`
     query NewestComments($id: ID!) {
   node(id: $id) {
@@ -411,7 +243,15 @@ export const NewestCommentsDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment CommentParts on Comment {
+    fragment IssueCommentParts on IssueComment {
+  __typename
+  ...CommentParts
+  url
+  viewerCanUpdate @include(if: true)
+  viewerCanDelete @include(if: true)
+  minimizedReason
+}
+fragment CommentParts on Comment {
   id
   body
   bodyHTML @include(if: true)
@@ -425,14 +265,6 @@ export const NewestCommentsDocument = new TypedDocumentString(`
 fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
-}
-fragment IssueCommentParts on IssueComment {
-  __typename
-  ...CommentParts
-  url
-  viewerCanUpdate @include(if: true)
-  viewerCanDelete @include(if: true)
-  minimizedReason
 }
 fragment ReviewParts on PullRequestReview {
   __typename

@@ -523,11 +523,17 @@ export type ConvertDraftMutation = { convertProjectV2DraftIssueItemToIssue: { it
           & { __typename: 'DraftIssue' }
         )
         | (
-          { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+          { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+              { id: string, login: string, avatarUrl?: string }
+              & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
+            ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
           & { __typename: 'Issue' }
         )
         | (
-          { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
+          { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+              { id: string, login: string, avatarUrl?: string }
+              & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
+            ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
           & { __typename: 'PullRequest' }
         )
        | null, fieldValues: { nodes: Array<
@@ -1028,9 +1034,9 @@ fragment IssueRow on Issue {
     id
     title
   }
-  assignees(first: 10) {
+  assignees: assignedActors(first: 10) {
     nodes {
-      ...PersonRow
+      ...AssigneeRow
     }
   }
   labels(first: 100) {
@@ -1068,10 +1074,13 @@ fragment IssueRow on Issue {
     }
   }
 }
-fragment PersonRow on User {
-  id
+fragment AssigneeRow on Actor {
+  __typename
   login
   avatarUrl(size: 96) @include(if: true)
+  ... on Node {
+    id
+  }
 }
 fragment PullRequestRow on PullRequest {
   __typename
@@ -1090,9 +1099,9 @@ fragment PullRequestRow on PullRequest {
     id
     title
   }
-  assignees(first: 10) {
+  assignees: assignedActors(first: 10) {
     nodes {
-      ...PersonRow
+      ...AssigneeRow
     }
   }
   labels(first: 100) {
@@ -1117,4 +1126,9 @@ fragment DraftRow on DraftIssue {
       ...PersonRow
     }
   }
+}
+fragment PersonRow on User {
+  id
+  login
+  avatarUrl(size: 96) @include(if: true)
 }`) as unknown as TypedDocumentString<ConvertDraftMutation, ConvertDraftMutationVariables>;

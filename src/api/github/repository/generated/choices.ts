@@ -37,7 +37,16 @@ export type AssigneeChoicesQuery = { node:
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { choices: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ name: string | null, id: string, login: string, avatarUrl?: string } | null> | null } }
+      { choices: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<
+          | (
+            { id: string, login: string, avatarUrl?: string }
+            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' }
+          )
+          | (
+            { name: string | null, id: string, login: string, avatarUrl?: string }
+            & { __typename: 'User' }
+          )
+         | null> | null } }
       & { __typename: 'Repository' }
     )
    | null };
@@ -152,23 +161,33 @@ export const AssigneeChoicesDocument = new TypedDocumentString(`
   node(id: $id) {
     __typename
     ... on Repository {
-      choices: assignableUsers(query: $query, first: 100, after: $after) {
+      choices: suggestedActors(
+        capabilities: [CAN_BE_ASSIGNED]
+        query: $query
+        first: 100
+        after: $after
+      ) {
         pageInfo {
           hasNextPage
           endCursor
         }
         nodes {
-          ...PersonRow
-          name
+          ...AssigneeRow
+          ... on User {
+            name
+          }
         }
       }
     }
   }
 }
-    fragment PersonRow on User {
-  id
+    fragment AssigneeRow on Actor {
+  __typename
   login
   avatarUrl(size: 96) @include(if: true)
+  ... on Node {
+    id
+  }
 }`) as unknown as TypedDocumentString<AssigneeChoicesQuery, AssigneeChoicesQueryVariables>;
 export const LabelChoicesDocument = new TypedDocumentString(`
     query LabelChoices($id: ID!, $query: String, $after: String) {

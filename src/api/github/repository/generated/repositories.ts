@@ -3,13 +3,13 @@ type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
 import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
-export type ViewerRepositoriesQueryVariables = Exact<{
-  first: number;
-  after?: string | null | undefined;
+export type RepositoryByNameQueryVariables = Exact<{
+  owner: string;
+  name: string;
 }>;
 
 
-export type ViewerRepositoriesQuery = { viewer: { repositories: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, nameWithOwner: string, hasIssuesEnabled?: boolean, isArchived?: boolean, owner: { __typename: 'Organization' | 'User' } } | null> | null } } };
+export type RepositoryByNameQuery = { repository: { id: string, nameWithOwner: string, hasIssuesEnabled?: boolean, isArchived?: boolean, owner: { __typename: 'Organization' | 'User' } } | null };
 
 export class TypedDocumentString<TResult, TVariables>
   extends String
@@ -30,30 +30,16 @@ export class TypedDocumentString<TResult, TVariables>
   }
 }
 
-export const ViewerRepositoriesDocument = new TypedDocumentString(`
-    query ViewerRepositories($first: Int!, $after: String) {
-  viewer {
-    repositories(
-      first: $first
-      after: $after
-      affiliations: [OWNER, COLLABORATOR, ORGANIZATION_MEMBER]
-      ownerAffiliations: [OWNER, COLLABORATOR, ORGANIZATION_MEMBER]
-      orderBy: {field: PUSHED_AT, direction: DESC}
-    ) {
-      pageInfo {
-        hasNextPage
-        endCursor
-      }
-      nodes {
-        id
-        nameWithOwner
-        hasIssuesEnabled @include(if: true)
-        isArchived @include(if: true)
-        owner {
-          __typename
-        }
-      }
+export const RepositoryByNameDocument = new TypedDocumentString(`
+    query RepositoryByName($owner: String!, $name: String!) {
+  repository(owner: $owner, name: $name) {
+    id
+    nameWithOwner
+    hasIssuesEnabled @include(if: true)
+    isArchived @include(if: true)
+    owner {
+      __typename
     }
   }
 }
-    `) as unknown as TypedDocumentString<ViewerRepositoriesQuery, ViewerRepositoriesQueryVariables>;
+    `) as unknown as TypedDocumentString<RepositoryByNameQuery, RepositoryByNameQueryVariables>;
