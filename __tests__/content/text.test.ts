@@ -1,4 +1,10 @@
-import {saveText, toggleContentTask} from '../../src/stores/content/textEdits';
+import {rebaseEdit} from '../../src/domain/textEdit/merge';
+import {
+  saveEdit,
+  saveText,
+  toggleContentTask,
+} from '../../src/stores/content/textEdits';
+import {unsavedEditOf} from '../../src/stores/content/unsavedEdits';
 import {signedIn} from '../support/app';
 import {inputsSent, REFUSAL} from '../support/requests';
 import {RESUME, SKETCH, STALL} from '../support/sample';
@@ -8,12 +14,15 @@ async function editing(name = STALL) {
   const phone = await signedIn();
   const page = await openDetail(phone, name);
   const original = {title: page.content().title, body: page.detail().body};
-  const save = (parts, overwrite) =>
-    saveText(phone.account, page.id, {
-      original,
-      edited: {...original, ...parts},
-      overwrite,
-    });
+  const save = (parts, shownConflict) =>
+    saveText(
+      phone.account,
+      page.id,
+      rebaseEdit(
+        {base: original, edited: {...original, ...parts}},
+        shownConflict,
+      ),
+    );
   return {phone, github: phone.github, page, original, save};
 }
 
@@ -51,16 +60,42 @@ test('someone else’s change to the same text is overwritten only when asked', 
   const {github, page, save} = await editing();
   github.edit(STALL, {body: 'Theirs'});
 
-  expect((await save({body: 'Mine'})).value.conflict.body).toBe('Theirs');
+  const first = (await save({body: 'Mine'})).failure;
+  expect(first.theirs.body).toBe('Theirs');
+  github.edit(STALL, {body: 'Theirs again'});
+  const second = (await save({body: 'Mine'}, first)).failure;
+  expect(second.theirs.body).toBe('Theirs again');
   expect(inputsSent(github)).toEqual([]);
-  expect((await save({body: 'Mine'}, true)).value.conflict).toBeUndefined();
+
+  expect((await save({body: 'Mine'}, second)).ok).toBe(true);
   expect(page.onGitHub.body).toBe('Mine');
+});
+
+test('the unsaved text of a draft that someone converts is found and saved under the issue', async () => {
+  const {phone, github, page, original} = await editing(SKETCH);
+  const edited = {...original, body: 'Mine'};
+  const item = github.item('Orbit 2.0', SKETCH);
+  await unsavedEditOf(phone.account, page.id).keep({
+    ...edited,
+    base: original,
+    draftItemId: item.id,
+  });
+  const issue = github.convertDraft(item, 'orbit/app', 'ravi');
+  const save = () => saveEdit(phone.account, page.id, {base: original, edited});
+
+  github.fail('updateIssue', REFUSAL);
+  expect((await save()).failure.kind).toBe('forbidden');
+  expect(unsavedEditOf(phone.account, issue.id).get().body).toBe('Mine');
+
+  await save();
+  expect(issue.body).toBe('Mine');
+  expect(unsavedEditOf(phone.account, issue.id).get()).toBeUndefined();
 });
 
 test('someone else’s change to the other part is kept without a question', async () => {
   const {github, page, save} = await editing();
   github.edit(STALL, {title: 'Theirs'});
-  expect((await save({body: 'Mine'})).value.conflict).toBeUndefined();
+  expect((await save({body: 'Mine'})).ok).toBe(true);
   expect(page.onGitHub).toMatchObject({title: 'Theirs', body: 'Mine'});
   expect(page.content().title).toBe('Theirs');
 });
@@ -68,7 +103,7 @@ test('someone else’s change to the other part is kept without a question', asy
 test('text that GitHub already has, whatever its line ends, is not sent', async () => {
   const {github, save} = await editing();
   github.edit(STALL, {body: 'Same\r\nwords'});
-  expect(await save({body: 'Same\nwords'})).toEqual({ok: true, value: {}});
+  expect((await save({body: 'Same\nwords'})).ok).toBe(true);
   expect(inputsSent(github)).toEqual([]);
 });
 

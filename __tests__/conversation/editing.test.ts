@@ -1,11 +1,10 @@
+import {rebaseEdit} from '../../src/domain/textEdit/merge';
 import {
   removeComment,
+  saveCommentEdit,
   toggleCommentTask,
 } from '../../src/stores/conversation/commentEdits';
-import {
-  keepCommentEdit,
-  saveCommentEdit,
-} from '../../src/stores/conversation/unsavedCommentEdit';
+import {unsavedCommentEdits} from '../../src/stores/conversation/unsavedCommentEdit';
 import {useUnsentText} from '../../src/stores/unsentTextStore';
 import {all} from '../markdown/fixtures';
 import {REFUSAL} from '../support/requests';
@@ -16,10 +15,21 @@ const keptTexts = ({account}) =>
     ({text}) => text,
   );
 
-async function edit({account, issuable}, {id, kind, body}, text, options) {
-  const revision = {id, kind, base: body, text};
-  await keepCommentEdit(account, issuable.id, revision);
-  return saveCommentEdit(account, issuable.id, revision, options);
+async function edit(
+  {account, issuable},
+  {id, kind, body},
+  text,
+  shownConflict,
+) {
+  await unsavedCommentEdits
+    .at(account, issuable.id)
+    .keep({id, kind, base: body, text});
+  return saveCommentEdit(
+    account,
+    issuable.id,
+    {id, kind},
+    rebaseEdit({base: {body}, edited: {body: text}}, shownConflict),
+  );
 }
 
 describe('editing', () => {
@@ -52,12 +62,13 @@ describe('editing', () => {
     const {github, issuable} = thread;
     const [seen] = thread.comments();
     github.editComment(github.comments(issuable)[0], 'From the laptop');
-    expect((await edit(thread, seen, 'New')).ok).toBe(false);
+    const {failure} = await edit(thread, seen, 'New');
+    expect(failure.theirs).toEqual({body: 'From the laptop'});
     expect([thread.onGitHub(), thread.shown()]).toEqual([
       ['From the laptop'],
       ['From the laptop'],
     ]);
-    await edit(thread, seen, 'New', {overwrite: true});
+    await edit(thread, seen, 'New', failure);
     expect(thread.onGitHub()).toEqual(['New']);
   });
 });

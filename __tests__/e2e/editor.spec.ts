@@ -1,4 +1,5 @@
 import {expect, test} from '../support/browser';
+import {addShed, SHED} from '../support/shed';
 
 const PROJECT = 'Orbit 2.0';
 const EXISTING = 'Rate-limit the export endpoint';
@@ -134,8 +135,60 @@ test('someone else’s change to the same text is overwritten only after asking'
   expect(github.issue('orbit/api#93').body).toBe('Rewritten by Ravi');
 
   await app.button('Save').click();
+  await expect(app.button('Overwrite')).toBeVisible();
+  github.edit('orbit/api#93', {body: 'Rewritten again'});
+  await app.button('Overwrite').click();
+  await expect(page.getByRole('alertdialog')).toContainText('Rewritten again');
+  await app.expectAccessible();
   await app.button('Overwrite').click();
   await expect.poll(() => github.issue('orbit/api#93').body).toBe('Mine');
+
+  await app.button('Edit').click();
+  await field(page, 'Description').fill('Mine, longer');
+  github.edit('orbit/api#93', {body: 'Mine and Ravi’s'});
+  await app.button('Save').click();
+  await app.button('Keep editing').click();
+  await field(page, 'Description').fill('Mine, longer, and Ravi’s');
+  await expect(app.button('Compare')).toBeVisible();
+  await app.button('Save').click();
+  await expect
+    .poll(() => github.issue('orbit/api#93').body)
+    .toBe('Mine, longer, and Ravi’s');
+});
+
+test('an item says that it has unsaved text, which follows a draft that someone converts', async ({
+  app,
+  page,
+  github,
+  items,
+  detail,
+}) => {
+  const shed = addShed(github);
+  await app.signIn();
+  await app.openProject(SHED);
+  await detail.open('Oil the hinge');
+  await app.button('Edit').click();
+  await field(page, 'Description').fill('Use the thin oil');
+  await app.button('Back').click();
+  await expect(app.text('You have unsaved text')).toBeVisible();
+
+  const issue = github.convertDraft(
+    shed.item('Oil the hinge'),
+    'orbit/app',
+    'ravi',
+  );
+  await app.relaunch();
+  await app.openProject(SHED);
+  await app.refresh();
+  await expect(items.row('Oil the hinge')).toContainText(`#${issue.number}`);
+  await expect(items.row('Oil the hinge')).toContainText('Unsaved');
+  await detail.open('Oil the hinge');
+  await app.button('Continue').click();
+  await app.button('Save').click();
+
+  await expect.poll(() => issue.body).toBe('Use the thin oil');
+  await expect(app.button('Edit')).toBeVisible();
+  await expect(app.text('You have unsaved text')).toBeHidden();
 });
 
 test('discarding an edit asks first, and brings GitHub’s text back', async ({

@@ -6,12 +6,12 @@ import {
   type ScreenProps,
 } from '../components/layout';
 import {contentDetail} from '../stores/content/contentDetail';
-import {useContent} from '../stores/records/recordStore';
+import {useShownContent} from '../stores/content/shownContent';
 import {useResource} from '../stores/resource';
 import {useUnsentText} from '../stores/unsentTextStore';
 
-function ContentEditor({contentId}: {contentId: string}) {
-  const content = useContent(contentId);
+function ContentEditor({openedId}: {openedId: string}) {
+  const {contentId, content} = useShownContent(openedId);
   const detail = useResource(contentDetail, contentId);
   return content && detail.data ? (
     <EditItemForm content={content} detail={detail.data} />
@@ -27,7 +27,7 @@ export function EditorScreen({route: {params}}: ScreenProps<'Editor'>) {
     return <SafeFrame />;
   }
   return params.mode === 'edit' ? (
-    <ContentEditor contentId={params.contentId} />
+    <ContentEditor openedId={params.contentId} />
   ) : (
     <NewItemForm {...params} />
   );

@@ -1,5 +1,6 @@
 import {unsavedEditKey} from '../../../src/domain/content/unsaved';
 import {groupEntries} from '../../../src/domain/projectView/grouping';
+import {conflictOf, rebaseEdit} from '../../../src/domain/textEdit/merge';
 import {contentDetail} from '../../../src/stores/content/contentDetail';
 import {
   createItem,
@@ -55,11 +56,12 @@ const SENDERS = {
     );
   },
 
-  async edit(_, account, key, revision) {
+  async edit(_, account, key, {base, title, body}) {
     const id = contentIdIn(key);
-    const outcome = await saveEdit(account, id, revision);
-    return outcome.value?.conflict
-      ? saveEdit(account, id, revision, {overwrite: true})
+    const edit = {base, edited: {title, body}};
+    const outcome = await saveEdit(account, id, edit);
+    return conflictOf(outcome.failure)
+      ? saveEdit(account, id, rebaseEdit(edit, outcome.failure))
       : outcome;
   },
 

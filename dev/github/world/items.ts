@@ -1,7 +1,16 @@
 import {changeItem} from './changes';
 import * as find from './find';
 import type {Ref} from './find';
-import type {Actor, Content, Draft, Item, Project, Value} from './model';
+import {addIssue} from './issuables';
+import type {
+  Actor,
+  Content,
+  Draft,
+  Item,
+  Project,
+  Repository,
+  Value,
+} from './model';
 import {setValue} from './values';
 import type {World} from './world';
 
@@ -52,6 +61,21 @@ export function addDraft(
     items: [],
   });
   return addItem(world, within, draft, values, by);
+}
+
+/** The item stays, and holds a new issue in place of its draft. */
+export function convertDraft(
+  world: World,
+  item: Item,
+  repository: Ref<Repository>,
+  author: Ref<Actor> = world.viewer,
+) {
+  const {id, title, body, assignees} = item.content;
+  const issue = addIssue(world, repository, {title, body, assignees, author});
+  issue.items = [item];
+  changeItem(world, item, () => Object.assign(item, {content: issue}));
+  world.nodes.delete(id);
+  return issue;
 }
 
 export function setArchived(world: World, item: Item, isArchived = true) {

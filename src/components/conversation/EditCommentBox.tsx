@@ -4,17 +4,17 @@ import type {Content} from '../../domain/content';
 import {bodyProblem} from '../../domain/content/itemText';
 import {disabledText, type DisabledReason} from '../../domain/disabledReason';
 import type {Failure} from '../../domain/failure';
+import {conflictOf, rebaseEdit} from '../../domain/textEdit/merge';
+import {saveCommentEdit} from '../../stores/conversation/commentEdits';
 import {
-  discardCommentEdit,
   hasChanges,
-  isConflict,
-  keepCommentEdit,
-  saveCommentEdit,
+  unsavedCommentEdits,
   type UnsavedCommentEdit,
 } from '../../stores/conversation/unsavedCommentEdit';
 import {useIsPending} from '../../stores/edit/editStore';
 import {useAccount} from '../../stores/scope';
 import {Button, ConfirmDialog, FailureNotice} from '../common';
+import {ConflictNotice} from '../textEdit';
 import {SuggestingField} from './SuggestingField';
 
 interface EditCommentBoxProps {
@@ -34,27 +34,42 @@ export function EditCommentBox({
   const [isLeaving, setIsLeaving] = useState(false);
   const problem = bodyProblem(unsavedEdit.text, 'A comment');
   const isChanged = hasChanges(unsavedEdit);
-  const discard = () => discardCommentEdit(account, content.id);
+  const kept = unsavedCommentEdits.at(account, content.id);
+  const conflict = conflictOf(failure);
+  const edit = {
+    base: {body: unsavedEdit.base},
+    edited: {body: unsavedEdit.text},
+  };
 
-  async function save(overwrite: boolean) {
+  function change(body: string) {
+    const {base} = rebaseEdit(edit, conflict);
+    kept.keep({...unsavedEdit, base: base.body, text: body});
+  }
+
+  async function save(wanted = edit) {
     setFailure(undefined);
-    const outcome = await saveCommentEdit(account, content.id, unsavedEdit, {
-      overwrite,
-    });
+    const outcome = await saveCommentEdit(
+      account,
+      content.id,
+      unsavedEdit,
+      wanted,
+    );
     setFailure(outcome.ok ? undefined : outcome.failure);
   }
 
   return (
     <View className="gap-1.5">
-      {failure && !isConflict(failure) && <FailureNotice failure={failure} />}
+      {conflict ? (
+        <ConflictNotice conflict={conflict} edit={edit} onOverwrite={save} />
+      ) : (
+        failure && <FailureNotice failure={failure} />
+      )}
       <SuggestingField
         label="Edit comment"
         autoFocus={!isChanged}
         repository={content.repository?.nameWithOwner}
         value={unsavedEdit.text}
-        onChangeText={text =>
-          keepCommentEdit(account, content.id, {...unsavedEdit, text})
-        }
+        onChangeText={change}
         readOnly={isSaving}
         error={problem}
         hint={disabledText(disabledReason)}
@@ -66,7 +81,7 @@ export function EditCommentBox({
           variant="secondary"
           compact
           disabled={isSaving}
-          onPress={isChanged ? () => setIsLeaving(true) : discard}
+          onPress={isChanged ? () => setIsLeaving(true) : kept.discard}
         />
         <Button
           label="Save"
@@ -78,7 +93,7 @@ export function EditCommentBox({
             !unsavedEdit.text.trim()
           }
           hint={disabledText(disabledReason)}
-          onPress={() => save(false)}
+          onPress={() => save()}
         />
       </View>
       {isLeaving && (
@@ -87,19 +102,8 @@ export function EditCommentBox({
           confirmLabel="Discard"
           cancelLabel="Keep editing"
           destructive
-          onConfirm={discard}
+          onConfirm={kept.discard}
           onClose={() => setIsLeaving(false)}
-        />
-      )}
-      {failure && isConflict(failure) && (
-        <ConfirmDialog
-          title="Overwrite the newer comment?"
-          message={failure.message}
-          confirmLabel="Overwrite"
-          cancelLabel="Keep editing"
-          destructive
-          onConfirm={() => save(true)}
-          onClose={() => setFailure(undefined)}
         />
       )}
     </View>

@@ -24,7 +24,12 @@ const UnsavedItemSchema = v.object({
   ...newItem,
   attempt: v.optional(AttemptSchema),
 });
-const UnsavedEditSchema = v.object({...text, base: v.object(text)});
+export const UnsavedEditSchema = v.object({
+  ...text,
+  base: v.object(text),
+  /** For a draft: the item that holds it, and still will once it is an issue. */
+  draftItemId: v.optional(v.string()),
+});
 
 /** A request to create something, stored before it is sent, so that it can be looked for. */
 export type Attempt = v.InferOutput<typeof AttemptSchema>;

@@ -3,105 +3,75 @@ import {
   type ContentSnapshot,
 } from '../../api/github/content/detail';
 import type {ItemText} from '../../domain/content/itemText';
-import {
-  changedText,
-  isNoChange,
-  touchSamePart,
-  type TextChange,
-} from '../../domain/content/textChange';
-import {unsavedEditKey, type UnsavedEdit} from '../../domain/content/unsaved';
 import type {Task} from '../../domain/markdown/nodes';
 import {toggleTask} from '../../domain/markdown/tasks';
-import type {Outcome} from '../../domain/outcome';
-import {rewriteQueueOf, runEdit} from '../edit/editStore';
+import {mergeEdit, type TextEdit} from '../../domain/textEdit/merge';
+import {rereadItems} from '../projectItem/sync/reread';
+import {recordsOf} from '../records/recordStore';
 import type {Account} from '../scope';
-import {unsentTextOf} from '../unsentTextStore';
+import {rewriteText, type TextHolder} from '../textEdit/rewrite';
 import {storeContentSnapshot, fetchContent} from './contentDetail';
+import {unsavedEditOf} from './unsavedEdits';
 
-const textOf = ({content, detail}: ContentSnapshot): ItemText => ({
-  title: content.title,
-  body: detail.body,
+type ItemTextEdit = TextEdit<keyof ItemText>;
+
+const holderOf = (
+  account: Account,
+  contentId: string,
+): TextHolder<ContentSnapshot, keyof ItemText> => ({
+  target: {id: contentId, aspect: 'text'},
+  fetch: () => fetchContent(account, contentId),
+  textOf: ({content, detail}) => ({title: content.title, body: detail.body}),
+  send: (github, {content}, change) => updateContent(github, content, change),
+  store: snapshot => storeContentSnapshot(account, snapshot),
 });
 
-/** Reads the present text, and sends the parts that `revise` wants otherwise. */
-function rewrite(
+/** Saves the parts that were edited, without a toast. It may fail with a `TextConflict`. */
+export const saveText = (
   account: Account,
   contentId: string,
-  revise: (present: ItemText) => TextChange,
-  {isQuiet = false} = {},
-): Promise<Outcome<ContentSnapshot>> {
-  let sent: TextChange | undefined;
-  return runEdit(account, {
-    isQuiet,
-    targets: [{id: contentId, aspect: 'text'}],
-    send: () =>
-      rewriteQueueOf(account)(async () => {
-        const present = await fetchContent(account, contentId);
-        await storeContentSnapshot(account, present);
-        sent = changedText(textOf(present), revise(textOf(present)));
-        return isNoChange(sent)
-          ? present
-          : updateContent(account.github, present.content, sent);
-      }),
-    async readBack() {
-      if (!sent) {
-        return undefined;
-      }
-      const found = await fetchContent(account, contentId);
-      return isNoChange(changedText(textOf(found), sent)) ? found : undefined;
-    },
-    apply: snapshot => storeContentSnapshot(account, snapshot),
-  });
-}
-
-interface TextEdit {
-  /** The text from which the person started. */
-  original: ItemText;
-  edited: ItemText;
-  overwrite?: boolean;
-}
-
-/**
- * Saves the parts that were edited, without a toast. If someone else changed
- * one of those meanwhile, nothing is sent and `conflict` holds GitHub's text.
- */
-export async function saveText(
-  account: Account,
-  contentId: string,
-  {original, edited, overwrite}: TextEdit,
-): Promise<Outcome<{conflict?: ItemText}>> {
-  let conflict: ItemText | undefined;
-  function revise(present: ItemText): TextChange {
-    const mine = changedText(present, changedText(original, edited));
-    const theirs = changedText(original, present);
-    conflict = !overwrite && touchSamePart(mine, theirs) ? present : undefined;
-    return conflict ? {} : mine;
-  }
-  const outcome = await rewrite(account, contentId, revise, {isQuiet: true});
-  return outcome.ok ? {ok: true, value: {conflict}} : outcome;
-}
+  edit: ItemTextEdit,
+) =>
+  rewriteText(
+    account,
+    holderOf(account, contentId),
+    present => mergeEdit(edit, present),
+    {isQuiet: true},
+  );
 
 /** Flips one box in the body as GitHub has it now. */
 export const toggleContentTask = (
   account: Account,
   contentId: string,
   task: Task,
-) => rewrite(account, contentId, ({body}) => ({body: toggleTask(body, task)}));
+) =>
+  rewriteText(account, holderOf(account, contentId), ({body}) => ({
+    body: toggleTask(body, task),
+  }));
 
-/** Saves edited text, and lets go of it only once GitHub has it. */
+async function fetchContentIdOf(account: Account, itemId: string) {
+  const item = recordsOf(account).items.get(itemId);
+  await rereadItems(account, item ? [item] : []).catch(() => {});
+  return recordsOf(account).items.get(itemId)?.contentId;
+}
+
+/** Saves the editor's text, and discards the kept copy only once GitHub has it. */
 export async function saveEdit(
   account: Account,
   contentId: string,
-  {base, ...edited}: UnsavedEdit,
-  {overwrite = false} = {},
+  edit: ItemTextEdit,
 ): ReturnType<typeof saveText> {
-  const outcome = await saveText(account, contentId, {
-    original: base,
-    edited,
-    overwrite,
-  });
-  if (outcome.ok && !outcome.value.conflict) {
-    await unsentTextOf(account).discard(unsavedEditKey(contentId));
+  const kept = unsavedEditOf(account, contentId);
+  const outcome = await saveText(account, contentId, edit);
+  const draftItemId = kept.get()?.draftItemId;
+  if (outcome.ok) {
+    await kept.discard();
+  } else if (outcome.failure.kind === 'notFound' && draftItemId) {
+    // Someone may have converted the draft while it was being edited.
+    const issueId = await fetchContentIdOf(account, draftItemId);
+    if (issueId && issueId !== contentId) {
+      return saveEdit(account, issueId, edit);
+    }
   }
   return outcome;
 }

@@ -4,44 +4,50 @@ import {
   updateComment,
 } from '../../api/github/conversation/comments';
 import {
-  readsAlike,
+  trimBody,
   type Comment,
   type CommentRef,
 } from '../../domain/conversation';
 import {toFailure} from '../../domain/failure';
 import type {Task} from '../../domain/markdown/nodes';
 import {toggleTask} from '../../domain/markdown/tasks';
+import {mergeEdit, type TextEdit} from '../../domain/textEdit/merge';
 import {rewriteQueueOf, runEdit} from '../edit/editStore';
 import type {Account} from '../scope';
+import {rewriteText, type TextHolder} from '../textEdit/rewrite';
 import {dropComment, showComment} from './conversation';
+import {unsavedCommentEdits} from './unsavedCommentEdit';
 
-/** Replaces a comment's body with one worked out from what GitHub has right now. */
-export function rewriteComment(
+const holderOf = (
   account: Account,
   contentId: string,
   comment: CommentRef,
-  {rewrite, isQuiet}: {rewrite(current: string): string; isQuiet?: boolean},
+): TextHolder<Comment, 'body'> => ({
+  target: {id: comment.id, aspect: 'body'},
+  fetch: () => fetchComment(account.github, comment.id),
+  textOf: ({body}) => ({body}),
+  send: (github, _, {body = ''}) => updateComment(github, comment, body),
+  store: held => showComment(account, contentId, held),
+});
+
+/** Saves without a toast, and discards the kept copy. It may fail with a `TextConflict`. */
+export async function saveCommentEdit(
+  account: Account,
+  contentId: string,
+  comment: CommentRef,
+  {base, edited}: TextEdit<'body'>,
 ) {
-  const {github} = account;
-  let wanted: string | undefined;
-  return runEdit(account, {
-    targets: [{id: comment.id, aspect: 'body'}],
-    isQuiet,
-    send: () =>
-      rewriteQueueOf(account)(async () => {
-        const current = await fetchComment(github, comment.id);
-        await showComment(account, contentId, current);
-        wanted = rewrite(current.body);
-        return wanted === current.body
-          ? current
-          : updateComment(github, comment, wanted);
-      }),
-    async readBack() {
-      const current = await fetchComment(github, comment.id);
-      return wanted && readsAlike(current.body, wanted) ? current : undefined;
-    },
-    apply: updated => showComment(account, contentId, updated),
-  });
+  const edit = {base, edited: {body: trimBody(edited.body)}};
+  const outcome = await rewriteText(
+    account,
+    holderOf(account, contentId, comment),
+    present => mergeEdit(edit, present),
+    {isQuiet: true},
+  );
+  if (outcome.ok) {
+    await unsavedCommentEdits.at(account, contentId).discard();
+  }
+  return outcome;
 }
 
 export const toggleCommentTask = (
@@ -50,9 +56,9 @@ export const toggleCommentTask = (
   comment: CommentRef,
   task: Task,
 ) =>
-  rewriteComment(account, contentId, comment, {
-    rewrite: body => toggleTask(body, task),
-  });
+  rewriteText(account, holderOf(account, contentId, comment), ({body}) => ({
+    body: toggleTask(body, task),
+  }));
 
 function trueIfGone(error: unknown): true {
   if (toFailure(error).kind !== 'notFound') {

@@ -1,8 +1,8 @@
-import {changeContent, changeItem} from '../../world/changes';
-import {addIssue} from '../../world/issuables';
+import {changeContent} from '../../world/changes';
 import {
   addDraft,
   addItem,
+  convertDraft,
   moveItem,
   removeItem,
   setArchived,
@@ -107,15 +107,12 @@ export const itemMutations: Mutations = {
     if (item.content.__typename !== 'DraftIssue') {
       throw unprocessable('Cannot convert an item that is not a draft issue');
     }
-    const {id, title, body, assignees} = item.content;
-    const issue = addIssue(
+    convertDraft(
       world,
+      item,
       repositoryForIssues(call, input.repositoryId),
-      {title, body, assignees, author: viewer},
+      viewer,
     );
-    issue.items = [item];
-    changeItem(world, item, () => Object.assign(item, {content: issue}));
-    world.nodes.delete(id);
     return {item};
   },
 

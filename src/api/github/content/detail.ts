@@ -1,6 +1,6 @@
 import type {Content, ContentKind} from '../../../domain/content';
 import type {Detail} from '../../../domain/content/detail';
-import type {TextChange} from '../../../domain/content/textChange';
+import type {ItemText} from '../../../domain/content/itemText';
 import {confirmed, nodeOfType, nodesOfType} from '../transport/answer';
 import type {GitHubClient, Operation} from '../transport/client';
 import {nodesOf} from '../transport/paging';
@@ -106,7 +106,8 @@ export async function sendChange<Input>(
 export function updateContent(
   github: GitHubClient,
   {id, kind}: Content,
-  parts: TextChange | {milestoneId: string | null} | {assigneeIds: string[]},
+  parts:
+    Partial<ItemText> | {milestoneId: string | null} | {assigneeIds: string[]},
 ): Promise<ContentSnapshot> {
   switch (kind) {
     case 'issue':

@@ -15,6 +15,7 @@ import {
 } from '../../common';
 import {useOpenLink} from '../../markdown';
 import {ItemMenu} from './ItemMenu';
+import {UnsavedEditNotice} from './UnsavedEditNotice';
 import {usePageUrl} from './usePageUrl';
 
 const SET_ASIDE: Partial<Record<StateReason, string>> = {
@@ -50,6 +51,7 @@ export function Heading({content}: {content: Content}) {
   const setAside = state === 'closed' && stateReason && SET_ASIDE[stateReason];
   return (
     <View className="pt-4">
+      <UnsavedEditNotice contentId={id} />
       <Text
         role="heading"
         selectable

@@ -1,18 +1,24 @@
-import {useState} from 'react';
+import {View} from 'react-native';
 import {referenceOf, type Content} from '../../../domain/content';
 import type {Detail} from '../../../domain/content/detail';
 import {isSameText, type ItemText} from '../../../domain/content/itemText';
-import {asUnsavedEdit, unsavedEditKey} from '../../../domain/content/unsaved';
+import {conflictOf, rebaseEdit} from '../../../domain/textEdit/merge';
 import {useContentDisabledReason} from '../../../stores/content/disabledReasons';
 import {saveEdit} from '../../../stores/content/textEdits';
+import {
+  unsavedEditOf,
+  useUnsavedEdit,
+} from '../../../stores/content/unsavedEdits';
 import {useIsPending} from '../../../stores/edit/editStore';
+import {useDraftHome} from '../../../stores/projectItem/memberEntries';
 import {useAccount} from '../../../stores/scope';
-import {useUnsentText} from '../../../stores/unsentTextStore';
-import {useRouter} from '../../layout';
-import {ConflictDialog} from './ConflictDialog';
+import {COLUMN, useRouter} from '../../layout';
+import {ConflictNotice} from '../../textEdit';
 import {EditorFrame} from './EditorFrame';
 import {EditorNotices} from './EditorNotices';
 import {useSaving} from './useSaving';
+
+const LABELS = {title: 'Title', body: 'Description'};
 
 export function EditItemForm({
   content,
@@ -22,58 +28,70 @@ export function EditItemForm({
   detail: Detail;
 }) {
   const {goBack} = useRouter();
-  const key = unsavedEditKey(content.id);
   const account = useAccount();
-  const kept = asUnsavedEdit(useUnsentText(state => state.values[key]));
-  const keep = useUnsentText(state => state.keep);
-  const discard = useUnsentText(state => state.discard);
+  const kept = useUnsavedEdit(content.id);
+  const draftItemId = useDraftHome(content)?.id ?? kept?.draftItemId;
   const disabledReason = useContentDisabledReason(content, 'text');
   const isSaving = useIsPending(content.id, 'text');
-  const {failure, follow} = useSaving();
-  const [theirs, setTheirs] = useState<ItemText>();
+  const {failure, follow, dismissFailure} = useSaving();
+  const conflict = conflictOf(failure);
   const present = {title: content.title, body: detail.body};
-  const unsavedEdit = kept ?? {...present, base: present};
+  const edit = kept
+    ? {base: kept.base, edited: {title: kept.title, body: kept.body}}
+    : {base: present, edited: present};
+  // Whatever is typed after seeing a conflict is a merge by hand.
+  const {base, edited} = rebaseEdit(edit, conflict);
+
+  function discard() {
+    dismissFailure();
+    unsavedEditOf(account, content.id).discard();
+  }
 
   function change(changes: Partial<ItemText>) {
-    const {title, body, base} = {...unsavedEdit, ...changes};
+    const {title, body} = {...edited, ...changes};
     // Text that was typed back to how it began must not outlive later changes on GitHub.
-    const isUntouched = title === base.title && body === base.body;
-    return isUntouched ? discard(key) : keep(key, {title, body, base});
+    if (title === base.title && body === base.body) {
+      discard();
+    } else {
+      unsavedEditOf(account, content.id).keep({title, body, base, draftItemId});
+    }
   }
 
-  function save(overwrite = false) {
-    follow(
-      saveEdit(account, content.id, unsavedEdit, {overwrite}),
-      ({conflict}) => (conflict ? setTheirs(conflict) : goBack()),
-      ({conflict}) =>
-        conflict &&
-        'Not saved: someone else changed this text. Yours is kept under Edit.',
-    );
-  }
+  const save = (wanted = edit) =>
+    follow(saveEdit(account, content.id, wanted), goBack, () => undefined);
 
   return (
     <EditorFrame
       heading="Edit"
       subtitle={referenceOf(content)}
-      text={unsavedEdit}
+      text={edited}
       onChange={change}
       repository={content.repository?.nameWithOwner}
       bodyHTML={detail.bodyHTML}
       disabledReason={disabledReason}
-      isReady={!isSameText(unsavedEdit, unsavedEdit.base)}
+      isReady={!isSameText(edit.edited, edit.base)}
       isSaving={isSaving}
-      onSave={save}
-      onDiscard={kept && (() => discard(key))}
+      onSave={() => save()}
+      onDiscard={kept && discard}
       notices={
-        <EditorNotices disabledReason={disabledReason} failure={failure} />
-      }>
-      {theirs && (
-        <ConflictDialog
-          theirs={theirs}
-          onOverwrite={() => save(true)}
-          onClose={() => setTheirs(undefined)}
-        />
-      )}
-    </EditorFrame>
+        <>
+          <EditorNotices
+            disabledReason={disabledReason}
+            failure={conflict ? undefined : failure}
+          />
+          {conflict && (
+            <View className={COLUMN}>
+              <ConflictNotice
+                conflict={conflict}
+                edit={edit}
+                labels={LABELS}
+                onOverwrite={save}
+                className="mt-3"
+              />
+            </View>
+          )}
+        </>
+      }
+    />
   );
 }

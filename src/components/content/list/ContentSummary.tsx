@@ -1,7 +1,8 @@
 import {Children, type ReactNode} from 'react';
 import {View} from 'react-native';
 import type {Content} from '../../../domain/content';
-import {Text} from '../../common';
+import {useUnsavedEdit} from '../../../stores/content/unsavedEdits';
+import {Fact, Text} from '../../common';
 import {ContentIcon} from './ContentIcon';
 
 interface ContentSummaryProps {
@@ -39,11 +40,13 @@ export function ContentSummary({
   titleLines = 3,
   children,
 }: ContentSummaryProps) {
+  const unsavedEdit = useUnsavedEdit(content.id);
   return (
     <View className="shrink grow gap-0.5">
       <View className="min-h-5 flex-row items-center gap-1.5">
         <ContentIcon content={content} />
         <Reference content={content} />
+        {unsavedEdit && <Fact icon="pencil" label="Unsaved" tone="caution" />}
         {corner}
       </View>
       <Text font="medium" numberOfLines={titleLines} className="text-left">
