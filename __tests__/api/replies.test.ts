@@ -3,7 +3,7 @@ import {pollDeviceCode} from '../../src/api/github/auth/deviceFlow';
 import {fetchItemsById} from '../../src/api/github/projectItem/items';
 import {REQUESTED_SCOPES} from '../../src/domain/auth/scopes';
 import {failureLine} from '../../src/domain/failureText';
-import {oauthAppOf} from '../../src/stores/auth/sessionStore';
+import {oauthAppOf} from '../../src/stores/auth/oauthApp';
 import {closeContent} from '../../src/stores/content/contentEdits';
 import {createItem} from '../../src/stores/content/createItem';
 import {submitReview} from '../../src/stores/conversation/posting';

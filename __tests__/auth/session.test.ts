@@ -41,21 +41,27 @@ test('a late 401 for a token that was since replaced only retries', async () => 
   expect(phone.github.requestsFor(RENEWAL)).toHaveLength(1);
 });
 
-test.each(['drop', 'badGateway'])(
-  'a %s while renewing signs nobody out',
-  async fault => {
-    const phone = await signedIn();
-    phone.github.expireTokens();
-    const mend = phone.github.fail(RENEWAL, fault, {times: Infinity});
-    expect((await phone.open(myWork, 'assigned')).failure).toBeDefined();
-
-    mend();
-
-    expect(
-      (await phone.loader(myWork, 'assigned').load('pull')).failure,
-    ).toBeUndefined();
+test.each([
+  'drop',
+  'badGateway',
+  {
+    status: 429,
+    headers: {'retry-after': '0'},
+    body: {error: 'too_many_requests'},
   },
-);
+  {status: 200, body: {error: 'temporarily_unavailable'}},
+])('%j while renewing signs nobody out', async fault => {
+  const phone = await signedIn();
+  phone.github.expireTokens();
+  const mend = phone.github.fail(RENEWAL, fault, {times: Infinity});
+  expect((await phone.open(myWork, 'assigned')).failure).toBeDefined();
+
+  mend();
+
+  expect(
+    (await phone.loader(myWork, 'assigned').load('pull')).failure,
+  ).toBeUndefined();
+});
 
 test('a revoked token ends the session and empties the cache, and preferences stay', async () => {
   const phone = await signedIn();
@@ -142,6 +148,47 @@ test('a reinstalled app is signed out, though the keychain outlived it', async (
 
   expect(phone.session().status).toBe('signedOut');
   expect(await phone.device.secureStore.read()).toBeNull();
+});
+
+test('a session stored by 1.0.0 opens, and renews its token', async () => {
+  const first = await signedIn();
+  const {github, device} = first;
+  const {accessToken, refreshToken, scopes} = github.issueToken({
+    login: 'ravi',
+  });
+  await device.secureStore.write(
+    JSON.stringify({
+      format: 1,
+      webUrl: github.url,
+      clientId: github.clientId,
+      createdAt: '2027-01-07T09:00:00.000Z',
+      grant: {accessToken, scopes, refreshToken, expiresAt: 1799341200000},
+      viewer: {id: github.user('ravi').id, login: 'ravi'},
+    }),
+  );
+  github.expireTokens();
+
+  const phone = await first.relaunch();
+
+  expect((await phone.open(myWork, 'assigned')).failure).toBeUndefined();
+  expect(github.requestsFor(RENEWAL)).toHaveLength(1);
+  expect((await phone.relaunch()).account).toMatchObject({
+    key: `${github.url} ${github.user('ravi').id}`,
+    tokenSource: {tokenKind: 'oauth'},
+  });
+});
+
+test('items that were hidden from a token show once more access is granted', async () => {
+  const phone = await signedIn({scopes: ['project', 'read:org']});
+  const {title} = phone.github.issue('orbit/app#412');
+  await phone.openProject('Orbit 2.0');
+  await phone.account.cache.flushed();
+  expect(phone.entry('Orbit 2.0', title)).toBeUndefined();
+
+  await phone.signIn();
+  await phone.openProject('Orbit 2.0');
+
+  expect(phone.entry('Orbit 2.0', title)).toBeDefined();
 });
 
 test('a changed GitHub address never gets the old host’s token', async () => {

@@ -32,6 +32,7 @@ test('approval signs in and closes the in-app browser', async () => {
 
   expect(phone.account.viewer.login).toBe('mira');
   expect(phone.account.access).toEqual({
+    privateRepositories: true,
     readProjects: true,
     writeProjects: true,
     readOrganizations: true,
@@ -93,8 +94,60 @@ test('polling stops when the code runs out, even if GitHub is unreachable', asyn
 
   await ended;
 
-  expect(signIn().step.name).toBe('expired');
+  expect(signIn().step).toMatchObject({
+    name: 'expired',
+    failure: {kind: 'unreachable'},
+  });
   expect(github.requestsFor(POLL).length).toBeLessThanOrEqual(2);
+});
+
+test('an approval after the last regular poll is still collected', async () => {
+  const {github, phone, ended} = await signingIn({
+    deviceInterval: 600,
+    deviceCodeLifetime: 20,
+    // Stopped, so that a busy machine can't make the last poll late.
+    clock: () => 0,
+  });
+
+  github.approveDevice();
+  await ended;
+
+  expect(github.requestsFor(POLL)).toHaveLength(1);
+  expect(phone.session().status).toBe('signedIn');
+});
+
+test('a failure after the approval shows its cause, and Retry needs no new code', async () => {
+  const {github, phone, signIn, ended} = await signingIn();
+  const mend = github.fail('Viewer', {status: 500}, {times: Infinity});
+  github.approveDevice();
+  await ended;
+  expect(signIn().step).toMatchObject({
+    name: 'failed',
+    failure: {kind: 'server'},
+  });
+
+  mend();
+  await signIn().step.retry();
+
+  expect(phone.session().status).toBe('signedIn');
+  expect(github.requestsFor('/login/device/code')).toHaveLength(1);
+});
+
+test('an approval by another account switches only when confirmed', async () => {
+  const {github, phone, signIn, ended} = await signingIn({sample: true});
+  await phone.signIn();
+  github.approveDevice(undefined, {login: 'ravi'});
+  await ended;
+  expect(signIn().step).toMatchObject({
+    name: 'otherAccount',
+    viewer: {login: 'ravi'},
+  });
+  expect(phone.account.viewer.login).toBe('mira');
+  expect(await phone.device.secureStore.read()).not.toContain('ravi');
+
+  await signIn().step.confirm();
+
+  expect(phone.account.viewer.login).toBe('ravi');
 });
 
 test('cancelling stops the polling', async () => {

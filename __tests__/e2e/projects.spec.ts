@@ -77,9 +77,59 @@ test('without project scope, My Work loads and Projects restarts the sign-in', a
 
   await app.openTab('Projects');
   await app.button('Grant project access').tap();
-  await app.approve();
-  await app.openTab('Projects');
+  await app.approve({login: 'ravi', leadsTo: 'Switch accounts?'});
+  await app.expectAccessible();
+  await app.button('Stay as mira').tap();
+
+  await app.button('Grant project access').tap();
+  await app.approve({leadsTo: 'Projects'});
   await expect(app.text('Orbit 2.0')).toBeVisible();
+  await expect(app.text('Side projects')).toBeVisible();
+});
+
+test('without repository scope, My Work says what is hidden and offers access', async ({
+  app,
+}) => {
+  await app.signIn({scopes: ['project', 'read:org']});
+  await expect(app.text('Private repositories are hidden')).toBeVisible();
+
+  await app.button('Grant access').tap();
+  await app.approve();
+
+  await expect(app.text('Uploads stall when the network')).toBeVisible();
+  await expect(app.text('Private repositories are hidden')).toBeHidden();
+});
+
+test('an organization that GitHub omits can be asked for, or reached with a token', async ({
+  app,
+  github,
+  page,
+  context,
+}) => {
+  Object.assign(github.organization('orbit'), {
+    restrictedApps: ['phone'],
+    isOmittedWhenRestricted: true,
+  });
+  await app.signIn();
+  await app.openTab('Projects');
+  await expect(app.heading('open-atlas')).toBeVisible();
+  await expect(app.heading('orbit')).toBeHidden();
+
+  await app.button('Missing an organization?').tap();
+  await app.expectAccessible();
+  const opening = context.waitForEvent('page');
+  await app.button(/^Request approval/).tap();
+  await (await opening).close();
+  expect(
+    github.requestsFor(`/settings/connections/applications/${github.clientId}`),
+  ).toHaveLength(1);
+
+  await app.button(/^Use a token/).tap();
+  await page
+    .getByLabel('Token', {exact: true})
+    .fill(github.issueToken({app: 'personal'}).accessToken);
+  await app.button('Sign in').tap();
+  await expect(app.heading('orbit')).toBeVisible();
 });
 
 test('a request for more access that is cancelled or denied leaves the session as it was', async ({

@@ -1,6 +1,5 @@
 import {setTimeout as pause} from 'node:timers/promises';
 import {startGitHub} from '../../dev/github';
-import {REQUESTED_SCOPES} from '../../src/domain/auth/scopes';
 import {useSession} from '../../src/stores/auth/sessionStore';
 import {projectSync} from '../../src/stores/projectItem/sync/projectSync';
 import {entriesOf} from '../../src/stores/records/entries';
@@ -9,6 +8,7 @@ import {loaderOf, watchResource} from '../../src/stores/resource';
 import {createApp} from '../../src/stores/scope';
 import {useToasts} from '../../src/stores/toastStore';
 import {createDevice} from './device';
+import {issueSession} from './session';
 
 const running = [];
 afterEach(async () => {
@@ -58,16 +58,7 @@ export async function launch(github, device = createDevice(github)) {
         .toasts.map(({message}) => message),
     loader: (resource, key) => loaderOf(phone.account, resource, key),
 
-    async signIn({
-      login = github.viewer.login,
-      scopes = REQUESTED_SCOPES,
-    } = {}) {
-      const {accessToken, refreshToken} = github.issueToken({login, scopes});
-      await session().signIn(
-        {accessToken, refreshToken, scopes},
-        {id: github.user(login).id, login},
-      );
-    },
+    signIn: approval => session().signIn(issueSession(github, approval)),
 
     /** Watches a resource as a screen would, and gives its state once it has loaded. */
     open(resource, key) {

@@ -1,4 +1,4 @@
-import type {AppName} from './world/model';
+import type {TokenHolder} from './world/model';
 
 export interface ErrorFault {
   /** `FORBIDDEN`, `RATE_LIMITED` and so on. */
@@ -33,7 +33,7 @@ export interface LoggedRequest {
   headers: Record<string, string>;
   body: string;
   login?: string;
-  app?: AppName;
+  app?: TokenHolder;
   points: number;
   /** Milliseconds that the pace gives it. */
   processing: number;

@@ -1,9 +1,5 @@
 import {and, eq} from 'drizzle-orm';
-import {
-  grantOf,
-  requestRenewal,
-  type Grant,
-} from '../../src/api/github/auth/oauth';
+import {renewGrant, type Grant} from '../../src/api/github/auth/oauth';
 import {createGitHubClient} from '../../src/api/github/transport/client';
 import type {Credentials} from '../../src/api/http';
 import type {Context, Renewal} from '../context';
@@ -36,15 +32,6 @@ export async function saveUnsavedRenewals(context: Context): Promise<void> {
   }
 }
 
-/** Null only when the grant is gone: a wrong client secret must revoke nobody. */
-async function renewTokens({serviceApp}: Context, {refreshToken}: Tokens) {
-  if (!refreshToken) {
-    return null;
-  }
-  const reply = await requestRenewal(serviceApp, refreshToken);
-  return reply.error === 'bad_refresh_token' ? null : grantOf(reply);
-}
-
 /** The service's own tokens for a user. The link is marked once they can't be renewed. */
 export function credentialsOf(context: Context, link: Link): Credentials {
   const {userId} = link;
@@ -65,7 +52,9 @@ export function credentialsOf(context: Context, link: Link): Credentials {
         if (!latest || tokens().accessToken !== refused) {
           return;
         }
-        const grant = await renewTokens(context, tokens());
+        const {refreshToken} = tokens();
+        const grant =
+          refreshToken && (await renewGrant(context.serviceApp, refreshToken));
         if (grant) {
           sealed = sealTokens(context, userId, grant);
           renewal = {userId, from: latest.sealedTokens, to: sealed};

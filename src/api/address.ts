@@ -1,15 +1,13 @@
 import {parse} from 'fast-uri';
+import {isLoopback} from '../domain/address';
 import {Failure} from '../domain/failure';
-
-const LOOPBACK = /^(localhost|.+\.localhost|127(\.\d{1,3}){3}|::1)$/;
 
 /** A configured address without its trailing slash, if a token may travel to it. */
 export function safeAddress(address: string): string {
   const {scheme, host, port, path, userinfo, error} = parse(address.trim());
   const protocol = scheme?.toLowerCase();
   const name = host?.toLowerCase() ?? '';
-  const isSafe =
-    protocol === 'https' || (protocol === 'http' && LOOPBACK.test(name));
+  const isSafe = protocol === 'https' || isLoopback(address.trim());
   if (error || userinfo || !name || !isSafe) {
     throw new Failure(
       'rejected',

@@ -32,3 +32,12 @@ export function pathOnGitHub(text: string, githubUrl: string) {
     ? address?.path
     : undefined;
 }
+
+const LOOPBACK = /^(localhost|.+\.localhost|127(\.\d{1,3}){3}|::1)$/;
+
+export const isLoopback = (url: string): boolean =>
+  LOOPBACK.test(parseWebAddress(url)?.host ?? '');
+
+/** A host's web address as people write it. On loopback, http goes without saying. */
+export const hostLabel = (webUrl: string): string =>
+  webUrl.replace(isLoopback(webUrl) ? 'http://' : 'https://', '');

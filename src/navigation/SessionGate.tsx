@@ -8,19 +8,15 @@ import {useSignIn} from '../stores/auth/signInStore';
 import {AccountContext, type Account} from '../stores/scope';
 import {Navigation} from './Navigation';
 
-/** While more access is being asked for, Sign-in covers the app, so that Cancel leads back. */
+/** While more access is being asked for, Sign-in covers the app, so that it ends where it began. */
 function SignedIn({account}: {account: Account}) {
-  const step = useSignIn(state => state.step.name);
-  const isAsking = step !== 'welcome';
+  const isAsking = useSignIn(state => state.step.name !== 'welcome');
   return (
     <>
       <View className="flex-1" {...covered(isAsking)}>
-        {/* No screen's state is carried over into the new session. */}
-        {step !== 'finishing' && (
-          <AccountContext value={account}>
-            <Navigation />
-          </AccountContext>
-        )}
+        <AccountContext value={account}>
+          <Navigation />
+        </AccountContext>
       </View>
       {isAsking && (
         <View className="absolute inset-0">

@@ -1,8 +1,10 @@
 import {useState} from 'react';
 import {View} from 'react-native';
+import {MissingOrganization} from '../components/auth';
 import {EmptyState, Segmented} from '../components/common';
 import {ContentList} from '../components/content/list';
 import {
+  AccessNotice,
   COLUMN,
   ResourceAge,
   ResourceView,
@@ -13,6 +15,7 @@ import type {MyWorkBucket, MyWorkList} from '../domain/myWork';
 import {withCommas} from '../domain/text';
 import {myWork} from '../stores/myWork/myWork';
 import {useResource, useResources} from '../stores/resource';
+import {useAccount} from '../stores/scope';
 
 const SEGMENTS = [
   {value: 'assigned', label: 'Assigned issues'},
@@ -34,6 +37,7 @@ const extentOf = ({contentIds: {length}, beyondLimit}: MyWorkList) =>
     : undefined;
 
 export function MyWorkScreen() {
+  const {privateRepositories} = useAccount().access;
   const [bucket, setBucket] = useState<MyWorkBucket>('assigned');
   // All three load and refresh together, so each is there offline and at a tap.
   const {refresh} = useResources(myWork, BUCKETS);
@@ -57,6 +61,14 @@ export function MyWorkScreen() {
           value={bucket}
           onChange={setBucket}
         />
+        {!privateRepositories && (
+          <AccessNotice
+            title="Private repositories are hidden"
+            detail="This sign-in doesn’t cover them."
+            label="Grant access"
+            className="mt-3"
+          />
+        )}
       </View>
       <ResourceView key={bucket} resource={work}>
         {({contentIds}) =>
@@ -68,10 +80,15 @@ export function MyWorkScreen() {
           ) : (
             <EmptyState
               icon="inbox"
-              title="Nothing assigned to you"
+              title={
+                privateRepositories
+                  ? 'Nothing assigned to you'
+                  : 'Nothing in public repositories'
+              }
               detail={WHEN_EMPTY[bucket]}
-              refreshControl={refreshControl}
-            />
+              refreshControl={refreshControl}>
+              <MissingOrganization />
+            </EmptyState>
           )
         }
       </ResourceView>

@@ -1,6 +1,12 @@
 import clsx from 'clsx';
 import {ScrollView, View} from 'react-native';
-import {Headline, SignInProblem, UserCode, Welcome} from '../components/auth';
+import {
+  OtherAccount,
+  SignInChoice,
+  TokenEntry,
+  UserCode,
+  Welcome,
+} from '../components/auth';
 import {Mark, Spinner} from '../components/common';
 import {OfflineBanner, SafeFrame} from '../components/layout';
 import {IndependenceNote} from '../components/settings';
@@ -11,16 +17,18 @@ import {useIsWide} from '../theme';
 
 function Pause(text: {title: string; detail: string}) {
   return (
-    <>
-      <Headline {...text} />
-      <Spinner />
-    </>
+    <SignInChoice {...text}>
+      <View className="h-12 justify-center">
+        <Spinner />
+      </View>
+    </SignInChoice>
   );
 }
 
 function CurrentStep() {
   const isSignedIn = useSession(state => state.status === 'signedIn');
   const step = useSignIn(state => state.step);
+  const start = useSignIn(state => state.start);
   switch (step.name) {
     case 'welcome':
       return <Welcome />;
@@ -36,20 +44,43 @@ function CurrentStep() {
       return <Pause title="Approved" detail="Getting your account ready." />;
     case 'expired':
       return (
-        <SignInProblem
+        <SignInChoice
           title="Code expired"
-          detail="It wasn’t approved in time. A new one takes a moment."
+          detail={
+            step.failure
+              ? `${describeFailure(step.failure).title}, so Laneway couldn’t collect an approval. A new code takes a moment.`
+              : 'It wasn’t approved in time. A new one takes a moment.'
+          }
+          action={{label: 'Retry', onPress: start}}
         />
       );
     case 'denied':
       return (
-        <SignInProblem
+        <SignInChoice
           title="Access denied"
           detail="The request was declined on GitHub, so nothing was granted to Laneway."
+          action={{label: 'Retry', onPress: start}}
         />
       );
     case 'failed':
-      return <SignInProblem {...describeFailure(step.failure)} />;
+      return (
+        <SignInChoice
+          {...describeFailure(step.failure)}
+          action={{label: 'Retry', onPress: step.retry}}
+        />
+      );
+    case 'token':
+      return <TokenEntry {...step} />;
+    case 'otherAccount':
+      return <OtherAccount {...step} />;
+    case 'offeringCode':
+      return (
+        <SignInChoice
+          title="Automation needs a device code"
+          detail="Your personal token is never sent to the automation service. Approve a short code on GitHub, and that sign-in takes the token’s place."
+          action={{label: 'Sign in with a code', onPress: start}}
+        />
+      );
   }
 }
 
@@ -60,6 +91,7 @@ export function SignInScreen() {
       <OfflineBanner hint="Signing in needs a connection" />
       <ScrollView
         alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow items-center p-6">
         <View className="w-full max-w-sm grow">
           <View className={clsx('grow', !isWide && 'max-h-[72px]')} />

@@ -2,15 +2,20 @@ import pLimit from 'p-limit';
 import * as v from 'valibot';
 import {Failure} from '../domain/failure';
 import type {Services} from '../native/services';
-import {decode, storageFailure, versionOf, type Format} from './format';
+import {
+  decode,
+  migrateFrom,
+  storageFailure,
+  versionOf,
+  type Format,
+} from './format';
 
 // iOS keeps the keychain after an uninstall, but not this mark. A secret
 // without it is a leftover, also one that a sign-out failed to clear.
 const SIGNED_IN_MARK = 'signedIn';
 
-const SessionSchema = v.object({
+const everySession = {
   webUrl: v.string(),
-  clientId: v.string(),
   createdAt: v.string(),
   viewer: v.object({
     id: v.string(),
@@ -23,11 +28,25 @@ const SessionSchema = v.object({
     refreshToken: v.optional(v.string()),
     expiresAt: v.optional(v.number()),
   }),
-});
+};
+
+const SessionSchema = v.variant('tokenKind', [
+  v.object({
+    ...everySession,
+    tokenKind: v.literal('oauth'),
+    clientId: v.string(),
+  }),
+  v.object({...everySession, tokenKind: v.literal('personal')}),
+]);
 
 export type Session = v.InferOutput<typeof SessionSchema>;
 
-const SESSION_FORMAT: Format<Session> = {schema: SessionSchema};
+const SESSION_FORMAT: Format<Session> = {
+  schema: SessionSchema,
+  migrations: {
+    2: migrateFrom(v.looseObject({}), old => ({...old, tokenKind: 'oauth'})),
+  },
+};
 
 const StoredSession = v.pipe(
   v.string(),

@@ -3,6 +3,7 @@ import {createStore, useStore, type StateCreator, type StoreApi} from 'zustand';
 import type {GitHubClient} from '../api/github/transport/client';
 import type {Credentials} from '../api/http';
 import type {Access} from '../domain/auth/scopes';
+import type {TokenSource} from '../domain/auth/token';
 import type {Person} from '../domain/content';
 import type {Services} from '../native/services';
 import type {Cache} from '../storage/cache';
@@ -26,6 +27,7 @@ export interface Account {
   webUrl: string;
   github: GitHubClient;
   credentials: Credentials;
+  tokenSource: TokenSource;
   cache: Cache;
   /** Aborts at sign-out. */
   signal: AbortSignal;

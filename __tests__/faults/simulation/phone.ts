@@ -1,5 +1,4 @@
 import {setMaxListeners} from 'node:events';
-import {REQUESTED_SCOPES} from '../../../src/domain/auth/scopes';
 import {useSession} from '../../../src/stores/auth/sessionStore';
 import {usePreferences} from '../../../src/stores/preferencesStore';
 import {entriesOf} from '../../../src/stores/records/entries';
@@ -12,6 +11,7 @@ import {
 } from '../../../src/stores/resource/stateStore';
 import {createApp} from '../../../src/stores/scope';
 import {useUnsentText} from '../../../src/stores/unsentTextStore';
+import {issueSession} from '../../support/session';
 import {delay, finish} from './time';
 
 export const STORES = ['keyValueStore', 'secureStore', 'database'];
@@ -126,18 +126,9 @@ export function createPhone(github, device, network) {
       await finish(phone.account && phone.unsent().whenLoaded);
     },
 
-    async signIn(login = github.viewer.login) {
-      const scopes = REQUESTED_SCOPES;
-      const {accessToken, refreshToken} = github.issueToken({login, scopes});
+    async signIn(login) {
       phone.show();
-      await finish(
-        phone
-          .session()
-          .signIn(
-            {accessToken, refreshToken, scopes},
-            {id: github.user(login).id, login},
-          ),
-      );
+      await finish(phone.session().signIn(issueSession(github, {login})));
       await finish(phone.unsent().whenLoaded);
     },
   };

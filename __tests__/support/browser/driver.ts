@@ -26,12 +26,13 @@ export function driveApp(page, github, url) {
       await app.approve(approval);
     },
 
-    async approve(approval = {}) {
+    /** `leadsTo` is the heading that shows next. */
+    async approve({leadsTo = 'My Work', ...approval} = {}) {
       github.approveDevice(
         await page.getByTestId('user-code').innerText(),
         approval,
       );
-      await expect(app.heading('My Work')).toBeVisible();
+      await expect(app.heading(leadsTo)).toBeVisible();
     },
 
     /** Quits once the cache is written, and starts again. `page.reload()` is a kill. */

@@ -1,6 +1,7 @@
 import {hasScope} from '../oauth/tokens';
 import {isOfType} from '../world/find';
 import type {
+  Organization,
   Owner,
   Project,
   Repository,
@@ -27,10 +28,22 @@ function placeOf(node: WorldNode): Repository | Project | undefined {
   return 'project' in node ? node.project : undefined;
 }
 
-export function canSee({world, viewer, token}: Caller, node: WorldNode) {
+const restrictsApp = (owner: Organization, {token}: Caller) =>
+  owner.restrictedApps.some(app => app === token.app);
+
+export const isOmitted = (caller: Caller, owner: Owner) =>
+  owner.__typename === 'Organization' &&
+  owner.isOmittedWhenRestricted &&
+  restrictsApp(owner, caller);
+
+export function canSee(caller: Caller, node: WorldNode) {
+  const {world, viewer, token} = caller;
   const place = placeOf(node);
   if (!place) {
     return true;
+  }
+  if (place.isPrivate && isOmitted(caller, place.owner)) {
+    return false;
   }
   const lacksScope =
     place.__typename === 'Repository' &&
@@ -47,7 +60,7 @@ export function canSee({world, viewer, token}: Caller, node: WorldNode) {
   );
 }
 
-function policyError({token}: Caller, owner: Owner, isPrivileged: boolean) {
+function policyError(caller: Caller, owner: Owner, isPrivileged: boolean) {
   if (owner.__typename === 'User') {
     return undefined;
   }
@@ -58,7 +71,7 @@ function policyError({token}: Caller, owner: Owner, isPrivileged: boolean) {
       {saml_failure: true},
     );
   }
-  if (isPrivileged && owner.restrictedApps.includes(token.app)) {
+  if (isPrivileged && restrictsApp(owner, caller)) {
     return apiError(
       'FORBIDDEN',
       `Although you appear to have the correct authorization credentials, the \`${owner.login}\` organization has enabled OAuth App access restrictions, meaning that data access to third-parties is limited. For more information on these restrictions, including how to enable this app, visit https://docs.github.com/articles/restricting-access-to-your-organization-s-data/`,

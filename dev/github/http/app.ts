@@ -4,6 +4,7 @@ import type {Host, HostEnv} from '../host';
 import {applicationPages} from '../pages/applications';
 import {consentPages} from '../pages/consent';
 import {contentPages} from '../pages/content';
+import {personalTokenPages} from '../pages/personalTokens';
 import {pullPages} from '../pages/pulls';
 import {authenticate, reportBudget} from './authenticate';
 import {graphqlRoute} from './graphqlRoute';
@@ -69,6 +70,7 @@ export const createApp = (host: Host) =>
     .route('/', imageRoutes(host))
     .route('/', consentPages(host))
     .route('/', applicationPages(host))
+    .route('/', personalTokenPages(host))
     .route('/', pullPages(host))
     .route('/', contentPages(host))
     .notFound(notFound);

@@ -1,7 +1,7 @@
 import {Hono, type Context, type MiddlewareHandler} from 'hono';
 import {disabledReason, canSee} from '../graphql/access';
 import type {Host, HostEnv} from '../host';
-import {APPS, appWithId} from '../oauth/tokens';
+import {appWithId} from '../oauth/tokens';
 import type {ChangedFile, Owner, PullRequest, Repository} from '../world/model';
 import {grantedRole} from '../world/roles';
 import {toStamp} from '../world/time';
@@ -114,10 +114,11 @@ export function restRoutes(host: Host) {
     .use('/applications/:clientId/*', authenticateApp(host))
     .post('/applications/:clientId/token', c => {
       const token = c.get('token');
+      const app = appWithId(c.req.param('clientId'));
       return c.json({
         token: token.accessToken,
         scopes: token.scopes,
-        app: {client_id: APPS[token.app].clientId, name: APPS[token.app].title},
+        app: {client_id: app?.clientId, name: app?.title},
         user: accountJson(world, token.user),
         created_at: toStamp(token.createdAt),
         expires_at: token.expiresAt && toStamp(token.expiresAt),

@@ -1,6 +1,6 @@
 import {randomBytes} from 'node:crypto';
 import * as find from '../world/find';
-import type {AppName, User} from '../world/model';
+import type {AppName, TokenHolder, User} from '../world/model';
 import {SECOND} from '../world/time';
 import type {World} from '../world/world';
 
@@ -34,6 +34,7 @@ export const REFRESH_LIFETIME = 15_897_600;
 const USUAL_SCOPES = {
   phone: ['repo', 'project', 'read:org'],
   automation: ['repo', 'project'],
+  personal: ['repo', 'project', 'read:org'],
 };
 
 const IMPLIED_SCOPES: Record<string, string[]> = {
@@ -57,7 +58,7 @@ export const randomHex = (length: number) =>
 export interface TokenSeed {
   login?: string;
   scopes?: string[];
-  app?: AppName;
+  app?: TokenHolder;
   /** Seconds; null never expires. */
   expiresIn?: number | null;
 }
@@ -67,7 +68,7 @@ export interface Token {
   refreshToken: string | null;
   user: User;
   scopes: string[];
-  app: AppName;
+  app: TokenHolder;
   createdAt: number;
   expiresAt: number | null;
 }
@@ -86,12 +87,14 @@ export class Tokens {
     login,
     app = 'phone',
     scopes = USUAL_SCOPES[app],
-    expiresIn = this.world.settings.tokenLifetime,
+    expiresIn = app === 'personal' ? null : this.world.settings.tokenLifetime,
   }: TokenSeed = {}) {
     const createdAt = this.world.now();
+    const isPersonal = app === 'personal';
     const token: Token = {
-      accessToken: `gho_${randomHex(36)}`,
-      refreshToken: expiresIn === null ? null : `ghr_${randomHex(76)}`,
+      accessToken: `${isPersonal ? 'ghp' : 'gho'}_${randomHex(36)}`,
+      refreshToken:
+        isPersonal || expiresIn === null ? null : `ghr_${randomHex(76)}`,
       user: find.user(this.world, login ?? this.world.viewer),
       scopes: scopes
         .filter(scope => scope !== 'offline_access' && !implies(scopes, scope))

@@ -14,15 +14,16 @@ export const applicationPages = ({tokens}: Host) =>
     .get(PATH, c => {
       const grants = [
         ...new Map(tokens.list().map(token => [grantOf(token), token])),
-      ].map(
-        ([grant, {app, user, scopes}]) =>
-          html`<section>
-            <h2>${APPS[app].title}</h2>
-            <p>${user.login} granted ${scopes.join(', ')}</p>
-            <form method="post">
-              ${actionButton(grant, `Revoke ${APPS[app].title}`)}
-            </form>
-          </section>`,
+      ].flatMap(([grant, {app, user, scopes}]) =>
+        app === 'personal'
+          ? []
+          : html`<section>
+              <h2>${APPS[app].title}</h2>
+              <p>${user.login} granted ${scopes.join(', ')}</p>
+              <form method="post">
+                ${actionButton(grant, `Revoke ${APPS[app].title}`)}
+              </form>
+            </section>`,
       );
       return c.html(
         page(

@@ -33,6 +33,7 @@ export const page = (title: string, content: unknown) =>
           <a href="/login/device">Device</a>
           <a href="/pulls">Pull requests</a>
           <a href="/settings/applications">Applications</a>
+          <a href="/settings/tokens">Tokens</a>
         </nav>
         <main>
           <h1>${title}</h1>

@@ -26,7 +26,10 @@ export function addUser(world: World, login: string, name?: string) {
 }
 
 type OrganizationSeed = Partial<
-  Pick<Organization, 'name' | 'restrictedApps' | 'samlRequired'>
+  Pick<
+    Organization,
+    'name' | 'restrictedApps' | 'isOmittedWhenRestricted' | 'samlRequired'
+  >
 > & {members?: Ref<User>[]};
 
 export function addOrganization(
@@ -44,6 +47,7 @@ export function addOrganization(
     ),
     issueFields: [],
     restrictedApps: [],
+    isOmittedWhenRestricted: false,
     samlRequired: false,
     ...rest,
   });

@@ -1,10 +1,14 @@
 import moment from 'moment';
 import {useState} from 'react';
 import {View} from 'react-native';
-import {useSignIn} from '../../stores/auth/signInStore';
+import {hostLabel} from '../../domain/address';
+import {describeFailure} from '../../domain/failureText';
+import {useSignIn, type StepNamed} from '../../stores/auth/signInStore';
+import {useIsOnline} from '../../stores/deviceStore';
 import {useServices} from '../../stores/scope';
 import {Button, Notice, Spinner, Text, useBackButton, useNow} from '../common';
 import {Headline} from './Headline';
+import {usePageOpener} from './usePageOpener';
 
 function Countdown({until}: {until: number}) {
   const left = moment.utc(Math.max(0, until - useNow(1000))).format('m:ss');
@@ -18,29 +22,23 @@ function Countdown({until}: {until: number}) {
   );
 }
 
-interface UserCodeProps {
-  userCode: string;
-  verificationUrl: string;
-  expiresAt: number;
-}
-
 export function UserCode({
   userCode,
   verificationUrl,
   expiresAt,
-}: UserCodeProps) {
-  const {browser, clipboard} = useServices();
+  failure,
+}: StepNamed<'waiting'>) {
+  const {clipboard} = useServices();
   const cancel = useSignIn(state => state.cancel);
   const [isCopied, setIsCopied] = useState(false);
-  const [hasNoBrowser, setHasNoBrowser] = useState(false);
+  const isOnline = useIsOnline();
+  const {openPage, pageNotice} = usePageOpener();
   useBackButton(cancel);
 
   const copy = () => {
     clipboard.copy(userCode);
     setIsCopied(true);
   };
-  const openPage = () =>
-    browser.open(verificationUrl).catch(() => setHasNoBrowser(true));
 
   return (
     <>
@@ -65,15 +63,27 @@ export function UserCode({
           onPress={copy}
         />
       </View>
-      <Button label="Open verification page" onPress={openPage} />
-      {hasNoBrowser && (
-        <Notice
-          tone="caution"
-          title="The page didn’t open"
-          detail={`Enter the code at ${verificationUrl} in any browser.`}
-          className="mt-4"
+      <View className="gap-3">
+        <Button
+          label="Open verification page"
+          onPress={() => openPage(verificationUrl)}
         />
-      )}
+        <Text
+          selectable
+          size="footnote"
+          tone="ink-soft"
+          className="text-center">
+          {`Or go to ${hostLabel(verificationUrl)} on any device.`}
+        </Text>
+        {pageNotice}
+        {failure && isOnline && (
+          <Notice
+            tone="caution"
+            title={describeFailure(failure).title}
+            detail="Laneway keeps trying while the code lasts."
+          />
+        )}
+      </View>
       <Countdown until={expiresAt} />
       <Button
         label="Cancel"

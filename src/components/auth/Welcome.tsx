@@ -27,6 +27,7 @@ const PROMISES: {icon: IconName; title: string; detail: string}[] = [
 
 export function Welcome() {
   const start = useSignIn(state => state.start);
+  const openTokenForm = useSignIn(state => state.openTokenForm);
   const isRequesting = useSignIn(state => state.step.name === 'requesting');
   const wasRevoked = useSession(state => state.wasRevoked);
   const isOnline = useIsOnline();
@@ -70,6 +71,13 @@ export function Welcome() {
       <Text size="footnote" tone="ink-faint" className="mt-3 text-center">
         You approve a short code on GitHub. Laneway never sees your password.
       </Text>
+      <Button
+        label="Use a token"
+        variant="plain"
+        compact
+        onPress={openTokenForm}
+        className="mt-2 self-center"
+      />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import {conditionOf} from '../../domain/automation';
-import {useAutomationLink} from '../../stores/automation';
+import {mayCallService, useAutomationLink} from '../../stores/automation';
+import {useAccount} from '../../stores/scope';
 import {Badge, Card, FailureNotice, Row, SectionLabel} from '../common';
 import {useRouter} from '../layout';
 import {CONDITION_BADGES, describeTerm} from './labels';
@@ -9,6 +10,7 @@ import {LastEventRow} from './LastEventRow';
 export function AutomationSection() {
   const {openScreen} = useRouter();
   const {data: link, failure, refresh} = useAutomationLink();
+  const isLinkKnown = mayCallService(useAccount());
   const entitlement = link?.entitlement;
   return (
     <>
@@ -17,9 +19,10 @@ export function AutomationSection() {
         <Row
           icon="zap"
           label="Automation"
+          value={isLinkKnown ? undefined : 'Needs a device code'}
           tone="ink"
           onPress={() => openScreen('Automation')}>
-          <Badge {...CONDITION_BADGES[conditionOf(link)]} />
+          {isLinkKnown && <Badge {...CONDITION_BADGES[conditionOf(link)]} />}
         </Row>
         <Row
           icon="tag"

@@ -14,7 +14,7 @@ export function AccessNotice({
   label = 'Grant project access',
   ...notice
 }: AccessNoticeProps) {
-  const signInAgain = useSignIn(state => state.start);
+  const signInAgain = useSignIn(state => state.grantAccess);
   const action = useIsOnline() ? {label, onPress: signInAgain} : undefined;
   return <Notice {...notice} action={action} />;
 }

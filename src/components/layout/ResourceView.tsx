@@ -13,13 +13,13 @@ interface ResourceProps<Data = unknown> {
 }
 
 function GrantAccess() {
-  const signInAgain = useSignIn(state => state.start);
+  const signInAgain = useSignIn(state => state.grantAccess);
   const isOnline = useIsOnline();
   return (
     <EmptyState
       icon="key-round"
       title="More access needed"
-      detail="This sign-in doesn’t cover your projects. Approve a new code on GitHub to add them."
+      detail="This sign-in doesn’t cover your projects. Allow that on GitHub to see them here."
       action={{
         label: 'Grant project access',
         onPress: signInAgain,

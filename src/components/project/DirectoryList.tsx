@@ -7,6 +7,7 @@ import {
   allProjectsIn,
   type ProjectDirectory,
 } from '../../stores/project/projectDirectory';
+import {MissingOrganization} from '../auth';
 import {CardSlice, EmptyState, SearchField, SectionLabel} from '../common';
 import {COLUMN, PAGE_LIST} from '../layout';
 import {ClosedProjectsToggle, DirectoryEntry} from './DirectoryEntry';
@@ -32,8 +33,9 @@ export function DirectoryList({directory, refreshControl}: DirectoryListProps) {
         icon="square-kanban"
         title="No projects yet"
         detail="Projects that you or your organizations create on GitHub show up here."
-        refreshControl={refreshControl}
-      />
+        refreshControl={refreshControl}>
+        <MissingOrganization />
+      </EmptyState>
     );
   }
 
@@ -83,6 +85,7 @@ export function DirectoryList({directory, refreshControl}: DirectoryListProps) {
           keyExtractor={row => row.key}
           getItemType={row => row.type}
           refreshControl={refreshControl}
+          ListFooterComponent={MissingOrganization}
           renderItem={({item}) => (
             <View className={COLUMN}>{renderRow(item)}</View>
           )}

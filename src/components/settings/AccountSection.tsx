@@ -1,20 +1,18 @@
 import {useState} from 'react';
+import {hostLabel} from '../../domain/address';
+import {tokenSettingsUrl} from '../../domain/auth/token';
 import {useSession} from '../../stores/auth/sessionStore';
-import {useAccount, useServices} from '../../stores/scope';
+import {useAccount} from '../../stores/scope';
 import {Avatar, Card, ConfirmDialog, Row, SectionLabel} from '../common';
 import {useOpenLink} from '../markdown';
 
 export function AccountSection() {
-  const {viewer, webUrl} = useAccount();
-  const {addresses} = useServices();
+  const {viewer, webUrl, tokenSource} = useAccount();
   const signOut = useSession(state => state.signOut);
   const openLink = useOpenLink();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const reviewAccess = () =>
-    openLink({
-      url: `${webUrl}/settings/connections/applications/${addresses.clientId}`,
-    });
+  const reviewAccess = () => openLink({url: tokenSettingsUrl(tokenSource)});
 
   return (
     <>
@@ -22,7 +20,10 @@ export function AccountSection() {
       <Card>
         <Row
           label={viewer.login}
-          detail={webUrl.replace(/^https?:\/\//, '')}
+          detail={
+            hostLabel(webUrl) +
+            (tokenSource.tokenKind === 'personal' ? ' · Personal token' : '')
+          }
           leading={<Avatar person={viewer} size={40} />}
         />
         <Row

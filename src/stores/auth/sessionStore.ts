@@ -1,15 +1,21 @@
-import {createCredentials} from '../../api/github/auth/credentials';
-import type {Grant, OAuthApp} from '../../api/github/auth/oauth';
+import {
+  createCredentials,
+  fixedCredentials,
+} from '../../api/github/auth/credentials';
 import {createGitHubClient} from '../../api/github/transport/client';
 import {hostAt} from '../../api/github/transport/host';
+import type {Credentials} from '../../api/http';
 import {accessOf} from '../../domain/auth/scopes';
-import type {Person} from '../../domain/content';
+import type {TokenSource} from '../../domain/auth/token';
 import {toFailure, type Failure} from '../../domain/failure';
 import {createCacheFile} from '../../storage/cache';
 import {createSessionVault, type Session} from '../../storage/sessionVault';
 import {useDevice} from '../deviceStore';
-import {createRuns, defineStore, type Account, type AppScope} from '../scope';
+import {createRuns, defineStore, type Account} from '../scope';
 import {useToasts} from '../toastStore';
+import {oauthAppOf} from './oauthApp';
+
+export type NewSession = TokenSource & Pick<Session, 'grant' | 'viewer'>;
 
 interface SessionState {
   /** `locked`: secure storage can't be read now, and `failure` says so. */
@@ -18,21 +24,24 @@ interface SessionState {
   failure?: Failure;
   /** GitHub ended the last session; the person didn't. */
   wasRevoked: boolean;
+  /** The host of this run's latest session, also after it ended. */
+  lastWebUrl?: string;
   /** Opens the stored session, if any. Called at launch, and to retry when locked. */
   restore(): Promise<void>;
   /** Rejects if the session can't be stored. */
-  signIn(grant: Grant, viewer: Person): Promise<void>;
+  signIn(session: NewSession): Promise<void>;
   signOut(): Promise<void>;
 }
 
-export const oauthAppOf = ({services}: AppScope): OAuthApp => ({
-  host: hostAt(services.addresses.githubUrl),
-  clientId: services.addresses.clientId,
-});
+export const accountKeyOf = ({webUrl, viewer}: NewSession): string =>
+  `${webUrl} ${viewer.id}`;
+
+const tokenSourceOf = (session: Session): TokenSource =>
+  session.tokenKind === 'oauth'
+    ? {tokenKind: 'oauth', webUrl: session.webUrl, clientId: session.clientId}
+    : {tokenKind: 'personal', webUrl: session.webUrl};
 
 export const useSession = defineStore<SessionState>(app => (set, get) => {
-  const oauthApp = oauthAppOf(app);
-  const {host, clientId} = oauthApp;
   const vault = createSessionVault(app.services);
   const cacheFile = createCacheFile(app.services.database);
   const sessions = createRuns(app);
@@ -48,21 +57,37 @@ export const useSession = defineStore<SessionState>(app => (set, get) => {
     useToasts.of(app).setState({toasts: []});
   }
 
+  function credentialsOf(session: Session, signal: AbortSignal): Credentials {
+    if (session.tokenKind === 'personal') {
+      return fixedCredentials(session.grant.accessToken);
+    }
+    const issuer = {host: hostAt(session.webUrl), clientId: session.clientId};
+    return createCredentials(issuer, session.grant, async grant => {
+      if (!signal.aborted) {
+        await vault.write({...session, grant});
+      }
+    });
+  }
+
+  /** Such a token would be shown to an automation service that it wasn't meant for. */
+  function isOfAnotherOAuthApp(session: Session): boolean {
+    const {host, clientId} = oauthAppOf(app);
+    return (
+      session.tokenKind === 'oauth' &&
+      (session.webUrl !== host.webUrl || session.clientId !== clientId)
+    );
+  }
+
   function open(session: Session): void {
     if (get().account) {
       endAccount();
+      // What the old token couldn't see would stay hidden, as no timestamp moves.
+      cacheFile.erase();
     }
     const signal = sessions.begin();
-    const key = `${host.webUrl} ${session.viewer.id}`;
-    const credentials = createCredentials(
-      oauthApp,
-      session.grant,
-      async grant => {
-        if (!signal.aborted) {
-          await vault.write({...session, grant});
-        }
-      },
-    );
+    const key = accountKeyOf(session);
+    const host = hostAt(session.webUrl);
+    const credentials = credentialsOf(session, signal);
     function onUnauthorized(): void {
       if (!signal.aborted) {
         close({wasRevoked: true});
@@ -72,11 +97,13 @@ export const useSession = defineStore<SessionState>(app => (set, get) => {
       status: 'signedIn',
       failure: undefined,
       wasRevoked: false,
+      lastWebUrl: host.webUrl,
       account: {
         app,
         key,
         signal,
         credentials,
+        tokenSource: tokenSourceOf(session),
         viewer: session.viewer,
         access: accessOf(session.grant.scopes),
         webUrl: host.webUrl,
@@ -110,8 +137,7 @@ export const useSession = defineStore<SessionState>(app => (set, get) => {
         if (!isUndecided()) {
           return;
         }
-        // A token never goes to another host than the one that issued it.
-        if (session?.webUrl === host.webUrl && session.clientId === clientId) {
+        if (session && !isOfAnotherOAuthApp(session)) {
           open(session);
         } else {
           await close({wasRevoked: false});
@@ -123,9 +149,8 @@ export const useSession = defineStore<SessionState>(app => (set, get) => {
       }
     },
 
-    async signIn(grant, viewer) {
-      const createdAt = new Date().toISOString();
-      const session = {webUrl: host.webUrl, clientId, createdAt, grant, viewer};
+    async signIn(next) {
+      const session = {...next, createdAt: new Date().toISOString()};
       await vault.write(session);
       open(session);
     },

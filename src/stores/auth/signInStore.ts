@@ -1,117 +1,178 @@
-import {
-  pollDeviceCode,
-  requestDeviceCode,
-  type DeviceCode,
-} from '../../api/github/auth/deviceFlow';
+import {awaitAnswer, requestDeviceCode} from '../../api/github/auth/deviceFlow';
 import type {Grant} from '../../api/github/auth/oauth';
-import {fetchTokenOwner} from '../../api/github/auth/viewer';
+import {fetchViewer, readerForToken} from '../../api/github/auth/viewer';
 import {sleep, throwIfCancelled} from '../../api/sleep';
+import {hostLabel} from '../../domain/address';
+import type {TokenForm} from '../../domain/auth/tokenForm';
 import {isInconclusive, toFailure, type Failure} from '../../domain/failure';
 import {createRuns, defineStore} from '../scope';
-import {oauthAppOf, useSession} from './sessionStore';
+import {oauthAppOf} from './oauthApp';
+import {checkPersonalToken, type TokenProblems} from './personalToken';
+import {accountKeyOf, useSession, type NewSession} from './sessionStore';
 
 type SignInStep =
-  | {name: 'welcome' | 'requesting' | 'finishing' | 'expired' | 'denied'}
+  | {name: 'welcome' | 'offeringCode' | 'requesting' | 'finishing' | 'denied'}
   | {
       name: 'waiting';
       userCode: string;
       verificationUrl: string;
       expiresAt: number;
+      /** Why the last poll failed. */
+      failure?: Failure;
     }
-  | {name: 'failed'; failure: Failure};
+  | {name: 'expired'; failure?: Failure}
+  | {name: 'failed'; failure: Failure; retry(): Promise<void>}
+  | {
+      name: 'token';
+      form: TokenForm;
+      isChecking?: boolean;
+      problems?: TokenProblems;
+    }
+  | ({name: 'otherAccount'; confirm(): Promise<void>} & Pick<
+      NewSession,
+      'viewer' | 'webUrl'
+    >);
 
+export type StepNamed<Name> = Extract<SignInStep, {name: Name}>;
+
+/** A present session lasts until a new one replaces it. */
 interface SignInState {
   step: SignInStep;
-  /** Asks for a code and polls until it is answered. A present session lasts until a new one replaces it. */
+  /** Asks for a device code and polls until it is answered. */
   start(): Promise<void>;
+  /** Says why a device code is needed before asking for one. */
+  offerCode(): void;
+  openTokenForm(token?: string): void;
+  /** A token that lacks scopes is taken only with `acceptsFewerScopes`. */
+  submitToken(
+    form: TokenForm,
+    options?: {acceptsFewerScopes: boolean},
+  ): Promise<void>;
+  /** Signs in again, in the way that the present session began. */
+  grantAccess(): Promise<void>;
   cancel(): void;
 }
 
-// Android pauses timers behind the in-app browser. Short naps against the
-// clock make a poll that fell due there go out right after the return.
-const NAP_MS = 250;
+const SECOND_TRY_MS = 1_000;
 
-export const useSignIn = defineStore<SignInState>(app => set => {
+export const useSignIn = defineStore<SignInState>(app => (set, get) => {
   const oauthApp = oauthAppOf(app);
   const session = useSession.of(app);
   const runs = createRuns(app);
 
-  async function napUntil(time: number, signal: AbortSignal): Promise<void> {
-    while (Date.now() <= time) {
-      await sleep(Math.min(NAP_MS, time - Date.now() + 1), signal);
+  /** Shows one step while working out the next. */
+  async function run(
+    meanwhile: SignInStep,
+    work: (signal: AbortSignal) => Promise<SignInStep>,
+  ): Promise<void> {
+    const signal = runs.begin();
+    set({step: meanwhile});
+    const step = await work(signal).catch((error): SignInStep => ({
+      name: 'failed',
+      failure: toFailure(error),
+      retry: () => run(meanwhile, work),
+    }));
+    if (!signal.aborted) {
+      set({step});
     }
   }
 
-  async function awaitAnswer(
-    code: DeviceCode,
+  async function signIn(next: NewSession): Promise<SignInStep> {
+    await session.getState().signIn(next);
+    return {name: 'welcome'};
+  }
+
+  async function signInOrAsk(
+    next: NewSession,
     signal: AbortSignal,
   ): Promise<SignInStep> {
-    let {intervalSeconds} = code;
-    // A code yields its token once, so the grant outlives a fault that follows.
-    let grant: Grant | undefined;
-    for (;;) {
-      const nextPoll = Date.now() + intervalSeconds * 1000;
-      await napUntil(Math.min(nextPoll, code.expiresAt), signal);
-      if (Date.now() > code.expiresAt) {
-        return {name: 'expired'};
-      }
-      try {
-        if (!grant) {
-          const result = await pollDeviceCode(
-            oauthApp,
-            {...code, intervalSeconds},
-            signal,
-          );
-          if (result.state === 'pending') {
-            intervalSeconds = result.intervalSeconds;
-            continue;
-          }
-          if (result.state !== 'granted') {
-            return {name: result.state};
-          }
-          grant = result.grant;
-          set({step: {name: 'finishing'}});
-          app.services.browser.close();
-        }
-        const viewer = await fetchTokenOwner(
-          oauthApp.host,
-          grant.accessToken,
-          signal,
-        );
-        await session.getState().signIn(grant, viewer);
-        return {name: 'welcome'};
-      } catch (error) {
-        const failure = toFailure(error);
-        if (!isInconclusive(failure) && failure.kind !== 'throttled') {
-          throw failure;
-        }
-      }
+    throwIfCancelled(signal);
+    const {account} = session.getState();
+    if (!account || account.key === accountKeyOf(next)) {
+      return signIn(next);
     }
+    return {
+      name: 'otherAccount',
+      viewer: next.viewer,
+      webUrl: next.webUrl,
+      confirm: () => run({name: 'finishing'}, () => signIn(next)),
+    };
+  }
+
+  async function finishWith(grant: Grant, signal: AbortSignal) {
+    set({step: {name: 'finishing'}});
+    const {webUrl} = oauthApp.host;
+    const github = readerForToken(webUrl, grant.accessToken, signal);
+    const viewer = await fetchViewer(github).catch(async error => {
+      if (!isInconclusive(toFailure(error))) {
+        throw error;
+      }
+      await sleep(SECOND_TRY_MS, signal);
+      return fetchViewer(github);
+    });
+    return signInOrAsk(
+      {tokenKind: 'oauth', webUrl, clientId: oauthApp.clientId, grant, viewer},
+      signal,
+    );
+  }
+
+  async function showCode(signal: AbortSignal) {
+    const code = await requestDeviceCode(oauthApp, signal);
+    const {userCode, verificationUrl, expiresAt} = code;
+    const show = (failure?: Failure) =>
+      set({
+        step: {name: 'waiting', userCode, verificationUrl, expiresAt, failure},
+      });
+    show();
+    return awaitAnswer(oauthApp, code, signal, show);
+  }
+
+  function goTo(step: SignInStep): void {
+    runs.cancel();
+    set({step});
   }
 
   return {
     step: {name: 'welcome'},
+    cancel: () => goTo({name: 'welcome'}),
+    offerCode: () => goTo({name: 'offeringCode'}),
 
-    async start() {
-      const signal = runs.begin();
-      set({step: {name: 'requesting'}});
-      try {
-        const code = await requestDeviceCode(oauthApp, signal);
-        const {userCode, verificationUrl, expiresAt} = code;
-        set({step: {name: 'waiting', userCode, verificationUrl, expiresAt}});
-        const step = await awaitAnswer(code, signal);
-        throwIfCancelled(signal);
-        set({step});
-      } catch (error) {
-        if (!signal.aborted) {
-          set({step: {name: 'failed', failure: toFailure(error)}});
+    start() {
+      // A code yields its token once, so Retry goes on from the grant.
+      let grant: Grant | undefined;
+      return run({name: 'requesting'}, async signal => {
+        if (!grant) {
+          const answer = await showCode(signal);
+          if (answer.state !== 'granted') {
+            const {state: name, ...cause} = answer;
+            return {name, ...cause};
+          }
+          grant = answer.grant;
+          app.services.browser.close();
         }
-      }
+        return finishWith(grant, signal);
+      });
     },
 
-    cancel() {
-      runs.cancel();
-      set({step: {name: 'welcome'}});
+    openTokenForm(token = '') {
+      const {lastWebUrl = oauthApp.host.webUrl} = session.getState();
+      goTo({name: 'token', form: {token, host: hostLabel(lastWebUrl)}});
+    },
+
+    submitToken: (form, options) =>
+      run({name: 'token', form, isChecking: true}, async signal => {
+        const result = await checkPersonalToken(form, {...options, signal});
+        return 'problems' in result
+          ? {name: 'token', form, problems: result.problems}
+          : signInOrAsk(result, signal);
+      }),
+
+    async grantAccess() {
+      const {account} = session.getState();
+      // GitHub shows a token only once, but lets its scopes be changed later.
+      return account?.tokenSource.tokenKind === 'personal'
+        ? get().openTokenForm(await account.credentials.accessToken())
+        : get().start();
     },
   };
 });

@@ -6,7 +6,13 @@ import type {Outcome} from '../../domain/outcome';
 import {runEdit} from '../edit/editStore';
 import {createRuns, defineAccountStore} from '../scope';
 import {createAuthorizationPoller} from './authorizationPoller';
-import {adoptLink, linkLoaderOf, serviceOf} from './link';
+import {
+  adoptLink,
+  linkLoaderOf,
+  mayCallService,
+  offerDeviceCode,
+  serviceOf,
+} from './link';
 import {useSubscription} from './subscriptionStore';
 
 type ConnectResult = 'connected' | 'needsSubscription';
@@ -83,6 +89,9 @@ export const useConnection = defineAccountStore<ConnectionState>(
       openPage,
 
       async connect() {
+        if (!mayCallService(account)) {
+          return offerDeviceCode(account);
+        }
         const signal = runs.begin();
         set({phase: 'starting', failure: undefined});
         try {

@@ -1,5 +1,10 @@
 export {useConnection} from './connectionStore';
-export {useAutomationLink, useHasService, useServiceUse} from './link';
+export {
+  mayCallService,
+  useAutomationLink,
+  useHasService,
+  useServiceUse,
+} from './link';
 export {rulesTargetOf, useRules} from './rulesStore';
 export {
   subscriptionOffer,

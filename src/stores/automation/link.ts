@@ -4,7 +4,9 @@ import {
 } from '../../api/automation/client';
 import type {AutomationLink} from '../../domain/automation';
 import {Failure, toFailure} from '../../domain/failure';
+import type {Outcome} from '../../domain/outcome';
 import {openServiceUse, type ServiceUse} from '../../storage/serviceUse';
+import {useSignIn} from '../auth/signInStore';
 import {useDevice} from '../deviceStore';
 import {defineResource, loaderOf, useResource} from '../resource';
 import {defineAccountStore, useServices, type Account} from '../scope';
@@ -51,6 +53,16 @@ async function clearLink(account: Account): Promise<void> {
   }
 }
 
+/** A personal token may be worth far more than Laneway's scopes, so the service never sees one. */
+export const mayCallService = ({tokenSource}: Account): boolean =>
+  tokenSource.tokenKind === 'oauth';
+
+/** How Connect, Subscribe and Restore end for an account that may not call the service. */
+export function offerDeviceCode({app}: Account): Outcome<never> {
+  useSignIn.of(app).getState().offerCode();
+  return {ok: false, failure: new Failure('cancelled')};
+}
+
 export const serviceOf =
   (account: Account): AutomationClient =>
   async (...call) => {
@@ -58,6 +70,9 @@ export const serviceOf =
     const {serviceUrl} = app.services.addresses;
     if (!serviceUrl) {
       throw new Failure('rejected', 'This build has no automation service.');
+    }
+    if (!mayCallService(account)) {
+      throw new Failure('forbidden', 'Automation needs a device code.');
     }
     if (!useDevice.of(app).getState().isOnline) {
       throw new Failure('offline');
@@ -79,7 +94,7 @@ const automationLink = defineResource<null, AutomationLink | null>({
   async fetch(_, {account}): Promise<AutomationLink | null> {
     const serviceUse = useServiceUse.of(account);
     await serviceUse.getState().whenLoaded;
-    if (!serviceUse.getState().isInUse) {
+    if (!serviceUse.getState().isInUse || !mayCallService(account)) {
       return null;
     }
     const call = serviceOf(account);

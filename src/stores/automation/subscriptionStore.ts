@@ -5,7 +5,13 @@ import type {Offer} from '../../native/billing';
 import {onResume} from '../deviceStore';
 import {defineResource} from '../resource';
 import {createRuns, defineAccountStore, onEnd} from '../scope';
-import {adoptLink, serviceOf, useServiceUse} from './link';
+import {
+  adoptLink,
+  mayCallService,
+  offerDeviceCode,
+  serviceOf,
+  useServiceUse,
+} from './link';
 
 const FIRST_RETRY_MS = 3_000;
 const MAX_RETRY_MS = 5 * 60_000;
@@ -40,7 +46,7 @@ export const useSubscription = defineAccountStore<SubscriptionState>(
     async function deliverReceipt(): Promise<void> {
       await whenLoaded;
       const receipt = serviceUse.getState().unsentReceipt;
-      if (!receipt) {
+      if (!receipt || !mayCallService(account)) {
         return;
       }
       try {
@@ -65,6 +71,9 @@ export const useSubscription = defineAccountStore<SubscriptionState>(
     }
 
     async function obtain(askStore: () => Promise<string>): Promise<Outcome> {
+      if (!mayCallService(account)) {
+        return offerDeviceCode(account);
+      }
       const signal = runs.begin();
       function show(changes: Partial<SubscriptionState>): void {
         if (!signal.aborted) {

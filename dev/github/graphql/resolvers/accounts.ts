@@ -1,7 +1,7 @@
 import {allIssuables} from '../../world/find';
 import type * as Model from '../../world/model';
 import {grantedRole} from '../../world/roles';
-import {canSee} from '../access';
+import {canSee, isOmitted} from '../access';
 import type {Call, Resolvers} from '../context';
 import {filterProjects, located, orUnresolved, type QueryArgs} from './shared';
 
@@ -79,10 +79,12 @@ const contributedTo = (user: Model.User, {world}: Call) => [
 export const User: Resolvers<Model.User> = {
   ...ownerFields,
   isViewer: (user, _, {viewer}) => user === viewer,
-  organizations: (user, _, {world}) =>
-    [...world.owners.values()].filter(
+  organizations: (user, _, call) =>
+    [...call.world.owners.values()].filter(
       owner =>
-        owner.__typename === 'Organization' && owner.members.includes(user),
+        owner.__typename === 'Organization' &&
+        owner.members.includes(user) &&
+        !isOmitted(call, owner),
     ),
   topRepositories: (user, _, call) => [
     ...new Set([

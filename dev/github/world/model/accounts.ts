@@ -4,6 +4,9 @@ import type {IssueField} from './fields';
 export type Role = 'NONE' | 'READ' | 'TRIAGE' | 'WRITE' | 'ADMIN';
 export type AppName = 'phone' | 'automation';
 
+/** An OAuth app, or nobody's: a classic personal token. */
+export type TokenHolder = AppName | 'personal';
+
 export interface User extends Entity<'User'> {
   login: string;
   name: string | null;
@@ -29,6 +32,8 @@ export interface Organization extends Entity<'Organization'> {
   issueFields: IssueField[];
   /** OAuth apps that no owner has approved. */
   restrictedApps: AppName[];
+  /** Whether those apps find it and its private data absent, rather than refused. */
+  isOmittedWhenRestricted: boolean;
   /** Whether tokens lack the single sign-on that it demands. */
   samlRequired: boolean;
 }

@@ -1,6 +1,12 @@
 import type {Credentials} from '../../http';
 import {renewGrant, type Grant, type OAuthApp} from './oauth';
 
+/** For a token that can't be renewed. */
+export function fixedCredentials(token: string): Credentials {
+  const same = async () => token;
+  return {accessToken: same, renew: same};
+}
+
 /** Renews one grant at a time, and stores each new pair before it is used. */
 export function createCredentials(
   app: OAuthApp,

@@ -1,4 +1,6 @@
 import {REQUESTED_SCOPES} from '../../../domain/auth/scopes';
+import {toFailure, type Failure} from '../../../domain/failure';
+import {sleep, throwIfCancelled} from '../../sleep';
 import {
   grantOf,
   postOAuth,
@@ -8,7 +10,7 @@ import {
   type OAuthApp,
 } from './oauth';
 
-export interface DeviceCode {
+interface DeviceCode {
   deviceCode: string;
   userCode: string;
   verificationUrl: string;
@@ -16,10 +18,12 @@ export interface DeviceCode {
   intervalSeconds: number;
 }
 
-type PollResult =
-  | {state: 'pending'; intervalSeconds: number}
+type CodeAnswer =
   | {state: 'granted'; grant: Grant}
-  | {state: 'expired' | 'denied'};
+  /** `failure`: the last poll failed, so an approval may have gone unseen. */
+  | {state: 'expired' | 'denied'; failure?: Failure};
+
+type PollResult = CodeAnswer | {state: 'pending'; intervalSeconds: number};
 
 interface DeviceCodeReply {
   error?: string;
@@ -32,6 +36,11 @@ interface DeviceCodeReply {
 
 const DEFAULT_INTERVAL_SECONDS = 5;
 const SLOW_DOWN_SECONDS = 5;
+/** The last poll leaves this long before expiry, so that it arrives in time. */
+const LAST_POLL_LEAD_MS = 2_000;
+// Android pauses timers behind the in-app browser. Short sleeps against the
+// clock make a poll that fell due there go out right after the return.
+const TICK_MS = 250;
 
 export async function requestDeviceCode(
   app: OAuthApp,
@@ -87,4 +96,52 @@ export async function pollDeviceCode(
     default:
       return {state: 'granted', grant: grantOf(reply, REQUESTED_SCOPES)};
   }
+}
+
+async function sleepUntil(time: number, signal: AbortSignal): Promise<void> {
+  while (Date.now() <= time) {
+    await sleep(Math.min(TICK_MS, time - Date.now() + 1), signal);
+  }
+}
+
+/** Polls through faults until the code is answered or expires. `onPending` gets each poll's failure, if any. */
+export async function awaitAnswer(
+  app: OAuthApp,
+  code: DeviceCode,
+  signal: AbortSignal,
+  onPending: (failure?: Failure) => void,
+): Promise<CodeAnswer> {
+  const lastPollAt = code.expiresAt - LAST_POLL_LEAD_MS;
+  let {intervalSeconds} = code;
+  let failure: Failure | undefined;
+
+  for (let isLast = false; !isLast;) {
+    const interval = intervalSeconds * 1000;
+    const due = Date.now() + interval;
+    // With no room for another after it, a poll waits to be the last.
+    const pollAt =
+      due + interval > lastPollAt ? Math.max(due, lastPollAt) : due;
+    await sleepUntil(Math.min(pollAt, code.expiresAt), signal);
+    isLast = Date.now() >= lastPollAt;
+    try {
+      const result = await pollDeviceCode(
+        app,
+        {...code, intervalSeconds},
+        signal,
+      );
+      if (result.state !== 'pending') {
+        return result;
+      }
+      intervalSeconds = result.intervalSeconds;
+      failure = undefined;
+    } catch (error) {
+      failure = toFailure(error);
+      if (failure.kind === 'rejected') {
+        throw failure;
+      }
+    }
+    throwIfCancelled(signal);
+    onPending(failure);
+  }
+  return {state: 'expired', failure};
 }

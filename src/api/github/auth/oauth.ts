@@ -65,7 +65,8 @@ export async function postOAuth<Reply extends Refusal>(
     signal,
   });
   const body = (reply.body ?? {}) as Reply;
-  if (reply.status >= 500 || (reply.status !== 200 && !body.error)) {
+  const isTemporary = reply.status === 429 || reply.status >= 500;
+  if (isTemporary || (reply.status !== 200 && !body.error)) {
     throw httpFailure(reply);
   }
   return body;
@@ -78,6 +79,9 @@ export const requestToken = (
 ): Promise<TokenReply> =>
   postOAuth(app, '/login/oauth/access_token', parameters, signal);
 
+export const splitScopes = (text?: string): string[] | undefined =>
+  text?.split(/[,\s]+/).filter(Boolean);
+
 /** OAuth lets a reply leave out the scopes when they are those requested. */
 export function grantOf(reply: TokenReply, requested: string[] = []): Grant {
   if (!reply.access_token) {
@@ -85,7 +89,7 @@ export function grantOf(reply: TokenReply, requested: string[] = []): Grant {
   }
   return {
     accessToken: reply.access_token,
-    scopes: reply.scope?.split(/[,\s]+/).filter(Boolean) ?? requested,
+    scopes: splitScopes(reply.scope) ?? requested,
     refreshToken: reply.refresh_token || undefined,
     expiresAt: reply.expires_in
       ? Date.now() + reply.expires_in * 1000
@@ -93,14 +97,25 @@ export function grantOf(reply: TokenReply, requested: string[] = []): Grant {
   };
 }
 
-export const requestRenewal = (app: OAuthApp, refreshToken: string) =>
-  requestToken(app, {grant_type: 'refresh_token', refresh_token: refreshToken});
-
-/** A new pair, which ends the old one; null when GitHub refuses the refresh token. */
+/**
+ * A new pair, which ends the old one. Null only when the grant is gone: a
+ * throttle or a wrong client secret must sign nobody out.
+ */
 export async function renewGrant(
   app: OAuthApp,
   refreshToken: string,
 ): Promise<Grant | null> {
-  const reply = await requestRenewal(app, refreshToken);
-  return reply.error ? null : grantOf(reply);
+  const reply = await requestToken(app, {
+    grant_type: 'refresh_token',
+    refresh_token: refreshToken,
+  });
+  if (reply.error === 'bad_refresh_token') {
+    return null;
+  }
+  if (reply.error) {
+    // Callers would take `rejected` for a verdict on the request that they sent.
+    const {message, facts} = refusalOf(reply);
+    throw new Failure('server', message, facts);
+  }
+  return grantOf(reply);
 }
