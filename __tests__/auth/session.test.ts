@@ -1,7 +1,7 @@
 import {startGitHub} from '../../dev/github';
 import {myWork} from '../../src/stores/myWork/myWork';
-import {usePreferences} from '../../src/stores/preferencesStore';
 import {eventually, launch, signedIn, stopAfterTest} from '../support/app';
+import {preferencesOn} from '../support/preferences';
 
 const RENEWAL = '/login/oauth/access_token';
 const tables = device =>
@@ -66,7 +66,7 @@ test.each([
 test('a revoked token ends the session and empties the cache, and preferences stay', async () => {
   const phone = await signedIn();
   const {id} = phone.github.project('Orbit 2.0');
-  await usePreferences.of(phone.app).getState().setFollowed(id, true);
+  await preferencesOn(phone).setFollowed(id, true);
   await phone.openProject(id);
   phone.github.revokeTokens();
 
@@ -79,10 +79,9 @@ test('a revoked token ends the session and empties the cache, and preferences st
   await eventually(async () => expect(await tables(phone.device)).toEqual([]));
   expect(await phone.device.secureStore.read()).toBeNull();
   const again = await phone.relaunch();
+  await again.signIn();
   await eventually(() =>
-    expect(usePreferences.of(again.app).getState().followed).toMatchObject([
-      {projectId: id},
-    ]),
+    expect(preferencesOn(again).followed).toMatchObject([{projectId: id}]),
   );
 });
 

@@ -1,5 +1,4 @@
 import {myWork} from '../../src/stores/myWork/myWork';
-import {usePreferences} from '../../src/stores/preferencesStore';
 import {
   convertDraft,
   joinProject,
@@ -7,6 +6,7 @@ import {
 } from '../../src/stores/projectItem/membershipEdits';
 import {memberships} from '../../src/stores/projectItem/memberships';
 import {signedIn} from '../support/app';
+import {preferencesOn} from '../support/preferences';
 import {REFUSAL} from '../support/requests';
 import {SKETCH, STALL} from '../support/sample';
 import {openDetail} from './fixtures';
@@ -51,7 +51,7 @@ describe('the projects of an issue', () => {
 
   test('include another organization’s that is followed', async () => {
     const {phone, project} = await withForeignProject();
-    await usePreferences.of(phone.app).getState().setFollowed(project.id, true);
+    await preferencesOn(phone).setFollowed(project.id, true);
     expect((await openDetail(phone, STALL)).projectTitles()).toContain(
       'Partners',
     );

@@ -31,6 +31,7 @@ async function expectNothingLost(run) {
       await run.phone.signIn(login);
     }
     checks.expectOnlyOwnText(run);
+    checks.expectPreferencesKept(run);
     await sendWhatIsLeft(run);
     checks.expectNoTextGone(run);
     checks.expectNothingTwice(run);

@@ -1,11 +1,13 @@
 import {DEFAULT_DISPLAY} from '../../src/domain/preferences';
 import {EMPTY_FILTER} from '../../src/domain/projectView/viewConfig';
-import {usePreferences} from '../../src/stores/preferencesStore';
+import {useViewStates} from '../../src/stores/projectView/viewStateStore';
 import {signedIn} from '../support/app';
+import {preferencesOf, preferencesOn} from '../support/preferences';
 
 const BUGS = {
   name: 'Bugs',
   scope: {kind: 'project', projectId: 'orbit'},
+  layout: {wide: 'list'},
   filter: {
     ...EMPTY_FILTER,
     query: 'crash',
@@ -15,24 +17,23 @@ const BUGS = {
   },
   grouping: {by: 'field', field: {id: 'phase', name: 'Phase'}},
   sort: [{by: 'updated', direction: 'desc'}],
+  swimlanes: {by: 'assignee'},
+  shownFields: [{by: 'label'}, {by: 'field', field: {name: 'Cost'}}],
+  dateFields: {start: {name: 'Lap'}, target: {name: 'Due'}},
 };
-
-async function preferencesOf({app}) {
-  const store = usePreferences.of(app);
-  await store.getState().whenLoaded;
-  return store.getState();
-}
 
 async function usedPhone() {
   const phone = await signedIn({sample: false});
-  const {saveView, setFollowed, setDisplay, setPhoneLayout} =
-    await preferencesOf(phone);
+  const {saveView, setFollowed, setDisplay} = await preferencesOf(phone);
   await saveView(BUGS);
   await saveView({...BUGS, name: 'Chores'});
   await setFollowed('orbit', true);
   await setDisplay('density', 'compact');
   await setDisplay('showClosed', false);
-  await setPhoneLayout('orbit', 'board');
+  await useViewStates
+    .of(phone.account)
+    .getState()
+    .chooseLayout(BUGS.scope, {narrow: 'board'});
   const disk = phone.device.keyValueStore;
   const keyHolding = text =>
     [...disk.values].find(([, value]) => value.includes(text))[0];
@@ -42,19 +43,42 @@ async function usedPhone() {
 test('preferences come back whole after signing out and relaunching', async () => {
   const {phone} = await usedPhone();
   await phone.session().signOut();
+  const relaunched = await phone.relaunch();
+  await relaunched.signIn();
 
-  expect(await preferencesOf(await phone.relaunch())).toMatchObject({
+  expect(await preferencesOf(relaunched)).toMatchObject({
     savedViews: [BUGS, {name: 'Chores'}],
     followed: [{projectId: 'orbit'}],
     display: {...DEFAULT_DISPLAY, density: 'compact', showClosed: false},
-    phoneLayouts: {orbit: 'board'},
+    layouts: {orbit: {narrow: 'board'}},
     failure: undefined,
+  });
+});
+
+test('a second account shares the display settings, and neither sees nor changes the first one’s follows and views', async () => {
+  const {phone} = await usedPhone();
+  phone.github.addUser('ravi');
+  await phone.signIn({login: 'ravi'});
+
+  const second = await preferencesOf(phone);
+  expect(second).toMatchObject({
+    savedViews: [],
+    followed: [],
+    display: {density: 'compact'},
+  });
+  await second.setFollowed('orbit', true);
+  await second.setFollowed('orbit', false);
+
+  await phone.signIn();
+  expect(await preferencesOf(phone)).toMatchObject({
+    savedViews: [BUGS, {name: 'Chores'}],
+    followed: [{projectId: 'orbit'}],
   });
 });
 
 test('changes made in a rush, before the first read has ended, all count in order', async () => {
   const phone = await (await usedPhone()).phone.relaunch();
-  const {setFollowed} = usePreferences.of(phone.app).getState();
+  const {setFollowed} = preferencesOn(phone);
   await Promise.all([
     setFollowed('a', true),
     setFollowed('b', true),

@@ -3,8 +3,11 @@ import {
   NavigationContainer,
   type Theme,
 } from '@react-navigation/native';
+import {useEffect} from 'react';
 import {DoubleTapGuard, OverlayHost} from '../components/common';
 import {RouterContext, Toasts} from '../components/layout';
+import {loadPreferences} from '../stores/preferences/loadPreferences';
+import {useAccount} from '../stores/scope';
 import {palettes, useScheme, type Scheme} from '../theme';
 import {RootStack} from './RootStack';
 import {navigationRef, router} from './router';
@@ -33,6 +36,11 @@ const renderToasts = (isSheetOpen: boolean) => (
 
 /** Everything that a signed-in person sees. */
 export function Navigation() {
+  const account = useAccount();
+  useEffect(() => {
+    loadPreferences(account);
+  }, [account]);
+
   return (
     <NavigationContainer
       ref={navigationRef}

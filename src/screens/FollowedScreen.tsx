@@ -1,13 +1,13 @@
 import {EmptyState} from '../components/common';
 import {Screen, useRouter} from '../components/layout';
-import {ProjectView} from '../components/projectView';
+import {AfterClaim, ProjectView} from '../components/projectView';
 import {countOf} from '../domain/text';
-import {useFollowedIds, usePreferences} from '../stores/preferencesStore';
+import {useFollowedIds, useFollows} from '../stores/preferences/followsStore';
 
 export function FollowedScreen() {
   const {openScreen} = useRouter();
   const projectIds = useFollowedIds();
-  const isLoaded = usePreferences(state => state.isLoaded);
+  const isLoaded = useFollows(state => state.isLoaded);
 
   return projectIds.length > 0 ? (
     <ProjectView
@@ -19,15 +19,17 @@ export function FollowedScreen() {
   ) : (
     <Screen tabRoot title="Followed" subtitle={isLoaded && 'No projects yet'}>
       {isLoaded && (
-        <EmptyState
-          icon="star"
-          title="Follow a project"
-          detail="Items from every project you follow come together here."
-          action={{
-            label: 'Browse projects',
-            onPress: () => openScreen('Projects'),
-          }}
-        />
+        <AfterClaim>
+          <EmptyState
+            icon="star"
+            title="Follow a project"
+            detail="Items from every project you follow come together here."
+            action={{
+              label: 'Browse projects',
+              onPress: () => openScreen('Projects'),
+            }}
+          />
+        </AfterClaim>
       )}
     </Screen>
   );

@@ -1,14 +1,17 @@
 import {EmptyState, FailureNotice, Skeleton, Text} from '../components/common';
 import {Screen, ScrollBody, useRouter} from '../components/layout';
-import {SavedViewList} from '../components/projectView';
+import {AfterClaim, SavedViewList} from '../components/projectView';
 import type {SavedView} from '../domain/projectView/viewConfig';
-import {usePreferences} from '../stores/preferencesStore';
+import {
+  useSavedViews,
+  useViewsByName,
+} from '../stores/preferences/savedViewsStore';
 import {useViewStates} from '../stores/projectView/viewStateStore';
 
 function SavedViews() {
   const {openScreen} = useRouter();
-  const isLoaded = usePreferences(state => state.isLoaded);
-  const views = usePreferences(state => state.savedViews);
+  const isLoaded = useSavedViews(state => state.isLoaded);
+  const views = useViewsByName();
   const showSavedView = useViewStates(state => state.showSavedView);
 
   function open(view: SavedView) {
@@ -25,15 +28,17 @@ function SavedViews() {
   }
   if (views.length === 0) {
     return (
-      <EmptyState
-        icon="bookmark"
-        title="No saved views yet"
-        detail="Filter a project or Followed, then tap “Save view” to come back to it here."
-        action={{
-          label: 'Browse projects',
-          onPress: () => openScreen('Projects'),
-        }}
-      />
+      <AfterClaim>
+        <EmptyState
+          icon="bookmark"
+          title="No saved views yet"
+          detail="Filter a project or Followed, then tap “Save view” to come back to it here."
+          action={{
+            label: 'Browse projects',
+            onPress: () => openScreen('Projects'),
+          }}
+        />
+      </AfterClaim>
     );
   }
   return (
@@ -47,8 +52,8 @@ function SavedViews() {
 }
 
 export function SavedViewsScreen() {
-  const failure = usePreferences(state => state.failure);
-  const reload = usePreferences(state => state.reload);
+  const failure = useSavedViews(state => state.failure);
+  const reload = useSavedViews(state => state.reload);
   return (
     <Screen title="Saved Views" subtitle="Kept on this device">
       {failure && (

@@ -1,94 +1,51 @@
 import * as v from 'valibot';
 import {
-  COLUMN_WIDTH,
-  type DisplaySettings,
-  type FollowedProject,
-  type PhoneLayout,
+  DisplaySettingsSchema,
+  FollowedProjectSchema,
 } from '../domain/preferences';
 import {
-  BUILT_IN_GROUPINGS,
-  BUILT_IN_SORTS,
-  KEYWORDS,
-  type SavedView,
+  LayoutChoiceSchema,
+  SavedViewSchema,
 } from '../domain/projectView/viewConfig';
-import type {KeyValueStore} from '../native/keyValueStore';
-import {openVersionedStore, type StoreFormat} from './versionedStore';
+import {migrateFrom} from './format';
+import type {StoreFormat} from './versionedStore';
 
-const namedRef = v.object({id: v.optional(v.string()), name: v.string()});
-const byField = v.object({by: v.literal('field'), field: namedRef});
-const choices = v.array(
-  v.object({...namedRef.entries, keyword: v.optional(v.picklist(KEYWORDS))}),
-);
-const grouping = v.union([
-  v.object({by: v.picklist(BUILT_IN_GROUPINGS)}),
-  byField,
-]);
-const direction = v.picklist(['asc', 'desc']);
-
-const savedView = v.object({
-  id: v.string(),
-  name: v.pipe(v.string(), v.nonEmpty()),
-  scope: v.variant('kind', [
-    v.object({kind: v.literal('project'), projectId: v.string()}),
-    v.object({kind: v.literal('followed')}),
-  ]),
-  filter: v.object({
-    query: v.string(),
-    types: v.array(v.picklist(['issue', 'pull_request', 'draft'])),
-    states: v.array(v.picklist(['open', 'closed'])),
-    status: choices,
-    assignee: choices,
-    label: choices,
-    milestone: choices,
-    iteration: choices,
-  }),
-  grouping,
-  sort: v.array(
-    v.union([
-      v.object({by: v.picklist(BUILT_IN_SORTS), direction}),
-      v.object({...byField.entries, direction}),
-    ]),
-  ),
-  createdAt: v.string(),
+export const forDevice = <Value>(
+  format: StoreFormat<Value>,
+): StoreFormat<Value> => ({
+  ...format,
+  name: `preferences/${format.name}`,
 });
 
-const displaySetting = v.partial(
-  v.object({
-    grouping,
-    density: v.picklist(['compact', 'comfortable']),
-    showClosed: v.boolean(),
-    boardColumnWidth: v.pipe(
-      v.number(),
-      v.minValue(COLUMN_WIDTH.min),
-      v.maxValue(COLUMN_WIDTH.max),
-    ),
-  }),
-);
+export const forAccount = <Value>(
+  accountKey: string,
+  format: StoreFormat<Value>,
+): StoreFormat<Value> => ({
+  ...format,
+  name: `accounts/${encodeURIComponent(accountKey)}/${format.name}`,
+});
 
-/** Each followed project, saved view and single setting is its own entry. */
-export function openPreferences(store: KeyValueStore) {
-  const versionedStore = <Value>(
-    name: string,
-    schema: StoreFormat<Value>['schema'],
-  ) =>
-    openVersionedStore(store, {
-      name: `preferences/${name}`,
-      schema,
-    });
+/** One entry for each setting, by its name. */
+export const DISPLAY_FORMAT = {
+  name: 'display',
+  schema: v.partial(DisplaySettingsSchema),
+};
 
-  return {
-    followed: versionedStore<FollowedProject>(
-      'followed',
-      v.object({projectId: v.string(), followedAt: v.string()}),
-    ),
-    views: versionedStore<SavedView>('views', savedView),
-    display: versionedStore<Partial<DisplaySettings>>(
-      'display',
-      displaySetting,
-    ),
-    layouts: versionedStore<PhoneLayout>(
-      'layouts',
-      v.picklist(['list', 'board']),
-    ),
-  };
-}
+/** By scope key. */
+export const LAYOUTS_FORMAT = {
+  name: 'layouts',
+  schema: LayoutChoiceSchema,
+  migrations: {2: migrateFrom(v.string(), narrow => ({narrow}))},
+};
+
+/** By project id. */
+export const FOLLOWS_FORMAT = {name: 'followed', schema: FollowedProjectSchema};
+
+/** By view id. */
+export const SAVED_VIEWS_FORMAT = {
+  name: 'views',
+  schema: SavedViewSchema,
+  migrations: {
+    2: migrateFrom(v.looseObject({}), view => ({...view, layout: {}})),
+  },
+};

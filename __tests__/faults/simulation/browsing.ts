@@ -57,8 +57,11 @@ export const preferring = {
   follow(run) {
     const {id} = run.pick(run.projects);
     const isFollowed = run.roll(4) > 0;
-    return prefer(run, `followed ${id}`, isFollowed || undefined, store =>
-      store.setFollowed(id, isFollowed),
+    return prefer(
+      run,
+      `${run.phone.login}: follows ${id}`,
+      isFollowed || undefined,
+      store => store.setFollowed(id, isFollowed),
     );
   },
 
@@ -67,17 +70,22 @@ export const preferring = {
       id: `view-${run.roll(3)}`,
       name: `View ${run.roll(1000)}`,
       scope: {kind: 'followed'},
+      layout: {},
       filter: EMPTY_FILTER,
       grouping: {by: 'status'},
       sort: [],
       createdAt: new Date().toISOString(),
     };
-    return prefer(run, view.id, view.name, store => store.saveView(view));
+    return prefer(run, `${run.phone.login}: ${view.id}`, view.name, store =>
+      store.saveView(view),
+    );
   },
 
   deleteView(run) {
     const id = `view-${run.roll(3)}`;
-    return prefer(run, id, undefined, store => store.deleteView(id));
+    return prefer(run, `${run.phone.login}: ${id}`, undefined, store =>
+      store.deleteView(id),
+    );
   },
 
   setDensity(run) {
@@ -88,9 +96,9 @@ export const preferring = {
   },
 };
 
-export const preferencesShown = ({followed, savedViews, display}) =>
+export const preferencesShown = ({followed, savedViews, display}, login) =>
   new Map([
-    ...followed.map(({projectId}) => [`followed ${projectId}`, true]),
-    ...savedViews.map(({id, name}) => [id, name]),
+    ...followed.map(({projectId}) => [`${login}: follows ${projectId}`, true]),
+    ...savedViews.map(({id, name}) => [`${login}: ${id}`, name]),
     ['compact', display.density === 'compact' || undefined],
   ]);

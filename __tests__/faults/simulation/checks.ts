@@ -88,10 +88,11 @@ export function expectNoTextGone({model, phone}) {
 }
 
 export function expectPreferencesKept({model, phone}) {
-  const shown = preferencesShown(phone.preferences());
+  const shown = preferencesShown(phone.preferences(), phone.login);
   expectNone(
     'Preference changed',
     [...model.preferences]
+      .filter(([key]) => key === 'compact' || key.startsWith(`${phone.login}:`))
       .filter(([key, allowed]) => !allowed.includes(shown.get(key)))
       .map(([key]) => key),
   );

@@ -1,6 +1,5 @@
 import {setMaxListeners} from 'node:events';
 import {useSession} from '../../../src/stores/auth/sessionStore';
-import {usePreferences} from '../../../src/stores/preferencesStore';
 import {entriesOf} from '../../../src/stores/records/entries';
 import {useRecords} from '../../../src/stores/records/recordStore';
 import {watchResource} from '../../../src/stores/resource';
@@ -11,6 +10,7 @@ import {
 } from '../../../src/stores/resource/stateStore';
 import {createApp} from '../../../src/stores/scope';
 import {useUnsentText} from '../../../src/stores/unsentTextStore';
+import {preferencesOn} from '../../support/preferences';
 import {issueSession} from '../../support/session';
 import {delay, finish} from './time';
 
@@ -56,7 +56,9 @@ export function createPhone(github, device, network) {
     },
     records: () => useRecords.of(phone.account).getState(),
     unsent: () => useUnsentText.of(phone.account).getState(),
-    preferences: () => usePreferences.of(phone.app).getState(),
+    preferences: () => preferencesOn(phone),
+    whenLoaded: () =>
+      Promise.all([phone.unsent().whenLoaded, phone.preferences().whenLoaded]),
     state: (resource, key) =>
       stateIn(
         useResourceStates.of(phone.account).getState(),
@@ -103,12 +105,7 @@ export function createPhone(github, device, network) {
         .subscribe(
           ({account}) => account && setMaxListeners(100, account.signal),
         );
-      await finish(
-        Promise.all([
-          phone.session().restore(),
-          phone.preferences().whenLoaded,
-        ]),
-      );
+      await finish(phone.session().restore());
     },
 
     /** Storage and replies are cut off first, so that stopping can't tidy up. */
@@ -123,13 +120,13 @@ export function createPhone(github, device, network) {
     async relaunch() {
       phone.kill();
       await phone.launch();
-      await finish(phone.account && phone.unsent().whenLoaded);
+      await finish(phone.account && phone.whenLoaded());
     },
 
     async signIn(login) {
       phone.show();
       await finish(phone.session().signIn(issueSession(github, {login})));
-      await finish(phone.unsent().whenLoaded);
+      await finish(phone.whenLoaded());
     },
   };
   return phone;

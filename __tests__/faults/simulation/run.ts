@@ -83,7 +83,7 @@ async function getIn(run) {
       throw new Error('Signed out without cause');
     }
   }
-  await finish(phone.unsent().whenLoaded);
+  await finish(phone.whenLoaded());
   if (!phone.screen) {
     browsing.openProject(run);
   }

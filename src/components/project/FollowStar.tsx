@@ -1,5 +1,9 @@
 import type {ProjectSummary} from '../../domain/project';
-import {useIsFollowed, usePreferences} from '../../stores/preferencesStore';
+import {
+  setFollowed,
+  useIsFollowed,
+} from '../../stores/preferences/followsStore';
+import {useAccount} from '../../stores/scope';
 import {IconButton, type IconButtonProps} from '../common';
 
 interface FollowStarProps extends Pick<IconButtonProps, 'variant'> {
@@ -8,7 +12,7 @@ interface FollowStarProps extends Pick<IconButtonProps, 'variant'> {
 
 export function FollowStar({project: {id, title}, variant}: FollowStarProps) {
   const isFollowed = useIsFollowed(id);
-  const setFollowed = usePreferences(state => state.setFollowed);
+  const account = useAccount();
   return (
     <IconButton
       icon="star"
@@ -16,7 +20,7 @@ export function FollowStar({project: {id, title}, variant}: FollowStarProps) {
       variant={variant}
       active={isFollowed}
       filled={isFollowed}
-      onPress={() => setFollowed(id, !isFollowed)}
+      onPress={() => setFollowed(account, id, !isFollowed)}
     />
   );
 }

@@ -3,12 +3,13 @@ import {ScrollView} from 'react-native';
 import {disabledText} from '../../domain/disabledReason';
 import {isNoAccess} from '../../domain/failure';
 import {describeFailure, type FailureText} from '../../domain/failureText';
-import {usePreferences} from '../../stores/preferencesStore';
+import {setFollowed} from '../../stores/preferences/followsStore';
 import {
   useProjectSummary,
   type ProjectItems,
   type ProjectLoad,
 } from '../../stores/projectItem/sync/projectItems';
+import {useAccount} from '../../stores/scope';
 import {FailureNotice, Notice} from '../common';
 import {AccessNotice} from '../layout';
 import {useItemControls} from './itemsContext';
@@ -41,13 +42,16 @@ interface FollowedNoticeProps extends Partial<FailureText> {
 
 function FollowedNotice({projectId, title, detail}: FollowedNoticeProps) {
   const name = useProjectSummary(projectId)?.title ?? 'A followed project';
-  const setFollowed = usePreferences(state => state.setFollowed);
+  const account = useAccount();
   return (
     <Notice
       tone="caution"
       title={`${name}: ${title}`}
       detail={detail}
-      action={{label: 'Unfollow', onPress: () => setFollowed(projectId, false)}}
+      action={{
+        label: 'Unfollow',
+        onPress: () => setFollowed(account, projectId, false),
+      }}
       className={SPACING}
     />
   );

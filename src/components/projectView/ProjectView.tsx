@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
-import {scopeKey, type ViewScope} from '../../domain/projectView/viewConfig';
+import type {Layout, ViewScope} from '../../domain/projectView/viewConfig';
 import {countOf, withCommas} from '../../domain/text';
 import {useBulk} from '../../stores/edit/bulkStore';
-import {usePreferences} from '../../stores/preferencesStore';
 import {
   useProjectItems,
   type ProjectItems,
@@ -13,7 +12,7 @@ import {
   useSelection,
 } from '../../stores/projectView/selectionStore';
 import {useIsWide} from '../../theme';
-import {EmptyState, useBackButton, useIsScreenFocused} from '../common';
+import {useBackButton, useIsScreenFocused} from '../common';
 import {
   ResourceAge,
   ResourcePlaceholder,
@@ -31,20 +30,19 @@ import {SelectionBar} from './actions/SelectionBar';
 import {NoMatches} from './filter/NoMatches';
 import {ItemControlsContext} from './itemsContext';
 import {ItemsHeader} from './ItemsHeader';
-import {Board} from './layouts/board/Board';
+import {BoardLayout} from './layouts/board/BoardLayout';
 import {BoardSkeleton} from './layouts/board/BoardSkeleton';
-import {SectionedList} from './layouts/list/SectionedList';
+import {ListLayout} from './layouts/list/ListLayout';
+import type {LayoutParts} from './layouts/types';
+import {useLayout} from './layouts/useLayout';
 import {ProjectNotices} from './ProjectNotices';
 import {Toolbar} from './toolbar/Toolbar';
 import {useScreenControls} from './useScreenControls';
 
-const NO_ITEMS = (
-  <EmptyState
-    icon="square-kanban"
-    title="No items yet"
-    detail="Issues, pull requests and drafts show up here once they’re added."
-  />
-);
+const LAYOUTS: Record<Layout, LayoutParts> = {
+  list: {Items: ListLayout},
+  board: {Items: BoardLayout, skeleton: <BoardSkeleton />, drawsQuickAdd: true},
+};
 
 function extentOf({entries, expectedCount, resource}: ProjectItems): string {
   const total = countOf(expectedCount, 'item');
@@ -65,7 +63,7 @@ interface ProjectViewProps {
   actions?: ReactNode;
 }
 
-/** The items of one project, or of all followed ones, as a list or a board. */
+/** The frame around the items of one project, or of all followed ones, in any layout. */
 export function ProjectView({
   scope,
   projectIds,
@@ -83,15 +81,12 @@ export function ProjectView({
   );
   const isBulkRunning = useBulk(({progress}) => progress !== undefined);
   const isFocused = useIsScreenFocused();
-  const prefersBoard = usePreferences(
-    ({phoneLayouts}) => phoneLayouts[scopeKey(scope)] === 'board',
-  );
+  const {Items, skeleton, drawsQuickAdd} = LAYOUTS[useLayout(view).layout];
   const refreshControl = usePullToRefresh(resource);
   const isWide = useIsWide();
   useBackButton(modes.stopSelecting, controls.isSelecting);
 
   const isFollowed = scope.kind === 'followed';
-  const isBoard = view.grouping.by !== 'none' && (isWide || prefersBoard);
   const hasNoMatches = view.totalCount > 0 && view.matchCount === 0;
   const quickAdd = addingTo && !hasNoMatches && (
     <QuickAdd
@@ -144,29 +139,7 @@ export function ProjectView({
     return controls.isSelecting ? (
       <SelectionBar view={view} />
     ) : (
-      !isBoard && quickAdd
-    );
-  }
-
-  function layout() {
-    const shared = {view, refreshControl, revealedId: modes.revealedId};
-    if (hasNoMatches) {
-      return <NoMatches view={view} />;
-    }
-    return isBoard ? (
-      <Board
-        {...shared}
-        isPaged={!isWide}
-        quickAdd={quickAdd}
-        quickAddKey={addingTo?.key}
-      />
-    ) : (
-      // Moving the tab bar resets a list's scroll position without telling it.
-      <SectionedList
-        key={String(isWide)}
-        {...shared}
-        footer={entries.length === 0 && items.isComplete ? NO_ITEMS : undefined}
-      />
+      !drawsQuickAdd && quickAdd
     );
   }
 
@@ -177,16 +150,24 @@ export function ProjectView({
           <>
             {!controls.isSelecting && <ItemsHeader view={view} items={items} />}
             {isBrowsing && <UnsentDraftsNotice groups={view.groups} />}
-            {layout()}
+            {hasNoMatches ? (
+              <NoMatches view={view} />
+            ) : (
+              <Items
+                view={view}
+                refreshControl={refreshControl}
+                revealedId={modes.revealedId}
+                isComplete={items.isComplete}
+                quickAdd={quickAdd}
+                quickAddKey={addingTo?.key}
+              />
+            )}
             {isBrowsing && <AddButton projects={projects} />}
           </>
         ) : (
           <>
             <ProjectNotices items={items} />
-            <ResourcePlaceholder
-              resource={resource}
-              outline={isWide ? <BoardSkeleton /> : undefined}
-            />
+            <ResourcePlaceholder resource={resource} outline={skeleton} />
           </>
         )}
         {movingId ? (

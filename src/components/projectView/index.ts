@@ -1,2 +1,3 @@
 export * from './ProjectView';
 export * from './savedViews/SavedViewList';
+export {AfterClaim} from './savedViews/AfterClaim';

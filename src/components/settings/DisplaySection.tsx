@@ -9,7 +9,8 @@ import {
   type Grouping,
 } from '../../domain/projectView/viewConfig';
 import {distinctByName} from '../../domain/text';
-import {useFollowedIds, usePreferences} from '../../stores/preferencesStore';
+import {useFollowedIds} from '../../stores/preferences/followsStore';
+import {usePreferences} from '../../stores/preferencesStore';
 import {useKnownProjects} from '../../stores/project/projectFields';
 import {
   Card,

@@ -6,7 +6,7 @@ import {capitalized} from '../text';
 import {arrangementLabel, missingFields} from './arrangement';
 import {choiceKey, choiceName, describeGone, goneChoices} from './choices';
 import {compileFilter} from './filtering';
-import {CRITERIA, type Filter, type SavedView} from './viewConfig';
+import {CRITERIA, type Filter, type ViewConfig} from './viewConfig';
 
 /** One picked value of a filter, and the change that takes it out. */
 interface ActiveChoice {
@@ -44,7 +44,7 @@ export const activeChoices = (
   ),
 ];
 
-type ViewContents = Pick<SavedView, 'filter' | 'grouping' | 'sort'>;
+type ViewContents = Pick<ViewConfig, 'filter' | 'grouping' | 'sort'>;
 
 /** "Label: bug · “crash” · Grouped by Priority" */
 export function summarizeView(

@@ -1,9 +1,12 @@
-import type {ContentKind} from '../content';
+import * as v from 'valibot';
 import type {Project, ProjectField} from '../project';
 import {nameKey} from '../text';
 
-export type ViewScope =
-  {kind: 'project'; projectId: string} | {kind: 'followed'};
+const ViewScopeSchema = v.variant('kind', [
+  v.object({kind: v.literal('project'), projectId: v.string()}),
+  v.object({kind: v.literal('followed')}),
+]);
+export type ViewScope = v.InferOutput<typeof ViewScopeSchema>;
 
 export const scopeKey = (scope: ViewScope): string =>
   scope.kind === 'project' ? scope.projectId : scope.kind;
@@ -12,10 +15,8 @@ export const scopeKey = (scope: ViewScope): string =>
  * A field, option or iteration as a view remembers it. Ids mean something only
  * within one project, so a view over several goes by the name alone.
  */
-export interface NamedRef {
-  id?: string;
-  name: string;
-}
+const NamedRefSchema = v.object({id: v.optional(v.string()), name: v.string()});
+export type NamedRef = v.InferOutput<typeof NamedRefSchema>;
 
 export const refWithin = (scope: ViewScope, {id, name}: NamedRef): NamedRef =>
   scope.kind === 'project' ? {id, name} : {name};
@@ -37,20 +38,24 @@ export const CRITERIA = [
 ] as const;
 export type Criterion = (typeof CRITERIA)[number];
 
-export const KEYWORDS = ['none', 'me', 'previous', 'current', 'next'] as const;
-
 /** One value picked in the Filter sheet. */
-export interface Choice extends NamedRef {
+const ChoiceSchema = v.object({
+  ...NamedRefSchema.entries,
   /** Stands for no value, or one that depends on the viewer or the day. */
-  keyword?: (typeof KEYWORDS)[number];
-}
+  keyword: v.optional(
+    v.picklist(['none', 'me', 'previous', 'current', 'next']),
+  ),
+});
+export type Choice = v.InferOutput<typeof ChoiceSchema>;
 
 /** An item must meet every criterion, by any one of its values. */
-export interface Filter extends Record<Criterion, Choice[]> {
-  query: string;
-  types: ContentKind[];
-  states: ('open' | 'closed')[];
-}
+const FilterSchema = v.object({
+  query: v.string(),
+  types: v.array(v.picklist(['issue', 'pull_request', 'draft'])),
+  states: v.array(v.picklist(['open', 'closed'])),
+  ...v.entriesFromList(CRITERIA, v.array(ChoiceSchema)),
+});
+export type Filter = v.InferOutput<typeof FilterSchema>;
 
 export const EMPTY_FILTER: Filter = {
   query: '',
@@ -81,8 +86,13 @@ export const BUILT_IN_GROUPINGS = [
   'none',
 ] as const;
 
-export type Grouping =
-  {by: (typeof BUILT_IN_GROUPINGS)[number]} | {by: 'field'; field: NamedRef};
+const ByFieldSchema = v.object({by: v.literal('field'), field: NamedRefSchema});
+
+export const GroupingSchema = v.union([
+  v.object({by: v.picklist(BUILT_IN_GROUPINGS)}),
+  ByFieldSchema,
+]);
+export type Grouping = v.InferOutput<typeof GroupingSchema>;
 
 export const BUILT_IN_SORTS = [
   'updated',
@@ -91,20 +101,71 @@ export const BUILT_IN_SORTS = [
   ...CONTENT_PARTS,
 ] as const;
 
-export type SortSubject =
-  {by: (typeof BUILT_IN_SORTS)[number]} | {by: 'field'; field: NamedRef};
+/** A project's field or a built-in one, to sort by or to show. */
+const SortSubjectSchema = v.union([
+  v.object({by: v.picklist(BUILT_IN_SORTS)}),
+  ByFieldSchema,
+]);
+export type SortSubject = v.InferOutput<typeof SortSubjectSchema>;
 
-export type SortRule = SortSubject & {direction: 'asc' | 'desc'};
+const SortRuleSchema = v.intersect([
+  SortSubjectSchema,
+  v.object({direction: v.picklist(['asc', 'desc'])}),
+]);
+export type SortRule = v.InferOutput<typeof SortRuleSchema>;
 
 /** Later rules break ties. With none, items keep their position. */
 export type Sort = SortRule[];
 
-export interface SavedView {
-  id: string;
-  name: string;
-  scope: ViewScope;
-  filter: Filter;
-  grouping: Grouping;
-  sort: Sort;
-  createdAt: string;
+const LAYOUTS = ['list', 'board'] as const;
+export type Layout = (typeof LAYOUTS)[number];
+
+/** By the window's width. Where none is chosen, the default applies. */
+export const LayoutChoiceSchema = v.object({
+  narrow: v.optional(v.picklist(LAYOUTS)),
+  wide: v.optional(v.picklist(LAYOUTS)),
+});
+export type LayoutChoice = v.InferOutput<typeof LayoutChoiceSchema>;
+
+const DEFAULT_LAYOUTS = {narrow: 'list', wide: 'board'} as const;
+
+/** Everything about how items are shown. Saved views store it, so a change needs a migration. */
+const ViewConfigSchema = v.object({
+  layout: LayoutChoiceSchema,
+  filter: FilterSchema,
+  /** A list's sections, or a board's columns. */
+  grouping: GroupingSchema,
+  sort: v.array(SortRuleSchema),
+  swimlanes: v.optional(GroupingSchema),
+  shownFields: v.optional(v.array(SortSubjectSchema)),
+  /** The date or iteration fields at which an item starts and ends. */
+  dateFields: v.optional(
+    v.object({start: NamedRefSchema, target: NamedRefSchema}),
+  ),
+});
+export type ViewConfig = v.InferOutput<typeof ViewConfigSchema>;
+
+/** The config alone, out of something that holds more. */
+export const viewConfigOf = (view: ViewConfig): ViewConfig =>
+  v.parse(ViewConfigSchema, view);
+
+/** Without groups there are no columns, and so no board. */
+export const layoutsFor = (grouping: Grouping): Layout[] =>
+  LAYOUTS.filter(layout => layout !== 'board' || grouping.by !== 'none');
+
+export function layoutAt(
+  {layout, grouping}: Pick<ViewConfig, 'layout' | 'grouping'>,
+  width: keyof LayoutChoice,
+): Layout {
+  const wanted = layout[width] ?? DEFAULT_LAYOUTS[width];
+  return layoutsFor(grouping).includes(wanted) ? wanted : 'list';
 }
+
+export const SavedViewSchema = v.object({
+  ...ViewConfigSchema.entries,
+  id: v.string(),
+  name: v.pipe(v.string(), v.nonEmpty()),
+  scope: ViewScopeSchema,
+  createdAt: v.string(),
+});
+export type SavedView = v.InferOutput<typeof SavedViewSchema>;

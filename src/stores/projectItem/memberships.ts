@@ -9,7 +9,7 @@ import type {IssueValue} from '../../domain/content/detail';
 import {Failure} from '../../domain/failure';
 import {union} from '../../domain/lists';
 import type {ProjectItem} from '../../domain/project';
-import {usePreferences} from '../preferencesStore';
+import {followedIdsOf} from '../preferences/followsStore';
 import {projectFields} from '../project/projectFields';
 import {recordsOf, type RecordState} from '../records/recordStore';
 import {defineResource, loaderOf, type FetchContext} from '../resource';
@@ -29,11 +29,7 @@ async function searchElsewhere(contentId: string, {account, signal}: Context) {
   if (!content?.repository) {
     return [];
   }
-  const preferences = usePreferences.of(account.app);
-  await preferences.getState().whenLoaded;
-  const followedIds = preferences
-    .getState()
-    .followed.map(({projectId}) => projectId);
+  const followedIds = await followedIdsOf(account);
   const github = readerWith(account.github, {signal});
   return searchMemberships(github, content, followedIds).catch(() => []);
 }

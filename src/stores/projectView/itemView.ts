@@ -10,11 +10,14 @@ import {
 } from '../../domain/projectView/filtering';
 import {groupEntries, type Group} from '../../domain/projectView/grouping';
 import {sortEntries} from '../../domain/projectView/sorting';
-import type {
-  Grouping,
-  Sort,
-  ViewScope,
+import {
+  scopeKey,
+  type Grouping,
+  type LayoutChoice,
+  type Sort,
+  type ViewScope,
 } from '../../domain/projectView/viewConfig';
+import {useLastLayouts} from '../preferences/layoutsStore';
 import {usePreferences} from '../preferencesStore';
 import {useAccount} from '../scope';
 import {useToday} from '../todayStore';
@@ -32,6 +35,7 @@ export interface ItemView extends Matches {
   context: FilterContext;
   githubView?: GitHubView & {unsupported: string[]};
   groups: Group[];
+  layout: LayoutChoice;
   /** `none` makes one list, which has no board. */
   grouping: Grouping;
   sort: Sort;
@@ -87,6 +91,11 @@ export function useItemView(
     [state.grouping, githubView, usualGrouping, projects],
   );
   const sort = state.sort ?? githubView?.sort ?? UNSORTED;
+  const lastLayout = useLastLayouts(({values}) => values[scopeKey(scope)]);
+  const layout = useMemo(
+    () => ({...lastLayout, ...state.layout}),
+    [lastLayout, state.layout],
+  );
 
   const entries = useMemo(
     () => sortEntries(inPosition, projects, sort),
@@ -115,6 +124,7 @@ export function useItemView(
       context,
       githubView,
       groups,
+      layout,
       grouping,
       sort,
       matchCount: found.matches.length,
@@ -134,6 +144,7 @@ export function useItemView(
     context,
     githubView,
     groups,
+    layout,
     grouping,
     sort,
     toggleGroup,

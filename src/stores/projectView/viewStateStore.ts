@@ -5,22 +5,24 @@ import {
 import {
   EMPTY_FILTER,
   scopeKey,
+  viewConfigOf,
   type Choice,
   type Filter,
-  type Grouping,
+  type LayoutChoice,
   type SavedView,
-  type Sort,
+  type ViewConfig,
   type ViewScope,
 } from '../../domain/projectView/viewConfig';
-import {usePreferences} from '../preferencesStore';
+import {useLastLayouts} from '../preferences/layoutsStore';
+import {savedViewsOf, saveView} from '../preferences/savedViewsStore';
 import {defineAccountStore} from '../scope';
 
-/** How one project, or Followed, is being looked at. */
-export interface ViewState {
+/**
+ * How one project, or Followed, is being looked at. What isn't chosen here comes
+ * from GitHub's view, or else from the device's settings.
+ */
+export interface ViewState extends Partial<ViewConfig> {
   filter: Filter;
-  /** Chosen here. Otherwise GitHub's view decides, or the display settings. */
-  grouping?: Grouping;
-  sort?: Sort;
   githubViewId?: string;
   savedViewId?: string;
   /** By group key. */
@@ -34,6 +36,8 @@ interface ViewStates {
   update(scope: ViewScope, changes: Partial<ViewState>): void;
   changeFilter(scope: ViewScope, changes: Partial<Filter>): void;
   clearFilter(scope: ViewScope): void;
+  /** The scope also opens in it from now on. */
+  chooseLayout(scope: ViewScope, chosen: LayoutChoice): Promise<void>;
   toggleGroup(scope: ViewScope, groupKey: string): void;
   /** Starts afresh from one of the project's views, or from all its items. */
   showGitHubView(scope: ViewScope, githubViewId: string | undefined): void;
@@ -52,51 +56,59 @@ export const viewStateIn = ({byScope}: ViewStates, scope: ViewScope) =>
   byScope[scopeKey(scope)] ?? FRESH;
 
 export const useViewStates = defineAccountStore<ViewStates>(
-  ({app}) =>
-    (set, get) => {
-      const current = (scope: ViewScope) => viewStateIn(get(), scope);
-      const show = (scope: ViewScope, state: ViewState) =>
-        set({byScope: {...get().byScope, [scopeKey(scope)]: state}});
-      const update = (scope: ViewScope, changes: Partial<ViewState>) =>
-        show(scope, {...current(scope), ...changes});
+  account => (set, get) => {
+    const current = (scope: ViewScope) => viewStateIn(get(), scope);
+    const show = (scope: ViewScope, state: ViewState) =>
+      set({byScope: {...get().byScope, [scopeKey(scope)]: state}});
+    const update = (scope: ViewScope, changes: Partial<ViewState>) =>
+      show(scope, {...current(scope), ...changes});
 
-      return {
-        byScope: {},
-        update,
+    return {
+      byScope: {},
+      update,
 
-        changeFilter: (scope, changes) =>
-          update(scope, {filter: {...current(scope).filter, ...changes}}),
+      changeFilter: (scope, changes) =>
+        update(scope, {filter: {...current(scope).filter, ...changes}}),
 
-        clearFilter: scope =>
-          update(scope, {
-            filter: EMPTY_FILTER,
-            githubViewId: undefined,
-            savedViewId: undefined,
-          }),
+      clearFilter: scope =>
+        update(scope, {
+          filter: EMPTY_FILTER,
+          githubViewId: undefined,
+          savedViewId: undefined,
+        }),
 
-        toggleGroup(scope, key) {
-          const {collapsed} = current(scope);
-          update(scope, {collapsed: {...collapsed, [key]: !collapsed[key]}});
-        },
+      async chooseLayout(scope, chosen) {
+        update(scope, {layout: {...current(scope).layout, ...chosen}});
+        const {values, save} = useLastLayouts.of(account.app).getState();
+        await save(scopeKey(scope), {...values[scopeKey(scope)], ...chosen});
+      },
 
-        showGitHubView: (scope, githubViewId) =>
-          show(scope, {...FRESH, githubViewId}),
+      toggleGroup(scope, key) {
+        const {collapsed} = current(scope);
+        update(scope, {collapsed: {...collapsed, [key]: !collapsed[key]}});
+      },
 
-        showSavedView: ({id, scope, filter, grouping, sort}) =>
-          show(scope, {...FRESH, filter, grouping, sort, savedViewId: id}),
+      showGitHubView: (scope, githubViewId) =>
+        show(scope, {...FRESH, githubViewId}),
 
-        async replaceChoice(scope, gone, by) {
-          const {filter, savedViewId} = current(scope);
-          update(scope, {filter: withReplacement(filter, gone, by)});
-          const {savedViews, saveView} = usePreferences.of(app).getState();
-          const saved = savedViews.find(({id}) => id === savedViewId);
-          if (saved) {
-            await saveView({
-              ...saved,
-              filter: withReplacement(saved.filter, gone, by),
-            });
-          }
-        },
-      };
-    },
+      showSavedView: view =>
+        show(view.scope, {
+          ...FRESH,
+          ...viewConfigOf(view),
+          savedViewId: view.id,
+        }),
+
+      async replaceChoice(scope, gone, by) {
+        const {filter, savedViewId} = current(scope);
+        update(scope, {filter: withReplacement(filter, gone, by)});
+        const saved = savedViewsOf(account).values[savedViewId ?? ''];
+        if (saved) {
+          await saveView(account, {
+            ...saved,
+            filter: withReplacement(saved.filter, gone, by),
+          });
+        }
+      },
+    };
+  },
 );

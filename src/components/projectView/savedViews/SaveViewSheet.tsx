@@ -1,6 +1,7 @@
 import {summarizeView} from '../../../domain/projectView/summary';
+import {viewConfigOf} from '../../../domain/projectView/viewConfig';
 import {joinQueries} from '../../../domain/query/parse';
-import {usePreferences} from '../../../stores/preferencesStore';
+import {useSavedViews} from '../../../stores/preferences/savedViewsStore';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {useViewStates} from '../../../stores/projectView/viewStateStore';
 import {useToasts} from '../../../stores/toastStore';
@@ -13,16 +14,23 @@ export function SaveViewSheet({
   view: ItemView;
   onClose(): void;
 }) {
-  const {scope, grouping, sort, context} = view;
+  const {scope, layout, grouping, sort, context} = view;
   const {filter, savedViewId} = view.state;
   const showToast = useToasts(state => state.show);
   const showSavedView = useViewStates(state => state.showSavedView);
-  const name = usePreferences(
-    ({savedViews}) => savedViews.find(({id}) => id === savedViewId)?.name ?? '',
+  const name = useSavedViews(
+    ({values}) => values[savedViewId ?? '']?.name ?? '',
   );
   // A saved view stands alone, whatever becomes of the GitHub view that it began as.
   const query = joinQueries(context.viewQuery ?? '', filter.query);
-  const draft = {name, scope, grouping, sort, filter: {...filter, query}};
+  const config = viewConfigOf({
+    ...view.state,
+    layout,
+    grouping,
+    sort,
+    filter: {...filter, query},
+  });
+  const draft = {...config, name, scope};
 
   return (
     <ViewNameSheet

@@ -2,8 +2,13 @@ import {useMemo, useState} from 'react';
 import type {Project} from '../../../domain/project';
 import {summarizeView, viewFlaws} from '../../../domain/projectView/summary';
 import type {SavedView} from '../../../domain/projectView/viewConfig';
-import {useFollowedIds, usePreferences} from '../../../stores/preferencesStore';
+import {useFollowedIds} from '../../../stores/preferences/followsStore';
+import {
+  deleteView,
+  saveView,
+} from '../../../stores/preferences/savedViewsStore';
 import {useProjectOutlines} from '../../../stores/project/projectFields';
+import {useAccount} from '../../../stores/scope';
 import {useToasts} from '../../../stores/toastStore';
 import {Card} from '../../common';
 import {SavedViewRow} from './SavedViewRow';
@@ -41,8 +46,7 @@ function describe(view: SavedView, outlines: (Project | 'gone' | undefined)[]) {
 export function SavedViewList({views, onOpen}: SavedViewListProps) {
   const [renaming, setRenaming] = useState<SavedView>();
   const followedIds = useFollowedIds();
-  const saveView = usePreferences(state => state.saveView);
-  const deleteView = usePreferences(state => state.deleteView);
+  const account = useAccount();
   const showToast = useToasts(state => state.show);
 
   const outlines = useProjectOutlines(
@@ -55,10 +59,10 @@ export function SavedViewList({views, onOpen}: SavedViewListProps) {
   );
 
   async function remove(view: SavedView) {
-    if ((await deleteView(view.id)).ok) {
+    if ((await deleteView(account, view.id)).ok) {
       showToast({
         message: `Deleted “${view.name}”`,
-        action: {label: 'Undo', run: () => saveView(view)},
+        action: {label: 'Undo', run: () => saveView(account, view)},
       });
     }
   }

@@ -7,7 +7,12 @@ import {
 } from '../../../domain/projectView/names';
 import {scopeKey, type SavedView} from '../../../domain/projectView/viewConfig';
 import {nameKey} from '../../../domain/text';
-import {usePreferences, type NewView} from '../../../stores/preferencesStore';
+import {
+  saveView,
+  useSavedViews,
+  type NewView,
+} from '../../../stores/preferences/savedViewsStore';
+import {useAccount} from '../../../stores/scope';
 import {Button, ButtonRow, Sheet, TextField} from '../../common';
 
 interface ViewNameSheetProps {
@@ -22,10 +27,10 @@ interface ViewNameSheetProps {
 export function ViewNameSheet({view, onSaved, ...sheet}: ViewNameSheetProps) {
   const [name, setName] = useState(view.name);
   const [isSaving, setIsSaving] = useState(false);
-  const saveView = usePreferences(state => state.saveView);
+  const account = useAccount();
   const ownId = 'id' in view ? view.id : undefined;
-  const namesake = usePreferences(({savedViews}) =>
-    savedViews.find(
+  const namesake = useSavedViews(({values}) =>
+    Object.values(values).find(
       other =>
         other.id !== ownId &&
         scopeKey(other.scope) === scopeKey(view.scope) &&
@@ -42,7 +47,11 @@ export function ViewNameSheet({view, onSaved, ...sheet}: ViewNameSheetProps) {
       return;
     }
     setIsSaving(true);
-    const outcome = await saveView({...namesake, ...view, name});
+    const replaced = namesake && {
+      id: namesake.id,
+      createdAt: namesake.createdAt,
+    };
+    const outcome = await saveView(account, {...replaced, ...view, name});
     setIsSaving(false);
     if (outcome.ok) {
       sheet.onClose();

@@ -6,21 +6,16 @@ import {
 } from '../../../domain/projectView/arrangement';
 import {titleRankOf} from '../../../domain/projectView/sorting';
 import {
-  scopeKey,
+  layoutsFor,
   type SortSubject,
 } from '../../../domain/projectView/viewConfig';
-import {usePreferences} from '../../../stores/preferencesStore';
+import {capitalized} from '../../../domain/text';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {usePrecompute} from '../../../stores/projectView/usePrecompute';
 import {useViewStates} from '../../../stores/projectView/viewStateStore';
-import {useIsWide} from '../../../theme';
 import {Button, Card, Segmented, Sheet} from '../../common';
+import {useLayout} from '../layouts/useLayout';
 import {ArrangementRow} from './ArrangementRow';
-
-const LAYOUTS = [
-  {value: 'list', label: 'List'},
-  {value: 'board', label: 'Board'},
-] as const;
 
 const DIRECTIONS = [
   {value: 'asc', label: 'Ascending'},
@@ -38,11 +33,8 @@ export function ArrangeSheet({
   const {scope, projects, grouping} = view;
   const [rule, ...tieBreakers] = view.sort;
   const update = useViewStates(state => state.update);
-  const layout = usePreferences(
-    state => state.phoneLayouts[scopeKey(scope)] ?? 'list',
-  );
-  const setPhoneLayout = usePreferences(state => state.setPhoneLayout);
-  const hasLayoutChoice = !useIsWide() && grouping.by !== 'none';
+  const {layout, chooseLayout} = useLayout(view);
+  const layouts = layoutsFor(grouping);
   usePrecompute(view.entries, titleRankOf);
 
   const sortBy = (way: SortSubject | typeof BY_POSITION) =>
@@ -59,12 +51,12 @@ export function ArrangeSheet({
       onClose={onClose}
       footer={<Button label="Done" onPress={onClose} />}>
       <View className="gap-3">
-        {hasLayoutChoice && (
+        {layouts.length > 1 && (
           <Segmented
             label="Layout"
-            options={LAYOUTS}
+            options={layouts.map(value => ({value, label: capitalized(value)}))}
             value={layout}
-            onChange={chosen => setPhoneLayout(scopeKey(scope), chosen)}
+            onChange={chooseLayout}
           />
         )}
         <Card>

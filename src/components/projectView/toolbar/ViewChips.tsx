@@ -3,7 +3,7 @@ import {View, type ScrollView} from 'react-native';
 import type {GitHubView} from '../../../domain/project';
 import {scopeKey, type SavedView} from '../../../domain/projectView/viewConfig';
 import {nameKey} from '../../../domain/text';
-import {usePreferences} from '../../../stores/preferencesStore';
+import {useViewsByName} from '../../../stores/preferences/savedViewsStore';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {useViewStates} from '../../../stores/projectView/viewStateStore';
 import {Chip, IconButton, type IconName} from '../../common';
@@ -38,7 +38,7 @@ function useViewChoices({
 }: ItemView): ViewChoice[] {
   const showGitHubView = useViewStates(state => state.showGitHubView);
   const showSavedView = useViewStates(state => state.showSavedView);
-  const savedViews = usePreferences(state => state.savedViews).filter(
+  const savedViews = useViewsByName().filter(
     saved => scopeKey(saved.scope) === scopeKey(scope),
   );
   const githubViews = (scope.kind === 'project' && projects[0]?.views) || [];
