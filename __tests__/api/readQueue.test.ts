@@ -50,7 +50,7 @@ test('no minute holds more than 60 seconds of processing', async () => {
 
 test.each([
   ['background', 'visible'],
-  ['visible', 'opening'],
+  ['visible', 'screenful'],
 ])('%s reads leave processing time for %s ones', async (lower, higher) => {
   const {reads, read} = recordingQueue();
   for (let page = 0; page < 100; page += 1) {

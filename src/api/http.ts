@@ -47,8 +47,9 @@ export async function send({
     if (axios.isCancel(error)) {
       throw new Failure('cancelled');
     }
-    const isTimeout = axios.isAxiosError(error) && error.code === 'ETIMEDOUT';
-    throw new Failure(isTimeout ? 'timeout' : 'unreachable', '', {source});
+    throw axios.isAxiosError(error) && error.code === 'ETIMEDOUT'
+      ? new Failure('timeout', '', {source, isUnanswered: true})
+      : new Failure('unreachable', '', {source});
   }
 }
 

@@ -10,6 +10,9 @@ export type FailureKind =
   | 'missingScope'
   | 'appRestricted'
   | 'singleSignOn'
+  | 'ipRestricted'
+  /** A proxy or a network's sign-in page answered in GitHub's place. */
+  | 'intercepted'
   /** The hourly budget is spent. */
   | 'rateLimited'
   /** A secondary limit: too much, too fast. */
@@ -17,6 +20,8 @@ export type FailureKind =
   | 'tooHeavy'
   /** An answer lacks secondary details; the message lists them. */
   | 'incomplete'
+  /** A list's load stopped before its last page. */
+  | 'partial'
   /** The input was refused; the message says why. */
   | 'rejected'
   | 'server'
@@ -31,6 +36,8 @@ export interface FailureFacts {
   /** When a limit lifts, in epoch milliseconds. */
   retryAt?: number;
   organization?: string;
+  /** The time-out is this device's: the other side said nothing at all. */
+  isUnanswered?: boolean;
   /** Where in a GraphQL answer the failure belongs. */
   path?: readonly (string | number)[];
   /** The line for which a GraphQL operation was refused without being run. */
@@ -62,6 +69,15 @@ export const toFailure = (error: unknown): Failure =>
 
 export const isNoAccess = ({kind}: Failure): boolean =>
   kind === 'forbidden' || kind === 'notFound';
+
+/** Refused for the network or the sign-on in use. That passes, so saved copies stay. */
+export const isBlocked = ({kind}: Failure): boolean =>
+  ['singleSignOn', 'ipRestricted', 'intercepted'].includes(kind);
+
+/** Nothing gets through, so the next request would fail the same way. */
+export const isDisconnected = ({kind, facts}: Failure): boolean =>
+  ['offline', 'unreachable', 'intercepted'].includes(kind) ||
+  facts.isUnanswered === true;
 
 /** Whether a write that failed this way may have been applied all the same. */
 export const isInconclusive = ({kind}: Failure): boolean =>

@@ -62,6 +62,17 @@ export function describeFailure({kind, message, facts}: Failure): FailureText {
         detail:
           'Start a single sign-on session with it on GitHub, then sign in to Laneway again.',
       };
+    case 'ipRestricted':
+      return {
+        title: `${organization} has an IP allow list`,
+        detail: 'Connect to its network or VPN, then try again.',
+      };
+    case 'intercepted':
+      return {
+        title: `${party} is blocked on this network`,
+        detail:
+          'A proxy or firewall answered instead. Sign in to the network or use another, then try again.',
+      };
     case 'rateLimited':
       return {
         title: 'GitHub’s rate limit is used up',
@@ -80,6 +91,11 @@ export function describeFailure({kind, message, facts}: Failure): FailureText {
       return {
         title: 'Some details are missing',
         detail: `GitHub couldn’t give ${message}.`,
+      };
+    case 'partial':
+      return {
+        title: 'This list is incomplete',
+        detail: 'The rest loads with the next refresh.',
       };
     case 'rejected':
       return {title: 'Not accepted', detail: message};

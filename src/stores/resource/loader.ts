@@ -76,7 +76,7 @@ export function createLoader<Key, Data>(
     if (!resource.isBulky) {
       return 'interactive';
     }
-    return state().data === undefined ? 'opening' : 'visible';
+    return state().data === undefined ? 'screenful' : 'visible';
   }
 
   function fail(failure: Failure): void {

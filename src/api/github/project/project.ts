@@ -22,7 +22,7 @@ export async function fetchProject(
   id: string,
 ): Promise<Project> {
   const row = nodeOfType(
-    await github.query(ProjectMetaDocument, {id}),
+    await github.query(ProjectMetaDocument, {id}, {isLight: true}),
     'ProjectV2',
   );
   const views = await withRemainingPages(row.views ?? NO_NODES, async page => {

@@ -4,6 +4,8 @@ import {Failure} from '../../../domain/failure';
 export interface Answer<Data> {
   data: Data;
   failures: Failure[];
+  /** Why results were left out, where no hole marks their place. */
+  omission?: Failure;
 }
 
 /** The part of an answer that a caller can't do without. */

@@ -1,5 +1,6 @@
 import type {DocumentTypeDecoration} from '@graphql-typed-document-node/core';
 import pLimit from 'p-limit';
+import {monotonicNow} from '../../../domain/clock';
 import {Failure, isInconclusive, toFailure} from '../../../domain/failure';
 import {
   sendAuthorized,
@@ -12,11 +13,13 @@ import {
   clockErrorOf,
   graphqlFailure,
   httpFailure,
+  omissionIn,
   type GitHubError,
 } from './failures';
 import type {GitHubHost} from './host';
 import {createLimits} from './limits';
 import {createOptionalFieldGuard, type Reply} from './optionalFieldGuard';
+import {MAX_WORK_MS} from './processingMeter';
 import {createReadQueue, type ReadOptions} from './readQueue';
 
 /** A generated operation: its text, with the types of its answer and variables. */
@@ -37,8 +40,6 @@ interface ClientParts {
 }
 
 const THROTTLED_TRIES = 3;
-/** GitHub gives up on a request after this long. */
-const MAX_WORK_MS = 10_000;
 
 /** A throttled request was not run, so even a write can be sent again. */
 async function againIfThrottled<Result>(
@@ -62,7 +63,7 @@ export function createGitHubClient(parts: ClientParts) {
   const inTurn = pLimit(1);
   let clockError = 0;
   // The run or session before this one may have ended in the middle of a write.
-  let unansweredAt = Date.now();
+  let unansweredAt = monotonicNow();
 
   async function request(outgoing: HttpRequest): Promise<HttpReply> {
     const reply = await sendAuthorized(parts.credentials, outgoing);
@@ -70,13 +71,14 @@ export function createGitHubClient(parts: ClientParts) {
     if (outgoing.url === parts.host.graphqlUrl) {
       limits.noteBudget(reply);
     }
-    if (reply.status === 401) {
+    if (reply.status < 300) {
+      return reply;
+    }
+    const failure = httpFailure(reply);
+    if (failure.kind === 'unauthorized') {
       parts.onUnauthorized?.();
     }
-    if (reply.status >= 300) {
-      throw httpFailure(reply);
-    }
-    return reply;
+    throw failure;
   }
 
   async function post<Data>(
@@ -98,7 +100,7 @@ export function createGitHubClient(parts: ClientParts) {
     const failures = (errors ?? []).map(error =>
       graphqlFailure(error, reply, data),
     );
-    return {data, failures};
+    return {data, failures, omission: omissionIn(reply)};
   }
 
   async function execute<Data, Variables>(
@@ -106,14 +108,14 @@ export function createGitHubClient(parts: ClientParts) {
     variables: Variables,
     signal?: AbortSignal,
   ): Promise<Answer<Data>> {
-    const {data, failures} = await guardOptionalFields(
+    const {data, failures, omission} = await guardOptionalFields(
       operation.toString(),
       text => post<Data>(text, variables, signal),
     );
     if (!data) {
       throw failures[0] ?? new Failure('server');
     }
-    return {data, failures};
+    return {data, failures, omission};
   }
 
   /** Records what a refusal says about the limits. */
@@ -124,8 +126,9 @@ export function createGitHubClient(parts: ClientParts) {
     if (failure.kind !== 'throttled') {
       return failure;
     }
-    reads.narrowToOneLane();
-    return limits.noteThrottled(failure);
+    const throttled = limits.noteThrottled(failure);
+    reads.narrowToOneLane(limits.pauseLeft());
+    return throttled;
   }
 
   async function withRateLimit<Result>(
@@ -145,10 +148,10 @@ export function createGitHubClient(parts: ClientParts) {
   /** Each try queues anew, so reads that were throttled together come back one by one. */
   const read = <Result>(
     attempt: (signal?: AbortSignal) => Promise<Result>,
-    {signal = parts.signal, priority}: ReadOptions = {},
+    {signal = parts.signal, ...options}: ReadOptions = {},
   ) =>
     againIfThrottled(() =>
-      reads.run(() => withRateLimit(attempt, signal), {signal, priority}),
+      reads.run(() => withRateLimit(attempt, signal), {...options, signal}),
     );
 
   /** Writes go out one at a time, in the order in which they were made. */
@@ -158,7 +161,7 @@ export function createGitHubClient(parts: ClientParts) {
   ): Promise<Answer<Data>> =>
     inTurn(async () => {
       const send = async (signal?: AbortSignal) => {
-        const sentAt = Date.now();
+        const sentAt = monotonicNow();
         try {
           return await execute(operation, variables, signal);
         } catch (error) {
@@ -177,13 +180,15 @@ export function createGitHubClient(parts: ClientParts) {
   return {
     host: parts.host,
     isBudgetLow: limits.isBudgetLow,
+    pointsLeft: limits.pointsLeft,
     write,
 
     /** Turns a time by this device's clock into one comparable with GitHub's stamps. */
     toGitHubTime: (time: number) => time - clockError,
 
     /** Until then, a write that got no answer may still take effect. */
-    inDoubtUntil: () => unansweredAt + MAX_WORK_MS,
+    inDoubtUntil: () =>
+      Date.now() + unansweredAt + MAX_WORK_MS - monotonicNow(),
 
     /** Resolves with partial data. Rejects when there is none, or a limit cut it short. */
     query: <Data extends object, Variables>(

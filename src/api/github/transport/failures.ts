@@ -32,12 +32,15 @@ const KIND_BY_STATUS: Record<number, FailureKind> = {
   504: 'timeout',
 };
 
+const PROXY_STATUSES = [401, 403, 404, 407, 511];
+
 // GitHub tells these apart from a plain refusal only by their wording.
 const KIND_BY_WORDING: [RegExp, FailureKind][] = [
   [/secondary rate|abuse detection|submitted too quickly/i, 'throttled'],
   [/API rate limit (already )?exceeded/i, 'rateLimited'],
   [/OAuth App access restrictions/i, 'appRestricted'],
   [/SAML enforcement/i, 'singleSignOn'],
+  [/IP allow list/i, 'ipRestricted'],
   [/^Could not resolve to/i, 'notFound'],
   [/^Something went wrong/i, 'server'],
 ];
@@ -100,7 +103,7 @@ export function graphqlFailure(
   return failureOf(error, reply, kind, refusedLine);
 }
 
-function kindByStatus({status, header}: HttpReply): FailureKind {
+function kindByStatus({status, header, body}: HttpReply): FailureKind {
   if (status === 403 || status === 429) {
     if (header('retry-after')) {
       return 'throttled';
@@ -109,9 +112,22 @@ function kindByStatus({status, header}: HttpReply): FailureKind {
       return 'rateLimited';
     }
   }
+  // GitHub's API words its own refusals in JSON.
+  if (PROXY_STATUSES.includes(status) && typeof body === 'string') {
+    return 'intercepted';
+  }
+  if (header('x-github-sso')?.startsWith('required')) {
+    return 'singleSignOn';
+  }
   const isRefusal = status >= 400 && status < 500;
   return KIND_BY_STATUS[status] ?? (isRefusal ? 'rejected' : 'server');
 }
+
+/** A lapsed single sign-on can leave results out with no error, and only this header. */
+export const omissionIn = ({header}: HttpReply): Failure | undefined =>
+  header('x-github-sso')?.startsWith('partial-results')
+    ? new Failure('singleSignOn')
+    : undefined;
 
 /** A reply that is not the expected success. Its body may be HTML. */
 export function httpFailure(reply: HttpReply): Failure {

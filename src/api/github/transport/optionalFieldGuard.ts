@@ -1,5 +1,7 @@
 import {parse} from 'graphql/language';
+import {monotonicNow} from '../../../domain/clock';
 import {Failure, type FailureKind} from '../../../domain/failure';
+import type {Answer} from './answer';
 import {
   optionalFieldsAt,
   optionalFieldsIn,
@@ -7,9 +9,8 @@ import {
   type OptionalField,
 } from './optionalFields';
 
-export interface Reply<Data> {
+export interface Reply<Data> extends Omit<Answer<Data>, 'data'> {
   data?: Data | null;
-  failures: Failure[];
 }
 
 type Path = readonly (string | number)[];
@@ -66,14 +67,14 @@ function blame(asked: OptionalField[], data: unknown, {kind, facts}: Failure) {
 export function createOptionalFieldGuard() {
   const leftOut = new Map<string, {until: number; isMissed: boolean}>();
   const isLeftOut = ({id}: OptionalField) =>
-    Date.now() < (leftOut.get(id)?.until ?? 0);
+    monotonicNow() < (leftOut.get(id)?.until ?? 0);
 
   function leaveOut(
     optionalFields: OptionalField[],
     forMs: number,
     isMissed: boolean,
   ) {
-    const until = Date.now() + forMs;
+    const until = monotonicNow() + forMs;
     optionalFields.forEach(({id}) => leftOut.set(id, {until, isMissed}));
   }
 
@@ -111,7 +112,7 @@ export function createOptionalFieldGuard() {
     send: (text: string) => Promise<Reply<Data>>,
   ): Promise<Reply<Data>> {
     const {text, missed} = shorten(whole);
-    const {data, failures} = await send(text);
+    const {data, failures, omission} = await send(text);
     if (failures.some(({facts}) => facts.refusedLine)) {
       return learnFromRefusal(text, failures)
         ? guarded(whole, send)
@@ -138,6 +139,6 @@ export function createOptionalFieldGuard() {
       ...missed,
       ...holes.flatMap(({optionalFields}) => optionalFields),
     ];
-    return {data, failures: [...others, ...absenceOf(absent)]};
+    return {data, omission, failures: [...others, ...absenceOf(absent)]};
   };
 }

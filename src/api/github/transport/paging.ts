@@ -47,12 +47,17 @@ export function createPageSizer(largest = LARGEST_PAGE) {
         }
         return result;
       } catch (error) {
-        if (!mayBeTooLarge(toFailure(error)) || size <= SMALLEST_PAGE) {
+        const failure = toFailure(error);
+        if (!mayBeTooLarge(failure) || size <= SMALLEST_PAGE) {
           throw error;
         }
         manageable = Math.min(manageable, Math.floor(size / 2));
         probation *= 2;
         successes = 0;
+        // If the connection hangs, each further try would add its whole wait.
+        if (failure.facts.isUnanswered) {
+          throw error;
+        }
       }
     }
   };

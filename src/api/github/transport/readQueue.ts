@@ -1,21 +1,37 @@
+import {monotonicNow} from '../../../domain/clock';
+import {Failure, isDisconnected, toFailure} from '../../../domain/failure';
 import {throwIfCancelled} from '../../sleep';
+import {createProcessingMeter} from './processingMeter';
 
-/** Small reads that someone waits for, an empty screen's first pages, its others, then the rest. */
-const PRIORITIES = ['interactive', 'opening', 'visible', 'background'] as const;
+/** Small reads that someone waits for, a long list's screenful, its other pages, then the rest. */
+export const PRIORITIES = [
+  'interactive',
+  'screenful',
+  'visible',
+  'background',
+] as const;
 export type Priority = (typeof PRIORITIES)[number];
 
 export interface ReadOptions {
   signal?: AbortSignal;
   /** Asked each time a lane frees, as the screen may have changed. */
   priority?: () => Priority;
+  /** GitHub answers it at once, so its duration measures the network. */
+  isLight?: boolean;
+}
+
+interface WaitingRead {
+  priority(): Priority;
+  start(): void;
+  fail(failure: Failure): void;
 }
 
 export const READ_LANES = 4;
-const MINUTE_MS = 60_000;
+const LANES_DOUBLE_AFTER_MS = 60_000;
 // GitHub allows 60 s of processing a minute. Each kind leaves some for the more urgent.
 const PROCESSING_MS: Record<Priority, number> = {
   interactive: Infinity,
-  opening: 58_000,
+  screenful: 60_000,
   visible: 54_000,
   background: 40_000,
 };
@@ -24,26 +40,30 @@ const RECHECK_MS = 200;
 
 /** Keeps all reads together inside GitHub's secondary limits. */
 export function createReadQueue() {
-  const waiting = new Set<{priority(): Priority; start(): void}>();
-  let recent: {endedAt: number; duration: number}[] = [];
-  let lanes = READ_LANES;
+  const waiting = new Set<WaitingRead>();
+  const processing = createProcessingMeter();
+  let throttledUntil = -Infinity;
+  let answeredAt = -Infinity;
   let running = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
+  function lanes(): number {
+    const calm = Math.max(0, monotonicNow() - throttledUntil);
+    return Math.min(READ_LANES, 2 ** Math.floor(calm / LANES_DOUBLE_AFTER_MS));
+  }
+
   function hasProcessingTime(priority: Priority): boolean {
-    const minuteAgo = Date.now() - MINUTE_MS;
-    recent = recent.filter(({endedAt}) => endedAt > minuteAgo);
-    const durations = recent.map(({duration}) => duration);
-    const spent = durations.reduce((sum, duration) => sum + duration, 0);
-    const coming = (running + 1) * Math.max(0, ...durations.slice(-8));
-    return spent + coming <= PROCESSING_MS[priority];
+    // A screenful waits only where GitHub would refuse it.
+    const coming =
+      priority === 'screenful' ? 0 : (running + 1) * processing.typical();
+    return processing.spent() + coming <= PROCESSING_MS[priority];
   }
 
   function startNext(): void {
     clearTimeout(timer);
     for (const priority of PRIORITIES) {
       for (const read of waiting) {
-        if (running >= lanes) {
+        if (running >= lanes()) {
           return;
         }
         if (read.priority() !== priority) {
@@ -59,19 +79,26 @@ export function createReadQueue() {
   }
 
   function takeLane({signal, priority = () => 'interactive'}: ReadOptions) {
-    return new Promise<void>(resolve => {
+    return new Promise<void>((resolve, reject) => {
       throwIfCancelled(signal);
-      const read = {
+      const cancel = () => read.fail(new Failure('cancelled'));
+      const leave = () => {
+        signal?.removeEventListener('abort', cancel);
+        waiting.delete(read);
+      };
+      const read: WaitingRead = {
         priority,
         start() {
-          signal?.removeEventListener('abort', read.start);
-          waiting.delete(read);
+          leave();
           running += 1;
           resolve();
         },
+        fail(failure) {
+          leave();
+          reject(failure);
+        },
       };
-      // A cancelled read leaves the queue at once and sends nothing.
-      signal?.addEventListener('abort', read.start);
+      signal?.addEventListener('abort', cancel);
       waiting.add(read);
       startNext();
     });
@@ -80,19 +107,33 @@ export function createReadQueue() {
   return {
     async run<Result>(read: () => Promise<Result>, options: ReadOptions) {
       await takeLane(options);
-      const startedAt = Date.now();
+      const startedAt = monotonicNow();
+      let wasAnswered = false;
       try {
         throwIfCancelled(options.signal);
-        return await read();
+        const result = await read();
+        wasAnswered = true;
+        return result;
+      } catch (error) {
+        const failure = toFailure(error);
+        wasAnswered = !isDisconnected(failure) && failure.kind !== 'cancelled';
+        // The connection hangs, so each waiting read would take as long to fail.
+        if (failure.facts.isUnanswered && answeredAt <= startedAt) {
+          waiting.forEach(other => other.fail(failure));
+        }
+        throw error;
       } finally {
-        const endedAt = Date.now();
-        recent.push({endedAt, duration: endedAt - startedAt});
+        const duration = monotonicNow() - startedAt;
+        answeredAt = wasAnswered ? startedAt + duration : answeredAt;
+        processing.record({duration, wasAnswered, isLight: options.isLight});
         running -= 1;
         startNext();
       }
     },
-    narrowToOneLane() {
-      lanes = 1;
+
+    /** Lanes come back in the minutes after the pause. */
+    narrowToOneLane(pauseMs = 0) {
+      throttledUntil = monotonicNow() + pauseMs;
     },
   };
 }

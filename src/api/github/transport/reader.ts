@@ -1,4 +1,4 @@
-import type {Failure} from '../../../domain/failure';
+import {isBlocked, type Failure} from '../../../domain/failure';
 import type {GitHubClient} from './client';
 import type {ReadOptions} from './readQueue';
 
@@ -21,7 +21,10 @@ export function readerWith(
         ...options,
       });
       // Something that no longer exists is an answer, not a hole.
-      const cause = answer.failures.find(({kind}) => kind !== 'notFound');
+      const cause =
+        answer.failures.find(isBlocked) ??
+        answer.omission ??
+        answer.failures.find(({kind}) => kind !== 'notFound');
       if (cause) {
         onPartial?.(cause);
       }
