@@ -123,3 +123,36 @@ test('a body of the largest size unfolds to its end', async ({app, github}) => {
     expect(await app.text('The end.').count()).toBe(1);
   }).toPass();
 });
+
+test('an anchor scrolls to its heading, also past “Show more”, in a fold and in the preview', async ({
+  app,
+  github,
+  page,
+  context,
+}) => {
+  const filler = count =>
+    'The lamp flickers, and then it does so again.\n\n'.repeat(count);
+  const issue = await openIssue(
+    {app, github},
+    `[jump](#steps) [comment](#issuecomment-1)\n\n${filler(40)}## Steps\n\n[on](#the-log)\n\n${filler(400)}<details>\n\n## The log\n\n[up](#top)\n</details>`,
+  );
+  const follow = name => page.getByRole('link', {name, exact: true}).click();
+  await follow('jump');
+  await expect(app.heading('Steps')).toBeInViewport();
+  expect((await app.heading('Steps').boundingBox()).y).toBeLessThan(150);
+  await follow('on');
+  await expect(app.heading('The log')).toBeInViewport();
+  await follow('up');
+  await expect(page.getByRole('link', {name: 'jump'})).toBeInViewport();
+
+  const tab = context.waitForEvent('page');
+  await follow('comment');
+  await expect(await tab).toHaveURL(
+    `${github.url}/orbit/app/issues/${issue.number}#issuecomment-1`,
+  );
+
+  await app.button('Edit').click();
+  await app.text('Preview').click();
+  await follow('jump');
+  await expect(app.heading('Steps')).toBeInViewport();
+});

@@ -2,6 +2,7 @@ import {
   imageAddress,
   readRenderedImages,
 } from '../../src/domain/markdown/images';
+import {textOf} from '../../src/domain/markdown/nodes';
 import {parseMarkdown} from '../../src/domain/markdown/parse';
 import {all, GITHUB, shownText} from './fixtures';
 
@@ -27,18 +28,35 @@ test.each([
   ['@orbit/core', `${GITHUB}/orgs/orbit/teams/core`],
   ['(https://example.test/a_b#12).', 'https://example.test/a_b#12'],
   ['www.example.test/a, then', 'https://www.example.test/a'],
+  ['www.example.com/a_(b)', 'https://www.example.com/a_(b)'],
+  ['(at www.example.com/a_(b)).', 'https://www.example.com/a_(b)'],
+  ['~~https://example.test/old~~', 'https://example.test/old'],
+  ['_https://example.test_', 'https://example.test'],
+  ['https://example.test/__init__.py?', 'https://example.test/__init__.py'],
+  ['[https://example.test/a]', 'https://example.test/a'],
+  ['write to:mira@example.com.', 'mailto:mira@example.com'],
   ['mira@example.com', 'mailto:mira@example.com'],
   ['<a href=" HTTP://example.test/a b">x</a>', 'http://example.test/a%20b'],
 ])('%j links to %s', (body, url) => {
   expect(linksOf(body).map(link => link.url)).toEqual([url]);
 });
 
-test.each(['`#12 @mira`', 'a#12', '#12b', '#0', 'setup.py', '[top](#top)'])(
-  '%j holds no link',
-  body => {
-    expect(linksOf(body)).toEqual([]);
-  },
-);
+test.each([
+  '`#12 @mira`',
+  'a#12',
+  '#12b',
+  '#0',
+  'setup.py',
+  'defaced',
+  '20270108',
+  '#ff00aa80',
+  '0a1b2c3d-4e5f-4a6b-8c7d-9e0f1a2b3c4d',
+  'main.3f9c2ab1.js',
+  'react@19.3.0',
+  'www.a_b.test',
+])('%j holds no link', body => {
+  expect(linksOf(body)).toEqual([]);
+});
 
 test.each([
   '[x](javascript:alert(1))',
@@ -50,6 +68,33 @@ test.each([
 ])('%j keeps its text and opens nothing', body => {
   expect(linksOf(body)).toEqual([]);
   expect(shownText(body)).toBe('x');
+});
+
+const HASH = '3f9c2ab1'.repeat(5);
+
+test.each([
+  [`Fixed in ${HASH}.`, '3f9c2ab', `orbit/app/commit/${HASH}`],
+  ['(3f9c2ab)', '3f9c2ab', 'orbit/app/commit/3f9c2ab'],
+  [`orbit/api@${HASH}`, 'orbit/api@3f9c2ab', `orbit/api/commit/${HASH}`],
+  [`${GITHUB}/orbit/app/commit/${HASH}`, '3f9c2ab', `orbit/app/commit/${HASH}`],
+])('%j links to a commit as %s', (body, text, path) => {
+  expect(linksOf(body)).toEqual([{text, url: `${GITHUB}/${path}`}]);
+});
+
+test.each([
+  ['[x](#steps)\n\n## Steps', 'Steps'],
+  ['[x](#whats-new-in-20)\n\n## What’s `new` in 2.0?', 'What’s new in 2.0?'],
+  ['[x](#größe)\n\n# Größe', 'Größe'],
+  ['[x](#logs-1)\n\n# Logs\n# LOGS', 'LOGS'],
+  ['[x](#user-content-End)\n\n<a name="end"></a>\n\n> Bye', 'Bye'],
+  ['[x](#deep)\n\n<details>\n\n# Deep\n</details>', 'Deep'],
+  ['x[^why]\n\n[^why]: Because', 'Because'],
+])('the link in %j leads to %j', (body, text) => {
+  const [{anchor}] = linksOf(body);
+  const targets = all('paragraph', body).filter(({anchors}) =>
+    anchors?.includes(anchor),
+  );
+  expect(targets.map(textOf)).toEqual([text]);
 });
 
 test('a number alone means nothing in a draft', () => {

@@ -109,3 +109,14 @@ test('any mix of syntax is read, and gives each node its own key', () => {
     {seed: 7, numRuns: 1000},
   );
 });
+
+test.each([
+  ['~gone~ and ~~gone too~~', ['gone', 'gone too']],
+  ['[~old~](https://example.test)', ['old']],
+  ['takes ~5 min to ~10 min', []],
+  ['cp ~/a ~/b', []],
+  ['an ~uneven~~ pair, and ~~~three~~~', []],
+])('%j strikes %j', (body, struck) => {
+  const spans = all('span', body).filter(({marks}) => marks.struck);
+  expect(spans.map(({content}) => content)).toEqual(struck);
+});

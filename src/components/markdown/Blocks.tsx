@@ -1,8 +1,17 @@
-import {memo, useMemo, useState, useTransition} from 'react';
+import {
+  memo,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  useTransition,
+} from 'react';
 import {View} from 'react-native';
-import type {Block} from '../../domain/markdown/nodes';
+import {holdsAnchor} from '../../domain/markdown/anchors';
+import type {Block, Details} from '../../domain/markdown/nodes';
 import {takePortion} from '../../domain/markdown/portion';
 import {Button} from '../common';
+import {AnchorTarget, PendingJumpContext} from './anchors';
 import {Callout} from './Callout';
 import {CodeBlock} from './CodeBlock';
 import {Disclosure} from './Disclosure';
@@ -14,9 +23,14 @@ import {TableCell, TableFrame} from './Table';
 
 const Display = displayWith({
   span: spanOf,
-  paragraph: (node, spans) => (
-    <ParagraphText node={node}>{spans}</ParagraphText>
-  ),
+  paragraph: (node, spans) => {
+    const text = <ParagraphText node={node}>{spans}</ParagraphText>;
+    return node.anchors ? (
+      <AnchorTarget anchors={node.anchors}>{text}</AnchorTarget>
+    ) : (
+      text
+    );
+  },
   code: node => <CodeBlock node={node} />,
   quote: (node, blocks) => <Callout alert={node.alert}>{blocks}</Callout>,
   list: (_, entries) => <View>{entries}</View>,
@@ -31,12 +45,25 @@ const Display = displayWith({
   gallery: (node, pictures) => <Gallery align={node.align}>{pictures}</Gallery>,
   picture: node => <PictureView node={node} />,
   divider: () => <View className="my-1.5 h-px bg-line-bold" />,
-  details: node => (
-    <Disclosure summary={node.summary} startsOpen={node.startsOpen}>
+  details: node => <DetailsView node={node} />,
+});
+
+function useHoldsJumpTarget(blocks: Block[]): boolean {
+  const jump = useContext(PendingJumpContext);
+  return !!jump && holdsAnchor(blocks, jump.anchor);
+}
+
+function DetailsView({node}: {node: Details}) {
+  const mustOpen = useHoldsJumpTarget(node.body);
+  return (
+    <Disclosure
+      summary={node.summary}
+      startsOpen={node.startsOpen}
+      mustOpen={mustOpen}>
       <Blocks blocks={node.body} />
     </Disclosure>
-  ),
-});
+  );
+}
 
 // In nodes. The first portion holds several phone screens of prose.
 const FIRST_PORTION = 400;
@@ -56,6 +83,13 @@ export const Blocks = memo(function BlockPortions({
   const [budget, setBudget] = useState(FIRST_PORTION);
   const [isGrowing, startGrowing] = useTransition();
   const portion = useMemo(() => takePortion(blocks, budget), [blocks, budget]);
+  const holdsTarget = useHoldsJumpTarget(blocks);
+  const hidesTarget = !useHoldsJumpTarget(portion.blocks) && holdsTarget;
+  useEffect(() => {
+    if (hidesTarget) {
+      startGrowing(() => setBudget(budget + NEXT_PORTION));
+    }
+  }, [hidesTarget, budget]);
 
   function grow() {
     setBudget(budget + NEXT_PORTION);

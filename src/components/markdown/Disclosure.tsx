@@ -5,14 +5,20 @@ import {Icon, Text} from '../common';
 interface DisclosureProps extends PropsWithChildren {
   summary: string;
   startsOpen?: boolean;
+  /** Opens it. It stays open afterwards. */
+  mustOpen?: boolean;
 }
 
 export function Disclosure({
   summary,
   startsOpen = false,
+  mustOpen,
   children,
 }: DisclosureProps) {
   const [isOpen, setIsOpen] = useState(startsOpen);
+  if (mustOpen && !isOpen) {
+    setIsOpen(true);
+  }
   return (
     <View>
       <Pressable

@@ -1,7 +1,9 @@
 import {memo, useCallback, useDeferredValue, useMemo, useState} from 'react';
+import {holdsAnchor} from '../../domain/markdown/anchors';
 import {readRenderedImages} from '../../domain/markdown/images';
 import {parseMarkdown} from '../../domain/markdown/parse';
 import {useAccount} from '../../stores/scope';
+import {AnchorTarget, JumpContext, PendingJumpContext} from './anchors';
 import {Blocks} from './Blocks';
 import {
   RenderedImagesContext,
@@ -21,6 +23,9 @@ interface MarkdownProps extends MarkdownContextValue {
 const FIRST_READ = 10_000;
 /** A screenful of a long body, so that its screen can open before the rest is drawn. */
 const FIRST_GLANCE = 2_000;
+
+/** The anchor of the body as a whole. */
+const START = '#';
 
 export const Markdown = memo(function MarkdownBody({
   source,
@@ -46,10 +51,43 @@ export const Markdown = memo(function MarkdownBody({
     () => ({url, onImageExpired, onToggleTask}),
     [url, onImageExpired, onToggleTask],
   );
+
+  const [anchor, setAnchor] = useState<string>();
+  const pendingJump = useMemo(
+    () =>
+      anchor === undefined
+        ? undefined
+        : {anchor, end: () => setAnchor(undefined)},
+    [anchor],
+  );
+  const jumpTo = useCallback(
+    (name: string) => {
+      if (holdsAnchor(parseMarkdown(source, {githubUrl}).blocks, name)) {
+        readAll();
+        setAnchor(name);
+        return true;
+      }
+      // As in a browser, these lead to the top when nothing has their name.
+      const isTop = name === '' || name === 'top';
+      setAnchor(isTop ? START : undefined);
+      return isTop;
+    },
+    [source, githubUrl, readAll],
+  );
+
   return (
     <MarkdownContext value={markdownContext}>
       <RenderedImagesContext value={images}>
-        <Blocks blocks={blocks} onReadAll={hasMore ? readAll : undefined} />
+        <JumpContext value={jumpTo}>
+          <PendingJumpContext value={pendingJump}>
+            <AnchorTarget anchors={[START]}>
+              <Blocks
+                blocks={blocks}
+                onReadAll={hasMore ? readAll : undefined}
+              />
+            </AnchorTarget>
+          </PendingJumpContext>
+        </JumpContext>
       </RenderedImagesContext>
     </MarkdownContext>
   );

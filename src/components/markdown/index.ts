@@ -1,3 +1,4 @@
+export {ScrollerContext, type Scroller} from './anchors';
 export * from './Disclosure';
 export * from './Markdown';
 export * from './OpenOnGitHub';

@@ -1,3 +1,4 @@
+import {createAnchorNamer} from './anchors';
 import {Flow, type Inherited} from './flow';
 import {findElements, rawTextOf, type Element, type HtmlNode} from './html';
 import {inherit} from './inheritance';
@@ -32,11 +33,13 @@ export function toBlocks(
 ): Block[] {
   let keys = 0;
   let pictures = 0;
+  const anchorsOf = createAnchorNamer();
+  const waitingAnchors: string[] = [];
   const nextKey = () => String(keys++);
   const leaf = () => ({key: nextKey(), children: []});
 
   function readAll(nodes: HtmlNode[], inherited: Inherited): Block[] {
-    const flow = new Flow(nextKey);
+    const flow = new Flow(nextKey, waitingAnchors);
     nodes.forEach(node => pour(node, inherited, flow));
     flow.endParagraph();
     return flow.blocks;
@@ -48,6 +51,11 @@ export function toBlocks(
       readProse(text, outer.marks, origin).forEach(r => flow.addText(r, outer));
       return;
     }
+    const isParagraph = PARAGRAPH_TAG.test(node.tag);
+    if (isParagraph) {
+      flow.endParagraph();
+    }
+    anchorsOf(node).forEach(anchor => flow.addAnchor(anchor));
     const inherited = inherit(node, outer, origin);
     const block = readBlock(node, inherited);
     if (block) {
@@ -62,8 +70,7 @@ export function toBlocks(
       const link = resolveLink(node.attributes.src, origin);
       flow.addText({content: 'Video', marks: {link}}, inherited);
       node.children.forEach(child => pour(child, inherited, flow));
-    } else if (PARAGRAPH_TAG.test(node.tag)) {
-      flow.endParagraph();
+    } else if (isParagraph) {
       node.children.forEach(child => pour(child, inherited, flow));
       flow.endParagraph();
     } else {

@@ -2,6 +2,8 @@ import {alert} from '@mdit/plugin-alert';
 import {footnote} from '@mdit/plugin-footnote';
 import {tex} from '@mdit/plugin-tex';
 import MarkdownIt, {type StateBlock, type Token} from 'markdown-it';
+import {autolinkLength} from './autolinks';
+import {githubStrikethrough} from './strikethrough';
 
 /** Eight lists or sixteen quotes. Any deeper leaves no room for text. */
 const MAX_LEVEL = 16;
@@ -29,6 +31,15 @@ function mathAsSource(formula: string, isBlock: boolean): string {
     : `<code class="language-math">$${source}$</code>`;
 }
 
+const BARE_ADDRESS = {
+  validate(text: string, afterScheme: number): number {
+    const length = text.startsWith('//', afterScheme)
+      ? autolinkLength(text.slice(afterScheme + 2))
+      : 0;
+    return length && length + 2;
+  },
+};
+
 /** Markdown as GitHub reads it in issues and comments. */
 export const markdownIt = new MarkdownIt({
   html: true,
@@ -39,14 +50,21 @@ export const markdownIt = new MarkdownIt({
 markdownIt
   .use(alert, {titleRenderer: () => ''})
   .use(tex, {render: mathAsSource})
+  .use(githubStrikethrough)
   .use(footnote)
   // GitHub has no ^[inline notes], and they would swallow patterns like ^[a-z].
   .disable('footnoteInline');
-markdownIt.linkify.add('//', null);
+markdownIt.linkify
+  .set({fuzzyEmail: false})
+  .add('//', null)
+  .add('http:', BARE_ADDRESS)
+  .add('https:', BARE_ADDRESS);
 markdownIt.block.ruler.before('table', 'deep_line', flattenDeepLine);
 markdownIt.renderer.rules.footnote_anchor = () => '';
-markdownIt.renderer.rules.footnote_ref = (tokens, index) =>
-  `<sup>${Number(tokens[index]?.meta?.id) + 1}</sup>`;
+markdownIt.renderer.rules.footnote_ref = (tokens, index) => {
+  const number = Number(tokens[index]?.meta?.id) + 1;
+  return `<sup><a href="#footnote${number}">${number}</a></sup>`;
+};
 // Every address passes resolveLink later, which keeps the text of a refused one.
 markdownIt.validateLink = () => true;
 

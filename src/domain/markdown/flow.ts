@@ -15,9 +15,12 @@ export class Flow {
   private spans: Span[] = [];
   private pictures: Picture[] = [];
   private readonly nextKey: () => string;
+  private readonly anchors: string[];
 
-  constructor(nextKey: () => string) {
+  /** A body's flows share `anchors`: those that wait for the next paragraph. */
+  constructor(nextKey: () => string, anchors: string[]) {
     this.nextKey = nextKey;
+    this.anchors = anchors;
   }
 
   addText({content, marks}: Run, {headingLevel, align}: Inherited) {
@@ -35,10 +38,20 @@ export class Flow {
         children: this.spans,
         headingLevel,
         align,
+        anchors: this.anchors.length > 0 ? this.anchors.splice(0) : undefined,
       });
     }
     const key = this.nextKey();
     this.spans.push({type: 'span', key, children: [], content: text, marks});
+  }
+
+  addAnchor(anchor: string) {
+    const open = this.spans.length > 0 ? this.blocks.at(-1) : undefined;
+    if (open?.type === 'paragraph') {
+      (open.anchors ??= []).push(anchor);
+    } else {
+      this.anchors.push(anchor);
+    }
   }
 
   addLineBreak(inherited: Inherited) {

@@ -1,3 +1,4 @@
+import {anchorLink} from './anchors';
 import type {Inherited} from './flow';
 import type {Element} from './html';
 import {resolveLink} from './links';
@@ -21,7 +22,9 @@ const ALIGNMENTS: Alignment[] = ['left', 'center', 'right'];
 
 function marksOf({tag, attributes}: Element, origin: Origin) {
   if (tag === 'a') {
-    return {link: resolveLink(attributes.href, origin)};
+    return {
+      link: anchorLink(attributes.href) ?? resolveLink(attributes.href, origin),
+    };
   }
   return attributes.class === 'language-math'
     ? {code: true, math: true}

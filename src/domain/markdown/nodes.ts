@@ -11,6 +11,8 @@ export interface Link {
   url: string;
   /** Set where the link leads to an issue or pull request. */
   reference?: Required<Reference>;
+  /** Set where it leads to a place in the same body. `url` is then only "#…". */
+  anchor?: string;
 }
 
 /** A box in a task list, described so that it can be found in a newer body. */
@@ -55,7 +57,7 @@ export type Span = Node<'span', never, {content: string; marks: Marks}>;
 export type Paragraph = Node<
   'paragraph',
   Span,
-  {headingLevel?: number; align?: Alignment}
+  {headingLevel?: number; align?: Alignment; anchors?: string[]}
 >;
 export type Code = Node<'code', never, {content: string; language: string}>;
 export type Picture = Node<

@@ -1,7 +1,6 @@
 import emojiByName from 'markdown-it-emoji/lib/data/full.mjs';
-import {parseReference} from '../content/reference';
-import {resolveLink} from './links';
-import type {Link, Marks, Origin} from './nodes';
+import type {Marks, Origin} from './nodes';
+import {findShorthands, shorthandOf} from './shorthands';
 
 export interface Run {
   content: string;
@@ -29,62 +28,17 @@ function inScriptForms(text: string, script: 'sub' | 'sup') {
   return forms.every(Boolean) ? forms.join('') : undefined;
 }
 
-const MENTION = /@[a-z\d][\w-]{0,38}(?:\/[\w-]{1,100})?(?![\w/@-])/;
-const ISSUE = /(?:(?:[\w-]{1,39}\/[\w.-]{1,100})?#|gh-)\d{1,10}\b/;
-const WEBSITE = /www\.[\w-][^\s<]*[^\s<?!.,:;*_~)'"]/;
-const SHORTHAND = new RegExp(
-  `(^|[^\\w/@.-])(${MENTION.source}|${ISSUE.source}|${WEBSITE.source})`,
-  'gi',
-);
-const MAY_HOLD_SHORTHAND = /[@#]|gh-|www\./i;
-
-function shorthandLink(word: string, origin: Origin): Link | undefined {
-  if (word.startsWith('@')) {
-    const [name, team] = word.slice(1).split('/');
-    const path = team ? `orgs/${name}/teams/${team}` : name;
-    return {url: `${origin.githubUrl}/${path}`};
-  }
-  if (/^www\./i.test(word)) {
-    return resolveLink(`https://${word}`, origin);
-  }
-  const {repository = origin.repository, number} =
-    parseReference(word, origin.githubUrl) ?? {};
-  return repository && number
-    ? {
-        url: `${origin.githubUrl}/${repository}/issues/${number}`,
-        reference: {repository, number},
-      }
-    : undefined;
-}
-
 function linkShorthands(text: string, marks: Marks, origin: Origin): Run[] {
   const runs: Run[] = [];
   let done = 0;
-  for (const match of text.matchAll(SHORTHAND)) {
-    const [, before = '', word = ''] = match;
-    const link = shorthandLink(word, origin);
-    if (link) {
-      const start = match.index + before.length;
-      runs.push(
-        {content: text.slice(done, start), marks},
-        {content: word, marks: {...marks, link}},
-      );
-      done = start + word.length;
-    }
+  for (const {start, end, label, link} of findShorthands(text, origin)) {
+    runs.push(
+      {content: text.slice(done, start), marks},
+      {content: label, marks: {...marks, link}},
+    );
+    done = end;
   }
   return [...runs, {content: text.slice(done), marks}];
-}
-
-/** A pasted link to an issue reads as "#12", as on GitHub. */
-function linkText(text: string, {url, reference}: Link, origin: Origin) {
-  if (text !== url) {
-    return withEmoji(text);
-  }
-  if (!reference) {
-    return text;
-  }
-  const isNear = reference.repository === origin.repository;
-  return `${isNear ? '' : reference.repository}#${reference.number}`;
 }
 
 /** Applies what GitHub adds to text after Markdown: emoji, mentions, references. */
@@ -97,9 +51,13 @@ export function readProse(text: string, marks: Marks, origin: Origin): Run[] {
     return [{content: text, marks}];
   }
   if (marks.link) {
-    return [{content: linkText(text, marks.link, origin), marks}];
+    const isPasted = text === marks.link.url;
+    return [
+      {
+        content: isPasted ? shorthandOf(marks.link, origin) : withEmoji(text),
+        marks,
+      },
+    ];
   }
-  return MAY_HOLD_SHORTHAND.test(text)
-    ? linkShorthands(withEmoji(text), marks, origin)
-    : [{content: withEmoji(text), marks}];
+  return linkShorthands(withEmoji(text), marks, origin);
 }

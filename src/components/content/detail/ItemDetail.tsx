@@ -1,5 +1,5 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {memo, useRef} from 'react';
+import {memo, useCallback, useRef} from 'react';
 import {ScrollView, View} from 'react-native';
 import {KIND_LABELS, referenceOf, type Content} from '../../../domain/content';
 import {useIsWide} from '../../../theme';
@@ -13,6 +13,7 @@ import {
   Screen,
   usePullToRefresh,
 } from '../../layout';
+import {ScrollerContext, type Scroller} from '../../markdown';
 import {ReviewSection} from '../../review';
 import {Properties} from '../properties';
 import {Description} from './Description';
@@ -64,6 +65,11 @@ export function ItemDetail({content}: {content: Content}) {
   const {rows, whole} = useItemDetail(content, {withProperties: !isWide});
   const {title, prefix} = namesOf(content, isWide);
   const list = useRef<FlashListRef<DetailRow>>(null);
+  // FlashList's types give the component where it returns an instance.
+  const scrollerOf = useCallback(
+    () => list.current?.getNativeScrollRef() as unknown as Scroller | undefined,
+    [],
+  );
   return (
     <Screen
       title={title}
@@ -81,7 +87,9 @@ export function ItemDetail({content}: {content: Content}) {
             refreshControl={usePullToRefresh(whole)}
             renderItem={({item}) => (
               <View className={COLUMN}>
-                <DetailRowView row={item} content={content} />
+                <ScrollerContext value={scrollerOf}>
+                  <DetailRowView row={item} content={content} />
+                </ScrollerContext>
               </View>
             )}
           />

@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {useCallback, useRef, useState, type ReactNode} from 'react';
 import {
   bodyProblem,
   titleProblem,
@@ -10,6 +10,7 @@ import {
 } from '../../../domain/disabledReason';
 import {Button, ConfirmDialog, Text, TextField} from '../../common';
 import {Screen, ScrollBody} from '../../layout';
+import {ScrollerContext, type Scroller} from '../../markdown';
 import {BodyField} from './BodyField';
 
 interface EditorFrameProps {
@@ -52,6 +53,8 @@ export function EditorFrame({
 }: EditorFrameProps) {
   const [isDiscarding, setIsDiscarding] = useState(false);
   const [isTitleTouched, setIsTitleTouched] = useState(false);
+  const scroller = useRef<Scroller>(null);
+  const scrollerOf = useCallback(() => scroller.current, []);
   const titleError = titleProblem(text.title);
   const bodyError = bodyProblem(text.body);
 
@@ -73,7 +76,7 @@ export function EditorFrame({
         />
       }>
       {notices}
-      <ScrollBody className="gap-4">
+      <ScrollBody ref={scroller} className="gap-4">
         <TextField
           label="Title"
           value={text.title}
@@ -92,14 +95,16 @@ export function EditorFrame({
           enterKeyHint="done"
         />
         {children}
-        <BodyField
-          value={text.body}
-          onChangeText={body => onChange({body})}
-          error={bodyError}
-          readOnly={isSaving}
-          repository={repository}
-          bodyHTML={bodyHTML}
-        />
+        <ScrollerContext value={scrollerOf}>
+          <BodyField
+            value={text.body}
+            onChangeText={body => onChange({body})}
+            error={bodyError}
+            readOnly={isSaving}
+            repository={repository}
+            bodyHTML={bodyHTML}
+          />
+        </ScrollerContext>
         {onDiscard && (
           <>
             <Text

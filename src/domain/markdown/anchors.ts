@@ -1,0 +1,49 @@
+import {markdownIt} from './dialect';
+import {rawTextOf, type Element} from './html';
+import type {Link, MarkdownNode} from './nodes';
+
+/** GitHub puts this before every id in a body, and finds one with or without it. */
+const normalized = (name: string) =>
+  name.toLowerCase().replace(/^user-content-/, '');
+
+const slugOf = (heading: string) =>
+  heading
+    .trim()
+    .toLowerCase()
+    .replace(/[^\p{L}\p{M}\p{N}_ -]/gu, '')
+    .replaceAll(' ', '-');
+
+/** A link such as "#steps", to a place in the same body. */
+export const anchorLink = (href = ''): Link | undefined =>
+  href.startsWith('#')
+    ? {
+        url: href,
+        anchor: normalized(markdownIt.normalizeLinkText(href).slice(1)),
+      }
+    : undefined;
+
+/** Gives the anchors of one body's elements, in order. A repeated heading gets a number. */
+export function createAnchorNamer() {
+  const uses = new Map<string, number>();
+  return (element: Element): string[] => {
+    const {id, name = id} = element.attributes;
+    const anchors = name ? [normalized(name)] : [];
+    if (/^h[1-6]$/.test(element.tag)) {
+      const slug = slugOf(rawTextOf(element));
+      const earlier = uses.get(slug) ?? 0;
+      uses.set(slug, earlier + 1);
+      anchors.push(earlier ? `${slug}-${earlier}` : slug);
+    }
+    return anchors;
+  };
+}
+
+export const holdsAnchor = (nodes: MarkdownNode[], anchor: string): boolean =>
+  nodes.some(node =>
+    node.type === 'paragraph'
+      ? node.anchors?.includes(anchor)
+      : holdsAnchor(
+          node.type === 'details' ? node.body : node.children,
+          anchor,
+        ),
+  );
