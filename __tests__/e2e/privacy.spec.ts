@@ -1,6 +1,6 @@
-import {ADDRESSES_PATH} from '../../dev/browser/paths';
 import {startServiceStandIn} from '../../dev/service/standIn';
 import {expect, test as base} from '../support/browser';
+import {storedByBrowser} from '../support/browser/storage';
 
 const test = base.extend({
   service: async ({github}, provide) => {
@@ -41,24 +41,11 @@ function record(context) {
 }
 
 /** Everything that the page has stored, apart from its stand-in for the keychain. */
-async function storedOutsideKeychain({app, page, context}) {
+async function storedOutsideKeychain({app, page}) {
   await app.relaunch();
-  // Leaving the app lets go of SQLite's files.
-  await page.goto(app.url + ADDRESSES_PATH);
-  const files = await page.evaluate(async () => {
-    async function read(entry) {
-      if (entry.kind === 'file') {
-        return (await entry.getFile()).text();
-      }
-      return (await Array.fromAsync(entry.values(), read)).join();
-    }
-    localStorage.removeItem('laneway-keychain');
-    return (
-      JSON.stringify(sessionStorage) +
-      (await read(await navigator.storage.getDirectory()))
-    );
-  });
-  return files + JSON.stringify(await context.storageState({indexedDB: true}));
+  await expect(app.heading('My Work')).toBeVisible();
+  await page.evaluate(() => localStorage.removeItem('laneway-keychain'));
+  return storedByBrowser(page, app.url);
 }
 
 async function readAndComment({app, page, github}) {
@@ -144,7 +131,7 @@ test('a whole journey reaches GitHub alone, uploads no preference and leaks no t
   for (const part of [readAndComment, review, followAndPlan, visitSettings]) {
     await part({app, page, find, items, github});
   }
-  const stored = await storedOutsideKeychain({app, page, context});
+  const stored = await storedOutsideKeychain({app, page});
 
   const sent = requests.filter(({url}) => url.startsWith('http'));
   const urlsWhere = isWrong => sent.filter(isWrong).map(({url}) => url);
@@ -209,4 +196,34 @@ test('the service first hears from the app when Connect is tapped', async ({
   await app.button('Connect').click();
 
   await expect.poll(() => service.calls).not.toEqual([]);
+});
+
+test('Connect offers the device code in place of a token, and comes back', async ({
+  app,
+  context,
+  github,
+  page,
+  service,
+}) => {
+  const {requests} = record(context);
+  await app.open();
+  await app.button('Use a token').tap();
+  const token = github.issueToken({app: 'personal'}).accessToken;
+  await page.getByLabel('Token', {exact: true}).fill(token);
+  await app.button('Sign in').tap();
+  await app.button('Settings').tap();
+  await app.button(/^Automation Needs a device code/).tap();
+
+  await app.button('Connect').tap();
+  await app.button('Sign in with a code').tap();
+  await app.approve({leadsTo: 'Automation'});
+  expect(service.calls).toEqual([]);
+
+  await app.button('Connect').tap();
+  await expect(app.button('Subscribe')).toBeVisible();
+  expect(
+    requests.filter(
+      one => one.origin !== github.url && JSON.stringify(one).includes(token),
+    ),
+  ).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import initSqlJs from 'sql.js';
 import {createFakeBilling} from '../../dev/billing/fakeBilling';
+import {createMemoryDatabase} from '../../dev/memoryDatabase';
 
 let engine;
 const loadEngine = () =>
@@ -20,38 +21,6 @@ function breakable(methods, contents) {
     };
   }
   return part;
-}
-
-function createDatabase() {
-  let file;
-  const open = () => (file ??= loadEngine().then(SQL => new SQL.Database()));
-  return breakable({
-    async query(sql, params) {
-      const [{columns = [], values = []} = {}] = (await open()).exec(
-        sql,
-        params,
-      );
-      return values.map(row =>
-        Object.fromEntries(columns.map((name, index) => [name, row[index]])),
-      );
-    },
-    async transact(statements) {
-      const database = await open();
-      database.run('BEGIN');
-      try {
-        statements.forEach(([sql, params]) => database.run(sql, params));
-        database.run('COMMIT');
-      } catch (error) {
-        database.run('ROLLBACK');
-        throw error;
-      }
-    },
-    async erase() {
-      const erased = file;
-      file = undefined;
-      (await erased)?.close();
-    },
-  });
 }
 
 function createKeyValueStore() {
@@ -99,7 +68,7 @@ export function createDevice(github, {serviceUrl} = {}) {
     addresses: {clientId: github.clientId, githubUrl: github.url, serviceUrl},
     keyValueStore,
     secureStore: createSecureStore(),
-    database: createDatabase(),
+    database: breakable(createMemoryDatabase(loadEngine)),
     connectivity: createSwitch(),
     lifecycle: createSwitch(),
     clipboard: {copy: jest.fn()},

@@ -1,4 +1,7 @@
+/// <reference types="vite/client" />
+import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import {createDatabase, type Database} from '../../src/native/database';
+import {createMemoryDatabase} from '../memoryDatabase';
 
 // The library's web build cannot delete its file.
 const file = createDatabase(async connection => {
@@ -8,6 +11,8 @@ const file = createDatabase(async connection => {
   for (const {name} of rows) {
     await connection.execute(`DROP TABLE "${name}"`);
   }
+  // Dropped rows stay readable in the file until it is rebuilt.
+  await connection.execute('VACUUM');
   await connection.closeAsync();
 });
 
@@ -23,8 +28,13 @@ function marked<Result>(call: Promise<Result>): Promise<Result> {
   return call.finally(() => count(-1));
 }
 
-export const database: Database = {
+export const fileDatabase: Database = {
   query: (sql, params) => marked(file.query(sql, params)),
   transact: statements => marked(file.transact(statements)),
   erase: () => marked(file.erase()),
 };
+
+export const memoryDatabase = createMemoryDatabase(async () => {
+  const {default: initSqlJs} = await import('sql.js');
+  return initSqlJs({locateFile: () => wasmUrl});
+});

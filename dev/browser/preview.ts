@@ -10,6 +10,7 @@ const OUTPUT = path.join(ROOT, 'build/preview');
 const SOURCE_FOLDERS = ['src', 'dev/billing', 'dev/browser'];
 const SOURCE_FILES = [
   'App.tsx',
+  'dev/memoryDatabase.ts',
   'global.css',
   'package-lock.json',
   'tailwind.config.js',

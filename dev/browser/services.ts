@@ -4,16 +4,8 @@ import {keyValueStore} from '../../src/native/keyValueStore';
 import {lifecycle} from '../../src/native/lifecycle';
 import type {Addresses, Services} from '../../src/native/services';
 import {createFakeBilling} from '../billing/fakeBilling';
-import {database} from './database';
 import {DateInput} from './DateInput';
-
-const SECRET_KEY = 'laneway-keychain';
-
-const secureStore: Services['secureStore'] = {
-  read: async () => localStorage.getItem(SECRET_KEY),
-  write: async secret => localStorage.setItem(SECRET_KEY, secret),
-  clear: async () => localStorage.removeItem(SECRET_KEY),
-};
+import {createStorage} from './storage';
 
 const browser: Services['browser'] = {
   async open(url) {
@@ -30,8 +22,7 @@ const sharing: Services['sharing'] = {
 
 export const browserServices = (addresses: Addresses): Services => ({
   addresses,
-  secureStore,
-  database,
+  ...createStorage(),
   keyValueStore,
   connectivity,
   lifecycle,
