@@ -14,6 +14,7 @@ import {reviewSummary} from '../../src/stores/review/review';
 import {openDetail} from '../content/fixtures';
 import {pullThread} from '../conversation/fixtures';
 import {signedIn} from '../support/app';
+import {issueSession} from '../support/session';
 import {STALL} from '../support/sample';
 
 test('a grant that lists no scopes has those that were requested', async () => {
@@ -30,10 +31,9 @@ test('a grant that lists no scopes has those that were requested', async () => {
 
 test('organizations are listed whenever GitHub gives them, whatever the grant said', async () => {
   const phone = await signedIn();
-  const {accessToken} = phone.github.issueToken();
-  await phone
-    .session()
-    .signIn({accessToken, scopes: ['repo', 'project']}, phone.account.viewer);
+  const session = issueSession(phone.github);
+  session.grant.scopes = ['repo', 'project'];
+  await phone.session().signIn(session);
 
   const {data} = await phone.open(projectDirectory, null);
 
