@@ -5,7 +5,7 @@ import {REQUESTED_SCOPES} from '../../src/domain/auth/scopes';
 import {failureLine} from '../../src/domain/failureText';
 import {oauthAppOf} from '../../src/stores/auth/oauthApp';
 import {closeContent} from '../../src/stores/content/contentEdits';
-import {createItem} from '../../src/stores/content/createItem';
+import {createItem, unsavedItems} from '../../src/stores/content/createItem';
 import {submitReview} from '../../src/stores/conversation/posting';
 import {myWork} from '../../src/stores/myWork/myWork';
 import {projectDirectory} from '../../src/stores/project/projectDirectory';
@@ -67,7 +67,7 @@ describe('on a device whose clock is a day ahead', () => {
 
     const {value} = await addToProject(
       account,
-      github.project('Reading list').id,
+      github.project('Reading list'),
       github.issue(STALL).id,
     );
 
@@ -79,11 +79,15 @@ describe('on a device whose clock is a day ahead', () => {
     const projectId = github.project('Reading list').id;
     github.fail('AddDraft', 'badGateway', {afterApplying: true});
 
-    const outcome = await createItem(account, 'new', {
-      projectId,
-      title: 'Knots',
-      body: '',
-    });
+    const outcome = await createItem(
+      account,
+      unsavedItems.at(account, 'form'),
+      {
+        projectId,
+        title: 'Knots',
+        body: '',
+      },
+    );
 
     expect(outcome.failure).toBeUndefined();
   });
@@ -95,7 +99,7 @@ test('an issue is created even where the repository’s issues can’t be listed
   });
   const {id, nameWithOwner} = github.repository('orbit/app');
 
-  await createItem(account, 'new', {
+  await createItem(account, unsavedItems.at(account, 'form'), {
     projectId: github.project('Orbit 2.0').id,
     repository: {id, nameWithOwner},
     title: 'Knots',

@@ -1,7 +1,5 @@
-import {
-  addAllToProject,
-  summarizeAdditions,
-} from '../../src/stores/projectItem/addAll';
+import {summaryOf} from '../../src/stores/edit/bulkRun';
+import {addAllToProject} from '../../src/stores/projectItem/addToProject';
 import {contentSearch} from '../../src/stores/search/contentSearch';
 import {signedIn} from '../support/app';
 
@@ -80,9 +78,9 @@ test.each([false, true])(
       });
     }
 
-    const report = await addAllToProject(phone.account, project.id, contents);
+    const report = await addAllToProject(phone.account, project, contents);
 
-    expect(summarizeAdditions(report)).toBe(
+    expect(summaryOf(report)).toBe(
       '1 of 2 added. #1 was already in the project',
     );
     expect(phone.entries(project).map(({content}) => content)).toEqual(
@@ -96,7 +94,7 @@ test('adding an archived item brings it back', async () => {
   const item = github.addItem(project, own);
   github.setArchived(item);
 
-  await addAllToProject(phone.account, project.id, await search('mira/shed#1'));
+  await addAllToProject(phone.account, project, await search('mira/shed#1'));
 
   expect(item.isArchived).toBe(false);
   expect(phone.entries(project)).toHaveLength(1);

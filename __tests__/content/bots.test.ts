@@ -1,5 +1,5 @@
 import {fetchChoices} from '../../src/api/github/repository/choices';
-import {setListed} from '../../src/stores/content/contentEdits';
+import {setAssignees} from '../../src/stores/content/listEdits';
 import {run} from '../projectView/fixtures';
 import {signedIn} from '../support/app';
 
@@ -52,7 +52,7 @@ test('a bot stays assigned while people come and go, until it is taken off', asy
   const ravi = github.user('ravi');
   for (const wanted of [[bot, ravi], [bot], [], [bot]]) {
     const ids = wanted.map(({id}) => id);
-    await setListed(phone.account, content(), 'assignees', ids);
+    await setAssignees(phone.account, content(), wanted);
     expect(loginsOf(issue.assignees)).toEqual(loginsOf(wanted));
     expect(content().assignees.map(({id}) => id)).toEqual(ids);
   }

@@ -1,5 +1,5 @@
 import {failureLine} from '../../src/domain/failureText';
-import {createItem} from '../../src/stores/content/createItem';
+import {createItem, unsavedItems} from '../../src/stores/content/createItem';
 import {useUnsentText} from '../../src/stores/unsentTextStore';
 import {launch, signedIn} from '../support/app';
 
@@ -28,8 +28,13 @@ async function composing(kind, options) {
   return {
     phone,
     github,
-    save: ({on = phone, mayResend, ...changes} = {}) =>
-      createItem(on.account, 'new', {...wanted, ...changes}, {mayResend}),
+    save: ({on = phone, mayResend, firstTry, ...changes} = {}) =>
+      createItem(
+        on.account,
+        unsavedItems.at(on.account, 'form'),
+        {...wanted, ...changes},
+        {mayResend, firstTry},
+      ),
     made: () =>
       github
         .project(PROJECT)
@@ -97,7 +102,7 @@ describe.each(KINDS)('a new %s', (kind, mutation) => {
     expect(failureLine((await save()).failure)).toMatch(
       /^orbit restricts.*approval/,
     );
-    expect(unsentOn(phone).new).toMatchObject({body: 'It squeaks.'});
+    expect(unsentOn(phone)['new/form']).toMatchObject({body: 'It squeaks.'});
 
     github.organization('orbit').restrictedApps = [];
     await save();
@@ -129,11 +134,11 @@ test('an issue that was created but not added is only added by the next save', a
   github.fail('addProjectV2ItemById', {type: 'FORBIDDEN'});
   expect((await save()).ok).toBe(false);
 
-  const {value} = await save({title: `${TITLE} twice`});
+  const {value} = await save({title: `${TITLE} twice`, firstTry: 'update'});
 
   expect(github.requestsFor('createIssue')).toHaveLength(1);
   expect(made().map(({content}) => content.title)).toEqual([TITLE]);
-  expect(value.hasUnsentChanges).toBe(true);
+  expect(value.laterText).toBe('inEdit');
   expect(Object.values(unsentOn(phone))).toMatchObject([
     {title: `${TITLE} twice`},
   ]);

@@ -2,7 +2,7 @@ import {valueText} from '../../src/domain/project/fieldValues';
 import {
   setIssueField,
   setItemField,
-} from '../../src/stores/projectItem/membershipEdits';
+} from '../../src/stores/projectItem/fieldEdits';
 import {signedIn} from '../support/app';
 import {REFUSAL} from '../support/requests';
 import {STALL} from '../support/sample';

@@ -1,7 +1,7 @@
 import {myWork} from '../../src/stores/myWork/myWork';
+import {addToProject} from '../../src/stores/projectItem/addToProject';
 import {
   convertDraft,
-  joinProject,
   removeFromProject,
 } from '../../src/stores/projectItem/membershipEdits';
 import {memberships} from '../../src/stores/projectItem/memberships';
@@ -85,10 +85,10 @@ describe('adding and removing', () => {
   test('an added project shows at once, and after a relaunch offline', async () => {
     const phone = await signedIn({listLag: Infinity});
     const page = await openDetail(phone, STALL);
-    await joinProject(
+    await addToProject(
       phone.account,
-      page.id,
       phone.github.project('Side projects'),
+      page.id,
     );
     expect(homesOf(page)).toEqual(['Orbit 2.0', 'Side projects']);
     const offline = await openDetail(
@@ -124,7 +124,7 @@ describe('adding and removing', () => {
     [
       'an addition',
       (phone, page) =>
-        joinProject(phone.account, page.id, phone.github.project('Roadmap')),
+        addToProject(phone.account, phone.github.project('Roadmap'), page.id),
     ],
     [
       'a removal',

@@ -2,9 +2,9 @@ import {
   closeContent,
   reopenContent,
   setIssueType,
-  setListed,
   setMilestone,
 } from '../../src/stores/content/contentEdits';
+import {setAssignees, setLabels} from '../../src/stores/content/listEdits';
 import {myWork} from '../../src/stores/myWork/myWork';
 import {eventually, signedIn} from '../support/app';
 import {inputsSent, REFUSAL} from '../support/requests';
@@ -21,23 +21,20 @@ const isMutation = ({kind}) => kind === 'mutation';
 const assign =
   (...names) =>
   ({account, github}, content) =>
-    setListed(
+    setAssignees(
       account,
       content,
-      'assignees',
-      names.map(name => github.user(name).id),
+      names.map(name => github.user(name)),
     );
 const label =
   (...names) =>
   ({account, github}, content) =>
-    setListed(
+    setLabels(
       account,
       content,
-      'labels',
       github
         .repository('orbit/app')
-        .labels.filter(({name}) => names.includes(name))
-        .map(({id}) => id),
+        .labels.filter(({name}) => names.includes(name)),
     );
 const plan =
   wanted =>
@@ -47,7 +44,7 @@ const plan =
       content,
       github
         .repository('orbit/app')
-        .milestones.find(({title}) => title === wanted)?.id,
+        .milestones.find(({title}) => title === wanted),
     );
 const classify =
   wanted =>

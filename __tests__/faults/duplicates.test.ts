@@ -1,5 +1,6 @@
 import {SECOND} from '../../dev/github/world/time';
-import {createItem, isUnconfirmed} from '../../src/stores/content/createItem';
+import {createItem, unsavedItems} from '../../src/stores/content/createItem';
+import {questionIn} from '../../src/stores/content/creationStep';
 import {conversation} from '../../src/stores/conversation/conversation';
 import {postComment} from '../../src/stores/conversation/posting';
 import {setPostText} from '../../src/stores/conversation/unsentPosts';
@@ -33,7 +34,12 @@ async function withIssue() {
   };
   return {
     ...stage,
-    send: () => createItem(stage.phone.account, 'new', wanted),
+    send: () =>
+      createItem(
+        stage.phone.account,
+        unsavedItems.at(stage.phone.account, 'form'),
+        wanted,
+      ),
     copies: () => issuables.size - lastNumber,
   };
 }
@@ -127,13 +133,20 @@ test('a draft that may exist unseen is sent again only when the person says so',
   const {github, phone, small} = await setStage();
   const wanted = {title: 'Once', body: '', projectId: small.id};
   const save = options =>
-    finish(createItem(phone.account, 'new', wanted, options));
+    finish(
+      createItem(
+        phone.account,
+        unsavedItems.at(phone.account, 'form'),
+        wanted,
+        options,
+      ),
+    );
   const made = () =>
     small.items.filter(({content}) => content.title === 'Once');
   github.fail('addProjectV2DraftIssue', 'drop');
   await save();
 
-  expect(isUnconfirmed((await save()).failure)).toBe(true);
+  expect(questionIn((await save()).failure)).toBe('resend');
   expect(made()).toHaveLength(0);
 
   await save({mayResend: true});

@@ -1,6 +1,6 @@
 import {SECOND} from '../../dev/github/world/time';
-import {unsavedEditKey} from '../../src/domain/content/unsaved';
-import {createItem} from '../../src/stores/content/createItem';
+import {createItem, unsavedItems} from '../../src/stores/content/createItem';
+import {unsavedEdits} from '../../src/stores/content/unsavedEdits';
 import {setStage} from './simulation/stage';
 import {finish, pass} from './simulation/time';
 
@@ -68,10 +68,18 @@ test('finishing a half-made issue doesn’t replace an unsent edit of it', async
     repository: {id, nameWithOwner},
   };
   const save = body =>
-    finish(createItem(phone.account, 'new', {...wanted, body}));
+    finish(
+      createItem(
+        phone.account,
+        unsavedItems.at(phone.account, 'form'),
+        {...wanted, body},
+        {firstTry: 'update'},
+      ),
+    );
   github.fail('AddItem', 'drop');
   await save('');
-  const key = unsavedEditKey(
+  const {key} = unsavedEdits.at(
+    phone.account,
     repository.issuables.get(repository.lastNumber).id,
   );
   const base = {title: 'Oil', body: ''};
@@ -81,6 +89,6 @@ test('finishing a half-made issue doesn’t replace an unsent edit of it', async
 
   expect(phone.unsent().values).toMatchObject({
     [key]: {body: 'From the issue'},
-    new: {body: 'From the form'},
+    'new/form': {body: 'From the form'},
   });
 });

@@ -1,4 +1,4 @@
-import {createItem} from '../../src/stores/content/createItem';
+import {createItem, unsavedItems} from '../../src/stores/content/createItem';
 import {eventually, signedIn} from '../support/app';
 import {expectSameAsGitHub, withProjectOf} from './fixtures';
 
@@ -201,7 +201,7 @@ test('reads that were throttled together are repeated one at a time', async () =
 
 test('a draft added before the project was first opened takes its place at the end', async () => {
   const {phone, project} = await withProjectOf(30);
-  await createItem(phone.account, 'new', {
+  await createItem(phone.account, unsavedItems.at(phone.account, 'form'), {
     projectId: project.id,
     title: 'Early',
     body: '',

@@ -1,9 +1,7 @@
 import {ALL_WORKFLOWS} from '../../dev/github';
-import {
-  changeItem,
-  changeItems,
-  placeItem,
-} from '../../src/stores/projectItem/itemEdits';
+import {runBulk} from '../../src/stores/edit/bulkStore';
+import {intentOf} from '../../src/stores/projectItem/bulkIntents';
+import {changeItem, placeItem} from '../../src/stores/projectItem/itemEdits';
 import {eventually, signedIn} from '../support/app';
 import {expectSameAsGitHub} from './fixtures';
 
@@ -138,15 +136,22 @@ test('offline, nothing is sent or queued', async () => {
 
 test('five changes go in one request, each with its own outcome', async () => {
   const {phone, github, field, valueOf} = await onBoard();
-  const changes = phone
+  const intents = phone
     .entries(PROJECT)
     .slice(0, 5)
-    .map(({item}) => ({item, field, value: valueOf('Done')}));
+    .map(entry =>
+      intentOf({
+        entry,
+        change: {item: entry.item, field, value: valueOf('Done')},
+      }),
+    );
   github.removeItem(github.project(PROJECT).items[2]);
 
-  const outcomes = await changeItems(phone.account, changes);
+  const {updated} = await runBulk(phone.account, intents);
 
-  expect(outcomes.map(({ok}) => ok)).toEqual([true, true, false, true, true]);
+  expect(
+    intents.map(intent => updated.some(row => row.intent === intent)),
+  ).toEqual([true, true, false, true, true]);
   expect(github.requestsFor(SET)).toHaveLength(1);
 });
 

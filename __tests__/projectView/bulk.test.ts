@@ -3,6 +3,7 @@ import {
   planSharedWrite,
 } from '../../src/domain/projectItem/plans';
 import {useBulk} from '../../src/stores/edit/bulkStore';
+import {intentOf} from '../../src/stores/projectItem/bulkIntents';
 import {useToasts} from '../../src/stores/toastStore';
 import {eventually, signedIn} from '../support/app';
 
@@ -28,7 +29,7 @@ async function withNails(count) {
     bulk: () => useBulk.of(account).getState(),
     toDone: phone
       .entries(project)
-      .map(entry => planSharedWrite(entry, {field, value})),
+      .map(entry => intentOf(planSharedWrite(entry, {field, value}))),
     doneThere: () =>
       project.items.filter(item => github.fieldValue(item, 'Status') === 'Done')
         .length,
@@ -70,12 +71,12 @@ test('a refused change rolls back alone, is reported, and succeeds when tried ag
   await bulk().run(toDone);
 
   const {failed} = bulk().report;
-  expect(
-    failed.map(({entry, refusal}) => [entry.content.title, refusal]),
-  ).toEqual([['Nail 2', 'Not accepted. It is locked.']]);
+  expect(failed.map(({intent, reason}) => [intent.title, reason])).toEqual([
+    ['Nail 2', 'Not accepted. It is locked.'],
+  ]);
   expect(doneHere()).toBe(2);
 
-  await bulk().run(failed);
+  await bulk().run(failed.map(({intent}) => intent));
   expect(phone.toasts()).toEqual(['2 of 3 updated', '1 of 1 updated']);
   expect([doneHere(), doneThere()]).toEqual([3, 3]);
 });
@@ -116,7 +117,7 @@ test('losing the network fails the rest, and queues nothing', async () => {
   first.release();
   const {failed} = await running;
 
-  expect(failed.map(({refusal}) => refusal)).toEqual(
+  expect(failed.map(({reason}) => reason)).toEqual(
     Array(12).fill('Offline. Editing needs a connection'),
   );
   expect(doneHere()).toBe(5);
@@ -128,7 +129,9 @@ test('Undo restores exactly the items that were archived', async () => {
   const before = phone.entries(project);
   github.fail('Batch', {type: 'UNPROCESSABLE', at: 'write0'});
 
-  await bulk().run(before.slice(0, 3).map(entry => planArchiving(entry, true)));
+  await bulk().run(
+    before.slice(0, 3).map(entry => intentOf(planArchiving(entry, true))),
+  );
   expect(phone.entries(project).map(({content}) => content.title)).toEqual([
     'Nail 1',
     'Nail 4',

@@ -1,6 +1,6 @@
 import {groupEntries} from '../../src/domain/projectView/grouping';
 import {moveEntry} from '../../src/stores/projectItem/itemMoves';
-import {useQuickAdd} from '../../src/stores/projectView/quickAddStore';
+import {quickAdd} from '../../src/stores/projectView/quickAddStore';
 import {signedIn} from '../support/app';
 
 const PROJECT = 'Orbit 2.0';
@@ -36,10 +36,7 @@ test('quick add under a person assigns the draft to them', async () => {
   const {phone, github, group} = await groupedBy('assignee');
   const wanted = {projectId: github.project(PROJECT).id, title: 'Sweep'};
 
-  await useQuickAdd
-    .of(phone.account)
-    .getState()
-    .add('orbit', group('ravi'), wanted);
+  await quickAdd(phone.account, 'orbit', group('ravi'), wanted);
 
   expect(loginsOf(github.item(PROJECT, 'Sweep').content)).toEqual(['ravi']);
 });
@@ -57,6 +54,7 @@ test('grouped by milestone, a move sets the one of the item’s own repository',
   await move({title: DRAFT}, milestone.title);
   await move(github.issue('orbit/docs#60'), milestone.title);
   expect(phone.toasts()).toEqual([
+    `Moved to ${milestone.title}`,
     'A draft has no milestone.',
     'No item from orbit/docs has this milestone. Open the item to choose one.',
   ]);

@@ -1,18 +1,15 @@
 import {groupEntries} from '../../src/domain/projectView/grouping';
 import {
-  isMeantFor,
-  quickDraftsIn,
-  useQuickAdd,
+  quickAdd,
+  quickDrafts,
+  sendQuickDraft,
 } from '../../src/stores/projectView/quickAddStore';
-import {useUnsentText} from '../../src/stores/unsentTextStore';
 import {eventually, signedIn} from '../support/app';
 import {addShed} from '../support/shed';
 
 const ADD_DRAFT = 'addProjectV2DraftIssue';
 
-const quickAdd = ({account}) => useQuickAdd.of(account).getState();
-const kept = ({account}) =>
-  quickDraftsIn(useUnsentText.of(account).getState().values, 'shed');
+const kept = ({account}) => quickDrafts.list(account, 'shed/');
 
 async function withShed() {
   const phone = await signedIn({sample: false});
@@ -21,7 +18,8 @@ async function withShed() {
   const project = phone.records().projects.get(shed.project.id);
   const groups = groupEntries([], [project], {by: 'status'});
   const add = (status, title) =>
-    quickAdd(phone).add(
+    quickAdd(
+      phone.account,
       'shed',
       groups.find(group => group.title === status),
       {projectId: project.id, title},
@@ -52,7 +50,7 @@ test('a lost reply makes no second draft', async () => {
 });
 
 test('titles on their way when the app quits are kept, and made once afterwards', async () => {
-  const {phone, github, shed, groups, add} = await withShed();
+  const {phone, github, shed, add} = await withShed();
   const first = github.hold(ADD_DRAFT);
   add('Done', 'Sweep');
   add('Doing', 'Rest');
@@ -61,14 +59,14 @@ test('titles on their way when the app quits are kept, and made once afterwards'
   const reopened = await phone.relaunch();
   first.release();
   await eventually(() =>
-    expect(kept(reopened).map(({title}) => title)).toEqual(['Sweep', 'Rest']),
+    expect(kept(reopened).map(({value}) => value.title)).toEqual([
+      'Sweep',
+      'Rest',
+    ]),
   );
   await reopened.openProject(shed.project);
   for (const draft of kept(reopened)) {
-    await quickAdd(reopened).send(
-      draft,
-      groups.find(group => isMeantFor(draft, group)),
-    );
+    await sendQuickDraft(reopened.account, draft);
   }
 
   expect(shed.titles().slice(5)).toEqual(['Sweep', 'Rest']);

@@ -1,7 +1,5 @@
-import {
-  factsOf,
-  titleOf,
-} from '../../src/components/projectView/card/entryFacts';
+import {factsOf} from '../../src/components/projectView/card/entryFacts';
+import {titleOf} from '../../src/domain/project';
 import {listModelOf} from '../../src/components/projectView/layouts/list/rowModel';
 import {entryOf, fieldOf, projectOf} from './boardFixtures';
 

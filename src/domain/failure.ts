@@ -26,6 +26,8 @@ export type FailureKind =
   | 'rejected'
   | 'server'
   | 'storage'
+  /** Undo found a newer change, and left it alone. */
+  | 'changedSince'
   /** Nobody waits for the answer any more. Never shown. */
   | 'cancelled'
   | 'unexpected';
@@ -42,6 +44,8 @@ export interface FailureFacts {
   path?: readonly (string | number)[];
   /** The line for which a GraphQL operation was refused without being run. */
   refusedLine?: number;
+  /** A write may have happened all the same, and is still being looked for. */
+  isUnconfirmed?: boolean;
   /** The other side's own name for it. */
   code?: string;
 }

@@ -10,8 +10,7 @@ export interface FailureText {
 
 const clockTime = (time: number): string => moment(time).format('LT');
 
-/** The one place that words a failure for people. */
-export function describeFailure({kind, message, facts}: Failure): FailureText {
+function describeCause({kind, message, facts}: Failure): FailureText {
   const isService = facts.source === 'service';
   const party = isService ? 'The automation service' : 'GitHub';
   const organization = facts.organization ?? 'An organization';
@@ -106,10 +105,20 @@ export function describeFailure({kind, message, facts}: Failure): FailureText {
       };
     case 'storage':
       return {title: 'This device’s storage failed', detail: message};
+    case 'changedSince':
+      return {title: 'Not undone', detail: 'It has been changed since.'};
     case 'cancelled':
     case 'unexpected':
       return {title: 'Something went wrong', detail: message || 'Try again.'};
   }
+}
+
+/** The one place that words a failure for people. */
+export function describeFailure(failure: Failure): FailureText {
+  const text = describeCause(failure);
+  return failure.facts.isUnconfirmed
+    ? {...text, detail: 'It may have gone through. Laneway will check again.'}
+    : text;
 }
 
 /** Title and detail as one line, for toasts and lists of failures. */

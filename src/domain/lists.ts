@@ -20,6 +20,30 @@ export function placeAfter(
   return others;
 }
 
+/** The id before another: null at the top, undefined if that one isn't there. */
+export function predecessorIn(
+  ids: readonly string[],
+  id: string,
+): string | null | undefined {
+  const index = ids.indexOf(id);
+  return index === 0 ? null : ids[index - 1];
+}
+
+/** Puts a missing id back behind the nearest of those that once came before it, or else last. */
+export function reinsert(
+  ids: string[],
+  id: string,
+  formerIds: readonly string[],
+): string[] {
+  const present = new Set(ids);
+  const index = formerIds.indexOf(id);
+  if (present.has(id) || index < 0) {
+    return present.has(id) ? ids : [...ids, id];
+  }
+  const earlier = formerIds.slice(0, index).filter(other => present.has(other));
+  return placeAfter(ids, id, earlier.at(-1) ?? null);
+}
+
 /** The ids in order, each once. */
 export const union = (...lists: (readonly string[])[]): string[] => [
   ...new Set(lists.flat()),

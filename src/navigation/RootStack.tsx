@@ -1,5 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {PropsWithChildren} from 'react';
+import {BulkReports} from '../components/edit';
 import {AddExistingScreen} from '../screens/AddExistingScreen';
 import {AutomationScreen} from '../screens/AutomationScreen';
 import {EditorScreen} from '../screens/EditorScreen';
@@ -22,17 +23,20 @@ const inScene = ({children}: PropsWithChildren) => <Scene>{children}</Scene>;
 export function RootStack() {
   useReceiptDelivery();
   return (
-    <Stack.Navigator screenLayout={inScene} screenOptions={useStackOptions()}>
-      <Stack.Screen name="Tabs" component={Tabs} />
-      <Stack.Screen name="SavedViews" component={SavedViewsScreen} />
-      <Stack.Screen name="Item" component={ItemScreen} />
-      <Stack.Screen name="Files" component={FilesScreen} />
-      <Stack.Screen name="Editor" component={EditorScreen} />
-      <Stack.Screen name="AddExisting" component={AddExistingScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="Licences" component={LicencesScreen} />
-      <Stack.Screen name="Automation" component={AutomationScreen} />
-      <Stack.Screen name="Paywall" component={PaywallScreen} />
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator screenLayout={inScene} screenOptions={useStackOptions()}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="SavedViews" component={SavedViewsScreen} />
+        <Stack.Screen name="Item" component={ItemScreen} />
+        <Stack.Screen name="Files" component={FilesScreen} />
+        <Stack.Screen name="Editor" component={EditorScreen} />
+        <Stack.Screen name="AddExisting" component={AddExistingScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Licences" component={LicencesScreen} />
+        <Stack.Screen name="Automation" component={AutomationScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+      </Stack.Navigator>
+      <BulkReports />
+    </>
   );
 }

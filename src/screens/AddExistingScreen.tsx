@@ -1,13 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
 import {useMemo, useState} from 'react';
 import {View} from 'react-native';
-import {
-  Button,
-  EmptyState,
-  FailureSheet,
-  SearchField,
-  Spinner,
-} from '../components/common';
+import {Button, EmptyState, SearchField, Spinner} from '../components/common';
 import {CandidateRow, useAdditions} from '../components/content/editor';
 import {
   COLUMN,
@@ -17,7 +11,6 @@ import {
   type ScreenProps,
 } from '../components/layout';
 import {disabledText} from '../domain/disabledReason';
-import {failureLine} from '../domain/failureText';
 import {useProjectDisabledReason} from '../stores/edit/disabledReasons';
 import {MAX_SELECTED} from '../stores/projectView/selectionStore';
 import {useProjectEntries} from '../stores/records/entries';
@@ -26,7 +19,7 @@ import {useContentSearch} from '../stores/search/contentSearch';
 
 function progressText(count: number, done?: number): string | undefined {
   if (done !== undefined) {
-    return `Adding ${done + 1} of ${count}…`;
+    return `Adding… ${done} of ${count}`;
   }
   return count > 0
     ? `${count} selected · Up to ${MAX_SELECTED} at a time`
@@ -44,8 +37,7 @@ export function AddExistingScreen({route}: ScreenProps<'AddExisting'>) {
   );
   const [text, setText] = useState('');
   const search = useContentSearch(text);
-  const {chosen, toggle, add, done, failed, dismissFailed} =
-    useAdditions(projectId);
+  const {chosen, toggle, add, done} = useAdditions(project);
   const isChosen = (id: string) => chosen.some(content => content.id === id);
   const isAdding = done !== undefined;
   const isFull = chosen.length >= MAX_SELECTED;
@@ -108,18 +100,6 @@ export function AddExistingScreen({route}: ScreenProps<'AddExisting'>) {
           )
         }
       </ResourceView>
-      {failed.length > 0 && (
-        <FailureSheet
-          title={`${failed.length} not added`}
-          failures={failed.map(({content, failure}) => ({
-            id: content.id,
-            title: content.title,
-            reason: failureLine(failure),
-          }))}
-          onRetry={add}
-          onClose={dismissFailed}
-        />
-      )}
     </Screen>
   );
 }

@@ -5,6 +5,10 @@ import {defineStore, onEnd, type AppScope} from './scope';
 export interface Toast {
   id: number;
   message: string;
+  /** Stands beside the message. */
+  detail?: string;
+  /** A toast replaces the one that has the same slot. */
+  slot?: unknown;
   tone?: 'plain' | 'bad';
   action?: {label: string; run(): void};
 }
@@ -21,6 +25,12 @@ const PLAIN_MS = 5_000;
 const BAD_MS = 8_000;
 const MAX_AT_ONCE = 3;
 
+const replaces = (toast: Omit<Toast, 'id'>, shown: Toast): boolean =>
+  (toast.slot !== undefined && toast.slot === shown.slot) ||
+  (!shown.action &&
+    shown.message === toast.message &&
+    shown.detail === toast.detail);
+
 export const useToasts = defineStore<ToastState>(app => (set, get) => {
   const timers = new Map<number, ReturnType<typeof setTimeout>>();
   let lastId = 0;
@@ -32,9 +42,7 @@ export const useToasts = defineStore<ToastState>(app => (set, get) => {
     show(toast) {
       lastId += 1;
       const id = lastId;
-      const others = get().toasts.filter(
-        ({message, action}) => action || message !== toast.message,
-      );
+      const others = get().toasts.filter(shown => !replaces(toast, shown));
       set({toasts: [...others, {...toast, id}].slice(-MAX_AT_ONCE)});
       const lifetime = toast.tone === 'bad' ? BAD_MS : PLAIN_MS;
       timers.set(

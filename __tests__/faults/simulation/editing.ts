@@ -5,15 +5,16 @@ import {
 import {
   closeContent,
   reopenContent,
-  setListed,
 } from '../../../src/stores/content/contentEdits';
+import {setAssignees, setLabels} from '../../../src/stores/content/listEdits';
 import {useBulk} from '../../../src/stores/edit/bulkStore';
-import {addAllToProject} from '../../../src/stores/projectItem/addAll';
+import {addAllToProject} from '../../../src/stores/projectItem/addToProject';
+import {intentOf} from '../../../src/stores/projectItem/bulkIntents';
+import {setItemField} from '../../../src/stores/projectItem/fieldEdits';
 import {placeItem} from '../../../src/stores/projectItem/itemEdits';
 import {
   convertDraft,
   removeFromProject,
-  setItemField,
 } from '../../../src/stores/projectItem/membershipEdits';
 import {useToasts} from '../../../src/stores/toastStore';
 import {busyContents} from './browsing';
@@ -71,7 +72,7 @@ async function setField(run, entry, field) {
 }
 
 const runBulk = ({phone}, plans) =>
-  useBulk.of(phone.account).getState().run(plans);
+  useBulk.of(phone.account).getState().run(plans.map(intentOf));
 
 /** On a screen with project items. */
 export const arranging = {
@@ -126,7 +127,7 @@ export const arranging = {
 
   addExisting(run) {
     const issuables = busyContents(run).filter(content => !isDraft(content));
-    return addAllToProject(run.phone.account, pickEntry(run).project.id, [
+    return addAllToProject(run.phone.account, pickEntry(run).project, [
       ...new Set([run.pick(issuables), run.pick(issuables)]),
     ]);
   },
@@ -145,24 +146,23 @@ export const arranging = {
 export const contentInView = ({phone}) =>
   phone.records().contents.get(phone.screen.content.id);
 
-const setList = (run, list, choices) =>
-  setListed(
+const setList = (run, set, choices) =>
+  set(
     run.phone.account,
     contentInView(run),
-    list,
-    choices.filter(() => run.roll(2)).map(({id}) => id),
+    choices.filter(() => run.roll(2)),
   );
 
 /** On Item Detail. */
 export const triaging = {
   setLabels: run =>
     isDraft(run.phone.screen.content) ||
-    setList(run, 'labels', run.repository.labels),
+    setList(run, setLabels, run.repository.labels),
 
   setAssignees: run =>
     setList(
       run,
-      'assignees',
+      setAssignees,
       LOGINS.map(login => run.github.user(login)),
     ),
 

@@ -1,11 +1,8 @@
-import {unsavedEditKey} from '../../../src/domain/content/unsaved';
 import {groupEntries} from '../../../src/domain/projectView/grouping';
 import {conflictOf, rebaseEdit} from '../../../src/domain/textEdit/merge';
 import {contentDetail} from '../../../src/stores/content/contentDetail';
-import {
-  createItem,
-  isUnconfirmed,
-} from '../../../src/stores/content/createItem';
+import {createItem, unsavedItems} from '../../../src/stores/content/createItem';
+import {questionIn} from '../../../src/stores/content/creationStep';
 import {saveEdit} from '../../../src/stores/content/textEdits';
 import {
   postComment,
@@ -15,7 +12,10 @@ import {
   setPostText,
   unsentPost,
 } from '../../../src/stores/conversation/unsentPosts';
-import {useQuickAdd} from '../../../src/stores/projectView/quickAddStore';
+import {
+  quickAdd,
+  sendQuickDraft,
+} from '../../../src/stores/projectView/quickAddStore';
 import {perScope} from '../../../src/stores/scope';
 import {contentInView} from './editing';
 import {allContents, wordsIn} from './model';
@@ -29,10 +29,10 @@ const groupIn = ({pick}, project) =>
 
 /** Asked whether to send a draft again, the person looks on GitHub first. */
 async function withConsent({model}, text, send) {
-  const outcome = await send({mayResend: false});
+  const outcome = await send({firstTry: 'update'});
   const isThere = wordsIn(text).some(word => model.words.get(word).hasArrived);
-  return !outcome.ok && isUnconfirmed(outcome.failure) && !isThere
-    ? send({mayResend: true})
+  return questionIn(outcome.failure) === 'resend' && !isThere
+    ? send({firstTry: 'update', mayResend: true})
     : outcome;
 }
 
@@ -40,21 +40,14 @@ async function withConsent({model}, text, send) {
 const SENDERS = {
   new(run, account, key, {attempt: _, ...typed}) {
     return withConsent(run, typed, consent =>
-      createItem(account, key, typed, consent),
+      createItem(account, unsavedItems.at(account, idIn(key)), typed, consent),
     );
   },
 
-  quickDraft(run, account, key, draft) {
-    const project = run.phone.records().projects.get(draft.projectId);
-    const {send, sending} = useQuickAdd.of(account).getState();
-    return (
-      project &&
-      !sending.includes(key) &&
-      withConsent(run, draft, consent =>
-        send({...draft, key}, groupIn(run, project), consent),
-      )
-    );
-  },
+  quickDraft: (run, account, key, value) =>
+    withConsent(run, value, consent =>
+      sendQuickDraft(account, {id: idIn(key), value}, consent),
+    ),
 
   async edit(_, account, key, {base, title, body}) {
     const id = contentIdIn(key);
@@ -78,6 +71,7 @@ const SENDERS = {
   },
 };
 
+const idIn = key => key.slice(key.indexOf('/') + 1);
 const contentIdIn = key => key.split('/')[1];
 
 export const contentOfKey = (run, key) =>
@@ -151,10 +145,9 @@ export const creating = {
 
   quickAdd(run) {
     const {project} = run.pick(run.phone.entries());
-    const {add} = useQuickAdd.of(run.phone.account).getState();
     let adding;
     run.model.type(title => {
-      adding = add('scope', groupIn(run, project), {
+      adding = quickAdd(run.phone.account, 'scope', groupIn(run, project), {
         projectId: project.id,
         title,
       });
@@ -168,7 +161,7 @@ export const discussing = {
   editText(run) {
     const {id, title} = contentInView(run);
     const base = {title, body: run.phone.data(contentDetail, id).body};
-    return writeInEditor(run, unsavedEditKey(id), {...base, base});
+    return writeInEditor(run, `edit/${id}`, {...base, base});
   },
 
   comment: run =>

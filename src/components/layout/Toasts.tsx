@@ -15,12 +15,16 @@ import {useClearance} from './clearance';
 
 const MARGIN = 12;
 
-function ToastView({toast: {id, message, tone, action}}: {toast: Toast}) {
+function ToastView({toast}: {toast: Toast}) {
+  const {id, message, detail, tone, action} = toast;
   const dismiss = useToasts(state => state.dismiss);
   const presence = usePresence();
   useEffect(
-    () => AccessibilityInfo.announceForAccessibility(message),
-    [message],
+    () =>
+      AccessibilityInfo.announceForAccessibility(
+        detail ? `${message}. ${detail}` : message,
+      ),
+    [message, detail],
   );
 
   return (
@@ -33,7 +37,14 @@ function ToastView({toast: {id, message, tone, action}}: {toast: Toast}) {
         ) : (
           <Icon name="info" />
         )}
-        <Text className="flex-1 py-2.5">{message}</Text>
+        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2 py-2.5">
+          <Text className="shrink">{message}</Text>
+          {detail ? (
+            <Text size="footnote" tone="ink-soft" className="shrink">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
         {action ? (
           <Button
             label={action.label}

@@ -21,7 +21,6 @@ import {
   type TopBarProps,
 } from '../layout';
 import {AddButton} from './actions/AddButton';
-import {BulkFailures} from './actions/BulkFailures';
 import {BulkProgress} from './actions/BulkProgress';
 import {MoveSheet} from './actions/MoveSheet';
 import {QuickAdd} from './actions/QuickAdd';
@@ -173,7 +172,6 @@ export function ProjectView({
         {movingId ? (
           <MoveSheet itemId={movingId} view={view} onClose={modes.stopMoving} />
         ) : null}
-        <BulkFailures />
       </Screen>
     </ItemControlsContext>
   );

@@ -55,6 +55,13 @@ export interface Choices {
 
 export type Property = keyof Choices;
 
+export function choiceName(choice: Choices[Property]): string {
+  if ('login' in choice) {
+    return choice.login;
+  }
+  return 'title' in choice ? choice.title : choice.name;
+}
+
 export interface ChoicePage<Name extends Property = Property> {
   choices: Choices[Name][];
   next?: string;

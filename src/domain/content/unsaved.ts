@@ -2,11 +2,30 @@ import * as v from 'valibot';
 
 const text = {title: v.string(), body: v.string()};
 
+const FieldValueSchema = v.variant('type', [
+  v.object({type: v.literal('single_select'), optionId: v.string()}),
+  v.object({type: v.literal('multi_select'), optionIds: v.array(v.string())}),
+  v.object({type: v.literal('iteration'), iterationId: v.string()}),
+  v.object({type: v.literal('date'), date: v.string()}),
+  v.object({type: v.literal('text'), text: v.string()}),
+  v.object({type: v.literal('number'), number: v.number()}),
+]);
+
+const PropertiesSchema = v.object({
+  /** By field id. */
+  fieldValues: v.optional(v.record(v.string(), FieldValueSchema)),
+  assignees: v.optional(v.array(v.object({id: v.string(), login: v.string()}))),
+});
+
+/** What a new item is given once it exists. */
+export type NewProperties = v.InferOutput<typeof PropertiesSchema>;
+
 const newItem = {
   ...text,
   projectId: v.string(),
   /** Missing for a draft, and for an issue until one is chosen. */
   repository: v.optional(v.object({id: v.string(), nameWithOwner: v.string()})),
+  properties: v.optional(PropertiesSchema),
 };
 
 const AttemptSchema = v.object({
@@ -18,9 +37,11 @@ const AttemptSchema = v.object({
   namesakeIds: v.array(v.string()),
   /** Set once the issue exists, and only has to be added to the project. */
   issueId: v.optional(v.string()),
+  /** Set once the draft exists, and only lacks its properties. */
+  itemId: v.optional(v.string()),
 });
 
-const UnsavedItemSchema = v.object({
+export const UnsavedItemSchema = v.object({
   ...newItem,
   attempt: v.optional(AttemptSchema),
 });
@@ -41,12 +62,3 @@ export type NewItem = Omit<UnsavedItem, 'attempt'>;
 
 /** Edited text, with the text that the edit began from. */
 export type UnsavedEdit = v.InferOutput<typeof UnsavedEditSchema>;
-
-export const asUnsavedItem = (stored: unknown): UnsavedItem | undefined =>
-  v.is(UnsavedItemSchema, stored) ? stored : undefined;
-
-export const asUnsavedEdit = (stored: unknown): UnsavedEdit | undefined =>
-  v.is(UnsavedEditSchema, stored) ? stored : undefined;
-
-export const unsavedEditKey = (contentId: string): string =>
-  `edit/${contentId}`;

@@ -128,3 +128,7 @@ export const lastUpdateOf = ({item, content}: Entry): string =>
   content && content.updatedAt > item.updatedAt
     ? content.updatedAt
     : item.updatedAt;
+
+export const titleOf = ({item, content}: Entry): string =>
+  content?.title ??
+  (item.type === 'redacted' ? 'No access' : 'Item unavailable');

@@ -1,17 +1,26 @@
+import {Failure} from '../failure';
+import {union} from '../lists';
+import type {FieldValue, Project, ProjectField, ProjectItem} from '../project';
 import {
-  withFieldValue,
-  type FieldValue,
-  type Project,
-  type ProjectField,
-  type ProjectItem,
-} from '../project';
-import {isSameValue, namedValuesOf, pickedIn} from '../project/fieldValues';
+  choiceIdsOf,
+  choiceValue,
+  isSameValue,
+  namedValuesOf,
+  pickedIn,
+} from '../project/fieldValues';
 
-export interface FieldChange {
-  item: ProjectItem;
+export interface ValueChange {
   field: ProjectField;
   /** Undefined clears the field. */
   value: FieldValue | undefined;
+  /** What the person started from. With it, a multi-select is merged with what GitHub has. */
+  base?: {value?: FieldValue};
+  /** For Undo: what GitHub must still hold. */
+  onlyIf?: {value?: FieldValue};
+}
+
+export interface FieldChange extends ValueChange {
+  item: ProjectItem;
 }
 
 export interface ArchiveChange {
@@ -21,21 +30,36 @@ export interface ArchiveChange {
 
 export type ItemChange = FieldChange | ArchiveChange;
 
-export const applyChange = (
-  item: ProjectItem,
-  change: ItemChange,
-): ProjectItem =>
-  'field' in change
-    ? withFieldValue(item, change.field.id, change.value)
-    : {...item, archived: change.archived};
+const isMerged = ({field, base}: ValueChange) =>
+  field.type === 'multi_select' && base !== undefined;
 
-export const isChangeApplied = (
-  item: ProjectItem,
-  change: ItemChange,
-): boolean =>
-  'field' in change
-    ? isSameValue(item.fieldValues[change.field.id], change.value)
-    : item.archived === change.archived;
+/** Whether `valueToWrite` needs a fresh read. */
+export const dependsOnCurrent = (change: ValueChange): boolean =>
+  isMerged(change) || change.onlyIf !== undefined;
+
+/** What to send, given what GitHub holds. Throws if that rules the change out. */
+export function valueToWrite(
+  change: ValueChange,
+  current: FieldValue | undefined,
+): FieldValue | undefined {
+  const {field, value, base, onlyIf} = change;
+  if (onlyIf && ![onlyIf.value, value].some(it => isSameValue(it, current))) {
+    throw new Failure('changedSince');
+  }
+  if (!isMerged(change)) {
+    return value;
+  }
+  const seen = choiceIdsOf(base?.value);
+  const wanted = choiceIdsOf(value);
+  const isRemoved = (id: string) => seen.includes(id) && !wanted.includes(id);
+  return choiceValue(
+    field.type,
+    union(
+      choiceIdsOf(current).filter(id => !isRemoved(id)),
+      wanted.filter(id => !seen.includes(id)),
+    ),
+  );
+}
 
 /** Names the field or choice that a change refers to and the project no longer has. */
 export function whatIsGone(

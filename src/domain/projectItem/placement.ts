@@ -1,3 +1,5 @@
+import type {Person} from '../content';
+import type {NewProperties} from '../content/unsaved';
 import type {FieldValue, Project, ProjectField} from '../project';
 import {
   CONTENT_TITLES,
@@ -51,10 +53,8 @@ export function placementForMove(group: Group, project: Project): Placement {
 }
 
 /** Whom the items of a group by assignee are assigned to. */
-export const assigneeIdsOf = ({grouping, entries}: Group): string[] =>
-  grouping.by === 'assignee'
-    ? (entries[0]?.content?.assignees ?? []).map(({id}) => id)
-    : [];
+export const assigneesOf = ({grouping, entries}: Group): Person[] =>
+  grouping.by === 'assignee' ? (entries[0]?.content?.assignees ?? []) : [];
 
 /** How a new draft of this project gets into the group. */
 export function placementForDraft(group: Group, project: Project): Placement {
@@ -69,4 +69,17 @@ export function placementForDraft(group: Group, project: Project): Placement {
   return placement.ok && placement.write?.field.issueFieldId
     ? refuse(`Only issues can have ${placement.write.field.name}.`)
     : placement;
+}
+
+/** What a new draft of this project needs in order to be in the group. */
+export function propertiesForDraft(
+  group: Group,
+  project: Project,
+): NewProperties {
+  const placement = placementForDraft(group, project);
+  const {field, value} = (placement.ok && placement.write) || {};
+  return {
+    fieldValues: field && value ? {[field.id]: value} : {},
+    assignees: assigneesOf(group),
+  };
 }

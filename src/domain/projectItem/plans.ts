@@ -1,10 +1,10 @@
-import type {Content} from '../content';
+import type {Content, Milestone, Person} from '../content';
 import type {Entry} from '../project';
 import {isSameField, translateValue} from '../project/sharedFields';
 import type {Group} from '../projectView/grouping';
 import type {Grouping} from '../projectView/viewConfig';
 import type {ItemChange} from './itemChange';
-import {assigneeIdsOf, placementForMove, type FieldWrite} from './placement';
+import {assigneesOf, placementForMove, type FieldWrite} from './placement';
 
 /** What to send for an entry, or why nothing can be. With neither, nothing is needed. */
 export interface Plan {
@@ -22,10 +22,10 @@ function planWrite(entry: Entry, {field, value}: FieldWrite): Plan {
 
 /** A move that changes the issue, pull request or draft itself, and so shows in every project. */
 export type ContentMove = {content: Content} & (
-  {assigneeIds: string[]} | {milestoneId: string | undefined}
+  {assignees: Person[]} | {milestone: Milestone | undefined}
 );
 
-interface MovePlan extends Plan {
+export interface MovePlan extends Plan {
   contentMove?: ContentMove;
 }
 
@@ -39,13 +39,13 @@ function planContentMove(
 ): MovePlan {
   const {repository} = content;
   if (group.grouping.by === 'assignee') {
-    return {entry, contentMove: {content, assigneeIds: assigneeIdsOf(group)}};
+    return {entry, contentMove: {content, assignees: assigneesOf(group)}};
   }
   // Milestones are grouped by title, but each belongs to one repository.
-  const milestoneId = group.entries.find(
+  const milestone = group.entries.find(
     member => member.content?.repository?.id === repository?.id,
-  )?.content?.milestone?.id;
-  if (!milestoneId && !group.isUnset) {
+  )?.content?.milestone;
+  if (!milestone && !group.isUnset) {
     return {
       entry,
       refusal: repository
@@ -53,9 +53,7 @@ function planContentMove(
         : 'A draft has no milestone.',
     };
   }
-  return milestoneId === content.milestone?.id
-    ? {entry}
-    : {entry, contentMove: {content, milestoneId}};
+  return repository ? {entry, contentMove: {content, milestone}} : {entry};
 }
 
 export function planMove(entry: Entry, group: Group): MovePlan {

@@ -1,9 +1,9 @@
 import {throwIfCancelled} from '../../api/sleep';
 import {pathOnGitHub} from '../../domain/address';
-import {isAuthorized} from '../../domain/automation';
+import {isAuthorized, type AutomationStatus} from '../../domain/automation';
 import {Failure, toFailure} from '../../domain/failure';
 import type {Outcome} from '../../domain/outcome';
-import {runEdit} from '../edit/editStore';
+import {defineStep, runStep, type PlannedStep} from '../edit';
 import {createRuns, defineAccountStore} from '../scope';
 import {createAuthorizationPoller} from './authorizationPoller';
 import {
@@ -27,6 +27,22 @@ interface ConnectionState {
   cancel(): void;
   disconnect(): Promise<Outcome<unknown>>;
 }
+
+const disconnectionStep = defineStep({
+  target: () => ({id: 'automation', aspect: 'connection'}),
+  plan(account): PlannedStep<AutomationStatus> {
+    const call = serviceOf(account);
+    return {
+      send: () => call('disconnect'),
+      async readBack() {
+        const status = await call('getStatus');
+        return status.connected ? undefined : status;
+      },
+      apply: status =>
+        linkLoaderOf(account).update(() => ({...status, rules: []})),
+    };
+  },
+});
 
 export const useConnection = defineAccountStore<ConnectionState>(
   account => set => {
@@ -123,16 +139,7 @@ export const useConnection = defineAccountStore<ConnectionState>(
       async disconnect() {
         runs.cancel();
         set({phase: 'disconnecting', failure: undefined});
-        const outcome = await runEdit(account, {
-          targets: [],
-          send: () => call('disconnect'),
-          async readBack() {
-            const status = await call('getStatus');
-            return status.connected ? undefined : status;
-          },
-          apply: status =>
-            linkLoaderOf(account).update(() => ({...status, rules: []})),
-        });
+        const outcome = await runStep(account, disconnectionStep(null));
         set({phase: 'idle'});
         return outcome;
       },

@@ -1,7 +1,6 @@
-import pLimit from 'p-limit';
 import {isSameRule, type Rule} from '../../domain/automation';
 import type {Outcome} from '../../domain/outcome';
-import {runEdit} from '../edit/editStore';
+import {defineStep, runStep, type StepMaker} from '../edit';
 import {defineAccountStore} from '../scope';
 import {linkLoaderOf, serviceOf} from './link';
 
@@ -20,28 +19,30 @@ interface RulesState {
 const areSameRules = (a: Rule[], b: Rule[]) =>
   a.length === b.length && a.every(one => b.some(two => isSameRule(one, two)));
 
-export const useRules = defineAccountStore<RulesState>(account => () => {
-  const call = serviceOf(account);
-  const inTurn = pLimit(1);
+interface Replacement {
+  projectId: string;
+  aspect: Rule['event'] | 'all';
+  added: Rule[];
+}
 
-  function replace(
-    projectId: string,
-    aspect: Rule['event'] | 'all',
-    added: Rule[],
-  ) {
-    const isReplaced = (rule: Rule) =>
-      rule.projectId === projectId &&
-      (aspect === 'all' || rule.event === aspect);
+const rulesStep: StepMaker<Replacement, Rule[]> = defineStep({
+  // The service takes the whole list, so all projects' rules are one queue.
+  target: ({projectId, aspect}) => ({
+    id: rulesTargetOf(projectId),
+    aspect,
+    relatedIds: ['automation'],
+  }),
 
-    return runEdit(account, {
-      targets: [{id: rulesTargetOf(projectId), aspect}],
-      // The service takes the whole list, which another device may have changed.
-      send: () =>
-        inTurn(async () => {
-          const current = await call('getRules');
-          const kept = current.rules.filter(rule => !isReplaced(rule));
-          return (await call('putRules', {rules: [...kept, ...added]})).rules;
-        }),
+  async plan(account, {projectId, aspect, added}) {
+    const call = serviceOf(account);
+    const isReplaced = (it: {projectId?: string; event?: Rule['event']}) =>
+      it.projectId === projectId && (aspect === 'all' || it.event === aspect);
+    // Another device may have changed the others.
+    const current = await call('getRules');
+    const kept = current.rules.filter(rule => !isReplaced(rule));
+    return {
+      send: async () =>
+        (await call('putRules', {rules: [...kept, ...added]})).rules,
       async readBack() {
         const {rules} = await call('getRules');
         return areSameRules(rules.filter(isReplaced), added)
@@ -54,15 +55,19 @@ export const useRules = defineAccountStore<RulesState>(account => () => {
             link && {
               ...link,
               rules,
-              problems: link.problems.filter(
-                problem =>
-                  problem.projectId !== projectId ||
-                  (aspect !== 'all' && problem.event !== aspect),
-              ),
+              problems: link.problems.filter(problem => !isReplaced(problem)),
             },
         ),
-    });
-  }
+    };
+  },
+});
+
+export const useRules = defineAccountStore<RulesState>(account => () => {
+  const replace = (
+    projectId: string,
+    aspect: Replacement['aspect'],
+    added: Rule[],
+  ) => runStep(account, rulesStep({projectId, aspect, added}));
 
   return {
     setRule: (trigger, statusOptionId) =>

@@ -6,10 +6,10 @@ import {
 } from '../../api/github/projectItem/creation';
 import type {ItemRecords} from '../../api/github/projectItem/itemMapping';
 import {fetchItemsById} from '../../api/github/projectItem/items';
+import type {GitHubClient} from '../../api/github/transport/client';
 import {cleanTitle} from '../../domain/content/itemText';
 import type {Attempt, NewItem} from '../../domain/content/unsaved';
 import {toFailure} from '../../domain/failure';
-import {lookForWrite} from '../edit/sendOnce';
 import {entriesOf} from '../records/entries';
 import {recordsOf} from '../records/recordStore';
 import type {Account} from '../scope';
@@ -56,7 +56,7 @@ export async function prepareAttempt(
 }
 
 export async function sendAttempt(
-  {github}: Account,
+  github: GitHubClient,
   {projectId, repository, title, body}: Attempt,
 ): Promise<Made> {
   return repository
@@ -72,7 +72,8 @@ export async function sendAttempt(
       };
 }
 
-async function lookFor(
+/** What the attempt made, if GitHub shows it. */
+export async function findAttempt(
   {github, viewer}: Account,
   attempt: Attempt,
 ): Promise<Made | undefined> {
@@ -91,21 +92,16 @@ async function lookFor(
     );
     return issue && {issueId: issue.id};
   }
-  const draft = (await fetchNewestDrafts(github, projectId)).find(
-    found =>
-      found.title === title &&
-      found.creator?.login === viewer.login &&
-      Date.parse(found.createdAt) >
-        github.toGitHubTime(attempt.sentAt) - CLOCK_DRIFT_MS &&
-      !attempt.namesakeIds.includes(found.itemId),
-  );
-  return (
-    draft && {draft: await fetchItemsById(github, projectId, [draft.itemId])}
-  );
+  const itemId =
+    attempt.itemId ??
+    (await fetchNewestDrafts(github, projectId)).find(
+      found =>
+        found.title === title &&
+        found.creator?.login === viewer.login &&
+        Date.parse(found.createdAt) >
+          github.toGitHubTime(attempt.sentAt) - CLOCK_DRIFT_MS &&
+        !attempt.namesakeIds.includes(found.itemId),
+    )?.itemId;
+  const draft = itemId && (await fetchItemsById(github, projectId, [itemId]));
+  return draft && draft.items.length > 0 ? {draft} : undefined;
 }
-
-export const findAttempt = (
-  account: Account,
-  attempt: Attempt,
-  until?: number,
-) => lookForWrite(account, () => lookFor(account, attempt), until);

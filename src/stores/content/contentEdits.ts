@@ -4,170 +4,166 @@ import {
 } from '../../api/github/content/detail';
 import {
   sendClosing,
-  updateIssueType,
-  sendListChange,
   sendReopening,
-  type ListChange,
+  updateIssueType,
 } from '../../api/github/content/properties';
-import {isClosed, type Content} from '../../domain/content';
-import {
-  MAX_ASSIGNEES,
-  type CloseReason,
-  type IssueType,
-  type Right,
-} from '../../domain/content/detail';
+import {isClosed, type Content, type Milestone} from '../../domain/content';
+import type {CloseReason} from '../../domain/content/detail';
 import {Failure} from '../../domain/failure';
-import {DONE, type Outcome} from '../../domain/outcome';
-import {runEdit} from '../edit/editStore';
+import {defineStep, nothingToSend, runStep, type StepMaker} from '../edit';
 import {placeInMyWork} from '../myWork/corrections';
 import {knownItemsOfContent} from '../projectItem/heldItems';
 import {rereadAfterWorkflows} from '../projectItem/sync/reread';
+import {findChoice} from '../repository/choices';
 import {loaderOf} from '../resource';
 import type {Account} from '../scope';
-import {toastsOf} from '../toastStore';
-import {storeContentSnapshot, fetchContent} from './contentDetail';
+import {
+  confirmedContentOf,
+  planContentEdit,
+  refreshContent,
+} from './planContentEdit';
 import {relations} from './relations';
 
-interface ContentEdit {
-  aspect: Right;
-  send(): Promise<ContentSnapshot>;
-  isApplied(content: Content): boolean;
+interface PropertyEdit {
+  content: Content;
+  /** For Undo: what GitHub must still hold. */
+  onlyIf?: {value?: string};
 }
 
-function editContent(
+type ContentStep<Wanted> = StepMaker<PropertyEdit & Wanted, ContentSnapshot>;
+
+/** The content that a step starts from. For Undo it is read afresh. */
+async function currentOf(
   account: Account,
-  {id}: Content,
-  {aspect, send, isApplied}: ContentEdit,
-): Promise<Outcome<ContentSnapshot>> {
-  async function accept(snapshot: ContentSnapshot) {
-    await storeContentSnapshot(account, snapshot);
-    if (aspect === 'assignees' || aspect === 'state') {
-      await placeInMyWork(account, snapshot);
-    }
+  {content, onlyIf}: PropertyEdit,
+  valueOf: (content: Content) => string | undefined,
+): Promise<Content> {
+  if (!onlyIf) {
+    return confirmedContentOf(account, content);
   }
-
-  /** What GitHub holds is shown even where it falls short of the edit. */
-  async function ifApplied(snapshot: ContentSnapshot) {
-    if (isApplied(snapshot.content)) {
-      return snapshot;
-    }
-    await accept(snapshot);
-    return undefined;
+  const fresh = (await refreshContent(account, content)).content;
+  if (valueOf(fresh) !== onlyIf.value) {
+    throw new Failure('changedSince');
   }
+  return fresh;
+}
 
-  return runEdit(account, {
-    targets: [{id, aspect}],
-    async send() {
-      const applied = await ifApplied(await send());
-      if (!applied) {
-        // GitHub drops some changes without an error, such as an assignee who lost access.
-        throw new Failure('rejected', 'GitHub left out a part of this change.');
+const milestoneIdOf = ({milestone}: Pick<Content, 'milestone'>) =>
+  milestone?.id;
+
+export const milestoneStep: ContentStep<{milestone?: Milestone}> = defineStep({
+  target: ({content}) => ({id: content.id, aspect: 'milestone'}),
+
+  expectContent: (content, {milestone}) => ({...content, milestone}),
+
+  async plan(account, edit) {
+    const content = await currentOf(account, edit, milestoneIdOf);
+    const {milestone} = content;
+    const value = milestoneIdOf(edit);
+    return planContentEdit(account, content, {
+      send: github =>
+        updateContent(github, content, {milestoneId: value ?? null}),
+      isApplied: found => milestoneIdOf(found) === value,
+      inverse:
+        milestone?.id === value
+          ? undefined
+          : milestoneStep({content, milestone, onlyIf: {value}}),
+    });
+  },
+});
+
+/** Without an id, the type is looked up by its name. */
+type NamedType = {name: string; id?: string};
+
+export const issueTypeStep: ContentStep<{type?: NamedType}> = defineStep({
+  target: ({content}) => ({id: content.id, aspect: 'issueType'}),
+
+  expectContent: (content, {type}) => ({...content, issueType: type?.name}),
+
+  async plan(account, edit) {
+    const content = await currentOf(account, edit, found => found.issueType);
+    const {type} = edit;
+    const value = type?.name;
+    const former = content.issueType ? {name: content.issueType} : undefined;
+    const id = type
+      ? (type.id ??
+        (await findChoice(account, content, 'issueType', type.name)).id)
+      : null;
+    return planContentEdit(account, content, {
+      send: github => updateIssueType(github, content, id),
+      isApplied: ({issueType}) => issueType === value,
+      inverse:
+        former?.name === value
+          ? undefined
+          : issueTypeStep({content, type: former, onlyIf: {value}}),
+    });
+  },
+});
+
+export type WantedState = 'open' | CloseReason;
+
+/** A closed pull request has no reason, and counts as completed. */
+function stateOf(content: Content): WantedState {
+  const {stateReason = 'completed'} = content;
+  return isClosed(content) && stateReason !== 'reopened' ? stateReason : 'open';
+}
+
+export const stateStep: ContentStep<{state: WantedState}> = defineStep({
+  target: ({content}) => ({id: content.id, aspect: 'state'}),
+
+  async plan(account, edit) {
+    let content = await currentOf(account, edit, stateOf);
+    const state =
+      content.kind === 'issue' || edit.state === 'open'
+        ? edit.state
+        : 'completed';
+    // GitHub refuses to reopen what is open, so it is asked first.
+    if (stateOf(content) === state) {
+      const fresh = await refreshContent(account, content);
+      content = fresh.content;
+      if (stateOf(content) === state) {
+        return nothingToSend(fresh);
       }
-      return applied;
-    },
-    readBack: async () => ifApplied(await fetchContent(account, id)),
-    apply: accept,
-  });
-}
-
-const editList = (account: Account, content: Content, change: ListChange) =>
-  editContent(account, content, {
-    aspect: change.list,
-    send: () => sendListChange(account.github, content, change),
-    isApplied: edited =>
-      change.ids.every(
-        id =>
-          edited[change.list].some(held => held.id === id) === change.isAdding,
-      ),
-  });
-
-/** Sends the difference from `seen`, so that what others added or removed meanwhile stands. */
-export async function setListed(
-  account: Account,
-  seen: Content,
-  list: ListChange['list'],
-  wantedIds: string[],
-): Promise<Outcome> {
-  if (list === 'assignees' && wantedIds.length > MAX_ASSIGNEES) {
-    const failure = new Failure(
-      'rejected',
-      `GitHub allows at most ${MAX_ASSIGNEES} assignees.`,
-    );
-    toastsOf(account.app).showFailure(failure);
-    return {ok: false, failure};
-  }
-  const seenIds = seen[list].map(({id}) => id);
-  // Removals go first, to make room below the limit.
-  const changes = [
-    {list, isAdding: false, ids: seenIds.filter(id => !wantedIds.includes(id))},
-    {list, isAdding: true, ids: wantedIds.filter(id => !seenIds.includes(id))},
-  ];
-  for (const change of changes.filter(({ids}) => ids.length > 0)) {
-    const outcome = await editList(account, seen, change);
-    if (!outcome.ok) {
-      return outcome;
     }
-  }
-  return DONE;
-}
+    const {id} = content;
+    return planContentEdit(account, content, {
+      send: github =>
+        state === 'open'
+          ? sendReopening(github, content)
+          : sendClosing(github, content, state),
+      isApplied: found => isClosed(found) === (state !== 'open'),
+      async onStored(snapshot) {
+        await placeInMyWork(account, snapshot);
+        // Its parent's progress and the rows that it blocked have changed with it.
+        loaderOf(account, relations, id).load('changed');
+        rereadAfterWorkflows(account, await knownItemsOfContent(account, id));
+      },
+      inverse: stateStep({
+        content,
+        state: stateOf(content),
+        onlyIf: {value: state},
+      }),
+    });
+  },
+});
 
 export const setMilestone = (
   account: Account,
   content: Content,
-  milestoneId: string | undefined,
-) =>
-  editContent(account, content, {
-    aspect: 'milestone',
-    send: () =>
-      updateContent(account.github, content, {
-        milestoneId: milestoneId ?? null,
-      }),
-    isApplied: ({milestone}) => milestone?.id === milestoneId,
-  });
+  milestone: Milestone | undefined,
+) => runStep(account, milestoneStep({content, milestone}));
 
 export const setIssueType = (
   account: Account,
-  issue: Content,
-  type: IssueType | undefined,
-) =>
-  editContent(account, issue, {
-    aspect: 'issueType',
-    send: () => updateIssueType(account.github, issue, type?.id ?? null),
-    isApplied: ({issueType}) => issueType === type?.name,
-  });
-
-async function changeState(
-  account: Account,
   content: Content,
-  edit: Omit<ContentEdit, 'aspect'>,
-) {
-  const outcome = await editContent(account, content, {
-    ...edit,
-    aspect: 'state',
-  });
-  if (outcome.ok) {
-    // Its parent's progress and the rows that it blocked have changed with it.
-    loaderOf(account, relations, content.id).load('changed');
-    rereadAfterWorkflows(
-      account,
-      await knownItemsOfContent(account, content.id),
-    );
-  }
-  return outcome;
-}
+  type: NamedType | undefined,
+) => runStep(account, issueTypeStep({content, type}));
 
 export const closeContent = (
   account: Account,
   content: Content,
-  reason?: CloseReason,
-) =>
-  changeState(account, content, {
-    send: () => sendClosing(account.github, content, reason),
-    isApplied: isClosed,
-  });
+  state: CloseReason = 'completed',
+) => runStep(account, stateStep({content, state}));
 
 export const reopenContent = (account: Account, content: Content) =>
-  changeState(account, content, {
-    send: () => sendReopening(account.github, content),
-    isApplied: reopened => !isClosed(reopened),
-  });
+  runStep(account, stateStep({content, state: 'open'}));

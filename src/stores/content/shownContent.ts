@@ -30,6 +30,6 @@ export function useShownContent(openedId: string | undefined): {
   return {
     contentId,
     content: useContent(contentId),
-    isDraftGone: draftItem?.archived ?? false,
+    isDraftGone: draftItem?.archived ?? draftItemId !== undefined,
   };
 }

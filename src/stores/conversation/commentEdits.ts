@@ -12,7 +12,8 @@ import {toFailure} from '../../domain/failure';
 import type {Task} from '../../domain/markdown/nodes';
 import {toggleTask} from '../../domain/markdown/tasks';
 import {mergeEdit, type TextEdit} from '../../domain/textEdit/merge';
-import {rewriteQueueOf, runEdit} from '../edit/editStore';
+import {defineStep, runStep} from '../edit';
+import {inTurn} from '../edit/queues';
 import type {Account} from '../scope';
 import {rewriteText, type TextHolder} from '../textEdit/rewrite';
 import {dropComment, showComment} from './conversation';
@@ -67,22 +68,24 @@ function trueIfGone(error: unknown): true {
   return true;
 }
 
-export const removeComment = (
-  account: Account,
-  contentId: string,
-  comment: CommentRef,
-) =>
-  runEdit(account, {
-    targets: [{id: comment.id, aspect: 'removal'}],
-    send: () =>
-      deleteComment(account.github, comment).then(() => true, trueIfGone),
+const removalStep = defineStep<{contentId: string; comment: CommentRef}, true>({
+  target: ({comment}) => ({id: comment.id, aspect: 'removal'}),
+  plan: (account, {contentId, comment}) => ({
+    send: github => deleteComment(github, comment).then(() => true, trueIfGone),
     readBack: () =>
       fetchComment(account.github, comment.id).then(
         () => undefined,
         trueIfGone,
       ),
     apply: () => dropComment(account, contentId, comment.id),
-  });
+  }),
+});
+
+export const removeComment = (
+  account: Account,
+  contentId: string,
+  comment: CommentRef,
+) => runStep(account, removalStep({contentId, comment}));
 
 const refreshed = new WeakSet<Comment>();
 
@@ -94,7 +97,7 @@ export async function refreshComment(
 ) {
   if (!refreshed.has(comment)) {
     refreshed.add(comment);
-    await rewriteQueueOf(account)(async () =>
+    await inTurn(account, {id: comment.id, aspect: 'body'}, async () =>
       showComment(
         account,
         contentId,

@@ -4,63 +4,62 @@ import type {Content} from '../../domain/content';
 import {trimBody, type Comment, type Verdict} from '../../domain/conversation';
 import {Failure} from '../../domain/failure';
 import type {Outcome} from '../../domain/outcome';
-import {runEdit} from '../edit/editStore';
-import {singleFlight, lookForWrite, sendNoted} from '../edit/sendOnce';
-import {correctMyWork} from '../myWork/myWork';
+import {defineStep, nothingToSend, runStep, type StepMaker} from '../edit';
+import {lookForWrite, sendNoted, singleFlight} from '../edit/sendOnce';
 import {loaderOf} from '../resource';
-import {reviewSummary} from '../review/review';
 import type {Account} from '../scope';
 import {conversation, showComment} from './conversation';
+import {lateArrivalOf, setLateArrival} from './lateArrivals';
 import {
   changePost,
   findArrival,
+  markArrivedPosts,
+  markPosted,
   postKey,
   saysTheSame,
-  markPosted,
   unsentPost,
-  type PostAttempt,
   type Post,
+  type PostAttempt,
 } from './unsentPosts';
 
 type Subject = Pick<Content, 'id' | 'updatedAt'>;
 type Review = {verdict: Verdict; commit: string};
 
-const startOrJoin = singleFlight<Outcome<Comment>>();
+interface Posting {
+  post: Post;
+  body: string;
+  review?: Review;
+  /** The subject's last update, by GitHub's clock. */
+  since: string;
+}
 
 /**
- * Sends the unsent text so that it can't appear twice. The attempt is on the
- * disk before it leaves, and is looked for on GitHub before anything follows it.
+ * Posts so that nothing can appear twice. The attempt is on the disk before it
+ * leaves, and is looked for on GitHub before anything follows it.
  */
-function postOnce(
-  account: Account,
-  content: Subject,
-  review: Review | undefined,
-  send: (body: string) => Promise<Comment>,
-): Promise<Outcome<Comment>> {
-  const post: Post = {
-    kind: review ? 'review' : 'comment',
-    contentId: content.id,
-  };
-  const {text, attempt: earlier} = unsentPost(account, post);
-  const words = {body: trimBody(text), ...review};
-  const known = loaderOf(account, conversation, content.id).state().data;
-  const attempt: PostAttempt = {
-    ...words,
-    since: content.updatedAt,
-    twinIds: (known?.comments ?? [])
-      .filter(comment => comment.isOwn && saysTheSame(comment, words))
-      .map(({id}) => id),
-  };
+const postStep: StepMaker<Posting, Comment> = defineStep({
+  target: ({post}) => ({id: post.contentId, aspect: post.kind}),
 
-  const lookFor = async (sent: PostAttempt) =>
-    findArrival(await fetchNewestComments(account.github, content.id), sent);
+  async plan(account, {post, body, review, since}) {
+    const {contentId} = post;
+    const words = {body, ...review};
+    const lookFor = async (sent: PostAttempt) =>
+      findArrival(await fetchNewestComments(account.github, contentId), sent);
 
-  async function apply(comment: Comment) {
-    await showComment(account, content.id, comment);
-    await markPosted(account, post, comment);
-  }
+    async function apply(comment: Comment, isLate = false) {
+      await showComment(account, contentId, comment);
+      await (isLate
+        ? markArrivedPosts(account, contentId, [comment])
+        : markPosted(account, post, comment));
+    }
 
-  async function sendUnlessThere(): Promise<Comment> {
+    // An arrival empties the box, so a tap that was meant as a retry has no text.
+    const late = lateArrivalOf(account, postKey(post));
+    if (late && saysTheSame(late, {...words, body: body || late.body})) {
+      return nothingToSend(late);
+    }
+
+    const earlier = unsentPost(account, post).attempt;
     const arrived =
       earlier && (await lookForWrite(account, () => lookFor(earlier)));
     if (arrived && !saysTheSame(arrived, words)) {
@@ -71,46 +70,55 @@ function postOnce(
       );
     }
     if (arrived) {
-      return arrived;
+      return nothingToSend(arrived, apply);
     }
-    return sendNoted({
-      note: () => changePost(account, post, {attempt}),
-      send: () => send(words.body),
-      withdraw: () => changePost(account, post, {attempt: undefined}),
-    });
-  }
 
-  return startOrJoin(account, postKey(post), () =>
-    runEdit(account, {
-      targets: [{id: content.id, aspect: post.kind}],
-      isQuiet: true,
-      send: sendUnlessThere,
+    const known = loaderOf(account, conversation, contentId).state().data;
+    const attempt: PostAttempt = {
+      ...words,
+      since,
+      twinIds: (known?.comments ?? [])
+        .filter(comment => comment.isOwn && saysTheSame(comment, words))
+        .map(({id}) => id),
+    };
+    return {
+      send: github =>
+        sendNoted({
+          note: () => changePost(account, post, {attempt}),
+          send: () =>
+            review
+              ? addReview(github, contentId, {...review, body})
+              : addComment(github, contentId, body),
+          withdraw: () => changePost(account, post, {attempt: undefined}),
+        }),
       readBack: () => lookFor(attempt),
       apply,
-    }),
-  );
+    };
+  },
+});
+
+const startOrJoin = singleFlight<Outcome<Comment>>();
+
+/** Sends the unsent text, without a toast. */
+function sendPost(account: Account, subject: Subject, review?: Review) {
+  const post: Post = {
+    kind: review ? 'review' : 'comment',
+    contentId: subject.id,
+  };
+  const body = trimBody(unsentPost(account, post).text);
+  const step = postStep({post, body, review, since: subject.updatedAt});
+  return startOrJoin(account, postKey(post), async () => {
+    const outcome = await runStep(account, step, {isQuiet: true});
+    if (outcome.ok) {
+      // The caller tells the person.
+      setLateArrival(account, postKey(post), undefined);
+    }
+    return outcome;
+  });
 }
 
 export const postComment = (account: Account, content: Subject) =>
-  postOnce(account, content, undefined, body =>
-    addComment(account.github, content.id, body),
-  );
+  sendPost(account, content);
 
-export async function submitReview(
-  account: Account,
-  pull: Subject,
-  review: Review,
-): Promise<Outcome<Comment>> {
-  const outcome = await postOnce(account, pull, review, body =>
-    addReview(account.github, pull.id, {...review, body}),
-  );
-  if (outcome.ok) {
-    loaderOf(account, reviewSummary, pull.id).load('changed');
-    await correctMyWork(account, {
-      bucket: 'review_requested',
-      contentId: pull.id,
-      belongs: false,
-    });
-  }
-  return outcome;
-}
+export const submitReview = (account: Account, pull: Subject, review: Review) =>
+  sendPost(account, pull, review);

@@ -1,7 +1,12 @@
 import * as v from 'valibot';
 import {readsAlike, VERDICTS, type Comment} from '../../domain/conversation';
-import type {Account} from '../scope';
-import {unsentTextOf, useUnsentText} from '../unsentTextStore';
+import {correctMyWork} from '../myWork/myWork';
+import {loaderOf} from '../resource';
+import {reviewSummary} from '../review/review';
+import {useAccount, type Account} from '../scope';
+import {defineUnsent, useUnsent} from '../unsentKind';
+import {unsentTextOf} from '../unsentTextStore';
+import {setLateArrival, useLateArrivals} from './lateArrivals';
 
 const POST_KINDS = ['comment', 'review'] as const;
 
@@ -33,16 +38,19 @@ const NOTHING: UnsentPost = {text: ''};
 
 export const postKey = ({kind, contentId}: Post) => `${kind}/${contentId}`;
 
-function postIn(values: Record<string, unknown>, post: Post): UnsentPost {
-  const value = values[postKey(post)];
-  return v.is(UnsentPost, value) ? value : NOTHING;
-}
+const UNSENT = {
+  comment: defineUnsent({name: 'comment', schema: UnsentPost}),
+  review: defineUnsent({name: 'review', schema: UnsentPost}),
+};
 
-export const usePostText = (post: Post): string =>
-  useUnsentText(({values}) => postIn(values, post).text);
+const slotOf = (account: Account, {kind, contentId}: Post) =>
+  UNSENT[kind].at(account, contentId);
+
+export const usePostText = ({kind, contentId}: Post): string =>
+  useUnsent(UNSENT[kind], contentId)?.text ?? '';
 
 export const unsentPost = (account: Account, post: Post): UnsentPost =>
-  postIn(unsentTextOf(account).values, post);
+  slotOf(account, post).get() ?? NOTHING;
 
 export function changePost(
   account: Account,
@@ -50,15 +58,25 @@ export function changePost(
   changes: Partial<UnsentPost>,
 ) {
   const next = {...unsentPost(account, post), ...changes};
-  const {keep, discard} = unsentTextOf(account);
-  return next.text || next.attempt
-    ? keep(postKey(post), next)
-    : discard(postKey(post));
+  const slot = slotOf(account, post);
+  return next.text || next.attempt ? slot.keep(next) : slot.discard();
 }
 
 /** Emptying the box starts afresh: what comes next repeats no earlier attempt. */
-export const setPostText = (account: Account, post: Post, text: string) =>
-  changePost(account, post, text ? {text} : {text, attempt: undefined});
+export function setPostText(account: Account, post: Post, text: string) {
+  setLateArrival(account, postKey(post), undefined);
+  return changePost(account, post, text ? {text} : {text, attempt: undefined});
+}
+
+/** An unconfirmed post that turned out to have arrived, until `dismiss` or the next keystroke. */
+export function useLateArrival(post: Post) {
+  const account = useAccount();
+  const key = postKey(post);
+  return {
+    arrived: useLateArrivals(arrivals => arrivals[key]),
+    dismiss: () => setLateArrival(account, key, undefined),
+  };
+}
 
 type Words = Pick<Comment, 'body' | 'verdict' | 'commit'>;
 
@@ -78,15 +96,28 @@ export const findArrival = (comments: Comment[], attempt: PostAttempt) =>
   );
 
 /** Forgets the attempt, and the text too unless it has changed since. */
-export function markPosted(account: Account, post: Post, arrived: Comment) {
+export async function markPosted(
+  account: Account,
+  post: Post,
+  arrived: Comment,
+) {
+  const {kind, contentId} = post;
   const {text} = unsentPost(account, post);
-  return changePost(account, post, {
+  await changePost(account, post, {
     text: readsAlike(text, arrived.body) ? '' : text,
     attempt: undefined,
   });
+  if (kind === 'review') {
+    loaderOf(account, reviewSummary, contentId).load('changed');
+    await correctMyWork(account, {
+      bucket: 'review_requested',
+      contentId,
+      belongs: false,
+    });
+  }
 }
 
-/** Settles attempts whose reply never came, but whose comment is there. */
+/** Finds the attempts whose reply never came among the comments, and tells whoever shows them. */
 export async function markArrivedPosts(
   account: Account,
   contentId: string,
@@ -97,6 +128,7 @@ export async function markArrivedPosts(
     const {attempt} = unsentPost(account, {kind, contentId});
     const arrived = attempt && findArrival(comments, attempt);
     if (arrived) {
+      setLateArrival(account, postKey({kind, contentId}), arrived);
       await markPosted(account, {kind, contentId}, arrived);
     }
   }

@@ -1,124 +1,113 @@
 import pLimit from 'p-limit';
-import {
-  pauseBetweenWrites,
-  WRITES_A_REQUEST,
-} from '../../api/github/transport/batch';
-import type {FailureKind} from '../../domain/failure';
-import {failureLine} from '../../domain/failureText';
-import {chunksOf} from '../../domain/lists';
-import type {Outcome} from '../../domain/outcome';
-import {planArchiving, type Plan} from '../../domain/projectItem/plans';
-import {changeItems} from '../projectItem/itemEdits';
-import {createRuns, defineAccountStore} from '../scope';
+import {without} from '../../domain/lists';
+import {createRuns, defineAccountStore, type Account} from '../scope';
 import {toastsOf} from '../toastStore';
-
-/** After one of these, every later request would fail the same way. */
-const LASTING: FailureKind[] = [
-  'offline',
-  'rateLimited',
-  'throttled',
-  'missingScope',
-];
-
-interface BulkReport {
-  total: number;
-  updated: Plan[];
-  /** Each has its `refusal`. Those that also have a `change` can be tried again. */
-  failed: Plan[];
-}
+import {
+  prepareRun,
+  summaryOf,
+  type BulkIntent,
+  type BulkOptions,
+  type BulkReport,
+  type BulkRow,
+} from './bulkRun';
+import {undoOf} from './undo';
 
 interface BulkState {
   progress?: {done: number; total: number; isCancelled: boolean};
   /** The last run that had failures, until it is dismissed. */
   report?: BulkReport;
-  /** Sends the plans in order, after any earlier run, and toasts the result. */
-  run(plans: Plan[]): Promise<BulkReport>;
+  /** Sends the intents in order, after any earlier run, and toasts the result with Undo. */
+  run(intents: BulkIntent[], options?: BulkOptions): Promise<BulkReport>;
   /** Lets the request under way finish, and sends no more. */
   cancel(): void;
   dismissReport(): void;
 }
 
-export const summaryOf = ({updated, total}: BulkReport): string =>
-  `${updated.length} of ${total} updated`;
+export const canRetry = ({result: {failure}}: BulkRow): boolean =>
+  failure !== undefined && failure.kind !== 'changedSince';
 
-const isArchiving = ({change}: Plan) =>
-  change && 'archived' in change && change.archived;
+/** Whether an intent that ended unconfirmed turns out to be wholly done. */
+async function isConfirmedLater({intent, result: {steps}}: BulkRow) {
+  const verdicts = await Promise.all(
+    steps.map(ended =>
+      ended.status === 'unconfirmed' ? ended.verdict : ended.status === 'done',
+    ),
+  );
+  return (
+    !intent.refusal &&
+    steps.length >= intent.steps.length &&
+    verdicts.every(Boolean)
+  );
+}
 
 export const useBulk = defineAccountStore<BulkState>(account => (set, get) => {
   const inTurn = pLimit(1);
   const runs = createRuns(account);
 
-  async function send(plans: Plan[], signal: AbortSignal): Promise<BulkReport> {
-    const total = plans.length;
-    const updated = plans.filter(({change, refusal}) => !change && !refusal);
-    const failed = plans.filter(({change, refusal}) => !change && refusal);
-    const sendable = plans.flatMap(({entry, change}) =>
-      change ? [{entry, change}] : [],
-    );
-    const batches = chunksOf(sendable, WRITES_A_REQUEST);
-    let lasting: Outcome | undefined;
-
-    for (const [turn, batch] of batches.entries()) {
-      set({
-        progress: {
-          done: updated.length + failed.length,
-          total,
-          isCancelled: signal.aborted,
-        },
-      });
-      if (turn > 0 && !lasting) {
-        await pauseBetweenWrites(signal);
-      }
-      if (signal.aborted) {
-        break;
-      }
-      const outcomes = lasting
-        ? []
-        : await changeItems(
-            account,
-            batch.map(({change}) => change),
-          );
-      batch.forEach((plan, index) => {
-        const outcome = outcomes[index] ?? lasting;
-        if (outcome?.ok === false) {
-          failed.push({...plan, refusal: failureLine(outcome.failure)});
-        } else {
-          updated.push(plan);
-        }
-      });
-      lasting ??= outcomes.find(
-        outcome => !outcome.ok && LASTING.includes(outcome.failure.kind),
-      );
-    }
-    return {total, updated, failed};
-  }
-
-  function announce(report: BulkReport): void {
-    const hasFailures = report.failed.length > 0;
-    const undoing = report.updated
-      .filter(isArchiving)
-      .map(({entry}) => planArchiving(entry, false));
-    set({progress: undefined, report: hasFailures ? report : get().report});
+  function announce(report: BulkReport, options: BulkOptions): void {
+    const {detail, undoDetail = 'Undone', offersUndo = true} = options;
+    const undoing = [...report.updated, ...report.failed]
+      .map(({intent, result}) => ({...intent, ...undoOf(result)}))
+      .filter(({steps}) => offersUndo && steps.length > 0);
+    const run = () =>
+      get().run(undoing, {detail: undoDetail, offersUndo: false});
     toastsOf(account.app).show({
       message: summaryOf(report),
+      detail: report.updated.length > 0 ? detail : undefined,
       // A bad toast stays longer than Undo may.
-      tone: hasFailures && undoing.length === 0 ? 'bad' : 'plain',
-      action:
-        undoing.length > 0
-          ? {label: 'Undo', run: () => get().run(undoing)}
-          : undefined,
+      tone: report.failed.length > 0 && undoing.length === 0 ? 'bad' : 'plain',
+      action: undoing.length > 0 ? {label: 'Undo', run} : undefined,
+      slot: options,
+    });
+  }
+
+  /** Reports a run, and again each time that one of its failures turns out to be none. */
+  function conclude(first: BulkReport, options: BulkOptions): void {
+    let report = first;
+    set({report: report.failed.length > 0 ? report : get().report});
+    announce(report, options);
+    options.onDone?.(report.updated.map(({intent}) => intent.id));
+
+    first.failed.forEach(async row => {
+      if (!(await isConfirmedLater(row)) || account.signal.aborted) {
+        return;
+      }
+      const isShown = get().report === report;
+      report = {
+        ...report,
+        updated: [...report.updated, row],
+        failed: without(report.failed, row),
+      };
+      if (isShown) {
+        set({report: report.failed.length > 0 ? report : undefined});
+      }
+      toastsOf(account.app).show({
+        message: summaryOf(report),
+        detail: options.detail,
+        slot: options,
+      });
+      options.onDone?.([row.intent.id]);
     });
   }
 
   return {
-    run: plans =>
-      inTurn(async () => {
-        const report = await send(plans, runs.begin());
+    run(intents, given) {
+      // The copy tells this run's toast from a retry's.
+      const options = {...given};
+      const send = prepareRun(account, intents, options);
+      return inTurn(async () => {
+        const signal = runs.begin();
+        const report = await send(signal, done => {
+          const isCancelled = signal.aborted;
+          set({progress: {done, total: intents.length, isCancelled}});
+        });
+        set({progress: undefined});
         if (!account.signal.aborted) {
-          announce(report);
+          conclude(report, options);
         }
         return report;
-      }),
+      });
+    },
 
     cancel() {
       runs.cancel();
@@ -130,3 +119,9 @@ export const useBulk = defineAccountStore<BulkState>(account => (set, get) => {
     dismissReport: () => set({report: undefined}),
   };
 });
+
+export const runBulk = (
+  account: Account,
+  intents: BulkIntent[],
+  options?: BulkOptions,
+): Promise<BulkReport> => useBulk.of(account).getState().run(intents, options);

@@ -1,13 +1,30 @@
+import {without} from '../../domain/lists';
 import type {ProjectItem, Records} from '../../domain/project';
+import type {EditTarget} from '../edit';
 import {recordsOf} from '../records/recordStore';
 import {restoreRecords} from '../resource';
 import type {Account} from '../scope';
 import {changeOrder} from './sync/localOrder';
 import {rereadAfterWorkflows} from './sync/reread';
 
-export const ensureListed = (account: Account, {id, projectId}: ProjectItem) =>
+/** An item and its content are one queue. */
+export const itemTarget = (
+  {id, contentId}: ProjectItem,
+  aspect: string,
+  ...otherIds: string[]
+): EditTarget => ({id, aspect, relatedIds: [contentId, ...otherIds]});
+
+export const confirmedItemOf = (account: Account, item: ProjectItem) =>
+  recordsOf(account).confirmedItem(item.id) ?? item;
+
+const ensureListed = (account: Account, {id, projectId}: ProjectItem) =>
   changeOrder(account, projectId, ids =>
     ids.includes(id) ? ids : [...ids, id],
+  );
+
+export const heldItemsOfContent = (account: Account, contentId: string) =>
+  [...recordsOf(account).items.values()].filter(
+    item => item.contentId === contentId,
   );
 
 /** The content's items in every project that this device has seen. */
@@ -19,9 +36,7 @@ export async function knownItemsOfContent(
     ({id}) => id,
   );
   await restoreRecords(account, {itemIds});
-  return [...recordsOf(account).items.values()].filter(
-    item => item.contentId === contentId,
-  );
+  return heldItemsOfContent(account, contentId);
 }
 
 /** Shows items that a mutation just added, and keeps them while GitHub's lists lag. */
@@ -30,12 +45,16 @@ export async function storeAddedItems(
   added: Records,
 ): Promise<void> {
   const {items = []} = added;
+  items.forEach(({id}) => recordsOf(account).readmitItem(id));
   recordsOf(account).put(added);
   await Promise.all(items.map(item => ensureListed(account, item)));
   rereadAfterWorkflows(account, items);
 }
 
-/** Hides an item that a mutation just removed. Marked as archived, no slower read brings it back. */
-export function storeRemovedItem(account: Account, removed: ProjectItem): void {
-  recordsOf(account).amendItem(removed, item => ({...item, archived: true}));
+export function storeRemovedItem(
+  account: Account,
+  {id, projectId}: ProjectItem,
+): Promise<void> {
+  recordsOf(account).removeItem(id);
+  return changeOrder(account, projectId, ids => without(ids, id));
 }

@@ -1,177 +1,123 @@
 import {
-  updateItems,
+  updateArchived,
   updateItemPosition,
 } from '../../api/github/projectItem/itemChanges';
-import {Failure, isInconclusive} from '../../domain/failure';
-import {union, placeAfter} from '../../domain/lists';
-import {DONE, type Outcome} from '../../domain/outcome';
+import {fetchPredecessor} from '../../api/github/projectItem/position';
+import {Failure} from '../../domain/failure';
+import {placeAfter, predecessorIn, reinsert} from '../../domain/lists';
 import type {ProjectItem} from '../../domain/project';
-import {statusFieldOf} from '../../domain/project/fields';
-import {
-  applyChange,
-  isChangeApplied,
-  whatIsGone,
-  type FieldChange,
-  type ItemChange,
+import type {
+  ArchiveChange,
+  ItemChange,
 } from '../../domain/projectItem/itemChange';
-import {runEdit} from '../edit/editStore';
-import {projectFields} from '../project/projectFields';
+import type {Position} from '../../domain/projectItem/slots';
+import {defineStep, runStep, type Step, type StepMaker} from '../edit';
 import {recordsOf} from '../records/recordStore';
-import {loaderOf} from '../resource';
-import type {Account} from '../scope';
-import {toastsOf} from '../toastStore';
-import {ensureListed, knownItemsOfContent} from './heldItems';
+import {perScope, type Account} from '../scope';
+import {fieldStep} from './fieldEdits';
+import {itemTarget} from './heldItems';
 import {changeOrder} from './sync/localOrder';
-import {rereadAfterWorkflows, rereadItems} from './sync/reread';
+import {fetchItem} from './sync/reread';
 
-/** An issue field's value lives on the issue, so it changes in every project that shows it. */
-async function echoesOf(
-  account: Account,
-  change: ItemChange,
-): Promise<FieldChange[]> {
-  if (
-    !('field' in change) ||
-    !change.field.issueFieldId ||
-    !change.item.contentId
-  ) {
-    return [];
-  }
-  const items = await knownItemsOfContent(account, change.item.contentId);
-  return items.flatMap(item =>
-    (recordsOf(account).projects.get(item.projectId)?.fields ?? [])
-      .filter(field => field.issueFieldId === change.field.issueFieldId)
-      .map(field => ({...change, item, field})),
-  );
+const orderOf = (account: Account, {projectId}: ProjectItem) =>
+  recordsOf(account).orders.get(projectId) ?? [];
+
+interface Archiving extends ArchiveChange {
+  /** The project's order before the item was archived, since a refresh drops it from there. */
+  formerOrder?: readonly string[];
 }
 
-async function applyConfirmed(account: Account, change: ItemChange) {
-  const amend = (made: ItemChange) =>
-    recordsOf(account).amendItem(made.item, item => applyChange(item, made));
-  amend(change);
-  if ('archived' in change && !change.archived) {
-    await ensureListed(account, change.item);
-  }
-  (await echoesOf(account, change)).forEach(amend);
-}
+export const archiveStep: StepMaker<Archiving, true> = defineStep({
+  target: ({item}) => itemTarget(item, 'archived'),
 
-/** A refusal usually means that an option or a right is gone, so the fields are read again. */
-async function explainedOutcomes(
-  account: Account,
-  changes: ItemChange[],
-  failures: (Failure | undefined)[],
-): Promise<Outcome[]> {
-  const refused = changes.filter((_, index) =>
-    ['rejected', 'notFound', 'forbidden'].includes(failures[index]?.kind ?? ''),
-  );
-  await Promise.all(
-    union(refused.map(({item}) => item.projectId)).map(id =>
-      loaderOf(account, projectFields, id).load('changed'),
-    ),
-  );
-  return changes.map((change, index) => {
-    const failure = failures[index];
-    if (!failure) {
-      return DONE;
-    }
-    const project = recordsOf(account).projects.get(change.item.projectId);
-    const loss = project && 'field' in change && whatIsGone(change, project);
-    return {ok: false, failure: loss ? new Failure('rejected', loss) : failure};
-  });
-}
-
-/**
- * Sends up to WRITES_A_REQUEST changes in one request, with an outcome for each
- * and no toast. Status moves show at once and roll back if they fail.
- */
-export async function changeItems(
-  account: Account,
-  changes: ItemChange[],
-): Promise<Outcome[]> {
-  const records = recordsOf(account);
-  const items = changes.map(({item}) => item);
-  const isStatusMove = (change: ItemChange) => {
-    const project = records.projects.get(change.item.projectId);
-    return (
-      project &&
-      'field' in change &&
-      statusFieldOf(project)?.id === change.field.id
-    );
-  };
-  const endPreviews = changes
-    .filter(isStatusMove)
-    .map(change =>
-      records.preview(change.item, item => applyChange(item, change)),
-    );
-
-  /** Clears each inconclusive failure whose change did happen. */
-  async function verified(failures: (Failure | undefined)[]) {
-    if (!failures.some(failure => failure && isInconclusive(failure))) {
-      return failures;
-    }
-    try {
-      await rereadItems(account, items);
-    } catch {
-      return failures;
-    }
-    return changes.map((change, index) => {
-      const item = records.confirmedItem(change.item.id);
-      return item && isChangeApplied(item, change)
-        ? undefined
-        : failures[index];
-    });
-  }
-
-  const outcome = await runEdit(account, {
-    isQuiet: true,
-    targets: changes.map(change => ({
-      id: change.item.id,
-      aspect: 'field' in change ? change.field.id : 'archived',
-    })),
-    send: async () => verified(await updateItems(account.github, changes)),
-    readBack: failure => verified(changes.map(() => failure)),
-    async apply(failures) {
-      const confirmed = changes.filter((_, index) => !failures[index]);
-      await Promise.all(
-        confirmed.map(change => applyConfirmed(account, change)),
-      );
+  plan: (account, {item, archived, formerOrder = []}) => ({
+    send: github => updateArchived(github, item, archived).then(() => true),
+    readBack: async () =>
+      (await fetchItem(account, item)).archived === archived || undefined,
+    async apply() {
+      recordsOf(account).amendItem(item, held => ({...held, archived}));
+      if (!archived) {
+        await changeOrder(account, item.projectId, ids =>
+          reinsert(ids, item.id, formerOrder),
+        );
+      }
     },
-  });
-  endPreviews.forEach(end => end());
-  rereadAfterWorkflows(account, items);
+    inverse: archiveStep({
+      item,
+      archived: !archived,
+      formerOrder: orderOf(account, item),
+    }),
+  }),
+});
 
-  const failures = outcome.ok
-    ? outcome.value
-    : changes.map(() => outcome.failure);
-  return explainedOutcomes(account, changes, failures);
+interface Placing extends Position {
+  item: ProjectItem;
+  /** For Undo: where the move to take back put the item. */
+  onlyIf?: Position;
 }
+
+/** Places that items left by this device's moves, where a lagging list may still show them. */
+const formerPlacesOf = perScope((_: Account) => new Set<string>());
+
+/** Moves an item behind another, or to the top by null. */
+export const positionStep: StepMaker<Placing, true> = defineStep({
+  // A position refers to other items, so a project's moves keep their order.
+  target: ({item}) => itemTarget(item, 'position', item.projectId),
+
+  expectOrder: (ids, {item, afterId}) => placeAfter(ids, item.id, afterId),
+
+  async plan(account, {item, afterId, onlyIf}) {
+    const formerPlaces = formerPlacesOf(account);
+    const placeKey = (id: string | null) => `${item.id} ${id}`;
+    const fetchPlace = () =>
+      fetchPredecessor(
+        account.github,
+        item,
+        placeAfter(orderOf(account, item), item.id, afterId),
+      );
+    const former = predecessorIn(orderOf(account, item), item.id);
+    if (onlyIf) {
+      const listed = await fetchPredecessor(
+        account.github,
+        item,
+        orderOf(account, item),
+      );
+      const isUntouched =
+        listed === undefined ||
+        listed === onlyIf.afterId ||
+        formerPlaces.has(placeKey(listed));
+      if (!isUntouched) {
+        throw new Failure('changedSince');
+      }
+    }
+    return {
+      send: github =>
+        updateItemPosition(github, item, afterId).then(() => true),
+      readBack: async () => (await fetchPlace()) === afterId || undefined,
+      readBackLags: true,
+      apply() {
+        formerPlaces.add(placeKey(former ?? null));
+        return changeOrder(account, item.projectId, ids =>
+          placeAfter(ids, item.id, afterId),
+        );
+      },
+      inverse:
+        former === undefined || former === afterId
+          ? undefined
+          : positionStep({item, afterId: former, onlyIf: {afterId}}),
+    };
+  },
+});
+
+export const itemStep = (change: ItemChange): Step =>
+  'field' in change ? fieldStep(change) : archiveStep(change);
 
 /** Sets a field, archives or unarchives, and toasts a failure. */
-export async function changeItem(
-  account: Account,
-  change: ItemChange,
-): Promise<Outcome> {
-  const refusal = (await changeItems(account, [change])).find(
-    outcome => !outcome.ok,
-  );
-  if (refusal) {
-    toastsOf(account.app).showFailure(refusal.failure);
-  }
-  return refusal ?? DONE;
-}
+export const changeItem = (account: Account, change: ItemChange) =>
+  runStep(account, itemStep(change));
 
-/** Moves an item behind another, or to the top by null. Pending, as "position", until confirmed. */
 export const placeItem = (
   account: Account,
   item: ProjectItem,
   afterId: string | null,
-): Promise<Outcome> =>
-  runEdit(account, {
-    targets: [{id: item.id, aspect: 'position'}],
-    send: () => updateItemPosition(account.github, item, afterId),
-    // Only the lagging list shows a position, so the next refresh has to tell.
-    readBack: async () => undefined,
-    apply: () =>
-      changeOrder(account, item.projectId, ids =>
-        placeAfter(ids, item.id, afterId),
-      ),
-  });
+) => runStep(account, positionStep({item, afterId}));

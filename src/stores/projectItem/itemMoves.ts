@@ -1,41 +1,92 @@
+import {failureLine} from '../../domain/failureText';
 import type {Entry} from '../../domain/project';
-import {isChangeApplied} from '../../domain/projectItem/itemChange';
-import {planMove, type ContentMove} from '../../domain/projectItem/plans';
+import {planMove, type MovePlan} from '../../domain/projectItem/plans';
 import type {Position} from '../../domain/projectItem/slots';
 import type {Group} from '../../domain/projectView/grouping';
-import {setListed, setMilestone} from '../content/contentEdits';
+import {milestoneStep} from '../content/contentEdits';
+import {listSteps} from '../content/listEdits';
+import {
+  askedContent,
+  pendingStepsOf,
+  runIntent,
+  toastWithUndo,
+  type IntentResult,
+  type Step,
+} from '../edit';
+import {idOf, stateIn, useResourceStates} from '../resource/stateStore';
 import type {Account} from '../scope';
 import {toastsOf} from '../toastStore';
-import {changeItem, placeItem} from './itemEdits';
+import {itemStep, positionStep} from './itemEdits';
+import {projectSync, type ProjectSync} from './sync/projectSync';
 
 export interface Move {
+  /** Its value is written even if the item already shows there. Leave it out to only reorder. */
   group?: Group;
   position?: Position;
 }
 
-const moveContent = (account: Account, move: ContentMove) =>
-  'assigneeIds' in move
-    ? setListed(account, move.content, 'assignees', move.assigneeIds)
-    : setMilestone(account, move.content, move.milestoneId);
+/** Until a project's first load ends, the last item in view isn't its last. */
+export const useIsOrderComplete = (projectId: string): boolean =>
+  useResourceStates(
+    states =>
+      stateIn<ProjectSync>(states, idOf(projectSync, projectId)).data
+        ?.isComplete ?? false,
+  );
 
-/** Gives an item a group's value, then a position. Failures are toasted. */
+/** The steps that put an entry in a group. */
+export function groupSteps(
+  account: Account,
+  {change, contentMove}: MovePlan,
+): Step[] {
+  if (!contentMove) {
+    return change ? [itemStep(change)] : [];
+  }
+  return 'assignees' in contentMove
+    ? listSteps(
+        askedContent(pendingStepsOf(account), contentMove.content),
+        'assignees',
+        contentMove.assignees,
+      )
+    : [milestoneStep(contentMove)];
+}
+
+function announce(account: Account, result: IntentResult, group?: Group) {
+  const {failure, steps} = result;
+  const moved = group ? `Moved to ${group.title}` : 'Moved';
+  const isInGroup = group && steps.at(-1)?.step.target.aspect === 'position';
+  if (!failure) {
+    toastWithUndo(account, result, {message: moved, slot: 'move'});
+  } else if (isInGroup && failure.kind !== 'cancelled') {
+    const place = failure.facts.isUnconfirmed
+      ? 'its place is unconfirmed'
+      : 'not to that place';
+    toastWithUndo(account, result, {
+      message: `${moved}, but ${place}`,
+      detail: failureLine(failure),
+      tone: 'bad',
+    });
+  } else {
+    toastsOf(account.app).showFailure(failure);
+  }
+}
+
+/** Gives an item a group's value, then a position, and toasts how it went, with Undo. */
 export async function moveEntry(
   account: Account,
   entry: Entry,
   {group, position}: Move,
 ): Promise<void> {
-  const {change, contentMove, refusal} =
-    (group && planMove(entry, group)) ?? {};
-  if (refusal) {
-    toastsOf(account.app).show({message: refusal, tone: 'bad'});
+  const plan = group ? planMove(entry, group) : {entry};
+  if (plan.refusal) {
+    toastsOf(account.app).show({message: plan.refusal, tone: 'bad'});
     return;
   }
-  const isInGroup = contentMove
-    ? (await moveContent(account, contentMove)).ok
-    : !change ||
-      isChangeApplied(entry.item, change) ||
-      (await changeItem(account, change)).ok;
-  if (isInGroup && position) {
-    await placeItem(account, entry.item, position.afterId);
+  const steps = groupSteps(account, plan);
+  if (position) {
+    steps.push(positionStep({item: entry.item, ...position}));
+  }
+  if (steps.length > 0) {
+    const result = await runIntent(account, {steps}, {isQuiet: true});
+    announce(account, result, group);
   }
 }

@@ -1,134 +1,113 @@
-import pLimit from 'p-limit';
-import {useMemo} from 'react';
-import {is, object, string} from 'valibot';
+import * as v from 'valibot';
 import {cleanTitle} from '../../domain/content/itemText';
+import type {UnsavedItem} from '../../domain/content/unsaved';
 import type {Outcome} from '../../domain/outcome';
+import {propertiesForDraft} from '../../domain/projectItem/placement';
+import {groupingsFor} from '../../domain/projectView/arrangement';
+import {groupEntries, type Group} from '../../domain/projectView/grouping';
 import {
-  assigneeIdsOf,
-  placementForDraft,
-} from '../../domain/projectItem/placement';
-import type {Group} from '../../domain/projectView/grouping';
-import {setListed} from '../content/contentEdits';
-import {createItem, isUnconfirmed, type Created} from '../content/createItem';
-import {changeItem} from '../projectItem/itemEdits';
+  createItem,
+  UNSAVED_ITEM_FORMAT,
+  type Created,
+  type CreationAnswers,
+} from '../content/createItem';
+import {questionIn} from '../content/creationStep';
+import {usePendingSteps} from '../edit';
+import {entriesOf} from '../records/entries';
 import {recordsOf} from '../records/recordStore';
-import {defineAccountStore} from '../scope';
+import {useAccount, type Account} from '../scope';
 import {toastsOf} from '../toastStore';
-import {unsentTextOf, useUnsentText} from '../unsentTextStore';
+import {defineUnsent, useUnsent, useUnsentList} from '../unsentKind';
 
-/** A title that was entered, and is kept on the device until GitHub has it. */
+/** Titles that were entered, with their group's values, by `<scope key>/<time>/<group key>`. */
+export const quickDrafts = defineUnsent({
+  name: 'quickDraft',
+  ...UNSAVED_ITEM_FORMAT,
+});
+
+const quickTitles = defineUnsent({name: 'quickTitle', schema: v.string()});
+
 export interface QuickDraft {
-  /** Its key among the unsent text, which names its scope and group. */
-  key: string;
-  projectId: string;
-  title: string;
+  id: string;
+  value: UnsavedItem;
 }
 
-const KEPT_DRAFT = object({projectId: string(), title: string()});
+export const isMeantFor = ({id}: QuickDraft, group: Group): boolean =>
+  id.endsWith(`/${group.key}`);
 
-const prefixOf = (scopeKey: string) => `quickDraft/${scopeKey}/`;
-
-export const isMeantFor = ({key}: QuickDraft, group: Group): boolean =>
-  key.endsWith(`/${group.key}`);
-
-interface QuickAddState {
-  /** The keys of the drafts that are on their way, or waiting their turn. */
-  sending: string[];
-  add(
-    scopeKey: string,
-    group: Group,
-    wanted: Omit<QuickDraft, 'key'>,
-  ): Promise<Outcome<Created>>;
-  /** Sends a kept draft. One that GitHub already made is found, and not made again. */
-  send(
-    draft: QuickDraft,
-    group: Group,
-    options?: {mayResend: boolean},
-  ): Promise<Outcome<Created>>;
+/** Version 1 kept no values, only the group's key in the id. */
+function propertiesByKey(account: Account, draft: QuickDraft) {
+  const records = recordsOf(account);
+  const project = records.projects.get(draft.value.projectId);
+  if (!project) {
+    return undefined;
+  }
+  const entries = entriesOf(records, [project.id]);
+  const group = groupingsFor([project], {
+    kind: 'project',
+    projectId: project.id,
+  })
+    .flatMap(grouping => groupEntries(entries, [project], grouping))
+    .find(candidate => isMeantFor(draft, candidate));
+  return group && propertiesForDraft(group, project);
 }
 
-export const useQuickAdd = defineAccountStore<QuickAddState>(
-  account => (set, get) => {
-    const inTurn = pLimit(1);
-    let lastStamp = 0;
+/** Sends a kept draft, and toasts a failure. One that GitHub already made is only finished. */
+export async function sendQuickDraft(
+  account: Account,
+  draft: QuickDraft,
+  answers?: CreationAnswers,
+): Promise<Outcome<Created>> {
+  const {projectId, title, body} = draft.value;
+  const properties = draft.value.properties ?? propertiesByKey(account, draft);
+  const outcome = await createItem(
+    account,
+    quickDrafts.at(account, draft.id),
+    {projectId, title, body, properties},
+    answers,
+  );
+  if (!outcome.ok && !questionIn(outcome.failure)) {
+    toastsOf(account.app).showFailure(outcome.failure);
+  }
+  return outcome;
+}
 
-    const create: QuickAddState['send'] = async (
-      {key, projectId, title},
-      group,
-      options,
-    ) => {
-      const outcome = await createItem(
-        account,
-        key,
-        {projectId, title, body: ''},
-        options,
-      );
-      if (!outcome.ok) {
-        if (!isUnconfirmed(outcome.failure)) {
-          toastsOf(account.app).showFailure(outcome.failure);
-        }
-        return outcome;
-      }
-      const {item, contentId} = outcome.value;
-      const project = recordsOf(account).projects.get(projectId);
-      const placement = project && placementForDraft(group, project);
-      if (item && placement?.ok && placement.write) {
-        await changeItem(account, {item, ...placement.write});
-      }
-      const content = recordsOf(account).contents.get(contentId);
-      const assigneeIds = assigneeIdsOf(group);
-      if (content && assigneeIds.length > 0) {
-        await setListed(account, content, 'assignees', assigneeIds);
-      }
-      return outcome;
-    };
+let lastStamp = 0;
 
-    return {
-      sending: [],
-
-      add(scopeKey, group, wanted) {
-        lastStamp = Math.max(Date.now(), lastStamp + 1);
-        const key = `${prefixOf(scopeKey)}${lastStamp}/${group.key}`;
-        const kept = {...wanted, title: cleanTitle(wanted.title), body: ''};
-        unsentTextOf(account).keep(key, kept);
-        return get().send({...kept, key}, group);
-      },
-
-      async send(draft, group, options) {
-        set({sending: [...get().sending, draft.key]});
-        const outcome = await inTurn(() => create(draft, group, options));
-        set({sending: get().sending.filter(key => key !== draft.key)});
-        return outcome;
-      },
-    };
-  },
-);
-
-/** A scope's drafts among the unsent text, oldest first. */
-export const quickDraftsIn = (
-  values: Record<string, unknown>,
+export function quickAdd(
+  account: Account,
   scopeKey: string,
-): QuickDraft[] =>
-  Object.keys(values)
-    .filter(key => key.startsWith(prefixOf(scopeKey)))
-    .sort()
-    .flatMap(key => {
-      const kept = values[key];
-      return is(KEPT_DRAFT, kept) ? [{...kept, key}] : [];
-    });
+  group: Group,
+  {projectId, title}: {projectId: string; title: string},
+): Promise<Outcome<Created>> {
+  lastStamp = Math.max(Date.now(), lastStamp + 1);
+  const id = `${scopeKey}/${lastStamp}/${group.key}`;
+  const project = recordsOf(account).projects.get(projectId);
+  const value = {
+    projectId,
+    title: cleanTitle(title),
+    body: '',
+    properties: project && propertiesForDraft(group, project),
+  };
+  quickDrafts.at(account, id).keep(value);
+  return sendQuickDraft(account, {id, value});
+}
 
-export function useQuickDrafts(scopeKey: string): QuickDraft[] {
-  const values = useUnsentText(state => state.values);
-  return useMemo(() => quickDraftsIn(values, scopeKey), [values, scopeKey]);
+/** A scope's drafts that aren't finished, oldest first. */
+export function useQuickDrafts(scopeKey: string) {
+  const account = useAccount();
+  const steps = usePendingSteps();
+  return useUnsentList(quickDrafts, `${scopeKey}/`).map(draft => {
+    const {key} = quickDrafts.at(account, draft.id);
+    return {...draft, isSending: steps.some(({target}) => target.id === key)};
+  });
 }
 
 /** What stands in a scope's quick add field. */
 export function useQuickTitle(scopeKey: string) {
-  const key = `quickTitle/${scopeKey}`;
-  const kept = useUnsentText(state => state.values[key]);
-  const keep = useUnsentText(state => state.keep);
+  const slot = quickTitles.at(useAccount(), scopeKey);
   return [
-    typeof kept === 'string' ? kept : '',
-    (title: string) => keep(key, title || undefined),
+    useUnsent(quickTitles, scopeKey) ?? '',
+    (title: string) => (title ? slot.keep(title) : slot.discard()),
   ] as const;
 }

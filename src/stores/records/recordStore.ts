@@ -1,7 +1,8 @@
 import type {Content} from '../../domain/content';
-import {isSameList} from '../../domain/lists';
+import {isSameList, union} from '../../domain/lists';
 import type {Project, ProjectItem, Records} from '../../domain/project';
 import {defineAccountStore, type Account} from '../scope';
+import {openRemovedItems} from './removedItems';
 
 /** GitHub's lists trail a write by seconds as a rule, and at times by minutes. */
 export const MAX_LAG_MS = 5 * 60_000;
@@ -28,9 +29,13 @@ export interface RecordState {
   amendItem(item: ProjectItem, effect: ItemEffect): void;
   /** Whether GitHub's lists may still show the item as it was before an edit. */
   wasJustAmended(itemId: string): boolean;
-  /** Shows an unconfirmed change until the returned function is called. */
-  preview(item: ProjectItem, effect: ItemEffect): () => void;
-  /** The item without its previews. */
+  /** Forgets a deleted item. No slower read or lagging list brings it back. */
+  removeItem(id: string): void;
+  /** Lets `put` take the item again, should GitHub reuse its id. */
+  readmitItem(id: string): void;
+  /** Shows these items through an effect, in place of any earlier one. For the edit store alone. */
+  overlay(itemIds: string[], effect: ItemEffect): void;
+  /** The item without its overlay. */
   confirmedItem(id: string): ProjectItem | undefined;
   setOrder(projectId: string, itemIds: string[]): void;
   /** Fills gaps from the cache. */
@@ -46,10 +51,10 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
   const items = new Map<string, ProjectItem>();
   const contents = new Map<string, Content>();
   const orders = new Map<string, string[]>();
-  const previews = new Map<
-    string,
-    {confirmed: ProjectItem; effects: ItemEffect[]}
-  >();
+  const removed = openRemovedItems(cache, MAX_LAG_MS);
+  /** The confirmed state of each item that is overlaid. */
+  const beneath = new Map<string, ProjectItem>();
+  let overlays = new Map<string, ItemEffect>();
   const knownAsOf = new Map<string, number>();
   const amendedAt = new Map<string, number>();
   let clock = 0;
@@ -57,19 +62,17 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
 
   const mark = () => (clock += 1);
   const announce = () => set(({revision}) => ({revision: revision + 1}));
-  const confirmedItem = (id: string) =>
-    previews.get(id)?.confirmed ?? items.get(id);
+  const confirmedItem = (id: string) => beneath.get(id) ?? items.get(id);
 
   function showItem(confirmed: ProjectItem): void {
-    const preview = previews.get(confirmed.id);
-    if (preview) {
-      preview.confirmed = confirmed;
+    const {id} = confirmed;
+    const effect = overlays.get(id);
+    if (effect) {
+      beneath.set(id, confirmed);
+    } else {
+      beneath.delete(id);
     }
-    const shown = preview?.effects.reduce(
-      (item, effect) => effect(item),
-      confirmed,
-    );
-    items.set(confirmed.id, shown ?? confirmed);
+    items.set(id, effect?.(confirmed) ?? confirmed);
   }
 
   /** Those of the records that are neither outdated nor already held. */
@@ -95,7 +98,11 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
     const fresh = {
       projects: changedRecords(records.projects, id => projects.get(id), asOf),
       contents: changedRecords(records.contents, id => contents.get(id), asOf),
-      items: changedRecords(records.items, confirmedItem, asOf),
+      items: changedRecords(
+        records.items?.filter(({id}) => !removed.has(id)),
+        confirmedItem,
+        asOf,
+      ),
     };
     for (const project of fresh.projects) {
       projects.set(project.id, project);
@@ -140,25 +147,29 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
     },
 
     wasJustAmended: id =>
+      removed.has(id) ||
       Date.now() - (amendedAt.get(id) ?? items.get(id)?.amendedAt ?? 0) <
-      MAX_LAG_MS,
+        MAX_LAG_MS,
 
-    preview(item, effect) {
-      const preview = previews.get(item.id) ?? {
-        confirmed: items.get(item.id) ?? item,
-        effects: [],
-      };
-      previews.set(item.id, preview);
-      const show = (effects: ItemEffect[]) => {
-        preview.effects = effects;
-        showItem(preview.confirmed);
-        if (effects.length === 0) {
-          previews.delete(item.id);
-        }
+    removeItem(id) {
+      removed.add(id);
+      items.delete(id);
+      beneath.delete(id);
+      cache.remove('item', id);
+      announce();
+    },
+
+    readmitItem: removed.delete,
+
+    overlay(itemIds, effect) {
+      const affected = union([...overlays.keys()], itemIds).flatMap(
+        id => confirmedItem(id) ?? [],
+      );
+      overlays = new Map(itemIds.map(id => [id, effect]));
+      affected.forEach(showItem);
+      if (affected.length > 0) {
         announce();
-      };
-      show([...preview.effects, effect]);
-      return () => show(preview.effects.filter(other => other !== effect));
+      }
     },
 
     setOrder(id, itemIds) {
@@ -194,7 +205,9 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
 
     release(recordIds, orderIds = []) {
       for (const id of recordIds) {
-        [projects, items, contents, knownAsOf].forEach(held => held.delete(id));
+        [projects, items, beneath, contents, knownAsOf].forEach(held =>
+          held.delete(id),
+        );
       }
       for (const id of orderIds) {
         orders.delete(id);

@@ -2,8 +2,18 @@ import {
   fetchChoices,
   type ChoiceRequest,
 } from '../../api/github/repository/choices';
-import type {ChoicePage, Property} from '../../domain/content/detail';
-import {defineResource, usePages, useResource} from '../resource';
+import {required} from '../../api/github/transport/answer';
+import type {Content} from '../../domain/content';
+import {
+  choiceName,
+  type ChoicePage,
+  type Choices,
+  type Property,
+} from '../../domain/content/detail';
+import {Failure} from '../../domain/failure';
+import {nameKey} from '../../domain/text';
+import {defineResource, loaderOf, usePages, useResource} from '../resource';
+import type {Account} from '../scope';
 import {useDebouncedValue} from '../useDebouncedValue';
 
 const choicePage = defineResource<ChoiceRequest, ChoicePage>({
@@ -11,6 +21,39 @@ const choicePage = defineResource<ChoiceRequest, ChoicePage>({
   isCached: false,
   fetch: (request, {github}) => fetchChoices(github, request),
 });
+
+const NOUNS = {labels: 'label', milestone: 'milestone', issueType: 'type'};
+
+/** The label, milestone or type of that name in the content's repository. Rejects if it has none. */
+export async function findChoice<Name extends keyof typeof NOUNS>(
+  account: Account,
+  content: Content,
+  property: Name,
+  name: string,
+): Promise<Choices[Name]> {
+  const {id: repositoryId, nameWithOwner} = required(content.repository);
+  let after: string | undefined;
+  do {
+    const request: ChoiceRequest = {property, repositoryId, query: name, after};
+    const {data, failure} = await loaderOf(account, choicePage, request).load(
+      'open',
+    );
+    if (failure) {
+      throw failure;
+    }
+    const found = data?.choices.find(
+      choice => nameKey(choiceName(choice)) === nameKey(name),
+    );
+    if (found) {
+      return found as Choices[Name];
+    }
+    after = data?.next;
+  } while (after);
+  throw new Failure(
+    'rejected',
+    `${nameWithOwner} has no ${NOUNS[property]} “${name}”.`,
+  );
+}
 
 /**
  * A repository's people, labels, milestones or types, a page at a time. GitHub

@@ -1,7 +1,13 @@
 import type {GitHubClient} from '../../api/github/transport/client';
 import type {Outcome} from '../../domain/outcome';
 import {changedParts, type Texts} from '../../domain/textEdit/merge';
-import {rewriteQueueOf, runEdit, type EditTarget} from '../edit/editStore';
+import {
+  defineStep,
+  nothingToSend,
+  runStep,
+  type EditTarget,
+  type PlannedStep,
+} from '../edit';
 import type {Account} from '../scope';
 
 /** Something on GitHub that has text. `Held` is that thing as the API gives it. */
@@ -26,24 +32,27 @@ export function rewriteText<Held, Part extends string>(
   revise: (present: Texts<Part>) => Partial<Texts<Part>>,
   {isQuiet = false} = {},
 ): Promise<Outcome<Held>> {
-  let sent: Partial<Texts<Part>> | undefined;
-  return runEdit(account, {
-    isQuiet,
-    targets: [holder.target],
-    send: () =>
-      rewriteQueueOf(account)(async () => {
-        const held = await holder.fetch();
-        await holder.store(held);
-        const present = holder.textOf(held);
-        sent = changedParts(present, revise(present));
-        return isEmpty(sent) ? held : holder.send(account.github, held, sent);
-      }),
-    async readBack() {
-      const found = sent && (await holder.fetch());
-      return sent && found && isEmpty(changedParts(holder.textOf(found), sent))
-        ? found
-        : undefined;
+  const rewriteStep = defineStep({
+    target: () => holder.target,
+    async plan(): Promise<PlannedStep<Held>> {
+      const held = await holder.fetch();
+      await holder.store(held);
+      const present = holder.textOf(held);
+      const change = changedParts(present, revise(present));
+      if (isEmpty(change)) {
+        return nothingToSend(held);
+      }
+      return {
+        send: github => holder.send(github, held, change),
+        async readBack() {
+          const found = await holder.fetch();
+          return isEmpty(changedParts(holder.textOf(found), change))
+            ? found
+            : undefined;
+        },
+        apply: found => holder.store(found),
+      };
     },
-    apply: holder.store,
   });
+  return runStep(account, rewriteStep(holder), {isQuiet});
 }

@@ -1,7 +1,7 @@
 import type {Content} from '../../../domain/content';
 import type {CloseReason} from '../../../domain/content/detail';
 import type {GitHubClient} from '../transport/client';
-import {fetchContentSnapshot, sendChange, updateContent} from './detail';
+import {sendChange} from './detail';
 import {
   AddAssigneesDocument,
   AddLabelsDocument,
@@ -14,37 +14,18 @@ import {
   SetIssueTypeDocument,
 } from './generated/properties';
 
-export interface ListChange {
+interface ListChange {
   list: 'assignees' | 'labels';
   ids: string[];
   isAdding: boolean;
 }
 
-/** A draft takes only a whole list, which is therefore read just before. */
-async function sendDraftAssignees(
-  github: GitHubClient,
-  draft: Content,
-  {ids, isAdding}: ListChange,
-) {
-  const {content} = await fetchContentSnapshot(github, draft.id, 'draft');
-  const others = content.assignees
-    .map(({id}) => id)
-    .filter(id => !ids.includes(id));
-  return updateContent(github, draft, {
-    assigneeIds: isAdding ? [...others, ...ids] : others,
-  });
-}
-
+/** Not for a draft, which takes only a whole list. */
 export function sendListChange(
   github: GitHubClient,
-  content: Content,
-  change: ListChange,
+  {id}: Content,
+  {list, ids, isAdding}: ListChange,
 ) {
-  const {id, kind} = content;
-  const {list, ids, isAdding} = change;
-  if (kind === 'draft') {
-    return sendDraftAssignees(github, content, change);
-  }
   if (list === 'labels') {
     const input = {labelableId: id, labelIds: ids};
     return isAdding

@@ -1,10 +1,6 @@
 import type {FieldValue, ProjectItem} from '../../../domain/project';
-import type {
-  FieldChange,
-  ItemChange,
-} from '../../../domain/projectItem/itemChange';
+import type {FieldChange} from '../../../domain/projectItem/itemChange';
 import {required} from '../transport/answer';
-import {writeOf, writeTogether, type Write} from '../transport/batch';
 import type {GitHubClient} from '../transport/client';
 import {retryOnConflict} from './conflicts';
 import {
@@ -49,40 +45,46 @@ function issueFieldInput(value: FieldValue) {
 }
 
 /** An undefined value clears the field. */
-export const issueFieldWrite = (
+export async function updateIssueFieldValue(
+  github: GitHubClient,
   issueId: string,
   fieldId: string,
   value: FieldValue | undefined,
-): Write =>
-  writeOf(SetIssueFieldValueDocument, {
-    issueId,
-    issueFields: [
-      {fieldId, ...(value ? issueFieldInput(value) : {delete: true})},
-    ],
+): Promise<void> {
+  const issueFields = [
+    {fieldId, ...(value ? issueFieldInput(value) : {delete: true})},
+  ];
+  await github.mutate(SetIssueFieldValueDocument, {
+    input: {issueId, issueFields},
   });
-
-function fieldWrite({item, field, value}: FieldChange): Write {
-  if (field.issueFieldId) {
-    return issueFieldWrite(required(item.contentId), field.issueFieldId, value);
-  }
-  const target = {...addressOf(item), fieldId: field.id};
-  if (!value) {
-    return writeOf(ClearFieldValueDocument, target);
-  }
-  return writeOf(SetFieldValueDocument, {...target, value: fieldInput(value)});
 }
 
-const writeFor = (change: ItemChange): Write =>
-  'field' in change
-    ? fieldWrite(change)
-    : writeOf(
-        change.archived ? ArchiveItemDocument : UnarchiveItemDocument,
-        addressOf(change.item),
-      );
+export async function updateFieldValue(
+  github: GitHubClient,
+  {item, field, value}: FieldChange,
+): Promise<void> {
+  const target = {...addressOf(item), fieldId: field.id};
+  if (field.issueFieldId) {
+    const issueId = required(item.contentId);
+    await updateIssueFieldValue(github, issueId, field.issueFieldId, value);
+  } else if (value) {
+    const input = {...target, value: fieldInput(value)};
+    await github.mutate(SetFieldValueDocument, {input});
+  } else {
+    await github.mutate(ClearFieldValueDocument, {input: target});
+  }
+}
 
-/** One request. Gives each change's refusal, or undefined where it was applied. */
-export const updateItems = (github: GitHubClient, changes: ItemChange[]) =>
-  writeTogether(github, changes.map(writeFor));
+export async function updateArchived(
+  github: GitHubClient,
+  item: ProjectItem,
+  archived: boolean,
+): Promise<void> {
+  const input = addressOf(item);
+  await (archived
+    ? github.mutate(ArchiveItemDocument, {input})
+    : github.mutate(UnarchiveItemDocument, {input}));
+}
 
 /** Null puts the item first. */
 export async function updateItemPosition(

@@ -1,18 +1,9 @@
+import {Kind, parse, print, visit} from 'graphql/language';
+import pLimit from 'p-limit';
 import {Failure} from '../../../domain/failure';
 import {sleep} from '../../sleep';
-import {isTopLevel} from './answer';
-import type {GitHubClient, Operation} from './client';
-
-/** A mutation whose only variable is `$input`, and which uses no fragments. */
-export interface Write {
-  text: string;
-  input: unknown;
-}
-
-export const writeOf = <Input>(
-  operation: Operation<unknown, {input: Input}>,
-  input: NoInfer<Input>,
-): Write => ({text: operation.toString(), input});
+import {isTopLevel, required} from './answer';
+import type {GitHubClient} from './client';
 
 /** GitHub runs out of resources on larger batches. */
 export const WRITES_A_REQUEST = 5;
@@ -23,50 +14,102 @@ const WRITE_PAUSE_MS = 1_000;
 export const pauseBetweenWrites = (signal?: AbortSignal): Promise<void> =>
   sleep(WRITE_PAUSE_MS, signal).catch(() => {});
 
-const MUTATION = /\(\$input: (\w+!)\) \{([^]*)\}/;
+/** A mutation with one top-level field, waiting for its answer. */
+interface Write {
+  text: string;
+  variables: unknown;
+  resolve(data: unknown): void;
+  reject(error: unknown): void;
+}
 
-function combine(writes: Write[]) {
-  const parts = writes.map(({text, input}, index) => {
-    const [, type, field = ''] = MUTATION.exec(text) ?? [];
-    const alias = `write${index}`;
-    return {
-      alias,
-      input,
-      variable: `$${alias}: ${type}`,
-      field: `${alias}: ${field.trim().replace('$input', () => `$${alias}`)}`,
-    };
+/** A write's parts, renamed so that they can share a document with others'. */
+function partsOf(write: Write, index: number) {
+  const alias = `write${index}`;
+  const renamed = (name: string) => `${name}${index}`;
+  const {definitions} = visit(parse(write.text), {
+    Variable: {
+      leave: node => ({
+        ...node,
+        name: {...node.name, value: renamed(node.name.value)},
+      }),
+    },
   });
-  const variables = parts.map(part => part.variable).join(', ');
-  const fields = parts.map(part => part.field).join('\n');
+  const {selectionSet, variableDefinitions = []} = required(
+    definitions.find(node => node.kind === Kind.OPERATION_DEFINITION),
+  );
+  const field = required(
+    selectionSet.selections.find(node => node.kind === Kind.FIELD),
+  );
   return {
-    text: `mutation Batch(${variables}) {\n${fields}\n}`,
-    variables: Object.fromEntries(parts.map(part => [part.alias, part.input])),
-    aliases: parts.map(part => part.alias),
+    ...write,
+    alias,
+    answerKey: (field.alias ?? field.name).value,
+    field: print({...field, alias: {kind: Kind.NAME, value: alias}}),
+    declarations: variableDefinitions.map(print),
+    fragments: definitions
+      .filter(node => node.kind === Kind.FRAGMENT_DEFINITION)
+      .map(print),
+    values: Object.entries(write.variables ?? {}).map(([name, value]) => [
+      renamed(name),
+      value,
+    ]),
   };
 }
 
-/**
- * Sends the writes in one request, in which GitHub runs them one after another.
- * Gives each one's refusal, or undefined where it was applied.
- */
-export async function writeTogether(
-  github: GitHubClient,
-  writes: Write[],
-): Promise<(Failure | undefined)[]> {
+/** One request, in which GitHub runs the writes one after another. */
+async function sendTogether(github: GitHubClient, writes: Write[]) {
   const [only] = writes;
   if (only && writes.length === 1) {
-    const {failures} = await github.write(only.text, {input: only.input});
-    return [failures.find(isTopLevel)];
+    only.resolve(await github.mutate(only.text, only.variables));
+    return;
   }
-  const {text, variables, aliases} = combine(writes);
+  const parts = writes.map(partsOf);
+  const text = [
+    `mutation Batch(${parts.flatMap(part => part.declarations).join(', ')}) {`,
+    ...parts.map(part => part.field),
+    '}',
+    ...new Set(parts.flatMap(part => part.fragments)),
+  ].join('\n');
   const {data, failures} = await github.write<Record<string, unknown>, unknown>(
     text,
-    variables,
+    Object.fromEntries(parts.flatMap(part => part.values)),
   );
   const refusals = failures.filter(isTopLevel);
-  return aliases.map(
-    alias =>
-      refusals.find(({facts}) => facts.path?.[0] === alias) ??
-      (data[alias] ? undefined : (refusals[0] ?? new Failure('server'))),
-  );
+  for (const {alias, answerKey, resolve, reject} of parts) {
+    const own = refusals.find(({facts}) => facts.path?.[0] === alias);
+    if (data[alias] && !own) {
+      resolve({[answerKey]: data[alias]});
+    } else {
+      const general = refusals.find(({facts}) => !facts.path?.length);
+      reject(own ?? general ?? new Failure('server'));
+    }
+  }
+}
+
+/** A client whose mutations share requests if they are made together, with GitHub's pause between. */
+export function batching(github: GitHubClient): GitHubClient {
+  const inTurn = pLimit(1);
+  const waiting: Write[] = [];
+  let pausedUntil = 0;
+
+  async function sendWaiting() {
+    if (waiting.length === 0) {
+      return;
+    }
+    await sleep(Math.max(0, pausedUntil - Date.now()));
+    const writes = waiting.splice(0, WRITES_A_REQUEST);
+    await sendTogether(github, writes).catch(error =>
+      writes.forEach(({reject}) => reject(error)),
+    );
+    pausedUntil = Date.now() + WRITE_PAUSE_MS;
+  }
+
+  return {
+    ...github,
+    mutate: (operation, variables) =>
+      new Promise((resolve, reject) => {
+        waiting.push({text: operation.toString(), variables, resolve, reject});
+        inTurn(sendWaiting);
+      }),
+  };
 }

@@ -9,15 +9,24 @@ import type {Failure} from '../../../domain/failure';
 import {FailureNotice, Notice} from '../../common';
 import {COLUMN} from '../../layout';
 
-const CREATED = {
-  title: 'The issue was created',
-  detail: 'It isn’t in the project yet. Saving again only adds it.',
-};
-
-const UNCONFIRMED = {
-  title: 'GitHub didn’t confirm the last try',
-  detail: 'Saving again looks for it first, so that you don’t end up with two.',
-};
+function describeAttempt({title, issueId, itemId}: Attempt) {
+  if (issueId) {
+    return {
+      title: 'The issue was created',
+      detail: `“${title}” isn’t in the project yet. Saving again only adds it.`,
+    };
+  }
+  return itemId
+    ? {
+        title: 'The draft was created',
+        detail: `Saving again opens “${title}”.`,
+      }
+    : {
+        title: 'GitHub didn’t confirm the last try',
+        detail:
+          'Saving again looks for it first, so that you don’t end up with two.',
+      };
+}
 
 interface EditorNoticesProps {
   disabledReason?: DisabledReason;
@@ -36,7 +45,7 @@ export function EditorNotices({
     <View className={`${COLUMN} gap-2 pt-3`}>
       {obstacle ? <Notice tone="caution" title={obstacle} /> : null}
       {failure && <FailureNotice failure={failure} />}
-      {attempt && <Notice {...(attempt.issueId ? CREATED : UNCONFIRMED)} />}
+      {attempt && <Notice {...describeAttempt(attempt)} />}
     </View>
   ) : null;
 }

@@ -1,10 +1,13 @@
 import {useState} from 'react';
-import {asUnsavedItem, type NewItem} from '../../../domain/content/unsaved';
+import {isSameText} from '../../../domain/content/itemText';
+import type {NewItem} from '../../../domain/content/unsaved';
 import {
   createItem,
-  isUnconfirmed,
+  unsavedItems,
   type Created,
+  type CreationAnswers,
 } from '../../../stores/content/createItem';
+import {questionIn} from '../../../stores/content/creationStep';
 import {useProjectDisabledReason} from '../../../stores/edit/disabledReasons';
 import {useIsPending} from '../../../stores/edit/editStore';
 import {projectFields} from '../../../stores/project/projectFields';
@@ -13,14 +16,14 @@ import {useIssueRepositories} from '../../../stores/repository/viewerRepositorie
 import {useResource} from '../../../stores/resource';
 import {useAccount} from '../../../stores/scope';
 import {useToasts} from '../../../stores/toastStore';
-import {useUnsentText} from '../../../stores/unsentTextStore';
+import {useUnsent} from '../../../stores/unsentKind';
 import {Card, Row} from '../../common';
 import {DirectoryPicker} from '../../project';
 import {useRouter} from '../../layout';
+import {CreationQuestion} from './CreationQuestion';
 import {EditorFrame} from './EditorFrame';
 import {EditorNotices} from './EditorNotices';
 import {RepositoryPicker} from './RepositoryPicker';
-import {ResendDialog} from './ResendDialog';
 import {useSaving} from './useSaving';
 
 interface NewItemFormProps {
@@ -31,12 +34,12 @@ interface NewItemFormProps {
 
 export function NewItemForm({mode, projectId}: NewItemFormProps) {
   const {goBack, openScreen, replaceScreen} = useRouter();
-  const key = `new/${mode}/${projectId}`;
+  const id = `${mode}/${projectId}`;
   const isIssue = mode === 'issue';
+  const heading = isIssue ? 'New issue' : 'New draft';
   const account = useAccount();
-  const kept = asUnsavedItem(useUnsentText(state => state.values[key]));
-  const keep = useUnsentText(state => state.keep);
-  const discard = useUnsentText(state => state.discard);
+  const slot = unsavedItems.at(account, id);
+  const kept = useUnsent(unsavedItems, id);
   const showToast = useToasts(state => state.show);
   const {attempt, ...typed} = kept ?? {projectId, title: '', body: ''};
 
@@ -48,17 +51,26 @@ export function NewItemForm({mode, projectId}: NewItemFormProps) {
   const {usual} = useIssueRepositories(isIssue ? typed.projectId : undefined);
   const repository = typed.repository ?? usual;
   const disabledReason = useProjectDisabledReason(project);
-  const isSaving = useIsPending(key);
+  const isSaving = useIsPending(slot.key);
   const {failure, follow, dismissFailure} = useSaving();
   const [picking, setPicking] = useState<'repository' | 'project'>();
-  const asksToResend = failure && isUnconfirmed(failure);
+  // The attempt's own notice says more, and follows a late confirmation.
+  const showsFailure =
+    !questionIn(failure) &&
+    !(failure?.facts.isUnconfirmed && (attempt?.issueId ?? attempt?.itemId));
 
   const change = (changes: Partial<NewItem>) =>
-    keep(key, {...typed, attempt, ...changes});
+    slot.keep({...typed, attempt, ...changes});
 
-  function showCreated({contentId, hasUnsentChanges}: Created) {
+  function showCreated({contentId, laterText}: Created) {
+    if (laterText === 'inForm') {
+      showToast({
+        message: 'The first one is finished. Save to create this one.',
+      });
+      return;
+    }
     replaceScreen('Item', {contentId});
-    if (hasUnsentChanges) {
+    if (laterText === 'inEdit') {
       openScreen('Editor', {mode: 'edit', contentId});
       showToast({
         message:
@@ -67,19 +79,18 @@ export function NewItemForm({mode, projectId}: NewItemFormProps) {
     }
   }
 
-  const save = (mayResend = false) =>
+  const save = (answers?: CreationAnswers) =>
     follow(
-      createItem(account, key, {...typed, repository}, {mayResend}),
+      createItem(account, slot, {...typed, repository}, answers),
       showCreated,
-      ({hasUnsentChanges}) =>
-        hasUnsentChanges
-          ? 'The first try did go through. Your later changes are kept under Edit.'
-          : undefined,
+      ({laterText}) =>
+        laterText &&
+        `The first try did go through. Your later text is kept under ${laterText === 'inEdit' ? 'Edit' : heading}.`,
     );
 
   return (
     <EditorFrame
-      heading={isIssue ? 'New issue' : 'New draft'}
+      heading={heading}
       subtitle={project?.title}
       text={typed}
       onChange={change}
@@ -87,11 +98,11 @@ export function NewItemForm({mode, projectId}: NewItemFormProps) {
       disabledReason={disabledReason}
       isReady={!isIssue || repository !== undefined}
       isSaving={isSaving}
-      onSave={save}
+      onSave={() => save()}
       onDiscard={
         attempt || typed.title || typed.body
           ? () => {
-              discard(key);
+              slot.discard();
               goBack();
             }
           : undefined
@@ -99,7 +110,7 @@ export function NewItemForm({mode, projectId}: NewItemFormProps) {
       notices={
         <EditorNotices
           disabledReason={disabledReason}
-          failure={asksToResend ? undefined : failure}
+          failure={showsFailure ? failure : undefined}
           attempt={isSaving ? undefined : attempt}
         />
       }>
@@ -108,7 +119,7 @@ export function NewItemForm({mode, projectId}: NewItemFormProps) {
           <Row
             label="Repository"
             value={repository?.nameWithOwner ?? 'Choose…'}
-            disabled={isSaving || attempt?.issueId !== undefined}
+            disabled={isSaving}
             onPress={() => setPicking('repository')}
           />
         )}
@@ -131,13 +142,16 @@ export function NewItemForm({mode, projectId}: NewItemFormProps) {
         <DirectoryPicker
           title="Project"
           selectedId={typed.projectId}
-          onPick={({id}) => change({projectId: id, repository})}
+          onPick={picked => change({projectId: picked.id, repository})}
           onClose={() => setPicking(undefined)}
         />
       )}
-      {asksToResend && (
-        <ResendDialog onConfirm={() => save(true)} onClose={dismissFailure} />
-      )}
+      <CreationQuestion
+        failure={failure}
+        hasNewText={attempt && !isSameText(attempt, typed)}
+        onAnswer={save}
+        onClose={dismissFailure}
+      />
     </EditorFrame>
   );
 }

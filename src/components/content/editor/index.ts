@@ -1,6 +1,6 @@
 export * from './CandidateRow';
 export * from './NewItemForm';
 export * from './RepositoryPicker';
-export * from './ResendDialog';
+export * from './CreationQuestion';
 export * from './EditItemForm';
 export * from './useAdditions';

@@ -1,24 +1,26 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import type {Content} from '../../../domain/content';
-import {
-  addAllToProject,
-  summarizeAdditions,
-  type AdditionReport,
-} from '../../../stores/projectItem/addAll';
+import type {ProjectSummary} from '../../../domain/project';
+import {usePendingSteps} from '../../../stores/edit';
+import {useBulk} from '../../../stores/edit/bulkStore';
+import {addAllToProject} from '../../../stores/projectItem/addToProject';
 import {useAccount} from '../../../stores/scope';
-import {useToasts} from '../../../stores/toastStore';
+import {useLatest} from '../../common';
 import {useRouter} from '../../layout';
 
 /** What is chosen to be added, across searches. Whatever fails stays chosen. */
-export function useAdditions(projectId: string) {
+export function useAdditions(project: ProjectSummary | undefined) {
   const {goBack} = useRouter();
   const account = useAccount();
   const navigation = useNavigation();
-  const showToast = useToasts(state => state.show);
   const [chosen, setChosen] = useState<Content[]>([]);
-  const [done, setDone] = useState<number>();
-  const [failed, setFailed] = useState<AdditionReport['failed']>([]);
+  const latestChosen = useLatest(chosen);
+  const done = useBulk(({progress}) => progress?.done ?? 0);
+  const isAdding = usePendingSteps().some(
+    ({target}) =>
+      target.aspect === 'projects' && chosen.some(({id}) => id === target.id),
+  );
 
   const toggle = useCallback(
     (content: Content) =>
@@ -29,19 +31,11 @@ export function useAdditions(projectId: string) {
     [],
   );
 
-  async function add() {
-    const report = await addAllToProject(account, projectId, chosen, setDone);
-    const hasFailures = report.failed.length > 0;
-    setDone(undefined);
-    setFailed(report.failed);
-    setChosen(report.failed.map(({content}) => content));
-    if (!account.signal.aborted) {
-      showToast({
-        message: summarizeAdditions(report),
-        tone: hasFailures ? 'bad' : 'plain',
-      });
-    }
-    if (!hasFailures && navigation.isFocused()) {
+  function release(addedIds: string[]) {
+    const left = latestChosen.current.filter(({id}) => !addedIds.includes(id));
+    latestChosen.current = left;
+    setChosen(left);
+    if (left.length === 0 && navigation.isFocused()) {
       goBack();
     }
   }
@@ -49,9 +43,7 @@ export function useAdditions(projectId: string) {
   return {
     chosen,
     toggle,
-    add,
-    done,
-    failed,
-    dismissFailed: () => setFailed([]),
+    add: () => project && addAllToProject(account, project, chosen, release),
+    done: isAdding ? done : undefined,
   };
 }

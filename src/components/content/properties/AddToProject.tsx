@@ -3,7 +3,7 @@ import {disabledText} from '../../../domain/disabledReason';
 import type {Entry} from '../../../domain/project';
 import {useProjectDisabledReason} from '../../../stores/edit/disabledReasons';
 import {useIsPending} from '../../../stores/edit/editStore';
-import {joinProject} from '../../../stores/projectItem/membershipEdits';
+import {addToProject} from '../../../stores/projectItem/addToProject';
 import {useAccount} from '../../../stores/scope';
 import {Button} from '../../common';
 import {DirectoryPicker} from '../../project';
@@ -34,7 +34,7 @@ export function AddToProject({contentId, entries}: AddToProjectProps) {
         <DirectoryPicker
           title="Add to project"
           exceptIds={entries.map(({project}) => project.id)}
-          onPick={project => joinProject(account, contentId, project)}
+          onPick={project => addToProject(account, project, contentId)}
           onClose={() => setIsPicking(false)}
         />
       )}

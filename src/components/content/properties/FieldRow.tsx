@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {View} from 'react-native';
 import type {DisabledReason} from '../../../domain/disabledReason';
 import type {Outcome} from '../../../domain/outcome';
@@ -7,6 +8,7 @@ import {
   isSameValue,
   valueText,
 } from '../../../domain/project/fieldValues';
+import type {ValueChange} from '../../../domain/projectItem/itemChange';
 import {OptionBadge, OptionDot, Text} from '../../common';
 import {FieldValuePicker} from '../../project/fields';
 import {PropertyRow} from './PropertyRow';
@@ -21,7 +23,37 @@ interface FieldRowProps {
   disabledReason?: DisabledReason;
   detail?: string;
   warningFor?(value: FieldValue): string | undefined;
-  onSave(value: FieldValue | undefined): Promise<Outcome<unknown>>;
+  onSave(change: ValueChange): Promise<Outcome<unknown>>;
+}
+
+type FieldSheetProps = Pick<
+  FieldRowProps,
+  'field' | 'value' | 'subtitle' | 'warningFor' | 'onSave'
+> & {busy: boolean; onClose(): void};
+
+/** Holds the value as it was on opening, so that a refresh meanwhile isn't taken for an edit. */
+function FieldSheet({value, onSave, ...picker}: FieldSheetProps) {
+  const {field, onClose} = picker;
+  const [base] = useState({value});
+
+  async function save(picked: FieldValue | undefined) {
+    // Any other choice is written even if it shows already, since GitHub may hold another.
+    const isUnedited =
+      ['text', 'multi_select'].includes(field.type) &&
+      isSameValue(picked, base.value);
+    if (isUnedited || (await onSave({field, value: picked, base})).ok) {
+      onClose();
+    }
+  }
+
+  return (
+    <FieldValuePicker
+      {...picker}
+      value={base.value}
+      keepsTypedText
+      onPick={save}
+    />
+  );
 }
 
 export function FieldRow({
@@ -31,7 +63,6 @@ export function FieldRow({
   isStatus,
   disabledReason,
   detail,
-  onSave,
   ...sheet
 }: FieldRowProps) {
   const options = chosenOptions(field, value);
@@ -51,20 +82,8 @@ export function FieldRow({
       target={{id: ownerId, aspect: field.id}}
       disabledReason={disabledReason}
       detail={detail}
-      renderPicker={({onClose, busy}) => (
-        <FieldValuePicker
-          {...sheet}
-          field={field}
-          value={value}
-          keepsTypedText
-          busy={busy}
-          onPick={async picked => {
-            if (isSameValue(picked, value) || (await onSave(picked)).ok) {
-              onClose();
-            }
-          }}
-          onClose={onClose}
-        />
+      renderPicker={picker => (
+        <FieldSheet {...sheet} {...picker} field={field} value={value} />
       )}>
       {options.length > 0 && drawing}
     </PropertyRow>

@@ -1,7 +1,7 @@
 import type {Content} from '../../../domain/content';
 import type {IssueValue} from '../../../domain/content/detail';
 import {useContentDisabledReason} from '../../../stores/content/disabledReasons';
-import {setIssueField} from '../../../stores/projectItem/membershipEdits';
+import {setIssueField} from '../../../stores/projectItem/fieldEdits';
 import {useAccount} from '../../../stores/scope';
 import {Card, SectionLabel} from '../../common';
 import {DisabledNote} from './DisabledNote';
@@ -26,9 +26,7 @@ export function IssueFieldsCard({issue, values}: IssueFieldsCardProps) {
             field={field}
             value={value}
             disabledReason={disabledReason}
-            onSave={picked =>
-              setIssueField(account, issue.id, {field, value: picked})
-            }
+            onSave={change => setIssueField(account, issue.id, change)}
           />
         ))}
       </Card>

@@ -14,7 +14,7 @@ import {
   useContentDisabledReason,
 } from '../../../stores/content/disabledReasons';
 import {useProjectDisabledReason} from '../../../stores/edit/disabledReasons';
-import {setItemField} from '../../../stores/projectItem/membershipEdits';
+import {setItemField} from '../../../stores/projectItem/fieldEdits';
 import {useAccount} from '../../../stores/scope';
 import {Card, Notice, SectionLabel} from '../../common';
 import {DisabledNote} from './DisabledNote';
@@ -82,7 +82,7 @@ export function MembershipCard({
                   disabledText(unlessOffline(issueDisabledReason))
                 }
                 warningFor={value => warningFor(field, value)}
-                onSave={value => setItemField(account, {item, field, value})}
+                onSave={change => setItemField(account, {...change, item})}
               />
               {warning && field === target ? (
                 <Notice tone="caution" title={warning} className="mx-2 mb-2" />

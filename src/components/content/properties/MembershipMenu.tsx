@@ -6,8 +6,10 @@ import {
 } from '../../../domain/disabledReason';
 import type {Entry} from '../../../domain/project';
 import {useIsPending} from '../../../stores/edit/editStore';
-import {changeItem} from '../../../stores/projectItem/itemEdits';
-import {removeFromProject} from '../../../stores/projectItem/membershipEdits';
+import {
+  archiveEntry,
+  removeFromProject,
+} from '../../../stores/projectItem/membershipEdits';
 import {useAccount} from '../../../stores/scope';
 import {useToasts} from '../../../stores/toastStore';
 import {ActionSheet, ConfirmDialog, IconButton} from '../../common';
@@ -32,18 +34,6 @@ export function MembershipMenu({
     disabled: Boolean(disabledReason),
     detail: disabledText(disabledReason),
   };
-
-  async function archive() {
-    if ((await changeItem(account, {item, archived: true})).ok) {
-      toast({
-        message: `Archived in ${project.title}`,
-        action: {
-          label: 'Undo',
-          run: () => changeItem(account, {item, archived: false}),
-        },
-      });
-    }
-  }
 
   async function remove() {
     if ((await removeFromProject(account, item)).ok) {
@@ -94,7 +84,7 @@ export function MembershipMenu({
           title={`Archive in ${project.title}?`}
           message="The item is hidden from the project and keeps its values."
           confirmLabel="Archive"
-          onConfirm={archive}
+          onConfirm={() => archiveEntry(account, {item, project})}
           onClose={close}
         />
       )}

@@ -3,7 +3,7 @@ import {
   disabledText,
   type DisabledReason,
 } from '../../../domain/disabledReason';
-import {useIsPending, type EditTarget} from '../../../stores/edit/editStore';
+import {useIsPending, type EditTarget} from '../../../stores/edit';
 import {Row, Text} from '../../common';
 
 interface PropertyRowProps {

@@ -1,33 +1,26 @@
 import {useMemo, useState} from 'react';
 import type {Content} from '../../../domain/content';
+import {choiceName} from '../../../domain/content/detail';
 import {usualRepositories} from '../../../domain/repository';
 import {distinctByName} from '../../../domain/text';
-import {
-  setIssueType,
-  setListed,
-  setMilestone,
-} from '../../../stores/content/contentEdits';
+import {setIssueType, setMilestone} from '../../../stores/content/contentEdits';
+import {setAssignees, setLabels} from '../../../stores/content/listEdits';
+import {askedContent, pendingStepsOf} from '../../../stores/edit';
 import {useDraftHome} from '../../../stores/projectItem/memberEntries';
 import {useProjectEntries} from '../../../stores/records/entries';
 import {useAccount} from '../../../stores/scope';
-import {Avatar, Icon, LabelDot, OptionDot} from '../../common';
-import {RepositoryChoices} from './RepositoryChoices';
+import {PropertyPicker} from './PropertyPicker';
 
 export interface ContentPickerProps {
   content: Content;
   onClose(): void;
 }
 
-/** Holds the list as it was on opening, so that a refresh meanwhile isn't taken for an edit. */
-function useListPicker(content: Content, list: 'assignees' | 'labels') {
+/** What the person had last asked for on opening, so that a refresh meanwhile isn't taken for an edit. */
+function useOpenedWith(content: Content): Content {
   const account = useAccount();
-  const [seen] = useState(content);
-  return {
-    multiple: true,
-    isSelected: (choice: {id: string}) =>
-      seen[list].some(({id}) => id === choice.id),
-    onPick: (ids: string[]) => setListed(account, seen, list, ids),
-  };
+  const [seen] = useState(() => askedContent(pendingStepsOf(account), content));
+  return seen;
 }
 
 /** A draft has no repository, so its project's people and usual repository stand in. */
@@ -48,40 +41,32 @@ function useAssigneeSource(content: Content) {
 }
 
 export function AssigneePicker({content, onClose}: ContentPickerProps) {
-  const {viewer} = useAccount();
+  const account = useAccount();
+  const seen = useOpenedWith(content);
   const {repositoryId, colleagues} = useAssigneeSource(content);
   return (
-    <RepositoryChoices
-      {...useListPicker(content, 'assignees')}
-      title="Assignees"
+    <PropertyPicker
       property="assignees"
       repositoryId={repositoryId}
-      pinned={[...content.assignees, viewer, ...colleagues]}
+      pinned={[...seen.assignees, account.viewer, ...colleagues]}
+      selectedNames={seen.assignees.map(choiceName)}
       isOffered={({isBot}) => !isBot || content.kind !== 'draft'}
-      describe={person => ({
-        label: person.login,
-        detail: person.isBot ? 'Bot' : (person.name ?? undefined),
-        leading: <Avatar person={person} size={24} />,
-      })}
+      onPick={people => setAssignees(account, seen, people)}
       onClose={onClose}
     />
   );
 }
 
 export function LabelPicker({content, onClose}: ContentPickerProps) {
+  const account = useAccount();
+  const seen = useOpenedWith(content);
   return (
-    <RepositoryChoices
-      {...useListPicker(content, 'labels')}
-      title="Labels"
+    <PropertyPicker
       property="labels"
       repositoryId={content.repository?.id}
-      pinned={content.labels}
-      describe={({name, color, description}) => ({
-        label: name,
-        detail: description ?? undefined,
-        leading: <LabelDot color={color} />,
-      })}
-      emptyText="This repository has no labels"
+      pinned={seen.labels}
+      selectedNames={seen.labels.map(choiceName)}
+      onPick={labels => setLabels(account, seen, labels)}
       onClose={onClose}
     />
   );
@@ -89,27 +74,14 @@ export function LabelPicker({content, onClose}: ContentPickerProps) {
 
 export function MilestonePicker({content, onClose}: ContentPickerProps) {
   const account = useAccount();
-  const {milestone} = content;
+  const {milestone} = useOpenedWith(content);
   return (
-    <RepositoryChoices
-      title="Milestone"
+    <PropertyPicker
       property="milestone"
       repositoryId={content.repository?.id}
       pinned={milestone && [milestone]}
-      isSelected={({id}) => id === milestone?.id}
-      describe={({title, closed, dueOn}) => ({
-        label: title,
-        detail: closed
-          ? 'Closed'
-          : dueOn
-            ? `Due ${dueOn.slice(0, 10)}`
-            : undefined,
-        leading: <Icon name="milestone" size={16} tone="ink-faint" />,
-      })}
-      emptyText="This repository has no milestones"
-      onPick={([id]) =>
-        id !== milestone?.id && setMilestone(account, content, id)
-      }
+      selectedNames={milestone && [milestone.title]}
+      onPick={([picked]) => setMilestone(account, content, picked)}
       onClose={onClose}
     />
   );
@@ -117,23 +89,13 @@ export function MilestonePicker({content, onClose}: ContentPickerProps) {
 
 export function IssueTypePicker({content, onClose}: ContentPickerProps) {
   const account = useAccount();
+  const {issueType} = useOpenedWith(content);
   return (
-    <RepositoryChoices
-      title="Type"
+    <PropertyPicker
       property="issueType"
       repositoryId={content.repository?.id}
-      isSelected={({name}) => name === content.issueType}
-      describe={({name, color}) => ({
-        label: name,
-        leading: <OptionDot color={color} />,
-      })}
-      emptyText="This organization has no issue types"
-      onPick={(ids, offered) => {
-        const type = offered.find(({id}) => ids.includes(id));
-        if (type?.name !== content.issueType) {
-          setIssueType(account, content, type);
-        }
-      }}
+      selectedNames={issueType ? [issueType] : []}
+      onPick={([picked]) => setIssueType(account, content, picked)}
       onClose={onClose}
     />
   );

@@ -1,1 +1,2 @@
 export * from './Properties';
+export {PropertyPicker} from './PropertyPicker';

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {disabledText} from '../../../domain/disabledReason';
-import type {Entry} from '../../../domain/project';
+import {titleOf, type Entry} from '../../../domain/project';
 import {statusFieldOf} from '../../../domain/project/fields';
 import {movesContent, planMove} from '../../../domain/projectItem/plans';
 import {positionFor, slotsFor} from '../../../domain/projectItem/slots';
@@ -11,7 +11,12 @@ import {
   type Group,
 } from '../../../domain/projectView/grouping';
 import {useProjectDisabledReason} from '../../../stores/edit/disabledReasons';
-import {moveEntry, type Move} from '../../../stores/projectItem/itemMoves';
+import {
+  moveEntry,
+  useIsOrderComplete,
+  type Move,
+} from '../../../stores/projectItem/itemMoves';
+import {useAskedView} from '../../../stores/projectView/askedView';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {useAccount} from '../../../stores/scope';
 import {
@@ -24,7 +29,6 @@ import {
   Sheet,
   Text,
 } from '../../common';
-import {titleOf} from '../card/entryFacts';
 
 /** The view's own groups where a move can set them. Status is offered unless another field is. */
 function destinationsOf(
@@ -84,11 +88,16 @@ function Destinations({entry, view, disabled, onMove}: ChoicesProps) {
 function Positions({entry, view, disabled, onMove}: ChoicesProps) {
   const home = view.groups.find(({entries}) => entries.includes(entry));
   const slots = slotsFor(entry, home?.entries ?? [], view);
+  const isComplete = useIsOrderComplete(entry.project.id);
   const steps = [
     {label: 'Top', icon: 'arrow-up-to-line', slot: slots.first},
     {label: 'Up', icon: 'arrow-up', slot: slots.natural - 1},
     {label: 'Down', icon: 'arrow-down', slot: slots.natural + 1},
-    {label: 'Bottom', icon: 'arrow-down-to-line', slot: slots.last},
+    {
+      label: 'Bottom',
+      icon: 'arrow-down-to-line',
+      slot: isComplete ? slots.last : slots.natural,
+    },
   ] as const;
   return (
     <View className="flex-row flex-wrap gap-x-2">
@@ -106,6 +115,11 @@ function Positions({entry, view, disabled, onMove}: ChoicesProps) {
           />
         );
       })}
+      {!isComplete && (
+        <Text size="footnote" tone="ink-soft" className="w-full px-0.5 pt-1">
+          Bottom is available once the whole project has loaded.
+        </Text>
+      )}
     </View>
   );
 }
@@ -117,8 +131,9 @@ interface MoveSheetProps {
 }
 
 /** Does by taps what dragging a card does. */
-export function MoveSheet({itemId, view, onClose}: MoveSheetProps) {
+export function MoveSheet({itemId, view: shown, onClose}: MoveSheetProps) {
   const account = useAccount();
+  const view = useAskedView(shown);
   const entry = view.entries.find(({item}) => item.id === itemId);
   const disabledReason = useProjectDisabledReason(entry?.project);
   if (!entry) {

@@ -9,10 +9,11 @@ import type {Group} from '../../../domain/projectView/grouping';
 import {useProjectDisabledReasonOf} from '../../../stores/edit/disabledReasons';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {
-  useQuickAdd,
+  quickAdd,
   useQuickTitle,
 } from '../../../stores/projectView/quickAddStore';
 import {useViewStates} from '../../../stores/projectView/viewStateStore';
+import {useAccount} from '../../../stores/scope';
 import {useUnsentText} from '../../../stores/unsentTextStore';
 import {
   Button,
@@ -46,7 +47,7 @@ export function QuickAdd({view, group, onAdded, onClose}: QuickAddProps) {
   const {scopeKey, disabledReason, look} = useItemControls();
   const disabledReasonOf = useProjectDisabledReasonOf();
   const isLoaded = useUnsentText(state => state.isLoaded);
-  const add = useQuickAdd(state => state.add);
+  const account = useAccount();
   const updateView = useViewStates(state => state.update);
   const [title, setTitle] = useQuickTitle(scopeKey);
   const [chosenId, setChosenId] = useState<string>();
@@ -62,7 +63,10 @@ export function QuickAdd({view, group, onAdded, onClose}: QuickAddProps) {
   async function submit() {
     field.current?.focus();
     if (canAdd) {
-      const adding = add(scopeKey, group, {projectId: project.id, title});
+      const adding = quickAdd(account, scopeKey, group, {
+        projectId: project.id,
+        title,
+      });
       setTitle('');
       updateView(view.scope, {
         collapsed: {...view.collapsed, [group.key]: false},
@@ -92,7 +96,7 @@ export function QuickAdd({view, group, onAdded, onClose}: QuickAddProps) {
           onPress={onClose}
         />
       </View>
-      <QuickDrafts groups={view.groups} openGroup={group} />
+      <QuickDrafts />
       {isLoaded && (
         <View className="flex-row items-start gap-2">
           <TextField

@@ -1,30 +1,40 @@
 import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {disabledText} from '../../../domain/disabledReason';
+import type {Failure} from '../../../domain/failure';
 import type {Group} from '../../../domain/projectView/grouping';
 import {countOf} from '../../../domain/text';
-import {isUnconfirmed} from '../../../stores/content/createItem';
+import type {CreationAnswers} from '../../../stores/content/createItem';
 import {
   isMeantFor,
-  useQuickAdd,
+  quickDrafts,
+  sendQuickDraft,
   useQuickDrafts,
   type QuickDraft,
 } from '../../../stores/projectView/quickAddStore';
-import {useUnsentText} from '../../../stores/unsentTextStore';
+import {useAccount} from '../../../stores/scope';
 import {Button, Icon, IconButton, Notice, Spinner, Text} from '../../common';
-import {ResendDialog} from '../../content/editor';
+import {CreationQuestion} from '../../content/editor';
 import {useItemControls} from '../itemsContext';
 
-function KeptDraft({draft, group}: {draft: QuickDraft; group: Group}) {
-  const {disabledReason} = useItemControls();
-  const isSending = useQuickAdd(state => state.sending.includes(draft.key));
-  const send = useQuickAdd(state => state.send);
-  const discard = useUnsentText(state => state.discard);
-  const [isAsking, setIsAsking] = useState(false);
+const isMade = ({value}: QuickDraft) => value.attempt?.itemId !== undefined;
 
-  async function retry() {
-    const outcome = await send(draft, group);
-    setIsAsking(!outcome.ok && isUnconfirmed(outcome.failure));
+function problemOf(draft: QuickDraft): string {
+  if (isMade(draft)) {
+    return 'Added, but not finished';
+  }
+  return draft.value.attempt ? 'Not confirmed' : 'Not added';
+}
+
+function KeptDraft({isSending, ...draft}: QuickDraft & {isSending: boolean}) {
+  const account = useAccount();
+  const {disabledReason} = useItemControls();
+  const [failure, setFailure] = useState<Failure>();
+  const {title} = draft.value;
+
+  async function send(answers?: CreationAnswers) {
+    const outcome = await sendQuickDraft(account, draft, answers);
+    setFailure(outcome.ok ? undefined : outcome.failure);
   }
 
   return (
@@ -36,11 +46,11 @@ function KeptDraft({draft, group}: {draft: QuickDraft; group: Group}) {
       )}
       <View className="flex-1">
         <Text size="footnote" tone="ink-soft" numberOfLines={2} selectable>
-          {draft.title}
+          {title}
         </Text>
         {!isSending && (
           <Text size="caption" tone="bad">
-            Not added
+            {problemOf(draft)}
           </Text>
         )}
       </View>
@@ -48,69 +58,56 @@ function KeptDraft({draft, group}: {draft: QuickDraft; group: Group}) {
         <View className="-mr-[3px] flex-row items-center">
           <Button
             label="Retry"
-            aria-label={`Retry ${draft.title}`}
+            aria-label={`Retry ${title}`}
             variant="plain"
             compact
             disabled={Boolean(disabledReason)}
             hint={disabledText(disabledReason)}
-            onPress={retry}
+            onPress={() => send()}
           />
           <IconButton
             icon="trash-2"
-            label={`Discard ${draft.title}`}
+            label={`Discard ${title}`}
             variant="plain"
-            onPress={() => discard(draft.key)}
+            onPress={quickDrafts.at(account, draft.id).discard}
           />
         </View>
       )}
-      {isAsking && (
-        <ResendDialog
-          onConfirm={() => send(draft, group, {mayResend: true})}
-          onClose={() => setIsAsking(false)}
-        />
-      )}
+      <CreationQuestion
+        failure={failure}
+        onAnswer={send}
+        onClose={() => setFailure(undefined)}
+      />
     </View>
   );
 }
 
-interface QuickDraftsProps {
-  groups: readonly Group[];
-  /** Takes the drafts whose own group is gone. */
-  openGroup: Group;
-}
-
-/** The titles that were entered and that GitHub doesn't have yet. */
-export function QuickDrafts({groups, openGroup}: QuickDraftsProps) {
+/** The titles that were entered and that GitHub doesn't have in full yet. */
+export function QuickDrafts() {
   const drafts = useQuickDrafts(useItemControls().scopeKey);
   return drafts.length > 0 ? (
     <ScrollView
       keyboardShouldPersistTaps="always"
       className="mb-1.5 max-h-36 grow-0">
       {drafts.map(draft => (
-        <KeptDraft
-          key={draft.key}
-          draft={draft}
-          group={groups.find(group => isMeantFor(draft, group)) ?? openGroup}
-        />
+        <KeptDraft key={draft.id} {...draft} />
       ))}
     </ScrollView>
   ) : null;
 }
 
 /** Leads back to titles that were left behind when quick add closed. */
-export function UnsentDraftsNotice({groups}: Pick<QuickDraftsProps, 'groups'>) {
+export function UnsentDraftsNotice({groups}: {groups: readonly Group[]}) {
   const {scopeKey, startAdding} = useItemControls();
-  const sending = useQuickAdd(state => state.sending);
-  const drafts = useQuickDrafts(scopeKey).filter(
-    ({key}) => !sending.includes(key),
-  );
+  const drafts = useQuickDrafts(scopeKey).filter(({isSending}) => !isSending);
   const [first] = drafts;
   const group =
     first && (groups.find(it => isMeantFor(first, it)) ?? groups[0]);
+  const verb = drafts.some(isMade) ? 'finished' : 'added';
   return group ? (
     <Notice
       tone="caution"
-      title={`${countOf(drafts.length, 'draft')} ${drafts.length > 1 ? 'weren’t' : 'wasn’t'} added`}
+      title={`${countOf(drafts.length, 'draft')} ${drafts.length > 1 ? 'weren’t' : 'wasn’t'} ${verb}`}
       action={{label: 'Show', onPress: () => startAdding(group)}}
       className="mx-4 my-1.5"
     />

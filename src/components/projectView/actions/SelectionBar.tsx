@@ -7,12 +7,20 @@ import {sharedFieldsOf} from '../../../domain/project/sharedFields';
 import {
   planArchiving,
   planSharedWrite,
-  type Plan,
 } from '../../../domain/projectItem/plans';
 import {countOf} from '../../../domain/text';
+import type {BulkIntent, BulkOptions} from '../../../stores/edit/bulkRun';
+import {runBulk} from '../../../stores/edit/bulkStore';
 import {useProjectDisabledReasonOf} from '../../../stores/edit/disabledReasons';
+import {
+  ARCHIVING,
+  entryIntent,
+  intentOf,
+  propertyIntent,
+} from '../../../stores/projectItem/bulkIntents';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {useSelection} from '../../../stores/projectView/selectionStore';
+import {useAccount} from '../../../stores/scope';
 import {
   ActionSheet,
   Button,
@@ -23,7 +31,11 @@ import {
 } from '../../common';
 import {FieldValuePicker} from '../../project/fields';
 import {useItemControls} from '../itemsContext';
-import {useBulkRun} from './useBulkRun';
+import {
+  BulkPropertySheet,
+  PROPERTY_ACTIONS,
+  type PropertyAction,
+} from './BulkPropertySheet';
 
 /** The window width from which full-size buttons fit side by side. */
 const FULL_SIZE_WIDTH = 360;
@@ -59,12 +71,15 @@ function useSelectedEntries({matches}: ItemView): Entry[] {
 }
 
 export function SelectionBar({view}: {view: ItemView}) {
-  const {disabledReason, offerMove} = useItemControls();
+  const {scopeKey, disabledReason, offerMove} = useItemControls();
   const entries = useSelectedEntries(view);
   const disabledReasonOf = useProjectDisabledReasonOf();
-  const run = useBulkRun();
+  const account = useAccount();
+  const release = useSelection(state => state.release);
   const isNarrow = useWindowDimensions().width < FULL_SIZE_WIDTH;
-  const [sheet, setSheet] = useState<'more' | 'archive' | ProjectField>();
+  const [sheet, setSheet] = useState<
+    'more' | 'archive' | ProjectField | PropertyAction
+  >();
 
   const fields = sharedFieldsOf([
     ...new Set(entries.map(({project}) => project)),
@@ -77,15 +92,21 @@ export function SelectionBar({view}: {view: ItemView}) {
   };
   const close = () => setSheet(undefined);
 
-  const runForEach = (plan: (entry: Entry) => Plan) =>
-    run(
+  /** What the run doesn't update stays selected. */
+  const runForEach = (
+    intentFor: (entry: Entry) => BulkIntent,
+    options: BulkOptions,
+  ) =>
+    runBulk(
+      account,
       entries.map(entry => {
         // Offline, the run itself fails, and so keeps the change for Retry.
         const refusal = disabledText(
           unlessOffline(disabledReasonOf(entry.project)),
         );
-        return refusal ? {entry, refusal} : plan(entry);
+        return refusal ? entryIntent(entry, [], refusal) : intentFor(entry);
       }),
+      {...options, onDone: ids => release(scopeKey, ids)},
     );
 
   const moreActions: SheetAction[] = [
@@ -96,6 +117,15 @@ export function SelectionBar({view}: {view: ItemView}) {
         icon: FIELD_ICONS[field.type],
         onPress: () => setSheet(field),
       })),
+    ...PROPERTY_ACTIONS.filter(
+      action =>
+        !('removes' in action) ||
+        entries.some(({content}) => content?.[action.property].length),
+    ).map(action => ({
+      label: action.label,
+      icon: action.icon,
+      onPress: () => setSheet(action),
+    })),
     {
       label: 'Move to…',
       icon: 'arrow-right',
@@ -145,16 +175,32 @@ export function SelectionBar({view}: {view: ItemView}) {
           title={`Archive ${itemCount}?`}
           message="Archived items are hidden from the project. They can be restored on GitHub."
           confirmLabel="Archive"
-          onConfirm={() => runForEach(entry => planArchiving(entry, true))}
+          onConfirm={() =>
+            runForEach(entry => intentOf(planArchiving(entry, true)), ARCHIVING)
+          }
           onClose={close}
         />
       )}
-      {typeof sheet === 'object' && (
+      {typeof sheet === 'object' && 'property' in sheet && (
+        <BulkPropertySheet
+          action={sheet}
+          selected={entries}
+          others={view.entries}
+          onPick={(edit, detail) =>
+            runForEach(entry => propertyIntent(account, entry, edit), {detail})
+          }
+          onClose={close}
+        />
+      )}
+      {typeof sheet === 'object' && 'id' in sheet && (
         <FieldValuePicker
           field={sheet}
           subtitle={itemCount}
           onPick={value =>
-            runForEach(entry => planSharedWrite(entry, {field: sheet, value}))
+            runForEach(
+              entry => intentOf(planSharedWrite(entry, {field: sheet, value})),
+              {detail: sheet.name},
+            )
           }
           onClose={close}
         />

@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {View} from 'react-native';
-import type {Entry, Project} from '../../../domain/project';
+import {titleOf, type Entry, type Project} from '../../../domain/project';
 import {titleAmong} from '../../../domain/project/duplicateNames';
 import {useToday} from '../../../stores/todayStore';
 import {
@@ -17,7 +17,7 @@ import {
   hasPullRequestFacts,
   PullRequestFacts,
 } from '../../content/list';
-import {factsOf, titleOf} from './entryFacts';
+import {factsOf} from './entryFacts';
 
 const MAX_LABELS = 4;
 

@@ -14,10 +14,6 @@ const plannedFieldsOf = weakMemoize((project: Project) => ({
   iteration: iterationFieldOf(project),
 }));
 
-export const titleOf = ({item, content}: Entry): string =>
-  content?.title ??
-  (item.type === 'redacted' ? 'No access' : 'Item unavailable');
-
 const monthAndDay = memoize(day => moment.utc(day).format('MMM D'));
 
 /** "Jan 12", with the year if it isn't this one. */

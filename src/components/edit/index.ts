@@ -1,0 +1,1 @@
+export {BulkReports} from './BulkReports';

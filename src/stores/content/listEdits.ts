@@ -1,0 +1,130 @@
+import {
+  updateContent,
+  type ContentSnapshot,
+} from '../../api/github/content/detail';
+import {sendListChange} from '../../api/github/content/properties';
+import type {Content, Label, Person} from '../../domain/content';
+import {MAX_ASSIGNEES} from '../../domain/content/detail';
+import {Failure} from '../../domain/failure';
+import type {Outcome} from '../../domain/outcome';
+import {
+  askedContent,
+  defineStep,
+  pendingStepsOf,
+  runIntent,
+  toOutcome,
+  type Step,
+  type StepMaker,
+} from '../edit';
+import {placeInMyWork} from '../myWork/corrections';
+import type {Account} from '../scope';
+import {
+  confirmedContentOf,
+  planContentEdit,
+  refreshContent,
+} from './planContentEdit';
+
+export type ListName = 'assignees' | 'labels';
+type Member = Person | Label;
+
+interface ListEdit {
+  content: Content;
+  list: ListName;
+  members: readonly Member[];
+  isAdding: boolean;
+  /** How long the list is to become, with this step and those that go with it. */
+  wantedCount?: number;
+}
+
+const except = (members: readonly Member[], others: readonly Member[]) =>
+  members.filter(({id}) => !others.some(other => other.id === id));
+
+const edited = (content: Content, {list, members, isAdding}: ListEdit) => [
+  ...except(content[list], members),
+  ...(isAdding ? members : []),
+];
+
+/** Those whom the edit would really add to the content, or remove. */
+function changedBy({list, members, isAdding}: ListEdit, content: Content) {
+  const absent = except(members, content[list]);
+  return isAdding ? absent : except(members, absent);
+}
+
+/** Adds or removes assignees or labels, so that what others added or removed meanwhile stands. */
+export const listStep: StepMaker<ListEdit, ContentSnapshot> = defineStep({
+  target: ({content, list}) => ({id: content.id, aspect: list}),
+
+  expectContent: (content, edit) => ({
+    ...content,
+    [edit.list]: edited(content, edit),
+  }),
+
+  async plan(account, edit) {
+    const {content, list, members, isAdding, wantedCount = 0} = edit;
+    if (list === 'assignees' && wantedCount > MAX_ASSIGNEES) {
+      throw new Failure(
+        'rejected',
+        `GitHub allows at most ${MAX_ASSIGNEES} assignees.`,
+      );
+    }
+    // A draft takes only a whole list, which is therefore read just before.
+    const isDraft = content.kind === 'draft';
+    const current = isDraft
+      ? (await refreshContent(account, content)).content
+      : confirmedContentOf(account, content);
+    const changed = changedBy(edit, current);
+    const idsOf = (some: readonly Member[]) => some.map(({id}) => id);
+    return planContentEdit(account, content, {
+      send: github =>
+        isDraft
+          ? updateContent(github, content, {
+              assigneeIds: idsOf(edited(current, edit)),
+            })
+          : sendListChange(github, content, {
+              list,
+              isAdding,
+              ids: idsOf(members),
+            }),
+      isApplied: found => changedBy(edit, found).length === 0,
+      onStored:
+        list === 'assignees'
+          ? snapshot => placeInMyWork(account, snapshot)
+          : undefined,
+      inverse:
+        changed.length > 0
+          ? listStep({content, list, members: changed, isAdding: !isAdding})
+          : undefined,
+    });
+  },
+});
+
+/** The steps from the list that the person saw to the one that they want. */
+export function listSteps<List extends ListName>(
+  seen: Content,
+  list: List,
+  wanted: Content[List],
+): Step[] {
+  const edit = {content: seen, list, wantedCount: wanted.length};
+  // Removals go first, to make room below the limit.
+  return [
+    {...edit, isAdding: false, members: except(seen[list], wanted)},
+    {...edit, isAdding: true, members: except(wanted, seen[list])},
+  ]
+    .filter(({members}) => members.length > 0)
+    .map(listStep);
+}
+
+const setList =
+  <List extends ListName>(list: List) =>
+  async (
+    account: Account,
+    seen: Content,
+    wanted: Content[List],
+  ): Promise<Outcome> => {
+    const asked = askedContent(pendingStepsOf(account), seen);
+    const steps = listSteps(asked, list, wanted);
+    return toOutcome(await runIntent(account, {steps}));
+  };
+
+export const setAssignees = setList('assignees');
+export const setLabels = setList('labels');

@@ -1,0 +1,148 @@
+import type {GitHubClient} from '../../api/github/transport/client';
+import {throwIfCancelled} from '../../api/sleep';
+import {Failure, isInconclusive, toFailure} from '../../domain/failure';
+import {OFFLINE_HINT} from '../../domain/failureText';
+import {outcomeOf, valueOrThrow, type Outcome} from '../../domain/outcome';
+import {useDevice} from '../deviceStore';
+import type {Account} from '../scope';
+import {changePending} from './editStore';
+import {createTicket} from './queues';
+import {lookForWrite} from './sendOnce';
+import type {Intent, IntentResult, PlannedStep, Step, StepResult} from './step';
+import {dropDoubt, recheck, waitOutDoubt} from './unconfirmed';
+
+/** How long a step stays pending while a lagging list is asked about it. */
+const LAG_PATIENCE_MS = 3_000;
+
+async function planStep(account: Account, step: Step) {
+  const throwIfOffline = () => {
+    if (!useDevice.of(account.app).getState().isOnline) {
+      throw new Failure('offline', OFFLINE_HINT);
+    }
+  };
+  throwIfCancelled(account.signal);
+  throwIfOffline();
+  await waitOutDoubt(account, step);
+  throwIfOffline();
+  return step.kind.plan(account, step.data);
+}
+
+/** Sends once. A lost reply is read back, never repeated. */
+async function sendStep(
+  account: Account,
+  github: GitHubClient,
+  planned: PlannedStep<unknown>,
+): Promise<Outcome<unknown>> {
+  const sent = await outcomeOf(planned.send(github));
+  if (sent.ok || !isInconclusive(sent.failure)) {
+    return sent;
+  }
+  const value = await lookForWrite(
+    account,
+    planned.readBack,
+    Date.now() + (planned.readBackLags ? LAG_PATIENCE_MS : 0),
+  ).catch(() => undefined);
+  return value === undefined ? sent : {ok: true, value};
+}
+
+async function carryOut(
+  account: Account,
+  github: GitHubClient,
+  step: Step,
+  plan: Outcome<PlannedStep<unknown>>,
+): Promise<StepResult & {followUps?: Step[]}> {
+  try {
+    const planned = valueOrThrow(plan);
+    const sent = await sendStep(account, github, planned);
+    throwIfCancelled(account.signal);
+    if (!sent.ok && isInconclusive(sent.failure)) {
+      const {kind, message, facts} = sent.failure;
+      return {
+        step,
+        status: 'unconfirmed',
+        failure: new Failure(kind, message, {...facts, isUnconfirmed: true}),
+        verdict: recheck(account, step, planned, sent.failure),
+      };
+    }
+    const value = valueOrThrow(sent);
+    dropDoubt(account, step);
+    await planned.apply(value);
+    const followUps = planned.followUps?.(value);
+    return {step, status: 'done', value, inverse: planned.inverse, followUps};
+  } catch (error) {
+    const failure = account.signal.aborted
+      ? new Failure('cancelled')
+      : toFailure(error);
+    return {step, status: 'refused', failure};
+  }
+}
+
+/**
+ * Marks intents as pending and gives them their place in their records' queues.
+ * Either `run` or `withdraw` must follow.
+ */
+export function enqueue(account: Account, intents: Intent[]) {
+  const ticket = createTicket(account);
+  const own = new Set<Step>();
+  const jobs = intents.map(intent => ({
+    intent,
+    // Copies, since a retried intent may be pending twice.
+    waiting: intent.steps.map(step => ({...step})),
+    result: {steps: []} as IntentResult,
+  }));
+  const turn = admit(jobs.flatMap(({waiting}) => waiting));
+
+  function admit(steps: Step[]) {
+    steps.forEach(step => own.add(step));
+    changePending(account, pending => [...pending, ...steps]);
+    return ticket.join(steps.map(({target}) => target));
+  }
+
+  function withdraw() {
+    changePending(account, pending => pending.filter(step => !own.has(step)));
+    ticket.leave();
+  }
+
+  /** Plans each intent's next step before any is sent, so that they go out in order, and together. */
+  async function advance(github: GitHubClient) {
+    const planned = await Promise.all(
+      jobs.flatMap(job =>
+        job.waiting.splice(0, 1).map(async step => ({
+          ...job,
+          step,
+          plan: await outcomeOf(planStep(account, step)),
+        })),
+      ),
+    );
+    await Promise.all(
+      planned.map(async ({intent, waiting, result, step, plan}) => {
+        const {followUps = [], ...ended} = await carryOut(
+          account,
+          github,
+          step,
+          plan,
+        );
+        result.steps.push(ended);
+        if (ended.status !== 'done') {
+          result.failure ??= ended.failure;
+          waiting.length = intent.hasIndependentSteps ? waiting.length : 0;
+        } else if (followUps.length > 0) {
+          // Not awaited: whoever is ahead in those queues may be waiting for this ticket.
+          admit(followUps);
+          waiting.unshift(...followUps);
+        }
+      }),
+    );
+  }
+
+  async function run(github = account.github): Promise<IntentResult[]> {
+    await turn;
+    while (jobs.some(({waiting}) => waiting.length > 0)) {
+      await advance(github);
+    }
+    withdraw();
+    return jobs.map(({result}) => result);
+  }
+
+  return {run, withdraw};
+}

@@ -1,0 +1,92 @@
+import type {GitHubClient} from '../../api/github/transport/client';
+import type {Content} from '../../domain/content';
+import type {Failure} from '../../domain/failure';
+import type {ProjectItem} from '../../domain/project';
+import type {Account} from '../scope';
+
+/** A record, and the part of it that a step changes: a field's id, "labels", … */
+export interface EditTarget {
+  id: string;
+  aspect: string;
+  /** Other records whose queues the step also waits in, such as an item's content. */
+  relatedIds?: (string | undefined)[];
+}
+
+/** One write, worked out when its turn came. */
+export interface PlannedStep<Value> {
+  /** Use the given client: in a bulk run it puts several writes in one request. */
+  send(github: GitHubClient): Promise<Value>;
+  /** After a lost reply: what `send` would have given, or undefined if GitHub doesn't show it. */
+  readBack(): Promise<Value | undefined>;
+  /** `readBack` goes by a list that lags, so a miss proves nothing for some minutes. */
+  readBackLags?: boolean;
+  /** Puts GitHub's answer into the stores, and thereby the cache. `isLate`: the step had ended unconfirmed. */
+  apply(value: Value, isLate?: boolean): unknown;
+  /** Steps that need this one's result. They run next. */
+  followUps?(value: Value): Step[];
+  /** What Undo runs. It must leave alone what someone has changed since. */
+  inverse?: Step;
+}
+
+export interface StepKind<Data, Value> {
+  target(data: Data): EditTarget;
+  /** May read GitHub. Throwing refuses the step, with nothing sent. */
+  plan(
+    account: Account,
+    data: Data,
+  ): PlannedStep<Value> | Promise<PlannedStep<Value>>;
+  /** The target as it will be. Pickers and moves start from these. */
+  expectItem?(item: ProjectItem, data: Data): ProjectItem;
+  expectContent?(content: Content, data: Data): Content;
+  expectOrder?(itemIds: string[], data: Data): string[];
+  /** Whether every screen shows `expectItem` before GitHub confirms. For status only. */
+  isOptimistic?(account: Account, data: Data): boolean;
+}
+
+export interface Step<Value = unknown> {
+  kind: StepKind<unknown, Value>;
+  data: unknown;
+  target: EditTarget;
+}
+
+/** What should become true. A step that isn't done stops those after it. */
+export interface Intent {
+  steps: Step[];
+  /** Each step is tried, whatever became of the one before. */
+  hasIndependentSteps?: boolean;
+}
+
+export type StepResult = {step: Step} & (
+  | {status: 'done'; value: unknown; inverse?: Step}
+  | {status: 'refused'; failure: Failure}
+  /** `verdict` says later whether it happened: undefined if a newer edit made that moot. */
+  | {
+      status: 'unconfirmed';
+      failure: Failure;
+      verdict: Promise<boolean | undefined>;
+    }
+);
+
+export interface IntentResult {
+  /** Of the steps that were tried, in order. */
+  steps: StepResult[];
+  /** Why the first step that isn't done is not. */
+  failure?: Failure;
+}
+
+export type StepMaker<Data, Value> = (data: Data) => Step<Value>;
+
+/** Gives the function that makes steps of a kind. A `Value` is never undefined. */
+export const defineStep =
+  <Data, Value>(kind: StepKind<Data, Value>): StepMaker<Data, Value> =>
+  data => ({kind, data, target: kind.target(data)});
+
+/** The plan of a step that GitHub was just seen to have already. */
+export const nothingToSend = <Value>(
+  value: Value,
+  apply: PlannedStep<Value>['apply'] = () => {},
+): PlannedStep<Value> => ({
+  send: async () => value,
+  readBack: async () => value,
+  apply,
+});

@@ -1,0 +1,99 @@
+import {sleep} from '../../api/sleep';
+import {isNoAccess, type Failure} from '../../domain/failure';
+import {outcomeOf} from '../../domain/outcome';
+import {onResume, useDevice} from '../deviceStore';
+import {MAX_LAG_MS} from '../records/recordStore';
+import {useResourceStates} from '../resource/stateStore';
+import {perScope, type Account} from '../scope';
+import {inTurn} from './queues';
+import type {PlannedStep, Step} from './step';
+
+const FIRST_RECHECK_MS = 2_000;
+const SLOWEST_RECHECK_MS = 120_000;
+
+/** By target: the last step, if it is unconfirmed, with the time until which it may still land. */
+const doubtsOf = perScope(
+  (_: Account) => new Map<string, {step: Step; landsBy: number}>(),
+);
+
+const keyOf = ({target}: Step) => `${target.id} ${target.aspect}`;
+
+/** Waits until an unanswered write to the same target can't land on top of this one. */
+export async function waitOutDoubt(account: Account, step: Step) {
+  const wait = (doubtsOf(account).get(keyOf(step))?.landsBy ?? 0) - Date.now();
+  if (wait > 0) {
+    await sleep(wait, account.signal);
+  }
+}
+
+/** Once a step is done, it no longer matters what became of an earlier one. */
+export const dropDoubt = (account: Account, step: Step) =>
+  doubtsOf(account).delete(keyOf(step));
+
+/** Resolves after the time, or sooner on a reconnect, a pull to refresh or a sign-out. */
+async function nextChance(account: Account, ms: number) {
+  const stops: (() => void)[] = [];
+  await new Promise<unknown>(resolve => {
+    const timer = setTimeout(() => resolve(undefined), ms);
+    account.signal.addEventListener('abort', resolve);
+    stops.push(
+      () => clearTimeout(timer),
+      () => account.signal.removeEventListener('abort', resolve),
+      onResume(account.app, () => resolve(undefined)),
+      useResourceStates.of(account).subscribe((now, before) => {
+        const isPulled = (id: string) =>
+          now[id]?.isRefreshing && !before[id]?.isRefreshing;
+        if (Object.keys(now).some(isPulled)) {
+          resolve(undefined);
+        }
+      }),
+    );
+  });
+  stops.forEach(stop => stop());
+}
+
+/** Looks for an unconfirmed write until it is found, and applied, or can't have happened. */
+export async function recheck(
+  account: Account,
+  step: Step,
+  planned: PlannedStep<unknown>,
+  cause: Failure,
+): Promise<boolean | undefined> {
+  const doubts = doubtsOf(account);
+  const landsBy = account.github.inDoubtUntil();
+  const showsBy = landsBy + (planned.readBackLags ? MAX_LAG_MS : 0);
+  const isWanted = () =>
+    !account.signal.aborted && doubts.get(keyOf(step))?.step === step;
+  // GitHub has finished with a request that it answered, if only with an error.
+  doubts.set(keyOf(step), {
+    step,
+    landsBy: cause.kind === 'unreachable' ? landsBy : 0,
+  });
+
+  async function look(): Promise<boolean | undefined> {
+    if (!isWanted() || !useDevice.of(account.app).getState().isOnline) {
+      return undefined;
+    }
+    const isLastLook = Date.now() >= showsBy;
+    const found = await outcomeOf(planned.readBack());
+    const hasHappened = found.ok && found.value !== undefined;
+    const isHopeless = found.ok ? isLastLook : isNoAccess(found.failure);
+    if (!hasHappened && !isHopeless) {
+      return undefined;
+    }
+    dropDoubt(account, step);
+    if (hasHappened) {
+      await planned.apply(found.value, true);
+    }
+    return hasHappened;
+  }
+
+  for (let wait = FIRST_RECHECK_MS; isWanted(); wait *= 2) {
+    await nextChance(account, Math.min(wait, SLOWEST_RECHECK_MS));
+    const verdict = await inTurn(account, step.target, look);
+    if (verdict !== undefined) {
+      return verdict;
+    }
+  }
+  return undefined;
+}
