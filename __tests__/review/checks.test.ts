@@ -64,3 +64,16 @@ test('a failure beyond the first page of checks, or among checks that can’t be
   github.settings.failingFields = ['StatusCheckRollup.contexts'];
   expect(await reread()).toBe('failed');
 });
+
+test('a row learns of a rerun from its pull request’s screen', async () => {
+  const {github, phone, issuable} = await pullThread({
+    checks: {unit: 'CANCELLED'},
+  });
+  await phone.open(myWork, 'review_requested');
+  const {id, updatedAt} = phone.records().contents.get(issuable.id);
+  const row = phone.loader(latestCheckState, {id, updatedAt});
+  expect((await row.load('open')).data).toBe('failed');
+  github.addCheckRun(issuable, 'unit', 'SUCCESS');
+  await phone.open(reviewSummary, id);
+  expect(row.state().data).toBe('passed');
+});

@@ -24,6 +24,15 @@ export const latestCheckState = defineResource<
     (await checksReaderOf(account)(id))?.state ?? 'failed',
 });
 
+/** Gives rows what a read of every check has just found. */
+export const shareCheckState = (
+  account: Account,
+  {id, updatedAt, checks}: Content,
+) =>
+  loaderOf(account, latestCheckState, {id, updatedAt}).update(
+    known => checks ?? known,
+  );
+
 /**
  * GitHub's rollup stays failed after a rerun passes, and reading every check
  * would make lists time out. So a failure is looked into when its row is drawn.

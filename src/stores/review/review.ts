@@ -4,15 +4,17 @@ import type {ReviewSummary} from '../../domain/review';
 import type {Changes} from '../../domain/review/diff';
 import {defineResource, loaderOf} from '../resource';
 import {defineAccountStore} from '../scope';
+import {shareCheckState} from './checks';
 
 /** By the id of a pull request. */
 export const reviewSummary = defineResource<string, ReviewSummary>({
   name: 'reviewSummary',
   holds: (_, id) => ({contentIds: [id]}),
 
-  async fetch(id, {github, put}) {
+  async fetch(id, {account, github, put}) {
     const {summary, content} = await fetchReviewSummary(github, id);
     put({contents: [content]});
+    await shareCheckState(account, content);
     return summary;
   },
 });
