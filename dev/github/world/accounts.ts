@@ -103,6 +103,7 @@ export function addRepository(
     labels: [],
     milestones: [],
     assignableBots: [],
+    branches: [],
     issuables: new Map(),
     lastNumber: 0,
     ...seed,

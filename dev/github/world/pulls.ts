@@ -67,6 +67,7 @@ export function addPullRequest(
     commitStatuses: seed.commitStatuses ?? {},
     mergedAt: state === 'MERGED' ? world.now() : null,
     mergedBy: state === 'MERGED' ? parts.author : null,
+    baseRefName: 'main',
     headRefName: seed.title.toLowerCase().split(/\W+/).slice(0, 3).join('-'),
     headRefOid,
     oids: [headRefOid],

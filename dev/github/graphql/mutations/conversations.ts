@@ -10,6 +10,7 @@ import type {
   PullRequest,
   Review,
   ReviewComment,
+  ReviewThread,
   Issuable,
 } from '../../world/model';
 import {demand, load, may, roleToChange} from '../access';
@@ -32,6 +33,7 @@ interface ReviewInput {
   event?: keyof typeof VERDICTS | null;
   body?: string | null;
   commitOID?: string | null;
+  threads?: {path: string; line: number; body: string}[] | null;
 }
 
 const validComment = (body: string) => validBody(nonBlank('Body', body));
@@ -85,7 +87,7 @@ export const conversationMutations: Mutations = {
   },
 
   addPullRequestReview: (
-    {pullRequestId, event, body, commitOID, ...others}: ReviewInput,
+    {pullRequestId, event, body, commitOID, threads, ...others}: ReviewInput,
     call,
   ) => {
     refuseOthers(others);
@@ -122,8 +124,36 @@ export const conversationMutations: Mutations = {
       state: event ? VERDICTS[event] : 'PENDING',
       body: validBody(body),
       oid,
+      comments: threads?.map(thread => ({
+        path: thread.path,
+        line: thread.line,
+        body: validComment(thread.body),
+      })),
     });
     return {pullRequestReview: review, reviewEdge: edgeTo(review)};
+  },
+
+  addPullRequestReviewThreadReply: (
+    {
+      pullRequestReviewThreadId: id,
+      body,
+      ...others
+    }: {pullRequestReviewThreadId: string; body: string},
+    call,
+  ) => {
+    refuseOthers(others);
+    const {issuable, path, line, comments} = load<ReviewThread>(
+      call,
+      id,
+      'PullRequestReviewThread',
+    );
+    demandVoice(call, issuable);
+    const wrapper = addReview(call.world, issuable, {
+      by: call.viewer,
+      state: 'COMMENTED',
+      comments: [{path, line, body: validComment(body), replyTo: comments[0]}],
+    });
+    return {comment: wrapper.comments[0]};
   },
 
   updatePullRequestReview: (

@@ -2,9 +2,13 @@ import type {Mutations} from '../context';
 import {conversationMutations} from './conversations';
 import {issuableMutations} from './issuables';
 import {itemMutations} from './items';
+import {projectMutations} from './projects';
+import {repositoryMutations} from './repositories';
 import {valueMutations} from './values';
 
 export const mutations: Mutations = {
+  ...projectMutations,
+  ...repositoryMutations,
   ...itemMutations,
   ...valueMutations,
   ...issuableMutations,

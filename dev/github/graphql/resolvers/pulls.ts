@@ -27,7 +27,6 @@ export const PullRequest: Resolvers<Model.PullRequest> = {
   ...issuableFields,
   merged: ({state}) => state === 'MERGED',
   mergeable: ({state}) => (state === 'OPEN' ? 'MERGEABLE' : 'UNKNOWN'),
-  baseRefName: () => 'main',
   isCrossRepository: () => false,
   additions: total('additions'),
   deletions: total('deletions'),

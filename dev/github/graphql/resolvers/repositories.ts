@@ -1,6 +1,7 @@
 import {sameName} from '../../world/find';
 import type * as Model from '../../world/model';
 import {collaborators, roleOf} from '../../world/roles';
+import {digest} from '../../world/world';
 import {may} from '../access';
 import type {Call, Resolvers} from '../context';
 import {notImplemented} from '../errors';
@@ -106,6 +107,10 @@ export const Repository: Resolvers<Model.Repository> = {
       args,
     ),
   visibility: ({isPrivate}) => (isPrivate ? 'PRIVATE' : 'PUBLIC'),
+  defaultBranchRef: ({id}) => ({
+    name: 'main',
+    target: {__typename: 'Commit', oid: digest(id)},
+  }),
   isFork: () => false,
   isInOrganization: ({owner}) => owner.__typename === 'Organization',
   viewerPermission: (repository, _, {viewer}) => roleOf(viewer, repository),

@@ -21,8 +21,18 @@ export interface Repository extends Entity<'Repository'>, Guarded {
   labels: Label[];
   milestones: Milestone[];
   assignableBots: Bot[];
+  /** Beside the default one. */
+  branches: Branch[];
   issuables: Map<number, Issuable>;
   lastNumber: number;
+}
+
+export interface Branch extends Entity<'Ref'> {
+  repository: Repository;
+  name: string;
+  oid: string;
+  /** What its commits changed. */
+  files: ChangedFile[];
 }
 
 export interface Label extends Entity<'Label'> {
@@ -99,6 +109,7 @@ export interface PullRequest extends Entity<'PullRequest'>, IssuableParts {
   isDraft: boolean;
   mergedAt: number | null;
   mergedBy: Actor | null;
+  baseRefName: string;
   headRefName: string;
   headRefOid: string;
   oids: string[];

@@ -1,5 +1,6 @@
 import type {Actor, IssueType, Organization, Team} from './accounts';
 import type {
+  Branch,
   Content,
   Field,
   Item,
@@ -24,6 +25,7 @@ export type WorldNode =
   | Organization
   | Team
   | Repository
+  | Branch
   | Label
   | Milestone
   | IssueType

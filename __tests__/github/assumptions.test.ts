@@ -1,0 +1,130 @@
+import {fetchScopes} from '../../src/api/github/auth/viewer';
+import {
+  sendClosing,
+  sendListChange,
+} from '../../src/api/github/content/properties';
+import {addReview} from '../../src/api/github/conversation/comments';
+import {probeProjects} from '../../src/api/github/project/project';
+import {addDraftIssue} from '../../src/api/github/projectItem/creation';
+import {ItemsPageDocument} from '../../src/api/github/projectItem/generated/items';
+import {fetchStampsPage} from '../../src/api/github/projectItem/items';
+import {searchMemberships} from '../../src/api/github/projectItem/memberships';
+import {fetchViewerRepositories} from '../../src/api/github/repository/repositories';
+import {reportOnAssumptions} from './support/assumptions';
+import {setUpScratch} from './support/scratch';
+import {onceCaughtUp} from './support/waiting';
+
+const scratch = setUpScratch();
+const assumption = reportOnAssumptions();
+
+const STATUS_EVENTS = `query StatusEvents($id: ID!) {
+  node(id: $id) { ... on Issue {
+    timelineItems(last: 5, itemTypes: [PROJECT_V2_ITEM_STATUS_CHANGED_EVENT]) {
+      nodes { ... on ProjectV2ItemStatusChangedEvent { status actor { login } } }
+    }
+  } }
+}`;
+
+let github, project, issue, item;
+beforeAll(async () => {
+  ({github} = scratch);
+  project = await scratch.addProject({ownerId: scratch.viewer.id});
+  issue = await scratch.addIssue();
+  item = await scratch.addItem(project, issue);
+});
+
+assumption('Owners', async () => {
+  const hasOrganizationScope = (await fetchScopes(github)).some(scope =>
+    scope.endsWith(':org'),
+  );
+  if (hasOrganizationScope || !scratch.repository.isInOrganization) {
+    return 'an organization’s repository, and a token without read:org';
+  }
+  expect((await scratch.addProject()).ownerLogin).toBe(
+    scratch.repository.owner.login,
+  );
+});
+
+assumption('Points', async () => {
+  const priced = String(ItemsPageDocument).replace(
+    'node(id: $id)',
+    'rateLimit { cost } $&',
+  );
+  const {data} = await github.query(priced, {id: project.id, first: 100});
+  expect(data.rateLimit.cost).toBeLessThanOrEqual(4);
+});
+
+assumption('Both ends', async () => {
+  for (const title of ['Two', 'Three', 'Four']) {
+    await addDraftIssue(github, {projectId: project.id, title, body: ''});
+  }
+  const page = range => fetchStampsPage(github, project.id, range);
+  const idsIn = (...pages) =>
+    pages.flatMap(({nodes}) => nodes.map(({id}) => id));
+  await onceCaughtUp(async () => {
+    const [first, last] = [await page({first: 1}), await page({last: 1})];
+    const second = await page({first: 1, after: first.pageInfo.endCursor});
+    const third = await page({last: 1, before: last.pageInfo.startCursor});
+    const whole = idsIn(await page({first: 10}));
+    expect(whole).toHaveLength(4);
+    expect(idsIn(first, second, third, last)).toEqual(whole);
+  });
+});
+
+assumption('Project stamps', async () => {
+  const stamp = async () =>
+    (await probeProjects(github, [project.id]))[0].updatedAt;
+  const additions = {
+    labels: await scratch.addLabel(),
+    assignees: scratch.viewer,
+  };
+  for (const [list, {id}] of Object.entries(additions)) {
+    await scratch.letSettle();
+    const before = await stamp();
+    await sendListChange(github, issue, {list, ids: [id], isAdding: true});
+    await onceCaughtUp(async () => expect(await stamp()).not.toBe(before));
+  }
+});
+
+assumption('Other owners’ projects', async () => {
+  if (!scratch.repository.isInOrganization) {
+    return 'an organization’s repository';
+  }
+  await onceCaughtUp(async () =>
+    expect(await searchMemberships(github, issue, [project.id])).toContainEqual(
+      {id: item.id, projectId: project.id},
+    ),
+  );
+});
+
+assumption('Workflows', async () => {
+  await sendClosing(github, issue);
+  const event = await onceCaughtUp(async () => {
+    const {data} = await github.query(STATUS_EVENTS, {id: issue.id});
+    const latest = data.node.timelineItems.nodes.at(-1);
+    expect(latest).toMatchObject({status: 'Done'});
+    return latest;
+  });
+  expect(event.actor.login).toBe('github-project-automation');
+});
+
+assumption('Pending reviews', async () => {
+  const {id} = await scratch.addPullRequest();
+  const {pullRequestReview} = await scratch.mutate(
+    'addPullRequestReview',
+    {pullRequestId: id, body: 'Begun'},
+    'pullRequestReview { commit { oid } }',
+  );
+  await expect(
+    addReview(github, id, {
+      verdict: 'commented',
+      commit: pullRequestReview.commit.oid,
+      body: 'Another',
+    }),
+  ).rejects.toThrow(/unfinished review/);
+});
+
+assumption('Repository ids', async () => {
+  const listed = await fetchViewerRepositories(github);
+  expect(listed.map(({id}) => id)).toContain(scratch.repository.id);
+});

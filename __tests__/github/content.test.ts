@@ -1,0 +1,82 @@
+import {
+  fetchContentSnapshot,
+  updateContent,
+} from '../../src/api/github/content/detail';
+import {
+  sendClosing,
+  sendListChange,
+  sendReopening,
+  updateIssueType,
+} from '../../src/api/github/content/properties';
+import {fetchRelations} from '../../src/api/github/content/relations';
+import {fetchChoices} from '../../src/api/github/repository/choices';
+import {setUpScratch} from './support/scratch';
+
+const scratch = setUpScratch();
+
+describe.each(['addIssue', 'addPullRequest'])('after %s', maker => {
+  let content;
+  beforeAll(async () => {
+    content = await scratch[maker]();
+  });
+
+  test('text is stored as it was sent', async () => {
+    const title = `${content.title} “é” 🙂`;
+    const body = '    code\n\n- [ ] $x "y" \\n';
+    await updateContent(scratch.github, content, {title, body});
+    expect(
+      await fetchContentSnapshot(scratch.github, content.id),
+    ).toMatchObject({
+      content: {title},
+      detail: {
+        body,
+        author: {login: scratch.viewer.login},
+        rights: {text: true},
+      },
+    });
+  });
+
+  test.each(['assignees', 'labels'])('%s come and go', async list => {
+    const {id} = list === 'labels' ? await scratch.addLabel() : scratch.viewer;
+    const change = async isAdding =>
+      (
+        await sendListChange(scratch.github, content, {
+          list,
+          ids: [id],
+          isAdding,
+        })
+      ).content[list];
+    expect(await change(true)).toMatchObject([{id}]);
+    expect(await change(false)).toEqual([]);
+  });
+
+  test('it closes and reopens', async () => {
+    expect((await sendClosing(scratch.github, content)).content.state).toBe(
+      'closed',
+    );
+    expect((await sendReopening(scratch.github, content)).content.state).toBe(
+      'open',
+    );
+  });
+
+  test('it has no relations yet', async () => {
+    const relations = await fetchRelations(scratch.github, content.id);
+    expect(relations.flatMap(({contents}) => contents)).toEqual([]);
+  });
+});
+
+test('an issue takes the first type on offer, if its owner has any', async () => {
+  const {github, repository} = scratch;
+  const {choices} = await fetchChoices(github, {
+    property: 'issueType',
+    repositoryId: repository.id,
+  });
+  for (const {id, name} of choices.slice(0, 1)) {
+    const {content} = await updateIssueType(
+      github,
+      await scratch.addIssue(),
+      id,
+    );
+    expect(content.issueType).toBe(name);
+  }
+});
