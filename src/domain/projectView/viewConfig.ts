@@ -127,7 +127,7 @@ export const LayoutChoiceSchema = v.object({
 });
 export type LayoutChoice = v.InferOutput<typeof LayoutChoiceSchema>;
 
-const DEFAULT_LAYOUTS = {narrow: 'list', wide: 'board'} as const;
+export const DEFAULT_LAYOUTS = {narrow: 'list', wide: 'board'} as const;
 
 /** Everything about how items are shown. Saved views store it, so a change needs a migration. */
 const ViewConfigSchema = v.object({

@@ -1,5 +1,8 @@
 import {summarizeView} from '../../../domain/projectView/summary';
-import {viewConfigOf} from '../../../domain/projectView/viewConfig';
+import {
+  DEFAULT_LAYOUTS,
+  viewConfigOf,
+} from '../../../domain/projectView/viewConfig';
 import {joinQueries} from '../../../domain/query/parse';
 import {useSavedViews} from '../../../stores/preferences/savedViewsStore';
 import type {ItemView} from '../../../stores/projectView/itemView';
@@ -25,7 +28,7 @@ export function SaveViewSheet({
   const query = joinQueries(context.viewQuery ?? '', filter.query);
   const config = viewConfigOf({
     ...view.state,
-    layout,
+    layout: {...DEFAULT_LAYOUTS, ...layout},
     grouping,
     sort,
     filter: {...filter, query},
