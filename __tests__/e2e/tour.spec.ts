@@ -1,5 +1,6 @@
 import {expect, PHONE, TABLET} from '../support/browser';
 import {LEGS, test} from '../support/tour';
+import {expectFieldsAboveKeyboard} from '../support/tour/keyboard';
 import {findLayoutFaults} from '../support/tour/layoutFaults';
 
 const WINDOWS = [
@@ -8,7 +9,7 @@ const WINDOWS = [
 ];
 
 for (const [subject, leg] of Object.entries(LEGS)) {
-  test(`the screens for ${subject} fit their window, suit thumbs and pass axe`, async ({
+  test(`the screens for ${subject} fit their window, suit thumbs and keyboards, and pass axe`, async ({
     app,
     page,
     walk,
@@ -22,6 +23,7 @@ for (const [subject, leg] of Object.entries(LEGS)) {
         await app.expectAccessible();
       }
       await page.setViewportSize(PHONE.viewport);
+      await expectFieldsAboveKeyboard(page);
     });
   });
 }

@@ -9,7 +9,10 @@ import {
 
 const GRAPHQL = '/api/graphql';
 
-/** Between them, these legs call `stop` at each screen and kind of sheet. */
+/**
+ * Between them, these legs call `stop` at each screen and kind of sheet.
+ * Each text field that shows at a stop is also tried above a keyboard.
+ */
 export const LEGS = {
   async 'signing in and the tabs'({app, github, stop, tap}) {
     await app.open();
@@ -71,6 +74,7 @@ export const LEGS = {
     await page.getByLabel('Name', {exact: true}).fill(LONG_TITLE.slice(0, 40));
     await stop('Save view');
     await tap(/^Save$/);
+    await expect(app.sheet('Save view')).toBeHidden();
     await stop('Filtered');
     await page.getByPlaceholder('Search items').fill('colour:red label:');
     await stop('Search');
@@ -95,6 +99,9 @@ export const LEGS = {
     await peek('Set status…');
     await peek('Archive (1)');
     await tap(/^(Close|Cancel|Done|Stop)/);
+    await tap(/^Quick add to/);
+    await stop('Quick add', 'New draft in');
+    await tap('Close quick add');
     await tap(/^Add$/);
     await stop('Add');
     await tap('Add existing');
@@ -121,6 +128,10 @@ export const LEGS = {
     await stop('Conversation');
     await scrollTo('Actions for mira’s comment');
     await peek('Actions for mira’s comment');
+    await scrollTo('Actions for mira’s comment');
+    await tap('Actions for mira’s comment');
+    await tap(/^Edit/);
+    await stop('Edit comment', 'Edit comment');
   },
 
   async 'a pull request'({app, stop, tap, peek}) {

@@ -7,9 +7,10 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import {Animated, KeyboardAvoidingView, View} from 'react-native';
+import {Animated, View} from 'react-native';
 import {useIsWide, WideContext} from '../../theme';
 import {useDoubleTapGuard} from './DoubleTapGuard';
+import {AboveKeyboard} from './keyboard/AboveKeyboard';
 import {usePresence} from './usePresence';
 
 interface Layer {
@@ -111,11 +112,10 @@ export function OverlayHost({children, renderAbove}: OverlayHostProps) {
       <View className="flex-1 bg-page" {...covered(Boolean(top))}>
         <WideContext value={isWideBeneath}>{children}</WideContext>
       </View>
-      {/* Always mounted: it would not notice a keyboard that was open before it. */}
       <View
         className={clsx('absolute inset-0', !top && 'pointer-events-none')}
         {...covered(!top)}>
-        <KeyboardAvoidingView behavior="padding" className="flex-1">
+        <AboveKeyboard>
           <View className="flex-1">
             {layers.map(layer => (
               <LayerView
@@ -126,7 +126,7 @@ export function OverlayHost({children, renderAbove}: OverlayHostProps) {
               />
             ))}
           </View>
-        </KeyboardAvoidingView>
+        </AboveKeyboard>
       </View>
       {renderAbove(Boolean(top))}
     </OverlayContext>

@@ -3,8 +3,8 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
+import {Input, type InputProps} from './Input';
 import {PINNED_TEXT_SCALE} from './Text';
-import {Input, type InputProps} from './TextField';
 
 interface SearchFieldProps extends InputProps {
   label: string;

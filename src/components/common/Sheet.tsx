@@ -1,10 +1,8 @@
 import clsx from 'clsx';
-import {useLayoutEffect, type ComponentRef, type ReactNode} from 'react';
+import {useLayoutEffect, type ReactNode} from 'react';
 import {
-  AccessibilityInfo,
   Animated,
   Keyboard,
-  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -12,13 +10,17 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsWide} from '../../theme';
-import {IconButton} from './IconButton';
+import {AccessoryHost} from './keyboard/Accessory';
+import {FormScrollView} from './keyboard/FormScrollView';
+import {useFreeHeight, useIsCramped} from './keyboard/useKeyboard';
 import {useLayer} from './Overlay';
 import {Portal} from './Portal';
-import {PINNED_TEXT_SCALE, Text} from './Text';
+import {SheetHeader} from './SheetHeader';
 import {useBackButton} from './useBackButton';
 import {useDragToDismiss} from './useDragToDismiss';
-import {useIsKeyboardOpen} from './useIsKeyboardOpen';
+
+const MARGIN = 24;
+const MIN_HEIGHT_FOR_MARGIN = 420;
 
 interface SheetProps {
   title: string;
@@ -33,7 +35,10 @@ interface SheetProps {
   role?: 'dialog' | 'alertdialog';
 }
 
-/** Open while it is mounted: from the bottom on phones, centred when wide. */
+/**
+ * Open while it is mounted: from the bottom on phones, centred when wide. Where the
+ * keyboard leaves only a strip, the title, content and footer stand side by side.
+ */
 export function Sheet(props: SheetProps) {
   useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
@@ -41,14 +46,6 @@ export function Sheet(props: SheetProps) {
       <SheetLayer {...props} />
     </Portal>
   );
-}
-
-function takeFocus(view: ComponentRef<typeof View> | null): void {
-  if (Platform.OS === 'web') {
-    view?.focus();
-  } else if (view) {
-    AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
-  }
 }
 
 function SheetLayer({
@@ -61,10 +58,12 @@ function SheetLayer({
   role = 'dialog',
 }: SheetProps) {
   const isAlert = role === 'alertdialog';
-  const isCentred = useIsWide() || isAlert;
+  const isCramped = useIsCramped() && !isAlert;
+  const isCentred = (useIsWide() && !isCramped) || isAlert;
+  const isDraggable = !isCentred && !isCramped;
   const {isTop, presence} = useLayer();
   const insets = useSafeAreaInsets();
-  const isOnHomeBar = !useIsKeyboardOpen() && !isCentred;
+  const margin = useFreeHeight() < MIN_HEIGHT_FOR_MARGIN ? 0 : MARGIN;
   const drag = useDragToDismiss(onClose);
   useBackButton(onClose, isTop);
 
@@ -87,12 +86,16 @@ function SheetLayer({
       <View
         className={clsx(
           'flex-1 items-center',
-          isCentred ? 'justify-center p-6' : 'justify-end',
+          isCentred ? 'justify-center px-6' : 'justify-end',
         )}
-        style={[styles.stage, {paddingTop: insets.top + 24}]}>
+        style={[
+          styles.stage,
+          {paddingTop: insets.top + margin},
+          isCentred && {paddingBottom: insets.bottom + margin},
+        ]}>
         <Animated.View
           style={[
-            styles.panel,
+            isCramped ? styles.strip : styles.panel,
             isAlert && styles.alert,
             {
               opacity: presence,
@@ -105,67 +108,60 @@ function SheetLayer({
             aria-label={title}
             onAccessibilityEscape={onClose}
             className={clsx(
-              'shrink overflow-hidden border-line-bold bg-panel',
-              isCentred
-                ? 'rounded-xl border'
-                : '-mx-px rounded-t-xl border-x border-t',
+              'shrink grow overflow-hidden border-line-bold bg-panel',
+              isCentred && 'rounded-xl border',
+              isDraggable && '-mx-px rounded-t-xl border-x border-t',
             )}
-            style={isOnHomeBar ? {paddingBottom: insets.bottom} : undefined}>
-            <View {...(isCentred ? undefined : drag.handlers)} className="pt-2">
-              {!isCentred && (
-                <View className="h-1 w-9 self-center rounded-full bg-line-bold" />
-              )}
-              <View className="min-h-11 flex-row items-start pl-4 pr-1.5">
+            style={[
+              !isCentred && {paddingBottom: insets.bottom},
+              isCramped && {
+                paddingLeft: insets.left,
+                paddingRight: insets.right,
+              },
+            ]}>
+            <AccessoryHost>
+              <View className={isCramped ? 'flex-1 flex-row' : 'shrink'}>
                 <View
-                  ref={isTop ? takeFocus : undefined}
-                  tabIndex={-1}
-                  accessible
-                  className="flex-1 self-center py-1.5 pr-2.5">
-                  <Text
-                    role="heading"
-                    size="heading"
-                    font="semibold"
-                    numberOfLines={3}
-                    maxFontSizeMultiplier={PINNED_TEXT_SCALE}
-                    className="text-left">
-                    {title}
-                  </Text>
-                  {subtitle ? (
-                    <Text
-                      size="footnote"
-                      tone="ink-faint"
-                      numberOfLines={2}
-                      maxFontSizeMultiplier={PINNED_TEXT_SCALE}
-                      className="text-left">
-                      {subtitle}
-                    </Text>
-                  ) : null}
-                </View>
-                {!isAlert && (
-                  <IconButton
-                    icon="x"
-                    label="Close"
-                    variant="plain"
-                    onPress={onClose}
+                  {...(isDraggable && drag.handlers)}
+                  className={isCramped ? 'w-1/4 pt-1' : 'pt-2'}>
+                  {isDraggable && (
+                    <View className="h-1 w-9 self-center rounded-full bg-line-bold" />
+                  )}
+                  <SheetHeader
+                    title={title}
+                    subtitle={subtitle}
+                    isBeside={isCramped}
+                    onClose={isAlert ? undefined : onClose}
                   />
-                )}
+                </View>
+                <View className={isCramped ? 'flex-1 pt-1' : 'shrink'}>
+                  {scroll ? (
+                    <FormScrollView
+                      alwaysBounceVertical={false}
+                      className="grow-0">
+                      <View className="px-4 pb-4 pt-1">{children}</View>
+                    </FormScrollView>
+                  ) : (
+                    children
+                  )}
+                </View>
+                {footer ? (
+                  <ScrollView
+                    scrollEnabled={isCramped}
+                    alwaysBounceVertical={false}
+                    keyboardShouldPersistTaps="handled"
+                    className={clsx('shrink-0 grow-0', isCramped && 'w-1/4')}>
+                    <View
+                      className={clsx(
+                        'gap-2 pr-4 pt-2',
+                        isCramped ? 'pb-2' : 'pb-4 pl-4',
+                      )}>
+                      {footer}
+                    </View>
+                  </ScrollView>
+                ) : null}
               </View>
-            </View>
-            {scroll ? (
-              <ScrollView
-                tabIndex={0}
-                alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
-                className="grow-0"
-                contentContainerClassName="px-4 pb-4 pt-1">
-                {children}
-              </ScrollView>
-            ) : (
-              children
-            )}
-            {footer ? (
-              <View className="gap-2 px-4 pb-4 pt-2">{footer}</View>
-            ) : null}
+            </AccessoryHost>
           </View>
         </Animated.View>
       </View>
@@ -177,5 +173,6 @@ function SheetLayer({
 const styles = StyleSheet.create({
   stage: {pointerEvents: 'box-none'},
   panel: {width: '100%', maxWidth: 520, flexShrink: 1},
+  strip: {width: '100%', flex: 1},
   alert: {maxWidth: 400},
 });

@@ -1,31 +1,8 @@
 import clsx from 'clsx';
-import type {ComponentProps} from 'react';
-import {TextInput, View} from 'react-native';
-import {useColors} from '../../theme';
-import {MAX_TEXT_SCALE, Text} from './Text';
+import {View} from 'react-native';
+import {Input, type InputProps} from './Input';
+import {Text} from './Text';
 import {useAnnouncement} from './useAnnouncement';
-
-export type InputProps = ComponentProps<typeof TextInput>;
-
-/** A bare input in the app's type and colours. */
-export function Input({className, ...props}: InputProps) {
-  const colors = useColors();
-  return (
-    <TextInput
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      placeholderTextColor={colors['ink-faint']}
-      cursorColor={colors['brand-ink']}
-      textAlignVertical={props.multiline ? 'top' : 'center'}
-      // A line height would push a single line off centre on iOS.
-      className={clsx(
-        'font-regular text-ink',
-        props.multiline ? 'text-body' : 'text-[15px]',
-        className,
-      )}
-      {...props}
-    />
-  );
-}
 
 export interface TextFieldProps extends InputProps {
   label: string;
@@ -33,7 +10,6 @@ export interface TextFieldProps extends InputProps {
   hideLabel?: boolean;
   error?: string;
   hint?: string;
-  inputClassName?: string;
 }
 
 export function TextField({
@@ -42,7 +18,6 @@ export function TextField({
   error,
   hint,
   className,
-  inputClassName,
   ...input
 }: TextFieldProps) {
   const note = error || hint;
@@ -61,7 +36,6 @@ export function TextField({
           error
             ? 'border-bad focus:border-bad'
             : 'border-line-bold focus:border-brand',
-          inputClassName,
         )}
         {...input}
       />

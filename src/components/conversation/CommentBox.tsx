@@ -61,7 +61,7 @@ function NewComment({
         // Someone who is mid-sentence when the network drops can finish it.
         readOnly={isSending || Boolean(disabledReason && !text)}
         error={problem}
-        inputClassName="max-h-44"
+        maxLines={7}
         beside={
           <Button
             label="Comment"

@@ -36,8 +36,8 @@ export function Completions({repository, prefix, onPick}: CompletionsProps) {
       aria-label="Suggestions"
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
-      className="shrink-0 grow-0"
-      contentContainerClassName="gap-1.5">
+      className="shrink-0 grow-0 border-t border-line bg-panel"
+      contentContainerClassName="gap-1.5 px-4 py-0.5">
       {offers.map(({value, detail, avatarUrl}) => (
         <Pressable
           key={value}

@@ -73,7 +73,7 @@ export function EditCommentBox({
         readOnly={isSaving}
         error={problem}
         hint={disabledText(disabledReason)}
-        inputClassName="max-h-44 min-h-28"
+        minLines={4}
       />
       <View className="flex-row justify-end gap-2">
         <Button

@@ -48,37 +48,36 @@ export function SuggestingField({
   }
 
   return (
-    <View className={clsx('gap-1', className)}>
-      <View className="grow flex-row gap-2">
-        <TextField
-          multiline
-          {...field}
-          ref={input}
-          className="flex-1"
-          selection={
-            cursor.isPlaced
-              ? {start: cursor.at, end: cursor.at}
-              : field.selection
-          }
-          onChangeText={text => {
-            follow(cursorAfterEdit(field.value, text));
-            field.onChangeText(text);
-          }}
-          onSelectionChange={event => {
-            follow(event.nativeEvent.selection.end);
-            field.onSelectionChange?.(event);
-          }}
-        />
-        {beside && <View className="justify-end">{beside}</View>}
-      </View>
-      {repository && prefix && (
-        <Completions
-          key={prefix.start}
-          repository={repository}
-          prefix={prefix}
-          onPick={value => pick(prefix, value)}
-        />
-      )}
+    <View className={clsx('flex-row gap-2', className)}>
+      <TextField
+        multiline
+        {...field}
+        ref={input}
+        className="flex-1"
+        selection={
+          cursor.isPlaced ? {start: cursor.at, end: cursor.at} : field.selection
+        }
+        onChangeText={text => {
+          follow(cursorAfterEdit(field.value, text));
+          field.onChangeText(text);
+        }}
+        onSelectionChange={event => {
+          follow(event.nativeEvent.selection.end);
+          field.onSelectionChange?.(event);
+        }}
+        accessory={
+          repository &&
+          prefix && (
+            <Completions
+              key={prefix.start}
+              repository={repository}
+              prefix={prefix}
+              onPick={value => pick(prefix, value)}
+            />
+          )
+        }
+      />
+      {beside && <View className="justify-end">{beside}</View>}
     </View>
   );
 }

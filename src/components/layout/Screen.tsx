@@ -1,8 +1,21 @@
 import clsx from 'clsx';
-import type {ComponentProps, PropsWithChildren, ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {
+  useState,
+  type ComponentProps,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useIsKeyboardOpen} from '../common';
+import {useIsWide} from '../../theme';
+import {
+  AboveKeyboard,
+  AccessoryHost,
+  FieldFocusContext,
+  FormScrollView,
+  useFreeHeight,
+  useIsCramped,
+} from '../common';
 import {useObstacle} from './clearance';
 import {ListCell} from './ListCell';
 import {OfflineBanner} from './OfflineBanner';
@@ -14,25 +27,32 @@ export function SafeFrame({children}: PropsWithChildren) {
   const padding = {
     paddingTop: top,
     paddingRight: right,
-    paddingBottom: useIsKeyboardOpen() ? 0 : bottom,
+    paddingBottom: bottom,
     paddingLeft: left,
   };
-  // Android needs the padding too: an edge-to-edge window is not resized.
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1">
+    <AboveKeyboard>
       <View className="flex-1 bg-page" style={padding}>
-        {children}
+        <AccessoryHost>{children}</AccessoryHost>
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
 export function BottomBar({children}: PropsWithChildren) {
+  const isCramped = useIsCramped();
   return (
     <View
       onLayout={useObstacle('bar')}
-      className="border-t border-line bg-page">
-      <View className={clsx(COLUMN, 'py-3')}>{children}</View>
+      className="shrink border-t border-line bg-page">
+      <FormScrollView
+        alwaysBounceVertical={false}
+        tabIndex={-1}
+        className="grow-0">
+        <View className={clsx(COLUMN, isCramped ? 'py-1' : 'py-3')}>
+          {children}
+        </View>
+      </FormScrollView>
     </View>
   );
 }
@@ -42,13 +62,32 @@ interface ScreenFrameProps extends TopBarProps, PropsWithChildren {
   bottomBar?: ReactNode;
 }
 
+/** With less than this above the keyboard, the bars make way for the field in use. */
+const MIN_HEIGHT_FOR_BARS = 350;
+
 export function Screen({children, bottomBar, ...topBar}: ScreenFrameProps) {
+  const [focusedField, setFocusedField] = useState<object | null>(null);
+  const needsRoom =
+    useFreeHeight() < MIN_HEIGHT_FOR_BARS && focusedField !== null;
+  const isCramped = useIsCramped();
+  // In a wide window, the top bar may hold a field itself.
+  const isTopHidden = !useIsWide() && (needsRoom || isCramped);
   return (
     <SafeFrame>
-      <TopBar {...topBar} />
-      <OfflineBanner />
-      <View className="flex-1">{children}</View>
-      {bottomBar ? <BottomBar>{bottomBar}</BottomBar> : null}
+      <View className={isTopHidden ? 'hidden' : 'flex'}>
+        <TopBar {...topBar} />
+        <OfflineBanner />
+      </View>
+      <View className="flex-1">
+        <FieldFocusContext value={setFocusedField}>
+          {children}
+        </FieldFocusContext>
+      </View>
+      {bottomBar ? (
+        <View className={needsRoom ? 'hidden' : 'shrink'}>
+          <BottomBar>{bottomBar}</BottomBar>
+        </View>
+      ) : null}
     </SafeFrame>
   );
 }
@@ -69,17 +108,12 @@ export function ScrollBody({
   children,
   className,
   ...props
-}: ComponentProps<typeof ScrollView>) {
+}: ComponentProps<typeof FormScrollView>) {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      // A keyboard can then scroll a page that has no controls.
-      tabIndex={0}
-      contentContainerClassName="grow"
-      {...props}>
+    <FormScrollView {...props}>
       <View className={clsx(COLUMN, 'grow pb-6 pt-3', className)}>
         {children}
       </View>
-    </ScrollView>
+    </FormScrollView>
   );
 }

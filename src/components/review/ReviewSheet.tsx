@@ -132,7 +132,7 @@ export function ReviewSheet({
             limit ??
             'Optional when you approve.'
           }
-          inputClassName="max-h-56 min-h-28"
+          minLines={4}
         />
       </View>
     </Sheet>

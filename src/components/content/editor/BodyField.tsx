@@ -27,8 +27,8 @@ export function BodyField({bodyHTML, ...field}: BodyFieldProps) {
         <SuggestingField
           label="Description"
           placeholder="Optional. Markdown works here."
-          // Short enough that the cursor and the suggestions stay above a keyboard.
-          inputClassName="h-56"
+          minLines={9}
+          maxLines={20}
           {...field}
         />
       ) : (

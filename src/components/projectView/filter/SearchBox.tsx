@@ -1,5 +1,6 @@
 import {useEffect, useRef, type ComponentRef} from 'react';
-import {Keyboard, type TextInput} from 'react-native';
+import type {TextInput} from 'react-native';
+import {KeyboardEvents} from 'react-native-keyboard-controller';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {
   useViewStates,
@@ -25,7 +26,7 @@ export function SearchBox({view: {scope}}: {view: ItemView}) {
 
   useEffect(() => {
     // Android's back button hides the keyboard and leaves the focus.
-    const hiding = Keyboard.addListener('keyboardDidHide', () =>
+    const hiding = KeyboardEvents.addListener('keyboardDidHide', () =>
       input.current?.blur(),
     );
     return () => {

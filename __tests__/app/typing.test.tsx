@@ -1,0 +1,104 @@
+import {render, screen} from '@testing-library/react-native';
+import {act, useState} from 'react';
+import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
+import {create} from 'zustand';
+import {
+  OverlayHost,
+  SearchField,
+  Sheet,
+  TextField,
+} from '../../src/components/common';
+import {INSETS} from '../support/native/phone';
+
+// The preset's TextInput never writes to the native field.
+jest.unmock('react-native/Libraries/Components/TextInput/TextInput');
+
+const NATIVE_FIELDS = [
+  'react-native/Libraries/Components/TextInput/RCTSingelineTextInputNativeComponent',
+  'react-native/Libraries/Components/TextInput/RCTMultilineTextInputNativeComponent',
+];
+
+const written = [];
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = true;
+  written.length = 0;
+  for (const module of NATIVE_FIELDS) {
+    jest
+      .spyOn(jest.requireActual(module).Commands, 'setTextAndSelection')
+      .mockImplementation((_view, _count, text) => written.push(text));
+  }
+});
+
+const inSheet = field => (
+  <Sheet title="Sheet" onClose={() => {}}>
+    {field}
+  </Sheet>
+);
+
+const PLACES = {
+  'on a screen': field => field,
+  'in a sheet': inSheet,
+  'in a sheet over a sheet': field => inSheet(inSheet(field)),
+};
+
+const FIELDS = {
+  'a text field': props => <TextField {...props} />,
+  'a field of several lines': props => <TextField multiline {...props} />,
+  'a search field': props => <SearchField {...props} />,
+};
+
+async function show(place, field, useText = useState) {
+  function Owner() {
+    const [value, onChangeText] = useText('');
+    return place(field({label: 'Field', value, onChangeText}));
+  }
+  await render(
+    <SafeAreaInsetsContext value={INSETS}>
+      <OverlayHost renderAbove={() => null}>
+        <Owner />
+      </OverlayHost>
+    </SafeAreaInsetsContext>,
+  );
+}
+
+const nativeField = () => screen.getByLabelText('Field').props;
+
+async function type(word) {
+  for (let eventCount = 1; eventCount <= word.length; eventCount += 1) {
+    const text = word.slice(0, eventCount);
+    await act(async () =>
+      nativeField().onChange({nativeEvent: {text, eventCount}}),
+    );
+  }
+}
+
+describe.each(Object.entries(PLACES))('%s', (_, place) => {
+  test.each(Object.entries(FIELDS))(
+    'typing in %s writes nothing back to it',
+    async (_name, field) => {
+      await show(place, field);
+      await type('bug');
+      expect(nativeField().text).toBe('bug');
+      expect(written).toEqual([]);
+    },
+  );
+
+  test('nor does text that a store holds', async () => {
+    const useStore = create(() => ({text: ''}));
+    const useText = () => [useStore().text, text => useStore.setState({text})];
+    await show(place, FIELDS['a text field'], useText);
+    await type('bug');
+    expect(nativeField().text).toBe('bug');
+    expect(written).toEqual([]);
+  });
+
+  test('an owner that refuses a change still has the last word', async () => {
+    function useShortText() {
+      const [text, setText] = useState('');
+      return [text, typed => setText(typed.slice(0, 2))];
+    }
+    await show(place, FIELDS['a text field'], useShortText);
+    await type('bug');
+    expect(written).toEqual(['bu']);
+  });
+});

@@ -1,0 +1,98 @@
+import clsx from 'clsx';
+import {
+  startTransition,
+  useContext,
+  useImperativeHandle,
+  useOptimistic,
+  useRef,
+  type ComponentProps,
+  type ComponentRef,
+  type ReactNode,
+} from 'react';
+import {TextInput} from 'react-native';
+import {useColors} from '../../theme';
+import {useAccessory} from './keyboard/Accessory';
+import {FieldFocusContext} from './keyboard/FormScrollView';
+import {useFreeHeight} from './keyboard/useKeyboard';
+import {MAX_TEXT_SCALE} from './Text';
+
+const LINE_HEIGHT = 21;
+const FRAME_HEIGHT = 23;
+/** A taller field would push its own caret or buttons under the keyboard. */
+const MAX_SHARE_OF_FREE_HEIGHT = 0.35;
+
+export interface InputProps extends ComponentProps<typeof TextInput> {
+  /** A multiline field grows from `minLines` to `maxLines`, as far as there is room. */
+  minLines?: number;
+  maxLines?: number;
+  /** Pinned above the keyboard while this field is in use. */
+  accessory?: ReactNode;
+}
+
+/** A bare input in the app's type and colours. Every field is built on it. */
+export function Input({
+  ref,
+  value,
+  onChangeText,
+  onFocus,
+  onBlur,
+  minLines = 1,
+  maxLines = 9,
+  accessory,
+  className,
+  ...props
+}: InputProps) {
+  const colors = useColors();
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
+  useImperativeHandle(ref, () => input.current!, []);
+  const reportFocus = useContext(FieldFocusContext);
+  const showAccessory = useAccessory(accessory);
+  // Through a portal, `value` follows a commit late. React Native would write the
+  // old text back to the native field meanwhile, which moves the caret.
+  const [shown, showTyped] = useOptimistic(value);
+
+  const room = useFreeHeight() * MAX_SHARE_OF_FREE_HEIGHT;
+  const heightOf = (lines: number) =>
+    Math.min(room, FRAME_HEIGHT + lines * LINE_HEIGHT);
+
+  return (
+    <TextInput
+      ref={input}
+      value={shown}
+      onChangeText={text => {
+        startTransition(() => showTyped(text));
+        showAccessory();
+        onChangeText?.(text);
+      }}
+      onFocus={event => {
+        reportFocus(input.current);
+        showAccessory();
+        onFocus?.(event);
+      }}
+      onBlur={event => {
+        reportFocus(null);
+        onBlur?.(event);
+      }}
+      onLayout={() => input.current?.isFocused() && reportFocus(input.current)}
+      // On its side, Android would cover the app with an editor of its own.
+      disableFullscreenUI
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      placeholderTextColor={colors['ink-faint']}
+      cursorColor={colors['brand-ink']}
+      textAlignVertical={props.multiline ? 'top' : 'center'}
+      // A line height would push a single line off centre on iOS.
+      className={clsx(
+        'font-regular text-ink',
+        props.multiline ? 'text-body' : 'text-[15px]',
+        className,
+      )}
+      style={
+        props.multiline && {
+          minHeight: heightOf(minLines),
+          maxHeight: heightOf(Math.max(minLines, maxLines)),
+        }
+      }
+      {...props}
+    />
+  );
+}
