@@ -94,6 +94,7 @@ export async function saveLink(
   const link = {
     sealedTokens: sealTokens(context, userId, grant),
     revoked: false,
+    renewingUntil: null,
     connectedAt: now,
     nextTurnAt: now,
   };

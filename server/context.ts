@@ -30,6 +30,6 @@ export interface Context {
   serviceApp: Required<OAuthApp>;
   checkReceipt: ReceiptCheck;
   sweepIntervalMs: number;
-  /** Sealed token pairs that GitHub issued while the database was away. */
+  /** Sealed token pairs that GitHub issued while the database was unreachable. */
   unsavedRenewals: Set<Renewal>;
 }

@@ -1,10 +1,14 @@
 import {once} from 'node:events';
-import {serve} from '@hono/node-server';
+import {createServer} from 'node:http';
+import {getRequestListener} from '@hono/node-server';
 import {runCommand} from './command';
 import type {ReceiptCheck} from './context';
 import {createLog} from './log';
 import {Refusal} from './refusal';
 import {createService} from './service';
+
+/** The app gives up on a call after this long. */
+const REQUEST_GRACE_MS = 15_000;
 
 /** No store is wired in, so entitlements come from the operator's command. */
 const checkReceipt: ReceiptCheck = async () => {
@@ -33,21 +37,26 @@ runCommand(async settings => {
     checkReceipt,
     log,
   });
-  const stopSignal = Promise.race([
-    once(process, 'SIGTERM'),
-    once(process, 'SIGINT'),
-  ]);
-  const server = serve({
-    fetch: service.fetch,
-    hostname: settings.SERVICE_HOST,
-    port: settings.SERVICE_PORT,
-  });
-  await once(server, 'listening');
-  await service.startWorker();
+  // The listeners stay: npm repeats a signal that was sent to the whole process group.
+  const stopSignal = new Promise(resolve =>
+    process.on('SIGTERM', resolve).on('SIGINT', resolve),
+  );
+  const server = createServer(getRequestListener(service.fetch));
+  await once(
+    server.listen(settings.SERVICE_PORT, settings.SERVICE_HOST),
+    'listening',
+  );
+  service.startWorker();
   log.info({address: server.address()}, 'Listening');
 
   await stopSignal;
+  log.info('Stopping');
+  const cutOff = setTimeout(
+    () => server.closeAllConnections(),
+    REQUEST_GRACE_MS,
+  );
   await once(server.close(), 'close');
+  clearTimeout(cutOff);
   await service.stop();
   log.info('Stopped');
 });

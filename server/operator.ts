@@ -7,10 +7,11 @@ import {send} from '../src/api/http';
 import {toFailure} from '../src/domain/failure';
 import {failureLine} from '../src/domain/failureText';
 import {runCommand} from './command';
-import {migrateDatabase, openDatabase} from './db/database';
+import {openDatabase} from './db/database';
 import {grantByOperator, revokeByOperator} from './entitlements';
+import {migrateDatabase} from './migrate';
 
-const USAGE = `Usage: npm run operator -- <command>
+const USAGE = `Usage: npm run operator -- <command>, or in a build: node operator.cjs <command>
   grant <login | id:123> [--until YYYY-MM-DD]
   revoke <login | id:123>
   list`;

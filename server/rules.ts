@@ -72,7 +72,7 @@ export async function replaceRules(
   const spentMs = checked.length > 0 ? MS_PER_POINT : 0;
 
   await inTransaction(context.db, async tx => {
-    // Updating the link first also makes one user's saves take turns.
+    // Updating the link first locks it, so one user's saves run one at a time.
     await tx
       .update(links)
       .set({

@@ -1,10 +1,12 @@
 import type {Logger} from 'pino';
 import {hostAt} from '../src/api/github/transport/host';
 import type {Context, ReceiptCheck} from './context';
-import {migrateDatabase, openDatabase} from './db/database';
+import {openDatabase} from './db/database';
+import {saveUnsavedRenewals} from './github/credentials';
 import {createHttpApp} from './http/app';
+import {migrateDatabase} from './migrate';
 import {createVault} from './vault';
-import {startWorker} from './worker/queue';
+import {startWorker} from './worker/scheduler';
 
 /** With the wait for GitHub's workflows and the requests themselves, a move takes under a minute. */
 const SWEEP_INTERVAL_MS = 40_000;
@@ -55,13 +57,16 @@ export async function createService(parts: ServiceParts) {
     context,
     fetch: createHttpApp(context, parts.trustedProxies ?? 0).fetch,
 
-    async startWorker(): Promise<void> {
-      stopWorker = await startWorker(context);
+    startWorker(): void {
+      stopWorker = startWorker(context);
     },
 
     /** Lets running turns end first. */
     async stop(): Promise<void> {
       await stopWorker?.();
+      await saveUnsavedRenewals(context).catch(error =>
+        log.error({error}, 'Renewed tokens were lost'),
+      );
       await context.db.$client.end();
     },
   };

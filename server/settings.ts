@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {safeAddress} from '../src/api/address';
+import {isLoopback} from '../src/domain/address';
 import {toFailure} from '../src/domain/failure';
 
 const address = v.pipe(
@@ -37,7 +38,7 @@ const ENVIRONMENT = {
   ),
   SERVICE_HOST: v.optional(v.string(), '127.0.0.1'),
   SERVICE_PORT: v.optional(wholeNumber(65_535), '8787'),
-  TRUSTED_PROXIES: v.optional(wholeNumber(10), '0'),
+  TRUSTED_PROXIES: v.optional(wholeNumber(10)),
   LOG_LEVEL: v.optional(
     v.picklist(
       ['debug', 'info', 'warn', 'error', 'silent'],
@@ -56,6 +57,13 @@ const settingsSchema = v.pipe(
     ),
     ['SERVICE_CLIENT_ID'],
   ),
+  // On loopback, clients come only through a proxy. Elsewhere they could forge its header.
+  v.transform(settings => ({
+    ...settings,
+    TRUSTED_PROXIES:
+      settings.TRUSTED_PROXIES ??
+      (isLoopback(settings.SERVICE_HOST.toLowerCase()) ? 1 : 0),
+  })),
 );
 
 export type Settings = v.InferOutput<typeof settingsSchema>;

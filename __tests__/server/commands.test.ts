@@ -1,15 +1,36 @@
 import {execFile} from 'node:child_process';
+import {mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
 import {writeReceipt} from '../../dev/billing/receipt';
-import {DAY} from '../../dev/github/world/time';
+import {DAY, MINUTE} from '../../dev/github/world/time';
 import {localEnvironment} from '../../dev/service/localService';
+import {createScratchDatabase} from '../../dev/service/scratchDatabase';
 import {startServerProcess} from '../../dev/service/serverProcess';
+import {bundleService} from '../../scripts/service/bundle';
 import {readSettings} from '../../server/settings';
 import {billingWithoutStore} from '../../src/native/billing';
 import {useConnection} from '../../src/stores/automation';
 import {serviceOf} from '../../src/stores/automation/link';
-import {launch, stopAfterTest} from '../support/app';
+import {eventually, launch, stopAfterTest} from '../support/app';
 import {createDevice} from '../support/device';
 import {databaseUrl, setUpService} from '../support/service';
+
+// Outside the project, where no node_modules can be found.
+const build = {};
+beforeAll(() => {
+  build.folder = mkdtempSync(path.join(tmpdir(), 'laneway-service-'));
+  build.bytes = bundleService(build.folder);
+});
+afterAll(() => rmSync(build.folder, {recursive: true}));
+
+const startBuild = async env =>
+  stopAfterTest(
+    await startServerProcess(env, [
+      process.execPath,
+      path.join(build.folder, 'server.cjs'),
+    ]),
+  );
 
 async function deployed() {
   const setUp = await setUpService();
@@ -17,22 +38,25 @@ async function deployed() {
     databaseUrl: databaseUrl(),
     githubUrl: setUp.github.url,
   });
-  const operator = (...words) =>
-    new Promise(resolve =>
-      execFile(
-        process.execPath,
-        ['--import', 'tsx', 'server/operator.ts', ...words],
-        {env},
-        (error, stdout, stderr) =>
-          resolve(error ? `failed: ${stderr}` : stdout),
-      ),
-    );
-  return {...setUp, env, operator};
+  const operatorAt =
+    script =>
+    (...words) =>
+      new Promise(resolve =>
+        execFile(
+          process.execPath,
+          [...script, ...words],
+          {env},
+          (error, stdout, stderr) =>
+            resolve(error ? `failed: ${stderr}` : stdout),
+        ),
+      );
+  const operator = operatorAt([path.join(build.folder, 'operator.cjs')]);
+  return {...setUp, env, operator, operatorAt};
 }
 
 test('an operator’s grant connects a release build to the deployed server', async () => {
   const {github, env, operator} = await deployed();
-  const server = stopAfterTest(await startServerProcess(env));
+  const server = await startBuild(env);
   const device = {
     ...createDevice(github, {serviceUrl: server.url}),
     billing: billingWithoutStore,
@@ -56,7 +80,7 @@ test('an operator’s grant connects a release build to the deployed server', as
 });
 
 test('the operator limits, lists and revokes grants', async () => {
-  const {mira, operator} = await deployed();
+  const {mira, operator, operatorAt} = await deployed();
   await operator('grant', `id:${mira.id}`, '--until', '2099-01-31');
   expect((await mira.status()).entitlement).toEqual({
     automation: true,
@@ -64,7 +88,7 @@ test('the operator limits, lists and revokes grants', async () => {
   });
 
   const [list, unknown, undated] = await Promise.all([
-    operator('list'),
+    operatorAt(['--import', 'tsx', 'server/operator.ts'])('list'),
     operator('grant', 'nobody'),
     operator('grant', 'mira', '--until', '01/02/2099'),
   ]);
@@ -74,6 +98,67 @@ test('the operator limits, lists and revokes grants', async () => {
 
   await operator('revoke', 'mira');
   expect((await mira.status()).entitlement).toEqual({automation: false});
+});
+
+test('the build is under 20 MB, and sets up an empty database', async () => {
+  const database = await createScratchDatabase();
+  stopAfterTest({stop: database.drop});
+  const {env, mira} = await deployed();
+  const server = await startBuild({...env, DATABASE_URL: database.url});
+
+  const reply = await fetch(`${server.url}/v1/status`, {
+    headers: {Authorization: `Bearer ${mira.token}`},
+  });
+  expect(await reply.json()).toMatchObject({
+    connected: false,
+    recentEvents: [],
+  });
+  expect(build.bytes).toBeLessThan(20e6);
+});
+
+test('SIGTERM to `npm run server` lets a move finish, even when repeated, and frees the port', async () => {
+  const {github, env, mira, query} = await deployed();
+  github.advance(-MINUTE);
+  await mira.automate();
+  mira.addIssue().openPull();
+  github.advance(MINUTE);
+  const write = github.hold('updateProjectV2ItemFieldValue');
+  const server = stopAfterTest(
+    await startServerProcess(env, ['npm', 'run', '--silent', 'server']),
+  );
+  await write.arrived;
+
+  const exitCode = server.stop('SIGTERM');
+  await eventually(() =>
+    expect(fetch(`${server.url}/health`)).rejects.toThrow(),
+  );
+  process.kill(server.pid, 'SIGTERM');
+  write.release();
+
+  expect(await exitCode).toBe(0);
+  expect(await query('table moves')).toHaveLength(1);
+  expect(await query('table links')).toMatchObject([{leased_until: null}]);
+  const restarted = await startBuild({
+    ...env,
+    SERVICE_PORT: new URL(server.url).port,
+  });
+  expect(restarted.url).toBe(server.url);
+});
+
+test('by default, each client behind the proxy has its own limit, whatever it claims', async () => {
+  const server = await startBuild((await deployed()).env);
+  const from = hops =>
+    fetch(`${server.url}/v1/status`, {
+      method: 'HEAD',
+      headers: {'X-Forwarded-For': hops},
+    });
+  for (let count = 0; count < 600; count += 1) {
+    await from(`claim-${count}, 192.0.2.1`);
+  }
+  const refused = await from('another-claim, 192.0.2.1');
+  expect(refused.status).toBe(429);
+  expect(Number(refused.headers.get('Retry-After'))).toBeGreaterThan(0);
+  expect((await from('192.0.2.1, 192.0.2.2')).status).toBe(401);
 });
 
 describe('settings', () => {
@@ -95,6 +180,16 @@ describe('settings', () => {
       /DATABASE_URL is not set\n.*LANEWAY_SERVICE_URL .*https.*\n.*ENCRYPTION_KEY .*\n.*SERVICE_PORT must/,
     );
     expect(read).not.toThrow('hunter2');
+  });
+
+  test.each([
+    [{SERVICE_HOST: ''}, 1],
+    [{SERVICE_HOST: '::1'}, 1],
+    [{SERVICE_HOST: '0.0.0.0'}, 0],
+    [{TRUSTED_PROXIES: '0'}, 0],
+    [{SERVICE_HOST: '0.0.0.0', TRUSTED_PROXIES: '2'}, 2],
+  ])('with %j, %d proxies are trusted', (given, count) => {
+    expect(readSettings({...valid, ...given}).TRUSTED_PROXIES).toBe(count);
   });
 
   test('the two OAuth apps must differ', () => {

@@ -82,6 +82,33 @@ test.each([
   expect(grants()).toEqual([]);
 });
 
+test('after Cancel, the page that is still open connects nobody', async () => {
+  const {github, mira, grants} = await subscribed();
+  const {authorizeUrl} = (await mira.call('connect')).body;
+  expect((await mira.call('cancelConnect')).body.authorizing).toBe(false);
+
+  const page = await fetch(github.authorize(authorizeUrl));
+  expect(await page.text()).toContain('was cancelled');
+  expect((await mira.status()).connected).toBe(false);
+  expect(grants()).toEqual([]);
+});
+
+test.each(['cancelConnect', 'disconnect'])(
+  '%s while the code is being exchanged leaves no link and no live token',
+  async route => {
+    const {github, mira, grants} = await subscribed();
+    const exchange = github.hold('/login/oauth/access_token');
+    const page = mira.connect();
+    await exchange.arrived;
+    expect((await mira.call(route)).body.connected).toBe(false);
+    exchange.release();
+
+    expect(await (await page).text()).toContain('was cancelled');
+    expect((await mira.status()).connected).toBe(false);
+    expect(grants()).toEqual([]);
+  },
+);
+
 test('following someone else’s link costs a subscriber nothing', async () => {
   const {mira, addPerson} = await subscribed();
   const ravi = addPerson('ravi');

@@ -1,11 +1,16 @@
-import {ALL_WORKFLOWS} from '../../dev/github';
+import {ALL_WORKFLOWS, DEFAULT_WORKFLOWS} from '../../dev/github';
 import {MINUTE} from '../../dev/github/world/time';
+import {takeTurn} from '../../server/worker/turn';
 import {setUpService} from '../support/service';
 
-async function automated() {
+async function automated(statuses) {
   const setUp = await setUpService();
-  await setUp.mira.automate();
-  return {...setUp, task: setUp.mira.addIssue()};
+  await setUp.mira.automate(statuses);
+  const outcomes = async () =>
+    (await setUp.mira.status()).recentEvents.map(
+      ({event, outcome}) => `${event} ${outcome}`,
+    );
+  return {...setUp, outcomes, task: setUp.mira.addIssue()};
 }
 
 test('a linked issue and the pull request’s own item follow it from draft to merge', async () => {
@@ -35,10 +40,10 @@ test('a linked issue and the pull request’s own item follow it from draft to m
     ]);
   }
 
-  const {recentMoves, lastAppliedAt} = await mira.status();
+  const {recentEvents, lastAppliedAt} = await mira.status();
   expect(writes()).toHaveLength(12);
-  expect(recentMoves).toHaveLength(12);
-  expect(recentMoves[0]).toMatchObject({
+  expect(recentEvents).toHaveLength(12);
+  expect(recentEvents[0]).toMatchObject({
     event: 'merged',
     statusName: 'Shipped',
     pull: 'mira/lamp#2',
@@ -91,12 +96,13 @@ test.each([3_000, 30_000])(
 test.each([['Doing'], [null]])(
   'a person’s later move to %s stays, until the next event',
   async status => {
-    const {github, task, turnAfter, writes} = await automated();
+    const {github, task, turnAfter, writes, outcomes} = await automated();
     const pull = task.openPull();
     github.advance(20_000);
     github.setValue(task.item, 'Status', status);
     await turnAfter();
     expect(writes()).toEqual([]);
+    expect(await outcomes()).toEqual(['opened set_by_person']);
 
     github.merge(pull);
     await turnAfter();
@@ -104,7 +110,86 @@ test.each([['Doing'], [null]])(
   },
 );
 
-test('a move in another project is no objection', async () => {
+test('a merge that GitHub’s workflow has already moved shows with its time', async () => {
+  const {github, mira, task, turnAfter, writes} = await automated({
+    merged: 'Done',
+  });
+  mira.project.enabledWorkflows = ALL_WORKFLOWS;
+  github.merge(task.openPull());
+  await turnAfter();
+
+  const {recentEvents, lastAppliedAt} = await mira.status();
+  expect(writes()).toEqual([]);
+  expect(recentEvents).toMatchObject([
+    {outcome: 'already_there', statusName: 'Done', appliedAt: lastAppliedAt},
+  ]);
+  expect(github.now() - Date.parse(lastAppliedAt)).toBeLessThan(MINUTE);
+});
+
+describe('a closed item', () => {
+  async function withWorkflows(statuses) {
+    const setUp = await automated(statuses);
+    setUp.mira.project.enabledWorkflows = DEFAULT_WORKFLOWS;
+    return setUp;
+  }
+
+  test('stays in Done when the merge follows the approval at once, and reopening replays nothing', async () => {
+    const {github, mira, task, turnAfter, writes, outcomes} =
+      await withWorkflows({review_approved: 'Approved'});
+    const pull = task.openPull();
+    const pullItem = github.addItem(mira.project, pull);
+    github.addReview(pull, {by: 'reviewer'});
+    github.advance(4_000);
+    github.merge(pull);
+    await turnAfter();
+    expect([task.status(), github.fieldValue(pullItem, 'Status')]).toEqual([
+      'Done',
+      'Done',
+    ]);
+    expect(await outcomes()).toEqual(
+      Array(2).fill('review_approved item_closed'),
+    );
+
+    github.reopen(task.issue);
+    github.addComment(pull, 'This broke the switch.');
+    await turnAfter();
+    expect(writes()).toEqual([]);
+  });
+
+  test.each([
+    ['before', true],
+    ['together with', false],
+  ])(
+    'follows a merge seen %s another pull request’s Ready',
+    async (_, isSeenFirst) => {
+      const {github, task, turnAfter} = await withWorkflows();
+      const [first, second] = [task.openPull(), task.openPull({isDraft: true})];
+      await turnAfter();
+      github.merge(first);
+      await (isSeenFirst ? turnAfter() : github.advance(5_000));
+      github.markReady(second);
+      await turnAfter();
+      expect(task.status()).toBe('Shipped');
+    },
+  );
+});
+
+test('a user’s writes are a second apart', async () => {
+  const {github, service, mira, task, writes} = await automated();
+  task.openPull();
+  mira.addIssue('Other').openPull();
+  github.advance(MINUTE);
+  const startedAt = github.now();
+
+  const counts = [];
+  for (const ms of [0, 999, 1_000]) {
+    await takeTurn({...service.context, now: () => startedAt + ms}, mira.id);
+    counts.push(writes().length);
+  }
+  expect(counts).toEqual([1, 1, 2]);
+});
+
+test('a person’s move in another project doesn’t stop this one’s', async () => {
   const {github, task, turnAfter} = await automated();
   const elsewhere = github.addItem(
     github.addProject({title: 'Other'}),
@@ -158,7 +243,7 @@ test('disconnecting stops a move that was under way', async () => {
 
 test('a long sweep reaches its last item, and notices a merge before it gets there', async () => {
   const {github, mira, turnAfter} = await automated();
-  // Drafts, since beyond a hundred open pull requests a glance takes a random sample.
+  // Drafts, since beyond a hundred open pull requests only a random sample is read between pages.
   for (let count = 0; count < 2000; count += 1) {
     github.addDraft(mira.project, {title: `Note ${count}`});
   }

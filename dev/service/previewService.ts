@@ -14,7 +14,7 @@ export async function startPreviewService(githubUrl: string) {
     githubUrl,
     sweepIntervalMs: SWEEP_INTERVAL_MS,
   });
-  await service.startWorker();
+  service.startWorker();
   return {
     ...service,
     async stop() {

@@ -35,7 +35,7 @@ interface Work {
 const standardTerms = (licence: string) =>
   splitLicence(standardLicences[licence]?.licenseText ?? '').terms;
 
-function describePackage(folder: string): Work {
+export function describePackage(folder: string): Work {
   const manifest: {
     name: string;
     license?: string;

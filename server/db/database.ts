@@ -1,12 +1,8 @@
-import path from 'node:path';
 import {drizzle} from 'drizzle-orm/node-postgres';
-import {migrate} from 'drizzle-orm/node-postgres/migrator';
-import {Client, Pool} from 'pg';
+import {Pool} from 'pg';
 import * as schema from './schema';
 
-const MIGRATION_LOCK = 5_263_929;
-const CONNECT_TIMEOUT_MS = 5_000;
-// Longer than a token renewal, which holds a row that others wait for.
+export const CONNECT_TIMEOUT_MS = 5_000;
 const QUERY_TIMEOUT_MS = 30_000;
 const CONFIG = {schema, casing: 'snake_case'} as const;
 
@@ -26,7 +22,7 @@ export function openDatabase(url: string, onLost: (error: Error) => void) {
   return drizzle(pool, CONFIG);
 }
 
-/** Drizzle's own way never returns a connection on which BEGIN failed, so outages would drain the pool. */
+/** `db.transaction` never releases a connection on which BEGIN failed, so outages would drain the pool. */
 export async function inTransaction<Result>(
   db: Database,
   work: (tx: Transaction) => Promise<Result>,
@@ -39,26 +35,5 @@ export async function inTransaction<Result>(
     return result;
   } finally {
     client.release(hasFailed);
-  }
-}
-
-/** Processes that start together take turns. */
-export async function migrateDatabase(url: string): Promise<void> {
-  const client = new Client({
-    connectionString: url,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-  });
-  await client.connect().catch(({message, code}) => {
-    throw new Error(
-      `The database at DATABASE_URL can’t be used: ${message || code}`,
-    );
-  });
-  try {
-    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrate(drizzle(client), {
-      migrationsFolder: path.join(__dirname, '../migrations'),
-    });
-  } finally {
-    await client.end();
   }
 }

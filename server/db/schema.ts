@@ -80,8 +80,8 @@ const linkedUserId = () =>
 /** Where a pass over a project's items stands. */
 export interface SweepProgress {
   startedAt: number;
-  /** When the items with open pull requests were last read out of turn. */
-  glancedAt: number;
+  /** When the items with open pull requests were last read between pages. */
+  openPullsReadAt: number;
   cursor?: string;
   pageSize: number;
   problems: AutomationProblem[];

@@ -15,13 +15,13 @@ import {statusFieldIn} from './projects';
 const WORKFLOW_ACTOR = 'github-project-automation';
 // A value and its timeline entry are stamped separately.
 const STAMP_DRIFT_MS = 10_000;
-const DOUBT_MS = 60 * 60_000;
+const PARTIAL_HISTORY_WINDOW_MS = 60 * 60_000;
 
 interface MovableItem extends ItemHistory {
   title: string;
   statusField: ProjectField;
-  /** When GitHub failed to give a part of the history: until when asking again is worth it. */
-  doubtedUntil: number;
+  /** If GitHub left out part of the history, the item is read again until then. Else 0. */
+  retryUntil: number;
 }
 
 function latest(stamps: (string | null)[]): number | undefined {
@@ -98,9 +98,9 @@ export async function fetchMovableItem(
   itemId: string,
 ): Promise<MovableItem | undefined> {
   const {data, failures} = await github.query(AutomationItemDocument, {itemId});
-  const passingFault = failures.find(isInconclusive);
-  if (passingFault) {
-    throw passingFault;
+  const transientFailure = failures.find(isInconclusive);
+  if (transientFailure) {
+    throw transientFailure;
   }
   const item = data.node;
   if (item?.__typename !== 'ProjectV2Item' || item.isArchived) {
@@ -130,7 +130,7 @@ export async function fetchMovableItem(
   return {
     title: content.title,
     isClosed: content.closed,
-    doubtedUntil: isPartial ? changedAt + DOUBT_MS : 0,
+    retryUntil: isPartial ? changedAt + PARTIAL_HISTORY_WINDOW_MS : 0,
     statusField,
     statusOptionId: value?.optionId ?? undefined,
     statusChanges: statusChangesOf(statusEvents, value),

@@ -76,7 +76,7 @@ query AutomationSweep($projectId: ID!, $first: Int!, $after: String) {
   }
 }
 
-query AutomationGlance($ids: [ID!]!) {
+query AutomationOpenPulls($ids: [ID!]!) {
   nodes(ids: $ids) {
     __typename
     ...SweptItem

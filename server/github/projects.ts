@@ -5,7 +5,7 @@ import type {Reader} from '../../src/api/github/transport/reader';
 import type {ProjectField} from '../../src/domain/project';
 import {statusFieldOf} from '../../src/domain/project/fields';
 import {
-  AutomationGlanceDocument,
+  AutomationOpenPullsDocument,
   AutomationSweepDocument,
   RuleTargetsDocument,
   type SelectFieldsFragment,
@@ -13,7 +13,7 @@ import {
 } from './generated/projects';
 
 /** An item as a sweep sees it: just enough to tell that its pull requests changed. */
-export interface Sighting {
+export interface ItemSnapshot {
   itemId: string;
   /** Empty when it has no pull request. */
   fingerprint: string;
@@ -33,7 +33,7 @@ export const statusFieldIn = (
 const statusOptionIdsIn = (project: SelectFieldsFragment): string[] =>
   statusFieldIn(project)?.options.map(option => option.id) ?? [];
 
-function sightingsOf({id, content}: SweptItemFragment): Sighting[] {
+function snapshotsOf({id, content}: SweptItemFragment): ItemSnapshot[] {
   if (!content || content.__typename === 'DraftIssue') {
     return [];
   }
@@ -78,15 +78,15 @@ export async function fetchSweepPage(
   const project = nodeOfType(answer, 'ProjectV2');
   return {
     statusOptionIds: statusOptionIdsIn(project),
-    sightings: nodesOf(project.items).flatMap(sightingsOf),
+    snapshots: nodesOf(project.items).flatMap(snapshotsOf),
     cursor: nextCursor(project.items),
     failures: answer.failures,
   };
 }
 
-export async function fetchSightings(github: Reader, ids: string[]) {
-  const {data} = await github.query(AutomationGlanceDocument, {ids});
+export async function fetchSnapshots(github: Reader, ids: string[]) {
+  const {data} = await github.query(AutomationOpenPullsDocument, {ids});
   return nodesOf(data)
     .filter(node => node.__typename === 'ProjectV2Item')
-    .flatMap(sightingsOf);
+    .flatMap(snapshotsOf);
 }

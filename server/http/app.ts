@@ -19,13 +19,14 @@ import {
   finishAuthorization,
 } from '../authorization';
 import type {Context} from '../context';
+import {disconnect} from '../disconnect';
 import {entitlementOf, redeemReceipt} from '../entitlements';
-import {disconnect} from '../links';
 import {Refusal} from '../refusal';
 import {replaceRules, rulesOf} from '../rules';
 import {statusOf} from '../status';
 import {identifyCaller, type WithCaller} from './caller';
-import {clientAddress, limitPerMinute} from './rateLimit';
+import {identifyAddress} from './clientAddress';
+import {limitPerMinute} from './rateLimit';
 import {resultPage} from './resultPage';
 
 const MAX_BODY_BYTES = 64 * 1024;
@@ -39,8 +40,12 @@ const jsonBody = <Schema extends v.GenericSchema>(schema: Schema) =>
     }
   });
 
-const refuse = (c: RequestContext, {code, message}: Refusal) =>
-  c.json({error: code, message}, REFUSAL_STATUS[code]);
+function refuse(c: RequestContext, {code, message, retryAfterMs}: Refusal) {
+  if (retryAfterMs !== undefined) {
+    c.header('Retry-After', String(Math.ceil(retryAfterMs / 1000)));
+  }
+  return c.json({error: code, message}, REFUSAL_STATUS[code]);
+}
 
 /** Whatever else goes wrong is a 503. A 401 would make the app drop its link. */
 function toRefusal({log}: Context, error: unknown): Refusal {
@@ -79,7 +84,7 @@ function callerRoutes(context: Context) {
     .post(ROUTES.connect.path, async c =>
       c.json({authorizeUrl: await beginAuthorization(context, c.var.userId)}),
     )
-    .delete(ROUTES.cancelConnect.path, async c => {
+    .post(ROUTES.cancelConnect.path, async c => {
       await cancelAuthorization(context, c.var.userId);
       return c.json(await statusOf(context, c.var.userId));
     })
@@ -112,11 +117,8 @@ export function createHttpApp(context: Context, trustedProxies: number) {
       .use(secureHeaders())
       // Any origin may call: the only credential is a bearer token, never a cookie.
       .use('/v1/*', cors({exposeHeaders: ['Retry-After'], maxAge: 3600}))
-      .use(
-        limitPerMinute(REQUESTS_PER_ADDRESS, c =>
-          clientAddress(c, trustedProxies),
-        ),
-      )
+      .use(identifyAddress(trustedProxies))
+      .use(limitPerMinute(REQUESTS_PER_ADDRESS, c => c.var.clientAddress))
       .use(
         bodyLimit({
           maxSize: MAX_BODY_BYTES,

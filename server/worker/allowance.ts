@@ -20,6 +20,10 @@ export class Allowance {
     return Math.max(refilledAt, this.pausedUntil);
   }
 
+  pauseUntil(time: number): void {
+    this.pausedUntil = Math.max(this.pausedUntil, time);
+  }
+
   spendPoint(now: number): void {
     this.fullAt = Math.max(this.fullAt, now) + MS_PER_POINT;
   }

@@ -1,6 +1,5 @@
 import {and, desc, eq, notInArray} from 'drizzle-orm';
 import {SetFieldValueDocument} from '../../src/api/github/projectItem/generated/itemChanges';
-import {pauseBetweenWrites} from '../../src/api/github/transport/batch';
 import type {HandledEvent} from '../../src/domain/automation';
 import {isNoAccess, toFailure, type Failure} from '../../src/domain/failure';
 import {inTransaction} from '../db/database';
@@ -10,7 +9,7 @@ import {decide, type ActiveRule, type EventStamp} from './decide';
 import type {Turn} from './types';
 
 const EVENTS_KEPT = 20;
-const LOOK_AGAIN_MS = 5 * 60_000;
+const PARTIAL_HISTORY_RETRY_MS = 5 * 60_000;
 
 const rowOf = ({userId, projectId, itemId}: TrackedItem) =>
   and(
@@ -92,9 +91,9 @@ async function applyNewestEvent(turn: Turn, tracked: TrackedItem) {
     return postponeItem(turn, tracked, new Date(decision.until));
   }
   if (decision.outcome === 'none') {
-    const nextLook = turn.context.now() + LOOK_AGAIN_MS;
-    return nextLook < item.doubtedUntil
-      ? postponeItem(turn, tracked, new Date(nextLook))
+    const retryAt = turn.context.now() + PARTIAL_HISTORY_RETRY_MS;
+    return retryAt < item.retryUntil
+      ? postponeItem(turn, tracked, new Date(retryAt))
       : update(turn, tracked, handled());
   }
 
@@ -118,6 +117,7 @@ async function applyNewestEvent(turn: Turn, tracked: TrackedItem) {
         value: {singleSelectOptionId: option.id},
       },
     });
+    turn.pauseAfterWrite();
   }
   const wasOurWrite = outcome === 'already_there' && tracked.writing;
   await recordEvent(turn, tracked, decision, {
@@ -126,7 +126,6 @@ async function applyNewestEvent(turn: Turn, tracked: TrackedItem) {
     pull: cause.pull,
     statusName: option.name,
   });
-  await pauseBetweenWrites();
 }
 
 /** Reads a changed item afresh, and moves it if an event calls for that. */

@@ -3,29 +3,29 @@ import {weakMemoize} from '../../src/domain/memo';
 import type {Database} from '../db/database';
 import {items, links, watches} from '../db/schema';
 
-const given = (name: string) => sql`${sql.placeholder(name)}`;
+const parameter = (name: string) => sql`${sql.placeholder(name)}`;
 
-/** What every turn runs, hundreds of times a second, is built and planned once. */
+/** Prepared once, as turns run these hundreds of times a second. */
 export const statementsOf = weakMemoize((db: Database) => ({
-  readAgenda: db.query.links
+  readSchedule: db.query.links
     .findFirst({
-      where: eq(links.userId, given('userId')),
+      where: eq(links.userId, parameter('userId')),
       with: {
         entitlements: true,
         watches: true,
         items: {where: isNotNull(items.dueAt), orderBy: items.dueAt, limit: 1},
       },
     })
-    .prepare('read_agenda'),
+    .prepare('read_schedule'),
 
   readFingerprints: db
     .select({itemId: items.itemId, fingerprint: items.fingerprint})
     .from(items)
     .where(
       and(
-        eq(items.userId, given('userId')),
-        eq(items.projectId, given('projectId')),
-        eq(items.itemId, sql`any(${given('itemIds')})`),
+        eq(items.userId, parameter('userId')),
+        eq(items.projectId, parameter('projectId')),
+        eq(items.itemId, sql`any(${parameter('itemIds')})`),
       ),
     )
     .prepare('read_fingerprints'),
@@ -34,15 +34,15 @@ export const statementsOf = weakMemoize((db: Database) => ({
     .update(watches)
     .set({
       sweep: null,
-      statusOptionIds: given('statusOptionIds'),
-      problems: given('problemsJson'),
-      sweptAt: given('sweptAt'),
-      dueAt: given('dueAt'),
+      statusOptionIds: parameter('statusOptionIds'),
+      problems: parameter('problemsJson'),
+      sweptAt: parameter('sweptAt'),
+      dueAt: parameter('dueAt'),
     })
     .where(
       and(
-        eq(watches.userId, given('userId')),
-        eq(watches.projectId, given('projectId')),
+        eq(watches.userId, parameter('userId')),
+        eq(watches.projectId, parameter('projectId')),
       ),
     )
     .prepare('finish_sweep'),
@@ -50,12 +50,13 @@ export const statementsOf = weakMemoize((db: Database) => ({
   finishTurn: db
     .update(links)
     .set({
-      allowanceFullAt: given('allowanceFullAt'),
-      pausedUntil: given('pausedUntil'),
-      // If someone has asked for a turn since the agenda was read, that stands.
-      nextTurnAt: sql`case when ${links.nextTurnAt} is distinct from ${given('seenTurnAt')}
-        then ${links.nextTurnAt} else ${given('nextTurnAt')} end`,
+      allowanceFullAt: parameter('allowanceFullAt'),
+      leasedUntil: null,
+      pausedUntil: parameter('pausedUntil'),
+      // A turn that was requested since the schedule was read is kept.
+      nextTurnAt: sql`case when ${links.nextTurnAt} is distinct from ${parameter('seenTurnAt')}
+        then ${links.nextTurnAt} else ${parameter('nextTurnAt')} end`,
     })
-    .where(eq(links.userId, given('userId')))
+    .where(eq(links.userId, parameter('userId')))
     .prepare('finish_turn'),
 }));

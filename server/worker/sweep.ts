@@ -8,9 +8,9 @@ import {isNoAccess, type Failure} from '../../src/domain/failure';
 import {lastOfEach} from '../../src/domain/lists';
 import {items, watches, type SweepProgress, type Watch} from '../db/schema';
 import {
-  fetchSightings,
+  fetchSnapshots,
   fetchSweepPage,
-  type Sighting,
+  type ItemSnapshot,
 } from '../github/projects';
 import {WORKFLOW_GRACE_MS, wholeSecond} from './decide';
 import {statementsOf} from './statements';
@@ -33,15 +33,19 @@ async function update({context}: Turn, watch: Watch, changes: Partial<Watch>) {
 const progressOf = (watch: Watch, now: number): SweepProgress =>
   watch.sweep ?? {
     startedAt: now,
-    glancedAt: now,
+    openPullsReadAt: now,
     pageSize: LARGEST_PAGE,
     problems: [],
   };
 
-/** Marks the items whose pull requests differ from the last sighting. */
-async function noteChanges(turn: Turn, watch: Watch, sightings: Sighting[]) {
+/** Marks the items whose pull requests differ from the last snapshot. */
+async function markChangedItems(
+  turn: Turn,
+  watch: Watch,
+  snapshots: ItemSnapshot[],
+) {
   const {db, now} = turn.context;
-  const itemIds = sightings.map(({itemId}) => itemId);
+  const itemIds = snapshots.map(({itemId}) => itemId);
   const rows = await statementsOf(db).readFingerprints.execute({
     ...watch,
     itemIds,
@@ -50,18 +54,18 @@ async function noteChanges(turn: Turn, watch: Watch, sightings: Sighting[]) {
 
   // The first sweep finds everything changed. What predates it isn't worth a point.
   const since = Math.max(turn.since, Number(watch.createdAt));
-  const horizon = Number(watch.sweptAt) < since ? wholeSecond(since) : 0;
+  const ignoredBefore = Number(watch.sweptAt) < since ? wholeSecond(since) : 0;
 
-  const changed = sightings
+  const changed = snapshots
     .filter(
       ({itemId, fingerprint}) => fingerprint !== (known.get(itemId) ?? ''),
     )
-    .map(({changedAt, ...sighting}) => ({
-      ...sighting,
+    .map(({changedAt, ...snapshot}) => ({
+      ...snapshot,
       userId: watch.userId,
       projectId: watch.projectId,
       dueAt:
-        changedAt >= horizon
+        changedAt >= ignoredBefore
           ? new Date(Math.min(changedAt, now()) + WORKFLOW_GRACE_MS)
           : null,
     }));
@@ -81,7 +85,7 @@ async function noteChanges(turn: Turn, watch: Watch, sightings: Sighting[]) {
 }
 
 /** A long sweep would be slow to notice reviews and merges, so open pull requests are read in between. */
-async function glanceAtOpenPulls(turn: Turn, watch: Watch) {
+async function rereadOpenPulls(turn: Turn, watch: Watch) {
   const open = await turn.context.db
     .select({itemId: items.itemId})
     .from(items)
@@ -97,7 +101,7 @@ async function glanceAtOpenPulls(turn: Turn, watch: Watch) {
   if (open.length > 0) {
     turn.spendPoint();
     const ids = open.map(({itemId}) => itemId);
-    await noteChanges(turn, watch, await fetchSightings(turn.github, ids));
+    await markChangedItems(turn, watch, await fetchSnapshots(turn.github, ids));
   }
 }
 
@@ -116,17 +120,17 @@ function withRestrictions(known: AutomationProblem[], failures: Failure[]) {
 export async function sweepNextPage(turn: Turn, watch: Watch): Promise<void> {
   const {db, now, sweepIntervalMs} = turn.context;
   const sweep = progressOf(watch, now());
-  if (sweep.cursor && now() >= sweep.glancedAt + sweepIntervalMs) {
-    sweep.glancedAt = now();
-    await glanceAtOpenPulls(turn, watch);
+  if (sweep.cursor && now() >= sweep.openPullsReadAt + sweepIntervalMs) {
+    sweep.openPullsReadAt = now();
+    await rereadOpenPulls(turn, watch);
   }
 
   turn.spendPoint();
-  const {statusOptionIds, sightings, cursor, failures} = await fetchSweepPage(
+  const {statusOptionIds, snapshots, cursor, failures} = await fetchSweepPage(
     turn.github,
     {projectId: watch.projectId, first: sweep.pageSize, after: sweep.cursor},
   );
-  await noteChanges(turn, watch, sightings);
+  await markChangedItems(turn, watch, snapshots);
 
   const problems = withRestrictions(sweep.problems, failures);
   if (cursor) {
@@ -145,7 +149,11 @@ export async function sweepNextPage(turn: Turn, watch: Watch): Promise<void> {
   });
 }
 
-function remedyFor(cause: Failure, watch: Watch, now: number): Partial<Watch> {
+function changesAfterFailure(
+  cause: Failure,
+  watch: Watch,
+  now: number,
+): Partial<Watch> {
   if (isNoAccess(cause) || cause.kind === 'missingScope') {
     return {sweep: null, problems: [{kind: 'project_unavailable'}]};
   }
@@ -165,6 +173,6 @@ export const postponeSweep = (
   cause: Failure,
 ): Promise<void> =>
   update(turn, watch, {
-    ...remedyFor(cause, watch, until.getTime()),
+    ...changesAfterFailure(cause, watch, until.getTime()),
     dueAt: until,
   });

@@ -1,3 +1,4 @@
+import {WRITE_PAUSE_MS} from '../../src/api/github/transport/batch';
 import {Failure} from '../../src/domain/failure';
 import type {Context} from '../context';
 import type {Link, TrackedItem, Watch} from '../db/schema';
@@ -9,7 +10,7 @@ import {statementsOf} from './statements';
 import {postponeSweep, sweepNextPage} from './sweep';
 import type {Turn} from './types';
 
-/** A turn is short, so that a large project keeps no other user waiting. */
+/** A turn is short, as its spending is saved only at its end. */
 const TASKS_PER_TURN = 8;
 const TURN_MS = 15_000;
 const POINTS_TO_APPLY = 2;
@@ -27,20 +28,20 @@ interface Task {
   postpone(turn: Turn, until: Date, cause: Failure): Promise<void>;
 }
 
-type Agenda = Link & {watches: Watch[]; items: TrackedItem[]};
+type Schedule = Link & {watches: Watch[]; items: TrackedItem[]};
 
 /** Changed items come before sweeps, and the longest-waiting sweep before the others. */
-function tasksOf(agenda: Agenda, allowance: Allowance): Task[] {
+function tasksOf(schedule: Schedule, allowance: Allowance): Task[] {
   const timing = (dueAt: Date | null, points: number) => ({
     dueAt: Number(dueAt),
     readyAt: Math.max(Number(dueAt), allowance.availableAt(points)),
   });
-  const applying = agenda.items.map((item): Task => ({
+  const applying = schedule.items.map((item): Task => ({
     ...timing(item.dueAt, POINTS_TO_APPLY),
     run: turn => applyRules(turn, item),
     postpone: (turn, until) => postponeItem(turn, item, until),
   }));
-  const sweeping = agenda.watches.map((watch): Task => ({
+  const sweeping = schedule.watches.map((watch): Task => ({
     ...timing(watch.dueAt, POINTS_TO_SWEEP),
     run: turn => sweepNextPage(turn, watch),
     postpone: (turn, until, cause) => postponeSweep(turn, watch, until, cause),
@@ -48,7 +49,7 @@ function tasksOf(agenda: Agenda, allowance: Allowance): Task[] {
   return [...applying, ...sweeping.sort((a, b) => a.dueAt - b.dueAt)];
 }
 
-/** Resolves to the time until which GitHub should be left alone; 0 if it needn't be. */
+/** Resolves to the time until which calls to GitHub must pause, or 0. */
 async function attempt(task: Task, turn: Turn): Promise<number> {
   const {now, log} = turn.context;
   try {
@@ -89,41 +90,48 @@ async function finish(
 export async function takeTurn(
   context: Context,
   userId: number,
+  stopSignal?: AbortSignal,
 ): Promise<void> {
   const {db, now} = context;
-  const readAgenda = () => statementsOf(db).readAgenda.execute({userId});
-  let agenda = await readAgenda();
-  if (!agenda) {
+  const readSchedule = () => statementsOf(db).readSchedule.execute({userId});
+  let schedule = await readSchedule();
+  if (!schedule) {
     return;
   }
-  const github = githubAs(context, agenda);
+  const github = githubAs(context, schedule);
   const allowance = new Allowance(
-    Number(agenda.allowanceFullAt),
-    Number(agenda.pausedUntil),
+    Number(schedule.allowanceFullAt),
+    Number(schedule.pausedUntil),
   );
   const spendPoint = () => allowance.spendPoint(now());
+  const pauseAfterWrite = () => allowance.pauseUntil(now() + WRITE_PAUSE_MS);
   const endAt = now() + TURN_MS;
 
-  for (let done = 0; agenda; done += 1) {
-    const active = await activeAmong(context, agenda.entitlements);
-    if (agenda.revoked || active.length === 0) {
-      const rechecks = agenda.entitlements.flatMap(
+  for (let done = 0; schedule; done += 1) {
+    const active = await activeAmong(context, schedule.entitlements);
+    if (schedule.revoked || active.length === 0) {
+      const rechecks = schedule.entitlements.flatMap(
         row => row.recheckAt?.getTime() ?? [],
       );
-      return finish(context, agenda, allowance, rechecks);
+      return finish(context, schedule, allowance, rechecks);
     }
-    const tasks = tasksOf(agenda, allowance);
+    const tasks = tasksOf(schedule, allowance);
     const task = tasks.find(({readyAt}) => readyAt <= now());
-    if (!task || done === TASKS_PER_TURN || now() > endAt) {
+    if (
+      !task ||
+      done === TASKS_PER_TURN ||
+      now() > endAt ||
+      stopSignal?.aborted
+    ) {
       const readyTimes = tasks.map(({readyAt}) => readyAt);
-      return finish(context, agenda, allowance, readyTimes);
+      return finish(context, schedule, allowance, readyTimes);
     }
     const since = Math.max(
-      Number(agenda.connectedAt),
+      Number(schedule.connectedAt),
       Math.min(...active.map(row => Number(row.startedAt))),
     );
-    const turn = {context, userId, github, since, spendPoint};
-    allowance.pausedUntil = await attempt(task, turn);
-    agenda = await readAgenda();
+    const turn = {context, userId, github, since, spendPoint, pauseAfterWrite};
+    allowance.pauseUntil(await attempt(task, turn));
+    schedule = await readSchedule();
   }
 }

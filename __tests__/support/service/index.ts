@@ -7,6 +7,7 @@ import {createScratchDatabase} from '../../../dev/service/scratchDatabase';
 import {createLog} from '../../../server/log';
 import {takeTurn} from '../../../server/worker/turn';
 import {ROUTES} from '../../../src/api/automation/contract';
+import {WRITE_PAUSE_MS} from '../../../src/api/github/transport/batch';
 import {stopAfterTest} from '../app';
 
 export const EVERY_EVENT = {
@@ -121,10 +122,19 @@ export async function setUpService(parts = {}) {
   const service = await startProcess();
   const query = async text =>
     (await service.context.db.$client.query(text)).rows;
-  await query(
-    'truncate entitlements, authorizations, links cascade; drop schema if exists pgboss cascade',
-  );
+  await query('truncate entitlements, authorizations, links cascade');
   const mira = addPerson({github, service}, 'mira');
+  const writes = () => github.requestsFor('updateProjectV2ItemFieldValue');
+
+  /** Lets time pass, then does what a worker would, skipping the pause after each write. */
+  async function turnAfter(ms = MINUTE, person = mira) {
+    const writeCount = writes().length;
+    github.advance(ms);
+    await takeTurn(service.context, person.id);
+    if (writes().length > writeCount) {
+      await turnAfter(WRITE_PAUSE_MS, person);
+    }
+  }
 
   return {
     github,
@@ -134,13 +144,8 @@ export async function setUpService(parts = {}) {
     query,
     startProcess,
     addPerson: login => addPerson({github, service}, login),
-    writes: () => github.requestsFor('updateProjectV2ItemFieldValue'),
-
-    /** Lets time pass, then does what a worker would. */
-    async turnAfter(ms = MINUTE, person = mira) {
-      github.advance(ms);
-      await takeTurn(service.context, person.id);
-    },
+    writes,
+    turnAfter,
 
     /** The rows of each of the service's tables that has any. */
     async stored() {

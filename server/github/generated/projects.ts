@@ -124,12 +124,12 @@ export type AutomationSweepQuery = { node:
     )
    | null };
 
-export type AutomationGlanceQueryVariables = Exact<{
+export type AutomationOpenPullsQueryVariables = Exact<{
   ids: Array<string | number> | string | number;
 }>;
 
 
-export type AutomationGlanceQuery = { nodes: Array<
+export type AutomationOpenPullsQuery = { nodes: Array<
     | { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'App' | 'AssignedEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'Blob' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' }
     | { __typename: 'Bot' | 'BranchProtectionRule' | 'BypassForcePushAllowance' | 'BypassPullRequestAllowance' | 'CWE' | 'CheckRun' | 'CheckSuite' | 'ClosedEvent' | 'CodeOfConduct' | 'CommentDeletedEvent' | 'Commit' | 'CommitComment' | 'CommitCommentThread' | 'Comparison' | 'ConnectedEvent' | 'ConvertToDraftEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' }
     | { __typename: 'DemilestonedEvent' | 'DependencyGraphManifest' | 'DeployKey' | 'DeployedEvent' | 'Deployment' | 'DeploymentEnvironmentChangedEvent' | 'DeploymentReview' | 'DeploymentStatus' | 'DisconnectedEvent' | 'Discussion' | 'DiscussionCategory' | 'DiscussionComment' | 'DiscussionPoll' | 'DiscussionPollOption' | 'DraftIssue' | 'Enterprise' | 'EnterpriseAdministratorInvitation' | 'EnterpriseIdentityProvider' | 'EnterpriseMemberInvitation' | 'EnterpriseRepositoryInfo' }
@@ -318,8 +318,8 @@ fragment SweptItem on ProjectV2Item {
     }
   }
 }`) as unknown as TypedDocumentString<AutomationSweepQuery, AutomationSweepQueryVariables>;
-export const AutomationGlanceDocument = new TypedDocumentString(`
-    query AutomationGlance($ids: [ID!]!) {
+export const AutomationOpenPullsDocument = new TypedDocumentString(`
+    query AutomationOpenPulls($ids: [ID!]!) {
   nodes(ids: $ids) {
     __typename
     ...SweptItem
@@ -345,4 +345,4 @@ fragment SweptItem on ProjectV2Item {
       }
     }
   }
-}`) as unknown as TypedDocumentString<AutomationGlanceQuery, AutomationGlanceQueryVariables>;
+}`) as unknown as TypedDocumentString<AutomationOpenPullsQuery, AutomationOpenPullsQueryVariables>;

@@ -85,7 +85,7 @@ export const ROUTES = {
     reply: entitlement,
   },
   connect: {method: 'POST', path: '/v1/connect', reply: authorization},
-  cancelConnect: {method: 'DELETE', path: '/v1/connect', reply: status},
+  cancelConnect: {method: 'POST', path: '/v1/connect/cancel', reply: status},
   disconnect: {method: 'POST', path: '/v1/disconnect', reply: status},
   getRules: {method: 'GET', path: '/v1/rules', reply: ruleList},
   putRules: {method: 'PUT', path: '/v1/rules', body: ruleList, reply: ruleList},
@@ -104,7 +104,7 @@ export type Body<Name extends RouteName> = Routes[Name] extends {
   ? v.InferOutput<Schema>
   : never;
 
-/** Each way in which the service says no, with its HTTP status. */
+/** The service's error codes, each with its HTTP status. */
 export const REFUSAL_STATUS = {
   invalid_request: 400,
   unauthorized: 401,

@@ -8,7 +8,7 @@ import type {GitHubClient} from './client';
 /** GitHub runs out of resources on larger batches. */
 export const WRITES_A_REQUEST = 5;
 
-const WRITE_PAUSE_MS = 1_000;
+export const WRITE_PAUSE_MS = 1_000;
 
 /** GitHub asks for this between requests that write. It ends early when cancelled. */
 export const pauseBetweenWrites = (signal?: AbortSignal): Promise<void> =>
