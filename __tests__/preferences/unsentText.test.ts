@@ -15,10 +15,10 @@ test('the last of many keystrokes survives a relaunch, until it is discarded', a
   );
 
   const relaunched = await phone.relaunch();
-  const {values, discard} = await unsentOf(relaunched);
-  expect(values).toEqual({'comment/1': {body: 'Lamp 🧰\r\n'}});
+  const kept = await unsentOf(relaunched);
+  expect(kept.values).toEqual({'comment/1': {body: 'Lamp 🧰\r\n'}});
 
-  await discard('comment/1');
+  await kept.keep('comment/1', undefined);
   expect((await unsentOf(await relaunched.relaunch())).values).toEqual({});
 });
 

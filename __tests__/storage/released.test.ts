@@ -1,8 +1,17 @@
 import {startGitHub} from '../../dev/github';
 import {createSessionVault} from '../../src/storage/sessionVault';
 import {useServiceUse} from '../../src/stores/automation/link';
+import {unsavedItems} from '../../src/stores/content/createItem';
+import {unsavedEdits} from '../../src/stores/content/unsavedEdits';
+import {unsavedCommentEdits} from '../../src/stores/conversation/unsavedCommentEdit';
+import {unsentPost} from '../../src/stores/conversation/unsentPosts';
 import {useClaim} from '../../src/stores/preferences/claimStore';
-import {loadPreferences} from '../../src/stores/preferences/loadPreferences';
+import {preloadPreferences} from '../../src/stores/preferences/preload';
+import {
+  quickDrafts,
+  quickTitles,
+} from '../../src/stores/projectView/quickAddStore';
+import {unsentTextOf} from '../../src/stores/unsentTextStore';
 import {eventually, launch, stopAfterTest} from '../support/app';
 import {createDevice} from '../support/device';
 import {preferencesOf} from '../support/preferences';
@@ -44,7 +53,7 @@ async function ownedOn(phone) {
 
 async function openAs(phone, login) {
   await phone.signIn({login});
-  await loadPreferences(phone.account);
+  await preloadPreferences(phone.account);
   return ownedOn(phone);
 }
 
@@ -59,7 +68,7 @@ describe('what 1.0.0 stored opens whole', () => {
 
   test('each preference', async () => {
     const phone = await updatedPhone();
-    await loadPreferences(phone.account);
+    await preloadPreferences(phone.account);
     const valuesOf = name => phone.released(name).map(({value}) => value);
 
     const {display, layouts, followed, savedViews, failure} =
@@ -77,6 +86,30 @@ describe('what 1.0.0 stored opens whole', () => {
     expect(new Set(followed)).toEqual(new Set(valuesOf('followed')));
     expect(savedViews).toMatchObject(valuesOf('views'));
     expect([failure, phone.toasts()]).toEqual([undefined, []]);
+  });
+
+  test.each([
+    unsavedItems,
+    unsavedEdits,
+    unsavedCommentEdits,
+    quickDrafts,
+    quickTitles,
+  ])('unsent text: $name', async kind => {
+    const {account, released} = await updatedPhone();
+    await unsentTextOf(account).whenLoaded;
+
+    expect(released(kind.name)).not.toEqual([]);
+    expect(kind.list(account)).toMatchObject(released(kind.name));
+  });
+
+  test.each(['comment', 'review'])('unsent text: %s', async kind => {
+    const {account, released} = await updatedPhone();
+    await unsentTextOf(account).whenLoaded;
+
+    expect.hasAssertions();
+    for (const {id, value} of released(kind)) {
+      expect(unsentPost(account, {kind, contentId: id})).toMatchObject(value);
+    }
   });
 
   test('the receipt that the service has yet to acknowledge', async () => {
@@ -125,7 +158,7 @@ describe('follows and views from 1.0.0', () => {
     );
 
     const asked = github.requestsFor('Probe').length;
-    await loadPreferences((await phone.relaunch()).account);
+    await preloadPreferences((await phone.relaunch()).account);
     expect(github.requestsFor('Probe')).toHaveLength(asked);
   });
 
@@ -137,7 +170,7 @@ describe('follows and views from 1.0.0', () => {
         let calls = 0;
         phone.device.keyValueStore.fault = name =>
           name === method && (calls += 1) > allowed;
-        await loadPreferences(phone.account);
+        await preloadPreferences(phone.account);
         expect(useClaim.of(phone.account).getState().failure.kind).toBe(
           'storage',
         );

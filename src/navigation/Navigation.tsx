@@ -6,7 +6,7 @@ import {
 import {useEffect} from 'react';
 import {DoubleTapGuard, OverlayHost} from '../components/common';
 import {RouterContext, Toasts} from '../components/layout';
-import {loadPreferences} from '../stores/preferences/loadPreferences';
+import {preloadPreferences} from '../stores/preferences/preload';
 import {useAccount} from '../stores/scope';
 import {palettes, useScheme, type Scheme} from '../theme';
 import {RootStack} from './RootStack';
@@ -38,7 +38,7 @@ const renderToasts = (isSheetOpen: boolean) => (
 export function Navigation() {
   const account = useAccount();
   useEffect(() => {
-    loadPreferences(account);
+    preloadPreferences(account);
   }, [account]);
 
   return (

@@ -24,7 +24,6 @@ interface UnsentTextState extends UnsentEntries {
   whenLoaded: Promise<void>;
   /** For `defineUnsent`, which gives each kind of text its type. Undefined discards. */
   keep(key: string, value: unknown, version?: number): Promise<Outcome>;
-  discard(key: string): Promise<Outcome>;
 }
 
 const READ_TRIES = 10;
@@ -104,7 +103,7 @@ export const useUnsentText = defineAccountStore<UnsentTextState>(
     async function keep(
       key: string,
       value: unknown,
-      version = 1,
+      version = get().versions[key] ?? 1,
     ): Promise<Outcome> {
       const values = {...get().values, [key]: value};
       if (value === undefined) {
@@ -125,7 +124,6 @@ export const useUnsentText = defineAccountStore<UnsentTextState>(
       values: {},
       versions: {},
       keep,
-      discard: key => keep(key, undefined),
     };
   },
 );

@@ -13,7 +13,7 @@ interface ProjectPickerProps extends Omit<
 > {
   projects: readonly ProjectSummary[];
   selectedId?: string;
-  /** A project that has a barrier shows it, and can't be picked. */
+  /** A project with a disabled reason shows it, and can't be picked. */
   disabledReasonOf?(project: ProjectSummary): DisabledReason | undefined;
   onPick(project: ProjectSummary): void;
 }

@@ -1,15 +1,7 @@
 import * as v from 'valibot';
+import {FieldValueSchema} from '../project';
 
 const text = {title: v.string(), body: v.string()};
-
-const FieldValueSchema = v.variant('type', [
-  v.object({type: v.literal('single_select'), optionId: v.string()}),
-  v.object({type: v.literal('multi_select'), optionIds: v.array(v.string())}),
-  v.object({type: v.literal('iteration'), iterationId: v.string()}),
-  v.object({type: v.literal('date'), date: v.string()}),
-  v.object({type: v.literal('text'), text: v.string()}),
-  v.object({type: v.literal('number'), number: v.number()}),
-]);
 
 const PropertiesSchema = v.object({
   /** By field id. */

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import type {Content} from '../content';
 
 export type OptionColor =
@@ -35,13 +36,15 @@ export interface ProjectField {
 }
 
 /** Its `type` is its field's. */
-export type FieldValue =
-  | {type: 'single_select'; optionId: string}
-  | {type: 'multi_select'; optionIds: string[]}
-  | {type: 'iteration'; iterationId: string}
-  | {type: 'date'; date: string}
-  | {type: 'text'; text: string}
-  | {type: 'number'; number: number};
+export const FieldValueSchema = v.variant('type', [
+  v.object({type: v.literal('single_select'), optionId: v.string()}),
+  v.object({type: v.literal('multi_select'), optionIds: v.array(v.string())}),
+  v.object({type: v.literal('iteration'), iterationId: v.string()}),
+  v.object({type: v.literal('date'), date: v.string()}),
+  v.object({type: v.literal('text'), text: v.string()}),
+  v.object({type: v.literal('number'), number: v.number()}),
+]);
+export type FieldValue = v.InferOutput<typeof FieldValueSchema>;
 
 /** Any field as a view names it, built-in ones (ASSIGNEES, TITLE, …) included. */
 export interface ViewField {

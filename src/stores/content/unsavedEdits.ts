@@ -2,6 +2,7 @@ import {
   UnsavedEditSchema,
   type UnsavedEdit,
 } from '../../domain/content/unsaved';
+import {unchanged} from '../../storage/format';
 import {recordsOf, useRecords, type RecordState} from '../records/recordStore';
 import type {Account} from '../scope';
 import {defineUnsent, useUnsentList} from '../unsentKind';
@@ -10,6 +11,7 @@ import {defineUnsent, useUnsentList} from '../unsentKind';
 export const unsavedEdits = defineUnsent({
   name: 'edit',
   schema: UnsavedEditSchema,
+  migrations: {2: unchanged},
 });
 
 /** A draft that becomes an issue gets a new id, which its item leads to. */

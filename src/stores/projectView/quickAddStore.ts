@@ -25,7 +25,10 @@ export const quickDrafts = defineUnsent({
   ...UNSAVED_ITEM_FORMAT,
 });
 
-const quickTitles = defineUnsent({name: 'quickTitle', schema: v.string()});
+export const quickTitles = defineUnsent({
+  name: 'quickTitle',
+  schema: v.string(),
+});
 
 export interface QuickDraft {
   id: string;

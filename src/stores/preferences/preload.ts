@@ -4,7 +4,7 @@ import {useClaim} from './claimStore';
 import {useLastLayouts} from './layoutsStore';
 
 /** Reads them as the account opens, so that no screen starts with the defaults and then jumps. */
-export function loadPreferences(account: Account): Promise<void> {
+export function preloadPreferences(account: Account): Promise<void> {
   usePreferences.of(account.app);
   useLastLayouts.of(account.app);
   return useClaim.of(account).getState().claim();
