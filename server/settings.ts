@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import {safeAddress} from '../src/api/address';
-import {isLoopback} from '../src/domain/address';
+import {isLoopbackHost} from '../src/domain/address';
 import {toFailure} from '../src/domain/failure';
 
 const address = v.pipe(
@@ -62,7 +62,7 @@ const settingsSchema = v.pipe(
     ...settings,
     TRUSTED_PROXIES:
       settings.TRUSTED_PROXIES ??
-      (isLoopback(settings.SERVICE_HOST.toLowerCase()) ? 1 : 0),
+      (isLoopbackHost(settings.SERVICE_HOST) ? 1 : 0),
   })),
 );
 

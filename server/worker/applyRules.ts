@@ -30,7 +30,7 @@ const handled = (cause?: EventStamp): Partial<TrackedItem> => ({
 /** Trying again would get the same answer. */
 const isFinal = (failure: Failure): boolean =>
   isNoAccess(failure) ||
-  ['appRestricted', 'singleSignOn'].includes(failure.kind) ||
+  ['appRestricted', 'singleSignOn', 'ipRestricted'].includes(failure.kind) ||
   (failure.kind === 'rejected' && failure.facts.path !== undefined);
 
 async function activeRules(turn: Turn, projectId: string) {

@@ -35,8 +35,11 @@ export function pathOnGitHub(text: string, githubUrl: string) {
 
 const LOOPBACK = /^(localhost|.+\.localhost|127(\.\d{1,3}){3}|::1)$/;
 
+export const isLoopbackHost = (host: string): boolean =>
+  LOOPBACK.test(host.toLowerCase());
+
 export const isLoopback = (url: string): boolean =>
-  LOOPBACK.test(parseWebAddress(url)?.host ?? '');
+  isLoopbackHost(parseWebAddress(url)?.host ?? '');
 
 /** A host's web address as people write it. On loopback, http goes without saying. */
 export const hostLabel = (webUrl: string): string =>
