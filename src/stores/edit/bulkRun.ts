@@ -3,7 +3,7 @@ import {
   pauseBetweenWrites,
   WRITES_A_REQUEST,
 } from '../../api/github/transport/batch';
-import type {Failure, FailureKind} from '../../domain/failure';
+import {Failure, isDisconnected} from '../../domain/failure';
 import {failureLine} from '../../domain/failureText';
 import {chunksOf, union} from '../../domain/lists';
 import type {Account} from '../scope';
@@ -12,12 +12,10 @@ import {useInterruptedRuns} from './interruptedRuns';
 import type {Intent, IntentResult} from './step';
 
 /** After one of these, every later request would fail the same way. */
-const LASTING: FailureKind[] = [
-  'offline',
-  'rateLimited',
-  'throttled',
-  'missingScope',
-];
+const isLasting = (failure?: Failure) =>
+  failure &&
+  (isDisconnected(failure) ||
+    ['rateLimited', 'throttled', 'missingScope'].includes(failure.kind));
 
 /** One item's share of a bulk run. */
 export interface BulkIntent extends Intent {
@@ -130,14 +128,15 @@ export function prepareRun(
         record(intent, results[index] ?? {steps: []}),
       );
       noteProgress([]);
-      lasting = results.find(
-        ({failure}) => failure && LASTING.includes(failure.kind),
-      )?.failure;
+      lasting = results.map(({failure}) => failure).find(isLasting);
     }
     if (lasting) {
-      unfinished.forEach(intent =>
-        record(intent, {steps: [], failure: lasting}),
-      );
+      const {kind, message, facts} = lasting;
+      const failure = new Failure(kind, message, {
+        ...facts,
+        isUnconfirmed: false,
+      });
+      unfinished.forEach(intent => record(intent, {steps: [], failure}));
     }
     await note(report, undefined);
     return report;

@@ -1,4 +1,5 @@
 import {sleep} from '../../api/sleep';
+import {monotonicNow} from '../../domain/clock';
 import {isNoAccess, type Failure} from '../../domain/failure';
 import {outcomeOf} from '../../domain/outcome';
 import {onResume, useDevice} from '../deviceStore';
@@ -20,7 +21,8 @@ const keyOf = ({target}: Step) => `${target.id} ${target.aspect}`;
 
 /** Waits until an unanswered write to the same target can't land on top of this one. */
 export async function waitOutDoubt(account: Account, step: Step) {
-  const wait = (doubtsOf(account).get(keyOf(step))?.landsBy ?? 0) - Date.now();
+  const wait =
+    (doubtsOf(account).get(keyOf(step))?.landsBy ?? 0) - monotonicNow();
   if (wait > 0) {
     await sleep(wait, account.signal);
   }
@@ -60,7 +62,7 @@ export async function recheck(
   cause: Failure,
 ): Promise<boolean | undefined> {
   const doubts = doubtsOf(account);
-  const landsBy = account.github.inDoubtUntil();
+  const landsBy = monotonicNow() + account.github.inDoubtUntil() - Date.now();
   const showsBy = landsBy + (planned.readBackLags ? MAX_LAG_MS : 0);
   const isWanted = () =>
     !account.signal.aborted && doubts.get(keyOf(step))?.step === step;
@@ -74,7 +76,7 @@ export async function recheck(
     if (!isWanted() || !useDevice.of(account.app).getState().isOnline) {
       return undefined;
     }
-    const isLastLook = Date.now() >= showsBy;
+    const isLastLook = monotonicNow() >= showsBy;
     const found = await outcomeOf(planned.readBack());
     const hasHappened = found.ok && found.value !== undefined;
     const isHopeless = found.ok ? isLastLook : isNoAccess(found.failure);

@@ -1,3 +1,4 @@
+import {isRecent} from '../../domain/clock';
 import type {Cache} from '../../storage/cache';
 
 const CACHE_ID = 'removedItems';
@@ -5,7 +6,7 @@ const CACHE_ID = 'removedItems';
 /** The ids of items deleted so lately that GitHub's lists may still show them. They outlast a relaunch. */
 export function openRemovedItems(cache: Cache, keptMs: number) {
   const removedAt = new Map<string, number>();
-  const has = (id: string) => Date.now() - (removedAt.get(id) ?? 0) < keptMs;
+  const has = (id: string) => isRecent(removedAt.get(id), keptMs);
   const whenLoaded = cache.read('resource', [CACHE_ID]).then(([saved]) => {
     const earlier = (saved?.data ?? []) as [id: string, time: number][];
     earlier.forEach(([id, time]) => removedAt.set(id, time));

@@ -1,5 +1,6 @@
 import {Kind, parse, print, visit} from 'graphql/language';
 import pLimit from 'p-limit';
+import {monotonicNow} from '../../../domain/clock';
 import {Failure} from '../../../domain/failure';
 import {sleep} from '../../sleep';
 import {isTopLevel, required} from './answer';
@@ -96,12 +97,12 @@ export function batching(github: GitHubClient): GitHubClient {
     if (waiting.length === 0) {
       return;
     }
-    await sleep(Math.max(0, pausedUntil - Date.now()));
+    await sleep(Math.max(0, pausedUntil - monotonicNow()));
     const writes = waiting.splice(0, WRITES_A_REQUEST);
     await sendTogether(github, writes).catch(error =>
       writes.forEach(({reject}) => reject(error)),
     );
-    pausedUntil = Date.now() + WRITE_PAUSE_MS;
+    pausedUntil = monotonicNow() + WRITE_PAUSE_MS;
   }
 
   return {
