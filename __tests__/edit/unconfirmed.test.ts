@@ -107,12 +107,13 @@ describe('Add existing, to a project that the issue doesn’t list', () => {
   });
 
   test('corrects its report when a lagging list catches up', async () => {
-    const {toasts, report, content, onDone} = await addWithLostReply({
-      listLag: 11 * SECOND,
+    const {github, toasts, report, content, onDone} = await addWithLostReply({
+      listLag: Infinity,
     });
     expect(report().failed).toMatchObject([{reason: MAY_HAVE}]);
 
-    await pass(9 * SECOND);
+    github.catchUp();
+    await pass(5 * SECOND);
 
     expect(toasts()).toEqual(['1 of 1 added']);
     expect(report()).toBeUndefined();

@@ -7,13 +7,17 @@ import type {Failure} from '../../domain/failure';
 import {conversation} from '../../stores/conversation/conversation';
 import {postComment} from '../../stores/conversation/posting';
 import {useCommentEdit} from '../../stores/conversation/unsavedCommentEdit';
-import {setPostText, usePostText} from '../../stores/conversation/unsentPosts';
+import {
+  setPostText,
+  useLateArrival,
+  usePostText,
+} from '../../stores/conversation/unsentPosts';
 import {useConversationDisabledReason} from '../../stores/edit/disabledReasons';
 import {useIsPending} from '../../stores/edit/editStore';
 import {useResource} from '../../stores/resource';
 import {useAccount} from '../../stores/scope';
 import {useUnsentText} from '../../stores/unsentTextStore';
-import {Button, FailureNotice, Text} from '../common';
+import {Button, FailureNotice, Notice, Text} from '../common';
 import {EditCommentBox} from './EditCommentBox';
 import {SuggestingField} from './SuggestingField';
 
@@ -31,6 +35,7 @@ function NewComment({
   const post = {kind: 'comment', contentId: content.id} as const;
   const text = usePostText(post);
   const isSending = useIsPending(content.id, post.kind);
+  const {arrived, dismiss} = useLateArrival(post);
   const [failure, setFailure] = useState<Failure>();
   const problem = bodyProblem(text, 'A comment');
 
@@ -47,7 +52,20 @@ function NewComment({
 
   return (
     <View className="gap-1.5">
-      {failure && text !== '' && <FailureNotice failure={failure} />}
+      {arrived ? (
+        <Notice
+          title="Your comment did reach GitHub"
+          action={{
+            label: 'Dismiss',
+            onPress() {
+              setFailure(undefined);
+              dismiss();
+            },
+          }}
+        />
+      ) : (
+        failure && text !== '' && <FailureNotice failure={failure} />
+      )}
       <SuggestingField
         label="Add a comment"
         hideLabel

@@ -7,7 +7,11 @@ import {disabledText} from '../../domain/disabledReason';
 import type {Failure} from '../../domain/failure';
 import {shortCommit, type ReviewSummary} from '../../domain/review';
 import {submitReview} from '../../stores/conversation/posting';
-import {setPostText, usePostText} from '../../stores/conversation/unsentPosts';
+import {
+  setPostText,
+  useLateArrival,
+  usePostText,
+} from '../../stores/conversation/unsentPosts';
 import {useConversationDisabledReason} from '../../stores/edit/disabledReasons';
 import {useIsPending} from '../../stores/edit/editStore';
 import {useAccount} from '../../stores/scope';
@@ -64,6 +68,7 @@ export function ReviewSheet({
   const isSending = useIsPending(content.id, post.kind);
   const disabledReason = useConversationDisabledReason(summary.disabledReason);
   const showToast = useToasts(state => state.show);
+  const {arrived, dismiss} = useLateArrival(post);
   const [chosen, setChosen] = useState<Verdict>();
   const [failure, setFailure] = useState<Failure>();
   const problem = bodyProblem(text, 'A review');
@@ -85,6 +90,31 @@ export function ReviewSheet({
     } else {
       setFailure(outcome.failure);
     }
+  }
+
+  if (arrived) {
+    const writeAnother = () => {
+      setFailure(undefined);
+      dismiss();
+    };
+    const close = () => {
+      onClose();
+      dismiss();
+    };
+    return (
+      <Sheet
+        title="Review changes"
+        onClose={close}
+        footer={<Button label="Done" onPress={close} />}>
+        <Notice
+          title="Your review did reach GitHub"
+          detail={
+            CHOICES.find(({verdict}) => verdict === arrived.verdict)?.done
+          }
+          action={{label: 'Write another', onPress: writeAnother}}
+        />
+      </Sheet>
+    );
   }
 
   return (
