@@ -17,6 +17,9 @@ async function startStandIns(): Promise<Addresses> {
     searchLag: 2000,
   });
   console.log(`GitHub stand-in: ${github.url}`);
+  console.log(
+    '  For your own account, tap “Use a token” and set Host to github.com',
+  );
   const serviceUrl = await offerPreviewService(github.url);
   return {clientId: github.clientId, githubUrl: github.url, serviceUrl};
 }

@@ -22,6 +22,9 @@ test.describe('at GitHub’s own polling interval', () => {
     await app.expectAccessible();
     await app.button('Sign in').tap();
     const code = await codeOn(page).innerText();
+    await expect(
+      app.text(`${new URL(github.url).host}/login/device`),
+    ).toBeVisible();
     await app.button('Copy').tap();
     await expect(app.button('Copied')).toBeVisible();
     expect(await page.evaluate('navigator.clipboard.readText()')).toBe(code);
@@ -73,14 +76,23 @@ test('a declined request says so, and leads back to the start', async ({
   await expect(app.button('Sign in')).toBeEnabled();
 });
 
-test('a failed request for a code can be retried', async ({app, github}) => {
+test('a failure before the code, or just after its approval, can be retried', async ({
+  app,
+  github,
+}) => {
   github.fail('/login/device/code', {status: 500});
   await app.open();
   await app.button('Sign in').tap();
   await expect(app.heading('GitHub had a problem')).toBeVisible();
 
+  const mend = github.fail('Viewer', {status: 500}, {times: Infinity});
   await app.button('Retry').tap();
-  await app.approve();
+  await app.approve({leadsTo: 'GitHub had a problem'});
+  await expect(app.button('Cancel')).toBeVisible();
+
+  mend();
+  await app.button('Retry').tap();
+  await expect(app.heading('My Work')).toBeVisible();
 });
 
 test('waiting for approval outlasts a lost connection', async ({app, page}) => {

@@ -43,3 +43,19 @@ test('a refresh takes the half that arrived and keeps the other', async () => {
   expect(titlesOf(data.personal)).toEqual(['Books', 'Side projects']);
   expect(loginsOf(data)).toEqual(['open-atlas', 'orbit']);
 });
+
+test.each([
+  [{samlRequired: true}, ['open-atlas', 'orbit']],
+  [{members: []}, ['open-atlas']],
+])(
+  'after %j in an organization, a refresh lists %j',
+  async (change, logins) => {
+    const phone = await signedIn();
+    await phone.open(projectDirectory, null);
+    Object.assign(phone.github.organization('orbit'), change);
+
+    const {data} = await phone.loader(projectDirectory, null).load('pull');
+
+    expect(loginsOf(data)).toEqual(logins);
+  },
+);

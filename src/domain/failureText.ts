@@ -59,7 +59,7 @@ function describeCause({kind, message, facts}: Failure): FailureText {
       return {
         title: `${organization} requires single sign-on`,
         detail:
-          'Start a single sign-on session with it on GitHub, then sign in to Laneway again.',
+          'Start a single sign-on session with it on GitHub, then sign in to Laneway again. For a personal token, choose Configure SSO beside it on GitHub.',
       };
     case 'ipRestricted':
       return {

@@ -10,6 +10,7 @@ import {
 import {Mark, Spinner} from '../components/common';
 import {OfflineBanner, SafeFrame} from '../components/layout';
 import {IndependenceNote} from '../components/settings';
+import {hostLabel} from '../domain/address';
 import {describeFailure} from '../domain/failureText';
 import {useSession} from '../stores/auth/sessionStore';
 import {useSignIn} from '../stores/auth/signInStore';
@@ -29,6 +30,7 @@ function CurrentStep() {
   const isSignedIn = useSession(state => state.status === 'signedIn');
   const step = useSignIn(state => state.step);
   const start = useSignIn(state => state.start);
+  const codeWebUrl = useSignIn(state => state.codeWebUrl);
   switch (step.name) {
     case 'welcome':
       return <Welcome />;
@@ -77,7 +79,7 @@ function CurrentStep() {
       return (
         <SignInChoice
           title="Automation needs a device code"
-          detail="Your personal token is never sent to the automation service. Approve a short code on GitHub, and that sign-in takes the token’s place."
+          detail={`Your personal token is never sent to the automation service. Approve a short code on ${hostLabel(codeWebUrl)}, and that sign-in takes the token’s place.`}
           action={{label: 'Sign in with a code', onPress: start}}
         />
       );

@@ -11,49 +11,62 @@ function Remedies({onClose}: {onClose(): void}) {
   const {tokenSource} = useAccount();
   const requestCode = useSignIn(state => state.start);
   const openTokenForm = useSignIn(state => state.openTokenForm);
+  const codeWebUrl = useSignIn(state => state.codeWebUrl);
   const openLink = useOpenLink();
-  const isOAuth = tokenSource.tokenKind === 'oauth';
   const closeAnd = (signIn: () => void) => () => {
     onClose();
     signIn();
   };
 
+  const openSettings = () => openLink({url: tokenSettingsUrl(tokenSource)});
+
   return (
     <Sheet title={QUESTION} onClose={onClose}>
       <Text tone="ink-soft" className="mb-4">
-        {`GitHub leaves out an organization’s projects and issues, without saying so, until it lets ${isOAuth ? 'Laneway' : 'your token'} in.`}
+        GitHub silently leaves out an organization that hasn’t allowed this
+        sign-in, with its projects and issues.
       </Text>
-      <Card>
-        <Row
-          icon="circle-check"
-          label={isOAuth ? 'Request approval' : 'Authorize the token'}
-          detail={
-            isOAuth
-              ? 'On GitHub, choose Grant or Request beside the organization. Refresh here once an owner has agreed.'
-              : 'On GitHub, choose Configure SSO beside the token. Then refresh here.'
-          }
-          trailingIcon="external-link"
-          onPress={() => openLink({url: tokenSettingsUrl(tokenSource)})}
-        />
-        <Row
-          icon="repeat"
-          label={isOAuth ? 'Sign in again' : 'Sign in with a code'}
-          detail={
-            isOAuth
-              ? 'If it uses single sign-on, start a session with it on GitHub first.'
-              : 'Some organizations refuse all classic tokens.'
-          }
-          onPress={closeAnd(requestCode)}
-        />
-        {isOAuth && (
+      {tokenSource.tokenKind === 'oauth' ? (
+        <Card>
+          <Row
+            icon="circle-check"
+            label="Request approval"
+            detail="On GitHub, choose Grant or Request beside the organization. Refresh here once an owner has agreed."
+            trailingIcon="external-link"
+            onPress={openSettings}
+          />
+          <Row
+            icon="repeat"
+            label="Sign in again"
+            detail="If it uses single sign-on, start a session with it on GitHub first."
+            onPress={closeAnd(requestCode)}
+          />
           <Row
             icon="key-round"
             label="Use a token"
             detail="Where the organization allows them, a classic personal token needs no approval."
             onPress={closeAnd(openTokenForm)}
           />
-        )}
-      </Card>
+        </Card>
+      ) : (
+        <Card>
+          <Row
+            icon="circle-check"
+            label="Authorize the token"
+            detail="On GitHub, choose Configure SSO beside the token. Then refresh here."
+            trailingIcon="external-link"
+            onPress={openSettings}
+          />
+          {tokenSource.webUrl === codeWebUrl && (
+            <Row
+              icon="repeat"
+              label="Sign in with a code"
+              detail="Some organizations refuse all classic tokens."
+              onPress={closeAnd(requestCode)}
+            />
+          )}
+        </Card>
+      )}
     </Sheet>
   );
 }

@@ -25,20 +25,25 @@ function AccountRow({account: {viewer, webUrl}, note}: AccountRowProps) {
   );
 }
 
-export function OtherAccount(step: StepNamed<'otherAccount'>) {
+export function OtherAccount(next: StepNamed<'otherAccount'>) {
+  // It is missing if GitHub ended that session meanwhile.
   const current = useSession(state => state.account);
-  return current ? (
+  const [switchTo, stay] =
+    current?.viewer.login === next.viewer.login
+      ? [hostLabel(next.webUrl), `Stay on ${hostLabel(current.webUrl)}`]
+      : [next.viewer.login, current && `Stay as ${current.viewer.login}`];
+  return (
     <SignInChoice
       title="Switch accounts?"
-      detail={`That sign-in is for another account. Switching signs ${current.viewer.login} out, and keeps that account’s saved views, followed projects and unsent text for its return.`}
-      action={{label: `Switch to ${step.viewer.login}`, onPress: step.confirm}}
-      cancelLabel={`Stay as ${current.viewer.login}`}>
+      detail="That sign-in is for another account. Switching signs the present one out, and keeps its saved views, follows and unsent text."
+      action={{label: `Switch to ${switchTo}`, onPress: next.confirm}}
+      cancelLabel={stay}>
       <View className="mb-6">
         <Card>
-          <AccountRow account={current} note="Now" />
-          <AccountRow account={step} note="New" />
+          {current && <AccountRow account={current} note="Signed in" />}
+          <AccountRow account={next} note="New" />
         </Card>
       </View>
     </SignInChoice>
-  ) : null;
+  );
 }

@@ -38,6 +38,8 @@ export type StepNamed<Name> = Extract<SignInStep, {name: Name}>;
 /** A present session lasts until a new one replaces it. */
 interface SignInState {
   step: SignInStep;
+  /** The one host that a device code can sign in to. */
+  codeWebUrl: string;
   /** Asks for a device code and polls until it is answered. */
   start(): Promise<void>;
   /** Says why a device code is needed before asking for one. */
@@ -134,6 +136,7 @@ export const useSignIn = defineStore<SignInState>(app => (set, get) => {
 
   return {
     step: {name: 'welcome'},
+    codeWebUrl: oauthApp.host.webUrl,
     cancel: () => goTo({name: 'welcome'}),
     offerCode: () => goTo({name: 'offeringCode'}),
 
@@ -155,7 +158,7 @@ export const useSignIn = defineStore<SignInState>(app => (set, get) => {
     },
 
     openTokenForm(token = '') {
-      const {lastWebUrl = oauthApp.host.webUrl} = session.getState();
+      const {lastWebUrl = get().codeWebUrl} = session.getState();
       goTo({name: 'token', form: {token, host: hostLabel(lastWebUrl)}});
     },
 

@@ -3,7 +3,7 @@ import {
   fetchPersonalProjects,
   type OrganizationProjects,
 } from '../../api/github/project/directory';
-import {Failure, isNoAccess, toFailure} from '../../domain/failure';
+import {Failure, isBlocked, isNoAccess, toFailure} from '../../domain/failure';
 import {outcomeOf, valueOrThrow} from '../../domain/outcome';
 import type {ProjectSummary} from '../../domain/project';
 import {defineResource} from '../resource';
@@ -26,6 +26,20 @@ function noneWithoutScope(error: unknown): [] {
   return [];
 }
 
+/** Fills in the organizations that are missing, or came without projects. */
+function withSaved(
+  listed: OrganizationProjects[],
+  saved: OrganizationProjects[],
+) {
+  const byLogin = new Map(listed.map(one => [one.login, one]));
+  for (const one of saved) {
+    if (!byLogin.get(one.login)?.projects.length) {
+      byLogin.set(one.login, one);
+    }
+  }
+  return [...byLogin.values()];
+}
+
 export const projectIn = (
   directory: ProjectDirectory | undefined,
   projectId: string,
@@ -34,7 +48,7 @@ export const projectIn = (
 /** Every project that the viewer can browse. Its only key is null. */
 export const projectDirectory = defineResource<null, ProjectDirectory>({
   name: 'projectDirectory',
-  async fetch(_, {account: {access}, github, previous, publish}) {
+  async fetch(_, {account: {access}, github, notice, previous, publish}) {
     if (!access.readProjects) {
       throw new Failure('missingScope');
     }
@@ -46,6 +60,12 @@ export const projectDirectory = defineResource<null, ProjectDirectory>({
         publish(directory);
       }
     }
+    /** One that single sign-on or an IP allow list hides for now keeps its saved projects. */
+    function takeOrganizations(listed: OrganizationProjects[]): void {
+      const cause = notice();
+      const saved = cause && isBlocked(cause) ? directory.organizations : [];
+      take({organizations: withSaved(listed, saved)});
+    }
     const halves = await Promise.all([
       outcomeOf(
         fetchPersonalProjects(github).then(personal => take({personal})),
@@ -53,7 +73,7 @@ export const projectDirectory = defineResource<null, ProjectDirectory>({
       outcomeOf(
         fetchOrganizationProjects(github)
           .catch(noneWithoutScope)
-          .then(organizations => take({organizations})),
+          .then(takeOrganizations),
       ),
     ]);
     const [personal, organizations] = halves;
