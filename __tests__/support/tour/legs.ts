@@ -17,6 +17,9 @@ export const LEGS = {
   async 'signing in and the tabs'({app, github, stop, tap}) {
     await app.open();
     await stop('Welcome', 'Sign in');
+    await tap('Use a token');
+    await stop('Token', 'Create a token');
+    await tap('Cancel');
     await tap('Sign in');
     await stop('Code', 'Open verification page');
     github.expireDevice();
