@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {
   OtherAccount,
   SignInChoice,
@@ -7,7 +7,7 @@ import {
   UserCode,
   Welcome,
 } from '../components/auth';
-import {Mark, Spinner} from '../components/common';
+import {FormScrollView, Mark, Spinner} from '../components/common';
 import {OfflineBanner, SafeFrame} from '../components/layout';
 import {IndependenceNote} from '../components/settings';
 import {hostLabel} from '../domain/address';
@@ -91,9 +91,8 @@ export function SignInScreen() {
   return (
     <SafeFrame>
       <OfflineBanner hint="Signing in needs a connection" />
-      <ScrollView
+      <FormScrollView
         alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow items-center p-6">
         <View className="w-full max-w-sm grow">
           <View className={clsx('grow', !isWide && 'max-h-[72px]')} />
@@ -102,7 +101,7 @@ export function SignInScreen() {
           <View className="grow" />
           <IndependenceNote />
         </View>
-      </ScrollView>
+      </FormScrollView>
     </SafeFrame>
   );
 }
