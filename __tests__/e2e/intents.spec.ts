@@ -76,7 +76,7 @@ test('a refused quick add keeps its status through a regrouping', async ({
   await app.signIn();
   await app.openProject(SHED);
   github.fail('AddDraft', REFUSAL);
-  await page.getByRole('button', {name: /^Add .*Doing/}).click();
+  await app.button('Quick add to Doing').click();
   await box(page, 'Draft title').fill('Sweep');
   await app.button('Add draft').click();
   await expect(app.text('Not added')).toBeVisible();

@@ -60,6 +60,12 @@ export const without = <Value>(
   value: Value,
 ): Value[] => values.filter(other => other !== value);
 
+/** The records whose id none of the others has. */
+export const except = <Value extends {id: string}>(
+  values: readonly Value[],
+  others: readonly {id: string}[],
+): Value[] => values.filter(({id}) => !others.some(other => other.id === id));
+
 export const toggled = <Value>(
   values: readonly Value[],
   value: Value,

@@ -1,6 +1,6 @@
 import type {ContentSnapshot} from '../../api/github/content/detail';
 import type {Content, Person} from '../../domain/content';
-import {lastOfEach} from '../../domain/lists';
+import {except} from '../../domain/lists';
 import {nameKey} from '../../domain/text';
 import {defineStep, type Step, type StepMaker} from '../edit';
 import {findChoice} from '../repository/choices';
@@ -62,11 +62,10 @@ export function propertySteps(
 ): Step[] {
   switch (edit.property) {
     case 'assignees': {
-      const kept = content.assignees.filter(
-        ({id}) => !edit.removed.some(person => person.id === id),
-      );
-      const wanted = lastOfEach([...kept, ...edit.added], ({id}) => id);
-      return listSteps(content, 'assignees', wanted);
+      // An addition is sent even where it shows already, since GitHub may differ.
+      const assignees = except(content.assignees, edit.added);
+      const wanted = [...except(assignees, edit.removed), ...edit.added];
+      return listSteps({...content, assignees}, 'assignees', wanted);
     }
     case 'labels': {
       const removed = edit.removed.map(nameKey);

@@ -131,8 +131,10 @@ export const creationStep: StepMaker<Creation, Result> = defineStep({
     const earlier = slot.get()?.attempt;
     const found = earlier && (await findEarlier(account, earlier, creation));
     const attempt = found ? earlier : await prepareAttempt(account, wanted);
-    const isOwnItem = firstTry === 'finish' && !isSameText(attempt, wanted);
-    const goal = isOwnItem ? attempt : wanted;
+    // New text is then another item's, and so is the project chosen with it.
+    const goal =
+      firstTry === 'finish' && !isSameText(attempt, wanted) ? attempt : wanted;
+    // A draft can't leave the project that it was made in.
     const {projectId} = attempt.repository ? goal : attempt;
     const stepsFor = (item: ProjectItem) =>
       propertySteps(account, item, goal.properties);

@@ -6,6 +6,7 @@ import {sendListChange} from '../../api/github/content/properties';
 import type {Content, Label, Person} from '../../domain/content';
 import {MAX_ASSIGNEES} from '../../domain/content/detail';
 import {Failure} from '../../domain/failure';
+import {except} from '../../domain/lists';
 import type {Outcome} from '../../domain/outcome';
 import {
   askedContent,
@@ -36,11 +37,8 @@ interface ListEdit {
   wantedCount?: number;
 }
 
-const except = (members: readonly Member[], others: readonly Member[]) =>
-  members.filter(({id}) => !others.some(other => other.id === id));
-
 const edited = (content: Content, {list, members, isAdding}: ListEdit) => [
-  ...except(content[list], members),
+  ...except<Member>(content[list], members),
   ...(isAdding ? members : []),
 ];
 
@@ -107,8 +105,8 @@ export function listSteps<List extends ListName>(
   const edit = {content: seen, list, wantedCount: wanted.length};
   // Removals go first, to make room below the limit.
   return [
-    {...edit, isAdding: false, members: except(seen[list], wanted)},
-    {...edit, isAdding: true, members: except(wanted, seen[list])},
+    {...edit, isAdding: false, members: except<Member>(seen[list], wanted)},
+    {...edit, isAdding: true, members: except<Member>(wanted, seen[list])},
   ]
     .filter(({members}) => members.length > 0)
     .map(listStep);

@@ -125,7 +125,9 @@ export function enqueue(account: Account, intents: Intent[]) {
         result.steps.push(ended);
         if (ended.status !== 'done') {
           result.failure ??= ended.failure;
-          waiting.length = intent.hasIndependentSteps ? waiting.length : 0;
+          if (!intent.hasIndependentSteps) {
+            waiting.length = 0;
+          }
         } else if (followUps.length > 0) {
           // Not awaited: whoever is ahead in those queues may be waiting for this ticket.
           admit(followUps);
