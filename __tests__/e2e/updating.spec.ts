@@ -55,9 +55,7 @@ test('layouts are remembered apart for narrow and wide windows, and a saved view
   await find.saveView('Plain');
   await items.showAsBoard();
   await page.setViewportSize(TABLET.viewport);
-  await app.button('Group and sort').tap();
   await app.openTab('List');
-  await app.button('Done').tap();
 
   await app.relaunch();
   await app.openProject('Orbit 2.0');

@@ -8,12 +8,12 @@ import {
   saveView,
   useSavedViews,
 } from '../../src/stores/preferences/savedViewsStore';
-import {usePreferences} from '../../src/stores/preferencesStore';
+import {useDisplay} from '../../src/stores/preferences/displayStore';
 
 /** The device's preferences and the signed-in account's, as they stand. */
 export function preferencesOn({app, account}) {
   const stores = [
-    usePreferences.of(app),
+    useDisplay.of(app),
     useLastLayouts.of(app),
     useFollows.of(account),
     useSavedViews.of(account),

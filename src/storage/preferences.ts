@@ -31,7 +31,7 @@ export const DISPLAY_FORMAT = {
   schema: v.partial(DisplaySettingsSchema),
 };
 
-/** By scope key. */
+/** By scope key, or the id of a view on GitHub. */
 export const LAYOUTS_FORMAT = {
   name: 'layouts',
   schema: LayoutChoiceSchema,

@@ -67,14 +67,7 @@ export function driveItems(page, app) {
       await app.button('Done').click();
     },
 
-    async showAsBoard() {
-      await app.button('Group and sort').click();
-      await app
-        .sheet('Group and sort')
-        .getByText('Board', {exact: true})
-        .click();
-      await app.button('Close').click();
-    },
+    showAsBoard: () => app.openTab('Board'),
 
     async follow(...titles) {
       await app.openTab('Projects');

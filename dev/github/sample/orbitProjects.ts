@@ -136,16 +136,19 @@ function addRelease(world: World) {
       name: 'Current sprint',
       filter: 'iteration:@current',
       columnsBy: 'Status',
+      fields: ['Assignees', 'Status', 'Priority', 'Estimate', 'Labels'],
     });
     addView(world, project, {
       name: 'My items',
       filter: 'assignee:@me',
       sortBy: {'Target date': 'ASC'},
+      fields: ['Status', 'Target date', 'Priority', 'Linked pull requests'],
     });
     addView(world, project, {
       name: 'Bugs',
       filter: 'label:bug',
       groupBy: 'Priority',
+      fields: ['Assignees', 'Status', 'Platforms', 'Estimate', 'Milestone'],
     });
   });
 }

@@ -219,12 +219,22 @@ interface ViewSeed extends Partial<Pick<View, 'filter' | 'layout'>> {
   groupBy?: string;
   columnsBy?: string;
   sortBy?: Record<string, 'ASC' | 'DESC'>;
+  /** The fields that it shows after the title. */
+  fields?: string[];
 }
+
+/** What a new view shows on GitHub. */
+const USUAL_VIEW_FIELDS = [
+  'Assignees',
+  'Status',
+  'Linked pull requests',
+  'Sub-issues progress',
+];
 
 export function addView(
   world: World,
   within: Ref<Project>,
-  {groupBy, columnsBy, sortBy = {}, ...rest}: ViewSeed,
+  {groupBy, columnsBy, sortBy = {}, fields, ...rest}: ViewSeed,
 ) {
   const project = find.project(world, within);
   const field = (name: string) => find.named(project.fields, name);
@@ -239,6 +249,11 @@ export function addView(
       field: field(name),
       direction,
     })),
+    visibleFields: [
+      field('Title'),
+      ...(fields?.map(field) ??
+        project.fields.filter(({name}) => USUAL_VIEW_FIELDS.includes(name))),
+    ],
     ...rest,
   });
   project.views.push(view);

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import type {Layout, ViewScope} from '../../domain/projectView/viewConfig';
+import type {ViewScope} from '../../domain/projectView/viewConfig';
 import {countOf, withCommas} from '../../domain/text';
 import {useBulk} from '../../stores/edit/bulkStore';
 import {
@@ -29,19 +29,10 @@ import {SelectionBar} from './actions/SelectionBar';
 import {NoMatches} from './filter/NoMatches';
 import {ItemControlsContext} from './itemsContext';
 import {ItemsHeader} from './ItemsHeader';
-import {BoardLayout} from './layouts/board/BoardLayout';
-import {BoardSkeleton} from './layouts/board/BoardSkeleton';
-import {ListLayout} from './layouts/list/ListLayout';
-import type {LayoutParts} from './layouts/types';
-import {useLayout} from './layouts/useLayout';
+import {LAYOUT_PARTS} from './layouts';
 import {ProjectNotices} from './ProjectNotices';
 import {Toolbar} from './toolbar/Toolbar';
 import {useScreenControls} from './useScreenControls';
-
-const LAYOUTS: Record<Layout, LayoutParts> = {
-  list: {Items: ListLayout},
-  board: {Items: BoardLayout, skeleton: <BoardSkeleton />, drawsQuickAdd: true},
-};
 
 function extentOf({entries, expectedCount, resource}: ProjectItems): string {
   const total = countOf(expectedCount, 'item');
@@ -72,7 +63,13 @@ export function ProjectView({
 }: ProjectViewProps) {
   const items = useProjectItems(projectIds);
   const {projects, entries, resource} = items;
-  const view = useItemView(scope, projects, entries);
+  const isWide = useIsWide();
+  const view = useItemView(
+    scope,
+    projects,
+    entries,
+    isWide ? 'wide' : 'narrow',
+  );
   const modes = useScreenControls(view);
   const {controls, addingTo, movingId} = modes;
   const selectedCount = useSelection(
@@ -80,9 +77,8 @@ export function ProjectView({
   );
   const isBulkRunning = useBulk(({progress}) => progress !== undefined);
   const isFocused = useIsScreenFocused();
-  const {Items, skeleton, drawsQuickAdd} = LAYOUTS[useLayout(view).layout];
+  const {Items, skeleton, drawsQuickAdd} = LAYOUT_PARTS[view.layout];
   const refreshControl = usePullToRefresh(resource);
-  const isWide = useIsWide();
   useBackButton(modes.stopSelecting, controls.isSelecting);
 
   const isFollowed = scope.kind === 'followed';

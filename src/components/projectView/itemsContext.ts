@@ -1,6 +1,7 @@
 import {createContext, useContext} from 'react';
 import type {DisabledReason} from '../../domain/disabledReason';
 import type {Entry} from '../../domain/project';
+import type {WeightFields} from '../../domain/project/weight';
 import type {Group} from '../../domain/projectView/grouping';
 import type {EntryLook} from './card/EntrySummary';
 
@@ -8,6 +9,7 @@ import type {EntryLook} from './card/EntrySummary';
 export interface ItemControls {
   scopeKey: string;
   look: EntryLook;
+  weightFields: WeightFields;
   isSelecting: boolean;
   /** Why none of the screen's projects can be edited. */
   disabledReason?: DisabledReason;

@@ -1,19 +1,18 @@
 import {useEffect, useMemo, useState} from 'react';
 import {scopeKey as keyOf} from '../../domain/projectView/viewConfig';
 import {useProjectDisabledReasonOf} from '../../stores/edit/disabledReasons';
-import {usePreferences} from '../../stores/preferencesStore';
+import {useDisplay} from '../../stores/preferences/displayStore';
 import type {ItemView} from '../../stores/projectView/itemView';
 import {useSelection} from '../../stores/projectView/selectionStore';
 import {projectsTakingDrafts} from './actions/QuickAdd';
 import type {ItemControls} from './itemsContext';
 
 /** The modes of a screen of items, and the controls by which its rows enter them. */
-export function useScreenControls({scope, projects, groups}: ItemView) {
+export function useScreenControls(view: ItemView) {
+  const {scope, projects, groups, weightFields} = view;
   const scopeKey = keyOf(scope);
   const showsProject = scope.kind === 'followed';
-  const isCompact = usePreferences(
-    ({display}) => display.density === 'compact',
-  );
+  const isCompact = useDisplay(({display}) => display.density === 'compact');
   const isSelecting = useSelection(
     ({selected}) => selected[scopeKey] !== undefined,
   );
@@ -32,12 +31,21 @@ export function useScreenControls({scope, projects, groups}: ItemView) {
       scopeKey,
       isSelecting,
       disabledReason,
+      weightFields,
       look: {isCompact, showsProject, projects},
       offerMove: ({item}) => setMovingId(item.id),
       canAddTo: group => projectsTakingDrafts(projects, group).length > 0,
       startAdding: ({key}) => setAddingKey(key),
     }),
-    [scopeKey, isSelecting, disabledReason, isCompact, showsProject, projects],
+    [
+      scopeKey,
+      isSelecting,
+      disabledReason,
+      isCompact,
+      showsProject,
+      projects,
+      weightFields,
+    ],
   );
 
   return {

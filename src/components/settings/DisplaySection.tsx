@@ -10,7 +10,7 @@ import {
 } from '../../domain/projectView/viewConfig';
 import {distinctByName} from '../../domain/text';
 import {useFollowedIds} from '../../stores/preferences/followsStore';
-import {usePreferences} from '../../stores/preferencesStore';
+import {useDisplay} from '../../stores/preferences/displayStore';
 import {useKnownProjects} from '../../stores/project/projectFields';
 import {
   Card,
@@ -60,8 +60,8 @@ function ColumnWidthRow({
 }
 
 export function DisplaySection() {
-  const display = usePreferences(state => state.display);
-  const setDisplay = usePreferences(state => state.setDisplay);
+  const display = useDisplay(state => state.display);
+  const setDisplay = useDisplay(state => state.setDisplay);
   const projects = useKnownProjects(useFollowedIds());
   // The setting spans all projects, so like Followed it names fields.
   const groupings = distinctByName<Grouping>(

@@ -61,7 +61,10 @@ export interface GitHubView {
   filter: string;
   /** A board's columns, or a table's groups. */
   groupBy?: ViewField;
+  swimlanesBy?: ViewField;
   sortBy: {field: ViewField; direction: 'asc' | 'desc'}[];
+  /** In the view's order. */
+  visibleFields?: ViewField[];
 }
 
 export interface ProjectSummary {

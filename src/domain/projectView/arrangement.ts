@@ -3,22 +3,28 @@ import {iterationFieldOf, statusFieldOf} from '../project/fields';
 import {capitalized, distinctByName, nameKey} from '../text';
 import {canGroupBy, groupingFits} from './grouping';
 import {
+  BUILT_IN_FIELDS,
   BUILT_IN_GROUPINGS,
   BUILT_IN_SORTS,
   fieldFor,
+  LAYOUTS,
   refWithin,
   type ContentPart,
   type Grouping,
+  type LayoutChoice,
+  type ShownField,
   type Sort,
   type SortSubject,
+  type ViewConfig,
   type ViewScope,
 } from './viewConfig';
 
 export const BY_POSITION = {by: 'position'} as const;
 
-export type Arrangeable = Grouping | SortSubject | typeof BY_POSITION;
+export type Arrangeable =
+  Grouping | SortSubject | ShownField | typeof BY_POSITION;
 
-/** Tells apart the entries of one list of groupings or sorts. */
+/** Tells apart the entries of one list of groupings, sorts or fields. */
 export const arrangementKey = (it: Arrangeable): string =>
   it.by === 'field' ? `field/${nameKey(it.field.name)}` : it.by;
 
@@ -26,6 +32,8 @@ const LONGER_LABELS: Record<string, string> = {
   updated: 'Last update',
   type: 'Issue type',
   parent: 'Parent issue',
+  subIssues: 'Sub-issues progress',
+  pullRequests: 'Linked pull requests',
 };
 
 export const arrangementLabel = (it: Arrangeable): string =>
@@ -33,7 +41,8 @@ export const arrangementLabel = (it: Arrangeable): string =>
     ? it.field.name
     : (LONGER_LABELS[it.by] ?? capitalized(it.by));
 
-const byField = (fields: ProjectField[], scope: ViewScope) =>
+/** One for each name, since several projects' fields go by it. */
+export const byField = (fields: ProjectField[], scope: ViewScope) =>
   distinctByName(fields, ({name}) => name).map(field => ({
     by: 'field' as const,
     field: refWithin(scope, field),
@@ -77,6 +86,18 @@ export function sortsFor(
   return sorts;
 }
 
+/** Follows a field that was renamed. Undefined once no project has it. */
+export function asNamedNow<Way extends Arrangeable>(
+  way: Way,
+  projects: readonly Project[],
+): Way | undefined {
+  if (way.by !== 'field') {
+    return way;
+  }
+  const field = projects.map(it => fieldFor(it, way.field)).find(Boolean);
+  return field && {...way, field: {...way.field, name: field.name}};
+}
+
 /** The first wish that these projects can meet, then status, then one list. */
 export function resolveGrouping(
   wishes: (Grouping | undefined)[],
@@ -85,14 +106,22 @@ export function resolveGrouping(
   const grouping = [...wishes, {by: 'status' as const}].find(
     wish => wish && groupingFits(wish, projects),
   );
-  if (grouping?.by !== 'field') {
-    return grouping ?? {by: 'none'};
-  }
-  // The field may have been renamed since.
-  const {name} =
-    projects.map(it => fieldFor(it, grouping.field)).find(Boolean) ??
-    grouping.field;
-  return {by: 'field', field: {...grouping.field, name}};
+  return (grouping && asNamedNow(grouping, projects)) ?? {by: 'none'};
+}
+
+/** None if the projects lack the field, or the columns go by it already. */
+export function resolveSwimlanes(
+  wish: Grouping | undefined,
+  columns: Grouping,
+  projects: readonly Project[],
+): Grouping | undefined {
+  const swimlanes =
+    wish && wish.by !== 'none' && groupingFits(wish, projects)
+      ? asNamedNow(wish, projects)
+      : undefined;
+  return swimlanes && arrangementKey(swimlanes) !== arrangementKey(columns)
+    ? swimlanes
+    : undefined;
 }
 
 /** The names of the fields that a grouping or sort needs and no project has. */
@@ -128,6 +157,14 @@ const SORTS_BY_DATA_TYPE: Record<string, (typeof BUILT_IN_SORTS)[number]> = {
   UPDATED: 'updated',
 };
 
+const FIELDS_BY_DATA_TYPE: Record<string, (typeof BUILT_IN_FIELDS)[number]> = {
+  ...PARTS_BY_DATA_TYPE,
+  LABELS: 'label',
+  SUB_ISSUES_PROGRESS: 'subIssues',
+  LINKED_PULL_REQUESTS: 'pullRequests',
+  UPDATED: 'updated',
+};
+
 function groupingFor(
   {id, name, dataType}: ViewField,
   project: Project,
@@ -143,37 +180,58 @@ function groupingFor(
   return canGroupBy(field) ? {by: 'field', field: {id, name}} : undefined;
 }
 
-function sortFor(
+function subjectFor<BuiltIn extends string>(
   {id, name, dataType}: ViewField,
   project: Project,
-): SortSubject | undefined {
-  const by = SORTS_BY_DATA_TYPE[dataType];
+  builtIns: Record<string, BuiltIn>,
+) {
+  const by = builtIns[dataType];
   return by
     ? {by}
-    : fieldFor(project, {id, name}) && {by: 'field', field: {id, name}};
+    : fieldFor(project, {id, name}) && {
+        by: 'field' as const,
+        field: {id, name},
+      };
 }
 
-interface Arrangement {
-  grouping: Grouping;
-  sort: Sort;
+/** A phone opens GitHub's table or board as a list. */
+function layoutOf(view: GitHubView): LayoutChoice {
+  const wide = LAYOUTS.find(layout => layout === view.layout) ?? 'list';
+  return {wide, narrow: view.layout === 'roadmap' ? wide : 'list'};
+}
+
+export interface GitHubArrangement extends Omit<ViewConfig, 'filter'> {
   /** The names of the fields that the view goes by and the app can't. */
   unsupported: string[];
 }
 
-export function arrangementOf(view: GitHubView, project: Project): Arrangement {
-  const {groupBy, sortBy, layout} = view;
-  const grouping = groupBy && groupingFor(groupBy, project);
-  const unsupported = groupBy && !grouping ? [groupBy.name] : [];
-  const sort = sortBy.flatMap(({field, direction}) => {
-    const subject = sortFor(field, project);
+export function arrangementOf(
+  view: GitHubView,
+  project: Project,
+): GitHubArrangement {
+  const unsupported: string[] = [];
+  const [grouping, swimlanes] = [view.groupBy, view.swimlanesBy].map(field => {
+    const way = field && groupingFor(field, project);
+    if (field && !way) {
+      unsupported.push(field.name);
+    }
+    return way;
+  });
+  const sort = view.sortBy.flatMap(({field, direction}) => {
+    const subject = subjectFor(field, project, SORTS_BY_DATA_TYPE);
     if (!subject) {
       unsupported.push(field.name);
     }
     return subject ? {...subject, direction} : [];
   });
   return {
-    grouping: grouping ?? {by: layout === 'board' ? 'status' : 'none'},
+    layout: layoutOf(view),
+    grouping: grouping ?? {by: view.layout === 'board' ? 'status' : 'none'},
+    swimlanes,
     sort,
+    shownFields: view.visibleFields?.flatMap(
+      field => subjectFor(field, project, FIELDS_BY_DATA_TYPE) ?? [],
+    ),
     unsupported,
   };
 }

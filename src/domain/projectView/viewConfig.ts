@@ -101,7 +101,6 @@ export const BUILT_IN_SORTS = [
   ...CONTENT_PARTS,
 ] as const;
 
-/** A project's field or a built-in one, to sort by or to show. */
 const SortSubjectSchema = v.union([
   v.object({by: v.picklist(BUILT_IN_SORTS)}),
   ByFieldSchema,
@@ -117,7 +116,22 @@ export type SortRule = v.InferOutput<typeof SortRuleSchema>;
 /** Later rules break ties. With none, items keep their position. */
 export type Sort = SortRule[];
 
-const LAYOUTS = ['list', 'board'] as const;
+export const BUILT_IN_FIELDS = [
+  ...CONTENT_PARTS,
+  'label',
+  'subIssues',
+  'pullRequests',
+  'updated',
+] as const;
+
+/** A fact on a row or card, or a table's column. The title always shows. */
+const ShownFieldSchema = v.union([
+  v.object({by: v.picklist(BUILT_IN_FIELDS)}),
+  ByFieldSchema,
+]);
+export type ShownField = v.InferOutput<typeof ShownFieldSchema>;
+
+export const LAYOUTS = ['list', 'board'] as const;
 export type Layout = (typeof LAYOUTS)[number];
 
 /** By the window's width. Where none is chosen, the default applies. */
@@ -126,6 +140,8 @@ export const LayoutChoiceSchema = v.object({
   wide: v.optional(v.picklist(LAYOUTS)),
 });
 export type LayoutChoice = v.InferOutput<typeof LayoutChoiceSchema>;
+
+export type WindowSize = keyof LayoutChoice;
 
 export const DEFAULT_LAYOUTS = {narrow: 'list', wide: 'board'} as const;
 
@@ -137,7 +153,7 @@ const ViewConfigSchema = v.object({
   grouping: GroupingSchema,
   sort: v.array(SortRuleSchema),
   swimlanes: v.optional(GroupingSchema),
-  shownFields: v.optional(v.array(SortSubjectSchema)),
+  shownFields: v.optional(v.array(ShownFieldSchema)),
   /** The date or iteration fields at which an item starts and ends. */
   dateFields: v.optional(
     v.object({start: NamedRefSchema, target: NamedRefSchema}),
@@ -148,18 +164,6 @@ export type ViewConfig = v.InferOutput<typeof ViewConfigSchema>;
 /** The config alone, out of something that holds more. */
 export const viewConfigOf = (view: ViewConfig): ViewConfig =>
   v.parse(ViewConfigSchema, view);
-
-/** Without groups there are no columns, and so no board. */
-export const layoutsFor = (grouping: Grouping): Layout[] =>
-  LAYOUTS.filter(layout => layout !== 'board' || grouping.by !== 'none');
-
-export function layoutAt(
-  {layout, grouping}: Pick<ViewConfig, 'layout' | 'grouping'>,
-  width: keyof LayoutChoice,
-): Layout {
-  const wanted = layout[width] ?? DEFAULT_LAYOUTS[width];
-  return layoutsFor(grouping).includes(wanted) ? wanted : 'list';
-}
 
 export const SavedViewSchema = v.object({
   ...ViewConfigSchema.entries,

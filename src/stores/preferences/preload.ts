@@ -1,11 +1,13 @@
-import {usePreferences} from '../preferencesStore';
+import {useDisplay} from './displayStore';
 import type {Account} from '../scope';
 import {useClaim} from './claimStore';
 import {useLastLayouts} from './layoutsStore';
+import {useWeightChoices} from './weightsStore';
 
 /** Reads them as the account opens, so that no screen starts with the defaults and then jumps. */
 export function preloadPreferences(account: Account): Promise<void> {
-  usePreferences.of(account.app);
+  useDisplay.of(account.app);
   useLastLayouts.of(account.app);
+  useWeightChoices.of(account);
   return useClaim.of(account).getState().claim();
 }

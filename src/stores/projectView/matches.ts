@@ -10,7 +10,7 @@ import type {Filter} from '../../domain/projectView/viewConfig';
 import type {Problem} from '../../domain/query/compile';
 import {anticipate} from '../../domain/query/suggestions';
 import {searchableText} from '../../domain/query/words';
-import {usePreferences} from '../preferencesStore';
+import {useDisplay} from '../preferences/displayStore';
 import {useFilterAnswers, type FilterAnswers} from './filterAnswers';
 import {usePrecompute} from './usePrecompute';
 
@@ -27,7 +27,7 @@ export function useMatches(
   isTyping: boolean,
 ): Matches {
   const {projects} = context;
-  const showClosed = usePreferences(({display}) => display.showClosed);
+  const showClosed = useDisplay(({display}) => display.showClosed);
   usePrecompute(entries, isTyping ? searchableText : undefined);
   const query = useMemo(
     () =>

@@ -13,7 +13,7 @@ import {
   type ViewConfig,
   type ViewScope,
 } from '../../domain/projectView/viewConfig';
-import {useLastLayouts} from '../preferences/layoutsStore';
+import {layoutKey, useLastLayouts} from '../preferences/layoutsStore';
 import {savedViewsOf, saveView} from '../preferences/savedViewsStore';
 import {defineAccountStore} from '../scope';
 
@@ -36,7 +36,7 @@ interface ViewStates {
   update(scope: ViewScope, changes: Partial<ViewState>): void;
   changeFilter(scope: ViewScope, changes: Partial<Filter>): void;
   clearFilter(scope: ViewScope): void;
-  /** The scope also opens in it from now on. */
+  /** The scope, or its view from GitHub, also opens in it from now on. */
   chooseLayout(scope: ViewScope, chosen: LayoutChoice): Promise<void>;
   toggleGroup(scope: ViewScope, groupKey: string): void;
   /** Starts afresh from one of the project's views, or from all its items. */
@@ -80,7 +80,8 @@ export const useViewStates = defineAccountStore<ViewStates>(
       async chooseLayout(scope, chosen) {
         update(scope, {layout: {...current(scope).layout, ...chosen}});
         const {values, save} = useLastLayouts.of(account.app).getState();
-        await save(scopeKey(scope), {...values[scopeKey(scope)], ...chosen});
+        const key = layoutKey(scope, current(scope).githubViewId);
+        await save(key, {...values[key], ...chosen});
       },
 
       toggleGroup(scope, key) {

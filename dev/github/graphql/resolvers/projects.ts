@@ -128,5 +128,12 @@ export const ProjectV2IterationField: Resolvers<Model.Field> = {
 };
 
 export const ProjectV2View: Resolvers<Model.View> = {
-  fields: ({project}) => project.fields,
+  // In the project's order, which is all that Enterprise Server gives.
+  fields: ({project, visibleFields}) =>
+    project.fields.filter(field => visibleFields.includes(field)),
+  configuration: ({project, visibleFields}) => ({
+    visibleFields: visibleFields.filter(field =>
+      project.fields.includes(field),
+    ),
+  }),
 };

@@ -232,6 +232,7 @@ export interface View extends Entity<'ProjectV2View'> {
   groupByFields: Field[];
   verticalGroupByFields: Field[];
   sortByFields: {field: Field; direction: 'ASC' | 'DESC'}[];
+  visibleFields: Field[];
 }
 
 export type WorkflowName =

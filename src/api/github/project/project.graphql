@@ -106,6 +106,19 @@ fragment ViewRow on ProjectV2View {
       ...FieldName
     }
   }
+  # Only `configuration` has the view's own order, and Enterprise Server lacks it.
+  ordered: configuration @include(if: true) {
+    visibleFields(first: 100) {
+      nodes {
+        ...FieldName
+      }
+    }
+  }
+  fields(first: 100) {
+    nodes {
+      ...FieldName
+    }
+  }
   sortByFields(first: 2) {
     nodes {
       direction
@@ -127,7 +140,8 @@ query ProjectMeta($id: ID!) {
           ...FieldRow
         }
       }
-      views(first: 30) @include(if: true) {
+      # A longer page would cost a second point.
+      views(first: 25) @include(if: true) {
         pageInfo {
           hasNextPage
           endCursor

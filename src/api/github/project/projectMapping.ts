@@ -74,14 +74,17 @@ export function toField(row: FieldRowFragment): ProjectField | undefined {
 
 export function toView(row: ViewRowFragment): GitHubView {
   const layout = LAYOUTS[row.layout];
+  const [rowsBy] = nodesOf(row.groupByFields);
+  const [columnsBy] = nodesOf(row.verticalGroupByFields);
   return {
     id: row.id,
     name: row.name,
     layout,
     filter: row.filter ?? '',
-    groupBy: nodesOf(
-      layout === 'board' ? row.verticalGroupByFields : row.groupByFields,
-    )[0],
+    ...(layout === 'board'
+      ? {groupBy: columnsBy, swimlanesBy: rowsBy}
+      : {groupBy: rowsBy}),
+    visibleFields: nodesOf(row.ordered?.visibleFields ?? row.fields),
     sortBy: nodesOf(row.sortByFields).map(({field, direction}) => ({
       field,
       direction: lowerCased(direction),

@@ -1,4 +1,3 @@
-import clsx from 'clsx';
 import type {ComponentRef, Ref} from 'react';
 import {ScrollView, View, type ViewProps} from 'react-native';
 
@@ -7,34 +6,19 @@ interface ChipRowProps extends Pick<
   'children' | 'onFocus' | 'onBlur'
 > {
   label: string;
-  /** It starts beside a button, and not at the page's margin. */
-  followsButton?: boolean;
   ref?: Ref<ComponentRef<typeof ScrollView>>;
 }
 
 /** One line of chips that scrolls sideways and leaves the keyboard open. */
-export function ChipRow({
-  label,
-  followsButton,
-  ref,
-  children,
-  ...focus
-}: ChipRowProps) {
+export function ChipRow({label, ref, children, ...focus}: ChipRowProps) {
   return (
-    <View
-      role="group"
-      aria-label={label}
-      className={clsx(followsButton && 'flex-1')}
-      {...focus}>
+    <View role="group" aria-label={label} {...focus}>
       <ScrollView
         ref={ref}
         horizontal
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName={clsx(
-          'items-center gap-2 pr-4',
-          !followsButton && 'pl-4',
-        )}>
+        contentContainerClassName="items-center gap-2 px-4">
         {children}
       </ScrollView>
     </View>

@@ -1,6 +1,6 @@
 import {countOf} from '../../../domain/text';
 import {useIsOnline} from '../../../stores/deviceStore';
-import {usePreferences} from '../../../stores/preferencesStore';
+import {useDisplay} from '../../../stores/preferences/displayStore';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {useViewStates} from '../../../stores/projectView/viewStateStore';
 import {EmptyState} from '../../common';
@@ -8,7 +8,7 @@ import {EmptyState} from '../../common';
 export function NoMatches({view}: {view: ItemView}) {
   const {scope, hiddenClosedCount, remote} = view;
   const clearFilter = useViewStates(state => state.clearFilter);
-  const setDisplay = usePreferences(state => state.setDisplay);
+  const setDisplay = useDisplay(state => state.setDisplay);
   const isOnline = useIsOnline();
   const clear = {label: 'Clear filters', onPress: () => clearFilter(scope)};
 

@@ -1,8 +1,10 @@
+import clsx from 'clsx';
 import {useMemo} from 'react';
-import {View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {lastDayOf} from '../../../domain/calendar';
 import {disabledText} from '../../../domain/disabledReason';
 import type {Iteration} from '../../../domain/project';
+import {sumsOf, weightText} from '../../../domain/project/weight';
 import type {Group} from '../../../domain/projectView/grouping';
 import {countOf, withCommas} from '../../../domain/text';
 import {
@@ -10,7 +12,15 @@ import {
   useSelection,
 } from '../../../stores/projectView/selectionStore';
 import {useToday} from '../../../stores/todayStore';
-import {Badge, Button, IconButton, OptionDot, Text} from '../../common';
+import {
+  Avatars,
+  Badge,
+  Button,
+  Icon,
+  IconButton,
+  OptionDot,
+  Text,
+} from '../../common';
 import {useItemControls} from '../itemsContext';
 
 interface GroupProps {
@@ -27,17 +37,45 @@ function CurrentBadge({iteration}: {iteration: Iteration}) {
   return isCurrent ? <Badge label="Current" tone="brand-ink" /> : null;
 }
 
+/** "Estimate 13", or nothing where the items have no weight field. */
+export function useSumText({entries}: Group): string {
+  const {weightFields} = useItemControls();
+  return useMemo(
+    () =>
+      sumsOf(entries, weightFields)
+        .map(({name, total}) => `${name} ${weightText(total)}`)
+        .join(' · '),
+    [entries, weightFields],
+  );
+}
+
+/** A group's name, with its count and sum. */
 export function GroupTitle({group}: GroupProps) {
-  const {title, color, isUnset, iteration, entries} = group;
+  const {title, color, isUnset, iteration, entries, grouping} = group;
+  const sum = useSumText(group);
+  const people =
+    grouping.by === 'assignee' && !isUnset && entries[0]?.content?.assignees;
   return (
     <View className="shrink flex-row items-center gap-2">
       {(color || isUnset) && <OptionDot color={color} />}
+      {people && <Avatars people={people} />}
       <Text font="semibold" numberOfLines={1} className="shrink">
         {title}
       </Text>
-      <Text size="footnote" tone="ink-faint">
+      <Text size="caption" tone="ink-faint">
         {withCommas(entries.length)}
+        {sum && ' ·'}
       </Text>
+      {sum ? (
+        <Text
+          size="caption"
+          tone="ink-faint"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          className="-ml-1 shrink">
+          {sum}
+        </Text>
+      ) : null}
       {iteration && <CurrentBadge iteration={iteration} />}
     </View>
   );
@@ -80,4 +118,43 @@ export function GroupAction({group}: GroupProps) {
       onPress={() => startAdding(group)}
     />
   ) : null;
+}
+
+interface GroupHeaderProps extends GroupProps {
+  isCollapsed: boolean;
+  onToggle(): void;
+  /** Drawn as a tinted strip from edge to edge. */
+  isBand?: boolean;
+}
+
+/** The header of a group that folds. */
+export function GroupHeader({
+  group,
+  isCollapsed,
+  onToggle,
+  isBand,
+}: GroupHeaderProps) {
+  return (
+    <View
+      className={clsx(
+        'flex-row items-center',
+        isBand ? 'border-b border-line bg-panel pl-4 pr-1.5' : '-mr-1',
+      )}>
+      <Pressable
+        role="button"
+        aria-label={spokenTitleOf(group)}
+        aria-expanded={!isCollapsed}
+        accessibilityHint={useSumText(group)}
+        onPress={onToggle}
+        className="min-h-11 flex-1 flex-row items-center gap-2 active:opacity-60">
+        <Icon
+          name={isCollapsed ? 'chevron-right' : 'chevron-down'}
+          size={16}
+          tone="ink-faint"
+        />
+        <GroupTitle group={group} />
+      </Pressable>
+      <GroupAction group={group} />
+    </View>
+  );
 }

@@ -1,5 +1,16 @@
 import type {ComponentType, ReactElement, ReactNode} from 'react';
-import type {ItemLayoutProps} from './list/SectionedList';
+import type {ScrollViewProps} from 'react-native';
+import type {ItemView} from '../../../stores/projectView/itemView';
+import type {IconName} from '../../common';
+
+export interface ItemLayoutProps extends Pick<
+  ScrollViewProps,
+  'refreshControl'
+> {
+  view: ItemView;
+  /** An item to scroll to, once. */
+  revealedId?: string;
+}
 
 /** What the frame hands to every layout. */
 export interface LayoutProps extends ItemLayoutProps {
@@ -11,7 +22,10 @@ export interface LayoutProps extends ItemLayoutProps {
 }
 
 export interface LayoutParts {
+  icon: IconName;
   Items: ComponentType<LayoutProps>;
+  /** The layout's own controls, which stand beside the switch. */
+  Controls?: ComponentType<{view: ItemView}>;
   /** Shown while nothing has loaded. Rows, unless given. */
   skeleton?: ReactElement;
   /** The layout draws quick add itself. Otherwise it is the frame's bottom bar. */

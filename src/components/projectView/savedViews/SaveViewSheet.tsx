@@ -1,8 +1,5 @@
 import {summarizeView} from '../../../domain/projectView/summary';
-import {
-  DEFAULT_LAYOUTS,
-  viewConfigOf,
-} from '../../../domain/projectView/viewConfig';
+import {viewConfigOf} from '../../../domain/projectView/viewConfig';
 import {joinQueries} from '../../../domain/query/parse';
 import {useSavedViews} from '../../../stores/preferences/savedViewsStore';
 import type {ItemView} from '../../../stores/projectView/itemView';
@@ -17,7 +14,8 @@ export function SaveViewSheet({
   view: ItemView;
   onClose(): void;
 }) {
-  const {scope, layout, grouping, sort, context} = view;
+  const {scope, layoutBySize, grouping, swimlanes, sort, shownFields, context} =
+    view;
   const {filter, savedViewId} = view.state;
   const showToast = useToasts(state => state.show);
   const showSavedView = useViewStates(state => state.showSavedView);
@@ -28,9 +26,11 @@ export function SaveViewSheet({
   const query = joinQueries(context.viewQuery ?? '', filter.query);
   const config = viewConfigOf({
     ...view.state,
-    layout: {...DEFAULT_LAYOUTS, ...layout},
+    layout: layoutBySize,
     grouping,
+    swimlanes,
     sort,
+    shownFields,
     filter: {...filter, query},
   });
   const draft = {...config, name, scope};

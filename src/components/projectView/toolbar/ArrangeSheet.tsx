@@ -5,16 +5,11 @@ import {
   sortsFor,
 } from '../../../domain/projectView/arrangement';
 import {titleRankOf} from '../../../domain/projectView/sorting';
-import {
-  layoutsFor,
-  type SortSubject,
-} from '../../../domain/projectView/viewConfig';
-import {capitalized} from '../../../domain/text';
+import type {SortSubject} from '../../../domain/projectView/viewConfig';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {usePrecompute} from '../../../stores/projectView/usePrecompute';
 import {useViewStates} from '../../../stores/projectView/viewStateStore';
 import {Button, Card, Segmented, Sheet} from '../../common';
-import {useLayout} from '../layouts/useLayout';
 import {ArrangementRow} from './ArrangementRow';
 
 const DIRECTIONS = [
@@ -33,8 +28,6 @@ export function ArrangeSheet({
   const {scope, projects, grouping} = view;
   const [rule, ...tieBreakers] = view.sort;
   const update = useViewStates(state => state.update);
-  const {layout, chooseLayout} = useLayout(view);
-  const layouts = layoutsFor(grouping);
   usePrecompute(view.entries, titleRankOf);
 
   const sortBy = (way: SortSubject | typeof BY_POSITION) =>
@@ -51,14 +44,6 @@ export function ArrangeSheet({
       onClose={onClose}
       footer={<Button label="Done" onPress={onClose} />}>
       <View className="gap-3">
-        {layouts.length > 1 && (
-          <Segmented
-            label="Layout"
-            options={layouts.map(value => ({value, label: capitalized(value)}))}
-            value={layout}
-            onChange={chooseLayout}
-          />
-        )}
         <Card>
           <ArrangementRow
             label="Group by"

@@ -4,6 +4,7 @@ import {suggest} from '../../../domain/query/suggestions';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {FilterChips} from '../filter/FilterChips';
 import {Suggestions} from '../filter/Suggestions';
+import {LAYOUT_PARTS} from '../layouts';
 import {ViewChips} from './ViewChips';
 import {ViewNotices} from './ViewNotices';
 
@@ -17,6 +18,7 @@ interface ViewBarProps {
 export function ViewBar({view, isLoading}: ViewBarProps) {
   const {scope, context, entries} = view;
   const {isTyping, filter} = view.state;
+  const {Controls} = LAYOUT_PARTS[view.layout];
   const suggestions = useMemo(
     () => (isTyping ? suggest(filter.query, {...context, entries}) : []),
     [isTyping, filter.query, context, entries],
@@ -25,11 +27,20 @@ export function ViewBar({view, isLoading}: ViewBarProps) {
   // Suggestions take the place of the views, so that the list stays where it is.
   return (
     <View>
-      {suggestions.length > 0 ? (
-        <Suggestions scope={scope} suggestions={suggestions} />
-      ) : (
-        <ViewChips view={view} />
-      )}
+      <View className="flex-row flex-wrap items-center justify-end">
+        <View className="max-w-full grow basis-[420px]">
+          {suggestions.length > 0 ? (
+            <Suggestions scope={scope} suggestions={suggestions} />
+          ) : (
+            <ViewChips view={view} />
+          )}
+        </View>
+        {Controls && (
+          <View className="flex-row items-center gap-0.5 pr-[13px]">
+            <Controls view={view} />
+          </View>
+        )}
+      </View>
       <FilterChips view={view} />
       <ViewNotices view={view} isLoading={isLoading} />
     </View>

@@ -9,16 +9,19 @@ import {useViewStates} from '../../../stores/projectView/viewStateStore';
 import {Chip, IconButton, type IconName} from '../../common';
 import {ChipRow} from '../filter/ChipRow';
 import {ArrangeSheet} from './ArrangeSheet';
+import {LayoutSwitch} from './LayoutSwitch';
 
 const ALL_ITEMS = 'All items';
-/** Where the chosen chip rests, so that the one before it stays in reach. */
-const RESTING_LEFT = 110;
+/** How much shows beyond the chosen chip, so that the next one stays in reach. */
+const PEEK = 56;
 
-const repeatsAllItems = ({name, filter, sortBy, groupBy}: GitHubView) =>
-  nameKey(name) === nameKey(ALL_ITEMS) &&
-  !filter &&
-  sortBy.length === 0 &&
-  nameKey(groupBy?.name ?? 'status') === 'status';
+const repeatsAllItems = (view: GitHubView) =>
+  nameKey(view.name) === nameKey(ALL_ITEMS) &&
+  view.layout !== 'roadmap' &&
+  !view.filter &&
+  !view.swimlanesBy &&
+  view.sortBy.length === 0 &&
+  nameKey(view.groupBy?.name ?? 'status') === 'status';
 
 interface ViewChoice {
   id: string;
@@ -71,36 +74,42 @@ function useViewChoices({
   ];
 }
 
+/** The layout switch, "Group and sort" and the views. They scroll together, since a phone fits few. */
 export function ViewChips({view}: {view: ItemView}) {
   const choices = useViewChoices(view);
   const [isArranging, setIsArranging] = useState(false);
 
   const row = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [lefts, setLefts] = useState<Record<string, number>>({});
-  const chosenLeft = lefts[choices.find(({selected}) => selected)?.id ?? ''];
+  const [width, setWidth] = useState(0);
+  const [ends, setEnds] = useState<Record<string, number>>({});
+  const chosen = choices.find(({selected}) => selected);
+  const chosenEnd = chosen?.id === ALL_ITEMS ? 0 : ends[chosen?.id ?? ''];
   useEffect(() => {
-    if (chosenLeft !== undefined) {
+    if (chosenEnd !== undefined && width > 0) {
       row.current?.scrollTo({
-        x: Math.max(0, chosenLeft - RESTING_LEFT),
+        x: Math.max(0, chosenEnd + PEEK - width),
         animated: false,
       });
     }
-  }, [chosenLeft]);
+  }, [chosenEnd, width]);
 
   return (
-    <View className="flex-row items-center gap-[5px] pl-[13px]">
-      <IconButton
-        icon="sliders-horizontal"
-        label="Group and sort"
-        active={view.sort.length > 0}
-        onPress={() => setIsArranging(true)}
-      />
-      <ChipRow ref={row} label="Views" followsButton>
+    <View onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
+      <ChipRow ref={row} label="Views">
+        <View className="-mr-[3px] flex-row gap-[5px]">
+          <LayoutSwitch view={view} />
+          <IconButton
+            icon="sliders-horizontal"
+            label="Group and sort"
+            active={view.sort.length > 0}
+            onPress={() => setIsArranging(true)}
+          />
+        </View>
         {choices.map(({id, ...chip}) => (
           <View
             key={id}
             onLayout={({nativeEvent: {layout}}) =>
-              setLefts(known => ({...known, [id]: layout.x}))
+              setEnds(known => ({...known, [id]: layout.x + layout.width}))
             }>
             <Chip {...chip} />
           </View>

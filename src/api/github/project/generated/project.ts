@@ -152,7 +152,7 @@ export type FieldRowFragment =
   | FieldRow_ProjectV2SingleSelectField_Fragment
 ;
 
-export type ViewRowFragment = { id: string, name: string, layout: ProjectV2ViewLayout, filter: string | null, groupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, verticalGroupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, sortByFields: { nodes: Array<{ direction: OrderDirection, field: { id: string, name: string, dataType: ProjectV2FieldType } } | null> | null } | null };
+export type ViewRowFragment = { id: string, name: string, layout: ProjectV2ViewLayout, filter: string | null, groupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, verticalGroupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, ordered?: { visibleFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } }, fields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, sortByFields: { nodes: Array<{ direction: OrderDirection, field: { id: string, name: string, dataType: ProjectV2FieldType } } | null> | null } | null };
 
 export type ProjectMetaQueryVariables = Exact<{
   id: string | number;
@@ -232,7 +232,7 @@ export type ProjectMetaQuery = { node:
              | null, options: Array<{ id: string, name: string, color: ProjectV2SingleSelectFieldOptionColor }> }
             & { __typename: 'ProjectV2SingleSelectField' }
           )
-         | null> | null }, views?: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, name: string, layout: ProjectV2ViewLayout, filter: string | null, groupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, verticalGroupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, sortByFields: { nodes: Array<{ direction: OrderDirection, field: { id: string, name: string, dataType: ProjectV2FieldType } } | null> | null } | null } | null> | null }, owner:
+         | null> | null }, views?: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, name: string, layout: ProjectV2ViewLayout, filter: string | null, groupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, verticalGroupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, ordered?: { visibleFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } }, fields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, sortByFields: { nodes: Array<{ direction: OrderDirection, field: { id: string, name: string, dataType: ProjectV2FieldType } } | null> | null } | null } | null> | null }, owner:
         | { __typename: 'Issue' | 'PullRequest' }
         | (
           { login: string }
@@ -267,7 +267,7 @@ export type ProjectViewsQuery = { node:
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { views: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, name: string, layout: ProjectV2ViewLayout, filter: string | null, groupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, verticalGroupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, sortByFields: { nodes: Array<{ direction: OrderDirection, field: { id: string, name: string, dataType: ProjectV2FieldType } } | null> | null } | null } | null> | null } }
+      { views: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, name: string, layout: ProjectV2ViewLayout, filter: string | null, groupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, verticalGroupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, ordered?: { visibleFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } }, fields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, sortByFields: { nodes: Array<{ direction: OrderDirection, field: { id: string, name: string, dataType: ProjectV2FieldType } } | null> | null } | null } | null> | null } }
       & { __typename: 'ProjectV2' }
     )
    | null };
@@ -453,6 +453,18 @@ export const ViewRowFragmentDoc = new TypedDocumentString(`
       ...FieldName
     }
   }
+  ordered: configuration @include(if: true) {
+    visibleFields(first: 100) {
+      nodes {
+        ...FieldName
+      }
+    }
+  }
+  fields(first: 100) {
+    nodes {
+      ...FieldName
+    }
+  }
   sortByFields(first: 2) {
     nodes {
       direction
@@ -478,7 +490,7 @@ export const ProjectMetaDocument = new TypedDocumentString(`
           ...FieldRow
         }
       }
-      views(first: 30) @include(if: true) {
+      views(first: 25) @include(if: true) {
         pageInfo {
           hasNextPage
           endCursor
@@ -593,6 +605,18 @@ fragment ViewRow on ProjectV2View {
       ...FieldName
     }
   }
+  ordered: configuration @include(if: true) {
+    visibleFields(first: 100) {
+      nodes {
+        ...FieldName
+      }
+    }
+  }
+  fields(first: 100) {
+    nodes {
+      ...FieldName
+    }
+  }
   sortByFields(first: 2) {
     nodes {
       direction
@@ -635,6 +659,18 @@ fragment ViewRow on ProjectV2View {
     }
   }
   verticalGroupByFields(first: 1) {
+    nodes {
+      ...FieldName
+    }
+  }
+  ordered: configuration @include(if: true) {
+    visibleFields(first: 100) {
+      nodes {
+        ...FieldName
+      }
+    }
+  }
+  fields(first: 100) {
     nodes {
       ...FieldName
     }

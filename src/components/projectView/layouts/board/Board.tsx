@@ -9,11 +9,11 @@ import {
 import {useStore} from 'zustand';
 import {groupingNoun} from '../../../../domain/projectView/grouping';
 import {useProjectDisabledReasonOf} from '../../../../stores/edit/disabledReasons';
-import {usePreferences} from '../../../../stores/preferencesStore';
+import {useDisplay} from '../../../../stores/preferences/displayStore';
 import {moveEntry} from '../../../../stores/projectItem/itemMoves';
 import {useAccount} from '../../../../stores/scope';
 import {useItemControls} from '../../itemsContext';
-import {type ItemLayoutProps} from '../list/SectionedList';
+import type {ItemLayoutProps} from '../types';
 import {useStaggeredRender, Deferred} from '../staggeredRender';
 import {Column} from './Column';
 import {columnAt, pagedGeometryOf, wideGeometryOf} from './columnModel';
@@ -45,7 +45,7 @@ function Columns({
   const account = useAccount();
   const disabledReasonOf = useProjectDisabledReasonOf();
   const {isSelecting, offerMove} = useItemControls();
-  const columnWidth = usePreferences(({display}) => display.boardColumnWidth);
+  const columnWidth = useDisplay(({display}) => display.boardColumnWidth);
   const geometry = isPaged
     ? pagedGeometryOf(width)
     : wideGeometryOf(width, columnWidth, groups.length);

@@ -9,7 +9,7 @@ import type {Group} from '../../../../domain/projectView/grouping';
 import {Text} from '../../../common';
 import {CLEAR_OF_BUTTON, PAGE_LIST} from '../../../layout';
 import {GroupAction, GroupTitle, spokenTitleOf} from '../GroupHeader';
-import {type ItemLayoutProps} from '../list/SectionedList';
+import type {ItemLayoutProps} from '../types';
 import {useScrollPosition} from '../useScrollPosition';
 import {BoardCard} from './BoardCard';
 import {cardsOf} from './columnModel';

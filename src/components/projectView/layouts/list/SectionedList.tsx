@@ -12,17 +12,17 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import {Pressable, View, type ScrollViewProps} from 'react-native';
+import {View} from 'react-native';
 import type {Entry} from '../../../../domain/project';
-import type {Group} from '../../../../domain/projectView/grouping';
-import type {ItemView} from '../../../../stores/projectView/itemView';
-import {CardSlice, Icon} from '../../../common';
+import {CardSlice} from '../../../common';
 import {CLEAR_OF_BUTTON, COLUMN, PAGE_LIST} from '../../../layout';
 import {EntryButton} from '../../card/EntryButton';
-import {GroupAction, GroupTitle, spokenTitleOf} from '../GroupHeader';
+import {GroupHeader} from '../GroupHeader';
 import {useStaggeredRender, Deferred} from '../staggeredRender';
+import type {ItemLayoutProps} from '../types';
 import {useScrollPosition} from '../useScrollPosition';
 import {listModelOf, type ListRow} from './rowModel';
+
 /** FlashList's default on phones, which it doesn't return to by itself. */
 const DRAW_DISTANCE = 250;
 
@@ -45,44 +45,6 @@ const EntryRow = memo(function Slice({
     </View>
   );
 });
-
-interface SectionHeaderProps {
-  group: Group;
-  isCollapsed: boolean;
-  onToggle(): void;
-}
-
-function SectionHeader({group, isCollapsed, onToggle}: SectionHeaderProps) {
-  return (
-    <View className={`${COLUMN} bg-page`}>
-      <View className="-mr-1 flex-row items-center">
-        <Pressable
-          role="button"
-          aria-label={spokenTitleOf(group)}
-          aria-expanded={!isCollapsed}
-          onPress={onToggle}
-          className="min-h-11 flex-1 flex-row items-center gap-2 active:opacity-60">
-          <Icon
-            name={isCollapsed ? 'chevron-right' : 'chevron-down'}
-            size={16}
-            tone="ink-faint"
-          />
-          <GroupTitle group={group} />
-        </Pressable>
-        <GroupAction group={group} />
-      </View>
-    </View>
-  );
-}
-
-export interface ItemLayoutProps extends Pick<
-  ScrollViewProps,
-  'refreshControl'
-> {
-  view: ItemView;
-  /** An item to scroll to, once. */
-  revealedId?: string;
-}
 
 type ListProps = ItemLayoutProps & {footer?: ReactElement};
 
@@ -120,11 +82,13 @@ const Sections = memo(function SectionRows({
         toggleGroup(row.key);
       };
       return isPinned && !isScrolled ? null : (
-        <SectionHeader
-          group={row.group}
-          isCollapsed={row.isCollapsed}
-          onToggle={toggle}
-        />
+        <View className={`${COLUMN} bg-page`}>
+          <GroupHeader
+            group={row.group}
+            isCollapsed={row.isCollapsed}
+            onToggle={toggle}
+          />
+        </View>
       );
     },
     [isScrolled, toggleGroup],

@@ -1,10 +1,10 @@
-import type {Outcome} from '../domain/outcome';
-import {DEFAULT_DISPLAY, type DisplaySettings} from '../domain/preferences';
-import {DISPLAY_FORMAT, forDevice} from '../storage/preferences';
-import {openPreference, type PreferenceStatus} from './preferences/preference';
-import {defineStore} from './scope';
+import type {Outcome} from '../../domain/outcome';
+import {DEFAULT_DISPLAY, type DisplaySettings} from '../../domain/preferences';
+import {DISPLAY_FORMAT, forDevice} from '../../storage/preferences';
+import {openPreference, type PreferenceStatus} from './preference';
+import {defineStore} from '../scope';
 
-interface PreferencesState extends PreferenceStatus {
+interface DisplayState extends PreferenceStatus {
   display: DisplaySettings;
   setDisplay<Name extends keyof DisplaySettings>(
     name: Name,
@@ -13,7 +13,7 @@ interface PreferencesState extends PreferenceStatus {
 }
 
 /** The display settings, which belong to the device. */
-export const usePreferences = defineStore<PreferencesState>(app => set => {
+export const useDisplay = defineStore<DisplayState>(app => set => {
   const {save, ...status} = openPreference(
     app,
     forDevice(DISPLAY_FORMAT),

@@ -1,0 +1,15 @@
+import type {Layout} from '../../../domain/projectView/viewConfig';
+import {BoardLayout} from './board/BoardLayout';
+import {BoardSkeleton} from './board/BoardSkeleton';
+import {ListLayout} from './list/ListLayout';
+import type {LayoutParts} from './types';
+
+export const LAYOUT_PARTS: Record<Layout, LayoutParts> = {
+  list: {icon: 'list', Items: ListLayout},
+  board: {
+    icon: 'square-kanban',
+    Items: BoardLayout,
+    skeleton: <BoardSkeleton />,
+    drawsQuickAdd: true,
+  },
+};
