@@ -1,4 +1,3 @@
-import {once} from 'node:events';
 import {Hono, type Context} from 'hono';
 import {cors} from 'hono/cors';
 import * as v from 'valibot';
@@ -31,8 +30,7 @@ const refuse = (c: Context, error: RefusalCode) =>
   c.json({error, message: `Refused: ${error}.`}, REFUSAL_STATUS[error]);
 
 /** The service's routes for one user, in memory and without a worker, for the app's tests. */
-export async function startServiceStandIn(github: GitHub) {
-  const listener = await listenOnLoopback();
+export function createServiceStandIn(github: GitHub, url: string) {
   const link: AutomationLink = {
     ...UNLINKED,
     serviceUserId: String(github.viewer.databaseId),
@@ -40,10 +38,9 @@ export async function startServiceStandIn(github: GitHub) {
   };
   const calls: RouteName[] = [];
   const refusals: Partial<Record<RouteName, RefusalCode>> = {};
-  const hanging = new Set<RouteName>();
   const consentQuery = new URLSearchParams({
     client_id: github.automationApp.clientId,
-    redirect_uri: `${listener.url}/connect/callback`,
+    redirect_uri: `${url}/connect/callback`,
     scope: 'repo project',
   });
 
@@ -94,10 +91,6 @@ export async function startServiceStandIn(github: GitHub) {
     const {method, path, reply} = ROUTES[name];
     app.on(method, path, async c => {
       calls.push(name);
-      if (hanging.has(name)) {
-        await once(c.req.raw.signal, 'abort');
-        return refuse(c, 'unavailable');
-      }
       const refusal = isSignedIn(c) ? refusals[name] : 'unauthorized';
       const body = await c.req.json().catch(() => undefined);
       const answer = refusal ?? (await handlers[name](body));
@@ -106,14 +99,12 @@ export async function startServiceStandIn(github: GitHub) {
         : c.json(v.parse(reply, answer));
     });
   }
-  listener.serve(app.fetch);
+  return {fetch: app.fetch, link, calls, refusals};
+}
 
-  return {
-    url: listener.url,
-    stop: listener.stop,
-    link,
-    calls,
-    refusals,
-    hanging,
-  };
+export async function startServiceStandIn(github: GitHub) {
+  const {url, serve, stop} = await listenOnLoopback();
+  const service = createServiceStandIn(github, url);
+  serve(service.fetch);
+  return {...service, url, stop};
 }

@@ -27,6 +27,18 @@ afterAll(() => database?.drop());
 
 export const databaseUrl = () => database.url;
 
+/** The rows of each of the service's tables that has any. */
+export async function rowsByTable(client) {
+  const tables = await client.query(
+    "select tablename from pg_tables where schemaname = 'public'",
+  );
+  const entries = [];
+  for (const {tablename} of tables.rows) {
+    entries.push([tablename, (await client.query(`table ${tablename}`)).rows]);
+  }
+  return Object.fromEntries(entries.filter(([, rows]) => rows.length > 0));
+}
+
 /** Someone with a phone token, a repository and a personal project. */
 function addPerson({github, service}, login) {
   const user = login === 'mira' ? github.viewer : github.addUser(login);
@@ -146,19 +158,6 @@ export async function setUpService(parts = {}) {
     addPerson: login => addPerson({github, service}, login),
     writes,
     turnAfter,
-
-    /** The rows of each of the service's tables that has any. */
-    async stored() {
-      const tables = await query(
-        "select tablename from pg_tables where schemaname = 'public'",
-      );
-      const entries = await Promise.all(
-        tables.map(async ({tablename}) => [
-          tablename,
-          await query(`table ${tablename}`),
-        ]),
-      );
-      return Object.fromEntries(entries.filter(([, rows]) => rows.length > 0));
-    },
+    stored: () => rowsByTable(service.context.db.$client),
   };
 }
