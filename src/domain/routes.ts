@@ -9,6 +9,7 @@ export type StackRoutes = {
   Files: {contentId: string};
   Settings: undefined;
   Licences: undefined;
+  Privacy: undefined;
   Automation: undefined;
   Paywall: undefined;
 };

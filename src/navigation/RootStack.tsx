@@ -8,6 +8,7 @@ import {FilesScreen} from '../screens/FilesScreen';
 import {ItemScreen} from '../screens/ItemScreen';
 import {LicencesScreen} from '../screens/LicencesScreen';
 import {PaywallScreen} from '../screens/PaywallScreen';
+import {PrivacyScreen} from '../screens/PrivacyScreen';
 import {SavedViewsScreen} from '../screens/SavedViewsScreen';
 import {SettingsScreen} from '../screens/SettingsScreen';
 import {useReceiptDelivery} from '../stores/automation';
@@ -33,6 +34,7 @@ export function RootStack() {
         <Stack.Screen name="AddExisting" component={AddExistingScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Licences" component={LicencesScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Automation" component={AutomationScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Navigator>

@@ -5,16 +5,26 @@ import {
   Pitch,
   PurchaseBar,
 } from '../components/automation';
-import {EmptyState} from '../components/common';
+import {Button, EmptyState} from '../components/common';
 import {Screen, ScrollBody, useRouter} from '../components/layout';
 import {useAutomationLink, useHasService} from '../stores/automation';
-
-const TITLE = 'Subscription';
 
 export function PaywallScreen() {
   const {goBack, openScreen} = useRouter();
   const hasService = useHasService();
   const entitlement = useAutomationLink().data?.entitlement;
+
+  const topBar = {
+    title: 'Subscription',
+    actions: (
+      <Button
+        label="Privacy policy"
+        variant="plain"
+        compact
+        onPress={() => openScreen('Privacy')}
+      />
+    ),
+  };
 
   function continueToAutomation() {
     goBack();
@@ -23,7 +33,7 @@ export function PaywallScreen() {
 
   if (!hasService) {
     return (
-      <Screen title={TITLE}>
+      <Screen {...topBar}>
         <NoService />
       </Screen>
     );
@@ -31,7 +41,7 @@ export function PaywallScreen() {
 
   if (entitlement?.automation) {
     return (
-      <Screen title={TITLE}>
+      <Screen {...topBar}>
         <EmptyState
           icon="circle-check"
           title="You’re subscribed"
@@ -43,7 +53,7 @@ export function PaywallScreen() {
   }
 
   return (
-    <Screen title={TITLE} bottomBar={<PurchaseBar />}>
+    <Screen {...topBar} bottomBar={<PurchaseBar />}>
       <ScrollBody>
         <Pitch title="Laneway Automation" />
         <ExampleRules />

@@ -153,6 +153,9 @@ export const LEGS = {
     await tap('Settings');
     await stop('Settings');
     await peek('Sign out');
+    await tap('Privacy policy');
+    await stop('Privacy policy', 'What leaves this device');
+    await tap(/^Back$/);
     await tap('Licences');
     await stop('Licences', 'axios');
     await peek(/^@babel\/runtime/);
@@ -161,6 +164,9 @@ export const LEGS = {
     await stop('Automation');
     await tap(/^Connect$/);
     await stop('Paywall', '$2.99');
+    await tap('Privacy policy');
+    await expect(app.heading('Privacy policy')).toBeVisible();
+    await tap(/^Back$/);
     await tap(/^Subscribe$/);
     await tap('Continue');
     const rule = {

@@ -11,6 +11,11 @@ export function AboutSection() {
       <Card>
         <Row label="Version" value={version} />
         <Row
+          label="Privacy policy"
+          tone="ink-soft"
+          onPress={() => openScreen('Privacy')}
+        />
+        <Row
           label="Licences"
           tone="ink-soft"
           onPress={() => openScreen('Licences')}

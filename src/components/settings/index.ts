@@ -2,3 +2,4 @@ export * from './AboutSection';
 export * from './AccountSection';
 export * from './DisplaySection';
 export * from './IndependenceNote';
+export * from './PrivacyPolicy';
