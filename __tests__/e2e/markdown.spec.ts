@@ -85,6 +85,42 @@ test('images in a table come through GitHub and fit their cells', async ({
   expect(hosts).not.toContain('example.test');
 });
 
+test('badges and GIFs show, and a screenshot opens full screen to zoom', async ({
+  app,
+  github,
+  page,
+}) => {
+  await openIssue(
+    {app, github},
+    '![build](https://example.test/badge.svg) ![demo](https://example.test/demo.gif)\n\n![queue](https://example.test/a.png)',
+  );
+  const widthOf = async image => Math.round((await image.boundingBox()).width);
+  expect(await widthOf(picture(page, 'build'))).toBe(88);
+  expect(await widthOf(picture(page, 'demo'))).toBe(240);
+
+  await picture(page, 'queue').click();
+  const shown = app.sheet('queue').getByRole('img', {name: 'queue'});
+  const {width, height} = page.viewportSize();
+  await expect.poll(() => widthOf(shown)).toBe(width);
+  await app.expectAccessible();
+  await page.mouse.dblclick(width / 2, height / 2, {delay: 30});
+  await expect.poll(() => widthOf(shown)).toBe(width * 2.5);
+
+  // A drag stops at the picture's edge.
+  await page.mouse.move(5, height / 2);
+  await page.mouse.down();
+  await page.mouse.move(width - 5, height / 2, {steps: 20});
+  await page.mouse.up();
+  await expect
+    .poll(async () => (await shown.boundingBox()).x)
+    .toBeCloseTo(0, 0);
+
+  await app.button('Zoom out').click();
+  await expect.poll(() => widthOf(shown)).toBeLessThan(width * 2);
+  await app.button('Close').click();
+  await expect(shown).toBeHidden();
+});
+
 test('an image whose address expired before it was seen is fetched again', async ({
   app,
   github,

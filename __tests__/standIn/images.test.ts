@@ -28,6 +28,19 @@ test('images from elsewhere are served by the stand-in itself', async () => {
   expect(await Promise.all(urls.map(statusOf))).toEqual([200, 404]);
 });
 
+test('badges are SVG, and animations GIF', async () => {
+  const {sources} = await render(
+    () =>
+      '![a](https://example.test/badge/ci) ![b](https://example.test/demo.gif)',
+  );
+  const replies = await Promise.all((await sources()).map(url => fetch(url)));
+  expect(replies.map(({headers}) => headers.get('content-type'))).toEqual([
+    'image/svg+xml',
+    'image/gif',
+  ]);
+  expect(await replies[1].text()).toMatch(/^GIF89a/);
+});
+
 test('an upload loads only by a signed address, for five minutes', async () => {
   const {github, sources} = await render(
     ({attachmentUrl}) => `![a](${attachmentUrl('0a1b')})`,

@@ -1,20 +1,35 @@
 import {Hono} from 'hono';
 import type {Host} from '../host';
 import {isSigned, signatureFor} from '../media/addresses';
-import {avatarPng, screenshotPng} from '../media/pictures';
+import {
+  avatarPng,
+  BADGE_SVG,
+  progressGif,
+  screenshotPng,
+} from '../media/pictures';
 
 const LARGEST_AVATAR = 460;
 
-const png = (bytes: Uint8Array<ArrayBuffer>) =>
-  new Response(bytes, {
-    headers: {'content-type': 'image/png', 'cache-control': 'max-age=300'},
+const image = (type: string, body: Uint8Array<ArrayBuffer> | string) =>
+  new Response(body, {
+    headers: {'content-type': `image/${type}`, 'cache-control': 'max-age=300'},
   });
+
+function pictureFor(original: string) {
+  if (/\.svg\b|badge/.test(original)) {
+    return image('svg+xml', BADGE_SVG);
+  }
+  return /\.gif\b/.test(original)
+    ? image('gif', progressGif())
+    : image('png', screenshotPng());
+}
 
 export const imageRoutes = ({world}: Host) =>
   new Hono()
     .get('/avatars/:login', c => {
       const asked = Math.round(Number(c.req.query('s')));
-      return png(
+      return image(
+        'png',
         avatarPng(
           c.req.param('login'),
           asked > 0 && asked < LARGEST_AVATAR ? asked : LARGEST_AVATAR,
@@ -27,10 +42,10 @@ export const imageRoutes = ({world}: Host) =>
       const exists =
         c.req.param('signature') === signatureFor(original) &&
         !original.includes('missing');
-      return exists ? png(screenshotPng()) : c.notFound();
+      return exists ? pictureFor(original) : c.notFound();
     })
     .get('/private-user-images/:file', c =>
       isSigned(world, c.req.param('file'), c.req.query('jwt'))
-        ? png(screenshotPng())
+        ? image('png', screenshotPng())
         : c.notFound(),
     );

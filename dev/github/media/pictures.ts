@@ -1,3 +1,4 @@
+import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {Resvg} from '@resvg/resvg-js';
 import {html} from 'hono/html';
@@ -21,7 +22,6 @@ const COLORS = [
 
 const colorFor = (name: string) => COLORS[name.charCodeAt(0) % COLORS.length];
 
-/** React Native's Image draws no SVG, so pictures are served as PNG. */
 const toPng = (svg: unknown, width: number) =>
   new Uint8Array(
     new Resvg(String(svg), {
@@ -53,7 +53,30 @@ const UPLOADS = [
   {name: 'Walkthrough.mov', done: 0.62, color: '#d08a00'},
 ];
 
-/** Stands for every picture in a body: a screenshot of an upload queue. */
+/** Built as badge services build theirs: clipped, shaded, with scaled text and a linked logo. */
+export const BADGE_SVG = `<svg xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink" width="88" height="20" role="img">
+  <title>build: passing</title>
+  <linearGradient id="shade" x2="0" y2="100%">
+    <stop offset="0" stop-color="#bbb" stop-opacity=".1"/>
+    <stop offset="1" stop-opacity=".1"/>
+  </linearGradient>
+  <clipPath id="corners"><rect width="88" height="20" rx="3"/></clipPath>
+  <g clip-path="url(#corners)">
+    <path d="M0 0h37v20H0z" fill="#555"/>
+    <rect x="37" width="51" height="20" fill="#1a8f5f"/>
+    <rect width="88" height="20" fill="url(#shade)"/>
+  </g>
+  <image width="1" height="1" xlink:href="https://badges.example.test/logo.png"/>
+  <g fill="#fff" text-anchor="middle" font-family="Verdana,sans-serif" font-size="110">
+    <text x="190" y="140" transform="scale(.1)">build</text>
+    <text x="620" y="140" transform="scale(.1)">passing</text>
+  </g>
+</svg>`;
+
+export const progressGif = () =>
+  new Uint8Array(readFileSync(path.join(__dirname, 'progress.gif')));
+
+/** Stands for every other picture in a body: a screenshot of an upload queue. */
 export const screenshotPng = () =>
   toPng(
     html`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 640 360">

@@ -106,6 +106,8 @@ ${FENCE}
 
 <img alt="The queue after a rollback" width="320" src="https://example.com/orbit/rollback.png">
 
+![Build status](https://example.com/orbit/badge.svg) ![The queue draining](https://example.com/orbit/drain.gif)
+
 </details>
 
 > The first sync finished before my coffee did.

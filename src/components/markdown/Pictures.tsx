@@ -1,12 +1,16 @@
 import clsx from 'clsx';
-import {useContext, type PropsWithChildren} from 'react';
-import {Image, Pressable, View} from 'react-native';
+import {useContext, useState, type PropsWithChildren} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
+import {Image, View} from 'react-native';
 import {parseWebAddress} from '../../domain/address';
 import {imageAddress} from '../../domain/markdown/images';
 import type {Alignment, Link, Picture} from '../../domain/markdown/nodes';
+import type {LoadedImage} from '../../stores/markdown/images';
 import {useAccount} from '../../stores/scope';
-import {Icon, Text} from '../common';
+import {Icon, Pressable, Text} from '../common';
 import {RenderedImagesContext, MarkdownContext} from './context';
+import {ImageViewer} from './ImageViewer';
+import {SvgView} from './SvgView';
 import {useImage} from './useImage';
 import {useOpenLink} from './useOpenLink';
 
@@ -64,30 +68,72 @@ function AltText({alt, link, offer}: AltTextProps) {
 /** Keeps a phone screenshot from filling several screens of a tablet. */
 const MAX_HEIGHT = 640;
 
+/** iOS decodes a bitmap at the size that it first has, and reports that size. */
+const LARGEST_BOX = {width: 900, height: MAX_HEIGHT};
+const OUT_OF_SIGHT = {
+  position: 'absolute',
+  width: 1,
+  height: 1,
+  opacity: 0,
+} as const;
+const FILL = {width: '100%', height: '100%'} as const;
+
+function boxOf(node: Picture, {width, height}: LoadedImage) {
+  const aspectRatio = width / height || 1;
+  const wanted = node.width ?? (node.height ?? height) * aspectRatio;
+  return {aspectRatio, width: Math.min(wanted, MAX_HEIGHT * aspectRatio)};
+}
+
 function LoadingPicture({node, address}: {node: Picture; address: string}) {
   const {url} = useContext(MarkdownContext);
   const openLink = useOpenLink();
-  const {image, hasFailed} = useImage(address);
-  if (!image) {
-    const link = hasFailed && url ? {url} : undefined;
-    return <AltText alt={node.alt} link={link} offer="Open on GitHub" />;
+  const original = node.source ?? {url: address};
+  const {image, loader, hasFailed} = useImage(original.url, address);
+  const [isOpen, setIsOpen] = useState(false);
+  const failure = (
+    <AltText
+      alt={node.alt}
+      link={url ? {url} : undefined}
+      offer="Open on GitHub"
+    />
+  );
+  if (hasFailed) {
+    return failure;
   }
-  const aspectRatio = image.width / image.height || 1;
-  const wanted = node.width ?? (node.height ?? image.height) * aspectRatio;
+  const box = image && boxOf(node, image);
   return (
-    <Pressable
-      role="link"
-      onPress={() => openLink(node.link ?? node.source ?? {url: address})}
-      className="max-w-full active:opacity-80"
-      style={{width: Math.min(wanted, MAX_HEIGHT * aspectRatio)}}>
-      <Image
+    <ErrorBoundary fallback={failure}>
+      {!image && <AltText alt={node.alt} />}
+      <Pressable
+        role="link"
         aria-label={node.alt}
-        source={{uri: image.uri}}
-        resizeMode="contain"
-        className="w-full"
-        style={{aspectRatio}}
-      />
-    </Pressable>
+        aria-hidden={!image}
+        disabled={!image}
+        onPress={() => (node.link ? openLink(node.link) : setIsOpen(true))}
+        className="max-w-full overflow-hidden active:opacity-80"
+        style={box ? {width: box.width} : OUT_OF_SIGHT}>
+        <View style={box ? {aspectRatio: box.aspectRatio} : LARGEST_BOX}>
+          {image && 'root' in image ? (
+            <SvgView drawing={image} />
+          ) : (
+            <Image
+              {...loader}
+              aria-label={node.alt}
+              resizeMode="contain"
+              style={FILL}
+            />
+          )}
+        </View>
+      </Pressable>
+      {isOpen && image && (
+        <ImageViewer
+          image={image}
+          alt={node.alt}
+          onOpenOriginal={() => openLink(original)}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </ErrorBoundary>
   );
 }
 

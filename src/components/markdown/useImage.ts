@@ -1,43 +1,68 @@
-import {useContext, useEffect, useEffectEvent, useRef, useState} from 'react';
-import {Image} from 'react-native';
+import {useContext, useRef, useState} from 'react';
+import type {ImageProps} from 'react-native';
 import {useIsOnline} from '../../stores/deviceStore';
+import {
+  fetchSvg,
+  loadedImagesOf,
+  type LoadedImage,
+} from '../../stores/markdown/images';
+import {useAccount} from '../../stores/scope';
 import {MarkdownContext} from './context';
 
-interface LoadedImage {
-  uri: string;
-  width: number;
-  height: number;
-}
+export type ImageLoader = Required<
+  Pick<ImageProps, 'source' | 'onLoad' | 'onError'>
+>;
 
-/** Measures an image. The first failure asks for a newly signed address. */
-export function useImage(address: string) {
+/**
+ * Learns an image's size from the Image that takes `loader`; on iOS, `Image.getSize`
+ * is a download of its own. The first failure asks for a newly signed address.
+ */
+export function useImage(written: string, address: string) {
+  const account = useAccount();
+  const loaded = loadedImagesOf(account);
   const {onImageExpired} = useContext(MarkdownContext);
   const isOnline = useIsOnline();
-  const [image, setImage] = useState<LoadedImage>();
-  const [failedAddress, setFailedAddress] = useState<string>();
+  const [image, setImage] = useState(loaded.get(written));
+  const [failed, setFailed] = useState<{address: string; wasOnline: boolean}>();
   const hasAskedAgain = useRef(false);
+  const uri = image && 'uri' in image ? image.uri : address;
 
-  const onFailure = useEffectEvent((failed: string) => {
-    if (failed !== address) {
-      return;
-    }
-    setFailedAddress(failed);
-    if (isOnline && !hasAskedAgain.current) {
-      hasAskedAgain.current = true;
-      onImageExpired?.();
-    }
-  });
+  function keep(found: LoadedImage) {
+    loaded.set(written, found);
+    setImage(found);
+  }
 
-  // Each refresh signs the address anew, which is no reason to load it again.
-  useEffect(() => {
-    if (!image) {
-      Image.getSize(
-        address,
-        (width, height) => setImage({uri: address, width, height}),
-        () => onFailure(address),
-      );
-    }
-  }, [address, image, isOnline]);
+  const loader: ImageLoader = {
+    source: {uri},
+    onLoad({nativeEvent: {source}}) {
+      // Later loads report the size that it was drawn at.
+      if (!image) {
+        keep({uri, width: source.width, height: source.height});
+      }
+    },
+    async onError() {
+      if (image) {
+        // It has left the device's memory, and its old address has expired.
+        loaded.delete(written);
+        setImage(undefined);
+        if (uri !== address) {
+          return;
+        }
+      }
+      // A device's Image draws no SVG, and a proxied address does not tell the type.
+      const drawing = await fetchSvg(account, address);
+      if (drawing) {
+        return keep(drawing);
+      }
+      setFailed({address, wasOnline: isOnline});
+      if (isOnline && !hasAskedAgain.current) {
+        hasAskedAgain.current = true;
+        onImageExpired?.();
+      }
+    },
+  };
 
-  return {image, hasFailed: !image && failedAddress === address};
+  const hasFailed =
+    !image && failed?.address === address && (failed.wasOnline || !isOnline);
+  return {image, loader, hasFailed};
 }

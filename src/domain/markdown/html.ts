@@ -1,4 +1,4 @@
-import {Parser} from 'htmlparser2';
+import {Parser, type Handler, type ParserOptions} from 'htmlparser2';
 
 export interface Element {
   tag: string;
@@ -13,12 +13,15 @@ const MAX_DEPTH = 32;
 const HOPELESS_DEPTH = 500;
 
 /** Gives nothing for HTML that is nested too deeply to be read in good time. */
-export function parseHtml(html: string): HtmlNode[] | undefined {
+export function parseHtml(
+  html: string,
+  options?: ParserOptions,
+): HtmlNode[] | undefined {
   const top: HtmlNode[] = [];
   const open: Element[] = [];
   const siblings = () =>
     open[Math.min(open.length, MAX_DEPTH) - 1]?.children ?? top;
-  const parser = new Parser({
+  const handler: Partial<Handler> = {
     onopentag(tag, attributes) {
       const element = {tag, attributes, children: []};
       siblings().push(element);
@@ -33,7 +36,8 @@ export function parseHtml(html: string): HtmlNode[] | undefined {
       const nodes = siblings();
       nodes.push(typeof nodes.at(-1) === 'string' ? nodes.pop() + text : text);
     },
-  });
+  };
+  const parser = new Parser(handler, options);
   parser.end(html);
   return open.length > HOPELESS_DEPTH ? undefined : top;
 }
