@@ -53,6 +53,13 @@ function restrictImports(files, allowed, packages = []) {
         name: 'lucide-react-native',
         message: 'The index adds every icon to the bundle. Import one icon.',
       },
+      {
+        name: 'react-native',
+        importNames: ['KeyboardAvoidingView', 'Pressable', 'TextInput'],
+        allowTypeImports: true,
+        message:
+          'It misbehaves on a device. Use AboveKeyboard, Pressable or TextField from components/common.',
+      },
     ],
   };
   return {

@@ -26,7 +26,7 @@ import {INSETS, press} from '../support/native/phone';
 
 let app;
 beforeEach(() => {
-  app = createApp({});
+  app = createApp({haptics: {play: jest.fn()}});
 });
 afterEach(() => app.stop());
 
@@ -198,6 +198,14 @@ test('a toast is announced, and its action stays in reach over a sheet', async (
   await press('Undo');
   expect(undo).toHaveBeenCalledTimes(1);
   expect(drawn('2 of 2 updated')).toBeNull();
+});
+
+test('a refusal is felt, and good news is not', async () => {
+  await show(null);
+  const toasts = useToasts.of(app).getState();
+  await act(() => toasts.show({message: '2 of 2 updated'}));
+  await act(() => toasts.showFailure(new Failure('offline')));
+  expect(app.services.haptics.play.mock.calls).toEqual([['refusal']]);
 });
 
 test('a screen that throws can be tried again', async () => {

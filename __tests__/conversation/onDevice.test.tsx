@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {signedIn} from '../support/app';
 import {renderApp} from '../support/native/app';
 import {press} from '../support/native/phone';
@@ -32,7 +32,10 @@ test('every kind of Markdown draws with native components, and takes a comment',
   );
   await press(/^@ravi/);
   await press('Comment');
-  expect(await screen.findByRole('link', {name: '@ravi'})).toBeOnTheScreen();
+  // The body mentions him too.
+  await waitFor(() =>
+    expect(screen.getAllByRole('link', {name: '@ravi'})).toHaveLength(2),
+  );
   expect(github.comments(showcase).at(-1).body).toBe(
     'This one is for you, @ravi',
   );

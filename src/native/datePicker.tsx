@@ -3,6 +3,7 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import moment from 'moment';
 import type {ComponentType} from 'react';
+// eslint-disable-next-line @typescript-eslint/no-restricted-imports
 import {Platform, Pressable, Text} from 'react-native';
 import {DAY_FORMAT, dayOf, type Day} from '../domain/calendar';
 

@@ -1,9 +1,9 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import clsx from 'clsx';
 import type {PropsWithChildren} from 'react';
-import {Pressable, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Icon, Mark, Text, type IconName} from '../components/common';
+import {Icon, Mark, Pressable, Text, type IconName} from '../components/common';
 import {AppShortcuts, useHasBottomBar, useObstacle} from '../components/layout';
 import {useIsWide} from '../theme';
 import type {TabRoutes} from './routes';

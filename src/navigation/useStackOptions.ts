@@ -5,4 +5,6 @@ import {useReducedMotion} from 'react-native-reanimated';
 export const useStackOptions = (): NativeStackNavigationOptions => ({
   headerShown: false,
   animation: useReducedMotion() ? 'fade' : 'default',
+  // From iOS 26 a swipe anywhere goes back, which fights swiped rows and dragged cards.
+  fullScreenGestureEnabled: false,
 });

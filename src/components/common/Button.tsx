@@ -1,8 +1,9 @@
 import clsx from 'clsx';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import type {PropsWithChildren} from 'react';
 import {Icon} from './Icon';
 import type {IconName} from './icons';
+import {Pressable} from './Pressable';
 import {Spinner} from './Spinner';
 import {Text} from './Text';
 

@@ -1,7 +1,8 @@
 import clsx from 'clsx';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import {Icon} from './Icon';
 import type {IconName} from './icons';
+import {Pressable} from './Pressable';
 import {Text} from './Text';
 
 interface ChipProps {

@@ -9,6 +9,7 @@ import {
   type ComponentRef,
   type ReactNode,
 } from 'react';
+// eslint-disable-next-line @typescript-eslint/no-restricted-imports
 import {TextInput} from 'react-native';
 import {useColors} from '../../theme';
 import {useAccessory} from './keyboard/Accessory';

@@ -1,8 +1,8 @@
 import clsx from 'clsx';
 import type {ReactNode} from 'react';
-import {Pressable} from 'react-native';
 import {CheckMark} from './CheckMark';
 import {Icon} from './Icon';
+import {Pressable} from './Pressable';
 import {ROW_FRAME, RowLabel} from './Row';
 
 export interface PickerOption {

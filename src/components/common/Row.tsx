@@ -1,8 +1,9 @@
 import clsx from 'clsx';
 import type {ReactNode} from 'react';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import {Icon} from './Icon';
 import type {IconName} from './icons';
+import {Pressable} from './Pressable';
 import {Spinner} from './Spinner';
 import {Text, type Tone} from './Text';
 

@@ -1,13 +1,6 @@
 import clsx from 'clsx';
 import {useLayoutEffect, type ReactNode} from 'react';
-import {
-  Animated,
-  Keyboard,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {Animated, Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsWide} from '../../theme';
 import {AccessoryHost} from './keyboard/Accessory';
@@ -15,6 +8,7 @@ import {FormScrollView} from './keyboard/FormScrollView';
 import {useFreeHeight, useIsCramped} from './keyboard/useKeyboard';
 import {useLayer} from './Overlay';
 import {Portal} from './Portal';
+import {Pressable} from './Pressable';
 import {SheetHeader} from './SheetHeader';
 import {useBackButton} from './useBackButton';
 import {useDragToDismiss} from './useDragToDismiss';

@@ -1,5 +1,6 @@
 import clsx from 'clsx';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
+import {Pressable} from './Pressable';
 import {ROW_FRAME, RowLabel} from './Row';
 
 interface SwitchRowProps {

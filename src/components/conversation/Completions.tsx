@@ -1,4 +1,4 @@
-import {Pressable, ScrollView, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {
   rankCompletions,
   type CompletionPrefix,
@@ -6,7 +6,7 @@ import {
 import {completions} from '../../stores/conversation/completions';
 import {useResources} from '../../stores/resource';
 import {useDebouncedValue} from '../../stores/useDebouncedValue';
-import {Avatar, Text} from '../common';
+import {Avatar, Pressable, Text} from '../common';
 
 const MAX_SHOWN = 8;
 

@@ -1,7 +1,7 @@
 import clsx from 'clsx';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {floatingShadow} from '../../theme';
-import {Icon} from '../common';
+import {Icon, Pressable} from '../common';
 import {useObstacle} from './clearance';
 
 /** A list's content style, with room at the end for its last row to clear the button. */

@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {AccessibilityInfo, Animated, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useServices} from '../../stores/scope';
 import {useToasts, type Toast} from '../../stores/toastStore';
 import {floatingShadow} from '../../theme';
 import {
@@ -26,6 +27,12 @@ function ToastView({toast}: {toast: Toast}) {
       ),
     [message, detail],
   );
+  const {haptics} = useServices();
+  useEffect(() => {
+    if (tone === 'bad') {
+      haptics.play('refusal');
+    }
+  }, [haptics, tone]);
 
   return (
     <Animated.View style={[styles.toast, {opacity: presence}]}>

@@ -1,6 +1,5 @@
-import {Pressable} from 'react-native';
 import {timeAgo} from '../../domain/timeAgo';
-import {useNow} from '../common';
+import {Pressable, useNow} from '../common';
 import {Subtitle} from './TopBar';
 
 interface UpdatedAgoProps {

@@ -1,6 +1,6 @@
 import {useState, type PropsWithChildren} from 'react';
-import {Pressable, View} from 'react-native';
-import {Icon, Text} from '../common';
+import {View} from 'react-native';
+import {Icon, Pressable, Text} from '../common';
 
 interface DisclosureProps extends PropsWithChildren {
   summary: string;

@@ -1,8 +1,8 @@
 import clsx from 'clsx';
 import {useContext, useState, type PropsWithChildren} from 'react';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import {textOf, type ListEntry, type Task} from '../../domain/markdown/nodes';
-import {CheckMark, isRightToLeft, Spinner, Text} from '../common';
+import {CheckMark, isRightToLeft, Pressable, Spinner, Text} from '../common';
 import {MarkdownContext} from './context';
 
 function TaskBox({task, label}: {task: Task; label: string}) {

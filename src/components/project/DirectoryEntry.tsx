@@ -1,8 +1,8 @@
 import clsx from 'clsx';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import type {ProjectSummary} from '../../domain/project';
 import {countOf} from '../../domain/text';
-import {Icon, ROW_FRAME, Text} from '../common';
+import {Icon, Pressable, ROW_FRAME, Text} from '../common';
 import {useRouter} from '../layout';
 import {FollowStar} from './FollowStar';
 

@@ -1,8 +1,9 @@
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import {referenceOf, type Content} from '../../../domain/content';
 import {
   Avatars,
   CardSlice,
+  Pressable,
   ProgressBar,
   SectionLabel,
   Text,

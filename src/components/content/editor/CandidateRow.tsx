@@ -1,9 +1,16 @@
 import clsx from 'clsx';
 import {memo} from 'react';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import type {Content} from '../../../domain/content';
 import {useContent} from '../../../stores/records/recordStore';
-import {CardSlice, CheckMark, Fact, Icon, StateBadge} from '../../common';
+import {
+  CardSlice,
+  CheckMark,
+  Fact,
+  Icon,
+  Pressable,
+  StateBadge,
+} from '../../common';
 import {COLUMN} from '../../layout';
 import {ContentSummary} from '../list';
 

@@ -1,8 +1,7 @@
 import {memo} from 'react';
-import {Pressable} from 'react-native';
 import type {Content} from '../../../domain/content';
 import {shortTimeAgo} from '../../../domain/timeAgo';
-import {LabelBadge, StateBadge, Text, useNow} from '../../common';
+import {LabelBadge, Pressable, StateBadge, Text, useNow} from '../../common';
 import {ContentSummary} from './ContentSummary';
 import {PullRequestFacts} from './PullRequestFacts';
 

@@ -1,9 +1,9 @@
 import clsx from 'clsx';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {Entry} from '../../../domain/project';
 import {useIsPending} from '../../../stores/edit/editStore';
 import {useSelection} from '../../../stores/projectView/selectionStore';
-import {CheckMark} from '../../common';
+import {CheckMark, Pressable} from '../../common';
 import {contentLookOf} from '../../content/list';
 import {useItemControls} from '../itemsContext';
 import {useRouter} from '../../layout';

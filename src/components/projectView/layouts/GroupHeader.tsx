@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import {useMemo} from 'react';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import {lastDayOf} from '../../../domain/calendar';
 import {disabledText} from '../../../domain/disabledReason';
 import type {Iteration} from '../../../domain/project';
@@ -19,6 +19,7 @@ import {
   Icon,
   IconButton,
   OptionDot,
+  Pressable,
   Text,
 } from '../../common';
 import {useItemControls} from '../itemsContext';

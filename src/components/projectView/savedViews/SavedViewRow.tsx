@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import {useRef, useState} from 'react';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -9,6 +9,7 @@ import {
   Fact,
   Icon,
   IconButton,
+  Pressable,
   Text,
   type IconName,
   type SheetAction,

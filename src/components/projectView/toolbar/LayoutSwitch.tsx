@@ -1,12 +1,12 @@
 import clsx from 'clsx';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import {groupingFits} from '../../../domain/projectView/grouping';
 import {LAYOUTS, type Layout} from '../../../domain/projectView/viewConfig';
 import {capitalized} from '../../../domain/text';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {useViewStates} from '../../../stores/projectView/viewStateStore';
 import {useIsWide} from '../../../theme';
-import {Icon} from '../../common';
+import {Icon, Pressable} from '../../common';
 import {LAYOUT_PARTS} from '../layouts';
 
 const BY_STATUS = {by: 'status'} as const;

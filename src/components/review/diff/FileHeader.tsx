@@ -1,6 +1,6 @@
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import type {ChangedFile} from '../../../domain/review/diff';
-import {Badge, Icon, PINNED_TEXT_SCALE, Text} from '../../common';
+import {Badge, Icon, PINNED_TEXT_SCALE, Pressable, Text} from '../../common';
 import {DiffStat} from './DiffStat';
 
 interface FileHeaderProps {

@@ -1,7 +1,8 @@
 import clsx from 'clsx';
 import {useEffect, useRef} from 'react';
-import {FlatList, Pressable, View} from 'react-native';
+import {FlatList, View} from 'react-native';
 import type {Group} from '../../../../domain/projectView/grouping';
+import {Pressable} from '../../../common';
 import {GroupAction, GroupTitle, spokenTitleOf} from '../GroupHeader';
 
 interface ColumnTabsProps {
