@@ -102,7 +102,8 @@ function SheetLayer({
             aria-label={title}
             onAccessibilityEscape={onClose}
             className={clsx(
-              'shrink grow overflow-hidden border-line-bold bg-panel',
+              'shrink overflow-hidden border-line-bold bg-panel',
+              isCramped && 'grow',
               isCentred && 'rounded-xl border',
               isDraggable && '-mx-px rounded-t-xl border-x border-t',
             )}
@@ -132,8 +133,9 @@ function SheetLayer({
                   {scroll ? (
                     <FormScrollView
                       alwaysBounceVertical={false}
-                      className="grow-0">
-                      <View className="px-4 pb-4 pt-1">{children}</View>
+                      className="grow-0"
+                      contentClassName="px-4 pb-4 pt-1">
+                      {children}
                     </FormScrollView>
                   ) : (
                     children

@@ -48,10 +48,9 @@ export function BottomBar({children}: PropsWithChildren) {
       <FormScrollView
         alwaysBounceVertical={false}
         tabIndex={-1}
-        className="grow-0">
-        <View className={clsx(COLUMN, isCramped ? 'py-1' : 'py-3')}>
-          {children}
-        </View>
+        className="grow-0"
+        contentClassName={clsx(COLUMN, isCramped ? 'py-1' : 'py-3')}>
+        {children}{' '}
       </FormScrollView>
     </View>
   );
@@ -110,10 +109,11 @@ export function ScrollBody({
   ...props
 }: ComponentProps<typeof FormScrollView>) {
   return (
-    <FormScrollView {...props}>
-      <View className={clsx(COLUMN, 'grow pb-6 pt-3', className)}>
-        {children}
-      </View>
+    <FormScrollView
+      contentContainerClassName="grow"
+      contentClassName={clsx(COLUMN, 'grow pb-6 pt-3', className)}
+      {...props}>
+      {children}{' '}
     </FormScrollView>
   );
 }

@@ -25,8 +25,9 @@ export function FormScrollView({
   ref,
   children,
   onLayout,
+  contentClassName,
   ...props
-}: ComponentProps<typeof ScrollView>) {
+}: ComponentProps<typeof ScrollView> & {contentClassName?: string}) {
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const content = useRef<ComponentRef<typeof View>>(null);
   const focused = useRef<Field>(null);
@@ -66,13 +67,12 @@ export function FormScrollView({
       keyboardShouldPersistTaps="handled"
       // A hardware keyboard can then scroll a page that has no controls.
       tabIndex={0}
-      contentContainerClassName="grow"
       onLayout={event => {
         reveal();
         onLayout?.(event);
       }}
       {...props}>
-      <View ref={content} className="grow">
+      <View ref={content} className={contentClassName}>
         <FieldFocusContext value={follow}>{children}</FieldFocusContext>
       </View>
     </ScrollView>
