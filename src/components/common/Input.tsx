@@ -22,6 +22,8 @@ const FRAME_HEIGHT = 23;
 /** A taller field would push its own caret or buttons under the keyboard. */
 const MAX_SHARE_OF_FREE_HEIGHT = 0.35;
 
+export type InputRef = ComponentRef<typeof TextInput>;
+
 export interface InputProps extends ComponentProps<typeof TextInput> {
   /** A multiline field grows from `minLines` to `maxLines`, as far as there is room. */
   minLines?: number;
@@ -44,7 +46,7 @@ export function Input({
   ...props
 }: InputProps) {
   const colors = useColors();
-  const input = useRef<ComponentRef<typeof TextInput>>(null);
+  const input = useRef<InputRef>(null);
   useImperativeHandle(ref, () => input.current!, []);
   const reportFocus = useContext(FieldFocusContext);
   const showAccessory = useAccessory(accessory);

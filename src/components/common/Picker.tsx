@@ -125,6 +125,8 @@ export function Picker({
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           onEndReached={loading || failure ? undefined : () => onEndReached?.()}
+          // On a device, a list that may grow stretches the sheet to the full height.
+          className={isSearchable ? 'grow' : 'grow-0'}
           contentContainerClassName={buttons ? 'px-4 pb-2' : 'px-4 pb-4'}
           renderItem={({item, index}) => (
             <CardSlice first={index === 0} last={index === shown.length - 1}>

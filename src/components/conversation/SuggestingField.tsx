@@ -1,19 +1,13 @@
 import clsx from 'clsx';
-import {
-  useImperativeHandle,
-  useRef,
-  useState,
-  type ComponentRef,
-  type ReactNode,
-} from 'react';
-import {View, type TextInput} from 'react-native';
+import {useImperativeHandle, useRef, useState, type ReactNode} from 'react';
+import {View} from 'react-native';
 import {
   complete,
   cursorAfterEdit,
   prefixAt,
   type CompletionPrefix,
 } from '../../domain/conversation/completion';
-import {TextField, type TextFieldProps} from '../common';
+import {TextField, type InputRef, type TextFieldProps} from '../common';
 import {Completions} from './Completions';
 
 interface SuggestingFieldProps extends TextFieldProps {
@@ -33,7 +27,7 @@ export function SuggestingField({
   ref,
   ...field
 }: SuggestingFieldProps) {
-  const input = useRef<ComponentRef<typeof TextInput>>(null);
+  const input = useRef<InputRef>(null);
   useImperativeHandle(ref, () => input.current!, []);
   // The field moves its own cursor, except just after a suggestion was picked.
   const [cursor, setCursor] = useState({at: 0, isPlaced: false});

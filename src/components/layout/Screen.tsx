@@ -15,6 +15,7 @@ import {
   FormScrollView,
   useFreeHeight,
   useIsCramped,
+  type InputRef,
 } from '../common';
 import {useObstacle} from './clearance';
 import {ListCell} from './ListCell';
@@ -65,7 +66,7 @@ interface ScreenFrameProps extends TopBarProps, PropsWithChildren {
 const MIN_HEIGHT_FOR_BARS = 350;
 
 export function Screen({children, bottomBar, ...topBar}: ScreenFrameProps) {
-  const [focusedField, setFocusedField] = useState<object | null>(null);
+  const [focusedField, setFocusedField] = useState<InputRef | null>(null);
   const needsRoom =
     useFreeHeight() < MIN_HEIGHT_FOR_BARS && focusedField !== null;
   const isCramped = useIsCramped();

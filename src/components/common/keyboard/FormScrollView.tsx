@@ -7,15 +7,14 @@ import {
   type ComponentProps,
   type ComponentRef,
 } from 'react';
-import {ScrollView, View, type TextInput} from 'react-native';
-
-type Field = ComponentRef<typeof TextInput>;
+import {ScrollView, View} from 'react-native';
+import type {InputRef} from '../Input';
 
 /** Room for a field's label above it, and its error below. */
 const MARGIN = 28;
 
 /** Is told which field inside has the focus. */
-export const FieldFocusContext = createContext((_field: Field | null) => {});
+export const FieldFocusContext = createContext((_field: InputRef | null) => {});
 
 /**
  * Keeps the focused field in view as the keyboard or an accessory takes height
@@ -30,7 +29,7 @@ export function FormScrollView({
 }: ComponentProps<typeof ScrollView> & {contentClassName?: string}) {
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const content = useRef<ComponentRef<typeof View>>(null);
-  const focused = useRef<Field>(null);
+  const focused = useRef<InputRef>(null);
   useImperativeHandle(ref, () => scroller.current!, []);
 
   const reveal = useCallback(() => {
@@ -53,7 +52,7 @@ export function FormScrollView({
 
   const reportOutwards = useContext(FieldFocusContext);
   const follow = useCallback(
-    (field: Field | null) => {
+    (field: InputRef | null) => {
       focused.current = field;
       reveal();
       reportOutwards(field);
