@@ -4,7 +4,13 @@ import path from 'node:path';
 export const PHONE = {viewport: {width: 390, height: 844}, hasTouch: true};
 export const TABLET = {viewport: {width: 1200, height: 800}, hasTouch: true};
 
-const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell draws no window of its own, which saves a third of the CPU.
+const PROGRAM_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium(): string {
   const {CHROMIUM_PATH, PATH = ''} = process.env;
@@ -24,5 +30,5 @@ function findChromium(): string {
 export const launchOptions = () => ({
   executablePath: findChromium(),
   // Phones don't hint their fonts, and hinting changes where lines break.
-  args: ['--font-render-hinting=none'],
+  args: ['--font-render-hinting=none', '--disable-gpu'],
 });
