@@ -7,13 +7,15 @@ import {
   isSameValue,
   namedValuesOf,
   pickedIn,
+  textOf,
 } from '../project/fieldValues';
+import {mergeEdit, type Texts} from '../textEdit/merge';
 
 export interface ValueChange {
   field: ProjectField;
   /** Undefined clears the field. */
   value: FieldValue | undefined;
-  /** What the person started from. With it, a multi-select is merged with what GitHub has. */
+  /** What the person started from. With it, a multi-select or a text is merged with what GitHub has. */
   base?: {value?: FieldValue};
   /** For Undo: what GitHub must still hold. */
   onlyIf?: {value?: FieldValue};
@@ -31,7 +33,14 @@ export interface ArchiveChange {
 export type ItemChange = FieldChange | ArchiveChange;
 
 const isMerged = ({field, base}: ValueChange) =>
-  field.type === 'multi_select' && base !== undefined;
+  ['multi_select', 'text'].includes(field.type) && base !== undefined;
+
+export const asTexts = (value?: FieldValue): Texts<'text'> => ({
+  text: textOf(value) ?? '',
+});
+
+export const fromTexts = ({text}: Texts<'text'>): FieldValue | undefined =>
+  text ? {type: 'text', text} : undefined;
 
 /** Whether `valueToWrite` needs a fresh read. */
 export const dependsOnCurrent = (change: ValueChange): boolean =>
@@ -48,6 +57,10 @@ export function valueToWrite(
   }
   if (!isMerged(change)) {
     return value;
+  }
+  if (field.type === 'text') {
+    const edit = {base: asTexts(base?.value), edited: asTexts(value)};
+    return fromTexts(mergeEdit(edit, asTexts(current)));
   }
   const seen = choiceIdsOf(base?.value);
   const wanted = choiceIdsOf(value);

@@ -1,4 +1,5 @@
 import {DONE, type Outcome} from '../../domain/outcome';
+import {conflictOf} from '../../domain/textEdit/merge';
 import {recordsOf} from '../records/recordStore';
 import type {Account} from '../scope';
 import {toastsOf} from '../toastStore';
@@ -34,7 +35,8 @@ export async function runIntent(
   {isQuiet}: RunOptions = {},
 ): Promise<IntentResult> {
   const [result = {steps: []}] = await enqueue(account, [intent]).run();
-  if (result.failure && !isQuiet) {
+  // A text conflict is a question, which the form asks.
+  if (result.failure && !isQuiet && !conflictOf(result.failure)) {
     toastsOf(account.app).showFailure(result.failure);
   }
   result.steps.forEach(ended => announceVerdict(account, ended));

@@ -42,6 +42,7 @@ export function TypedValueSheet({
   onClose,
   warningFor,
   keepsTypedText,
+  notice,
   busy,
 }: FieldValuePickerProps & {type: TypedFieldType}) {
   const [typed, setTyped] = useState(
@@ -106,6 +107,7 @@ export function TypedValueSheet({
           onSubmitEditing={save}
         />
         {warning ? <Notice tone="caution" title={warning} /> : null}
+        {notice}
         {type === 'date' && (
           <DayChooser day={dateOf(reading.value)} onChange={setTyped} />
         )}

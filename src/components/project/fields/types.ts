@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import type {FieldValue, ProjectField} from '../../../domain/project';
 
 export interface FieldValuePickerProps {
@@ -11,5 +12,7 @@ export interface FieldValuePickerProps {
   warningFor?(value: FieldValue): string | undefined;
   /** Leaves it to the owner to close a sheet with typed text, so that a refusal loses none. */
   keepsTypedText?: boolean;
+  /** Stands under typed text. */
+  notice?: ReactNode;
   busy?: boolean;
 }

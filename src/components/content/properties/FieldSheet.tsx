@@ -1,0 +1,87 @@
+import {useState} from 'react';
+import type {Outcome} from '../../../domain/outcome';
+import type {FieldValue, ProjectField} from '../../../domain/project';
+import {isSameValue} from '../../../domain/project/fieldValues';
+import {
+  asTexts,
+  fromTexts,
+  type ValueChange,
+} from '../../../domain/projectItem/itemChange';
+import {
+  conflictOf,
+  rebaseEdit,
+  type TextConflict,
+  type TextEdit,
+} from '../../../domain/textEdit/merge';
+import {FieldValuePicker} from '../../project/fields';
+import {ConflictNotice} from '../../textEdit';
+
+export interface FieldSheetProps {
+  field: ProjectField;
+  value?: FieldValue;
+  subtitle?: string;
+  busy: boolean;
+  warningFor?(value: FieldValue): string | undefined;
+  onSave(change: ValueChange): Promise<Outcome<unknown>>;
+  onClose(): void;
+}
+
+/** Holds the value as it was on opening, so that a refresh meanwhile isn't taken for an edit. */
+export function FieldSheet({value, onSave, ...picker}: FieldSheetProps) {
+  const {field, onClose} = picker;
+  const [openedWith] = useState(value);
+  const [stopped, setStopped] = useState<{
+    conflict: TextConflict;
+    edit: TextEdit<'text'>;
+  }>();
+
+  async function save(picked?: FieldValue, base?: FieldValue) {
+    // Any other choice is written even if it shows already, since GitHub may hold another.
+    if (
+      ['text', 'multi_select'].includes(field.type) &&
+      isSameValue(picked, base)
+    ) {
+      return onClose();
+    }
+    const outcome = await onSave({field, value: picked, base: {value: base}});
+    if (outcome.ok) {
+      return onClose();
+    }
+    const conflict = conflictOf(outcome.failure);
+    if (conflict) {
+      setStopped({
+        conflict,
+        edit: {base: asTexts(base), edited: asTexts(picked)},
+      });
+    }
+  }
+
+  /** Text that was changed after seeing a conflict is a merge by hand. */
+  function baseFor(picked?: FieldValue) {
+    if (!stopped) {
+      return openedWith;
+    }
+    const {edit, conflict} = stopped;
+    const isMerged = !isSameValue(picked, fromTexts(edit.edited));
+    return fromTexts((isMerged ? rebaseEdit(edit, conflict) : edit).base);
+  }
+
+  return (
+    <FieldValuePicker
+      {...picker}
+      value={openedWith}
+      keepsTypedText
+      onPick={picked => save(picked, baseFor(picked))}
+      notice={
+        stopped && (
+          <ConflictNotice
+            {...stopped}
+            onOverwrite={({edited, base}) =>
+              save(fromTexts(edited), fromTexts(base))
+            }
+          />
+        )
+      }
+    />
+  );
+}
