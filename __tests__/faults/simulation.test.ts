@@ -1,3 +1,4 @@
+import {seedsFrom} from '../support/seeds';
 import * as checks from './simulation/checks';
 import {
   actUnderFaults,
@@ -11,12 +12,10 @@ import {
 import {finish} from './simulation/time';
 
 // FAULT_SEEDS=1-1000 runs a range. FAULT_SEEDS=17 runs one seed and prints its story.
-const [first, last = first] = (process.env.FAULT_SEEDS ?? '1-30')
-  .split('-')
-  .map(Number);
-const seeds = Array.from({length: last - first + 1}, (_, at) => first + at);
+const seeds = seedsFrom(process.env.FAULT_SEEDS ?? '1-30');
 
 async function expectNothingLost(run) {
+  checks.expectGitHubAsAsked(run);
   checks.expectSameAsGitHub(run);
   await expectEveryScreenRight(run);
 
@@ -36,11 +35,12 @@ async function expectNothingLost(run) {
     checks.expectNoTextGone(run);
     checks.expectNothingTwice(run);
   }
+  checks.expectGitHubAsAsked(run);
   checks.expectNoSurprises(run);
 }
 
 test.each(seeds)(
-  'after random work under faults, the app equals GitHub and nothing is lost or doubled (seed %i)',
+  'after random work under faults, GitHub is as asked, the app equals it, and nothing is lost or doubled (seed %i)',
   async seed => {
     const run = await beginRun(seed);
     try {

@@ -1,3 +1,4 @@
+import {unsavedEditOf} from '../../../src/stores/content/unsavedEdits';
 import {preferencesShown} from './browsing';
 import {allContents, wordsIn} from './model';
 import {commentsOn, shownValue} from './screens';
@@ -34,6 +35,18 @@ export function expectNothingTwice(run) {
     'Listed twice',
     repeatsIn(run.phone.entries().map(({item}) => item.id)),
   );
+}
+
+export const expectGitHubAsAsked = ({model}) =>
+  expectNone('Not as asked', model.ledger.faults());
+
+/** The item in view leads to its unsaved edit, also if that was typed while it was a draft. */
+export function expectEditInReach({phone}, key) {
+  if (key.startsWith('edit/') && phone.screen.content.items.length > 0) {
+    expect(
+      unsavedEditOf(phone.account, phone.screen.content.id).get(),
+    ).toBeDefined();
+  }
 }
 
 /** No slow or lagging read takes back an edit that GitHub confirmed and still has. */

@@ -1,3 +1,4 @@
+import {createLedger} from './ledger';
 import {commentsOn} from './screens';
 
 const WORD = /word\d+x/g;
@@ -5,6 +6,8 @@ const WORD = /word\d+x/g;
 const RETRY_MS = 10_000;
 
 export const wordsIn = value => JSON.stringify(value)?.match(WORD) ?? [];
+
+const isWrite = body => /\bmutation\b/.test(body);
 
 export const allContents = ({repository, projects}) => [
   ...new Set([
@@ -22,6 +25,7 @@ export function createModel(stage) {
     preferences: new Map(),
     /** By item id, the last field value that the app reported as saved. */
     confirmed: new Map(),
+    ledger: createLedger(stage),
     underWay: new Set(),
     storageFailedAt: 0,
 
@@ -58,11 +62,17 @@ export function createModel(stage) {
         typed.mayBeLost ??=
           !typed.isStored && Date.now() - chanceFrom < RETRY_MS;
       }
+      model.ledger.cutOff();
       model.confirmed.clear();
       model.underWay.clear();
     },
   };
+  stage.network.onArrival = ({data}) =>
+    isWrite(data) && model.ledger.noteTheirChanges();
   stage.network.onHandled = ({data}) => {
+    if (isWrite(data)) {
+      model.ledger.noteAppsChanges();
+    }
     const words = wordsIn(data);
     return words.length > 0 && model.noteArrivals(words);
   };

@@ -12,6 +12,7 @@ export function connect(github) {
   const network = {
     isUp: true,
     fateOf: smooth,
+    onArrival: () => {},
     onHandled: () => {},
     /** A refresh token works once, so losing its successor ends the session. */
     hasLostRenewal: false,
@@ -29,6 +30,7 @@ export function connect(github) {
       });
     }
     let isDropped = false;
+    network.onArrival(config);
     const reply = await github.fetch(
       new Request(axios.getUri(config), {
         method: config.method,

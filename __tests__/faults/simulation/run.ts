@@ -3,18 +3,15 @@ import {MINUTE, SECOND} from '../../../dev/github/world/time';
 import {contentDetail} from '../../../src/stores/content/contentDetail';
 import {browsing, listScreens, preferring} from './browsing';
 import * as checks from './checks';
-import {arranging, contentInView, triaging} from './editing';
+import {arranging} from './editing';
 import {createModel} from './model';
 import {itemScreen} from './screens';
+import {selecting} from './selecting';
 import {LONG_BACKLOG, setStage} from './stage';
+import {teammates} from './teammates';
 import {finish, pass} from './time';
-import {
-  interruptions,
-  killAndReopen,
-  mishaps,
-  randomFate,
-  teammates,
-} from './troubles';
+import {contentInView, triaging} from './triaging';
+import {interruptions, killAndReopen, mishaps, randomFate} from './troubles';
 import {
   contentOfKey,
   creating,
@@ -49,11 +46,14 @@ export async function beginRun(seed) {
     habits: [
       browsing,
       arranging,
+      selecting,
+      triaging,
       creating,
       discussing,
       teammates,
       {...mishaps, ...interruptions},
     ].map(group => pick(Object.keys(group))),
+    noteCount: 0,
     failures: [],
     story: [],
   };
@@ -103,7 +103,16 @@ function possibilities(run) {
     run.pick([preferring, preferring, {killAndReopen}, interruptions]),
     ...(run.habits.includes('killAndReopen') ? [{killAndReopen}] : []),
     ...(phone.entries().length > 0
-      ? [arranging, arranging, arranging, arranging, creating, creating]
+      ? [
+          arranging,
+          arranging,
+          arranging,
+          arranging,
+          selecting,
+          selecting,
+          creating,
+          creating,
+        ]
       : []),
     ...(hasItem
       ? [triaging, triaging, discussing, discussing, discussing]
@@ -121,7 +130,7 @@ async function step(run) {
   if (name in interruptions) {
     await act(run);
   } else {
-    const action = {isEdit: group === arranging || group === creating};
+    const action = {isEdit: [arranging, selecting, creating].includes(group)};
     model.underWay.add(action);
     action.done = Promise.resolve(act(run)).then(outcome => {
       model.underWay.delete(action);
@@ -131,6 +140,7 @@ async function step(run) {
   await pass(run.roll(pick(PAUSES_MS)));
   await getIn(run);
   checks.expectNothingTwice(run);
+  checks.expectGitHubAsAsked(run);
   checks.expectEditsToStand(run);
   checks.expectOnlyOwnText(run);
 }
@@ -181,6 +191,7 @@ export async function sendWhatIsLeft(run) {
     if (content) {
       phone.show(itemScreen(content));
       await pass(5 * SECOND);
+      checks.expectEditInReach(run, key);
     }
     if (key in phone.unsent().values) {
       await finish(sendUnsent(run, key));

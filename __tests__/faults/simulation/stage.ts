@@ -15,7 +15,16 @@ export const LONG_BACKLOG = 118;
 export const LOGINS = ['mira', 'ravi', 'jonas'];
 export const LABELS = ['bug', 'docs', 'urgent'];
 export const STATUSES = ['Todo', 'Doing', 'Done'];
+export const CLAYS = ['Red', 'White', 'Black'];
+export const MILESTONES = ['Spring', 'Autumn'];
+export const ISSUE_TYPES = ['Bug', 'Task'];
 export const URGENCIES = ['Now', 'Soon'];
+
+const OWN_FIELDS = [
+  {name: 'Estimate', type: 'NUMBER'},
+  {name: 'Notes', type: 'TEXT'},
+  {name: 'Clays', type: 'MULTI_SELECT', options: CLAYS},
+];
 
 /** Four projects, so that some leave memory, which share a few issues and pull requests. */
 function addWorkspace(github, backlog) {
@@ -33,6 +42,9 @@ function addWorkspace(github, backlog) {
       github.addIssue(repository, {title: `${name} ${index}`, assignees}),
     );
   const issues = [...addIssues(2, 'Glaze', ['mira']), ...addIssues(3, 'Fire')];
+  MILESTONES.forEach((milestone, index) =>
+    github.edit(issues[index + 2], {milestone}),
+  );
   const pulls = ['Mend the door', 'Line the flue'].map(title =>
     github.addPullRequest(repository, {
       title,
@@ -45,10 +57,7 @@ function addWorkspace(github, backlog) {
     const project = github.addProject({
       title,
       owner: 'kiln',
-      fields: [
-        {name: 'Estimate', type: 'NUMBER'},
-        {name: 'Urgency', type: 'ISSUE_FIELD'},
-      ],
+      fields: [...OWN_FIELDS, {name: 'Urgency', type: 'ISSUE_FIELD'}],
       ...seed,
     });
     github.addDraft(project, {title: `Plan ${title}`});
@@ -63,7 +72,7 @@ function addWorkspace(github, backlog) {
   const personal = addProject('Personal', [issues[0], pulls[0]], {
     owner: 'mira',
     roles: {ravi: 'WRITE'},
-    fields: [{name: 'Estimate', type: 'NUMBER'}],
+    fields: OWN_FIELDS,
   });
   large.enabledWorkflows = DEFAULT_WORKFLOWS;
   automated.enabledWorkflows = ALL_WORKFLOWS;

@@ -1,8 +1,4 @@
-import {busyContents} from './browsing';
-import {pickNearEnds} from './editing';
 import {STORES} from './phone';
-import {isDraft} from './screens';
-import {LABELS, LOGINS, STATUSES, URGENCIES} from './stage';
 import {delay, finish, pass} from './time';
 
 /** Places where an otherwise good answer has a null and an error. */
@@ -44,71 +40,6 @@ export const randomFate = (run, percentSpoiled) => ({
   ...(run.roll(100) < percentSpoiled && run.pick(FATES)(run)),
 });
 
-const pickProject = ({pick, phone, projects}) =>
-  pick([...(phone.screen?.projects ?? []), pick(projects)]);
-
-/** Runs a teammate's change on an item, most likely one that the person is looking at. */
-const onItem = change => run => {
-  const {items} = run.phone.screen?.content ?? pickProject(run);
-  const item = pickNearEnds(run, items);
-  if (item) {
-    change(run, item);
-  }
-};
-
-const onIssuable = change =>
-  onItem((run, {content}) => isDraft(content) || change(run, content));
-
-export const teammates = {
-  theyMove: onItem(({github, pick}, item) =>
-    github.setValue(item, 'Status', pick([...STATUSES, null]), 'jonas'),
-  ),
-  theyEstimate: onItem(({github, roll}, item) =>
-    github.setValue(item, 'Estimate', roll(50), 'jonas'),
-  ),
-  theySetUrgency: onItem(
-    ({github, pick, personal}, item) =>
-      item.content.__typename === 'Issue' &&
-      item.project !== personal &&
-      github.setValue(item, 'Urgency', pick(URGENCIES), 'jonas'),
-  ),
-  theyReorder: onItem((run, item) =>
-    run.github.moveItem(item, pickNearEnds(run, item.project.items)),
-  ),
-  theyArchiveOrRestore: onItem(({github}, item) =>
-    github.setArchived(item, !item.isArchived),
-  ),
-  theyRemove: onItem(({github}, item) => github.removeItem(item)),
-  theyReword: onItem(({github, pick}, {content}) => {
-    const part = pick(['title', 'body']);
-    github.edit(content, {[part]: `${content[part]} too`.trim()});
-  }),
-  theyRetitleNewest({github, repository}) {
-    const newest = repository.issuables.get(repository.lastNumber);
-    github.edit(newest, {title: `${newest.title} [triaged]`});
-  },
-  theyTriage: onIssuable(({github, few}, issuable) =>
-    github.edit(issuable, {labels: few(LABELS), assignees: few(LOGINS)}),
-  ),
-  theyCloseOrReopen: onIssuable(({github}, issuable) =>
-    issuable.state === 'OPEN'
-      ? github.close(issuable)
-      : github.reopen(issuable),
-  ),
-  theyComment: onIssuable(({github}, issuable) =>
-    github.addComment(issuable, `Comment ${issuable.entries.length}`, 'jonas'),
-  ),
-  theyAdd(run) {
-    const project = pickProject(run);
-    const content = run.pick(busyContents(run));
-    if (isDraft(content)) {
-      run.github.addDraft(project, {title: 'Their idea'}, {}, 'jonas');
-    } else if (!content.items.some(item => item.project === project)) {
-      run.github.addItem(project, content, {}, 'jonas');
-    }
-  },
-};
-
 export async function killAndReopen(run) {
   const {phone, device, model} = run;
   model.noteKill();
@@ -126,6 +57,7 @@ export const interruptions = {
 
   async signOut(run) {
     run.mayBeSignedOut = true;
+    run.model.ledger.cutOff();
     await finish(run.phone.session().signOut());
   },
 };

@@ -4,6 +4,7 @@ import {contentDetail} from '../../../src/stores/content/contentDetail';
 import {createItem, unsavedItems} from '../../../src/stores/content/createItem';
 import {questionIn} from '../../../src/stores/content/creationStep';
 import {saveEdit} from '../../../src/stores/content/textEdits';
+import {unsavedEditOf} from '../../../src/stores/content/unsavedEdits';
 import {
   postComment,
   submitReview,
@@ -17,9 +18,12 @@ import {
   sendQuickDraft,
 } from '../../../src/stores/projectView/quickAddStore';
 import {perScope} from '../../../src/stores/scope';
-import {contentInView} from './editing';
+import {itemOnGitHub, setWishes, toldBy} from './asking';
+import {marksIn} from './cells';
 import {allContents, wordsIn} from './model';
 import {isDraft, isPull} from './screens';
+import {reword} from './teammates';
+import {contentInView} from './triaging';
 
 /** A form takes no typing while it is being saved. */
 const savingIn = perScope(() => new Set());
@@ -36,6 +40,42 @@ async function withConsent({model}, text, send) {
     : outcome;
 }
 
+/** Each try asks again for the column that the title was typed in. */
+async function intoColumn({model}, title, send) {
+  const {status} = model.words.get(title);
+  const asked = model.ledger.ask(
+    status ? [[model.ledger.cell(title, 'Status'), status]] : [],
+  );
+  const outcome = await send();
+  asked.end(outcome.ok ? 'saved' : 'unsure');
+  return outcome;
+}
+
+/** Shown a conflict, the person overwrites. That gives up the words shown, and no later ones. */
+async function saveOrOverwrite(run, account, content, edit) {
+  const {ledger} = run.model;
+  const [seen, wanted] = [edit.base, edit.edited].map(({title, body}) =>
+    marksIn(`${title} ${body}`),
+  );
+  const asked = ledger.ask(setWishes(run, content.id, 'text', seen, wanted), {
+    writesWhole: true,
+  });
+  const outcome = await saveEdit(account, content.id, edit);
+  asked.end(toldBy(outcome.failure));
+  if (!conflictOf(outcome.failure)) {
+    return outcome;
+  }
+  if (run.roll(2) && run.github.exists(content)) {
+    reword(run, content);
+  }
+  return saveOrOverwrite(
+    run,
+    account,
+    content,
+    rebaseEdit(edit, outcome.failure),
+  );
+}
+
 /** By the first part of an unsent text's key: what its Save button does. */
 const SENDERS = {
   new(run, account, key, {attempt: _, ...typed}) {
@@ -46,16 +86,21 @@ const SENDERS = {
 
   quickDraft: (run, account, key, value) =>
     withConsent(run, value, consent =>
-      sendQuickDraft(account, {id: idIn(key), value}, consent),
+      intoColumn(run, value.title, () =>
+        sendQuickDraft(account, {id: idIn(key), value}, consent),
+      ),
     ),
 
-  async edit(_, account, key, {base, title, body}) {
-    const id = contentIdIn(key);
-    const edit = {base, edited: {title, body}};
-    const outcome = await saveEdit(account, id, edit);
-    return conflictOf(outcome.failure)
-      ? saveEdit(account, id, rebaseEdit(edit, outcome.failure))
-      : outcome;
+  edit(run, account, key, {base, title, body}) {
+    // The editor may still show a draft that was converted since.
+    const content =
+      [run.phone.screen?.content].find(
+        shown => shown?.id === contentIdIn(key),
+      ) ?? contentOfKey(run, key);
+    return (
+      content &&
+      saveOrOverwrite(run, account, content, {base, edited: {title, body}})
+    );
   },
 
   comment({phone}, account, key, {text}) {
@@ -75,7 +120,8 @@ const idIn = key => key.slice(key.indexOf('/') + 1);
 const contentIdIn = key => key.split('/')[1];
 
 export const contentOfKey = (run, key) =>
-  allContents(run).find(({id}) => id === contentIdIn(key));
+  allContents(run).find(({id}) => id === contentIdIn(key)) ??
+  itemOnGitHub(run, run.phone.unsent().values[key]?.draftItemId)?.content;
 
 export async function sendUnsent(run, key) {
   const {account} = run.phone;
@@ -147,10 +193,14 @@ export const creating = {
     const {project} = run.pick(run.phone.entries());
     let adding;
     run.model.type(title => {
-      adding = quickAdd(run.phone.account, 'scope', groupIn(run, project), {
-        projectId: project.id,
-        title,
-      });
+      const group = groupIn(run, project);
+      run.model.words.get(title).status = !group.isUnset && group.title;
+      adding = intoColumn(run, title, () =>
+        quickAdd(run.phone.account, 'scope', group, {
+          projectId: project.id,
+          title,
+        }),
+      );
     });
     return adding;
   },
@@ -161,7 +211,19 @@ export const discussing = {
   editText(run) {
     const {id, title} = contentInView(run);
     const base = {title, body: run.phone.data(contentDetail, id).body};
-    return writeInEditor(run, `edit/${id}`, {...base, base});
+    const {
+      account,
+      screen: {content},
+    } = run.phone;
+    const draftItemId = isDraft(content) ? content.items[0]?.id : undefined;
+    if (run.roll(3) === 0 && run.github.exists(content)) {
+      reword(run, content);
+    }
+    return writeInEditor(run, unsavedEditOf(account, id).key, {
+      ...base,
+      base,
+      draftItemId,
+    });
   },
 
   comment: run =>

@@ -1,0 +1,90 @@
+import {isDraft} from './screens';
+
+// A cell is the smallest thing on GitHub that someone can mean to change:
+// `<subject>/<aspect>` for one value, `<subject>/<aspect>/<member>` for one
+// member of a set or one word of a text. An empty cell holds null.
+
+const WORD = /(word|note)\d+x/g;
+
+/** The person's words and the teammates' notes, each of which is typed once. */
+export const marksIn = text => text?.match(WORD) ?? [];
+
+const membersOf = (aspect, names) =>
+  names.map(name => [`${aspect}/${name}`, true]);
+
+function fieldCells({name, dataType, options}, value) {
+  const nameOf = id => options.find(option => option.id === id).name;
+  switch (dataType) {
+    case 'TEXT':
+      return membersOf(name, marksIn(value));
+    case 'MULTI_SELECT':
+      return membersOf(name, value.map(nameOf));
+    default:
+      return [[name, dataType === 'SINGLE_SELECT' ? nameOf(value) : value]];
+  }
+}
+
+const itemCells = (item, predecessor) => [
+  ['exists', true],
+  ['draft', isDraft(item.content) || null],
+  ['archived', item.isArchived || null],
+  ['place', predecessor?.id ?? 'top'],
+  ...[...item.values].flatMap(([field, {value}]) => fieldCells(field, value)),
+];
+
+const contentCells = ({title, body, assignees, labels = [], ...content}) => [
+  ['closed', content.state === 'CLOSED' || null],
+  ['milestone', content.milestone?.title],
+  ['issueType', content.issueType?.name],
+  ...membersOf('text', marksIn(`${title} ${body}`)),
+  ...membersOf(
+    'assignees',
+    assignees.map(({login}) => login),
+  ),
+  ...membersOf(
+    'labels',
+    labels.map(({name}) => name),
+  ),
+  ...[...(content.values ?? [])].flatMap(([field, value]) =>
+    fieldCells(field, value),
+  ),
+];
+
+export function createCellReader({projects, repository}) {
+  const subjects = new Map();
+  const firstContents = new Map();
+  const subjectOf = id => subjects.get(id) ?? id;
+
+  /** A new draft goes by its word, which is known before its id. A converted draft stays one subject. */
+  function name({id, content}) {
+    if (!firstContents.has(id)) {
+      firstContents.set(id, content.id);
+      subjects.set(id, (isDraft(content) && marksIn(content.title)[0]) || id);
+    }
+    if (firstContents.get(id) !== content.id) {
+      subjects.set(content.id, firstContents.get(id));
+    }
+  }
+
+  /** By subject, its cells' values. */
+  function read() {
+    const held = new Map();
+    const contents = new Set(repository.issuables.values());
+    for (const {items} of projects) {
+      items.forEach((item, index) => {
+        name(item);
+        contents.add(item.content);
+        held.set(
+          subjectOf(item.id),
+          new Map(itemCells(item, items[index - 1])),
+        );
+      });
+    }
+    for (const content of contents) {
+      held.set(subjectOf(content.id), new Map(contentCells(content)));
+    }
+    return held;
+  }
+
+  return {read, cell: (id, ...aspect) => [subjectOf(id), ...aspect].join('/')};
+}

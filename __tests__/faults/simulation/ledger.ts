@@ -1,0 +1,198 @@
+import {createCellReader} from './cells';
+
+/** GitHub works on a request for this long at most, also once nobody waits for it. */
+const LANDING_MS = 10_000;
+
+const isPlace = cell => cell.endsWith('/place');
+const wholeOf = cell => cell.split('/', 2).join('/');
+const isOpen = ({told}) => !told;
+const mayLand = ask => isOpen(ask) || Date.now() <= ask.landsBy;
+
+/**
+ * Holds what the person asked for and was told against each change on GitHub.
+ * It knows nothing of how the app writes. What the person is told is `saved`,
+ * `refused` or `unsure`; a kill or a sign-out leaves an ask `cut off`.
+ */
+export function createLedger(stage) {
+  const reader = createCellReader(stage);
+  const asks = [];
+  const changes = [];
+  const faults = [];
+  let held = reader.read();
+
+  const asksFor = cell => asks.filter(ask => ask.cell === cell);
+  const changesOf = (cell, since = 0) =>
+    changes.slice(since).filter(change => change.cell === cell);
+  const theirChanges = (cell, since) =>
+    changesOf(cell, since).filter(({ask}) => !ask || ask.told === 'cut off');
+
+  /** Undefined if the subject is gone, or not made yet. */
+  function valueOf(cell) {
+    const [subject, ...aspect] = cell.split('/');
+    const value = held.get(subject)?.get(aspect.join('/')) ?? null;
+    return held.has(subject) || aspect[0] === 'exists' ? value : undefined;
+  }
+
+  function readChanges() {
+    const before = held;
+    held = reader.read();
+    return [...before].flatMap(([subject, old]) => {
+      const now = held.get(subject);
+      return [...new Set(now ? [...old.keys(), ...now.keys()] : ['exists'])]
+        .map(aspect => [
+          aspect,
+          old.get(aspect) ?? null,
+          now?.get(aspect) ?? null,
+        ])
+        .filter(([, from, to]) => from !== to)
+        .map(([aspect, from, to]) => ({
+          cell: `${subject}/${aspect}`,
+          from,
+          to,
+        }));
+    });
+  }
+
+  /** An Undo covers only what still has the value that it takes back. */
+  const covers = (ask, {cell, from, to}) =>
+    ask.cell === cell &&
+    mayLand(ask) &&
+    (ask.values?.includes(to) ?? true) &&
+    (!ask.undoes ||
+      ask.undoes.values.includes(from) ||
+      theirChanges(cell, ask.since).length > 0);
+
+  /** GitHub has no conditional write, so a change between reading a whole value and writing it is lost. */
+  const lostRace = ({cell}) =>
+    asks.some(
+      ask =>
+        ask.writesWhole &&
+        mayLand(ask) &&
+        wholeOf(ask.cell) === wholeOf(cell) &&
+        theirChanges(cell, ask.since).length > 0,
+    );
+
+  /** Other checks follow the person's own words to GitHub. */
+  const isTyping = ({cell, to}) => to && /\/word\d+x$/.test(cell);
+
+  function noteAppsChanges() {
+    const made = readChanges().map(change => ({
+      ...change,
+      ask: asks.find(ask => covers(ask, change)),
+    }));
+    // Moving or removing one item gives its neighbours other places too.
+    const shiftsOthers = made.some(
+      ({cell, ask}) => ask && /\/(place|exists)$/.test(cell),
+    );
+    for (const change of made) {
+      const {cell, from, to, ask} = change;
+      const isShifted = isPlace(cell) && shiftsOthers;
+      if (!ask && !isShifted && !isTyping(change) && !lostRace(change)) {
+        faults.push(`${cell} went from ${from} to ${to} unasked`);
+      }
+    }
+    changes.push(...made);
+  }
+
+  const noteTheirChanges = () => changes.push(...readChanges());
+
+  function end(ask, told) {
+    if (isOpen(ask)) {
+      const isDecided = told === 'saved' || told === 'refused';
+      ask.told = ask.isLoose && isDecided ? 'unsure' : told;
+      ask.landsBy = isDecided ? 0 : Date.now() + LANDING_MS;
+    }
+  }
+
+  function begin(wishes) {
+    noteTheirChanges();
+    const own = wishes.map(wish => ({
+      ...wish,
+      at: Date.now(),
+      since: changes.length,
+    }));
+    asks.push(...own);
+    return {
+      end: told => own.forEach(ask => end(ask, told)),
+      undo: () => begin(own.map(undoOf)),
+    };
+  }
+
+  /** Where the app may have known an older value than GitHub's, Undo may bring that one back. */
+  function undoOf(ask) {
+    const {cell, writesWhole} = ask;
+    if (isPlace(cell)) {
+      return {cell, isLoose: true};
+    }
+    const all = asksFor(cell).filter(({told}) => told !== 'refused');
+    const past = [...changesOf(cell).map(({from}) => from), valueOf(cell)];
+    const isKnown =
+      all.at(-1) === ask &&
+      all.every(({told}) => told === 'saved') &&
+      theirChanges(cell).length === 0;
+    const values = isKnown ? (all.at(-2)?.values ?? [past[0]]) : past;
+    return {cell, values, writesWhole, undoes: ask, isLoose: !isKnown};
+  }
+
+  function checkLastAsk(cell) {
+    const all = asksFor(cell);
+    const saved = all.findLast(({told}) => told === 'saved');
+    const value = valueOf(cell);
+    if (!saved || all.some(isOpen) || value === undefined) {
+      return [];
+    }
+    const mayStand = (ask, index) =>
+      index >= all.indexOf(saved)
+        ? ask.told !== 'refused'
+        : ask.told === 'cut off' && ask.landsBy >= saved.at;
+    const isExplained =
+      all
+        .filter(mayStand)
+        .some(({values}) => values?.includes(value) ?? true) ||
+      theirChanges(cell, saved.since).some(({to}) => to === value);
+    return isExplained
+      ? []
+      : `${cell} is ${value}, though ${saved.values[0]} was asked for last and reported as saved`;
+  }
+
+  const checkRefusal = ({cell, to, ask}) =>
+    ask?.told === 'refused' &&
+    asksFor(cell).every(
+      ({told, values}) => told === 'refused' || values?.includes(to) === false,
+    )
+      ? `${cell} became ${to}, though that was reported as refused`
+      : [];
+
+  return {
+    cell: reader.cell,
+    noteTheirChanges,
+    noteAppsChanges,
+
+    /** Takes pairs of a cell and its wanted value. `writesWhole`: GitHub takes that set or text only whole. */
+    ask: (wishes, {writesWhole} = {}) =>
+      begin(
+        wishes.map(([cell, value]) => ({cell, values: [value], writesWhole})),
+      ),
+
+    /** Whether the person is still waiting for that cell to get a value. */
+    isAwaited: cell =>
+      Boolean(asksFor(cell).findLast(isOpen)?.values?.every(Boolean)),
+
+    cutOff: () =>
+      asks.forEach(ask => {
+        if (mayLand(ask)) {
+          end(ask, 'cut off');
+          ask.told = 'cut off';
+        }
+      }),
+
+    faults() {
+      noteTheirChanges();
+      return [
+        ...faults,
+        ...[...new Set(asks.map(({cell}) => cell))].flatMap(checkLastAsk),
+        ...changes.flatMap(checkRefusal),
+      ];
+    },
+  };
+}
