@@ -123,6 +123,37 @@ test.describe('on a tablet', () => {
     expect(writes()).toHaveLength(writesBefore);
   });
 
+  test('cards dragged while earlier drops are pending end where they were put last', async ({
+    app,
+    items,
+    github,
+    page,
+  }) => {
+    const shed = addShed(github);
+    await app.signIn();
+    await app.openProject(SHED);
+    const write = github.hold(SET_VALUE);
+
+    for (const [title, before] of [
+      ['Paint the door', 'Oil the hinge'],
+      ['Sharpen the saw', 'Oil the hinge'],
+      ['Paint the door', 'Mend the roof'],
+    ]) {
+      const hand = await items.lift(title);
+      await hand.moveOver(items.row(before), 0.1);
+      await hand.drop();
+    }
+    write.release();
+
+    await expect(page.getByLabel('Saving')).toHaveCount(0);
+    expect(shed.titlesIn('Todo')).toEqual([
+      'Sharpen the saw',
+      'Oil the hinge',
+      'Trim the wick',
+    ]);
+    expect(shed.titlesIn('Doing')).toEqual(['Paint the door', 'Mend the roof']);
+  });
+
   test('a reordered card waits where it was dropped, and goes back when GitHub refuses', async ({
     app,
     items,

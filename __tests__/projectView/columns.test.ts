@@ -16,14 +16,14 @@ import {entryOf, idsOf, projectOf} from './boardFixtures';
 const projects = [projectOf('Shed'), projectOf('Garden')];
 const [a, b, c, d] = [...'abcd'].map(id => entryOf(id, projects[0]));
 
-test('a dropped card leaves its column for its drop position, and other columns keep their array', () => {
-  const drops = [{entry: a, groupKey: 'doing', index: 1}];
+test('a dragged card leaves its column for its gap, and other columns keep their array', () => {
+  const gap = {entry: a, groupKey: 'doing', index: 1};
   const done = {key: 'done', entries: []};
 
-  expect(cardsOf({key: 'todo', entries: [a, b]}, drops)).toEqual([b]);
-  expect(cardsOf({key: 'doing', entries: [c, d]}, drops)).toEqual([c, a, d]);
-  expect(cardsOf({key: 'doing', entries: [a, c, d]}, drops)).toEqual([c, a, d]);
-  expect(cardsOf(done, drops)).toBe(done.entries);
+  expect(cardsOf({key: 'todo', entries: [a, b]}, gap)).toEqual([b]);
+  expect(cardsOf({key: 'doing', entries: [c, d]}, gap)).toEqual([c, a, d]);
+  expect(cardsOf({key: 'doing', entries: [a, c, d]}, gap)).toEqual([c, a, d]);
+  expect(cardsOf(done, undefined)).toBe(done.entries);
 });
 
 test.each([

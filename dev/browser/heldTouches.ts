@@ -1,5 +1,4 @@
-const isCardLifted = () =>
-  document.querySelector('[data-testid=lifted-card]') !== null;
+const liftedCard = () => document.querySelector('[data-testid=lifted-card]');
 
 /**
  * On a device, a hold that lifts a card or opens a sheet owns the rest of its
@@ -8,7 +7,7 @@ const isCardLifted = () =>
 export function keepHeldTouches(): void {
   function claim(event: Event) {
     const isCovered = (event.target as Element).closest('[inert]') !== null;
-    if (event.cancelable && (isCovered || isCardLifted())) {
+    if (event.cancelable && (isCovered || liftedCard())) {
       event.preventDefault();
     }
   }
@@ -22,4 +21,12 @@ export function keepHeldTouches(): void {
     },
     {passive: false},
   );
+
+  // A pointer doesn't, so the board would miss a card being let go outside it.
+  window.addEventListener('pointerup', event => {
+    const board = liftedCard()?.parentElement;
+    if (board && !board.contains(event.target as Node)) {
+      board.dispatchEvent(new PointerEvent('pointercancel', event));
+    }
+  });
 }

@@ -11,6 +11,7 @@ import {groupingNoun} from '../../../../domain/projectView/grouping';
 import {useProjectDisabledReasonOf} from '../../../../stores/edit/disabledReasons';
 import {useDisplay} from '../../../../stores/preferences/displayStore';
 import {moveEntry} from '../../../../stores/projectItem/itemMoves';
+import {useAskedView} from '../../../../stores/projectView/askedView';
 import {useAccount} from '../../../../stores/scope';
 import {useItemControls} from '../../itemsContext';
 import type {ItemLayoutProps} from '../types';
@@ -40,8 +41,11 @@ function Columns({
   quickAddKey,
   ...layout
 }: BoardProps & {width: number}) {
-  const {view} = layout;
+  const view = useAskedView(layout.view);
   const {groups} = view;
+  const headers = groups.map(
+    group => layout.view.groups.find(({key}) => key === group.key) ?? group,
+  );
   const account = useAccount();
   const disabledReasonOf = useProjectDisabledReasonOf();
   const {isSelecting, offerMove} = useItemControls();
@@ -98,7 +102,7 @@ function Columns({
     <>
       {isPaged && (
         <ColumnTabs
-          groups={groups}
+          groups={headers}
           page={leading}
           onTurn={page =>
             scroller.current?.scrollTo({x: page * stride, animated})
@@ -140,7 +144,7 @@ function Columns({
                       {...layout}
                       group={group}
                       drag={drag}
-                      hasHeader={!isPaged}
+                      header={isPaged ? undefined : headers[index]}
                       footer={group.key === quickAddKey && quickAdd}
                     />
                   </Deferred>

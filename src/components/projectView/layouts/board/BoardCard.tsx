@@ -3,6 +3,7 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 import type {Entry} from '../../../../domain/project';
+import {useIsPending} from '../../../../stores/edit';
 import {EntryButton} from '../../card/EntryButton';
 import type {DragStore} from './dragStore';
 
@@ -12,7 +13,7 @@ export const CARD_INSET = 11;
 const FRAMES = {
   resting: 'border-solid border-line bg-card',
   gap: 'border-dashed border-brand-ink bg-brand-tint',
-  landing: 'border-dashed border-brand-ink bg-card',
+  pending: 'border-dashed border-brand-ink bg-card',
 };
 
 /** While it is dragged, a card is the gap that shows where it will land. */
@@ -23,15 +24,11 @@ export const BoardCard = memo(function Card({
   entry: Entry;
   store: DragStore;
 }) {
-  const {id} = entry.item;
-  const phase = useStore(store, ({lifted, pendingDrops}) => {
-    if (lifted?.entry.item.id === id) {
-      return 'gap';
-    }
-    return pendingDrops.some(dropPosition => dropPosition.entry.item.id === id)
-      ? 'landing'
-      : 'resting';
-  });
+  const {id, contentId} = entry.item;
+  const isLifted = useStore(store, ({lifted}) => lifted?.entry.item.id === id);
+  const isContentPending = useIsPending(contentId);
+  const isPending = useIsPending(id) || isContentPending;
+  const phase = isLifted ? 'gap' : isPending ? 'pending' : 'resting';
   return (
     <View
       testID={phase === 'gap' ? 'gap' : undefined}

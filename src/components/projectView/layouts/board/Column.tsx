@@ -29,7 +29,6 @@ const NO_CARDS = (
 const keyOf = ({item}: Entry) => item.id;
 
 function useCards(group: Group, {store}: CardDrag): Entry[] {
-  const pendingDrops = useStore(store, state => state.pendingDrops);
   const gap = useStore(store, state =>
     [state.lifted, state.gap].some(
       dropPosition => dropPosition?.groupKey === group.key,
@@ -37,16 +36,15 @@ function useCards(group: Group, {store}: CardDrag): Entry[] {
       ? state.gap
       : undefined,
   );
-  return useMemo(
-    () => cardsOf(group, gap ? [...pendingDrops, gap] : pendingDrops),
-    [group, pendingDrops, gap],
-  );
+  return useMemo(() => cardsOf(group, gap), [group, gap]);
 }
 
 interface ColumnProps extends ItemLayoutProps {
+  /** With the moves that are pending. */
   group: Group;
+  /** Without them, for its count. A paged board has its headers elsewhere. */
+  header?: Group;
   drag: CardDrag;
-  hasHeader: boolean;
   footer?: ReactNode;
 }
 
@@ -54,7 +52,7 @@ export const Column = memo(function CardColumn({
   view,
   group,
   drag,
-  hasHeader,
+  header,
   footer,
   revealedId,
   refreshControl,
@@ -89,16 +87,16 @@ export const Column = memo(function CardColumn({
         !hovered && 'border-line',
         hovered && (hovered.isRefused ? 'border-bad' : 'border-brand'),
       )}>
-      {hasHeader ? (
+      {header ? (
         <View className="min-h-11 flex-row items-center justify-between pl-3.5">
           <View
             accessible
             role="heading"
-            aria-label={spokenTitleOf(group)}
+            aria-label={spokenTitleOf(header)}
             className="shrink flex-row">
-            <GroupTitle group={group} />
+            <GroupTitle group={header} />
           </View>
-          <GroupAction group={group} />
+          <GroupAction group={header} />
         </View>
       ) : (
         <View className="h-2.5" />

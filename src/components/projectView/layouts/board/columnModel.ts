@@ -1,7 +1,7 @@
 import type {Entry} from '../../../../domain/project';
 import type {Group} from '../../../../domain/projectView/grouping';
 
-/** Where a card shows while it is dragged, or until GitHub confirms its drop. */
+/** Where a card shows while it is dragged. */
 export interface DropPosition {
   entry: Entry;
   groupKey: string;
@@ -9,19 +9,19 @@ export interface DropPosition {
   index: number;
 }
 
-/** A column's cards, with each dropped one moved to its drop position. */
+/** A column's cards, with the dragged one where it would land. */
 export function cardsOf(
   {key, entries}: Pick<Group, 'key' | 'entries'>,
-  drops: readonly DropPosition[],
+  gap: DropPosition | undefined,
 ): Entry[] {
-  return drops.reduce((cards, {entry, groupKey, index}) => {
-    const others = cards.filter(({item}) => item.id !== entry.item.id);
-    if (groupKey !== key) {
-      return others.length < cards.length ? others : cards;
-    }
-    others.splice(index, 0, entry);
-    return others;
-  }, entries);
+  if (!gap) {
+    return entries;
+  }
+  const cards = entries.filter(({item}) => item.id !== gap.entry.item.id);
+  if (gap.groupKey === key) {
+    cards.splice(gap.index, 0, gap.entry);
+  }
+  return cards;
 }
 
 export interface CardFrame {

@@ -10,12 +10,7 @@ import {
 } from '../../../../domain/projectItem/slots';
 import type {Group} from '../../../../domain/projectView/grouping';
 import type {Move} from '../../../../stores/projectItem/itemMoves';
-import {
-  cardsOf,
-  columnAt,
-  type BoardGeometry,
-  type DropPosition,
-} from './columnModel';
+import {columnAt, type BoardGeometry, type DropPosition} from './columnModel';
 
 /** In points from the board's top left corner. */
 export interface Point {
@@ -29,7 +24,7 @@ interface CardTouch {
   grip: Point;
 }
 
-/** The board as it is now. */
+/** The board as it is now, with the moves that GitHub has yet to confirm. */
 export interface DragSetting {
   view: Ordering & {groups: readonly Group[]};
   geometry: BoardGeometry;
@@ -37,7 +32,7 @@ export interface DragSetting {
   contains(point: Point): boolean;
   canMove(entry: Entry): boolean;
   offerMove(entry: Entry): void;
-  move(entry: Entry, move: Move): Promise<void>;
+  move(entry: Entry, move: Move): void;
 }
 
 export interface DragState {
@@ -48,8 +43,6 @@ export interface DragState {
   hovered?: {groupKey: string; isRefused: boolean};
   /** The finger has left the board, so letting go cancels. */
   isOutside: boolean;
-  /** Dropped cards that wait for GitHub. */
-  pendingDrops: DropPosition[];
   /** For each mounted column, the slot at a height on the board. */
   slotFinders: Map<string, (y: number) => number>;
   touch(card: CardTouch | undefined): void;
@@ -69,13 +62,10 @@ export const createDragStore = (setting: () => DragSetting) =>
     let pointer: Point | undefined;
     let lastSlots: {group: Group; slots: Slots} | undefined;
 
-    const cardsIn = (group: Group) => cardsOf(group, get().pendingDrops);
-
     function positionOf(itemId: string): DropPosition | undefined {
       for (const group of setting().view.groups) {
-        const cards = cardsIn(group);
-        const index = cards.findIndex(({item}) => item.id === itemId);
-        const entry = cards[index];
+        const index = group.entries.findIndex(({item}) => item.id === itemId);
+        const entry = group.entries[index];
         if (entry) {
           return {entry, index, groupKey: group.key};
         }
@@ -89,41 +79,33 @@ export const createDragStore = (setting: () => DragSetting) =>
 
     function slotsIn(group: Group, entry: Entry): Slots {
       if (lastSlots?.group !== group) {
-        const slots = slotsFor(entry, cardsIn(group), setting().view);
-        // The view's order doesn't know earlier drops yet, so no slot comes by itself.
-        const hasPendingDrop =
-          get().pendingDrops.length > 0 && slots.first < slots.last;
         lastSlots = {
           group,
-          slots: hasPendingDrop ? {...slots, natural: -1} : slots,
+          slots: slotsFor(entry, group.entries, setting().view),
         };
       }
       return lastSlots.slots;
     }
 
     /** Goes by the board as it is now, since a refresh may have changed it under the finger. */
-    async function drop(gap: DropPosition, groupKey: string) {
+    function drop(gap: DropPosition, groupKey: string) {
       const origin = positionOf(gap.entry.item.id);
       const group = setting().view.groups.find(({key}) => key === groupKey);
       if (!origin || !group) {
         return;
       }
       const {entry} = origin;
-      const move = {
+      setting().move(entry, {
         group: groupKey === origin.groupKey ? undefined : group,
         position:
           groupKey === gap.groupKey
             ? positionFor(slotsIn(group, entry), gap.index)
             : undefined,
-      };
-      set({pendingDrops: [...get().pendingDrops, gap]});
-      await setting().move(entry, move);
-      set({pendingDrops: get().pendingDrops.filter(other => other !== gap)});
+      });
     }
 
     return {
       isOutside: false,
-      pendingDrops: [],
       slotFinders: new Map(),
 
       touch(card) {
