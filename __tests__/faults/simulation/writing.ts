@@ -152,18 +152,17 @@ async function write(run, key, keep) {
     : outcome;
 }
 
-function writeInEditor(run, key, blank) {
-  const {values, keep} = run.phone.unsent();
-  const kept = values[key] ?? blank;
+function writeInEditor(run, {key, get, keep}, blank) {
+  const kept = get() ?? blank;
   const part = kept.title ? run.pick(['title', 'body']) : 'title';
   return write(run, key, word =>
-    keep(key, {...kept, [part]: `${kept[part]} ${word}`.trim()}),
+    keep({...kept, [part]: `${kept[part]} ${word}`.trim()}),
   );
 }
 
 function writeNew(run, mode, details) {
   const projectId = run.pick(run.phone.screen.projects).id;
-  return writeInEditor(run, `new/${mode}/${projectId}`, {
+  return writeInEditor(run, unsavedItems.at(run.phone.account, `${mode}/${projectId}`), {
     projectId,
     title: '',
     body: '',
@@ -219,7 +218,7 @@ export const discussing = {
     if (run.roll(3) === 0 && run.github.exists(content)) {
       reword(run, content);
     }
-    return writeInEditor(run, unsavedEditOf(account, id).key, {
+    return writeInEditor(run, unsavedEditOf(account, id), {
       ...base,
       base,
       draftItemId,

@@ -15,7 +15,7 @@ import type {Account} from '../scope';
 import {defineUnsent} from '../unsentKind';
 import {unsentTextOf} from '../unsentTextStore';
 import {creationStep, type Creation} from './creationStep';
-import {unsavedEdits} from './unsavedEdits';
+import {unsavedEditOf} from './unsavedEdits';
 
 export const UNSAVED_ITEM_FORMAT = {
   schema: UnsavedItemSchema,
@@ -37,11 +37,11 @@ export interface Created {
 
 async function keepAsEdit(
   account: Account,
-  contentId: string,
+  {contentId, item}: Created,
   attempt: Attempt,
   {title, body}: ItemText,
 ) {
-  const slot = unsavedEdits.at(account, contentId);
+  const slot = unsavedEditOf(account, contentId);
   const begun = slot.get();
   if (begun && !isSameText(begun, {title, body})) {
     throw new Failure(
@@ -50,7 +50,8 @@ async function keepAsEdit(
     );
   }
   const base = {title: attempt.title, body: attempt.body};
-  valueOrThrow(await slot.keep({title, body, base}));
+  const draftItemId = attempt.repository ? undefined : item?.id;
+  valueOrThrow(await slot.keep({title, body, base, draftItemId}));
 }
 
 async function create(account: Account, creation: Creation): Promise<Created> {
@@ -73,7 +74,7 @@ async function create(account: Account, creation: Creation): Promise<Created> {
     await slot.keep({...wanted, attempt: undefined});
     return {contentId, item, laterText: 'inForm'};
   }
-  await keepAsEdit(account, contentId, attempt, wanted);
+  await keepAsEdit(account, {contentId, item}, attempt, wanted);
   await slot.discard();
   return {contentId, item, laterText: 'inEdit'};
 }
