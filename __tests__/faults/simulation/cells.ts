@@ -24,11 +24,11 @@ function fieldCells({name, dataType, options}, value) {
   }
 }
 
-const itemCells = (item, predecessor) => [
+const itemCells = (item, place) => [
   ['exists', true],
   ['draft', isDraft(item.content) || null],
   ['archived', item.isArchived || null],
-  ['place', predecessor?.id ?? 'top'],
+  ['place', place],
   ...[...item.values].flatMap(([field, {value}]) => fieldCells(field, value)),
 ];
 
@@ -50,9 +50,10 @@ const contentCells = ({title, body, assignees, labels = [], ...content}) => [
   ),
 ];
 
-export function createCellReader({projects, repository}) {
+export function createCellReader({github, projects, repository}) {
   const subjects = new Map();
   const firstContents = new Map();
+  let last = {held: new Map(), at: 0};
   const subjectOf = id => subjects.get(id) ?? id;
 
   /** A new draft goes by its word, which is known before its id. A converted draft stays one subject. */
@@ -70,19 +71,29 @@ export function createCellReader({projects, repository}) {
   function read() {
     const held = new Map();
     const contents = new Set(repository.issuables.values());
+    const unchanged = ({id, updatedAt}) =>
+      updatedAt < last.at ? last.held.get(subjectOf(id)) : undefined;
     for (const {items} of projects) {
       items.forEach((item, index) => {
         name(item);
         contents.add(item.content);
+        const place = items[index - 1]?.id ?? 'top';
+        const known = unchanged(item);
         held.set(
           subjectOf(item.id),
-          new Map(itemCells(item, items[index - 1])),
+          known?.get('place') === place
+            ? known
+            : new Map(itemCells(item, place)),
         );
       });
     }
     for (const content of contents) {
-      held.set(subjectOf(content.id), new Map(contentCells(content)));
+      held.set(
+        subjectOf(content.id),
+        unchanged(content) ?? new Map(contentCells(content)),
+      );
     }
+    last = {held, at: github.now()};
     return held;
   }
 

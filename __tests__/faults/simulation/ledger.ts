@@ -36,21 +36,23 @@ export function createLedger(stage) {
   function readChanges() {
     const before = held;
     held = reader.read();
-    return [...before].flatMap(([subject, old]) => {
-      const now = held.get(subject);
-      return [...new Set(now ? [...old.keys(), ...now.keys()] : ['exists'])]
-        .map(aspect => [
-          aspect,
-          old.get(aspect) ?? null,
-          now?.get(aspect) ?? null,
-        ])
-        .filter(([, from, to]) => from !== to)
-        .map(([aspect, from, to]) => ({
-          cell: `${subject}/${aspect}`,
-          from,
-          to,
-        }));
-    });
+    return [...before]
+      .filter(([subject, old]) => held.get(subject) !== old)
+      .flatMap(([subject, old]) => {
+        const now = held.get(subject);
+        return [...new Set(now ? [...old.keys(), ...now.keys()] : ['exists'])]
+          .map(aspect => [
+            aspect,
+            old.get(aspect) ?? null,
+            now?.get(aspect) ?? null,
+          ])
+          .filter(([, from, to]) => from !== to)
+          .map(([aspect, from, to]) => ({
+            cell: `${subject}/${aspect}`,
+            from,
+            to,
+          }));
+      });
   }
 
   /** An Undo covers only what still has the value that it takes back. */

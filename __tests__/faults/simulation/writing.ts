@@ -162,12 +162,16 @@ function writeInEditor(run, {key, get, keep}, blank) {
 
 function writeNew(run, mode, details) {
   const projectId = run.pick(run.phone.screen.projects).id;
-  return writeInEditor(run, unsavedItems.at(run.phone.account, `${mode}/${projectId}`), {
-    projectId,
-    title: '',
-    body: '',
-    ...details,
-  });
+  return writeInEditor(
+    run,
+    unsavedItems.at(run.phone.account, `${mode}/${projectId}`),
+    {
+      projectId,
+      title: '',
+      body: '',
+      ...details,
+    },
+  );
 }
 
 function writePost(run, kind) {

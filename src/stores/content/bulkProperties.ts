@@ -1,16 +1,13 @@
-import type {ContentSnapshot} from '../../api/github/content/detail';
 import type {Content, Person} from '../../domain/content';
-import {except} from '../../domain/lists';
-import {nameKey} from '../../domain/text';
-import {defineStep, type Step, type StepMaker} from '../edit';
-import {findChoice} from '../repository/choices';
+import {defineStep, nothingToSend, type Step, type StepMaker} from '../edit';
+import {findChoice, lookUpChoice} from '../repository/choices';
 import {
   issueTypeStep,
   milestoneStep,
   stateStep,
   type WantedState,
 } from './contentEdits';
-import {listStep, listSteps} from './listEdits';
+import {listChangeSteps, listStep} from './listEdits';
 
 /** An edit of many contents. Each repository has its own labels, milestones and types, so those go by name. */
 export type BulkPropertyEdit =
@@ -19,18 +16,24 @@ export type BulkPropertyEdit =
   | {property: 'milestone' | 'issueType'; name?: string}
   | {property: 'state'; state: WantedState};
 
-type NamedStep<Names> = StepMaker<{content: Content} & Names, ContentSnapshot>;
+type NamedStep<Names> = StepMaker<{content: Content} & Names, unknown>;
 
-const namedLabelsStep: NamedStep<{names: string[]}> = defineStep({
-  target: ({content}) => ({id: content.id, aspect: 'labels'}),
-  async plan(account, {content, names}) {
-    const members = await Promise.all(
-      names.map(name => findChoice(account, content, 'labels', name)),
-    );
-    const step = listStep({content, list: 'labels', members, isAdding: true});
-    return step.kind.plan(account, step.data);
-  },
-});
+const namedLabelsStep: NamedStep<{names: string[]; isAdding: boolean}> =
+  defineStep({
+    target: ({content}) => ({id: content.id, aspect: 'labels'}),
+    async plan(account, {content, names, isAdding}) {
+      // A label that the repository lacks needs no removing.
+      const find = isAdding ? findChoice : lookUpChoice;
+      const found = await Promise.all(
+        names.map(name => find(account, content, 'labels', name)),
+      );
+      const members = found.filter(label => label !== undefined);
+      const step = listStep({content, list: 'labels', members, isAdding});
+      return members.length > 0
+        ? step.kind.plan(account, step.data)
+        : nothingToSend<unknown>(undefined);
+    },
+  });
 
 const namedMilestoneStep: NamedStep<{name: string}> = defineStep({
   target: ({content}) => ({id: content.id, aspect: 'milestone'}),
@@ -61,22 +64,15 @@ export function propertySteps(
   edit: BulkPropertyEdit,
 ): Step[] {
   switch (edit.property) {
-    case 'assignees': {
-      // An addition is sent even where it shows already, since GitHub may differ.
-      const assignees = except(content.assignees, edit.added);
-      const wanted = [...except(assignees, edit.removed), ...edit.added];
-      return listSteps({...content, assignees}, 'assignees', wanted);
-    }
-    case 'labels': {
-      const removed = edit.removed.map(nameKey);
-      const kept = content.labels.filter(
-        ({name}) => !removed.includes(nameKey(name)),
-      );
-      const steps = listSteps(content, 'labels', kept);
-      return edit.added.length > 0
-        ? [...steps, namedLabelsStep({content, names: edit.added})]
-        : steps;
-    }
+    case 'assignees':
+      return listChangeSteps(content, 'assignees', edit);
+    case 'labels':
+      return [
+        {content, names: edit.removed, isAdding: false},
+        {content, names: edit.added, isAdding: true},
+      ]
+        .filter(({names}) => names.length > 0)
+        .map(namedLabelsStep);
     case 'milestone':
       return [
         edit.name

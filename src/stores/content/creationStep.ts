@@ -25,7 +25,7 @@ import {loaderOf} from '../resource';
 import type {Account} from '../scope';
 import type {UnsentSlot} from '../unsentKind';
 import {findAttempt, prepareAttempt, sendAttempt, type Made} from './attempts';
-import {listSteps} from './listEdits';
+import {listChangeSteps} from './listEdits';
 
 export interface Creation {
   /** Keeps the text, and the attempt, until everything is done. */
@@ -105,7 +105,7 @@ function propertySteps(
       .filter(({id}) => fieldValues[id])
       .map(field => fieldStep({item, field, value: fieldValues[field.id]})),
     ...(content
-      ? listSteps({...content, assignees: []}, 'assignees', assignees)
+      ? listChangeSteps(content, 'assignees', {added: assignees, removed: []})
       : []),
   ];
 }

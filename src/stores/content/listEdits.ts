@@ -96,21 +96,33 @@ export const listStep: StepMaker<ListEdit, ContentSnapshot> = defineStep({
   },
 });
 
-/** The steps from the list that the person saw to the one that they want. */
-export function listSteps<List extends ListName>(
-  seen: Content,
-  list: List,
-  wanted: Content[List],
+/** Sends each addition and removal even where the content shows it already, since GitHub may differ. */
+export function listChangeSteps(
+  content: Content,
+  list: ListName,
+  {added, removed}: Record<'added' | 'removed', readonly Member[]>,
 ): Step[] {
-  const edit = {content: seen, list, wantedCount: wanted.length};
+  const kept = except<Member>(content[list], [...added, ...removed]);
+  const edit = {content, list, wantedCount: kept.length + added.length};
   // Removals go first, to make room below the limit.
   return [
-    {...edit, isAdding: false, members: except<Member>(seen[list], wanted)},
-    {...edit, isAdding: true, members: except<Member>(wanted, seen[list])},
+    {...edit, isAdding: false, members: removed},
+    {...edit, isAdding: true, members: added},
   ]
     .filter(({members}) => members.length > 0)
     .map(listStep);
 }
+
+/** The steps from the list that the person saw to the one that they want. */
+export const listSteps = <List extends ListName>(
+  seen: Content,
+  list: List,
+  wanted: Content[List],
+): Step[] =>
+  listChangeSteps(seen, list, {
+    added: except<Member>(wanted, seen[list]),
+    removed: except<Member>(seen[list], wanted),
+  });
 
 const setList =
   <List extends ListName>(list: List) =>

@@ -1,10 +1,11 @@
 import {failureLine} from '../../domain/failureText';
+import {except} from '../../domain/lists';
 import type {Entry} from '../../domain/project';
 import {planMove, type MovePlan} from '../../domain/projectItem/plans';
 import type {Position} from '../../domain/projectItem/slots';
 import type {Group} from '../../domain/projectView/grouping';
 import {milestoneStep} from '../content/contentEdits';
-import {listSteps} from '../content/listEdits';
+import {listChangeSteps} from '../content/listEdits';
 import {
   askedContent,
   pendingStepsOf,
@@ -41,13 +42,14 @@ export function groupSteps(
   if (!contentMove) {
     return change ? [itemStep(change)] : [];
   }
-  return 'assignees' in contentMove
-    ? listSteps(
-        askedContent(pendingStepsOf(account), contentMove.content),
-        'assignees',
-        contentMove.assignees,
-      )
-    : [milestoneStep(contentMove)];
+  if (!('assignees' in contentMove)) {
+    return [milestoneStep(contentMove)];
+  }
+  const content = askedContent(pendingStepsOf(account), contentMove.content);
+  return listChangeSteps(content, 'assignees', {
+    added: contentMove.assignees,
+    removed: except(content.assignees, contentMove.assignees),
+  });
 }
 
 function announce(account: Account, result: IntentResult, group?: Group) {

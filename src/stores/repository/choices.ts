@@ -24,14 +24,14 @@ const choicePage = defineResource<ChoiceRequest, ChoicePage>({
 
 const NOUNS = {labels: 'label', milestone: 'milestone', issueType: 'type'};
 
-/** The label, milestone or type of that name in the content's repository. Rejects if it has none. */
-export async function findChoice<Name extends keyof typeof NOUNS>(
+/** The label, milestone or type of that name in the content's repository. */
+export async function lookUpChoice<Name extends keyof typeof NOUNS>(
   account: Account,
   content: Content,
   property: Name,
   name: string,
-): Promise<Choices[Name]> {
-  const {id: repositoryId, nameWithOwner} = required(content.repository);
+): Promise<Choices[Name] | undefined> {
+  const {id: repositoryId} = required(content.repository);
   let after: string | undefined;
   do {
     const request: ChoiceRequest = {property, repositoryId, query: name, after};
@@ -49,10 +49,24 @@ export async function findChoice<Name extends keyof typeof NOUNS>(
     }
     after = data?.next;
   } while (after);
-  throw new Failure(
-    'rejected',
-    `${nameWithOwner} has no ${NOUNS[property]} “${name}”.`,
-  );
+  return undefined;
+}
+
+/** Like `lookUpChoice`, but rejects if the repository has none. */
+export async function findChoice<Name extends keyof typeof NOUNS>(
+  account: Account,
+  content: Content,
+  property: Name,
+  name: string,
+): Promise<Choices[Name]> {
+  const found = await lookUpChoice(account, content, property, name);
+  if (!found) {
+    throw new Failure(
+      'rejected',
+      `${content.repository?.nameWithOwner} has no ${NOUNS[property]} “${name}”.`,
+    );
+  }
+  return found;
 }
 
 /**
