@@ -58,6 +58,23 @@ test('a bot stays assigned while people come and go, until it is taken off', asy
   }
 });
 
+test('a draft refuses a bot, says why, and keeps its people', async () => {
+  const {phone, github, content} = await withCopilot();
+  const draft = github.addDraft('Orbit 2.0', {
+    title: 'Idea',
+    assignees: ['ravi'],
+  }).content;
+  await phone.refreshProject('Orbit 2.0');
+  const seen = phone.entry('Orbit 2.0', 'Idea').content;
+  const {failure} = await setAssignees(
+    phone.account,
+    seen,
+    content().assignees,
+  );
+  expect(failure.message).toMatch(/Convert it to an issue/);
+  expect(loginsOf(draft.assignees)).toEqual(['ravi']);
+});
+
 test('a host that knows no bots still shows and offers people', async () => {
   const {phone, state, offered} = await withCopilot({
     absentFromSchema: [

@@ -33,8 +33,8 @@ interface ListEdit {
   list: ListName;
   members: readonly Member[];
   isAdding: boolean;
-  /** How long the list is to become, with this step and those that go with it. */
-  wantedCount?: number;
+  /** What the list is to become, with this step and those that go with it. */
+  wanted?: readonly Member[];
 }
 
 const edited = (content: Content, {list, members, isAdding}: ListEdit) => [
@@ -48,6 +48,21 @@ function changedBy({list, members, isAdding}: ListEdit, content: Content) {
   return isAdding ? absent : except(members, absent);
 }
 
+function checkAssignees({kind}: Content, wanted: readonly Member[]): void {
+  if (wanted.length > MAX_ASSIGNEES) {
+    throw new Failure(
+      'rejected',
+      `GitHub allows at most ${MAX_ASSIGNEES} assignees.`,
+    );
+  }
+  if (kind === 'draft' && wanted.some(one => 'isBot' in one && one.isBot)) {
+    throw new Failure(
+      'rejected',
+      'A bot can’t take a draft. Convert it to an issue first.',
+    );
+  }
+}
+
 /** Adds or removes assignees or labels, so that what others added or removed meanwhile stands. */
 export const listStep: StepMaker<ListEdit, ContentSnapshot> = defineStep({
   target: ({content, list}) => ({id: content.id, aspect: list}),
@@ -58,12 +73,9 @@ export const listStep: StepMaker<ListEdit, ContentSnapshot> = defineStep({
   }),
 
   async plan(account, edit) {
-    const {content, list, members, isAdding, wantedCount = 0} = edit;
-    if (list === 'assignees' && wantedCount > MAX_ASSIGNEES) {
-      throw new Failure(
-        'rejected',
-        `GitHub allows at most ${MAX_ASSIGNEES} assignees.`,
-      );
+    const {content, list, members, isAdding, wanted = []} = edit;
+    if (list === 'assignees') {
+      checkAssignees(content, wanted);
     }
     // A draft takes only a whole list, which is therefore read just before.
     const isDraft = content.kind === 'draft';
@@ -103,7 +115,7 @@ export function listChangeSteps(
   {added, removed}: Record<'added' | 'removed', readonly Member[]>,
 ): Step[] {
   const kept = except<Member>(content[list], [...added, ...removed]);
-  const edit = {content, list, wantedCount: kept.length + added.length};
+  const edit = {content, list, wanted: [...kept, ...added]};
   // Removals go first, to make room below the limit.
   return [
     {...edit, isAdding: false, members: removed},
