@@ -4,7 +4,7 @@ import {expect, test} from '../support/browser';
 
 const withRealService = test.extend({
   serviceUrl: async ({github}, provide) => {
-    const service = await startPreviewService(github.url);
+    const service = await startPreviewService(github.url, github.now);
     await provide(service.url);
     await service.stop();
   },
@@ -64,7 +64,8 @@ withRealService(
     await pull.getByRole('button', {name: 'Merge'}).click();
     // GitHub's own workflow gets there first.
     await expect.poll(status).toBe('Done');
-    await expect.poll(status, {timeout: 60_000}).toBe('Ready to ship');
+    github.advance(30_000);
+    await expect.poll(status).toBe('Ready to ship');
 
     await app.open();
     await openFromSettings(app, 'Automation');

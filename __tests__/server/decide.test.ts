@@ -112,9 +112,9 @@ test('in whatever order states are seen, each event applies once and none over a
     .map(times => pull(JSON.parse(JSON.stringify(times))));
 
   fc.assert(
-    fc.property(fc.array(fc.array(anyPull, {maxLength: 3})), sightings => {
+    fc.property(fc.array(fc.array(anyPull, {maxLength: 3})), snapshots => {
       const applied = [];
-      for (const pulls of [...sightings, ...sightings]) {
+      for (const pulls of [...snapshots, ...snapshots]) {
         const {cause} = decide(
           itemWith(...pulls),
           RULES,

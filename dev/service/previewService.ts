@@ -7,11 +7,12 @@ import {createScratchDatabase} from './scratchDatabase';
 const SWEEP_INTERVAL_MS = 10_000;
 
 /** The service and its worker, on a database that lasts as long as they do. */
-export async function startPreviewService(githubUrl: string) {
+export async function startPreviewService(githubUrl: string, now = Date.now) {
   const database = await createScratchDatabase();
   const service = await startLocalService({
     databaseUrl: database.url,
     githubUrl,
+    now,
     sweepIntervalMs: SWEEP_INTERVAL_MS,
   });
   service.startWorker();
