@@ -225,7 +225,7 @@ test('existing items are chosen across searches and added, and a failure can be 
   await search.fill(`#${second.number}`);
   await app.text(second.title).click();
   await app.expectAccessible();
-  github.fail('AddItem', {type: 'FORBIDDEN'});
+  github.fail('Batch', {type: 'FORBIDDEN', at: 'write0'});
 
   await app.button('Add to project').click();
   await expect(page.getByRole('dialog')).toContainText(first.title);

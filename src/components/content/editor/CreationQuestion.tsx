@@ -1,7 +1,7 @@
 import type {Failure} from '../../../domain/failure';
 import type {CreationAnswers} from '../../../stores/content/createItem';
 import {questionIn} from '../../../stores/content/creationStep';
-import {Card, ConfirmDialog, Row, Sheet, Text} from '../../common';
+import {Button, Card, ConfirmDialog, Row, Sheet, Text} from '../../common';
 
 interface CreationQuestionProps {
   failure?: Failure;
@@ -43,6 +43,7 @@ export function CreationQuestion({
     <Sheet
       role="alertdialog"
       title="The first try went through"
+      footer={<Button label="Cancel" variant="secondary" onPress={onClose} />}
       onClose={onClose}>
       <Text tone="ink-soft" className="mb-3">
         {failure.message}
