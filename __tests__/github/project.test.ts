@@ -12,6 +12,9 @@ test('a new project has a status field and a view, and is listed with its count'
     project.fields.find(({name}) => name === 'Status').options,
   ).toContainEqual(expect.objectContaining({name: 'Done'}));
   expect(project.views).toHaveLength(1);
+  expect(project.views[0].visibleFields.map(({name}) => name)).toEqual(
+    expect.arrayContaining(['Title', 'Assignees', 'Status']),
+  );
 
   await scratch.addItem(project, await scratch.addIssue());
   const listed = expect.objectContaining({id: project.id, itemCount: 1});

@@ -31,3 +31,27 @@ test('a search is narrowed in the sheet, saved as a view and deleted again', asy
   await press('Delete');
   expect(await screen.findByText('No saved views yet')).toBeOnTheScreen();
 });
+
+test('a cell of the table changes its field', async () => {
+  const {app, device, github} = await signedIn();
+  app.stop();
+  await renderApp(device);
+  await press('Projects', 'tab');
+  await fireEvent.press(await screen.findByText('Orbit 2.0'));
+  await fireEvent.changeText(
+    await screen.findByLabelText('Search items'),
+    '#412',
+  );
+  await press('Table', 'tab');
+  await fireEvent(await screen.findByTestId('table-window'), 'layout', {
+    nativeEvent: {layout: {width: 390, height: 600}},
+  });
+
+  await press('Priority, High');
+  await press('Low', 'radio');
+
+  await screen.findByRole('button', {name: 'Priority, Low'});
+  expect(
+    github.fieldValue(github.item('Orbit 2.0', 'orbit/app#412'), 'Priority'),
+  ).toBe('Low');
+});

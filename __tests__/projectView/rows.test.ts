@@ -1,6 +1,7 @@
 import {factsOf} from '../../src/components/projectView/card/entryFacts';
 import {titleOf} from '../../src/domain/project';
-import {listModelOf} from '../../src/components/projectView/layouts/list/rowModel';
+import {listModelOf} from '../../src/components/projectView/layouts/rowModel';
+import {defaultFieldsOf} from '../../src/domain/projectView/shownFields';
 import {entryOf, fieldOf, projectOf} from './boardFixtures';
 
 const TODAY = '2027-01-07';
@@ -12,6 +13,10 @@ const shed = projectOf('Shed', [
     ],
   }),
 ]);
+const USUAL = {
+  fields: defaultFieldsOf([shed], {kind: 'followed'}, {}, 'list'),
+  omittedLabels: [],
+};
 
 test('sections flatten into headers and rows that know the edges of their card', () => {
   const group = (key, ...ids) => ({
@@ -49,7 +54,11 @@ test.each([
   'a target of %s on an item that is %s reads "%s"',
   (date, state, label, tone) => {
     expect(
-      factsOf(entryOf('a', shed, {Due: {type: 'date', date}}, {state}), TODAY),
+      factsOf(
+        entryOf('a', shed, {Due: {type: 'date', date}}, {state}),
+        USUAL,
+        TODAY,
+      ),
     ).toEqual([{icon: 'calendar', label, tone}]);
   },
 );
@@ -73,12 +82,16 @@ test.each([
     {},
     {repository: {nameWithOwner: 'mira/shed'}, ...content},
   );
-  expect(factsOf(entry, TODAY).map(({label}) => label)).toEqual(labels);
+  expect(factsOf(entry, USUAL, TODAY).map(({label}) => label)).toEqual(labels);
 });
 
 test('a past iteration is named, and one that is gone is left out', () => {
   const factsIn = iterationId =>
-    factsOf(entryOf('a', shed, {Lap: {type: 'iteration', iterationId}}), TODAY);
+    factsOf(
+      entryOf('a', shed, {Lap: {type: 'iteration', iterationId}}),
+      USUAL,
+      TODAY,
+    );
   expect(factsIn('lap2')).toMatchObject([{label: 'Lap 2'}]);
   expect(factsIn('gone')).toEqual([]);
 });

@@ -77,6 +77,27 @@ describe('a view from GitHub', () => {
     });
   });
 
+  test('that is a board brings its swimlanes and fields, and is a list on a phone', () => {
+    const view = {
+      layout: 'board',
+      groupBy: column('Sprint', 'ITERATION'),
+      swimlanesBy: column('Assignees', 'ASSIGNEES'),
+      sortBy: [],
+      visibleFields: [
+        column('Title', 'TITLE'),
+        column('Points', 'NUMBER'),
+        column('Reviewers', 'REVIEWERS'),
+        column('Labels', 'LABELS'),
+      ],
+    };
+    expect(arrangementOf(view, workshop)).toMatchObject({
+      layout: {narrow: 'list', wide: 'board'},
+      grouping: {by: 'iteration'},
+      swimlanes: {by: 'assignee'},
+      shownFields: [{by: 'field', field: {name: 'Points'}}, {by: 'label'}],
+    });
+  });
+
   test.each([
     ['board', 'status'],
     ['table', 'none'],

@@ -55,6 +55,9 @@ interface AvatarsProps {
 }
 
 export function Avatars({people, max = 3}: AvatarsProps) {
+  if (people.length === 1) {
+    return <Avatar person={people[0]} />;
+  }
   return (
     <View className="flex-row items-center pl-1">
       {people.slice(0, max).map(person => (

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import type {ContentKind, ContentState, Label} from '../../domain/content';
 import type {FieldOption, OptionColor} from '../../domain/project';
 import {
+  optionColors,
   palettes,
   tintOf,
   useColors,
@@ -16,27 +17,27 @@ interface BadgeProps {
   tone?: Tone;
   /** Any colour, in place of a tone. It is adjusted until it reads. */
   color?: string;
+  optionColor?: OptionColor;
 }
 
 export const Badge = memo(function Pill({
   label,
   tone = 'ink-faint',
   color,
+  optionColor,
 }: BadgeProps) {
   const scheme = useScheme();
-  const tint = tintOf(color ?? palettes[scheme][tone], scheme);
+  const hue = optionColor ? optionColors[scheme][optionColor] : color;
+  const tint = tintOf(hue ?? palettes[scheme][tone], scheme);
   return (
-    <View
-      className="max-w-full shrink rounded-full px-2 py-0.5"
-      style={{backgroundColor: tint.background}}>
-      <Text
-        size="caption"
-        font="medium"
-        numberOfLines={1}
-        style={{color: tint.text}}>
-        {label}
-      </Text>
-    </View>
+    <Text
+      size="caption"
+      font="medium"
+      numberOfLines={1}
+      className="max-w-full shrink overflow-hidden rounded-full px-2 py-0.5"
+      style={{color: tint.text, backgroundColor: tint.background}}>
+      {label}
+    </Text>
   );
 });
 
@@ -58,7 +59,7 @@ export function OptionBadge({
 }: {
   option: Pick<FieldOption, 'name' | 'color'>;
 }) {
-  return <Badge label={option.name} color={useOptionColors()[option.color]} />;
+  return <Badge label={option.name} optionColor={option.color} />;
 }
 
 const STATES: Record<ContentState, BadgeProps> = {

@@ -32,14 +32,20 @@ interface CardSliceProps extends BoxProps {
   last: boolean;
 }
 
+export const sliceFrame = (first: boolean, last: boolean) =>
+  clsx(
+    'border-x border-b border-line',
+    first && 'rounded-t-lg border-t',
+    last && 'rounded-b-lg',
+  );
+
 /** One row's share of a card, for lists that mount only the rows in view. */
 export function CardSlice({first, last, children, className}: CardSliceProps) {
   return (
     <View
       className={clsx(
-        'overflow-hidden border-x border-b border-line bg-card',
-        first && 'rounded-t-lg border-t',
-        last && 'rounded-b-lg',
+        'overflow-hidden bg-card',
+        sliceFrame(first, last),
         className,
       )}>
       {children}

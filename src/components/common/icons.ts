@@ -64,6 +64,7 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import Star from 'lucide-react-native/icons/star';
+import Table from 'lucide-react-native/icons/table';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -139,6 +140,7 @@ export const icons = {
   'square-check': SquareCheck,
   'square-kanban': SquareKanban,
   star: Star,
+  table: Table,
   tag: Tag,
   'trash-2': Trash2,
   'triangle-alert': TriangleAlert,

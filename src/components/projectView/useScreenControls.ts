@@ -4,6 +4,7 @@ import {useProjectDisabledReasonOf} from '../../stores/edit/disabledReasons';
 import {useDisplay} from '../../stores/preferences/displayStore';
 import type {ItemView} from '../../stores/projectView/itemView';
 import {useSelection} from '../../stores/projectView/selectionStore';
+import {useViewFields} from '../../stores/projectView/useViewFields';
 import {projectsTakingDrafts} from './actions/QuickAdd';
 import type {ItemControls} from './itemsContext';
 
@@ -26,26 +27,24 @@ export function useScreenControls(view: ItemView) {
 
   useEffect(() => () => leaveSelection(scopeKey), [leaveSelection, scopeKey]);
 
+  const fields = useViewFields(view);
+  const alertsOnly = isCompact && !view.shownFields;
+  const look = useMemo(
+    () => ({...fields, isCompact, alertsOnly, showsProject, projects}),
+    [fields, isCompact, alertsOnly, showsProject, projects],
+  );
   const controls = useMemo<ItemControls>(
     () => ({
       scopeKey,
       isSelecting,
       disabledReason,
       weightFields,
-      look: {isCompact, showsProject, projects},
+      look,
       offerMove: ({item}) => setMovingId(item.id),
       canAddTo: group => projectsTakingDrafts(projects, group).length > 0,
       startAdding: ({key}) => setAddingKey(key),
     }),
-    [
-      scopeKey,
-      isSelecting,
-      disabledReason,
-      isCompact,
-      showsProject,
-      projects,
-      weightFields,
-    ],
+    [scopeKey, isSelecting, disabledReason, look, projects, weightFields],
   );
 
   return {

@@ -75,6 +75,19 @@ export function dateOrderWarning(
     : undefined;
 }
 
+/** The warning that would apply once a start or target date has this value. */
+export const editedDateWarning = (
+  project: Pick<Project, 'fields'>,
+  valueOf: (field: ProjectField) => FieldValue | undefined,
+  edited: ProjectField,
+  value: FieldValue,
+): string | undefined =>
+  [startFieldOf(project), targetFieldOf(project)].includes(edited)
+    ? dateOrderWarning(project, field =>
+        field === edited ? value : valueOf(field),
+      )
+    : undefined;
+
 const comparable = (value: FieldValue | undefined): string =>
   JSON.stringify([
     value?.type,

@@ -8,6 +8,11 @@ export const statusFieldOf = ({fields}: HasFields): ProjectField | undefined =>
     field => field.type === 'single_select' && nameKey(field.name) === 'status',
   );
 
+export const priorityFieldOf = ({
+  fields,
+}: HasFields): ProjectField | undefined =>
+  fields.find(({name}) => /\bpriority\b/i.test(name));
+
 /** A project's first iteration field, whatever it is called. */
 export const iterationFieldOf = ({
   fields,

@@ -47,7 +47,7 @@ function criterionCondition(
     : picked;
 }
 
-const sheetCondition = (filter: Filter): Condition =>
+export const sheetCondition = (filter: Filter): Condition =>
   allOf([
     anyOf(filter.types.map(type => TYPE_CONDITIONS[type])),
     anyOf(filter.states.map(state => term('is', state))),

@@ -131,7 +131,7 @@ const ShownFieldSchema = v.union([
 ]);
 export type ShownField = v.InferOutput<typeof ShownFieldSchema>;
 
-export const LAYOUTS = ['list', 'board'] as const;
+export const LAYOUTS = ['list', 'board', 'table'] as const;
 export type Layout = (typeof LAYOUTS)[number];
 
 /** By the window's width. Where none is chosen, the default applies. */

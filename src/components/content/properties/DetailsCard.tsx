@@ -1,30 +1,21 @@
-import type {ComponentType, ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import type {Content} from '../../../domain/content';
 import {MAX_ASSIGNEES, type Property} from '../../../domain/content/detail';
 import {contentDetail} from '../../../stores/content/contentDetail';
 import {useContentDisabledReason} from '../../../stores/content/disabledReasons';
 import {useResource} from '../../../stores/resource';
 import {Avatars, Card, LabelBadge, SectionLabel, Text} from '../../common';
-import {
-  AssigneePicker,
-  IssueTypePicker,
-  LabelPicker,
-  MilestonePicker,
-  type ContentPickerProps,
-} from './contentPickers';
+import {CONTENT_PICKERS} from './contentPickers';
 import {DisabledNote} from './DisabledNote';
 import {PropertyRow} from './PropertyRow';
 
 const MAX_NAMED = 2;
 
-const PROPERTIES: Record<
-  Property,
-  {label: string; Picker: ComponentType<ContentPickerProps>}
-> = {
-  assignees: {label: 'Assignees', Picker: AssigneePicker},
-  labels: {label: 'Labels', Picker: LabelPicker},
-  milestone: {label: 'Milestone', Picker: MilestonePicker},
-  issueType: {label: 'Type', Picker: IssueTypePicker},
+const LABELS: Record<Property, string> = {
+  assignees: 'Assignees',
+  labels: 'Labels',
+  milestone: 'Milestone',
+  issueType: 'Type',
 };
 
 interface ContentPropertyProps {
@@ -35,11 +26,11 @@ interface ContentPropertyProps {
 }
 
 function ContentProperty({content, property, ...value}: ContentPropertyProps) {
-  const {label, Picker} = PROPERTIES[property];
+  const Picker = CONTENT_PICKERS[property];
   return (
     <PropertyRow
       {...value}
-      label={label}
+      label={LABELS[property]}
       target={{id: content.id, aspect: property}}
       disabledReason={useContentDisabledReason(content, property)}
       renderPicker={({onClose}) => (

@@ -2,13 +2,12 @@ import {View} from 'react-native';
 import type {Content} from '../../../domain/content';
 import type {IssueValue} from '../../../domain/content/detail';
 import {disabledText, unlessOffline} from '../../../domain/disabledReason';
-import type {Entry, FieldValue, ProjectField} from '../../../domain/project';
+import type {Entry, ProjectField} from '../../../domain/project';
+import {statusFieldOf, targetFieldOf} from '../../../domain/project/fields';
 import {
-  startFieldOf,
-  statusFieldOf,
-  targetFieldOf,
-} from '../../../domain/project/fields';
-import {dateOrderWarning} from '../../../domain/project/fieldValues';
+  dateOrderWarning,
+  editedDateWarning,
+} from '../../../domain/project/fieldValues';
 import {
   issueFieldDisabledReason,
   useContentDisabledReason,
@@ -49,12 +48,6 @@ export function MembershipCard({
     item.fieldValues[id] ??
     issueValues.find(({field}) => field.id === issueFieldId)?.value;
   const warning = dateOrderWarning(project, valueOf);
-  const warningFor = (edited: ProjectField, value: FieldValue) =>
-    [startFieldOf(project), target].includes(edited)
-      ? dateOrderWarning(project, field =>
-          field === edited ? value : valueOf(field),
-        )
-      : undefined;
 
   return (
     <View role="group" aria-label={title}>
@@ -81,7 +74,9 @@ export function MembershipCard({
                   field.issueFieldId &&
                   disabledText(unlessOffline(issueDisabledReason))
                 }
-                warningFor={value => warningFor(field, value)}
+                warningFor={value =>
+                  editedDateWarning(project, valueOf, field, value)
+                }
                 onSave={change => setItemField(account, {...change, item})}
               />
               {warning && field === target ? (

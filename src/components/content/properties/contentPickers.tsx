@@ -100,3 +100,10 @@ export function IssueTypePicker({content, onClose}: ContentPickerProps) {
     />
   );
 }
+
+export const CONTENT_PICKERS = {
+  assignees: AssigneePicker,
+  labels: LabelPicker,
+  milestone: MilestonePicker,
+  issueType: IssueTypePicker,
+};

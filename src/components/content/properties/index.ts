@@ -1,2 +1,4 @@
+export {CONTENT_PICKERS} from './contentPickers';
+export {FieldSheet} from './FieldSheet';
 export * from './Properties';
 export {PropertyPicker} from './PropertyPicker';

@@ -1,17 +1,10 @@
 import clsx from 'clsx';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import type {Entry} from '../../../domain/project';
-import {useIsPending} from '../../../stores/edit/editStore';
-import {useSelection} from '../../../stores/projectView/selectionStore';
 import {CheckMark, Pressable} from '../../common';
-import {contentLookOf} from '../../content/list';
 import {useItemControls} from '../itemsContext';
-import {useRouter} from '../../layout';
 import {EntrySummary} from './EntrySummary';
-
-export const HOLD_MS = 300;
-
-const SPOKEN_ACTIONS = [{name: 'move', label: 'Move to…'}];
+import {useEntryPress} from './useEntryPress';
 
 export const entryPadding = (isCompact: boolean) =>
   isCompact ? 'px-3.5 py-1.5' : 'px-3.5 py-3';
@@ -23,44 +16,13 @@ interface EntryButtonProps {
   className?: string;
 }
 
-/** A tap opens the item, or ticks it in select mode. Holding offers to move it. */
+/** A list's row or a board's card. */
 export function EntryButton({entry, isDraggable, className}: EntryButtonProps) {
-  const {openScreen} = useRouter();
-  const {item, content} = entry;
-  const {scopeKey, look, isSelecting, offerMove} = useItemControls();
-  const isContentPending = useIsPending(item.contentId);
-  const isPending = useIsPending(item.id) || isContentPending;
-  const toggle = useSelection(state => state.toggle);
-  const isSelected = useSelection(
-    ({selected}) => selected[scopeKey]?.includes(item.id) ?? false,
-  );
-
-  function press() {
-    if (isSelecting) {
-      toggle(scopeKey, [item.id]);
-    } else if (content) {
-      openScreen('Item', {contentId: content.id});
-    } else {
-      offerMove(entry);
-    }
-  }
-
+  const {look, isSelecting} = useItemControls();
+  const {press, isPending, isSelected} = useEntryPress(entry, isDraggable);
   return (
     <Pressable
-      role={isSelecting ? 'checkbox' : 'button'}
-      aria-checked={isSelecting ? isSelected : undefined}
-      aria-busy={isPending}
-      accessibilityHint={content && contentLookOf(content).label}
-      accessibilityActions={SPOKEN_ACTIONS}
-      onAccessibilityAction={() => offerMove(entry)}
-      testID="item"
-      onPress={press}
-      delayLongPress={HOLD_MS}
-      // Also given for a drag, whose release would otherwise count as a tap.
-      onLongPress={
-        isSelecting ? undefined : () => isDraggable || offerMove(entry)
-      }
-      style={styles.whole}
+      {...press}
       className={clsx(
         'select-none flex-row gap-3 active:bg-pressed',
         entryPadding(look.isCompact),
@@ -76,6 +38,3 @@ export function EntryButton({entry, isDraggable, className}: EntryButtonProps) {
     </Pressable>
   );
 }
-
-// A touch stays with the row, whose parts come and go as it is recycled.
-const styles = StyleSheet.create({whole: {pointerEvents: 'box-only'}});

@@ -2,28 +2,21 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {titleOf, type Entry, type Project} from '../../../domain/project';
 import {titleAmong} from '../../../domain/project/duplicateNames';
+import type {ViewFields} from '../../../stores/projectView/useViewFields';
 import {useToday} from '../../../stores/todayStore';
-import {
-  Avatars,
-  Badge,
-  Fact,
-  Icon,
-  LabelBadge,
-  Spinner,
-  Text,
-} from '../../common';
+import {Avatars, Badge, Fact, Spinner, Text} from '../../common';
 import {
   ContentSummary,
   hasPullRequestFacts,
   PullRequestFacts,
 } from '../../content/list';
 import {factsOf} from './entryFacts';
+import {EntryIcon} from './EntryIcon';
 
-const MAX_LABELS = 4;
-
-export interface EntryLook {
-  /** No labels, and of the facts only those that call for action. */
+export interface EntryLook extends ViewFields {
   isCompact: boolean;
+  /** Of the facts, only those that call for action. */
+  alertsOnly: boolean;
   showsProject: boolean;
   projects: readonly Project[];
 }
@@ -37,9 +30,11 @@ interface EntrySummaryProps extends EntryLook {
 export const EntrySummary = memo(function Summary({
   entry,
   isCompact,
+  alertsOnly,
   showsProject,
   projects,
   isPending,
+  ...shown
 }: EntrySummaryProps) {
   const today = useToday(state => state.day);
   const {item, content, project} = entry;
@@ -57,11 +52,7 @@ export const EntrySummary = memo(function Summary({
     return (
       <View className="shrink grow gap-1">
         <View className="flex-row items-center gap-1.5">
-          <Icon
-            name={isHidden ? 'lock' : 'circle-alert'}
-            size={14}
-            tone="ink-faint"
-          />
+          <EntryIcon entry={entry} />
           <Text font="medium" tone="ink-soft" className="flex-1">
             {titleOf(entry)}
           </Text>
@@ -77,13 +68,17 @@ export const EntrySummary = memo(function Summary({
     );
   }
 
-  const {assignees, issueType} = content;
-  const labels = isCompact ? [] : content.labels;
-  const facts = factsOf(entry, today).filter(
-    ({tone}) => !isCompact || tone === 'bad',
+  const assignees = shown.fields.some(({by}) => by === 'assignee')
+    ? content.assignees
+    : [];
+  const facts = factsOf(entry, shown, today).filter(
+    ({tone}) => !alertsOnly || tone === 'bad',
   );
   const showsReview = !isCompact && hasPullRequestFacts(content);
-  // Keyed by place, so that a recycled row keeps its views.
+  // Numbered within their kind, so that a recycled row keeps its views.
+  const counts: Record<string, number> = {};
+  const keyFor = (kind: string) =>
+    kind + (counts[kind] = (counts[kind] ?? 0) + 1);
   return (
     <ContentSummary
       content={content}
@@ -92,18 +87,13 @@ export const EntrySummary = memo(function Summary({
         spinner || (assignees.length > 0 && <Avatars people={assignees} />)
       }>
       {projectTag}
-      {labels.slice(0, MAX_LABELS).map((label, place) => (
-        <LabelBadge key={place} label={label} />
-      ))}
-      {labels.length > MAX_LABELS && (
-        <Badge label={`+${labels.length - MAX_LABELS}`} />
+      {facts.map(({icon, ...fact}) =>
+        icon ? (
+          <Fact key={keyFor(icon)} icon={icon} {...fact} />
+        ) : (
+          <Badge key={keyFor('badge')} {...fact} />
+        ),
       )}
-      {issueType && !isCompact ? (
-        <Fact icon="shapes" label={issueType} />
-      ) : null}
-      {facts.map(fact => (
-        <Fact key={fact.icon} {...fact} />
-      ))}
       {showsReview && <PullRequestFacts content={content} />}
     </ContentSummary>
   );

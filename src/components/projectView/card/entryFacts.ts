@@ -1,18 +1,25 @@
 import moment from 'moment';
 import type {Day} from '../../../domain/calendar';
-import {isClosed, type Content} from '../../../domain/content';
-import {weakMemoize, memoize} from '../../../domain/memo';
-import type {Entry, Project} from '../../../domain/project';
-import {iterationFieldOf, targetFieldOf} from '../../../domain/project/fields';
-import {choiceIdOf, dateOf} from '../../../domain/project/fieldValues';
+import {isClosed} from '../../../domain/content';
+import {memoize} from '../../../domain/memo';
+import type {Entry} from '../../../domain/project';
+import {projectFieldOf} from '../../../domain/projectView/shownFields';
+import type {ShownField} from '../../../domain/projectView/viewConfig';
+import {nameKey} from '../../../domain/text';
+import type {ViewFields} from '../../../stores/projectView/useViewFields';
 import type {FactProps} from '../../common';
+import {
+  shownValueOf,
+  targetIdOf,
+  type ShownValue,
+  type Tag,
+} from './shownValue';
 
-const MAX_PULL_REQUESTS = 2;
+/** Without an icon it is drawn as a badge. */
+export type EntryFact = Tag & Partial<FactProps>;
 
-const plannedFieldsOf = weakMemoize((project: Project) => ({
-  target: targetFieldOf(project),
-  iteration: iterationFieldOf(project),
-}));
+const MAX_TAGS = 4;
+const BLOCKED: EntryFact = {icon: 'ban', label: 'Blocked', tone: 'bad'};
 
 const monthAndDay = memoize(day => moment.utc(day).format('MMM D'));
 
@@ -22,71 +29,90 @@ const shortDay = (day: Day, today: Day): string =>
     ? monthAndDay(day)
     : `${monthAndDay(day)}, ${day.slice(0, 4)}`;
 
-function targetFact(
-  {item, content, project}: Entry,
+/** The first few, then "+2". */
+export const firstTags = (tags: Tag[], max: number): Tag[] =>
+  tags.length > max
+    ? [...tags.slice(0, max), {label: `+${tags.length - max}`}]
+    : tags;
+
+function fieldFact(
+  {project}: Entry,
+  shown: ShownField,
+  {text, isOverdue}: ShownValue,
   today: Day,
-): FactProps | undefined {
-  const {target} = plannedFieldsOf(project);
-  const day = target && dateOf(item.fieldValues[target.id]);
-  if (!day) {
-    return undefined;
+): EntryFact {
+  const {id, name, type} = projectFieldOf(shown, project) ?? {};
+  if (type === 'number') {
+    return {label: `${name} ${text}`};
   }
-  const label = shortDay(day, today);
-  return day < today && !(content && isClosed(content))
-    ? {icon: 'calendar', label: `${label} · overdue`, tone: 'bad'}
-    : {icon: 'calendar', label};
-}
-
-function iterationFact({item, project}: Entry): FactProps | undefined {
-  const field = plannedFieldsOf(project).iteration;
-  const iteration = field?.iterations.find(
-    ({id}) => id === choiceIdOf(item.fieldValues[field.id]),
-  );
-  return iteration && {icon: 'repeat', label: iteration.title};
-}
-
-function pullRequestFact({
-  linkedPullRequests = [],
-  linkedPullRequestCount,
-}: Content): FactProps | undefined {
-  const count = linkedPullRequestCount ?? linkedPullRequests.length;
-  if (linkedPullRequests.length === 0) {
-    return undefined;
+  if (type !== 'date') {
+    return {icon: type === 'iteration' ? 'repeat' : 'file-text', label: text};
   }
-  const areMerged = linkedPullRequests.every(({state}) => state === 'merged');
-  return {
-    icon: areMerged ? 'git-merge' : 'git-pull-request',
-    label:
-      count > MAX_PULL_REQUESTS
-        ? `${count} pull requests`
-        : linkedPullRequests.map(({number}) => `#${number}`).join(', '),
-  };
+  const day = shortDay(text, today);
+  return isOverdue
+    ? {icon: 'calendar', label: `${day} · overdue`, tone: 'bad'}
+    : {
+        icon: 'calendar',
+        label: id === targetIdOf(project) ? day : `${name} ${day}`,
+      };
 }
 
-/** What a row says about an item's dates and relations. */
-export function factsOf(entry: Entry, today: Day): FactProps[] {
+function factOf(
+  entry: Entry,
+  shown: ShownField,
+  value: ShownValue,
+  today: Day,
+): EntryFact | undefined {
+  const {parent, repository, linkedPullRequests} = entry.content ?? {};
+  const label = value.text;
+  switch (shown.by) {
+    case 'field':
+      return fieldFact(entry, shown, value, today);
+    case 'milestone':
+      return {icon: 'milestone', label};
+    case 'type':
+      return {icon: 'shapes', label};
+    case 'subIssues':
+      return {icon: 'list-tree', label};
+    case 'updated':
+      return {icon: 'clock', label: `Updated ${shortDay(label, today)}`};
+    case 'pullRequests': {
+      const areMerged = linkedPullRequests?.every(it => it.state === 'merged');
+      return {icon: areMerged ? 'git-merge' : 'git-pull-request', label};
+    }
+    case 'parent': {
+      const home =
+        parent?.repository === repository?.nameWithOwner
+          ? ''
+          : parent?.repository;
+      return {
+        icon: 'corner-left-up',
+        label: `Part of ${home}#${parent?.number}`,
+      };
+    }
+    default:
+      return undefined;
+  }
+}
+
+/** The last lines of a row. Its first line has the repository and the assignees. */
+export function factsOf(
+  entry: Entry,
+  {fields, omittedLabels}: ViewFields,
+  today: Day,
+): EntryFact[] {
   const {content} = entry;
-  if (!content) {
-    return [];
-  }
-  const {blockedBy, parent, subIssues} = content;
-  const facts: (FactProps | undefined)[] = [
-    blockedBy && !isClosed(content)
-      ? {icon: 'ban', label: 'Blocked', tone: 'bad'}
-      : undefined,
-    targetFact(entry, today),
-    iterationFact(entry),
-    subIssues?.total
-      ? {
-          icon: 'list-tree',
-          label: `${subIssues.completed} of ${subIssues.total}`,
-        }
-      : undefined,
-    pullRequestFact(content),
-    parent && {
-      icon: 'corner-left-up',
-      label: `Part of ${parent.repository === content.repository?.nameWithOwner ? '' : parent.repository}#${parent.number}`,
-    },
-  ];
-  return facts.filter(fact => fact !== undefined);
+  const facts = fields.flatMap(shown => {
+    const value = shownValueOf(entry, shown, today);
+    const tags =
+      shown.by === 'label'
+        ? value.tags?.filter(
+            ({label}) => !omittedLabels.includes(nameKey(label)),
+          )
+        : value.tags;
+    return tags
+      ? firstTags(tags, MAX_TAGS)
+      : (value.text && factOf(entry, shown, value, today)) || [];
+  });
+  return content?.blockedBy && !isClosed(content) ? [...facts, BLOCKED] : facts;
 }

@@ -2,6 +2,7 @@ import type {Layout} from '../../../domain/projectView/viewConfig';
 import {BoardLayout} from './board/BoardLayout';
 import {BoardSkeleton} from './board/BoardSkeleton';
 import {ListLayout} from './list/ListLayout';
+import {TableLayout} from './table/TableLayout';
 import type {LayoutParts} from './types';
 
 export const LAYOUT_PARTS: Record<Layout, LayoutParts> = {
@@ -12,4 +13,5 @@ export const LAYOUT_PARTS: Record<Layout, LayoutParts> = {
     skeleton: <BoardSkeleton />,
     drawsQuickAdd: true,
   },
+  table: {icon: 'table', Items: TableLayout},
 };

@@ -1,9 +1,11 @@
 import {View} from 'react-native';
+import {numberFieldsOf} from '../../../domain/project/weight';
 import {
   BY_POSITION,
   groupingsFor,
   sortsFor,
 } from '../../../domain/projectView/arrangement';
+import {usualRuleFor} from '../../../domain/projectView/headerSort';
 import {titleRankOf} from '../../../domain/projectView/sorting';
 import type {SortSubject} from '../../../domain/projectView/viewConfig';
 import type {ItemView} from '../../../stores/projectView/itemView';
@@ -11,6 +13,7 @@ import {usePrecompute} from '../../../stores/projectView/usePrecompute';
 import {useViewStates} from '../../../stores/projectView/viewStateStore';
 import {Button, Card, Segmented, Sheet} from '../../common';
 import {ArrangementRow} from './ArrangementRow';
+import {FieldsRow, SumRow} from './FieldRows';
 
 const DIRECTIONS = [
   {value: 'asc', label: 'Ascending'},
@@ -32,10 +35,7 @@ export function ArrangeSheet({
 
   const sortBy = (way: SortSubject | typeof BY_POSITION) =>
     update(scope, {
-      sort:
-        way.by === 'position'
-          ? []
-          : [{...way, direction: way.by === 'updated' ? 'desc' : 'asc'}],
+      sort: way.by === 'position' ? [] : [usualRuleFor(way)],
     });
 
   return (
@@ -66,6 +66,19 @@ export function ArrangeSheet({
             onChange={direction =>
               update(scope, {sort: [{...rule, direction}, ...tieBreakers]})
             }
+          />
+        )}
+        <Card>
+          <FieldsRow view={view} />
+          {projects.flatMap(numberFieldsOf).length > 0 && (
+            <SumRow view={view} />
+          )}
+        </Card>
+        {view.state.shownFields && (
+          <Button
+            label="Reset fields"
+            variant="plain"
+            onPress={() => update(scope, {shownFields: undefined})}
           />
         )}
       </View>

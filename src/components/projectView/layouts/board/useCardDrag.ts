@@ -6,7 +6,7 @@ import {
 import {useSharedValue, type SharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {useLatest} from '../../../common';
-import {HOLD_MS} from '../../card/EntryButton';
+import {HOLD_MS} from '../../card/useEntryPress';
 import {
   createDragStore,
   type DragSetting,

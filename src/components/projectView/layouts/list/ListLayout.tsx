@@ -1,14 +1,30 @@
-import {useIsWide} from '../../../../theme';
-import {EmptyState} from '../../../common';
+import {memo, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {sliceFrame} from '../../../common';
+import {COLUMN} from '../../../layout';
+import {EntryButton} from '../../card/EntryButton';
+import {GroupedList} from '../GroupedList';
+import type {EntryRow} from '../rowModel';
 import type {LayoutProps} from '../types';
-import {SectionedList} from './SectionedList';
 
-const NO_ITEMS = (
-  <EmptyState
-    icon="square-kanban"
-    title="No items yet"
-    detail="Issues, pull requests and drafts show up here once they’re added."
-  />
+const Row = memo(function ListRow({
+  entry,
+  first,
+  last,
+}: Pick<EntryRow, 'entry' | 'first' | 'last'>) {
+  return (
+    <View className={COLUMN}>
+      <EntryButton entry={entry} className={sliceFrame(first, last)} />
+    </View>
+  );
+});
+
+const renderEntry = ({entry, first, last}: EntryRow) => (
+  <Row entry={entry} first={first} last={last} />
+);
+
+const renderFrame = (content: ReactElement) => (
+  <View className={`${COLUMN} bg-page`}>{content}</View>
 );
 
 export function ListLayout({
@@ -18,13 +34,13 @@ export function ListLayout({
   isComplete,
 }: LayoutProps) {
   return (
-    <SectionedList
-      // Moving the tab bar resets a list's scroll position without telling it.
-      key={String(useIsWide())}
+    <GroupedList
       view={view}
       refreshControl={refreshControl}
       revealedId={revealedId}
-      footer={view.totalCount === 0 && isComplete ? NO_ITEMS : undefined}
+      isComplete={isComplete}
+      renderEntry={renderEntry}
+      renderFrame={renderFrame}
     />
   );
 }

@@ -1,9 +1,16 @@
-import type {Entry} from '../../../../domain/project';
-import type {Group} from '../../../../domain/projectView/grouping';
+import type {Entry} from '../../../domain/project';
+import type {Group} from '../../../domain/projectView/grouping';
+
+export interface EntryRow {
+  type: 'entry';
+  key: string;
+  entry: Entry;
+  first: boolean;
+  last: boolean;
+}
 
 export type ListRow =
-  | {type: 'header'; key: string; group: Group; isCollapsed: boolean}
-  | {type: 'entry'; key: string; entry: Entry; first: boolean; last: boolean};
+  {type: 'header'; key: string; group: Group; isCollapsed: boolean} | EntryRow;
 
 interface ListModel {
   rows: ListRow[];

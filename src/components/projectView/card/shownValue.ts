@@ -1,0 +1,111 @@
+import {dayOf, type Day} from '../../../domain/calendar';
+import {isClosed, type Content} from '../../../domain/content';
+import {weakMemoize} from '../../../domain/memo';
+import {
+  lastUpdateOf,
+  type Entry,
+  type OptionColor,
+  type Project,
+} from '../../../domain/project';
+import {targetFieldOf} from '../../../domain/project/fields';
+import {chosenOptions, valueText} from '../../../domain/project/fieldValues';
+import {CONTENT_TITLES} from '../../../domain/projectView/grouping';
+import {projectFieldOf} from '../../../domain/projectView/shownFields';
+import type {ShownField} from '../../../domain/projectView/viewConfig';
+
+/** A label, or a select's option. */
+export interface Tag {
+  label: string;
+  color?: string;
+  optionColor?: OptionColor;
+}
+
+/** What an item holds in one field, for a row, a card or a cell. */
+export interface ShownValue {
+  /** Empty where it holds nothing. */
+  text: string;
+  tags?: Tag[];
+  isOverdue?: boolean;
+}
+
+const MAX_PULL_REQUESTS = 2;
+const NO_VALUE: ShownValue = {text: ''};
+
+export const targetIdOf = weakMemoize(
+  (project: Project) => targetFieldOf(project)?.id ?? '',
+);
+
+const tagged = (tags: Tag[]): ShownValue => ({
+  text: tags.map(({label}) => label).join(', '),
+  tags,
+});
+
+function pullRequestsText({
+  linkedPullRequests = [],
+  linkedPullRequestCount,
+}: Content): string {
+  const count = linkedPullRequestCount ?? linkedPullRequests.length;
+  return count > MAX_PULL_REQUESTS && linkedPullRequests.length > 0
+    ? `${count} pull requests`
+    : linkedPullRequests.map(({number}) => `#${number}`).join(', ');
+}
+
+function fieldValueOf(
+  {item, content, project}: Entry,
+  shown: ShownField,
+  today: Day,
+): ShownValue {
+  const field = projectFieldOf(shown, project);
+  const value = field && item.fieldValues[field.id];
+  if (!field || !value) {
+    return NO_VALUE;
+  }
+  if (value.type === 'single_select' || value.type === 'multi_select') {
+    return tagged(
+      chosenOptions(field, value).map(({name, color}) => ({
+        label: name,
+        optionColor: color,
+      })),
+    );
+  }
+  const text = valueText(field, value);
+  const isOverdue =
+    field.id === targetIdOf(project) &&
+    text < today &&
+    !(content && isClosed(content));
+  return {text, isOverdue};
+}
+
+export function shownValueOf(
+  entry: Entry,
+  shown: ShownField,
+  today: Day,
+): ShownValue {
+  const {content} = entry;
+  if (shown.by === 'field') {
+    return fieldValueOf(entry, shown, today);
+  }
+  if (shown.by === 'updated') {
+    return {text: dayOf(lastUpdateOf(entry))};
+  }
+  if (!content) {
+    return NO_VALUE;
+  }
+  switch (shown.by) {
+    case 'label':
+      return tagged(
+        content.labels.map(({name, color}) => ({
+          label: name,
+          color: `#${color}`,
+        })),
+      );
+    case 'subIssues': {
+      const {completed, total} = content.subIssues ?? {};
+      return total ? {text: `${completed} of ${total}`} : NO_VALUE;
+    }
+    case 'pullRequests':
+      return {text: pullRequestsText(content)};
+    default:
+      return {text: CONTENT_TITLES[shown.by](content) ?? ''};
+  }
+}

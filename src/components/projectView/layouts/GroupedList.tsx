@@ -1,0 +1,140 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
+import {
+  memo,
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import type {Group} from '../../../domain/projectView/grouping';
+import {useIsWide} from '../../../theme';
+import {EmptyState} from '../../common';
+import {CLEAR_OF_BUTTON, PAGE_LIST} from '../../layout';
+import {GroupHeader} from './GroupHeader';
+import {listModelOf, type EntryRow, type ListRow} from './rowModel';
+import {Deferred, useStaggeredRender} from './staggeredRender';
+import type {ItemLayoutProps} from './types';
+import {useScrollPosition} from './useScrollPosition';
+
+/** FlashList's default on phones, which it doesn't return to by itself. */
+const DRAW_DISTANCE = 250;
+
+const NO_ITEMS = (
+  <EmptyState
+    icon="square-kanban"
+    title="No items yet"
+    detail="Issues, pull requests and drafts show up here once they’re added."
+  />
+);
+
+const keyOf = (row: ListRow) => row.key;
+const typeOf = (row: ListRow) => row.type;
+
+/** Its functions must keep their identity, or every row is drawn again. */
+interface GroupedListProps extends ItemLayoutProps {
+  isComplete: boolean;
+  /** The view's groups, unless given. */
+  groups?: readonly Group[];
+  renderEntry(row: EntryRow): ReactElement;
+  /** Places a group's header or the empty state within the list's width. */
+  renderFrame(content: ReactElement): ReactElement;
+  hasBands?: boolean;
+  drawDistance?: number;
+}
+
+const Rows = memo(function GroupedRows({
+  view,
+  groups = view.groups,
+  revealedId,
+  refreshControl,
+  isComplete,
+  renderEntry,
+  renderFrame,
+  hasBands,
+  drawDistance,
+}: GroupedListProps) {
+  const {collapsed, toggleGroup} = view;
+  const {rows, headerIndices} = useMemo(
+    () => listModelOf(groups, collapsed),
+    [groups, collapsed],
+  );
+  const list = useRef<FlashListRef<ListRow>>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
+  useScrollToTop(list);
+  useScrollPosition(list, {view, rows, keyOf, revealedId});
+
+  const renderRow = useCallback(
+    ({item: row, index, target}: ListRenderItemInfo<ListRow>) => {
+      if (row.type === 'entry') {
+        return renderEntry(row);
+      }
+      const isPinned = target === 'StickyHeader';
+      const toggle = () => {
+        // Folding from deep inside a section would otherwise end far below it.
+        if (isPinned) {
+          list.current?.scrollToOffset({
+            offset: list.current.getLayout(index)?.y ?? 0,
+            animated: false,
+          });
+        }
+        toggleGroup(row.key);
+      };
+      return isPinned && !isScrolled
+        ? null
+        : renderFrame(
+            <GroupHeader
+              group={row.group}
+              isCollapsed={row.isCollapsed}
+              isBand={hasBands}
+              onToggle={toggle}
+            />,
+          );
+    },
+    [isScrolled, toggleGroup, renderEntry, renderFrame, hasBands],
+  );
+
+  return (
+    <FlashList
+      {...PAGE_LIST}
+      ref={list}
+      testID="item-list"
+      data={rows}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={renderRow}
+      drawDistance={drawDistance}
+      stickyHeaderIndices={headerIndices}
+      onScroll={({nativeEvent}) =>
+        setIsScrolled(nativeEvent.contentOffset.y > 0)
+      }
+      contentContainerStyle={CLEAR_OF_BUTTON}
+      refreshControl={refreshControl}
+      ListFooterComponent={
+        view.totalCount === 0 && isComplete ? renderFrame(NO_ITEMS) : undefined
+      }
+    />
+  );
+});
+
+/**
+ * Rows under headers that fold and stay in view. Finding the rows, drawing
+ * those in view and drawing ahead take a task each.
+ */
+export function GroupedList({
+  drawDistance = DRAW_DISTANCE,
+  ...props
+}: GroupedListProps) {
+  const turn = useStaggeredRender(props.view.state, 2);
+  return (
+    // Moving the tab bar resets a list's scroll position without telling it.
+    <Deferred key={String(useIsWide())} isDue={turn > 0}>
+      <Rows {...props} drawDistance={turn === 1 ? 0 : drawDistance} />
+    </Deferred>
+  );
+}

@@ -1,0 +1,150 @@
+import {
+  useCallback,
+  useMemo,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+} from 'react';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+import Animated, {
+  useAnimatedRef,
+  useAnimatedStyle,
+  useScrollOffset,
+} from 'react-native-reanimated';
+import {isSameList} from '../../../../domain/lists';
+import {nestSubIssues} from '../../../../domain/projectView/nesting';
+import {MAX_TEXT_SCALE} from '../../../common';
+import {useItemControls} from '../../itemsContext';
+import {GroupedList} from '../GroupedList';
+import type {EntryRow} from '../rowModel';
+import type {LayoutProps} from '../types';
+import {CellPicker} from './CellPicker';
+import {columnsAt, tableGeometryOf} from './columnModel';
+import {
+  ColumnsContext,
+  TableContext,
+  type CellAddress,
+  type Table,
+} from './tableContext';
+import {TableHeader} from './TableHeader';
+import {TableRow} from './TableRow';
+
+/** Three rows, since each has many cells. */
+const DRAW_DISTANCE = 132;
+
+function Grid({
+  view,
+  refreshControl,
+  revealedId,
+  isComplete,
+  width,
+}: LayoutProps & {width: number}) {
+  const {fields, projects} = useItemControls().look;
+  const textScale = Math.min(
+    Math.max(useWindowDimensions().fontScale, 1),
+    MAX_TEXT_SCALE,
+  );
+  const geometry = useMemo(
+    () => tableGeometryOf(fields, projects, width, textScale),
+    [fields, projects, width, textScale],
+  );
+  const {groups, depths} = useMemo(
+    () => nestSubIssues(view.groups),
+    [view.groups],
+  );
+
+  const scroller = useAnimatedRef<ComponentRef<typeof ScrollView>>();
+  const offset = useScrollOffset(scroller);
+  const pinned = useAnimatedStyle(() => ({
+    transform: [{translateX: offset.value}],
+  }));
+  // Follows the offset only when that brings other columns near the window.
+  const [drawnOffset, setDrawnOffset] = useState(0);
+  const columns = useMemo(
+    () => columnsAt(geometry, drawnOffset),
+    [geometry, drawnOffset],
+  );
+  const [edited, setEdited] = useState<CellAddress>();
+  const table = useMemo<Table>(
+    () => ({
+      titleWidth: geometry.titleWidth,
+      pinned,
+      editCell: setEdited,
+    }),
+    [geometry.titleWidth, pinned],
+  );
+  const editedEntry =
+    edited && view.entries.find(({item}) => item.id === edited.itemId);
+
+  const renderEntry = useCallback(
+    ({entry, key}: EntryRow) => (
+      <TableRow entry={entry} depth={depths.get(key) ?? 0} />
+    ),
+    [depths],
+  );
+  const renderFrame = useCallback(
+    (content: ReactElement) => (
+      <Animated.View style={[{width}, pinned]}>{content}</Animated.View>
+    ),
+    [width, pinned],
+  );
+
+  return (
+    <TableContext value={table}>
+      <ScrollView
+        ref={scroller}
+        testID="table"
+        horizontal
+        bounces={false}
+        overScrollMode="never"
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onScroll={({nativeEvent: {contentOffset}}) => {
+          if (!isSameList(columnsAt(geometry, contentOffset.x), columns)) {
+            setDrawnOffset(contentOffset.x);
+          }
+        }}>
+        <View className="h-full" style={{width: geometry.totalWidth}}>
+          <TableHeader
+            scope={view.scope}
+            sort={view.sort}
+            columns={geometry.columns}
+          />
+          <ColumnsContext value={columns}>
+            <GroupedList
+              view={view}
+              groups={groups}
+              refreshControl={refreshControl}
+              revealedId={revealedId}
+              isComplete={isComplete}
+              renderEntry={renderEntry}
+              renderFrame={renderFrame}
+              drawDistance={DRAW_DISTANCE}
+              hasBands
+            />
+          </ColumnsContext>
+        </View>
+      </ScrollView>
+      {editedEntry && (
+        <CellPicker
+          entry={editedEntry}
+          shown={edited.field}
+          onClose={() => setEdited(undefined)}
+        />
+      )}
+    </TableContext>
+  );
+}
+
+/** Items as rows and fields as columns. Only the cells in or near view are mounted. */
+export function TableLayout(props: LayoutProps) {
+  const [width, setWidth] = useState(0);
+  return (
+    <View
+      testID="table-window"
+      className="flex-1 pt-1"
+      onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width || width)}>
+      {width > 0 && <Grid {...props} width={width} />}
+    </View>
+  );
+}

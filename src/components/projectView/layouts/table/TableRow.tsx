@@ -1,0 +1,89 @@
+import clsx from 'clsx';
+import {memo, useContext} from 'react';
+import {View} from 'react-native';
+import {titleOf, type Entry} from '../../../../domain/project';
+import {titleAmong} from '../../../../domain/project/duplicateNames';
+import {useProjectDisabledReason} from '../../../../stores/edit/disabledReasons';
+import {useToday} from '../../../../stores/todayStore';
+import {CheckMark, Pressable, Spinner, Text} from '../../../common';
+import {EntryIcon} from '../../card/EntryIcon';
+import {useEntryPress} from '../../card/useEntryPress';
+import {useItemControls} from '../../itemsContext';
+import {Cell} from './Cell';
+import {ColumnsContext, useTable} from './tableContext';
+import {TitleColumn} from './TitleColumn';
+
+const MARGIN = 16;
+const INDENT = 16;
+/** Of the title column, so that deep sub-issues can still be read on a phone. */
+const MAX_INDENT_SHARE = 0.25;
+
+/** In select mode, `onSelect` stands in for editing. */
+function Cells({entry, onSelect}: {entry: Entry; onSelect?(): void}) {
+  const {editCell} = useTable();
+  const columns = useContext(ColumnsContext);
+  const today = useToday(state => state.day);
+  const disabledReason = useProjectDisabledReason(entry.project);
+  return (
+    <View className="grow">
+      {columns.map(column => (
+        <Cell
+          key={column.key}
+          entry={entry}
+          column={column}
+          today={today}
+          disabledReason={disabledReason}
+          onPress={onSelect ?? editCell}
+        />
+      ))}
+    </View>
+  );
+}
+
+export const TableRow = memo(function Row({
+  entry,
+  depth,
+}: {
+  entry: Entry;
+  depth: number;
+}) {
+  const {look, isSelecting} = useItemControls();
+  const {titleWidth} = useTable();
+  const {press, isPending, isSelected} = useEntryPress(entry);
+  const ground = isSelected ? 'bg-brand-tint' : 'bg-page';
+  const indent = Math.min(depth * INDENT, titleWidth * MAX_INDENT_SHARE);
+  return (
+    <View
+      role="group"
+      aria-label={titleOf(entry)}
+      className={clsx('flex-row border-b border-line', ground)}>
+      <TitleColumn>
+        <Pressable
+          {...press}
+          style={[press.style, {paddingLeft: MARGIN + indent}]}
+          className={clsx(
+            'min-h-11 grow select-none flex-row items-center gap-2 border-r border-line py-1 pr-2 active:bg-pressed',
+            ground,
+          )}>
+          {isSelecting ? (
+            <CheckMark checked={isSelected} />
+          ) : (
+            <EntryIcon entry={entry} />
+          )}
+          <View className="flex-1">
+            <Text size="footnote" numberOfLines={2} className="text-left">
+              {titleOf(entry)}
+            </Text>
+            {look.showsProject && (
+              <Text size="caption" tone="brand-ink" numberOfLines={1}>
+                {titleAmong(entry.project, look.projects)}
+              </Text>
+            )}
+          </View>
+          {isPending && <Spinner label="Saving" tone="brand-ink" />}
+        </Pressable>
+      </TitleColumn>
+      <Cells entry={entry} onSelect={isSelecting ? press.onPress : undefined} />
+    </View>
+  );
+});
