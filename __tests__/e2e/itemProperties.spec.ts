@@ -67,7 +67,8 @@ test('numbers are sent exactly, zero is a value, and nine decimals are explained
   expect(stored(github, 'Estimate')).toBe(0);
 });
 
-test('typed text outlives a refusal, and isn’t dropped without a question', async ({
+test('typed text outlives a refusal, and neither it nor a colleague’s is dropped without a question', async ({
+  page,
   app,
   detail,
   github,
@@ -81,6 +82,25 @@ test('typed text outlives a refusal, and isn’t dropped without a question', as
   await app.button('Keep editing').click();
   await app.button('Save').click();
   await detail.expectValue('Notes', 'Ask support');
+
+  const theyType = text =>
+    github.setValue(
+      github.item('Orbit 2.0', STALL_TITLE),
+      'Notes',
+      text,
+      'ravi',
+    );
+  theyType('Ask Lena');
+  await detail.type('Notes', 'Ask sales');
+  await expect(app.text('Someone else changed this')).toBeVisible();
+  theyType('Ask Jonas');
+  await app.button('Overwrite').click();
+  await expect(page.getByRole('alertdialog')).toContainText('Ask Jonas');
+  await app.button('Keep editing').click();
+  expect(stored(github, 'Notes')).toBe('Ask Jonas');
+  await detail.sheet.getByRole('textbox').fill('Ask sales and Jonas');
+  await app.button('Save').click();
+  await detail.expectValue('Notes', 'Ask sales and Jonas');
 });
 
 test('with only past iterations, one shows and can be picked, and none is current', async ({

@@ -92,7 +92,7 @@ test('a dropped card ends up exactly in its gap, also among several projects', (
         groupKey: 'column',
         index: nearestSlot(slots, wanted),
       };
-      const shown = idsOf(cardsOf({key: 'column', entries: members}, [gap]));
+      const shown = idsOf(cardsOf({key: 'column', entries: members}, gap));
       const position = positionFor(slots, wanted);
       const after = projects.flatMap(project => {
         const ids = idsOf(entries.filter(other => other.project === project));

@@ -1,6 +1,7 @@
 import {
   choiceValue,
   chosenOptions,
+  isSameValue,
   textOf,
 } from '../../../src/domain/project/fieldValues';
 import {planSharedWrite} from '../../../src/domain/projectItem/plans';
@@ -89,17 +90,20 @@ function pickClays(run, entry) {
     wanted.map(({id}) => id),
   );
   meanwhile(run, item.id, 'theyPickClays');
-  return askFor(
-    run,
-    setWishes(
+  return (
+    isSameValue(value, base.value) ||
+    askFor(
       run,
-      item.id,
-      field.name,
-      namesOf(chosenOptions(field, base.value)),
-      namesOf(wanted),
-    ),
-    () => setItemField(run.phone.account, {item, field, value, base}),
-    {writesWhole: true},
+      setWishes(
+        run,
+        item.id,
+        field.name,
+        namesOf(chosenOptions(field, base.value)),
+        namesOf(wanted),
+      ),
+      () => setItemField(run.phone.account, {item, field, value, base}),
+      {writesWhole: true},
+    )
   );
 }
 
@@ -148,6 +152,7 @@ const COLUMN_WISHES = {
 /** To another column, another place or both. Only the toast says how it went. */
 async function drag(run, entry, by) {
   const {phone, model} = run;
+  const {account} = phone;
   const {item, project} = entry;
   const siblings = phone
     .entries()
@@ -167,9 +172,11 @@ async function drag(run, entry, by) {
     writesWhole: by === 'assignee' && item.type === 'draft',
   });
   const earlier = lastToast(phone);
-  await moveEntry(phone.account, entry, {group, position});
+  await moveEntry(account, entry, {group, position});
   const toast = lastToast(phone) === earlier ? undefined : lastToast(phone);
-  asked.end(toast?.tone === 'bad' ? 'unsure' : 'saved');
+  asked.end(
+    toast?.tone === 'bad' || account.signal.aborted ? 'unsure' : 'saved',
+  );
 
   const undo = await secondThoughts(run, toast);
   if (undo) {

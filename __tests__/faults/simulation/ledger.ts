@@ -1,17 +1,15 @@
 import {createCellReader} from './cells';
 
-/** GitHub works on a request for this long at most, also once nobody waits for it. */
-const LANDING_MS = 10_000;
-
 const isPlace = cell => cell.endsWith('/place');
 const wholeOf = cell => cell.split('/', 2).join('/');
 const isOpen = ({told}) => !told;
-const mayLand = ask => isOpen(ask) || Date.now() <= ask.landsBy;
+const wasOpenAt = ({at, endedAt = Infinity}, time) =>
+  at <= time && time <= endedAt;
 
 /**
  * Holds what the person asked for and was told against each change on GitHub.
  * It knows nothing of how the app writes. What the person is told is `saved`,
- * `refused` or `unsure`; a kill or a sign-out leaves an ask `cut off`.
+ * `refused` or `unsure`.
  */
 export function createLedger(stage) {
   const reader = createCellReader(stage);
@@ -19,12 +17,13 @@ export function createLedger(stage) {
   const changes = [];
   const faults = [];
   let held = reader.read();
+  let cutOffAt = 0;
 
   const asksFor = cell => asks.filter(ask => ask.cell === cell);
   const changesOf = (cell, since = 0) =>
     changes.slice(since).filter(change => change.cell === cell);
   const theirChanges = (cell, since) =>
-    changesOf(cell, since).filter(({ask}) => !ask || ask.told === 'cut off');
+    changesOf(cell, since).filter(({ask, isOrphan}) => !ask || isOrphan);
 
   /** Undefined if the subject is gone, or not made yet. */
   function valueOf(cell) {
@@ -56,20 +55,20 @@ export function createLedger(stage) {
   }
 
   /** An Undo covers only what still has the value that it takes back. */
-  const covers = (ask, {cell, from, to}) =>
+  const covers = (ask, {cell, from, to, sentAt}) =>
     ask.cell === cell &&
-    mayLand(ask) &&
+    wasOpenAt(ask, sentAt) &&
     (ask.values?.includes(to) ?? true) &&
     (!ask.undoes ||
       ask.undoes.values.includes(from) ||
       theirChanges(cell, ask.since).length > 0);
 
   /** GitHub has no conditional write, so a change between reading a whole value and writing it is lost. */
-  const lostRace = ({cell}) =>
+  const lostRace = ({cell, sentAt}) =>
     asks.some(
       ask =>
         ask.writesWhole &&
-        mayLand(ask) &&
+        wasOpenAt(ask, sentAt) &&
         wholeOf(ask.cell) === wholeOf(cell) &&
         theirChanges(cell, ask.since).length > 0,
     );
@@ -77,10 +76,13 @@ export function createLedger(stage) {
   /** Other checks follow the person's own words to GitHub. */
   const isTyping = ({cell, to}) => to && /\/word\d+x$/.test(cell);
 
-  function noteAppsChanges() {
+  function noteAppsChanges(sentAt) {
     const made = readChanges().map(change => ({
       ...change,
-      ask: asks.find(ask => covers(ask, change)),
+      sentAt,
+      ask: asks.find(ask => covers(ask, {...change, sentAt})),
+      // The app knows no more of a request sent before a kill than of a teammate's.
+      isOrphan: sentAt <= cutOffAt,
     }));
     // Moving or removing one item gives its neighbours other places too.
     const shiftsOthers = made.some(
@@ -100,9 +102,8 @@ export function createLedger(stage) {
 
   function end(ask, told) {
     if (isOpen(ask)) {
-      const isDecided = told === 'saved' || told === 'refused';
-      ask.told = ask.isLoose && isDecided ? 'unsure' : told;
-      ask.landsBy = isDecided ? 0 : Date.now() + LANDING_MS;
+      ask.told = ask.isLoose ? 'unsure' : told;
+      ask.endedAt = Date.now();
     }
   }
 
@@ -116,7 +117,10 @@ export function createLedger(stage) {
     asks.push(...own);
     return {
       end: told => own.forEach(ask => end(ask, told)),
-      undo: () => begin(own.map(undoOf)),
+      undo() {
+        noteTheirChanges();
+        return begin(own.map(undoOf));
+      },
     };
   }
 
@@ -180,13 +184,11 @@ export function createLedger(stage) {
     isAwaited: cell =>
       Boolean(asksFor(cell).findLast(isOpen)?.values?.every(Boolean)),
 
-    cutOff: () =>
-      asks.forEach(ask => {
-        if (mayLand(ask)) {
-          end(ask, 'cut off');
-          ask.told = 'cut off';
-        }
-      }),
+    /** After a kill or a sign-out, nobody is told how the open asks ended. */
+    cutOff() {
+      cutOffAt = Date.now();
+      asks.forEach(ask => end(ask, 'unsure'));
+    },
 
     faults() {
       noteTheirChanges();

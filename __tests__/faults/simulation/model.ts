@@ -69,9 +69,9 @@ export function createModel(stage) {
   };
   stage.network.onArrival = ({data}) =>
     isWrite(data) && model.ledger.noteTheirChanges();
-  stage.network.onHandled = ({data}) => {
+  stage.network.onHandled = ({data}, sentAt) => {
     if (isWrite(data)) {
-      model.ledger.noteAppsChanges();
+      model.ledger.noteAppsChanges(sentAt);
     }
     const words = wordsIn(data);
     return words.length > 0 && model.noteArrivals(words);

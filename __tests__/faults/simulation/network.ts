@@ -22,7 +22,7 @@ export function connect(github) {
   };
   let serial = 0;
 
-  async function handle(config, {fault, afterApplying}) {
+  async function handle(config, {fault, afterApplying, sentAt}) {
     const id = String((serial += 1));
     if (fault) {
       github.fail(({headers}) => headers['x-call'] === id, fault, {
@@ -39,7 +39,7 @@ export function connect(github) {
       }),
       {incoming: {socket: {end: () => (isDropped = true)}}},
     );
-    network.onHandled(config);
+    network.onHandled(config, sentAt);
     return isDropped
       ? undefined
       : {
@@ -51,7 +51,7 @@ export function connect(github) {
 
   axios.defaults.adapter = config =>
     new Promise((resolve, reject) => {
-      const fate = {...smooth(), ...network.fateOf(config)};
+      const fate = {...smooth(), ...network.fateOf(config), sentAt: Date.now()};
       const isRenewal = config.url.endsWith('/access_token');
       network.hasLostRenewal ||= isRenewal && Boolean(fate.afterApplying);
       const cancel = () => end(reject, new CanceledError());

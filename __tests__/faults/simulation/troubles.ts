@@ -57,8 +57,8 @@ export const interruptions = {
 
   async signOut(run) {
     run.mayBeSignedOut = true;
-    run.model.ledger.cutOff();
     await finish(run.phone.session().signOut());
+    run.model.ledger.cutOff();
   },
 };
 

@@ -5,7 +5,7 @@ import {tokenize} from './dialect';
 import type {Task} from './nodes';
 import {locateTasks, type LocatedTask} from './taskSyntax';
 
-export function tasksIn(body: string): LocatedTask[] {
+function tasksIn(body: string): LocatedTask[] {
   let tasks: LocatedTask[] = [];
   tokenize(body, blocks => {
     tasks = locateTasks(body, blocks);

@@ -1,4 +1,5 @@
 import {diffLines, diffWordsWithSpace} from 'diff';
+import {trimBody} from '../conversation';
 
 /** Lines that both texts have, or that only one has. */
 export interface Passage {
@@ -54,14 +55,14 @@ export function compareTexts(theirs: string, mine: string): Passage[] {
     const next = changes[index + 1];
     if (removed) {
       return replacement(
-        value.trimEnd(),
-        next?.added ? next.value.trimEnd() : '',
+        trimBody(value),
+        next?.added ? trimBody(next.value) : '',
       );
     }
     if (added) {
       return changes[index - 1]?.removed
         ? []
-        : replacement('', value.trimEnd());
+        : replacement('', trimBody(value));
     }
     return context(value);
   });

@@ -2,7 +2,7 @@ import {
   updateContent,
   type ContentSnapshot,
 } from '../../api/github/content/detail';
-import type {ItemText} from '../../domain/content/itemText';
+import {isSameText, type ItemText} from '../../domain/content/itemText';
 import type {Task} from '../../domain/markdown/nodes';
 import {toggleTask} from '../../domain/markdown/tasks';
 import {mergeEdit, type TextEdit} from '../../domain/textEdit/merge';
@@ -31,12 +31,13 @@ export const saveText = (
   account: Account,
   contentId: string,
   edit: ItemTextEdit,
+  onSaved?: () => unknown,
 ) =>
   rewriteText(
     account,
     holderOf(account, contentId),
     present => mergeEdit(edit, present),
-    {isQuiet: true},
+    {isQuiet: true, onSaved},
   );
 
 /** Flips one box in the body as GitHub has it now. */
@@ -62,11 +63,15 @@ export async function saveEdit(
   edit: ItemTextEdit,
 ): ReturnType<typeof saveText> {
   const kept = unsavedEditOf(account, contentId);
-  const outcome = await saveText(account, contentId, edit);
+  const typed = kept.get() ?? edit.edited;
   const draftItemId = kept.get()?.draftItemId;
-  if (outcome.ok) {
-    await kept.discard();
-  } else if (outcome.failure.kind === 'notFound' && draftItemId) {
+  const outcome = await saveText(account, contentId, edit, () => {
+    const now = kept.get();
+    return now && !isSameText(now, typed)
+      ? kept.keep({...now, base: edit.edited})
+      : kept.discard();
+  });
+  if (!outcome.ok && outcome.failure.kind === 'notFound' && draftItemId) {
     // Someone may have converted the draft while it was being edited.
     const issueId = await fetchContentIdOf(account, draftItemId);
     if (issueId && issueId !== contentId) {

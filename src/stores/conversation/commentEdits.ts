@@ -32,23 +32,29 @@ const holderOf = (
 });
 
 /** Saves without a toast, and discards the kept copy. It may fail with a `TextConflict`. */
-export async function saveCommentEdit(
+export function saveCommentEdit(
   account: Account,
   contentId: string,
   comment: CommentRef,
   {base, edited}: TextEdit<'body'>,
 ) {
   const edit = {base, edited: {body: trimBody(edited.body)}};
-  const outcome = await rewriteText(
+  const kept = unsavedCommentEdits.at(account, contentId);
+  const typed = kept.get()?.text;
+  function onSaved() {
+    const now = kept.get();
+    if (now?.id === comment.id) {
+      return now.text === typed
+        ? kept.discard()
+        : kept.keep({...now, base: edit.edited.body});
+    }
+  }
+  return rewriteText(
     account,
     holderOf(account, contentId, comment),
     present => mergeEdit(edit, present),
-    {isQuiet: true},
+    {isQuiet: true, onSaved},
   );
-  if (outcome.ok) {
-    await unsavedCommentEdits.at(account, contentId).discard();
-  }
-  return outcome;
 }
 
 export const toggleCommentTask = (

@@ -6,10 +6,11 @@ import {outcomeOf, valueOrThrow, type Outcome} from '../../domain/outcome';
 import {useDevice} from '../deviceStore';
 import type {Account} from '../scope';
 import {changePending} from './editStore';
+import {noteCutWrite, waitOutCutWrite} from './lateWrites';
 import {createTicket} from './queues';
 import {lookForWrite} from './sendOnce';
 import type {Intent, IntentResult, PlannedStep, Step, StepResult} from './step';
-import {dropDoubt, recheck, waitOutDoubt} from './unconfirmed';
+import {dropDoubt, recheck} from './unconfirmed';
 
 /** How long a step stays pending while a lagging list is asked about it. */
 const LAG_PATIENCE_MS = 3_000;
@@ -22,7 +23,7 @@ async function planStep(account: Account, step: Step) {
   };
   throwIfCancelled(account.signal);
   throwIfOffline();
-  await waitOutDoubt(account, step);
+  await waitOutCutWrite(account, step);
   throwIfOffline();
   return step.kind.plan(account, step.data);
 }
@@ -31,11 +32,16 @@ async function planStep(account: Account, step: Step) {
 async function sendStep(
   account: Account,
   github: GitHubClient,
+  step: Step,
   planned: PlannedStep<unknown>,
 ): Promise<Outcome<unknown>> {
   const sent = await outcomeOf(planned.send(github));
   if (sent.ok || !isInconclusive(sent.failure)) {
     return sent;
+  }
+  // GitHub has finished with a request that it answered, if only with an error.
+  if (sent.failure.kind === 'unreachable') {
+    noteCutWrite(account, step);
   }
   const value = await lookForWrite(
     account,
@@ -53,7 +59,7 @@ async function carryOut(
 ): Promise<StepResult & {followUps?: Step[]}> {
   try {
     const planned = valueOrThrow(plan);
-    const sent = await sendStep(account, github, planned);
+    const sent = await sendStep(account, github, step, planned);
     throwIfCancelled(account.signal);
     if (!sent.ok && isInconclusive(sent.failure)) {
       const {kind, message, facts} = sent.failure;
@@ -61,7 +67,7 @@ async function carryOut(
         step,
         status: 'unconfirmed',
         failure: new Failure(kind, message, {...facts, isUnconfirmed: true}),
-        verdict: recheck(account, step, planned, sent.failure),
+        verdict: recheck(account, step, planned),
       };
     }
     const value = valueOrThrow(sent);

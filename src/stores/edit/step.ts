@@ -10,6 +10,8 @@ export interface EditTarget {
   aspect: string;
   /** Other records whose queues the step also waits in, such as an item's content. */
   relatedIds?: (string | undefined)[];
+  /** Names what is written, if other targets write it too, such as a project's order. */
+  sharedValue?: string;
 }
 
 /** One write, worked out when its turn came. */

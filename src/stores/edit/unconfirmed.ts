@@ -1,32 +1,21 @@
-import {sleep} from '../../api/sleep';
 import {monotonicNow} from '../../domain/clock';
-import {isNoAccess, type Failure} from '../../domain/failure';
+import {isNoAccess} from '../../domain/failure';
 import {outcomeOf} from '../../domain/outcome';
 import {onResume, useDevice} from '../deviceStore';
 import {MAX_LAG_MS} from '../records/recordStore';
 import {useResourceStates} from '../resource/stateStore';
 import {perScope, type Account} from '../scope';
+import {landingDeadline} from './lateWrites';
 import {inTurn} from './queues';
 import type {PlannedStep, Step} from './step';
 
 const FIRST_RECHECK_MS = 2_000;
 const SLOWEST_RECHECK_MS = 120_000;
 
-/** By target: the last step, if it is unconfirmed, with the time until which it may still land. */
-const doubtsOf = perScope(
-  (_: Account) => new Map<string, {step: Step; landsBy: number}>(),
-);
+/** By target: the last step, if it is unconfirmed. */
+const doubtsOf = perScope((_: Account) => new Map<string, Step>());
 
 const keyOf = ({target}: Step) => `${target.id} ${target.aspect}`;
-
-/** Waits until an unanswered write to the same target can't land on top of this one. */
-export async function waitOutDoubt(account: Account, step: Step) {
-  const wait =
-    (doubtsOf(account).get(keyOf(step))?.landsBy ?? 0) - monotonicNow();
-  if (wait > 0) {
-    await sleep(wait, account.signal);
-  }
-}
 
 /** Once a step is done, it no longer matters what became of an earlier one. */
 export const dropDoubt = (account: Account, step: Step) =>
@@ -59,18 +48,13 @@ export async function recheck(
   account: Account,
   step: Step,
   planned: PlannedStep<unknown>,
-  cause: Failure,
 ): Promise<boolean | undefined> {
   const doubts = doubtsOf(account);
-  const landsBy = monotonicNow() + account.github.inDoubtUntil() - Date.now();
-  const showsBy = landsBy + (planned.readBackLags ? MAX_LAG_MS : 0);
+  const showsBy =
+    landingDeadline(account) + (planned.readBackLags ? MAX_LAG_MS : 0);
   const isWanted = () =>
-    !account.signal.aborted && doubts.get(keyOf(step))?.step === step;
-  // GitHub has finished with a request that it answered, if only with an error.
-  doubts.set(keyOf(step), {
-    step,
-    landsBy: cause.kind === 'unreachable' ? landsBy : 0,
-  });
+    !account.signal.aborted && doubts.get(keyOf(step)) === step;
+  doubts.set(keyOf(step), step);
 
   async function look(): Promise<boolean | undefined> {
     if (!isWanted() || !useDevice.of(account.app).getState().isOnline) {

@@ -99,7 +99,11 @@ async function explain(account: Account, change: FieldChange, error: unknown) {
 
 /** Sets or clears a field of an item. It is written even if the app already shows that value. */
 export const fieldStep: StepMaker<FieldChange, FieldChange> = defineStep({
-  target: ({item, field}) => itemTarget(item, field.id),
+  target: ({item, field}) => ({
+    ...itemTarget(item, field.id),
+    sharedValue:
+      field.issueFieldId && `${item.contentId} ${field.issueFieldId}`,
+  }),
 
   expectItem: (item, {field, value}) => withFieldValue(item, field.id, value),
 

@@ -3,6 +3,7 @@ import {
   updateItemPosition,
 } from '../../api/github/projectItem/itemChanges';
 import {fetchPredecessor} from '../../api/github/projectItem/position';
+import {monotonicNow} from '../../domain/clock';
 import {Failure} from '../../domain/failure';
 import {placeAfter, predecessorIn, reinsert} from '../../domain/lists';
 import type {ProjectItem} from '../../domain/project';
@@ -12,7 +13,7 @@ import type {
 } from '../../domain/projectItem/itemChange';
 import type {Position} from '../../domain/projectItem/slots';
 import {defineStep, runStep, type Step, type StepMaker} from '../edit';
-import {recordsOf} from '../records/recordStore';
+import {MAX_LAG_MS, recordsOf} from '../records/recordStore';
 import {perScope, type Account} from '../scope';
 import {fieldStep} from './fieldEdits';
 import {itemTarget} from './heldItems';
@@ -56,19 +57,25 @@ interface Placing extends Position {
   onlyIf?: Position;
 }
 
-/** Places that items left by this device's moves, where a lagging list may still show them. */
-const formerPlacesOf = perScope((_: Account) => new Set<string>());
+/** When this device moved items away from places, where a lagging list may still show them. */
+const formerPlacesOf = perScope((_: Account) => new Map<string, number>());
 
 /** Moves an item behind another, or to the top by null. */
 export const positionStep: StepMaker<Placing, true> = defineStep({
   // A position refers to other items, so a project's moves keep their order.
-  target: ({item}) => itemTarget(item, 'position', item.projectId),
+  target: ({item}) => ({
+    ...itemTarget(item, 'position', item.projectId),
+    sharedValue: `${item.projectId} order`,
+  }),
 
   expectOrder: (ids, {item, afterId}) => placeAfter(ids, item.id, afterId),
 
   async plan(account, {item, afterId, onlyIf}) {
     const formerPlaces = formerPlacesOf(account);
     const placeKey = (id: string | null) => `${item.id} ${id}`;
+    const wasJustLeft = (id: string | null) =>
+      monotonicNow() - (formerPlaces.get(placeKey(id)) ?? -Infinity) <
+      MAX_LAG_MS;
     const fetchPlace = () =>
       fetchPredecessor(
         account.github,
@@ -85,7 +92,7 @@ export const positionStep: StepMaker<Placing, true> = defineStep({
       const isUntouched =
         listed === undefined ||
         listed === onlyIf.afterId ||
-        formerPlaces.has(placeKey(listed));
+        wasJustLeft(listed);
       if (!isUntouched) {
         throw new Failure('changedSince');
       }
@@ -93,10 +100,12 @@ export const positionStep: StepMaker<Placing, true> = defineStep({
     return {
       send: github =>
         updateItemPosition(github, item, afterId).then(() => true),
-      readBack: async () => (await fetchPlace()) === afterId || undefined,
+      readBack: async () =>
+        (!wasJustLeft(afterId) && (await fetchPlace()) === afterId) ||
+        undefined,
       readBackLags: true,
       apply() {
-        formerPlaces.add(placeKey(former ?? null));
+        formerPlaces.set(placeKey(former ?? null), monotonicNow());
         return changeOrder(account, item.projectId, ids =>
           placeAfter(ids, item.id, afterId),
         );

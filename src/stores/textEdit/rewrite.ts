@@ -23,6 +23,12 @@ export interface TextHolder<Held, Part extends string> {
   store(held: Held): void | Promise<void>;
 }
 
+interface RewriteOptions {
+  isQuiet?: boolean;
+  /** Runs once GitHub is known to have the text, which can be long after a lost reply. */
+  onSaved?(): unknown;
+}
+
 const isEmpty = (change: object) => Object.keys(change).length === 0;
 
 /** Reads the present text, and sends the parts that `revise` wants otherwise. */
@@ -30,7 +36,7 @@ export function rewriteText<Held, Part extends string>(
   account: Account,
   holder: TextHolder<Held, Part>,
   revise: (present: Texts<Part>) => Partial<Texts<Part>>,
-  {isQuiet = false} = {},
+  {isQuiet, onSaved}: RewriteOptions = {},
 ): Promise<Outcome<Held>> {
   const rewriteStep = defineStep({
     target: () => holder.target,
@@ -40,7 +46,7 @@ export function rewriteText<Held, Part extends string>(
       const present = holder.textOf(held);
       const change = changedParts(present, revise(present));
       if (isEmpty(change)) {
-        return nothingToSend(held);
+        return nothingToSend(held, onSaved);
       }
       return {
         send: github => holder.send(github, held, change),
@@ -50,7 +56,10 @@ export function rewriteText<Held, Part extends string>(
             ? found
             : undefined;
         },
-        apply: found => holder.store(found),
+        async apply(found) {
+          await holder.store(found);
+          await onSaved?.();
+        },
       };
     },
   });

@@ -1,0 +1,96 @@
+import {MINUTE, SECOND} from '../../dev/github/world/time';
+import {saveEdit} from '../../src/stores/content/textEdits';
+import {unsavedEditOf} from '../../src/stores/content/unsavedEdits';
+import {runBulk} from '../../src/stores/edit/bulkStore';
+import {propertyIntent} from '../../src/stores/projectItem/bulkIntents';
+import {placeItem} from '../../src/stores/projectItem/itemEdits';
+import {HINGE, openShed} from '../edit/fixtures';
+import {finish, pass} from './simulation/time';
+
+test('a bulk removal takes away a label and an assignee that the app doesn’t show yet', async () => {
+  const {github, phone, shed, entry} = await openShed();
+  const {content} = shed.item('Ask mira');
+
+  for (const [property, unseen, removed] of [
+    ['labels', 'bug', ['bug', 'from another repository']],
+    ['assignees', 'ravi', entry('Ask ravi').content.assignees],
+  ]) {
+    github.edit(content, {[property]: [unseen]});
+    const intent = propertyIntent(phone.account, entry('Ask mira'), {
+      property,
+      removed,
+      added: [],
+    });
+    expect((await finish(runBulk(phone.account, [intent]))).failed).toEqual([]);
+    expect(content[property]).toEqual([]);
+  }
+});
+
+test('a move to the assignee that the app still shows is written', async () => {
+  const {github, shed, move} = await openShed();
+  const {content} = shed.item('Ask mira');
+  github.edit(content, {assignees: []});
+
+  await finish(move('Ask mira', 'mira', 'assignee'));
+
+  expect(content.assignees.map(({login}) => login)).toEqual(['mira']);
+});
+
+test('a cut write of the value that was there already doesn’t land on top of the next', async () => {
+  const {network, shed, move} = await openShed();
+  const fates = [{upMs: 8 * SECOND, cutMs: 100}];
+  network.fateOf = ({data}) => data.includes('mutation') && fates.pop();
+
+  await finish(move(HINGE, 'Todo'));
+  await finish(move(HINGE, 'Done'));
+  await pass(20 * SECOND);
+
+  expect(shed.value(HINGE)).toBe('Done');
+});
+
+test('a lagging list is no proof that an item went back to its old place', async () => {
+  const {github, phone, entry} = await openShed({listLag: 2 * MINUTE});
+  const place = afterId =>
+    finish(placeItem(phone.account, entry(HINGE).item, afterId));
+  await place(entry('Mend the roof').item.id);
+  github.fail('PlaceItem', 'drop');
+
+  expect((await place(null)).failure.facts.isUnconfirmed).toBe(true);
+});
+
+describe('an unconfirmed save of text that turns out to have arrived', () => {
+  async function afterCutSave() {
+    const stage = await openShed();
+    const {account} = stage.phone;
+    const {id} = stage.entry(HINGE).content;
+    const kept = unsavedEditOf(account, id);
+    function save() {
+      const {base, ...edited} = kept.get();
+      return saveEdit(account, id, {base, edited});
+    }
+    kept.keep({title: HINGE, body: 'Thin oil', base: {title: HINGE, body: ''}});
+    await stage.cutAfterWrite(save());
+    return {...stage, kept, save};
+  }
+
+  test('no longer counts as unsaved', async () => {
+    const {phone, kept} = await afterCutSave();
+    expect(kept.get()).toBeDefined();
+
+    phone.setOnline(true);
+    await pass(10 * SECOND);
+
+    expect(kept.get()).toBeUndefined();
+  });
+
+  test('is no conflict for what was typed since', async () => {
+    const {phone, shed, kept, save} = await afterCutSave();
+    kept.keep({...kept.get(), body: 'Thin oil, two drops'});
+
+    phone.setOnline(true);
+    await pass(10 * SECOND);
+    await finish(save());
+
+    expect(shed.item(HINGE).content.body).toBe('Thin oil, two drops');
+  });
+});
