@@ -4,7 +4,7 @@ import {
   sendListChange,
 } from '../../src/api/github/content/properties';
 import {addReview} from '../../src/api/github/conversation/comments';
-import {probeProjects} from '../../src/api/github/project/project';
+import {fetchProjectStamp} from '../../src/api/github/project/project';
 import {addDraftIssue} from '../../src/api/github/projectItem/creation';
 import {ItemsPageDocument} from '../../src/api/github/projectItem/generated/items';
 import {fetchStampsPage} from '../../src/api/github/projectItem/items';
@@ -73,7 +73,7 @@ assumption('Both ends', async () => {
 
 assumption('Project stamps', async () => {
   const stamp = async () =>
-    (await probeProjects(github, [project.id]))[0].updatedAt;
+    (await fetchProjectStamp(github, project.id)).updatedAt;
   const additions = {
     labels: await scratch.addLabel(),
     assignees: scratch.viewer,

@@ -1,5 +1,10 @@
+import {fetchContentRows} from '../../src/api/github/content/contentRows';
 import {fetchPersonalProjects} from '../../src/api/github/project/directory';
-import {probeProjects} from '../../src/api/github/project/project';
+import {
+  fetchProjectStamp,
+  fetchReadableIds,
+} from '../../src/api/github/project/project';
+import {fetchRecentChanges} from '../../src/api/github/projectItem/recentChanges';
 import {setUpScratch} from './support/scratch';
 import {onceCaughtUp} from './support/waiting';
 
@@ -16,10 +21,19 @@ test('a new project has a status field and a view, and is listed with its count'
     expect.arrayContaining(['Title', 'Assignees', 'Status']),
   );
 
-  await scratch.addItem(project, await scratch.addIssue());
+  const issue = await scratch.addIssue();
+  const item = await scratch.addItem(project, issue);
   const listed = expect.objectContaining({id: project.id, itemCount: 1});
   await onceCaughtUp(async () => {
     expect(await fetchPersonalProjects(github)).toContainEqual(listed);
-    expect(await probeProjects(github, [project.id])).toEqual([listed]);
+    expect((await fetchProjectStamp(github, project.id)).itemCount).toBe(1);
+    expect(
+      await fetchRecentChanges(github, project.id, Date.now()),
+    ).toMatchObject({stamps: [{id: item.id}], isWhole: true});
+  });
+  expect(await fetchReadableIds(github, [project.id])).toEqual([project.id]);
+  expect(await fetchContentRows(github, [issue.id])).toMatchObject({
+    contents: [{id: issue.id}],
+    goneIds: [],
   });
 });

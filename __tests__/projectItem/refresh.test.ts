@@ -109,7 +109,7 @@ test.each(['RATE_LIMITED', 'RATE_LIMIT'])(
 
 test('a long throttling is reported as such, and nothing more is sent during it', async () => {
   const {phone, github, project} = await opened(10);
-  github.fail('Probe', 'secondaryLimit');
+  github.fail('RecentChanges', 'secondaryLimit');
   await phone.refreshProject(project, 'background');
 
   const {failure, data} = await phone.refreshProject(project);

@@ -27,6 +27,8 @@ test('an answered review request stays away through a relaunch while search list
   const phone = await signedIn();
   const [contentId, ...others] = (await phone.open(myWork, bucket)).data
     .contentIds;
+  phone.github.settings.searchLag = Infinity;
+  phone.github.addReview(contentId, {by: 'mira', state: 'APPROVED'});
   await correctMyWork(phone.account, {bucket, contentId, belongs: false});
 
   const again = await phone.relaunch();

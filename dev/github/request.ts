@@ -12,6 +12,7 @@ export interface ErrorFault {
 export type Fault =
   | 'drop'
   | 'badGateway'
+  | 'proxyRefusal'
   | 'internal'
   | 'secondaryLimit'
   | {retryAfter: number}
@@ -35,6 +36,8 @@ export interface LoggedRequest {
   login?: string;
   app?: TokenHolder;
   points: number;
+  /** Of a GraphQL reply, uncompressed. */
+  replyBytes?: number;
   /** Milliseconds that the pace gives it. */
   processing: number;
   /** Requests under way when it arrived, itself included. */

@@ -23,6 +23,8 @@ export interface Settings {
   secondaryLimits: boolean;
   /** Leaves issue fields out of an item's values, as GitHub is reported to at times. */
   omitsIssueFieldValues: boolean;
+  /** What `updated:` in a project's filter goes by. GitHub doesn't say. */
+  updatedFilterReads: 'item' | 'content';
   /** Reads every issue search in the newer syntax, where repeated qualifiers must all hold. */
   advancedSearchOnly: boolean;
   /** `Type`, `Type.field` or `Type.field.argument`: what an older Enterprise Server lacks. */
@@ -47,6 +49,7 @@ export const DEFAULT_SETTINGS: Settings = {
   hourlyPoints: 5000,
   secondaryLimits: true,
   omitsIssueFieldValues: false,
+  updatedFilterReads: 'item',
   advancedSearchOnly: false,
   absentFromSchema: [],
   failingFields: [],

@@ -20,8 +20,6 @@ export type FailureKind =
   | 'tooHeavy'
   /** An answer lacks secondary details; the message lists them. */
   | 'incomplete'
-  /** A list's load stopped before its last page. */
-  | 'partial'
   /** The input was refused; the message says why. */
   | 'rejected'
   | 'server'

@@ -91,11 +91,6 @@ function describeCause({kind, message, facts}: Failure): FailureText {
         title: 'Some details are missing',
         detail: `GitHub couldn’t give ${message}.`,
       };
-    case 'partial':
-      return {
-        title: 'This list is incomplete',
-        detail: 'The rest loads with the next refresh.',
-      };
     case 'rejected':
       return {title: 'Not accepted', detail: message};
     case 'server':

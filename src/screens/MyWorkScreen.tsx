@@ -11,10 +11,10 @@ import {
   Screen,
   usePullToRefresh,
 } from '../components/layout';
-import type {MyWorkBucket, MyWorkList} from '../domain/myWork';
+import {BUCKETS, type MyWorkBucket, type MyWorkList} from '../domain/myWork';
 import {withCommas} from '../domain/text';
-import {myWork} from '../stores/myWork/myWork';
-import {useResource, useResources} from '../stores/resource';
+import {myWork, useMyWorkIds} from '../stores/myWork/myWork';
+import {usePrefetch, useResource, type ResourceState} from '../stores/resource';
 import {useAccount} from '../stores/scope';
 
 const SEGMENTS = [
@@ -23,37 +23,32 @@ const SEGMENTS = [
   {value: 'review_requested', label: 'Review requests'},
 ] as const;
 
-const BUCKETS = SEGMENTS.map(({value}) => value);
-
 const WHEN_EMPTY: Record<MyWorkBucket, string> = {
   assigned: 'Open issues with your name on them show up here.',
   authored_pr: 'Pull requests that you open show up here until they close.',
   review_requested: 'When someone asks for your review, it shows up here.',
 };
 
-const extentOf = ({contentIds: {length}, beyondLimit}: MyWorkList) =>
-  beyondLimit > 0
-    ? `Newest ${withCommas(length)} of ${withCommas(length + beyondLimit)}`
+function extentOf({data, isPartial}: ResourceState<MyWorkList>) {
+  return data && (isPartial || data.beyondLimit > 0)
+    ? `Newest ${withCommas(data.contentIds.length)} of ${withCommas(data.listing.total)}`
     : undefined;
+}
 
 export function MyWorkScreen() {
   const {privateRepositories} = useAccount().access;
   const [bucket, setBucket] = useState<MyWorkBucket>('assigned');
-  // All three load and refresh together, so each is there offline and at a tap.
-  const {refresh} = useResources(myWork, BUCKETS);
+  // All three load with the screen, so each is there offline and at a tap.
+  const refresh = usePrefetch(myWork, BUCKETS);
   const work = {...useResource(myWork, bucket), refresh};
+  const contentIds = useMyWorkIds(bucket, work.data);
   const refreshControl = usePullToRefresh(work);
 
   return (
     <Screen
       tabRoot
       title="My Work"
-      subtitle={
-        <ResourceAge
-          resource={work}
-          prefix={work.data && extentOf(work.data)}
-        />
-      }>
+      subtitle={<ResourceAge resource={work} prefix={extentOf(work)} />}>
       <View className={`${COLUMN} pt-3`}>
         <Segmented
           label="Kind of work"
@@ -71,7 +66,7 @@ export function MyWorkScreen() {
         )}
       </View>
       <ResourceView key={bucket} resource={work}>
-        {({contentIds}) =>
+        {() =>
           contentIds.length > 0 ? (
             <ContentList
               contentIds={contentIds}

@@ -1,13 +1,41 @@
 import pLimit from 'p-limit';
 import type {Content} from '../domain/content';
+import {toFailure, type Failure} from '../domain/failure';
 import {chunksOf} from '../domain/lists';
 import type {Project, ProjectItem} from '../domain/project';
 import type {Database, SqlStatement} from '../native/database';
+import {
+  CACHE_CAP,
+  evictOldest,
+  projectRemoval,
+  type EvictionCandidate,
+} from './cacheEviction';
 
 /** Raise it when a cached shape changes: a cache of another format is started afresh. */
 const CACHE_FORMAT = 2;
 const ROWS_PER_TRANSACTION = 400;
 const ROWS_PER_QUERY = 1_000;
+const SAVE_AGAIN_MS = 5_000;
+
+/** The records that a resource's data names. An item brings its content and project. */
+export interface RecordRefs {
+  contentIds?: readonly string[];
+  itemIds?: readonly string[];
+  /** Projects without their items. */
+  projectIds?: readonly string[];
+  /** A project with all of its items. */
+  wholeProjectId?: string;
+}
+
+export interface SavedResource {
+  id: string;
+  data: unknown;
+  holds?: RecordRefs;
+  fetchedAt?: number;
+  isPartial?: boolean;
+  isPinned?: boolean;
+  notice?: Pick<Failure, 'kind' | 'message' | 'facts'>;
+}
 
 export interface Cached {
   project: Project;
@@ -15,7 +43,7 @@ export interface Cached {
   content: Content;
   /** A project's item ids, by position. */
   order: {id: string; itemIds: string[]};
-  resource: {id: string; data: unknown; fetchedAt?: number};
+  resource: SavedResource;
 }
 
 type Kind = keyof Cached;
@@ -27,15 +55,21 @@ interface Change {
   value?: Cached[Kind];
 }
 
+const keyOf = (kind: Kind, id: string) => `${kind} ${id}`;
+
 /** One account's view of the cache. Nothing here rejects: a fault reads as a miss. */
 export interface Cache {
   read<K extends Kind>(kind: K, ids: readonly string[]): Promise<Cached[K][]>;
   itemsOfContent(contentId: string): Promise<ProjectItem[]>;
   write<K extends Kind>(kind: K, value: Cached[K]): void;
   remove(kind: Kind, id: string): void;
-  /** Rises each time a fault has emptied the cache. */
+  /** Removes a project's items, and the contents that nothing else names. */
+  removeItemsOf(projectId: string): void;
+  /** Evicts the oldest resources if the cache is over its cap. */
+  prune(isSpared: (resource: EvictionCandidate) => boolean): Promise<void>;
+  /** Rises each time records were lost, to damage or to eviction. */
   generation(): number;
-  /** Resolves once everything written so far is stored. */
+  /** Resolves once everything written so far is stored, or has failed to be. */
   flushed(): Promise<void>;
 }
 
@@ -77,6 +111,13 @@ function statementsFor(changes: Change[]): SqlStatement[] {
   return statements;
 }
 
+/** By SQLite's own words for it, or an entry that isn't JSON. */
+const isDamage = (error: unknown): boolean =>
+  error instanceof SyntaxError ||
+  /malformed|corrupt|not a database|no such (table|column)/i.test(
+    toFailure(error).message,
+  );
+
 /** The SQLite file behind the cache. It holds one account's data at a time. */
 export function createCacheFile(database: Database) {
   const inTurn = pLimit(1);
@@ -101,7 +142,10 @@ export function createCacheFile(database: Database) {
   function openFor(accountKey: string, signal: AbortSignal): Cache {
     const unsaved = new Map<string, Change>();
     let isClaimed = false;
+    let isSaveQueued = false;
     let generation = 0;
+    let retryTimer: ReturnType<typeof setTimeout> | undefined;
+    signal.addEventListener('abort', () => clearTimeout(retryTimer));
 
     const guarded = <Result>(work: () => Promise<Result>) =>
       inTurn(async () => {
@@ -114,12 +158,13 @@ export function createCacheFile(database: Database) {
             isClaimed = true;
           }
           return await work();
-        } catch {
-          // Corrupt or full. GitHub has all of it, so the cure is to start afresh.
-          isClaimed = false;
-          generation += 1;
-          unsaved.clear();
-          await erase();
+        } catch (error) {
+          // A full or locked disk passes. For damage, the cure is to start afresh.
+          if (isDamage(error)) {
+            isClaimed = false;
+            generation += 1;
+            await erase();
+          }
           return undefined;
         }
       });
@@ -144,28 +189,49 @@ export function createCacheFile(database: Database) {
           )),
         );
       }
-      return found;
+      if (unsaved.size === 0) {
+        return found;
+      }
+      return [
+        ...found.filter(({id}) => !unsaved.has(keyOf(kind, id))),
+        ...ids.flatMap(id => unsaved.get(keyOf(kind, id))?.value ?? []),
+      ] as Cached[K][];
     }
 
+    /** What fails to be stored stays unsaved, with everything after it. */
     async function save(): Promise<void> {
-      const changes = [...unsaved.values()];
-      unsaved.clear();
-      for (const chunk of chunksOf(changes, ROWS_PER_TRANSACTION)) {
-        if (!signal.aborted) {
-          await database.transact(statementsFor(chunk));
+      while (unsaved.size > 0 && !signal.aborted) {
+        for (const chunk of chunksOf([...unsaved], ROWS_PER_TRANSACTION)) {
+          if (!signal.aborted) {
+            await database.transact(statementsFor(chunk.map(([, it]) => it)));
+            chunk
+              .filter(([key, change]) => unsaved.get(key) === change)
+              .forEach(([key]) => unsaved.delete(key));
+          }
         }
+      }
+      isSaveQueued = false;
+    }
+
+    async function queueSave(): Promise<void> {
+      if (isSaveQueued) {
+        return;
+      }
+      isSaveQueued = true;
+      clearTimeout(retryTimer);
+      const isSaved = await guarded(() => save().then(() => true));
+      if (!isSaved && !signal.aborted) {
+        isSaveQueued = false;
+        retryTimer = setTimeout(queueSave, SAVE_AGAIN_MS);
       }
     }
 
     function note(change: Change): void {
-      const isSaveQueued = unsaved.size > 0;
-      const key = `${change.kind} ${change.id}`;
+      const key = keyOf(change.kind, change.id);
       // Moved to the end, so that a list is never stored ahead of what it names.
       unsaved.delete(key);
       unsaved.set(key, change);
-      if (!isSaveQueued) {
-        guarded(save);
-      }
+      queueSave();
     }
 
     return {
@@ -173,6 +239,17 @@ export function createCacheFile(database: Database) {
       itemsOfContent: contentId => select('content_id = ?', [contentId]),
       write: (kind, value) => note({kind, id: value.id, value}),
       remove: (kind, id) => note({kind, id}),
+      removeItemsOf: projectId =>
+        guarded(async () => {
+          await database.transact(projectRemoval(projectId));
+          generation += 1;
+        }),
+      prune: isSpared =>
+        guarded(async () => {
+          if (await evictOldest(database, CACHE_CAP, isSpared)) {
+            generation += 1;
+          }
+        }),
       generation: () => generation,
       flushed: () => inTurn(() => {}),
     };

@@ -64,6 +64,13 @@ function policyError(caller: Caller, owner: Owner, isPrivileged: boolean) {
   if (owner.__typename === 'User') {
     return undefined;
   }
+  if (owner.isIpRestricted) {
+    return apiError(
+      'FORBIDDEN',
+      `Although you appear to have the correct authorization credentials, the \`${owner.login}\` organization has an IP allow list enabled, and your IP address is not permitted to access this resource.`,
+      {saml_failure: false},
+    );
+  }
   if (owner.samlRequired) {
     return apiError(
       'FORBIDDEN',
@@ -88,6 +95,17 @@ export function disabledReason(caller: Caller, node: WorldNode) {
   }
   const place = placeOf(node);
   return place && policyError(caller, place.owner, place.isPrivate);
+}
+
+/** The organization whose lapsed single sign-on keeps a node out of lists, if any. */
+export function omittingOrganization(node: WorldNode) {
+  const owner =
+    node.__typename === 'Organization' ? node : placeOf(node)?.owner;
+  return owner?.__typename === 'Organization' &&
+    owner.samlRequired &&
+    owner.isOmittedWithoutSignOn
+    ? owner
+    : undefined;
 }
 
 /** A mutation's subject. What is invisible is reported as missing. */

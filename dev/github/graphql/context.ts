@@ -14,6 +14,8 @@ export interface Call extends Caller {
   fault?: ErrorFault;
   /** The project items in the reply, and whether their field values were read. */
   itemsRead: Map<unknown, boolean>;
+  /** The database ids of organizations that the reply leaves out for lack of single sign-on. */
+  omittedOrganizations: Set<number>;
 }
 
 /**

@@ -9,7 +9,7 @@ import {
 import {isRecord, type ErrorFault} from '../request';
 import type {WorldNode} from '../world/model';
 import {toStamp} from '../world/time';
-import {disabledReason, canSee} from './access';
+import {disabledReason, canSee, omittingOrganization} from './access';
 import {paginate} from './connection';
 import type {Call} from './context';
 import {injectedError, INTERNAL_MESSAGE, notImplemented} from './errors';
@@ -23,6 +23,14 @@ const isNode = (value: unknown): value is WorldNode =>
 
 const isVisible = (call: Call, value: unknown) =>
   !isNode(value) || canSee(call, value);
+
+function isListed(call: Call, row: unknown) {
+  const organization = isNode(row) && omittingOrganization(row);
+  if (organization) {
+    call.omittedOrganizations.add(organization.databaseId);
+  }
+  return !organization && isVisible(call, row);
+}
 
 /** The executor reports an error that it meets as a value, and leaves null there. */
 const orDisabledReason = (call: Call, value: unknown) =>
@@ -65,7 +73,7 @@ function shape(
   }
   if (type.name.endsWith('Connection')) {
     const {rows, ...extras} = isRecord(value) ? value : {rows: value};
-    const visible = (rows as unknown[]).filter(row => isVisible(call, row));
+    const visible = (rows as unknown[]).filter(row => isListed(call, row));
     return Object.assign(paginate(visible, args), extras);
   }
   const guard = (entry: unknown) =>

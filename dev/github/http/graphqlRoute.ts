@@ -24,6 +24,13 @@ const PACE = {request: 300, itemWithValues: 16, bareItem: 4};
 
 const TIME_LIMIT = 10_000;
 
+type Tally = Pick<Call, 'itemsRead' | 'omittedOrganizations'>;
+
+const signOnHeader = ({omittedOrganizations: ids}: Tally) =>
+  ids.size > 0
+    ? {'x-github-sso': `partial-results; organizations=${[...ids]}`}
+    : undefined;
+
 function spend(budget: Budget, cost: number, {user}: Token) {
   if (budget.remaining === 0) {
     throw apiError(
@@ -44,7 +51,7 @@ function run(
   {world, limits}: Host,
   token: Token,
   request: LoggedRequest,
-  itemsRead: Call['itemsRead'],
+  tally: Tally,
 ): ExecutionResult {
   const schema = githubSchema();
   const {document, operation, errors} = readDocument(
@@ -79,7 +86,7 @@ function run(
     viewer: token.user,
     rateLimit: {...budget, ...priced, used: budget.limit - budget.remaining},
     fault: partialFault(request.fault),
-    itemsRead,
+    ...tally,
   };
   return executeSync({
     schema,
@@ -118,12 +125,15 @@ export const graphqlRoute =
       });
     }
     const began = Date.now();
-    const itemsRead: Call['itemsRead'] = new Map();
+    const tally: Tally = {
+      itemsRead: new Map(),
+      omittedOrganizations: new Set(),
+    };
     const {data, errors} = orRefusal(() =>
-      run(host, c.get('token'), request, itemsRead),
+      run(host, c.get('token'), request, tally),
     );
     if (host.world.settings.paced) {
-      request.processing = [...itemsRead.values()].reduce(
+      request.processing = [...tally.itemsRead.values()].reduce(
         (sum, hasValues) =>
           sum + (hasValues ? PACE.itemWithValues : PACE.bareItem),
         PACE.request,
@@ -132,7 +142,9 @@ export const graphqlRoute =
         began + Math.min(request.processing, TIME_LIMIT) - Date.now(),
       );
     }
+    const reply = {data, errors: errors?.map(toWire)};
+    request.replyBytes = Buffer.byteLength(JSON.stringify(reply));
     return request.processing > TIME_LIMIT
       ? badGateway()
-      : Response.json({data, errors: errors?.map(toWire)});
+      : Response.json(reply, {headers: signOnHeader(tally)});
   };

@@ -3,12 +3,15 @@ import {injectedError, INTERNAL_MESSAGE, toWire} from '../graphql/errors';
 import type {Host, HostEnv} from '../host';
 import type {Fault} from '../request';
 import {partialFault} from './faults';
-import {badGateway, secondaryLimit} from './replies';
+import {badGateway, proxyRefusal, secondaryLimit} from './replies';
 import {STATUS_CODES} from 'node:http';
 
 function faultyReply(fault: Exclude<Fault, 'drop'>) {
   if (fault === 'badGateway') {
     return badGateway();
+  }
+  if (fault === 'proxyRefusal') {
+    return proxyRefusal();
   }
   if (fault === 'internal') {
     return Response.json({data: null, errors: [{message: INTERNAL_MESSAGE}]});

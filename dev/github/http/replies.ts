@@ -21,8 +21,12 @@ export const secondaryLimit = (retryAfter?: number) =>
     retryAfter === undefined ? {} : {'retry-after': String(retryAfter)},
   );
 
-export const badGateway = () =>
+const errorPage = (status: number, title: string) =>
   new Response(
-    '<html><head><title>502 Bad Gateway</title></head><body><h1>502 Bad Gateway</h1></body></html>',
-    {status: 502, headers: {'content-type': 'text/html'}},
+    `<html><head><title>${title}</title></head><body><h1>${title}</h1></body></html>`,
+    {status, headers: {'content-type': 'text/html'}},
   );
+
+export const badGateway = () => errorPage(502, '502 Bad Gateway');
+
+export const proxyRefusal = () => errorPage(403, 'Blocked by network policy');

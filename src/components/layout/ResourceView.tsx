@@ -4,7 +4,13 @@ import {useSignIn} from '../../stores/auth/signInStore';
 import {useIsOnline} from '../../stores/deviceStore';
 import type {LiveResource} from '../../stores/resource';
 import {useColors} from '../../theme';
-import {EmptyState, ErrorState, FailureNotice, Skeleton} from '../common';
+import {
+  EmptyState,
+  ErrorState,
+  FailureNotice,
+  Notice,
+  Skeleton,
+} from '../common';
 import {COLUMN} from './Screen';
 import {UpdatedAgo} from './UpdatedAgo';
 
@@ -46,16 +52,26 @@ export function ResourcePlaceholder({
 
 /** Says why the data on screen is old or has holes. */
 export function ResourceNotice({
-  resource: {failure, notice, refresh},
+  resource: {failure, notice, isPartial, isLoading, refresh},
 }: ResourceProps) {
   const cause = failure ?? notice;
-  return cause ? (
-    <View className={`${COLUMN} pt-3`}>
-      <FailureNotice
-        failure={cause}
-        tone="caution"
-        onRetry={failure && refresh}
-      />
+  const isCutShort = isPartial && !isLoading;
+  return cause || isCutShort ? (
+    <View className={`${COLUMN} gap-2 pt-3`}>
+      {cause && (
+        <FailureNotice
+          failure={cause}
+          tone="caution"
+          onRetry={failure && refresh}
+        />
+      )}
+      {isCutShort && (
+        <Notice
+          tone="caution"
+          title="This list is incomplete"
+          detail="The rest loads with the next refresh."
+        />
+      )}
     </View>
   ) : null;
 }

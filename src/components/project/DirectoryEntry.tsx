@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import {View} from 'react-native';
 import type {ProjectSummary} from '../../domain/project';
 import {countOf} from '../../domain/text';
+import {useItemCount} from '../../stores/projectItem/sync/itemCount';
 import {Icon, Pressable, ROW_FRAME, Text} from '../common';
 import {useRouter} from '../layout';
 import {FollowStar} from './FollowStar';
@@ -22,6 +23,7 @@ function summaryOf({
 
 export function DirectoryEntry({project}: {project: ProjectSummary}) {
   const {openScreen} = useRouter();
+  const itemCount = useItemCount(project);
   // The star lies over the row, since a button may not hold another.
   return (
     <View className="justify-center">
@@ -44,7 +46,7 @@ export function DirectoryEntry({project}: {project: ProjectSummary}) {
             {project.title}
           </Text>
           <Text size="caption" tone="ink-faint">
-            {summaryOf(project)}
+            {summaryOf({...project, itemCount})}
           </Text>
         </View>
       </Pressable>

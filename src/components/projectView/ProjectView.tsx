@@ -6,6 +6,7 @@ import {
   useProjectItems,
   type ProjectItems,
 } from '../../stores/projectItem/sync/projectItems';
+import {useViewItemsFirst} from '../../stores/projectItem/sync/viewItems';
 import {useItemView} from '../../stores/projectView/itemView';
 import {
   MAX_SELECTED,
@@ -70,6 +71,7 @@ export function ProjectView({
     entries,
     isWide ? 'wide' : 'narrow',
   );
+  useViewItemsFirst(view, items);
   const modes = useScreenControls(view);
   const {controls, addingTo, movingId} = modes;
   const selectedCount = useSelection(

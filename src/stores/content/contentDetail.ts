@@ -5,6 +5,7 @@ import {
 import type {Reader} from '../../api/github/transport/reader';
 import type {Detail} from '../../domain/content/detail';
 import {toFailure} from '../../domain/failure';
+import {dropFromMyWork} from '../myWork/corrections';
 import {knownItemsOfContent} from '../projectItem/heldItems';
 import {rereadItems} from '../projectItem/sync/reread';
 import {recordsOf} from '../records/recordStore';
@@ -31,6 +32,7 @@ export const contentDetail = defineResource<string, Detail>({
       return detail;
     } catch (error) {
       if (toFailure(error).kind === 'notFound') {
+        await dropFromMyWork(account, contentId);
         // Its items went with it or, if it was a draft, may now hold an issue.
         await rereadItems(
           account,

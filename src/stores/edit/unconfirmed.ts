@@ -2,7 +2,7 @@ import {monotonicNow} from '../../domain/clock';
 import {isNoAccess} from '../../domain/failure';
 import {outcomeOf} from '../../domain/outcome';
 import {onResume, useDevice} from '../deviceStore';
-import {MAX_LAG_MS} from '../records/recordStore';
+import {MAX_LAG_MS} from '../../domain/projectItem/syncStrategy';
 import {useResourceStates} from '../resource/stateStore';
 import {perScope, type Account} from '../scope';
 import {landingDeadline} from './lateWrites';

@@ -1,5 +1,6 @@
 import type {ContentSnapshot} from '../../api/github/content/detail';
 import {isClosed, type Content} from '../../domain/content';
+import {BUCKETS, canBelong} from '../../domain/myWork';
 import type {Account} from '../scope';
 import {correctMyWork} from './myWork';
 
@@ -7,10 +8,15 @@ export const correctAssigned = (account: Account, issue: Content) =>
   correctMyWork(account, {
     bucket: 'assigned',
     contentId: issue.id,
-    belongs:
-      !isClosed(issue) &&
-      issue.assignees.some(({id}) => id === account.viewer.id),
+    belongs: canBelong('assigned', issue, account.viewer.id),
   });
+
+export const dropFromMyWork = (account: Account, contentId: string) =>
+  Promise.all(
+    BUCKETS.map(bucket =>
+      correctMyWork(account, {bucket, contentId, belongs: false}),
+    ),
+  );
 
 /** Puts edited content into My Work, or takes it out, ahead of GitHub's search. */
 export async function placeInMyWork(

@@ -1,60 +1,122 @@
-import {searchContent} from '../../api/github/search/search';
-import {allPages} from '../../api/github/transport/paging';
-import type {Content} from '../../domain/content';
-import {union} from '../../domain/lists';
-import type {Correction, MyWorkBucket, MyWorkList} from '../../domain/myWork';
-import {defineResource, loaderOf} from '../resource';
-import type {Account} from '../scope';
+import {useShallow} from 'zustand/react/shallow';
+import {fetchContentRows} from '../../api/github/content/contentRows';
+import {fetchReviewSummary} from '../../api/github/review/review';
+import {isRecent} from '../../domain/clock';
+import {isBlocked} from '../../domain/failure';
+import {lastOfEach, union} from '../../domain/lists';
+import {
+  canBelong,
+  corrected,
+  SEARCH_LIMIT,
+  type Correction,
+  type Listing,
+  type MyWorkBucket,
+  type MyWorkList,
+} from '../../domain/myWork';
+import {recordsOf, useRecords} from '../records/recordStore';
+import {
+  defineResource,
+  loaderOf,
+  rowsInView,
+  type FetchContext,
+} from '../resource';
+import {useAccount, type Account} from '../scope';
+import {readListing} from './listing';
 
-const QUALIFIERS: Record<MyWorkBucket, string> = {
-  assigned: 'is:issue is:open assignee:@me',
-  authored_pr: 'is:pr is:open author:@me',
-  review_requested: 'is:pr is:open review-requested:@me',
-};
-const PAGE_SIZE = 50;
-const SEARCH_LIMIT = 1_000;
+type Context = FetchContext<MyWorkList>;
+
 const SEARCH_LAG_MS = 120_000;
 
-function corrected(ids: string[], {contentId, belongs}: Correction): string[] {
-  if (!belongs) {
-    return ids.filter(id => id !== contentId);
-  }
-  return ids.includes(contentId) ? ids : [contentId, ...ids];
+/** Leaves out what has been seen closed or reassigned, on any screen. */
+function stillBelonging(account: Account, bucket: MyWorkBucket, ids: string[]) {
+  const {contents} = recordsOf(account);
+  return ids.filter(id => {
+    const content = contents.get(id);
+    return !content || canBelong(bucket, content, account.viewer.id);
+  });
+}
+
+export function useMyWorkIds(bucket: MyWorkBucket, list?: MyWorkList) {
+  const account = useAccount();
+  return useRecords(
+    useShallow(() => stillBelonging(account, bucket, list?.contentIds ?? [])),
+  );
+}
+
+async function isReviewRequested({account, github}: Context, id: string) {
+  const found = await fetchReviewSummary(github, id).catch(() => undefined);
+  return found?.summary.reviewers.some(
+    ({person, stance}) =>
+      stance === 'requested' && person?.login === account.viewer.login,
+  );
+}
+
+/** A row says whether it was reopened or assigned again, but not whether its review is wanted again. */
+async function stillStanding(
+  bucket: MyWorkBucket,
+  corrections: Correction[],
+  {ids}: Listing,
+  context: Context,
+): Promise<Correction[]> {
+  const areOvertaken = await Promise.all(
+    corrections.map(
+      ({contentId, belongs}) =>
+        !belongs &&
+        ids.includes(contentId) &&
+        (bucket !== 'review_requested' ||
+          isReviewRequested(context, contentId)),
+    ),
+  );
+  return corrections.filter((_, index) => !areOvertaken[index]);
 }
 
 export const myWork = defineResource<MyWorkBucket, MyWorkList>({
   name: 'myWork',
-  holds: ({contentIds}) => ({contentIds}),
+  isPinned: true,
+  holds: ({contentIds, listing}) => ({
+    contentIds: union(contentIds, listing.ids),
+  }),
 
-  async fetch(bucket, {github, previous, put, publish}) {
-    const query = `${QUALIFIERS[bucket]} archived:false sort:updated-desc`;
-    const corrections = (previous?.corrections ?? []).filter(
-      ({madeAt}) => Date.now() - madeAt < SEARCH_LAG_MS,
+  async fetch(bucket, context) {
+    const {account, github, previous, put, publish} = context;
+    const shownIds = previous?.contentIds ?? [];
+    const recent = (previous?.corrections ?? []).filter(({madeAt}) =>
+      isRecent(madeAt, SEARCH_LAG_MS),
     );
-    let total = 0;
-    const listOf = (contents: Content[]): MyWorkList => ({
-      beyondLimit: Math.max(0, total - SEARCH_LIMIT),
+    const listOf = (listing: Listing, ids: string[], corrections = recent) => ({
+      listing,
       corrections,
-      contentIds: corrections.reduce(
-        corrected,
-        union(contents.map(({id}) => id)),
-      ),
+      beyondLimit: Math.max(0, listing.total - SEARCH_LIMIT),
+      contentIds: stillBelonging(account, bucket, ids),
     });
 
-    const contents = await allPages(
-      async range => {
-        const page = await searchContent(github, query, range);
-        put({contents: page.nodes});
-        total = page.total;
-        return page;
-      },
-      {
-        pageSize: PAGE_SIZE,
-        // A list that is already on screen must not shrink to its first page.
-        onProgress: previous ? undefined : soFar => publish(listOf(soFar)),
-      },
+    const {listing, readIds, readInFullAt} = await readListing(
+      bucket,
+      context,
+      // A list that is already on screen must not shrink to its first page.
+      soFar =>
+        soFar.ids.length > shownIds.length &&
+        publish(listOf(soFar, recent.reduce(corrected, soFar.ids))),
     );
-    return listOf(contents);
+    const corrections = await stillStanding(bucket, recent, listing, context);
+    const ids = corrections.reduce(corrected, listing.ids);
+
+    const cause = context.notice();
+    const missedIds =
+      cause && isBlocked(cause) ? shownIds.filter(id => !ids.includes(id)) : [];
+    const doubtedIds = [...rowsInView(account), ...corrections]
+      .flatMap(({contentId}) => contentId ?? [])
+      .filter(id => ids.includes(id) && !readIds.includes(id));
+    const found = await fetchContentRows(github, union(doubtedIds, missedIds));
+    put(found);
+    // What can't be read by id either is withheld for now, and keeps its row.
+    const withheldIds = missedIds.filter(
+      id => !found.contents.some(content => content.id === id),
+    );
+    const keptIds = union(ids, withheldIds).filter(
+      id => !found.goneIds.includes(id),
+    );
+    return {...listOf(listing, keptIds, corrections), readInFullAt};
   },
 });
 
@@ -66,7 +128,10 @@ export function correctMyWork(
   const correction = {...change, madeAt: Date.now()};
   return loaderOf(account, myWork, bucket).update(list => ({
     ...list,
-    corrections: [...list.corrections, correction],
+    corrections: lastOfEach(
+      [...list.corrections, correction],
+      ({contentId}) => contentId,
+    ),
     contentIds: corrected(list.contentIds, correction),
   }));
 }

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import {probeProjects} from '../../api/github/project/project';
+import {fetchReadableIds} from '../../api/github/project/project';
 import type {Failure} from '../../domain/failure';
 import {outcomeOf, valueOrThrow} from '../../domain/outcome';
 import {
@@ -60,10 +60,10 @@ async function claimReadable(account: Account): Promise<void> {
   const viewedIds = views.values.flatMap(({scope}) =>
     scope.kind === 'project' ? scope.projectId : [],
   );
-  const found = await probeProjects(account.github, [
+  const readableIds = await fetchReadableIds(account.github, [
     ...new Set([...followedIds, ...viewedIds]),
   ]);
-  const canRead = (projectId: string) => found.some(({id}) => id === projectId);
+  const canRead = (projectId: string) => readableIds.includes(projectId);
   const getsFollowed = followedIds.length === 0 || followedIds.some(canRead);
 
   // Views first: once the follows are gone, nothing says whose a view of Followed is.

@@ -48,6 +48,7 @@ export const projectIn = (
 /** Every project that the viewer can browse. Its only key is null. */
 export const projectDirectory = defineResource<null, ProjectDirectory>({
   name: 'projectDirectory',
+  isPinned: true,
   async fetch(_, {account: {access}, github, notice, previous, publish}) {
     if (!access.readProjects) {
       throw new Failure('missingScope');

@@ -14,11 +14,11 @@ import {
   type IntentResult,
   type Step,
 } from '../edit';
-import {idOf, stateIn, useResourceStates} from '../resource/stateStore';
+import {useHeldState} from '../resource';
 import type {Account} from '../scope';
 import {toastsOf} from '../toastStore';
 import {itemStep, positionStep} from './itemEdits';
-import {projectSync, type ProjectSync} from './sync/projectSync';
+import {projectSync} from './sync/projectSync';
 
 export interface Move {
   /** Its value is written even if the item already shows there. Leave it out to only reorder. */
@@ -28,11 +28,7 @@ export interface Move {
 
 /** Until a project's first load ends, the last item in view isn't its last. */
 export const useIsOrderComplete = (projectId: string): boolean =>
-  useResourceStates(
-    states =>
-      stateIn<ProjectSync>(states, idOf(projectSync, projectId)).data
-        ?.isComplete ?? false,
-  );
+  useHeldState(projectSync, projectId).data?.isComplete ?? false;
 
 /** The steps that put an entry in a group. */
 export function groupSteps(

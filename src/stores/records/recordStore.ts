@@ -1,11 +1,10 @@
+import {isRecent} from '../../domain/clock';
 import type {Content} from '../../domain/content';
 import {isSameList, union} from '../../domain/lists';
 import type {Project, ProjectItem, Records} from '../../domain/project';
+import {MAX_LAG_MS} from '../../domain/projectItem/syncStrategy';
 import {defineAccountStore, type Account} from '../scope';
 import {openRemovedItems} from './removedItems';
-
-/** GitHub's lists trail a write by seconds as a rule, and at times by minutes. */
-export const MAX_LAG_MS = 5 * 60_000;
 
 type ItemEffect = (item: ProjectItem) => ProjectItem;
 
@@ -40,7 +39,7 @@ export interface RecordState {
   setOrder(projectId: string, itemIds: string[]): void;
   /** Fills gaps from the cache. */
   adopt(records: Records, orders?: {id: string; itemIds: string[]}[]): void;
-  /** Writes every record again if a fault has emptied the cache. */
+  /** Writes every record again if the cache has lost some. */
   refillCache(): void;
   /** Frees memory. The cache keeps the records. */
   release(recordIds: Iterable<string>, orderIds?: Iterable<string>): void;
@@ -148,8 +147,7 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
 
     wasJustAmended: id =>
       removed.has(id) ||
-      Date.now() - (amendedAt.get(id) ?? items.get(id)?.amendedAt ?? 0) <
-        MAX_LAG_MS,
+      isRecent(amendedAt.get(id) ?? items.get(id)?.amendedAt, MAX_LAG_MS),
 
     removeItem(id) {
       removed.add(id);

@@ -10,7 +10,7 @@ import {useShallow} from 'zustand/react/shallow';
 import {useAccount} from '../scope';
 import {loaderOf, watchResource} from './registry';
 import {idOf, stateIn, useResourceStates} from './stateStore';
-import type {Resource, ResourceState} from './types';
+import type {LoadReason, Resource, ResourceState} from './types';
 
 /** Whether the surrounding screen is the one in view. The navigators provide it. */
 export const VisibilityContext = createContext(true);
@@ -48,6 +48,32 @@ export function useResources<Key, Data>(
   return {states, refresh};
 }
 
+/** Loads keys whenever the screen comes into view, but not on the timer. Keep `keys` stable. Gives their `refresh`. */
+export function usePrefetch<Key, Data>(
+  resource: Resource<Key, Data>,
+  keys: readonly NoInfer<Key>[],
+): () => void {
+  const account = useAccount();
+  const isVisible = useContext(VisibilityContext);
+  const loadAll = useCallback(
+    (reason: LoadReason) =>
+      keys.forEach(key => loaderOf(account, resource, key).load(reason)),
+    [account, resource, keys],
+  );
+
+  useEffect(() => {
+    const stops = keys.map(key =>
+      watchResource(account, resource, key, {isVisible: false}),
+    );
+    if (isVisible) {
+      loadAll('open');
+    }
+    return () => stops.forEach(stop => stop());
+  }, [account, resource, keys, isVisible, loadAll]);
+
+  return useCallback(() => loadAll('pull'), [loadAll]);
+}
+
 /** The cache at once, then GitHub's answer. An undefined key loads nothing. */
 export function useResource<Key, Data>(
   resource: Resource<Key, Data>,
@@ -60,6 +86,12 @@ export function useResource<Key, Data>(
   const state = states[0] ?? UNASKED;
   return useMemo(() => ({...state, refresh}), [state, refresh]);
 }
+
+/** What is in memory, without loading anything. */
+export const useHeldState = <Key, Data>(
+  resource: Resource<Key, Data>,
+  key: NoInfer<Key>,
+) => useResourceStates(all => stateIn<Data>(all, idOf(resource, key)));
 
 /** The pages of a list that were asked for so far. Another key starts again from the first. */
 export function usePages<

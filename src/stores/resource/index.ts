@@ -2,13 +2,16 @@ import type {Resource} from './types';
 
 export {restoreRecords} from './recordRefs';
 export {
+  useHeldState,
   usePages,
+  usePrefetch,
   useResource,
   useResources,
   VisibilityContext,
   type LiveResource,
 } from './hooks';
 export {loaderOf, watchResource} from './registry';
+export {rowsInView, useRowInView, watchRow} from './rowsInView';
 export type {FetchContext, ResourceState} from './types';
 
 export const defineResource = <Key, Data>(resource: Resource<Key, Data>) =>

@@ -1,30 +1,42 @@
 import {readerWith} from '../../api/github/transport/reader';
 import type {Priority} from '../../api/github/transport/readQueue';
 import {throwIfCancelled} from '../../api/sleep';
+import {monotonicNow} from '../../domain/clock';
 import {Failure, isNoAccess, toFailure} from '../../domain/failure';
 import {useDevice} from '../deviceStore';
 import {recordsOf} from '../records/recordStore';
 import type {Account} from '../scope';
 import {restoreRecords, type RecordRefs} from './recordRefs';
+import {fromSaved, toSaved} from './savedState';
 import {idOf, stateIn, useResourceStates} from './stateStore';
+import {FRESH_MS, retryDelay} from './timing';
 import type {LoadReason, Resource, ResourceState} from './types';
 
-const FRESH_MS = 30_000;
-const SOONEST_RETRY_MS = 5_000;
-/** A long read spends many points, so it earns a rest of this many times its length. */
-const REST_FACTOR = 8;
 const AT_REST = {isLoading: false, isRefreshing: false};
 
 export type Loader<Data> = ReturnType<typeof createLoader<unknown, Data>>;
+
+/** What a loader needs of the account's others. */
+export interface LoaderPeers {
+  visibleKeysOf(resourceName: string): unknown[];
+  /** Frees those of the records that no loader holds. */
+  release(recordRefs: RecordRefs): void;
+}
 
 /** Loads one key of one resource: the cache first, then one fetch at a time. */
 export function createLoader<Key, Data>(
   account: Account,
   resource: Resource<Key, Data>,
   key: Key,
+  peers: LoaderPeers,
 ) {
   const {cache} = account;
-  const {isCached = true, staleAfterMs = FRESH_MS} = resource;
+  const {
+    isCached = true,
+    isBulky = false,
+    isPinned,
+    staleAfterMs = FRESH_MS,
+  } = resource;
   const id = idOf(resource, key);
   const states = useResourceStates.of(account);
   const records = recordsOf(account);
@@ -32,12 +44,14 @@ export function createLoader<Key, Data>(
   let restored: Promise<void> | undefined;
   let running: {life: AbortController; done: Promise<void>} | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let succeededAt: number | undefined;
-  let restsUntil = 0;
+  let succeededAt = -Infinity;
+  let triedAt = monotonicNow();
+  let fruitlessTries = 0;
   let isRestoring = false;
   let isClosed = false;
 
   const state = () => stateIn<Data>(states.getState(), id);
+  const isMissing = () => state().data === undefined || !!state().isPartial;
   const recordRefsOf = (data: Data | undefined): RecordRefs =>
     (data !== undefined && resource.holds?.(data, key)) || {};
 
@@ -48,10 +62,12 @@ export function createLoader<Key, Data>(
   }
 
   function store(data: Data, changes: Partial<ResourceState<Data>> = {}): void {
-    show({data, fetchedAt: state().fetchedAt ?? Date.now(), ...changes});
+    const next = {fetchedAt: Date.now(), ...state(), data, ...changes};
+    show(next);
     if (isCached) {
+      const holds = recordRefsOf(data);
       records.refillCache();
-      cache.write('resource', {id, data, fetchedAt: state().fetchedAt});
+      cache.write('resource', {id, holds, isPinned, ...toSaved(next)});
     }
   }
 
@@ -59,36 +75,40 @@ export function createLoader<Key, Data>(
     isRestoring = true;
     const [saved] = isCached ? await cache.read('resource', [id]) : [];
     if (saved) {
-      const data = saved.data as Data;
-      await restoreRecords(account, recordRefsOf(data), () =>
-        show({data, fetchedAt: saved.fetchedAt}),
-      );
+      const kept = fromSaved<Data>(saved);
+      await restoreRecords(account, recordRefsOf(kept.data), () => show(kept));
     }
     isRestoring = false;
   }
 
-  function priority(): Priority {
-    if (watchers.visible === 0 || !state().isLoading) {
-      return resource.isBulky || watchers.mounted > 0
-        ? 'background'
-        : 'interactive';
+  function priority(ifBulky: Priority): Priority {
+    if (watchers.visible > 0 && state().isLoading) {
+      return isBulky ? ifBulky : 'interactive';
     }
-    if (!resource.isBulky) {
-      return 'interactive';
+    return isBulky || watchers.mounted > 0 ? 'background' : 'interactive';
+  }
+
+  function forget(): void {
+    const held = recordRefsOf(state().data);
+    states.setState({[id]: AT_REST});
+    cache.remove('resource', id);
+    if (held.wholeProjectId) {
+      peers.release(held);
+      cache.removeItemsOf(held.wholeProjectId);
     }
-    return state().data === undefined ? 'screenful' : 'visible';
   }
 
   function fail(failure: Failure): void {
-    show({...AT_REST, failure});
     if (isNoAccess(failure)) {
-      show({data: undefined, fetchedAt: undefined});
-      cache.remove('resource', id);
+      forget();
     }
-    if (failure.facts.retryAt) {
+    show({...AT_REST, failure});
+    const canResume = isBulky && !!state().isPartial;
+    const delay = retryDelay(failure, canResume, fruitlessTries++);
+    if (delay) {
       retryTimer = setTimeout(
         () => watchers.mounted > 0 && load('open'),
-        Math.max(SOONEST_RETRY_MS, failure.facts.retryAt - Date.now()),
+        delay,
       );
     }
   }
@@ -96,7 +116,7 @@ export function createLoader<Key, Data>(
   async function fetch(reason: LoadReason, life: AbortController) {
     const {signal} = life;
     const asOf = records.mark();
-    const startedAt = Date.now();
+    const {data: previous, notice: previousNotice} = state();
     let notice: Failure | undefined;
     const whileWanted =
       <Value>(apply: (value: Value) => void) =>
@@ -104,13 +124,21 @@ export function createLoader<Key, Data>(
         throwIfCancelled(signal);
         apply(value);
       };
-    const complete = whileWanted((data: Data) => {
-      succeededAt = Date.now();
-      // Data that was only confirmed still has the holes that it had.
-      const cause =
-        notice ?? (data === state().data ? state().notice : undefined);
-      store(data, {...AT_REST, fetchedAt: succeededAt, notice: cause});
+    const publish = whileWanted((data: Data) => {
+      fruitlessTries = 0;
+      store(data, {notice, isPartial: true});
     });
+    const complete = whileWanted((data: Data) => {
+      succeededAt = monotonicNow();
+      const fetchedAt = Date.now();
+      store(data, {...AT_REST, fetchedAt, notice, isPartial: false});
+    });
+    const readerAt = (ifBulky: Priority) =>
+      readerWith(
+        account.github,
+        {signal, priority: () => priority(ifBulky)},
+        cause => (notice = cause),
+      );
 
     show({
       isLoading: true,
@@ -123,20 +151,21 @@ export function createLoader<Key, Data>(
           account,
           signal,
           reason,
+          previous,
+          previousNotice,
+          publish,
           complete,
-          previous: state().data,
+          visibleKeys: () => peers.visibleKeysOf(resource.name),
           notice: () => notice,
+          keepNotice: () => (notice ??= previousNotice),
           put: whileWanted(fetched => records.put(fetched, asOf)),
-          publish: whileWanted(store),
-          github: readerWith(account.github, {signal, priority}, cause => {
-            notice = cause;
-          }),
+          github: readerAt('visible'),
+          screenful: readerAt('screenful'),
         }),
       );
-      restsUntil = Date.now() + (Date.now() - startedAt) * REST_FACTOR;
     } catch (error) {
       if (!signal.aborted) {
-        succeededAt = undefined;
+        expire();
         fail(toFailure(error));
       }
     } finally {
@@ -147,28 +176,39 @@ export function createLoader<Key, Data>(
 
   const activeRun = () => (running?.life.signal.aborted ? undefined : running);
 
+  /** The data loads again when it is next opened. */
+  function expire(): void {
+    succeededAt = -Infinity;
+  }
+
   function isDue(reason: LoadReason): boolean {
-    const isFresh = succeededAt && Date.now() - succeededAt < staleAfterMs;
-    if (reason === 'background') {
-      return (
-        !account.github.isBudgetLow() && !(isFresh && staleAfterMs === Infinity)
-      );
+    const isFresh = monotonicNow() - succeededAt < staleAfterMs;
+    if (reason !== 'background') {
+      return reason !== 'open' || !isFresh;
     }
-    return reason !== 'open' || !isFresh;
+    const changesRarely = staleAfterMs > FRESH_MS;
+    return (
+      isMissing() ||
+      !(account.github.isBudgetLow() || (isFresh && changesRarely))
+    );
   }
 
   async function load(reason: LoadReason): Promise<ResourceState<Data>> {
     await (restored ??= restore());
     const startsOver =
       reason === 'changed' || (reason === 'pull' && !state().isRefreshing);
-    if (!isClosed && (activeRun() ? startsOver : isDue(reason))) {
+    const begins = !isClosed && (activeRun() ? startsOver : isDue(reason));
+    if (begins || reason === 'background') {
+      triedAt = monotonicNow();
+    }
+    if (begins) {
       clearTimeout(retryTimer);
       running?.life.abort();
       if (useDevice.of(account.app).getState().isOnline) {
         const life = new AbortController();
         running = {life, done: fetch(reason, life)};
       } else {
-        succeededAt = undefined;
+        expire();
         const hasData = state().data !== undefined;
         show({
           ...AT_REST,
@@ -188,12 +228,16 @@ export function createLoader<Key, Data>(
 
   return {
     id,
+    name: resource.name,
+    key,
     watchers,
-    isBulky: resource.isBulky ?? false,
+    isBulky,
     state,
+    isMissing,
     load,
+    expire,
     finished,
-    restsUntil: () => restsUntil,
+    msSinceTried: () => monotonicNow() - triedAt,
     /** A read under way, which counts on records that `recordRefs` may not name yet. */
     work: () => (isRestoring ? restored : activeRun()?.done),
     recordRefs: () => recordRefsOf(state().data),

@@ -1,16 +1,9 @@
 import {union} from '../../domain/lists';
+import type {RecordRefs} from '../../storage/cache';
 import {recordsOf, type RecordState} from '../records/recordStore';
 import type {Account} from '../scope';
 
-/** The records that a resource's data names. An item brings its content and project. */
-export interface RecordRefs {
-  contentIds?: readonly string[];
-  itemIds?: readonly string[];
-  /** Projects without their items. */
-  projectIds?: readonly string[];
-  /** A project with all of its items. */
-  wholeProjectId?: string;
-}
+export type {RecordRefs};
 
 // A screenful comes first, so that rows show as soon at 10,000 items as at 100.
 const FIRST_CHUNK = 100;

@@ -1,36 +1,20 @@
-import {onResume, useDevice} from '../deviceStore';
 import {recordsOf} from '../records/recordStore';
 import {onEnd, perScope, type Account} from '../scope';
-import {createLoader, type Loader} from './loader';
+import {refreshInBackground} from './backgroundRefresh';
+import {keepCachePruned} from './cachePruning';
+import {createLoader, type Loader, type LoaderPeers} from './loader';
 import {recordIdsIn, type RecordRefs} from './recordRefs';
 import {idOf, useResourceStates} from './stateStore';
 import type {Resource} from './types';
 
-const BACKGROUND_REFRESH_MS = 120_000;
 /** How many that no screen shows stay in memory, for a quick return. */
 const IDLE_KEPT = {bulky: 2, small: 60};
-
-const isMounted = ({watchers}: Loader<unknown>) => watchers.mounted > 0;
-
-const isDueOnTimer = ({watchers, restsUntil}: Loader<unknown>) =>
-  watchers.visible > 0 && restsUntil() < Date.now() + BACKGROUND_REFRESH_MS;
 
 /** An account's loaders: refreshes the ones in use, and frees the ones long unused. */
 const registryOf = perScope((account: Account) => {
   // Least recently used first.
   const loaders = new Map<string, Loader<unknown>>();
   const all = () => [...loaders.values()];
-
-  function refreshInBackground(isDue: (loader: Loader<unknown>) => boolean) {
-    all()
-      .filter(isDue)
-      .forEach(async loader => {
-        await loader.finished();
-        if (isDue(loader)) {
-          loader.load('background');
-        }
-      });
-  }
 
   const workUnderWay = () => all().flatMap(loader => loader.work() ?? []);
 
@@ -68,21 +52,19 @@ const registryOf = perScope((account: Account) => {
     ].forEach(evict);
   }
 
-  const stopListening = onResume(account.app, () =>
-    refreshInBackground(isMounted),
-  );
-  const timer = setInterval(() => {
-    if (useDevice.of(account.app).getState().isForeground) {
-      refreshInBackground(isDueOnTimer);
-    }
-  }, BACKGROUND_REFRESH_MS);
-  onEnd(account, () => {
-    stopListening();
-    clearInterval(timer);
-    all().forEach(loader => loader.close());
-  });
+  refreshInBackground(account, all);
+  keepCachePruned(account, id => loaders.has(id));
+  onEnd(account, () => all().forEach(loader => loader.close()));
 
-  return {loaders, evictIdle};
+  const peers: LoaderPeers = {
+    release,
+    visibleKeysOf: name =>
+      all()
+        .filter(loader => loader.name === name && loader.watchers.visible > 0)
+        .map(({key}) => key),
+  };
+
+  return {loaders, peers, evictIdle};
 });
 
 export function loaderOf<Key, Data>(
@@ -90,9 +72,9 @@ export function loaderOf<Key, Data>(
   resource: Resource<Key, Data>,
   key: NoInfer<Key>,
 ): Loader<Data> {
-  const {loaders} = registryOf(account);
+  const {loaders, peers} = registryOf(account);
   const id = idOf(resource, key);
-  const loader = loaders.get(id) ?? createLoader(account, resource, key);
+  const loader = loaders.get(id) ?? createLoader(account, resource, key, peers);
   loaders.delete(id);
   loaders.set(id, loader);
   if (account.signal.aborted) {

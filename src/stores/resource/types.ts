@@ -8,7 +8,7 @@ import type {RecordRefs} from './recordRefs';
  * `open`: a screen came into view; skipped while the data is fresh.
  * `pull`: the person asked.
  * `changed`: an edit outdated the data, and any read under way.
- * `background`: time passed, or the app resumed; paused on a low rate budget.
+ * `background`: time passed, or the app resumed; on a low rate budget, only what is missing loads.
  */
 export type LoadReason = 'open' | 'pull' | 'changed' | 'background';
 
@@ -20,6 +20,8 @@ export interface ResourceState<Data> {
   failure?: Failure;
   /** Why the data has holes. */
   notice?: Failure;
+  /** The data is the start of a list whose other pages haven't arrived. */
+  isPartial?: boolean;
   /** Reading the cache or GitHub. */
   isLoading: boolean;
   /** The load is one that the person asked for. */
@@ -30,14 +32,21 @@ export interface FetchContext<Data> {
   account: Account;
   /** Bound to this load: cancelled with it, queued by its visibility, holes reported. */
   github: Reader;
+  /** The same, for the few reads of a bulky load that fill the screen. */
+  screenful: Reader;
   signal: AbortSignal;
   reason: LoadReason;
   previous?: Data;
+  previousNotice?: Failure;
+  /** All keys of this resource that are on screen. */
+  visibleKeys(): unknown[];
   /** Why this load's answers have had holes so far. */
   notice(): Failure | undefined;
+  /** For a load that leaves most of the data unread, holes and all. */
+  keepNotice(): void;
   /** Stores records, except where an edit or a later read has overtaken this load. */
   put(records: Records): void;
-  /** Shows and caches data while more is on its way. */
+  /** Shows and caches data, marked as partial, while more is on its way. */
   publish(data: Data): void;
   /** Ends the load as people see it. The fetch goes on behind the scenes. */
   complete(data: Data): void;
@@ -51,6 +60,8 @@ export interface Resource<Key, Data> {
   holds?(data: Data, key: Key): RecordRefs;
   /** Default true. */
   isCached?: boolean;
+  /** The cache's cap never evicts it. */
+  isPinned?: boolean;
   /** Default 30 s. With Infinity, only a failure or a request loads it again. */
   staleAfterMs?: number;
   /** It takes many pages: they queue behind small reads, and fewer stay in memory. */

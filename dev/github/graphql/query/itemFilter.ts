@@ -103,7 +103,7 @@ function fieldFacet(now: number, field: Field) {
   }
 }
 
-function facetsOf(project: Project, now: number) {
+function facetsOf(project: Project, now: number, {settings}: Caller['world']) {
   const assignee = textFacet(({content}) =>
     content.assignees.map(({login}) => login),
   );
@@ -146,7 +146,12 @@ function facetsOf(project: Project, now: number) {
       return pull && reviewDecision(pull);
     }),
     created: dayFacet(now, ({content}) => content.createdAt),
-    updated: dayFacet(now, ({updatedAt}) => updatedAt),
+    updated: dayFacet(
+      now,
+      item =>
+        (settings.updatedFilterReads === 'item' ? item : item.content)
+          .updatedAt,
+    ),
     closed: dayFacet(now, item => issuableOf(item)?.closedAt ?? NaN),
   };
   const custom = project.fields
@@ -188,7 +193,7 @@ export function itemFilter(
     return () => true;
   }
   const now = caller.world.now();
-  const facets = facetsOf(project, now);
+  const facets = facetsOf(project, now, caller.world);
   let isUnderstood = true;
 
   const valueTest = (key: Term['key'], value: string): Test<Item> => {

@@ -36,6 +36,10 @@ export interface Organization extends Entity<'Organization'> {
   isOmittedWhenRestricted: boolean;
   /** Whether tokens lack the single sign-on that it demands. */
   samlRequired: boolean;
+  /** With `samlRequired`: lists leave out what is its, and only a header says so. */
+  isOmittedWithoutSignOn?: boolean;
+  /** Whether callers are outside its IP allow list. */
+  isIpRestricted?: boolean;
 }
 
 export type Owner = User | Organization;

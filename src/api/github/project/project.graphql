@@ -129,17 +129,21 @@ fragment ViewRow on ProjectV2View {
   }
 }
 
+fragment ProjectFields on ProjectV2 {
+  # A project has at most 50 fields.
+  fields(first: 100) {
+    nodes {
+      ...FieldRow
+    }
+  }
+}
+
 query ProjectMeta($id: ID!) {
   node(id: $id) {
     __typename
     ... on ProjectV2 {
       ...ProjectRow
-      # A project has at most 50 fields.
-      fields(first: 100) {
-        nodes {
-          ...FieldRow
-        }
-      }
+      ...ProjectFields
       # A longer page would cost a second point.
       views(first: 25) @include(if: true) {
         pageInfo {

@@ -1,7 +1,8 @@
 import {chunksOf} from '../../../domain/lists';
-import type {Project, ProjectSummary} from '../../../domain/project';
+import type {Project} from '../../../domain/project';
 import {withDistinctNames} from '../../../domain/project/duplicateNames';
-import {nodeOfType, nodesOfType} from '../transport/answer';
+import type {ProjectStamp} from '../../../domain/projectItem/syncStrategy';
+import {nodeOfType, nodesOfType, required} from '../transport/answer';
 import {
   LARGEST_PAGE,
   NO_NODES,
@@ -13,8 +14,19 @@ import {
   ProbeDocument,
   ProjectMetaDocument,
   ProjectViewsDocument,
+  type ProjectFieldsFragment,
+  type ProjectRowFragment,
 } from './generated/project';
 import {toField, toProjectSummary, toView} from './projectMapping';
+
+export const toProjectWithFields = (
+  row: ProjectRowFragment & ProjectFieldsFragment,
+): Omit<Project, 'views'> => ({
+  ...toProjectSummary(row),
+  fields: withDistinctNames(
+    nodesOf(row.fields).flatMap(field => toField(field) ?? []),
+  ),
+});
 
 /** A project with its fields and views, without its items. */
 export async function fetchProject(
@@ -29,25 +41,14 @@ export async function fetchProject(
     const answer = await github.query(ProjectViewsDocument, {id, ...page});
     return nodeOfType(answer, 'ProjectV2').views;
   });
-  return {
-    ...toProjectSummary(row),
-    fields: withDistinctNames(
-      nodesOf(row.fields).flatMap(field => toField(field) ?? []),
-    ),
-    views: views.map(toView),
-  };
+  return {...toProjectWithFields(row), views: views.map(toView)};
 }
 
-export type ProjectStamp = Pick<
-  ProjectSummary,
-  'id' | 'updatedAt' | 'itemCount'
->;
-
-/** The cheapest look at whether projects changed: one point for a hundred. */
-export async function probeProjects(
+/** Those of the projects that the viewer can read. */
+export async function fetchReadableIds(
   github: Reader,
   projectIds: string[],
-): Promise<ProjectStamp[]> {
+): Promise<string[]> {
   const answers = await Promise.all(
     chunksOf(projectIds, LARGEST_PAGE).map(ids =>
       github.query(ProbeDocument, {ids}),
@@ -55,9 +56,20 @@ export async function probeProjects(
   );
   return answers
     .flatMap(({data}) => nodesOfType(data.nodes, 'ProjectV2'))
-    .map(({id, updatedAt, items}) => ({
-      id,
-      updatedAt,
-      itemCount: items.totalCount,
-    }));
+    .map(({id}) => id);
+}
+
+/** The cheapest look at whether a project changed: one point for a hundred asked together. */
+export async function fetchProjectStamp(
+  github: Reader,
+  id: string,
+): Promise<ProjectStamp> {
+  const answer = await github.query(
+    ProbeDocument,
+    {ids: [id]},
+    {isLight: true, shareUpTo: LARGEST_PAGE},
+  );
+  const [row] = nodesOfType(answer.data.nodes, 'ProjectV2');
+  const {updatedAt, items} = required(row, answer);
+  return {updatedAt, itemCount: items.totalCount};
 }

@@ -123,6 +123,22 @@ query Hydrate($ids: [ID!]!) {
   }
 }
 
+fragment ItemStamp on ProjectV2Item {
+  id
+  updatedAt
+  content {
+    ... on Issue {
+      updatedAt
+    }
+    ... on PullRequest {
+      updatedAt
+    }
+    ... on DraftIssue {
+      updatedAt
+    }
+  }
+}
+
 query Sweep(
   $id: ID!
   $first: Int
@@ -142,19 +158,7 @@ query Sweep(
           startCursor
         }
         nodes {
-          id
-          updatedAt
-          content {
-            ... on Issue {
-              updatedAt
-            }
-            ... on PullRequest {
-              updatedAt
-            }
-            ... on DraftIssue {
-              updatedAt
-            }
-          }
+          ...ItemStamp
         }
       }
     }

@@ -1,4 +1,9 @@
-import {nodeOfType, nodesOfType} from '../transport/answer';
+import {
+  goneIdsIn,
+  isAnyWithheld,
+  nodeOfType,
+  nodesOfType,
+} from '../transport/answer';
 import {nextCursor, nodesOf} from '../transport/paging';
 import type {Reader} from '../transport/reader';
 import {
@@ -9,7 +14,11 @@ import {
 } from './generated/items';
 import {toItemRecords, type ItemRecords} from './itemMapping';
 
-interface ItemsPage extends ItemRecords {
+export interface FetchedItems extends ItemRecords {
+  isAnyWithheld: boolean;
+}
+
+interface ItemsPage extends FetchedItems {
   total: number;
   next?: string;
 }
@@ -26,6 +35,7 @@ export async function fetchItemsPage(
   const {items} = nodeOfType(answer, 'ProjectV2');
   return {
     ...toItemRecords(projectId, nodesOf(items)),
+    isAnyWithheld: isAnyWithheld(answer),
     total: items.totalCount,
     next: nextCursor(items),
   };
@@ -36,8 +46,9 @@ export async function fetchItemsById(
   github: Reader,
   projectId: string,
   ids: string[],
-): Promise<ItemRecords & {goneIds: string[]}> {
-  const {data, failures} = await github.query(HydrateDocument, {ids});
+): Promise<FetchedItems & {goneIds: string[]}> {
+  const answer = await github.query(HydrateDocument, {ids});
+  const {data, failures} = answer;
   // A hole left by a fault says nothing about whether the item exists.
   const fault = failures.find(
     ({kind, facts: {path = []}}) =>
@@ -48,7 +59,8 @@ export async function fetchItemsById(
   }
   return {
     ...toItemRecords(projectId, nodesOfType(data.nodes, 'ProjectV2Item')),
-    goneIds: ids.filter((_, index) => !data.nodes[index]),
+    isAnyWithheld: isAnyWithheld(answer),
+    goneIds: goneIdsIn(answer, ids),
   };
 }
 

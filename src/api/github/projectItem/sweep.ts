@@ -1,4 +1,5 @@
 import {union} from '../../../domain/lists';
+import type {ItemStamp} from '../../../domain/projectItem/syncStrategy';
 import {
   createPageSizer,
   LARGEST_PAGE,
@@ -7,12 +8,6 @@ import {
 } from '../transport/paging';
 import type {Reader} from '../transport/reader';
 import {fetchStampsPage} from './items';
-
-export interface ItemStamp {
-  id: string;
-  updatedAt: string;
-  content: {updatedAt: string} | null;
-}
 
 /** Items between the two walks that the caller would rather read in full. */
 export interface Middle {

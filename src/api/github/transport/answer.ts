@@ -1,4 +1,4 @@
-import {Failure} from '../../../domain/failure';
+import {Failure, isBlocked, isInconclusive} from '../../../domain/failure';
 
 /** Data that may have holes, each explained by one of the failures. */
 export interface Answer<Data> {
@@ -11,10 +11,15 @@ export interface Answer<Data> {
 /** The part of an answer that a caller can't do without. */
 export function required<Value>(
   value: Value | null | undefined,
-  {failures}: Pick<Answer<unknown>, 'failures'> = {failures: []},
+  {failures, omission}: Omit<Answer<unknown>, 'data'> = {failures: []},
 ): Value {
   if (value === null || value === undefined) {
-    throw failures[0] ?? new Failure('notFound');
+    throw (
+      failures.find(isBlocked) ??
+      omission ??
+      failures[0] ??
+      new Failure('notFound')
+    );
   }
   return value;
 }
@@ -35,6 +40,23 @@ export const confirmed = <Value>(value: Value | null | undefined): Value =>
 /** Whether a failure refuses a whole field, and not some detail inside it. */
 export const isTopLevel = ({kind, facts}: Failure): boolean =>
   kind !== 'incomplete' && (facts.path?.length ?? 0) <= 1;
+
+/** Whether something is missing only for the network or the sign-on in use. */
+export const isAnyWithheld = ({failures, omission}: Answer<unknown>): boolean =>
+  omission !== undefined || failures.some(isBlocked);
+
+/** Which of the ids given to `nodes(ids:)` are no longer there. A passing hole doesn't count. */
+export function goneIdsIn(
+  {data, failures, omission}: Answer<{nodes: unknown[]}>,
+  ids: string[],
+): string[] {
+  const passing = failures
+    .filter(failure => isBlocked(failure) || isInconclusive(failure))
+    .map(({facts}) => facts.path?.[1]);
+  return omission
+    ? []
+    : ids.filter((_, index) => !data.nodes[index] && !passing.includes(index));
+}
 
 type Typed = {__typename: string};
 type OfType<Node, Name> = Extract<Node, {__typename: Name}>;

@@ -21,12 +21,19 @@ import {createLimits} from './limits';
 import {createOptionalFieldGuard, type Reply} from './optionalFieldGuard';
 import {MAX_WORK_MS} from './processingMeter';
 import {createReadQueue, type ReadOptions} from './readQueue';
+import {withSharing} from './sharedReads';
 
 /** A generated operation: its text, with the types of its answer and variables. */
 export type Operation<Data, Variables> = DocumentTypeDecoration<
   Data,
   Variables
 > & {toString(): string};
+
+export type Query = <Data extends object, Variables>(
+  operation: Operation<Data, Variables>,
+  variables: NoInfer<Variables>,
+  options: ReadOptions,
+) => Promise<Answer<Data>>;
 
 export type GitHubClient = ReturnType<typeof createGitHubClient>;
 
@@ -154,6 +161,21 @@ export function createGitHubClient(parts: ClientParts) {
       reads.run(() => withRateLimit(attempt, signal), {...options, signal}),
     );
 
+  const queryAlone: Query = (operation, variables, options) =>
+    read(async signal => {
+      const answer = await execute(operation, variables, signal);
+      const isEmpty = Object.values(answer.data).every(part => part === null);
+      const fatal =
+        answer.failures.find(({kind}) =>
+          ['tooHeavy', 'throttled', 'rateLimited'].includes(kind),
+        ) ?? (isEmpty ? (answer.omission ?? answer.failures[0]) : undefined);
+      if (fatal) {
+        throw fatal;
+      }
+      return answer;
+    }, options);
+  const queryShared = withSharing(queryAlone);
+
   /** Writes go out one at a time, in the order in which they were made. */
   const write = <Data, Variables>(
     operation: Operation<Data, Variables>,
@@ -191,23 +213,14 @@ export function createGitHubClient(parts: ClientParts) {
       Date.now() + unansweredAt + MAX_WORK_MS - monotonicNow(),
 
     /** Resolves with partial data. Rejects when there is none, or a limit cut it short. */
-    query: <Data extends object, Variables>(
+    query<Data extends object, Variables>(
       operation: Operation<Data, Variables>,
       variables: NoInfer<Variables>,
-      options?: ReadOptions,
-    ): Promise<Answer<Data>> =>
-      read(async signal => {
-        const answer = await execute(operation, variables, signal);
-        const isEmpty = Object.values(answer.data).every(part => part === null);
-        const fatal =
-          answer.failures.find(({kind}) =>
-            ['tooHeavy', 'throttled', 'rateLimited'].includes(kind),
-          ) ?? (isEmpty ? answer.failures[0] : undefined);
-        if (fatal) {
-          throw fatal;
-        }
-        return answer;
-      }, options),
+      {signal = parts.signal, ...options}: ReadOptions = {},
+    ): Promise<Answer<Data>> {
+      const send = options.shareUpTo ? queryShared : queryAlone;
+      return send(operation, variables, {...options, signal});
+    },
 
     /** One mutation. Rejects when GitHub refuses it. */
     async mutate<Data, Variables>(

@@ -25,6 +25,10 @@ export const nextCursor = ({pageInfo}: Page<unknown>): string | undefined =>
 export const mayBeTooLarge = ({kind}: Failure): boolean =>
   ['timeout', 'tooHeavy', 'server'].includes(kind);
 
+/** If the connection hangs, each further try would only add its whole wait. */
+export const isWorthSplitting = (failure: Failure): boolean =>
+  mayBeTooLarge(failure) && !failure.facts.isUnanswered;
+
 /**
  * Runs reads at the largest page size that GitHub manages. A failure may have
  * been a passing one, so the size grows back, more warily each time.
@@ -54,8 +58,7 @@ export function createPageSizer(largest = LARGEST_PAGE) {
         manageable = Math.min(manageable, Math.floor(size / 2));
         probation *= 2;
         successes = 0;
-        // If the connection hangs, each further try would add its whole wait.
-        if (failure.facts.isUnanswered) {
+        if (!isWorthSplitting(failure)) {
           throw error;
         }
       }

@@ -18,6 +18,8 @@ export interface ReadOptions {
   priority?: () => Priority;
   /** GitHub answers it at once, so its duration measures the network. */
   isLight?: boolean;
+  /** For `nodes(ids: $ids)`: it may share a request with like reads, up to this many ids. */
+  shareUpTo?: number;
 }
 
 interface WaitingRead {

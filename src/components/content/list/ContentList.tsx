@@ -3,6 +3,7 @@ import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useCallback, useRef} from 'react';
 import {View, type ScrollViewProps} from 'react-native';
 import {useContent} from '../../../stores/records/recordStore';
+import {useRowInView} from '../../../stores/resource';
 import {CardSlice} from '../../common';
 import {COLUMN, PAGE_LIST, useRouter} from '../../layout';
 import {ContentRow} from './ContentRow';
@@ -17,6 +18,7 @@ function ListedContent({
 }) {
   const {openScreen} = useRouter();
   const content = useContent(id);
+  useRowInView({contentId: id});
   const open = useCallback(
     () => openScreen('Item', {contentId: id}),
     [openScreen, id],

@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import type {Entry} from '../../../domain/project';
 import {useIsPending} from '../../../stores/edit/editStore';
 import {useSelection} from '../../../stores/projectView/selectionStore';
+import {useRowInView} from '../../../stores/resource';
 import {contentLookOf} from '../../content/list';
 import {useRouter} from '../../layout';
 import {useItemControls} from '../itemsContext';
@@ -23,6 +24,7 @@ export function useEntryPress(entry: Entry, isDraggable = false) {
   const {scopeKey, isSelecting, offerMove} = useItemControls();
   const isContentPending = useIsPending(item.contentId);
   const isPending = useIsPending(item.id) || isContentPending;
+  useRowInView(item);
   const toggle = useSelection(state => state.toggle);
   const isSelected = useSelection(
     ({selected}) => selected[scopeKey]?.includes(item.id) ?? false,

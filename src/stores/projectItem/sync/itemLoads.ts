@@ -1,62 +1,83 @@
 import pLimit from 'p-limit';
+import {fetchProject} from '../../../api/github/project/project';
 import {
+  type FetchedItems,
   fetchItemsById,
   fetchItemsPage,
 } from '../../../api/github/projectItem/items';
-import {
-  sweepItems,
-  type ItemStamp,
-  type Middle,
-} from '../../../api/github/projectItem/sweep';
+import {sweepItems, type Middle} from '../../../api/github/projectItem/sweep';
 import {
   createPageSizer,
   LARGEST_PAGE,
 } from '../../../api/github/transport/paging';
+import {readerWith} from '../../../api/github/transport/reader';
 import {READ_LANES} from '../../../api/github/transport/readQueue';
 import {throwIfCancelled} from '../../../api/sleep';
+import {monotonicNow} from '../../../domain/clock';
 import {union} from '../../../domain/lists';
+import {memoize} from '../../../domain/memo';
+import type {ProjectItem} from '../../../domain/project';
+import type {ItemStamp} from '../../../domain/projectItem/syncStrategy';
 import {recordsOf} from '../../records/recordStore';
 import type {FetchContext} from '../../resource';
+import {perScope, type Account} from '../../scope';
 import {withOwnChanges} from './localOrder';
 
 const SWEEP_LANES = 2;
 /** While three lanes read the listed rows by id, the fourth has time to page through this much. */
 const UNLISTED_SHARE = 1 / 5;
 
+/** What a project's last load learnt about page sizes holds for its next. */
+const pageSizersOf = perScope((_: Account) => memoize(() => createPageSizer()));
+
+type Context = Pick<
+  FetchContext<unknown>,
+  'account' | 'github' | 'signal' | 'put'
+> &
+  Partial<Pick<FetchContext<unknown>, 'screenful'>>;
+
 export type ItemLoads = ReturnType<typeof itemLoadsOf>;
 
 /** The ways to bring one project's items up to date, for the span of one load. */
 export function itemLoadsOf(
   projectId: string,
-  {
-    account,
-    github,
-    signal,
-    put,
-  }: Pick<FetchContext<unknown>, 'account' | 'github' | 'signal' | 'put'>,
+  {account, github, screenful = github, signal, put}: Context,
 ) {
   const records = recordsOf(account);
-  const startedAt = Date.now();
-  const sized = createPageSizer();
+  const startedAt = monotonicNow();
+  const sized = pageSizersOf(account)(projectId);
   const goneIds = new Set<string>();
+  const requestedIds = new Set<string>();
   const order = () => records.orders.get(projectId) ?? [];
+  const unarchivedIds = () =>
+    order().filter(id => !records.items.get(id)?.archived);
 
   function setOrder(ids: string[]): void {
     throwIfCancelled(signal);
     records.setOrder(projectId, ids);
   }
 
+  async function readFields(reader = github) {
+    const project = await fetchProject(reader, projectId);
+    put({projects: [project]});
+    return project;
+  }
+
+  /** An item whose content is withheld for now keeps the copy that is held. */
+  function putItems({items, contents, isAnyWithheld}: FetchedItems): void {
+    const isEmptied = ({id, contentId}: ProjectItem) =>
+      isAnyWithheld && !contentId && records.items.get(id)?.contentId;
+    put({contents, items: items.filter(item => !isEmptied(item))});
+  }
+
   /** Reads full rows by id. */
-  async function hydrate(ids: string[]): Promise<void> {
+  async function hydrate(ids: string[], reader = github): Promise<void> {
     for (let done = 0; done < ids.length;) {
       const from = done;
       done += await sized(async size => {
-        const found = await fetchItemsById(
-          github,
-          projectId,
-          ids.slice(from, from + size),
-        );
-        put(found);
+        const part = ids.slice(from, from + size);
+        const found = await fetchItemsById(reader, projectId, part);
+        putItems(found);
         found.goneIds.forEach(id => goneIds.add(id));
         return size;
       }, ids.length - from);
@@ -67,20 +88,19 @@ export function itemLoadsOf(
   async function readPage(
     range: {after?: string; query?: string},
     size = LARGEST_PAGE,
+    reader = github,
   ) {
     const page = await sized(
-      first => fetchItemsPage(github, projectId, {...range, first}),
+      first => fetchItemsPage(reader, projectId, {...range, first}),
       size,
     );
     const ids = page.items.map(({id}) => id);
-    put({
+    putItems({
       ...page,
       items: page.items.filter(({id}) => !records.wasJustAmended(id)),
     });
-    const fresh = new Set(ids);
-    order().forEach(id => fresh.delete(id));
-    setOrder([...order(), ...fresh]);
-    await hydrate(ids.filter(records.wasJustAmended));
+    setOrder(union(order(), ids));
+    await hydrate(ids.filter(records.wasJustAmended), reader);
     return {ids, next: page.next, total: page.total};
   }
 
@@ -93,8 +113,7 @@ export function itemLoadsOf(
   /** Takes a complete listing as the order. Lists lag, so what it lacks is checked by id. */
   async function reconcile(listedIds: string[]): Promise<void> {
     const listed = new Set(listedIds);
-    const unlisted = () =>
-      order().filter(id => !listed.has(id) && !records.items.get(id)?.archived);
+    const unlisted = () => unarchivedIds().filter(id => !listed.has(id));
     await hydrate(unlisted());
     dropGone(
       withOwnChanges(account, projectId, [...listed, ...unlisted()], startedAt),
@@ -113,6 +132,28 @@ export function itemLoadsOf(
     );
   }
 
+  /** Picks each row once a load. One read just after a change can miss a second that bears the same stamp. */
+  function claimChanged(stamps: ItemStamp[], doubtedFrom: number): string[] {
+    const isDoubted = ({updatedAt, content}: ItemStamp) =>
+      Date.parse(updatedAt) >= doubtedFrom ||
+      Date.parse(content?.updatedAt ?? '') >= doubtedFrom;
+    const ids = stamps
+      .filter(stamp => isOutdated(stamp) || isDoubted(stamp))
+      .map(({id}) => id)
+      .filter(id => !requestedIds.has(id));
+    ids.forEach(id => requestedIds.add(id));
+    return ids;
+  }
+
+  /** Reads the rows that differ, along with other projects', and appends those that are new. */
+  async function hydrateChanged(stamps: ItemStamp[], doubtedFrom: number) {
+    const ids = claimChanged(stamps, doubtedFrom);
+    if (ids.length > 0) {
+      await hydrate(ids, readerWith(screenful, {shareUpTo: LARGEST_PAGE}));
+      dropGone(union(order(), ids));
+    }
+  }
+
   /** Lists ids and timestamps, and reads in full only the rows that differ. */
   async function sweep(
     expectedCount: number,
@@ -120,10 +161,6 @@ export function itemLoadsOf(
   ) {
     const inLane = pLimit(READ_LANES - SWEEP_LANES);
     const hydrations: Promise<void>[] = [];
-    const since = account.github.toGitHubTime(doubtedFrom);
-    const isDoubted = ({updatedAt, content}: ItemStamp) =>
-      Date.parse(updatedAt) >= since ||
-      Date.parse(content?.updatedAt ?? '') >= since;
 
     const middle: Middle = {
       count: Math.floor(expectedCount * UNLISTED_SHARE),
@@ -143,11 +180,7 @@ export function itemLoadsOf(
         }
         const hydration = inLane(async () => {
           await firstRows;
-          await hydrate(
-            stamps
-              .filter(stamp => isOutdated(stamp) || isDoubted(stamp))
-              .map(({id}) => id),
-          );
+          await hydrate(claimChanged(stamps, doubtedFrom));
         });
         // Awaited below, unless the sweep fails first.
         hydration.catch(() => {});
@@ -160,12 +193,12 @@ export function itemLoadsOf(
     await reconcile(listed);
   }
 
-  /** Reads every row in order, on one lane. `onPage` gets the cursor to resume from. */
+  /** Reads every row in order, on one lane. `onPage` gets the ids so far, and the cursor after them. */
   async function pageThrough(
-    from?: {listedIds: string[]; after?: string},
-    onPage?: (next: string) => void,
+    from?: {ids: string[]; after: string},
+    onPage?: (ids: string[], after: string) => void,
   ) {
-    const listed = new Set(from?.listedIds);
+    const listed = new Set(from?.ids);
     for (let after = from?.after; ;) {
       const {ids, next, total} = await readPage({after});
       ids.forEach(id => listed.add(id));
@@ -173,17 +206,35 @@ export function itemLoadsOf(
         // Items that were moved during the walk can slip past it.
         return listed.size === total ? reconcile([...listed]) : sweep(total);
       }
-      onPage?.(next);
+      onPage?.([...listed], next);
       after = next;
     }
   }
 
-  return {order, hydrate, dropGone, readPage, reconcile, sweep, pageThrough};
+  /** Puts rows that came in order ahead of those that came by other ways. */
+  const putFirst = (ids: string[]) =>
+    setOrder(
+      withOwnChanges(account, projectId, union(ids, order()), startedAt),
+    );
+
+  return {
+    order,
+    unarchivedIds,
+    putFirst,
+    readFields,
+    hydrate,
+    hydrateChanged,
+    dropGone,
+    readPage,
+    reconcile,
+    sweep,
+    pageThrough,
+  };
 }
 
 interface SweepOptions {
   /** On a first load: the read of the first screenful, which isn't repeated. */
   firstRows?: Promise<unknown>;
-  /** Rows stamped from then on are read even if their stamps match. */
+  /** Rows stamped from then on, by GitHub's clock, are read even if their stamps match. */
   doubtedFrom?: number;
 }

@@ -1,4 +1,7 @@
+import {monotonicNow} from '../../../domain/clock';
+import {projectDirectory} from '../../project/projectDirectory';
 import {recordsOf} from '../../records/recordStore';
+import {loaderOf} from '../../resource';
 import {perScope, type Account} from '../../scope';
 
 /** How long GitHub's lists and timestamps usually trail a write. */
@@ -18,7 +21,8 @@ export async function changeOrder(
   reorder: Reordering,
 ): Promise<void> {
   const records = recordsOf(account);
-  historyOf(account).push({projectId, madeAt: Date.now(), reorder});
+  historyOf(account).push({projectId, madeAt: monotonicNow(), reorder});
+  loaderOf(account, projectDirectory, null).expire();
   if (!records.orders.has(projectId)) {
     records.adopt({}, await account.cache.read('order', [projectId]));
   }

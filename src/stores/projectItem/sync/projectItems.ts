@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {useShallow} from 'zustand/react/shallow';
 import type {Entry, Project, ProjectSummary} from '../../../domain/project';
+import type {ProjectSync} from '../../../domain/projectItem/syncStrategy';
 import {projectDirectory, projectIn} from '../../project/projectDirectory';
 import {useEntries} from '../../records/entries';
 import {useProject, useRecords} from '../../records/recordStore';
@@ -10,7 +11,7 @@ import {
   type LiveResource,
   type ResourceState,
 } from '../../resource';
-import {projectSync, type ProjectSync} from './projectSync';
+import {projectSync} from './projectSync';
 
 export interface ProjectLoad extends ResourceState<ProjectSync> {
   projectId: string;

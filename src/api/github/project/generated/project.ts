@@ -154,6 +154,64 @@ export type FieldRowFragment =
 
 export type ViewRowFragment = { id: string, name: string, layout: ProjectV2ViewLayout, filter: string | null, groupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, verticalGroupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, ordered?: { visibleFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } }, fields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, sortByFields: { nodes: Array<{ direction: OrderDirection, field: { id: string, name: string, dataType: ProjectV2FieldType } } | null> | null } | null };
 
+export type ProjectFieldsFragment = { fields: { nodes: Array<
+      | (
+        { id: string, name: string, dataType: ProjectV2FieldType, issueField?:
+          | (
+            { id: string }
+            & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
+          )
+          | (
+            { id: string, options?: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+            & { __typename: 'IssueFieldMultiSelect' }
+          )
+          | (
+            { id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+            & { __typename: 'IssueFieldSingleSelect' }
+          )
+         | null }
+        & { __typename: 'ProjectV2Field' }
+      )
+      | (
+        { id: string, name: string, dataType: ProjectV2FieldType, configuration: { iterations: Array<{ id: string, title: string, startDate: string, duration: number }>, completedIterations: Array<{ id: string, title: string, startDate: string, duration: number }> } }
+        & { __typename: 'ProjectV2IterationField' }
+      )
+      | (
+        { id: string, name: string, dataType: ProjectV2FieldType, issueField?:
+          | (
+            { id: string }
+            & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
+          )
+          | (
+            { id: string, options?: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+            & { __typename: 'IssueFieldMultiSelect' }
+          )
+          | (
+            { id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+            & { __typename: 'IssueFieldSingleSelect' }
+          )
+         | null, multiSelectOptions?: Array<{ id: string, name: string, color: ProjectV2SingleSelectFieldOptionColor }> }
+        & { __typename: 'ProjectV2MultiSelectField' }
+      )
+      | (
+        { id: string, name: string, dataType: ProjectV2FieldType, issueField?:
+          | (
+            { id: string }
+            & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
+          )
+          | (
+            { id: string, options?: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+            & { __typename: 'IssueFieldMultiSelect' }
+          )
+          | (
+            { id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+            & { __typename: 'IssueFieldSingleSelect' }
+          )
+         | null, options: Array<{ id: string, name: string, color: ProjectV2SingleSelectFieldOptionColor }> }
+        & { __typename: 'ProjectV2SingleSelectField' }
+      )
+     | null> | null } };
+
 export type ProjectMetaQueryVariables = Exact<{
   id: string | number;
 }>;
@@ -176,7 +234,13 @@ export type ProjectMetaQuery = { node:
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { id: string, number: number, title: string, url: string, closed: boolean, updatedAt: string, viewerCanUpdate?: boolean, fields: { nodes: Array<
+      { id: string, number: number, title: string, url: string, closed: boolean, updatedAt: string, viewerCanUpdate?: boolean, views?: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, name: string, layout: ProjectV2ViewLayout, filter: string | null, groupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, verticalGroupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, ordered?: { visibleFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } }, fields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, sortByFields: { nodes: Array<{ direction: OrderDirection, field: { id: string, name: string, dataType: ProjectV2FieldType } } | null> | null } | null } | null> | null }, owner:
+        | { __typename: 'Issue' | 'PullRequest' }
+        | (
+          { login: string }
+          & { __typename: 'Organization' | 'User' }
+        )
+      , items: { totalCount: number }, fields: { nodes: Array<
           | (
             { id: string, name: string, dataType: ProjectV2FieldType, issueField?:
               | (
@@ -232,13 +296,7 @@ export type ProjectMetaQuery = { node:
              | null, options: Array<{ id: string, name: string, color: ProjectV2SingleSelectFieldOptionColor }> }
             & { __typename: 'ProjectV2SingleSelectField' }
           )
-         | null> | null }, views?: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, name: string, layout: ProjectV2ViewLayout, filter: string | null, groupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, verticalGroupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, ordered?: { visibleFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } }, fields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, sortByFields: { nodes: Array<{ direction: OrderDirection, field: { id: string, name: string, dataType: ProjectV2FieldType } } | null> | null } | null } | null> | null }, owner:
-        | { __typename: 'Issue' | 'PullRequest' }
-        | (
-          { login: string }
-          & { __typename: 'Organization' | 'User' }
-        )
-      , items: { totalCount: number } }
+         | null> | null } }
       & { __typename: 'ProjectV2' }
     )
    | null };
@@ -344,6 +402,48 @@ export const FieldNameFragmentDoc = new TypedDocumentString(`
   dataType
 }
     `, {"fragmentName":"FieldName"}) as unknown as TypedDocumentString<FieldNameFragment, unknown>;
+export const ViewRowFragmentDoc = new TypedDocumentString(`
+    fragment ViewRow on ProjectV2View {
+  id
+  name
+  layout
+  filter
+  groupByFields(first: 1) {
+    nodes {
+      ...FieldName
+    }
+  }
+  verticalGroupByFields(first: 1) {
+    nodes {
+      ...FieldName
+    }
+  }
+  ordered: configuration @include(if: true) {
+    visibleFields(first: 100) {
+      nodes {
+        ...FieldName
+      }
+    }
+  }
+  fields(first: 100) {
+    nodes {
+      ...FieldName
+    }
+  }
+  sortByFields(first: 2) {
+    nodes {
+      direction
+      field {
+        ...FieldName
+      }
+    }
+  }
+}
+    fragment FieldName on ProjectV2FieldCommon {
+  id
+  name
+  dataType
+}`, {"fragmentName":"ViewRow"}) as unknown as TypedDocumentString<ViewRowFragment, unknown>;
 export const IssueFieldRowFragmentDoc = new TypedDocumentString(`
     fragment IssueFieldRow on IssueFields {
   __typename
@@ -437,59 +537,91 @@ fragment FieldName on ProjectV2FieldCommon {
   name
   dataType
 }`, {"fragmentName":"FieldRow"}) as unknown as TypedDocumentString<FieldRowFragment, unknown>;
-export const ViewRowFragmentDoc = new TypedDocumentString(`
-    fragment ViewRow on ProjectV2View {
-  id
-  name
-  layout
-  filter
-  groupByFields(first: 1) {
-    nodes {
-      ...FieldName
-    }
-  }
-  verticalGroupByFields(first: 1) {
-    nodes {
-      ...FieldName
-    }
-  }
-  ordered: configuration @include(if: true) {
-    visibleFields(first: 100) {
-      nodes {
-        ...FieldName
-      }
-    }
-  }
+export const ProjectFieldsFragmentDoc = new TypedDocumentString(`
+    fragment ProjectFields on ProjectV2 {
   fields(first: 100) {
     nodes {
-      ...FieldName
-    }
-  }
-  sortByFields(first: 2) {
-    nodes {
-      direction
-      field {
-        ...FieldName
-      }
+      ...FieldRow
     }
   }
 }
-    fragment FieldName on ProjectV2FieldCommon {
+    fragment IssueFieldRow on IssueFields {
+  __typename
+  ... on Node {
+    id
+  }
+  ... on IssueFieldSingleSelect {
+    options {
+      id
+      name
+      color
+    }
+  }
+  ... on IssueFieldMultiSelect {
+    options @include(if: true) {
+      id
+      name
+      color
+    }
+  }
+}
+fragment FieldName on ProjectV2FieldCommon {
   id
   name
   dataType
-}`, {"fragmentName":"ViewRow"}) as unknown as TypedDocumentString<ViewRowFragment, unknown>;
+}
+fragment FieldRow on ProjectV2FieldConfiguration {
+  __typename
+  ...FieldName
+  ... on ProjectV2Field {
+    issueField @include(if: true) {
+      ...IssueFieldRow
+    }
+  }
+  ... on ProjectV2SingleSelectField {
+    issueField @include(if: true) {
+      ...IssueFieldRow
+    }
+    options {
+      id
+      name
+      color
+    }
+  }
+  ... on ProjectV2MultiSelectField {
+    issueField @include(if: true) {
+      ...IssueFieldRow
+    }
+    multiSelectOptions @include(if: true) {
+      id
+      name
+      color
+    }
+  }
+  ... on ProjectV2IterationField {
+    configuration {
+      iterations {
+        id
+        title
+        startDate
+        duration
+      }
+      completedIterations {
+        id
+        title
+        startDate
+        duration
+      }
+    }
+  }
+}`, {"fragmentName":"ProjectFields"}) as unknown as TypedDocumentString<ProjectFieldsFragment, unknown>;
 export const ProjectMetaDocument = new TypedDocumentString(`
     query ProjectMeta($id: ID!) {
   node(id: $id) {
     __typename
     ... on ProjectV2 {
       ...ProjectRow
-      fields(first: 100) {
-        nodes {
-          ...FieldRow
-        }
-      }
+      ...ProjectFields
       views(first: 25) @include(if: true) {
         pageInfo {
           hasNextPage
@@ -623,6 +755,13 @@ fragment ViewRow on ProjectV2View {
       field {
         ...FieldName
       }
+    }
+  }
+}
+fragment ProjectFields on ProjectV2 {
+  fields(first: 100) {
+    nodes {
+      ...FieldRow
     }
   }
 }`) as unknown as TypedDocumentString<ProjectMetaQuery, ProjectMetaQueryVariables>;

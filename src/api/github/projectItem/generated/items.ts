@@ -564,6 +564,8 @@ export type HydrateQuery = { nodes: Array<
     )
    | null> };
 
+export type ItemStampFragment = { id: string, updatedAt: string, content: { updatedAt: string } | null };
+
 export type SweepQueryVariables = Exact<{
   id: string | number;
   first?: number | null | undefined;
@@ -1100,6 +1102,23 @@ fragment PersonRow on User {
   login
   avatarUrl(size: 96) @include(if: true)
 }`, {"fragmentName":"ItemRows"}) as unknown as TypedDocumentString<ItemRowsFragment, unknown>;
+export const ItemStampFragmentDoc = new TypedDocumentString(`
+    fragment ItemStamp on ProjectV2Item {
+  id
+  updatedAt
+  content {
+    ... on Issue {
+      updatedAt
+    }
+    ... on PullRequest {
+      updatedAt
+    }
+    ... on DraftIssue {
+      updatedAt
+    }
+  }
+}
+    `, {"fragmentName":"ItemStamp"}) as unknown as TypedDocumentString<ItemStampFragment, unknown>;
 export const ItemsPageDocument = new TypedDocumentString(`
     query ItemsPage($id: ID!, $first: Int!, $after: String) {
   node(id: $id) {
@@ -1733,22 +1752,24 @@ export const SweepDocument = new TypedDocumentString(`
           startCursor
         }
         nodes {
-          id
-          updatedAt
-          content {
-            ... on Issue {
-              updatedAt
-            }
-            ... on PullRequest {
-              updatedAt
-            }
-            ... on DraftIssue {
-              updatedAt
-            }
-          }
+          ...ItemStamp
         }
       }
     }
   }
 }
-    `) as unknown as TypedDocumentString<SweepQuery, SweepQueryVariables>;
+    fragment ItemStamp on ProjectV2Item {
+  id
+  updatedAt
+  content {
+    ... on Issue {
+      updatedAt
+    }
+    ... on PullRequest {
+      updatedAt
+    }
+    ... on DraftIssue {
+      updatedAt
+    }
+  }
+}`) as unknown as TypedDocumentString<SweepQuery, SweepQueryVariables>;

@@ -1,0 +1,216 @@
+import {HOUR, MINUTE, SECOND} from '../../dev/github/world/time';
+import {
+  projectDirectory,
+  projectIn,
+} from '../../src/stores/project/projectDirectory';
+import {changeItem} from '../../src/stores/projectItem/itemEdits';
+import {itemCountOf} from '../../src/stores/projectItem/sync/itemCount';
+import {watchRow} from '../../src/stores/resource';
+import {expectSameAsGitHub} from '../faults/simulation/checks';
+import {myWorkScreen} from '../faults/simulation/screens';
+import {LONG_BACKLOG, setStage} from '../faults/simulation/stage';
+import {delay, finish, pass} from '../faults/simulation/time';
+import {load, open, openProjects, pointsSpent, stateOf} from './fixtures';
+
+test('rows in view show a check’s end, a removed blocker and a merge within one refresh', async () => {
+  const stage = await setStage({backlog: LONG_BACKLOG});
+  const {github, phone, repository, large, small} = stage;
+  const [blocked, fixed, blocker] = stage.issues;
+  const [pull] = stage.pulls;
+  const fix = github.earlier(HOUR, () =>
+    github.addPullRequest(repository, {title: 'Fix', closes: [fixed]}),
+  );
+  blocked.blockedBy = [blocker];
+  const run = github.addCheckRun(pull, 'build', 'IN_PROGRESS');
+  await openProjects(stage, large, small);
+  [...phone.entries().slice(0, 4), ...phone.entries().slice(-2)].forEach(
+    ({item}) => watchRow(phone.account, item),
+  );
+  const facts = () => {
+    const {contents} = phone.records();
+    return [
+      contents.get(pull.id).checks,
+      contents.get(blocked.id).blockedBy,
+      contents.get(fixed.id).linkedPullRequests[0].state,
+    ];
+  };
+  expect(facts()).toEqual(['running', 1, 'open']);
+  github.requests.length = 0;
+
+  run.result = 'SUCCESS';
+  blocked.blockedBy = [];
+  fix.state = 'MERGED';
+  await pass(2 * MINUTE);
+
+  expect(facts()).toEqual(['passed', undefined, 'merged']);
+  expect(pointsSpent(stage)).toBe(2);
+});
+
+describe('among twelve projects', () => {
+  async function opened(settings) {
+    const stage = await setStage(settings);
+    const projects = Array.from({length: 12}, (_, seed) =>
+      stage.github.addLargeProject(12, {seed}),
+    );
+    await openProjects(stage, ...projects);
+    watchRow(stage.phone.account, stage.phone.entries()[0].item);
+    stage.github.requests.length = 0;
+    return {...stage, projects};
+  }
+
+  const moveOneInEach = ({github, projects}) =>
+    projects.forEach(({items}) => github.setValue(items[3], 'Estimate', 21));
+
+  test('an edit in each is read in shared requests, and only the one in view is swept', async () => {
+    const stage = await opened();
+    moveOneInEach(stage);
+
+    await pass(2 * MINUTE);
+
+    expectSameAsGitHub(stage);
+    expect(stage.github.requestsFor('Sweep')).toHaveLength(1);
+    expect(pointsSpent(stage)).toBeLessThanOrEqual(7);
+  });
+
+  test.each([
+    ['misses field values', {updatedFilterReads: 'content'}],
+    ['doesn’t exist', {absentFromSchema: ['ProjectV2.items.query']}],
+    ['lags by minutes', {listLag: 3 * MINUTE}],
+  ])('edits arrive where GitHub’s filter %s', async (_, settings) => {
+    const stage = await opened(settings);
+    moveOneInEach(stage);
+    await pass(10 * SECOND);
+    for (const {items} of stage.projects) {
+      stage.github.edit(items[5].content, {title: 'A later change'});
+    }
+
+    await pass(2 * MINUTE + (settings.listLag ?? 0));
+
+    expectSameAsGitHub(stage);
+  });
+
+  test.each([
+    ['a removal', (github, {items}) => github.removeItem(items[1])],
+    ['an archiving', (github, {items}) => github.setArchived(items[1])],
+    [
+      'an addition',
+      (github, project) => github.addDraft(project, {title: 'New'}),
+    ],
+    [
+      'a removal with an addition',
+      (github, project) => {
+        github.removeItem(project.items[1]);
+        github.addDraft(project, {title: 'New'});
+      },
+    ],
+    [
+      'a renamed option',
+      (github, project) =>
+        (github.field(project, 'Status').options[0].name = 'Later'),
+    ],
+  ])(
+    '%s out of sight arrives, though a later edit hides it',
+    async (_, change) => {
+      const stage = await opened();
+      change(stage.github, stage.projects[7]);
+      await pass(10 * SECOND);
+      moveOneInEach(stage);
+
+      await pass(2 * MINUTE);
+
+      expectSameAsGitHub(stage);
+    },
+  );
+
+  test('a new order arrives at once, or on coming into view if a later edit hides it', async () => {
+    const stage = await opened();
+    const {github, phone, projects} = stage;
+    const reorder = ({items}) => github.moveItem(items.at(-1), null);
+    reorder(projects[6]);
+    await pass(2 * MINUTE);
+    expectSameAsGitHub(stage);
+
+    reorder(projects[7]);
+    moveOneInEach(stage);
+    await pass(10 * MINUTE);
+    watchRow(phone.account, {projectId: projects[7].id});
+    await pass(2 * MINUTE);
+
+    expectSameAsGitHub(stage);
+  });
+
+  test('one that is out of reach fails alone', async () => {
+    const stage = await opened();
+    const [gone] = stage.projects.splice(4, 1);
+    stage.github.deleteProject(gone);
+
+    await load(stage, 'background');
+
+    expect(stateOf(stage, gone).failure.kind).toBe('notFound');
+    expect(stage.projects.filter(one => stateOf(stage, one).failure)).toEqual(
+      [],
+    );
+  });
+});
+
+test('on a pull, edited values show within a second, ahead of the sweep', async () => {
+  const stage = await setStage();
+  const project = stage.github.addLargeProject(600);
+  await openProjects(stage, project);
+  stage.github.settings.paced = true;
+  stage.github.setValue(project.items[300], 'Estimate', 21);
+
+  await Promise.all([
+    load(stage, 'pull'),
+    delay(SECOND).then(() => expectSameAsGitHub(stage)),
+  ]);
+});
+
+test('returning to the app refreshes only the screen in view', async () => {
+  const stage = await setStage();
+  const {phone, github, device} = stage;
+  await openProjects(stage, stage.small);
+  phone.show(phone.screen, myWorkScreen(stage.repository, 'assigned'));
+  await pass(MINUTE);
+  github.requests.length = 0;
+
+  device.lifecycle.set(false);
+  device.lifecycle.set(true);
+  await pass(SECOND);
+
+  expect(github.requests).toMatchObject([{operation: 'SearchContent'}]);
+});
+
+test.each([
+  [5_000, 15],
+  [1_000, 7],
+  [300, 2],
+  [90, 0],
+])(
+  'with %i points left, half an hour has %i refreshes',
+  async (remaining, count) => {
+    const stage = await setStage();
+    stage.github.budget().remaining = remaining;
+    await openProjects(stage, stage.small);
+
+    await pass(30 * MINUTE);
+
+    expect(stage.github.requestsFor('RecentChanges')).toHaveLength(count);
+  },
+);
+
+test('a project’s count follows an archiving while GitHub’s lags', async () => {
+  const stage = await setStage({listLag: MINUTE});
+  const {phone, small} = stage;
+  await openProjects(stage, small);
+  const [{item}] = phone.entries();
+  await finish(changeItem(phone.account, {item, archived: true}));
+
+  await open(stage, {loads: [[projectDirectory, null]]});
+
+  const listed = projectIn(phone.data(projectDirectory, null), small.id);
+  expect([
+    listed.itemCount,
+    itemCountOf(listed, stateOf(stage, small), phone.records()),
+  ]).toEqual([7, 6]);
+});

@@ -1,0 +1,7 @@
+query ContentRows($ids: [ID!]!) {
+  nodes(ids: $ids) {
+    __typename
+    ...IssueRow
+    ...PullRequestRow
+  }
+}

@@ -1,0 +1,288 @@
+/** Internal type. DO NOT USE DIRECTLY. */
+type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
+/** Internal type. DO NOT USE DIRECTLY. */
+export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
+import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+export type IssueFieldSingleSelectOptionColor =
+  | 'BLUE'
+  | 'GRAY'
+  | 'GREEN'
+  | 'ORANGE'
+  | 'PINK'
+  | 'PURPLE'
+  | 'RED'
+  | 'YELLOW';
+
+export type ProjectV2FieldType =
+  | 'ASSIGNEES'
+  | 'CLOSED'
+  | 'CREATED'
+  | 'DATE'
+  | 'ISSUE_TYPE'
+  | 'ITERATION'
+  | 'LABELS'
+  | 'LINKED_PULL_REQUESTS'
+  | 'MILESTONE'
+  | 'MULTI_SELECT'
+  | 'NUMBER'
+  | 'PARENT_ISSUE'
+  | 'REPOSITORY'
+  | 'REVIEWERS'
+  | 'SINGLE_SELECT'
+  | 'SUB_ISSUES_PROGRESS'
+  | 'TEXT'
+  | 'TITLE'
+  | 'TRACKED_BY'
+  | 'TRACKS'
+  | 'UPDATED';
+
+export type ProjectV2SingleSelectFieldOptionColor =
+  | 'BLUE'
+  | 'GRAY'
+  | 'GREEN'
+  | 'ORANGE'
+  | 'PINK'
+  | 'PURPLE'
+  | 'RED'
+  | 'YELLOW';
+
+export type RecentChangesQueryVariables = Exact<{
+  ids: Array<string | number> | string | number;
+  query: string;
+  after?: string | null | undefined;
+}>;
+
+
+export type RecentChangesQuery = { nodes: Array<
+    | { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'App' | 'AssignedEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'Blob' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' }
+    | { __typename: 'Bot' | 'BranchProtectionRule' | 'BypassForcePushAllowance' | 'BypassPullRequestAllowance' | 'CWE' | 'CheckRun' | 'CheckSuite' | 'ClosedEvent' | 'CodeOfConduct' | 'CommentDeletedEvent' | 'Commit' | 'CommitComment' | 'CommitCommentThread' | 'Comparison' | 'ConnectedEvent' | 'ConvertToDraftEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' }
+    | { __typename: 'DemilestonedEvent' | 'DependencyGraphManifest' | 'DeployKey' | 'DeployedEvent' | 'Deployment' | 'DeploymentEnvironmentChangedEvent' | 'DeploymentReview' | 'DeploymentStatus' | 'DisconnectedEvent' | 'Discussion' | 'DiscussionCategory' | 'DiscussionComment' | 'DiscussionPoll' | 'DiscussionPollOption' | 'DraftIssue' | 'Enterprise' | 'EnterpriseAdministratorInvitation' | 'EnterpriseIdentityProvider' | 'EnterpriseMemberInvitation' | 'EnterpriseRepositoryInfo' }
+    | { __typename: 'EnterpriseServerInstallation' | 'EnterpriseServerUserAccount' | 'EnterpriseServerUserAccountEmail' | 'EnterpriseServerUserAccountsUpload' | 'EnterpriseTeam' | 'EnterpriseUserAccount' | 'Environment' | 'ExternalIdentity' | 'Gist' | 'GistComment' | 'HeadRefDeletedEvent' | 'HeadRefForcePushedEvent' | 'HeadRefRestoredEvent' | 'IpAllowListEntry' | 'Issue' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' }
+    | { __typename: 'IssueFieldDate' | 'IssueFieldDateValue' | 'IssueFieldMultiSelect' | 'IssueFieldMultiSelectValue' | 'IssueFieldNumber' | 'IssueFieldNumberValue' | 'IssueFieldRemovedEvent' | 'IssueFieldSingleSelect' | 'IssueFieldSingleSelectOption' | 'IssueFieldSingleSelectValue' | 'IssueFieldText' | 'IssueFieldTextValue' | 'IssueType' | 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'Label' | 'LabeledEvent' | 'Language' | 'License' }
+    | { __typename: 'LinkedBranch' | 'LockedEvent' | 'Mannequin' | 'MarkedAsDuplicateEvent' | 'MarketplaceCategory' | 'MarketplaceListing' | 'MemberFeatureRequestNotification' | 'MembersCanDeleteReposClearAuditEntry' | 'MembersCanDeleteReposDisableAuditEntry' | 'MembersCanDeleteReposEnableAuditEntry' | 'MentionedEvent' | 'MergeQueue' | 'MergeQueueEntry' | 'MergedEvent' | 'MigrationSource' | 'Milestone' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'OIDCProvider' | 'OauthApplicationCreateAuditEntry' }
+    | { __typename: 'OrgAddBillingManagerAuditEntry' | 'OrgAddMemberAuditEntry' | 'OrgBlockUserAuditEntry' | 'OrgConfigDisableCollaboratorsOnlyAuditEntry' | 'OrgConfigEnableCollaboratorsOnlyAuditEntry' | 'OrgCreateAuditEntry' | 'OrgDisableOauthAppRestrictionsAuditEntry' | 'OrgDisableSamlAuditEntry' | 'OrgDisableTwoFactorRequirementAuditEntry' | 'OrgEnableOauthAppRestrictionsAuditEntry' | 'OrgEnableSamlAuditEntry' | 'OrgEnableTwoFactorRequirementAuditEntry' | 'OrgInviteMemberAuditEntry' | 'OrgInviteToBusinessAuditEntry' | 'OrgOauthAppAccessApprovedAuditEntry' | 'OrgOauthAppAccessBlockedAuditEntry' | 'OrgOauthAppAccessDeniedAuditEntry' | 'OrgOauthAppAccessRequestedAuditEntry' | 'OrgOauthAppAccessUnblockedAuditEntry' | 'OrgRemoveBillingManagerAuditEntry' }
+    | { __typename: 'OrgRemoveMemberAuditEntry' | 'OrgRemoveOutsideCollaboratorAuditEntry' | 'OrgRestoreMemberAuditEntry' | 'OrgUnblockUserAuditEntry' | 'OrgUpdateDefaultRepositoryPermissionAuditEntry' | 'OrgUpdateMemberAuditEntry' | 'OrgUpdateMemberRepositoryCreationPermissionAuditEntry' | 'OrgUpdateMemberRepositoryInvitationPermissionAuditEntry' | 'Organization' | 'OrganizationIdentityProvider' | 'OrganizationInvitation' | 'OrganizationMigration' | 'Package' | 'PackageFile' | 'PackageTag' | 'PackageVersion' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PendingAssigneeSuggestion' | 'PendingCloseSuggestion' }
+    | { __typename: 'PendingFieldSuggestion' | 'PendingLabelSuggestion' | 'PendingTypeSuggestion' | 'PinnedDiscussion' | 'PinnedEnvironment' | 'PinnedEvent' | 'PinnedIssue' | 'PinnedIssueComment' | 'PlanningStatus' | 'PrivateRepositoryForkingDisableAuditEntry' | 'PrivateRepositoryForkingEnableAuditEntry' | 'Project' | 'ProjectCard' | 'ProjectColumn' | 'ProjectV2Field' | 'ProjectV2Item' | 'ProjectV2ItemFieldDateValue' | 'ProjectV2ItemFieldIterationValue' | 'ProjectV2ItemFieldMultiSelectValue' | 'ProjectV2ItemFieldNumberValue' }
+    | { __typename: 'ProjectV2ItemFieldSingleSelectValue' | 'ProjectV2ItemFieldTextValue' | 'ProjectV2ItemStatusChangedEvent' | 'ProjectV2IterationField' | 'ProjectV2MultiSelectField' | 'ProjectV2SingleSelectField' | 'ProjectV2StatusUpdate' | 'ProjectV2View' | 'ProjectV2Workflow' | 'PublicKey' | 'PullRequest' | 'PullRequestCommit' | 'PullRequestCommitCommentThread' | 'PullRequestReview' | 'PullRequestReviewComment' | 'PullRequestReviewThread' | 'PullRequestStack' | 'PullRequestStackEntry' | 'PullRequestThread' | 'Push' }
+    | { __typename: 'PushAllowance' | 'Query' | 'Reaction' | 'ReadyForReviewEvent' | 'Ref' | 'ReferencedEvent' | 'Release' | 'ReleaseAsset' | 'RemovedFromMergeQueueEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RemovedFromStackEvent' | 'RenamedTitleEvent' | 'ReopenedEvent' | 'RepoAccessAuditEntry' | 'RepoAddMemberAuditEntry' | 'RepoAddTopicAuditEntry' | 'RepoArchivedAuditEntry' | 'RepoChangeMergeSettingAuditEntry' | 'RepoConfigDisableAnonymousGitAccessAuditEntry' }
+    | { __typename: 'RepoConfigDisableCollaboratorsOnlyAuditEntry' | 'RepoConfigDisableContributorsOnlyAuditEntry' | 'RepoConfigDisableSockpuppetDisallowedAuditEntry' | 'RepoConfigEnableAnonymousGitAccessAuditEntry' | 'RepoConfigEnableCollaboratorsOnlyAuditEntry' | 'RepoConfigEnableContributorsOnlyAuditEntry' | 'RepoConfigEnableSockpuppetDisallowedAuditEntry' | 'RepoConfigLockAnonymousGitAccessAuditEntry' | 'RepoConfigUnlockAnonymousGitAccessAuditEntry' | 'RepoCreateAuditEntry' | 'RepoDestroyAuditEntry' | 'RepoRemoveMemberAuditEntry' | 'RepoRemoveTopicAuditEntry' | 'Repository' | 'RepositoryCustomProperty' | 'RepositoryInvitation' | 'RepositoryMigration' | 'RepositoryRule' | 'RepositoryRuleset' | 'RepositoryRulesetBypassActor' }
+    | { __typename: 'RepositoryTopic' | 'RepositoryVisibilityChangeDisableAuditEntry' | 'RepositoryVisibilityChangeEnableAuditEntry' | 'RepositoryVulnerabilityAlert' | 'ReviewDismissalAllowance' | 'ReviewDismissedEvent' | 'ReviewRequest' | 'ReviewRequestRemovedEvent' | 'ReviewRequestedEvent' | 'SavedReply' | 'SecurityAdvisory' | 'SponsorsActivity' | 'SponsorsListing' | 'SponsorsListingFeaturedItem' | 'SponsorsTier' | 'Sponsorship' | 'SponsorshipNewsletter' | 'Status' | 'StatusCheckRollup' | 'StatusContext' }
+    | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
+    | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
+    | (
+      { id: string, number: number, title: string, url: string, closed: boolean, updatedAt: string, viewerCanUpdate?: boolean, recent: { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, updatedAt: string, content: { updatedAt: string } | null } | null> | null }, owner:
+        | { __typename: 'Issue' | 'PullRequest' }
+        | (
+          { login: string }
+          & { __typename: 'Organization' | 'User' }
+        )
+      , items: { totalCount: number }, fields: { nodes: Array<
+          | (
+            { id: string, name: string, dataType: ProjectV2FieldType, issueField?:
+              | (
+                { id: string }
+                & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
+              )
+              | (
+                { id: string, options?: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+                & { __typename: 'IssueFieldMultiSelect' }
+              )
+              | (
+                { id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+                & { __typename: 'IssueFieldSingleSelect' }
+              )
+             | null }
+            & { __typename: 'ProjectV2Field' }
+          )
+          | (
+            { id: string, name: string, dataType: ProjectV2FieldType, configuration: { iterations: Array<{ id: string, title: string, startDate: string, duration: number }>, completedIterations: Array<{ id: string, title: string, startDate: string, duration: number }> } }
+            & { __typename: 'ProjectV2IterationField' }
+          )
+          | (
+            { id: string, name: string, dataType: ProjectV2FieldType, issueField?:
+              | (
+                { id: string }
+                & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
+              )
+              | (
+                { id: string, options?: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+                & { __typename: 'IssueFieldMultiSelect' }
+              )
+              | (
+                { id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+                & { __typename: 'IssueFieldSingleSelect' }
+              )
+             | null, multiSelectOptions?: Array<{ id: string, name: string, color: ProjectV2SingleSelectFieldOptionColor }> }
+            & { __typename: 'ProjectV2MultiSelectField' }
+          )
+          | (
+            { id: string, name: string, dataType: ProjectV2FieldType, issueField?:
+              | (
+                { id: string }
+                & { __typename: 'IssueFieldDate' | 'IssueFieldNumber' | 'IssueFieldText' }
+              )
+              | (
+                { id: string, options?: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+                & { __typename: 'IssueFieldMultiSelect' }
+              )
+              | (
+                { id: string, options: Array<{ id: string, name: string, color: IssueFieldSingleSelectOptionColor }> }
+                & { __typename: 'IssueFieldSingleSelect' }
+              )
+             | null, options: Array<{ id: string, name: string, color: ProjectV2SingleSelectFieldOptionColor }> }
+            & { __typename: 'ProjectV2SingleSelectField' }
+          )
+         | null> | null } }
+      & { __typename: 'ProjectV2' }
+    )
+   | null> };
+
+export class TypedDocumentString<TResult, TVariables>
+  extends String
+  implements DocumentTypeDecoration<TResult, TVariables>
+{
+  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
+  private value: string;
+  public __meta__?: Record<string, any> | undefined;
+
+  constructor(value: string, __meta__?: Record<string, any> | undefined) {
+    super(value);
+    this.value = value;
+    this.__meta__ = __meta__;
+  }
+
+  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
+    return this.value;
+  }
+}
+
+export const RecentChangesDocument = new TypedDocumentString(`
+    query RecentChanges($ids: [ID!]!, $query: String!, $after: String) {
+  nodes(ids: $ids) {
+    __typename
+    ... on ProjectV2 {
+      ...ProjectRow
+      ...ProjectFields
+      recent: items(first: 100, after: $after, query: $query) {
+        totalCount
+        pageInfo {
+          hasNextPage
+          endCursor
+        }
+        nodes {
+          ...ItemStamp
+        }
+      }
+    }
+  }
+}
+    fragment ProjectRow on ProjectV2 {
+  id
+  number
+  title
+  url
+  closed
+  owner {
+    __typename
+    ... on RepositoryOwner {
+      login
+    }
+  }
+  updatedAt
+  viewerCanUpdate @include(if: true)
+  items(first: 1) {
+    totalCount
+  }
+}
+fragment ProjectFields on ProjectV2 {
+  fields(first: 100) {
+    nodes {
+      ...FieldRow
+    }
+  }
+}
+fragment FieldRow on ProjectV2FieldConfiguration {
+  __typename
+  ...FieldName
+  ... on ProjectV2Field {
+    issueField @include(if: true) {
+      ...IssueFieldRow
+    }
+  }
+  ... on ProjectV2SingleSelectField {
+    issueField @include(if: true) {
+      ...IssueFieldRow
+    }
+    options {
+      id
+      name
+      color
+    }
+  }
+  ... on ProjectV2MultiSelectField {
+    issueField @include(if: true) {
+      ...IssueFieldRow
+    }
+    multiSelectOptions @include(if: true) {
+      id
+      name
+      color
+    }
+  }
+  ... on ProjectV2IterationField {
+    configuration {
+      iterations {
+        id
+        title
+        startDate
+        duration
+      }
+      completedIterations {
+        id
+        title
+        startDate
+        duration
+      }
+    }
+  }
+}
+fragment FieldName on ProjectV2FieldCommon {
+  id
+  name
+  dataType
+}
+fragment IssueFieldRow on IssueFields {
+  __typename
+  ... on Node {
+    id
+  }
+  ... on IssueFieldSingleSelect {
+    options {
+      id
+      name
+      color
+    }
+  }
+  ... on IssueFieldMultiSelect {
+    options @include(if: true) {
+      id
+      name
+      color
+    }
+  }
+}
+fragment ItemStamp on ProjectV2Item {
+  id
+  updatedAt
+  content {
+    ... on Issue {
+      updatedAt
+    }
+    ... on PullRequest {
+      updatedAt
+    }
+    ... on DraftIssue {
+      updatedAt
+    }
+  }
+}`) as unknown as TypedDocumentString<RecentChangesQuery, RecentChangesQueryVariables>;

@@ -1,0 +1,141 @@
+import {isRecent} from '../clock';
+import type {ProjectSummary} from '../project';
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+
+/** GitHub's lists trail a write by seconds as a rule, and at times by minutes. */
+export const MAX_LAG_MS = 5 * MINUTE_MS;
+/** Above this, GitHub's processing limit makes reading every row a matter of minutes. */
+export const LARGE_PROJECT = 2_000;
+
+/** Not every change to an issue is known to move its project's stamp. */
+const STAMP_TRUSTED_MS = 30 * MINUTE_MS;
+const LIST_AGAIN_AFTER_MS = 6 * HOUR_MS;
+const REREAD_AFTER_MS = 24 * HOUR_MS;
+/** An item's stamp and its project's may be set this far apart by one change. */
+const STAMP_SPREAD_MS = 2_000;
+const LONG_SWEEP_MS = 10_000;
+const LONGEST_REST_MS = 15 * MINUTE_MS;
+
+export type ProjectStamp = Pick<ProjectSummary, 'updatedAt' | 'itemCount'>;
+
+export interface ItemStamp {
+  id: string;
+  updatedAt: string;
+  content: {updatedAt: string} | null;
+}
+
+/** The project's stamp at a read, which need not be repeated while that stamp stands. */
+export interface Checkpoint extends ProjectStamp {
+  at: number;
+  validForMs: number;
+}
+
+/** How far a project has been read. The project and its items are in the record store. */
+export interface ProjectSync {
+  /** Every item has arrived at least once. */
+  isComplete: boolean;
+  /** Where an interrupted first load goes on, and how many items come before that. */
+  resume?: {after: string; count: number};
+  /** When changed rows were last looked for. */
+  checked?: Checkpoint;
+  /** When all ids were last listed, which alone shows their order. */
+  listed?: Checkpoint & {tookMs: number};
+  readInFullAt?: number;
+}
+
+/**
+ * Each does what the one before does, and more.
+ * `changes`: reads the rows that GitHub finds recently updated.
+ * `sweep`: lists every id and stamp, and reads the rows that differ.
+ * `reread`: then reads every row, for changes that move no stamp.
+ */
+export type Strategy = 'nothing' | 'changes' | 'sweep' | 'reread';
+
+export interface Situation {
+  now: number;
+  reason: 'open' | 'pull' | 'changed' | 'background';
+  /** It is one of few on screen, or has a good share of the rows in view. */
+  isProminent: boolean;
+  /** Rows were missing from the last answers. */
+  hasHoles: boolean;
+  /** On GitHub. A pull doesn't wait for it. */
+  stamp?: ProjectStamp;
+  /** Missing until the recent changes have been read. */
+  changes?: ChangesFound;
+}
+
+export interface ChangesFound {
+  /** How many items are held with them. */
+  heldCount: number;
+  /** Their list is whole, and known to include edits of field values. */
+  isDependable: boolean;
+  explainsStamp: boolean;
+}
+
+/** Whether an item's change is the project's latest. If not, the list lags or the order changed. */
+export const explainsStamp = (items: ItemStamp[], project: ProjectStamp) =>
+  items.some(
+    ({updatedAt}) =>
+      Date.parse(updatedAt) >= Date.parse(project.updatedAt) - STAMP_SPREAD_MS,
+  );
+
+/** A recent stamp vouches for little, as it is current while the list lags. */
+export function checkpointOf(
+  {updatedAt, itemCount}: ProjectStamp,
+  {at, atOnGitHub}: {at: number; atOnGitHub: number},
+  isStampExplained = false,
+): Checkpoint {
+  const lagLeft = Date.parse(updatedAt) + MAX_LAG_MS - atOnGitHub;
+  const whileLagging = isStampExplained ? Math.min(lagLeft, MAX_LAG_MS) : 0;
+  const validForMs = lagLeft < 0 ? STAMP_TRUSTED_MS : whileLagging;
+  return {updatedAt, itemCount, at, validForMs};
+}
+
+/** A long sweep spends many points, so it earns a rest. */
+const restAfter = (tookMs = 0) =>
+  tookMs < LONG_SWEEP_MS ? 0 : Math.min(8 * tookMs, LONGEST_REST_MS);
+
+/** The cheapest way to bring a fully loaded project up to date. */
+export function chooseStrategy(
+  {checked, listed, readInFullAt}: ProjectSync,
+  {now, reason, isProminent, hasHoles, stamp, changes}: Situation,
+): Strategy {
+  const isAtStamp = (point?: Checkpoint) =>
+    point !== undefined &&
+    point.updatedAt === stamp?.updatedAt &&
+    point.itemCount === stamp.itemCount;
+  const stands = (point?: Checkpoint) =>
+    isAtStamp(point) && isRecent(point?.at, point?.validForMs ?? 0, now);
+
+  const isRereadDue =
+    reason === 'open' &&
+    (stamp?.itemCount ?? 0) <= LARGE_PROJECT &&
+    !isRecent(readInFullAt, REREAD_AFTER_MS, now);
+  if (isProminent && (reason === 'pull' || isRereadDue)) {
+    return 'reread';
+  }
+
+  if (isProminent || hasHoles) {
+    const isResting =
+      reason === 'background' &&
+      isRecent(listed?.at, restAfter(listed?.tookMs), now);
+    if (!isResting && (hasHoles || !stands(listed))) {
+      return 'sweep';
+    }
+  } else if (!stands(listed)) {
+    // Out of sight, order can wait. Missing or outdated rows can't, as they may belong in sight.
+    const isUnchanged =
+      isAtStamp(checked) && checked?.validForMs === STAMP_TRUSTED_MS;
+    const isAccountedFor = (found: ChangesFound) =>
+      found.heldCount === stamp?.itemCount &&
+      (isUnchanged ||
+        (found.isDependable && (found.explainsStamp || isAtStamp(listed))));
+    const isOld = !isRecent(listed?.at, LIST_AGAIN_AFTER_MS, now);
+    if (isOld || (changes && !isAccountedFor(changes))) {
+      return 'sweep';
+    }
+  }
+  return stands(checked) ? 'nothing' : 'changes';
+}

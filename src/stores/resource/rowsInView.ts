@@ -1,0 +1,33 @@
+import {useEffect} from 'react';
+import {perScope, useAccount, type Account} from '../scope';
+
+/** A project's item is one as it stands. */
+export interface RowInView {
+  contentId?: string;
+  projectId?: string;
+}
+
+const rowsOf = perScope((_: Account) => new Set<RowInView>());
+
+export const rowsInView = (account: Account) => [...rowsOf(account)];
+
+/** Counts a row as in view until the returned function is called. */
+export function watchRow(account: Account, {contentId, projectId}: RowInView) {
+  const row = {contentId, projectId};
+  rowsOf(account).add(row);
+  return () => {
+    rowsOf(account).delete(row);
+  };
+}
+
+/**
+ * For each row or card of a virtualized layout. Checks, blockers and linked pull
+ * requests change without a timestamp, so every refresh rereads the mounted rows.
+ */
+export function useRowInView({contentId, projectId}: RowInView): void {
+  const account = useAccount();
+  useEffect(
+    () => watchRow(account, {contentId, projectId}),
+    [account, contentId, projectId],
+  );
+}

@@ -1,0 +1,29 @@
+import type {Failure} from '../../domain/failure';
+
+export const FRESH_MS = 30_000;
+/** With the reads themselves, a change shows within two minutes. */
+const REFRESH_MS = 115_000;
+/** The person's other tools draw on the same hourly points. */
+const BRAKING_POINTS = 2_000;
+const SOONEST_AFTER_LIMIT_MS = 5_000;
+const RESUME = {firstAfterMs: 2_500, againAfterMs: 1_000, tries: 10};
+
+/** Timed refreshes space out as the budget falls: half the points, twice the wait. */
+export const refreshInterval = (pointsLeft: number): number =>
+  REFRESH_MS * Math.max(1, BRAKING_POINTS / pointsLeft);
+
+/** When a failed load goes on by itself, if sooner than the next timed refresh. */
+export function retryDelay(
+  {kind, facts}: Failure,
+  canResume: boolean,
+  fruitlessTries: number,
+): number | undefined {
+  if (facts.retryAt) {
+    return Math.max(SOONEST_AFTER_LIMIT_MS, facts.retryAt - Date.now());
+  }
+  // The device doesn't report every gap in the signal.
+  if (canResume && kind === 'unreachable' && fruitlessTries < RESUME.tries) {
+    return fruitlessTries === 0 ? RESUME.firstAfterMs : RESUME.againAfterMs;
+  }
+  return undefined;
+}
