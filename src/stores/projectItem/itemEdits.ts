@@ -12,8 +12,9 @@ import type {
   ItemChange,
 } from '../../domain/projectItem/itemChange';
 import type {Position} from '../../domain/projectItem/slots';
+import {MAX_LAG_MS} from '../../domain/projectItem/syncStrategy';
 import {defineStep, runStep, type Step, type StepMaker} from '../edit';
-import {MAX_LAG_MS, recordsOf} from '../records/recordStore';
+import {recordsOf} from '../records/recordStore';
 import {perScope, type Account} from '../scope';
 import {fieldStep} from './fieldEdits';
 import {itemTarget} from './heldItems';
