@@ -1,10 +1,13 @@
 import {MINUTE, SECOND} from '../../dev/github/world/time';
 import {saveEdit} from '../../src/stores/content/textEdits';
 import {unsavedEditOf} from '../../src/stores/content/unsavedEdits';
+import {runIntent} from '../../src/stores/edit';
 import {runBulk} from '../../src/stores/edit/bulkStore';
+import {undoOf} from '../../src/stores/edit/undo';
 import {propertyIntent} from '../../src/stores/projectItem/bulkIntents';
-import {placeItem} from '../../src/stores/projectItem/itemEdits';
+import {archiveStep, placeItem} from '../../src/stores/projectItem/itemEdits';
 import {HINGE, openShed} from '../edit/fixtures';
+import {REFUSAL} from '../support/requests';
 import {finish, pass} from './simulation/time';
 
 test('a bulk removal takes away a label and an assignee that the app doesn’t show yet', async () => {
@@ -34,6 +37,34 @@ test('a move to the assignee that the app still shows is written', async () => {
   await finish(move('Ask mira', 'mira', 'assignee'));
 
   expect(content.assignees.map(({login}) => login)).toEqual(['mira']);
+});
+
+test('a card handed on twice has only the last assignee, although the first move failed', async () => {
+  const {github, shed, move} = await openShed();
+  github.fail('RemoveAssignees', REFUSAL);
+
+  await finish(
+    Promise.all(
+      ['ravi', 'jonas'].map(login => move('Ask mira', login, 'assignee')),
+    ),
+  );
+
+  expect(
+    shed.item('Ask mira').content.assignees.map(({login}) => login),
+  ).toEqual(['jonas']);
+});
+
+test('archiving an item a second time offers no Undo of the first', async () => {
+  const {phone, entry} = await openShed();
+  const intent = {
+    steps: [archiveStep({item: entry(HINGE).item, archived: true})],
+  };
+
+  const results = await finish(
+    Promise.all([1, 2].map(() => runIntent(phone.account, intent))),
+  );
+
+  expect(results.map(result => undoOf(result).steps.length)).toEqual([1, 0]);
 });
 
 test('a cut write of the value that was there already doesn’t land on top of the next', async () => {

@@ -17,7 +17,7 @@ import {defineStep, runStep, type Step, type StepMaker} from '../edit';
 import {recordsOf} from '../records/recordStore';
 import {perScope, type Account} from '../scope';
 import {fieldStep} from './fieldEdits';
-import {itemTarget} from './heldItems';
+import {confirmedItemOf, itemTarget} from './heldItems';
 import {changeOrder} from './sync/localOrder';
 import {fetchItem} from './sync/reread';
 
@@ -44,11 +44,14 @@ export const archiveStep: StepMaker<Archiving, true> = defineStep({
         );
       }
     },
-    inverse: archiveStep({
-      item,
-      archived: !archived,
-      formerOrder: orderOf(account, item),
-    }),
+    inverse:
+      confirmedItemOf(account, item).archived === archived
+        ? undefined
+        : archiveStep({
+            item,
+            archived: !archived,
+            formerOrder: orderOf(account, item),
+          }),
   }),
 });
 

@@ -1,11 +1,12 @@
 import {failureLine} from '../../domain/failureText';
-import {except} from '../../domain/lists';
+import {except, lastOfEach} from '../../domain/lists';
 import type {Entry} from '../../domain/project';
 import {planMove, type MovePlan} from '../../domain/projectItem/plans';
 import type {Position} from '../../domain/projectItem/slots';
 import type {Group} from '../../domain/projectView/grouping';
 import {milestoneStep} from '../content/contentEdits';
 import {listChangeSteps} from '../content/listEdits';
+import {confirmedContentOf} from '../content/planContentEdit';
 import {
   askedContent,
   pendingStepsOf,
@@ -42,9 +43,14 @@ export function groupSteps(
     return [milestoneStep(contentMove)];
   }
   const content = askedContent(pendingStepsOf(account), contentMove.content);
+  // A pending removal may yet fail, so it is sent again.
+  const former = lastOfEach(
+    [...confirmedContentOf(account, content).assignees, ...content.assignees],
+    ({id}) => id,
+  );
   return listChangeSteps(content, 'assignees', {
     added: contentMove.assignees,
-    removed: except(content.assignees, contentMove.assignees),
+    removed: except(former, contentMove.assignees),
   });
 }
 
