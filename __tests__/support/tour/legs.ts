@@ -66,6 +66,9 @@ export const LEGS = {
     await app.openProject(PROJECT);
     await stop('Project View', LONG_TITLE);
     await peek('Group and sort');
+    await app.openTab('Table');
+    await stop('Table', LONG_TITLE);
+    await app.openTab('List');
     await tap('Filter');
     await tap(/^Label/);
     await page.getByRole('checkbox', {name: /^needs a decision/}).click();

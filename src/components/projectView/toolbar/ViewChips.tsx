@@ -15,8 +15,15 @@ const ALL_ITEMS = 'All items';
 /** How much shows beyond the chosen chip, so that the next one stays in reach. */
 const PEEK = 56;
 
+const isNamedAllItems = (name: string) => nameKey(name) === nameKey(ALL_ITEMS);
+
+/** The fields of a new view on GitHub, which all show by default here. */
+const USUAL_FIELDS =
+  /^(title|assignees|status|linked pull requests|sub-issues progress)$/i;
+
 const repeatsAllItems = (view: GitHubView) =>
-  nameKey(view.name) === nameKey(ALL_ITEMS) &&
+  isNamedAllItems(view.name) &&
+  (view.visibleFields ?? []).every(({name}) => USUAL_FIELDS.test(name)) &&
   view.layout !== 'roadmap' &&
   !view.filter &&
   !view.swimlanesBy &&
@@ -60,7 +67,7 @@ function useViewChoices({
       .filter(it => !repeatsAllItems(it))
       .map(({id, name}) => ({
         id,
-        label: name,
+        label: isNamedAllItems(name) ? `${name} on GitHub` : name,
         selected: id === githubView?.id,
         onPress: () => showGitHubView(scope, id),
       })),
