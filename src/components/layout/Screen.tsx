@@ -51,7 +51,7 @@ export function BottomBar({children}: PropsWithChildren) {
         tabIndex={-1}
         className="grow-0"
         contentClassName={clsx(COLUMN, isCramped ? 'py-1' : 'py-3')}>
-        {children}{' '}
+        {children}
       </FormScrollView>
     </View>
   );
@@ -114,7 +114,7 @@ export function ScrollBody({
       contentContainerClassName="grow"
       contentClassName={clsx(COLUMN, 'grow pb-6 pt-3', className)}
       {...props}>
-      {children}{' '}
+      {children}
     </FormScrollView>
   );
 }
