@@ -19,9 +19,11 @@ function withBoard() {
   );
   const groups = groupEntries(entries, [shed], {by: 'status'});
   const moves = [];
+  const felt = [];
   const store = createDragStore(() => ({
     view: {entries, groups, sort: []},
     geometry: {stride: SIZE, gutter: 0, margin: 0},
+    haptics: {play: moment => felt.push(moment)},
     scrollX: () => 0,
     contains: ({x, y}) => x >= 0 && y >= 0,
     canMove: () => true,
@@ -39,8 +41,18 @@ function withBoard() {
     aim(to);
     release(ending);
   }
-  return {store, groups, moves, drag};
+  return {store, groups, moves, felt, drag};
 }
+
+test('lifting is felt, and so is a drop that lands', () => {
+  const {felt, drag} = withBoard();
+
+  drag('a', at(1, 1));
+  drag('a', at(1, -1));
+  drag(undefined, at(1, 1));
+
+  expect(felt).toEqual(['lift', 'drop', 'lift']);
+});
 
 test('a drag that the system cancels, that began on no card or that ends off the board moves nothing', () => {
   const {store, moves, drag} = withBoard();

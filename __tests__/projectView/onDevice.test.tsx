@@ -1,7 +1,7 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {signedIn} from '../support/app';
 import {renderApp} from '../support/native/app';
-import {press} from '../support/native/phone';
+import {FRAME, press, viewsOf} from '../support/native/phone';
 
 test('a search is narrowed in the sheet, saved as a view and deleted again', async () => {
   const {app, device} = await signedIn();
@@ -54,4 +54,34 @@ test('a cell of the table changes its field', async () => {
   expect(
     github.fieldValue(github.item('Orbit 2.0', 'orbit/app#412'), 'Priority'),
   ).toBe('Low');
+});
+
+test('a pull spins one column of a board, and a swipe goes back only from the edge', async () => {
+  const {app, device, github} = await signedIn();
+  app.stop();
+  await renderApp(device);
+  await press('Projects', 'tab');
+  await fireEvent.press(await screen.findByText('Orbit 2.0'));
+  await press('Board', 'tab');
+  // The board draws no column until it is told its width.
+  await waitFor(() => {
+    viewsOf('View').forEach(({props}) =>
+      props.onLayout?.({nativeEvent: {layout: FRAME}}),
+    );
+    expect(screen.getByLabelText('Doing')).toBeOnTheScreen();
+  });
+  const pullOf = name =>
+    screen.getByLabelText(name).queryAll(({props}) => props.refreshControl)[0]
+      .props.refreshControl.props;
+  await waitFor(() => expect(pullOf('Doing').refreshing).toBe(false));
+
+  const reply = github.hold('/api/graphql');
+  pullOf('Todo').onRefresh();
+  await waitFor(() => expect(pullOf('Todo').refreshing).toBe(true));
+  expect(pullOf('Doing').refreshing).toBe(false);
+  reply.release();
+  await waitFor(() => expect(pullOf('Todo').refreshing).toBe(false));
+
+  const project = viewsOf('RNSScreen').at(-1);
+  expect(String(project.props.fullScreenSwipeEnabled)).toBe('false');
 });

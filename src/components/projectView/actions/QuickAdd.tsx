@@ -1,5 +1,5 @@
-import {useRef, useState, type ComponentRef} from 'react';
-import {View, type TextInput} from 'react-native';
+import {useRef, useState} from 'react';
+import {View} from 'react-native';
 import {cleanTitle, titleProblem} from '../../../domain/content/itemText';
 import {disabledText} from '../../../domain/disabledReason';
 import type {Project} from '../../../domain/project';
@@ -22,6 +22,7 @@ import {
   Text,
   TextField,
   useBackButton,
+  type InputRef,
 } from '../../common';
 import {ProjectPicker} from '../../project';
 import {useItemControls} from '../itemsContext';
@@ -52,7 +53,7 @@ export function QuickAdd({view, group, onAdded, onClose}: QuickAddProps) {
   const [title, setTitle] = useQuickTitle(scopeKey);
   const [chosenId, setChosenId] = useState<string>();
   const [isChoosing, setIsChoosing] = useState(false);
-  const field = useRef<ComponentRef<typeof TextInput>>(null);
+  const field = useRef<InputRef>(null);
   useBackButton(onClose);
 
   const candidates = projectsTakingDrafts(view.projects, group);

@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {View} from 'react-native';
 import {suggest} from '../../../domain/query/suggestions';
 import type {ItemView} from '../../../stores/projectView/itemView';
+import {useIsCramped} from '../../common';
 import {FilterChips} from '../filter/FilterChips';
 import {Suggestions} from '../filter/Suggestions';
 import {LAYOUT_PARTS} from '../layouts';
@@ -41,7 +42,7 @@ export function ViewBar({view, isLoading}: ViewBarProps) {
           </View>
         )}
       </View>
-      <FilterChips view={view} />
+      {!useIsCramped() && <FilterChips view={view} />}
       <ViewNotices view={view} isLoading={isLoading} />
     </View>
   );

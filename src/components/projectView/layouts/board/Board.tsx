@@ -12,7 +12,7 @@ import {useProjectDisabledReasonOf} from '../../../../stores/edit/disabledReason
 import {useDisplay} from '../../../../stores/preferences/displayStore';
 import {moveEntry} from '../../../../stores/projectItem/itemMoves';
 import {useAskedView} from '../../../../stores/projectView/askedView';
-import {useAccount} from '../../../../stores/scope';
+import {useAccount, useServices} from '../../../../stores/scope';
 import {useItemControls} from '../../itemsContext';
 import type {ItemLayoutProps} from '../types';
 import {useStaggeredRender, Deferred} from '../staggeredRender';
@@ -69,6 +69,7 @@ function Columns({
       view,
       geometry,
       offerMove,
+      haptics: useServices().haptics,
       scrollX: () => scrollX.current,
       contains: ({x, y}) =>
         x >= 0 && x <= width && y >= 0 && y <= height.current,

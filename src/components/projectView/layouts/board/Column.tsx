@@ -15,6 +15,7 @@ import {BoardCard} from './BoardCard';
 import {cardsOf} from './columnModel';
 import {EdgeScroller} from './EdgeScroller';
 import type {CardDrag} from './useCardDrag';
+import {useOwnPull} from './useOwnPull';
 import {useSlotFinder} from './useSlotFinder';
 
 /** Less than a list's usual, since several columns draw at once. */
@@ -113,7 +114,7 @@ export const Column = memo(function CardColumn({
           drawDistance={DRAW_DISTANCE}
           onScroll={onScroll}
           contentContainerStyle={footer ? undefined : CLEAR_OF_BUTTON}
-          refreshControl={refreshControl}
+          refreshControl={useOwnPull(refreshControl)}
           ListEmptyComponent={NO_CARDS}
         />
       </View>

@@ -9,6 +9,7 @@ import {
   type Slots,
 } from '../../../../domain/projectItem/slots';
 import type {Group} from '../../../../domain/projectView/grouping';
+import type {Haptics} from '../../../../native/haptics';
 import type {Move} from '../../../../stores/projectItem/itemMoves';
 import {columnAt, type BoardGeometry, type DropPosition} from './columnModel';
 
@@ -28,6 +29,7 @@ interface CardTouch {
 export interface DragSetting {
   view: Ordering & {groups: readonly Group[]};
   geometry: BoardGeometry;
+  haptics: Haptics;
   scrollX(): number;
   contains(point: Point): boolean;
   canMove(entry: Entry): boolean;
@@ -119,6 +121,7 @@ export const createDragStore = (setting: () => DragSetting) =>
         }
         if (setting().canMove(origin.entry)) {
           lastSlots = undefined;
+          setting().haptics.play('lift');
           set({lifted: {...origin, grip: touched.grip}, gap: origin});
         } else {
           setting().offerMove(origin.entry);
@@ -168,6 +171,10 @@ export const createDragStore = (setting: () => DragSetting) =>
         if (lifted && how === 'held') {
           setting().offerMove(lifted.entry);
         } else if (gap && hovered && how === 'dropped') {
+          // A refusal is felt with the toast that explains it.
+          if (!hovered.isRefused) {
+            setting().haptics.play('drop');
+          }
           drop(gap, hovered.groupKey);
         }
       },
