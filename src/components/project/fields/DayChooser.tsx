@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {addDays, today, type Day} from '../../../domain/calendar';
 import {useServices} from '../../../stores/scope';
 import {Chip} from '../../common';
+import {ShiftChips} from './ShiftChips';
 
 const SHORTCUTS = [
   {label: 'Today', days: 0},
@@ -18,7 +19,8 @@ export function DayChooser({day = today(), onChange}: DayChooserProps) {
   const {DatePicker} = useServices();
   return (
     <View className="gap-1.5">
-      <View className="flex-row flex-wrap gap-x-2">
+      <ShiftChips onShift={days => onChange(addDays(day, days))} />
+      <View className="-mt-1.5 flex-row flex-wrap gap-x-2">
         {SHORTCUTS.map(({label, days}) => (
           <Chip
             key={label}

@@ -1,1 +1,2 @@
 export * from './FieldValuePicker';
+export * from './ShiftChips';
