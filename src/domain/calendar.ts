@@ -1,4 +1,5 @@
 import moment from 'moment';
+import {memoize} from './memo';
 import type {Iteration, ProjectField} from './project';
 
 /** A calendar day, YYYY-MM-DD. It has no time zone, and compares as text. */
@@ -20,6 +21,20 @@ export const isDay = (text: string): boolean =>
 
 export const addDays = (day: Day, days: number): Day =>
   moment.utc(day, DAY_FORMAT).add(days, 'days').format(DAY_FORMAT);
+
+const DAY_MS = 86_400_000;
+
+/** Negative if `to` comes first. A day alone is parsed as UTC, which has no clock changes. */
+export const daysBetween = (from: Day, to: Day): number =>
+  (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+export const monthAndDay = memoize(day => moment.utc(day).format('MMM D'));
+
+/** "Jan 12", with the year if it isn't this one. */
+export const shortDay = (day: Day, now: Day): string =>
+  day.slice(0, 4) === now.slice(0, 4)
+    ? monthAndDay(day)
+    : `${monthAndDay(day)}, ${day.slice(0, 4)}`;
 
 export const lastDayOf = ({startDate, duration}: Iteration): Day =>
   addDays(startDate, duration - 1);

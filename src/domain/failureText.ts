@@ -101,7 +101,9 @@ function describeCause({kind, message, facts}: Failure): FailureText {
     case 'storage':
       return {title: 'This device’s storage failed', detail: message};
     case 'changedSince':
-      return {title: 'Not undone', detail: 'It has been changed since.'};
+      return message
+        ? {title: 'Not saved', detail: message}
+        : {title: 'Not undone', detail: 'It has been changed since.'};
     case 'cancelled':
     case 'unexpected':
       return {title: 'Something went wrong', detail: message || 'Try again.'};

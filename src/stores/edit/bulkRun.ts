@@ -58,6 +58,12 @@ export const summaryOf = (report: BulkReport): string =>
   report.options.summarize?.(report) ??
   `${report.updated.length} of ${report.total} updated`;
 
+/** As many intents as fit in a request, with the steps that must share one. */
+function batchSizeOf(intents: Intent[]): number {
+  const widths = intents.map(it => (it.isOneRequest ? it.steps.length : 1));
+  return Math.floor(WRITES_A_REQUEST / Math.max(1, ...widths)) || 1;
+}
+
 /**
  * Queues all the intents now, so that a later edit of one of their items comes
  * after them. Gives the function that sends them, a request at a time.
@@ -77,10 +83,12 @@ export function prepareRun(
   const needsSending = ({steps, refusal}: BulkIntent) =>
     !refusal && steps.length > 0;
   const unfinished = new Set(intents.filter(needsSending));
-  const batches = chunksOf([...unfinished], WRITES_A_REQUEST).map(members => ({
-    members,
-    ...enqueue(account, members),
-  }));
+  const batches = chunksOf([...unfinished], batchSizeOf(intents)).map(
+    members => ({
+      members,
+      ...enqueue(account, members),
+    }),
+  );
 
   function record(intent: BulkIntent, result: IntentResult) {
     const {failure} = result;

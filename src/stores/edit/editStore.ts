@@ -1,3 +1,5 @@
+import {useMemo} from 'react';
+import {useShallow} from 'zustand/react/shallow';
 import type {Content} from '../../domain/content';
 import type {ProjectItem} from '../../domain/project';
 import {recordsOf} from '../records/recordStore';
@@ -34,6 +36,14 @@ export const askedItem = (steps: Steps, item: ProjectItem): ProjectItem =>
       (target.id === item.id && kind.expectItem?.(asked, data)) || asked,
     item,
   );
+
+/** `askedItem` for a row, which other items' edits don't render again. */
+export function useAskedItem(item: ProjectItem): ProjectItem {
+  const own = usePending(
+    useShallow(({steps}) => steps.filter(({target}) => target.id === item.id)),
+  );
+  return useMemo(() => askedItem(own, item), [own, item]);
+}
 
 /** The content as it will be once the steps are done. */
 export const askedContent = (steps: Steps, content: Content): Content =>

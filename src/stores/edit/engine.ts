@@ -94,7 +94,7 @@ export function enqueue(account: Account, intents: Intent[]) {
     intent,
     // Copies, since a retried intent may be pending twice.
     waiting: intent.steps.map(step => ({...step})),
-    result: {steps: []} as IntentResult,
+    result: {steps: [], isOneRequest: intent.isOneRequest} as IntentResult,
   }));
   const turn = admit(jobs.flatMap(({waiting}) => waiting));
 
@@ -109,17 +109,23 @@ export function enqueue(account: Account, intents: Intent[]) {
     ticket.leave();
   }
 
+  /** Of steps that go together, none is sent if one is refused. */
+  async function planNext(job: (typeof jobs)[number]) {
+    const count = job.intent.isOneRequest ? job.waiting.length : 1;
+    const planned = await Promise.all(
+      job.waiting.splice(0, count).map(async step => ({
+        ...job,
+        step,
+        plan: await outcomeOf(planStep(account, step)),
+      })),
+    );
+    const refused = planned.find(({plan}) => !plan.ok);
+    return refused ? [refused] : planned;
+  }
+
   /** Plans each intent's next step before any is sent, so that they go out in order, and together. */
   async function advance(github: GitHubClient) {
-    const planned = await Promise.all(
-      jobs.flatMap(job =>
-        job.waiting.splice(0, 1).map(async step => ({
-          ...job,
-          step,
-          plan: await outcomeOf(planStep(account, step)),
-        })),
-      ),
-    );
+    const planned = (await Promise.all(jobs.map(planNext))).flat();
     await Promise.all(
       planned.map(async ({intent, waiting, result, step, plan}) => {
         const {followUps = [], ...ended} = await carryOut(

@@ -2,6 +2,7 @@ export {
   askedContent,
   askedItem,
   pendingStepsOf,
+  useAskedItem,
   useIsPending,
   usePendingSteps,
 } from './editStore';

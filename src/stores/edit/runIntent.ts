@@ -1,3 +1,4 @@
+import {batching} from '../../api/github/transport/batch';
 import {DONE, type Outcome} from '../../domain/outcome';
 import {conflictOf} from '../../domain/textEdit/merge';
 import {recordsOf} from '../records/recordStore';
@@ -34,7 +35,8 @@ export async function runIntent(
   intent: Intent,
   {isQuiet}: RunOptions = {},
 ): Promise<IntentResult> {
-  const [result = {steps: []}] = await enqueue(account, [intent]).run();
+  const github = intent.isOneRequest ? batching(account.github) : undefined;
+  const [result = {steps: []}] = await enqueue(account, [intent]).run(github);
   // A text conflict is a question, which the form asks.
   if (result.failure && !isQuiet && !conflictOf(result.failure)) {
     toastsOf(account.app).showFailure(result.failure);

@@ -56,6 +56,8 @@ export interface Intent {
   steps: Step[];
   /** Each step is tried, whatever became of the one before. */
   hasIndependentSteps?: boolean;
+  /** All steps are planned first, then share a request, so a lost connection can't part them. */
+  isOneRequest?: boolean;
 }
 
 export type StepResult = {step: Step} & (
@@ -69,7 +71,7 @@ export type StepResult = {step: Step} & (
     }
 );
 
-export interface IntentResult {
+export interface IntentResult extends Pick<Intent, 'isOneRequest'> {
   /** Of the steps that were tried, in order. */
   steps: StepResult[];
   /** Why the first step that isn't done is not. */

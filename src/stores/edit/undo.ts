@@ -4,11 +4,12 @@ import {runIntent} from './runIntent';
 import type {Intent, IntentResult} from './step';
 
 /** Takes back the steps that were done, last first. It has no steps if nothing changed. */
-export const undoOf = ({steps}: IntentResult): Intent => ({
+export const undoOf = ({steps, isOneRequest}: IntentResult): Intent => ({
   steps: steps
     .flatMap(ended => (ended.status === 'done' && ended.inverse) || [])
     .reverse(),
   hasIndependentSteps: true,
+  isOneRequest,
 });
 
 /** Shows a toast about an intent, with Undo if the intent changed anything. */

@@ -65,6 +65,20 @@ async function storeIssueValue(
   }));
 }
 
+export async function storeFieldValue(
+  account: Account,
+  change: FieldChange,
+): Promise<void> {
+  const {item, field, value} = change;
+  const issueId = issueIdOf(change);
+  recordsOf(account).amendItem(item, held =>
+    withFieldValue(held, field.id, value),
+  );
+  if (issueId) {
+    await storeIssueValue(account, {...change, issueId});
+  }
+}
+
 /** An item can omit an issue field's value, so that is read from the issue. */
 export async function fetchFieldValue(
   account: Account,
@@ -114,7 +128,6 @@ export const fieldStep: StepMaker<FieldChange, FieldChange> = defineStep({
 
   async plan(account, asked) {
     const {item, field} = asked;
-    const issueId = issueIdOf(asked);
     const current = dependsOnCurrent(asked)
       ? await fetchFieldValue(account, asked)
       : heldValue(account, asked);
@@ -131,14 +144,9 @@ export const fieldStep: StepMaker<FieldChange, FieldChange> = defineStep({
         isSameValue(await fetchFieldValue(account, change), value)
           ? change
           : undefined,
-      async apply() {
-        recordsOf(account).amendItem(item, held =>
-          withFieldValue(held, field.id, value),
-        );
+      apply() {
         rereadAfterWorkflows(account, [item]);
-        if (issueId) {
-          await storeIssueValue(account, {...change, issueId});
-        }
+        return storeFieldValue(account, change);
       },
       inverse: isSameValue(current, value)
         ? undefined

@@ -1,7 +1,5 @@
-import moment from 'moment';
-import type {Day} from '../../../domain/calendar';
+import {shortDay, type Day} from '../../../domain/calendar';
 import {isClosed} from '../../../domain/content';
-import {memoize} from '../../../domain/memo';
 import type {Entry} from '../../../domain/project';
 import {projectFieldOf} from '../../../domain/projectView/shownFields';
 import type {ShownField} from '../../../domain/projectView/viewConfig';
@@ -20,14 +18,6 @@ export type EntryFact = Tag & Partial<FactProps>;
 
 const MAX_TAGS = 4;
 const BLOCKED: EntryFact = {icon: 'ban', label: 'Blocked', tone: 'bad'};
-
-const monthAndDay = memoize(day => moment.utc(day).format('MMM D'));
-
-/** "Jan 12", with the year if it isn't this one. */
-const shortDay = (day: Day, today: Day): string =>
-  day.slice(0, 4) === today.slice(0, 4)
-    ? monthAndDay(day)
-    : `${monthAndDay(day)}, ${day.slice(0, 4)}`;
 
 /** The first few, then "+2". */
 export const firstTags = (tags: Tag[], max: number): Tag[] =>
