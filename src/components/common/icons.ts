@@ -10,6 +10,8 @@ import BookMarked from 'lucide-react-native/icons/book-marked';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Calendar from 'lucide-react-native/icons/calendar';
+import CalendarCog from 'lucide-react-native/icons/calendar-cog';
+import ChartGantt from 'lucide-react-native/icons/chart-gantt';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -32,6 +34,7 @@ import GitMerge from 'lucide-react-native/icons/git-merge';
 import GitPullRequest from 'lucide-react-native/icons/git-pull-request';
 import GitPullRequestClosed from 'lucide-react-native/icons/git-pull-request-closed';
 import GitPullRequestDraft from 'lucide-react-native/icons/git-pull-request-draft';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Hash from 'lucide-react-native/icons/hash';
 import Image from 'lucide-react-native/icons/image';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -44,11 +47,13 @@ import List from 'lucide-react-native/icons/list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import ListTree from 'lucide-react-native/icons/list-tree';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Milestone from 'lucide-react-native/icons/milestone';
 import Minus from 'lucide-react-native/icons/minus';
+import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Quote from 'lucide-react-native/icons/quote';
@@ -72,6 +77,7 @@ import User from 'lucide-react-native/icons/user';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 import Zap from 'lucide-react-native/icons/zap';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
 
 export const icons = {
   archive: Archive,
@@ -86,6 +92,8 @@ export const icons = {
   bookmark: Bookmark,
   'bookmark-plus': BookmarkPlus,
   calendar: Calendar,
+  'calendar-cog': CalendarCog,
+  'chart-gantt': ChartGantt,
   check: Check,
   'chevron-down': ChevronDown,
   'chevron-left': ChevronLeft,
@@ -108,6 +116,7 @@ export const icons = {
   'git-pull-request': GitPullRequest,
   'git-pull-request-closed': GitPullRequestClosed,
   'git-pull-request-draft': GitPullRequestDraft,
+  'grip-vertical': GripVertical,
   hash: Hash,
   image: Image,
   inbox: Inbox,
@@ -120,11 +129,13 @@ export const icons = {
   'list-checks': ListChecks,
   'list-filter': ListFilter,
   'list-tree': ListTree,
+  'locate-fixed': LocateFixed,
   lock: Lock,
   'log-out': LogOut,
   'message-square': MessageSquare,
   milestone: Milestone,
   minus: Minus,
+  'move-horizontal': MoveHorizontal,
   pencil: Pencil,
   plus: Plus,
   quote: Quote,
@@ -148,6 +159,7 @@ export const icons = {
   'wifi-off': WifiOff,
   x: X,
   zap: Zap,
+  'zoom-in': ZoomIn,
 };
 
 export type IconName = keyof typeof icons;

@@ -49,7 +49,7 @@ export interface IssueType {
 export interface Choices {
   assignees: Person & {name?: string | null};
   labels: Label & {description?: string | null};
-  milestone: Milestone & {closed?: boolean; dueOn?: string | null};
+  milestone: Milestone & {closed?: boolean};
   issueType: IssueType;
 }
 

@@ -28,6 +28,7 @@ export interface Label {
 export interface Milestone {
   id: string;
   title: string;
+  dueOn?: string | null;
 }
 
 export interface Repository {

@@ -32,6 +32,7 @@ fragment IssueRow on Issue {
   milestone {
     id
     title
+    dueOn
   }
   # Ten assignees and a hundred labels are the most that GitHub allows.
   assignees: assignedActors(first: 10) {
@@ -92,6 +93,7 @@ fragment PullRequestRow on PullRequest {
   milestone {
     id
     title
+    dueOn
   }
   assignees: assignedActors(first: 10) {
     nodes {

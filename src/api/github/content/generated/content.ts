@@ -36,7 +36,7 @@ export type AssigneeRowFragment = (
 );
 
 export type IssueRowFragment = (
-  { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+  { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
       { id: string, login: string, avatarUrl?: string }
       & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
     ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
@@ -44,7 +44,7 @@ export type IssueRowFragment = (
 );
 
 export type PullRequestRowFragment = (
-  { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+  { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
       { id: string, login: string, avatarUrl?: string }
       & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
     ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
@@ -101,6 +101,7 @@ export const IssueRowFragmentDoc = new TypedDocumentString(`
   milestone {
     id
     title
+    dueOn
   }
   assignees: assignedActors(first: 10) {
     nodes {
@@ -167,6 +168,7 @@ export const PullRequestRowFragmentDoc = new TypedDocumentString(`
   milestone {
     id
     title
+    dueOn
   }
   assignees: assignedActors(first: 10) {
     nodes {

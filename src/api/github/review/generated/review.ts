@@ -66,7 +66,7 @@ export type PullRequestStandingQuery = { node:
               & { __typename: 'Bot' | 'Mannequin' | 'User' }
             )
             | { __typename: 'EnterpriseTeam' | 'Team' }
-           | null } | null> | null } | null, milestone: { id: string, title: string } | null, assignees: { nodes: Array<(
+           | null } | null> | null } | null, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
           { id: string, login: string, avatarUrl?: string }
           & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
         ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
@@ -194,6 +194,7 @@ fragment PullRequestRow on PullRequest {
   milestone {
     id
     title
+    dueOn
   }
   assignees: assignedActors(first: 10) {
     nodes {
