@@ -1,4 +1,4 @@
-import {render, screen} from '@testing-library/react-native';
+import {render, screen, waitFor} from '@testing-library/react-native';
 import {act, useState} from 'react';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {create} from 'zustand';
@@ -99,6 +99,6 @@ describe.each(Object.entries(PLACES))('%s', (_, place) => {
     }
     await show(place, FIELDS['a text field'], useShortText);
     await type('bug');
-    expect(written).toEqual(['bu']);
+    await waitFor(() => expect(written).toEqual(['bu']));
   });
 });

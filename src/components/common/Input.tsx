@@ -1,9 +1,7 @@
 import clsx from 'clsx';
 import {
-  startTransition,
   useContext,
   useImperativeHandle,
-  useOptimistic,
   useRef,
   type ComponentProps,
   type ComponentRef,
@@ -16,6 +14,7 @@ import {useAccessory} from './keyboard/Accessory';
 import {FieldFocusContext} from './keyboard/FormScrollView';
 import {useFreeHeight} from './keyboard/useKeyboard';
 import {MAX_TEXT_SCALE} from './Text';
+import {useTypedText} from './useTypedText';
 
 const LINE_HEIGHT = 21;
 const FRAME_HEIGHT = 23;
@@ -50,9 +49,7 @@ export function Input({
   useImperativeHandle(ref, () => input.current!, []);
   const reportFocus = useContext(FieldFocusContext);
   const showAccessory = useAccessory(accessory);
-  // Through a portal, `value` follows a commit late. React Native would write the
-  // old text back to the native field meanwhile, which moves the caret.
-  const [shown, showTyped] = useOptimistic(value);
+  const [shown, showTyped] = useTypedText(value);
 
   const room = useFreeHeight() * MAX_SHARE_OF_FREE_HEIGHT;
   const heightOf = (lines: number) =>
@@ -63,7 +60,7 @@ export function Input({
       ref={input}
       value={shown}
       onChangeText={text => {
-        startTransition(() => showTyped(text));
+        showTyped(text);
         showAccessory();
         onChangeText?.(text);
       }}

@@ -28,21 +28,23 @@ export function ViewBar({view, isLoading}: ViewBarProps) {
   // Suggestions take the place of the views, so that the list stays where it is.
   return (
     <View>
-      <View className="flex-row flex-wrap items-center justify-end">
-        <View className="max-w-full grow basis-[420px]">
-          {suggestions.length > 0 ? (
-            <Suggestions scope={scope} suggestions={suggestions} />
-          ) : (
-            <ViewChips view={view} />
+      <View className={useIsCramped() ? 'hidden' : 'flex'}>
+        <View className="flex-row flex-wrap items-center justify-end">
+          <View className="max-w-full grow basis-[420px]">
+            {suggestions.length > 0 ? (
+              <Suggestions scope={scope} suggestions={suggestions} />
+            ) : (
+              <ViewChips view={view} />
+            )}
+          </View>
+          {Controls && (
+            <View className="flex-row items-center gap-0.5 pr-[13px]">
+              <Controls view={view} />
+            </View>
           )}
         </View>
-        {Controls && (
-          <View className="flex-row items-center gap-0.5 pr-[13px]">
-            <Controls view={view} />
-          </View>
-        )}
+        <FilterChips view={view} />
       </View>
-      {!useIsCramped() && <FilterChips view={view} />}
       <ViewNotices view={view} isLoading={isLoading} />
     </View>
   );
