@@ -9,6 +9,10 @@ import {
   updateIssueType,
 } from '../../src/api/github/content/properties';
 import {fetchRelations} from '../../src/api/github/content/relations';
+import {
+  addSubIssue,
+  removeSubIssue,
+} from '../../src/api/github/content/subIssues';
 import {fetchChoices} from '../../src/api/github/repository/choices';
 import {setUpScratch} from './support/scratch';
 
@@ -79,4 +83,18 @@ test('an issue takes the first type on offer, if its owner has any', async () =>
     );
     expect(content.issueType).toBe(name);
   }
+});
+
+test('an issue gets a parent, changes it and loses it, but never forms a circle', async () => {
+  const {github} = scratch;
+  const child = await scratch.addIssue();
+  const parents = [await scratch.addIssue(), await scratch.addIssue()];
+  for (const {id} of parents) {
+    expect((await addSubIssue(github, id, child)).content.parent.id).toBe(id);
+  }
+  await expect(addSubIssue(github, child.id, parents[1])).rejects.toMatchObject(
+    {kind: 'rejected'},
+  );
+  const {content} = await removeSubIssue(github, parents[1].id, child);
+  expect(content.parent).toBeUndefined();
 });

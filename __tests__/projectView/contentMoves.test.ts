@@ -8,8 +8,9 @@ const DRAFT = 'Decide on the pricing page layout';
 
 const loginsOf = ({assignees}) => assignees.map(({login}) => login).sort();
 
-async function groupedBy(by) {
+async function groupedBy(by, prepare) {
   const phone = await signedIn();
+  prepare?.(phone.github);
   await phone.openProject(PROJECT);
   const group = name =>
     groupEntries(phone.entries(PROJECT), [], {by}).find(
@@ -52,10 +53,36 @@ test('grouped by milestone, a move sets the one of the item’s own repository',
   expect(issue.milestone.id).toBe(milestone.id);
 
   await move({title: DRAFT}, milestone.title);
-  await move(github.issue('orbit/docs#60'), milestone.title);
   expect(phone.toasts()).toEqual([
     `Moved to ${milestone.title}`,
     'A draft has no milestone.',
-    'No item from orbit/docs has this milestone. Open the item to choose one.',
   ]);
+});
+
+test('a milestone needs no other item of the repository, but the repository must have it', async () => {
+  const {phone, github, move} = await groupedBy('milestone', standIn =>
+    standIn.edit('orbit/app#398', {milestone: 'App only'}),
+  );
+  const issue = github.issue('orbit/docs#60');
+
+  await move(issue, '2.0 beta');
+  await move(issue, 'App only');
+
+  expect(issue.milestone.title).toBe('2.0 beta');
+  expect(issue.milestone.repository.id).toBe(issue.repository.id);
+  expect(phone.toasts().at(-1)).toContain(
+    'orbit/docs has no milestone “App only”.',
+  );
+});
+
+test('grouped by type, a move sets an issue’s type, and refuses anything else', async () => {
+  const {phone, github, move} = await groupedBy('type');
+  const issue = github.issue('orbit/app#412');
+
+  await move(issue, 'Feature');
+  expect(issue.issueType.name).toBe('Feature');
+  await move(issue, 'No type');
+  expect(issue.issueType).toBeNull();
+  await move({title: DRAFT}, 'Feature');
+  expect(phone.toasts().at(-1)).toBe('Only issues have a type.');
 });

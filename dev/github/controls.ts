@@ -25,7 +25,14 @@ import {
   user,
   type Ref,
 } from './world/find';
-import {addIssue, close, deleteIssue, edit, reopen} from './world/issuables';
+import {
+  addIssue,
+  close,
+  deleteIssue,
+  edit,
+  reopen,
+  setParent,
+} from './world/issuables';
 import * as items from './world/items';
 import type {Issuable, User} from './world/model';
 import {
@@ -72,6 +79,7 @@ const ON_WORLD = {
   edit,
   close,
   reopen,
+  setParent,
   deleteIssue,
   ...pulls,
   addCheckRun,

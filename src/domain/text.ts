@@ -38,6 +38,14 @@ export const fold = (text: string): string =>
         .replace(HAS_PLAIN_FORM, letter => PLAIN_FORMS[letter] ?? letter)
     : text.toLowerCase();
 
+/** Shortcodes such as `:bug:`, symbols and pictographs. */
+const EMOJI =
+  /:[\w+-]+:|\u200d|[\u2190-\u2bff]|[\ud83c-\ud83e][\udc00-\udfff]/g;
+
+/** A name as people say it: "✅ Done" is "done". */
+export const plainName = (name: string): string =>
+  fold(name).replace(EMOJI, '').trim();
+
 /** Names that differ only in case or outer spaces are the same name. */
 export const nameKey = (name: string): string => name.trim().toLowerCase();
 

@@ -187,6 +187,19 @@ export function reopen(
   }
 }
 
+export function setParent(
+  world: World,
+  ref: Ref<Issue>,
+  parentRef: Ref<Issue> | null,
+) {
+  const issue = find.issue(world, ref);
+  const parent = parentRef === null ? null : find.issue(world, parentRef);
+  const siblings = issue.parent?.subIssues;
+  siblings?.splice(siblings.indexOf(issue), 1);
+  parent?.subIssues.push(issue);
+  changeContent(world, issue, {parent});
+}
+
 export function deleteIssue(world: World, ref: Ref<Issue>) {
   const issue = find.issue(world, ref);
   issue.items.forEach(item => removeItem(world, item));

@@ -36,13 +36,23 @@ export interface Repository {
   nameWithOwner: string;
 }
 
+export interface ParentIssue {
+  id: string;
+  /** `owner/name` */
+  repository: string;
+  number: number;
+  title: string;
+}
+
 /** What a row knows of an issue, pull request or draft. Held once, by id. */
 export interface Content {
   id: string;
   kind: ContentKind;
   title: string;
   state: ContentState;
+  createdAt: string;
   updatedAt: string;
+  closedAt?: string;
   assignees: Person[];
   labels: Label[];
   /** Drafts have no repository, number or address. */
@@ -54,7 +64,7 @@ export interface Content {
   // Issues only.
   stateReason?: StateReason;
   issueType?: string;
-  parent?: {id: string; repository: string; number: number; title: string};
+  parent?: ParentIssue;
   subIssues?: {completed: number; total: number};
   /** How many open issues block this one. */
   blockedBy?: number;

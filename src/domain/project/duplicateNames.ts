@@ -1,5 +1,6 @@
+import {daysOf} from '../calendar';
 import {nameKey} from '../text';
-import type {ProjectField, ProjectSummary} from '.';
+import type {Iteration, ProjectField, ProjectSummary} from '.';
 
 /** A project's title, with as much more as tells it from the others. */
 export function titleAmong(
@@ -13,6 +14,23 @@ export function titleAmong(
     return `${ownerLogin} #${number} · ${title}`;
   }
   return namesakes.length > 0 ? `${ownerLogin} · ${title}` : title;
+}
+
+export const haveSameDays = (a: Iteration, b: Iteration): boolean =>
+  a.startDate === b.startDate && a.duration === b.duration;
+
+/** Gives an iteration's title, with its days if a namesake runs on others. */
+export function iterationTitlesAmong(iterations: readonly Iteration[]) {
+  const lastByName = new Map(iterations.map(it => [nameKey(it.title), it]));
+  const ambiguous = new Set(
+    iterations
+      .filter(it => !haveSameDays(it, lastByName.get(nameKey(it.title)) ?? it))
+      .map(({title}) => nameKey(title)),
+  );
+  return (iteration: Iteration): string =>
+    ambiguous.has(nameKey(iteration.title))
+      ? `${iteration.title} (${daysOf(iteration)})`
+      : iteration.title;
 }
 
 /** "No status", unless one of the values is called that. */

@@ -6,15 +6,23 @@ import type {
   Project,
   ProjectField,
 } from '.';
-import {choiceValue, namedValuesOf, pickedIn} from './fieldValues';
+import {haveSameDays, iterationTitlesAmong} from './duplicateNames';
+import {choiceIdsOf, choiceValue} from './fieldValues';
 
 type Choice = Pick<FieldOption, 'id' | 'name'> | Iteration;
 
 const nameOf = (choice: Choice) =>
   'name' in choice ? choice.name : choice.title;
 
-const areNamesakes = (a: Choice, b: Choice) =>
-  nameKey(nameOf(a)) === nameKey(nameOf(b));
+const choicesOf = ({options, iterations}: ProjectField): Choice[] => [
+  ...options,
+  ...iterations,
+];
+
+/** Two projects' "Sprint 3" are one choice only if they run on the same days. */
+const areAlike = (a: Choice, b: Choice) =>
+  nameKey(nameOf(a)) === nameKey(nameOf(b)) &&
+  ('name' in a || 'name' in b || haveSameDays(a, b));
 
 export const isSameField = (a: ProjectField, b: ProjectField): boolean =>
   a.type === b.type && nameKey(a.name) === nameKey(b.name);
@@ -27,7 +35,7 @@ const merged = <Kind extends Choice>(
 ): Kind[] => [
   ...known,
   ...more
-    .filter(choice => !known.some(other => areNamesakes(choice, other)))
+    .filter(choice => !known.some(other => areAlike(choice, other)))
     .map(choice => ({...choice, id: `${fieldId}/${choice.id}`})),
 ];
 
@@ -55,18 +63,23 @@ export function translateValue(
   shared: ProjectField,
   own: ProjectField,
 ): {value: FieldValue} | {missing: string} {
-  const picked = pickedIn(shared, value);
+  const picked = choicesOf(shared).filter(({id}) =>
+    choiceIdsOf(value).includes(id),
+  );
   if (picked.length === 0) {
     return {value};
   }
   const ids: string[] = [];
   for (const choice of picked) {
-    const namesakes = namedValuesOf(own).filter(other =>
-      areNamesakes(choice, other),
-    );
+    const namesakes = choicesOf(own).filter(other => areAlike(choice, other));
     const match = namesakes.find(({id}) => id === choice.id) ?? namesakes[0];
     if (!match) {
-      return {missing: choice.name};
+      return {
+        missing:
+          'name' in choice
+            ? choice.name
+            : iterationTitlesAmong(shared.iterations)(choice),
+      };
     }
     ids.push(match.id);
   }

@@ -38,7 +38,7 @@ export function placementForMove(group: Group, project: Project): Placement {
     return refuse('Items can’t move between repositories.');
   }
   if (!goesByField(grouping)) {
-    return refuse(`Open the item to change its ${noun}.`);
+    return refuse(`Without access to this item, its ${noun} can’t be changed.`);
   }
 
   const field = groupingFieldOf(project, grouping);
@@ -53,8 +53,8 @@ export function placementForMove(group: Group, project: Project): Placement {
 }
 
 /** Whom the items of a group by assignee are assigned to. */
-export const assigneesOf = ({grouping, entries}: Group): Person[] =>
-  grouping.by === 'assignee' ? (entries[0]?.content?.assignees ?? []) : [];
+export const assigneesOf = ({grouping, example}: Group): Person[] =>
+  grouping.by === 'assignee' ? (example?.assignees ?? []) : [];
 
 /** How a new draft of this project gets into the group. */
 export function placementForDraft(group: Group, project: Project): Placement {

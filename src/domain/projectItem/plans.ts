@@ -1,4 +1,4 @@
-import type {Content, Milestone, Person} from '../content';
+import type {Content, ParentIssue, Person} from '../content';
 import type {Entry} from '../project';
 import {isSameField, translateValue} from '../project/sharedFields';
 import type {Group} from '../projectView/grouping';
@@ -22,7 +22,10 @@ function planWrite(entry: Entry, {field, value}: FieldWrite): Plan {
 
 /** A move that changes the issue, pull request or draft itself, and so shows in every project. */
 export type ContentMove = {content: Content} & (
-  {assignees: Person[]} | {milestone: Milestone | undefined}
+  | {by: 'assignee'; assignees: Person[]}
+  | {by: 'milestone'; milestone?: {title: string; id?: string}}
+  | {by: 'type'; type?: {name: string}}
+  | {by: 'parent'; parent?: ParentIssue}
 );
 
 export interface MovePlan extends Plan {
@@ -30,30 +33,50 @@ export interface MovePlan extends Plan {
 }
 
 export const movesContent = ({by}: Grouping): boolean =>
-  by === 'assignee' || by === 'milestone';
+  by === 'assignee' || by === 'milestone' || by === 'type' || by === 'parent';
+
+function contentRefusal({id, kind}: Content, {grouping: {by}, example}: Group) {
+  if (by === 'milestone') {
+    return kind === 'draft' ? 'A draft has no milestone.' : undefined;
+  }
+  if (by !== 'assignee' && kind !== 'issue') {
+    return `Only issues have a ${by}.`;
+  }
+  return by === 'parent' && example?.parent?.id === id
+    ? 'An issue can’t be its own parent.'
+    : undefined;
+}
+
+/** Milestones are grouped by title, but each belongs to one repository. */
+const milestoneFor = ({repository}: Content, {example, title}: Group) =>
+  example?.milestone?.id && example.repository?.id === repository?.id
+    ? example.milestone
+    : example && {title};
+
+function contentMoveTo(group: Group, content: Content): ContentMove {
+  const {by} = group.grouping;
+  switch (by) {
+    case 'milestone':
+      return {content, by, milestone: milestoneFor(content, group)};
+    case 'type':
+      return {content, by, type: group.example && {name: group.title}};
+    case 'parent':
+      return {content, by, parent: group.example?.parent};
+    default:
+      return {content, by: 'assignee', assignees: assigneesOf(group)};
+  }
+}
 
 function planContentMove(
   entry: Entry,
   content: Content,
   group: Group,
 ): MovePlan {
-  const {repository} = content;
-  if (group.grouping.by === 'assignee') {
-    return {entry, contentMove: {content, assignees: assigneesOf(group)}};
+  const refusal = contentRefusal(content, group);
+  if (refusal) {
+    return group.isUnset ? {entry} : {entry, refusal};
   }
-  // Milestones are grouped by title, but each belongs to one repository.
-  const milestone = group.entries.find(
-    member => member.content?.repository?.id === repository?.id,
-  )?.content?.milestone;
-  if (!milestone && !group.isUnset) {
-    return {
-      entry,
-      refusal: repository
-        ? `No item from ${repository.nameWithOwner} has this milestone. Open the item to choose one.`
-        : 'A draft has no milestone.',
-    };
-  }
-  return repository ? {entry, contentMove: {content, milestone}} : {entry};
+  return {entry, contentMove: contentMoveTo(group, content)};
 }
 
 export function planMove(entry: Entry, group: Group): MovePlan {

@@ -9,13 +9,17 @@ import type {
   Project,
   ProjectField,
 } from '../project';
-import {titleAmong, unsetTitle} from '../project/duplicateNames';
+import {
+  iterationTitlesAmong,
+  titleAmong,
+  unsetTitle,
+} from '../project/duplicateNames';
 import {iterationFieldOf, statusFieldOf} from '../project/fields';
 import {choiceIdOf} from '../project/fieldValues';
 import {nameKey, sortedByName} from '../text';
 import {fieldFor, type ContentPart, type Grouping} from './viewConfig';
 
-/** A section of the list, or a column of the board. */
+/** A section of the list, or a column or swimlane of the board. */
 export interface Group {
   key: string;
   title: string;
@@ -25,6 +29,8 @@ export interface Group {
   isUnset: boolean;
   color?: OptionColor;
   iteration?: Iteration;
+  /** When grouping by a part of the content, one that has the group's value. */
+  example?: Content;
   /** Set when grouping by project. */
   projectId?: string;
   /** By project id, the field value that puts an item here. */
@@ -93,7 +99,10 @@ interface Slot extends Pick<Group, 'title' | 'color' | 'iteration'> {
   value: FieldValue;
 }
 
-const slotsOf = ({options, iterations}: ProjectField): Slot[] => [
+const slotsOf = (
+  {options, iterations}: ProjectField,
+  titleOf: (iteration: Iteration) => string,
+): Slot[] => [
   ...options.map(({id, name, color}) => ({
     id,
     title: name,
@@ -102,7 +111,7 @@ const slotsOf = ({options, iterations}: ProjectField): Slot[] => [
   })),
   ...iterations.map(iteration => ({
     id: iteration.id,
-    title: iteration.title,
+    title: titleOf(iteration),
     iteration,
     value: {type: 'iteration' as const, iterationId: iteration.id},
   })),
@@ -149,10 +158,18 @@ function groupByField(
 ): Group[] {
   const groups: Group[] = [];
   const routes = new Map<string, {fieldId: string; to: Map<string, Group>}>();
+  const titleOf = iterationTitlesAmong(
+    projects.flatMap(it => groupingFieldOf(it, grouping)?.iterations ?? []),
+  );
   for (const project of projects) {
     const field = groupingFieldOf(project, grouping);
     if (field) {
-      const to = mergeSlots(groups, grouping, project.id, slotsOf(field));
+      const to = mergeSlots(
+        groups,
+        grouping,
+        project.id,
+        slotsOf(field, titleOf),
+      );
       routes.set(project.id, {fieldId: field.id, to});
     }
   }
@@ -197,17 +214,23 @@ export const CONTENT_TITLES: Record<
 function groupByContent(entries: readonly Entry[], by: ContentPart): Group[] {
   const titleOf = CONTENT_TITLES[by];
   const groups = new Map<string, Group>();
-  const groupFor = memoize(title => {
-    const name = nameKey(title);
-    const group = groups.get(name) ?? newGroup({by}, `/${name}`, title);
-    groups.set(name, group);
+  const keyOf = memoize(nameKey);
+  function groupFor(example: Content, title: string) {
+    // Issues of two repositories can share both title and number.
+    const key = (by === 'parent' && example.parent?.id) || keyOf(title);
+    const group = groups.get(key) ?? {
+      ...newGroup({by}, `/${key}`, title),
+      example,
+    };
+    groups.set(key, group);
     return group;
-  });
+  }
 
   const unset = unsetGroup({by});
   entries.forEach(entry => {
-    const title = entry.content && titleOf(entry.content);
-    (title ? groupFor(title) : unset).entries.push(entry);
+    const {content} = entry;
+    const title = content && titleOf(content);
+    (title ? groupFor(content, title) : unset).entries.push(entry);
   });
   return [...sortedByName(groups.values(), ({title}) => title), unset];
 }

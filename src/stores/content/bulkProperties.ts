@@ -35,15 +35,6 @@ const namedLabelsStep: NamedStep<{names: string[]; isAdding: boolean}> =
     },
   });
 
-const namedMilestoneStep: NamedStep<{name: string}> = defineStep({
-  target: ({content}) => ({id: content.id, aspect: 'milestone'}),
-  async plan(account, {content, name}) {
-    const milestone = await findChoice(account, content, 'milestone', name);
-    const step = milestoneStep({content, milestone});
-    return step.kind.plan(account, step.data);
-  },
-});
-
 export function propertyRefusal(
   {kind, state}: Content,
   {property}: BulkPropertyEdit,
@@ -75,9 +66,10 @@ export function propertySteps(
         .map(namedLabelsStep);
     case 'milestone':
       return [
-        edit.name
-          ? namedMilestoneStep({content, name: edit.name})
-          : milestoneStep({content}),
+        milestoneStep({
+          content,
+          milestone: edit.name ? {title: edit.name} : undefined,
+        }),
       ];
     case 'issueType':
       return [

@@ -48,29 +48,39 @@ async function currentOf(
   return fresh;
 }
 
-const milestoneIdOf = ({milestone}: Pick<Content, 'milestone'>) =>
-  milestone?.id;
+const milestoneIdOf = ({milestone}: Content) => milestone?.id;
 
-export const milestoneStep: ContentStep<{milestone?: Milestone}> = defineStep({
-  target: ({content}) => ({id: content.id, aspect: 'milestone'}),
+/** Without an id, the milestone is looked up by its title in the content's repository. */
+type TitledMilestone = {title: string; id?: string};
 
-  expectContent: (content, {milestone}) => ({...content, milestone}),
+export const milestoneStep: ContentStep<{milestone?: TitledMilestone}> =
+  defineStep({
+    target: ({content}) => ({id: content.id, aspect: 'milestone'}),
 
-  async plan(account, edit) {
-    const content = await currentOf(account, edit, milestoneIdOf);
-    const {milestone} = content;
-    const value = milestoneIdOf(edit);
-    return planContentEdit(account, content, {
-      send: github =>
-        updateContent(github, content, {milestoneId: value ?? null}),
-      isApplied: found => milestoneIdOf(found) === value,
-      inverse:
-        milestone?.id === value
-          ? undefined
-          : milestoneStep({content, milestone, onlyIf: {value}}),
-    });
-  },
-});
+    expectContent: (content, {milestone}) => ({
+      ...content,
+      milestone: milestone && {id: '', ...milestone},
+    }),
+
+    async plan(account, edit) {
+      const content = await currentOf(account, edit, milestoneIdOf);
+      const {milestone} = content;
+      const wanted = edit.milestone;
+      const value =
+        wanted &&
+        (wanted.id ??
+          (await findChoice(account, content, 'milestone', wanted.title)).id);
+      return planContentEdit(account, content, {
+        send: github =>
+          updateContent(github, content, {milestoneId: value ?? null}),
+        isApplied: found => milestoneIdOf(found) === value,
+        inverse:
+          milestone?.id === value
+            ? undefined
+            : milestoneStep({content, milestone, onlyIf: {value}}),
+      });
+    },
+  });
 
 /** Without an id, the type is looked up by its name. */
 type NamedType = {name: string; id?: string};

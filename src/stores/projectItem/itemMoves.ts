@@ -4,8 +4,9 @@ import type {Entry} from '../../domain/project';
 import {planMove, type MovePlan} from '../../domain/projectItem/plans';
 import type {Position} from '../../domain/projectItem/slots';
 import type {Group} from '../../domain/projectView/grouping';
-import {milestoneStep} from '../content/contentEdits';
+import {issueTypeStep, milestoneStep} from '../content/contentEdits';
 import {listChangeSteps} from '../content/listEdits';
+import {parentStep} from '../content/parentEdits';
 import {confirmedContentOf} from '../content/planContentEdit';
 import {
   askedContent,
@@ -24,6 +25,8 @@ import {projectSync} from './sync/projectSync';
 export interface Move {
   /** Its value is written even if the item already shows there. Leave it out to only reorder. */
   group?: Group;
+  /** A swimlane, whose value is written likewise. */
+  lane?: Group;
   position?: Position;
 }
 
@@ -36,36 +39,69 @@ export function groupSteps(
   account: Account,
   {change, contentMove}: MovePlan,
 ): Step[] {
-  if (!contentMove) {
-    return change ? [itemStep(change)] : [];
+  switch (contentMove?.by) {
+    case undefined:
+      return change ? [itemStep(change)] : [];
+    case 'milestone':
+      return [milestoneStep(contentMove)];
+    case 'type':
+      return [issueTypeStep(contentMove)];
+    case 'parent':
+      return [parentStep(contentMove)];
+    case 'assignee': {
+      const content = askedContent(
+        pendingStepsOf(account),
+        contentMove.content,
+      );
+      // A pending removal may yet fail, so it is sent again.
+      const former = lastOfEach(
+        [
+          ...confirmedContentOf(account, content).assignees,
+          ...content.assignees,
+        ],
+        ({id}) => id,
+      );
+      return listChangeSteps(content, 'assignees', {
+        added: contentMove.assignees,
+        removed: except(former, contentMove.assignees),
+      });
+    }
   }
-  if (!('assignees' in contentMove)) {
-    return [milestoneStep(contentMove)];
-  }
-  const content = askedContent(pendingStepsOf(account), contentMove.content);
-  // A pending removal may yet fail, so it is sent again.
-  const former = lastOfEach(
-    [...confirmedContentOf(account, content).assignees, ...content.assignees],
-    ({id}) => id,
-  );
-  return listChangeSteps(content, 'assignees', {
-    added: contentMove.assignees,
-    removed: except(former, contentMove.assignees),
-  });
 }
 
-function announce(account: Account, result: IntentResult, group?: Group) {
-  const {failure, steps} = result;
-  const moved = group ? `Moved to ${group.title}` : 'Moved';
-  const isInGroup = group && steps.at(-1)?.step.target.aspect === 'position';
+/** A column or a lane, and the steps that lead there. */
+interface Destination {
+  title: string;
+  steps: Step[];
+}
+
+const movedTo = (destinations: Destination[]) =>
+  destinations.length > 0
+    ? `Moved to ${destinations.map(({title}) => title).join(' · ')}`
+    : 'Moved';
+
+function announce(
+  account: Account,
+  result: IntentResult,
+  destinations: Destination[],
+) {
+  const {failure} = result;
+  const done = result.steps.filter(({status}) => status === 'done');
+  const reached = destinations.filter(({steps}) =>
+    steps.every(step => done.some(ended => ended.step.data === step.data)),
+  );
   if (!failure) {
-    toastWithUndo(account, result, {message: moved, slot: 'move'});
-  } else if (isInGroup && failure.kind !== 'cancelled') {
-    const place = failure.facts.isUnconfirmed
-      ? 'its place is unconfirmed'
-      : 'not to that place';
     toastWithUndo(account, result, {
-      message: `${moved}, but ${place}`,
+      message: movedTo(destinations),
+      slot: 'move',
+    });
+  } else if (reached.length > 0 && failure.kind !== 'cancelled') {
+    const missed = destinations.find(it => !reached.includes(it))?.title;
+    const shortfall = failure.facts.isUnconfirmed
+      ? `${missed ?? 'its place'} is unconfirmed`
+      : `not to ${missed ?? 'that place'}`;
+    toastWithUndo(account, result, {
+      message: `${movedTo(reached)}, but ${shortfall}`,
       detail: failureLine(failure),
       tone: 'bad',
     });
@@ -74,23 +110,29 @@ function announce(account: Account, result: IntentResult, group?: Group) {
   }
 }
 
-/** Gives an item a group's value, then a position, and toasts how it went, with Undo. */
+/** Gives an item a group's value, a lane's and a position as one intent, and toasts how it went, with Undo. */
 export async function moveEntry(
   account: Account,
   entry: Entry,
-  {group, position}: Move,
+  {group, lane, position}: Move,
 ): Promise<void> {
-  const plan = group ? planMove(entry, group) : {entry};
-  if (plan.refusal) {
-    toastsOf(account.app).show({message: plan.refusal, tone: 'bad'});
+  const plans = [group, lane].flatMap(it =>
+    it ? {title: it.title, ...planMove(entry, it)} : [],
+  );
+  const refusal = plans.find(plan => plan.refusal)?.refusal;
+  if (refusal) {
+    toastsOf(account.app).show({message: refusal, tone: 'bad'});
     return;
   }
-  const steps = groupSteps(account, plan);
+  const destinations = plans
+    .map(plan => ({title: plan.title, steps: groupSteps(account, plan)}))
+    .filter(({steps}) => steps.length > 0);
+  const steps = destinations.flatMap(destination => destination.steps);
   if (position) {
     steps.push(positionStep({item: entry.item, ...position}));
   }
   if (steps.length > 0) {
     const result = await runIntent(account, {steps}, {isQuiet: true});
-    announce(account, result, group);
+    announce(account, result, destinations);
   }
 }

@@ -4,6 +4,7 @@ import {issuableMutations} from './issuables';
 import {itemMutations} from './items';
 import {projectMutations} from './projects';
 import {repositoryMutations} from './repositories';
+import {subIssueMutations} from './subIssues';
 import {valueMutations} from './values';
 
 export const mutations: Mutations = {
@@ -12,5 +13,6 @@ export const mutations: Mutations = {
   ...itemMutations,
   ...valueMutations,
   ...issuableMutations,
+  ...subIssueMutations,
   ...conversationMutations,
 };

@@ -22,7 +22,9 @@ fragment IssueRow on Issue {
   number
   title
   url
+  createdAt
   updatedAt
+  closedAt
   issueState: state
   stateReason
   repository {
@@ -83,7 +85,9 @@ fragment PullRequestRow on PullRequest {
   number
   title
   url
+  createdAt
   updatedAt
+  closedAt
   pullState: state
   isDraft
   repository {
@@ -118,6 +122,7 @@ fragment DraftRow on DraftIssue {
   __typename
   id
   title
+  createdAt
   updatedAt
   assignees(first: 10) {
     nodes {

@@ -92,6 +92,7 @@ export function toContent(row: ContentRowFragment): Content {
   const common = {
     id: row.id,
     title: row.title,
+    createdAt: row.createdAt,
     updatedAt: row.updatedAt,
   };
   if (row.__typename === 'DraftIssue') {
@@ -107,6 +108,7 @@ export function toContent(row: ContentRowFragment): Content {
     ...common,
     number: row.number,
     url: row.url,
+    closedAt: row.closedAt ?? undefined,
     repository: {
       id: row.repository.id,
       nameWithOwner: row.repository.nameWithOwner,

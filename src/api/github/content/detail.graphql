@@ -7,7 +7,6 @@ fragment IssueDetail on Issue {
   ...IssueRow
   body
   bodyHTML @include(if: true)
-  createdAt
   author {
     ...AuthorRow
   }
@@ -30,7 +29,6 @@ fragment PullRequestDetail on PullRequest {
   ...PullRequestRow
   body
   bodyHTML @include(if: true)
-  createdAt
   author {
     ...AuthorRow
   }
@@ -49,7 +47,6 @@ fragment DraftDetail on DraftIssue {
   ...DraftRow
   body
   bodyHTML @include(if: true)
-  createdAt
   author: creator {
     ...AuthorRow
   }

@@ -1,6 +1,6 @@
 import {shortDay, type Day} from '../../../domain/calendar';
-import {isClosed} from '../../../domain/content';
 import type {Entry} from '../../../domain/project';
+import {isBlocked} from '../../../domain/projectItem/attention';
 import {projectFieldOf} from '../../../domain/projectView/shownFields';
 import type {ShownField} from '../../../domain/projectView/viewConfig';
 import {nameKey} from '../../../domain/text';
@@ -91,7 +91,6 @@ export function factsOf(
   {fields, omittedLabels}: ViewFields,
   today: Day,
 ): EntryFact[] {
-  const {content} = entry;
   const facts = fields.flatMap(shown => {
     const value = shownValueOf(entry, shown, today);
     const tags =
@@ -104,5 +103,5 @@ export function factsOf(
       ? firstTags(tags, MAX_TAGS)
       : (value.text && factOf(entry, shown, value, today)) || [];
   });
-  return content?.blockedBy && !isClosed(content) ? [...facts, BLOCKED] : facts;
+  return isBlocked(entry) ? [...facts, BLOCKED] : facts;
 }

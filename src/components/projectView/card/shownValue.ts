@@ -1,5 +1,5 @@
 import {dayOf, type Day} from '../../../domain/calendar';
-import {isClosed, type Content} from '../../../domain/content';
+import type {Content} from '../../../domain/content';
 import {weakMemoize} from '../../../domain/memo';
 import {
   lastUpdateOf,
@@ -9,6 +9,7 @@ import {
 } from '../../../domain/project';
 import {targetFieldOf} from '../../../domain/project/fields';
 import {chosenOptions, valueText} from '../../../domain/project/fieldValues';
+import {isOverdue} from '../../../domain/projectItem/attention';
 import {CONTENT_TITLES} from '../../../domain/projectView/grouping';
 import {projectFieldOf} from '../../../domain/projectView/shownFields';
 import type {ShownField} from '../../../domain/projectView/viewConfig';
@@ -50,11 +51,8 @@ function pullRequestsText({
     : linkedPullRequests.map(({number}) => `#${number}`).join(', ');
 }
 
-function fieldValueOf(
-  {item, content, project}: Entry,
-  shown: ShownField,
-  today: Day,
-): ShownValue {
+function fieldValueOf(entry: Entry, shown: ShownField, today: Day): ShownValue {
+  const {item, project} = entry;
   const field = projectFieldOf(shown, project);
   const value = field && item.fieldValues[field.id];
   if (!field || !value) {
@@ -68,12 +66,10 @@ function fieldValueOf(
       })),
     );
   }
-  const text = valueText(field, value);
-  const isOverdue =
-    field.id === targetIdOf(project) &&
-    text < today &&
-    !(content && isClosed(content));
-  return {text, isOverdue};
+  return {
+    text: valueText(field, value),
+    isOverdue: field.id === targetIdOf(project) && isOverdue(entry, today),
+  };
 }
 
 export function shownValueOf(

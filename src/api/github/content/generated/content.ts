@@ -36,7 +36,7 @@ export type AssigneeRowFragment = (
 );
 
 export type IssueRowFragment = (
-  { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+  { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
       { id: string, login: string, avatarUrl?: string }
       & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
     ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
@@ -44,7 +44,7 @@ export type IssueRowFragment = (
 );
 
 export type PullRequestRowFragment = (
-  { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+  { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
       { id: string, login: string, avatarUrl?: string }
       & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
     ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
@@ -52,7 +52,7 @@ export type PullRequestRowFragment = (
 );
 
 export type DraftRowFragment = (
-  { id: string, title: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
+  { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
   & { __typename: 'DraftIssue' }
 );
 
@@ -91,7 +91,9 @@ export const IssueRowFragmentDoc = new TypedDocumentString(`
   number
   title
   url
+  createdAt
   updatedAt
+  closedAt
   issueState: state
   stateReason
   repository {
@@ -158,7 +160,9 @@ export const PullRequestRowFragmentDoc = new TypedDocumentString(`
   number
   title
   url
+  createdAt
   updatedAt
+  closedAt
   pullState: state
   isDraft
   repository {
@@ -207,6 +211,7 @@ export const DraftRowFragmentDoc = new TypedDocumentString(`
   __typename
   id
   title
+  createdAt
   updatedAt
   assignees(first: 10) {
     nodes {

@@ -107,18 +107,18 @@ export type AddDraftMutationVariables = Exact<{
 
 export type AddDraftMutation = { addProjectV2DraftIssue: { projectItem: { id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content:
         | (
-          { id: string, title: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
+          { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
           & { __typename: 'DraftIssue' }
         )
         | (
-          { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+          { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
               { id: string, login: string, avatarUrl?: string }
               & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
             ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
           & { __typename: 'Issue' }
         )
         | (
-          { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+          { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
               { id: string, login: string, avatarUrl?: string }
               & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
             ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
@@ -184,18 +184,18 @@ export type AddItemMutationVariables = Exact<{
 
 export type AddItemMutation = { addProjectV2ItemById: { item: { id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content:
         | (
-          { id: string, title: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
+          { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
           & { __typename: 'DraftIssue' }
         )
         | (
-          { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+          { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
               { id: string, login: string, avatarUrl?: string }
               & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
             ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
           & { __typename: 'Issue' }
         )
         | (
-          { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+          { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
               { id: string, login: string, avatarUrl?: string }
               & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
             ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
@@ -441,7 +441,9 @@ fragment IssueRow on Issue {
   number
   title
   url
+  createdAt
   updatedAt
+  closedAt
   issueState: state
   stateReason
   repository {
@@ -507,7 +509,9 @@ fragment PullRequestRow on PullRequest {
   number
   title
   url
+  createdAt
   updatedAt
+  closedAt
   pullState: state
   isDraft
   repository {
@@ -540,6 +544,7 @@ fragment DraftRow on DraftIssue {
   __typename
   id
   title
+  createdAt
   updatedAt
   assignees(first: 10) {
     nodes {
@@ -641,7 +646,9 @@ fragment IssueRow on Issue {
   number
   title
   url
+  createdAt
   updatedAt
+  closedAt
   issueState: state
   stateReason
   repository {
@@ -707,7 +714,9 @@ fragment PullRequestRow on PullRequest {
   number
   title
   url
+  createdAt
   updatedAt
+  closedAt
   pullState: state
   isDraft
   repository {
@@ -740,6 +749,7 @@ fragment DraftRow on DraftIssue {
   __typename
   id
   title
+  createdAt
   updatedAt
   assignees(first: 10) {
     nodes {

@@ -126,18 +126,18 @@ export type ItemValuesFragment = { id: string, type: ProjectV2ItemType, isArchiv
 
 export type ItemRowFragment = { id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content:
     | (
-      { id: string, title: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
+      { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
       & { __typename: 'DraftIssue' }
     )
     | (
-      { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+      { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
           { id: string, login: string, avatarUrl?: string }
           & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
         ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
       & { __typename: 'Issue' }
     )
     | (
-      { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+      { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
           { id: string, login: string, avatarUrl?: string }
           & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
         ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
@@ -198,18 +198,18 @@ export type ItemRowFragment = { id: string, type: ProjectV2ItemType, isArchived:
 
 export type ItemRowsFragment = { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content:
       | (
-        { id: string, title: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
+        { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
         & { __typename: 'DraftIssue' }
       )
       | (
-        { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+        { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
             { id: string, login: string, avatarUrl?: string }
             & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
           ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
         & { __typename: 'Issue' }
       )
       | (
-        { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+        { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
             { id: string, login: string, avatarUrl?: string }
             & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
           ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
@@ -294,18 +294,18 @@ export type ItemsPageQuery = { node:
     | (
       { items: { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content:
             | (
-              { id: string, title: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
+              { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
               & { __typename: 'DraftIssue' }
             )
             | (
-              { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+              { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
                   { id: string, login: string, avatarUrl?: string }
                   & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
                 ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
               & { __typename: 'Issue' }
             )
             | (
-              { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+              { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
                   { id: string, login: string, avatarUrl?: string }
                   & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
                 ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
@@ -394,18 +394,18 @@ export type FilteredItemsPageQuery = { node:
     | (
       { items: { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content:
             | (
-              { id: string, title: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
+              { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
               & { __typename: 'DraftIssue' }
             )
             | (
-              { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+              { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
                   { id: string, login: string, avatarUrl?: string }
                   & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
                 ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
               & { __typename: 'Issue' }
             )
             | (
-              { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+              { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
                   { id: string, login: string, avatarUrl?: string }
                   & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
                 ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
@@ -491,18 +491,18 @@ export type HydrateQuery = { nodes: Array<
     | (
       { id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content:
         | (
-          { id: string, title: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
+          { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
           & { __typename: 'DraftIssue' }
         )
         | (
-          { id: string, number: number, title: string, url: string, updatedAt: string, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+          { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, stateReason: IssueStateReason | null, issueState: IssueState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
               { id: string, login: string, avatarUrl?: string }
               & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
             ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
           & { __typename: 'Issue' }
         )
         | (
-          { id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+          { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
               { id: string, login: string, avatarUrl?: string }
               & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
             ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
@@ -792,7 +792,9 @@ fragment IssueRow on Issue {
   number
   title
   url
+  createdAt
   updatedAt
+  closedAt
   issueState: state
   stateReason
   repository {
@@ -858,7 +860,9 @@ fragment PullRequestRow on PullRequest {
   number
   title
   url
+  createdAt
   updatedAt
+  closedAt
   pullState: state
   isDraft
   repository {
@@ -891,6 +895,7 @@ fragment DraftRow on DraftIssue {
   __typename
   id
   title
+  createdAt
   updatedAt
   assignees(first: 10) {
     nodes {
@@ -995,7 +1000,9 @@ fragment IssueRow on Issue {
   number
   title
   url
+  createdAt
   updatedAt
+  closedAt
   issueState: state
   stateReason
   repository {
@@ -1061,7 +1068,9 @@ fragment PullRequestRow on PullRequest {
   number
   title
   url
+  createdAt
   updatedAt
+  closedAt
   pullState: state
   isDraft
   repository {
@@ -1094,6 +1103,7 @@ fragment DraftRow on DraftIssue {
   __typename
   id
   title
+  createdAt
   updatedAt
   assignees(first: 10) {
     nodes {
@@ -1225,7 +1235,9 @@ fragment IssueRow on Issue {
   number
   title
   url
+  createdAt
   updatedAt
+  closedAt
   issueState: state
   stateReason
   repository {
@@ -1291,7 +1303,9 @@ fragment PullRequestRow on PullRequest {
   number
   title
   url
+  createdAt
   updatedAt
+  closedAt
   pullState: state
   isDraft
   repository {
@@ -1324,6 +1338,7 @@ fragment DraftRow on DraftIssue {
   __typename
   id
   title
+  createdAt
   updatedAt
   assignees(first: 10) {
     nodes {
@@ -1438,7 +1453,9 @@ fragment IssueRow on Issue {
   number
   title
   url
+  createdAt
   updatedAt
+  closedAt
   issueState: state
   stateReason
   repository {
@@ -1504,7 +1521,9 @@ fragment PullRequestRow on PullRequest {
   number
   title
   url
+  createdAt
   updatedAt
+  closedAt
   pullState: state
   isDraft
   repository {
@@ -1537,6 +1556,7 @@ fragment DraftRow on DraftIssue {
   __typename
   id
   title
+  createdAt
   updatedAt
   assignees(first: 10) {
     nodes {
@@ -1637,7 +1657,9 @@ fragment IssueRow on Issue {
   number
   title
   url
+  createdAt
   updatedAt
+  closedAt
   issueState: state
   stateReason
   repository {
@@ -1703,7 +1725,9 @@ fragment PullRequestRow on PullRequest {
   number
   title
   url
+  createdAt
   updatedAt
+  closedAt
   pullState: state
   isDraft
   repository {
@@ -1736,6 +1760,7 @@ fragment DraftRow on DraftIssue {
   __typename
   id
   title
+  createdAt
   updatedAt
   assignees(first: 10) {
     nodes {

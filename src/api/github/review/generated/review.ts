@@ -60,7 +60,7 @@ export type PullRequestStandingQuery = { node:
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { headRefOid: string, headRefName: string, baseRefName: string, additions: number, deletions: number, changedFiles: number, viewerDidAuthor: boolean, locked?: boolean, id: string, number: number, title: string, url: string, updatedAt: string, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string, isArchived?: boolean, viewerPermission: RepositoryPermission | null }, latestReviews?: { nodes: Array<{ state: PullRequestReviewState, author: { login: string, avatarUrl?: string } | null } | null> | null } | null, latestOpinionatedReviews?: { nodes: Array<{ state: PullRequestReviewState, author: { login: string, avatarUrl?: string } | null } | null> | null } | null, reviewRequests?: { nodes: Array<{ requestedReviewer:
+      { headRefOid: string, headRefName: string, baseRefName: string, additions: number, deletions: number, changedFiles: number, viewerDidAuthor: boolean, locked?: boolean, id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string, isArchived?: boolean, viewerPermission: RepositoryPermission | null }, latestReviews?: { nodes: Array<{ state: PullRequestReviewState, author: { login: string, avatarUrl?: string } | null } | null> | null } | null, latestOpinionatedReviews?: { nodes: Array<{ state: PullRequestReviewState, author: { login: string, avatarUrl?: string } | null } | null> | null } | null, reviewRequests?: { nodes: Array<{ requestedReviewer:
             | (
               { login: string, avatarUrl?: string }
               & { __typename: 'Bot' | 'Mannequin' | 'User' }
@@ -184,7 +184,9 @@ fragment PullRequestRow on PullRequest {
   number
   title
   url
+  createdAt
   updatedAt
+  closedAt
   pullState: state
   isDraft
   repository {
