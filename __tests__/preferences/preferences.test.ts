@@ -168,3 +168,21 @@ test('a failed write is reported, and shows nothing that wasn’t kept', async (
   ]);
   expect((await preferencesOf(phone)).savedViews).toHaveLength(2);
 });
+
+test('a deleted view comes back under another name if its own was reused', async () => {
+  const phone = await signedIn({sample: false});
+  const {saveView, deleteView} = await preferencesOf(phone);
+  const {value: first} = await saveView(BUGS);
+  await deleteView(first.id);
+  await saveView(BUGS);
+  await saveView({...BUGS, scope: {kind: 'followed'}});
+
+  await saveView(first);
+
+  const {savedViews} = await preferencesOf(phone);
+  expect(savedViews.map(({name}) => name)).toEqual([
+    'Bugs',
+    'Bugs',
+    'Bugs (2)',
+  ]);
+});

@@ -7,6 +7,8 @@ const QUERIES = [
   'assignee:@me OR (is:pr is:merged)',
   'is:open no:assignee',
   'is:draft',
+  'has:closed',
+  'created:>2001-01-01 closed:>2001-01-01',
   'reason:completed estimate:2..3',
   'milestone:"2.0 beta" repo:orbit/app',
   'iteration:<"Sprint 13"',

@@ -1,5 +1,6 @@
 import {sharedFieldsOf} from '../../src/domain/project/sharedFields';
-import {planSharedWrite} from '../../src/domain/projectItem/plans';
+import {planMove, planSharedWrite} from '../../src/domain/projectItem/plans';
+import {groupEntries} from '../../src/domain/projectView/grouping';
 import {entryOf, fieldOf, projectOf, selectOf} from './boardFixtures';
 
 const lapsOf = (id, ...titles) =>
@@ -99,4 +100,41 @@ test('an issue field is refused for a draft, which has nothing to clear either',
     written(shed, risk, {type: 'text', text: 'Rot'}, {kind: 'draft'}),
   ).toBe('Only issues can have Risk.');
   expect(written(shed, risk, undefined, {kind: 'draft'})).toBeUndefined();
+});
+
+test('same-named iterations on other days stay apart, in groups and in bulk', () => {
+  const later = lapsOf('yardLap', '2');
+  later.iterations[0].startDate = '2027-03-01';
+  const yard = projectOf('Yard', [later]);
+  const value = {type: 'iteration', iterationId: 'yardLap 2'};
+  const rake = entryOf('rake', yard, {yardLap: value});
+
+  const [current, coming] = groupEntries(
+    [rake],
+    [shed, garden, yard],
+    {by: 'iteration'},
+    '2027-02-03',
+  );
+
+  expect(current).toMatchObject({
+    title: expect.stringMatching(/^2 \(Feb 1.* – Feb 7/),
+    entries: [],
+  });
+  expect(coming).toMatchObject({
+    iteration: {startDate: '2027-03-01'},
+    entries: [rake],
+  });
+  expect(planMove(rake, current).refusal).toBe(
+    `Yard has no iteration “${current.title}”.`,
+  );
+  expect(
+    planMove(entryOf('hoe', garden), current).change.value.iterationId,
+  ).toBe('gardenLap 2');
+
+  const shared = sharedFieldsOf([shed, yard]).find(({name}) => name === 'Lap');
+  expect(
+    shared.iterations.map(({id}) =>
+      written(yard, shared, {type: 'iteration', iterationId: id}),
+    ),
+  ).toEqual([`Yard has no Lap “${current.title}”.`, ['yardLap', value]]);
 });

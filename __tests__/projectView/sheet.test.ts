@@ -3,6 +3,7 @@ import {
   offersFor,
   withReplacement,
 } from '../../src/domain/projectView/choices';
+import {choosing, fieldCriteria} from '../../src/domain/projectView/criteria';
 import {activeChoices, viewFlaws} from '../../src/domain/projectView/summary';
 import {EMPTY_FILTER} from '../../src/domain/projectView/viewConfig';
 import {
@@ -23,11 +24,16 @@ const inWorkshop = {
   today: TODAY,
 };
 
-const pick = (criterion, names, source = inWorkshop) => ({
-  [criterion]: offersFor(criterion, source)
-    .map(({choice}) => choice)
-    .filter(({name}) => names.includes(name)),
-});
+const pick = (criterion, names, source = inWorkshop) =>
+  choosing(
+    EMPTY_FILTER,
+    criterion,
+    offersFor(criterion, source)
+      .map(({choice}) => choice)
+      .filter(({name}) => names.includes(name)),
+  );
+
+const [areas] = fieldCriteria([workshop], inWorkshop.scope);
 
 test.each([
   [{types: ['draft']}, 'Sketch'],
@@ -39,6 +45,12 @@ test.each([
   [pick('milestone', ['Spring fair']), 'Hinge'],
   [pick('iteration', ['Current', 'Lap 1']), 'Hinge Kiln'],
   [pick('iteration', ['No iteration']), 'Shade Sketch Hidden'],
+  [pick(areas, ['Wood', 'Glass']), 'Hinge Polish'],
+  [{...pick(areas, ['No Areas']), types: ['issue']}, 'Wick Kiln'],
+  [{flags: ['blocked']}, 'Wick'],
+  [{updated: 'today'}, 'Hinge'],
+  [{updated: 'week'}, 'Hinge Wick Kiln'],
+  [{updated: 'notMonth'}, 'Polish Shade Sketch Hidden'],
 ])('the sheet’s %j finds %s', (filter, found) => {
   expect(run(filter)).toMatchObject({found, problems: []});
 });
@@ -105,6 +117,7 @@ test('an iteration that came back with a new id is gone, and its namesake is off
 
 test('a view names the deleted options and fields that it relies on', () => {
   const view = {
+    scope: inWorkshop.scope,
     filter: {
       ...EMPTY_FILTER,
       query: 'hinge areas:tin',
@@ -135,4 +148,35 @@ test('iterations that are all over can be picked, and none is current', () => {
     ['Lap 1', 'Lap 1'],
     ['No iteration', undefined],
   ]);
+});
+
+test('nothing finished is blocked or overdue, and nothing is overdue on its day', () => {
+  const late = {'Due date': '2027-03-09'};
+  const entries = [
+    entry(workshop, 'Late', {values: late}),
+    entry(workshop, 'Due', {values: {'Due date': TODAY}}),
+    entry(workshop, 'Stuck', {blockedBy: 2}),
+    entry(workshop, 'Closed', {state: 'closed', blockedBy: 1, values: late}),
+    entry(workshop, 'Done', {kind: 'draft', values: {...late, Status: 'Done'}}),
+  ];
+  expect(run('is:overdue', {entries}).found).toBe('Late');
+  expect(run({flags: ['blocked', 'overdue']}, {entries}).found).toBe(
+    'Late Stuck',
+  );
+});
+
+test('a view of Followed doesn’t blame GitHub for a status that no followed project has', () => {
+  const view = {
+    scope: {kind: 'followed'},
+    filter: {...EMPTY_FILTER, status: [{name: 'Parked'}]},
+  };
+  expect(viewFlaws(view, [workshop])).toEqual([
+    'No followed project has the status “Parked”',
+  ]);
+});
+
+test('replacing a status with nothing leaves the filter as narrow as it was', () => {
+  const filter = {...EMPTY_FILTER, status: [{id: 'parked', name: 'Parked'}]};
+  const [gone] = goneChoices(filter, [workshop]);
+  expect(withReplacement(filter, gone, [])).toEqual(filter);
 });

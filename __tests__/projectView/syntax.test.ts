@@ -12,6 +12,7 @@ import {
   run,
   select,
   source,
+  TODAY,
   workshop,
 } from './fixtures';
 
@@ -135,6 +136,12 @@ describe('as people type', () =>
     'label: bug, docs': 'Hinge Wick',
     'points: > 3': 'Kiln',
     'due-date:2027-2-1': 'Kiln',
+    'due-date:2027-03-09 .. 2027-03-17 is:open': 'Hinge Wick',
+    'due-date:2027-03-09.. 2027-03-16': 'Hinge',
+    'due-date:2027-03-17..2027-03-10': 'Hinge Wick',
+    'updated:@today..@today-1': 'Hinge Wick',
+    'points:8 … 2.5': 'Wick Kiln',
+    'sprint:"Lap 4" .. "Lap 3"': 'Wick Polish',
     ' \u00a0is:pr\r\n–is:draft ': 'Polish',
     'label:bug or label:docs': 'Hinge Wick',
     'shade or sketch': '',
@@ -162,6 +169,7 @@ describe('mistakes', () => {
     ['is:ajar', 'Unknown value “ajar”'],
     ['status:In Progress', 'Unknown value “In”'],
     ['due-date:2027-02-30', 'Unknown value “2027-02-30”'],
+    ['2027-03-09 .. 2027-03-17', 'A range needs a qualifier'],
     ['points:many', 'Unknown value “many”'],
     ['points:>8,5', 'The comma in points:>8,5 means “or”'],
   ])('%s is named and finds nothing', (query, title) => {
@@ -242,6 +250,58 @@ test('fields with odd names, or a built-in one’s name, are qualifiers', () => 
     expect(run(query, {entries}).found).toBe('Dust');
   }
 });
+
+test('a name is found without its emoji, also half typed', () => {
+  const bright = projectWith('Bright', [
+    select('Status', ['🏗️ In progress', '✅ Done']),
+  ]);
+  const entries = [
+    entry(bright, 'Busy', {
+      labels: [':bug: bug'],
+      values: {Status: '🏗️ In progress'},
+    }),
+    entry(bright, 'Over', {values: {Status: '✅ Done'}}),
+  ];
+  const halfTyped = anticipate('status:in', {
+    ...source,
+    projects: [bright],
+    entries,
+  });
+  for (const query of ['-status:Done', 'label:bug', halfTyped]) {
+    expect(run(query, {entries})).toMatchObject({found: 'Busy', problems: []});
+  }
+});
+
+test.each([
+  ['closed:>@today-30d', 'Fresh'],
+  ['has:closed', 'Fresh Old'],
+  ['created:@today', 'New'],
+  ['no:closed', 'New'],
+])(
+  '%s is answered on the device, though closed items are off',
+  (query, found) => {
+    const [today, lastYear] = [`${TODAY}T00:30`, '2026-01-01T12:00'].map(time =>
+      new Date(time).toISOString(),
+    );
+    const entries = [
+      entry(workshop, 'Fresh', {
+        state: 'closed',
+        createdAt: lastYear,
+        closedAt: today,
+      }),
+      entry(workshop, 'Old', {
+        state: 'closed',
+        createdAt: lastYear,
+        closedAt: lastYear,
+      }),
+      entry(workshop, 'New', {createdAt: today}),
+    ];
+    expect(run(query, {entries, showClosed: false})).toMatchObject({
+      found,
+      questions: [],
+    });
+  },
+);
 
 describe('what only GitHub knows', () => {
   const answer = (question, itemIds) => [

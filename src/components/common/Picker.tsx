@@ -20,6 +20,8 @@ export interface PickerProps {
   options: readonly PickerOption[];
   selected?: readonly string[];
   multiple?: boolean;
+  /** Apply waits for at least one choice. */
+  isRequired?: boolean;
   /** Offers a button that picks nothing. */
   clearLabel?: string;
   /** Gets the chosen ids, after `onClose`. Empty when cleared. */
@@ -53,6 +55,7 @@ export function Picker({
   options,
   selected = [],
   multiple,
+  isRequired,
   clearLabel,
   onPick,
   onClose,
@@ -91,6 +94,7 @@ export function Picker({
       {multiple && (
         <Button
           label="Apply"
+          disabled={isRequired && chosen.length === 0}
           onPress={() => finish(chosen)}
           className="grow-[3]"
         />

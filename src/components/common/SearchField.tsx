@@ -4,16 +4,19 @@ import {View} from 'react-native';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Input, type InputProps} from './Input';
-import {PINNED_TEXT_SCALE} from './Text';
+import {PINNED_TEXT_SCALE, Text} from './Text';
 
 interface SearchFieldProps extends InputProps {
   label: string;
   value: string;
   onChangeText(text: string): void;
+  /** Such as "3 found". */
+  result?: string;
 }
 
 export function SearchField({
   label,
+  result,
   className,
   onFocus,
   onBlur,
@@ -48,6 +51,16 @@ export function SearchField({
         className="relative min-h-11 min-w-0 flex-1 py-2 pl-9 pr-1"
         {...input}
       />
+      {result ? (
+        <Text
+          aria-live="polite"
+          size="caption"
+          tone="ink-faint"
+          maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+          className="-mr-2">
+          {result}
+        </Text>
+      ) : null}
       {input.value !== '' && (
         <IconButton
           icon="x"

@@ -1,8 +1,13 @@
 import type {ContentKind} from '../content';
 import type {Project} from '../project';
 import {quote} from '../query/tokens';
-import {CRITERION_FIELDS} from './filtering';
-import {CRITERIA, type Criterion, type Filter} from './viewConfig';
+import {
+  criterionFieldOf,
+  criterionNoun,
+  picksOf,
+  type Criterion,
+} from './criteria';
+import type {Choice, Filter} from './viewConfig';
 
 const TYPE_WORDS: Record<ContentKind, string> = {
   issue: 'issue',
@@ -13,9 +18,13 @@ const TYPE_WORDS: Record<ContentKind, string> = {
 const term = (qualifier: string, values: string[]) =>
   values.length > 0 ? `${qualifier}:${values.join(',')}` : '';
 
-function criterionTerm(criterion: Criterion, filter: Filter, project: Project) {
-  const choices = filter[criterion];
-  const fieldName = CRITERION_FIELDS[criterion](project)?.name ?? criterion;
+function criterionTerm(
+  criterion: Criterion,
+  choices: Choice[],
+  project: Project,
+) {
+  const fieldName =
+    criterionFieldOf(criterion, project)?.name ?? criterionNoun(criterion, []);
   const qualifier = fieldName.trim().toLowerCase().replace(/ /g, '-');
   if (choices.some(({keyword}) => keyword === 'none')) {
     return choices.length === 1 ? `no:${qualifier}` : '';
@@ -39,7 +48,9 @@ export const approximateQuery = (
       filter.types.map(type => TYPE_WORDS[type]),
     ),
     term('is', filter.states),
-    ...CRITERIA.map(criterion => criterionTerm(criterion, filter, project)),
+    ...picksOf(filter).map(({criterion, choices}) =>
+      criterionTerm(criterion, choices, project),
+    ),
     filter.query.trim(),
   ]
     .filter(Boolean)

@@ -13,7 +13,6 @@ import {
   type Grouping,
   type LayoutChoice,
   type ShownField,
-  type Sort,
   type SortSubject,
   type ViewConfig,
   type ViewScope,
@@ -48,7 +47,7 @@ export const byField = (fields: ProjectField[], scope: ViewScope) =>
     field: refWithin(scope, field),
   }));
 
-const isSpecial = (field: ProjectField, project: Project) =>
+export const isSpecial = (field: ProjectField, project: Project) =>
   field === statusFieldOf(project) || field === iterationFieldOf(project);
 
 /** Groupings by the fields that no built-in grouping stands for. */
@@ -126,13 +125,13 @@ export function resolveSwimlanes(
 
 /** The names of the fields that a grouping or sort needs and no project has. */
 export const missingFields = (
-  {grouping, sort = []}: {grouping?: Grouping; sort?: Sort},
+  {grouping, swimlanes, sort = []}: Partial<ViewConfig>,
   projects: readonly Project[],
 ): string[] => [
   ...new Set([
-    ...(grouping && !groupingFits(grouping, projects)
-      ? [arrangementLabel(grouping)]
-      : []),
+    ...[grouping, swimlanes].flatMap(way =>
+      way && !groupingFits(way, projects) ? arrangementLabel(way) : [],
+    ),
     ...sort
       .filter(
         rule =>

@@ -1,16 +1,27 @@
 import {iterationAt, type Day, type IterationTiming} from '../calendar';
 import type {Content, Label, Person} from '../content';
-import type {Entry, Iteration, OptionColor, Project} from '../project';
-import {unsetTitle} from '../project/duplicateNames';
-import {choiceIdOf, namedValuesOf} from '../project/fieldValues';
+import type {
+  Entry,
+  Iteration,
+  OptionColor,
+  Project,
+  ProjectField,
+} from '../project';
+import {haveSameDays, unsetTitle} from '../project/duplicateNames';
+import {namedValuesOf} from '../project/fieldValues';
 import {capitalized, distinctByName, nameKey, sortedByName} from '../text';
-import {CRITERION_FIELDS} from './filtering';
-import {groupEntries} from './grouping';
+import {
+  choicesIn,
+  choosing,
+  criterionFields,
+  criterionNoun,
+  picksOf,
+  type Criterion,
+} from './criteria';
 import {
   isReferredTo,
   refWithin,
   type Choice,
-  type Criterion,
   type Filter,
   type NamedRef,
   type ViewScope,
@@ -48,8 +59,10 @@ function foundIn<Thing>(
 
 const TIMINGS: IterationTiming[] = ['current', 'next', 'previous'];
 
-function iterationOffers({scope, projects, today}: OfferSource): Offer[] {
-  const fields = projects.flatMap(it => CRITERION_FIELDS.iteration(it) ?? []);
+function iterationOffers(
+  fields: ProjectField[],
+  {scope, today}: OfferSource,
+): Offer[] {
   const [first] = fields;
   if (!first) {
     return [];
@@ -66,23 +79,44 @@ function iterationOffers({scope, projects, today}: OfferSource): Offer[] {
     choice: refWithin(scope, {id: iteration.id, name: iteration.title}),
     iteration,
   }));
+  // A title stands for each project's own iteration, whose days may differ.
+  const hasOneSpan = ({choice, iteration}: (typeof named)[number]) =>
+    named.every(
+      other =>
+        choiceKey(other.choice) !== choiceKey(choice) ||
+        haveSameDays(other.iteration, iteration),
+    );
   return [
     ...relative,
-    ...distinctByName(named.reverse(), ({choice}) => choiceKey(choice)),
+    ...distinctByName(named.reverse(), ({choice}) => choiceKey(choice)).map(
+      offer => (hasOneSpan(offer) ? offer : {choice: offer.choice}),
+    ),
   ];
 }
 
-const OFFERS: Record<Criterion, (source: OfferSource) => Offer[]> = {
-  status: ({scope, projects}) =>
-    groupEntries([], projects, {by: 'status'})
-      .filter(({isUnset}) => !isUnset)
-      .map(({title: name, color, values}) => ({
-        choice: refWithin(scope, {
-          id: choiceIdOf(Object.values(values)[0]),
-          name,
-        }),
-        color,
-      })),
+function fieldOffers(criterion: Criterion, source: OfferSource): Offer[] {
+  const fields = criterionFields(criterion, source.projects);
+  const options = fields
+    .flatMap(field => field.options)
+    .map(option => ({
+      choice: refWithin(source.scope, option),
+      color: option.color,
+    }));
+  return [
+    ...distinctByName(options, ({choice}) => choiceKey(choice)),
+    ...iterationOffers(
+      fields.filter(({type}) => type === 'iteration'),
+      source,
+    ),
+  ];
+}
+
+type ContentCriterion = 'assignee' | 'label' | 'milestone';
+
+const CONTENT_OFFERS: Record<
+  ContentCriterion,
+  (source: OfferSource) => Offer[]
+> = {
   assignee: ({entries}) => [
     {choice: {keyword: 'me', name: 'Me'}},
     ...foundIn(
@@ -109,14 +143,18 @@ const OFFERS: Record<Criterion, (source: OfferSource) => Offer[]> = {
       it => it.milestone && [it.milestone],
       it => it.title,
     ).map(({title}) => ({choice: {name: title}})),
-  iteration: iterationOffers,
 };
+
+const isOfContent = (criterion: Criterion): criterion is ContentCriterion =>
+  typeof criterion === 'string' && criterion in CONTENT_OFFERS;
 
 /** Empty where the items have nothing of the kind. */
 export function offersFor(criterion: Criterion, source: OfferSource): Offer[] {
-  const offers = OFFERS[criterion](source);
+  const offers = isOfContent(criterion)
+    ? CONTENT_OFFERS[criterion](source)
+    : fieldOffers(criterion, source);
   const name = unsetTitle(
-    criterion,
+    criterionNoun(criterion, source.projects),
     offers.map(({choice}) => choice.name),
   );
   return offers.length > 0
@@ -127,10 +165,7 @@ export function offersFor(criterion: Criterion, source: OfferSource): Offer[] {
 const valuesOf = (
   criterion: Criterion,
   projects: readonly Project[],
-): NamedRef[] =>
-  projects
-    .flatMap(project => CRITERION_FIELDS[criterion](project) ?? [])
-    .flatMap(namedValuesOf);
+): NamedRef[] => criterionFields(criterion, projects).flatMap(namedValuesOf);
 
 /** What a choice is called now: options and iterations can be renamed. */
 export const choiceName = (
@@ -142,38 +177,55 @@ export const choiceName = (
 
 export interface GoneChoice {
   criterion: Criterion;
+  noun: string;
   choice: Choice;
   /** One of the same name. Editing iterations on GitHub gives them new ids. */
   namesake?: Choice;
 }
 
-/** The statuses and iterations of a filter that no longer exist. */
+/** The options and iterations of a filter that none of the projects has. */
 export const goneChoices = (
   filter: Filter,
   projects: readonly Project[],
 ): GoneChoice[] =>
-  (['status', 'iteration'] as const).flatMap(criterion => {
-    const values = valuesOf(criterion, projects);
-    const find = (ref: NamedRef) => values.find(it => isReferredTo(ref, it));
-    return filter[criterion]
-      .filter(choice => !choice.keyword && !find(choice))
-      .map(choice => ({
-        criterion,
-        choice,
-        namesake: find({name: choice.name}),
-      }));
-  });
+  picksOf(filter)
+    .filter(({criterion}) => !isOfContent(criterion))
+    .flatMap(({criterion, choices}) => {
+      const values = valuesOf(criterion, projects);
+      const find = (ref: NamedRef) => values.find(it => isReferredTo(ref, it));
+      return choices
+        .filter(choice => !choice.keyword && !find(choice))
+        .map(choice => ({
+          criterion,
+          noun: criterionNoun(criterion, projects),
+          choice,
+          namesake: find({name: choice.name}),
+        }));
+    });
 
-export const describeGone = ({criterion, choice}: GoneChoice): string =>
-  `The ${criterion} “${choice.name}” is gone`;
+/** In Followed it may well exist, in a project that is no longer followed. */
+export const describeAbsence = (
+  noun: string,
+  name: string,
+  scope: ViewScope,
+): string =>
+  scope.kind === 'followed'
+    ? `No followed project has the ${noun} “${name}”`
+    : `The ${noun} “${name}” is gone`;
 
+/** Without a replacement nothing changes, since the filter would let everything through. */
 export function withReplacement(
   filter: Filter,
   {criterion, choice}: GoneChoice,
   replacements: Choice[],
 ): Filter {
-  const choices = filter[criterion].flatMap(it =>
-    choiceKey(it) === choiceKey(choice) ? replacements : it,
+  const choices = choicesIn(filter, criterion).flatMap(it =>
+    choiceKey(it) === choiceKey(choice) && replacements.length > 0
+      ? replacements
+      : it,
   );
-  return {...filter, [criterion]: distinctByName(choices, choiceKey)};
+  return {
+    ...filter,
+    ...choosing(filter, criterion, distinctByName(choices, choiceKey)),
+  };
 }

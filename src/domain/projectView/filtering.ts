@@ -1,12 +1,12 @@
 import {isClosed, type ContentKind} from '../content';
 import {lastOfEach} from '../lists';
-import type {Entry} from '../project';
-import {iterationFieldOf, statusFieldOf} from '../project/fields';
+import type {Entry, Project} from '../project';
 import {compile, type Answers, type Compiled} from '../query/compile';
 import {allOf, anyOf, parseQuery, type Condition} from '../query/parse';
 import {both, never, type QueryContext, type Test} from '../query/subject';
 import type {Term} from '../query/tokens';
-import {CRITERIA, type Choice, type Criterion, type Filter} from './viewConfig';
+import {criterionFieldOf, PERIODS, picksOf, type Criterion} from './criteria';
+import type {Choice, Filter} from './viewConfig';
 
 const term = (qualifier: string, text: string): Term => ({
   kind: 'term',
@@ -21,16 +21,6 @@ const TYPE_CONDITIONS: Record<ContentKind, Condition> = {
   draft: allOf([term('is', 'draft'), {...term('is', 'pr'), isNegated: true}]),
 };
 
-const builtIn = () => undefined;
-
-export const CRITERION_FIELDS: Record<Criterion, Required<Term>['fieldOf']> = {
-  status: statusFieldOf,
-  iteration: iterationFieldOf,
-  assignee: builtIn,
-  label: builtIn,
-  milestone: builtIn,
-};
-
 function criterionCondition(
   criterion: Criterion,
   choices: Choice[],
@@ -40,19 +30,27 @@ function criterionCondition(
     .map(({id, name, keyword}) =>
       keyword ? {text: `@${keyword}`} : {text: name, id, isLiteral: true},
     );
-  const fieldOf = CRITERION_FIELDS[criterion];
-  const picked: Term = {kind: 'term', qualifier: criterion, fieldOf, values};
+  const fieldOf = (project: Project) => criterionFieldOf(criterion, project);
+  const qualifier = typeof criterion === 'object' ? 'field' : criterion;
+  const picked: Term = {kind: 'term', qualifier, fieldOf, values};
   return values.length < choices.length
-    ? anyOf([picked, term('no', criterion)])
+    ? anyOf([picked, {...term('no', qualifier), fieldOf}])
     : picked;
+}
+
+function updateTerms({updated}: Filter): Term[] {
+  const {range} = PERIODS[updated];
+  return range ? [term('updated', range)] : [];
 }
 
 export const sheetCondition = (filter: Filter): Condition =>
   allOf([
     anyOf(filter.types.map(type => TYPE_CONDITIONS[type])),
     anyOf(filter.states.map(state => term('is', state))),
-    ...CRITERIA.map(criterion =>
-      criterionCondition(criterion, filter[criterion]),
+    anyOf(filter.flags.map(flag => term('is', flag))),
+    ...updateTerms(filter),
+    ...picksOf(filter).map(({criterion, choices}) =>
+      criterionCondition(criterion, choices),
     ),
   ]);
 
@@ -85,7 +83,11 @@ export function compileFilter(
   const compileQuery = (query: string, isFromGitHub: boolean): Compiled => {
     const parsed = parseQuery(query);
     if ('condition' in parsed) {
-      return compile(parsed.condition, context, {answers, isFromGitHub});
+      return compile(parsed.condition, context, {
+        answers,
+        isFromGitHub,
+        githubQualifiers: filter.githubQualifiers,
+      });
     }
     const problem = {title: 'This search is too big', detail: parsed.refusal};
     return {
@@ -136,7 +138,16 @@ export function selectEntries(
 
 /** How many values are picked in the Filter sheet. */
 export const criteriaCountOf = (filter: Filter): number =>
-  CRITERIA.reduce(
-    (count, criterion) => count + filter[criterion].length,
-    filter.types.length + filter.states.length,
-  );
+  [
+    ...filter.types,
+    ...filter.states,
+    ...filter.flags,
+    ...updateTerms(filter),
+    ...picksOf(filter).flatMap(({choices}) => choices),
+  ].length;
+
+const askedBy = (filter: Filter) =>
+  JSON.stringify([filter.query, sheetCondition(filter)]);
+
+export const isSameFilter = (a: Filter, b: Filter): boolean =>
+  askedBy(a) === askedBy(b);

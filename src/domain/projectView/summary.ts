@@ -4,9 +4,10 @@ import {without} from '../lists';
 import type {Project} from '../project';
 import {capitalized} from '../text';
 import {arrangementLabel, missingFields} from './arrangement';
-import {choiceKey, choiceName, describeGone, goneChoices} from './choices';
+import {choiceKey, choiceName, describeAbsence, goneChoices} from './choices';
+import {choosing, criterionLabel, PERIODS, picksOf} from './criteria';
 import {compileFilter} from './filtering';
-import {CRITERIA, type Filter, type ViewConfig} from './viewConfig';
+import type {Filter, ViewConfig, ViewScope} from './viewConfig';
 
 /** One picked value of a filter, and the change that takes it out. */
 interface ActiveChoice {
@@ -29,26 +30,37 @@ export const activeChoices = (
     label: capitalized(state),
     removal: {states: without(filter.states, state)},
   })),
-  ...CRITERIA.flatMap(criterion =>
-    filter[criterion].map(choice => {
+  ...filter.flags.map(flag => ({
+    key: flag,
+    label: capitalized(flag),
+    removal: {flags: without(filter.flags, flag)},
+  })),
+  ...picksOf(filter).flatMap(({criterion, choices}) =>
+    choices.map(choice => {
       const name = choiceName(criterion, choice, projects);
+      const title = criterionLabel(criterion, projects);
       return {
-        key: `${criterion}/${choiceKey(choice)}`,
-        label:
-          choice.keyword === 'none'
-            ? name
-            : `${capitalized(criterion)}: ${name}`,
-        removal: {[criterion]: without(filter[criterion], choice)},
+        key: `${title}/${choiceKey(choice)}`,
+        label: choice.keyword === 'none' ? name : `${title}: ${name}`,
+        removal: choosing(filter, criterion, without(choices, choice)),
       };
     }),
   ),
+  ...without([filter.updated], 'any').map(period => ({
+    key: period,
+    label: `Updated: ${PERIODS[period].label}`,
+    removal: {updated: 'any' as const},
+  })),
 ];
 
-type ViewContents = Pick<ViewConfig, 'filter' | 'grouping' | 'sort'>;
+type ViewContents = Pick<
+  ViewConfig,
+  'filter' | 'grouping' | 'swimlanes' | 'sort'
+>;
 
 /** "Label: bug · “crash” · Grouped by Priority" */
 export function summarizeView(
-  {filter, grouping, sort}: ViewContents,
+  {filter, grouping, swimlanes, sort}: ViewContents,
   projects: readonly Project[],
 ): string {
   const query = filter.query.trim();
@@ -58,25 +70,27 @@ export function summarizeView(
     query ? `“${query}”` : conditions.length === 0 && 'All items',
     !['status', 'none'].includes(grouping.by) &&
       `Grouped by ${arrangementLabel(grouping)}`,
+    swimlanes && `Swimlanes by ${arrangementLabel(swimlanes)}`,
     sort.length > 0 && `Sorted by ${sort.map(arrangementLabel).join(', ')}`,
   ]
     .filter(Boolean)
     .join(' · ');
 }
 
-export const describeMissingField = (name: string): string =>
-  `The field “${name}” is gone`;
-
 /** What a view relies on that its projects don't have. */
 export function viewFlaws(
-  view: ViewContents,
+  view: ViewContents & {scope: ViewScope},
   projects: readonly Project[],
 ): string[] {
   // Whether a query makes sense depends on neither the viewer nor the host.
   const context = {projects, today: today(), viewer: '', webUrl: ''};
   return [
-    ...goneChoices(view.filter, projects).map(describeGone),
-    ...missingFields(view, projects).map(describeMissingField),
+    ...goneChoices(view.filter, projects).map(({noun, choice}) =>
+      describeAbsence(noun, choice.name, view.scope),
+    ),
+    ...missingFields(view, projects).map(name =>
+      describeAbsence('field', name, view.scope),
+    ),
     ...compileFilter(view.filter, context).problems.map(({title}) => title),
   ];
 }

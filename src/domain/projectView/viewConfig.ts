@@ -36,7 +36,6 @@ export const CRITERIA = [
   'milestone',
   'iteration',
 ] as const;
-export type Criterion = (typeof CRITERIA)[number];
 
 /** One value picked in the Filter sheet. */
 const ChoiceSchema = v.object({
@@ -48,12 +47,36 @@ const ChoiceSchema = v.object({
 });
 export type Choice = v.InferOutput<typeof ChoiceSchema>;
 
+export const FLAGS = ['blocked', 'overdue'] as const;
+
+export const UPDATE_PERIODS = [
+  'any',
+  'today',
+  'week',
+  'month',
+  'notWeek',
+  'notMonth',
+] as const;
+
 /** An item must meet every criterion, by any one of its values. */
 const FilterSchema = v.object({
   query: v.string(),
   types: v.array(v.picklist(['issue', 'pull_request', 'draft'])),
   states: v.array(v.picklist(['open', 'closed'])),
   ...v.entriesFromList(CRITERIA, v.array(ChoiceSchema)),
+  /** The projects' other selects and iterations. */
+  fields: v.optional(
+    v.array(v.object({field: NamedRefSchema, choices: v.array(ChoiceSchema)})),
+    [],
+  ),
+  flags: v.optional(v.array(v.picklist(FLAGS)), []),
+  updated: v.optional(v.picklist(UPDATE_PERIODS), 'any'),
+  /** The query is as the person left it, so its last value may be unfinished. */
+  isTyped: v.optional(v.boolean()),
+  /** Those in the query that came from a view on GitHub, and that only GitHub can evaluate. */
+  githubQualifiers: v.optional(v.array(v.string())),
+  /** What its names stood for when it was saved: see renames.ts. */
+  idsByName: v.optional(v.record(v.string(), v.array(v.string()))),
 });
 export type Filter = v.InferOutput<typeof FilterSchema>;
 
@@ -66,6 +89,9 @@ export const EMPTY_FILTER: Filter = {
   label: [],
   milestone: [],
   iteration: [],
+  fields: [],
+  flags: [],
+  updated: 'any',
 };
 
 /** Parts of an issue or pull request that items can be grouped and sorted by. */

@@ -43,12 +43,25 @@ interface Options {
   answers?: Answers;
   /** GitHub wrote the filter, so it knows whatever this app doesn't. */
   isFromGitHub?: boolean;
+  /** The same, for these qualifiers alone. */
+  githubQualifiers?: readonly string[];
 }
 
 interface Job extends Options {
   context: QueryContext;
   result: Compiled;
 }
+
+const isForGitHub = (
+  qualifier: string,
+  {isFromGitHub, githubQualifiers = []}: Job,
+) =>
+  isFromGitHub ||
+  [...REMOTE_QUALIFIERS, ...githubQualifiers].includes(qualifier);
+
+/** What a question put to GitHub is about. */
+export const qualifierIn = (question: string): string =>
+  qualifierOf(question.replace(/^-no:|:.*/g, ''));
 
 function ask(question: string, {result, answers = []}: Job): Test {
   result.questions.push(question);
@@ -77,14 +90,17 @@ function acrossProjects(
     : entry => tests.get(entry.project.id)?.(entry) ?? false;
 }
 
-function presence(qualifier: string, name: string, job: Job): Test {
+function presence(name: string, term: Term, job: Job): Test {
+  const qualifier = qualifierOf(term.qualifier ?? '');
   const key = qualifierOf(name);
-  let isSet = acrossProjects(
-    job.context.projects,
-    project => subjectIn(project, key),
-    subject => subject.isSet,
-  );
-  if (!isSet && (job.isFromGitHub || REMOTE_QUALIFIERS.includes(key))) {
+  let isSet =
+    acrossProjects(
+      job.context.projects,
+      subjectFinder({...term, qualifier: key}),
+      subject => subject.isSet,
+    ) ??
+    (term.fieldOf && never);
+  if (!isSet && isForGitHub(key, job)) {
     isSet = ask(`-no:${key}`, job);
   }
   if (!isSet) {
@@ -99,7 +115,7 @@ function presence(qualifier: string, name: string, job: Job): Test {
 
 function unknownQualifier(term: Term, job: Job): Test | undefined {
   const qualifier = qualifierOf(term.qualifier ?? '');
-  if (job.isFromGitHub || REMOTE_QUALIFIERS.includes(qualifier)) {
+  if (isForGitHub(qualifier, job)) {
     return term.values.length > 0
       ? ask(sourceOf({...term, qualifier}), job)
       : undefined;
@@ -139,7 +155,7 @@ function compileValue(value: Value, term: Term, job: Job): Test {
     return test ?? never;
   }
   const qualifier = qualifierOf(term.qualifier ?? '');
-  if (job.isFromGitHub && CONTENT_SUBJECTS.has(qualifier)) {
+  if (isForGitHub(qualifier, job) && CONTENT_SUBJECTS.has(qualifier)) {
     return ask(sourceOf({...term, values: [value]}), job);
   }
   const subject = context.projects.map(subjectOf).find(Boolean);
@@ -152,7 +168,9 @@ function compileValue(value: Value, term: Term, job: Job): Test {
 
 function noteIntent(term: Term, {result}: Job): void {
   const source = sourceOf(term).toLowerCase();
-  const closed = term.isNegated ? /^is:open/ : /^reason:|^is:.*(closed|merged)/;
+  const closed = term.isNegated
+    ? /^is:open|^no:(closed|reason)$/
+    : /^(closed|reason):|^is:.*(closed|merged)|^has:(closed|reason)$/;
   result.wantsClosed ||= closed.test(source);
   if (/(?:[<>]=?|\.\.)\d+,\d+$/.test(source)) {
     result.problems.push({
@@ -162,15 +180,28 @@ function noteIntent(term: Term, {result}: Job): void {
   }
 }
 
+const BARE_RANGE = /^(\d{4}-\d\d-\d\d)?\.\.(\d{4}-\d\d-\d\d)?$/;
+
+function compileWord(text: string, {context, result}: Job): Test {
+  if (BARE_RANGE.test(text)) {
+    result.problems.push({
+      title: 'A range needs a qualifier',
+      detail: 'Put updated:, closed: or a field’s name before it.',
+    });
+  }
+  return byWord(text, context);
+}
+
 function compileTerm(term: Term, job: Job): Test | undefined {
   const {context} = job;
   const {values} = term;
   if (!term.qualifier) {
-    return anyTest(values.map(({text}) => byWord(text, context)));
+    return anyTest(values.map(({text}) => compileWord(text, job)));
   }
   const qualifier = qualifierOf(term.qualifier);
   if (asksForPresence(qualifier)) {
-    return anyTest(values.map(({text}) => presence(qualifier, text, job)));
+    noteIntent(term, job);
+    return anyTest(values.map(({text}) => presence(text, term, job)));
   }
 
   const [subject, ...others] = new Set(

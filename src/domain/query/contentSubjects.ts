@@ -2,7 +2,8 @@ import {addDays, startOfDay, type Day} from '../calendar';
 import {isClosed, type Content} from '../content';
 import {weakMemoize, memoize} from '../memo';
 import {lastUpdateOf, type Entry} from '../project';
-import {fold, sortedByName} from '../text';
+import {isBlocked, isOverdue} from '../projectItem/attention';
+import {sortedByName} from '../text';
 import {readDay, readRange, TAKES_DAYS, type Span} from './ranges';
 import {
   qualifierOf,
@@ -11,7 +12,7 @@ import {
   type Test,
 } from './subject';
 import type {Value} from './tokens';
-import {foldedTitle, wholeText} from './words';
+import {byName, foldedTitle, wholeText} from './words';
 
 /** Whether any of a content's names, such as those of its labels, passes. */
 type AnyName = (content: Content, passes: (name: string) => boolean) => boolean;
@@ -25,8 +26,8 @@ function named(
     ({content}) =>
       content !== undefined && anyName(content, passes);
   function matchingAny(values: Value[], context: QueryContext) {
-    const tests = values.map(value => wholeText(resolve(value, context)));
-    return having(memoize(name => tests.some(test => test(fold(name).trim()))));
+    const tests = values.map(value => byName(resolve(value, context)));
+    return having(memoize(name => tests.some(test => test(name))));
   }
   return {
     takes: 'a name',
@@ -52,14 +53,21 @@ const namedOnce = (nameOf: (content: Content) => string | undefined) =>
     return name !== undefined && passes(name);
   });
 
-function oneOf(tests: Record<string, Test>): Subject {
+const hasContent: Test = ({content}) => content !== undefined;
+
+function oneOf(
+  isSet: Test,
+  tests: Record<string, (entry: Entry, today: Day) => boolean>,
+): Subject {
   const words = Object.keys(tests);
   const byKey = new Map(words.map(word => [qualifierOf(word), tests[word]]));
-  const all = Object.values(tests);
   return {
     takes: `${words.slice(0, -1).join(', ')} or ${words.at(-1)}`,
-    isSet: entry => all.some(test => test(entry)),
-    matching: ({text}) => byKey.get(qualifierOf(text.replace('_', ' '))),
+    isSet,
+    matching({text}, {today}) {
+      const test = byKey.get(qualifierOf(text.replace('_', ' ')));
+      return test && (entry => test(entry, today));
+    },
     offer: () => words,
   };
 }
@@ -86,15 +94,23 @@ function stampsOf(day: Day | undefined): Span<string> | undefined {
   return [toSeconds(startOfDay(day)), `${toSeconds(lastSecond)}Z`];
 }
 
-const updated: Subject = {
+const stamped = (stampOf: (entry: Entry) => string | undefined): Subject => ({
   takes: TAKES_DAYS,
-  isSet: () => true,
+  isSet: entry => stampOf(entry) !== undefined,
   offer: () => ['@today', '>@today-1w', '<@today-30d'],
   matching({text}, {today}) {
     const covers = readRange(text, end => stampsOf(readDay(end, today)));
-    return covers && (entry => covers(lastUpdateOf(entry)));
+    return (
+      covers &&
+      (entry => {
+        const stamp = stampOf(entry);
+        return stamp !== undefined && covers(stamp);
+      })
+    );
   },
-};
+});
+
+const updated = stamped(lastUpdateOf);
 
 const untouched: Subject = {
   ...updated,
@@ -111,7 +127,7 @@ export const CONTENT_SUBJECTS = new Map<string, Subject>(
   Object.entries({
     assignee,
     label: named(({labels}, passes) => labels.some(({name}) => passes(name))),
-    is: oneOf({
+    is: oneOf(hasContent, {
       open: ({content}) => content !== undefined && !isClosed(content),
       closed: ({content}) => content !== undefined && isClosed(content),
       merged: ({content}) => content?.state === 'merged',
@@ -119,14 +135,19 @@ export const CONTENT_SUBJECTS = new Map<string, Subject>(
       pr: ({item}) => item.type === 'pull_request',
       draft: ({item, content}) =>
         item.type === 'draft' || content?.state === 'draft',
-      blocked: ({content}) => Boolean(content?.blockedBy),
+      blocked: isBlocked,
+      overdue: isOverdue,
     }),
     milestone: namedOnce(({milestone}) => milestone?.title),
     repo: namedOnce(({repository}) => repository?.nameWithOwner),
     type: namedOnce(({issueType}) => issueType),
     updated,
     'last-updated': untouched,
-    reason: oneOf({
+    created: stamped(({content}) => content?.createdAt),
+    closed: stamped(({content}) =>
+      content && isClosed(content) ? content.closedAt : undefined,
+    ),
+    reason: oneOf(({content}) => content?.stateReason !== undefined, {
       completed: ({content}) => content?.stateReason === 'completed',
       'not planned': ({content}) => content?.stateReason === 'not_planned',
       duplicate: ({content}) => content?.stateReason === 'duplicate',
@@ -137,7 +158,7 @@ export const CONTENT_SUBJECTS = new Map<string, Subject>(
     ),
     title: {
       takes: 'text',
-      isSet: ({content}) => content !== undefined,
+      isSet: hasContent,
       offer: () => [],
       matching(value) {
         const matches = wholeText(value);

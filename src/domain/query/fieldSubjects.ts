@@ -6,14 +6,14 @@ import {fold} from '../text';
 import {exactly, readDay, readNumber, readRange, TAKES_DAYS} from './ranges';
 import type {Subject} from './subject';
 import type {Value} from './tokens';
-import {foldedText, wholeText} from './words';
+import {byName, foldedText, wholeText} from './words';
 
 type ValueTest = (value: FieldValue) => boolean;
 
 function idsNamed(value: Value, named: {id: string; name: string}[]) {
-  const matches = wholeText(value);
+  const matches = byName(value);
   const ids = named
-    .filter(({id, name}) => (value.id ? id === value.id : matches(fold(name))))
+    .filter(({id, name}) => (value.id ? id === value.id : matches(name)))
     .map(({id}) => id);
   return ids.length > 0 ? new Set(ids) : undefined;
 }

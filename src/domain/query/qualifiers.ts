@@ -1,5 +1,5 @@
 import {weakMemoize} from '../memo';
-import type {Project} from '../project';
+import type {Project, ProjectField} from '../project';
 import {iterationFieldOf} from '../project/fields';
 import {CONTENT_SUBJECTS} from './contentSubjects';
 import {fieldSubject} from './fieldSubjects';
@@ -16,8 +16,6 @@ const ALIASES = new Map([
 export const REMOTE_QUALIFIERS = [
   'reviewers',
   'reviews',
-  'created',
-  'closed',
   'linked-pull-requests',
   'sub-issues-progress',
   'tracks',
@@ -32,17 +30,25 @@ const fieldsByQualifier = weakMemoize(
     new Map(fields.map(field => [qualifierOf(field.name), field])),
 );
 
+export const fieldIn = (
+  project: Project,
+  qualifier: string,
+): ProjectField | undefined =>
+  fieldsByQualifier(project.fields).get(qualifier) ??
+  (qualifier === 'iteration' ? iterationFieldOf(project) : undefined);
+
+export const unaliased = (qualifier: string): string =>
+  ALIASES.get(qualifier) ?? qualifier;
+
 /** A project's own field wins over a built-in qualifier, such as `type`. */
 export function subjectIn(
   project: Project,
   qualifier: string,
 ): Subject | undefined {
-  const field =
-    fieldsByQualifier(project.fields).get(qualifier) ??
-    (qualifier === 'iteration' ? iterationFieldOf(project) : undefined);
+  const field = fieldIn(project, qualifier);
   return field
     ? fieldSubject(field)
-    : CONTENT_SUBJECTS.get(ALIASES.get(qualifier) ?? qualifier);
+    : CONTENT_SUBJECTS.get(unaliased(qualifier));
 }
 
 export const fieldQualifiers = (projects: readonly Project[]): string[] => [

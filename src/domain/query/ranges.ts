@@ -6,7 +6,7 @@ export type Span<Point> = readonly [first: Point, last: Point];
 export const exactly = <Point>(point?: Point): Span<Point> | undefined =>
   point === undefined ? undefined : [point, point];
 
-/** Reads `x`, `>x`, `>=x`, `<x`, `<=x`, `a..b`, `*..b` and `a..*`. */
+/** Reads `x`, `>x`, `>=x`, `<x`, `<=x`, `a..b`, `*..b` and `a..*`. A range's ends may come in either order. */
 export function readRange<Point extends number | string>(
   text: string,
   spanOf: (text: string) => Span<Point> | undefined,
@@ -35,7 +35,8 @@ export function readRange<Point extends number | string>(
   if (ends.length !== 2 || from === undefined || to === undefined) {
     return undefined;
   }
-  return point => (!from || point >= from[0]) && (!to || point <= to[1]);
+  const [low, high] = from && to && from[0] > to[0] ? [to, from] : [from, to];
+  return point => (!low || point >= low[0]) && (!high || point <= high[1]);
 }
 
 export const readNumber = (text: string): number | undefined =>

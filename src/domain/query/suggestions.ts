@@ -1,12 +1,13 @@
 import {lastOfEach} from '../lists';
 import type {Entry} from '../project';
-import {fold} from '../text';
+import {fold, plainName} from '../text';
 import {compile} from './compile';
 import {CONTENT_SUBJECTS} from './contentSubjects';
 import {isTooLong, parseQuery} from './parse';
 import {asksForPresence, fieldQualifiers, subjectIn} from './qualifiers';
 import {qualifierOf, type QueryContext} from './subject';
 import {quote, tokenize} from './tokens';
+import {byName} from './words';
 
 export interface Suggestion {
   label: string;
@@ -70,7 +71,10 @@ function ending(query: string) {
 }
 
 const startingWith = (typed: string, values: string[]) =>
-  values.filter(value => fold(value).startsWith(typed));
+  values.filter(
+    value =>
+      fold(value).startsWith(typed) || plainName(value).startsWith(typed),
+  );
 
 /** Ways to go on from the end of a query. */
 export function suggest(query: string, source: Source): Suggestion[] {
@@ -111,28 +115,34 @@ function findsNothing(query: string, source: Source): boolean {
   return test ? !source.entries.some(test) : false;
 }
 
+/** The query with an unfinished last value replaced by all that it could become. */
+export function completeValue(query: string, source: Source): string {
+  const {before, qualifier, typed} = ending(isTooLong(query) ? '' : query);
+  const endings =
+    qualifier && typed && !ENDS_IN_A_COUNT.test(typed)
+      ? startingWith(typed, valuesFor(qualifier, source))
+      : [];
+  if (endings.length === 0 || endings.some(byName({text: typed}))) {
+    return query;
+  }
+  const listed = before + endings.map(quote).join(',');
+  return isTooLong(listed) ? before + quote(`${typed}*`) : listed;
+}
+
 /**
  * The query to run while its last term is still being typed, so that the list
  * narrows as letters come and doesn't go blank or complain in between.
  */
 export function anticipate(query: string, source: Source): string {
   const {before, qualifier, typed} = ending(isTooLong(query) ? '' : query);
-  if (!typed) {
-    return query;
+  const completed = completeValue(query, source);
+  if (!typed || completed !== query) {
+    return completed;
   }
   if (!qualifier) {
-    const mayBeQualifier =
-      startingWith(typed, qualifiersFor(source)).length > 0;
-    return mayBeQualifier && findsNothing(query, source) ? before : query;
-  }
-  const endings = startingWith(typed, valuesFor(qualifier, source));
-  if (endings.some(value => fold(value) === typed)) {
-    return query;
-  }
-
-  if (endings.length > 0 && !ENDS_IN_A_COUNT.test(typed)) {
-    const listed = before + endings.map(quote).join(',');
-    return isTooLong(listed) ? before + quote(`${typed}*`) : listed;
+    const mayGoOn =
+      typed === '.' || startingWith(typed, qualifiersFor(source)).length > 0;
+    return mayGoOn && findsNothing(query, source) ? before : query;
   }
 
   const subjects = source.projects.flatMap(

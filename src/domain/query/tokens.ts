@@ -19,7 +19,9 @@ export interface Term {
   fieldOf?(project: Project): ProjectField | undefined;
 }
 
-interface TermToken extends Term {
+export interface TermToken extends Term {
+  /** Where the term starts in the query, after any minus. */
+  start: number;
   /** Where the last value starts in the query. */
   valueStart: number;
   end: number;
@@ -39,14 +41,16 @@ const MINUS = /-/y;
 // Not "12:30", "https://…" or "std::vector".
 const QUALIFIER = /(?!\d+:)[^\s:()"'][^\s:()"]*(?:\([^\s:()]*\))?:(?!\/\/|:)/y;
 const WORD = new RegExp(String.raw`${QUOTED}|[^\s()]*`, 'y');
-const VALUE = new RegExp(
-  String.raw`${OPERAND}(?:\.\.(?:${QUOTED})|[^\s,()])*`,
-  'y',
-);
+// A range's dots may stand between spaces.
+const RANGE_END = String.raw` *(?:\.{2,3}|…) *(?=[\d@*"']|$)(?:${QUOTED})?`;
+const VALUE = new RegExp(String.raw`${OPERAND}(?:${RANGE_END}|[^\s,()])*`, 'y');
 const COMMA = /,/y;
 // People and keyboards put a space after a colon or a comma.
 const SPACE_BEFORE_VALUE = / +(?![\s()]|(?:AND|OR)\b|[^\s"']*:|$)/y;
-const QUOTED_PART = new RegExp(String.raw`(^[<>=* ]*|\.\.)(${QUOTED})`, 'g');
+const QUOTED_PART = new RegExp(
+  String.raw`(^[<>=* ]*|(?:\.\.|…) *)(${QUOTED})`,
+  'g',
+);
 
 const unquote = (text: string) =>
   text.replace(QUOTED_PART, (_all, before: string, quoted: string) => {
@@ -97,6 +101,7 @@ export function tokenize(query: string): Token[] {
   }
 
   function takeTerm(isNegated: boolean): TermToken {
+    const start = at;
     const qualifier = take(QUALIFIER).slice(0, -1) || undefined;
     const values: Value[] = [];
     let valueStart: number;
@@ -107,7 +112,15 @@ export function tokenize(query: string): Token[] {
       valueStart = at;
       values.push({text: unquote(take(qualifier ? VALUE : WORD)).trim()});
     } while (qualifier && take(COMMA));
-    return {kind: 'term', isNegated, qualifier, values, valueStart, end: at};
+    return {
+      kind: 'term',
+      isNegated,
+      qualifier,
+      values,
+      start,
+      valueStart,
+      end: at,
+    };
   }
 
   for (take(SPACE); at < text.length; take(SPACE)) {

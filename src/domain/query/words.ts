@@ -3,7 +3,7 @@ import {parseReference, refersTo} from '../content/reference';
 import {weakMemoize} from '../memo';
 import type {Entry, FieldValue, Project} from '../project';
 import {textOf} from '../project/fieldValues';
-import {fold} from '../text';
+import {fold, plainName} from '../text';
 import {either, type QueryContext, type Test} from './subject';
 import type {Value} from './tokens';
 
@@ -54,6 +54,14 @@ export function wholeText({text, isLiteral}: Value): TextTest {
     }
     return at <= folded.length - last.length;
   };
+}
+
+/** A typed name needs none of the emoji that adorn it. */
+export function byName(value: Value): (name: string) => boolean {
+  const matches = wholeText(value);
+  return name =>
+    matches(fold(name).trim()) ||
+    (!value.isLiteral && matches(plainName(name)));
 }
 
 /**

@@ -1,8 +1,12 @@
 import {useMemo} from 'react';
 import {Failure} from '../../domain/failure';
 import type {Outcome} from '../../domain/outcome';
-import {cleanViewName, viewNameProblem} from '../../domain/projectView/names';
-import type {SavedView} from '../../domain/projectView/viewConfig';
+import {
+  cleanViewName,
+  freeViewName,
+  viewNameProblem,
+} from '../../domain/projectView/names';
+import {scopeKey, type SavedView} from '../../domain/projectView/viewConfig';
 import {sortedByName} from '../../domain/text';
 import {SAVED_VIEWS_FORMAT} from '../../storage/preferences';
 import type {Account} from '../scope';
@@ -29,6 +33,7 @@ const randomUuid = () =>
     Math.floor(Math.random() * 16).toString(16),
   );
 
+/** A name that another view of its scope has gets a number. */
 export async function saveView(
   account: Account,
   draft: NewView | SavedView,
@@ -37,11 +42,15 @@ export async function saveView(
   if (problem) {
     return {ok: false, failure: new Failure('rejected', problem)};
   }
+  const taken = Object.values(savedViewsOf(account).values)
+    .filter(({id}) => !('id' in draft && id === draft.id))
+    .filter(({scope}) => scopeKey(scope) === scopeKey(draft.scope))
+    .map(({name}) => name);
   const view = {
     id: randomUuid(),
     createdAt: new Date().toISOString(),
     ...draft,
-    name: cleanViewName(draft.name),
+    name: freeViewName(cleanViewName(draft.name), taken),
   };
   const outcome = await savedViewsOf(account).save(view.id, view);
   return outcome.ok ? {ok: true, value: view} : outcome;

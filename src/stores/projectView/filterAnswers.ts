@@ -1,9 +1,11 @@
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {fetchMatchingItemIds} from '../../api/github/projectItem/matchingItems';
 import type {Failure} from '../../domain/failure';
 import type {Project} from '../../domain/project';
 import type {Answers} from '../../domain/query/compile';
+import {projectSync} from '../projectItem/sync/projectSync';
 import {defineResource, useResources} from '../resource';
+import {idOf, stateIn, useResourceStates} from '../resource/stateStore';
 import {useDebouncedValue} from '../useDebouncedValue';
 
 interface Question {
@@ -43,6 +45,15 @@ export function useFilterAnswers(
   );
 
   const {states, refresh} = useResources(matchingItems, keys);
+  const isPulled = useResourceStates(all =>
+    projects.some(({id}) => stateIn(all, idOf(projectSync, id)).isRefreshing),
+  );
+  useEffect(() => {
+    if (isPulled) {
+      refresh();
+    }
+  }, [isPulled, refresh]);
+
   const answers = useMemo(
     () =>
       keys.flatMap((key, index) => {

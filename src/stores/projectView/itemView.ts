@@ -14,6 +14,7 @@ import {useToday} from '../todayStore';
 import {useDebouncedValue} from '../useDebouncedValue';
 import {useMatches, type Matches} from './matches';
 import {useArrangement, type Arrangement} from './useArrangement';
+import {useCurrentNames} from './useCurrentNames';
 import {useViewStates, viewStateIn, type ViewState} from './viewStateStore';
 
 /** A scope's items as they are shown: sorted, filtered and grouped. */
@@ -53,7 +54,11 @@ export function useItemView(
   const latest = useViewStates(all => viewStateIn(all, scope));
   // The search box shows a keystroke at once, and the list follows a task later.
   // Not `useDeferredValue`: FlashList throws after a render that React abandoned.
-  const state = useDebouncedValue(latest, 0);
+  const debounced = useDebouncedValue(latest, 0);
+  const state = useCurrentNames(scope, debounced, {
+    projects,
+    entries: inPosition,
+  });
   const today = useToday(({day}) => day);
   const {viewer, webUrl} = useAccount();
 

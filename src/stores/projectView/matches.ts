@@ -8,7 +8,7 @@ import {
 } from '../../domain/projectView/filtering';
 import type {Filter} from '../../domain/projectView/viewConfig';
 import type {Problem} from '../../domain/query/compile';
-import {anticipate} from '../../domain/query/suggestions';
+import {anticipate, completeValue} from '../../domain/query/suggestions';
 import {searchableText} from '../../domain/query/words';
 import {useDisplay} from '../preferences/displayStore';
 import {useFilterAnswers, type FilterAnswers} from './filterAnswers';
@@ -29,10 +29,16 @@ export function useMatches(
   const {projects} = context;
   const showClosed = useDisplay(({display}) => display.showClosed);
   usePrecompute(entries, isTyping ? searchableText : undefined);
+  // An unfinished value still counts once the keyboard has gone, so that its hits stay.
   const query = useMemo(
     () =>
-      isTyping ? anticipate(filter.query, {...context, entries}) : filter.query,
-    [isTyping, filter.query, context, entries],
+      filter.isTyped
+        ? (isTyping ? anticipate : completeValue)(filter.query, {
+            ...context,
+            entries,
+          })
+        : filter.query,
+    [isTyping, filter.isTyped, filter.query, context, entries],
   );
 
   const unanswered = useMemo(

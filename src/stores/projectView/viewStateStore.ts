@@ -1,12 +1,7 @@
 import {
-  withReplacement,
-  type GoneChoice,
-} from '../../domain/projectView/choices';
-import {
   EMPTY_FILTER,
   scopeKey,
   viewConfigOf,
-  type Choice,
   type Filter,
   type LayoutChoice,
   type SavedView,
@@ -42,12 +37,8 @@ interface ViewStates {
   /** Starts afresh from one of the project's views, or from all its items. */
   showGitHubView(scope: ViewScope, githubViewId: string | undefined): void;
   showSavedView(view: SavedView): void;
-  /** Also mends the saved view that the choice came from. */
-  replaceChoice(
-    scope: ViewScope,
-    gone: GoneChoice,
-    by: Choice[],
-  ): Promise<void>;
+  /** Changes the filter, and that of the saved view that it came from. */
+  mendFilter(scope: ViewScope, mend: (filter: Filter) => Filter): Promise<void>;
 }
 
 const FRESH: ViewState = {filter: EMPTY_FILTER, collapsed: {}, isTyping: false};
@@ -99,15 +90,16 @@ export const useViewStates = defineAccountStore<ViewStates>(
           savedViewId: view.id,
         }),
 
-      async replaceChoice(scope, gone, by) {
+      async mendFilter(scope, mend) {
         const {filter, savedViewId} = current(scope);
-        update(scope, {filter: withReplacement(filter, gone, by)});
+        const mended = mend(filter);
+        if (mended !== filter) {
+          update(scope, {filter: mended});
+        }
         const saved = savedViewsOf(account).values[savedViewId ?? ''];
-        if (saved) {
-          await saveView(account, {
-            ...saved,
-            filter: withReplacement(saved.filter, gone, by),
-          });
+        const stored = saved && mend(saved.filter);
+        if (stored && stored !== saved.filter) {
+          await saveView(account, {...saved, filter: stored});
         }
       },
     };

@@ -5,8 +5,12 @@ import {
   offersFor,
   type Offer,
 } from '../../../domain/projectView/choices';
-import type {Choice, Criterion} from '../../../domain/projectView/viewConfig';
-import {capitalized} from '../../../domain/text';
+import {
+  criterionLabel,
+  criterionNoun,
+  type Criterion,
+} from '../../../domain/projectView/criteria';
+import type {Choice} from '../../../domain/projectView/viewConfig';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {useAccount} from '../../../stores/scope';
 import {
@@ -21,6 +25,7 @@ interface ChoicePickerProps {
   view: ItemView;
   criterion: Criterion;
   chosen: Choice[];
+  isRequired?: boolean;
   onPick(choices: Choice[]): void;
   onClose(): void;
 }
@@ -34,7 +39,7 @@ export const useOffers = (
     [criterion, context, scope, entries],
   );
 
-function OfferMark({offer, criterion}: {offer: Offer; criterion: Criterion}) {
+function OfferMark({offer, hasDot}: {offer: Offer; hasDot: boolean}) {
   const {viewer} = useAccount();
   const person = offer.choice.keyword === 'me' ? viewer : offer.person;
   if (person) {
@@ -43,15 +48,14 @@ function OfferMark({offer, criterion}: {offer: Offer; criterion: Criterion}) {
   if (offer.label) {
     return <LabelDot color={offer.label.color} />;
   }
-  return criterion === 'status' || criterion === 'label' ? (
-    <OptionDot color={offer.color} />
-  ) : null;
+  return hasDot ? <OptionDot color={offer.color} /> : null;
 }
 
 export function ChoicePicker({
   view,
   criterion,
   chosen,
+  isRequired,
   onPick,
   onClose,
 }: ChoicePickerProps) {
@@ -63,6 +67,7 @@ export function ChoicePicker({
     )
     .map((choice): Offer => ({choice}));
   const offers = [...leftOver, ...offered];
+  const hasDots = offers.some(({color, label}) => color ?? label);
 
   const optionOf = (offer: Offer): PickerOption => ({
     id: choiceKey(offer.choice),
@@ -70,17 +75,18 @@ export function ChoicePicker({
     detail: leftOver.includes(offer)
       ? 'No item here has this'
       : offer.iteration && daysOf(offer.iteration),
-    leading: <OfferMark offer={offer} criterion={criterion} />,
+    leading: <OfferMark offer={offer} hasDot={hasDots} />,
   });
 
   return (
     <Picker
       multiple
-      title={capitalized(criterion)}
+      title={criterionLabel(criterion, view.projects)}
       options={offers.map(optionOf)}
       selected={chosen.map(choiceKey)}
-      clearLabel="Any"
-      emptyText={`No item here has any ${criterion}`}
+      isRequired={isRequired}
+      clearLabel={isRequired ? undefined : 'Any'}
+      emptyText={`No item here has any ${criterionNoun(criterion, view.projects)}`}
       onPick={keys =>
         onPick(
           offers

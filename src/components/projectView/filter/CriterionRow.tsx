@@ -1,7 +1,10 @@
 import {useState} from 'react';
 import {choiceKey} from '../../../domain/projectView/choices';
-import type {Choice, Criterion} from '../../../domain/projectView/viewConfig';
-import {capitalized} from '../../../domain/text';
+import {
+  criterionLabel,
+  type Criterion,
+} from '../../../domain/projectView/criteria';
+import type {Choice} from '../../../domain/projectView/viewConfig';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {Badge, LabelBadge, OptionBadge, Row} from '../../common';
 import {ChoicePicker, useOffers} from './ChoicePicker';
@@ -39,7 +42,7 @@ export function CriterionRow(props: CriterionRowProps) {
   return (
     <>
       <Row
-        label={capitalized(props.criterion)}
+        label={criterionLabel(props.criterion, props.view.projects)}
         value={isAny ? 'Any' : undefined}
         onPress={() => setIsPicking(true)}>
         {!isAny && <ChosenBadges {...props} />}

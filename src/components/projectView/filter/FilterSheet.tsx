@@ -2,10 +2,18 @@ import {useDeferredValue, useState} from 'react';
 import {View} from 'react-native';
 import {KIND_LABELS} from '../../../domain/content';
 import {
+  choicesIn,
+  choosing,
+  fieldCriteria,
+  type Criterion,
+} from '../../../domain/projectView/criteria';
+import {
   CRITERIA,
   EMPTY_FILTER,
+  FLAGS,
   type Filter,
 } from '../../../domain/projectView/viewConfig';
+import {anticipate} from '../../../domain/query/suggestions';
 import {capitalized, countOf, withCommas} from '../../../domain/text';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {useMatches} from '../../../stores/projectView/matches';
@@ -25,6 +33,7 @@ import {
 } from '../../common';
 import {CriterionRow} from './CriterionRow';
 import {QueryNotices} from './QueryNotices';
+import {UpdatedRow} from './UpdatedRow';
 
 interface ToggleChipsProps<Value> {
   title: string;
@@ -88,9 +97,25 @@ export function FilterSheet({
     changeFilter(scope, EMPTY_FILTER);
   };
   const apply = () => {
-    changeFilter(scope, draft);
+    // Applies what was counted, which leaves out a term that is still being typed.
+    const query =
+      isTyping && draft.isTyped
+        ? anticipate(draft.query, {...context, entries})
+        : draft.query;
+    changeFilter(scope, {...draft, query});
     onClose();
   };
+
+  const rowFor = (criterion: Criterion) => (
+    <CriterionRow
+      key={JSON.stringify(criterion)}
+      view={view}
+      criterion={criterion}
+      chosen={choicesIn(draft, criterion)}
+      onPick={choices => change(choosing(draft, criterion, choices))}
+    />
+  );
+  const fields = fieldCriteria(view.projects, scope);
 
   const footer = (
     <>
@@ -128,7 +153,7 @@ export function FilterSheet({
         <SearchField
           label="Text query"
           value={draft.query}
-          onChangeText={query => change({query})}
+          onChangeText={query => change({query, isTyped: true})}
           onFocus={() => setIsTyping(true)}
           onBlur={() => setIsTyping(false)}
         />
@@ -148,17 +173,26 @@ export function FilterSheet({
         chosen={draft.states}
         onChange={states => change({states})}
       />
+      <ToggleChips
+        title="Needs attention"
+        values={[...FLAGS]}
+        labelOf={capitalized}
+        chosen={draft.flags}
+        onChange={flags => change({flags})}
+      />
       <Card className="mt-3">
-        {CRITERIA.map(criterion => (
-          <CriterionRow
-            key={criterion}
-            view={view}
-            criterion={criterion}
-            chosen={draft[criterion]}
-            onPick={choices => change({[criterion]: choices})}
-          />
-        ))}
+        {CRITERIA.map(rowFor)}
+        <UpdatedRow
+          period={draft.updated}
+          onPick={updated => change({updated})}
+        />
       </Card>
+      {fields.length > 0 && (
+        <>
+          <SectionLabel>Fields</SectionLabel>
+          <Card>{fields.map(rowFor)}</Card>
+        </>
+      )}
     </Sheet>
   );
 }

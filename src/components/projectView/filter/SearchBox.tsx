@@ -1,6 +1,7 @@
 import {useEffect, useRef, type ComponentRef} from 'react';
 import type {TextInput} from 'react-native';
 import {KeyboardEvents} from 'react-native-keyboard-controller';
+import {withCommas} from '../../../domain/text';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {
   useViewStates,
@@ -8,7 +9,7 @@ import {
 } from '../../../stores/projectView/viewStateStore';
 import {SearchField} from '../../common';
 
-export function SearchBox({view: {scope}}: {view: ItemView}) {
+export function SearchBox({view: {scope, matchCount}}: {view: ItemView}) {
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   const query = useViewStates(all => viewStateIn(all, scope).filter.query);
   const isTyping = useViewStates(all => viewStateIn(all, scope).isTyping);
@@ -40,7 +41,8 @@ export function SearchBox({view: {scope}}: {view: ItemView}) {
       ref={input}
       label="Search items"
       value={query}
-      onChangeText={text => changeFilter(scope, {query: text})}
+      onChangeText={text => changeFilter(scope, {query: text, isTyped: true})}
+      result={query.trim() && `${withCommas(matchCount)} found`}
       onFocus={() => update(scope, {isTyping: true})}
       onBlur={() => update(scope, {isTyping: false})}
       className="flex-1"

@@ -1,6 +1,6 @@
+import {filterToSave} from '../../../domain/projectView/savedFilter';
 import {summarizeView} from '../../../domain/projectView/summary';
 import {viewConfigOf} from '../../../domain/projectView/viewConfig';
-import {joinQueries} from '../../../domain/query/parse';
 import {useSavedViews} from '../../../stores/preferences/savedViewsStore';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {useViewStates} from '../../../stores/projectView/viewStateStore';
@@ -22,8 +22,6 @@ export function SaveViewSheet({
   const name = useSavedViews(
     ({values}) => values[savedViewId ?? '']?.name ?? '',
   );
-  // A saved view stands alone, whatever becomes of the GitHub view that it began as.
-  const query = joinQueries(context.viewQuery ?? '', filter.query);
   const config = viewConfigOf({
     ...view.state,
     layout: layoutBySize,
@@ -31,7 +29,7 @@ export function SaveViewSheet({
     swimlanes,
     sort,
     shownFields,
-    filter: {...filter, query},
+    filter: filterToSave(filter, {...context, entries: view.entries}),
   });
   const draft = {...config, name, scope};
 

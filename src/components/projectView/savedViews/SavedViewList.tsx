@@ -1,5 +1,6 @@
 import {useMemo, useState} from 'react';
 import type {Project} from '../../../domain/project';
+import {withCurrentNames} from '../../../domain/projectView/renames';
 import {summarizeView, viewFlaws} from '../../../domain/projectView/summary';
 import type {SavedView} from '../../../domain/projectView/viewConfig';
 import {useFollowedIds} from '../../../stores/preferences/followsStore';
@@ -22,8 +23,15 @@ interface SavedViewListProps {
 const projectIdsOf = ({scope}: SavedView, followedIds: string[]) =>
   scope.kind === 'project' ? [scope.projectId] : followedIds;
 
-function describe(view: SavedView, outlines: (Project | 'gone' | undefined)[]) {
+function describe(
+  saved: SavedView,
+  outlines: (Project | 'gone' | undefined)[],
+) {
   const projects = outlines.filter(it => typeof it === 'object');
+  const view = {
+    ...saved,
+    filter: withCurrentNames(saved.filter, {projects, entries: []}),
+  };
   const canJudge = projects.length > 0 && !outlines.includes(undefined);
   const flaws = canJudge ? viewFlaws(view, projects) : [];
   const summary = summarizeView(view, projects);
@@ -58,11 +66,21 @@ export function SavedViewList({views, onOpen}: SavedViewListProps) {
     ),
   );
 
+  async function restore(view: SavedView) {
+    const outcome = await saveView(account, view);
+    if (outcome.ok && outcome.value.name !== view.name) {
+      showToast({
+        message: `Restored as “${outcome.value.name}”`,
+        detail: 'Another view has taken its name.',
+      });
+    }
+  }
+
   async function remove(view: SavedView) {
     if ((await deleteView(account, view.id)).ok) {
       showToast({
         message: `Deleted “${view.name}”`,
-        action: {label: 'Undo', run: () => saveView(account, view)},
+        action: {label: 'Undo', run: () => restore(view)},
       });
     }
   }

@@ -1,6 +1,7 @@
 import {useEffect, useRef, useState, type ComponentRef} from 'react';
 import {View, type ScrollView} from 'react-native';
 import type {GitHubView} from '../../../domain/project';
+import {isSameFilter} from '../../../domain/projectView/filtering';
 import {scopeKey, type SavedView} from '../../../domain/projectView/viewConfig';
 import {nameKey} from '../../../domain/text';
 import {useViewsByName} from '../../../stores/preferences/savedViewsStore';
@@ -53,8 +54,7 @@ function useViewChoices({
   );
   const githubViews = (scope.kind === 'project' && projects[0]?.views) || [];
   const isShown = ({id, filter}: SavedView) =>
-    id === shown.savedViewId &&
-    JSON.stringify(filter) === JSON.stringify(shown.filter);
+    id === shown.savedViewId && isSameFilter(filter, shown.filter);
 
   return [
     {

@@ -3,11 +3,12 @@ import {ScrollView} from 'react-native';
 import {missingFields} from '../../../domain/projectView/arrangement';
 import {
   choiceKey,
-  describeGone,
+  describeAbsence,
   goneChoices,
+  withReplacement,
   type GoneChoice,
 } from '../../../domain/projectView/choices';
-import {describeMissingField} from '../../../domain/projectView/summary';
+import type {Choice} from '../../../domain/projectView/viewConfig';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {useViewStates} from '../../../stores/projectView/viewStateStore';
 import {Notice} from '../../common';
@@ -16,25 +17,30 @@ import {QueryNotices} from '../filter/QueryNotices';
 
 const SPACING = 'mx-4 my-1';
 
+const CAUSES = {
+  project: 'It was deleted on GitHub.',
+  followed: 'Follow a project that has it, or replace it.',
+};
+
 function GoneNotice({view, gone}: {view: ItemView; gone: GoneChoice}) {
-  const {criterion, namesake} = gone;
+  const {criterion, noun, choice, namesake} = gone;
   const [isPicking, setIsPicking] = useState(false);
-  const replaceChoice = useViewStates(state => state.replaceChoice);
+  const mendFilter = useViewStates(state => state.mendFilter);
+  const replace = (choices: Choice[]) =>
+    mendFilter(view.scope, filter => withReplacement(filter, gone, choices));
   return (
     <>
       <Notice
         tone="caution"
-        title={describeGone(gone)}
+        title={describeAbsence(noun, choice.name, view.scope)}
         detail={
-          namesake
-            ? 'A new one has the same name.'
-            : 'It was deleted or renamed on GitHub.'
+          namesake ? 'A new one has the same name.' : CAUSES[view.scope.kind]
         }
         action={
           namesake
             ? {
                 label: 'Use the new one',
-                onPress: () => replaceChoice(view.scope, gone, [namesake]),
+                onPress: () => replace([namesake]),
               }
             : {label: 'Replace', onPress: () => setIsPicking(true)}
         }
@@ -45,7 +51,8 @@ function GoneNotice({view, gone}: {view: ItemView; gone: GoneChoice}) {
           view={view}
           criterion={criterion}
           chosen={[]}
-          onPick={choices => replaceChoice(view.scope, gone, choices)}
+          isRequired
+          onPick={replace}
           onClose={() => setIsPicking(false)}
         />
       )}
@@ -75,7 +82,7 @@ export function ViewNotices({
       <QueryNotices found={view} className={SPACING} />
       {gone.map(it => (
         <GoneNotice
-          key={it.criterion + choiceKey(it.choice)}
+          key={it.noun + choiceKey(it.choice)}
           view={view}
           gone={it}
         />
@@ -84,7 +91,7 @@ export function ViewNotices({
         <Notice
           key={name}
           tone="caution"
-          title={describeMissingField(name)}
+          title={describeAbsence('field', name, scope)}
           detail="Items can’t be grouped or sorted by it any more."
           className={SPACING}
         />
