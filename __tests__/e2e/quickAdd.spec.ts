@@ -52,6 +52,27 @@ test('a title that is too long says so and stays in the field', async ({
 test.describe('on a tablet', () => {
   test.use(TABLET);
 
+  test('titles typed faster than the board draws don’t run together', async ({
+    app,
+    github,
+    page,
+  }) => {
+    const shed = addShed(github);
+    const titles = Array.from({length: 8}, (_, index) => `Nail ${index}`);
+    await app.signIn();
+    await app.openProject(SHED);
+    await app.button('Quick add to Done').tap();
+    await expect(page.getByLabel('Draft title')).toBeFocused();
+
+    await Promise.all(
+      [...`${titles.join('\n')}\n`].map(key =>
+        page.keyboard.press(key === '\n' ? 'Enter' : key),
+      ),
+    );
+
+    await expect.poll(() => shed.titlesIn('Done')).toEqual(titles);
+  });
+
   test('a refused title and a half-typed one both outlast a relaunch', async ({
     app,
     items,
