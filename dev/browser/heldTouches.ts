@@ -1,5 +1,12 @@
 const liftedCard = () => document.querySelector('[data-testid=lifted-card]');
 
+function passToBoard(event: PointerEvent) {
+  const board = liftedCard()?.parentElement;
+  if (board && !event.composedPath().includes(board)) {
+    board.dispatchEvent(new PointerEvent(event.type, event));
+  }
+}
+
 /**
  * On a device, a hold that lifts a card or opens a sheet owns the rest of its
  * touch. A browser would go on to scroll with it, or click what just opened.
@@ -22,11 +29,7 @@ export function keepHeldTouches(): void {
     {passive: false},
   );
 
-  // A pointer doesn't, so the board would miss a card being let go outside it.
-  window.addEventListener('pointerup', event => {
-    const board = liftedCard()?.parentElement;
-    if (board && !board.contains(event.target as Node)) {
-      board.dispatchEvent(new PointerEvent('pointercancel', event));
-    }
-  });
+  // A pointer doesn't, so the board would lose it over a toast or the rail.
+  window.addEventListener('pointermove', passToBoard);
+  window.addEventListener('pointerup', passToBoard);
 }
