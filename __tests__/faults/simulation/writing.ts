@@ -40,12 +40,14 @@ async function withConsent({model}, text, send) {
     : outcome;
 }
 
-/** Each try asks again for the column that the title was typed in. */
+/** Each try asks again for a draft in the column that the title was typed in. */
 async function intoColumn({model}, title, send) {
   const {status} = model.words.get(title);
-  const asked = model.ledger.ask(
-    status ? [[model.ledger.cell(title, 'Status'), status]] : [],
-  );
+  const {ask, cell} = model.ledger;
+  const asked = ask([
+    [cell(title, 'exists'), true],
+    ...(status ? [[cell(title, 'Status'), status]] : []),
+  ]);
   const outcome = await send();
   asked.end(outcome.ok ? 'saved' : 'unsure');
   return outcome;
