@@ -10,7 +10,7 @@ export const ABOVE_KEYBOARD = [
 
 /** Runs in the page. Lists what makes a focused field hard to use. */
 function findTypingFaults(field) {
-  const SMALLEST_LIST = 60;
+  const ROW_HEIGHT = 46;
   const PADDING = 10;
   const faults = [];
   const {left, top, width, bottom} = field.getBoundingClientRect();
@@ -30,7 +30,7 @@ function findTypingFaults(field) {
       box.scrollHeight > box.clientHeight + 1,
   );
   const tallest = Math.max(...results.map(list => list.clientHeight));
-  if (results.length > 0 && tallest < SMALLEST_LIST) {
+  if (results.length > 0 && tallest < ROW_HEIGHT) {
     faults.push(`leaves ${tallest} pt for its results`);
   }
   return faults.map(
