@@ -7,6 +7,7 @@ export type StackRoutes = {
     | {mode: 'edit'; contentId: string};
   AddExisting: {projectId: string};
   Files: {contentId: string};
+  Overview: {projectId: string};
   Settings: undefined;
   Licences: undefined;
   Privacy: undefined;

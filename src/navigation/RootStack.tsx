@@ -7,6 +7,7 @@ import {EditorScreen} from '../screens/EditorScreen';
 import {FilesScreen} from '../screens/FilesScreen';
 import {ItemScreen} from '../screens/ItemScreen';
 import {LicencesScreen} from '../screens/LicencesScreen';
+import {OverviewScreen} from '../screens/OverviewScreen';
 import {PaywallScreen} from '../screens/PaywallScreen';
 import {PrivacyScreen} from '../screens/PrivacyScreen';
 import {SavedViewsScreen} from '../screens/SavedViewsScreen';
@@ -32,6 +33,7 @@ export function RootStack() {
         <Stack.Screen name="Files" component={FilesScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="AddExisting" component={AddExistingScreen} />
+        <Stack.Screen name="Overview" component={OverviewScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Licences" component={LicencesScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />

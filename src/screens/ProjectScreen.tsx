@@ -1,3 +1,4 @@
+import {OverviewButton} from '../components/planning';
 import {FollowStar} from '../components/project';
 import {ProjectView} from '../components/projectView';
 import {useProjectSummary} from '../stores/projectItem/sync/projectItems';
@@ -14,7 +15,14 @@ export function ProjectScreen({route}: ScreenProps<'Project'>) {
       caption={
         project?.closed ? `${project.ownerLogin} · Closed` : project?.ownerLogin
       }
-      actions={project && <FollowStar project={project} />}
+      actions={
+        project && (
+          <>
+            <OverviewButton projectId={projectId} />
+            <FollowStar project={project} />
+          </>
+        )
+      }
     />
   );
 }

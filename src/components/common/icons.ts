@@ -12,6 +12,7 @@ import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import ChartGantt from 'lucide-react-native/icons/chart-gantt';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -94,6 +95,7 @@ export const icons = {
   calendar: Calendar,
   'calendar-cog': CalendarCog,
   'chart-gantt': ChartGantt,
+  'chart-line': ChartLine,
   check: Check,
   'chevron-down': ChevronDown,
   'chevron-left': ChevronLeft,

@@ -95,6 +95,10 @@ export interface ProjectItem {
   archived: boolean;
   /** By field id. Unset fields are absent. */
   fieldValues: Record<string, FieldValue>;
+  /** By field id, when a single select or an iteration was last set. Issue fields have no such time. */
+  setAt?: Record<string, string>;
+  /** When it was added to the project. */
+  createdAt: string;
   updatedAt: string;
   /** When GitHub confirmed an edit that `updatedAt` doesn't show yet. */
   amendedAt?: number;
@@ -126,7 +130,12 @@ export function withFieldValue(
   } else {
     delete fieldValues[fieldId];
   }
-  return {...item, fieldValues};
+  const isTimed =
+    value?.type === 'single_select' || value?.type === 'iteration';
+  const setAt = isTimed
+    ? {...item.setAt, [fieldId]: new Date().toISOString()}
+    : item.setAt;
+  return {...item, fieldValues, setAt};
 }
 
 /** The later of the item's and its content's stamps. */

@@ -1,6 +1,7 @@
 import {useDisplay} from './displayStore';
 import type {Account} from '../scope';
 import {useClaim} from './claimStore';
+import {useDoneChoices} from './doneStatusStore';
 import {useLastLayouts} from './layoutsStore';
 import {useWeightChoices} from './weightsStore';
 
@@ -9,5 +10,6 @@ export function preloadPreferences(account: Account): Promise<void> {
   useDisplay.of(account.app);
   useLastLayouts.of(account.app);
   useWeightChoices.of(account);
+  useDoneChoices.of(account);
   return useClaim.of(account).getState().claim();
 }

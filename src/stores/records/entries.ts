@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {isSameList} from '../../domain/lists';
-import type {Entry, ProjectItem} from '../../domain/project';
+import type {Entry, Project, ProjectItem} from '../../domain/project';
 import {useRecords, type RecordState} from './recordStore';
 
 type HeldRecords = Pick<
@@ -10,46 +10,79 @@ type HeldRecords = Pick<
 
 const lastEntryOf = new WeakMap<ProjectItem, Entry>();
 
+function entryOf(
+  {contents}: HeldRecords,
+  item: ProjectItem,
+  project: Project,
+): Entry {
+  const content = item.contentId ? contents.get(item.contentId) : undefined;
+  let entry = lastEntryOf.get(item);
+  if (!entry || entry.content !== content || entry.project !== project) {
+    entry = {item, content, project};
+    lastEntryOf.set(item, entry);
+  }
+  return entry;
+}
+
 /** The projects' unarchived items that have arrived, by project and position. */
 export function entriesOf(
-  {projects, orders, items, contents}: HeldRecords,
+  records: HeldRecords,
   projectIds: readonly string[],
 ): Entry[] {
+  const {projects, orders, items} = records;
   const entries: Entry[] = [];
   for (const project of projectIds.flatMap(id => projects.get(id) ?? [])) {
     for (const id of orders.get(project.id) ?? []) {
       const item = items.get(id);
-      if (!item || item.archived) {
-        continue;
+      if (item && !item.archived) {
+        entries.push(entryOf(records, item, project));
       }
-      const content = item.contentId ? contents.get(item.contentId) : undefined;
-      let entry = lastEntryOf.get(item);
-      if (!entry || entry.content !== content || entry.project !== project) {
-        entry = {item, content, project};
-        lastEntryOf.set(item, entry);
-      }
-      entries.push(entry);
     }
   }
   return entries;
 }
 
-/** The same array until one of its entries changes. Keep `projectIds` stable. */
-export function useEntries(projectIds: readonly string[]): Entry[] {
+/** The project's archived items that are in memory. */
+export function archivedEntriesOf(
+  records: HeldRecords,
+  projectId: string,
+): Entry[] {
+  const project = records.projects.get(projectId);
+  const entries: Entry[] = [];
+  records.items.forEach(item => {
+    if (project && item.archived && item.projectId === projectId) {
+      entries.push(entryOf(records, item, project));
+    }
+  });
+  return entries;
+}
+
+/** The same array until one of its entries changes. */
+function useStableEntries<Key>(
+  find: (records: HeldRecords, key: Key) => Entry[],
+  key: Key,
+): Entry[] {
   const select = useMemo(() => {
     let revision = -1;
     let entries: Entry[] = [];
     return (records: RecordState) => {
       if (revision !== records.revision) {
         revision = records.revision;
-        const current = entriesOf(records, projectIds);
+        const current = find(records, key);
         entries = isSameList(entries, current) ? entries : current;
       }
       return entries;
     };
-  }, [projectIds]);
+  }, [find, key]);
   return useRecords(select);
 }
+
+/** Keep `projectIds` stable. */
+export const useEntries = (projectIds: readonly string[]): Entry[] =>
+  useStableEntries(entriesOf, projectIds);
+
+export const useArchivedEntries = (projectId: string): Entry[] =>
+  useStableEntries(archivedEntriesOf, projectId);
 
 export const useProjectEntries = (projectId: string | undefined): Entry[] =>
   useEntries(useMemo(() => (projectId ? [projectId] : []), [projectId]));

@@ -51,10 +51,14 @@ export function toItem(
   contentId: string | undefined,
 ): ProjectItem {
   const fieldValues: ProjectItem['fieldValues'] = {};
+  const setAt: ProjectItem['setAt'] = {};
   for (const valueRow of nodesOf(row.fieldValues)) {
     const value = toFieldValue(valueRow);
     if (value && 'field' in valueRow && valueRow.field) {
       fieldValues[valueRow.field.id] = value;
+      if ('updatedAt' in valueRow) {
+        setAt[valueRow.field.id] = valueRow.updatedAt;
+      }
     }
   }
   return {
@@ -64,6 +68,8 @@ export function toItem(
     contentId,
     archived: row.isArchived,
     fieldValues,
+    setAt,
+    createdAt: row.createdAt,
     updatedAt: row.updatedAt,
   };
 }

@@ -27,6 +27,7 @@ fragment ItemValues on ProjectV2Item {
   id
   type
   isArchived
+  createdAt
   updatedAt
   fieldValues(first: 100) {
     nodes {
@@ -38,6 +39,7 @@ fragment ItemValues on ProjectV2Item {
       }
       ... on ProjectV2ItemFieldSingleSelectValue {
         optionId
+        updatedAt
       }
       ... on ProjectV2ItemFieldMultiSelectValue {
         options @include(if: true) {
@@ -46,6 +48,7 @@ fragment ItemValues on ProjectV2Item {
       }
       ... on ProjectV2ItemFieldIterationValue {
         iterationId
+        updatedAt
       }
       ... on ProjectV2ItemFieldDateValue {
         date

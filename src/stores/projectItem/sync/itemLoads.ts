@@ -120,14 +120,17 @@ export function itemLoadsOf(
     );
   }
 
-  function isOutdated({id, updatedAt, content}: ItemStamp): boolean {
+  function isOutdated(
+    {id, updatedAt, content}: ItemStamp,
+    listedAs = {archived: false},
+  ): boolean {
     const item = records.items.get(id);
     const held = item?.contentId
       ? records.contents.get(item.contentId)
       : undefined;
     return (
       item?.updatedAt !== updatedAt ||
-      item.archived ||
+      item.archived !== listedAs.archived ||
       held?.updatedAt !== content?.updatedAt
     );
   }
@@ -222,6 +225,7 @@ export function itemLoadsOf(
     unarchivedIds,
     putFirst,
     readFields,
+    isOutdated,
     hydrate,
     hydrateChanged,
     dropGone,

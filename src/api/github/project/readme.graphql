@@ -1,0 +1,9 @@
+query ProjectReadme($id: ID!) {
+  node(id: $id) {
+    __typename
+    ... on ProjectV2 {
+      shortDescription
+      readme
+    }
+  }
+}

@@ -1,0 +1,44 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import type {Gap, Planning} from '../../stores/planning/usePlanning';
+import type {LiveResource} from '../../stores/resource';
+import {useIsWide} from '../../theme';
+import {FormScrollView, Notice} from '../common';
+import {usePullToRefresh} from '../layout';
+
+const GAP_TEXTS: Record<Gap, string> = {
+  loading: 'Items are still loading.',
+  items: 'Some items haven’t been loaded.',
+  archive: 'Archived items haven’t all been loaded.',
+  archiveUnsupported: 'This GitHub server can’t list archived items.',
+};
+
+interface PlanningBodyProps {
+  resource: LiveResource<Planning>;
+  main: ReactNode;
+  /** Beside `main` in a wide window, else under it. */
+  aside: ReactNode;
+}
+
+export function PlanningBody({resource, main, aside}: PlanningBodyProps) {
+  const isWide = useIsWide();
+  const gap = resource.data?.gap;
+  const column = isWide ? 'flex-1 gap-3' : 'gap-3';
+  return (
+    <FormScrollView
+      refreshControl={usePullToRefresh(resource)}
+      contentClassName="w-full max-w-[1280px] gap-3 self-center px-4 pb-6 pt-3">
+      {gap && (
+        <Notice
+          tone="caution"
+          title="These figures are partial"
+          detail={GAP_TEXTS[gap]}
+        />
+      )}
+      <View className={isWide ? 'flex-row gap-4' : 'gap-3'}>
+        <View className={column}>{main}</View>
+        <View className={column}>{aside}</View>
+      </View>
+    </FormScrollView>
+  );
+}

@@ -1,0 +1,101 @@
+import {daysBetween, lastDayOf, shortDay, type Day} from '../calendar';
+import type {Entry, Iteration, ProjectField} from '../project';
+import {choiceIdOf} from '../project/fieldValues';
+import {countOf} from '../text';
+import {itemCountOf, tallyOf, type Measure, type Tally} from './figures';
+
+/** An iteration with the figures of the items that are in it now. */
+export interface Sprint extends Tally {
+  field: ProjectField;
+  iteration: Iteration;
+  timing: 'past' | 'current' | 'future';
+  measure: Measure;
+}
+
+const VELOCITY_SPRINTS = 5;
+
+function timingOf(iteration: Iteration, today: Day): Sprint['timing'] {
+  if (iteration.startDate > today) {
+    return 'future';
+  }
+  return lastDayOf(iteration) < today ? 'past' : 'current';
+}
+
+/** One for each of the field's iterations, oldest first. */
+export function sprintsOf(
+  entries: readonly Entry[],
+  field: ProjectField,
+  measure: Measure,
+  today: Day,
+): Sprint[] {
+  const members = new Map(field.iterations.map(({id}) => [id, [] as Entry[]]));
+  entries.forEach(entry =>
+    members
+      .get(choiceIdOf(entry.item.fieldValues[field.id]) ?? '')
+      ?.push(entry),
+  );
+  return field.iterations.map(iteration => ({
+    ...tallyOf(members.get(iteration.id) ?? [], measure),
+    field,
+    iteration,
+    timing: timingOf(iteration, today),
+    measure,
+  }));
+}
+
+export interface Velocity {
+  sprints: Sprint[];
+  average: number;
+}
+
+/** The last sprints that ended. One without items wasn't used, and would drag the average down. */
+export function velocityOf(all: readonly Sprint[]): Velocity | undefined {
+  const sprints = all
+    .filter(sprint => sprint.timing === 'past' && itemCountOf(sprint) > 0)
+    .slice(-VELOCITY_SPRINTS);
+  const total = sprints.reduce((sum, {done}) => sum + done, 0);
+  return sprints.length > 0
+    ? {sprints, average: total / sprints.length}
+    : undefined;
+}
+
+/** Where a sprint's unfinished items can go: the later sprints that aren't over. */
+export const sprintsAfter = (all: readonly Sprint[], {iteration}: Sprint) =>
+  all.filter(
+    other =>
+      other.timing !== 'past' &&
+      other.iteration.startDate > iteration.startDate,
+  );
+
+/** Unfinished items that no current or coming sprint holds: leftovers first, then by position. */
+export function backlogOf(
+  {unfinished}: Tally,
+  sprints: readonly Sprint[],
+): Entry[] {
+  const inSprint = new Set(sprints.flatMap(sprint => sprint.unfinished));
+  return [
+    ...sprints.flatMap(it => (it.timing === 'past' ? it.unfinished : [])),
+    ...unfinished.filter(entry => !inSprint.has(entry)),
+  ];
+}
+
+function remainderText({iteration, timing}: Sprint, today: Day): string {
+  if (timing === 'past') {
+    return 'Ended';
+  }
+  if (timing === 'future') {
+    const days = daysBetween(today, iteration.startDate);
+    return days === 1 ? 'Starts tomorrow' : `Starts in ${days} days`;
+  }
+  const days = daysBetween(today, lastDayOf(iteration)) + 1;
+  return days === 1 ? 'Last day' : `${countOf(days, 'day')} left`;
+}
+
+/** "Jan 4 – 17 · 4 days left", where today is one of the days left. */
+export function scheduleText(sprint: Sprint, today: Day): string {
+  const first = sprint.iteration.startDate;
+  const last = lastDayOf(sprint.iteration);
+  const sharesMonth = first.slice(0, 7) === last.slice(0, 7);
+  const end = shortDay(last, today);
+  return `${shortDay(first, first)} – ${sharesMonth ? end.replace(/^\S+ /, '') : end} · ${remainderText(sprint, today)}`;
+}

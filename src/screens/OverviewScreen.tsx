@@ -1,0 +1,53 @@
+import {
+  ResourceAge,
+  ResourceView,
+  Screen,
+  type ScreenProps,
+} from '../components/layout';
+import {
+  About,
+  Attention,
+  Breakdown,
+  OverviewLinks,
+  PlanningBody,
+  ProgressCard,
+} from '../components/planning';
+import {itemCountOf} from '../domain/planning/figures';
+import {usePlanning} from '../stores/planning/usePlanning';
+
+export function OverviewScreen({route}: ScreenProps<'Overview'>) {
+  const {projectId} = route.params;
+  const resource = usePlanning(projectId);
+  const hasWork = resource.data && itemCountOf(resource.data.total) > 0;
+  return (
+    <Screen
+      title="Overview"
+      subtitle={
+        <ResourceAge
+          resource={resource}
+          prefix={resource.data?.project.title}
+        />
+      }>
+      <ResourceView resource={resource}>
+        {planning => (
+          <PlanningBody
+            resource={resource}
+            main={
+              <>
+                <ProgressCard planning={planning} />
+                {hasWork && <Attention planning={planning} />}
+                <OverviewLinks planning={planning} />
+              </>
+            }
+            aside={
+              <>
+                {hasWork && <Breakdown planning={planning} />}
+                <About project={planning.project} />
+              </>
+            }
+          />
+        )}
+      </ResourceView>
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import {useCallback, useMemo} from 'react';
+import type {Day} from '../../domain/calendar';
+import {
+  measureOf,
+  tallyOf,
+  usefulMeasure,
+  type Measure,
+  type Tally,
+} from '../../domain/planning/figures';
+import {sprintsOf, type Sprint} from '../../domain/planning/sprints';
+import type {Entry, Project} from '../../domain/project';
+import {iterationFieldOf} from '../../domain/project/fields';
+import {useDoneChoices} from '../preferences/doneStatusStore';
+import {useWeightChoices} from '../preferences/weightsStore';
+import {useArchivedItems} from '../projectItem/archivedItems';
+import {useProjectItems} from '../projectItem/sync/projectItems';
+import {useRecords} from '../records/recordStore';
+import type {LiveResource} from '../resource';
+import {useToday} from '../todayStore';
+
+/** Why figures are partial. */
+export type Gap = 'loading' | 'items' | 'archive' | 'archiveUnsupported';
+
+/** A project with its figures. */
+export interface Planning {
+  project: Project;
+  measure: Measure;
+  today: Day;
+  /** Every item by position, then the archived ones. */
+  entries: Entry[];
+  total: Tally;
+  /** Empty without an iteration field. */
+  sprints: Sprint[];
+  gap?: Gap;
+}
+
+/** A project's figures from the cache at once, kept up to date with its items. */
+export function usePlanning(projectId: string): LiveResource<Planning> {
+  const items = useProjectItems([projectId]);
+  const archive = useArchivedItems(projectId);
+  const weight = useWeightChoices(({values}) => values[projectId]);
+  const done = useDoneChoices(({values}) => values[projectId]);
+  const today = useToday(({day}) => day);
+  const [project] = items.projects;
+  const archived = archive.resource.data;
+
+  // A resource shows while its records are still coming out of the cache.
+  const isAllHeld = useRecords(({orders, items: held}) =>
+    (orders.get(projectId) ?? []).every(id => held.has(id)),
+  );
+  const isArchiveHeld = useRecords(({items: held}) =>
+    (archived?.itemIds ?? []).every(id => held.has(id)),
+  );
+
+  function findGap(): Gap | undefined {
+    if (!items.isComplete || !isAllHeld) {
+      return items.resource.isLoading ? 'loading' : 'items';
+    }
+    const {isLoading, isPartial} = archive.resource;
+    if (!archived || isPartial || (isLoading && !isArchiveHeld)) {
+      return isLoading ? 'loading' : 'archive';
+    }
+    return archived.isUnsupported ? 'archiveUnsupported' : undefined;
+  }
+  const gap = findGap();
+
+  const figures = useMemo(() => {
+    if (!project) {
+      return undefined;
+    }
+    const entries = [...items.entries, ...archive.entries];
+    const chosen = measureOf(project, {weight, done});
+    const measure = weight ? chosen : usefulMeasure(entries, chosen);
+    const field = iterationFieldOf(project);
+    return {
+      project,
+      measure,
+      today,
+      entries,
+      total: tallyOf(entries, measure),
+      sprints: field ? sprintsOf(entries, field, measure, today) : [],
+    };
+  }, [project, items.entries, archive.entries, weight, done, today]);
+
+  const refreshItems = items.resource.refresh;
+  const refreshArchive = archive.resource.refresh;
+  const archiveFailure = archive.resource.failure;
+  return {
+    ...items.resource,
+    data: useMemo(() => figures && {...figures, gap}, [figures, gap]),
+    failure:
+      items.resource.failure ??
+      (figures && archiveFailure?.kind !== 'offline'
+        ? archiveFailure
+        : undefined),
+    notice: items.loads[0]?.notice,
+    refresh: useCallback(() => {
+      refreshItems();
+      refreshArchive();
+    }, [refreshItems, refreshArchive]),
+  };
+}
