@@ -8,6 +8,7 @@ export type StackRoutes = {
   AddExisting: {projectId: string};
   Files: {contentId: string};
   Overview: {projectId: string};
+  Sprint: {projectId: string; iterationId: string};
   Settings: undefined;
   Licences: undefined;
   Privacy: undefined;

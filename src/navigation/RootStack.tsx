@@ -12,6 +12,7 @@ import {PaywallScreen} from '../screens/PaywallScreen';
 import {PrivacyScreen} from '../screens/PrivacyScreen';
 import {SavedViewsScreen} from '../screens/SavedViewsScreen';
 import {SettingsScreen} from '../screens/SettingsScreen';
+import {SprintScreen} from '../screens/SprintScreen';
 import {useReceiptDelivery} from '../stores/automation';
 import type {RootRoutes} from './routes';
 import {Scene} from './Scene';
@@ -34,6 +35,7 @@ export function RootStack() {
         <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="AddExisting" component={AddExistingScreen} />
         <Stack.Screen name="Overview" component={OverviewScreen} />
+        <Stack.Screen name="Sprint" component={SprintScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Licences" component={LicencesScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />

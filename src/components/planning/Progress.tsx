@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import type {Day} from '../../domain/calendar';
 import {projectBurnUp, sprintBurnUp} from '../../domain/planning/burnUp';
 import type {Measure, Tally} from '../../domain/planning/figures';
-import type {Sprint} from '../../domain/planning/sprints';
+import {withUsefulMeasure, type Sprint} from '../../domain/planning/sprints';
 import type {Planning} from '../../stores/planning/usePlanning';
 import {Pressable, Text} from '../common';
 import {BurnUpChart} from './charts/BurnUpChart';
@@ -63,7 +63,14 @@ function Progress({title, tally, measure, children}: ProgressProps) {
   );
 }
 
-export function SprintProgress({sprint, today}: {sprint: Sprint; today: Day}) {
+export function SprintProgress({
+  sprint: given,
+  today,
+}: {
+  sprint: Sprint;
+  today: Day;
+}) {
+  const sprint = useMemo(() => withUsefulMeasure(given), [given]);
   const burnUp = useMemo(() => sprintBurnUp(sprint, today), [sprint, today]);
   const atEnd = burnUp.points.at(-1);
   return (

@@ -1,6 +1,6 @@
+import {excessOf} from '../../domain/planning/capacity';
 import type {Measure, Tally} from '../../domain/planning/figures';
 import {weightText} from '../../domain/project/weight';
-import {countOf} from '../../domain/text';
 
 /** Shares and averages need no more than two decimals. */
 export const figureText = (figure: number): string =>
@@ -14,14 +14,18 @@ export const progressText = ({done, scope}: Pick<Tally, 'done' | 'scope'>) =>
 export const unitText = ({weightField}: Measure): string =>
   weightField ? `done, by ${weightField.name}` : 'items done';
 
-/** "3 items · Estimate 8" */
-export const amountText = (count: number, weight: number, measure: Measure) =>
-  measure.weightField
-    ? `${countOf(count, 'item')} · ${measure.weightField.name} ${figureText(weight)}`
-    : countOf(count, 'item');
-
 /** "2 without Estimate" */
 export const unweightedText = ({unweighted}: Tally, {weightField}: Measure) =>
   weightField && unweighted.length > 0
     ? `${figureText(unweighted.length)} without ${weightField.name}`
     : undefined;
+
+/** "16 of 13 · 3 over" */
+export function loadText(load: number, capacity?: number): string {
+  if (capacity === undefined) {
+    return figureText(load);
+  }
+  const text = `${figureText(load)} of ${figureText(capacity)}`;
+  const excess = excessOf(load, capacity);
+  return excess > 0 ? `${text} · ${figureText(excess)} over` : text;
+}

@@ -9,6 +9,7 @@ import {
 } from '../calendar';
 import type {Entry} from '../project';
 import {
+  entriesIn,
   finishedAtOf,
   setAtOf,
   weightOf,
@@ -35,7 +36,7 @@ const MIN_DAYS = 7;
 const MAX_POINTS = 60;
 
 function pointsOf(
-  {finished, unfinished}: Tally,
+  tally: Tally,
   measure: Measure,
   addedAtOf: (entry: Entry) => string,
   days: Day[],
@@ -48,7 +49,7 @@ function pointsOf(
   );
   const changeAt = scaleThreshold(ends, [...changes, {scope: 0, done: 0}]);
 
-  [...finished, ...unfinished].forEach(entry => {
+  entriesIn(tally).forEach(entry => {
     const weight = weightOf(entry, measure);
     const addedAt = Date.parse(addedAtOf(entry));
     const finishedAt = finishedAtOf(entry, measure);
@@ -89,7 +90,7 @@ export function projectBurnUp(
   measure: Measure,
   today: Day,
 ): BurnUp {
-  const earliest = [...tally.finished, ...tally.unfinished]
+  const earliest = entriesIn(tally)
     .map(addedToProjectAt)
     .reduce((one, other) => (other < one ? other : one), today);
   const span = Math.max(MIN_DAYS - 1, daysBetween(dayOf(earliest), today));

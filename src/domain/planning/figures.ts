@@ -130,14 +130,25 @@ export function tallyOf(entries: readonly Entry[], measure: Measure): Tally {
 export const itemCountOf = ({finished, unfinished}: Tally): number =>
   finished.length + unfinished.length;
 
+export const entriesIn = ({finished, unfinished}: Tally): Entry[] => [
+  ...unfinished,
+  ...finished,
+];
+
 export interface Load extends Tally {
   /** Missing for the items that nobody is assigned to. */
   person?: Person;
 }
 
 /** By login, then the unassigned. Assignees share an item evenly, so loads add up to the total. */
-export function loadsOf(entries: readonly Entry[], measure: Measure): Load[] {
-  const loads = new Map<string, Load>();
+export function loadsOf(
+  entries: readonly Entry[],
+  measure: Measure,
+  alsoListed: readonly Person[] = [],
+): Load[] {
+  const loads = new Map(
+    alsoListed.map(person => [person.id, {...emptyTally(), person}]),
+  );
   const unassigned = emptyTally();
   entries.forEach(entry => {
     if (!isInScope(entry, measure)) {
@@ -154,7 +165,7 @@ export function loadsOf(entries: readonly Entry[], measure: Measure): Load[] {
     }
   });
   return [
-    ...sortedByName(loads.values(), ({person}) => person?.login ?? ''),
+    ...sortedByName(loads.values(), ({person}) => person.login),
     ...(itemCountOf(unassigned) > 0 ? [unassigned] : []),
   ];
 }

@@ -2,7 +2,14 @@ import {daysBetween, lastDayOf, shortDay, type Day} from '../calendar';
 import type {Entry, Iteration, ProjectField} from '../project';
 import {choiceIdOf} from '../project/fieldValues';
 import {countOf} from '../text';
-import {itemCountOf, tallyOf, type Measure, type Tally} from './figures';
+import {
+  entriesIn,
+  itemCountOf,
+  tallyOf,
+  usefulMeasure,
+  type Measure,
+  type Tally,
+} from './figures';
 
 /** An iteration with the figures of the items that are in it now. */
 export interface Sprint extends Tally {
@@ -43,6 +50,15 @@ export function sprintsOf(
   }));
 }
 
+/** The sprint by item count, if none of its items has a weight. */
+export function withUsefulMeasure(sprint: Sprint): Sprint {
+  const entries = entriesIn(sprint);
+  const measure = usefulMeasure(entries, sprint.measure);
+  return measure === sprint.measure
+    ? sprint
+    : {...sprint, ...tallyOf(entries, measure), measure};
+}
+
 export interface Velocity {
   sprints: Sprint[];
   average: number;
@@ -57,6 +73,17 @@ export function velocityOf(all: readonly Sprint[]): Velocity | undefined {
   return sprints.length > 0
     ? {sprints, average: total / sprints.length}
     : undefined;
+}
+
+export const isUnderWay = (sprint: Sprint): boolean =>
+  sprint.timing === 'current' && itemCountOf(sprint) > 0;
+
+/** Beside a sprint under way, the last one if it has leftovers. Otherwise the last and the next. */
+export function sprintsToMention(all: readonly Sprint[]): Sprint[] {
+  const last = all.filter(({timing}) => timing === 'past').slice(-1);
+  return all.some(isUnderWay)
+    ? last.filter(({unfinished}) => unfinished.length > 0)
+    : [...last, ...all.filter(({timing}) => timing !== 'past').slice(0, 1)];
 }
 
 /** Where a sprint's unfinished items can go: the later sprints that aren't over. */

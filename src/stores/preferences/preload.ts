@@ -1,5 +1,6 @@
 import {useDisplay} from './displayStore';
 import type {Account} from '../scope';
+import {useCapacityStore} from './capacityStore';
 import {useClaim} from './claimStore';
 import {useDoneChoices} from './doneStatusStore';
 import {useLastLayouts} from './layoutsStore';
@@ -11,5 +12,6 @@ export function preloadPreferences(account: Account): Promise<void> {
   useLastLayouts.of(account.app);
   useWeightChoices.of(account);
   useDoneChoices.of(account);
+  useCapacityStore.of(account);
   return useClaim.of(account).getState().claim();
 }

@@ -42,7 +42,7 @@ export function Breakdown({planning}: {planning: Planning}) {
   return (
     <>
       <Section label="Breakdown">
-        <ArrangementRow
+        <ArrangementRow<Grouping>
           label="Break down by"
           ways={groupingsFor([project], {
             kind: 'project',

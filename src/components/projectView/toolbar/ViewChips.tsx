@@ -1,5 +1,5 @@
-import {useEffect, useRef, useState, type ComponentRef} from 'react';
-import {View, type ScrollView} from 'react-native';
+import {useState} from 'react';
+import {View} from 'react-native';
 import type {GitHubView} from '../../../domain/project';
 import {isSameFilter} from '../../../domain/projectView/filtering';
 import {scopeKey, type SavedView} from '../../../domain/projectView/viewConfig';
@@ -7,14 +7,12 @@ import {nameKey} from '../../../domain/text';
 import {useViewsByName} from '../../../stores/preferences/savedViewsStore';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {useViewStates} from '../../../stores/projectView/viewStateStore';
-import {Chip, IconButton, type IconName} from '../../common';
-import {ChipRow} from '../filter/ChipRow';
+import {IconButton} from '../../common';
+import {ChoiceChips, type ChipChoice} from '../filter/ChoiceChips';
 import {ArrangeSheet} from './ArrangeSheet';
 import {LayoutSwitch} from './LayoutSwitch';
 
 const ALL_ITEMS = 'All items';
-/** How much shows beyond the chosen chip, so that the next one stays in reach. */
-const PEEK = 56;
 
 const isNamedAllItems = (name: string) => nameKey(name) === nameKey(ALL_ITEMS);
 
@@ -31,14 +29,6 @@ const repeatsAllItems = (view: GitHubView) =>
   view.sortBy.length === 0 &&
   nameKey(view.groupBy?.name ?? 'status') === 'status';
 
-interface ViewChoice {
-  id: string;
-  label: string;
-  icon?: IconName;
-  selected: boolean;
-  onPress(): void;
-}
-
 /** All items, the project's views on GitHub, then the ones saved here. */
 function useViewChoices({
   scope,
@@ -46,7 +36,7 @@ function useViewChoices({
   state: shown,
   githubView,
   isFiltered,
-}: ItemView): ViewChoice[] {
+}: ItemView): ChipChoice[] {
   const showGitHubView = useViewStates(state => state.showGitHubView);
   const showSavedView = useViewStates(state => state.showSavedView);
   const savedViews = useViewsByName().filter(
@@ -86,45 +76,26 @@ export function ViewChips({view}: {view: ItemView}) {
   const choices = useViewChoices(view);
   const [isArranging, setIsArranging] = useState(false);
 
-  const row = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [width, setWidth] = useState(0);
-  const [ends, setEnds] = useState<Record<string, number>>({});
-  const chosen = choices.find(({selected}) => selected);
-  const chosenEnd = chosen?.id === ALL_ITEMS ? 0 : ends[chosen?.id ?? ''];
-  useEffect(() => {
-    if (chosenEnd !== undefined && width > 0) {
-      row.current?.scrollTo({
-        x: Math.max(0, chosenEnd + PEEK - width),
-        animated: false,
-      });
-    }
-  }, [chosenEnd, width]);
-
   return (
-    <View onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
-      <ChipRow ref={row} label="Views">
-        <View className="-mr-[3px] flex-row gap-[5px]">
-          <LayoutSwitch view={view} />
-          <IconButton
-            icon="sliders-horizontal"
-            label="Group and sort"
-            active={view.sort.length > 0}
-            onPress={() => setIsArranging(true)}
-          />
-        </View>
-        {choices.map(({id, ...chip}) => (
-          <View
-            key={id}
-            onLayout={({nativeEvent: {layout}}) =>
-              setEnds(known => ({...known, [id]: layout.x + layout.width}))
-            }>
-            <Chip {...chip} />
+    <>
+      <ChoiceChips
+        label="Views"
+        choices={choices}
+        leading={
+          <View className="-mr-[3px] flex-row gap-[5px]">
+            <LayoutSwitch view={view} />
+            <IconButton
+              icon="sliders-horizontal"
+              label="Group and sort"
+              active={view.sort.length > 0}
+              onPress={() => setIsArranging(true)}
+            />
           </View>
-        ))}
-      </ChipRow>
+        }
+      />
       {isArranging && (
         <ArrangeSheet view={view} onClose={() => setIsArranging(false)} />
       )}
-    </View>
+    </>
   );
 }

@@ -1,0 +1,70 @@
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactNode,
+} from 'react';
+import {View, type ScrollView} from 'react-native';
+import {Chip, type IconName} from '../../common';
+import {ChipRow} from './ChipRow';
+
+/** How much shows beyond the chosen chip, so that the next one stays in reach. */
+const PEEK = 56;
+
+export interface ChipChoice {
+  id: string;
+  label: string;
+  icon?: IconName;
+  selected: boolean;
+  onPress(): void;
+}
+
+interface ChoiceChipsProps {
+  label: string;
+  choices: ChipChoice[];
+  peek?: number;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** A row of chips that keeps the chosen one in view. */
+export function ChoiceChips({
+  label,
+  choices,
+  peek = PEEK,
+  leading,
+  trailing,
+}: ChoiceChipsProps) {
+  const row = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [width, setWidth] = useState(0);
+  const [ends, setEnds] = useState<Record<string, number>>({});
+  const chosen = choices.find(({selected}) => selected);
+  const chosenEnd = chosen === choices[0] ? 0 : ends[chosen?.id ?? ''];
+  useEffect(() => {
+    if (chosenEnd !== undefined && width > 0) {
+      row.current?.scrollTo({
+        x: Math.max(0, chosenEnd + peek - width),
+        animated: false,
+      });
+    }
+  }, [chosenEnd, peek, width]);
+
+  return (
+    <View onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
+      <ChipRow ref={row} label={label}>
+        {leading}
+        {choices.map(({id, ...chip}) => (
+          <View
+            key={id}
+            onLayout={({nativeEvent: {layout}}) =>
+              setEnds(known => ({...known, [id]: layout.x + layout.width}))
+            }>
+            <Chip {...chip} />
+          </View>
+        ))}
+        {trailing}
+      </ChipRow>
+    </View>
+  );
+}
