@@ -11,6 +11,7 @@ async function startStandIns(): Promise<Addresses> {
   // A little slow, and behind on its lists, as GitHub is.
   const github = await startGitHub({
     largeProject: true,
+    history: true,
     logSize: 0,
     latency: 120,
     listLag: 2000,

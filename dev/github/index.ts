@@ -18,6 +18,8 @@ export interface GitHubOptions extends Partial<Settings> {
   sample?: boolean;
   /** Adds the sample's project of 5,000 items. */
   largeProject?: boolean;
+  /** Adds past sprints, a fuller current one and untriaged issues to Orbit 2.0. */
+  history?: boolean;
 }
 
 /** A stand-in without a socket: requests for `origin` are handed to its `fetch`. */
@@ -26,6 +28,7 @@ export function createGitHub(
   {
     sample = true,
     largeProject = false,
+    history = false,
     ...settings
   }: Omit<GitHubOptions, 'port'> = {},
 ) {
@@ -33,7 +36,7 @@ export function createGitHub(
   const {world} = host;
   world.origin = origin;
   if (sample) {
-    world.lag.bypass(() => addSampleWorkspace(world, {largeProject}));
+    world.lag.bypass(() => addSampleWorkspace(world, {largeProject, history}));
   }
   startWorkflows(world);
 

@@ -55,6 +55,9 @@ const CASES = [
 const LABELS = ['bug', 'enhancement', 'backend', 'docs', 'performance', 'P1'];
 const NOTES = ['Asked for by support', 'Needs a design', 'Waiting for numbers'];
 
+export const randomTitle = ({pick}: Dice) =>
+  `${pick(VERBS)} ${pick(THINGS)}${pick(CASES)}`;
+
 function randomValue(world: World, {roll, pick, few}: Dice, field: Field) {
   if (field.issueField || roll(field.name === 'Status' ? 20 : 3) === 0) {
     return undefined;
@@ -104,7 +107,7 @@ function addRandomItem(
       randomValue(world, random, field),
     ]),
   );
-  const title = `${pick(VERBS)} ${pick(THINGS)}${pick(CASES)}`;
+  const title = randomTitle(random);
   const draft = {
     title,
     body: `${title}.\n\n- [ ] Agree on the approach\n- [ ] Ship it`,

@@ -3,19 +3,26 @@ import type {World} from '../world/world';
 import {addAccounts} from './accounts';
 import {addConversations, addLongReads} from './conversations';
 import {addLargeProject} from './generated';
+import {addHistory} from './history';
 import {addOrbitIssues} from './orbitIssues';
 import {addOrbitProjects} from './orbitProjects';
 import {addOrbitPulls} from './orbitPulls';
 import {addPersonalProjects} from './personal';
 
 /** A small company that makes a file-sharing app, with dates around today. */
-export function addSampleWorkspace(world: World, {largeProject = false}) {
+export function addSampleWorkspace(
+  world: World,
+  {largeProject = false, history = false},
+) {
   addAccounts(world);
   addOrbitIssues(world);
   addOrbitPulls(world);
   addConversations(world);
   addOrbitProjects(world);
   addPersonalProjects(world);
+  if (history) {
+    addHistory(world);
+  }
   if (largeProject) {
     addLargeProject(world, 5000, {
       owner: 'orbit',

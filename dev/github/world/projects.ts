@@ -31,7 +31,12 @@ export interface FieldSeed {
 interface ProjectSeed extends Partial<
   Pick<
     Project,
-    'shortDescription' | 'closed' | 'isPrivate' | 'roles' | 'enabledWorkflows'
+    | 'shortDescription'
+    | 'readme'
+    | 'closed'
+    | 'isPrivate'
+    | 'roles'
+    | 'enabledWorkflows'
   >
 > {
   title: string;
@@ -160,6 +165,7 @@ export function addProject(
       (world.projects.findLast(other => other.owner === owner)?.number ?? 0) +
       1,
     shortDescription: null,
+    readme: null,
     closed: false,
     isPrivate: true,
     roles: {},

@@ -29,7 +29,6 @@ export const ProjectV2: Resolvers<Model.Project> = {
   ),
   public: ({isPrivate}) => !isPrivate,
   template: () => false,
-  readme: () => null,
   closedAt: ({closed, updatedAt}) => (closed ? updatedAt : null),
   field: (project, {name}: {name: string}) =>
     orUnresolved(

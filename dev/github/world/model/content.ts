@@ -246,6 +246,7 @@ export interface Project extends Entity<'ProjectV2'>, Guarded {
   number: number;
   title: string;
   shortDescription: string | null;
+  readme: string | null;
   closed: boolean;
   fields: Field[];
   items: Item[];
