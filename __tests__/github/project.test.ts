@@ -4,6 +4,7 @@ import {
   fetchProjectStamp,
   fetchReadableIds,
 } from '../../src/api/github/project/project';
+import {fetchProjectReadme} from '../../src/api/github/project/readme';
 import {fetchRecentChanges} from '../../src/api/github/projectItem/recentChanges';
 import {setUpScratch} from './support/scratch';
 import {onceCaughtUp} from './support/waiting';
@@ -16,6 +17,10 @@ test('a new project has a status field and a view, and is listed with its count'
   expect(
     project.fields.find(({name}) => name === 'Status').options,
   ).toContainEqual(expect.objectContaining({name: 'Done'}));
+  expect(await fetchProjectReadme(github, project.id)).toEqual({
+    description: '',
+    readme: '',
+  });
   expect(project.views).toHaveLength(1);
   expect(project.views[0].visibleFields.map(({name}) => name)).toEqual(
     expect.arrayContaining(['Title', 'Assignees', 'Status']),

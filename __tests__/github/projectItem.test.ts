@@ -1,4 +1,5 @@
 import {updateContent} from '../../src/api/github/content/detail';
+import {fetchArchivedStamps} from '../../src/api/github/projectItem/archivedItems';
 import {
   addDraftIssue,
   fetchNewestDrafts,
@@ -119,6 +120,11 @@ test('an item is put first, archived, restored and removed', async () => {
   for (const archived of [true, false]) {
     await updateArchived(github, draft, archived);
     expect((await readById(draft)).items).toMatchObject([{archived}]);
+    await onceCaughtUp(async () =>
+      expect(
+        (await fetchArchivedStamps(github, project.id, {first: 100})).stamps,
+      ).toMatchObject(archived ? [{id: draft.id}] : []),
+    );
   }
   await deleteProjectItem(github, draft);
   expect((await readById(draft)).goneIds).toEqual([draft.id]);

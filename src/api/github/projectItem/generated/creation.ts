@@ -105,7 +105,7 @@ export type AddDraftMutationVariables = Exact<{
 }>;
 
 
-export type AddDraftMutation = { addProjectV2DraftIssue: { projectItem: { id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content:
+export type AddDraftMutation = { addProjectV2DraftIssue: { projectItem: { id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
         | (
           { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
           & { __typename: 'DraftIssue' }
@@ -130,7 +130,7 @@ export type AddDraftMutation = { addProjectV2DraftIssue: { projectItem: { id: st
             & { __typename: 'ProjectV2ItemFieldDateValue' }
           )
           | (
-            { iterationId: string, field: { id: string } }
+            { iterationId: string, updatedAt: string, field: { id: string } }
             & { __typename: 'ProjectV2ItemFieldIterationValue' }
           )
           | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
@@ -143,7 +143,7 @@ export type AddDraftMutation = { addProjectV2DraftIssue: { projectItem: { id: st
             & { __typename: 'ProjectV2ItemFieldNumberValue' }
           )
           | (
-            { optionId: string | null, field: { id: string } }
+            { optionId: string | null, updatedAt: string, field: { id: string } }
             & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
           )
           | (
@@ -182,7 +182,7 @@ export type AddItemMutationVariables = Exact<{
 }>;
 
 
-export type AddItemMutation = { addProjectV2ItemById: { item: { id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content:
+export type AddItemMutation = { addProjectV2ItemById: { item: { id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
         | (
           { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
           & { __typename: 'DraftIssue' }
@@ -207,7 +207,7 @@ export type AddItemMutation = { addProjectV2ItemById: { item: { id: string, type
             & { __typename: 'ProjectV2ItemFieldDateValue' }
           )
           | (
-            { iterationId: string, field: { id: string } }
+            { iterationId: string, updatedAt: string, field: { id: string } }
             & { __typename: 'ProjectV2ItemFieldIterationValue' }
           )
           | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
@@ -220,7 +220,7 @@ export type AddItemMutation = { addProjectV2ItemById: { item: { id: string, type
             & { __typename: 'ProjectV2ItemFieldNumberValue' }
           )
           | (
-            { optionId: string | null, field: { id: string } }
+            { optionId: string | null, updatedAt: string, field: { id: string } }
             & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
           )
           | (
@@ -372,6 +372,7 @@ fragment ItemValues on ProjectV2Item {
   id
   type
   isArchived
+  createdAt
   updatedAt
   fieldValues(first: 100) {
     nodes {
@@ -383,6 +384,7 @@ fragment ItemValues on ProjectV2Item {
       }
       ... on ProjectV2ItemFieldSingleSelectValue {
         optionId
+        updatedAt
       }
       ... on ProjectV2ItemFieldMultiSelectValue {
         options @include(if: true) {
@@ -391,6 +393,7 @@ fragment ItemValues on ProjectV2Item {
       }
       ... on ProjectV2ItemFieldIterationValue {
         iterationId
+        updatedAt
       }
       ... on ProjectV2ItemFieldDateValue {
         date
@@ -577,6 +580,7 @@ fragment ItemValues on ProjectV2Item {
   id
   type
   isArchived
+  createdAt
   updatedAt
   fieldValues(first: 100) {
     nodes {
@@ -588,6 +592,7 @@ fragment ItemValues on ProjectV2Item {
       }
       ... on ProjectV2ItemFieldSingleSelectValue {
         optionId
+        updatedAt
       }
       ... on ProjectV2ItemFieldMultiSelectValue {
         options @include(if: true) {
@@ -596,6 +601,7 @@ fragment ItemValues on ProjectV2Item {
       }
       ... on ProjectV2ItemFieldIterationValue {
         iterationId
+        updatedAt
       }
       ... on ProjectV2ItemFieldDateValue {
         date

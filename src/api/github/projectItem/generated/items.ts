@@ -71,13 +71,13 @@ export type IssueFieldValueRowFragment =
   | IssueFieldValueRow_IssueFieldTextValue_Fragment
 ;
 
-export type ItemValuesFragment = { id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, fieldValues: { nodes: Array<
+export type ItemValuesFragment = { id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, fieldValues: { nodes: Array<
       | (
         { date: string | null, field: { id: string } }
         & { __typename: 'ProjectV2ItemFieldDateValue' }
       )
       | (
-        { iterationId: string, field: { id: string } }
+        { iterationId: string, updatedAt: string, field: { id: string } }
         & { __typename: 'ProjectV2ItemFieldIterationValue' }
       )
       | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
@@ -90,7 +90,7 @@ export type ItemValuesFragment = { id: string, type: ProjectV2ItemType, isArchiv
         & { __typename: 'ProjectV2ItemFieldNumberValue' }
       )
       | (
-        { optionId: string | null, field: { id: string } }
+        { optionId: string | null, updatedAt: string, field: { id: string } }
         & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
       )
       | (
@@ -124,7 +124,7 @@ export type ItemValuesFragment = { id: string, type: ProjectV2ItemType, isArchiv
       )
      | null> | null } };
 
-export type ItemRowFragment = { id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content:
+export type ItemRowFragment = { id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
     | (
       { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
       & { __typename: 'DraftIssue' }
@@ -149,7 +149,7 @@ export type ItemRowFragment = { id: string, type: ProjectV2ItemType, isArchived:
         & { __typename: 'ProjectV2ItemFieldDateValue' }
       )
       | (
-        { iterationId: string, field: { id: string } }
+        { iterationId: string, updatedAt: string, field: { id: string } }
         & { __typename: 'ProjectV2ItemFieldIterationValue' }
       )
       | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
@@ -162,7 +162,7 @@ export type ItemRowFragment = { id: string, type: ProjectV2ItemType, isArchived:
         & { __typename: 'ProjectV2ItemFieldNumberValue' }
       )
       | (
-        { optionId: string | null, field: { id: string } }
+        { optionId: string | null, updatedAt: string, field: { id: string } }
         & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
       )
       | (
@@ -196,7 +196,7 @@ export type ItemRowFragment = { id: string, type: ProjectV2ItemType, isArchived:
       )
      | null> | null } };
 
-export type ItemRowsFragment = { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content:
+export type ItemRowsFragment = { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
       | (
         { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
         & { __typename: 'DraftIssue' }
@@ -221,7 +221,7 @@ export type ItemRowsFragment = { totalCount: number, pageInfo: { hasNextPage: bo
           & { __typename: 'ProjectV2ItemFieldDateValue' }
         )
         | (
-          { iterationId: string, field: { id: string } }
+          { iterationId: string, updatedAt: string, field: { id: string } }
           & { __typename: 'ProjectV2ItemFieldIterationValue' }
         )
         | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
@@ -234,7 +234,7 @@ export type ItemRowsFragment = { totalCount: number, pageInfo: { hasNextPage: bo
           & { __typename: 'ProjectV2ItemFieldNumberValue' }
         )
         | (
-          { optionId: string | null, field: { id: string } }
+          { optionId: string | null, updatedAt: string, field: { id: string } }
           & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
         )
         | (
@@ -292,7 +292,7 @@ export type ItemsPageQuery = { node:
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { items: { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content:
+      { items: { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
             | (
               { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
               & { __typename: 'DraftIssue' }
@@ -317,7 +317,7 @@ export type ItemsPageQuery = { node:
                 & { __typename: 'ProjectV2ItemFieldDateValue' }
               )
               | (
-                { iterationId: string, field: { id: string } }
+                { iterationId: string, updatedAt: string, field: { id: string } }
                 & { __typename: 'ProjectV2ItemFieldIterationValue' }
               )
               | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
@@ -330,7 +330,7 @@ export type ItemsPageQuery = { node:
                 & { __typename: 'ProjectV2ItemFieldNumberValue' }
               )
               | (
-                { optionId: string | null, field: { id: string } }
+                { optionId: string | null, updatedAt: string, field: { id: string } }
                 & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
               )
               | (
@@ -392,7 +392,7 @@ export type FilteredItemsPageQuery = { node:
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { items: { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content:
+      { items: { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
             | (
               { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
               & { __typename: 'DraftIssue' }
@@ -417,7 +417,7 @@ export type FilteredItemsPageQuery = { node:
                 & { __typename: 'ProjectV2ItemFieldDateValue' }
               )
               | (
-                { iterationId: string, field: { id: string } }
+                { iterationId: string, updatedAt: string, field: { id: string } }
                 & { __typename: 'ProjectV2ItemFieldIterationValue' }
               )
               | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
@@ -430,7 +430,7 @@ export type FilteredItemsPageQuery = { node:
                 & { __typename: 'ProjectV2ItemFieldNumberValue' }
               )
               | (
-                { optionId: string | null, field: { id: string } }
+                { optionId: string | null, updatedAt: string, field: { id: string } }
                 & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
               )
               | (
@@ -489,7 +489,7 @@ export type HydrateQuery = { nodes: Array<
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content:
+      { id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
         | (
           { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
           & { __typename: 'DraftIssue' }
@@ -514,7 +514,7 @@ export type HydrateQuery = { nodes: Array<
             & { __typename: 'ProjectV2ItemFieldDateValue' }
           )
           | (
-            { iterationId: string, field: { id: string } }
+            { iterationId: string, updatedAt: string, field: { id: string } }
             & { __typename: 'ProjectV2ItemFieldIterationValue' }
           )
           | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
@@ -527,7 +527,7 @@ export type HydrateQuery = { nodes: Array<
             & { __typename: 'ProjectV2ItemFieldNumberValue' }
           )
           | (
-            { optionId: string | null, field: { id: string } }
+            { optionId: string | null, updatedAt: string, field: { id: string } }
             & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
           )
           | (
@@ -647,6 +647,7 @@ export const ItemValuesFragmentDoc = new TypedDocumentString(`
   id
   type
   isArchived
+  createdAt
   updatedAt
   fieldValues(first: 100) {
     nodes {
@@ -658,6 +659,7 @@ export const ItemValuesFragmentDoc = new TypedDocumentString(`
       }
       ... on ProjectV2ItemFieldSingleSelectValue {
         optionId
+        updatedAt
       }
       ... on ProjectV2ItemFieldMultiSelectValue {
         options @include(if: true) {
@@ -666,6 +668,7 @@ export const ItemValuesFragmentDoc = new TypedDocumentString(`
       }
       ... on ProjectV2ItemFieldIterationValue {
         iterationId
+        updatedAt
       }
       ... on ProjectV2ItemFieldDateValue {
         date
@@ -746,6 +749,7 @@ fragment ItemValues on ProjectV2Item {
   id
   type
   isArchived
+  createdAt
   updatedAt
   fieldValues(first: 100) {
     nodes {
@@ -757,6 +761,7 @@ fragment ItemValues on ProjectV2Item {
       }
       ... on ProjectV2ItemFieldSingleSelectValue {
         optionId
+        updatedAt
       }
       ... on ProjectV2ItemFieldMultiSelectValue {
         options @include(if: true) {
@@ -765,6 +770,7 @@ fragment ItemValues on ProjectV2Item {
       }
       ... on ProjectV2ItemFieldIterationValue {
         iterationId
+        updatedAt
       }
       ... on ProjectV2ItemFieldDateValue {
         date
@@ -946,6 +952,7 @@ fragment ItemValues on ProjectV2Item {
   id
   type
   isArchived
+  createdAt
   updatedAt
   fieldValues(first: 100) {
     nodes {
@@ -957,6 +964,7 @@ fragment ItemValues on ProjectV2Item {
       }
       ... on ProjectV2ItemFieldSingleSelectValue {
         optionId
+        updatedAt
       }
       ... on ProjectV2ItemFieldMultiSelectValue {
         options @include(if: true) {
@@ -965,6 +973,7 @@ fragment ItemValues on ProjectV2Item {
       }
       ... on ProjectV2ItemFieldIterationValue {
         iterationId
+        updatedAt
       }
       ... on ProjectV2ItemFieldDateValue {
         date
@@ -1171,6 +1180,7 @@ fragment ItemValues on ProjectV2Item {
   id
   type
   isArchived
+  createdAt
   updatedAt
   fieldValues(first: 100) {
     nodes {
@@ -1182,6 +1192,7 @@ fragment ItemValues on ProjectV2Item {
       }
       ... on ProjectV2ItemFieldSingleSelectValue {
         optionId
+        updatedAt
       }
       ... on ProjectV2ItemFieldMultiSelectValue {
         options @include(if: true) {
@@ -1190,6 +1201,7 @@ fragment ItemValues on ProjectV2Item {
       }
       ... on ProjectV2ItemFieldIterationValue {
         iterationId
+        updatedAt
       }
       ... on ProjectV2ItemFieldDateValue {
         date
@@ -1389,6 +1401,7 @@ fragment ItemValues on ProjectV2Item {
   id
   type
   isArchived
+  createdAt
   updatedAt
   fieldValues(first: 100) {
     nodes {
@@ -1400,6 +1413,7 @@ fragment ItemValues on ProjectV2Item {
       }
       ... on ProjectV2ItemFieldSingleSelectValue {
         optionId
+        updatedAt
       }
       ... on ProjectV2ItemFieldMultiSelectValue {
         options @include(if: true) {
@@ -1408,6 +1422,7 @@ fragment ItemValues on ProjectV2Item {
       }
       ... on ProjectV2ItemFieldIterationValue {
         iterationId
+        updatedAt
       }
       ... on ProjectV2ItemFieldDateValue {
         date
@@ -1603,6 +1618,7 @@ fragment ItemValues on ProjectV2Item {
   id
   type
   isArchived
+  createdAt
   updatedAt
   fieldValues(first: 100) {
     nodes {
@@ -1614,6 +1630,7 @@ fragment ItemValues on ProjectV2Item {
       }
       ... on ProjectV2ItemFieldSingleSelectValue {
         optionId
+        updatedAt
       }
       ... on ProjectV2ItemFieldMultiSelectValue {
         options @include(if: true) {
@@ -1622,6 +1639,7 @@ fragment ItemValues on ProjectV2Item {
       }
       ... on ProjectV2ItemFieldIterationValue {
         iterationId
+        updatedAt
       }
       ... on ProjectV2ItemFieldDateValue {
         date

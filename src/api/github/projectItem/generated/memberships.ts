@@ -58,13 +58,13 @@ export type StatusState =
   | 'PENDING'
   | 'SUCCESS';
 
-export type MembershipPageFragment = { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
+export type MembershipPageFragment = { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
         | (
           { date: string | null, field: { id: string } }
           & { __typename: 'ProjectV2ItemFieldDateValue' }
         )
         | (
-          { iterationId: string, field: { id: string } }
+          { iterationId: string, updatedAt: string, field: { id: string } }
           & { __typename: 'ProjectV2ItemFieldIterationValue' }
         )
         | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
@@ -77,7 +77,7 @@ export type MembershipPageFragment = { pageInfo: { hasNextPage: boolean, endCurs
           & { __typename: 'ProjectV2ItemFieldNumberValue' }
         )
         | (
-          { optionId: string | null, field: { id: string } }
+          { optionId: string | null, updatedAt: string, field: { id: string } }
           & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
         )
         | (
@@ -223,13 +223,13 @@ export type MembershipsQuery = { node:
     | { __typename: 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' | 'UserBlockedEvent' | 'UserContentEdit' }
     | { __typename: 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { projectV2Items: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
+      { projectV2Items: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
               | (
                 { date: string | null, field: { id: string } }
                 & { __typename: 'ProjectV2ItemFieldDateValue' }
               )
               | (
-                { iterationId: string, field: { id: string } }
+                { iterationId: string, updatedAt: string, field: { id: string } }
                 & { __typename: 'ProjectV2ItemFieldIterationValue' }
               )
               | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
@@ -242,7 +242,7 @@ export type MembershipsQuery = { node:
                 & { __typename: 'ProjectV2ItemFieldNumberValue' }
               )
               | (
-                { optionId: string | null, field: { id: string } }
+                { optionId: string | null, updatedAt: string, field: { id: string } }
                 & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
               )
               | (
@@ -278,13 +278,13 @@ export type MembershipsQuery = { node:
       & { __typename: 'DraftIssue' }
     )
     | (
-      { id: string, projectItems: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
+      { id: string, projectItems: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
               | (
                 { date: string | null, field: { id: string } }
                 & { __typename: 'ProjectV2ItemFieldDateValue' }
               )
               | (
-                { iterationId: string, field: { id: string } }
+                { iterationId: string, updatedAt: string, field: { id: string } }
                 & { __typename: 'ProjectV2ItemFieldIterationValue' }
               )
               | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
@@ -297,7 +297,7 @@ export type MembershipsQuery = { node:
                 & { __typename: 'ProjectV2ItemFieldNumberValue' }
               )
               | (
-                { optionId: string | null, field: { id: string } }
+                { optionId: string | null, updatedAt: string, field: { id: string } }
                 & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
               )
               | (
@@ -419,13 +419,13 @@ export type MembershipsQuery = { node:
       & { __typename: 'Issue' }
     )
     | (
-      { pullItems: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
+      { pullItems: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
               | (
                 { date: string | null, field: { id: string } }
                 & { __typename: 'ProjectV2ItemFieldDateValue' }
               )
               | (
-                { iterationId: string, field: { id: string } }
+                { iterationId: string, updatedAt: string, field: { id: string } }
                 & { __typename: 'ProjectV2ItemFieldIterationValue' }
               )
               | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
@@ -438,7 +438,7 @@ export type MembershipsQuery = { node:
                 & { __typename: 'ProjectV2ItemFieldNumberValue' }
               )
               | (
-                { optionId: string | null, field: { id: string } }
+                { optionId: string | null, updatedAt: string, field: { id: string } }
                 & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
               )
               | (
@@ -517,7 +517,7 @@ export type ConvertDraftMutationVariables = Exact<{
 }>;
 
 
-export type ConvertDraftMutation = { convertProjectV2DraftIssueItemToIssue: { item: { id: string, type: ProjectV2ItemType, isArchived: boolean, updatedAt: string, content:
+export type ConvertDraftMutation = { convertProjectV2DraftIssueItemToIssue: { item: { id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
         | (
           { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
           & { __typename: 'DraftIssue' }
@@ -542,7 +542,7 @@ export type ConvertDraftMutation = { convertProjectV2DraftIssueItemToIssue: { it
             & { __typename: 'ProjectV2ItemFieldDateValue' }
           )
           | (
-            { iterationId: string, field: { id: string } }
+            { iterationId: string, updatedAt: string, field: { id: string } }
             & { __typename: 'ProjectV2ItemFieldIterationValue' }
           )
           | { __typename: 'ProjectV2ItemFieldLabelValue' | 'ProjectV2ItemFieldMilestoneValue' | 'ProjectV2ItemFieldPullRequestValue' | 'ProjectV2ItemFieldRepositoryValue' | 'ProjectV2ItemFieldReviewerValue' | 'ProjectV2ItemFieldUserValue' }
@@ -555,7 +555,7 @@ export type ConvertDraftMutation = { convertProjectV2DraftIssueItemToIssue: { it
             & { __typename: 'ProjectV2ItemFieldNumberValue' }
           )
           | (
-            { optionId: string | null, field: { id: string } }
+            { optionId: string | null, updatedAt: string, field: { id: string } }
             & { __typename: 'ProjectV2ItemFieldSingleSelectValue' }
           )
           | (
@@ -624,6 +624,7 @@ export const MembershipPageFragmentDoc = new TypedDocumentString(`
   id
   type
   isArchived
+  createdAt
   updatedAt
   fieldValues(first: 100) {
     nodes {
@@ -635,6 +636,7 @@ export const MembershipPageFragmentDoc = new TypedDocumentString(`
       }
       ... on ProjectV2ItemFieldSingleSelectValue {
         optionId
+        updatedAt
       }
       ... on ProjectV2ItemFieldMultiSelectValue {
         options @include(if: true) {
@@ -643,6 +645,7 @@ export const MembershipPageFragmentDoc = new TypedDocumentString(`
       }
       ... on ProjectV2ItemFieldIterationValue {
         iterationId
+        updatedAt
       }
       ... on ProjectV2ItemFieldDateValue {
         date
@@ -813,6 +816,7 @@ fragment ItemValues on ProjectV2Item {
   id
   type
   isArchived
+  createdAt
   updatedAt
   fieldValues(first: 100) {
     nodes {
@@ -824,6 +828,7 @@ fragment ItemValues on ProjectV2Item {
       }
       ... on ProjectV2ItemFieldSingleSelectValue {
         optionId
+        updatedAt
       }
       ... on ProjectV2ItemFieldMultiSelectValue {
         options @include(if: true) {
@@ -832,6 +837,7 @@ fragment ItemValues on ProjectV2Item {
       }
       ... on ProjectV2ItemFieldIterationValue {
         iterationId
+        updatedAt
       }
       ... on ProjectV2ItemFieldDateValue {
         date
@@ -946,6 +952,7 @@ export const ConvertDraftDocument = new TypedDocumentString(`
   id
   type
   isArchived
+  createdAt
   updatedAt
   fieldValues(first: 100) {
     nodes {
@@ -957,6 +964,7 @@ export const ConvertDraftDocument = new TypedDocumentString(`
       }
       ... on ProjectV2ItemFieldSingleSelectValue {
         optionId
+        updatedAt
       }
       ... on ProjectV2ItemFieldMultiSelectValue {
         options @include(if: true) {
@@ -965,6 +973,7 @@ export const ConvertDraftDocument = new TypedDocumentString(`
       }
       ... on ProjectV2ItemFieldIterationValue {
         iterationId
+        updatedAt
       }
       ... on ProjectV2ItemFieldDateValue {
         date
