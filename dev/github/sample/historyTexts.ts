@@ -41,7 +41,7 @@ export const CURRENT_WORK: Work[] = [
     estimate: 5,
     status: 'Todo',
     addedAtShare: 0.55,
-    blockedBy: ['orbit/api#88'],
+    blockedBy: ['orbit/api#95'],
   },
   {
     repository: 'app',
