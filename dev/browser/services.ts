@@ -1,5 +1,4 @@
 import {clipboard} from '../../src/native/clipboard';
-import {connectivity} from '../../src/native/connectivity';
 import {keyValueStore} from '../../src/native/keyValueStore';
 import {lifecycle} from '../../src/native/lifecycle';
 import type {Addresses, Services} from '../../src/native/services';
@@ -13,6 +12,18 @@ const browser: Services['browser'] = {
   },
   // A tab that cannot reach this page cannot be closed from it either.
   close() {},
+};
+
+// NetInfo's web build waits for an event that the headless shell never sends.
+const connectivity: Services['connectivity'] = {
+  subscribe(listener) {
+    const subscription = new AbortController();
+    const report = () => listener(navigator.onLine);
+    window.addEventListener('online', report, {signal: subscription.signal});
+    window.addEventListener('offline', report, {signal: subscription.signal});
+    queueMicrotask(report);
+    return () => subscription.abort();
+  },
 };
 
 const sharing: Services['sharing'] = {
