@@ -36,7 +36,7 @@ test('Select sets labels with Undo, and a run that a kill cuts off is reported',
   await forBoth('Close or reopen…');
   await app.button('Close as completed').click();
   await reply.arrived;
-  await app.relaunch();
+  await app.relaunchInPlace();
   await expect(app.sheet('A bulk edit was cut off')).toContainText(
     /editing Shed.*Oil the hinge.*Sent, but not confirmed/,
   );

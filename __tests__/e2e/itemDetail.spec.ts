@@ -179,7 +179,7 @@ test('Share and Open on GitHub hand over the issue’s address', async ({
   });
   await app.signIn();
   await detail.open(STALL_TITLE);
-  await app.button('Share').click();
+  await detail.act('Share');
   expect(await page.evaluate('shared')).toEqual({
     title: STALL_TITLE,
     url: address,
@@ -192,7 +192,7 @@ test('Share and Open on GitHub hand over the issue’s address', async ({
 test.describe('on a tablet', () => {
   test.use(TABLET);
 
-  test('the properties sit beside the body, and under it once the window narrows', async ({
+  test('the properties sit beside the body once expanded, and under it once the window narrows', async ({
     app,
     detail,
     page,
@@ -204,6 +204,8 @@ test.describe('on a tablet', () => {
     };
     await app.signIn();
     await detail.open(STALL_TITLE);
+    await expect.poll(statusIsBeside).toBe(false);
+    await app.button('Expand').tap();
     await expect.poll(statusIsBeside).toBe(true);
     await app.expectAccessible();
     await page.setViewportSize({width: 820, height: 800});

@@ -13,7 +13,7 @@ const UNFINISHED = [
   'orbit/api#88',
 ];
 
-async function answerReview({app, page}) {
+async function answerReview({app, detail, page}) {
   await page.getByRole('tab', {name: 'Review requests'}).tap();
   await app.text(REQUEST).tap();
   await page.getByRole('button', {name: /^Files changed/}).tap();
@@ -24,19 +24,19 @@ async function answerReview({app, page}) {
   await expect(app.toast('Pull request approved')).toBeVisible();
   await app.button('Back').tap();
   await expect(app.heading(REQUEST)).toBeVisible();
-  await app.button('Back').tap();
+  await detail.leave();
   await expect(app.heading('My Work')).toBeVisible();
   await expect(app.text(REQUEST)).toHaveCount(0);
 }
 
-async function comment({app, page}) {
+async function comment({app, detail, page}) {
   const box = page.getByRole('textbox', {name: 'Add a comment'});
   await page.getByRole('tab', {name: 'Assigned issues'}).tap();
   await app.text(ISSUE).tap();
   await box.fill(COMMENT);
   await app.button('Comment').tap();
   await expect(box).toHaveValue('');
-  await app.button('Back').tap();
+  await detail.leave();
 }
 
 async function quickAdd({app, page, items}) {
@@ -96,13 +96,14 @@ test.slow();
 
 test('a morning’s work is done by touch on a phone', async ({
   app,
+  detail,
   page,
   items,
   github,
 }) => {
   await app.signIn();
-  await answerReview({app, page});
-  await comment({app, page});
+  await answerReview({app, detail, page});
+  await comment({app, detail, page});
   await app.openProject(PROJECT);
   await quickAdd({app, page, items});
 
@@ -126,13 +127,14 @@ test.describe('on a tablet', () => {
 
   test('a morning’s work is done by touch', async ({
     app,
+    detail,
     page,
     items,
     github,
   }) => {
     await app.signIn();
-    await answerReview({app, page});
-    await comment({app, page});
+    await answerReview({app, detail, page});
+    await comment({app, detail, page});
     await app.openProject(PROJECT);
     await quickAdd({app, page, items});
 

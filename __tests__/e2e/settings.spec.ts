@@ -17,7 +17,7 @@ test('signing out clears the token and cache, and keeps what is followed', async
     .getByRole('button', {name: 'Sign out'})
     .tap();
   await expect(app.button('Sign in')).toBeVisible();
-  await app.relaunch();
+  await app.relaunchInPlace();
 
   await app.button('Sign in').tap();
   await app.approve();

@@ -46,7 +46,7 @@ test.describe('at GitHub’s own polling interval', () => {
 
 test('a relaunch stays signed in', async ({app}) => {
   await app.signIn();
-  await app.relaunch();
+  await app.relaunchInPlace();
   await expect(app.heading('My Work')).toBeVisible();
 });
 

@@ -30,7 +30,7 @@ test('an update from 1.0.0, first opened offline, keeps the sign-in, follows, vi
   await expect(
     app.heading('Earlier follows and views are waiting'),
   ).toBeVisible();
-  await page.context().setOffline(false);
+  await app.goOnline();
   await expect(app.text(/^2 projects/)).toBeVisible();
 
   await app.button('Saved Views').tap();

@@ -1,7 +1,18 @@
+/** A row of one of the lists that previous and next step through. */
+export type ListRow = {list: string; key: string};
+
+export type ItemParams = (
+  {contentId: string} | {repository: string; number: number}
+) & {
+  /** The project that the person came from. */
+  projectId?: string;
+  row?: ListRow;
+};
+
 /** Screens that cover the tabs. */
 export type StackRoutes = {
   SavedViews: undefined;
-  Item: {contentId: string} | {repository: string; number: number};
+  Item: ItemParams;
   Editor:
     | {mode: 'issue' | 'draft'; projectId: string}
     | {mode: 'edit'; contentId: string};

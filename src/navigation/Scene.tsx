@@ -1,12 +1,13 @@
 import {useIsFocused} from '@react-navigation/native';
-import type {PropsWithChildren} from 'react';
-import {useDoubleTapGuard} from '../components/common';
+import {useContext, type PropsWithChildren} from 'react';
+import {CoveredContext, useDoubleTapGuard} from '../components/common';
 import {ScreenBoundary} from '../components/layout';
 import {VisibilityContext} from '../stores/resource';
 
 /** Surrounds every screen: catches its errors, and tells its reads whether it is in view. */
 export function Scene({children}: PropsWithChildren) {
-  const isFocused = useIsFocused();
+  const isCovered = useContext(CoveredContext);
+  const isFocused = useIsFocused() && !isCovered;
   useDoubleTapGuard(isFocused);
   return (
     <VisibilityContext value={isFocused}>

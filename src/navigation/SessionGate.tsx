@@ -1,11 +1,12 @@
 import {useEffect} from 'react';
 import {View} from 'react-native';
-import {covered, ErrorState, Mark} from '../components/common';
+import {covered, ErrorState} from '../components/common';
 import {SafeFrame} from '../components/layout';
 import {SignInScreen} from '../screens/SignInScreen';
 import {useSession} from '../stores/auth/sessionStore';
 import {useSignIn} from '../stores/auth/signInStore';
 import {AccountContext, type Account} from '../stores/scope';
+import {LaunchPicture} from './LaunchPicture';
 import {Navigation} from './Navigation';
 
 /** While more access is being asked for, Sign-in covers the app, so that it ends where it began. */
@@ -51,10 +52,5 @@ export function SessionGate() {
       </SafeFrame>
     );
   }
-  // The launch screen's picture, so that nothing jumps while the session opens.
-  return (
-    <View className="flex-1 items-center justify-center bg-page">
-      <Mark size={96} />
-    </View>
-  );
+  return <LaunchPicture />;
 }

@@ -10,7 +10,9 @@ import {FollowedScreen} from '../screens/FollowedScreen';
 import {MyWorkScreen} from '../screens/MyWorkScreen';
 import {ProjectScreen} from '../screens/ProjectScreen';
 import {ProjectsScreen} from '../screens/ProjectsScreen';
+import {usePlace} from '../stores/navigation/placeStore';
 import {useIsWide} from '../theme';
+import {PaneLayout} from './PaneLayout';
 import type {ProjectStackRoutes, TabRoutes} from './routes';
 import {Scene} from './Scene';
 import {RailLayout, TabBar, type TabsProps} from './TabBar';
@@ -45,7 +47,9 @@ const inTabScene = ({children}: PropsWithChildren) => (
 const renderTabBar = (props: TabsProps) => <TabBar {...props} />;
 // A layout is given the tab bar's `navigation`, though typed without its events.
 const besideRail = (props: PropsWithChildren) => (
-  <RailLayout {...(props as PropsWithChildren<TabsProps>)} />
+  <PaneLayout>
+    <RailLayout {...(props as PropsWithChildren<TabsProps>)} />
+  </PaneLayout>
 );
 
 function ProjectStack() {
@@ -64,6 +68,8 @@ function ProjectStack() {
 }
 
 export function Tabs() {
+  // A stack that mounts with a restored project ignores a request for another.
+  const lazy = usePlace(({place}) => !place.projectId);
   return (
     <Tab.Navigator
       layout={besideRail}
@@ -71,7 +77,11 @@ export function Tabs() {
       screenLayout={inTabScene}
       screenOptions={{headerShown: false}}>
       <Tab.Screen name="MyWork" component={MyWorkScreen} />
-      <Tab.Screen name="ProjectsTab" component={ProjectStack} />
+      <Tab.Screen
+        name="ProjectsTab"
+        component={ProjectStack}
+        options={{lazy}}
+      />
       <Tab.Screen name="Followed" component={FollowedScreen} />
     </Tab.Navigator>
   );

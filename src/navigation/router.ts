@@ -5,12 +5,12 @@ import {
 } from '@react-navigation/native';
 import type {Router} from '../components/layout';
 import type {Destination} from '../domain/routes';
+import {usePane} from '../stores/navigation/paneStore';
+import type {AppScope} from '../stores/scope';
+import {isWindowWide} from '../theme';
 import type {RootRoutes, TabRoutes} from './routes';
 
 export const navigationRef = createNavigationContainerRef<RootRoutes>();
-
-const showTab = (tab: NavigatorScreenParams<TabRoutes>) =>
-  navigationRef.navigate('Tabs', tab, {pop: true});
 
 function isShowing(name: string, params: object | undefined): boolean {
   const current = navigationRef.getCurrentRoute();
@@ -20,40 +20,70 @@ function isShowing(name: string, params: object | undefined): boolean {
   );
 }
 
-function openScreen(...[name, params]: Destination): void {
-  switch (name) {
-    case 'MyWork':
-    case 'Followed':
-      return showTab({screen: name});
-    case 'Projects':
-      return showTab({
-        screen: 'ProjectsTab',
-        params: {screen: name, pop: true},
-      });
-    case 'Project':
-      return showTab({
-        screen: 'ProjectsTab',
-        params: {screen: name, params, initial: false, pop: true},
-      });
-    default:
-      // A double tap opens one screen, not two.
-      if (!isShowing(name, params)) {
-        navigationRef.dispatch(StackActions.push(name, params));
-      }
+/** How many screens cover the tabs. */
+const depth = () => navigationRef.getRootState()?.index;
+const currentKey = () => navigationRef.getCurrentRoute()?.key;
+const canGoBack = () => navigationRef.isReady() && navigationRef.canGoBack();
+
+/** The pane goes with the screen that it stood beside. */
+export function closeStrayPane(app: AppScope): void {
+  const {hostKey, close} = usePane.of(app).getState();
+  if (hostKey && depth() === 0 && hostKey !== currentKey()) {
+    close();
   }
 }
 
-const canGoBack = () => navigationRef.isReady() && navigationRef.canGoBack();
+export function createRouter(app: AppScope): Router {
+  const pane = usePane.of(app).getState;
 
-export const router: Router = {
-  openScreen,
-  canGoBack,
-  replaceScreen: (...[name, params]) =>
-    navigationRef.dispatch(StackActions.replace(name, params)),
-  currentScreen: () => navigationRef.getCurrentRoute()?.name,
-  goBack() {
-    if (canGoBack()) {
-      navigationRef.goBack();
+  function showTab(tab: NavigatorScreenParams<TabRoutes>): void {
+    pane().close();
+    navigationRef.navigate('Tabs', tab, {pop: true});
+  }
+
+  function openScreen(...[name, params]: Destination): void {
+    if (name === 'Item' && depth() === 0 && isWindowWide()) {
+      return pane().open(params, currentKey());
     }
-  },
-};
+    switch (name) {
+      case 'MyWork':
+      case 'Followed':
+        return showTab({screen: name});
+      case 'Projects':
+        return showTab({
+          screen: 'ProjectsTab',
+          params: {screen: name, pop: true},
+        });
+      case 'Project':
+        return showTab({
+          screen: 'ProjectsTab',
+          params: {screen: name, params, initial: false, pop: true},
+        });
+      default:
+        // A double tap opens one screen, not two.
+        if (!isShowing(name, params)) {
+          navigationRef.dispatch(StackActions.push(name, params));
+        }
+    }
+  }
+
+  return {
+    openScreen,
+    canGoBack,
+    replaceScreen(...[name, params]) {
+      if (name === 'Item' && depth() === 1 && isWindowWide()) {
+        navigationRef.goBack();
+        openScreen(name, params);
+      } else {
+        navigationRef.dispatch(StackActions.replace(name, params));
+      }
+    },
+    stepTo: params => navigationRef.setParams(params),
+    currentScreen: () => navigationRef.getCurrentRoute()?.name,
+    goBack() {
+      if (canGoBack()) {
+        navigationRef.goBack();
+      }
+    },
+  };
+}

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {useIsScreenFocused} from '../components/common';
-import {ItemDetail} from '../components/content/detail';
+import {ItemDetail, TopBarActions} from '../components/content/detail';
 import {
   ResourcePlaceholder,
   Screen,
@@ -9,12 +9,14 @@ import {
 } from '../components/layout';
 import {referenceOf} from '../domain/content';
 import {isNoAccess} from '../domain/failure';
+import type {ItemParams} from '../domain/routes';
 import {contentDetail} from '../stores/content/contentDetail';
 import {useNumberedContent} from '../stores/content/numberedContent';
 import {useShownContent} from '../stores/content/shownContent';
+import {useSteps, type Steps} from '../stores/navigation/itemLists';
 import {useResource} from '../stores/resource';
 
-export function ItemScreen({route: {params}}: ScreenProps<'Item'>) {
+function Item({params, steps}: {params: ItemParams; steps?: Steps}) {
   const {goBack} = useRouter();
   const isById = 'contentId' in params;
   const lookup = useNumberedContent(isById ? undefined : params);
@@ -31,12 +33,19 @@ export function ItemScreen({route: {params}}: ScreenProps<'Item'>) {
   }, [mustLeave, goBack]);
 
   if (content && !(detail.failure && isNoAccess(detail.failure))) {
-    return <ItemDetail key={content.id} content={content} />;
+    return <ItemDetail key={content.id} content={content} steps={steps} />;
   }
   const name = isById ? 'Item' : `${params.repository} #${params.number}`;
   return (
-    <Screen title={content ? referenceOf(content) : name}>
+    <Screen
+      title={content ? referenceOf(content) : name}
+      actions={<TopBarActions steps={steps} />}>
       <ResourcePlaceholder resource={contentId ? detail : lookup} />
     </Screen>
   );
+}
+
+export function ItemScreen({route: {params}}: ScreenProps<'Item'>) {
+  const steps = useSteps(params.row);
+  return <Item key={params.row?.key} params={params} steps={steps} />;
 }

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {View} from 'react-native';
 import {MissingOrganization} from '../components/auth';
 import {EmptyState, Segmented} from '../components/common';
@@ -14,6 +13,7 @@ import {
 import {BUCKETS, type MyWorkBucket, type MyWorkList} from '../domain/myWork';
 import {withCommas} from '../domain/text';
 import {myWork, useMyWorkIds} from '../stores/myWork/myWork';
+import {usePlace} from '../stores/navigation/placeStore';
 import {usePrefetch, useResource, type ResourceState} from '../stores/resource';
 import {useAccount} from '../stores/scope';
 
@@ -37,7 +37,8 @@ function extentOf({data, isPartial}: ResourceState<MyWorkList>) {
 
 export function MyWorkScreen() {
   const {privateRepositories} = useAccount().access;
-  const [bucket, setBucket] = useState<MyWorkBucket>('assigned');
+  const bucket = usePlace(({place}) => place.bucket);
+  const keepPlace = usePlace(state => state.keep);
   // All three load with the screen, so each is there offline and at a tap.
   const refresh = usePrefetch(myWork, BUCKETS);
   const work = {...useResource(myWork, bucket), refresh};
@@ -54,7 +55,7 @@ export function MyWorkScreen() {
           label="Kind of work"
           options={SEGMENTS}
           value={bucket}
-          onChange={setBucket}
+          onChange={chosen => keepPlace({bucket: chosen})}
         />
         {!privateRepositories && (
           <AccessNotice
@@ -69,6 +70,7 @@ export function MyWorkScreen() {
         {() =>
           contentIds.length > 0 ? (
             <ContentList
+              listKey={bucket}
               contentIds={contentIds}
               refreshControl={refreshControl}
             />

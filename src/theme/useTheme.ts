@@ -26,7 +26,7 @@ function onResize(listener: () => void) {
   return () => subscription.remove();
 }
 
-function isWide(): boolean {
+export function isWindowWide(): boolean {
   const {width, height} = Dimensions.get('screen');
   return (
     Dimensions.get('window').width >= WIDE_WINDOW &&
@@ -39,6 +39,6 @@ export const WideContext = createContext<boolean | undefined>(undefined);
 
 /** Whether there is room for the rail and the board. A phone on its side has none. */
 export function useIsWide(): boolean {
-  const isWindowWide = useSyncExternalStore(onResize, isWide);
-  return useContext(WideContext) ?? isWindowWide;
+  const isWide = useSyncExternalStore(onResize, isWindowWide);
+  return useContext(WideContext) ?? isWide;
 }

@@ -6,6 +6,10 @@ export function driveApp(page, github, url) {
   const context = page.context();
   const ownFiles = address =>
     address.origin === url && !address.pathname.startsWith('/login/');
+  const cacheIdle = () =>
+    expect(page.locator('[data-database-busy]')).toHaveCount(0, {
+      timeout: 180_000,
+    });
 
   const app = {
     url,
@@ -36,17 +40,29 @@ export function driveApp(page, github, url) {
     },
 
     /** Quits once the cache is written, and starts again. `page.reload()` is a kill. */
-    async relaunch() {
-      await expect(page.locator('[data-database-busy]')).toHaveCount(0, {
-        timeout: 180_000,
-      });
+    async relaunchInPlace() {
+      await cacheIdle();
       await page.reload();
+    },
+
+    /** The same, and goes to My Work from wherever the app opens. */
+    async relaunch() {
+      await app.relaunchInPlace();
+      await app.openTab('My Work');
     },
 
     openTab: name => page.getByRole('tab', {name, exact: true}).click(),
 
-    async openProject(title) {
+    /** A tap on the Projects tab shows its open project, and a second one the list. */
+    async listProjects() {
       await app.openTab('Projects');
+      if (!(await app.heading('Projects').isVisible())) {
+        await app.openTab('Projects');
+      }
+    },
+
+    async openProject(title) {
+      await app.listProjects();
       await page
         .getByRole('button')
         .filter({has: page.getByText(title, {exact: true})})
@@ -59,6 +75,8 @@ export function driveApp(page, github, url) {
 
     /** An installed app starts without a network, so its own files stay in reach. */
     async goOffline() {
+      // SQLite may still be fetching its engine.
+      await cacheIdle();
       await context.route(ownFiles, async route =>
         route.fulfill({response: await route.fetch()}),
       );
@@ -68,6 +86,10 @@ export function driveApp(page, github, url) {
     async goOnline() {
       await context.setOffline(false);
       await context.unroute(ownFiles);
+      // Chromium's emulation doesn't tell a page that was loaded offline.
+      await page.evaluate(
+        "navigator.connection.dispatchEvent(new Event('change'))",
+      );
     },
 
     async expectAccessible() {

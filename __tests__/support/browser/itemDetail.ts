@@ -4,6 +4,15 @@ export function driveDetail(page, app) {
   const sheet = page.getByRole('dialog');
   const detail = {
     sheet,
+    pane: page.getByRole('complementary', {name: 'Item'}),
+    /** Closes the pane, or goes back from the item's own screen. */
+    async leave() {
+      const close = detail.pane.getByRole('button', {
+        name: 'Close',
+        exact: true,
+      });
+      await ((await close.isVisible()) ? close : app.button('Back')).click();
+    },
     /** Opens the row with that title on the screen in view. */
     async open(title) {
       await page.getByRole('button').filter({hasText: title}).click();
@@ -41,7 +50,10 @@ export function driveDetail(page, app) {
     },
     /** Rows far below the fold aren't mounted until they come near. */
     async scrollTo(locator) {
-      await page.mouse.move(200, 400);
+      const {x} = (await detail.pane.isVisible())
+        ? await detail.pane.boundingBox()
+        : {x: 0};
+      await page.mouse.move(x + 200, 400);
       await expect(async () => {
         await page.mouse.wheel(0, 250);
         await expect(locator).toBeVisible({timeout: 500});

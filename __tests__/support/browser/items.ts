@@ -70,7 +70,7 @@ export function driveItems(page, app) {
     showAsBoard: () => app.openTab('Board'),
 
     async follow(...titles) {
-      await app.openTab('Projects');
+      await app.listProjects();
       for (const title of titles) {
         await app.button(`Follow ${title}`).click();
         await expect(app.button(`Unfollow ${title}`)).toBeVisible();

@@ -17,6 +17,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
@@ -51,8 +52,10 @@ import ListTree from 'lucide-react-native/icons/list-tree';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Milestone from 'lucide-react-native/icons/milestone';
+import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import Minus from 'lucide-react-native/icons/minus';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -100,6 +103,7 @@ export const icons = {
   'chevron-down': ChevronDown,
   'chevron-left': ChevronLeft,
   'chevron-right': ChevronRight,
+  'chevron-up': ChevronUp,
   'circle-alert': CircleAlert,
   'circle-check': CircleCheck,
   'circle-dashed': CircleDashed,
@@ -134,8 +138,10 @@ export const icons = {
   'locate-fixed': LocateFixed,
   lock: Lock,
   'log-out': LogOut,
+  'maximize-2': Maximize2,
   'message-square': MessageSquare,
   milestone: Milestone,
+  'minimize-2': Minimize2,
   minus: Minus,
   'move-horizontal': MoveHorizontal,
   pencil: Pencil,

@@ -1,9 +1,18 @@
 import {NavigationContext} from '@react-navigation/native';
-import {useCallback, useContext, useSyncExternalStore} from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useSyncExternalStore,
+} from 'react';
+
+/** True under the item pane, which the navigators know nothing of. */
+export const CoveredContext = createContext(false);
 
 /** Like the navigation's `useIsFocused`, but true outside any screen. */
 export function useIsScreenFocused(): boolean {
   const navigation = useContext(NavigationContext);
+  const isCovered = useContext(CoveredContext);
   const subscribe = useCallback(
     (listener: () => void) => {
       const stops = [
@@ -14,5 +23,8 @@ export function useIsScreenFocused(): boolean {
     },
     [navigation],
   );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+  return useSyncExternalStore(
+    subscribe,
+    () => !isCovered && (navigation?.isFocused() ?? true),
+  );
 }

@@ -20,6 +20,7 @@ import {
 import {useObstacle} from './clearance';
 import {ListCell} from './ListCell';
 import {OfflineBanner} from './OfflineBanner';
+import {usePaneFrame} from './pane';
 import {TopBar, type TopBarProps} from './TopBar';
 
 /** Fills the window, clear of the system's bars and the keyboard. */
@@ -70,13 +71,14 @@ export function Screen({children, bottomBar, ...topBar}: ScreenFrameProps) {
   const needsRoom =
     useFreeHeight() < MIN_HEIGHT_FOR_BARS && focusedField !== null;
   const isCramped = useIsCramped();
+  const isBesideView = usePaneFrame()?.isExpanded === false;
   // In a wide window, the top bar may hold a field itself.
   const isTopHidden = !useIsWide() && (needsRoom || isCramped);
   return (
     <SafeFrame>
       <View className={isTopHidden ? 'hidden' : 'flex'}>
         <TopBar {...topBar} />
-        <OfflineBanner />
+        {!isBesideView && <OfflineBanner />}
       </View>
       <View className="flex-1">
         <FieldFocusContext value={setFocusedField}>

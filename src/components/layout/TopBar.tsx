@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useIsWide} from '../../theme';
 import {IconButton, Mark, PINNED_TEXT_SCALE, Text} from '../common';
+import {usePaneFrame} from './pane';
 import {useRouter} from './router';
 
 /** The two screens that are no tab: in the top bar on phones, else in the rail. */
@@ -43,6 +44,7 @@ export function TopBar({
   closeLabel = 'Close',
 }: TopBarProps) {
   const {goBack} = useRouter();
+  const closes = usePaneFrame()?.isFirst || onClose;
   const isHome = !useIsWide() && tabRoot && !onClose;
   return (
     <View className="min-h-[60px] flex-row items-center border-b border-line pl-4 pr-[13px]">
@@ -54,8 +56,8 @@ export function TopBar({
       {(onClose || !tabRoot) && (
         <View className="-ml-2.5">
           <IconButton
-            icon={onClose ? 'x' : 'chevron-left'}
-            label={onClose ? closeLabel : 'Back'}
+            icon={closes ? 'x' : 'chevron-left'}
+            label={closes ? closeLabel : 'Back'}
             variant="plain"
             onPress={onClose ?? goBack}
           />

@@ -1,10 +1,17 @@
 import {createContext, useContext} from 'react';
-import type {Destination, Routes, StackRoutes} from '../../domain/routes';
+import type {
+  Destination,
+  ItemParams,
+  Routes,
+  StackRoutes,
+} from '../../domain/routes';
 
 /** How screens and components move between screens. The navigators provide it. */
 export interface Router {
   openScreen(...destination: Destination): void;
   replaceScreen(...destination: Destination<keyof StackRoutes>): void;
+  /** Shows another item of its list in the open item's place. */
+  stepTo(params: ItemParams): void;
   goBack(): void;
   canGoBack(): boolean;
   currentScreen(): string | undefined;

@@ -6,7 +6,7 @@ import {useIsWide} from '../../theme';
 import {ProgressBar} from '../common';
 import {GroupShares} from './layouts/list/GroupShares';
 import {ProjectNotices} from './ProjectNotices';
-import {Toolbar} from './toolbar/Toolbar';
+import {Toolbar, useIsToolbarOnTop} from './toolbar/Toolbar';
 import {ViewBar} from './toolbar/ViewBar';
 
 /** What stands between the top bar and the items. */
@@ -19,10 +19,11 @@ export function ItemsHeader({
 }) {
   const {entries, expectedCount, isComplete, resource} = items;
   const isWide = useIsWide();
+  const hasToolbar = !useIsToolbarOnTop();
   return (
     <>
-      <View className={clsx('pt-2', !isWide && 'pl-4 pr-[13px]')}>
-        {!isWide && <Toolbar view={view} />}
+      <View className={clsx('pt-2', hasToolbar && 'pl-4 pr-[13px]')}>
+        {hasToolbar && <Toolbar view={view} />}
       </View>
       <ViewBar view={view} isLoading={!isComplete} />
       <View className="h-2 justify-end px-4">

@@ -32,8 +32,9 @@ import {ItemControlsContext} from './itemsContext';
 import {ItemsHeader} from './ItemsHeader';
 import {LAYOUT_PARTS} from './layouts';
 import {ProjectNotices} from './ProjectNotices';
-import {Toolbar} from './toolbar/Toolbar';
+import {Toolbar, useIsToolbarOnTop} from './toolbar/Toolbar';
 import {useScreenControls} from './useScreenControls';
+import {useStepping} from './useStepping';
 
 function extentOf({entries, expectedCount, resource}: ProjectItems): string {
   const total = countOf(expectedCount, 'item');
@@ -73,6 +74,8 @@ export function ProjectView({
   );
   useViewItemsFirst(view, items);
   const modes = useScreenControls(view);
+  useStepping(view, modes.reveal);
+  const isToolbarOnTop = useIsToolbarOnTop();
   const {controls, addingTo, movingId} = modes;
   const selectedCount = useSelection(
     ({selected}) => selected[controls.scopeKey]?.length,
@@ -123,7 +126,7 @@ export function ProjectView({
         ),
         actions: (
           <>
-            {isWide && resource.data && <Toolbar view={view} />}
+            {isToolbarOnTop && resource.data && <Toolbar view={view} />}
             {actions}
           </>
         ),

@@ -2,6 +2,8 @@ import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {memo, useCallback, useRef} from 'react';
 import {ScrollView, View} from 'react-native';
 import {KIND_LABELS, referenceOf, type Content} from '../../../domain/content';
+import {withCommas} from '../../../domain/text';
+import type {Steps} from '../../../stores/navigation/itemLists';
 import {useIsWide} from '../../../theme';
 import {CommentBox, ConversationRowView} from '../../conversation';
 import {
@@ -22,18 +24,27 @@ import {RelationRowView} from './RelationRowView';
 import {TopBarActions} from './TopBarActions';
 import {useItemDetail, type DetailRow} from './useItemDetail';
 
-const MAX_PHONE_TITLE_LENGTH = 18;
+/** What fits a narrow top bar, by whether it has previous and next. */
+const MAX_TITLE_LENGTH = {alone: 22, stepping: 16};
 
 /** A long repository name moves to the second line, or it would push the number out. */
-function namesOf(content: Content, isWide: boolean) {
+function namesOf(content: Content, isWide: boolean, steps?: Steps) {
   const reference = referenceOf(content);
   const kind = content.kind === 'draft' ? undefined : KIND_LABELS[content.kind];
-  return isWide || reference.length <= MAX_PHONE_TITLE_LENGTH
-    ? {title: reference, prefix: kind}
-    : {
-        title: `${kind} #${content.number}`,
-        prefix: content.repository?.nameWithOwner,
-      };
+  const place =
+    steps && `${withCommas(steps.position)} of ${withCommas(steps.count)}`;
+  const fits = (title: string) =>
+    isWide || title.length <= MAX_TITLE_LENGTH[steps ? 'stepping' : 'alone'];
+  if (fits(reference)) {
+    return {title: reference, prefix: place ?? kind};
+  }
+  const numbered = `${kind} #${content.number}`;
+  return {
+    title: fits(numbered) ? numbered : `#${content.number}`,
+    prefix: [place, content.repository?.nameWithOwner]
+      .filter(Boolean)
+      .join(' · '),
+  };
 }
 
 const DetailRowView = memo(function AnyRow({
@@ -60,10 +71,15 @@ const DetailRowView = memo(function AnyRow({
   }
 });
 
-export function ItemDetail({content}: {content: Content}) {
+interface ItemDetailProps {
+  content: Content;
+  steps?: Steps;
+}
+
+export function ItemDetail({content, steps}: ItemDetailProps) {
   const isWide = useIsWide();
   const {rows, whole} = useItemDetail(content, {withProperties: !isWide});
-  const {title, prefix} = namesOf(content, isWide);
+  const {title, prefix} = namesOf(content, isWide, steps);
   const list = useRef<FlashListRef<DetailRow>>(null);
   // FlashList's types give the component where it returns an instance.
   const scrollerOf = useCallback(
@@ -74,7 +90,7 @@ export function ItemDetail({content}: {content: Content}) {
     <Screen
       title={title}
       subtitle={<ResourceAge resource={whole} prefix={prefix} />}
-      actions={<TopBarActions content={content} />}>
+      actions={<TopBarActions content={content} steps={steps} />}>
       <View className="flex-1 flex-row">
         <View className="flex-1">
           <ResourceNotice resource={whole} />

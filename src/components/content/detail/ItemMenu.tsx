@@ -5,6 +5,7 @@ import {
   disabledText,
   type DisabledReason,
 } from '../../../domain/disabledReason';
+import {toFailure} from '../../../domain/failure';
 import {
   closeContent,
   reopenContent,
@@ -70,8 +71,9 @@ const disabledBy = (
 export function ItemMenu({content}: {content: Content}) {
   const {openScreen} = useRouter();
   const account = useAccount();
-  const {clipboard} = useServices();
+  const {clipboard, sharing} = useServices();
   const toast = useToasts(state => state.show);
+  const showFailure = useToasts(state => state.showFailure);
   const [step, setStep] = useState<'menu' | 'convert'>();
   const close = () => setStep(undefined);
   const isDraft = content.kind === 'draft';
@@ -96,6 +98,15 @@ export function ItemMenu({content}: {content: Content}) {
     label: 'Edit title and description',
     icon: 'pencil',
     onPress: () => openScreen('Editor', {mode: 'edit', contentId: content.id}),
+  };
+  const share: SheetAction = {
+    label: 'Share',
+    icon: 'share',
+    disabled: !url,
+    onPress: () =>
+      sharing
+        .share({title: content.title, url: url ?? ''})
+        .catch(error => showFailure(toFailure(error))),
   };
   const copyLink: SheetAction = {
     label: 'Copy link',
@@ -123,6 +134,7 @@ export function ItemMenu({content}: {content: Content}) {
           actions={[
             ...changes.map(action => disabledBy(disabledReason, action)),
             disabledBy(textDisabledReason, edit),
+            share,
             copyLink,
           ]}
           onClose={close}

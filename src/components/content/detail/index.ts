@@ -1,1 +1,2 @@
 export * from './ItemDetail';
+export * from './TopBarActions';

@@ -1,45 +1,72 @@
 import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useCallback, useRef} from 'react';
+import {useCallback, useEffect, useEffectEvent, useRef} from 'react';
 import {View, type ScrollViewProps} from 'react-native';
+import {itemParamsOf, useItemList} from '../../../stores/navigation/itemLists';
+import {useIsRowOpen, usePane} from '../../../stores/navigation/paneStore';
 import {useContent} from '../../../stores/records/recordStore';
 import {useRowInView} from '../../../stores/resource';
 import {CardSlice} from '../../common';
-import {COLUMN, PAGE_LIST, useRouter} from '../../layout';
+import {COLUMN, PAGE_LIST, revealRow, useRouter} from '../../layout';
 import {ContentRow} from './ContentRow';
 
 function ListedContent({
   id,
+  listKey,
   ...edges
 }: {
   id: string;
+  listKey: string;
   first: boolean;
   last: boolean;
 }) {
   const {openScreen} = useRouter();
   const content = useContent(id);
   useRowInView({contentId: id});
+  const isOpen = useIsRowOpen(id);
   const open = useCallback(
-    () => openScreen('Item', {contentId: id}),
-    [openScreen, id],
+    () => openScreen('Item', itemParamsOf(listKey, {key: id, contentId: id})),
+    [openScreen, listKey, id],
   );
   return content ? (
     <View className={COLUMN}>
       <CardSlice {...edges} className={edges.first ? 'mt-3' : undefined}>
-        <ContentRow content={content} onPress={open} />
+        <ContentRow content={content} isOpen={isOpen} onPress={open} />
       </CardSlice>
     </View>
   ) : null;
 }
 
 interface ContentListProps extends Pick<ScrollViewProps, 'refreshControl'> {
+  /** Tells it from the other lists that previous and next step through. */
+  listKey: string;
   contentIds: readonly string[];
 }
 
 /** A screenful of issues and pull requests in one card. */
-export function ContentList({contentIds, refreshControl}: ContentListProps) {
+export function ContentList({
+  listKey,
+  contentIds,
+  refreshControl,
+}: ContentListProps) {
   const list = useRef<FlashListRef<string>>(null);
   useScrollToTop(list);
+  useItemList(
+    listKey,
+    useCallback(
+      () => contentIds.map(id => ({key: id, contentId: id})),
+      [contentIds],
+    ),
+  );
+
+  const steppedKey = usePane(pane => pane.steppedKey);
+  const reveal = useEffectEvent((id = '') => {
+    if (list.current && contentIds.includes(id)) {
+      revealRow(list.current, contentIds.indexOf(id));
+    }
+  });
+  useEffect(() => reveal(steppedKey), [steppedKey]);
+
   return (
     <FlashList
       {...PAGE_LIST}
@@ -50,6 +77,7 @@ export function ContentList({contentIds, refreshControl}: ContentListProps) {
       renderItem={({item, index}) => (
         <ListedContent
           id={item}
+          listKey={listKey}
           first={index === 0}
           last={index === contentIds.length - 1}
         />

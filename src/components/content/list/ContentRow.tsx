@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import {memo} from 'react';
 import type {Content} from '../../../domain/content';
 import {shortTimeAgo} from '../../../domain/timeAgo';
@@ -17,18 +18,25 @@ function Age({since}: {since: string}) {
 
 interface ContentRowProps {
   content: Content;
+  /** It is the item in the pane. */
+  isOpen?: boolean;
   onPress(content: Content): void;
 }
 
 export const ContentRow = memo(function PressableContent({
   content,
+  isOpen,
   onPress,
 }: ContentRowProps) {
   return (
     <Pressable
       role="button"
       onPress={() => onPress(content)}
-      className="px-3.5 py-3 active:bg-pressed">
+      aria-expanded={isOpen || undefined}
+      className={clsx(
+        'px-3.5 py-3 active:bg-pressed',
+        isOpen && 'bg-brand-tint',
+      )}>
       <ContentSummary
         content={content}
         corner={<Age since={content.updatedAt} />}>

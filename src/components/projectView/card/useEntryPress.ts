@@ -1,6 +1,8 @@
 import {StyleSheet} from 'react-native';
 import type {Entry} from '../../../domain/project';
 import {useIsPending} from '../../../stores/edit/editStore';
+import {itemParamsOf} from '../../../stores/navigation/itemLists';
+import {useIsRowOpen} from '../../../stores/navigation/paneStore';
 import {useSelection} from '../../../stores/projectView/selectionStore';
 import {useRowInView} from '../../../stores/resource';
 import {contentLookOf} from '../../content/list';
@@ -17,6 +19,7 @@ export const {WHOLE} = StyleSheet.create({WHOLE: {pointerEvents: 'box-only'}});
 /**
  * The props of an item's Pressable, in any layout. A tap opens the item, or ticks
  * it in select mode. Holding offers to move it, unless that starts a drag.
+ * `isSelected` also holds for the item that is open in the pane.
  */
 export function useEntryPress(entry: Entry, isDraggable = false) {
   const {openScreen} = useRouter();
@@ -29,12 +32,17 @@ export function useEntryPress(entry: Entry, isDraggable = false) {
   const isSelected = useSelection(
     ({selected}) => selected[scopeKey]?.includes(item.id) ?? false,
   );
+  const isOpen = useIsRowOpen(item.id) && !isSelecting;
 
   function onPress() {
     if (isSelecting) {
       toggle(scopeKey, [item.id]);
     } else if (content) {
-      openScreen('Item', {contentId: content.id});
+      const {id: key, projectId} = item;
+      openScreen(
+        'Item',
+        itemParamsOf(scopeKey, {key, contentId: content.id, projectId}),
+      );
     } else {
       offerMove(entry);
     }
@@ -43,6 +51,7 @@ export function useEntryPress(entry: Entry, isDraggable = false) {
   const press = {
     role: isSelecting ? 'checkbox' : 'button',
     'aria-checked': isSelecting ? isSelected : undefined,
+    'aria-expanded': isOpen || undefined,
     'aria-busy': isPending,
     accessibilityHint: content && contentLookOf(content).label,
     accessibilityActions: SPOKEN_ACTIONS,
@@ -56,5 +65,5 @@ export function useEntryPress(entry: Entry, isDraggable = false) {
       : () => isDraggable || offerMove(entry),
     style: WHOLE,
   } as const;
-  return {press, isPending, isSelected};
+  return {press, isPending, isSelected: isSelected || isOpen};
 }

@@ -1,6 +1,7 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef, type RefObject} from 'react';
 import type {ItemView} from '../../../stores/projectView/itemView';
+import {revealRow} from '../../layout';
 
 interface Place<Row> {
   view: Pick<ItemView, 'state'>;
@@ -9,20 +10,7 @@ interface Place<Row> {
   revealedId?: string;
 }
 
-/** How far down the window a revealed row stands. */
-const VIEW_POSITION = 0.8;
-
-function reveal<Row>(list: FlashListRef<Row>, index: number) {
-  const {y = 0, height = 0} = list.getLayout(index) ?? {};
-  // Asked to scroll above its top, FlashList believes that it did, and draws too few rows.
-  if (y + height <= list.getWindowSize().height) {
-    list.scrollToTop({animated: false});
-  } else {
-    list.scrollToIndex({index, viewPosition: VIEW_POSITION, animated: false});
-  }
-}
-
-/** Scrolls a list to its top when it answers a new question, and to an item just added. */
+/** Scrolls a list to its top when it answers a new question, and to an item just added or stepped to. */
 export function useScrollPosition<Row>(
   list: RefObject<FlashListRef<Row> | null>,
   {view, rows, keyOf, revealedId}: Place<Row>,
@@ -40,7 +28,7 @@ export function useScrollPosition<Row>(
         : rows.findIndex(row => keyOf(row) === revealedId);
     if (index >= 0 && list.current) {
       lastRevealed.current = revealedId;
-      reveal(list.current, index);
+      revealRow(list.current, index);
     }
   }, [list, rows, keyOf, revealedId]);
 }

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import {useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {disabledText} from '../../../domain/disabledReason';
@@ -5,29 +6,38 @@ import type {ItemView} from '../../../stores/projectView/itemView';
 import {useSelection} from '../../../stores/projectView/selectionStore';
 import {useIsWide} from '../../../theme';
 import {IconButton} from '../../common';
+import {useScreenWidth} from '../../layout';
 import {FilterSheet} from '../filter/FilterSheet';
 import {SearchBox} from '../filter/SearchBox';
 import {useItemControls} from '../itemsContext';
 import {SaveViewSheet} from '../savedViews/SaveViewSheet';
 
-/** The window width from which the buttons' labels leave room for the title. */
+/** The width from which the buttons' labels leave room for the title. */
 const LABELLED_WIDTH = 1080;
+/** Beside a pane, the search box first shortens and then leaves the top bar. */
+const FULL_BOX_WIDTH = 900;
+const TOP_BAR_WIDTH = 750;
+
+export function useIsToolbarOnTop(): boolean {
+  const width = useScreenWidth();
+  return useIsWide() && width >= TOP_BAR_WIDTH;
+}
 
 export function Toolbar({view}: {view: ItemView}) {
   const {scopeKey, disabledReason} = useItemControls();
   const select = useSelection(state => state.select);
   const [sheet, setSheet] = useState<'filter' | 'save'>();
-  const {width, fontScale} = useWindowDimensions();
-  const isWide = useIsWide();
-  const showLabel = isWide && width >= LABELLED_WIDTH * fontScale;
+  const {fontScale} = useWindowDimensions();
+  const width = useScreenWidth();
+  const isOnTop = useIsToolbarOnTop();
+  const boxWidth = width < FULL_BOX_WIDTH ? 'w-[170px]' : 'w-[280px]';
+  const showLabel = isOnTop && width >= LABELLED_WIDTH * fontScale;
   const close = () => setSheet(undefined);
 
   return (
     <View className="flex-row items-center gap-0.5">
       <View
-        className={
-          isWide ? 'mr-[3px] w-[280px] flex-row' : 'mr-[3px] flex-1 flex-row'
-        }>
+        className={clsx('mr-[3px] flex-row', isOnTop ? boxWidth : 'flex-1')}>
         <SearchBox view={view} />
       </View>
       <IconButton

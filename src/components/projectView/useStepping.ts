@@ -1,0 +1,30 @@
+import {useCallback, useEffect} from 'react';
+import {listedItemsOf} from '../../domain/navigation/stepping';
+import {nestSubIssues} from '../../domain/projectView/nesting';
+import {scopeKey} from '../../domain/projectView/viewConfig';
+import {useItemList} from '../../stores/navigation/itemLists';
+import {usePane} from '../../stores/navigation/paneStore';
+import type {ItemView} from '../../stores/projectView/itemView';
+
+/** Lets previous and next go through the items as they are drawn, and keeps each in sight. */
+export function useStepping(
+  {scope, layout, groups, collapsed}: ItemView,
+  reveal: (itemId: string) => void,
+): void {
+  const read = useCallback(() => {
+    const unfolded = groups.filter(
+      ({key}) => layout === 'board' || !collapsed[key],
+    );
+    return listedItemsOf(
+      layout === 'table' ? nestSubIssues(unfolded).groups : unfolded,
+    );
+  }, [layout, groups, collapsed]);
+  useItemList(scopeKey(scope), read);
+
+  const steppedKey = usePane(pane => pane.steppedKey);
+  useEffect(() => {
+    if (steppedKey) {
+      reveal(steppedKey);
+    }
+  }, [steppedKey, reveal]);
+}
