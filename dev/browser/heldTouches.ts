@@ -1,20 +1,20 @@
-const liftedCard = () => document.querySelector('[data-testid=lifted-card]');
+const lifted = () => document.querySelector('[data-testid^=lifted-]');
 
 function passToBoard(event: PointerEvent) {
-  const board = liftedCard()?.parentElement;
+  const board = lifted()?.parentElement;
   if (board && !event.composedPath().includes(board)) {
     board.dispatchEvent(new PointerEvent(event.type, event));
   }
 }
 
 /**
- * On a device, a hold that lifts a card or opens a sheet owns the rest of its
+ * On a device, a hold that lifts something or opens a sheet owns the rest of its
  * touch. A browser would go on to scroll with it, or click what just opened.
  */
 export function keepHeldTouches(): void {
   function claim(event: Event) {
     const isCovered = (event.target as Element).closest('[inert]') !== null;
-    if (event.cancelable && (isCovered || liftedCard())) {
+    if (event.cancelable && (isCovered || lifted())) {
       event.preventDefault();
     }
   }

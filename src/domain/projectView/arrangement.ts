@@ -7,7 +7,6 @@ import {
   BUILT_IN_GROUPINGS,
   BUILT_IN_SORTS,
   fieldFor,
-  LAYOUTS,
   refWithin,
   type ContentPart,
   type Grouping,
@@ -194,10 +193,10 @@ function subjectFor<BuiltIn extends string>(
 }
 
 /** A phone opens GitHub's table or board as a list. */
-function layoutOf(view: GitHubView): LayoutChoice {
-  const wide = LAYOUTS.find(layout => layout === view.layout) ?? 'list';
-  return {wide, narrow: view.layout === 'roadmap' ? wide : 'list'};
-}
+const layoutOf = ({layout}: GitHubView): LayoutChoice => ({
+  wide: layout,
+  narrow: layout === 'roadmap' ? layout : 'list',
+});
 
 export interface GitHubArrangement extends Omit<ViewConfig, 'filter'> {
   /** The names of the fields that the view goes by and the app can't. */

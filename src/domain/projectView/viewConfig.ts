@@ -157,7 +157,13 @@ const ShownFieldSchema = v.union([
 ]);
 export type ShownField = v.InferOutput<typeof ShownFieldSchema>;
 
-export const LAYOUTS = ['list', 'board', 'table'] as const;
+/** The date or iteration fields at which an item starts and ends. */
+export const DateFieldChoiceSchema = v.object({
+  start: NamedRefSchema,
+  target: NamedRefSchema,
+});
+
+export const LAYOUTS = ['list', 'board', 'table', 'roadmap'] as const;
 export type Layout = (typeof LAYOUTS)[number];
 
 /** By the window's width. Where none is chosen, the default applies. */
@@ -180,10 +186,7 @@ const ViewConfigSchema = v.object({
   sort: v.array(SortRuleSchema),
   swimlanes: v.optional(GroupingSchema),
   shownFields: v.optional(v.array(ShownFieldSchema)),
-  /** The date or iteration fields at which an item starts and ends. */
-  dateFields: v.optional(
-    v.object({start: NamedRefSchema, target: NamedRefSchema}),
-  ),
+  dateFields: v.optional(DateFieldChoiceSchema),
 });
 export type ViewConfig = v.InferOutput<typeof ViewConfigSchema>;
 

@@ -1,4 +1,5 @@
 import {useDisplay} from './displayStore';
+import {useRoadmapChoices} from '../roadmap/roadmapSettings';
 import type {Account} from '../scope';
 import {useCapacityStore} from './capacityStore';
 import {useClaim} from './claimStore';
@@ -10,6 +11,7 @@ import {useWeightChoices} from './weightsStore';
 export function preloadPreferences(account: Account): Promise<void> {
   useDisplay.of(account.app);
   useLastLayouts.of(account.app);
+  useRoadmapChoices.of(account);
   useWeightChoices.of(account);
   useDoneChoices.of(account);
   useCapacityStore.of(account);

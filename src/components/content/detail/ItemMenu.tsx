@@ -11,6 +11,7 @@ import {
   reopenContent,
 } from '../../../stores/content/contentEdits';
 import {useContentDisabledReason} from '../../../stores/content/disabledReasons';
+import {useProjectDisabledReason} from '../../../stores/edit/disabledReasons';
 import {useIsPending} from '../../../stores/edit/editStore';
 import {useDraftHome} from '../../../stores/projectItem/memberEntries';
 import {convertDraft} from '../../../stores/projectItem/membershipEdits';
@@ -24,6 +25,7 @@ import {
 } from '../../common';
 import {RepositoryPicker} from '../editor';
 import {useRouter} from '../../layout';
+import {ShiftItemSheet, useShiftableEntries} from '../../roadmap';
 import {usePageUrl} from './usePageUrl';
 
 const ISSUE_CLOSINGS: {reason: CloseReason; label: string; icon: IconName}[] = [
@@ -74,7 +76,7 @@ export function ItemMenu({content}: {content: Content}) {
   const {clipboard, sharing} = useServices();
   const toast = useToasts(state => state.show);
   const showFailure = useToasts(state => state.showFailure);
-  const [step, setStep] = useState<'menu' | 'convert'>();
+  const [step, setStep] = useState<'menu' | 'convert' | 'shift'>();
   const close = () => setStep(undefined);
   const isDraft = content.kind === 'draft';
   const disabledReason = useContentDisabledReason(
@@ -84,6 +86,10 @@ export function ItemMenu({content}: {content: Content}) {
   const textDisabledReason = useContentDisabledReason(content, 'text');
   const draftItem = useDraftHome(content);
   const url = usePageUrl(content);
+  const shiftable = useShiftableEntries(content);
+  const shiftDisabledReason = useProjectDisabledReason({
+    viewerCanUpdate: shiftable.some(({project}) => project.viewerCanUpdate),
+  });
 
   const changes: SheetAction[] = isDraft
     ? [
@@ -94,6 +100,11 @@ export function ItemMenu({content}: {content: Content}) {
         },
       ]
     : stateActions(account, content);
+  const shift = disabledBy(shiftDisabledReason, {
+    label: 'Shift by…',
+    icon: 'move-horizontal',
+    onPress: () => setStep('shift'),
+  });
   const edit: SheetAction = {
     label: 'Edit title and description',
     icon: 'pencil',
@@ -133,12 +144,16 @@ export function ItemMenu({content}: {content: Content}) {
           subtitle={content.title}
           actions={[
             ...changes.map(action => disabledBy(disabledReason, action)),
+            ...(shiftable.length > 0 ? [shift] : []),
             disabledBy(textDisabledReason, edit),
             share,
             copyLink,
           ]}
           onClose={close}
         />
+      )}
+      {step === 'shift' && (
+        <ShiftItemSheet entries={shiftable} onClose={close} />
       )}
       {step === 'convert' && draftItem && (
         <RepositoryPicker

@@ -27,10 +27,12 @@ const FIGURES: InputProps = {
   selectTextOnFocus: true,
 };
 
+export const DATE_INPUT: InputProps = {...FIGURES, placeholder: 'YYYY-MM-DD'};
+
 const INPUTS: Record<TypedFieldType, InputProps> = {
   text: {autoFocus: true},
   number: {...FIGURES, autoFocus: true},
-  date: {...FIGURES, placeholder: 'YYYY-MM-DD'},
+  date: DATE_INPUT,
 };
 
 export function TypedValueSheet({

@@ -1,2 +1,3 @@
 export * from './FieldValuePicker';
 export * from './ShiftChips';
+export {DATE_INPUT} from './TypedValueSheet';

@@ -8,6 +8,7 @@ import {
   planArchiving,
   planSharedWrite,
 } from '../../../domain/projectItem/plans';
+import {holdsDates} from '../../../domain/roadmap/dateFields';
 import {countOf} from '../../../domain/text';
 import type {BulkIntent, BulkOptions} from '../../../stores/edit/bulkRun';
 import {runBulk} from '../../../stores/edit/bulkStore';
@@ -30,6 +31,7 @@ import {
   type SheetAction,
 } from '../../common';
 import {FieldValuePicker} from '../../project/fields';
+import {ShiftSheet} from '../../roadmap';
 import {useItemControls} from '../itemsContext';
 import {
   BulkPropertySheet,
@@ -78,7 +80,7 @@ export function SelectionBar({view}: {view: ItemView}) {
   const release = useSelection(state => state.release);
   const isNarrow = useWindowDimensions().width < FULL_SIZE_WIDTH;
   const [sheet, setSheet] = useState<
-    'more' | 'archive' | ProjectField | PropertyAction
+    'more' | 'archive' | 'shift' | ProjectField | PropertyAction
   >();
 
   const fields = sharedFieldsOf([
@@ -109,7 +111,13 @@ export function SelectionBar({view}: {view: ItemView}) {
       {...options, onDone: ids => release(scopeKey, ids)},
     );
 
+  const shift: SheetAction = {
+    label: 'Shift by…',
+    icon: 'move-horizontal',
+    onPress: () => setSheet('shift'),
+  };
   const moreActions: SheetAction[] = [
+    ...(fields.some(holdsDates) ? [shift] : []),
     ...fields
       .filter(field => field !== status)
       .map(field => ({
@@ -167,6 +175,14 @@ export function SelectionBar({view}: {view: ItemView}) {
           title="More actions"
           subtitle={itemCount}
           actions={moreActions}
+          onClose={close}
+        />
+      )}
+      {sheet === 'shift' && (
+        <ShiftSheet
+          scope={view.scope}
+          entries={entries}
+          onDone={ids => release(scopeKey, ids)}
           onClose={close}
         />
       )}

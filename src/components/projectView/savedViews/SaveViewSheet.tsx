@@ -4,6 +4,7 @@ import {viewConfigOf} from '../../../domain/projectView/viewConfig';
 import {useSavedViews} from '../../../stores/preferences/savedViewsStore';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {useViewStates} from '../../../stores/projectView/viewStateStore';
+import {useRoadmapSettings} from '../../../stores/roadmap/roadmapSettings';
 import {useToasts} from '../../../stores/toastStore';
 import {ViewNameSheet} from './ViewNameSheet';
 
@@ -17,6 +18,7 @@ export function SaveViewSheet({
   const {scope, layoutBySize, grouping, swimlanes, sort, shownFields, context} =
     view;
   const {filter, savedViewId} = view.state;
+  const {dateFields} = useRoadmapSettings(scope);
   const showToast = useToasts(state => state.show);
   const showSavedView = useViewStates(state => state.showSavedView);
   const name = useSavedViews(
@@ -29,6 +31,7 @@ export function SaveViewSheet({
     swimlanes,
     sort,
     shownFields,
+    dateFields,
     filter: filterToSave(filter, {...context, entries: view.entries}),
   });
   const draft = {...config, name, scope};

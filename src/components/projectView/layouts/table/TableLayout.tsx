@@ -16,6 +16,7 @@ import {nestSubIssues} from '../../../../domain/projectView/nesting';
 import {MAX_TEXT_SCALE} from '../../../common';
 import {useItemControls} from '../../itemsContext';
 import {GroupedList} from '../GroupedList';
+import {Measured} from '../Measured';
 import type {EntryRow} from '../rowModel';
 import type {LayoutProps} from '../types';
 import {CellPicker} from './CellPicker';
@@ -137,14 +138,8 @@ function Grid({
 }
 
 /** Items as rows and fields as columns. Only the cells in or near view are mounted. */
-export function TableLayout(props: LayoutProps) {
-  const [width, setWidth] = useState(0);
-  return (
-    <View
-      testID="table-window"
-      className="flex-1 pt-1"
-      onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width || width)}>
-      {width > 0 && <Grid {...props} width={width} />}
-    </View>
-  );
-}
+export const TableLayout = (props: LayoutProps) => (
+  <Measured testID="table-window">
+    {width => <Grid {...props} width={width} />}
+  </Measured>
+);

@@ -2,11 +2,11 @@ import clsx from 'clsx';
 import {memo, useContext} from 'react';
 import {View} from 'react-native';
 import {titleOf, type Entry} from '../../../../domain/project';
-import {titleAmong} from '../../../../domain/project/duplicateNames';
 import {useProjectDisabledReason} from '../../../../stores/edit/disabledReasons';
 import {useToday} from '../../../../stores/todayStore';
-import {CheckMark, Pressable, Spinner, Text} from '../../../common';
+import {CheckMark, Pressable, Spinner} from '../../../common';
 import {EntryIcon} from '../../card/EntryIcon';
+import {EntryTitle} from '../../card/EntryTitle';
 import {useEntryPress} from '../../card/useEntryPress';
 import {useItemControls} from '../../itemsContext';
 import {Cell} from './Cell';
@@ -47,7 +47,7 @@ export const TableRow = memo(function Row({
   entry: Entry;
   depth: number;
 }) {
-  const {look, isSelecting} = useItemControls();
+  const {isSelecting} = useItemControls();
   const {titleWidth} = useTable();
   const {press, isPending, isSelected} = useEntryPress(entry);
   const ground = isSelected ? 'bg-brand-tint' : 'bg-page';
@@ -70,16 +70,7 @@ export const TableRow = memo(function Row({
           ) : (
             <EntryIcon entry={entry} />
           )}
-          <View className="flex-1">
-            <Text size="footnote" numberOfLines={2} className="text-left">
-              {titleOf(entry)}
-            </Text>
-            {look.showsProject && (
-              <Text size="caption" tone="brand-ink" numberOfLines={1}>
-                {titleAmong(entry.project, look.projects)}
-              </Text>
-            )}
-          </View>
+          <EntryTitle entry={entry} />
           {isPending && <Spinner label="Saving" tone="brand-ink" />}
         </Pressable>
       </TitleColumn>

@@ -1,0 +1,78 @@
+import clsx from 'clsx';
+import {memo} from 'react';
+import {View} from 'react-native';
+import {titleOf, type Entry} from '../../../../domain/project';
+import {spanOf, spanText} from '../../../../domain/roadmap/span';
+import {extentOf} from '../../../../domain/roadmap/timeline';
+import {useAskedItem} from '../../../../stores/edit';
+import {useProjectDisabledReason} from '../../../../stores/edit/disabledReasons';
+import {Avatars, CheckMark, Icon, Pressable, Spinner} from '../../../common';
+import {EntryTitle} from '../../card/EntryTitle';
+import {useEntryPress} from '../../card/useEntryPress';
+import {useItemControls} from '../../itemsContext';
+import {Bar} from './Bar';
+import {Pinned} from './Pinned';
+import {useRoadmap} from './roadmapContext';
+import {JumpButton, SetDatesButton} from './RowButtons';
+
+/** The title column's width from which it also shows assignees. */
+const ROOMY_TITLE = 200;
+
+export const RoadmapRow = memo(function Row({entry}: {entry: Entry}) {
+  const {isSelecting} = useItemControls();
+  const {timeline, width, titleWidth, fieldsOf, editDates} = useRoadmap();
+  const {press, isPending, isSelected} = useEntryPress(entry);
+  const disabledReason = useProjectDisabledReason(entry.project);
+  const item = useAskedItem(entry.item);
+  const fields = fieldsOf(entry.project);
+  const span = fields && spanOf(item, fields);
+  const bar = span && {
+    extent: extentOf(timeline, span),
+    label: `${spanText(span, timeline.today)}${span.isReversed ? ', ends before it starts' : ''}`,
+  };
+  const people = (titleWidth >= ROOMY_TITLE && entry.content?.assignees) || [];
+  const pressDates = isSelecting ? press.onPress : () => editDates(item.id);
+
+  return (
+    <View role="group" aria-label={titleOf(entry)}>
+      <Pinned>
+        <Pressable
+          {...press}
+          className={clsx(
+            'min-h-11 select-none flex-row items-center gap-2 py-1 pl-4 pr-2 active:bg-pressed',
+            isSelected ? 'bg-brand-tint' : 'bg-page',
+          )}>
+          {isSelecting && <CheckMark checked={isSelected} />}
+          <EntryTitle entry={entry} />
+          {span?.isReversed && (
+            <Icon name="triangle-alert" size={14} tone="caution" />
+          )}
+          {isPending ? (
+            <Spinner label="Saving" tone="brand-ink" />
+          ) : (
+            people.length > 0 && <Avatars people={people} max={2} />
+          )}
+        </Pressable>
+        <View className="absolute bottom-0 h-px bg-line" style={{width}} />
+        {bar && <JumpButton {...bar} onBeyondReach={pressDates} />}
+        {fields && !bar && entry.content && (
+          <SetDatesButton
+            disabledReason={disabledReason}
+            onPress={pressDates}
+          />
+        )}
+      </Pinned>
+      {fields && bar && (
+        <Bar
+          {...bar}
+          entry={{...entry, item}}
+          fields={fields}
+          isDraggable={!disabledReason && !isSelecting}
+          isOpen={isSelected && !isSelecting}
+          isPending={item !== entry.item}
+          onPress={pressDates}
+        />
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,3 @@
+export * from './DatesSheet';
+export * from './ShiftItemSheet';
+export * from './ShiftSheet';

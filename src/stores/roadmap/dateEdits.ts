@@ -1,0 +1,98 @@
+import {today} from '../../domain/calendar';
+import {Failure} from '../../domain/failure';
+import {failureLine} from '../../domain/failureText';
+import {withFieldValue, type FieldValue} from '../../domain/project';
+import {isSameValue, valueText} from '../../domain/project/fieldValues';
+import type {FieldChange} from '../../domain/projectItem/itemChange';
+import type {DatePlan} from '../../domain/roadmap/shift';
+import {spanText} from '../../domain/roadmap/span';
+import {defineStep, runIntent, toastWithUndo} from '../edit';
+import type {BulkIntent, BulkOptions} from '../edit/bulkRun';
+import {runBulk} from '../edit/bulkStore';
+import {entryIntent} from '../projectItem/bulkIntents';
+import {
+  fetchFieldValue,
+  fieldStep,
+  storeFieldValue,
+} from '../projectItem/fieldEdits';
+import type {Account} from '../scope';
+import {toastsOf} from '../toastStore';
+
+interface DateChange {
+  change: FieldChange;
+  /** The value that the new one was worked out from. */
+  seen?: FieldValue;
+}
+
+/**
+ * A field's step that goes from one value to another, never "a week on". So a retry
+ * can't shift twice, and a date that a colleague has changed is left alone.
+ */
+const dateStep = defineStep<DateChange, FieldChange>({
+  target: ({change}) => fieldStep(change).target,
+
+  expectItem: (item, {change: {field, value}}) =>
+    withFieldValue(item, field.id, value),
+
+  async plan(account, {change, seen}) {
+    const {field, value} = change;
+    const current = await fetchFieldValue(account, change);
+    if (!isSameValue(current, seen) && !isSameValue(current, value)) {
+      await storeFieldValue(account, {...change, value: current});
+      throw new Failure(
+        'changedSince',
+        `${field.name} is ${valueText(field, current) || 'empty'} on GitHub now.`,
+      );
+    }
+    return {
+      ...(await fieldStep(change).kind.plan(account, change)),
+      inverse: fieldStep({...change, value: seen, onlyIf: {value}}),
+    };
+  },
+});
+
+function datesIntent({entry, writes, refusal}: DatePlan): BulkIntent {
+  const {item} = entry;
+  const steps = writes.map(({field, value}) =>
+    dateStep({change: {item, field, value}, seen: item.fieldValues[field.id]}),
+  );
+  return {...entryIntent(entry, steps, refusal), isOneRequest: true};
+}
+
+/** Writes one item's dates, and toasts how it went, with Undo. */
+export async function saveDates(
+  account: Account,
+  plan: DatePlan,
+): Promise<void> {
+  const {after, refusal, writes} = plan;
+  const toasts = toastsOf(account.app);
+  if (refusal) {
+    toasts.show({message: refusal, tone: 'bad'});
+  }
+  if (writes.length === 0) {
+    return;
+  }
+  const result = await runIntent(account, datesIntent(plan), {isQuiet: true});
+  const {failure, steps} = result;
+  const saved = writes.find((_, index) => steps[index]?.status === 'done');
+  if (!failure) {
+    toastWithUndo(account, result, {
+      message: after ? `Moved to ${spanText(after, today())}` : 'Dates cleared',
+      slot: 'move',
+    });
+  } else if (saved) {
+    toastWithUndo(account, result, {
+      message: `Only ${saved.field.name} was saved`,
+      detail: failureLine(failure),
+      tone: 'bad',
+    });
+  } else {
+    toasts.showFailure(failure);
+  }
+}
+
+export const saveAllDates = (
+  account: Account,
+  plans: DatePlan[],
+  options?: BulkOptions,
+) => runBulk(account, plans.map(datesIntent), options);
