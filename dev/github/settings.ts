@@ -25,6 +25,8 @@ export interface Settings {
   omitsIssueFieldValues: boolean;
   /** What `updated:` in a project's filter goes by. GitHub doesn't say. */
   updatedFilterReads: 'item' | 'content';
+  /** What replacing a field's options or iterations does to those sent with their ids. */
+  listReplacement: 'keepsValues' | 'dropsValues' | 'ignoresIds';
   /** Reads every issue search in the newer syntax, where repeated qualifiers must all hold. */
   advancedSearchOnly: boolean;
   /** `Type`, `Type.field` or `Type.field.argument`: what an older Enterprise Server lacks. */
@@ -50,6 +52,7 @@ export const DEFAULT_SETTINGS: Settings = {
   secondaryLimits: true,
   omitsIssueFieldValues: false,
   updatedFilterReads: 'item',
+  listReplacement: 'keepsValues',
   advancedSearchOnly: false,
   absentFromSchema: [],
   failingFields: [],

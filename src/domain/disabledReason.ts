@@ -5,6 +5,8 @@ export type DisabledReason =
   | {kind: 'offline'}
   | {kind: 'missingScope'}
   | {kind: 'readOnlyProject'}
+  | {kind: 'needsProjectAdmin'}
+  | {kind: 'takesNoIds'}
   | {kind: 'locked'}
   | {kind: 'archived'; repository?: string}
   | {kind: 'notAuthor'; repository: string}
@@ -24,6 +26,10 @@ export function disabledText(reason?: DisabledReason): string | undefined {
       return 'Editing needs project access';
     case 'readOnlyProject':
       return 'You can view this project but not edit it';
+    case 'needsProjectAdmin':
+      return 'Needs admin access to this project';
+    case 'takesNoIds':
+      return 'On this GitHub server, changing the list would clear every item’s value';
     case 'locked':
       return 'This conversation is locked to collaborators';
     case 'archived':

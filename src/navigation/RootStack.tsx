@@ -14,6 +14,7 @@ import {SavedViewsScreen} from '../screens/SavedViewsScreen';
 import {SettingsScreen} from '../screens/SettingsScreen';
 import {SprintScreen} from '../screens/SprintScreen';
 import {useReceiptDelivery} from '../stores/automation';
+import {useBackupSettling} from '../stores/projectSetup/valueBackups';
 import type {RootRoutes} from './routes';
 import {Scene} from './Scene';
 import {Tabs} from './Tabs';
@@ -25,6 +26,7 @@ const inScene = ({children}: PropsWithChildren) => <Scene>{children}</Scene>;
 
 export function RootStack() {
   useReceiptDelivery();
+  useBackupSettling();
   return (
     <>
       <Stack.Navigator screenLayout={inScene} screenOptions={useStackOptions()}>

@@ -9,6 +9,7 @@ import {
   validate,
   type DocumentNode,
   type GraphQLSchema,
+  type IntrospectionQuery,
 } from 'graphql';
 
 // The package's entry point would build a second copy of the schema on import.
@@ -17,12 +18,13 @@ const SCHEMA_FILE = path.join(
   '../../../node_modules/@octokit/graphql-schema/schema.json',
 );
 
+export const readIntrospection = (): IntrospectionQuery =>
+  JSON.parse(readFileSync(SCHEMA_FILE, 'utf8'));
+
 let schema: GraphQLSchema | undefined;
 
 export function githubSchema() {
-  schema ??= buildClientSchema(JSON.parse(readFileSync(SCHEMA_FILE, 'utf8')), {
-    assumeValid: true,
-  });
+  schema ??= buildClientSchema(readIntrospection(), {assumeValid: true});
   return schema;
 }
 

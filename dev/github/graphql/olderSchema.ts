@@ -1,12 +1,45 @@
 import {
+  buildClientSchema,
   GraphQLError,
+  isInputObjectType,
   TypeInfo,
   visit,
   visitWithTypeInfo,
   type ASTNode,
   type DocumentNode,
+  type GraphQLSchema,
 } from 'graphql';
-import {githubSchema} from './documents';
+import {githubSchema, readIntrospection} from './documents';
+
+const smallerSchemas = new Map<string, GraphQLSchema>();
+
+/** Input fields are really taken out, so that variables and introspection agree. */
+export function schemaWithoutInputs(absent: string[]): GraphQLSchema {
+  const inputs = absent.filter(name =>
+    isInputObjectType(githubSchema().getType(name.replace(/\..*/, ''))),
+  );
+  const known = inputs[0] ? smallerSchemas.get(inputs.join()) : githubSchema();
+  if (known) {
+    return known;
+  }
+  const {__schema} = readIntrospection();
+  const types = __schema.types.map(type =>
+    type.kind === 'INPUT_OBJECT'
+      ? {
+          ...type,
+          inputFields: type.inputFields.filter(
+            ({name}) => !inputs.includes(`${type.name}.${name}`),
+          ),
+        }
+      : type,
+  );
+  const schema = buildClientSchema(
+    {__schema: {...__schema, types}},
+    {assumeValid: true},
+  );
+  smallerSchemas.set(inputs.join(), schema);
+  return schema;
+}
 
 /** What a host without these types, fields and arguments says to an operation. */
 export function absenceErrors(document: DocumentNode, absent: string[]) {

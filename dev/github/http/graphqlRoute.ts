@@ -7,9 +7,9 @@ import {
 import type {Handler} from 'hono';
 import type {Call} from '../graphql/context';
 import {price} from '../graphql/cost';
-import {githubSchema, readDocument} from '../graphql/documents';
+import {readDocument} from '../graphql/documents';
 import {apiError, toWire} from '../graphql/errors';
-import {absenceErrors} from '../graphql/olderSchema';
+import {absenceErrors, schemaWithoutInputs} from '../graphql/olderSchema';
 import {resolveField} from '../graphql/resolveField';
 import {scopeErrors} from '../graphql/scopes';
 import type {Host, HostEnv} from '../host';
@@ -53,7 +53,7 @@ function run(
   request: LoggedRequest,
   tally: Tally,
 ): ExecutionResult {
-  const schema = githubSchema();
+  const schema = schemaWithoutInputs(world.settings.absentFromSchema);
   const {document, operation, errors} = readDocument(
     request.query,
     request.operation,

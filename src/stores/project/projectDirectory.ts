@@ -6,7 +6,8 @@ import {
 import {Failure, isBlocked, isNoAccess, toFailure} from '../../domain/failure';
 import {outcomeOf, valueOrThrow} from '../../domain/outcome';
 import type {ProjectSummary} from '../../domain/project';
-import {defineResource} from '../resource';
+import {defineResource, loaderOf} from '../resource';
+import type {Account} from '../scope';
 
 export interface ProjectDirectory {
   personal: ProjectSummary[];
@@ -86,3 +87,19 @@ export const projectDirectory = defineResource<null, ProjectDirectory>({
     return directory;
   },
 });
+
+/** Shows a project that was just made, renamed, closed or reopened, without waiting for GitHub's list. */
+export function listInDirectory(account: Account, project: ProjectSummary) {
+  const {id, title, closed, ownerType, ownerLogin} = project;
+  const withIt = (projects: ProjectSummary[]) =>
+    projects.some(other => other.id === id)
+      ? projects.map(it => (it.id === id ? {...it, title, closed} : it))
+      : [project, ...projects];
+  const isOwn = ownerType === 'user' && ownerLogin === account.viewer.login;
+  return loaderOf(account, projectDirectory, null).update(known => ({
+    personal: isOwn ? withIt(known.personal) : known.personal,
+    organizations: known.organizations.map(it =>
+      it.login === ownerLogin ? {...it, projects: withIt(it.projects)} : it,
+    ),
+  }));
+}

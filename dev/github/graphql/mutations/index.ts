@@ -1,5 +1,6 @@
 import type {Mutations} from '../context';
 import {conversationMutations} from './conversations';
+import {fieldMutations} from './fields';
 import {issuableMutations} from './issuables';
 import {itemMutations} from './items';
 import {projectMutations} from './projects';
@@ -9,6 +10,7 @@ import {valueMutations} from './values';
 
 export const mutations: Mutations = {
   ...projectMutations,
+  ...fieldMutations,
   ...repositoryMutations,
   ...itemMutations,
   ...valueMutations,

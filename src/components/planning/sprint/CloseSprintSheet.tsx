@@ -18,6 +18,7 @@ import {
   Picker,
   Row,
 } from '../../common';
+import {AddSprint} from '../../projectSetup';
 import {BulkProgress} from '../../projectView/actions/BulkProgress';
 import {EntriesSheet} from '../EntryList';
 import {progressText, unitText} from '../wording';
@@ -82,6 +83,18 @@ export function CloseSprintSheet({
             />
           )}
           <ButtonRow>
+            <AddSprint project={project}>
+              {control =>
+                later.length === 0 && (
+                  <Button
+                    {...control}
+                    variant="secondary"
+                    compact
+                    className="grow"
+                  />
+                )
+              }
+            </AddSprint>
             {archivable > 0 && (
               <Button
                 {...access}

@@ -1,6 +1,8 @@
 import {View} from 'react-native';
 import type {Sprint} from '../../../domain/planning/sprints';
 import type {Planning} from '../../../stores/planning/usePlanning';
+import {IconButton} from '../../common';
+import {AddSprint} from '../../projectSetup';
 import {ChoiceChips} from '../../projectView/filter/ChoiceChips';
 
 const NEXT_CHIP_WIDTH = 150;
@@ -23,6 +25,11 @@ export function SprintChips({planning, sprint, onChange}: SprintChipsProps) {
           selected: id === sprint?.iteration.id,
           onPress: () => onChange(id),
         }))}
+        trailing={
+          <AddSprint project={planning.project}>
+            {control => <IconButton icon="plus" {...control} />}
+          </AddSprint>
+        }
       />
     </View>
   );

@@ -1,0 +1,176 @@
+import {nextIteration} from '../../src/domain/projectSetup/iterations';
+import {settleBackups} from '../../src/stores/projectSetup/valueBackups';
+import {isWrite} from '../edit/fixtures';
+import {finish} from '../faults/simulation/time';
+import {openFiring} from './fixtures';
+
+const THREE = ['Sprint 1', 'Sprint 2', 'Sprint 3'];
+
+test.each([
+  ['Sprint 09', '2030-03-10', 'Sprint 10', '2030-03-18'],
+  ['2030 week 9 (beta)', '2030-03-20', '2030 week 10 (beta)', '2030-03-18'],
+  ['Polish', '2030-05-01', 'Polish 2', '2030-04-29'],
+])('after “%s”, on %s, comes “%s” from %s', (last, day, title, startDate) => {
+  const iteration = {
+    id: 'a',
+    title: last,
+    startDate: '2030-03-04',
+    duration: 14,
+  };
+  expect(nextIteration([iteration], day)).toMatchObject({
+    title,
+    startDate,
+    duration: 14,
+  });
+});
+
+test('every id goes back, completed sprints included, so one write is enough', async () => {
+  const {github, held, field, addSprint, values, backups} = await openFiring();
+  const before = values();
+  const {iterations} = github.field(held, 'Sprint');
+  expect((await finish(addSprint())).ok).toBe(true);
+  expect(github.field(held, 'Sprint').iterations.slice(0, 2)).toEqual(
+    iterations,
+  );
+  expect(field('Sprint').iterations.map(it => it.title)).toEqual(THREE);
+  expect(values()).toEqual(before);
+  expect(github.requestsFor(isWrite)).toHaveLength(1);
+  expect(backups()).toEqual([]);
+});
+
+describe.each(['dropsValues', 'ignoresIds'])(
+  'a GitHub that %s',
+  listReplacement => {
+    test('gets every value back, also those that its lists don’t show yet', async () => {
+      const {github, item, addSprint, values, backups} = await openFiring({
+        listReplacement,
+        listLag: 120_000,
+      });
+      github.setValue(item('Loose'), 'Sprint', 'Sprint 2', 'ravi');
+      const before = values();
+      await finish(addSprint());
+      expect(values()).toEqual(before);
+      expect(backups()).toEqual([]);
+    });
+
+    test.each([1, 2, 3, 4, 5])(
+      'gets them back after a kill at write %i',
+      async count => {
+        const {github, phone, addSprint, sprintTitles, values, backups} =
+          await openFiring({listReplacement});
+        const before = values();
+        const seen = new Set();
+        const reply = github.hold(
+          request => isWrite(request) && seen.add(request).size === count,
+        );
+        addSprint();
+        await finish(reply.arrived);
+        await phone.relaunch();
+        reply.release();
+        expect(backups()).toHaveLength(1);
+        await finish(settleBackups(phone.account));
+        expect(sprintTitles()).toEqual(THREE);
+        expect(values()).toEqual(before);
+        expect(backups()).toEqual([]);
+      },
+    );
+  },
+);
+
+test('after a lost connection, a value that a colleague has set since stays', async () => {
+  const {github, phone, item, addSprint, values, backups} = await openFiring({
+    listReplacement: 'dropsValues',
+  });
+  const expected = values().with(2, ['Sprint 3', false]);
+  const reply = github.hold(isWrite);
+  const adding = addSprint();
+  await finish(reply.arrived);
+  phone.setOnline(false);
+  reply.release();
+  expect((await finish(adding)).failure.facts.isUnconfirmed).toBe(true);
+  expect(backups()).toHaveLength(1);
+
+  github.setValue(item('Pot 2'), 'Sprint', 'Sprint 3', 'ravi');
+  phone.setOnline(true);
+  await finish(settleBackups(phone.account));
+  expect(values()).toEqual(expected);
+});
+
+test('a value that a colleague clears meanwhile is not put back', async () => {
+  const {github, item, addSprint, values} = await openFiring();
+  const expected = values().with(4, [null, false]);
+  const reply = github.hold(isWrite);
+  const adding = addSprint();
+  await finish(reply.arrived);
+  github.setValue(item('Pot 4'), 'Sprint', null, 'ravi');
+  reply.release();
+  await finish(adding);
+  expect(values()).toEqual(expected);
+});
+
+test('a lost reply is read back, and the list is sent once', async () => {
+  const {github, addSprint, values} = await openFiring({
+    listReplacement: 'ignoresIds',
+  });
+  const before = values();
+  github.fail('UpdateField', 'badGateway', {afterApplying: true});
+  expect((await finish(addSprint())).ok).toBe(true);
+  expect(github.requestsFor('UpdateField')).toHaveLength(1);
+  expect(values()).toEqual(before);
+});
+
+test('a colleague’s new sprint is kept, and one on the same days refuses ours', async () => {
+  const {github, held, addSprint, sprintTitles} = await openFiring();
+  const theirs = (title, startDate) =>
+    github
+      .field(held, 'Sprint')
+      .iterations.push({id: title, title, startDate, duration: 7});
+  theirs('Launch', '2030-06-03');
+  await finish(addSprint());
+  expect(sprintTitles()).toEqual([...THREE, 'Launch']);
+
+  theirs('Rest', '2030-06-10');
+  expect((await finish(addSprint())).failure.message).toMatch(/overlap Rest/);
+  expect(github.requestsFor(isWrite)).toHaveLength(1);
+});
+
+test.each([
+  [
+    'the schema takes no ids',
+    ({github}) =>
+      (github.settings.absentFromSchema = ['ProjectV2Iteration.id']),
+  ],
+  [
+    'an item can’t be read',
+    ({github}) =>
+      github.fail('ValuesOfItems', {type: 'FORBIDDEN', at: 'nodes.1'}),
+  ],
+  [
+    'the values can’t be stored',
+    ({device}) =>
+      jest
+        .spyOn(device.keyValueStore, 'setItem')
+        .mockRejectedValue(new Error('Disk full')),
+  ],
+])('nothing is sent if %s', async (_, spoil) => {
+  const firing = await openFiring();
+  spoil(firing);
+  expect((await finish(firing.addSprint())).ok).toBe(false);
+  expect(firing.github.requestsFor(isWrite)).toEqual([]);
+});
+
+test('values that couldn’t be put back hold up the next edit, and outlive a sign-out', async () => {
+  const {github, phone, addSprint, sprintTitles, values} = await openFiring({
+    listReplacement: 'dropsValues',
+  });
+  const before = values();
+  github.fail('ProjectMeta', {type: 'FORBIDDEN'}, {times: 2});
+  await finish(addSprint());
+  expect((await finish(addSprint())).ok).toBe(false);
+  expect(sprintTitles()).toEqual(THREE);
+
+  await finish(phone.session().signOut());
+  await phone.signIn();
+  await finish(settleBackups(phone.account));
+  expect(values()).toEqual(before);
+});

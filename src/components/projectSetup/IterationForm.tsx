@@ -1,0 +1,85 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {lastDayOf} from '../../domain/calendar';
+import type {Iteration, ProjectField} from '../../domain/project';
+import {dateOf} from '../../domain/project/fieldValues';
+import {iterationProblems} from '../../domain/projectSetup/iterations';
+import {countOf} from '../../domain/text';
+import {Card, Chip, Notice, Row, TextField} from '../common';
+import {FieldValuePicker} from '../project/fields';
+
+const USUAL_LENGTHS = [7, 14, 21, 28];
+
+const START: ProjectField = {
+  id: 'start',
+  name: 'First day',
+  type: 'date',
+  options: [],
+  iterations: [],
+};
+
+const lengthText = (days: number) =>
+  days % 7 === 0 ? countOf(days / 7, 'week') : countOf(days, 'day');
+
+interface IterationFormProps {
+  iteration: Iteration;
+  others?: readonly Iteration[];
+  titleLabel?: string;
+  onChange(iteration: Iteration): void;
+}
+
+export function IterationForm({
+  iteration,
+  others = [],
+  titleLabel = 'Title',
+  onChange,
+}: IterationFormProps) {
+  const {title, startDate} = iteration;
+  const [lengths] = useState(() =>
+    [...new Set([...USUAL_LENGTHS, iteration.duration])].sort((a, b) => a - b),
+  );
+  const [isPickingDay, setIsPickingDay] = useState(false);
+  const problems = iterationProblems(iteration, others);
+  const change = (part: Partial<Iteration>) =>
+    onChange({...iteration, ...part});
+  return (
+    <>
+      <TextField
+        label={titleLabel}
+        value={title}
+        onChangeText={text => change({title: text})}
+        error={problems.title}
+      />
+      <View
+        role="group"
+        aria-label="Length"
+        className="flex-row flex-wrap gap-x-1.5">
+        {lengths.map(duration => (
+          <Chip
+            key={duration}
+            label={lengthText(duration)}
+            selected={duration === iteration.duration}
+            onPress={() => change({duration})}
+          />
+        ))}
+      </View>
+      <Card>
+        <Row
+          label={START.name}
+          value={startDate}
+          onPress={() => setIsPickingDay(true)}
+        />
+        <Row label="Last day" value={lastDayOf(iteration)} />
+      </Card>
+      {problems.days && <Notice tone="bad" title={problems.days} />}
+      {isPickingDay && (
+        <FieldValuePicker
+          field={START}
+          value={{type: 'date', date: startDate}}
+          onPick={value => change({startDate: dateOf(value) ?? startDate})}
+          onClose={() => setIsPickingDay(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './AddSprint';
+export * from './BackupNotices';
