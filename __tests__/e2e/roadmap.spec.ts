@@ -142,9 +142,9 @@ test('a swipe over a bar scrolls, a bar held at the edge travels, and a mouse ne
   await roadmap.bar(ROOF).hover();
   const roof = await pointIn(roadmap.bar(ROOF));
   await page.mouse.down();
-  await page.mouse.move(roof.x - 30, roof.y, {steps: 4});
+  await page.mouse.move(roof.x - 80, roof.y + 90, {steps: 2});
   await page.mouse.up();
-  await roadmap.expectDates(ROOF, 'Jan 17 – 21');
+  await roadmap.expectDates(ROOF, 'Jan 12 – 16');
   await expect(app.sheet('Dates')).toBeHidden();
   await page.mouse.move(0, 0);
 
@@ -162,6 +162,41 @@ test('a swipe over a bar scrolls, a bar held at the edge travels, and a mouse ne
   await finger.up();
   await expect(app.button('Scroll to Jan 13 – 22')).toBeVisible();
   expect(barn.dates(FRAME)).toEqual(['2031-01-13', '2031-01-22']);
+});
+
+test.describe('on a tablet', () => {
+  test.use(TABLET);
+
+  test('the roadmap keeps its day beside an open item, whose grips need no hold', async ({
+    page,
+    app,
+    items,
+    roadmap,
+    barn,
+  }) => {
+    await app.signIn();
+    await app.openProject(BARN);
+    await app.openTab('Roadmap');
+    const {x: alone} = await roadmap.boxOf(FRAME);
+    await items.row(FRAME).tap();
+    await expect(app.heading(FRAME)).toBeVisible();
+    await expect
+      .poll(async () => (await roadmap.boxOf(FRAME)).x)
+      .toBeLessThan(alone);
+    await roadmap.bar(FRAME).tap({trial: true});
+
+    const finger = await fingerOf(page);
+    const {x, y, width} = await roadmap.boxOf(FRAME);
+    const grip = {x: x + width - 8, y: y + 14};
+    await Promise.all([
+      finger.down(grip),
+      finger.moveTo({...grip, x: grip.x + 120}),
+    ]);
+    await finger.up();
+
+    await roadmap.expectDates(FRAME, 'Jan 13 – Feb 3');
+    expect(barn.dates(FRAME)).toEqual(['2031-01-13', '2031-02-03']);
+  });
 });
 
 test('Followed moves each item in its own fields, keeps chosen ones, and reads offline', async ({

@@ -61,6 +61,18 @@ export const LEGS = {
     await stop('Offline item');
   },
 
+  async 'the roadmap'({app, page, stop, tap, peek}) {
+    await app.signIn();
+    await app.openProject('Roadmap');
+    await app.openTab('Roadmap');
+    await stop('Roadmap', 'Tablet split view');
+    await peek('Date fields');
+    await page.getByTestId('bar').first().press('Enter');
+    await stop('Dates');
+    await tap(/^Shift by/);
+    await stop('Shift by', 'Preview');
+  },
+
   async 'finding items'({app, page, stop, tap, peek}) {
     await app.signIn();
     await app.openProject(PROJECT);
