@@ -72,7 +72,7 @@ test('a lead plans a sprint, closes it, and reads its figures offline', async ({
     .getByRole('textbox', {name: 'Search the backlog'})
     .fill('estimate:>1');
   await app.sheet('Add to Week 2').getByRole('checkbox').tap();
-  await expect(app.text('Estimate 15 of 10.5 · 4.5 over')).toBeVisible();
+  await expect(app.text('Total 15 of 10.5 · 4.5 over')).toBeVisible();
   await app.button('Add 1 item').tap();
   await expect(app.button('Unassigned, 2')).toBeVisible();
   expect(sprintOf('Sweep the yard')).toBe('Week 2');

@@ -153,6 +153,17 @@ test('archiving changes no figure: at once, while lists lag, or offline after a 
   expect(figures()[0]).toBe('6 of 12');
 });
 
+test('what a colleague archived still counts offline, though the archive wasn’t read since', async () => {
+  const {github, phone, item, show, load, figures} = await openSprint({});
+  github.setArchived(item('done 0'));
+  await load(projectSync, 'pull');
+  await pass(1000);
+  phone.setOnline(false);
+  await phone.relaunch();
+  await show();
+  expect(figures()[0]).toBe('6 of 12');
+});
+
 test('a long archive is read once, then checked with one request, and follows colleagues', async () => {
   const {github, item, show, load, figures} = await openSprint({archived: 250});
   expect(figures()[0]).toBe('504 of 510');

@@ -9,6 +9,7 @@ import {
   Attention,
   Breakdown,
   OverviewLinks,
+  partialText,
   PlanningBody,
   ProgressCard,
 } from '../components/planning';
@@ -25,7 +26,7 @@ export function OverviewScreen({route}: ScreenProps<'Overview'>) {
       subtitle={
         <ResourceAge
           resource={resource}
-          prefix={resource.data?.project.title}
+          prefix={partialText(resource.data) ?? resource.data?.project.title}
         />
       }>
       <ResourceView resource={resource}>

@@ -9,6 +9,7 @@ import {
 import {
   Loads,
   MeasureButton,
+  partialText,
   PlanningBody,
   SprintActions,
   SprintBurnUp,
@@ -32,7 +33,10 @@ export function SprintScreen({route: {params}}: ScreenProps<'Sprint'>) {
       title={sprint?.iteration.title ?? 'Sprint'}
       subtitle={
         <UpdatedAgo
-          prefix={shown && scheduleText(shown.sprint, shown.planning.today)}
+          prefix={
+            partialText(data) ??
+            (data && sprint && scheduleText(sprint, data.today))
+          }
           at={isCurrent ? undefined : resource.fetchedAt}
           isRefreshing={resource.isRefreshing}
           onRefresh={resource.refresh}

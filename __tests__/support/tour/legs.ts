@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import {DAY, toDay} from '../../../dev/github/world/time';
 import {
   ARABIC_TITLE,
   LONG_TITLE,
@@ -130,6 +131,32 @@ export const LEGS = {
     await tap('New issue');
     await page.getByLabel('Title', {exact: true}).fill(LONG_TITLE.repeat(2));
     await stop('Editor');
+  },
+
+  async planning({app, github, stop, tap, peek}) {
+    const project = github.project(PROJECT);
+    const [sprint, points] = [`${STATUS} 2`, `Points ${UNBROKEN_TITLE}`];
+    const iterations = [1, 2, 3].map(count => ({
+      title: `${STATUS} ${count}`,
+      startDate: toDay(Date.now() + (count * 14 - 33) * DAY),
+    }));
+    github.addField(project, {name: 'Sprint', type: 'ITERATION', iterations});
+    github.addField(project, {name: points, type: 'NUMBER'});
+    project.items.forEach((item, index) => {
+      github.setValue(item, 'Sprint', index > 0 ? sprint : `${STATUS} 1`);
+      github.setValue(item, points, index < 2 ? 12345.67 : null);
+    });
+    await app.signIn();
+    await app.openProject(PROJECT);
+    await tap('Overview');
+    await stop('Overview', LONG_TITLE);
+    await tap(sprint);
+    await stop('Sprint', 'Load against capacity');
+    await peek('Add items');
+    await peek('Close sprint');
+    await tap(/^maximiliana/);
+    await tap(/^Capacity/);
+    await stop('Capacity', 'Only in');
   },
 
   async 'an issue'({app, stop, tap, peek, scrollTo}) {

@@ -20,7 +20,7 @@ const PLANNED: Row[] = [
   ['app', 'Pinch to zoom in the viewer', 'ravi', 5, 'Done', 0.82],
   ['api', 'Reject names with a trailing dot', 'jonas', 5, 'Done', 0.9],
   ['app', 'Show upload speed and time left', 'mira', 3, 'Done', 0.97],
-  ['app', 'Keyboard shortcuts on tablets', 'ravi', 8, 'Doing', 0.88],
+  ['app', 'Drag files between folders', 'ravi', 8, 'Doing', 0.88],
   ['docs', 'Upgrade guide for administrators', 'lena', 5, 'Doing', 0.93],
   ['api', 'Export the audit log', 'tomas', 3, 'Doing', 0.99],
 ];
@@ -70,7 +70,7 @@ export const UNTRIAGED = [
     body: 'Two agencies send embargoed material, and want links to end at noon rather than at midnight.',
   },
   {
-    title: 'Search finds nothing for names with accents',
+    title: 'Search finds nothing for “resume”',
     author: 'jonas',
     body: 'Searching for `resume` should find `Résumé.pdf`.',
   },

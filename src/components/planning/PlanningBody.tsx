@@ -6,12 +6,16 @@ import {useIsWide} from '../../theme';
 import {FormScrollView, Notice} from '../common';
 import {usePullToRefresh} from '../layout';
 
-const GAP_TEXTS: Record<Gap, string> = {
+const GAP_TEXTS: Record<Exclude<Gap, 'opening'>, string> = {
   loading: 'Items are still loading.',
   items: 'Some items haven’t been loaded.',
   archive: 'Archived items haven’t all been loaded.',
   archiveUnsupported: 'This GitHub server can’t list archived items.',
 };
+
+/** For the top bar, while figures are partial too briefly for a notice. */
+export const partialText = (planning?: Planning) =>
+  planning?.gap === 'opening' ? 'Partial figures' : undefined;
 
 interface PlanningBodyProps {
   resource: LiveResource<Planning>;
@@ -28,7 +32,8 @@ export function PlanningBody({resource, main, aside}: PlanningBodyProps) {
     <FormScrollView
       refreshControl={usePullToRefresh(resource)}
       contentClassName="w-full max-w-[1280px] gap-3 self-center px-4 pb-6 pt-3">
-      {gap && (
+      {/* A notice that comes and goes would move what is about to be tapped. */}
+      {gap && gap !== 'opening' && (
         <Notice
           tone="caution"
           title="These figures are partial"

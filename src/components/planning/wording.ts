@@ -1,6 +1,11 @@
 import {excessOf} from '../../domain/planning/capacity';
-import type {Measure, Tally} from '../../domain/planning/figures';
+import {
+  itemCountOf,
+  type Measure,
+  type Tally,
+} from '../../domain/planning/figures';
 import {weightText} from '../../domain/project/weight';
+import {countOf} from '../../domain/text';
 
 /** Shares and averages need no more than two decimals. */
 export const figureText = (figure: number): string =>
@@ -13,6 +18,18 @@ export const progressText = ({done, scope}: Pick<Tally, 'done' | 'scope'>) =>
 /** What follows `progressText`. */
 export const unitText = ({weightField}: Measure): string =>
   weightField ? `done, by ${weightField.name}` : 'items done';
+
+/** "9 items · Estimate 22 · 5 done", without the parts that would be zero. */
+export function tallyText(tally: Tally, {weightField}: Measure): string {
+  const {scope, done, unfinished} = tally;
+  return [
+    countOf(itemCountOf(tally), 'item'),
+    weightField && scope > 0 && `${weightField.name} ${figureText(scope)}`,
+    done > 0 && (unfinished.length > 0 ? `${figureText(done)} done` : 'done'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
 
 /** "2 without Estimate" */
 export const unweightedText = ({unweighted}: Tally, {weightField}: Measure) =>

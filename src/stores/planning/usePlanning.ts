@@ -18,8 +18,9 @@ import {useRecords} from '../records/recordStore';
 import type {LiveResource} from '../resource';
 import {useToday} from '../todayStore';
 
-/** Why figures are partial. */
-export type Gap = 'loading' | 'items' | 'archive' | 'archiveUnsupported';
+/** Why figures are partial. `opening` lasts for one read of the cache or of GitHub. */
+export type Gap =
+  'opening' | 'loading' | 'items' | 'archive' | 'archiveUnsupported';
 
 /** A project with its figures. */
 export interface Planning {
@@ -53,12 +54,18 @@ export function usePlanning(projectId: string): LiveResource<Planning> {
   );
 
   function findGap(): Gap | undefined {
-    if (!items.isComplete || !isAllHeld) {
+    const {isLoading, isPartial} = archive.resource;
+    if (!items.isComplete) {
       return items.resource.isLoading ? 'loading' : 'items';
     }
-    const {isLoading, isPartial} = archive.resource;
-    if (!archived || isPartial || (isLoading && !isArchiveHeld)) {
+    if (!isAllHeld) {
+      return items.resource.isLoading ? 'opening' : 'items';
+    }
+    if (isPartial) {
       return isLoading ? 'loading' : 'archive';
+    }
+    if (!archived || (isLoading && !isArchiveHeld)) {
+      return isLoading ? 'opening' : 'archive';
     }
     return archived.isUnsupported ? 'archiveUnsupported' : undefined;
   }

@@ -1,9 +1,11 @@
 import {fetchArchivedStamps} from '../../api/github/projectItem/archivedItems';
 import {createPageSizer} from '../../api/github/transport/paging';
 import {isRecent} from '../../domain/clock';
+import {union} from '../../domain/lists';
 import {useArchivedEntries} from '../records/entries';
 import {recordsOf} from '../records/recordStore';
-import {defineResource, useResource} from '../resource';
+import {defineResource, loaderOf, useResource} from '../resource';
+import type {Account} from '../scope';
 import {itemLoadsOf} from './sync/itemLoads';
 import {rereadItems} from './sync/reread';
 
@@ -69,6 +71,24 @@ export const archivedItems = defineResource<string, ArchivedItems>({
     return {itemIds: heldIds(), listedAt: Date.now()};
   },
 });
+
+/** Archived items that a refresh dropped from the order join the saved archive, so that they still count offline. */
+export function keepArchived(
+  account: Account,
+  projectId: string,
+  formerOrder: readonly string[] = [],
+): void {
+  const {items, orders} = recordsOf(account);
+  const dropped = formerOrder.filter(
+    id => items.get(id)?.archived && !orders.get(projectId)?.includes(id),
+  );
+  if (dropped.length > 0) {
+    loaderOf(account, archivedItems, projectId).update(saved => ({
+      ...saved,
+      itemIds: union(saved.itemIds, dropped),
+    }));
+  }
+}
 
 /** The entries follow the record store, so archiving and restoring show at once. */
 export function useArchivedItems(projectId: string) {

@@ -43,7 +43,7 @@ function Plot({
   const colors = useColors();
   const latest = points.at(-1) ?? {day: firstDay, scope: 0, done: 0};
   const floor = height - MARGIN.bottom;
-  const y = scaleLinear([0, latest.scope || 1], [floor, MARGIN.top]).nice(4);
+  const y = scaleLinear([0, latest.scope || 1], [floor, MARGIN.top]);
   const ticks = y.ticks(3).filter(Number.isInteger);
   const left = figureText(ticks.at(-1) ?? 0).length * DIGIT_WIDTH + 8;
   const right = width - MARGIN.right;
@@ -113,7 +113,10 @@ function Plot({
       </ChartLabel>
       <ChartLabel
         {...tipLabel}
-        y={doneY(latest) + (isCloseToScope ? LABEL_HEIGHT + 4 : -8)}
+        y={Math.min(
+          floor - 4,
+          doneY(latest) + (isCloseToScope ? LABEL_HEIGHT + 4 : -8),
+        )}
         fill={colors['brand-ink']}>
         {`Done ${figureText(latest.done)}`}
       </ChartLabel>

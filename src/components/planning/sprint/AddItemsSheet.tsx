@@ -13,7 +13,6 @@ import {Button, Notice, SearchField, Sheet, Text} from '../../common';
 import {BulkProgress} from '../../projectView/actions/BulkProgress';
 import {EntryList} from '../EntryList';
 import {LoadBar} from '../LoadBar';
-import {weightName} from '../MeasureSheet';
 import {figureText, loadText} from '../wording';
 import type {SprintProps, SprintSheetProps} from './types';
 import {useLoads} from './useLoads';
@@ -51,7 +50,7 @@ function RunningTotal({added, ...props}: SprintProps & {added: number}) {
           tone={excessOf(scope, capacity) > 0 ? 'bad' : 'ink'}
           aria-live="polite"
           className="shrink">
-          {`${weightName(planning)} ${loadText(scope, capacity)}`}
+          {`Total ${loadText(scope, capacity)}`}
         </Text>
         {velocity ? (
           <Text size="footnote" tone="ink-soft">

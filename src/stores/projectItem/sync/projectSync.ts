@@ -2,6 +2,7 @@ import type {ProjectSync} from '../../../domain/projectItem/syncStrategy';
 import {recordsOf} from '../../records/recordStore';
 import {defineResource} from '../../resource';
 import type {Account} from '../../scope';
+import {keepArchived} from '../archivedItems';
 import {loadProject} from './firstLoad';
 import {refreshProject} from './refresh';
 
@@ -23,8 +24,11 @@ export const projectSync = defineResource<string, ProjectSync>({
 
   fetch(projectId, context) {
     const {account, previous} = context;
-    return previous?.isComplete && isWhole(account, projectId)
-      ? refreshProject(projectId, previous, context)
-      : loadProject(projectId, context);
+    const formerOrder = recordsOf(account).orders.get(projectId);
+    const load =
+      previous?.isComplete && isWhole(account, projectId)
+        ? refreshProject(projectId, previous, context)
+        : loadProject(projectId, context);
+    return load.finally(() => keepArchived(account, projectId, formerOrder));
   },
 });
