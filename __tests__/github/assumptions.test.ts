@@ -7,7 +7,14 @@ import {addReview} from '../../src/api/github/conversation/comments';
 import {fetchProjectStamp} from '../../src/api/github/project/project';
 import {addDraftIssue} from '../../src/api/github/projectItem/creation';
 import {ItemsPageDocument} from '../../src/api/github/projectItem/generated/items';
-import {fetchStampsPage} from '../../src/api/github/projectItem/items';
+import {
+  updateArchived,
+  updateFieldValue,
+} from '../../src/api/github/projectItem/itemChanges';
+import {
+  fetchItemsById,
+  fetchStampsPage,
+} from '../../src/api/github/projectItem/items';
 import {searchMemberships} from '../../src/api/github/projectItem/memberships';
 import {fetchViewerRepositories} from '../../src/api/github/repository/repositories';
 import {reportOnAssumptions} from './support/assumptions';
@@ -84,6 +91,30 @@ assumption('Project stamps', async () => {
     await sendListChange(github, issue, {list, ids: [id], isAdding: true});
     await onceCaughtUp(async () => expect(await stamp()).not.toBe(before));
   }
+});
+
+assumption('Value stamps', async () => {
+  const seed = {projectId: project.id, title: 'Stamped', body: ''};
+  const [draft] = (await addDraftIssue(github, seed)).items;
+  const field = project.fields.find(({name}) => name === 'Status');
+  const setStatus = ({id: optionId}) =>
+    updateFieldValue(github, {
+      item: draft,
+      field,
+      value: {type: 'single_select', optionId},
+    });
+  async function stampAfter(change) {
+    await scratch.letSettle();
+    await change();
+    const {items} = await fetchItemsById(github, project.id, [draft.id]);
+    return Date.parse(items[0].setAt[field.id]);
+  }
+  const first = await stampAfter(() => setStatus(field.options[1]));
+  const second = await stampAfter(() => setStatus(field.options[0]));
+  expect(second).toBeGreaterThan(first);
+  expect(await stampAfter(() => updateArchived(github, draft, true))).toBe(
+    second,
+  );
 });
 
 assumption('Other owners’ projects', async () => {

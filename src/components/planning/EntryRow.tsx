@@ -45,7 +45,8 @@ export const EntryRow = memo(function PlannedEntry({
       onPress={() =>
         onToggle
           ? onToggle(item.id)
-          : content && openScreen('Item', {contentId: content.id})
+          : content &&
+            openScreen('Item', {contentId: content.id, projectId: project.id})
       }
       className={clsx(
         'flex-row gap-3 px-3.5 py-2.5 active:bg-pressed',

@@ -13,6 +13,17 @@ const GAP_TEXTS: Record<Exclude<Gap, 'opening'>, string> = {
   archiveUnsupported: 'This GitHub server can’t list archived items.',
 };
 
+/** Not while opening: a notice that comes and goes would move what is about to be tapped. */
+export function PartialNotice({gap}: {gap?: Gap}) {
+  return gap && gap !== 'opening' ? (
+    <Notice
+      tone="caution"
+      title="These figures are partial"
+      detail={GAP_TEXTS[gap]}
+    />
+  ) : null;
+}
+
 /** For the top bar, while figures are partial too briefly for a notice. */
 export const partialText = (planning?: Planning) =>
   planning?.gap === 'opening' ? 'Partial figures' : undefined;
@@ -26,20 +37,12 @@ interface PlanningBodyProps {
 
 export function PlanningBody({resource, main, aside}: PlanningBodyProps) {
   const isWide = useIsWide();
-  const gap = resource.data?.gap;
   const column = isWide ? 'flex-1 gap-3' : 'gap-3';
   return (
     <FormScrollView
       refreshControl={usePullToRefresh(resource)}
       contentClassName="w-full max-w-[1280px] gap-3 self-center px-4 pb-6 pt-3">
-      {/* A notice that comes and goes would move what is about to be tapped. */}
-      {gap && gap !== 'opening' && (
-        <Notice
-          tone="caution"
-          title="These figures are partial"
-          detail={GAP_TEXTS[gap]}
-        />
-      )}
+      <PartialNotice gap={resource.data?.gap} />
       <View className={isWide ? 'flex-row gap-4' : 'gap-3'}>
         <View className={column}>{main}</View>
         <View className={column}>{aside}</View>

@@ -47,7 +47,13 @@ function Progress({title, tally, measure, children}: ProgressProps) {
           </Pressable>
         ) : null}
       </View>
-      {children}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => setListed('all')}
+        className="active:opacity-60">
+        {children}
+      </Pressable>
       {listed && (
         <EntriesSheet
           title={title}

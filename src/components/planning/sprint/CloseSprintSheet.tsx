@@ -21,6 +21,7 @@ import {
 import {AddSprint} from '../../projectSetup';
 import {BulkProgress} from '../../projectView/actions/BulkProgress';
 import {EntriesSheet} from '../EntryList';
+import {PartialNotice} from '../PlanningBody';
 import {progressText, unitText} from '../wording';
 import type {SprintSheetProps} from './types';
 import {useSheetSelection} from './useSheetSelection';
@@ -34,7 +35,7 @@ export function CloseSprintSheet({
   sprint,
   onClose,
 }: SprintSheetProps) {
-  const {project, measure, sprints, today} = planning;
+  const {project, measure, sprints, today, gap} = planning;
   const {iteration, unfinished} = sprint;
   const account = useAccount();
   const selection = useSheetSelection(unfinished, {startsTicked: true});
@@ -73,6 +74,9 @@ export function CloseSprintSheet({
       onClose={onClose}
       footer={
         <>
+          {(gap === 'loading' || gap === 'items') && (
+            <PartialNotice gap={gap} />
+          )}
           <BulkProgress />
           {unfinished.length > 0 && (
             <Button
