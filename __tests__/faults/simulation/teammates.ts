@@ -68,6 +68,7 @@ export function meanwhile(run, itemId, ...names) {
   const item = itemOnGitHub(run, itemId);
   if (item && run.roll(2)) {
     theirEdits[run.pick(names)](run, item);
+    run.model.ledger.noteTheirChanges();
   }
 }
 
@@ -83,6 +84,7 @@ const onSomeItem = edit => run => {
   );
   if (item) {
     edit(run, item);
+    run.model.ledger.noteTheirChanges();
   }
 };
 
