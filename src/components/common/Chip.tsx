@@ -1,13 +1,19 @@
 import clsx from 'clsx';
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Icon} from './Icon';
 import type {IconName} from './icons';
 import {Pressable} from './Pressable';
 import {Text} from './Text';
 
-interface ChipProps {
+export interface ChipProps {
   label: string;
   icon?: IconName;
+  leading?: ReactNode;
+  /** A figure after the label. */
+  detail?: string;
+  disabled?: boolean;
+  hint?: string;
   /** Given, the chip is a checkbox; otherwise it is a button. */
   selected?: boolean;
   onPress?(): void;
@@ -15,7 +21,17 @@ interface ChipProps {
   onRemove?(): void;
 }
 
-export function Chip({label, icon, selected, onPress, onRemove}: ChipProps) {
+export function Chip({
+  label,
+  icon,
+  leading,
+  detail,
+  disabled,
+  hint,
+  selected,
+  onPress,
+  onRemove,
+}: ChipProps) {
   const isToggle = selected !== undefined && !onRemove;
   const isTinted = selected ?? Boolean(onRemove);
   const tone = isTinted ? 'brand-ink' : 'ink-soft';
@@ -24,7 +40,8 @@ export function Chip({label, icon, selected, onPress, onRemove}: ChipProps) {
       role={isToggle ? 'checkbox' : 'button'}
       aria-checked={isToggle ? selected : undefined}
       aria-label={onRemove ? `Remove ${label}` : label}
-
+      accessibilityHint={hint}
+      disabled={disabled}
       onPress={() => (onRemove ?? onPress)?.()}
       className="min-h-11 min-w-11 max-w-full justify-center rounded-full py-1 active:opacity-60">
       <View
@@ -32,8 +49,10 @@ export function Chip({label, icon, selected, onPress, onRemove}: ChipProps) {
           'min-h-[34px] flex-row items-center justify-center gap-1.5 rounded-full border px-3.5',
           // The border tells a chosen chip to those who can't see its tint.
           isTinted ? 'border-brand bg-brand-tint' : 'border-line bg-card',
+          disabled && 'opacity-40',
         )}>
         {icon && <Icon name={icon} size={14} tone={tone} />}
+        {leading}
         <Text
           size="footnote"
           font="medium"
@@ -42,6 +61,11 @@ export function Chip({label, icon, selected, onPress, onRemove}: ChipProps) {
           className="shrink">
           {label}
         </Text>
+        {detail ? (
+          <Text size="footnote" tone={isTinted ? tone : 'ink-faint'}>
+            {detail}
+          </Text>
+        ) : null}
         {onRemove && <Icon name="x" size={14} tone={tone} />}
       </View>
     </Pressable>

@@ -118,7 +118,12 @@ function stateOf(content: Content): WantedState {
   return isClosed(content) && stateReason !== 'reopened' ? stateReason : 'open';
 }
 
-export const stateStep: ContentStep<{state: WantedState}> = defineStep({
+/** `original` is the issue that a duplicate repeats. */
+export type StateChange =
+  | {state: WantedState; original?: undefined}
+  | {state: 'duplicate'; original: Content};
+
+export const stateStep: ContentStep<StateChange> = defineStep({
   target: ({content}) => ({id: content.id, aspect: 'state'}),
 
   async plan(account, edit) {
@@ -128,7 +133,7 @@ export const stateStep: ContentStep<{state: WantedState}> = defineStep({
         ? edit.state
         : 'completed';
     // GitHub refuses to reopen what is open, so it is asked first.
-    if (stateOf(content) === state) {
+    if (stateOf(content) === state && !edit.original) {
       const fresh = await refreshContent(account, content);
       content = fresh.content;
       if (stateOf(content) === state) {
@@ -140,7 +145,7 @@ export const stateStep: ContentStep<{state: WantedState}> = defineStep({
       send: github =>
         state === 'open'
           ? sendReopening(github, content)
-          : sendClosing(github, content, state),
+          : sendClosing(github, content, state, edit.original?.id),
       isApplied: found => isClosed(found) === (state !== 'open'),
       async onStored(snapshot) {
         await placeInMyWork(account, snapshot);

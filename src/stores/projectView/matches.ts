@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import type {Entry} from '../../domain/project';
+import type {Entry, Project} from '../../domain/project';
 import {
   compileFilter,
   selectEntries,
@@ -11,6 +11,8 @@ import type {Problem} from '../../domain/query/compile';
 import {anticipate, completeValue} from '../../domain/query/suggestions';
 import {searchableText} from '../../domain/query/words';
 import {useDisplay} from '../preferences/displayStore';
+import {useAccount} from '../scope';
+import {useToday} from '../todayStore';
 import {useFilterAnswers, type FilterAnswers} from './filterAnswers';
 import {usePrecompute} from './usePrecompute';
 
@@ -19,15 +21,27 @@ export interface Matches extends Selection {
   remote: FilterAnswers;
 }
 
+/** For filtering one project's items outside its view. */
+export function useFilterContext(project: Project): FilterContext {
+  const {viewer, webUrl} = useAccount();
+  const today = useToday(({day}) => day);
+  return useMemo(
+    () => ({projects: [project], viewer: viewer.login, today, webUrl}),
+    [project, viewer.login, today, webUrl],
+  );
+}
+
 /** The entries that a filter lets through, in their order. */
 export function useMatches(
   entries: readonly Entry[],
   filter: Filter,
   context: FilterContext,
   isTyping: boolean,
+  {keepsClosed = false} = {},
 ): Matches {
   const {projects} = context;
-  const showClosed = useDisplay(({display}) => display.showClosed);
+  const showClosed =
+    useDisplay(({display}) => display.showClosed) || keepsClosed;
   usePrecompute(entries, isTyping ? searchableText : undefined);
   // An unfinished value still counts once the keyboard has gone, so that its hits stay.
   const query = useMemo(

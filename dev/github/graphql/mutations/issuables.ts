@@ -172,16 +172,25 @@ export const issuableMutations: Mutations = {
   removeLabelsFromLabelable: labeller(removing),
 
   closeIssue: (
-    input: {issueId: string; stateReason?: CloseReason | null},
+    input: {
+      issueId: string;
+      stateReason?: CloseReason | null;
+      duplicateIssueId?: string | null;
+    },
     call,
-  ) => ({
-    issue: setState(
-      call,
-      input.issueId,
-      'Issue',
-      input.stateReason ?? 'COMPLETED',
-    ),
-  }),
+  ) => {
+    const {issueId, stateReason, duplicateIssueId} = input;
+    const original = duplicateIssueId
+      ? load<Issue>(call, duplicateIssueId, 'Issue')
+      : undefined;
+    if (original && (stateReason !== 'DUPLICATE' || original.id === issueId)) {
+      throw unprocessable(
+        'The issue cannot be marked as a duplicate of that one',
+      );
+    }
+    const issue = setState(call, issueId, 'Issue', stateReason ?? 'COMPLETED');
+    return {issue: Object.assign(issue, {duplicateOf: original})};
+  },
   reopenIssue: (input: {issueId: string}, call) => ({
     issue: setState(call, input.issueId, 'Issue', 'REOPENED'),
   }),

@@ -77,6 +77,8 @@ const ISSUABLE_QUALIFIERS: Qualifiers<Issuable> = new Map([
     ],
     label: ({labels}) => labels.map(({name}) => name),
     milestone: ({milestone}) => (milestone ? [milestone.title] : []),
+    project: ({items}) =>
+      items.map(({project}) => `${project.owner.login}/${project.number}`),
     'review-requested': issuable =>
       logins(
         reviewersOf(issuable).flatMap(reviewer =>

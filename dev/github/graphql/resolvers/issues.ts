@@ -17,6 +17,8 @@ export const Issue: Resolvers<Model.Issue> = {
     {linkedPulls},
     {includeClosedPrs}: {includeClosedPrs: boolean},
   ) => linkedPulls.filter(({state}) => includeClosedPrs || state !== 'CLOSED'),
+  duplicateOf: ({stateReason, duplicateOf}) =>
+    stateReason === 'DUPLICATE' ? duplicateOf : null,
   subIssuesSummary: ({subIssues}) => {
     const total = subIssues.length;
     const completed = total - countOpen(subIssues);

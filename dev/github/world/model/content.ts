@@ -74,6 +74,7 @@ export type CloseReason = 'COMPLETED' | 'NOT_PLANNED' | 'DUPLICATE';
 export interface Issue extends Entity<'Issue'>, IssuableParts {
   state: 'OPEN' | 'CLOSED';
   stateReason: CloseReason | 'REOPENED' | null;
+  duplicateOf?: Issue;
   issueType: IssueType | null;
   parent: Issue | null;
   subIssues: Issue[];

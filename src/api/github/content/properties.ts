@@ -54,11 +54,13 @@ export const sendClosing = (
   github: GitHubClient,
   {id, kind}: Content,
   reason: CloseReason = 'completed',
+  duplicateIssueId?: string,
 ) =>
   kind === 'issue'
     ? sendChange(github, CloseIssueDocument, {
         issueId: id,
         stateReason: CLOSE_REASONS[reason],
+        duplicateIssueId,
       })
     : sendChange(github, ClosePullRequestDocument, {pullRequestId: id});
 

@@ -11,7 +11,6 @@ import {
   type Criterion,
 } from '../../../domain/projectView/criteria';
 import type {Choice} from '../../../domain/projectView/viewConfig';
-import type {ItemView} from '../../../stores/projectView/itemView';
 import {useAccount} from '../../../stores/scope';
 import {
   Avatar,
@@ -20,9 +19,10 @@ import {
   Picker,
   type PickerOption,
 } from '../../common';
+import type {FilterSource} from './types';
 
 interface ChoicePickerProps {
-  view: ItemView;
+  view: FilterSource;
   criterion: Criterion;
   chosen: Choice[];
   isRequired?: boolean;
@@ -31,7 +31,7 @@ interface ChoicePickerProps {
 }
 
 export const useOffers = (
-  {scope, entries, context}: ItemView,
+  {scope, entries, context}: FilterSource,
   criterion: Criterion,
 ) =>
   useMemo(

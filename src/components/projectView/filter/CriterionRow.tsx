@@ -5,12 +5,12 @@ import {
   type Criterion,
 } from '../../../domain/projectView/criteria';
 import type {Choice} from '../../../domain/projectView/viewConfig';
-import type {ItemView} from '../../../stores/projectView/itemView';
 import {Badge, LabelBadge, OptionBadge, Row} from '../../common';
 import {ChoicePicker, useOffers} from './ChoicePicker';
+import type {FilterSource} from './types';
 
 interface CriterionRowProps {
-  view: ItemView;
+  view: FilterSource;
   criterion: Criterion;
   chosen: Choice[];
   onPick(choices: Choice[]): void;

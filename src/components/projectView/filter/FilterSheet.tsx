@@ -15,12 +15,7 @@ import {
 } from '../../../domain/projectView/viewConfig';
 import {anticipate} from '../../../domain/query/suggestions';
 import {capitalized, countOf, withCommas} from '../../../domain/text';
-import type {ItemView} from '../../../stores/projectView/itemView';
 import {useMatches} from '../../../stores/projectView/matches';
-import {
-  useViewStates,
-  viewStateIn,
-} from '../../../stores/projectView/viewStateStore';
 import {
   Button,
   ButtonRow,
@@ -34,6 +29,7 @@ import {
 import {CriterionRow} from './CriterionRow';
 import {QueryNotices} from './QueryNotices';
 import {UpdatedRow} from './UpdatedRow';
+import type {FilterSource} from './types';
 
 interface ToggleChipsProps<Value> {
   title: string;
@@ -74,18 +70,21 @@ function ToggleChips<Value extends string>({
   );
 }
 
+interface FilterSheetProps {
+  view: FilterSource;
+  filter: Filter;
+  onApply(filter: Filter): void;
+  onClose(): void;
+}
+
 export function FilterSheet({
   view,
+  filter,
+  onApply,
   onClose,
-}: {
-  view: ItemView;
-  onClose(): void;
-}) {
+}: FilterSheetProps) {
   const {scope, entries, context} = view;
-  const changeFilter = useViewStates(state => state.changeFilter);
-  const [draft, setDraft] = useState(
-    useViewStates(all => viewStateIn(all, scope).filter),
-  );
+  const [draft, setDraft] = useState(filter);
   const [isTyping, setIsTyping] = useState(false);
   const found = useMatches(entries, useDeferredValue(draft), context, isTyping);
   const count = found.matches.length;
@@ -94,7 +93,7 @@ export function FilterSheet({
     setDraft(current => ({...current, ...changes}));
   const reset = () => {
     setDraft(EMPTY_FILTER);
-    changeFilter(scope, EMPTY_FILTER);
+    onApply(EMPTY_FILTER);
   };
   const apply = () => {
     // Applies what was counted, which leaves out a term that is still being typed.
@@ -102,7 +101,7 @@ export function FilterSheet({
       isTyping && draft.isTyped
         ? anticipate(draft.query, {...context, entries})
         : draft.query;
-    changeFilter(scope, {...draft, query});
+    onApply({...draft, query});
     onClose();
   };
 

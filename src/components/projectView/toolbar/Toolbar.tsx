@@ -4,6 +4,10 @@ import {useWindowDimensions, View} from 'react-native';
 import {disabledText} from '../../../domain/disabledReason';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {useSelection} from '../../../stores/projectView/selectionStore';
+import {
+  useViewStates,
+  viewStateIn,
+} from '../../../stores/projectView/viewStateStore';
 import {useIsWide} from '../../../theme';
 import {IconButton} from '../../common';
 import {useScreenWidth} from '../../layout';
@@ -21,6 +25,18 @@ const TOP_BAR_WIDTH = 750;
 export function useIsToolbarOnTop(): boolean {
   const width = useScreenWidth();
   return useIsWide() && width >= TOP_BAR_WIDTH;
+}
+
+function ViewFilterSheet({view, onClose}: {view: ItemView; onClose(): void}) {
+  const changeFilter = useViewStates(state => state.changeFilter);
+  return (
+    <FilterSheet
+      view={view}
+      filter={useViewStates(all => viewStateIn(all, view.scope).filter)}
+      onApply={filter => changeFilter(view.scope, filter)}
+      onClose={onClose}
+    />
+  );
 }
 
 export function Toolbar({view}: {view: ItemView}) {
@@ -61,7 +77,7 @@ export function Toolbar({view}: {view: ItemView}) {
         hint={disabledText(disabledReason)}
         onPress={() => select(scopeKey, [])}
       />
-      {sheet === 'filter' && <FilterSheet view={view} onClose={close} />}
+      {sheet === 'filter' && <ViewFilterSheet view={view} onClose={close} />}
       {sheet === 'save' && <SaveViewSheet view={view} onClose={close} />}
     </View>
   );
