@@ -1,5 +1,8 @@
 import {fetchContentRows} from '../../src/api/github/content/contentRows';
-import {fetchPersonalProjects} from '../../src/api/github/project/directory';
+import {
+  fetchPersonalProjects,
+  fetchProjectId,
+} from '../../src/api/github/project/directory';
 import {
   fetchProjectStamp,
   fetchReadableIds,
@@ -21,13 +24,17 @@ test('a new project has a status field and a view, and is listed with its count'
     description: '',
     readme: '',
   });
-  expect(project.views).toHaveLength(1);
+  expect(project.views).toMatchObject([{number: 1}]);
+  expect(
+    await fetchProjectId(github, viewer.login.toLowerCase(), project.number),
+  ).toBe(project.id);
   expect(project.views[0].visibleFields.map(({name}) => name)).toEqual(
     expect.arrayContaining(['Title', 'Assignees', 'Status']),
   );
 
   const issue = await scratch.addIssue();
   const item = await scratch.addItem(project, issue);
+  expect(item.databaseId).toMatch(/^\d+$/);
   const listed = expect.objectContaining({id: project.id, itemCount: 1});
   await onceCaughtUp(async () => {
     expect(await fetchPersonalProjects(github)).toContainEqual(listed);

@@ -19,7 +19,7 @@ test.each([
   ['[that](../pull/12)', 'that', 'orbit/app'],
 ])('%j refers to an issue', (body, text, repository) => {
   expect(linksOf(body)).toMatchObject([
-    {text, reference: {repository, number: 12}},
+    {text, target: {kind: 'item', repository, number: 12}},
   ]);
 });
 

@@ -71,6 +71,7 @@ export function createDevice(github, {serviceUrl} = {}) {
     database: breakable(createMemoryDatabase(loadEngine)),
     connectivity: createSwitch(),
     lifecycle: createSwitch(),
+    links: {subscribe: () => () => {}},
     clipboard: {copy: jest.fn()},
     browser: {open: jest.fn(async () => {}), close: jest.fn()},
     sharing: {share: jest.fn(async () => {})},

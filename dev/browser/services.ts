@@ -31,12 +31,29 @@ const sharing: Services['sharing'] = {
     'share' in navigator ? navigator.share(link) : clipboard.copy(link.url),
 };
 
+/** An address after the page's `#` stands in for one that another app sent. */
+const links: Services['links'] = {
+  subscribe(listener) {
+    function take() {
+      const url = location.hash.slice(1);
+      if (url) {
+        history.replaceState(null, '', location.pathname + location.search);
+        listener(url);
+      }
+    }
+    take();
+    window.addEventListener('hashchange', take);
+    return () => window.removeEventListener('hashchange', take);
+  },
+};
+
 export const browserServices = (addresses: Addresses): Services => ({
   addresses,
   ...createStorage(),
   keyValueStore,
   connectivity,
   lifecycle,
+  links,
   clipboard,
   browser,
   sharing,

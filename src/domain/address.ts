@@ -44,3 +44,24 @@ export const isLoopback = (url: string): boolean =>
 /** A host's web address as people write it. On loopback, http goes without saying. */
 export const hostLabel = (webUrl: string): string =>
   webUrl.replace(isLoopback(webUrl) ? 'http://' : 'https://', '');
+
+function decoded(text: string): string {
+  const spaced = text.replaceAll('+', ' ');
+  try {
+    return decodeURIComponent(spaced);
+  } catch {
+    // A chat app may have decoded it already, leaving a lone "%".
+    return spaced;
+  }
+}
+
+/** An address's query parameters, by name. */
+export function queryOf(address: string): Map<string, string> {
+  const query = /^[^?#]*\?([^#]*)/.exec(address)?.[1] ?? '';
+  return new Map(
+    query.split('&').map(pair => {
+      const [name = '', ...value] = pair.split('=');
+      return [decoded(name), decoded(value.join('='))];
+    }),
+  );
+}

@@ -1,3 +1,6 @@
+import type {FilesTarget, ProjectTarget, SideItem} from './links/linkTarget';
+import type {ViewScope} from './projectView/viewConfig';
+
 /** A row of one of the lists that previous and next step through. */
 export type ListRow = {list: string; key: string};
 
@@ -7,10 +10,14 @@ export type ItemParams = (
   /** The project that the person came from. */
   projectId?: string;
   row?: ListRow;
+  /** The anchor of a comment to scroll to. */
+  comment?: string;
 };
 
 /** Screens that cover the tabs. */
 export type StackRoutes = {
+  Search: {text?: string};
+  Link: ProjectTarget | FilesTarget;
   SavedViews: undefined;
   Item: ItemParams;
   Editor:
@@ -31,7 +38,7 @@ export type StackRoutes = {
 export type Routes = StackRoutes & {
   MyWork: undefined;
   Projects: undefined;
-  Project: {projectId: string};
+  Project: {projectId: string; item?: SideItem};
   Followed: undefined;
 };
 
@@ -40,3 +47,8 @@ export type Destination<Names extends keyof Routes = keyof Routes> = {
     ? [name: Name, params?: Routes[Name]]
     : [name: Name, params: Routes[Name]];
 }[Names];
+
+export const destinationOf = (scope: ViewScope): Destination =>
+  scope.kind === 'project'
+    ? ['Project', {projectId: scope.projectId}]
+    : ['Followed'];

@@ -6,6 +6,7 @@ import {SystemDatePicker} from './datePicker';
 import {haptics} from './haptics';
 import {keyValueStore} from './keyValueStore';
 import {lifecycle} from './lifecycle';
+import {links} from './links';
 import {secureStore} from './secureStore';
 import type {Services} from './services';
 import {sharing} from './sharing';
@@ -17,6 +18,7 @@ export const deviceServices: Omit<Services, 'addresses' | 'billing'> = {
   keyValueStore,
   connectivity,
   lifecycle,
+  links,
   clipboard,
   browser,
   sharing,

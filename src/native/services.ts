@@ -7,6 +7,7 @@ import type {DatePicker} from './datePicker';
 import type {Haptics} from './haptics';
 import type {KeyValueStore} from './keyValueStore';
 import type {Lifecycle} from './lifecycle';
+import type {Links} from './links';
 import type {SecureStore} from './secureStore';
 import type {Sharing} from './sharing';
 
@@ -25,6 +26,7 @@ export interface Services {
   keyValueStore: KeyValueStore;
   connectivity: Connectivity;
   lifecycle: Lifecycle;
+  links: Links;
   clipboard: Clipboard;
   browser: Browser;
   sharing: Sharing;

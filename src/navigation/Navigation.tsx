@@ -7,6 +7,7 @@ import {
 import {useEffect, useMemo, useState} from 'react';
 import {DoubleTapGuard, OverlayHost} from '../components/common';
 import {RouterContext, Toasts} from '../components/layout';
+import {IncomingLink} from '../components/links';
 import {usePane} from '../stores/navigation/paneStore';
 import {usePlace} from '../stores/navigation/placeStore';
 import {preloadPreferences} from '../stores/preferences/preload';
@@ -59,6 +60,7 @@ export function Navigation() {
   const router = useMemo(() => createRouter(app), [app]);
   const theme = THEMES[useScheme()];
   const initialState = useInitialState();
+  const [isReady, setIsReady] = useState(false);
   const keepPlace = usePlace(state => state.keep);
   const closePane = usePane(pane => pane.close);
   useEffect(() => closePane, [closePane]);
@@ -71,6 +73,7 @@ export function Navigation() {
       ref={navigationRef}
       theme={theme}
       initialState={initialState}
+      onReady={() => setIsReady(true)}
       onStateChange={state => {
         closeStrayPane(app);
         keepPlace(placeIn(state));
@@ -80,6 +83,7 @@ export function Navigation() {
         <DoubleTapGuard>
           <OverlayHost renderAbove={renderToasts}>
             <RootStack />
+            {isReady && <IncomingLink />}
           </OverlayHost>
         </DoubleTapGuard>
       </RouterContext>

@@ -7,10 +7,12 @@ import {EditorScreen} from '../screens/EditorScreen';
 import {FilesScreen} from '../screens/FilesScreen';
 import {ItemScreen} from '../screens/ItemScreen';
 import {LicencesScreen} from '../screens/LicencesScreen';
+import {LinkScreen} from '../screens/LinkScreen';
 import {OverviewScreen} from '../screens/OverviewScreen';
 import {PaywallScreen} from '../screens/PaywallScreen';
 import {PrivacyScreen} from '../screens/PrivacyScreen';
 import {SavedViewsScreen} from '../screens/SavedViewsScreen';
+import {SearchScreen} from '../screens/SearchScreen';
 import {SettingsScreen} from '../screens/SettingsScreen';
 import {SprintScreen} from '../screens/SprintScreen';
 import {useReceiptDelivery} from '../stores/automation';
@@ -31,6 +33,8 @@ export function RootStack() {
     <>
       <Stack.Navigator screenLayout={inScene} screenOptions={useStackOptions()}>
         <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen name="Link" component={LinkScreen} />
         <Stack.Screen name="SavedViews" component={SavedViewsScreen} />
         <Stack.Screen name="Item" component={ItemScreen} />
         <Stack.Screen name="Files" component={FilesScreen} />

@@ -5,6 +5,7 @@ import {SafeFrame} from '../components/layout';
 import {SignInScreen} from '../screens/SignInScreen';
 import {useSession} from '../stores/auth/sessionStore';
 import {useSignIn} from '../stores/auth/signInStore';
+import {useIncomingLink} from '../stores/links/incomingLink';
 import {AccountContext, type Account} from '../stores/scope';
 import {LaunchPicture} from './LaunchPicture';
 import {Navigation} from './Navigation';
@@ -34,6 +35,8 @@ export function SessionGate() {
   const account = useSession(state => state.account);
   const failure = useSession(state => state.failure);
   const restore = useSession(state => state.restore);
+  // Listens from the launch on, so that a link outlasts signing in.
+  useIncomingLink(state => state.clear);
 
   useEffect(() => {
     restore();

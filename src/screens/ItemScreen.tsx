@@ -15,6 +15,8 @@ import {useNumberedContent} from '../stores/content/numberedContent';
 import {useShownContent} from '../stores/content/shownContent';
 import {useSteps, type Steps} from '../stores/navigation/itemLists';
 import {useResource} from '../stores/resource';
+import {useAccount} from '../stores/scope';
+import {noteRecent} from '../stores/search/recentItems';
 
 function Item({params, steps}: {params: ItemParams; steps?: Steps}) {
   const {goBack} = useRouter();
@@ -25,6 +27,14 @@ function Item({params, steps}: {params: ItemParams; steps?: Steps}) {
   );
   const detail = useResource(contentDetail, contentId);
 
+  const account = useAccount();
+  const shownId = content?.id;
+  useEffect(() => {
+    if (shownId) {
+      noteRecent(account, shownId);
+    }
+  }, [account, shownId]);
+
   const mustLeave = useIsScreenFocused() && isDraftGone;
   useEffect(() => {
     if (mustLeave) {
@@ -33,7 +43,14 @@ function Item({params, steps}: {params: ItemParams; steps?: Steps}) {
   }, [mustLeave, goBack]);
 
   if (content && !(detail.failure && isNoAccess(detail.failure))) {
-    return <ItemDetail key={content.id} content={content} steps={steps} />;
+    return (
+      <ItemDetail
+        key={content.id}
+        content={content}
+        steps={steps}
+        comment={params.comment}
+      />
+    );
   }
   const name = isById ? 'Item' : `${params.repository} #${params.number}`;
   return (

@@ -1,11 +1,13 @@
 import {OverviewButton} from '../components/planning';
+import {useSideItem} from '../components/links';
 import {FollowStar} from '../components/project';
 import {ProjectView} from '../components/projectView';
 import {useProjectSummary} from '../stores/projectItem/sync/projectItems';
 import {type ScreenProps} from '../components/layout';
 
 export function ProjectScreen({route}: ScreenProps<'Project'>) {
-  const {projectId} = route.params;
+  const {projectId, item} = route.params;
+  useSideItem(item);
   const project = useProjectSummary(projectId);
   return (
     <ProjectView

@@ -2,6 +2,7 @@ import {EmptyState, FailureNotice, Skeleton, Text} from '../components/common';
 import {Screen, ScrollBody, useRouter} from '../components/layout';
 import {AfterClaim, SavedViewList} from '../components/projectView';
 import type {SavedView} from '../domain/projectView/viewConfig';
+import {destinationOf} from '../domain/routes';
 import {
   useSavedViews,
   useViewsByName,
@@ -16,11 +17,7 @@ function SavedViews() {
 
   function open(view: SavedView) {
     showSavedView(view);
-    if (view.scope.kind === 'project') {
-      openScreen('Project', {projectId: view.scope.projectId});
-    } else {
-      openScreen('Followed');
-    }
+    openScreen(...destinationOf(view.scope));
   }
 
   if (!isLoaded) {

@@ -3,6 +3,7 @@ import type {Content} from '../domain/content';
 import {toFailure, type Failure} from '../domain/failure';
 import {chunksOf} from '../domain/lists';
 import type {Project, ProjectItem} from '../domain/project';
+import {searchTextOf} from '../domain/search/searchText';
 import type {Database, SqlStatement} from '../native/database';
 import {
   CACHE_CAP,
@@ -61,6 +62,8 @@ const keyOf = (kind: Kind, id: string) => `${kind} ${id}`;
 export interface Cache {
   read<K extends Kind>(kind: K, ids: readonly string[]): Promise<Cached[K][]>;
   itemsOfContent(contentId: string): Promise<ProjectItem[]>;
+  /** The most lately updated contents whose search text holds every word. */
+  searchContents(words: string[], limit: number): Promise<Content[]>;
   write<K extends Kind>(kind: K, value: Cached[K]): void;
   remove(kind: Kind, id: string): void;
   /** Removes a project's items, and the contents that nothing else names. */
@@ -78,11 +81,16 @@ const SCHEMA: SqlStatement[] = [
   [
     `CREATE TABLE IF NOT EXISTS entries (
        kind TEXT NOT NULL, id TEXT NOT NULL, content_id TEXT, json TEXT NOT NULL,
-       PRIMARY KEY (kind, id))`,
+       updated_at TEXT, search TEXT, PRIMARY KEY (kind, id))`,
   ],
   [
     `CREATE INDEX IF NOT EXISTS entries_by_content ON entries (content_id)
      WHERE content_id IS NOT NULL`,
+  ],
+  // Search scans this alone. FTS5 is off in the native builds, and sql.js lacks it.
+  [
+    `CREATE INDEX IF NOT EXISTS entries_by_update ON entries (updated_at, search)
+     WHERE search IS NOT NULL`,
   ],
 ];
 
@@ -93,7 +101,15 @@ function statementsFor(changes: Change[]): SqlStatement[] {
   for (const {kind, id, value} of changes) {
     if (value) {
       const contentId = ('contentId' in value && value.contentId) || null;
-      rows.push([kind, id, contentId, JSON.stringify(value)]);
+      const content = kind === 'content' ? (value as Content) : null;
+      rows.push([
+        kind,
+        id,
+        contentId,
+        JSON.stringify(value),
+        content?.updatedAt ?? null,
+        content && searchTextOf(content),
+      ]);
     } else {
       statements.push([
         'DELETE FROM entries WHERE kind = ? AND id = ?',
@@ -102,7 +118,7 @@ function statementsFor(changes: Change[]): SqlStatement[] {
     }
   }
   if (rows.length > 0) {
-    const slots = rows.map(() => '(?, ?, ?, ?)').join();
+    const slots = rows.map(() => '(?, ?, ?, ?, ?, ?)').join();
     statements.push([
       `INSERT OR REPLACE INTO entries VALUES ${slots}`,
       rows.flat(),
@@ -198,6 +214,18 @@ export function createCacheFile(database: Database) {
       ] as Cached[K][];
     }
 
+    async function searchContents(words: string[], limit: number) {
+      const found = await select<Content>(
+        `rowid IN (SELECT rowid FROM entries WHERE search IS NOT NULL
+           ${' AND instr(search, ?)'.repeat(words.length)}
+           ORDER BY updated_at DESC LIMIT ${limit})`,
+        words,
+      );
+      return found.sort(
+        (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
+      );
+    }
+
     /** What fails to be stored stays unsaved, with everything after it. */
     async function save(): Promise<void> {
       while (unsaved.size > 0 && !signal.aborted) {
@@ -236,6 +264,7 @@ export function createCacheFile(database: Database) {
 
     return {
       read,
+      searchContents,
       itemsOfContent: contentId => select('content_id = ?', [contentId]),
       write: (kind, value) => note({kind, id: value.id, value}),
       remove: (kind, id) => note({kind, id}),

@@ -86,10 +86,6 @@ export function driveApp(page, github, url) {
     async goOnline() {
       await context.setOffline(false);
       await context.unroute(ownFiles);
-      // Chromium's emulation doesn't tell a page that was loaded offline.
-      await page.evaluate(
-        "navigator.connection.dispatchEvent(new Event('change'))",
-      );
     },
 
     async expectAccessible() {

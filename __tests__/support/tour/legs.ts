@@ -15,7 +15,7 @@ const GRAPHQL = '/api/graphql';
  * Each text field that shows at a stop is also tried above a keyboard.
  */
 export const LEGS = {
-  async 'signing in and the tabs'({app, github, stop, tap}) {
+  async 'signing in and the tabs'({app, github, page, stop, tap}) {
     await app.open();
     await stop('Welcome', 'Sign in');
     await tap('Use a token');
@@ -28,6 +28,10 @@ export const LEGS = {
     await tap('Retry');
     await app.approve();
     await stop('My Work', LONG_TITLE);
+    await tap(/^Search$/);
+    await page.getByRole('textbox').fill('e');
+    await stop('Search', 'Search GitHub');
+    await tap(/^Back$/);
     await app.openTab('Followed');
     await stop('Followed, empty', 'Browse projects');
     await app.openTab('Projects');

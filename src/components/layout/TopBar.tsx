@@ -5,11 +5,16 @@ import {IconButton, Mark, PINNED_TEXT_SCALE, Text} from '../common';
 import {usePaneFrame} from './pane';
 import {useRouter} from './router';
 
-/** The two screens that are no tab: in the top bar on phones, else in the rail. */
+/** The screens that are no tab: in the top bar on phones, else in the rail. */
 export function AppShortcuts() {
   const {openScreen} = useRouter();
   return (
     <>
+      <IconButton
+        icon="search"
+        label="Search"
+        onPress={() => openScreen('Search', {})}
+      />
       <IconButton
         icon="bookmark"
         label="Saved Views"

@@ -1,25 +1,19 @@
 import {useCallback, useContext} from 'react';
-import {toFailure} from '../../domain/failure';
 import type {Link} from '../../domain/markdown/nodes';
-import {useServices} from '../../stores/scope';
-import {useToasts} from '../../stores/toastStore';
-import {useRouter} from '../layout';
+import {useOpenInBrowser, useOpenTarget} from '../links';
 import {JumpContext} from './anchors';
 import {MarkdownContext} from './context';
 
-/** Opens anchors, issues and pull requests in the app, and the rest in its browser. */
+/** Opens anchors, items and projects in the app, and the rest in its browser. */
 export function useOpenLink(): (link: Link) => void {
-  const {openScreen} = useRouter();
-  const {browser} = useServices();
-  const showFailure = useToasts(state => state.showFailure);
+  const openTarget = useOpenTarget();
+  const browse = useOpenInBrowser();
   const jumpTo = useContext(JumpContext);
   const page = useContext(MarkdownContext).url?.split('#')[0];
   return useCallback(
-    ({url, reference, anchor}) => {
-      const browse = (address: string) =>
-        browser.open(address).catch(error => showFailure(toFailure(error)));
-      if (reference) {
-        openScreen('Item', reference);
+    ({url, target, anchor}) => {
+      if (target) {
+        openTarget(target);
       } else if (anchor === undefined) {
         browse(url);
       } else if (!jumpTo(anchor) && page) {
@@ -27,6 +21,6 @@ export function useOpenLink(): (link: Link) => void {
         browse(page + url);
       }
     },
-    [browser, showFailure, openScreen, jumpTo, page],
+    [browse, openTarget, jumpTo, page],
   );
 }

@@ -4,14 +4,37 @@ import {useMemo, useRef, useState} from 'react';
 import {View, type ScrollViewProps} from 'react-native';
 import {toggled} from '../../domain/lists';
 import {
+  useFollowedIds,
+  useFollows,
+} from '../../stores/preferences/followsStore';
+import {useOpenedProjects} from '../../stores/project/openedProjects';
+import {
   allProjectsIn,
   type ProjectDirectory,
 } from '../../stores/project/projectDirectory';
 import {MissingOrganization} from '../auth';
-import {CardSlice, EmptyState, SearchField, SectionLabel} from '../common';
+import {
+  CardSlice,
+  EmptyState,
+  SearchField,
+  SectionLabel,
+  useIsScreenFocused,
+} from '../common';
 import {COLUMN, PAGE_LIST} from '../layout';
 import {ClosedProjectsToggle, DirectoryEntry} from './DirectoryEntry';
 import {directoryRows, type DirectoryRow} from './directoryRows';
+
+/** The follows as of the last visit or search, so that a row doesn't jump from under its star. */
+function useEarlierFollows(query: string): string[] {
+  const ids = useFollowedIds();
+  const isLoaded = useFollows(state => state.isLoaded);
+  const moment = [useIsScreenFocused(), isLoaded, query].join();
+  const [held, setHeld] = useState({moment, ids});
+  if (held.moment !== moment) {
+    setHeld({moment, ids});
+  }
+  return held.ids;
+}
 
 interface DirectoryListProps extends Pick<ScrollViewProps, 'refreshControl'> {
   directory: ProjectDirectory;
@@ -20,14 +43,16 @@ interface DirectoryListProps extends Pick<ScrollViewProps, 'refreshControl'> {
 export function DirectoryList({directory, refreshControl}: DirectoryListProps) {
   const [query, setQuery] = useState('');
   const [unfolded, setUnfolded] = useState<string[]>([]);
+  const opened = useOpenedProjects(directory);
+  const followedIds = useEarlierFollows(query);
   const rows = useMemo(
-    () => directoryRows(directory, query, unfolded),
-    [directory, query, unfolded],
+    () => directoryRows(directory, query, unfolded, {opened, followedIds}),
+    [directory, query, unfolded, opened, followedIds],
   );
   const list = useRef<FlashListRef<DirectoryRow>>(null);
   useScrollToTop(list);
 
-  if (allProjectsIn(directory).length === 0) {
+  if (allProjectsIn(directory).length + opened.length === 0) {
     return (
       <EmptyState
         icon="square-kanban"
@@ -75,7 +100,7 @@ export function DirectoryList({directory, refreshControl}: DirectoryListProps) {
         <EmptyState
           icon="search"
           title="No matching projects"
-          detail="Try another part of the name."
+          detail="Try another part of its name, or its owner’s."
         />
       ) : (
         <FlashList

@@ -1,9 +1,7 @@
 import {disabledText, type DisabledReason} from '../../domain/disabledReason';
 import type {ProjectSummary} from '../../domain/project';
-import {
-  allProjectsIn,
-  projectDirectory,
-} from '../../stores/project/projectDirectory';
+import {useAllProjects} from '../../stores/project/openedProjects';
+import {projectDirectory} from '../../stores/project/projectDirectory';
 import {useResource} from '../../stores/resource';
 import {Icon, Picker, type PickerOption, type PickerProps} from '../common';
 
@@ -68,7 +66,8 @@ export function DirectoryPicker({
     projectDirectory,
     null,
   );
-  const listed = data && (onlyPersonal ? data.personal : allProjectsIn(data));
+  const all = useAllProjects();
+  const listed = onlyPersonal ? data?.personal : all;
   return (
     <ProjectPicker
       emptyText="There is no other project that you can add to"

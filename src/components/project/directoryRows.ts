@@ -1,5 +1,7 @@
+import {union} from '../../domain/lists';
 import type {ProjectSummary} from '../../domain/project';
-import {fold, sortedByName} from '../../domain/text';
+import {hasWords, searchWordsOf} from '../../domain/search/searchText';
+import {sortedByName} from '../../domain/text';
 import type {ProjectDirectory} from '../../stores/project/projectDirectory';
 
 type CardRow =
@@ -16,24 +18,37 @@ const projectRow = (project: ProjectSummary): CardRow => ({
   project,
 });
 
+const withFirst = <Value>(all: Value[], isFirst: (value: Value) => boolean) => [
+  ...all.filter(isFirst),
+  ...all.filter(value => !isFirst(value)),
+];
+
+interface OwnChoices {
+  /** The projects that links have opened. */
+  opened?: ProjectSummary[];
+  followedIds?: readonly string[];
+}
+
 /**
- * A section for each owner that has projects. Closed ones stay behind a row
- * until its key is in `unfolded`, or a search finds them.
+ * A section for each owner, with followed projects and their owners first. Closed ones
+ * stay behind a row until its key is in `unfolded`, or a search finds them.
  */
 export function directoryRows(
   {personal, organizations}: ProjectDirectory,
   query: string,
   unfolded: readonly string[],
+  {opened = [], followedIds = []}: OwnChoices = {},
 ): DirectoryRow[] {
-  const words = fold(query).split(/\s+/).filter(Boolean);
-  const isWanted = ({title}: ProjectSummary) => {
-    const text = fold(title);
-    return words.every(word => text.includes(word));
-  };
+  const words = searchWordsOf(query);
+  const isWanted = ({title, ownerLogin}: ProjectSummary) =>
+    hasWords(words, title, ownerLogin);
+  const isFollowed = ({id}: ProjectSummary) => followedIds.includes(id);
+  const isFolded = (project: ProjectSummary) =>
+    project.closed && !isFollowed(project);
 
   function cardOf(owner: string, projects: ProjectSummary[]): CardRow[] {
-    const open = projects.filter(project => !project.closed).map(projectRow);
-    const closed = projects.filter(project => project.closed).map(projectRow);
+    const open = projects.filter(project => !isFolded(project)).map(projectRow);
+    const closed = projects.filter(isFolded).map(projectRow);
     if (words.length > 0 || closed.length === 0) {
       return [...open, ...closed];
     }
@@ -61,10 +76,21 @@ export function directoryRows(
     return card.length > 0 ? [{type: 'owner', key, title}, ...card] : [];
   }
 
-  return [
-    ...sectionOf('viewer', 'Personal', personal),
-    ...sortedByName(organizations, ({login}) => login).flatMap(
-      ({login, projects}) => sectionOf(`@${login}`, login, projects),
-    ),
+  const others = [
+    ...organizations.flatMap(({projects}) => projects),
+    ...opened,
   ];
+  const logins = union(others.map(({ownerLogin}) => ownerLogin));
+  const sections = [
+    {key: 'viewer', title: 'Personal', projects: personal},
+    ...sortedByName(logins, login => login).map(login => ({
+      key: `@${login}`,
+      title: login,
+      projects: others.filter(({ownerLogin}) => ownerLogin === login),
+    })),
+  ];
+  return withFirst(sections, ({projects}) => projects.some(isFollowed)).flatMap(
+    ({key, title, projects}) =>
+      sectionOf(key, title, withFirst(projects, isFollowed)),
+  );
 }

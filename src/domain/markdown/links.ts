@@ -1,10 +1,10 @@
 import uri from 'fast-uri';
 import {parseWebAddress} from '../address';
-import {parseReference} from '../content/reference';
+import {linkTargetOf} from '../links/linkTarget';
 import type {Link, Origin} from './nodes';
 
 const HAS_SCHEME = /^[a-z][a-z\d+.-]*:/i;
-const MAY_BE_ISSUE = /\/(?:issues|pull)\/\d/i;
+const MAY_HAVE_SCREEN = /\/(?:issues|pull|projects)\/\d/i;
 
 /** Where an address in a body leads. Only http, https and mailto lead anywhere. */
 export function resolveLink(
@@ -26,12 +26,8 @@ export function resolveLink(
   if (!parseWebAddress(url)) {
     return undefined;
   }
-  const found = MAY_BE_ISSUE.test(url)
-    ? parseReference(url, githubUrl)
-    : undefined;
-  return found?.repository
-    ? {url, reference: {repository: found.repository, number: found.number}}
-    : {url};
+  const target = MAY_HAVE_SCREEN.test(url) && linkTargetOf(url, githubUrl);
+  return target ? {url, target} : {url};
 }
 
 function resolveAgainst(page: string, href: string): string {

@@ -1,4 +1,4 @@
-import type {Reference} from '../content/reference';
+import type {LinkTarget} from '../links/linkTarget';
 
 /** Where a body was written, which gives "#12" and relative links a meaning. */
 export interface Origin {
@@ -9,8 +9,8 @@ export interface Origin {
 
 export interface Link {
   url: string;
-  /** Set where the link leads to an issue or pull request. */
-  reference?: Required<Reference>;
+  /** Set where the app has a screen for it. */
+  target?: LinkTarget;
   /** Set where it leads to a place in the same body. `url` is then only "#…". */
   anchor?: string;
 }

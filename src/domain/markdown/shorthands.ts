@@ -56,7 +56,7 @@ function readWord(word: string, origin: Origin): Reading {
     parseReference(word, origin.githubUrl) ?? {};
   const url = `${origin.githubUrl}/${repository}/issues/${number}`;
   return repository && number
-    ? {link: {url, reference: {repository, number}}}
+    ? {link: {url, target: {kind: 'item', repository, number}}}
     : {};
 }
 
@@ -76,10 +76,10 @@ export function findShorthands(text: string, origin: Origin) {
 }
 
 /** A pasted link to an issue reads as "#12", and one to a commit as its hash. */
-export function shorthandOf({url, reference}: Link, origin: Origin): string {
-  if (reference) {
-    const isNear = reference.repository === origin.repository;
-    return `${isNear ? '' : reference.repository}#${reference.number}`;
+export function shorthandOf({url, target}: Link, origin: Origin): string {
+  if (target && target.kind !== 'project') {
+    const isNear = target.repository === origin.repository;
+    return `${isNear ? '' : target.repository}#${target.number}`;
   }
   const path = url.includes('/commit/') && pathOnGitHub(url, origin.githubUrl);
   const [, repository, hash] = COMMIT_PATH.exec(path || '') ?? [];

@@ -56,6 +56,7 @@ export interface ViewField {
 /** One of the views that a project has on GitHub. */
 export interface GitHubView {
   id: string;
+  number: number;
   name: string;
   layout: 'board' | 'table' | 'roadmap';
   filter: string;
@@ -87,6 +88,8 @@ export interface Project extends ProjectSummary {
 
 export interface ProjectItem {
   id: string;
+  /** What the address of a project's side pane calls it. */
+  databaseId?: string;
   projectId: string;
   /** `redacted` items exist, but the viewer may not see what they hold. */
   type: 'issue' | 'pull_request' | 'draft' | 'redacted';

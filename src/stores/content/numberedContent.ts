@@ -1,7 +1,9 @@
-import {useMemo} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {fetchNumberInRepository} from '../../api/github/search/search';
 import {required} from '../../api/github/transport/answer';
+import type {Content} from '../../domain/content';
 import {refersTo, type Reference} from '../../domain/content/reference';
+import {referenceWordOf} from '../../domain/search/searchText';
 import {recordsOf} from '../records/recordStore';
 import {defineResource, useResource, type LiveResource} from '../resource';
 import {useAccount} from '../scope';
@@ -19,23 +21,33 @@ const numberedContent = defineResource<Numbered, string>({
   },
 });
 
-/** The id behind "owner/name#12". GitHub is asked only if no row in memory has it. */
+/** The id behind "owner/name#12", from memory, or else from the cache or GitHub. */
 export function useNumberedContent(reference?: Numbered): LiveResource<string> {
-  const {contents} = recordsOf(useAccount());
+  const account = useAccount();
+  const {contents} = recordsOf(account);
   const repository = reference?.repository.toLowerCase();
   const number = reference?.number;
-  const knownId = useMemo(
+  const key = useMemo(
+    () => (repository && number ? {repository, number} : undefined),
+    [repository, number],
+  );
+  const heldId = useMemo(
     () =>
-      repository && number
-        ? [...contents.values()].find(content =>
-            refersTo({repository, number}, content),
-          )?.id
-        : undefined,
-    [contents, repository, number],
+      key && [...contents.values()].find(content => refersTo(key, content))?.id,
+    [contents, key],
   );
-  const lookup = useResource(
-    numberedContent,
-    repository && number && !knownId ? {repository, number} : undefined,
-  );
-  return knownId ? {...lookup, data: knownId} : lookup;
+
+  const [cached, setCached] = useState<Content>();
+  useEffect(() => {
+    if (key && !heldId) {
+      account.cache
+        .searchContents([referenceWordOf(key)], 1)
+        .then(([content]) => setCached(content));
+    }
+  }, [account, key, heldId]);
+
+  const lookup = useResource(numberedContent, heldId ? undefined : key);
+  const cachedId =
+    key && cached && refersTo(key, cached) ? cached.id : undefined;
+  return {...lookup, data: heldId ?? lookup.data ?? cachedId};
 }

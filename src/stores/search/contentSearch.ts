@@ -99,12 +99,14 @@ export const contentSearch = defineResource<ContentSearch, ContentMatches>({
   },
 });
 
-/** The ids that match what is typed, a page at a time. */
-export function useContentSearch(
-  typed: string,
+/** The ids that match the text, a page at a time. Undefined asks nothing. */
+export function useContentPages(
+  text: string | undefined,
 ): LiveResource<string[]> & {loadMore(): void} {
-  const text = useDebouncedValue(typed.trim());
-  const {pages, refresh, loadMore} = usePages(contentSearch, {text});
+  const {pages, refresh, loadMore} = usePages(
+    contentSearch,
+    text === undefined ? undefined : {text},
+  );
   return {
     data:
       pages[0]?.data && union(...pages.map(({data}) => data?.contentIds ?? [])),
@@ -116,3 +118,7 @@ export function useContentSearch(
     loadMore,
   };
 }
+
+/** The same, while the person types. */
+export const useContentSearch = (typed: string) =>
+  useContentPages(useDebouncedValue(typed.trim()));

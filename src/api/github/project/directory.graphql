@@ -40,3 +40,13 @@ query OrganizationProjects($login: String!, $first: Int!, $after: String) {
     }
   }
 }
+
+query ProjectByNumber($login: String!, $number: Int!) {
+  repositoryOwner(login: $login) {
+    ... on ProjectV2Owner {
+      projectV2(number: $number) {
+        id
+      }
+    }
+  }
+}

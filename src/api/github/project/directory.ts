@@ -6,6 +6,7 @@ import {
   OrganizationProjectsDocument,
   OrganizationsDocument,
   PersonalProjectsDocument,
+  ProjectByNumberDocument,
 } from './generated/directory';
 import {toProjectSummary} from './projectMapping';
 
@@ -49,4 +50,14 @@ export async function fetchOrganizationProjects(
       return {login, projects: rows.map(toProjectSummary)};
     }),
   );
+}
+
+/** The project that a person's or organization's address names. */
+export async function fetchProjectId(
+  github: Reader,
+  login: string,
+  number: number,
+): Promise<string> {
+  const answer = await github.query(ProjectByNumberDocument, {login, number});
+  return required(answer.data.repositoryOwner?.projectV2, answer).id;
 }

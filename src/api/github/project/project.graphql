@@ -93,6 +93,7 @@ fragment FieldRow on ProjectV2FieldConfiguration {
 
 fragment ViewRow on ProjectV2View {
   id
+  number
   name
   layout
   filter

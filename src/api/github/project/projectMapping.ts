@@ -78,6 +78,7 @@ export function toView(row: ViewRowFragment): GitHubView {
   const [columnsBy] = nodesOf(row.verticalGroupByFields);
   return {
     id: row.id,
+    number: row.number,
     name: row.name,
     layout,
     filter: row.filter ?? '',

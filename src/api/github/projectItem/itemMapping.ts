@@ -63,6 +63,7 @@ export function toItem(
   }
   return {
     id: row.id,
+    databaseId: row.fullDatabaseId?.toString(),
     projectId,
     type: ITEM_TYPES[row.type],
     contentId,

@@ -25,6 +25,7 @@ fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
 
 fragment ItemValues on ProjectV2Item {
   id
+  fullDatabaseId @include(if: true)
   type
   isArchived
   createdAt

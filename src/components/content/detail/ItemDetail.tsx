@@ -15,6 +15,7 @@ import {
   Screen,
   usePullToRefresh,
 } from '../../layout';
+import {useLinkedRow} from '../../links';
 import {ScrollerContext, type Scroller} from '../../markdown';
 import {ReviewSection} from '../../review';
 import {Properties} from '../properties';
@@ -74,13 +75,19 @@ const DetailRowView = memo(function AnyRow({
 interface ItemDetailProps {
   content: Content;
   steps?: Steps;
+  /** The anchor of the comment that a link names. */
+  comment?: string;
 }
 
-export function ItemDetail({content, steps}: ItemDetailProps) {
+export function ItemDetail({content, steps, comment}: ItemDetailProps) {
   const isWide = useIsWide();
   const {rows, whole} = useItemDetail(content, {withProperties: !isWide});
   const {title, prefix} = namesOf(content, isWide, steps);
   const list = useRef<FlashListRef<DetailRow>>(null);
+  const linkedIndex = rows.findIndex(
+    row => row.type === 'comment' && row.comment.url.endsWith(`#${comment}`),
+  );
+  const linkedRow = useLinkedRow(list, linkedIndex);
   // FlashList's types give the component where it returns an instance.
   const scrollerOf = useCallback(
     () => list.current?.getNativeScrollRef() as unknown as Scroller | undefined,
@@ -96,13 +103,20 @@ export function ItemDetail({content, steps}: ItemDetailProps) {
           <ResourceNotice resource={whole} />
           <FlashList
             {...PAGE_LIST}
+            {...linkedRow}
             ref={list}
             data={rows}
             keyExtractor={row => row.key}
             getItemType={row => row.type}
             refreshControl={usePullToRefresh(whole)}
-            renderItem={({item}) => (
+            renderItem={({item, index}) => (
               <View className={COLUMN}>
+                {index === linkedIndex && (
+                  <View
+                    testID="linked-comment"
+                    className="absolute inset-y-3 left-1.5 w-1 rounded-full bg-brand"
+                  />
+                )}
                 <ScrollerContext value={scrollerOf}>
                   <DetailRowView row={item} content={content} />
                 </ScrollerContext>

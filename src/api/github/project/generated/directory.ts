@@ -54,6 +54,14 @@ export type OrganizationProjectsQuery = { organization: { projectsV2: { pageInfo
           )
         , items: { totalCount: number } } | null> | null } } | null };
 
+export type ProjectByNumberQueryVariables = Exact<{
+  login: string;
+  number: number;
+}>;
+
+
+export type ProjectByNumberQuery = { repositoryOwner: { projectV2: { id: string } | null } | null };
+
 export class TypedDocumentString<TResult, TVariables>
   extends String
   implements DocumentTypeDecoration<TResult, TVariables>
@@ -214,3 +222,14 @@ fragment ProjectRow on ProjectV2 {
     totalCount
   }
 }`) as unknown as TypedDocumentString<OrganizationProjectsQuery, OrganizationProjectsQueryVariables>;
+export const ProjectByNumberDocument = new TypedDocumentString(`
+    query ProjectByNumber($login: String!, $number: Int!) {
+  repositoryOwner(login: $login) {
+    ... on ProjectV2Owner {
+      projectV2(number: $number) {
+        id
+      }
+    }
+  }
+}
+    `) as unknown as TypedDocumentString<ProjectByNumberQuery, ProjectByNumberQueryVariables>;

@@ -152,7 +152,7 @@ export type FieldRowFragment =
   | FieldRow_ProjectV2SingleSelectField_Fragment
 ;
 
-export type ViewRowFragment = { id: string, name: string, layout: ProjectV2ViewLayout, filter: string | null, groupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, verticalGroupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, ordered?: { visibleFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } }, fields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, sortByFields: { nodes: Array<{ direction: OrderDirection, field: { id: string, name: string, dataType: ProjectV2FieldType } } | null> | null } | null };
+export type ViewRowFragment = { id: string, number: number, name: string, layout: ProjectV2ViewLayout, filter: string | null, groupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, verticalGroupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, ordered?: { visibleFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } }, fields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, sortByFields: { nodes: Array<{ direction: OrderDirection, field: { id: string, name: string, dataType: ProjectV2FieldType } } | null> | null } | null };
 
 export type ProjectFieldsFragment = { fields: { nodes: Array<
       | (
@@ -234,7 +234,7 @@ export type ProjectMetaQuery = { node:
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { id: string, number: number, title: string, url: string, closed: boolean, updatedAt: string, viewerCanUpdate?: boolean, views?: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, name: string, layout: ProjectV2ViewLayout, filter: string | null, groupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, verticalGroupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, ordered?: { visibleFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } }, fields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, sortByFields: { nodes: Array<{ direction: OrderDirection, field: { id: string, name: string, dataType: ProjectV2FieldType } } | null> | null } | null } | null> | null }, owner:
+      { id: string, number: number, title: string, url: string, closed: boolean, updatedAt: string, viewerCanUpdate?: boolean, views?: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, number: number, name: string, layout: ProjectV2ViewLayout, filter: string | null, groupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, verticalGroupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, ordered?: { visibleFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } }, fields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, sortByFields: { nodes: Array<{ direction: OrderDirection, field: { id: string, name: string, dataType: ProjectV2FieldType } } | null> | null } | null } | null> | null }, owner:
         | { __typename: 'Issue' | 'PullRequest' }
         | (
           { login: string }
@@ -325,7 +325,7 @@ export type ProjectViewsQuery = { node:
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { views: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, name: string, layout: ProjectV2ViewLayout, filter: string | null, groupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, verticalGroupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, ordered?: { visibleFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } }, fields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, sortByFields: { nodes: Array<{ direction: OrderDirection, field: { id: string, name: string, dataType: ProjectV2FieldType } } | null> | null } | null } | null> | null } }
+      { views: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, number: number, name: string, layout: ProjectV2ViewLayout, filter: string | null, groupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, verticalGroupByFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, ordered?: { visibleFields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } }, fields: { nodes: Array<{ id: string, name: string, dataType: ProjectV2FieldType } | null> | null } | null, sortByFields: { nodes: Array<{ direction: OrderDirection, field: { id: string, name: string, dataType: ProjectV2FieldType } } | null> | null } | null } | null> | null } }
       & { __typename: 'ProjectV2' }
     )
    | null };
@@ -405,6 +405,7 @@ export const FieldNameFragmentDoc = new TypedDocumentString(`
 export const ViewRowFragmentDoc = new TypedDocumentString(`
     fragment ViewRow on ProjectV2View {
   id
+  number
   name
   layout
   filter
@@ -724,6 +725,7 @@ fragment FieldRow on ProjectV2FieldConfiguration {
 }
 fragment ViewRow on ProjectV2View {
   id
+  number
   name
   layout
   filter
@@ -789,6 +791,7 @@ export const ProjectViewsDocument = new TypedDocumentString(`
 }
 fragment ViewRow on ProjectV2View {
   id
+  number
   name
   layout
   filter

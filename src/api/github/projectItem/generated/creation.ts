@@ -105,7 +105,7 @@ export type AddDraftMutationVariables = Exact<{
 }>;
 
 
-export type AddDraftMutation = { addProjectV2DraftIssue: { projectItem: { id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
+export type AddDraftMutation = { addProjectV2DraftIssue: { projectItem: { id: string, fullDatabaseId?: string | null, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
         | (
           { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
           & { __typename: 'DraftIssue' }
@@ -182,7 +182,7 @@ export type AddItemMutationVariables = Exact<{
 }>;
 
 
-export type AddItemMutation = { addProjectV2ItemById: { item: { id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
+export type AddItemMutation = { addProjectV2ItemById: { item: { id: string, fullDatabaseId?: string | null, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
         | (
           { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
           & { __typename: 'DraftIssue' }
@@ -370,6 +370,7 @@ export const AddDraftDocument = new TypedDocumentString(`
 }
 fragment ItemValues on ProjectV2Item {
   id
+  fullDatabaseId @include(if: true)
   type
   isArchived
   createdAt
@@ -578,6 +579,7 @@ export const AddItemDocument = new TypedDocumentString(`
 }
 fragment ItemValues on ProjectV2Item {
   id
+  fullDatabaseId @include(if: true)
   type
   isArchived
   createdAt

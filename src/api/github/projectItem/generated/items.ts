@@ -71,7 +71,7 @@ export type IssueFieldValueRowFragment =
   | IssueFieldValueRow_IssueFieldTextValue_Fragment
 ;
 
-export type ItemValuesFragment = { id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, fieldValues: { nodes: Array<
+export type ItemValuesFragment = { id: string, fullDatabaseId?: string | null, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, fieldValues: { nodes: Array<
       | (
         { date: string | null, field: { id: string } }
         & { __typename: 'ProjectV2ItemFieldDateValue' }
@@ -124,7 +124,7 @@ export type ItemValuesFragment = { id: string, type: ProjectV2ItemType, isArchiv
       )
      | null> | null } };
 
-export type ItemRowFragment = { id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
+export type ItemRowFragment = { id: string, fullDatabaseId?: string | null, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
     | (
       { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
       & { __typename: 'DraftIssue' }
@@ -196,7 +196,7 @@ export type ItemRowFragment = { id: string, type: ProjectV2ItemType, isArchived:
       )
      | null> | null } };
 
-export type ItemRowsFragment = { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
+export type ItemRowsFragment = { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, fullDatabaseId?: string | null, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
       | (
         { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
         & { __typename: 'DraftIssue' }
@@ -292,7 +292,7 @@ export type ItemsPageQuery = { node:
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { items: { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
+      { items: { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, fullDatabaseId?: string | null, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
             | (
               { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
               & { __typename: 'DraftIssue' }
@@ -392,7 +392,7 @@ export type FilteredItemsPageQuery = { node:
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { items: { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
+      { items: { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, fullDatabaseId?: string | null, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
             | (
               { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
               & { __typename: 'DraftIssue' }
@@ -489,7 +489,7 @@ export type HydrateQuery = { nodes: Array<
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
+      { id: string, fullDatabaseId?: string | null, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
         | (
           { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
           & { __typename: 'DraftIssue' }
@@ -645,6 +645,7 @@ export const IssueFieldValueRowFragmentDoc = new TypedDocumentString(`
 export const ItemValuesFragmentDoc = new TypedDocumentString(`
     fragment ItemValues on ProjectV2Item {
   id
+  fullDatabaseId @include(if: true)
   type
   isArchived
   createdAt
@@ -747,6 +748,7 @@ fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
 }
 fragment ItemValues on ProjectV2Item {
   id
+  fullDatabaseId @include(if: true)
   type
   isArchived
   createdAt
@@ -950,6 +952,7 @@ fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
 }
 fragment ItemValues on ProjectV2Item {
   id
+  fullDatabaseId @include(if: true)
   type
   isArchived
   createdAt
@@ -1178,6 +1181,7 @@ fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
 }
 fragment ItemValues on ProjectV2Item {
   id
+  fullDatabaseId @include(if: true)
   type
   isArchived
   createdAt
@@ -1399,6 +1403,7 @@ fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
 }
 fragment ItemValues on ProjectV2Item {
   id
+  fullDatabaseId @include(if: true)
   type
   isArchived
   createdAt
@@ -1616,6 +1621,7 @@ fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
 }
 fragment ItemValues on ProjectV2Item {
   id
+  fullDatabaseId @include(if: true)
   type
   isArchived
   createdAt

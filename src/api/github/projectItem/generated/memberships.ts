@@ -58,7 +58,7 @@ export type StatusState =
   | 'PENDING'
   | 'SUCCESS';
 
-export type MembershipPageFragment = { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
+export type MembershipPageFragment = { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, fullDatabaseId?: string | null, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
         | (
           { date: string | null, field: { id: string } }
           & { __typename: 'ProjectV2ItemFieldDateValue' }
@@ -223,7 +223,7 @@ export type MembershipsQuery = { node:
     | { __typename: 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' | 'UserBlockedEvent' | 'UserContentEdit' }
     | { __typename: 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { projectV2Items: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
+      { projectV2Items: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, fullDatabaseId?: string | null, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
               | (
                 { date: string | null, field: { id: string } }
                 & { __typename: 'ProjectV2ItemFieldDateValue' }
@@ -278,7 +278,7 @@ export type MembershipsQuery = { node:
       & { __typename: 'DraftIssue' }
     )
     | (
-      { id: string, projectItems: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
+      { id: string, projectItems: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, fullDatabaseId?: string | null, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
               | (
                 { date: string | null, field: { id: string } }
                 & { __typename: 'ProjectV2ItemFieldDateValue' }
@@ -419,7 +419,7 @@ export type MembershipsQuery = { node:
       & { __typename: 'Issue' }
     )
     | (
-      { pullItems: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
+      { pullItems: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, fullDatabaseId?: string | null, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
               | (
                 { date: string | null, field: { id: string } }
                 & { __typename: 'ProjectV2ItemFieldDateValue' }
@@ -517,7 +517,7 @@ export type ConvertDraftMutationVariables = Exact<{
 }>;
 
 
-export type ConvertDraftMutation = { convertProjectV2DraftIssueItemToIssue: { item: { id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
+export type ConvertDraftMutation = { convertProjectV2DraftIssueItemToIssue: { item: { id: string, fullDatabaseId?: string | null, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
         | (
           { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
           & { __typename: 'DraftIssue' }
@@ -622,6 +622,7 @@ export const MembershipPageFragmentDoc = new TypedDocumentString(`
 }
     fragment ItemValues on ProjectV2Item {
   id
+  fullDatabaseId @include(if: true)
   type
   isArchived
   createdAt
@@ -814,6 +815,7 @@ fragment IssueValues on Issue {
 }
 fragment ItemValues on ProjectV2Item {
   id
+  fullDatabaseId @include(if: true)
   type
   isArchived
   createdAt
@@ -950,6 +952,7 @@ export const ConvertDraftDocument = new TypedDocumentString(`
 }
     fragment ItemValues on ProjectV2Item {
   id
+  fullDatabaseId @include(if: true)
   type
   isArchived
   createdAt

@@ -1,0 +1,4 @@
+export * from './IncomingLink';
+export * from './useLinkedRow';
+export * from './useOpenTarget';
+export * from './useSideItem';

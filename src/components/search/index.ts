@@ -1,0 +1,4 @@
+export * from './ResultList';
+export * from './searchRows';
+export * from './useOpenResult';
+export * from './useSearch';
