@@ -9,6 +9,7 @@ import {
   type PropsWithChildren,
 } from 'react';
 import {StyleSheet, View, type GestureResponderEvent} from 'react-native';
+import {monotonicNow} from '../../domain/clock';
 
 /** A change this soon after a touch is taken to be its result. */
 const RESULT_MS = 1000;
@@ -39,13 +40,13 @@ export function DoubleTapGuard({children}: PropsWithChildren) {
   const [shielded, setShielded] = useState<Touch>();
 
   function noteTouch({nativeEvent: {pageX, pageY}}: GestureResponderEvent) {
-    lastTouch.current = {x: pageX, y: pageY, at: Date.now()};
+    lastTouch.current = {x: pageX, y: pageY, at: monotonicNow()};
     return false;
   }
 
   const shieldLastTouch = useCallback(() => {
     const touch = lastTouch.current;
-    if (touch && Date.now() - touch.at < RESULT_MS) {
+    if (touch && monotonicNow() - touch.at < RESULT_MS) {
       setShielded({...touch});
     }
   }, []);

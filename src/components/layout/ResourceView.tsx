@@ -1,5 +1,6 @@
 import {useMemo, type ReactNode} from 'react';
 import {RefreshControl, View} from 'react-native';
+import {isBlocked} from '../../domain/failure';
 import {useSignIn} from '../../stores/auth/signInStore';
 import {useIsOnline} from '../../stores/deviceStore';
 import type {LiveResource} from '../../stores/resource';
@@ -62,7 +63,7 @@ export function ResourceNotice({
         <FailureNotice
           failure={cause}
           tone="caution"
-          onRetry={failure && refresh}
+          onRetry={failure || isBlocked(cause) ? refresh : undefined}
         />
       )}
       {isCutShort && (

@@ -5,6 +5,7 @@ const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 
 /** GitHub's lists trail a write by seconds as a rule, and at times by minutes. */
+export const USUAL_LAG_MS = 10_000;
 export const MAX_LAG_MS = 5 * MINUTE_MS;
 /** Above this, GitHub's processing limit makes reading every row a matter of minutes. */
 export const LARGE_PROJECT = 2_000;
@@ -81,16 +82,21 @@ export const explainsStamp = (items: ItemStamp[], project: ProjectStamp) =>
       Date.parse(updatedAt) >= Date.parse(project.updatedAt) - STAMP_SPREAD_MS,
   );
 
-/** A recent stamp vouches for little, as it is current while the list lags. */
-export function checkpointOf(
+/** For a read that began at a time. A recent stamp vouches for little, as it is current while the list lags. */
+export function checkpointsOf(
   {updatedAt, itemCount}: ProjectStamp,
-  {at, atOnGitHub}: {at: number; atOnGitHub: number},
+  read: {at: number; atOnGitHub: number; tookMs: number},
   isStampExplained = false,
-): Checkpoint {
-  const lagLeft = Date.parse(updatedAt) + MAX_LAG_MS - atOnGitHub;
-  const whileLagging = isStampExplained ? Math.min(lagLeft, MAX_LAG_MS) : 0;
-  const validForMs = lagLeft < 0 ? STAMP_TRUSTED_MS : whileLagging;
-  return {updatedAt, itemCount, at, validForMs};
+): Required<Pick<ProjectSync, 'checked' | 'listed'>> {
+  const {at, atOnGitHub, tookMs} = read;
+  const age = atOnGitHub - Date.parse(updatedAt);
+  const settled = {updatedAt, itemCount, at, validForMs: STAMP_TRUSTED_MS};
+  const lagLeft = isStampExplained ? MAX_LAG_MS - Math.max(0, age) : 0;
+  const checked =
+    age > MAX_LAG_MS ? settled : {...settled, validForMs: lagLeft};
+  // Looking again at the changes is cheap. A second sweep isn't, so the usual lag will do for that.
+  const listed = isStampExplained && age > USUAL_LAG_MS ? settled : checked;
+  return {checked, listed: {...listed, tookMs}};
 }
 
 /** A long sweep spends many points, so it earns a rest. */

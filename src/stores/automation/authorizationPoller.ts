@@ -1,4 +1,5 @@
 import {sleep} from '../../api/sleep';
+import {monotonicNow} from '../../domain/clock';
 import type {AutomationStatus} from '../../domain/automation';
 import {toFailure} from '../../domain/failure';
 import {onResume} from '../deviceStore';
@@ -39,7 +40,7 @@ export function createAuthorizationPoller(account: Account) {
     async untilEnded(
       signal: AbortSignal,
     ): Promise<AutomationStatus | undefined> {
-      const deadline = Date.now() + PATIENCE_MS;
+      const deadline = monotonicNow() + PATIENCE_MS;
       let pauseMs = FIRST_PAUSE_MS;
       let requested = nextRequestToPoll();
       let status;
@@ -48,7 +49,7 @@ export function createAuthorizationPoller(account: Account) {
         pauseMs = Math.min(pauseMs * PAUSE_GROWTH, MAX_PAUSE_MS);
         requested = nextRequestToPoll();
         status = await poll();
-      } while (status ? status.authorizing : Date.now() < deadline);
+      } while (status ? status.authorizing : monotonicNow() < deadline);
       return status;
     },
   };

@@ -1,5 +1,6 @@
 import type {GitHubClient} from '../../api/github/transport/client';
 import {throwIfCancelled} from '../../api/sleep';
+import {monotonicNow} from '../../domain/clock';
 import {Failure, isInconclusive, toFailure} from '../../domain/failure';
 import {OFFLINE_HINT} from '../../domain/failureText';
 import {outcomeOf, valueOrThrow, type Outcome} from '../../domain/outcome';
@@ -46,7 +47,7 @@ async function sendStep(
   const value = await lookForWrite(
     account,
     planned.readBack,
-    Date.now() + (planned.readBackLags ? LAG_PATIENCE_MS : 0),
+    monotonicNow() + (planned.readBackLags ? LAG_PATIENCE_MS : 0),
   ).catch(() => undefined);
   return value === undefined ? sent : {ok: true, value};
 }

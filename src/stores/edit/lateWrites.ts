@@ -9,13 +9,9 @@ const deadlinesOf = perScope((_: Account) => new Map<string, number>());
 const keyOf = ({target}: Step) =>
   target.sharedValue ?? `${target.id} ${target.aspect}`;
 
-/** Until when the last unanswered write may take effect, in monotonic time. */
-export const landingDeadline = ({github}: Account) =>
-  monotonicNow() + github.inDoubtUntil() - Date.now();
-
 /** Holds even if a read-back finds the value, which may have been there before. */
 export const noteCutWrite = (account: Account, step: Step) =>
-  deadlinesOf(account).set(keyOf(step), landingDeadline(account));
+  deadlinesOf(account).set(keyOf(step), account.github.inDoubtUntil());
 
 /** Waits until a cut write of the same value can't land on top of this one. */
 export async function waitOutCutWrite(account: Account, step: Step) {

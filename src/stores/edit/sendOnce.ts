@@ -1,4 +1,5 @@
 import {sleep} from '../../api/sleep';
+import {monotonicNow} from '../../domain/clock';
 import {isRefusal, toFailure} from '../../domain/failure';
 import {valueOrThrow, type Outcome} from '../../domain/outcome';
 import {perScope, type Account} from '../scope';
@@ -53,7 +54,7 @@ export async function lookForWrite<Found>(
   until = github.inDoubtUntil(),
 ): Promise<Found | undefined> {
   for (;;) {
-    const isLastLook = Date.now() >= until;
+    const isLastLook = monotonicNow() >= until;
     const found = await look();
     if (found || isLastLook) {
       return found;

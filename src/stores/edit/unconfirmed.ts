@@ -5,7 +5,6 @@ import {onResume, useDevice} from '../deviceStore';
 import {MAX_LAG_MS} from '../../domain/projectItem/syncStrategy';
 import {useResourceStates} from '../resource/stateStore';
 import {perScope, type Account} from '../scope';
-import {landingDeadline} from './lateWrites';
 import {inTurn} from './queues';
 import type {PlannedStep, Step} from './step';
 
@@ -51,7 +50,7 @@ export async function recheck(
 ): Promise<boolean | undefined> {
   const doubts = doubtsOf(account);
   const showsBy =
-    landingDeadline(account) + (planned.readBackLags ? MAX_LAG_MS : 0);
+    account.github.inDoubtUntil() + (planned.readBackLags ? MAX_LAG_MS : 0);
   const isWanted = () =>
     !account.signal.aborted && doubts.get(keyOf(step)) === step;
   doubts.set(keyOf(step), step);

@@ -7,6 +7,7 @@ import {useDevice} from '../deviceStore';
 import {recordsOf} from '../records/recordStore';
 import type {Account} from '../scope';
 import {restoreRecords, type RecordRefs} from './recordRefs';
+import {saveProcessing} from './savedProcessing';
 import {fromSaved, toSaved} from './savedState';
 import {idOf, stateIn, useResourceStates} from './stateStore';
 import {FRESH_MS, retryDelay} from './timing';
@@ -19,6 +20,7 @@ export type Loader<Data> = ReturnType<typeof createLoader<unknown, Data>>;
 /** What a loader needs of the account's others. */
 export interface LoaderPeers {
   visibleKeysOf(resourceName: string): unknown[];
+  whenRestored(resourceName: string): Promise<unknown>;
   /** Frees those of the records that no loader holds. */
   release(recordRefs: RecordRefs): void;
 }
@@ -126,6 +128,7 @@ export function createLoader<Key, Data>(
       };
     const publish = whileWanted((data: Data) => {
       fruitlessTries = 0;
+      saveProcessing(account);
       store(data, {notice, isPartial: true});
     });
     const complete = whileWanted((data: Data) => {
@@ -195,6 +198,10 @@ export function createLoader<Key, Data>(
 
   async function load(reason: LoadReason): Promise<ResourceState<Data>> {
     await (restored ??= restore());
+    if (isBulky && !isMissing()) {
+      // Refreshes that start together can share their requests.
+      await peers.whenRestored(resource.name);
+    }
     const startsOver =
       reason === 'changed' || (reason === 'pull' && !state().isRefreshing);
     const begins = !isClosed && (activeRun() ? startsOver : isDue(reason));
@@ -237,6 +244,7 @@ export function createLoader<Key, Data>(
     load,
     expire,
     finished,
+    whenRestored: () => restored,
     msSinceTried: () => monotonicNow() - triedAt,
     /** A read under way, which counts on records that `recordRefs` may not name yet. */
     work: () => (isRestoring ? restored : activeRun()?.done),

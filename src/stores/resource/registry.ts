@@ -4,6 +4,7 @@ import {refreshInBackground} from './backgroundRefresh';
 import {keepCachePruned} from './cachePruning';
 import {createLoader, type Loader, type LoaderPeers} from './loader';
 import {recordIdsIn, type RecordRefs} from './recordRefs';
+import {restoreProcessing} from './savedProcessing';
 import {idOf, useResourceStates} from './stateStore';
 import type {Resource} from './types';
 
@@ -52,16 +53,18 @@ const registryOf = perScope((account: Account) => {
     ].forEach(evict);
   }
 
+  restoreProcessing(account);
   refreshInBackground(account, all);
   keepCachePruned(account, id => loaders.has(id));
   onEnd(account, () => all().forEach(loader => loader.close()));
 
+  const visibleOf = (name: string) =>
+    all().filter(loader => loader.name === name && loader.watchers.visible > 0);
   const peers: LoaderPeers = {
     release,
-    visibleKeysOf: name =>
-      all()
-        .filter(loader => loader.name === name && loader.watchers.visible > 0)
-        .map(({key}) => key),
+    visibleKeysOf: name => visibleOf(name).map(({key}) => key),
+    whenRestored: name =>
+      Promise.all(visibleOf(name).map(loader => loader.whenRestored())),
   };
 
   return {loaders, peers, evictIdle};

@@ -1,3 +1,4 @@
+import {monotonicNow} from '../../../domain/clock';
 import {REQUESTED_SCOPES} from '../../../domain/auth/scopes';
 import {toFailure, type Failure} from '../../../domain/failure';
 import {sleep, throwIfCancelled} from '../../sleep';
@@ -99,8 +100,8 @@ export async function pollDeviceCode(
 }
 
 async function sleepUntil(time: number, signal: AbortSignal): Promise<void> {
-  while (Date.now() <= time) {
-    await sleep(Math.min(TICK_MS, time - Date.now() + 1), signal);
+  while (monotonicNow() <= time) {
+    await sleep(Math.min(TICK_MS, time - monotonicNow() + 1), signal);
   }
 }
 
@@ -111,18 +112,19 @@ export async function awaitAnswer(
   signal: AbortSignal,
   onPending: (failure?: Failure) => void,
 ): Promise<CodeAnswer> {
-  const lastPollAt = code.expiresAt - LAST_POLL_LEAD_MS;
+  const expiresAt = monotonicNow() + code.expiresAt - Date.now();
+  const lastPollAt = expiresAt - LAST_POLL_LEAD_MS;
   let {intervalSeconds} = code;
   let failure: Failure | undefined;
 
   for (let isLast = false; !isLast;) {
     const interval = intervalSeconds * 1000;
-    const due = Date.now() + interval;
+    const due = monotonicNow() + interval;
     // With no room for another after it, a poll waits to be the last.
     const pollAt =
       due + interval > lastPollAt ? Math.max(due, lastPollAt) : due;
-    await sleepUntil(Math.min(pollAt, code.expiresAt), signal);
-    isLast = Date.now() >= lastPollAt;
+    await sleepUntil(Math.min(pollAt, expiresAt), signal);
+    isLast = monotonicNow() >= lastPollAt;
     try {
       const result = await pollDeviceCode(
         app,

@@ -1,3 +1,4 @@
+import {isBlocked} from '../../../domain/failure';
 import {
   goneIdsIn,
   isAnyWithheld,
@@ -50,10 +51,14 @@ export async function fetchItemsById(
   const answer = await github.query(HydrateDocument, {ids});
   const {data, failures} = answer;
   // A hole left by a fault says nothing about whether the item exists.
-  const fault = failures.find(
-    ({kind, facts: {path = []}}) =>
-      kind === 'server' || (path.length > 2 && !data.nodes[Number(path[1])]),
-  );
+  const fault = failures.find(failure => {
+    const {path = []} = failure.facts;
+    const hasEmptiedItem = !data.nodes[Number(path[1])];
+    return (
+      failure.kind === 'server' ||
+      (hasEmptiedItem && (path.length > 2 || isBlocked(failure)))
+    );
+  });
   if (fault && data.nodes.includes(null)) {
     throw fault;
   }

@@ -203,14 +203,14 @@ export function createGitHubClient(parts: ClientParts) {
     host: parts.host,
     isBudgetLow: limits.isBudgetLow,
     pointsLeft: limits.pointsLeft,
+    processing: reads.processing,
     write,
 
     /** Turns a time by this device's clock into one comparable with GitHub's stamps. */
     toGitHubTime: (time: number) => time - clockError,
 
-    /** Until then, a write that got no answer may still take effect. */
-    inDoubtUntil: () =>
-      Date.now() + unansweredAt + MAX_WORK_MS - monotonicNow(),
+    /** Until then, in monotonic time, a write that got no answer may still take effect. */
+    inDoubtUntil: () => unansweredAt + MAX_WORK_MS,
 
     /** Resolves with partial data. Rejects when there is none, or a limit cut it short. */
     query<Data extends object, Variables>(

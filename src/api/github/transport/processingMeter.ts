@@ -1,4 +1,4 @@
-import {monotonicNow} from '../../../domain/clock';
+import {isRecent, monotonicNow} from '../../../domain/clock';
 
 const MINUTE_MS = 60_000;
 /** GitHub gives up on a request after this long. */
@@ -12,9 +12,17 @@ export interface FinishedRead {
   isLight?: boolean;
 }
 
+export interface BookedWork {
+  endedAt: number;
+  work: number;
+}
+
+const shifted = (booked: BookedWork[], byMs: number) =>
+  booked.map(({endedAt, work}) => ({endedAt: endedAt + byMs, work}));
+
 /** Estimates GitHub's processing in the last minute, which no reply states. */
 export function createProcessingMeter() {
-  let recent: {endedAt: number; work: number}[] = [];
+  let recent: BookedWork[] = [];
   let roundTrip = 0;
 
   function workOf({duration, wasAnswered, isLight}: FinishedRead): number {
@@ -36,6 +44,14 @@ export function createProcessingMeter() {
   return {
     record(read: FinishedRead): void {
       recent.push({endedAt: monotonicNow(), work: workOf(read)});
+    },
+    /** By the date, for another run of the app to adopt. */
+    list: () => shifted(recent, Date.now() - monotonicNow()),
+    adopt(earlier: BookedWork[]): void {
+      const counted = earlier.filter(({endedAt}) =>
+        isRecent(endedAt, MINUTE_MS),
+      );
+      recent.unshift(...shifted(counted, monotonicNow() - Date.now()));
     },
     spent: () => lastMinute().reduce((sum, work) => sum + work, 0),
     /** The median of the latest reads. */

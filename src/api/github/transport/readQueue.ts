@@ -107,6 +107,8 @@ export function createReadQueue() {
   }
 
   return {
+    processing,
+
     async run<Result>(read: () => Promise<Result>, options: ReadOptions) {
       await takeLane(options);
       const startedAt = monotonicNow();

@@ -1,5 +1,5 @@
 import {Failure, toFailure} from '../../../domain/failure';
-import {sleep, throwIfCancelled} from '../../sleep';
+import {throwIfCancelled} from '../../sleep';
 import type {Answer} from './answer';
 import type {Query} from './client';
 import {isWorthSplitting} from './paging';
@@ -93,7 +93,9 @@ export function withSharing(query: Query): Query {
 
   async function drain(key: string, asks: Ask[], send: Send, mostIds = 1) {
     waitingByKey.set(key, asks);
-    for (await sleep(0); asks.length > 0; await sleep(0)) {
+    // Enough for loads that run in step. A timer would wait for the next render.
+    await Promise.resolve();
+    while (asks.length > 0) {
       await Promise.all(
         intoRequests(asks.splice(0), mostIds).map(it => sendTogether(it, send)),
       );

@@ -18,6 +18,7 @@ import {union} from '../../../domain/lists';
 import {memoize} from '../../../domain/memo';
 import type {ProjectItem} from '../../../domain/project';
 import type {ItemStamp} from '../../../domain/projectItem/syncStrategy';
+import {withWithheldParts} from '../../../domain/projectItem/withheld';
 import {recordsOf} from '../../records/recordStore';
 import type {FetchContext} from '../../resource';
 import {perScope, type Account} from '../../scope';
@@ -63,11 +64,11 @@ export function itemLoadsOf(
     return project;
   }
 
-  /** An item whose content is withheld for now keeps the copy that is held. */
   function putItems({items, contents, isAnyWithheld}: FetchedItems): void {
-    const isEmptied = ({id, contentId}: ProjectItem) =>
-      isAnyWithheld && !contentId && records.items.get(id)?.contentId;
-    put({contents, items: items.filter(item => !isEmptied(item))});
+    const project = records.projects.get(projectId);
+    const filled = (item: ProjectItem) =>
+      withWithheldParts(item, records.confirmedItem(item.id), project);
+    put({contents, items: isAnyWithheld ? items.map(filled) : items});
   }
 
   /** Reads full rows by id. */

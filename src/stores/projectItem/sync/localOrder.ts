@@ -1,11 +1,9 @@
 import {monotonicNow} from '../../../domain/clock';
+import {USUAL_LAG_MS} from '../../../domain/projectItem/syncStrategy';
 import {projectDirectory} from '../../project/projectDirectory';
 import {recordsOf} from '../../records/recordStore';
 import {loaderOf} from '../../resource';
 import {perScope, type Account} from '../../scope';
-
-/** How long GitHub's lists and timestamps usually trail a write. */
-const LIST_LAG_MS = 10_000;
 
 type Reordering = (ids: string[]) => string[];
 
@@ -39,6 +37,6 @@ export const withOwnChanges = (
   historyOf(account)
     .filter(
       made =>
-        made.projectId === projectId && made.madeAt > listedAt - LIST_LAG_MS,
+        made.projectId === projectId && made.madeAt > listedAt - USUAL_LAG_MS,
     )
     .reduce((order, {reorder}) => reorder(order), ids);

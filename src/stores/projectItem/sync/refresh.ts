@@ -4,7 +4,7 @@ import {LARGEST_PAGE} from '../../../api/github/transport/paging';
 import {isBlocked, isInconclusive} from '../../../domain/failure';
 import {union} from '../../../domain/lists';
 import {
-  checkpointOf,
+  checkpointsOf,
   chooseStrategy,
   type ProjectStamp,
   type ProjectSync,
@@ -28,11 +28,12 @@ const PROMINENT_SHARE = 1 / 4;
 /** Gives the checkpoints of a read that begins now, once it has ended. */
 export function checkpointsFromNow({github}: Account) {
   const at = Date.now();
-  return (stamp: ProjectStamp, isStampExplained?: boolean) => {
-    const atOnGitHub = github.toGitHubTime(at);
-    const checked = checkpointOf(stamp, {at, atOnGitHub}, isStampExplained);
-    return {checked, listed: {...checked, tookMs: Date.now() - at}};
-  };
+  return (stamp: ProjectStamp, isStampExplained?: boolean) =>
+    checkpointsOf(
+      stamp,
+      {at, atOnGitHub: github.toGitHubTime(at), tookMs: Date.now() - at},
+      isStampExplained,
+    );
 }
 
 function isProminent(projectId: string, context: Context): boolean {

@@ -1,0 +1,57 @@
+import {MINUTE} from '../../dev/github/world/time';
+import {expect, test} from '../support/browser';
+
+test('a partial list says so offline, a blocked one keeps its rows, and rows in view stay current', async ({
+  app,
+  page,
+  github,
+  items,
+}) => {
+  const chores = Array.from({length: 60}, (_, index) =>
+    github.earlier((70 - index) * MINUTE, () =>
+      github.addIssue('orbit/app', {
+        title: `Chore ${index}`,
+        assignees: ['mira'],
+      }),
+    ),
+  );
+  const newest = page.getByRole('button', {name: 'Chore 59'});
+  const recover = github.fail(
+    ({variables}) => Boolean(variables.after),
+    'drop',
+    {times: Infinity},
+  );
+  await app.signIn();
+  await expect(app.text('This list is incomplete')).toBeVisible();
+  await app.goOffline();
+  await app.relaunch();
+  await expect(app.text('This list is incomplete')).toBeVisible();
+  await expect(app.text(/Newest 50 of 6\d/)).toBeVisible();
+
+  recover();
+  await app.goOnline();
+  await expect(app.text(/Newest 50/)).toBeHidden();
+  github.organization('orbit').isIpRestricted = true;
+  await app.refresh();
+  await expect(app.text('orbit has an IP allow list')).toBeVisible();
+  await expect(newest).toBeVisible();
+
+  github.organization('orbit').isIpRestricted = false;
+  const project = github.addProject({title: 'Chores'});
+  github.addItem(project, chores[59]);
+  github.earlier(10 * MINUTE, () => github.addItem(project, chores[0]));
+  chores[0].blockedBy = [chores[1]];
+  github.close(chores[59]);
+  await app.openProject('Chores');
+  await expect(items.row('Chore 0')).toContainText('Blocked');
+  chores[0].blockedBy = [];
+  await app.goOffline();
+  await app.goOnline();
+  await expect(items.row('Chore 0')).not.toContainText('Blocked');
+
+  await app.goOffline();
+  await app.button('Back').click();
+  await app.openTab('My Work');
+  await expect(page.getByRole('button', {name: 'Chore 58'})).toBeVisible();
+  await expect(newest).toBeHidden();
+});
