@@ -1,5 +1,6 @@
 import {dice} from '../../dev/github/sample/dice';
 import {expect, TABLET, test} from '../support/browser';
+import {pointIn} from '../support/browser/items';
 import {seedsFrom} from '../support/seeds';
 import {addShed, SHED} from '../support/shed';
 
@@ -48,6 +49,52 @@ async function liftAny({board, items, page, pick, lastColumn}) {
 /** Columns stay short enough for every slot to be in view. */
 const pickColumn = ({board, field, pick}) =>
   pick(COLUMNS[field].filter(name => board[name].length < 6));
+
+/** By "column, lane", the titles in that cell. */
+function cellsOnGitHub({shed, field}, laneField) {
+  const isIn = (title, name, value) =>
+    columnOnGitHub(shed, title, name) === value;
+  return Object.fromEntries(
+    COLUMNS[field].flatMap(column =>
+      COLUMNS[laneField].map(lane => [
+        `${column}, ${lane}`,
+        shed
+          .titles()
+          .filter(
+            title => isIn(title, field, column) && isIn(title, laneField, lane),
+          ),
+      ]),
+    ),
+  );
+}
+
+async function dragToAnyCell(run, laneField, cells) {
+  const {page, items, field, values, pick, roll} = run;
+  const {title, hand} = await liftAny(run);
+  const [column, lane] = [pickColumn(run), pick(COLUMNS[laneField])];
+  for (const [name, titles] of Object.entries(cells)) {
+    cells[name] = titles.filter(other => other !== title);
+  }
+  const cell = cells[`${column}, ${lane}`];
+  const index = roll(cell.length + 1);
+  if (index > 0) {
+    await hand.moveOver(items.row(cell[index - 1]), 0.9);
+  } else {
+    const header = page.getByRole('heading', {name: new RegExp(`^${column},`)});
+    await hand.moveTo({
+      x: (await pointIn(header)).x,
+      y: (await pointIn(items.section(lane))).y,
+    });
+  }
+  await hand.drop();
+
+  cell.splice(index, 0, title);
+  expectCardAt(run, title, column, 0);
+  values[title] = {[field]: column, [laneField]: lane};
+  await expect
+    .poll(() => items.order(Object.keys(values), items.cell(column, lane)))
+    .toEqual(cell);
+}
 
 const ACTIONS = {
   async drag(run) {
@@ -109,6 +156,26 @@ const ACTIONS = {
     await app.button('Close quick add').tap();
   },
 
+  async dragInLanes(run) {
+    const {page, items} = run;
+    const laneField = run.field === 'Status' ? 'Phase' : 'Status';
+    await expectGitHubToAgree(run);
+    // Tall enough for every lane to be in view.
+    await page.setViewportSize({...TABLET.viewport, height: 1500});
+    await items.arrange('Swimlanes', laneField);
+    const cells = cellsOnGitHub(run, laneField);
+    for (let left = 3; left > 0; left -= 1) {
+      await dragToAnyCell(run, laneField, cells);
+    }
+    await expect(page.getByLabel('Saving')).toHaveCount(0);
+    await expect.poll(() => cellsOnGitHub(run, laneField)).toEqual(cells);
+
+    await items.arrange('Swimlanes', 'None');
+    await page.setViewportSize(TABLET.viewport);
+    run.board = boardOnGitHub(run);
+    await expectGitHubToAgree(run);
+  },
+
   async regroup(run) {
     await expectGitHubToAgree(run);
     run.field = run.field === 'Status' ? 'Phase' : 'Status';
@@ -165,6 +232,6 @@ for (const seed of seedsFrom(process.env.BOARD_SEEDS ?? '1-2')) {
       const name = run.pick(['drag', 'drag', 'drag', ...Object.keys(ACTIONS)]);
       await test.step(name, () => ACTIONS[name](run));
     }
-    await expectGitHubToAgree(run);
+    await ACTIONS.dragInLanes(run);
   });
 }

@@ -148,6 +148,7 @@ test('a view is kept when its status, and then its project, is deleted', async (
 
   await expect(app.text('The status “Doing” is gone')).toBeVisible();
   await app.button('Replace').tap();
+  await expect(app.button('Apply')).toBeDisabled();
   await find.chip('Todo').tap();
   await app.button('Apply').tap();
   await expect(app.button('Todo, 9 items')).toBeVisible();
@@ -156,4 +157,31 @@ test('a view is kept when its status, and then its project, is deleted', async (
   await relaunchToSavedViews(app);
   await expect(find.row('Under way')).toContainText('Status: Todo');
   await expect(find.row('Under way')).toContainText('The project is gone');
+});
+
+test('a view follows an option, a field and a label that are renamed on GitHub', async ({
+  app,
+  find,
+  github,
+}) => {
+  await find.search('-status:Todo');
+  await find.filterBy('Label', 'bug');
+  await find.filterBy('Priority', 'High');
+  await find.expectRows('Uploads stall');
+  await find.saveView('Begun');
+
+  const status = github.field('Orbit 2.0', 'Status');
+  status.options.find(({name}) => name === 'Todo').name = 'Up next';
+  github.field('Orbit 2.0', 'Priority').name = 'Rank';
+  github.issue('orbit/app#412').labels.find(({name}) => name === 'bug').name =
+    'defect';
+  await app.refresh();
+
+  await expect(find.box).toHaveValue('-status:"Up next"');
+  await expect(app.button('Remove Rank: High')).toBeVisible();
+  await expect(app.button('Remove Label: defect')).toBeVisible();
+  await find.expectRows('Uploads stall');
+  await expect(find.chip('Begun')).toBeChecked();
+  await relaunchToSavedViews(app);
+  await expect(find.row('Begun')).toContainText('Label: defect');
 });

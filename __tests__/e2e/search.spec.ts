@@ -231,3 +231,32 @@ test('a list that a search shortens in mid-scroll doesn’t throw', async ({
   }
   await expect(page.getByTestId('item').first()).toBeVisible();
 });
+
+test('a half-typed value keeps its hits, a refresh renews every answer, and a board shows where the hit is', async ({
+  app,
+  find,
+  github,
+  items,
+  page,
+}) => {
+  await app.signIn();
+  await app.openProject('Orbit 2.0');
+
+  await find.search('progress label:enh');
+  await expect(find.box).not.toBeFocused();
+  await items.row('Show progress').tap();
+  await app.button('Back').tap();
+  await find.expectRows('Show progress');
+
+  await find.search('uploads stall closed:@today OR reviewers:tomas');
+  await find.expectRows('Retry webhook deliveries');
+  github.close('orbit/app#412');
+  github.pull('orbit/api#88').reviewers = [];
+  await app.refresh();
+  await find.expectRows('Uploads stall');
+
+  await items.showAsBoard();
+  await find.search('thumbnail cache');
+  await expect(items.row('thumbnail cache')).toBeInViewport({ratio: 1});
+  await expect(page.getByText('1 found')).toBeVisible();
+});

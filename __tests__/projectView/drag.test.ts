@@ -32,7 +32,9 @@ function withBoard() {
     },
   }));
   for (const group of groups) {
-    store.getState().slotFinders.set(group.key, y => Math.floor(y / SIZE));
+    store
+      .getState()
+      .slotFinders.set(group.key, y => ({index: Math.floor(y / SIZE)}));
   }
   function drag(itemId, to, ending = 'dropped') {
     const {touch, lift, aim, release} = store.getState();

@@ -19,6 +19,9 @@ export function driveItems(page, app) {
         })
         .last(),
     column: title => page.getByRole('region', {name: title, exact: true}),
+    /** Where a column and a swimlane cross: an element for each row of the lane. */
+    cell: (column, lane) =>
+      page.getByLabel(`${column}, ${lane}`, {exact: true}),
     choose: name => page.getByRole('radio', {name, exact: true}).click(),
 
     /** The names of the sections or columns, with their counts, in reading order. */

@@ -1,6 +1,8 @@
 import {useMemo} from 'react';
+import {lastOfEach} from '../../domain/lists';
 import type {Entry} from '../../domain/project';
-import {groupEntries} from '../../domain/projectView/grouping';
+import {groupEntries, type Group} from '../../domain/projectView/grouping';
+import type {Grouping} from '../../domain/projectView/viewConfig';
 import {askedContent, askedItem, usePendingSteps, type Step} from '../edit';
 import type {ItemView} from './itemView';
 
@@ -50,18 +52,22 @@ export function askedView(steps: readonly Step[], view: ItemView): ItemView {
     : changed;
   const matchIds = new Set(view.matches.map(({item}) => item.id));
   const matches = entries.filter(({item}) => matchIds.has(item.id));
-  const regrouped = new Map(
-    groupEntries(matches, view.projects, view.grouping).map(group => [
-      group.key,
-      group,
-    ]),
-  );
   // A group that is losing its last entry stays until GitHub confirms that.
-  const emptied = view.groups.map(
-    group => [group.key, {...group, entries: [] as Entry[]}] as const,
-  );
-  const groups = [...new Map([...emptied, ...regrouped]).values()];
-  return {...view, entries, matches, groups};
+  const regroup = (confirmed: Group[], grouping: Grouping) =>
+    lastOfEach(
+      [
+        ...confirmed.map(group => ({...group, entries: []})),
+        ...groupEntries(matches, view.projects, grouping),
+      ],
+      ({key}) => key,
+    );
+  return {
+    ...view,
+    entries,
+    matches,
+    groups: regroup(view.groups, view.grouping),
+    lanes: view.lanes && view.swimlanes && regroup(view.lanes, view.swimlanes),
+  };
 }
 
 /** What a move starts from, and where a dropped card waits for GitHub. */

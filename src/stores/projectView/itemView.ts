@@ -26,6 +26,8 @@ export interface ItemView extends Matches, Arrangement {
   state: ViewState;
   context: FilterContext;
   groups: Group[];
+  /** The same entries by swimlane, on a board that has them. */
+  lanes?: Group[];
   weightFields: WeightFields;
   matchCount: number;
   totalCount: number;
@@ -81,6 +83,13 @@ export function useItemView(
     [found.matches, projects, grouping, today],
   );
 
+  const swimlanes =
+    arrangement.layout === 'board' ? arrangement.swimlanes : undefined;
+  const lanes = useMemo(
+    () => swimlanes && groupEntries(found.matches, projects, swimlanes, today),
+    [found.matches, projects, swimlanes, today],
+  );
+
   const toggle = useViewStates(all => all.toggleGroup);
   const toggleGroup = useCallback(
     (key: string) => toggle(scope, key),
@@ -98,6 +107,7 @@ export function useItemView(
       state,
       context,
       groups,
+      lanes,
       weightFields,
       matchCount: found.matches.length,
       totalCount: entries.length,
@@ -116,6 +126,7 @@ export function useItemView(
     context,
     arrangement,
     groups,
+    lanes,
     weightFields,
     toggleGroup,
   ]);

@@ -1,92 +1,21 @@
 import {View} from 'react-native';
 import {disabledText} from '../../../domain/disabledReason';
-import {titleOf, type Entry} from '../../../domain/project';
-import {statusFieldOf} from '../../../domain/project/fields';
-import {movesContent, planMove} from '../../../domain/projectItem/plans';
+import {titleOf} from '../../../domain/project';
 import {positionFor, slotsFor} from '../../../domain/projectItem/slots';
-import {arrangementLabel} from '../../../domain/projectView/arrangement';
-import {
-  groupEntries,
-  groupingFieldOf,
-  type Group,
-} from '../../../domain/projectView/grouping';
+import {cellHolding} from '../../../domain/projectView/swimlanes';
 import {useProjectDisabledReason} from '../../../stores/edit/disabledReasons';
 import {
   moveEntry,
   useIsOrderComplete,
-  type Move,
 } from '../../../stores/projectItem/itemMoves';
 import {useAskedView} from '../../../stores/projectView/askedView';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {useAccount} from '../../../stores/scope';
-import {
-  Button,
-  Card,
-  Notice,
-  OptionDot,
-  PickerRow,
-  SectionLabel,
-  Sheet,
-  Text,
-} from '../../common';
-
-/** The view's own groups where a move can set them. Status is offered unless another field is. */
-function destinationsOf(
-  entry: Entry,
-  view: ItemView,
-): {name: string; groups: Group[]}[] {
-  const grouped = groupingFieldOf(entry.project, view.grouping);
-  const status = statusFieldOf(entry.project);
-  if (grouped) {
-    return [{name: grouped.name, groups: view.groups}];
-  }
-  return [
-    status && {
-      name: status.name,
-      groups: groupEntries([entry], [entry.project], {by: 'status'}),
-    },
-    movesContent(view.grouping)
-      ? {name: arrangementLabel(view.grouping), groups: view.groups}
-      : undefined,
-  ].filter(destinations => destinations !== undefined);
-}
-
-interface ChoicesProps {
-  entry: Entry;
-  view: ItemView;
-  disabled: boolean;
-  onMove(move: Move): void;
-}
-
-function Destinations({entry, view, disabled, onMove}: ChoicesProps) {
-  return destinationsOf(entry, view).map(({name, groups}) => (
-    <View key={name}>
-      <SectionLabel>{name}</SectionLabel>
-      <Card>
-        {groups.map(group => {
-          const {refusal} = planMove(entry, group);
-          return (
-            <PickerRow
-              key={group.key}
-              option={{
-                id: group.key,
-                label: group.title,
-                detail: refusal,
-                leading: <OptionDot color={group.color} />,
-                disabled: disabled || Boolean(refusal),
-              }}
-              checked={group.entries.includes(entry)}
-              onPress={() => onMove({group})}
-            />
-          );
-        })}
-      </Card>
-    </View>
-  ));
-}
+import {Button, Notice, SectionLabel, Sheet, Text} from '../../common';
+import {Destinations, type ChoicesProps} from './Destinations';
 
 function Positions({entry, view, disabled, onMove}: ChoicesProps) {
-  const home = view.groups.find(({entries}) => entries.includes(entry));
+  const home = cellHolding(view, entry.item.id);
   const slots = slotsFor(entry, home?.entries ?? [], view);
   const isComplete = useIsOrderComplete(entry.project.id);
   const steps = [

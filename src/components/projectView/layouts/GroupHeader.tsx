@@ -102,14 +102,18 @@ function SelectAll({group: {title, entries}}: GroupProps) {
   );
 }
 
+interface GroupActionProps extends GroupProps {
+  hasQuickAdd?: boolean;
+}
+
 /** The button at the end of a header: quick add, or "Select all" in select mode. */
-export function GroupAction({group}: GroupProps) {
+export function GroupAction({group, hasQuickAdd = true}: GroupActionProps) {
   const {isSelecting, disabledReason, canAddTo, startAdding} =
     useItemControls();
   if (isSelecting) {
     return group.entries.length > 0 ? <SelectAll group={group} /> : null;
   }
-  return canAddTo(group) ? (
+  return hasQuickAdd && canAddTo(group) ? (
     <IconButton
       icon="plus"
       label={`Quick add to ${group.title}`}
@@ -121,7 +125,7 @@ export function GroupAction({group}: GroupProps) {
   ) : null;
 }
 
-interface GroupHeaderProps extends GroupProps {
+interface GroupHeaderProps extends GroupActionProps {
   isCollapsed: boolean;
   onToggle(): void;
   /** Drawn as a tinted strip from edge to edge. */
@@ -134,6 +138,7 @@ export function GroupHeader({
   isCollapsed,
   onToggle,
   isBand,
+  hasQuickAdd,
 }: GroupHeaderProps) {
   return (
     <View
@@ -155,7 +160,7 @@ export function GroupHeader({
         />
         <GroupTitle group={group} />
       </Pressable>
-      <GroupAction group={group} />
+      <GroupAction group={group} hasQuickAdd={hasQuickAdd} />
     </View>
   );
 }

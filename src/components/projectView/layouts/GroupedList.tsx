@@ -4,14 +4,7 @@ import {
   type FlashListRef,
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
-import {
-  memo,
-  useCallback,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import {memo, useCallback, useMemo, useRef, type ReactElement} from 'react';
 import type {Group} from '../../../domain/projectView/grouping';
 import {useIsWide} from '../../../theme';
 import {EmptyState} from '../../common';
@@ -21,6 +14,7 @@ import {listModelOf, type EntryRow, type ListRow} from './rowModel';
 import {Deferred, useStaggeredRender} from './staggeredRender';
 import type {ItemLayoutProps} from './types';
 import {useScrollPosition} from './useScrollPosition';
+import {useStickyHeaders} from './useStickyHeaders';
 
 /** FlashList's default on phones, which it doesn't return to by itself. */
 const DRAW_DISTANCE = 250;
@@ -65,27 +59,18 @@ const Rows = memo(function GroupedRows({
     [groups, collapsed],
   );
   const list = useRef<FlashListRef<ListRow>>(null);
-  const [isScrolled, setIsScrolled] = useState(false);
+  const {togglerOf, noteOffset} = useStickyHeaders(list, toggleGroup);
   useScrollToTop(list);
   useScrollPosition(list, {view, rows, keyOf, revealedId});
 
   const renderRow = useCallback(
-    ({item: row, index, target}: ListRenderItemInfo<ListRow>) => {
+    (info: ListRenderItemInfo<ListRow>) => {
+      const row = info.item;
       if (row.type === 'entry') {
         return renderEntry(row);
       }
-      const isPinned = target === 'StickyHeader';
-      const toggle = () => {
-        // Folding from deep inside a section would otherwise end far below it.
-        if (isPinned) {
-          list.current?.scrollToOffset({
-            offset: list.current.getLayout(index)?.y ?? 0,
-            animated: false,
-          });
-        }
-        toggleGroup(row.key);
-      };
-      return isPinned && !isScrolled
+      const toggle = togglerOf(info);
+      return !toggle
         ? null
         : renderFrame(
             <GroupHeader
@@ -96,7 +81,7 @@ const Rows = memo(function GroupedRows({
             />,
           );
     },
-    [isScrolled, toggleGroup, renderEntry, renderFrame, hasBands],
+    [togglerOf, renderEntry, renderFrame, hasBands],
   );
 
   return (
@@ -110,9 +95,7 @@ const Rows = memo(function GroupedRows({
       renderItem={renderRow}
       drawDistance={drawDistance}
       stickyHeaderIndices={headerIndices}
-      onScroll={({nativeEvent}) =>
-        setIsScrolled(nativeEvent.contentOffset.y > 0)
-      }
+      onScroll={({nativeEvent}) => noteOffset(nativeEvent.contentOffset.y)}
       contentContainerStyle={CLEAR_OF_BUTTON}
       refreshControl={refreshControl}
       ListFooterComponent={

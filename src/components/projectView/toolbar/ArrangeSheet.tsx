@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {numberFieldsOf} from '../../../domain/project/weight';
 import {
+  arrangementKey,
   BY_POSITION,
   groupingsFor,
   sortsFor,
@@ -51,6 +52,16 @@ export function ArrangeSheet({
             value={grouping}
             onChange={chosen => update(scope, {grouping: chosen})}
           />
+          {view.layout === 'board' && (
+            <ArrangementRow
+              label="Swimlanes"
+              ways={groupingsFor(projects, scope).filter(
+                way => arrangementKey(way) !== arrangementKey(grouping),
+              )}
+              value={view.swimlanes ?? {by: 'none'}}
+              onChange={swimlanes => update(scope, {swimlanes})}
+            />
+          )}
           <ArrangementRow
             label="Sort by"
             ways={[BY_POSITION, ...sortsFor(projects, scope)]}

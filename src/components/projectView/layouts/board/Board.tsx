@@ -1,13 +1,11 @@
-import {useRef, useState, type ComponentRef, type ReactNode} from 'react';
+import {useMemo, useRef, useState, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import {
-  useAnimatedRef,
-  useReducedMotion,
-  useScrollOffset,
-} from 'react-native-reanimated';
 import {useStore} from 'zustand';
-import {groupingNoun} from '../../../../domain/projectView/grouping';
+import {
+  groupingNoun,
+  type Group,
+} from '../../../../domain/projectView/grouping';
 import {useProjectDisabledReasonOf} from '../../../../stores/edit/disabledReasons';
 import {useDisplay} from '../../../../stores/preferences/displayStore';
 import {moveEntry} from '../../../../stores/projectItem/itemMoves';
@@ -16,12 +14,14 @@ import {useAccount, useServices} from '../../../../stores/scope';
 import {useItemControls} from '../../itemsContext';
 import type {ItemLayoutProps} from '../types';
 import {useStaggeredRender, Deferred} from '../staggeredRender';
-import {Column} from './Column';
-import {columnAt, pagedGeometryOf, wideGeometryOf} from './columnModel';
+import {CARD_INSET, Column} from './Column';
+import {pagedGeometryOf, wideGeometryOf} from './columnModel';
 import {ColumnTabs} from './ColumnTabs';
 import {EdgeScroller} from './EdgeScroller';
 import {LiftedCard} from './LiftedCard';
+import {LaneGrid, LanePage} from './Swimlanes';
 import {useCardDrag} from './useCardDrag';
+import {useColumnScroll} from './useColumnScroll';
 
 /** The gesture leaves out the quick add field, where holding selects text. */
 const QUICK_ADD_HEIGHT = 120;
@@ -29,7 +29,7 @@ const QUICK_ADD_HEIGHT = 120;
 interface BoardProps extends ItemLayoutProps {
   /** One column a page, as on a phone. */
   isPaged: boolean;
-  /** Stands at the foot of the column with this key. */
+  /** Stands at the foot of the column with this key, or under the swimlanes. */
   quickAdd?: ReactNode;
   quickAddKey?: string;
 }
@@ -42,7 +42,7 @@ function Columns({
   ...layout
 }: BoardProps & {width: number}) {
   const view = useAskedView(layout.view);
-  const {groups} = view;
+  const {groups, lanes} = view;
   const headers = groups.map(
     group => layout.view.groups.find(({key}) => key === group.key) ?? group,
   );
@@ -50,19 +50,24 @@ function Columns({
   const disabledReasonOf = useProjectDisabledReasonOf();
   const {isSelecting, offerMove} = useItemControls();
   const columnWidth = useDisplay(({display}) => display.boardColumnWidth);
-  const geometry = isPaged
-    ? pagedGeometryOf(width)
-    : wideGeometryOf(width, columnWidth, groups.length);
+  const geometry = useMemo(
+    () =>
+      isPaged
+        ? pagedGeometryOf(width)
+        : wideGeometryOf(width, columnWidth, groups.length),
+    [isPaged, width, columnWidth, groups.length],
+  );
   const {stride, gutter, margin} = geometry;
 
-  const scroller = useAnimatedRef<ComponentRef<typeof ScrollView>>();
-  const offset = useScrollOffset(scroller);
-  const scrollX = useRef(0);
+  const {scroller, offset, leading, scrollX, turnTo, noteScroll} =
+    useColumnScroll({...layout, view}, geometry, width);
   const height = useRef(0);
-  const [scrolledTo, setScrolledTo] = useState(0);
-  const leading = Math.min(scrolledTo, groups.length - 1);
   const turn = useStaggeredRender(view.state, width / stride + 1);
-  const animated = !useReducedMotion();
+  const range = {
+    start: Math.max(0, leading - 1),
+    end: Math.ceil(leading + width / stride + 0.5),
+    due: leading + turn,
+  };
 
   const {gesture, drag} = useCardDrag(
     {
@@ -70,7 +75,7 @@ function Columns({
       geometry,
       offerMove,
       haptics: useServices().haptics,
-      scrollX: () => scrollX.current,
+      scrollX,
       contains: ({x, y}) =>
         x >= 0 && x <= width && y >= 0 && y <= height.current,
       canMove: ({project}) => !disabledReasonOf(project),
@@ -78,7 +83,7 @@ function Columns({
     },
     {
       enabled: !isSelecting,
-      hitSlop: {bottom: quickAdd ? -QUICK_ADD_HEIGHT : 0},
+      hitSlop: {bottom: quickAdd && !lanes ? -QUICK_ADD_HEIGHT : 0},
     },
   );
   const isDragging = useStore(
@@ -87,28 +92,39 @@ function Columns({
   );
   const originKey = useStore(drag.store, state => state.lifted?.groupKey);
 
-  function noteScroll(x: number) {
-    scrollX.current = x;
-    drag.store.getState().aim();
-    setScrolledTo(columnAt(x + stride / 2, geometry, groups.length));
-  }
-
   // A column that holds the touch or the keyboard stays, however far away.
   const isMounted = (key: string, index: number) =>
-    (index >= leading - 1 && index < leading + width / stride + 0.5) ||
+    (index >= range.start && index < range.end) ||
     key === originKey ||
     key === quickAddKey;
+
+  const renderColumn = (group: Group, index: number) =>
+    lanes ? (
+      <LanePage
+        {...layout}
+        group={group}
+        lanes={lanes}
+        geometry={geometry}
+        drag={drag}
+      />
+    ) : (
+      <View
+        className={isPaged ? 'flex-1 pb-2' : 'flex-1 pb-4'}
+        style={{paddingHorizontal: gutter}}>
+        <Column
+          {...layout}
+          group={group}
+          drag={drag}
+          header={isPaged ? undefined : headers[index]}
+          footer={group.key === quickAddKey && quickAdd}
+        />
+      </View>
+    );
 
   return (
     <>
       {isPaged && (
-        <ColumnTabs
-          groups={headers}
-          page={leading}
-          onTurn={page =>
-            scroller.current?.scrollTo({x: page * stride, animated})
-          }
-        />
+        <ColumnTabs groups={headers} page={leading} onTurn={turnTo} />
       )}
       <GestureDetector gesture={gesture} touchAction="manipulation">
         <View
@@ -129,31 +145,43 @@ function Columns({
             pagingEnabled={isPaged}
             showsHorizontalScrollIndicator={!isPaged}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{paddingHorizontal: margin}}
+            contentContainerStyle={!lanes && {paddingHorizontal: margin}}
             scrollEventThrottle={16}
-            onScroll={({nativeEvent}) =>
-              noteScroll(nativeEvent.contentOffset.x)
-            }>
-            {groups.map((group, index) => (
-              <View
-                key={group.key}
-                className={isPaged ? 'h-full pb-2' : 'h-full pb-4'}
-                style={{width: stride, paddingHorizontal: gutter}}>
-                {isMounted(group.key, index) && (
-                  <Deferred isDue={index - leading < turn}>
-                    <Column
-                      {...layout}
-                      group={group}
-                      drag={drag}
-                      header={isPaged ? undefined : headers[index]}
-                      footer={group.key === quickAddKey && quickAdd}
-                    />
-                  </Deferred>
-                )}
-              </View>
-            ))}
+            onScroll={({nativeEvent}) => {
+              noteScroll(nativeEvent.contentOffset.x);
+              drag.store.getState().aim();
+            }}>
+            {lanes && !isPaged ? (
+              <LaneGrid
+                {...layout}
+                columns={groups}
+                headers={headers}
+                lanes={lanes}
+                range={range}
+                geometry={geometry}
+                width={width}
+                offset={offset}
+                drag={drag}
+              />
+            ) : (
+              groups.map((group, index) => (
+                <View
+                  key={group.key}
+                  className="h-full"
+                  style={{width: stride}}>
+                  {isMounted(group.key, index) && (
+                    <Deferred isDue={index < range.due}>
+                      {renderColumn(group, index)}
+                    </Deferred>
+                  )}
+                </View>
+              ))
+            )}
           </ScrollView>
-          <LiftedCard drag={drag} columnWidth={stride - 2 * gutter} />
+          <LiftedCard
+            drag={drag}
+            width={stride - 2 * (gutter + (lanes ? 0 : CARD_INSET))}
+          />
           {isDragging && (
             <EdgeScroller
               scroller={scroller}
@@ -167,6 +195,11 @@ function Columns({
           )}
         </View>
       </GestureDetector>
+      {lanes && quickAdd ? (
+        <View className="border-t border-line bg-panel px-4 py-3">
+          {quickAdd}
+        </View>
+      ) : null}
     </>
   );
 }

@@ -7,22 +7,21 @@ import {useIsPending} from '../../../../stores/edit';
 import {EntryButton} from '../../card/EntryButton';
 import type {DragStore} from './dragStore';
 
-/** From a column's outer edge to its cards: its border, and the margin below. */
-export const CARD_INSET = 11;
-
 const FRAMES = {
   resting: 'border-solid border-line bg-card',
   gap: 'border-dashed border-brand-ink bg-brand-tint',
   pending: 'border-dashed border-brand-ink bg-card',
 };
 
-/** While it is dragged, a card is the gap that shows where it will land. */
+/** While it is dragged, a card is a gap: where it will land or, in swimlanes, where it came from. */
 export const BoardCard = memo(function Card({
   entry,
   store,
+  className,
 }: {
   entry: Entry;
   store: DragStore;
+  className?: string;
 }) {
   const {id, contentId} = entry.item;
   const isLifted = useStore(store, ({lifted}) => lifted?.entry.item.id === id);
@@ -37,7 +36,7 @@ export const BoardCard = memo(function Card({
         store.getState().touch({itemId: id, grip});
         return false;
       }}
-      className={clsx('mx-2.5 mb-2 rounded-md border', FRAMES[phase])}>
+      className={clsx('mb-2 rounded-md border', FRAMES[phase], className)}>
       <EntryButton
         entry={entry}
         isDraggable

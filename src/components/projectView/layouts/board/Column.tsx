@@ -8,15 +8,18 @@ import type {Entry} from '../../../../domain/project';
 import type {Group} from '../../../../domain/projectView/grouping';
 import {Text} from '../../../common';
 import {CLEAR_OF_BUTTON, PAGE_LIST} from '../../../layout';
-import {GroupAction, GroupTitle, spokenTitleOf} from '../GroupHeader';
 import type {ItemLayoutProps} from '../types';
 import {useScrollPosition} from '../useScrollPosition';
 import {BoardCard} from './BoardCard';
-import {cardsOf} from './columnModel';
+import {ColumnHeader} from './ColumnHeader';
+import {cardsOf, slotAt} from './columnModel';
 import {EdgeScroller} from './EdgeScroller';
 import type {CardDrag} from './useCardDrag';
 import {useOwnPull} from './useOwnPull';
 import {useSlotFinder} from './useSlotFinder';
+
+/** From a column's outer edge to its cards: its border, and their margin. */
+export const CARD_INSET = 11;
 
 /** Less than a list's usual, since several columns draw at once. */
 const DRAW_DISTANCE = 150;
@@ -67,15 +70,19 @@ export const Column = memo(function CardColumn({
   const offset = useScrollOffset(list);
   const [frame, setFrame] = useState({y: 0, height: 0});
   useScrollPosition(list, {view, rows: cards, keyOf, revealedId});
-  const onScroll = useSlotFinder(store, {
-    groupKey: group.key,
-    cards,
-    list,
-    frame,
+  const onScroll = useSlotFinder(store, [group], frame, y => {
+    const liftedId = store.getState().lifted?.entry.item.id;
+    const frames = cards.flatMap(
+      (_, row) => list.current?.getLayout(row) ?? [],
+    );
+    const gapIndex = cards.findIndex(({item}) => item.id === liftedId);
+    return {index: slotAt(y, frames, gapIndex)};
   });
 
   const renderCard = useCallback(
-    ({item}: {item: Entry}) => <BoardCard entry={item} store={store} />,
+    ({item}: {item: Entry}) => (
+      <BoardCard entry={item} store={store} className="mx-2.5" />
+    ),
     [store],
   );
 
@@ -88,20 +95,9 @@ export const Column = memo(function CardColumn({
         !hovered && 'border-line',
         hovered && (hovered.isRefused ? 'border-bad' : 'border-brand'),
       )}>
-      {header ? (
-        <View className="min-h-11 flex-row items-center justify-between pl-3.5">
-          <View
-            accessible
-            role="heading"
-            aria-label={spokenTitleOf(header)}
-            className="shrink flex-row">
-            <GroupTitle group={header} />
-          </View>
-          <GroupAction group={header} />
-        </View>
-      ) : (
-        <View className="h-2.5" />
-      )}
+      <View className="min-h-2.5 pl-3.5">
+        {header && <ColumnHeader group={header} />}
+      </View>
       <View
         className="flex-1"
         onLayout={({nativeEvent}) => setFrame(nativeEvent.layout)}>

@@ -6,18 +6,17 @@ import {floatingShadow} from '../../../../theme';
 import {entryPadding} from '../../card/EntryButton';
 import {EntrySummary} from '../../card/EntrySummary';
 import {useItemControls} from '../../itemsContext';
-import {CARD_INSET} from './BoardCard';
 import type {DragState} from './dragStore';
 import type {CardDrag} from './useCardDrag';
 
 interface LiftedCardProps {
   drag: CardDrag;
-  columnWidth: number;
+  width: number;
 }
 
 function CardInHand({
   drag: {pointer, store},
-  columnWidth,
+  width,
   lifted,
 }: LiftedCardProps & Required<Pick<DragState, 'lifted'>>) {
   const {look} = useItemControls();
@@ -34,7 +33,7 @@ function CardInHand({
     <Animated.View
       aria-hidden
       testID="lifted-card"
-      style={[styles.card, {width: columnWidth - 2 * CARD_INSET}, following]}>
+      style={[styles.card, {width}, following]}>
       <View
         className={clsx(
           'rounded-md border bg-card',

@@ -5,7 +5,8 @@ import type {Group} from '../../../../domain/projectView/grouping';
 export interface DropPosition {
   entry: Entry;
   groupKey: string;
-  /** Among the column's other cards. */
+  laneKey?: string;
+  /** Among the other cards of that column and lane. */
   index: number;
 }
 

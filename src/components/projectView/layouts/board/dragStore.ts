@@ -8,7 +8,12 @@ import {
   type Ordering,
   type Slots,
 } from '../../../../domain/projectItem/slots';
-import type {Group} from '../../../../domain/projectView/grouping';
+import {
+  cellAt,
+  cellHolding,
+  type Cell,
+  type Grid,
+} from '../../../../domain/projectView/swimlanes';
 import type {Haptics} from '../../../../native/haptics';
 import type {Move} from '../../../../stores/projectItem/itemMoves';
 import {columnAt, type BoardGeometry, type DropPosition} from './columnModel';
@@ -25,9 +30,23 @@ interface CardTouch {
   grip: Point;
 }
 
+type CellAddress = Pick<DropPosition, 'groupKey' | 'laneKey'>;
+
+/** Without an index, as over a folded lane, the card keeps its position. */
+export type Slot = Partial<Pick<DropPosition, 'laneKey' | 'index'>>;
+
+export const isSameCell = (cell: CellAddress, other?: CellAddress): boolean =>
+  cell.groupKey === other?.groupKey && cell.laneKey === other.laneKey;
+
+/** The column and the lane to move to, where they differ from the origin's. */
+const moveBetween = (origin: CellAddress, {group, lane}: Cell): Move => ({
+  group: group.key === origin.groupKey ? undefined : group,
+  lane: lane?.key === origin.laneKey ? undefined : lane,
+});
+
 /** The board as it is now, with the moves that GitHub has yet to confirm. */
 export interface DragSetting {
-  view: Ordering & {groups: readonly Group[]};
+  view: Ordering & Grid;
   geometry: BoardGeometry;
   haptics: Haptics;
   scrollX(): number;
@@ -42,11 +61,11 @@ export interface DragState {
   lifted?: DropPosition & {grip: Point};
   /** Where it would land. Over a column that can't take it, that is where it came from. */
   gap?: DropPosition;
-  hovered?: {groupKey: string; isRefused: boolean};
+  hovered?: CellAddress & {isRefused: boolean};
   /** The finger has left the board, so letting go cancels. */
   isOutside: boolean;
   /** For each mounted column, the slot at a height on the board. */
-  slotFinders: Map<string, (y: number) => number>;
+  slotFinders: Map<string, (y: number) => Slot>;
   touch(card: CardTouch | undefined): void;
   /** Lifts the touched card. */
   lift(): void;
@@ -62,16 +81,22 @@ export const createDragStore = (setting: () => DragSetting) =>
   createStore<DragState>((set, get) => {
     let touched: CardTouch | undefined;
     let pointer: Point | undefined;
-    let lastSlots: {group: Group; slots: Slots} | undefined;
+    let lastSlots: {entries: readonly Entry[]; slots: Slots} | undefined;
 
     function positionOf(itemId: string): DropPosition | undefined {
-      for (const group of setting().view.groups) {
-        const index = group.entries.findIndex(({item}) => item.id === itemId);
-        const entry = group.entries[index];
-        if (entry) {
-          return {entry, index, groupKey: group.key};
+      const cell = cellHolding(setting().view, itemId);
+      const index =
+        cell?.entries.findIndex(({item}) => item.id === itemId) ?? -1;
+      const entry = cell?.entries[index];
+      return (
+        cell &&
+        entry && {
+          entry,
+          index,
+          groupKey: cell.group.key,
+          laneKey: cell.lane?.key,
         }
-      }
+      );
     }
 
     function groupAt({x}: Point) {
@@ -79,30 +104,26 @@ export const createDragStore = (setting: () => DragSetting) =>
       return view.groups[columnAt(x + scrollX(), geometry, view.groups.length)];
     }
 
-    function slotsIn(group: Group, entry: Entry): Slots {
-      if (lastSlots?.group !== group) {
-        lastSlots = {
-          group,
-          slots: slotsFor(entry, group.entries, setting().view),
-        };
+    function slotsIn({entries}: Cell, entry: Entry): Slots {
+      if (lastSlots?.entries !== entries) {
+        lastSlots = {entries, slots: slotsFor(entry, entries, setting().view)};
       }
       return lastSlots.slots;
     }
 
     /** Goes by the board as it is now, since a refresh may have changed it under the finger. */
-    function drop(gap: DropPosition, groupKey: string) {
+    function drop(gap: DropPosition, target: CellAddress) {
       const origin = positionOf(gap.entry.item.id);
-      const group = setting().view.groups.find(({key}) => key === groupKey);
-      if (!origin || !group) {
+      const cell = cellAt(setting().view, target.groupKey, target.laneKey);
+      if (!origin || !cell) {
         return;
       }
       const {entry} = origin;
       setting().move(entry, {
-        group: groupKey === origin.groupKey ? undefined : group,
-        position:
-          groupKey === gap.groupKey
-            ? positionFor(slotsIn(group, entry), gap.index)
-            : undefined,
+        ...moveBetween(origin, cell),
+        position: isSameCell(gap, target)
+          ? positionFor(slotsIn(cell, entry), gap.index)
+          : undefined,
       });
     }
 
@@ -143,18 +164,26 @@ export const createDragStore = (setting: () => DragSetting) =>
         }
         const {entry} = lifted;
         const groupKey = group.key;
-        const isRefused =
-          groupKey !== lifted.groupKey &&
-          Boolean(planMove(entry, group).refusal);
-        const index = nearestSlot(
-          slotsIn(group, entry),
-          slotFinders.get(groupKey)?.(point.y) ?? 0,
-        );
-        const aimed = isRefused ? lifted : {entry, groupKey, index};
-        if (hovered?.groupKey !== groupKey) {
-          set({isOutside: false, hovered: {groupKey, isRefused}});
+        const slot = slotFinders.get(groupKey)?.(point.y) ?? {
+          ...lifted,
+          index: 0,
+        };
+        const target = {groupKey, laneKey: slot.laneKey};
+        const cell = cellAt(setting().view, groupKey, slot.laneKey);
+        if (!cell) {
+          return;
         }
-        if (aimed.groupKey !== gap?.groupKey || aimed.index !== gap.index) {
+        const move = moveBetween(lifted, cell);
+        const isRefused = [move.group, move.lane].some(
+          to => to && planMove(entry, to).refusal,
+        );
+        const slots = slotsIn(cell, entry);
+        const index = nearestSlot(slots, slot.index ?? slots.natural);
+        const aimed = isRefused ? lifted : {...target, entry, index};
+        if (!isSameCell(target, hovered)) {
+          set({isOutside: false, hovered: {...target, isRefused}});
+        }
+        if (!isSameCell(aimed, gap) || aimed.index !== gap?.index) {
           set({gap: aimed});
         }
       },
@@ -175,7 +204,7 @@ export const createDragStore = (setting: () => DragSetting) =>
           if (!hovered.isRefused) {
             setting().haptics.play('drop');
           }
-          drop(gap, hovered.groupKey);
+          drop(gap, hovered);
         }
       },
     };

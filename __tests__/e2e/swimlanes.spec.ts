@@ -1,0 +1,143 @@
+import {expect, TABLET, test} from '../support/browser';
+import {pointIn} from '../support/browser/items';
+import {addShed, SHED, TITLES} from '../support/shed';
+
+const [HINGE, WICK, SAW, DOOR, ROOF] = TITLES;
+
+async function openLanes({app, github, items}) {
+  const shed = addShed(github);
+  github.setValue(shed.item(ROOF), 'Phase', 'Build');
+  await app.signIn();
+  await app.openProject(SHED);
+  await items.showAsBoard();
+  await items.arrange('Swimlanes', 'Phase');
+  return {
+    ...shed,
+    cellOf: title => `${shed.value(title)}, ${shed.value(title, 'Phase')}`,
+  };
+}
+
+test('on a phone each column has its lanes, between which a drag or the sheet moves a card', async ({
+  app,
+  github,
+  items,
+  page,
+}) => {
+  const shed = await openLanes({app, github, items});
+  const lane = (column, name) =>
+    items.column(column).getByRole('button', {name, exact: true});
+
+  const hand = await items.lift(HINGE);
+  await hand.moveOver(lane('Todo', 'Build, 0 items'));
+  await hand.drop();
+  await expect(lane('Todo', 'Build, 1 item')).toBeVisible();
+  expect(shed.cellOf(HINGE)).toBe('Todo, Build');
+  await app.expectAccessible();
+
+  await items.hold(WICK);
+  await items.choose('Build');
+  await expect(lane('Todo', 'Build, 2 items')).toBeVisible();
+  await items.hold(WICK);
+  await app.button('Top').tap();
+  await expect
+    .poll(() => items.order(TITLES, items.cell('Todo', 'Build')))
+    .toEqual([WICK, HINGE]);
+
+  const crossing = await items.lift(SAW);
+  await crossing.moveTo({x: page.viewportSize().width - 10, y: 400});
+  await expect(items.column('Doing')).toBeInViewport({ratio: 0.3});
+  await crossing.moveTo({x: 200, y: 400});
+  await expect(items.column('Doing')).toBeInViewport({ratio: 0.99});
+  await crossing.moveOver(items.row(ROOF), 0.9);
+  await crossing.drop();
+  await expect(app.toast('Moved to Doing · Build')).toBeVisible();
+  expect([shed.cellOf(SAW), shed.titles().at(-1)]).toEqual([
+    'Doing, Build',
+    SAW,
+  ]);
+});
+
+test.describe('on a tablet', () => {
+  test.use(TABLET);
+
+  test('a drop sets the column, the lane and the place, with Undo, also into a folded lane', async ({
+    app,
+    github,
+    items,
+    page,
+  }) => {
+    const shed = await openLanes({app, github, items});
+
+    let hand = await items.lift(HINGE);
+    await hand.moveOver(items.row(ROOF), 0.9);
+    await expect(
+      items.cell('Doing', 'Build').getByTestId('drop-line'),
+    ).toBeVisible();
+    await hand.drop();
+    await expect(app.toast('Moved to Doing · Build')).toBeVisible();
+    expect([shed.cellOf(HINGE), shed.titles().at(-1)]).toEqual([
+      'Doing, Build',
+      HINGE,
+    ]);
+
+    await app.button('Undo').tap();
+    await expect
+      .poll(() => [shed.cellOf(HINGE), shed.titles()])
+      .toEqual(['Todo, Plan', TITLES]);
+    await app.expectAccessible();
+
+    await items.fold('Build');
+    await expect(items.row(ROOF)).toBeHidden();
+    hand = await items.lift(DOOR);
+    await hand.moveTo({
+      x: (await pointIn(app.heading('Done, 0 items'))).x,
+      y: (await pointIn(items.section('Build'))).y,
+    });
+    await hand.drop();
+    await expect(app.button('Build, 2 items')).toBeVisible();
+    expect([shed.cellOf(DOOR), shed.titles()]).toEqual(['Done, Build', TITLES]);
+
+    await app.button('Quick add to Done').tap();
+    await page.getByLabel('Draft title').pressSequentially('Sweep\n');
+    await expect(items.cell('Done', 'No Phase')).toContainText('Sweep');
+  });
+
+  test('a view brings its lanes from GitHub, a card reaches a milestone that has none, and Followed has lanes too', async ({
+    app,
+    find,
+    github,
+    items,
+  }) => {
+    github.addView('Orbit 2.0', {
+      name: 'Releases',
+      layout: 'BOARD_LAYOUT',
+      columnsBy: 'Status',
+      groupBy: 'Milestone',
+      filter: 'status:Doing',
+    });
+    github.addIssue('orbit/app', {title: 'Elsewhere', milestone: 'Someday'});
+    await app.signIn();
+    await items.follow('Orbit 2.0', 'Side projects');
+    await app.openProject('Orbit 2.0');
+    await find.chip('Releases').tap();
+
+    await items.hold('Uploads stall');
+    await app.button('Another milestone…').tap();
+    await items.choose('Someday');
+    await expect(items.cell('Doing', 'Someday')).toContainText('Uploads stall');
+    await expect
+      .poll(() => github.issue('orbit/app#412').milestone.title)
+      .toBe('Someday');
+
+    await app.openTab('Followed');
+    await find.search('status:doing');
+    await items.arrange('Swimlanes', 'Project');
+    const hand = await items.lift('Uploads stall');
+    await hand.moveOver(items.cell('Todo', 'Side projects'));
+    await hand.drop();
+    await expect(app.toast('Items can’t move between projects.')).toBeVisible();
+    expect(
+      github.fieldValue(github.issue('orbit/app#412').items[0], 'Status'),
+    ).toBe('Doing');
+  });
+});

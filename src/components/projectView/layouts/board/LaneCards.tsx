@@ -1,0 +1,121 @@
+import clsx from 'clsx';
+import {memo} from 'react';
+import {View} from 'react-native';
+import {useStore} from 'zustand';
+import type {Entry} from '../../../../domain/project';
+import type {Group} from '../../../../domain/projectView/grouping';
+import {Deferred} from '../staggeredRender';
+import {BoardCard} from './BoardCard';
+import type {BoardGeometry} from './columnModel';
+import {isSameCell, type DragState, type DragStore} from './dragStore';
+import type {CardsRow} from './laneModel';
+
+/** Columns from `start` up to `end` are mounted. Those from `due` on wait for a later task. */
+export interface ColumnRange {
+  start: number;
+  end: number;
+  due: number;
+}
+
+/** The row above which the dragged card would land. It still takes up its own. */
+function landingRowOf({gap, lifted}: DragState): number | undefined {
+  if (!gap || !lifted || !isSameCell(gap, lifted) || gap.index < lifted.index) {
+    return gap?.index;
+  }
+  return gap.index === lifted.index ? undefined : gap.index + 1;
+}
+
+interface SlotProps {
+  store: DragStore;
+  groupKey: string;
+  laneKey: string;
+  index: number;
+  label: string;
+  entry?: Entry;
+  stride: number;
+  gutter: number;
+}
+
+function markOf(state: DragState, slot: SlotProps) {
+  if (!isSameCell(slot, state.hovered)) {
+    return undefined;
+  }
+  if (state.hovered?.isRefused) {
+    return 'refused';
+  }
+  const row = landingRowOf(state);
+  if (row === slot.index + 1) {
+    return 'below';
+  }
+  return row === 0 && slot.index === 0 ? 'above' : 'hovered';
+}
+
+/** A line marks where a card would land, since a gap would shift the lanes under the finger. */
+const CardSlot = memo(function Slot(slot: SlotProps) {
+  const {store, index, label, entry, stride, gutter} = slot;
+  const mark = useStore(store, state => markOf(state, slot));
+  return (
+    <View
+      role="group"
+      aria-label={label}
+      aria-hidden={!entry}
+      style={{width: stride, paddingHorizontal: gutter}}
+      className={clsx(
+        index === 0 ? 'pt-2.5' : 'pt-0',
+        !mark && 'bg-transparent',
+        mark && (mark === 'refused' ? 'bg-bad-tint' : 'bg-brand-tint'),
+      )}>
+      {mark === 'above' && (
+        <View testID="drop-line" className="-mt-1.5 mb-1 h-0.5 bg-brand" />
+      )}
+      {entry && <BoardCard entry={entry} store={store} />}
+      {mark === 'below' && (
+        <View
+          testID="drop-line"
+          className="-mt-[5px] mb-[3px] h-0.5 bg-brand"
+        />
+      )}
+    </View>
+  );
+});
+
+interface LaneCardsProps {
+  row: CardsRow;
+  columns: readonly Group[];
+  range: ColumnRange;
+  geometry: BoardGeometry;
+  store: DragStore;
+}
+
+export function LaneCards({
+  row: {lane, cells, index},
+  columns,
+  range: {start, end, due},
+  geometry: {stride, gutter, margin},
+  store,
+}: LaneCardsProps) {
+  // Without a height, the list would mount every row whose cards are out of view.
+  const hasCards = cells
+    .slice(start, Math.min(end, due))
+    .some(cell => cell[index]);
+  return (
+    <View
+      className={hasCards ? 'min-h-11 flex-row' : 'min-h-28 flex-row'}
+      style={{paddingLeft: margin + start * stride}}>
+      {columns.slice(start, end).map(({key, title}, offset) => (
+        <Deferred key={key} isDue={start + offset < due}>
+          <CardSlot
+            store={store}
+            groupKey={key}
+            laneKey={lane.key}
+            index={index}
+            label={`${title}, ${lane.title}`}
+            entry={cells[start + offset]?.[index]}
+            stride={stride}
+            gutter={gutter}
+          />
+        </Deferred>
+      ))}
+    </View>
+  );
+}

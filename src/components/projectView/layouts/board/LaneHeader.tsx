@@ -1,0 +1,76 @@
+import clsx from 'clsx';
+import {useMemo, type ComponentProps} from 'react';
+import {View} from 'react-native';
+import Animated from 'react-native-reanimated';
+import {useStore} from 'zustand';
+import type {Group} from '../../../../domain/projectView/grouping';
+import {cellAt, type Grid} from '../../../../domain/projectView/swimlanes';
+import {GroupHeader} from '../GroupHeader';
+import type {BoardGeometry} from './columnModel';
+import type {DragStore} from './dragStore';
+import type {HeaderRow} from './laneModel';
+
+export interface LaneHeaderProps {
+  row: HeaderRow;
+  /** Without the moves that are pending, for the count. */
+  confirmed: Grid;
+  columns: readonly Group[];
+  geometry: BoardGeometry;
+  /** Keeps the title in the window while the columns scroll sideways. */
+  titleStyle?: ComponentProps<typeof Animated.View>['style'];
+  store: DragStore;
+  onToggle(): void;
+}
+
+/** A lane's band. Where the lane shows no cards, the band itself takes a drop. */
+export function LaneHeader({
+  row: {lane, isCollapsed, showsCards},
+  confirmed,
+  columns,
+  geometry: {stride, gutter, margin},
+  titleStyle,
+  store,
+  onToggle,
+}: LaneHeaderProps) {
+  const counted = useMemo(
+    () => ({
+      ...lane,
+      entries: columns.flatMap(
+        ({key}) => cellAt(confirmed, key, lane.key)?.entries ?? [],
+      ),
+    }),
+    [lane, columns, confirmed],
+  );
+  const hovered = useStore(store, state =>
+    !showsCards && state.hovered?.laneKey === lane.key
+      ? state.hovered
+      : undefined,
+  );
+  const place = columns.findIndex(({key}) => key === hovered?.groupKey);
+  return (
+    <View className="border-t border-line bg-panel">
+      <Animated.View style={titleStyle}>
+        <GroupHeader
+          group={counted}
+          isCollapsed={isCollapsed}
+          isBand
+          hasQuickAdd={false}
+          onToggle={onToggle}
+        />
+      </Animated.View>
+      {place >= 0 && (
+        <View
+          testID="drop-line"
+          style={{
+            left: margin + place * stride + gutter / 2,
+            width: stride - gutter,
+          }}
+          className={clsx(
+            'absolute inset-y-1 rounded-md border-2',
+            hovered?.isRefused ? 'border-bad' : 'border-brand',
+          )}
+        />
+      )}
+    </View>
+  );
+}
