@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import {useState} from 'react';
 import {View} from 'react-native';
+import {withCommas} from '../../domain/text';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Input, type InputProps} from './Input';
@@ -10,13 +11,12 @@ interface SearchFieldProps extends InputProps {
   label: string;
   value: string;
   onChangeText(text: string): void;
-  /** Such as "3 found". */
-  result?: string;
+  foundCount?: number;
 }
 
 export function SearchField({
   label,
-  result,
+  foundCount,
   className,
   onFocus,
   onBlur,
@@ -51,16 +51,22 @@ export function SearchField({
         className="relative min-h-11 min-w-0 flex-1 py-2 pl-9 pr-1"
         {...input}
       />
-      {result ? (
-        <Text
+      {foundCount !== undefined && (
+        <View
+          role="status"
+          accessible
           aria-live="polite"
-          size="caption"
-          tone="ink-faint"
-          maxFontSizeMultiplier={PINNED_TEXT_SCALE}
-          className="-mr-2">
-          {result}
-        </Text>
-      ) : null}
+          aria-label={`${withCommas(foundCount)} found`}
+          className="-mr-1.5 rounded-full bg-brand-tint px-1.5">
+          <Text
+            size="caption"
+            font="medium"
+            tone="brand-ink"
+            maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+            {withCommas(foundCount)}
+          </Text>
+        </View>
+      )}
       {input.value !== '' && (
         <IconButton
           icon="x"

@@ -1,6 +1,7 @@
 import {useCallback, useEffect} from 'react';
 import {listedItemsOf} from '../../domain/navigation/stepping';
 import {nestSubIssues} from '../../domain/projectView/nesting';
+import {entriesIn} from '../../domain/projectView/swimlanes';
 import {scopeKey} from '../../domain/projectView/viewConfig';
 import {useItemList} from '../../stores/navigation/itemLists';
 import {usePane} from '../../stores/navigation/paneStore';
@@ -8,17 +9,29 @@ import type {ItemView} from '../../stores/projectView/itemView';
 
 /** Lets previous and next go through the items as they are drawn, and keeps each in sight. */
 export function useStepping(
-  {scope, layout, groups, collapsed}: ItemView,
+  {scope, layout, groups, lanes, collapsed}: ItemView,
   reveal: (itemId: string) => void,
 ): void {
   const read = useCallback(() => {
+    if (lanes) {
+      return listedItemsOf(
+        lanes
+          .filter(({key}) => !collapsed[key])
+          .flatMap(({key}) =>
+            groups.map(group => ({
+              ...group,
+              entries: entriesIn(group, lanes, key),
+            })),
+          ),
+      );
+    }
     const unfolded = groups.filter(
       ({key}) => layout === 'board' || !collapsed[key],
     );
     return listedItemsOf(
       layout === 'table' ? nestSubIssues(unfolded).groups : unfolded,
     );
-  }, [layout, groups, collapsed]);
+  }, [layout, groups, lanes, collapsed]);
   useItemList(scopeKey(scope), read);
 
   const steppedKey = usePane(pane => pane.steppedKey);

@@ -6,7 +6,6 @@ import {arrangementLabel} from '../../../domain/projectView/arrangement';
 import {
   groupEntries,
   groupingFieldOf,
-  type Group,
 } from '../../../domain/projectView/grouping';
 import type {Grouping} from '../../../domain/projectView/viewConfig';
 import type {Move} from '../../../stores/projectItem/itemMoves';

@@ -1,7 +1,6 @@
 import {useEffect, useRef, type ComponentRef} from 'react';
 import type {TextInput} from 'react-native';
 import {KeyboardEvents} from 'react-native-keyboard-controller';
-import {withCommas} from '../../../domain/text';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {
   useViewStates,
@@ -9,7 +8,11 @@ import {
 } from '../../../stores/projectView/viewStateStore';
 import {SearchField} from '../../common';
 
-export function SearchBox({view: {scope, matchCount}}: {view: ItemView}) {
+export function SearchBox({
+  view: {scope, matchCount, isFiltered},
+}: {
+  view: ItemView;
+}) {
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   const query = useViewStates(all => viewStateIn(all, scope).filter.query);
   const isTyping = useViewStates(all => viewStateIn(all, scope).isTyping);
@@ -42,7 +45,7 @@ export function SearchBox({view: {scope, matchCount}}: {view: ItemView}) {
       label="Search items"
       value={query}
       onChangeText={text => changeFilter(scope, {query: text, isTyped: true})}
-      result={query.trim() && `${withCommas(matchCount)} found`}
+      foundCount={query.trim() && isFiltered ? matchCount : undefined}
       onFocus={() => update(scope, {isTyping: true})}
       onBlur={() => update(scope, {isTyping: false})}
       className="flex-1"

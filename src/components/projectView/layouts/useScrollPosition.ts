@@ -15,10 +15,10 @@ export function useScrollPosition<Row>(
   list: RefObject<FlashListRef<Row> | null>,
   {view, rows, keyOf, revealedId}: Place<Row>,
 ): void {
-  const {filter, grouping, sort, githubViewId} = view.state;
+  const {filter, grouping, swimlanes, sort, githubViewId} = view.state;
   useEffect(() => {
     list.current?.scrollToTop({animated: false});
-  }, [list, filter, grouping, sort, githubViewId]);
+  }, [list, filter, grouping, swimlanes, sort, githubViewId]);
 
   const lastRevealed = useRef(revealedId);
   useEffect(() => {
