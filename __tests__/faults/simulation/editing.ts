@@ -107,7 +107,7 @@ function pickClays(run, entry) {
   );
 }
 
-/** Replaces the text that the person has seen, and overwrites whenever asked. */
+/** Replaces the text that the person has seen, and mostly overwrites when asked. */
 async function replaceNotes(run, entry, seen) {
   const {item} = entry;
   const field = fieldNamed(entry, 'Notes');
@@ -127,7 +127,9 @@ async function replaceNotes(run, entry, seen) {
     {writesWhole: true},
   );
   const conflict = conflictOf(outcome.failure);
-  return conflict ? replaceNotes(run, entry, conflict.theirs.text) : outcome;
+  return conflict && run.roll(3)
+    ? replaceNotes(run, entry, conflict.theirs.text)
+    : outcome;
 }
 
 /** By grouping: what it asks for to put a card in a column. */
