@@ -103,7 +103,7 @@ const IterationBand = memo(function Band({span}: {span: Span}) {
       testID="iteration"
       style={{left: titleWidth + left, width: width - 2}}
       className={clsx(
-        'absolute h-5 justify-center overflow-hidden rounded-sm',
+        'absolute top-0.5 h-5 justify-center overflow-hidden rounded-sm',
         isCurrent ? 'bg-brand-tint' : 'bg-pressed',
       )}>
       <Animated.View style={inView}>
@@ -146,7 +146,7 @@ function Milestones({milestones}: Pick<Markers, 'milestones'>) {
               accessible
               role="img"
               aria-label={`${title}, due ${shortDay(day, timeline.today)}`}
-              className="absolute flex-row items-center gap-1"
+              className="absolute inset-y-0 flex-row items-center gap-1"
               style={{
                 left: titleWidth + x - MILESTONE.iconSize / 2,
                 width: Math.min(room, MILESTONE.maxWidth),
