@@ -62,6 +62,10 @@ test('Search finds projects, views and items, asks GitHub only when told, and wo
   await expect(app.heading(/^Crash when a shared link/)).toBeVisible();
   await app.button('Back').tap();
 
+  await searchBox(page).fill(`${github.url}/orbit/api/pull/91/files`);
+  await expect(result(page, 'Paginate the audit log')).toBeVisible();
+  await expect(result(page, 'Files changed')).toBeVisible();
+
   await searchBox(page).fill('atlas');
   await expect(result(page, 'Community wishlist')).toBeVisible();
   await expect(app.button('Search GitHub')).toBeDisabled();

@@ -41,6 +41,11 @@ export function directResultOf(
     : undefined;
 }
 
+const isPlainItem = (result: Result | undefined) =>
+  result?.type === 'target' &&
+  result.target.kind === 'item' &&
+  !result.target.comment;
+
 const section = (label: string, results: Result[]): SearchRow[] =>
   results.length > 0
     ? [
@@ -78,9 +83,10 @@ export function searchRows({
     return section('Recent', itemResults(cached));
   }
   const direct = directResultOf(text, webUrl);
+  const isListed = cached.length > 0 && isPlainItem(direct);
   const isCut = cached.length === MAX_CACHED_MATCHES;
   return [
-    ...section('Open', direct && cached.length === 0 ? [direct] : []),
+    ...section('Open', direct && !isListed ? [direct] : []),
     ...section(
       'Projects',
       projects
