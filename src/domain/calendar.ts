@@ -28,13 +28,23 @@ const DAY_MS = 86_400_000;
 export const daysBetween = (from: Day, to: Day): number =>
   (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
-export const monthAndDay = memoize(day => moment.utc(day).format('MMM D'));
+const monthAndDay = memoize(day => moment.utc(day).format('MMM D'));
 
 /** "Jan 12", with the year if it isn't this one. */
 export const shortDay = (day: Day, now: Day): string =>
   day.slice(0, 4) === now.slice(0, 4)
     ? monthAndDay(day)
     : `${monthAndDay(day)}, ${day.slice(0, 4)}`;
+
+/** "Jan 4 – 22" or "Jan 28 – Feb 3", with any year that isn't this one. */
+export function dayRangeText(first: Day, last: Day, now: Day): string {
+  const share = (length: number) => last.startsWith(first.slice(0, length));
+  const from = share(4) ? monthAndDay(first) : shortDay(first, now);
+  const to = shortDay(last, now);
+  return first === last
+    ? to
+    : `${from} – ${share(7) ? to.replace(/^\S+ /, '') : to}`;
+}
 
 export const lastDayOf = ({startDate, duration}: Iteration): Day =>
   addDays(startDate, duration - 1);

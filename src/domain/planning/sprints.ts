@@ -1,4 +1,4 @@
-import {daysBetween, lastDayOf, shortDay, type Day} from '../calendar';
+import {dayRangeText, daysBetween, lastDayOf, type Day} from '../calendar';
 import type {Entry, Iteration, ProjectField} from '../project';
 import {choiceIdOf} from '../project/fieldValues';
 import {countOf} from '../text';
@@ -120,9 +120,7 @@ function remainderText({iteration, timing}: Sprint, today: Day): string {
 
 /** "Jan 4 – 17 · 4 days left", where today is one of the days left. */
 export function scheduleText(sprint: Sprint, today: Day): string {
-  const first = sprint.iteration.startDate;
-  const last = lastDayOf(sprint.iteration);
-  const sharesMonth = first.slice(0, 7) === last.slice(0, 7);
-  const end = shortDay(last, today);
-  return `${shortDay(first, first)} – ${sharesMonth ? end.replace(/^\S+ /, '') : end} · ${remainderText(sprint, today)}`;
+  const {iteration} = sprint;
+  const days = dayRangeText(iteration.startDate, lastDayOf(iteration), today);
+  return `${days} · ${remainderText(sprint, today)}`;
 }

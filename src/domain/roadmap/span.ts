@@ -1,4 +1,4 @@
-import {lastDayOf, monthAndDay, shortDay, type Day} from '../calendar';
+import {dayRangeText, lastDayOf, type Day} from '../calendar';
 import {weakMemoize} from '../memo';
 import type {Iteration, ProjectField, ProjectItem} from '../project';
 import {choiceIdOf, dateOf} from '../project/fieldValues';
@@ -55,13 +55,5 @@ export function spanOf(
     : {start: last.start, target: first.target, isReversed: true};
 }
 
-/** "Jan 4 – 22", "Jan 28 – Feb 3" or "Sprint 14", with any year that isn't this one. */
-export function spanText({start, target, title}: Span, today: Day): string {
-  if (title || start === target) {
-    return title || shortDay(start, today);
-  }
-  const share = (length: number) => target.startsWith(start.slice(0, length));
-  const first = share(4) ? monthAndDay(start) : shortDay(start, today);
-  const last = shortDay(target, today);
-  return `${first} – ${share(7) ? last.replace(/^\S+ /, '') : last}`;
-}
+export const spanText = ({start, target, title}: Span, today: Day): string =>
+  title || dayRangeText(start, target, today);
