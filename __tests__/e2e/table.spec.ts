@@ -199,6 +199,13 @@ test('a view brings its layout and fields, and a saved view keeps a choice of it
   await expect(table.cell(UPLOADS, 'Notes')).toHaveText(
     'Three customer reports',
   );
+
+  await table.cell(UPLOADS, 'Notes').tap();
+  await page.getByRole('textbox', {name: 'Notes'}).fill('Four reports');
+  await page.setViewportSize(PHONE.viewport);
+  await app.button('Save').tap();
+  await expect(row).toContainText('Four reports');
+  expect(stored(github, 'Notes')).toBe('Four reports');
 });
 
 test('in Followed, a cell edits the field of its row’s own project', async ({
