@@ -4,7 +4,8 @@ import type {Changes} from '../../domain/review/diff';
 import {countOf, withCommas} from '../../domain/text';
 import {useContent} from '../../stores/records/recordStore';
 import {useResource, type LiveResource} from '../../stores/resource';
-import {reviewSummary, useCommitsRead} from '../../stores/review/review';
+import {noteCommitRead} from '../../stores/review/commitsRead';
+import {reviewSummary} from '../../stores/review/review';
 import {useAccount} from '../../stores/scope';
 import {EmptyState, Notice, ProgressBar} from '../common';
 import {usePullToRefresh} from '../layout';
@@ -24,7 +25,7 @@ export function ChangesView({contentId, changes, resource}: ChangesViewProps) {
   const refreshControl = usePullToRefresh(resource);
   const isAtRest = !resource.isLoading;
   useEffect(
-    () => useCommitsRead.of(account).setState({[contentId]: commit}),
+    () => noteCommitRead(account, contentId, commit),
     [account, contentId, commit],
   );
 

@@ -1,5 +1,6 @@
 import {useDisplay} from './displayStore';
 import {useRoadmapChoices} from '../roadmap/roadmapSettings';
+import {useCommitsRead} from '../review/commitsRead';
 import type {Account} from '../scope';
 import {useCapacityStore} from './capacityStore';
 import {useClaim} from './claimStore';
@@ -15,5 +16,6 @@ export function preloadPreferences(account: Account): Promise<void> {
   useWeightChoices.of(account);
   useDoneChoices.of(account);
   useCapacityStore.of(account);
+  useCommitsRead.of(account);
   return useClaim.of(account).getState().claim();
 }

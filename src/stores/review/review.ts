@@ -3,7 +3,6 @@ import {fetchReviewSummary} from '../../api/github/review/review';
 import type {ReviewSummary} from '../../domain/review';
 import type {Changes} from '../../domain/review/diff';
 import {defineResource, loaderOf} from '../resource';
-import {defineAccountStore} from '../scope';
 import {shareCheckState} from './checks';
 
 /** By the id of a pull request. */
@@ -43,8 +42,3 @@ export const changes = defineResource<string, Changes>({
     return whole;
   },
 });
-
-/** By pull request, the commit whose diff was last on screen. */
-export const useCommitsRead = defineAccountStore<Record<string, string>>(
-  () => () => ({}),
-);
