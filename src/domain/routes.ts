@@ -27,6 +27,9 @@ export type StackRoutes = {
   Files: {contentId: string};
   Overview: {projectId: string};
   Sprint: {projectId: string; iterationId: string};
+  Triage: {projectId: string};
+  ArchivedItems: {projectId: string};
+  ProjectSettings: {projectId: string};
   Settings: undefined;
   Licences: undefined;
   Privacy: undefined;

@@ -2,6 +2,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {PropsWithChildren} from 'react';
 import {BulkReports} from '../components/edit';
 import {AddExistingScreen} from '../screens/AddExistingScreen';
+import {ArchivedItemsScreen} from '../screens/ArchivedItemsScreen';
 import {AutomationScreen} from '../screens/AutomationScreen';
 import {EditorScreen} from '../screens/EditorScreen';
 import {FilesScreen} from '../screens/FilesScreen';
@@ -11,10 +12,12 @@ import {LinkScreen} from '../screens/LinkScreen';
 import {OverviewScreen} from '../screens/OverviewScreen';
 import {PaywallScreen} from '../screens/PaywallScreen';
 import {PrivacyScreen} from '../screens/PrivacyScreen';
+import {ProjectSettingsScreen} from '../screens/ProjectSettingsScreen';
 import {SavedViewsScreen} from '../screens/SavedViewsScreen';
 import {SearchScreen} from '../screens/SearchScreen';
 import {SettingsScreen} from '../screens/SettingsScreen';
 import {SprintScreen} from '../screens/SprintScreen';
+import {TriageScreen} from '../screens/TriageScreen';
 import {useReceiptDelivery} from '../stores/automation';
 import {useBackupSettling} from '../stores/projectSetup/valueBackups';
 import type {RootRoutes} from './routes';
@@ -42,6 +45,12 @@ export function RootStack() {
         <Stack.Screen name="AddExisting" component={AddExistingScreen} />
         <Stack.Screen name="Overview" component={OverviewScreen} />
         <Stack.Screen name="Sprint" component={SprintScreen} />
+        <Stack.Screen name="Triage" component={TriageScreen} />
+        <Stack.Screen name="ArchivedItems" component={ArchivedItemsScreen} />
+        <Stack.Screen
+          name="ProjectSettings"
+          component={ProjectSettingsScreen}
+        />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Licences" component={LicencesScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />

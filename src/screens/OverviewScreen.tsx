@@ -13,6 +13,7 @@ import {
   PlanningBody,
   ProgressCard,
 } from '../components/planning';
+import {ProjectSettingsButton} from '../components/projectSetup';
 import {itemCountOf} from '../domain/planning/figures';
 import {usePlanning} from '../stores/planning/usePlanning';
 
@@ -23,6 +24,7 @@ export function OverviewScreen({route}: ScreenProps<'Overview'>) {
   return (
     <Screen
       title="Overview"
+      actions={<ProjectSettingsButton projectId={projectId} />}
       subtitle={
         <ResourceAge
           resource={resource}

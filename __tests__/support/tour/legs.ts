@@ -163,6 +163,30 @@ export const LEGS = {
     await stop('Capacity', 'Only in');
   },
 
+  async 'triage and set-up'({app, github, page, stop, tap, peek}) {
+    const [first, second, third] = github.project(PROJECT).items;
+    [first, second].forEach(item => github.setValue(item, 'Status', null));
+    github.setArchived(third);
+    await app.signIn();
+    await app.openProject(PROJECT);
+    await tap('Overview');
+    await tap('Triage');
+    await stop('Triage', UNBROKEN_TITLE);
+    await tap(/^Close$/);
+    await tap('Archived items');
+    await stop('Archived items', UNBROKEN_TITLE);
+    await tap(/^Back$/);
+    await tap('Project settings');
+    await stop('Project settings', LONG_TITLE);
+    for (const name of [/^Title/, /^Status/, 'Add sprint', 'Make a copy']) {
+      await peek(name);
+    }
+    await tap('Add field');
+    await page.getByRole('checkbox', {name: 'Single select'}).click();
+    await tap('Add option');
+    await stop('Add field');
+  },
+
   async 'an issue'({app, stop, tap, peek, scrollTo}) {
     await app.signIn();
     await tap(ARABIC_TITLE);

@@ -1,4 +1,5 @@
 import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
@@ -77,6 +78,7 @@ import Table from 'lucide-react-native/icons/table';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import User from 'lucide-react-native/icons/user';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
@@ -85,6 +87,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 
 export const icons = {
   archive: Archive,
+  'archive-restore': ArchiveRestore,
   'arrow-down': ArrowDown,
   'arrow-down-to-line': ArrowDownToLine,
   'arrow-right': ArrowRight,
@@ -163,6 +166,7 @@ export const icons = {
   tag: Tag,
   'trash-2': Trash2,
   'triangle-alert': TriangleAlert,
+  'undo-2': Undo2,
   user: User,
   'wifi-off': WifiOff,
   x: X,

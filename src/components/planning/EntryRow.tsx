@@ -14,6 +14,8 @@ import {EntrySummary} from '../projectView/card/EntrySummary';
 interface EntryRowProps {
   entry: Entry;
   measure: Measure;
+  /** Default true. */
+  marksArchived?: boolean;
   checked?: boolean;
   /** Given, a tap ticks the item instead of opening it. */
   onToggle?(itemId: string): void;
@@ -23,6 +25,7 @@ interface EntryRowProps {
 export const EntryRow = memo(function PlannedEntry({
   entry,
   measure,
+  marksArchived = true,
   checked,
   onToggle,
 }: EntryRowProps) {
@@ -70,7 +73,7 @@ export const EntryRow = memo(function PlannedEntry({
         alertsOnly={false}
         showsProject={false}
       />
-      {item.archived && (
+      {item.archived && marksArchived && (
         <View role="img" aria-label="Archived" className="-ml-1 pt-0.5">
           <Icon name="archive" size={15} tone="ink-faint" />
         </View>

@@ -21,6 +21,7 @@ import {
   useIsScreenFocused,
 } from '../common';
 import {COLUMN, PAGE_LIST} from '../layout';
+import {NewProjectButton} from '../projectSetup';
 import {ClosedProjectsToggle, DirectoryEntry} from './DirectoryEntry';
 import {directoryRows, type DirectoryRow} from './directoryRows';
 
@@ -59,6 +60,7 @@ export function DirectoryList({directory, refreshControl}: DirectoryListProps) {
         title="No projects yet"
         detail="Projects that you or your organizations create on GitHub show up here."
         refreshControl={refreshControl}>
+        <NewProjectButton showLabel />
         <MissingOrganization />
       </EmptyState>
     );
@@ -89,12 +91,16 @@ export function DirectoryList({directory, refreshControl}: DirectoryListProps) {
 
   return (
     <>
-      <View className={`${COLUMN} pb-1 pt-2.5`}>
+      <View className={`${COLUMN} flex-row items-center gap-1 pb-1 pt-2.5`}>
         <SearchField
           label="Search projects"
           value={query}
           onChangeText={search}
+          className="flex-1"
         />
+        <View className="-mr-[3px]">
+          <NewProjectButton />
+        </View>
       </View>
       {rows.length === 0 ? (
         <EmptyState

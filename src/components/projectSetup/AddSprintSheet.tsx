@@ -73,7 +73,7 @@ export function AddSprintSheet({
       disabledReason={useListsDisabledReason(project, field)}
       failure={failure}
       onClose={onClose}>
-      <BackupNotices projectId={project.id} />
+      <BackupNotices projectId={project.id} isEditing={isBusy} />
       <IterationForm iteration={typed} others={others} onChange={setTyped} />
       {isConfirming && (
         <ConfirmDialog

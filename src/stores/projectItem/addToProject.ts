@@ -9,7 +9,13 @@ import type {Content} from '../../domain/content';
 import {toFailure} from '../../domain/failure';
 import type {ProjectItem, ProjectSummary} from '../../domain/project';
 import {fetchContent} from '../content/contentDetail';
-import {defineStep, runStep, type Step, type StepMaker} from '../edit';
+import {
+  defineStep,
+  runStep,
+  type IntentResult,
+  type Step,
+  type StepMaker,
+} from '../edit';
 import type {BulkReport, BulkRow} from '../edit/bulkRun';
 import {runBulk} from '../edit/bulkStore';
 import {recordsOf} from '../records/recordStore';
@@ -103,6 +109,18 @@ export const addStep: StepMaker<Addition, Added> = defineStep({
     };
   },
 });
+
+/** The item that an intent brought into a project, unless it was there or in the archive before. */
+export function itemAddedBy({steps}: IntentResult): ProjectItem | undefined {
+  return steps
+    .flatMap(ended =>
+      ended.status === 'done' && ended.step.target.aspect === 'projects'
+        ? (ended.value as Added)
+        : [],
+    )
+    .flatMap(({wasPresent, items = []}) => (wasPresent ? [] : items))
+    .find(({archived}) => !archived);
+}
 
 export async function addToProject(
   account: Account,

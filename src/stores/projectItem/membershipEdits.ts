@@ -20,13 +20,20 @@ import {archiveStep} from './itemEdits';
 const readAgain = ({github}: Account, {id, projectId}: ProjectItem) =>
   fetchItemsById(github, projectId, [id]);
 
-export async function archiveEntry(account: Account, {item, project}: Entry) {
-  const steps = [archiveStep({item, archived: true})];
-  const result = await runIntent(account, {steps});
-  if (!result.failure) {
-    toastWithUndo(account, result, {message: `Archived in ${project.title}`});
-  }
-}
+const setArchived =
+  (archived: boolean) =>
+  async (account: Account, {item, project}: Entry) => {
+    const steps = [archiveStep({item, archived})];
+    const result = await runIntent(account, {steps});
+    if (!result.failure) {
+      toastWithUndo(account, result, {
+        message: `${archived ? 'Archived in' : 'Restored to'} ${project.title}`,
+      });
+    }
+  };
+
+export const archiveEntry = setArchived(true);
+export const restoreEntry = setArchived(false);
 
 /** An issue or pull request lives on outside the project. A draft is deleted. */
 export const removalStep: StepMaker<ProjectItem, true> = defineStep({

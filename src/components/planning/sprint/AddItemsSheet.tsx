@@ -7,7 +7,10 @@ import {EMPTY_FILTER} from '../../../domain/projectView/viewConfig';
 import {countOf} from '../../../domain/text';
 import {moveToIteration} from '../../../stores/planning/sprintEdits';
 import type {Planning} from '../../../stores/planning/usePlanning';
-import {useMatches} from '../../../stores/projectView/matches';
+import {
+  useFilterContext,
+  useMatches,
+} from '../../../stores/projectView/matches';
 import {useAccount} from '../../../stores/scope';
 import {Button, Notice, SearchField, Sheet, Text} from '../../common';
 import {BulkProgress} from '../../projectView/actions/BulkProgress';
@@ -19,14 +22,10 @@ import {useLoads} from './useLoads';
 import {useSheetSelection} from './useSheetSelection';
 import {useSprintRun} from './useSprintRun';
 
-function useBacklog({project, total, sprints, today}: Planning, query: string) {
-  const {viewer, webUrl} = useAccount();
+function useBacklog({project, total, sprints}: Planning, query: string) {
   const backlog = useMemo(() => backlogOf(total, sprints), [total, sprints]);
   const filter = useMemo(() => ({...EMPTY_FILTER, query}), [query]);
-  const context = useMemo(
-    () => ({projects: [project], viewer: viewer.login, today, webUrl}),
-    [project, viewer.login, today, webUrl],
-  );
+  const context = useFilterContext(project);
   return {backlog, ...useMatches(backlog, filter, context, query !== '')};
 }
 

@@ -1,0 +1,3 @@
+export * from './ArchivedItems';
+export * from './ArchivedItemsRow';
+export * from './RestoreBar';

@@ -1,0 +1,67 @@
+import {
+  ResourceNotice,
+  ResourcePlaceholder,
+  Screen,
+  UpdatedAgo,
+  useRouter,
+  type ScreenProps,
+} from '../components/layout';
+import {
+  DecisionBar,
+  positionText,
+  TriageActions,
+  TriageBody,
+} from '../components/triage';
+import {useIsOnline} from '../stores/deviceStore';
+import {usePlanning, type Planning} from '../stores/planning/usePlanning';
+import type {LiveResource} from '../stores/resource';
+import {useTriage} from '../stores/triage/useTriage';
+
+function LoadedTriage({
+  resource,
+  planning,
+}: {
+  resource: LiveResource<Planning>;
+  planning: Planning;
+}) {
+  const triage = useTriage(planning);
+  const isCurrent = useIsOnline() && !resource.failure;
+  function refresh() {
+    resource.refresh();
+    triage.outside.refresh();
+  }
+  return (
+    <Screen
+      title="Triage"
+      subtitle={
+        <UpdatedAgo
+          prefix={positionText(triage)}
+          at={isCurrent ? undefined : resource.fetchedAt}
+          isRefreshing={resource.isRefreshing}
+          onRefresh={refresh}
+        />
+      }
+      onClose={useRouter().goBack}
+      actions={<TriageActions triage={triage} />}
+      bottomBar={
+        triage.current && (
+          <DecisionBar triage={triage} candidate={triage.current} />
+        )
+      }>
+      <ResourceNotice resource={resource} />
+      <TriageBody triage={triage} />
+    </Screen>
+  );
+}
+
+export function TriageScreen({route}: ScreenProps<'Triage'>) {
+  const resource = usePlanning(route.params.projectId);
+  const {goBack} = useRouter();
+  return resource.data ? (
+    <LoadedTriage resource={resource} planning={resource.data} />
+  ) : (
+    <Screen title="Triage" onClose={goBack}>
+      <ResourcePlaceholder resource={resource} />
+    </Screen>
+  );
+}
