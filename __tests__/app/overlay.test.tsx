@@ -6,7 +6,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import {useState} from 'react';
-import {AccessibilityInfo, BackHandler, Platform} from 'react-native';
+import {AccessibilityInfo} from 'react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import '../../global.css';
 import {
@@ -22,6 +22,7 @@ import {ScreenBoundary, Toasts} from '../../src/components/layout';
 import {Failure} from '../../src/domain/failure';
 import {AppContext, createApp} from '../../src/stores/scope';
 import {useToasts} from '../../src/stores/toastStore';
+import {androidBackButton} from '../support/native/backButton';
 import {INSETS, press} from '../support/native/phone';
 
 let app;
@@ -82,16 +83,7 @@ function ArchiveFlow({onArchive}) {
 
 describe('sheets', () => {
   test('stack, hide what is under them, and close from the top by Android’s back button', async () => {
-    const platform = jest.replaceProperty(Platform, 'OS', 'android');
-    const handlers = new Set();
-    const listening = jest
-      .spyOn(BackHandler, 'addEventListener')
-      .mockImplementation((_, handler) => {
-        handlers.add(handler);
-        return {remove: () => handlers.delete(handler)};
-      });
-    const pressBack = () =>
-      act(() => [...handlers].reverse().some(handler => handler()));
+    const {handlers, pressBack, restore} = androidBackButton();
     await show(
       <Opener title="Filter">
         <Opener title="Labels" />
@@ -110,8 +102,7 @@ describe('sheets', () => {
     expect(handlers.size).toBe(0);
     await waitFor(() => expect(drawn('Filter')).toBeNull());
 
-    listening.mockRestore();
-    platform.restore();
+    restore();
   });
 
   test('one can open the next as it closes', async () => {

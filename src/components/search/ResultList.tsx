@@ -1,10 +1,13 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useEffect, useRef} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 import {Keyboard, View} from 'react-native';
-import {CardSlice, SectionLabel} from '../common';
+import {CardSlice, SectionLabel, useLatest} from '../common';
 import {COLUMN, PAGE_LIST, revealRow} from '../layout';
 import {ResultRow} from './ResultRow';
 import {ON_GITHUB, type Result, type SearchRow} from './searchRows';
+
+/** Each keystroke redraws every mounted row. */
+const DRAW_DISTANCE = 60;
 
 interface ResultListProps {
   text: string;
@@ -28,26 +31,35 @@ export function ResultList({
     }
   }, [text, firstNew]);
 
-  return (
-    <FlashList
-      {...PAGE_LIST}
-      ref={list}
-      data={rows}
-      keyExtractor={row => row.key}
-      getItemType={row => row.type}
-      onScrollBeginDrag={Keyboard.dismiss}
-      onEndReached={onEndReached}
-      renderItem={({item: row}) => (
-        <View className={COLUMN}>
-          {row.type === 'label' ? (
-            <SectionLabel>{row.key}</SectionLabel>
-          ) : (
-            <CardSlice first={row.first} last={row.last}>
-              <ResultRow result={row} onPress={() => onOpen(row)} />
-            </CardSlice>
-          )}
-        </View>
-      )}
-    />
+  // A keystroke redraws the list once, when its answer is there.
+  const handlers = useLatest({onOpen, onEndReached});
+  return useMemo(
+    () => (
+      <FlashList
+        {...PAGE_LIST}
+        ref={list}
+        data={rows}
+        keyExtractor={row => row.key}
+        getItemType={row => row.type}
+        onScrollBeginDrag={Keyboard.dismiss}
+        onEndReached={() => handlers.current.onEndReached()}
+        drawDistance={DRAW_DISTANCE}
+        renderItem={({item: row}) => (
+          <View className={COLUMN}>
+            {row.type === 'label' ? (
+              <SectionLabel>{row.key}</SectionLabel>
+            ) : (
+              <CardSlice first={row.first} last={row.last}>
+                <ResultRow
+                  result={row}
+                  onPress={() => handlers.current.onOpen(row)}
+                />
+              </CardSlice>
+            )}
+          </View>
+        )}
+      />
+    ),
+    [rows, handlers],
   );
 }

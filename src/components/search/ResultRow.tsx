@@ -55,11 +55,15 @@ function lookOf(result: Exclude<Result, {type: 'item'}>, webUrl: string): Look {
 }
 
 /** Plainer than a list's row, whose checks would ask GitHub while the person types. */
-const ItemSummary = memo(function Summary({found}: {found: Content}) {
-  return (
-    <ContentSummary content={useContent(found.id) ?? found} titleLines={2} />
-  );
-});
+const ItemSummary = memo(
+  function Summary({found}: {found: Content}) {
+    return (
+      <ContentSummary content={useContent(found.id) ?? found} titleLines={2} />
+    );
+  },
+  // Each search reads its own copy from the cache.
+  (before, now) => before.found.id === now.found.id,
+);
 
 export function ResultRow({
   result,
