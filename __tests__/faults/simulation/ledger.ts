@@ -182,7 +182,7 @@ export function createLedger(stage) {
 
     /** Whether the person is still waiting for that cell to get a value. */
     isAwaited: cell =>
-      Boolean(asksFor(cell).findLast(isOpen)?.values?.every(Boolean)),
+      Boolean(asksFor(cell).findLast(isOpen)?.values?.some(Boolean)),
 
     /** After a kill or a sign-out, nobody is told how the open asks ended. */
     cutOff() {
