@@ -44,6 +44,7 @@ import {
   deleteProject,
 } from './world/projects';
 import * as pulls from './world/pulls';
+import * as statusUpdates from './world/statusUpdates';
 import {fieldValue, setValue} from './world/values';
 import type {World} from './world/world';
 
@@ -73,6 +74,7 @@ const ON_WORLD = {
   deleteProject,
   fillProject,
   addLargeProject,
+  ...statusUpdates,
   ...items,
   setValue,
   addIssue,

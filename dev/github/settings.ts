@@ -23,6 +23,8 @@ export interface Settings {
   secondaryLimits: boolean;
   /** Leaves issue fields out of an item's values, as GitHub is reported to at times. */
   omitsIssueFieldValues: boolean;
+  /** What a change of status leaves in the timeline. GitHub's users report all three. */
+  statusEvents: 'whole' | 'withoutProject' | 'missing';
   /** What `updated:` in a project's filter goes by. GitHub doesn't say. */
   updatedFilterReads: 'item' | 'content';
   /** What replacing a field's options or iterations does to those sent with their ids. */
@@ -51,6 +53,7 @@ export const DEFAULT_SETTINGS: Settings = {
   hourlyPoints: 5000,
   secondaryLimits: true,
   omitsIssueFieldValues: false,
+  statusEvents: 'whole',
   updatedFilterReads: 'item',
   listReplacement: 'keepsValues',
   advancedSearchOnly: false,

@@ -61,6 +61,11 @@ function backdate(world: World, {roll}: Dice, item: Item, field: Field) {
   item.values.forEach(value => {
     value.createdAt = value.updatedAt = item.createdAt;
   });
+  for (const event of 'entries' in content ? content.entries : []) {
+    if ('project' in event && event.project === item.project) {
+      event.createdAt = item.createdAt;
+    }
+  }
 }
 
 /** Plans an issue, and has its assignee take it as far as its status. */

@@ -8,6 +8,7 @@ import {addOrbitIssues} from './orbitIssues';
 import {addOrbitProjects} from './orbitProjects';
 import {addOrbitPulls} from './orbitPulls';
 import {addPersonalProjects} from './personal';
+import {addTeamWeek} from './teamWeek';
 
 /** A small company that makes a file-sharing app, with dates around today. */
 export function addSampleWorkspace(
@@ -22,6 +23,7 @@ export function addSampleWorkspace(
   addPersonalProjects(world);
   if (history) {
     addHistory(world);
+    addTeamWeek(world);
   }
   if (largeProject) {
     addLargeProject(world, 5000, {

@@ -172,6 +172,7 @@ export function addProject(
     fields: [],
     items: [],
     views: [],
+    statusUpdates: [],
     repositories: repositories.map(ref => find.repository(world, ref)),
     enabledWorkflows: [],
     ...rest,
@@ -199,9 +200,13 @@ export function deleteProject(world: World, ref: Ref<Project>) {
   for (const {content} of project.items) {
     content.items = content.items.filter(item => item.project !== project);
   }
-  [project, ...project.items, ...project.fields, ...project.views].forEach(
-    ({id}) => world.nodes.delete(id),
-  );
+  [
+    project,
+    ...project.items,
+    ...project.fields,
+    ...project.views,
+    ...project.statusUpdates,
+  ].forEach(({id}) => world.nodes.delete(id));
 }
 
 /** Items that had the option lose their value, and their stamps stay. */

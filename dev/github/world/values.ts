@@ -81,13 +81,16 @@ export function storeValue(
     current !== previous &&
     item.content.__typename !== 'DraftIssue'
   ) {
-    recordEvent(world, item.content, 'ProjectV2ItemStatusChangedEvent', by, {
-      project: item.project,
-      previousStatus: previous ?? '',
-      status: current ?? '',
-      // Reported to be false even for workflows, which only the actor reveals.
-      wasAutomated: false,
-    });
+    const {statusEvents} = world.settings;
+    if (statusEvents !== 'missing') {
+      recordEvent(world, item.content, 'ProjectV2ItemStatusChangedEvent', by, {
+        project: statusEvents === 'whole' ? item.project : null,
+        previousStatus: previous ?? '',
+        status: current ?? '',
+        // Reported to be false even for workflows, which only the actor reveals.
+        wasAutomated: false,
+      });
+    }
     if (current === 'Done') {
       world.announce('Auto-close issue', [item]);
     }

@@ -22,6 +22,7 @@ const ID_PREFIXES: Record<string, string> = {
   ProjectV2MultiSelectField: 'PVTMSF',
   ProjectV2IterationField: 'PVTIF',
   ProjectV2View: 'PVTV',
+  ProjectV2StatusUpdate: 'PVTSU',
 };
 
 export const digest = (text: string) =>

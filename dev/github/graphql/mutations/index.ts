@@ -5,11 +5,13 @@ import {issuableMutations} from './issuables';
 import {itemMutations} from './items';
 import {projectMutations} from './projects';
 import {repositoryMutations} from './repositories';
+import {statusUpdateMutations} from './statusUpdates';
 import {subIssueMutations} from './subIssues';
 import {valueMutations} from './values';
 
 export const mutations: Mutations = {
   ...projectMutations,
+  ...statusUpdateMutations,
   ...fieldMutations,
   ...repositoryMutations,
   ...itemMutations,

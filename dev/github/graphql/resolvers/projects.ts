@@ -92,6 +92,10 @@ export const DraftIssue: Resolvers<Model.Draft> = {
   projectsV2: ({project}) => [project],
 };
 
+export const ProjectV2StatusUpdate: Resolvers<Model.StatusUpdate> = {
+  bodyHTML: ({body}, _, {world}) => body && renderBody(world, body),
+};
+
 const optionsNamed = (
   {options}: Model.Field,
   {names}: {names?: string[] | null},

@@ -182,6 +182,7 @@ export type EventType =
   | 'RenamedTitleEvent'
   | 'MergedEvent'
   | 'ReadyForReviewEvent'
+  | 'ReviewRequestedEvent'
   | 'ConvertToDraftEvent'
   | 'ConnectedEvent'
   | 'CrossReferencedEvent'
@@ -236,6 +237,15 @@ export interface View extends Entity<'ProjectV2View'> {
   visibleFields: Field[];
 }
 
+export interface StatusUpdate extends Entity<'ProjectV2StatusUpdate'> {
+  project: Project;
+  creator: Actor;
+  status: 'ON_TRACK' | 'AT_RISK' | 'OFF_TRACK' | 'COMPLETE' | 'INACTIVE' | null;
+  body: string | null;
+  startDate: string | null;
+  targetDate: string | null;
+}
+
 export type WorkflowName =
   | 'Item closed'
   | 'Pull request merged'
@@ -252,6 +262,7 @@ export interface Project extends Entity<'ProjectV2'>, Guarded {
   fields: Field[];
   items: Item[];
   views: View[];
+  statusUpdates: StatusUpdate[];
   repositories: Repository[];
   enabledWorkflows: WorkflowName[];
   /** How many more writes to its order collide with someone else's. */

@@ -10,6 +10,7 @@ import type {
   Repository,
   ReviewComment,
   ReviewThread,
+  StatusUpdate,
   TimelineEntry,
   View,
 } from './content';
@@ -37,4 +38,5 @@ export type WorldNode =
   | Project
   | Field
   | Item
+  | StatusUpdate
   | View;
