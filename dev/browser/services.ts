@@ -27,8 +27,10 @@ const connectivity: Services['connectivity'] = {
 };
 
 const sharing: Services['sharing'] = {
-  share: async link =>
-    'share' in navigator ? navigator.share(link) : clipboard.copy(link.url),
+  share: async shared =>
+    'share' in navigator
+      ? navigator.share(shared)
+      : clipboard.copy('url' in shared ? shared.url : shared.text),
 };
 
 /** An address after the page's `#` stands in for one that another app sent. */

@@ -1,13 +1,24 @@
 import {Platform, Share} from 'react-native';
 
+type Shared = {title: string} & ({url: string} | {text: string});
+
 export interface Sharing {
-  share(link: {title: string; url: string}): Promise<void>;
+  share(shared: Shared): Promise<void>;
+}
+
+function contentOf(shared: Shared) {
+  const {title} = shared;
+  if ('text' in shared) {
+    return {title, message: shared.text};
+  }
+  // Android shares `message` alone, and iOS would send both.
+  return Platform.OS === 'ios'
+    ? {url: shared.url}
+    : {title, message: shared.url};
 }
 
 export const sharing: Sharing = {
-  async share({title, url}) {
-    // Android shares `message` alone, and iOS would send both.
-    const content = Platform.OS === 'ios' ? {url} : {title, message: url};
-    await Share.share(content, {subject: title});
+  async share(shared) {
+    await Share.share(contentOf(shared), {subject: shared.title});
   },
 };

@@ -8,10 +8,11 @@ import {
   disabledText,
   type DisabledReason,
 } from '../../../domain/disabledReason';
-import {Button, ConfirmDialog, Text, TextField} from '../../common';
+import {Button, TextField} from '../../common';
 import {Screen, ScrollBody} from '../../layout';
 import {ScrollerContext, type Scroller} from '../../markdown';
 import {BodyField} from './BodyField';
+import {DiscardButton} from './DiscardButton';
 
 interface EditorFrameProps {
   heading: string;
@@ -51,7 +52,6 @@ export function EditorFrame({
   notices,
   children,
 }: EditorFrameProps) {
-  const [isDiscarding, setIsDiscarding] = useState(false);
   const [isTitleTouched, setIsTitleTouched] = useState(false);
   const scroller = useRef<Scroller>(null);
   const scrollerOf = useCallback(() => scroller.current, []);
@@ -106,34 +106,9 @@ export function EditorFrame({
           />
         </ScrollerContext>
         {onDiscard && (
-          <>
-            <Text
-              size="footnote"
-              tone="ink-faint"
-              className="-mb-3 text-center">
-              Your text stays on this device until you save or discard it.
-            </Text>
-            <Button
-              label="Discard"
-              variant="plain"
-              disabled={isSaving}
-              onPress={() => setIsDiscarding(true)}
-              className="self-center"
-            />
-          </>
+          <DiscardButton disabled={isSaving} onDiscard={onDiscard} />
         )}
       </ScrollBody>
-      {isDiscarding && onDiscard && (
-        <ConfirmDialog
-          title="Discard what you typed?"
-          message="It can’t be brought back."
-          confirmLabel="Discard"
-          cancelLabel="Keep"
-          destructive
-          onConfirm={onDiscard}
-          onClose={() => setIsDiscarding(false)}
-        />
-      )}
     </Screen>
   );
 }
