@@ -100,6 +100,11 @@ test.describe('on a tablet', () => {
     await app.button('Quick add to Done').tap();
     await page.getByLabel('Draft title').pressSequentially('Sweep\n');
     await expect(items.cell('Done', 'No Phase')).toContainText('Sweep');
+
+    await app.button('Close quick add').tap();
+    await items.row('Sweep').tap();
+    await expect(app.heading('Sweep')).toBeVisible();
+    await expect(items.row('Sweep')).toBeInViewport({ratio: 1});
   });
 
   test('a view brings its lanes from GitHub, a card reaches a milestone that has none, and Followed has lanes too', async ({

@@ -1,4 +1,4 @@
-import {lastDayOf, shortDay, today} from '../calendar';
+import {dayRangeText, lastDayOf, today} from '../calendar';
 import {nameKey} from '../text';
 import type {Iteration, ProjectField, ProjectSummary} from '.';
 
@@ -19,11 +19,6 @@ export function titleAmong(
 export const haveSameDays = (a: Iteration, b: Iteration): boolean =>
   a.startDate === b.startDate && a.duration === b.duration;
 
-const spanOf = (iteration: Iteration) =>
-  [iteration.startDate, lastDayOf(iteration)]
-    .map(day => shortDay(day, today()))
-    .join(' – ');
-
 /** Gives an iteration's title, with its days if a namesake runs on others. */
 export function iterationTitlesAmong(iterations: readonly Iteration[]) {
   const lastByName = new Map(iterations.map(it => [nameKey(it.title), it]));
@@ -34,7 +29,7 @@ export function iterationTitlesAmong(iterations: readonly Iteration[]) {
   );
   return (iteration: Iteration): string =>
     ambiguous.has(nameKey(iteration.title))
-      ? `${iteration.title} (${spanOf(iteration)})`
+      ? `${iteration.title} (${dayRangeText(iteration.startDate, lastDayOf(iteration), today())})`
       : iteration.title;
 }
 

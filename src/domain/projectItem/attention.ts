@@ -1,17 +1,17 @@
 import type {Day} from '../calendar';
 import {isClosed} from '../content';
 import {weakMemoize} from '../memo';
+import {measureOf} from '../planning/figures';
 import type {Entry, Project} from '../project';
-import {statusFieldOf, targetFieldOf} from '../project/fields';
+import {targetFieldOf} from '../project/fields';
 import {choiceIdOf, dateOf} from '../project/fieldValues';
-import {plainName} from '../text';
 
 const idsIn = weakMemoize((project: Project) => {
-  const status = statusFieldOf(project);
+  const {statusField, doneOption} = measureOf(project);
   return {
     targetId: targetFieldOf(project)?.id ?? '',
-    statusId: status?.id ?? '',
-    doneId: status?.options.find(({name}) => plainName(name) === 'done')?.id,
+    statusId: statusField?.id ?? '',
+    doneId: doneOption?.id,
   };
 });
 

@@ -12,7 +12,7 @@ export interface Grid {
 export interface Cell {
   group: Group;
   lane?: Group;
-  entries: readonly Entry[];
+  entries: Entry[];
 }
 
 const NO_ENTRIES: Entry[] = [];
@@ -51,13 +51,12 @@ export function cellAt(
   return lane && {group, lane, entries: entriesIn(group, lanes, lane.key)};
 }
 
-const groupHolding = (groups: readonly Group[], itemId: string) =>
-  groups.find(({entries}) => entries.some(({item}) => item.id === itemId));
+export const holds =
+  (itemId: string) =>
+  ({entries}: Group): boolean =>
+    entries.some(({item}) => item.id === itemId);
 
 export function cellHolding(grid: Grid, itemId: string): Cell | undefined {
-  const group = groupHolding(grid.groups, itemId);
-  return (
-    group &&
-    cellAt(grid, group.key, groupHolding(grid.lanes ?? [], itemId)?.key)
-  );
+  const group = grid.groups.find(holds(itemId));
+  return group && cellAt(grid, group.key, grid.lanes?.find(holds(itemId))?.key);
 }

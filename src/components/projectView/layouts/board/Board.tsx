@@ -152,17 +152,19 @@ function Columns({
               drag.store.getState().aim();
             }}>
             {lanes && !isPaged ? (
-              <LaneGrid
-                {...layout}
-                columns={groups}
-                headers={headers}
-                lanes={lanes}
-                range={range}
-                geometry={geometry}
-                width={width}
-                offset={offset}
-                drag={drag}
-              />
+              <Deferred isDue={turn > 0}>
+                <LaneGrid
+                  {...layout}
+                  columns={groups}
+                  headers={headers}
+                  lanes={lanes}
+                  range={range}
+                  geometry={geometry}
+                  width={width}
+                  offset={offset}
+                  drag={drag}
+                />
+              </Deferred>
             ) : (
               groups.map((group, index) => (
                 <View

@@ -8,6 +8,7 @@ import type {Entry} from '../../../../domain/project';
 import type {Group} from '../../../../domain/projectView/grouping';
 import {Text} from '../../../common';
 import {CLEAR_OF_BUTTON, PAGE_LIST} from '../../../layout';
+import {useStaggeredRender} from '../staggeredRender';
 import type {ItemLayoutProps} from '../types';
 import {useScrollPosition} from '../useScrollPosition';
 import {BoardCard} from './BoardCard';
@@ -79,6 +80,8 @@ export const Column = memo(function CardColumn({
     return {index: slotAt(y, frames, gapIndex)};
   });
 
+  // A column mounts in mid-scroll, so its first cards take a task each.
+  const turn = useStaggeredRender(group.key, 3);
   const renderCard = useCallback(
     ({item}: {item: Entry}) => (
       <BoardCard entry={item} store={store} className="mx-2.5" />
@@ -104,7 +107,7 @@ export const Column = memo(function CardColumn({
         <FlashList
           {...PAGE_LIST}
           ref={list}
-          data={cards}
+          data={turn < cards.length ? cards.slice(0, turn + 1) : cards}
           keyExtractor={keyOf}
           renderItem={renderCard}
           drawDistance={DRAW_DISTANCE}

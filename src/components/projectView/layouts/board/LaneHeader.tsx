@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import {useMemo, type ComponentProps} from 'react';
+import type {ComponentProps} from 'react';
 import {View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {useStore} from 'zustand';
@@ -32,15 +32,11 @@ export function LaneHeader({
   store,
   onToggle,
 }: LaneHeaderProps) {
-  const counted = useMemo(
-    () => ({
-      ...lane,
-      entries: columns.flatMap(
-        ({key}) => cellAt(confirmed, key, lane.key)?.entries ?? [],
-      ),
-    }),
-    [lane, columns, confirmed],
-  );
+  const pageKey = columns.length === 1 ? columns[0]?.key : undefined;
+  const share = pageKey
+    ? cellAt(confirmed, pageKey, lane.key)
+    : confirmed.lanes?.find(({key}) => key === lane.key);
+  const counted = {...lane, entries: share?.entries ?? []};
   const hovered = useStore(store, state =>
     !showsCards && state.hovered?.laneKey === lane.key
       ? state.hovered

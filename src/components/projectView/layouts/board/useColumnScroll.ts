@@ -6,11 +6,13 @@ import {
   useScrollOffset,
 } from 'react-native-reanimated';
 import type {Group} from '../../../../domain/projectView/grouping';
+import {holds} from '../../../../domain/projectView/swimlanes';
+import {useOpenRowKey} from '../../../../stores/navigation/paneStore';
 import {useLatest} from '../../../common';
 import type {ItemLayoutProps} from '../types';
 import {columnAt, type BoardGeometry} from './columnModel';
 
-/** A board's sideways scrolling, which brings a filter's hits and a revealed item into view. */
+/** A board's sideways scrolling, which brings a filter's hits and a revealed or open item into view. */
 export function useColumnScroll(
   {view, revealedId}: ItemLayoutProps,
   geometry: BoardGeometry,
@@ -50,11 +52,17 @@ export function useColumnScroll(
 
   useEffect(() => {
     if (revealedId) {
-      showOneThat.current(({entries}) =>
-        entries.some(({item}) => item.id === revealedId),
-      );
+      showOneThat.current(holds(revealedId));
     }
   }, [showOneThat, revealedId]);
+
+  // The pane narrows the board as it opens, which can hide the card that was tapped.
+  const openId = useOpenRowKey();
+  useEffect(() => {
+    if (openId) {
+      showOneThat.current(holds(openId));
+    }
+  }, [showOneThat, openId, width]);
 
   return {
     scroller,
