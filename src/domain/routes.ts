@@ -27,6 +27,10 @@ export type StackRoutes = {
   Files: {contentId: string};
   Overview: {projectId: string};
   Sprint: {projectId: string; iterationId: string};
+  StandUp: {projectId: string};
+  StatusUpdates: {projectId: string};
+  /** Without `updateId` it writes a new one, about the closed sprint if there is one. */
+  UpdateEditor: {projectId: string; updateId?: string; closedSprintId?: string};
   Triage: {projectId: string};
   ArchivedItems: {projectId: string};
   ProjectSettings: {projectId: string};

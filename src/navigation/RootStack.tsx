@@ -17,7 +17,10 @@ import {SavedViewsScreen} from '../screens/SavedViewsScreen';
 import {SearchScreen} from '../screens/SearchScreen';
 import {SettingsScreen} from '../screens/SettingsScreen';
 import {SprintScreen} from '../screens/SprintScreen';
+import {StandUpScreen} from '../screens/StandUpScreen';
+import {StatusUpdatesScreen} from '../screens/StatusUpdatesScreen';
 import {TriageScreen} from '../screens/TriageScreen';
+import {UpdateEditorScreen} from '../screens/UpdateEditorScreen';
 import {useReceiptDelivery} from '../stores/automation';
 import {useBackupSettling} from '../stores/projectSetup/valueBackups';
 import type {RootRoutes} from './routes';
@@ -45,6 +48,9 @@ export function RootStack() {
         <Stack.Screen name="AddExisting" component={AddExistingScreen} />
         <Stack.Screen name="Overview" component={OverviewScreen} />
         <Stack.Screen name="Sprint" component={SprintScreen} />
+        <Stack.Screen name="StandUp" component={StandUpScreen} />
+        <Stack.Screen name="StatusUpdates" component={StatusUpdatesScreen} />
+        <Stack.Screen name="UpdateEditor" component={UpdateEditorScreen} />
         <Stack.Screen name="Triage" component={TriageScreen} />
         <Stack.Screen name="ArchivedItems" component={ArchivedItemsScreen} />
         <Stack.Screen

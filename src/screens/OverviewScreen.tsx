@@ -14,12 +14,16 @@ import {
   ProgressCard,
 } from '../components/planning';
 import {ProjectSettingsButton} from '../components/projectSetup';
+import {LatestUpdate} from '../components/statusUpdate';
 import {itemCountOf} from '../domain/planning/figures';
 import {usePlanning} from '../stores/planning/usePlanning';
+import {useResource, useWithCompanion} from '../stores/resource';
+import {statusUpdates} from '../stores/statusUpdate/statusUpdates';
 
 export function OverviewScreen({route}: ScreenProps<'Overview'>) {
   const {projectId} = route.params;
-  const resource = usePlanning(projectId);
+  const updates = useResource(statusUpdates, projectId);
+  const resource = useWithCompanion(usePlanning(projectId), updates);
   const hasWork = resource.data && itemCountOf(resource.data.total) > 0;
   return (
     <Screen
@@ -37,6 +41,7 @@ export function OverviewScreen({route}: ScreenProps<'Overview'>) {
             resource={resource}
             main={
               <>
+                <LatestUpdate projectId={projectId} resource={updates} />
                 <ProgressCard planning={planning} />
                 {hasWork && <Attention planning={planning} />}
                 <OverviewLinks planning={planning} />

@@ -54,6 +54,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Milestone from 'lucide-react-native/icons/milestone';
 import Minimize2 from 'lucide-react-native/icons/minimize-2';
@@ -80,6 +81,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import User from 'lucide-react-native/icons/user';
+import Users from 'lucide-react-native/icons/users';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 import Zap from 'lucide-react-native/icons/zap';
@@ -142,6 +144,7 @@ export const icons = {
   lock: Lock,
   'log-out': LogOut,
   'maximize-2': Maximize2,
+  megaphone: Megaphone,
   'message-square': MessageSquare,
   milestone: Milestone,
   'minimize-2': Minimize2,
@@ -168,6 +171,7 @@ export const icons = {
   'triangle-alert': TriangleAlert,
   'undo-2': Undo2,
   user: User,
+  users: Users,
   'wifi-off': WifiOff,
   x: X,
   zap: Zap,

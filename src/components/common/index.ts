@@ -8,6 +8,7 @@ export * from './Chip';
 export * from './ConfirmDialog';
 export * from './direction';
 export * from './DoubleTapGuard';
+export * from './DropdownButton';
 export * from './EmptyState';
 export * from './Fact';
 export * from './FailureSheet';

@@ -8,12 +8,12 @@ import {
   type Comment,
   type CommentRef,
 } from '../../domain/conversation';
-import {toFailure} from '../../domain/failure';
 import type {Task} from '../../domain/markdown/nodes';
 import {toggleTask} from '../../domain/markdown/tasks';
 import {mergeEdit, type TextEdit} from '../../domain/textEdit/merge';
 import {defineStep, runStep} from '../edit';
 import {inTurn} from '../edit/queues';
+import {trueIfGone} from '../edit/step';
 import type {Account} from '../scope';
 import {rewriteText, type TextHolder} from '../textEdit/rewrite';
 import {dropComment, showComment} from './conversation';
@@ -66,13 +66,6 @@ export const toggleCommentTask = (
   rewriteText(account, holderOf(account, contentId, comment), ({body}) => ({
     body: toggleTask(body, task),
   }));
-
-function trueIfGone(error: unknown): true {
-  if (toFailure(error).kind !== 'notFound') {
-    throw error;
-  }
-  return true;
-}
 
 const removalStep = defineStep<{contentId: string; comment: CommentRef}, true>({
   target: ({comment}) => ({id: comment.id, aspect: 'removal'}),

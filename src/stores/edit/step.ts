@@ -1,6 +1,6 @@
 import type {GitHubClient} from '../../api/github/transport/client';
 import type {Content} from '../../domain/content';
-import type {Failure} from '../../domain/failure';
+import {toFailure, type Failure} from '../../domain/failure';
 import type {ProjectItem} from '../../domain/project';
 import type {Account} from '../scope';
 
@@ -94,3 +94,11 @@ export const nothingToSend = <Value>(
   readBack: async () => value,
   apply,
 });
+
+/** Catches the failure of a deletion or its read-back: what isn't found is deleted. */
+export function trueIfGone(error: unknown): true {
+  if (toFailure(error).kind !== 'notFound') {
+    throw error;
+  }
+  return true;
+}

@@ -1,4 +1,4 @@
-import {useCallback, useMemo} from 'react';
+import {useMemo} from 'react';
 import type {Day} from '../../domain/calendar';
 import {
   measureOf,
@@ -15,7 +15,7 @@ import {useWeightChoices} from '../preferences/weightsStore';
 import {useArchivedItems} from '../projectItem/archivedItems';
 import {useProjectItems} from '../projectItem/sync/projectItems';
 import {useRecords} from '../records/recordStore';
-import type {LiveResource} from '../resource';
+import {useWithCompanion, type LiveResource} from '../resource';
 import {useToday} from '../todayStore';
 
 /** Why figures are partial. `opening` lasts for one read of the cache or of GitHub. */
@@ -89,21 +89,9 @@ export function usePlanning(projectId: string): LiveResource<Planning> {
     };
   }, [project, items.entries, archive.entries, weight, done, today]);
 
-  const refreshItems = items.resource.refresh;
-  const refreshArchive = archive.resource.refresh;
-  const archiveFailure = archive.resource.failure;
-  return {
-    ...items.resource,
-    data: useMemo(() => figures && {...figures, gap}, [figures, gap]),
-    failure:
-      items.resource.failure ??
-      (figures && archiveFailure?.kind !== 'offline'
-        ? archiveFailure
-        : undefined),
-    notice: items.loads[0]?.notice,
-    refresh: useCallback(() => {
-      refreshItems();
-      refreshArchive();
-    }, [refreshItems, refreshArchive]),
-  };
+  const data = useMemo(() => figures && {...figures, gap}, [figures, gap]);
+  return useWithCompanion(
+    {...items.resource, data, notice: items.loads[0]?.notice},
+    archive.resource,
+  );
 }

@@ -87,6 +87,24 @@ export function useResource<Key, Data>(
   return useMemo(() => ({...state, refresh}), [state, refresh]);
 }
 
+/** A screen's resource, whose pull and Retry also reach a second one that it can do without. */
+export function useWithCompanion<Data>(
+  main: LiveResource<Data>,
+  {failure, refresh: refreshCompanion}: LiveResource<unknown>,
+): LiveResource<Data> {
+  const {data, refresh} = main;
+  return {
+    ...main,
+    failure:
+      main.failure ??
+      (data && failure?.kind !== 'offline' ? failure : undefined),
+    refresh: useCallback(() => {
+      refresh();
+      refreshCompanion();
+    }, [refresh, refreshCompanion]),
+  };
+}
+
 /** What is in memory, without loading anything. */
 export const useHeldState = <Key, Data>(
   resource: Resource<Key, Data>,

@@ -7,6 +7,7 @@ export {
   usePrefetch,
   useResource,
   useResources,
+  useWithCompanion,
   VisibilityContext,
   type LiveResource,
 } from './hooks';

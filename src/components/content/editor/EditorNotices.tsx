@@ -9,6 +9,11 @@ import type {Failure} from '../../../domain/failure';
 import {FailureNotice, Notice} from '../../common';
 import {COLUMN} from '../../layout';
 
+export const UNCONFIRMED_TRY = {
+  title: 'GitHub didn’t confirm the last try',
+  detail: 'Saving again looks for it first, so that you don’t end up with two.',
+};
+
 function describeAttempt({title, issueId, itemId}: Attempt) {
   if (issueId) {
     return {
@@ -21,11 +26,7 @@ function describeAttempt({title, issueId, itemId}: Attempt) {
         title: 'The draft was created',
         detail: `Saving again opens “${title}”.`,
       }
-    : {
-        title: 'GitHub didn’t confirm the last try',
-        detail:
-          'Saving again looks for it first, so that you don’t end up with two.',
-      };
+    : UNCONFIRMED_TRY;
 }
 
 interface EditorNoticesProps {

@@ -20,6 +20,7 @@ import {
 } from '../../common';
 import {AddSprint} from '../../projectSetup';
 import {BulkProgress} from '../../projectView/actions/BulkProgress';
+import {useNewUpdate} from '../../statusUpdate';
 import {EntriesSheet} from '../EntryList';
 import {PartialNotice} from '../PlanningBody';
 import {progressText, unitText} from '../wording';
@@ -40,6 +41,7 @@ export function CloseSprintSheet({
   const account = useAccount();
   const selection = useSheetSelection(unfinished, {startsTicked: true});
   const {run, access} = useSprintRun(project);
+  const newUpdate = useNewUpdate(project.id, iteration.id);
   const [sheet, setSheet] = useState<'destination' | 'archive'>();
   const [chosenId, setChosenId] = useState<string>();
 
@@ -109,6 +111,13 @@ export function CloseSprintSheet({
                 className="grow"
               />
             )}
+            <Button
+              {...newUpdate}
+              label="Post update"
+              variant="secondary"
+              compact
+              className="grow"
+            />
           </ButtonRow>
         </>
       }>

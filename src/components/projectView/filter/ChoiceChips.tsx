@@ -16,6 +16,7 @@ export interface ChipChoice {
   id: string;
   label: string;
   icon?: IconName;
+  leading?: ReactNode;
   selected: boolean;
   onPress(): void;
 }

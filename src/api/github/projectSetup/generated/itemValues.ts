@@ -60,7 +60,7 @@ export type ValuesOfItemsQuery = { nodes: Array<
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { id: string, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, fieldValues: { nodes: Array<
+      { id: string, fullDatabaseId?: string | null, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, fieldValues: { nodes: Array<
           | (
             { date: string | null, field: { id: string } }
             & { __typename: 'ProjectV2ItemFieldDateValue' }
@@ -162,6 +162,7 @@ export const ValuesOfItemsDocument = new TypedDocumentString(`
 }
     fragment ItemValues on ProjectV2Item {
   id
+  fullDatabaseId @include(if: true)
   type
   isArchived
   createdAt

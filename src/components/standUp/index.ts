@@ -1,0 +1,5 @@
+export * from './PageView';
+export * from './PeopleChips';
+export * from './ShareButton';
+export * from './SinceButton';
+export * from './StandUpRow';

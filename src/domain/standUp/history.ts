@@ -1,0 +1,92 @@
+import {isClosed, type Person} from '../content';
+import {openPullsOf} from '../planning/inProgress';
+import type {Entry, ProjectField} from '../project';
+
+export type Actor = Omit<Person, 'id'>;
+
+export interface StatusEvent {
+  at: string;
+  by?: string;
+  /** Names as they were then. Empty for no status. */
+  from: string;
+  to: string;
+  /** GitHub sometimes leaves it out. */
+  projectId?: string;
+}
+
+/** What a stand-up reads of an issue's or pull request's timeline. */
+export interface Timeline {
+  /** Oldest first, of all its projects. Some may be missing. */
+  statusEvents: StatusEvent[];
+  closedBy?: string;
+  /** Of a pull request. */
+  author?: Actor;
+}
+
+export interface ReviewWait {
+  /** Logins, or "a team". Empty if no review is requested. */
+  reviewers: string[];
+  /** The oldest of their requests, where the timeline has it. */
+  since?: string;
+  author?: Actor;
+}
+
+export interface History {
+  /** By content id. `changedAt` is the change that it was read for. */
+  timelines: Record<string, Timeline & {changedAt: string}>;
+  /** By pull request id. */
+  waits: Record<string, ReviewWait>;
+}
+
+export const NO_HISTORY: History = {timelines: {}, waits: {}};
+
+export const isSince = (
+  time: string | undefined,
+  since: number,
+): time is string => time !== undefined && Date.parse(time) >= since;
+
+export const closedAtOf = ({content}: Entry) =>
+  content && isClosed(content) ? content.closedAt : undefined;
+
+/** The latest time at which it may have moved or closed. A cleared status leaves no time of its own. */
+function changedAtOf(entry: Entry, statusField?: ProjectField) {
+  const {setAt, updatedAt} = entry.item;
+  const movedAt = statusField && (setAt?.[statusField.id] ?? updatedAt);
+  const closedAt = closedAtOf(entry);
+  return closedAt && (!movedAt || closedAt > movedAt) ? closedAt : movedAt;
+}
+
+/** The timelines and the pull requests that a stand-up asks GitHub about. Drafts have no timeline. */
+export function historyNeededFor(
+  entries: readonly Entry[],
+  statusField: ProjectField | undefined,
+  since: number,
+) {
+  const changes: {id: string; changedAt: string}[] = [];
+  const pullIds = new Set<string>();
+  entries.forEach(entry => {
+    const {item, content} = entry;
+    const changedAt = changedAtOf(entry, statusField);
+    if (content?.repository && isSince(changedAt, since)) {
+      changes.push({id: content.id, changedAt});
+    }
+    if (content && !item.archived && !isClosed(content)) {
+      openPullsOf(entry).forEach(
+        ({id, state}) => state === 'open' && pullIds.add(id),
+      );
+    }
+  });
+  return {changes, pullIds: [...pullIds]};
+}
+
+type Needed = ReturnType<typeof historyNeededFor>;
+
+export const missingFrom = (
+  {timelines, waits}: History,
+  {changes, pullIds}: Needed,
+): Needed => ({
+  changes: changes.filter(
+    ({id, changedAt}) => timelines[id]?.changedAt !== changedAt,
+  ),
+  pullIds: pullIds.filter(id => !waits[id]),
+});

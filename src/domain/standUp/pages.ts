@@ -1,0 +1,175 @@
+import type {Day} from '../calendar';
+import type {Content} from '../content';
+import {finishedAtOf, progressOf, type Measure} from '../planning/figures';
+import {isInProgress, openPullsOf} from '../planning/inProgress';
+import type {Entry} from '../project';
+import {targetFieldOf} from '../project/fields';
+import {dateOf} from '../project/fieldValues';
+import {isBlocked, isOverdue} from '../projectItem/attention';
+import {sortedByName} from '../text';
+import {changeOf, type Change} from './change';
+import {
+  isSince,
+  NO_HISTORY,
+  type Actor,
+  type History,
+  type ReviewWait,
+} from './history';
+
+export const SECTIONS = [
+  'Finished',
+  'In progress',
+  'Moved',
+  'Needs attention',
+] as const;
+export type SectionName = (typeof SECTIONS)[number];
+
+export type Concern =
+  | {kind: 'overdue'; target: Day}
+  | {kind: 'blocked'; count: number}
+  /** `number` is that of a linked pull request. */
+  | ({kind: 'review'; number?: number} & ReviewWait);
+
+/** An item that the stand-up mentions. */
+export interface Topic {
+  entry: Entry;
+  content: Content;
+  section: SectionName;
+  change?: Change;
+  concerns: Concern[];
+}
+
+export interface StandUpPage {
+  /** A login, or "Unassigned". */
+  name: string;
+  person?: Actor;
+  /** The latest change first. */
+  topics: Topic[];
+}
+
+interface Facts {
+  entries: readonly Entry[];
+  measure: Measure;
+  today: Day;
+}
+
+function concernsOf(entry: Entry, today: Day, {waits}: History): Concern[] {
+  const {item, content, project} = entry;
+  const concerns: Concern[] = [];
+  const target =
+    isOverdue(entry, today) &&
+    dateOf(item.fieldValues[targetFieldOf(project)?.id ?? '']);
+  if (target) {
+    concerns.push({kind: 'overdue', target});
+  }
+  if (isBlocked(entry)) {
+    concerns.push({kind: 'blocked', count: content?.blockedBy ?? 1});
+  }
+  for (const {id, number, state} of openPullsOf(entry)) {
+    const wait = waits[id];
+    if (state === 'open' && wait && wait.reviewers.length > 0) {
+      concerns.push({
+        ...wait,
+        kind: 'review',
+        number: id === content?.id ? undefined : number,
+      });
+    }
+  }
+  return concerns;
+}
+
+function topicOf(
+  entry: Entry,
+  {measure, today}: Facts,
+  since: number,
+  history: History,
+): Topic | undefined {
+  const {item, content} = entry;
+  const isUnfinished = progressOf(entry, measure) === 'unfinished';
+  if (!content || (item.archived && isUnfinished)) {
+    return undefined;
+  }
+  const change = changeOf(entry, measure, since, history.timelines[content.id]);
+  const concerns = isUnfinished ? concernsOf(entry, today, history) : [];
+  const within = (section: SectionName) => ({
+    entry,
+    content,
+    section,
+    change,
+    concerns,
+  });
+  if (concerns.length > 0) {
+    return within('Needs attention');
+  }
+  if (change && isSince(finishedAtOf(entry, measure), since)) {
+    return within('Finished');
+  }
+  return (
+    change && within(isInProgress(entry, measure) ? 'In progress' : 'Moved')
+  );
+}
+
+/** Pull requests often have no assignee, and are then their author's. */
+function ownersOf(
+  {id, assignees}: Content,
+  {timelines, waits}: History,
+): Actor[] {
+  const author = timelines[id]?.author ?? waits[id]?.author;
+  return assignees.length === 0 && author ? [author] : assignees;
+}
+
+const timeOf = ({change}: Topic) => (change ? Date.parse(change.at) : 0);
+
+const topicsOf = (facts: Facts, since: number, history: History): Topic[] =>
+  facts.entries
+    .flatMap(entry => topicOf(entry, facts, since, history) ?? [])
+    .sort((one, other) => timeOf(other) - timeOf(one));
+
+/** Needs no history, so it costs no request. */
+export const changeCountOf = (facts: Facts, since: number): number =>
+  facts.entries.filter(
+    entry => topicOf(entry, facts, since, NO_HISTORY)?.change,
+  ).length;
+
+/** A page for each person who has something to mention, by login, then the unassigned. */
+export function pagesOf(
+  facts: Facts,
+  since: number,
+  history: History,
+): StandUpPage[] {
+  const pages = new Map<string, StandUpPage>();
+  const unassigned: Topic[] = [];
+  for (const topic of topicsOf(facts, since, history)) {
+    const owners = ownersOf(topic.content, history);
+    if (owners.length === 0) {
+      unassigned.push(topic);
+    }
+    for (const person of owners) {
+      const page = pages.get(person.login) ?? {
+        name: person.login,
+        person,
+        topics: [],
+      };
+      pages.set(person.login, page);
+      page.topics.push(topic);
+    }
+  }
+  return [
+    ...sortedByName(pages.values(), ({name}) => name),
+    ...(unassigned.length > 0
+      ? [{name: 'Unassigned', topics: unassigned}]
+      : []),
+  ];
+}
+
+/** Those of the sections that have something. */
+export const sectionsIn = (
+  {topics}: StandUpPage,
+  names: readonly SectionName[] = SECTIONS,
+) =>
+  names
+    .map(title => ({
+      title,
+      data: topics.filter(({section}) => section === title),
+    }))
+    .filter(({data}) => data.length > 0);
