@@ -11,6 +11,7 @@ test('a day chosen in the system’s calendar, however late in that day, reaches
   await renderApp({...device, DatePicker: SystemDatePicker});
 
   await press(/Uploads stall/);
+  await press('All properties');
   await press(/^Target date, /);
   await fireEvent(await screen.findByLabelText('Calendar'), 'change', {
     nativeEvent: {timestamp: new Date(2031, 11, 31, 23, 59).getTime()},

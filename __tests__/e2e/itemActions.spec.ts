@@ -12,6 +12,14 @@ test('an issue reopens, closes with a reason, and then leaves My Work', async ({
   await detail.open(STALL_TITLE);
   await detail.act('Close as completed');
   await detail.act('Reopen');
+  await detail.act('Close as duplicate');
+  await detail.sheet.getByPlaceholder('Search').fill('orbit/app#418');
+  await detail.sheet
+    .getByRole('radio', {name: 'Show progress for large'})
+    .click();
+  await expect(app.text(/^Closed as duplicate$/)).toBeVisible();
+  expect(github.issue('orbit/app#412').duplicateOf.number).toBe(418);
+  await detail.act('Reopen');
   await detail.act('Close as not planned');
   await expect(app.text('Closed as not planned')).toBeVisible();
   expect(github.issue('orbit/app#412').stateReason).toBe('NOT_PLANNED');
@@ -46,6 +54,7 @@ test('an issue joins a project, is archived and restored there, and leaves it', 
   const card = page.getByRole('group', {name: 'Side projects'});
   await app.signIn();
   await detail.open(STALL_TITLE);
+  await detail.unfold();
   await app.button('Add to project').click();
   await page.getByRole('radio', {name: 'Side projects'}).click();
   await expect(card.getByRole('button', {name: 'Status, None'})).toBeVisible();
@@ -117,6 +126,7 @@ test('deleting a draft returns to its project', async ({
 }) => {
   await app.signIn();
   await detail.openIn('Orbit 2.0', SKETCH);
+  await detail.unfold();
   await detail.act('Delete draft', 'Actions in Orbit 2.0');
   await app.button('Delete').click();
   await expect(app.toast('Draft deleted')).toBeVisible();

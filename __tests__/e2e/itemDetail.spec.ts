@@ -34,6 +34,9 @@ test('reads offline after a visit, with every edit disabled', async ({
 
   await detail.open(STALL_TITLE);
   await expect(app.text('Switching from Wi-Fi')).toBeVisible();
+  await expect(page.getByRole('checkbox').first()).toBeDisabled();
+  await expect(detail.property('Status')).toBeDisabled();
+  await detail.unfold();
   for (const name of [
     'Status, Todo',
     'Labels, bug, P1',
@@ -42,7 +45,6 @@ test('reads offline after a visit, with every edit disabled', async ({
   ]) {
     await expect(app.button(name)).toBeDisabled();
   }
-  await expect(page.getByRole('checkbox').first()).toBeDisabled();
 
   await app.button('Back').click();
   await detail.open('Renew the push certificate');
@@ -129,6 +131,7 @@ test('what the viewer may not change is disabled, with the reason', async ({
 }) => {
   await app.signIn();
   await detail.openIn('Community wishlist', 'Show drinking water on trails');
+  await detail.unfold();
   await expect(
     app.text('needs triage access to open-atlas/tiles'),
   ).toBeVisible();

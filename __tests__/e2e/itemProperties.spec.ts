@@ -4,6 +4,58 @@ import {STALL, STALL_TITLE} from '../support/sample';
 const stored = (github, field, project = 'Orbit 2.0') =>
   github.fieldValue(github.item(project, STALL), field) ?? undefined;
 
+test('chips show what is set in the project that one came from, and take a second choice while pending', async ({
+  app,
+  detail,
+  github,
+  page,
+}) => {
+  const chips = page
+    .getByRole('group', {name: 'Properties'})
+    .getByRole('button');
+  github.addItem('Side projects', STALL, {Status: 'Todo'});
+  github.edit(STALL, {labels: [], milestone: '2.0 beta'});
+  await app.signIn();
+  await detail.openIn('Side projects', STALL_TITLE);
+  await detail.expectValue('Status', 'Todo');
+  await expect(chips).toHaveText([
+    'Todo',
+    /mira$/,
+    'Labels',
+    'Bug',
+    '2.0 beta',
+    'All properties',
+  ]);
+  await app.expectAccessible();
+  await detail.choose('Status', 'Done');
+  await detail.expectValue('Status', 'Done');
+  expect(stored(github, 'Status', 'Side projects')).toBe('Done');
+  expect(stored(github, 'Status')).toBe('Doing');
+
+  await app.relaunch();
+  await detail.openIn('Orbit 2.0', STALL_TITLE);
+  await expect(detail.property('Dates')).toBeVisible();
+  const sprint = name => detail.sheet.getByRole('radio', {name, exact: true});
+  const first = github.hold('SetFieldValue');
+  await detail.property('Iteration').click();
+  await sprint('Sprint 12').click();
+  await first.arrived;
+  await expect(detail.property('Iteration')).toHaveAttribute(
+    'aria-busy',
+    'true',
+  );
+  await detail.property('Iteration').click();
+  await expect(sprint('Sprint 12')).toBeChecked();
+  await sprint('Sprint 13').click();
+  await detail.property('Iteration').click();
+  first.release();
+  await expect.poll(() => stored(github, 'Iteration')).toBe('Sprint 13');
+  // The earlier answers leave the picker open.
+  await sprint('Sprint 15').click();
+  await detail.expectValue('Iteration', 'Sprint 15');
+  expect(stored(github, 'Iteration')).toBe('Sprint 15');
+});
+
 test('each picker writes to GitHub, and each can clear', async ({
   app,
   detail,
@@ -119,6 +171,7 @@ test('with only past iterations, one shows and can be picked, and none is curren
   github.addItem('Track', STALL, {Lap: 'Lap 2'});
   await app.signIn();
   await detail.open(STALL_TITLE);
+  await detail.unfold();
   await app.button('Lap, Lap 2').click();
   await expect(detail.sheet.getByRole('radio')).toHaveText([
     /^Lap 2Past/,
@@ -134,6 +187,7 @@ test('an organization’s field is read-only on a pull request, with the reason'
 }) => {
   await app.signIn();
   await detail.openIn('Orbit 2.0', 'Retry webhook deliveries with back-off');
+  await detail.unfold();
   await expect(detail.property('Urgency')).toBeDisabled();
   await expect(detail.property('Urgency')).toContainText(
     'Only for issues in orbit',
@@ -190,6 +244,7 @@ for (const timezoneId of ['Etc/GMT+12', 'Pacific/Kiritimati']) {
       );
       await app.signIn();
       await detail.open(STALL_TITLE);
+      await detail.unfold();
       await app.button('Start date, 2031-01-01').click();
       await expect(calendar).toHaveValue('2031-01-01');
       await calendar.fill('2031-03-01');

@@ -121,6 +121,7 @@ test.describe('on a tablet', () => {
     await expect(items.section('Todo')).toBeVisible();
 
     await items.row('Oil the hinge').tap();
+    await app.button('All properties').tap();
     await app.button('Notes, None').tap();
     await page.getByRole('textbox', {name: 'Notes'}).fill('The top one');
     await page.setViewportSize(TABLET.viewport);

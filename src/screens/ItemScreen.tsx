@@ -48,6 +48,7 @@ function Item({params, steps}: {params: ItemParams; steps?: Steps}) {
         key={content.id}
         content={content}
         steps={steps}
+        projectId={params.projectId}
         comment={params.comment}
       />
     );

@@ -1,5 +1,7 @@
 import {expect} from '@playwright/test';
 
+const FIXED_CHIPS = ['Status', 'Assignees', 'Labels'];
+
 export function driveDetail(page, app) {
   const sheet = page.getByRole('dialog');
   const detail = {
@@ -26,21 +28,43 @@ export function driveDetail(page, app) {
     },
     property: name =>
       page.getByRole('button', {name: new RegExp(`^${name}, `)}),
-    expectValue: (name, value) =>
-      expect(app.button(`${name}, ${value}`)).toBeEnabled(),
-    async choose(name, option) {
+    /** Shows the whole panel, unless it shows already. */
+    async unfold() {
+      const folded = page.getByRole('button', {
+        name: 'All properties',
+        expanded: false,
+      });
+      await expect(folded.or(app.heading('Details')).first()).toBeVisible();
+      if (await folded.isVisible()) {
+        await folded.click();
+      }
+    },
+    /** Status, assignees and labels are reached by their chips, and the rest in the panel. */
+    reveal: name => FIXED_CHIPS.includes(name) || detail.unfold(),
+    async press(name) {
+      await detail.reveal(name);
       await detail.property(name).click();
+    },
+    /** The value shows, and GitHub has confirmed it. */
+    async expectValue(name, value) {
+      await detail.reveal(name);
+      const control = app.button(`${name}, ${value}`);
+      await expect(control).toBeEnabled();
+      await expect(control).not.toHaveAttribute('aria-busy', 'true');
+    },
+    async choose(name, option) {
+      await detail.press(name);
       await sheet.getByRole('radio', {name: option, exact: true}).click();
     },
     async toggle(name, ...options) {
-      await detail.property(name).click();
+      await detail.press(name);
       for (const option of options) {
         await sheet.getByRole('checkbox', {name: option, exact: true}).click();
       }
       await app.button('Apply').click();
     },
     async type(name, text) {
-      await detail.property(name).click();
+      await detail.press(name);
       await sheet.getByRole('textbox', {name}).fill(text);
       await app.button('Save').click();
     },

@@ -193,6 +193,7 @@ export const LEGS = {
     await stop('Item Detail', STATUS);
     await peek('More actions');
     await peek(/^Assignees,/);
+    await tap('All properties');
     await peek(/^Milestone,/);
     await peek(/^Date promised/);
     await peek(/^Actions in/);

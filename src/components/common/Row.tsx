@@ -48,6 +48,8 @@ interface RowProps extends Omit<RowLabelProps, 'className'> {
   /** Shown at the end of a row that can be pressed. */
   trailingIcon?: IconName | null;
   busy?: boolean;
+  /** Spins as `busy` does, but can still be pressed. */
+  pending?: boolean;
   disabled?: boolean;
   hint?: string;
   'aria-label'?: string;
@@ -64,6 +66,7 @@ export function Row({
   onPress,
   trailingIcon = 'chevron-right',
   busy,
+  pending = busy,
   disabled,
   hint,
   'aria-label': spokenLabel,
@@ -96,8 +99,8 @@ export function Row({
           </View>
         )}
       </View>
-      {busy && <Spinner />}
-      {onPress && trailingIcon && !busy && !disabled && (
+      {pending && <Spinner />}
+      {onPress && trailingIcon && !pending && !disabled && (
         <View className="-mx-1">
           <Icon name={trailingIcon} size={16} tone="ink-faint" />
         </View>
@@ -109,7 +112,7 @@ export function Row({
     <Pressable
       role="button"
       aria-label={spokenLabel}
-      aria-busy={busy}
+      aria-busy={pending}
       accessibilityHint={hint}
       disabled={disabled || busy}
       onPress={() => onPress()}

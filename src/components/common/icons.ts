@@ -33,6 +33,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import FileDiff from 'lucide-react-native/icons/file-diff';
 import FileText from 'lucide-react-native/icons/file-text';
 import Ghost from 'lucide-react-native/icons/ghost';
+import GitCommitHorizontal from 'lucide-react-native/icons/git-commit-horizontal';
 import GitMerge from 'lucide-react-native/icons/git-merge';
 import GitPullRequest from 'lucide-react-native/icons/git-pull-request';
 import GitPullRequestClosed from 'lucide-react-native/icons/git-pull-request-closed';
@@ -71,6 +72,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Share from 'lucide-react-native/icons/share';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import SmilePlus from 'lucide-react-native/icons/smile-plus';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
@@ -80,6 +82,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import Unlink from 'lucide-react-native/icons/unlink';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -123,6 +126,7 @@ export const icons = {
   'file-diff': FileDiff,
   'file-text': FileText,
   ghost: Ghost,
+  'git-commit-horizontal': GitCommitHorizontal,
   'git-merge': GitMerge,
   'git-pull-request': GitPullRequest,
   'git-pull-request-closed': GitPullRequestClosed,
@@ -161,6 +165,7 @@ export const icons = {
   shapes: Shapes,
   share: Share,
   'sliders-horizontal': SlidersHorizontal,
+  'smile-plus': SmilePlus,
   square: Square,
   'square-check': SquareCheck,
   'square-kanban': SquareKanban,
@@ -170,6 +175,7 @@ export const icons = {
   'trash-2': Trash2,
   'triangle-alert': TriangleAlert,
   'undo-2': Undo2,
+  unlink: Unlink,
   user: User,
   users: Users,
   'wifi-off': WifiOff,

@@ -34,12 +34,20 @@ function firstTextsOf(item: ProjectItem, fields: DateFields) {
 interface DatesSheetProps {
   entry: Entry;
   fields: DateFields;
+  /** Says that the same can be done by dragging. */
+  hasBar?: boolean;
   onShift(): void;
   onClose(): void;
 }
 
 /** Does by taps what dragging a bar does, and gives an item its first dates. */
-export function DatesSheet({entry, fields, onShift, onClose}: DatesSheetProps) {
+export function DatesSheet({
+  entry,
+  fields,
+  hasBar,
+  onShift,
+  onClose,
+}: DatesSheetProps) {
   const account = useAccount();
   const disabledReason = disabledText(useProjectDisabledReason(entry.project));
   // Held as it was on opening, so that a refresh meanwhile isn't taken for an edit.
@@ -149,7 +157,7 @@ export function DatesSheet({entry, fields, onShift, onClose}: DatesSheetProps) {
             )}
           </Card>
         )}
-        {!disabledReason && (
+        {hasBar && !disabledReason && (
           <Text size="caption" tone="ink-faint" className="px-0.5">
             You can also hold a bar, or either end of it, and drag.
           </Text>

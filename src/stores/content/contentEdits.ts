@@ -180,5 +180,11 @@ export const closeContent = (
   state: CloseReason = 'completed',
 ) => runStep(account, stateStep({content, state}));
 
+export const closeAsDuplicate = (
+  account: Account,
+  content: Content,
+  original: Content,
+) => runStep(account, stateStep({content, state: 'duplicate', original}));
+
 export const reopenContent = (account: Account, content: Content) =>
   runStep(account, stateStep({content, state: 'open'}));

@@ -18,7 +18,7 @@ import {
 import {useLinkedRow} from '../../links';
 import {ScrollerContext, type Scroller} from '../../markdown';
 import {ReviewSection} from '../../review';
-import {Properties} from '../properties';
+import {Properties, PropertyChips} from '../properties';
 import {Description} from './Description';
 import {Heading} from './Heading';
 import {RelationRowView} from './RelationRowView';
@@ -51,9 +51,11 @@ function namesOf(content: Content, isWide: boolean, steps?: Steps) {
 const DetailRowView = memo(function AnyRow({
   row,
   content,
+  projectId,
 }: {
   row: DetailRow;
   content: Content;
+  projectId?: string;
 }) {
   switch (row.type) {
     case 'heading':
@@ -63,7 +65,7 @@ const DetailRowView = memo(function AnyRow({
     case 'review':
       return <ReviewSection content={content} />;
     case 'properties':
-      return <Properties content={content} />;
+      return <PropertyChips content={content} projectId={projectId} />;
     case 'relationLabel':
     case 'related':
       return <RelationRowView row={row} />;
@@ -75,11 +77,18 @@ const DetailRowView = memo(function AnyRow({
 interface ItemDetailProps {
   content: Content;
   steps?: Steps;
+  /** The project that the person came from. */
+  projectId?: string;
   /** The anchor of the comment that a link names. */
   comment?: string;
 }
 
-export function ItemDetail({content, steps, comment}: ItemDetailProps) {
+export function ItemDetail({
+  content,
+  steps,
+  projectId,
+  comment,
+}: ItemDetailProps) {
   const isWide = useIsWide();
   const {rows, whole} = useItemDetail(content, {withProperties: !isWide});
   const {title, prefix} = namesOf(content, isWide, steps);
@@ -118,7 +127,11 @@ export function ItemDetail({content, steps, comment}: ItemDetailProps) {
                   />
                 )}
                 <ScrollerContext value={scrollerOf}>
-                  <DetailRowView row={item} content={content} />
+                  <DetailRowView
+                    row={item}
+                    content={content}
+                    projectId={projectId}
+                  />
                 </ScrollerContext>
               </View>
             )}

@@ -7,6 +7,7 @@ import {
 } from '../../../domain/disabledReason';
 import {toFailure} from '../../../domain/failure';
 import {
+  closeAsDuplicate,
   closeContent,
   reopenContent,
 } from '../../../stores/content/contentEdits';
@@ -24,6 +25,7 @@ import {
   type SheetAction,
 } from '../../common';
 import {RepositoryPicker} from '../editor';
+import {IssuePicker} from '../properties';
 import {useRouter} from '../../layout';
 import {ShiftItemSheet, useShiftableEntries} from '../../roadmap';
 import {usePageUrl} from './usePageUrl';
@@ -34,7 +36,11 @@ const ISSUE_CLOSINGS: {reason: CloseReason; label: string; icon: IconName}[] = [
   {reason: 'duplicate', label: 'Close as duplicate', icon: 'copy'},
 ];
 
-function stateActions(account: Account, content: Content): SheetAction[] {
+function stateActions(
+  account: Account,
+  content: Content,
+  askForOriginal: () => void,
+): SheetAction[] {
   if (content.state === 'merged') {
     return [];
   }
@@ -50,7 +56,10 @@ function stateActions(account: Account, content: Content): SheetAction[] {
   return content.kind === 'issue'
     ? ISSUE_CLOSINGS.map(({reason, ...look}) => ({
         ...look,
-        onPress: () => closeContent(account, content, reason),
+        onPress: () =>
+          reason === 'duplicate'
+            ? askForOriginal()
+            : closeContent(account, content, reason),
       }))
     : [
         {
@@ -76,7 +85,9 @@ export function ItemMenu({content}: {content: Content}) {
   const {clipboard, sharing} = useServices();
   const toast = useToasts(state => state.show);
   const showFailure = useToasts(state => state.showFailure);
-  const [step, setStep] = useState<'menu' | 'convert' | 'shift'>();
+  const [step, setStep] = useState<
+    'menu' | 'convert' | 'shift' | 'duplicate'
+  >();
   const close = () => setStep(undefined);
   const isDraft = content.kind === 'draft';
   const disabledReason = useContentDisabledReason(
@@ -99,7 +110,7 @@ export function ItemMenu({content}: {content: Content}) {
           onPress: () => setStep('convert'),
         },
       ]
-    : stateActions(account, content);
+    : stateActions(account, content, () => setStep('duplicate'));
   const shift = disabledBy(shiftDisabledReason, {
     label: 'Shift by…',
     icon: 'move-horizontal',
@@ -149,6 +160,15 @@ export function ItemMenu({content}: {content: Content}) {
             share,
             copyLink,
           ]}
+          onClose={close}
+        />
+      )}
+      {step === 'duplicate' && (
+        <IssuePicker
+          title="Duplicate of"
+          subtitle={content.title}
+          excludedIds={[content.id]}
+          onPick={original => closeAsDuplicate(account, content, original)}
           onClose={close}
         />
       )}

@@ -19,8 +19,12 @@ import {
 
 export type DetailRow = SectionRow | RelationRow | ConversationRow;
 
-const LEADING_ROWS = sectionRows('heading', 'description', 'review');
-const PROPERTY_ROWS = sectionRows('properties');
+const SECTION_ROWS = sectionRows(
+  'heading',
+  'properties',
+  'description',
+  'review',
+);
 
 /** The screen's rows, and its several reads summed up as one. */
 export function useItemDetail(
@@ -47,8 +51,9 @@ export function useItemDetail(
   );
   const rows = useMemo(
     () => [
-      ...LEADING_ROWS,
-      ...(withProperties ? PROPERTY_ROWS : []),
+      ...SECTION_ROWS.filter(
+        ({type}) => withProperties || type !== 'properties',
+      ),
       ...relationRows(content, relatedIds, related),
       ...conversation.rows,
     ],

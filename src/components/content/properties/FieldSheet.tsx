@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import type {Outcome} from '../../../domain/outcome';
 import type {FieldValue, ProjectField} from '../../../domain/project';
 import {isSameValue} from '../../../domain/project/fieldValues';
@@ -20,7 +20,6 @@ export interface FieldSheetProps {
   field: ProjectField;
   value?: FieldValue;
   subtitle?: string;
-  busy: boolean;
   warningFor?(value: FieldValue): string | undefined;
   onSave(change: ValueChange): Promise<Outcome<unknown>>;
   onClose(): void;
@@ -30,10 +29,20 @@ export interface FieldSheetProps {
 export function FieldSheet({value, onSave, ...picker}: FieldSheetProps) {
   const {field, onClose} = picker;
   const [openedWith] = useState(value);
+  const [isSaving, setIsSaving] = useState(false);
   const [stopped, setStopped] = useState<{
     conflict: TextConflict;
     edit: TextEdit<'text'>;
   }>();
+
+  // A late answer must not close the sheet that was opened next.
+  const isOpen = useRef(false);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+    };
+  }, []);
 
   async function save(picked?: FieldValue, base?: FieldValue) {
     // Any other choice is written even if it shows already, since GitHub may hold another.
@@ -43,7 +52,12 @@ export function FieldSheet({value, onSave, ...picker}: FieldSheetProps) {
     ) {
       return onClose();
     }
+    setIsSaving(true);
     const outcome = await onSave({field, value: picked, base: {value: base}});
+    if (!isOpen.current) {
+      return;
+    }
+    setIsSaving(false);
     if (outcome.ok) {
       return onClose();
     }
@@ -70,6 +84,7 @@ export function FieldSheet({value, onSave, ...picker}: FieldSheetProps) {
     <FieldValuePicker
       {...picker}
       value={openedWith}
+      busy={isSaving}
       keepsTypedText
       onPick={picked => save(picked, baseFor(picked))}
       notice={

@@ -1,11 +1,40 @@
 import type {Content} from '../../../domain/content';
 import type {IssueValue} from '../../../domain/content/detail';
+import type {Entry} from '../../../domain/project';
 import {useContentDisabledReason} from '../../../stores/content/disabledReasons';
 import {setIssueField} from '../../../stores/projectItem/fieldEdits';
 import {useAccount} from '../../../stores/scope';
 import {Card, SectionLabel} from '../../common';
 import {DisabledNote} from './DisabledNote';
-import {FieldRow} from './FieldRow';
+import {FieldProperty} from './FieldProperty';
+import type {PropertyLook} from './PropertyControl';
+
+/** The values of fields that none of these projects shows. */
+export const valuesOutside = (
+  entries: readonly Entry[],
+  values: readonly IssueValue[],
+) =>
+  values.filter(
+    ({field}) =>
+      !entries.some(({project}) =>
+        project.fields.some(({issueFieldId}) => issueFieldId === field.id),
+      ),
+  );
+
+export function IssueFieldProperty({
+  issue,
+  ...property
+}: IssueValue & {issue: Content; look?: PropertyLook}) {
+  const account = useAccount();
+  return (
+    <FieldProperty
+      {...property}
+      ownerId={issue.id}
+      disabledReason={useContentDisabledReason(issue, 'issueFields')}
+      onSave={change => setIssueField(account, issue.id, change)}
+    />
+  );
+}
 
 interface IssueFieldsCardProps {
   issue: Content;
@@ -13,24 +42,17 @@ interface IssueFieldsCardProps {
 }
 
 export function IssueFieldsCard({issue, values}: IssueFieldsCardProps) {
-  const account = useAccount();
-  const disabledReason = useContentDisabledReason(issue, 'issueFields');
   return (
     <>
       <SectionLabel>Issue fields</SectionLabel>
       <Card>
-        {values.map(({field, value}) => (
-          <FieldRow
-            key={field.id}
-            ownerId={issue.id}
-            field={field}
-            value={value}
-            disabledReason={disabledReason}
-            onSave={change => setIssueField(account, issue.id, change)}
-          />
+        {values.map(value => (
+          <IssueFieldProperty key={value.field.id} {...value} issue={issue} />
         ))}
       </Card>
-      <DisabledNote disabledReason={disabledReason} />
+      <DisabledNote
+        disabledReason={useContentDisabledReason(issue, 'issueFields')}
+      />
     </>
   );
 }

@@ -6,11 +6,11 @@ import {useMemberEntries} from '../../../stores/projectItem/memberEntries';
 import {memberships} from '../../../stores/projectItem/memberships';
 import {useResource} from '../../../stores/resource';
 import {useAccount} from '../../../stores/scope';
-import {SectionLabel, Skeleton} from '../../common';
+import {Button, SectionLabel, Skeleton} from '../../common';
 import {AccessNotice} from '../../layout';
 import {AddToProject} from './AddToProject';
 import {DetailsCard} from './DetailsCard';
-import {IssueFieldsCard} from './IssueFieldsCard';
+import {IssueFieldsCard, valuesOutside} from './IssueFieldsCard';
 import {MembershipCard} from './MembershipCard';
 
 function AccessRequest() {
@@ -30,10 +30,7 @@ function ProjectCards({content}: {content: Content}) {
   const entries = useMemberEntries(content.id);
   const issueValues = data?.issueValues ?? [];
   const projects = entries.map(({project}) => project);
-  const onCards = projects.flatMap(project =>
-    project.fields.map(field => field.issueFieldId),
-  );
-  const onNoCard = issueValues.filter(({field}) => !onCards.includes(field.id));
+  const onNoCard = valuesOutside(entries, issueValues);
   if (isLoading && !data && entries.length === 0) {
     return (
       <>
@@ -57,7 +54,18 @@ function ProjectCards({content}: {content: Content}) {
         />
       ))}
       {content.kind !== 'draft' && (
-        <AddToProject contentId={content.id} entries={entries} />
+        <AddToProject contentId={content.id} entries={entries}>
+          {control => (
+            <Button
+              {...control}
+              label="Add to project"
+              icon="plus"
+              variant="plain"
+              compact
+              className="-mb-2 -ml-2.5 mt-1 self-start"
+            />
+          )}
+        </AddToProject>
       )}
     </>
   );

@@ -54,6 +54,7 @@ function DatesEditor({scope, entry, onClose}: DatesEditorProps) {
     <DatesSheet
       entry={entry}
       fields={fields}
+      hasBar
       onShift={() => setIsShifting(true)}
       onClose={onClose}
     />

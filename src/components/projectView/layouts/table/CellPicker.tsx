@@ -8,7 +8,7 @@ import {
   issueFieldDisabledReason,
   useContentDisabledReason,
 } from '../../../../stores/content/disabledReasons';
-import {useIsPending} from '../../../../stores/edit';
+import {useAskedItem} from '../../../../stores/edit';
 import {setItemField} from '../../../../stores/projectItem/fieldEdits';
 import {useAccount} from '../../../../stores/scope';
 import {useToasts} from '../../../../stores/toastStore';
@@ -50,7 +50,7 @@ export function CellPicker(props: CellPickerProps) {
   const account = useAccount();
   const field = projectFieldOf(shown, project);
   const property = propertyOf(entry, shown);
-  const busy = useIsPending(item.id, field?.id);
+  const asked = useAskedItem(item);
 
   if (useRefusal(props)) {
     return null;
@@ -62,9 +62,8 @@ export function CellPicker(props: CellPickerProps) {
   return field ? (
     <FieldSheet
       field={field}
-      value={item.fieldValues[field.id]}
+      value={asked.fieldValues[field.id]}
       subtitle={titleOf(entry)}
-      busy={busy}
       warningFor={value =>
         editedDateWarning(project, ({id}) => item.fieldValues[id], field, value)
       }
