@@ -164,6 +164,7 @@ test('an item says that it has unsaved text, which follows a draft that someone 
   detail,
 }) => {
   const shed = addShed(github);
+  github.catchUp();
   await app.openProject(SHED);
   await detail.open('Oil the hinge');
   await app.button('Edit').click();

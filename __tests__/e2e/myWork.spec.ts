@@ -85,6 +85,7 @@ test('offline, every segment opens from the cache, and the rest loads on reconne
 
   await app.goOffline();
   await app.relaunch();
+  await app.openTab('Assigned issues');
   await expect(row(page, ASSIGNED)).toBeVisible();
   await expect(app.text('Editing needs a connection')).toBeVisible();
   await expect(app.text(/^Updated /)).toBeVisible();
