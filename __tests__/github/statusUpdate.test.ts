@@ -1,3 +1,4 @@
+import {fetchPublicIds} from '../../src/api/github/repository/privacy';
 import {
   createStatusUpdate,
   deleteStatusUpdate,
@@ -36,4 +37,18 @@ test('a status update is listed at once, newest first, and can be edited and del
     kind: 'notFound',
   });
   expect(await fetchStatusUpdates(github, project.id)).toEqual([second]);
+});
+
+test('a repository counts as public only if its visibility is', async () => {
+  const {
+    github,
+    repository: {id},
+  } = scratch;
+  const {data} = await github.query(
+    'query Visibility($id: ID!) { node(id: $id) { ... on Repository { visibility } } }',
+    {id},
+  );
+  expect(await fetchPublicIds(github, [id])).toEqual(
+    data.node.visibility === 'PUBLIC' ? [id] : [],
+  );
 });

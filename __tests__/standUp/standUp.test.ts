@@ -165,6 +165,26 @@ test('a server without status events still gives what moved', async () => {
   );
 });
 
+test('past a hundred pull requests, an older one that needs a review is still listed', async () => {
+  const {github, project, repository, pages} = await setUp();
+  for (let age = 101; age > 0; age--) {
+    const seed = {
+      title: `Door ${age}`,
+      assignees: ['ravi'],
+      reviewers: ['jonas'],
+    };
+    github.earlier(age * HOUR, () =>
+      github.addItem(project, github.addPullRequest(repository, seed)),
+    );
+  }
+  const [{topics}] = await pages();
+  const unread = topics.filter(
+    ({concerns}) => concerns[0].reviewers.length === 0,
+  );
+  expect(topics).toHaveLength(101);
+  expect(unread.map(({content}) => content.title)).toEqual(['Door 101']);
+});
+
 test('is shared as Markdown, a page a person', async () => {
   const {github, phone, project, repository, since, add, move, pages} =
     await setUp({fields: [{name: 'Due', type: 'DATE'}]});

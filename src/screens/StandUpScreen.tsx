@@ -1,8 +1,6 @@
 import {useState} from 'react';
-import {View} from 'react-native';
-import {Button, EmptyState, Notice} from '../components/common';
+import {Button, EmptyState} from '../components/common';
 import {
-  COLUMN,
   ResourceView,
   Screen,
   UpdatedAgo,
@@ -10,12 +8,12 @@ import {
   useRouter,
   type ScreenProps,
 } from '../components/layout';
-import {PartialNotice} from '../components/planning';
 import {
   PageView,
   PeopleChips,
   ShareButton,
   SinceButton,
+  StandUpNotices,
 } from '../components/standUp';
 import {sinceText} from '../domain/standUp/since';
 import {useIsOnline} from '../stores/deviceStore';
@@ -26,10 +24,8 @@ export function StandUpScreen({route}: ScreenProps<'StandUp'>) {
   const isOnline = useIsOnline();
   const [chosenSince, setChosenSince] = useState<number>();
   const [chosenName, setChosenName] = useState<string>();
-  const {resource, pages, since, isLoadingHistory, lacksHistory} = useStandUp(
-    route.params.projectId,
-    chosenSince,
-  );
+  const {resource, pages, since, isLoadingHistory, lacksHistory, pullCount} =
+    useStandUp(route.params.projectId, chosenSince);
   const refreshControl = usePullToRefresh(resource);
   const planning = resource.data;
   const index = Math.max(
@@ -83,19 +79,7 @@ export function StandUpScreen({route}: ScreenProps<'StandUp'>) {
       <ResourceView resource={resource}>
         {({gap, today, entries}) => (
           <>
-            {gap && gap !== 'opening' && (
-              <View className={`${COLUMN} pt-3`}>
-                <PartialNotice gap={gap} />
-              </View>
-            )}
-            {!isOnline && lacksHistory && (
-              <View className={`${COLUMN} pt-3`}>
-                <Notice
-                  title="Some details need a connection"
-                  detail="Who made the latest changes, and which reviews are waiting, may be missing."
-                />
-              </View>
-            )}
+            <StandUpNotices {...{gap, lacksHistory, pullCount}} />
             {page ? (
               <>
                 <PeopleChips

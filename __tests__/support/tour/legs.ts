@@ -163,6 +163,30 @@ export const LEGS = {
     await stop('Capacity', 'Only in');
   },
 
+  async 'stand-up and updates'({app, github, stop, tap, peek}) {
+    const body = `${LONG_TITLE}\n\n- ${UNBROKEN_TITLE}`;
+    github.addStatusUpdate(PROJECT, {
+      status: 'AT_RISK',
+      body,
+      targetDate: '2040-12-31',
+    });
+    github
+      .project(PROJECT)
+      .items.forEach(item => github.setValue(item, 'Status', STATUS));
+    await app.signIn();
+    await app.openProject(PROJECT);
+    await tap('Overview');
+    await tap('Stand-up');
+    await stop('Stand-up', /^Since/);
+    await peek(/^Share$/);
+    await peek(/^Since/);
+    await tap(/^Back$/);
+    await tap('Status updates');
+    await stop('Status updates', UNBROKEN_TITLE);
+    await tap('New update');
+    await stop('New update', 'Drafted from');
+  },
+
   async 'triage and set-up'({app, github, page, stop, tap, peek}) {
     const [first, second, third] = github.project(PROJECT).items;
     [first, second].forEach(item => github.setValue(item, 'Status', null));

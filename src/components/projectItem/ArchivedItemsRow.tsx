@@ -7,6 +7,7 @@ export function ArchivedItemsRow({projectId}: {projectId: string}) {
     <Row
       icon="archive"
       label="Archived items"
+      tone="ink"
       onPress={() => openScreen('ArchivedItems', {projectId})}
     />
   );

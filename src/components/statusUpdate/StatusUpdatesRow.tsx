@@ -7,6 +7,7 @@ export function StatusUpdatesRow({projectId}: {projectId: string}) {
     <Row
       icon="megaphone"
       label="Status updates"
+      tone="ink"
       onPress={() => openScreen('StatusUpdates', {projectId})}
     />
   );

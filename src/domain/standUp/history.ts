@@ -1,4 +1,5 @@
 import {isClosed, type Person} from '../content';
+import {union} from '../lists';
 import {openPullsOf} from '../planning/inProgress';
 import type {Entry, ProjectField} from '../project';
 
@@ -56,30 +57,47 @@ function changedAtOf(entry: Entry, statusField?: ProjectField) {
   return closedAt && (!movedAt || closedAt > movedAt) ? closedAt : movedAt;
 }
 
+/** Reading this many pull requests' reviewers costs two points. */
+export const MAX_PULLS_READ = 100;
+
+/** The open items' pull requests that aren't drafts, the latest activity first. */
+function pullIdsIn(entries: readonly Entry[]): string[] {
+  const pulls = entries.flatMap(entry => {
+    const {item, content} = entry;
+    return content && !item.archived && !isClosed(content)
+      ? openPullsOf(entry)
+          .filter(({state}) => state === 'open')
+          .map(({id}) => ({id, at: Date.parse(content.updatedAt)}))
+      : [];
+  });
+  return union(pulls.sort((one, other) => other.at - one.at).map(({id}) => id));
+}
+
+interface Needed {
+  changes: {id: string; changedAt: string}[];
+  pullIds: string[];
+}
+
 /** The timelines and the pull requests that a stand-up asks GitHub about. Drafts have no timeline. */
 export function historyNeededFor(
   entries: readonly Entry[],
   statusField: ProjectField | undefined,
   since: number,
-) {
-  const changes: {id: string; changedAt: string}[] = [];
-  const pullIds = new Set<string>();
-  entries.forEach(entry => {
-    const {item, content} = entry;
+): Needed & {pullCount: number} {
+  const changes = entries.flatMap(entry => {
+    const {content} = entry;
     const changedAt = changedAtOf(entry, statusField);
-    if (content?.repository && isSince(changedAt, since)) {
-      changes.push({id: content.id, changedAt});
-    }
-    if (content && !item.archived && !isClosed(content)) {
-      openPullsOf(entry).forEach(
-        ({id, state}) => state === 'open' && pullIds.add(id),
-      );
-    }
+    return content?.repository && isSince(changedAt, since)
+      ? {id: content.id, changedAt}
+      : [];
   });
-  return {changes, pullIds: [...pullIds]};
+  const pullIds = pullIdsIn(entries);
+  return {
+    changes,
+    pullIds: pullIds.slice(0, MAX_PULLS_READ),
+    pullCount: pullIds.length,
+  };
 }
-
-type Needed = ReturnType<typeof historyNeededFor>;
 
 export const missingFrom = (
   {timelines, waits}: History,

@@ -66,12 +66,14 @@ function concernsOf(entry: Entry, today: Day, {waits}: History): Concern[] {
     concerns.push({kind: 'blocked', count: content?.blockedBy ?? 1});
   }
   for (const {id, number, state} of openPullsOf(entry)) {
-    const wait = waits[id];
-    if (state === 'open' && wait && wait.reviewers.length > 0) {
+    const isItself = id === content?.id;
+    const isRequired = isItself && content.reviewDecision === 'review_required';
+    const wait = waits[id] ?? {reviewers: []};
+    if (state === 'open' && (isRequired || wait.reviewers.length > 0)) {
       concerns.push({
         ...wait,
         kind: 'review',
-        number: id === content?.id ? undefined : number,
+        number: isItself ? undefined : number,
       });
     }
   }

@@ -43,7 +43,7 @@ export function concernText(concern: Concern, now: number): string {
         number && `#${number}`,
         'waiting',
         since && moment(since).from(now, true),
-        `for ${reviewers.join(', ')}`,
+        `for ${reviewers.join(', ') || 'review'}`,
       ];
       return capitalized(words.filter(Boolean).join(' '));
     }

@@ -1,4 +1,4 @@
-import {useEffect, useMemo} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 import {
   historyNeededFor,
   missingFrom,
@@ -27,23 +27,28 @@ export function useStandUp(projectId: string, chosenSince?: number) {
   const history = useResource(standUpHistory, key);
   const known = history.data;
 
-  // Items that changed or arrived after the history was read. While a project loads, that is every page.
-  const unread = useMemo(() => {
-    if (!planning || !known || planning.gap === 'loading') {
-      return '';
-    }
-    const {changes, pullIds} = missingFrom(
-      known,
-      historyNeededFor(planning.entries, planning.measure.statusField, since),
-    );
-    return [
-      ...changes.map(({id, changedAt}) => id + changedAt),
-      ...pullIds,
-    ].join();
-  }, [planning, known, since]);
-  const isAtRest = !history.isLoading && !history.failure;
+  const needed = useMemo(
+    () =>
+      historyNeededFor(
+        planning?.entries ?? [],
+        planning?.measure.statusField,
+        since,
+      ),
+    [planning, since],
+  );
+
+  // What changed or arrived after the history was read is asked for once.
+  const {changes, pullIds} = missingFrom(known ?? NO_HISTORY, needed);
+  const unread = [
+    ...changes.map(it => it.id + it.changedAt),
+    ...pullIds,
+  ].join();
+  const isAtRest =
+    known !== undefined && !history.isLoading && planning?.gap !== 'loading';
+  const askedFor = useRef('');
   useEffect(() => {
-    if (key && unread && isAtRest) {
+    if (key && unread && isAtRest && askedFor.current !== unread) {
+      askedFor.current = unread;
       loaderOf(account, standUpHistory, key).load('changed');
     }
   }, [account, key, unread, isAtRest]);
@@ -59,6 +64,7 @@ export function useStandUp(projectId: string, chosenSince?: number) {
       [planning, since, known],
     ),
     isLoadingHistory: !known && history.isLoading,
-    lacksHistory: !known || unread !== '',
+    lacksHistory: unread !== '',
+    pullCount: needed.pullCount,
   };
 }
