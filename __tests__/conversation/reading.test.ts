@@ -1,4 +1,4 @@
-import {groupComments} from '../../src/domain/conversation/threads';
+import {commentsOf, groupComments} from '../../src/domain/conversation/threads';
 import {conversation} from '../../src/stores/conversation/conversation';
 import {eventually} from '../support/app';
 import {issueThread, pullThread} from './fixtures';
@@ -8,7 +8,9 @@ const reload = ({phone, issuable}) =>
   phone.loader(conversation, issuable.id).load('pull');
 const onLine = (body, replyTo) => ({path: 'wick.ts', line: 1, body, replyTo});
 const groupedBodies = ({data}) =>
-  groupComments(data).map(group => group.map(({comment}) => comment.body));
+  groupComments(data).map(group =>
+    group.flatMap(commentsOf).map(({body}) => body),
+  );
 const laterPage = request =>
   request.operation === 'ConversationPage' && Boolean(request.variables.after);
 
@@ -79,7 +81,7 @@ test('reviews stand among the comments, with each reply under its thread', async
   });
   expect(groupedBodies(await open())).toEqual([
     ['Ready'],
-    ['Not yet', 'Why?', 'Soot', 'Typo'],
+    ['Not yet', 'Why?', 'Soot', 'Typo', 'Unsent reply'],
     ['On it'],
   ]);
 });
@@ -103,7 +105,9 @@ test('a long thread keeps its replies and its place when it is outdated, resolve
   const first = say(onLine('Why?'));
   numbers(30).forEach(n => say(onLine(n, first)));
   github.deleteComment(first);
-  github.pushCommit(issuable);
+  github.pushCommit(issuable, [
+    {path: 'wick.ts', patch: '@@ -1 +1 @@\n-long\n+shorter'},
+  ]);
   issuable.threads[0].isResolved = true;
   const state = await open();
   expect(groupedBodies(state)).toEqual([numbers(30)]);

@@ -35,8 +35,9 @@ test('a check that passes on a rerun turns its row green, and a thread shows its
 
   await detail.open(pull.title);
   await expect(app.button('Checks 1 passed')).toBeVisible();
-  await detail.scrollTo(app.text('It smoked'));
-  await expect(app.text('Resolved')).toBeVisible();
+  await detail.scrollTo(app.text('Resolved'));
+  await app.text('Resolved').click();
+  await expect(app.text('It smoked')).toBeVisible();
 });
 
 test('an issue is filed in a typed repository, and handed to Copilot', async ({

@@ -98,12 +98,18 @@ test('after a push, a review stays with the commit that was read', async ({
   await expect(app.button('Review changes')).toBeDisabled();
   await app.goOnline();
   await expect(app.text('New commits were pushed')).toBeVisible();
+  await app.relaunch();
+  await app.openTab('Review requests');
+  await app.text(TITLE).click();
 
   github.fail('addPullRequestReview', {
     type: 'FORBIDDEN',
     message: 'Not today.',
   });
   await app.button('Review changes').click();
+  await expect(page.getByRole('dialog')).toContainText(
+    'New commits were pushed',
+  );
   await summaryBox(page).fill('Shorter');
   await app.button('Request changes').click();
   await expect(app.text('Not today.')).toBeVisible();
@@ -113,6 +119,7 @@ test('after a push, a review stays with the commit that was read', async ({
     ['Shorter', read],
   ]);
 
+  await openFiles(page);
   await app.button('Load').click();
   await expect(app.text('unseen')).toBeVisible();
 });

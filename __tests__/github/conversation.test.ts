@@ -9,7 +9,7 @@ import {
   fetchConversation,
   fetchNewestComments,
 } from '../../src/api/github/conversation/conversation';
-import {groupComments} from '../../src/domain/conversation/threads';
+import {commentsOf, groupComments} from '../../src/domain/conversation/threads';
 import {setUpScratch} from './support/scratch';
 
 const scratch = setUpScratch();
@@ -17,7 +17,7 @@ const scratch = setUpScratch();
 const read = ({id}) => fetchConversation(scratch.github, id, () => {});
 const bodiesIn = async content =>
   groupComments(await read(content)).map(group =>
-    group.map(({comment}) => comment.body),
+    group.flatMap(commentsOf).map(({body}) => body),
   );
 
 test('a comment is added, found at once, edited and deleted', async () => {

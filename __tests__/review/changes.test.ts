@@ -1,5 +1,6 @@
 import {parsePatch, whyNoPatch} from '../../src/domain/review/diff';
-import {changes} from '../../src/stores/review/review';
+import {changes, comparison} from '../../src/stores/review/changes';
+import {setViewed, viewedPaths} from '../../src/stores/review/viewedFiles';
 import {pullThread} from '../conversation/fixtures';
 
 const FILES = /\/files$/;
@@ -83,3 +84,54 @@ test.each([0, 100])(
     });
   },
 );
+
+test('3,000 files are written to the cache once, and not read again after a relaunch', async () => {
+  const files = Array.from({length: 3_000}, (_, n) => added(`file${n}.ts`));
+  const {github, phone, issuable} = await pullThread({files});
+  const writes = jest.spyOn(phone.device.database, 'transact');
+  await phone.open(changes, issuable.id);
+  const pagesRead = github.requestsFor(FILES).length;
+  const next = await phone.relaunch();
+  expect((await next.open(changes, issuable.id)).data.files).toHaveLength(
+    3_000,
+  );
+  await next.account.cache.flushed();
+  expect(JSON.stringify(writes.mock.calls).match(/file0\.ts/g)).toHaveLength(1);
+  expect(github.requestsFor(FILES).length).toBe(pagesRead);
+});
+
+test('a comparison holds only what is new, unless a force push came between', async () => {
+  const {github, phone, issuable} = await pullThread({files: [added('a.ts')]});
+  const from = issuable.headRefOid;
+  const since = async to =>
+    (await phone.open(comparison, {repository: 'orbit/app', from, to})).data;
+  const files = [added('a.ts'), added('b.ts')];
+  expect((await since(github.pushCommit(issuable, files))).files).toMatchObject(
+    [{path: 'b.ts'}],
+  );
+  expect(
+    await since(github.pushCommit(issuable, files, {isForced: true})),
+  ).toEqual({kind: 'rewritten'});
+});
+
+test('a Viewed mark survives a lost reply, and lapses when its file changes', async () => {
+  const {github, phone, issuable} = await pullThread({
+    files: [added('a.ts'), added('b.ts')],
+  });
+  const loader = phone.loader(viewedPaths, issuable.id);
+  await loader.load('open');
+  github.fail('markFileAsViewed', 'drop', {afterApplying: true});
+  for (const path of ['a.ts', 'b.ts']) {
+    await setViewed(phone.account, {
+      pullRequestId: issuable.id,
+      path,
+      isViewed: true,
+    });
+  }
+  expect(loader.state().data).toEqual(['a.ts', 'b.ts']);
+  github.pushCommit(issuable, [
+    added('a.ts'),
+    {path: 'b.ts', patch: '@@ -0,0 +1 @@\n+newer'},
+  ]);
+  expect((await loader.load('pull')).data).toEqual(['a.ts']);
+});

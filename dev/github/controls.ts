@@ -12,6 +12,7 @@ import {
   deleteComment,
   editComment,
   reviewsOf,
+  submitReview,
 } from './world/conversations';
 import {
   field,
@@ -89,6 +90,7 @@ const ON_WORLD = {
   editComment,
   deleteComment,
   addReview,
+  submitReview,
 };
 
 type Bound<Actions> = {

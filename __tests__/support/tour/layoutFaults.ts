@@ -41,7 +41,9 @@ export function findLayoutFaults() {
       faults.push(`“${nameOf(element)}” sticks out`);
     }
     const {offsetWidth: width, offsetHeight: height} = element;
-    if (isControl && Math.min(width, height) < SMALLEST_TARGET) {
+    // These are lines of text. The sheet that one opens has buttons to change the line.
+    const isDiffLine = element.dataset.testid === 'diff-line';
+    if (isControl && !isDiffLine && Math.min(width, height) < SMALLEST_TARGET) {
       faults.push(`“${nameOf(element)}” is ${width} × ${height}`);
     }
   }

@@ -1,15 +1,15 @@
-import {Hono, type Context, type MiddlewareHandler} from 'hono';
+import {Hono, type MiddlewareHandler} from 'hono';
 import {disabledReason, canSee} from '../graphql/access';
 import type {Host, HostEnv} from '../host';
 import {appWithId} from '../oauth/tokens';
-import type {ChangedFile, Owner, PullRequest, Repository} from '../world/model';
+import type {Owner, Repository} from '../world/model';
 import {grantedRole} from '../world/roles';
 import {toStamp} from '../world/time';
-import {digest, type World} from '../world/world';
+import type {World} from '../world/world';
 import {authenticate} from './authenticate';
+import {diffRoutes} from './diffRoutes';
+import {pageOf} from './paging';
 import {notFound, restError} from './replies';
-
-const MAX_FILES = 3000;
 
 const accountJson = (
   {origin}: World,
@@ -33,39 +33,6 @@ const repositoryJson = (world: World, repository: Repository) => ({
   archived: repository.isArchived,
   has_issues: repository.hasIssuesEnabled,
 });
-
-const fileJson = (
-  {origin}: World,
-  pull: PullRequest,
-  {path, previousPath, ...file}: ChangedFile,
-) => ({
-  sha: digest(path + file.patch),
-  filename: path,
-  previous_filename: previousPath,
-  changes: file.additions + file.deletions,
-  blob_url: `${origin}/${pull.repository.nameWithOwner}/blob/${pull.headRefOid}/${encodeURIComponent(path)}`,
-  ...file,
-});
-
-function pageOf<Row>(c: Context, rows: Row[]) {
-  const positive = (name: string) =>
-    Math.max(0, parseInt(c.req.query(name) ?? '', 10));
-  const size = Math.min(positive('per_page') || 30, 100);
-  const page = positive('page') || 1;
-  const last = Math.ceil(rows.length / size);
-  const links = Object.entries({
-    ...(page > 1 && {prev: page - 1, first: 1}),
-    ...(page < last && {next: page + 1, last}),
-  }).map(([relation, number]) => {
-    const url = new URL(c.req.url);
-    url.searchParams.set('page', String(number));
-    return `<${url}>; rel="${relation}"`;
-  });
-  if (links.length > 0) {
-    c.header('link', links.join(', '));
-  }
-  return rows.slice((page - 1) * size, page * size);
-}
 
 /** Admits an app by its id and secret, and finds its own token named in the body. */
 const authenticateApp =
@@ -151,32 +118,5 @@ export function restRoutes(host: Host) {
         pageOf(c, repositories).map(one => repositoryJson(world, one)),
       );
     })
-    .get('/repos/:owner/:name/pulls/:number/files', c => {
-      const {owner, name, number} = c.req.param();
-      const token = c.get('token');
-      const caller = {world, token, viewer: token.user};
-      const pull = world.repositories
-        .get(`${owner}/${name}`.toLowerCase())
-        ?.issuables.get(Number(number));
-      if (pull?.__typename !== 'PullRequest' || !canSee(caller, pull)) {
-        return notFound();
-      }
-      const refusal = disabledReason(caller, pull);
-      if (refusal) {
-        return restError(
-          403,
-          refusal.message,
-          refusal.extensions.saml_failure
-            ? {
-                'x-github-sso': `required; url=${world.origin}/orgs/${owner}/sso`,
-              }
-            : {},
-        );
-      }
-      return c.json(
-        pageOf(c, pull.files.slice(0, MAX_FILES)).map(file =>
-          fileJson(world, pull, file),
-        ),
-      );
-    });
+    .route('/repos/:owner/:name', diffRoutes(host));
 }

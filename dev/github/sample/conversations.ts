@@ -63,7 +63,7 @@ export function addConversations(world: World) {
   comment('app#427', 40, null, 'Please include a way to select a range.');
   comment('app#429', 20, 'tomas', 'The dashboards are ready :tada:');
 
-  review('api#91', 20, {
+  const question = review('api#91', 20, {
     by: 'tomas',
     state: 'COMMENTED',
     body: 'The query uses the index. One question.',
@@ -72,6 +72,18 @@ export function addConversations(world: World) {
         path: 'src/routes/auditLog.ts',
         line: 15,
         body: 'What does a negative `limit` do?',
+      },
+    ],
+  });
+  review('api#91', 3, {
+    by: 'jonas',
+    state: 'COMMENTED',
+    comments: [
+      {
+        path: 'src/routes/auditLog.ts',
+        line: 15,
+        replyTo: question.comments[0],
+        body: 'We could clamp it here too:\n\n```suggestion\n  const limit = clamp(request.query.limit ?? 100, 1, 500);\n```',
       },
     ],
   });

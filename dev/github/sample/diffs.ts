@@ -1,4 +1,4 @@
-import type {FileSeed} from '../world/pulls';
+import type {FileSeed} from '../world/diffs';
 
 /** A hunk, under a header worked out from its lines. */
 function hunk(oldStart: number, newStart: number, text: string) {
@@ -23,6 +23,22 @@ const newFile = (path: string, text: string): FileSeed => ({
 export const AUDIT_LOG: FileSeed[] = [
   {
     path: 'src/routes/auditLog.ts',
+    baseText: `import {db} from '../db';
+import {requireAdmin} from './guards';
+import type {Request} from './types';
+
+/** One thing that somebody did in a workspace. */
+export interface AuditEvent {
+  id: bigint;
+  actor: string;
+  action: 'upload' | 'share' | 'delete';
+}
+
+export async function listEvents(request: Request) {
+  const {workspace} = await requireAdmin(request);
+  const events = await db.events.where({workspace}).all();
+  return {events};
+}`,
     patch: [
       hunk(
         1,

@@ -1,10 +1,12 @@
 import {changeContent} from './changes';
+import {hunkUpTo} from './diffs';
 import * as find from './find';
 import type {Ref} from './find';
 import {authorOf} from './issuables';
 import type {
   Actor,
   Comment,
+  DiffPlace,
   PullRequest,
   Review,
   ReviewComment,
@@ -93,27 +95,45 @@ export function deleteComment(
   world.nodes.delete(comment.id);
 }
 
+type CommentSeed = Omit<DiffPlace, 'side'> &
+  Partial<DiffPlace> & {body: string; replyTo?: ReviewComment};
+
 interface ReviewSeed {
   by?: Ref<Actor> | null;
   state?: Verdict;
   body?: string;
   oid?: string;
-  comments?: {
-    path: string;
-    line: number;
-    body: string;
-    replyTo?: ReviewComment;
-  }[];
+  comments?: CommentSeed[];
 }
 
-function addToThread(world: World, comment: ReviewComment) {
-  const {issuable, path, line, replyTo, pullRequestReview} = comment;
-  const thread = issuable.threads.find(
-    ({comments}) => replyTo && comments.includes(replyTo),
-  );
+export const threadOf = (comment: ReviewComment) =>
+  comment.issuable.threads.find(({comments}) => comments.includes(comment));
+
+/** Adds a reply to its thread, or begins a thread. */
+export function addReviewComment(
+  world: World,
+  review: Review,
+  {body, replyTo, side = 'RIGHT', ...lines}: CommentSeed,
+  oid = review.oid,
+) {
+  const {issuable, author} = review;
+  const place = {...lines, side};
+  const comment = world.create<ReviewComment>('PullRequestReviewComment', {
+    issuable,
+    author,
+    body,
+    lastEditedAt: null,
+    path: place.path,
+    line: place.line,
+    replyTo: replyTo ?? null,
+    pullRequestReview: review,
+    diffHunk: replyTo?.diffHunk ?? hunkUpTo(issuable, oid, place) ?? '',
+  });
+  review.comments.push(comment);
+  const thread = replyTo && threadOf(replyTo);
   if (thread) {
     thread.comments.push(comment);
-    return;
+    return comment;
   }
   const begun: ReviewThread = {
     __typename: 'PullRequestReviewThread',
@@ -121,52 +141,58 @@ function addToThread(world: World, comment: ReviewComment) {
     databaseId: comment.databaseId,
     createdAt: comment.createdAt,
     updatedAt: comment.updatedAt,
+    ...place,
     issuable,
-    path,
-    line,
-    oid: pullRequestReview.oid,
+    oid,
     isResolved: false,
     comments: [comment],
   };
   world.nodes.set(begun.id, begun);
   issuable.threads.push(begun);
+  return comment;
 }
 
-/** Submits a review, an approval by default, which answers its author's request. */
+/** Publishes a pending review, which answers its author's request. */
+export function submitReview(
+  world: World,
+  review: Review,
+  state: Verdict,
+  body = review.body,
+) {
+  const {issuable, author} = review;
+  Object.assign(review, {state, body, submittedAt: world.now()});
+  const isAnswered = (reviewer: PullRequest['reviewers'][number]) =>
+    (reviewer.__typename === 'Team' ? reviewer.members : [reviewer]).some(
+      person => person === author,
+    );
+  changeContent(world, issuable, {
+    entries: [...issuable.entries.filter(entry => entry !== review), review],
+    reviewers: issuable.reviewers.filter(reviewer => !isAnswered(reviewer)),
+  });
+}
+
+/** Adds a review, an approval by default. */
 export function addReview(
   world: World,
   ref: Ref<PullRequest>,
   {by, state = 'APPROVED', body = '', oid, comments = []}: ReviewSeed = {},
 ) {
   const issuable = find.pull(world, ref);
-  const author = authorOf(world, by);
-  const shared = {issuable, author, lastEditedAt: null};
   const review = world.create<Review>('PullRequestReview', {
-    ...shared,
-    state,
+    issuable,
+    author: authorOf(world, by),
+    lastEditedAt: null,
+    state: 'PENDING',
+    submittedAt: null,
     body,
     oid: oid ?? issuable.headRefOid,
     comments: [],
   });
-  review.comments = comments.map(comment =>
-    world.create<ReviewComment>('PullRequestReviewComment', {
-      ...shared,
-      replyTo: null,
-      ...comment,
-      pullRequestReview: review,
-      diffHunk:
-        issuable.files.find(({path}) => path === comment.path)?.patch ?? '',
-    }),
-  );
-  review.comments.forEach(comment => addToThread(world, comment));
-  const isAnswered = (reviewer: PullRequest['reviewers'][number]) =>
-    state !== 'PENDING' &&
-    (reviewer.__typename === 'Team' ? reviewer.members : [reviewer]).some(
-      person => person === author,
-    );
-  changeContent(world, issuable, {
-    entries: [...issuable.entries, review],
-    reviewers: issuable.reviewers.filter(reviewer => !isAnswered(reviewer)),
-  });
+  comments.forEach(comment => addReviewComment(world, review, comment));
+  if (state === 'PENDING') {
+    issuable.entries = [...issuable.entries, review];
+  } else {
+    submitReview(world, review, state);
+  }
   return review;
 }

@@ -1,4 +1,5 @@
 import {changeContent, recordEvent} from './changes';
+import {changedFile, type FileSeed} from './diffs';
 import * as find from './find';
 import type {Ref} from './find';
 import {
@@ -7,17 +8,8 @@ import {
   issuableParts,
   type IssuableSeed,
 } from './issuables';
-import type {
-  Actor,
-  ChangedFile,
-  Issue,
-  PullRequest,
-  Repository,
-  Team,
-} from './model';
+import type {Actor, Issue, PullRequest, Repository, Team} from './model';
 import {digest, type World} from './world';
-
-export type FileSeed = Partial<ChangedFile> & {path: string};
 
 export interface PullSeed
   extends
@@ -29,18 +21,6 @@ export interface PullSeed
   closes?: Ref<Issue>[];
   reviewers?: Ref<Actor | Team>[];
   files?: FileSeed[];
-}
-
-function changedFile(seed: FileSeed): ChangedFile {
-  const lines = seed.patch?.split('\n') ?? [];
-  const count = (mark: string) =>
-    lines.filter(line => line.startsWith(mark)).length;
-  return {
-    status: 'modified',
-    additions: count('+'),
-    deletions: count('-'),
-    ...seed,
-  };
 }
 
 function link(world: World, pull: PullRequest, issue: Issue) {
@@ -63,6 +43,8 @@ export function addPullRequest(
     isDraft,
     checks,
     laterCheckRuns: [],
+    earlierFiles: new Map(),
+    viewedFiles: new Map(),
     threads: [],
     commitStatuses: seed.commitStatuses ?? {},
     mergedAt: state === 'MERGED' ? world.now() : null,
@@ -131,12 +113,14 @@ export function pushCommit(
   world: World,
   ref: Ref<PullRequest>,
   files?: FileSeed[],
+  {isForced = false} = {},
 ) {
   const pull = find.pull(world, ref);
   const headRefOid = digest(world.shortId());
+  pull.earlierFiles.set(pull.headRefOid, pull.files);
   changeContent(world, pull, {
     headRefOid,
-    oids: [...pull.oids, headRefOid],
+    oids: [...(isForced ? [] : pull.oids), headRefOid],
     files: files?.map(changedFile) ?? pull.files,
   });
   return headRefOid;

@@ -25,6 +25,7 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Clock from 'lucide-react-native/icons/clock';
+import Columns2 from 'lucide-react-native/icons/columns-2';
 import Copy from 'lucide-react-native/icons/copy';
 import CornerLeftUp from 'lucide-react-native/icons/corner-left-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -66,6 +67,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Quote from 'lucide-react-native/icons/quote';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Repeat from 'lucide-react-native/icons/repeat';
+import Rows2 from 'lucide-react-native/icons/rows-2';
 import Search from 'lucide-react-native/icons/search';
 import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
@@ -83,6 +85,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Unlink from 'lucide-react-native/icons/unlink';
+import UnfoldVertical from 'lucide-react-native/icons/unfold-vertical';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -118,6 +121,7 @@ export const icons = {
   'circle-dot': CircleDot,
   'circle-slash': CircleSlash,
   clock: Clock,
+  'columns-2': Columns2,
   copy: Copy,
   'corner-left-up': CornerLeftUp,
   ellipsis: Ellipsis,
@@ -159,6 +163,7 @@ export const icons = {
   quote: Quote,
   'refresh-cw': RefreshCw,
   repeat: Repeat,
+  'rows-2': Rows2,
   search: Search,
   send: Send,
   settings: Settings,
@@ -176,6 +181,7 @@ export const icons = {
   'triangle-alert': TriangleAlert,
   'undo-2': Undo2,
   unlink: Unlink,
+  'unfold-vertical': UnfoldVertical,
   user: User,
   users: Users,
   'wifi-off': WifiOff,

@@ -13,6 +13,7 @@ import {setPostText, unsentPost} from '../../stores/conversation/unsentPosts';
 import {useConversationDisabledReason} from '../../stores/edit/disabledReasons';
 import {useIsPending} from '../../stores/edit/editStore';
 import {loaderOf} from '../../stores/resource';
+import {quoteInThread} from '../../stores/review/threads';
 import {useAccount, useServices} from '../../stores/scope';
 import {
   ActionSheet,
@@ -55,11 +56,13 @@ function CommentActions({
       icon: 'quote',
       ...unless(disabledText(disabledReason) ?? unfinished),
       onPress: () =>
-        setPostText(
-          account,
-          post,
-          withQuote(unsentPost(account, post).text, comment.body),
-        ),
+        comment.kind === 'line_comment'
+          ? quoteInThread(account, contentId, comment)
+          : setPostText(
+              account,
+              post,
+              withQuote(unsentPost(account, post).text, comment.body),
+            ),
     },
     comment.body !== '' && {
       label: 'Copy text',

@@ -1,9 +1,7 @@
-import clsx from 'clsx';
 import {memo} from 'react';
 import {View} from 'react-native';
 import {loginOf} from '../../domain/content';
 import type {Comment} from '../../domain/conversation';
-import type {ThreadedComment} from '../../domain/conversation/threads';
 import {shortTimeAgo} from '../../domain/timeAgo';
 import {
   refreshComment,
@@ -11,9 +9,8 @@ import {
 } from '../../stores/conversation/commentEdits';
 import {useIsOnline} from '../../stores/deviceStore';
 import {useAccount} from '../../stores/scope';
-import {Avatar, Fact, Text, useNow} from '../common';
+import {Avatar, Badge, Fact, Text, useNow} from '../common';
 import {Disclosure, Markdown} from '../markdown';
-import {DiffExcerpt} from '../review/diff';
 import {CommentMenu} from './CommentMenu';
 import {VERDICT_STYLES} from './verdictStyles';
 
@@ -24,7 +21,7 @@ interface CommentProps {
 }
 
 function Byline({
-  comment: {author, createdAt, isEdited, verdict},
+  comment: {author, createdAt, isEdited, isPending, verdict},
 }: {
   comment: Comment;
 }) {
@@ -34,6 +31,7 @@ function Byline({
       <Text size="footnote" font="semibold" numberOfLines={1}>
         {loginOf(author)}
       </Text>
+      {isPending && <Badge label="Pending" tone="caution" />}
       {verdict && <Fact {...VERDICT_STYLES[verdict]} />}
       <Text size="caption" tone="ink-faint">
         {isEdited ? `${age} · edited` : age}
@@ -61,16 +59,11 @@ function CommentBody({comment, contentId, repository}: CommentProps) {
   );
 }
 
-export const CommentView = memo(function CommentCard({
-  thread,
-  isReply,
-  ...props
-}: CommentProps & ThreadedComment) {
+export const CommentView = memo(function CommentCard(props: CommentProps) {
   const {comment, contentId} = props;
   const {hiddenAs} = comment;
   return (
-    <View role="article" className={clsx(isReply && 'pl-5')}>
-      {thread && !isReply && <DiffExcerpt thread={thread} />}
+    <View role="article">
       <View className="flex-row items-center gap-2 pl-3.5 pr-1">
         <Avatar person={comment.author} size={22} />
         <Byline comment={comment} />

@@ -1,10 +1,12 @@
 import {View} from 'react-native';
 import type {Content} from '../../domain/content';
+import {commentsOf} from '../../domain/conversation/threads';
 import {conversation} from '../../stores/conversation/conversation';
 import {useIsOnline} from '../../stores/deviceStore';
 import {loaderOf} from '../../stores/resource';
 import {useAccount} from '../../stores/scope';
 import {CardSlice, FailureNotice, SectionLabel, Spinner, Text} from '../common';
+import {ThreadView} from '../review/threads';
 import {CommentView} from './CommentView';
 import type {ConversationRow} from './conversationRows';
 
@@ -58,14 +60,21 @@ export function ConversationRowView({row, content}: RowProps) {
           last={row.last}
           className={row.last ? 'mb-2.5' : undefined}>
           {/* The key keeps what was unfolded from passing to a recycled row. */}
-          <CommentView
-            key={row.key}
-            comment={row.comment}
-            thread={row.thread}
-            isReply={row.isReply}
-            contentId={content.id}
-            repository={content.repository?.nameWithOwner}
-          />
+          {row.thread ? (
+            <ThreadView
+              key={row.key}
+              content={content}
+              thread={row.thread}
+              comments={commentsOf(row)}
+            />
+          ) : (
+            <CommentView
+              key={row.key}
+              comment={row.comment}
+              contentId={content.id}
+              repository={content.repository?.nameWithOwner}
+            />
+          )}
         </CardSlice>
       );
     case 'conversationEnd':

@@ -1,5 +1,6 @@
 import type {Conversation} from '../../domain/conversation';
 import {
+  commentsOf,
   groupComments,
   type ThreadedComment,
 } from '../../domain/conversation/threads';
@@ -21,7 +22,8 @@ export function conversationRows(
   failure: Failure | undefined,
 ): ConversationRow[] {
   const {comments = [], threads = [], isComplete = false} = conversation ?? {};
-  const rows = groupComments({comments, threads}).flatMap(group =>
+  const groups = groupComments({comments, threads});
+  const rows = groups.flatMap(group =>
     group.map((member, index): ConversationRow => ({
       ...member,
       type: 'comment',
@@ -35,7 +37,7 @@ export function conversationRows(
     {
       type: 'conversationLabel',
       key: 'conversationLabel',
-      count: isComplete ? rows.length : undefined,
+      count: isComplete ? groups.flat().flatMap(commentsOf).length : undefined,
     },
     ...rows,
     {

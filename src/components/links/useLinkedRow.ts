@@ -1,19 +1,31 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {useEffect, useEffectEvent, useRef, type RefObject} from 'react';
+import {monotonicNow} from '../../domain/clock';
 
 /** How long the rows above may still be loading, and so pushing it away. */
 const SETTLING_MS = 3_000;
 
-/** Scrolls to the row that a link names, once it has an index. Gives props for the list. */
+/**
+ * Scrolls to the row that a link names, once it has an index, or to the end on request.
+ * Either is held in view while images above it load. Gives props for the list.
+ */
 export function useLinkedRow<Row>(
   list: RefObject<FlashListRef<Row> | null>,
   index: number,
 ) {
   const isFound = index >= 0;
-  const isHeld = useRef(true);
-  const release = () => (isHeld.current = false);
+  const held = useRef<{target: 'row' | 'end'; until: number}>({
+    target: 'row',
+    until: Infinity,
+  });
   function scroll() {
-    if (isFound && isHeld.current) {
+    const {target, until} = held.current;
+    if (monotonicNow() > until) {
+      return;
+    }
+    if (target === 'end') {
+      list.current?.scrollToEnd({animated: false});
+    } else if (isFound) {
       list.current?.scrollToIndex({index, animated: false});
     }
   }
@@ -21,9 +33,17 @@ export function useLinkedRow<Row>(
   const onMoved = useEffectEvent(scroll);
   useEffect(() => onMoved(), [index]);
   useEffect(() => {
-    const timer = isFound ? setTimeout(release, SETTLING_MS) : undefined;
-    return () => clearTimeout(timer);
+    if (isFound && held.current.until === Infinity) {
+      held.current.until = monotonicNow() + SETTLING_MS;
+    }
   }, [isFound]);
 
-  return {onContentSizeChange: scroll, onScrollBeginDrag: release};
+  return {
+    onContentSizeChange: scroll,
+    onScrollBeginDrag: () => (held.current.until = -Infinity),
+    scrollToEnd() {
+      held.current = {target: 'end', until: monotonicNow() + SETTLING_MS};
+      scroll();
+    },
+  };
 }

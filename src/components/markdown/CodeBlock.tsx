@@ -1,19 +1,12 @@
 import {useContext, useDeferredValue, useMemo} from 'react';
 import {Text as NativeText, ScrollView, View} from 'react-native';
-import {highlight, type CodeRole} from '../../domain/markdown/highlight';
+import {highlight} from '../../domain/markdown/highlight';
 import type {Code} from '../../domain/markdown/nodes';
+import {useColors} from '../../theme';
 import {Text} from '../common';
-import {MarkdownContext} from './context';
+import {CODE_COLORS} from './codeColors';
+import {MarkdownContext, SuggestionContext} from './context';
 import {OpenOnGitHub} from './OpenOnGitHub';
-
-const ROLE_CLASSES: Record<CodeRole, string> = {
-  keyword: 'text-brand-ink',
-  string: 'text-good',
-  value: 'text-caution',
-  name: 'text-link',
-  comment: 'text-ink-faint',
-  removed: 'text-bad',
-};
 
 /** What GitHub draws, and the app shows as source. */
 const DRAWINGS = new Map([
@@ -24,10 +17,13 @@ const DRAWINGS = new Map([
   ['stl', '3D model'],
 ]);
 
-const coloured = ({content, language}: Code) =>
+const coloured = (
+  {content, language}: Code,
+  colors: ReturnType<typeof useColors>,
+) =>
   highlight(content, language).map(({text, role}, index) =>
     role ? (
-      <NativeText key={index} className={ROLE_CLASSES[role]}>
+      <NativeText key={index} style={{color: colors[CODE_COLORS[role]]}}>
         {text}
       </NativeText>
     ) : (
@@ -36,12 +32,22 @@ const coloured = ({content, language}: Code) =>
   );
 
 export function CodeBlock({node}: {node: Code}) {
+  const renderSuggestion = useContext(SuggestionContext);
+  return renderSuggestion && node.language === 'suggestion' ? (
+    renderSuggestion(node.content)
+  ) : (
+    <Source node={node} />
+  );
+}
+
+function Source({node}: {node: Code}) {
+  const colors = useColors();
   const {url} = useContext(MarkdownContext);
   // The first frame shows plain code; the colours follow when there is time.
   const hasTime = useDeferredValue(true, false);
   const code = useMemo(
-    () => (hasTime ? coloured(node) : node.content),
-    [hasTime, node],
+    () => (hasTime ? coloured(node, colors) : node.content),
+    [hasTime, node, colors],
   );
   const drawing = DRAWINGS.get(node.language);
   return (

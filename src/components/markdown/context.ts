@@ -1,4 +1,4 @@
-import {createContext} from 'react';
+import {createContext, type ReactNode} from 'react';
 import type {RenderedImage} from '../../domain/markdown/images';
 import type {Task} from '../../domain/markdown/nodes';
 
@@ -13,3 +13,8 @@ export interface MarkdownContextValue {
 
 export const MarkdownContext = createContext<MarkdownContextValue>({});
 export const RenderedImagesContext = createContext<RenderedImage[]>([]);
+
+/** Draws a `suggestion` fence, where the lines that it replaces are known. */
+export const SuggestionContext = createContext<
+  ((code: string) => ReactNode) | undefined
+>(undefined);

@@ -1,4 +1,6 @@
 export {ScrollerContext, type Scroller} from './anchors';
+export * from './codeColors';
+export {SuggestionContext} from './context';
 export * from './Disclosure';
 export * from './Markdown';
 export * from './OpenOnGitHub';

@@ -1,36 +1,73 @@
 import {useState} from 'react';
 import {isClosed, type Content} from '../../domain/content';
-import {disabledText} from '../../domain/disabledReason';
+import {disabledText, unlessOffline} from '../../domain/disabledReason';
+import {conversation} from '../../stores/conversation/conversation';
 import {useConversationDisabledReason} from '../../stores/edit/disabledReasons';
-import {useResource} from '../../stores/resource';
-import {useCommitRead} from '../../stores/review/commitsRead';
+import {useHeldState, useResource} from '../../stores/resource';
+import {loadNewestChanges} from '../../stores/review/changes';
+import {isInReview, useDrafts} from '../../stores/review/draftComments';
 import {reviewSummary} from '../../stores/review/review';
+import {useAccount} from '../../stores/scope';
 import {useUnsentText} from '../../stores/unsentTextStore';
-import {Button} from '../common';
+import {Button, Text, type ButtonProps} from '../common';
+import {useRouter} from '../layout';
 import {ReviewSheet} from './ReviewSheet';
 
-export function ReviewButton({content}: {content: Content}) {
-  const summary = useResource(reviewSummary, content.id).data;
-  const commitRead = useCommitRead(content.id);
+interface ReviewButtonProps extends Pick<ButtonProps, 'variant'> {
+  content: Content;
+  isUnderDiff?: boolean;
+}
+
+export function ReviewButton({
+  content,
+  variant,
+  isUnderDiff,
+}: ReviewButtonProps) {
+  const account = useAccount();
+  const {openScreen} = useRouter();
+  const {comments = [], disabledReason: lock} =
+    useResource(conversation, content.id).data ?? {};
   const isLoaded = useUnsentText(state => state.isLoaded);
-  const disabledReason = useConversationDisabledReason(summary?.disabledReason);
-  // Fixed as the sheet opens, so that a push can't change what is approved.
-  const [commit, setCommit] = useState<string>();
+  const disabledReason = useConversationDisabledReason(lock);
+  const [isOpen, setIsOpen] = useState(false);
+  const count =
+    useDrafts(content.id).filter(isInReview).length +
+    comments.filter(({isPending}) => isPending).length;
+  const isOwn = useHeldState(reviewSummary, content.id).data?.isOwn;
+
+  function readNewCommits() {
+    setIsOpen(false);
+    loadNewestChanges(account, content.id);
+    if (!isUnderDiff) {
+      openScreen('Files', {contentId: content.id});
+    }
+  }
+
   return (
     <>
       <Button
-        label="Review changes"
-        variant={summary?.isOwn || isClosed(content) ? 'secondary' : 'primary'}
-        disabled={!summary || !isLoaded || Boolean(disabledReason)}
-        hint={disabledText(disabledReason)}
-        onPress={() => setCommit(commitRead ?? summary?.headCommit)}
+        label={count > 0 ? `Review changes (${count})` : 'Review changes'}
+        aria-label="Review changes"
+        variant={
+          variant ?? (isOwn || isClosed(content) ? 'secondary' : 'primary')
+        }
+        disabled={!isLoaded || Boolean(disabledReason)}
+        hint={
+          disabledText(disabledReason) ??
+          (count > 0 ? `${count} pending` : undefined)
+        }
+        onPress={() => setIsOpen(true)}
       />
-      {commit && summary && (
+      {unlessOffline(disabledReason) && (
+        <Text size="caption" tone="ink-faint" className="pt-1.5 text-center">
+          {disabledText(disabledReason)}
+        </Text>
+      )}
+      {isOpen && (
         <ReviewSheet
           content={content}
-          summary={summary}
-          commit={commit}
-          onClose={() => setCommit(undefined)}
+          onReadNewCommits={readNewCommits}
+          onClose={() => setIsOpen(false)}
         />
       )}
     </>

@@ -1,23 +1,36 @@
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {View} from 'react-native';
-import {isClosed, type Content} from '../../domain/content';
+import type {Content} from '../../domain/content';
 import {bodyProblem} from '../../domain/content/itemText';
 import type {Verdict} from '../../domain/conversation';
 import {disabledText} from '../../domain/disabledReason';
 import type {Failure} from '../../domain/failure';
-import {shortCommit, type ReviewSummary} from '../../domain/review';
-import {submitReview} from '../../stores/conversation/posting';
+import type {Outcome} from '../../domain/outcome';
+import {shortCommit} from '../../domain/review';
+import {
+  whyOnlyComment,
+  type ReviewStatus,
+} from '../../domain/review/reviewStatus';
 import {
   setPostText,
   useLateArrival,
   usePostText,
 } from '../../stores/conversation/unsentPosts';
 import {useConversationDisabledReason} from '../../stores/edit/disabledReasons';
-import {useIsPending} from '../../stores/edit/editStore';
+import type {LiveResource} from '../../stores/resource';
+import {useCommitRead} from '../../stores/review/commitsRead';
+import {isInReview, useDrafts} from '../../stores/review/draftComments';
+import {useCheckedStatus} from '../../stores/review/reviewStatus';
+import {
+  discardReview,
+  sendReview,
+  summaryOf,
+} from '../../stores/review/sendReview';
 import {useAccount} from '../../stores/scope';
 import {useToasts} from '../../stores/toastStore';
 import {Button, FailureNotice, Notice, Sheet} from '../common';
 import {SuggestingField} from '../conversation';
+import {PendingComments} from './PendingComments';
 
 const CHOICES = [
   {
@@ -42,48 +55,75 @@ const CHOICES = [
 
 interface ReviewSheetProps {
   content: Content;
-  summary: ReviewSummary;
-  commit: string;
+  onReadNewCommits(): void;
   onClose(): void;
 }
 
-function whyOnlyComment(content: Content, {isOwn}: ReviewSummary) {
-  if (isOwn) {
-    return 'On your own pull request, you can only comment.';
+/** The commit that was read, or else the head as the sheet opened: a push can't change what is approved. */
+function useVerdictCommit(
+  id: string,
+  {data, isLoading}: LiveResource<ReviewStatus>,
+) {
+  const [cached] = useState(data);
+  const [head, setHead] = useState<string>();
+  if (!head && data && data !== cached && !isLoading) {
+    setHead(data.headCommit);
   }
-  return isClosed(content)
-    ? `This pull request is ${content.state}, so you can only comment.`
-    : undefined;
+  return useCommitRead(id) ?? head ?? data?.headCommit;
 }
 
 export function ReviewSheet({
   content,
-  summary,
-  commit,
+  onReadNewCommits,
   onClose,
 }: ReviewSheetProps) {
   const account = useAccount();
-  const post = {kind: 'review', contentId: content.id} as const;
+  const post = summaryOf(content.id);
   const text = usePostText(post);
-  const isSending = useIsPending(content.id, post.kind);
-  const disabledReason = useConversationDisabledReason(summary.disabledReason);
+  const checked = useCheckedStatus(content.id);
+  const status = checked.data;
+  const commit = useVerdictCommit(content.id, checked);
+  const drafts = useDrafts(content.id);
+  const disabledReason = useConversationDisabledReason(status?.lock);
   const showToast = useToasts(state => state.show);
   const {arrived, dismiss} = useLateArrival(post);
-  const [chosen, setChosen] = useState<Verdict>();
+  const [underWay, setUnderWay] = useState<Verdict | 'discard'>();
   const [failure, setFailure] = useState<Failure>();
   const problem = bodyProblem(text, 'A review');
-  const limit = whyOnlyComment(content, summary);
+  const limit = status && whyOnlyComment(status);
+  const pending = status?.pending;
+  const saysAnything =
+    text.trim() !== '' ||
+    drafts.some(isInReview) ||
+    Boolean(pending?.commentCount);
+
+  // A summary begun on the web would be replaced by this one, so it starts here.
+  const begun = pending?.body ?? '';
+  const addBegun = () =>
+    setPostText(account, post, `${begun}\n\n${text}`.trim());
+  const onBegun = useEffectEvent(
+    () => begun && !text && !underWay && addBegun(),
+  );
+  useEffect(() => {
+    onBegun();
+  }, [begun]);
 
   const isAllowed = (verdict: Verdict) =>
+    status &&
     !disabledReason &&
     !problem &&
     (verdict === 'commented' || !limit) &&
-    (verdict === 'approved' || text.trim() !== '');
+    (verdict === 'approved' || saysAnything);
 
-  async function submit(verdict: Verdict, message: string) {
-    setChosen(verdict);
+  async function finish(
+    action: Verdict | 'discard',
+    work: Promise<Outcome<unknown>>,
+    message: string,
+  ) {
+    setUnderWay(action);
     setFailure(undefined);
-    const outcome = await submitReview(account, content, {verdict, commit});
+    const outcome = await work;
+    setUnderWay(undefined);
     if (outcome.ok) {
       onClose();
       showToast({message});
@@ -92,7 +132,16 @@ export function ReviewSheet({
     }
   }
 
-  if (arrived) {
+  const submit = (verdict: Verdict, message: string) =>
+    status &&
+    commit &&
+    finish(
+      verdict,
+      sendReview(account, content, {verdict, commit, seen: status}),
+      message,
+    );
+
+  if (arrived && !underWay) {
     const writeAnother = () => {
       setFailure(undefined);
       dismiss();
@@ -120,9 +169,13 @@ export function ReviewSheet({
   return (
     <Sheet
       title="Review changes"
-      subtitle={`As of commit ${shortCommit(commit)}`}
+      subtitle={
+        commit
+          ? `As of commit ${shortCommit(commit)}`
+          : 'Checking for new commits…'
+      }
       // It stays until GitHub answers, so that a refusal is seen.
-      onClose={() => isSending || onClose()}
+      onClose={() => underWay || onClose()}
       footer={
         <View className="flex-row flex-wrap gap-2">
           {CHOICES.map(({verdict, label, variant, done}) => (
@@ -130,8 +183,8 @@ export function ReviewSheet({
               key={verdict}
               label={label}
               variant={variant}
-              busy={isSending && verdict === chosen}
-              disabled={isSending ? verdict !== chosen : !isAllowed(verdict)}
+              busy={verdict === underWay}
+              disabled={underWay ? verdict !== underWay : !isAllowed(verdict)}
               hint={disabledText(disabledReason)}
               onPress={() => submit(verdict, done)}
               className="grow"
@@ -140,14 +193,47 @@ export function ReviewSheet({
         </View>
       }>
       <View className="gap-2.5">
-        {commit !== summary.headCommit && (
+        {status && commit !== status.headCommit && (
           <Notice
             tone="caution"
             title="New commits were pushed"
             detail="Your review covers the changes that you read, and not these."
+            action={
+              underWay ? undefined : {label: 'Read', onPress: onReadNewCommits}
+            }
           />
         )}
-        {failure && <FailureNotice failure={failure} />}
+        {failure ? (
+          <FailureNotice failure={failure} />
+        ) : (
+          checked.failure && (
+            <FailureNotice
+              failure={checked.failure}
+              onRetry={checked.refresh}
+            />
+          )
+        )}
+        <PendingComments
+          drafts={drafts}
+          pending={pending}
+          commit={commit}
+          disabled={!status || Boolean(underWay || disabledReason)}
+          isDiscarding={underWay === 'discard'}
+          onDiscard={() =>
+            finish(
+              'discard',
+              discardReview(account, content.id, pending),
+              'Review discarded',
+            )
+          }
+        />
+        {!underWay && !text.includes(begun.trim()) && (
+          <Notice
+            title="This replaces the summary that you began on GitHub"
+            detail={begun}
+            action={{label: 'Keep', onPress: addBegun}}
+          />
+        )}
         <SuggestingField
           label="Review summary"
           hideLabel
@@ -155,7 +241,7 @@ export function ReviewSheet({
           repository={content.repository?.nameWithOwner}
           value={text}
           onChangeText={typed => setPostText(account, post, typed)}
-          readOnly={isSending}
+          readOnly={Boolean(underWay)}
           error={problem}
           hint={
             disabledText(disabledReason) ??

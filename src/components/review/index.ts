@@ -1,3 +1,5 @@
 export * from './ChangesView';
+export * from './ReviewBar';
 export * from './ReviewButton';
 export * from './ReviewSection';
+export * from './useChanges';

@@ -23,6 +23,8 @@ export interface Comment {
   /** Why a moderator hid it, such as "off-topic". */
   hiddenAs?: string;
   verdict?: Verdict | 'dismissed';
+  /** Part of the viewer's unsubmitted review, so nobody else sees it. */
+  isPending?: boolean;
   /** The commit that a review is about. */
   commit?: string;
 }

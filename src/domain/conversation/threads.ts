@@ -1,30 +1,54 @@
 import type {Comment, Conversation} from '.';
+import type {Place} from '../review/place';
 
 /** A discussion at one place in a pull request's changes. */
-export interface Thread {
+export interface Thread extends Omit<Place, 'line'> {
   id: string;
   /** The review that began it. */
   reviewId?: string;
-  path: string;
-  /** Left is the old file, right the new. */
-  side: 'left' | 'right';
-  /** Missing for a whole file. Once outdated, the line that it was begun on. */
+  /** In the commit that it was begun on. Missing for a whole file. */
   line?: number;
-  /** Set for a range, which ends at `line`. */
-  startLine?: number;
-  /** The last lines of the diff up to that place. */
-  excerpt: string;
+  /** Where that line is in the newest commit, unless it is outdated. */
+  currentLine?: number;
+  canReply: boolean;
+  /** Whether the viewer may resolve it, or unresolve it if it is resolved. */
+  canResolve: boolean;
   isOutdated: boolean;
   isResolved: boolean;
   /** Oldest first. The conversation holds the comments, and drops deleted ones. */
   commentIds: string[];
 }
 
+export interface FullThread {
+  thread: Thread;
+  comments: Comment[];
+}
+
+/** Each thread with its comments, without threads whose comments were all deleted. */
+export function fullThreads({
+  comments,
+  threads,
+}: Pick<Conversation, 'comments' | 'threads'>): FullThread[] {
+  const byId = new Map(comments.map(comment => [comment.id, comment]));
+  return threads
+    .map(thread => ({
+      thread,
+      comments: thread.commentIds.flatMap(id => byId.get(id) ?? []),
+    }))
+    .filter(full => full.comments.length > 0);
+}
+
 export interface ThreadedComment {
   comment: Comment;
   thread?: Thread;
-  isReply?: boolean;
+  /** What follows the comment in its thread. */
+  replies?: Comment[];
 }
+
+export const commentsOf = ({comment, replies = []}: ThreadedComment) => [
+  comment,
+  ...replies,
+];
 
 /** GitHub wraps line comments in a review even if it says nothing itself. */
 const isWrapper = ({comment: {verdict, body}}: ThreadedComment) =>
@@ -35,18 +59,22 @@ export function groupComments({
   comments,
   threads,
 }: Pick<Conversation, 'comments' | 'threads'>): ThreadedComment[][] {
-  const byId = new Map(comments.map(comment => [comment.id, comment]));
   const groups = new Map<string, ThreadedComment[]>(
     comments
       .filter(({kind}) => kind !== 'line_comment')
       .map(comment => [comment.id, [{comment}]]),
   );
-  for (const thread of threads) {
+  for (const {
+    thread,
+    comments: [comment, ...replies],
+  } of fullThreads({comments, threads})) {
     const groupId = thread.reviewId ?? thread.id;
-    const members = thread.commentIds
-      .flatMap(id => byId.get(id) ?? [])
-      .map((comment, index) => ({comment, thread, isReply: index > 0}));
-    groups.set(groupId, [...(groups.get(groupId) ?? []), ...members]);
+    if (comment && !comment.isPending) {
+      groups.set(groupId, [
+        ...(groups.get(groupId) ?? []),
+        {comment, thread, replies},
+      ]);
+    }
   }
   return [...groups.values()].filter(group => !group.every(isWrapper));
 }

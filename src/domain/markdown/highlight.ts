@@ -1,66 +1,6 @@
-import bash from 'refractor/bash';
-import c from 'refractor/c';
-import {refractor} from 'refractor/core';
-import cpp from 'refractor/cpp';
-import csharp from 'refractor/csharp';
-import css from 'refractor/css';
-import dart from 'refractor/dart';
-import diff from 'refractor/diff';
-import docker from 'refractor/docker';
-import go from 'refractor/go';
-import graphql from 'refractor/graphql';
-import java from 'refractor/java';
-import json from 'refractor/json';
-import jsx from 'refractor/jsx';
-import kotlin from 'refractor/kotlin';
-import objectivec from 'refractor/objectivec';
-import php from 'refractor/php';
-import python from 'refractor/python';
-import ruby from 'refractor/ruby';
-import rust from 'refractor/rust';
-import sql from 'refractor/sql';
-import swift from 'refractor/swift';
-import toml from 'refractor/toml';
-import tsx from 'refractor/tsx';
-import yaml from 'refractor/yaml';
-
-// Each brings the grammars it builds on: HTML, JavaScript, TypeScript.
-const GRAMMARS = [
-  bash,
-  c,
-  cpp,
-  csharp,
-  css,
-  dart,
-  diff,
-  docker,
-  go,
-  graphql,
-  java,
-  json,
-  jsx,
-  kotlin,
-  objectivec,
-  php,
-  python,
-  ruby,
-  rust,
-  sql,
-  swift,
-  toml,
-  tsx,
-  yaml,
-];
-GRAMMARS.forEach(grammar => refractor.register(grammar));
-refractor.alias({
-  bash: ['zsh', 'console'],
-  cpp: ['c++'],
-  csharp: ['c#'],
-  diff: ['patch'],
-  go: ['golang'],
-  json: ['jsonc', 'json5'],
-  rust: ['rs'],
-});
+import type {refractor} from 'refractor/core';
+import {monotonicNow} from '../clock';
+import {hasGrammar, tokenizerFor} from './grammars';
 
 const TOKEN_TYPES = {
   keyword: 'keyword tag selector atrule directive',
@@ -78,7 +18,7 @@ const ROLE_BY_TYPE = new Map(
   ),
 );
 
-interface CodeRun {
+export interface CodeRun {
   text: string;
   role?: CodeRole;
 }
@@ -87,11 +27,15 @@ interface CodeRun {
 const MAX_LENGTH = 8_000;
 const MAX_LINE_LENGTH = 300;
 
-const LANGUAGES = new Set(refractor.listLanguages());
+/** A grammar's time can grow with the square of its input, so it gets no more than this at once. */
+const PIECE_LENGTH = 600;
+
+/** Pieces slower than this may take the allowance between them in each period. */
+const SLOW = {pieceMs: 10, allowanceMs: 80, periodMs: 1_000};
 
 export const canHighlight = (code: string, language: string): boolean =>
   code.length <= MAX_LENGTH &&
-  LANGUAGES.has(language) &&
+  hasGrammar(language) &&
   code.split('\n').every(line => line.length <= MAX_LINE_LENGTH);
 
 type Token = ReturnType<typeof refractor.highlight>['children'][number];
@@ -107,9 +51,115 @@ function runsOf(token: Token, role?: CodeRole): CodeRun[] {
   return token.children.flatMap(child => runsOf(child, own ?? role));
 }
 
-export const highlight = (code: string, language: string): CodeRun[] =>
-  canHighlight(code, language)
-    ? refractor
-        .highlight(code, language)
-        .children.flatMap(token => runsOf(token))
-    : [{text: code}];
+let period = {start: -Infinity, slowMs: 0};
+
+/** Undefined while the allowance is spent. */
+function withinAllowance<Result>(work: () => Result): Result | undefined {
+  const start = monotonicNow();
+  if (start - period.start > SLOW.periodMs) {
+    period = {start, slowMs: 0};
+  }
+  if (period.slowMs > SLOW.allowanceMs) {
+    return undefined;
+  }
+  const result = work();
+  const spent = monotonicNow() - start;
+  period.slowMs += spent > SLOW.pieceMs ? spent : 0;
+  return result;
+}
+
+/** Where the piece that begins at `start` ends: if it can, at a blank line outside a long string. */
+function pieceEnd(lines: string[], start: number): number {
+  let length = 0;
+  let quotes = 0;
+  let afterBlank: number | undefined;
+  for (let index = start; index < lines.length; index += 1) {
+    const line = lines[index]!;
+    length += line.length + 1;
+    if (length > PIECE_LENGTH || line.length > MAX_LINE_LENGTH) {
+      return afterBlank ?? Math.max(index, start + 1);
+    }
+    quotes += line.match(/`|"""/g)?.length ?? 0;
+    if (line === '' && quotes % 2 === 0) {
+      afterBlank = index + 1;
+    }
+  }
+  return lines.length;
+}
+
+const INSIDE_BLOCK_COMMENT = /^\s+\*(\s|\/|$)/;
+
+function colourPiece(
+  lines: string[],
+  language: string,
+): CodeRun[][] | undefined {
+  const [first = ''] = lines;
+  const tokenize = tokenizerFor(language);
+  if (!tokenize || first.length > MAX_LINE_LENGTH) {
+    return undefined;
+  }
+  // A piece or a hunk can begin in the middle of a comment.
+  const opening = INSIDE_BLOCK_COMMENT.test(first) ? ['/*'] : [];
+  const tokens = withinAllowance(() =>
+    tokenize([...opening, ...lines].join('\n')),
+  );
+  if (!tokens) {
+    return undefined;
+  }
+  const coloured: CodeRun[][] = [[]];
+  for (const {text, role} of tokens.flatMap(token => runsOf(token))) {
+    text.split('\n').forEach((part, index) => {
+      if (index > 0) {
+        coloured.push([]);
+      }
+      append(coloured.at(-1)!, {text: part, role});
+    });
+  }
+  return coloured.slice(opening.length);
+}
+
+/** Joins neighbours of one role, since each run is a node to draw. */
+function append(runs: CodeRun[], {text, role}: CodeRun): void {
+  const last = runs.at(-1);
+  if (last && last.role === role) {
+    last.text += text;
+  } else if (text) {
+    runs.push({text, role});
+  }
+}
+
+/** Gives a line's runs by its index, colouring only the lines around it. */
+export function lineHighlighter(
+  lines: string[],
+  language = '',
+): (index: number) => CodeRun[] {
+  const coloured: CodeRun[][] = [];
+  const starts = [0];
+  return index => {
+    if (!coloured[index] && index < lines.length && hasGrammar(language)) {
+      while (starts.at(-1)! <= index) {
+        starts.push(pieceEnd(lines, starts.at(-1)!));
+      }
+      const next = starts.findIndex(start => start > index);
+      const start = starts[next - 1]!;
+      colourPiece(lines.slice(start, starts[next]), language)?.forEach(
+        (runs, offset) => (coloured[start + offset] = runs),
+      );
+    }
+    return coloured[index] ?? [{text: lines[index] ?? ''}];
+  };
+}
+
+export function highlight(code: string, language: string): CodeRun[] {
+  if (!canHighlight(code, language)) {
+    return [{text: code}];
+  }
+  const lines = code.split('\n');
+  const runsAt = lineHighlighter(lines, language);
+  const runs: CodeRun[] = [];
+  lines.forEach((_, index) => {
+    append(runs, {text: index > 0 ? '\n' : ''});
+    runsAt(index).forEach(run => append(runs, run));
+  });
+  return runs;
+}

@@ -76,7 +76,13 @@ const removalStep = defineStep<{contentId: string; comment: CommentRef}, true>({
         () => undefined,
         trueIfGone,
       ),
-    apply: () => dropComment(account, contentId, comment.id),
+    async apply() {
+      const edit = unsavedCommentEdits.at(account, contentId);
+      if (edit.get()?.id === comment.id) {
+        await edit.discard();
+      }
+      await dropComment(account, contentId, comment.id);
+    },
   }),
 });
 

@@ -5,6 +5,8 @@ import {
   type Comment,
 } from '../../domain/conversation';
 import {defineResource, loaderOf} from '../resource';
+import {dropArrivedDrafts} from '../review/draftComments';
+import {dropArrivedReplies} from '../review/unsentReplies';
 import type {Account} from '../scope';
 import {markArrivedPosts} from './unsentPosts';
 
@@ -20,6 +22,8 @@ export const conversation = defineResource<string, Conversation>({
       }
     });
     await markArrivedPosts(account, id, whole.comments);
+    await dropArrivedDrafts(account, id, whole);
+    await dropArrivedReplies(account, whole);
     return whole;
   },
 });

@@ -1,5 +1,7 @@
 import {addComment, addReview} from '../../api/github/conversation/comments';
 import {fetchNewestComments} from '../../api/github/conversation/conversation';
+import {submitPendingReview} from '../../api/github/review/pendingReview';
+import type {GitHubClient} from '../../api/github/transport/client';
 import type {Content} from '../../domain/content';
 import {trimBody, type Comment, type Verdict} from '../../domain/conversation';
 import {Failure} from '../../domain/failure';
@@ -22,8 +24,14 @@ import {
   type PostAttempt,
 } from './unsentPosts';
 
-type Subject = Pick<Content, 'id' | 'updatedAt'>;
-type Review = {verdict: Verdict; commit: string};
+export type Subject = Pick<Content, 'id' | 'updatedAt'>;
+
+interface Review {
+  verdict: Verdict;
+  commit: string;
+  /** The pending review on that commit, which gets the verdict. */
+  pendingId?: string;
+}
 
 interface Posting {
   post: Post;
@@ -33,6 +41,16 @@ interface Posting {
   since: string;
 }
 
+function publish(github: GitHubClient, {post, body, review}: Posting) {
+  if (!review) {
+    return addComment(github, post.contentId, body);
+  }
+  const {verdict, commit, pendingId} = review;
+  return pendingId
+    ? submitPendingReview(github, pendingId, {verdict, body})
+    : addReview(github, post.contentId, {verdict, commit, body});
+}
+
 /**
  * Posts so that nothing can appear twice. The attempt is on the disk before it
  * leaves, and is looked for on GitHub before anything follows it.
@@ -40,9 +58,10 @@ interface Posting {
 const postStep: StepMaker<Posting, Comment> = defineStep({
   target: ({post}) => ({id: post.contentId, aspect: post.kind}),
 
-  async plan(account, {post, body, review, since}) {
+  async plan(account, posting) {
+    const {post, body, review, since} = posting;
     const {contentId} = post;
-    const words = {body, ...review};
+    const words = {body, verdict: review?.verdict, commit: review?.commit};
     const lookFor = async (sent: PostAttempt) =>
       findArrival(await fetchNewestComments(account.github, contentId), sent);
 
@@ -85,10 +104,7 @@ const postStep: StepMaker<Posting, Comment> = defineStep({
       send: github =>
         sendNoted({
           note: () => changePost(account, post, {attempt}),
-          send: () =>
-            review
-              ? addReview(github, contentId, {...review, body})
-              : addComment(github, contentId, body),
+          send: () => publish(github, posting),
           withdraw: () => changePost(account, post, {attempt: undefined}),
         }),
       readBack: () => lookFor(attempt),

@@ -65,8 +65,9 @@ export function createLoader<Key, Data>(
 
   function store(data: Data, changes: Partial<ResourceState<Data>> = {}): void {
     const next = {fetchedAt: Date.now(), ...state(), data, ...changes};
+    const isWholeAndNew = !next.isPartial && data !== state().data;
     show(next);
-    if (isCached) {
+    if (isCached && (isWholeAndNew || !resource.isCachedOnce)) {
       const holds = recordRefsOf(data);
       records.refillCache();
       cache.write('resource', {id, holds, isPinned, ...toSaved(next)});

@@ -60,6 +60,8 @@ export interface Resource<Key, Data> {
   holds?(data: Data, key: Key): RecordRefs;
   /** Default true. */
   isCached?: boolean;
+  /** For megabytes in one entry: it is cached only when it is whole and new. */
+  isCachedOnce?: boolean;
   /** The cache's cap never evicts it. */
   isPinned?: boolean;
   /** Default 30 s. With Infinity, only a failure or a request loads it again. */

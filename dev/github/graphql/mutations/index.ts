@@ -6,6 +6,7 @@ import {itemMutations} from './items';
 import {projectMutations} from './projects';
 import {repositoryMutations} from './repositories';
 import {statusUpdateMutations} from './statusUpdates';
+import {reviewMutations} from './reviews';
 import {subIssueMutations} from './subIssues';
 import {valueMutations} from './values';
 
@@ -14,6 +15,7 @@ export const mutations: Mutations = {
   ...statusUpdateMutations,
   ...fieldMutations,
   ...repositoryMutations,
+  ...reviewMutations,
   ...itemMutations,
   ...valueMutations,
   ...issuableMutations,

@@ -1,7 +1,9 @@
+import {threadOf} from '../../world/conversations';
+import {shiftOf} from '../../world/diffs';
 import type * as Model from '../../world/model';
 import {hasRole} from '../../world/roles';
 import {may, roleToChange} from '../access';
-import type {Resolvers} from '../context';
+import type {Call, Resolvers} from '../context';
 import {located, issuablePath, writingFields} from './shared';
 
 type AnyComment = Model.Comment | Model.Review | Model.ReviewComment;
@@ -30,7 +32,6 @@ export const IssueComment: Resolvers<Model.Comment> = {
 
 export const PullRequestReview: Resolvers<Model.Review> = {
   ...commentFields('pullrequestreview-'),
-  submittedAt: ({state, createdAt}) => (state === 'PENDING' ? null : createdAt),
   commit: ({issuable, oid}) => ({pull: issuable, oid}),
   authorCanPushToRepository: ({author, issuable}) =>
     author?.__typename === 'User' &&
@@ -41,26 +42,37 @@ export const PullRequestReview: Resolvers<Model.Review> = {
 
 export const PullRequestReviewComment: Resolvers<Model.ReviewComment> = {
   ...commentFields('discussion_r'),
-  line: ({issuable, pullRequestReview, line}) =>
-    pullRequestReview.oid === issuable.headRefOid ? line : null,
-  originalLine: ({line}) => line,
-  outdated: ({issuable, pullRequestReview}) =>
-    pullRequestReview.oid !== issuable.headRefOid,
-  startLine: () => null,
+  originalCommit: comment => ({
+    pull: comment.issuable,
+    oid: threadOf(comment)?.oid,
+  }),
   state: ({pullRequestReview}) =>
     pullRequestReview.state === 'PENDING' ? 'PENDING' : 'SUBMITTED',
 };
 
-const isOutdated = ({issuable, oid}: Model.ReviewThread) =>
-  oid !== issuable.headRefOid;
+function inHead(thread: Model.ReviewThread, line?: number | null) {
+  const shift = shiftOf(thread);
+  return line && shift !== undefined ? line + shift : null;
+}
+
+const mayResolve = ({issuable}: Model.ReviewThread, call: Call) =>
+  may(call, issuable.repository, roleToChange(call, issuable));
 
 export const PullRequestReviewThread: Resolvers<Model.ReviewThread> = {
-  isOutdated,
-  line: thread => (isOutdated(thread) ? null : thread.line),
+  isOutdated: thread => shiftOf(thread) === undefined,
+  line: thread => inHead(thread, thread.line),
   originalLine: ({line}) => line,
-  startLine: () => null,
-  originalStartLine: () => null,
-  diffSide: () => 'RIGHT',
+  startLine: thread => inHead(thread, thread.startLine ?? thread.line),
+  originalStartLine: ({startLine}) => startLine,
+  diffSide: ({side}) => side,
+  startDiffSide: ({startLine, startSide, side}) =>
+    startLine ? (startSide ?? side) : null,
   subjectType: () => 'LINE',
   pullRequest: ({issuable}) => issuable,
+  viewerCanReply: ({issuable}, _, call) =>
+    may(call, issuable.repository, issuable.locked ? 'WRITE' : 'READ'),
+  viewerCanResolve: (thread, _, call) =>
+    !thread.isResolved && mayResolve(thread, call),
+  viewerCanUnresolve: (thread, _, call) =>
+    thread.isResolved && mayResolve(thread, call),
 };

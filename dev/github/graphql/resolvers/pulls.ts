@@ -40,6 +40,11 @@ export const PullRequest: Resolvers<Model.PullRequest> = {
     commentsOf(pull).length +
     reviewsOf(pull).flatMap(({comments}) => comments).length,
   reviewDecision,
+  files: ({files, viewedFiles}, _, {viewer}) =>
+    files.map(file => ({
+      ...file,
+      viewed: viewedFiles.get(`${viewer.login}:${file.path}`),
+    })),
   reviewThreads: ({threads}, _, call) =>
     threads.filter(({comments}) => comments.some(one => canSee(call, one))),
   reviews: (pull, {author}: {author?: string}) =>
@@ -68,7 +73,11 @@ export const PullRequest: Resolvers<Model.PullRequest> = {
     pull.reviewers.includes(viewer) ? requestFor(pull, viewer) : null,
 };
 
-export const PullRequestChangedFile: Resolvers<Model.ChangedFile> = {
+export const PullRequestChangedFile: Resolvers<
+  Model.ChangedFile & {viewed?: Model.ChangedFile}
+> = {
+  viewerViewedState: ({viewed, patch}) =>
+    !viewed ? 'UNVIEWED' : viewed.patch === patch ? 'VIEWED' : 'DISMISSED',
   changeType: ({status}) =>
     status === 'removed' ? 'DELETED' : status.toUpperCase(),
 };

@@ -1,3 +1,4 @@
+import {filesAt, textAt} from '../../world/diffs';
 import {sameName} from '../../world/find';
 import type * as Model from '../../world/model';
 import {collaborators, roleOf} from '../../world/roles';
@@ -70,6 +71,19 @@ const people = (repository: Model.Repository, args: QueryArgs, {world}: Call) =>
     .filter(({login, name}) => mentions(args, login, name))
     .sort((a, b) => a.login.localeCompare(b.login));
 
+/** A file by "commit:path". */
+function blobAt(
+  {issuables}: Model.Repository,
+  {expression}: {expression: string},
+) {
+  const [, oid = '', path = ''] = /^([^:]*):(.*)$/.exec(expression) ?? [];
+  const pull = [...issuables.values()]
+    .filter(one => one.__typename === 'PullRequest')
+    .find(one => filesAt(one, oid));
+  const text = pull && textAt(pull, oid, path);
+  return text ? {__typename: 'Blob', text, isTruncated: false} : null;
+}
+
 export const Repository: Resolvers<Model.Repository> = {
   ...located(({nameWithOwner}) => `/${nameWithOwner}`),
   issues: listOf('Issue'),
@@ -81,6 +95,7 @@ export const Repository: Resolvers<Model.Repository> = {
     'Issue',
     'PullRequest',
   ),
+  object: blobAt,
   assignableUsers: people,
   suggestedActors: (repository, args: QueryArgs, call) => [
     ...repository.assignableBots.filter(({login}) => mentions(args, login)),

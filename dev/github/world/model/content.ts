@@ -92,6 +92,8 @@ export interface ChangedFile {
   deletions: number;
   /** Absent for binary and oversized files. */
   patch?: string;
+  /** The file before the change. Lines that patches show are taken from them. */
+  baseText?: string;
 }
 
 export type CheckResult =
@@ -124,6 +126,10 @@ export interface PullRequest extends Entity<'PullRequest'>, IssuableParts {
   files: ChangedFile[];
   /** What `changedFiles` answers where GitHub miscounts. */
   reportedFileCount?: number;
+  /** By commit, including those that a force push dropped. */
+  earlierFiles: Map<string, ChangedFile[]>;
+  /** By "login:path", the file as it was when it was marked. */
+  viewedFiles: Map<string, ChangedFile>;
   threads: ReviewThread[];
 }
 
@@ -152,6 +158,7 @@ export type Verdict =
 export interface Review extends Entity<'PullRequestReview'>, Writing {
   issuable: PullRequest;
   state: Verdict;
+  submittedAt: number | null;
   oid: string;
   comments: ReviewComment[];
 }
@@ -166,12 +173,19 @@ export interface ReviewComment
   replyTo: ReviewComment | null;
 }
 
-export interface ReviewThread extends Entity<'PullRequestReviewThread'> {
+export interface DiffPlace {
+  path: string;
+  line: number;
+  side: 'LEFT' | 'RIGHT';
+  startLine?: number | null;
+  startSide?: DiffPlace['side'] | null;
+}
+
+export interface ReviewThread
+  extends Entity<'PullRequestReviewThread'>, DiffPlace {
   issuable: PullRequest;
   /** The commit that it was begun on. */
   oid: string;
-  path: string;
-  line: number;
   isResolved: boolean;
   comments: ReviewComment[];
 }

@@ -43,6 +43,7 @@ function particularsOf(node: CommentFragment) {
     case 'PullRequestReviewComment':
       return {
         kind: 'line_comment',
+        isPending: node.lineCommentState === 'PENDING',
         canDelete: node.viewerCanDelete ?? node.viewerDidAuthor,
       } as const;
   }
@@ -91,18 +92,18 @@ export async function addComment(
   return toComment(confirmed(data.addComment?.commentEdge?.node));
 }
 
-const REVIEW_EVENTS = {
+export const REVIEW_EVENTS = {
   approved: 'APPROVE',
   changes_requested: 'REQUEST_CHANGES',
   commented: 'COMMENT',
 } as const;
 
-/** Submitting that review from here would publish line comments that Laneway doesn't show. */
+/** One can be begun elsewhere in the moment between checking and sending. */
 function explainPendingReview(error: unknown): never {
   throw /one pending review/i.test(toFailure(error).message)
     ? new Failure(
         'rejected',
-        'You have an unfinished review of this pull request on GitHub. Submit or discard it there first.',
+        'You have an unfinished review of this pull request on GitHub. Try again to finish it here.',
       )
     : error;
 }

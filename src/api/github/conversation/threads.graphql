@@ -8,20 +8,30 @@ fragment LineCommentPage on PullRequestReviewCommentConnection {
   }
 }
 
+fragment ThreadResolution on PullRequestReviewThread {
+  isResolved
+  viewerCanResolve
+  viewerCanUnresolve
+}
+
 fragment ThreadRow on PullRequestReviewThread {
   id
   path
   diffSide
+  startDiffSide
   line
-  startLine
   originalLine
   originalStartLine
   isOutdated
-  isResolved
+  ...ThreadResolution
+  viewerCanReply
   # Every reply would repeat the hunk.
   opening: comments(first: 1) {
     nodes {
       diffHunk
+      originalCommit {
+        oid
+      }
       pullRequestReview {
         id
       }
@@ -56,6 +66,39 @@ query ThreadCommentsPage($id: ID!, $first: Int!, $after: String) {
       comments(first: $first, after: $after) {
         ...LineCommentPage
       }
+    }
+  }
+}
+
+query OneThread($id: ID!) {
+  node(id: $id) {
+    __typename
+    ...ThreadRow
+  }
+}
+
+mutation AddReply($id: ID!, $body: String!) {
+  addPullRequestReviewThreadReply(
+    input: {pullRequestReviewThreadId: $id, body: $body}
+  ) {
+    comment {
+      ...LineCommentParts
+    }
+  }
+}
+
+mutation ResolveThread($id: ID!) {
+  change: resolveReviewThread(input: {threadId: $id}) {
+    thread {
+      ...ThreadResolution
+    }
+  }
+}
+
+mutation UnresolveThread($id: ID!) {
+  change: unresolveReviewThread(input: {threadId: $id}) {
+    thread {
+      ...ThreadResolution
     }
   }
 }

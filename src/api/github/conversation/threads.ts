@@ -1,36 +1,56 @@
-import type {Conversation} from '../../../domain/conversation';
-import type {Thread} from '../../../domain/conversation/threads';
+import type {Comment, Conversation} from '../../../domain/conversation';
+import type {FullThread, Thread} from '../../../domain/conversation/threads';
+import {parsePatch} from '../../../domain/review/diff';
+import {excerptOf} from '../../../domain/review/place';
 import {lowerCased} from '../content/content';
-import {nodeOfType} from '../transport/answer';
+import {confirmed, nodeOfType, withoutHoles} from '../transport/answer';
+import type {GitHubClient} from '../transport/client';
 import {allPages, nodesOf, withRemainingPages} from '../transport/paging';
 import type {Reader} from '../transport/reader';
-import {COMMENTS_A_PAGE, isSubmitted, toComment} from './comments';
+import {COMMENTS_A_PAGE, toComment} from './comments';
 import {
+  AddReplyDocument,
+  OneThreadDocument,
+  ResolveThreadDocument,
   ThreadCommentsPageDocument,
   ThreadsPageDocument,
+  UnresolveThreadDocument,
+  type ThreadResolutionFragment,
   type ThreadRowFragment,
 } from './generated/threads';
 
-const EXCERPT_LINES = 4;
+export type Resolution = Pick<Thread, 'isResolved' | 'canResolve'>;
 
-const excerptOf = (hunk = '') =>
-  hunk.split('\n').slice(1).slice(-EXCERPT_LINES).join('\n');
+const toResolution = (row: ThreadResolutionFragment): Resolution => ({
+  isResolved: row.isResolved,
+  canResolve: row.isResolved ? row.viewerCanUnresolve : row.viewerCanResolve,
+});
 
 function toThread(row: ThreadRowFragment, commentIds: string[]): Thread {
   const [opening] = nodesOf(row.opening);
-  const [startLine, line] = row.line
-    ? [row.startLine, row.line]
-    : [row.originalStartLine, row.originalLine];
+  const side = lowerCased(row.diffSide);
+  const line = row.originalLine ?? undefined;
+  const start = row.originalStartLine
+    ? {
+        line: row.originalStartLine,
+        side: lowerCased(row.startDiffSide ?? row.diffSide),
+      }
+    : undefined;
   return {
     id: row.id,
     reviewId: opening?.pullRequestReview?.id,
+    commit: opening?.originalCommit?.oid ?? '',
     path: row.path,
-    side: lowerCased(row.diffSide),
-    line: line ?? undefined,
-    startLine: startLine && startLine !== line ? startLine : undefined,
-    excerpt: excerptOf(opening?.diffHunk),
+    side,
+    line,
+    start,
+    currentLine: row.line ?? undefined,
+    excerpt: opening?.diffHunk
+      ? excerptOf(parsePatch(opening.diffHunk), start)
+      : '',
     isOutdated: row.isOutdated,
-    isResolved: row.isResolved,
+    canReply: row.viewerCanReply,
+    ...toResolution(row),
     commentIds,
   };
 }
@@ -43,7 +63,7 @@ async function readThread(github: Reader, row: ThreadRowFragment) {
     });
     return nodeOfType(answer, 'PullRequestReviewThread').comments;
   });
-  const comments = rows.filter(isSubmitted).map(toComment);
+  const comments = rows.map(toComment);
   const commentIds = comments.map(({id}) => id);
   return {comments, thread: toThread(row, commentIds)};
 }
@@ -61,9 +81,38 @@ export async function fetchThreads(
     {pageSize: COMMENTS_A_PAGE},
   );
   const read = await Promise.all(rows.map(row => readThread(github, row)));
-  const submitted = read.filter(({comments}) => comments.length > 0);
   return {
-    threads: submitted.map(({thread}) => thread),
-    comments: submitted.flatMap(({comments}) => comments),
+    threads: read.map(({thread}) => thread),
+    comments: read.flatMap(({comments}) => comments),
   };
+}
+
+export async function fetchThread(
+  github: Reader,
+  id: string,
+): Promise<FullThread> {
+  const answer = withoutHoles(await github.query(OneThreadDocument, {id}));
+  return readThread(github, nodeOfType(answer, 'PullRequestReviewThread'));
+}
+
+/** If the viewer has a pending review, GitHub puts the reply into it. */
+export async function addReply(
+  github: GitHubClient,
+  id: string,
+  body: string,
+): Promise<Comment> {
+  const data = await github.mutate(AddReplyDocument, {id, body});
+  return toComment(confirmed(data.addPullRequestReviewThreadReply?.comment));
+}
+
+export async function setResolution(
+  github: GitHubClient,
+  id: string,
+  isResolved: boolean,
+): Promise<Resolution> {
+  const {change} = await github.mutate(
+    isResolved ? ResolveThreadDocument : UnresolveThreadDocument,
+    {id},
+  );
+  return toResolution(confirmed(change?.thread));
 }

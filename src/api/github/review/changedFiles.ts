@@ -1,10 +1,18 @@
 import * as v from 'valibot';
-import {Failure} from '../../../domain/failure';
-import type {ChangedFile, Changes} from '../../../domain/review/diff';
-import {nodeOfType} from '../transport/answer';
+import {Failure, toFailure} from '../../../domain/failure';
+import {
+  linesOf,
+  type ChangedFile,
+  type Changes,
+  type Comparison,
+} from '../../../domain/review/diff';
+import {nodeOfType, nodesOfType, required} from '../transport/answer';
 import type {Reader} from '../transport/reader';
 import {allRestPages} from '../transport/restPages';
-import {PullRequestHeadDocument} from './generated/review';
+import {
+  FileTextDocument,
+  PullRequestHeadDocument,
+} from './generated/changedFiles';
 
 const TRIES = 3;
 
@@ -27,7 +35,7 @@ const FileRow = v.pipe(
   })),
 );
 
-const readHead = async (github: Reader, id: string) =>
+export const fetchHead = async (github: Reader, id: string) =>
   nodeOfType(await github.query(PullRequestHeadDocument, {id}), 'PullRequest');
 
 /**
@@ -39,12 +47,13 @@ export async function fetchChanges(
   id: string,
   onProgress: (soFar: Changes) => void,
 ): Promise<Changes> {
-  let head = await readHead(github, id);
+  let head = await fetchHead(github, id);
   for (let tries = 0; tries < TRIES; tries += 1) {
     const {headRefOid: commit, changedFiles, repository, number} = head;
     // GitHub's count can be too low, or even 0.
     const changesOf = (files: ChangedFile[], isComplete: boolean) => ({
       commit,
+      baseBranch: head.baseRefName,
       files,
       fileCount: Math.max(changedFiles, files.length),
       isComplete,
@@ -54,7 +63,7 @@ export async function fetchChanges(
       row: FileRow,
       onProgress: soFar => onProgress(changesOf(soFar, false)),
     });
-    head = await readHead(github, id);
+    head = await fetchHead(github, id);
     if (head.headRefOid === commit) {
       return changesOf(files, true);
     }
@@ -63,4 +72,65 @@ export async function fetchChanges(
     'server',
     'New commits keep arriving. Try again in a moment.',
   );
+}
+
+/** GitHub compares no more files than this. */
+const MAX_COMPARED_FILES = 300;
+
+const ComparisonReply = v.object({
+  status: v.string(),
+  files: v.optional(v.array(FileRow), []),
+});
+
+export interface CommitRange {
+  repository: string;
+  from: string;
+  to: string;
+}
+
+export async function fetchComparison(
+  github: Reader,
+  {repository, from, to}: CommitRange,
+): Promise<Comparison> {
+  try {
+    // Paging shortens only the list of commits.
+    const reply = await github.rest(
+      `/repos/${repository}/compare/${from}...${to}`,
+      {per_page: 1},
+    );
+    const {status, files} = v.parse(ComparisonReply, reply.body);
+    // Unless `to` descends from `from`, GitHub compares with their common ancestor.
+    return ['ahead', 'identical'].includes(status)
+      ? {kind: 'compared', files, isCut: files.length >= MAX_COMPARED_FILES}
+      : {kind: 'rewritten'};
+  } catch (error) {
+    if (toFailure(error).kind === 'notFound') {
+      return {kind: 'rewritten'};
+    }
+    throw error;
+  }
+}
+
+export interface FileVersion {
+  repository: string;
+  commit: string;
+  path: string;
+}
+
+export async function fetchFileLines(
+  github: Reader,
+  {repository, commit, path}: FileVersion,
+): Promise<string[]> {
+  const [owner = '', name = ''] = repository.split('/');
+  const answer = await github.query(FileTextDocument, {
+    owner,
+    name,
+    expression: `${commit}:${path}`,
+  });
+  const [blob] = nodesOfType([answer.data.repository?.object], 'Blob');
+  const {text, isTruncated} = required(blob, answer);
+  if (text === null || isTruncated) {
+    throw new Failure('rejected', 'This file is too large to show more of.');
+  }
+  return linesOf(text);
 }

@@ -41,17 +41,3 @@ query PullRequestStanding($id: ID!) {
     }
   }
 }
-
-query PullRequestHead($id: ID!) {
-  node(id: $id) {
-    __typename
-    ... on PullRequest {
-      number
-      headRefOid
-      changedFiles
-      repository {
-        nameWithOwner
-      }
-    }
-  }
-}

@@ -2,6 +2,7 @@ import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {memo, useCallback, useRef} from 'react';
 import {ScrollView, View} from 'react-native';
 import {KIND_LABELS, referenceOf, type Content} from '../../../domain/content';
+import {commentsOf} from '../../../domain/conversation/threads';
 import {withCommas} from '../../../domain/text';
 import type {Steps} from '../../../stores/navigation/itemLists';
 import {useIsWide} from '../../../theme';
@@ -94,9 +95,11 @@ export function ItemDetail({
   const {title, prefix} = namesOf(content, isWide, steps);
   const list = useRef<FlashListRef<DetailRow>>(null);
   const linkedIndex = rows.findIndex(
-    row => row.type === 'comment' && row.comment.url.endsWith(`#${comment}`),
+    row =>
+      row.type === 'comment' &&
+      commentsOf(row).some(({url}) => url.endsWith(`#${comment}`)),
   );
-  const linkedRow = useLinkedRow(list, linkedIndex);
+  const {scrollToEnd, ...linkedRow} = useLinkedRow(list, linkedIndex);
   // FlashList's types give the component where it returns an instance.
   const scrollerOf = useCallback(
     () => list.current?.getNativeScrollRef() as unknown as Scroller | undefined,
@@ -138,10 +141,7 @@ export function ItemDetail({
           />
           {content.kind !== 'draft' && (
             <BottomBar>
-              <CommentBox
-                content={content}
-                onPosted={() => list.current?.scrollToEnd()}
-              />
+              <CommentBox content={content} onPosted={scrollToEnd} />
             </BottomBar>
           )}
         </View>

@@ -1,76 +1,148 @@
 import {memo} from 'react';
-import {View} from 'react-native';
+import {Text as NativeText, StyleSheet, View} from 'react-native';
 import type {DiffLine} from '../../../domain/review/diff';
+import type {Hunk} from '../../../domain/review/hunks';
+import {runsOfLine, type DiffRun} from '../../../domain/review/lineRuns';
 import {countOf} from '../../../domain/text';
-import {isRightToLeft, Text} from '../../common';
+import {fonts, textSizes, useColors} from '../../../theme';
+import {isRightToLeft, MAX_TEXT_SCALE, Pressable} from '../../common';
+import {CODE_COLORS} from '../../markdown';
 
 const LOOKS = {
-  added: {ground: 'bg-good/10', sign: '+', tone: 'ink', gutter: 'good'},
-  removed: {ground: 'bg-bad/10', sign: '−', tone: 'ink', gutter: 'bad'},
-  context: {
-    ground: 'bg-transparent',
-    sign: ' ',
-    tone: 'ink-soft',
-    gutter: 'ink-faint',
-  },
-  hunk: {ground: 'bg-link/10', sign: ' ', tone: 'link', gutter: 'link'},
-  note: {
-    ground: 'bg-transparent',
-    sign: ' ',
-    tone: 'ink-faint',
-    gutter: 'ink-faint',
-  },
+  added: {ground: 'bg-good/10', sign: '+', color: 'good'},
+  removed: {ground: 'bg-bad/10', sign: '−', color: 'bad'},
+  context: {ground: 'bg-transparent', sign: ' ', color: 'ink-faint'},
 } as const;
+
+const lookOf = ({kind}: DiffLine) =>
+  LOOKS[kind === 'added' || kind === 'removed' ? kind : 'context'];
+
+const FRAME = 'flex-row px-2 py-0.5';
+/** As the last two digits of a colour. */
+const MARK_OPACITY = '40';
 
 /** A minified file's one line would make a row many screens tall. */
 const MAX_LINE_LENGTH = 2_000;
+/** Wrapped text keeps at most this much indent, or a phone would have no room left for it. */
+const MAX_HANGING_INDENT = 16;
 
-const unbreakable = (text: string) => text.replaceAll(' ', '\u00a0');
+/** Native text drops trailing spaces and wraps after leading ones, but not no-break ones. */
+const unbreakable = (text: string) =>
+  text.replaceAll('\t', '  ').replaceAll(' ', '\u00a0');
 
-/** Code runs left to right, also where its first word is Arabic or Hebrew. */
-const leftToRight = (code: string) =>
-  isRightToLeft(code) ? `\u200e${code}` : code;
-
-function fitted(text: string): string {
-  const excess = text.length - MAX_LINE_LENGTH;
-  // A line must not wrap right after its indent.
-  const start = text
-    .slice(0, MAX_LINE_LENGTH)
-    .replaceAll('\t', '  ')
-    .replace(/^ +/, unbreakable);
-  return excess > 0
-    ? `${start}… (${countOf(excess, 'more character')} on GitHub)`
-    : start;
+/** What follows the indent, up to the longest that is shown. */
+function shownRuns(runs: DiffRun[], indent: number): DiffRun[] {
+  let passed = 0;
+  return runs.flatMap(run => {
+    const text = run.text.slice(
+      Math.max(0, indent - passed),
+      Math.max(0, MAX_LINE_LENGTH - passed),
+    );
+    const isFirst = passed <= indent;
+    passed += run.text.length;
+    return text
+      ? {...run, text: isFirst ? text.replace(/^\s+/, unbreakable) : text}
+      : [];
+  });
 }
 
-interface DiffLineProps {
+interface CodeProps {
+  hunk: Hunk;
   line: DiffLine;
-  /** Of the file's highest line number. */
-  digits: number;
-  /** Shows the old number beside the new one. */
-  hasRoom?: boolean;
+  /** Line numbers, padded to the file's widest. */
+  numbers?: string;
+}
+
+// Styles, not classes: a screenful has hundreds of these nodes, and each class costs a lookup.
+function Code({hunk, line, numbers = ''}: CodeProps) {
+  const colors = useColors();
+  const {sign, color} = lookOf(line);
+  const indent = /^[ \t]*/.exec(line.text)![0].slice(0, MAX_HANGING_INDENT);
+  const excess = line.text.length - MAX_LINE_LENGTH;
+  const styleOf = ({isChanged, role}: DiffRun) =>
+    isChanged
+      ? {backgroundColor: colors[color] + MARK_OPACITY}
+      : role && {color: colors[CODE_COLORS[role]]};
+  return (
+    <>
+      <NativeText
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        style={[styles.code, {color: colors[color]}]}>
+        {unbreakable(`${numbers}${sign} ${indent}`)}
+      </NativeText>
+      <NativeText
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        style={[styles.code, styles.rest, {color: colors.ink}]}>
+        {/* Code runs left to right, also where its first word is Arabic or Hebrew. */}
+        {isRightToLeft(line.text) && '\u200e'}
+        {shownRuns(runsOfLine(hunk, line), indent.length).map((run, index) => {
+          const style = styleOf(run);
+          return style ? (
+            <NativeText key={index} style={style}>
+              {run.text}
+            </NativeText>
+          ) : (
+            run.text
+          );
+        })}
+        {excess > 0 && `… (${countOf(excess, 'more character')} on GitHub)`}
+      </NativeText>
+    </>
+  );
+}
+
+/** A few lines that are only read. */
+export function DiffLines({hunk}: {hunk: Hunk}) {
+  return hunk.lines.map((line, index) => (
+    <View key={index} className={`${FRAME} ${lookOf(line).ground}`}>
+      <Code hunk={hunk} line={line} />
+    </View>
+  ));
+}
+
+export interface LineActions {
+  onPress(path: string, line: DiffLine): void;
+  onLongPress(path: string, line: DiffLine): void;
+}
+
+interface DiffLineProps extends CodeProps, LineActions {
+  path: string;
+  isSelected: boolean;
+}
+
+function labelOf({kind, text, oldNumber, newNumber}: DiffLine): string {
+  const change = kind === 'context' ? '' : `, ${kind}`;
+  return kind === 'note'
+    ? text
+    : `Line ${newNumber ?? oldNumber}${change}: ${text.slice(0, MAX_LINE_LENGTH).trim()}`;
 }
 
 /** Lines wrap, since scrolling sideways through a long diff hides changes. */
-export const DiffLineView = memo(function DiffLineRow({
-  line,
-  digits,
-  hasRoom,
+export const DiffLineView = memo(function DiffLineButton({
+  path,
+  isSelected,
+  onPress,
+  onLongPress,
+  ...code
 }: DiffLineProps) {
-  const {ground, sign, tone, gutter} = LOOKS[line.kind];
-  const {oldNumber, newNumber} = line;
-  const numbers = (hasRoom ? [oldNumber, newNumber] : [newNumber ?? oldNumber])
-    .map(number => (digits > 0 ? `${number ?? ''} `.padStart(digits + 1) : ''))
-    .join('');
+  const {line} = code;
   return (
-    <View className={`flex-row gap-1.5 px-2 py-0.5 ${ground}`}>
-      <Text size="caption" font="mono" tone={gutter}>
-        {/* Native text drops trailing spaces, but not no-break ones. */}
-        {unbreakable(numbers + sign)}
-      </Text>
-      <Text size="caption" font="mono" tone={tone} className="flex-1">
-        {leftToRight(fitted(line.text))}
-      </Text>
-    </View>
+    <Pressable
+      role="button"
+      testID="diff-line"
+      aria-label={labelOf(line)}
+      accessibilityHint="Comments on this line"
+      disabled={line.kind === 'note'}
+      onPress={() => onPress(path, line)}
+      onLongPress={() => onLongPress(path, line)}
+      className={`${FRAME} grow active:bg-pressed ${isSelected ? 'bg-brand-tint' : lookOf(line).ground}`}>
+      <Code {...code} />
+    </Pressable>
   );
+});
+
+const [fontSize, lineHeight] = textSizes.caption;
+const styles = StyleSheet.create({
+  code: {fontFamily: fonts.mono, fontSize, lineHeight},
+  rest: {flex: 1},
 });

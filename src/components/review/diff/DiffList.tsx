@@ -3,91 +3,240 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import {useCallback, useMemo, useRef, useState} from 'react';
+import {useCallback, useMemo, useRef} from 'react';
 import {View} from 'react-native';
 import {whyNoPatch, type ChangedFile} from '../../../domain/review/diff';
-import {useIsWide} from '../../../theme';
-import {Text} from '../../common';
+import {setViewed} from '../../../stores/review/viewedFiles';
+import {useAccount} from '../../../stores/scope';
+import {Notice, SectionLabel, Text} from '../../common';
 import {PAGE_LIST} from '../../layout';
 import {OpenOnGitHub} from '../../markdown';
-import {DiffLineView} from './DiffLineView';
-import {diffRows, type DiffRow} from './diffRows';
+import {DraftCard, DraftSheet, ThreadView} from '../threads';
+import type {DiffRow} from './diffRows';
 import {FileHeader} from './FileHeader';
+import {FileListSheet} from './FileListSheet';
+import {GapButton} from './GapButton';
+import {LineRowView} from './LineRowView';
+import {useDiffRows, type ShownDiff} from './useDiffRows';
+import {useLineChoice} from './useLineChoice';
 
-interface DiffListProps extends Pick<
-  FlashListProps<DiffRow>,
-  'refreshControl'
-> {
-  files: ChangedFile[];
-  /** The same changes on GitHub. */
-  url?: string;
+interface DiffListProps
+  extends ShownDiff, Pick<FlashListProps<DiffRow>, 'refreshControl'> {
+  /** The whole pull request's, which alone take comments. */
+  ownFiles: ChangedFile[];
+  whyNoComments?: string;
+  whyNotMarkable?: string;
+  /** Given while the file list is open. */
+  onCloseFileList?(): void;
 }
 
 const keyOf = ({key}: DiffRow) => key;
 const typeOf = ({type}: DiffRow) => type;
 
-export function DiffList({files, url, refreshControl}: DiffListProps) {
-  const isWide = useIsWide();
+const headerIndexIn = (rows: readonly DiffRow[], path: string) =>
+  rows.findIndex(row => row.type === 'file' && row.file.path === path);
+
+const NOTE_FRAME =
+  'mx-3 my-2 max-w-[720px] overflow-hidden rounded-lg border border-line bg-card';
+
+export function DiffList({
+  ownFiles,
+  whyNoComments,
+  whyNotMarkable,
+  onCloseFileList,
+  refreshControl,
+  ...shown
+}: DiffListProps) {
+  const {content, commit, files} = shown;
+  const account = useAccount();
   const list = useRef<FlashListRef<DiffRow>>(null);
-  const [folded, setFolded] = useState<Record<string, boolean>>({});
-  const rows = useMemo(() => diffRows(files, folded), [files, folded]);
+  const {rows, viewed, setFolded, openGap} = useDiffRows(shown);
+  const {actions, anchor, cancelRange, draft, setDraft} = useLineChoice({
+    pullRequestId: content.id,
+    commit,
+    ownFiles,
+    isComparison: files !== ownFiles,
+    whyNoComments,
+  });
   const headers = useMemo(
     () => rows.flatMap(({type}, index) => (type === 'file' ? index : [])),
     [rows],
   );
 
-  const toggle = useCallback((key: string, index: number) => {
-    // Folding a file from its middle would leave the reader far into later ones.
-    const top = list.current?.getLayout(index)?.y ?? 0;
-    if (top < (list.current?.getAbsoluteLastScrollOffset() ?? 0)) {
-      list.current?.scrollToOffset({offset: top, animated: false});
-    }
-    setFolded(before => ({...before, [key]: !before[key]}));
-  }, []);
+  const fold = useCallback(
+    (path: string, isFolded: boolean) => {
+      // Folding a file from its middle would leave the reader far into later ones.
+      const {current} = list;
+      const data = current?.props.data ?? [];
+      const index = headerIndexIn(data, path);
+      const next = data.findIndex(
+        (row, at) => at > index && row.type === 'file',
+      );
+      const first = current?.getFirstVisibleIndex() ?? 0;
+      if (isFolded && index < first && (next < 0 || first < next)) {
+        current?.scrollToOffset({
+          offset: current.getLayout(index)?.y ?? 0,
+          animated: false,
+        });
+      }
+      setFolded(path, isFolded);
+    },
+    [setFolded],
+  );
+
+  const mark = useCallback(
+    async (path: string, isFolded: boolean) => {
+      const isViewed = !viewed.has(path);
+      // The file stays as it is until `fold` can keep the reader's place.
+      setFolded(path, isFolded);
+      const {ok} = await setViewed(account, {
+        pullRequestId: content.id,
+        path,
+        isViewed,
+      });
+      if (ok) {
+        fold(path, isViewed);
+      }
+    },
+    [account, content.id, fold, setFolded, viewed],
+  );
+
+  function goTo(path: string) {
+    const index = headerIndexIn(rows, path);
+    setFolded(path, false);
+    // Until the file's rows are there, the list may be too short to scroll that far.
+    requestAnimationFrame(() =>
+      list.current?.scrollToIndex({index, animated: false}),
+    );
+  }
 
   const renderRow = useCallback(
-    ({item: row, index}: {item: DiffRow; index: number}) => {
+    ({item: row}: {item: DiffRow}) => {
       switch (row.type) {
         case 'file':
           return (
             <FileHeader
+              pullRequestId={content.id}
               file={row.file}
+              noteCount={row.noteCount}
               isFolded={row.isFolded}
-              onPress={() => toggle(row.key, index)}
+              isViewed={viewed.has(row.file.path)}
+              whyNotMarkable={whyNotMarkable}
+              onPress={() => fold(row.file.path, !row.isFolded)}
+              onMark={() => mark(row.file.path, row.isFolded)}
             />
           );
         case 'line':
+        case 'pair':
+          return <LineRowView row={row} selected={anchor} {...actions} />;
+        case 'gap':
           return (
-            <DiffLineView
-              line={row.line}
-              digits={row.digits}
-              hasRoom={isWide}
+            <GapButton
+              key={row.key}
+              count={row.count}
+              heading={row.heading}
+              onPress={() => openGap(row.path, row.index)}
             />
           );
+        case 'thread':
+          return (
+            <View key={row.key} className={NOTE_FRAME}>
+              <ThreadView
+                content={content}
+                thread={row.thread}
+                comments={row.comments}
+                isAtLine={row.isAtLine}
+              />
+            </View>
+          );
+        case 'draft':
+          return (
+            <View key={row.key} className={NOTE_FRAME}>
+              <DraftCard
+                content={content}
+                id={row.key}
+                isAtLine={row.isAtLine}
+                commit={commit}
+                files={ownFiles}
+                onEdit={setDraft}
+              />
+            </View>
+          );
+        case 'otherFiles':
+          return <SectionLabel className="mx-3">On other files</SectionLabel>;
         case 'noPatch':
           return (
             <View className="flex-row flex-wrap items-center justify-between py-1 pl-3">
               <Text size="footnote" tone="ink-faint" className="grow basis-40">
                 {whyNoPatch(row.file)}
               </Text>
-              <OpenOnGitHub url={url} />
+              <OpenOnGitHub url={content.url && `${content.url}/files`} />
             </View>
           );
       }
     },
-    [isWide, toggle, url],
+    [
+      actions,
+      anchor,
+      commit,
+      content,
+      fold,
+      mark,
+      openGap,
+      ownFiles,
+      setDraft,
+      viewed,
+      whyNotMarkable,
+    ],
+  );
+
+  // Every keystroke in a comment renders this component, and must not render the list.
+  const flashList = useMemo(
+    () => (
+      <FlashList
+        {...PAGE_LIST}
+        ref={list}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        stickyHeaderIndices={headers}
+        refreshControl={refreshControl}
+      />
+    ),
+    [rows, renderRow, headers, refreshControl],
   );
 
   return (
-    <FlashList
-      {...PAGE_LIST}
-      ref={list}
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
-      stickyHeaderIndices={headers}
-      refreshControl={refreshControl}
-    />
+    <>
+      {flashList}
+      {anchor && (
+        <Notice
+          title="Tap the other end of the range"
+          action={{label: 'Cancel', onPress: cancelRange}}
+          className="m-3"
+        />
+      )}
+      {draft && (
+        <DraftSheet
+          content={content}
+          draft={draft}
+          file={
+            draft.value.place.commit === commit
+              ? ownFiles.find(({path}) => path === draft.value.place.path)
+              : undefined
+          }
+          onClose={() => setDraft(undefined)}
+        />
+      )}
+      {onCloseFileList && (
+        <FileListSheet
+          files={files}
+          viewed={viewed}
+          onPick={goTo}
+          onClose={onCloseFileList}
+        />
+      )}
+    </>
   );
 }

@@ -1,3 +1,2 @@
-export * from './DiffExcerpt';
 export * from './DiffList';
 export * from './DiffStat';

@@ -16,7 +16,9 @@ export type LineCommentPageFragment = { pageInfo: { hasNextPage: boolean, endCur
     & { __typename: 'PullRequestReviewComment' }
   ) | null> | null };
 
-export type ThreadRowFragment = { id: string, path: string, diffSide: DiffSide, line: number | null, startLine: number | null, originalLine: number | null, originalStartLine: number | null, isOutdated: boolean, isResolved: boolean, opening: { nodes: Array<{ diffHunk: string, pullRequestReview: { id: string } | null } | null> | null }, comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
+export type ThreadResolutionFragment = { isResolved: boolean, viewerCanResolve: boolean, viewerCanUnresolve: boolean };
+
+export type ThreadRowFragment = { id: string, path: string, diffSide: DiffSide, startDiffSide: DiffSide | null, line: number | null, originalLine: number | null, originalStartLine: number | null, isOutdated: boolean, viewerCanReply: boolean, isResolved: boolean, viewerCanResolve: boolean, viewerCanUnresolve: boolean, opening: { nodes: Array<{ diffHunk: string, originalCommit: { oid: string } | null, pullRequestReview: { id: string } | null } | null> | null }, comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
       { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, lineCommentState: PullRequestReviewCommentState, author: { login: string, avatarUrl?: string } | null }
       & { __typename: 'PullRequestReviewComment' }
     ) | null> | null } };
@@ -45,7 +47,7 @@ export type ThreadsPageQuery = { node:
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { reviewThreads: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, path: string, diffSide: DiffSide, line: number | null, startLine: number | null, originalLine: number | null, originalStartLine: number | null, isOutdated: boolean, isResolved: boolean, opening: { nodes: Array<{ diffHunk: string, pullRequestReview: { id: string } | null } | null> | null }, comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
+      { reviewThreads: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, path: string, diffSide: DiffSide, startDiffSide: DiffSide | null, line: number | null, originalLine: number | null, originalStartLine: number | null, isOutdated: boolean, viewerCanReply: boolean, isResolved: boolean, viewerCanResolve: boolean, viewerCanUnresolve: boolean, opening: { nodes: Array<{ diffHunk: string, originalCommit: { oid: string } | null, pullRequestReview: { id: string } | null } | null> | null }, comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
               { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, lineCommentState: PullRequestReviewCommentState, author: { login: string, avatarUrl?: string } | null }
               & { __typename: 'PullRequestReviewComment' }
             ) | null> | null } } | null> | null } }
@@ -85,6 +87,61 @@ export type ThreadCommentsPageQuery = { node:
     )
    | null };
 
+export type OneThreadQueryVariables = Exact<{
+  id: string | number;
+}>;
+
+
+export type OneThreadQuery = { node:
+    | { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'App' | 'AssignedEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'Blob' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' }
+    | { __typename: 'Bot' | 'BranchProtectionRule' | 'BypassForcePushAllowance' | 'BypassPullRequestAllowance' | 'CWE' | 'CheckRun' | 'CheckSuite' | 'ClosedEvent' | 'CodeOfConduct' | 'CommentDeletedEvent' | 'Commit' | 'CommitComment' | 'CommitCommentThread' | 'Comparison' | 'ConnectedEvent' | 'ConvertToDraftEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' }
+    | { __typename: 'DemilestonedEvent' | 'DependencyGraphManifest' | 'DeployKey' | 'DeployedEvent' | 'Deployment' | 'DeploymentEnvironmentChangedEvent' | 'DeploymentReview' | 'DeploymentStatus' | 'DisconnectedEvent' | 'Discussion' | 'DiscussionCategory' | 'DiscussionComment' | 'DiscussionPoll' | 'DiscussionPollOption' | 'DraftIssue' | 'Enterprise' | 'EnterpriseAdministratorInvitation' | 'EnterpriseIdentityProvider' | 'EnterpriseMemberInvitation' | 'EnterpriseRepositoryInfo' }
+    | { __typename: 'EnterpriseServerInstallation' | 'EnterpriseServerUserAccount' | 'EnterpriseServerUserAccountEmail' | 'EnterpriseServerUserAccountsUpload' | 'EnterpriseTeam' | 'EnterpriseUserAccount' | 'Environment' | 'ExternalIdentity' | 'Gist' | 'GistComment' | 'HeadRefDeletedEvent' | 'HeadRefForcePushedEvent' | 'HeadRefRestoredEvent' | 'IpAllowListEntry' | 'Issue' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' }
+    | { __typename: 'IssueFieldDate' | 'IssueFieldDateValue' | 'IssueFieldMultiSelect' | 'IssueFieldMultiSelectValue' | 'IssueFieldNumber' | 'IssueFieldNumberValue' | 'IssueFieldRemovedEvent' | 'IssueFieldSingleSelect' | 'IssueFieldSingleSelectOption' | 'IssueFieldSingleSelectValue' | 'IssueFieldText' | 'IssueFieldTextValue' | 'IssueType' | 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'Label' | 'LabeledEvent' | 'Language' | 'License' }
+    | { __typename: 'LinkedBranch' | 'LockedEvent' | 'Mannequin' | 'MarkedAsDuplicateEvent' | 'MarketplaceCategory' | 'MarketplaceListing' | 'MemberFeatureRequestNotification' | 'MembersCanDeleteReposClearAuditEntry' | 'MembersCanDeleteReposDisableAuditEntry' | 'MembersCanDeleteReposEnableAuditEntry' | 'MentionedEvent' | 'MergeQueue' | 'MergeQueueEntry' | 'MergedEvent' | 'MigrationSource' | 'Milestone' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'OIDCProvider' | 'OauthApplicationCreateAuditEntry' }
+    | { __typename: 'OrgAddBillingManagerAuditEntry' | 'OrgAddMemberAuditEntry' | 'OrgBlockUserAuditEntry' | 'OrgConfigDisableCollaboratorsOnlyAuditEntry' | 'OrgConfigEnableCollaboratorsOnlyAuditEntry' | 'OrgCreateAuditEntry' | 'OrgDisableOauthAppRestrictionsAuditEntry' | 'OrgDisableSamlAuditEntry' | 'OrgDisableTwoFactorRequirementAuditEntry' | 'OrgEnableOauthAppRestrictionsAuditEntry' | 'OrgEnableSamlAuditEntry' | 'OrgEnableTwoFactorRequirementAuditEntry' | 'OrgInviteMemberAuditEntry' | 'OrgInviteToBusinessAuditEntry' | 'OrgOauthAppAccessApprovedAuditEntry' | 'OrgOauthAppAccessBlockedAuditEntry' | 'OrgOauthAppAccessDeniedAuditEntry' | 'OrgOauthAppAccessRequestedAuditEntry' | 'OrgOauthAppAccessUnblockedAuditEntry' | 'OrgRemoveBillingManagerAuditEntry' }
+    | { __typename: 'OrgRemoveMemberAuditEntry' | 'OrgRemoveOutsideCollaboratorAuditEntry' | 'OrgRestoreMemberAuditEntry' | 'OrgUnblockUserAuditEntry' | 'OrgUpdateDefaultRepositoryPermissionAuditEntry' | 'OrgUpdateMemberAuditEntry' | 'OrgUpdateMemberRepositoryCreationPermissionAuditEntry' | 'OrgUpdateMemberRepositoryInvitationPermissionAuditEntry' | 'Organization' | 'OrganizationIdentityProvider' | 'OrganizationInvitation' | 'OrganizationMigration' | 'Package' | 'PackageFile' | 'PackageTag' | 'PackageVersion' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PendingAssigneeSuggestion' | 'PendingCloseSuggestion' }
+    | { __typename: 'PendingFieldSuggestion' | 'PendingLabelSuggestion' | 'PendingTypeSuggestion' | 'PinnedDiscussion' | 'PinnedEnvironment' | 'PinnedEvent' | 'PinnedIssue' | 'PinnedIssueComment' | 'PlanningStatus' | 'PrivateRepositoryForkingDisableAuditEntry' | 'PrivateRepositoryForkingEnableAuditEntry' | 'Project' | 'ProjectCard' | 'ProjectColumn' | 'ProjectV2' | 'ProjectV2Field' | 'ProjectV2Item' | 'ProjectV2ItemFieldDateValue' | 'ProjectV2ItemFieldIterationValue' | 'ProjectV2ItemFieldMultiSelectValue' }
+    | { __typename: 'ProjectV2ItemFieldNumberValue' | 'ProjectV2ItemFieldSingleSelectValue' | 'ProjectV2ItemFieldTextValue' | 'ProjectV2ItemStatusChangedEvent' | 'ProjectV2IterationField' | 'ProjectV2MultiSelectField' | 'ProjectV2SingleSelectField' | 'ProjectV2StatusUpdate' | 'ProjectV2View' | 'ProjectV2Workflow' | 'PublicKey' | 'PullRequest' | 'PullRequestCommit' | 'PullRequestCommitCommentThread' | 'PullRequestReview' | 'PullRequestReviewComment' | 'PullRequestStack' | 'PullRequestStackEntry' | 'PullRequestThread' | 'Push' }
+    | { __typename: 'PushAllowance' | 'Query' | 'Reaction' | 'ReadyForReviewEvent' | 'Ref' | 'ReferencedEvent' | 'Release' | 'ReleaseAsset' | 'RemovedFromMergeQueueEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RemovedFromStackEvent' | 'RenamedTitleEvent' | 'ReopenedEvent' | 'RepoAccessAuditEntry' | 'RepoAddMemberAuditEntry' | 'RepoAddTopicAuditEntry' | 'RepoArchivedAuditEntry' | 'RepoChangeMergeSettingAuditEntry' | 'RepoConfigDisableAnonymousGitAccessAuditEntry' }
+    | { __typename: 'RepoConfigDisableCollaboratorsOnlyAuditEntry' | 'RepoConfigDisableContributorsOnlyAuditEntry' | 'RepoConfigDisableSockpuppetDisallowedAuditEntry' | 'RepoConfigEnableAnonymousGitAccessAuditEntry' | 'RepoConfigEnableCollaboratorsOnlyAuditEntry' | 'RepoConfigEnableContributorsOnlyAuditEntry' | 'RepoConfigEnableSockpuppetDisallowedAuditEntry' | 'RepoConfigLockAnonymousGitAccessAuditEntry' | 'RepoConfigUnlockAnonymousGitAccessAuditEntry' | 'RepoCreateAuditEntry' | 'RepoDestroyAuditEntry' | 'RepoRemoveMemberAuditEntry' | 'RepoRemoveTopicAuditEntry' | 'Repository' | 'RepositoryCustomProperty' | 'RepositoryInvitation' | 'RepositoryMigration' | 'RepositoryRule' | 'RepositoryRuleset' | 'RepositoryRulesetBypassActor' }
+    | { __typename: 'RepositoryTopic' | 'RepositoryVisibilityChangeDisableAuditEntry' | 'RepositoryVisibilityChangeEnableAuditEntry' | 'RepositoryVulnerabilityAlert' | 'ReviewDismissalAllowance' | 'ReviewDismissedEvent' | 'ReviewRequest' | 'ReviewRequestRemovedEvent' | 'ReviewRequestedEvent' | 'SavedReply' | 'SecurityAdvisory' | 'SponsorsActivity' | 'SponsorsListing' | 'SponsorsListingFeaturedItem' | 'SponsorsTier' | 'Sponsorship' | 'SponsorshipNewsletter' | 'Status' | 'StatusCheckRollup' | 'StatusContext' }
+    | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
+    | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
+    | (
+      { id: string, path: string, diffSide: DiffSide, startDiffSide: DiffSide | null, line: number | null, originalLine: number | null, originalStartLine: number | null, isOutdated: boolean, viewerCanReply: boolean, isResolved: boolean, viewerCanResolve: boolean, viewerCanUnresolve: boolean, opening: { nodes: Array<{ diffHunk: string, originalCommit: { oid: string } | null, pullRequestReview: { id: string } | null } | null> | null }, comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
+          { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, lineCommentState: PullRequestReviewCommentState, author: { login: string, avatarUrl?: string } | null }
+          & { __typename: 'PullRequestReviewComment' }
+        ) | null> | null } }
+      & { __typename: 'PullRequestReviewThread' }
+    )
+   | null };
+
+export type AddReplyMutationVariables = Exact<{
+  id: string | number;
+  body: string;
+}>;
+
+
+export type AddReplyMutation = { addPullRequestReviewThreadReply: { comment: (
+      { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, lineCommentState: PullRequestReviewCommentState, author: { login: string, avatarUrl?: string } | null }
+      & { __typename: 'PullRequestReviewComment' }
+    ) | null } | null };
+
+export type ResolveThreadMutationVariables = Exact<{
+  id: string | number;
+}>;
+
+
+export type ResolveThreadMutation = { change: { thread: { isResolved: boolean, viewerCanResolve: boolean, viewerCanUnresolve: boolean } | null } | null };
+
+export type UnresolveThreadMutationVariables = Exact<{
+  id: string | number;
+}>;
+
+
+export type UnresolveThreadMutation = { change: { thread: { isResolved: boolean, viewerCanResolve: boolean, viewerCanUnresolve: boolean } | null } | null };
+
 export class TypedDocumentString<TResult, TVariables>
   extends String
   implements DocumentTypeDecoration<TResult, TVariables>
@@ -103,6 +160,13 @@ export class TypedDocumentString<TResult, TVariables>
     return this.value;
   }
 }
+export const ThreadResolutionFragmentDoc = new TypedDocumentString(`
+    fragment ThreadResolution on PullRequestReviewThread {
+  isResolved
+  viewerCanResolve
+  viewerCanUnresolve
+}
+    `, {"fragmentName":"ThreadResolution"}) as unknown as TypedDocumentString<ThreadResolutionFragment, unknown>;
 export const LineCommentPageFragmentDoc = new TypedDocumentString(`
     fragment LineCommentPage on PullRequestReviewCommentConnection {
   pageInfo {
@@ -142,15 +206,19 @@ export const ThreadRowFragmentDoc = new TypedDocumentString(`
   id
   path
   diffSide
+  startDiffSide
   line
-  startLine
   originalLine
   originalStartLine
   isOutdated
-  isResolved
+  ...ThreadResolution
+  viewerCanReply
   opening: comments(first: 1) {
     nodes {
       diffHunk
+      originalCommit {
+        oid
+      }
       pullRequestReview {
         id
       }
@@ -168,6 +236,11 @@ export const ThreadRowFragmentDoc = new TypedDocumentString(`
   nodes {
     ...LineCommentParts
   }
+}
+fragment ThreadResolution on PullRequestReviewThread {
+  isResolved
+  viewerCanResolve
+  viewerCanUnresolve
 }
 fragment LineCommentParts on PullRequestReviewComment {
   __typename
@@ -219,19 +292,28 @@ export const ThreadsPageDocument = new TypedDocumentString(`
     ...LineCommentParts
   }
 }
+fragment ThreadResolution on PullRequestReviewThread {
+  isResolved
+  viewerCanResolve
+  viewerCanUnresolve
+}
 fragment ThreadRow on PullRequestReviewThread {
   id
   path
   diffSide
+  startDiffSide
   line
-  startLine
   originalLine
   originalStartLine
   isOutdated
-  isResolved
+  ...ThreadResolution
+  viewerCanReply
   opening: comments(first: 1) {
     nodes {
       diffHunk
+      originalCommit {
+        oid
+      }
       pullRequestReview {
         id
       }
@@ -309,3 +391,134 @@ fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
 }`) as unknown as TypedDocumentString<ThreadCommentsPageQuery, ThreadCommentsPageQueryVariables>;
+export const OneThreadDocument = new TypedDocumentString(`
+    query OneThread($id: ID!) {
+  node(id: $id) {
+    __typename
+    ...ThreadRow
+  }
+}
+    fragment LineCommentPage on PullRequestReviewCommentConnection {
+  pageInfo {
+    hasNextPage
+    endCursor
+  }
+  nodes {
+    ...LineCommentParts
+  }
+}
+fragment ThreadResolution on PullRequestReviewThread {
+  isResolved
+  viewerCanResolve
+  viewerCanUnresolve
+}
+fragment ThreadRow on PullRequestReviewThread {
+  id
+  path
+  diffSide
+  startDiffSide
+  line
+  originalLine
+  originalStartLine
+  isOutdated
+  ...ThreadResolution
+  viewerCanReply
+  opening: comments(first: 1) {
+    nodes {
+      diffHunk
+      originalCommit {
+        oid
+      }
+      pullRequestReview {
+        id
+      }
+    }
+  }
+  comments(first: 20) {
+    ...LineCommentPage
+  }
+}
+fragment LineCommentParts on PullRequestReviewComment {
+  __typename
+  ...CommentParts
+  url
+  viewerCanUpdate @include(if: true)
+  viewerCanDelete @include(if: true)
+  minimizedReason
+  lineCommentState: state
+}
+fragment CommentParts on Comment {
+  id
+  body
+  bodyHTML @include(if: true)
+  createdAt
+  lastEditedAt
+  viewerDidAuthor
+  author {
+    ...AuthorRow
+  }
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96) @include(if: true)
+}`) as unknown as TypedDocumentString<OneThreadQuery, OneThreadQueryVariables>;
+export const AddReplyDocument = new TypedDocumentString(`
+    mutation AddReply($id: ID!, $body: String!) {
+  addPullRequestReviewThreadReply(
+    input: {pullRequestReviewThreadId: $id, body: $body}
+  ) {
+    comment {
+      ...LineCommentParts
+    }
+  }
+}
+    fragment LineCommentParts on PullRequestReviewComment {
+  __typename
+  ...CommentParts
+  url
+  viewerCanUpdate @include(if: true)
+  viewerCanDelete @include(if: true)
+  minimizedReason
+  lineCommentState: state
+}
+fragment CommentParts on Comment {
+  id
+  body
+  bodyHTML @include(if: true)
+  createdAt
+  lastEditedAt
+  viewerDidAuthor
+  author {
+    ...AuthorRow
+  }
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96) @include(if: true)
+}`) as unknown as TypedDocumentString<AddReplyMutation, AddReplyMutationVariables>;
+export const ResolveThreadDocument = new TypedDocumentString(`
+    mutation ResolveThread($id: ID!) {
+  change: resolveReviewThread(input: {threadId: $id}) {
+    thread {
+      ...ThreadResolution
+    }
+  }
+}
+    fragment ThreadResolution on PullRequestReviewThread {
+  isResolved
+  viewerCanResolve
+  viewerCanUnresolve
+}`) as unknown as TypedDocumentString<ResolveThreadMutation, ResolveThreadMutationVariables>;
+export const UnresolveThreadDocument = new TypedDocumentString(`
+    mutation UnresolveThread($id: ID!) {
+  change: unresolveReviewThread(input: {threadId: $id}) {
+    thread {
+      ...ThreadResolution
+    }
+  }
+}
+    fragment ThreadResolution on PullRequestReviewThread {
+  isResolved
+  viewerCanResolve
+  viewerCanUnresolve
+}`) as unknown as TypedDocumentString<UnresolveThreadMutation, UnresolveThreadMutationVariables>;

@@ -1,0 +1,301 @@
+/** Internal type. DO NOT USE DIRECTLY. */
+type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
+/** Internal type. DO NOT USE DIRECTLY. */
+export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
+import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+export type AddPullRequestReviewThreadInput = {
+  body: string;
+  clientMutationId?: string | null | undefined;
+  line?: number | null | undefined;
+  path?: string | null | undefined;
+  pullRequestId?: string | number | null | undefined;
+  pullRequestReviewId?: string | number | null | undefined;
+  side?: DiffSide | null | undefined;
+  startLine?: number | null | undefined;
+  startSide?: DiffSide | null | undefined;
+  subjectType?: PullRequestReviewThreadSubjectType | null | undefined;
+};
+
+export type DiffSide =
+  | 'LEFT'
+  | 'RIGHT';
+
+export type DraftPullRequestReviewThread = {
+  body: string;
+  line?: number | null | undefined;
+  path?: string | null | undefined;
+  side?: DiffSide | null | undefined;
+  startLine?: number | null | undefined;
+  startSide?: DiffSide | null | undefined;
+};
+
+export type PullRequestReviewDecision =
+  | 'APPROVED'
+  | 'CHANGES_REQUESTED'
+  | 'REVIEW_REQUIRED';
+
+export type PullRequestReviewEvent =
+  | 'APPROVE'
+  | 'COMMENT'
+  | 'DISMISS'
+  | 'REQUEST_CHANGES';
+
+export type PullRequestReviewState =
+  | 'APPROVED'
+  | 'CHANGES_REQUESTED'
+  | 'COMMENTED'
+  | 'DISMISSED'
+  | 'PENDING';
+
+export type PullRequestReviewThreadSubjectType =
+  | 'FILE'
+  | 'LINE';
+
+export type PullRequestState =
+  | 'CLOSED'
+  | 'MERGED'
+  | 'OPEN';
+
+export type RepositoryPermission =
+  | 'ADMIN'
+  | 'MAINTAIN'
+  | 'MODERATE'
+  | 'READ'
+  | 'TRIAGE'
+  | 'TRIAGE_PLUS'
+  | 'WRITE';
+
+export type StatusState =
+  | 'ERROR'
+  | 'EXPECTED'
+  | 'FAILURE'
+  | 'PENDING'
+  | 'SUCCESS';
+
+export type ReviewStatusQueryVariables = Exact<{
+  id: string | number;
+  login: string;
+}>;
+
+
+export type ReviewStatusQuery = { node:
+    | { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'App' | 'AssignedEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'Blob' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' }
+    | { __typename: 'Bot' | 'BranchProtectionRule' | 'BypassForcePushAllowance' | 'BypassPullRequestAllowance' | 'CWE' | 'CheckRun' | 'CheckSuite' | 'ClosedEvent' | 'CodeOfConduct' | 'CommentDeletedEvent' | 'Commit' | 'CommitComment' | 'CommitCommentThread' | 'Comparison' | 'ConnectedEvent' | 'ConvertToDraftEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' }
+    | { __typename: 'DemilestonedEvent' | 'DependencyGraphManifest' | 'DeployKey' | 'DeployedEvent' | 'Deployment' | 'DeploymentEnvironmentChangedEvent' | 'DeploymentReview' | 'DeploymentStatus' | 'DisconnectedEvent' | 'Discussion' | 'DiscussionCategory' | 'DiscussionComment' | 'DiscussionPoll' | 'DiscussionPollOption' | 'DraftIssue' | 'Enterprise' | 'EnterpriseAdministratorInvitation' | 'EnterpriseIdentityProvider' | 'EnterpriseMemberInvitation' | 'EnterpriseRepositoryInfo' }
+    | { __typename: 'EnterpriseServerInstallation' | 'EnterpriseServerUserAccount' | 'EnterpriseServerUserAccountEmail' | 'EnterpriseServerUserAccountsUpload' | 'EnterpriseTeam' | 'EnterpriseUserAccount' | 'Environment' | 'ExternalIdentity' | 'Gist' | 'GistComment' | 'HeadRefDeletedEvent' | 'HeadRefForcePushedEvent' | 'HeadRefRestoredEvent' | 'IpAllowListEntry' | 'Issue' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' }
+    | { __typename: 'IssueFieldDate' | 'IssueFieldDateValue' | 'IssueFieldMultiSelect' | 'IssueFieldMultiSelectValue' | 'IssueFieldNumber' | 'IssueFieldNumberValue' | 'IssueFieldRemovedEvent' | 'IssueFieldSingleSelect' | 'IssueFieldSingleSelectOption' | 'IssueFieldSingleSelectValue' | 'IssueFieldText' | 'IssueFieldTextValue' | 'IssueType' | 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'Label' | 'LabeledEvent' | 'Language' | 'License' }
+    | { __typename: 'LinkedBranch' | 'LockedEvent' | 'Mannequin' | 'MarkedAsDuplicateEvent' | 'MarketplaceCategory' | 'MarketplaceListing' | 'MemberFeatureRequestNotification' | 'MembersCanDeleteReposClearAuditEntry' | 'MembersCanDeleteReposDisableAuditEntry' | 'MembersCanDeleteReposEnableAuditEntry' | 'MentionedEvent' | 'MergeQueue' | 'MergeQueueEntry' | 'MergedEvent' | 'MigrationSource' | 'Milestone' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'OIDCProvider' | 'OauthApplicationCreateAuditEntry' }
+    | { __typename: 'OrgAddBillingManagerAuditEntry' | 'OrgAddMemberAuditEntry' | 'OrgBlockUserAuditEntry' | 'OrgConfigDisableCollaboratorsOnlyAuditEntry' | 'OrgConfigEnableCollaboratorsOnlyAuditEntry' | 'OrgCreateAuditEntry' | 'OrgDisableOauthAppRestrictionsAuditEntry' | 'OrgDisableSamlAuditEntry' | 'OrgDisableTwoFactorRequirementAuditEntry' | 'OrgEnableOauthAppRestrictionsAuditEntry' | 'OrgEnableSamlAuditEntry' | 'OrgEnableTwoFactorRequirementAuditEntry' | 'OrgInviteMemberAuditEntry' | 'OrgInviteToBusinessAuditEntry' | 'OrgOauthAppAccessApprovedAuditEntry' | 'OrgOauthAppAccessBlockedAuditEntry' | 'OrgOauthAppAccessDeniedAuditEntry' | 'OrgOauthAppAccessRequestedAuditEntry' | 'OrgOauthAppAccessUnblockedAuditEntry' | 'OrgRemoveBillingManagerAuditEntry' }
+    | { __typename: 'OrgRemoveMemberAuditEntry' | 'OrgRemoveOutsideCollaboratorAuditEntry' | 'OrgRestoreMemberAuditEntry' | 'OrgUnblockUserAuditEntry' | 'OrgUpdateDefaultRepositoryPermissionAuditEntry' | 'OrgUpdateMemberAuditEntry' | 'OrgUpdateMemberRepositoryCreationPermissionAuditEntry' | 'OrgUpdateMemberRepositoryInvitationPermissionAuditEntry' | 'Organization' | 'OrganizationIdentityProvider' | 'OrganizationInvitation' | 'OrganizationMigration' | 'Package' | 'PackageFile' | 'PackageTag' | 'PackageVersion' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PendingAssigneeSuggestion' | 'PendingCloseSuggestion' }
+    | { __typename: 'PendingFieldSuggestion' | 'PendingLabelSuggestion' | 'PendingTypeSuggestion' | 'PinnedDiscussion' | 'PinnedEnvironment' | 'PinnedEvent' | 'PinnedIssue' | 'PinnedIssueComment' | 'PlanningStatus' | 'PrivateRepositoryForkingDisableAuditEntry' | 'PrivateRepositoryForkingEnableAuditEntry' | 'Project' | 'ProjectCard' | 'ProjectColumn' | 'ProjectV2' | 'ProjectV2Field' | 'ProjectV2Item' | 'ProjectV2ItemFieldDateValue' | 'ProjectV2ItemFieldIterationValue' | 'ProjectV2ItemFieldMultiSelectValue' }
+    | { __typename: 'ProjectV2ItemFieldNumberValue' | 'ProjectV2ItemFieldSingleSelectValue' | 'ProjectV2ItemFieldTextValue' | 'ProjectV2ItemStatusChangedEvent' | 'ProjectV2IterationField' | 'ProjectV2MultiSelectField' | 'ProjectV2SingleSelectField' | 'ProjectV2StatusUpdate' | 'ProjectV2View' | 'ProjectV2Workflow' | 'PublicKey' | 'PullRequestCommit' | 'PullRequestCommitCommentThread' | 'PullRequestReview' | 'PullRequestReviewComment' | 'PullRequestReviewThread' | 'PullRequestStack' | 'PullRequestStackEntry' | 'PullRequestThread' | 'Push' }
+    | { __typename: 'PushAllowance' | 'Query' | 'Reaction' | 'ReadyForReviewEvent' | 'Ref' | 'ReferencedEvent' | 'Release' | 'ReleaseAsset' | 'RemovedFromMergeQueueEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RemovedFromStackEvent' | 'RenamedTitleEvent' | 'ReopenedEvent' | 'RepoAccessAuditEntry' | 'RepoAddMemberAuditEntry' | 'RepoAddTopicAuditEntry' | 'RepoArchivedAuditEntry' | 'RepoChangeMergeSettingAuditEntry' | 'RepoConfigDisableAnonymousGitAccessAuditEntry' }
+    | { __typename: 'RepoConfigDisableCollaboratorsOnlyAuditEntry' | 'RepoConfigDisableContributorsOnlyAuditEntry' | 'RepoConfigDisableSockpuppetDisallowedAuditEntry' | 'RepoConfigEnableAnonymousGitAccessAuditEntry' | 'RepoConfigEnableCollaboratorsOnlyAuditEntry' | 'RepoConfigEnableContributorsOnlyAuditEntry' | 'RepoConfigEnableSockpuppetDisallowedAuditEntry' | 'RepoConfigLockAnonymousGitAccessAuditEntry' | 'RepoConfigUnlockAnonymousGitAccessAuditEntry' | 'RepoCreateAuditEntry' | 'RepoDestroyAuditEntry' | 'RepoRemoveMemberAuditEntry' | 'RepoRemoveTopicAuditEntry' | 'Repository' | 'RepositoryCustomProperty' | 'RepositoryInvitation' | 'RepositoryMigration' | 'RepositoryRule' | 'RepositoryRuleset' | 'RepositoryRulesetBypassActor' }
+    | { __typename: 'RepositoryTopic' | 'RepositoryVisibilityChangeDisableAuditEntry' | 'RepositoryVisibilityChangeEnableAuditEntry' | 'RepositoryVulnerabilityAlert' | 'ReviewDismissalAllowance' | 'ReviewDismissedEvent' | 'ReviewRequest' | 'ReviewRequestRemovedEvent' | 'ReviewRequestedEvent' | 'SavedReply' | 'SecurityAdvisory' | 'SponsorsActivity' | 'SponsorsListing' | 'SponsorsListingFeaturedItem' | 'SponsorsTier' | 'Sponsorship' | 'SponsorshipNewsletter' | 'Status' | 'StatusCheckRollup' | 'StatusContext' }
+    | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
+    | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
+    | (
+      { headRefOid: string, viewerDidAuthor: boolean, locked?: boolean, id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string, isArchived?: boolean, viewerPermission: RepositoryPermission | null }, reviews: { nodes: Array<{ id: string, state: PullRequestReviewState, body: string, commit: { oid: string } | null, comments: { totalCount: number, nodes: Array<{ replyTo: { id: string } | null } | null> | null } } | null> | null } | null, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+          { id: string, login: string, avatarUrl?: string }
+          & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
+      & { __typename: 'PullRequest' }
+    )
+   | null };
+
+export type BeginReviewMutationVariables = Exact<{
+  id: string | number;
+  commit: string;
+  threads: Array<DraftPullRequestReviewThread | null | undefined> | DraftPullRequestReviewThread;
+}>;
+
+
+export type BeginReviewMutation = { addPullRequestReview: { clientMutationId: string | null } | null };
+
+export type AddReviewThreadMutationVariables = Exact<{
+  input: AddPullRequestReviewThreadInput;
+}>;
+
+
+export type AddReviewThreadMutation = { addPullRequestReviewThread: { clientMutationId: string | null } | null };
+
+export type SubmitPendingReviewMutationVariables = Exact<{
+  id: string | number;
+  event: PullRequestReviewEvent;
+  body: string;
+}>;
+
+
+export type SubmitPendingReviewMutation = { submitPullRequestReview: { pullRequestReview: (
+      { url: string, viewerCanUpdate?: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl?: string } | null }
+      & { __typename: 'PullRequestReview' }
+    ) | null } | null };
+
+export type DeletePendingReviewMutationVariables = Exact<{
+  id: string | number;
+}>;
+
+
+export type DeletePendingReviewMutation = { deletePullRequestReview: { clientMutationId: string | null } | null };
+
+export class TypedDocumentString<TResult, TVariables>
+  extends String
+  implements DocumentTypeDecoration<TResult, TVariables>
+{
+  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
+  private value: string;
+  public __meta__?: Record<string, any> | undefined;
+
+  constructor(value: string, __meta__?: Record<string, any> | undefined) {
+    super(value);
+    this.value = value;
+    this.__meta__ = __meta__;
+  }
+
+  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
+    return this.value;
+  }
+}
+
+export const ReviewStatusDocument = new TypedDocumentString(`
+    query ReviewStatus($id: ID!, $login: String!) {
+  node(id: $id) {
+    __typename
+    ... on PullRequest {
+      ...PullRequestRow
+      headRefOid
+      viewerDidAuthor
+      locked @include(if: true)
+      repository {
+        ...RepositoryAccess
+      }
+      reviews(author: $login, last: 50) {
+        nodes {
+          id
+          state
+          body
+          commit {
+            oid
+          }
+          comments(first: 1) {
+            totalCount
+            nodes {
+              replyTo {
+                id
+              }
+            }
+          }
+        }
+      }
+    }
+  }
+}
+    fragment PullRequestRow on PullRequest {
+  __typename
+  id
+  number
+  title
+  url
+  createdAt
+  updatedAt
+  closedAt
+  pullState: state
+  isDraft
+  repository {
+    id
+    nameWithOwner
+  }
+  milestone {
+    id
+    title
+    dueOn
+  }
+  assignees: assignedActors(first: 10) {
+    nodes {
+      ...AssigneeRow
+    }
+  }
+  labels(first: 100) {
+    nodes {
+      id
+      name
+      color
+    }
+  }
+  reviewDecision @include(if: true)
+  statusCheckRollup @include(if: true) {
+    state
+  }
+}
+fragment AssigneeRow on Actor {
+  __typename
+  login
+  avatarUrl(size: 96) @include(if: true)
+  ... on Node {
+    id
+  }
+}
+fragment RepositoryAccess on Repository {
+  isArchived @include(if: true)
+  viewerPermission
+}`) as unknown as TypedDocumentString<ReviewStatusQuery, ReviewStatusQueryVariables>;
+export const BeginReviewDocument = new TypedDocumentString(`
+    mutation BeginReview($id: ID!, $commit: GitObjectID!, $threads: [DraftPullRequestReviewThread]!) {
+  addPullRequestReview(
+    input: {pullRequestId: $id, commitOID: $commit, threads: $threads}
+  ) {
+    clientMutationId
+  }
+}
+    `) as unknown as TypedDocumentString<BeginReviewMutation, BeginReviewMutationVariables>;
+export const AddReviewThreadDocument = new TypedDocumentString(`
+    mutation AddReviewThread($input: AddPullRequestReviewThreadInput!) {
+  addPullRequestReviewThread(input: $input) {
+    clientMutationId
+  }
+}
+    `) as unknown as TypedDocumentString<AddReviewThreadMutation, AddReviewThreadMutationVariables>;
+export const SubmitPendingReviewDocument = new TypedDocumentString(`
+    mutation SubmitPendingReview($id: ID!, $event: PullRequestReviewEvent!, $body: String!) {
+  submitPullRequestReview(
+    input: {pullRequestReviewId: $id, event: $event, body: $body}
+  ) {
+    pullRequestReview {
+      ...ReviewParts
+    }
+  }
+}
+    fragment ReviewParts on PullRequestReview {
+  __typename
+  ...CommentParts
+  url
+  viewerCanUpdate @include(if: true)
+  minimizedReason
+  state
+  submittedAt
+  commit {
+    oid
+  }
+}
+fragment CommentParts on Comment {
+  id
+  body
+  bodyHTML @include(if: true)
+  createdAt
+  lastEditedAt
+  viewerDidAuthor
+  author {
+    ...AuthorRow
+  }
+}
+fragment AuthorRow on Actor {
+  login
+  avatarUrl(size: 96) @include(if: true)
+}`) as unknown as TypedDocumentString<SubmitPendingReviewMutation, SubmitPendingReviewMutationVariables>;
+export const DeletePendingReviewDocument = new TypedDocumentString(`
+    mutation DeletePendingReview($id: ID!) {
+  deletePullRequestReview(input: {pullRequestReviewId: $id}) {
+    clientMutationId
+  }
+}
+    `) as unknown as TypedDocumentString<DeletePendingReviewMutation, DeletePendingReviewMutationVariables>;

@@ -1,0 +1,134 @@
+import clsx from 'clsx';
+import {useState} from 'react';
+import {View} from 'react-native';
+import {loginOf, type Content} from '../../../domain/content';
+import type {FullThread} from '../../../domain/conversation/threads';
+import {placeText} from '../../../domain/review/place';
+import {countOf} from '../../../domain/text';
+import {openReply, useOpenReply} from '../../../stores/review/threads';
+import {useAccount} from '../../../stores/scope';
+import {Badge, Button, Icon, Pressable, Text} from '../../common';
+import {CommentView} from '../../conversation/CommentView';
+import {DiffExcerpt} from '../diff/DiffExcerpt';
+import {ReplySheet} from './ReplySheet';
+import {Suggestions} from './Suggestions';
+import {ThreadActions} from './ThreadActions';
+
+interface ThreadProps extends FullThread {
+  content: Content;
+  /** It stands under its line in the diff, so it needn't say where it is. */
+  isAtLine?: boolean;
+}
+
+/** A thread is one row of its list, so a long one starts with only its last replies. */
+const REPLIES_AT_FIRST = 5;
+
+function ThreadHeader({
+  thread,
+  comments,
+  isOpen,
+  onPress,
+}: FullThread & {isOpen: boolean; onPress(): void}) {
+  return (
+    <Pressable
+      role="button"
+      aria-expanded={isOpen}
+      onPress={onPress}
+      className="min-h-11 flex-row items-center gap-2 bg-panel px-3 py-1.5 active:bg-pressed">
+      <Icon name={isOpen ? 'chevron-down' : 'chevron-right'} size={16} />
+      <View className="flex-1">
+        <Text size="caption" font="mono" tone="ink-soft">
+          {placeText(thread)}
+        </Text>
+        {!isOpen && (
+          <Text size="caption" tone="ink-faint">
+            {loginOf(comments[0]?.author)} ·{' '}
+            {countOf(comments.length, 'comment')}
+          </Text>
+        )}
+      </View>
+      <View className="items-end gap-1">
+        {thread.isOutdated && <Badge label="Outdated" tone="caution" />}
+        {thread.isResolved && <Badge label="Resolved" tone="good" />}
+      </View>
+    </Pressable>
+  );
+}
+
+function ThreadComments({content, thread, comments}: ThreadProps) {
+  const [isWhole, setIsWhole] = useState(false);
+  const hiddenCount = isWhole
+    ? 0
+    : Math.max(0, comments.length - 1 - REPLIES_AT_FIRST);
+  const shown = comments.filter(
+    (_, index) => index === 0 || index > hiddenCount,
+  );
+  return (
+    <Suggestions place={thread}>
+      {shown.map((comment, index) => (
+        <View
+          key={comment.id}
+          className={clsx('border-line', index > 0 && 'border-t')}>
+          <CommentView
+            comment={comment}
+            contentId={content.id}
+            repository={content.repository?.nameWithOwner}
+          />
+          {index === 0 && hiddenCount > 0 && (
+            <Button
+              label={`Show ${countOf(hiddenCount, 'earlier comment')}`}
+              variant="plain"
+              compact
+              onPress={() => setIsWhole(true)}
+            />
+          )}
+        </View>
+      ))}
+    </Suggestions>
+  );
+}
+
+/** A thread, in the diff or in the conversation. Resolved and outdated ones start folded. */
+export function ThreadView(props: ThreadProps) {
+  const {content, thread, comments, isAtLine} = props;
+  const account = useAccount();
+  const isReplying = useOpenReply(({threadId}) => threadId === thread.id);
+  const isPending = comments[0]?.isPending;
+  const isSettled = thread.isResolved || (thread.isOutdated && !isPending);
+  // A choice lapses when the thread is resolved or unresolved.
+  const [choice, setChoice] = useState<{
+    isOpen: boolean;
+    isResolved: boolean;
+  }>();
+  const isOpen =
+    choice?.isResolved === thread.isResolved ? choice.isOpen : !isSettled;
+  return (
+    <View>
+      {(isSettled || !isAtLine || !isOpen) && (
+        <ThreadHeader
+          thread={thread}
+          comments={comments}
+          isOpen={isOpen}
+          onPress={() =>
+            setChoice({isOpen: !isOpen, isResolved: thread.isResolved})
+          }
+        />
+      )}
+      {isOpen && !isAtLine && (
+        <DiffExcerpt path={thread.path} excerpt={thread.excerpt} />
+      )}
+      {isOpen && <ThreadComments {...props} />}
+      {isOpen && !isPending && (
+        <ThreadActions pullRequestId={content.id} thread={thread} />
+      )}
+      {isReplying && (
+        <ReplySheet
+          content={content}
+          thread={thread}
+          comments={comments}
+          onClose={() => openReply(account, undefined)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './DraftCard';
+export * from './DraftSheet';
+export * from './ThreadView';

@@ -1,0 +1,74 @@
+import {
+  fetchChanges,
+  fetchComparison,
+  fetchFileLines,
+  fetchHead,
+  type CommitRange,
+  type FileVersion,
+} from '../../api/github/review/changedFiles';
+import type {Changes, Comparison} from '../../domain/review/diff';
+import {conversation} from '../conversation/conversation';
+import {defineResource, loaderOf} from '../resource';
+import type {Account} from '../scope';
+import {reviewSummary} from './review';
+import {reviewStatus} from './reviewStatus';
+import {viewedPaths} from './viewedFiles';
+
+/** By the id of a pull request. It turns into another commit's only when the person asks. */
+export const changes = defineResource<string, Changes>({
+  name: 'changes',
+  holds: (_, id) => ({contentIds: [id]}),
+  isBulky: true,
+  isCachedOnce: true,
+  staleAfterMs: Infinity,
+
+  async fetch(id, {account, github, previous, publish, reason}) {
+    if (previous?.isComplete && reason !== 'pull') {
+      const {baseRefName} = await fetchHead(github, id);
+      if (baseRefName === previous.baseBranch) {
+        return previous;
+      }
+    }
+    const whole = await fetchChanges(github, id, soFar => {
+      if (!previous?.isComplete) {
+        publish(soFar);
+      }
+    });
+    // An older head in either would make this diff look outdated.
+    const loaders = [
+      loaderOf(account, reviewStatus, id),
+      loaderOf(account, reviewSummary, id),
+    ];
+    await Promise.all(
+      loaders
+        .filter(
+          ({state}) =>
+            (state().data?.headCommit ?? whole.commit) !== whole.commit,
+        )
+        .map(({load}) => load('changed')),
+    );
+    return whole;
+  },
+});
+
+/** A push also moves threads and clears Viewed marks. */
+export function loadNewestChanges(account: Account, id: string): void {
+  loaderOf(account, changes, id).load('pull');
+  loaderOf(account, conversation, id).load('changed');
+  loaderOf(account, viewedPaths, id).load('changed');
+}
+
+export const comparison = defineResource<CommitRange, Comparison>({
+  name: 'comparison',
+  isCachedOnce: true,
+  staleAfterMs: Infinity,
+  fetch: (range, {github}) => fetchComparison(github, range),
+});
+
+/** A whole file, for the lines around its changes. */
+export const fileLines = defineResource<FileVersion, string[]>({
+  name: 'fileLines',
+  isCached: false,
+  staleAfterMs: Infinity,
+  fetch: (version, {github}) => fetchFileLines(github, version),
+});
