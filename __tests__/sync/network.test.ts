@@ -137,3 +137,17 @@ test('with 90 points left, a project opened offline loads on reconnecting', asyn
 
   expectSameAsGitHub(stage);
 });
+
+test('an outage leaves no small pages behind', async () => {
+  const stage = await setStage();
+  const {github} = stage;
+  await openProjects(stage, github.addLargeProject(100));
+  const recover = github.fail('ItemsPage', 'badGateway', {times: Infinity});
+  await load(stage, 'pull');
+  recover();
+  github.requests.length = 0;
+
+  await load(stage, 'pull');
+
+  expect(github.requestsFor('ItemsPage')).toHaveLength(1);
+});

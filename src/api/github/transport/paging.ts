@@ -3,6 +3,7 @@ import {Failure, toFailure} from '../../../domain/failure';
 export const LARGEST_PAGE = 100;
 const SMALLEST_PAGE = 6;
 const FIRST_PROBATION = 2;
+const LONGEST_PROBATION = 16;
 
 interface Nodes<Node> {
   nodes?: readonly (Node | null)[] | null;
@@ -52,11 +53,17 @@ export function createPageSizer(largest = LARGEST_PAGE) {
         return result;
       } catch (error) {
         const failure = toFailure(error);
-        if (!mayBeTooLarge(failure) || size <= SMALLEST_PAGE) {
+        if (!mayBeTooLarge(failure)) {
+          throw error;
+        }
+        if (size <= SMALLEST_PAGE) {
+          // Size wasn't the cause, so the next load starts afresh.
+          manageable = largest;
+          probation = FIRST_PROBATION;
           throw error;
         }
         manageable = Math.min(manageable, Math.floor(size / 2));
-        probation *= 2;
+        probation = Math.min(probation * 2, LONGEST_PROBATION);
         successes = 0;
         if (!isWorthSplitting(failure)) {
           throw error;
