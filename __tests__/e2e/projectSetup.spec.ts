@@ -1,3 +1,4 @@
+import {DAY, toDay} from '../../dev/github/world/time';
 import {expect, test} from '../support/browser';
 import {addShed, SHED, TITLES} from '../support/shed';
 
@@ -92,6 +93,41 @@ test('a lead creates a project, gives it fields and sprints, renames, closes and
   await app.button('Make a copy').tap();
   await app.button('Create project').tap();
   await expect(app.heading('Copy of Raku')).toBeVisible();
+});
+
+test('Close sprint offers Add sprint, and a launch puts back what a kill left wiped', async ({
+  page,
+  app,
+  github,
+}) => {
+  const iterations = [
+    {title: 'Week 1', startDate: toDay(Date.now() - 3 * DAY)},
+  ];
+  const shed = addShed(github);
+  github.addField(shed.project, {
+    name: 'Sprint',
+    type: 'ITERATION',
+    iterations,
+  });
+  shed.project.items.forEach(item => github.setValue(item, 'Sprint', 'Week 1'));
+  const inSprint = () =>
+    TITLES.filter(title => shed.value(title, 'Sprint') === 'Week 1');
+  const addIn = sheet =>
+    app.sheet(sheet).getByRole('button', {name: 'Add sprint'}).tap();
+  github.settings.listReplacement = 'dropsValues';
+  await app.signIn();
+  await app.openProject(SHED);
+  await openFromOverview(app, 'Week 1');
+  await app.button('Close sprint').tap();
+  await addIn('Close Week 1');
+  await addIn('Add sprint');
+  const reply = github.hold('UpdateField');
+  await app.button('Add').tap();
+  await reply.arrived;
+  await page.reload();
+  reply.release();
+  expect(inSprint()).toEqual([]);
+  await expect.poll(inSprint, {timeout: 30_000}).toEqual(TITLES);
 });
 
 test('options can’t be edited where the schema takes no ids', async ({

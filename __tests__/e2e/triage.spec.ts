@@ -123,3 +123,33 @@ test('four properties take five taps, and a repeat two', async ({
   await expectShown('Mend the kiln');
   await expect(chip('Week 1')).toBeChecked();
 });
+
+test('without a Status field it starts from the unassigned, and without rights it only skips', async ({
+  page,
+  app,
+  find,
+  github,
+}) => {
+  const project = github.addProject({
+    title: 'Lent out',
+    owner: 'open-atlas',
+    isPrivate: false,
+    statuses: null,
+    roles: {mira: 'READ'},
+    fields: [{name: 'Priority', type: 'SINGLE_SELECT', options: ['High']}],
+  });
+  github.addDraft(project, {title: 'Ladder'});
+  await app.signIn();
+  await app.openProject('Lent out');
+  await app.button('Overview').tap();
+  await app.button('Triage').tap();
+  await expect(app.text('1 of 1 · is:open no:assignee')).toBeVisible();
+  await expect(page.getByTestId('candidate')).toContainText('Ladder');
+  await expect(find.chip('High')).toBeDisabled();
+  await expect(find.chip('mira')).toBeDisabled();
+  await expect(
+    app.text('You can view this project but not edit it'),
+  ).toBeVisible();
+  await app.button('Skip').tap();
+  await expect(app.text('1 skipped')).toBeVisible();
+});

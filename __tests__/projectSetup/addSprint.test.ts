@@ -1,7 +1,7 @@
 import {nextIteration} from '../../src/domain/projectSetup/iterations';
 import {settleBackups} from '../../src/stores/projectSetup/valueBackups';
 import {isWrite} from '../edit/fixtures';
-import {finish} from '../faults/simulation/time';
+import {finish, pass} from '../faults/simulation/time';
 import {openFiring} from './fixtures';
 
 const THREE = ['Sprint 1', 'Sprint 2', 'Sprint 3'];
@@ -106,6 +106,47 @@ test('a value that a colleague clears meanwhile is not put back', async () => {
   reply.release();
   await finish(adding);
   expect(values()).toEqual(expected);
+});
+
+test('what the team empties or deletes between a kill and the next launch stays that way', async () => {
+  const {github, phone, held, addSprint, values, backups} = await openFiring();
+  const reply = github.hold(isWrite);
+  addSprint();
+  await finish(reply.arrived);
+  await phone.relaunch();
+  reply.release();
+  await pass(10 * 60_000);
+  held.items.slice(3).forEach(item => github.setValue(item, 'Sprint', null));
+  github.field(held, 'Sprint').iterations.shift();
+  const expected = values();
+  await finish(settleBackups(phone.account));
+  expect(values()).toEqual(expected);
+  expect(backups()).toEqual([]);
+});
+
+test('130 values come back, though the app is killed every 17 seconds', async () => {
+  const {github, phone, held, addSprint, values, backups} = await openFiring({
+    listReplacement: 'ignoresIds',
+  });
+  for (let index = 0; index < 122; index += 1) {
+    const item = github.addDraft(
+      held,
+      {title: `Jug ${index}`},
+      {Sprint: `Sprint ${1 + (index % 2)}`},
+    );
+    github.setArchived(item, index % 7 === 0);
+  }
+  const before = values();
+  addSprint();
+  let kills = 0;
+  do {
+    await pass(17_000);
+    await phone.relaunch();
+    settleBackups(phone.account);
+    kills += 1;
+  } while (backups().length > 0 && kills < 20);
+  expect(kills).toBeGreaterThan(2);
+  expect(values()).toEqual(before);
 });
 
 test('a lost reply is read back, and the list is sent once', async () => {

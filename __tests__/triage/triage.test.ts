@@ -145,9 +145,10 @@ test('“Same as last” finds a label by name in another repository, and says w
   expect(toasts()).toContain('kiln/yard has no label “bug”');
 });
 
-test('an issue closes as a duplicate of the chosen one, and Undo reopens it', async () => {
+test('an issue closes as a duplicate of the chosen one, and Undo reopens it without the workflow’s Done', async () => {
   const {shed, entry, state, decide} = await openTriage();
   const issue = shed.item('Ask mira').content;
+  shed.project.enabledWorkflows = ['Item closed'];
   const change = {state: 'duplicate', original: entry('Ask ravi').content};
   await finish(decide(entry('Ask mira'), {kind: 'close', change}));
   expect([issue.stateReason, issue.duplicateOf.title]).toEqual([
@@ -155,7 +156,8 @@ test('an issue closes as a duplicate of the chosen one, and Undo reopens it', as
     'Ask ravi',
   ]);
   await finish(state().undo());
-  expect(issue.state).toBe('OPEN');
+  await pass(60_000);
+  expect([issue.state, shed.value('Ask mira')]).toEqual(['OPEN', null]);
 });
 
 test('an issue outside the project is offered, added with its choices, and taken out by Undo', async () => {

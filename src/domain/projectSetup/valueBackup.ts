@@ -6,6 +6,8 @@ import {withCommas} from '../text';
 
 /** Android reads no stored entry over 2 MB. */
 const MAX_ITEMS = 15_000;
+/** A stamp later than this after the write is not the write's doing. */
+const WRITE_WINDOW_MS = 2 * 60_000;
 
 const ItemValueSchema = v.object({
   id: v.string(),
@@ -19,6 +21,8 @@ export type ItemValue = v.InferOutput<typeof ItemValueSchema>;
 export const ValueBackupSchema = v.object({
   projectId: v.string(),
   fieldName: v.string(),
+  /** By GitHub's clock, in epoch milliseconds. */
+  sentAt: v.number(),
   /** By id, what tells each choice in the new list, should GitHub give it another id. */
   choiceKeys: v.record(v.string(), v.string()),
   items: v.array(ItemValueSchema),
@@ -70,27 +74,33 @@ export function restoredValue(
 
 /** The saved values that GitHub dropped, as opposed to those that someone has cleared since. */
 export function droppedValues(
-  saved: readonly ItemValue[],
+  backup: ValueBackup,
   present: readonly ItemValue[],
   field: ProjectField,
 ): ItemValue[] {
   const choices = choiceKeysOf(field);
   const exists = (choiceId: string) => choiceId in choices;
   const now = new Map(present.map(item => [item.id, item]));
-  const remaining = saved.filter(({id}) => now.has(id));
+  const stampOf = ({id}: ItemValue) => now.get(id)?.updatedAt ?? '';
   const hasValue = ({id}: ItemValue) => now.get(id)?.value.some(exists);
-  const lost = remaining.filter(item => !hasValue(item));
-  const keptChoices = new Set(
-    remaining.filter(hasValue).flatMap(it => it.value),
+  const lost = backup.items.filter(
+    item =>
+      now.has(item.id) && !hasValue(item) && restoredValue(backup, item, field),
   );
-  const emptied = lost.filter(it => !it.value.some(id => keptChoices.has(id)));
+  const stillUsed = new Set(
+    backup.items.filter(hasValue).flatMap(it => it.value),
+  );
+  const emptiedAtOnce = lost.filter(
+    item =>
+      Date.parse(stampOf(item)) < backup.sentAt + WRITE_WINDOW_MS &&
+      !item.value.some(id => stillUsed.has(id)),
+  );
 
-  // A person's edit moves the item's stamp, leaves the choice, and seldom empties it.
-  const isGitHubs =
-    emptied.length > 1 ||
+  // A person's edit moves the item's stamp and keeps the choice's id, and seldom empties a choice just then.
+  const isWipe =
+    emptiedAtOnce.length > 1 ||
     lost.some(
-      ({id, value, updatedAt}) =>
-        now.get(id)?.updatedAt === updatedAt || !value.some(exists),
+      item => stampOf(item) === item.updatedAt || !item.value.some(exists),
     );
-  return isGitHubs ? lost : [];
+  return isWipe ? lost : [];
 }

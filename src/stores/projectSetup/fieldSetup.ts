@@ -86,6 +86,7 @@ const listsStep: StepMaker<ListsChange, ProjectField> = defineStep({
     const backup = {
       projectId: project.id,
       fieldName: present.field.name,
+      sentAt: github.toGitHubTime(Date.now()),
       choiceKeys: choiceKeysOf(wanted),
       items,
       isDropped: false,

@@ -73,7 +73,7 @@ export async function putBack(
   const dropped = backup.isDropped
     ? backup.items
     : droppedValues(
-        backup.items,
+        backup,
         await fetchItemValues(
           github,
           {projectId, fieldId},

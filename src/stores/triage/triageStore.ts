@@ -10,12 +10,7 @@ import {runIntent, type IntentResult} from '../edit';
 import {inTurn} from '../edit/queues';
 import type {Account} from '../scope';
 import {toastsOf} from '../toastStore';
-import {stepsOf, takeBack, type Decision} from './decisions';
-
-interface Decided {
-  content: Content;
-  decision: Decision;
-}
+import {stepsOf, takeBack, type Decided, type Decision} from './decisions';
 
 export interface TriageState {
   /** The front of the queue, whatever the filter says: the one shown, then those that came back. */
@@ -88,19 +83,14 @@ export const createTriage = (account: Account) =>
         if (history.some(other => other.content.id === content.id)) {
           return;
         }
-        const decided = {content, decision};
+        const decided = {...candidate, project, decision};
         set({
           front: except(front, [content]),
           history: [...history, decided],
           failures: {...failures, [content.id]: undefined},
         });
         await inOrder(content, async () => {
-          const {steps: tried, failure} = await stepsOf(
-            account,
-            project,
-            candidate,
-            decision,
-          ).then(
+          const {steps: tried, failure} = await stepsOf(account, decided).then(
             steps => runIntent(account, {steps}, {isQuiet: true}),
             error => ({steps: [], failure: toFailure(error)}),
           );
@@ -119,12 +109,15 @@ export const createTriage = (account: Account) =>
       },
 
       async undo() {
-        const content = get().history.at(-1)?.content;
-        if (content) {
+        const last = get().history.at(-1);
+        if (last) {
+          const {content} = last;
           set({history: get().history.slice(0, -1)});
           get().show(content);
           await inOrder(content, async () => {
-            await takeBack(account, {steps: stepsTried.get(content.id) ?? []});
+            await takeBack(account, last, {
+              steps: stepsTried.get(content.id) ?? [],
+            });
             stepsTried.delete(content.id);
           });
         }

@@ -8,7 +8,7 @@ import {perScope, type Account} from '../../scope';
 import {itemLoadsOf} from './itemLoads';
 
 // GitHub's workflows act within five seconds of a change.
-const WORKFLOW_DELAY_MS = 6_000;
+export const WORKFLOW_DELAY_MS = 6_000;
 /** The steps of a bulk run ask within this time of each other. */
 const GATHER_MS = 10;
 
