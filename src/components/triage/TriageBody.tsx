@@ -1,4 +1,5 @@
-import {View} from 'react-native';
+import {useEffect, useRef, type ComponentRef} from 'react';
+import {View, type ScrollView} from 'react-native';
 import {referenceOf} from '../../domain/content';
 import type {Triage} from '../../stores/triage/useTriage';
 import {useIsWide} from '../../theme';
@@ -45,28 +46,34 @@ export function TriageBody({triage}: {triage: Triage}) {
   const {current, planning, failures} = triage;
   const isWide = useIsWide();
   const usual = useUsualChoices(planning);
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const id = current?.content.id;
   useAnnouncement(current?.content.title);
-  useDoubleTapGuard(current?.content.id);
+  useDoubleTapGuard(id);
+  useEffect(() => {
+    scroller.current?.scrollTo({y: 0, animated: false});
+  }, [id]);
   if (!current) {
     return <QueueEnd triage={triage} />;
   }
 
-  const {id} = current.content;
-  const failure = failures[id];
+  const failure = failures[current.content.id];
   const reading = (
     <View className="gap-3">
       {!triage.showsOutside && <QueryNotices found={triage.inside.found} />}
       {failure && <FailureNotice failure={failure} />}
-      <CandidateCard candidate={current} projectId={planning.project.id} />
+      <CandidateCard
+        key={id}
+        candidate={current}
+        projectId={planning.project.id}
+      />
     </View>
   );
   const choices = <Choices triage={triage} candidate={current} usual={usual} />;
   return isWide ? (
-    <View
-      key={id}
-      className="w-full max-w-[1280px] flex-1 flex-row self-center">
+    <View className="w-full max-w-[1280px] flex-1 flex-row self-center">
       <View className="flex-1">
-        <ScrollBody>
+        <ScrollBody ref={scroller}>
           {reading}
           <UpNext triage={triage} />
         </ScrollBody>
@@ -76,7 +83,7 @@ export function TriageBody({triage}: {triage: Triage}) {
       </View>
     </View>
   ) : (
-    <ScrollBody key={id}>
+    <ScrollBody ref={scroller}>
       {reading}
       {choices}
     </ScrollBody>

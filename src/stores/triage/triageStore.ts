@@ -1,4 +1,5 @@
 import {createStore} from 'zustand';
+import {sleep} from '../../api/sleep';
 import type {Content} from '../../domain/content';
 import {toFailure, type Failure} from '../../domain/failure';
 import {failureLine} from '../../domain/failureText';
@@ -43,7 +44,10 @@ export const createTriage = (account: Account) =>
 
     async function inOrder({id}: Content, work: () => Promise<void>) {
       set({savingCount: get().savingCount + 1});
-      await inTurn(account, {id: `triage ${id}`, aspect: 'triage'}, work);
+      // A task later, so that the next item is drawn before the project's figures are redone.
+      await inTurn(account, {id: `triage ${id}`, aspect: 'triage'}, () =>
+        sleep(0).then(work),
+      );
       set({savingCount: get().savingCount - 1});
     }
 
