@@ -62,7 +62,8 @@ function Columns({
   const {scroller, offset, leading, scrollX, turnTo, noteScroll} =
     useColumnScroll({...layout, view}, geometry, width);
   const height = useRef(0);
-  const turn = useStaggeredRender(view.state, width / stride + 1);
+  // In lanes, a move shifts the cards below it to other rows, so that is staggered too.
+  const turn = useStaggeredRender(lanes ?? view.state, width / stride + 1);
   const range = {
     start: Math.max(0, leading - 1),
     end: Math.ceil(leading + width / stride + 0.5),
