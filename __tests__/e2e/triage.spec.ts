@@ -122,6 +122,8 @@ test('four properties take five taps, and a repeat two', async ({
   await app.button('Apply').tap();
   await expectShown('Mend the kiln');
   await expect(chip('Week 1')).toBeChecked();
+  await app.button('Close').tap();
+  await expect(app.button('Triage')).toContainText('1 item');
 });
 
 test('without a Status field it starts from the unassigned, and without rights it only skips', async ({

@@ -1,4 +1,5 @@
 import {
+  PausedWhileCovered,
   ResourceAge,
   ResourceView,
   Screen,
@@ -35,27 +36,29 @@ export function OverviewScreen({route}: ScreenProps<'Overview'>) {
           prefix={partialText(resource.data) ?? resource.data?.project.title}
         />
       }>
-      <ResourceView resource={resource}>
-        {planning => (
-          <PlanningBody
-            resource={resource}
-            main={
-              <>
-                <LatestUpdate projectId={projectId} resource={updates} />
-                <ProgressCard planning={planning} />
-                {hasWork && <Attention planning={planning} />}
-                <OverviewLinks planning={planning} />
-              </>
-            }
-            aside={
-              <>
-                {hasWork && <Breakdown planning={planning} />}
-                <About project={planning.project} />
-              </>
-            }
-          />
-        )}
-      </ResourceView>
+      <PausedWhileCovered>
+        <ResourceView resource={resource}>
+          {planning => (
+            <PlanningBody
+              resource={resource}
+              main={
+                <>
+                  <LatestUpdate projectId={projectId} resource={updates} />
+                  <ProgressCard planning={planning} />
+                  {hasWork && <Attention planning={planning} />}
+                  <OverviewLinks planning={planning} />
+                </>
+              }
+              aside={
+                <>
+                  {hasWork && <Breakdown planning={planning} />}
+                  <About project={planning.project} />
+                </>
+              }
+            />
+          )}
+        </ResourceView>
+      </PausedWhileCovered>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ export * from './clearance';
 export * from './FloatingButton';
 export * from './OfflineBanner';
 export * from './pane';
+export * from './PausedWhileCovered';
 export * from './ResourceView';
 export * from './revealRow';
 export * from './router';
