@@ -21,7 +21,8 @@ export type StackRoutes = {
   SavedViews: undefined;
   Item: ItemParams;
   Editor:
-    | {mode: 'issue' | 'draft'; projectId: string}
+    | {mode: 'issue'; projectId?: string}
+    | {mode: 'draft'; projectId: string}
     | {mode: 'edit'; contentId: string};
   AddExisting: {projectId: string};
   Files: {contentId: string};

@@ -25,6 +25,7 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Clock from 'lucide-react-native/icons/clock';
+import Code from 'lucide-react-native/icons/code';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Copy from 'lucide-react-native/icons/copy';
 import CornerLeftUp from 'lucide-react-native/icons/corner-left-up';
@@ -41,6 +42,7 @@ import GitPullRequestClosed from 'lucide-react-native/icons/git-pull-request-clo
 import GitPullRequestDraft from 'lucide-react-native/icons/git-pull-request-draft';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Hash from 'lucide-react-native/icons/hash';
+import Heading from 'lucide-react-native/icons/heading';
 import Image from 'lucide-react-native/icons/image';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Info from 'lucide-react-native/icons/info';
@@ -51,6 +53,7 @@ import Link from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListFilter from 'lucide-react-native/icons/list-filter';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Lock from 'lucide-react-native/icons/lock';
@@ -121,6 +124,7 @@ export const icons = {
   'circle-dot': CircleDot,
   'circle-slash': CircleSlash,
   clock: Clock,
+  code: Code,
   'columns-2': Columns2,
   copy: Copy,
   'corner-left-up': CornerLeftUp,
@@ -137,6 +141,7 @@ export const icons = {
   'git-pull-request-draft': GitPullRequestDraft,
   'grip-vertical': GripVertical,
   hash: Hash,
+  heading: Heading,
   image: Image,
   inbox: Inbox,
   info: Info,
@@ -147,6 +152,7 @@ export const icons = {
   list: List,
   'list-checks': ListChecks,
   'list-filter': ListFilter,
+  'list-ordered': ListOrdered,
   'list-tree': ListTree,
   'locate-fixed': LocateFixed,
   lock: Lock,

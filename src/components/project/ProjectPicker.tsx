@@ -14,6 +14,8 @@ interface ProjectPickerProps extends Omit<
   /** A project with a disabled reason shows it, and can't be picked. */
   disabledReasonOf?(project: ProjectSummary): DisabledReason | undefined;
   onPick(project: ProjectSummary): void;
+  /** Offers "No project". */
+  onClear?(): void;
 }
 
 export function ProjectPicker({
@@ -21,6 +23,7 @@ export function ProjectPicker({
   selectedId,
   disabledReasonOf,
   onPick,
+  onClear,
   ...picker
 }: ProjectPickerProps) {
   function optionOf(project: ProjectSummary): PickerOption {
@@ -38,6 +41,8 @@ export function ProjectPicker({
     const project = projects.find(({id}) => id === pickedId);
     if (project) {
       onPick(project);
+    } else {
+      onClear?.();
     }
   }
 
@@ -46,6 +51,7 @@ export function ProjectPicker({
       {...picker}
       options={projects.map(optionOf)}
       selected={selectedId ? [selectedId] : []}
+      clearLabel={onClear && 'No project'}
       onPick={pick}
     />
   );

@@ -14,7 +14,8 @@ export type NewProperties = v.InferOutput<typeof PropertiesSchema>;
 
 const newItem = {
   ...text,
-  projectId: v.string(),
+  /** Missing for an issue that goes in no project. */
+  projectId: v.optional(v.string()),
   /** Missing for a draft, and for an issue until one is chosen. */
   repository: v.optional(v.object({id: v.string(), nameWithOwner: v.string()})),
   properties: v.optional(PropertiesSchema),
@@ -27,7 +28,7 @@ const AttemptSchema = v.object({
   afterNumber: v.number(),
   /** Items that bore the same title before sending. */
   namesakeIds: v.array(v.string()),
-  /** Set once the issue exists, and only has to be added to the project. */
+  /** Set once the issue exists, and only lacks its project or properties. */
   issueId: v.optional(v.string()),
   /** Set once the draft exists, and only lacks its properties. */
   itemId: v.optional(v.string()),

@@ -6,6 +6,7 @@ import {
 } from '../../api/github/projectItem/creation';
 import type {ItemRecords} from '../../api/github/projectItem/itemMapping';
 import {fetchItemsById} from '../../api/github/projectItem/items';
+import {required} from '../../api/github/transport/answer';
 import type {GitHubClient} from '../../api/github/transport/client';
 import {cleanTitle} from '../../domain/content/itemText';
 import type {Attempt, NewItem} from '../../domain/content/unsaved';
@@ -49,7 +50,10 @@ export async function prepareAttempt(
     title,
     sentAt: Date.now(),
     afterNumber: Math.max(0, ...numbers),
-    namesakeIds: entriesOf(recordsOf(account), [item.projectId])
+    namesakeIds: entriesOf(
+      recordsOf(account),
+      item.projectId ? [item.projectId] : [],
+    )
       .filter(({content}) => content?.title === title)
       .map(entry => entry.item.id),
   };
@@ -68,7 +72,11 @@ export async function sendAttempt(
         }),
       }
     : {
-        draft: await addDraftIssue(github, {projectId, title, body}),
+        draft: await addDraftIssue(github, {
+          projectId: required(projectId),
+          title,
+          body,
+        }),
       };
 }
 
@@ -77,7 +85,7 @@ export async function findAttempt(
   {github, viewer}: Account,
   attempt: Attempt,
 ): Promise<Made | undefined> {
-  const {projectId, repository, title, afterNumber, issueId} = attempt;
+  const {repository, title, afterNumber, issueId} = attempt;
   if (issueId) {
     return {issueId};
   }
@@ -92,6 +100,7 @@ export async function findAttempt(
     );
     return issue && {issueId: issue.id};
   }
+  const projectId = required(attempt.projectId);
   const itemId =
     attempt.itemId ??
     (await fetchNewestDrafts(github, projectId)).find(

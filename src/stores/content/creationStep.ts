@@ -55,15 +55,15 @@ async function fetchProjectOnce(account: Account, projectId: string) {
   return projects.get(projectId);
 }
 
-/** "orbit/app, for Orbit 2.0", or a draft's project. */
-async function destinationOf(account: Account, attempt: Attempt) {
-  const project = await fetchProjectOnce(account, attempt.projectId);
-  return [
-    attempt.repository?.nameWithOwner,
-    project?.title ?? 'another project',
-  ]
-    .filter(Boolean)
-    .join(', for ');
+/** "orbit/app, for Orbit 2.0", or whichever of the two it has. */
+async function destinationOf(
+  account: Account,
+  {projectId, repository}: Attempt,
+) {
+  const project =
+    projectId &&
+    ((await fetchProjectOnce(account, projectId))?.title ?? 'another project');
+  return [repository?.nameWithOwner, project].filter(Boolean).join(', for ');
 }
 
 const isSameItem = (one: NewItem, other: NewItem) =>
@@ -114,7 +114,7 @@ interface Result {
   attempt: Attempt;
   made: Made;
   contentId: string;
-  projectId: string;
+  projectId?: string;
 }
 
 /** Makes the issue or draft, unless an earlier attempt did. Adding it and its properties follow. */
@@ -138,7 +138,7 @@ export const creationStep: StepMaker<Creation, Result> = defineStep({
     const {projectId} = attempt.repository ? goal : attempt;
     const stepsFor = (item: ProjectItem) =>
       propertySteps(account, item, goal.properties);
-    if (goal.properties) {
+    if (projectId && goal.properties) {
       required(await fetchProjectOnce(account, projectId));
     }
 
@@ -182,7 +182,9 @@ export const creationStep: StepMaker<Creation, Result> = defineStep({
       followUps: ({made, contentId}) =>
         'draft' in made
           ? made.draft.items.flatMap(stepsFor)
-          : [addStep({projectId, contentId, isNew: true, stepsFor})],
+          : projectId
+            ? [addStep({projectId, contentId, isNew: true, stepsFor})]
+            : [],
     };
   },
 });

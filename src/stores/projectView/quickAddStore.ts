@@ -41,7 +41,7 @@ export const isMeantFor = ({id}: QuickDraft, group: Group): boolean =>
 /** Version 1 kept no values, only the group's key in the id. */
 function propertiesByKey(account: Account, draft: QuickDraft) {
   const records = recordsOf(account);
-  const project = records.projects.get(draft.value.projectId);
+  const project = records.projects.get(draft.value.projectId ?? '');
   if (!project) {
     return undefined;
   }

@@ -46,12 +46,12 @@ export function useTypedRepository(typed: string, known: Repository[]) {
   };
 }
 
-/** Where an issue for this project can be opened, and where that is usually done. */
-export function useIssueRepositories(projectId: string | undefined) {
-  const resource = useResource(
-    viewerRepositories,
-    projectId ? null : undefined,
-  );
+/** Where an issue can be opened, and where that is usually done for this project. */
+export function useIssueRepositories(
+  projectId: string | undefined,
+  isWanted = true,
+) {
+  const resource = useResource(viewerRepositories, isWanted ? null : undefined);
   const entries = useProjectEntries(projectId);
   return useMemo(() => {
     const used = usualRepositories(entries);

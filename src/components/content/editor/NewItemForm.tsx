@@ -8,7 +8,10 @@ import {
   type CreationAnswers,
 } from '../../../stores/content/createItem';
 import {questionIn} from '../../../stores/content/creationStep';
-import {useProjectDisabledReason} from '../../../stores/edit/disabledReasons';
+import {
+  useDisabledReason,
+  useProjectDisabledReason,
+} from '../../../stores/edit/disabledReasons';
 import {useIsPending} from '../../../stores/edit/editStore';
 import {projectFields} from '../../../stores/project/projectFields';
 import {useProject} from '../../../stores/records/recordStore';
@@ -29,12 +32,12 @@ import {useSaving} from './useSaving';
 interface NewItemFormProps {
   mode: 'issue' | 'draft';
   /** The project that the editor was opened from. */
-  projectId: string;
+  projectId?: string;
 }
 
 export function NewItemForm({mode, projectId}: NewItemFormProps) {
   const {goBack, openScreen, replaceScreen} = useRouter();
-  const id = `${mode}/${projectId}`;
+  const id = `${mode}/${projectId ?? ''}`;
   const isIssue = mode === 'issue';
   const heading = isIssue ? 'New issue' : 'New draft';
   const account = useAccount();
@@ -48,9 +51,12 @@ export function NewItemForm({mode, projectId}: NewItemFormProps) {
     typed.projectId === projectId ? undefined : typed.projectId,
   );
   const project = useProject(typed.projectId);
-  const {usual} = useIssueRepositories(isIssue ? typed.projectId : undefined);
+  const {usual} = useIssueRepositories(typed.projectId, isIssue);
   const repository = typed.repository ?? usual;
-  const disabledReason = useProjectDisabledReason(project);
+  const projectReason = useProjectDisabledReason(project);
+  const disabledReason = useDisabledReason(
+    typed.projectId ? projectReason : undefined,
+  );
   const isSaving = useIsPending(slot.key);
   const {failure, follow, dismissFailure} = useSaving();
   const [picking, setPicking] = useState<'repository' | 'project'>();
@@ -123,12 +129,14 @@ export function NewItemForm({mode, projectId}: NewItemFormProps) {
             onPress={() => setPicking('repository')}
           />
         )}
-        <Row
-          label="Project"
-          value={project?.title ?? '…'}
-          disabled={isSaving}
-          onPress={() => setPicking('project')}
-        />
+        {(typed.projectId !== undefined || account.access.writeProjects) && (
+          <Row
+            label="Project"
+            value={typed.projectId ? (project?.title ?? '…') : 'None'}
+            disabled={isSaving}
+            onPress={() => setPicking('project')}
+          />
+        )}
       </Card>
       {picking === 'repository' && (
         <RepositoryPicker
@@ -143,6 +151,11 @@ export function NewItemForm({mode, projectId}: NewItemFormProps) {
           title="Project"
           selectedId={typed.projectId}
           onPick={picked => change({projectId: picked.id, repository})}
+          onClear={
+            isIssue
+              ? () => change({projectId: undefined, repository})
+              : undefined
+          }
           onClose={() => setPicking(undefined)}
         />
       )}

@@ -10,7 +10,7 @@ import {Icon, matchingOptions, Picker} from '../../common';
 
 interface RepositoryPickerProps {
   /** This project's usual repositories come first. */
-  projectId: string;
+  projectId?: string;
   title?: string;
   selected?: Repository;
   onPick(repository: Repository): void;
