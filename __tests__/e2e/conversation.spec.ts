@@ -156,3 +156,21 @@ test('among 300 comments, few are mounted and a new one comes into view', async 
   await expect(comment(page, 'Silence')).toBeInViewport();
   expect(await page.getByRole('article').count()).toBeLessThan(60);
 });
+
+test('a comment posted below others with images ends up in view', async ({
+  app,
+  github,
+  page,
+}) => {
+  for (let n = 0; n < 12; n += 1) {
+    const image = github.attachmentUrl(
+      `c2f4a8d0-3b67-4e19-a5d2-71e09f6b8c${n + 10}`,
+    );
+    github.addComment(issue, `![Hinge ${n}](${image})`, 'ravi');
+  }
+  await open(app);
+  await box(page).fill('Oiled');
+  await app.button('Comment').click();
+  await expect(page.getByRole('img', {name: 'Hinge 11'}).first()).toBeVisible();
+  await expect(comment(page, 'Oiled')).toBeInViewport({ratio: 1});
+});

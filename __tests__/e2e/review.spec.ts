@@ -137,3 +137,40 @@ test('on one’s own pull request, a review can only comment', async ({
   await expect(app.button('Request changes')).toBeDisabled();
   await expect(app.button('Comment')).toBeEnabled();
 });
+
+test('“Since my last review” shows what is new and takes comments there, until a force push', async ({
+  app,
+  github,
+  page,
+}) => {
+  github.addReview(pull, {by: 'mira'});
+  pull.reviewers.push(github.viewer);
+  github.pushCommit(pull, [
+    ...pull.files.slice(0, -1),
+    {path: 'wick.ts', patch: '@@ -1 +1 @@\n-long wick\n+tiny wick'},
+  ]);
+  await open(app);
+  await openFiles(page);
+  await page.getByRole('checkbox', {name: 'Since my last review'}).click();
+  await app.button('Line 1, removed: short wick').click();
+  await expect(app.toast('GitHub takes comments only')).toBeVisible();
+  await expect(app.text('codes.ts')).toHaveCount(0);
+  await app.button('Line 1, added: tiny wick').click();
+  await page
+    .getByRole('textbox', {name: 'Comment on this line'})
+    .fill('Too tiny');
+  await app.button('Add to review').click();
+
+  const forced = github.pushCommit(pull, pull.files.slice(-1), {
+    isForced: true,
+  });
+  await app.button('Review changes').click();
+  await app.button('Read').click();
+  await expect(app.text('A force push replaced')).toBeVisible();
+  await app.button('Actions for your pending comment').click();
+  await app.text('Move to this commit').click();
+  await app.button('Review changes').click();
+  await app.button('Comment').click();
+  await expect(app.toast('Review submitted')).toBeVisible();
+  expect(pull.threads.map(({oid, line}) => [oid, line])).toEqual([[forced, 1]]);
+});
