@@ -1,5 +1,5 @@
 import type {Comment, Conversation} from '.';
-import type {Place} from '../review/place';
+import {placeText, type Place} from '../review/place';
 
 /** A discussion at one place in a pull request's changes. */
 export interface Thread extends Omit<Place, 'line'> {
@@ -17,6 +17,16 @@ export interface Thread extends Omit<Place, 'line'> {
   isResolved: boolean;
   /** Oldest first. The conversation holds the comments, and drops deleted ones. */
   commentIds: string[];
+}
+
+/** Its file and lines, numbered as they are now unless it is outdated. */
+export function threadPlaceText(thread: Thread): string {
+  const {line = 0, currentLine = line, start} = thread;
+  return placeText({
+    ...thread,
+    line: currentLine,
+    start: start && {...start, line: start.line + currentLine - line},
+  });
 }
 
 export interface FullThread {

@@ -115,7 +115,11 @@ async function thenReload<Value>(
 ) {
   const outcome = await outcomeOf(work);
   loaderOf(account, conversation, id).load('changed');
-  await loaderOf(account, reviewStatus, id).load('changed');
+  const reloading = loaderOf(account, reviewStatus, id).load('changed');
+  if (!outcome.ok) {
+    // The next try starts from the status on screen.
+    await reloading;
+  }
   return outcome;
 }
 

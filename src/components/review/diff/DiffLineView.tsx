@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, useDeferredValue} from 'react';
 import {Text as NativeText, StyleSheet, View} from 'react-native';
 import type {DiffLine} from '../../../domain/review/diff';
 import type {Hunk} from '../../../domain/review/hunks';
@@ -56,6 +56,9 @@ interface CodeProps {
 // Styles, not classes: a screenful has hundreds of these nodes, and each class costs a lookup.
 function Code({hunk, line, numbers = ''}: CodeProps) {
   const colors = useColors();
+  // A new row is first drawn plain, so that opening a diff is several short tasks.
+  const hasTime = useDeferredValue(true, false);
+  const runs = hasTime ? runsOfLine(hunk, line) : [{text: line.text}];
   const {sign, color} = lookOf(line);
   const indent = /^[ \t]*/.exec(line.text)![0].slice(0, MAX_HANGING_INDENT);
   const excess = line.text.length - MAX_LINE_LENGTH;
@@ -75,7 +78,7 @@ function Code({hunk, line, numbers = ''}: CodeProps) {
         style={[styles.code, styles.rest, {color: colors.ink}]}>
         {/* Code runs left to right, also where its first word is Arabic or Hebrew. */}
         {isRightToLeft(line.text) && '\u200e'}
-        {shownRuns(runsOfLine(hunk, line), indent.length).map((run, index) => {
+        {shownRuns(runs, indent.length).map((run, index) => {
           const style = styleOf(run);
           return style ? (
             <NativeText key={index} style={style}>

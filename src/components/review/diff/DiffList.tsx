@@ -3,7 +3,7 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import {useCallback, useMemo, useRef} from 'react';
+import {useCallback, useDeferredValue, useMemo, useRef} from 'react';
 import {View} from 'react-native';
 import {whyNoPatch, type ChangedFile} from '../../../domain/review/diff';
 import {setViewed} from '../../../stores/review/viewedFiles';
@@ -190,6 +190,8 @@ export function DiffList({
     ],
   );
 
+  // Building the rows and laying them out are a task each.
+  const isBuilt = useDeferredValue(true, false);
   // Every keystroke in a comment renders this component, and must not render the list.
   const flashList = useMemo(
     () => (
@@ -209,7 +211,7 @@ export function DiffList({
 
   return (
     <>
-      {flashList}
+      {isBuilt && flashList}
       {anchor && (
         <Notice
           title="Tap the other end of the range"

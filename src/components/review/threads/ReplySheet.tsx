@@ -2,10 +2,12 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {loginOf, type Content} from '../../../domain/content';
 import {bodyProblem} from '../../../domain/content/itemText';
-import type {FullThread} from '../../../domain/conversation/threads';
+import {
+  threadPlaceText,
+  type FullThread,
+} from '../../../domain/conversation/threads';
 import {disabledText} from '../../../domain/disabledReason';
 import type {Failure} from '../../../domain/failure';
-import {placeText} from '../../../domain/review/place';
 import {useIsPending} from '../../../stores/edit';
 import {useDisabledReason} from '../../../stores/edit/disabledReasons';
 import {sendReply} from '../../../stores/review/threads';
@@ -53,7 +55,7 @@ export function ReplySheet({
   return (
     <Sheet
       title="Reply"
-      subtitle={placeText(thread)}
+      subtitle={threadPlaceText(thread)}
       // It stays until GitHub answers, so that a refusal is seen.
       onClose={() => isSending || onClose()}
       footer={

@@ -2,8 +2,10 @@ import clsx from 'clsx';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {loginOf, type Content} from '../../../domain/content';
-import type {FullThread} from '../../../domain/conversation/threads';
-import {placeText} from '../../../domain/review/place';
+import {
+  threadPlaceText,
+  type FullThread,
+} from '../../../domain/conversation/threads';
 import {countOf} from '../../../domain/text';
 import {openReply, useOpenReply} from '../../../stores/review/threads';
 import {useAccount} from '../../../stores/scope';
@@ -38,7 +40,7 @@ function ThreadHeader({
       <Icon name={isOpen ? 'chevron-down' : 'chevron-right'} size={16} />
       <View className="flex-1">
         <Text size="caption" font="mono" tone="ink-soft">
-          {placeText(thread)}
+          {threadPlaceText(thread)}
         </Text>
         {!isOpen && (
           <Text size="caption" tone="ink-faint">
