@@ -5,6 +5,7 @@ import type {LiveResource} from '../../stores/resource';
 import {useIsWide} from '../../theme';
 import {FormScrollView, Notice} from '../common';
 import {usePullToRefresh} from '../layout';
+import {useStaggeredRender} from '../projectView/layouts/staggeredRender';
 
 const GAP_TEXTS: Record<Exclude<Gap, 'opening'>, string> = {
   loading: 'Items are still loading.',
@@ -37,6 +38,7 @@ interface PlanningBodyProps {
 
 export function PlanningBody({resource, main, aside}: PlanningBodyProps) {
   const isWide = useIsWide();
+  const isAsideDue = useStaggeredRender(null, 0) > 0;
   const column = isWide ? 'flex-1 gap-3' : 'gap-3';
   return (
     <FormScrollView
@@ -45,7 +47,7 @@ export function PlanningBody({resource, main, aside}: PlanningBodyProps) {
       <PartialNotice gap={resource.data?.gap} />
       <View className={isWide ? 'flex-row gap-4' : 'gap-3'}>
         <View className={column}>{main}</View>
-        <View className={column}>{aside}</View>
+        <View className={column}>{isAsideDue && aside}</View>
       </View>
     </FormScrollView>
   );

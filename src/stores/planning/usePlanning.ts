@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import type {Day} from '../../domain/calendar';
 import {
   measureOf,
@@ -71,11 +71,18 @@ export function usePlanning(projectId: string): LiveResource<Planning> {
   }
   const gap = findGap();
 
+  // The archive joins in one go, or each chunk from the cache would redo the figures.
+  const [hasOpened, setHasOpened] = useState(gap !== 'opening');
+  if (!hasOpened && gap !== 'opening') {
+    setHasOpened(true);
+  }
+  const archivedEntries = hasOpened ? archive.entries : undefined;
+
   const figures = useMemo(() => {
     if (!project) {
       return undefined;
     }
-    const entries = [...items.entries, ...archive.entries];
+    const entries = [...items.entries, ...(archivedEntries ?? [])];
     const chosen = measureOf(project, {weight, done});
     const measure = weight ? chosen : usefulMeasure(entries, chosen);
     const field = iterationFieldOf(project);
@@ -87,7 +94,7 @@ export function usePlanning(projectId: string): LiveResource<Planning> {
       total: tallyOf(entries, measure),
       sprints: field ? sprintsOf(entries, field, measure, today) : [],
     };
-  }, [project, items.entries, archive.entries, weight, done, today]);
+  }, [project, items.entries, archivedEntries, weight, done, today]);
 
   const data = useMemo(() => figures && {...figures, gap}, [figures, gap]);
   return useWithCompanion(
