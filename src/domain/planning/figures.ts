@@ -79,10 +79,12 @@ export const totalWeightOf = (entries: readonly Entry[], measure: Measure) =>
   entries.reduce((total, entry) => total + weightOf(entry, measure), 0);
 
 /** Teams archive what is done, so that still counts. What they archive unfinished, they gave up. */
-export function isInScope(entry: Entry, measure: Measure): boolean {
-  const progress = progressOf(entry, measure);
-  return entry.item.archived ? progress === 'finished' : progress !== 'dropped';
-}
+export const isInScope = (
+  entry: Entry,
+  measure: Measure,
+  progress = progressOf(entry, measure),
+): boolean =>
+  entry.item.archived ? progress === 'finished' : progress !== 'dropped';
 
 /** The weights of some items in scope, and the items behind each figure. */
 export interface Tally {
@@ -104,9 +106,13 @@ const emptyTally = (): Tally => ({
 
 function addTo(tally: Tally, entry: Entry, measure: Measure, sharedBy = 1) {
   const {weightField} = measure;
+  const progress = progressOf(entry, measure);
+  if (!isInScope(entry, measure, progress)) {
+    return;
+  }
   const weight = weightOf(entry, measure) / sharedBy;
   tally.scope += weight;
-  if (progressOf(entry, measure) === 'finished') {
+  if (progress === 'finished') {
     tally.done += weight;
     tally.finished.push(entry);
   } else {
@@ -119,11 +125,7 @@ function addTo(tally: Tally, entry: Entry, measure: Measure, sharedBy = 1) {
 
 export function tallyOf(entries: readonly Entry[], measure: Measure): Tally {
   const tally = emptyTally();
-  entries.forEach(entry => {
-    if (isInScope(entry, measure)) {
-      addTo(tally, entry, measure);
-    }
-  });
+  entries.forEach(entry => addTo(tally, entry, measure));
   return tally;
 }
 

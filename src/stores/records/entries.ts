@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {isSameList} from '../../domain/lists';
+import {memoize, weakMemoize} from '../../domain/memo';
 import type {Entry, Project, ProjectItem} from '../../domain/project';
 import {useRecords, type RecordState} from './recordStore';
 
@@ -77,9 +78,17 @@ function useStableEntries<Key>(
   return useRecords(select);
 }
 
+/** Stacked screens list the same projects, and share one pass for each state of the store. */
+const listsOf = weakMemoize((records: HeldRecords) =>
+  memoize(joinedIds => entriesOf(records, joinedIds.split(' '))),
+);
+
+const sharedEntriesOf: typeof entriesOf = (records, projectIds) =>
+  listsOf(records)(projectIds.join(' '));
+
 /** Keep `projectIds` stable. */
 export const useEntries = (projectIds: readonly string[]): Entry[] =>
-  useStableEntries(entriesOf, projectIds);
+  useStableEntries(sharedEntriesOf, projectIds);
 
 export const useArchivedEntries = (projectId: string): Entry[] =>
   useStableEntries(archivedEntriesOf, projectId);

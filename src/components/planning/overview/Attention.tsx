@@ -1,12 +1,14 @@
 import {useMemo, useState} from 'react';
 import {View} from 'react-native';
+import type {Day} from '../../../domain/calendar';
+import type {Entry} from '../../../domain/project';
 import {isBlocked, isOverdue} from '../../../domain/projectItem/attention';
 import {countOf, withCommas} from '../../../domain/text';
 import type {Planning} from '../../../stores/planning/usePlanning';
 import {Pressable, Text} from '../../common';
 import {EntriesSheet} from '../EntryList';
 
-const tilesOf = ({total: {unfinished}, today}: Planning) => [
+const tilesOf = (unfinished: Entry[], today: Day) => [
   {label: 'Blocked', data: unfinished.filter(isBlocked), isAlarming: true},
   {
     label: 'Overdue',
@@ -21,7 +23,8 @@ const tilesOf = ({total: {unfinished}, today}: Planning) => [
 
 /** How many of the project's unfinished items need someone to act. */
 export function Attention({planning}: {planning: Planning}) {
-  const tiles = useMemo(() => tilesOf(planning), [planning]);
+  const {total, today} = planning;
+  const tiles = useMemo(() => tilesOf(total.unfinished, today), [total, today]);
   const [listedLabel, setListedLabel] = useState<string>();
   const listed = tiles.find(({label}) => label === listedLabel);
   return (
