@@ -2,7 +2,7 @@ import type {Day} from '../calendar';
 import type {Content} from '../content';
 import {finishedAtOf, progressOf, type Measure} from '../planning/figures';
 import {isInProgress, openPullsOf} from '../planning/inProgress';
-import type {Entry} from '../project';
+import {lastUpdateOf, type Entry} from '../project';
 import {targetFieldOf} from '../project/fields';
 import {dateOf} from '../project/fieldValues';
 import {isBlocked, isOverdue} from '../projectItem/attention';
@@ -128,10 +128,15 @@ const topicsOf = (facts: Facts, since: number, history: History): Topic[] =>
     .sort((one, other) => timeOf(other) - timeOf(one));
 
 /** Needs no history, so it costs no request. */
-export const changeCountOf = (facts: Facts, since: number): number =>
-  facts.entries.filter(
-    entry => topicOf(entry, facts, since, NO_HISTORY)?.change,
+export function changeCountOf(facts: Facts, since: number): number {
+  // Most items are untouched, and their stamps tell so cheaply.
+  const from = new Date(since).toISOString();
+  return facts.entries.filter(
+    entry =>
+      (entry.item.amendedAt || lastUpdateOf(entry) >= from) &&
+      topicOf(entry, facts, since, NO_HISTORY)?.change,
   ).length;
+}
 
 /** A page for each person who has something to mention, by login, then the unassigned. */
 export function pagesOf(

@@ -46,9 +46,12 @@ export function usePlanning(projectId: string): LiveResource<Planning> {
   const archived = archive.resource.data;
 
   // A resource shows while its records are still coming out of the cache.
-  const isAllHeld = useRecords(({orders, items: held}) =>
-    (orders.get(projectId) ?? []).every(id => held.has(id)),
-  );
+  const isAllHeld = useRecords(({orders, items: held}) => {
+    const order = orders.get(projectId) ?? [];
+    return (
+      order.length === items.entries.length || order.every(id => held.has(id))
+    );
+  });
   const isArchiveHeld = useRecords(({items: held}) =>
     (archived?.itemIds ?? []).every(id => held.has(id)),
   );
