@@ -1,4 +1,8 @@
 import {
+  fetchBlockers,
+  updateBlocker,
+} from '../../src/api/github/content/blockers';
+import {
   fetchContentSnapshot,
   updateContent,
 } from '../../src/api/github/content/detail';
@@ -11,7 +15,10 @@ import {
 import {fetchRelations} from '../../src/api/github/content/relations';
 import {
   addSubIssue,
+  createSubIssue,
+  fetchSubIssueOrder,
   removeSubIssue,
+  reprioritizeSubIssue,
 } from '../../src/api/github/content/subIssues';
 import {fetchChoices} from '../../src/api/github/repository/choices';
 import {setUpScratch} from './support/scratch';
@@ -97,4 +104,44 @@ test('an issue gets a parent, changes it and loses it, but never forms a circle'
   );
   const {content} = await removeSubIssue(github, parents[1].id, child);
   expect(content.parent).toBeUndefined();
+});
+
+test('a new sub-issue goes to the end, and moves before or after a sibling', async () => {
+  const {github} = scratch;
+  const parent = await scratch.addIssue();
+  const first = await scratch.addIssue();
+  await addSubIssue(github, parent.id, first);
+  const {content} = await createSubIssue(github, {
+    parentIssueId: parent.id,
+    repositoryId: parent.repository.id,
+    title: `${parent.title}, part two`,
+  });
+  scratch.removeIssueAfterwards(content);
+  const move = neighbour =>
+    reprioritizeSubIssue(github, {
+      issueId: parent.id,
+      subIssueId: content.id,
+      ...neighbour,
+    });
+
+  expect(content.parent.id).toBe(parent.id);
+  expect(await fetchSubIssueOrder(github, parent.id)).toEqual([
+    first.id,
+    content.id,
+  ]);
+  expect(await move({beforeId: first.id})).toEqual([content.id, first.id]);
+  expect(await move({afterId: first.id})).toEqual([first.id, content.id]);
+});
+
+test('a blocker comes and goes, and is refused a second time', async () => {
+  const {github} = scratch;
+  const issueId = (await scratch.addIssue()).id;
+  const blockingIssueId = (await scratch.addIssue()).id;
+  const send = blocks =>
+    updateBlocker(github, {issueId, blockingIssueId}, blocks);
+
+  expect((await send(true)).blockerIds).toEqual([blockingIssueId]);
+  await expect(send(true)).rejects.toMatchObject({kind: 'rejected'});
+  await send(false);
+  expect((await fetchBlockers(github, issueId)).blockerIds).toEqual([]);
 });

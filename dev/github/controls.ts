@@ -32,6 +32,7 @@ import {
   deleteIssue,
   edit,
   reopen,
+  setBlocker,
   setParent,
 } from './world/issuables';
 import * as items from './world/items';
@@ -83,6 +84,7 @@ const ON_WORLD = {
   close,
   reopen,
   setParent,
+  setBlocker,
   deleteIssue,
   ...pulls,
   addCheckRun,

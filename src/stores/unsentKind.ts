@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import type {Outcome} from '../domain/outcome';
 import {decode, versionOf, type Format} from '../storage/format';
-import type {Account} from './scope';
+import {useAccount, type Account} from './scope';
 import {
   unsentTextOf,
   useUnsentText,
@@ -89,3 +89,20 @@ export function useUnsentList<Value>(
     [values, versions, kind, idPrefix],
   );
 }
+
+/** What stands in a field, and its setter. An empty field keeps nothing. */
+export function useUnsentString(kind: UnsentKind<string>, id: string) {
+  const slot = kind.at(useAccount(), id);
+  return [
+    useUnsent(kind, id) ?? '',
+    (text: string) => (text ? slot.keep(text) : slot.discard()),
+  ] as const;
+}
+
+/** Unlike `useUnsentList`, this doesn't render again as other text is typed. */
+export const useHasUnsent = (kind: UnsentFormat<unknown>, idPrefix: string) =>
+  useUnsentText(({values}) =>
+    Object.keys(values).some(
+      key => key.startsWith(keyOf(kind, idPrefix)) && values[key] !== undefined,
+    ),
+  );

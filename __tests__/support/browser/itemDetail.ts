@@ -72,6 +72,15 @@ export function driveDetail(page, app) {
       await app.button(menu).click();
       await app.button(action).click();
     },
+    /** The list recycles its rows, so their order in the page says nothing. */
+    textsFromTop: rows =>
+      rows.evaluateAll(elements =>
+        elements
+          .sort(
+            (a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y,
+          )
+          .map(({textContent}) => textContent),
+      ),
     /** Rows far below the fold aren't mounted until they come near. */
     async scrollTo(locator) {
       const {x} = (await detail.pane.isVisible())

@@ -200,6 +200,23 @@ export function setParent(
   changeContent(world, issue, {parent});
 }
 
+/** It moves no stamp on either side. */
+export function setBlocker(
+  world: World,
+  ref: Ref<Issue>,
+  blockerRef: Ref<Issue>,
+  blocks = true,
+) {
+  const issue = find.issue(world, ref);
+  const blocker = find.issue(world, blockerRef);
+  const changed = (issues: Issue[], one: Issue) => [
+    ...issues.filter(other => other !== one),
+    ...(blocks ? [one] : []),
+  ];
+  issue.blockedBy = changed(issue.blockedBy, blocker);
+  blocker.blocking = changed(blocker.blocking, issue);
+}
+
 export function deleteIssue(world: World, ref: Ref<Issue>) {
   const issue = find.issue(world, ref);
   issue.items.forEach(item => removeItem(world, item));

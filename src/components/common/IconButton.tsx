@@ -15,6 +15,8 @@ export interface IconButtonProps extends Action {
   active?: boolean;
   filled?: boolean;
   busy?: boolean;
+  /** Spins as `busy` does, but can still be pressed. */
+  pending?: boolean;
   disabled?: boolean;
   hint?: string;
 }
@@ -28,6 +30,7 @@ export function IconButton({
   active,
   filled,
   busy,
+  pending = busy,
   disabled,
   hint,
 }: IconButtonProps) {
@@ -51,7 +54,7 @@ export function IconButton({
           showLabel && 'px-3',
           disabled && 'opacity-40',
         )}>
-        {busy ? (
+        {pending ? (
           <Spinner />
         ) : (
           <Icon

@@ -9,7 +9,8 @@ export type Right =
   | 'labels'
   | 'milestone'
   | 'issueType'
-  | 'issueFields';
+  | 'issueFields'
+  | 'relations';
 
 /** What a row doesn't know of its content. */
 export interface Detail {
@@ -22,6 +23,9 @@ export interface Detail {
   isRepositoryArchived: boolean;
   /** Only an organization's issues have types. */
   takesIssueType: boolean;
+  /** Older Enterprise Servers lack these. */
+  lacksSubIssues?: boolean;
+  lacksBlockers?: boolean;
 }
 
 /** `linked` are an issue's pull requests, or the issues that a pull request closes. */

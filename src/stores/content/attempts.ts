@@ -21,7 +21,7 @@ export type Made = {issueId: string} | {draft: ItemRecords};
 const CLOCK_DRIFT_MS = 10 * 60_000;
 
 /** If GitHub answers but can't list the issues, those on this device have to do. */
-async function newestNumbersIn(account: Account, repositoryId: string) {
+export async function lastNumberIn(account: Account, repositoryId: string) {
   const issues = await fetchNewestIssues(account.github, repositoryId).catch(
     error => {
       if (!toFailure(error).facts.path) {
@@ -33,7 +33,7 @@ async function newestNumbersIn(account: Account, repositoryId: string) {
       );
     },
   );
-  return issues.map(({number = 0}) => number);
+  return Math.max(0, ...issues.map(({number = 0}) => number));
 }
 
 /** Notes what exists now, so that nothing older is ever taken for this attempt. */
@@ -42,14 +42,14 @@ export async function prepareAttempt(
   item: NewItem,
 ): Promise<Attempt> {
   const title = cleanTitle(item.title);
-  const numbers = item.repository
-    ? await newestNumbersIn(account, item.repository.id)
-    : [];
+  const afterNumber = item.repository
+    ? await lastNumberIn(account, item.repository.id)
+    : 0;
   return {
     ...item,
     title,
     sentAt: Date.now(),
-    afterNumber: Math.max(0, ...numbers),
+    afterNumber,
     namesakeIds: entriesOf(
       recordsOf(account),
       item.projectId ? [item.projectId] : [],
@@ -80,25 +80,41 @@ export async function sendAttempt(
       };
 }
 
+/** The id of the issue that the viewer opened with that title, after that number. */
+export async function findNewIssue(
+  {github, viewer}: Account,
+  {
+    repositoryId,
+    title,
+    afterNumber,
+  }: {repositoryId: string} & Pick<Attempt, 'title' | 'afterNumber'>,
+): Promise<string | undefined> {
+  const issues = await fetchNewestIssues(github, repositoryId, afterNumber);
+  return issues.find(
+    found =>
+      found.number > afterNumber &&
+      found.firstTitle === title &&
+      found.author?.login === viewer.login,
+  )?.id;
+}
+
 /** What the attempt made, if GitHub shows it. */
 export async function findAttempt(
-  {github, viewer}: Account,
+  account: Account,
   attempt: Attempt,
 ): Promise<Made | undefined> {
+  const {github, viewer} = account;
   const {repository, title, afterNumber, issueId} = attempt;
   if (issueId) {
     return {issueId};
   }
   if (repository) {
-    const issue = (
-      await fetchNewestIssues(github, repository.id, afterNumber)
-    ).find(
-      found =>
-        found.number > afterNumber &&
-        found.firstTitle === title &&
-        found.author?.login === viewer.login,
-    );
-    return issue && {issueId: issue.id};
+    const foundId = await findNewIssue(account, {
+      repositoryId: repository.id,
+      title,
+      afterNumber,
+    });
+    return foundId ? {issueId: foundId} : undefined;
   }
   const projectId = required(attempt.projectId);
   const itemId =

@@ -2,49 +2,73 @@ import type {ContentSnapshot} from '../../api/github/content/detail';
 import {addSubIssue, removeSubIssue} from '../../api/github/content/subIssues';
 import type {Content, ParentIssue} from '../../domain/content';
 import {Failure} from '../../domain/failure';
+import {union, without} from '../../domain/lists';
 import {defineStep, nothingToSend, type StepMaker} from '../edit';
 import {recordsOf} from '../records/recordStore';
 import {loaderOf} from '../resource';
 import type {Account} from '../scope';
 import {contentDetail} from './contentDetail';
 import {planContentEdit, refreshContent} from './planContentEdit';
-import {relations} from './relations';
+import {relations, storeRelated} from './relations';
 
 interface ParentEdit {
   content: Content;
   /** Undefined takes the issue from its parent. */
   parent?: ParentIssue;
+  /** The parent that it is taken from. Any other that it has by now stays. */
+  leavesOnlyId?: string;
   /** For Undo: the parent that GitHub must still hold. */
   onlyIf?: {parentId?: string};
 }
 
 /** The parents' progress has changed, and so have the relations of all three. */
-function refreshFamily(account: Account, id: string, parentIds: string[]) {
+async function storeFamily(
+  account: Account,
+  {id, parent}: Content,
+  parentIds: string[],
+) {
+  for (const parentId of parentIds) {
+    await storeRelated(account, parentId, 'subIssues', ids =>
+      parentId === parent?.id ? union(ids, [id]) : without(ids, id),
+    );
+  }
+  await storeRelated(account, id, 'parent', () => (parent ? [parent.id] : []));
   parentIds
     .filter(parentId => recordsOf(account).contents.has(parentId))
     .forEach(parentId =>
       loaderOf(account, contentDetail, parentId).load('changed'),
     );
-  [id, ...parentIds]
-    .map(memberId => loaderOf(account, relations, memberId))
-    .filter(loader => loader.state().data)
-    .forEach(loader => loader.load('changed'));
+  // The new parent's row may never have been read.
+  const own = loaderOf(account, relations, id);
+  if (parent && own.state().data) {
+    own.load('changed');
+  }
 }
 
 export const parentStep: StepMaker<ParentEdit, ContentSnapshot> = defineStep({
-  target: ({content}) => ({id: content.id, aspect: 'parent'}),
+  // New sub-issues go to the end of their parent's list, in the order asked for.
+  target: ({content, parent}) => ({
+    id: content.id,
+    aspect: 'parent',
+    relatedIds: [parent?.id],
+  }),
 
   expectContent: (content, {parent}) => ({...content, parent}),
 
-  async plan(account, {parent, onlyIf, ...edit}) {
+  async plan(account, {parent, leavesOnlyId, onlyIf, ...edit}) {
     // Removing names the present parent, and adding to it again is refused.
     const fresh = await refreshContent(account, edit.content);
     const {content} = fresh;
     const former = content.parent;
     const parentIds = [parent, former].flatMap(it => it?.id ?? []);
     const [namedId] = parentIds;
-    if (!namedId || former?.id === parent?.id) {
-      return nothingToSend(fresh);
+    const hasLeft = leavesOnlyId && leavesOnlyId !== former?.id;
+    if (!namedId || hasLeft || former?.id === parent?.id) {
+      const staleId = leavesOnlyId ?? namedId;
+      return nothingToSend(
+        fresh,
+        () => staleId && storeFamily(account, content, [staleId]),
+      );
     }
     if (onlyIf && onlyIf.parentId !== former?.id) {
       throw new Failure('changedSince');
@@ -53,7 +77,7 @@ export const parentStep: StepMaker<ParentEdit, ContentSnapshot> = defineStep({
       send: github =>
         (parent ? addSubIssue : removeSubIssue)(github, namedId, content),
       isApplied: found => found.parent?.id === parent?.id,
-      onStored: async () => refreshFamily(account, content.id, parentIds),
+      onStored: child => storeFamily(account, child.content, parentIds),
       inverse: parentStep({
         content,
         parent: former,

@@ -1,6 +1,7 @@
 import {fetchRelations} from '../../api/github/content/relations';
-import type {Relations} from '../../domain/content/detail';
-import {defineResource} from '../resource';
+import type {Relation, Relations} from '../../domain/content/detail';
+import {defineResource, loaderOf} from '../resource';
+import type {Account} from '../scope';
 
 /** What an issue or pull request is tied to, by its id. */
 export const relations = defineResource<string, Relations>({
@@ -17,3 +18,15 @@ export const relations = defineResource<string, Relations>({
     );
   },
 });
+
+/** Shows a confirmed change of one of a content's lists, if those were ever read. */
+export const storeRelated = (
+  account: Account,
+  contentId: string,
+  relation: Relation,
+  change: (ids: string[]) => string[],
+) =>
+  loaderOf(account, relations, contentId).update(known => ({
+    ...known,
+    [relation]: change(known[relation] ?? []),
+  }));

@@ -17,7 +17,7 @@ import {entriesOf} from '../records/entries';
 import {recordsOf} from '../records/recordStore';
 import {useAccount, type Account} from '../scope';
 import {toastsOf} from '../toastStore';
-import {defineUnsent, useUnsent, useUnsentList} from '../unsentKind';
+import {defineUnsent, useUnsentList} from '../unsentKind';
 
 /** Titles that were entered, with their group's values, by `<scope key>/<time>/<group key>`. */
 export const quickDrafts = defineUnsent({
@@ -25,6 +25,7 @@ export const quickDrafts = defineUnsent({
   ...UNSAVED_ITEM_FORMAT,
 });
 
+/** What stands in the quick add field, by scope key. */
 export const quickTitles = defineUnsent({
   name: 'quickTitle',
   schema: v.string(),
@@ -104,13 +105,4 @@ export function useQuickDrafts(scopeKey: string) {
     const {key} = quickDrafts.at(account, draft.id);
     return {...draft, isSending: steps.some(({target}) => target.id === key)};
   });
-}
-
-/** What stands in a scope's quick add field. */
-export function useQuickTitle(scopeKey: string) {
-  const slot = quickTitles.at(useAccount(), scopeKey);
-  return [
-    useUnsent(quickTitles, scopeKey) ?? '',
-    (title: string) => (title ? slot.keep(title) : slot.discard()),
-  ] as const;
 }

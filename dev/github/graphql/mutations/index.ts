@@ -1,4 +1,5 @@
 import type {Mutations} from '../context';
+import {blockerMutations} from './blockers';
 import {conversationMutations} from './conversations';
 import {fieldMutations} from './fields';
 import {issuableMutations} from './issuables';
@@ -19,6 +20,7 @@ export const mutations: Mutations = {
   ...itemMutations,
   ...valueMutations,
   ...issuableMutations,
+  ...blockerMutations,
   ...subIssueMutations,
   ...conversationMutations,
 };

@@ -14,6 +14,7 @@ import {
   type TextInput,
 } from './checks';
 import {triageParts, type TriageInput} from './properties';
+import {loadParent} from './subIssues';
 
 type IssuableType = Issuable['__typename'];
 
@@ -107,11 +108,13 @@ export const issuableMutations: Mutations = {
       repositoryId: string;
       title: string;
       projectV2Ids?: string[] | null;
+      parentIssueId?: string | null;
     },
     call,
   ) => {
     const {world, viewer} = call;
-    const {repositoryId, title, body, projectV2Ids, ...triage} = input;
+    const {repositoryId, title, body, projectV2Ids, parentIssueId, ...triage} =
+      input;
     const repository = repositoryForIssues(call, repositoryId);
     const parts = triageParts(call, repository, triage);
     const projects = (projectV2Ids ?? []).map(id => writableProject(call, id));
@@ -119,6 +122,7 @@ export const issuableMutations: Mutations = {
       title: validTitle(title),
       body: validBody(body),
       author: viewer,
+      parent: parentIssueId ? loadParent(call, parentIssueId) : undefined,
     });
     if (may(call, repository, 'TRIAGE')) {
       Object.assign(issue, parts);

@@ -30,7 +30,6 @@ function loadPair(call: Call, {issueId, subIssueId, ...others}: SubIssueInput) {
 }
 
 function objectionTo(issue: Issue, subIssue: Issue, replacesParent: boolean) {
-  const line = withAncestors(issue);
   if (issue === subIssue) {
     return 'Sub issue cannot be the same as the parent issue';
   }
@@ -40,15 +39,30 @@ function objectionTo(issue: Issue, subIssue: Issue, replacesParent: boolean) {
   if (subIssue.parent && !replacesParent) {
     return 'Sub issue may only have one parent';
   }
-  if (line.includes(subIssue)) {
+  if (withAncestors(issue).includes(subIssue)) {
     return 'Sub issue may not create a circular dependency';
   }
+  return limitPassedBy(issue, levelsOf(subIssue));
+}
+
+function limitPassedBy(issue: Issue, addedLevels: number) {
   if (issue.subIssues.length >= MAX_SUB_ISSUES) {
     return `Parent cannot have more than ${MAX_SUB_ISSUES} sub-issues`;
   }
-  return line.length + levelsOf(subIssue) > MAX_LEVELS
+  return withAncestors(issue).length + addedLevels > MAX_LEVELS
     ? `You can’t add more than ${MAX_LEVELS - 1} layers of sub-issues`
     : undefined;
+}
+
+/** The parent that a new issue names. */
+export function loadParent(call: Call, id: string) {
+  const parent = load<Issue>(call, id, 'Issue');
+  demand(call, parent.repository, 'TRIAGE');
+  const objection = limitPassedBy(parent, 1);
+  if (objection) {
+    throw unprocessable(objection);
+  }
+  return parent;
 }
 
 export const subIssueMutations: Mutations = {
@@ -65,6 +79,27 @@ export const subIssueMutations: Mutations = {
     }
     setParent(call.world, subIssue, issue);
     return {issue, subIssue};
+  },
+
+  reprioritizeSubIssue: (
+    {
+      afterId,
+      beforeId,
+      ...input
+    }: SubIssueInput & {afterId?: string | null; beforeId?: string | null},
+    call,
+  ) => {
+    const {issue, subIssue} = loadPair(call, input);
+    const others = issue.subIssues.filter(other => other !== subIssue);
+    const index = others.findIndex(({id}) => id === (afterId ?? beforeId));
+    if (subIssue.parent !== issue || index < 0 || (afterId && beforeId)) {
+      throw unprocessable(
+        'A sub-issue must be placed after or before one of its siblings',
+      );
+    }
+    others.splice(afterId ? index + 1 : index, 0, subIssue);
+    issue.subIssues = others;
+    return {issue};
   },
 
   removeSubIssue: (input: SubIssueInput, call) => {

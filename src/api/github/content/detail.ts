@@ -49,6 +49,7 @@ function rightsOf(row: DetailRow): Detail['rights'] {
         ...common,
         milestone: mayTriage || row.viewerCanSetMilestone,
         issueType: row.viewerCanType ?? labels,
+        relations: labels,
         issueFields: row.viewerCanSetFields ?? labels,
       };
 }
@@ -63,6 +64,8 @@ const toSnapshot = (row: DetailRow): ContentSnapshot => ({
     rights: rightsOf(row),
     isRepositoryArchived: 'repository' in row && !!row.repository.isArchived,
     takesIssueType: 'issueType' in row && !!row.repository.isInOrganization,
+    lacksSubIssues: !('subIssuesSummary' in row),
+    lacksBlockers: !('issueDependenciesSummary' in row),
   },
 });
 

@@ -13,6 +13,7 @@ import {
   PAGE_LIST,
   ResourceAge,
   ResourceNotice,
+  revealRow,
   Screen,
   usePullToRefresh,
 } from '../../layout';
@@ -20,10 +21,11 @@ import {useLinkedRow} from '../../links';
 import {ScrollerContext, type Scroller} from '../../markdown';
 import {ReviewSection} from '../../review';
 import {Properties, PropertyChips} from '../properties';
+import {RelationRowView, SubIssueForm} from '../relations';
 import {Description} from './Description';
 import {Heading} from './Heading';
-import {RelationRowView} from './RelationRowView';
 import {TopBarActions} from './TopBarActions';
+import {useAddingSubIssues} from './useAddingSubIssues';
 import {useItemDetail, type DetailRow} from './useItemDetail';
 
 /** What fits a narrow top bar, by whether it has previous and next. */
@@ -53,10 +55,12 @@ const DetailRowView = memo(function AnyRow({
   row,
   content,
   projectId,
+  onAddSubIssue,
 }: {
   row: DetailRow;
   content: Content;
   projectId?: string;
+  onAddSubIssue(): void;
 }) {
   switch (row.type) {
     case 'heading':
@@ -69,7 +73,15 @@ const DetailRowView = memo(function AnyRow({
       return <PropertyChips content={content} projectId={projectId} />;
     case 'relationLabel':
     case 'related':
-      return <RelationRowView row={row} />;
+    case 'newSubIssues':
+    case 'relationButtons':
+      return (
+        <RelationRowView
+          row={row}
+          content={content}
+          onAddSubIssue={onAddSubIssue}
+        />
+      );
     default:
       return <ConversationRowView row={row} content={content} />;
   }
@@ -100,6 +112,7 @@ export function ItemDetail({
       commentsOf(row).some(({url}) => url.endsWith(`#${comment}`)),
   );
   const {scrollToEnd, ...linkedRow} = useLinkedRow(list, linkedIndex);
+  const adding = useAddingSubIssues(list, rows);
   // FlashList's types give the component where it returns an instance.
   const scrollerOf = useCallback(
     () => list.current?.getNativeScrollRef() as unknown as Scroller | undefined,
@@ -117,6 +130,7 @@ export function ItemDetail({
             {...PAGE_LIST}
             {...linkedRow}
             ref={list}
+            onLayout={adding.onListLayout}
             data={rows}
             keyExtractor={row => row.key}
             getItemType={row => row.type}
@@ -134,6 +148,7 @@ export function ItemDetail({
                     row={item}
                     content={content}
                     projectId={projectId}
+                    onAddSubIssue={adding.start}
                   />
                 </ScrollerContext>
               </View>
@@ -141,7 +156,11 @@ export function ItemDetail({
           />
           {content.kind !== 'draft' && (
             <BottomBar>
-              <CommentBox content={content} onPosted={scrollToEnd} />
+              {adding.isOn ? (
+                <SubIssueForm parent={content} onClose={adding.stop} />
+              ) : (
+                <CommentBox content={content} onPosted={scrollToEnd} />
+              )}
             </BottomBar>
           )}
         </View>

@@ -1,6 +1,5 @@
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {View} from 'react-native';
-import {cleanTitle, titleProblem} from '../../../domain/content/itemText';
 import {disabledText} from '../../../domain/disabledReason';
 import type {Project} from '../../../domain/project';
 import {titleAmong} from '../../../domain/project/duplicateNames';
@@ -8,25 +7,21 @@ import {placementForDraft} from '../../../domain/projectItem/placement';
 import type {Group} from '../../../domain/projectView/grouping';
 import {useProjectDisabledReasonOf} from '../../../stores/edit/disabledReasons';
 import type {ItemView} from '../../../stores/projectView/itemView';
-import {
-  quickAdd,
-  useQuickTitle,
-} from '../../../stores/projectView/quickAddStore';
+import {quickAdd, quickTitles} from '../../../stores/projectView/quickAddStore';
 import {useViewStates} from '../../../stores/projectView/viewStateStore';
 import {useAccount} from '../../../stores/scope';
-import {useUnsentText} from '../../../stores/unsentTextStore';
-import {
-  Button,
-  Chip,
-  IconButton,
-  Text,
-  TextField,
-  useBackButton,
-  type InputRef,
-} from '../../common';
+import {useUnsentString} from '../../../stores/unsentKind';
+import {Chip} from '../../common';
+import {TitleForm} from '../../content/quickAdd';
 import {ProjectPicker} from '../../project';
 import {useItemControls} from '../itemsContext';
 import {QuickDrafts} from './QuickDrafts';
+
+const LABELS = {
+  field: 'Draft title',
+  add: 'Add draft',
+  close: 'Close quick add',
+};
 
 export const projectsTakingDrafts = (
   projects: readonly Project[],
@@ -47,86 +42,43 @@ interface QuickAddProps {
 export function QuickAdd({view, group, onAdded, onClose}: QuickAddProps) {
   const {scopeKey, disabledReason, look} = useItemControls();
   const disabledReasonOf = useProjectDisabledReasonOf();
-  const isLoaded = useUnsentText(state => state.isLoaded);
   const account = useAccount();
   const updateView = useViewStates(state => state.update);
-  const [title, setTitle] = useQuickTitle(scopeKey);
+  const [title, setTitle] = useUnsentString(quickTitles, scopeKey);
   const [chosenId, setChosenId] = useState<string>();
   const [isChoosing, setIsChoosing] = useState(false);
-  const field = useRef<InputRef>(null);
-  useBackButton(onClose);
 
   const candidates = projectsTakingDrafts(view.projects, group);
   const project = candidates.find(({id}) => id === chosenId) ?? candidates[0];
-  const problem = titleProblem(title);
-  const canAdd = project && !problem && !disabledReason;
 
-  async function submit() {
-    field.current?.focus();
-    if (canAdd) {
-      const adding = quickAdd(account, scopeKey, group, {
-        projectId: project.id,
-        title,
-      });
-      setTitle('');
-      updateView(view.scope, {
-        collapsed: {...view.collapsed, [group.key]: false},
-      });
-      const outcome = await adding;
-      if (outcome.ok && outcome.value.item) {
-        onAdded(outcome.value.item.id);
-      }
+  async function add(projectId: string, entered: string) {
+    const adding = quickAdd(account, scopeKey, group, {
+      projectId,
+      title: entered,
+    });
+    updateView(view.scope, {
+      collapsed: {...view.collapsed, [group.key]: false},
+    });
+    const outcome = await adding;
+    if (outcome.ok && outcome.value.item) {
+      onAdded(outcome.value.item.id);
     }
   }
 
   return (
     <View role="form" aria-label="Quick add" className="-mt-3">
-      <View className="-mr-[3px] flex-row items-center gap-1">
-        <Text
-          size="footnote"
-          font="semibold"
-          tone="ink-soft"
-          numberOfLines={1}
-          className="min-w-16 flex-1 pl-1">
-          New draft in {group.title}
-        </Text>
-        <IconButton
-          icon="x"
-          label="Close quick add"
-          variant="plain"
-          onPress={onClose}
-        />
-      </View>
-      <QuickDrafts />
-      {isLoaded && (
-        <View className="flex-row items-start gap-2">
-          <TextField
-            ref={field}
-            label="Draft title"
-            hideLabel
-            placeholder="Type a title"
-            autoFocus
-            enterKeyHint="send"
-            submitBehavior="submit"
-            value={title}
-            onChangeText={setTitle}
-            onSubmitEditing={submit}
-            hint={
-              view.isFiltered ? 'The filter may hide new drafts.' : undefined
-            }
-            error={cleanTitle(title) && problem}
-            className="flex-1"
-          />
-          <Button
-            label="Add"
-            aria-label="Add draft"
-            compact
-            disabled={!canAdd}
-            hint={disabledText(disabledReason)}
-            onPress={submit}
-          />
-        </View>
-      )}
+      <TitleForm
+        heading={`New draft in ${group.title}`}
+        labels={LABELS}
+        title={title}
+        hint={view.isFiltered ? 'The filter may hide new drafts.' : undefined}
+        disabled={!project || Boolean(disabledReason)}
+        disabledHint={disabledText(disabledReason)}
+        onChange={setTitle}
+        onAdd={entered => project && add(project.id, entered)}
+        onClose={onClose}>
+        <QuickDrafts />
+      </TitleForm>
       {look.showsProject && project && (
         <View className="-mb-1.5 flex-row">
           <Chip

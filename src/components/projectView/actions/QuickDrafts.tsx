@@ -1,6 +1,5 @@
 import {useState} from 'react';
-import {ScrollView, View} from 'react-native';
-import {disabledText} from '../../../domain/disabledReason';
+import {ScrollView} from 'react-native';
 import type {Failure} from '../../../domain/failure';
 import type {Group} from '../../../domain/projectView/grouping';
 import {countOf} from '../../../domain/text';
@@ -13,24 +12,24 @@ import {
   type QuickDraft,
 } from '../../../stores/projectView/quickAddStore';
 import {useAccount} from '../../../stores/scope';
-import {Button, Icon, IconButton, Notice, Spinner, Text} from '../../common';
+import {Notice} from '../../common';
 import {CreationQuestion} from '../../content/editor';
+import {KeptTitle, type TitleStatus} from '../../content/quickAdd';
 import {useItemControls} from '../itemsContext';
 
 const isMade = ({value}: QuickDraft) => value.attempt?.itemId !== undefined;
 
-function problemOf(draft: QuickDraft): string {
+function statusOf(draft: QuickDraft): TitleStatus {
   if (isMade(draft)) {
-    return 'Added, but not finished';
+    return 'unfinished';
   }
-  return draft.value.attempt ? 'Not confirmed' : 'Not added';
+  return draft.value.attempt ? 'unconfirmed' : 'unsent';
 }
 
 function KeptDraft({isSending, ...draft}: QuickDraft & {isSending: boolean}) {
   const account = useAccount();
   const {disabledReason} = useItemControls();
   const [failure, setFailure] = useState<Failure>();
-  const {title} = draft.value;
 
   async function send(answers?: CreationAnswers) {
     const outcome = await sendQuickDraft(account, draft, answers);
@@ -38,47 +37,20 @@ function KeptDraft({isSending, ...draft}: QuickDraft & {isSending: boolean}) {
   }
 
   return (
-    <View className="min-h-8 flex-row items-center gap-2 pl-1">
-      {isSending ? (
-        <Spinner label="Adding" />
-      ) : (
-        <Icon name="circle-alert" tone="bad" />
-      )}
-      <View className="flex-1">
-        <Text size="footnote" tone="ink-soft" numberOfLines={2} selectable>
-          {title}
-        </Text>
-        {!isSending && (
-          <Text size="caption" tone="bad">
-            {problemOf(draft)}
-          </Text>
-        )}
-      </View>
-      {!isSending && (
-        <View className="-mr-[3px] flex-row items-center">
-          <Button
-            label="Retry"
-            aria-label={`Retry ${title}`}
-            variant="plain"
-            compact
-            disabled={Boolean(disabledReason)}
-            hint={disabledText(disabledReason)}
-            onPress={() => send()}
-          />
-          <IconButton
-            icon="trash-2"
-            label={`Discard ${title}`}
-            variant="plain"
-            onPress={quickDrafts.at(account, draft.id).discard}
-          />
-        </View>
-      )}
+    <>
+      <KeptTitle
+        title={draft.value.title}
+        status={isSending ? 'sending' : statusOf(draft)}
+        disabledReason={disabledReason}
+        onRetry={() => send()}
+        onDiscard={quickDrafts.at(account, draft.id).discard}
+      />
       <CreationQuestion
         failure={failure}
         onAnswer={send}
         onClose={() => setFailure(undefined)}
       />
-    </View>
+    </>
   );
 }
 

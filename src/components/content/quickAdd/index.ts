@@ -1,0 +1,2 @@
+export * from './KeptTitle';
+export * from './TitleForm';

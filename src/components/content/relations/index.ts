@@ -1,0 +1,4 @@
+export type {RelationRow} from './relationRows';
+export * from './RelationRowView';
+export * from './SubIssueForm';
+export * from './useRelations';

@@ -1,0 +1,173 @@
+import {
+  fetchBlockers,
+  updateBlocker,
+  type BlockedIssue,
+} from '../../api/github/content/blockers';
+import {
+  fetchSubIssueOrder,
+  reprioritizeSubIssue,
+} from '../../api/github/content/subIssues';
+import type {Content} from '../../domain/content';
+import {
+  asParent,
+  isBeside,
+  neighbourFor,
+  type Direction,
+  type IssueRelation,
+} from '../../domain/content/relations';
+import {union, without} from '../../domain/lists';
+import {
+  defineStep,
+  nothingToSend,
+  runIntent,
+  runStep,
+  toastWithUndo,
+  usePendingSteps,
+  type StepMaker,
+} from '../edit';
+import {recordsOf} from '../records/recordStore';
+import {loaderOf} from '../resource';
+import type {Account} from '../scope';
+import {parentStep} from './parentEdits';
+import {relations, storeRelated} from './relations';
+
+interface BlockerEdit {
+  issueId: string;
+  blockingIssueId: string;
+  blocks: boolean;
+}
+
+const blockerStep: StepMaker<BlockerEdit, BlockedIssue> = defineStep({
+  target: ({issueId, blockingIssueId}) => ({
+    id: issueId,
+    aspect: `blocker ${blockingIssueId}`,
+    relatedIds: [blockingIssueId],
+  }),
+
+  async plan(account, {blocks, ...pair}) {
+    const {issueId, blockingIssueId} = pair;
+    const fetch = () => fetchBlockers(account.github, issueId);
+    const ifApplied = (found: BlockedIssue) =>
+      found.blockerIds.includes(blockingIssueId) === blocks ? found : undefined;
+    const withChanged = (id: string) => (ids: string[]) =>
+      blocks ? union(ids, [id]) : without(ids, id);
+    async function apply({content}: BlockedIssue) {
+      recordsOf(account).put({contents: [content]});
+      await storeRelated(
+        account,
+        issueId,
+        'blockedBy',
+        withChanged(blockingIssueId),
+      );
+      await storeRelated(
+        account,
+        blockingIssueId,
+        'blocking',
+        withChanged(issueId),
+      );
+    }
+
+    // GitHub refuses a blocker that it has already.
+    const present = await fetch();
+    return ifApplied(present)
+      ? nothingToSend(present, apply)
+      : {
+          send: github => updateBlocker(github, pair, blocks),
+          readBack: () => fetch().then(ifApplied),
+          apply,
+          inverse: blockerStep({...pair, blocks: !blocks}),
+        };
+  },
+});
+
+interface SubIssueMove {
+  issueId: string;
+  subIssueId: string;
+  direction: Direction;
+}
+
+const subIssueMoveStep = defineStep<SubIssueMove, string[]>({
+  target: ({issueId, subIssueId}) => ({
+    id: subIssueId,
+    aspect: 'subIssuePosition',
+    relatedIds: [issueId],
+    sharedValue: `${issueId} subIssues`,
+  }),
+
+  async plan(account, {direction, ...pair}) {
+    const {issueId, subIssueId} = pair;
+    const fetch = () => fetchSubIssueOrder(account.github, issueId);
+    async function apply(order: string[]) {
+      await storeRelated(account, issueId, 'subIssues', () => order);
+      if (order.some(id => !recordsOf(account).contents.has(id))) {
+        loaderOf(account, relations, issueId).load('changed');
+      }
+    }
+
+    const present = await fetch();
+    const neighbour = neighbourFor(present, subIssueId, direction);
+    return neighbour
+      ? {
+          send: github => reprioritizeSubIssue(github, {...pair, ...neighbour}),
+          async readBack() {
+            const order = await fetch();
+            return isBeside(order, subIssueId, neighbour) ? order : undefined;
+          },
+          apply,
+        }
+      : nothingToSend(present, apply);
+  },
+});
+
+export const moveSubIssue = (account: Account, move: SubIssueMove) =>
+  runStep(account, subIssueMoveStep(move));
+
+function planParenting(parent: Content, child: Content, isRelated: boolean) {
+  const former = child.parent;
+  return isRelated
+    ? {
+        step: parentStep({content: child, parent: asParent(parent)}),
+        message: `#${child.number} is a sub-issue of #${parent.number}`,
+        detail: former && `It was under “${former.title}”`,
+      }
+    : {
+        step: parentStep({content: child, leavesOnlyId: parent.id}),
+        message: `#${child.number} is no longer a sub-issue of #${parent.number}`,
+      };
+}
+
+const planBlocking = (blocked: Content, blocker: Content, blocks: boolean) => ({
+  step: blockerStep({issueId: blocked.id, blockingIssueId: blocker.id, blocks}),
+  message: `#${blocked.number} is ${blocks ? '' : 'no longer '}blocked by #${blocker.number}`,
+});
+
+/** Adds `other` to one of the issue's lists, or takes it out, and offers Undo. */
+export async function setRelated(
+  account: Account,
+  {
+    issue,
+    relation,
+    other,
+  }: {issue: Content; relation: IssueRelation; other: Content},
+  isRelated: boolean,
+) {
+  const {step, ...toast} = {
+    subIssues: () => planParenting(issue, other, isRelated),
+    parent: () => planParenting(other, issue, isRelated),
+    blockedBy: () => planBlocking(issue, other, isRelated),
+    blocking: () => planBlocking(other, issue, isRelated),
+  }[relation]();
+  const result = await runIntent(account, {steps: [step]});
+  if (!result.failure) {
+    toastWithUndo(account, result, toast);
+  }
+  return result;
+}
+
+/** Whether a parent or a blocker is being set for the issue, or the issue as one. */
+export const useIsRelating = (issueId: string): boolean =>
+  usePendingSteps().some(
+    ({target: {id, aspect, relatedIds = []}}) =>
+      (aspect === 'parent' || aspect.startsWith('blocker ')) &&
+      [id, ...relatedIds].includes(issueId),
+  );
