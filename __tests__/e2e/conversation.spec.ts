@@ -150,7 +150,7 @@ test('among 300 comments, few are mounted and a new one comes into view', async 
     github.addComment(issue, `Squeak ${n}`, 'ravi');
   }
   await open(app);
-  await expect(app.text('Conversation · 300')).toBeVisible();
+  await expect(app.text('Activity · 300 comments')).toBeVisible();
   await box(page).fill('Silence');
   await app.button('Comment').click();
   await expect(comment(page, 'Silence')).toBeInViewport();

@@ -1,3 +1,4 @@
+import {sendClosing} from '../../src/api/github/content/properties';
 import {
   addComment,
   deleteComment,
@@ -9,6 +10,10 @@ import {
   fetchConversation,
   fetchNewestComments,
 } from '../../src/api/github/conversation/conversation';
+import {
+  fetchReactions,
+  updateReaction,
+} from '../../src/api/github/conversation/reactions';
 import {commentsOf, groupComments} from '../../src/domain/conversation/threads';
 import {setUpScratch} from './support/scratch';
 
@@ -77,4 +82,31 @@ test('the viewer can be mentioned', async () => {
     query: viewer.login,
   });
   expect(found.map(({value}) => value)).toContain(viewer.login);
+});
+
+test.each(['addIssue', 'addPullRequest'])(
+  'after %s, a closing is an event',
+  async maker => {
+    const content = await scratch[maker]();
+    await sendClosing(scratch.github, content);
+    expect((await read(content)).events).toContainEqual(
+      expect.objectContaining({type: 'closed', actor: scratch.viewer.login}),
+    );
+  },
+);
+
+test('a reaction is added once however often it is sent, and removed', async () => {
+  const {github} = scratch;
+  const subjectId = (await scratch.addIssue()).id;
+  const send = isOwn =>
+    updateReaction(github, {subjectId, content: 'EYES'}, isOwn);
+  await send(true);
+  expect((await send(true)).groups).toEqual([
+    {kind: 'EYES', count: 1, isOwn: true},
+  ]);
+
+  await send(false);
+  expect(
+    (await fetchReactions(github, [subjectId])).get(subjectId).groups,
+  ).toEqual([]);
 });

@@ -31,6 +31,7 @@ import {
   close,
   deleteIssue,
   edit,
+  mentionInCommit,
   reopen,
   setBlocker,
   setParent,
@@ -46,6 +47,7 @@ import {
   deleteProject,
 } from './world/projects';
 import * as pulls from './world/pulls';
+import {addReaction} from './world/reactions';
 import * as statusUpdates from './world/statusUpdates';
 import {fieldValue, setValue} from './world/values';
 import type {World} from './world/world';
@@ -85,6 +87,8 @@ const ON_WORLD = {
   reopen,
   setParent,
   setBlocker,
+  mentionInCommit,
+  addReaction,
   deleteIssue,
   ...pulls,
   addCheckRun,

@@ -143,6 +143,9 @@ export const roleToChange = (
 export const roleToClose = (caller: Caller, issuable: Issuable) =>
   roleToChange(caller, issuable, 'TRIAGE');
 
+export const roleToReact = ({locked}: Issuable): Role =>
+  locked ? 'WRITE' : 'READ';
+
 /** Throws unless the caller may write here in this role. */
 export function demand(
   caller: Caller,

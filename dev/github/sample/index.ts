@@ -1,6 +1,7 @@
 import {addAssignableBot} from '../world/accounts';
 import type {World} from '../world/world';
 import {addAccounts} from './accounts';
+import {addActivity} from './activity';
 import {addConversations, addLongReads} from './conversations';
 import {addLargeProject} from './generated';
 import {addHistory} from './history';
@@ -21,6 +22,7 @@ export function addSampleWorkspace(
   addConversations(world);
   addOrbitProjects(world);
   addPersonalProjects(world);
+  addActivity(world);
   if (history) {
     addHistory(world);
     addTeamWeek(world);

@@ -46,3 +46,25 @@ export function recordEvent(
     world.create<TimelineEvent>(type, {issuable, actor, ...details}),
   );
 }
+
+/** Records how the assignees and labels differ from what they were. */
+export function recordListEvents(
+  world: World,
+  issuable: Issuable,
+  actor: Actor,
+  before: Pick<Issuable, 'assignees' | 'labels'>,
+) {
+  const record = (
+    type: EventType,
+    key: string,
+    all: object[],
+    except: object[],
+  ) =>
+    all
+      .filter(one => !except.includes(one))
+      .forEach(one => recordEvent(world, issuable, type, actor, {[key]: one}));
+  record('AssignedEvent', 'assignee', issuable.assignees, before.assignees);
+  record('UnassignedEvent', 'assignee', before.assignees, issuable.assignees);
+  record('LabeledEvent', 'label', issuable.labels, before.labels);
+  record('UnlabeledEvent', 'label', before.labels, issuable.labels);
+}

@@ -217,6 +217,19 @@ export function setBlocker(
   blocker.blocking = changed(blocker.blocking, issue);
 }
 
+export function mentionInCommit(
+  world: World,
+  ref: Ref<Issuable>,
+  oid: string,
+  by: Ref<Actor>,
+) {
+  const issuable = find.issuable(world, ref);
+  const url = `${world.origin}/${issuable.repository.nameWithOwner}/commit/${oid}`;
+  recordEvent(world, issuable, 'ReferencedEvent', find.actor(world, by), {
+    commit: {oid, url},
+  });
+}
+
 export function deleteIssue(world: World, ref: Ref<Issue>) {
   const issue = find.issue(world, ref);
   issue.items.forEach(item => removeItem(world, item));

@@ -29,6 +29,21 @@ function link(world: World, pull: PullRequest, issue: Issue) {
   world.announce('Pull request linked to issue', issue.items);
 }
 
+function recordHeadCommit(world: World, pull: PullRequest) {
+  const {author, headRefOid: oid} = pull;
+  recordEvent(world, pull, 'PullRequestCommit', author, {
+    commit: {
+      pull,
+      oid,
+      committedDate: world.now(),
+      author: {
+        name: author?.login ?? null,
+        user: author?.__typename === 'User' ? author : null,
+      },
+    },
+  });
+}
+
 export function addPullRequest(
   world: World,
   within: Ref<Repository>,
@@ -60,6 +75,7 @@ export function addPullRequest(
     files: (seed.files ?? []).map(changedFile),
   });
   fileIssuable(world, pull);
+  recordHeadCommit(world, pull);
   for (const ref of seed.closes ?? []) {
     const issue = find.issue(world, ref);
     link(world, pull, issue);
@@ -123,6 +139,10 @@ export function pushCommit(
     oids: [...(isForced ? [] : pull.oids), headRefOid],
     files: files?.map(changedFile) ?? pull.files,
   });
+  recordHeadCommit(world, pull);
+  if (isForced) {
+    recordEvent(world, pull, 'HeadRefForcePushedEvent', pull.author);
+  }
   return headRefOid;
 }
 

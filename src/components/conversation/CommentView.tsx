@@ -12,6 +12,7 @@ import {useAccount} from '../../stores/scope';
 import {Avatar, Badge, Fact, Text, useNow} from '../common';
 import {Disclosure, Markdown} from '../markdown';
 import {CommentMenu} from './CommentMenu';
+import {ReactButton, ReactionChips} from './Reactions';
 import {VERDICT_STYLES} from './verdictStyles';
 
 interface CommentProps {
@@ -61,13 +62,22 @@ function CommentBody({comment, contentId, repository}: CommentProps) {
 
 export const CommentView = memo(function CommentCard(props: CommentProps) {
   const {comment, contentId} = props;
-  const {hiddenAs} = comment;
+  const {id, author, hiddenAs, isPending, reactions} = comment;
+  const reacting = reactions &&
+    comment.body !== '' &&
+    !hiddenAs &&
+    !isPending && {subject: {contentId, subjectId: id}, reactions};
   return (
     <View role="article">
       <View className="flex-row items-center gap-2 pl-3.5 pr-1">
-        <Avatar person={comment.author} size={22} />
+        <Avatar person={author} size={22} />
         <Byline comment={comment} />
-        <CommentMenu comment={comment} contentId={contentId} />
+        <View className="flex-row">
+          {reacting && (
+            <ReactButton {...reacting} label={`React to ${loginOf(author)}`} />
+          )}
+          <CommentMenu comment={comment} contentId={contentId} />
+        </View>
       </View>
       {comment.body ? (
         <View className="px-3.5 pb-3">
@@ -80,6 +90,9 @@ export const CommentView = memo(function CommentCard(props: CommentProps) {
           )}
         </View>
       ) : null}
+      {reacting && (
+        <ReactionChips {...reacting} className="-mt-2 px-3.5 pb-2" />
+      )}
     </View>
   );
 });

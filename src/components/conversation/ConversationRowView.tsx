@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import type {Content} from '../../domain/content';
 import {commentsOf} from '../../domain/conversation/threads';
+import {countOf} from '../../domain/text';
 import {conversation} from '../../stores/conversation/conversation';
 import {useIsOnline} from '../../stores/deviceStore';
 import {loaderOf} from '../../stores/resource';
@@ -9,6 +10,7 @@ import {CardSlice, FailureNotice, SectionLabel, Spinner, Text} from '../common';
 import {ThreadView} from '../review/threads';
 import {CommentView} from './CommentView';
 import type {ConversationRow} from './conversationRows';
+import {EventView} from './EventView';
 
 interface RowProps<Row = ConversationRow> {
   row: Row;
@@ -49,10 +51,21 @@ export function ConversationRowView({row, content}: RowProps) {
   switch (row.type) {
     case 'conversationLabel':
       return (
-        <SectionLabel>
-          {row.count ? `Conversation · ${row.count}` : 'Conversation'}
-        </SectionLabel>
+        <>
+          <SectionLabel>
+            {row.count
+              ? `Activity · ${countOf(row.count, 'comment')}`
+              : 'Activity'}
+          </SectionLabel>
+          {row.hasEarlierEvents && (
+            <Text size="caption" tone="ink-faint" className="px-0.5 pb-2">
+              All comments show, with the newest 100 events.
+            </Text>
+          )}
+        </>
       );
+    case 'event':
+      return <EventView event={row.event} />;
     case 'comment':
       return (
         <CardSlice

@@ -1,12 +1,17 @@
 import {useCallback, useMemo} from 'react';
 import type {Content} from '../../domain/content';
+import type {ActivityEvent} from '../../domain/conversation/activity';
 import {conversation} from '../../stores/conversation/conversation';
+import {useFreshActivity} from '../../stores/conversation/useFreshActivity';
 import {useResource} from '../../stores/resource';
 import {reviewSummary} from '../../stores/review/review';
 import {conversationRows} from './conversationRows';
 
 /** The rows under an issue or pull request. Drafts have none. */
-export function useConversation(content: Content | undefined) {
+export function useConversation(
+  content: Content | undefined,
+  statusEvents?: ActivityEvent[],
+) {
   const id = content?.kind === 'draft' ? undefined : content?.id;
   const {
     data,
@@ -18,9 +23,10 @@ export function useConversation(content: Content | undefined) {
     reviewSummary,
     content?.kind === 'pull_request' ? id : undefined,
   );
+  useFreshActivity(id ? content : undefined);
   const rows = useMemo(
-    () => (id ? conversationRows(data, failure ?? notice) : []),
-    [id, data, failure, notice],
+    () => (id ? conversationRows(data, failure ?? notice, statusEvents) : []),
+    [id, data, failure, notice, statusEvents],
   );
   const refresh = useCallback(() => {
     refreshComments();

@@ -1,3 +1,4 @@
+import type {Reactions} from '../conversation/reactions';
 import type {FieldValue, OptionColor, ProjectField} from '../project';
 import type {Label, Milestone, Person, StateReason} from '.';
 
@@ -19,6 +20,8 @@ export interface Detail {
   /** Missing for a deleted account. */
   author?: Omit<Person, 'id'>;
   createdAt: string;
+  /** A draft takes none. */
+  reactions?: Reactions;
   rights: Partial<Record<Right, boolean>>;
   isRepositoryArchived: boolean;
   /** Only an organization's issues have types. */

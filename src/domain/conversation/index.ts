@@ -1,5 +1,7 @@
 import type {Person} from '../content';
 import {isSameBody} from '../content/itemText';
+import type {ActivityEvent} from './activity';
+import type {Reactions} from './reactions';
 import type {Thread} from './threads';
 
 export const VERDICTS = ['approved', 'changes_requested', 'commented'] as const;
@@ -20,6 +22,7 @@ export interface Comment {
   isOwn: boolean;
   canUpdate: boolean;
   canDelete: boolean;
+  reactions?: Reactions;
   /** Why a moderator hid it, such as "off-topic". */
   hiddenAs?: string;
   verdict?: Verdict | 'dismissed';
@@ -38,6 +41,9 @@ export interface Conversation {
   /** Comments and reviews oldest first. Line comments get their order from `threads`. */
   comments: Comment[];
   threads: Thread[];
+  /** The newest hundred, apart from status changes, which need project scope. */
+  events?: ActivityEvent[];
+  hasEarlierEvents?: boolean;
   isComplete: boolean;
   disabledReason?: ConversationLock;
 }

@@ -28,7 +28,7 @@ export const conversation = defineResource<string, Conversation>({
   },
 });
 
-const changeComments = (
+export const changeComments = (
   account: Account,
   contentId: string,
   change: (comments: Comment[]) => Comment[],

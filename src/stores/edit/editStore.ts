@@ -3,7 +3,7 @@ import {useShallow} from 'zustand/react/shallow';
 import type {Content} from '../../domain/content';
 import type {ProjectItem} from '../../domain/project';
 import {recordsOf} from '../records/recordStore';
-import {defineAccountStore, type Account} from '../scope';
+import {defineAccountStore, useAccount, type Account} from '../scope';
 import type {Step} from './step';
 
 type Steps = readonly Step[];
@@ -28,6 +28,18 @@ export const useIsPending = (
       ({target}) => target.id === id && (!aspect || target.aspect === aspect),
     ),
   );
+
+/** Whether GitHub has yet to confirm a status for one of the content's items. */
+export function useIsChangingStatus(contentId: string | undefined): boolean {
+  const account = useAccount();
+  return usePending(({steps}) =>
+    steps.some(
+      ({kind, data, target}) =>
+        target.relatedIds?.includes(contentId) &&
+        kind.isOptimistic?.(account, data),
+    ),
+  );
+}
 
 /** The item as it will be once the steps are done. */
 export const askedItem = (steps: Steps, item: ProjectItem): ProjectItem =>

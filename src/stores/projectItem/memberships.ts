@@ -6,6 +6,7 @@ import {
 } from '../../api/github/projectItem/memberships';
 import {readerWith} from '../../api/github/transport/reader';
 import type {IssueValue} from '../../domain/content/detail';
+import type {ActivityEvent} from '../../domain/conversation/activity';
 import {Failure} from '../../domain/failure';
 import {union} from '../../domain/lists';
 import type {ProjectItem} from '../../domain/project';
@@ -19,6 +20,8 @@ interface Memberships {
   itemIds: string[];
   /** The issue's own field values that none of its items carries. */
   issueValues: IssueValue[];
+  /** Read here, since they need project scope and the conversation must not. */
+  statusEvents?: ActivityEvent[];
 }
 
 type Context = FetchContext<Memberships>;
@@ -86,7 +89,7 @@ export const memberships = defineResource<string, Memberships>({
     if (!account.access.readProjects) {
       throw new Failure('missingScope');
     }
-    const listing = fetchMemberships(github, contentId);
+    const listing = fetchMemberships(github, contentId, {withEvents: true});
     const [listed, known, searched] = await Promise.all([
       listing.then(({items}) => showWithProjects(items, context)),
       knownItemsOfContent(account, contentId),
@@ -109,6 +112,7 @@ export const memberships = defineResource<string, Memberships>({
     const records = recordsOf(account);
     return {
       itemIds: union(items.map(({id}) => id)),
+      statusEvents: (await listing).statusEvents,
       issueValues: (await listing).issueValues.filter(
         value => !items.some(item => isCarriedBy(records, item, value)),
       ),

@@ -5,6 +5,7 @@ import {fieldMutations} from './fields';
 import {issuableMutations} from './issuables';
 import {itemMutations} from './items';
 import {projectMutations} from './projects';
+import {reactionMutations} from './reactions';
 import {repositoryMutations} from './repositories';
 import {statusUpdateMutations} from './statusUpdates';
 import {reviewMutations} from './reviews';
@@ -22,5 +23,6 @@ export const mutations: Mutations = {
   ...issuableMutations,
   ...blockerMutations,
   ...subIssueMutations,
+  ...reactionMutations,
   ...conversationMutations,
 };

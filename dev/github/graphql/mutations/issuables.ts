@@ -1,4 +1,4 @@
-import {changeContent} from '../../world/changes';
+import {changeContent, recordListEvents} from '../../world/changes';
 import {addIssue, close, reopen} from '../../world/issuables';
 import {addItem} from '../../world/items';
 import type {CloseReason, Issue, Role, Issuable} from '../../world/model';
@@ -35,11 +35,13 @@ function update(
     );
   demandFor(text, roleToChange(call, issuable));
   demandFor(parts, 'TRIAGE');
+  const before = {...issuable};
   changeContent(call.world, issuable, {
     ...text,
     ...parts,
     ...('body' in text && {lastEditedAt: call.world.now()}),
   });
+  recordListEvents(call.world, issuable, call.viewer, before);
   return issuable;
 }
 

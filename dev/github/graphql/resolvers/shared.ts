@@ -9,8 +9,9 @@ import type {
   Issuable,
   Writing,
 } from '../../world/model';
+import {REACTION_CONTENTS} from '../../world/reactions';
 import {grantedRole} from '../../world/roles';
-import {may, roleToChange, roleToClose} from '../access';
+import {may, roleToChange, roleToClose, roleToReact} from '../access';
 import type {Resolvers} from '../context';
 import {unresolved} from '../errors';
 
@@ -76,6 +77,20 @@ export const writingFields = <Source extends Writing & {createdAt: number}>(
     }
     return owner === author ? 'OWNER' : 'COLLABORATOR';
   },
+  // GitHub lists all eight groups, and gives an empty one no date.
+  reactionGroups: ({reactions = []}, _, {viewer}) =>
+    REACTION_CONTENTS.map(content => {
+      const group = reactions.filter(it => it.content === content);
+      const reactors = group.map(({user}) => user);
+      return {
+        content,
+        reactors,
+        createdAt: group[0]?.createdAt ?? null,
+        viewerHasReacted: reactors.includes(viewer),
+      };
+    }),
+  viewerCanReact: (source, _, call) =>
+    may(call, issuableOf(source).repository, roleToReact(issuableOf(source))),
   viewerDidAuthor: ({author}, _, {viewer}) => author === viewer,
   viewerCanUpdate: (source, _, call) =>
     may(call, issuableOf(source).repository, roleToChange(call, source)),

@@ -54,6 +54,7 @@ export interface Writing {
   author: Actor | null;
   body: string;
   lastEditedAt: number | null;
+  reactions?: {content: string; user: Actor; createdAt: number}[];
 }
 
 export interface IssuableParts extends Writing {
@@ -190,7 +191,16 @@ export interface ReviewThread
   comments: ReviewComment[];
 }
 
+export type Reactable = Issuable | Comment | Review | ReviewComment;
+
 export type EventType =
+  | 'AssignedEvent'
+  | 'UnassignedEvent'
+  | 'LabeledEvent'
+  | 'UnlabeledEvent'
+  | 'PullRequestCommit'
+  | 'HeadRefForcePushedEvent'
+  | 'ReferencedEvent'
   | 'ClosedEvent'
   | 'ReopenedEvent'
   | 'RenamedTitleEvent'

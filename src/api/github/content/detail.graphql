@@ -5,6 +5,7 @@ fragment AuthorRow on Actor {
 
 fragment IssueDetail on Issue {
   ...IssueRow
+  ...CountedReactions
   body
   bodyHTML @include(if: true)
   author {
@@ -27,6 +28,7 @@ fragment IssueDetail on Issue {
 
 fragment PullRequestDetail on PullRequest {
   ...PullRequestRow
+  ...CountedReactions
   body
   bodyHTML @include(if: true)
   author {

@@ -1,6 +1,7 @@
 import type {Content, ContentKind} from '../../../domain/content';
 import type {Detail} from '../../../domain/content/detail';
 import type {ItemText} from '../../../domain/content/itemText';
+import {toReactions} from '../conversation/reactions';
 import {confirmed, nodeOfType, nodesOfType} from '../transport/answer';
 import type {GitHubClient, Operation} from '../transport/client';
 import {nodesOf} from '../transport/paging';
@@ -61,6 +62,7 @@ const toSnapshot = (row: DetailRow): ContentSnapshot => ({
     bodyHTML: row.bodyHTML ?? '',
     author: row.author ?? undefined,
     createdAt: row.createdAt,
+    reactions: 'reactionGroups' in row ? toReactions(row) : undefined,
     rights: rightsOf(row),
     isRepositoryArchived: 'repository' in row && !!row.repository.isArchived,
     takesIssueType: 'issueType' in row && !!row.repository.isInOrganization,

@@ -13,6 +13,7 @@ fragment CommentParts on Comment {
 fragment IssueCommentParts on IssueComment {
   __typename
   ...CommentParts
+  ...CountedReactions
   url
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
@@ -22,6 +23,7 @@ fragment IssueCommentParts on IssueComment {
 fragment ReviewParts on PullRequestReview {
   __typename
   ...CommentParts
+  ...CountedReactions
   url
   viewerCanUpdate @include(if: true)
   minimizedReason
@@ -35,6 +37,7 @@ fragment ReviewParts on PullRequestReview {
 fragment LineCommentParts on PullRequestReviewComment {
   __typename
   ...CommentParts
+  ...UncountedReactions
   url
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)

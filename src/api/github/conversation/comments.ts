@@ -17,6 +17,7 @@ import {
   type LineCommentPartsFragment,
   type ReviewPartsFragment,
 } from './generated/comments';
+import {toReactions} from './reactions';
 
 type CommentFragment =
   IssueCommentPartsFragment | ReviewPartsFragment | LineCommentPartsFragment;
@@ -60,6 +61,7 @@ export const toComment = (node: CommentFragment): Comment => ({
   isOwn: node.viewerDidAuthor,
   canUpdate: node.viewerCanUpdate ?? node.viewerDidAuthor,
   hiddenAs: node.minimizedReason?.toLowerCase().replace('_', '-'),
+  reactions: toReactions(node),
   ...particularsOf(node),
 });
 

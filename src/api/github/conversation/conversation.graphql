@@ -3,13 +3,38 @@ fragment RepositoryAccess on Repository {
   viewerPermission
 }
 
-query ConversationPage($id: ID!, $first: Int!, $after: String) {
+query ConversationPage(
+  $id: ID!
+  $first: Int!
+  $after: String
+  $withEvents: Boolean!
+) {
   node(id: $id) {
     __typename
     ... on Issue {
       locked @include(if: true)
       repository {
         ...RepositoryAccess
+      }
+      events: timelineItems(
+        last: 100
+        itemTypes: [
+          ASSIGNED_EVENT
+          UNASSIGNED_EVENT
+          LABELED_EVENT
+          UNLABELED_EVENT
+          CLOSED_EVENT
+          REOPENED_EVENT
+          CROSS_REFERENCED_EVENT
+          REFERENCED_EVENT
+        ]
+      ) @include(if: $withEvents) {
+        pageInfo {
+          hasPreviousPage
+        }
+        nodes {
+          ...EventRow
+        }
       }
       comments(first: $first, after: $after) {
         pageInfo {
@@ -25,6 +50,30 @@ query ConversationPage($id: ID!, $first: Int!, $after: String) {
       locked @include(if: true)
       repository {
         ...RepositoryAccess
+      }
+      pullEvents: timelineItems(
+        last: 100
+        itemTypes: [
+          ASSIGNED_EVENT
+          UNASSIGNED_EVENT
+          LABELED_EVENT
+          UNLABELED_EVENT
+          CLOSED_EVENT
+          REOPENED_EVENT
+          CROSS_REFERENCED_EVENT
+          REFERENCED_EVENT
+          MERGED_EVENT
+          READY_FOR_REVIEW_EVENT
+          PULL_REQUEST_COMMIT
+          HEAD_REF_FORCE_PUSHED_EVENT
+        ]
+      ) @include(if: $withEvents) {
+        pageInfo {
+          hasPreviousPage
+        }
+        nodes {
+          ...EventRow
+        }
       }
       reviewThreads {
         totalCount

@@ -8,11 +8,13 @@ import {nodeOfType, nodesOfType, withoutHoles} from '../transport/answer';
 import {allPages, nodesOf} from '../transport/paging';
 import type {Reader} from '../transport/reader';
 import {COMMENTS_A_PAGE, isSubmitted, toComment} from './comments';
+import {toEvents} from './events';
 import {
   ConversationPageDocument,
   NewestCommentsDocument,
   type RepositoryAccessFragment,
 } from './generated/conversation';
+import {withReactionCounts} from './reactions';
 import {fetchThreads} from './threads';
 
 export function conversationLockOf({
@@ -34,18 +36,28 @@ export async function fetchConversation(
   id: string,
   onProgress: (soFar: Conversation) => void,
 ): Promise<Conversation> {
-  let disabledReason: ConversationLock | undefined;
+  const facts: Pick<
+    Conversation,
+    'disabledReason' | 'events' | 'hasEarlierEvents'
+  > = {};
   let hasThreads = false;
   const showSoFar = (comments: Comment[]) =>
-    onProgress({comments, threads: [], disabledReason, isComplete: false});
+    onProgress({comments, threads: [], ...facts, isComplete: false});
   const timeline = await allPages(
     async page => {
       const answer = await github.query(ConversationPageDocument, {
         id,
         ...page,
+        withEvents: !page.after,
       });
       const content = nodeOfType(answer, 'Issue', 'PullRequest');
-      disabledReason = conversationLockOf(content);
+      facts.disabledReason = conversationLockOf(content);
+      const events =
+        content.__typename === 'Issue' ? content.events : content.pullEvents;
+      if (events) {
+        facts.events = toEvents(nodesOf(events));
+        facts.hasEarlierEvents = events.pageInfo.hasPreviousPage;
+      }
       if (content.__typename === 'Issue') {
         const nodes = nodesOf(content.comments).map(toComment);
         return {...content.comments, nodes};
@@ -63,14 +75,14 @@ export async function fetchConversation(
     {pageSize: COMMENTS_A_PAGE, onProgress: showSoFar},
   );
   if (!hasThreads) {
-    return {comments: timeline, threads: [], disabledReason, isComplete: true};
+    return {comments: timeline, threads: [], ...facts, isComplete: true};
   }
   showSoFar(timeline);
   const {threads, comments} = await fetchThreads(github, id);
   return {
-    comments: [...timeline, ...comments],
+    comments: [...timeline, ...(await withReactionCounts(github, comments))],
     threads,
-    disabledReason,
+    ...facts,
     isComplete: true,
   };
 }

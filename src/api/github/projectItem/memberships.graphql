@@ -29,16 +29,39 @@ fragment IssueValues on Issue {
   }
 }
 
-query Memberships($id: ID!, $first: Int!, $after: String) {
+query Memberships(
+  $id: ID!
+  $first: Int!
+  $after: String
+  $withEvents: Boolean!
+) {
   node(id: $id) {
     __typename
     ... on Issue {
       ...IssueValues
+      statusEvents: timelineItems(
+        last: 100
+        itemTypes: [PROJECT_V2_ITEM_STATUS_CHANGED_EVENT]
+      ) @include(if: $withEvents) {
+        nodes {
+          __typename
+          ...StatusChangeRow
+        }
+      }
       projectItems(first: $first, after: $after) {
         ...MembershipPage
       }
     }
     ... on PullRequest {
+      pullStatusEvents: timelineItems(
+        last: 100
+        itemTypes: [PROJECT_V2_ITEM_STATUS_CHANGED_EVENT]
+      ) @include(if: $withEvents) {
+        nodes {
+          __typename
+          ...StatusChangeRow
+        }
+      }
       pullItems: projectItems(first: $first, after: $after) {
         ...MembershipPage
       }

@@ -1,6 +1,8 @@
 import type {Content} from '../../../domain/content';
 import type {IssueValue} from '../../../domain/content/detail';
+import type {ActivityEvent} from '../../../domain/conversation/activity';
 import type {ProjectItem} from '../../../domain/project';
+import {toStatusEvent} from '../conversation/events';
 import {optionsOf} from '../project/projectMapping';
 import {
   confirmed,
@@ -55,12 +57,31 @@ const toIssueValues = (issue: IssueValuesFragment): IssueValue[] =>
   });
 
 /** GitHub lists only the projects that belong to the repository's owner. */
-export async function fetchMemberships(github: Reader, id: string) {
+export async function fetchMemberships(
+  github: Reader,
+  id: string,
+  {withEvents = false} = {},
+) {
   let issueValues: IssueValue[] = [];
+  let statusEvents: ActivityEvent[] = [];
   const rows = await allPages(
     async page => {
-      const answer = await github.query(MembershipsDocument, {id, ...page});
+      const answer = await github.query(MembershipsDocument, {
+        id,
+        withEvents,
+        ...page,
+      });
       const node = nodeOfType(answer, 'Issue', 'PullRequest', 'DraftIssue');
+      if (node.__typename !== 'DraftIssue') {
+        const events =
+          node.__typename === 'Issue'
+            ? node.statusEvents
+            : node.pullStatusEvents;
+        statusEvents = nodesOfType(
+          nodesOf(events),
+          'ProjectV2ItemStatusChangedEvent',
+        ).map(toStatusEvent);
+      }
       switch (node.__typename) {
         case 'Issue':
           issueValues = toIssueValues(node);
@@ -73,7 +94,11 @@ export async function fetchMemberships(github: Reader, id: string) {
     },
     {pageSize: MEMBERSHIPS_A_PAGE},
   );
-  return {issueValues, items: rows.map(row => toItem(row.project.id, row, id))};
+  return {
+    issueValues,
+    statusEvents,
+    items: rows.map(row => toItem(row.project.id, row, id)),
+  };
 }
 
 /** Looks for the content in the viewer's latest personal projects, and in those given. */

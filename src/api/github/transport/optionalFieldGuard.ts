@@ -29,6 +29,7 @@ const SUBJECTS: [RegExp, string][] = [
   [/issueField/i, 'issue fields'],
   [/^issueType/, 'issue types'],
   [/^statusCheck/, 'checks'],
+  [/events$/i, 'activity'],
   [/review/i, 'reviews'],
   [/^bodyHTML|^avatarUrl/, 'images'],
   [/^views/, 'the project’s views'],

@@ -23,6 +23,7 @@ import {ReviewSection} from '../../review';
 import {Properties, PropertyChips} from '../properties';
 import {RelationRowView, SubIssueForm} from '../relations';
 import {Description} from './Description';
+import {DescriptionReactions} from './DescriptionReactions';
 import {Heading} from './Heading';
 import {TopBarActions} from './TopBarActions';
 import {useAddingSubIssues} from './useAddingSubIssues';
@@ -66,7 +67,12 @@ const DetailRowView = memo(function AnyRow({
     case 'heading':
       return <Heading content={content} />;
     case 'description':
-      return <Description content={content} />;
+      return (
+        <>
+          <Description content={content} />
+          <DescriptionReactions contentId={content.id} />
+        </>
+      );
     case 'review':
       return <ReviewSection content={content} />;
     case 'properties':

@@ -25,7 +25,7 @@ export function useItemDetail(
   const detail = useResource(contentDetail, id);
   const projects = useResource(memberships, readProjects ? id : undefined);
   const relations = useRelations(content);
-  const conversation = useConversation(content);
+  const conversation = useConversation(content, projects.data?.statusEvents);
 
   const rows = useMemo(
     () => [

@@ -69,6 +69,16 @@ export type PullRequestState =
   | 'MERGED'
   | 'OPEN';
 
+export type ReactionContent =
+  | 'CONFUSED'
+  | 'EYES'
+  | 'HEART'
+  | 'HOORAY'
+  | 'LAUGH'
+  | 'ROCKET'
+  | 'THUMBS_DOWN'
+  | 'THUMBS_UP';
+
 export type RemoveSubIssueInput = {
   clientMutationId?: string | null | undefined;
   issueId: string | number;
@@ -98,10 +108,10 @@ export type AddSubIssueMutationVariables = Exact<{
 
 
 export type AddSubIssueMutation = { change: { subject: (
-      { body: string, bodyHTML?: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+      { body: string, bodyHTML?: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, stateReason: IssueStateReason | null, viewerCanReact?: boolean, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
           { id: string, login: string, avatarUrl?: string }
           & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
-        ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+        ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null, reactionGroups: Array<{ content: ReactionContent, viewerHasReacted: boolean, reactors: { totalCount: number } }> | null }
       & { __typename: 'Issue' }
     ) | null } | null };
 
@@ -111,10 +121,10 @@ export type RemoveSubIssueMutationVariables = Exact<{
 
 
 export type RemoveSubIssueMutation = { change: { subject: (
-      { body: string, bodyHTML?: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+      { body: string, bodyHTML?: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, stateReason: IssueStateReason | null, viewerCanReact?: boolean, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
           { id: string, login: string, avatarUrl?: string }
           & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
-        ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+        ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null, reactionGroups: Array<{ content: ReactionContent, viewerHasReacted: boolean, reactors: { totalCount: number } }> | null }
       & { __typename: 'Issue' }
     ) | null } | null };
 
@@ -124,10 +134,10 @@ export type CreateSubIssueMutationVariables = Exact<{
 
 
 export type CreateSubIssueMutation = { change: { subject: (
-      { body: string, bodyHTML?: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, stateReason: IssueStateReason | null, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+      { body: string, bodyHTML?: string, viewerCanUpdate?: boolean, viewerCanClose?: boolean, viewerCanReopen?: boolean, viewerCanAssign?: boolean, viewerCanLabel?: boolean, viewerCanSetMilestone?: boolean, viewerCanSetFields?: boolean | null, viewerCanType?: boolean | null, id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, stateReason: IssueStateReason | null, viewerCanReact?: boolean, issueState: IssueState, author: { login: string, avatarUrl?: string } | null, repository: { viewerPermission: RepositoryPermission | null, isArchived?: boolean, isInOrganization?: boolean, id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
           { id: string, login: string, avatarUrl?: string }
           & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
-        ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null }
+        ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, issueType?: { name: string } | null, parent?: { id: string, number: number, title: string, repository: { nameWithOwner: string } } | null, subIssuesSummary?: { completed: number, total: number }, issueDependenciesSummary?: { blockedBy: number }, closedByPullRequestsReferences?: { totalCount: number, nodes: Array<{ id: string, number: number, state: PullRequestState, isDraft: boolean } | null> | null } | null, reactionGroups: Array<{ content: ReactionContent, viewerHasReacted: boolean, reactors: { totalCount: number } }> | null }
       & { __typename: 'Issue' }
     ) | null } | null };
 
@@ -204,6 +214,7 @@ export const AddSubIssueDocument = new TypedDocumentString(`
 }
     fragment IssueDetail on Issue {
   ...IssueRow
+  ...CountedReactions
   body
   bodyHTML @include(if: true)
   author {
@@ -289,6 +300,16 @@ fragment AssigneeRow on Actor {
   avatarUrl(size: 96) @include(if: true)
   ... on Node {
     id
+  }
+}
+fragment CountedReactions on Reactable {
+  viewerCanReact @include(if: true)
+  reactionGroups {
+    content
+    viewerHasReacted
+    reactors {
+      totalCount
+    }
   }
 }
 fragment AuthorRow on Actor {
@@ -305,6 +326,7 @@ export const RemoveSubIssueDocument = new TypedDocumentString(`
 }
     fragment IssueDetail on Issue {
   ...IssueRow
+  ...CountedReactions
   body
   bodyHTML @include(if: true)
   author {
@@ -390,6 +412,16 @@ fragment AssigneeRow on Actor {
   avatarUrl(size: 96) @include(if: true)
   ... on Node {
     id
+  }
+}
+fragment CountedReactions on Reactable {
+  viewerCanReact @include(if: true)
+  reactionGroups {
+    content
+    viewerHasReacted
+    reactors {
+      totalCount
+    }
   }
 }
 fragment AuthorRow on Actor {
@@ -406,6 +438,7 @@ export const CreateSubIssueDocument = new TypedDocumentString(`
 }
     fragment IssueDetail on Issue {
   ...IssueRow
+  ...CountedReactions
   body
   bodyHTML @include(if: true)
   author {
@@ -491,6 +524,16 @@ fragment AssigneeRow on Actor {
   avatarUrl(size: 96) @include(if: true)
   ... on Node {
     id
+  }
+}
+fragment CountedReactions on Reactable {
+  viewerCanReact @include(if: true)
+  reactionGroups {
+    content
+    viewerHasReacted
+    reactors {
+      totalCount
+    }
   }
 }
 fragment AuthorRow on Actor {

@@ -20,20 +20,30 @@ export type PullRequestReviewState =
   | 'DISMISSED'
   | 'PENDING';
 
+export type ReactionContent =
+  | 'CONFUSED'
+  | 'EYES'
+  | 'HEART'
+  | 'HOORAY'
+  | 'LAUGH'
+  | 'ROCKET'
+  | 'THUMBS_DOWN'
+  | 'THUMBS_UP';
+
 export type CommentPartsFragment = { id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl?: string } | null };
 
 export type IssueCommentPartsFragment = (
-  { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl?: string } | null }
+  { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, viewerCanReact?: boolean, author: { login: string, avatarUrl?: string } | null, reactionGroups: Array<{ content: ReactionContent, viewerHasReacted: boolean, reactors: { totalCount: number } }> | null }
   & { __typename: 'IssueComment' }
 );
 
 export type ReviewPartsFragment = (
-  { url: string, viewerCanUpdate?: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl?: string } | null }
+  { url: string, viewerCanUpdate?: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, viewerCanReact?: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl?: string } | null, reactionGroups: Array<{ content: ReactionContent, viewerHasReacted: boolean, reactors: { totalCount: number } }> | null }
   & { __typename: 'PullRequestReview' }
 );
 
 export type LineCommentPartsFragment = (
-  { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, lineCommentState: PullRequestReviewCommentState, author: { login: string, avatarUrl?: string } | null }
+  { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, viewerCanReact?: boolean, lineCommentState: PullRequestReviewCommentState, author: { login: string, avatarUrl?: string } | null, reactionGroups: Array<{ content: ReactionContent, createdAt: string | null, viewerHasReacted: boolean }> | null }
   & { __typename: 'PullRequestReviewComment' }
 );
 
@@ -59,15 +69,15 @@ export type OneCommentQuery = { node:
     | { __typename: 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' | 'UserBlockedEvent' | 'UserContentEdit' }
     | { __typename: 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl?: string } | null }
+      { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, viewerCanReact?: boolean, author: { login: string, avatarUrl?: string } | null, reactionGroups: Array<{ content: ReactionContent, viewerHasReacted: boolean, reactors: { totalCount: number } }> | null }
       & { __typename: 'IssueComment' }
     )
     | (
-      { url: string, viewerCanUpdate?: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl?: string } | null }
+      { url: string, viewerCanUpdate?: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, viewerCanReact?: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl?: string } | null, reactionGroups: Array<{ content: ReactionContent, viewerHasReacted: boolean, reactors: { totalCount: number } }> | null }
       & { __typename: 'PullRequestReview' }
     )
     | (
-      { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, lineCommentState: PullRequestReviewCommentState, author: { login: string, avatarUrl?: string } | null }
+      { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, viewerCanReact?: boolean, lineCommentState: PullRequestReviewCommentState, author: { login: string, avatarUrl?: string } | null, reactionGroups: Array<{ content: ReactionContent, createdAt: string | null, viewerHasReacted: boolean }> | null }
       & { __typename: 'PullRequestReviewComment' }
     )
    | null };
@@ -79,7 +89,7 @@ export type AddCommentMutationVariables = Exact<{
 
 
 export type AddCommentMutation = { addComment: { commentEdge: { node: (
-        { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl?: string } | null }
+        { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, viewerCanReact?: boolean, author: { login: string, avatarUrl?: string } | null, reactionGroups: Array<{ content: ReactionContent, viewerHasReacted: boolean, reactors: { totalCount: number } }> | null }
         & { __typename: 'IssueComment' }
       ) | null } | null } | null };
 
@@ -92,7 +102,7 @@ export type AddReviewMutationVariables = Exact<{
 
 
 export type AddReviewMutation = { addPullRequestReview: { pullRequestReview: (
-      { url: string, viewerCanUpdate?: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl?: string } | null }
+      { url: string, viewerCanUpdate?: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, viewerCanReact?: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl?: string } | null, reactionGroups: Array<{ content: ReactionContent, viewerHasReacted: boolean, reactors: { totalCount: number } }> | null }
       & { __typename: 'PullRequestReview' }
     ) | null } | null };
 
@@ -103,7 +113,7 @@ export type UpdateCommentMutationVariables = Exact<{
 
 
 export type UpdateCommentMutation = { update: { comment: (
-      { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl?: string } | null }
+      { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, viewerCanReact?: boolean, author: { login: string, avatarUrl?: string } | null, reactionGroups: Array<{ content: ReactionContent, viewerHasReacted: boolean, reactors: { totalCount: number } }> | null }
       & { __typename: 'IssueComment' }
     ) | null } | null };
 
@@ -114,7 +124,7 @@ export type UpdateReviewMutationVariables = Exact<{
 
 
 export type UpdateReviewMutation = { update: { comment: (
-      { url: string, viewerCanUpdate?: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl?: string } | null }
+      { url: string, viewerCanUpdate?: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, viewerCanReact?: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl?: string } | null, reactionGroups: Array<{ content: ReactionContent, viewerHasReacted: boolean, reactors: { totalCount: number } }> | null }
       & { __typename: 'PullRequestReview' }
     ) | null } | null };
 
@@ -125,7 +135,7 @@ export type UpdateLineCommentMutationVariables = Exact<{
 
 
 export type UpdateLineCommentMutation = { update: { comment: (
-      { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, lineCommentState: PullRequestReviewCommentState, author: { login: string, avatarUrl?: string } | null }
+      { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, viewerCanReact?: boolean, lineCommentState: PullRequestReviewCommentState, author: { login: string, avatarUrl?: string } | null, reactionGroups: Array<{ content: ReactionContent, createdAt: string | null, viewerHasReacted: boolean }> | null }
       & { __typename: 'PullRequestReviewComment' }
     ) | null } | null };
 
@@ -181,6 +191,7 @@ export const IssueCommentPartsFragmentDoc = new TypedDocumentString(`
     fragment IssueCommentParts on IssueComment {
   __typename
   ...CommentParts
+  ...CountedReactions
   url
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
@@ -200,11 +211,22 @@ export const IssueCommentPartsFragmentDoc = new TypedDocumentString(`
 fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
+}
+fragment CountedReactions on Reactable {
+  viewerCanReact @include(if: true)
+  reactionGroups {
+    content
+    viewerHasReacted
+    reactors {
+      totalCount
+    }
+  }
 }`, {"fragmentName":"IssueCommentParts"}) as unknown as TypedDocumentString<IssueCommentPartsFragment, unknown>;
 export const ReviewPartsFragmentDoc = new TypedDocumentString(`
     fragment ReviewParts on PullRequestReview {
   __typename
   ...CommentParts
+  ...CountedReactions
   url
   viewerCanUpdate @include(if: true)
   minimizedReason
@@ -228,11 +250,22 @@ export const ReviewPartsFragmentDoc = new TypedDocumentString(`
 fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
+}
+fragment CountedReactions on Reactable {
+  viewerCanReact @include(if: true)
+  reactionGroups {
+    content
+    viewerHasReacted
+    reactors {
+      totalCount
+    }
+  }
 }`, {"fragmentName":"ReviewParts"}) as unknown as TypedDocumentString<ReviewPartsFragment, unknown>;
 export const LineCommentPartsFragmentDoc = new TypedDocumentString(`
     fragment LineCommentParts on PullRequestReviewComment {
   __typename
   ...CommentParts
+  ...UncountedReactions
   url
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
@@ -253,6 +286,14 @@ export const LineCommentPartsFragmentDoc = new TypedDocumentString(`
 fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
+}
+fragment UncountedReactions on Reactable {
+  viewerCanReact @include(if: true)
+  reactionGroups {
+    content
+    createdAt
+    viewerHasReacted
+  }
 }`, {"fragmentName":"LineCommentParts"}) as unknown as TypedDocumentString<LineCommentPartsFragment, unknown>;
 export const OneCommentDocument = new TypedDocumentString(`
     query OneComment($id: ID!) {
@@ -277,6 +318,7 @@ export const OneCommentDocument = new TypedDocumentString(`
 fragment IssueCommentParts on IssueComment {
   __typename
   ...CommentParts
+  ...CountedReactions
   url
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
@@ -285,6 +327,7 @@ fragment IssueCommentParts on IssueComment {
 fragment ReviewParts on PullRequestReview {
   __typename
   ...CommentParts
+  ...CountedReactions
   url
   viewerCanUpdate @include(if: true)
   minimizedReason
@@ -297,6 +340,7 @@ fragment ReviewParts on PullRequestReview {
 fragment LineCommentParts on PullRequestReviewComment {
   __typename
   ...CommentParts
+  ...UncountedReactions
   url
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
@@ -306,6 +350,24 @@ fragment LineCommentParts on PullRequestReviewComment {
 fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
+}
+fragment CountedReactions on Reactable {
+  viewerCanReact @include(if: true)
+  reactionGroups {
+    content
+    viewerHasReacted
+    reactors {
+      totalCount
+    }
+  }
+}
+fragment UncountedReactions on Reactable {
+  viewerCanReact @include(if: true)
+  reactionGroups {
+    content
+    createdAt
+    viewerHasReacted
+  }
 }`) as unknown as TypedDocumentString<OneCommentQuery, OneCommentQueryVariables>;
 export const AddCommentDocument = new TypedDocumentString(`
     mutation AddComment($id: ID!, $body: String!) {
@@ -331,6 +393,7 @@ export const AddCommentDocument = new TypedDocumentString(`
 fragment IssueCommentParts on IssueComment {
   __typename
   ...CommentParts
+  ...CountedReactions
   url
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
@@ -339,6 +402,16 @@ fragment IssueCommentParts on IssueComment {
 fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
+}
+fragment CountedReactions on Reactable {
+  viewerCanReact @include(if: true)
+  reactionGroups {
+    content
+    viewerHasReacted
+    reactors {
+      totalCount
+    }
+  }
 }`) as unknown as TypedDocumentString<AddCommentMutation, AddCommentMutationVariables>;
 export const AddReviewDocument = new TypedDocumentString(`
     mutation AddReview($id: ID!, $commit: GitObjectID!, $event: PullRequestReviewEvent!, $body: String!) {
@@ -364,6 +437,7 @@ export const AddReviewDocument = new TypedDocumentString(`
 fragment ReviewParts on PullRequestReview {
   __typename
   ...CommentParts
+  ...CountedReactions
   url
   viewerCanUpdate @include(if: true)
   minimizedReason
@@ -376,6 +450,16 @@ fragment ReviewParts on PullRequestReview {
 fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
+}
+fragment CountedReactions on Reactable {
+  viewerCanReact @include(if: true)
+  reactionGroups {
+    content
+    viewerHasReacted
+    reactors {
+      totalCount
+    }
+  }
 }`) as unknown as TypedDocumentString<AddReviewMutation, AddReviewMutationVariables>;
 export const UpdateCommentDocument = new TypedDocumentString(`
     mutation UpdateComment($id: ID!, $body: String!) {
@@ -399,6 +483,7 @@ export const UpdateCommentDocument = new TypedDocumentString(`
 fragment IssueCommentParts on IssueComment {
   __typename
   ...CommentParts
+  ...CountedReactions
   url
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
@@ -407,6 +492,16 @@ fragment IssueCommentParts on IssueComment {
 fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
+}
+fragment CountedReactions on Reactable {
+  viewerCanReact @include(if: true)
+  reactionGroups {
+    content
+    viewerHasReacted
+    reactors {
+      totalCount
+    }
+  }
 }`) as unknown as TypedDocumentString<UpdateCommentMutation, UpdateCommentMutationVariables>;
 export const UpdateReviewDocument = new TypedDocumentString(`
     mutation UpdateReview($id: ID!, $body: String!) {
@@ -430,6 +525,7 @@ export const UpdateReviewDocument = new TypedDocumentString(`
 fragment ReviewParts on PullRequestReview {
   __typename
   ...CommentParts
+  ...CountedReactions
   url
   viewerCanUpdate @include(if: true)
   minimizedReason
@@ -442,6 +538,16 @@ fragment ReviewParts on PullRequestReview {
 fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
+}
+fragment CountedReactions on Reactable {
+  viewerCanReact @include(if: true)
+  reactionGroups {
+    content
+    viewerHasReacted
+    reactors {
+      totalCount
+    }
+  }
 }`) as unknown as TypedDocumentString<UpdateReviewMutation, UpdateReviewMutationVariables>;
 export const UpdateLineCommentDocument = new TypedDocumentString(`
     mutation UpdateLineComment($id: ID!, $body: String!) {
@@ -467,6 +573,7 @@ export const UpdateLineCommentDocument = new TypedDocumentString(`
 fragment LineCommentParts on PullRequestReviewComment {
   __typename
   ...CommentParts
+  ...UncountedReactions
   url
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
@@ -476,6 +583,14 @@ fragment LineCommentParts on PullRequestReviewComment {
 fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
+}
+fragment UncountedReactions on Reactable {
+  viewerCanReact @include(if: true)
+  reactionGroups {
+    content
+    createdAt
+    viewerHasReacted
+  }
 }`) as unknown as TypedDocumentString<UpdateLineCommentMutation, UpdateLineCommentMutationVariables>;
 export const DeleteCommentDocument = new TypedDocumentString(`
     mutation DeleteComment($id: ID!) {

@@ -3,12 +3,28 @@ type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
 import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+export type IssueStateReason =
+  | 'COMPLETED'
+  | 'DUPLICATE'
+  | 'NOT_PLANNED'
+  | 'REOPENED';
+
 export type PullRequestReviewState =
   | 'APPROVED'
   | 'CHANGES_REQUESTED'
   | 'COMMENTED'
   | 'DISMISSED'
   | 'PENDING';
+
+export type ReactionContent =
+  | 'CONFUSED'
+  | 'EYES'
+  | 'HEART'
+  | 'HOORAY'
+  | 'LAUGH'
+  | 'ROCKET'
+  | 'THUMBS_DOWN'
+  | 'THUMBS_UP';
 
 export type RepositoryPermission =
   | 'ADMIN'
@@ -25,6 +41,7 @@ export type ConversationPageQueryVariables = Exact<{
   id: string | number;
   first: number;
   after?: string | null | undefined;
+  withEvents: boolean;
 }>;
 
 
@@ -45,24 +62,107 @@ export type ConversationPageQuery = { node:
     | { __typename: 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' | 'UserBlockedEvent' }
     | { __typename: 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { locked?: boolean, repository: { isArchived?: boolean, viewerPermission: RepositoryPermission | null }, comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
-          { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl?: string } | null }
+      { locked?: boolean, repository: { isArchived?: boolean, viewerPermission: RepositoryPermission | null }, events?: { pageInfo: { hasPreviousPage: boolean }, nodes: Array<
+          | (
+            { id: string }
+            & { __typename: 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'CommentDeletedEvent' | 'ConnectedEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'DemilestonedEvent' | 'DisconnectedEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' | 'IssueTypeAddedEvent' }
+          )
+          | (
+            { id: string }
+            & { __typename: 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RenamedTitleEvent' | 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'TransferredEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' }
+          )
+          | (
+            { id: string }
+            & { __typename: 'UnpinnedEvent' | 'UnsubscribedEvent' | 'UserBlockedEvent' }
+          )
+          | (
+            { id: string, createdAt: string, actor: { login: string } | null, assignee: { login: string } | null }
+            & { __typename: 'AssignedEvent' | 'UnassignedEvent' }
+          )
+          | (
+            { id: string, createdAt: string, stateReason: IssueStateReason | null, actor: { login: string } | null, duplicateOf?: { number: number, title: string, url: string } | null }
+            & { __typename: 'ClosedEvent' }
+          )
+          | (
+            { id: string, createdAt: string, actor: { login: string } | null, source: { number: number, title: string, url: string } }
+            & { __typename: 'CrossReferencedEvent' }
+          )
+          | (
+            { id: string, createdAt: string, actor: { login: string } | null, label: { name: string } }
+            & { __typename: 'LabeledEvent' | 'UnlabeledEvent' }
+          )
+          | (
+            { id: string, createdAt: string, actor: { login: string } | null, mention: { abbreviatedOid: string, url: string } | null }
+            & { __typename: 'ReferencedEvent' }
+          )
+          | (
+            { id: string, createdAt: string, actor: { login: string } | null }
+            & { __typename: 'ReopenedEvent' }
+          )
+         | null> | null }, comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
+          { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, viewerCanReact?: boolean, author: { login: string, avatarUrl?: string } | null, reactionGroups: Array<{ content: ReactionContent, viewerHasReacted: boolean, reactors: { totalCount: number } }> | null }
           & { __typename: 'IssueComment' }
         ) | null> | null } }
       & { __typename: 'Issue' }
     )
     | (
-      { locked?: boolean, repository: { isArchived?: boolean, viewerPermission: RepositoryPermission | null }, reviewThreads: { totalCount: number }, timelineItems: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<
+      { locked?: boolean, repository: { isArchived?: boolean, viewerPermission: RepositoryPermission | null }, pullEvents?: { pageInfo: { hasPreviousPage: boolean }, nodes: Array<
+          | (
+            { id: string }
+            & { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'CommentDeletedEvent' | 'ConnectedEvent' | 'ConvertToDraftEvent' }
+          )
+          | (
+            { id: string }
+            & { __typename: 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'DemilestonedEvent' | 'DeployedEvent' | 'DeploymentEnvironmentChangedEvent' | 'DisconnectedEvent' | 'HeadRefDeletedEvent' | 'HeadRefRestoredEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' | 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' }
+          )
+          | (
+            { id: string }
+            & { __typename: 'MentionedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'PullRequestCommitCommentThread' | 'PullRequestReview' | 'PullRequestReviewThread' | 'RemovedFromMergeQueueEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RemovedFromStackEvent' | 'RenamedTitleEvent' | 'ReviewDismissedEvent' | 'ReviewRequestRemovedEvent' | 'ReviewRequestedEvent' | 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' }
+          )
+          | (
+            { id: string }
+            & { __typename: 'SubscribedEvent' | 'TransferredEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'UserBlockedEvent' }
+          )
+          | (
+            { id: string, createdAt: string, actor: { login: string } | null, assignee: { login: string } | null }
+            & { __typename: 'AssignedEvent' | 'UnassignedEvent' }
+          )
+          | (
+            { id: string, createdAt: string, stateReason: IssueStateReason | null, actor: { login: string } | null, duplicateOf?: { number: number, title: string, url: string } | null }
+            & { __typename: 'ClosedEvent' }
+          )
+          | (
+            { id: string, createdAt: string, actor: { login: string } | null, source: { number: number, title: string, url: string } }
+            & { __typename: 'CrossReferencedEvent' }
+          )
+          | (
+            { id: string, createdAt: string, actor: { login: string } | null }
+            & { __typename: 'HeadRefForcePushedEvent' | 'MergedEvent' | 'ReadyForReviewEvent' | 'ReopenedEvent' }
+          )
+          | (
+            { id: string, createdAt: string, actor: { login: string } | null, label: { name: string } }
+            & { __typename: 'LabeledEvent' | 'UnlabeledEvent' }
+          )
+          | (
+            { id: string, commit: { abbreviatedOid: string, committedDate: string, author: { name: string | null, user: { login: string } | null } | null } }
+            & { __typename: 'PullRequestCommit' }
+          )
+          | { __typename: 'PullRequestRevisionMarker' }
+          | (
+            { id: string, createdAt: string, actor: { login: string } | null, mention: { abbreviatedOid: string, url: string } | null }
+            & { __typename: 'ReferencedEvent' }
+          )
+         | null> | null }, reviewThreads: { totalCount: number }, timelineItems: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<
           | { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'AssignedEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'ClosedEvent' | 'CommentDeletedEvent' }
           | { __typename: 'ConnectedEvent' | 'ConvertToDraftEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DeployedEvent' | 'DeploymentEnvironmentChangedEvent' | 'DisconnectedEvent' | 'HeadRefDeletedEvent' | 'HeadRefForcePushedEvent' | 'HeadRefRestoredEvent' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' | 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' }
           | { __typename: 'IssueTypeRemovedEvent' | 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MergedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'PullRequestCommit' | 'PullRequestCommitCommentThread' | 'PullRequestReviewThread' | 'PullRequestRevisionMarker' | 'ReadyForReviewEvent' | 'ReferencedEvent' | 'RemovedFromMergeQueueEvent' | 'RemovedFromProjectEvent' }
           | { __typename: 'RemovedFromProjectV2Event' | 'RemovedFromStackEvent' | 'RenamedTitleEvent' | 'ReopenedEvent' | 'ReviewDismissedEvent' | 'ReviewRequestRemovedEvent' | 'ReviewRequestedEvent' | 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'TransferredEvent' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'UserBlockedEvent' }
           | (
-            { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl?: string } | null }
+            { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, viewerCanReact?: boolean, author: { login: string, avatarUrl?: string } | null, reactionGroups: Array<{ content: ReactionContent, viewerHasReacted: boolean, reactors: { totalCount: number } }> | null }
             & { __typename: 'IssueComment' }
           )
           | (
-            { url: string, viewerCanUpdate?: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl?: string } | null }
+            { url: string, viewerCanUpdate?: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, viewerCanReact?: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl?: string } | null, reactionGroups: Array<{ content: ReactionContent, viewerHasReacted: boolean, reactors: { totalCount: number } }> | null }
             & { __typename: 'PullRequestReview' }
           )
          | null> | null } }
@@ -93,17 +193,17 @@ export type NewestCommentsQuery = { node:
     | { __typename: 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
       { comments: { nodes: Array<(
-          { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl?: string } | null }
+          { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, viewerCanReact?: boolean, author: { login: string, avatarUrl?: string } | null, reactionGroups: Array<{ content: ReactionContent, viewerHasReacted: boolean, reactors: { totalCount: number } }> | null }
           & { __typename: 'IssueComment' }
         ) | null> | null } }
       & { __typename: 'Issue' }
     )
     | (
       { comments: { nodes: Array<(
-          { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, author: { login: string, avatarUrl?: string } | null }
+          { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, viewerCanReact?: boolean, author: { login: string, avatarUrl?: string } | null, reactionGroups: Array<{ content: ReactionContent, viewerHasReacted: boolean, reactors: { totalCount: number } }> | null }
           & { __typename: 'IssueComment' }
         ) | null> | null }, reviews: { nodes: Array<(
-          { url: string, viewerCanUpdate?: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl?: string } | null }
+          { url: string, viewerCanUpdate?: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, viewerCanReact?: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl?: string } | null, reactionGroups: Array<{ content: ReactionContent, viewerHasReacted: boolean, reactors: { totalCount: number } }> | null }
           & { __typename: 'PullRequestReview' }
         ) | null> | null } | null }
       & { __typename: 'PullRequest' }
@@ -135,13 +235,24 @@ export const RepositoryAccessFragmentDoc = new TypedDocumentString(`
 }
     `, {"fragmentName":"RepositoryAccess"}) as unknown as TypedDocumentString<RepositoryAccessFragment, unknown>;
 export const ConversationPageDocument = new TypedDocumentString(`
-    query ConversationPage($id: ID!, $first: Int!, $after: String) {
+    query ConversationPage($id: ID!, $first: Int!, $after: String, $withEvents: Boolean!) {
   node(id: $id) {
     __typename
     ... on Issue {
       locked @include(if: true)
       repository {
         ...RepositoryAccess
+      }
+      events: timelineItems(
+        last: 100
+        itemTypes: [ASSIGNED_EVENT, UNASSIGNED_EVENT, LABELED_EVENT, UNLABELED_EVENT, CLOSED_EVENT, REOPENED_EVENT, CROSS_REFERENCED_EVENT, REFERENCED_EVENT]
+      ) @include(if: $withEvents) {
+        pageInfo {
+          hasPreviousPage
+        }
+        nodes {
+          ...EventRow
+        }
       }
       comments(first: $first, after: $after) {
         pageInfo {
@@ -157,6 +268,17 @@ export const ConversationPageDocument = new TypedDocumentString(`
       locked @include(if: true)
       repository {
         ...RepositoryAccess
+      }
+      pullEvents: timelineItems(
+        last: 100
+        itemTypes: [ASSIGNED_EVENT, UNASSIGNED_EVENT, LABELED_EVENT, UNLABELED_EVENT, CLOSED_EVENT, REOPENED_EVENT, CROSS_REFERENCED_EVENT, REFERENCED_EVENT, MERGED_EVENT, READY_FOR_REVIEW_EVENT, PULL_REQUEST_COMMIT, HEAD_REF_FORCE_PUSHED_EVENT]
+      ) @include(if: $withEvents) {
+        pageInfo {
+          hasPreviousPage
+        }
+        nodes {
+          ...EventRow
+        }
       }
       reviewThreads {
         totalCount
@@ -183,9 +305,133 @@ export const ConversationPageDocument = new TypedDocumentString(`
   isArchived @include(if: true)
   viewerPermission
 }
+fragment EventRow on PullRequestTimelineItems {
+  __typename
+  ... on Node {
+    id
+  }
+  ... on AssignedEvent {
+    createdAt
+    actor {
+      login
+    }
+    assignee {
+      ... on Actor {
+        login
+      }
+    }
+  }
+  ... on UnassignedEvent {
+    createdAt
+    actor {
+      login
+    }
+    assignee {
+      ... on Actor {
+        login
+      }
+    }
+  }
+  ... on LabeledEvent {
+    createdAt
+    actor {
+      login
+    }
+    label {
+      name
+    }
+  }
+  ... on UnlabeledEvent {
+    createdAt
+    actor {
+      login
+    }
+    label {
+      name
+    }
+  }
+  ... on ClosedEvent {
+    createdAt
+    actor {
+      login
+    }
+    stateReason
+    duplicateOf @include(if: true) {
+      ...EventTarget
+    }
+  }
+  ... on ReopenedEvent {
+    createdAt
+    actor {
+      login
+    }
+  }
+  ... on CrossReferencedEvent {
+    createdAt
+    actor {
+      login
+    }
+    source {
+      ...EventTarget
+    }
+  }
+  ... on ReferencedEvent {
+    createdAt
+    actor {
+      login
+    }
+    mention: commit {
+      abbreviatedOid
+      url
+    }
+  }
+  ... on MergedEvent {
+    createdAt
+    actor {
+      login
+    }
+  }
+  ... on ReadyForReviewEvent {
+    createdAt
+    actor {
+      login
+    }
+  }
+  ... on HeadRefForcePushedEvent {
+    createdAt
+    actor {
+      login
+    }
+  }
+  ... on PullRequestCommit {
+    commit {
+      abbreviatedOid
+      committedDate
+      author {
+        name
+        user {
+          login
+        }
+      }
+    }
+  }
+}
+fragment EventTarget on ReferencedSubject {
+  ... on Issue {
+    number
+    title
+    url
+  }
+  ... on PullRequest {
+    number
+    title
+    url
+  }
+}
 fragment IssueCommentParts on IssueComment {
   __typename
   ...CommentParts
+  ...CountedReactions
   url
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
@@ -206,9 +452,20 @@ fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
 }
+fragment CountedReactions on Reactable {
+  viewerCanReact @include(if: true)
+  reactionGroups {
+    content
+    viewerHasReacted
+    reactors {
+      totalCount
+    }
+  }
+}
 fragment ReviewParts on PullRequestReview {
   __typename
   ...CommentParts
+  ...CountedReactions
   url
   viewerCanUpdate @include(if: true)
   minimizedReason
@@ -246,6 +503,7 @@ export const NewestCommentsDocument = new TypedDocumentString(`
     fragment IssueCommentParts on IssueComment {
   __typename
   ...CommentParts
+  ...CountedReactions
   url
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
@@ -266,9 +524,20 @@ fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
 }
+fragment CountedReactions on Reactable {
+  viewerCanReact @include(if: true)
+  reactionGroups {
+    content
+    viewerHasReacted
+    reactors {
+      totalCount
+    }
+  }
+}
 fragment ReviewParts on PullRequestReview {
   __typename
   ...CommentParts
+  ...CountedReactions
   url
   viewerCanUpdate @include(if: true)
   minimizedReason

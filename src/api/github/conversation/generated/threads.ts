@@ -11,15 +11,25 @@ export type PullRequestReviewCommentState =
   | 'PENDING'
   | 'SUBMITTED';
 
+export type ReactionContent =
+  | 'CONFUSED'
+  | 'EYES'
+  | 'HEART'
+  | 'HOORAY'
+  | 'LAUGH'
+  | 'ROCKET'
+  | 'THUMBS_DOWN'
+  | 'THUMBS_UP';
+
 export type LineCommentPageFragment = { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
-    { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, lineCommentState: PullRequestReviewCommentState, author: { login: string, avatarUrl?: string } | null }
+    { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, viewerCanReact?: boolean, lineCommentState: PullRequestReviewCommentState, author: { login: string, avatarUrl?: string } | null, reactionGroups: Array<{ content: ReactionContent, createdAt: string | null, viewerHasReacted: boolean }> | null }
     & { __typename: 'PullRequestReviewComment' }
   ) | null> | null };
 
 export type ThreadResolutionFragment = { isResolved: boolean, viewerCanResolve: boolean, viewerCanUnresolve: boolean };
 
 export type ThreadRowFragment = { id: string, path: string, diffSide: DiffSide, startDiffSide: DiffSide | null, line: number | null, originalLine: number | null, originalStartLine: number | null, isOutdated: boolean, viewerCanReply: boolean, isResolved: boolean, viewerCanResolve: boolean, viewerCanUnresolve: boolean, opening: { nodes: Array<{ diffHunk: string, originalCommit: { oid: string } | null, pullRequestReview: { id: string } | null } | null> | null }, comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
-      { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, lineCommentState: PullRequestReviewCommentState, author: { login: string, avatarUrl?: string } | null }
+      { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, viewerCanReact?: boolean, lineCommentState: PullRequestReviewCommentState, author: { login: string, avatarUrl?: string } | null, reactionGroups: Array<{ content: ReactionContent, createdAt: string | null, viewerHasReacted: boolean }> | null }
       & { __typename: 'PullRequestReviewComment' }
     ) | null> | null } };
 
@@ -48,7 +58,7 @@ export type ThreadsPageQuery = { node:
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
       { reviewThreads: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, path: string, diffSide: DiffSide, startDiffSide: DiffSide | null, line: number | null, originalLine: number | null, originalStartLine: number | null, isOutdated: boolean, viewerCanReply: boolean, isResolved: boolean, viewerCanResolve: boolean, viewerCanUnresolve: boolean, opening: { nodes: Array<{ diffHunk: string, originalCommit: { oid: string } | null, pullRequestReview: { id: string } | null } | null> | null }, comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
-              { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, lineCommentState: PullRequestReviewCommentState, author: { login: string, avatarUrl?: string } | null }
+              { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, viewerCanReact?: boolean, lineCommentState: PullRequestReviewCommentState, author: { login: string, avatarUrl?: string } | null, reactionGroups: Array<{ content: ReactionContent, createdAt: string | null, viewerHasReacted: boolean }> | null }
               & { __typename: 'PullRequestReviewComment' }
             ) | null> | null } } | null> | null } }
       & { __typename: 'PullRequest' }
@@ -80,7 +90,7 @@ export type ThreadCommentsPageQuery = { node:
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
       { comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
-          { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, lineCommentState: PullRequestReviewCommentState, author: { login: string, avatarUrl?: string } | null }
+          { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, viewerCanReact?: boolean, lineCommentState: PullRequestReviewCommentState, author: { login: string, avatarUrl?: string } | null, reactionGroups: Array<{ content: ReactionContent, createdAt: string | null, viewerHasReacted: boolean }> | null }
           & { __typename: 'PullRequestReviewComment' }
         ) | null> | null } }
       & { __typename: 'PullRequestReviewThread' }
@@ -110,7 +120,7 @@ export type OneThreadQuery = { node:
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
       { id: string, path: string, diffSide: DiffSide, startDiffSide: DiffSide | null, line: number | null, originalLine: number | null, originalStartLine: number | null, isOutdated: boolean, viewerCanReply: boolean, isResolved: boolean, viewerCanResolve: boolean, viewerCanUnresolve: boolean, opening: { nodes: Array<{ diffHunk: string, originalCommit: { oid: string } | null, pullRequestReview: { id: string } | null } | null> | null }, comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<(
-          { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, lineCommentState: PullRequestReviewCommentState, author: { login: string, avatarUrl?: string } | null }
+          { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, viewerCanReact?: boolean, lineCommentState: PullRequestReviewCommentState, author: { login: string, avatarUrl?: string } | null, reactionGroups: Array<{ content: ReactionContent, createdAt: string | null, viewerHasReacted: boolean }> | null }
           & { __typename: 'PullRequestReviewComment' }
         ) | null> | null } }
       & { __typename: 'PullRequestReviewThread' }
@@ -124,7 +134,7 @@ export type AddReplyMutationVariables = Exact<{
 
 
 export type AddReplyMutation = { addPullRequestReviewThreadReply: { comment: (
-      { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, lineCommentState: PullRequestReviewCommentState, author: { login: string, avatarUrl?: string } | null }
+      { url: string, viewerCanUpdate?: boolean, viewerCanDelete?: boolean, minimizedReason: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, viewerCanReact?: boolean, lineCommentState: PullRequestReviewCommentState, author: { login: string, avatarUrl?: string } | null, reactionGroups: Array<{ content: ReactionContent, createdAt: string | null, viewerHasReacted: boolean }> | null }
       & { __typename: 'PullRequestReviewComment' }
     ) | null } | null };
 
@@ -180,6 +190,7 @@ export const LineCommentPageFragmentDoc = new TypedDocumentString(`
     fragment LineCommentParts on PullRequestReviewComment {
   __typename
   ...CommentParts
+  ...UncountedReactions
   url
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
@@ -200,6 +211,14 @@ fragment CommentParts on Comment {
 fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
+}
+fragment UncountedReactions on Reactable {
+  viewerCanReact @include(if: true)
+  reactionGroups {
+    content
+    createdAt
+    viewerHasReacted
+  }
 }`, {"fragmentName":"LineCommentPage"}) as unknown as TypedDocumentString<LineCommentPageFragment, unknown>;
 export const ThreadRowFragmentDoc = new TypedDocumentString(`
     fragment ThreadRow on PullRequestReviewThread {
@@ -245,6 +264,7 @@ fragment ThreadResolution on PullRequestReviewThread {
 fragment LineCommentParts on PullRequestReviewComment {
   __typename
   ...CommentParts
+  ...UncountedReactions
   url
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
@@ -265,6 +285,14 @@ fragment CommentParts on Comment {
 fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
+}
+fragment UncountedReactions on Reactable {
+  viewerCanReact @include(if: true)
+  reactionGroups {
+    content
+    createdAt
+    viewerHasReacted
+  }
 }`, {"fragmentName":"ThreadRow"}) as unknown as TypedDocumentString<ThreadRowFragment, unknown>;
 export const ThreadsPageDocument = new TypedDocumentString(`
     query ThreadsPage($id: ID!, $first: Int!, $after: String) {
@@ -326,6 +354,7 @@ fragment ThreadRow on PullRequestReviewThread {
 fragment LineCommentParts on PullRequestReviewComment {
   __typename
   ...CommentParts
+  ...UncountedReactions
   url
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
@@ -346,6 +375,14 @@ fragment CommentParts on Comment {
 fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
+}
+fragment UncountedReactions on Reactable {
+  viewerCanReact @include(if: true)
+  reactionGroups {
+    content
+    createdAt
+    viewerHasReacted
+  }
 }`) as unknown as TypedDocumentString<ThreadsPageQuery, ThreadsPageQueryVariables>;
 export const ThreadCommentsPageDocument = new TypedDocumentString(`
     query ThreadCommentsPage($id: ID!, $first: Int!, $after: String) {
@@ -370,6 +407,7 @@ export const ThreadCommentsPageDocument = new TypedDocumentString(`
 fragment LineCommentParts on PullRequestReviewComment {
   __typename
   ...CommentParts
+  ...UncountedReactions
   url
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
@@ -390,6 +428,14 @@ fragment CommentParts on Comment {
 fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
+}
+fragment UncountedReactions on Reactable {
+  viewerCanReact @include(if: true)
+  reactionGroups {
+    content
+    createdAt
+    viewerHasReacted
+  }
 }`) as unknown as TypedDocumentString<ThreadCommentsPageQuery, ThreadCommentsPageQueryVariables>;
 export const OneThreadDocument = new TypedDocumentString(`
     query OneThread($id: ID!) {
@@ -441,6 +487,7 @@ fragment ThreadRow on PullRequestReviewThread {
 fragment LineCommentParts on PullRequestReviewComment {
   __typename
   ...CommentParts
+  ...UncountedReactions
   url
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
@@ -461,6 +508,14 @@ fragment CommentParts on Comment {
 fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
+}
+fragment UncountedReactions on Reactable {
+  viewerCanReact @include(if: true)
+  reactionGroups {
+    content
+    createdAt
+    viewerHasReacted
+  }
 }`) as unknown as TypedDocumentString<OneThreadQuery, OneThreadQueryVariables>;
 export const AddReplyDocument = new TypedDocumentString(`
     mutation AddReply($id: ID!, $body: String!) {
@@ -475,6 +530,7 @@ export const AddReplyDocument = new TypedDocumentString(`
     fragment LineCommentParts on PullRequestReviewComment {
   __typename
   ...CommentParts
+  ...UncountedReactions
   url
   viewerCanUpdate @include(if: true)
   viewerCanDelete @include(if: true)
@@ -495,6 +551,14 @@ fragment CommentParts on Comment {
 fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
+}
+fragment UncountedReactions on Reactable {
+  viewerCanReact @include(if: true)
+  reactionGroups {
+    content
+    createdAt
+    viewerHasReacted
+  }
 }`) as unknown as TypedDocumentString<AddReplyMutation, AddReplyMutationVariables>;
 export const ResolveThreadDocument = new TypedDocumentString(`
     mutation ResolveThread($id: ID!) {

@@ -203,6 +203,7 @@ export type MembershipsQueryVariables = Exact<{
   id: string | number;
   first: number;
   after?: string | null | undefined;
+  withEvents: boolean;
 }>;
 
 
@@ -278,7 +279,15 @@ export type MembershipsQuery = { node:
       & { __typename: 'DraftIssue' }
     )
     | (
-      { id: string, projectItems: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, fullDatabaseId?: string | null, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
+      { id: string, statusEvents?: { nodes: Array<
+          | { __typename: 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AssignedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'ClosedEvent' | 'CommentDeletedEvent' | 'ConnectedEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DisconnectedEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' }
+          | { __typename: 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' | 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ReferencedEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RenamedTitleEvent' | 'ReopenedEvent' | 'SubIssueAddedEvent' }
+          | { __typename: 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'TransferredEvent' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'UserBlockedEvent' }
+          | (
+            { id: string, createdAt: string, previousStatus: string, status: string, actor: { login: string } | null, project: { title: string } | null }
+            & { __typename: 'ProjectV2ItemStatusChangedEvent' }
+          )
+         | null> | null }, projectItems: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, fullDatabaseId?: string | null, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
               | (
                 { date: string | null, field: { id: string } }
                 & { __typename: 'ProjectV2ItemFieldDateValue' }
@@ -419,7 +428,16 @@ export type MembershipsQuery = { node:
       & { __typename: 'Issue' }
     )
     | (
-      { pullItems: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, fullDatabaseId?: string | null, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
+      { pullStatusEvents?: { nodes: Array<
+          | { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'AssignedEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'ClosedEvent' | 'CommentDeletedEvent' }
+          | { __typename: 'ConnectedEvent' | 'ConvertToDraftEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DeployedEvent' | 'DeploymentEnvironmentChangedEvent' | 'DisconnectedEvent' | 'HeadRefDeletedEvent' | 'HeadRefForcePushedEvent' | 'HeadRefRestoredEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' | 'IssueTypeAddedEvent' }
+          | { __typename: 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MergedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'PullRequestCommit' | 'PullRequestCommitCommentThread' | 'PullRequestReview' | 'PullRequestReviewThread' | 'PullRequestRevisionMarker' | 'ReadyForReviewEvent' | 'ReferencedEvent' | 'RemovedFromMergeQueueEvent' }
+          | { __typename: 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RemovedFromStackEvent' | 'RenamedTitleEvent' | 'ReopenedEvent' | 'ReviewDismissedEvent' | 'ReviewRequestRemovedEvent' | 'ReviewRequestedEvent' | 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'TransferredEvent' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'UserBlockedEvent' }
+          | (
+            { id: string, createdAt: string, previousStatus: string, status: string, actor: { login: string } | null, project: { title: string } | null }
+            & { __typename: 'ProjectV2ItemStatusChangedEvent' }
+          )
+         | null> | null }, pullItems: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, fullDatabaseId?: string | null, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, project: { id: string }, fieldValues: { nodes: Array<
               | (
                 { date: string | null, field: { id: string } }
                 & { __typename: 'ProjectV2ItemFieldDateValue' }
@@ -764,16 +782,34 @@ export const MatchingItemsFragmentDoc = new TypedDocumentString(`
 }
     `, {"fragmentName":"MatchingItems"}) as unknown as TypedDocumentString<MatchingItemsFragment, unknown>;
 export const MembershipsDocument = new TypedDocumentString(`
-    query Memberships($id: ID!, $first: Int!, $after: String) {
+    query Memberships($id: ID!, $first: Int!, $after: String, $withEvents: Boolean!) {
   node(id: $id) {
     __typename
     ... on Issue {
       ...IssueValues
+      statusEvents: timelineItems(
+        last: 100
+        itemTypes: [PROJECT_V2_ITEM_STATUS_CHANGED_EVENT]
+      ) @include(if: $withEvents) {
+        nodes {
+          __typename
+          ...StatusChangeRow
+        }
+      }
       projectItems(first: $first, after: $after) {
         ...MembershipPage
       }
     }
     ... on PullRequest {
+      pullStatusEvents: timelineItems(
+        last: 100
+        itemTypes: [PROJECT_V2_ITEM_STATUS_CHANGED_EVENT]
+      ) @include(if: $withEvents) {
+        nodes {
+          __typename
+          ...StatusChangeRow
+        }
+      }
       pullItems: projectItems(first: $first, after: $after) {
         ...MembershipPage
       }
@@ -902,6 +938,19 @@ fragment IssueFieldRow on IssueFields {
       name
       color
     }
+  }
+}
+fragment StatusChangeRow on ProjectV2ItemStatusChangedEvent {
+  __typename
+  id
+  createdAt
+  actor {
+    login
+  }
+  previousStatus
+  status
+  project {
+    title
   }
 }`) as unknown as TypedDocumentString<MembershipsQuery, MembershipsQueryVariables>;
 export const ForeignMembershipsDocument = new TypedDocumentString(`

@@ -56,6 +56,16 @@ export type PullRequestState =
   | 'MERGED'
   | 'OPEN';
 
+export type ReactionContent =
+  | 'CONFUSED'
+  | 'EYES'
+  | 'HEART'
+  | 'HOORAY'
+  | 'LAUGH'
+  | 'ROCKET'
+  | 'THUMBS_DOWN'
+  | 'THUMBS_UP';
+
 export type RepositoryPermission =
   | 'ADMIN'
   | 'MAINTAIN'
@@ -127,7 +137,7 @@ export type SubmitPendingReviewMutationVariables = Exact<{
 
 
 export type SubmitPendingReviewMutation = { submitPullRequestReview: { pullRequestReview: (
-      { url: string, viewerCanUpdate?: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl?: string } | null }
+      { url: string, viewerCanUpdate?: boolean, minimizedReason: string | null, state: PullRequestReviewState, submittedAt: string | null, id: string, body: string, bodyHTML?: string, createdAt: string, lastEditedAt: string | null, viewerDidAuthor: boolean, viewerCanReact?: boolean, commit: { oid: string } | null, author: { login: string, avatarUrl?: string } | null, reactionGroups: Array<{ content: ReactionContent, viewerHasReacted: boolean, reactors: { totalCount: number } }> | null }
       & { __typename: 'PullRequestReview' }
     ) | null } | null };
 
@@ -268,6 +278,7 @@ export const SubmitPendingReviewDocument = new TypedDocumentString(`
     fragment ReviewParts on PullRequestReview {
   __typename
   ...CommentParts
+  ...CountedReactions
   url
   viewerCanUpdate @include(if: true)
   minimizedReason
@@ -291,6 +302,16 @@ fragment CommentParts on Comment {
 fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
+}
+fragment CountedReactions on Reactable {
+  viewerCanReact @include(if: true)
+  reactionGroups {
+    content
+    viewerHasReacted
+    reactors {
+      totalCount
+    }
+  }
 }`) as unknown as TypedDocumentString<SubmitPendingReviewMutation, SubmitPendingReviewMutationVariables>;
 export const DeletePendingReviewDocument = new TypedDocumentString(`
     mutation DeletePendingReview($id: ID!) {

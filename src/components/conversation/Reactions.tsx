@@ -1,0 +1,115 @@
+import clsx from 'clsx';
+import {useState} from 'react';
+import {View} from 'react-native';
+import {
+  hasReacted,
+  REACTION_KINDS,
+  REACTIONS,
+  type ReactionGroup,
+  type Reactions,
+} from '../../domain/conversation/reactions';
+import {disabledText} from '../../domain/disabledReason';
+import {
+  toggleReaction,
+  type ReactionSubject,
+} from '../../stores/conversation/reactions';
+import {useIsPending} from '../../stores/edit';
+import {useDisabledReason} from '../../stores/edit/disabledReasons';
+import {useAccount} from '../../stores/scope';
+import {Chip, IconButton, Pressable, Sheet, Text} from '../common';
+
+interface ReactionsProps {
+  subject: ReactionSubject;
+  reactions: Reactions;
+}
+
+export function ReactButton({
+  subject,
+  reactions,
+  label,
+}: ReactionsProps & {label: string}) {
+  const account = useAccount();
+  const hint = disabledText(useDisabledReason());
+  const [isOpen, setIsOpen] = useState(false);
+  if (!reactions.canReact) {
+    return null;
+  }
+  return (
+    <>
+      <IconButton
+        icon="smile-plus"
+        label={label}
+        variant="plain"
+        hint={hint}
+        disabled={Boolean(hint)}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={label} onClose={() => setIsOpen(false)}>
+          <View className="flex-row flex-wrap gap-2">
+            {REACTION_KINDS.map(kind => (
+              <Pressable
+                key={kind}
+                role="checkbox"
+                aria-label={REACTIONS[kind].name}
+                aria-checked={hasReacted(reactions, kind)}
+                onPress={() => {
+                  setIsOpen(false);
+                  toggleReaction(account, subject, reactions, kind);
+                }}
+                className={clsx(
+                  'min-h-14 grow basis-1/5 items-center justify-center rounded-md border active:opacity-60',
+                  hasReacted(reactions, kind)
+                    ? 'border-brand bg-brand-tint'
+                    : 'border-line bg-card',
+                )}>
+                <Text size="title">{REACTIONS[kind].emoji}</Text>
+              </Pressable>
+            ))}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** Shows once someone has reacted so, and while the viewer's reaction is on its way. */
+function ReactionChip({
+  subject,
+  reactions,
+  kind,
+}: ReactionsProps & Pick<ReactionGroup, 'kind'>) {
+  const account = useAccount();
+  const hint = disabledText(useDisabledReason());
+  const pending = useIsPending(subject.subjectId, kind);
+  const group = reactions.groups.find(used => used.kind === kind);
+  const {emoji, name} = REACTIONS[kind];
+  return group || pending ? (
+    <Chip
+      variant="value"
+      label={emoji}
+      detail={group?.count?.toString()}
+      aria-label={group?.count ? `${name}, ${group.count}` : name}
+      selected={group?.isOwn ?? false}
+      pending={pending}
+      hint={hint}
+      disabled={Boolean(hint) || !reactions.canReact}
+      onPress={() => toggleReaction(account, subject, reactions, kind)}
+    />
+  ) : null;
+}
+
+export function ReactionChips({
+  className,
+  ...props
+}: ReactionsProps & {className?: string}) {
+  const mayShowAny =
+    useIsPending(props.subject.subjectId) || props.reactions.groups.length > 0;
+  return mayShowAny ? (
+    <View className={clsx('flex-row flex-wrap gap-x-1.5', className)}>
+      {REACTION_KINDS.map(kind => (
+        <ReactionChip key={kind} {...props} kind={kind} />
+      ))}
+    </View>
+  ) : null;
+}
