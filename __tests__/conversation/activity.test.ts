@@ -53,12 +53,16 @@ test('status changes name their project once there are two, and a workflow is ca
     );
   github.addItem('Orbit 2.0', issuable, {Status: 'Todo'});
   github.advance(2_000);
-  github.close(issuable, {by: 'ravi', reason: 'NOT_PLANNED'});
+  github.close(issuable, {
+    by: 'ravi',
+    reason: 'DUPLICATE',
+    duplicateOf: github.issue('orbit/app#398'),
+  });
   github.advance(5_000);
 
   expect(await lines()).toEqual([
     'mira moved this to Todo',
-    'ravi closed this as not planned',
+    'ravi closed this as a duplicate of #398 Tablet split view',
     'A workflow moved this from Todo to Done',
   ]);
   github.addItem('Side projects', issuable, {Status: 'Todo'});

@@ -20,7 +20,7 @@ test('an issue is split title by title, through a kill, and its parts are reorde
   }
   github.edit(issue, {body: 'Three steps.'});
   await app.signIn();
-  await detail.open(STALL_TITLE);
+  await detail.openIn('Orbit 2.0', STALL_TITLE);
   await app.button('Add sub-issue').click();
   const reply = github.hold('CreateSubIssue');
   for (const title of ['Step one', 'Step two', 'Step three']) {
@@ -31,13 +31,16 @@ test('an issue is split title by title, through a kill, and its parts are reorde
   await reply.arrived;
   await app.expectAccessible();
 
-  await app.relaunchInPlace();
+  await app.relaunch();
   reply.release();
   await detail.open(STALL_TITLE);
   await expect(app.text('Not confirmed')).toBeVisible();
   await app.button('Retry Step one').click();
   await expectOrder('Step one', 'Step two', 'Step three');
   await expect(app.text('0 of 3')).toBeVisible();
+  await expect
+    .poll(() => issue.subIssues.map(({items}) => items[0]?.project.title))
+    .toEqual(Array(3).fill('Orbit 2.0'));
   await app.button('Add sub-issue').click();
   await expect(field).toHaveValue('Step fo');
   await app.button('Stop adding sub-issues').click();

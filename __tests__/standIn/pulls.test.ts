@@ -17,6 +17,7 @@ test('the page takes a pull request from draft to merged, which closes its issue
     'timelineItems(first: 9) { nodes { __typename } }',
   );
   expect(timelineItems.nodes.map(({__typename}) => __typename)).toEqual([
+    'PullRequestCommit',
     'ReadyForReviewEvent',
     'PullRequestReview',
     'MergedEvent',

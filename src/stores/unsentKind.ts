@@ -100,9 +100,11 @@ export function useUnsentString(kind: UnsentKind<string>, id: string) {
 }
 
 /** Unlike `useUnsentList`, this doesn't render again as other text is typed. */
-export const useHasUnsent = (kind: UnsentFormat<unknown>, idPrefix: string) =>
-  useUnsentText(({values}) =>
-    Object.keys(values).some(
-      key => key.startsWith(keyOf(kind, idPrefix)) && values[key] !== undefined,
-    ),
+export const useUnsentCount = (kind: UnsentFormat<unknown>, idPrefix: string) =>
+  useUnsentText(
+    ({values}) =>
+      Object.keys(values).filter(
+        key =>
+          key.startsWith(keyOf(kind, idPrefix)) && values[key] !== undefined,
+      ).length,
   );

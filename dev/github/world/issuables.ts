@@ -1,5 +1,5 @@
 import {addLabel, addMilestone} from './accounts';
-import {changeContent, recordEvent} from './changes';
+import {changeContent, recordEvent, recordListEvents} from './changes';
 import * as find from './find';
 import type {Ref} from './find';
 import {removeItem} from './items';
@@ -134,14 +134,23 @@ export function addIssue(
 }
 
 /** Changes an issue, a pull request or a draft. */
-export function edit(world: World, ref: Ref<Content>, changes: IssuableEdit) {
+export function edit(
+  world: World,
+  ref: Ref<Content>,
+  changes: IssuableEdit,
+  by: Ref<Actor> = world.viewer,
+) {
   const content = typeof ref === 'string' ? find.issuable(world, ref) : ref;
   const repository =
     content.__typename === 'DraftIssue' ? null : content.repository;
+  const before = {labels: [], ...content};
   changeContent(world, content, {
     ...resolveEdit(world, repository, changes),
     ...(changes.body !== undefined && {lastEditedAt: world.now()}),
   });
+  if (content.__typename !== 'DraftIssue') {
+    recordListEvents(world, content, find.actor(world, by), before);
+  }
 }
 
 export function close(
@@ -150,7 +159,8 @@ export function close(
   {
     by = world.viewer,
     reason = 'COMPLETED',
-  }: {by?: Ref<Actor>; reason?: CloseReason} = {},
+    duplicateOf,
+  }: {by?: Ref<Actor>; reason?: CloseReason; duplicateOf?: Issue} = {},
 ) {
   const issuable = find.issuable(world, ref);
   const wasOpen = issuable.state === 'OPEN';
@@ -159,10 +169,12 @@ export function close(
     state: 'CLOSED',
     closedAt: issuable.closedAt ?? world.now(),
     stateReason,
+    duplicateOf,
   });
   if (wasOpen) {
     recordEvent(world, issuable, 'ClosedEvent', find.actor(world, by), {
       stateReason,
+      duplicateOf: duplicateOf ?? null,
     });
     world.announce('Item closed', issuable.items);
   }

@@ -163,7 +163,10 @@ export function merge(
     mergedBy,
   });
   recordEvent(world, pull, 'MergedEvent', mergedBy, {mergeRefName: 'main'});
-  recordEvent(world, pull, 'ClosedEvent', mergedBy, {stateReason: null});
+  recordEvent(world, pull, 'ClosedEvent', mergedBy, {
+    stateReason: null,
+    duplicateOf: null,
+  });
   world.announce('Pull request merged', pull.items);
   pull.closes
     .filter(issue => issue.state === 'OPEN')

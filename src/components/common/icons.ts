@@ -34,6 +34,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Eye from 'lucide-react-native/icons/eye';
 import FileDiff from 'lucide-react-native/icons/file-diff';
 import FileText from 'lucide-react-native/icons/file-text';
+import Frown from 'lucide-react-native/icons/frown';
 import Ghost from 'lucide-react-native/icons/ghost';
 import GitCommitHorizontal from 'lucide-react-native/icons/git-commit-horizontal';
 import GitMerge from 'lucide-react-native/icons/git-merge';
@@ -43,11 +44,13 @@ import GitPullRequestDraft from 'lucide-react-native/icons/git-pull-request-draf
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Hash from 'lucide-react-native/icons/hash';
 import Heading from 'lucide-react-native/icons/heading';
+import Heart from 'lucide-react-native/icons/heart';
 import Image from 'lucide-react-native/icons/image';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Info from 'lucide-react-native/icons/info';
 import Italic from 'lucide-react-native/icons/italic';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Laugh from 'lucide-react-native/icons/laugh';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Link from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
@@ -65,11 +68,13 @@ import Milestone from 'lucide-react-native/icons/milestone';
 import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import Minus from 'lucide-react-native/icons/minus';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Quote from 'lucide-react-native/icons/quote';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Repeat from 'lucide-react-native/icons/repeat';
+import Rocket from 'lucide-react-native/icons/rocket';
 import Rows2 from 'lucide-react-native/icons/rows-2';
 import Search from 'lucide-react-native/icons/search';
 import Send from 'lucide-react-native/icons/send';
@@ -84,11 +89,13 @@ import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import Star from 'lucide-react-native/icons/star';
 import Table from 'lucide-react-native/icons/table';
 import Tag from 'lucide-react-native/icons/tag';
+import ThumbsDown from 'lucide-react-native/icons/thumbs-down';
+import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import Unlink from 'lucide-react-native/icons/unlink';
 import UnfoldVertical from 'lucide-react-native/icons/unfold-vertical';
+import Unlink from 'lucide-react-native/icons/unlink';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -133,6 +140,7 @@ export const icons = {
   eye: Eye,
   'file-diff': FileDiff,
   'file-text': FileText,
+  frown: Frown,
   ghost: Ghost,
   'git-commit-horizontal': GitCommitHorizontal,
   'git-merge': GitMerge,
@@ -142,11 +150,13 @@ export const icons = {
   'grip-vertical': GripVertical,
   hash: Hash,
   heading: Heading,
+  heart: Heart,
   image: Image,
   inbox: Inbox,
   info: Info,
   italic: Italic,
   'key-round': KeyRound,
+  laugh: Laugh,
   lightbulb: Lightbulb,
   link: Link,
   list: List,
@@ -164,11 +174,13 @@ export const icons = {
   'minimize-2': Minimize2,
   minus: Minus,
   'move-horizontal': MoveHorizontal,
+  'party-popper': PartyPopper,
   pencil: Pencil,
   plus: Plus,
   quote: Quote,
   'refresh-cw': RefreshCw,
   repeat: Repeat,
+  rocket: Rocket,
   'rows-2': Rows2,
   search: Search,
   send: Send,
@@ -183,11 +195,13 @@ export const icons = {
   star: Star,
   table: Table,
   tag: Tag,
+  'thumbs-down': ThumbsDown,
+  'thumbs-up': ThumbsUp,
   'trash-2': Trash2,
   'triangle-alert': TriangleAlert,
   'undo-2': Undo2,
-  unlink: Unlink,
   'unfold-vertical': UnfoldVertical,
+  unlink: Unlink,
   user: User,
   users: Users,
   'wifi-off': WifiOff,

@@ -3,7 +3,9 @@ import {
   eventText,
   type ActivityEvent,
 } from '../../domain/conversation/activity';
+import {linkTargetOf} from '../../domain/links/linkTarget';
 import {shortTimeAgo} from '../../domain/timeAgo';
+import {useAccount} from '../../stores/scope';
 import {Icon, Pressable, Text, useNow, type IconName} from '../common';
 import {useOpenLink} from '../markdown';
 
@@ -23,6 +25,7 @@ const ICONS: Record<ActivityEvent['type'], IconName> = {
 };
 
 export function EventView({event}: {event: ActivityEvent}) {
+  const {webUrl} = useAccount();
   const openLink = useOpenLink();
   const link = 'link' in event ? event.link : undefined;
   const line = (
@@ -45,7 +48,9 @@ export function EventView({event}: {event: ActivityEvent}) {
       {link ? (
         <Pressable
           role="link"
-          onPress={() => openLink({url: link.url})}
+          onPress={() =>
+            openLink({url: link.url, target: linkTargetOf(link.url, webUrl)})
+          }
           className="min-h-11 justify-center active:opacity-60">
           {line}
         </Pressable>

@@ -4,8 +4,7 @@ import {View} from 'react-native';
 import {
   hasReacted,
   REACTION_KINDS,
-  REACTIONS,
-  type ReactionGroup,
+  type ReactionKind,
   type Reactions,
 } from '../../domain/conversation/reactions';
 import {disabledText} from '../../domain/disabledReason';
@@ -16,7 +15,18 @@ import {
 import {useIsPending} from '../../stores/edit';
 import {useDisabledReason} from '../../stores/edit/disabledReasons';
 import {useAccount} from '../../stores/scope';
-import {Chip, IconButton, Pressable, Sheet, Text} from '../common';
+import {Chip, IconButton, Sheet, type IconName} from '../common';
+
+const REACTIONS: Record<ReactionKind, {name: string; icon: IconName}> = {
+  THUMBS_UP: {name: 'Thumbs up', icon: 'thumbs-up'},
+  THUMBS_DOWN: {name: 'Thumbs down', icon: 'thumbs-down'},
+  LAUGH: {name: 'Laugh', icon: 'laugh'},
+  HOORAY: {name: 'Hooray', icon: 'party-popper'},
+  CONFUSED: {name: 'Confused', icon: 'frown'},
+  HEART: {name: 'Heart', icon: 'heart'},
+  ROCKET: {name: 'Rocket', icon: 'rocket'},
+  EYES: {name: 'Eyes', icon: 'eye'},
+};
 
 interface ReactionsProps {
   subject: ReactionSubject;
@@ -46,25 +56,18 @@ export function ReactButton({
       />
       {isOpen && (
         <Sheet title={label} onClose={() => setIsOpen(false)}>
-          <View className="flex-row flex-wrap gap-2">
+          <View className="flex-row flex-wrap gap-x-2">
             {REACTION_KINDS.map(kind => (
-              <Pressable
+              <Chip
                 key={kind}
-                role="checkbox"
-                aria-label={REACTIONS[kind].name}
-                aria-checked={hasReacted(reactions, kind)}
+                icon={REACTIONS[kind].icon}
+                label={REACTIONS[kind].name}
+                selected={hasReacted(reactions, kind)}
                 onPress={() => {
                   setIsOpen(false);
                   toggleReaction(account, subject, reactions, kind);
                 }}
-                className={clsx(
-                  'min-h-14 grow basis-1/5 items-center justify-center rounded-md border active:opacity-60',
-                  hasReacted(reactions, kind)
-                    ? 'border-brand bg-brand-tint'
-                    : 'border-line bg-card',
-                )}>
-                <Text size="title">{REACTIONS[kind].emoji}</Text>
-              </Pressable>
+              />
             ))}
           </View>
         </Sheet>
@@ -78,17 +81,17 @@ function ReactionChip({
   subject,
   reactions,
   kind,
-}: ReactionsProps & Pick<ReactionGroup, 'kind'>) {
+}: ReactionsProps & {kind: ReactionKind}) {
   const account = useAccount();
   const hint = disabledText(useDisabledReason());
   const pending = useIsPending(subject.subjectId, kind);
   const group = reactions.groups.find(used => used.kind === kind);
-  const {emoji, name} = REACTIONS[kind];
+  const {icon, name} = REACTIONS[kind];
   return group || pending ? (
     <Chip
       variant="value"
-      label={emoji}
-      detail={group?.count?.toString()}
+      icon={icon}
+      label={String(group?.count ?? '')}
       aria-label={group?.count ? `${name}, ${group.count}` : name}
       selected={group?.isOwn ?? false}
       pending={pending}

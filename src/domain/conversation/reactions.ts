@@ -1,18 +1,16 @@
 /** GitHub's eight, by their names in its API. */
-export const REACTIONS = {
-  THUMBS_UP: {emoji: '👍', name: 'Thumbs up'},
-  THUMBS_DOWN: {emoji: '👎', name: 'Thumbs down'},
-  LAUGH: {emoji: '😄', name: 'Laugh'},
-  HOORAY: {emoji: '🎉', name: 'Hooray'},
-  CONFUSED: {emoji: '😕', name: 'Confused'},
-  HEART: {emoji: '❤️', name: 'Heart'},
-  ROCKET: {emoji: '🚀', name: 'Rocket'},
-  EYES: {emoji: '👀', name: 'Eyes'},
-};
+export const REACTION_KINDS = [
+  'THUMBS_UP',
+  'THUMBS_DOWN',
+  'LAUGH',
+  'HOORAY',
+  'CONFUSED',
+  'HEART',
+  'ROCKET',
+  'EYES',
+] as const;
 
-export type ReactionKind = keyof typeof REACTIONS;
-
-export const REACTION_KINDS = Object.keys(REACTIONS) as ReactionKind[];
+export type ReactionKind = (typeof REACTION_KINDS)[number];
 
 export interface ReactionGroup {
   kind: ReactionKind;

@@ -15,6 +15,7 @@ import {
   sendNoted,
   singleFlight,
 } from '../edit/sendOnce';
+import {addStep} from '../projectItem/addToProject';
 import {loaderOf} from '../resource';
 import type {Account} from '../scope';
 import {defineUnsent, useUnsentList, type UnsentSlot} from '../unsentKind';
@@ -29,6 +30,8 @@ import {storeRelated} from './relations';
 
 const NewSubIssueSchema = v.object({
   title: v.string(),
+  /** The project that it joins. */
+  projectId: v.optional(v.string()),
   /** Stored before sending. `afterNumber` was the repository's highest then. */
   attempt: v.optional(v.object({sentAt: v.number(), afterNumber: v.number()})),
 });
@@ -62,7 +65,7 @@ const newSubIssueStep = defineStep<
       // It was confirmed late, or discarded, while this step waited.
       throw new Failure('cancelled');
     }
-    const {title, attempt: earlier} = kept;
+    const {title, projectId, attempt: earlier} = kept;
     const repositoryId = required(parent.repository).id;
     async function find(afterNumber: number) {
       const id = await findNewIssue(account, {
@@ -83,9 +86,15 @@ const newSubIssueStep = defineStep<
         await slot.discard();
         loaderOf(account, contentDetail, parent.id).load('changed');
       },
-      // GitHub drops parts of a new issue without a word. Linking it then says why.
-      followUps: ({content}: ContentSnapshot) =>
-        content.parent ? [] : [parentStep({content, parent: asParent(parent)})],
+      followUps: ({content}: ContentSnapshot) => [
+        // GitHub drops parts of a new issue without a word. Linking it then says why.
+        ...(content.parent
+          ? []
+          : [parentStep({content, parent: asParent(parent)})]),
+        ...(projectId
+          ? [addStep({projectId, contentId: content.id, isNew: true})]
+          : []),
+      ],
     };
 
     const found =
@@ -105,14 +114,14 @@ const newSubIssueStep = defineStep<
       send: github =>
         sendNoted({
           note: () =>
-            slot.keep({title, attempt: {afterNumber, sentAt: Date.now()}}),
+            slot.keep({...kept, attempt: {afterNumber, sentAt: Date.now()}}),
           send: () =>
             createSubIssue(github, {
               parentIssueId: parent.id,
               repositoryId,
               title,
             }),
-          withdraw: () => slot.keep({title, attempt: earlier}),
+          withdraw: () => slot.keep(kept),
         }),
       readBack: () => find(afterNumber),
     };
@@ -141,6 +150,7 @@ export function addSubIssueTitled(
   account: Account,
   parent: Content,
   title: string,
+  projectId?: string,
 ) {
   // Later than those that wait, even if the clock was set back.
   const lastStamp = Number(
@@ -149,7 +159,7 @@ export function addSubIssueTitled(
   const stamp = Math.max(Date.now(), lastStamp + 1);
   newSubIssues
     .at(account, `${parent.id}/${stamp}`)
-    .keep({title: cleanTitle(title)});
+    .keep({title: cleanTitle(title), projectId});
   return sendNewSubIssues(account, parent);
 }
 

@@ -88,6 +88,7 @@ function setState(
   id: string,
   type: IssuableType,
   reason: CloseReason | 'REOPENED',
+  duplicateOf?: Issue,
 ) {
   const issuable = load<Issuable>(call, id, type);
   demand(call, issuable.repository, roleToClose(call, issuable));
@@ -99,7 +100,7 @@ function setState(
   if (reason === 'REOPENED') {
     reopen(call.world, issuable, call.viewer);
   } else {
-    close(call.world, issuable, {by: call.viewer, reason});
+    close(call.world, issuable, {by: call.viewer, reason, duplicateOf});
   }
   return issuable;
 }
@@ -194,8 +195,15 @@ export const issuableMutations: Mutations = {
         'The issue cannot be marked as a duplicate of that one',
       );
     }
-    const issue = setState(call, issueId, 'Issue', stateReason ?? 'COMPLETED');
-    return {issue: Object.assign(issue, {duplicateOf: original})};
+    return {
+      issue: setState(
+        call,
+        issueId,
+        'Issue',
+        stateReason ?? 'COMPLETED',
+        original,
+      ),
+    };
   },
   reopenIssue: (input: {issueId: string}, call) => ({
     issue: setState(call, input.issueId, 'Issue', 'REOPENED'),

@@ -13,7 +13,6 @@ import {
   PAGE_LIST,
   ResourceAge,
   ResourceNotice,
-  revealRow,
   Screen,
   usePullToRefresh,
 } from '../../layout';
@@ -163,7 +162,11 @@ export function ItemDetail({
           {content.kind !== 'draft' && (
             <BottomBar>
               {adding.isOn ? (
-                <SubIssueForm parent={content} onClose={adding.stop} />
+                <SubIssueForm
+                  parent={content}
+                  projectId={projectId}
+                  onClose={adding.stop}
+                />
               ) : (
                 <CommentBox content={content} onPosted={scrollToEnd} />
               )}

@@ -14,11 +14,13 @@ export function useAddingSubIssues(
   const endIndex = rows.findIndex(
     ({type}) => type === 'newSubIssues' || type === 'relationButtons',
   );
+  const end = rows[endIndex];
+  const keptTitles = end?.type === 'newSubIssues' ? end.keptTitles : 0;
   useEffect(() => {
     if (isOn && list.current && endIndex >= 0) {
       revealRow(list.current, endIndex);
     }
-  }, [isOn, list, endIndex, listHeight]);
+  }, [isOn, list, endIndex, keptTitles, listHeight]);
   return {
     isOn,
     start: useCallback(() => setIsOn(true), []),

@@ -4,6 +4,8 @@ import {
   addSubIssueTitled,
   subIssueTitles,
 } from '../../../stores/content/newSubIssues';
+import {useProjectDisabledReason} from '../../../stores/edit/disabledReasons';
+import {useProject} from '../../../stores/records/recordStore';
 import {useAccount} from '../../../stores/scope';
 import {useUnsentString} from '../../../stores/unsentKind';
 import {TitleForm} from '../quickAdd';
@@ -17,13 +19,18 @@ const LABELS = {
 
 export function SubIssueForm({
   parent,
+  projectId,
   onClose,
 }: {
   parent: Content;
+  /** The project that the person came from. */
+  projectId?: string;
   onClose(): void;
 }) {
   const account = useAccount();
   const [title, setTitle] = useUnsentString(subIssueTitles, parent.id);
+  const project = useProject(projectId);
+  const mayJoin = !useProjectDisabledReason(project);
   const obstacle = useSubIssueObstacle(parent);
   return (
     <View role="form" aria-label="New sub-issue" className="-mt-3">
@@ -35,7 +42,14 @@ export function SubIssueForm({
         disabled={Boolean(obstacle)}
         disabledHint={obstacle}
         onChange={setTitle}
-        onAdd={entered => addSubIssueTitled(account, parent, entered)}
+        onAdd={entered =>
+          addSubIssueTitled(
+            account,
+            parent,
+            entered,
+            mayJoin ? project?.id : undefined,
+          )
+        }
         onClose={onClose}
       />
     </View>

@@ -13,7 +13,7 @@ export type RelationRow = {key: string} & (
       last: boolean;
     }
   /** Ends the sub-issues' card: titles on their way to GitHub, and the button for more. */
-  | {type: 'newSubIssues'; first: boolean}
+  | {type: 'newSubIssues'; first: boolean; keptTitles: number}
   | {type: 'relationButtons'; hasSubIssues: boolean}
 );
 
@@ -38,10 +38,7 @@ export function relationRows(
   subject: Content,
   relations: Relations,
   known: readonly Content[],
-  {
-    isEditable,
-    hasNewSubIssues,
-  }: {isEditable: boolean; hasNewSubIssues: boolean},
+  {isEditable, keptTitles}: {isEditable: boolean; keptTitles: number},
 ): RelationRow[] {
   const byId = new Map(known.map(content => [content.id, content]));
   const rows = titlesFor(subject).flatMap(
@@ -51,12 +48,19 @@ export function relationRows(
       const isSubIssues = relation === 'subIssues';
       const progress = isSubIssues ? subject.subIssues : undefined;
       const isEmpty = contents.length === 0;
-      if (isEmpty && !progress && !(isSubIssues && hasNewSubIssues)) {
+      if (isEmpty && !progress && !(isSubIssues && keptTitles > 0)) {
         return [];
       }
       const ending: RelationRow[] =
-        isSubIssues && (isEditable || hasNewSubIssues)
-          ? [{key: 'newSubIssues', type: 'newSubIssues', first: isEmpty}]
+        isSubIssues && (isEditable || keptTitles > 0)
+          ? [
+              {
+                key: 'newSubIssues',
+                type: 'newSubIssues',
+                first: isEmpty,
+                keptTitles,
+              },
+            ]
           : [];
       return [
         {key: relation, type: 'relationLabel', title, progress},

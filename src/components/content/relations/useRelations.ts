@@ -8,7 +8,7 @@ import {newSubIssues} from '../../../stores/content/newSubIssues';
 import {relations} from '../../../stores/content/relations';
 import {useRecords} from '../../../stores/records/recordStore';
 import {useResource} from '../../../stores/resource';
-import {useHasUnsent} from '../../../stores/unsentKind';
+import {useUnsentCount} from '../../../stores/unsentKind';
 import {relationRows, relationsOnRow} from './relationRows';
 
 /** The rows of what a content is tied to, and their read. Drafts have none. */
@@ -18,7 +18,7 @@ export function useRelations(content: Content) {
   const detail = useResource(contentDetail, id).data;
   const refusal = unlessOffline(useContentDisabledReason(content, 'relations'));
   const isEditable = kind === 'issue' && !refusal && !detail?.lacksSubIssues;
-  const hasNewSubIssues = useHasUnsent(newSubIssues, `${id}/`);
+  const keptTitles = useUnsentCount(newSubIssues, `${id}/`);
 
   const ids = useMemo(
     () => read.data ?? relationsOnRow(content),
@@ -32,8 +32,8 @@ export function useRelations(content: Content) {
     ),
   );
   const rows = useMemo(
-    () => relationRows(content, ids, related, {isEditable, hasNewSubIssues}),
-    [content, ids, related, isEditable, hasNewSubIssues],
+    () => relationRows(content, ids, related, {isEditable, keptTitles}),
+    [content, ids, related, isEditable, keptTitles],
   );
   return {rows, read};
 }
