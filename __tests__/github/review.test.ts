@@ -23,7 +23,7 @@ test('the summary and the diff agree on the commit and its changes', () =>
     expect(summary).toMatchObject({additions: 2, deletions: 0, isOwn: true});
     expect(await fetchChanges(scratch.github, pull.id, () => {})).toMatchObject(
       {
-        commit: summary.headCommit,
+        commit: summary.merge.headCommit,
         fileCount: 1,
         files: [
           {
@@ -38,7 +38,7 @@ test('the summary and the diff agree on the commit and its changes', () =>
 
 test('an author may comment in a review and edit it, but not approve', async () => {
   const {github} = scratch;
-  const review = {commit: (await readSummary()).headCommit, body: 'Fine'};
+  const review = {commit: (await readSummary()).merge.headCommit, body: 'Fine'};
   const made = await addReview(github, pull.id, {
     ...review,
     verdict: 'commented',

@@ -37,6 +37,7 @@ import {
   setParent,
 } from './world/issuables';
 import * as items from './world/items';
+import {runPendingMerges} from './world/merging';
 import type {Issuable, User} from './world/model';
 import {
   addField,
@@ -92,6 +93,7 @@ const ON_WORLD = {
   deleteIssue,
   ...pulls,
   addCheckRun,
+  runPendingMerges,
   addComment,
   editComment,
   deleteComment,

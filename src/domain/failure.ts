@@ -8,6 +8,8 @@ export type FailureKind =
   | 'forbidden'
   | 'notFound'
   | 'missingScope'
+  /** A write would change a workflow, which needs a scope that the app doesn't ask for. */
+  | 'workflowScope'
   | 'appRestricted'
   | 'singleSignOn'
   | 'ipRestricted'

@@ -49,6 +49,12 @@ function describeCause({kind, message, facts}: Failure): FailureText {
         title: 'More access needed',
         detail: 'Sign in again and grant all the access that Laneway asks for.',
       };
+    case 'workflowScope':
+      return {
+        title: 'This changes a workflow',
+        detail:
+          'That needs the workflow scope, which Laneway doesn’t ask for. Do it on GitHub instead.',
+      };
     case 'appRestricted':
       return {
         title: `${organization} restricts third-party apps`,

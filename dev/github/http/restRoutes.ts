@@ -10,6 +10,7 @@ import {authenticate} from './authenticate';
 import {diffRoutes} from './diffRoutes';
 import {pageOf} from './paging';
 import {notFound, restError} from './replies';
+import {reviewRoutes} from './reviewRoutes';
 
 const accountJson = (
   {origin}: World,
@@ -118,5 +119,6 @@ export function restRoutes(host: Host) {
         pageOf(c, repositories).map(one => repositoryJson(world, one)),
       );
     })
-    .route('/repos/:owner/:name', diffRoutes(host));
+    .route('/repos/:owner/:name', diffRoutes(host))
+    .route('/repos/:owner/:name', reviewRoutes(host));
 }

@@ -4,6 +4,7 @@ import type {Host, HostEnv} from '../host';
 import {addReview, reviewDecision} from '../world/conversations';
 import * as find from '../world/find';
 import {close, reopen} from '../world/issuables';
+import {runPendingMerges} from '../world/merging';
 import type {PullRequest, Issuable} from '../world/model';
 import {addPullRequest, markReady, merge} from '../world/pulls';
 import {collaborators} from '../world/roles';
@@ -30,12 +31,14 @@ const STEPS: Record<string, Step> = {
   approve: {
     label: 'Approve',
     applies: pull => isReady(pull) && reviewDecision(pull) !== 'APPROVED',
-    take: (world, pull) =>
+    take(world, pull) {
       addReview(world, pull, {
         by: collaborators(world, pull.repository).findLast(
           user => user !== pull.author,
         ),
-      }),
+      });
+      runPendingMerges(world, pull.repository);
+    },
   },
   merge: {label: 'Merge', applies: isReady, take: merge},
   close: {label: 'Close', applies: ({state}) => state === 'OPEN', take: close},

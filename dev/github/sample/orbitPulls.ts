@@ -21,6 +21,15 @@ export function addOrbitPulls(world: World) {
       addPullRequest(world, `orbit/${repository}`, {number, ...seed}),
     );
 
+  Object.assign(find.repository(world, 'orbit/app'), {
+    autoMergeAllowed: true,
+    protection: {approvals: 1, checks: ['build', 'test']},
+  });
+  find.repository(world, 'orbit/infra').protection = {
+    isRuleset: true,
+    hasQueue: true,
+  };
+
   add('app', 409, 6, {
     title: 'Thumbnail cache with a size cap',
     body: 'Caps the cache at 200 MB and drops the least recently seen first.',
@@ -38,7 +47,7 @@ export function addOrbitPulls(world: World) {
     reviewers: ['tomas'],
     checks: PASSING,
     files: diffs.WEBHOOK_RETRIES,
-  });
+  }).isBehind = true;
   add('infra', 203, 3, {
     title: 'Move nightly builds to the larger runners',
     body: 'A trial run took 19 minutes instead of 74.',

@@ -106,6 +106,9 @@ export function addRepository(
     branches: [],
     issuables: new Map(),
     lastNumber: 0,
+    mergeMethods: ['SQUASH', 'MERGE', 'REBASE'],
+    autoMergeAllowed: false,
+    deleteBranchOnMerge: false,
     ...seed,
   });
   world.repositories.set(nameWithOwner.toLowerCase(), repository);

@@ -1,7 +1,7 @@
 import * as find from './find';
 import type {Ref} from './find';
 import type {CheckResult, CheckRun, PullRequest} from './model';
-import type {World} from './world';
+import {digest, type World} from './world';
 
 const USUAL_TRIGGER = {workflow: 'CI', event: 'pull_request'};
 
@@ -15,6 +15,12 @@ export const checkRunsOf = (pull: PullRequest): CheckRun[] => [
   })),
   ...pull.laterCheckRuns,
 ];
+
+/** A rerun keeps its run's id, and a push starts a new run. */
+export const workflowRunIdOf = (
+  {headRefOid}: PullRequest,
+  {workflow, event}: typeof USUAL_TRIGGER,
+) => parseInt(digest(headRefOid + workflow + event).slice(0, 7), 16);
 
 export const checkResultsOf = (pull: PullRequest) => [
   ...checkRunsOf(pull).map(({result}) => result),

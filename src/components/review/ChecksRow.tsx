@@ -1,9 +1,26 @@
 import {useState} from 'react';
 import {FlatList} from 'react-native';
-import {checksByState, type Check} from '../../domain/review';
-import {CardSlice, Fact, Row, Sheet, type FactProps} from '../common';
+import type {Content} from '../../domain/content';
+import {
+  checksByState,
+  failedRunIds,
+  overallState,
+  type Check,
+} from '../../domain/review';
+import {rerunFailedJobs} from '../../stores/review/reruns';
+import {useAccount} from '../../stores/scope';
+import {
+  CardSlice,
+  Fact,
+  Icon,
+  Row,
+  Sheet,
+  Text,
+  type FactProps,
+} from '../common';
 import {CHECK_FACTS} from '../content/list';
 import {useOpenLink} from '../markdown';
+import {WriteButton} from '../merge';
 
 const LOOKS: Record<Check['state'], FactProps> = {
   passed: {...CHECK_FACTS.passed, label: 'Passed'},
@@ -12,10 +29,49 @@ const LOOKS: Record<Check['state'], FactProps> = {
   skipped: {icon: 'circle-slash', label: 'Skipped'},
 };
 
-function ChecksSheet({checks, onClose}: {checks: Check[]; onClose(): void}) {
+const OVERALL_ICONS = {
+  passed: 'circle-check',
+  failed: 'circle-alert',
+  running: 'clock',
+} as const;
+
+interface ChecksProps {
+  content: Content;
+  checks: Check[];
+  mayRerun: boolean;
+}
+
+function RerunButton({content, checks}: ChecksProps) {
+  const account = useAccount();
+  const mustWait = failedRunIds(checks).length === 0;
+  return (
+    <>
+      <WriteButton
+        target={{id: content.id, aspect: 'checks'}}
+        label="Rerun failed jobs"
+        icon="refresh-cw"
+        disabled={mustWait}
+        onPress={() => rerunFailedJobs(account, content, checks)}
+      />
+      {mustWait && (
+        <Text size="caption" tone="ink-faint" className="pt-1.5 text-center">
+          Failed jobs can be rerun once their workflow has ended.
+        </Text>
+      )}
+    </>
+  );
+}
+
+function ChecksSheet({onClose, ...props}: ChecksProps & {onClose(): void}) {
+  const {checks, mayRerun} = props;
+  const hasFailedJobs = checks.some(it => it.state === 'failed' && it.runId);
   const openLink = useOpenLink();
   return (
-    <Sheet title="Checks" scroll={false} onClose={onClose}>
+    <Sheet
+      title="Checks"
+      scroll={false}
+      onClose={onClose}
+      footer={mayRerun && hasFailedJobs && <RerunButton {...props} />}>
       <FlatList
         data={checks}
         className="grow-0"
@@ -36,22 +92,29 @@ function ChecksSheet({checks, onClose}: {checks: Check[]; onClose(): void}) {
   );
 }
 
-export function ChecksRow({checks}: {checks: Check[]}) {
+export function ChecksRow({checks, ...props}: ChecksProps) {
   const [isOpen, setIsOpen] = useState(false);
   const groups = checksByState(checks);
+  const state = overallState(checks) ?? 'passed';
   return (
     <>
-      <Row label="Checks" onPress={() => setIsOpen(true)}>
+      <Row
+        label="Checks"
+        tone="ink"
+        leading={<Icon name={OVERALL_ICONS[state]} tone={LOOKS[state].tone} />}
+        onPress={() => setIsOpen(true)}>
         {groups.map(group => (
-          <Fact
+          <Text
             key={group.state}
-            {...LOOKS[group.state]}
-            label={`${group.checks.length} ${group.state}`}
-          />
+            size="footnote"
+            tone={group.state === 'failed' ? 'bad' : 'ink-faint'}>
+            {`${group.checks.length} ${group.state}`}
+          </Text>
         ))}
       </Row>
       {isOpen && (
         <ChecksSheet
+          {...props}
           checks={groups.flatMap(group => group.checks)}
           onClose={() => setIsOpen(false)}
         />

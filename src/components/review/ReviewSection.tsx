@@ -1,41 +1,22 @@
 import {View} from 'react-native';
-import {loginOf, type Content} from '../../domain/content';
-import type {ReviewSummary} from '../../domain/review';
+import type {Content} from '../../domain/content';
+import {requestedLogins} from '../../domain/review';
 import {countOf} from '../../domain/text';
 import {useResource} from '../../stores/resource';
 import {reviewSummary} from '../../stores/review/review';
-import {
-  Avatar,
-  Card,
-  Fact,
-  FailureNotice,
-  Row,
-  SectionLabel,
-  Spinner,
-} from '../common';
-import {VERDICT_STYLES} from '../conversation';
+import {useAccount} from '../../stores/scope';
+import {Card, FailureNotice, Row, Spinner, Text} from '../common';
 import {useRouter} from '../layout';
+import {MergeBox} from '../merge';
 import {ChecksRow} from './ChecksRow';
 import {DiffStat} from './diff';
 import {ReviewButton} from './ReviewButton';
+import {ReviewersRow} from './ReviewersRow';
 
-const reviewerRows = ({reviewers}: ReviewSummary) =>
-  reviewers.map(({person, stance}) => {
-    const login = loginOf(person);
-    return (
-      <Row
-        key={login}
-        label={login}
-        tone="ink"
-        leading={<Avatar person={person} />}>
-        <Fact {...VERDICT_STYLES[stance]} />
-      </Row>
-    );
-  });
-
-/** A pull request's changes, checks and reviewers. Nothing for other items. */
+/** A pull request's changes, checks, reviewers and merge. Nothing for other items. */
 export function ReviewSection({content}: {content: Content}) {
   const {openScreen} = useRouter();
+  const {viewer} = useAccount();
   const id = content.kind === 'pull_request' ? content.id : undefined;
   const {
     data: summary,
@@ -48,54 +29,73 @@ export function ReviewSection({content}: {content: Content}) {
   if (!id) {
     return null;
   }
+  const isAsked = requestedLogins(summary?.reviewers ?? []).includes(
+    viewer.login,
+  );
   return (
-    <View>
-      <SectionLabel>Review</SectionLabel>
+    <View className="gap-2.5 pt-4">
       {cause && cause.kind !== 'offline' && (
-        <FailureNotice
-          failure={cause}
-          tone="caution"
-          onRetry={refresh}
-          className="mb-2.5"
-        />
+        <FailureNotice failure={cause} tone="caution" onRetry={refresh} />
       )}
-      <Card className="mb-2.5">
+      <Card>
         <Row
           label="Files changed"
-          // GitHub counts 0 for some large pull requests.
-          value={
-            summary?.fileCount ? countOf(summary.fileCount, 'file') : undefined
+          detail={
+            summary &&
+            `${summary.merge.headBranch} → ${summary.merge.baseBranch}`
           }
+          icon="file-diff"
+          tone="ink"
           onPress={() => openScreen('Files', {contentId: id})}>
           {summary ? (
-            <DiffStat
-              additions={summary.additions}
-              deletions={summary.deletions}
-            />
+            <View className="items-end">
+              {/* GitHub counts 0 for some large pull requests. */}
+              {summary.fileCount > 0 && (
+                <Text size="footnote" tone="ink-faint">
+                  {countOf(summary.fileCount, 'file')}
+                </Text>
+              )}
+              <DiffStat
+                additions={summary.additions}
+                deletions={summary.deletions}
+              />
+            </View>
           ) : (
             isLoading && <Spinner />
           )}
         </Row>
-        {summary && (
+        {summary && !summary.checks && (
           <Row
-            label="Branch"
-            value={`${summary.headBranch} → ${summary.baseBranch}`}
+            label="Checks"
+            detail="They couldn’t be read. Tap to try again."
+            icon="triangle-alert"
+            trailingIcon="refresh-cw"
+            busy={isLoading}
+            onPress={refresh}
           />
         )}
-        {summary && summary.checks.length > 0 && (
-          <ChecksRow checks={summary.checks} />
+        {summary?.checks?.[0] && (
+          <ChecksRow
+            content={content}
+            checks={summary.checks}
+            mayRerun={summary.mayRerun}
+          />
         )}
-        {summary && reviewerRows(summary)}
-        {summary && summary.requestedTeams > 0 && (
-          <Row
-            label={countOf(summary.requestedTeams, 'team')}
-            tone="ink"
-            icon="user">
-            <Fact {...VERDICT_STYLES.requested} />
-          </Row>
+        {summary && <ReviewersRow content={content} summary={summary} />}
+        {summary && (
+          <MergeBox
+            key={id}
+            content={content}
+            merge={summary.merge}
+            checks={summary.checks}
+            isSecondary={isAsked}
+          />
         )}
       </Card>
-      <ReviewButton content={content} />
+      <ReviewButton
+        content={content}
+        variant={isAsked ? undefined : 'secondary'}
+      />
     </View>
   );
 }

@@ -35,18 +35,15 @@ export const changes = defineResource<string, Changes>({
       }
     });
     // An older head in either would make this diff look outdated.
-    const loaders = [
-      loaderOf(account, reviewStatus, id),
-      loaderOf(account, reviewSummary, id),
-    ];
-    await Promise.all(
-      loaders
-        .filter(
-          ({state}) =>
-            (state().data?.headCommit ?? whole.commit) !== whole.commit,
-        )
-        .map(({load}) => load('changed')),
-    );
+    const isOther = (head = whole.commit) => head !== whole.commit;
+    const summary = loaderOf(account, reviewSummary, id);
+    const status = loaderOf(account, reviewStatus, id);
+    if (isOther(summary.state().data?.merge.headCommit)) {
+      summary.load('changed');
+    }
+    if (isOther(status.state().data?.headCommit)) {
+      await status.load('changed');
+    }
     return whole;
   },
 });

@@ -4,6 +4,7 @@ import {conversationMutations} from './conversations';
 import {fieldMutations} from './fields';
 import {issuableMutations} from './issuables';
 import {itemMutations} from './items';
+import {mergeMutations} from './merging';
 import {projectMutations} from './projects';
 import {reactionMutations} from './reactions';
 import {repositoryMutations} from './repositories';
@@ -17,6 +18,7 @@ export const mutations: Mutations = {
   ...statusUpdateMutations,
   ...fieldMutations,
   ...repositoryMutations,
+  ...mergeMutations,
   ...reviewMutations,
   ...itemMutations,
   ...valueMutations,

@@ -1,6 +1,7 @@
 import {addLabel} from '../../world/accounts';
 import {sameName} from '../../world/find';
-import {deleteIssue} from '../../world/issuables';
+import {close, deleteIssue} from '../../world/issuables';
+import {pullsOf, removeBranch} from '../../world/merging';
 import type {
   Branch,
   ChangedFile,
@@ -114,9 +115,15 @@ export const repositoryMutations: Mutations = {
   },
 
   deleteRef: ({refId}: {refId: string}, call) => {
-    const {repository} = writable<Branch>(call, refId, 'Ref');
-    repository.branches = repository.branches.filter(({id}) => id !== refId);
-    call.world.nodes.delete(refId);
+    const branch = writable<Branch>(call, refId, 'Ref');
+    removeBranch(call.world, branch);
+    // Unlike the button on GitHub's site, this retargets nothing.
+    pullsOf(branch.repository)
+      .filter(
+        ({state, baseRefName, headRefName}) =>
+          state === 'OPEN' && [baseRefName, headRefName].includes(branch.name),
+      )
+      .forEach(pull => close(call.world, pull, {by: call.viewer}));
     return {};
   },
 
@@ -157,6 +164,7 @@ export const repositoryMutations: Mutations = {
       pullRequest: Object.assign(pull, {
         baseRefName: input.baseRefName,
         headRefName: head.name,
+        headBranchId: head.id,
         headRefOid: head.oid,
         oids: [head.oid],
       }),

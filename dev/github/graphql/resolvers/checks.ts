@@ -1,4 +1,4 @@
-import {checkResultsOf, checkRunsOf} from '../../world/checks';
+import {checkResultsOf, checkRunsOf, workflowRunIdOf} from '../../world/checks';
 import type {PullRequest} from '../../world/model';
 import type {Resolvers} from '../context';
 import {rollupOf, issuablePath} from './shared';
@@ -49,7 +49,11 @@ export const StatusCheckRollup: Resolvers<PullCommit> = {
       detailsUrl: url,
       checkSuite: {
         id: `CS_${oid}_${index}`,
-        workflowRun: {event, workflow: {id: `W_${workflow}`, name: workflow}},
+        workflowRun: {
+          databaseId: workflowRunIdOf(pull, {workflow, event}),
+          event,
+          workflow: {id: `W_${workflow}`, name: workflow},
+        },
       },
     }));
     const statuses = Object.entries(pull.commitStatuses).map(

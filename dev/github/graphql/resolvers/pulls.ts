@@ -8,6 +8,7 @@ import type * as Model from '../../world/model';
 import {hasRole} from '../../world/roles';
 import {canSee} from '../access';
 import type {Resolvers} from '../context';
+import {mergeFields} from './merging';
 import {rollupOf, issuableFields} from './shared';
 
 const total = (side: 'additions' | 'deletions') => (pull: Model.PullRequest) =>
@@ -25,8 +26,8 @@ const requestFor = (
 
 export const PullRequest: Resolvers<Model.PullRequest> = {
   ...issuableFields,
+  ...mergeFields,
   merged: ({state}) => state === 'MERGED',
-  mergeable: ({state}) => (state === 'OPEN' ? 'MERGEABLE' : 'UNKNOWN'),
   isCrossRepository: () => false,
   additions: total('additions'),
   deletions: total('deletions'),

@@ -23,6 +23,7 @@ interface IssuableFilter {
 }
 
 interface IssuableArgs {
+  baseRefName?: string | null;
   labels?: string[] | null;
   filterBy?: IssuableFilter | null;
 }
@@ -45,6 +46,9 @@ const listOf =
     return [...issuables.values()].filter(
       issuable =>
         issuable.__typename === type &&
+        (!args.baseRefName ||
+          ('baseRefName' in issuable &&
+            issuable.baseRefName === args.baseRefName)) &&
         (!assignee ||
           issuable.assignees.some(
             ({login}) => assignee === '*' || sameName(login, assignee),
@@ -126,6 +130,10 @@ export const Repository: Resolvers<Model.Repository> = {
     name: 'main',
     target: {__typename: 'Commit', oid: digest(id)},
   }),
+  mergeCommitAllowed: ({mergeMethods}) => mergeMethods.includes('MERGE'),
+  squashMergeAllowed: ({mergeMethods}) => mergeMethods.includes('SQUASH'),
+  rebaseMergeAllowed: ({mergeMethods}) => mergeMethods.includes('REBASE'),
+  viewerDefaultMergeMethod: ({mergeMethods}) => mergeMethods[0],
   isFork: () => false,
   isInOrganization: ({owner}) => owner.__typename === 'Organization',
   viewerPermission: (repository, _, {viewer}) => roleOf(viewer, repository),

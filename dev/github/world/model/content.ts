@@ -7,10 +7,12 @@ import type {
   Option,
   WritableKind,
 } from './fields';
+import type {MergeParts, MergeSettings} from './merging';
 
 // Repositories, their content and projects refer to each other, so they share a file.
 
-export interface Repository extends Entity<'Repository'>, Guarded {
+export interface Repository
+  extends Entity<'Repository'>, Guarded, MergeSettings {
   name: string;
   nameWithOwner: string;
   description: string | null;
@@ -108,7 +110,8 @@ export interface CheckRun {
   startedAt: number;
 }
 
-export interface PullRequest extends Entity<'PullRequest'>, IssuableParts {
+export interface PullRequest
+  extends Entity<'PullRequest'>, IssuableParts, MergeParts {
   state: 'OPEN' | 'CLOSED' | 'MERGED';
   isDraft: boolean;
   mergedAt: number | null;

@@ -20,6 +20,7 @@ export type * from './accounts';
 export type * from './content';
 export type * from './entity';
 export type * from './fields';
+export type * from './merging';
 
 export type WorldNode =
   | Actor

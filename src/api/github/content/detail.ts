@@ -55,7 +55,7 @@ function rightsOf(row: DetailRow): Detail['rights'] {
       };
 }
 
-const toSnapshot = (row: DetailRow): ContentSnapshot => ({
+export const toSnapshot = (row: DetailRow): ContentSnapshot => ({
   content: toContent(row),
   detail: {
     body: row.body,

@@ -9,6 +9,7 @@ fragment CheckRow on StatusCheckRollupContext {
     checkSuite {
       id
       workflowRun @include(if: true) {
+        databaseId
         event
         workflow {
           id

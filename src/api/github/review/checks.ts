@@ -1,9 +1,10 @@
 import {parseWebAddress} from '../../../domain/address';
-import type {CheckState} from '../../../domain/content';
+import type {CheckState, Repository} from '../../../domain/content';
 import {chunksOf, lastOfEach} from '../../../domain/lists';
 import {overallState, type Check} from '../../../domain/review';
 import {CHECK_STATES} from '../content/content';
 import {nodeOfType, nodesOfType} from '../transport/answer';
+import type {GitHubClient} from '../transport/client';
 import {LARGEST_PAGE, NO_NODES, withRemainingPages} from '../transport/paging';
 import type {Reader} from '../transport/reader';
 import {
@@ -40,6 +41,7 @@ const toCheck = (row: CheckRowFragment): Check =>
         name: row.name,
         state: row.conclusion ? CONCLUSIONS[row.conclusion] : 'running',
         url: openable(row.detailsUrl),
+        runId: row.checkSuite.workflowRun?.databaseId ?? undefined,
       }
     : {
         id: row.id,
@@ -105,3 +107,13 @@ export async function fetchLatestChecks(
       .map(pull => readLatestChecks(github, pull)),
   );
 }
+
+export const sendRerun = (
+  github: GitHubClient,
+  {nameWithOwner}: Repository,
+  runId: number,
+) =>
+  github.restWrite(
+    'POST',
+    `/repos/${nameWithOwner}/actions/runs/${runId}/rerun-failed-jobs`,
+  );

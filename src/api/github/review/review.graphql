@@ -2,6 +2,7 @@ fragment ReviewerPage on PullRequestReviewConnection {
   nodes {
     state
     author {
+      __typename
       ...AuthorRow
     }
   }
@@ -12,17 +13,11 @@ query PullRequestStanding($id: ID!) {
     __typename
     ... on PullRequest {
       ...PullRequestRow
-      headRefOid
-      headRefName
-      baseRefName
+      ...MergeRow
       additions
       deletions
       changedFiles
       viewerDidAuthor
-      locked @include(if: true)
-      repository {
-        ...RepositoryAccess
-      }
       # GitHub allows a hundred reviewers.
       latestReviews(first: 100) @include(if: true) {
         ...ReviewerPage

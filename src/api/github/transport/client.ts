@@ -176,27 +176,40 @@ export function createGitHubClient(parts: ClientParts) {
     }, options);
   const queryShared = withSharing(queryAlone);
 
-  /** Writes go out one at a time, in the order in which they were made. */
-  const write = <Data, Variables>(
-    operation: Operation<Data, Variables>,
-    variables: NoInfer<Variables>,
-  ): Promise<Answer<Data>> =>
-    inTurn(async () => {
-      const send = async (signal?: AbortSignal) => {
+  const sendWrite = <Result>(
+    attempt: (signal?: AbortSignal) => Promise<Result>,
+  ): Promise<Result> =>
+    againIfThrottled(() =>
+      withRateLimit(async signal => {
         const sentAt = monotonicNow();
         try {
-          return await execute(operation, variables, signal);
+          return await attempt(signal);
         } catch (error) {
           if (isInconclusive(toFailure(error))) {
             unansweredAt = sentAt;
           }
           throw error;
         }
-      };
-      const {data, failures} = await againIfThrottled(() =>
-        withRateLimit(send),
+      }),
+    );
+
+  /** Writes go out one at a time, in the order in which they were made. */
+  const write = <Data, Variables>(
+    operation: Operation<Data, Variables>,
+    variables: NoInfer<Variables>,
+  ): Promise<Answer<Data>> =>
+    inTurn(async () => {
+      const {data, failures} = await sendWrite(signal =>
+        execute(operation, variables, signal),
       );
       return {data, failures: failures.map(recordRateLimit)};
+    });
+
+  const requestRest = (path: string, outgoing: Omit<HttpRequest, 'url'>) =>
+    request({
+      url: parts.host.restUrl + path,
+      headers: {Accept: 'application/vnd.github+json'},
+      ...outgoing,
     });
 
   return {
@@ -242,15 +255,14 @@ export function createGitHubClient(parts: ClientParts) {
       options?: ReadOptions,
     ): Promise<HttpReply> =>
       read(
-        signal =>
-          request({
-            method: 'GET',
-            url: parts.host.restUrl + path,
-            headers: {Accept: 'application/vnd.github+json'},
-            params,
-            signal,
-          }),
+        signal => requestRest(path, {method: 'GET', params, signal}),
         options,
+      ),
+
+    /** A write on the REST API, in turn with the mutations. */
+    restWrite: (method: 'POST' | 'DELETE', path: string, body: object = {}) =>
+      inTurn(() =>
+        sendWrite(signal => requestRest(path, {method, body, signal})),
       ),
   };
 }

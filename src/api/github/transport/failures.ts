@@ -39,6 +39,7 @@ const KIND_BY_WORDING: [RegExp, FailureKind][] = [
   [/secondary rate|abuse detection|submitted too quickly/i, 'throttled'],
   [/API rate limit (already )?exceeded/i, 'rateLimited'],
   [/OAuth App access restrictions/i, 'appRestricted'],
+  [/without `workflows?` (scope|permission)/i, 'workflowScope'],
   [/SAML enforcement/i, 'singleSignOn'],
   [/IP allow list/i, 'ipRestricted'],
   [/^Could not resolve to/i, 'notFound'],

@@ -22,7 +22,7 @@ export type StatusState =
   | 'SUCCESS';
 
 export type CheckRow_CheckRun_Fragment = (
-  { id: string, databaseId: number | null, name: string, conclusion: CheckConclusionState | null, detailsUrl: string | null, checkSuite: { id: string, workflowRun?: { event: string, workflow: { id: string } } | null } }
+  { id: string, databaseId: number | null, name: string, conclusion: CheckConclusionState | null, detailsUrl: string | null, checkSuite: { id: string, workflowRun?: { databaseId: number | null, event: string, workflow: { id: string } } | null } }
   & { __typename: 'CheckRun' }
 );
 
@@ -38,7 +38,7 @@ export type CheckRowFragment =
 
 export type CheckRowsFragment = { id: string, statusCheckRollup?: { contexts: { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<
         | (
-          { id: string, databaseId: number | null, name: string, conclusion: CheckConclusionState | null, detailsUrl: string | null, checkSuite: { id: string, workflowRun?: { event: string, workflow: { id: string } } | null } }
+          { id: string, databaseId: number | null, name: string, conclusion: CheckConclusionState | null, detailsUrl: string | null, checkSuite: { id: string, workflowRun?: { databaseId: number | null, event: string, workflow: { id: string } } | null } }
           & { __typename: 'CheckRun' }
         )
         | (
@@ -73,7 +73,7 @@ export type ChecksPageQuery = { node:
     | (
       { id: string, statusCheckRollup?: { contexts: { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<
             | (
-              { id: string, databaseId: number | null, name: string, conclusion: CheckConclusionState | null, detailsUrl: string | null, checkSuite: { id: string, workflowRun?: { event: string, workflow: { id: string } } | null } }
+              { id: string, databaseId: number | null, name: string, conclusion: CheckConclusionState | null, detailsUrl: string | null, checkSuite: { id: string, workflowRun?: { databaseId: number | null, event: string, workflow: { id: string } } | null } }
               & { __typename: 'CheckRun' }
             )
             | (
@@ -111,7 +111,7 @@ export type ChecksOfSeveralQuery = { nodes: Array<
     | (
       { id: string, statusCheckRollup?: { contexts: { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<
             | (
-              { id: string, databaseId: number | null, name: string, conclusion: CheckConclusionState | null, detailsUrl: string | null, checkSuite: { id: string, workflowRun?: { event: string, workflow: { id: string } } | null } }
+              { id: string, databaseId: number | null, name: string, conclusion: CheckConclusionState | null, detailsUrl: string | null, checkSuite: { id: string, workflowRun?: { databaseId: number | null, event: string, workflow: { id: string } } | null } }
               & { __typename: 'CheckRun' }
             )
             | (
@@ -153,6 +153,7 @@ export const CheckRowFragmentDoc = new TypedDocumentString(`
     checkSuite {
       id
       workflowRun @include(if: true) {
+        databaseId
         event
         workflow {
           id
@@ -195,6 +196,7 @@ export const CheckRowsFragmentDoc = new TypedDocumentString(`
     checkSuite {
       id
       workflowRun @include(if: true) {
+        databaseId
         event
         workflow {
           id
@@ -227,6 +229,7 @@ export const ChecksPageDocument = new TypedDocumentString(`
     checkSuite {
       id
       workflowRun @include(if: true) {
+        databaseId
         event
         workflow {
           id
@@ -274,6 +277,7 @@ export const ChecksOfSeveralDocument = new TypedDocumentString(`
     checkSuite {
       id
       workflowRun @include(if: true) {
+        databaseId
         event
         workflow {
           id

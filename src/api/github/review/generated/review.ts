@@ -3,6 +3,31 @@ type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
 import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+export type MergeStateStatus =
+  | 'BEHIND'
+  | 'BLOCKED'
+  | 'CLEAN'
+  | 'DIRTY'
+  | 'DRAFT'
+  | 'HAS_HOOKS'
+  | 'UNKNOWN'
+  | 'UNSTABLE';
+
+export type MergeableState =
+  | 'CONFLICTING'
+  | 'MERGEABLE'
+  | 'UNKNOWN';
+
+export type PullRequestAllowedMergeMethods =
+  | 'MERGE'
+  | 'REBASE'
+  | 'SQUASH';
+
+export type PullRequestMergeMethod =
+  | 'MERGE'
+  | 'REBASE'
+  | 'SQUASH';
+
 export type PullRequestReviewDecision =
   | 'APPROVED'
   | 'CHANGES_REQUESTED'
@@ -29,6 +54,43 @@ export type RepositoryPermission =
   | 'TRIAGE_PLUS'
   | 'WRITE';
 
+export type RepositoryRuleType =
+  | 'AUTHORIZATION'
+  | 'BRANCH_NAME_PATTERN'
+  | 'CODE_COVERAGE'
+  | 'CODE_QUALITY'
+  | 'CODE_SCANNING'
+  | 'COMMITTER_EMAIL_PATTERN'
+  | 'COMMIT_AUTHOR_EMAIL_PATTERN'
+  | 'COMMIT_MESSAGE_PATTERN'
+  | 'COPILOT_CODE_REVIEW'
+  | 'CREATION'
+  | 'DELETION'
+  | 'FILE_EXTENSION_RESTRICTION'
+  | 'FILE_PATH_RESTRICTION'
+  | 'LICENSE_COMPLIANCE_SCANNING'
+  | 'LOCK_BRANCH'
+  | 'MAX_FILE_PATH_LENGTH'
+  | 'MAX_FILE_SIZE'
+  | 'MAX_REF_UPDATES'
+  | 'MERGE_QUEUE'
+  | 'MERGE_QUEUE_LOCKED_REF'
+  | 'NON_FAST_FORWARD'
+  | 'PULL_REQUEST'
+  | 'REQUIRED_DEPLOYMENTS'
+  | 'REQUIRED_LINEAR_HISTORY'
+  | 'REQUIRED_REVIEW_THREAD_RESOLUTION'
+  | 'REQUIRED_SIGNATURES'
+  | 'REQUIRED_STATUS_CHECKS'
+  | 'REQUIRED_WORKFLOW_STATUS_CHECKS'
+  | 'SECRET_SCANNING'
+  | 'TAG'
+  | 'TAG_NAME_PATTERN'
+  | 'UNKNOWN'
+  | 'UPDATE'
+  | 'WORKFLOWS'
+  | 'WORKFLOW_UPDATES';
+
 export type StatusState =
   | 'ERROR'
   | 'EXPECTED'
@@ -36,7 +98,10 @@ export type StatusState =
   | 'PENDING'
   | 'SUCCESS';
 
-export type ReviewerPageFragment = { nodes: Array<{ state: PullRequestReviewState, author: { login: string, avatarUrl?: string } | null } | null> | null };
+export type ReviewerPageFragment = { nodes: Array<{ state: PullRequestReviewState, author: (
+      { login: string, avatarUrl?: string }
+      & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+    ) | null } | null> | null };
 
 export type PullRequestStandingQueryVariables = Exact<{
   id: string | number;
@@ -60,16 +125,32 @@ export type PullRequestStandingQuery = { node:
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { headRefOid: string, headRefName: string, baseRefName: string, additions: number, deletions: number, changedFiles: number, viewerDidAuthor: boolean, locked?: boolean, id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string, isArchived?: boolean, viewerPermission: RepositoryPermission | null }, latestReviews?: { nodes: Array<{ state: PullRequestReviewState, author: { login: string, avatarUrl?: string } | null } | null> | null } | null, latestOpinionatedReviews?: { nodes: Array<{ state: PullRequestReviewState, author: { login: string, avatarUrl?: string } | null } | null> | null } | null, reviewRequests?: { nodes: Array<{ requestedReviewer:
+      { additions: number, deletions: number, changedFiles: number, viewerDidAuthor: boolean, id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, headRefOid: string, headRefName: string, baseRefName: string, mergeable: MergeableState, mergeStateStatus?: MergeStateStatus, canBeRebased?: boolean, isMergeQueueEnabled?: boolean, viewerCanUpdate?: boolean, viewerCanUpdateBranch?: boolean, viewerCanEnableAutoMerge?: boolean, viewerCanDisableAutoMerge?: boolean, viewerCanDeleteHeadRef?: boolean, pullState: PullRequestState, latestReviews?: { nodes: Array<{ state: PullRequestReviewState, author: (
+            { login: string, avatarUrl?: string }
+            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null } | null> | null } | null, latestOpinionatedReviews?: { nodes: Array<{ state: PullRequestReviewState, author: (
+            { login: string, avatarUrl?: string }
+            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null } | null> | null } | null, reviewRequests?: { nodes: Array<{ requestedReviewer:
             | (
               { login: string, avatarUrl?: string }
               & { __typename: 'Bot' | 'Mannequin' | 'User' }
             )
             | { __typename: 'EnterpriseTeam' | 'Team' }
-           | null } | null> | null } | null, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+           | null } | null> | null } | null, repository: { id: string, nameWithOwner: string, mergeCommitAllowed: boolean, squashMergeAllowed: boolean, rebaseMergeAllowed: boolean, viewerDefaultMergeMethod: PullRequestMergeMethod, isArchived?: boolean, viewerPermission: RepositoryPermission | null }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
           { id: string, login: string, avatarUrl?: string }
           & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
-        ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
+        ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null, mergeQueueEntry?: { position: number } | null, autoMergeRequest?: { mergeMethod: PullRequestMergeMethod, enabledBy: { login: string } | null } | null, stack?: { id: string } | null, headRef: { id: string } | null, baseRef: { name: string, refUpdateRule?: { requiredApprovingReviewCount: number | null, requiredStatusCheckContexts: Array<string | null> | null, requiresCodeOwnerReviews: boolean, requiresConversationResolution: boolean, requiresLinearHistory: boolean, requiresSignatures: boolean, viewerCanPush: boolean } | null, rules?: { nodes: Array<{ type: RepositoryRuleType, parameters:
+              | { __typename: 'BranchNamePatternParameters' | 'CodeCoverageParameters' | 'CodeQualityParameters' | 'CodeScanningParameters' | 'CommitAuthorEmailPatternParameters' | 'CommitMessagePatternParameters' | 'CommitterEmailPatternParameters' | 'CopilotCodeReviewParameters' | 'FileExtensionRestrictionParameters' | 'FilePathRestrictionParameters' | 'MaxFilePathLengthParameters' | 'MaxFileSizeParameters' | 'MergeQueueParameters' | 'RequiredDeploymentsParameters' | 'TagNamePatternParameters' | 'UpdateParameters' | 'WorkflowsParameters' }
+              | (
+                { allowedMergeMethods?: Array<PullRequestAllowedMergeMethods> | null, requireCodeOwnerReview: boolean, requiredApprovingReviewCount: number, requiredReviewThreadResolution: boolean }
+                & { __typename: 'PullRequestParameters' }
+              )
+              | (
+                { requiredStatusChecks: Array<{ context: string }> }
+                & { __typename: 'RequiredStatusChecksParameters' }
+              )
+             | null } | null> | null } | null } | null, reviewThreads?: { nodes: Array<{ isResolved: boolean } | null> | null }, files?: { nodes: Array<{ path: string } | null> | null } | null, viewerLatestReview?: { commit: { oid: string } | null } | null }
       & { __typename: 'PullRequest' }
     )
    | null };
@@ -97,6 +178,7 @@ export const ReviewerPageFragmentDoc = new TypedDocumentString(`
   nodes {
     state
     author {
+      __typename
       ...AuthorRow
     }
   }
@@ -111,17 +193,11 @@ export const PullRequestStandingDocument = new TypedDocumentString(`
     __typename
     ... on PullRequest {
       ...PullRequestRow
-      headRefOid
-      headRefName
-      baseRefName
+      ...MergeRow
       additions
       deletions
       changedFiles
       viewerDidAuthor
-      locked @include(if: true)
-      repository {
-        ...RepositoryAccess
-      }
       latestReviews(first: 100) @include(if: true) {
         ...ReviewerPage
       }
@@ -143,6 +219,7 @@ export const PullRequestStandingDocument = new TypedDocumentString(`
   nodes {
     state
     author {
+      __typename
       ...AuthorRow
     }
   }
@@ -194,6 +271,91 @@ fragment AssigneeRow on Actor {
   avatarUrl(size: 96) @include(if: true)
   ... on Node {
     id
+  }
+}
+fragment MergeRow on PullRequest {
+  headRefOid
+  headRefName
+  baseRefName
+  mergeable
+  mergeStateStatus @include(if: true)
+  canBeRebased @include(if: true)
+  isMergeQueueEnabled @include(if: true)
+  mergeQueueEntry @include(if: true) {
+    position
+  }
+  autoMergeRequest @include(if: true) {
+    mergeMethod
+    enabledBy {
+      login
+    }
+  }
+  stack @include(if: true) {
+    id
+  }
+  headRef {
+    id
+  }
+  baseRef {
+    name
+    ...BaseRules
+  }
+  repository {
+    ...RepositoryAccess
+    mergeCommitAllowed
+    squashMergeAllowed
+    rebaseMergeAllowed
+    viewerDefaultMergeMethod
+  }
+  reviewThreads(last: 100) @include(if: true) {
+    nodes {
+      isResolved
+    }
+  }
+  files(first: 30) @include(if: true) {
+    nodes {
+      path
+    }
+  }
+  viewerLatestReview @include(if: true) {
+    commit {
+      oid
+    }
+  }
+  viewerCanUpdate @include(if: true)
+  viewerCanUpdateBranch @include(if: true)
+  viewerCanEnableAutoMerge @include(if: true)
+  viewerCanDisableAutoMerge @include(if: true)
+  viewerCanDeleteHeadRef @include(if: true)
+}
+fragment BaseRules on Ref {
+  refUpdateRule @include(if: true) {
+    requiredApprovingReviewCount
+    requiredStatusCheckContexts
+    requiresCodeOwnerReviews
+    requiresConversationResolution
+    requiresLinearHistory
+    requiresSignatures
+    viewerCanPush
+  }
+  rules(first: 100) @include(if: true) {
+    nodes {
+      type
+      parameters {
+        __typename
+        ... on PullRequestParameters {
+          allowedMergeMethods @include(if: true)
+          requireCodeOwnerReview
+          requiredApprovingReviewCount
+          requiredReviewThreadResolution
+        }
+        ... on RequiredStatusChecksParameters {
+          requiredStatusChecks {
+            context
+          }
+        }
+      }
+    }
   }
 }
 fragment RepositoryAccess on Repository {

@@ -1,0 +1,2 @@
+export * from './MergeBox';
+export * from './WriteButton';

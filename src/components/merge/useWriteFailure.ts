@@ -1,0 +1,32 @@
+import {useEffect, useRef, useState} from 'react';
+import type {Failure} from '../../domain/failure';
+import type {Outcome} from '../../domain/outcome';
+import {useAccount} from '../../stores/scope';
+import {toastsOf} from '../../stores/toastStore';
+
+/** The failure of a component's last write. It becomes a toast if the component has gone by then. */
+export function useWriteFailure() {
+  const {app} = useAccount();
+  const [failure, setFailure] = useState<Failure>();
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  const clear = () => setFailure(undefined);
+
+  async function watch(write: Promise<Outcome<unknown>>): Promise<boolean> {
+    clear();
+    const outcome = await write;
+    if (!outcome.ok) {
+      const show = isMounted.current ? setFailure : toastsOf(app).showFailure;
+      show(outcome.failure);
+    }
+    return outcome.ok;
+  }
+
+  return {failure, watch, clear};
+}
