@@ -6,7 +6,7 @@ import type {ReviewStatus} from '../../domain/review/reviewStatus';
 import {countOf} from '../../domain/text';
 import {useResource} from '../../stores/resource';
 import {comparison} from '../../stores/review/changes';
-import {Chip, FailureNotice, Notice, Spinner} from '../common';
+import {Chip, FailureNotice, Notice} from '../common';
 
 export function useSinceLastReview(
   {repository}: Content,
@@ -65,7 +65,7 @@ export function SinceLastReview(props: SinceProps) {
         <Chip
           label="Since my last review"
           selected={isWanted}
-          leading={compared.isLoading && <Spinner />}
+          pending={compared.isLoading}
           onPress={() => setIsWanted(!isWanted)}
         />
       </View>

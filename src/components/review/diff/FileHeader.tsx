@@ -3,14 +3,7 @@ import type {ChangedFile} from '../../../domain/review/diff';
 import {isGenerated} from '../../../domain/review/folding';
 import {countOf} from '../../../domain/text';
 import {useIsMarking} from '../../../stores/review/viewedFiles';
-import {
-  Chip,
-  Icon,
-  PINNED_TEXT_SCALE,
-  Pressable,
-  Spinner,
-  Text,
-} from '../../common';
+import {Chip, Icon, PINNED_TEXT_SCALE, Pressable, Text} from '../../common';
 import {DiffStat} from './DiffStat';
 
 interface FileHeaderProps {
@@ -73,8 +66,8 @@ export function FileHeader({
       </Pressable>
       <Chip
         label="Viewed"
-        icon={isMarking ? undefined : isViewed ? 'square-check' : 'square'}
-        leading={isMarking && <Spinner />}
+        icon={isViewed ? 'square-check' : 'square'}
+        pending={isMarking}
         selected={isViewed}
         disabled={isMarking || Boolean(whyNotMarkable)}
         hint={whyNotMarkable ?? path}
