@@ -58,3 +58,33 @@ export async function secondThoughts({phone, roll}, toast) {
     ? toast.action.run
     : undefined;
 }
+
+/** Often the person changes their mind about an item before GitHub has answered. */
+export async function repeatedly(run, edit) {
+  const {phone, roll} = run;
+  const {account} = phone;
+  const edits = [];
+  let entry = pickEntry(run);
+  const {id} = entry.item;
+  while (entry) {
+    edits.push(edit(entry));
+    await delay(roll(300));
+    const goesOn = edits.length < 3 && roll(2) && !account.signal.aborted;
+    entry = goesOn && phone.entries().find(({item}) => item.id === id);
+  }
+  return Promise.all(edits);
+}
+
+/** `askFor`, where only a toast says how it went. Gives its Undo if the person goes for that. */
+export async function askByToast(run, wishes, send, options) {
+  const {phone, model} = run;
+  const {account} = phone;
+  const asked = model.ledger.ask(wishes, options);
+  const earlier = lastToast(phone);
+  const result = await send();
+  const toast = lastToast(phone) === earlier ? undefined : lastToast(phone);
+  asked.end(
+    toast?.tone === 'bad' || account.signal.aborted ? 'unsure' : 'saved',
+  );
+  return {asked, result, undo: await secondThoughts(run, toast)};
+}

@@ -1,4 +1,4 @@
-import {isDraft} from './screens';
+import {commentsOn, isDraft} from './screens';
 
 // A cell is the smallest thing on GitHub that someone can mean to change:
 // `<subject>/<aspect>` for one value, `<subject>/<aspect>/<member>` for one
@@ -12,15 +12,19 @@ export const marksIn = text => text?.match(WORD) ?? [];
 const membersOf = (aspect, names) =>
   names.map(name => [`${aspect}/${name}`, true]);
 
-function fieldCells({name, dataType, options}, value) {
+function fieldCells({name, dataType, options, iterations}, value) {
   const nameOf = id => options.find(option => option.id === id).name;
   switch (dataType) {
     case 'TEXT':
       return membersOf(name, marksIn(value));
     case 'MULTI_SELECT':
       return membersOf(name, value.map(nameOf));
+    case 'SINGLE_SELECT':
+      return [[name, nameOf(value)]];
+    case 'ITERATION':
+      return [[name, iterations.find(({id}) => id === value).title]];
     default:
-      return [[name, dataType === 'SINGLE_SELECT' ? nameOf(value) : value]];
+      return [[name, value]];
   }
 }
 
@@ -36,6 +40,7 @@ const contentCells = ({title, body, assignees, labels = [], ...content}) => [
   ['closed', content.state === 'CLOSED' || null],
   ['milestone', content.milestone?.title],
   ['issueType', content.issueType?.name],
+  ['parent', content.parent?.id],
   ...membersOf('text', marksIn(`${title} ${body}`)),
   ...membersOf(
     'assignees',
@@ -92,6 +97,9 @@ export function createCellReader({github, projects, repository}) {
         subjectOf(content.id),
         unchanged(content) ?? new Map(contentCells(content)),
       );
+      for (const {id, body} of commentsOn(content)) {
+        held.set(id, new Map(membersOf('text', marksIn(body))));
+      }
     }
     last = {held, at: github.now()};
     return held;

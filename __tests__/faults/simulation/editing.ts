@@ -5,31 +5,20 @@ import {
   textOf,
 } from '../../../src/domain/project/fieldValues';
 import {planSharedWrite} from '../../../src/domain/projectItem/plans';
-import {groupEntries} from '../../../src/domain/projectView/grouping';
 import {conflictOf} from '../../../src/domain/textEdit/merge';
 import {addAllToProject} from '../../../src/stores/projectItem/addToProject';
 import {setItemField} from '../../../src/stores/projectItem/fieldEdits';
-import {moveEntry} from '../../../src/stores/projectItem/itemMoves';
 import {
   convertDraft,
   removeFromProject,
 } from '../../../src/stores/projectItem/membershipEdits';
-import {
-  askFor,
-  itemOnGitHub,
-  lastToast,
-  pickEntry,
-  pickNearEnds,
-  secondThoughts,
-  setWishes,
-  toldBy,
-} from './asking';
+import {askFor, itemOnGitHub, pickEntry, repeatedly, setWishes} from './asking';
 import {busyContents} from './browsing';
 import {marksIn} from './cells';
+import {dragging} from './dragging';
 import {FIELD_NAMES, isDraft, shownValue} from './screens';
-import {LOGINS} from './stage';
+import {DAYS} from './stage';
 import {meanwhile} from './teammates';
-import {delay} from './time';
 
 export const fieldNamed = ({project}, name) =>
   project.fields.find(field => field.name === name);
@@ -39,13 +28,17 @@ export const personNamed = ({github}, login) => ({
   login,
 });
 
-export const pickValue = ({pick, roll}, {options}) =>
-  pick([
-    undefined,
-    ...(options.length > 0
-      ? options.map(({id}) => ({type: 'single_select', optionId: id}))
-      : [roll(50), roll(50)].map(number => ({type: 'number', number}))),
-  ]);
+const VALUES = {
+  single_select: ({options}) => options.map(({id}) => ({optionId: id})),
+  iteration: ({iterations}) => iterations.map(({id}) => ({iterationId: id})),
+  date: () => DAYS.map(date => ({date})),
+  number: (_, {roll}) => [roll(50), roll(50)].map(number => ({number})),
+};
+
+export function pickValue(run, field) {
+  const value = run.pick([undefined, ...VALUES[field.type](field, run)]);
+  return value && {type: field.type, ...value};
+}
 
 export const fieldWish = ({model}, {item, field, value}) => [
   model.ledger.cell(field.issueFieldId ? item.contentId : item.id, field.name),
@@ -132,86 +125,14 @@ async function replaceNotes(run, entry, seen) {
     : outcome;
 }
 
-/** By grouping: what it asks for to put a card in a column. */
-const COLUMN_WISHES = {
-  status: ({cell}, {item}, {isUnset, title}) => [
-    [cell(item.id, 'Status'), isUnset ? null : title],
-  ],
-  milestone: ({cell}, {item}, {isUnset, title}) => [
-    [cell(item.contentId, 'milestone'), isUnset ? null : title],
-  ],
-  assignee: (ledger, {item, content}, {title}) =>
-    LOGINS.flatMap(login => {
-      const cell = ledger.cell(item.contentId, 'assignees', login);
-      const wasThere =
-        content?.assignees.some(person => person.login === login) ||
-        ledger.isAwaited(cell);
-      const isWanted = title.includes(login);
-      return isWanted || wasThere ? [[cell, isWanted || null]] : [];
-    }),
-};
-
-/** To another column, another place or both. Only the toast says how it went. */
-async function drag(run, entry, by) {
-  const {phone, model} = run;
-  const {account} = phone;
-  const {item, project} = entry;
-  const siblings = phone
-    .entries()
-    .filter(other => other.item.projectId === project.id);
-  const group = by && run.pick(groupEntries(siblings, [project], {by}));
-  const {id} = pickNearEnds(run, siblings).item;
-  const position =
-    group && run.roll(2) ? undefined : {afterId: id === item.id ? null : id};
-  const wishes = [
-    ...(group ? COLUMN_WISHES[by](model.ledger, entry, group) : []),
-    ...(position
-      ? [[model.ledger.cell(item.id, 'place'), position.afterId ?? 'top']]
-      : []),
-  ];
-
-  const asked = model.ledger.ask(wishes, {
-    writesWhole: by === 'assignee' && item.type === 'draft',
-  });
-  const earlier = lastToast(phone);
-  await moveEntry(account, entry, {group, position});
-  const toast = lastToast(phone) === earlier ? undefined : lastToast(phone);
-  asked.end(
-    toast?.tone === 'bad' || account.signal.aborted ? 'unsure' : 'saved',
-  );
-
-  const undo = await secondThoughts(run, toast);
-  if (undo) {
-    meanwhile(run, item.id, 'theyMove', 'theyAssign', 'theyTriage');
-    const undoing = asked.undo();
-    undoing.end(toldBy((await undo()).failure, wishes.length));
-  }
-}
-
-/** Often the person changes their mind about an item before GitHub has answered. */
-async function repeatedly(run, edit) {
-  const {phone, roll} = run;
-  const {account} = phone;
-  const edits = [];
-  let entry = pickEntry(run);
-  const {id} = entry.item;
-  while (entry) {
-    edits.push(edit(entry));
-    await delay(roll(300));
-    const goesOn = edits.length < 3 && roll(2) && !account.signal.aborted;
-    entry = goesOn && phone.entries().find(({item}) => item.id === id);
-  }
-  return Promise.all(edits);
-}
-
-const dragging = by => run => repeatedly(run, entry => drag(run, entry, by));
-
 /** On a screen with project items. */
 export const arranging = {
   dragToStatus: dragging('status'),
   dragToAssignee: dragging('assignee'),
   dragToMilestone: dragging('milestone'),
-  reorder: dragging(undefined),
+  dragToParent: dragging('parent'),
+  dragToLane: dragging('status', 'type'),
+  reorder: dragging(),
 
   setField(run) {
     const name = run.pick(FIELD_NAMES);

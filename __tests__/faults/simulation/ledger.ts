@@ -117,9 +117,14 @@ export function createLedger(stage) {
     asks.push(...own);
     return {
       end: told => own.forEach(ask => end(ask, told)),
-      undo() {
+      /** `formerPlaces`: where the app had the item before it was moved. */
+      undo(formerPlaces) {
         noteTheirChanges();
-        return begin(own.map(undoOf));
+        return begin(
+          own.map(ask =>
+            isPlace(ask.cell) ? placeUndoOf(ask, formerPlaces) : undoOf(ask),
+          ),
+        );
       },
     };
   }
@@ -127,9 +132,6 @@ export function createLedger(stage) {
   /** Where the app may have known an older value than GitHub's, Undo may bring that one back. */
   function undoOf(ask) {
     const {cell, writesWhole} = ask;
-    if (isPlace(cell)) {
-      return {cell, isLoose: true};
-    }
     const all = asksFor(cell).filter(({told}) => told !== 'refused');
     const past = [...changesOf(cell).map(({from}) => from), valueOf(cell)];
     const isKnown =
@@ -138,6 +140,23 @@ export function createLedger(stage) {
       theirChanges(cell).length === 0;
     const values = isKnown ? (all.at(-2)?.values ?? [past[0]]) : past;
     return {cell, values, writesWhole, undoes: ask, isLoose: !isKnown};
+  }
+
+  /** Only the list shows places, so a move since can't be seen while that lags, or omits an archived item. */
+  function placeUndoOf(ask, values) {
+    const {cell, since, told} = ask;
+    const isHidden =
+      stage.github.settings.listLag > 0 ||
+      [cell.split('/')[0], valueOf(cell)].some(id =>
+        valueOf(reader.cell(id, 'archived')),
+      );
+    const hasMoved = changesOf(cell, since).some(change => change.ask === ask);
+    return {
+      cell,
+      values,
+      undoes: isHidden ? undefined : ask,
+      isLoose: told !== 'saved' || !hasMoved || values.length === 0,
+    };
   }
 
   function checkLastAsk(cell) {

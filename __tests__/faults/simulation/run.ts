@@ -5,9 +5,10 @@ import {browsing, listScreens, preferring} from './browsing';
 import * as checks from './checks';
 import {arranging} from './editing';
 import {createModel} from './model';
+import {scheduling} from './scheduling';
 import {itemScreen} from './screens';
 import {selecting} from './selecting';
-import {LONG_BACKLOG, setStage} from './stage';
+import {addPlans, LONG_BACKLOG, setStage} from './stage';
 import {teammates} from './teammates';
 import {finish, pass} from './time';
 import {contentInView, triaging} from './triaging';
@@ -35,6 +36,7 @@ export async function beginRun(seed) {
     searchLag: pick([0, 5, 60]) * SECOND,
     clock: () => Date.now() + clockError,
   });
+  addPlans(stage);
   stage.phone.storageMs = () => (roll(20) ? roll(10) : roll(300));
   return {
     ...stage,
@@ -47,6 +49,7 @@ export async function beginRun(seed) {
       browsing,
       arranging,
       selecting,
+      scheduling,
       triaging,
       creating,
       discussing,
@@ -110,6 +113,7 @@ function possibilities(run) {
           arranging,
           selecting,
           selecting,
+          scheduling,
           creating,
           creating,
         ]
@@ -130,7 +134,9 @@ async function step(run) {
   if (name in interruptions) {
     await act(run);
   } else {
-    const action = {isEdit: [arranging, selecting, creating].includes(group)};
+    const action = {
+      isEdit: [arranging, selecting, scheduling, creating].includes(group),
+    };
     model.underWay.add(action);
     action.done = Promise.resolve(act(run)).then(outcome => {
       model.underWay.delete(action);

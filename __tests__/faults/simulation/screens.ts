@@ -11,25 +11,42 @@ import {reviewSummary} from '../../../src/stores/review/review';
 export const isDraft = content => content.__typename === 'DraftIssue';
 export const isPull = content => content.__typename === 'PullRequest';
 
-const contentLine = ({id, title, state = 'draft', labels = [], assignees}) =>
+const contentLine = ({
+  id,
+  title,
+  state = 'draft',
+  labels = [],
+  assignees,
+  parent,
+}) =>
   [
     id,
     title,
     state.toLowerCase(),
     labels.map(({name}) => name).sort(),
     assignees.map(({login}) => login).sort(),
+    parent?.id,
   ].join(' | ');
 
-export function shownValue(item, {id, options}) {
+export function shownValue(item, {id, options, iterations}) {
   const value = item.fieldValues[id] ?? {};
   return (
     options.find(option => option.id === value.optionId)?.name ??
+    iterations.find(iteration => iteration.id === value.iterationId)?.title ??
+    value.date ??
     value.number ??
     null
   );
 }
 
-export const FIELD_NAMES = ['Status', 'Estimate', 'Urgency'];
+export const FIELD_NAMES = [
+  'Status',
+  'Estimate',
+  'Urgency',
+  'Start',
+  'Target',
+  'Firing',
+];
 
 const valuesLine = (item, {fields}, valueOf) =>
   [

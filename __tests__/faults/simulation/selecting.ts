@@ -20,27 +20,35 @@ const pickEntries = (run, most) => [
   ).values(),
 ];
 
-function toldIn({updated, failed}, {item}) {
+function toldIn({updated, failed}, {item}, partCount) {
   const isOwn = ({intent}) => intent.id === item.id;
   const failure = failed.find(isOwn)?.result.failure;
-  return failure || updated.some(isOwn) ? toldBy(failure) : 'refused';
+  return failure || updated.some(isOwn)
+    ? toldBy(failure, partCount)
+    : 'refused';
 }
 
 /** Runs an edit of several items, and perhaps its Undo. `rival` is the teammate's edit of the same thing. */
-async function inBulk(run, {most = 20, rival, wishOf, intentFor}) {
+export async function inBulk(
+  run,
+  {most = 20, rival, wishesOf, intentFor, send = runBulk},
+) {
   const {phone, model} = run;
   const entries = pickEntries(run, most);
   const interfere = () => meanwhile(run, run.pick(entries).item.id, rival);
+  const wishes = entries.map(entry => wishesOf(entry, model.ledger.cell));
   const endAll = (asks, report) =>
-    asks.forEach((asked, index) => asked.end(toldIn(report, entries[index])));
+    asks.forEach((asked, index) =>
+      asked.end(toldIn(report, entries[index], wishes[index].length)),
+    );
 
   interfere();
-  const asks = entries.map(entry =>
-    model.ledger.ask([wishOf(entry, model.ledger.cell)], {
+  const asks = entries.map((entry, index) =>
+    model.ledger.ask(wishes[index], {
       writesWhole: entry.item.type === 'draft' && rival === 'theyAssign',
     }),
   );
-  const report = await runBulk(phone.account, entries.map(intentFor));
+  const report = await send(phone.account, entries.map(intentFor));
   endAll(asks, report);
 
   const undo = await secondThoughts(run, lastToast(phone));
@@ -56,7 +64,7 @@ async function inBulk(run, {most = 20, rival, wishOf, intentFor}) {
 const setProperty = (run, edit, rival, aspect, value) =>
   inBulk(run, {
     rival,
-    wishOf: ({item}, cell) => [cell(item.contentId, aspect), value || null],
+    wishesOf: ({item}, cell) => [[cell(item.contentId, aspect), value || null]],
     intentFor: entry => propertyIntent(run.phone.account, entry, edit),
   });
 
@@ -84,7 +92,7 @@ export const selecting = {
     const value = pickValue(run, field);
     return inBulk(run, {
       rival: 'theyMove',
-      wishOf: ({item}) => fieldWish(run, {item, field, value}),
+      wishesOf: ({item}) => [fieldWish(run, {item, field, value})],
       intentFor: entry => intentOf(planSharedWrite(entry, {field, value})),
     });
   },
@@ -93,7 +101,7 @@ export const selecting = {
     inBulk(run, {
       most: 2,
       rival: 'theyArchiveOrRestore',
-      wishOf: ({item}, cell) => [cell(item.id, 'archived'), true],
+      wishesOf: ({item}, cell) => [[cell(item.id, 'archived'), true]],
       intentFor: entry => intentOf(planArchiving(entry, true)),
     }),
 

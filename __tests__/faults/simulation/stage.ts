@@ -19,11 +19,23 @@ export const CLAYS = ['Red', 'White', 'Black'];
 export const MILESTONES = ['Spring', 'Autumn'];
 export const ISSUE_TYPES = ['Bug', 'Task'];
 export const URGENCIES = ['Now', 'Soon'];
+export const FIRINGS = ['Bisque', 'Glaze', 'Lustre'];
+export const DAYS = ['2031-03-03', '2031-03-17', '2031-03-31'];
 
 const OWN_FIELDS = [
   {name: 'Estimate', type: 'NUMBER'},
   {name: 'Notes', type: 'TEXT'},
   {name: 'Clays', type: 'MULTI_SELECT', options: CLAYS},
+  {name: 'Start', type: 'DATE'},
+  {name: 'Target', type: 'DATE'},
+  {
+    name: 'Firing',
+    type: 'ITERATION',
+    iterations: FIRINGS.map((title, index) => ({
+      title,
+      startDate: DAYS[index],
+    })),
+  },
 ];
 
 /** Four projects, so that some leave memory, which share a few issues and pull requests. */
@@ -78,6 +90,22 @@ function addWorkspace(github, backlog) {
   automated.enabledWorkflows = ALL_WORKFLOWS;
   const projects = [large, small, automated, personal];
   return {repository, issues, pulls, projects, large, small, personal};
+}
+
+/** Dates to shift, parents to move to and comments to edit. */
+export function addPlans({github, issues, pulls}) {
+  github.earlier(DAY, () => {
+    github.setParent(issues[1], issues[0]);
+    github.setParent(issues[3], issues[2]);
+    [...issues, ...pulls].forEach((issuable, index) => {
+      github.addComment(issuable, 'First thoughts', 'mira');
+      const values =
+        index % 3 ? {Start: DAYS[0], Target: DAYS[1]} : {Firing: FIRINGS[1]};
+      for (const [name, value] of Object.entries(values)) {
+        issuable.items.forEach(item => github.setValue(item, name, value));
+      }
+    });
+  });
 }
 
 /** A signed-in phone and a stand-in, in one process on virtual time. */

@@ -1,7 +1,16 @@
 import {itemOnGitHub, pickNearEnds} from './asking';
 import {busyContents} from './browsing';
-import {isDraft} from './screens';
-import {CLAYS, LABELS, LOGINS, MILESTONES, STATUSES, URGENCIES} from './stage';
+import {commentsOn, isDraft} from './screens';
+import {
+  CLAYS,
+  DAYS,
+  FIRINGS,
+  LABELS,
+  LOGINS,
+  MILESTONES,
+  STATUSES,
+  URGENCIES,
+} from './stage';
 
 const withNote = (run, text) =>
   `${text ?? ''} note${(run.noteCount += 1)}x`.trim();
@@ -16,6 +25,12 @@ export function reword(run, content) {
   run.github.edit(content, {[part]: withNote(run, content[part])});
 }
 
+export const rewordComment = (run, comment) =>
+  run.github.editComment(comment, withNote(run, comment.body));
+
+const isAtOrBelow = (issue, other) =>
+  Boolean(issue) && (issue === other || isAtOrBelow(issue.parent, other));
+
 /** What a teammate may do to a given item. */
 export const theirEdits = {
   theyMove: ({github, pick}, item) =>
@@ -26,6 +41,17 @@ export const theirEdits = {
     item.content.__typename === 'Issue' &&
     item.project !== personal &&
     github.setValue(item, 'Urgency', pick(URGENCIES), 'jonas'),
+  theyReschedule({github, pick}, item) {
+    const name = pick(['Start', 'Target', 'Firing']);
+    const value = pick([...(name === 'Firing' ? FIRINGS : DAYS), null]);
+    github.setValue(item, name, value, 'jonas');
+  },
+  theySetParent({github, pick, issues}, {content}) {
+    const parent = pick([issues[0], issues[2], null]);
+    if (content.__typename === 'Issue' && !isAtOrBelow(parent, content)) {
+      github.setParent(content, parent);
+    }
+  },
   theyPickClays: ({github, pick, few}, item) =>
     github.setValue(
       item,
@@ -61,6 +87,10 @@ export const theirEdits = {
   theyComment: onIssuable(({github}, issuable) =>
     github.addComment(issuable, `Comment ${issuable.entries.length}`, 'jonas'),
   ),
+  theyEditComment(run, {content}) {
+    const [first] = commentsOn(content);
+    return first && rewordComment(run, first);
+  },
 };
 
 /** Half the time, a teammate gets in first, while a sheet or a toast is open. */

@@ -5,10 +5,13 @@ import {createItem, unsavedItems} from '../../../src/stores/content/createItem';
 import {questionIn} from '../../../src/stores/content/creationStep';
 import {saveEdit} from '../../../src/stores/content/textEdits';
 import {unsavedEditOf} from '../../../src/stores/content/unsavedEdits';
+import {saveCommentEdit} from '../../../src/stores/conversation/commentEdits';
+import {conversation} from '../../../src/stores/conversation/conversation';
 import {
   postComment,
   submitReview,
 } from '../../../src/stores/conversation/posting';
+import {unsavedCommentEdits} from '../../../src/stores/conversation/unsavedCommentEdit';
 import {
   setPostText,
   unsentPost,
@@ -21,8 +24,8 @@ import {perScope} from '../../../src/stores/scope';
 import {itemOnGitHub, setWishes, toldBy} from './asking';
 import {marksIn} from './cells';
 import {allContents, wordsIn} from './model';
-import {isDraft, isPull} from './screens';
-import {reword} from './teammates';
+import {commentsOn, isDraft, isPull} from './screens';
+import {meanwhile, reword, rewordComment} from './teammates';
 import {contentInView} from './triaging';
 
 /** A form takes no typing while it is being saved. */
@@ -54,28 +57,26 @@ async function intoColumn({model}, title, send) {
 }
 
 /** Shown a conflict, the person overwrites. That gives up the words shown, and no later ones. */
-async function saveOrOverwrite(run, account, content, edit) {
+async function saveOrOverwrite(run, subject, edit, {save, rival}) {
   const {ledger} = run.model;
-  const [seen, wanted] = [edit.base, edit.edited].map(({title, body}) =>
-    marksIn(`${title} ${body}`),
+  const [seen, wanted] = [edit.base, edit.edited].map(parts =>
+    marksIn(Object.values(parts).join(' ')),
   );
-  const asked = ledger.ask(setWishes(run, content.id, 'text', seen, wanted), {
+  const asked = ledger.ask(setWishes(run, subject.id, 'text', seen, wanted), {
     writesWhole: true,
   });
-  const outcome = await saveEdit(account, content.id, edit);
+  const outcome = await save(edit);
   asked.end(toldBy(outcome.failure));
   if (!conflictOf(outcome.failure)) {
     return outcome;
   }
-  if (run.roll(2) && run.github.exists(content)) {
-    reword(run, content);
+  if (run.roll(2) && run.github.exists(subject)) {
+    rival(run, subject);
   }
-  return saveOrOverwrite(
-    run,
-    account,
-    content,
-    rebaseEdit(edit, outcome.failure),
-  );
+  return saveOrOverwrite(run, subject, rebaseEdit(edit, outcome.failure), {
+    save,
+    rival,
+  });
 }
 
 /** By the first part of an unsent text's key: what its Save button does. */
@@ -101,7 +102,28 @@ const SENDERS = {
       ) ?? contentOfKey(run, key);
     return (
       content &&
-      saveOrOverwrite(run, account, content, {base, edited: {title, body}})
+      saveOrOverwrite(
+        run,
+        content,
+        {base, edited: {title, body}},
+        {
+          save: edit => saveEdit(account, content.id, edit),
+          rival: reword,
+        },
+      )
+    );
+  },
+
+  revision(run, account, key, {id, kind, base, text}) {
+    const content = contentOfKey(run, key);
+    return saveOrOverwrite(
+      run,
+      commentsOn(content).find(comment => comment.id === id),
+      {base: {body: base}, edited: {body: text}},
+      {
+        save: edit => saveCommentEdit(account, content.id, {id, kind}, edit),
+        rival: rewordComment,
+      },
     );
   },
 
@@ -229,6 +251,24 @@ export const discussing = {
       base,
       draftItemId,
     });
+  },
+
+  editComment(run) {
+    const {
+      account,
+      screen: {content},
+    } = run.phone;
+    const [shown] = run.phone.data(conversation, content.id)?.comments ?? [];
+    if (!shown) {
+      return undefined;
+    }
+    const {id, kind, body} = shown;
+    const {key, get, keep} = unsavedCommentEdits.at(account, content.id);
+    const kept = get() ?? {id, kind, base: body, text: body};
+    meanwhile(run, content.items[0]?.id, 'theyEditComment');
+    return write(run, key, word =>
+      keep({...kept, text: `${kept.text} ${word}`}),
+    );
   },
 
   comment: run =>
