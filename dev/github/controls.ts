@@ -29,7 +29,6 @@ import {
 import {
   addIssue,
   close,
-  deleteIssue,
   edit,
   mentionInCommit,
   reopen,
@@ -90,7 +89,6 @@ const ON_WORLD = {
   setBlocker,
   mentionInCommit,
   addReaction,
-  deleteIssue,
   ...pulls,
   addCheckRun,
   runPendingMerges,

@@ -2,7 +2,6 @@ import {addLabel, addMilestone} from './accounts';
 import {changeContent, recordEvent, recordListEvents} from './changes';
 import * as find from './find';
 import type {Ref} from './find';
-import {removeItem} from './items';
 import type {
   Actor,
   CloseReason,
@@ -240,11 +239,4 @@ export function mentionInCommit(
   recordEvent(world, issuable, 'ReferencedEvent', find.actor(world, by), {
     commit: {oid, url},
   });
-}
-
-export function deleteIssue(world: World, ref: Ref<Issue>) {
-  const issue = find.issue(world, ref);
-  issue.items.forEach(item => removeItem(world, item));
-  issue.repository.issuables.delete(issue.number);
-  world.nodes.delete(issue.id);
 }

@@ -6,6 +6,7 @@ import type {
   Actor,
   Content,
   Draft,
+  Issue,
   Item,
   Project,
   Repository,
@@ -103,4 +104,12 @@ export function removeItem(world: World, item: Item) {
   if (content.__typename === 'DraftIssue') {
     world.nodes.delete(content.id);
   }
+}
+
+/** Its items go with it. */
+export function deleteIssue(world: World, ref: Ref<Issue>) {
+  const issue = find.issue(world, ref);
+  issue.items.forEach(item => removeItem(world, item));
+  issue.repository.issuables.delete(issue.number);
+  world.nodes.delete(issue.id);
 }

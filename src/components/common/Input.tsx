@@ -4,14 +4,13 @@ import {
   useImperativeHandle,
   useRef,
   type ComponentProps,
-  type ComponentRef,
   type ReactNode,
 } from 'react';
 // eslint-disable-next-line @typescript-eslint/no-restricted-imports
 import {TextInput} from 'react-native';
 import {useColors} from '../../theme';
 import {useAccessory} from './keyboard/Accessory';
-import {FieldFocusContext} from './keyboard/FormScrollView';
+import {FieldFocusContext, type InputRef} from './keyboard/FormScrollView';
 import {useFreeHeight} from './keyboard/useKeyboard';
 import {MAX_TEXT_SCALE} from './Text';
 import {useTypedText} from './useTypedText';
@@ -20,8 +19,6 @@ const LINE_HEIGHT = 21;
 const FRAME_HEIGHT = 23;
 /** A taller field would push its own caret or buttons under the keyboard. */
 const MAX_SHARE_OF_FREE_HEIGHT = 0.35;
-
-export type InputRef = ComponentRef<typeof TextInput>;
 
 export interface InputProps extends ComponentProps<typeof TextInput> {
   /** A multiline field grows from `minLines` to `maxLines`, as far as there is room. */

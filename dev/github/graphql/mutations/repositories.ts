@@ -1,6 +1,7 @@
 import {addLabel} from '../../world/accounts';
 import {sameName} from '../../world/find';
-import {close, deleteIssue} from '../../world/issuables';
+import {close} from '../../world/issuables';
+import {deleteIssue} from '../../world/items';
 import {pullsOf, removeBranch} from '../../world/merging';
 import type {
   Branch,

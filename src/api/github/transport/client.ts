@@ -1,4 +1,3 @@
-import type {DocumentTypeDecoration} from '@graphql-typed-document-node/core';
 import pLimit from 'p-limit';
 import {monotonicNow} from '../../../domain/clock';
 import {Failure, isInconclusive, toFailure} from '../../../domain/failure';
@@ -18,22 +17,13 @@ import {
 } from './failures';
 import type {GitHubHost} from './host';
 import {createLimits} from './limits';
+import type {Operation, Query} from './operation';
 import {createOptionalFieldGuard, type Reply} from './optionalFieldGuard';
 import {MAX_WORK_MS} from './processingMeter';
 import {createReadQueue, type ReadOptions} from './readQueue';
 import {withSharing} from './sharedReads';
 
-/** A generated operation: its text, with the types of its answer and variables. */
-export type Operation<Data, Variables> = DocumentTypeDecoration<
-  Data,
-  Variables
-> & {toString(): string};
-
-export type Query = <Data extends object, Variables>(
-  operation: Operation<Data, Variables>,
-  variables: NoInfer<Variables>,
-  options: ReadOptions,
-) => Promise<Answer<Data>>;
+export type {Operation};
 
 export type GitHubClient = ReturnType<typeof createGitHubClient>;
 

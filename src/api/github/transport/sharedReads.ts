@@ -1,7 +1,7 @@
 import {Failure, toFailure} from '../../../domain/failure';
 import {throwIfCancelled} from '../../sleep';
 import type {Answer} from './answer';
-import type {Query} from './client';
+import type {Query} from './operation';
 import {isWorthSplitting} from './paging';
 import {PRIORITIES, type ReadOptions} from './readQueue';
 

@@ -7,8 +7,9 @@ import {
   type ComponentProps,
   type ComponentRef,
 } from 'react';
-import {ScrollView, View} from 'react-native';
-import type {InputRef} from '../Input';
+import {ScrollView, View, type TextInput} from 'react-native';
+
+export type InputRef = ComponentRef<typeof TextInput>;
 
 /** Room for a field's label above it, and its error below. */
 const MARGIN = 28;

@@ -9,7 +9,8 @@ import {WHOLE} from '../../card/useEntryPress';
 import {BarFace} from './BarFace';
 import {LiftedBar} from './LiftedBar';
 import {useRoadmap} from './roadmapContext';
-import {REACH, useBarDrag, type BarModel} from './useBarDrag';
+import type {BarModel} from './barDrag';
+import {REACH, useBarDrag} from './useBarDrag';
 
 interface BarProps extends BarModel {
   label: string;

@@ -14,7 +14,7 @@ import {extentOf} from '../../../../domain/roadmap/timeline';
 import {EdgeScroller} from '../board/EdgeScroller';
 import {BarFace} from './BarFace';
 import {useRoadmap} from './roadmapContext';
-import type {Lift} from './useBarDrag';
+import type {Lift} from './barDrag';
 
 /** Puts most of the zones that scroll outside the timeline's window, which is narrow on a phone. */
 const EDGE_OUTSET = 32;

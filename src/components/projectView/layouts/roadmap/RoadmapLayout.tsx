@@ -25,7 +25,7 @@ import {MarkerLines} from './MarkerLines';
 import {RoadmapContext, useRoadmap, type Roadmap} from './roadmapContext';
 import {RoadmapRow} from './RoadmapRow';
 import {TimelineHeader} from './TimelineHeader';
-import {createBarDrag} from './useBarDrag';
+import {createBarDrag} from './barDrag';
 import {useTimelineScroll} from './useTimelineScroll';
 
 /** Three rows. */

@@ -2,7 +2,7 @@ import {createContext, useContext} from 'react';
 import type {Project} from '../../../../domain/project';
 import type {DateFields} from '../../../../domain/roadmap/dateFields';
 import type {Timeline} from '../../../../domain/roadmap/timeline';
-import type {BarDrag} from './useBarDrag';
+import type {BarDrag} from './barDrag';
 import type {TimelineScroll} from './useTimelineScroll';
 
 export interface Roadmap {

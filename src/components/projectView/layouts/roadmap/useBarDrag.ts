@@ -7,21 +7,17 @@ import {
 } from 'react-native-gesture-handler';
 import {useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import {createStore} from 'zustand';
 import {monotonicNow} from '../../../../domain/clock';
-import type {Entry} from '../../../../domain/project';
-import type {DateFields} from '../../../../domain/roadmap/dateFields';
 import {
   movableEndsOf,
   planShift,
-  type DatePlan,
   type Grip,
 } from '../../../../domain/roadmap/shift';
-import type {Extent} from '../../../../domain/roadmap/timeline';
 import {saveDates} from '../../../../stores/roadmap/dateEdits';
 import {useAccount, useServices} from '../../../../stores/scope';
 import {useLatest} from '../../../common';
 import {HOLD_MS} from '../../card/useEntryPress';
+import {AT_REST, type BarModel} from './barDrag';
 import {useRoadmap} from './roadmapContext';
 
 /** How far beyond its ends a bar takes touches. */
@@ -34,32 +30,6 @@ const SLOP = 5;
 const CLICK_AFTER_DROP_MS = 200;
 
 const NO_GRIPS = {start: -Infinity, target: Infinity};
-const AT_REST = {lift: undefined, plan: undefined};
-
-export interface BarModel {
-  entry: Entry;
-  fields: DateFields;
-  extent: Extent;
-}
-
-/** A bar as it was when lifted. */
-export interface Lift extends BarModel {
-  grip: Grip;
-  /** Where the finger was in the timeline's window, and how far that had scrolled. */
-  fingerX: number;
-  offset: number;
-}
-
-interface DragState {
-  lift?: Lift;
-  /** What a drop would do. Missing until the bar has moved a day. */
-  plan?: DatePlan;
-}
-
-/** What a roadmap's bars share, since one is dragged at a time. */
-export const createBarDrag = () => createStore<DragState>(() => AT_REST);
-
-export type BarDrag = ReturnType<typeof createBarDrag>;
 
 /** A touch before `start` takes a bar's start, and one past `target` its other end. */
 function gripLimitsOf({entry, fields, extent}: BarModel) {
