@@ -1,4 +1,5 @@
 import {SECOND} from '../../dev/github/world/time';
+import {unsentTextsIn} from '../../src/domain/unsentText';
 import {createItem, unsavedItems} from '../../src/stores/content/createItem';
 import {unsavedEdits} from '../../src/stores/content/unsavedEdits';
 import {setStage} from './simulation/stage';
@@ -26,6 +27,26 @@ test('text that the disk still refuses outlasts signing out and in', async () =>
   await phone.signIn();
 
   expect(phone.unsent().values).toEqual({title: 'Oil the hinge'});
+});
+
+test('text that fails its schema stays in reach when its field is typed in', async () => {
+  const {phone} = await setStage();
+  await finish(phone.unsent().keep('edit/I_1', {body: 'An hour’s work'}));
+  await phone.relaunch();
+
+  for (const title of ['O', 'Oi', 'Oil']) {
+    const base = {title: '', body: ''};
+    await finish(
+      unsavedEdits.at(phone.account, 'I_1').keep({...base, base, title}),
+    );
+  }
+  await phone.relaunch();
+
+  expect(
+    unsentTextsIn(phone.unsent().values)
+      .map(({label, text}) => `${label}: ${text}`)
+      .sort(),
+  ).toEqual(['Edit: Oil', 'Recovered text: An hour’s work']);
 });
 
 async function withUnreadableText() {

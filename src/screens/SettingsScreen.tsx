@@ -4,6 +4,7 @@ import {
   AboutSection,
   AccountSection,
   DisplaySection,
+  UnsentTextSection,
 } from '../components/settings';
 
 export function SettingsScreen() {
@@ -13,6 +14,7 @@ export function SettingsScreen() {
         <AccountSection />
         <DisplaySection />
         <AutomationSection />
+        <UnsentTextSection />
         <AboutSection />
       </ScrollBody>
     </Screen>

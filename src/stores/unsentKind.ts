@@ -49,6 +49,19 @@ const listIn = <Value>(
       return value === undefined ? [] : [{id, value}];
     });
 
+/** An entry that fails its schema shows in no field, so typing there must not erase it. */
+function setAsideIfDamaged(
+  account: Account,
+  format: Format<unknown>,
+  key: string,
+) {
+  const {values, versions, keep, isAsRead} = unsentTextOf(account);
+  const stored = {value: values[key], version: versions[key] ?? 1};
+  if (isAsRead(key) && decode(format, stored) === 'damaged') {
+    keep(`damaged/${Date.now()}/${key}`, stored.value, stored.version);
+  }
+}
+
 /** Declares one kind of unsent text, which has versions and migrations of its own. */
 export const defineUnsent = <Value>(
   format: UnsentFormat<Value>,
@@ -57,8 +70,10 @@ export const defineUnsent = <Value>(
   list: (account, idPrefix) => listIn(unsentTextOf(account), format, idPrefix),
   at(account, id) {
     const key = keyOf(format, id);
-    const keep = (value: Value | undefined) =>
-      unsentTextOf(account).keep(key, value, versionOf(format));
+    function keep(value: Value | undefined) {
+      setAsideIfDamaged(account, format, key);
+      return unsentTextOf(account).keep(key, value, versionOf(format));
+    }
     return {
       key,
       keep,

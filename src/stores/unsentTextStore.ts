@@ -24,6 +24,8 @@ interface UnsentTextState extends UnsentEntries {
   whenLoaded: Promise<void>;
   /** For `defineUnsent`, which gives each kind of text its type. Undefined discards. */
   keep(key: string, value: unknown, version?: number): Promise<Outcome>;
+  /** Whether the entry came from the disk, and hasn't been written since. */
+  isAsRead(key: string): boolean;
 }
 
 const READ_TRIES = 10;
@@ -64,6 +66,7 @@ export const useUnsentText = defineAccountStore<UnsentTextState>(
     const {app} = account;
     const versionedStore = versionedStoreOf(account);
     const versionsRead: UnsentEntries['versions'] = {};
+    const written = new Set<string>();
     let isFailing = false;
 
     // Every keystroke writes, so a run of failures is reported once.
@@ -105,6 +108,7 @@ export const useUnsentText = defineAccountStore<UnsentTextState>(
       value: unknown,
       version = get().versions[key] ?? 1,
     ): Promise<Outcome> {
+      written.add(key);
       const values = {...get().values, [key]: value};
       if (value === undefined) {
         delete values[key];
@@ -124,6 +128,7 @@ export const useUnsentText = defineAccountStore<UnsentTextState>(
       values: {},
       versions: {},
       keep,
+      isAsRead: key => key in versionsRead && !written.has(key),
     };
   },
 );

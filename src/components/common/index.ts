@@ -7,6 +7,7 @@ export * from './CheckMark';
 export * from './Chip';
 export * from './ConfirmDialog';
 export * from './direction';
+export * from './DiscardDialog';
 export * from './DoubleTapGuard';
 export * from './DropdownButton';
 export * from './EmptyState';

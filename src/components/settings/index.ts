@@ -3,3 +3,4 @@ export * from './AccountSection';
 export * from './DisplaySection';
 export * from './IndependenceNote';
 export * from './PrivacyPolicy';
+export {UnsentTextSection} from './UnsentTextSection';

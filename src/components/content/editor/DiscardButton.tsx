@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Button, ConfirmDialog, Text} from '../../common';
+import {Button, DiscardDialog, Text} from '../../common';
 
 interface DiscardButtonProps {
   disabled: boolean;
@@ -22,12 +22,7 @@ export function DiscardButton({disabled, onDiscard}: DiscardButtonProps) {
         className="self-center"
       />
       {isAsking && (
-        <ConfirmDialog
-          title="Discard what you typed?"
-          message="It can’t be brought back."
-          confirmLabel="Discard"
-          cancelLabel="Keep"
-          destructive
+        <DiscardDialog
           onConfirm={onDiscard}
           onClose={() => setIsAsking(false)}
         />
