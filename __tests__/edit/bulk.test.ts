@@ -128,7 +128,7 @@ test('a dead connection stops a run, and only what was sent counts as unconfirme
   ]);
 });
 
-test('a run cut off by a kill is reported at each launch until it is dismissed', async () => {
+test('a run cut off by a kill is reported at each launch until it is dismissed, even if the cache is gone', async () => {
   const stage = await openShed();
   const {phone} = stage;
   async function relaunch() {
@@ -143,6 +143,8 @@ test('a run cut off by a kill is reported at each launch until it is dismissed',
   await pass(SECOND);
 
   await relaunch();
+  phone.kill();
+  await stage.device.database.erase();
   const {interrupted, dismiss} = await relaunch();
   expect(interrupted).toMatchObject([
     {
