@@ -1,12 +1,19 @@
+import {ALL_WORKFLOWS} from '../../dev/github';
+import {MINUTE} from '../../dev/github/world/time';
 import {
   planArchiving,
   planSharedWrite,
 } from '../../src/domain/projectItem/plans';
 import {runBulk, useBulk} from '../../src/stores/edit/bulkStore';
-import {ARCHIVING, intentOf} from '../../src/stores/projectItem/bulkIntents';
+import {addAllToProject} from '../../src/stores/projectItem/addToProject';
+import {
+  ARCHIVING,
+  intentOf,
+  propertyIntent,
+} from '../../src/stores/projectItem/bulkIntents';
 import {moveEntry} from '../../src/stores/projectItem/itemMoves';
 import {removeFromProject} from '../../src/stores/projectItem/membershipEdits';
-import {finish} from '../faults/simulation/time';
+import {finish, pass} from '../faults/simulation/time';
 import {HINGE, openShed} from './fixtures';
 
 const drop = ({phone, entry, group}, name, behind) =>
@@ -108,4 +115,93 @@ test('a deleted item is not kept as archived, and a lagging list doesn’t bring
 
   expect(phone.records().items.has(item.id)).toBe(false);
   expect(await finish(phone.account.cache.read('item', [item.id]))).toEqual([]);
+});
+
+test('Undo of a handover leaves alone an issue that someone has handed on', async () => {
+  const {github, shed, move, takeUndo, toasts} = await openShed();
+  const issue = shed.item('Ask mira').content;
+  await finish(move('Ask mira', 'ravi', 'assignee'));
+  github.edit(issue, {assignees: ['jonas']});
+
+  await takeUndo()();
+
+  expect(issue.assignees.map(({login}) => login)).toEqual(['jonas']);
+  expect(toasts()).toEqual(['Not undone. It has been changed since.']);
+});
+
+test('Undo of Add existing removes what it added, unless someone has begun on it', async () => {
+  const {github, phone, shed, issues, takeUndo} = await openShed();
+  shed.project.enabledWorkflows = ALL_WORKFLOWS;
+  const before = shed.titles();
+  const [plain, moved, phased] = issues;
+  const contents = [plain, moved, phased, shed.item('Ask mira').content];
+  await finish(addAllToProject(phone.account, shed.project, contents));
+  const undo = takeUndo();
+  await pass(4_000);
+  expect(shed.value(plain.title)).toBe('Todo');
+  github.setValue(shed.item(moved.title), 'Status', 'Doing', 'jonas');
+  github.setValue(shed.item(phased.title), 'Phase', 'Build', 'jonas');
+
+  await undo();
+
+  expect(shed.titles()).toEqual([...before, moved.title, phased.title]);
+});
+
+describe('with GitHub’s workflows on', () => {
+  const ASK = 'Ask mira';
+  const close = ({phone: {account}, entry}) =>
+    runBulk(account, [
+      propertyIntent(account, entry(ASK), {
+        property: 'state',
+        state: 'completed',
+      }),
+    ]);
+  const moveToDone = ({move}) => move(ASK, 'Done');
+
+  async function finishAndUndo(edit, settings) {
+    const stage = await openShed(settings);
+    const {github, shed, refresh, takeUndo} = stage;
+    github.earlier(MINUTE, () =>
+      github.setValue(shed.item(ASK), 'Status', 'Doing'),
+    );
+    shed.project.enabledWorkflows = ALL_WORKFLOWS;
+    await refresh();
+    await finish(edit(stage));
+    await takeUndo()();
+    return stage;
+  }
+
+  async function outcomeIn({shed}) {
+    await pass(MINUTE);
+    return [shed.item(ASK).content.state, shed.value(ASK)];
+  }
+
+  test.each([
+    ['closing', 'whole', close],
+    ['closing', 'missing', close],
+    ['a move to Done', 'whole', moveToDone],
+    ['a move to Done', 'withoutProject', moveToDone],
+  ])(
+    'Undo of %s takes back what they did (status events: %s)',
+    async (_, statusEvents, edit) => {
+      const stage = await finishAndUndo(edit, {statusEvents});
+
+      expect(await outcomeIn(stage)).toEqual(['OPEN', 'Doing']);
+    },
+  );
+
+  test('a colleague’s closing after Undo stands', async () => {
+    const stage = await finishAndUndo(moveToDone);
+    stage.github.close(stage.shed.item(ASK).content, {by: 'jonas'});
+
+    expect(await outcomeIn(stage)).toEqual(['CLOSED', 'Done']);
+  });
+
+  test('a second move to Done after Undo stands', async () => {
+    const stage = await finishAndUndo(moveToDone, {statusEvents: 'missing'});
+    await pass(100);
+    await finish(moveToDone(stage));
+
+    expect(await outcomeIn(stage)).toEqual(['CLOSED', 'Done']);
+  });
 });

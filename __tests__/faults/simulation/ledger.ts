@@ -73,6 +73,17 @@ export function createLedger(stage) {
         theirChanges(cell, ask.since).length > 0,
     );
 
+  /** After an Undo, the app also takes back what workflows made of the edit. */
+  const undoesWorkflow = ({cell, from, sentAt}) =>
+    (from === 'Done' || (from && cell.endsWith('/closed'))) &&
+    asks.some(
+      ({undoes, at}) =>
+        undoes && at <= sentAt && /\/(Status|closed)$/.test(undoes.cell),
+    ) &&
+    theirChanges(cell).some(
+      ({isByTeammate, to}) => !isByTeammate && to === from,
+    );
+
   /** Other checks follow the person's own words to GitHub. */
   const isTyping = ({cell, to}) => to && /\/word\d+x$/.test(cell);
 
@@ -91,7 +102,11 @@ export function createLedger(stage) {
     for (const change of made) {
       const {cell, from, to, ask} = change;
       const isShifted = isPlace(cell) && shiftsOthers;
-      if (!ask && !isShifted && !isTyping(change) && !lostRace(change)) {
+      if (
+        !ask &&
+        !isShifted &&
+        ![isTyping, lostRace, undoesWorkflow].some(excuses => excuses(change))
+      ) {
         faults.push(`${cell} went from ${from} to ${to} unasked`);
       }
     }
@@ -192,6 +207,14 @@ export function createLedger(stage) {
     cell: reader.cell,
     noteTheirChanges,
     noteAppsChanges,
+
+    byTeammate(edit) {
+      noteTheirChanges();
+      edit();
+      changes.push(
+        ...readChanges().map(change => ({...change, isByTeammate: true})),
+      );
+    },
 
     /** Takes pairs of a cell and its wanted value. `writesWhole`: GitHub takes that set or text only whole. */
     ask: (wishes, {writesWhole} = {}) =>

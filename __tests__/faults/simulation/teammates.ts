@@ -97,8 +97,7 @@ export const theirEdits = {
 export function meanwhile(run, itemId, ...names) {
   const item = itemOnGitHub(run, itemId);
   if (item && run.roll(2)) {
-    theirEdits[run.pick(names)](run, item);
-    run.model.ledger.noteTheirChanges();
+    run.model.ledger.byTeammate(() => theirEdits[run.pick(names)](run, item));
   }
 }
 
@@ -113,8 +112,7 @@ const onSomeItem = edit => run => {
     run.roll(3) ? pickNearEnds(run, items)?.id : run.lastItemId,
   );
   if (item) {
-    edit(run, item);
-    run.model.ledger.noteTheirChanges();
+    run.model.ledger.byTeammate(() => edit(run, item));
   }
 };
 

@@ -18,22 +18,31 @@ export type BulkPropertyEdit =
 
 type NamedStep<Names> = StepMaker<{content: Content} & Names, unknown>;
 
-const namedLabelsStep: NamedStep<{names: string[]; isAdding: boolean}> =
-  defineStep({
-    target: ({content}) => ({id: content.id, aspect: 'labels'}),
-    async plan(account, {content, names, isAdding}) {
-      // A label that the repository lacks needs no removing.
-      const find = isAdding ? findChoice : lookUpChoice;
-      const found = await Promise.all(
-        names.map(name => find(account, content, 'labels', name)),
-      );
-      const members = found.filter(label => label !== undefined);
-      const step = listStep({content, list: 'labels', members, isAdding});
-      return members.length > 0
-        ? step.kind.plan(account, step.data)
-        : nothingToSend<unknown>(undefined);
-    },
-  });
+const namedLabelsStep: NamedStep<{
+  names: string[];
+  isAdding: boolean;
+  isReplacement?: boolean;
+}> = defineStep({
+  target: ({content}) => ({id: content.id, aspect: 'labels'}),
+  async plan(account, {content, names, isAdding, isReplacement}) {
+    // A label that the repository lacks needs no removing.
+    const find = isAdding ? findChoice : lookUpChoice;
+    const found = await Promise.all(
+      names.map(name => find(account, content, 'labels', name)),
+    );
+    const members = found.filter(label => label !== undefined);
+    const step = listStep({
+      content,
+      list: 'labels',
+      members,
+      isAdding,
+      isReplacement,
+    });
+    return members.length > 0
+      ? step.kind.plan(account, step.data)
+      : nothingToSend<unknown>(undefined);
+  },
+});
 
 export function propertyRefusal(
   {kind, state}: Content,
@@ -60,7 +69,12 @@ export function propertySteps(
     case 'labels':
       return [
         {content, names: edit.removed, isAdding: false},
-        {content, names: edit.added, isAdding: true},
+        {
+          content,
+          names: edit.added,
+          isAdding: true,
+          isReplacement: edit.removed.length > 0,
+        },
       ]
         .filter(({names}) => names.length > 0)
         .map(namedLabelsStep);

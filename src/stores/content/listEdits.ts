@@ -35,6 +35,10 @@ interface ListEdit {
   isAdding: boolean;
   /** What the list is to become, with this step and those that go with it. */
   wanted?: readonly Member[];
+  /** The members are added in place of others. */
+  isReplacement?: boolean;
+  /** For Undo of a replacement: GitHub must still have one of the members. */
+  onlyIfPresent?: boolean;
 }
 
 const edited = (content: Content, {list, members, isAdding}: ListEdit) => [
@@ -79,10 +83,14 @@ export const listStep: StepMaker<ListEdit, ContentSnapshot> = defineStep({
     }
     // A draft takes only a whole list, which is therefore read just before.
     const isDraft = content.kind === 'draft';
-    const current = isDraft
-      ? (await refreshContent(account, content)).content
-      : confirmedContentOf(account, content);
+    const current =
+      isDraft || edit.onlyIfPresent
+        ? (await refreshContent(account, content)).content
+        : confirmedContentOf(account, content);
     const changed = changedBy(edit, current);
+    if (edit.onlyIfPresent && changed.length === 0) {
+      throw new Failure('changedSince');
+    }
     const idsOf = (some: readonly Member[]) => some.map(({id}) => id);
     return planContentEdit(account, content, {
       send: github =>
@@ -102,7 +110,13 @@ export const listStep: StepMaker<ListEdit, ContentSnapshot> = defineStep({
           : undefined,
       inverse:
         changed.length > 0
-          ? listStep({content, list, members: changed, isAdding: !isAdding})
+          ? listStep({
+              content,
+              list,
+              members: changed,
+              isAdding: !isAdding,
+              onlyIfPresent: edit.isReplacement,
+            })
           : undefined,
     });
   },
@@ -119,7 +133,12 @@ export function listChangeSteps(
   // Removals go first, to make room below the limit.
   return [
     {...edit, isAdding: false, members: removed},
-    {...edit, isAdding: true, members: added},
+    {
+      ...edit,
+      isAdding: true,
+      members: added,
+      isReplacement: removed.length > 0,
+    },
   ]
     .filter(({members}) => members.length > 0)
     .map(listStep);

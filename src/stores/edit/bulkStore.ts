@@ -49,8 +49,16 @@ export const useBulk = defineAccountStore<BulkState>(account => (set, get) => {
     const undoing = [...report.updated, ...report.failed]
       .map(({intent, result}) => ({...intent, ...undoOf(result)}))
       .filter(({steps}) => offersUndo && steps.length > 0);
-    const run = () =>
-      get().run(undoing, {detail: undoDetail, offersUndo: false});
+    async function run() {
+      const undone = await get().run(undoing, {
+        detail: undoDetail,
+        offersUndo: false,
+      });
+      undone.updated.forEach(({intent, result}) =>
+        intent.afterUndo?.(account, result),
+      );
+      return undone;
+    }
     toastsOf(account.app).show({
       message: summaryOf(report),
       detail: report.updated.length > 0 ? detail : undefined,

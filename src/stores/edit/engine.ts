@@ -5,16 +5,34 @@ import {Failure, isInconclusive, toFailure} from '../../domain/failure';
 import {OFFLINE_HINT} from '../../domain/failureText';
 import {outcomeOf, valueOrThrow, type Outcome} from '../../domain/outcome';
 import {useDevice} from '../deviceStore';
-import type {Account} from '../scope';
+import {perScope, type Account} from '../scope';
 import {changePending} from './editStore';
 import {noteCutWrite, waitOutCutWrite} from './lateWrites';
 import {createTicket} from './queues';
 import {lookForWrite} from './sendOnce';
-import type {Intent, IntentResult, PlannedStep, Step, StepResult} from './step';
+import {
+  targetKey,
+  type EditTarget,
+  type Intent,
+  type IntentResult,
+  type PlannedStep,
+  type Step,
+  type StepResult,
+} from './step';
 import {dropDoubt, recheck} from './unconfirmed';
 
 /** How long a step stays pending while a lagging list is asked about it. */
 const LAG_PATIENCE_MS = 3_000;
+
+const askedTimesOf = perScope((_: Account) => new Map<string, number>());
+
+/** Whether an edit of the target was asked for after that monotonic time. */
+export const wasEditedAfter = (
+  account: Account,
+  target: EditTarget,
+  time: number,
+): boolean =>
+  (askedTimesOf(account).get(targetKey(target)) ?? -Infinity) > time;
 
 async function planStep(account: Account, step: Step) {
   const throwIfOffline = () => {
@@ -75,7 +93,8 @@ async function carryOut(
     dropDoubt(account, step);
     await planned.apply(value);
     const followUps = planned.followUps?.(value);
-    return {step, status: 'done', value, inverse: planned.inverse, followUps};
+    const inverse = planned.inverse ?? planned.inverseOf?.(value);
+    return {step, status: 'done', value, inverse, followUps};
   } catch (error) {
     const failure = account.signal.aborted
       ? new Failure('cancelled')
@@ -95,12 +114,19 @@ export function enqueue(account: Account, intents: Intent[]) {
     intent,
     // Copies, since a retried intent may be pending twice.
     waiting: intent.steps.map(step => ({...step})),
-    result: {steps: [], isOneRequest: intent.isOneRequest} as IntentResult,
+    result: {
+      steps: [],
+      isOneRequest: intent.isOneRequest,
+      afterUndo: intent.afterUndo,
+    } as IntentResult,
   }));
   const turn = admit(jobs.flatMap(({waiting}) => waiting));
 
   function admit(steps: Step[]) {
-    steps.forEach(step => own.add(step));
+    for (const step of steps) {
+      own.add(step);
+      askedTimesOf(account).set(targetKey(step.target), monotonicNow());
+    }
     changePending(account, pending => [...pending, ...steps]);
     return ticket.join(steps.map(({target}) => target));
   }
@@ -138,9 +164,12 @@ export function enqueue(account: Account, intents: Intent[]) {
         result.steps.push(ended);
         if (ended.status !== 'done') {
           result.failure ??= ended.failure;
-          if (!intent.hasIndependentSteps) {
-            waiting.length = 0;
-          }
+          const unaffected = waiting.filter(
+            ({target}) =>
+              intent.hasIndependentSteps &&
+              targetKey(target) !== targetKey(step.target),
+          );
+          waiting.splice(0, waiting.length, ...unaffected);
         } else if (followUps.length > 0) {
           // Not awaited: whoever is ahead in those queues may be waiting for this ticket.
           admit(followUps);

@@ -1,13 +1,12 @@
 import {sleep} from '../../api/sleep';
 import {monotonicNow} from '../../domain/clock';
 import {perScope, type Account} from '../scope';
-import type {Step} from './step';
+import {targetKey, type Step} from './step';
 
 /** By value: until when a write whose connection was cut may still land. */
 const deadlinesOf = perScope((_: Account) => new Map<string, number>());
 
-const keyOf = ({target}: Step) =>
-  target.sharedValue ?? `${target.id} ${target.aspect}`;
+const keyOf = ({target}: Step) => target.sharedValue ?? targetKey(target);
 
 /** Holds even if a read-back finds the value, which may have been there before. */
 export const noteCutWrite = (account: Account, step: Step) =>

@@ -14,6 +14,8 @@ export interface EditTarget {
   sharedValue?: string;
 }
 
+export const targetKey = ({id, aspect}: EditTarget) => `${id} ${aspect}`;
+
 /** One write, worked out when its turn came. */
 export interface PlannedStep<Value> {
   /** Use the given client: in a bulk run it puts several writes in one request. */
@@ -28,6 +30,8 @@ export interface PlannedStep<Value> {
   followUps?(value: Value): Step[];
   /** What Undo runs. It must leave alone what someone has changed since. */
   inverse?: Step;
+  /** In place of `inverse`, where that depends on GitHub's answer. */
+  inverseOf?(value: Value): Step | undefined;
 }
 
 export interface StepKind<Data, Value> {
@@ -54,10 +58,12 @@ export interface Step<Value = unknown> {
 /** What should become true. A step that isn't done stops those after it. */
 export interface Intent {
   steps: Step[];
-  /** Each step is tried, whatever became of the one before. */
+  /** A step that isn't done stops only those with the same target. */
   hasIndependentSteps?: boolean;
   /** All steps are planned first, then share a request, so a lost connection can't part them. */
   isOneRequest?: boolean;
+  /** Starts once its Undo has ended, and isn't waited for. */
+  afterUndo?(account: Account, undone: IntentResult): void;
 }
 
 export type StepResult = {step: Step} & (
@@ -71,7 +77,10 @@ export type StepResult = {step: Step} & (
     }
 );
 
-export interface IntentResult extends Pick<Intent, 'isOneRequest'> {
+export interface IntentResult extends Pick<
+  Intent,
+  'isOneRequest' | 'afterUndo'
+> {
   /** Of the steps that were tried, in order. */
   steps: StepResult[];
   /** Why the first step that isn't done is not. */

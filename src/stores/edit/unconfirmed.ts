@@ -6,7 +6,7 @@ import {MAX_LAG_MS} from '../../domain/projectItem/syncStrategy';
 import {useResourceStates} from '../resource/stateStore';
 import {perScope, type Account} from '../scope';
 import {inTurn} from './queues';
-import type {PlannedStep, Step} from './step';
+import {targetKey, type PlannedStep, type Step} from './step';
 
 const FIRST_RECHECK_MS = 2_000;
 const SLOWEST_RECHECK_MS = 120_000;
@@ -14,7 +14,7 @@ const SLOWEST_RECHECK_MS = 120_000;
 /** By target: the last step, if it is unconfirmed. */
 const doubtsOf = perScope((_: Account) => new Map<string, Step>());
 
-const keyOf = ({target}: Step) => `${target.id} ${target.aspect}`;
+const keyOf = ({target}: Step) => targetKey(target);
 
 /** Once a step is done, it no longer matters what became of an earlier one. */
 export const dropDoubt = (account: Account, step: Step) =>

@@ -19,7 +19,11 @@ export function toastWithUndo(
   toast: Omit<Toast, 'id' | 'action'>,
 ): void {
   const undo = undoOf(result);
-  const run = () => runIntent(account, undo);
+  async function run() {
+    const undone = await runIntent(account, undo);
+    result.afterUndo?.(account, undone);
+    return undone;
+  }
   toastsOf(account.app).show({
     ...toast,
     action: undo.steps.length > 0 ? {label: 'Undo', run} : undefined,

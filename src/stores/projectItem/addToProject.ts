@@ -5,17 +5,13 @@ import {
   fetchMemberships,
   searchMemberships,
 } from '../../api/github/projectItem/memberships';
+import {CLOCK_TOLERANCE_MS} from '../../api/github/transport/failures';
 import type {Content} from '../../domain/content';
 import {toFailure} from '../../domain/failure';
 import type {ProjectItem, ProjectSummary} from '../../domain/project';
+import {isSince} from '../../domain/standUp/history';
 import {fetchContent} from '../content/contentDetail';
-import {
-  defineStep,
-  runStep,
-  type IntentResult,
-  type Step,
-  type StepMaker,
-} from '../edit';
+import {defineStep, runStep, type Step, type StepMaker} from '../edit';
 import type {BulkReport, BulkRow} from '../edit/bulkRun';
 import {runBulk} from '../edit/bulkStore';
 import {recordsOf} from '../records/recordStore';
@@ -24,6 +20,7 @@ import type {Account} from '../scope';
 import {toastsOf} from '../toastStore';
 import {storeAddedItems} from './heldItems';
 import {archiveStep} from './itemEdits';
+import {undoAddStep} from './membershipEdits';
 import {memberships} from './memberships';
 import {projectSync} from './sync/projectSync';
 
@@ -75,6 +72,8 @@ export const addStep: StepMaker<Addition, Added> = defineStep({
       wasPresent: (!!listed || isKnown) && !found?.items[0]?.archived,
     });
 
+    const plannedAt = github.toGitHubTime(Date.now()) - CLOCK_TOLERANCE_MS;
+
     return {
       async send(client) {
         try {
@@ -106,21 +105,17 @@ export const addStep: StepMaker<Addition, Added> = defineStep({
           ...(item.archived ? [archiveStep({item, archived: false})] : []),
           ...(stepsFor?.(item) ?? []),
         ]),
+      // Undo of the follow-up puts a restored item back in the archive.
+      inverseOf: ({wasPresent, items: [item] = []}: Added) =>
+        item &&
+        !wasPresent &&
+        !item.archived &&
+        isSince(item.createdAt, plannedAt)
+          ? undoAddStep(item)
+          : undefined,
     };
   },
 });
-
-/** The item that an intent brought into a project, unless it was there or in the archive before. */
-export function itemAddedBy({steps}: IntentResult): ProjectItem | undefined {
-  return steps
-    .flatMap(ended =>
-      ended.status === 'done' && ended.step.target.aspect === 'projects'
-        ? (ended.value as Added)
-        : [],
-    )
-    .flatMap(({wasPresent, items = []}) => (wasPresent ? [] : items))
-    .find(({archived}) => !archived);
-}
 
 export async function addToProject(
   account: Account,
@@ -137,7 +132,7 @@ export async function addToProject(
   return outcome;
 }
 
-const wasPresent = ({
+const isRepeat = ({
   result: {
     steps: [first],
   },
@@ -152,7 +147,7 @@ export function addAllToProject(
 ): Promise<BulkReport> {
   function summarize({updated, total}: BulkReport): string {
     const present = contents.filter(({id}) =>
-      updated.some(row => row.intent.id === id && wasPresent(row)),
+      updated.some(row => row.intent.id === id && isRepeat(row)),
     );
     const numbers = present.map(({number}) => `#${number}`).join(', ');
     const repeats = `. ${numbers} ${present.length === 1 ? 'was' : 'were'} already in the project`;
@@ -164,5 +159,5 @@ export function addAllToProject(
     projectTitle,
     steps: [addStep({projectId, contentId: id})],
   }));
-  return runBulk(account, intents, {summarize, onDone, offersUndo: false});
+  return runBulk(account, intents, {summarize, onDone, undoDetail: 'Removed'});
 }

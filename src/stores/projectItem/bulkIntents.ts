@@ -9,6 +9,7 @@ import {askedContent, pendingStepsOf, type Step} from '../edit';
 import type {BulkIntent, BulkOptions} from '../edit/bulkRun';
 import type {Account} from '../scope';
 import {itemStep} from './itemEdits';
+import {undoingWorkflows} from './workflowUndo';
 
 export const ARCHIVING: BulkOptions = {
   detail: 'Archived',
@@ -26,6 +27,7 @@ export const entryIntent = (
   projectTitle: entry.project.title,
   steps,
   refusal,
+  afterUndo: undoingWorkflows(entry),
 });
 
 export const intentOf = ({entry, change, refusal}: Plan): BulkIntent =>

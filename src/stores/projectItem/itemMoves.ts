@@ -21,6 +21,7 @@ import type {Account} from '../scope';
 import {toastsOf} from '../toastStore';
 import {itemStep, positionStep} from './itemEdits';
 import {projectSync} from './sync/projectSync';
+import {undoingWorkflows} from './workflowUndo';
 
 export interface Move {
   /** Its value is written even if the item already shows there. Leave it out to only reorder. */
@@ -132,7 +133,8 @@ export async function moveEntry(
     steps.push(positionStep({item: entry.item, ...position}));
   }
   if (steps.length > 0) {
-    const result = await runIntent(account, {steps}, {isQuiet: true});
+    const intent = {steps, afterUndo: undoingWorkflows(entry)};
+    const result = await runIntent(account, intent, {isQuiet: true});
     announce(account, result, destinations);
   }
 }

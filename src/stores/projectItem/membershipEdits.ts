@@ -4,7 +4,11 @@ import {
   convertDraftToIssue,
   deleteProjectItem,
 } from '../../api/github/projectItem/memberships';
+import {Failure} from '../../domain/failure';
 import type {Entry, ProjectItem} from '../../domain/project';
+import {statusFieldOf} from '../../domain/project/fields';
+import {WORKFLOW_LOGIN} from '../../domain/standUp/change';
+import {fetchTimeline} from '../content/timeline';
 import {
   defineStep,
   runIntent,
@@ -13,9 +17,11 @@ import {
   type StepMaker,
 } from '../edit';
 import {correctAssigned} from '../myWork/corrections';
+import {recordsOf} from '../records/recordStore';
 import type {Account} from '../scope';
 import {itemTarget, storeAddedItems, storeRemovedItem} from './heldItems';
 import {archiveStep} from './itemEdits';
+import {fetchItem} from './sync/reread';
 
 const readAgain = ({github}: Account, {id, projectId}: ProjectItem) =>
   fetchItemsById(github, projectId, [id]);
@@ -36,7 +42,7 @@ export const archiveEntry = setArchived(true);
 export const restoreEntry = setArchived(false);
 
 /** An issue or pull request lives on outside the project. A draft is deleted. */
-export const removalStep: StepMaker<ProjectItem, true> = defineStep({
+const removalStep: StepMaker<ProjectItem, true> = defineStep({
   target: item => itemTarget(item, 'archived'),
   plan: (account, item) => ({
     send: github => deleteProjectItem(github, item).then(() => true),
@@ -44,6 +50,40 @@ export const removalStep: StepMaker<ProjectItem, true> = defineStep({
       (await readAgain(account, item)).goneIds.length > 0 || undefined,
     apply: () => storeRemovedItem(account, item),
   }),
+});
+
+/** Whether someone has given a new item a value, which removing it would erase. */
+async function isInUse(account: Account, item: ProjectItem) {
+  const {
+    fieldValues,
+    contentId = '',
+    projectId,
+  } = await fetchItem(account, item);
+  const project = recordsOf(account).projects.get(projectId);
+  if (!project) {
+    return true;
+  }
+  const filled = project.fields.filter(
+    ({id, issueFieldId}) => fieldValues[id] && !issueFieldId,
+  );
+  if (filled.length !== 1 || filled[0] !== statusFieldOf(project)) {
+    return filled.length > 0;
+  }
+  // A workflow may give every new item a status.
+  const mover = (await fetchTimeline(account, contentId))?.statusEvents
+    .filter(event => event.projectId === projectId)
+    .at(-1)?.by;
+  return ![undefined, WORKFLOW_LOGIN, account.viewer.login].includes(mover);
+}
+
+export const undoAddStep: StepMaker<ProjectItem, true> = defineStep({
+  target: item => removalStep(item).target,
+  async plan(account, item) {
+    if (await isInUse(account, item)) {
+      throw new Failure('changedSince');
+    }
+    return removalStep(item).kind.plan(account, item);
+  },
 });
 
 export const removeFromProject = (account: Account, item: ProjectItem) =>

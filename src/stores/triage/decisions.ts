@@ -1,19 +1,14 @@
-import {sleep} from '../../api/sleep';
 import type {Content, Label} from '../../domain/content';
-import {toFailure} from '../../domain/failure';
-import {measureOf} from '../../domain/planning/figures';
 import type {Project, ProjectItem} from '../../domain/project';
-import {choiceIdOf, isSameValue} from '../../domain/project/fieldValues';
 import {triageFieldsOf, type Candidate} from '../../domain/triage';
 import type {Picks} from '../../domain/triage/picks';
 import {stateStep, type StateChange} from '../content/contentEdits';
 import {listChangeSteps} from '../content/listEdits';
-import {runIntent, runStep, type IntentResult, type Step} from '../edit';
+import {runIntent, type IntentResult, type Step} from '../edit';
 import {undoOf} from '../edit/undo';
-import {addStep, itemAddedBy} from '../projectItem/addToProject';
+import {addStep} from '../projectItem/addToProject';
 import {fieldStep} from '../projectItem/fieldEdits';
-import {removalStep} from '../projectItem/membershipEdits';
-import {fetchItem, WORKFLOW_DELAY_MS} from '../projectItem/sync/reread';
+import {undoingWorkflows} from '../projectItem/workflowUndo';
 import {recordsOf} from '../records/recordStore';
 import {lookUpChoice} from '../repository/choices';
 import type {Account} from '../scope';
@@ -27,6 +22,7 @@ export type Decision =
 export interface Decided extends Candidate {
   project: Project;
   decision: Decision;
+  decidedAt: number;
 }
 
 /** A label repeated from another repository has no id. One that this repository lacks is left out. */
@@ -81,43 +77,14 @@ export async function stepsOf(
   ];
 }
 
-/** GitHub's workflow moves a closed issue to Done, and leaves it there when it reopens. */
-async function undoClosingWorkflow(
-  account: Account,
-  project: Project,
-  item: ProjectItem,
-) {
-  const {statusField: field, doneOption} = measureOf(project);
-  if (!field || !doneOption) {
-    return;
-  }
-  await sleep(WORKFLOW_DELAY_MS, account.signal);
-  const before = item.fieldValues[field.id];
-  const now = (await fetchItem(account, item)).fieldValues[field.id];
-  if (choiceIdOf(now) === doneOption.id && !isSameValue(now, before)) {
-    await runStep(
-      account,
-      fieldStep({item, field, value: before, onlyIf: {value: now}}),
-    );
-  }
-}
-
 /** An issue that was added leaves the project again, unless someone has changed what was set. */
 export async function takeBack(
   account: Account,
-  {project, item, decision}: Decided,
+  {project, item, content, decidedAt}: Decided,
   result: IntentResult,
 ) {
-  const added = itemAddedBy(result);
-  const undo = undoOf(result);
-  if ((await runIntent(account, undo)).failure) {
-    return;
-  }
-  if (added) {
-    await runStep(account, removalStep(added));
-  } else if (item && decision.kind === 'close' && undo.steps.length > 0) {
-    await undoClosingWorkflow(account, project, item).catch(error =>
-      toastsOf(account.app).showFailure(toFailure(error)),
-    );
+  const undone = await runIntent(account, undoOf(result));
+  if (item) {
+    undoingWorkflows({project, item, content}, decidedAt)(account, undone);
   }
 }

@@ -87,7 +87,12 @@ export const createTriage = (account: Account) =>
         if (history.some(other => other.content.id === content.id)) {
           return;
         }
-        const decided = {...candidate, project, decision};
+        const decided = {
+          ...candidate,
+          project,
+          decision,
+          decidedAt: Date.now(),
+        };
         set({
           front: except(front, [content]),
           history: [...history, decided],

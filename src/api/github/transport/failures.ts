@@ -52,6 +52,9 @@ export function clockErrorOf(reply: HttpReply): number {
   return Math.round(lead / MINUTE_MS) * MINUTE_MS;
 }
 
+/** How far off a corrected time may still be, since `clockErrorOf` rounds to minutes. */
+export const CLOCK_TOLERANCE_MS = MINUTE_MS / 2;
+
 /** By this device's clock. */
 export function resetTimeOf(reply: HttpReply): number | undefined {
   const seconds = Number(reply.header('x-ratelimit-reset'));

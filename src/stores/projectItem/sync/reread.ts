@@ -10,7 +10,7 @@ import {itemLoadsOf} from './itemLoads';
 // GitHub's workflows act within five seconds of a change.
 export const WORKFLOW_DELAY_MS = 6_000;
 /** The steps of a bulk run ask within this time of each other. */
-const GATHER_MS = 10;
+export const GATHER_MS = 10;
 
 /** By project id: reads its items, those asked for together in one request. */
 const readerOf = perScope((account: Account) =>
