@@ -17,7 +17,7 @@ import {fetchTimeline} from '../content/timeline';
 import {runStep, type Intent, type IntentResult, type Step} from '../edit';
 import {wasEditedAfter} from '../edit/engine';
 import {recordsOf} from '../records/recordStore';
-import {perScope, type Account} from '../scope';
+import type {Account} from '../scope';
 import {toastsOf} from '../toastStore';
 import {fieldStep} from './fieldEdits';
 import {heldItemsOfContent, knownItemsOfContent} from './heldItems';

@@ -7,6 +7,7 @@ import {
   type ComponentProps,
   type ComponentRef,
 } from 'react';
+// eslint-disable-next-line @typescript-eslint/no-restricted-imports
 import {ScrollView, View, type TextInput} from 'react-native';
 
 export type InputRef = ComponentRef<typeof TextInput>;
