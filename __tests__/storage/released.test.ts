@@ -27,7 +27,7 @@ async function updatedPhone() {
   const github = stopAfterTest(await startGitHub());
   const device = createDevice(github);
   const stored = storedByRelease(github);
-  const entries = Object.entries(stored.keyValueStore);
+  const entries = Object.entries(stored.keyValueStore).sort();
   entries.forEach(entry => device.keyValueStore.values.set(...entry));
   await device.secureStore.write(stored.secureStore);
   return Object.assign(await launch(github, device), {

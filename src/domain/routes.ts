@@ -1,3 +1,4 @@
+import type {Preset} from './content/newProperties';
 import type {FilesTarget, ProjectTarget, SideItem} from './links/linkTarget';
 import type {ViewScope} from './projectView/viewConfig';
 
@@ -14,16 +15,18 @@ export type ItemParams = (
   comment?: string;
 };
 
+/** `projectId` is the project that the editor is opened from. An issue needs none. */
+export type NewItemParams = (
+  {mode: 'issue'; projectId?: string} | {mode: 'draft'; projectId: string}
+) & {preset?: Preset};
+
 /** Screens that cover the tabs. */
 export type StackRoutes = {
   Search: {text?: string};
   Link: ProjectTarget | FilesTarget;
   SavedViews: undefined;
   Item: ItemParams;
-  Editor:
-    | {mode: 'issue'; projectId?: string}
-    | {mode: 'draft'; projectId: string}
-    | {mode: 'edit'; contentId: string};
+  Editor: NewItemParams | {mode: 'edit'; contentId: string};
   AddExisting: {projectId: string};
   Files: {contentId: string};
   Overview: {projectId: string};

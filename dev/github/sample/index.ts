@@ -10,6 +10,7 @@ import {addOrbitProjects} from './orbitProjects';
 import {addOrbitPulls} from './orbitPulls';
 import {addPersonalProjects} from './personal';
 import {addTeamWeek} from './teamWeek';
+import {addTemplates} from './templates';
 
 /** A small company that makes a file-sharing app, with dates around today. */
 export function addSampleWorkspace(
@@ -17,6 +18,7 @@ export function addSampleWorkspace(
   {largeProject = false, history = false},
 ) {
   addAccounts(world);
+  addTemplates(world);
   addOrbitIssues(world);
   addOrbitPulls(world);
   addConversations(world);

@@ -81,6 +81,7 @@ type RepositorySeed = Partial<
     | 'hasIssuesEnabled'
     | 'isUnlisted'
     | 'roles'
+    | 'files'
   >
 >;
 
@@ -103,6 +104,7 @@ export function addRepository(
     labels: [],
     milestones: [],
     assignableBots: [],
+    files: {},
     branches: [],
     issuables: new Map(),
     lastNumber: 0,

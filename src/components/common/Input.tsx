@@ -19,11 +19,14 @@ const LINE_HEIGHT = 21;
 const FRAME_HEIGHT = 23;
 /** A taller field would push its own caret or buttons under the keyboard. */
 const MAX_SHARE_OF_FREE_HEIGHT = 0.35;
+const MAX_SHARE_WHEN_FILLING = 0.6;
 
 export interface InputProps extends ComponentProps<typeof TextInput> {
   /** A multiline field grows from `minLines` to `maxLines`, as far as there is room. */
   minLines?: number;
   maxLines?: number;
+  /** A screen's main field takes the room that is left, and has no `maxLines`. */
+  fills?: boolean;
   /** Pinned above the keyboard while this field is in use. */
   accessory?: ReactNode;
 }
@@ -36,7 +39,8 @@ export function Input({
   onFocus,
   onBlur,
   minLines = 1,
-  maxLines = 9,
+  fills,
+  maxLines = fills ? Infinity : 9,
   accessory,
   className,
   ...props
@@ -48,7 +52,9 @@ export function Input({
   const showAccessory = useAccessory(accessory);
   const [shown, showTyped] = useTypedText(value);
 
-  const room = useFreeHeight() * MAX_SHARE_OF_FREE_HEIGHT;
+  const room =
+    useFreeHeight() *
+    (fills ? MAX_SHARE_WHEN_FILLING : MAX_SHARE_OF_FREE_HEIGHT);
   const heightOf = (lines: number) =>
     Math.min(room, FRAME_HEIGHT + lines * LINE_HEIGHT);
 
@@ -81,6 +87,7 @@ export function Input({
       className={clsx(
         'font-regular text-ink',
         props.multiline ? 'text-body' : 'text-[15px]',
+        fills && 'grow',
         className,
       )}
       style={

@@ -162,7 +162,7 @@ export function ProjectView({
                 quickAddKey={addingTo?.key}
               />
             )}
-            {isBrowsing && <AddButton projects={projects} />}
+            {isBrowsing && <AddButton view={view} />}
           </>
         ) : (
           <>

@@ -1,12 +1,35 @@
 import * as v from 'valibot';
+import {AnswersSchema, IssueTemplateSchema} from '../issueTemplate';
 import {FieldValueSchema} from '../project';
 
 const text = {title: v.string(), body: v.string()};
 
+/** Names are looked up once the issue exists. Null is a value that the person cleared. */
 const PropertiesSchema = v.object({
   /** By field id. */
-  fieldValues: v.optional(v.record(v.string(), FieldValueSchema)),
-  assignees: v.optional(v.array(v.object({id: v.string(), login: v.string()}))),
+  fieldValues: v.optional(v.record(v.string(), v.nullable(FieldValueSchema))),
+  assignees: v.optional(
+    v.array(
+      v.object({
+        id: v.optional(v.string()),
+        login: v.string(),
+        avatarUrl: v.optional(v.string()),
+      }),
+    ),
+  ),
+  labels: v.optional(
+    v.array(v.object({name: v.string(), color: v.optional(v.string())})),
+  ),
+  milestone: v.nullish(v.object({title: v.string()})),
+  issueType: v.nullish(v.string()),
+  parent: v.nullish(
+    v.object({
+      id: v.string(),
+      repository: v.string(),
+      number: v.number(),
+      title: v.string(),
+    }),
+  ),
 });
 
 /** What a new item is given once it exists. */
@@ -19,6 +42,8 @@ const newItem = {
   /** Missing for a draft, and for an issue until one is chosen. */
   repository: v.optional(v.object({id: v.string(), nameWithOwner: v.string()})),
   properties: v.optional(PropertiesSchema),
+  /** A template's name, by which GitHub sets labels and assignees for someone who may not. */
+  issueTemplate: v.optional(v.string()),
 };
 
 const AttemptSchema = v.object({
@@ -34,8 +59,22 @@ const AttemptSchema = v.object({
   itemId: v.optional(v.string()),
 });
 
+/** What the editor makes the body and the properties from. */
+const EditorStateSchema = v.object({
+  template: v.optional(IssueTemplateSchema),
+  /** By a form's filename. */
+  answers: v.optional(v.record(v.string(), AnswersSchema)),
+  /** By filename, the text that was left under another template. */
+  bodies: v.optional(v.record(v.string(), v.string())),
+  /** What the view's filter gave at the last save. A retry may start from another view. */
+  fromFilter: v.optional(PropertiesSchema),
+  /** These replace what the template and the view's filter give. */
+  picked: v.optional(PropertiesSchema),
+});
+
 export const UnsavedItemSchema = v.object({
   ...newItem,
+  editor: v.optional(EditorStateSchema),
   attempt: v.optional(AttemptSchema),
 });
 export const UnsavedEditSchema = v.object({

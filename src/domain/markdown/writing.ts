@@ -1,10 +1,23 @@
 /** Mentions, references, emoji, addresses and math. GitHub finds these whatever backslashes say. */
 const ACTIVE_WORD = /@\w|(?:#|gh-)\d|:[\w+-]+:|:\/\/|www\.|\$/i;
 
+/** More backticks than the code has in a row. */
+const fenceFor = (code: string, least: number) =>
+  '`'.repeat(
+    [...code.matchAll(/`+/g)].reduce(
+      (most, [run]) => Math.max(most, run.length + 1),
+      least,
+    ),
+  );
+
+export function codeBlock(code: string, language = ''): string {
+  const fence = fenceFor(code, 3);
+  return `${fence}${language}\n${code}\n${fence}`;
+}
+
 function codeSpan(word: string): string {
-  const runs = word.match(/`+/g) ?? [];
-  const fence = '`'.repeat(Math.max(0, ...runs.map(run => run.length)) + 1);
-  return runs.length > 0 ? `${fence} ${word} ${fence}` : fence + word + fence;
+  const fence = fenceFor(word, 1);
+  return fence.length > 1 ? `${fence} ${word} ${fence}` : fence + word + fence;
 }
 
 /** One line of Markdown that shows the text as it is, and notifies nobody. */

@@ -1,4 +1,5 @@
 import type {Person} from '../content';
+import {limitedTo, settableOnDraft} from '../content/newProperties';
 import type {NewProperties} from '../content/unsaved';
 import type {FieldValue, Project, ProjectField} from '../project';
 import {
@@ -71,15 +72,27 @@ export function placementForDraft(group: Group, project: Project): Placement {
     : placement;
 }
 
-/** What a new draft of this project needs in order to be in the group. */
+/** What a new draft of this project needs in order to be in the group, and to pass the filter. The group wins. */
 export function propertiesForDraft(
   group: Group,
   project: Project,
+  fromFilter: NewProperties = {},
 ): NewProperties {
-  const placement = placementForDraft(group, project);
+  const placement = placementForMove(group, project);
   const {field, value} = (placement.ok && placement.write) || {};
+  const fieldValues = {
+    ...limitedTo(settableOnDraft(project), fromFilter).fieldValues,
+  };
+  if (field && value) {
+    fieldValues[field.id] = value;
+  } else if (field) {
+    delete fieldValues[field.id];
+  }
   return {
-    fieldValues: field && value ? {[field.id]: value} : {},
-    assignees: assigneesOf(group),
+    fieldValues,
+    assignees:
+      group.grouping.by === 'assignee'
+        ? assigneesOf(group)
+        : (fromFilter.assignees ?? []),
   };
 }

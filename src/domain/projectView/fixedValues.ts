@@ -3,7 +3,7 @@ import {CONTENT_SUBJECTS} from '../query/contentSubjects';
 import {fieldSubject} from '../query/fieldSubjects';
 import {parseQuery, type Condition} from '../query/parse';
 import {subjectIn} from '../query/qualifiers';
-import type {Term} from '../query/tokens';
+import type {Term, Value} from '../query/tokens';
 import {sheetCondition} from './filtering';
 import {fieldFor, type Filter, type ShownField} from './viewConfig';
 
@@ -57,14 +57,17 @@ function isAbout(term: Term, shown: ShownField, project: Project): boolean {
 }
 
 /** The values that the terms require of a field, as they were typed or picked. */
-export const fixedValuesOf = (
+export const requiredValuesOf = (
   shown: ShownField,
   terms: readonly Term[],
   projects: readonly Project[],
-): string[] =>
+): Value[] =>
   terms
     .filter(term => projects.some(project => isAbout(term, shown, project)))
-    .flatMap(({values}) => values.map(({text}) => text));
+    .flatMap(({values}) => values);
+
+export const fixedValuesOf = (...args: Parameters<typeof requiredValuesOf>) =>
+  requiredValuesOf(...args).map(({text}) => text);
 
 /** A filter for one assignee or label also lets through items that have more. */
 export function haveSeveral(

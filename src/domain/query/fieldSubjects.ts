@@ -55,7 +55,7 @@ function iterationIds(value: Value, field: ProjectField, today: Day) {
   );
 }
 
-function valueTest(
+export function valueTest(
   field: ProjectField,
   value: Value,
   today: Day,

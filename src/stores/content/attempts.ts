@@ -39,7 +39,7 @@ export async function lastNumberIn(account: Account, repositoryId: string) {
 /** Notes what exists now, so that nothing older is ever taken for this attempt. */
 export async function prepareAttempt(
   account: Account,
-  item: NewItem,
+  {editor: _editor, ...item}: NewItem,
 ): Promise<Attempt> {
   const title = cleanTitle(item.title);
   const afterNumber = item.repository
@@ -61,7 +61,7 @@ export async function prepareAttempt(
 
 export async function sendAttempt(
   github: GitHubClient,
-  {projectId, repository, title, body}: Attempt,
+  {projectId, repository, title, body, issueTemplate}: Attempt,
 ): Promise<Made> {
   return repository
     ? {
@@ -69,6 +69,7 @@ export async function sendAttempt(
           repositoryId: repository.id,
           title,
           body,
+          issueTemplate,
         }),
       }
     : {

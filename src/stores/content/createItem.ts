@@ -29,7 +29,7 @@ export type CreationAnswers = Pick<Creation, 'mayResend' | 'firstTry'>;
 
 export interface Created {
   contentId: string;
-  /** Missing only if something else added the new issue to the project first. */
+  /** Missing without a project, or if something else added the new issue to it first. */
   item?: ProjectItem;
   /** An earlier try made it, and what was typed since is kept: as an edit of it, or in the form. */
   laterText?: 'inEdit' | 'inForm';
@@ -82,8 +82,8 @@ async function create(account: Account, creation: Creation): Promise<Created> {
 const startOrJoin = singleFlight<Outcome<Created>>();
 
 /**
- * Creates an issue, or without a repository a draft, in a project, and gives it
- * its properties. However often it is called with one slot, across restarts too,
+ * Creates an issue, or without a repository a draft, and gives it its project
+ * and properties. However often it is called with one slot, across restarts too,
  * it makes one, and finishes what is left. No toast. It may fail with a question:
  * see `questionIn`.
  */

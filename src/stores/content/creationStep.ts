@@ -1,31 +1,25 @@
 import {required} from '../../api/github/transport/answer';
 import {isSameText} from '../../domain/content/itemText';
-import type {
-  Attempt,
-  NewItem,
-  NewProperties,
-  UnsavedItem,
-} from '../../domain/content/unsaved';
+import {hasContentProperties} from '../../domain/content/newProperties';
+import type {Attempt, NewItem, UnsavedItem} from '../../domain/content/unsaved';
 import {Failure} from '../../domain/failure';
 import type {ProjectItem} from '../../domain/project';
 import {
   defineStep,
   nothingToSend,
   type PlannedStep,
-  type Step,
   type StepMaker,
 } from '../edit';
 import {lookForWrite, sendNoted} from '../edit/sendOnce';
 import {projectFields} from '../project/projectFields';
 import {addStep} from '../projectItem/addToProject';
-import {fieldStep} from '../projectItem/fieldEdits';
 import {storeAddedItems} from '../projectItem/heldItems';
 import {recordsOf} from '../records/recordStore';
 import {loaderOf} from '../resource';
 import type {Account} from '../scope';
 import type {UnsentSlot} from '../unsentKind';
 import {findAttempt, prepareAttempt, sendAttempt, type Made} from './attempts';
-import {listChangeSteps} from './listEdits';
+import {newFieldSteps, newPropertiesStep} from './newProperties';
 
 export interface Creation {
   /** Keeps the text, and the attempt, until everything is done. */
@@ -93,23 +87,6 @@ async function findEarlier(
   return made;
 }
 
-function propertySteps(
-  account: Account,
-  item: ProjectItem,
-  {fieldValues = {}, assignees = []}: NewProperties = {},
-): Step[] {
-  const {projects, contents} = recordsOf(account);
-  const content = contents.get(item.contentId ?? '');
-  return [
-    ...(projects.get(item.projectId)?.fields ?? [])
-      .filter(({id}) => fieldValues[id])
-      .map(field => fieldStep({item, field, value: fieldValues[field.id]})),
-    ...(content
-      ? listChangeSteps(content, 'assignees', {added: assignees, removed: []})
-      : []),
-  ];
-}
-
 interface Result {
   attempt: Attempt;
   made: Made;
@@ -136,9 +113,10 @@ export const creationStep: StepMaker<Creation, Result> = defineStep({
       firstTry === 'finish' && !isSameText(attempt, wanted) ? attempt : wanted;
     // A draft can't leave the project that it was made in.
     const {projectId} = attempt.repository ? goal : attempt;
+    const {properties} = goal;
     const stepsFor = (item: ProjectItem) =>
-      propertySteps(account, item, goal.properties);
-    if (projectId && goal.properties) {
+      newFieldSteps(account, item, properties);
+    if (projectId && properties) {
       required(await fetchProjectOnce(account, projectId));
     }
 
@@ -179,12 +157,15 @@ export const creationStep: StepMaker<Creation, Result> = defineStep({
           await storeAddedItems(account, made.draft);
         }
       },
-      followUps: ({made, contentId}) =>
-        'draft' in made
-          ? made.draft.items.flatMap(stepsFor)
-          : projectId
-            ? [addStep({projectId, contentId, isNew: true, stepsFor})]
-            : [],
+      followUps: ({made, contentId}) => [
+        ...('draft' in made ? made.draft.items.flatMap(stepsFor) : []),
+        ...('issueId' in made && projectId
+          ? [addStep({projectId, contentId, isNew: true, stepsFor})]
+          : []),
+        ...(hasContentProperties(properties)
+          ? [newPropertiesStep({contentId, properties})]
+          : []),
+      ],
     };
   },
 });

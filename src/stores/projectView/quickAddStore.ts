@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import {cleanTitle} from '../../domain/content/itemText';
-import type {UnsavedItem} from '../../domain/content/unsaved';
+import type {NewProperties, UnsavedItem} from '../../domain/content/unsaved';
 import type {Outcome} from '../../domain/outcome';
 import {propertiesForDraft} from '../../domain/projectItem/placement';
 import {groupingsFor} from '../../domain/projectView/arrangement';
@@ -83,6 +83,7 @@ export function quickAdd(
   scopeKey: string,
   group: Group,
   {projectId, title}: {projectId: string; title: string},
+  fromFilter?: NewProperties,
 ): Promise<Outcome<Created>> {
   lastStamp = Math.max(Date.now(), lastStamp + 1);
   const id = `${scopeKey}/${lastStamp}/${group.key}`;
@@ -91,7 +92,7 @@ export function quickAdd(
     projectId,
     title: cleanTitle(title),
     body: '',
-    properties: project && propertiesForDraft(group, project),
+    properties: project && propertiesForDraft(group, project, fromFilter),
   };
   quickDrafts.at(account, id).keep(value);
   return sendQuickDraft(account, {id, value});

@@ -22,10 +22,15 @@ const choicePage = defineResource<ChoiceRequest, ChoicePage>({
   fetch: (request, {github}) => fetchChoices(github, request),
 });
 
-const NOUNS = {labels: 'label', milestone: 'milestone', issueType: 'type'};
+const NOUNS = {
+  assignees: 'assignee',
+  labels: 'label',
+  milestone: 'milestone',
+  issueType: 'type',
+};
 
-/** The label, milestone or type of that name in the content's repository. */
-export async function lookUpChoice<Name extends keyof typeof NOUNS>(
+/** The person, label, milestone or type of that name in the content's repository. */
+export async function lookUpChoice<Name extends Property>(
   account: Account,
   content: Content,
   property: Name,
@@ -53,7 +58,7 @@ export async function lookUpChoice<Name extends keyof typeof NOUNS>(
 }
 
 /** Like `lookUpChoice`, but rejects if the repository has none. */
-export async function findChoice<Name extends keyof typeof NOUNS>(
+export async function findChoice<Name extends Property>(
   account: Account,
   content: Content,
   property: Name,

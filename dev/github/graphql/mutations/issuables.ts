@@ -2,6 +2,7 @@ import {changeContent, recordListEvents} from '../../world/changes';
 import {addIssue, close, reopen} from '../../world/issuables';
 import {addItem} from '../../world/items';
 import type {CloseReason, Issue, Role, Issuable} from '../../world/model';
+import {applyTemplate} from '../../world/templates';
 import {demand, load, may, roleToChange, roleToClose} from '../access';
 import type {Call, Mutations} from '../context';
 import {unknownId, unprocessable} from '../errors';
@@ -107,7 +108,11 @@ function setState(
 
 export const issuableMutations: Mutations = {
   createIssue: (
-    input: UpdateInput & {
+    {
+      issueTemplate,
+      ...input
+    }: UpdateInput & {
+      issueTemplate?: string | null;
       repositoryId: string;
       title: string;
       projectV2Ids?: string[] | null;
@@ -129,6 +134,9 @@ export const issuableMutations: Mutations = {
     });
     if (may(call, repository, 'TRIAGE')) {
       Object.assign(issue, parts);
+    }
+    if (issueTemplate) {
+      applyTemplate(world, issue, issueTemplate);
     }
     for (const project of projects) {
       world.clock.later(world.settings.workflowDelay, () => {

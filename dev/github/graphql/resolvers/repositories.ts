@@ -13,6 +13,7 @@ import {
   orUnresolved,
   type QueryArgs,
 } from './shared';
+import {objectAtHead} from './trees';
 
 interface IssuableFilter {
   assignee?: string | null;
@@ -99,7 +100,10 @@ export const Repository: Resolvers<Model.Repository> = {
     'Issue',
     'PullRequest',
   ),
-  object: blobAt,
+  object: (repository, args: {expression: string}) => {
+    const [, path] = /^(?:HEAD|main):(.*)$/.exec(args.expression) ?? [];
+    return path ? objectAtHead(repository, path) : blobAt(repository, args);
+  },
   assignableUsers: people,
   suggestedActors: (repository, args: QueryArgs, call) => [
     ...repository.assignableBots.filter(({login}) => mentions(args, login)),

@@ -23,6 +23,8 @@ export interface Repository
   labels: Label[];
   milestones: Milestone[];
   assignableBots: Bot[];
+  /** The default branch's texts, by path. */
+  files: Record<string, string>;
   /** Beside the default one. */
   branches: Branch[];
   issuables: Map<number, Issuable>;

@@ -22,7 +22,12 @@ const NEWEST_ISSUES_A_PAGE = 25;
 /** Gives the new issue's id. */
 export async function createIssue(
   github: GitHubClient,
-  input: {repositoryId: string; title: string; body: string},
+  input: {
+    repositoryId: string;
+    title: string;
+    body: string;
+    issueTemplate?: string;
+  },
 ): Promise<string> {
   const data = await github.mutate(CreateIssueDocument, {input});
   return confirmed(data.createIssue?.issue).id;

@@ -21,18 +21,20 @@ interface BodyFieldProps {
 export function BodyField({bodyHTML, ...field}: BodyFieldProps) {
   const [mode, setMode] = useState<'write' | 'preview'>('write');
   return (
-    <View className="gap-3">
+    <View className="grow gap-3">
       <Segmented label="Mode" options={MODES} value={mode} onChange={setMode} />
       {mode === 'write' ? (
         <SuggestingField
           label="Description"
           placeholder="Optional. Markdown works here."
           minLines={9}
-          maxLines={20}
+          fills
+          hasFormatBar
+          className="grow"
           {...field}
         />
       ) : (
-        <View className="min-h-56 rounded-md border border-line p-3">
+        <View className="min-h-56 grow rounded-md border border-line p-3">
           {field.value.trim() ? (
             <Markdown
               source={field.value}

@@ -1,4 +1,5 @@
 import {useCallback, useRef, useState, type ReactNode} from 'react';
+import {View} from 'react-native';
 import {
   bodyProblem,
   titleProblem,
@@ -8,6 +9,7 @@ import {
   disabledText,
   type DisabledReason,
 } from '../../../domain/disabledReason';
+import {useIsWide} from '../../../theme';
 import {Button, TextField} from '../../common';
 import {Screen, ScrollBody} from '../../layout';
 import {ScrollerContext, type Scroller} from '../../markdown';
@@ -26,13 +28,19 @@ interface EditorFrameProps {
   disabledReason?: DisabledReason;
   /** Whether everything but the text allows saving. */
   isReady: boolean;
+  /** What else the person must put right before saving. */
+  problem?: string;
   isSaving: boolean;
   onSave(): void;
   /** Given while there is unsent text. */
   onDiscard?(): void;
   /** Stays in view, however far the form is scrolled. */
   notices?: ReactNode;
-  /** Between the title and the description. */
+  /** Under the title, or in a wide window beside the text. */
+  aside?: ReactNode;
+  /** The children take the description's place. */
+  hidesBody?: boolean;
+  /** Above the description. */
   children?: ReactNode;
 }
 
@@ -46,17 +54,23 @@ export function EditorFrame({
   bodyHTML,
   disabledReason,
   isReady,
+  problem,
   isSaving,
   onSave,
   onDiscard,
   notices,
+  aside,
+  hidesBody,
   children,
 }: EditorFrameProps) {
   const [isTitleTouched, setIsTitleTouched] = useState(false);
   const scroller = useRef<Scroller>(null);
   const scrollerOf = useCallback(() => scroller.current, []);
+  const isWide = useIsWide();
   const titleError = titleProblem(text.title);
   const bodyError = bodyProblem(text.body);
+  const obstacle =
+    disabledText(disabledReason) ?? titleError ?? bodyError ?? problem;
 
   return (
     <Screen
@@ -67,47 +81,53 @@ export function EditorFrame({
           label="Save"
           compact
           busy={isSaving}
-          disabled={
-            !isReady || Boolean(disabledReason ?? titleError ?? bodyError)
-          }
-          hint={disabledText(disabledReason) ?? titleError ?? bodyError}
+          disabled={!isReady || Boolean(obstacle)}
+          hint={obstacle}
           onPress={onSave}
           className="mr-[3px] min-w-[72px]"
         />
       }>
       {notices}
-      <ScrollBody ref={scroller} className="gap-4">
-        <TextField
-          label="Title"
-          value={text.title}
-          onChangeText={title => {
-            setIsTitleTouched(true);
-            onChange({title});
-          }}
-          error={
-            isTitleTouched || text.title || text.body ? titleError : undefined
-          }
-          readOnly={isSaving}
-          autoFocus={!text.title}
-          // A long title wraps, so that all of it can be read and corrected.
-          multiline
-          submitBehavior="blurAndSubmit"
-          enterKeyHint="done"
-        />
-        {children}
-        <ScrollerContext value={scrollerOf}>
-          <BodyField
-            value={text.body}
-            onChangeText={body => onChange({body})}
-            error={bodyError}
+      <ScrollBody ref={scroller} className="flex-row gap-6">
+        <View className="flex-1 gap-4">
+          <TextField
+            label="Title"
+            value={text.title}
+            onChangeText={title => {
+              setIsTitleTouched(true);
+              onChange({title});
+            }}
+            error={
+              isTitleTouched || text.title || text.body ? titleError : undefined
+            }
             readOnly={isSaving}
-            repository={repository}
-            bodyHTML={bodyHTML}
+            autoFocus={!text.title}
+            // A long title wraps, so that all of it can be read and corrected.
+            multiline
+            submitBehavior="blurAndSubmit"
+            enterKeyHint="done"
           />
-        </ScrollerContext>
-        {onDiscard && (
-          <DiscardButton disabled={isSaving} onDiscard={onDiscard} />
-        )}
+          {!isWide && aside}
+          <ScrollerContext value={scrollerOf}>
+            {children}
+            {!hidesBody && (
+              <BodyField
+                value={text.body}
+                onChangeText={body => onChange({body})}
+                error={bodyError}
+                readOnly={isSaving}
+                repository={repository}
+                bodyHTML={bodyHTML}
+              />
+            )}
+          </ScrollerContext>
+          {onDiscard && (
+            <DiscardButton disabled={isSaving} onDiscard={onDiscard} />
+          )}
+        </View>
+        {isWide && aside ? (
+          <View className="w-72 gap-4 pt-6">{aside}</View>
+        ) : null}
       </ScrollBody>
     </Screen>
   );

@@ -14,11 +14,20 @@ export const UNCONFIRMED_TRY = {
   detail: 'Saving again looks for it first, so that you don’t end up with two.',
 };
 
-function describeAttempt({title, issueId, itemId}: Attempt) {
+function describeAttempt({
+  title,
+  issueId,
+  itemId,
+  projectId,
+  properties,
+}: Attempt) {
   if (issueId) {
     return {
       title: 'The issue was created',
-      detail: `“${title}” isn’t in the project yet. Saving again only adds it.`,
+      detail:
+        projectId && !properties
+          ? `“${title}” isn’t in the project yet. Saving again only adds it.`
+          : `Saving again only gives “${title}” what it still lacks.`,
     };
   }
   return itemId

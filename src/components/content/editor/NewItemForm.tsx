@@ -1,81 +1,73 @@
-import {useState} from 'react';
+import {View} from 'react-native';
 import {isSameText} from '../../../domain/content/itemText';
-import type {NewItem} from '../../../domain/content/unsaved';
+import {describeFailure} from '../../../domain/failureText';
+import type {IssueTemplate} from '../../../domain/issueTemplate';
 import {
-  createItem,
-  unsavedItems,
-  type Created,
-  type CreationAnswers,
+  answersOf,
+  templateProblem,
+  withAnswers,
+  withTemplate,
+} from '../../../domain/issueTemplate/newItem';
+import type {NewItemParams} from '../../../domain/routes';
+import type {
+  Created,
+  CreationAnswers,
 } from '../../../stores/content/createItem';
 import {questionIn} from '../../../stores/content/creationStep';
-import {
-  useDisabledReason,
-  useProjectDisabledReason,
-} from '../../../stores/edit/disabledReasons';
-import {useIsPending} from '../../../stores/edit/editStore';
-import {projectFields} from '../../../stores/project/projectFields';
-import {useProject} from '../../../stores/records/recordStore';
-import {useIssueRepositories} from '../../../stores/repository/viewerRepositories';
-import {useResource} from '../../../stores/resource';
-import {useAccount} from '../../../stores/scope';
+import {useNewItem} from '../../../stores/content/useNewItem';
 import {useToasts} from '../../../stores/toastStore';
-import {useUnsent} from '../../../stores/unsentKind';
-import {Card, Row} from '../../common';
-import {DirectoryPicker} from '../../project';
+import {Notice, Text} from '../../common';
+import {IssueForm, TemplateList} from '../../issueTemplate';
 import {useRouter} from '../../layout';
 import {CreationQuestion} from './CreationQuestion';
+import {Destination} from './Destination';
 import {EditorFrame} from './EditorFrame';
 import {EditorNotices} from './EditorNotices';
-import {RepositoryPicker} from './RepositoryPicker';
+import {NewPropertyChips} from './NewPropertyChips';
 import {useSaving} from './useSaving';
 
-interface NewItemFormProps {
-  mode: 'issue' | 'draft';
-  /** The project that the editor was opened from. */
-  projectId?: string;
-}
-
-export function NewItemForm({mode, projectId}: NewItemFormProps) {
+export function NewItemForm(params: NewItemParams) {
   const {goBack, openScreen, replaceScreen} = useRouter();
-  const id = `${mode}/${projectId ?? ''}`;
-  const isIssue = mode === 'issue';
+  const item = useNewItem(params);
+  const {
+    isIssue,
+    typed,
+    attempt,
+    template,
+    repository,
+    rules,
+    isSaving,
+    change,
+  } = item;
   const heading = isIssue ? 'New issue' : 'New draft';
-  const account = useAccount();
-  const slot = unsavedItems.at(account, id);
-  const kept = useUnsent(unsavedItems, id);
   const showToast = useToasts(state => state.show);
-  const {attempt, ...typed} = kept ?? {projectId, title: '', body: ''};
-
-  useResource(
-    projectFields,
-    typed.projectId === projectId ? undefined : typed.projectId,
-  );
-  const project = useProject(typed.projectId);
-  const {usual} = useIssueRepositories(typed.projectId, isIssue);
-  const repository = typed.repository ?? usual;
-  const projectReason = useProjectDisabledReason(project);
-  const disabledReason = useDisabledReason(
-    typed.projectId ? projectReason : undefined,
-  );
-  const isSaving = useIsPending(slot.key);
   const {failure, follow, dismissFailure} = useSaving();
-  const [picking, setPicking] = useState<'repository' | 'project'>();
   // The attempt's own notice says more, and follows a late confirmation.
   const showsFailure =
     !questionIn(failure) &&
     !(failure?.facts.isUnconfirmed && (attempt?.issueId ?? attempt?.itemId));
 
-  const change = (changes: Partial<NewItem>) =>
-    slot.keep({...typed, attempt, ...changes});
+  const form = Array.isArray(template?.body) ? template.body : undefined;
+  // An issue that may exist already must be finished, whatever the rules say now.
+  const needsTemplate =
+    rules.data?.allowsBlank === false && !template && !attempt;
+  const problem = needsTemplate
+    ? `${repository?.nameWithOwner} takes no blank issues.`
+    : templateProblem(typed);
+  const isAwaitingRules = rules.isLoading && !rules.data;
+  const rulesFailure = rules.data ? rules.notice : rules.failure;
 
-  function showCreated({contentId, laterText}: Created) {
+  const pickTemplate = (picked?: IssueTemplate) =>
+    change({...withTemplate(typed, picked), repository});
+
+  function showCreated({contentId, item: added, laterText}: Created) {
     if (laterText === 'inForm') {
       showToast({
         message: 'The first one is finished. Save to create this one.',
       });
       return;
     }
-    replaceScreen('Item', {contentId});
+    replaceScreen('Item', {contentId, projectId: added?.projectId});
     if (laterText === 'inEdit') {
       openScreen('Editor', {mode: 'edit', contentId});
       showToast({
@@ -87,78 +79,79 @@ export function NewItemForm({mode, projectId}: NewItemFormProps) {
 
   const save = (answers?: CreationAnswers) =>
     follow(
-      createItem(account, slot, {...typed, repository}, answers),
+      item.create(answers),
       showCreated,
       ({laterText}) =>
         laterText &&
         `The first try did go through. Your later text is kept under ${laterText === 'inEdit' ? 'Edit' : heading}.`,
     );
 
+  function discard() {
+    item.discard();
+    goBack();
+  }
+
   return (
     <EditorFrame
       heading={heading}
-      subtitle={project?.title}
+      subtitle={item.project?.title}
       text={typed}
       onChange={change}
       repository={repository?.nameWithOwner}
-      disabledReason={disabledReason}
-      isReady={!isIssue || repository !== undefined}
+      disabledReason={item.disabledReason}
+      isReady={!isIssue || (repository !== undefined && !isAwaitingRules)}
+      problem={problem}
       isSaving={isSaving}
       onSave={() => save()}
-      onDiscard={
-        attempt || typed.title || typed.body
-          ? () => {
-              slot.discard();
-              goBack();
-            }
-          : undefined
-      }
+      onDiscard={item.isBegun ? discard : undefined}
+      hidesBody={form !== undefined || (needsTemplate && !typed.body)}
       notices={
         <EditorNotices
-          disabledReason={disabledReason}
+          disabledReason={item.disabledReason}
           failure={showsFailure ? failure : undefined}
           attempt={isSaving ? undefined : attempt}
         />
+      }
+      aside={
+        <>
+          <Destination item={item} onPickTemplate={pickTemplate} />
+          {rulesFailure && !item.disabledReason && (
+            <Notice
+              tone="caution"
+              title="The templates couldn’t be read"
+              detail={describeFailure(rulesFailure).title}
+              action={{label: 'Retry', onPress: rules.refresh}}
+            />
+          )}
+          <NewPropertyChips item={item} />
+          {item.dropsFormProperties && (
+            <Notice
+              title="The form’s labels, assignees and type won’t be set"
+              detail="Without triage access, only GitHub’s website can set them."
+            />
+          )}
+        </>
       }>
-      <Card>
-        {isIssue && (
-          <Row
-            label="Repository"
-            value={repository?.nameWithOwner ?? 'Choose…'}
-            disabled={isSaving}
-            onPress={() => setPicking('repository')}
-          />
-        )}
-        {(typed.projectId !== undefined || account.access.writeProjects) && (
-          <Row
-            label="Project"
-            value={typed.projectId ? (project?.title ?? '…') : 'None'}
-            disabled={isSaving}
-            onPress={() => setPicking('project')}
-          />
-        )}
-      </Card>
-      {picking === 'repository' && (
-        <RepositoryPicker
-          projectId={typed.projectId}
-          selected={repository}
-          onPick={picked => change({repository: picked})}
-          onClose={() => setPicking(undefined)}
+      {form && (
+        <IssueForm
+          key={template?.filename}
+          form={form}
+          answers={answersOf(typed)}
+          repository={repository?.nameWithOwner}
+          readOnly={isSaving}
+          onChange={answers => change(withAnswers(typed, answers))}
         />
       )}
-      {picking === 'project' && (
-        <DirectoryPicker
-          title="Project"
-          selectedId={typed.projectId}
-          onPick={picked => change({projectId: picked.id, repository})}
-          onClear={
-            isIssue
-              ? () => change({projectId: undefined, repository})
-              : undefined
-          }
-          onClose={() => setPicking(undefined)}
-        />
-      )}
+      {problem ? (
+        <View className="gap-1.5">
+          <Text size="footnote" font="medium" tone="ink-soft">
+            {problem}
+          </Text>
+          {needsTemplate && rules.data && (
+            <TemplateList folder={rules.data} onPick={pickTemplate} />
+          )}
+        </View>
+      ) : null}
       <CreationQuestion
         failure={failure}
         hasNewText={attempt && !isSameText(attempt, typed)}

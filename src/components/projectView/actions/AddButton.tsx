@@ -1,9 +1,11 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {Preset} from '../../../domain/content/newProperties';
 import {disabledText} from '../../../domain/disabledReason';
-import type {Project} from '../../../domain/project';
 import type {Destination} from '../../../domain/routes';
 import {useProjectDisabledReasonOf} from '../../../stores/edit/disabledReasons';
+import type {ItemView} from '../../../stores/projectView/itemView';
+import {usePresetOf} from '../../../stores/projectView/usePresetOf';
 import {useIsWide} from '../../../theme';
 import {ActionSheet} from '../../common';
 import {FloatingButton, useRouter} from '../../layout';
@@ -14,17 +16,17 @@ const ADDITIONS = [
   {
     label: 'New issue',
     icon: 'circle-dot',
-    destination: (projectId: string): Destination => [
+    destination: (projectId: string, preset?: Preset): Destination => [
       'Editor',
-      {mode: 'issue', projectId},
+      {mode: 'issue', projectId, preset},
     ],
   },
   {
     label: 'New draft',
     icon: 'circle-dashed',
-    destination: (projectId: string): Destination => [
+    destination: (projectId: string, preset?: Preset): Destination => [
       'Editor',
-      {mode: 'draft', projectId},
+      {mode: 'draft', projectId, preset},
     ],
   },
   {
@@ -39,7 +41,9 @@ const ADDITIONS = [
 
 type Addition = (typeof ADDITIONS)[number];
 
-export function AddButton({projects}: {projects: readonly Project[]}) {
+export function AddButton({view}: {view: ItemView}) {
+  const {projects} = view;
+  const presetOf = usePresetOf(view);
   const {openScreen} = useRouter();
   const {disabledReason} = useItemControls();
   const disabledReasonOf = useProjectDisabledReasonOf();
@@ -47,6 +51,11 @@ export function AddButton({projects}: {projects: readonly Project[]}) {
   const isWide = useIsWide();
   const only = projects.length === 1 ? projects[0] : undefined;
   const close = () => setStep(undefined);
+
+  function open({destination}: Addition, projectId: string) {
+    const project = projects.find(({id}) => id === projectId);
+    openScreen(...destination(projectId, project && presetOf(project)));
+  }
 
   return (
     <>
@@ -66,10 +75,7 @@ export function AddButton({projects}: {projects: readonly Project[]}) {
           actions={ADDITIONS.map(addition => ({
             label: addition.label,
             icon: addition.icon,
-            onPress: () =>
-              only
-                ? openScreen(...addition.destination(only.id))
-                : setStep(addition),
+            onPress: () => (only ? open(addition, only.id) : setStep(addition)),
           }))}
           onClose={close}
         />
@@ -79,7 +85,7 @@ export function AddButton({projects}: {projects: readonly Project[]}) {
           title="Choose a project"
           projects={projects}
           disabledReasonOf={disabledReasonOf}
-          onPick={({id}) => openScreen(...step.destination(id))}
+          onPick={({id}) => open(step, id)}
           onClose={close}
         />
       )}

@@ -1,13 +1,19 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {View} from 'react-native';
+import type {NewProperties} from '../../../domain/content/unsaved';
 import {disabledText} from '../../../domain/disabledReason';
 import type {Project} from '../../../domain/project';
 import {titleAmong} from '../../../domain/project/duplicateNames';
-import {placementForDraft} from '../../../domain/projectItem/placement';
+import {valueText} from '../../../domain/project/fieldValues';
+import {
+  placementForDraft,
+  propertiesForDraft,
+} from '../../../domain/projectItem/placement';
 import type {Group} from '../../../domain/projectView/grouping';
 import {useProjectDisabledReasonOf} from '../../../stores/edit/disabledReasons';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {quickAdd, quickTitles} from '../../../stores/projectView/quickAddStore';
+import {usePresetOf} from '../../../stores/projectView/usePresetOf';
 import {useViewStates} from '../../../stores/projectView/viewStateStore';
 import {useAccount} from '../../../stores/scope';
 import {useUnsentString} from '../../../stores/unsentKind';
@@ -31,6 +37,23 @@ export const projectsTakingDrafts = (
     project => project.viewerCanUpdate && placementForDraft(group, project).ok,
   );
 
+/** Names what a new draft gets, since the filter adds to its group's value. */
+function filterHint(
+  {fields}: Project,
+  {fieldValues = {}, assignees = []}: NewProperties,
+) {
+  const values = [
+    ...fields.flatMap(field => {
+      const value = fieldValues[field.id];
+      return value ? `${field.name}: ${valueText(field, value)}` : [];
+    }),
+    ...assignees.map(({login}) => `@${login}`),
+  ];
+  return values.length > 0
+    ? `Sets ${values.join(', ')}. Other filters may hide it.`
+    : 'The filter may hide new drafts.';
+}
+
 interface QuickAddProps {
   view: ItemView;
   group: Group;
@@ -50,12 +73,19 @@ export function QuickAdd({view, group, onAdded, onClose}: QuickAddProps) {
 
   const candidates = projectsTakingDrafts(view.projects, group);
   const project = candidates.find(({id}) => id === chosenId) ?? candidates[0];
+  const presetOf = usePresetOf(view);
+  const fromFilter = useMemo(
+    () => project && presetOf(project).properties,
+    [presetOf, project],
+  );
+  const hint =
+    view.isFiltered && project
+      ? filterHint(project, propertiesForDraft(group, project, fromFilter))
+      : undefined;
 
   async function add(projectId: string, entered: string) {
-    const adding = quickAdd(account, scopeKey, group, {
-      projectId,
-      title: entered,
-    });
+    const draft = {projectId, title: entered};
+    const adding = quickAdd(account, scopeKey, group, draft, fromFilter);
     updateView(view.scope, {
       collapsed: {...view.collapsed, [group.key]: false},
     });
@@ -71,7 +101,7 @@ export function QuickAdd({view, group, onAdded, onClose}: QuickAddProps) {
         heading={`New draft in ${group.title}`}
         labels={LABELS}
         title={title}
-        hint={view.isFiltered ? 'The filter may hide new drafts.' : undefined}
+        hint={hint}
         disabled={!project || Boolean(disabledReason)}
         disabledHint={disabledText(disabledReason)}
         onChange={setTitle}

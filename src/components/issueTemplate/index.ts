@@ -1,0 +1,2 @@
+export * from './IssueForm';
+export * from './TemplateList';
