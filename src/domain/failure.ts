@@ -74,7 +74,7 @@ export const toFailure = (error: unknown): Failure =>
 export const isNoAccess = ({kind}: Failure): boolean =>
   kind === 'forbidden' || kind === 'notFound';
 
-/** Refused for the network or the sign-on in use. That passes, so saved copies stay. */
+/** Refused by a proxy, an IP allow list or single sign-on. That is temporary, so saved copies stay. */
 export const isBlocked = ({kind}: Failure): boolean =>
   ['singleSignOn', 'ipRestricted', 'intercepted'].includes(kind);
 

@@ -45,8 +45,8 @@ function versionedStoreOf({app, key}: Account): VersionedStore<Versioned> {
   return versionedStore;
 }
 
-/** A field whose kept text is unread can store nothing new, so reading is worth a wait. */
-async function readPatiently(account: Account) {
+/** Retries a failed read, since an entry that wasn't read can't be written. */
+async function readWithRetries(account: Account) {
   for (let tries = 1; ; tries += 1) {
     const contents = await versionedStoreOf(account).readAll();
     const isUnread = contents.failure?.facts.code === 'unread';
@@ -77,7 +77,7 @@ export const useUnsentText = defineAccountStore<UnsentTextState>(
     }
 
     async function load() {
-      const {values: entries, failure} = await readPatiently(account);
+      const {values: entries, failure} = await readWithRetries(account);
       const values: UnsentEntries['values'] = {};
       entries.forEach(({version, value}, key) => {
         values[key] = value;

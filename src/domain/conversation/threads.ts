@@ -1,5 +1,5 @@
-import type {Comment, Conversation} from '.';
 import {placeText, type Place} from '../review/place';
+import type {Comment} from './comment';
 
 /** A discussion at one place in a pull request's changes. */
 export interface Thread extends Omit<Place, 'line'> {
@@ -29,6 +29,11 @@ export function threadPlaceText(thread: Thread): string {
   });
 }
 
+interface CommentsAndThreads {
+  comments: Comment[];
+  threads: Thread[];
+}
+
 export interface FullThread {
   thread: Thread;
   comments: Comment[];
@@ -38,7 +43,7 @@ export interface FullThread {
 export function fullThreads({
   comments,
   threads,
-}: Pick<Conversation, 'comments' | 'threads'>): FullThread[] {
+}: CommentsAndThreads): FullThread[] {
   const byId = new Map(comments.map(comment => [comment.id, comment]));
   return threads
     .map(thread => ({
@@ -68,7 +73,7 @@ const isWrapper = ({comment: {verdict, body}}: ThreadedComment) =>
 export function groupComments({
   comments,
   threads,
-}: Pick<Conversation, 'comments' | 'threads'>): ThreadedComment[][] {
+}: CommentsAndThreads): ThreadedComment[][] {
   const groups = new Map<string, ThreadedComment[]>(
     comments
       .filter(({kind}) => kind !== 'line_comment')

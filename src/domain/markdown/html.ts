@@ -10,7 +10,7 @@ export type HtmlNode = Element | string;
 /** Deeper elements are laid side by side, which bounds every later recursion. */
 const MAX_DEPTH = 32;
 /** The parser's time grows with the square of the depth, so it stops here. */
-const HOPELESS_DEPTH = 500;
+const MAX_PARSED_DEPTH = 500;
 
 /** Gives nothing for HTML that is nested too deeply to be read in good time. */
 export function parseHtml(
@@ -26,7 +26,7 @@ export function parseHtml(
       const element = {tag, attributes, children: []};
       siblings().push(element);
       open.push(element);
-      if (open.length > HOPELESS_DEPTH) {
+      if (open.length > MAX_PARSED_DEPTH) {
         parser.pause();
       }
     },
@@ -39,7 +39,7 @@ export function parseHtml(
   };
   const parser = new Parser(handler, options);
   parser.end(html);
-  return open.length > HOPELESS_DEPTH ? undefined : top;
+  return open.length > MAX_PARSED_DEPTH ? undefined : top;
 }
 
 export const rawTextOf = (node: HtmlNode): string =>

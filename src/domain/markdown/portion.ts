@@ -24,7 +24,7 @@ export function takePortion(blocks: Block[], budget: number): Portion {
   function takeAll<Node extends MarkdownNode>(nodes: Node[]): Node[] {
     const taken: Node[] = [];
     for (const node of nodes) {
-      // A started list entry or table row is worth a small overdraft.
+      // A list entry or table row may go a little over the budget, rather than be cut.
       const floor = node.type === 'cell' || taken.length === 0 ? -100 : 0;
       if (hasMore || left <= floor) {
         hasMore = true;
@@ -48,7 +48,7 @@ export function takePortion(blocks: Block[], budget: number): Portion {
     }
     const children = takeAll<MarkdownNode>(node.children);
     if (node.type === 'details' && node.startsOpen) {
-      // It takes portions of its own, which count here but cut nothing here.
+      // This node limits its own size, so it counts against the budget but is never cut here.
       takeAll(node.body);
       hasMore = false;
     }

@@ -82,7 +82,7 @@ export const explainsStamp = (items: ItemStamp[], project: ProjectStamp) =>
       Date.parse(updatedAt) >= Date.parse(project.updatedAt) - STAMP_SPREAD_MS,
   );
 
-/** For a read that began at a time. A recent stamp vouches for little, as it is current while the list lags. */
+/** For a read that began at a time. A recent stamp is trusted only briefly, since the list may still lag behind it. */
 export function checkpointsOf(
   {updatedAt, itemCount}: ProjectStamp,
   read: {at: number; atOnGitHub: number; tookMs: number},
@@ -90,16 +90,16 @@ export function checkpointsOf(
 ): Required<Pick<ProjectSync, 'checked' | 'listed'>> {
   const {at, atOnGitHub, tookMs} = read;
   const age = atOnGitHub - Date.parse(updatedAt);
-  const settled = {updatedAt, itemCount, at, validForMs: STAMP_TRUSTED_MS};
+  const trusted = {updatedAt, itemCount, at, validForMs: STAMP_TRUSTED_MS};
   const lagLeft = isStampExplained ? MAX_LAG_MS - Math.max(0, age) : 0;
   const checked =
-    age > MAX_LAG_MS ? settled : {...settled, validForMs: lagLeft};
-  // Looking again at the changes is cheap. A second sweep isn't, so the usual lag will do for that.
-  const listed = isStampExplained && age > USUAL_LAG_MS ? settled : checked;
+    age > MAX_LAG_MS ? trusted : {...trusted, validForMs: lagLeft};
+  // Changes are cheap to reread, so they allow for the longest lag. A sweep allows only for the usual one.
+  const listed = isStampExplained && age > USUAL_LAG_MS ? trusted : checked;
   return {checked, listed: {...listed, tookMs}};
 }
 
-/** A long sweep spends many points, so it earns a rest. */
+/** How long to wait before the next sweep. Long sweeps cost many points, so they run less often. */
 const restAfter = (tookMs = 0) =>
   tookMs < LONG_SWEEP_MS ? 0 : Math.min(8 * tookMs, LONGEST_REST_MS);
 
@@ -131,7 +131,7 @@ export function chooseStrategy(
       return 'sweep';
     }
   } else if (!stands(listed)) {
-    // Out of sight, order can wait. Missing or outdated rows can't, as they may belong in sight.
+    // A project with few rows in view is swept only for missing or outdated rows, not for its order.
     const isUnchanged =
       isAtStamp(checked) && checked?.validForMs === STAMP_TRUSTED_MS;
     const isAccountedFor = (found: ChangesFound) =>

@@ -41,7 +41,7 @@ export interface Compiled {
 
 interface Options {
   answers?: Answers;
-  /** GitHub wrote the filter, so it knows whatever this app doesn't. */
+  /** The filter is from a view on GitHub, so unknown qualifiers are sent there, not reported as errors. */
   isFromGitHub?: boolean;
   /** The same, for these qualifiers alone. */
   githubQualifiers?: readonly string[];

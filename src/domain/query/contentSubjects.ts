@@ -84,7 +84,7 @@ const assignee: Subject = {
   offer: entries => ['@me', ...logins.offer(entries)],
 };
 
-/** Ends that compare rightly with stamps that have milliseconds or don't. */
+/** A range's bounds as timestamps, which compare correctly with or without milliseconds. */
 function stampsOf(day: Day | undefined): Span<string> | undefined {
   if (!day) {
     return undefined;

@@ -75,8 +75,12 @@ function idsOf(mention: Mention, {projects, entries}: NameSource): string[] {
     .map(([id]) => id);
 }
 
-/** What a mention stood for and no longer does. Without a name, that is out of sight. */
-function straysOf(mention: Mention, known: IdsByName, source: NameSource) {
+/** The ids that a name used to match, with their new names. One that isn't loaded has none. */
+function formerMatchesOf(
+  mention: Mention,
+  known: IdsByName,
+  source: NameSource,
+) {
   const fields = source.projects.flatMap(project => project.fields);
   const names = namesAmong(fields, mention, source.entries);
   const present = idsOf(mention, source);
@@ -92,7 +96,7 @@ export function namesNow(
   known: IdsByName,
   source: NameSource,
 ): string[] {
-  const renamed = straysOf(mention, known, source).flatMap(
+  const renamed = formerMatchesOf(mention, known, source).flatMap(
     ({name}) => name ?? [],
   );
   const areAllRenamed = renamed.length === known[keyOf(mention)]?.length;
@@ -107,10 +111,10 @@ export const idsByNameOf = (
 ): IdsByName =>
   Object.fromEntries(
     mentions
-      // A pattern asks for whatever fits it.
+      // A wildcard matches by name alone, so no ids are kept for it.
       .filter(({value}) => value?.isLiteral || !value?.text.includes('*'))
       .flatMap(mention => {
-        const unseen = straysOf(mention, known, source).filter(
+        const unseen = formerMatchesOf(mention, known, source).filter(
           ({name}) => !name,
         );
         const ids = [...idsOf(mention, source), ...unseen.map(({id}) => id)];

@@ -21,7 +21,7 @@ export interface ReviewStatus {
 }
 
 /** What has happened since `seen` that could change the person's mind. */
-export function newsSince(
+export function describeChangesSince(
   seen: ReviewStatus,
   now: ReviewStatus,
   commentsSentSince: number,

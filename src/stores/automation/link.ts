@@ -31,7 +31,7 @@ export const useServiceUse = defineAccountStore<ServiceUseState>(
           await get().whenLoaded;
           set(changes);
           const {isInUse, unsentReceipt} = get();
-          // Connect and Restore bring back whatever can't be stored.
+          // A failed write is ignored, since Connect and Restore can recover this state.
           await versionedStore
             .write(key, {isInUse, unsentReceipt})
             .catch(() => {});

@@ -44,7 +44,7 @@ export const contentDetail = defineResource<string, Detail>({
   },
 });
 
-/** Shows GitHub's word on every screen, and caches it. */
+/** Shows GitHub's answer on every screen, and caches it. */
 export function storeContentSnapshot(
   account: Account,
   {content, detail}: ContentSnapshot,

@@ -72,7 +72,7 @@ const postStep: StepMaker<Posting, Comment> = defineStep({
         : markPosted(account, post, comment));
     }
 
-    // An arrival empties the box, so a tap that was meant as a retry has no text.
+    // If an earlier attempt has just been confirmed, the box is empty and a retry has nothing to send.
     const late = lateArrivalOf(account, postKey(post));
     if (late && saysTheSame(late, {...words, body: body || late.body})) {
       return nothingToSend(late);

@@ -19,10 +19,10 @@ import {
   type Step,
   type StepResult,
 } from './step';
-import {dropDoubt, recheck} from './unconfirmed';
+import {forgetUnconfirmed, recheck} from './unconfirmed';
 
 /** How long a step stays pending while a lagging list is asked about it. */
-const LAG_PATIENCE_MS = 3_000;
+const LAG_WAIT_MS = 3_000;
 
 const askedTimesOf = perScope((_: Account) => new Map<string, number>());
 
@@ -65,7 +65,7 @@ async function sendStep(
   const value = await lookForWrite(
     account,
     planned.readBack,
-    monotonicNow() + (planned.readBackLags ? LAG_PATIENCE_MS : 0),
+    monotonicNow() + (planned.readBackLags ? LAG_WAIT_MS : 0),
   ).catch(() => undefined);
   return value === undefined ? sent : {ok: true, value};
 }
@@ -90,7 +90,7 @@ async function carryOut(
       };
     }
     const value = valueOrThrow(sent);
-    dropDoubt(account, step);
+    forgetUnconfirmed(account, step);
     await planned.apply(value);
     const followUps = planned.followUps?.(value);
     const inverse = planned.inverse ?? planned.inverseOf?.(value);

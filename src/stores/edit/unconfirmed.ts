@@ -12,16 +12,16 @@ const FIRST_RECHECK_MS = 2_000;
 const SLOWEST_RECHECK_MS = 120_000;
 
 /** By target: the last step, if it is unconfirmed. */
-const doubtsOf = perScope((_: Account) => new Map<string, Step>());
+const unconfirmedStepsOf = perScope((_: Account) => new Map<string, Step>());
 
 const keyOf = ({target}: Step) => targetKey(target);
 
-/** Once a step is done, it no longer matters what became of an earlier one. */
-export const dropDoubt = (account: Account, step: Step) =>
-  doubtsOf(account).delete(keyOf(step));
+/** Once a step is done, an earlier unconfirmed one on the same target is no longer looked for. */
+export const forgetUnconfirmed = (account: Account, step: Step) =>
+  unconfirmedStepsOf(account).delete(keyOf(step));
 
 /** Resolves after the time, or sooner on a reconnect, a pull to refresh or a sign-out. */
-async function nextChance(account: Account, ms: number) {
+async function waitForRecheck(account: Account, ms: number) {
   const stops: (() => void)[] = [];
   await new Promise<unknown>(resolve => {
     const timer = setTimeout(() => resolve(undefined), ms);
@@ -48,12 +48,12 @@ export async function recheck(
   step: Step,
   planned: PlannedStep<unknown>,
 ): Promise<boolean | undefined> {
-  const doubts = doubtsOf(account);
+  const unconfirmed = unconfirmedStepsOf(account);
   const showsBy =
     account.github.inDoubtUntil() + (planned.readBackLags ? MAX_LAG_MS : 0);
   const isWanted = () =>
-    !account.signal.aborted && doubts.get(keyOf(step)) === step;
-  doubts.set(keyOf(step), step);
+    !account.signal.aborted && unconfirmed.get(keyOf(step)) === step;
+  unconfirmed.set(keyOf(step), step);
 
   async function look(): Promise<boolean | undefined> {
     if (!isWanted() || !useDevice.of(account.app).getState().isOnline) {
@@ -62,11 +62,11 @@ export async function recheck(
     const isLastLook = monotonicNow() >= showsBy;
     const found = await outcomeOf(planned.readBack());
     const hasHappened = found.ok && found.value !== undefined;
-    const isHopeless = found.ok ? isLastLook : isNoAccess(found.failure);
-    if (!hasHappened && !isHopeless) {
+    const isRuledOut = found.ok ? isLastLook : isNoAccess(found.failure);
+    if (!hasHappened && !isRuledOut) {
       return undefined;
     }
-    dropDoubt(account, step);
+    forgetUnconfirmed(account, step);
     if (hasHappened) {
       await planned.apply(found.value, true);
     }
@@ -74,7 +74,7 @@ export async function recheck(
   }
 
   for (let wait = FIRST_RECHECK_MS; isWanted(); wait *= 2) {
-    await nextChance(account, Math.min(wait, SLOWEST_RECHECK_MS));
+    await waitForRecheck(account, Math.min(wait, SLOWEST_RECHECK_MS));
     const verdict = await inTurn(account, step.target, look);
     if (verdict !== undefined) {
       return verdict;

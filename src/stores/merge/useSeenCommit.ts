@@ -14,7 +14,7 @@ export function useSeenCommit(
   const commitRead = useCommitRead(id);
   const {fetchedAt} = useHeldState(reviewSummary, id);
   const [firstShown, setFirstShown] = useState<string>();
-  // An old saved copy is replaced before anyone has looked at it.
+  // A stale cached head is about to be replaced, so it doesn't count as seen.
   if (!firstShown && isRecent(fetchedAt, FRESH_MS)) {
     setFirstShown(headCommit);
   }

@@ -24,7 +24,7 @@ const PAGE_SIZE = 50;
 const NEWEST_ROWS = 30;
 const REREAD_AFTER_MS = 6 * 60 * 60_000;
 
-/** The earlier listing, if this load may take its older rows on trust. */
+/** The earlier listing, if this load may reuse its older rows without reading them. */
 function trustedListing(context: Context): Listing | undefined {
   const {account, reason, previous, previousNotice, notice} = context;
   const {contents} = recordsOf(account);

@@ -52,7 +52,7 @@ async function isReviewRequested({account, github}: Context, id: string) {
 }
 
 /** A row says whether it was reopened or assigned again, but not whether its review is wanted again. */
-async function stillStanding(
+async function validCorrections(
   bucket: MyWorkBucket,
   corrections: Correction[],
   {ids}: Listing,
@@ -98,7 +98,12 @@ export const myWork = defineResource<MyWorkBucket, MyWorkList>({
         soFar.ids.length > shownIds.length &&
         publish(listOf(soFar, recent.reduce(corrected, soFar.ids))),
     );
-    const corrections = await stillStanding(bucket, recent, listing, context);
+    const corrections = await validCorrections(
+      bucket,
+      recent,
+      listing,
+      context,
+    );
     const ids = corrections.reduce(corrected, listing.ids);
 
     const cause = context.notice();

@@ -15,7 +15,7 @@ import {
 } from './projectDirectory';
 import {useProjectOutlines} from './projectFields';
 
-/** Followed ones stay besides. */
+/** Followed projects don't count towards this. */
 const MAX_KEPT = 10;
 
 /** By project id, when a link last opened it. GitHub can't list what others have shared. */

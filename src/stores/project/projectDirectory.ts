@@ -57,7 +57,7 @@ export const projectDirectory = defineResource<null, ProjectDirectory>({
     let directory = previous ?? {personal: [], organizations: []};
     function take(part: Partial<ProjectDirectory>): void {
       directory = {...directory, ...part};
-      // An empty half would read as "No projects yet".
+      // Showing only an empty first part would read as "No projects yet".
       if (allProjectsIn(directory).length > 0) {
         publish(directory);
       }

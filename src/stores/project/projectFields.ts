@@ -26,7 +26,7 @@ export function useKnownProjects(projectIds: readonly string[]): Project[] {
   return useRecords(useShallow(({projects}) => [...projects.values()]));
 }
 
-/** By id, GitHub's word on each project, or else the cache's. Keep the ids stable. */
+/** By id, each project from GitHub, or else from the cache. Keep the ids stable. */
 export function useProjectOutlines(
   projectIds: readonly string[],
 ): Map<string, Project | 'gone' | undefined> {

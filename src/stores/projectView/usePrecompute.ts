@@ -4,7 +4,7 @@ import type {Entry} from '../../domain/project';
 const SLICE = 1_000;
 
 /**
- * Fills a remembering function's memory a slice at a time. Without a JIT,
+ * Warms a memoized function's cache, a slice at a time. Without a JIT,
  * folding 10,000 accented titles at the first keystroke would be felt.
  */
 export function usePrecompute(

@@ -22,7 +22,7 @@ export interface RecordState {
   orders: ReadonlyMap<string, string[]>;
   /** A point in the order of events, to take before a read and give to `put`. */
   mark(): number;
-  /** Stores and caches GitHub's word, unless something later than `asOf` is known. */
+  /** Stores and caches records from GitHub, unless something later than `asOf` is known. */
   put(records: Records, asOf?: number): void;
   /** Stores and caches what GitHub confirmed without sending the item back. */
   amendItem(item: ProjectItem, effect: ItemEffect): void;

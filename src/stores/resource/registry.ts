@@ -8,7 +8,7 @@ import {restoreProcessing} from './savedProcessing';
 import {idOf, useResourceStates} from './stateStore';
 import type {Resource} from './types';
 
-/** How many that no screen shows stay in memory, for a quick return. */
+/** How many unused loaders stay in memory, so that going back is quick. */
 const IDLE_KEPT = {bulky: 2, small: 60};
 
 /** An account's loaders: refreshes the ones in use, and frees the ones long unused. */

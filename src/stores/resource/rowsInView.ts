@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {perScope, useAccount, type Account} from '../scope';
 
-/** A project's item is one as it stands. */
+/** A mounted row. A `ProjectItem` can be passed as it is. */
 export interface RowInView {
   contentId?: string;
   projectId?: string;

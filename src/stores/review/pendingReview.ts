@@ -84,12 +84,12 @@ async function readThreads(account: Account, pullRequestId: string) {
 }
 
 /** Finds out what became of drafts whose reply never came. One that was edited since is corrected on GitHub. */
-export async function settleSentDrafts(
+export async function confirmSentDrafts(
   account: Account,
   pullRequestId: string,
 ): Promise<void> {
-  const isSettled = () => sentDrafts(account, pullRequestId).length === 0;
-  if (isSettled()) {
+  const areAllConfirmed = () => sentDrafts(account, pullRequestId).length === 0;
+  if (areAllConfirmed()) {
     return;
   }
   await lookForWrite(account, async () => {
@@ -104,7 +104,7 @@ export async function settleSentDrafts(
         await draftComments.at(account, id).discard();
       }
     }
-    return isSettled();
+    return areAllConfirmed();
   });
 }
 

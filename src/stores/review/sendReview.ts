@@ -8,7 +8,7 @@ import {union, without} from '../../domain/lists';
 import {outcomeOf, valueOrThrow, type Outcome} from '../../domain/outcome';
 import {placeText} from '../../domain/review/place';
 import {
-  newsSince,
+  describeChangesSince,
   type PendingReview,
   type ReviewStatus,
 } from '../../domain/review/reviewStatus';
@@ -28,7 +28,7 @@ import {
   deletePending,
   fetchStatus,
   publishPending,
-  settleSentDrafts,
+  confirmSentDrafts,
   uploadDrafts,
 } from './pendingReview';
 import {reviewStatus} from './reviewStatus';
@@ -44,18 +44,18 @@ interface Decision {
 export const summaryOf = (contentId: string) =>
   ({kind: 'review', contentId}) as const;
 
-/** GitHub's present status. Refuses if it holds news for the person. */
+/** GitHub's present status. Refuses if it has changed in a way that the person hasn't seen. */
 async function checkStatus(account: Account, id: string, seen: ReviewStatus) {
   const countBefore = draftsOn(account, id).length;
-  await settleSentDrafts(account, id);
+  await confirmSentDrafts(account, id);
   const status = await fetchStatus(account, id);
-  const news = newsSince(
+  const unseen = describeChangesSince(
     seen,
     status,
     countBefore - draftsOn(account, id).length,
   );
-  if (news) {
-    throw new Failure('rejected', `${news} Your review wasn’t sent.`);
+  if (unseen) {
+    throw new Failure('rejected', `${unseen} Your review wasn’t sent.`);
   }
   return status;
 }

@@ -24,7 +24,7 @@ export interface TriageState {
   /** How many decisions and undos GitHub has yet to confirm. */
   savingCount: number;
   show(content: Content): void;
-  /** Lets go of the one shown, for another filter. Failed ones stay. */
+  /** Clears the front of the queue when the filter changes, except for items that failed to save. */
   restart(): void;
   pick(content: Content, picks: Picks): void;
   /** Moves on at once. If GitHub refuses, the item comes back. */
@@ -36,7 +36,7 @@ export interface TriageState {
   undo(): Promise<void>;
 }
 
-/** One sitting of triage. */
+/** The state of one triage session. */
 export const createTriage = (account: Account) =>
   createStore<TriageState>((set, get) => {
     /** By content id, with those of tries that failed halfway, so that Undo takes back all. */

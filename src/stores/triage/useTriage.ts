@@ -63,7 +63,7 @@ function useOutsideIssues({project, entries, gap}: Planning) {
 
 export type Triage = ReturnType<typeof useTriage>;
 
-/** A sitting of triage: its queue, the item in hand and what can be done with it. */
+/** A triage session: its queue, the current item and its actions. */
 export function useTriage(planning: Planning) {
   const account = useAccount();
   const state = useStore(useMemo(() => createTriage(account), [account]));

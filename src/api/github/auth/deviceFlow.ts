@@ -120,7 +120,7 @@ export async function awaitAnswer(
   for (let isLast = false; !isLast;) {
     const interval = intervalSeconds * 1000;
     const due = monotonicNow() + interval;
-    // With no room for another after it, a poll waits to be the last.
+    // If no further poll fits before the code expires, this one is delayed until just before then.
     const pollAt =
       due + interval > lastPollAt ? Math.max(due, lastPollAt) : due;
     await sleepUntil(Math.min(pollAt, expiresAt), signal);

@@ -113,7 +113,7 @@ export async function renewGrant(
     return null;
   }
   if (reply.error) {
-    // Callers would take `rejected` for a verdict on the request that they sent.
+    // Not `rejected`, which callers would read as a refusal of their own request.
     const {message, facts} = refusalOf(reply);
     throw new Failure('server', message, facts);
   }

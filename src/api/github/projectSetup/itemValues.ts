@@ -10,7 +10,7 @@ import {
   ValuesOfItemsDocument,
 } from './generated/itemValues';
 
-/** A hole would be a value that can't be put back. A deleted item is none. */
+/** Throws on partial data, since a value that wasn't read can't be restored. Deleted items are fine. */
 function whole<Data>(answer: Answer<Data>): Answer<Data> {
   const hole =
     answer.omission ?? answer.failures.find(({kind}) => kind !== 'notFound');

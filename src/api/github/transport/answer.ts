@@ -1,6 +1,6 @@
 import {Failure, isBlocked, isInconclusive} from '../../../domain/failure';
 
-/** Data that may have holes, each explained by one of the failures. */
+/** GraphQL data. A hole in it is a null left by an error, which one of the failures explains. */
 export interface Answer<Data> {
   data: Data;
   failures: Failure[];
@@ -24,7 +24,7 @@ export function required<Value>(
   return value;
 }
 
-/** For a list in which a write is looked for: a hole could be that very write. */
+/** Throws on partial data. When looking for an unconfirmed write, the missing node could be that write. */
 export function withoutHoles<Data>(answer: Answer<Data>): Answer<Data> {
   const hole = answer.failures.find(({kind}) => kind !== 'incomplete');
   if (hole) {
@@ -33,7 +33,7 @@ export function withoutHoles<Data>(answer: Answer<Data>): Answer<Data> {
   return answer;
 }
 
-/** What a mutation made. A hole there is no refusal, so the write must be looked for. */
+/** What a mutation made. If that is null the write may still have happened, so this fails as unconfirmed. */
 export const confirmed = <Value>(value: Value | null | undefined): Value =>
   required(value, {failures: [new Failure('server')]});
 
@@ -41,11 +41,11 @@ export const confirmed = <Value>(value: Value | null | undefined): Value =>
 export const isTopLevel = ({kind, facts}: Failure): boolean =>
   kind !== 'incomplete' && (facts.path?.length ?? 0) <= 1;
 
-/** Whether something is missing only for the network or the sign-on in use. */
+/** Whether single sign-on or an IP allow list kept something out of the answer. */
 export const isAnyWithheld = ({failures, omission}: Answer<unknown>): boolean =>
   omission !== undefined || failures.some(isBlocked);
 
-/** Which of the ids given to `nodes(ids:)` are no longer there. A passing hole doesn't count. */
+/** Which of the ids given to `nodes(ids:)` are no longer there. A null from a temporary error doesn't count. */
 export function goneIdsIn(
   {data, failures, omission}: Answer<{nodes: unknown[]}>,
   ids: string[],

@@ -142,7 +142,7 @@ export function createGitHubClient(parts: ClientParts) {
     }
   }
 
-  /** Each try queues anew, so reads that were throttled together come back one by one. */
+  /** Each retry joins the queue again, so reads that were throttled together come back one by one. */
   const read = <Result>(
     attempt: (signal?: AbortSignal) => Promise<Result>,
     {signal = parts.signal, ...options}: ReadOptions = {},

@@ -18,7 +18,7 @@ type Path = readonly (string | number)[];
 const ASK_AGAIN_AFTER_MS = 60_000;
 
 const REFUSALS: FailureKind[] = ['rejected', 'missingScope'];
-/** Any other kind tells people more than the name of what is missing would. */
+/** These are reported as missing details. Other failures, such as a rate limit, keep their own message. */
 const FIELD_FAULTS: FailureKind[] = [...REFUSALS, 'server', 'forbidden'];
 
 const SUBJECTS: [RegExp, string][] = [
@@ -50,8 +50,12 @@ function absenceOf(optionalFields: OptionalField[]): Failure[] {
 const valueAt = (data: unknown, path: Path): unknown =>
   path.reduce((value, key) => value && Reflect.get(value, key), data);
 
-/** The extras inside which a field failed, and whether the hole spread beyond them. */
-function blame(asked: OptionalField[], data: unknown, {kind, facts}: Failure) {
+/** The optional fields inside which an error occurred, and whether its null spread beyond them. */
+function failedOptionalFields(
+  asked: OptionalField[],
+  data: unknown,
+  {kind, facts}: Failure,
+) {
   const path = FIELD_FAULTS.includes(kind) ? (facts.path ?? []) : [];
   const depth = Math.max(-1, ...asked.map(({name}) => path.lastIndexOf(name)));
   return {
@@ -90,7 +94,7 @@ export function createOptionalFieldGuard() {
     };
   }
 
-  /** Whether an operation that was refused unread may pass without some extras. */
+  /** Whether an operation that failed validation may pass without some optional fields. */
   function learnFromRefusal(text: string, failures: Failure[]): boolean {
     const document = parse(text);
     const culprits = failures.map(({kind, facts: {refusedLine: line}}) =>
@@ -103,7 +107,7 @@ export function createOptionalFieldGuard() {
     ) {
       return false;
     }
-    // What a host doesn't have isn't missed.
+    // A field that the host's schema lacks needs no notice.
     leaveOut(culprits.flat(), Infinity, lacksScope);
     return culprits.flat().length > 0;
   }
@@ -121,7 +125,9 @@ export function createOptionalFieldGuard() {
     }
 
     const asked = failures.length > 0 ? optionalFieldsIn(parse(text)) : [];
-    const holes = failures.map(failure => blame(asked, data, failure));
+    const holes = failures.map(failure =>
+      failedOptionalFields(asked, data, failure),
+    );
     const culprits = holes.flatMap(hole =>
       hole.hasSpread ? hole.optionalFields : [],
     );

@@ -69,7 +69,7 @@ export function optionalFieldsIn({definitions}: DocumentNode): OptionalField[] {
 const spans = ({loc}: ASTNode, line: number) =>
   loc && loc.startToken.line <= line && line <= loc.endToken.line;
 
-/** The innermost extra at a place in the text, or else those that spread the fragment there. */
+/** The innermost optional field at a place in the text, or else those that spread the fragment there. */
 export function optionalFieldsAt(
   document: DocumentNode,
   {line}: Pick<SourceLocation, 'line'>,

@@ -45,7 +45,7 @@ export function createProcessingMeter() {
     record(read: FinishedRead): void {
       recent.push({endedAt: monotonicNow(), work: workOf(read)});
     },
-    /** By the date, for another run of the app to adopt. */
+    /** With wall-clock times, so that it can be saved for the next launch. */
     list: () => shifted(recent, Date.now() - monotonicNow()),
     adopt(earlier: BookedWork[]): void {
       const counted = earlier.filter(({endedAt}) =>

@@ -20,7 +20,7 @@ export function readerWith(
         ...shared,
         ...options,
       });
-      // Something that no longer exists is an answer, not a hole.
+      // A deleted node doesn't make the answer partial.
       const cause =
         answer.failures.find(isBlocked) ??
         answer.omission ??

@@ -96,17 +96,17 @@ export function ThreadView(props: ThreadProps) {
   const account = useAccount();
   const isReplying = useOpenReply(({threadId}) => threadId === thread.id);
   const isPending = comments[0]?.isPending;
-  const isSettled = thread.isResolved || (thread.isOutdated && !isPending);
+  const startsFolded = thread.isResolved || (thread.isOutdated && !isPending);
   // A choice lapses when the thread is resolved or unresolved.
   const [choice, setChoice] = useState<{
     isOpen: boolean;
     isResolved: boolean;
   }>();
   const isOpen =
-    choice?.isResolved === thread.isResolved ? choice.isOpen : !isSettled;
+    choice?.isResolved === thread.isResolved ? choice.isOpen : !startsFolded;
   return (
     <View>
-      {(isSettled || !isAtLine || !isOpen) && (
+      {(startsFolded || !isAtLine || !isOpen) && (
         <ThreadHeader
           thread={thread}
           comments={comments}

@@ -136,11 +136,11 @@ export function itemLoadsOf(
     );
   }
 
-  /** Picks each row once a load. One read just after a change can miss a second that bears the same stamp. */
-  function claimChanged(stamps: ItemStamp[], doubtedFrom: number): string[] {
+  /** Picks the rows to reread, each once a load. Recent rows count too, since two changes in one second share a stamp. */
+  function pickChanged(stamps: ItemStamp[], rereadFrom: number): string[] {
     const isDoubted = ({updatedAt, content}: ItemStamp) =>
-      Date.parse(updatedAt) >= doubtedFrom ||
-      Date.parse(content?.updatedAt ?? '') >= doubtedFrom;
+      Date.parse(updatedAt) >= rereadFrom ||
+      Date.parse(content?.updatedAt ?? '') >= rereadFrom;
     const ids = stamps
       .filter(stamp => isOutdated(stamp) || isDoubted(stamp))
       .map(({id}) => id)
@@ -150,8 +150,8 @@ export function itemLoadsOf(
   }
 
   /** Reads the rows that differ, along with other projects', and appends those that are new. */
-  async function hydrateChanged(stamps: ItemStamp[], doubtedFrom: number) {
-    const ids = claimChanged(stamps, doubtedFrom);
+  async function hydrateChanged(stamps: ItemStamp[], rereadFrom: number) {
+    const ids = pickChanged(stamps, rereadFrom);
     if (ids.length > 0) {
       await hydrate(ids, readerWith(screenful, {shareUpTo: LARGEST_PAGE}));
       dropGone(union(order(), ids));
@@ -161,7 +161,7 @@ export function itemLoadsOf(
   /** Lists ids and timestamps, and reads in full only the rows that differ. */
   async function sweep(
     expectedCount: number,
-    {firstRows, doubtedFrom = Infinity}: SweepOptions = {},
+    {firstRows, rereadFrom = Infinity}: SweepOptions = {},
   ) {
     const inLane = pLimit(READ_LANES - SWEEP_LANES);
     const hydrations: Promise<void>[] = [];
@@ -184,7 +184,7 @@ export function itemLoadsOf(
         }
         const hydration = inLane(async () => {
           await firstRows;
-          await hydrate(claimChanged(stamps, doubtedFrom));
+          await hydrate(pickChanged(stamps, rereadFrom));
         });
         // Awaited below, unless the sweep fails first.
         hydration.catch(() => {});
@@ -241,5 +241,5 @@ interface SweepOptions {
   /** On a first load: the read of the first screenful, which isn't repeated. */
   firstRows?: Promise<unknown>;
   /** Rows stamped from then on, by GitHub's clock, are read even if their stamps match. */
-  doubtedFrom?: number;
+  rereadFrom?: number;
 }

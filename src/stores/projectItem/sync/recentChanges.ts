@@ -22,7 +22,7 @@ type Context = Pick<FetchContext<unknown>, 'account' | 'screenful' | 'put'>;
 const hostFilterOf = perScope((_: Account) => ({findsValueEdits: false}));
 
 /** By GitHub's clock: what was stamped from then on may have been missed at the checkpoint. */
-export const doubtedFrom = ({github}: Account, checkpoint?: Checkpoint) =>
+export const rereadFrom = ({github}: Account, checkpoint?: Checkpoint) =>
   github.toGitHubTime(Math.min(checkpoint?.at ?? Infinity, Date.now())) -
   MAX_LAG_MS;
 
@@ -32,7 +32,7 @@ export async function listRecentChanges(
   {account, screenful}: Context,
 ): Promise<RecentChanges> {
   try {
-    const since = doubtedFrom(account, checked);
+    const since = rereadFrom(account, checked);
     return await fetchRecentChanges(screenful, projectId, since);
   } catch (error) {
     const failure = toFailure(error);
@@ -56,7 +56,7 @@ export async function applyRecentChanges(
   filter.findsValueEdits ||= hasValueOnlyEdit;
   const views = recordsOf(account).projects.get(project.id)?.views ?? [];
   put({projects: [{...project, views}]});
-  await loads.hydrateChanged(stamps, doubtedFrom(account, checked));
+  await loads.hydrateChanged(stamps, rereadFrom(account, checked));
   return {
     heldCount: loads.unarchivedIds().length,
     isDependable: isWhole && filter.findsValueEdits,

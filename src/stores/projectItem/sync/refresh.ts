@@ -16,7 +16,7 @@ import type {Account} from '../../scope';
 import {itemLoadsOf} from './itemLoads';
 import {
   applyRecentChanges,
-  doubtedFrom,
+  rereadFrom,
   listRecentChanges,
 } from './recentChanges';
 
@@ -90,7 +90,7 @@ export async function refreshProject(
   const sweep = () =>
     Promise.all([
       loads.sweep(count, {
-        doubtedFrom: doubtedFrom(account, listed ?? checked),
+        rereadFrom: rereadFrom(account, listed ?? checked),
       }),
       loads.readFields(),
     ]);
