@@ -63,7 +63,9 @@ describe('what 1.0.0 stored opens whole', () => {
     const {format, ...session} = JSON.parse(stored.secureStore);
 
     expect([format, account.viewer.login]).toEqual([1, 'mira']);
-    expect(await createSessionVault(device).read()).toMatchObject(session);
+    expect(await createSessionVault(device).read()).toMatchObject({
+      sessions: [session],
+    });
   });
 
   test('each preference', async () => {

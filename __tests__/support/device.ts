@@ -2,6 +2,8 @@ import {readFileSync} from 'node:fs';
 import initSqlJs from 'sql.js';
 import {createFakeBilling} from '../../dev/billing/fakeBilling';
 import {createMemoryDatabase} from '../../dev/memoryDatabase';
+import {memoize} from '../../src/domain/memo';
+import {FIRST_CACHE_FILE} from '../../src/storage/cacheFiles';
 
 let engine;
 const loadEngine = () =>
@@ -64,11 +66,16 @@ function createSwitch() {
 /** A phone's services, in memory. What it stores outlives the apps launched on it. */
 export function createDevice(github, {serviceUrl} = {}) {
   const keyValueStore = createKeyValueStore();
+  const openDatabase = memoize(() =>
+    breakable(createMemoryDatabase(loadEngine)),
+  );
   return {
     addresses: {clientId: github.clientId, githubUrl: github.url, serviceUrl},
     keyValueStore,
     secureStore: createSecureStore(),
-    database: breakable(createMemoryDatabase(loadEngine)),
+    openDatabase,
+    /** The first account's cache. */
+    database: openDatabase(FIRST_CACHE_FILE),
     connectivity: createSwitch(),
     lifecycle: createSwitch(),
     links: {subscribe: () => () => {}},

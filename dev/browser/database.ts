@@ -1,10 +1,11 @@
 /// <reference types="vite/client" />
+import type {DB} from '@op-engineering/op-sqlite';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import {createDatabase, type Database} from '../../src/native/database';
 import {createMemoryDatabase} from '../memoryDatabase';
 
 // The library's web build cannot delete its file.
-const file = createDatabase(async connection => {
+async function dropTables(connection: DB) {
   const {rows} = await connection.execute(
     "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
   );
@@ -14,7 +15,7 @@ const file = createDatabase(async connection => {
   // Dropped rows stay readable in the file until it is rebuilt.
   await connection.execute('VACUUM');
   await connection.closeAsync();
-});
+}
 
 let callsUnderWay = 0;
 
@@ -28,13 +29,17 @@ function marked<Result>(call: Promise<Result>): Promise<Result> {
   return call.finally(() => count(-1));
 }
 
-export const fileDatabase: Database = {
-  query: (sql, params) => marked(file.query(sql, params)),
-  transact: statements => marked(file.transact(statements)),
-  erase: () => marked(file.erase()),
-};
+export function openFileDatabase(name: string): Database {
+  const file = createDatabase(name, dropTables);
+  return {
+    query: (sql, params) => marked(file.query(sql, params)),
+    transact: statements => marked(file.transact(statements)),
+    erase: () => marked(file.erase()),
+  };
+}
 
-export const memoryDatabase = createMemoryDatabase(async () => {
-  const {default: initSqlJs} = await import('sql.js');
-  return initSqlJs({locateFile: () => wasmUrl});
-});
+export const openMemoryDatabase = () =>
+  createMemoryDatabase(async () => {
+    const {default: initSqlJs} = await import('sql.js');
+    return initSqlJs({locateFile: () => wasmUrl});
+  });

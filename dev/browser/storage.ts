@@ -1,39 +1,61 @@
 import {isLoopback} from '../../src/domain/address';
+import {memoize} from '../../src/domain/memo';
+import type {Database} from '../../src/native/database';
 import type {Services} from '../../src/native/services';
-import {fileDatabase, memoryDatabase} from './database';
+import {FIRST_CACHE_FILE} from '../../src/storage/cacheFiles';
+import {openFileDatabase, openMemoryDatabase} from './database';
 
 const SECRET_KEY = 'laneway-keychain';
 
-function isForLoopbackOnly(secret: string): boolean {
-  const hosts = [...secret.matchAll(/"webUrl":"([^"]*)"/g)];
-  return hosts.length > 0 && hosts.every(([, url = '']) => isLoopback(url));
+interface StoredSession {
+  webUrl: string;
+  cacheFile?: string;
 }
 
 /**
  * Any page later served on this port can read what the browser stored. So a
  * real host's token stays in this tab's session storage, and its cache in memory.
  */
-export function createStorage(): Pick<Services, 'secureStore' | 'database'> {
-  // It never changes back, as the real host's last writes may still be queued.
-  let cache = fileDatabase;
+export function createStorage(): Pick<
+  Services,
+  'secureStore' | 'openDatabase'
+> {
+  const fileNamed = memoize(openFileDatabase);
+  // A name never leaves it, as the real host's last writes may still be queued.
+  const inMemory = new Map<string, Database>();
+  const databaseNamed = (name: string) => inMemory.get(name) ?? fileNamed(name);
 
   function clear(): void {
     localStorage.removeItem(SECRET_KEY);
     sessionStorage.removeItem(SECRET_KEY);
   }
 
+  async function moveToMemory({cacheFile = FIRST_CACHE_FILE}: StoredSession) {
+    if (!inMemory.has(cacheFile)) {
+      inMemory.set(cacheFile, openMemoryDatabase());
+      // It fails while another tab has the file open.
+      await fileNamed(cacheFile)
+        .erase()
+        .catch(() => {});
+    }
+  }
+
   async function write(secret: string): Promise<void> {
+    const stored = JSON.parse(secret);
+    // The secret of 1.0.0 is one session.
+    const all: StoredSession[] = stored.sessions ?? [stored];
+    const real = all.filter(({webUrl}) => !isLoopback(webUrl));
+    const sessions = all.filter(session => !real.includes(session));
     clear();
-    if (isForLoopbackOnly(secret)) {
+    if (real.length === 0) {
       localStorage.setItem(SECRET_KEY, secret);
       return;
     }
     sessionStorage.setItem(SECRET_KEY, secret);
-    if (cache === fileDatabase) {
-      cache = memoryDatabase;
-      // It fails while another tab has the file open.
-      await fileDatabase.erase().catch(() => {});
+    if (sessions.length > 0) {
+      localStorage.setItem(SECRET_KEY, JSON.stringify({...stored, sessions}));
     }
+    await Promise.all(real.map(moveToMemory));
   }
 
   return {
@@ -44,17 +66,17 @@ export function createStorage(): Pick<Services, 'secureStore' | 'database'> {
         const secret =
           sessionStorage.getItem(SECRET_KEY) ??
           localStorage.getItem(SECRET_KEY);
-        // Chooses the cache, and moves a token that 1.0.0 left in local storage.
+        // Chooses the caches, and moves a token that 1.0.0 left in local storage.
         if (secret) {
           await write(secret);
         }
         return secret;
       },
     },
-    database: {
-      query: (sql, params) => cache.query(sql, params),
-      transact: statements => cache.transact(statements),
-      erase: () => cache.erase(),
-    },
+    openDatabase: name => ({
+      query: (sql, params) => databaseNamed(name).query(sql, params),
+      transact: statements => databaseNamed(name).transact(statements),
+      erase: () => databaseNamed(name).erase(),
+    }),
   };
 }

@@ -16,6 +16,7 @@ export interface Database {
 
 /** `discard` closes a connection and leaves none of its data behind. */
 export function createDatabase(
+  name: string,
   discard: (connection: DB) => void | Promise<void>,
 ): Database {
   // The library defers batches, so a later read could overtake a write.
@@ -24,7 +25,7 @@ export function createDatabase(
 
   const withConnection = <Result>(work: (connection: DB) => Promise<Result>) =>
     inTurn(async () => {
-      current ??= await openAsync({name: 'cache.sqlite', location: 'Laneway'});
+      current ??= await openAsync({name, location: 'Laneway'});
       return work(current);
     });
 
@@ -52,4 +53,5 @@ export function createDatabase(
   };
 }
 
-export const database = createDatabase(connection => connection.delete());
+export const openDatabase = (name: string): Database =>
+  createDatabase(name, connection => connection.delete());

@@ -1,7 +1,7 @@
 import {browser} from './browser';
 import {clipboard} from './clipboard';
 import {connectivity} from './connectivity';
-import {database} from './database';
+import {openDatabase} from './database';
 import {SystemDatePicker} from './datePicker';
 import {haptics} from './haptics';
 import {keyValueStore} from './keyValueStore';
@@ -14,7 +14,7 @@ import {sharing} from './sharing';
 /** What a phone or tablet itself provides. The entry point adds the rest. */
 export const deviceServices: Omit<Services, 'addresses' | 'billing'> = {
   secureStore,
-  database,
+  openDatabase,
   keyValueStore,
   connectivity,
   lifecycle,

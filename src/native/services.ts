@@ -22,7 +22,7 @@ export interface Addresses {
 export interface Services {
   addresses: Addresses;
   secureStore: SecureStore;
-  database: Database;
+  openDatabase(fileName: string): Database;
   keyValueStore: KeyValueStore;
   connectivity: Connectivity;
   lifecycle: Lifecycle;

@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import {View} from 'react-native';
 import {
   OtherAccount,
+  SignInButtons,
   SignInChoice,
   TokenEntry,
   UserCode,
@@ -31,12 +32,24 @@ function CurrentStep() {
   const step = useSignIn(state => state.step);
   const start = useSignIn(state => state.start);
   const codeWebUrl = useSignIn(state => state.codeWebUrl);
+  const isAdding = useSignIn(state => state.isAdding);
   switch (step.name) {
     case 'welcome':
       return <Welcome />;
+    case 'adding':
+      return (
+        <SignInChoice
+          title="Add an account"
+          detail={`Your other accounts stay signed in. A code is for ${hostLabel(codeWebUrl)}, so choose the new account there before you approve. A token works with any host.`}>
+          <SignInButtons />
+        </SignInChoice>
+      );
     case 'requesting':
       return isSignedIn ? (
-        <Pause title="More access" detail="Asking GitHub for a code." />
+        <Pause
+          title={isAdding ? 'Add an account' : 'More access'}
+          detail="Asking GitHub for a code."
+        />
       ) : (
         <Welcome />
       );

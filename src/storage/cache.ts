@@ -134,11 +134,15 @@ const isDamage = (error: unknown): boolean =>
     toFailure(error).message,
   );
 
-/** The SQLite file behind the cache. It holds one account's data at a time. */
+/** The SQLite file behind a cache. It holds one account's data at a time. */
 export function createCacheFile(database: Database) {
   const inTurn = pLimit(1);
   // If even erasing fails, the owner check still keeps other accounts out.
-  const erase = () => database.erase().catch(() => {});
+  const erase = () =>
+    database.erase().then(
+      () => true,
+      () => false,
+    );
 
   async function claimFor(owner: string): Promise<void> {
     await database.transact(SCHEMA);

@@ -29,7 +29,7 @@ export interface Account {
   credentials: Credentials;
   tokenSource: TokenSource;
   cache: Cache;
-  /** Aborts at sign-out. */
+  /** Aborts at sign-out, but not at a switch to another account. */
   signal: AbortSignal;
 }
 

@@ -94,11 +94,13 @@ export function createPhone(github, device, network) {
 
     async launch() {
       const own = (life = {isAlive: true});
-      const stores = STORES.map(name => [
-        name,
-        forProcess(device[name], own, () => phone.storageMs()),
-      ]);
-      phone.app = createApp({...device, ...Object.fromEntries(stores)});
+      const slowed = store => forProcess(store, own, () => phone.storageMs());
+      phone.app = createApp({
+        ...device,
+        keyValueStore: slowed(device.keyValueStore),
+        secureStore: slowed(device.secureStore),
+        openDatabase: name => slowed(device.openDatabase(name)),
+      });
       // Node takes more than ten waits on one signal for a leak.
       useSession
         .of(phone.app)

@@ -2,28 +2,9 @@ import {View} from 'react-native';
 import {hostLabel} from '../../domain/address';
 import {useSession} from '../../stores/auth/sessionStore';
 import type {StepNamed} from '../../stores/auth/signInStore';
-import type {Account} from '../../stores/scope';
-import {Avatar, Card, Row, Text} from '../common';
+import {Card} from '../common';
+import {AccountRow} from './AccountRow';
 import {SignInChoice} from './SignInChoice';
-
-interface AccountRowProps {
-  account: Pick<Account, 'viewer' | 'webUrl'>;
-  note: string;
-}
-
-function AccountRow({account: {viewer, webUrl}, note}: AccountRowProps) {
-  return (
-    <Row
-      label={viewer.login}
-      detail={hostLabel(webUrl)}
-      tone="ink"
-      leading={<Avatar person={viewer} size={40} />}>
-      <Text size="footnote" tone="ink-faint">
-        {note}
-      </Text>
-    </Row>
-  );
-}
 
 export function OtherAccount(next: StepNamed<'otherAccount'>) {
   // It is missing if GitHub ended that session meanwhile.
@@ -35,7 +16,7 @@ export function OtherAccount(next: StepNamed<'otherAccount'>) {
   return (
     <SignInChoice
       title="Switch accounts?"
-      detail="That sign-in is for another account. Switching signs the present one out, and keeps its saved views, follows and unsent text."
+      detail="That sign-in is for another account. If you switch, both stay signed in, and Settings takes you back."
       action={{label: `Switch to ${switchTo}`, onPress: next.confirm}}
       cancelLabel={stay}>
       <View className="mb-6">

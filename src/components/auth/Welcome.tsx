@@ -1,9 +1,9 @@
 import {View} from 'react-native';
 import {useSession} from '../../stores/auth/sessionStore';
-import {useSignIn} from '../../stores/auth/signInStore';
-import {useIsOnline} from '../../stores/deviceStore';
-import {Button, Icon, Notice, Text, type IconName} from '../common';
+import {Card, Icon, Notice, SectionLabel, Text, type IconName} from '../common';
+import {SwitchAccountRow} from './AccountRow';
 import {Headline} from './Headline';
+import {SignInButtons} from './SignInButtons';
 
 const PROMISES: {icon: IconName; title: string; detail: string}[] = [
   {
@@ -26,11 +26,8 @@ const PROMISES: {icon: IconName; title: string; detail: string}[] = [
 ];
 
 export function Welcome() {
-  const start = useSignIn(state => state.start);
-  const openTokenForm = useSignIn(state => state.openTokenForm);
-  const isRequesting = useSignIn(state => state.step.name === 'requesting');
   const wasRevoked = useSession(state => state.wasRevoked);
-  const isOnline = useIsOnline();
+  const otherAccounts = useSession(state => state.otherAccounts);
 
   return (
     <>
@@ -61,23 +58,19 @@ export function Welcome() {
           ))}
         </View>
       )}
-      <Button
-        label="Sign in"
-        onPress={start}
-        busy={isRequesting}
-        disabled={!isOnline}
-        className="mt-8"
-      />
-      <Text size="footnote" tone="ink-faint" className="mt-3 text-center">
-        You approve a short code on GitHub. Laneway never sees your password.
-      </Text>
-      <Button
-        label="Use a token"
-        variant="plain"
-        compact
-        onPress={openTokenForm}
-        className="mt-2 self-center"
-      />
+      <View className="mt-8">
+        <SignInButtons />
+      </View>
+      {otherAccounts.length > 0 && (
+        <View className="mb-6">
+          <SectionLabel>Still signed in</SectionLabel>
+          <Card>
+            {otherAccounts.map(account => (
+              <SwitchAccountRow key={account.key} account={account} />
+            ))}
+          </Card>
+        </View>
+      )}
     </>
   );
 }

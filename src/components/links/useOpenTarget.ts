@@ -1,7 +1,9 @@
 import {useCallback} from 'react';
 import {toFailure} from '../../domain/failure';
 import type {LinkTarget} from '../../domain/links/linkTarget';
-import {useServices} from '../../stores/scope';
+import {useIncomingLink} from '../../stores/links/incomingLink';
+import {otherAccountsFor} from '../../stores/links/otherAccounts';
+import {useAccount, useServices} from '../../stores/scope';
 import {useToasts} from '../../stores/toastStore';
 import {useRouter} from '../layout';
 
@@ -26,5 +28,16 @@ export function useOpenInBrowser(): (url: string) => void {
   return useCallback(
     url => browser.open(url).catch(error => showFailure(toFailure(error))),
     [browser, showFailure],
+  );
+}
+
+/** For a tapped link without a target here: offers an account that has one, or else opens the browser. */
+export function useOpenOutside(): (url: string) => void {
+  const {app} = useAccount();
+  const receive = useIncomingLink(state => state.receive);
+  const browse = useOpenInBrowser();
+  return useCallback(
+    url => (otherAccountsFor(app, url).length > 0 ? receive(url) : browse(url)),
+    [app, receive, browse],
   );
 }

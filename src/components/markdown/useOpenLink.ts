@@ -1,13 +1,13 @@
 import {useCallback, useContext} from 'react';
 import type {Link} from '../../domain/markdown/nodes';
-import {useOpenInBrowser, useOpenTarget} from '../links';
+import {useOpenOutside, useOpenTarget} from '../links';
 import {JumpContext} from './anchors';
 import {MarkdownContext} from './context';
 
 /** Opens anchors, items and projects in the app, and the rest in its browser. */
 export function useOpenLink(): (link: Link) => void {
   const openTarget = useOpenTarget();
-  const browse = useOpenInBrowser();
+  const openOutside = useOpenOutside();
   const jumpTo = useContext(JumpContext);
   const page = useContext(MarkdownContext).url?.split('#')[0];
   return useCallback(
@@ -15,12 +15,12 @@ export function useOpenLink(): (link: Link) => void {
       if (target) {
         openTarget(target);
       } else if (anchor === undefined) {
-        browse(url);
+        openOutside(url);
       } else if (!jumpTo(anchor) && page) {
         // GitHub's page has more anchors than this body, such as each comment's.
-        browse(page + url);
+        openOutside(page + url);
       }
     },
-    [browse, openTarget, jumpTo, page],
+    [openOutside, openTarget, jumpTo, page],
   );
 }

@@ -1,8 +1,10 @@
 import {memo} from 'react';
+import {accountLabel} from '../../domain/auth/identity';
 import type {Content} from '../../domain/content';
 import {whyOutside, type LinkTarget} from '../../domain/links/linkTarget';
+import {otherAccountsFor} from '../../stores/links/otherAccounts';
 import {useContent} from '../../stores/records/recordStore';
-import {useAccount} from '../../stores/scope';
+import {useAccount, type Account} from '../../stores/scope';
 import {Pressable, Row, type IconName} from '../common';
 import {contentLookOf, ContentSummary} from '../content/list';
 import type {Result} from './searchRows';
@@ -31,16 +33,30 @@ function lookOfTarget(target: LinkTarget): Look {
     : {icon: 'circle-dot', label, detail: 'Issue or pull request'};
 }
 
-function lookOf(result: Exclude<Result, {type: 'item'}>, webUrl: string): Look {
+function lookOfOutside(url: string, {app, webUrl}: Account): Look {
+  const accounts = otherAccountsFor(app, url);
+  return accounts.length > 0
+    ? {
+        icon: 'user',
+        label: 'Open with another account',
+        detail: accounts.map(accountLabel).join(', '),
+      }
+    : {
+        icon: 'external-link',
+        label: 'Open in browser',
+        detail: whyOutside(url, webUrl),
+      };
+}
+
+function lookOf(
+  result: Exclude<Result, {type: 'item'}>,
+  account: Account,
+): Look {
   switch (result.type) {
     case 'target':
       return lookOfTarget(result.target);
     case 'outside':
-      return {
-        icon: 'external-link',
-        label: 'Open in browser',
-        detail: whyOutside(result.url, webUrl),
-      };
+      return lookOfOutside(result.url, account);
     case 'project': {
       const {title, ownerLogin, closed} = result.project;
       const detail = closed ? `${ownerLogin} · Closed` : ownerLogin;
@@ -72,7 +88,7 @@ export function ResultRow({
   result: Result;
   onPress(): void;
 }) {
-  const {webUrl} = useAccount();
+  const account = useAccount();
   return result.type === 'item' ? (
     <Pressable
       role="button"
@@ -82,6 +98,6 @@ export function ResultRow({
       <ItemSummary found={result.content} />
     </Pressable>
   ) : (
-    <Row {...lookOf(result, webUrl)} onPress={onPress} />
+    <Row {...lookOf(result, account)} onPress={onPress} />
   );
 }

@@ -3,13 +3,13 @@ import {destinationOf} from '../../domain/routes';
 import {useViewStates} from '../../stores/projectView/viewStateStore';
 import type {KnownView} from '../../stores/search/knownViews';
 import {useRouter} from '../layout';
-import {useOpenInBrowser, useOpenTarget} from '../links';
+import {useOpenOutside, useOpenTarget} from '../links';
 import type {Result} from './searchRows';
 
 export function useOpenResult(): (result: Result) => void {
   const {openScreen} = useRouter();
   const openTarget = useOpenTarget();
-  const openInBrowser = useOpenInBrowser();
+  const openOutside = useOpenOutside();
   const showSavedView = useViewStates(state => state.showSavedView);
   const showGitHubView = useViewStates(state => state.showGitHubView);
 
@@ -28,7 +28,7 @@ export function useOpenResult(): (result: Result) => void {
       case 'target':
         return openTarget(result.target);
       case 'outside':
-        return openInBrowser(result.url);
+        return openOutside(result.url);
       case 'project':
         return openScreen('Project', {projectId: result.project.id});
       case 'view':

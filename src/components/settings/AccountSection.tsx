@@ -2,12 +2,18 @@ import {useState} from 'react';
 import {hostLabel} from '../../domain/address';
 import {tokenSettingsUrl} from '../../domain/auth/token';
 import {useSession} from '../../stores/auth/sessionStore';
+import {useSignIn} from '../../stores/auth/signInStore';
 import {useAccount} from '../../stores/scope';
-import {Avatar, Card, ConfirmDialog, Row, SectionLabel} from '../common';
+import {AccountRow, SwitchAccountRow} from '../auth';
+import {Card, ConfirmDialog, Row, SectionLabel} from '../common';
 import {useOpenLink} from '../markdown';
 
 export function AccountSection() {
-  const {viewer, webUrl, tokenSource} = useAccount();
+  const account = useAccount();
+  const {viewer, webUrl, tokenSource} = account;
+  const otherAccounts = useSession(state => state.otherAccounts);
+  const hasOthers = otherAccounts.length > 0;
+  const addAccount = useSignIn(state => state.addAccount);
   const signOut = useSession(state => state.signOut);
   const openLink = useOpenLink();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -18,13 +24,12 @@ export function AccountSection() {
     <>
       <SectionLabel>Account</SectionLabel>
       <Card>
-        <Row
-          label={viewer.login}
+        <AccountRow
+          account={account}
           detail={
             hostLabel(webUrl) +
             (tokenSource.tokenKind === 'personal' ? ' · Personal token' : '')
           }
-          leading={<Avatar person={viewer} size={40} />}
         />
         <Row
           icon="key-round"
@@ -40,10 +45,17 @@ export function AccountSection() {
           onPress={() => setIsConfirming(true)}
         />
       </Card>
+      <SectionLabel>Other accounts</SectionLabel>
+      <Card>
+        {otherAccounts.map(other => (
+          <SwitchAccountRow key={other.key} account={other} />
+        ))}
+        <Row icon="plus" label="Add account" onPress={addAccount} />
+      </Card>
       {isConfirming && (
         <ConfirmDialog
-          title="Sign out of Laneway?"
-          message="Your sign-in and offline data leave this device. Saved views, display settings and followed projects stay."
+          title={`Sign out of ${hasOthers ? viewer.login : 'Laneway'}?`}
+          message={`Your sign-in and offline data leave this device. Saved views, display settings and followed projects stay.${hasOthers ? ' Your other accounts stay signed in.' : ''}`}
           confirmLabel="Sign out"
           destructive
           onConfirm={signOut}

@@ -34,7 +34,7 @@ export function PrivacyPolicy() {
         <Row
           icon="lock"
           label="Your token, and saved copies of your work"
-          detail="The token is in the keychain. Signing out deletes both."
+          detail="Each account has its own, and tokens are in the keychain. Signing out deletes both, for that account alone."
         />
         <Row
           icon="bookmark"

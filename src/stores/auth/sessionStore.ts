@@ -1,50 +1,52 @@
-import {
-  createCredentials,
-  fixedCredentials,
-} from '../../api/github/auth/credentials';
-import {createGitHubClient} from '../../api/github/transport/client';
-import {hostAt} from '../../api/github/transport/host';
-import type {Credentials} from '../../api/http';
-import {accessOf} from '../../domain/auth/scopes';
+import pLimit from 'p-limit';
+import {accountLabel, type Identity} from '../../domain/auth/identity';
 import type {TokenSource} from '../../domain/auth/token';
 import {toFailure, type Failure} from '../../domain/failure';
-import {createCacheFile} from '../../storage/cache';
-import {createSessionVault, type Session} from '../../storage/sessionVault';
+import {unusedCacheFile} from '../../storage/cacheFiles';
+import {
+  accountKeyOf,
+  createSessionVault,
+  type Session,
+} from '../../storage/sessionVault';
 import {useDevice} from '../deviceStore';
-import {createRuns, defineStore, type Account} from '../scope';
-import {useToasts} from '../toastStore';
-import {oauthAppOf} from './oauthApp';
+import {defineStore, type Account} from '../scope';
+import {toastsOf, useToasts} from '../toastStore';
+import {isOfAnotherOAuthApp} from './oauthApp';
+import {cacheFilesOf, openAccount, type OpenAccount} from './openAccount';
 
 export type NewSession = TokenSource & Pick<Session, 'grant' | 'viewer'>;
+
+export type ListedAccount = Identity & Pick<Account, 'key'>;
 
 interface SessionState {
   /** `locked`: secure storage can't be read now, and `failure` says so. */
   status: 'starting' | 'locked' | 'signedOut' | 'signedIn';
+  /** The one on screen. */
   account?: Account;
+  /** Those signed in besides, in the order in which they were added. */
+  otherAccounts: ListedAccount[];
   failure?: Failure;
   /** GitHub ended the last session; the person didn't. */
   wasRevoked: boolean;
   /** The host of this run's latest session, also after it ended. */
   lastWebUrl?: string;
-  /** Opens the stored session, if any. Called at launch, and to retry when locked. */
+  /** Opens the stored sessions, if any. Called at launch, and to retry when locked. */
   restore(): Promise<void>;
-  /** Rejects if the session can't be stored. */
+  /** Adds an account, or replaces its token, and shows it. Rejects if it can't be stored. */
   signIn(session: NewSession): Promise<void>;
+  /** What the account on screen has under way goes on, under its own token. */
+  switchTo(key: string): Promise<void>;
+  /** Signs the account on screen out, and shows the next. */
   signOut(): Promise<void>;
 }
 
-export const accountKeyOf = ({webUrl, viewer}: NewSession): string =>
-  `${webUrl} ${viewer.id}`;
-
-const tokenSourceOf = (session: Session): TokenSource =>
-  session.tokenKind === 'oauth'
-    ? {tokenKind: 'oauth', webUrl: session.webUrl, clientId: session.clientId}
-    : {tokenKind: 'personal', webUrl: session.webUrl};
-
 export const useSession = defineStore<SessionState>(app => (set, get) => {
   const vault = createSessionVault(app.services);
-  const cacheFile = createCacheFile(app.services.database);
-  const sessions = createRuns(app);
+  const cacheFiles = cacheFilesOf(app);
+  const sessions = new Map<string, Session>();
+  const opened = new Map<string, OpenAccount>();
+  // All share one secret, so each write takes the sessions as they are in its turn.
+  const inTurn = pLimit(1);
 
   useDevice.of(app).subscribe(({isForeground}) => {
     if (isForeground && get().status === 'locked') {
@@ -52,96 +54,100 @@ export const useSession = defineStore<SessionState>(app => (set, get) => {
     }
   });
 
-  function endAccount(): void {
-    sessions.cancel();
-    useToasts.of(app).setState({toasts: []});
-  }
-
-  function credentialsOf(session: Session, signal: AbortSignal): Credentials {
-    if (session.tokenKind === 'personal') {
-      return fixedCredentials(session.grant.accessToken);
-    }
-    const issuer = {host: hostAt(session.webUrl), clientId: session.clientId};
-    return createCredentials(issuer, session.grant, async grant => {
-      if (!signal.aborted) {
-        await vault.write({...session, grant});
-      }
-    });
-  }
-
-  /** Such a token would be shown to an automation service that it wasn't meant for. */
-  function isOfAnotherOAuthApp(session: Session): boolean {
-    const {host, clientId} = oauthAppOf(app);
-    return (
-      session.tokenKind === 'oauth' &&
-      (session.webUrl !== host.webUrl || session.clientId !== clientId)
-    );
-  }
-
-  function open(session: Session): void {
-    if (get().account) {
-      endAccount();
-      // What the old token couldn't see would stay hidden, as no timestamp moves.
-      cacheFile.erase();
-    }
-    const signal = sessions.begin();
-    const key = accountKeyOf(session);
-    const host = hostAt(session.webUrl);
-    const credentials = credentialsOf(session, signal);
-    function onUnauthorized(): void {
-      if (!signal.aborted) {
-        close({wasRevoked: true});
-      }
-    }
-    set({
-      status: 'signedIn',
-      failure: undefined,
-      wasRevoked: false,
-      lastWebUrl: host.webUrl,
-      account: {
-        app,
-        key,
-        signal,
-        credentials,
-        tokenSource: tokenSourceOf(session),
-        viewer: session.viewer,
-        access: accessOf(session.grant.scopes),
-        webUrl: host.webUrl,
-        github: createGitHubClient({host, credentials, signal, onUnauthorized}),
-        cache: cacheFile.openFor(key, signal),
-      },
-    });
-  }
-
-  async function close({wasRevoked}: {wasRevoked: boolean}): Promise<void> {
-    endAccount();
-    set({
-      status: 'signedOut',
-      account: undefined,
-      failure: undefined,
-      wasRevoked,
-    });
-    // Whatever fails here is cleared again at the next launch.
-    await Promise.allSettled([vault.clear(), cacheFile.erase()]);
-  }
-
+  const write = (all: typeof sessions, currentKey?: string) =>
+    vault.write({sessions: [...all.values()], currentKey});
+  const save = () => inTurn(() => write(sessions, get().account?.key));
+  const usedFiles = () => [...sessions.values()].map(it => it.cacheFile);
   const isUndecided = () => ['starting', 'locked'].includes(get().status);
+
+  function accountAt(key: string): Account | undefined {
+    const session = sessions.get(key);
+    if (session && !opened.has(key)) {
+      const open = openAccount(app, session, {
+        onRevoked: () => revoke(session),
+        onRenewed(grant) {
+          sessions.set(key, {...session, grant});
+          return save();
+        },
+      });
+      opened.set(key, open);
+    }
+    return opened.get(key)?.account;
+  }
+
+  /** Shows Sign-in if no account has the key. */
+  function show(currentKey = '', wasRevoked = false): void {
+    const account = accountAt(currentKey);
+    set({
+      account,
+      wasRevoked,
+      status: account ? 'signedIn' : 'signedOut',
+      failure: undefined,
+      lastWebUrl: account?.webUrl ?? get().lastWebUrl,
+      otherAccounts: [...sessions]
+        .filter(([key]) => key !== currentKey)
+        .map(([key, {viewer, webUrl}]) => ({key, viewer, webUrl})),
+    });
+  }
+
+  function announceSwitch(): void {
+    const {account} = get();
+    if (account) {
+      const message = `Switched to ${accountLabel(account)}`;
+      toastsOf(app).show({message, slot: announceSwitch});
+    }
+  }
+
+  function endAndErase(session: Session): Promise<void> {
+    const key = accountKeyOf(session);
+    opened.get(key)?.end();
+    opened.delete(key);
+    // Their Undo may be the ended account's.
+    useToasts.of(app).setState({toasts: []});
+    return cacheFiles.erase(session.cacheFile);
+  }
+
+  /** It is gone from memory at once. What storage fails to drop goes at the next launch. */
+  function remove(session: Session) {
+    sessions.delete(accountKeyOf(session));
+    return Promise.allSettled([
+      endAndErase(session),
+      save().catch(() => vault.markSignedOut(session)),
+    ]);
+  }
+
+  function revoke(session: Session): void {
+    const currentKey = get().account?.key ?? '';
+    remove(session);
+    const isAnotherShown = sessions.has(currentKey);
+    show(currentKey, !isAnotherShown);
+    if (isAnotherShown) {
+      const message = `GitHub ended the session of ${accountLabel(session)}`;
+      toastsOf(app).show({message, tone: 'bad'});
+    }
+  }
 
   return {
     status: 'starting',
+    otherAccounts: [],
     wasRevoked: false,
 
     async restore() {
       try {
-        const session = await vault.read();
+        const stored = await vault.read();
         if (!isUndecided()) {
           return;
         }
-        if (session && !isOfAnotherOAuthApp(session)) {
-          open(session);
-        } else {
-          await close({wasRevoked: false});
-        }
+        stored.sessions
+          .filter(session => !isOfAnotherOAuthApp(app, session))
+          .forEach(session => sessions.set(accountKeyOf(session), session));
+        show(stored.currentKey);
+        const mayHoldLeftovers =
+          sessions.size === 0 || sessions.size < stored.sessions.length;
+        await Promise.allSettled([
+          mayHoldLeftovers && save(),
+          cacheFiles.eraseUnused(name => usedFiles().includes(name)),
+        ]);
       } catch (error) {
         if (isUndecided()) {
           set({status: 'locked', failure: toFailure(error)});
@@ -149,12 +155,39 @@ export const useSession = defineStore<SessionState>(app => (set, get) => {
       }
     },
 
-    async signIn(next) {
-      const session = {...next, createdAt: new Date().toISOString()};
-      await vault.write(session);
-      open(session);
+    signIn: next =>
+      inTurn(async () => {
+        const key = accountKeyOf(next);
+        const earlier = sessions.get(key);
+        const session = {
+          ...next,
+          createdAt: new Date().toISOString(),
+          cacheFile: earlier?.cacheFile ?? unusedCacheFile(usedFiles()),
+        };
+        await write(new Map(sessions).set(key, session), key);
+        if (earlier) {
+          // What the old token couldn't see would stay hidden, as no timestamp moves.
+          endAndErase(earlier);
+        }
+        sessions.set(key, session);
+        show(key);
+      }),
+
+    async switchTo(key) {
+      if (sessions.has(key)) {
+        show(key);
+        announceSwitch();
+        // At worst, the next launch opens the earlier account.
+        await save().catch(() => {});
+      }
     },
 
-    signOut: () => close({wasRevoked: false}),
+    async signOut() {
+      const session = sessions.get(get().account?.key ?? '');
+      const removal = session && remove(session);
+      show([...sessions.keys()][0]);
+      announceSwitch();
+      await removal;
+    },
   };
 });

@@ -5,13 +5,22 @@ import {sleep, throwIfCancelled} from '../../api/sleep';
 import {hostLabel} from '../../domain/address';
 import type {TokenForm} from '../../domain/auth/tokenForm';
 import {isInconclusive, toFailure, type Failure} from '../../domain/failure';
+import {accountKeyOf} from '../../storage/sessionVault';
 import {createRuns, defineStore} from '../scope';
 import {oauthAppOf} from './oauthApp';
 import {checkPersonalToken, type TokenProblems} from './personalToken';
-import {accountKeyOf, useSession, type NewSession} from './sessionStore';
+import {useSession, type NewSession} from './sessionStore';
 
 type SignInStep =
-  | {name: 'welcome' | 'offeringCode' | 'requesting' | 'finishing' | 'denied'}
+  | {
+      name:
+        | 'welcome'
+        | 'adding'
+        | 'offeringCode'
+        | 'requesting'
+        | 'finishing'
+        | 'denied';
+    }
   | {
       name: 'waiting';
       userCode: string;
@@ -35,13 +44,16 @@ type SignInStep =
 
 export type StepNamed<Name> = Extract<SignInStep, {name: Name}>;
 
-/** A present session lasts until a new one replaces it. */
+/** A present session lasts until a new one of the same account replaces it. */
 interface SignInState {
   step: SignInStep;
+  /** Another account is wanted, not more access for the one on screen. */
+  isAdding: boolean;
   /** The one host that a device code can sign in to. */
   codeWebUrl: string;
   /** Asks for a device code and polls until it is answered. */
   start(): Promise<void>;
+  addAccount(): void;
   /** Says why a device code is needed before asking for one. */
   offerCode(): void;
   openTokenForm(token?: string): void;
@@ -81,6 +93,7 @@ export const useSignIn = defineStore<SignInState>(app => (set, get) => {
 
   async function signIn(next: NewSession): Promise<SignInStep> {
     await session.getState().signIn(next);
+    set({isAdding: false});
     return {name: 'welcome'};
   }
 
@@ -90,7 +103,7 @@ export const useSignIn = defineStore<SignInState>(app => (set, get) => {
   ): Promise<SignInStep> {
     throwIfCancelled(signal);
     const {account} = session.getState();
-    if (!account || account.key === accountKeyOf(next)) {
+    if (get().isAdding || !account || account.key === accountKeyOf(next)) {
       return signIn(next);
     }
     return {
@@ -129,15 +142,17 @@ export const useSignIn = defineStore<SignInState>(app => (set, get) => {
     return awaitAnswer(oauthApp, code, signal, show);
   }
 
-  function goTo(step: SignInStep): void {
+  function goTo(step: SignInStep, isAdding = get().isAdding): void {
     runs.cancel();
-    set({step});
+    set({step, isAdding});
   }
 
   return {
     step: {name: 'welcome'},
     codeWebUrl: oauthApp.host.webUrl,
-    cancel: () => goTo({name: 'welcome'}),
+    isAdding: false,
+    cancel: () => goTo({name: 'welcome'}, false),
+    addAccount: () => goTo({name: 'adding'}, true),
     offerCode: () => goTo({name: 'offeringCode'}),
 
     start() {
