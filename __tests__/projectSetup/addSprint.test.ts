@@ -96,6 +96,29 @@ test('after a lost connection, a value that a colleague has set since stays', as
   expect(values()).toEqual(expected);
 });
 
+test('values that GitHub drops just after the next launch are put back', async () => {
+  const {network, phone, addSprint, sprintTitles, values} = await openFiring({
+    listReplacement: 'dropsValues',
+  });
+  const before = values();
+  const sent = new Promise(resolve => {
+    network.fateOf = ({data}) => {
+      const isTheWrite = data.includes('mutation UpdateField');
+      if (isTheWrite) {
+        resolve();
+      }
+      return isTheWrite ? {upMs: 8_000} : {};
+    };
+  });
+  addSprint();
+  await finish(sent);
+  await phone.relaunch();
+  await finish(settleBackups(phone.account));
+  await pass(10_000);
+  expect(sprintTitles()).toEqual(THREE);
+  expect(values()).toEqual(before);
+});
+
 test('a value that a colleague clears meanwhile is not put back', async () => {
   const {github, item, addSprint, values} = await openFiring();
   const expected = values().with(4, [null, false]);

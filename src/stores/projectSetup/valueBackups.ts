@@ -4,6 +4,7 @@ import {
   fetchItemValues,
 } from '../../api/github/projectSetup/itemValues';
 import {sleep} from '../../api/sleep';
+import {monotonicNow} from '../../domain/clock';
 import {isNoAccess, type Failure} from '../../domain/failure';
 import {failureLine} from '../../domain/failureText';
 import {union} from '../../domain/lists';
@@ -82,7 +83,7 @@ export async function settleBackup(
   // A write that got no answer could still drop values after they were checked.
   const wait = isWriteConfirmed
     ? 0
-    : account.github.inDoubtUntil() - Date.now();
+    : account.github.inDoubtUntil() - monotonicNow();
   const outcome = await outcomeOf(
     sleep(Math.max(0, wait), account.signal).then(() =>
       putBack(account, fieldId, backup, slot.keep),
