@@ -1,4 +1,3 @@
-import {fetchScopes} from '../../src/api/github/auth/viewer';
 import {
   sendClosing,
   sendListChange,
@@ -16,6 +15,11 @@ import {
   fetchStampsPage,
 } from '../../src/api/github/projectItem/items';
 import {searchMemberships} from '../../src/api/github/projectItem/memberships';
+import {
+  createField,
+  replaceFieldLists,
+} from '../../src/api/github/projectSetup/fields';
+import {fetchItemValues} from '../../src/api/github/projectSetup/itemValues';
 import {fetchViewerRepositories} from '../../src/api/github/repository/repositories';
 import {reportOnAssumptions} from './support/assumptions';
 import {setUpScratch} from './support/scratch';
@@ -41,10 +45,10 @@ beforeAll(async () => {
 });
 
 assumption('Owners', async () => {
-  const hasOrganizationScope = (await fetchScopes(github)).some(scope =>
-    scope.endsWith(':org'),
-  );
-  if (hasOrganizationScope || !scratch.repository.isInOrganization) {
+  if (
+    (await scratch.readsOrganizations()) ||
+    !scratch.repository.isInOrganization
+  ) {
     return 'an organization’s repository, and a token without read:org';
   }
   expect((await scratch.addProject()).ownerLogin).toBe(
@@ -153,6 +157,25 @@ assumption('Pending reviews', async () => {
       body: 'Another',
     }),
   ).rejects.toThrow(/unfinished review/);
+});
+
+assumption('Dropped values', async () => {
+  const withoutIds = {
+    type: 'single_select',
+    options: [{name: 'One', color: 'RED', description: ''}],
+    iterations: [],
+  };
+  const field = await createField(github, project.id, 'Kind', withoutIds);
+  const value = {type: 'single_select', optionId: field.options[0].id};
+  await updateFieldValue(github, {item, field, value});
+  await replaceFieldLists(github, field.id, withoutIds);
+  const read = async () => {
+    const place = {projectId: project.id, fieldId: field.id};
+    return (await fetchItemValues(github, place, [item.id]))[0].value;
+  };
+  const atOnce = await read();
+  await scratch.letSettle();
+  expect(await read()).toEqual(atOnce);
 });
 
 assumption('Repository ids', async () => {

@@ -1,4 +1,7 @@
-import {updateContent} from '../../src/api/github/content/detail';
+import {
+  fetchContentSnapshot,
+  updateContent,
+} from '../../src/api/github/content/detail';
 import {fetchArchivedStamps} from '../../src/api/github/projectItem/archivedItems';
 import {
   addDraftIssue,
@@ -79,6 +82,9 @@ test('a new issue is found again, and adding it twice gives one item', async () 
     expect(await fetchMatchingItemIds(github, project.id, issue.title)).toEqual(
       [item.id],
     );
+    expect(
+      await fetchItemsPage(github, project.id, {first: 5, query: issue.title}),
+    ).toMatchObject({items: [{id: item.id}]});
   });
 });
 
@@ -142,6 +148,9 @@ test('a draft is found again, edited, and becomes an issue in the same item', as
     assigneeIds: [viewer.id],
   });
   expect(content.assignees).toMatchObject([viewer]);
+  expect(await fetchContentSnapshot(github, content.id)).toMatchObject({
+    content: {kind: 'draft', assignees: [viewer]},
+  });
 
   const converted = await convertDraftToIssue(
     github,

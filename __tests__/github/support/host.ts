@@ -10,7 +10,7 @@ const REPOSITORY_PAGE =
 const clientFor = (url, token) =>
   createGitHubClient({host: hostAt(url), credentials: fixedCredentials(token)});
 
-async function standIn() {
+async function standIn(moreScopes) {
   const server = await startGitHub({
     sample: false,
     listLag: 150,
@@ -19,7 +19,9 @@ async function standIn() {
   });
   server.addOrganization('orbit');
   server.addRepository('orbit/scratch', {roles: {mira: 'ADMIN'}});
-  const {accessToken} = server.issueToken({scopes: ['repo', 'project']});
+  const {accessToken} = server.issueToken({
+    scopes: ['repo', 'project', ...moreScopes],
+  });
   return {
     github: clientFor(server.url, accessToken),
     address: {owner: 'orbit', name: 'scratch'},
@@ -47,10 +49,10 @@ function realHost(token = '', repositoryPage = '') {
 }
 
 /** A client, and the repository that it may write to. */
-export async function connect() {
+export async function connect(standInScopes) {
   const {LANEWAY_TEST_TOKEN: token, LANEWAY_TEST_REPOSITORY: page} =
     process.env;
   return globalThis.mayUseRealHost && (token || page)
     ? realHost(token, page)
-    : standIn();
+    : standIn(standInScopes);
 }

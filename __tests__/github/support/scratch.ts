@@ -1,5 +1,6 @@
 import {randomBytes} from 'node:crypto';
 import {setTimeout as pause} from 'node:timers/promises';
+import {fetchScopes} from '../../../src/api/github/auth/viewer';
 import {connect} from './host';
 import {makersFor} from './makers';
 
@@ -23,7 +24,7 @@ async function undoAll(steps) {
 }
 
 /** A host for one test file. What the file makes through it is removed at the end. */
-export function setUpScratch() {
+export function setUpScratch({standInScopes = []} = {}) {
   const cleanUps = [];
   let host;
   const scratch = {
@@ -32,6 +33,9 @@ export function setUpScratch() {
 
     /** Waits out workflows and late stamps, into a later second. */
     letSettle: () => pause(host.settleMs),
+
+    readsOrganizations: async () =>
+      (await fetchScopes(scratch.github)).some(scope => scope.endsWith(':org')),
 
     afterwards: (what, undo) => cleanUps.push({what, undo}),
 
@@ -44,7 +48,7 @@ export function setUpScratch() {
   };
 
   beforeAll(async () => {
-    host = await connect();
+    host = await connect(standInScopes);
     const {data} = await host.github.query(SETTING, host.address);
     if (
       data.repository?.viewerPermission !== 'ADMIN' ||
