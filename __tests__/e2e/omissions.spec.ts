@@ -40,6 +40,32 @@ test('a check that passes on a rerun turns its row green, and a thread shows its
   await expect(app.text('It smoked')).toBeVisible();
 });
 
+test('a file count that GitHub gives too low is put right by the diff', async ({
+  app,
+  github,
+  page,
+  detail,
+}) => {
+  const pull = github.addPullRequest('orbit/app', {
+    title: 'Polish the glass',
+    files: ['a.ts', 'b.ts', 'c.ts'].map(path => ({
+      path,
+      patch: '@@ -1 +1 @@\n-dull\n+clear',
+    })),
+  });
+  pull.reportedFileCount = 1;
+  await app.signIn();
+  await app.openTab('My pull requests');
+  await detail.open(pull.title);
+
+  const row = page.getByRole('button', {name: /^Files changed/});
+  await row.click();
+  await expect(app.text('c.ts').first()).toBeVisible();
+  await app.button('Back').click();
+
+  await expect(row).toContainText('3 files');
+});
+
 test('an issue is filed in a typed repository, and handed to Copilot', async ({
   app,
   github,

@@ -3,6 +3,7 @@ import type {Content} from '../../domain/content';
 import {requestedLogins} from '../../domain/review';
 import {countOf} from '../../domain/text';
 import {useResource} from '../../stores/resource';
+import {useFileCount} from '../../stores/review/changes';
 import {reviewSummary} from '../../stores/review/review';
 import {useAccount} from '../../stores/scope';
 import {Card, FailureNotice, Row, Spinner, Text} from '../common';
@@ -25,6 +26,7 @@ export function ReviewSection({content}: {content: Content}) {
     isLoading,
     refresh,
   } = useResource(reviewSummary, id);
+  const fileCount = useFileCount(content.id, summary);
   const cause = failure ?? notice;
   if (!id) {
     return null;
@@ -50,9 +52,9 @@ export function ReviewSection({content}: {content: Content}) {
           {summary ? (
             <View className="items-end">
               {/* GitHub counts 0 for some large pull requests. */}
-              {summary.fileCount > 0 && (
+              {fileCount > 0 && (
                 <Text size="footnote" tone="ink-faint">
-                  {countOf(summary.fileCount, 'file')}
+                  {countOf(fileCount, 'file')}
                 </Text>
               )}
               <DiffStat

@@ -6,9 +6,10 @@ import {
   type CommitRange,
   type FileVersion,
 } from '../../api/github/review/changedFiles';
+import type {ReviewSummary} from '../../domain/review';
 import type {Changes, Comparison} from '../../domain/review/diff';
 import {conversation} from '../conversation/conversation';
-import {defineResource, loaderOf} from '../resource';
+import {defineResource, loaderOf, useHeldState} from '../resource';
 import type {Account} from '../scope';
 import {reviewSummary} from './review';
 import {reviewStatus} from './reviewStatus';
@@ -47,6 +48,15 @@ export const changes = defineResource<string, Changes>({
     return whole;
   },
 });
+
+/** GitHub's count can be too low, so a diff that has been read corrects it. */
+export function useFileCount(id: string, summary?: ReviewSummary): number {
+  const diff = useHeldState(changes, id).data;
+  const isCurrent =
+    diff?.commit === summary?.merge.headCommit &&
+    diff?.baseBranch === summary?.merge.baseBranch;
+  return (isCurrent ? diff : summary)?.fileCount ?? 0;
+}
 
 /** A push also moves threads and clears Viewed marks. */
 export function loadNewestChanges(account: Account, id: string): void {
