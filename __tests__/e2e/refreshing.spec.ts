@@ -55,3 +55,37 @@ test('a partial list says so offline, a blocked one keeps its rows, and rows in 
   await expect(page.getByRole('button', {name: 'Chore 58'})).toBeVisible();
   await expect(newest).toBeHidden();
 });
+
+test('Followed says a block once and offers Retry, and a half-loaded project says so offline', async ({
+  app,
+  github,
+  items,
+}) => {
+  const notice = app.text('orbit has an IP allow list');
+  const recover = github.fail(
+    ({variables}) => Boolean(variables.after),
+    {status: 500},
+    {times: Infinity},
+  );
+  await app.signIn();
+  await items.follow('Orbit 2.0', 'Roadmap', 'Reading list');
+  await app.openTab('Followed');
+  await expect(app.text('This list is incomplete')).toBeVisible();
+  await app.goOffline();
+  await app.relaunchInPlace();
+  await expect(app.text('This list is incomplete')).toBeVisible();
+
+  recover();
+  await app.goOnline();
+  await expect(app.text('3 projects · Updated')).toBeVisible();
+  await expect(app.text('This list is incomplete')).toBeHidden();
+  github.organization('orbit').isIpRestricted = true;
+  await app.refresh();
+  await expect(notice).toHaveCount(1);
+  await expect(app.button('Unfollow')).toBeHidden();
+  await expect(items.row('Rate-limit the export endpoint')).toBeVisible();
+
+  github.organization('orbit').isIpRestricted = false;
+  await app.button('Retry').click();
+  await expect(notice).toBeHidden();
+});

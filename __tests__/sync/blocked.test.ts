@@ -1,7 +1,11 @@
 import {failureLine} from '../../src/domain/failureText';
 import {projectDirectory} from '../../src/stores/project/projectDirectory';
 import {expectSameAsGitHub} from '../faults/simulation/checks';
-import {myWorkScreen, projectsScreen} from '../faults/simulation/screens';
+import {
+  itemScreen,
+  myWorkScreen,
+  projectsScreen,
+} from '../faults/simulation/screens';
 import {setStage} from '../faults/simulation/stage';
 import {load, open, relaunchOffline, shownState} from './fixtures';
 
@@ -49,6 +53,8 @@ const SCREENS = [
     'a personal project of its issues',
     ({personal}) => projectsScreen([personal]),
   ],
+  ['an issue', ({issues}) => itemScreen(issues[1])],
+  ['a pull request', ({pulls}) => itemScreen(pulls[1])],
 ];
 
 function causeOn(stage) {

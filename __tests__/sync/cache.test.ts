@@ -1,14 +1,23 @@
+import * as v from 'valibot';
 import {MINUTE, SECOND} from '../../dev/github/world/time';
+import {EMPTY_FILTER} from '../../src/domain/projectView/viewConfig';
 import {contentDetail} from '../../src/stores/content/contentDetail';
 import {
   followedIdsOf,
   setFollowed,
 } from '../../src/stores/preferences/followsStore';
+import {
+  savedViewsOf,
+  saveView,
+} from '../../src/stores/preferences/savedViewsStore';
+import {defineUnsent} from '../../src/stores/unsentKind';
 import {expectSameAsGitHub} from '../faults/simulation/checks';
 import {itemScreen, myWorkScreen} from '../faults/simulation/screens';
 import {setStage} from '../faults/simulation/stage';
 import {finish, pass} from '../faults/simulation/time';
 import {load, open, openProjects, relaunchOffline, stateOf} from './fixtures';
+
+const unsentNotes = defineUnsent({name: 'note', schema: v.string()});
 
 const cachedIds = async ({device}) =>
   (await device.database.query('SELECT id FROM entries')).map(({id}) => id);
@@ -75,11 +84,21 @@ test('past 50 MB the oldest goes, apart from My Work and followed projects', asy
   expect(phone.data(contentDetail, pot.id)).toBeUndefined();
 });
 
-test('a deleted project’s items leave the cache, while its follow and shared issues stay', async () => {
+test('a deleted project’s items leave the cache, while its follow, views, unsent text and shared issues stay', async () => {
   const stage = await setStage({backlog: 5});
   const {phone, github, large, small} = stage;
   const own = [...large.items, large.items.at(-1).content].map(({id}) => id);
   await finish(setFollowed(phone.account, large.id, true));
+  const view = {
+    name: 'Mine',
+    scope: {kind: 'project', projectId: large.id},
+    layout: {},
+    filter: EMPTY_FILTER,
+    grouping: {by: 'status'},
+    sort: [],
+  };
+  await finish(saveView(phone.account, view));
+  await finish(unsentNotes.at(phone.account, large.id).keep('Half a thought'));
   await openProjects(stage, large, small);
 
   github.deleteProject(large);
@@ -92,4 +111,8 @@ test('a deleted project’s items leave the cache, while its follow and shared i
   await relaunchOffline(stage);
   expectSameAsGitHub(stage);
   expect(await finish(followedIdsOf(phone.account))).toEqual([large.id]);
+  expect(Object.values(savedViewsOf(phone.account).values)).toMatchObject([
+    view,
+  ]);
+  expect(unsentNotes.at(phone.account, large.id).get()).toBe('Half a thought');
 });

@@ -51,6 +51,17 @@ export function ResourcePlaceholder({
   );
 }
 
+export function IncompleteNotice({className}: {className?: string}) {
+  return (
+    <Notice
+      tone="caution"
+      title="This list is incomplete"
+      detail="The rest loads with the next refresh."
+      className={className}
+    />
+  );
+}
+
 /** Says why the data on screen is old or has holes. */
 export function ResourceNotice({
   resource: {failure, notice, isPartial, isLoading, refresh},
@@ -66,13 +77,7 @@ export function ResourceNotice({
           onRetry={failure || isBlocked(cause) ? refresh : undefined}
         />
       )}
-      {isCutShort && (
-        <Notice
-          tone="caution"
-          title="This list is incomplete"
-          detail="The rest loads with the next refresh."
-        />
-      )}
+      {isCutShort && <IncompleteNotice />}
     </View>
   ) : null;
 }

@@ -1,8 +1,9 @@
 import {useEffect, useState} from 'react';
 import {ScrollView} from 'react-native';
 import {disabledText} from '../../domain/disabledReason';
-import {isNoAccess} from '../../domain/failure';
+import {isBlocked, isNoAccess} from '../../domain/failure';
 import {describeFailure, type FailureText} from '../../domain/failureText';
+import {lastOfEach} from '../../domain/lists';
 import {setFollowed} from '../../stores/preferences/followsStore';
 import {
   useProjectSummary,
@@ -11,7 +12,7 @@ import {
 } from '../../stores/projectItem/sync/projectItems';
 import {useAccount} from '../../stores/scope';
 import {FailureNotice, Notice} from '../common';
-import {AccessNotice} from '../layout';
+import {AccessNotice, IncompleteNotice} from '../layout';
 import {useItemControls} from './itemsContext';
 
 const SPACING = 'mx-4 my-1.5';
@@ -73,6 +74,9 @@ function followedNoticeFor({projectId, data, failure, notice}: ProjectLoad) {
   if (!cause) {
     return data ? null : <SlowNotice key={projectId} projectId={projectId} />;
   }
+  if (isBlocked(cause)) {
+    return null;
+  }
   const text =
     cause.kind === 'offline'
       ? {title: 'Offline — no saved data'}
@@ -93,27 +97,41 @@ function isOutage({loads, resource: {failure}}: ProjectItems): boolean {
   );
 }
 
+/** A block passes with the network or the sign-on, so it is said once and offers no Unfollow. */
+const blocksIn = (loads: ProjectLoad[]) =>
+  lastOfEach(
+    loads.flatMap(load => load.failure ?? load.notice ?? []).filter(isBlocked),
+    block => describeFailure(block).title,
+  );
+
 /** Why items are missing, old or can't be edited. Many notices scroll, to leave the items room. */
 export function ProjectNotices({items}: {items: ProjectItems}) {
   const {showsProject} = useItemControls().look;
+  const {loads} = items;
   const {data, failure, refresh} = items.resource;
-  const cause = failure ?? items.loads[0]?.notice;
+  const isByProject = showsProject && !isOutage(items);
+  const causes = isByProject
+    ? blocksIn(loads)
+    : [failure ?? loads[0]?.notice ?? []].flat();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       className="max-h-[35%] shrink-0 grow-0">
       {data && <RightsNotice />}
-      {showsProject && !isOutage(items)
-        ? items.loads.map(followedNoticeFor)
-        : data &&
-          cause && (
-            <FailureNotice
-              failure={cause}
-              tone="caution"
-              onRetry={failure && refresh}
-              className={SPACING}
-            />
-          )}
+      {(data || !failure) &&
+        causes.map(cause => (
+          <FailureNotice
+            key={describeFailure(cause).title}
+            failure={cause}
+            tone="caution"
+            onRetry={failure || isBlocked(cause) ? refresh : undefined}
+            className={SPACING}
+          />
+        ))}
+      {isByProject && loads.map(followedNoticeFor)}
+      {loads.some(({isPartial, isLoading}) => isPartial && !isLoading) && (
+        <IncompleteNotice className={SPACING} />
+      )}
     </ScrollView>
   );
 }
