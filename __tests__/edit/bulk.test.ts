@@ -1,4 +1,4 @@
-import {SECOND} from '../../dev/github/world/time';
+import {HOUR, SECOND} from '../../dev/github/world/time';
 import {planSharedWrite} from '../../src/domain/projectItem/plans';
 import {runBulk} from '../../src/stores/edit/bulkStore';
 import {useInterruptedRuns} from '../../src/stores/edit/interruptedRuns';
@@ -126,6 +126,17 @@ test('a dead connection stops a run, and only what was sent counts as unconfirme
     ...Array(5).fill(true),
     ...Array(3).fill(false),
   ]);
+});
+
+test('on a connection that hangs, a run reports within 20 seconds', async () => {
+  const stage = await openShed();
+  stage.network.fateOf = () => ({upMs: HOUR});
+  const startedAt = Date.now();
+
+  const {failed} = await finish(allToDone(stage));
+
+  expect(Date.now() - startedAt).toBeLessThan(20 * SECOND);
+  expect(failed).toHaveLength(8);
 });
 
 test('a run cut off by a kill is reported at each launch until it is dismissed, even if the cache is gone', async () => {

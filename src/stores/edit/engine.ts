@@ -1,5 +1,5 @@
 import type {GitHubClient} from '../../api/github/transport/client';
-import {throwIfCancelled} from '../../api/sleep';
+import {sleep, throwIfCancelled} from '../../api/sleep';
 import {monotonicNow} from '../../domain/clock';
 import {Failure, isInconclusive, toFailure} from '../../domain/failure';
 import {OFFLINE_HINT} from '../../domain/failureText';
@@ -23,6 +23,8 @@ import {forgetUnconfirmed, recheck} from './unconfirmed';
 
 /** How long a step stays pending while a lagging list is asked about it. */
 const LAG_WAIT_MS = 3_000;
+/** The same after a write that timed out, as its read-back may hang just as long. */
+const HUNG_WAIT_MS = 3_000;
 
 const askedTimesOf = perScope((_: Account) => new Map<string, number>());
 
@@ -62,11 +64,14 @@ async function sendStep(
   if (sent.failure.kind === 'unreachable') {
     noteCutWrite(account, step);
   }
-  const value = await lookForWrite(
+  const looking = lookForWrite(
     account,
     planned.readBack,
     monotonicNow() + (planned.readBackLags ? LAG_WAIT_MS : 0),
   ).catch(() => undefined);
+  const value = await (sent.failure.facts.isUnanswered
+    ? Promise.race([looking, sleep(HUNG_WAIT_MS)])
+    : looking);
   return value === undefined ? sent : {ok: true, value};
 }
 
