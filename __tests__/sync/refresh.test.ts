@@ -5,7 +5,8 @@ import {
 } from '../../src/stores/project/projectDirectory';
 import {changeItem} from '../../src/stores/projectItem/itemEdits';
 import {itemCountOf} from '../../src/stores/projectItem/sync/itemCount';
-import {watchRow} from '../../src/stores/resource';
+import {watchResource, watchRow} from '../../src/stores/resource';
+import {latestCheckState} from '../../src/stores/review/checks';
 import {expectSameAsGitHub} from '../faults/simulation/checks';
 import {myWorkScreen} from '../faults/simulation/screens';
 import {LONG_BACKLOG, setStage} from '../faults/simulation/stage';
@@ -44,6 +45,27 @@ test('rows in view show a check’s end, a removed blocker and a merge within on
 
   expect(facts()).toEqual(['passed', undefined, 'merged']);
   expect(pointsSpent(stage)).toBe(2);
+});
+
+test('a failed row follows a rerun within one refresh, and keeps its state while GitHub withholds it', async () => {
+  const stage = await setStage();
+  const {github, phone} = stage;
+  const [pull] = stage.pulls;
+  github.addCheckRun(pull, 'build', 'FAILURE');
+  await openProjects(stage, stage.personal);
+  const {id, updatedAt} = phone.records().contents.get(pull.id);
+  watchResource(phone.account, latestCheckState, {id, updatedAt});
+  const onRow = () => phone.data(latestCheckState, {id, updatedAt});
+  await pass(SECOND);
+  expect(onRow()).toBe('failed');
+
+  github.addCheckRun(pull, 'build', 'SUCCESS');
+  await pass(2 * MINUTE);
+  expect(onRow()).toBe('passed');
+
+  github.organization('kiln').isIpRestricted = true;
+  await pass(4 * MINUTE);
+  expect(onRow()).toBe('passed');
 });
 
 describe('among twelve projects', () => {

@@ -10,7 +10,7 @@ import {restoreRecords, type RecordRefs} from './recordRefs';
 import {saveProcessing} from './savedProcessing';
 import {fromSaved, toSaved} from './savedState';
 import {idOf, stateIn, useResourceStates} from './stateStore';
-import {FRESH_MS, retryDelay} from './timing';
+import {FRESH_MS, REFRESH_MS, retryDelay} from './timing';
 import type {LoadReason, Resource, ResourceState} from './types';
 
 const AT_REST = {isLoading: false, isRefreshing: false};
@@ -186,14 +186,13 @@ export function createLoader<Key, Data>(
   }
 
   function isDue(reason: LoadReason): boolean {
-    const isFresh = monotonicNow() - succeededAt < staleAfterMs;
+    const age = monotonicNow() - succeededAt;
     if (reason !== 'background') {
-      return reason !== 'open' || !isFresh;
+      return reason !== 'open' || age >= staleAfterMs;
     }
-    const changesRarely = staleAfterMs > FRESH_MS;
+    const lastsUntilNextRefresh = age + REFRESH_MS < staleAfterMs;
     return (
-      isMissing() ||
-      !(account.github.isBudgetLow() || (isFresh && changesRarely))
+      isMissing() || !(account.github.isBudgetLow() || lastsUntilNextRefresh)
     );
   }
 

@@ -2,7 +2,7 @@ import type {Failure} from '../../domain/failure';
 
 export const FRESH_MS = 30_000;
 /** With the reads themselves, a change shows within two minutes. */
-const REFRESH_MS = 115_000;
+export const REFRESH_MS = 115_000;
 /** The person's other tools draw on the same hourly points. */
 const BRAKING_POINTS = 2_000;
 const SOONEST_AFTER_LIMIT_MS = 5_000;

@@ -1,17 +1,14 @@
 import {useEffect} from 'react';
 import {fetchLatestChecks} from '../../api/github/review/checks';
+import {required} from '../../api/github/transport/answer';
+import {readerWith} from '../../api/github/transport/reader';
 import {isClosed, type CheckState, type Content} from '../../domain/content';
-import {batchById} from '../batchById';
 import {defineResource, loaderOf, useResource} from '../resource';
 import {useResourceStates} from '../resource/stateStore';
-import {perScope, useAccount, type Account} from '../scope';
+import {useAccount, type Account} from '../scope';
 
 /** Long enough for the rows of one screenful, or one flick, to share a request. */
 const GATHER_MS = 300;
-
-const checksReaderOf = perScope(({github}: Account) =>
-  batchById(ids => fetchLatestChecks(github, ids), GATHER_MS),
-);
 
 /** For a pull request whose rollup says failed, which stands unless disproved. A push changes the key. */
 export const latestCheckState = defineResource<
@@ -20,8 +17,13 @@ export const latestCheckState = defineResource<
 >({
   name: 'latestCheckState',
   staleAfterMs: 2 * 60_000,
-  fetch: async ({id}, {account}) =>
-    (await checksReaderOf(account)(id))?.state ?? 'failed',
+  async fetch({id}, {github, notice}) {
+    const gathering = readerWith(github, {gatherMs: GATHER_MS});
+    const [latest] = await fetchLatestChecks(gathering, [id]);
+    return (
+      required(latest, {failures: [], omission: notice()}).state ?? 'failed'
+    );
+  },
 });
 
 /** Gives rows what a read of every check has just found. */

@@ -98,7 +98,11 @@ export async function fetchLatestChecks(
 ): Promise<LatestChecks[]> {
   const answers = await Promise.all(
     chunksOf(pullRequestIds, PULL_REQUESTS_A_REQUEST).map(ids =>
-      github.query(ChecksOfSeveralDocument, {ids, first: LARGEST_PAGE}),
+      github.query(
+        ChecksOfSeveralDocument,
+        {ids, first: LARGEST_PAGE},
+        {shareUpTo: PULL_REQUESTS_A_REQUEST},
+      ),
     ),
   );
   return Promise.all(

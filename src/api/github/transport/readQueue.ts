@@ -20,6 +20,8 @@ export interface ReadOptions {
   isLight?: boolean;
   /** For `nodes(ids: $ids)`: it may share a request with like reads, up to this many ids. */
   shareUpTo?: number;
+  /** How long a shared read waits for others to join it. */
+  gatherMs?: number;
 }
 
 interface WaitingRead {

@@ -1,5 +1,5 @@
 import {Failure, toFailure} from '../../../domain/failure';
-import {throwIfCancelled} from '../../sleep';
+import {sleep, throwIfCancelled} from '../../sleep';
 import type {Answer} from './answer';
 import type {Query} from './operation';
 import {isWorthSplitting} from './paging';
@@ -86,21 +86,25 @@ function intoRequests(asks: Ask[], mostIds: number): Ask[][] {
 
 /**
  * Joins reads of `nodes(ids:)` that differ only in their ids, since every
- * request costs a point. Those that come while one is under way go next.
+ * request costs a point. They gather for `gatherMs` or, without it, while an
+ * earlier one is under way.
  */
 export function withSharing(query: Query): Query {
   const waitingByKey = new Map<string, Ask[]>();
 
-  async function drain(key: string, asks: Ask[], send: Send, mostIds = 1) {
+  async function drain(key: string, first: Ask, send: Send) {
+    const {shareUpTo = 1, gatherMs} = first;
+    const asks = [first];
     waitingByKey.set(key, asks);
-    // Enough for loads that run in step. A timer would wait for the next render.
-    await Promise.resolve();
-    while (asks.length > 0) {
-      await Promise.all(
-        intoRequests(asks.splice(0), mostIds).map(it => sendTogether(it, send)),
-      );
+    // A microtask is enough for loads that run in step. A timer would wait for the next render.
+    await (gatherMs ? sleep(gatherMs) : Promise.resolve());
+    const sendWaiting = () =>
+      intoRequests(asks.splice(0), shareUpTo).map(it => sendTogether(it, send));
+    while (!gatherMs && asks.length > 0) {
+      await Promise.all(sendWaiting());
     }
     waitingByKey.delete(key);
+    sendWaiting();
   }
 
   function join(
@@ -108,7 +112,8 @@ export function withSharing(query: Query): Query {
     variables: {ids: string[]},
     options: ReadOptions,
   ) {
-    const key = text + JSON.stringify({...variables, ids: []});
+    const key =
+      text + JSON.stringify([{...variables, ids: []}, options.gatherMs]);
     const send: Send = (ids, joint) => query(text, {...variables, ids}, joint);
     return new Promise<Nodes>((resolve, reject) => {
       throwIfCancelled(options.signal);
@@ -117,7 +122,7 @@ export function withSharing(query: Query): Query {
       if (waiting) {
         waiting.push(ask);
       } else {
-        drain(key, [ask], send, options.shareUpTo);
+        drain(key, ask, send);
       }
     });
   }
