@@ -1,5 +1,5 @@
 import {nextIteration} from '../../src/domain/projectSetup/iterations';
-import {settleBackups} from '../../src/stores/projectSetup/valueBackups';
+import {restoreBackups} from '../../src/stores/projectSetup/valueBackups';
 import {isWrite} from '../edit/fixtures';
 import {finish, pass} from '../faults/simulation/time';
 import {openFiring} from './fixtures';
@@ -68,7 +68,7 @@ describe.each(['dropsValues', 'ignoresIds'])(
         await phone.relaunch();
         reply.release();
         expect(backups()).toHaveLength(1);
-        await finish(settleBackups(phone.account));
+        await finish(restoreBackups(phone.account));
         expect(sprintTitles()).toEqual(THREE);
         expect(values()).toEqual(before);
         expect(backups()).toEqual([]);
@@ -92,7 +92,7 @@ test('after a lost connection, a value that a colleague has set since stays', as
 
   github.setValue(item('Pot 2'), 'Sprint', 'Sprint 3', 'ravi');
   phone.setOnline(true);
-  await finish(settleBackups(phone.account));
+  await finish(restoreBackups(phone.account));
   expect(values()).toEqual(expected);
 });
 
@@ -113,7 +113,7 @@ test('values that GitHub drops just after the next launch are put back', async (
   addSprint();
   await finish(sent);
   await phone.relaunch();
-  await finish(settleBackups(phone.account));
+  await finish(restoreBackups(phone.account));
   await pass(10_000);
   expect(sprintTitles()).toEqual(THREE);
   expect(values()).toEqual(before);
@@ -142,7 +142,7 @@ test('what the team empties or deletes between a kill and the next launch stays 
   held.items.slice(3).forEach(item => github.setValue(item, 'Sprint', null));
   github.field(held, 'Sprint').iterations.shift();
   const expected = values();
-  await finish(settleBackups(phone.account));
+  await finish(restoreBackups(phone.account));
   expect(values()).toEqual(expected);
   expect(backups()).toEqual([]);
 });
@@ -165,7 +165,7 @@ test('130 values come back, though the app is killed every 17 seconds', async ()
   do {
     await pass(17_000);
     await phone.relaunch();
-    settleBackups(phone.account);
+    restoreBackups(phone.account);
     kills += 1;
   } while (backups().length > 0 && kills < 20);
   expect(kills).toBeGreaterThan(2);
@@ -235,6 +235,6 @@ test('values that couldn’t be put back hold up the next edit, and outlive a si
 
   await finish(phone.session().signOut());
   await phone.signIn();
-  await finish(settleBackups(phone.account));
+  await finish(restoreBackups(phone.account));
   expect(values()).toEqual(before);
 });

@@ -22,7 +22,7 @@ import {StatusUpdatesScreen} from '../screens/StatusUpdatesScreen';
 import {TriageScreen} from '../screens/TriageScreen';
 import {UpdateEditorScreen} from '../screens/UpdateEditorScreen';
 import {useReceiptDelivery} from '../stores/automation';
-import {useBackupSettling} from '../stores/projectSetup/valueBackups';
+import {useBackupRestoring} from '../stores/projectSetup/valueBackups';
 import type {RootRoutes} from './routes';
 import {Scene} from './Scene';
 import {Tabs} from './Tabs';
@@ -34,7 +34,7 @@ const inScene = ({children}: PropsWithChildren) => <Scene>{children}</Scene>;
 
 export function RootStack() {
   useReceiptDelivery();
-  useBackupSettling();
+  useBackupRestoring();
   return (
     <>
       <Stack.Navigator screenLayout={inScene} screenOptions={useStackOptions()}>

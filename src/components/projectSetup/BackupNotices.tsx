@@ -2,7 +2,7 @@ import {failureLine} from '../../domain/failureText';
 import {countOf} from '../../domain/text';
 import {useIsOnline} from '../../stores/deviceStore';
 import {
-  settleBackups,
+  restoreBackups,
   useRestoreFailures,
   valueBackups,
 } from '../../stores/projectSetup/valueBackups';
@@ -21,7 +21,7 @@ export function BackupNotices({projectId, isEditing}: BackupNoticesProps) {
   const account = useAccount();
   const isOnline = useIsOnline();
   const failures = useRestoreFailures(all => all);
-  const retry = {label: 'Retry', onPress: () => settleBackups(account)};
+  const retry = {label: 'Retry', onPress: () => restoreBackups(account)};
   const backups = useUnsentList(valueBackups).filter(
     ({value}) => value.projectId === projectId,
   );

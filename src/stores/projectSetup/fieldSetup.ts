@@ -28,7 +28,7 @@ import type {Account} from '../scope';
 import {
   fetchValuesToKeep,
   inBackupTurn,
-  settleBackup,
+  restoreBackup,
   valueBackups,
 } from './valueBackups';
 
@@ -115,12 +115,12 @@ export const editFieldLists = (
 ): Promise<Outcome<ProjectField>> =>
   inBackupTurn(account, change.field.id, async () => {
     // A new backup would replace one that may hold the only copy of some values.
-    const earlier = await settleBackup(account, change.field.id);
+    const earlier = await restoreBackup(account, change.field.id);
     if (!earlier.ok) {
       return earlier;
     }
     const outcome = await runStep(account, listsStep(change), {isQuiet: true});
-    await settleBackup(account, change.field.id, {
+    await restoreBackup(account, change.field.id, {
       isWriteConfirmed: outcome.ok,
     });
     return outcome;

@@ -67,7 +67,7 @@ export async function fetchValuesToKeep(
  * Puts back whatever GitHub dropped of a field's backup, and only then discards it.
  * Call it in the field's turn.
  */
-export async function settleBackup(
+export async function restoreBackup(
   account: Account,
   fieldId: string,
   {isWriteConfirmed = false} = {},
@@ -114,20 +114,20 @@ export async function settleBackup(
 }
 
 /** Finishes what a lost connection or an earlier run of the app left. */
-export async function settleBackups(account: Account): Promise<void> {
+export async function restoreBackups(account: Account): Promise<void> {
   await unsentTextOf(account).whenLoaded;
   if (useDevice.of(account.app).getState().isOnline) {
     for (const {id} of valueBackups.list(account)) {
-      await inBackupTurn(account, id, () => settleBackup(account, id));
+      await inBackupTurn(account, id, () => restoreBackup(account, id));
     }
   }
 }
 
-/** Settles backups at launch, and whenever the app or the network comes back. */
-export function useBackupSettling(): void {
+/** Restores backups at launch, and whenever the app or the network comes back. */
+export function useBackupRestoring(): void {
   const account = useAccount();
   useEffect(() => {
-    settleBackups(account);
-    return onResume(account.app, () => settleBackups(account));
+    restoreBackups(account);
+    return onResume(account.app, () => restoreBackups(account));
   }, [account]);
 }
