@@ -34,7 +34,13 @@ test('chips show what is set in the project that one came from, and take a secon
 
   await app.relaunch();
   await detail.openIn('Orbit 2.0', STALL_TITLE);
-  await expect(detail.property('Dates')).toBeVisible();
+  await detail.property('Dates').click();
+  await detail.sheet
+    .getByRole('textbox', {name: 'Target date'})
+    .fill('2099-03-01');
+  await app.button('Save').click();
+  await expect.poll(() => stored(github, 'Target date')).toBe('2099-03-01');
+
   const sprint = name => detail.sheet.getByRole('radio', {name, exact: true});
   const first = github.hold('SetFieldValue');
   await detail.property('Iteration').click();

@@ -222,6 +222,12 @@ export const LEGS = {
     await peek(/^Date promised/);
     await peek(/^Actions in/);
     await stop('Properties');
+    await scrollTo('Link an issue');
+    await peek('Link an issue');
+    await scrollTo('Add sub-issue');
+    await tap('Add sub-issue');
+    await stop('New sub-issue', 'New sub-issue');
+    await tap('Stop adding sub-issues');
     await scrollTo('Actions for mira’s comment');
     await stop('Conversation');
     await scrollTo('Actions for mira’s comment');
