@@ -1,4 +1,7 @@
-import {fetchHeadBranch} from '../../src/api/github/merge/branch';
+import {
+  fetchHeadBranch,
+  sendBranchUpdate,
+} from '../../src/api/github/merge/branch';
 import {sendDraftState, sendMerge} from '../../src/api/github/merge/merging';
 import {
   fetchMergeMessage,
@@ -9,6 +12,7 @@ import {availableMode} from '../../src/domain/merge/blockers';
 import {setUpScratch} from './support/scratch';
 import {onceCaughtUp} from './support/waiting';
 
+const OTHER_COMMIT = '1'.repeat(40);
 const scratch = setUpScratch();
 
 let pull;
@@ -25,6 +29,12 @@ test('its author can’t be asked for a review', async () => {
   ).rejects.toMatchObject({kind: 'rejected'});
 });
 
+test('its branch isn’t updated from another head than the named one', async () => {
+  await expect(
+    sendBranchUpdate(scratch.github, pull.id, OTHER_COMMIT),
+  ).rejects.toMatchObject({kind: 'rejected'});
+});
+
 test('it merges only when ready and at the named head, and a read shows that at once', async () => {
   const {github} = scratch;
   const {methods, headCommit, headBranch} = (await read()).merge;
@@ -37,7 +47,7 @@ test('it merges only when ready and at the named head, and a read shows that at 
   await onceCaughtUp(async () =>
     expect(availableMode(await read())).toBe('now'),
   );
-  await expect(merge({commit: '1'.repeat(40)})).rejects.toMatchObject({
+  await expect(merge({commit: OTHER_COMMIT})).rejects.toMatchObject({
     kind: 'rejected',
   });
 
