@@ -49,7 +49,8 @@ test('commits pushed since the diff was read are pointed out, and the typed mess
   await title.fill('Resume uploads');
 
   github.pushCommit(pull);
-  await app.relaunchInPlace();
+  await app.relaunch();
+  await openMine(app, pull.title);
   await app.button('Squash and merge').click();
   await expect(app.text('New commits were pushed')).toBeVisible();
   await expect(title).toHaveValue('Resume uploads');

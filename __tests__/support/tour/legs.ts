@@ -244,6 +244,8 @@ export const LEGS = {
     await tap(UNBROKEN_TITLE);
     await stop('Pull request', 'Files changed');
     await peek(/^Checks/);
+    await peek(/^Reviewers/);
+    await peek('Merge options');
     await tap(/^Files changed/);
     await stop('Files', 'class');
     await peek('Review changes');
