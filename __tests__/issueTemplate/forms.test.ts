@@ -1,5 +1,5 @@
 import {formBody, formProblem} from '../../src/domain/issueTemplate/answers';
-import {readFolder} from '../../src/domain/issueTemplate/readFolder';
+import {folderOf, readFile} from '../../src/domain/issueTemplate/readFolder';
 import {
   withAnswers,
   withoutTemplate,
@@ -53,8 +53,8 @@ assignees:
 `;
 
 const read = files =>
-  readFolder(
-    Object.entries(files).map(([filename, text]) => ({filename, text})),
+  folderOf(
+    Object.entries(files).map(([filename, text]) => readFile({filename, text})),
   );
 const [leak, chore] = read({'chore.md': MARKDOWN, 'leak.yml': FORM}).templates;
 const answers = given =>

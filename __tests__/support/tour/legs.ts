@@ -137,6 +137,21 @@ export const LEGS = {
     await stop('Editor');
   },
 
+  async filing({app, page, stop, tap}) {
+    await app.signIn();
+    await app.openProject(PROJECT);
+    await tap(/^Add$/);
+    await tap('New issue');
+    await tap(/^Repository/);
+    await page.getByRole('radio', {name: 'orbit/api'}).click();
+    await tap('All properties');
+    await stop('Editor with properties', 'Blank issue');
+    await tap(/^Template/);
+    await stop('Templates', 'Service status');
+    await tap('Bug report');
+    await stop('Issue form', 'Before you file');
+  },
+
   async planning({app, github, stop, tap, peek}) {
     const project = github.project(PROJECT);
     const [sprint, points] = [`${STATUS} 2`, `Points ${UNBROKEN_TITLE}`];

@@ -80,37 +80,47 @@ function problemOf(error: unknown): string {
   throw error;
 }
 
-/** Forms come before Markdown templates, as on GitHub. A broken file spoils only itself. */
-export function readFolder(files: readonly TemplateFile[]): TemplateFolder {
-  const folder: TemplateFolder = {
-    templates: [],
-    contactLinks: [],
-    allowsBlank: true,
-    brokenFiles: [],
+function readConfig(text: string): Partial<TemplateFolder> {
+  const config = readYaml(ConfigFileSchema, text);
+  return {
+    allowsBlank: config.blank_issues_enabled,
+    contactLinks: config.contact_links.filter(({url}) =>
+      /^https?:\/\//i.test(url),
+    ),
   };
-  const inOrder = [FORM, MARKDOWN].flatMap(kind =>
-    files.filter(({filename}) => kind.test(filename)),
-  );
-  for (const {filename, text: saved} of inOrder) {
-    const text = saved?.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
-    try {
-      if (text === undefined) {
-        folder.brokenFiles.push({
-          filename,
-          problem: 'It is too long, or not UTF-8 text',
-        });
-      } else if (CONFIG.test(filename)) {
-        const config = readYaml(ConfigFileSchema, text);
-        folder.allowsBlank = config.blank_issues_enabled;
-        folder.contactLinks = config.contact_links.filter(({url}) =>
-          /^https?:\/\//i.test(url),
-        );
-      } else {
-        folder.templates.push(readTemplate(filename, text));
-      }
-    } catch (error) {
-      folder.brokenFiles.push({filename, problem: problemOf(error)});
-    }
+}
+
+/** One file's share of its folder. A broken file spoils only itself. */
+export function readFile({
+  filename,
+  text: saved,
+}: TemplateFile): Partial<TemplateFolder> {
+  const broken = (problem: string) => ({brokenFiles: [{filename, problem}]});
+  if (!FORM.test(filename) && !MARKDOWN.test(filename)) {
+    return {};
   }
-  return folder;
+  if (saved === undefined) {
+    return broken('It is too long, or not UTF-8 text');
+  }
+  const text = saved.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
+  try {
+    return CONFIG.test(filename)
+      ? readConfig(text)
+      : {templates: [readTemplate(filename, text)]};
+  } catch (error) {
+    return broken(problemOf(error));
+  }
+}
+
+/** Forms come before Markdown templates, as on GitHub. */
+export function folderOf(parts: Partial<TemplateFolder>[]): TemplateFolder {
+  const templates = parts.flatMap(part => part.templates ?? []);
+  return {
+    templates: [FORM, MARKDOWN].flatMap(kind =>
+      templates.filter(({filename}) => kind.test(filename)),
+    ),
+    contactLinks: parts.flatMap(part => part.contactLinks ?? []),
+    allowsBlank: parts.every(part => part.allowsBlank !== false),
+    brokenFiles: parts.flatMap(part => part.brokenFiles ?? []),
+  };
 }

@@ -1,9 +1,11 @@
 import type {FilingRules} from '../../../domain/issueTemplate';
 import {
-  readFolder,
+  folderOf,
+  readFile,
   type TemplateFile,
 } from '../../../domain/issueTemplate/readFolder';
 import {ownerAndName} from '../../../domain/repository';
+import {sleep} from '../../sleep';
 import {required} from '../transport/answer';
 import type {Reader} from '../transport/reader';
 import {
@@ -37,8 +39,14 @@ export async function fetchFilingRules(
   // One file of its own hides all of the owner's, and a private `.github` shares none.
   const inherits =
     own.length === 0 && defaults && defaults.visibility !== 'PRIVATE';
+  const parts = [];
+  for (const file of inherits ? filesIn(defaults) : own) {
+    parts.push(readFile(file));
+    // The person is typing a title meanwhile.
+    await sleep(0);
+  }
   return {
-    ...readFolder(inherits ? filesIn(defaults) : own),
+    ...folderOf(parts),
     canTriage: (repository.viewerPermission ?? 'READ') !== 'READ',
     takesIssueType: repository.isInOrganization,
   };
