@@ -5,6 +5,7 @@ import {
   withoutTemplate,
   withTemplate,
 } from '../../src/domain/issueTemplate/newItem';
+import {unsentTextsIn} from '../../src/domain/unsentText';
 
 const FORM = `name: Leak
 description: Water where none should be
@@ -182,6 +183,11 @@ describe('changing the template', () => {
     expect(back).toMatchObject({title: '[Leak] Drip', body: asLeak.body});
     expect(withTemplate(back, chore).body).toBe('Mop');
     expect(withTemplate(back, undefined)).toMatchObject(blank);
+  });
+
+  test('leaves all of it, once, in the list of unsent text', () => {
+    const [{text}] = unsentTextsIn({'new/issue/': withTemplate(asLeak)});
+    expect(text).toBe(`Drip\n\nNotes\n\n${asLeak.body}`);
   });
 
   test('for another repository turns answers into text', () => {

@@ -28,6 +28,7 @@ const TEXT_MEMBERS = [
   'readme',
   'body',
   'text',
+  'editor',
 ];
 
 export interface UnsentText {
@@ -43,7 +44,12 @@ function textIn(stored: unknown): string {
   if (typeof stored !== 'object' || stored === null) {
     return typeof stored === 'string' ? stored : '';
   }
-  return TEXT_MEMBERS.map(name => textIn(Reflect.get(stored, name)))
+  const members = TEXT_MEMBERS.map(name => Reflect.get(stored, name));
+  const underOtherTemplates = Object.values(
+    Reflect.get(stored, 'bodies') ?? {},
+  );
+  return [...members, ...underOtherTemplates]
+    .map(textIn)
     .filter(Boolean)
     .join('\n\n');
 }

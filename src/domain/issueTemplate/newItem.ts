@@ -65,7 +65,9 @@ export function withTemplate(item: NewItem, template?: IssueTemplate): NewItem {
       bodies: {...editor.bodies, [keyOf(editor.template)]: typedBody(item)},
     },
   };
-  return {...switched, body: bodyUnder(template, switched)};
+  const body = bodyUnder(template, switched);
+  delete switched.editor.bodies[keyOf(template)];
+  return {...switched, body};
 }
 
 /** For a change of repository, where the template is out of reach: its text joins the description. */
