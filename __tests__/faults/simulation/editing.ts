@@ -1,3 +1,4 @@
+import {CLOCK_TOLERANCE_MS} from '../../../src/api/github/transport/failures';
 import {
   choiceValue,
   chosenOptions,
@@ -12,7 +13,15 @@ import {
   convertDraft,
   removeFromProject,
 } from '../../../src/stores/projectItem/membershipEdits';
-import {askFor, itemOnGitHub, pickEntry, repeatedly, setWishes} from './asking';
+import {
+  askFor,
+  itemOnGitHub,
+  lastToast,
+  pickEntry,
+  repeatedly,
+  secondThoughts,
+  setWishes,
+} from './asking';
 import {busyContents} from './browsing';
 import {marksIn} from './cells';
 import {dragging} from './dragging';
@@ -157,16 +166,31 @@ export const arranging = {
     const {project} = pickEntry(run);
     const issuables = busyContents(run).filter(content => !isDraft(content));
     const chosen = [...new Set([run.pick(issuables), run.pick(issuables)])];
+    const itemsOf = contents =>
+      contents.flatMap(({items}) =>
+        items.filter(item => item.project.id === project.id),
+      );
     // Adding what the project has archived restores it.
     const asked = ledger.ask(
-      chosen
-        .flatMap(({items}) =>
-          items.filter(item => item.project.id === project.id),
-        )
-        .map(({id}) => [ledger.cell(id, 'archived'), null]),
+      itemsOf(chosen).map(({id}) => [ledger.cell(id, 'archived'), null]),
     );
+    const askedAt = run.github.now();
     const {failed} = await addAllToProject(run.phone.account, project, chosen);
     asked.end(failed.length > 0 ? 'unsure' : 'saved');
+
+    const undo = await secondThoughts(run, lastToast(run.phone));
+    if (undo) {
+      // GitHub answers a repeat like an addition, so one made moments before passes for the person's.
+      const added = itemsOf(chosen).filter(
+        ({createdAt}) => createdAt >= askedAt - CLOCK_TOLERANCE_MS,
+      );
+      const undoing = [
+        asked.undo(),
+        ledger.ask(added.map(({id}) => [ledger.cell(id, 'exists'), null])),
+      ];
+      await undo();
+      undoing.forEach(({end}) => end('unsure'));
+    }
     return failed.map(({result}) => result);
   },
 
