@@ -146,3 +146,33 @@ test('the sheet says that an approval arrived, although the connection was cut',
   await expect(app.button('Approve')).toBeHidden();
   expect(github.reviews(pull)).toHaveLength(1);
 });
+
+test('the unsaved text of a draft that someone deletes can be read and discarded in Settings', async ({
+  app,
+  github,
+  page,
+  detail,
+}) => {
+  const shed = addShed(github);
+  await app.signIn();
+  await app.openProject(SHED);
+  await detail.open(TITLES[0]);
+  await app.button('Edit').click();
+  await box(page, 'Description').fill('Use the thin oil');
+  await app.button('Back').click();
+  await detail.leave();
+  github.removeItem(shed.item(TITLES[0]));
+
+  await app.relaunch();
+  await app.button('Settings').click();
+  await app.text('Oil the hinge · Use the thin oil').click();
+  await expect(app.sheet('Edit')).toContainText('Use the thin oil');
+  await app.button('Discard').click();
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', {name: 'Discard'})
+    .click();
+
+  await expect(app.text('Unsent text')).toBeHidden();
+  await expect(app.sheet('Edit')).toBeHidden();
+});

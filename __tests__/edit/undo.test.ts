@@ -14,6 +14,7 @@ import {
 import {moveEntry} from '../../src/stores/projectItem/itemMoves';
 import {removeFromProject} from '../../src/stores/projectItem/membershipEdits';
 import {finish, pass} from '../faults/simulation/time';
+import {REFUSAL} from '../support/requests';
 import {HINGE, openShed} from './fixtures';
 
 const drop = ({phone, entry, group}, name, behind) =>
@@ -129,6 +130,28 @@ test('Undo of a handover leaves alone an issue that someone has handed on', asyn
   expect(toasts()).toEqual(['Not undone. It has been changed since.']);
 });
 
+test('Undo of a handover that fails halfway is finished by Retry', async () => {
+  const {github, phone, shed, entry, takeUndo} = await openShed();
+  const {account} = phone;
+  const edit = {
+    property: 'assignees',
+    added: [github.user('ravi')],
+    removed: [github.user('mira')],
+  };
+  await finish(
+    runBulk(account, [propertyIntent(account, entry('Ask mira'), edit)]),
+  );
+  github.fail('AddAssignees', REFUSAL);
+  const {failed} = await takeUndo()();
+  expect(failed).toHaveLength(1);
+
+  await finish(runBulk(account, [failed[0].intent]));
+
+  expect(
+    shed.item('Ask mira').content.assignees.map(({login}) => login),
+  ).toEqual(['mira']);
+});
+
 test('Undo of Add existing removes what it added, unless someone has begun on it', async () => {
   const {github, phone, shed, issues, takeUndo} = await openShed();
   shed.project.enabledWorkflows = ALL_WORKFLOWS;
@@ -204,4 +227,15 @@ describe('with GitHub’s workflows on', () => {
 
     expect(await outcomeIn(stage)).toEqual(['CLOSED', 'Done']);
   });
+});
+
+test('Undo of a place leaves alone the person’s own later move, although the list lags', async () => {
+  const stage = await openShed({listLag: Infinity});
+  await drop(stage, undefined, 'Trim the wick');
+  const undo = stage.takeUndo();
+  await drop(stage, undefined, 'Ask jonas');
+
+  await undo();
+
+  expect(stage.shed.titles().at(-1)).toBe(HINGE);
 });

@@ -81,10 +81,10 @@ export async function askByToast(run, wishes, send, options) {
   const {account} = phone;
   const asked = model.ledger.ask(wishes, options);
   const earlier = lastToast(phone);
-  const result = await send();
+  await send();
   const toast = lastToast(phone) === earlier ? undefined : lastToast(phone);
   asked.end(
     toast?.tone === 'bad' || account.signal.aborted ? 'unsure' : 'saved',
   );
-  return {asked, result, undo: await secondThoughts(run, toast)};
+  return {asked, undo: await secondThoughts(run, toast)};
 }

@@ -39,15 +39,16 @@ const COLUMN_WISHES = {
     }),
 };
 
-/** Gives the places that the app had for an item while `work` went on. */
-async function placesShown(account, {id, projectId}, work) {
-  const records = useRecords.of(account);
-  const places = new Set();
+/** Tells the ledger each place that the app has for an item while `work` goes on. */
+function watchingPlace({phone, model: {ledger}}, {id, projectId}, work) {
+  const records = useRecords.of(phone.account);
   const look = ({orders}) =>
-    places.add(predecessorIn(orders.get(projectId) ?? [], id) ?? 'top');
+    ledger.noteShown(
+      ledger.cell(id, 'place'),
+      predecessorIn(orders.get(projectId) ?? [], id) ?? 'top',
+    );
   look(records.getState());
-  await work().finally(records.subscribe(look));
-  return [...places];
+  return work().finally(records.subscribe(look));
 }
 
 /** To another column, lane or place, or all three. Only the toast says how it went. */
@@ -73,18 +74,17 @@ async function drag(run, entry, by, lanesBy) {
   ];
 
   const move = () => moveEntry(account, entry, {group, lane, position});
-  const {
-    asked,
-    undo,
-    result: places,
-  } = await askByToast(run, wishes, () => placesShown(account, item, move), {
-    writesWhole: by === 'assignee' && item.type === 'draft',
-  });
+  const {asked, undo} = await askByToast(
+    run,
+    wishes,
+    () => watchingPlace(run, item, move),
+    {
+      writesWhole: by === 'assignee' && item.type === 'draft',
+    },
+  );
   if (undo) {
     meanwhile(run, item.id, 'theyReorder', ...(by ? [RIVALS[by]] : []));
-    const undoing = asked.undo(
-      places.filter(place => place !== (position?.afterId ?? 'top')),
-    );
+    const undoing = asked.undo();
     undoing.end(toldBy((await undo()).failure, wishes.length));
   }
 }

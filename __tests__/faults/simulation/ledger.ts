@@ -16,6 +16,7 @@ export function createLedger(stage) {
   const asks = [];
   const changes = [];
   const faults = [];
+  const shown = [];
   let held = reader.read();
   let cutOffAt = 0;
 
@@ -132,13 +133,10 @@ export function createLedger(stage) {
     asks.push(...own);
     return {
       end: told => own.forEach(ask => end(ask, told)),
-      /** `formerPlaces`: where the app had the item before it was moved. */
-      undo(formerPlaces) {
+      undo() {
         noteTheirChanges();
         return begin(
-          own.map(ask =>
-            isPlace(ask.cell) ? placeUndoOf(ask, formerPlaces) : undoOf(ask),
-          ),
+          own.map(ask => (isPlace(ask.cell) ? placeUndoOf : undoOf)(ask)),
         );
       },
     };
@@ -157,11 +155,21 @@ export function createLedger(stage) {
     return {cell, values, writesWhole, undoes: ask, isLoose: !isKnown};
   }
 
-  /** Only the list shows places, so a move since can't be seen while that lags, or omits an archived item. */
-  function placeUndoOf(ask, values) {
+  /**
+   * Only the list shows places. A teammate's move is hidden while that lags or
+   * omits an archived item, and looks like lag if it goes to an earlier place.
+   */
+  function placeUndoOf(ask) {
     const {cell, since, told} = ask;
+    const others = shown.filter(
+      it => it.cell === cell && !ask.values.includes(it.value),
+    );
+    const values = others
+      .filter(({at}) => wasOpenAt(ask, at))
+      .map(({value}) => value);
     const isHidden =
       stage.github.settings.listLag > 0 ||
+      others.some(({value}) => value === valueOf(cell)) ||
       [cell.split('/')[0], valueOf(cell)].some(id =>
         valueOf(reader.cell(id, 'archived')),
       );
@@ -169,7 +177,8 @@ export function createLedger(stage) {
     return {
       cell,
       values,
-      undoes: isHidden ? undefined : ask,
+      undoes:
+        isHidden && theirChanges(cell, since).length > 0 ? undefined : ask,
       isLoose: told !== 'saved' || !hasMoved || values.length === 0,
     };
   }
@@ -207,6 +216,7 @@ export function createLedger(stage) {
     cell: reader.cell,
     noteTheirChanges,
     noteAppsChanges,
+    noteShown: (cell, value) => shown.push({cell, value, at: Date.now()}),
 
     byTeammate(edit) {
       noteTheirChanges();

@@ -18,7 +18,7 @@ import {
 const PREVIEW_LENGTH = 70;
 
 function previewOf(text: string): string {
-  const letters = [...text.trim().replace(/\s+/g, ' ')];
+  const letters = [...text.trim().replace(/\s*\n\s*/g, ' · ')];
   return (
     letters.slice(0, PREVIEW_LENGTH).join('') +
     (letters.length > PREVIEW_LENGTH ? '…' : '')

@@ -67,6 +67,9 @@ function checkAssignees({kind}: Content, wanted: readonly Member[]): void {
   }
 }
 
+/** The Undo steps that were sent. A retry must not take their effect for someone else's change. */
+const sentUndos = new WeakSet<ListEdit>();
+
 /** Adds or removes assignees or labels, so that what others added or removed meanwhile stands. */
 export const listStep: StepMaker<ListEdit, ContentSnapshot> = defineStep({
   target: ({content, list}) => ({id: content.id, aspect: list}),
@@ -88,8 +91,11 @@ export const listStep: StepMaker<ListEdit, ContentSnapshot> = defineStep({
         ? (await refreshContent(account, content)).content
         : confirmedContentOf(account, content);
     const changed = changedBy(edit, current);
-    if (edit.onlyIfPresent && changed.length === 0) {
-      throw new Failure('changedSince');
+    if (edit.onlyIfPresent && !sentUndos.has(edit)) {
+      if (changed.length === 0) {
+        throw new Failure('changedSince');
+      }
+      sentUndos.add(edit);
     }
     const idsOf = (some: readonly Member[]) => some.map(({id}) => id);
     return planContentEdit(account, content, {

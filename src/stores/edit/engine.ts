@@ -108,6 +108,14 @@ async function carryOut(
   }
 }
 
+/** Once Undo finds that a value has changed since, its other steps leave that value alone too. */
+const isRuledOutBy = (
+  {step, failure}: {step: Step; failure: Failure},
+  next: Step,
+) =>
+  failure.kind === 'changedSince' &&
+  targetKey(step.target) === targetKey(next.target);
+
 /**
  * Marks intents as pending and gives them their place in their records' queues.
  * Either `run` or `withdraw` must follow.
@@ -169,12 +177,10 @@ export function enqueue(account: Account, intents: Intent[]) {
         result.steps.push(ended);
         if (ended.status !== 'done') {
           result.failure ??= ended.failure;
-          const unaffected = waiting.filter(
-            ({target}) =>
-              intent.hasIndependentSteps &&
-              targetKey(target) !== targetKey(step.target),
-          );
-          waiting.splice(0, waiting.length, ...unaffected);
+          const left = intent.hasIndependentSteps
+            ? waiting.filter(next => !isRuledOutBy(ended, next))
+            : [];
+          waiting.splice(0, waiting.length, ...left);
         } else if (followUps.length > 0) {
           // Not awaited: whoever is ahead in those queues may be waiting for this ticket.
           admit(followUps);

@@ -58,7 +58,7 @@ export interface Step<Value = unknown> {
 /** What should become true. A step that isn't done stops those after it. */
 export interface Intent {
   steps: Step[];
-  /** A step that isn't done stops only those with the same target. */
+  /** For Undo: a step that fails doesn't stop the others. */
   hasIndependentSteps?: boolean;
   /** All steps are planned first, then share a request, so a lost connection can't part them. */
   isOneRequest?: boolean;

@@ -64,6 +64,9 @@ interface Placing extends Position {
 /** When this device moved items away from places, where a lagging list may still show them. */
 const formerPlacesOf = perScope((_: Account) => new Map<string, number>());
 
+/** By item id, the place that this device last sent. */
+const sentPlacesOf = perScope((_: Account) => new Map<string, string | null>());
+
 /** Moves an item behind another, or to the top by null. */
 export const positionStep: StepMaker<Placing, true> = defineStep({
   // A position refers to other items, so a project's moves keep their order.
@@ -97,13 +100,19 @@ export const positionStep: StepMaker<Placing, true> = defineStep({
         listed === undefined ||
         listed === onlyIf.afterId ||
         wasJustLeft(listed);
-      if (!isUntouched) {
+      if (
+        !isUntouched ||
+        sentPlacesOf(account).get(item.id) !== onlyIf.afterId
+      ) {
         throw new Failure('changedSince');
       }
     }
     return {
-      send: github =>
-        updateItemPosition(github, item, afterId).then(() => true),
+      async send(github): Promise<true> {
+        sentPlacesOf(account).set(item.id, afterId);
+        await updateItemPosition(github, item, afterId);
+        return true;
+      },
       readBack: async () =>
         (!wasJustLeft(afterId) && (await fetchPlace()) === afterId) ||
         undefined,
