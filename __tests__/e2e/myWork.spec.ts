@@ -1,3 +1,4 @@
+import {addDays, today} from '../../src/domain/calendar';
 import {expect, TABLET, test} from '../support/browser';
 
 const ASSIGNED = 'Uploads stall when the network changes mid-transfer';
@@ -25,6 +26,71 @@ test('all three segments load without following anything', async ({
     'Checks running',
   );
   await app.expectAccessible();
+});
+
+test('rows show their projects’ status and due date, blockers and authors', async ({
+  app,
+  page,
+  github,
+}) => {
+  const project = github.addProject({
+    title: 'Lamp',
+    statuses: ['Todo', 'Doing', 'Done'],
+    fields: [{name: 'Due', type: 'DATE'}],
+  });
+  github.addRepository('mira/lamp');
+  const add = (title, values) =>
+    github.addItem(
+      project,
+      github.addIssue('mira/lamp', {title, assignees: ['mira']}),
+      values,
+    );
+  add('Trim the wick', {Status: 'Doing', Due: addDays(today(), 1)});
+  add('Fill the tank', {Status: 'Done', Due: addDays(today(), -3)});
+  await app.signIn();
+
+  await expect(row(page, 'Trim the wick')).toHaveText(/Doing.*Due tomorrow/);
+  await expect(row(page, 'Fill the tank')).toHaveText(/Done$/);
+  await expect(row(page, 'Blocked').first()).toBeVisible();
+  const assigned = page.getByRole('tab', {name: 'Assigned issues'});
+  const count = Number.parseInt(await assigned.innerText(), 10);
+
+  add('Wipe the glass', {Status: 'Todo', Due: addDays(today(), -1)});
+  await app.refresh();
+  await expect(row(page, 'Wipe the glass')).toHaveText(/Todo.*overdue/);
+  await expect(assigned).toHaveText(`${count + 1}Assigned issues`);
+
+  await app.goOffline();
+  await app.relaunch();
+  await expect(row(page, 'Trim the wick')).toHaveText(/Doing.*Due tomorrow/);
+  await app.openTab('Review requests');
+  await expect(row(page, REQUESTED)).toContainText(
+    github.issue('orbit/api#91').author.login,
+  );
+});
+
+test('without project scope, rows, Mentions and a new issue all work', async ({
+  app,
+  page,
+  github,
+}) => {
+  github.addIssue('orbit/app', {title: 'Which wick?', body: 'Ask @mira.'});
+  await app.signIn({scopes: ['repo']});
+  await expect(row(page, ASSIGNED)).toBeVisible();
+
+  await row(page, /^Mentions \d+ new/).tap();
+  await expect(row(page, 'Which wick?')).toBeVisible();
+  await app.expectAccessible();
+  await app.button('Back').tap();
+  await expect(app.button('Mentions')).toBeVisible();
+  github.addIssue('orbit/app', {title: 'Which oil?', body: '@mira knows.'});
+  await app.relaunch();
+  await expect(app.button('Mentions 1 new')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+  expect(github.requestsFor('WorkItems')).toEqual([]);
+
+  await app.button('Add').tap();
+  await expect(app.heading('New issue')).toBeVisible();
 });
 
 test('a first load shows an outline, then its failure, then a retry’s rows', async ({

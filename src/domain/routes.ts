@@ -25,6 +25,7 @@ export type StackRoutes = {
   Search: {text?: string};
   Link: ProjectTarget | FilesTarget;
   SavedViews: undefined;
+  Mentions: undefined;
   Item: ItemParams;
   Editor: NewItemParams | {mode: 'edit'; contentId: string};
   AddExisting: {projectId: string};

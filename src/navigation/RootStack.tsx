@@ -9,6 +9,7 @@ import {FilesScreen} from '../screens/FilesScreen';
 import {ItemScreen} from '../screens/ItemScreen';
 import {LicencesScreen} from '../screens/LicencesScreen';
 import {LinkScreen} from '../screens/LinkScreen';
+import {MentionsScreen} from '../screens/MentionsScreen';
 import {OverviewScreen} from '../screens/OverviewScreen';
 import {PaywallScreen} from '../screens/PaywallScreen';
 import {PrivacyScreen} from '../screens/PrivacyScreen';
@@ -42,6 +43,7 @@ export function RootStack() {
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="Link" component={LinkScreen} />
         <Stack.Screen name="SavedViews" component={SavedViewsScreen} />
+        <Stack.Screen name="Mentions" component={MentionsScreen} />
         <Stack.Screen name="Item" component={ItemScreen} />
         <Stack.Screen name="Files" component={FilesScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} />

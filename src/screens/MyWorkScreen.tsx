@@ -1,27 +1,37 @@
+import {useCallback} from 'react';
 import {View} from 'react-native';
 import {MissingOrganization} from '../components/auth';
-import {EmptyState, Segmented} from '../components/common';
+import {EmptyState} from '../components/common';
 import {ContentList} from '../components/content/list';
 import {
   AccessNotice,
+  CLEAR_OF_BUTTON,
   COLUMN,
   ResourceAge,
   ResourceView,
   Screen,
   usePullToRefresh,
 } from '../components/layout';
+import {
+  MentionsRow,
+  NewIssueButton,
+  ProjectFacts,
+  WorkSegments,
+} from '../components/myWork';
+import type {Content} from '../domain/content';
 import {BUCKETS, type MyWorkBucket, type MyWorkList} from '../domain/myWork';
 import {withCommas} from '../domain/text';
+import {mentions, NEWEST_MENTIONS} from '../stores/myWork/mentions';
 import {myWork, useMyWorkIds} from '../stores/myWork/myWork';
+import {workItems} from '../stores/myWork/workItems';
 import {usePlace} from '../stores/navigation/placeStore';
-import {usePrefetch, useResource, type ResourceState} from '../stores/resource';
+import {
+  usePrefetch,
+  useResource,
+  useWithCompanion,
+  type ResourceState,
+} from '../stores/resource';
 import {useAccount} from '../stores/scope';
-
-const SEGMENTS = [
-  {value: 'assigned', label: 'Assigned issues'},
-  {value: 'authored_pr', label: 'My pull requests'},
-  {value: 'review_requested', label: 'Review requests'},
-] as const;
 
 const WHEN_EMPTY: Record<MyWorkBucket, string> = {
   assigned: 'Open issues with your name on them show up here.',
@@ -36,13 +46,32 @@ function extentOf({data, isPartial}: ResourceState<MyWorkList>) {
 }
 
 export function MyWorkScreen() {
-  const {privateRepositories} = useAccount().access;
+  const {privateRepositories, readProjects} = useAccount().access;
   const bucket = usePlace(({place}) => place.bucket);
-  const keepPlace = usePlace(state => state.keep);
   // All three load with the screen, so each is there offline and at a tap.
-  const refresh = usePrefetch(myWork, BUCKETS);
-  const work = {...useResource(myWork, bucket), refresh};
-  const contentIds = useMyWorkIds(bucket, work.data);
+  const refreshLists = usePrefetch(myWork, BUCKETS);
+  const list = useResource(myWork, bucket);
+  const contentIds = useMyWorkIds(bucket, list.data);
+  const hasRows = contentIds.length > 0;
+  const items = useResource(
+    workItems,
+    readProjects && hasRows ? bucket : undefined,
+  );
+  const mentioned = useResource(mentions, NEWEST_MENTIONS);
+  const work = useWithCompanion(
+    useWithCompanion({...list, refresh: refreshLists}, items),
+    // Its failure shows on its own screen.
+    {...mentioned, failure: undefined},
+  );
+  const renderFacts = useCallback(
+    ({id}: Content) => <ProjectFacts bucket={bucket} contentId={id} />,
+    [bucket],
+  );
+  const mentionsRow = (
+    <View className={COLUMN}>
+      <MentionsRow contentIds={mentioned.data?.contentIds} />
+    </View>
+  );
   const refreshControl = usePullToRefresh(work);
 
   return (
@@ -51,12 +80,7 @@ export function MyWorkScreen() {
       title="My Work"
       subtitle={<ResourceAge resource={work} prefix={extentOf(work)} />}>
       <View className={`${COLUMN} pt-3`}>
-        <Segmented
-          label="Kind of work"
-          options={SEGMENTS}
-          value={bucket}
-          onChange={chosen => keepPlace({bucket: chosen})}
-        />
+        <WorkSegments />
         {!privateRepositories && (
           <AccessNotice
             title="Private repositories are hidden"
@@ -66,12 +90,16 @@ export function MyWorkScreen() {
           />
         )}
       </View>
+      {!hasRows && mentionsRow}
       <ResourceView key={bucket} resource={work}>
         {() =>
-          contentIds.length > 0 ? (
+          hasRows ? (
             <ContentList
               listKey={bucket}
               contentIds={contentIds}
+              renderFacts={renderFacts}
+              ListHeaderComponent={mentionsRow}
+              contentContainerStyle={CLEAR_OF_BUTTON}
               refreshControl={refreshControl}
             />
           ) : (
@@ -89,6 +117,7 @@ export function MyWorkScreen() {
           )
         }
       </ResourceView>
+      <NewIssueButton />
     </Screen>
   );
 }

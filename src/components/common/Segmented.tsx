@@ -5,7 +5,7 @@ import {Text} from './Text';
 
 interface SegmentedProps<Value> {
   label: string;
-  options: readonly {value: Value; label: string}[];
+  options: readonly {value: Value; label: string; count?: string}[];
   value: Value;
   onChange(value: NoInfer<Value>): void;
   className?: string;
@@ -28,8 +28,11 @@ export function Segmented<Value extends string | number>({
       )}>
       {options.map(option => {
         const isChosen = option.value === value;
+        const tone = isChosen ? 'brand-ink' : 'ink-soft';
         return (
           <Pressable
+            aria-label={option.label}
+            accessibilityHint={option.count}
             key={option.value}
             role="tab"
             aria-selected={isChosen}
@@ -40,10 +43,19 @@ export function Segmented<Value extends string | number>({
                 'grow justify-center rounded-sm px-1 py-1',
                 isChosen && 'bg-brand-tint',
               )}>
+              {option.count ? (
+                <Text
+                  font="semibold"
+                  tone={tone}
+                  maxFontSizeMultiplier={1.25}
+                  className="text-center">
+                  {option.count}
+                </Text>
+              ) : null}
               <Text
                 size="footnote"
                 font="medium"
-                tone={isChosen ? 'brand-ink' : 'ink-soft'}
+                tone={tone}
                 maxFontSizeMultiplier={1.25}
                 className="text-center">
                 {option.label}

@@ -5,6 +5,7 @@ import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import AtSign from 'lucide-react-native/icons/at-sign';
 import Ban from 'lucide-react-native/icons/ban';
 import Bold from 'lucide-react-native/icons/bold';
 import BookMarked from 'lucide-react-native/icons/book-marked';
@@ -111,6 +112,7 @@ export const icons = {
   'arrow-right': ArrowRight,
   'arrow-up': ArrowUp,
   'arrow-up-to-line': ArrowUpToLine,
+  'at-sign': AtSign,
   ban: Ban,
   bold: Bold,
   'book-marked': BookMarked,

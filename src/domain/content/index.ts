@@ -73,6 +73,7 @@ export interface Content {
   linkedPullRequestCount?: number;
 
   // Pull requests only.
+  authorLogin?: string;
   /** `failed` may stem from a superseded run: see `useCheckState`. */
   checks?: CheckState;
   reviewDecision?: ReviewDecision;

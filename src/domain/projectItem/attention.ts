@@ -19,17 +19,16 @@ const idsIn = weakMemoize((project: Project) => {
 export const isBlocked = ({content}: Pick<Entry, 'content'>): boolean =>
   content !== undefined && Boolean(content.blockedBy) && !isClosed(content);
 
-/** Past its target date, and neither closed nor in the status Done. */
-export function isOverdue(
-  {item, content, project}: Entry,
-  today: Day,
-): boolean {
-  const {targetId, statusId, doneId} = idsIn(project);
-  const target = dateOf(item.fieldValues[targetId]);
+/** Closed, or in the status Done. */
+export function isSettled({item, content, project}: Entry): boolean {
+  const {statusId, doneId} = idsIn(project);
   return (
-    target !== undefined &&
-    target < today &&
-    !(content && isClosed(content)) &&
-    !(doneId && choiceIdOf(item.fieldValues[statusId]) === doneId)
+    (content !== undefined && isClosed(content)) ||
+    (doneId !== undefined && choiceIdOf(item.fieldValues[statusId]) === doneId)
   );
+}
+
+export function isOverdue(entry: Entry, today: Day): boolean {
+  const target = dateOf(entry.item.fieldValues[idsIn(entry.project).targetId]);
+  return target !== undefined && target < today && !isSettled(entry);
 }

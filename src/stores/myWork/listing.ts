@@ -21,7 +21,7 @@ const QUALIFIERS: Record<MyWorkBucket, string> = {
 };
 const PAGE_SIZE = 50;
 /** The most rows that cost one point. */
-const NEWEST_ROWS = 30;
+export const NEWEST_ROWS = 30;
 const REREAD_AFTER_MS = 6 * 60 * 60_000;
 
 /** The earlier listing, if this load may reuse its older rows without reading them. */

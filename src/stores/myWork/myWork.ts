@@ -18,6 +18,7 @@ import {
   defineResource,
   loaderOf,
   rowsInView,
+  useHeldState,
   type FetchContext,
 } from '../resource';
 import {useAccount, type Account} from '../scope';
@@ -41,6 +42,13 @@ export function useMyWorkIds(bucket: MyWorkBucket, list?: MyWorkList) {
   return useRecords(
     useShallow(() => stillBelonging(account, bucket, list?.contentIds ?? [])),
   );
+}
+
+/** Also counts what hasn't loaded, or never will. Undefined until the list is known. */
+export function useMyWorkCount(bucket: MyWorkBucket): number | undefined {
+  const {data, isPartial} = useHeldState(myWork, bucket);
+  const {length} = useMyWorkIds(bucket, data);
+  return data && (isPartial ? data.listing.total : length + data.beyondLimit);
 }
 
 async function isReviewRequested({account, github}: Context, id: string) {

@@ -29,15 +29,8 @@ export const useDraftHome = (content?: Content): ProjectItem | undefined =>
       : undefined,
   );
 
-/** By project title. What this device knows shows before GitHub answers. */
-export function useMemberEntries(contentId: string): Entry[] {
-  const account = useAccount();
-  useEffect(() => {
-    knownItemsOfContent(account, contentId);
-  }, [account, contentId]);
-  const items = useRecords(
-    useShallow(records => itemsOfContent(records)(contentId)),
-  );
+/** By project title. Keep `items` stable. */
+export function useEntriesOfItems(items: ProjectItem[]): Entry[] {
   const projects = useRecords(
     useShallow(records =>
       items.map(item => records.projects.get(item.projectId)),
@@ -50,4 +43,16 @@ export function useMemberEntries(contentId: string): Entry[] {
     });
     return sortedByName(entries, ({project}) => project.title);
   }, [items, projects]);
+}
+
+/** What this device knows shows before GitHub answers. */
+export function useMemberEntries(contentId: string): Entry[] {
+  const account = useAccount();
+  useEffect(() => {
+    knownItemsOfContent(account, contentId);
+  }, [account, contentId]);
+  const items = useRecords(
+    useShallow(records => itemsOfContent(records)(contentId)),
+  );
+  return useEntriesOfItems(items);
 }

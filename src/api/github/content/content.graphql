@@ -90,6 +90,9 @@ fragment PullRequestRow on PullRequest {
   closedAt
   pullState: state
   isDraft
+  author {
+    login
+  }
   repository {
     id
     nameWithOwner

@@ -80,6 +80,7 @@ const pullRequestFacts = (pull: PullRequestRowFragment) =>
   ({
     kind: 'pull_request',
     state: pullState(pull.pullState, pull.isDraft),
+    authorLogin: pull.author?.login,
     checks: pull.statusCheckRollup
       ? CHECK_STATES[pull.statusCheckRollup.state]
       : undefined,

@@ -1,20 +1,27 @@
 import {useScrollToTop} from '@react-navigation/native';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
 import {useCallback, useEffect, useEffectEvent, useRef} from 'react';
-import {View, type ScrollViewProps} from 'react-native';
+import {View} from 'react-native';
 import {itemParamsOf, useItemList} from '../../../stores/navigation/itemLists';
 import {useIsRowOpen, usePane} from '../../../stores/navigation/paneStore';
 import {useContent} from '../../../stores/records/recordStore';
 import {useRowInView} from '../../../stores/resource';
 import {CardSlice} from '../../common';
 import {COLUMN, PAGE_LIST, revealRow, useRouter} from '../../layout';
-import {ContentRow} from './ContentRow';
+import {ContentRow, type ContentRowProps} from './ContentRow';
+
+type RowFacts = Pick<ContentRowProps, 'renderFacts'>;
 
 function ListedContent({
   id,
   listKey,
+  renderFacts,
   ...edges
-}: {
+}: RowFacts & {
   id: string;
   listKey: string;
   first: boolean;
@@ -31,13 +38,27 @@ function ListedContent({
   return content ? (
     <View className={COLUMN}>
       <CardSlice {...edges} className={edges.first ? 'mt-3' : undefined}>
-        <ContentRow content={content} isOpen={isOpen} onPress={open} />
+        <ContentRow
+          content={content}
+          isOpen={isOpen}
+          renderFacts={renderFacts}
+          onPress={open}
+        />
       </CardSlice>
     </View>
   ) : null;
 }
 
-interface ContentListProps extends Pick<ScrollViewProps, 'refreshControl'> {
+interface ContentListProps
+  extends
+    RowFacts,
+    Pick<
+      FlashListProps<string>,
+      | 'refreshControl'
+      | 'contentContainerStyle'
+      | 'onEndReached'
+      | 'ListHeaderComponent'
+    > {
   /** Tells it from the other lists that previous and next step through. */
   listKey: string;
   contentIds: readonly string[];
@@ -47,7 +68,8 @@ interface ContentListProps extends Pick<ScrollViewProps, 'refreshControl'> {
 export function ContentList({
   listKey,
   contentIds,
-  refreshControl,
+  renderFacts,
+  ...listProps
 }: ContentListProps) {
   const list = useRef<FlashListRef<string>>(null);
   useScrollToTop(list);
@@ -70,14 +92,15 @@ export function ContentList({
   return (
     <FlashList
       {...PAGE_LIST}
+      {...listProps}
       ref={list}
       data={contentIds}
       keyExtractor={id => id}
-      refreshControl={refreshControl}
       renderItem={({item, index}) => (
         <ListedContent
           id={item}
           listKey={listKey}
+          renderFacts={renderFacts}
           first={index === 0}
           last={index === contentIds.length - 1}
         />

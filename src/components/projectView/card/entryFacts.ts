@@ -6,6 +6,7 @@ import type {ShownField} from '../../../domain/projectView/viewConfig';
 import {nameKey} from '../../../domain/text';
 import type {ViewFields} from '../../../stores/projectView/useViewFields';
 import type {FactProps} from '../../common';
+import {BLOCKED} from '../../content/list';
 import {
   shownValueOf,
   targetIdOf,
@@ -17,7 +18,6 @@ import {
 export type EntryFact = Tag & Partial<FactProps>;
 
 const MAX_TAGS = 4;
-const BLOCKED: EntryFact = {icon: 'ban', label: 'Blocked', tone: 'bad'};
 
 /** The first few, then "+2". */
 export const firstTags = (tags: Tag[], max: number): Tag[] =>

@@ -137,7 +137,7 @@ export type ItemRowFragment = { id: string, fullDatabaseId?: string | null, type
       & { __typename: 'Issue' }
     )
     | (
-      { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+      { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string } | null, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
           { id: string, login: string, avatarUrl?: string }
           & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
         ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
@@ -209,7 +209,7 @@ export type ItemRowsFragment = { totalCount: number, pageInfo: { hasNextPage: bo
         & { __typename: 'Issue' }
       )
       | (
-        { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+        { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string } | null, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
             { id: string, login: string, avatarUrl?: string }
             & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
           ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
@@ -305,7 +305,7 @@ export type ItemsPageQuery = { node:
               & { __typename: 'Issue' }
             )
             | (
-              { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+              { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string } | null, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
                   { id: string, login: string, avatarUrl?: string }
                   & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
                 ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
@@ -405,7 +405,7 @@ export type FilteredItemsPageQuery = { node:
               & { __typename: 'Issue' }
             )
             | (
-              { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+              { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string } | null, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
                   { id: string, login: string, avatarUrl?: string }
                   & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
                 ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
@@ -502,7 +502,7 @@ export type HydrateQuery = { nodes: Array<
           & { __typename: 'Issue' }
         )
         | (
-          { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+          { id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, pullState: PullRequestState, author: { login: string } | null, repository: { id: string, nameWithOwner: string }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
               { id: string, login: string, avatarUrl?: string }
               & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
             ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
@@ -873,6 +873,9 @@ fragment PullRequestRow on PullRequest {
   closedAt
   pullState: state
   isDraft
+  author {
+    login
+  }
   repository {
     id
     nameWithOwner
@@ -1085,6 +1088,9 @@ fragment PullRequestRow on PullRequest {
   closedAt
   pullState: state
   isDraft
+  author {
+    login
+  }
   repository {
     id
     nameWithOwner
@@ -1324,6 +1330,9 @@ fragment PullRequestRow on PullRequest {
   closedAt
   pullState: state
   isDraft
+  author {
+    login
+  }
   repository {
     id
     nameWithOwner
@@ -1546,6 +1555,9 @@ fragment PullRequestRow on PullRequest {
   closedAt
   pullState: state
   isDraft
+  author {
+    login
+  }
   repository {
     id
     nameWithOwner
@@ -1754,6 +1766,9 @@ fragment PullRequestRow on PullRequest {
   closedAt
   pullState: state
   isDraft
+  author {
+    login
+  }
   repository {
     id
     nameWithOwner

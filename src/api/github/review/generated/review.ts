@@ -137,7 +137,7 @@ export type PullRequestStandingQuery = { node:
               & { __typename: 'Bot' | 'Mannequin' | 'User' }
             )
             | { __typename: 'EnterpriseTeam' | 'Team' }
-           | null } | null> | null } | null, repository: { id: string, nameWithOwner: string, mergeCommitAllowed: boolean, squashMergeAllowed: boolean, rebaseMergeAllowed: boolean, viewerDefaultMergeMethod: PullRequestMergeMethod, isArchived?: boolean, viewerPermission: RepositoryPermission | null }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+           | null } | null> | null } | null, author: { login: string } | null, repository: { id: string, nameWithOwner: string, mergeCommitAllowed: boolean, squashMergeAllowed: boolean, rebaseMergeAllowed: boolean, viewerDefaultMergeMethod: PullRequestMergeMethod, isArchived?: boolean, viewerPermission: RepositoryPermission | null }, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
           { id: string, login: string, avatarUrl?: string }
           & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
         ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null, mergeQueueEntry?: { position: number } | null, autoMergeRequest?: { mergeMethod: PullRequestMergeMethod, enabledBy: { login: string } | null } | null, stack?: { id: string } | null, headRef: { id: string } | null, baseRef: { name: string, refUpdateRule?: { requiredApprovingReviewCount: number | null, requiredStatusCheckContexts: Array<string | null> | null, requiresCodeOwnerReviews: boolean, requiresConversationResolution: boolean, requiresLinearHistory: boolean, requiresSignatures: boolean, viewerCanPush: boolean } | null, rules?: { nodes: Array<{ type: RepositoryRuleType, parameters:
@@ -239,6 +239,9 @@ fragment PullRequestRow on PullRequest {
   closedAt
   pullState: state
   isDraft
+  author {
+    login
+  }
   repository {
     id
     nameWithOwner

@@ -1,0 +1,4 @@
+export * from './MentionsRow';
+export * from './NewIssueButton';
+export * from './ProjectFacts';
+export * from './WorkSegments';

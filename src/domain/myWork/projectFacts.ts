@@ -1,0 +1,34 @@
+import {daysBetween, type Day} from '../calendar';
+import type {Entry, FieldOption} from '../project';
+import {statusFieldOf, targetFieldOf} from '../project/fields';
+import {choiceIdOf, dateOf} from '../project/fieldValues';
+import {isSettled} from '../projectItem/attention';
+
+export function statusOf({item, project}: Entry): FieldOption | undefined {
+  const field = statusFieldOf(project);
+  const optionId = field && choiceIdOf(item.fieldValues[field.id]);
+  return field?.options.find(({id}) => id === optionId);
+}
+
+/** The item has a status that is newer than this copy of its project. */
+export const hasUnknownStatus = (entry: Entry): boolean =>
+  Boolean(entry.item.fieldValues[statusFieldOf(entry.project)?.id ?? '']) &&
+  !statusOf(entry);
+
+export interface Due {
+  day: Day;
+  /** Negative once overdue. */
+  daysLeft: number;
+}
+
+/** The earliest target date, over the projects in which the work is still to do. */
+export function dueOf(entries: Entry[], today: Day): Due | undefined {
+  const [day] = entries
+    .filter(entry => !isSettled(entry))
+    .flatMap(
+      ({item, project}) =>
+        dateOf(item.fieldValues[targetFieldOf(project)?.id ?? '']) ?? [],
+    )
+    .sort();
+  return day ? {day, daysLeft: daysBetween(today, day)} : undefined;
+}
