@@ -47,11 +47,16 @@ test('rows show their projects’ status and due date, blockers and authors', as
     );
   add('Trim the wick', {Status: 'Doing', Due: addDays(today(), 1)});
   add('Fill the tank', {Status: 'Done', Due: addDays(today(), -3)});
+  github.addIssue('mira/lamp', {
+    title: 'Light it',
+    assignees: ['mira'],
+    blockedBy: ['mira/lamp#1'],
+  });
   await app.signIn();
 
   await expect(row(page, 'Trim the wick')).toHaveText(/Doing.*Due tomorrow/);
   await expect(row(page, 'Fill the tank')).toHaveText(/Done$/);
-  await expect(row(page, 'Blocked').first()).toBeVisible();
+  await expect(row(page, 'Light it')).toContainText('Blocked');
   const assigned = page.getByRole('tab', {name: 'Assigned issues'});
   const count = Number.parseInt(await assigned.innerText(), 10);
 
@@ -64,9 +69,7 @@ test('rows show their projects’ status and due date, blockers and authors', as
   await app.relaunch();
   await expect(row(page, 'Trim the wick')).toHaveText(/Doing.*Due tomorrow/);
   await app.openTab('Review requests');
-  await expect(row(page, REQUESTED)).toContainText(
-    github.issue('orbit/api#91').author.login,
-  );
+  await expect(row(page, REQUESTED)).toContainText('jonas');
 });
 
 test('without project scope, rows, Mentions and a new issue all work', async ({

@@ -9,7 +9,12 @@ export function storedByRelease(github) {
   const text = readFileSync('__tests__/storage/released/1.0.0.json', 'utf8');
   const {githubUrl, userId, projectIds} = JSON.parse(text);
   const {grant} = issueSession(github);
+  const field = name =>
+    github.project('Orbit 2.0').fields.find(it => it.name === name);
   const replacements = [
+    ['PVTSSF_kwDO3b928622f84797', field('Priority').id],
+    ['PVTF_kwDO4b7af5bd2d1026', field('Estimate').id],
+    ['f75ad846', field('Status').options.find(it => it.name === 'Todo').id],
     [githubUrl, github.url],
     [encodeURIComponent(githubUrl), encodeURIComponent(github.url)],
     [userId, github.viewer.id],

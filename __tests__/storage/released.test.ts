@@ -23,6 +23,8 @@ const EVERYTHING = {
 };
 const NOTHING = {follows: [], views: []};
 
+const byId = list => [...list].sort((a, b) => a.id.localeCompare(b.id));
+
 async function updatedPhone() {
   const github = stopAfterTest(await startGitHub());
   const device = createDevice(github);
@@ -101,7 +103,7 @@ describe('what 1.0.0 stored opens whole', () => {
     await unsentTextOf(account).whenLoaded;
 
     expect(released(kind.name)).not.toEqual([]);
-    expect(kind.list(account)).toMatchObject(released(kind.name));
+    expect(byId(kind.list(account))).toMatchObject(byId(released(kind.name)));
   });
 
   test.each(['comment', 'review'])('unsent text: %s', async kind => {

@@ -106,7 +106,8 @@ export function SignInScreen() {
       <OfflineBanner hint="Signing in needs a connection" />
       <FormScrollView
         alwaysBounceVertical={false}
-        contentContainerClassName="grow p-6">
+        contentContainerClassName="grow"
+        contentClassName="grow p-6">
         <View className="w-full max-w-sm grow self-center">
           <View className={clsx('grow', !isWide && 'max-h-[72px]')} />
           <Mark size={56} />
