@@ -1,4 +1,4 @@
-import {MINUTE} from '../../dev/github/world/time';
+import {DAY, MINUTE} from '../../dev/github/world/time';
 import {expect, test} from '../support/browser';
 
 test('a partial list says so offline, a blocked one keeps its rows, and rows in view stay current', async ({
@@ -88,4 +88,29 @@ test('Followed says a block once and offers Retry, and a half-loaded project say
   github.organization('orbit').isIpRestricted = false;
   await app.button('Retry').click();
   await expect(notice).toBeHidden();
+});
+
+test('Overview stops counting an item as blocked, though its row is out of view', async ({
+  app,
+  github,
+}) => {
+  const project = github.earlier(DAY, () => github.addLargeProject(150));
+  const open = project.items
+    .filter(item => github.fieldValue(item, 'Status') !== 'Done')
+    .map(({content}) => content)
+    .filter(
+      ({__typename, state}) => __typename === 'Issue' && state === 'OPEN',
+    );
+  open.at(-1).blockedBy = [open[0]];
+  await app.signIn();
+  await app.openProject(project.title);
+  await expect(app.text('· 150 items')).toBeVisible();
+  await app.button('Overview').click();
+  await expect(app.button('1 Blocked')).toBeVisible();
+
+  open.at(-1).blockedBy = [];
+  await app.goOffline();
+  await app.goOnline();
+
+  await expect(app.button('0 Blocked')).toBeVisible();
 });

@@ -17,6 +17,7 @@ import {useProjectItems} from '../projectItem/sync/projectItems';
 import {useRecords} from '../records/recordStore';
 import {useWithCompanion, type LiveResource} from '../resource';
 import {useToday} from '../todayStore';
+import {useCurrentBlockers} from './useCurrentBlockers';
 
 /** Why figures are partial. `opening` lasts for one read of the cache or of GitHub. */
 export type Gap =
@@ -44,6 +45,7 @@ export function usePlanning(projectId: string): LiveResource<Planning> {
   const today = useToday(({day}) => day);
   const [project] = items.projects;
   const archived = archive.resource.data;
+  useCurrentBlockers(items.entries);
 
   // A resource shows while its records are still coming out of the cache.
   const isAllHeld = useRecords(({orders, items: held}) => {
