@@ -73,25 +73,48 @@ test('a deleted project shows until its rules are removed', async () => {
   expect((await mira.status()).problems).toEqual([]);
 });
 
-test('an organization’s restriction shows by name until it is lifted', async () => {
-  const {github, mira, turnAfter} = await setUpService();
-  const guild = github.addOrganization('guild', {
-    restrictedApps: ['automation'],
-  });
-  await mira.automate();
-  const hidden = mira.addIssue('Theirs', github.addRepository('guild/kiln'));
-  const own = mira.addIssue('Mine');
-  hidden.openPull();
-  own.openPull();
-  await turnAfter();
-  expect([hidden.status(), own.status()]).toEqual(['Todo', 'Started']);
-  expect((await mira.status()).problems).toMatchObject([
-    {kind: 'organization_restricted', organization: 'guild'},
-  ]);
+const RESTRICTED = {kind: 'organization_restricted', organization: 'guild'};
 
-  guild.restrictedApps = [];
+test.each([
+  [{restrictedApps: ['automation']}, RESTRICTED],
+  [{isIpRestricted: true}, {...RESTRICTED, byIpAllowList: true}],
+  [{samlRequired: true}, {kind: 'single_sign_on'}],
+])(
+  'an organization with %j shows until that is lifted',
+  async (policy, problem) => {
+    const {github, mira, turnAfter} = await setUpService();
+    const guild = Object.assign(github.addOrganization('guild'), policy);
+    await mira.automate();
+    const hidden = mira.addIssue('Theirs', github.addRepository('guild/kiln'));
+    const own = mira.addIssue('Mine');
+    hidden.openPull();
+    own.openPull();
+    await turnAfter();
+    expect([hidden.status(), own.status()]).toEqual(['Todo', 'Started']);
+    expect((await mira.status()).problems).toMatchObject([problem]);
+
+    Object.assign(guild, {
+      restrictedApps: [],
+      isIpRestricted: false,
+      samlRequired: false,
+    });
+    await turnAfter();
+    expect(hidden.status()).toBe('Started');
+    expect((await mira.status()).problems).toEqual([]);
+  },
+);
+
+test('an allow list that refuses the whole sweep shows too', async () => {
+  const {github, mira, turnAfter} = await setUpService();
+  await mira.automate();
+  github.fail('AutomationSweep', {
+    status: 403,
+    body: {message: 'The enterprise has an IP allow list enabled.'},
+  });
   await turnAfter();
-  expect(hidden.status()).toBe('Started');
+  expect((await mira.status()).problems).toMatchObject([{byIpAllowList: true}]);
+
+  await turnAfter();
   expect((await mira.status()).problems).toEqual([]);
 });
 

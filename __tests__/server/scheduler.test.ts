@@ -73,6 +73,38 @@ test('a user whom GitHub keeps waiting delays no other, and keeps their one turn
   );
 });
 
+test('a turn that stalled past its lease writes nothing over its successor’s move', async () => {
+  const {github, mira, turnAfter, writes} = await setUpService();
+  await mira.automate();
+  const task = mira.addIssue();
+  const pull = task.openPull();
+  const held = github.hold('AutomationItem');
+  const stalled = turnAfter();
+  await held.arrived;
+
+  github.merge(pull);
+  await turnAfter(LEASE_MS);
+  held.release();
+  await stalled;
+  expect(task.status()).toBe('Shipped');
+  expect(writes()).toHaveLength(1);
+});
+
+test('a renewal whose reply is lost asks the user to connect again, and keeps the rules', async () => {
+  const {github, mira, turnAfter} = await setUpService();
+  await mira.automate();
+  github.fail(RENEWAL, 'drop', {afterApplying: true});
+  await turnAfter(DAY);
+  await turnAfter();
+  expect((await mira.status()).problems).toEqual([{kind: 'grant_revoked'}]);
+
+  await mira.connect();
+  const task = mira.addIssue();
+  task.openPull();
+  await turnAfter();
+  expect(task.status()).toBe('Started');
+});
+
 test('24 slow renewals hold no connection, and fail no turn', async () => {
   const {github, service, people, logged, expectMoves} =
     await withSubscribers(24);

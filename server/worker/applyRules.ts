@@ -1,4 +1,4 @@
-import {and, desc, eq, notInArray} from 'drizzle-orm';
+import {and, desc, eq, notInArray, sql} from 'drizzle-orm';
 import {SetFieldValueDocument} from '../../src/api/github/projectItem/generated/itemChanges';
 import type {HandledEvent} from '../../src/domain/automation';
 import {isNoAccess, toFailure, type Failure} from '../../src/domain/failure';
@@ -6,16 +6,20 @@ import {inTransaction} from '../db/database';
 import {items, moves, rules, type TrackedItem} from '../db/schema';
 import {fetchMovableItem} from '../github/itemHistory';
 import {decide, type ActiveRule, type EventStamp} from './decide';
+import {isRestriction} from './restrictions';
 import type {Turn} from './types';
 
 const EVENTS_KEPT = 20;
 const PARTIAL_HISTORY_RETRY_MS = 5 * 60_000;
 
-const rowOf = ({userId, projectId, itemId}: TrackedItem) =>
+/** Matches nothing once another turn has handled an event, as when this one stalled past its lease. */
+const rowOf = (item: TrackedItem) =>
   and(
-    eq(items.userId, userId),
-    eq(items.projectId, projectId),
-    eq(items.itemId, itemId),
+    eq(items.userId, item.userId),
+    eq(items.projectId, item.projectId),
+    eq(items.itemId, item.itemId),
+    sql`${items.handledEvent} is not distinct from ${item.handledEvent}`,
+    sql`${items.handledAt} is not distinct from ${item.handledAt}`,
   );
 
 const update = (turn: Turn, item: TrackedItem, changes: Partial<TrackedItem>) =>
@@ -30,7 +34,7 @@ const handled = (cause?: EventStamp): Partial<TrackedItem> => ({
 /** Trying again would get the same answer. */
 const isFinal = (failure: Failure): boolean =>
   isNoAccess(failure) ||
-  ['appRestricted', 'singleSignOn', 'ipRestricted'].includes(failure.kind) ||
+  isRestriction(failure) ||
   (failure.kind === 'rejected' && failure.facts.path !== undefined);
 
 async function activeRules(turn: Turn, projectId: string) {

@@ -3,9 +3,7 @@ import {
   LARGEST_PAGE,
   mayBeTooLarge,
 } from '../../src/api/github/transport/paging';
-import type {AutomationProblem} from '../../src/domain/automation';
 import {isNoAccess, type Failure} from '../../src/domain/failure';
-import {lastOfEach} from '../../src/domain/lists';
 import {items, watches, type SweepProgress, type Watch} from '../db/schema';
 import {
   fetchSnapshots,
@@ -13,6 +11,7 @@ import {
   type ItemSnapshot,
 } from '../github/projects';
 import {WORKFLOW_GRACE_MS, wholeSecond} from './decide';
+import {isRestriction, withRestrictions} from './restrictions';
 import {statementsOf} from './statements';
 import type {Turn} from './types';
 
@@ -105,17 +104,6 @@ async function rereadOpenPulls(turn: Turn, watch: Watch) {
   }
 }
 
-function withRestrictions(known: AutomationProblem[], failures: Failure[]) {
-  const found = failures
-    .filter(({kind}) => kind === 'appRestricted' || kind === 'singleSignOn')
-    .map(({kind, facts}): AutomationProblem => ({
-      kind:
-        kind === 'appRestricted' ? 'organization_restricted' : 'single_sign_on',
-      organization: facts.organization,
-    }));
-  return lastOfEach([...known, ...found], one => one.kind + one.organization);
-}
-
 /** Reads one page, so that a sweep can stop anywhere and projects share the allowance. */
 export async function sweepNextPage(turn: Turn, watch: Watch): Promise<void> {
   const {db, now, sweepIntervalMs} = turn.context;
@@ -154,6 +142,9 @@ function changesAfterFailure(
   watch: Watch,
   now: number,
 ): Partial<Watch> {
+  if (isRestriction(cause)) {
+    return {sweep: null, problems: withRestrictions([], [cause])};
+  }
   if (isNoAccess(cause) || cause.kind === 'missingScope') {
     return {sweep: null, problems: [{kind: 'project_unavailable'}]};
   }

@@ -65,6 +65,7 @@ const status = v.object({
       projectId: v.optional(v.string()),
       event: v.optional(event),
       organization: v.optional(v.string()),
+      byIpAllowList: v.optional(v.boolean()),
     }),
   ),
 });

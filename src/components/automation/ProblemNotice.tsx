@@ -4,7 +4,15 @@ import {Notice} from '../common';
 function wordingOf({
   kind,
   organization = 'An organization',
+  byIpAllowList,
 }: AutomationProblem) {
+  if (byIpAllowList) {
+    return {
+      title: `${organization} allows only listed IP addresses`,
+      detail:
+        'Its pull requests move nothing until an owner adds the service’s address to the allow list.',
+    };
+  }
   switch (kind) {
     case 'project_unavailable':
       return {

@@ -5,7 +5,7 @@ import {
   type HandledEvent,
 } from '../../domain/automation';
 import {shortTimeAgo} from '../../domain/timeAgo';
-import {Card, Row, SectionLabel, useNow} from '../common';
+import {Card, Row, SectionLabel, Text, useNow} from '../common';
 import {EVENT_ICONS} from './labels';
 
 const OUTCOME_TEXT: Record<EventOutcome, (status: string) => string> = {
@@ -15,11 +15,10 @@ const OUTCOME_TEXT: Record<EventOutcome, (status: string) => string> = {
   item_closed: () => 'Left alone, as it is closed',
 };
 
-const describeEvent = (handled: HandledEvent, now: number) =>
+const describeEvent = (handled: HandledEvent) =>
   [
     OUTCOME_TEXT[handled.outcome](handled.statusName),
     `${handled.pull} ${PULL_EVENT_LABELS[handled.event].toLowerCase()}`,
-    shortTimeAgo(handled.appliedAt, now),
   ].join(' · ');
 
 export function RecentEvents({events}: {events: HandledEvent[]}) {
@@ -33,8 +32,11 @@ export function RecentEvents({events}: {events: HandledEvent[]}) {
             key={handled.id}
             icon={EVENT_ICONS[handled.event]}
             label={handled.itemTitle}
-            detail={describeEvent(handled, now)}
-          />
+            detail={describeEvent(handled)}>
+            <Text size="caption" tone="ink-faint">
+              {shortTimeAgo(handled.appliedAt, now)}
+            </Text>
+          </Row>
         ))}
         {events.length === 0 && (
           <Row

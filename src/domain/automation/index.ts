@@ -70,6 +70,8 @@ export interface AutomationProblem {
   projectId?: string;
   event?: PullEvent;
   organization?: string;
+  /** Not a kind of its own, which version 1.0.0 of the app would reject. */
+  byIpAllowList?: boolean;
 }
 
 export interface AutomationStatus {
