@@ -61,10 +61,20 @@ test.each([
   '<path d="M0 0L55"/>',
   '<path d="L0 0"/>',
   '<path d="M0 0X1 1"/>',
+  '<path d="M0 0L1e99 0"/>',
+  `<path d="M0 0H${'9'.repeat(40)}"/>`,
   '<polygon points="1 2 3"/>',
+  '<polygon points="1-2 3 4"/>',
+  '<text textLength="-5">passing</text>',
   '<rect width="auto" transform="scale("/>',
 ])('%s, which a device could not parse, loses those values', shape => {
   expect(attributesOf(shape)).toEqual({});
+});
+
+test('no space is left before a comma', () => {
+  expect(attributesOf('<path d="M0 0a8 8 0 1 , 0 0 16"/>')).toEqual({
+    d: 'M0 0a8 8 0 1, 0 0 16',
+  });
 });
 
 test('a clip cannot refer to itself', () => {

@@ -43,16 +43,17 @@ const MAX_SHAPES = 500;
 const camelCase = (name: string) =>
   name.replace(/-(\w)/g, (_, letter: string) => letter.toUpperCase());
 
+/** Android can't read a space between an arc's flag and a comma. */
+const tidied = (value: string) =>
+  value.replace(/\s+/g, ' ').replaceAll(' ,', ',').trim();
+
 function attributesOf({attributes}: Element, mayRefer: boolean) {
   const styles = (attributes.style ?? '')
     .split(';')
     .map(rule => rule.split(':'));
   return Object.fromEntries(
     [...Object.entries(attributes), ...styles]
-      .map(
-        ([name = '', value = '']) =>
-          [name.trim(), value.replace(/\s+/g, ' ').trim()] as const,
-      )
+      .map(([name = '', value = '']) => [name.trim(), tidied(value)] as const)
       .filter(
         ([name, value]) =>
           isSafeAttribute(name, value) &&

@@ -1,7 +1,9 @@
 import {colord} from 'colord';
 
-const NUMBER = String.raw`[-+]?(?:\d*\.\d+|\d+(?!\.))(?!\d)(?:[eE][-+]?\d+(?!\d))?`;
-const GAP = '(?: ?, ?| )?';
+/** One that fits a 32-bit float. */
+const NUMBER = String.raw`[-+]?(?:\d{0,9}\.\d+|\d{1,9}(?!\.))(?!\d)(?:[eE](?:-\d+|\+?0?\d)(?!\d))?`;
+const LENGTH = `${NUMBER}(?:px|pt|em|%)?`;
+const GAP = ',? ?';
 const NEXT = GAP + NUMBER;
 const FLAG = `${GAP}[01]`;
 
@@ -49,16 +51,18 @@ const isColour = (value: string) => isWord(value) || colord(value).isValid();
 
 const CHECKS: [names: string, isValid: (value: string) => boolean][] = [
   [
-    'x y x1 y1 x2 y2 cx cy dx dy r rx ry width height offset font-size stroke-width textLength',
-    matches(`${NUMBER}(?:px|pt|em|%)?`),
+    'x y x1 y1 x2 y2 cx cy dx dy r rx ry width height offset font-size stroke-width',
+    matches(LENGTH),
   ],
+  ['textLength', matches(`(?!-)${LENGTH}`)],
   ['opacity fill-opacity stroke-opacity stop-opacity', matches(NUMBER)],
   ['fill stroke', value => isColour(value) || isOwnReference(value)],
   ['stop-color', isColour],
   ['clip-path mask', isOwnReference],
   ['id', matches(String.raw`[\w.-]+`)],
   ['d', isPath],
-  ['points', value => isPath(`M${value}`)],
+  // react-native-svg drops the digit before a minus sign.
+  ['points', value => isPath(`M${value}`) && !/\d-/.test(value)],
   ['viewBox', matches(NUMBER + numbers(3))],
   ['transform gradientTransform', matches(`(?:(?:${TRANSFORM}) ?)+`)],
   ['gradientUnits', matches('userSpaceOnUse|objectBoundingBox')],
