@@ -1,5 +1,11 @@
-import {render, screen, waitFor} from '@testing-library/react-native';
-import {act, useState} from 'react';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import {useState} from 'react';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {create} from 'zustand';
 import {
@@ -8,7 +14,9 @@ import {
   Sheet,
   TextField,
 } from '../../src/components/common';
-import {INSETS} from '../support/native/phone';
+import {signedIn} from '../support/app';
+import {renderApp} from '../support/native/app';
+import {INSETS, press} from '../support/native/phone';
 
 // The preset's TextInput never writes to the native field.
 jest.unmock('react-native/Libraries/Components/TextInput/TextInput');
@@ -61,13 +69,15 @@ async function show(place, field, useText = useState) {
   );
 }
 
-const nativeField = () => screen.getByLabelText('Field').props;
+const nativeField = (label = 'Field') =>
+  screen.getAllByLabelText(label).find(({props}) => props.onChange).props;
 
-async function type(word) {
+async function type(word, label) {
+  const before = nativeField(label).text;
   for (let eventCount = 1; eventCount <= word.length; eventCount += 1) {
-    const text = word.slice(0, eventCount);
+    const text = before + word.slice(0, eventCount);
     await act(async () =>
-      nativeField().onChange({nativeEvent: {text, eventCount}}),
+      nativeField(label).onChange({nativeEvent: {text, eventCount}}),
     );
   }
 }
@@ -100,5 +110,58 @@ describe.each(Object.entries(PLACES))('%s', (_, place) => {
     await show(place, FIELDS['a text field'], useShortText);
     await type('bug');
     await waitFor(() => expect(written).toEqual(['bu']));
+  });
+});
+
+describe('the app’s own fields write nothing back', () => {
+  async function launch() {
+    global.IS_REACT_ACT_ENVIRONMENT = false;
+    const {app, device} = await signedIn();
+    app.stop();
+    await renderApp(device);
+  }
+  const open = async text => fireEvent.press(await screen.findByText(text));
+
+  async function typeIn(...labels) {
+    for (const label of labels) {
+      await waitFor(() => expect(nativeField(label).editable).not.toBe(false));
+      written.length = 0;
+      await type('bug', label);
+      expect([label, written]).toEqual([label, []]);
+      expect(nativeField(label).text).toMatch(/bug$/);
+    }
+  }
+
+  test('in Search and on a pull request', async () => {
+    await launch();
+    await press('Search');
+    await typeIn('Search or paste a link');
+    await press('Back');
+    await press(/Review requests/, 'tab');
+    await open('Paginate the audit log endpoint');
+    await typeIn('Add a comment');
+    await press(/^Files changed/);
+    await press(/^Line 2, added: import/);
+    await typeIn('Comment on this line');
+  });
+
+  test('in a project', async () => {
+    await launch();
+    await press('Projects', 'tab');
+    await open('Orbit 2.0');
+    await typeIn('Search items');
+    await press('Add');
+    await press('New draft');
+    await typeIn('Title', 'Description');
+  });
+
+  test('in a project’s settings', async () => {
+    await launch();
+    await press('Projects', 'tab');
+    await open('Orbit 2.0');
+    await press('Overview');
+    await press('Project settings');
+    await press('Add field');
+    await typeIn('Name');
   });
 });

@@ -58,6 +58,12 @@ body {
   visibility: hidden;
 }
 
+/* As on a device, text and fields in a row give way only if they ask to. */
+:where(#root [dir], input, textarea) {
+  max-width: 100%;
+  flex-shrink: 0;
+}
+
 /* As on a device, a field of several lines grows with its text. */
 textarea {
   field-sizing: content;

@@ -1,8 +1,10 @@
 import {startServiceStandIn} from '../../../dev/service/standIn';
 import {expect, test as base} from '../browser';
 import {addAwkwardNames} from './awkwardNames';
+import {FIELD_LEGS} from './fieldLegs';
+import {LEGS as SCREEN_LEGS} from './legs';
 
-export {LEGS} from './legs';
+export const LEGS = {...SCREEN_LEGS, ...FIELD_LEGS};
 
 function stepsOf(page, app, inspect) {
   const button = name => page.getByRole('button', {name}).first();
