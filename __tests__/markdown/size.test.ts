@@ -40,6 +40,14 @@ describe('a huge body', () => {
   });
 });
 
+test('cells span no further than a table’s first 50 columns, and none is lost', () => {
+  const row = '<tr><td colspan=50 rowspan=9999>a';
+  const [table] = read(`<table>${row.repeat(1_900)}`);
+  const [plain] = read(`<table><tr>${'<td>a'.repeat(51)}`);
+  expect(table.width).toBe(plain.width);
+  expect(textOf(table).match(/a/g)).toHaveLength(1_900);
+});
+
 test('list items too deep to indent keep a line each', () => {
   const body = Array.from({length: 11}, (_, n) => `${'  '.repeat(n)}- ${n}`);
   expect(shownText(body.join('\n'))).toMatch(/\n7\n8\n- 9\n- 10$/);

@@ -7,7 +7,9 @@ const CELL_PADDING = 24;
 const MIN_WIDTH = 48;
 const MAX_WIDTH = 220;
 const PICTURE_WIDTH = 140;
-const MAX_COLUMN_SPAN = 50;
+
+/** Spans end here, or each row could push the next ever further to the right. */
+const SPANNED_COLUMNS = 50;
 
 function widthOf(block: Block): number {
   if (block.type === 'gallery') {
@@ -37,7 +39,7 @@ interface Slot {
 }
 
 function placeCells(table: Element): Slot[][] {
-  const coveredUntilRow: number[] = [];
+  const coveredUntilRow = new Array<number>(SPANNED_COLUMNS).fill(0);
   return findElements(table.children, 'tr').map((row, rowIndex) => {
     const slots: Slot[] = [];
     let column = 0;
@@ -49,11 +51,12 @@ function placeCells(table: Element): Slot[][] {
       if (column > start) {
         slots.push({column: start, span: column - start});
       }
-      const span = Math.min(spanOf(cell.attributes.colspan), MAX_COLUMN_SPAN);
+      const {colspan, rowspan} = cell.attributes;
+      const room = Math.max(SPANNED_COLUMNS - column, 1);
+      const span = Math.min(spanOf(colspan), room);
       slots.push({cell, column, span});
-      for (const end = column + span; column < end; column++) {
-        coveredUntilRow[column] = rowIndex + spanOf(cell.attributes.rowspan);
-      }
+      coveredUntilRow.fill(rowIndex + spanOf(rowspan), column, column + span);
+      column += span;
     }
     return slots;
   });
