@@ -14,10 +14,10 @@ const PATIENCE_MS = 60 * 60_000;
 /** Jumps from timer to timer until the promise settles. */
 export async function finish(promise) {
   const deadline = Date.now() + PATIENCE_MS;
-  let isStampReliable = false;
-  Promise.allSettled([promise]).then(() => (isStampReliable = true));
+  let hasEnded = false;
+  Promise.allSettled([promise]).then(() => (hasEnded = true));
   await promisesSettled();
-  while (!isStampReliable) {
+  while (!hasEnded) {
     if (jest.getTimerCount() === 0 || Date.now() > deadline) {
       throw new Error('Something that was begun never ends.');
     }
