@@ -3,9 +3,24 @@ const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 const {withNativeWind} = require('nativewind/metro');
 const {readBuildSettings} = require('./scripts/buildSettings');
 
+// Metro's own list, and NativeWind's JSX runtime in place of React's.
+// Inlined, that would cost a call to `require` for every element drawn.
+const nonInlinedRequires = [
+  'react',
+  'react/jsx-dev-runtime',
+  'react/jsx-runtime',
+  'react-native',
+  'react-native-css-interop/jsx-runtime',
+];
+
 const config = mergeConfig(getDefaultConfig(__dirname), {
   // Babel inlines the settings, so a change to them must miss Metro's cache.
   cacheVersion: JSON.stringify(readBuildSettings()),
+  transformer: {
+    getTransformOptions: async () => ({
+      transform: {inlineRequires: true, nonInlinedRequires},
+    }),
+  },
 });
 
 module.exports = withNativeWind(config, {

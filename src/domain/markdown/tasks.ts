@@ -1,4 +1,4 @@
-import {diffArrays} from 'diff';
+import {diffArrays} from 'diff/lib/diff/array.js';
 import {isSameBody} from '../content/itemText';
 import {Failure} from '../failure';
 import {tokenize} from './dialect';

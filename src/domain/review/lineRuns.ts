@@ -1,4 +1,4 @@
-import {diffArrays} from 'diff';
+import {diffArrays} from 'diff/lib/diff/array.js';
 import {lineHighlighter, type CodeRun} from '../markdown/highlight';
 import {weakMemoize} from '../memo';
 import type {DiffLine} from './diff';

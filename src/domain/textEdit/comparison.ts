@@ -1,4 +1,5 @@
-import {diffLines, diffWordsWithSpace} from 'diff';
+import {diffLines} from 'diff/lib/diff/line.js';
+import {diffWordsWithSpace} from 'diff/lib/diff/word.js';
 import {trimBody} from '../conversation';
 
 /** Lines that both texts have, or that only one has. */
