@@ -15,7 +15,7 @@ import {entriesOf} from '../records/entries';
 import {recordsOf} from '../records/recordStore';
 import type {Account} from '../scope';
 
-/** A draft is born in its project. An issue has yet to be added. */
+/** A draft is created in its project. An issue has yet to be added. */
 export type Made = {issueId: string} | {draft: ItemRecords};
 
 const CLOCK_DRIFT_MS = 10 * 60_000;

@@ -4,13 +4,13 @@ export const FRESH_MS = 30_000;
 /** With the reads themselves, a change shows within two minutes. */
 export const REFRESH_MS = 115_000;
 /** The person's other tools draw on the same hourly points. */
-const BRAKING_POINTS = 2_000;
+const SLOWDOWN_POINTS = 2_000;
 const SOONEST_AFTER_LIMIT_MS = 5_000;
 const RESUME = {firstAfterMs: 2_500, againAfterMs: 1_000, tries: 10};
 
 /** Timed refreshes space out as the budget falls: half the points, twice the wait. */
 export const refreshInterval = (pointsLeft: number): number =>
-  REFRESH_MS * Math.max(1, BRAKING_POINTS / pointsLeft);
+  REFRESH_MS * Math.max(1, SLOWDOWN_POINTS / pointsLeft);
 
 /** When a failed load goes on by itself, if sooner than the next timed refresh. */
 export function retryDelay(

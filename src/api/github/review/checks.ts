@@ -30,7 +30,7 @@ const CONCLUSIONS: Record<CheckConclusionState, Check['state']> = {
   TIMED_OUT: 'failed',
 };
 
-/** Whoever runs a check chooses its address. */
+/** A check's address comes from a third party, so it is validated first. */
 const openable = (url: string | null) =>
   url && parseWebAddress(url) ? url : undefined;
 

@@ -39,7 +39,7 @@ const PROCESSING_MS: Record<Priority, number> = {
   visible: 54_000,
   background: 40_000,
 };
-// Time frees the allowance, and a read that waits may come on screen.
+// Waiting reads are checked again, since the allowance recovers and priorities change.
 const RECHECK_MS = 200;
 
 /** Keeps all reads together inside GitHub's secondary limits. */
