@@ -232,8 +232,8 @@ test('Followed moves each item in its own fields, keeps chosen ones, and reads o
   await roadmap.expectDates(SOW, 'Jan 16 – 22');
   expect(github.fieldValue(sowing, 'Due')).toBe('2031-01-22');
 
-  await app.button('Date fields').tap();
-  await find.choose('Start', 'Target date');
+  await app.button('Group and sort').tap();
+  await find.choose('Start field', 'Target date');
   await app.button('Done').tap();
   await roadmap.expectDates(FRAME, 'Jan 22');
 
@@ -249,6 +249,36 @@ test('Followed moves each item in its own fields, keeps chosen ones, and reads o
   await find.expectRows(FRAME);
   await roadmap.expectDates(FRAME, 'Jan 22');
   expect(barn.dates(FRAME)).toEqual(['2031-01-13', '2031-01-22']);
+});
+
+test('a saved view keeps its zoom and date fields, apart from the project’s', async ({
+  app,
+  find,
+  items,
+  roadmap,
+  barn,
+}) => {
+  await app.signIn();
+  await app.openProject(barn.project.title);
+  await app.openTab('Roadmap');
+  await roadmap.zoomTo('Quarter');
+  await find.saveView('Year');
+
+  await find.chip('All items').tap();
+  await roadmap.zoomTo('Month');
+  await items.arrange('Start field', 'Target date');
+  await roadmap.expectDates(FRAME, 'Jan 22');
+
+  await find.chip('Year').tap();
+  await app.relaunchInPlace();
+  await expect(app.button('Quarter')).toBeVisible();
+  await roadmap.expectDates(FRAME, 'Jan 13 – 22');
+  await items.arrange('Target field', 'Start date');
+  await roadmap.expectDates(FRAME, 'Jan 13');
+
+  await find.chip('All items').tap();
+  await expect(app.button('Month')).toBeVisible();
+  await roadmap.expectDates(FRAME, 'Jan 22');
 });
 
 test('a family of more than 50 is refused, and its parent can move alone', async ({

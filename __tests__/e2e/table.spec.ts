@@ -138,6 +138,7 @@ for (const [size, device, timezoneId] of [
       await app.openProject(PROJECT);
       await find.search('#412');
       await expect(table.cell(UPLOADS, 'Estimate')).toHaveText('6.5');
+      await expect(table.cell(UPLOADS, 'Estimate')).toBeDisabled();
     });
   });
 }
@@ -189,8 +190,10 @@ test('a view brings its layout and fields, and a saved view keeps a choice of it
   await app.relaunch();
   await app.openProject(PROJECT);
   await find.chip('Current sprint').tap();
-  await expect(items.column('Doing')).toContainText('Cost 1,200');
+  await expect(items.column('Doing')).toContainText('Estimate');
+  await expect(items.column('Doing')).not.toContainText('Cost');
   await find.chip('Reports').tap();
+  await expect(items.section('High')).toContainText('Cost 1,200');
   await expect(table.headers).toHaveText([
     'Title',
     'Assignees',
@@ -206,6 +209,8 @@ test('a view brings its layout and fields, and a saved view keeps a choice of it
   await page.setViewportSize(PHONE.viewport);
   await app.button('Save').tap();
   await expect(row).toContainText('Four reports');
+  await expect(find.chip('Reports')).toBeInViewport();
+  await expect(page.getByRole('tab', {name: 'List'})).toBeInViewport();
   expect(stored(github, 'Notes')).toBe('Four reports');
 });
 

@@ -1,3 +1,4 @@
+import {statusFieldOf} from '../../src/domain/project/fields';
 import {
   goneChoices,
   offersFor,
@@ -163,6 +164,17 @@ test('nothing finished is blocked or overdue, and nothing is overdue on its day'
   expect(run({flags: ['blocked', 'overdue']}, {entries}).found).toBe(
     'Late Stuck',
   );
+});
+
+test('overdue goes by the status that was chosen as done', () => {
+  const entries = ['Todo', 'Done'].map(Status =>
+    entry(workshop, Status, {values: {'Due date': '2027-03-09', Status}}),
+  );
+  const {id} = statusFieldOf(workshop).options.find(
+    ({name}) => name === 'Todo',
+  );
+  const doneChoices = {[workshop.id]: {optionId: id}};
+  expect(run('is:overdue', {entries, doneChoices}).found).toBe('Done');
 });
 
 test('a view of Followed doesn’t blame GitHub for a status that no followed project has', () => {

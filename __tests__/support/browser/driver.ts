@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import {expect} from '@playwright/test';
+import {endTouchSession} from './touchSession';
 
 /** What a person does to the app as a whole, rather than on one screen. */
 export function driveApp(page, github, url) {
@@ -42,6 +43,7 @@ export function driveApp(page, github, url) {
     /** Quits once the cache is written, and starts again. `page.reload()` is a kill. */
     async relaunchInPlace() {
       await cacheIdle();
+      await endTouchSession(page);
       await page.reload();
     },
 

@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import {touchSessionOf} from './touchSession';
 
 const escaped = text => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 
@@ -127,7 +128,7 @@ const mouseOf = ({mouse}) => ({
 
 /** Playwright's own touchscreen can only tap. */
 export async function fingerOf(page) {
-  const session = await page.context().newCDPSession(page);
+  const session = await touchSessionOf(page);
   const send = (type, ...touchPoints) =>
     session.send('Input.dispatchTouchEvent', {type, touchPoints});
   let at;

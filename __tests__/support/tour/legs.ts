@@ -71,7 +71,7 @@ export const LEGS = {
     await app.openProject('Roadmap');
     await app.openTab('Roadmap');
     await stop('Roadmap', 'Tablet split view');
-    await peek('Date fields');
+    await peek('Group and sort');
     await page.getByTestId('bar').first().press('Enter');
     await stop('Dates');
     await tap(/^Shift by/);

@@ -12,7 +12,6 @@ import BookMarked from 'lucide-react-native/icons/book-marked';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Calendar from 'lucide-react-native/icons/calendar';
-import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import ChartGantt from 'lucide-react-native/icons/chart-gantt';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Check from 'lucide-react-native/icons/check';
@@ -119,7 +118,6 @@ export const icons = {
   bookmark: Bookmark,
   'bookmark-plus': BookmarkPlus,
   calendar: Calendar,
-  'calendar-cog': CalendarCog,
   'chart-gantt': ChartGantt,
   'chart-line': ChartLine,
   check: Check,

@@ -9,7 +9,7 @@ import type {EntryLook} from './card/EntrySummary';
 export interface ItemControls {
   scopeKey: string;
   look: EntryLook;
-  weightFields: WeightFields;
+  sumFields: WeightFields;
   isSelecting: boolean;
   /** Why none of the screen's projects can be edited. */
   disabledReason?: DisabledReason;

@@ -10,7 +10,7 @@ import type {ItemControls} from './itemsContext';
 
 /** The modes of a screen of items, and the controls by which its rows enter them. */
 export function useScreenControls(view: ItemView) {
-  const {scope, projects, groups, weightFields} = view;
+  const {scope, projects, groups, sumFields} = view;
   const scopeKey = keyOf(scope);
   const showsProject = scope.kind === 'followed';
   const isCompact = useDisplay(({display}) => display.density === 'compact');
@@ -38,13 +38,13 @@ export function useScreenControls(view: ItemView) {
       scopeKey,
       isSelecting,
       disabledReason,
-      weightFields,
+      sumFields,
       look,
       offerMove: ({item}) => setMovingId(item.id),
       canAddTo: group => projectsTakingDrafts(projects, group).length > 0,
       startAdding: ({key}) => setAddingKey(key),
     }),
-    [scopeKey, isSelecting, disabledReason, look, projects, weightFields],
+    [scopeKey, isSelecting, disabledReason, look, projects, sumFields],
   );
 
   return {

@@ -10,6 +10,9 @@ import {plainName, sortedByName} from '../text';
 export const DoneChoiceSchema = v.object({optionId: v.optional(v.string())});
 export type DoneChoice = v.InferOutput<typeof DoneChoiceSchema>;
 
+/** By project id. */
+export type DoneChoices = Readonly<Record<string, DoneChoice | undefined>>;
+
 /** What a project's figures go by. */
 export interface Measure {
   /** Without one, each item counts 1. */

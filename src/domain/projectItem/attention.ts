@@ -1,34 +1,38 @@
 import type {Day} from '../calendar';
 import {isClosed} from '../content';
 import {weakMemoize} from '../memo';
-import {measureOf} from '../planning/figures';
+import {measureOf, progressOf, type DoneChoices} from '../planning/figures';
 import type {Entry, Project} from '../project';
 import {targetFieldOf} from '../project/fields';
-import {choiceIdOf, dateOf} from '../project/fieldValues';
+import {dateOf} from '../project/fieldValues';
 
-const idsIn = weakMemoize((project: Project) => {
-  const {statusField, doneOption} = measureOf(project);
-  return {
-    targetId: targetFieldOf(project)?.id ?? '',
-    statusId: statusField?.id ?? '',
-    doneId: doneOption?.id,
-  };
-});
+const NONE_CHOSEN: DoneChoices = {};
+
+const measurerFor = weakMemoize((choices: DoneChoices) =>
+  weakMemoize((project: Project) =>
+    measureOf(project, {done: choices[project.id]}),
+  ),
+);
+
+export const targetIdOf = weakMemoize(
+  (project: Project) => targetFieldOf(project)?.id ?? '',
+);
 
 /** Open, and waiting for another open issue. */
 export const isBlocked = ({content}: Pick<Entry, 'content'>): boolean =>
   content !== undefined && Boolean(content.blockedBy) && !isClosed(content);
 
-/** Closed, or in the status Done. */
-export function isSettled({item, content, project}: Entry): boolean {
-  const {statusId, doneId} = idsIn(project);
-  return (
-    (content !== undefined && isClosed(content)) ||
-    (doneId !== undefined && choiceIdOf(item.fieldValues[statusId]) === doneId)
-  );
+/** Closed, or in its project's done status. */
+export const isSettled = (entry: Entry, doneChoices = NONE_CHOSEN): boolean =>
+  progressOf(entry, measurerFor(doneChoices)(entry.project)) !== 'unfinished';
+
+export function isPastTarget({item, project}: Entry, today: Day): boolean {
+  const target = dateOf(item.fieldValues[targetIdOf(project)]);
+  return target !== undefined && target < today;
 }
 
-export function isOverdue(entry: Entry, today: Day): boolean {
-  const target = dateOf(entry.item.fieldValues[idsIn(entry.project).targetId]);
-  return target !== undefined && target < today && !isSettled(entry);
-}
+export const isOverdue = (
+  entry: Entry,
+  today: Day,
+  doneChoices?: DoneChoices,
+): boolean => isPastTarget(entry, today) && !isSettled(entry, doneChoices);

@@ -163,6 +163,24 @@ export const DateFieldChoiceSchema = v.object({
   target: NamedRefSchema,
 });
 
+export const ZOOMS = ['week', 'month', 'quarter'] as const;
+export type Zoom = (typeof ZOOMS)[number];
+
+/** The number field that groups add up. */
+const SumChoiceSchema = v.union([
+  v.object({by: v.literal('none')}),
+  ByFieldSchema,
+]);
+export type SumChoice = v.InferOutput<typeof SumChoiceSchema>;
+
+/** What GitHub's API doesn't tell of a view. */
+export const LocalSettingsSchema = v.object({
+  sum: v.optional(SumChoiceSchema),
+  dateFields: v.optional(DateFieldChoiceSchema),
+  zoom: v.optional(v.picklist(ZOOMS)),
+});
+export type LocalSettings = v.InferOutput<typeof LocalSettingsSchema>;
+
 export const LAYOUTS = ['list', 'board', 'table', 'roadmap'] as const;
 export type Layout = (typeof LAYOUTS)[number];
 
@@ -186,7 +204,7 @@ const ViewConfigSchema = v.object({
   sort: v.array(SortRuleSchema),
   swimlanes: v.optional(GroupingSchema),
   shownFields: v.optional(v.array(ShownFieldSchema)),
-  dateFields: v.optional(DateFieldChoiceSchema),
+  ...LocalSettingsSchema.entries,
 });
 export type ViewConfig = v.InferOutput<typeof ViewConfigSchema>;
 

@@ -57,16 +57,16 @@ const hasContent: Test = ({content}) => content !== undefined;
 
 function oneOf(
   isSet: Test,
-  tests: Record<string, (entry: Entry, today: Day) => boolean>,
+  tests: Record<string, (entry: Entry, context: QueryContext) => boolean>,
 ): Subject {
   const words = Object.keys(tests);
   const byKey = new Map(words.map(word => [qualifierOf(word), tests[word]]));
   return {
     takes: `${words.slice(0, -1).join(', ')} or ${words.at(-1)}`,
     isSet,
-    matching({text}, {today}) {
+    matching({text}, context) {
       const test = byKey.get(qualifierOf(text.replace('_', ' ')));
-      return test && (entry => test(entry, today));
+      return test && (entry => test(entry, context));
     },
     offer: () => words,
   };
@@ -136,7 +136,8 @@ export const CONTENT_SUBJECTS = new Map<string, Subject>(
       draft: ({item, content}) =>
         item.type === 'draft' || content?.state === 'draft',
       blocked: isBlocked,
-      overdue: isOverdue,
+      overdue: (entry, {today, doneChoices}) =>
+        isOverdue(entry, today, doneChoices),
     }),
     milestone: namedOnce(({milestone}) => milestone?.title),
     repo: namedOnce(({repository}) => repository?.nameWithOwner),

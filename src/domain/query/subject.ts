@@ -1,4 +1,5 @@
 import type {Day} from '../calendar';
+import type {DoneChoices} from '../planning/figures';
 import type {Entry, Project} from '../project';
 import {fold} from '../text';
 import type {Value} from './tokens';
@@ -12,6 +13,7 @@ export interface QueryContext {
   today: Day;
   /** The host's address, by which a pasted link is known. */
   webUrl: string;
+  doneChoices?: DoneChoices;
 }
 
 /** What a qualifier is about: a field, or a part of an issue or pull request. */

@@ -1,9 +1,7 @@
 import moment from 'moment';
 import {addDays, DAY_FORMAT, daysBetween, type Day} from '../calendar';
+import type {Zoom} from '../projectView/viewConfig';
 import type {Span} from './span';
-
-export const ZOOMS = ['week', 'month', 'quarter'] as const;
-export type Zoom = (typeof ZOOMS)[number];
 
 /** A phone shows about the period that a zoom is named for. */
 const SCALES = {

@@ -5,7 +5,7 @@ import {isInProgress, openPullsOf} from '../planning/inProgress';
 import {lastUpdateOf, type Entry} from '../project';
 import {targetFieldOf} from '../project/fields';
 import {dateOf} from '../project/fieldValues';
-import {isBlocked, isOverdue} from '../projectItem/attention';
+import {isBlocked, isPastTarget} from '../projectItem/attention';
 import {sortedByName} from '../text';
 import {changeOf, type Change} from './change';
 import {
@@ -57,7 +57,7 @@ function concernsOf(entry: Entry, today: Day, {waits}: History): Concern[] {
   const {item, content, project} = entry;
   const concerns: Concern[] = [];
   const target =
-    isOverdue(entry, today) &&
+    isPastTarget(entry, today) &&
     dateOf(item.fieldValues[targetFieldOf(project)?.id ?? '']);
   if (target) {
     concerns.push({kind: 'overdue', target});

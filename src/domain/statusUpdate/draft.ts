@@ -17,7 +17,7 @@ import {isInProgress} from '../planning/inProgress';
 import {isUnderWay, type Sprint} from '../planning/sprints';
 import type {Entry} from '../project';
 import {weightText} from '../project/weight';
-import {isBlocked, isOverdue} from '../projectItem/attention';
+import {isBlocked, isPastTarget} from '../projectItem/attention';
 import {countOf, withCommas} from '../text';
 import {UPDATE_STATUSES, type StatusUpdate, type UpdateText} from '.';
 
@@ -40,9 +40,9 @@ interface DraftList {
 
 function riskOf(entry: Entry, today: Day): string {
   if (isBlocked(entry)) {
-    return isOverdue(entry, today) ? 'Blocked and overdue' : 'Blocked';
+    return isPastTarget(entry, today) ? 'Blocked and overdue' : 'Blocked';
   }
-  return isOverdue(entry, today) ? 'Overdue' : '';
+  return isPastTarget(entry, today) ? 'Overdue' : '';
 }
 
 function finishedList({

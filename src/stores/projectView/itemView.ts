@@ -7,7 +7,9 @@ import {
 } from '../../domain/projectView/filtering';
 import {groupEntries, type Group} from '../../domain/projectView/grouping';
 import {sortEntries} from '../../domain/projectView/sorting';
+import {sumFieldsOf} from '../../domain/projectView/sums';
 import type {ViewScope, WindowSize} from '../../domain/projectView/viewConfig';
+import {useDoneChoices} from '../preferences/doneStatusStore';
 import {useWeightFields} from '../preferences/weightsStore';
 import {useAccount} from '../scope';
 import {useToday} from '../todayStore';
@@ -15,6 +17,7 @@ import {useDebouncedValue} from '../useDebouncedValue';
 import {useMatches, type Matches} from './matches';
 import {useArrangement, type Arrangement} from './useArrangement';
 import {useCurrentNames} from './useCurrentNames';
+import {useLocalSettings} from './useLocalSettings';
 import {useViewStates, viewStateIn, type ViewState} from './viewStateStore';
 
 /** A scope's items as they are shown: sorted, filtered and grouped. */
@@ -29,6 +32,7 @@ export interface ItemView extends Matches, Arrangement {
   /** The same entries by swimlane, on a board that has them. */
   lanes?: Group[];
   weightFields: WeightFields;
+  sumFields: WeightFields;
   matchCount: number;
   totalCount: number;
   isFiltered: boolean;
@@ -63,14 +67,27 @@ export function useItemView(
   });
   const today = useToday(({day}) => day);
   const {viewer, webUrl} = useAccount();
+  const doneChoices = useDoneChoices(({values}) => values);
 
   const weightFields = useWeightFields(projects);
+  const {sum} = useLocalSettings(scope);
+  const sumFields = useMemo(
+    () => sumFieldsOf(projects, weightFields, sum),
+    [projects, weightFields, sum],
+  );
   const arrangement = useArrangement(scope, state, projects, size);
   const {grouping, sort} = arrangement;
   const viewQuery = arrangement.githubView?.filter;
   const context = useMemo(
-    () => ({projects, viewer: viewer.login, today, webUrl, viewQuery}),
-    [projects, viewer.login, today, webUrl, viewQuery],
+    () => ({
+      projects,
+      viewer: viewer.login,
+      today,
+      webUrl,
+      viewQuery,
+      doneChoices,
+    }),
+    [projects, viewer.login, today, webUrl, viewQuery, doneChoices],
   );
 
   const entries = useMemo(
@@ -109,6 +126,7 @@ export function useItemView(
       groups,
       lanes,
       weightFields,
+      sumFields,
       matchCount: found.matches.length,
       totalCount: entries.length,
       isFiltered: Boolean(
@@ -128,6 +146,7 @@ export function useItemView(
     groups,
     lanes,
     weightFields,
+    sumFields,
     toggleGroup,
   ]);
 }

@@ -11,6 +11,7 @@ import type {Problem} from '../../domain/query/compile';
 import {anticipate, completeValue} from '../../domain/query/suggestions';
 import {searchableText} from '../../domain/query/words';
 import {useDisplay} from '../preferences/displayStore';
+import {useDoneChoices} from '../preferences/doneStatusStore';
 import {useAccount} from '../scope';
 import {useToday} from '../todayStore';
 import {useFilterAnswers, type FilterAnswers} from './filterAnswers';
@@ -25,9 +26,16 @@ export interface Matches extends Selection {
 export function useFilterContext(project: Project): FilterContext {
   const {viewer, webUrl} = useAccount();
   const today = useToday(({day}) => day);
+  const doneChoices = useDoneChoices(({values}) => values);
   return useMemo(
-    () => ({projects: [project], viewer: viewer.login, today, webUrl}),
-    [project, viewer.login, today, webUrl],
+    () => ({
+      projects: [project],
+      viewer: viewer.login,
+      today,
+      webUrl,
+      doneChoices,
+    }),
+    [project, viewer.login, today, webUrl, doneChoices],
   );
 }
 

@@ -1,42 +1,19 @@
-import * as v from 'valibot';
 import {
-  DateFieldChoiceSchema,
   scopeKey,
   type ViewScope,
+  type Zoom,
 } from '../../domain/projectView/viewConfig';
 import type {DateFieldChoice} from '../../domain/roadmap/dateFields';
-import {ZOOMS, type Zoom} from '../../domain/roadmap/timeline';
-import {layoutKey} from '../preferences/layoutsStore';
-import {defineAccountPreference} from '../preferences/preference';
-import {useViewStates, viewStateIn} from '../projectView/viewStateStore';
+import {useLocalSettings} from '../projectView/useLocalSettings';
 import {defineAccountStore} from '../scope';
 
-/** By `layoutKey`: what GitHub's API doesn't tell of a roadmap, as last chosen here. */
-export const useRoadmapChoices = defineAccountPreference({
-  name: 'roadmaps',
-  schema: v.object({
-    zoom: v.optional(v.picklist(ZOOMS)),
-    dateFields: v.optional(DateFieldChoiceSchema),
-  }),
-});
-
-/** The zoom and date fields of the view that a scope shows. A saved view brings its own fields. */
 export function useRoadmapSettings(scope: ViewScope) {
-  const key = useViewStates(all =>
-    layoutKey(scope, viewStateIn(all, scope).githubViewId),
-  );
-  const ofView = useViewStates(all => viewStateIn(all, scope).dateFields);
-  const update = useViewStates(all => all.update);
-  const chosen = useRoadmapChoices(({values}) => values[key]);
-  const save = useRoadmapChoices(state => state.save);
+  const {zoom = 'month', dateFields, choose} = useLocalSettings(scope);
   return {
-    zoom: chosen?.zoom ?? 'month',
-    dateFields: ofView ?? chosen?.dateFields,
-    chooseZoom: (zoom: Zoom) => save(key, {...chosen, zoom}),
-    chooseDateFields(dateFields: DateFieldChoice) {
-      update(scope, {dateFields});
-      return save(key, {...chosen, dateFields});
-    },
+    zoom,
+    dateFields,
+    chooseZoom: (chosen: Zoom) => choose({zoom: chosen}),
+    chooseDateFields: (chosen: DateFieldChoice) => choose({dateFields: chosen}),
   };
 }
 

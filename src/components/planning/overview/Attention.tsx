@@ -2,7 +2,7 @@ import {useMemo, useState} from 'react';
 import {View} from 'react-native';
 import type {Day} from '../../../domain/calendar';
 import type {Entry} from '../../../domain/project';
-import {isBlocked, isOverdue} from '../../../domain/projectItem/attention';
+import {isBlocked, isPastTarget} from '../../../domain/projectItem/attention';
 import {countOf, withCommas} from '../../../domain/text';
 import type {Planning} from '../../../stores/planning/usePlanning';
 import {Pressable, Text} from '../../common';
@@ -12,7 +12,7 @@ const tilesOf = (unfinished: Entry[], today: Day) => [
   {label: 'Blocked', data: unfinished.filter(isBlocked), isAlarming: true},
   {
     label: 'Overdue',
-    data: unfinished.filter(entry => isOverdue(entry, today)),
+    data: unfinished.filter(entry => isPastTarget(entry, today)),
     isAlarming: true,
   },
   {

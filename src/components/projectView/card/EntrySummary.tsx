@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {titleOf, type Entry, type Project} from '../../../domain/project';
 import {titleAmong} from '../../../domain/project/duplicateNames';
+import {useDoneChoices} from '../../../stores/preferences/doneStatusStore';
 import type {ViewFields} from '../../../stores/projectView/useViewFields';
 import {useToday} from '../../../stores/todayStore';
 import {Avatars, Badge, Fact, Spinner, Text} from '../../common';
@@ -37,6 +38,7 @@ export const EntrySummary = memo(function Summary({
   ...shown
 }: EntrySummaryProps) {
   const today = useToday(state => state.day);
+  const doneChoices = useDoneChoices(({values}) => values);
   const {item, content, project} = entry;
   const spinner = isPending && <Spinner label="Saving" tone="brand-ink" />;
   const projectTag = showsProject && (
@@ -71,7 +73,7 @@ export const EntrySummary = memo(function Summary({
   const assignees = shown.fields.some(({by}) => by === 'assignee')
     ? content.assignees
     : [];
-  const facts = factsOf(entry, shown, today).filter(
+  const facts = factsOf(entry, shown, today, doneChoices).filter(
     ({tone}) => !alertsOnly || tone === 'bad',
   );
   const showsReview = !isCompact && hasPullRequestFacts(content);

@@ -1,18 +1,14 @@
 import {shortDay, type Day} from '../../../domain/calendar';
+import type {DoneChoices} from '../../../domain/planning/figures';
 import type {Entry} from '../../../domain/project';
-import {isBlocked} from '../../../domain/projectItem/attention';
+import {isBlocked, isOverdue} from '../../../domain/projectItem/attention';
 import {projectFieldOf} from '../../../domain/projectView/shownFields';
 import type {ShownField} from '../../../domain/projectView/viewConfig';
 import {nameKey} from '../../../domain/text';
 import type {ViewFields} from '../../../stores/projectView/useViewFields';
 import type {FactProps} from '../../common';
 import {BLOCKED} from '../../content/list';
-import {
-  shownValueOf,
-  targetIdOf,
-  type ShownValue,
-  type Tag,
-} from './shownValue';
+import {shownValueOf, type ShownValue, type Tag} from './shownValue';
 
 /** Without an icon it is drawn as a badge. */
 export type EntryFact = Tag & Partial<FactProps>;
@@ -28,10 +24,10 @@ export const firstTags = (tags: Tag[], max: number): Tag[] =>
 function fieldFact(
   {project}: Entry,
   shown: ShownField,
-  {text, isOverdue}: ShownValue,
+  {text, isTargetDate}: ShownValue,
   today: Day,
 ): EntryFact {
-  const {id, name, type} = projectFieldOf(shown, project) ?? {};
+  const {name, type} = projectFieldOf(shown, project) ?? {};
   if (type === 'number') {
     return {label: `${name} ${text}`};
   }
@@ -39,12 +35,7 @@ function fieldFact(
     return {icon: type === 'iteration' ? 'repeat' : 'file-text', label: text};
   }
   const day = shortDay(text, today);
-  return isOverdue
-    ? {icon: 'calendar', label: `${day} · overdue`, tone: 'bad'}
-    : {
-        icon: 'calendar',
-        label: id === targetIdOf(project) ? day : `${name} ${day}`,
-      };
+  return {icon: 'calendar', label: isTargetDate ? day : `${name} ${day}`};
 }
 
 function factOf(
@@ -90,9 +81,14 @@ export function factsOf(
   entry: Entry,
   {fields, omittedLabels}: ViewFields,
   today: Day,
+  doneChoices?: DoneChoices,
 ): EntryFact[] {
-  const facts = fields.flatMap(shown => {
-    const value = shownValueOf(entry, shown, today);
+  const facts = fields.flatMap<EntryFact>(shown => {
+    const value = shownValueOf(entry, shown);
+    if (value.isTargetDate && isOverdue(entry, today, doneChoices)) {
+      const label = `${shortDay(value.text, today)} · overdue`;
+      return {icon: 'calendar', label, tone: 'bad'};
+    }
     const tags =
       shown.by === 'label'
         ? value.tags?.filter(

@@ -1,15 +1,12 @@
-import {dayOf, type Day} from '../../../domain/calendar';
+import {dayOf} from '../../../domain/calendar';
 import type {Content} from '../../../domain/content';
-import {weakMemoize} from '../../../domain/memo';
 import {
   lastUpdateOf,
   type Entry,
   type OptionColor,
-  type Project,
 } from '../../../domain/project';
-import {targetFieldOf} from '../../../domain/project/fields';
 import {chosenOptions, valueText} from '../../../domain/project/fieldValues';
-import {isOverdue} from '../../../domain/projectItem/attention';
+import {targetIdOf} from '../../../domain/projectItem/attention';
 import {CONTENT_TITLES} from '../../../domain/projectView/grouping';
 import {projectFieldOf} from '../../../domain/projectView/shownFields';
 import type {ShownField} from '../../../domain/projectView/viewConfig';
@@ -26,15 +23,11 @@ export interface ShownValue {
   /** Empty where it holds nothing. */
   text: string;
   tags?: Tag[];
-  isOverdue?: boolean;
+  isTargetDate?: boolean;
 }
 
 const MAX_PULL_REQUESTS = 2;
 const NO_VALUE: ShownValue = {text: ''};
-
-export const targetIdOf = weakMemoize(
-  (project: Project) => targetFieldOf(project)?.id ?? '',
-);
 
 const tagged = (tags: Tag[]): ShownValue => ({
   text: tags.map(({label}) => label).join(', '),
@@ -51,7 +44,7 @@ function pullRequestsText({
     : linkedPullRequests.map(({number}) => `#${number}`).join(', ');
 }
 
-function fieldValueOf(entry: Entry, shown: ShownField, today: Day): ShownValue {
+function fieldValueOf(entry: Entry, shown: ShownField): ShownValue {
   const {item, project} = entry;
   const field = projectFieldOf(shown, project);
   const value = field && item.fieldValues[field.id];
@@ -68,18 +61,14 @@ function fieldValueOf(entry: Entry, shown: ShownField, today: Day): ShownValue {
   }
   return {
     text: valueText(field, value),
-    isOverdue: field.id === targetIdOf(project) && isOverdue(entry, today),
+    isTargetDate: field.id === targetIdOf(project),
   };
 }
 
-export function shownValueOf(
-  entry: Entry,
-  shown: ShownField,
-  today: Day,
-): ShownValue {
+export function shownValueOf(entry: Entry, shown: ShownField): ShownValue {
   const {content} = entry;
   if (shown.by === 'field') {
-    return fieldValueOf(entry, shown, today);
+    return fieldValueOf(entry, shown);
   }
   if (shown.by === 'updated') {
     return {text: dayOf(lastUpdateOf(entry))};

@@ -25,7 +25,6 @@ interface ChoiceChipsProps {
   label: string;
   choices: ChipChoice[];
   peek?: number;
-  leading?: ReactNode;
   trailing?: ReactNode;
 }
 
@@ -34,7 +33,6 @@ export function ChoiceChips({
   label,
   choices,
   peek = PEEK,
-  leading,
   trailing,
 }: ChoiceChipsProps) {
   const row = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -54,7 +52,6 @@ export function ChoiceChips({
   return (
     <View onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
       <ChipRow ref={row} label={label}>
-        {leading}
         {choices.map(({id, ...chip}) => (
           <View
             key={id}

@@ -35,27 +35,30 @@ function CurrentBadge({iteration}: {iteration: Iteration}) {
   const today = useToday(state => state.day);
   const isCurrent =
     iteration.startDate <= today && today <= lastDayOf(iteration);
-  return isCurrent ? <Badge label="Current" tone="brand-ink" /> : null;
+  return isCurrent ? (
+    <View className="shrink-0">
+      <Badge label="Current" tone="brand-ink" />
+    </View>
+  ) : null;
 }
 
-/** "Estimate 13", or nothing where the items have no weight field. */
+/** "Estimate 13", or nothing where no field is summed. */
 export function useSumText({entries}: Group): string {
-  const {weightFields} = useItemControls();
+  const {sumFields} = useItemControls();
   return useMemo(
     () =>
-      sumsOf(entries, weightFields)
+      sumsOf(entries, sumFields)
         .map(({name, total}) => `${name} ${weightText(total)}`)
         .join(' · '),
-    [entries, weightFields],
+    [entries, sumFields],
   );
 }
 
 /** A group's name, with its count and sum. */
 export function GroupTitle({group}: GroupProps) {
-  const {title, color, isUnset, iteration, entries, grouping} = group;
+  const {title, color, isUnset, iteration, entries, grouping, example} = group;
   const sum = useSumText(group);
-  const people =
-    grouping.by === 'assignee' && !isUnset && entries[0]?.content?.assignees;
+  const people = grouping.by === 'assignee' && example?.assignees;
   return (
     <View className="shrink flex-row items-center gap-2">
       {(color || isUnset) && <OptionDot color={color} />}

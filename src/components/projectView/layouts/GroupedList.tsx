@@ -4,10 +4,18 @@ import {
   type FlashListRef,
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
-import {memo, useCallback, useMemo, useRef, type ReactElement} from 'react';
+import {
+  cloneElement,
+  memo,
+  useCallback,
+  useMemo,
+  useRef,
+  type ReactElement,
+} from 'react';
+import {View} from 'react-native';
 import type {Group} from '../../../domain/projectView/grouping';
 import {useIsWide} from '../../../theme';
-import {EmptyState} from '../../common';
+import {EmptyState, Spinner} from '../../common';
 import {CLEAR_OF_BUTTON, PAGE_LIST} from '../../layout';
 import {GroupHeader} from './GroupHeader';
 import {listModelOf, type EntryRow, type ListRow} from './rowModel';
@@ -27,6 +35,13 @@ const NO_ITEMS = (
   />
 );
 
+const SPINNER = (
+  <View className="mt-3 self-center rounded-full border border-line bg-card p-2">
+    <Spinner label="Refreshing" tone="brand-ink" />
+  </View>
+);
+const ABOVE_THE_LIST = {progressViewOffset: -200};
+
 const keyOf = (row: ListRow) => row.key;
 const typeOf = (row: ListRow) => row.type;
 
@@ -38,7 +53,8 @@ interface GroupedListProps extends ItemLayoutProps {
   renderEntry(row: EntryRow): ReactElement;
   /** Places a group's header or the empty state within the list's width. */
   renderFrame(content: ReactElement): ReactElement;
-  hasBands?: boolean;
+  /** It is wider than the window, and its headers are bands. */
+  scrollsSideways?: boolean;
   drawDistance?: number;
 }
 
@@ -50,7 +66,7 @@ const Rows = memo(function GroupedRows({
   isComplete,
   renderEntry,
   renderFrame,
-  hasBands,
+  scrollsSideways,
   drawDistance,
 }: GroupedListProps) {
   const {collapsed, toggleGroup} = view;
@@ -76,12 +92,12 @@ const Rows = memo(function GroupedRows({
             <GroupHeader
               group={row.group}
               isCollapsed={row.isCollapsed}
-              isBand={hasBands}
+              isBand={scrollsSideways}
               onToggle={toggle}
             />,
           );
     },
-    [togglerOf, renderEntry, renderFrame, hasBands],
+    [togglerOf, renderEntry, renderFrame, scrollsSideways],
   );
 
   return (
@@ -114,10 +130,30 @@ export function GroupedList({
   ...props
 }: GroupedListProps) {
   const turn = useStaggeredRender(props.view.state, 2);
+  const {refreshControl, scrollsSideways, renderFrame} = props;
+  // The platform centres its spinner on the list's whole width, often out of sight.
+  const pull = useMemo(
+    () =>
+      refreshControl && scrollsSideways
+        ? cloneElement(refreshControl, ABOVE_THE_LIST)
+        : refreshControl,
+    [refreshControl, scrollsSideways],
+  );
   return (
-    // Moving the tab bar resets a list's scroll position without telling it.
-    <Deferred key={String(useIsWide())} isDue={turn > 0}>
-      <Rows {...props} drawDistance={turn === 1 ? 0 : drawDistance} />
-    </Deferred>
+    <View className="flex-1">
+      {/* Moving the tab bar resets a list's scroll position without telling it. */}
+      <Deferred key={String(useIsWide())} isDue={turn > 0}>
+        <Rows
+          {...props}
+          refreshControl={pull}
+          drawDistance={turn === 1 ? 0 : drawDistance}
+        />
+      </Deferred>
+      {scrollsSideways && pull?.props.refreshing && (
+        <View className="pointer-events-none absolute">
+          {renderFrame(SPINNER)}
+        </View>
+      )}
+    </View>
   );
 }

@@ -25,7 +25,7 @@ export interface LayoutParts {
   icon: IconName;
   Items: ComponentType<LayoutProps>;
   /** The layout's own controls, which stand beside the switch. */
-  Controls?: ComponentType<{view: ItemView}>;
+  Controls?: ComponentType<{view: ItemView; showsLabels: boolean}>;
   /** Shown while nothing has loaded. Rows, unless given. */
   skeleton?: ReactElement;
   /** The layout draws quick add itself. Otherwise it is the frame's bottom bar. */

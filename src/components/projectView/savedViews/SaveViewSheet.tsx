@@ -3,8 +3,8 @@ import {summarizeView} from '../../../domain/projectView/summary';
 import {viewConfigOf} from '../../../domain/projectView/viewConfig';
 import {useSavedViews} from '../../../stores/preferences/savedViewsStore';
 import type {ItemView} from '../../../stores/projectView/itemView';
+import {useLocalSettings} from '../../../stores/projectView/useLocalSettings';
 import {useViewStates} from '../../../stores/projectView/viewStateStore';
-import {useRoadmapSettings} from '../../../stores/roadmap/roadmapSettings';
 import {useToasts} from '../../../stores/toastStore';
 import {ViewNameSheet} from './ViewNameSheet';
 
@@ -18,7 +18,7 @@ export function SaveViewSheet({
   const {scope, layoutBySize, grouping, swimlanes, sort, shownFields, context} =
     view;
   const {filter, savedViewId} = view.state;
-  const {dateFields} = useRoadmapSettings(scope);
+  const {sum, dateFields, zoom} = useLocalSettings(scope);
   const showToast = useToasts(state => state.show);
   const showSavedView = useViewStates(state => state.showSavedView);
   const name = useSavedViews(
@@ -31,7 +31,9 @@ export function SaveViewSheet({
     swimlanes,
     sort,
     shownFields,
+    sum,
     dateFields,
+    zoom,
     filter: filterToSave(filter, {...context, entries: view.entries}),
   });
   const draft = {...config, name, scope};

@@ -14,6 +14,7 @@ import {usePrecompute} from '../../../stores/projectView/usePrecompute';
 import {useViewStates} from '../../../stores/projectView/viewStateStore';
 import {Button, Card, Segmented, Sheet} from '../../common';
 import {ArrangementRow} from './ArrangementRow';
+import {DateFieldRows} from './DateFieldRows';
 import {FieldsRow, SumRow} from './FieldRows';
 
 const DIRECTIONS = [
@@ -92,6 +93,7 @@ export function ArrangeSheet({
             onPress={() => update(scope, {shownFields: undefined})}
           />
         )}
+        {view.layout === 'roadmap' && <DateFieldRows view={view} />}
       </View>
     </Sheet>
   );

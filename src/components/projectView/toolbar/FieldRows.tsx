@@ -1,13 +1,14 @@
 import {useState} from 'react';
 import {numberFieldsOf} from '../../../domain/project/weight';
-import {arrangementKey, byField} from '../../../domain/projectView/arrangement';
-import {fieldLabel, fieldsFor} from '../../../domain/projectView/shownFields';
 import {
-  isReferredTo,
-  type Grouping,
-} from '../../../domain/projectView/viewConfig';
-import {useWeightChoices} from '../../../stores/preferences/weightsStore';
+  arrangementKey,
+  asNamedNow,
+  byField,
+} from '../../../domain/projectView/arrangement';
+import {fieldLabel, fieldsFor} from '../../../domain/projectView/shownFields';
+import type {SumChoice} from '../../../domain/projectView/viewConfig';
 import type {ItemView} from '../../../stores/projectView/itemView';
+import {useLocalSettings} from '../../../stores/projectView/useLocalSettings';
 import {useViewFields} from '../../../stores/projectView/useViewFields';
 import {useViewStates} from '../../../stores/projectView/viewStateStore';
 import {Picker, Row} from '../../common';
@@ -53,35 +54,18 @@ export function FieldsRow({view}: {view: ItemView}) {
   );
 }
 
-/** Chooses the weight of each project that has the field. */
-export function SumRow({
-  view: {scope, projects, weightFields},
-}: {
-  view: ItemView;
-}) {
-  const save = useWeightChoices(state => state.save);
+export function SumRow({view: {scope, projects, sumFields}}: {view: ItemView}) {
+  const {sum, choose} = useLocalSettings(scope);
   const [summed = NO_SUM] = byField(
-    Object.values(weightFields).flatMap(field => field ?? []),
+    Object.values(sumFields).flatMap(field => field ?? []),
     scope,
   );
-
-  function choose(way: Grouping) {
-    for (const project of projects) {
-      const field = numberFieldsOf(project).find(
-        it => way.by === 'field' && isReferredTo(way.field, it),
-      );
-      if (field || way.by === 'none') {
-        save(project.id, {fieldId: field?.id});
-      }
-    }
-  }
-
   return (
-    <ArrangementRow<Grouping>
+    <ArrangementRow<SumChoice>
       label="Sum"
       ways={[...byField(projects.flatMap(numberFieldsOf), scope), NO_SUM]}
-      value={summed}
-      onChange={choose}
+      value={(sum && asNamedNow(sum, projects)) ?? summed}
+      onChange={chosen => choose({sum: chosen})}
     />
   );
 }

@@ -27,7 +27,10 @@ export function LayoutSwitch({view}: {view: ItemView}) {
   }
 
   return (
-    <View role="tablist" aria-label="Layout" className="flex-row px-px">
+    <View
+      role="tablist"
+      aria-label="Layout"
+      className="mr-[3px] flex-row px-px">
       <View className="absolute inset-x-0 inset-y-[3px] rounded-md border border-line bg-panel" />
       {LAYOUTS.filter(layout => hasBoard || layout !== 'board').map(layout => {
         const isChosen = layout === view.layout;

@@ -1,13 +1,38 @@
-import {useMemo} from 'react';
-import {View} from 'react-native';
+import {useMemo, useState} from 'react';
+import {useWindowDimensions, View} from 'react-native';
 import {suggest} from '../../../domain/query/suggestions';
 import type {ItemView} from '../../../stores/projectView/itemView';
-import {useIsCramped} from '../../common';
+import {IconButton, useIsCramped} from '../../common';
+import {useScreenWidth} from '../../layout';
+import {ChoiceChips} from '../filter/ChoiceChips';
 import {FilterChips} from '../filter/FilterChips';
 import {Suggestions} from '../filter/Suggestions';
 import {LAYOUT_PARTS} from '../layouts';
-import {ViewChips} from './ViewChips';
+import {ArrangeSheet} from './ArrangeSheet';
+import {LayoutSwitch} from './LayoutSwitch';
+import {useViewChoices} from './useViewChoices';
 import {ViewNotices} from './ViewNotices';
+
+/** In less room, the views get a line of their own. */
+const ONE_LINE_WIDTH = 640;
+/** The width from which "Group and sort" can be spelled out beside the switch. */
+const LABELLED_WIDTH = 375;
+
+/** Suggestions take the place of the views, so that the list stays where it is. */
+function Chips({view}: {view: ItemView}) {
+  const {scope, context, entries} = view;
+  const {isTyping, filter} = view.state;
+  const choices = useViewChoices(view);
+  const suggestions = useMemo(
+    () => (isTyping ? suggest(filter.query, {...context, entries}) : []),
+    [isTyping, filter.query, context, entries],
+  );
+  return suggestions.length > 0 ? (
+    <Suggestions scope={scope} suggestions={suggestions} />
+  ) : (
+    <ChoiceChips label="Views" choices={choices} />
+  );
+}
 
 interface ViewBarProps {
   view: ItemView;
@@ -17,35 +42,46 @@ interface ViewBarProps {
 
 /** Everything between the toolbar and the items. */
 export function ViewBar({view, isLoading}: ViewBarProps) {
-  const {scope, context, entries} = view;
-  const {isTyping, filter} = view.state;
   const {Controls} = LAYOUT_PARTS[view.layout];
-  const suggestions = useMemo(
-    () => (isTyping ? suggest(filter.query, {...context, entries}) : []),
-    [isTyping, filter.query, context, entries],
-  );
+  const width = useScreenWidth();
+  const {fontScale} = useWindowDimensions();
+  const isOneLine = width >= ONE_LINE_WIDTH;
+  const [isArranging, setIsArranging] = useState(false);
 
-  // Suggestions take the place of the views, so that the list stays where it is.
   return (
     <View>
       <View className={useIsCramped() ? 'hidden' : 'flex'}>
-        <View className="flex-row flex-wrap items-center justify-end">
-          <View className="max-w-full grow basis-[420px]">
-            {suggestions.length > 0 ? (
-              <Suggestions scope={scope} suggestions={suggestions} />
-            ) : (
-              <ViewChips view={view} />
-            )}
-          </View>
+        {!isOneLine && <Chips view={view} />}
+        <View className="flex-row flex-wrap items-center gap-x-0.5 pl-4 pr-[13px]">
+          <LayoutSwitch view={view} />
+          <IconButton
+            icon="sliders-horizontal"
+            label="Group and sort"
+            showLabel={
+              !isOneLine && !Controls && width >= LABELLED_WIDTH * fontScale
+            }
+            active={view.sort.length > 0}
+            onPress={() => setIsArranging(true)}
+          />
+          {isOneLine && (
+            <View className="flex-1 overflow-hidden">
+              <View className="-ml-3">
+                <Chips view={view} />
+              </View>
+            </View>
+          )}
           {Controls && (
-            <View className="flex-row items-center gap-0.5 pr-[13px]">
-              <Controls view={view} />
+            <View className="ml-auto flex-row gap-0.5">
+              <Controls view={view} showsLabels={isOneLine} />
             </View>
           )}
         </View>
         <FilterChips view={view} />
       </View>
       <ViewNotices view={view} isLoading={isLoading} />
+      {isArranging && (
+        <ArrangeSheet view={view} onClose={() => setIsArranging(false)} />
+      )}
     </View>
   );
 }

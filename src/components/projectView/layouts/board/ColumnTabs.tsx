@@ -3,7 +3,35 @@ import {useEffect, useRef} from 'react';
 import {FlatList, View} from 'react-native';
 import type {Group} from '../../../../domain/projectView/grouping';
 import {Pressable} from '../../../common';
-import {GroupAction, GroupTitle, spokenTitleOf} from '../GroupHeader';
+import {
+  GroupAction,
+  GroupTitle,
+  spokenTitleOf,
+  useSumText,
+} from '../GroupHeader';
+
+interface ColumnTabProps {
+  group: Group;
+  isShown: boolean;
+  onPress(): void;
+}
+
+function ColumnTab({group, isShown, onPress}: ColumnTabProps) {
+  return (
+    <Pressable
+      role="tab"
+      aria-label={spokenTitleOf(group)}
+      aria-selected={isShown}
+      accessibilityHint={useSumText(group)}
+      onPress={onPress}
+      className={clsx(
+        'mx-2 min-h-11 max-w-64 flex-row border-b-2 px-0.5 active:opacity-60',
+        isShown ? 'border-brand' : 'border-transparent',
+      )}>
+      <GroupTitle group={group} />
+    </Pressable>
+  );
+}
 
 interface ColumnTabsProps {
   groups: Group[];
@@ -36,17 +64,11 @@ export function ColumnTabs({groups, page, onTurn}: ColumnTabsProps) {
           strip.current?.scrollToOffset({offset: index * averageItemLength})
         }
         renderItem={({item: group, index}) => (
-          <Pressable
-            role="tab"
-            aria-label={spokenTitleOf(group)}
-            aria-selected={index === page}
+          <ColumnTab
+            group={group}
+            isShown={index === page}
             onPress={() => onTurn(index)}
-            className={clsx(
-              'mx-2 min-h-11 max-w-64 flex-row border-b-2 px-0.5 active:opacity-60',
-              index === page ? 'border-brand' : 'border-transparent',
-            )}>
-            <GroupTitle group={group} />
-          </Pressable>
+          />
         )}
       />
       {shown && <GroupAction group={shown} />}

@@ -47,18 +47,21 @@ export function BarFace({entry, width, label, grips}: BarFaceProps) {
         backgroundColor: color + FILL,
         borderColor: grips ? outline : color + EDGE,
       }}>
-      <Text
-        size="caption"
-        tone={fits ? 'ink' : 'ink-faint'}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.25}
+      <View
         style={
           fits
             ? undefined
             : [styles.beside, {left: width + PADDING - Math.min(inset, 0)}]
         }>
-        {label}
-      </Text>
+        <Text
+          size="caption"
+          tone={fits ? 'ink' : 'ink-faint'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.25}
+          className={fits ? 'bg-transparent' : 'bg-page'}>
+          {label}
+        </Text>
+      </View>
       {grips?.map(end => (
         <View
           key={end}
@@ -72,5 +75,5 @@ export function BarFace({entry, width, label, grips}: BarFaceProps) {
 }
 
 const styles = StyleSheet.create({
-  beside: {position: 'absolute', width: 240, maxWidth: 240},
+  beside: {position: 'absolute', width: 240, alignItems: 'flex-start'},
 });

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {ZOOMS} from '../../../../domain/roadmap/timeline';
+import {ZOOMS} from '../../../../domain/projectView/viewConfig';
 import {capitalized} from '../../../../domain/text';
 import type {ItemView} from '../../../../stores/projectView/itemView';
 import {
@@ -7,45 +7,43 @@ import {
   useTodayRequests,
 } from '../../../../stores/roadmap/roadmapSettings';
 import {IconButton, Picker} from '../../../common';
-import {DateFieldsSheet} from './DateFieldsSheet';
 
 const ZOOM_OPTIONS = ZOOMS.map(id => ({id, label: capitalized(id)}));
 
-export function RoadmapControls({view}: {view: ItemView}) {
+export function RoadmapControls({
+  view,
+  showsLabels,
+}: {
+  view: ItemView;
+  showsLabels: boolean;
+}) {
   const {zoom, chooseZoom} = useRoadmapSettings(view.scope);
   const showToday = useTodayRequests(state => state.showToday);
-  const [sheet, setSheet] = useState<'zoom' | 'fields'>();
-  const close = () => setSheet(undefined);
+  const [isZooming, setIsZooming] = useState(false);
   return (
     <>
       <IconButton
-        icon="calendar-cog"
-        label="Date fields"
-        onPress={() => setSheet('fields')}
-      />
-      <IconButton
         icon="locate-fixed"
         label="Today"
-        showLabel
+        showLabel={showsLabels}
         onPress={() => showToday(view.scope)}
       />
       <IconButton
         icon="zoom-in"
         label={capitalized(zoom)}
         hint="Changes the zoom"
-        showLabel
-        onPress={() => setSheet('zoom')}
+        showLabel={showsLabels}
+        onPress={() => setIsZooming(true)}
       />
-      {sheet === 'zoom' && (
+      {isZooming && (
         <Picker
           title="Zoom"
           options={ZOOM_OPTIONS}
           selected={[zoom]}
           onPick={([id]) => chooseZoom(ZOOMS.find(it => it === id) ?? zoom)}
-          onClose={close}
+          onClose={() => setIsZooming(false)}
         />
       )}
-      {sheet === 'fields' && <DateFieldsSheet view={view} onClose={close} />}
     </>
   );
 }

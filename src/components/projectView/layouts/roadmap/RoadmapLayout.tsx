@@ -131,7 +131,7 @@ function Chart({
               renderEntry={renderEntry}
               renderFrame={renderFrame}
               drawDistance={DRAW_DISTANCE}
-              hasBands
+              scrollsSideways
             />
           </View>
         </View>

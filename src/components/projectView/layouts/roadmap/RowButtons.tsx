@@ -77,19 +77,21 @@ export function SetDatesButton({disabledReason, onPress}: SetDatesButtonProps) {
       onPress={onPress}
       style={[WHOLE, {left: titleWidth, width: BUTTON_WIDTH}]}
       className="absolute inset-y-0 select-none items-start justify-center px-2 active:opacity-60">
-      <View
-        className={clsx(
-          'min-h-7 flex-row items-center gap-1.5 rounded-full border border-dashed border-line-bold bg-page px-3',
-          disabledReason ? 'opacity-40' : 'opacity-100',
-        )}>
-        <Icon name="plus" size={14} tone="ink-faint" />
-        <Text
-          size="footnote"
-          tone="ink-faint"
-          numberOfLines={1}
-          maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
-          Set dates
-        </Text>
+      <View className="rounded-full bg-page">
+        <View
+          className={clsx(
+            'min-h-7 flex-row items-center gap-1.5 rounded-full border border-dashed border-line-bold px-3',
+            disabledReason ? 'opacity-40' : 'opacity-100',
+          )}>
+          <Icon name="plus" size={14} tone="ink-faint" />
+          <Text
+            size="footnote"
+            tone="ink-faint"
+            numberOfLines={1}
+            maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+            Set dates
+          </Text>
+        </View>
       </View>
     </Pressable>
   );

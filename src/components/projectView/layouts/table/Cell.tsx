@@ -1,5 +1,4 @@
 import {memo} from 'react';
-import type {Day} from '../../../../domain/calendar';
 import {
   disabledText,
   type DisabledReason,
@@ -18,7 +17,7 @@ const MAX_TAGS = 2;
 interface CellProps {
   entry: Entry;
   column: Column;
-  today: Day;
+  isOverdue: boolean;
   disabledReason?: DisabledReason;
   onPress(cell: CellAddress): void;
 }
@@ -26,17 +25,18 @@ interface CellProps {
 export const Cell = memo(function TableCell({
   entry,
   column,
-  today,
+  isOverdue,
   disabledReason,
   onPress,
 }: CellProps) {
   const {field, label, left, width} = column;
-  const {text, tags, isOverdue} = shownValueOf(entry, field, today);
+  const {text, tags, isTargetDate} = shownValueOf(entry, field);
+  const isMissed = isTargetDate && isOverdue;
   const people = (field.by === 'assignee' && entry.content?.assignees) || [];
   return (
     <Pressable
       role="button"
-      aria-label={`${label}, ${text || 'None'}${isOverdue ? ', overdue' : ''}`}
+      aria-label={`${label}, ${text || 'None'}${isMissed ? ', overdue' : ''}`}
       accessibilityHint={disabledText(disabledReason)}
       disabled={Boolean(disabledReason) || !isEditable(entry, field)}
       onPress={() => onPress({itemId: entry.item.id, field})}
@@ -51,7 +51,7 @@ export const Cell = memo(function TableCell({
           people.length <= 1 && (
             <Text
               size="footnote"
-              tone={isOverdue ? 'bad' : 'ink'}
+              tone={isMissed ? 'bad' : 'ink'}
               numberOfLines={1}
               className="shrink">
               {text}

@@ -121,7 +121,7 @@ function Grid({
               renderEntry={renderEntry}
               renderFrame={renderFrame}
               drawDistance={DRAW_DISTANCE}
-              hasBands
+              scrollsSideways
             />
           </ColumnsContext>
         </View>

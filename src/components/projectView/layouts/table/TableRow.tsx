@@ -2,7 +2,9 @@ import clsx from 'clsx';
 import {memo, useContext} from 'react';
 import {View} from 'react-native';
 import {titleOf, type Entry} from '../../../../domain/project';
+import {isOverdue} from '../../../../domain/projectItem/attention';
 import {useProjectDisabledReason} from '../../../../stores/edit/disabledReasons';
+import {useDoneChoices} from '../../../../stores/preferences/doneStatusStore';
 import {useToday} from '../../../../stores/todayStore';
 import {CheckMark, Pressable, Spinner} from '../../../common';
 import {EntryIcon} from '../../card/EntryIcon';
@@ -23,6 +25,7 @@ function Cells({entry, onSelect}: {entry: Entry; onSelect?(): void}) {
   const {editCell} = useTable();
   const columns = useContext(ColumnsContext);
   const today = useToday(state => state.day);
+  const doneChoices = useDoneChoices(({values}) => values);
   const disabledReason = useProjectDisabledReason(entry.project);
   return (
     <View className="grow">
@@ -31,7 +34,7 @@ function Cells({entry, onSelect}: {entry: Entry; onSelect?(): void}) {
           key={column.key}
           entry={entry}
           column={column}
-          today={today}
+          isOverdue={isOverdue(entry, today, doneChoices)}
           disabledReason={disabledReason}
           onPress={onSelect ?? editCell}
         />

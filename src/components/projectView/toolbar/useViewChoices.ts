@@ -1,5 +1,3 @@
-import {useState} from 'react';
-import {View} from 'react-native';
 import type {GitHubView} from '../../../domain/project';
 import {isSameFilter} from '../../../domain/projectView/filtering';
 import {scopeKey, type SavedView} from '../../../domain/projectView/viewConfig';
@@ -7,10 +5,7 @@ import {nameKey} from '../../../domain/text';
 import {useViewsByName} from '../../../stores/preferences/savedViewsStore';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {useViewStates} from '../../../stores/projectView/viewStateStore';
-import {IconButton} from '../../common';
-import {ChoiceChips, type ChipChoice} from '../filter/ChoiceChips';
-import {ArrangeSheet} from './ArrangeSheet';
-import {LayoutSwitch} from './LayoutSwitch';
+import type {ChipChoice} from '../filter/ChoiceChips';
 
 const ALL_ITEMS = 'All items';
 
@@ -30,7 +25,7 @@ const repeatsAllItems = (view: GitHubView) =>
   nameKey(view.groupBy?.name ?? 'status') === 'status';
 
 /** All items, the project's views on GitHub, then the ones saved here. */
-function useViewChoices({
+export function useViewChoices({
   scope,
   projects,
   state: shown,
@@ -69,33 +64,4 @@ function useViewChoices({
       onPress: () => showSavedView(saved),
     })),
   ];
-}
-
-/** The layout switch, "Group and sort" and the views. They scroll together, since a phone fits few. */
-export function ViewChips({view}: {view: ItemView}) {
-  const choices = useViewChoices(view);
-  const [isArranging, setIsArranging] = useState(false);
-
-  return (
-    <>
-      <ChoiceChips
-        label="Views"
-        choices={choices}
-        leading={
-          <View className="-mr-[3px] flex-row gap-[5px]">
-            <LayoutSwitch view={view} />
-            <IconButton
-              icon="sliders-horizontal"
-              label="Group and sort"
-              active={view.sort.length > 0}
-              onPress={() => setIsArranging(true)}
-            />
-          </View>
-        }
-      />
-      {isArranging && (
-        <ArrangeSheet view={view} onClose={() => setIsArranging(false)} />
-      )}
-    </>
-  );
 }
