@@ -1,6 +1,7 @@
 import {
   fetchNumberInRepositories,
   fetchNumberInRepository,
+  searchContent,
   searchWithin,
 } from '../../src/api/github/search/search';
 import {setUpScratch} from './support/scratch';
@@ -31,4 +32,8 @@ test('an issue is found by its number at once, and by its words soon', async () 
       (await searchWithin(github, scopes, title, {first: 5})).nodes,
     ).toMatchObject([{id}]),
   );
+  const others = ['is:issue', 'is:pr'].map(it => `${scopes} ${title} ${it}`);
+  expect(
+    (await searchContent(github, others[1], {first: 1}, others)).otherTotals,
+  ).toEqual([1, 0]);
 });

@@ -1,4 +1,6 @@
 import {failureLine} from '../../src/domain/failureText';
+import {mentions, NEWEST_MENTIONS} from '../../src/stores/myWork/mentions';
+import {workItems} from '../../src/stores/myWork/workItems';
 import {projectDirectory} from '../../src/stores/project/projectDirectory';
 import {expectSameAsGitHub} from '../faults/simulation/checks';
 import {
@@ -81,6 +83,27 @@ describe.each(BLOCKS)('under %s', (_block, block, wording) => {
     await load(stage, 'background');
     expectSameAsGitHub(stage);
     expect(causeOn(stage)).toBeUndefined();
+  });
+
+  test('mentions and the project facts of My Work stay', async () => {
+    const stage = await setStage();
+    const {github, phone, repository} = stage;
+    const {id} = github.addIssue(repository, {title: 'Ask', body: 'Hi @mira'});
+    await open(stage, myWorkScreen(repository, 'assigned'));
+    await open(stage, {
+      loads: [
+        [mentions, NEWEST_MENTIONS],
+        [workItems, 'assigned'],
+      ],
+    });
+    const facts = phone.data(workItems, 'assigned');
+    expect(facts[stage.issues[0].id]).toHaveLength(2);
+    block(github);
+
+    await load(stage, 'pull');
+
+    expect(phone.data(mentions, NEWEST_MENTIONS).contentIds).toEqual([id]);
+    expect(phone.data(workItems, 'assigned')).toEqual(facts);
   });
 });
 

@@ -1,8 +1,8 @@
 import {DAY, HOUR, MINUTE} from '../../dev/github/world/time';
 import {contentDetail} from '../../src/stores/content/contentDetail';
 import {closeContent} from '../../src/stores/content/contentEdits';
-import {correctMyWork} from '../../src/stores/myWork/myWork';
-import {loaderOf, watchRow} from '../../src/stores/resource';
+import {correctMyWork, myWork} from '../../src/stores/myWork/myWork';
+import {loaderOf, watchResource, watchRow} from '../../src/stores/resource';
 import {expectSameAsGitHub} from '../faults/simulation/checks';
 import {myWorkScreen} from '../faults/simulation/screens';
 import {setStage} from '../faults/simulation/stage';
@@ -107,6 +107,29 @@ test('an issue found deleted on opening it leaves at once', async () => {
   );
 
   expect(shownState(stage).data.contentIds).toEqual([other.id]);
+});
+
+test('a hidden segment follows its count within one refresh, and costs nothing while that stands', async () => {
+  const stage = await setStage();
+  const {github, phone, pulls} = stage;
+  const bucket = 'review_requested';
+  await openMyWork(stage, bucket);
+  watchResource(phone.account, myWork, bucket, {isVisible: false});
+  await openMyWork(stage);
+  github.requests.length = 0;
+  await pass(2 * MINUTE);
+  expect(pointsSpent(stage)).toBe(1);
+
+  const asked = github.addPullRequest(stage.repository, {
+    title: 'Sweep the floor',
+    author: 'jonas',
+    reviewers: ['mira'],
+  });
+  await pass(2 * MINUTE);
+
+  expect(phone.data(myWork, bucket).contentIds.toSorted()).toEqual(
+    [...pulls, asked].map(({id}) => id).sort(),
+  );
 });
 
 describe('in a list of 300', () => {

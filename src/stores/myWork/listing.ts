@@ -4,6 +4,7 @@ import {isRecent} from '../../domain/clock';
 import type {Content} from '../../domain/content';
 import {union} from '../../domain/lists';
 import {
+  BUCKETS,
   completedFrom,
   type Listing,
   type MyWorkBucket,
@@ -24,6 +25,15 @@ const PAGE_SIZE = 50;
 export const NEWEST_ROWS = 30;
 const REREAD_AFTER_MS = 6 * 60 * 60_000;
 
+const queryOf = (bucket: MyWorkBucket) =>
+  `${QUALIFIERS[bucket]} archived:false sort:updated-desc`;
+
+/** Only the list on screen refreshes by itself, while the counts of all show. */
+const bucketsToCount = (bucket: MyWorkBucket, context: Context) =>
+  context.reason === 'background' && context.visibleKeys().includes(bucket)
+    ? BUCKETS.filter(other => other !== bucket)
+    : [];
+
 /** The earlier listing, if this load may reuse its older rows without reading them. */
 function trustedListing(context: Context): Listing | undefined {
   const {account, reason, previous, previousNotice, notice} = context;
@@ -41,17 +51,25 @@ export async function readListing(
   bucket: MyWorkBucket,
   context: Context,
   onProgress: (soFar: Listing) => void,
+  onCounted: (other: MyWorkBucket, total?: number) => void,
 ) {
   const {github, previous, put} = context;
-  const query = `${QUALIFIERS[bucket]} archived:false sort:updated-desc`;
   const sized = createPageSizer(PAGE_SIZE);
   const rows: Content[] = [];
   for (let after: string | undefined; ;) {
+    const others = after ? [] : bucketsToCount(bucket, context);
     const page = await sized(
-      first => searchContent(github, query, {first, after}),
+      first =>
+        searchContent(
+          github,
+          queryOf(bucket),
+          {first, after},
+          others.map(queryOf),
+        ),
       !after && trustedListing(context) ? NEWEST_ROWS : PAGE_SIZE,
     );
     put({contents: page.nodes});
+    others.forEach((other, index) => onCounted(other, page.otherTotals[index]));
     rows.push(...page.nodes);
     const readIds = union(rows.map(({id}) => id));
     const newestUpdate = rows[0]?.updatedAt ?? '';

@@ -24,13 +24,18 @@ export const mentions = defineResource<{after?: string}, MentionsPage>({
   isPinned: true,
   staleAfterMs: 10 * 60_000,
   holds: ({contentIds}) => ({contentIds}),
-  async fetch({after}, {github, put}) {
+  async fetch({after}, {github, put, previous, isAnyWithheld}) {
     const page = await searchContent(github, QUERY, {
       first: NEWEST_ROWS,
       after,
     });
     put({contents: page.nodes});
-    return {contentIds: page.nodes.map(({id}) => id), next: nextCursor(page)};
+    const savedIds = (isAnyWithheld() && previous?.contentIds) || [];
+    const contentIds = union(
+      page.nodes.map(({id}) => id),
+      savedIds,
+    );
+    return {contentIds, next: nextCursor(page)};
   },
 });
 

@@ -2,7 +2,6 @@ import {useShallow} from 'zustand/react/shallow';
 import {fetchContentRows} from '../../api/github/content/contentRows';
 import {fetchReviewSummary} from '../../api/github/review/review';
 import {isRecent} from '../../domain/clock';
-import {isBlocked} from '../../domain/failure';
 import {lastOfEach, union} from '../../domain/lists';
 import {
   canBelong,
@@ -105,6 +104,7 @@ export const myWork = defineResource<MyWorkBucket, MyWorkList>({
       soFar =>
         soFar.ids.length > shownIds.length &&
         publish(listOf(soFar, recent.reduce(corrected, soFar.ids))),
+      (other, total) => reloadIfMiscounted(account, other, total),
     );
     const corrections = await validCorrections(
       bucket,
@@ -114,9 +114,9 @@ export const myWork = defineResource<MyWorkBucket, MyWorkList>({
     );
     const ids = corrections.reduce(corrected, listing.ids);
 
-    const cause = context.notice();
-    const missedIds =
-      cause && isBlocked(cause) ? shownIds.filter(id => !ids.includes(id)) : [];
+    const missedIds = context.isAnyWithheld()
+      ? shownIds.filter(id => !ids.includes(id))
+      : [];
     const doubtedIds = [...rowsInView(account), ...corrections]
       .flatMap(({contentId}) => contentId ?? [])
       .filter(id => ids.includes(id) && !readIds.includes(id));
@@ -132,6 +132,17 @@ export const myWork = defineResource<MyWorkBucket, MyWorkList>({
     return {...listOf(listing, keptIds, corrections), readInFullAt};
   },
 });
+
+function reloadIfMiscounted(
+  account: Account,
+  bucket: MyWorkBucket,
+  total?: number,
+): void {
+  const {watchers, state, load} = loaderOf(account, myWork, bucket);
+  if (watchers.mounted > 0 && total !== state().data?.listing.total) {
+    load('background');
+  }
+}
 
 /** Adds or removes an entry after an edit, and holds to that while GitHub's search lags. */
 export function correctMyWork(

@@ -53,7 +53,7 @@ export const workItems = defineResource<MyWorkBucket, WorkItems>({
   staleAfterMs: 5 * 60_000,
   holds: data => ({itemIds: Object.values(data).flatMap(ids => ids ?? [])}),
 
-  async fetch(bucket, {account, github, previous, put}) {
+  async fetch(bucket, {account, github, previous, put, isAnyWithheld}) {
     const list = loaderOf(account, myWork, bucket).state().data;
     const contentIds = list?.contentIds ?? [];
     const pages = pagesInView(account, contentIds);
@@ -63,12 +63,15 @@ export const workItems = defineResource<MyWorkBucket, WorkItems>({
     put({items});
     await loadProjectsOf(account, items);
     const readIds = new Set(pages.flat());
+    function itemIdsOf(id: string) {
+      const found = items.filter(it => it.contentId === id).map(it => it.id);
+      const mayBeWithheld = found.length === 0 && isAnyWithheld();
+      return (mayBeWithheld && previous?.[id]) || found;
+    }
     return Object.fromEntries(
       contentIds.map(id => [
         id,
-        readIds.has(id)
-          ? items.filter(item => item.contentId === id).map(item => item.id)
-          : previous?.[id],
+        readIds.has(id) ? itemIdsOf(id) : previous?.[id],
       ]),
     );
   },

@@ -3,7 +3,7 @@ import {
   fetchPersonalProjects,
   type OrganizationProjects,
 } from '../../api/github/project/directory';
-import {Failure, isBlocked, isNoAccess, toFailure} from '../../domain/failure';
+import {Failure, isNoAccess, toFailure} from '../../domain/failure';
 import {outcomeOf, valueOrThrow} from '../../domain/outcome';
 import type {ProjectSummary} from '../../domain/project';
 import {defineResource, loaderOf} from '../resource';
@@ -50,7 +50,10 @@ export const projectIn = (
 export const projectDirectory = defineResource<null, ProjectDirectory>({
   name: 'projectDirectory',
   isPinned: true,
-  async fetch(_, {account: {access}, github, notice, previous, publish}) {
+  async fetch(
+    _,
+    {account: {access}, github, isAnyWithheld, previous, publish},
+  ) {
     if (!access.readProjects) {
       throw new Failure('missingScope');
     }
@@ -64,8 +67,7 @@ export const projectDirectory = defineResource<null, ProjectDirectory>({
     }
     /** One that single sign-on or an IP allow list hides for now keeps its saved projects. */
     function takeOrganizations(listed: OrganizationProjects[]): void {
-      const cause = notice();
-      const saved = cause && isBlocked(cause) ? directory.organizations : [];
+      const saved = isAnyWithheld() ? directory.organizations : [];
       take({organizations: withSaved(listed, saved)});
     }
     const halves = await Promise.all([

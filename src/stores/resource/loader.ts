@@ -2,7 +2,7 @@ import {readerWith} from '../../api/github/transport/reader';
 import type {Priority} from '../../api/github/transport/readQueue';
 import {throwIfCancelled} from '../../api/sleep';
 import {monotonicNow} from '../../domain/clock';
-import {Failure, isNoAccess, toFailure} from '../../domain/failure';
+import {Failure, isBlocked, isNoAccess, toFailure} from '../../domain/failure';
 import {useDevice} from '../deviceStore';
 import {recordsOf} from '../records/recordStore';
 import type {Account} from '../scope';
@@ -161,6 +161,7 @@ export function createLoader<Key, Data>(
           complete,
           visibleKeys: () => peers.visibleKeysOf(resource.name),
           notice: () => notice,
+          isAnyWithheld: () => !!notice && isBlocked(notice),
           keepNotice: () => (notice ??= previousNotice),
           put: whileWanted(fetched => records.put(fetched, asOf)),
           github: readerAt('visible'),

@@ -1,4 +1,11 @@
-query SearchContent($query: String!, $first: Int!, $after: String) {
+query SearchContent(
+  $query: String!
+  $first: Int!
+  $after: String
+  $countsOthers: Boolean! = false
+  $secondQuery: String! = ""
+  $thirdQuery: String! = ""
+) {
   search(type: ISSUE, query: $query, first: $first, after: $after) {
     issueCount
     pageInfo {
@@ -10,6 +17,14 @@ query SearchContent($query: String!, $first: Int!, $after: String) {
       ...IssueRow
       ...PullRequestRow
     }
+  }
+  second: search(type: ISSUE, query: $secondQuery, first: 1)
+    @include(if: $countsOthers) {
+    issueCount
+  }
+  third: search(type: ISSUE, query: $thirdQuery, first: 1)
+    @include(if: $countsOthers) {
+    issueCount
   }
 }
 

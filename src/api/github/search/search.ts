@@ -15,19 +15,27 @@ interface SearchPage extends Page<Content> {
   nodes: Content[];
   /** Can exceed the 1,000 results that GitHub lists. */
   total: number;
+  otherTotals: (number | undefined)[];
 }
 
+/** Two other queries can be counted along, at no cost in points. */
 export async function searchContent(
   github: Reader,
   query: string,
   page: {first: number; after?: string},
+  [secondQuery, thirdQuery]: string[] = [],
 ): Promise<SearchPage> {
-  const answer = await github.query(SearchContentDocument, {query, ...page});
-  const {search} = answer.data;
+  const answer = await github.query(SearchContentDocument, {
+    query,
+    ...page,
+    ...(thirdQuery && {countsOthers: true, secondQuery, thirdQuery}),
+  });
+  const {search, second, third} = answer.data;
   return {
     nodes: nodesOfType(nodesOf(search), 'Issue', 'PullRequest').map(toContent),
     pageInfo: search.pageInfo,
     total: search.issueCount,
+    otherTotals: [second?.issueCount, third?.issueCount],
   };
 }
 

@@ -34,6 +34,9 @@ export type SearchContentQueryVariables = Exact<{
   query: string;
   first: number;
   after?: string | null | undefined;
+  countsOthers?: boolean;
+  secondQuery?: string;
+  thirdQuery?: string;
 }>;
 
 
@@ -53,7 +56,7 @@ export type SearchContentQuery = { search: { issueCount: number, pageInfo: { has
           ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
         & { __typename: 'PullRequest' }
       )
-     | null> | null } };
+     | null> | null }, second?: { issueCount: number }, third?: { issueCount: number } };
 
 export type NumberInRepositoriesQueryVariables = Exact<{
   ids: Array<string | number> | string | number;
@@ -142,7 +145,7 @@ export class TypedDocumentString<TResult, TVariables>
 }
 
 export const SearchContentDocument = new TypedDocumentString(`
-    query SearchContent($query: String!, $first: Int!, $after: String) {
+    query SearchContent($query: String!, $first: Int!, $after: String, $countsOthers: Boolean! = false, $secondQuery: String! = "", $thirdQuery: String! = "") {
   search(type: ISSUE, query: $query, first: $first, after: $after) {
     issueCount
     pageInfo {
@@ -154,6 +157,12 @@ export const SearchContentDocument = new TypedDocumentString(`
       ...IssueRow
       ...PullRequestRow
     }
+  }
+  second: search(type: ISSUE, query: $secondQuery, first: 1) @include(if: $countsOthers) {
+    issueCount
+  }
+  third: search(type: ISSUE, query: $thirdQuery, first: 1) @include(if: $countsOthers) {
+    issueCount
   }
 }
     fragment IssueRow on Issue {
