@@ -23,8 +23,6 @@ const EVERYTHING = {
 };
 const NOTHING = {follows: [], views: []};
 
-const byId = list => [...list].sort((a, b) => a.id.localeCompare(b.id));
-
 async function updatedPhone() {
   const github = stopAfterTest(await startGitHub());
   const device = createDevice(github);
@@ -103,7 +101,7 @@ describe('what 1.0.0 stored opens whole', () => {
     await unsentTextOf(account).whenLoaded;
 
     expect(released(kind.name)).not.toEqual([]);
-    expect(byId(kind.list(account))).toMatchObject(byId(released(kind.name)));
+    expect(kind.list(account)).toMatchObject(released(kind.name));
   });
 
   test.each(['comment', 'review'])('unsent text: %s', async kind => {
