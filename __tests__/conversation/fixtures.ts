@@ -16,6 +16,7 @@ export function threadOn(phone, issuable) {
     account: phone.account,
     content: () => ({
       id: issuable.id,
+      repository: {nameWithOwner: issuable.repository.nameWithOwner},
       updatedAt: new Date(
         issuable.updatedAt - (issuable.updatedAt % 1000),
       ).toISOString(),

@@ -124,6 +124,47 @@ test('after a push, a review stays with the commit that was read', async ({
   await expect(app.text('unseen')).toBeVisible();
 });
 
+test('a refresh points out new commits before it shows them, and a draft can be approved', async ({
+  app,
+  github,
+  page,
+}) => {
+  pull.isDraft = true;
+  const refresh = page.getByRole('button', {name: /Updated/}).last();
+  await open(app);
+  await openFiles(page);
+  await expect(app.text(/^code line 1$/)).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  const pushed = github.pushCommit(pull, [
+    {path: 'new.ts', patch: '@@ -0,0 +1 @@\n+unseen'},
+  ]);
+  await refresh.click();
+  await expect(app.text('New commits were pushed')).toBeVisible();
+  await expect(app.text('unseen')).toHaveCount(0);
+  await app.button('Load').click();
+  await expect(app.text('unseen')).toBeVisible();
+
+  await app.button('Review changes').click();
+  await app.button('Approve').click();
+  await expect(app.toast('Pull request approved')).toBeVisible();
+  expect(github.reviews(pull).map(({oid}) => oid)).toEqual([pushed]);
+});
+
+test('commits since a review on the web are pointed out before a verdict', async ({
+  app,
+  github,
+  page,
+}) => {
+  github.addReview(pull, {by: 'mira', state: 'CHANGES_REQUESTED'});
+  pull.reviewers.push(github.viewer);
+  github.pushCommit(pull);
+  await open(app);
+  await app.button('Review changes').click();
+  await expect(page.getByRole('dialog')).toContainText(
+    'New commits were pushed',
+  );
+});
+
 test('on one’s own pull request, a review can only comment', async ({
   app,
   page,
@@ -165,10 +206,15 @@ test('“Since my last review” shows what is new and takes comments there, unt
     isForced: true,
   });
   await app.button('Review changes').click();
+  await expect(app.button('Read')).toBeVisible();
+  await app.button('Approve').click();
+  await expect(page.getByRole('dialog')).toContainText('so nothing was sent');
   await app.button('Read').click();
   await expect(app.text('A force push replaced')).toBeVisible();
   await app.button('Actions for your pending comment').click();
-  await app.text('Move to this commit').click();
+  await expect(app.text('Move to this commit')).toBeVisible();
+  await app.button('Close').click();
+  await app.button('Move').click();
   await app.button('Review changes').click();
   await app.button('Comment').click();
   await expect(app.toast('Review submitted')).toBeVisible();

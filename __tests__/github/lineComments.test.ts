@@ -57,7 +57,7 @@ test('a pending review shows its comments at once, takes in a reply, and is subm
   });
   expect(await readStatus()).toMatchObject({
     pending: undefined,
-    lastReviewedCommit: commit,
+    reviewedCommit: commit,
   });
   expect((await addReply(github, threadId, 'Later')).isPending).toBe(false);
 

@@ -1,13 +1,22 @@
+import {sendClosing} from '../../src/api/github/content/properties';
 import {
   fetchHeadBranch,
+  sendBranchDeletion,
   sendBranchUpdate,
 } from '../../src/api/github/merge/branch';
-import {sendDraftState, sendMerge} from '../../src/api/github/merge/merging';
+import {
+  sendAutoMergeOff,
+  sendDequeue,
+  sendDraftState,
+  sendMerge,
+} from '../../src/api/github/merge/merging';
 import {
   fetchMergeMessage,
   fetchMergeSnapshot,
 } from '../../src/api/github/merge/status';
+import {sendRerun} from '../../src/api/github/review/checks';
 import {sendReviewRequests} from '../../src/api/github/review/reviewers';
+import {isRefusal} from '../../src/domain/failure';
 import {availableMode} from '../../src/domain/merge/blockers';
 import {setUpScratch} from './support/scratch';
 import {onceCaughtUp} from './support/waiting';
@@ -33,6 +42,58 @@ test('its branch isn’t updated from another head than the named one', async ()
   await expect(
     sendBranchUpdate(scratch.github, pull.id, OTHER_COMMIT),
   ).rejects.toMatchObject({kind: 'rejected'});
+});
+
+test('with nothing to wait for and no queue, auto-merge and the queue are refused', async () => {
+  const {github} = scratch;
+  await onceCaughtUp(async () =>
+    expect(availableMode(await read())).toBe('now'),
+  );
+  const {methods, headCommit: commit} = (await read()).merge;
+  for (const send of [
+    () =>
+      sendMerge(github, pull.id, {mode: 'auto', method: methods[0], commit}),
+    () => sendMerge(github, pull.id, {mode: 'queue', commit}),
+    () => sendAutoMergeOff(github, pull.id),
+    () => sendDequeue(github, pull.id),
+  ]) {
+    expect(await send().catch(isRefusal)).toBe(true);
+  }
+  expect(await read()).toMatchObject({
+    content: {state: 'open'},
+    merge: {autoMerge: undefined, queuePosition: undefined},
+  });
+});
+
+test('a workflow run that the repository lacks isn’t rerun', async () => {
+  await expect(
+    sendRerun(scratch.github, pull.repository, 1),
+  ).rejects.toMatchObject({kind: 'notFound'});
+});
+
+test('a branch shows who uses it and what was pushed after closing, and can be deleted', async () => {
+  const {github} = scratch;
+  const other = await scratch.addPullRequest();
+  const {headBranch, headCommit} = (await fetchMergeSnapshot(github, other.id))
+    .merge;
+  const readBranch = () => fetchHeadBranch(github, other.id, headBranch);
+  const branch = await readBranch();
+  expect(branch).toMatchObject({usedBy: other.number, hasLaterCommits: false});
+
+  await sendClosing(github, other);
+  await scratch.mutate('createCommitOnBranch', {
+    branch: {id: branch.id},
+    expectedHeadOid: headCommit,
+    message: {headline: headBranch},
+    fileChanges: {
+      additions: [{path: 'laneway-later.txt', contents: btoa('later\n')}],
+    },
+  });
+  await onceCaughtUp(async () =>
+    expect(await readBranch()).toEqual({id: branch.id, hasLaterCommits: true}),
+  );
+  await sendBranchDeletion(github, branch.id);
+  expect(await readBranch()).toBeUndefined();
 });
 
 test('it merges only when ready and at the named head, and a read shows that at once', async () => {

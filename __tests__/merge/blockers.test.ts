@@ -93,7 +93,7 @@ test('when the checks query fails, the rest shows and it can be merged', async (
   const {data, failure} = await refresh();
   expect(failure).toBeUndefined();
   expect(data.reviewers).toHaveLength(1);
-  expect(warningsOf(facts())).toEqual(['The checks couldn’t be read.']);
+  expect(warningsOf(facts())).toEqual(['The checks’ results aren’t known.']);
   expect((await merge()).ok).toBe(true);
 });
 

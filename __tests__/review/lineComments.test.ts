@@ -58,6 +58,60 @@ test('a comment on a commit that a force push dropped is kept, and can go in the
   ]);
 });
 
+test('after a force push, nothing of a review begun on the web is published ahead of the refusal', async () => {
+  const review = await startReview();
+  await review.comment('short', 'How short?');
+  review.github.pushCommit(review.pull, [WICK_MOVED_DOWN], {isForced: true});
+  beginOnWeb(review);
+  expect((await review.send('approved')).failure.message).toMatch(
+    /force push .* 1 comment/,
+  );
+  expect(review.reviews()).toEqual([['PENDING', 'From the web']]);
+});
+
+test.each([
+  ['answered', () => {}],
+  ['cut off', github => cutOffAfter(github, 'addPullRequestReviewThread')],
+])(
+  'a comment that a push overtakes, %s, ends up once and on its own code',
+  async (_, disturb) => {
+    const before = await startReview();
+    const {github, pull} = before;
+    beginOnWeb(before);
+    await before.comment('short', 'How short?');
+    const request = github.hold('addPullRequestReviewThread', {
+      beforeApplying: true,
+    });
+    disturb(github);
+    const sending = before.send('approved');
+    await request.arrived;
+    github.pushCommit(pull, [WICK_MOVED_DOWN]);
+    request.release();
+    expect((await sending).ok).toBe(false);
+
+    github.clearFaults();
+    const review = await before.relaunch();
+    expect((await review.send('approved')).ok).toBe(true);
+    expect(
+      pull.threads
+        .slice(1)
+        .flatMap(({comments}) => comments.map(({diffHunk}) => diffHunk)),
+    ).toEqual([expect.stringMatching(/\+short$/)]);
+  },
+);
+
+test('a push while the comments are on their way holds back the verdict', async () => {
+  const review = await startReview();
+  await review.comment('short', 'How short?');
+  const reply = review.github.hold('addPullRequestReview');
+  const sending = review.send('approved');
+  await reply.arrived;
+  review.github.pushCommit(review.pull);
+  reply.release();
+  expect((await sending).failure.message).toMatch(/pushed/);
+  expect(review.reviews()).toEqual([['PENDING', 'How short?']]);
+});
+
 test('a review begun on the web shows as pending, and is finished here', async () => {
   const review = await startReview();
   beginOnWeb(review);

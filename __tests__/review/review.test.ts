@@ -102,3 +102,18 @@ test('the summary has every check, and where each reviewer stands', async () => 
     {person: {login: 'mira'}, stance: 'requested'},
   ]);
 });
+
+test('checks that hang hold up nothing else, and show when they come', async () => {
+  const {github, phone, issuable} = await pullThread({
+    checks: {unit: 'SUCCESS'},
+  });
+  const summary = phone.loader(reviewSummary, issuable.id);
+  const checks = github.hold('ChecksOfSeveral');
+  const loading = summary.load('pull');
+  await eventually(() =>
+    expect(summary.state().data?.merge.headCommit).toBe(issuable.headRefOid),
+  );
+  expect(summary.state().data.checks).toBeUndefined();
+  checks.release();
+  expect((await loading).data.checks).toMatchObject([{name: 'unit'}]);
+});

@@ -1,3 +1,4 @@
+import {reviewSummary} from '../../src/stores/review/review';
 import {removeComment} from '../../src/stores/conversation/commentEdits';
 import {conversation} from '../../src/stores/conversation/conversation';
 import {
@@ -60,12 +61,19 @@ test('a reply that GitHub puts into a pending review shows as pending', async ()
   expect((await reply('Soot')).value.isPending).toBe(true);
 });
 
-test('a reply doesn’t count as the last review', async () => {
-  const {github, pull, reply, status} = await openThread();
+test('neither a reply nor a pending review counts as having reviewed a commit', async () => {
+  const {github, phone, pull, reply, status} = await openThread();
   const {oid} = github.addReview(pull, {by: 'mira'});
   github.pushCommit(pull);
   await reply('Soot');
-  expect((await status()).lastReviewedCommit).toBe(oid);
+  const summary = phone.loader(reviewSummary, pull.id);
+  const reviewed = async () => [
+    (await status()).reviewedCommit,
+    (await summary.load('pull')).data.merge.reviewedCommit,
+  ];
+  expect(await reviewed()).toEqual([oid, oid]);
+  github.addReview(pull, {by: 'mira', state: 'PENDING'});
+  expect(await reviewed()).toEqual([oid, oid]);
 });
 
 test('resolving and at once unresolving ends as last asked', async () => {

@@ -1,11 +1,13 @@
 import {fetchContentSnapshot} from '../../../src/api/github/content/detail';
 import {sendClosing} from '../../../src/api/github/content/properties';
+import {sendBranchDeletion} from '../../../src/api/github/merge/branch';
 import {fetchProject} from '../../../src/api/github/project/project';
 import {
   addProjectItem,
   createIssue,
 } from '../../../src/api/github/projectItem/creation';
 import {isClosed} from '../../../src/domain/content';
+import {trueIfGone} from '../../../src/stores/edit/step';
 
 /** Each makes one thing, sees to its removal, and gives it as the app reads it. */
 export function makersFor({
@@ -40,7 +42,9 @@ export function makersFor({
       {repositoryId, oid, name: `refs/heads/${name}`},
       'ref { id }',
     );
-    afterwards(`Branch ${name}`, () => mutate('deleteRef', {refId: ref.id}));
+    afterwards(`Branch ${name}`, () =>
+      sendBranchDeletion(github, ref.id).catch(trueIfGone),
+    );
     return {id: ref.id, name};
   }
 

@@ -41,9 +41,10 @@ export function findLayoutFaults() {
       faults.push(`“${nameOf(element)}” sticks out`);
     }
     const {offsetWidth: width, offsetHeight: height} = element;
-    // These are lines of text. The sheet that one opens has buttons to change the line.
-    const isDiffLine = element.dataset.testid === 'diff-line';
-    if (isControl && !isDiffLine && Math.min(width, height) < SMALLEST_TARGET) {
+    // Lines of text get WCAG's minimum. The sheet that one opens has buttons to change the line.
+    const smallest =
+      element.dataset.testid === 'diff-line' ? 24 : SMALLEST_TARGET;
+    if (isControl && Math.min(width, height) < smallest) {
       faults.push(`“${nameOf(element)}” is ${width} × ${height}`);
     }
   }

@@ -6,7 +6,7 @@ import {blockersOf, warningsOf} from '../../domain/merge/blockers';
 import type {ReviewSummary} from '../../domain/review';
 import {updateBranch} from '../../stores/merge/branchEdits';
 import {cancelMerge, setDraft} from '../../stores/merge/merging';
-import {useSeenCommit} from '../../stores/merge/useSeenCommit';
+import {useFirstHead, useSeenCommit} from '../../stores/review/seenCommit';
 import {useAccount} from '../../stores/scope';
 import {Button} from '../common';
 import {DeleteBranchButton} from './DeleteBranchButton';
@@ -95,7 +95,8 @@ function OpenStatus({
 export function MergeBox(facts: MergeBoxProps) {
   const {content, merge} = facts;
   const account = useAccount();
-  const seenCommit = useSeenCommit(content.id, merge);
+  const firstHead = useFirstHead(content.id) ?? merge.headCommit;
+  const seenCommit = useSeenCommit(content.id, merge) ?? firstHead;
   const [choice, setChoice] = useState<MergeChoice>();
   const {failure, watch} = useWriteFailure();
   const mayUpdate =

@@ -1,3 +1,4 @@
+import {isClosed} from '../../domain/content';
 import type {Changes} from '../../domain/review/diff';
 import type {ReviewStatus} from '../../domain/review/reviewStatus';
 import {countOf, withCommas} from '../../domain/text';
@@ -33,7 +34,7 @@ export function ChangesNotices({
           className="m-3"
         />
       )}
-      {status && status.state !== 'open' && (
+      {status && isClosed(status) && (
         <Notice
           title={`This pull request is ${status.state}`}
           className="m-3"

@@ -12,6 +12,7 @@ import {EmptyState} from '../common';
 import {usePullToRefresh} from '../layout';
 import {ChangesNotices} from './ChangesNotices';
 import {DiffList} from './diff';
+import {EarlierDraftsNotice} from './EarlierDraftsNotice';
 import {SinceLastReview, useSinceLastReview} from './SinceLastReview';
 
 interface ChangesViewProps {
@@ -35,7 +36,9 @@ export function ChangesView({
   const account = useAccount();
   const refreshControl = usePullToRefresh(resource);
   const offline = disabledText(useDisabledReason());
-  useEffect(() => noteCommitRead(account, id, commit), [account, id, commit]);
+  useEffect(() => {
+    noteCommitRead(account, id, commit);
+  }, [account, id, commit]);
 
   const {headCommit = commit, lock} = status ?? {};
   const since = useSinceLastReview(list.content, changes, status);
@@ -45,6 +48,9 @@ export function ChangesView({
   return (
     <View className="flex-1">
       <ChangesNotices changes={changes} resource={resource} status={status} />
+      {headCommit === commit && (
+        <EarlierDraftsNotice pullRequestId={id} changes={changes} />
+      )}
       <SinceLastReview {...since} />
       {files.length === 0 ? (
         <EmptyState

@@ -7,6 +7,7 @@ import {useHeldState, useResource} from '../../stores/resource';
 import {loadNewestChanges} from '../../stores/review/changes';
 import {isInReview, useDrafts} from '../../stores/review/draftComments';
 import {reviewSummary} from '../../stores/review/review';
+import {useFirstHead} from '../../stores/review/seenCommit';
 import {useAccount} from '../../stores/scope';
 import {useUnsentText} from '../../stores/unsentTextStore';
 import {Button, Text, type ButtonProps} from '../common';
@@ -34,6 +35,7 @@ export function ReviewButton({
     useDrafts(content.id).filter(isInReview).length +
     comments.filter(({isPending}) => isPending).length;
   const isOwn = useHeldState(reviewSummary, content.id).data?.isOwn;
+  const firstHead = useFirstHead(content.id);
 
   function readNewCommits() {
     setIsOpen(false);
@@ -66,6 +68,7 @@ export function ReviewButton({
       {isOpen && (
         <ReviewSheet
           content={content}
+          firstHead={firstHead}
           onReadNewCommits={readNewCommits}
           onClose={() => setIsOpen(false)}
         />

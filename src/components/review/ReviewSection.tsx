@@ -69,8 +69,12 @@ export function ReviewSection({content}: {content: Content}) {
         {summary && !summary.checks && (
           <Row
             label="Checks"
-            detail="They couldn’t be read. Tap to try again."
-            icon="triangle-alert"
+            detail={
+              isLoading
+                ? 'Waiting for GitHub'
+                : 'They couldn’t be read. Tap to try again.'
+            }
+            icon={isLoading ? 'clock' : 'triangle-alert'}
             trailingIcon="refresh-cw"
             busy={isLoading}
             onPress={refresh}
@@ -95,6 +99,7 @@ export function ReviewSection({content}: {content: Content}) {
         )}
       </Card>
       <ReviewButton
+        key={id}
         content={content}
         variant={isAsked ? undefined : 'secondary'}
       />

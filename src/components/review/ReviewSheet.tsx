@@ -18,9 +18,9 @@ import {
 } from '../../stores/conversation/unsentPosts';
 import {useConversationDisabledReason} from '../../stores/edit/disabledReasons';
 import type {LiveResource} from '../../stores/resource';
-import {useCommitRead} from '../../stores/review/commitsRead';
 import {isInReview, useDrafts} from '../../stores/review/draftComments';
 import {useCheckedStatus} from '../../stores/review/reviewStatus';
+import {useSeenCommit} from '../../stores/review/seenCommit';
 import {
   discardReview,
   sendReview,
@@ -55,25 +55,25 @@ const CHOICES = [
 
 interface ReviewSheetProps {
   content: Content;
+  /** The head when the person came to the page. */
+  firstHead?: string;
   onReadNewCommits(): void;
   onClose(): void;
 }
 
-/** The commit that was read, or else the head as the sheet opened: a push can't change what is approved. */
-function useVerdictCommit(
-  id: string,
-  {data, isLoading}: LiveResource<ReviewStatus>,
-) {
+/** The head as the sheet opened: a push can't change what is approved. */
+function useOpeningHead({data, isLoading}: LiveResource<ReviewStatus>) {
   const [cached] = useState(data);
   const [head, setHead] = useState<string>();
   if (!head && data && data !== cached && !isLoading) {
     setHead(data.headCommit);
   }
-  return useCommitRead(id) ?? head ?? data?.headCommit;
+  return head ?? data?.headCommit;
 }
 
 export function ReviewSheet({
   content,
+  firstHead,
   onReadNewCommits,
   onClose,
 }: ReviewSheetProps) {
@@ -82,7 +82,8 @@ export function ReviewSheet({
   const text = usePostText(post);
   const checked = useCheckedStatus(content.id);
   const status = checked.data;
-  const commit = useVerdictCommit(content.id, checked);
+  const openingHead = useOpeningHead(checked);
+  const commit = useSeenCommit(content.id, status) ?? firstHead ?? openingHead;
   const drafts = useDrafts(content.id);
   const disabledReason = useConversationDisabledReason(status?.lock);
   const showToast = useToasts(state => state.show);
@@ -197,7 +198,7 @@ export function ReviewSheet({
           <Notice
             tone="caution"
             title="New commits were pushed"
-            detail="Your review covers the changes that you read, and not these."
+            detail="Your review is of the commit that you saw. GitHub may count an approval for the new ones too."
             action={
               underWay ? undefined : {label: 'Read', onPress: onReadNewCommits}
             }

@@ -14,7 +14,7 @@ export function useSinceLastReview(
   status?: ReviewStatus,
 ) {
   const [isWanted, setIsWanted] = useState(false);
-  const from = status?.lastReviewedCommit;
+  const from = status?.reviewedCommit;
   const range =
     repository && from && from !== commit && from !== status.headCommit
       ? {repository: repository.nameWithOwner, from, to: commit}

@@ -2,7 +2,11 @@ import {useCallback} from 'react';
 import type {Changes} from '../../domain/review/diff';
 import {conversation} from '../../stores/conversation/conversation';
 import {loaderOf, useResource, type LiveResource} from '../../stores/resource';
-import {changes, loadNewestChanges} from '../../stores/review/changes';
+import {
+  changes,
+  loadNewestChanges,
+  reloadChanges,
+} from '../../stores/review/changes';
 import {reviewStatus, useCheckedStatus} from '../../stores/review/reviewStatus';
 import {viewedPaths} from '../../stores/review/viewedFiles';
 import {useAccount} from '../../stores/scope';
@@ -14,10 +18,13 @@ export function useChanges(id: string) {
   const status = useCheckedStatus(id);
   const threads = useResource(conversation, id);
   const viewed = useResource(viewedPaths, id);
+  const head = status.data?.headCommit;
+  const isOutdated = head !== undefined && head !== diff.data?.commit;
+  // The diff on screen counts as read, so new commits are pointed out before they replace it.
   const refresh = useCallback(() => {
     loaderOf(account, reviewStatus, id).load('pull');
-    loadNewestChanges(account, id);
-  }, [account, id]);
+    (isOutdated ? loadNewestChanges : reloadChanges)(account, id);
+  }, [account, id, isOutdated]);
   const sideFailure = [status, threads, viewed].find(
     ({failure}) => failure && failure.kind !== 'offline',
   )?.failure;
@@ -25,6 +32,7 @@ export function useChanges(id: string) {
     ...diff,
     failure: diff.failure ?? (diff.data && sideFailure),
     fetchedAt: diff.data && (status.fetchedAt ?? diff.fetchedAt),
+    isRefreshing: diff.isRefreshing || status.isRefreshing,
     // `ChangesNotices` says more exactly what is missing.
     isPartial: false,
     refresh,

@@ -14,7 +14,7 @@ export interface Blocker {
 export interface MergeFacts {
   content: Pick<Content, 'state' | 'reviewDecision'>;
   merge: MergeStatus;
-  /** Missing if they couldn't be read. */
+  /** Missing until they have been read. */
   checks?: Check[];
 }
 
@@ -109,7 +109,7 @@ export function warningsOf({content, checks}: MergeFacts): string[] {
   return [
     content.reviewDecision === 'changes_requested' &&
       'A reviewer requested changes.',
-    !checks && 'The checks couldn’t be read.',
+    !checks && 'The checks’ results aren’t known.',
     count('failed') > 0 && `${countOf(count('failed'), 'check')} failed.`,
     count('running') > 0 &&
       `${countOf(count('running'), 'check')} still running.`,

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import {readsAlike, type Comment} from '../conversation';
 import type {FullThread} from '../conversation/threads';
-import {Place} from './place';
+import type {ChangedFile} from './diff';
+import {findAgain, Place, placeOf} from './place';
 
 /** A line comment that is still on the device. */
 export const DraftComment = v.object({
@@ -14,19 +15,46 @@ export const DraftComment = v.object({
 });
 export type DraftComment = v.InferOutput<typeof DraftComment>;
 
+/** The person's comments with a sent draft's words and line number, each with its commit. */
+const copiesOf = ({place, sentText}: DraftComment, threads: FullThread[]) =>
+  threads.flatMap(({thread, comments: [comment]}) =>
+    sentText &&
+    comment?.isOwn &&
+    thread.path === place.path &&
+    thread.side === place.side &&
+    thread.line === place.line &&
+    readsAlike(comment.body, sentText)
+      ? {comment, commit: thread.commit}
+      : [],
+  );
+
 /** The comment that a sent draft became. */
-export function arrivalOf(
-  {place, sentText}: DraftComment,
+export const arrivalOf = (
+  draft: DraftComment,
   threads: FullThread[],
-): Comment | undefined {
-  return threads
-    .filter(
-      ({thread}) =>
-        thread.commit === place.commit &&
-        thread.path === place.path &&
-        thread.side === place.side &&
-        thread.line === place.line,
-    )
-    .flatMap(({comments}) => comments.slice(0, 1))
-    .find(({isOwn, body}) => isOwn && sentText && readsAlike(body, sentText));
+): Comment | undefined =>
+  copiesOf(draft, threads).find(({commit}) => commit === draft.place.commit)
+    ?.comment;
+
+/** What a draft became if a push overtook it: GitHub counted its line in the newer commit. */
+export const misplacedCopyOf = (
+  draft: DraftComment,
+  threads: FullThread[],
+): Comment | undefined =>
+  copiesOf(draft, threads).find(
+    ({comment, commit}) => comment.isPending && commit !== draft.place.commit,
+  )?.comment;
+
+/** Where a draft from another commit can move to in this one. */
+export function newPlaceFor(
+  {place, sentText}: DraftComment,
+  {commit, files}: {commit: string; files: ChangedFile[]},
+): Place | undefined {
+  // One that may have reached GitHub is looked for where it was sent.
+  if (place.commit === commit || sentText) {
+    return undefined;
+  }
+  const file = files.find(({path}) => path === place.path);
+  const range = file && findAgain(file, place);
+  return range && placeOf(range, commit);
 }

@@ -30,7 +30,7 @@ export interface ReviewSummary {
   additions: number;
   deletions: number;
   fileCount: number;
-  /** Missing if they couldn't be read. */
+  /** Missing until they have been read. */
   checks?: Check[];
   reviewers: Reviewer[];
   /** Teams go unnamed, since their names need organization scope. */

@@ -1,4 +1,4 @@
-import type {Content} from '../content';
+import {isClosed, type Content} from '../content';
 import type {ConversationLock} from '../conversation';
 
 /** A review that GitHub holds unsubmitted. A person has at most one on a pull request. */
@@ -16,7 +16,7 @@ export interface ReviewStatus {
   state: Content['state'];
   isOwn: boolean;
   lock?: ConversationLock;
-  lastReviewedCommit?: string;
+  reviewedCommit?: string;
   pending?: PendingReview;
 }
 
@@ -27,7 +27,7 @@ export function describeChangesSince(
   commentsSentSince: number,
 ): string | undefined {
   if (now.state !== seen.state) {
-    return `This pull request is now ${now.state}.`;
+    return `This pull request is now ${now.state === 'draft' ? 'a draft' : now.state}.`;
   }
   if (now.headCommit !== seen.headCommit) {
     return 'A commit was pushed just now.';
@@ -42,7 +42,7 @@ export function whyOnlyComment({isOwn, state}: ReviewStatus) {
   if (isOwn) {
     return 'On your own pull request, you can only comment.';
   }
-  return state === 'open'
-    ? undefined
-    : `This pull request is ${state}, so you can only comment.`;
+  return isClosed({state})
+    ? `This pull request is ${state}, so you can only comment.`
+    : undefined;
 }

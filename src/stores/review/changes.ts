@@ -10,6 +10,7 @@ import type {ReviewSummary} from '../../domain/review';
 import type {Changes, Comparison} from '../../domain/review/diff';
 import {conversation} from '../conversation/conversation';
 import {defineResource, loaderOf, useHeldState} from '../resource';
+import type {LoadReason} from '../resource/types';
 import type {Account} from '../scope';
 import {reviewSummary} from './review';
 import {reviewStatus} from './reviewStatus';
@@ -58,12 +59,18 @@ export function useFileCount(id: string, summary?: ReviewSummary): number {
   return (isCurrent ? diff : summary)?.fileCount ?? 0;
 }
 
-/** A push also moves threads and clears Viewed marks. */
-export function loadNewestChanges(account: Account, id: string): void {
-  loaderOf(account, changes, id).load('pull');
+function loadWithThreads(account: Account, id: string, reason: LoadReason) {
+  loaderOf(account, changes, id).load(reason);
   loaderOf(account, conversation, id).load('changed');
   loaderOf(account, viewedPaths, id).load('changed');
 }
+
+/** Reads threads and Viewed marks again. A whole diff stays at its commit. */
+export const reloadChanges = (account: Account, id: string) =>
+  loadWithThreads(account, id, 'changed');
+
+export const loadNewestChanges = (account: Account, id: string) =>
+  loadWithThreads(account, id, 'pull');
 
 export const comparison = defineResource<CommitRange, Comparison>({
   name: 'comparison',

@@ -8,13 +8,11 @@ import {
 } from '../../api/github/review/pendingReview';
 import type {GitHubClient} from '../../api/github/transport/client';
 import {readerWith} from '../../api/github/transport/reader';
-import {fullThreads} from '../../domain/conversation/threads';
-import {Failure} from '../../domain/failure';
+import {fullThreads, type FullThread} from '../../domain/conversation/threads';
 import {DONE, valueOrThrow} from '../../domain/outcome';
-import {arrivalOf} from '../../domain/review/draftComment';
-import {placeText} from '../../domain/review/place';
+import {arrivalOf, misplacedCopyOf} from '../../domain/review/draftComment';
 import type {PendingReview} from '../../domain/review/reviewStatus';
-import {saveCommentEdit} from '../conversation/commentEdits';
+import {removeComment, saveCommentEdit} from '../conversation/commentEdits';
 import {conversation} from '../conversation/conversation';
 import {defineStep, type PlannedStep} from '../edit';
 import {enqueue} from '../edit/engine';
@@ -83,6 +81,21 @@ async function readThreads(account: Account, pullRequestId: string) {
   return fullThreads(read);
 }
 
+/** Takes back what GitHub put on the wrong code. Those drafts are unsent again. */
+async function removeMisplaced(
+  account: Account,
+  pullRequestId: string,
+  threads: FullThread[],
+) {
+  for (const draft of sentDrafts(account, pullRequestId)) {
+    const copy = misplacedCopyOf(draft.value, threads);
+    if (copy) {
+      valueOrThrow(await removeComment(account, pullRequestId, copy));
+      await noteSent(account, [draft], false);
+    }
+  }
+}
+
 /** Finds out what became of drafts whose reply never came. One that was edited since is corrected on GitHub. */
 export async function confirmSentDrafts(
   account: Account,
@@ -94,6 +107,7 @@ export async function confirmSentDrafts(
   }
   await lookForWrite(account, async () => {
     const threads = await readThreads(account, pullRequestId);
+    await removeMisplaced(account, pullRequestId, threads);
     for (const {id, value} of sentDrafts(account, pullRequestId)) {
       const arrived = arrivalOf(value, threads);
       if (arrived) {
@@ -108,7 +122,7 @@ export async function confirmSentDrafts(
   });
 }
 
-async function noteSent(
+export async function noteSent(
   account: Account,
   drafts: KeptDraft[],
   isSent: boolean,
@@ -123,7 +137,7 @@ async function noteSent(
   return outcomes.find(({ok}) => !ok) ?? DONE;
 }
 
-/** Puts one commit's drafts into the pending review, or a new one, and checks that each is there. */
+/** Puts one commit's drafts into the pending review, or a new one. Gives the first that isn't there afterwards. */
 export async function uploadDrafts(
   account: Account,
   pullRequestId: string,
@@ -132,11 +146,8 @@ export async function uploadDrafts(
     drafts,
     pending,
   }: {commit: string; drafts: KeptDraft[]; pending?: PendingReview},
-): Promise<void> {
-  async function firstMissing(among: KeptDraft[]) {
-    await readThreads(account, pullRequestId);
-    return among.find(({id}) => draftComments.at(account, id).get());
-  }
+): Promise<KeptDraft | undefined> {
+  const isMissing = ({id}: KeptDraft) => draftComments.at(account, id).get();
   const upload = (sent: KeptDraft[], send: Preparation['send']) =>
     prepare(account, {
       pullRequestId,
@@ -146,7 +157,10 @@ export async function uploadDrafts(
           send: () => send(github),
           withdraw: () => noteSent(account, sent, false),
         }),
-      isDone: async () => !(await firstMissing(sent)),
+      async isDone() {
+        await readThreads(account, pullRequestId);
+        return !sent.some(isMissing);
+      },
     });
 
   if (pending) {
@@ -161,13 +175,9 @@ export async function uploadDrafts(
       beginReview(github, pullRequestId, commit, values),
     );
   }
-  const lost = await firstMissing(drafts);
-  if (lost) {
-    throw new Failure(
-      'rejected',
-      `GitHub left out your comment on ${placeText(lost.value.place)}, so the review is still pending. Try again, or move that comment to the summary.`,
-    );
-  }
+  const threads = await readThreads(account, pullRequestId);
+  await removeMisplaced(account, pullRequestId, threads);
+  return drafts.find(isMissing);
 }
 
 const endPending = (

@@ -1,3 +1,4 @@
+import {fetchLatestChecks} from '../../api/github/review/checks';
 import {fetchReviewSummary} from '../../api/github/review/review';
 import {sleep} from '../../api/sleep';
 import {isBeingChecked} from '../../domain/merge';
@@ -11,17 +12,32 @@ export const RECHECK_DELAYS_MS = [1_500, 3_000, 6_000];
 
 const REREAD_AFTER_MS = 6_000;
 
+/** Checks are the likeliest to hang or time out. After this long, the rest shows without them. */
+const CHECKS_WAIT_MS = 1_000;
+
 /** By the id of a pull request. */
 export const reviewSummary = defineResource<string, ReviewSummary>({
   name: 'reviewSummary',
   holds: (_, id) => ({contentIds: [id]}),
 
-  async fetch(id, {account, github, put, complete, signal, reason}) {
+  async fetch(id, context) {
+    const {account, github, put, publish, complete, signal, reason} = context;
+    let shown = context.previous;
+
     async function read() {
-      const found = await fetchReviewSummary(github, id);
-      put({contents: [found.content]});
-      await shareCheckState(account, found.content);
-      return found;
+      const checking = fetchLatestChecks(github, [id]).catch(() => []);
+      const {summary, content: row} = await fetchReviewSummary(github, id);
+      if (!(await Promise.race([checking, sleep(CHECKS_WAIT_MS, signal)]))) {
+        const isSameHead = shown?.merge.headCommit === summary.merge.headCommit;
+        put({contents: [row]});
+        publish({...summary, checks: isSameHead ? shown?.checks : undefined});
+      }
+      const [latest] = await checking;
+      const content = {...row, checks: latest?.state ?? row.checks};
+      put({contents: [content]});
+      await shareCheckState(account, content);
+      shown = {...summary, checks: latest?.checks};
+      return {content, summary: shown};
     }
 
     let found = await read();

@@ -1,3 +1,4 @@
+import type {Content} from '../../domain/content';
 import {
   readsAlike,
   type Comment,
@@ -7,13 +8,12 @@ import {Failure} from '../../domain/failure';
 import {union, without} from '../../domain/lists';
 import {outcomeOf, valueOrThrow, type Outcome} from '../../domain/outcome';
 import {placeText} from '../../domain/review/place';
-import {
-  describeChangesSince,
-  type PendingReview,
-  type ReviewStatus,
+import type {
+  PendingReview,
+  ReviewStatus,
 } from '../../domain/review/reviewStatus';
 import {conversation} from '../conversation/conversation';
-import {submitReview, type Subject} from '../conversation/posting';
+import {submitReview} from '../conversation/posting';
 import {setPostText, unsentPost} from '../conversation/unsentPosts';
 import {singleFlight} from '../edit/sendOnce';
 import {loaderOf} from '../resource';
@@ -26,11 +26,11 @@ import {
 } from './draftComments';
 import {
   deletePending,
-  fetchStatus,
   publishPending,
   confirmSentDrafts,
   uploadDrafts,
 } from './pendingReview';
+import {refuseReplacedCommits, unchangedStatus} from './reviewGuards';
 import {reviewStatus} from './reviewStatus';
 
 interface Decision {
@@ -44,33 +44,28 @@ interface Decision {
 export const summaryOf = (contentId: string) =>
   ({kind: 'review', contentId}) as const;
 
-/** GitHub's present status. Refuses if it has changed in a way that the person hasn't seen. */
-async function checkStatus(account: Account, id: string, seen: ReviewStatus) {
-  const countBefore = draftsOn(account, id).length;
-  await confirmSentDrafts(account, id);
-  const status = await fetchStatus(account, id);
-  const unseen = describeChangesSince(
-    seen,
-    status,
-    countBefore - draftsOn(account, id).length,
-  );
-  if (unseen) {
-    throw new Failure('rejected', `${unseen} Your review wasn’t sent.`);
-  }
-  return status;
-}
-
 /**
  * A review has one commit, and a comment's line means something only in its own.
  * So comments on other commits go ahead of the verdict, as a review for each.
  */
 async function deliver(
   account: Account,
-  pull: Subject,
+  pull: Content,
   {verdict, commit, seen}: Decision,
 ) {
   const {id} = pull;
-  const status = await checkStatus(account, id, seen);
+  const countBefore = draftsOn(account, id).length;
+  const checkStatus = () =>
+    unchangedStatus(
+      account,
+      id,
+      seen,
+      countBefore - draftsOn(account, id).length,
+    );
+  await confirmSentDrafts(account, id);
+  const status = await checkStatus();
+  await refuseReplacedCommits(account, pull, {...status, commit});
+
   const summary = unsentPost(account, summaryOf(id)).text;
   const all = draftsOn(account, id).filter(isInReview);
   let {pending} = status;
@@ -94,8 +89,18 @@ async function deliver(
       pending = undefined;
     }
     if (drafts.length > 0) {
-      await uploadDrafts(account, id, {commit: current, drafts, pending});
-      ({pending} = await fetchStatus(account, id));
+      const lost = await uploadDrafts(account, id, {
+        commit: current,
+        drafts,
+        pending,
+      });
+      ({pending} = await checkStatus());
+      if (lost) {
+        throw new Failure(
+          'rejected',
+          `GitHub left out your comment on ${placeText(lost.value.place)}, so the review is still pending. Try again, or move that comment to the summary.`,
+        );
+      }
     }
   }
   return valueOrThrow(
@@ -128,7 +133,7 @@ const startOrJoin = singleFlight<Outcome<Comment>>();
 /** Sends the summary and the line comments with a verdict, without a toast. */
 export const sendReview = (
   account: Account,
-  pull: Subject,
+  pull: Content,
   decision: Decision,
 ) =>
   startOrJoin(account, pull.id, () =>

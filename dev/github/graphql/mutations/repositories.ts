@@ -141,6 +141,10 @@ export const repositoryMutations: Mutations = {
       ...additions.map(({path, contents}) => addedFile(path, contents)),
     );
     ref.oid = digest(call.world.shortId());
+    // A closed pull request keeps its head.
+    pullsOf(ref.repository)
+      .filter(pull => pull.headBranchId === ref.id && pull.state !== 'OPEN')
+      .forEach(pull => (pull.laterHeadOid = ref.oid));
     return {ref};
   },
 

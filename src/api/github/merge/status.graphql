@@ -75,8 +75,15 @@ fragment MergeRow on PullRequest {
     }
   }
   viewerLatestReview @include(if: true) {
-    commit {
-      oid
+    id
+    ...ReviewedCommit
+  }
+  latestOpinionatedReviews(first: 100) @include(if: true) {
+    nodes {
+      viewerDidAuthor
+      commit {
+        oid
+      }
     }
   }
   viewerCanUpdate @include(if: true)

@@ -9,6 +9,7 @@ import {
 } from '../../../domain/merge';
 import {lowerCased, WRITING_ROLES} from '../content/content';
 import {toSnapshot, type ContentSnapshot} from '../content/detail';
+import {reviewedCommitIn} from '../review/reviewedCommit';
 import {nodeOfType, nodesOfType} from '../transport/answer';
 import {nodesOf} from '../transport/paging';
 import type {Reader} from '../transport/reader';
@@ -98,6 +99,15 @@ function methodsOf(pull: MergeRowFragment): MergeMethod[] {
   );
 }
 
+/** The latest review may be only a reply, or pending. The last verdict then stands in for it. */
+function reviewedCommitOf(pull: MergeRowFragment) {
+  const {viewerLatestReview: latest, latestOpinionatedReviews: verdicts} = pull;
+  return (
+    reviewedCommitIn(latest ? [latest] : []) ??
+    nodesOf(verdicts).find(({viewerDidAuthor}) => viewerDidAuthor)?.commit?.oid
+  );
+}
+
 export function toMergeStatus(pull: MergeRowFragment): MergeStatus {
   const {repository, autoMergeRequest: auto} = pull;
   const state = stateOf(pull);
@@ -125,7 +135,7 @@ export function toMergeStatus(pull: MergeRowFragment): MergeStatus {
       ? {method: lowerCased(auto.mergeMethod), login: loginOf(auto.enabledBy)}
       : undefined,
     hasHeadBranch: !!pull.headRef,
-    reviewedCommit: pull.viewerLatestReview?.commit?.oid,
+    reviewedCommit: reviewedCommitOf(pull),
     rights: {
       merge:
         WRITING_ROLES.includes(repository.viewerPermission ?? '') &&

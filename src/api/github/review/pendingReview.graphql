@@ -12,19 +12,7 @@ query ReviewStatus($id: ID!, $login: String!) {
       reviews(author: $login, last: 50) {
         nodes {
           id
-          state
-          body
-          commit {
-            oid
-          }
-          comments(first: 1) {
-            totalCount
-            nodes {
-              replyTo {
-                id
-              }
-            }
-          }
+          ...ReviewedCommit
         }
       }
     }

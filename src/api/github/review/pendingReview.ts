@@ -20,6 +20,7 @@ import {
   ReviewStatusDocument,
   SubmitPendingReviewDocument,
 } from './generated/pendingReview';
+import {reviewedCommitIn} from './reviewedCommit';
 
 export async function fetchReviewStatus(
   github: Reader,
@@ -30,19 +31,13 @@ export async function fetchReviewStatus(
   const pull = nodeOfType(answer, 'PullRequest');
   const reviews = nodesOf(required(pull.reviews, answer));
   const pending = reviews.find(({state}) => state === 'PENDING');
-  // GitHub wraps each reply in a review, which doesn't mean that the diff was read.
-  const submitted = reviews.filter(({state, body, comments}) =>
-    state === 'COMMENTED'
-      ? body || comments.totalCount > 1 || !nodesOf(comments)[0]?.replyTo
-      : state !== 'PENDING',
-  );
   const content = toContent(pull);
   const status = {
     headCommit: pull.headRefOid,
     state: content.state,
     isOwn: pull.viewerDidAuthor,
     lock: conversationLockOf(pull),
-    lastReviewedCommit: submitted.at(-1)?.commit?.oid,
+    reviewedCommit: reviewedCommitIn(reviews),
     pending: pending && {
       id: pending.id,
       commit: pending.commit?.oid,

@@ -6,7 +6,6 @@ import {toMergeStatus} from '../merge/status';
 import {nodeOfType, nodesOfType} from '../transport/answer';
 import {nodesOf} from '../transport/paging';
 import type {Reader} from '../transport/reader';
-import {fetchLatestChecks} from './checks';
 import {
   PullRequestStandingDocument,
   type ReviewerPageFragment,
@@ -23,15 +22,12 @@ const reviewersIn = (reviews?: ReviewerPageFragment | null): Reviewer[] =>
         },
   );
 
+/** Without the checks, which are slow to read. */
 export async function fetchReviewSummary(
   github: Reader,
   id: string,
 ): Promise<{summary: ReviewSummary; content: Content}> {
-  const [answer, [latest]] = await Promise.all([
-    github.query(PullRequestStandingDocument, {id}),
-    // Checks are the likeliest to time out, and the rest is of use without them.
-    fetchLatestChecks(github, [id]).catch(() => []),
-  ]);
+  const answer = await github.query(PullRequestStandingDocument, {id});
   const pull = nodeOfType(answer, 'PullRequest');
   const requested = nodesOf(pull.reviewRequests).map(
     one => one.requestedReviewer,
@@ -46,17 +42,15 @@ export async function fetchReviewSummary(
       isBot: person.__typename === 'Bot',
     })),
   ];
-  const content = toContent(pull);
   const {viewerPermission, isArchived} = pull.repository;
   const role = (!isArchived && viewerPermission) || 'READ';
   return {
-    content: {...content, checks: latest?.state ?? content.checks},
+    content: toContent(pull),
     summary: {
       merge: toMergeStatus(pull),
       additions: pull.additions,
       deletions: pull.deletions,
       fileCount: pull.changedFiles,
-      checks: latest?.checks,
       reviewers: lastOfEach(stances, ({person}) => person?.login),
       requestedTeams: nodesOfType(requested, 'Team', 'EnterpriseTeam').length,
       isOwn: pull.viewerDidAuthor,

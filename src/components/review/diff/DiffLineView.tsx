@@ -17,7 +17,6 @@ const LOOKS = {
 const lookOf = ({kind}: DiffLine) =>
   LOOKS[kind === 'added' || kind === 'removed' ? kind : 'context'];
 
-const FRAME = 'flex-row px-2 py-0.5';
 /** As the last two digits of a colour. */
 const MARK_OPACITY = '40';
 
@@ -97,7 +96,7 @@ function Code({hunk, line, numbers = ''}: CodeProps) {
 /** A few lines that are only read. */
 export function DiffLines({hunk}: {hunk: Hunk}) {
   return hunk.lines.map((line, index) => (
-    <View key={index} className={`${FRAME} ${lookOf(line).ground}`}>
+    <View key={index} className={`flex-row px-2 py-0.5 ${lookOf(line).ground}`}>
       <Code hunk={hunk} line={line} />
     </View>
   ));
@@ -138,7 +137,7 @@ export const DiffLineView = memo(function DiffLineButton({
       disabled={line.kind === 'note'}
       onPress={() => onPress(path, line)}
       onLongPress={() => onLongPress(path, line)}
-      className={`${FRAME} grow active:bg-pressed ${isSelected ? 'bg-brand-tint' : lookOf(line).ground}`}>
+      className={`grow flex-row px-2 py-1 active:bg-pressed ${isSelected ? 'bg-brand-tint' : lookOf(line).ground}`}>
       <Code {...code} />
     </Pressable>
   );

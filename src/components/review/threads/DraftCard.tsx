@@ -3,12 +3,8 @@ import {View} from 'react-native';
 import type {Content} from '../../../domain/content';
 import {shortCommit} from '../../../domain/review';
 import type {ChangedFile} from '../../../domain/review/diff';
-import {
-  findAgain,
-  lineNumbersOf,
-  placeOf,
-  placeText,
-} from '../../../domain/review/place';
+import {newPlaceFor} from '../../../domain/review/draftComment';
+import {lineNumbersOf, placeText} from '../../../domain/review/place';
 import {
   draftComments,
   type KeptDraft,
@@ -53,11 +49,7 @@ function DraftMenu({
   const slot = draftComments.at(account, id);
 
   function moveToShownCommit(): SheetAction[] {
-    // One that may have reached GitHub is looked for where it was sent.
-    const mayMove = value.place.commit !== commit && !value.sentText;
-    const file = files.find(({path}) => path === value.place.path);
-    const range = mayMove && file && findAgain(file, value.place);
-    const place = range && placeOf(range, commit);
+    const place = newPlaceFor(value, {commit, files});
     return place
       ? [
           {

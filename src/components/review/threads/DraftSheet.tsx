@@ -54,7 +54,7 @@ export function DraftSheet({content, draft, file, onClose}: DraftSheetProps) {
 
   return (
     <Sheet
-      title={`${place.start ? 'Lines' : 'Line'} ${lineNumbersOf(place)}`}
+      title={`${place.start ? 'Lines' : 'Line'} ${lineNumbersOf(place)}${place.side === 'left' ? ' of the old file' : ''}`}
       subtitle={place.path}
       onClose={onClose}
       footer={

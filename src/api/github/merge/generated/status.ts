@@ -33,6 +33,13 @@ export type PullRequestReviewDecision =
   | 'CHANGES_REQUESTED'
   | 'REVIEW_REQUIRED';
 
+export type PullRequestReviewState =
+  | 'APPROVED'
+  | 'CHANGES_REQUESTED'
+  | 'COMMENTED'
+  | 'DISMISSED'
+  | 'PENDING';
+
 export type PullRequestState =
   | 'CLOSED'
   | 'MERGED'
@@ -123,7 +130,7 @@ export type MergeRowFragment = { headRefOid: string, headRefName: string, baseRe
             { requiredStatusChecks: Array<{ context: string }> }
             & { __typename: 'RequiredStatusChecksParameters' }
           )
-         | null } | null> | null } | null } | null, repository: { mergeCommitAllowed: boolean, squashMergeAllowed: boolean, rebaseMergeAllowed: boolean, viewerDefaultMergeMethod: PullRequestMergeMethod, isArchived?: boolean, viewerPermission: RepositoryPermission | null }, reviewThreads?: { nodes: Array<{ isResolved: boolean } | null> | null }, files?: { nodes: Array<{ path: string } | null> | null } | null, viewerLatestReview?: { commit: { oid: string } | null } | null };
+         | null } | null> | null } | null } | null, repository: { mergeCommitAllowed: boolean, squashMergeAllowed: boolean, rebaseMergeAllowed: boolean, viewerDefaultMergeMethod: PullRequestMergeMethod, isArchived?: boolean, viewerPermission: RepositoryPermission | null }, reviewThreads?: { nodes: Array<{ isResolved: boolean } | null> | null }, files?: { nodes: Array<{ path: string } | null> | null } | null, viewerLatestReview?: { id: string, state: PullRequestReviewState, body: string, commit: { oid: string } | null, comments: { totalCount: number, nodes: Array<{ replyTo: { id: string } | null } | null> | null } } | null, latestOpinionatedReviews?: { nodes: Array<{ viewerDidAuthor: boolean, commit: { oid: string } | null } | null> | null } | null };
 
 export type ReadMergeStatusQueryVariables = Exact<{
   id: string | number;
@@ -157,7 +164,7 @@ export type ReadMergeStatusQuery = { node:
                 { requiredStatusChecks: Array<{ context: string }> }
                 & { __typename: 'RequiredStatusChecksParameters' }
               )
-             | null } | null> | null } | null } | null, reviewThreads?: { nodes: Array<{ isResolved: boolean } | null> | null }, files?: { nodes: Array<{ path: string } | null> | null } | null, viewerLatestReview?: { commit: { oid: string } | null } | null, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
+             | null } | null> | null } | null } | null, reviewThreads?: { nodes: Array<{ isResolved: boolean } | null> | null }, files?: { nodes: Array<{ path: string } | null> | null } | null, viewerLatestReview?: { id: string, state: PullRequestReviewState, body: string, commit: { oid: string } | null, comments: { totalCount: number, nodes: Array<{ replyTo: { id: string } | null } | null> | null } } | null, latestOpinionatedReviews?: { nodes: Array<{ viewerDidAuthor: boolean, commit: { oid: string } | null } | null> | null } | null, milestone: { id: string, title: string, dueOn: string | null } | null, assignees: { nodes: Array<(
           { id: string, login: string, avatarUrl?: string }
           & { __typename: 'Bot' | 'Mannequin' | 'Organization' | 'User' }
         ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null, reactionGroups: Array<{ content: ReactionContent, viewerHasReacted: boolean, reactors: { totalCount: number } }> | null }
@@ -289,8 +296,15 @@ export const MergeRowFragmentDoc = new TypedDocumentString(`
     }
   }
   viewerLatestReview @include(if: true) {
-    commit {
-      oid
+    id
+    ...ReviewedCommit
+  }
+  latestOpinionatedReviews(first: 100) @include(if: true) {
+    nodes {
+      viewerDidAuthor
+      commit {
+        oid
+      }
     }
   }
   viewerCanUpdate @include(if: true)
@@ -332,6 +346,21 @@ export const MergeRowFragmentDoc = new TypedDocumentString(`
 fragment RepositoryAccess on Repository {
   isArchived @include(if: true)
   viewerPermission
+}
+fragment ReviewedCommit on PullRequestReview {
+  state
+  body
+  commit {
+    oid
+  }
+  comments(first: 1) {
+    totalCount
+    nodes {
+      replyTo {
+        id
+      }
+    }
+  }
 }`, {"fragmentName":"MergeRow"}) as unknown as TypedDocumentString<MergeRowFragment, unknown>;
 export const ReadMergeStatusDocument = new TypedDocumentString(`
     query ReadMergeStatus($id: ID!) {
@@ -416,8 +445,15 @@ fragment MergeRow on PullRequest {
     }
   }
   viewerLatestReview @include(if: true) {
-    commit {
-      oid
+    id
+    ...ReviewedCommit
+  }
+  latestOpinionatedReviews(first: 100) @include(if: true) {
+    nodes {
+      viewerDidAuthor
+      commit {
+        oid
+      }
     }
   }
   viewerCanUpdate @include(if: true)
@@ -429,6 +465,21 @@ fragment MergeRow on PullRequest {
 fragment RepositoryAccess on Repository {
   isArchived @include(if: true)
   viewerPermission
+}
+fragment ReviewedCommit on PullRequestReview {
+  state
+  body
+  commit {
+    oid
+  }
+  comments(first: 1) {
+    totalCount
+    nodes {
+      replyTo {
+        id
+      }
+    }
+  }
 }
 fragment PullRequestDetail on PullRequest {
   ...PullRequestRow

@@ -182,19 +182,7 @@ export const ReviewStatusDocument = new TypedDocumentString(`
       reviews(author: $login, last: 50) {
         nodes {
           id
-          state
-          body
-          commit {
-            oid
-          }
-          comments(first: 1) {
-            totalCount
-            nodes {
-              replyTo {
-                id
-              }
-            }
-          }
+          ...ReviewedCommit
         }
       }
     }
@@ -251,6 +239,21 @@ fragment AssigneeRow on Actor {
 fragment RepositoryAccess on Repository {
   isArchived @include(if: true)
   viewerPermission
+}
+fragment ReviewedCommit on PullRequestReview {
+  state
+  body
+  commit {
+    oid
+  }
+  comments(first: 1) {
+    totalCount
+    nodes {
+      replyTo {
+        id
+      }
+    }
+  }
 }`) as unknown as TypedDocumentString<ReviewStatusQuery, ReviewStatusQueryVariables>;
 export const BeginReviewDocument = new TypedDocumentString(`
     mutation BeginReview($id: ID!, $commit: GitObjectID!, $threads: [DraftPullRequestReviewThread]!) {

@@ -128,7 +128,7 @@ export type PullRequestStandingQuery = { node:
       { additions: number, deletions: number, changedFiles: number, viewerDidAuthor: boolean, id: string, number: number, title: string, url: string, createdAt: string, updatedAt: string, closedAt: string | null, isDraft: boolean, reviewDecision?: PullRequestReviewDecision | null, headRefOid: string, headRefName: string, baseRefName: string, mergeable: MergeableState, mergeStateStatus?: MergeStateStatus, canBeRebased?: boolean, isMergeQueueEnabled?: boolean, viewerCanUpdate?: boolean, viewerCanUpdateBranch?: boolean, viewerCanEnableAutoMerge?: boolean, viewerCanDisableAutoMerge?: boolean, viewerCanDeleteHeadRef?: boolean, pullState: PullRequestState, latestReviews?: { nodes: Array<{ state: PullRequestReviewState, author: (
             { login: string, avatarUrl?: string }
             & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
-          ) | null } | null> | null } | null, latestOpinionatedReviews?: { nodes: Array<{ state: PullRequestReviewState, author: (
+          ) | null } | null> | null } | null, latestOpinionatedReviews?: { nodes: Array<{ viewerDidAuthor: boolean, state: PullRequestReviewState, commit: { oid: string } | null, author: (
             { login: string, avatarUrl?: string }
             & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
           ) | null } | null> | null } | null, reviewRequests?: { nodes: Array<{ requestedReviewer:
@@ -150,7 +150,7 @@ export type PullRequestStandingQuery = { node:
                 { requiredStatusChecks: Array<{ context: string }> }
                 & { __typename: 'RequiredStatusChecksParameters' }
               )
-             | null } | null> | null } | null } | null, reviewThreads?: { nodes: Array<{ isResolved: boolean } | null> | null }, files?: { nodes: Array<{ path: string } | null> | null } | null, viewerLatestReview?: { commit: { oid: string } | null } | null }
+             | null } | null> | null } | null } | null, reviewThreads?: { nodes: Array<{ isResolved: boolean } | null> | null }, files?: { nodes: Array<{ path: string } | null> | null } | null, viewerLatestReview?: { id: string, state: PullRequestReviewState, body: string, commit: { oid: string } | null, comments: { totalCount: number, nodes: Array<{ replyTo: { id: string } | null } | null> | null } } | null }
       & { __typename: 'PullRequest' }
     )
    | null };
@@ -321,8 +321,15 @@ fragment MergeRow on PullRequest {
     }
   }
   viewerLatestReview @include(if: true) {
-    commit {
-      oid
+    id
+    ...ReviewedCommit
+  }
+  latestOpinionatedReviews(first: 100) @include(if: true) {
+    nodes {
+      viewerDidAuthor
+      commit {
+        oid
+      }
     }
   }
   viewerCanUpdate @include(if: true)
@@ -364,4 +371,19 @@ fragment BaseRules on Ref {
 fragment RepositoryAccess on Repository {
   isArchived @include(if: true)
   viewerPermission
+}
+fragment ReviewedCommit on PullRequestReview {
+  state
+  body
+  commit {
+    oid
+  }
+  comments(first: 1) {
+    totalCount
+    nodes {
+      replyTo {
+        id
+      }
+    }
+  }
 }`) as unknown as TypedDocumentString<PullRequestStandingQuery, PullRequestStandingQueryVariables>;
