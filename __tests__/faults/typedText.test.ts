@@ -49,12 +49,12 @@ test('text that fails its schema stays in reach when its field is typed in', asy
   ).toEqual(['Edit: Oil', 'Recovered text: An hour’s work']);
 });
 
-test('the list of unsent text shows a form’s answers, and no backup of values', () => {
-  const answers = {'bug.yml': [{key: 'steps', value: 'Open the door'}]};
+test('the list of unsent text shows what was left under another template, and no backup of values', () => {
+  const bodies = {'bug.md': 'Open the door'};
 
   expect(
     unsentTextsIn({
-      'new/issue/P_1': {title: 'It squeaks', body: '', editor: {answers}},
+      'new/issue/P_1': {title: 'It squeaks', body: '', editor: {bodies}},
       'valueBackup/F_1': {title: 'Sprint'},
     }),
   ).toMatchObject([{label: 'New item', text: 'It squeaks\n\nOpen the door'}]);
