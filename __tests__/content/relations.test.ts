@@ -4,8 +4,9 @@ import {
   newSubIssues,
   sendNewSubIssues,
 } from '../../src/stores/content/newSubIssues';
-import {moveSubIssue, setRelated} from '../../src/stores/content/relationEdits';
+import {setRelated} from '../../src/stores/content/relationEdits';
 import {relations} from '../../src/stores/content/relations';
+import {moveSubIssue} from '../../src/stores/content/subIssueMoves';
 import {loaderOf} from '../../src/stores/resource';
 import {openShed} from '../edit/fixtures';
 import {finish, pass} from '../faults/simulation/time';
@@ -44,14 +45,21 @@ async function openEpic(...titles) {
     kept,
     add: (...added) =>
       Promise.all(
-        added.map(title => addSubIssueTitled(phone.account, held(epic), title)),
+        added.map(title =>
+          addSubIssueTitled(
+            phone.account,
+            held(epic),
+            title,
+            stage.shed.project.id,
+          ),
+        ),
       ),
     retry: () => finish(sendNewSubIssues(phone.account, held(epic))),
     move: (child, direction) =>
       moveSubIssue(phone.account, {
         issueId: epic.id,
         subIssueId: child.id,
-        direction,
+        to: direction,
       }),
     relate: (relation, other, isRelated = true) =>
       finish(
@@ -141,6 +149,28 @@ describe('titles entered one after another', () => {
     },
   );
 
+  test.each([
+    ['refused', github => github.fail('addProjectV2ItemById', REFUSAL)],
+    ['cut off', github => github.fail('addProjectV2ItemById', 'drop')],
+  ])(
+    'join the project after a relaunch, when adding was %s',
+    async (_, spoil) => {
+      const {github, phone, epic, add, open, retry, expectSubIssues} =
+        await openEpic();
+      spoil(github);
+      add('Dig', 'Pour');
+      await pass(5_000);
+      expect(epic.subIssues).toMatchObject([{title: 'Dig', items: []}]);
+
+      await phone.relaunch();
+      await open();
+      await retry();
+
+      await expectSubIssues('Dig', 'Pour');
+      expect(epic.subIssues.map(({items}) => items.length)).toEqual([1, 1]);
+    },
+  );
+
   test('make no stray issue under the eighth level', async () => {
     const {github, epic, addIssue, add, kept, toasts} = await openEpic();
     let top = epic;
@@ -178,6 +208,23 @@ test('removing a sub-issue that a colleague gave another parent leaves it there'
 
   expect(children[0].parent.title).toBe('Lay the path');
   expect(shown('subIssues')).toEqual([]);
+});
+
+test('Undo gives a removed sub-issue its place, also when its neighbour has left', async () => {
+  const {github, epic, children, relate, shown, takeUndo} = await openEpic(
+    'Dig',
+    'Pour',
+    'Frame',
+    'Roof',
+  );
+  await relate('subIssues', children[1], false);
+  const undo = takeUndo();
+  github.setParent(children[2], null);
+
+  await undo();
+
+  expect(titlesOf(epic.subIssues)).toEqual(['Dig', 'Pour', 'Roof']);
+  expect(shown('subIssues')).toEqual(['Dig', 'Pour', 'Roof']);
 });
 
 test('linking another issue’s child says so, and Undo gives it back', async () => {

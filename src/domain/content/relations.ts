@@ -41,17 +41,26 @@ export const asParent = ({
 
 export type Direction = 'top' | 'up' | 'down' | 'bottom';
 
+/** A way to move, or an earlier order of the list to take its place in again. */
+export type Place = Direction | {asIn: readonly string[]};
+
 export type Neighbour = {beforeId: string} | {afterId: string};
 
 /** Where a sub-issue goes. Undefined if it can't go further that way. */
 export function neighbourFor(
   order: readonly string[],
   id: string,
-  direction: Direction,
+  place: Place,
 ): Neighbour | undefined {
+  if (typeof place === 'object') {
+    const beforeId = place.asIn
+      .slice(place.asIn.indexOf(id) + 1)
+      .find(laterId => order.includes(laterId));
+    return beforeId ? {beforeId} : undefined;
+  }
   const index = order.indexOf(id);
   const to = {top: 0, up: index - 1, down: index + 1, bottom: order.length - 1}[
-    direction
+    place
   ];
   const otherId = order[to];
   if (index < 0 || to === index || !otherId) {

@@ -8,7 +8,7 @@ import {cleanTitle} from '../../domain/content/itemText';
 import {asParent} from '../../domain/content/relations';
 import {Failure} from '../../domain/failure';
 import {union} from '../../domain/lists';
-import {defineStep, nothingToSend, runStep, useIsPending} from '../edit';
+import {defineStep, nothingToSend, runStep} from '../edit';
 import {
   inDoubtAfter,
   lookForWrite,
@@ -17,7 +17,7 @@ import {
 } from '../edit/sendOnce';
 import {addStep} from '../projectItem/addToProject';
 import {loaderOf} from '../resource';
-import type {Account} from '../scope';
+import {defineAccountStore, type Account} from '../scope';
 import {defineUnsent, useUnsentList, type UnsentSlot} from '../unsentKind';
 import {findNewIssue, lastNumberIn} from './attempts';
 import {
@@ -34,11 +34,13 @@ const NewSubIssueSchema = v.object({
   projectId: v.optional(v.string()),
   /** Stored before sending. `afterNumber` was the repository's highest then. */
   attempt: v.optional(v.object({sentAt: v.number(), afterNumber: v.number()})),
+  /** Set once the issue exists, and only lacks its parent or its project. */
+  issueId: v.optional(v.string()),
 });
 
 type NewSubIssue = v.InferOutput<typeof NewSubIssueSchema>;
 
-/** Titles that were entered and that GitHub hasn't confirmed, by `<parent id>/<time>`. */
+/** Titles that were entered and that GitHub doesn't have in full, by `<parent id>/<time>`. */
 export const newSubIssues = defineUnsent({
   name: 'subIssue',
   schema: NewSubIssueSchema,
@@ -65,7 +67,7 @@ const newSubIssueStep = defineStep<
       // It was confirmed late, or discarded, while this step waited.
       throw new Failure('cancelled');
     }
-    const {title, projectId, attempt: earlier} = kept;
+    const {title, projectId, issueId, attempt: earlier} = kept;
     const repositoryId = required(parent.repository).id;
     async function find(afterNumber: number) {
       const id = await findNewIssue(account, {
@@ -83,7 +85,10 @@ const newSubIssueStep = defineStep<
             union(ids, [child.content.id]),
           );
         }
-        await slot.discard();
+        const latest = slot.get();
+        await (latest && finishing.followUps(child).length > 0
+          ? slot.keep({...latest, issueId: child.content.id})
+          : slot.discard());
         loaderOf(account, contentDetail, parent.id).load('changed');
       },
       followUps: ({content}: ContentSnapshot) => [
@@ -97,13 +102,14 @@ const newSubIssueStep = defineStep<
       ],
     };
 
-    const found =
-      earlier &&
-      (await lookForWrite(
-        account,
-        () => find(earlier.afterNumber),
-        inDoubtAfter(account, earlier.sentAt),
-      ));
+    const found = issueId
+      ? await fetchContent(account, issueId)
+      : earlier &&
+        (await lookForWrite(
+          account,
+          () => find(earlier.afterNumber),
+          inDoubtAfter(account, earlier.sentAt),
+        ));
     if (found) {
       return {...nothingToSend(found), ...finishing};
     }
@@ -128,22 +134,36 @@ const newSubIssueStep = defineStep<
   },
 });
 
+async function sendInOrder(account: Account, parent: Content) {
+  for (;;) {
+    const [next] = keptUnder(account, parent);
+    if (!next) {
+      return;
+    }
+    const slot = newSubIssues.at(account, next.id);
+    const sent = await runStep(account, newSubIssueStep({parent, slot}));
+    if (sent.ok) {
+      await slot.discard();
+    } else if (slot.get() || sent.failure.kind !== 'cancelled') {
+      return;
+    }
+  }
+}
+
+/** By the parent's id. */
+const useSending = defineAccountStore<Record<string, boolean>>(
+  () => () => ({}),
+);
 const startOrJoin = singleFlight<void>();
 
 /** Creates the kept titles, oldest first. A failure stops the rest, so that they keep their order. */
 export const sendNewSubIssues = (account: Account, parent: Content) =>
-  startOrJoin(account, parent.id, async () => {
-    for (;;) {
-      const [next] = keptUnder(account, parent);
-      if (!next) {
-        return;
-      }
-      const slot = newSubIssues.at(account, next.id);
-      const sent = await runStep(account, newSubIssueStep({parent, slot}));
-      if (!sent.ok && (slot.get() || sent.failure.kind !== 'cancelled')) {
-        return;
-      }
-    }
+  startOrJoin(account, parent.id, () => {
+    const {setState} = useSending.of(account);
+    setState({[parent.id]: true});
+    return sendInOrder(account, parent).finally(() =>
+      setState({[parent.id]: false}),
+    );
   });
 
 export function addSubIssueTitled(
@@ -166,16 +186,21 @@ export function addSubIssueTitled(
 export interface KeptSubIssue {
   id: string;
   title: string;
-  status: 'sending' | 'unsent' | 'unconfirmed' | 'waiting';
+  status: 'sending' | 'unsent' | 'unconfirmed' | 'unfinished' | 'waiting';
 }
 
 /** Oldest first. All others wait for the first. */
 export function useNewSubIssues(parentId: string): KeptSubIssue[] {
   const kept = useUnsentList(newSubIssues, `${parentId}/`);
-  const isSending = useIsPending(parentId, 'newSubIssue');
+  const isSending = useSending(sending => sending[parentId]);
   return useMemo(
     () =>
-      kept.map(({id, value: {title, attempt}}, index) => {
+      kept.flatMap(({id, value}, index): KeptSubIssue | [] => {
+        const {title, attempt, issueId} = value;
+        if (issueId) {
+          // It has a row among the sub-issues by now.
+          return isSending ? [] : {id, title, status: 'unfinished'};
+        }
         const stopped = attempt ? 'unconfirmed' : 'unsent';
         const status = isSending ? 'sending' : stopped;
         return {id, title, status: index > 0 ? 'waiting' : status};

@@ -10,6 +10,7 @@ import type {Account} from '../scope';
 import {contentDetail} from './contentDetail';
 import {planContentEdit, refreshContent} from './planContentEdit';
 import {relations, storeRelated} from './relations';
+import {subIssueMoveStep} from './subIssueMoves';
 
 interface ParentEdit {
   content: Content;
@@ -19,6 +20,8 @@ interface ParentEdit {
   leavesOnlyId?: string;
   /** For Undo: the parent that GitHub must still hold. */
   onlyIf?: {parentId?: string};
+  /** For Undo: the parent's sub-issues when this was among them. */
+  asIn?: string[];
 }
 
 /** The parents' progress has changed, and so have the relations of all three. */
@@ -55,7 +58,7 @@ export const parentStep: StepMaker<ParentEdit, ContentSnapshot> = defineStep({
 
   expectContent: (content, {parent}) => ({...content, parent}),
 
-  async plan(account, {parent, leavesOnlyId, onlyIf, ...edit}) {
+  async plan(account, {parent, leavesOnlyId, onlyIf, asIn, ...edit}) {
     // Removing names the present parent, and adding to it again is refused.
     const fresh = await refreshContent(account, edit.content);
     const {content} = fresh;
@@ -73,7 +76,9 @@ export const parentStep: StepMaker<ParentEdit, ContentSnapshot> = defineStep({
     if (onlyIf && onlyIf.parentId !== former?.id) {
       throw new Failure('changedSince');
     }
-    return planContentEdit(account, content, {
+    const siblingIds =
+      former && loaderOf(account, relations, former.id).state().data?.subIssues;
+    const planned = planContentEdit(account, content, {
       send: github =>
         (parent ? addSubIssue : removeSubIssue)(github, namedId, content),
       isApplied: found => found.parent?.id === parent?.id,
@@ -82,7 +87,13 @@ export const parentStep: StepMaker<ParentEdit, ContentSnapshot> = defineStep({
         content,
         parent: former,
         onlyIf: {parentId: parent?.id},
+        asIn: siblingIds?.includes(content.id) ? siblingIds : undefined,
       }),
     });
+    const pair = {issueId: namedId, subIssueId: content.id};
+    return {
+      ...planned,
+      followUps: () => (asIn ? [subIssueMoveStep({...pair, to: {asIn}})] : []),
+    };
   },
 });

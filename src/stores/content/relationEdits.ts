@@ -3,33 +3,21 @@ import {
   updateBlocker,
   type BlockedIssue,
 } from '../../api/github/content/blockers';
-import {
-  fetchSubIssueOrder,
-  reprioritizeSubIssue,
-} from '../../api/github/content/subIssues';
 import type {Content} from '../../domain/content';
-import {
-  asParent,
-  isBeside,
-  neighbourFor,
-  type Direction,
-  type IssueRelation,
-} from '../../domain/content/relations';
+import {asParent, type IssueRelation} from '../../domain/content/relations';
 import {union, without} from '../../domain/lists';
 import {
   defineStep,
   nothingToSend,
   runIntent,
-  runStep,
   toastWithUndo,
   usePendingSteps,
   type StepMaker,
 } from '../edit';
 import {recordsOf} from '../records/recordStore';
-import {loaderOf} from '../resource';
 import type {Account} from '../scope';
 import {parentStep} from './parentEdits';
-import {relations, storeRelated} from './relations';
+import {storeRelated} from './relations';
 
 interface BlockerEdit {
   issueId: string;
@@ -79,48 +67,6 @@ const blockerStep: StepMaker<BlockerEdit, BlockedIssue> = defineStep({
         };
   },
 });
-
-interface SubIssueMove {
-  issueId: string;
-  subIssueId: string;
-  direction: Direction;
-}
-
-const subIssueMoveStep = defineStep<SubIssueMove, string[]>({
-  target: ({issueId, subIssueId}) => ({
-    id: subIssueId,
-    aspect: 'subIssuePosition',
-    relatedIds: [issueId],
-    sharedValue: `${issueId} subIssues`,
-  }),
-
-  async plan(account, {direction, ...pair}) {
-    const {issueId, subIssueId} = pair;
-    const fetch = () => fetchSubIssueOrder(account.github, issueId);
-    async function apply(order: string[]) {
-      await storeRelated(account, issueId, 'subIssues', () => order);
-      if (order.some(id => !recordsOf(account).contents.has(id))) {
-        loaderOf(account, relations, issueId).load('changed');
-      }
-    }
-
-    const present = await fetch();
-    const neighbour = neighbourFor(present, subIssueId, direction);
-    return neighbour
-      ? {
-          send: github => reprioritizeSubIssue(github, {...pair, ...neighbour}),
-          async readBack() {
-            const order = await fetch();
-            return isBeside(order, subIssueId, neighbour) ? order : undefined;
-          },
-          apply,
-        }
-      : nothingToSend(present, apply);
-  },
-});
-
-export const moveSubIssue = (account: Account, move: SubIssueMove) =>
-  runStep(account, subIssueMoveStep(move));
 
 function planParenting(parent: Content, child: Content, isRelated: boolean) {
   const former = child.parent;

@@ -7,7 +7,8 @@ import {
 } from '../../../domain/content/relations';
 import {disabledText} from '../../../domain/disabledReason';
 import {useContentDisabledReason} from '../../../stores/content/disabledReasons';
-import {moveSubIssue, setRelated} from '../../../stores/content/relationEdits';
+import {setRelated} from '../../../stores/content/relationEdits';
+import {moveSubIssue} from '../../../stores/content/subIssueMoves';
 import {useIsPending} from '../../../stores/edit';
 import {useAccount} from '../../../stores/scope';
 import {
@@ -53,7 +54,7 @@ export function RelatedMenu({ids, ...tie}: RelatedMenuProps) {
       moveSubIssue(account, {
         issueId: issue.id,
         subIssueId: other.id,
-        direction,
+        to: direction,
       }),
   }));
   const removal: SheetAction = {
