@@ -1,7 +1,9 @@
 import {startGitHub} from '../../dev/github';
 import {myWork} from '../../src/stores/myWork/myWork';
 import {setItemField} from '../../src/stores/projectItem/fieldEdits';
+import {toastsOf} from '../../src/stores/toastStore';
 import {eventually, signedIn, stopAfterTest} from '../support/app';
+import {REFUSAL} from '../support/requests';
 import {issueSession} from '../support/session';
 import {addShed, SHED} from '../support/shed';
 
@@ -67,6 +69,28 @@ test('edits sent and queued before a switch arrive, as the account that made the
   expect(phone.github.requests.filter(isWrite)).toMatchObject([
     {login: 'mira'},
     {login: 'mira'},
+  ]);
+});
+
+test('after a switch, the other account offers no Undo, and its failures bear its name', async () => {
+  const phone = await signedIn();
+  addShed(phone.github);
+  await phone.openProject(SHED);
+  const mira = phone.account;
+  const field = phone.field(SHED, 'Status');
+  const {item} = phone.entry(SHED, 'Oil the hinge');
+  const value = {type: 'single_select', optionId: field.options[1].id};
+  const offerUndo = () =>
+    toastsOf(mira).show({message: 'Moved', action: {label: 'Undo', run() {}}});
+  offerUndo();
+
+  await phone.signIn({login: 'ravi'});
+  offerUndo();
+  phone.github.fail('updateProjectV2ItemFieldValue', REFUSAL);
+  await setItemField(mira, {field, item, value});
+
+  expect(toastsOf(phone.account).toasts).toMatchObject([
+    {tone: 'bad', detail: expect.stringMatching(/^mira on /)},
   ]);
 });
 

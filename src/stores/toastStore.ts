@@ -1,6 +1,15 @@
+import {useContext} from 'react';
+import {accountLabel} from '../domain/auth/identity';
 import type {Failure} from '../domain/failure';
 import {failureLine} from '../domain/failureText';
-import {defineStore, onEnd, type AppScope} from './scope';
+import {
+  AccountContext,
+  defineStore,
+  onEnd,
+  perScope,
+  type Account,
+  type AppScope,
+} from './scope';
 
 export interface Toast {
   id: number;
@@ -13,12 +22,18 @@ export interface Toast {
   action?: {label: string; run(): void};
 }
 
+type Show = (toast: Omit<Toast, 'id'>) => void;
+
 interface ToastState {
   /** Oldest first. Each leaves by itself. */
   toasts: Toast[];
-  show(toast: Omit<Toast, 'id'>): void;
+  /** Of the account on screen. */
+  accountKey?: string;
+  show: Show;
   showFailure(failure: Failure): void;
   dismiss(id: number): void;
+  /** Another account's toasts leave, as their Undo would write under its token. */
+  setAccount(key: string | undefined): void;
 }
 
 const PLAIN_MS = 5_000;
@@ -31,7 +46,16 @@ const replaces = (toast: Omit<Toast, 'id'>, shown: Toast): boolean =>
     shown.message === toast.message &&
     shown.detail === toast.detail);
 
-export const useToasts = defineStore<ToastState>(app => (set, get) => {
+const withShowFailure = (show: Show) => ({
+  show,
+  showFailure(failure: Failure) {
+    if (failure.kind !== 'cancelled') {
+      show({message: failureLine(failure), tone: 'bad'});
+    }
+  },
+});
+
+const useToastStore = defineStore<ToastState>(app => (set, get) => {
   const timers = new Map<number, ReturnType<typeof setTimeout>>();
   let lastId = 0;
   onEnd(app, () => timers.forEach(timer => clearTimeout(timer)));
@@ -39,7 +63,7 @@ export const useToasts = defineStore<ToastState>(app => (set, get) => {
   return {
     toasts: [],
 
-    show(toast) {
+    ...withShowFailure(toast => {
       lastId += 1;
       const id = lastId;
       const others = get().toasts.filter(shown => !replaces(toast, shown));
@@ -49,11 +73,11 @@ export const useToasts = defineStore<ToastState>(app => (set, get) => {
         id,
         setTimeout(() => get().dismiss(id), lifetime),
       );
-    },
+    }),
 
-    showFailure(failure) {
-      if (failure.kind !== 'cancelled') {
-        get().show({message: failureLine(failure), tone: 'bad'});
+    setAccount(accountKey) {
+      if (accountKey !== get().accountKey) {
+        set({accountKey, toasts: []});
       }
     },
 
@@ -65,5 +89,30 @@ export const useToasts = defineStore<ToastState>(app => (set, get) => {
   };
 });
 
-export const toastsOf = (app: AppScope): ToastState =>
-  useToasts.of(app).getState();
+/** After a switch, an account's work goes on. Only its failures show then, under its name. */
+const showingAs = perScope((account: Account) =>
+  withShowFailure(toast => {
+    const {show, accountKey = account.key} = useToastStore
+      .of(account.app)
+      .getState();
+    const {message, tone} = toast;
+    if (accountKey === account.key) {
+      show(toast);
+    } else if (tone === 'bad') {
+      show({message, tone, detail: accountLabel(account)});
+    }
+  }),
+);
+
+export const toastsOf = (scope: Account | AppScope): ToastState =>
+  'app' in scope
+    ? {...toastsOf(scope.app), ...showingAs(scope)}
+    : useToastStore.of(scope).getState();
+
+export function useToasts<Selected>(selector: (state: ToastState) => Selected) {
+  const account = useContext(AccountContext);
+  return useToastStore(state =>
+    selector({...state, ...(account && showingAs(account))}),
+  );
+}
+useToasts.of = useToastStore.of;

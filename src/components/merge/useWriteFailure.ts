@@ -6,7 +6,7 @@ import {toastsOf} from '../../stores/toastStore';
 
 /** The failure of a component's last write. It becomes a toast if the component has gone by then. */
 export function useWriteFailure() {
-  const {app} = useAccount();
+  const {showFailure} = toastsOf(useAccount());
   const [failure, setFailure] = useState<Failure>();
   const isMounted = useRef(false);
   useEffect(() => {
@@ -22,7 +22,7 @@ export function useWriteFailure() {
     clear();
     const outcome = await write;
     if (!outcome.ok) {
-      const show = isMounted.current ? setFailure : toastsOf(app).showFailure;
+      const show = isMounted.current ? setFailure : showFailure;
       show(outcome.failure);
     }
     return outcome.ok;

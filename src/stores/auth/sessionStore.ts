@@ -78,6 +78,7 @@ export const useSession = defineStore<SessionState>(app => (set, get) => {
   /** Shows Sign-in if no account has the key. */
   function show(currentKey = '', wasRevoked = false): void {
     const account = accountAt(currentKey);
+    toastsOf(app).setAccount(account?.key);
     set({
       account,
       wasRevoked,

@@ -44,7 +44,7 @@ export const useServiceUse = defineAccountStore<ServiceUseState>(
 async function clearLink(account: Account): Promise<void> {
   const {isInUse, remember} = useServiceUse.of(account).getState();
   if (isInUse) {
-    toastsOf(account.app).show({
+    toastsOf(account).show({
       tone: 'bad',
       message: 'Automation has to be connected again on this device.',
     });

@@ -83,7 +83,7 @@ export const newPropertiesStep: StepMaker<NewContent, true> = defineStep({
 
     function reportMissing() {
       if (missing.length > 0) {
-        toastsOf(account.app).show({
+        toastsOf(account).show({
           message: `Created without ${missing
             .sort()
             .map(name => `“${name}”`)

@@ -59,7 +59,7 @@ export const useBulk = defineAccountStore<BulkState>(account => (set, get) => {
       );
       return undone;
     }
-    toastsOf(account.app).show({
+    toastsOf(account).show({
       message: summaryOf(report),
       detail: report.updated.length > 0 ? detail : undefined,
       // A bad toast stays longer than Undo may.
@@ -89,7 +89,7 @@ export const useBulk = defineAccountStore<BulkState>(account => (set, get) => {
       if (isShown) {
         set({report: report.failed.length > 0 ? report : undefined});
       }
-      toastsOf(account.app).show({
+      toastsOf(account).show({
         message: summaryOf(report),
         detail: options.detail,
         slot: options,

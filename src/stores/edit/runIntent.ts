@@ -20,7 +20,7 @@ async function announceVerdict(account: Account, ended: StepResult) {
   }
   const {items, contents} = recordsOf(account);
   const {id} = ended.step.target;
-  toastsOf(account.app).show({
+  toastsOf(account).show({
     message: hasHappened
       ? 'The unconfirmed change was saved after all'
       : 'The unconfirmed change wasn’t saved',
@@ -39,7 +39,7 @@ export async function runIntent(
   const [result = {steps: []}] = await enqueue(account, [intent]).run(github);
   // A text conflict is a question, which the form asks.
   if (result.failure && !isQuiet && !conflictOf(result.failure)) {
-    toastsOf(account.app).showFailure(result.failure);
+    toastsOf(account).showFailure(result.failure);
   }
   result.steps.forEach(ended => announceVerdict(account, ended));
   return result;

@@ -24,7 +24,7 @@ export function toastWithUndo(
     result.afterUndo?.(account, undone);
     return undone;
   }
-  toastsOf(account.app).show({
+  toastsOf(account).show({
     ...toast,
     action: undo.steps.length > 0 ? {label: 'Undo', run} : undefined,
   });

@@ -85,6 +85,6 @@ export function showLinkedView(
     );
   }
   if (target.viewNumber && !view) {
-    toastsOf(account.app).show({message: 'The link’s view wasn’t found'});
+    toastsOf(account).show({message: 'The link’s view wasn’t found'});
   }
 }

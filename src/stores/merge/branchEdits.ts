@@ -24,7 +24,7 @@ const updateStep: StepMaker<{id: string; commit: string}, true> = defineStep({
       return isUpdated || undefined;
     },
     apply() {
-      toastsOf(account.app).show({message: 'GitHub is updating the branch'});
+      toastsOf(account).show({message: 'GitHub is updating the branch'});
       loaderOf(account, reviewSummary, id).load('changed');
       rereadSummarySoon(account, id);
     },

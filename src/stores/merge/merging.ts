@@ -104,7 +104,7 @@ export async function mergePullRequest(
   const step = mergeStep({id, ...request});
   const outcome = await runStep(account, step, {isQuiet: true});
   if (outcome.ok) {
-    toastsOf(account.app).show({message: resultText(outcome.value)});
+    toastsOf(account).show({message: resultText(outcome.value)});
   }
   return outcome;
 }

@@ -45,7 +45,7 @@ async function runUnlessChanged(
   const items = plans.map(({entry}) => entry.item);
   const read = await outcomeOf(rereadItems(account, items));
   if (!read.ok) {
-    toastsOf(account.app).showFailure(read.failure);
+    toastsOf(account).showFailure(read.failure);
     return undefined;
   }
   const intents = plans.map(plan =>

@@ -125,7 +125,7 @@ export async function addToProject(
   const outcome = await runStep(account, addStep({projectId, contentId}));
   if (outcome.ok) {
     const verdict = outcome.value.wasPresent ? 'Already in' : 'Added to';
-    toastsOf(account.app).show({message: `${verdict} ${title}`});
+    toastsOf(account).show({message: `${verdict} ${title}`});
     // The new card needs the project's fields.
     await loaderOf(account, memberships, contentId).load('changed');
   }

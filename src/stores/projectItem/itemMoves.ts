@@ -107,7 +107,7 @@ function announce(
       tone: 'bad',
     });
   } else {
-    toastsOf(account.app).showFailure(failure);
+    toastsOf(account).showFailure(failure);
   }
 }
 
@@ -122,7 +122,7 @@ export async function moveEntry(
   );
   const refusal = plans.find(plan => plan.refusal)?.refusal;
   if (refusal) {
-    toastsOf(account.app).show({message: refusal, tone: 'bad'});
+    toastsOf(account).show({message: refusal, tone: 'bad'});
     return;
   }
   const destinations = plans

@@ -104,7 +104,7 @@ export function undoingWorkflows(
         Date.parse(content.updatedAt),
       );
       undoWorkflows(account, {...seen, content}, since).catch(error =>
-        toastsOf(account.app).showFailure(toFailure(error)),
+        toastsOf(account).showFailure(toFailure(error)),
       );
     }
   };

@@ -92,7 +92,7 @@ export async function restoreBackup(
   if (account.signal.aborted) {
     return outcome;
   }
-  const {show} = toastsOf(account.app);
+  const {show} = toastsOf(account);
   if (outcome.ok) {
     await slot.discard();
     if (outcome.value > 0) {

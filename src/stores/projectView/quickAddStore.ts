@@ -71,7 +71,7 @@ export async function sendQuickDraft(
     answers,
   );
   if (!outcome.ok && !questionIn(outcome.failure)) {
-    toastsOf(account.app).showFailure(outcome.failure);
+    toastsOf(account).showFailure(outcome.failure);
   }
   return outcome;
 }

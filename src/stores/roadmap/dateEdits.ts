@@ -65,7 +65,7 @@ export async function saveDates(
   plan: DatePlan,
 ): Promise<void> {
   const {after, refusal, writes} = plan;
-  const toasts = toastsOf(account.app);
+  const toasts = toastsOf(account);
   if (refusal) {
     toasts.show({message: refusal, tone: 'bad'});
   }

@@ -35,7 +35,7 @@ async function ownLabels(account: Account, content: Content, labels: Label[]) {
   labels
     .filter((_, index) => !found[index])
     .forEach(({name}) =>
-      toastsOf(account.app).show({
+      toastsOf(account).show({
         message: `${content.repository?.nameWithOwner} has no label “${name}”`,
       }),
     );

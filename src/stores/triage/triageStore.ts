@@ -59,7 +59,7 @@ export const createTriage = (account: Account) =>
         history: without(history, decided),
         failures: {...failures, [content.id]: failure},
       });
-      toastsOf(account.app).show({
+      toastsOf(account).show({
         message: failureLine(failure),
         detail: content.title,
         tone: 'bad',

@@ -79,7 +79,7 @@ export function useDiffRows({content, commit, files, isSplit}: ShownDiff) {
           });
         });
       } else if (failure) {
-        toastsOf(account.app).showFailure(failure);
+        toastsOf(account).showFailure(failure);
       }
     },
     [account, repository, commit],

@@ -44,7 +44,7 @@ export function useLineChoice({
       if (!range) {
         const message =
           whyNoComments ?? (from.line === line ? OUTSIDE : SPLIT_RANGE);
-        toastsOf(account.app).show({message});
+        toastsOf(account).show({message});
       }
       return range;
     }
