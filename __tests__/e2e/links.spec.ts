@@ -191,3 +191,19 @@ test.describe('in a wide window', () => {
     await expect(detail.pane).toBeHidden();
   });
 });
+
+test('a link to an item that has left its project says so', async ({
+  app,
+  github,
+  page,
+}) => {
+  await app.signIn();
+  await app.button('Search').tap();
+  await searchBox(page).fill(
+    `${projectUrl(github, 'Orbit 2.0')}?pane=issue&itemId=1`,
+  );
+  await searchBox(page).press('Enter');
+
+  await expect(app.heading('Orbit 2.0')).toBeVisible();
+  await expect(app.toast('The link’s item wasn’t found')).toBeVisible();
+});

@@ -7,7 +7,7 @@ import {type ScreenProps} from '../components/layout';
 
 export function ProjectScreen({route}: ScreenProps<'Project'>) {
   const {projectId, item} = route.params;
-  useSideItem(item);
+  useSideItem(projectId, item);
   const project = useProjectSummary(projectId);
   return (
     <ProjectView

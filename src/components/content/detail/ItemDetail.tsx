@@ -84,6 +84,7 @@ const DetailRowView = memo(function AnyRow({
         <RelationRowView
           row={row}
           content={content}
+          projectId={projectId}
           onAddSubIssue={onAddSubIssue}
         />
       );

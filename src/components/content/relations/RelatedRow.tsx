@@ -41,9 +41,10 @@ interface RelatedRowProps {
   relation: Relation;
   other: Content;
   ids: string[];
+  projectId?: string;
 }
 
-export function RelatedRow({relation, ...pair}: RelatedRowProps) {
+export function RelatedRow({relation, projectId, ...pair}: RelatedRowProps) {
   const {openScreen} = useRouter();
   const {issue, other} = pair;
   return (
@@ -51,7 +52,7 @@ export function RelatedRow({relation, ...pair}: RelatedRowProps) {
       <Pressable
         role="button"
         aria-label={`${contentLookOf(other).label} ${referenceOf(other)}, ${other.title}`}
-        onPress={() => openScreen('Item', {contentId: other.id})}
+        onPress={() => openScreen('Item', {contentId: other.id, projectId})}
         className={clsx(
           'min-h-12 flex-1 justify-center py-3 pl-3.5 active:bg-pressed',
           relation === 'linked' && 'pr-3.5',

@@ -22,12 +22,15 @@ function Progress({completed, total}: NonNullable<Content['subIssues']>) {
 interface RelationRowViewProps {
   row: RelationRow;
   content: Content;
+  /** The project that the person came from. */
+  projectId?: string;
   onAddSubIssue(): void;
 }
 
 export function RelationRowView({
   row,
   content,
+  projectId,
   onAddSubIssue,
 }: RelationRowViewProps) {
   switch (row.type) {
@@ -48,6 +51,7 @@ export function RelationRowView({
             relation={row.relation}
             other={row.content}
             ids={row.ids}
+            projectId={projectId}
           />
         </CardSlice>
       );
