@@ -101,6 +101,23 @@ describe('an issue with properties', () => {
     ]);
   });
 
+  test('joins its form’s projects, and names one that is out of reach', async () => {
+    const {github, file, toasts, shed} = await begin();
+    const yard = github.addProject({title: 'Yard', owner: 'kiln'});
+    const formProjects = [shed.project, {number: 99}, yard].map(
+      ({number}) => `Kiln/${number}`,
+    );
+
+    expect((await file({formProjects, properties: undefined})).ok).toBe(true);
+
+    const {items} = github.item('Yard', 'Drip').content;
+    expect(items.map(({project}) => project.id)).toEqual([
+      shed.project.id,
+      yard.id,
+    ]);
+    expect(toasts()).toEqual([expect.stringContaining('Kiln/99')]);
+  });
+
   test.each(
     [1, 2, 3, 4, 5, 6, 7, 8].flatMap(nth => [
       [nth, 'refused'],

@@ -44,6 +44,8 @@ const newItem = {
   properties: v.optional(PropertiesSchema),
   /** A template's name, by which GitHub sets labels and assignees for someone who may not. */
   issueTemplate: v.optional(v.string()),
+  /** Further projects that its form names, as `owner/number`. */
+  formProjects: v.optional(v.array(v.string())),
 };
 
 const AttemptSchema = v.object({

@@ -133,6 +133,7 @@ const heading = {
 export const FormFileSchema = mapping({
   ...heading,
   description: text,
+  projects: names,
   body: v.pipe(
     listOf(v.pipe(ElementSchema, v.transform(toElement))),
     v.check(form => keysIn(form).length > 0, 'has no field'),

@@ -52,6 +52,8 @@ export const IssueTemplateSchema = v.object({
   labels: v.array(v.string()),
   assignees: v.array(v.string()),
   issueType: v.optional(v.string()),
+  /** Each is `owner/number`. Only forms have them. */
+  projects: v.optional(v.array(v.string())),
   /** A Markdown template's text, or a form's elements. */
   body: v.union([v.string(), v.array(FormElementSchema)]),
 });

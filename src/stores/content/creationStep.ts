@@ -19,6 +19,7 @@ import {loaderOf} from '../resource';
 import type {Account} from '../scope';
 import type {UnsentSlot} from '../unsentKind';
 import {findAttempt, prepareAttempt, sendAttempt, type Made} from './attempts';
+import {formProjectStep} from './formProjects';
 import {newFieldSteps, newPropertiesStep} from './newProperties';
 
 export interface Creation {
@@ -113,7 +114,7 @@ export const creationStep: StepMaker<Creation, Result> = defineStep({
       firstTry === 'finish' && !isSameText(attempt, wanted) ? attempt : wanted;
     // A draft can't leave the project that it was made in.
     const {projectId} = attempt.repository ? goal : attempt;
-    const {properties} = goal;
+    const {properties, formProjects = []} = goal;
     const stepsFor = (item: ProjectItem) =>
       newFieldSteps(account, item, properties);
     if (projectId && properties) {
@@ -165,6 +166,9 @@ export const creationStep: StepMaker<Creation, Result> = defineStep({
         ...(hasContentProperties(properties)
           ? [newPropertiesStep({contentId, properties})]
           : []),
+        ...formProjects.map(name =>
+          formProjectStep({contentId, name, chosenId: projectId}),
+        ),
       ],
     };
   },

@@ -104,6 +104,7 @@ export function useNewItem({mode, projectId, preset}: NewItemParams) {
           editor: {...typed.editor, fromFilter},
           properties: hasProperties(properties) ? properties : undefined,
           issueTemplate: isAppliedByGitHub ? template.name : undefined,
+          formProjects: template?.projects,
         },
         answers,
       ),

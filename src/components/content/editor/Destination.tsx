@@ -1,12 +1,32 @@
 import {useState} from 'react';
 import type {IssueTemplate} from '../../../domain/issueTemplate';
 import {withoutTemplate} from '../../../domain/issueTemplate/newItem';
+import {nameKey} from '../../../domain/text';
 import type {NewItemState} from '../../../stores/content/useNewItem';
+import {useAllProjects} from '../../../stores/project/openedProjects';
 import {useAccount} from '../../../stores/scope';
-import {Card, Row, Sheet} from '../../common';
+import {Card, Row, Sheet, Text} from '../../common';
 import {BLANK_ISSUE, TemplateList} from '../../issueTemplate';
 import {DirectoryPicker} from '../../project';
 import {RepositoryPicker} from './RepositoryPicker';
+
+/** The projects that a form adds its issues to, besides the chosen one. */
+function FormProjects({names, chosenId}: {names: string[]; chosenId?: string}) {
+  const projects = useAllProjects();
+  const titles = names.flatMap(name => {
+    const known = projects.find(
+      ({ownerLogin, number}) =>
+        nameKey(`${ownerLogin}/${number}`) === nameKey(name),
+    );
+    return known && known.id === chosenId ? [] : (known?.title ?? name);
+  });
+  return titles.length > 0 ? (
+    <Text
+      size="caption"
+      tone="ink-faint"
+      className="-mt-1.5 px-0.5">{`The form adds this to ${titles.join(', ')}.`}</Text>
+  ) : null;
+}
 
 interface DestinationProps {
   item: NewItemState;
@@ -57,6 +77,9 @@ export function Destination({item, onPickTemplate}: DestinationProps) {
           />
         )}
       </Card>
+      {template?.projects?.length ? (
+        <FormProjects names={template.projects} chosenId={typed.projectId} />
+      ) : null}
       {picking === 'repository' && (
         <RepositoryPicker
           projectId={typed.projectId}
