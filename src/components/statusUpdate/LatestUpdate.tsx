@@ -1,7 +1,6 @@
 import {useMemo} from 'react';
 import {View} from 'react-native';
-import {textOf} from '../../domain/markdown/nodes';
-import {parseMarkdown} from '../../domain/markdown/parse';
+import {openingOf} from '../../domain/markdown/opening';
 import type {ResourceState} from '../../stores/resource';
 import {useAccount} from '../../stores/scope';
 import type {StatusUpdates} from '../../stores/statusUpdate/statusUpdates';
@@ -9,17 +8,6 @@ import {Button, Card, Pressable, Text} from '../common';
 import {useRouter} from '../layout';
 import {UpdateByline} from './UpdateByline';
 import {useNewUpdate} from './useNewUpdate';
-
-const OPENING_LENGTH = 600;
-
-/** The first block that isn't a heading, as plain text. */
-function openingOf(body: string, githubUrl: string): string | undefined {
-  const {blocks} = parseMarkdown(body, {githubUrl}, OPENING_LENGTH);
-  return blocks
-    .filter(block => block.type !== 'paragraph' || !block.headingLevel)
-    .map(textOf)
-    .find(Boolean);
-}
 
 interface LatestUpdateProps {
   projectId: string;

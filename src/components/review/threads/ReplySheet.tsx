@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {loginOf, type Content} from '../../../domain/content';
 import {bodyProblem} from '../../../domain/content/itemText';
@@ -8,6 +8,7 @@ import {
 } from '../../../domain/conversation/threads';
 import {disabledText} from '../../../domain/disabledReason';
 import type {Failure} from '../../../domain/failure';
+import {openingOf} from '../../../domain/markdown/opening';
 import {useIsPending} from '../../../stores/edit';
 import {useDisabledReason} from '../../../stores/edit/disabledReasons';
 import {sendReply} from '../../../stores/review/threads';
@@ -36,6 +37,10 @@ export function ReplySheet({
   const [failure, setFailure] = useState<Failure>();
   const problem = bodyProblem(text, 'A reply');
   const last = comments.at(-1);
+  const opening = useMemo(
+    () => last && openingOf(last.body, account.webUrl),
+    [last, account.webUrl],
+  );
 
   async function send() {
     setFailure(undefined);
@@ -73,7 +78,7 @@ export function ReplySheet({
           tone="ink-soft"
           numberOfLines={3}
           className="border-l-2 border-line-bold pl-2.5">
-          {loginOf(last?.author)}: {last?.body}
+          {loginOf(last?.author)}: {opening}
         </Text>
         {failure && text !== '' && <FailureNotice failure={failure} />}
         <SuggestingField
