@@ -62,6 +62,7 @@ export function createLedger(stage) {
     (ask.values?.includes(to) ?? true) &&
     (!ask.undoes ||
       ask.undoes.values.includes(from) ||
+      ask.mayOverlook?.(from) ||
       theirChanges(cell, ask.since).length > 0);
 
   /** GitHub has no conditional write, so a change between reading a whole value and writing it is lost. */
@@ -167,18 +168,29 @@ export function createLedger(stage) {
     const values = others
       .filter(({at}) => wasOpenAt(ask, at))
       .map(({value}) => value);
-    const isHidden =
+    const wasArchived = id =>
+      valueOf(reader.cell(id, 'archived')) ||
+      changesOf(reader.cell(id, 'archived'), since).length > 0;
+    const isHidden = place =>
       stage.github.settings.listLag > 0 ||
-      others.some(({value}) => value === valueOf(cell)) ||
-      [cell.split('/')[0], valueOf(cell)].some(id =>
-        valueOf(reader.cell(id, 'archived')),
-      );
+      others.some(({value}) => value === place) ||
+      [cell.split('/')[0], place].some(wasArchived);
+    const isOwnLaterMove = place =>
+      asks
+        .slice(asks.indexOf(ask) + 1)
+        .some(
+          later =>
+            later.cell === cell &&
+            !later.undoes &&
+            later.told === 'saved' &&
+            later.values.includes(place),
+        ) && theirChanges(cell, since).length === 0;
     const hasMoved = changesOf(cell, since).some(change => change.ask === ask);
     return {
       cell,
       values,
-      undoes:
-        isHidden && theirChanges(cell, since).length > 0 ? undefined : ask,
+      undoes: ask,
+      mayOverlook: place => isHidden(place) && !isOwnLaterMove(place),
       isLoose: told !== 'saved' || !hasMoved || values.length === 0,
     };
   }
