@@ -100,6 +100,26 @@ test('a multi-select keeps what a colleague added and removed while its sheet wa
   expect(shed.value(HINGE, 'Tools').sort()).toEqual(['Hoe', 'Rake']);
 });
 
+test('a lagging refresh that overtakes the read before a merge hides no colleague’s option', async () => {
+  const {github, network, phone, shed, entry, field, choice, refresh} =
+    await openShed({listLag: Infinity});
+  github.setValue(shed.item(HINGE), 'Tools', ['Hoe']);
+  network.fateOf = ({data}) =>
+    data.includes('query Hydrate') && {downMs: 3 * SECOND};
+
+  const saving = setItemField(phone.account, {
+    item: entry(HINGE).item,
+    field: field('Tools'),
+    base: {},
+    value: choice('Tools', 'Rake'),
+  });
+  await pass(100);
+  await refresh();
+  await finish(saving);
+
+  expect(shed.value(HINGE, 'Tools').sort()).toEqual(['Hoe', 'Rake']);
+});
+
 test('a write still on its way when the connection broke doesn’t land on top of the next', async () => {
   const {network, shed, move} = await openShed();
   const fates = [{upMs: 8 * SECOND, cutMs: 100}];

@@ -79,16 +79,18 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
     records: Fresh[] = [],
     held: (id: string) => Fresh | undefined,
     asOf: number,
+    isSurelyNewer?: (record: Fresh, known: Fresh) => boolean,
   ): Fresh[] {
     return records.filter(record => {
       const known = held(record.id);
+      const latest = knownAsOf.get(record.id) ?? 0;
       const isOutdated =
-        asOf < (knownAsOf.get(record.id) ?? 0) ||
+        (asOf < latest && !(known && isSurelyNewer?.(record, known))) ||
         (known && Date.parse(record.updatedAt) < Date.parse(known.updatedAt));
       if (isOutdated) {
         return false;
       }
-      knownAsOf.set(record.id, asOf);
+      knownAsOf.set(record.id, Math.max(asOf, latest));
       return !known || JSON.stringify(known) !== JSON.stringify(record);
     });
   }
@@ -101,6 +103,10 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
         records.items?.filter(({id}) => !removed.has(id)),
         confirmedItem,
         asOf,
+        // A list read later may lag behind this read. An amended item's stamp is out of date.
+        (item, known) =>
+          !known.amendedAt &&
+          Date.parse(item.updatedAt) > Date.parse(known.updatedAt),
       ),
     };
     for (const project of fresh.projects) {
