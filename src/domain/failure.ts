@@ -75,7 +75,7 @@ export const isNoAccess = ({kind}: Failure): boolean =>
   kind === 'forbidden' || kind === 'notFound';
 
 /** Refused by a proxy, an IP allow list or single sign-on. That is temporary, so saved copies stay. */
-export const isBlocked = ({kind}: Failure): boolean =>
+export const isAccessBlocked = ({kind}: Failure): boolean =>
   ['singleSignOn', 'ipRestricted', 'intercepted'].includes(kind);
 
 /** Nothing gets through, so the next request would fail the same way. */

@@ -179,7 +179,7 @@ export function createCacheFile(database: Database) {
           }
           return await work();
         } catch (error) {
-          // A full or locked disk passes. For damage, the cure is to start afresh.
+          // A full or locked disk is temporary, so only a damaged file is erased.
           if (isDamage(error)) {
             isClaimed = false;
             generation += 1;

@@ -10,7 +10,7 @@ interface SignInChoiceProps extends PropsWithChildren {
   cancelLabel?: string;
 }
 
-/** A step with at most one way on, and a way back to where signing in began. */
+/** A sign-in step with at most one action, and a way back to the first step. */
 export function SignInChoice({
   action,
   cancelLabel = 'Cancel',

@@ -47,7 +47,7 @@ export function TokenEntry(step: StepNamed<'token'>) {
   const [presentToken] = useState(step.form.token);
 
   const {linkLabel, pageAt, ...text} = presentToken ? PRESENT_TOKEN : NEW_TOKEN;
-  // What was said about the submitted form goes once it is edited.
+  // Messages about the submitted form are hidden once it is edited.
   const problems = (form === step.form && step.problems) || {};
   const webUrl = parseHost(form.host).value;
   const submit = () => isOnline && submitToken(form);

@@ -1,6 +1,6 @@
 import {useMemo, type ReactNode} from 'react';
 import {RefreshControl, View} from 'react-native';
-import {isBlocked} from '../../domain/failure';
+import {isAccessBlocked} from '../../domain/failure';
 import {useSignIn} from '../../stores/auth/signInStore';
 import {useIsOnline} from '../../stores/deviceStore';
 import type {LiveResource} from '../../stores/resource';
@@ -74,7 +74,7 @@ export function ResourceNotice({
         <FailureNotice
           failure={cause}
           tone="caution"
-          onRetry={failure || isBlocked(cause) ? refresh : undefined}
+          onRetry={failure || isAccessBlocked(cause) ? refresh : undefined}
         />
       )}
       {isCutShort && <IncompleteNotice />}

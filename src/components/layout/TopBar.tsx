@@ -5,7 +5,7 @@ import {IconButton, Mark, PINNED_TEXT_SCALE, Text} from '../common';
 import {usePaneFrame} from './pane';
 import {useRouter} from './router';
 
-/** The screens that are no tab: in the top bar on phones, else in the rail. */
+/** Buttons for the screens without a tab: in the top bar on phones, else in the rail. */
 export function AppShortcuts() {
   const {openScreen} = useRouter();
   return (

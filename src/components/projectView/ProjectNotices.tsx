@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {ScrollView} from 'react-native';
 import {disabledText} from '../../domain/disabledReason';
-import {isBlocked, isNoAccess} from '../../domain/failure';
+import {isAccessBlocked, isNoAccess} from '../../domain/failure';
 import {describeFailure, type FailureText} from '../../domain/failureText';
 import {lastOfEach} from '../../domain/lists';
 import {setFollowed} from '../../stores/preferences/followsStore';
@@ -74,7 +74,7 @@ function followedNoticeFor({projectId, data, failure, notice}: ProjectLoad) {
   if (!cause) {
     return data ? null : <SlowNotice key={projectId} projectId={projectId} />;
   }
-  if (isBlocked(cause)) {
+  if (isAccessBlocked(cause)) {
     return null;
   }
   const text =
@@ -97,10 +97,12 @@ function isOutage({loads, resource: {failure}}: ProjectItems): boolean {
   );
 }
 
-/** A block passes with the network or the sign-on, so it is said once and offers no Unfollow. */
+/** Blocked access is temporary, so each cause gets one notice, without Unfollow. */
 const blocksIn = (loads: ProjectLoad[]) =>
   lastOfEach(
-    loads.flatMap(load => load.failure ?? load.notice ?? []).filter(isBlocked),
+    loads
+      .flatMap(load => load.failure ?? load.notice ?? [])
+      .filter(isAccessBlocked),
     block => describeFailure(block).title,
   );
 
@@ -124,7 +126,7 @@ export function ProjectNotices({items}: {items: ProjectItems}) {
             key={describeFailure(cause).title}
             failure={cause}
             tone="caution"
-            onRetry={failure || isBlocked(cause) ? refresh : undefined}
+            onRetry={failure || isAccessBlocked(cause) ? refresh : undefined}
             className={SPACING}
           />
         ))}

@@ -2,7 +2,7 @@ import {isLoopback, parseWebAddress, queryOf} from '../address';
 
 const WRAPPED = /^laneway:\/\/open\/?(?:\?|$)/i;
 const WITH_SCHEME = /\b(https?|laneway):\/\/([^\s<>"“”]+)/i;
-/** Without a scheme, only a whole text with a host and a path of some depth is no prose. */
+/** Without a scheme, a text is a link only if all of it is a host and a path of some depth. */
 const BARE = /^()([\w-]+(?:\.[\w-]+)+(?::\d+)?\/[\w.-]+\/\S+)$/;
 const SENTENCE_END = /[.,;:!?)\]'’`]+$/;
 /** Far more than any address, and little enough to read between keystrokes. */

@@ -67,11 +67,11 @@ const newProjectStep: StepMaker<NewProject, ProjectSummary> = defineStep({
   },
 });
 
-const once = singleFlight<Outcome<ProjectSummary>>();
+const startOrJoin = singleFlight<Outcome<ProjectSummary>>();
 
 export function createProject(account: Account, wanted: NewProject) {
   const title = wanted.title.trim();
-  return once(account, `${wanted.owner.id} ${title}`, () =>
+  return startOrJoin(account, `${wanted.owner.id} ${title}`, () =>
     runStep(account, newProjectStep({...wanted, title}), {isQuiet: true}),
   );
 }

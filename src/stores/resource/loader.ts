@@ -2,7 +2,12 @@ import {readerWith} from '../../api/github/transport/reader';
 import type {Priority} from '../../api/github/transport/readQueue';
 import {throwIfCancelled} from '../../api/sleep';
 import {monotonicNow} from '../../domain/clock';
-import {Failure, isBlocked, isNoAccess, toFailure} from '../../domain/failure';
+import {
+  Failure,
+  isAccessBlocked,
+  isNoAccess,
+  toFailure,
+} from '../../domain/failure';
 import {useDevice} from '../deviceStore';
 import {recordsOf} from '../records/recordStore';
 import type {Account} from '../scope';
@@ -161,7 +166,7 @@ export function createLoader<Key, Data>(
           complete,
           visibleKeys: () => peers.visibleKeysOf(resource.name),
           notice: () => notice,
-          isAnyWithheld: () => !!notice && isBlocked(notice),
+          isAnyWithheld: () => !!notice && isAccessBlocked(notice),
           keepNotice: () => (notice ??= previousNotice),
           put: whileWanted(fetched => records.put(fetched, asOf)),
           github: readerAt('visible'),

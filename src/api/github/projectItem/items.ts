@@ -1,4 +1,4 @@
-import {isBlocked} from '../../../domain/failure';
+import {isAccessBlocked} from '../../../domain/failure';
 import {
   goneIdsIn,
   isAnyWithheld,
@@ -56,7 +56,7 @@ export async function fetchItemsById(
     const hasEmptiedItem = !data.nodes[Number(path[1])];
     return (
       failure.kind === 'server' ||
-      (hasEmptiedItem && (path.length > 2 || isBlocked(failure)))
+      (hasEmptiedItem && (path.length > 2 || isAccessBlocked(failure)))
     );
   });
   if (fault && data.nodes.includes(null)) {

@@ -1,4 +1,8 @@
-import {Failure, isBlocked, isInconclusive} from '../../../domain/failure';
+import {
+  Failure,
+  isAccessBlocked,
+  isInconclusive,
+} from '../../../domain/failure';
 
 /** GraphQL data. A hole in it is a null left by an error, which one of the failures explains. */
 export interface Answer<Data> {
@@ -15,7 +19,7 @@ export function required<Value>(
 ): Value {
   if (value === null || value === undefined) {
     throw (
-      failures.find(isBlocked) ??
+      failures.find(isAccessBlocked) ??
       omission ??
       failures[0] ??
       new Failure('notFound')
@@ -43,7 +47,7 @@ export const isTopLevel = ({kind, facts}: Failure): boolean =>
 
 /** Whether single sign-on or an IP allow list kept something out of the answer. */
 export const isAnyWithheld = ({failures, omission}: Answer<unknown>): boolean =>
-  omission !== undefined || failures.some(isBlocked);
+  omission !== undefined || failures.some(isAccessBlocked);
 
 /** Which of the ids given to `nodes(ids:)` are no longer there. A null from a temporary error doesn't count. */
 export function goneIdsIn(
@@ -51,7 +55,7 @@ export function goneIdsIn(
   ids: string[],
 ): string[] {
   const passing = failures
-    .filter(failure => isBlocked(failure) || isInconclusive(failure))
+    .filter(failure => isAccessBlocked(failure) || isInconclusive(failure))
     .map(({facts}) => facts.path?.[1]);
   return omission
     ? []

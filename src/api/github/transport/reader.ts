@@ -1,4 +1,4 @@
-import {isBlocked, type Failure} from '../../../domain/failure';
+import {isAccessBlocked, type Failure} from '../../../domain/failure';
 import type {GitHubClient} from './client';
 import type {ReadOptions} from './readQueue';
 
@@ -22,7 +22,7 @@ export function readerWith(
       });
       // A deleted node doesn't make the answer partial.
       const cause =
-        answer.failures.find(isBlocked) ??
+        answer.failures.find(isAccessBlocked) ??
         answer.omission ??
         answer.failures.find(({kind}) => kind !== 'notFound');
       if (cause) {

@@ -6,7 +6,6 @@ import {StatusUpdatesRow} from '../../statusUpdate';
 import {TriageRow} from '../../triage';
 import {MeasureRow} from './MeasureRow';
 
-/** The ways on from Overview. */
 export function OverviewLinks({planning}: {planning: Planning}) {
   return (
     <Card>

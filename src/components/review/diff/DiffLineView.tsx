@@ -93,7 +93,7 @@ function Code({hunk, line, numbers = ''}: CodeProps) {
   );
 }
 
-/** A few lines that are only read. */
+/** A few lines that can't be tapped. */
 export function DiffLines({hunk}: {hunk: Hunk}) {
   return hunk.lines.map((line, index) => (
     <View key={index} className={`flex-row px-2 py-0.5 ${lookOf(line).ground}`}>

@@ -1,7 +1,7 @@
 import {fetchContentRows} from '../../../api/github/content/contentRows';
 import {fetchProjectStamp} from '../../../api/github/project/project';
 import {LARGEST_PAGE} from '../../../api/github/transport/paging';
-import {isBlocked, isInconclusive} from '../../../domain/failure';
+import {isAccessBlocked, isInconclusive} from '../../../domain/failure';
 import {union} from '../../../domain/lists';
 import {
   checkpointsOf,
@@ -74,7 +74,7 @@ export async function refreshProject(
       reason,
       now: Date.now(),
       isProminent: isProminent(projectId, context),
-      hasHoles: !!hole && (isInconclusive(hole) || isBlocked(hole)),
+      hasHoles: !!hole && (isInconclusive(hole) || isAccessBlocked(hole)),
     });
 
   async function readChanges() {
