@@ -1,6 +1,26 @@
 import {ConfirmDialog} from './ConfirmDialog';
 
-export function DiscardDialog(props: {onConfirm(): void; onClose(): void}) {
+interface DiscardDialogProps {
+  title?: string;
+  onConfirm(): void;
+  onClose(): void;
+}
+
+/** Asks before closing a form that has changes. */
+export function LeaveDialog(props: DiscardDialogProps) {
+  return (
+    <ConfirmDialog
+      title="Discard your changes?"
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      destructive
+      {...props}
+    />
+  );
+}
+
+/** Asks before deleting unsent text. */
+export function DiscardDialog(props: DiscardDialogProps) {
   return (
     <ConfirmDialog
       title="Discard what you typed?"

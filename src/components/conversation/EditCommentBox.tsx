@@ -13,7 +13,7 @@ import {
 } from '../../stores/conversation/unsavedCommentEdit';
 import {useIsPending} from '../../stores/edit/editStore';
 import {useAccount} from '../../stores/scope';
-import {Button, ConfirmDialog, FailureNotice} from '../common';
+import {Button, FailureNotice, LeaveDialog} from '../common';
 import {ConflictNotice} from '../textEdit';
 import {SuggestingField} from './SuggestingField';
 
@@ -97,11 +97,7 @@ export function EditCommentBox({
         />
       </View>
       {isLeaving && (
-        <ConfirmDialog
-          title="Discard your changes?"
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          destructive
+        <LeaveDialog
           onConfirm={kept.discard}
           onClose={() => setIsLeaving(false)}
         />

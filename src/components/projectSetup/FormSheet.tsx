@@ -5,8 +5,8 @@ import {disabledText, type DisabledReason} from '../../domain/disabledReason';
 import type {Failure} from '../../domain/failure';
 import {
   Button,
-  ConfirmDialog,
   FailureNotice,
+  LeaveDialog,
   Notice,
   Sheet,
   type ButtonProps,
@@ -53,14 +53,7 @@ export function FormSheet({
         {children}
       </View>
       {isAsking && (
-        <ConfirmDialog
-          title="Discard your changes?"
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          destructive
-          onConfirm={onClose}
-          onClose={() => setIsAsking(false)}
-        />
+        <LeaveDialog onConfirm={onClose} onClose={() => setIsAsking(false)} />
       )}
     </Sheet>
   );

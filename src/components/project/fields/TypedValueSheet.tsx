@@ -11,7 +11,7 @@ import {
 import {
   Button,
   ButtonRow,
-  ConfirmDialog,
+  LeaveDialog,
   Notice,
   Sheet,
   TextField,
@@ -115,11 +115,8 @@ export function TypedValueSheet({
         )}
       </View>
       {isLeaving && (
-        <ConfirmDialog
+        <LeaveDialog
           title="Discard what you typed?"
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          destructive
           onConfirm={onClose}
           onClose={() => setIsLeaving(false)}
         />
