@@ -1,11 +1,14 @@
 import {MINUTE, SECOND} from '../../dev/github/world/time';
 import {saveEdit} from '../../src/stores/content/textEdits';
 import {unsavedEditOf} from '../../src/stores/content/unsavedEdits';
-import {runIntent} from '../../src/stores/edit';
+import {runIntent, runStep} from '../../src/stores/edit';
 import {runBulk} from '../../src/stores/edit/bulkStore';
 import {undoOf} from '../../src/stores/edit/undo';
 import {propertyIntent} from '../../src/stores/projectItem/bulkIntents';
-import {archiveStep, placeItem} from '../../src/stores/projectItem/itemEdits';
+import {
+  archiveStep,
+  positionStep,
+} from '../../src/stores/projectItem/itemEdits';
 import {HINGE, openShed} from '../edit/fixtures';
 import {REFUSAL} from '../support/requests';
 import {finish, pass} from './simulation/time';
@@ -82,7 +85,9 @@ test('a cut write of the value that was there already doesn’t land on top of t
 test('a lagging list is no proof that an item went back to its old place', async () => {
   const {github, phone, entry} = await openShed({listLag: 2 * MINUTE});
   const place = afterId =>
-    finish(placeItem(phone.account, entry(HINGE).item, afterId));
+    finish(
+      runStep(phone.account, positionStep({item: entry(HINGE).item, afterId})),
+    );
   await place(entry('Mend the roof').item.id);
   github.fail('PlaceItem', 'drop');
 

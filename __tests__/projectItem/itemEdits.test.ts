@@ -1,7 +1,8 @@
 import {ALL_WORKFLOWS} from '../../dev/github';
+import {runStep} from '../../src/stores/edit';
 import {runBulk} from '../../src/stores/edit/bulkStore';
 import {intentOf} from '../../src/stores/projectItem/bulkIntents';
-import {changeItem, placeItem} from '../../src/stores/projectItem/itemEdits';
+import {changeItem, positionStep} from '../../src/stores/projectItem/itemEdits';
 import {eventually, signedIn} from '../support/app';
 import {expectSameAsGitHub} from './fixtures';
 
@@ -158,7 +159,8 @@ test('five changes go in one request, each with its own outcome', async () => {
 test('a new position and an archiving hold while the list lags', async () => {
   const {phone, item} = await onBoard({listLag: Infinity});
 
-  expect((await placeItem(phone.account, item, null)).ok).toBe(true);
+  const toTop = positionStep({item, afterId: null});
+  expect((await runStep(phone.account, toTop)).ok).toBe(true);
   await changeItem(phone.account, {
     item: phone.entries(PROJECT)[5].item,
     archived: true,

@@ -137,9 +137,3 @@ export const itemStep = (change: ItemChange): Step =>
 /** Sets a field, archives or unarchives, and toasts a failure. */
 export const changeItem = (account: Account, change: ItemChange) =>
   runStep(account, itemStep(change));
-
-export const placeItem = (
-  account: Account,
-  item: ProjectItem,
-  afterId: string | null,
-) => runStep(account, positionStep({item, afterId}));
