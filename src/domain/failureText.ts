@@ -116,7 +116,7 @@ function describeCause({kind, message, facts}: Failure): FailureText {
   }
 }
 
-/** The one place that words a failure for people. */
+/** Words a failure for people. */
 export function describeFailure(failure: Failure): FailureText {
   const text = describeCause(failure);
   return failure.facts.isUnconfirmed
