@@ -53,6 +53,22 @@ describe.each(['dropsValues', 'ignoresIds'])(
       expect(backups()).toEqual([]);
     });
 
+    test('gets back what colleagues set, changed or cleared while the values were being read', async () => {
+      const {github, item, addSprint, values} = await openFiring({
+        listReplacement,
+      });
+      const reply = github.hold('ValuesOfItems');
+      const adding = addSprint();
+      await finish(reply.arrived);
+      github.setValue(item('Loose'), 'Sprint', 'Sprint 2', 'ravi');
+      github.setValue(item('Pot 2'), 'Sprint', 'Sprint 2', 'ravi');
+      github.setValue(item('Pot 3'), 'Sprint', null, 'ravi');
+      const expected = values();
+      reply.release();
+      await finish(adding);
+      expect(values()).toEqual(expected);
+    });
+
     test.each([1, 2, 3, 4, 5])(
       'gets them back after a kill at write %i',
       async count => {
@@ -170,6 +186,54 @@ test('130 values come back, though the app is killed every 17 seconds', async ()
   } while (backups().length > 0 && kills < 20);
   expect(kills).toBeGreaterThan(2);
   expect(values()).toEqual(before);
+});
+
+test('an item that GitHub refuses holds up none of the others, and stays in the backup', async () => {
+  const {github, phone, held, item, addSprint, values, backups} =
+    await openFiring({
+      listReplacement: 'dropsValues',
+    });
+  for (let index = 0; index < 30; index += 1) {
+    github.addDraft(held, {title: `Jug ${index}`}, {Sprint: 'Sprint 2'});
+  }
+  const before = values();
+  const {id} = item('Pot 2');
+  github.fail(request => isWrite(request) && request.body.includes(id), {
+    type: 'FORBIDDEN',
+  });
+  await finish(addSprint());
+  expect(values().slice(8)).toEqual(before.slice(8));
+  expect(backups()[0].value.items).toContainEqual(
+    expect.objectContaining({id}),
+  );
+
+  await finish(restoreBackups(phone.account));
+  expect(values()).toEqual(before);
+  expect(backups()).toEqual([]);
+});
+
+test('a throttled list isn’t sent a minute later, so a colleague’s new sprint stays', async () => {
+  const {github, held, item, addSprint, sprintTitles, values} =
+    await openFiring();
+  github.fail('UpdateField', 'secondaryLimit');
+  const adding = addSprint();
+  await pass(20_000);
+  expect(github.requestsFor('UpdateField')).toHaveLength(1);
+  github
+    .field(held, 'Sprint')
+    .iterations.push({
+      id: 'a',
+      title: 'Launch',
+      startDate: '2030-06-03',
+      duration: 7,
+    });
+  github.setValue(item('Loose'), 'Sprint', 'Launch', 'ravi');
+  const expected = values();
+  expect((await finish(adding)).failure.kind).toBe('throttled');
+  await pass(60_000);
+  await finish(addSprint());
+  expect(sprintTitles()).toEqual([...THREE, 'Launch']);
+  expect(values()).toEqual(expected);
 });
 
 test('a lost reply is read back, and the list is sent once', async () => {

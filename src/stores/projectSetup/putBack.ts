@@ -3,16 +3,17 @@ import {fetchItemsById} from '../../api/github/projectItem/items';
 import {fetchItemValues} from '../../api/github/projectSetup/itemValues';
 import {batching} from '../../api/github/transport/batch';
 import {Failure} from '../../domain/failure';
-import {chunksOf} from '../../domain/lists';
+import {chunksOf, except, union} from '../../domain/lists';
 import {valueOrThrow, type Outcome} from '../../domain/outcome';
 import type {ProjectField, ProjectItem} from '../../domain/project';
 import {pickedIn} from '../../domain/project/fieldValues';
 import {
   droppedValues,
   restoredValue,
+  type ItemValue,
   type ValueBackup,
 } from '../../domain/projectSetup/valueBackup';
-import type {Intent} from '../edit';
+import type {Intent, IntentResult} from '../edit';
 import {enqueue} from '../edit/engine';
 import {fieldStep} from '../projectItem/fieldEdits';
 import {archiveStep} from '../projectItem/itemEdits';
@@ -46,6 +47,11 @@ function restoreIntent(
     ].filter(step => !!step),
   };
 }
+
+const failureIn = ({steps}: IntentResult) =>
+  steps
+    .flatMap(ended => (ended.status === 'done' ? [] : ended.failure))
+    .find(({kind}) => kind !== 'changedSince');
 
 /** Works through a backup, storing how far it has come. Gives the number of values that were dropped. */
 export async function putBack(
@@ -83,29 +89,55 @@ export async function putBack(
       );
 
   const writer = batching(github);
-  for (const [turn, chunk] of chunksOf(dropped, RESTORED_AT_ONCE).entries()) {
+
+  /** Gives those that couldn't be read or written. */
+  const restore = async (chunk: ItemValue[]) => {
     const asOf = records.mark();
     const found = await fetchItemsById(github, projectId, idsOf(chunk));
     records.put(found, asOf);
-    if (found.items.length + found.goneIds.length < chunk.length) {
-      throw new Failure('incomplete', 'some items');
-    }
     await note({
-      isDropped: true,
-      items: dropped.slice(turn * RESTORED_AT_ONCE),
-      unarchivedIds: idsOf(
-        found.items.filter(
-          ({id, archived}) => archived || backup.unarchivedIds.includes(id),
-        ),
+      unarchivedIds: union(
+        backup.unarchivedIds,
+        idsOf(found.items.filter(({archived}) => archived)),
       ),
     });
     const intents = found.items.map(item => restoreIntent(backup, field, item));
     const results = await enqueue(account, intents).run(writer);
-    for (const ended of results.flatMap(({steps}) => steps)) {
-      if (ended.status !== 'done' && ended.failure.kind !== 'changedSince') {
-        throw ended.failure;
-      }
+    return chunk
+      .filter(({id}) => !found.goneIds.includes(id))
+      .flatMap(item => {
+        const result = results[idsOf(found.items).indexOf(item.id)];
+        const failure = result
+          ? failureIn(result)
+          : new Failure('incomplete', 'some items');
+        return failure ? {item, failure} : [];
+      });
+  };
+
+  let lastFailure: Failure | undefined;
+  if (dropped.length > 0) {
+    await note({isDropped: true, items: dropped});
+  }
+  for (const chunk of chunksOf(dropped, RESTORED_AT_ONCE)) {
+    const failed = await restore(chunk);
+    // They go last, so that a few items that GitHub refuses never hold up the rest.
+    const items = [
+      ...except(backup.items, chunk),
+      ...failed.map(it => it.item),
+    ];
+    await note({
+      items,
+      unarchivedIds: backup.unarchivedIds.filter(id =>
+        items.some(item => item.id === id),
+      ),
+    });
+    lastFailure = failed[0]?.failure ?? lastFailure;
+    if (failed.length === chunk.length) {
+      break;
     }
+  }
+  if (lastFailure) {
+    throw lastFailure;
   }
   return dropped.length;
 }

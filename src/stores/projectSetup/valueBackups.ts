@@ -3,11 +3,12 @@ import {
   fetchAllItemIds,
   fetchItemValues,
 } from '../../api/github/projectSetup/itemValues';
+import {fetchRecentChanges} from '../../api/github/projectItem/recentChanges';
 import {sleep} from '../../api/sleep';
 import {monotonicNow} from '../../domain/clock';
 import {isNoAccess, type Failure} from '../../domain/failure';
 import {failureLine} from '../../domain/failureText';
-import {union} from '../../domain/lists';
+import {lastOfEach, union} from '../../domain/lists';
 import {DONE, outcomeOf, type Outcome} from '../../domain/outcome';
 import type {Project} from '../../domain/project';
 import {
@@ -49,18 +50,29 @@ export async function fetchValuesToKeep(
   fieldId: string,
 ): Promise<ItemValue[]> {
   checkBackupSize(itemCount);
+  const {github} = account;
+  const startedAt = github.toGitHubTime(Date.now());
+  const read = (itemIds: string[]) =>
+    fetchItemValues(github, {projectId, fieldId}, itemIds);
   // The list may still lack items that were just added here.
   const ids = union(
-    await fetchAllItemIds(account.github, projectId),
+    await fetchAllItemIds(github, projectId),
     recordsOf(account).orders.get(projectId) ?? [],
   );
   checkBackupSize(ids.length);
-  const items = await fetchItemValues(
-    account.github,
-    {projectId, fieldId},
-    ids,
+  const items = await read(ids);
+
+  // That takes minutes in a large project, and the team works on meanwhile.
+  const {stamps} = await fetchRecentChanges(github, projectId, startedAt);
+  const stampsRead = new Map(items.map(it => [it.id, it.updatedAt]));
+  const changed = await read(
+    stamps
+      .filter(it => it.updatedAt !== stampsRead.get(it.id))
+      .map(({id}) => id),
   );
-  return items.filter(({value}) => value.length > 0);
+  return lastOfEach([...items, ...changed], ({id}) => id).filter(
+    ({value}) => value.length > 0,
+  );
 }
 
 /**
