@@ -3,6 +3,7 @@ import {today} from '../../src/domain/calendar';
 import {measureOf} from '../../src/domain/planning/figures';
 import {sprintsOf} from '../../src/domain/planning/sprints';
 import {iterationFieldOf} from '../../src/domain/project/fields';
+import {useBulk} from '../../src/stores/edit/bulkStore';
 import {
   archiveFinished,
   moveToIteration,
@@ -119,6 +120,21 @@ test('closing leaves alone what a colleague has just finished, moved or deleted'
     'It is no longer in the project.',
   ]);
   expect(['open 0', 'open 1', 'open 3'].map(sprintOf)).toEqual([
+    'One',
+    'Three',
+    'Two',
+  ]);
+});
+
+test('Retry leaves alone what a colleague has finished or moved since the failure', async () => {
+  const {github, phone, item, sprintOf, moveOn} = await openSprint({});
+  github.fail(isWrite, {type: 'FORBIDDEN'});
+  const report = await moveOn();
+  expect(report.failed).toHaveLength(3);
+  github.setValue(item('open 0'), 'Status', 'Done', 'ravi');
+  github.setValue(item('open 1'), 'Sprint', 'Three', 'ravi');
+  await finish(useBulk.of(phone.account).getState().retry(report));
+  expect(['open 0', 'open 1', 'open 2'].map(sprintOf)).toEqual([
     'One',
     'Three',
     'Two',

@@ -10,14 +10,13 @@ import {FailureSheet} from '../common';
 
 function Failures({report}: {report: BulkReport}) {
   const isOnline = useIsOnline();
-  const run = useBulk(state => state.run);
+  const retry = useBulk(state => state.retry);
   const dismiss = useBulk(state => state.dismissReport);
-  const {failed, options} = report;
+  const {failed} = report;
   const unconfirmed = failed.filter(
     ({result}) => result.failure?.facts.isUnconfirmed,
   ).length;
   const refused = failed.length - unconfirmed;
-  const intents = failed.map(({intent}) => intent);
   return (
     <FailureSheet
       title={summaryOf(report)}
@@ -33,9 +32,7 @@ function Failures({report}: {report: BulkReport}) {
         reason,
       }))}
       onRetry={
-        isOnline && failed.some(canRetry)
-          ? () => run(intents, options)
-          : undefined
+        isOnline && failed.some(canRetry) ? () => retry(report) : undefined
       }
       onClose={dismiss}
     />

@@ -44,6 +44,8 @@ export interface BulkOptions {
   summarize?(report: BulkReport): string;
   /** Gets the ids of the intents that are done: after the run, a retry, or a late confirmation. */
   onDone?(ids: string[]): void;
+  /** Runs the intents with these ids again. Default: as they were. */
+  retry?(ids: string[]): Promise<BulkReport | undefined>;
 }
 
 /** Intents that a cancel kept from being sent are in neither list. */

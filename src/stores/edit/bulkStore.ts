@@ -18,6 +18,7 @@ interface BulkState {
   report?: BulkReport;
   /** Sends the intents in order, after any earlier run, and toasts the result with Undo. */
   run(intents: BulkIntent[], options?: BulkOptions): Promise<BulkReport>;
+  retry(report: BulkReport): Promise<BulkReport | undefined>;
   /** Lets the request under way finish, and sends no more. */
   cancel(): void;
   dismissReport(): void;
@@ -115,6 +116,13 @@ export const useBulk = defineAccountStore<BulkState>(account => (set, get) => {
         }
         return report;
       });
+    },
+
+    retry({failed, options}) {
+      const intents = failed.map(({intent}) => intent);
+      return options.retry
+        ? options.retry(intents.map(({id}) => id))
+        : get().run(intents, options);
     },
 
     cancel() {

@@ -2,7 +2,7 @@ import {outcomeOf} from '../../domain/outcome';
 import {progressOf} from '../../domain/planning/figures';
 import type {Sprint} from '../../domain/planning/sprints';
 import type {Entry, Iteration} from '../../domain/project';
-import {choiceIdOf, choiceValue} from '../../domain/project/fieldValues';
+import {choiceValue, isSameValue} from '../../domain/project/fieldValues';
 import {planArchiving, type Plan} from '../../domain/projectItem/plans';
 import {askedItem, pendingStepsOf} from '../edit';
 import type {BulkOptions, BulkReport} from '../edit/bulkRun';
@@ -15,7 +15,11 @@ import type {Account} from '../scope';
 import {toastsOf} from '../toastStore';
 
 /** Why an item no longer belongs in the list that it was chosen from. */
-function changeSince(account: Account, {field, measure}: Sprint, seen: Entry) {
+function changeSince(
+  account: Account,
+  {field, measure}: Sprint,
+  {entry: seen, change}: Plan,
+) {
   const {confirmedItem, contents} = recordsOf(account);
   const confirmed = confirmedItem(seen.item.id);
   if (!confirmed) {
@@ -23,9 +27,12 @@ function changeSince(account: Account, {field, measure}: Sprint, seen: Entry) {
   }
   const item = askedItem(pendingStepsOf(account), confirmed);
   const now = {...seen, item, content: contents.get(item.contentId ?? '')};
-  const iterationIdOf = (entry: Entry) =>
-    choiceIdOf(entry.item.fieldValues[field.id]);
-  if (iterationIdOf(now) !== iterationIdOf(seen)) {
+  const before = seen.item.fieldValues[field.id];
+  // A try whose reply was lost may have moved it already.
+  const wanted = change && 'field' in change ? change.value : before;
+  if (
+    ![before, wanted].some(it => isSameValue(it, item.fieldValues[field.id]))
+  ) {
     return `Its ${field.name} has been changed since.`;
   }
   const progress = progressOf(now, measure);
@@ -49,9 +56,16 @@ async function runUnlessChanged(
     return undefined;
   }
   const intents = plans.map(plan =>
-    intentOf({...plan, refusal: changeSince(account, sprint, plan.entry)}),
+    intentOf({...plan, refusal: changeSince(account, sprint, plan)}),
   );
-  return runBulk(account, intents, options);
+  const retry = (ids: string[]) =>
+    runUnlessChanged(
+      account,
+      sprint,
+      plans.filter(({entry}) => ids.includes(entry.item.id)),
+      options,
+    );
+  return runBulk(account, intents, {...options, retry});
 }
 
 /** Gives items an iteration of the sprint's field, or none. */
