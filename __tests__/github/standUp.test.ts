@@ -1,5 +1,7 @@
+import {updateBlocker} from '../../src/api/github/content/blockers';
 import {updateFieldValue} from '../../src/api/github/projectItem/itemChanges';
 import {
+  fetchBlockerReferences,
   fetchReviewWaits,
   fetchTimelines,
 } from '../../src/api/github/standUp/history';
@@ -26,6 +28,15 @@ test('a change of status names its project, the status and who made it', async (
       expect.objectContaining({to, by: viewer.login, projectId: project.id}),
     );
   });
+});
+
+test('a blocked issue names its blocker', async () => {
+  const {github} = scratch;
+  const {id} = await scratch.addIssue();
+  const blocker = await scratch.addIssue();
+  await updateBlocker(github, {issueId: id, blockingIssueId: blocker.id}, true);
+  const references = await fetchBlockerReferences(github, [id]);
+  expect(references.get(id)).toEqual([`#${blocker.number}`]);
 });
 
 test('a pull request that asks for no review waits for nobody', async () => {

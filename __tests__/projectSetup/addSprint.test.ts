@@ -219,14 +219,12 @@ test('a throttled list isn’t sent a minute later, so a colleague’s new sprin
   const adding = addSprint();
   await pass(20_000);
   expect(github.requestsFor('UpdateField')).toHaveLength(1);
-  github
-    .field(held, 'Sprint')
-    .iterations.push({
-      id: 'a',
-      title: 'Launch',
-      startDate: '2030-06-03',
-      duration: 7,
-    });
+  github.field(held, 'Sprint').iterations.push({
+    id: 'a',
+    title: 'Launch',
+    startDate: '2030-06-03',
+    duration: 7,
+  });
   github.setValue(item('Loose'), 'Sprint', 'Launch', 'ravi');
   const expected = values();
   expect((await finish(adding)).failure.kind).toBe('throttled');

@@ -2,8 +2,8 @@ import {DAY, HOUR} from '../../dev/github/world/time';
 import {today} from '../../src/domain/calendar';
 import {measureOf} from '../../src/domain/planning/figures';
 import {NO_HISTORY} from '../../src/domain/standUp/history';
-import {pagesOf} from '../../src/domain/standUp/pages';
-import {standUpMarkdown} from '../../src/domain/standUp/wording';
+import {changeCountOf, pagesOf} from '../../src/domain/standUp/pages';
+import {concernText, standUpMarkdown} from '../../src/domain/standUp/wording';
 import {projectSync} from '../../src/stores/projectItem/sync/projectSync';
 import {loaderOf} from '../../src/stores/resource';
 import {standUpHistory} from '../../src/stores/standUp/standUpHistory';
@@ -26,6 +26,12 @@ async function setUp(projectSeed = {}) {
   const load = (resource, key, reason) =>
     finish(loaderOf(phone.account, resource, key).load(reason));
 
+  const facts = () => ({
+    entries: phone.entries(),
+    measure: measureOf(phone.records().projects.get(project.id)),
+    today: today(),
+  });
+
   async function pages() {
     phone.show({projects: [project], loads: [[projectSync, project.id]]});
     await load(projectSync, project.id, 'pull');
@@ -34,12 +40,7 @@ async function setUp(projectSeed = {}) {
       {projectId: project.id, since},
       'changed',
     );
-    const measure = measureOf(phone.records().projects.get(project.id));
-    return pagesOf(
-      {entries: phone.entries(), measure, today: today()},
-      since,
-      data,
-    );
+    return pagesOf(facts(), since, data);
   }
 
   return {
@@ -49,6 +50,7 @@ async function setUp(projectSeed = {}) {
     repository,
     since,
     pages,
+    changeCount: () => changeCountOf(facts(), since),
     add: (title, seed = {}, values = {Status: 'Todo'}) =>
       longAgo(() =>
         github.addItem(
@@ -77,7 +79,7 @@ async function setUp(projectSeed = {}) {
 }
 
 test('shows what GitHub recorded of each change, and nothing in place of what it didn’t', async () => {
-  const {github, project, add, move, changes} = await setUp();
+  const {github, project, add, move, changes, changeCount} = await setUp();
   const [whole, lost, halfLost, unplaced, shared, back, cleared, old] = [
     'Whole',
     'Lost',
@@ -120,6 +122,40 @@ test('shows what GitHub recorded of each change, and nothing in place of what it
     ['Back', 'Moved', 'Doing', 'Todo', 'mira'],
     ['Cleared', 'Moved', 'Todo', 'No status', 'mira'],
     ['Draft', 'In progress', undefined, 'Doing', undefined],
+  ]);
+  // Overview reads no timelines, and a cleared status shows only there.
+  expect(changeCount()).toBe(7);
+});
+
+test('Overview counts moves and closings, and no other edit', async () => {
+  const {github, add, move, pages, changeCount} = await setUp({
+    fields: [{name: 'Due', type: 'DATE'}],
+  });
+  move(add('Moved'), 'Doing', 1, 'ravi');
+  github.close(add('Closed').content);
+  github.setValue(add('Overdue'), 'Due', '2030-03-01');
+  add('Untouched');
+  expect((await pages())[0].topics).toHaveLength(3);
+  expect(changeCount()).toBe(2);
+});
+
+test('names the open issues that block an item', async () => {
+  const {github, repository, add, pages} = await setUp();
+  const [near, far, third, closed] = [
+    repository,
+    github.addRepository('kiln/yard'),
+    repository,
+    repository,
+  ].map(place => github.addIssue(place, {title: 'Clay'}));
+  github.close(closed);
+  add('One', {blockedBy: [closed, near]});
+  add('Three', {blockedBy: [near, far, third]});
+  const [{topics}] = await pages();
+  expect(
+    topics.map(({concerns}) => concernText(concerns[0], Date.now())),
+  ).toEqual([
+    `Blocked by #${near.number}`,
+    `Blocked by #${third.number}, kiln/yard#${far.number} and 1 more`,
   ]);
 });
 
@@ -225,6 +261,6 @@ test('is shared as Markdown, a page a person', async () => {
     '### In progress',
     `- [Ask \`@jonas\` about \\*glaze\\*](${link(glaze.content)}) (Todo → Doing, Tue 8:00 by mira)`,
     '### Needs attention',
-    `- [Mend the kiln](${link(kiln.content)}) (Mar 1 · overdue; Blocked by 1 issue; \`#${pull.number}\` waiting for mira)`,
+    `- [Mend the kiln](${link(kiln.content)}) (Mar 1 · overdue; Blocked by \`#${glaze.content.number}\`; \`#${pull.number}\` waiting for mira)`,
   ]);
 });

@@ -2,6 +2,7 @@ import {isClosed, type Person} from '../content';
 import {union} from '../lists';
 import {openPullsOf} from '../planning/inProgress';
 import type {Entry, ProjectField} from '../project';
+import {isBlocked} from '../projectItem/attention';
 
 export type Actor = Omit<Person, 'id'>;
 
@@ -37,9 +38,11 @@ export interface History {
   timelines: Record<string, Timeline & {changedAt: string}>;
   /** By pull request id. */
   waits: Record<string, ReviewWait>;
+  /** By issue id, references such as "#418". */
+  blockers: Record<string, string[]>;
 }
 
-export const NO_HISTORY: History = {timelines: {}, waits: {}};
+export const NO_HISTORY: History = {timelines: {}, waits: {}, blockers: {}};
 
 export const isSince = (
   time: string | undefined,
@@ -73,12 +76,22 @@ function pullIdsIn(entries: readonly Entry[]): string[] {
   return union(pulls.sort((one, other) => other.at - one.at).map(({id}) => id));
 }
 
+/** Their blockers cost one point. Any others show a count. */
+const MAX_BLOCKED_READ = 100;
+
+const blockedIdsIn = (entries: readonly Entry[]): string[] =>
+  entries
+    .filter(entry => !entry.item.archived && isBlocked(entry))
+    .slice(0, MAX_BLOCKED_READ)
+    .flatMap(({item}) => item.contentId ?? []);
+
 interface Needed {
   changes: {id: string; changedAt: string}[];
   pullIds: string[];
+  blockedIds: string[];
 }
 
-/** The timelines and the pull requests that a stand-up asks GitHub about. Drafts have no timeline. */
+/** The timelines, pull requests and blocked issues that a stand-up asks GitHub about. Drafts have no timeline. */
 export function historyNeededFor(
   entries: readonly Entry[],
   statusField: ProjectField | undefined,
@@ -96,15 +109,17 @@ export function historyNeededFor(
     changes,
     pullIds: pullIds.slice(0, MAX_PULLS_READ),
     pullCount: pullIds.length,
+    blockedIds: blockedIdsIn(entries),
   };
 }
 
 export const missingFrom = (
-  {timelines, waits}: History,
-  {changes, pullIds}: Needed,
+  {timelines, waits, blockers}: History,
+  {changes, pullIds, blockedIds}: Needed,
 ): Needed => ({
   changes: changes.filter(
     ({id, changedAt}) => timelines[id]?.changedAt !== changedAt,
   ),
   pullIds: pullIds.filter(id => !waits[id]),
+  blockedIds: blockedIds.filter(id => !blockers[id]),
 });

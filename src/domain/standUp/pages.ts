@@ -26,7 +26,8 @@ export type SectionName = (typeof SECTIONS)[number];
 
 export type Concern =
   | {kind: 'overdue'; target: Day}
-  | {kind: 'blocked'; count: number}
+  /** `references` may lack some: those that the viewer can't see, or that weren't read. */
+  | {kind: 'blocked'; count: number; references: string[]}
   /** `number` is that of a linked pull request. */
   | ({kind: 'review'; number?: number} & ReviewWait);
 
@@ -53,7 +54,11 @@ interface Facts {
   today: Day;
 }
 
-function concernsOf(entry: Entry, today: Day, {waits}: History): Concern[] {
+function concernsOf(
+  entry: Entry,
+  today: Day,
+  {waits, blockers}: History,
+): Concern[] {
   const {item, content, project} = entry;
   const concerns: Concern[] = [];
   const target =
@@ -63,7 +68,11 @@ function concernsOf(entry: Entry, today: Day, {waits}: History): Concern[] {
     concerns.push({kind: 'overdue', target});
   }
   if (isBlocked(entry)) {
-    concerns.push({kind: 'blocked', count: content?.blockedBy ?? 1});
+    concerns.push({
+      kind: 'blocked',
+      count: content?.blockedBy ?? 1,
+      references: blockers[item.contentId ?? ''] ?? [],
+    });
   }
   for (const {id, number, state} of openPullsOf(entry)) {
     const isItself = id === content?.id;

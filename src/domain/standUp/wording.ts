@@ -31,12 +31,23 @@ export const whenAndWho = (change: Change, now: number): string =>
     change,
   );
 
+const MAX_NAMED_BLOCKERS = 2;
+
+function blockersText(count: number, references: string[]): string {
+  const named = references.slice(0, MAX_NAMED_BLOCKERS);
+  const rest = count - named.length;
+  // With more references than blockers, some were closed since they were read.
+  return named.length === 0 || references.length > count
+    ? countOf(count, 'issue')
+    : `${named.join(', ')}${rest > 0 ? ` and ${rest} more` : ''}`;
+}
+
 export function concernText(concern: Concern, now: number): string {
   switch (concern.kind) {
     case 'overdue':
       return `${shortDay(concern.target, dayOf(now))} · overdue`;
     case 'blocked':
-      return `Blocked by ${countOf(concern.count, 'issue')}`;
+      return `Blocked by ${blockersText(concern.count, concern.references)}`;
     case 'review': {
       const {number, since, reviewers} = concern;
       const words = [
@@ -56,7 +67,7 @@ function lineOf({content, change, concerns}: Topic, now: number): string {
     const move = change.from ? `${change.from} → ${change.to}` : change.to;
     facts.unshift(`${move}, ${withActor(clockText(change.at, now), change)}`);
   }
-  return `${markdownLink(content)} (${escapeMarkdown(facts.join('; '))})`;
+  return `${markdownLink(content)} (${facts.map(escapeMarkdown).join('; ')})`;
 }
 
 export const standUpMarkdown = (

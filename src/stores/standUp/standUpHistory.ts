@@ -1,4 +1,5 @@
 import {
+  fetchBlockerReferences,
   fetchReviewWaits,
   fetchTimelines,
 } from '../../api/github/standUp/history';
@@ -21,7 +22,7 @@ interface HistoryKey {
   since?: number;
 }
 
-/** Who changed a project's loaded items, and who is to review them. A timeline is read once for each change. */
+/** Who changed a project's loaded items, who is to review them and what blocks them. A timeline is read once for each change. */
 export const standUpHistory = defineResource<HistoryKey, History>({
   name: 'standUpHistory',
 
@@ -39,18 +40,19 @@ export const standUpHistory = defineResource<HistoryKey, History>({
       project && statusFieldOf(project),
       since,
     );
-    // Review requests change without a sign in the items.
+    // Review requests and blockers change without a sign in the items.
     const known: History =
       reason === 'pull' || previousNotice
         ? NO_HISTORY
-        : {...previous, ...(reason !== 'changed' && {waits: {}})};
+        : {...previous, ...(reason !== 'changed' && {waits: {}, blockers: {}})};
     const missing = missingFrom(known, needed);
-    const [timelines, waits] = await Promise.all([
+    const [timelines, waits, blockers] = await Promise.all([
       fetchTimelines(
         github,
         missing.changes.map(({id}) => id),
       ),
       fetchReviewWaits(github, missing.pullIds),
+      fetchBlockerReferences(github, missing.blockedIds),
     ]);
     return {
       timelines: Object.fromEntries(
@@ -67,6 +69,12 @@ export const standUpHistory = defineResource<HistoryKey, History>({
         needed.pullIds.map(id => [
           id,
           waits.get(id) ?? known.waits[id] ?? {reviewers: []},
+        ]),
+      ),
+      blockers: Object.fromEntries(
+        needed.blockedIds.map(id => [
+          id,
+          blockers.get(id) ?? known.blockers[id] ?? [],
         ]),
       ),
     };

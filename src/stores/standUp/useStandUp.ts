@@ -38,10 +38,14 @@ export function useStandUp(projectId: string, chosenSince?: number) {
   );
 
   // What changed or arrived after the history was read is asked for once.
-  const {changes, pullIds} = missingFrom(known ?? NO_HISTORY, needed);
+  const {changes, pullIds, blockedIds} = missingFrom(
+    known ?? NO_HISTORY,
+    needed,
+  );
   const unread = [
     ...changes.map(it => it.id + it.changedAt),
     ...pullIds,
+    ...blockedIds,
   ].join();
   const isAtRest =
     known !== undefined && !history.isLoading && planning?.gap !== 'loading';

@@ -91,3 +91,24 @@ query ReviewWaits($ids: [ID!]!) {
     }
   }
 }
+
+query StandUpBlockers($ids: [ID!]!) {
+  nodes(ids: $ids) {
+    __typename
+    ... on Issue {
+      id
+      repository {
+        nameWithOwner
+      }
+      blockedBy(first: 50) @include(if: true) {
+        nodes {
+          number
+          state
+          repository {
+            nameWithOwner
+          }
+        }
+      }
+    }
+  }
+}

@@ -7,6 +7,7 @@ import {LARGEST_PAGE, nodesOf} from '../transport/paging';
 import type {Reader} from '../transport/reader';
 import {
   ReviewWaitsDocument,
+  StandUpBlockersDocument,
   StandUpTimelinesDocument,
 } from './generated/history';
 
@@ -78,5 +79,25 @@ export async function fetchReviewWaits(
       const author = pull.author ? toAssignee(pull.author) : undefined;
       return [pull.id, {reviewers, since, author}];
     }),
+  );
+}
+
+/** By the id of an issue, the open ones that block it: "#418", or "orbit/api#95" in another repository. */
+export async function fetchBlockerReferences(
+  github: Reader,
+  ids: string[],
+): Promise<Map<string, string[]>> {
+  const nodes = await fetchNodes(github, StandUpBlockersDocument, ids);
+  return new Map(
+    nodesOfType(nodes, 'Issue').map(issue => [
+      issue.id,
+      nodesOf(issue.blockedBy)
+        .filter(({state}) => state === 'OPEN')
+        .map(({number, repository: {nameWithOwner}}) =>
+          nameWithOwner === issue.repository.nameWithOwner
+            ? `#${number}`
+            : `${nameWithOwner}#${number}`,
+        ),
+    ]),
   );
 }
