@@ -25,13 +25,15 @@ import {UpdateEditorScreen} from '../screens/UpdateEditorScreen';
 import {useReceiptDelivery} from '../stores/automation';
 import {useBackupRestoring} from '../stores/projectSetup/valueBackups';
 import type {RootRoutes} from './routes';
-import {Scene} from './Scene';
+import {RootScene} from './Scene';
 import {Tabs} from './Tabs';
 import {useStackOptions} from './useStackOptions';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
-const inScene = ({children}: PropsWithChildren) => <Scene>{children}</Scene>;
+const inScene = ({children}: PropsWithChildren) => (
+  <RootScene>{children}</RootScene>
+);
 
 export function RootStack() {
   useReceiptDelivery();

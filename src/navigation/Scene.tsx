@@ -1,7 +1,12 @@
-import {useIsFocused} from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
 import {useContext, type PropsWithChildren} from 'react';
 import {CoveredContext, useDoubleTapGuard} from '../components/common';
 import {ScreenBoundary} from '../components/layout';
+import {PausedContext} from '../stores/records/entries';
 import {VisibilityContext} from '../stores/resource';
 
 /** Surrounds every screen: catches its errors, and tells its reads whether it is in view. */
@@ -13,5 +18,20 @@ export function Scene({children}: PropsWithChildren) {
     <VisibilityContext value={isFocused}>
       <ScreenBoundary>{children}</ScreenBoundary>
     </VisibilityContext>
+  );
+}
+
+/** A scene that pauses under other screens. Not under items, since previous and next follow its list. */
+export function RootScene({children}: PropsWithChildren) {
+  const {key} = useRoute();
+  const isPaused = useNavigationState(({routes}) =>
+    routes
+      .slice(routes.findIndex(route => route.key === key) + 1)
+      .some(({name}) => name !== 'Item'),
+  );
+  return (
+    <PausedContext value={isPaused}>
+      <Scene>{children}</Scene>
+    </PausedContext>
   );
 }

@@ -1,5 +1,4 @@
 import {
-  PausedWhileCovered,
   ResourceAge,
   ResourceView,
   Screen,
@@ -36,29 +35,31 @@ export function OverviewScreen({route}: ScreenProps<'Overview'>) {
           prefix={partialText(resource.data) ?? resource.data?.project.title}
         />
       }>
-      <PausedWhileCovered>
-        <ResourceView resource={resource}>
-          {planning => (
-            <PlanningBody
-              resource={resource}
-              main={
-                <>
-                  <LatestUpdate projectId={projectId} resource={updates} />
-                  <ProgressCard planning={planning} />
-                  {hasWork && <Attention planning={planning} />}
-                  <OverviewLinks planning={planning} />
-                </>
-              }
-              aside={
-                <>
-                  {hasWork && <Breakdown planning={planning} />}
-                  <About project={planning.project} />
-                </>
-              }
-            />
-          )}
-        </ResourceView>
-      </PausedWhileCovered>
+      <ResourceView resource={resource}>
+        {planning => (
+          <PlanningBody
+            resource={resource}
+            main={
+              <>
+                <LatestUpdate projectId={projectId} resource={updates} />
+                <ProgressCard planning={planning} />
+              </>
+            }
+            below={
+              <>
+                {hasWork && <Attention planning={planning} />}
+                <OverviewLinks planning={planning} />
+              </>
+            }
+            aside={
+              <>
+                {hasWork && <Breakdown planning={planning} />}
+                <About project={planning.project} />
+              </>
+            }
+          />
+        )}
+      </ResourceView>
     </Screen>
   );
 }

@@ -55,12 +55,8 @@ export function SprintScreen({route: {params}}: ScreenProps<'Sprint'>) {
             {shown ? (
               <PlanningBody
                 resource={resource}
-                main={
-                  <>
-                    <Loads {...shown} />
-                    <Velocity planning={planning} />
-                  </>
-                }
+                main={<Loads {...shown} />}
+                below={<Velocity planning={planning} />}
                 aside={<SprintBurnUp {...shown} />}
               />
             ) : (

@@ -3,7 +3,6 @@ export * from './clearance';
 export * from './FloatingButton';
 export * from './OfflineBanner';
 export * from './pane';
-export * from './PausedWhileCovered';
 export * from './ResourceView';
 export * from './revealRow';
 export * from './router';

@@ -5,7 +5,10 @@ import type {LiveResource} from '../../stores/resource';
 import {useIsWide} from '../../theme';
 import {FormScrollView, Notice} from '../common';
 import {usePullToRefresh} from '../layout';
-import {useStaggeredRender} from '../projectView/layouts/staggeredRender';
+import {
+  Deferred,
+  useStaggeredRender,
+} from '../projectView/layouts/staggeredRender';
 
 const GAP_TEXTS: Record<Exclude<Gap, 'opening'>, string> = {
   loading: 'Items are still loading.',
@@ -32,13 +35,20 @@ export const partialText = (planning?: Planning) =>
 interface PlanningBodyProps {
   resource: LiveResource<Planning>;
   main: ReactNode;
-  /** Beside `main` in a wide window, else under it. */
+  below: ReactNode;
+  /** Beside `main` in a wide window, else last. */
   aside: ReactNode;
 }
 
-export function PlanningBody({resource, main, aside}: PlanningBodyProps) {
+/** Each part counts its own figures, so each is drawn in a task of its own. */
+export function PlanningBody({
+  resource,
+  main,
+  below,
+  aside,
+}: PlanningBodyProps) {
   const isWide = useIsWide();
-  const isAsideDue = useStaggeredRender(null, 0) > 0;
+  const turn = useStaggeredRender(resource.data?.total, 3);
   const column = isWide ? 'flex-1 gap-3' : 'gap-3';
   return (
     <FormScrollView
@@ -46,8 +56,13 @@ export function PlanningBody({resource, main, aside}: PlanningBodyProps) {
       contentClassName="w-full max-w-[1280px] gap-3 self-center px-4 pb-6 pt-3">
       <PartialNotice gap={resource.data?.gap} />
       <View className={isWide ? 'flex-row gap-4' : 'gap-3'}>
-        <View className={column}>{main}</View>
-        <View className={column}>{isAsideDue && aside}</View>
+        <View className={column}>
+          <Deferred isDue={turn > 0}>{main}</Deferred>
+          <Deferred isDue={turn > 1}>{below}</Deferred>
+        </View>
+        <View className={column}>
+          <Deferred isDue={turn > 2}>{aside}</Deferred>
+        </View>
       </View>
     </FormScrollView>
   );

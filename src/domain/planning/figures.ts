@@ -132,6 +132,18 @@ export function tallyOf(entries: readonly Entry[], measure: Measure): Tally {
   return tally;
 }
 
+/** Of archived items, only finished ones count. */
+export const withArchived = <Figures extends Tally>(
+  tally: Figures,
+  archived = emptyTally(),
+): Figures => ({
+  ...tally,
+  scope: tally.scope + archived.scope,
+  done: tally.done + archived.done,
+  finished: tally.finished.concat(archived.finished),
+  unweighted: tally.unweighted.concat(archived.unweighted),
+});
+
 export const itemCountOf = ({finished, unfinished}: Tally): number =>
   finished.length + unfinished.length;
 

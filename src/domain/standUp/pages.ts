@@ -8,13 +8,7 @@ import {dateOf} from '../project/fieldValues';
 import {isBlocked, isPastTarget} from '../projectItem/attention';
 import {sortedByName} from '../text';
 import {changeOf, type Change} from './change';
-import {
-  isSince,
-  NO_HISTORY,
-  type Actor,
-  type History,
-  type ReviewWait,
-} from './history';
+import {isSince, type Actor, type History, type ReviewWait} from './history';
 
 export const SECTIONS = [
   'Finished',
@@ -89,15 +83,18 @@ function concernsOf(
   return concerns;
 }
 
+const isGivenUp = (entry: Entry, measure: Measure) =>
+  entry.item.archived && progressOf(entry, measure) === 'unfinished';
+
 function topicOf(
   entry: Entry,
   {measure, today}: Facts,
   since: number,
   history: History,
 ): Topic | undefined {
-  const {item, content} = entry;
+  const {content} = entry;
   const isUnfinished = progressOf(entry, measure) === 'unfinished';
-  if (!content || (item.archived && isUnfinished)) {
+  if (!content || isGivenUp(entry, measure)) {
     return undefined;
   }
   const change = changeOf(entry, measure, since, history.timelines[content.id]);
@@ -137,13 +134,17 @@ const topicsOf = (facts: Facts, since: number, history: History): Topic[] =>
     .sort((one, other) => timeOf(other) - timeOf(one));
 
 /** Needs no history, so it costs no request. */
-export function changeCountOf(facts: Facts, since: number): number {
+export function changeCountOf(
+  {entries, measure}: Facts,
+  since: number,
+): number {
   // Most items are untouched, and their stamps tell so cheaply.
   const from = new Date(since).toISOString();
-  return facts.entries.filter(
+  return entries.filter(
     entry =>
       (entry.item.amendedAt || lastUpdateOf(entry) >= from) &&
-      topicOf(entry, facts, since, NO_HISTORY)?.change,
+      !isGivenUp(entry, measure) &&
+      changeOf(entry, measure, since),
   ).length;
 }
 

@@ -1,38 +1,16 @@
 import {useMemo, useState} from 'react';
-import type {Day} from '../../domain/calendar';
-import {
-  measureOf,
-  tallyOf,
-  usefulMeasure,
-  type Measure,
-  type Tally,
-} from '../../domain/planning/figures';
-import {sprintsOf, type Sprint} from '../../domain/planning/sprints';
-import type {Entry, Project} from '../../domain/project';
-import {iterationFieldOf} from '../../domain/project/fields';
-import {useDoneChoices} from '../preferences/doneStatusStore';
-import {useWeightChoices} from '../preferences/weightsStore';
 import {useArchivedItems} from '../projectItem/archivedItems';
 import {useProjectItems} from '../projectItem/sync/projectItems';
 import {useRecords} from '../records/recordStore';
 import {useWithCompanion, type LiveResource} from '../resource';
-import {useToday} from '../todayStore';
 import {useCurrentBlockers} from './useCurrentBlockers';
+import {useFigures, type Figures} from './useFigures';
 
 /** Why figures are partial. `opening` lasts for one read of the cache or of GitHub. */
 export type Gap =
   'opening' | 'loading' | 'items' | 'archive' | 'archiveUnsupported';
 
-/** A project with its figures. */
-export interface Planning {
-  project: Project;
-  measure: Measure;
-  today: Day;
-  /** Every item by position, then the archived ones. */
-  entries: Entry[];
-  total: Tally;
-  /** Empty without an iteration field. */
-  sprints: Sprint[];
+export interface Planning extends Figures {
   gap?: Gap;
 }
 
@@ -40,9 +18,6 @@ export interface Planning {
 export function usePlanning(projectId: string): LiveResource<Planning> {
   const items = useProjectItems([projectId]);
   const archive = useArchivedItems(projectId);
-  const weight = useWeightChoices(({values}) => values[projectId]);
-  const done = useDoneChoices(({values}) => values[projectId]);
-  const today = useToday(({day}) => day);
   const [project] = items.projects;
   const archived = archive.resource.data;
   useCurrentBlockers(items.entries);
@@ -81,25 +56,11 @@ export function usePlanning(projectId: string): LiveResource<Planning> {
   if (!hasOpened && gap !== 'opening') {
     setHasOpened(true);
   }
-  const archivedEntries = hasOpened ? archive.entries : undefined;
-
-  const figures = useMemo(() => {
-    if (!project) {
-      return undefined;
-    }
-    const entries = [...items.entries, ...(archivedEntries ?? [])];
-    const chosen = measureOf(project, {weight, done});
-    const measure = weight ? chosen : usefulMeasure(entries, chosen);
-    const field = iterationFieldOf(project);
-    return {
-      project,
-      measure,
-      today,
-      entries,
-      total: tallyOf(entries, measure),
-      sprints: field ? sprintsOf(entries, field, measure, today) : [],
-    };
-  }, [project, items.entries, archivedEntries, weight, done, today]);
+  const figures = useFigures(
+    project,
+    items.entries,
+    hasOpened ? archive.entries : undefined,
+  );
 
   const data = useMemo(() => figures && {...figures, gap}, [figures, gap]);
   return useWithCompanion(

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {createContext, useContext, useMemo} from 'react';
 import {isSameList} from '../../domain/lists';
 import {memoize, weakMemoize} from '../../domain/memo';
 import type {Entry, Project, ProjectItem} from '../../domain/project';
@@ -58,16 +58,20 @@ export function archivedEntriesOf(
   return entries;
 }
 
+/** True for a screen that others hide. Its entries stand still, so that edits in front don't redo it. */
+export const PausedContext = createContext(false);
+
 /** The same array until one of its entries changes. */
 function useStableEntries<Key>(
   find: (records: HeldRecords, key: Key) => Entry[],
   key: Key,
 ): Entry[] {
+  const isPaused = useContext(PausedContext);
   const select = useMemo(() => {
-    let revision = -1;
+    let revision: number | undefined;
     let entries: Entry[] = [];
-    return (records: RecordState) => {
-      if (revision !== records.revision) {
+    return (records: RecordState, keepsLast: boolean) => {
+      if (keepsLast ? revision === undefined : revision !== records.revision) {
         revision = records.revision;
         const current = find(records, key);
         entries = isSameList(entries, current) ? entries : current;
@@ -75,7 +79,7 @@ function useStableEntries<Key>(
       return entries;
     };
   }, [find, key]);
-  return useRecords(select);
+  return useRecords(records => select(records, isPaused));
 }
 
 /** Stacked screens list the same projects, and share one pass for each state of the store. */

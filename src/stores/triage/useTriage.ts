@@ -49,8 +49,9 @@ function useOutsideIssues({project, entries, gap}: Planning) {
   );
   // Search lags, so it may list what is closed or in the project by now.
   const issues = useMemo(() => {
-    const inside = new Set(entries.map(({item}) => item.contentId));
-    return listed.filter(issue => !inside.has(issue.id) && !isClosed(issue));
+    const outside = new Map(listed.map(issue => [issue.id, issue]));
+    entries.forEach(({item}) => outside.delete(item.contentId ?? ''));
+    return [...outside.values()].filter(issue => !isClosed(issue));
   }, [listed, entries]);
   return {
     ...controls,

@@ -24,7 +24,10 @@ const tilesOf = (unfinished: Entry[], today: Day) => [
 /** How many of the project's unfinished items need someone to act. */
 export function Attention({planning}: {planning: Planning}) {
   const {total, today} = planning;
-  const tiles = useMemo(() => tilesOf(total.unfinished, today), [total, today]);
+  const tiles = useMemo(
+    () => tilesOf(total.unfinished, today),
+    [total.unfinished, today],
+  );
   const [listedLabel, setListedLabel] = useState<string>();
   const listed = tiles.find(({label}) => label === listedLabel);
   return (

@@ -1,0 +1,91 @@
+import {useMemo} from 'react';
+import type {Day} from '../../domain/calendar';
+import {
+  measureOf,
+  tallyOf,
+  usefulMeasure,
+  withArchived,
+  type Measure,
+  type Tally,
+} from '../../domain/planning/figures';
+import {sprintsOf, type Sprint} from '../../domain/planning/sprints';
+import type {Entry, Project} from '../../domain/project';
+import {iterationFieldOf} from '../../domain/project/fields';
+import {useDoneChoices} from '../preferences/doneStatusStore';
+import {useWeightChoices} from '../preferences/weightsStore';
+import {useToday} from '../todayStore';
+
+/** A project with its figures. */
+export interface Figures {
+  project: Project;
+  measure: Measure;
+  today: Day;
+  /** Every item by position, then the archived ones. */
+  entries: Entry[];
+  total: Tally;
+  /** Empty without an iteration field. */
+  sprints: Sprint[];
+}
+
+const NO_ENTRIES: Entry[] = [];
+
+/** What the figures go by. It stays the same object while items are edited. */
+function useBasis(project: Project | undefined, entries: Entry[]) {
+  const weight = useWeightChoices(({values}) => values[project?.id ?? '']);
+  const done = useDoneChoices(({values}) => values[project?.id ?? '']);
+  const today = useToday(({day}) => day);
+  const chosen = useMemo(
+    () => project && measureOf(project, {weight, done}),
+    [project, weight, done],
+  );
+  const weightField = useMemo(
+    () =>
+      chosen && (weight ? chosen : usefulMeasure(entries, chosen)).weightField,
+    [chosen, weight, entries],
+  );
+  return useMemo(
+    () => project && {project, today, measure: {...chosen, weightField}},
+    [project, today, chosen, weightField],
+  );
+}
+
+const useCounts = (basis: ReturnType<typeof useBasis>, entries: Entry[]) =>
+  useMemo(() => {
+    if (!basis) {
+      return undefined;
+    }
+    const {project, measure, today} = basis;
+    const field = iterationFieldOf(project);
+    return {
+      total: tallyOf(entries, measure),
+      sprints: field ? sprintsOf(entries, field, measure, today) : [],
+    };
+  }, [basis, entries]);
+
+/** The archive is counted apart, so that its arrival doesn't recount the rest, nor an edit the archive. */
+export function useFigures(
+  project: Project | undefined,
+  unarchived: Entry[],
+  archived = NO_ENTRIES,
+): Figures | undefined {
+  const entries = useMemo(
+    () => unarchived.concat(archived),
+    [unarchived, archived],
+  );
+  const basis = useBasis(project, entries);
+  const counts = useCounts(basis, unarchived);
+  const archive = useCounts(basis, archived);
+  return useMemo(
+    () =>
+      basis &&
+      counts && {
+        ...basis,
+        entries,
+        total: withArchived(counts.total, archive?.total),
+        sprints: counts.sprints.map((sprint, index) =>
+          withArchived(sprint, archive?.sprints[index]),
+        ),
+      },
+    [basis, entries, counts, archive],
+  );
+}
