@@ -92,6 +92,17 @@ test('a lead plans a sprint, closes it, and reads its figures offline', async ({
   await expect(app.toast('Archived')).toBeVisible();
   expect(item('Glaze the jugs').isArchived).toBe(true);
 
+  // The screens beneath catch up as they come back.
+  await app
+    .sheet('Close Week 2')
+    .getByRole('button', {name: 'Close', exact: true})
+    .tap();
+  await app.button('Back').tap();
+  await expect(app.button('5 of 5 done, by Estimate')).toBeVisible();
+  await app.button('Back').tap();
+  await expect(app.text('Mend the kiln')).toBeVisible();
+  await expect(app.text('Glaze the jugs')).toHaveCount(0);
+
   await app.goOffline();
   await app.relaunch();
   await openOverview(app, 'Pottery');

@@ -95,11 +95,8 @@ test('a lead creates a project, gives it fields and sprints, renames, closes and
   await expect(app.heading('Copy of Raku')).toBeVisible();
 });
 
-test('Close sprint offers Add sprint, and a launch puts back what a kill left wiped', async ({
-  page,
-  app,
-  github,
-}) => {
+/** Puts the shed's items in one sprint, and goes from Close sprint to Add sprint's confirmation. */
+async function startAddingSprint(app, github, listReplacement) {
   const iterations = [
     {title: 'Week 1', startDate: toDay(Date.now() - 3 * DAY)},
   ];
@@ -114,13 +111,22 @@ test('Close sprint offers Add sprint, and a launch puts back what a kill left wi
     TITLES.filter(title => shed.value(title, 'Sprint') === 'Week 1');
   const addIn = sheet =>
     app.sheet(sheet).getByRole('button', {name: 'Add sprint'}).tap();
-  github.settings.listReplacement = 'dropsValues';
+  github.settings.listReplacement = listReplacement;
   await app.signIn();
   await app.openProject(SHED);
   await openFromOverview(app, 'Week 1');
   await app.button('Close sprint').tap();
   await addIn('Close Week 1');
   await addIn('Add sprint');
+  return inSprint;
+}
+
+test('Close sprint offers Add sprint, and a launch puts back what a kill left wiped', async ({
+  page,
+  app,
+  github,
+}) => {
+  const inSprint = await startAddingSprint(app, github, 'dropsValues');
   const reply = github.hold('UpdateField');
   await app.button('Add').tap();
   await reply.arrived;
@@ -128,6 +134,30 @@ test('Close sprint offers Add sprint, and a launch puts back what a kill left wi
   reply.release();
   expect(inSprint()).toEqual([]);
   await expect.poll(inSprint, {timeout: 30_000}).toEqual(TITLES);
+});
+
+test('Close sprint outlasts new ids, and values that GitHub won’t take back can be given up', async ({
+  app,
+  github,
+}) => {
+  await startAddingSprint(app, github, 'ignoresIds');
+  github.fail(
+    ({body}) => body.includes('updateProjectV2ItemFieldValue'),
+    {type: 'FORBIDDEN'},
+    {times: 99},
+  );
+  await app.button('Add').tap();
+  await expect(app.toast('Added Week 2')).toBeVisible();
+  await app
+    .sheet('Close Week 1')
+    .getByRole('button', {name: 'Close', exact: true})
+    .tap();
+  await app.button('Back').tap();
+  const notice = app.text(`${TITLES.length} Sprint values to put back`);
+  await expect(notice).toBeVisible();
+  await app.button('Give up').tap();
+  await app.button('Discard').tap();
+  await expect(notice).toHaveCount(0);
 });
 
 test('options can’t be edited where the schema takes no ids', async ({

@@ -1,3 +1,4 @@
+import {toDay} from '../../dev/github/world/time';
 import {expect, test} from '../support/browser';
 
 test.use({
@@ -122,9 +123,19 @@ test('a lead posts an update as a sprint closes, loses the reply, edits it and d
   expect(updates()).toHaveLength(5);
 });
 
-test('a reader can’t post', async ({app}) => {
+test('a reader can’t plan or post', async ({app, github}) => {
+  github.addField(github.project('Community wishlist'), {
+    name: 'Sprint',
+    type: 'ITERATION',
+    iterations: [{title: 'Week 1', startDate: toDay(Date.now())}],
+  });
   await app.signIn();
   await openOverview(app, 'Community wishlist');
+  await app.button(/^Week 1/).tap();
+  for (const name of ['Add items', 'Add sprint']) {
+    await expect(app.button(name)).toBeDisabled();
+  }
+  await app.button('Back').tap();
   await app.button('Status updates').tap();
   await expect(
     app.text('You can view this project but not edit it'),

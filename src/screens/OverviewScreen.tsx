@@ -13,7 +13,7 @@ import {
   PlanningBody,
   ProgressCard,
 } from '../components/planning';
-import {ProjectSettingsButton} from '../components/projectSetup';
+import {BackupNotices, ProjectSettingsButton} from '../components/projectSetup';
 import {LatestUpdate} from '../components/statusUpdate';
 import {itemCountOf} from '../domain/planning/figures';
 import {usePlanning} from '../stores/planning/usePlanning';
@@ -41,6 +41,7 @@ export function OverviewScreen({route}: ScreenProps<'Overview'>) {
             resource={resource}
             main={
               <>
+                <BackupNotices projectId={projectId} />
                 <LatestUpdate projectId={projectId} resource={updates} />
                 <ProgressCard planning={planning} />
               </>

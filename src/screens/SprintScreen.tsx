@@ -16,16 +16,29 @@ import {
   SprintChips,
   Velocity,
 } from '../components/planning';
-import {scheduleText} from '../domain/planning/sprints';
+import {scheduleText, type Sprint} from '../domain/planning/sprints';
 import {useIsOnline} from '../stores/deviceStore';
 import {usePlanning} from '../stores/planning/usePlanning';
+
+/** Follows the sprint by its first day, should adding another give every sprint a new id. */
+function useChosenSprint(firstId: string, sprints: Sprint[] = []) {
+  const [chosen, setChosen] = useState<{id: string; startDate?: string}>({
+    id: firstId,
+  });
+  const sprint =
+    sprints.find(({iteration}) => iteration.id === chosen.id) ??
+    sprints.find(({iteration}) => iteration.startDate === chosen.startDate);
+  if (sprint && !chosen.startDate) {
+    setChosen(sprint.iteration);
+  }
+  return {sprint, choose: (id: string) => setChosen({id})};
+}
 
 export function SprintScreen({route: {params}}: ScreenProps<'Sprint'>) {
   const resource = usePlanning(params.projectId);
   const isCurrent = useIsOnline() && !resource.failure;
-  const [iterationId, setIterationId] = useState(params.iterationId);
   const {data} = resource;
-  const sprint = data?.sprints.find(it => it.iteration.id === iterationId);
+  const {sprint, choose} = useChosenSprint(params.iterationId, data?.sprints);
   const shown = data && sprint && {planning: data, sprint};
 
   return (
@@ -50,7 +63,7 @@ export function SprintScreen({route: {params}}: ScreenProps<'Sprint'>) {
             <SprintChips
               planning={planning}
               sprint={sprint}
-              onChange={setIterationId}
+              onChange={choose}
             />
             {shown ? (
               <PlanningBody

@@ -125,6 +125,9 @@ export async function restoreBackup(
   return outcome;
 }
 
+export const discardBackup = (account: Account, fieldId: string) =>
+  inBackupTurn(account, fieldId, valueBackups.at(account, fieldId).discard);
+
 /** Finishes what a lost connection or an earlier run of the app left. */
 export async function restoreBackups(account: Account): Promise<void> {
   await unsentTextOf(account).whenLoaded;
