@@ -19,7 +19,7 @@ const describeEvent = (handled: HandledEvent) =>
   [
     OUTCOME_TEXT[handled.outcome](handled.statusName),
     `${handled.pull} ${PULL_EVENT_LABELS[handled.event].toLowerCase()}`,
-  ].join(' · ');
+  ].join('\n');
 
 export function RecentEvents({events}: {events: HandledEvent[]}) {
   const now = useNow();
@@ -32,6 +32,7 @@ export function RecentEvents({events}: {events: HandledEvent[]}) {
             key={handled.id}
             icon={EVENT_ICONS[handled.event]}
             label={handled.itemTitle}
+            tone="ink"
             detail={describeEvent(handled)}>
             <Text size="caption" tone="ink-faint">
               {shortTimeAgo(handled.appliedAt, now)}
