@@ -118,6 +118,7 @@ test.describe('in a wide window', () => {
       await line(page, '15, added').boundingBox(),
     ];
     expect([next.y, next.x > old.x]).toEqual([old.y, true]);
+    expect((await app.button('Reply').boundingBox()).x).toBeGreaterThan(next.x);
     await app.expectAccessible();
 
     await line(page, '18, added').click({delay: 900});
@@ -126,6 +127,7 @@ test.describe('in a wide window', () => {
     await commentBox(page).fill('Half a thought');
     await app.button('Close').click();
     await expect(app.text('Unfinished')).toBeVisible();
+    await expect(app.text('auditLog.ts:16–18')).toBeVisible();
 
     await app.button('Go to file').click();
     await page.getByRole('radio', {name: 'test/fixtures/events.json'}).click();

@@ -28,7 +28,7 @@ export function EarlierDraftsNotice({
   return (
     moved.length > 0 && (
       <Notice
-        title={`${countOf(earlier.length, 'unsent comment')} on an earlier commit`}
+        title={`${countOf(earlier.length, 'comment')} on an earlier commit`}
         detail={`${moved.length} can move to the same code in this one.`}
         action={{label: 'Move', onPress: move}}
         className="m-3"

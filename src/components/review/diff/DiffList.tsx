@@ -3,7 +3,7 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import {useCallback, useDeferredValue, useMemo, useRef} from 'react';
+import {useCallback, useMemo, useRef} from 'react';
 import {View} from 'react-native';
 import {whyNoPatch, type ChangedFile} from '../../../domain/review/diff';
 import {setViewed} from '../../../stores/review/viewedFiles';
@@ -11,12 +11,14 @@ import {useAccount} from '../../../stores/scope';
 import {Notice, SectionLabel, Text} from '../../common';
 import {PAGE_LIST} from '../../layout';
 import {OpenOnGitHub} from '../../markdown';
+import {useStaggeredRender} from '../../projectView/layouts/staggeredRender';
 import {DraftCard, DraftSheet, ThreadView} from '../threads';
 import type {DiffRow} from './diffRows';
 import {FileHeader} from './FileHeader';
 import {FileListSheet} from './FileListSheet';
 import {GapButton} from './GapButton';
 import {LineRowView} from './LineRowView';
+import {NoteFrame} from './NoteFrame';
 import {useDiffRows, type ShownDiff} from './useDiffRows';
 import {useLineChoice} from './useLineChoice';
 
@@ -36,8 +38,9 @@ const typeOf = ({type}: DiffRow) => type;
 const headerIndexIn = (rows: readonly DiffRow[], path: string) =>
   rows.findIndex(row => row.type === 'file' && row.file.path === path);
 
-const NOTE_FRAME =
-  'mx-3 my-2 max-w-[720px] overflow-hidden rounded-lg border border-line bg-card';
+const DRAW_DISTANCE = 250;
+/** FlashList would fill the screen two rows at a time, measuring after each, all in one task. */
+const SCREENFUL_AT_ONCE = {initialDrawBatchSize: 40};
 
 export function DiffList({
   ownFiles,
@@ -140,18 +143,18 @@ export function DiffList({
           );
         case 'thread':
           return (
-            <View key={row.key} className={NOTE_FRAME}>
+            <NoteFrame key={row.key} column={row.column}>
               <ThreadView
                 content={content}
                 thread={row.thread}
                 comments={row.comments}
                 isAtLine={row.isAtLine}
               />
-            </View>
+            </NoteFrame>
           );
         case 'draft':
           return (
-            <View key={row.key} className={NOTE_FRAME}>
+            <NoteFrame key={row.key} column={row.column}>
               <DraftCard
                 content={content}
                 id={row.key}
@@ -160,7 +163,7 @@ export function DiffList({
                 files={ownFiles}
                 onEdit={setDraft}
               />
-            </View>
+            </NoteFrame>
           );
         case 'otherFiles':
           return <SectionLabel className="mx-3">On other files</SectionLabel>;
@@ -190,8 +193,8 @@ export function DiffList({
     ],
   );
 
-  // Building the rows and laying them out are a task each.
-  const isBuilt = useDeferredValue(true, false);
+  // Building the rows, drawing those in view and drawing ahead take a task each.
+  const turn = useStaggeredRender(commit, 2);
   // Every keystroke in a comment renders this component, and must not render the list.
   const flashList = useMemo(
     () => (
@@ -202,16 +205,18 @@ export function DiffList({
         renderItem={renderRow}
         keyExtractor={keyOf}
         getItemType={typeOf}
+        overrideProps={SCREENFUL_AT_ONCE}
+        drawDistance={turn === 1 ? 0 : DRAW_DISTANCE}
         stickyHeaderIndices={headers}
         refreshControl={refreshControl}
       />
     ),
-    [rows, renderRow, headers, refreshControl],
+    [rows, renderRow, headers, refreshControl, turn],
   );
 
   return (
     <>
-      {isBuilt && flashList}
+      {turn > 0 && flashList}
       {anchor && (
         <Notice
           title="Tap the other end of the range"

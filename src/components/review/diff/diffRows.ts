@@ -26,7 +26,7 @@ export type DiffRow = {key: string} & (
   | {type: 'gap'; path: string; index: number; count?: number; heading?: string}
   | {type: 'noPatch'; file: ChangedFile}
   | {type: 'otherFiles'}
-  | (NoteRow & {isAtLine?: boolean})
+  | (NoteRow & {isAtLine?: boolean; column?: Place['side']})
 );
 
 /** A file whose unchanged lines were asked for, and how far each of its gaps is open. */
@@ -37,6 +37,9 @@ export interface OpenedFile {
 
 /** How many lines one tap adds on each side of a gap. */
 export const GAP_STEP = 20;
+
+const placeOfNote = (note: NoteRow) =>
+  note.type === 'draft' ? note.place : note.thread;
 
 const digitsOf = weakMemoize((file: ChangedFile) => {
   const {first = 1, shift = 0} = gapsOf(file).at(-1) ?? {};
@@ -122,13 +125,15 @@ function withNotes(
   file: ChangedFile,
   notes: NoteRow[],
   commit: string,
+  isSplit: boolean,
 ): DiffRow[] {
   const byLine = new Map<DiffLine | undefined, DiffRow[]>();
   for (const note of notes) {
     const line = lineOfNote(file, note, commit);
+    const column = line && isSplit ? placeOfNote(note).side : undefined;
     byLine.set(line, [
       ...(byLine.get(line) ?? []),
-      {...note, isAtLine: Boolean(line)},
+      {...note, isAtLine: Boolean(line), column},
     ]);
   }
   const woven = byLine.get(undefined) ?? [];
@@ -164,7 +169,7 @@ export function diffRows({
 }: DiffState): DiffRow[] {
   const unplaced = new Map<string, NoteRow[]>();
   for (const note of notes) {
-    const {path} = note.type === 'draft' ? note.place : note.thread;
+    const {path} = placeOfNote(note);
     unplaced.set(path, [...(unplaced.get(path) ?? []), note]);
   }
   const rows = files.flatMap(file => {
@@ -183,12 +188,12 @@ export function diffRows({
     if (isFolded(path)) {
       return header;
     }
-    const hasTwoSides = status !== 'added' && status !== 'removed';
+    const hasTwoColumns = isSplit && status !== 'added' && status !== 'removed';
     const body: DiffRow[] = file.patch
-      ? codeRows(file, isSplit && hasTwoSides, opened.get(path))
+      ? codeRows(file, hasTwoColumns, opened.get(path))
       : [{type: 'noPatch', key: `noPatch ${path}`, file}];
     return header.concat(
-      own.length > 0 ? withNotes(body, file, own, commit) : body,
+      own.length > 0 ? withNotes(body, file, own, commit, hasTwoColumns) : body,
     );
   });
   const others = [...unplaced.values()].flat();

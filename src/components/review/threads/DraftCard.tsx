@@ -117,19 +117,17 @@ export function DraftCard(props: DraftCardProps) {
   const {place, text, isAdded} = value;
   return (
     <View role="article">
-      {!isAtLine && (
-        <>
-          <Text
-            size="caption"
-            font="mono"
-            tone="ink-soft"
-            className="bg-panel px-3 py-2">
-            {placeText(place)}
-            {place.commit !== commit && ` as of ${shortCommit(place.commit)}`}
-          </Text>
-          <DiffExcerpt path={place.path} excerpt={place.excerpt} />
-        </>
+      {(!isAtLine || place.start) && (
+        <Text
+          size="caption"
+          font="mono"
+          tone="ink-soft"
+          className="bg-panel px-3 py-2">
+          {placeText(place)}
+          {place.commit !== commit && ` as of ${shortCommit(place.commit)}`}
+        </Text>
       )}
+      {!isAtLine && <DiffExcerpt path={place.path} excerpt={place.excerpt} />}
       <View className="flex-row items-center gap-2 pl-3.5 pr-1">
         <Avatar person={viewer} size={22} />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2">

@@ -18,7 +18,7 @@ import {ThreadActions} from './ThreadActions';
 
 interface ThreadProps extends FullThread {
   content: Content;
-  /** It stands under its line in the diff, so it needn't say where it is. */
+  /** It stands under its line in the diff, so only a range needs to say where it is. */
   isAtLine?: boolean;
 }
 
@@ -106,7 +106,7 @@ export function ThreadView(props: ThreadProps) {
     choice?.isResolved === thread.isResolved ? choice.isOpen : !startsFolded;
   return (
     <View>
-      {(startsFolded || !isAtLine || !isOpen) && (
+      {(startsFolded || !isAtLine || !isOpen || thread.start) && (
         <ThreadHeader
           thread={thread}
           comments={comments}
