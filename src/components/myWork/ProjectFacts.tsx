@@ -5,6 +5,7 @@ import type {MyWorkBucket} from '../../domain/myWork';
 import {dueOf, statusOf, type Due} from '../../domain/myWork/projectFacts';
 import {nameKey} from '../../domain/text';
 import {useWorkEntries} from '../../stores/myWork/workItems';
+import {useDoneChoices} from '../../stores/preferences/doneStatusStore';
 import {useToday} from '../../stores/todayStore';
 import {Fact, OptionDot, Text, type FactProps} from '../common';
 
@@ -32,7 +33,8 @@ interface ProjectFactsProps {
 export function ProjectFacts({bucket, contentId}: ProjectFactsProps) {
   const entries = useWorkEntries(bucket, contentId);
   const today = useToday(({day}) => day);
-  const due = dueOf(entries, today);
+  const doneChoices = useDoneChoices(({values}) => values);
+  const due = dueOf(entries, today, doneChoices);
   const statuses = lastOfEach(
     entries.flatMap(entry => statusOf(entry) ?? []),
     ({name}) => nameKey(name),

@@ -1,4 +1,5 @@
 import {daysBetween, type Day} from '../calendar';
+import type {DoneChoices} from '../planning/figures';
 import type {Entry, FieldOption} from '../project';
 import {statusFieldOf, targetFieldOf} from '../project/fields';
 import {choiceIdOf, dateOf} from '../project/fieldValues';
@@ -22,9 +23,13 @@ export interface Due {
 }
 
 /** The earliest target date, over the projects in which the work is still to do. */
-export function dueOf(entries: Entry[], today: Day): Due | undefined {
+export function dueOf(
+  entries: Entry[],
+  today: Day,
+  doneChoices?: DoneChoices,
+): Due | undefined {
   const [day] = entries
-    .filter(entry => !isSettled(entry))
+    .filter(entry => !isSettled(entry, doneChoices))
     .flatMap(
       ({item, project}) =>
         dateOf(item.fieldValues[targetFieldOf(project)?.id ?? '']) ?? [],

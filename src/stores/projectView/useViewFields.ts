@@ -54,13 +54,15 @@ export function useViewFields(view: ItemView): ViewFields {
     ];
   }, [chosen, filter, viewQuery, projects, matches, wanted]);
 
-  return useMemo(
-    () => ({
-      fields: wanted.filter(
+  const fields = useMemo(
+    () =>
+      wanted.filter(
         field => !fixedKeys.split('\n').includes(arrangementKey(field)),
       ),
-      omittedLabels: fixedLabels.split('\n').filter(Boolean),
-    }),
-    [wanted, fixedKeys, fixedLabels],
+    [wanted, fixedKeys],
+  );
+  return useMemo(
+    () => ({fields, omittedLabels: fixedLabels.split('\n').filter(Boolean)}),
+    [fields, fixedLabels],
   );
 }

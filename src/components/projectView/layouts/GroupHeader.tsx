@@ -3,8 +3,13 @@ import {useMemo} from 'react';
 import {View} from 'react-native';
 import {lastDayOf} from '../../../domain/calendar';
 import {disabledText} from '../../../domain/disabledReason';
-import type {Iteration} from '../../../domain/project';
-import {sumsOf, weightText} from '../../../domain/project/weight';
+import {weakMemoize} from '../../../domain/memo';
+import type {Entry, Iteration} from '../../../domain/project';
+import {
+  sumsOf,
+  weightText,
+  type WeightFields,
+} from '../../../domain/project/weight';
 import type {Group} from '../../../domain/projectView/grouping';
 import {countOf, withCommas} from '../../../domain/text';
 import {
@@ -42,17 +47,17 @@ function CurrentBadge({iteration}: {iteration: Iteration}) {
   ) : null;
 }
 
+const sumTextIn = weakMemoize((fields: WeightFields) =>
+  weakMemoize((entries: Entry[]) =>
+    sumsOf(entries, fields)
+      .map(({name, total}) => `${name} ${weightText(total)}`)
+      .join(' · '),
+  ),
+);
+
 /** "Estimate 13", or nothing where no field is summed. */
-export function useSumText({entries}: Group): string {
-  const {sumFields} = useItemControls();
-  return useMemo(
-    () =>
-      sumsOf(entries, sumFields)
-        .map(({name, total}) => `${name} ${weightText(total)}`)
-        .join(' · '),
-    [entries, sumFields],
-  );
-}
+export const useSumText = ({entries}: Group): string =>
+  sumTextIn(useItemControls().sumFields)(entries);
 
 /** A group's name, with its count and sum. */
 export function GroupTitle({group}: GroupProps) {

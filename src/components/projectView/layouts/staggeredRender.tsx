@@ -1,4 +1,5 @@
 import {memo, useEffect, useState, type ReactNode} from 'react';
+import {ItemControlsContext, useItemControls} from '../itemsContext';
 
 /** Counts from 0, a step in each task, and anew for each cause. The last turn is Infinity. */
 export function useStaggeredRender(cause: unknown, last: number): number {
@@ -14,9 +15,23 @@ export function useStaggeredRender(cause: unknown, last: number): number {
   return turn;
 }
 
-/** Stays as it is until it is due, so that one task needn't redraw everything. */
-export const Deferred = memo(
-  ({isDue, children}: {isDue: boolean; children: ReactNode}) =>
-    isDue ? children : null,
+interface DeferredProps {
+  isDue: boolean;
+  children: ReactNode;
+}
+
+const Held = memo(
+  ({isDue, children}: DeferredProps) => (isDue ? children : null),
   (_, {isDue}) => !isDue,
 );
+
+/** Stays as it is until it is due, so that one task needn't redraw everything. */
+export function Deferred({isDue, children}: DeferredProps) {
+  // Held too, or a filter that hides a field would first redraw the outgoing rows.
+  const controls = useItemControls();
+  return (
+    <Held isDue={isDue}>
+      <ItemControlsContext value={controls}>{children}</ItemControlsContext>
+    </Held>
+  );
+}
