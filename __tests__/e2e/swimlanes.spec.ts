@@ -107,6 +107,22 @@ test.describe('on a tablet', () => {
     await expect(items.row('Sweep')).toBeInViewport({ratio: 1});
   });
 
+  test('a sprint’s column has room for its name and its sum', async ({
+    app,
+    items,
+  }) => {
+    await app.signIn();
+    await app.openProject('Orbit 2.0');
+    await items.arrange('Group by', 'Iteration');
+    const header = items.column('Sprint 14').getByRole('heading');
+    for (const text of ['Sprint 14', 'Current', /^Estimate \d/]) {
+      const cutOff = await header
+        .getByText(text)
+        .evaluate(it => it.scrollWidth - it.clientWidth);
+      expect(cutOff).toBe(0);
+    }
+  });
+
   test('a view brings its lanes from GitHub, a card reaches a milestone that has none, and Followed has lanes too', async ({
     app,
     find,

@@ -59,33 +59,37 @@ const sumTextIn = weakMemoize((fields: WeightFields) =>
 export const useSumText = ({entries}: Group): string =>
   sumTextIn(useItemControls().sumFields)(entries);
 
-/** A group's name, with its count and sum. */
+/** A group's name, with its count and sum beside it or, in a narrow column, below. */
 export function GroupTitle({group}: GroupProps) {
   const {title, color, isUnset, iteration, entries, grouping, example} = group;
   const sum = useSumText(group);
   const people = grouping.by === 'assignee' && example?.assignees;
   return (
-    <View className="shrink flex-row items-center gap-2">
-      {(color || isUnset) && <OptionDot color={color} />}
-      {people && <Avatars people={people} />}
-      <Text font="semibold" numberOfLines={1} className="shrink">
-        {title}
-      </Text>
-      <Text size="caption" tone="ink-faint">
-        {withCommas(entries.length)}
-        {sum && ' ·'}
-      </Text>
-      {sum ? (
-        <Text
-          size="caption"
-          tone="ink-faint"
-          numberOfLines={1}
-          ellipsizeMode="middle"
-          className="-ml-1 shrink">
-          {sum}
+    <View className="shrink flex-row flex-wrap content-center items-center gap-x-2">
+      <View className="shrink flex-row items-center gap-2">
+        {(color || isUnset) && <OptionDot color={color} />}
+        {people && <Avatars people={people} />}
+        <Text font="semibold" numberOfLines={1} className="shrink">
+          {title}
         </Text>
-      ) : null}
-      {iteration && <CurrentBadge iteration={iteration} />}
+        {iteration && <CurrentBadge iteration={iteration} />}
+      </View>
+      <View className="shrink flex-row items-center gap-1">
+        <Text size="caption" tone="ink-faint">
+          {withCommas(entries.length)}
+          {sum && ' ·'}
+        </Text>
+        {sum ? (
+          <Text
+            size="caption"
+            tone="ink-faint"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            className="shrink">
+            {sum}
+          </Text>
+        ) : null}
+      </View>
     </View>
   );
 }
