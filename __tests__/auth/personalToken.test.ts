@@ -65,6 +65,17 @@ test('missing scopes are named, can be done without, and can be added to the sam
   expect(phone.github.requests).toEqual([]);
 });
 
+test('the session’s token goes to no other host, even with a space typed after it', async () => {
+  const {phone, form, signIn} = await withToken();
+  await signIn().submitToken(form);
+  await signIn().grantAccess();
+
+  await signIn().submitToken({token: `${form.token} `, host: phone.github.url});
+
+  expect(signIn().step.problems.host).toMatch(/^This token belongs to/);
+  expect(phone.github.requests).toEqual([]);
+});
+
 test.each([
   [{status: 401}, {token: expect.stringMatching(/doesn’t accept this token/)}],
   [{status: 404}, {host: expect.stringMatching(/API wasn’t found/)}],

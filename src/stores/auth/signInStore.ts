@@ -3,7 +3,11 @@ import type {Grant} from '../../api/github/auth/oauth';
 import {fetchViewer, readerForToken} from '../../api/github/auth/viewer';
 import {sleep, throwIfCancelled} from '../../api/sleep';
 import {hostLabel} from '../../domain/address';
-import type {TokenForm} from '../../domain/auth/tokenForm';
+import {
+  parseHost,
+  parseToken,
+  type TokenForm,
+} from '../../domain/auth/tokenForm';
 import {isInconclusive, toFailure, type Failure} from '../../domain/failure';
 import {accountKeyOf} from '../../storage/sessionVault';
 import {createRuns, defineStore} from '../scope';
@@ -142,6 +146,20 @@ export const useSignIn = defineStore<SignInState>(app => (set, get) => {
     return awaitAnswer(oauthApp, code, signal, show);
   }
 
+  /** More access fills in the session's token, which must stay with its host. */
+  async function wrongHostProblem({token, host}: TokenForm) {
+    const {account} = session.getState();
+    return account?.tokenSource.tokenKind === 'personal' &&
+      parseHost(host).value !== account.webUrl &&
+      parseToken(token).value?.includes(await account.credentials.accessToken())
+      ? {
+          problems: {
+            host: `This token belongs to ${hostLabel(account.webUrl)}.`,
+          },
+        }
+      : undefined;
+  }
+
   function goTo(step: SignInStep, isAdding = get().isAdding): void {
     runs.cancel();
     set({step, isAdding});
@@ -179,7 +197,9 @@ export const useSignIn = defineStore<SignInState>(app => (set, get) => {
 
     submitToken: (form, options) =>
       run({name: 'token', form, isChecking: true}, async signal => {
-        const result = await checkPersonalToken(form, {...options, signal});
+        const result =
+          (await wrongHostProblem(form)) ??
+          (await checkPersonalToken(form, {...options, signal}));
         return 'problems' in result
           ? {name: 'token', form, problems: result.problems}
           : signInOrAsk(result, signal);
