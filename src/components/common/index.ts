@@ -40,6 +40,7 @@ export * from './Text';
 export * from './TextField';
 export * from './useAnnouncement';
 export * from './useBackButton';
+export * from './useIsMounted';
 export * from './useIsScreenFocused';
 export * from './useLatest';
 export * from './useNow';

@@ -1,8 +1,9 @@
-import {useEffect, useRef, useState} from 'react';
+import {useState} from 'react';
 import {Keyboard} from 'react-native';
 import type {Failure} from '../../domain/failure';
 import type {Outcome} from '../../domain/outcome';
 import {useToasts} from '../../stores/toastStore';
+import {useIsMounted} from '../common';
 
 /** Runs a sheet's save. A failure shows in the sheet, or as a toast if that was closed meanwhile. */
 export function useSubmit<Value>(onSaved: (value: Value) => void) {
@@ -10,13 +11,7 @@ export function useSubmit<Value>(onSaved: (value: Value) => void) {
   const showFailure = useToasts(state => state.showFailure);
   const [isBusy, setIsBusy] = useState(false);
   const [failure, setFailure] = useState<Failure>();
-  const isOpen = useRef(true);
-  useEffect(() => {
-    isOpen.current = true;
-    return () => {
-      isOpen.current = false;
-    };
-  }, []);
+  const isOpen = useIsMounted();
 
   async function submit(saving: Promise<Outcome<Value>>, message: string) {
     Keyboard.dismiss();
@@ -25,11 +20,11 @@ export function useSubmit<Value>(onSaved: (value: Value) => void) {
     const outcome = await saving;
     setIsBusy(false);
     if (!outcome.ok) {
-      (isOpen.current ? setFailure : showFailure)(outcome.failure);
+      (isOpen() ? setFailure : showFailure)(outcome.failure);
       return;
     }
     showToast({message});
-    if (isOpen.current) {
+    if (isOpen()) {
       onSaved(outcome.value);
     }
   }

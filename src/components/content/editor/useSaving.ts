@@ -4,10 +4,12 @@ import {Keyboard} from 'react-native';
 import type {Failure} from '../../../domain/failure';
 import type {Outcome} from '../../../domain/outcome';
 import {useToasts} from '../../../stores/toastStore';
+import {useIsMounted} from '../../common';
 
 /** Runs an editor's saves. One that ends after the editor was left navigates nowhere, and toasts how it went. */
 export function useSaving() {
   const navigation = useNavigation();
+  const isMounted = useIsMounted();
   const showToast = useToasts(state => state.show);
   const showFailure = useToasts(state => state.showFailure);
   const [failure, setFailure] = useState<Failure>();
@@ -23,7 +25,8 @@ export function useSaving() {
     setFailure(undefined);
     hasFollowed.current = false;
     const outcome = await saving;
-    const isStillOpen = navigation.isFocused();
+    // A switch of accounts takes the screen away without a loss of focus.
+    const isStillOpen = isMounted() && navigation.isFocused();
     if (outcome.ok && isStillOpen) {
       onSaved(outcome.value);
     } else if (!outcome.ok) {

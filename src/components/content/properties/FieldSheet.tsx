@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useState} from 'react';
 import type {Outcome} from '../../../domain/outcome';
 import type {FieldValue, ProjectField} from '../../../domain/project';
 import {isSameValue} from '../../../domain/project/fieldValues';
@@ -13,6 +13,7 @@ import {
   type TextConflict,
   type TextEdit,
 } from '../../../domain/textEdit/merge';
+import {useIsMounted} from '../../common';
 import {FieldValuePicker} from '../../project/fields';
 import {ConflictNotice} from '../../textEdit';
 
@@ -36,13 +37,7 @@ export function FieldSheet({value, onSave, ...picker}: FieldSheetProps) {
   }>();
 
   // A late answer must not close the sheet that was opened next.
-  const isOpen = useRef(false);
-  useEffect(() => {
-    isOpen.current = true;
-    return () => {
-      isOpen.current = false;
-    };
-  }, []);
+  const isOpen = useIsMounted();
 
   async function save(picked?: FieldValue, base?: FieldValue) {
     // Any other choice is written even if it shows already, since GitHub may hold another.
@@ -54,7 +49,7 @@ export function FieldSheet({value, onSave, ...picker}: FieldSheetProps) {
     }
     setIsSaving(true);
     const outcome = await onSave({field, value: picked, base: {value: base}});
-    if (!isOpen.current) {
+    if (!isOpen()) {
       return;
     }
     setIsSaving(false);
