@@ -92,3 +92,27 @@ test('another host’s link offers that account, and opens there', async ({
     await other.stop();
   }
 });
+
+test('a link that this account can’t open offers the other on its host', async ({
+  app,
+  github,
+}) => {
+  const {number} = github.addProject({title: 'Diary', owner: 'mira'});
+  github.addRepository('ravi/shed');
+  github.addIssue('ravi/shed', {title: RAVIS, author: 'ravi'});
+  const send = path =>
+    app.open(`#laneway://open?url=${encodeURIComponent(github.url + path)}`);
+  await app.signIn();
+  await app.button('Settings').tap();
+  await app.button('Add account').tap();
+  await app.button('Sign in').tap();
+  await app.approve({login: 'ravi'});
+
+  await send(`/users/mira/projects/${number}`);
+  await app.button('Try as mira').tap();
+  await expect(app.heading('Diary')).toBeVisible();
+
+  await send('/ravi/shed/issues/1');
+  await app.button('Try as ravi').tap();
+  await expect(app.heading(RAVIS)).toBeVisible();
+});

@@ -7,6 +7,7 @@ import {
   useRouter,
   type ScreenProps,
 } from '../components/layout';
+import {useAccountOffer} from '../components/links';
 import {referenceOf} from '../domain/content';
 import {isNoAccess} from '../domain/failure';
 import type {ItemParams} from '../domain/routes';
@@ -26,6 +27,11 @@ function Item({params, steps}: {params: ItemParams; steps?: Steps}) {
     isById ? params.contentId : lookup.data,
   );
   const detail = useResource(contentDetail, contentId);
+  const read = contentId ? detail : lookup;
+  const offer = useAccountOffer(
+    isById ? undefined : {kind: 'item', ...params},
+    read.failure,
+  );
 
   const account = useAccount();
   const shownId = content?.id;
@@ -57,8 +63,9 @@ function Item({params, steps}: {params: ItemParams; steps?: Steps}) {
   return (
     <Screen
       title={content ? referenceOf(content) : name}
+      bottomBar={offer}
       actions={<TopBarActions steps={steps} />}>
-      <ResourcePlaceholder resource={contentId ? detail : lookup} />
+      <ResourcePlaceholder resource={read} />
     </Screen>
   );
 }

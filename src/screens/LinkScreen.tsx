@@ -6,7 +6,12 @@ import {
   useRouter,
   type ScreenProps,
 } from '../components/layout';
-import type {FilesTarget, ProjectTarget} from '../domain/links/linkTarget';
+import {useAccountOffer} from '../components/links';
+import type {
+  FilesTarget,
+  LinkTarget,
+  ProjectTarget,
+} from '../domain/links/linkTarget';
 import {useNumberedContent} from '../stores/content/numberedContent';
 import {showLinkedView, useLinkedProject} from '../stores/links/linkedProject';
 import {noteOpened} from '../stores/project/openedProjects';
@@ -16,12 +21,14 @@ import {useAccount} from '../stores/scope';
 
 interface LookupProps<Data> {
   title: string;
+  target: LinkTarget;
   resource: LiveResource<Data>;
   onFound(data: Data): void;
 }
 
-function Lookup<Data>({title, resource, onFound}: LookupProps<Data>) {
-  const {data} = resource;
+function Lookup<Data>({title, target, resource, onFound}: LookupProps<Data>) {
+  const {data, failure} = resource;
+  const offer = useAccountOffer(target, failure);
   const isDue = useIsScreenFocused() && data !== undefined;
   const moveOn = useEffectEvent(() => data && onFound(data));
   useEffect(() => {
@@ -30,7 +37,7 @@ function Lookup<Data>({title, resource, onFound}: LookupProps<Data>) {
     }
   }, [isDue]);
   return (
-    <Screen title={title}>
+    <Screen title={title} bottomBar={offer}>
       <ResourcePlaceholder resource={resource} />
     </Screen>
   );
@@ -42,6 +49,7 @@ function ProjectLink({target}: {target: ProjectTarget}) {
   return (
     <Lookup
       title={`${target.owner} project ${target.number}`}
+      target={target}
       resource={useLinkedProject(target)}
       onFound={linked => {
         const {projectId} = linked;
@@ -59,6 +67,7 @@ function FilesLink({target}: {target: FilesTarget}) {
   return (
     <Lookup
       title={`${target.repository} #${target.number}`}
+      target={target}
       resource={useNumberedContent(target)}
       onFound={contentId => {
         replaceScreen('Item', {contentId});

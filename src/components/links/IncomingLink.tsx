@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {findLink} from '../../domain/links/findLink';
-import {linkTargetOf} from '../../domain/links/linkTarget';
+import {linkTargetOf, type LinkTarget} from '../../domain/links/linkTarget';
 import {MAX_SEARCH_LENGTH} from '../../domain/search/searchQuery';
 import {useIncomingLink} from '../../stores/links/incomingLink';
 import {useAccount} from '../../stores/scope';
@@ -13,20 +13,23 @@ export function IncomingLink() {
   const {webUrl} = useAccount();
   const {openScreen} = useRouter();
   const openTarget = useOpenTarget();
-  const incoming = useIncomingLink(state => state.text);
+  const incoming = useIncomingLink(state => state.link);
   const clear = useIncomingLink(state => state.clear);
   const [outsideUrl, setOutsideUrl] = useState<string>();
 
-  const follow = useEffectEvent((text: string) => {
+  function followText(text: string) {
     const url = findLink(text);
     const target = url && linkTargetOf(url, webUrl);
-    clear();
     setOutsideUrl(target ? undefined : url);
     if (target) {
       openTarget(target);
     } else if (!url && !text.includes('://')) {
       openScreen('Search', {text: text.slice(0, MAX_SEARCH_LENGTH)});
     }
+  }
+  const follow = useEffectEvent((link: string | LinkTarget) => {
+    clear();
+    return typeof link === 'string' ? followText(link) : openTarget(link);
   });
   useEffect(() => {
     if (incoming) {

@@ -1,4 +1,5 @@
 export * from './IncomingLink';
+export * from './useAccountOffer';
 export * from './useLinkedRow';
 export * from './useOpenTarget';
 export * from './useSideItem';
