@@ -58,10 +58,10 @@ test('edits join the activity among the comments, references open, and reactions
     );
   await app.expectAccessible();
 
-  github.addPullRequest('orbit/app', {title: 'Buy oil', closes: [issue]});
+  github.addPullRequest('orbit/api', {title: 'Buy oil', closes: [issue]});
   await app.refresh();
   await page
-    .getByRole('link', {name: /mentioned this in #\d+ Buy oil/})
+    .getByRole('link', {name: /mentioned this in orbit\/api#\d+ Buy oil/})
     .click();
   await expect(app.heading('Buy oil')).toBeVisible();
   await detail.scrollTo(event('mira pushed 1 commit'));

@@ -65,7 +65,12 @@ export function ConversationRowView({row, content}: RowProps) {
         </>
       );
     case 'event':
-      return <EventView event={row.event} />;
+      return (
+        <EventView
+          event={row.event}
+          repository={content.repository?.nameWithOwner}
+        />
+      );
     case 'comment':
       return (
         <CardSlice

@@ -24,10 +24,22 @@ const ICONS: Record<ActivityEvent['type'], IconName> = {
   referenced: 'link',
 };
 
-export function EventView({event}: {event: ActivityEvent}) {
+export function EventView({
+  event,
+  repository,
+}: {
+  event: ActivityEvent;
+  repository?: string;
+}) {
   const {webUrl} = useAccount();
   const openLink = useOpenLink();
   const link = 'link' in event ? event.link : undefined;
+  const target = link && linkTargetOf(link.url, webUrl);
+  // A bare number would be taken for one of this repository.
+  const elsewhere =
+    target?.kind === 'item' && target.repository !== repository
+      ? target.repository
+      : '';
   const line = (
     <View testID="event" className="flex-row gap-2 px-0.5 py-1">
       <View className="pt-0.5">
@@ -38,7 +50,9 @@ export function EventView({event}: {event: ActivityEvent}) {
           {event.actor}
         </Text>
         {` ${eventText(event)}`}
-        {link && <Text size="footnote" tone="link">{` ${link.text}`}</Text>}
+        {link && (
+          <Text size="footnote" tone="link">{` ${elsewhere}${link.text}`}</Text>
+        )}
         {` · ${shortTimeAgo(event.createdAt, useNow())}`}
       </Text>
     </View>
@@ -48,9 +62,7 @@ export function EventView({event}: {event: ActivityEvent}) {
       {link ? (
         <Pressable
           role="link"
-          onPress={() =>
-            openLink({url: link.url, target: linkTargetOf(link.url, webUrl)})
-          }
+          onPress={() => openLink({url: link.url, target})}
           className="min-h-11 justify-center active:opacity-60">
           {line}
         </Pressable>
