@@ -1,21 +1,20 @@
 import {createContext, useContext, useSyncExternalStore} from 'react';
 import {Appearance, Dimensions} from 'react-native';
+import {create} from 'zustand';
 import {optionColors} from './tints';
 import {palettes, type Scheme} from './tokens';
 
 const WIDE_WINDOW = 900;
 const TABLET_SHORT_SIDE = 500;
 
-function onSchemeChange(listener: () => void) {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
-
 const currentScheme = (): Scheme =>
   Appearance.getColorScheme() === 'dark' ? 'dark' : 'light';
 
-export const useScheme = () =>
-  useSyncExternalStore(onSchemeChange, currentScheme);
+/** Read once a change: Chromium drops its change event if a render reads the new scheme first. */
+export const useScheme = create<Scheme>(set => {
+  Appearance.addChangeListener(() => set(currentScheme()));
+  return currentScheme();
+});
 
 export const useColors = () => palettes[useScheme()];
 
