@@ -1,4 +1,5 @@
 import {chromium, type Page} from '@playwright/test';
+import moment from 'moment';
 import {launchOptions, PHONE, TABLET} from '../browser/chromium';
 import {buildPreview, servePreview} from '../browser/preview';
 import {startGitHub, type GitHub} from '../github';
@@ -22,6 +23,17 @@ async function capture(page: Page, colorScheme: 'dark' | 'light') {
   return current;
 }
 
+/** Gives the undated items at the top of the roadmap their bars. */
+function schedule(github: GitHub) {
+  const inDays = (days: number) =>
+    moment().add(days, 'days').format('YYYY-MM-DD');
+  ['api#93', 'app#418', 'docs#60', 'app#427'].forEach((issue, index) => {
+    const item = github.item('Orbit 2.0', `orbit/${issue}`);
+    github.setValue(item, 'Start date', inDays(3 + index * 8));
+    github.setValue(item, 'Target date', inDays(16 + index * 10));
+  });
+}
+
 async function draw(page: Page, github: GitHub) {
   const tap = (role: 'button' | 'tab' | 'checkbox', name: string | RegExp) =>
     page.getByRole(role, {name, exact: true}).first().tap();
@@ -30,6 +42,7 @@ async function draw(page: Page, github: GitHub) {
     dark: await capture(page, 'dark'),
   });
 
+  schedule(github);
   await tap('button', 'Sign in');
   github.approveDevice(await page.getByTestId('user-code').innerText());
 
