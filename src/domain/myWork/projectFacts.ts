@@ -1,15 +1,9 @@
 import {daysBetween, type Day} from '../calendar';
 import type {DoneChoices} from '../planning/figures';
-import type {Entry, FieldOption} from '../project';
+import type {Entry} from '../project';
 import {statusFieldOf, targetFieldOf} from '../project/fields';
-import {choiceIdOf, dateOf} from '../project/fieldValues';
+import {dateOf, statusOf} from '../project/fieldValues';
 import {isSettled} from '../projectItem/attention';
-
-export function statusOf({item, project}: Entry): FieldOption | undefined {
-  const field = statusFieldOf(project);
-  const optionId = field && choiceIdOf(item.fieldValues[field.id]);
-  return field?.options.find(({id}) => id === optionId);
-}
 
 /** The item has a status that is newer than this copy of its project. */
 export const hasUnknownStatus = (entry: Entry): boolean =>

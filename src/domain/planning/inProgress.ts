@@ -1,19 +1,11 @@
 import {isClosed} from '../content';
-import type {Entry, FieldOption} from '../project';
-import {choiceIdOf} from '../project/fieldValues';
+import type {Entry} from '../project';
+import {statusOf} from '../project/fieldValues';
 import {plainName} from '../text';
 import {progressOf, type Measure} from './figures';
 
 const WAITING =
   /^(to ?do|new|ready|planned|(up )?next|later|on hold|blocked|icebox)$|backlog|triage/;
-
-export function statusOf(
-  {item}: Entry,
-  {statusField}: Pick<Measure, 'statusField'>,
-): FieldOption | undefined {
-  const optionId = choiceIdOf(item.fieldValues[statusField?.id ?? '']);
-  return statusField?.options.find(({id}) => id === optionId);
-}
 
 /** The item itself if it is one, or else those linked to it. */
 export function openPullsOf({
@@ -32,7 +24,7 @@ export function isInProgress(entry: Entry, measure: Measure): boolean {
   if (progressOf(entry, measure) !== 'unfinished') {
     return false;
   }
-  const status = statusOf(entry, measure);
+  const status = statusOf(entry, measure.statusField);
   if (!status) {
     return openPullsOf(entry).length > 0;
   }

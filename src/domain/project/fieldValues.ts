@@ -1,11 +1,12 @@
 import type {
+  Entry,
   FieldOption,
   FieldType,
   FieldValue,
   Project,
   ProjectField,
 } from '.';
-import {startFieldOf, targetFieldOf} from './fields';
+import {startFieldOf, statusFieldOf, targetFieldOf} from './fields';
 import {typedTextOf} from './typedValues';
 
 export const dateOf = (value?: FieldValue): string | undefined =>
@@ -23,6 +24,14 @@ export function choiceIdOf(value?: FieldValue): string | undefined {
     return value.optionId;
   }
   return value?.type === 'iteration' ? value.iterationId : undefined;
+}
+
+export function statusOf(
+  {item, project}: Entry,
+  field = statusFieldOf(project),
+): FieldOption | undefined {
+  const optionId = field && choiceIdOf(item.fieldValues[field.id]);
+  return field?.options.find(({id}) => id === optionId);
 }
 
 /** The ids of every option or iteration that a value refers to. */

@@ -1,7 +1,7 @@
 import type {Content} from '../content';
 import type {Measure} from '../planning/figures';
-import {statusOf} from '../planning/inProgress';
 import type {Entry} from '../project';
+import {statusOf} from '../project/fieldValues';
 import {closedAtOf, isSince, type Timeline} from './history';
 
 /** What happened to an item. A part that GitHub has no record of is absent. */
@@ -27,7 +27,7 @@ function moveOf(
   since: number,
   timeline?: Timeline,
 ): Change | undefined {
-  const status = statusOf(entry, measure)?.name ?? '';
+  const status = statusOf(entry, measure.statusField)?.name ?? '';
   const recent =
     timeline?.statusEvents.filter(it => isSince(it.at, since)) ?? [];
   const own = recent.filter(({projectId}) => projectId === entry.project.id);
