@@ -74,7 +74,7 @@ export function useNewItem({mode, projectId, preset}: NewItemParams) {
     template,
     project,
     repository,
-    /** Whose people, labels and so on are offered. A draft borrows its project's usual one. */
+    /** The repository whose people and labels are offered. A draft borrows its project's usual one. */
     choicesRepository: repository ?? usual,
     rules,
     settable,

@@ -23,7 +23,7 @@ export const projectOwners = defineResource<null, ProjectOwner[]>({
   ],
 });
 
-/** By owner id: a project that was sent for, and may exist. */
+/** By owner id: a request for a new project that may have succeeded. */
 const attempts = defineUnsent({
   name: 'newProject',
   schema: v.object({title: v.string(), lastNumber: v.number()}),

@@ -22,7 +22,7 @@ const AT_REST = {isLoading: false, isRefreshing: false};
 
 export type Loader<Data> = ReturnType<typeof createLoader<unknown, Data>>;
 
-/** What a loader needs of the account's others. */
+/** What a loader needs from the account's other loaders. */
 export interface LoaderPeers {
   visibleKeysOf(resourceName: string): unknown[];
   whenRestored(resourceName: string): Promise<unknown>;

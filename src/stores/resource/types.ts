@@ -42,7 +42,7 @@ export interface FetchContext<Data> {
   visibleKeys(): unknown[];
   /** Why this load's answers have had holes so far. */
   notice(): Failure | undefined;
-  /** Whether those holes come from a block that passes, so that saved data should fill them. */
+  /** Whether those holes come from blocked access, which is temporary, so that saved data should fill them. */
   isAnyWithheld(): boolean;
   /** For a load that leaves most of the data unread, holes and all. */
   keepNotice(): void;

@@ -43,7 +43,7 @@ export async function refuseReplacedCommits(
     });
     if (kind === 'rewritten') {
       const stranded = drafts.filter(({value}) => value.place.commit === from);
-      // They were just looked for in vain, and only unsent ones can be moved.
+      // GitHub doesn't have these drafts, and only unsent ones can be moved.
       await noteSent(account, stranded, false);
       throw new Failure(
         'rejected',

@@ -30,7 +30,7 @@ export async function findCachedItems(
 }
 
 export interface CachedItems {
-  /** What they answer, which trails the search box by a moment. */
+  /** The text that was searched for, which trails the search box by a moment. */
   text: string;
   contents: Content[];
 }
