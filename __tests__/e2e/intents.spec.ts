@@ -134,13 +134,15 @@ test('the sheet says that an approval arrived, although the connection was cut',
   await app.text(TITLES[0]).click();
   await app.button('Review changes').click();
   github.fail('addPullRequestReview', 'drop', {afterApplying: true});
-  github.fail(
+  const reconnect = github.fail(
     ({kind}) => kind === 'query' && github.reviews(pull).length > 0,
     'badGateway',
+    {times: Infinity},
   );
 
   await app.button('Approve').click();
   await expect(app.text('It may have gone through')).toBeVisible();
+  reconnect();
 
   await expect(app.text('Your review did reach GitHub')).toBeVisible();
   await expect(app.button('Approve')).toBeHidden();

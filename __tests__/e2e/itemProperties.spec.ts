@@ -224,7 +224,9 @@ test('a long list of labels searches and pages, keeping what was ticked', async 
   }).toPass({intervals: [0]});
   await option('area 205').click();
   await app.button('Apply').click();
-  await expect(detail.property('Labels')).toContainText(['area 329']);
+  await expect(detail.property('Labels')).toHaveAccessibleName(
+    'Labels, bug, P1, area 205, area 329',
+  );
   expect(
     github
       .issue(STALL)

@@ -132,7 +132,7 @@ test('a link waits for sign-in, reaches a comment or the files, and only navigat
   await expect(page.getByTestId('linked-comment')).toBeInViewport();
 
   await app.open(shared(`${github.url}/orbit/api/pull/91/files`));
-  await expect(app.text(/^@@ /).first()).toBeVisible();
+  await expect(app.button(/^Line 2, added: import/)).toBeVisible();
   await app.button('Back').tap();
   await expect(app.heading('Paginate the audit log endpoint')).toBeVisible();
 
