@@ -40,6 +40,11 @@ function findTypingFaults(field) {
 
 /** Focuses each text field in reach, and shrinks the window as a keyboard would. */
 export async function expectFieldsAboveKeyboard(page) {
+  // A resize just before may still replace the fields, on the next frame.
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(resolve => requestIdleCallback(resolve, {timeout: 300}));
+  });
   const whole = page.viewportSize();
   const tabs = page.getByRole('tablist', {name: 'Sections'});
   for (const field of await page.getByRole('textbox').elementHandles()) {
