@@ -3,7 +3,7 @@ import {
   useNavigationState,
   useRoute,
 } from '@react-navigation/native';
-import {useContext, type PropsWithChildren} from 'react';
+import {useContext, useDeferredValue, type PropsWithChildren} from 'react';
 import {CoveredContext, useDoubleTapGuard} from '../components/common';
 import {ScreenBoundary} from '../components/layout';
 import {PausedContext} from '../stores/records/entries';
@@ -14,8 +14,10 @@ export function Scene({children}: PropsWithChildren) {
   const isCovered = useContext(CoveredContext);
   const isFocused = useIsFocused() && !isCovered;
   useDoubleTapGuard(isFocused);
+  // A covered screen is told a moment late, so that it doesn't redraw within the tap that opens another.
+  const isVisible = useDeferredValue(isFocused) || isFocused;
   return (
-    <VisibilityContext value={isFocused}>
+    <VisibilityContext value={isVisible}>
       <ScreenBoundary>{children}</ScreenBoundary>
     </VisibilityContext>
   );

@@ -102,7 +102,7 @@ interface ItemDetailProps {
   comment?: string;
 }
 
-export function ItemDetail({
+export const ItemDetail = memo(function ItemPage({
   content,
   steps,
   projectId,
@@ -186,4 +186,4 @@ export function ItemDetail({
       </View>
     </Screen>
   );
-}
+});
