@@ -1,4 +1,4 @@
-import {useDeferredValue, useEffect} from 'react';
+import {useEffect} from 'react';
 import {View} from 'react-native';
 import type {Content} from '../../domain/content';
 import {disabledText} from '../../domain/disabledReason';
@@ -44,8 +44,6 @@ export function ChangesView({
   const since = useSinceLastReview(list.content, changes, status);
   const {newFiles} = since;
   const files = newFiles ?? changes.files;
-  // The tap that opens the screen doesn't wait for thousands of rows to be built.
-  const isOpen = useDeferredValue(true, false);
 
   return (
     <View className="flex-1">
@@ -65,22 +63,20 @@ export function ChangesView({
           }
         />
       ) : (
-        isOpen && (
-          <DiffList
-            {...list}
-            key={`${commit} ${Boolean(newFiles)}`}
-            commit={commit}
-            files={files}
-            ownFiles={changes.files}
-            whyNoComments={disabledText(lock && {kind: lock})}
-            // GitHub marks a file as it is now, which may not be as it is shown.
-            whyNotMarkable={
-              offline ??
-              (headCommit === commit ? undefined : 'Load the new commits first')
-            }
-            refreshControl={refreshControl}
-          />
-        )
+        <DiffList
+          {...list}
+          key={`${commit} ${Boolean(newFiles)}`}
+          commit={commit}
+          files={files}
+          ownFiles={changes.files}
+          whyNoComments={disabledText(lock && {kind: lock})}
+          // GitHub marks a file as it is now, which may not be as it is shown.
+          whyNotMarkable={
+            offline ??
+            (headCommit === commit ? undefined : 'Load the new commits first')
+          }
+          refreshControl={refreshControl}
+        />
       )}
     </View>
   );

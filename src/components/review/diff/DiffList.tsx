@@ -3,7 +3,7 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import {useCallback, useMemo, useRef} from 'react';
+import {useCallback, useDeferredValue, useMemo, useRef} from 'react';
 import {View} from 'react-native';
 import {whyNoPatch, type ChangedFile} from '../../../domain/review/diff';
 import {setViewed} from '../../../stores/review/viewedFiles';
@@ -11,7 +11,6 @@ import {useAccount} from '../../../stores/scope';
 import {Notice, SectionLabel, Text} from '../../common';
 import {PAGE_LIST} from '../../layout';
 import {OpenOnGitHub} from '../../markdown';
-import {useStaggeredRender} from '../../projectView/layouts/staggeredRender';
 import {DraftCard, DraftSheet, ThreadView} from '../threads';
 import type {DiffRow} from './diffRows';
 import {FileHeader} from './FileHeader';
@@ -37,10 +36,6 @@ const typeOf = ({type}: DiffRow) => type;
 
 const headerIndexIn = (rows: readonly DiffRow[], path: string) =>
   rows.findIndex(row => row.type === 'file' && row.file.path === path);
-
-const DRAW_DISTANCE = 250;
-/** FlashList would fill the screen two rows at a time, measuring after each, all in one task. */
-const SCREENFUL_AT_ONCE = {initialDrawBatchSize: 40};
 
 export function DiffList({
   ownFiles,
@@ -193,8 +188,8 @@ export function DiffList({
     ],
   );
 
-  // Building the rows, drawing those in view and drawing ahead take a task each.
-  const turn = useStaggeredRender(commit, 2);
+  // Building the rows and laying them out are a task each.
+  const isBuilt = useDeferredValue(true, false);
   // Every keystroke in a comment renders this component, and must not render the list.
   const flashList = useMemo(
     () => (
@@ -205,18 +200,16 @@ export function DiffList({
         renderItem={renderRow}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        overrideProps={SCREENFUL_AT_ONCE}
-        drawDistance={turn === 1 ? 0 : DRAW_DISTANCE}
         stickyHeaderIndices={headers}
         refreshControl={refreshControl}
       />
     ),
-    [rows, renderRow, headers, refreshControl, turn],
+    [rows, renderRow, headers, refreshControl],
   );
 
   return (
     <>
-      {turn > 0 && flashList}
+      {isBuilt && flashList}
       {anchor && (
         <Notice
           title="Tap the other end of the range"
