@@ -5,10 +5,7 @@ import type {LiveResource} from '../../stores/resource';
 import {useIsWide} from '../../theme';
 import {FormScrollView, Notice} from '../common';
 import {usePullToRefresh} from '../layout';
-import {
-  Deferred,
-  useStaggeredRender,
-} from '../projectView/layouts/staggeredRender';
+import {Held, useStaggeredRender} from '../projectView/layouts/staggeredRender';
 
 const GAP_TEXTS: Record<Exclude<Gap, 'opening'>, string> = {
   loading: 'Items are still loading.',
@@ -57,11 +54,11 @@ export function PlanningBody({
       <PartialNotice gap={resource.data?.gap} />
       <View className={isWide ? 'flex-row gap-4' : 'gap-3'}>
         <View className={column}>
-          <Deferred isDue={turn > 0}>{main}</Deferred>
-          <Deferred isDue={turn > 1}>{below}</Deferred>
+          <Held isDue={turn > 0}>{main}</Held>
+          <Held isDue={turn > 1}>{below}</Held>
         </View>
         <View className={column}>
-          <Deferred isDue={turn > 2}>{aside}</Deferred>
+          <Held isDue={turn > 2}>{aside}</Held>
         </View>
       </View>
     </FormScrollView>

@@ -20,12 +20,13 @@ interface DeferredProps {
   children: ReactNode;
 }
 
-const Held = memo(
+/** Stays as it is until it is due, so that one task needn't redraw everything. */
+export const Held = memo(
   ({isDue, children}: DeferredProps) => (isDue ? children : null),
   (_, {isDue}) => !isDue,
 );
 
-/** Stays as it is until it is due, so that one task needn't redraw everything. */
+/** `Held`, for the rows and headers of a view. */
 export function Deferred({isDue, children}: DeferredProps) {
   // Held too, or a filter that hides a field would first redraw the outgoing rows.
   const controls = useItemControls();
