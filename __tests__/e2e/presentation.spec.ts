@@ -2,11 +2,11 @@
 import {expect, test} from '../support/browser';
 import {addAwkwardNames, ARABIC_TITLE} from '../support/tour/awkwardNames';
 
-/** Runs in the page. Notes how high the next sheet stands as it first appears. */
+/** Runs in the page. Notes where the next sheet ends as it first appears. Its top moves as it fills. */
 function watchForSheet() {
   new MutationObserver(() => {
     const sheet = document.querySelector('[role=dialog]');
-    window.firstSheetTop ??= sheet?.getBoundingClientRect().top;
+    window.firstSheetBottom ??= sheet?.getBoundingClientRect().bottom;
   }).observe(document.body, {childList: true, subtree: true});
 }
 
@@ -22,9 +22,11 @@ for (const [reducedMotion, behaviour, rises] of [
     await app.button(/^Grouping field/).click();
     // Hovering waits until the sheet stands still.
     await app.button('Close').hover();
-    const firstTop = await page.evaluate('window.firstSheetTop');
-    const hasRisen = async () =>
-      (await page.getByRole('dialog').boundingBox()).y < firstTop - 1;
+    const firstBottom = await page.evaluate('window.firstSheetBottom');
+    const hasRisen = async () => {
+      const {y, height} = await page.getByRole('dialog').boundingBox();
+      return y + height < firstBottom - 1;
+    };
     await expect.poll(hasRisen).toBe(rises);
   });
 }
