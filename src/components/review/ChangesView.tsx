@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useDeferredValue, useEffect} from 'react';
 import {View} from 'react-native';
 import type {Content} from '../../domain/content';
 import {disabledText} from '../../domain/disabledReason';
@@ -44,6 +44,8 @@ export function ChangesView({
   const since = useSinceLastReview(list.content, changes, status);
   const {newFiles} = since;
   const files = newFiles ?? changes.files;
+  // The task that brings the diff doesn't also build its thousands of rows.
+  const hasTime = useDeferredValue(true, false);
 
   return (
     <View className="flex-1">
@@ -63,20 +65,22 @@ export function ChangesView({
           }
         />
       ) : (
-        <DiffList
-          {...list}
-          key={`${commit} ${Boolean(newFiles)}`}
-          commit={commit}
-          files={files}
-          ownFiles={changes.files}
-          whyNoComments={disabledText(lock && {kind: lock})}
-          // GitHub marks a file as it is now, which may not be as it is shown.
-          whyNotMarkable={
-            offline ??
-            (headCommit === commit ? undefined : 'Load the new commits first')
-          }
-          refreshControl={refreshControl}
-        />
+        hasTime && (
+          <DiffList
+            {...list}
+            key={`${commit} ${Boolean(newFiles)}`}
+            commit={commit}
+            files={files}
+            ownFiles={changes.files}
+            whyNoComments={disabledText(lock && {kind: lock})}
+            // GitHub marks a file as it is now, which may not be as it is shown.
+            whyNotMarkable={
+              offline ??
+              (headCommit === commit ? undefined : 'Load the new commits first')
+            }
+            refreshControl={refreshControl}
+          />
+        )
       )}
     </View>
   );

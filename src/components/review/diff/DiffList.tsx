@@ -3,7 +3,7 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import {useCallback, useDeferredValue, useMemo, useRef} from 'react';
+import {useCallback, useDeferredValue, useMemo, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {whyNoPatch, type ChangedFile} from '../../../domain/review/diff';
 import {setViewed} from '../../../stores/review/viewedFiles';
@@ -11,7 +11,7 @@ import {useAccount} from '../../../stores/scope';
 import {Notice, SectionLabel, Text} from '../../common';
 import {PAGE_LIST} from '../../layout';
 import {OpenOnGitHub} from '../../markdown';
-import {DraftCard, DraftSheet, ThreadView} from '../threads';
+import {DraftCard, DraftSheet, ThreadOutline, ThreadView} from '../threads';
 import type {DiffRow} from './diffRows';
 import {FileHeader} from './FileHeader';
 import {FileListSheet} from './FileListSheet';
@@ -56,6 +56,9 @@ export function DiffList({
     isComparison: files !== ownFiles,
     whyNoComments,
   });
+  // FlashList draws its first screenful in one task, so threads wait until that is done.
+  const [isLoaded, setIsLoaded] = useState(false);
+  const drawsThreads = useDeferredValue(isLoaded);
   const headers = useMemo(
     () => rows.flatMap(({type}, index) => (type === 'file' ? index : [])),
     [rows],
@@ -139,12 +142,16 @@ export function DiffList({
         case 'thread':
           return (
             <NoteFrame key={row.key} column={row.column}>
-              <ThreadView
-                content={content}
-                thread={row.thread}
-                comments={row.comments}
-                isAtLine={row.isAtLine}
-              />
+              {drawsThreads ? (
+                <ThreadView
+                  content={content}
+                  thread={row.thread}
+                  comments={row.comments}
+                  isAtLine={row.isAtLine}
+                />
+              ) : (
+                <ThreadOutline {...row} />
+              )}
             </NoteFrame>
           );
         case 'draft':
@@ -178,6 +185,7 @@ export function DiffList({
       anchor,
       commit,
       content,
+      drawsThreads,
       fold,
       mark,
       openGap,
@@ -202,6 +210,7 @@ export function DiffList({
         getItemType={typeOf}
         stickyHeaderIndices={headers}
         refreshControl={refreshControl}
+        onLoad={() => setIsLoaded(true)}
       />
     ),
     [rows, renderRow, headers, refreshControl],

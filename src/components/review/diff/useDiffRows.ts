@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useDeferredValue, useMemo, useState} from 'react';
 import type {Content} from '../../../domain/content';
 import {fullThreads} from '../../../domain/conversation/threads';
 import type {ChangedFile} from '../../../domain/review/diff';
@@ -46,8 +46,9 @@ export interface ShownDiff {
 export function useDiffRows({content, commit, files, isSplit}: ShownDiff) {
   const account = useAccount();
   const repository = content.repository?.nameWithOwner ?? '';
-  const notes = useNotes(content.id);
-  const paths = useResource(viewedPaths, content.id).data;
+  // Rows are built in a task of their own, not in the one that brings their data.
+  const notes = useDeferredValue(useNotes(content.id));
+  const paths = useDeferredValue(useResource(viewedPaths, content.id).data);
   const viewed = useMemo(() => new Set(paths), [paths]);
   const foldedAtFirst = useMemo(() => pathsFoldedAtFirst(files), [files]);
   const [chosen, setChosen] = useState(new Map<string, boolean>());

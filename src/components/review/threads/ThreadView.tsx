@@ -25,6 +25,20 @@ interface ThreadProps extends FullThread {
 /** A thread is one row of its list, so a long one starts with only its last replies. */
 const REPLIES_AT_FIRST = 5;
 
+const USUAL_HEIGHTS = {bar: 48, comment: 100};
+
+const isFoldedAtFirst = ({thread, comments}: FullThread) =>
+  thread.isResolved || (thread.isOutdated && !comments[0]?.isPending);
+
+/** Keeps about as much room as the thread will take. */
+export function ThreadOutline(props: FullThread) {
+  const {bar, comment} = USUAL_HEIGHTS;
+  const count = isFoldedAtFirst(props)
+    ? 0
+    : Math.min(props.comments.length, 1 + REPLIES_AT_FIRST);
+  return <View style={{height: bar + count * comment}} />;
+}
+
 function ThreadHeader({
   thread,
   comments,
@@ -96,7 +110,7 @@ export function ThreadView(props: ThreadProps) {
   const account = useAccount();
   const isReplying = useOpenReply(({threadId}) => threadId === thread.id);
   const isPending = comments[0]?.isPending;
-  const startsFolded = thread.isResolved || (thread.isOutdated && !isPending);
+  const startsFolded = isFoldedAtFirst(props);
   // A choice lapses when the thread is resolved or unresolved.
   const [choice, setChoice] = useState<{
     isOpen: boolean;
