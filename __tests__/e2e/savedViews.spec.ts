@@ -47,6 +47,7 @@ test('saved views remain after a revoked token has led back to Sign-in', async (
   github,
 }) => {
   await find.saveView('Everything');
+  await app.whenIdle();
   github.revokeTokens();
   await app.refresh();
 

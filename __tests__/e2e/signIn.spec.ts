@@ -115,6 +115,7 @@ test('a token revoked on the web returns to Sign-in, and preferences stay', asyn
   await app.openTab('Projects');
   await app.button('Follow Orbit 2.0').tap();
 
+  await app.whenIdle();
   github.revokeTokens();
   await app.refresh();
   await expect(app.text('GitHub ended your session')).toBeVisible();

@@ -72,6 +72,12 @@ export function driveApp(page, github, url) {
       await expect(app.heading(title)).toBeVisible();
     },
 
+    /** Waits until the app has asked GitHub nothing for a second. */
+    whenIdle: () =>
+      expect
+        .poll(() => Date.now() - github.requests.at(-1).startedAt)
+        .toBeGreaterThan(1_000),
+
     refresh: () =>
       page.getByRole('button', {name: /Updated .*(ago|now)$/}).click(),
 
