@@ -74,6 +74,39 @@ test('Search finds projects, views and items, asks GitHub only when told, and wo
   await expect(find.chip('Bugs')).toBeChecked();
 });
 
+test('a long answer scrolls to its end, GitHub’s results come into sight, and typing returns to the top', async ({
+  app,
+  github,
+  page,
+}) => {
+  const project = github.addProject({title: 'Zoo', owner: 'mira'});
+  for (let count = 1; count <= 28; count += 1) {
+    github.advance(1_000);
+    const wrapped = count < 14 ? ' that needs two lines'.repeat(3) : '';
+    github.addDraft(project, {title: `Okapi ${count}.${wrapped}`});
+  }
+  github.addIssue('orbit/app', {title: 'Okapi in the wild'});
+  await app.signIn();
+  await app.openProject('Zoo');
+  await expect(app.text('28 items · Updated')).toBeVisible();
+  await app.button('Back').tap();
+  await app.button('Search').tap();
+  await expect(app.button('Search GitHub')).toBeDisabled();
+
+  await searchBox(page).fill('okapi');
+  await expect(result(page, 'Okapi 28.')).toBeInViewport();
+  await app.button('Search GitHub').tap();
+  await expect(result(page, 'in the wild')).toBeInViewport();
+
+  await searchBox(page).fill('okap');
+  await expect(result(page, 'Okapi 28.')).toBeInViewport();
+  await result(page, 'Okapi 28.').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2_000);
+    await expect(result(page, 'Okapi 1.')).toBeInViewport({timeout: 300});
+  }).toPass();
+});
+
 test('a colleague’s project opens from a pasted link, is listed, and can be followed', async ({
   app,
   github,

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {Keyboard, View} from 'react-native';
-import {Button, EmptyState, SearchField, Text} from '../components/common';
+import {Button, SearchField, Text} from '../components/common';
 import {
   COLUMN,
   ResourceNotice,
@@ -61,7 +61,7 @@ export function SearchScreen({route: {params}}: ScreenProps<'Search'>) {
   }
 
   function bottomBar() {
-    if (!wanted || direct || rows?.some(({key}) => key === ON_GITHUB)) {
+    if (direct || rows?.some(({key}) => key === ON_GITHUB)) {
       return undefined;
     }
     return isAnswered ? (
@@ -79,7 +79,7 @@ export function SearchScreen({route: {params}}: ScreenProps<'Search'>) {
         label="Search GitHub"
         variant="secondary"
         busy={gitHubSearch.isLoading}
-        disabled={!isOnline}
+        disabled={!wanted || !isOnline}
         onPress={askGitHub}
       />
     );
@@ -98,20 +98,15 @@ export function SearchScreen({route: {params}}: ScreenProps<'Search'>) {
         />
       </View>
       <ResourceNotice resource={gitHubSearch} />
-      {rows &&
-        (rows.length > 0 ? (
-          <ResultList
-            text={text}
-            rows={rows}
-            onOpen={open}
-            onEndReached={gitHubSearch.loadMore}
-          />
-        ) : (
-          <EmptyState
-            icon="search"
-            {...WHEN_EMPTY[text ? searched : 'untyped']}
-          />
-        ))}
+      {rows && (
+        <ResultList
+          text={text}
+          rows={rows}
+          whenEmpty={WHEN_EMPTY[text ? searched : 'untyped']}
+          onOpen={open}
+          onEndReached={gitHubSearch.loadMore}
+        />
+      )}
     </Screen>
   );
 }

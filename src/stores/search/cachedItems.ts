@@ -7,6 +7,7 @@ import {useAccount, type Account} from '../scope';
 import {recentItems} from './recentItems';
 
 export const MAX_CACHED_MATCHES = 30;
+const MATCHES_NOTHING = '\n\n';
 
 /** The cached items with that number, then the newest with those words. No text gives recent ones. */
 export async function findCachedItems(
@@ -48,5 +49,9 @@ export function useCachedItems(text: string): CachedItems | undefined {
       isWanted = false;
     };
   }, [account, text]);
+  // Brings the whole index in from the disk before a keystroke needs it.
+  useEffect(() => {
+    account.cache.searchContents([MATCHES_NOTHING], 1);
+  }, [account]);
   return found;
 }
