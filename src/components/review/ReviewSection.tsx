@@ -48,7 +48,10 @@ export function ReviewSection({content}: {content: Content}) {
           }
           icon="file-diff"
           tone="ink"
-          onPress={() => openScreen('Files', {contentId: id})}>
+          // Covering a long conversation is too much to add to the tap's own task.
+          onPress={() =>
+            setTimeout(() => openScreen('Files', {contentId: id}), 0)
+          }>
           {summary ? (
             <View className="items-end">
               {/* GitHub counts 0 for some large pull requests. */}
