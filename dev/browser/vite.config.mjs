@@ -1,6 +1,7 @@
 import path from 'node:path';
 import {transformAsync} from '@babel/core';
 import tailwind from 'tailwindcss';
+import loadConfig from 'tailwindcss/loadConfig.js';
 import {defineConfig} from 'vite';
 
 const inProject = name => path.join(import.meta.dirname, '../..', name);
@@ -8,6 +9,14 @@ const inProject = name => path.join(import.meta.dirname, '../..', name);
 // Libraries ship their web builds as `.web.js` files, and some ship JSX in `.js`.
 const extensions = ['.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 const moduleTypes = {'.js': 'jsx'};
+
+const appStyles = loadConfig(inProject('tailwind.config.js'));
+const previewStyles = {
+  ...appStyles,
+  content: appStyles.content.files.map(inProject),
+  // Otherwise Tailwind sets 50 variables on every node, which slows each restyle.
+  experimental: {optimizeUniversalDefaults: true},
+};
 
 const checks = {bundlerTimings: false};
 
@@ -67,7 +76,7 @@ export default defineConfig(({mode}) => ({
     alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
   },
   oxc: {jsx: {runtime: 'automatic', importSource: 'nativewind'}},
-  css: {postcss: {plugins: [tailwind(inProject('tailwind.config.js'))]}},
+  css: {postcss: {plugins: [tailwind(previewStyles)]}},
   worker: {
     format: 'es',
     plugins: () => [wasmAddress],
