@@ -1,14 +1,16 @@
 import clsx from 'clsx';
 import {memo} from 'react';
-import {View} from 'react-native';
+import {View, type ViewStyle} from 'react-native';
 import {useStore} from 'zustand';
 import type {Entry} from '../../../../domain/project';
 import type {Group} from '../../../../domain/projectView/grouping';
-import {Deferred} from '../staggeredRender';
+import {Deferred, useStaggeredRender} from '../staggeredRender';
 import {BoardCard} from './BoardCard';
 import type {BoardGeometry} from './columnModel';
 import {isSameCell, type DragState, type DragStore} from './dragStore';
 import type {CardsRow} from './laneModel';
+
+const CARDS_PER_TASK = 2;
 
 /** Columns from `start` up to `end` are mounted. Those from `due` on wait for a later task. */
 export interface ColumnRange {
@@ -84,16 +86,27 @@ interface LaneCardsProps {
   columns: readonly Group[];
   range: ColumnRange;
   geometry: BoardGeometry;
+  /** The room that the list has left for the row. */
+  height?: number;
   store: DragStore;
 }
 
 export function LaneCards({
-  row: {lane, cells, index},
+  row: {key: rowKey, lane, cells, index},
   columns,
   range: {start, end, due},
   geometry: {stride, gutter, margin},
+  height,
   store,
 }: LaneCardsProps) {
+  const mounted = columns.slice(start, end);
+  const turn = useStaggeredRender(rowKey, mounted.length / CARDS_PER_TASK - 1);
+  const drawn = start + (turn + 1) * CARDS_PER_TASK;
+  // Until it is whole, a recycled row hides its old cards and shifts no other row.
+  const unfinished: ViewStyle | undefined =
+    drawn < Math.min(start + mounted.length, due)
+      ? {width: margin + drawn * stride, height, overflow: 'hidden'}
+      : undefined;
   // Without a height, the list would mount every row whose cards are out of view.
   const hasCards = cells
     .slice(start, Math.min(end, due))
@@ -101,9 +114,9 @@ export function LaneCards({
   return (
     <View
       className={hasCards ? 'min-h-11 flex-row' : 'min-h-28 flex-row'}
-      style={{paddingLeft: margin + start * stride}}>
-      {columns.slice(start, end).map(({key, title}, offset) => (
-        <Deferred key={key} isDue={start + offset < due}>
+      style={{paddingLeft: margin + start * stride, ...unfinished}}>
+      {mounted.map(({key, title}, offset) => (
+        <Deferred key={key} isDue={start + offset < Math.min(drawn, due)}>
           <CardSlot
             store={store}
             groupKey={key}

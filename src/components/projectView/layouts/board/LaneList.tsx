@@ -34,6 +34,7 @@ export interface LaneListProps
   /** Like the columns, with the moves that are pending. */
   lanes: readonly Group[];
   range: ColumnRange;
+  maxCardRows?: number;
   drag: CardDrag;
 }
 
@@ -43,6 +44,7 @@ export const LaneList = memo(function Lanes({
   lanes,
   columns,
   range,
+  maxCardRows,
   geometry,
   titleStyle,
   drag: {store, pointer},
@@ -50,8 +52,8 @@ export const LaneList = memo(function Lanes({
   refreshControl,
 }: LaneListProps) {
   const {rows, headerIndices} = useMemo(
-    () => laneModelOf(lanes, columns, view.collapsed),
-    [lanes, columns, view.collapsed],
+    () => laneModelOf(lanes, columns, view.collapsed, maxCardRows),
+    [lanes, columns, view.collapsed, maxCardRows],
   );
   const list = useAnimatedRef<FlashListRef<LaneRow>>();
   const offset = useScrollOffset(list);
@@ -90,7 +92,8 @@ export const LaneList = memo(function Lanes({
     const row = info.item;
     const board = {columns, geometry, store};
     if (row.type === 'cards') {
-      return <LaneCards {...board} row={row} range={range} />;
+      const height = list.current?.getLayout(info.index)?.height;
+      return <LaneCards {...board} row={row} range={range} height={height} />;
     }
     const toggle = togglerOf(info);
     return toggle ? (

@@ -1,7 +1,8 @@
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import {View} from 'react-native';
 import {useAnimatedStyle, type SharedValue} from 'react-native-reanimated';
 import type {Group} from '../../../../domain/projectView/grouping';
+import {useStaggeredRender} from '../staggeredRender';
 import {ColumnHeader} from './ColumnHeader';
 import {LaneList, type LaneListProps} from './LaneList';
 
@@ -13,9 +14,16 @@ export function LanePage({
   ...list
 }: Omit<LaneListProps, 'columns' | 'range'> & {group: Group}) {
   const columns = useMemo(() => [group], [group]);
+  // A page mounts in mid-scroll, so its first cards take a task each.
+  const turn = useStaggeredRender(group.key, 5);
   return (
     <View role="region" aria-label={group.title} className="flex-1">
-      <LaneList {...list} columns={columns} range={ONE_COLUMN} />
+      <LaneList
+        {...list}
+        columns={columns}
+        range={ONE_COLUMN}
+        maxCardRows={turn}
+      />
     </View>
   );
 }
@@ -30,7 +38,13 @@ interface LaneGridProps extends LaneListProps {
 /** Lanes across all columns, under the columns' headers. */
 export function LaneGrid({headers, width, offset, ...list}: LaneGridProps) {
   const {stride, gutter, margin} = list.geometry;
-  const {start, end} = list.range;
+  const {start, end, due} = list.range;
+  // A column that comes near adds a card to every row, which React can then draw in slices.
+  const range = {
+    start: useDeferredValue(start),
+    end: useDeferredValue(end),
+    due,
+  };
   const pinned = useAnimatedStyle(() => ({
     transform: [{translateX: offset.get()}],
   }));
@@ -45,7 +59,7 @@ export function LaneGrid({headers, width, offset, ...list}: LaneGridProps) {
           </View>
         ))}
       </View>
-      <LaneList {...list} titleStyle={[{width}, pinned]} />
+      <LaneList {...list} range={range} titleStyle={[{width}, pinned]} />
     </View>
   );
 }
