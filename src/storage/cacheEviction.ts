@@ -56,12 +56,21 @@ const OLDEST_FIRST = `
     ON project_id = json ->> '$.holds.wholeProjectId'
   WHERE kind = 'resource' ORDER BY entries.rowid`;
 
+const BYTES_IN_USE = `
+  SELECT (page_count - freelist_count) * page_size AS size
+  FROM pragma_page_count, pragma_freelist_count, pragma_page_size`;
+
 /** Over the cap, removes the oldest resources and the records that only they named. Tells whether it did. */
 export async function evictOldest(
   database: Database,
   cap: number,
   isSpared: (resource: EvictionCandidate) => boolean,
 ): Promise<boolean> {
+  // Adding up the JSON reads the whole file, while every other read waits.
+  const [file] = await database.query(BYTES_IN_USE);
+  if (Number(file?.size) <= cap) {
+    return false;
+  }
   const [total] = await database.query(
     'SELECT total(length(json)) AS size FROM entries',
   );
