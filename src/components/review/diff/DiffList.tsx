@@ -150,7 +150,7 @@ export function DiffList({
                   isAtLine={row.isAtLine}
                 />
               ) : (
-                <ThreadOutline {...row} />
+                <ThreadOutline thread={row.thread} comments={row.comments} />
               )}
             </NoteFrame>
           );
