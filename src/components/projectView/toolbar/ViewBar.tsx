@@ -1,8 +1,9 @@
+import clsx from 'clsx';
 import {useMemo, useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {suggest} from '../../../domain/query/suggestions';
 import type {ItemView} from '../../../stores/projectView/itemView';
-import {IconButton, useIsCramped} from '../../common';
+import {IconButton, useFreeHeight, useIsCramped} from '../../common';
 import {useScreenWidth} from '../../layout';
 import {ChoiceChips} from '../filter/ChoiceChips';
 import {FilterChips} from '../filter/FilterChips';
@@ -17,6 +18,8 @@ import {ViewNotices} from './ViewNotices';
 const ONE_LINE_WIDTH = 640;
 /** The width from which "Group and sort" can be spelled out beside the switch. */
 const LABELLED_WIDTH = 375;
+/** In less height, a second line would leave no room for a search's results. */
+const TWO_LINE_HEIGHT = 420;
 
 /** Suggestions take the place of the views, so that the list stays where it is. */
 function Chips({view}: {view: ItemView}) {
@@ -46,13 +49,19 @@ export function ViewBar({view, isLoading}: ViewBarProps) {
   const width = useScreenWidth();
   const {fontScale} = useWindowDimensions();
   const isOneLine = width >= ONE_LINE_WIDTH;
+  const isShort = useFreeHeight() < TWO_LINE_HEIGHT;
+  const hidesSwitch = !isOneLine && isShort && view.state.isTyping;
   const [isArranging, setIsArranging] = useState(false);
 
   return (
     <View>
       <View className={useIsCramped() ? 'hidden' : 'flex'}>
         {!isOneLine && <Chips view={view} />}
-        <View className="flex-row flex-wrap items-center gap-x-0.5 pl-4 pr-[13px]">
+        <View
+          className={clsx(
+            'flex-row flex-wrap items-center gap-x-0.5 pl-4 pr-[13px]',
+            hidesSwitch ? 'hidden' : 'flex',
+          )}>
           <LayoutSwitch view={view} />
           <IconButton
             icon="sliders-horizontal"
