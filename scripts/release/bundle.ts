@@ -5,7 +5,8 @@ import {run} from './run';
 export const PLATFORMS = ['android', 'ios'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 
-export const BYTECODE_LIMIT = 6_500_000;
+/** Stops growth by accident. The benchmark holds the lower target. */
+export const BYTECODE_LIMIT = 7_000_000;
 export const OUTPUT_FOLDER = 'build/release';
 
 interface Bundle {
