@@ -72,9 +72,11 @@ export function toggleReaction(
   shown: Reactions,
   kind: ReactionKind,
 ) {
-  const asked = pendingStepsOf(account).findLast(
-    ({target}) => target.id === subject.subjectId && target.aspect === kind,
-  )?.data as ReactionEdit | undefined;
+  const asked = pendingStepsOf(account)
+    .filter(
+      ({target}) => target.id === subject.subjectId && target.aspect === kind,
+    )
+    .at(-1)?.data as ReactionEdit | undefined;
   const isOwn = !(asked?.isOwn ?? hasReacted(shown, kind));
   return runStep(account, reactionStep({...subject, kind, isOwn}));
 }
