@@ -1,8 +1,7 @@
 import type {Content} from '../../../domain/content';
 import {isBlocked} from '../../../domain/projectItem/attention';
-import {Fact, type FactProps} from '../../common';
-
-export const BLOCKED: FactProps = {icon: 'ban', label: 'Blocked', tone: 'bad'};
+import {Fact} from '../../common';
+import {BLOCKED} from './blockedFact';
 
 export function IssueFacts({content}: {content: Content}) {
   const {completed, total} = content.subIssues ?? {};

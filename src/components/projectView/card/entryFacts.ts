@@ -7,7 +7,7 @@ import type {ShownField} from '../../../domain/projectView/viewConfig';
 import {nameKey} from '../../../domain/text';
 import type {ViewFields} from '../../../stores/projectView/useViewFields';
 import type {FactProps} from '../../common';
-import {BLOCKED} from '../../content/list';
+import {BLOCKED} from '../../content/list/blockedFact';
 import {shownValueOf, type ShownValue, type Tag} from './shownValue';
 
 /** Without an icon it is drawn as a badge. */
