@@ -9,7 +9,8 @@ import {
   archiveStep,
   positionStep,
 } from '../../src/stores/projectItem/itemEdits';
-import {HINGE, openShed} from '../edit/fixtures';
+import {moveEntry} from '../../src/stores/projectItem/itemMoves';
+import {HINGE, isWrite, openShed} from '../edit/fixtures';
 import {REFUSAL} from '../support/requests';
 import {finish, pass} from './simulation/time';
 
@@ -92,6 +93,31 @@ test('a lagging list is no proof that an item went back to its old place', async
   github.fail('PlaceItem', 'drop');
 
   expect((await place(null)).failure.facts.isUnconfirmed).toBe(true);
+});
+
+test('Undo brings back the place of an item that was archived while its move waited', async () => {
+  const {github, phone, shed, entry, group, refresh, takeUndo} =
+    await openShed();
+  const {account} = phone;
+  const moved = entry(HINGE);
+  const order = () => shed.project.items.map(({id}) => id);
+  const before = order();
+  const reply = github.hold(isWrite);
+
+  const moving = moveEntry(account, moved, {
+    group: group('Done'),
+    position: {afterId: before.at(-1)},
+  });
+  await finish(reply.arrived);
+  github.setArchived(shed.item(HINGE), true);
+  await refresh();
+  reply.release();
+  await finish(moving);
+  expect(order().at(-1)).toBe(moved.item.id);
+
+  await takeUndo()();
+
+  expect(order()).toEqual(before);
 });
 
 describe('an unconfirmed save of text that turns out to have arrived', () => {

@@ -21,7 +21,7 @@ import {confirmedItemOf, itemTarget} from './heldItems';
 import {changeOrder} from './sync/localOrder';
 import {fetchItem} from './sync/reread';
 
-const orderOf = (account: Account, {projectId}: ProjectItem) =>
+export const orderOf = (account: Account, {projectId}: ProjectItem) =>
   recordsOf(account).orders.get(projectId) ?? [];
 
 interface Archiving extends ArchiveChange {
@@ -59,6 +59,8 @@ interface Placing extends Position {
   item: ProjectItem;
   /** For Undo: where the move to take back put the item. */
   onlyIf?: Position;
+  /** The project's order when the move was asked for, since an item archived meanwhile drops out of it. */
+  formerOrder?: readonly string[];
 }
 
 /** When this device moved items away from places, where a lagging list may still show them. */
@@ -77,7 +79,7 @@ export const positionStep: StepMaker<Placing, true> = defineStep({
 
   expectOrder: (ids, {item, afterId}) => placeAfter(ids, item.id, afterId),
 
-  async plan(account, {item, afterId, onlyIf}) {
+  async plan(account, {item, afterId, onlyIf, formerOrder}) {
     const formerPlaces = formerPlacesOf(account);
     const placeKey = (id: string | null) => `${item.id} ${id}`;
     const wasJustLeft = (id: string | null) =>
@@ -89,7 +91,13 @@ export const positionStep: StepMaker<Placing, true> = defineStep({
         item,
         placeAfter(orderOf(account, item), item.id, afterId),
       );
-    const former = predecessorIn(orderOf(account, item), item.id);
+    const order = orderOf(account, item);
+    const former = predecessorIn(
+      formerOrder?.includes(item.id)
+        ? reinsert(order, item.id, formerOrder)
+        : order,
+      item.id,
+    );
     if (onlyIf) {
       const listed = await fetchPredecessor(
         account.github,

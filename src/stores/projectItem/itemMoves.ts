@@ -19,7 +19,7 @@ import {
 import {useHeldState} from '../resource';
 import type {Account} from '../scope';
 import {toastsOf} from '../toastStore';
-import {itemStep, positionStep} from './itemEdits';
+import {itemStep, orderOf, positionStep} from './itemEdits';
 import {projectSync} from './sync/projectSync';
 import {undoingWorkflows} from './workflowUndo';
 
@@ -130,7 +130,9 @@ export async function moveEntry(
     .filter(({steps}) => steps.length > 0);
   const steps = destinations.flatMap(destination => destination.steps);
   if (position) {
-    steps.push(positionStep({item: entry.item, ...position}));
+    const {item} = entry;
+    const formerOrder = orderOf(account, item);
+    steps.push(positionStep({item, ...position, formerOrder}));
   }
   if (steps.length > 0) {
     const intent = {steps, afterUndo: undoingWorkflows(entry)};
