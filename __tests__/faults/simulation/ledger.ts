@@ -98,12 +98,12 @@ export function createLedger(stage) {
       isOrphan: sentAt <= cutOffAt,
     }));
     // Moving or removing one item gives its neighbours other places too.
-    const shiftsOthers = made.some(
+    const askedMoves = made.filter(
       ({cell, ask}) => ask && /\/(place|exists)$/.test(cell),
     );
     for (const change of made) {
       const {cell, from, to, ask} = change;
-      const isShifted = isPlace(cell) && shiftsOthers;
+      const isShifted = isPlace(cell) && askedMoves.some(it => it !== change);
       if (
         !ask &&
         !isShifted &&
@@ -111,8 +111,8 @@ export function createLedger(stage) {
       ) {
         faults.push(`${cell} went from ${from} to ${to} unasked`);
       }
+      changes.push({...change, isShifted});
     }
-    changes.push(...made);
   }
 
   const noteTheirChanges = () => changes.push(...readChanges());
@@ -185,7 +185,14 @@ export function createLedger(stage) {
             later.told === 'saved' &&
             later.values.includes(place),
         ) && theirChanges(cell, since).length === 0;
-    const hasMoved = changesOf(cell, since).some(change => change.ask === ask);
+    const wasShownThere = ({to, sentAt}) =>
+      shown.findLast(it => it.cell === cell && it.at <= sentAt)?.value === to;
+    // Undo has nothing to take back if a neighbour's move or removal put the
+    // item there, or the app already had it there when the request left.
+    const hasMoved = changesOf(cell, since).some(
+      change =>
+        change.ask === ask && !change.isShifted && !wasShownThere(change),
+    );
     return {
       cell,
       values,
