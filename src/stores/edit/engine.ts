@@ -182,8 +182,7 @@ export function enqueue(account: Account, intents: Intent[]) {
             : [];
           waiting.splice(0, waiting.length, ...left);
         } else if (followUps.length > 0) {
-          // Not awaited: whoever is ahead in those queues may be waiting for this ticket.
-          admit(followUps);
+          await admit(followUps);
           waiting.unshift(...followUps);
         }
       }),

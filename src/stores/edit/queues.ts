@@ -1,8 +1,15 @@
 import {perScope, type Account} from '../scope';
 import type {EditTarget} from './step';
 
-/** By record id: resolves when everything now in its queue has left. */
-const tailsOf = perScope((_: Account) => new Map<string, Promise<unknown>>());
+interface Ticket {
+  number: number;
+  hasLeft: Promise<void>;
+}
+
+/** By record id: the tickets that haven't left its queue. */
+const queuesOf = perScope((_: Account) => new Map<string, Set<Ticket>>());
+
+let lastNumber = 0;
 
 const queueIdsOf = (targets: EditTarget[]) =>
   new Set(
@@ -13,26 +20,37 @@ const queueIdsOf = (targets: EditTarget[]) =>
 
 /** A place in any number of records' queues, held until `leave`. */
 export function createTicket(account: Account) {
-  const tails = tailsOf(account);
-  let leave = () => {};
-  const hasLeft = new Promise<void>(resolve => {
-    leave = resolve;
-  });
+  const queues = queuesOf(account);
+  const joined = new Map<string, Set<Ticket>>();
+  let release = () => {};
+  const ticket: Ticket = {
+    number: (lastNumber += 1),
+    hasLeft: new Promise(resolve => {
+      release = resolve;
+    }),
+  };
 
   function joinQueue(id: string) {
-    const ahead = tails.get(id);
-    const tail: Promise<unknown> = Promise.all([ahead, hasLeft]).then(
-      () => tails.get(id) === tail && tails.delete(id),
-    );
-    tails.set(id, tail);
-    return ahead;
+    const queue = queues.get(id) ?? new Set();
+    queues.set(id, queue.add(ticket));
+    joined.set(id, queue);
+    return [...queue]
+      .filter(({number}) => number < ticket.number)
+      .map(({hasLeft}) => hasLeft);
   }
 
   return {
-    leave,
-    /** Resolves when those ahead in the targets' queues have left. */
+    leave() {
+      joined.forEach((queue, id) => {
+        if (queue.delete(ticket) && queue.size === 0) {
+          queues.delete(id);
+        }
+      });
+      release();
+    },
+    /** Resolves when older tickets have left the targets' queues. A newer one may be waiting for this one. */
     join: (targets: EditTarget[]) =>
-      Promise.all([...queueIdsOf(targets)].map(joinQueue)),
+      Promise.all([...queueIdsOf(targets)].flatMap(joinQueue)),
   };
 }
 

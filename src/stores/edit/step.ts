@@ -26,7 +26,7 @@ export interface PlannedStep<Value> {
   readBackLags?: boolean;
   /** Puts GitHub's answer into the stores, and thereby the cache. `isLate`: the step had ended unconfirmed. */
   apply(value: Value, isLate?: boolean): unknown;
-  /** Steps that need this one's result. They run next. */
+  /** Steps that need this one's result. They run next, once earlier intents on their records have ended. */
   followUps?(value: Value): Step[];
   /** What Undo runs. It must leave alone what someone has changed since. */
   inverse?: Step;
