@@ -150,7 +150,7 @@ export function createLedger(stage) {
     const past = [...changesOf(cell).map(({from}) => from), valueOf(cell)];
     const isKnown =
       all.at(-1) === ask &&
-      all.every(({told}) => told === 'saved') &&
+      all.every(({told, isForgotten}) => told === 'saved' && !isForgotten) &&
       theirChanges(cell).length === 0;
     const values = isKnown ? (all.at(-2)?.values ?? [past[0]]) : past;
     return {cell, values, writesWhole, undoes: ask, isLoose: !isKnown};
@@ -209,6 +209,11 @@ export function createLedger(stage) {
     if (!saved || all.some(isOpen) || value === undefined) {
       return [];
     }
+    // A draft that is sent again after its removal goes by the same word.
+    const existence = changesOf(`${cell.split('/')[0]}/exists`, saved.since);
+    if (existence.some(({to, isByTeammate}) => !to && isByTeammate)) {
+      return [];
+    }
     const mayStand = (ask, index) =>
       index >= all.indexOf(saved) && ask.told !== 'refused';
     const isExplained =
@@ -257,6 +262,12 @@ export function createLedger(stage) {
     cutOff() {
       cutOffAt = Date.now();
       asks.forEach(ask => end(ask, 'unsure'));
+    },
+
+    /** Signing out erases the cache, so the next load knows only what the lagging list shows. */
+    forgetUnlisted() {
+      const listedUntil = Date.now() - stage.github.settings.listLag;
+      asks.forEach(ask => (ask.isForgotten ||= ask.endedAt > listedUntil));
     },
 
     faults() {

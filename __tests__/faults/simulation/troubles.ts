@@ -59,6 +59,7 @@ export const interruptions = {
     run.mayBeSignedOut = true;
     await finish(run.phone.session().signOut());
     run.model.ledger.cutOff();
+    run.model.ledger.forgetUnlisted();
   },
 };
 
