@@ -81,10 +81,13 @@ async function dragToAnyCell(run, laneField, cells) {
     await hand.moveOver(items.row(cell[index - 1]), 0.9);
   } else {
     const header = page.getByRole('heading', {name: new RegExp(`^${column},`)});
-    await hand.moveTo({
-      x: (await pointIn(header)).x,
-      y: (await pointIn(items.section(lane))).y,
-    });
+    const laneTop = async () => (await pointIn(items.section(lane))).y;
+    // Lanes shift while their rows are still being drawn.
+    await expect(async () => {
+      const y = await laneTop();
+      await hand.moveTo({x: (await pointIn(header)).x, y});
+      expect(await laneTop()).toBe(y);
+    }).toPass();
   }
   await hand.drop();
 
