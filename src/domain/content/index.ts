@@ -64,6 +64,7 @@ export interface Content {
   // Issues only.
   stateReason?: StateReason;
   issueType?: string;
+  issueTypeId?: string;
   parent?: ParentIssue;
   subIssues?: {completed: number; total: number};
   /** How many open issues block this one. */

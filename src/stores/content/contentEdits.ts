@@ -88,7 +88,11 @@ type NamedType = {name: string; id?: string};
 export const issueTypeStep: ContentStep<{type?: NamedType}> = defineStep({
   target: ({content}) => ({id: content.id, aspect: 'issueType'}),
 
-  expectContent: (content, {type}) => ({...content, issueType: type?.name}),
+  expectContent: (content, {type}) => ({
+    ...content,
+    issueType: type?.name,
+    issueTypeId: type?.id,
+  }),
 
   async plan(account, edit) {
     const content = await currentOf(account, edit, found => found.issueType);

@@ -50,6 +50,7 @@ fragment IssueRow on Issue {
     }
   }
   issueType @include(if: true) {
+    id
     name
   }
   parent @include(if: true) {

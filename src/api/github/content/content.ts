@@ -55,6 +55,7 @@ function issueFacts(issue: IssueRowFragment) {
     state: lowerCased(issue.issueState),
     stateReason: issue.stateReason ? lowerCased(issue.stateReason) : undefined,
     issueType: issue.issueType?.name,
+    issueTypeId: issue.issueType?.id,
     parent: parent
       ? {
           id: parent.id,
