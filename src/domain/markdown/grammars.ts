@@ -1,6 +1,8 @@
+import type {TokenStream} from 'prismjs';
+import Prism from 'prismjs/components/prism-core';
 import bash from 'refractor/bash';
 import c from 'refractor/c';
-import {refractor, type Syntax} from 'refractor/core';
+import type {Syntax} from 'refractor/core';
 import cpp from 'refractor/cpp';
 import csharp from 'refractor/csharp';
 import css from 'refractor/css';
@@ -72,13 +74,30 @@ export const hasGrammar = (language: string): boolean => BY_NAME.has(language);
 export const languageOfPath = (path: string): string | undefined =>
   path.split(/[./]/).at(-1)?.toLowerCase();
 
-/** Registers the language's grammar on first use, since all together take 55 ms in Hermes. */
-export function tokenizerFor(language: string) {
-  const grammar = BY_NAME.get(language);
-  if (!grammar) {
+// refractor's grammars are Prism's, as functions that can wait for their first use:
+// all together take 55 ms in Hermes. Its own core would add 80 KB to build HTML trees.
+const prism = Object.assign(Prism, {register});
+
+function register(grammar: Syntax): void {
+  if (!Prism.languages[grammar.displayName]) {
+    grammar(prism as never);
+  }
+}
+
+export function tokenizerFor(name: string) {
+  const syntax = BY_NAME.get(name);
+  if (!syntax) {
     return undefined;
   }
-  refractor.register(grammar);
-  return (code: string) =>
-    refractor.highlight(code, grammar.displayName).children;
+  register(syntax);
+  const language = syntax.displayName;
+  const grammar = Prism.languages[language]!;
+  return (code: string): TokenStream => {
+    // PHP, JSX and GraphQL do part of their work in these hooks.
+    const job = {code, language, grammar, tokens: [] as TokenStream};
+    Prism.hooks.run('before-tokenize', job);
+    job.tokens = Prism.tokenize(job.code, job.grammar);
+    Prism.hooks.run('after-tokenize', job);
+    return job.tokens;
+  };
 }

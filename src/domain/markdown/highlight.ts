@@ -1,4 +1,4 @@
-import type {refractor} from 'refractor/core';
+import type {TokenStream} from 'prismjs';
 import {monotonicNow} from '../clock';
 import {hasGrammar, tokenizerFor} from './grammars';
 
@@ -38,17 +38,18 @@ export const canHighlight = (code: string, language: string): boolean =>
   hasGrammar(language) &&
   code.split('\n').every(line => line.length <= MAX_LINE_LENGTH);
 
-type Token = ReturnType<typeof refractor.highlight>['children'][number];
-
-function runsOf(token: Token, role?: CodeRole): CodeRun[] {
-  if (token.type !== 'element') {
-    return token.type === 'text' ? [{text: token.value, role}] : [];
+function runsOf(token: TokenStream, role?: CodeRole): CodeRun[] {
+  if (typeof token === 'string') {
+    return [{text: token, role}];
   }
-  const own = String(token.properties.className)
-    .split(',')
+  if (Array.isArray(token)) {
+    return token.flatMap(part => runsOf(part, role));
+  }
+  const own = [token.type, token.alias]
+    .flat()
     .map(type => ROLE_BY_TYPE.get(type))
     .find(Boolean);
-  return token.children.flatMap(child => runsOf(child, own ?? role));
+  return runsOf(token.content, own ?? role);
 }
 
 let period = {start: -Infinity, slowMs: 0};
@@ -107,7 +108,7 @@ function colourPiece(
     return undefined;
   }
   const coloured: CodeRun[][] = [[]];
-  for (const {text, role} of tokens.flatMap(token => runsOf(token))) {
+  for (const {text, role} of runsOf(tokens)) {
     text.split('\n').forEach((part, index) => {
       if (index > 0) {
         coloured.push([]);
