@@ -1,58 +1,13 @@
-import {
-  idsByNameOf,
-  namesNow,
-  type Mention,
-  type NameSource,
-} from '../query/names';
-import {asksForPresence} from '../query/qualifiers';
+import {union} from '../lists';
+import {nameHistory, type Mention, type NameSource} from '../query/names';
+import {isTooLong} from '../query/parse';
+import {fieldIn, unaliased} from '../query/qualifiers';
+import {renamedQuery, type Rename} from '../query/renaming';
 import {qualifierOf} from '../query/subject';
-import {quote, tokenize, type Term} from '../query/tokens';
+import {distinctByName} from '../text';
+import {choiceKey} from './choices';
 import {choosing, picksOf} from './criteria';
 import type {Filter} from './viewConfig';
-
-/** Gives the names to write in place of one. */
-type Rename = (written: string, mention: Mention) => string[];
-
-const unchanged: Rename = written => [written];
-
-const anyOf = (terms: string[]) =>
-  terms.length > 1 ? `(${terms.join(' OR ')})` : terms.join('');
-
-function renamedTerm(
-  {qualifier: written = '', values}: Term,
-  rename: Rename,
-): string {
-  const qualifier = qualifierOf(written);
-  const qualifiersFor = (name: string) =>
-    rename(name, {qualifier: qualifierOf(name)}).map(qualifierOf);
-  if (asksForPresence(qualifier)) {
-    return anyOf(
-      values.map(({text}) => {
-        const names = qualifiersFor(text);
-        return qualifier === 'no' && names.length > 1
-          ? `(-has:${names.join(',')})`
-          : `${qualifier}:${names.join(',')}`;
-      }),
-    );
-  }
-  const list = values
-    .flatMap(value => rename(value.text, {qualifier, value}))
-    .map(quote)
-    .join(',');
-  return anyOf(qualifiersFor(written).map(name => `${name}:${list}`));
-}
-
-/** Terms without a new name stay as they were typed. */
-const renamedQuery = (query: string, rename: Rename): string =>
-  tokenize(query).reduceRight((text, token) => {
-    if (token.kind !== 'term' || !token.qualifier) {
-      return text;
-    }
-    const term = renamedTerm(token, rename);
-    return term === renamedTerm(token, unchanged)
-      ? text
-      : text.slice(0, token.start) + term + text.slice(token.end);
-  }, query);
 
 function renamedFilter(filter: Filter, rename: Rename): Filter {
   const renamed = {...filter, query: renamedQuery(filter.query, rename)};
@@ -74,31 +29,86 @@ function renamedFilter(filter: Filter, rename: Rename): Filter {
       choosing(
         renamed,
         name === field.name ? criterion : {...field, name},
-        current,
+        distinctByName(current, choiceKey),
       ),
     );
   }
   return renamed;
 }
 
+function mentionsIn(filter: Filter): Mention[] {
+  const mentions: Mention[] = [];
+  renamedFilter(filter, (written, mention) => {
+    mentions.push(mention);
+    return [written];
+  });
+  return mentions;
+}
+
 /**
  * A filter goes by names, which GitHub lets people change. This gives it the
  * present ones, and notes the ids behind them for the next time. With nothing
  * to change, it returns the same object.
+ *
+ * A new name that something else has too would find more than was meant, so by
+ * default it is left for the person to decide: see `unfollowedRenames`.
  */
-export function withCurrentNames(filter: Filter, source: NameSource): Filter {
+export function withCurrentNames(
+  filter: Filter,
+  source: NameSource,
+  ifAmbiguous: 'ask' | 'follow' | 'forget' = 'ask',
+): Filter {
   const {idsByName: known = {}} = filter;
-  const renamed = renamedFilter(filter, (written, mention) =>
-    namesNow(written, mention, known, source),
+  const history = nameHistory(known, source);
+  const wanted = renamedFilter(filter, (written, mention) =>
+    ifAmbiguous !== 'follow' && history.isAmbiguous(mention)
+      ? [written]
+      : history.namesNow(written, mention),
   );
-  const mentions: Mention[] = [];
-  renamedFilter(renamed, (written, mention) => {
-    mentions.push(mention);
-    return [written];
-  });
-  const current = {...renamed, idsByName: idsByNameOf(mentions, known, source)};
+  const renamed = isTooLong(wanted.query) ? filter : wanted;
+  const current = {
+    ...renamed,
+    idsByName: history.idsByName(mentionsIn(renamed), ifAmbiguous !== 'forget'),
+  };
   return JSON.stringify(current) ===
     JSON.stringify({...filter, idsByName: known})
     ? filter
     : current;
+}
+
+/** The renames that `withCurrentNames` left out, in words. */
+export function unfollowedRenames(filter: Filter, source: NameSource) {
+  const {newNamesOf} = nameHistory(filter.idsByName ?? {}, source);
+  return union(
+    mentionsIn(filter).flatMap(mention =>
+      newNamesOf(mention).map(
+        name =>
+          `“${mention.value?.text ?? mention.qualifier}” was renamed “${name}”`,
+      ),
+    ),
+  );
+}
+
+const CONTENT_NOUNS = new Map([
+  ['label', 'label'],
+  ['assignee', 'assignee'],
+  ['milestone', 'milestone'],
+  ['repo', 'repository'],
+  ['type', 'issue type'],
+  ['parent-issue', 'parent'],
+]);
+
+/** The labels, people and the like that may have been renamed unnoticed, in words. */
+export function lostNames(filter: Filter, source: NameSource) {
+  const {isLost} = nameHistory(filter.idsByName ?? {}, source);
+  return union(
+    mentionsIn(filter).flatMap(mention => {
+      const {qualifier, value, within} = mention;
+      const noun = CONTENT_NOUNS.get(unaliased(qualifier));
+      const isField = source.projects.some(it => fieldIn(it, qualifier));
+      return noun && value?.text && !within && !isField && isLost(mention)
+        ? `No item has the ${noun} “${value.text}”`
+        : [];
+    }),
+  );
 }

@@ -24,5 +24,6 @@ export function filterToSave(
       githubQualifiers: union(questions.map(qualifierIn)),
     },
     source,
+    'forget',
   );
 }

@@ -1,11 +1,12 @@
 import {addDays, startOfDay, type Day} from '../calendar';
-import {isClosed, type Content} from '../content';
+import {isClosed, type Content, type Person} from '../content';
 import {weakMemoize, memoize} from '../memo';
 import {lastUpdateOf, type Entry} from '../project';
 import {isBlocked, isOverdue} from '../projectItem/attention';
 import {sortedByName} from '../text';
 import {readDay, readRange, TAKES_DAYS, type Span} from './ranges';
 import {
+  either,
   qualifierOf,
   type QueryContext,
   type Subject,
@@ -20,7 +21,7 @@ type AnyName = (content: Content, passes: (name: string) => boolean) => boolean;
 function named(
   anyName: AnyName,
   resolve: (value: Value, context: QueryContext) => Value = value => value,
-): Subject {
+): Required<Subject> {
   const having =
     (passes: (name: string) => boolean): Test =>
     ({content}) =>
@@ -72,15 +73,24 @@ function oneOf(
   };
 }
 
+const isMe = (text: string) => text.toLowerCase() === '@me';
+
 const logins = named(
   ({assignees}, passes) => assignees.some(({login}) => passes(login)),
   ({text}, {viewer}) => ({
-    text: text.toLowerCase() === '@me' ? viewer : text.replace(/^@/, ''),
+    text: isMe(text) ? viewer : text.replace(/^@/, ''),
   }),
 );
 
 const assignee: Subject = {
   ...logins,
+  matchingAny(values, context) {
+    const byLogin = logins.matchingAny(values, context);
+    const isViewer = ({id}: Person) => id === context.viewerId;
+    return values.some(({text}) => isMe(text))
+      ? either(byLogin, ({content}) => !!content?.assignees.some(isViewer))
+      : byLogin;
+  },
   offer: entries => ['@me', ...logins.offer(entries)],
 };
 

@@ -2,7 +2,7 @@ import {iterationAt, type Day} from '../calendar';
 import {weakMemoize} from '../memo';
 import type {FieldValue, ProjectField} from '../project';
 import {namedValuesOf} from '../project/fieldValues';
-import {fold} from '../text';
+import {fold, plainName} from '../text';
 import {exactly, readDay, readNumber, readRange, TAKES_DAYS} from './ranges';
 import type {Subject} from './subject';
 import type {Value} from './tokens';
@@ -26,7 +26,9 @@ function placeOf(text: string, field: ProjectField, today: Day) {
   const wanted = fold(text);
   const relative = /^@(previous|current|next)([+-]\d+)?$/.exec(wanted);
   if (!relative) {
-    const place = iterations.findIndex(it => fold(it.title).trim() === wanted);
+    const place = iterations.findIndex(({title}) =>
+      [fold(title).trim(), plainName(title)].includes(wanted),
+    );
     return place < 0 ? undefined : place;
   }
 

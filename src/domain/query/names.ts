@@ -1,10 +1,11 @@
 import type {Content} from '../content';
-import {union} from '../lists';
+import {lastOfEach, union} from '../lists';
 import {memoize, weakMemoize} from '../memo';
 import type {Entry, Project, ProjectField} from '../project';
 import {namedValuesOf} from '../project/fieldValues';
 import {fold} from '../text';
 import {fieldIn, unaliased} from './qualifiers';
+import {qualifierOf} from './subject';
 import type {Value} from './tokens';
 import {byName} from './words';
 
@@ -13,111 +14,163 @@ export interface NameSource {
   entries: readonly Entry[];
 }
 
-/** A filter's naming of a field or, with a value, of an option, a label or the like. */
+/** A name in a filter: a field's or, with a value, that of an option, a label or the like. */
 export interface Mention {
   qualifier: string;
   value?: Value;
+  /** Set where the name is only a part of a range, or of a plain word. */
+  within?: 'range' | 'word';
 }
 
 /** By `status:` or `label:bug`. Several repositories or projects can share a name. */
 export type IdsByName = Record<string, string[]>;
 
-type Named = readonly [id: string, name: string];
+interface Named {
+  id: string;
+  name: string;
+}
 
-const CONTENT_NAMES = new Map<
-  string,
-  (content: Content) => Named[] | undefined
->([
-  ['label', ({labels}) => labels.map(({id, name}) => [id, name])],
-  ['assignee', ({assignees}) => assignees.map(({id, login}) => [id, login])],
-  ['milestone', ({milestone: it}) => it && [[it.id, it.title]]],
-  ['repo', ({repository: it}) => it && [[it.id, it.nameWithOwner]]],
+const ofOne = (id?: string, name = ''): Named[] => (id ? [{id, name}] : []);
+
+const peopleOn = ({assignees}: Content) =>
+  assignees.map(({id, login}) => ({id, name: login}));
+
+const CONTENT_NAMES = new Map<string, (content: Content) => Named[]>([
+  ['label', ({labels}) => labels],
+  ['assignee', peopleOn],
+  ['reviewers', peopleOn],
+  ['milestone', ({milestone}) => ofOne(milestone?.id, milestone?.title)],
+  ['repo', ({repository}) => ofOne(repository?.id, repository?.nameWithOwner)],
+  ['type', ({issueTypeId, issueType}) => ofOne(issueTypeId, issueType)],
+  [
+    'parent-issue',
+    ({parent}) => ofOne(parent?.id, `${parent?.repository}#${parent?.number}`),
+  ],
 ]);
 
+// A rename changes no issue's timestamp, so rows read before and after it give one id two names.
 const namesOnEntries = weakMemoize((entries: readonly Entry[]) =>
   memoize(qualifier => {
     const namesOf = CONTENT_NAMES.get(unaliased(qualifier));
-    return new Map(
+    const all =
       namesOf &&
-        entries.flatMap(({content}) => (content && namesOf(content)) ?? []),
-    );
+      entries.flatMap(({content, project}) =>
+        content && !fieldIn(project, qualifier) ? namesOf(content) : [],
+      );
+    return lastOfEach(all ?? [], ({id, name}) => id + name);
   }),
 );
 
-/** By id, the names of the things of a mention's kind. */
-function namesAmong(
+/** The fields or, for a mention with a value, the values that it could be about. */
+function candidatesFor(
+  {qualifier, value, within}: Mention,
   fields: ProjectField[],
-  {qualifier, value}: Mention,
   entries: readonly Entry[],
-) {
-  // Projects made from one template use the same option ids.
-  const choicesOf = (field: ProjectField) =>
-    namedValuesOf(field).map(({id, name}): Named => [
-      `${field.id}/${id}`,
-      name,
-    ]);
-  return new Map(
-    value
-      ? [...fields.flatMap(choicesOf), ...namesOnEntries(entries)(qualifier)]
-      : fields.map(({id, name}) => [id, name]),
-  );
+): Named[] {
+  if (!value) {
+    return fields;
+  }
+  const choices = fields
+    .filter(({type}) => within !== 'range' || type === 'iteration')
+    .flatMap(field =>
+      // Projects made from one template use the same option ids.
+      namedValuesOf(field).map(it => ({...it, id: `${field.id}/${it.id}`})),
+    );
+  return within === 'range'
+    ? choices
+    : [...choices, ...namesOnEntries(entries)(qualifier)];
 }
 
-const keyOf = ({qualifier, value}: Mention) =>
-  `${qualifier}:${fold(value?.text ?? '')}`;
-
-/** The ids of what answers to a mention now. */
-function idsOf(mention: Mention, {projects, entries}: NameSource): string[] {
+/** What answers to a mention now. */
+function matchesOf(mention: Mention, {projects, entries}: NameSource): Named[] {
   const fields = projects.flatMap(it => fieldIn(it, mention.qualifier) ?? []);
   const matches = mention.value ? byName(mention.value) : () => true;
-  return [...namesAmong(fields, mention, entries)]
-    .filter(([, name]) => matches(name))
-    .map(([id]) => id);
+  return candidatesFor(mention, fields, entries).filter(it => matches(it.name));
 }
 
-/** The ids that a name used to match, with their new names. One that isn't loaded has none. */
-function formerMatchesOf(
-  mention: Mention,
-  known: IdsByName,
-  source: NameSource,
-) {
+const keyOf = ({qualifier, value, within}: Mention) =>
+  `${qualifier}:${within === 'range' ? '..' : ''}${fold(value?.text ?? '')}`;
+
+const withName = (mention: Mention, name: string): Mention =>
+  mention.value
+    ? {...mention, value: {...mention.value, text: name}}
+    : {qualifier: qualifierOf(name)};
+
+const isWildcard = ({value}: Mention) =>
+  !value?.isLiteral && value?.text.includes('*');
+
+/** Compares the ids that a filter's names stood for with what those are called now. */
+export function nameHistory(known: IdsByName, source: NameSource) {
   const fields = source.projects.flatMap(project => project.fields);
-  const names = namesAmong(fields, mention, source.entries);
-  const present = idsOf(mention, source);
-  return (known[keyOf(mention)] ?? [])
-    .filter(id => !present.includes(id))
-    .map(id => ({id, name: names.get(id)}));
-}
+  const knownIds = (mention: Mention) => known[keyOf(mention)] ?? [];
+  const idsOf = (mention: Mention) =>
+    matchesOf(mention, source).map(({id}) => id);
 
-/** What the things that were mentioned as `written` are called now. */
-export function namesNow(
-  written: string,
-  mention: Mention,
-  known: IdsByName,
-  source: NameSource,
-): string[] {
-  const renamed = formerMatchesOf(mention, known, source).flatMap(
-    ({name}) => name ?? [],
-  );
-  const areAllRenamed = renamed.length === known[keyOf(mention)]?.length;
-  return union(areAllRenamed ? [] : [written], renamed);
-}
+  /** What a mention stood for, as far as that is loaded. */
+  const meantBy = (mention: Mention) =>
+    candidatesFor(mention, fields, source.entries).filter(({id}) =>
+      knownIds(mention).includes(id),
+    );
 
-/** What each mention stands for. Ids that are out of sight are kept, since they may come back. */
-export const idsByNameOf = (
-  mentions: Mention[],
-  known: IdsByName,
-  source: NameSource,
-): IdsByName =>
-  Object.fromEntries(
-    mentions
-      // A wildcard matches by name alone, so no ids are kept for it.
-      .filter(({value}) => value?.isLiteral || !value?.text.includes('*'))
-      .flatMap(mention => {
-        const unseen = formerMatchesOf(mention, known, source).filter(
-          ({name}) => !name,
-        );
-        const ids = [...idsOf(mention, source), ...unseen.map(({id}) => id)];
-        return ids.length > 0 ? [[keyOf(mention), ids.sort()]] : [];
+  function stillAnswersTo(mention: Mention): (thing: Named) => boolean {
+    const matches = mention.value && byName(mention.value);
+    return ({id, name}) => matches?.(name) ?? idsOf(mention).includes(id);
+  }
+
+  const renamedOf = (mention: Mention) =>
+    meantBy(mention).filter(thing => !stillAnswersTo(mention)(thing));
+
+  /** The new names of what a mention stood for, unless the filter has them already. */
+  const newNamesOf = (mention: Mention) =>
+    union(
+      renamedOf(mention)
+        .filter(({id, name}) => !knownIds(withName(mention, name)).includes(id))
+        .map(({name}) => name),
+    );
+
+  return {
+    newNamesOf,
+
+    /** What to write in place of a name. A wildcard stays, for what it may match later. */
+    namesNow(written: string, mention: Mention): string[] {
+      const renamed = renamedOf(mention);
+      const isOutOfUse =
+        renamed.length > 0 &&
+        !isWildcard(mention) &&
+        !meantBy(mention).some(stillAnswersTo(mention)) &&
+        knownIds(mention).every(id => renamed.some(it => it.id === id));
+      return isOutOfUse
+        ? union(renamed.map(({name}) => name))
+        : [written, ...newNamesOf(mention)];
+    },
+
+    /** Whether a new name would also find something that the filter never meant. */
+    isAmbiguous: (mention: Mention): boolean =>
+      newNamesOf(mention).some(name => {
+        const next = withName(mention, name);
+        const meant = union(knownIds(mention), knownIds(next));
+        return idsOf(next).some(id => !meant.includes(id));
       }),
-  );
+
+    /** Nothing answers to the name, and no id would reveal a rename. A transferred issue gets a new id. */
+    isLost: (mention: Mention): boolean =>
+      idsOf(mention).length === 0 &&
+      (knownIds(mention).length === 0 || mention.qualifier === 'parent-issue'),
+
+    /** What each mention stands for now. Ids that aren't loaded are kept, since they may come back. */
+    idsByName(mentions: Mention[], keepsRenamed: boolean): IdsByName {
+      const named = new Set(mentions.flatMap(idsOf));
+      const entries = mentions.map(mention => {
+        const loaded = meantBy(mention).map(({id}) => id);
+        const kept = knownIds(mention).filter(id =>
+          loaded.includes(id)
+            ? keepsRenamed && !named.has(id)
+            : // An option that its own field lacks was deleted.
+              !fields.some(field => id.startsWith(`${field.id}/`)),
+        );
+        return [keyOf(mention), union(idsOf(mention), kept).sort()] as const;
+      });
+      return Object.fromEntries(entries.filter(([, ids]) => ids.length > 0));
+    },
+  };
+}

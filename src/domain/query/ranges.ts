@@ -6,6 +6,13 @@ export type Span<Point> = readonly [first: Point, last: Point];
 export const exactly = <Point>(point?: Point): Span<Point> | undefined =>
   point === undefined ? undefined : [point, point];
 
+/** `>=a` has a sign and one end, and `a..b` two ends. */
+export function splitRange(text: string) {
+  const sign = /^[<>]=?/.exec(text)?.[0] ?? '';
+  const ends = sign ? [text.slice(sign.length)] : text.split(/\.{2,3}|…/);
+  return {sign, ends: ends.map(end => end.trim())};
+}
+
 /** Reads `x`, `>x`, `>=x`, `<x`, `<=x`, `a..b`, `*..b` and `a..*`. A range's ends may come in either order. */
 export function readRange<Point extends number | string>(
   text: string,
@@ -16,9 +23,9 @@ export function readRange<Point extends number | string>(
     return point => point >= whole[0] && point <= whole[1];
   }
 
-  const sign = /^[<>]=?/.exec(text)?.[0];
+  const {sign, ends} = splitRange(text);
   if (sign) {
-    const span = spanOf(text.slice(sign.length).trim());
+    const span = spanOf(ends[0] ?? '');
     return (
       span &&
       {
@@ -30,7 +37,6 @@ export function readRange<Point extends number | string>(
     );
   }
 
-  const ends = text.split(/\.{2,3}|…/).map(end => end.trim());
   const [from, to] = ends.map(end => (end === '*' ? null : spanOf(end)));
   if (ends.length !== 2 || from === undefined || to === undefined) {
     return undefined;

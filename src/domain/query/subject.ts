@@ -10,6 +10,8 @@ export interface QueryContext {
   projects: readonly Project[];
   /** The login that `@me` stands for. */
   viewer: string;
+  /** Finds them after a change of login too. */
+  viewerId?: string;
   today: Day;
   /** The host's address, by which a pasted link is known. */
   webUrl: string;

@@ -9,12 +9,9 @@ import {groupEntries, type Group} from '../../domain/projectView/grouping';
 import {sortEntries} from '../../domain/projectView/sorting';
 import {sumFieldsOf} from '../../domain/projectView/sums';
 import type {ViewScope, WindowSize} from '../../domain/projectView/viewConfig';
-import {useDoneChoices} from '../preferences/doneStatusStore';
 import {useWeightFields} from '../preferences/weightsStore';
-import {useAccount} from '../scope';
-import {useToday} from '../todayStore';
 import {useDebouncedValue} from '../useDebouncedValue';
-import {useMatches, type Matches} from './matches';
+import {useFilterContext, useMatches, type Matches} from './matches';
 import {useArrangement, type Arrangement} from './useArrangement';
 import {useCurrentNames} from './useCurrentNames';
 import {useLocalSettings} from './useLocalSettings';
@@ -65,9 +62,6 @@ export function useItemView(
     projects,
     entries: inPosition,
   });
-  const today = useToday(({day}) => day);
-  const {viewer, webUrl} = useAccount();
-  const doneChoices = useDoneChoices(({values}) => values);
 
   const weightFields = useWeightFields(projects);
   const {sum} = useLocalSettings(scope);
@@ -77,18 +71,8 @@ export function useItemView(
   );
   const arrangement = useArrangement(scope, state, projects, size);
   const {grouping, sort} = arrangement;
-  const viewQuery = arrangement.githubView?.filter;
-  const context = useMemo(
-    () => ({
-      projects,
-      viewer: viewer.login,
-      today,
-      webUrl,
-      viewQuery,
-      doneChoices,
-    }),
-    [projects, viewer.login, today, webUrl, viewQuery, doneChoices],
-  );
+  const context = useFilterContext(projects, arrangement.githubView?.filter);
+  const {today} = context;
 
   const entries = useMemo(
     () => sortEntries(inPosition, projects, sort),

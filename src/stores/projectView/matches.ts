@@ -22,20 +22,24 @@ export interface Matches extends Selection {
   remote: FilterAnswers;
 }
 
-/** For filtering one project's items outside its view. */
-export function useFilterContext(project: Project): FilterContext {
+export function useFilterContext(
+  projects: Project | readonly Project[],
+  viewQuery?: string,
+): FilterContext {
   const {viewer, webUrl} = useAccount();
   const today = useToday(({day}) => day);
   const doneChoices = useDoneChoices(({values}) => values);
   return useMemo(
     () => ({
-      projects: [project],
+      projects: 'id' in projects ? [projects] : projects,
+      viewQuery,
       viewer: viewer.login,
+      viewerId: viewer.id,
       today,
       webUrl,
       doneChoices,
     }),
-    [project, viewer.login, today, webUrl, doneChoices],
+    [projects, viewQuery, viewer, today, webUrl, doneChoices],
   );
 }
 

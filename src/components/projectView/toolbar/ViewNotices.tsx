@@ -14,6 +14,7 @@ import {useViewStates} from '../../../stores/projectView/viewStateStore';
 import {Notice} from '../../common';
 import {ChoicePicker} from '../filter/ChoicePicker';
 import {QueryNotices} from '../filter/QueryNotices';
+import {RenameNotices} from '../savedViews/RenameNotices';
 
 const SPACING = 'mx-4 my-1';
 
@@ -80,6 +81,9 @@ export function ViewNotices({
       keyboardShouldPersistTaps="handled"
       className="max-h-52 grow-0">
       <QueryNotices found={view} className={SPACING} />
+      {state.savedViewId && !isLoading && view.totalCount > 0 && (
+        <RenameNotices view={view} className={SPACING} />
+      )}
       {gone.map(it => (
         <GoneNotice
           key={it.noun + choiceKey(it.choice)}

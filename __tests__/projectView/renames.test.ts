@@ -1,0 +1,216 @@
+import {
+  lostNames,
+  unfollowedRenames,
+  withCurrentNames,
+} from '../../src/domain/projectView/renames';
+import {filterToSave} from '../../src/domain/projectView/savedFilter';
+import {EMPTY_FILTER} from '../../src/domain/projectView/viewConfig';
+import {entry, laps, projectWith, run, select, source} from './fixtures';
+
+const STARTS = ['2027-03-01', '2027-03-08', '2027-03-15'];
+
+const projectNamed = name =>
+  projectWith(
+    name,
+    [
+      select('Status', ['In work', 'In review', 'Done']),
+      select('Size', ['<1d', '1d']),
+      laps('Sprint', STARTS),
+    ].map(field => ({...field, id: `${name}-${field.id}`})),
+  );
+
+const shop = projectNamed('shop');
+const yard = projectNamed('yard');
+
+const inShop = [
+  entry(shop, 'Hinge', {
+    number: 1,
+    labels: ['bug'],
+    assignees: ['mira'],
+    milestone: 'Fair',
+    issueType: 'Fault',
+    issueTypeId: 'type-1',
+    values: {Status: 'In work', Sprint: 'Lap 1', Size: '<1d'},
+  }),
+  entry(shop, 'Wick', {
+    number: 2,
+    labels: ['bug', 'docs'],
+    assignees: ['ravi'],
+    parent: {id: 'Hinge', repository: 'guild/lamps', number: 1},
+    values: {Status: 'In review', Sprint: 'Lap 2', Size: '1d'},
+  }),
+  entry(shop, 'Kiln', {
+    number: 1,
+    labels: ['bugfix'],
+    repo: 'guild/ovens',
+    values: {Status: 'Done', Sprint: 'Lap 3'},
+  }),
+];
+const inYard = ['In work', 'In review', 'Done'].map((Status, index) =>
+  entry(yard, `Yard${index}`, {values: {Status, Sprint: `Lap ${index + 1}`}}),
+);
+
+const sourceOf = entries => ({
+  ...source,
+  entries,
+  projects: [
+    ...new Map(entries.map(it => [it.project.id, it.project])).values(),
+  ],
+});
+
+const saved = (filter, entries = inShop) =>
+  filterToSave(
+    {
+      ...EMPTY_FILTER,
+      ...(typeof filter === 'string' ? {query: filter} : filter),
+    },
+    sourceOf(entries),
+  );
+
+/** A copy in which things have other names, and the same ids. */
+const renamed = (entries, names) =>
+  JSON.parse(JSON.stringify(entries), (key, value) =>
+    typeof value === 'string' && !/id$/i.test(key)
+      ? (names[value] ?? value)
+      : value,
+  );
+
+function expectFollowed(filter, before, after) {
+  const now = sourceOf(after);
+  const current = withCurrentNames(filter, now);
+  expect(run(current, now)).toMatchObject({
+    found: run(filter, sourceOf(before)).found,
+    problems: [],
+  });
+  expect(withCurrentNames(current, now)).toBe(current);
+  expect([
+    ...unfollowedRenames(current, now),
+    ...lostNames(current, now),
+  ]).toEqual([]);
+  return current;
+}
+
+const LIGHTS = {'guild/lamps': 'guild/lights'};
+
+test.each([
+  ['sprint:>"Lap 1"', {'Lap 1': 'Warm up'}, 'sprint:>"Warm up"'],
+  ['sprint:"Lap 2" .. "Lap 3"', {'Lap 2': 'Beta'}, 'sprint:Beta.."Lap 3"'],
+  ['-sprint:*.."Lap 2"', {'Lap 2': 'B', Sprint: 'Run'}, '-run:*..B'],
+  [
+    'sprint:<="Lap 1"',
+    {'Lap 1': 'Lap 0', 'Lap 2': 'Lap 1'},
+    'sprint:<="Lap 0"',
+  ],
+  ['sprint:>"Lap 1"', {'Lap 1': '🏁 Lap 1'}, 'sprint:>"Lap 1"'],
+  ['sprint:"Lap 1"', {'Lap 1': 'Alpha'}, 'sprint:Alpha'],
+  ['size:<1d', {'1d': 'A day'}, 'size:<1d'],
+  ['-type:fault', {Fault: 'Defect'}, '-type:Defect'],
+  ['parent-issue:guild/lamps#1', LIGHTS, 'parent-issue:guild/lights#1'],
+  ['repo:guild/lamps', LIGHTS, 'repo:guild/lights'],
+  ['-guild/lamps', LIGHTS, '-guild/lights'],
+  ['guild/lamps#1', LIGHTS, 'guild/lights#1'],
+  [
+    'github.com/guild/lamps/issues/1',
+    LIGHTS,
+    'github.com/guild/lights/issues/1',
+  ],
+  ['milestone:fair', {Fair: 'May fair'}, 'milestone:"May fair"'],
+  ['assignee:@ravi,@me', {ravi: 'rk'}, 'assignee:rk,@me'],
+  ['label:bug*', {bug: 'defect'}, 'label:bug*,defect'],
+  ['-status:In*', {'In work': 'Doing'}, '-status:In*,Doing'],
+  ['status:In*', {Status: 'Stage'}, 'stage:In*'],
+])('%s follows the renaming %j', (query, names, expected) => {
+  const current = expectFollowed(saved(query), inShop, renamed(inShop, names));
+  expect(current.query).toBe(expected);
+});
+
+test.each([
+  ['sprint:>"Lap 1"', {'Lap 1': 'A'}],
+  ['sprint:"Lap 1".."Lap 2"', {'Lap 1': 'A'}],
+  ['sprint:"Lap 1".."Lap 2"', {'Lap 1': 'A', 'Lap 2': 'B'}],
+  ['-status:Done', {Done: 'Shipped'}],
+])('%s follows %j in one project, and then in the other', (query, names) => {
+  const before = [...inShop, ...inYard];
+  const halfway = [...renamed(inShop, names), ...inYard];
+  const filter = expectFollowed(saved(query, before), before, halfway);
+  expectFollowed(filter, halfway, renamed(before, names));
+});
+
+test.each([
+  ['label:bug', {bug: 'defect'}],
+  [{label: [{name: 'bug'}]}, {bug: 'defect'}],
+  ['label:bu*', {bug: 'defect'}],
+  ['guild/lamps', LIGHTS],
+])('%j keeps its rows while only some are read again', (filter, names) => {
+  const [first, ...stale] = inShop;
+  const halfway = [...renamed([first], names), ...stale];
+  let current = withCurrentNames(saved(filter), sourceOf(halfway));
+  expect(run(current, sourceOf(halfway)).found).toBe(
+    run(filter, sourceOf(inShop)).found,
+  );
+  current = expectFollowed(current, halfway, halfway);
+  expectFollowed(current, halfway, renamed(inShop, names));
+});
+
+test('@me finds the viewer after a change of login', () => {
+  const entries = renamed(inShop, {mira: 'mira-k'});
+  const context = {...sourceOf(entries), viewerId: 'mira'};
+  expect(run('assignee:@me', context).found).toBe('Hinge');
+});
+
+test('a new name that something else has too is put to the person', () => {
+  const now = sourceOf([
+    ...renamed(inShop, {'In review': 'Done', Done: 'Shipped'}),
+    ...inYard,
+  ]);
+  const filter = saved('status:"In review"', [...inShop, ...inYard]);
+
+  const current = withCurrentNames(filter, now);
+
+  expect(current).toBe(filter);
+  expect(unfollowedRenames(current, now)).toEqual([
+    '“In review” was renamed “Done”',
+  ]);
+  const followed = withCurrentNames(current, now, 'follow');
+  expect(followed.query).toBe('status:"In review",Done');
+  expect(unfollowedRenames(followed, now)).toEqual([]);
+  const savedAgain = filterToSave(current, now);
+  expect(savedAgain.query).toBe(filter.query);
+  expect(unfollowedRenames(savedAgain, now)).toEqual([]);
+});
+
+test.each([
+  [
+    {status: [{name: 'Done'}]},
+    {Status: 'Stage'},
+    '“status” was renamed “Stage”',
+  ],
+  [
+    `label:bug ${'x'.repeat(1012)}`,
+    {bug: 'defect'},
+    '“bug” was renamed “defect”',
+  ],
+])(
+  'a rename that the filter has no room for is named (%#)',
+  (filter, names, notice) => {
+    const now = sourceOf([...renamed(inShop, names), ...inYard]);
+    const current = withCurrentNames(
+      saved(filter, [...inShop, ...inYard]),
+      now,
+    );
+    expect(unfollowedRenames(current, now)).toEqual([notice]);
+    expect(run(current, now).problems).toEqual([]);
+  },
+);
+
+test('a name is called lost only if no id can tell what became of it', () => {
+  const now = sourceOf(inShop.slice(2));
+  const query = 'label:docs parent-issue:guild/lamps#1 assignee:@me and/or';
+  expect(lostNames(saved(query), now)).toEqual([
+    'No item has the parent “guild/lamps#1”',
+  ]);
+  // A view from 1.0.0 has no ids.
+  expect(lostNames({...EMPTY_FILTER, query: '-label:docs'}, now)).toEqual([
+    'No item has the label “docs”',
+  ]);
+});
