@@ -2,7 +2,9 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../../src/api/github/transport/operation';
+import { gql } from '../../../src/api/github/transport/operation';
+import { SelectFieldsFragmentDoc, PullStampFragmentDoc } from './projects';
 export type ProjectV2SingleSelectFieldOptionColor =
   | 'BLUE'
   | 'GRAY'
@@ -191,25 +193,7 @@ export type AutomationItemQuery = { node:
     )
    | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
-
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-export const StatusEventFragmentDoc = new TypedDocumentString(`
+export const StatusEventFragmentDoc = gql`
     fragment StatusEvent on ProjectV2ItemStatusChangedEvent {
   createdAt
   status
@@ -221,8 +205,8 @@ export const StatusEventFragmentDoc = new TypedDocumentString(`
     id
   }
 }
-    `, {"fragmentName":"StatusEvent"}) as unknown as TypedDocumentString<StatusEventFragment, unknown>;
-export const PullProgressFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<StatusEventFragment, unknown>;
+export const PullProgressFragmentDoc = gql`
     fragment PullProgress on PullRequest {
   ...PullStamp
   number
@@ -253,21 +237,16 @@ export const PullProgressFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    fragment PullStamp on PullRequest {
-  id
-  pullState: state
-  isDraft
-  updatedAt
-}`, {"fragmentName":"PullProgress"}) as unknown as TypedDocumentString<PullProgressFragment, unknown>;
-export const LinkEndFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<PullProgressFragment, unknown>;
+export const LinkEndFragmentDoc = gql`
     fragment LinkEnd on ReferencedSubject {
   __typename
   ... on PullRequest {
     id
   }
 }
-    `, {"fragmentName":"LinkEnd"}) as unknown as TypedDocumentString<LinkEndFragment, unknown>;
-export const LinkedPullsFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<LinkEndFragment, unknown>;
+export const LinkedPullsFragmentDoc = gql`
     fragment LinkedPulls on Issue {
   closedByPullRequestsReferences(last: 25, includeClosedPrs: true) {
     nodes {
@@ -301,49 +280,8 @@ export const LinkedPullsFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    fragment PullProgress on PullRequest {
-  ...PullStamp
-  number
-  createdAt
-  closedAt
-  mergedAt
-  repository {
-    nameWithOwner
-  }
-  latestOpinionatedReviews(last: 100, writersOnly: true) @include(if: true) {
-    nodes {
-      state
-      submittedAt
-    }
-  }
-  steps: timelineItems(
-    last: 20
-    itemTypes: [READY_FOR_REVIEW_EVENT, REOPENED_EVENT]
-  ) @include(if: true) {
-    nodes {
-      __typename
-      ... on ReadyForReviewEvent {
-        createdAt
-      }
-      ... on ReopenedEvent {
-        createdAt
-      }
-    }
-  }
-}
-fragment LinkEnd on ReferencedSubject {
-  __typename
-  ... on PullRequest {
-    id
-  }
-}
-fragment PullStamp on PullRequest {
-  id
-  pullState: state
-  isDraft
-  updatedAt
-}`, {"fragmentName":"LinkedPulls"}) as unknown as TypedDocumentString<LinkedPullsFragment, unknown>;
-export const AutomationItemDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<LinkedPullsFragment, unknown>;
+export const AutomationItemDocument = gql`
     query AutomationItem($itemId: ID!) {
   node(id: $itemId) {
     __typename
@@ -403,105 +341,9 @@ export const AutomationItemDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment PullProgress on PullRequest {
-  ...PullStamp
-  number
-  createdAt
-  closedAt
-  mergedAt
-  repository {
-    nameWithOwner
-  }
-  latestOpinionatedReviews(last: 100, writersOnly: true) @include(if: true) {
-    nodes {
-      state
-      submittedAt
-    }
-  }
-  steps: timelineItems(
-    last: 20
-    itemTypes: [READY_FOR_REVIEW_EVENT, REOPENED_EVENT]
-  ) @include(if: true) {
-    nodes {
-      __typename
-      ... on ReadyForReviewEvent {
-        createdAt
-      }
-      ... on ReopenedEvent {
-        createdAt
-      }
-    }
-  }
-}
-fragment StatusEvent on ProjectV2ItemStatusChangedEvent {
-  createdAt
-  status
-  wasAutomated
-  actor {
-    login
-  }
-  project {
-    id
-  }
-}
-fragment LinkEnd on ReferencedSubject {
-  __typename
-  ... on PullRequest {
-    id
-  }
-}
-fragment LinkedPulls on Issue {
-  closedByPullRequestsReferences(last: 25, includeClosedPrs: true) {
-    nodes {
-      ...PullProgress
-    }
-  }
-  linkEvents: timelineItems(
-    last: 50
-    itemTypes: [CONNECTED_EVENT, CROSS_REFERENCED_EVENT]
-  ) @include(if: true) {
-    nodes {
-      __typename
-      ... on ConnectedEvent {
-        createdAt
-        source {
-          ...LinkEnd
-        }
-        subject {
-          ...LinkEnd
-        }
-      }
-      ... on CrossReferencedEvent {
-        createdAt
-        source {
-          ...LinkEnd
-        }
-        subject: target {
-          ...LinkEnd
-        }
-      }
-    }
-  }
-}
-fragment PullStamp on PullRequest {
-  id
-  pullState: state
-  isDraft
-  updatedAt
-}
-fragment SelectFields on ProjectV2 {
-  fields(first: 100) {
-    nodes {
-      __typename
-      ... on ProjectV2SingleSelectField {
-        id
-        name
-        options {
-          id
-          name
-          color
-        }
-      }
-    }
-  }
-}`) as unknown as TypedDocumentString<AutomationItemQuery, AutomationItemQueryVariables>;
+    ${SelectFieldsFragmentDoc}
+${PullProgressFragmentDoc}
+${PullStampFragmentDoc}
+${StatusEventFragmentDoc}
+${LinkedPullsFragmentDoc}
+${LinkEndFragmentDoc}` as unknown as DocumentNode<AutomationItemQuery, AutomationItemQueryVariables>;

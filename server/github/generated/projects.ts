@@ -2,7 +2,8 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../../src/api/github/transport/operation';
+import { gql } from '../../../src/api/github/transport/operation';
 export type ProjectV2SingleSelectFieldOptionColor =
   | 'BLUE'
   | 'GRAY'
@@ -161,25 +162,7 @@ export type AutomationOpenPullsQuery = { nodes: Array<
     )
    | null> };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
-
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-export const SelectFieldsFragmentDoc = new TypedDocumentString(`
+export const SelectFieldsFragmentDoc = gql`
     fragment SelectFields on ProjectV2 {
   fields(first: 100) {
     nodes {
@@ -196,16 +179,16 @@ export const SelectFieldsFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    `, {"fragmentName":"SelectFields"}) as unknown as TypedDocumentString<SelectFieldsFragment, unknown>;
-export const PullStampFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<SelectFieldsFragment, unknown>;
+export const PullStampFragmentDoc = gql`
     fragment PullStamp on PullRequest {
   id
   pullState: state
   isDraft
   updatedAt
 }
-    `, {"fragmentName":"PullStamp"}) as unknown as TypedDocumentString<PullStampFragment, unknown>;
-export const SweptItemFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<PullStampFragment, unknown>;
+export const SweptItemFragmentDoc = gql`
     fragment SweptItem on ProjectV2Item {
   id
   content {
@@ -221,13 +204,8 @@ export const SweptItemFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    fragment PullStamp on PullRequest {
-  id
-  pullState: state
-  isDraft
-  updatedAt
-}`, {"fragmentName":"SweptItem"}) as unknown as TypedDocumentString<SweptItemFragment, unknown>;
-export const RuleTargetsDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<SweptItemFragment, unknown>;
+export const RuleTargetsDocument = gql`
     query RuleTargets($ids: [ID!]!) {
   viewer {
     id
@@ -247,23 +225,8 @@ export const RuleTargetsDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment SelectFields on ProjectV2 {
-  fields(first: 100) {
-    nodes {
-      __typename
-      ... on ProjectV2SingleSelectField {
-        id
-        name
-        options {
-          id
-          name
-          color
-        }
-      }
-    }
-  }
-}`) as unknown as TypedDocumentString<RuleTargetsQuery, RuleTargetsQueryVariables>;
-export const AutomationSweepDocument = new TypedDocumentString(`
+    ${SelectFieldsFragmentDoc}` as unknown as DocumentNode<RuleTargetsQuery, RuleTargetsQueryVariables>;
+export const AutomationSweepDocument = gql`
     query AutomationSweep($projectId: ID!, $first: Int!, $after: String) {
   node(id: $projectId) {
     __typename
@@ -281,68 +244,15 @@ export const AutomationSweepDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment SelectFields on ProjectV2 {
-  fields(first: 100) {
-    nodes {
-      __typename
-      ... on ProjectV2SingleSelectField {
-        id
-        name
-        options {
-          id
-          name
-          color
-        }
-      }
-    }
-  }
-}
-fragment PullStamp on PullRequest {
-  id
-  pullState: state
-  isDraft
-  updatedAt
-}
-fragment SweptItem on ProjectV2Item {
-  id
-  content {
-    __typename
-    ...PullStamp
-    ... on Issue {
-      updatedAt
-      closedByPullRequestsReferences(last: 25, includeClosedPrs: true) {
-        nodes {
-          ...PullStamp
-        }
-      }
-    }
-  }
-}`) as unknown as TypedDocumentString<AutomationSweepQuery, AutomationSweepQueryVariables>;
-export const AutomationOpenPullsDocument = new TypedDocumentString(`
+    ${SelectFieldsFragmentDoc}
+${SweptItemFragmentDoc}
+${PullStampFragmentDoc}` as unknown as DocumentNode<AutomationSweepQuery, AutomationSweepQueryVariables>;
+export const AutomationOpenPullsDocument = gql`
     query AutomationOpenPulls($ids: [ID!]!) {
   nodes(ids: $ids) {
     __typename
     ...SweptItem
   }
 }
-    fragment PullStamp on PullRequest {
-  id
-  pullState: state
-  isDraft
-  updatedAt
-}
-fragment SweptItem on ProjectV2Item {
-  id
-  content {
-    __typename
-    ...PullStamp
-    ... on Issue {
-      updatedAt
-      closedByPullRequestsReferences(last: 25, includeClosedPrs: true) {
-        nodes {
-          ...PullStamp
-        }
-      }
-    }
-  }
-}`) as unknown as TypedDocumentString<AutomationOpenPullsQuery, AutomationOpenPullsQueryVariables>;
+    ${SweptItemFragmentDoc}
+${PullStampFragmentDoc}` as unknown as DocumentNode<AutomationOpenPullsQuery, AutomationOpenPullsQueryVariables>;

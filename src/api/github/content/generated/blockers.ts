@@ -2,7 +2,9 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
+import { AssigneeRowFragmentDoc, IssueRowFragmentDoc } from './content';
 export type AddBlockedByInput = {
   blockingIssueId: string | number;
   clientMutationId?: string | null | undefined;
@@ -94,25 +96,7 @@ export type RemoveBlockerMutation = { change: { issue: (
       & { __typename: 'Issue' }
     ) | null } | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
-
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-export const BlockedIssueFragmentDoc = new TypedDocumentString(`
+export const BlockedIssueFragmentDoc = gql`
     fragment BlockedIssue on Issue {
   ...IssueRow
   blockedBy(first: 50) {
@@ -121,160 +105,18 @@ export const BlockedIssueFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    fragment IssueRow on Issue {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  issueState: state
-  stateReason
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  issueType @include(if: true) {
-    id
-    name
-  }
-  parent @include(if: true) {
-    id
-    number
-    title
-    repository {
-      nameWithOwner
-    }
-  }
-  subIssuesSummary @include(if: true) {
-    completed
-    total
-  }
-  issueDependenciesSummary @include(if: true) {
-    blockedBy
-  }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
-    totalCount
-    nodes {
-      id
-      number
-      state
-      isDraft
-    }
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}`, {"fragmentName":"BlockedIssue"}) as unknown as TypedDocumentString<BlockedIssueFragment, unknown>;
-export const ReadBlockersDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<BlockedIssueFragment, unknown>;
+export const ReadBlockersDocument = gql`
     query ReadBlockers($id: ID!) {
   node(id: $id) {
     __typename
     ...BlockedIssue
   }
 }
-    fragment BlockedIssue on Issue {
-  ...IssueRow
-  blockedBy(first: 50) {
-    nodes {
-      id
-    }
-  }
-}
-fragment IssueRow on Issue {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  issueState: state
-  stateReason
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  issueType @include(if: true) {
-    id
-    name
-  }
-  parent @include(if: true) {
-    id
-    number
-    title
-    repository {
-      nameWithOwner
-    }
-  }
-  subIssuesSummary @include(if: true) {
-    completed
-    total
-  }
-  issueDependenciesSummary @include(if: true) {
-    blockedBy
-  }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
-    totalCount
-    nodes {
-      id
-      number
-      state
-      isDraft
-    }
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}`) as unknown as TypedDocumentString<ReadBlockersQuery, ReadBlockersQueryVariables>;
-export const AddBlockerDocument = new TypedDocumentString(`
+    ${BlockedIssueFragmentDoc}
+${IssueRowFragmentDoc}
+${AssigneeRowFragmentDoc}` as unknown as DocumentNode<ReadBlockersQuery, ReadBlockersQueryVariables>;
+export const AddBlockerDocument = gql`
     mutation AddBlocker($input: AddBlockedByInput!) {
   change: addBlockedBy(input: $input) {
     issue {
@@ -282,84 +124,10 @@ export const AddBlockerDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment BlockedIssue on Issue {
-  ...IssueRow
-  blockedBy(first: 50) {
-    nodes {
-      id
-    }
-  }
-}
-fragment IssueRow on Issue {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  issueState: state
-  stateReason
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  issueType @include(if: true) {
-    id
-    name
-  }
-  parent @include(if: true) {
-    id
-    number
-    title
-    repository {
-      nameWithOwner
-    }
-  }
-  subIssuesSummary @include(if: true) {
-    completed
-    total
-  }
-  issueDependenciesSummary @include(if: true) {
-    blockedBy
-  }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
-    totalCount
-    nodes {
-      id
-      number
-      state
-      isDraft
-    }
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}`) as unknown as TypedDocumentString<AddBlockerMutation, AddBlockerMutationVariables>;
-export const RemoveBlockerDocument = new TypedDocumentString(`
+    ${BlockedIssueFragmentDoc}
+${IssueRowFragmentDoc}
+${AssigneeRowFragmentDoc}` as unknown as DocumentNode<AddBlockerMutation, AddBlockerMutationVariables>;
+export const RemoveBlockerDocument = gql`
     mutation RemoveBlocker($input: RemoveBlockedByInput!) {
   change: removeBlockedBy(input: $input) {
     issue {
@@ -367,80 +135,6 @@ export const RemoveBlockerDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment BlockedIssue on Issue {
-  ...IssueRow
-  blockedBy(first: 50) {
-    nodes {
-      id
-    }
-  }
-}
-fragment IssueRow on Issue {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  issueState: state
-  stateReason
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  issueType @include(if: true) {
-    id
-    name
-  }
-  parent @include(if: true) {
-    id
-    number
-    title
-    repository {
-      nameWithOwner
-    }
-  }
-  subIssuesSummary @include(if: true) {
-    completed
-    total
-  }
-  issueDependenciesSummary @include(if: true) {
-    blockedBy
-  }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
-    totalCount
-    nodes {
-      id
-      number
-      state
-      isDraft
-    }
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}`) as unknown as TypedDocumentString<RemoveBlockerMutation, RemoveBlockerMutationVariables>;
+    ${BlockedIssueFragmentDoc}
+${IssueRowFragmentDoc}
+${AssigneeRowFragmentDoc}` as unknown as DocumentNode<RemoveBlockerMutation, RemoveBlockerMutationVariables>;

@@ -1,6 +1,7 @@
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
 export type IssueState =
   | 'CLOSED'
   | 'OPEN';
@@ -56,25 +57,7 @@ export type DraftRowFragment = (
   & { __typename: 'DraftIssue' }
 );
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
-
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-export const AssigneeRowFragmentDoc = new TypedDocumentString(`
+export const AssigneeRowFragmentDoc = gql`
     fragment AssigneeRow on Actor {
   __typename
   login
@@ -83,8 +66,8 @@ export const AssigneeRowFragmentDoc = new TypedDocumentString(`
     id
   }
 }
-    `, {"fragmentName":"AssigneeRow"}) as unknown as TypedDocumentString<AssigneeRowFragment, unknown>;
-export const IssueRowFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<AssigneeRowFragment, unknown>;
+export const IssueRowFragmentDoc = gql`
     fragment IssueRow on Issue {
   __typename
   id
@@ -146,15 +129,8 @@ export const IssueRowFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}`, {"fragmentName":"IssueRow"}) as unknown as TypedDocumentString<IssueRowFragment, unknown>;
-export const PullRequestRowFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<IssueRowFragment, unknown>;
+export const PullRequestRowFragmentDoc = gql`
     fragment PullRequestRow on PullRequest {
   __typename
   id
@@ -195,22 +171,15 @@ export const PullRequestRowFragmentDoc = new TypedDocumentString(`
     state
   }
 }
-    fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}`, {"fragmentName":"PullRequestRow"}) as unknown as TypedDocumentString<PullRequestRowFragment, unknown>;
-export const PersonRowFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<PullRequestRowFragment, unknown>;
+export const PersonRowFragmentDoc = gql`
     fragment PersonRow on User {
   id
   login
   avatarUrl(size: 96) @include(if: true)
 }
-    `, {"fragmentName":"PersonRow"}) as unknown as TypedDocumentString<PersonRowFragment, unknown>;
-export const DraftRowFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<PersonRowFragment, unknown>;
+export const DraftRowFragmentDoc = gql`
     fragment DraftRow on DraftIssue {
   __typename
   id
@@ -223,8 +192,4 @@ export const DraftRowFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    fragment PersonRow on User {
-  id
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`, {"fragmentName":"DraftRow"}) as unknown as TypedDocumentString<DraftRowFragment, unknown>;
+    ` as unknown as DocumentNode<DraftRowFragment, unknown>;

@@ -2,7 +2,10 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
+import { PersonRowFragmentDoc, DraftRowFragmentDoc, PullRequestRowFragmentDoc, AssigneeRowFragmentDoc, IssueRowFragmentDoc } from './content';
+import { CountedReactionsFragmentDoc } from '../../conversation/generated/reactions';
 export type AgentAssignmentInput = {
   baseRef?: string | null | undefined;
   customAgent?: string | null | undefined;
@@ -277,31 +280,13 @@ export type UpdateDraftMutation = { change: { subject: (
       & { __typename: 'DraftIssue' }
     ) | null } | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
-
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-export const AuthorRowFragmentDoc = new TypedDocumentString(`
+export const AuthorRowFragmentDoc = gql`
     fragment AuthorRow on Actor {
   login
   avatarUrl(size: 96) @include(if: true)
 }
-    `, {"fragmentName":"AuthorRow"}) as unknown as TypedDocumentString<AuthorRowFragment, unknown>;
-export const IssueDetailFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<AuthorRowFragment, unknown>;
+export const IssueDetailFragmentDoc = gql`
     fragment IssueDetail on Issue {
   ...IssueRow
   ...CountedReactions
@@ -324,90 +309,8 @@ export const IssueDetailFragmentDoc = new TypedDocumentString(`
   viewerCanSetFields @include(if: true)
   viewerCanType @include(if: true)
 }
-    fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment IssueRow on Issue {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  issueState: state
-  stateReason
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  issueType @include(if: true) {
-    id
-    name
-  }
-  parent @include(if: true) {
-    id
-    number
-    title
-    repository {
-      nameWithOwner
-    }
-  }
-  subIssuesSummary @include(if: true) {
-    completed
-    total
-  }
-  issueDependenciesSummary @include(if: true) {
-    blockedBy
-  }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
-    totalCount
-    nodes {
-      id
-      number
-      state
-      isDraft
-    }
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}`, {"fragmentName":"IssueDetail"}) as unknown as TypedDocumentString<IssueDetailFragment, unknown>;
-export const PullRequestDetailFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<IssueDetailFragment, unknown>;
+export const PullRequestDetailFragmentDoc = gql`
     fragment PullRequestDetail on PullRequest {
   ...PullRequestRow
   ...CountedReactions
@@ -426,69 +329,8 @@ export const PullRequestDetailFragmentDoc = new TypedDocumentString(`
   viewerCanAssign @include(if: true)
   viewerCanLabel @include(if: true)
 }
-    fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}
-fragment PullRequestRow on PullRequest {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  pullState: state
-  isDraft
-  author {
-    login
-  }
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  reviewDecision @include(if: true)
-  statusCheckRollup @include(if: true) {
-    state
-  }
-}`, {"fragmentName":"PullRequestDetail"}) as unknown as TypedDocumentString<PullRequestDetailFragment, unknown>;
-export const DraftDetailFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<PullRequestDetailFragment, unknown>;
+export const DraftDetailFragmentDoc = gql`
     fragment DraftDetail on DraftIssue {
   ...DraftRow
   body
@@ -502,28 +344,8 @@ export const DraftDetailFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment DraftRow on DraftIssue {
-  __typename
-  id
-  title
-  createdAt
-  updatedAt
-  assignees(first: 10) {
-    nodes {
-      ...PersonRow
-    }
-  }
-}
-fragment PersonRow on User {
-  id
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`, {"fragmentName":"DraftDetail"}) as unknown as TypedDocumentString<DraftDetailFragment, unknown>;
-export const ReadDetailDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<DraftDetailFragment, unknown>;
+export const ReadDetailDocument = gql`
     query ReadDetail($id: ID!) {
   node(id: $id) {
     __typename
@@ -531,211 +353,25 @@ export const ReadDetailDocument = new TypedDocumentString(`
     ...PullRequestDetail
   }
 }
-    fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment IssueDetail on Issue {
-  ...IssueRow
-  ...CountedReactions
-  body
-  bodyHTML @include(if: true)
-  author {
-    ...AuthorRow
-  }
-  repository {
-    viewerPermission
-    isArchived @include(if: true)
-    isInOrganization @include(if: true)
-  }
-  viewerCanUpdate @include(if: true)
-  viewerCanClose @include(if: true)
-  viewerCanReopen @include(if: true)
-  viewerCanAssign @include(if: true)
-  viewerCanLabel @include(if: true)
-  viewerCanSetMilestone @include(if: true)
-  viewerCanSetFields @include(if: true)
-  viewerCanType @include(if: true)
-}
-fragment PullRequestDetail on PullRequest {
-  ...PullRequestRow
-  ...CountedReactions
-  body
-  bodyHTML @include(if: true)
-  author {
-    ...AuthorRow
-  }
-  repository {
-    viewerPermission
-    isArchived @include(if: true)
-  }
-  viewerCanUpdate @include(if: true)
-  viewerCanClose @include(if: true)
-  viewerCanReopen @include(if: true)
-  viewerCanAssign @include(if: true)
-  viewerCanLabel @include(if: true)
-}
-fragment IssueRow on Issue {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  issueState: state
-  stateReason
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  issueType @include(if: true) {
-    id
-    name
-  }
-  parent @include(if: true) {
-    id
-    number
-    title
-    repository {
-      nameWithOwner
-    }
-  }
-  subIssuesSummary @include(if: true) {
-    completed
-    total
-  }
-  issueDependenciesSummary @include(if: true) {
-    blockedBy
-  }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
-    totalCount
-    nodes {
-      id
-      number
-      state
-      isDraft
-    }
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}
-fragment PullRequestRow on PullRequest {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  pullState: state
-  isDraft
-  author {
-    login
-  }
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  reviewDecision @include(if: true)
-  statusCheckRollup @include(if: true) {
-    state
-  }
-}`) as unknown as TypedDocumentString<ReadDetailQuery, ReadDetailQueryVariables>;
-export const ReadDraftDetailDocument = new TypedDocumentString(`
+    ${IssueDetailFragmentDoc}
+${IssueRowFragmentDoc}
+${AssigneeRowFragmentDoc}
+${CountedReactionsFragmentDoc}
+${AuthorRowFragmentDoc}
+${PullRequestDetailFragmentDoc}
+${PullRequestRowFragmentDoc}` as unknown as DocumentNode<ReadDetailQuery, ReadDetailQueryVariables>;
+export const ReadDraftDetailDocument = gql`
     query ReadDraftDetail($id: ID!) {
   node(id: $id) {
     __typename
     ...DraftDetail
   }
 }
-    fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment DraftDetail on DraftIssue {
-  ...DraftRow
-  body
-  bodyHTML @include(if: true)
-  author: creator {
-    ...AuthorRow
-  }
-  projectsV2(first: 1) @include(if: true) {
-    nodes {
-      viewerCanUpdate
-    }
-  }
-}
-fragment DraftRow on DraftIssue {
-  __typename
-  id
-  title
-  createdAt
-  updatedAt
-  assignees(first: 10) {
-    nodes {
-      ...PersonRow
-    }
-  }
-}
-fragment PersonRow on User {
-  id
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`) as unknown as TypedDocumentString<ReadDraftDetailQuery, ReadDraftDetailQueryVariables>;
-export const UpdateIssueDocument = new TypedDocumentString(`
+    ${DraftDetailFragmentDoc}
+${DraftRowFragmentDoc}
+${PersonRowFragmentDoc}
+${AuthorRowFragmentDoc}` as unknown as DocumentNode<ReadDraftDetailQuery, ReadDraftDetailQueryVariables>;
+export const UpdateIssueDocument = gql`
     mutation UpdateIssue($input: UpdateIssueInput!) {
   change: updateIssue(input: $input) {
     subject: issue {
@@ -743,112 +379,12 @@ export const UpdateIssueDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment IssueDetail on Issue {
-  ...IssueRow
-  ...CountedReactions
-  body
-  bodyHTML @include(if: true)
-  author {
-    ...AuthorRow
-  }
-  repository {
-    viewerPermission
-    isArchived @include(if: true)
-    isInOrganization @include(if: true)
-  }
-  viewerCanUpdate @include(if: true)
-  viewerCanClose @include(if: true)
-  viewerCanReopen @include(if: true)
-  viewerCanAssign @include(if: true)
-  viewerCanLabel @include(if: true)
-  viewerCanSetMilestone @include(if: true)
-  viewerCanSetFields @include(if: true)
-  viewerCanType @include(if: true)
-}
-fragment IssueRow on Issue {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  issueState: state
-  stateReason
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  issueType @include(if: true) {
-    id
-    name
-  }
-  parent @include(if: true) {
-    id
-    number
-    title
-    repository {
-      nameWithOwner
-    }
-  }
-  subIssuesSummary @include(if: true) {
-    completed
-    total
-  }
-  issueDependenciesSummary @include(if: true) {
-    blockedBy
-  }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
-    totalCount
-    nodes {
-      id
-      number
-      state
-      isDraft
-    }
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}`) as unknown as TypedDocumentString<UpdateIssueMutation, UpdateIssueMutationVariables>;
-export const UpdatePullRequestDocument = new TypedDocumentString(`
+    ${IssueDetailFragmentDoc}
+${IssueRowFragmentDoc}
+${AssigneeRowFragmentDoc}
+${CountedReactionsFragmentDoc}
+${AuthorRowFragmentDoc}` as unknown as DocumentNode<UpdateIssueMutation, UpdateIssueMutationVariables>;
+export const UpdatePullRequestDocument = gql`
     mutation UpdatePullRequest($input: UpdatePullRequestInput!) {
   change: updatePullRequest(input: $input) {
     subject: pullRequest {
@@ -856,87 +392,12 @@ export const UpdatePullRequestDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment PullRequestDetail on PullRequest {
-  ...PullRequestRow
-  ...CountedReactions
-  body
-  bodyHTML @include(if: true)
-  author {
-    ...AuthorRow
-  }
-  repository {
-    viewerPermission
-    isArchived @include(if: true)
-  }
-  viewerCanUpdate @include(if: true)
-  viewerCanClose @include(if: true)
-  viewerCanReopen @include(if: true)
-  viewerCanAssign @include(if: true)
-  viewerCanLabel @include(if: true)
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}
-fragment PullRequestRow on PullRequest {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  pullState: state
-  isDraft
-  author {
-    login
-  }
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  reviewDecision @include(if: true)
-  statusCheckRollup @include(if: true) {
-    state
-  }
-}`) as unknown as TypedDocumentString<UpdatePullRequestMutation, UpdatePullRequestMutationVariables>;
-export const UpdateDraftDocument = new TypedDocumentString(`
+    ${PullRequestDetailFragmentDoc}
+${PullRequestRowFragmentDoc}
+${AssigneeRowFragmentDoc}
+${CountedReactionsFragmentDoc}
+${AuthorRowFragmentDoc}` as unknown as DocumentNode<UpdatePullRequestMutation, UpdatePullRequestMutationVariables>;
+export const UpdateDraftDocument = gql`
     mutation UpdateDraft($input: UpdateProjectV2DraftIssueInput!) {
   change: updateProjectV2DraftIssue(input: $input) {
     subject: draftIssue {
@@ -944,37 +405,7 @@ export const UpdateDraftDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment DraftDetail on DraftIssue {
-  ...DraftRow
-  body
-  bodyHTML @include(if: true)
-  author: creator {
-    ...AuthorRow
-  }
-  projectsV2(first: 1) @include(if: true) {
-    nodes {
-      viewerCanUpdate
-    }
-  }
-}
-fragment DraftRow on DraftIssue {
-  __typename
-  id
-  title
-  createdAt
-  updatedAt
-  assignees(first: 10) {
-    nodes {
-      ...PersonRow
-    }
-  }
-}
-fragment PersonRow on User {
-  id
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`) as unknown as TypedDocumentString<UpdateDraftMutation, UpdateDraftMutationVariables>;
+    ${DraftDetailFragmentDoc}
+${DraftRowFragmentDoc}
+${PersonRowFragmentDoc}
+${AuthorRowFragmentDoc}` as unknown as DocumentNode<UpdateDraftMutation, UpdateDraftMutationVariables>;

@@ -2,7 +2,11 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
+import { PullRequestDetailFragmentDoc, AuthorRowFragmentDoc, IssueDetailFragmentDoc } from './detail';
+import { PullRequestRowFragmentDoc, AssigneeRowFragmentDoc, IssueRowFragmentDoc } from './content';
+import { CountedReactionsFragmentDoc } from '../../conversation/generated/reactions';
 export type AddAssigneesToAssignableInput = {
   agentAssignment?: AgentAssignmentInput | null | undefined;
   assignableId: string | number;
@@ -293,26 +297,8 @@ export type ReopenPullRequestMutation = { change: { subject: (
       & { __typename: 'PullRequest' }
     ) | null } | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
 
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-
-export const AddAssigneesDocument = new TypedDocumentString(`
+export const AddAssigneesDocument = gql`
     mutation AddAssignees($input: AddAssigneesToAssignableInput!) {
   change: addAssigneesToAssignable(input: $input) {
     subject: assignable {
@@ -322,170 +308,14 @@ export const AddAssigneesDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment IssueDetail on Issue {
-  ...IssueRow
-  ...CountedReactions
-  body
-  bodyHTML @include(if: true)
-  author {
-    ...AuthorRow
-  }
-  repository {
-    viewerPermission
-    isArchived @include(if: true)
-    isInOrganization @include(if: true)
-  }
-  viewerCanUpdate @include(if: true)
-  viewerCanClose @include(if: true)
-  viewerCanReopen @include(if: true)
-  viewerCanAssign @include(if: true)
-  viewerCanLabel @include(if: true)
-  viewerCanSetMilestone @include(if: true)
-  viewerCanSetFields @include(if: true)
-  viewerCanType @include(if: true)
-}
-fragment IssueRow on Issue {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  issueState: state
-  stateReason
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  issueType @include(if: true) {
-    id
-    name
-  }
-  parent @include(if: true) {
-    id
-    number
-    title
-    repository {
-      nameWithOwner
-    }
-  }
-  subIssuesSummary @include(if: true) {
-    completed
-    total
-  }
-  issueDependenciesSummary @include(if: true) {
-    blockedBy
-  }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
-    totalCount
-    nodes {
-      id
-      number
-      state
-      isDraft
-    }
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment PullRequestDetail on PullRequest {
-  ...PullRequestRow
-  ...CountedReactions
-  body
-  bodyHTML @include(if: true)
-  author {
-    ...AuthorRow
-  }
-  repository {
-    viewerPermission
-    isArchived @include(if: true)
-  }
-  viewerCanUpdate @include(if: true)
-  viewerCanClose @include(if: true)
-  viewerCanReopen @include(if: true)
-  viewerCanAssign @include(if: true)
-  viewerCanLabel @include(if: true)
-}
-fragment PullRequestRow on PullRequest {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  pullState: state
-  isDraft
-  author {
-    login
-  }
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  reviewDecision @include(if: true)
-  statusCheckRollup @include(if: true) {
-    state
-  }
-}`) as unknown as TypedDocumentString<AddAssigneesMutation, AddAssigneesMutationVariables>;
-export const RemoveAssigneesDocument = new TypedDocumentString(`
+    ${IssueDetailFragmentDoc}
+${IssueRowFragmentDoc}
+${AssigneeRowFragmentDoc}
+${CountedReactionsFragmentDoc}
+${AuthorRowFragmentDoc}
+${PullRequestDetailFragmentDoc}
+${PullRequestRowFragmentDoc}` as unknown as DocumentNode<AddAssigneesMutation, AddAssigneesMutationVariables>;
+export const RemoveAssigneesDocument = gql`
     mutation RemoveAssignees($input: RemoveAssigneesFromAssignableInput!) {
   change: removeAssigneesFromAssignable(input: $input) {
     subject: assignable {
@@ -495,170 +325,14 @@ export const RemoveAssigneesDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment IssueDetail on Issue {
-  ...IssueRow
-  ...CountedReactions
-  body
-  bodyHTML @include(if: true)
-  author {
-    ...AuthorRow
-  }
-  repository {
-    viewerPermission
-    isArchived @include(if: true)
-    isInOrganization @include(if: true)
-  }
-  viewerCanUpdate @include(if: true)
-  viewerCanClose @include(if: true)
-  viewerCanReopen @include(if: true)
-  viewerCanAssign @include(if: true)
-  viewerCanLabel @include(if: true)
-  viewerCanSetMilestone @include(if: true)
-  viewerCanSetFields @include(if: true)
-  viewerCanType @include(if: true)
-}
-fragment IssueRow on Issue {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  issueState: state
-  stateReason
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  issueType @include(if: true) {
-    id
-    name
-  }
-  parent @include(if: true) {
-    id
-    number
-    title
-    repository {
-      nameWithOwner
-    }
-  }
-  subIssuesSummary @include(if: true) {
-    completed
-    total
-  }
-  issueDependenciesSummary @include(if: true) {
-    blockedBy
-  }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
-    totalCount
-    nodes {
-      id
-      number
-      state
-      isDraft
-    }
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment PullRequestDetail on PullRequest {
-  ...PullRequestRow
-  ...CountedReactions
-  body
-  bodyHTML @include(if: true)
-  author {
-    ...AuthorRow
-  }
-  repository {
-    viewerPermission
-    isArchived @include(if: true)
-  }
-  viewerCanUpdate @include(if: true)
-  viewerCanClose @include(if: true)
-  viewerCanReopen @include(if: true)
-  viewerCanAssign @include(if: true)
-  viewerCanLabel @include(if: true)
-}
-fragment PullRequestRow on PullRequest {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  pullState: state
-  isDraft
-  author {
-    login
-  }
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  reviewDecision @include(if: true)
-  statusCheckRollup @include(if: true) {
-    state
-  }
-}`) as unknown as TypedDocumentString<RemoveAssigneesMutation, RemoveAssigneesMutationVariables>;
-export const AddLabelsDocument = new TypedDocumentString(`
+    ${IssueDetailFragmentDoc}
+${IssueRowFragmentDoc}
+${AssigneeRowFragmentDoc}
+${CountedReactionsFragmentDoc}
+${AuthorRowFragmentDoc}
+${PullRequestDetailFragmentDoc}
+${PullRequestRowFragmentDoc}` as unknown as DocumentNode<RemoveAssigneesMutation, RemoveAssigneesMutationVariables>;
+export const AddLabelsDocument = gql`
     mutation AddLabels($input: AddLabelsToLabelableInput!) {
   change: addLabelsToLabelable(input: $input) {
     subject: labelable {
@@ -668,170 +342,14 @@ export const AddLabelsDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment IssueDetail on Issue {
-  ...IssueRow
-  ...CountedReactions
-  body
-  bodyHTML @include(if: true)
-  author {
-    ...AuthorRow
-  }
-  repository {
-    viewerPermission
-    isArchived @include(if: true)
-    isInOrganization @include(if: true)
-  }
-  viewerCanUpdate @include(if: true)
-  viewerCanClose @include(if: true)
-  viewerCanReopen @include(if: true)
-  viewerCanAssign @include(if: true)
-  viewerCanLabel @include(if: true)
-  viewerCanSetMilestone @include(if: true)
-  viewerCanSetFields @include(if: true)
-  viewerCanType @include(if: true)
-}
-fragment IssueRow on Issue {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  issueState: state
-  stateReason
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  issueType @include(if: true) {
-    id
-    name
-  }
-  parent @include(if: true) {
-    id
-    number
-    title
-    repository {
-      nameWithOwner
-    }
-  }
-  subIssuesSummary @include(if: true) {
-    completed
-    total
-  }
-  issueDependenciesSummary @include(if: true) {
-    blockedBy
-  }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
-    totalCount
-    nodes {
-      id
-      number
-      state
-      isDraft
-    }
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment PullRequestDetail on PullRequest {
-  ...PullRequestRow
-  ...CountedReactions
-  body
-  bodyHTML @include(if: true)
-  author {
-    ...AuthorRow
-  }
-  repository {
-    viewerPermission
-    isArchived @include(if: true)
-  }
-  viewerCanUpdate @include(if: true)
-  viewerCanClose @include(if: true)
-  viewerCanReopen @include(if: true)
-  viewerCanAssign @include(if: true)
-  viewerCanLabel @include(if: true)
-}
-fragment PullRequestRow on PullRequest {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  pullState: state
-  isDraft
-  author {
-    login
-  }
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  reviewDecision @include(if: true)
-  statusCheckRollup @include(if: true) {
-    state
-  }
-}`) as unknown as TypedDocumentString<AddLabelsMutation, AddLabelsMutationVariables>;
-export const RemoveLabelsDocument = new TypedDocumentString(`
+    ${IssueDetailFragmentDoc}
+${IssueRowFragmentDoc}
+${AssigneeRowFragmentDoc}
+${CountedReactionsFragmentDoc}
+${AuthorRowFragmentDoc}
+${PullRequestDetailFragmentDoc}
+${PullRequestRowFragmentDoc}` as unknown as DocumentNode<AddLabelsMutation, AddLabelsMutationVariables>;
+export const RemoveLabelsDocument = gql`
     mutation RemoveLabels($input: RemoveLabelsFromLabelableInput!) {
   change: removeLabelsFromLabelable(input: $input) {
     subject: labelable {
@@ -841,170 +359,14 @@ export const RemoveLabelsDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment IssueDetail on Issue {
-  ...IssueRow
-  ...CountedReactions
-  body
-  bodyHTML @include(if: true)
-  author {
-    ...AuthorRow
-  }
-  repository {
-    viewerPermission
-    isArchived @include(if: true)
-    isInOrganization @include(if: true)
-  }
-  viewerCanUpdate @include(if: true)
-  viewerCanClose @include(if: true)
-  viewerCanReopen @include(if: true)
-  viewerCanAssign @include(if: true)
-  viewerCanLabel @include(if: true)
-  viewerCanSetMilestone @include(if: true)
-  viewerCanSetFields @include(if: true)
-  viewerCanType @include(if: true)
-}
-fragment IssueRow on Issue {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  issueState: state
-  stateReason
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  issueType @include(if: true) {
-    id
-    name
-  }
-  parent @include(if: true) {
-    id
-    number
-    title
-    repository {
-      nameWithOwner
-    }
-  }
-  subIssuesSummary @include(if: true) {
-    completed
-    total
-  }
-  issueDependenciesSummary @include(if: true) {
-    blockedBy
-  }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
-    totalCount
-    nodes {
-      id
-      number
-      state
-      isDraft
-    }
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment PullRequestDetail on PullRequest {
-  ...PullRequestRow
-  ...CountedReactions
-  body
-  bodyHTML @include(if: true)
-  author {
-    ...AuthorRow
-  }
-  repository {
-    viewerPermission
-    isArchived @include(if: true)
-  }
-  viewerCanUpdate @include(if: true)
-  viewerCanClose @include(if: true)
-  viewerCanReopen @include(if: true)
-  viewerCanAssign @include(if: true)
-  viewerCanLabel @include(if: true)
-}
-fragment PullRequestRow on PullRequest {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  pullState: state
-  isDraft
-  author {
-    login
-  }
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  reviewDecision @include(if: true)
-  statusCheckRollup @include(if: true) {
-    state
-  }
-}`) as unknown as TypedDocumentString<RemoveLabelsMutation, RemoveLabelsMutationVariables>;
-export const SetIssueTypeDocument = new TypedDocumentString(`
+    ${IssueDetailFragmentDoc}
+${IssueRowFragmentDoc}
+${AssigneeRowFragmentDoc}
+${CountedReactionsFragmentDoc}
+${AuthorRowFragmentDoc}
+${PullRequestDetailFragmentDoc}
+${PullRequestRowFragmentDoc}` as unknown as DocumentNode<RemoveLabelsMutation, RemoveLabelsMutationVariables>;
+export const SetIssueTypeDocument = gql`
     mutation SetIssueType($input: UpdateIssueIssueTypeInput!) {
   change: updateIssueIssueType(input: $input) {
     subject: issue {
@@ -1012,112 +374,12 @@ export const SetIssueTypeDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment IssueDetail on Issue {
-  ...IssueRow
-  ...CountedReactions
-  body
-  bodyHTML @include(if: true)
-  author {
-    ...AuthorRow
-  }
-  repository {
-    viewerPermission
-    isArchived @include(if: true)
-    isInOrganization @include(if: true)
-  }
-  viewerCanUpdate @include(if: true)
-  viewerCanClose @include(if: true)
-  viewerCanReopen @include(if: true)
-  viewerCanAssign @include(if: true)
-  viewerCanLabel @include(if: true)
-  viewerCanSetMilestone @include(if: true)
-  viewerCanSetFields @include(if: true)
-  viewerCanType @include(if: true)
-}
-fragment IssueRow on Issue {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  issueState: state
-  stateReason
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  issueType @include(if: true) {
-    id
-    name
-  }
-  parent @include(if: true) {
-    id
-    number
-    title
-    repository {
-      nameWithOwner
-    }
-  }
-  subIssuesSummary @include(if: true) {
-    completed
-    total
-  }
-  issueDependenciesSummary @include(if: true) {
-    blockedBy
-  }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
-    totalCount
-    nodes {
-      id
-      number
-      state
-      isDraft
-    }
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`) as unknown as TypedDocumentString<SetIssueTypeMutation, SetIssueTypeMutationVariables>;
-export const CloseIssueDocument = new TypedDocumentString(`
+    ${IssueDetailFragmentDoc}
+${IssueRowFragmentDoc}
+${AssigneeRowFragmentDoc}
+${CountedReactionsFragmentDoc}
+${AuthorRowFragmentDoc}` as unknown as DocumentNode<SetIssueTypeMutation, SetIssueTypeMutationVariables>;
+export const CloseIssueDocument = gql`
     mutation CloseIssue($input: CloseIssueInput!) {
   change: closeIssue(input: $input) {
     subject: issue {
@@ -1125,112 +387,12 @@ export const CloseIssueDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment IssueDetail on Issue {
-  ...IssueRow
-  ...CountedReactions
-  body
-  bodyHTML @include(if: true)
-  author {
-    ...AuthorRow
-  }
-  repository {
-    viewerPermission
-    isArchived @include(if: true)
-    isInOrganization @include(if: true)
-  }
-  viewerCanUpdate @include(if: true)
-  viewerCanClose @include(if: true)
-  viewerCanReopen @include(if: true)
-  viewerCanAssign @include(if: true)
-  viewerCanLabel @include(if: true)
-  viewerCanSetMilestone @include(if: true)
-  viewerCanSetFields @include(if: true)
-  viewerCanType @include(if: true)
-}
-fragment IssueRow on Issue {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  issueState: state
-  stateReason
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  issueType @include(if: true) {
-    id
-    name
-  }
-  parent @include(if: true) {
-    id
-    number
-    title
-    repository {
-      nameWithOwner
-    }
-  }
-  subIssuesSummary @include(if: true) {
-    completed
-    total
-  }
-  issueDependenciesSummary @include(if: true) {
-    blockedBy
-  }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
-    totalCount
-    nodes {
-      id
-      number
-      state
-      isDraft
-    }
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`) as unknown as TypedDocumentString<CloseIssueMutation, CloseIssueMutationVariables>;
-export const ReopenIssueDocument = new TypedDocumentString(`
+    ${IssueDetailFragmentDoc}
+${IssueRowFragmentDoc}
+${AssigneeRowFragmentDoc}
+${CountedReactionsFragmentDoc}
+${AuthorRowFragmentDoc}` as unknown as DocumentNode<CloseIssueMutation, CloseIssueMutationVariables>;
+export const ReopenIssueDocument = gql`
     mutation ReopenIssue($input: ReopenIssueInput!) {
   change: reopenIssue(input: $input) {
     subject: issue {
@@ -1238,112 +400,12 @@ export const ReopenIssueDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment IssueDetail on Issue {
-  ...IssueRow
-  ...CountedReactions
-  body
-  bodyHTML @include(if: true)
-  author {
-    ...AuthorRow
-  }
-  repository {
-    viewerPermission
-    isArchived @include(if: true)
-    isInOrganization @include(if: true)
-  }
-  viewerCanUpdate @include(if: true)
-  viewerCanClose @include(if: true)
-  viewerCanReopen @include(if: true)
-  viewerCanAssign @include(if: true)
-  viewerCanLabel @include(if: true)
-  viewerCanSetMilestone @include(if: true)
-  viewerCanSetFields @include(if: true)
-  viewerCanType @include(if: true)
-}
-fragment IssueRow on Issue {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  issueState: state
-  stateReason
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  issueType @include(if: true) {
-    id
-    name
-  }
-  parent @include(if: true) {
-    id
-    number
-    title
-    repository {
-      nameWithOwner
-    }
-  }
-  subIssuesSummary @include(if: true) {
-    completed
-    total
-  }
-  issueDependenciesSummary @include(if: true) {
-    blockedBy
-  }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
-    totalCount
-    nodes {
-      id
-      number
-      state
-      isDraft
-    }
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`) as unknown as TypedDocumentString<ReopenIssueMutation, ReopenIssueMutationVariables>;
-export const ClosePullRequestDocument = new TypedDocumentString(`
+    ${IssueDetailFragmentDoc}
+${IssueRowFragmentDoc}
+${AssigneeRowFragmentDoc}
+${CountedReactionsFragmentDoc}
+${AuthorRowFragmentDoc}` as unknown as DocumentNode<ReopenIssueMutation, ReopenIssueMutationVariables>;
+export const ClosePullRequestDocument = gql`
     mutation ClosePullRequest($input: ClosePullRequestInput!) {
   change: closePullRequest(input: $input) {
     subject: pullRequest {
@@ -1351,87 +413,12 @@ export const ClosePullRequestDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment PullRequestDetail on PullRequest {
-  ...PullRequestRow
-  ...CountedReactions
-  body
-  bodyHTML @include(if: true)
-  author {
-    ...AuthorRow
-  }
-  repository {
-    viewerPermission
-    isArchived @include(if: true)
-  }
-  viewerCanUpdate @include(if: true)
-  viewerCanClose @include(if: true)
-  viewerCanReopen @include(if: true)
-  viewerCanAssign @include(if: true)
-  viewerCanLabel @include(if: true)
-}
-fragment PullRequestRow on PullRequest {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  pullState: state
-  isDraft
-  author {
-    login
-  }
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  reviewDecision @include(if: true)
-  statusCheckRollup @include(if: true) {
-    state
-  }
-}`) as unknown as TypedDocumentString<ClosePullRequestMutation, ClosePullRequestMutationVariables>;
-export const ReopenPullRequestDocument = new TypedDocumentString(`
+    ${PullRequestDetailFragmentDoc}
+${PullRequestRowFragmentDoc}
+${AssigneeRowFragmentDoc}
+${CountedReactionsFragmentDoc}
+${AuthorRowFragmentDoc}` as unknown as DocumentNode<ClosePullRequestMutation, ClosePullRequestMutationVariables>;
+export const ReopenPullRequestDocument = gql`
     mutation ReopenPullRequest($input: ReopenPullRequestInput!) {
   change: reopenPullRequest(input: $input) {
     subject: pullRequest {
@@ -1439,83 +426,8 @@ export const ReopenPullRequestDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment PullRequestDetail on PullRequest {
-  ...PullRequestRow
-  ...CountedReactions
-  body
-  bodyHTML @include(if: true)
-  author {
-    ...AuthorRow
-  }
-  repository {
-    viewerPermission
-    isArchived @include(if: true)
-  }
-  viewerCanUpdate @include(if: true)
-  viewerCanClose @include(if: true)
-  viewerCanReopen @include(if: true)
-  viewerCanAssign @include(if: true)
-  viewerCanLabel @include(if: true)
-}
-fragment PullRequestRow on PullRequest {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  pullState: state
-  isDraft
-  author {
-    login
-  }
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  reviewDecision @include(if: true)
-  statusCheckRollup @include(if: true) {
-    state
-  }
-}`) as unknown as TypedDocumentString<ReopenPullRequestMutation, ReopenPullRequestMutationVariables>;
+    ${PullRequestDetailFragmentDoc}
+${PullRequestRowFragmentDoc}
+${AssigneeRowFragmentDoc}
+${CountedReactionsFragmentDoc}
+${AuthorRowFragmentDoc}` as unknown as DocumentNode<ReopenPullRequestMutation, ReopenPullRequestMutationVariables>;

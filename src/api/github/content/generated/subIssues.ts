@@ -2,7 +2,11 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
+import { AuthorRowFragmentDoc, IssueDetailFragmentDoc } from './detail';
+import { AssigneeRowFragmentDoc, IssueRowFragmentDoc } from './content';
+import { CountedReactionsFragmentDoc } from '../../conversation/generated/reactions';
 export type AddSubIssueInput = {
   clientMutationId?: string | null | undefined;
   issueId: string | number;
@@ -177,25 +181,7 @@ export type MoveSubIssueMutationVariables = Exact<{
 
 export type MoveSubIssueMutation = { reprioritizeSubIssue: { issue: { subIssues: { nodes: Array<{ id: string } | null> | null } } | null } | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
-
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-export const SubIssueOrderFragmentDoc = new TypedDocumentString(`
+export const SubIssueOrderFragmentDoc = gql`
     fragment SubIssueOrder on Issue {
   subIssues(first: 100) {
     nodes {
@@ -203,8 +189,8 @@ export const SubIssueOrderFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    `, {"fragmentName":"SubIssueOrder"}) as unknown as TypedDocumentString<SubIssueOrderFragment, unknown>;
-export const AddSubIssueDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<SubIssueOrderFragment, unknown>;
+export const AddSubIssueDocument = gql`
     mutation AddSubIssue($input: AddSubIssueInput!) {
   change: addSubIssue(input: $input) {
     subject: subIssue {
@@ -212,112 +198,12 @@ export const AddSubIssueDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment IssueDetail on Issue {
-  ...IssueRow
-  ...CountedReactions
-  body
-  bodyHTML @include(if: true)
-  author {
-    ...AuthorRow
-  }
-  repository {
-    viewerPermission
-    isArchived @include(if: true)
-    isInOrganization @include(if: true)
-  }
-  viewerCanUpdate @include(if: true)
-  viewerCanClose @include(if: true)
-  viewerCanReopen @include(if: true)
-  viewerCanAssign @include(if: true)
-  viewerCanLabel @include(if: true)
-  viewerCanSetMilestone @include(if: true)
-  viewerCanSetFields @include(if: true)
-  viewerCanType @include(if: true)
-}
-fragment IssueRow on Issue {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  issueState: state
-  stateReason
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  issueType @include(if: true) {
-    id
-    name
-  }
-  parent @include(if: true) {
-    id
-    number
-    title
-    repository {
-      nameWithOwner
-    }
-  }
-  subIssuesSummary @include(if: true) {
-    completed
-    total
-  }
-  issueDependenciesSummary @include(if: true) {
-    blockedBy
-  }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
-    totalCount
-    nodes {
-      id
-      number
-      state
-      isDraft
-    }
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`) as unknown as TypedDocumentString<AddSubIssueMutation, AddSubIssueMutationVariables>;
-export const RemoveSubIssueDocument = new TypedDocumentString(`
+    ${IssueDetailFragmentDoc}
+${IssueRowFragmentDoc}
+${AssigneeRowFragmentDoc}
+${CountedReactionsFragmentDoc}
+${AuthorRowFragmentDoc}` as unknown as DocumentNode<AddSubIssueMutation, AddSubIssueMutationVariables>;
+export const RemoveSubIssueDocument = gql`
     mutation RemoveSubIssue($input: RemoveSubIssueInput!) {
   change: removeSubIssue(input: $input) {
     subject: subIssue {
@@ -325,112 +211,12 @@ export const RemoveSubIssueDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment IssueDetail on Issue {
-  ...IssueRow
-  ...CountedReactions
-  body
-  bodyHTML @include(if: true)
-  author {
-    ...AuthorRow
-  }
-  repository {
-    viewerPermission
-    isArchived @include(if: true)
-    isInOrganization @include(if: true)
-  }
-  viewerCanUpdate @include(if: true)
-  viewerCanClose @include(if: true)
-  viewerCanReopen @include(if: true)
-  viewerCanAssign @include(if: true)
-  viewerCanLabel @include(if: true)
-  viewerCanSetMilestone @include(if: true)
-  viewerCanSetFields @include(if: true)
-  viewerCanType @include(if: true)
-}
-fragment IssueRow on Issue {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  issueState: state
-  stateReason
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  issueType @include(if: true) {
-    id
-    name
-  }
-  parent @include(if: true) {
-    id
-    number
-    title
-    repository {
-      nameWithOwner
-    }
-  }
-  subIssuesSummary @include(if: true) {
-    completed
-    total
-  }
-  issueDependenciesSummary @include(if: true) {
-    blockedBy
-  }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
-    totalCount
-    nodes {
-      id
-      number
-      state
-      isDraft
-    }
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`) as unknown as TypedDocumentString<RemoveSubIssueMutation, RemoveSubIssueMutationVariables>;
-export const CreateSubIssueDocument = new TypedDocumentString(`
+    ${IssueDetailFragmentDoc}
+${IssueRowFragmentDoc}
+${AssigneeRowFragmentDoc}
+${CountedReactionsFragmentDoc}
+${AuthorRowFragmentDoc}` as unknown as DocumentNode<RemoveSubIssueMutation, RemoveSubIssueMutationVariables>;
+export const CreateSubIssueDocument = gql`
     mutation CreateSubIssue($input: CreateIssueInput!) {
   change: createIssue(input: $input) {
     subject: issue {
@@ -438,126 +224,20 @@ export const CreateSubIssueDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment IssueDetail on Issue {
-  ...IssueRow
-  ...CountedReactions
-  body
-  bodyHTML @include(if: true)
-  author {
-    ...AuthorRow
-  }
-  repository {
-    viewerPermission
-    isArchived @include(if: true)
-    isInOrganization @include(if: true)
-  }
-  viewerCanUpdate @include(if: true)
-  viewerCanClose @include(if: true)
-  viewerCanReopen @include(if: true)
-  viewerCanAssign @include(if: true)
-  viewerCanLabel @include(if: true)
-  viewerCanSetMilestone @include(if: true)
-  viewerCanSetFields @include(if: true)
-  viewerCanType @include(if: true)
-}
-fragment IssueRow on Issue {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  issueState: state
-  stateReason
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  issueType @include(if: true) {
-    id
-    name
-  }
-  parent @include(if: true) {
-    id
-    number
-    title
-    repository {
-      nameWithOwner
-    }
-  }
-  subIssuesSummary @include(if: true) {
-    completed
-    total
-  }
-  issueDependenciesSummary @include(if: true) {
-    blockedBy
-  }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
-    totalCount
-    nodes {
-      id
-      number
-      state
-      isDraft
-    }
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`) as unknown as TypedDocumentString<CreateSubIssueMutation, CreateSubIssueMutationVariables>;
-export const ReadSubIssueOrderDocument = new TypedDocumentString(`
+    ${IssueDetailFragmentDoc}
+${IssueRowFragmentDoc}
+${AssigneeRowFragmentDoc}
+${CountedReactionsFragmentDoc}
+${AuthorRowFragmentDoc}` as unknown as DocumentNode<CreateSubIssueMutation, CreateSubIssueMutationVariables>;
+export const ReadSubIssueOrderDocument = gql`
     query ReadSubIssueOrder($id: ID!) {
   node(id: $id) {
     __typename
     ...SubIssueOrder
   }
 }
-    fragment SubIssueOrder on Issue {
-  subIssues(first: 100) {
-    nodes {
-      id
-    }
-  }
-}`) as unknown as TypedDocumentString<ReadSubIssueOrderQuery, ReadSubIssueOrderQueryVariables>;
-export const MoveSubIssueDocument = new TypedDocumentString(`
+    ${SubIssueOrderFragmentDoc}` as unknown as DocumentNode<ReadSubIssueOrderQuery, ReadSubIssueOrderQueryVariables>;
+export const MoveSubIssueDocument = gql`
     mutation MoveSubIssue($input: ReprioritizeSubIssueInput!) {
   reprioritizeSubIssue(input: $input) {
     issue {
@@ -565,10 +245,4 @@ export const MoveSubIssueDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment SubIssueOrder on Issue {
-  subIssues(first: 100) {
-    nodes {
-      id
-    }
-  }
-}`) as unknown as TypedDocumentString<MoveSubIssueMutation, MoveSubIssueMutationVariables>;
+    ${SubIssueOrderFragmentDoc}` as unknown as DocumentNode<MoveSubIssueMutation, MoveSubIssueMutationVariables>;

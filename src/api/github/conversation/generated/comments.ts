@@ -2,7 +2,10 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
+import { AuthorRowFragmentDoc } from '../../content/generated/detail';
+import { UncountedReactionsFragmentDoc, CountedReactionsFragmentDoc } from './reactions';
 export type PullRequestReviewCommentState =
   | 'PENDING'
   | 'SUBMITTED';
@@ -153,25 +156,7 @@ export type DeleteLineCommentMutationVariables = Exact<{
 
 export type DeleteLineCommentMutation = { deletion: { clientMutationId: string | null } | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
-
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-export const CommentPartsFragmentDoc = new TypedDocumentString(`
+export const CommentPartsFragmentDoc = gql`
     fragment CommentParts on Comment {
   id
   body
@@ -183,11 +168,8 @@ export const CommentPartsFragmentDoc = new TypedDocumentString(`
     ...AuthorRow
   }
 }
-    fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`, {"fragmentName":"CommentParts"}) as unknown as TypedDocumentString<CommentPartsFragment, unknown>;
-export const IssueCommentPartsFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<CommentPartsFragment, unknown>;
+export const IssueCommentPartsFragmentDoc = gql`
     fragment IssueCommentParts on IssueComment {
   __typename
   ...CommentParts
@@ -197,32 +179,8 @@ export const IssueCommentPartsFragmentDoc = new TypedDocumentString(`
   viewerCanDelete @include(if: true)
   minimizedReason
 }
-    fragment CommentParts on Comment {
-  id
-  body
-  bodyHTML @include(if: true)
-  createdAt
-  lastEditedAt
-  viewerDidAuthor
-  author {
-    ...AuthorRow
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}`, {"fragmentName":"IssueCommentParts"}) as unknown as TypedDocumentString<IssueCommentPartsFragment, unknown>;
-export const ReviewPartsFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<IssueCommentPartsFragment, unknown>;
+export const ReviewPartsFragmentDoc = gql`
     fragment ReviewParts on PullRequestReview {
   __typename
   ...CommentParts
@@ -236,32 +194,8 @@ export const ReviewPartsFragmentDoc = new TypedDocumentString(`
     oid
   }
 }
-    fragment CommentParts on Comment {
-  id
-  body
-  bodyHTML @include(if: true)
-  createdAt
-  lastEditedAt
-  viewerDidAuthor
-  author {
-    ...AuthorRow
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}`, {"fragmentName":"ReviewParts"}) as unknown as TypedDocumentString<ReviewPartsFragment, unknown>;
-export const LineCommentPartsFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<ReviewPartsFragment, unknown>;
+export const LineCommentPartsFragmentDoc = gql`
     fragment LineCommentParts on PullRequestReviewComment {
   __typename
   ...CommentParts
@@ -272,30 +206,8 @@ export const LineCommentPartsFragmentDoc = new TypedDocumentString(`
   minimizedReason
   lineCommentState: state
 }
-    fragment CommentParts on Comment {
-  id
-  body
-  bodyHTML @include(if: true)
-  createdAt
-  lastEditedAt
-  viewerDidAuthor
-  author {
-    ...AuthorRow
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment UncountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    createdAt
-    viewerHasReacted
-  }
-}`, {"fragmentName":"LineCommentParts"}) as unknown as TypedDocumentString<LineCommentPartsFragment, unknown>;
-export const OneCommentDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<LineCommentPartsFragment, unknown>;
+export const OneCommentDocument = gql`
     query OneComment($id: ID!) {
   node(id: $id) {
     __typename
@@ -304,72 +216,14 @@ export const OneCommentDocument = new TypedDocumentString(`
     ...LineCommentParts
   }
 }
-    fragment CommentParts on Comment {
-  id
-  body
-  bodyHTML @include(if: true)
-  createdAt
-  lastEditedAt
-  viewerDidAuthor
-  author {
-    ...AuthorRow
-  }
-}
-fragment IssueCommentParts on IssueComment {
-  __typename
-  ...CommentParts
-  ...CountedReactions
-  url
-  viewerCanUpdate @include(if: true)
-  viewerCanDelete @include(if: true)
-  minimizedReason
-}
-fragment ReviewParts on PullRequestReview {
-  __typename
-  ...CommentParts
-  ...CountedReactions
-  url
-  viewerCanUpdate @include(if: true)
-  minimizedReason
-  state
-  submittedAt
-  commit {
-    oid
-  }
-}
-fragment LineCommentParts on PullRequestReviewComment {
-  __typename
-  ...CommentParts
-  ...UncountedReactions
-  url
-  viewerCanUpdate @include(if: true)
-  viewerCanDelete @include(if: true)
-  minimizedReason
-  lineCommentState: state
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}
-fragment UncountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    createdAt
-    viewerHasReacted
-  }
-}`) as unknown as TypedDocumentString<OneCommentQuery, OneCommentQueryVariables>;
-export const AddCommentDocument = new TypedDocumentString(`
+    ${IssueCommentPartsFragmentDoc}
+${CommentPartsFragmentDoc}
+${AuthorRowFragmentDoc}
+${CountedReactionsFragmentDoc}
+${ReviewPartsFragmentDoc}
+${LineCommentPartsFragmentDoc}
+${UncountedReactionsFragmentDoc}` as unknown as DocumentNode<OneCommentQuery, OneCommentQueryVariables>;
+export const AddCommentDocument = gql`
     mutation AddComment($id: ID!, $body: String!) {
   addComment(input: {subjectId: $id, body: $body}) {
     commentEdge {
@@ -379,41 +233,11 @@ export const AddCommentDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment CommentParts on Comment {
-  id
-  body
-  bodyHTML @include(if: true)
-  createdAt
-  lastEditedAt
-  viewerDidAuthor
-  author {
-    ...AuthorRow
-  }
-}
-fragment IssueCommentParts on IssueComment {
-  __typename
-  ...CommentParts
-  ...CountedReactions
-  url
-  viewerCanUpdate @include(if: true)
-  viewerCanDelete @include(if: true)
-  minimizedReason
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}`) as unknown as TypedDocumentString<AddCommentMutation, AddCommentMutationVariables>;
-export const AddReviewDocument = new TypedDocumentString(`
+    ${IssueCommentPartsFragmentDoc}
+${CommentPartsFragmentDoc}
+${AuthorRowFragmentDoc}
+${CountedReactionsFragmentDoc}` as unknown as DocumentNode<AddCommentMutation, AddCommentMutationVariables>;
+export const AddReviewDocument = gql`
     mutation AddReview($id: ID!, $commit: GitObjectID!, $event: PullRequestReviewEvent!, $body: String!) {
   addPullRequestReview(
     input: {pullRequestId: $id, commitOID: $commit, event: $event, body: $body}
@@ -423,45 +247,11 @@ export const AddReviewDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment CommentParts on Comment {
-  id
-  body
-  bodyHTML @include(if: true)
-  createdAt
-  lastEditedAt
-  viewerDidAuthor
-  author {
-    ...AuthorRow
-  }
-}
-fragment ReviewParts on PullRequestReview {
-  __typename
-  ...CommentParts
-  ...CountedReactions
-  url
-  viewerCanUpdate @include(if: true)
-  minimizedReason
-  state
-  submittedAt
-  commit {
-    oid
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}`) as unknown as TypedDocumentString<AddReviewMutation, AddReviewMutationVariables>;
-export const UpdateCommentDocument = new TypedDocumentString(`
+    ${ReviewPartsFragmentDoc}
+${CommentPartsFragmentDoc}
+${AuthorRowFragmentDoc}
+${CountedReactionsFragmentDoc}` as unknown as DocumentNode<AddReviewMutation, AddReviewMutationVariables>;
+export const UpdateCommentDocument = gql`
     mutation UpdateComment($id: ID!, $body: String!) {
   update: updateIssueComment(input: {id: $id, body: $body}) {
     comment: issueComment {
@@ -469,41 +259,11 @@ export const UpdateCommentDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment CommentParts on Comment {
-  id
-  body
-  bodyHTML @include(if: true)
-  createdAt
-  lastEditedAt
-  viewerDidAuthor
-  author {
-    ...AuthorRow
-  }
-}
-fragment IssueCommentParts on IssueComment {
-  __typename
-  ...CommentParts
-  ...CountedReactions
-  url
-  viewerCanUpdate @include(if: true)
-  viewerCanDelete @include(if: true)
-  minimizedReason
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}`) as unknown as TypedDocumentString<UpdateCommentMutation, UpdateCommentMutationVariables>;
-export const UpdateReviewDocument = new TypedDocumentString(`
+    ${IssueCommentPartsFragmentDoc}
+${CommentPartsFragmentDoc}
+${AuthorRowFragmentDoc}
+${CountedReactionsFragmentDoc}` as unknown as DocumentNode<UpdateCommentMutation, UpdateCommentMutationVariables>;
+export const UpdateReviewDocument = gql`
     mutation UpdateReview($id: ID!, $body: String!) {
   update: updatePullRequestReview(input: {pullRequestReviewId: $id, body: $body}) {
     comment: pullRequestReview {
@@ -511,45 +271,11 @@ export const UpdateReviewDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment CommentParts on Comment {
-  id
-  body
-  bodyHTML @include(if: true)
-  createdAt
-  lastEditedAt
-  viewerDidAuthor
-  author {
-    ...AuthorRow
-  }
-}
-fragment ReviewParts on PullRequestReview {
-  __typename
-  ...CommentParts
-  ...CountedReactions
-  url
-  viewerCanUpdate @include(if: true)
-  minimizedReason
-  state
-  submittedAt
-  commit {
-    oid
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}`) as unknown as TypedDocumentString<UpdateReviewMutation, UpdateReviewMutationVariables>;
-export const UpdateLineCommentDocument = new TypedDocumentString(`
+    ${ReviewPartsFragmentDoc}
+${CommentPartsFragmentDoc}
+${AuthorRowFragmentDoc}
+${CountedReactionsFragmentDoc}` as unknown as DocumentNode<UpdateReviewMutation, UpdateReviewMutationVariables>;
+export const UpdateLineCommentDocument = gql`
     mutation UpdateLineComment($id: ID!, $body: String!) {
   update: updatePullRequestReviewComment(
     input: {pullRequestReviewCommentId: $id, body: $body}
@@ -559,50 +285,21 @@ export const UpdateLineCommentDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment CommentParts on Comment {
-  id
-  body
-  bodyHTML @include(if: true)
-  createdAt
-  lastEditedAt
-  viewerDidAuthor
-  author {
-    ...AuthorRow
-  }
-}
-fragment LineCommentParts on PullRequestReviewComment {
-  __typename
-  ...CommentParts
-  ...UncountedReactions
-  url
-  viewerCanUpdate @include(if: true)
-  viewerCanDelete @include(if: true)
-  minimizedReason
-  lineCommentState: state
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment UncountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    createdAt
-    viewerHasReacted
-  }
-}`) as unknown as TypedDocumentString<UpdateLineCommentMutation, UpdateLineCommentMutationVariables>;
-export const DeleteCommentDocument = new TypedDocumentString(`
+    ${LineCommentPartsFragmentDoc}
+${CommentPartsFragmentDoc}
+${AuthorRowFragmentDoc}
+${UncountedReactionsFragmentDoc}` as unknown as DocumentNode<UpdateLineCommentMutation, UpdateLineCommentMutationVariables>;
+export const DeleteCommentDocument = gql`
     mutation DeleteComment($id: ID!) {
   deletion: deleteIssueComment(input: {id: $id}) {
     clientMutationId
   }
 }
-    `) as unknown as TypedDocumentString<DeleteCommentMutation, DeleteCommentMutationVariables>;
-export const DeleteLineCommentDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<DeleteCommentMutation, DeleteCommentMutationVariables>;
+export const DeleteLineCommentDocument = gql`
     mutation DeleteLineComment($id: ID!) {
   deletion: deletePullRequestReviewComment(input: {id: $id}) {
     clientMutationId
   }
 }
-    `) as unknown as TypedDocumentString<DeleteLineCommentMutation, DeleteLineCommentMutationVariables>;
+    ` as unknown as DocumentNode<DeleteLineCommentMutation, DeleteLineCommentMutationVariables>;

@@ -2,7 +2,9 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
+import { PersonRowFragmentDoc } from '../../content/generated/content';
 export type MentionableUsersQueryVariables = Exact<{
   owner: string;
   name: string;
@@ -12,26 +14,8 @@ export type MentionableUsersQueryVariables = Exact<{
 
 export type MentionableUsersQuery = { repository: { mentionableUsers: { nodes: Array<{ name: string | null, id: string, login: string, avatarUrl?: string } | null> | null } } | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
 
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-
-export const MentionableUsersDocument = new TypedDocumentString(`
+export const MentionableUsersDocument = gql`
     query MentionableUsers($owner: String!, $name: String!, $query: String!) {
   repository(owner: $owner, name: $name) {
     mentionableUsers(query: $query, first: 50) {
@@ -42,8 +26,4 @@ export const MentionableUsersDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment PersonRow on User {
-  id
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`) as unknown as TypedDocumentString<MentionableUsersQuery, MentionableUsersQueryVariables>;
+    ${PersonRowFragmentDoc}` as unknown as DocumentNode<MentionableUsersQuery, MentionableUsersQueryVariables>;

@@ -2,7 +2,12 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
+import { EventTargetFragmentDoc, EventRowFragmentDoc } from './events';
+import { ReviewPartsFragmentDoc, CommentPartsFragmentDoc, IssueCommentPartsFragmentDoc } from './comments';
+import { AuthorRowFragmentDoc } from '../../content/generated/detail';
+import { CountedReactionsFragmentDoc } from './reactions';
 export type IssueStateReason =
   | 'COMPLETED'
   | 'DUPLICATE'
@@ -210,31 +215,13 @@ export type NewestCommentsQuery = { node:
     )
    | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
-
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-export const RepositoryAccessFragmentDoc = new TypedDocumentString(`
+export const RepositoryAccessFragmentDoc = gql`
     fragment RepositoryAccess on Repository {
   isArchived @include(if: true)
   viewerPermission
 }
-    `, {"fragmentName":"RepositoryAccess"}) as unknown as TypedDocumentString<RepositoryAccessFragment, unknown>;
-export const ConversationPageDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<RepositoryAccessFragment, unknown>;
+export const ConversationPageDocument = gql`
     query ConversationPage($id: ID!, $first: Int!, $after: String, $withEvents: Boolean!) {
   node(id: $id) {
     __typename
@@ -301,181 +288,15 @@ export const ConversationPageDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment RepositoryAccess on Repository {
-  isArchived @include(if: true)
-  viewerPermission
-}
-fragment EventRow on PullRequestTimelineItems {
-  __typename
-  ... on Node {
-    id
-  }
-  ... on AssignedEvent {
-    createdAt
-    actor {
-      login
-    }
-    assignee {
-      ... on Actor {
-        login
-      }
-    }
-  }
-  ... on UnassignedEvent {
-    createdAt
-    actor {
-      login
-    }
-    assignee {
-      ... on Actor {
-        login
-      }
-    }
-  }
-  ... on LabeledEvent {
-    createdAt
-    actor {
-      login
-    }
-    label {
-      name
-    }
-  }
-  ... on UnlabeledEvent {
-    createdAt
-    actor {
-      login
-    }
-    label {
-      name
-    }
-  }
-  ... on ClosedEvent {
-    createdAt
-    actor {
-      login
-    }
-    stateReason
-    duplicateOf @include(if: true) {
-      ...EventTarget
-    }
-  }
-  ... on ReopenedEvent {
-    createdAt
-    actor {
-      login
-    }
-  }
-  ... on CrossReferencedEvent {
-    createdAt
-    actor {
-      login
-    }
-    source {
-      ...EventTarget
-    }
-  }
-  ... on ReferencedEvent {
-    createdAt
-    actor {
-      login
-    }
-    mention: commit {
-      abbreviatedOid
-      url
-    }
-  }
-  ... on MergedEvent {
-    createdAt
-    actor {
-      login
-    }
-  }
-  ... on ReadyForReviewEvent {
-    createdAt
-    actor {
-      login
-    }
-  }
-  ... on HeadRefForcePushedEvent {
-    createdAt
-    actor {
-      login
-    }
-  }
-  ... on PullRequestCommit {
-    commit {
-      abbreviatedOid
-      committedDate
-      author {
-        name
-        user {
-          login
-        }
-      }
-    }
-  }
-}
-fragment EventTarget on ReferencedSubject {
-  ... on Issue {
-    number
-    title
-    url
-  }
-  ... on PullRequest {
-    number
-    title
-    url
-  }
-}
-fragment IssueCommentParts on IssueComment {
-  __typename
-  ...CommentParts
-  ...CountedReactions
-  url
-  viewerCanUpdate @include(if: true)
-  viewerCanDelete @include(if: true)
-  minimizedReason
-}
-fragment CommentParts on Comment {
-  id
-  body
-  bodyHTML @include(if: true)
-  createdAt
-  lastEditedAt
-  viewerDidAuthor
-  author {
-    ...AuthorRow
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}
-fragment ReviewParts on PullRequestReview {
-  __typename
-  ...CommentParts
-  ...CountedReactions
-  url
-  viewerCanUpdate @include(if: true)
-  minimizedReason
-  state
-  submittedAt
-  commit {
-    oid
-  }
-}`) as unknown as TypedDocumentString<ConversationPageQuery, ConversationPageQueryVariables>;
-export const NewestCommentsDocument = new TypedDocumentString(`
+    ${RepositoryAccessFragmentDoc}
+${EventRowFragmentDoc}
+${EventTargetFragmentDoc}
+${IssueCommentPartsFragmentDoc}
+${CommentPartsFragmentDoc}
+${AuthorRowFragmentDoc}
+${CountedReactionsFragmentDoc}
+${ReviewPartsFragmentDoc}` as unknown as DocumentNode<ConversationPageQuery, ConversationPageQueryVariables>;
+export const NewestCommentsDocument = gql`
     query NewestComments($id: ID!) {
   node(id: $id) {
     __typename
@@ -500,50 +321,8 @@ export const NewestCommentsDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment IssueCommentParts on IssueComment {
-  __typename
-  ...CommentParts
-  ...CountedReactions
-  url
-  viewerCanUpdate @include(if: true)
-  viewerCanDelete @include(if: true)
-  minimizedReason
-}
-fragment CommentParts on Comment {
-  id
-  body
-  bodyHTML @include(if: true)
-  createdAt
-  lastEditedAt
-  viewerDidAuthor
-  author {
-    ...AuthorRow
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}
-fragment ReviewParts on PullRequestReview {
-  __typename
-  ...CommentParts
-  ...CountedReactions
-  url
-  viewerCanUpdate @include(if: true)
-  minimizedReason
-  state
-  submittedAt
-  commit {
-    oid
-  }
-}`) as unknown as TypedDocumentString<NewestCommentsQuery, NewestCommentsQueryVariables>;
+    ${IssueCommentPartsFragmentDoc}
+${CommentPartsFragmentDoc}
+${AuthorRowFragmentDoc}
+${CountedReactionsFragmentDoc}
+${ReviewPartsFragmentDoc}` as unknown as DocumentNode<NewestCommentsQuery, NewestCommentsQueryVariables>;

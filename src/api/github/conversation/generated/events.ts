@@ -1,6 +1,7 @@
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
 export type IssueStateReason =
   | 'COMPLETED'
   | 'DUPLICATE'
@@ -86,25 +87,7 @@ export type StatusChangeRowFragment = (
   & { __typename: 'ProjectV2ItemStatusChangedEvent' }
 );
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
-
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-export const EventTargetFragmentDoc = new TypedDocumentString(`
+export const EventTargetFragmentDoc = gql`
     fragment EventTarget on ReferencedSubject {
   ... on Issue {
     number
@@ -117,8 +100,8 @@ export const EventTargetFragmentDoc = new TypedDocumentString(`
     url
   }
 }
-    `, {"fragmentName":"EventTarget"}) as unknown as TypedDocumentString<EventTargetFragment, unknown>;
-export const EventRowFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<EventTargetFragment, unknown>;
+export const EventRowFragmentDoc = gql`
     fragment EventRow on PullRequestTimelineItems {
   __typename
   ... on Node {
@@ -230,19 +213,8 @@ export const EventRowFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    fragment EventTarget on ReferencedSubject {
-  ... on Issue {
-    number
-    title
-    url
-  }
-  ... on PullRequest {
-    number
-    title
-    url
-  }
-}`, {"fragmentName":"EventRow"}) as unknown as TypedDocumentString<EventRowFragment, unknown>;
-export const StatusChangeRowFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<EventRowFragment, unknown>;
+export const StatusChangeRowFragmentDoc = gql`
     fragment StatusChangeRow on ProjectV2ItemStatusChangedEvent {
   __typename
   id
@@ -256,4 +228,4 @@ export const StatusChangeRowFragmentDoc = new TypedDocumentString(`
     title
   }
 }
-    `, {"fragmentName":"StatusChangeRow"}) as unknown as TypedDocumentString<StatusChangeRowFragment, unknown>;
+    ` as unknown as DocumentNode<StatusChangeRowFragment, unknown>;

@@ -2,7 +2,8 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
 export type AddReactionInput = {
   clientMutationId?: string | null | undefined;
   content: ReactionContent;
@@ -115,25 +116,7 @@ export type RemoveReactionMutationVariables = Exact<{
 
 export type RemoveReactionMutation = { change: { subject: { viewerCanReact?: boolean, reactionGroups: Array<{ content: ReactionContent, viewerHasReacted: boolean, reactors: { totalCount: number } }> | null } | null } | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
-
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-export const UncountedReactionsFragmentDoc = new TypedDocumentString(`
+export const UncountedReactionsFragmentDoc = gql`
     fragment UncountedReactions on Reactable {
   viewerCanReact @include(if: true)
   reactionGroups {
@@ -142,8 +125,8 @@ export const UncountedReactionsFragmentDoc = new TypedDocumentString(`
     viewerHasReacted
   }
 }
-    `, {"fragmentName":"UncountedReactions"}) as unknown as TypedDocumentString<UncountedReactionsFragment, unknown>;
-export const CountedReactionsFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<UncountedReactionsFragment, unknown>;
+export const CountedReactionsFragmentDoc = gql`
     fragment CountedReactions on Reactable {
   viewerCanReact @include(if: true)
   reactionGroups {
@@ -154,8 +137,8 @@ export const CountedReactionsFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    `, {"fragmentName":"CountedReactions"}) as unknown as TypedDocumentString<CountedReactionsFragment, unknown>;
-export const ReadReactionsDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<CountedReactionsFragment, unknown>;
+export const ReadReactionsDocument = gql`
     query ReadReactions($ids: [ID!]!) {
   nodes(ids: $ids) {
     __typename
@@ -163,17 +146,8 @@ export const ReadReactionsDocument = new TypedDocumentString(`
     ...CountedReactions
   }
 }
-    fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}`) as unknown as TypedDocumentString<ReadReactionsQuery, ReadReactionsQueryVariables>;
-export const AddReactionDocument = new TypedDocumentString(`
+    ${CountedReactionsFragmentDoc}` as unknown as DocumentNode<ReadReactionsQuery, ReadReactionsQueryVariables>;
+export const AddReactionDocument = gql`
     mutation AddReaction($input: AddReactionInput!) {
   change: addReaction(input: $input) {
     subject {
@@ -181,17 +155,8 @@ export const AddReactionDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}`) as unknown as TypedDocumentString<AddReactionMutation, AddReactionMutationVariables>;
-export const RemoveReactionDocument = new TypedDocumentString(`
+    ${CountedReactionsFragmentDoc}` as unknown as DocumentNode<AddReactionMutation, AddReactionMutationVariables>;
+export const RemoveReactionDocument = gql`
     mutation RemoveReaction($input: RemoveReactionInput!) {
   change: removeReaction(input: $input) {
     subject {
@@ -199,13 +164,4 @@ export const RemoveReactionDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}`) as unknown as TypedDocumentString<RemoveReactionMutation, RemoveReactionMutationVariables>;
+    ${CountedReactionsFragmentDoc}` as unknown as DocumentNode<RemoveReactionMutation, RemoveReactionMutationVariables>;

@@ -2,7 +2,11 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
+import { CommentPartsFragmentDoc, LineCommentPartsFragmentDoc } from './comments';
+import { AuthorRowFragmentDoc } from '../../content/generated/detail';
+import { UncountedReactionsFragmentDoc } from './reactions';
 export type DiffSide =
   | 'LEFT'
   | 'RIGHT';
@@ -152,32 +156,14 @@ export type UnresolveThreadMutationVariables = Exact<{
 
 export type UnresolveThreadMutation = { change: { thread: { isResolved: boolean, viewerCanResolve: boolean, viewerCanUnresolve: boolean } | null } | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
-
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-export const ThreadResolutionFragmentDoc = new TypedDocumentString(`
+export const ThreadResolutionFragmentDoc = gql`
     fragment ThreadResolution on PullRequestReviewThread {
   isResolved
   viewerCanResolve
   viewerCanUnresolve
 }
-    `, {"fragmentName":"ThreadResolution"}) as unknown as TypedDocumentString<ThreadResolutionFragment, unknown>;
-export const LineCommentPageFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<ThreadResolutionFragment, unknown>;
+export const LineCommentPageFragmentDoc = gql`
     fragment LineCommentPage on PullRequestReviewCommentConnection {
   pageInfo {
     hasNextPage
@@ -187,40 +173,8 @@ export const LineCommentPageFragmentDoc = new TypedDocumentString(`
     ...LineCommentParts
   }
 }
-    fragment LineCommentParts on PullRequestReviewComment {
-  __typename
-  ...CommentParts
-  ...UncountedReactions
-  url
-  viewerCanUpdate @include(if: true)
-  viewerCanDelete @include(if: true)
-  minimizedReason
-  lineCommentState: state
-}
-fragment CommentParts on Comment {
-  id
-  body
-  bodyHTML @include(if: true)
-  createdAt
-  lastEditedAt
-  viewerDidAuthor
-  author {
-    ...AuthorRow
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment UncountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    createdAt
-    viewerHasReacted
-  }
-}`, {"fragmentName":"LineCommentPage"}) as unknown as TypedDocumentString<LineCommentPageFragment, unknown>;
-export const ThreadRowFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<LineCommentPageFragment, unknown>;
+export const ThreadRowFragmentDoc = gql`
     fragment ThreadRow on PullRequestReviewThread {
   id
   path
@@ -247,54 +201,8 @@ export const ThreadRowFragmentDoc = new TypedDocumentString(`
     ...LineCommentPage
   }
 }
-    fragment LineCommentPage on PullRequestReviewCommentConnection {
-  pageInfo {
-    hasNextPage
-    endCursor
-  }
-  nodes {
-    ...LineCommentParts
-  }
-}
-fragment ThreadResolution on PullRequestReviewThread {
-  isResolved
-  viewerCanResolve
-  viewerCanUnresolve
-}
-fragment LineCommentParts on PullRequestReviewComment {
-  __typename
-  ...CommentParts
-  ...UncountedReactions
-  url
-  viewerCanUpdate @include(if: true)
-  viewerCanDelete @include(if: true)
-  minimizedReason
-  lineCommentState: state
-}
-fragment CommentParts on Comment {
-  id
-  body
-  bodyHTML @include(if: true)
-  createdAt
-  lastEditedAt
-  viewerDidAuthor
-  author {
-    ...AuthorRow
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment UncountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    createdAt
-    viewerHasReacted
-  }
-}`, {"fragmentName":"ThreadRow"}) as unknown as TypedDocumentString<ThreadRowFragment, unknown>;
-export const ThreadsPageDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<ThreadRowFragment, unknown>;
+export const ThreadsPageDocument = gql`
     query ThreadsPage($id: ID!, $first: Int!, $after: String) {
   node(id: $id) {
     __typename
@@ -311,80 +219,14 @@ export const ThreadsPageDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment LineCommentPage on PullRequestReviewCommentConnection {
-  pageInfo {
-    hasNextPage
-    endCursor
-  }
-  nodes {
-    ...LineCommentParts
-  }
-}
-fragment ThreadResolution on PullRequestReviewThread {
-  isResolved
-  viewerCanResolve
-  viewerCanUnresolve
-}
-fragment ThreadRow on PullRequestReviewThread {
-  id
-  path
-  diffSide
-  startDiffSide
-  line
-  originalLine
-  originalStartLine
-  isOutdated
-  ...ThreadResolution
-  viewerCanReply
-  opening: comments(first: 1) {
-    nodes {
-      diffHunk
-      originalCommit {
-        oid
-      }
-      pullRequestReview {
-        id
-      }
-    }
-  }
-  comments(first: 20) {
-    ...LineCommentPage
-  }
-}
-fragment LineCommentParts on PullRequestReviewComment {
-  __typename
-  ...CommentParts
-  ...UncountedReactions
-  url
-  viewerCanUpdate @include(if: true)
-  viewerCanDelete @include(if: true)
-  minimizedReason
-  lineCommentState: state
-}
-fragment CommentParts on Comment {
-  id
-  body
-  bodyHTML @include(if: true)
-  createdAt
-  lastEditedAt
-  viewerDidAuthor
-  author {
-    ...AuthorRow
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment UncountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    createdAt
-    viewerHasReacted
-  }
-}`) as unknown as TypedDocumentString<ThreadsPageQuery, ThreadsPageQueryVariables>;
-export const ThreadCommentsPageDocument = new TypedDocumentString(`
+    ${ThreadRowFragmentDoc}
+${ThreadResolutionFragmentDoc}
+${LineCommentPageFragmentDoc}
+${LineCommentPartsFragmentDoc}
+${CommentPartsFragmentDoc}
+${AuthorRowFragmentDoc}
+${UncountedReactionsFragmentDoc}` as unknown as DocumentNode<ThreadsPageQuery, ThreadsPageQueryVariables>;
+export const ThreadCommentsPageDocument = gql`
     query ThreadCommentsPage($id: ID!, $first: Int!, $after: String) {
   node(id: $id) {
     __typename
@@ -395,129 +237,26 @@ export const ThreadCommentsPageDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment LineCommentPage on PullRequestReviewCommentConnection {
-  pageInfo {
-    hasNextPage
-    endCursor
-  }
-  nodes {
-    ...LineCommentParts
-  }
-}
-fragment LineCommentParts on PullRequestReviewComment {
-  __typename
-  ...CommentParts
-  ...UncountedReactions
-  url
-  viewerCanUpdate @include(if: true)
-  viewerCanDelete @include(if: true)
-  minimizedReason
-  lineCommentState: state
-}
-fragment CommentParts on Comment {
-  id
-  body
-  bodyHTML @include(if: true)
-  createdAt
-  lastEditedAt
-  viewerDidAuthor
-  author {
-    ...AuthorRow
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment UncountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    createdAt
-    viewerHasReacted
-  }
-}`) as unknown as TypedDocumentString<ThreadCommentsPageQuery, ThreadCommentsPageQueryVariables>;
-export const OneThreadDocument = new TypedDocumentString(`
+    ${LineCommentPageFragmentDoc}
+${LineCommentPartsFragmentDoc}
+${CommentPartsFragmentDoc}
+${AuthorRowFragmentDoc}
+${UncountedReactionsFragmentDoc}` as unknown as DocumentNode<ThreadCommentsPageQuery, ThreadCommentsPageQueryVariables>;
+export const OneThreadDocument = gql`
     query OneThread($id: ID!) {
   node(id: $id) {
     __typename
     ...ThreadRow
   }
 }
-    fragment LineCommentPage on PullRequestReviewCommentConnection {
-  pageInfo {
-    hasNextPage
-    endCursor
-  }
-  nodes {
-    ...LineCommentParts
-  }
-}
-fragment ThreadResolution on PullRequestReviewThread {
-  isResolved
-  viewerCanResolve
-  viewerCanUnresolve
-}
-fragment ThreadRow on PullRequestReviewThread {
-  id
-  path
-  diffSide
-  startDiffSide
-  line
-  originalLine
-  originalStartLine
-  isOutdated
-  ...ThreadResolution
-  viewerCanReply
-  opening: comments(first: 1) {
-    nodes {
-      diffHunk
-      originalCommit {
-        oid
-      }
-      pullRequestReview {
-        id
-      }
-    }
-  }
-  comments(first: 20) {
-    ...LineCommentPage
-  }
-}
-fragment LineCommentParts on PullRequestReviewComment {
-  __typename
-  ...CommentParts
-  ...UncountedReactions
-  url
-  viewerCanUpdate @include(if: true)
-  viewerCanDelete @include(if: true)
-  minimizedReason
-  lineCommentState: state
-}
-fragment CommentParts on Comment {
-  id
-  body
-  bodyHTML @include(if: true)
-  createdAt
-  lastEditedAt
-  viewerDidAuthor
-  author {
-    ...AuthorRow
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment UncountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    createdAt
-    viewerHasReacted
-  }
-}`) as unknown as TypedDocumentString<OneThreadQuery, OneThreadQueryVariables>;
-export const AddReplyDocument = new TypedDocumentString(`
+    ${ThreadRowFragmentDoc}
+${ThreadResolutionFragmentDoc}
+${LineCommentPageFragmentDoc}
+${LineCommentPartsFragmentDoc}
+${CommentPartsFragmentDoc}
+${AuthorRowFragmentDoc}
+${UncountedReactionsFragmentDoc}` as unknown as DocumentNode<OneThreadQuery, OneThreadQueryVariables>;
+export const AddReplyDocument = gql`
     mutation AddReply($id: ID!, $body: String!) {
   addPullRequestReviewThreadReply(
     input: {pullRequestReviewThreadId: $id, body: $body}
@@ -527,40 +266,11 @@ export const AddReplyDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment LineCommentParts on PullRequestReviewComment {
-  __typename
-  ...CommentParts
-  ...UncountedReactions
-  url
-  viewerCanUpdate @include(if: true)
-  viewerCanDelete @include(if: true)
-  minimizedReason
-  lineCommentState: state
-}
-fragment CommentParts on Comment {
-  id
-  body
-  bodyHTML @include(if: true)
-  createdAt
-  lastEditedAt
-  viewerDidAuthor
-  author {
-    ...AuthorRow
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment UncountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    createdAt
-    viewerHasReacted
-  }
-}`) as unknown as TypedDocumentString<AddReplyMutation, AddReplyMutationVariables>;
-export const ResolveThreadDocument = new TypedDocumentString(`
+    ${LineCommentPartsFragmentDoc}
+${CommentPartsFragmentDoc}
+${AuthorRowFragmentDoc}
+${UncountedReactionsFragmentDoc}` as unknown as DocumentNode<AddReplyMutation, AddReplyMutationVariables>;
+export const ResolveThreadDocument = gql`
     mutation ResolveThread($id: ID!) {
   change: resolveReviewThread(input: {threadId: $id}) {
     thread {
@@ -568,12 +278,8 @@ export const ResolveThreadDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment ThreadResolution on PullRequestReviewThread {
-  isResolved
-  viewerCanResolve
-  viewerCanUnresolve
-}`) as unknown as TypedDocumentString<ResolveThreadMutation, ResolveThreadMutationVariables>;
-export const UnresolveThreadDocument = new TypedDocumentString(`
+    ${ThreadResolutionFragmentDoc}` as unknown as DocumentNode<ResolveThreadMutation, ResolveThreadMutationVariables>;
+export const UnresolveThreadDocument = gql`
     mutation UnresolveThread($id: ID!) {
   change: unresolveReviewThread(input: {threadId: $id}) {
     thread {
@@ -581,8 +287,4 @@ export const UnresolveThreadDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment ThreadResolution on PullRequestReviewThread {
-  isResolved
-  viewerCanResolve
-  viewerCanUnresolve
-}`) as unknown as TypedDocumentString<UnresolveThreadMutation, UnresolveThreadMutationVariables>;
+    ${ThreadResolutionFragmentDoc}` as unknown as DocumentNode<UnresolveThreadMutation, UnresolveThreadMutationVariables>;

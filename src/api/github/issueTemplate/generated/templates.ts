@@ -2,7 +2,8 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
 export type RepositoryPermission =
   | 'ADMIN'
   | 'MAINTAIN'
@@ -63,25 +64,7 @@ export type FilingRulesQuery = { repository: { viewerPermission: RepositoryPermi
       )
      | null } | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
-
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-export const TemplateFolderFragmentDoc = new TypedDocumentString(`
+export const TemplateFolderFragmentDoc = gql`
     fragment TemplateFolder on Repository {
   folder: object(expression: "HEAD:.github/ISSUE_TEMPLATE") {
     __typename
@@ -99,8 +82,8 @@ export const TemplateFolderFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    `, {"fragmentName":"TemplateFolder"}) as unknown as TypedDocumentString<TemplateFolderFragment, unknown>;
-export const FilingRulesDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<TemplateFolderFragment, unknown>;
+export const FilingRulesDocument = gql`
     query FilingRules($owner: String!, $name: String!) {
   repository(owner: $owner, name: $name) {
     viewerPermission
@@ -112,20 +95,4 @@ export const FilingRulesDocument = new TypedDocumentString(`
     ...TemplateFolder
   }
 }
-    fragment TemplateFolder on Repository {
-  folder: object(expression: "HEAD:.github/ISSUE_TEMPLATE") {
-    __typename
-    ... on Tree {
-      entries {
-        name
-        object {
-          __typename
-          ... on Blob {
-            text
-            isTruncated
-          }
-        }
-      }
-    }
-  }
-}`) as unknown as TypedDocumentString<FilingRulesQuery, FilingRulesQueryVariables>;
+    ${TemplateFolderFragmentDoc}` as unknown as DocumentNode<FilingRulesQuery, FilingRulesQueryVariables>;

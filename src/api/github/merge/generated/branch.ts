@@ -2,7 +2,8 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
 export type DeleteRefInput = {
   clientMutationId?: string | null | undefined;
   refId: string | number;
@@ -61,26 +62,8 @@ export type DeleteBranchMutationVariables = Exact<{
 
 export type DeleteBranchMutation = { deleteRef: { clientMutationId: string | null } | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
 
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-
-export const HeadBranchDocument = new TypedDocumentString(`
+export const HeadBranchDocument = gql`
     query HeadBranch($id: ID!, $name: String!) {
   node(id: $id) {
     __typename
@@ -107,18 +90,18 @@ export const HeadBranchDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<HeadBranchQuery, HeadBranchQueryVariables>;
-export const UpdateBranchDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<HeadBranchQuery, HeadBranchQueryVariables>;
+export const UpdateBranchDocument = gql`
     mutation UpdateBranch($input: UpdatePullRequestBranchInput!) {
   updatePullRequestBranch(input: $input) {
     clientMutationId
   }
 }
-    `) as unknown as TypedDocumentString<UpdateBranchMutation, UpdateBranchMutationVariables>;
-export const DeleteBranchDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<UpdateBranchMutation, UpdateBranchMutationVariables>;
+export const DeleteBranchDocument = gql`
     mutation DeleteBranch($input: DeleteRefInput!) {
   deleteRef(input: $input) {
     clientMutationId
   }
 }
-    `) as unknown as TypedDocumentString<DeleteBranchMutation, DeleteBranchMutationVariables>;
+    ` as unknown as DocumentNode<DeleteBranchMutation, DeleteBranchMutationVariables>;

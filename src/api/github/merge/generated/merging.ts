@@ -2,7 +2,8 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
 export type ConvertPullRequestToDraftInput = {
   clientMutationId?: string | null | undefined;
   pullRequestId: string | number;
@@ -106,71 +107,53 @@ export type ConvertToDraftMutationVariables = Exact<{
 
 export type ConvertToDraftMutation = { convertPullRequestToDraft: { clientMutationId: string | null } | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
 
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-
-export const MergeDocument = new TypedDocumentString(`
+export const MergeDocument = gql`
     mutation Merge($input: MergePullRequestInput!) {
   mergePullRequest(input: $input) {
     clientMutationId
   }
 }
-    `) as unknown as TypedDocumentString<MergeMutation, MergeMutationVariables>;
-export const EnableAutoMergeDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<MergeMutation, MergeMutationVariables>;
+export const EnableAutoMergeDocument = gql`
     mutation EnableAutoMerge($input: EnablePullRequestAutoMergeInput!) {
   enablePullRequestAutoMerge(input: $input) {
     clientMutationId
   }
 }
-    `) as unknown as TypedDocumentString<EnableAutoMergeMutation, EnableAutoMergeMutationVariables>;
-export const DisableAutoMergeDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<EnableAutoMergeMutation, EnableAutoMergeMutationVariables>;
+export const DisableAutoMergeDocument = gql`
     mutation DisableAutoMerge($input: DisablePullRequestAutoMergeInput!) {
   disablePullRequestAutoMerge(input: $input) {
     clientMutationId
   }
 }
-    `) as unknown as TypedDocumentString<DisableAutoMergeMutation, DisableAutoMergeMutationVariables>;
-export const EnqueueDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<DisableAutoMergeMutation, DisableAutoMergeMutationVariables>;
+export const EnqueueDocument = gql`
     mutation Enqueue($input: EnqueuePullRequestInput!) {
   enqueuePullRequest(input: $input) {
     clientMutationId
   }
 }
-    `) as unknown as TypedDocumentString<EnqueueMutation, EnqueueMutationVariables>;
-export const DequeueDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<EnqueueMutation, EnqueueMutationVariables>;
+export const DequeueDocument = gql`
     mutation Dequeue($input: DequeuePullRequestInput!) {
   dequeuePullRequest(input: $input) {
     clientMutationId
   }
 }
-    `) as unknown as TypedDocumentString<DequeueMutation, DequeueMutationVariables>;
-export const MarkReadyDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<DequeueMutation, DequeueMutationVariables>;
+export const MarkReadyDocument = gql`
     mutation MarkReady($input: MarkPullRequestReadyForReviewInput!) {
   markPullRequestReadyForReview(input: $input) {
     clientMutationId
   }
 }
-    `) as unknown as TypedDocumentString<MarkReadyMutation, MarkReadyMutationVariables>;
-export const ConvertToDraftDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<MarkReadyMutation, MarkReadyMutationVariables>;
+export const ConvertToDraftDocument = gql`
     mutation ConvertToDraft($input: ConvertPullRequestToDraftInput!) {
   convertPullRequestToDraft(input: $input) {
     clientMutationId
   }
 }
-    `) as unknown as TypedDocumentString<ConvertToDraftMutation, ConvertToDraftMutationVariables>;
+    ` as unknown as DocumentNode<ConvertToDraftMutation, ConvertToDraftMutationVariables>;

@@ -2,7 +2,13 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
+import { RepositoryAccessFragmentDoc } from '../../conversation/generated/conversation';
+import { ReviewedCommitFragmentDoc } from '../../review/generated/reviewedCommit';
+import { AuthorRowFragmentDoc, PullRequestDetailFragmentDoc } from '../../content/generated/detail';
+import { AssigneeRowFragmentDoc, PullRequestRowFragmentDoc } from '../../content/generated/content';
+import { CountedReactionsFragmentDoc } from '../../conversation/generated/reactions';
 export type MergeStateStatus =
   | 'BEHIND'
   | 'BLOCKED'
@@ -200,25 +206,7 @@ export type MergeMessageQuery = { node:
     )
    | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
-
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-export const BaseRulesFragmentDoc = new TypedDocumentString(`
+export const BaseRulesFragmentDoc = gql`
     fragment BaseRules on Ref {
   refUpdateRule @include(if: true) {
     requiredApprovingReviewCount
@@ -249,8 +237,8 @@ export const BaseRulesFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    `, {"fragmentName":"BaseRules"}) as unknown as TypedDocumentString<BaseRulesFragment, unknown>;
-export const MergeRowFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<BaseRulesFragment, unknown>;
+export const MergeRowFragmentDoc = gql`
     fragment MergeRow on PullRequest {
   headRefOid
   headRefName
@@ -313,56 +301,8 @@ export const MergeRowFragmentDoc = new TypedDocumentString(`
   viewerCanDisableAutoMerge @include(if: true)
   viewerCanDeleteHeadRef @include(if: true)
 }
-    fragment BaseRules on Ref {
-  refUpdateRule @include(if: true) {
-    requiredApprovingReviewCount
-    requiredStatusCheckContexts
-    requiresCodeOwnerReviews
-    requiresConversationResolution
-    requiresLinearHistory
-    requiresSignatures
-    viewerCanPush
-  }
-  rules(first: 100) @include(if: true) {
-    nodes {
-      type
-      parameters {
-        __typename
-        ... on PullRequestParameters {
-          allowedMergeMethods @include(if: true)
-          requireCodeOwnerReview
-          requiredApprovingReviewCount
-          requiredReviewThreadResolution
-        }
-        ... on RequiredStatusChecksParameters {
-          requiredStatusChecks {
-            context
-          }
-        }
-      }
-    }
-  }
-}
-fragment RepositoryAccess on Repository {
-  isArchived @include(if: true)
-  viewerPermission
-}
-fragment ReviewedCommit on PullRequestReview {
-  state
-  body
-  commit {
-    oid
-  }
-  comments(first: 1) {
-    totalCount
-    nodes {
-      replyTo {
-        id
-      }
-    }
-  }
-}`, {"fragmentName":"MergeRow"}) as unknown as TypedDocumentString<MergeRowFragment, unknown>;
-export const ReadMergeStatusDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<MergeRowFragment, unknown>;
+export const ReadMergeStatusDocument = gql`
     query ReadMergeStatus($id: ID!) {
   node(id: $id) {
     __typename
@@ -370,198 +310,16 @@ export const ReadMergeStatusDocument = new TypedDocumentString(`
     ...MergeRow
   }
 }
-    fragment BaseRules on Ref {
-  refUpdateRule @include(if: true) {
-    requiredApprovingReviewCount
-    requiredStatusCheckContexts
-    requiresCodeOwnerReviews
-    requiresConversationResolution
-    requiresLinearHistory
-    requiresSignatures
-    viewerCanPush
-  }
-  rules(first: 100) @include(if: true) {
-    nodes {
-      type
-      parameters {
-        __typename
-        ... on PullRequestParameters {
-          allowedMergeMethods @include(if: true)
-          requireCodeOwnerReview
-          requiredApprovingReviewCount
-          requiredReviewThreadResolution
-        }
-        ... on RequiredStatusChecksParameters {
-          requiredStatusChecks {
-            context
-          }
-        }
-      }
-    }
-  }
-}
-fragment MergeRow on PullRequest {
-  headRefOid
-  headRefName
-  baseRefName
-  mergeable
-  mergeStateStatus @include(if: true)
-  canBeRebased @include(if: true)
-  isMergeQueueEnabled @include(if: true)
-  mergeQueueEntry @include(if: true) {
-    position
-  }
-  autoMergeRequest @include(if: true) {
-    mergeMethod
-    enabledBy {
-      login
-    }
-  }
-  stack @include(if: true) {
-    id
-  }
-  headRef {
-    id
-  }
-  baseRef {
-    name
-    ...BaseRules
-  }
-  repository {
-    ...RepositoryAccess
-    mergeCommitAllowed
-    squashMergeAllowed
-    rebaseMergeAllowed
-    viewerDefaultMergeMethod
-  }
-  reviewThreads(last: 100) @include(if: true) {
-    nodes {
-      isResolved
-    }
-  }
-  files(first: 30) @include(if: true) {
-    nodes {
-      path
-    }
-  }
-  viewerLatestReview @include(if: true) {
-    id
-    ...ReviewedCommit
-  }
-  latestOpinionatedReviews(first: 100) @include(if: true) {
-    nodes {
-      viewerDidAuthor
-      commit {
-        oid
-      }
-    }
-  }
-  viewerCanUpdate @include(if: true)
-  viewerCanUpdateBranch @include(if: true)
-  viewerCanEnableAutoMerge @include(if: true)
-  viewerCanDisableAutoMerge @include(if: true)
-  viewerCanDeleteHeadRef @include(if: true)
-}
-fragment RepositoryAccess on Repository {
-  isArchived @include(if: true)
-  viewerPermission
-}
-fragment ReviewedCommit on PullRequestReview {
-  state
-  body
-  commit {
-    oid
-  }
-  comments(first: 1) {
-    totalCount
-    nodes {
-      replyTo {
-        id
-      }
-    }
-  }
-}
-fragment PullRequestDetail on PullRequest {
-  ...PullRequestRow
-  ...CountedReactions
-  body
-  bodyHTML @include(if: true)
-  author {
-    ...AuthorRow
-  }
-  repository {
-    viewerPermission
-    isArchived @include(if: true)
-  }
-  viewerCanUpdate @include(if: true)
-  viewerCanClose @include(if: true)
-  viewerCanReopen @include(if: true)
-  viewerCanAssign @include(if: true)
-  viewerCanLabel @include(if: true)
-}
-fragment PullRequestRow on PullRequest {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  pullState: state
-  isDraft
-  author {
-    login
-  }
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  reviewDecision @include(if: true)
-  statusCheckRollup @include(if: true) {
-    state
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`) as unknown as TypedDocumentString<ReadMergeStatusQuery, ReadMergeStatusQueryVariables>;
-export const MergeMessageDocument = new TypedDocumentString(`
+    ${PullRequestDetailFragmentDoc}
+${PullRequestRowFragmentDoc}
+${AssigneeRowFragmentDoc}
+${CountedReactionsFragmentDoc}
+${AuthorRowFragmentDoc}
+${MergeRowFragmentDoc}
+${BaseRulesFragmentDoc}
+${RepositoryAccessFragmentDoc}
+${ReviewedCommitFragmentDoc}` as unknown as DocumentNode<ReadMergeStatusQuery, ReadMergeStatusQueryVariables>;
+export const MergeMessageDocument = gql`
     query MergeMessage($id: ID!, $method: PullRequestMergeMethod!) {
   node(id: $id) {
     __typename
@@ -571,4 +329,4 @@ export const MergeMessageDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<MergeMessageQuery, MergeMessageQueryVariables>;
+    ` as unknown as DocumentNode<MergeMessageQuery, MergeMessageQueryVariables>;

@@ -2,7 +2,10 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
+import { MembershipPageFragmentDoc } from '../../projectItem/generated/memberships';
+import { IssueFieldValueRowFragmentDoc, FieldIdFragmentDoc, ItemValuesFragmentDoc } from '../../projectItem/generated/items';
 export type ProjectV2ItemType =
   | 'DRAFT_ISSUE'
   | 'ISSUE'
@@ -142,26 +145,8 @@ export type WorkItemsQuery = { nodes: Array<
     )
    | null> };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
 
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-
-export const WorkItemsDocument = new TypedDocumentString(`
+export const WorkItemsDocument = gql`
     query WorkItems($ids: [ID!]!) {
   nodes(ids: $ids) {
     __typename
@@ -179,86 +164,7 @@ export const WorkItemsDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment MembershipPage on ProjectV2ItemConnection {
-  pageInfo {
-    hasNextPage
-    endCursor
-  }
-  nodes {
-    ...ItemValues
-    project {
-      id
-    }
-  }
-}
-fragment ItemValues on ProjectV2Item {
-  id
-  fullDatabaseId @include(if: true)
-  type
-  isArchived
-  createdAt
-  updatedAt
-  fieldValues(first: 100) {
-    nodes {
-      __typename
-      ... on ProjectV2ItemFieldValueCommon {
-        field {
-          ...FieldId
-        }
-      }
-      ... on ProjectV2ItemFieldSingleSelectValue {
-        optionId
-        updatedAt
-      }
-      ... on ProjectV2ItemFieldMultiSelectValue {
-        options @include(if: true) {
-          id
-        }
-      }
-      ... on ProjectV2ItemFieldIterationValue {
-        iterationId
-        updatedAt
-      }
-      ... on ProjectV2ItemFieldDateValue {
-        date
-      }
-      ... on ProjectV2ItemFieldNumberValue {
-        number
-      }
-      ... on ProjectV2ItemFieldTextValue {
-        text
-      }
-      ... on ProjectV2ItemIssueFieldValue {
-        field @include(if: true) {
-          ...FieldId
-        }
-        issueFieldValue @include(if: true) {
-          ...IssueFieldValueRow
-        }
-      }
-    }
-  }
-}
-fragment FieldId on ProjectV2FieldCommon {
-  id
-}
-fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
-  __typename
-  ... on IssueFieldSingleSelectValue {
-    optionId
-  }
-  ... on IssueFieldMultiSelectValue {
-    options @include(if: true) {
-      id
-    }
-  }
-  ... on IssueFieldDateValue {
-    date: value
-  }
-  ... on IssueFieldNumberValue {
-    number: value
-  }
-  ... on IssueFieldTextValue {
-    text: value
-  }
-}`) as unknown as TypedDocumentString<WorkItemsQuery, WorkItemsQueryVariables>;
+    ${MembershipPageFragmentDoc}
+${ItemValuesFragmentDoc}
+${FieldIdFragmentDoc}
+${IssueFieldValueRowFragmentDoc}` as unknown as DocumentNode<WorkItemsQuery, WorkItemsQueryVariables>;

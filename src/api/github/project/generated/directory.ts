@@ -2,7 +2,9 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
+import { ProjectRowFragmentDoc } from './project';
 export type ProjectRowsFragment = { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, number: number, title: string, url: string, closed: boolean, updatedAt: string, viewerCanUpdate?: boolean, owner:
       | { __typename: 'Issue' | 'PullRequest' }
       | (
@@ -62,25 +64,7 @@ export type ProjectByNumberQueryVariables = Exact<{
 
 export type ProjectByNumberQuery = { repositoryOwner: { projectV2: { id: string } | null } | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
-
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-export const ProjectRowsFragmentDoc = new TypedDocumentString(`
+export const ProjectRowsFragmentDoc = gql`
     fragment ProjectRows on ProjectV2Connection {
   pageInfo {
     hasNextPage
@@ -90,25 +74,8 @@ export const ProjectRowsFragmentDoc = new TypedDocumentString(`
     ...ProjectRow
   }
 }
-    fragment ProjectRow on ProjectV2 {
-  id
-  number
-  title
-  url
-  closed
-  owner {
-    __typename
-    ... on RepositoryOwner {
-      login
-    }
-  }
-  updatedAt
-  viewerCanUpdate @include(if: true)
-  items(first: 1) {
-    totalCount
-  }
-}`, {"fragmentName":"ProjectRows"}) as unknown as TypedDocumentString<ProjectRowsFragment, unknown>;
-export const PersonalProjectsDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<ProjectRowsFragment, unknown>;
+export const PersonalProjectsDocument = gql`
     query PersonalProjects($first: Int!, $after: String) {
   viewer {
     projectsV2(first: $first, after: $after) {
@@ -116,34 +83,9 @@ export const PersonalProjectsDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment ProjectRows on ProjectV2Connection {
-  pageInfo {
-    hasNextPage
-    endCursor
-  }
-  nodes {
-    ...ProjectRow
-  }
-}
-fragment ProjectRow on ProjectV2 {
-  id
-  number
-  title
-  url
-  closed
-  owner {
-    __typename
-    ... on RepositoryOwner {
-      login
-    }
-  }
-  updatedAt
-  viewerCanUpdate @include(if: true)
-  items(first: 1) {
-    totalCount
-  }
-}`) as unknown as TypedDocumentString<PersonalProjectsQuery, PersonalProjectsQueryVariables>;
-export const OrganizationsDocument = new TypedDocumentString(`
+    ${ProjectRowsFragmentDoc}
+${ProjectRowFragmentDoc}` as unknown as DocumentNode<PersonalProjectsQuery, PersonalProjectsQueryVariables>;
+export const OrganizationsDocument = gql`
     query Organizations($first: Int!, $after: String) {
   viewer {
     organizations(first: $first, after: $after) {
@@ -160,34 +102,9 @@ export const OrganizationsDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment ProjectRows on ProjectV2Connection {
-  pageInfo {
-    hasNextPage
-    endCursor
-  }
-  nodes {
-    ...ProjectRow
-  }
-}
-fragment ProjectRow on ProjectV2 {
-  id
-  number
-  title
-  url
-  closed
-  owner {
-    __typename
-    ... on RepositoryOwner {
-      login
-    }
-  }
-  updatedAt
-  viewerCanUpdate @include(if: true)
-  items(first: 1) {
-    totalCount
-  }
-}`) as unknown as TypedDocumentString<OrganizationsQuery, OrganizationsQueryVariables>;
-export const OrganizationProjectsDocument = new TypedDocumentString(`
+    ${ProjectRowsFragmentDoc}
+${ProjectRowFragmentDoc}` as unknown as DocumentNode<OrganizationsQuery, OrganizationsQueryVariables>;
+export const OrganizationProjectsDocument = gql`
     query OrganizationProjects($login: String!, $first: Int!, $after: String) {
   organization(login: $login) {
     projectsV2(first: $first, after: $after) {
@@ -195,34 +112,9 @@ export const OrganizationProjectsDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment ProjectRows on ProjectV2Connection {
-  pageInfo {
-    hasNextPage
-    endCursor
-  }
-  nodes {
-    ...ProjectRow
-  }
-}
-fragment ProjectRow on ProjectV2 {
-  id
-  number
-  title
-  url
-  closed
-  owner {
-    __typename
-    ... on RepositoryOwner {
-      login
-    }
-  }
-  updatedAt
-  viewerCanUpdate @include(if: true)
-  items(first: 1) {
-    totalCount
-  }
-}`) as unknown as TypedDocumentString<OrganizationProjectsQuery, OrganizationProjectsQueryVariables>;
-export const ProjectByNumberDocument = new TypedDocumentString(`
+    ${ProjectRowsFragmentDoc}
+${ProjectRowFragmentDoc}` as unknown as DocumentNode<OrganizationProjectsQuery, OrganizationProjectsQueryVariables>;
+export const ProjectByNumberDocument = gql`
     query ProjectByNumber($login: String!, $number: Int!) {
   repositoryOwner(login: $login) {
     ... on ProjectV2Owner {
@@ -232,4 +124,4 @@ export const ProjectByNumberDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<ProjectByNumberQuery, ProjectByNumberQueryVariables>;
+    ` as unknown as DocumentNode<ProjectByNumberQuery, ProjectByNumberQueryVariables>;

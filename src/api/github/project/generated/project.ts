@@ -2,7 +2,8 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
 export type IssueFieldSingleSelectOptionColor =
   | 'BLUE'
   | 'GRAY'
@@ -357,25 +358,7 @@ export type ProbeQuery = { nodes: Array<
     )
    | null> };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
-
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-export const ProjectRowFragmentDoc = new TypedDocumentString(`
+export const ProjectRowFragmentDoc = gql`
     fragment ProjectRow on ProjectV2 {
   id
   number
@@ -394,15 +377,15 @@ export const ProjectRowFragmentDoc = new TypedDocumentString(`
     totalCount
   }
 }
-    `, {"fragmentName":"ProjectRow"}) as unknown as TypedDocumentString<ProjectRowFragment, unknown>;
-export const FieldNameFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<ProjectRowFragment, unknown>;
+export const FieldNameFragmentDoc = gql`
     fragment FieldName on ProjectV2FieldCommon {
   id
   name
   dataType
 }
-    `, {"fragmentName":"FieldName"}) as unknown as TypedDocumentString<FieldNameFragment, unknown>;
-export const ViewRowFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<FieldNameFragment, unknown>;
+export const ViewRowFragmentDoc = gql`
     fragment ViewRow on ProjectV2View {
   id
   number
@@ -440,12 +423,8 @@ export const ViewRowFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    fragment FieldName on ProjectV2FieldCommon {
-  id
-  name
-  dataType
-}`, {"fragmentName":"ViewRow"}) as unknown as TypedDocumentString<ViewRowFragment, unknown>;
-export const IssueFieldRowFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<ViewRowFragment, unknown>;
+export const IssueFieldRowFragmentDoc = gql`
     fragment IssueFieldRow on IssueFields {
   __typename
   ... on Node {
@@ -466,8 +445,8 @@ export const IssueFieldRowFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    `, {"fragmentName":"IssueFieldRow"}) as unknown as TypedDocumentString<IssueFieldRowFragment, unknown>;
-export const FieldRowFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<IssueFieldRowFragment, unknown>;
+export const FieldRowFragmentDoc = gql`
     fragment FieldRow on ProjectV2FieldConfiguration {
   __typename
   ...FieldName
@@ -513,32 +492,8 @@ export const FieldRowFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    fragment IssueFieldRow on IssueFields {
-  __typename
-  ... on Node {
-    id
-  }
-  ... on IssueFieldSingleSelect {
-    options {
-      id
-      name
-      color
-    }
-  }
-  ... on IssueFieldMultiSelect {
-    options @include(if: true) {
-      id
-      name
-      color
-    }
-  }
-}
-fragment FieldName on ProjectV2FieldCommon {
-  id
-  name
-  dataType
-}`, {"fragmentName":"FieldRow"}) as unknown as TypedDocumentString<FieldRowFragment, unknown>;
-export const ProjectFieldsFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<FieldRowFragment, unknown>;
+export const ProjectFieldsFragmentDoc = gql`
     fragment ProjectFields on ProjectV2 {
   fields(first: 100) {
     nodes {
@@ -546,77 +501,8 @@ export const ProjectFieldsFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    fragment IssueFieldRow on IssueFields {
-  __typename
-  ... on Node {
-    id
-  }
-  ... on IssueFieldSingleSelect {
-    options {
-      id
-      name
-      color
-    }
-  }
-  ... on IssueFieldMultiSelect {
-    options @include(if: true) {
-      id
-      name
-      color
-    }
-  }
-}
-fragment FieldName on ProjectV2FieldCommon {
-  id
-  name
-  dataType
-}
-fragment FieldRow on ProjectV2FieldConfiguration {
-  __typename
-  ...FieldName
-  ... on ProjectV2Field {
-    issueField @include(if: true) {
-      ...IssueFieldRow
-    }
-  }
-  ... on ProjectV2SingleSelectField {
-    issueField @include(if: true) {
-      ...IssueFieldRow
-    }
-    options {
-      id
-      name
-      color
-    }
-  }
-  ... on ProjectV2MultiSelectField {
-    issueField @include(if: true) {
-      ...IssueFieldRow
-    }
-    multiSelectOptions @include(if: true) {
-      id
-      name
-      color
-    }
-  }
-  ... on ProjectV2IterationField {
-    configuration {
-      iterations {
-        id
-        title
-        startDate
-        duration
-      }
-      completedIterations {
-        id
-        title
-        startDate
-        duration
-      }
-    }
-  }
-}`, {"fragmentName":"ProjectFields"}) as unknown as TypedDocumentString<ProjectFieldsFragment, unknown>;
-export const ProjectMetaDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<ProjectFieldsFragment, unknown>;
+export const ProjectMetaDocument = gql`
     query ProjectMeta($id: ID!) {
   node(id: $id) {
     __typename
@@ -635,139 +521,13 @@ export const ProjectMetaDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment ProjectRow on ProjectV2 {
-  id
-  number
-  title
-  url
-  closed
-  owner {
-    __typename
-    ... on RepositoryOwner {
-      login
-    }
-  }
-  updatedAt
-  viewerCanUpdate @include(if: true)
-  items(first: 1) {
-    totalCount
-  }
-}
-fragment IssueFieldRow on IssueFields {
-  __typename
-  ... on Node {
-    id
-  }
-  ... on IssueFieldSingleSelect {
-    options {
-      id
-      name
-      color
-    }
-  }
-  ... on IssueFieldMultiSelect {
-    options @include(if: true) {
-      id
-      name
-      color
-    }
-  }
-}
-fragment FieldName on ProjectV2FieldCommon {
-  id
-  name
-  dataType
-}
-fragment FieldRow on ProjectV2FieldConfiguration {
-  __typename
-  ...FieldName
-  ... on ProjectV2Field {
-    issueField @include(if: true) {
-      ...IssueFieldRow
-    }
-  }
-  ... on ProjectV2SingleSelectField {
-    issueField @include(if: true) {
-      ...IssueFieldRow
-    }
-    options {
-      id
-      name
-      color
-    }
-  }
-  ... on ProjectV2MultiSelectField {
-    issueField @include(if: true) {
-      ...IssueFieldRow
-    }
-    multiSelectOptions @include(if: true) {
-      id
-      name
-      color
-    }
-  }
-  ... on ProjectV2IterationField {
-    configuration {
-      iterations {
-        id
-        title
-        startDate
-        duration
-      }
-      completedIterations {
-        id
-        title
-        startDate
-        duration
-      }
-    }
-  }
-}
-fragment ViewRow on ProjectV2View {
-  id
-  number
-  name
-  layout
-  filter
-  groupByFields(first: 1) {
-    nodes {
-      ...FieldName
-    }
-  }
-  verticalGroupByFields(first: 1) {
-    nodes {
-      ...FieldName
-    }
-  }
-  ordered: configuration @include(if: true) {
-    visibleFields(first: 100) {
-      nodes {
-        ...FieldName
-      }
-    }
-  }
-  fields(first: 100) {
-    nodes {
-      ...FieldName
-    }
-  }
-  sortByFields(first: 2) {
-    nodes {
-      direction
-      field {
-        ...FieldName
-      }
-    }
-  }
-}
-fragment ProjectFields on ProjectV2 {
-  fields(first: 100) {
-    nodes {
-      ...FieldRow
-    }
-  }
-}`) as unknown as TypedDocumentString<ProjectMetaQuery, ProjectMetaQueryVariables>;
-export const ProjectViewsDocument = new TypedDocumentString(`
+    ${ProjectRowFragmentDoc}
+${ProjectFieldsFragmentDoc}
+${FieldRowFragmentDoc}
+${FieldNameFragmentDoc}
+${IssueFieldRowFragmentDoc}
+${ViewRowFragmentDoc}` as unknown as DocumentNode<ProjectMetaQuery, ProjectMetaQueryVariables>;
+export const ProjectViewsDocument = gql`
     query ProjectViews($id: ID!, $first: Int!, $after: String) {
   node(id: $id) {
     __typename
@@ -784,49 +544,9 @@ export const ProjectViewsDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment FieldName on ProjectV2FieldCommon {
-  id
-  name
-  dataType
-}
-fragment ViewRow on ProjectV2View {
-  id
-  number
-  name
-  layout
-  filter
-  groupByFields(first: 1) {
-    nodes {
-      ...FieldName
-    }
-  }
-  verticalGroupByFields(first: 1) {
-    nodes {
-      ...FieldName
-    }
-  }
-  ordered: configuration @include(if: true) {
-    visibleFields(first: 100) {
-      nodes {
-        ...FieldName
-      }
-    }
-  }
-  fields(first: 100) {
-    nodes {
-      ...FieldName
-    }
-  }
-  sortByFields(first: 2) {
-    nodes {
-      direction
-      field {
-        ...FieldName
-      }
-    }
-  }
-}`) as unknown as TypedDocumentString<ProjectViewsQuery, ProjectViewsQueryVariables>;
-export const ProbeDocument = new TypedDocumentString(`
+    ${ViewRowFragmentDoc}
+${FieldNameFragmentDoc}` as unknown as DocumentNode<ProjectViewsQuery, ProjectViewsQueryVariables>;
+export const ProbeDocument = gql`
     query Probe($ids: [ID!]!) {
   nodes(ids: $ids) {
     __typename
@@ -839,4 +559,4 @@ export const ProbeDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<ProbeQuery, ProbeQueryVariables>;
+    ` as unknown as DocumentNode<ProbeQuery, ProbeQueryVariables>;

@@ -2,7 +2,8 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
 export type ProjectReadmeQueryVariables = Exact<{
   id: string | number;
 }>;
@@ -30,26 +31,8 @@ export type ProjectReadmeQuery = { node:
     )
    | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
 
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-
-export const ProjectReadmeDocument = new TypedDocumentString(`
+export const ProjectReadmeDocument = gql`
     query ProjectReadme($id: ID!) {
   node(id: $id) {
     __typename
@@ -59,4 +42,4 @@ export const ProjectReadmeDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<ProjectReadmeQuery, ProjectReadmeQueryVariables>;
+    ` as unknown as DocumentNode<ProjectReadmeQuery, ProjectReadmeQueryVariables>;

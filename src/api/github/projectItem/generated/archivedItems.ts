@@ -2,7 +2,9 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
+import { ItemStampFragmentDoc } from './items';
 export type ArchivedItemsQueryVariables = Exact<{
   id: string | number;
   first: number;
@@ -32,26 +34,8 @@ export type ArchivedItemsQuery = { node:
     )
    | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
 
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-
-export const ArchivedItemsDocument = new TypedDocumentString(`
+export const ArchivedItemsDocument = gql`
     query ArchivedItems($id: ID!, $first: Int!, $after: String) {
   node(id: $id) {
     __typename
@@ -69,18 +53,4 @@ export const ArchivedItemsDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment ItemStamp on ProjectV2Item {
-  id
-  updatedAt
-  content {
-    ... on Issue {
-      updatedAt
-    }
-    ... on PullRequest {
-      updatedAt
-    }
-    ... on DraftIssue {
-      updatedAt
-    }
-  }
-}`) as unknown as TypedDocumentString<ArchivedItemsQuery, ArchivedItemsQueryVariables>;
+    ${ItemStampFragmentDoc}` as unknown as DocumentNode<ArchivedItemsQuery, ArchivedItemsQueryVariables>;

@@ -2,7 +2,10 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
+import { IssueFieldValueRowFragmentDoc, FieldIdFragmentDoc, ItemValuesFragmentDoc, ItemRowFragmentDoc } from './items';
+import { PersonRowFragmentDoc, DraftRowFragmentDoc, PullRequestRowFragmentDoc, AssigneeRowFragmentDoc, IssueRowFragmentDoc } from '../../content/generated/content';
 export type AddProjectV2DraftIssueInput = {
   assigneeIds?: Array<string | number> | null | undefined;
   body?: string | null | undefined;
@@ -324,26 +327,8 @@ export type NewestDraftsQuery = { node:
     )
    | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
 
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-
-export const CreateIssueDocument = new TypedDocumentString(`
+export const CreateIssueDocument = gql`
     mutation CreateIssue($input: CreateIssueInput!) {
   createIssue(input: $input) {
     issue {
@@ -351,8 +336,8 @@ export const CreateIssueDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<CreateIssueMutation, CreateIssueMutationVariables>;
-export const AddDraftDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<CreateIssueMutation, CreateIssueMutationVariables>;
+export const AddDraftDocument = gql`
     mutation AddDraft($input: AddProjectV2DraftIssueInput!) {
   addProjectV2DraftIssue(input: $input) {
     projectItem {
@@ -360,212 +345,16 @@ export const AddDraftDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment ItemRow on ProjectV2Item {
-  ...ItemValues
-  content {
-    ...IssueRow
-    ...PullRequestRow
-    ...DraftRow
-  }
-}
-fragment ItemValues on ProjectV2Item {
-  id
-  fullDatabaseId @include(if: true)
-  type
-  isArchived
-  createdAt
-  updatedAt
-  fieldValues(first: 100) {
-    nodes {
-      __typename
-      ... on ProjectV2ItemFieldValueCommon {
-        field {
-          ...FieldId
-        }
-      }
-      ... on ProjectV2ItemFieldSingleSelectValue {
-        optionId
-        updatedAt
-      }
-      ... on ProjectV2ItemFieldMultiSelectValue {
-        options @include(if: true) {
-          id
-        }
-      }
-      ... on ProjectV2ItemFieldIterationValue {
-        iterationId
-        updatedAt
-      }
-      ... on ProjectV2ItemFieldDateValue {
-        date
-      }
-      ... on ProjectV2ItemFieldNumberValue {
-        number
-      }
-      ... on ProjectV2ItemFieldTextValue {
-        text
-      }
-      ... on ProjectV2ItemIssueFieldValue {
-        field @include(if: true) {
-          ...FieldId
-        }
-        issueFieldValue @include(if: true) {
-          ...IssueFieldValueRow
-        }
-      }
-    }
-  }
-}
-fragment FieldId on ProjectV2FieldCommon {
-  id
-}
-fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
-  __typename
-  ... on IssueFieldSingleSelectValue {
-    optionId
-  }
-  ... on IssueFieldMultiSelectValue {
-    options @include(if: true) {
-      id
-    }
-  }
-  ... on IssueFieldDateValue {
-    date: value
-  }
-  ... on IssueFieldNumberValue {
-    number: value
-  }
-  ... on IssueFieldTextValue {
-    text: value
-  }
-}
-fragment IssueRow on Issue {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  issueState: state
-  stateReason
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  issueType @include(if: true) {
-    id
-    name
-  }
-  parent @include(if: true) {
-    id
-    number
-    title
-    repository {
-      nameWithOwner
-    }
-  }
-  subIssuesSummary @include(if: true) {
-    completed
-    total
-  }
-  issueDependenciesSummary @include(if: true) {
-    blockedBy
-  }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
-    totalCount
-    nodes {
-      id
-      number
-      state
-      isDraft
-    }
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment PullRequestRow on PullRequest {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  pullState: state
-  isDraft
-  author {
-    login
-  }
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  reviewDecision @include(if: true)
-  statusCheckRollup @include(if: true) {
-    state
-  }
-}
-fragment DraftRow on DraftIssue {
-  __typename
-  id
-  title
-  createdAt
-  updatedAt
-  assignees(first: 10) {
-    nodes {
-      ...PersonRow
-    }
-  }
-}
-fragment PersonRow on User {
-  id
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`) as unknown as TypedDocumentString<AddDraftMutation, AddDraftMutationVariables>;
-export const AddItemDocument = new TypedDocumentString(`
+    ${ItemRowFragmentDoc}
+${ItemValuesFragmentDoc}
+${FieldIdFragmentDoc}
+${IssueFieldValueRowFragmentDoc}
+${IssueRowFragmentDoc}
+${AssigneeRowFragmentDoc}
+${PullRequestRowFragmentDoc}
+${DraftRowFragmentDoc}
+${PersonRowFragmentDoc}` as unknown as DocumentNode<AddDraftMutation, AddDraftMutationVariables>;
+export const AddItemDocument = gql`
     mutation AddItem($input: AddProjectV2ItemByIdInput!) {
   addProjectV2ItemById(input: $input) {
     item {
@@ -573,212 +362,16 @@ export const AddItemDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment ItemRow on ProjectV2Item {
-  ...ItemValues
-  content {
-    ...IssueRow
-    ...PullRequestRow
-    ...DraftRow
-  }
-}
-fragment ItemValues on ProjectV2Item {
-  id
-  fullDatabaseId @include(if: true)
-  type
-  isArchived
-  createdAt
-  updatedAt
-  fieldValues(first: 100) {
-    nodes {
-      __typename
-      ... on ProjectV2ItemFieldValueCommon {
-        field {
-          ...FieldId
-        }
-      }
-      ... on ProjectV2ItemFieldSingleSelectValue {
-        optionId
-        updatedAt
-      }
-      ... on ProjectV2ItemFieldMultiSelectValue {
-        options @include(if: true) {
-          id
-        }
-      }
-      ... on ProjectV2ItemFieldIterationValue {
-        iterationId
-        updatedAt
-      }
-      ... on ProjectV2ItemFieldDateValue {
-        date
-      }
-      ... on ProjectV2ItemFieldNumberValue {
-        number
-      }
-      ... on ProjectV2ItemFieldTextValue {
-        text
-      }
-      ... on ProjectV2ItemIssueFieldValue {
-        field @include(if: true) {
-          ...FieldId
-        }
-        issueFieldValue @include(if: true) {
-          ...IssueFieldValueRow
-        }
-      }
-    }
-  }
-}
-fragment FieldId on ProjectV2FieldCommon {
-  id
-}
-fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
-  __typename
-  ... on IssueFieldSingleSelectValue {
-    optionId
-  }
-  ... on IssueFieldMultiSelectValue {
-    options @include(if: true) {
-      id
-    }
-  }
-  ... on IssueFieldDateValue {
-    date: value
-  }
-  ... on IssueFieldNumberValue {
-    number: value
-  }
-  ... on IssueFieldTextValue {
-    text: value
-  }
-}
-fragment IssueRow on Issue {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  issueState: state
-  stateReason
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  issueType @include(if: true) {
-    id
-    name
-  }
-  parent @include(if: true) {
-    id
-    number
-    title
-    repository {
-      nameWithOwner
-    }
-  }
-  subIssuesSummary @include(if: true) {
-    completed
-    total
-  }
-  issueDependenciesSummary @include(if: true) {
-    blockedBy
-  }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
-    totalCount
-    nodes {
-      id
-      number
-      state
-      isDraft
-    }
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment PullRequestRow on PullRequest {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  pullState: state
-  isDraft
-  author {
-    login
-  }
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  reviewDecision @include(if: true)
-  statusCheckRollup @include(if: true) {
-    state
-  }
-}
-fragment DraftRow on DraftIssue {
-  __typename
-  id
-  title
-  createdAt
-  updatedAt
-  assignees(first: 10) {
-    nodes {
-      ...PersonRow
-    }
-  }
-}
-fragment PersonRow on User {
-  id
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`) as unknown as TypedDocumentString<AddItemMutation, AddItemMutationVariables>;
-export const NewestIssuesDocument = new TypedDocumentString(`
+    ${ItemRowFragmentDoc}
+${ItemValuesFragmentDoc}
+${FieldIdFragmentDoc}
+${IssueFieldValueRowFragmentDoc}
+${IssueRowFragmentDoc}
+${AssigneeRowFragmentDoc}
+${PullRequestRowFragmentDoc}
+${DraftRowFragmentDoc}
+${PersonRowFragmentDoc}` as unknown as DocumentNode<AddItemMutation, AddItemMutationVariables>;
+export const NewestIssuesDocument = gql`
     query NewestIssues($id: ID!, $first: Int!, $after: String) {
   node(id: $id) {
     __typename
@@ -812,8 +405,8 @@ export const NewestIssuesDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<NewestIssuesQuery, NewestIssuesQueryVariables>;
-export const NewestDraftsDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<NewestIssuesQuery, NewestIssuesQueryVariables>;
+export const NewestDraftsDocument = gql`
     query NewestDrafts($id: ID!) {
   node(id: $id) {
     __typename
@@ -836,4 +429,4 @@ export const NewestDraftsDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<NewestDraftsQuery, NewestDraftsQueryVariables>;
+    ` as unknown as DocumentNode<NewestDraftsQuery, NewestDraftsQueryVariables>;

@@ -2,7 +2,8 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
 export type ArchiveProjectV2ItemInput = {
   clientMutationId?: string | null | undefined;
   itemId: string | number;
@@ -112,26 +113,8 @@ export type PlaceItemMutationVariables = Exact<{
 
 export type PlaceItemMutation = { updateProjectV2ItemPosition: { clientMutationId: string | null } | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
 
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-
-export const SetFieldValueDocument = new TypedDocumentString(`
+export const SetFieldValueDocument = gql`
     mutation SetFieldValue($input: UpdateProjectV2ItemFieldValueInput!) {
   updateProjectV2ItemFieldValue(input: $input) {
     projectV2Item {
@@ -139,8 +122,8 @@ export const SetFieldValueDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<SetFieldValueMutation, SetFieldValueMutationVariables>;
-export const ClearFieldValueDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<SetFieldValueMutation, SetFieldValueMutationVariables>;
+export const ClearFieldValueDocument = gql`
     mutation ClearFieldValue($input: ClearProjectV2ItemFieldValueInput!) {
   clearProjectV2ItemFieldValue(input: $input) {
     projectV2Item {
@@ -148,8 +131,8 @@ export const ClearFieldValueDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<ClearFieldValueMutation, ClearFieldValueMutationVariables>;
-export const SetIssueFieldValueDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<ClearFieldValueMutation, ClearFieldValueMutationVariables>;
+export const SetIssueFieldValueDocument = gql`
     mutation SetIssueFieldValue($input: SetIssueFieldValueInput!) {
   setIssueFieldValue(input: $input) {
     issue {
@@ -157,8 +140,8 @@ export const SetIssueFieldValueDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<SetIssueFieldValueMutation, SetIssueFieldValueMutationVariables>;
-export const ArchiveItemDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<SetIssueFieldValueMutation, SetIssueFieldValueMutationVariables>;
+export const ArchiveItemDocument = gql`
     mutation ArchiveItem($input: ArchiveProjectV2ItemInput!) {
   archiveProjectV2Item(input: $input) {
     item {
@@ -166,8 +149,8 @@ export const ArchiveItemDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<ArchiveItemMutation, ArchiveItemMutationVariables>;
-export const UnarchiveItemDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<ArchiveItemMutation, ArchiveItemMutationVariables>;
+export const UnarchiveItemDocument = gql`
     mutation UnarchiveItem($input: UnarchiveProjectV2ItemInput!) {
   unarchiveProjectV2Item(input: $input) {
     item {
@@ -175,11 +158,11 @@ export const UnarchiveItemDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<UnarchiveItemMutation, UnarchiveItemMutationVariables>;
-export const PlaceItemDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<UnarchiveItemMutation, UnarchiveItemMutationVariables>;
+export const PlaceItemDocument = gql`
     mutation PlaceItem($input: UpdateProjectV2ItemPositionInput!) {
   updateProjectV2ItemPosition(input: $input) {
     clientMutationId
   }
 }
-    `) as unknown as TypedDocumentString<PlaceItemMutation, PlaceItemMutationVariables>;
+    ` as unknown as DocumentNode<PlaceItemMutation, PlaceItemMutationVariables>;

@@ -2,7 +2,9 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
+import { PersonRowFragmentDoc, DraftRowFragmentDoc, PullRequestRowFragmentDoc, AssigneeRowFragmentDoc, IssueRowFragmentDoc } from '../../content/generated/content';
 export type IssueState =
   | 'CLOSED'
   | 'OPEN';
@@ -597,30 +599,12 @@ export type SweepQuery = { node:
     )
    | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
-
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-export const FieldIdFragmentDoc = new TypedDocumentString(`
+export const FieldIdFragmentDoc = gql`
     fragment FieldId on ProjectV2FieldCommon {
   id
 }
-    `, {"fragmentName":"FieldId"}) as unknown as TypedDocumentString<FieldIdFragment, unknown>;
-export const IssueFieldValueRowFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<FieldIdFragment, unknown>;
+export const IssueFieldValueRowFragmentDoc = gql`
     fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
   __typename
   ... on IssueFieldSingleSelectValue {
@@ -641,8 +625,8 @@ export const IssueFieldValueRowFragmentDoc = new TypedDocumentString(`
     text: value
   }
 }
-    `, {"fragmentName":"IssueFieldValueRow"}) as unknown as TypedDocumentString<IssueFieldValueRowFragment, unknown>;
-export const ItemValuesFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<IssueFieldValueRowFragment, unknown>;
+export const ItemValuesFragmentDoc = gql`
     fragment ItemValues on ProjectV2Item {
   id
   fullDatabaseId @include(if: true)
@@ -691,30 +675,8 @@ export const ItemValuesFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    fragment FieldId on ProjectV2FieldCommon {
-  id
-}
-fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
-  __typename
-  ... on IssueFieldSingleSelectValue {
-    optionId
-  }
-  ... on IssueFieldMultiSelectValue {
-    options @include(if: true) {
-      id
-    }
-  }
-  ... on IssueFieldDateValue {
-    date: value
-  }
-  ... on IssueFieldNumberValue {
-    number: value
-  }
-  ... on IssueFieldTextValue {
-    text: value
-  }
-}`, {"fragmentName":"ItemValues"}) as unknown as TypedDocumentString<ItemValuesFragment, unknown>;
-export const ItemRowFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<ItemValuesFragment, unknown>;
+export const ItemRowFragmentDoc = gql`
     fragment ItemRow on ProjectV2Item {
   ...ItemValues
   content {
@@ -723,204 +685,8 @@ export const ItemRowFragmentDoc = new TypedDocumentString(`
     ...DraftRow
   }
 }
-    fragment FieldId on ProjectV2FieldCommon {
-  id
-}
-fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
-  __typename
-  ... on IssueFieldSingleSelectValue {
-    optionId
-  }
-  ... on IssueFieldMultiSelectValue {
-    options @include(if: true) {
-      id
-    }
-  }
-  ... on IssueFieldDateValue {
-    date: value
-  }
-  ... on IssueFieldNumberValue {
-    number: value
-  }
-  ... on IssueFieldTextValue {
-    text: value
-  }
-}
-fragment ItemValues on ProjectV2Item {
-  id
-  fullDatabaseId @include(if: true)
-  type
-  isArchived
-  createdAt
-  updatedAt
-  fieldValues(first: 100) {
-    nodes {
-      __typename
-      ... on ProjectV2ItemFieldValueCommon {
-        field {
-          ...FieldId
-        }
-      }
-      ... on ProjectV2ItemFieldSingleSelectValue {
-        optionId
-        updatedAt
-      }
-      ... on ProjectV2ItemFieldMultiSelectValue {
-        options @include(if: true) {
-          id
-        }
-      }
-      ... on ProjectV2ItemFieldIterationValue {
-        iterationId
-        updatedAt
-      }
-      ... on ProjectV2ItemFieldDateValue {
-        date
-      }
-      ... on ProjectV2ItemFieldNumberValue {
-        number
-      }
-      ... on ProjectV2ItemFieldTextValue {
-        text
-      }
-      ... on ProjectV2ItemIssueFieldValue {
-        field @include(if: true) {
-          ...FieldId
-        }
-        issueFieldValue @include(if: true) {
-          ...IssueFieldValueRow
-        }
-      }
-    }
-  }
-}
-fragment IssueRow on Issue {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  issueState: state
-  stateReason
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  issueType @include(if: true) {
-    id
-    name
-  }
-  parent @include(if: true) {
-    id
-    number
-    title
-    repository {
-      nameWithOwner
-    }
-  }
-  subIssuesSummary @include(if: true) {
-    completed
-    total
-  }
-  issueDependenciesSummary @include(if: true) {
-    blockedBy
-  }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
-    totalCount
-    nodes {
-      id
-      number
-      state
-      isDraft
-    }
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment PullRequestRow on PullRequest {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  pullState: state
-  isDraft
-  author {
-    login
-  }
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  reviewDecision @include(if: true)
-  statusCheckRollup @include(if: true) {
-    state
-  }
-}
-fragment DraftRow on DraftIssue {
-  __typename
-  id
-  title
-  createdAt
-  updatedAt
-  assignees(first: 10) {
-    nodes {
-      ...PersonRow
-    }
-  }
-}
-fragment PersonRow on User {
-  id
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`, {"fragmentName":"ItemRow"}) as unknown as TypedDocumentString<ItemRowFragment, unknown>;
-export const ItemRowsFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<ItemRowFragment, unknown>;
+export const ItemRowsFragmentDoc = gql`
     fragment ItemRows on ProjectV2ItemConnection {
   totalCount
   pageInfo {
@@ -931,212 +697,8 @@ export const ItemRowsFragmentDoc = new TypedDocumentString(`
     ...ItemRow
   }
 }
-    fragment FieldId on ProjectV2FieldCommon {
-  id
-}
-fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
-  __typename
-  ... on IssueFieldSingleSelectValue {
-    optionId
-  }
-  ... on IssueFieldMultiSelectValue {
-    options @include(if: true) {
-      id
-    }
-  }
-  ... on IssueFieldDateValue {
-    date: value
-  }
-  ... on IssueFieldNumberValue {
-    number: value
-  }
-  ... on IssueFieldTextValue {
-    text: value
-  }
-}
-fragment ItemValues on ProjectV2Item {
-  id
-  fullDatabaseId @include(if: true)
-  type
-  isArchived
-  createdAt
-  updatedAt
-  fieldValues(first: 100) {
-    nodes {
-      __typename
-      ... on ProjectV2ItemFieldValueCommon {
-        field {
-          ...FieldId
-        }
-      }
-      ... on ProjectV2ItemFieldSingleSelectValue {
-        optionId
-        updatedAt
-      }
-      ... on ProjectV2ItemFieldMultiSelectValue {
-        options @include(if: true) {
-          id
-        }
-      }
-      ... on ProjectV2ItemFieldIterationValue {
-        iterationId
-        updatedAt
-      }
-      ... on ProjectV2ItemFieldDateValue {
-        date
-      }
-      ... on ProjectV2ItemFieldNumberValue {
-        number
-      }
-      ... on ProjectV2ItemFieldTextValue {
-        text
-      }
-      ... on ProjectV2ItemIssueFieldValue {
-        field @include(if: true) {
-          ...FieldId
-        }
-        issueFieldValue @include(if: true) {
-          ...IssueFieldValueRow
-        }
-      }
-    }
-  }
-}
-fragment ItemRow on ProjectV2Item {
-  ...ItemValues
-  content {
-    ...IssueRow
-    ...PullRequestRow
-    ...DraftRow
-  }
-}
-fragment IssueRow on Issue {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  issueState: state
-  stateReason
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  issueType @include(if: true) {
-    id
-    name
-  }
-  parent @include(if: true) {
-    id
-    number
-    title
-    repository {
-      nameWithOwner
-    }
-  }
-  subIssuesSummary @include(if: true) {
-    completed
-    total
-  }
-  issueDependenciesSummary @include(if: true) {
-    blockedBy
-  }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
-    totalCount
-    nodes {
-      id
-      number
-      state
-      isDraft
-    }
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment PullRequestRow on PullRequest {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  pullState: state
-  isDraft
-  author {
-    login
-  }
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  reviewDecision @include(if: true)
-  statusCheckRollup @include(if: true) {
-    state
-  }
-}
-fragment DraftRow on DraftIssue {
-  __typename
-  id
-  title
-  createdAt
-  updatedAt
-  assignees(first: 10) {
-    nodes {
-      ...PersonRow
-    }
-  }
-}
-fragment PersonRow on User {
-  id
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`, {"fragmentName":"ItemRows"}) as unknown as TypedDocumentString<ItemRowsFragment, unknown>;
-export const ItemStampFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<ItemRowsFragment, unknown>;
+export const ItemStampFragmentDoc = gql`
     fragment ItemStamp on ProjectV2Item {
   id
   updatedAt
@@ -1152,8 +714,8 @@ export const ItemStampFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    `, {"fragmentName":"ItemStamp"}) as unknown as TypedDocumentString<ItemStampFragment, unknown>;
-export const ItemsPageDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<ItemStampFragment, unknown>;
+export const ItemsPageDocument = gql`
     query ItemsPage($id: ID!, $first: Int!, $after: String) {
   node(id: $id) {
     __typename
@@ -1164,222 +726,17 @@ export const ItemsPageDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment FieldId on ProjectV2FieldCommon {
-  id
-}
-fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
-  __typename
-  ... on IssueFieldSingleSelectValue {
-    optionId
-  }
-  ... on IssueFieldMultiSelectValue {
-    options @include(if: true) {
-      id
-    }
-  }
-  ... on IssueFieldDateValue {
-    date: value
-  }
-  ... on IssueFieldNumberValue {
-    number: value
-  }
-  ... on IssueFieldTextValue {
-    text: value
-  }
-}
-fragment ItemValues on ProjectV2Item {
-  id
-  fullDatabaseId @include(if: true)
-  type
-  isArchived
-  createdAt
-  updatedAt
-  fieldValues(first: 100) {
-    nodes {
-      __typename
-      ... on ProjectV2ItemFieldValueCommon {
-        field {
-          ...FieldId
-        }
-      }
-      ... on ProjectV2ItemFieldSingleSelectValue {
-        optionId
-        updatedAt
-      }
-      ... on ProjectV2ItemFieldMultiSelectValue {
-        options @include(if: true) {
-          id
-        }
-      }
-      ... on ProjectV2ItemFieldIterationValue {
-        iterationId
-        updatedAt
-      }
-      ... on ProjectV2ItemFieldDateValue {
-        date
-      }
-      ... on ProjectV2ItemFieldNumberValue {
-        number
-      }
-      ... on ProjectV2ItemFieldTextValue {
-        text
-      }
-      ... on ProjectV2ItemIssueFieldValue {
-        field @include(if: true) {
-          ...FieldId
-        }
-        issueFieldValue @include(if: true) {
-          ...IssueFieldValueRow
-        }
-      }
-    }
-  }
-}
-fragment ItemRow on ProjectV2Item {
-  ...ItemValues
-  content {
-    ...IssueRow
-    ...PullRequestRow
-    ...DraftRow
-  }
-}
-fragment ItemRows on ProjectV2ItemConnection {
-  totalCount
-  pageInfo {
-    hasNextPage
-    endCursor
-  }
-  nodes {
-    ...ItemRow
-  }
-}
-fragment IssueRow on Issue {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  issueState: state
-  stateReason
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  issueType @include(if: true) {
-    id
-    name
-  }
-  parent @include(if: true) {
-    id
-    number
-    title
-    repository {
-      nameWithOwner
-    }
-  }
-  subIssuesSummary @include(if: true) {
-    completed
-    total
-  }
-  issueDependenciesSummary @include(if: true) {
-    blockedBy
-  }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
-    totalCount
-    nodes {
-      id
-      number
-      state
-      isDraft
-    }
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment PullRequestRow on PullRequest {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  pullState: state
-  isDraft
-  author {
-    login
-  }
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  reviewDecision @include(if: true)
-  statusCheckRollup @include(if: true) {
-    state
-  }
-}
-fragment DraftRow on DraftIssue {
-  __typename
-  id
-  title
-  createdAt
-  updatedAt
-  assignees(first: 10) {
-    nodes {
-      ...PersonRow
-    }
-  }
-}
-fragment PersonRow on User {
-  id
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`) as unknown as TypedDocumentString<ItemsPageQuery, ItemsPageQueryVariables>;
-export const FilteredItemsPageDocument = new TypedDocumentString(`
+    ${ItemRowsFragmentDoc}
+${ItemRowFragmentDoc}
+${ItemValuesFragmentDoc}
+${FieldIdFragmentDoc}
+${IssueFieldValueRowFragmentDoc}
+${IssueRowFragmentDoc}
+${AssigneeRowFragmentDoc}
+${PullRequestRowFragmentDoc}
+${DraftRowFragmentDoc}
+${PersonRowFragmentDoc}` as unknown as DocumentNode<ItemsPageQuery, ItemsPageQueryVariables>;
+export const FilteredItemsPageDocument = gql`
     query FilteredItemsPage($id: ID!, $first: Int!, $after: String, $query: String!) {
   node(id: $id) {
     __typename
@@ -1390,434 +747,33 @@ export const FilteredItemsPageDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment FieldId on ProjectV2FieldCommon {
-  id
-}
-fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
-  __typename
-  ... on IssueFieldSingleSelectValue {
-    optionId
-  }
-  ... on IssueFieldMultiSelectValue {
-    options @include(if: true) {
-      id
-    }
-  }
-  ... on IssueFieldDateValue {
-    date: value
-  }
-  ... on IssueFieldNumberValue {
-    number: value
-  }
-  ... on IssueFieldTextValue {
-    text: value
-  }
-}
-fragment ItemValues on ProjectV2Item {
-  id
-  fullDatabaseId @include(if: true)
-  type
-  isArchived
-  createdAt
-  updatedAt
-  fieldValues(first: 100) {
-    nodes {
-      __typename
-      ... on ProjectV2ItemFieldValueCommon {
-        field {
-          ...FieldId
-        }
-      }
-      ... on ProjectV2ItemFieldSingleSelectValue {
-        optionId
-        updatedAt
-      }
-      ... on ProjectV2ItemFieldMultiSelectValue {
-        options @include(if: true) {
-          id
-        }
-      }
-      ... on ProjectV2ItemFieldIterationValue {
-        iterationId
-        updatedAt
-      }
-      ... on ProjectV2ItemFieldDateValue {
-        date
-      }
-      ... on ProjectV2ItemFieldNumberValue {
-        number
-      }
-      ... on ProjectV2ItemFieldTextValue {
-        text
-      }
-      ... on ProjectV2ItemIssueFieldValue {
-        field @include(if: true) {
-          ...FieldId
-        }
-        issueFieldValue @include(if: true) {
-          ...IssueFieldValueRow
-        }
-      }
-    }
-  }
-}
-fragment ItemRow on ProjectV2Item {
-  ...ItemValues
-  content {
-    ...IssueRow
-    ...PullRequestRow
-    ...DraftRow
-  }
-}
-fragment ItemRows on ProjectV2ItemConnection {
-  totalCount
-  pageInfo {
-    hasNextPage
-    endCursor
-  }
-  nodes {
-    ...ItemRow
-  }
-}
-fragment IssueRow on Issue {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  issueState: state
-  stateReason
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  issueType @include(if: true) {
-    id
-    name
-  }
-  parent @include(if: true) {
-    id
-    number
-    title
-    repository {
-      nameWithOwner
-    }
-  }
-  subIssuesSummary @include(if: true) {
-    completed
-    total
-  }
-  issueDependenciesSummary @include(if: true) {
-    blockedBy
-  }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
-    totalCount
-    nodes {
-      id
-      number
-      state
-      isDraft
-    }
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment PullRequestRow on PullRequest {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  pullState: state
-  isDraft
-  author {
-    login
-  }
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  reviewDecision @include(if: true)
-  statusCheckRollup @include(if: true) {
-    state
-  }
-}
-fragment DraftRow on DraftIssue {
-  __typename
-  id
-  title
-  createdAt
-  updatedAt
-  assignees(first: 10) {
-    nodes {
-      ...PersonRow
-    }
-  }
-}
-fragment PersonRow on User {
-  id
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`) as unknown as TypedDocumentString<FilteredItemsPageQuery, FilteredItemsPageQueryVariables>;
-export const HydrateDocument = new TypedDocumentString(`
+    ${ItemRowsFragmentDoc}
+${ItemRowFragmentDoc}
+${ItemValuesFragmentDoc}
+${FieldIdFragmentDoc}
+${IssueFieldValueRowFragmentDoc}
+${IssueRowFragmentDoc}
+${AssigneeRowFragmentDoc}
+${PullRequestRowFragmentDoc}
+${DraftRowFragmentDoc}
+${PersonRowFragmentDoc}` as unknown as DocumentNode<FilteredItemsPageQuery, FilteredItemsPageQueryVariables>;
+export const HydrateDocument = gql`
     query Hydrate($ids: [ID!]!) {
   nodes(ids: $ids) {
     __typename
     ...ItemRow
   }
 }
-    fragment FieldId on ProjectV2FieldCommon {
-  id
-}
-fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
-  __typename
-  ... on IssueFieldSingleSelectValue {
-    optionId
-  }
-  ... on IssueFieldMultiSelectValue {
-    options @include(if: true) {
-      id
-    }
-  }
-  ... on IssueFieldDateValue {
-    date: value
-  }
-  ... on IssueFieldNumberValue {
-    number: value
-  }
-  ... on IssueFieldTextValue {
-    text: value
-  }
-}
-fragment ItemValues on ProjectV2Item {
-  id
-  fullDatabaseId @include(if: true)
-  type
-  isArchived
-  createdAt
-  updatedAt
-  fieldValues(first: 100) {
-    nodes {
-      __typename
-      ... on ProjectV2ItemFieldValueCommon {
-        field {
-          ...FieldId
-        }
-      }
-      ... on ProjectV2ItemFieldSingleSelectValue {
-        optionId
-        updatedAt
-      }
-      ... on ProjectV2ItemFieldMultiSelectValue {
-        options @include(if: true) {
-          id
-        }
-      }
-      ... on ProjectV2ItemFieldIterationValue {
-        iterationId
-        updatedAt
-      }
-      ... on ProjectV2ItemFieldDateValue {
-        date
-      }
-      ... on ProjectV2ItemFieldNumberValue {
-        number
-      }
-      ... on ProjectV2ItemFieldTextValue {
-        text
-      }
-      ... on ProjectV2ItemIssueFieldValue {
-        field @include(if: true) {
-          ...FieldId
-        }
-        issueFieldValue @include(if: true) {
-          ...IssueFieldValueRow
-        }
-      }
-    }
-  }
-}
-fragment ItemRow on ProjectV2Item {
-  ...ItemValues
-  content {
-    ...IssueRow
-    ...PullRequestRow
-    ...DraftRow
-  }
-}
-fragment IssueRow on Issue {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  issueState: state
-  stateReason
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  issueType @include(if: true) {
-    id
-    name
-  }
-  parent @include(if: true) {
-    id
-    number
-    title
-    repository {
-      nameWithOwner
-    }
-  }
-  subIssuesSummary @include(if: true) {
-    completed
-    total
-  }
-  issueDependenciesSummary @include(if: true) {
-    blockedBy
-  }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
-    totalCount
-    nodes {
-      id
-      number
-      state
-      isDraft
-    }
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment PullRequestRow on PullRequest {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  pullState: state
-  isDraft
-  author {
-    login
-  }
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  reviewDecision @include(if: true)
-  statusCheckRollup @include(if: true) {
-    state
-  }
-}
-fragment DraftRow on DraftIssue {
-  __typename
-  id
-  title
-  createdAt
-  updatedAt
-  assignees(first: 10) {
-    nodes {
-      ...PersonRow
-    }
-  }
-}
-fragment PersonRow on User {
-  id
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`) as unknown as TypedDocumentString<HydrateQuery, HydrateQueryVariables>;
-export const SweepDocument = new TypedDocumentString(`
+    ${ItemRowFragmentDoc}
+${ItemValuesFragmentDoc}
+${FieldIdFragmentDoc}
+${IssueFieldValueRowFragmentDoc}
+${IssueRowFragmentDoc}
+${AssigneeRowFragmentDoc}
+${PullRequestRowFragmentDoc}
+${DraftRowFragmentDoc}
+${PersonRowFragmentDoc}` as unknown as DocumentNode<HydrateQuery, HydrateQueryVariables>;
+export const SweepDocument = gql`
     query Sweep($id: ID!, $first: Int, $after: String, $last: Int, $before: String) {
   node(id: $id) {
     __typename
@@ -1837,18 +793,4 @@ export const SweepDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment ItemStamp on ProjectV2Item {
-  id
-  updatedAt
-  content {
-    ... on Issue {
-      updatedAt
-    }
-    ... on PullRequest {
-      updatedAt
-    }
-    ... on DraftIssue {
-      updatedAt
-    }
-  }
-}`) as unknown as TypedDocumentString<SweepQuery, SweepQueryVariables>;
+    ${ItemStampFragmentDoc}` as unknown as DocumentNode<SweepQuery, SweepQueryVariables>;

@@ -2,7 +2,8 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
 export type MatchingItemsQueryVariables = Exact<{
   projectId: string | number;
   query: string;
@@ -33,26 +34,8 @@ export type MatchingItemsQuery = { node:
     )
    | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
 
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-
-export const MatchingItemsDocument = new TypedDocumentString(`
+export const MatchingItemsDocument = gql`
     query MatchingItems($projectId: ID!, $query: String!, $first: Int!, $after: String) {
   node(id: $projectId) {
     __typename
@@ -69,4 +52,4 @@ export const MatchingItemsDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<MatchingItemsQuery, MatchingItemsQueryVariables>;
+    ` as unknown as DocumentNode<MatchingItemsQuery, MatchingItemsQueryVariables>;

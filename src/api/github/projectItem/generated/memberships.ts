@@ -2,7 +2,12 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
+import { ItemRowFragmentDoc, IssueFieldValueRowFragmentDoc, FieldIdFragmentDoc, ItemValuesFragmentDoc } from './items';
+import { IssueFieldRowFragmentDoc } from '../../project/generated/project';
+import { StatusChangeRowFragmentDoc } from '../../conversation/generated/events';
+import { PersonRowFragmentDoc, DraftRowFragmentDoc, PullRequestRowFragmentDoc, AssigneeRowFragmentDoc, IssueRowFragmentDoc } from '../../content/generated/content';
 export type ConvertProjectV2DraftIssueItemToIssueInput = {
   clientMutationId?: string | null | undefined;
   itemId: string | number;
@@ -607,25 +612,7 @@ export type ConvertDraftMutation = { convertProjectV2DraftIssueItemToIssue: { it
           )
          | null> | null } } | null } | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
-
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-export const MembershipPageFragmentDoc = new TypedDocumentString(`
+export const MembershipPageFragmentDoc = gql`
     fragment MembershipPage on ProjectV2ItemConnection {
   pageInfo {
     hasNextPage
@@ -638,78 +625,8 @@ export const MembershipPageFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    fragment ItemValues on ProjectV2Item {
-  id
-  fullDatabaseId @include(if: true)
-  type
-  isArchived
-  createdAt
-  updatedAt
-  fieldValues(first: 100) {
-    nodes {
-      __typename
-      ... on ProjectV2ItemFieldValueCommon {
-        field {
-          ...FieldId
-        }
-      }
-      ... on ProjectV2ItemFieldSingleSelectValue {
-        optionId
-        updatedAt
-      }
-      ... on ProjectV2ItemFieldMultiSelectValue {
-        options @include(if: true) {
-          id
-        }
-      }
-      ... on ProjectV2ItemFieldIterationValue {
-        iterationId
-        updatedAt
-      }
-      ... on ProjectV2ItemFieldDateValue {
-        date
-      }
-      ... on ProjectV2ItemFieldNumberValue {
-        number
-      }
-      ... on ProjectV2ItemFieldTextValue {
-        text
-      }
-      ... on ProjectV2ItemIssueFieldValue {
-        field @include(if: true) {
-          ...FieldId
-        }
-        issueFieldValue @include(if: true) {
-          ...IssueFieldValueRow
-        }
-      }
-    }
-  }
-}
-fragment FieldId on ProjectV2FieldCommon {
-  id
-}
-fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
-  __typename
-  ... on IssueFieldSingleSelectValue {
-    optionId
-  }
-  ... on IssueFieldMultiSelectValue {
-    options @include(if: true) {
-      id
-    }
-  }
-  ... on IssueFieldDateValue {
-    date: value
-  }
-  ... on IssueFieldNumberValue {
-    number: value
-  }
-  ... on IssueFieldTextValue {
-    text: value
-  }
-}`, {"fragmentName":"MembershipPage"}) as unknown as TypedDocumentString<MembershipPageFragment, unknown>;
-export const IssueValuesFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<MembershipPageFragment, unknown>;
+export const IssueValuesFragmentDoc = gql`
     fragment IssueValues on Issue {
   id
   issueFieldValues(first: 100) @include(if: true) {
@@ -726,47 +643,8 @@ export const IssueValuesFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
-  __typename
-  ... on IssueFieldSingleSelectValue {
-    optionId
-  }
-  ... on IssueFieldMultiSelectValue {
-    options @include(if: true) {
-      id
-    }
-  }
-  ... on IssueFieldDateValue {
-    date: value
-  }
-  ... on IssueFieldNumberValue {
-    number: value
-  }
-  ... on IssueFieldTextValue {
-    text: value
-  }
-}
-fragment IssueFieldRow on IssueFields {
-  __typename
-  ... on Node {
-    id
-  }
-  ... on IssueFieldSingleSelect {
-    options {
-      id
-      name
-      color
-    }
-  }
-  ... on IssueFieldMultiSelect {
-    options @include(if: true) {
-      id
-      name
-      color
-    }
-  }
-}`, {"fragmentName":"IssueValues"}) as unknown as TypedDocumentString<IssueValuesFragment, unknown>;
-export const MatchingItemsFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<IssueValuesFragment, unknown>;
+export const MatchingItemsFragmentDoc = gql`
     fragment MatchingItems on ProjectV2 {
   id
   items(first: 5, query: $query) {
@@ -780,8 +658,8 @@ export const MatchingItemsFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    `, {"fragmentName":"MatchingItems"}) as unknown as TypedDocumentString<MatchingItemsFragment, unknown>;
-export const MembershipsDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<MatchingItemsFragment, unknown>;
+export const MembershipsDocument = gql`
     query Memberships($id: ID!, $first: Int!, $after: String, $withEvents: Boolean!) {
   node(id: $id) {
     __typename
@@ -821,139 +699,14 @@ export const MembershipsDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment MembershipPage on ProjectV2ItemConnection {
-  pageInfo {
-    hasNextPage
-    endCursor
-  }
-  nodes {
-    ...ItemValues
-    project {
-      id
-    }
-  }
-}
-fragment IssueValues on Issue {
-  id
-  issueFieldValues(first: 100) @include(if: true) {
-    nodes {
-      ...IssueFieldValueRow
-      ... on IssueFieldValueCommon {
-        definition: field {
-          ...IssueFieldRow
-          ... on IssueFieldCommon {
-            name
-          }
-        }
-      }
-    }
-  }
-}
-fragment ItemValues on ProjectV2Item {
-  id
-  fullDatabaseId @include(if: true)
-  type
-  isArchived
-  createdAt
-  updatedAt
-  fieldValues(first: 100) {
-    nodes {
-      __typename
-      ... on ProjectV2ItemFieldValueCommon {
-        field {
-          ...FieldId
-        }
-      }
-      ... on ProjectV2ItemFieldSingleSelectValue {
-        optionId
-        updatedAt
-      }
-      ... on ProjectV2ItemFieldMultiSelectValue {
-        options @include(if: true) {
-          id
-        }
-      }
-      ... on ProjectV2ItemFieldIterationValue {
-        iterationId
-        updatedAt
-      }
-      ... on ProjectV2ItemFieldDateValue {
-        date
-      }
-      ... on ProjectV2ItemFieldNumberValue {
-        number
-      }
-      ... on ProjectV2ItemFieldTextValue {
-        text
-      }
-      ... on ProjectV2ItemIssueFieldValue {
-        field @include(if: true) {
-          ...FieldId
-        }
-        issueFieldValue @include(if: true) {
-          ...IssueFieldValueRow
-        }
-      }
-    }
-  }
-}
-fragment FieldId on ProjectV2FieldCommon {
-  id
-}
-fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
-  __typename
-  ... on IssueFieldSingleSelectValue {
-    optionId
-  }
-  ... on IssueFieldMultiSelectValue {
-    options @include(if: true) {
-      id
-    }
-  }
-  ... on IssueFieldDateValue {
-    date: value
-  }
-  ... on IssueFieldNumberValue {
-    number: value
-  }
-  ... on IssueFieldTextValue {
-    text: value
-  }
-}
-fragment IssueFieldRow on IssueFields {
-  __typename
-  ... on Node {
-    id
-  }
-  ... on IssueFieldSingleSelect {
-    options {
-      id
-      name
-      color
-    }
-  }
-  ... on IssueFieldMultiSelect {
-    options @include(if: true) {
-      id
-      name
-      color
-    }
-  }
-}
-fragment StatusChangeRow on ProjectV2ItemStatusChangedEvent {
-  __typename
-  id
-  createdAt
-  actor {
-    login
-  }
-  previousStatus
-  status
-  project {
-    title
-  }
-}`) as unknown as TypedDocumentString<MembershipsQuery, MembershipsQueryVariables>;
-export const ForeignMembershipsDocument = new TypedDocumentString(`
+    ${IssueValuesFragmentDoc}
+${IssueFieldValueRowFragmentDoc}
+${IssueFieldRowFragmentDoc}
+${StatusChangeRowFragmentDoc}
+${MembershipPageFragmentDoc}
+${ItemValuesFragmentDoc}
+${FieldIdFragmentDoc}` as unknown as DocumentNode<MembershipsQuery, MembershipsQueryVariables>;
+export const ForeignMembershipsDocument = gql`
     query ForeignMemberships($query: String!, $projectIds: [ID!]!) {
   viewer {
     projectsV2(
@@ -971,27 +724,15 @@ export const ForeignMembershipsDocument = new TypedDocumentString(`
     ...MatchingItems
   }
 }
-    fragment MatchingItems on ProjectV2 {
-  id
-  items(first: 5, query: $query) {
-    nodes {
-      id
-      content {
-        ... on Node {
-          id
-        }
-      }
-    }
-  }
-}`) as unknown as TypedDocumentString<ForeignMembershipsQuery, ForeignMembershipsQueryVariables>;
-export const RemoveItemDocument = new TypedDocumentString(`
+    ${MatchingItemsFragmentDoc}` as unknown as DocumentNode<ForeignMembershipsQuery, ForeignMembershipsQueryVariables>;
+export const RemoveItemDocument = gql`
     mutation RemoveItem($input: DeleteProjectV2ItemInput!) {
   deleteProjectV2Item(input: $input) {
     deletedItemId
   }
 }
-    `) as unknown as TypedDocumentString<RemoveItemMutation, RemoveItemMutationVariables>;
-export const ConvertDraftDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<RemoveItemMutation, RemoveItemMutationVariables>;
+export const ConvertDraftDocument = gql`
     mutation ConvertDraft($input: ConvertProjectV2DraftIssueItemToIssueInput!) {
   convertProjectV2DraftIssueItemToIssue(input: $input) {
     item {
@@ -999,208 +740,12 @@ export const ConvertDraftDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment ItemValues on ProjectV2Item {
-  id
-  fullDatabaseId @include(if: true)
-  type
-  isArchived
-  createdAt
-  updatedAt
-  fieldValues(first: 100) {
-    nodes {
-      __typename
-      ... on ProjectV2ItemFieldValueCommon {
-        field {
-          ...FieldId
-        }
-      }
-      ... on ProjectV2ItemFieldSingleSelectValue {
-        optionId
-        updatedAt
-      }
-      ... on ProjectV2ItemFieldMultiSelectValue {
-        options @include(if: true) {
-          id
-        }
-      }
-      ... on ProjectV2ItemFieldIterationValue {
-        iterationId
-        updatedAt
-      }
-      ... on ProjectV2ItemFieldDateValue {
-        date
-      }
-      ... on ProjectV2ItemFieldNumberValue {
-        number
-      }
-      ... on ProjectV2ItemFieldTextValue {
-        text
-      }
-      ... on ProjectV2ItemIssueFieldValue {
-        field @include(if: true) {
-          ...FieldId
-        }
-        issueFieldValue @include(if: true) {
-          ...IssueFieldValueRow
-        }
-      }
-    }
-  }
-}
-fragment FieldId on ProjectV2FieldCommon {
-  id
-}
-fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
-  __typename
-  ... on IssueFieldSingleSelectValue {
-    optionId
-  }
-  ... on IssueFieldMultiSelectValue {
-    options @include(if: true) {
-      id
-    }
-  }
-  ... on IssueFieldDateValue {
-    date: value
-  }
-  ... on IssueFieldNumberValue {
-    number: value
-  }
-  ... on IssueFieldTextValue {
-    text: value
-  }
-}
-fragment ItemRow on ProjectV2Item {
-  ...ItemValues
-  content {
-    ...IssueRow
-    ...PullRequestRow
-    ...DraftRow
-  }
-}
-fragment IssueRow on Issue {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  issueState: state
-  stateReason
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  issueType @include(if: true) {
-    id
-    name
-  }
-  parent @include(if: true) {
-    id
-    number
-    title
-    repository {
-      nameWithOwner
-    }
-  }
-  subIssuesSummary @include(if: true) {
-    completed
-    total
-  }
-  issueDependenciesSummary @include(if: true) {
-    blockedBy
-  }
-  closedByPullRequestsReferences(first: 10, includeClosedPrs: true) @include(if: true) {
-    totalCount
-    nodes {
-      id
-      number
-      state
-      isDraft
-    }
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment PullRequestRow on PullRequest {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  pullState: state
-  isDraft
-  author {
-    login
-  }
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  reviewDecision @include(if: true)
-  statusCheckRollup @include(if: true) {
-    state
-  }
-}
-fragment DraftRow on DraftIssue {
-  __typename
-  id
-  title
-  createdAt
-  updatedAt
-  assignees(first: 10) {
-    nodes {
-      ...PersonRow
-    }
-  }
-}
-fragment PersonRow on User {
-  id
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`) as unknown as TypedDocumentString<ConvertDraftMutation, ConvertDraftMutationVariables>;
+    ${ItemRowFragmentDoc}
+${ItemValuesFragmentDoc}
+${FieldIdFragmentDoc}
+${IssueFieldValueRowFragmentDoc}
+${IssueRowFragmentDoc}
+${AssigneeRowFragmentDoc}
+${PullRequestRowFragmentDoc}
+${DraftRowFragmentDoc}
+${PersonRowFragmentDoc}` as unknown as DocumentNode<ConvertDraftMutation, ConvertDraftMutationVariables>;

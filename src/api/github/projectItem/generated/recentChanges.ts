@@ -2,7 +2,10 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
+import { IssueFieldRowFragmentDoc, FieldNameFragmentDoc, FieldRowFragmentDoc, ProjectFieldsFragmentDoc, ProjectRowFragmentDoc } from '../../project/generated/project';
+import { ItemStampFragmentDoc } from './items';
 export type IssueFieldSingleSelectOptionColor =
   | 'BLUE'
   | 'GRAY'
@@ -137,26 +140,8 @@ export type RecentChangesQuery = { nodes: Array<
     )
    | null> };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
 
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-
-export const RecentChangesDocument = new TypedDocumentString(`
+export const RecentChangesDocument = gql`
     query RecentChanges($ids: [ID!]!, $query: String!, $after: String) {
   nodes(ids: $ids) {
     __typename
@@ -176,113 +161,9 @@ export const RecentChangesDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment ProjectRow on ProjectV2 {
-  id
-  number
-  title
-  url
-  closed
-  owner {
-    __typename
-    ... on RepositoryOwner {
-      login
-    }
-  }
-  updatedAt
-  viewerCanUpdate @include(if: true)
-  items(first: 1) {
-    totalCount
-  }
-}
-fragment ProjectFields on ProjectV2 {
-  fields(first: 100) {
-    nodes {
-      ...FieldRow
-    }
-  }
-}
-fragment FieldRow on ProjectV2FieldConfiguration {
-  __typename
-  ...FieldName
-  ... on ProjectV2Field {
-    issueField @include(if: true) {
-      ...IssueFieldRow
-    }
-  }
-  ... on ProjectV2SingleSelectField {
-    issueField @include(if: true) {
-      ...IssueFieldRow
-    }
-    options {
-      id
-      name
-      color
-    }
-  }
-  ... on ProjectV2MultiSelectField {
-    issueField @include(if: true) {
-      ...IssueFieldRow
-    }
-    multiSelectOptions @include(if: true) {
-      id
-      name
-      color
-    }
-  }
-  ... on ProjectV2IterationField {
-    configuration {
-      iterations {
-        id
-        title
-        startDate
-        duration
-      }
-      completedIterations {
-        id
-        title
-        startDate
-        duration
-      }
-    }
-  }
-}
-fragment FieldName on ProjectV2FieldCommon {
-  id
-  name
-  dataType
-}
-fragment IssueFieldRow on IssueFields {
-  __typename
-  ... on Node {
-    id
-  }
-  ... on IssueFieldSingleSelect {
-    options {
-      id
-      name
-      color
-    }
-  }
-  ... on IssueFieldMultiSelect {
-    options @include(if: true) {
-      id
-      name
-      color
-    }
-  }
-}
-fragment ItemStamp on ProjectV2Item {
-  id
-  updatedAt
-  content {
-    ... on Issue {
-      updatedAt
-    }
-    ... on PullRequest {
-      updatedAt
-    }
-    ... on DraftIssue {
-      updatedAt
-    }
-  }
-}`) as unknown as TypedDocumentString<RecentChangesQuery, RecentChangesQueryVariables>;
+    ${ProjectRowFragmentDoc}
+${ProjectFieldsFragmentDoc}
+${FieldRowFragmentDoc}
+${FieldNameFragmentDoc}
+${IssueFieldRowFragmentDoc}
+${ItemStampFragmentDoc}` as unknown as DocumentNode<RecentChangesQuery, RecentChangesQueryVariables>;

@@ -2,7 +2,9 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
+import { IssueFieldRowFragmentDoc, FieldNameFragmentDoc, FieldRowFragmentDoc } from '../../project/generated/project';
 export type CreateProjectV2FieldInput = {
   clientMutationId?: string | null | undefined;
   dataType: ProjectV2CustomFieldType;
@@ -370,25 +372,7 @@ export type CreateFieldMutation = { createProjectV2Field: { projectV2Field:
       )
      | null } | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
-
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-export const DescribedFieldFragmentDoc = new TypedDocumentString(`
+export const DescribedFieldFragmentDoc = gql`
     fragment DescribedField on ProjectV2FieldConfiguration {
   ...FieldRow
   ... on ProjectV2SingleSelectField {
@@ -409,174 +393,19 @@ export const DescribedFieldFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    fragment FieldRow on ProjectV2FieldConfiguration {
-  __typename
-  ...FieldName
-  ... on ProjectV2Field {
-    issueField @include(if: true) {
-      ...IssueFieldRow
-    }
-  }
-  ... on ProjectV2SingleSelectField {
-    issueField @include(if: true) {
-      ...IssueFieldRow
-    }
-    options {
-      id
-      name
-      color
-    }
-  }
-  ... on ProjectV2MultiSelectField {
-    issueField @include(if: true) {
-      ...IssueFieldRow
-    }
-    multiSelectOptions @include(if: true) {
-      id
-      name
-      color
-    }
-  }
-  ... on ProjectV2IterationField {
-    configuration {
-      iterations {
-        id
-        title
-        startDate
-        duration
-      }
-      completedIterations {
-        id
-        title
-        startDate
-        duration
-      }
-    }
-  }
-}
-fragment FieldName on ProjectV2FieldCommon {
-  id
-  name
-  dataType
-}
-fragment IssueFieldRow on IssueFields {
-  __typename
-  ... on Node {
-    id
-  }
-  ... on IssueFieldSingleSelect {
-    options {
-      id
-      name
-      color
-    }
-  }
-  ... on IssueFieldMultiSelect {
-    options @include(if: true) {
-      id
-      name
-      color
-    }
-  }
-}`, {"fragmentName":"DescribedField"}) as unknown as TypedDocumentString<DescribedFieldFragment, unknown>;
-export const FieldListsDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<DescribedFieldFragment, unknown>;
+export const FieldListsDocument = gql`
     query FieldLists($id: ID!) {
   node(id: $id) {
     __typename
     ...DescribedField
   }
 }
-    fragment DescribedField on ProjectV2FieldConfiguration {
-  ...FieldRow
-  ... on ProjectV2SingleSelectField {
-    described: options {
-      id
-      description
-    }
-  }
-  ... on ProjectV2MultiSelectField {
-    multiDescribed: multiSelectOptions @include(if: true) {
-      id
-      description
-    }
-  }
-  ... on ProjectV2IterationField {
-    defaults: configuration {
-      duration
-    }
-  }
-}
-fragment FieldRow on ProjectV2FieldConfiguration {
-  __typename
-  ...FieldName
-  ... on ProjectV2Field {
-    issueField @include(if: true) {
-      ...IssueFieldRow
-    }
-  }
-  ... on ProjectV2SingleSelectField {
-    issueField @include(if: true) {
-      ...IssueFieldRow
-    }
-    options {
-      id
-      name
-      color
-    }
-  }
-  ... on ProjectV2MultiSelectField {
-    issueField @include(if: true) {
-      ...IssueFieldRow
-    }
-    multiSelectOptions @include(if: true) {
-      id
-      name
-      color
-    }
-  }
-  ... on ProjectV2IterationField {
-    configuration {
-      iterations {
-        id
-        title
-        startDate
-        duration
-      }
-      completedIterations {
-        id
-        title
-        startDate
-        duration
-      }
-    }
-  }
-}
-fragment FieldName on ProjectV2FieldCommon {
-  id
-  name
-  dataType
-}
-fragment IssueFieldRow on IssueFields {
-  __typename
-  ... on Node {
-    id
-  }
-  ... on IssueFieldSingleSelect {
-    options {
-      id
-      name
-      color
-    }
-  }
-  ... on IssueFieldMultiSelect {
-    options @include(if: true) {
-      id
-      name
-      color
-    }
-  }
-}`) as unknown as TypedDocumentString<FieldListsQuery, FieldListsQueryVariables>;
-export const UpdateFieldDocument = new TypedDocumentString(`
+    ${DescribedFieldFragmentDoc}
+${FieldRowFragmentDoc}
+${FieldNameFragmentDoc}
+${IssueFieldRowFragmentDoc}` as unknown as DocumentNode<FieldListsQuery, FieldListsQueryVariables>;
+export const UpdateFieldDocument = gql`
     mutation UpdateField($input: UpdateProjectV2FieldInput!) {
   updateProjectV2Field(input: $input) {
     projectV2Field {
@@ -584,77 +413,10 @@ export const UpdateFieldDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment FieldRow on ProjectV2FieldConfiguration {
-  __typename
-  ...FieldName
-  ... on ProjectV2Field {
-    issueField @include(if: true) {
-      ...IssueFieldRow
-    }
-  }
-  ... on ProjectV2SingleSelectField {
-    issueField @include(if: true) {
-      ...IssueFieldRow
-    }
-    options {
-      id
-      name
-      color
-    }
-  }
-  ... on ProjectV2MultiSelectField {
-    issueField @include(if: true) {
-      ...IssueFieldRow
-    }
-    multiSelectOptions @include(if: true) {
-      id
-      name
-      color
-    }
-  }
-  ... on ProjectV2IterationField {
-    configuration {
-      iterations {
-        id
-        title
-        startDate
-        duration
-      }
-      completedIterations {
-        id
-        title
-        startDate
-        duration
-      }
-    }
-  }
-}
-fragment FieldName on ProjectV2FieldCommon {
-  id
-  name
-  dataType
-}
-fragment IssueFieldRow on IssueFields {
-  __typename
-  ... on Node {
-    id
-  }
-  ... on IssueFieldSingleSelect {
-    options {
-      id
-      name
-      color
-    }
-  }
-  ... on IssueFieldMultiSelect {
-    options @include(if: true) {
-      id
-      name
-      color
-    }
-  }
-}`) as unknown as TypedDocumentString<UpdateFieldMutation, UpdateFieldMutationVariables>;
-export const CreateFieldDocument = new TypedDocumentString(`
+    ${FieldRowFragmentDoc}
+${FieldNameFragmentDoc}
+${IssueFieldRowFragmentDoc}` as unknown as DocumentNode<UpdateFieldMutation, UpdateFieldMutationVariables>;
+export const CreateFieldDocument = gql`
     mutation CreateField($input: CreateProjectV2FieldInput!) {
   createProjectV2Field(input: $input) {
     projectV2Field {
@@ -662,73 +424,6 @@ export const CreateFieldDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment FieldRow on ProjectV2FieldConfiguration {
-  __typename
-  ...FieldName
-  ... on ProjectV2Field {
-    issueField @include(if: true) {
-      ...IssueFieldRow
-    }
-  }
-  ... on ProjectV2SingleSelectField {
-    issueField @include(if: true) {
-      ...IssueFieldRow
-    }
-    options {
-      id
-      name
-      color
-    }
-  }
-  ... on ProjectV2MultiSelectField {
-    issueField @include(if: true) {
-      ...IssueFieldRow
-    }
-    multiSelectOptions @include(if: true) {
-      id
-      name
-      color
-    }
-  }
-  ... on ProjectV2IterationField {
-    configuration {
-      iterations {
-        id
-        title
-        startDate
-        duration
-      }
-      completedIterations {
-        id
-        title
-        startDate
-        duration
-      }
-    }
-  }
-}
-fragment FieldName on ProjectV2FieldCommon {
-  id
-  name
-  dataType
-}
-fragment IssueFieldRow on IssueFields {
-  __typename
-  ... on Node {
-    id
-  }
-  ... on IssueFieldSingleSelect {
-    options {
-      id
-      name
-      color
-    }
-  }
-  ... on IssueFieldMultiSelect {
-    options @include(if: true) {
-      id
-      name
-      color
-    }
-  }
-}`) as unknown as TypedDocumentString<CreateFieldMutation, CreateFieldMutationVariables>;
+    ${FieldRowFragmentDoc}
+${FieldNameFragmentDoc}
+${IssueFieldRowFragmentDoc}` as unknown as DocumentNode<CreateFieldMutation, CreateFieldMutationVariables>;

@@ -2,7 +2,9 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
+import { IssueFieldValueRowFragmentDoc, FieldIdFragmentDoc, ItemValuesFragmentDoc } from '../../projectItem/generated/items';
 export type ProjectV2ItemType =
   | 'DRAFT_ISSUE'
   | 'ISSUE'
@@ -116,26 +118,8 @@ export type ValuesOfItemsQuery = { nodes: Array<
     )
    | null> };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
 
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-
-export const AllItemIdsDocument = new TypedDocumentString(`
+export const AllItemIdsDocument = gql`
     query AllItemIds($id: ID!, $first: Int!, $after: String) {
   node(id: $id) {
     __typename
@@ -152,82 +136,14 @@ export const AllItemIdsDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<AllItemIdsQuery, AllItemIdsQueryVariables>;
-export const ValuesOfItemsDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<AllItemIdsQuery, AllItemIdsQueryVariables>;
+export const ValuesOfItemsDocument = gql`
     query ValuesOfItems($ids: [ID!]!) {
   nodes(ids: $ids) {
     __typename
     ...ItemValues
   }
 }
-    fragment ItemValues on ProjectV2Item {
-  id
-  fullDatabaseId @include(if: true)
-  type
-  isArchived
-  createdAt
-  updatedAt
-  fieldValues(first: 100) {
-    nodes {
-      __typename
-      ... on ProjectV2ItemFieldValueCommon {
-        field {
-          ...FieldId
-        }
-      }
-      ... on ProjectV2ItemFieldSingleSelectValue {
-        optionId
-        updatedAt
-      }
-      ... on ProjectV2ItemFieldMultiSelectValue {
-        options @include(if: true) {
-          id
-        }
-      }
-      ... on ProjectV2ItemFieldIterationValue {
-        iterationId
-        updatedAt
-      }
-      ... on ProjectV2ItemFieldDateValue {
-        date
-      }
-      ... on ProjectV2ItemFieldNumberValue {
-        number
-      }
-      ... on ProjectV2ItemFieldTextValue {
-        text
-      }
-      ... on ProjectV2ItemIssueFieldValue {
-        field @include(if: true) {
-          ...FieldId
-        }
-        issueFieldValue @include(if: true) {
-          ...IssueFieldValueRow
-        }
-      }
-    }
-  }
-}
-fragment FieldId on ProjectV2FieldCommon {
-  id
-}
-fragment IssueFieldValueRow on ProjectV2IssueFieldValues {
-  __typename
-  ... on IssueFieldSingleSelectValue {
-    optionId
-  }
-  ... on IssueFieldMultiSelectValue {
-    options @include(if: true) {
-      id
-    }
-  }
-  ... on IssueFieldDateValue {
-    date: value
-  }
-  ... on IssueFieldNumberValue {
-    number: value
-  }
-  ... on IssueFieldTextValue {
-    text: value
-  }
-}`) as unknown as TypedDocumentString<ValuesOfItemsQuery, ValuesOfItemsQueryVariables>;
+    ${ItemValuesFragmentDoc}
+${FieldIdFragmentDoc}
+${IssueFieldValueRowFragmentDoc}` as unknown as DocumentNode<ValuesOfItemsQuery, ValuesOfItemsQueryVariables>;

@@ -2,7 +2,10 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
+import { ProjectRowFragmentDoc } from '../../project/generated/project';
+import { ProjectRowsFragmentDoc } from '../../project/generated/directory';
 export type CopyProjectV2Input = {
   clientMutationId?: string | null | undefined;
   includeDraftIssues?: boolean | null | undefined;
@@ -134,25 +137,7 @@ export type ViewerOrganizationsQueryVariables = Exact<{
 
 export type ViewerOrganizationsQuery = { viewer: { organizations: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, login: string } | null> | null } } };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
-
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-export const SettingsRowFragmentDoc = new TypedDocumentString(`
+export const SettingsRowFragmentDoc = gql`
     fragment SettingsRow on ProjectV2 {
   title
   shortDescription
@@ -161,23 +146,16 @@ export const SettingsRowFragmentDoc = new TypedDocumentString(`
   viewerCanClose
   viewerCanReopen
 }
-    `, {"fragmentName":"SettingsRow"}) as unknown as TypedDocumentString<SettingsRowFragment, unknown>;
-export const ProjectSettingsDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<SettingsRowFragment, unknown>;
+export const ProjectSettingsDocument = gql`
     query ProjectSettings($id: ID!) {
   node(id: $id) {
     __typename
     ...SettingsRow
   }
 }
-    fragment SettingsRow on ProjectV2 {
-  title
-  shortDescription
-  readme
-  closed
-  viewerCanClose
-  viewerCanReopen
-}`) as unknown as TypedDocumentString<ProjectSettingsQuery, ProjectSettingsQueryVariables>;
-export const UpdateProjectDocument = new TypedDocumentString(`
+    ${SettingsRowFragmentDoc}` as unknown as DocumentNode<ProjectSettingsQuery, ProjectSettingsQueryVariables>;
+export const UpdateProjectDocument = gql`
     mutation UpdateProject($input: UpdateProjectV2Input!) {
   updateProjectV2(input: $input) {
     projectV2 {
@@ -185,15 +163,8 @@ export const UpdateProjectDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment SettingsRow on ProjectV2 {
-  title
-  shortDescription
-  readme
-  closed
-  viewerCanClose
-  viewerCanReopen
-}`) as unknown as TypedDocumentString<UpdateProjectMutation, UpdateProjectMutationVariables>;
-export const CreateProjectDocument = new TypedDocumentString(`
+    ${SettingsRowFragmentDoc}` as unknown as DocumentNode<UpdateProjectMutation, UpdateProjectMutationVariables>;
+export const CreateProjectDocument = gql`
     mutation CreateProject($input: CreateProjectV2Input!) {
   made: createProjectV2(input: $input) {
     projectV2 {
@@ -201,25 +172,8 @@ export const CreateProjectDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment ProjectRow on ProjectV2 {
-  id
-  number
-  title
-  url
-  closed
-  owner {
-    __typename
-    ... on RepositoryOwner {
-      login
-    }
-  }
-  updatedAt
-  viewerCanUpdate @include(if: true)
-  items(first: 1) {
-    totalCount
-  }
-}`) as unknown as TypedDocumentString<CreateProjectMutation, CreateProjectMutationVariables>;
-export const CopyProjectDocument = new TypedDocumentString(`
+    ${ProjectRowFragmentDoc}` as unknown as DocumentNode<CreateProjectMutation, CreateProjectMutationVariables>;
+export const CopyProjectDocument = gql`
     mutation CopyProject($input: CopyProjectV2Input!) {
   made: copyProjectV2(input: $input) {
     projectV2 {
@@ -227,25 +181,8 @@ export const CopyProjectDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment ProjectRow on ProjectV2 {
-  id
-  number
-  title
-  url
-  closed
-  owner {
-    __typename
-    ... on RepositoryOwner {
-      login
-    }
-  }
-  updatedAt
-  viewerCanUpdate @include(if: true)
-  items(first: 1) {
-    totalCount
-  }
-}`) as unknown as TypedDocumentString<CopyProjectMutation, CopyProjectMutationVariables>;
-export const OwnerProjectsDocument = new TypedDocumentString(`
+    ${ProjectRowFragmentDoc}` as unknown as DocumentNode<CopyProjectMutation, CopyProjectMutationVariables>;
+export const OwnerProjectsDocument = gql`
     query OwnerProjects($id: ID!, $first: Int!, $after: String) {
   node(id: $id) {
     __typename
@@ -256,34 +193,9 @@ export const OwnerProjectsDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment ProjectRow on ProjectV2 {
-  id
-  number
-  title
-  url
-  closed
-  owner {
-    __typename
-    ... on RepositoryOwner {
-      login
-    }
-  }
-  updatedAt
-  viewerCanUpdate @include(if: true)
-  items(first: 1) {
-    totalCount
-  }
-}
-fragment ProjectRows on ProjectV2Connection {
-  pageInfo {
-    hasNextPage
-    endCursor
-  }
-  nodes {
-    ...ProjectRow
-  }
-}`) as unknown as TypedDocumentString<OwnerProjectsQuery, OwnerProjectsQueryVariables>;
-export const ViewerOrganizationsDocument = new TypedDocumentString(`
+    ${ProjectRowsFragmentDoc}
+${ProjectRowFragmentDoc}` as unknown as DocumentNode<OwnerProjectsQuery, OwnerProjectsQueryVariables>;
+export const ViewerOrganizationsDocument = gql`
     query ViewerOrganizations($first: Int!, $after: String) {
   viewer {
     organizations(first: $first, after: $after) {
@@ -298,4 +210,4 @@ export const ViewerOrganizationsDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<ViewerOrganizationsQuery, ViewerOrganizationsQueryVariables>;
+    ` as unknown as DocumentNode<ViewerOrganizationsQuery, ViewerOrganizationsQueryVariables>;

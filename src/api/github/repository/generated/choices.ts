@@ -2,7 +2,9 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
+import { AssigneeRowFragmentDoc } from '../../content/generated/content';
 export type IssueTypeColor =
   | 'BLUE'
   | 'GRAY'
@@ -137,26 +139,8 @@ export type IssueTypeChoicesQuery = { node:
     )
    | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
 
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-
-export const AssigneeChoicesDocument = new TypedDocumentString(`
+export const AssigneeChoicesDocument = gql`
     query AssigneeChoices($id: ID!, $query: String, $after: String) {
   node(id: $id) {
     __typename
@@ -181,15 +165,8 @@ export const AssigneeChoicesDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}`) as unknown as TypedDocumentString<AssigneeChoicesQuery, AssigneeChoicesQueryVariables>;
-export const LabelChoicesDocument = new TypedDocumentString(`
+    ${AssigneeRowFragmentDoc}` as unknown as DocumentNode<AssigneeChoicesQuery, AssigneeChoicesQueryVariables>;
+export const LabelChoicesDocument = gql`
     query LabelChoices($id: ID!, $query: String, $after: String) {
   node(id: $id) {
     __typename
@@ -214,8 +191,8 @@ export const LabelChoicesDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<LabelChoicesQuery, LabelChoicesQueryVariables>;
-export const MilestoneChoicesDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<LabelChoicesQuery, LabelChoicesQueryVariables>;
+export const MilestoneChoicesDocument = gql`
     query MilestoneChoices($id: ID!, $query: String, $after: String) {
   node(id: $id) {
     __typename
@@ -240,8 +217,8 @@ export const MilestoneChoicesDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<MilestoneChoicesQuery, MilestoneChoicesQueryVariables>;
-export const IssueTypeChoicesDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<MilestoneChoicesQuery, MilestoneChoicesQueryVariables>;
+export const IssueTypeChoicesDocument = gql`
     query IssueTypeChoices($id: ID!, $after: String) {
   node(id: $id) {
     __typename
@@ -261,4 +238,4 @@ export const IssueTypeChoicesDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<IssueTypeChoicesQuery, IssueTypeChoicesQueryVariables>;
+    ` as unknown as DocumentNode<IssueTypeChoicesQuery, IssueTypeChoicesQueryVariables>;

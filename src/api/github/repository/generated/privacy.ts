@@ -2,7 +2,8 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
 export type RepositoryPrivacyQueryVariables = Exact<{
   ids: Array<string | number> | string | number;
 }>;
@@ -30,26 +31,8 @@ export type RepositoryPrivacyQuery = { nodes: Array<
     )
    | null> };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
 
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-
-export const RepositoryPrivacyDocument = new TypedDocumentString(`
+export const RepositoryPrivacyDocument = gql`
     query RepositoryPrivacy($ids: [ID!]!) {
   nodes(ids: $ids) {
     __typename
@@ -59,4 +42,4 @@ export const RepositoryPrivacyDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<RepositoryPrivacyQuery, RepositoryPrivacyQueryVariables>;
+    ` as unknown as DocumentNode<RepositoryPrivacyQuery, RepositoryPrivacyQueryVariables>;

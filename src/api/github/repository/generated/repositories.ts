@@ -2,7 +2,8 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
 export type RepositoryByNameQueryVariables = Exact<{
   owner: string;
   name: string;
@@ -11,26 +12,8 @@ export type RepositoryByNameQueryVariables = Exact<{
 
 export type RepositoryByNameQuery = { repository: { id: string, nameWithOwner: string, hasIssuesEnabled?: boolean, isArchived?: boolean, owner: { __typename: 'Organization' | 'User' } } | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
 
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-
-export const RepositoryByNameDocument = new TypedDocumentString(`
+export const RepositoryByNameDocument = gql`
     query RepositoryByName($owner: String!, $name: String!) {
   repository(owner: $owner, name: $name) {
     id
@@ -42,4 +25,4 @@ export const RepositoryByNameDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<RepositoryByNameQuery, RepositoryByNameQueryVariables>;
+    ` as unknown as DocumentNode<RepositoryByNameQuery, RepositoryByNameQueryVariables>;

@@ -2,7 +2,8 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
 export type PullRequestHeadQueryVariables = Exact<{
   id: string | number;
 }>;
@@ -45,26 +46,8 @@ export type FileTextQuery = { repository: { object:
       | { __typename: 'Commit' | 'Tag' | 'Tree' }
      | null } | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
 
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-
-export const PullRequestHeadDocument = new TypedDocumentString(`
+export const PullRequestHeadDocument = gql`
     query PullRequestHead($id: ID!) {
   node(id: $id) {
     __typename
@@ -79,8 +62,8 @@ export const PullRequestHeadDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<PullRequestHeadQuery, PullRequestHeadQueryVariables>;
-export const FileTextDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<PullRequestHeadQuery, PullRequestHeadQueryVariables>;
+export const FileTextDocument = gql`
     query FileText($owner: String!, $name: String!, $expression: String!) {
   repository(owner: $owner, name: $name) {
     object(expression: $expression) {
@@ -92,4 +75,4 @@ export const FileTextDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<FileTextQuery, FileTextQueryVariables>;
+    ` as unknown as DocumentNode<FileTextQuery, FileTextQueryVariables>;

@@ -2,7 +2,8 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
 export type CheckConclusionState =
   | 'ACTION_REQUIRED'
   | 'CANCELLED'
@@ -123,25 +124,7 @@ export type ChecksOfSeveralQuery = { nodes: Array<
     )
    | null> };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
-
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-export const CheckRowFragmentDoc = new TypedDocumentString(`
+export const CheckRowFragmentDoc = gql`
     fragment CheckRow on StatusCheckRollupContext {
   __typename
   ... on CheckRun {
@@ -168,8 +151,8 @@ export const CheckRowFragmentDoc = new TypedDocumentString(`
     targetUrl
   }
 }
-    `, {"fragmentName":"CheckRow"}) as unknown as TypedDocumentString<CheckRowFragment, unknown>;
-export const CheckRowsFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<CheckRowFragment, unknown>;
+export const CheckRowsFragmentDoc = gql`
     fragment CheckRows on PullRequest {
   id
   statusCheckRollup @include(if: true) {
@@ -185,125 +168,22 @@ export const CheckRowsFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    fragment CheckRow on StatusCheckRollupContext {
-  __typename
-  ... on CheckRun {
-    id
-    databaseId
-    name
-    conclusion
-    detailsUrl
-    checkSuite {
-      id
-      workflowRun @include(if: true) {
-        databaseId
-        event
-        workflow {
-          id
-        }
-      }
-    }
-  }
-  ... on StatusContext {
-    id
-    context
-    state
-    targetUrl
-  }
-}`, {"fragmentName":"CheckRows"}) as unknown as TypedDocumentString<CheckRowsFragment, unknown>;
-export const ChecksPageDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<CheckRowsFragment, unknown>;
+export const ChecksPageDocument = gql`
     query ChecksPage($id: ID!, $first: Int!, $after: String) {
   node(id: $id) {
     __typename
     ...CheckRows
   }
 }
-    fragment CheckRow on StatusCheckRollupContext {
-  __typename
-  ... on CheckRun {
-    id
-    databaseId
-    name
-    conclusion
-    detailsUrl
-    checkSuite {
-      id
-      workflowRun @include(if: true) {
-        databaseId
-        event
-        workflow {
-          id
-        }
-      }
-    }
-  }
-  ... on StatusContext {
-    id
-    context
-    state
-    targetUrl
-  }
-}
-fragment CheckRows on PullRequest {
-  id
-  statusCheckRollup @include(if: true) {
-    contexts(first: $first, after: $after) {
-      totalCount
-      pageInfo {
-        hasNextPage
-        endCursor
-      }
-      nodes {
-        ...CheckRow
-      }
-    }
-  }
-}`) as unknown as TypedDocumentString<ChecksPageQuery, ChecksPageQueryVariables>;
-export const ChecksOfSeveralDocument = new TypedDocumentString(`
+    ${CheckRowsFragmentDoc}
+${CheckRowFragmentDoc}` as unknown as DocumentNode<ChecksPageQuery, ChecksPageQueryVariables>;
+export const ChecksOfSeveralDocument = gql`
     query ChecksOfSeveral($ids: [ID!]!, $first: Int!, $after: String) {
   nodes(ids: $ids) {
     __typename
     ...CheckRows
   }
 }
-    fragment CheckRow on StatusCheckRollupContext {
-  __typename
-  ... on CheckRun {
-    id
-    databaseId
-    name
-    conclusion
-    detailsUrl
-    checkSuite {
-      id
-      workflowRun @include(if: true) {
-        databaseId
-        event
-        workflow {
-          id
-        }
-      }
-    }
-  }
-  ... on StatusContext {
-    id
-    context
-    state
-    targetUrl
-  }
-}
-fragment CheckRows on PullRequest {
-  id
-  statusCheckRollup @include(if: true) {
-    contexts(first: $first, after: $after) {
-      totalCount
-      pageInfo {
-        hasNextPage
-        endCursor
-      }
-      nodes {
-        ...CheckRow
-      }
-    }
-  }
-}`) as unknown as TypedDocumentString<ChecksOfSeveralQuery, ChecksOfSeveralQueryVariables>;
+    ${CheckRowsFragmentDoc}
+${CheckRowFragmentDoc}` as unknown as DocumentNode<ChecksOfSeveralQuery, ChecksOfSeveralQueryVariables>;

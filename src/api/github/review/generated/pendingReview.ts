@@ -2,7 +2,14 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
+import { AssigneeRowFragmentDoc, PullRequestRowFragmentDoc } from '../../content/generated/content';
+import { RepositoryAccessFragmentDoc } from '../../conversation/generated/conversation';
+import { ReviewedCommitFragmentDoc } from './reviewedCommit';
+import { CommentPartsFragmentDoc, ReviewPartsFragmentDoc } from '../../conversation/generated/comments';
+import { AuthorRowFragmentDoc } from '../../content/generated/detail';
+import { CountedReactionsFragmentDoc } from '../../conversation/generated/reactions';
 export type AddPullRequestReviewThreadInput = {
   body: string;
   clientMutationId?: string | null | undefined;
@@ -148,26 +155,8 @@ export type DeletePendingReviewMutationVariables = Exact<{
 
 export type DeletePendingReviewMutation = { deletePullRequestReview: { clientMutationId: string | null } | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
 
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-
-export const ReviewStatusDocument = new TypedDocumentString(`
+export const ReviewStatusDocument = gql`
     query ReviewStatus($id: ID!, $login: String!) {
   node(id: $id) {
     __typename
@@ -188,74 +177,11 @@ export const ReviewStatusDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment PullRequestRow on PullRequest {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  pullState: state
-  isDraft
-  author {
-    login
-  }
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  reviewDecision @include(if: true)
-  statusCheckRollup @include(if: true) {
-    state
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment RepositoryAccess on Repository {
-  isArchived @include(if: true)
-  viewerPermission
-}
-fragment ReviewedCommit on PullRequestReview {
-  state
-  body
-  commit {
-    oid
-  }
-  comments(first: 1) {
-    totalCount
-    nodes {
-      replyTo {
-        id
-      }
-    }
-  }
-}`) as unknown as TypedDocumentString<ReviewStatusQuery, ReviewStatusQueryVariables>;
-export const BeginReviewDocument = new TypedDocumentString(`
+    ${PullRequestRowFragmentDoc}
+${AssigneeRowFragmentDoc}
+${RepositoryAccessFragmentDoc}
+${ReviewedCommitFragmentDoc}` as unknown as DocumentNode<ReviewStatusQuery, ReviewStatusQueryVariables>;
+export const BeginReviewDocument = gql`
     mutation BeginReview($id: ID!, $commit: GitObjectID!, $threads: [DraftPullRequestReviewThread]!) {
   addPullRequestReview(
     input: {pullRequestId: $id, commitOID: $commit, threads: $threads}
@@ -263,15 +189,15 @@ export const BeginReviewDocument = new TypedDocumentString(`
     clientMutationId
   }
 }
-    `) as unknown as TypedDocumentString<BeginReviewMutation, BeginReviewMutationVariables>;
-export const AddReviewThreadDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<BeginReviewMutation, BeginReviewMutationVariables>;
+export const AddReviewThreadDocument = gql`
     mutation AddReviewThread($input: AddPullRequestReviewThreadInput!) {
   addPullRequestReviewThread(input: $input) {
     clientMutationId
   }
 }
-    `) as unknown as TypedDocumentString<AddReviewThreadMutation, AddReviewThreadMutationVariables>;
-export const SubmitPendingReviewDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<AddReviewThreadMutation, AddReviewThreadMutationVariables>;
+export const SubmitPendingReviewDocument = gql`
     mutation SubmitPendingReview($id: ID!, $event: PullRequestReviewEvent!, $body: String!) {
   submitPullRequestReview(
     input: {pullRequestReviewId: $id, event: $event, body: $body}
@@ -281,48 +207,14 @@ export const SubmitPendingReviewDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment ReviewParts on PullRequestReview {
-  __typename
-  ...CommentParts
-  ...CountedReactions
-  url
-  viewerCanUpdate @include(if: true)
-  minimizedReason
-  state
-  submittedAt
-  commit {
-    oid
-  }
-}
-fragment CommentParts on Comment {
-  id
-  body
-  bodyHTML @include(if: true)
-  createdAt
-  lastEditedAt
-  viewerDidAuthor
-  author {
-    ...AuthorRow
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment CountedReactions on Reactable {
-  viewerCanReact @include(if: true)
-  reactionGroups {
-    content
-    viewerHasReacted
-    reactors {
-      totalCount
-    }
-  }
-}`) as unknown as TypedDocumentString<SubmitPendingReviewMutation, SubmitPendingReviewMutationVariables>;
-export const DeletePendingReviewDocument = new TypedDocumentString(`
+    ${ReviewPartsFragmentDoc}
+${CommentPartsFragmentDoc}
+${AuthorRowFragmentDoc}
+${CountedReactionsFragmentDoc}` as unknown as DocumentNode<SubmitPendingReviewMutation, SubmitPendingReviewMutationVariables>;
+export const DeletePendingReviewDocument = gql`
     mutation DeletePendingReview($id: ID!) {
   deletePullRequestReview(input: {pullRequestReviewId: $id}) {
     clientMutationId
   }
 }
-    `) as unknown as TypedDocumentString<DeletePendingReviewMutation, DeletePendingReviewMutationVariables>;
+    ` as unknown as DocumentNode<DeletePendingReviewMutation, DeletePendingReviewMutationVariables>;

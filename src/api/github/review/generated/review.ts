@@ -2,7 +2,13 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
+import { AuthorRowFragmentDoc } from '../../content/generated/detail';
+import { AssigneeRowFragmentDoc, PullRequestRowFragmentDoc } from '../../content/generated/content';
+import { BaseRulesFragmentDoc, MergeRowFragmentDoc } from '../../merge/generated/status';
+import { RepositoryAccessFragmentDoc } from '../../conversation/generated/conversation';
+import { ReviewedCommitFragmentDoc } from './reviewedCommit';
 export type MergeStateStatus =
   | 'BEHIND'
   | 'BLOCKED'
@@ -155,25 +161,7 @@ export type PullRequestStandingQuery = { node:
     )
    | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
-
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-export const ReviewerPageFragmentDoc = new TypedDocumentString(`
+export const ReviewerPageFragmentDoc = gql`
     fragment ReviewerPage on PullRequestReviewConnection {
   nodes {
     state
@@ -183,11 +171,8 @@ export const ReviewerPageFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`, {"fragmentName":"ReviewerPage"}) as unknown as TypedDocumentString<ReviewerPageFragment, unknown>;
-export const PullRequestStandingDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<ReviewerPageFragment, unknown>;
+export const PullRequestStandingDocument = gql`
     query PullRequestStanding($id: ID!) {
   node(id: $id) {
     __typename
@@ -215,175 +200,11 @@ export const PullRequestStandingDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment ReviewerPage on PullRequestReviewConnection {
-  nodes {
-    state
-    author {
-      __typename
-      ...AuthorRow
-    }
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}
-fragment PullRequestRow on PullRequest {
-  __typename
-  id
-  number
-  title
-  url
-  createdAt
-  updatedAt
-  closedAt
-  pullState: state
-  isDraft
-  author {
-    login
-  }
-  repository {
-    id
-    nameWithOwner
-  }
-  milestone {
-    id
-    title
-    dueOn
-  }
-  assignees: assignedActors(first: 10) {
-    nodes {
-      ...AssigneeRow
-    }
-  }
-  labels(first: 100) {
-    nodes {
-      id
-      name
-      color
-    }
-  }
-  reviewDecision @include(if: true)
-  statusCheckRollup @include(if: true) {
-    state
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}
-fragment MergeRow on PullRequest {
-  headRefOid
-  headRefName
-  baseRefName
-  mergeable
-  mergeStateStatus @include(if: true)
-  canBeRebased @include(if: true)
-  isMergeQueueEnabled @include(if: true)
-  mergeQueueEntry @include(if: true) {
-    position
-  }
-  autoMergeRequest @include(if: true) {
-    mergeMethod
-    enabledBy {
-      login
-    }
-  }
-  stack @include(if: true) {
-    id
-  }
-  headRef {
-    id
-  }
-  baseRef {
-    name
-    ...BaseRules
-  }
-  repository {
-    ...RepositoryAccess
-    mergeCommitAllowed
-    squashMergeAllowed
-    rebaseMergeAllowed
-    viewerDefaultMergeMethod
-  }
-  reviewThreads(last: 100) @include(if: true) {
-    nodes {
-      isResolved
-    }
-  }
-  files(first: 30) @include(if: true) {
-    nodes {
-      path
-    }
-  }
-  viewerLatestReview @include(if: true) {
-    id
-    ...ReviewedCommit
-  }
-  latestOpinionatedReviews(first: 100) @include(if: true) {
-    nodes {
-      viewerDidAuthor
-      commit {
-        oid
-      }
-    }
-  }
-  viewerCanUpdate @include(if: true)
-  viewerCanUpdateBranch @include(if: true)
-  viewerCanEnableAutoMerge @include(if: true)
-  viewerCanDisableAutoMerge @include(if: true)
-  viewerCanDeleteHeadRef @include(if: true)
-}
-fragment BaseRules on Ref {
-  refUpdateRule @include(if: true) {
-    requiredApprovingReviewCount
-    requiredStatusCheckContexts
-    requiresCodeOwnerReviews
-    requiresConversationResolution
-    requiresLinearHistory
-    requiresSignatures
-    viewerCanPush
-  }
-  rules(first: 100) @include(if: true) {
-    nodes {
-      type
-      parameters {
-        __typename
-        ... on PullRequestParameters {
-          allowedMergeMethods @include(if: true)
-          requireCodeOwnerReview
-          requiredApprovingReviewCount
-          requiredReviewThreadResolution
-        }
-        ... on RequiredStatusChecksParameters {
-          requiredStatusChecks {
-            context
-          }
-        }
-      }
-    }
-  }
-}
-fragment RepositoryAccess on Repository {
-  isArchived @include(if: true)
-  viewerPermission
-}
-fragment ReviewedCommit on PullRequestReview {
-  state
-  body
-  commit {
-    oid
-  }
-  comments(first: 1) {
-    totalCount
-    nodes {
-      replyTo {
-        id
-      }
-    }
-  }
-}`) as unknown as TypedDocumentString<PullRequestStandingQuery, PullRequestStandingQueryVariables>;
+    ${PullRequestRowFragmentDoc}
+${AssigneeRowFragmentDoc}
+${MergeRowFragmentDoc}
+${BaseRulesFragmentDoc}
+${RepositoryAccessFragmentDoc}
+${ReviewedCommitFragmentDoc}
+${ReviewerPageFragmentDoc}
+${AuthorRowFragmentDoc}` as unknown as DocumentNode<PullRequestStandingQuery, PullRequestStandingQueryVariables>;

@@ -1,6 +1,7 @@
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
 export type PullRequestReviewState =
   | 'APPROVED'
   | 'CHANGES_REQUESTED'
@@ -10,25 +11,7 @@ export type PullRequestReviewState =
 
 export type ReviewedCommitFragment = { state: PullRequestReviewState, body: string, commit: { oid: string } | null, comments: { totalCount: number, nodes: Array<{ replyTo: { id: string } | null } | null> | null } };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
-
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-export const ReviewedCommitFragmentDoc = new TypedDocumentString(`
+export const ReviewedCommitFragmentDoc = gql`
     fragment ReviewedCommit on PullRequestReview {
   state
   body
@@ -44,4 +27,4 @@ export const ReviewedCommitFragmentDoc = new TypedDocumentString(`
     }
   }
 }
-    `, {"fragmentName":"ReviewedCommit"}) as unknown as TypedDocumentString<ReviewedCommitFragment, unknown>;
+    ` as unknown as DocumentNode<ReviewedCommitFragment, unknown>;

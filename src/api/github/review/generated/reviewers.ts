@@ -2,7 +2,8 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
 export type TeamRowFragment = { slug: string };
 
 export type RequestedTeamsQueryVariables = Exact<{
@@ -72,30 +73,12 @@ export type TeamChoicesQuery = { node:
     )
    | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
-
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-export const TeamRowFragmentDoc = new TypedDocumentString(`
+export const TeamRowFragmentDoc = gql`
     fragment TeamRow on Team {
   slug
 }
-    `, {"fragmentName":"TeamRow"}) as unknown as TypedDocumentString<TeamRowFragment, unknown>;
-export const RequestedTeamsDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<TeamRowFragment, unknown>;
+export const RequestedTeamsDocument = gql`
     query RequestedTeams($id: ID!) {
   node(id: $id) {
     __typename
@@ -111,10 +94,8 @@ export const RequestedTeamsDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment TeamRow on Team {
-  slug
-}`) as unknown as TypedDocumentString<RequestedTeamsQuery, RequestedTeamsQueryVariables>;
-export const TeamChoicesDocument = new TypedDocumentString(`
+    ${TeamRowFragmentDoc}` as unknown as DocumentNode<RequestedTeamsQuery, RequestedTeamsQueryVariables>;
+export const TeamChoicesDocument = gql`
     query TeamChoices($id: ID!, $query: String) {
   node(id: $id) {
     __typename
@@ -132,6 +113,4 @@ export const TeamChoicesDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment TeamRow on Team {
-  slug
-}`) as unknown as TypedDocumentString<TeamChoicesQuery, TeamChoicesQueryVariables>;
+    ${TeamRowFragmentDoc}` as unknown as DocumentNode<TeamChoicesQuery, TeamChoicesQueryVariables>;

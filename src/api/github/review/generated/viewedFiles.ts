@@ -2,7 +2,8 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
 export type FileViewedState =
   | 'DISMISSED'
   | 'UNVIEWED'
@@ -53,26 +54,8 @@ export type UnmarkViewedMutationVariables = Exact<{
 
 export type UnmarkViewedMutation = { change: { clientMutationId: string | null } | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
 
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-
-export const ViewedFilesDocument = new TypedDocumentString(`
+export const ViewedFilesDocument = gql`
     query ViewedFiles($id: ID!, $first: Int!, $after: String) {
   node(id: $id) {
     __typename
@@ -90,18 +73,18 @@ export const ViewedFilesDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<ViewedFilesQuery, ViewedFilesQueryVariables>;
-export const MarkViewedDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<ViewedFilesQuery, ViewedFilesQueryVariables>;
+export const MarkViewedDocument = gql`
     mutation MarkViewed($id: ID!, $path: String!) {
   change: markFileAsViewed(input: {pullRequestId: $id, path: $path}) {
     clientMutationId
   }
 }
-    `) as unknown as TypedDocumentString<MarkViewedMutation, MarkViewedMutationVariables>;
-export const UnmarkViewedDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<MarkViewedMutation, MarkViewedMutationVariables>;
+export const UnmarkViewedDocument = gql`
     mutation UnmarkViewed($id: ID!, $path: String!) {
   change: unmarkFileAsViewed(input: {pullRequestId: $id, path: $path}) {
     clientMutationId
   }
 }
-    `) as unknown as TypedDocumentString<UnmarkViewedMutation, UnmarkViewedMutationVariables>;
+    ` as unknown as DocumentNode<UnmarkViewedMutation, UnmarkViewedMutationVariables>;

@@ -2,7 +2,9 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
+import { AssigneeRowFragmentDoc } from '../../content/generated/content';
 export type IssueState =
   | 'CLOSED'
   | 'OPEN';
@@ -148,25 +150,7 @@ export type StandUpBlockersQuery = { nodes: Array<
     )
    | null> };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
-
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-export const StatusMoveFragmentDoc = new TypedDocumentString(`
+export const StatusMoveFragmentDoc = gql`
     fragment StatusMove on ProjectV2ItemStatusChangedEvent {
   createdAt
   previousStatus
@@ -178,15 +162,15 @@ export const StatusMoveFragmentDoc = new TypedDocumentString(`
     id
   }
 }
-    `, {"fragmentName":"StatusMove"}) as unknown as TypedDocumentString<StatusMoveFragment, unknown>;
-export const ClosingFragmentDoc = new TypedDocumentString(`
+    ` as unknown as DocumentNode<StatusMoveFragment, unknown>;
+export const ClosingFragmentDoc = gql`
     fragment Closing on ClosedEvent {
   actor {
     login
   }
 }
-    `, {"fragmentName":"Closing"}) as unknown as TypedDocumentString<ClosingFragment, unknown>;
-export const StandUpTimelinesDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<ClosingFragment, unknown>;
+export const StandUpTimelinesDocument = gql`
     query StandUpTimelines($ids: [ID!]!) {
   nodes(ids: $ids) {
     __typename
@@ -221,31 +205,10 @@ export const StandUpTimelinesDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment StatusMove on ProjectV2ItemStatusChangedEvent {
-  createdAt
-  previousStatus
-  status
-  actor {
-    login
-  }
-  project {
-    id
-  }
-}
-fragment Closing on ClosedEvent {
-  actor {
-    login
-  }
-}
-fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}`) as unknown as TypedDocumentString<StandUpTimelinesQuery, StandUpTimelinesQueryVariables>;
-export const ReviewWaitsDocument = new TypedDocumentString(`
+    ${StatusMoveFragmentDoc}
+${ClosingFragmentDoc}
+${AssigneeRowFragmentDoc}` as unknown as DocumentNode<StandUpTimelinesQuery, StandUpTimelinesQueryVariables>;
+export const ReviewWaitsDocument = gql`
     query ReviewWaits($ids: [ID!]!) {
   nodes(ids: $ids) {
     __typename
@@ -281,15 +244,8 @@ export const ReviewWaitsDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment AssigneeRow on Actor {
-  __typename
-  login
-  avatarUrl(size: 96) @include(if: true)
-  ... on Node {
-    id
-  }
-}`) as unknown as TypedDocumentString<ReviewWaitsQuery, ReviewWaitsQueryVariables>;
-export const StandUpBlockersDocument = new TypedDocumentString(`
+    ${AssigneeRowFragmentDoc}` as unknown as DocumentNode<ReviewWaitsQuery, ReviewWaitsQueryVariables>;
+export const StandUpBlockersDocument = gql`
     query StandUpBlockers($ids: [ID!]!) {
   nodes(ids: $ids) {
     __typename
@@ -310,4 +266,4 @@ export const StandUpBlockersDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<StandUpBlockersQuery, StandUpBlockersQueryVariables>;
+    ` as unknown as DocumentNode<StandUpBlockersQuery, StandUpBlockersQueryVariables>;

@@ -2,7 +2,9 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
+import { AuthorRowFragmentDoc } from '../../content/generated/detail';
 export type CreateProjectV2StatusUpdateInput = {
   body?: string | null | undefined;
   clientMutationId?: string | null | undefined;
@@ -107,25 +109,7 @@ export type DeleteStatusUpdateMutationVariables = Exact<{
 
 export type DeleteStatusUpdateMutation = { deleteProjectV2StatusUpdate: { deletedStatusUpdateId: string | null } | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
-
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-export const StatusUpdateRowFragmentDoc = new TypedDocumentString(`
+export const StatusUpdateRowFragmentDoc = gql`
     fragment StatusUpdateRow on ProjectV2StatusUpdate {
   id
   status
@@ -138,11 +122,8 @@ export const StatusUpdateRowFragmentDoc = new TypedDocumentString(`
     ...AuthorRow
   }
 }
-    fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`, {"fragmentName":"StatusUpdateRow"}) as unknown as TypedDocumentString<StatusUpdateRowFragment, unknown>;
-export const StatusUpdatesDocument = new TypedDocumentString(`
+    ` as unknown as DocumentNode<StatusUpdateRowFragment, unknown>;
+export const StatusUpdatesDocument = gql`
     query StatusUpdates($id: ID!, $first: Int!, $after: String) {
   node(id: $id) {
     __typename
@@ -163,46 +144,18 @@ export const StatusUpdatesDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment StatusUpdateRow on ProjectV2StatusUpdate {
-  id
-  status
-  startDate
-  targetDate
-  body
-  bodyHTML @include(if: true)
-  createdAt
-  creator {
-    ...AuthorRow
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`) as unknown as TypedDocumentString<StatusUpdatesQuery, StatusUpdatesQueryVariables>;
-export const OneStatusUpdateDocument = new TypedDocumentString(`
+    ${StatusUpdateRowFragmentDoc}
+${AuthorRowFragmentDoc}` as unknown as DocumentNode<StatusUpdatesQuery, StatusUpdatesQueryVariables>;
+export const OneStatusUpdateDocument = gql`
     query OneStatusUpdate($id: ID!) {
   node(id: $id) {
     __typename
     ...StatusUpdateRow
   }
 }
-    fragment StatusUpdateRow on ProjectV2StatusUpdate {
-  id
-  status
-  startDate
-  targetDate
-  body
-  bodyHTML @include(if: true)
-  createdAt
-  creator {
-    ...AuthorRow
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`) as unknown as TypedDocumentString<OneStatusUpdateQuery, OneStatusUpdateQueryVariables>;
-export const CreateStatusUpdateDocument = new TypedDocumentString(`
+    ${StatusUpdateRowFragmentDoc}
+${AuthorRowFragmentDoc}` as unknown as DocumentNode<OneStatusUpdateQuery, OneStatusUpdateQueryVariables>;
+export const CreateStatusUpdateDocument = gql`
     mutation CreateStatusUpdate($input: CreateProjectV2StatusUpdateInput!) {
   result: createProjectV2StatusUpdate(input: $input) {
     statusUpdate {
@@ -210,23 +163,9 @@ export const CreateStatusUpdateDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment StatusUpdateRow on ProjectV2StatusUpdate {
-  id
-  status
-  startDate
-  targetDate
-  body
-  bodyHTML @include(if: true)
-  createdAt
-  creator {
-    ...AuthorRow
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`) as unknown as TypedDocumentString<CreateStatusUpdateMutation, CreateStatusUpdateMutationVariables>;
-export const EditStatusUpdateDocument = new TypedDocumentString(`
+    ${StatusUpdateRowFragmentDoc}
+${AuthorRowFragmentDoc}` as unknown as DocumentNode<CreateStatusUpdateMutation, CreateStatusUpdateMutationVariables>;
+export const EditStatusUpdateDocument = gql`
     mutation EditStatusUpdate($input: UpdateProjectV2StatusUpdateInput!) {
   result: updateProjectV2StatusUpdate(input: $input) {
     statusUpdate {
@@ -234,26 +173,12 @@ export const EditStatusUpdateDocument = new TypedDocumentString(`
     }
   }
 }
-    fragment StatusUpdateRow on ProjectV2StatusUpdate {
-  id
-  status
-  startDate
-  targetDate
-  body
-  bodyHTML @include(if: true)
-  createdAt
-  creator {
-    ...AuthorRow
-  }
-}
-fragment AuthorRow on Actor {
-  login
-  avatarUrl(size: 96) @include(if: true)
-}`) as unknown as TypedDocumentString<EditStatusUpdateMutation, EditStatusUpdateMutationVariables>;
-export const DeleteStatusUpdateDocument = new TypedDocumentString(`
+    ${StatusUpdateRowFragmentDoc}
+${AuthorRowFragmentDoc}` as unknown as DocumentNode<EditStatusUpdateMutation, EditStatusUpdateMutationVariables>;
+export const DeleteStatusUpdateDocument = gql`
     mutation DeleteStatusUpdate($id: ID!) {
   deleteProjectV2StatusUpdate(input: {statusUpdateId: $id}) {
     deletedStatusUpdateId
   }
 }
-    `) as unknown as TypedDocumentString<DeleteStatusUpdateMutation, DeleteStatusUpdateMutationVariables>;
+    ` as unknown as DocumentNode<DeleteStatusUpdateMutation, DeleteStatusUpdateMutationVariables>;

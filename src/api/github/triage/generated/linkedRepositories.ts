@@ -2,7 +2,8 @@
 type Exact<T extends { [key: string]: unknown }> = { [K in keyof T]: T[K] };
 /** Internal type. DO NOT USE DIRECTLY. */
 export type Incremental<T> = T | { [P in keyof T]?: P extends ' $fragmentName' | '__typename' ? T[P] : never };
-import type { DocumentTypeDecoration } from '@graphql-typed-document-node/core';
+import type { Operation as DocumentNode } from '../../transport/operation';
+import { gql } from '../../transport/operation';
 export type LinkedRepositoriesQueryVariables = Exact<{
   id: string | number;
   first: number;
@@ -31,26 +32,8 @@ export type LinkedRepositoriesQuery = { node:
     )
    | null };
 
-export class TypedDocumentString<TResult, TVariables>
-  extends String
-  implements DocumentTypeDecoration<TResult, TVariables>
-{
-  __apiType?: NonNullable<DocumentTypeDecoration<TResult, TVariables>['__apiType']>;
-  private value: string;
-  public __meta__?: Record<string, any> | undefined;
 
-  constructor(value: string, __meta__?: Record<string, any> | undefined) {
-    super(value);
-    this.value = value;
-    this.__meta__ = __meta__;
-  }
-
-  override toString(): string & DocumentTypeDecoration<TResult, TVariables> {
-    return this.value;
-  }
-}
-
-export const LinkedRepositoriesDocument = new TypedDocumentString(`
+export const LinkedRepositoriesDocument = gql`
     query LinkedRepositories($id: ID!, $first: Int!) {
   node(id: $id) {
     __typename
@@ -63,4 +46,4 @@ export const LinkedRepositoriesDocument = new TypedDocumentString(`
     }
   }
 }
-    `) as unknown as TypedDocumentString<LinkedRepositoriesQuery, LinkedRepositoriesQueryVariables>;
+    ` as unknown as DocumentNode<LinkedRepositoriesQuery, LinkedRepositoriesQueryVariables>;
