@@ -1,7 +1,40 @@
-import {choiceValue, chosenOptions} from '../../../domain/project/fieldValues';
-import {OptionDot, Picker} from '../../common';
+import {daysOf, iterationAt, lastDayOf, today} from '../../../domain/calendar';
+import type {Iteration, ProjectField} from '../../../domain/project';
+import {choiceValue, pickedIn} from '../../../domain/project/fieldValues';
+import {OptionDot, Picker, type PickerOption} from '../../common';
 import type {FieldValuePickerProps} from './types';
 
+/** The current and coming iterations, then past ones from the latest back. */
+function iterationsOf(field: ProjectField): PickerOption[] {
+  const day = today();
+  const current = iterationAt(field, 'current', day);
+  const isPast = (iteration: Iteration) => lastDayOf(iteration) < day;
+  const option = (iteration: Iteration, timing: string) => ({
+    id: iteration.id,
+    label: iteration.title,
+    detail: `${timing} · ${daysOf(iteration)}`,
+  });
+  return [
+    ...field.iterations
+      .filter(iteration => !isPast(iteration))
+      .map(iteration =>
+        option(iteration, iteration === current ? 'Current' : 'Planned'),
+      ),
+    ...field.iterations
+      .filter(isPast)
+      .reverse()
+      .map(iteration => option(iteration, 'Past')),
+  ];
+}
+
+const optionsOf = ({options}: ProjectField): PickerOption[] =>
+  options.map(({id, name, color}) => ({
+    id,
+    label: name,
+    leading: <OptionDot color={color} />,
+  }));
+
+/** For a select or an iteration field. */
 export function OptionPicker({
   field,
   value,
@@ -9,19 +42,16 @@ export function OptionPicker({
   onPick,
   onClose,
 }: FieldValuePickerProps) {
+  const isIteration = field.type === 'iteration';
   return (
     <Picker
       title={field.name}
       subtitle={subtitle}
       multiple={field.type === 'multi_select'}
-      options={field.options.map(({id, name, color}) => ({
-        id,
-        label: name,
-        leading: <OptionDot color={color} />,
-      }))}
-      selected={chosenOptions(field, value).map(({id}) => id)}
+      options={isIteration ? iterationsOf(field) : optionsOf(field)}
+      selected={pickedIn(field, value).map(({id}) => id)}
       clearLabel="Clear"
-      emptyText="This field has no options yet"
+      emptyText={`This field has no ${isIteration ? 'iterations' : 'options'} yet`}
       onPick={ids => onPick(choiceValue(field.type, ids))}
       onClose={onClose}
     />
