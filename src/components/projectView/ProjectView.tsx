@@ -27,6 +27,7 @@ import {MoveSheet} from './actions/MoveSheet';
 import {QuickAdd} from './actions/QuickAdd';
 import {UnsentDraftsNotice} from './actions/QuickDrafts';
 import {SelectionBar} from './actions/SelectionBar';
+import {useShowAdded} from './actions/useShowAdded';
 import {NoMatches} from './filter/NoMatches';
 import {ItemControlsContext} from './itemsContext';
 import {ItemsHeader} from './ItemsHeader';
@@ -75,6 +76,7 @@ export function ProjectView({
   useViewItemsFirst(view, items);
   const modes = useScreenControls(view);
   useStepping(view, modes.reveal);
+  const showAdded = useShowAdded(view, modes.reveal);
   const isToolbarOnTop = useIsToolbarOnTop();
   const {controls, addingTo, movingId} = modes;
   const selectedCount = useSelection(
@@ -93,7 +95,7 @@ export function ProjectView({
       key={addingTo.key}
       view={view}
       group={addingTo}
-      onAdded={modes.reveal}
+      onAdded={showAdded}
       onClose={modes.stopAdding}
     />
   );
