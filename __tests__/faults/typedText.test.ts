@@ -5,6 +5,39 @@ import {unsavedEdits} from '../../src/stores/content/unsavedEdits';
 import {setStage} from './simulation/stage';
 import {finish, pass} from './simulation/time';
 
+test('a keystroke waits for nothing but the disk, also as the app goes to the background', async () => {
+  const {phone, device} = await setStage();
+  phone.storageMs = () => 5;
+
+  phone.unsent().keep('title', 'Oil');
+  phone.unsent().keep('title', 'Oil the hinge');
+  device.lifecycle.set(false);
+  await pass(11);
+  await phone.relaunch();
+
+  expect(phone.unsent().values).toEqual({title: 'Oil the hinge'});
+});
+
+test.each([7, 12, 17, 22])(
+  'a title that moves from its field to another entry is in one of them, if killed after %i ms',
+  async ms => {
+    const {phone} = await setStage();
+    const {keep} = phone.unsent();
+    await finish(keep('field', 'Oil the'));
+    phone.storageMs = () => 5;
+    keep('field', 'Oil the hing');
+    await pass(1);
+
+    keep('field', 'Oil the hinge');
+    keep('entered', 'Oil the hinge');
+    keep('field', undefined);
+    await pass(ms);
+    await phone.relaunch();
+
+    expect(Object.values(phone.unsent().values).join()).toMatch('Oil the hing');
+  },
+);
+
 test('text that the disk refused is stored once the disk works again', async () => {
   const {phone, device} = await setStage();
   device.keyValueStore.fault = name => name === 'setItem';

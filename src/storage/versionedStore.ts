@@ -37,6 +37,11 @@ export interface VersionedStore<Value> {
   write(key: string, value: Value | undefined): Promise<void>;
 }
 
+interface WaitingWrite {
+  text?: string;
+  done: Promise<void>;
+}
+
 const Envelope = v.pipe(
   v.string(),
   v.parseJson(),
@@ -52,7 +57,7 @@ export function openEntries<Value>(
   const inTurn = pLimit(1);
   /** Keys whose stored value the app has seen, and so may replace. */
   const seen = new Set<string>();
-  const waiting = new Map<string, {text?: string; done: Promise<void>}>();
+  const waiting = new Map<string, WaitingWrite>();
 
   function parse(text: string): Decoded<Value> {
     const envelope = v.safeParse(Envelope, text);
@@ -116,18 +121,26 @@ export function openEntries<Value>(
     readAll: () => inTurn(readAll),
 
     write(key, value) {
-      // Writes that queue up behind a slow one collapse into the last of them.
-      const done =
-        waiting.get(key)?.done ??
-        inTurn(() => {
-          const latest = waiting.get(key)?.text;
-          waiting.delete(key);
-          return replace(key, latest);
-        });
       const text =
         value === undefined ? undefined : JSON.stringify(codec.encode(value));
-      waiting.set(key, {text, done});
-      return done;
+      // Writes that queue up behind a slow one collapse into the last of them.
+      // A removal keeps its own turn, since the text may have moved to another entry.
+      const earlier = waiting.get(key);
+      if (earlier && text !== undefined) {
+        earlier.text = text;
+        return earlier.done;
+      }
+      const own: WaitingWrite = {
+        text,
+        done: inTurn(() => {
+          if (waiting.get(key) === own) {
+            waiting.delete(key);
+          }
+          return replace(key, own.text);
+        }),
+      };
+      waiting.set(key, own);
+      return own.done;
     },
   };
 }

@@ -4,6 +4,7 @@ import type {ProjectPart, ProjectSettings} from '../../domain/projectSetup';
 import {
   changedParts,
   conflictOf,
+  rebaseEdit,
   type TextEdit,
 } from '../../domain/textEdit/merge';
 import {useProjectDisabledReason} from '../../stores/edit/disabledReasons';
@@ -42,21 +43,21 @@ export function DetailsSheet({
   const present = projectTextsOf(settings);
   const edit = unsaved ?? {base: present, edited: present};
   const conflict = conflictOf(failure);
-  const hasTitle = edit.edited.title.trim() !== '';
+  // Whatever is typed after seeing a conflict is a merge by hand.
+  const {base, edited: shown} = rebaseEdit(edit, conflict);
+  const hasTitle = shown.title.trim() !== '';
 
   const save = (wanted: TextEdit<ProjectPart>) =>
     submit(saveProjectTexts(account, project.id, wanted), 'Saved to GitHub');
   const propsOf = (part: ProjectPart) => ({
     label: PART_LABELS[part],
-    value: edit.edited[part],
+    value: shown[part],
     autoFocus: part === focused,
     editable: !isBusy,
     onChangeText(text: string) {
-      const edited = {...edit.edited, [part]: text};
-      const isUntouched = JSON.stringify(edited) === JSON.stringify(edit.base);
-      return isUntouched
-        ? slot.discard()
-        : slot.keep({base: edit.base, edited});
+      const edited = {...shown, [part]: text};
+      const isUntouched = JSON.stringify(edited) === JSON.stringify(base);
+      return isUntouched ? slot.discard() : slot.keep({base, edited});
     },
   });
 

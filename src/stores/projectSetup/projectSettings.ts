@@ -5,14 +5,14 @@ import {
 } from '../../api/github/projectSetup/projects';
 import type {ProjectSummary} from '../../domain/project';
 import type {ProjectPart, ProjectSettings} from '../../domain/projectSetup';
-import {mergeEdit, type TextEdit} from '../../domain/textEdit/merge';
+import type {TextEdit} from '../../domain/textEdit/merge';
 import {defineStep, runIntent, toastWithUndo, type StepMaker} from '../edit';
 import {listInDirectory} from '../project/projectDirectory';
 import {projectReadme} from '../project/projectReadme';
 import {recordsOf} from '../records/recordStore';
 import {defineResource, loaderOf} from '../resource';
 import type {Account} from '../scope';
-import {rewriteText} from '../textEdit/rewrite';
+import {saveKeptEdit} from '../textEdit/rewrite';
 import {defineUnsent} from '../unsentKind';
 
 /** By project id. */
@@ -69,7 +69,7 @@ export const saveProjectTexts = (
   projectId: string,
   {base, edited}: TextEdit<ProjectPart>,
 ) =>
-  rewriteText<ProjectSettings, ProjectPart>(
+  saveKeptEdit<ProjectSettings, ProjectPart>(
     account,
     {
       target: {id: projectId, aspect: 'text'},
@@ -78,15 +78,8 @@ export const saveProjectTexts = (
       send: (github, _, change) => updateProject(github, projectId, change),
       store: settings => storeSettings(account, projectId, settings),
     },
-    present =>
-      mergeEdit(
-        {base, edited: {...edited, title: edited.title.trim()}},
-        present,
-      ),
-    {
-      isQuiet: true,
-      onSaved: unsavedProjectEdits.at(account, projectId).discard,
-    },
+    unsavedProjectEdits.at(account, projectId),
+    {base, edited: {...edited, title: edited.title.trim()}},
   );
 
 const closedStep: StepMaker<{id: string; closed: boolean}, ProjectSettings> =

@@ -4,16 +4,15 @@ import {
   fetchStatusUpdate,
 } from '../../api/github/statusUpdate/updates';
 import {
-  isSameUpdate,
   trimUpdate,
   type StatusUpdate,
   type UpdateText,
 } from '../../domain/statusUpdate';
-import {mergeEdit, type TextEdit} from '../../domain/textEdit/merge';
+import type {TextEdit} from '../../domain/textEdit/merge';
 import {defineStep, runStep} from '../edit';
 import {trueIfGone} from '../edit/step';
 import type {Account} from '../scope';
-import {rewriteText, type TextHolder} from '../textEdit/rewrite';
+import {saveKeptEdit, type TextHolder} from '../textEdit/rewrite';
 import {dropUpdate, showUpdate} from './statusUpdates';
 import {unsavedUpdateEdits} from './unsentUpdates';
 
@@ -30,29 +29,18 @@ const holderOf = (
   store: update => showUpdate(account, projectId, update),
 });
 
-/** Saves without a toast, and discards the kept copy. It may fail with a `TextConflict`. */
-export function saveUpdateEdit(
+export const saveUpdateEdit = (
   account: Account,
   projectId: string,
   id: string,
   {base, edited}: TextEdit<keyof UpdateText>,
-) {
-  const edit = {base, edited: trimUpdate(edited)};
-  const slot = unsavedUpdateEdits.at(account, id);
-  const typed = slot.get()?.edited ?? edited;
-  function onSaved() {
-    const kept = slot.get();
-    return kept && !isSameUpdate(kept.edited, typed)
-      ? slot.keep({...kept, base: edit.edited})
-      : slot.discard();
-  }
-  return rewriteText(
+) =>
+  saveKeptEdit(
     account,
     holderOf(account, projectId, id),
-    present => mergeEdit(edit, present),
-    {isQuiet: true, onSaved},
+    unsavedUpdateEdits.at(account, id),
+    {base, edited: trimUpdate(edited)},
   );
-}
 
 const removalStep = defineStep<{projectId: string; id: string}, true>({
   target: ({id}) => ({id, aspect: 'removal'}),

@@ -1,6 +1,11 @@
 import type {GitHubClient} from '../../api/github/transport/client';
 import type {Outcome} from '../../domain/outcome';
-import {changedParts, type Texts} from '../../domain/textEdit/merge';
+import {
+  changedParts,
+  mergeEdit,
+  type TextEdit,
+  type Texts,
+} from '../../domain/textEdit/merge';
 import {
   defineStep,
   nothingToSend,
@@ -9,6 +14,7 @@ import {
   type PlannedStep,
 } from '../edit';
 import type {Account} from '../scope';
+import type {UnsentSlot} from '../unsentKind';
 
 /** Something on GitHub that has text. `Held` is that thing as the API gives it. */
 export interface TextHolder<Held, Part extends string> {
@@ -64,4 +70,27 @@ export function rewriteText<Held, Part extends string>(
     },
   });
   return runStep(account, rewriteStep(holder), {isQuiet});
+}
+
+/**
+ * Saves an edit without a toast, and discards its kept copy once GitHub has it.
+ * Text typed since then stays. It may fail with a `TextConflict`.
+ */
+export function saveKeptEdit<Held, Part extends string>(
+  account: Account,
+  holder: TextHolder<Held, Part>,
+  slot: UnsentSlot<TextEdit<Part>>,
+  edit: TextEdit<Part>,
+): Promise<Outcome<Held>> {
+  const typed = (slot.get() ?? edit).edited;
+  function onSaved() {
+    const kept = slot.get();
+    return kept && !isEmpty(changedParts(typed, kept.edited))
+      ? slot.keep({...kept, base: edit.edited})
+      : slot.discard();
+  }
+  return rewriteText(account, holder, present => mergeEdit(edit, present), {
+    isQuiet: true,
+    onSaved,
+  });
 }

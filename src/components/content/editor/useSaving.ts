@@ -28,6 +28,7 @@ export function useSaving() {
     // A switch of accounts takes the screen away without a loss of focus.
     const isStillOpen = isMounted() && navigation.isFocused();
     if (outcome.ok && isStillOpen) {
+      hasFollowed.current = true;
       onSaved(outcome.value);
     } else if (!outcome.ok) {
       const report = isStillOpen ? setFailure : showFailure;
