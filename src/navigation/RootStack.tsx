@@ -1,6 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {PropsWithChildren} from 'react';
-import {BulkReports} from '../components/edit';
+import {EditReports} from '../components/edit';
 import {AddExistingScreen} from '../screens/AddExistingScreen';
 import {ArchivedItemsScreen} from '../screens/ArchivedItemsScreen';
 import {AutomationScreen} from '../screens/AutomationScreen';
@@ -67,7 +67,7 @@ export function RootStack() {
         <Stack.Screen name="Automation" component={AutomationScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Navigator>
-      <BulkReports />
+      <EditReports />
     </>
   );
 }

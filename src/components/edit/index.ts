@@ -1,1 +1,1 @@
-export {BulkReports} from './BulkReports';
+export {EditReports} from './EditReports';

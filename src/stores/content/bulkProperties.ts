@@ -23,7 +23,11 @@ const namedLabelsStep: NamedStep<{
   isAdding: boolean;
   isReplacement?: boolean;
 }> = defineStep({
-  target: ({content}) => ({id: content.id, aspect: 'labels'}),
+  target: ({content, isAdding}) => ({
+    id: content.id,
+    aspect: 'labels',
+    isAddition: isAdding,
+  }),
   async plan(account, {content, names, isAdding, isReplacement}) {
     // A label that the repository lacks needs no removing.
     const find = isAdding ? findChoice : lookUpChoice;
@@ -40,7 +44,7 @@ const namedLabelsStep: NamedStep<{
     });
     return members.length > 0
       ? step.kind.plan(account, step.data)
-      : nothingToSend<unknown>(undefined);
+      : nothingToSend<unknown>(true);
   },
 });
 

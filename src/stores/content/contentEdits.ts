@@ -9,6 +9,7 @@ import {
 } from '../../api/github/content/properties';
 import {isClosed, type Content, type Milestone} from '../../domain/content';
 import type {CloseReason} from '../../domain/content/detail';
+import {expectProperty} from '../../domain/edit/expectation';
 import {Failure} from '../../domain/failure';
 import {defineStep, nothingToSend, runStep, type StepMaker} from '../edit';
 import {placeInMyWork} from '../myWork/corrections';
@@ -57,6 +58,8 @@ export const milestoneStep: ContentStep<{milestone?: TitledMilestone}> =
   defineStep({
     target: ({content}) => ({id: content.id, aspect: 'milestone'}),
 
+    expected: ({milestone}) => expectProperty('milestone', milestone?.title),
+
     expectContent: (content, {milestone}) => ({
       ...content,
       milestone: milestone && {id: '', ...milestone},
@@ -87,6 +90,8 @@ type NamedType = {name: string; id?: string};
 
 export const issueTypeStep: ContentStep<{type?: NamedType}> = defineStep({
   target: ({content}) => ({id: content.id, aspect: 'issueType'}),
+
+  expected: ({type}) => expectProperty('type', type?.name),
 
   expectContent: (content, {type}) => ({
     ...content,
@@ -129,6 +134,9 @@ export type StateChange =
 
 export const stateStep: ContentStep<StateChange> = defineStep({
   target: ({content}) => ({id: content.id, aspect: 'state'}),
+
+  expected: ({state}) =>
+    expectProperty('state', state === 'open' ? state : 'closed'),
 
   async plan(account, edit) {
     let content = await currentOf(account, edit, stateOf);

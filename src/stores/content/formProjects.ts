@@ -34,7 +34,11 @@ interface FormProject {
 
 /** Adds a new issue to a project that its form names. As on GitHub, that takes write access to it. */
 export const formProjectStep = defineStep<FormProject, true>({
-  target: ({contentId}) => ({id: contentId, aspect: 'projects'}),
+  target: ({contentId}) => ({
+    id: contentId,
+    aspect: 'projects',
+    isAddition: true,
+  }),
 
   async plan(account, {contentId, name, chosenId}) {
     const projectId = await findWritableId(account, name);

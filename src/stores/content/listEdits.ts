@@ -41,6 +41,8 @@ interface ListEdit {
   onlyIfPresent?: boolean;
 }
 
+const idsOf = (members: readonly Member[]) => members.map(({id}) => id);
+
 const edited = (content: Content, {list, members, isAdding}: ListEdit) => [
   ...except<Member>(content[list], members),
   ...(isAdding ? members : []),
@@ -72,7 +74,18 @@ const sentUndos = new WeakSet<ListEdit>();
 
 /** Adds or removes assignees or labels, so that what others added or removed meanwhile stands. */
 export const listStep: StepMaker<ListEdit, ContentSnapshot> = defineStep({
-  target: ({content, list}) => ({id: content.id, aspect: list}),
+  target: ({content, list, isAdding}) => ({
+    id: content.id,
+    aspect: list,
+    isAddition: isAdding,
+  }),
+
+  expected: ({list, members, isAdding}) => ({
+    of: 'property',
+    name: list,
+    values: idsOf(members),
+    areAbsent: !isAdding,
+  }),
 
   expectContent: (content, edit) => ({
     ...content,
@@ -97,7 +110,6 @@ export const listStep: StepMaker<ListEdit, ContentSnapshot> = defineStep({
       }
       sentUndos.add(edit);
     }
-    const idsOf = (some: readonly Member[]) => some.map(({id}) => id);
     return planContentEdit(account, content, {
       send: github =>
         isDraft

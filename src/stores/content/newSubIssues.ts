@@ -9,12 +9,7 @@ import {asParent} from '../../domain/content/relations';
 import {Failure} from '../../domain/failure';
 import {union} from '../../domain/lists';
 import {defineStep, nothingToSend, runStep} from '../edit';
-import {
-  inDoubtAfter,
-  lookForWrite,
-  sendNoted,
-  singleFlight,
-} from '../edit/sendOnce';
+import {lookForWrite, sendNoted, singleFlight} from '../edit/sendOnce';
 import {addStep} from '../projectItem/addToProject';
 import {loaderOf} from '../resource';
 import {defineAccountStore, type Account} from '../scope';
@@ -33,7 +28,7 @@ const NewSubIssueSchema = v.object({
   /** The project that it joins. */
   projectId: v.optional(v.string()),
   /** Stored before sending. `afterNumber` was the repository's highest then. */
-  attempt: v.optional(v.object({sentAt: v.number(), afterNumber: v.number()})),
+  attempt: v.optional(v.object({afterNumber: v.number()})),
   /** Set once the issue exists, and only lacks its parent or its project. */
   issueId: v.optional(v.string()),
 });
@@ -105,11 +100,7 @@ const newSubIssueStep = defineStep<
     const found = issueId
       ? await fetchContent(account, issueId)
       : earlier &&
-        (await lookForWrite(
-          account,
-          () => find(earlier.afterNumber),
-          inDoubtAfter(account, earlier.sentAt),
-        ));
+        (await lookForWrite(account, () => find(earlier.afterNumber)));
     if (found) {
       return {...nothingToSend(found), ...finishing};
     }
@@ -119,8 +110,7 @@ const newSubIssueStep = defineStep<
       ...finishing,
       send: github =>
         sendNoted({
-          note: () =>
-            slot.keep({...kept, attempt: {afterNumber, sentAt: Date.now()}}),
+          note: () => slot.keep({...kept, attempt: {afterNumber}}),
           send: () =>
             createSubIssue(github, {
               parentIssueId: parent.id,

@@ -1,6 +1,7 @@
 import type {ContentSnapshot} from '../../api/github/content/detail';
 import {addSubIssue, removeSubIssue} from '../../api/github/content/subIssues';
 import type {Content, ParentIssue} from '../../domain/content';
+import {expectProperty} from '../../domain/edit/expectation';
 import {Failure} from '../../domain/failure';
 import {union, without} from '../../domain/lists';
 import {defineStep, nothingToSend, type StepMaker} from '../edit';
@@ -55,6 +56,8 @@ export const parentStep: StepMaker<ParentEdit, ContentSnapshot> = defineStep({
     aspect: 'parent',
     relatedIds: [parent?.id],
   }),
+
+  expected: ({parent}) => expectProperty('parent', parent?.id),
 
   expectContent: (content, {parent}) => ({...content, parent}),
 

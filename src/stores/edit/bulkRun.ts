@@ -8,7 +8,7 @@ import {failureLine} from '../../domain/failureText';
 import {chunksOf, union} from '../../domain/lists';
 import type {Account} from '../scope';
 import {enqueue} from './engine';
-import {useInterruptedRuns} from './interruptedRuns';
+import {runNotesOf} from './interruptedRuns';
 import type {Intent, IntentResult} from './step';
 
 /** After one of these, every later request would fail the same way. */
@@ -75,7 +75,7 @@ export function prepareRun(
   intents: BulkIntent[],
   options: BulkOptions,
 ) {
-  const {note} = useInterruptedRuns.of(account).getState();
+  const {note} = runNotesOf(account);
   const report: BulkReport = {
     total: intents.length,
     updated: [],

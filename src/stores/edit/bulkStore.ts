@@ -10,6 +10,7 @@ import {
   type BulkReport,
   type BulkRow,
 } from './bulkRun';
+import {announceVerdict} from './unconfirmed';
 import {undoOf} from './undo';
 
 interface BulkState {
@@ -78,6 +79,9 @@ export const useBulk = defineAccountStore<BulkState>(account => (set, get) => {
     options.onDone?.(report.updated.map(({intent}) => intent.id));
 
     first.failed.forEach(async row => {
+      row.result.steps.forEach(ended =>
+        announceVerdict(account, ended, {onlyIfUnsaved: true}),
+      );
       if (!(await isConfirmedLater(row)) || account.signal.aborted) {
         return;
       }

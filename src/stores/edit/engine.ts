@@ -5,14 +5,14 @@ import {Failure, isInconclusive, toFailure} from '../../domain/failure';
 import {OFFLINE_HINT} from '../../domain/failureText';
 import {outcomeOf, valueOrThrow, type Outcome} from '../../domain/outcome';
 import {useDevice} from '../deviceStore';
-import {perScope, type Account} from '../scope';
+import type {Account} from '../scope';
 import {changePending} from './editStore';
+import {editMark, noteEdit, wasEditedAfter} from './laterEdits';
 import {noteCutWrite, waitOutCutWrite} from './lateWrites';
 import {createTicket} from './queues';
 import {lookForWrite} from './sendOnce';
 import {
   targetKey,
-  type EditTarget,
   type Intent,
   type IntentResult,
   type PlannedStep,
@@ -25,16 +25,6 @@ import {forgetUnconfirmed, recheck} from './unconfirmed';
 const LAG_WAIT_MS = 3_000;
 /** The same after a write that timed out, as its read-back may hang just as long. */
 const HUNG_WAIT_MS = 3_000;
-
-const askedTimesOf = perScope((_: Account) => new Map<string, number>());
-
-/** Whether an edit of the target was asked for after that monotonic time. */
-export const wasEditedAfter = (
-  account: Account,
-  target: EditTarget,
-  time: number,
-): boolean =>
-  (askedTimesOf(account).get(targetKey(target)) ?? -Infinity) > time;
 
 async function planStep(account: Account, step: Step) {
   const throwIfOffline = () => {
@@ -122,6 +112,7 @@ const isRuledOutBy = (
  */
 export function enqueue(account: Account, intents: Intent[]) {
   const ticket = createTicket(account);
+  const askedAt = editMark();
   const own = new Set<Step>();
   const jobs = intents.map(intent => ({
     intent,
@@ -138,7 +129,7 @@ export function enqueue(account: Account, intents: Intent[]) {
   function admit(steps: Step[]) {
     for (const step of steps) {
       own.add(step);
-      askedTimesOf(account).set(targetKey(step.target), monotonicNow());
+      noteEdit(account, step.target, askedAt);
     }
     changePending(account, pending => [...pending, ...steps]);
     return ticket.join(steps.map(({target}) => target));
@@ -182,8 +173,12 @@ export function enqueue(account: Account, intents: Intent[]) {
             : [];
           waiting.splice(0, waiting.length, ...left);
         } else if (followUps.length > 0) {
-          await admit(followUps);
-          waiting.unshift(...followUps);
+          // Their queues were unknown until now, so a later edit hasn't waited for them.
+          const stillWanted = followUps.filter(
+            ({target}) => !wasEditedAfter(account, target, askedAt),
+          );
+          await admit(stillWanted);
+          waiting.unshift(...stillWanted);
         }
       }),
     );

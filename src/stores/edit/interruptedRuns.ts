@@ -1,8 +1,7 @@
 import * as v from 'valibot';
-import {forAccount} from '../../storage/preferences';
-import {withRetries} from '../../storage/retrying';
-import {openVersionedStore} from '../../storage/versionedStore';
+import {without} from '../../domain/lists';
 import {defineAccountStore} from '../scope';
+import {defineLaunchNotes} from './launchNotes';
 
 const RunNoteSchema = v.object({
   projectTitles: v.array(v.string()),
@@ -15,51 +14,30 @@ const RunNoteSchema = v.object({
   ),
 });
 
-/** How far a bulk run has come. It is stored before each request, outside the cache, which may be rebuilt. */
+/** How far a bulk run has come. It is stored before each request. */
 export type RunNote = v.InferOutput<typeof RunNoteSchema>;
+
+export const runNotesOf = defineLaunchNotes({
+  name: 'bulkRun',
+  schema: RunNoteSchema,
+});
 
 interface InterruptedRunsState {
   /** The runs that were under way when the app last closed, until each is dismissed. */
   interrupted: RunNote[];
-  /** Stores a run's note, or removes it. Resolves when that is on the disk. */
-  note(run: object, note: RunNote | undefined): Promise<void>;
   dismiss(note: RunNote): void;
 }
 
 export const useInterruptedRuns = defineAccountStore<InterruptedRunsState>(
-  ({app, key: accountKey}) =>
-    (set, get) => {
-      const format = forAccount(accountKey, {
-        name: 'bulkRun',
-        schema: RunNoteSchema,
-      });
-      const store = withRetries(
-        openVersionedStore(app.services.keyValueStore, format),
-        app.signal,
-      );
-      /** Where each run under way, and each interrupted run's note, is stored. */
-      const keys = new WeakMap<object, string>();
-      let runCount = 0;
-
-      store.readAll().then(({values}) => {
-        values.forEach((stored, key) => keys.set(stored, key));
-        set({interrupted: [...values.values()]});
-      });
-
-      return {
-        interrupted: [],
-
-        note(run, note) {
-          const key = keys.get(run) ?? `${Date.now()}-${(runCount += 1)}`;
-          keys.set(run, key);
-          // A full disk is no reason to stop the run.
-          return store.write(key, note).catch(() => {});
-        },
-
-        dismiss(note) {
-          set({interrupted: get().interrupted.filter(other => other !== note)});
-          get().note(note, undefined);
-        },
-      };
-    },
+  account => (set, get) => {
+    const notes = runNotesOf(account);
+    notes.left.then(interrupted => set({interrupted}));
+    return {
+      interrupted: [],
+      dismiss(note) {
+        set({interrupted: without(get().interrupted, note)});
+        notes.note(note, undefined);
+      },
+    };
+  },
 );

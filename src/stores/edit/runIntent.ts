@@ -1,32 +1,16 @@
 import {batching} from '../../api/github/transport/batch';
 import {DONE, type Outcome} from '../../domain/outcome';
 import {conflictOf} from '../../domain/textEdit/merge';
-import {recordsOf} from '../records/recordStore';
 import type {Account} from '../scope';
 import {toastsOf} from '../toastStore';
+import {noteOpenStep} from './editNotes';
 import {enqueue} from './engine';
-import type {Intent, IntentResult, Step, StepResult} from './step';
+import type {Intent, IntentResult, Step} from './step';
+import {announceVerdict} from './unconfirmed';
 
 interface RunOptions {
   /** The caller shows a failure itself, in place of the toast. */
   isQuiet?: boolean;
-}
-
-async function announceVerdict(account: Account, ended: StepResult) {
-  const hasHappened =
-    ended.status === 'unconfirmed' ? await ended.verdict : undefined;
-  if (hasHappened === undefined || account.signal.aborted) {
-    return;
-  }
-  const {items, contents} = recordsOf(account);
-  const {id} = ended.step.target;
-  toastsOf(account).show({
-    message: hasHappened
-      ? 'The unconfirmed change was saved after all'
-      : 'The unconfirmed change wasn’t saved',
-    detail: contents.get(items.get(id)?.contentId ?? id)?.title,
-    tone: hasHappened ? 'plain' : 'bad',
-  });
 }
 
 /** The one way to write. Toasts a failure, and later what became of an unconfirmed step. */
@@ -36,7 +20,9 @@ export async function runIntent(
   {isQuiet}: RunOptions = {},
 ): Promise<IntentResult> {
   const github = intent.isOneRequest ? batching(account.github) : undefined;
+  const noted = intent.steps.map(step => noteOpenStep(account, step));
   const [result = {steps: []}] = await enqueue(account, [intent]).run(github);
+  noted.forEach(removeNote => removeNote());
   // A text conflict is a question, which the form asks.
   if (result.failure && !isQuiet && !conflictOf(result.failure)) {
     toastsOf(account).showFailure(result.failure);

@@ -1,11 +1,10 @@
-import {MAX_WORK_MS} from '../../api/github/transport/processingMeter';
 import {sleep} from '../../api/sleep';
 import {monotonicNow} from '../../domain/clock';
 import {isRefusal, toFailure} from '../../domain/failure';
 import {valueOrThrow, type Outcome} from '../../domain/outcome';
 import {perScope, type Account} from '../scope';
 
-// What creating an item and posting a comment share: neither may happen twice.
+// For writes that must not happen twice, such as creating an item or posting a comment.
 
 const LOOK_AGAIN_MS = 1_500;
 
@@ -47,13 +46,6 @@ export async function sendNoted<Value>({
     throw error;
   }
 }
-
-/** Until when, in monotonic time, a write sent at that date may take effect. An earlier run may have sent it. */
-export const inDoubtAfter = ({github}: Account, sentAt: number): number =>
-  Math.max(
-    github.inDoubtUntil(),
-    monotonicNow() + MAX_WORK_MS - Math.max(0, Date.now() - sentAt),
-  );
 
 /** Looks for what an unanswered write made, for as long as GitHub may be working on it. */
 export async function lookForWrite<Found>(

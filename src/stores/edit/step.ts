@@ -1,5 +1,6 @@
 import type {GitHubClient} from '../../api/github/transport/client';
 import type {Content} from '../../domain/content';
+import type {Expectation} from '../../domain/edit/expectation';
 import {toFailure, type Failure} from '../../domain/failure';
 import type {ProjectItem} from '../../domain/project';
 import type {Account} from '../scope';
@@ -12,6 +13,8 @@ export interface EditTarget {
   relatedIds?: (string | undefined)[];
   /** Names what is written, if other targets write it too, such as a project's order. */
   sharedValue?: string;
+  /** The step only adds to a set, so it is not at odds with an earlier intent's additions. */
+  isAddition?: boolean;
 }
 
 export const targetKey = ({id, aspect}: EditTarget) => `${id} ${aspect}`;
@@ -26,7 +29,10 @@ export interface PlannedStep<Value> {
   readBackLags?: boolean;
   /** Puts GitHub's answer into the stores, and thereby the cache. `isLate`: the step had ended unconfirmed. */
   apply(value: Value, isLate?: boolean): unknown;
-  /** Steps that need this one's result. They run next, once earlier intents on their records have ended. */
+  /**
+   * Steps that need this one's result. They run next, once earlier intents on their
+   * records have ended. One whose target was edited after the intent began is dropped.
+   */
   followUps?(value: Value): Step[];
   /** What Undo runs. It must leave alone what someone has changed since. */
   inverse?: Step;
@@ -45,6 +51,8 @@ export interface StepKind<Data, Value> {
   expectItem?(item: ProjectItem, data: Data): ProjectItem;
   expectContent?(content: Content, data: Data): Content;
   expectOrder?(itemIds: string[], data: Data): string[];
+  /** What the next launch checks, if the app closes before the step has a verdict. */
+  expected?(data: Data): Expectation | undefined;
   /** Whether every screen shows `expectItem` before GitHub confirms. For status only. */
   isOptimistic?(account: Account, data: Data): boolean;
 }

@@ -38,7 +38,11 @@ type Added = Partial<ItemRecords> & {wasPresent: boolean};
 
 /** Adds an issue or pull request to a project, or brings it back from the archive. */
 export const addStep: StepMaker<Addition, Added> = defineStep({
-  target: ({contentId}) => ({id: contentId, aspect: 'projects'}),
+  target: ({contentId}) => ({
+    id: contentId,
+    aspect: 'projects',
+    isAddition: true,
+  }),
 
   async plan(account, {projectId, contentId, isNew, stepsFor}) {
     const {github} = account;

@@ -121,6 +121,13 @@ export const fieldStep: StepMaker<FieldChange, FieldChange> = defineStep({
 
   expectItem: (item, {field, value}) => withFieldValue(item, field.id, value),
 
+  expected({item: {projectId, contentId: issueId}, field, value}) {
+    const {id, issueFieldId, name} = field;
+    return issueFieldId && issueId
+      ? {of: 'issueField', issueId, fieldId: issueFieldId, name, value}
+      : {of: 'field', projectId, fieldId: id, name, value};
+  },
+
   isOptimistic(account, {item, field}) {
     const project = recordsOf(account).projects.get(item.projectId);
     return !!project && statusFieldOf(project)?.id === field.id;
@@ -159,6 +166,14 @@ export const fieldStep: StepMaker<FieldChange, FieldChange> = defineStep({
 export const issueFieldStep: StepMaker<IssueFieldChange, IssueFieldChange> =
   defineStep({
     target: ({issueId, field}) => ({id: issueId, aspect: field.id}),
+
+    expected: ({issueId, field: {id: fieldId, name}, value}) => ({
+      of: 'issueField',
+      issueId,
+      fieldId,
+      name,
+      value,
+    }),
 
     async plan(account, asked) {
       const {issueId, field} = asked;

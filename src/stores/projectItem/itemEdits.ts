@@ -32,6 +32,12 @@ interface Archiving extends ArchiveChange {
 export const archiveStep: StepMaker<Archiving, true> = defineStep({
   target: ({item}) => itemTarget(item, 'archived'),
 
+  expected: ({item: {projectId}, archived}) => ({
+    of: 'membership',
+    projectId,
+    value: archived ? 'archived' : 'listed',
+  }),
+
   plan: (account, {item, archived, formerOrder = []}) => ({
     send: github => updateArchived(github, item, archived).then(() => true),
     readBack: async () =>

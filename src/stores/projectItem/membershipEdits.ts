@@ -44,6 +44,7 @@ export const restoreEntry = setArchived(false);
 /** An issue or pull request lives on outside the project. A draft is deleted. */
 const removalStep: StepMaker<ProjectItem, true> = defineStep({
   target: item => itemTarget(item, 'archived'),
+  expected: ({projectId}) => ({of: 'membership', projectId, value: 'removed'}),
   plan: (account, item) => ({
     send: github => deleteProjectItem(github, item).then(() => true),
     readBack: async () =>

@@ -1,6 +1,5 @@
 import {CLOCK_TOLERANCE_MS} from '../../api/github/transport/failures';
 import {sleep} from '../../api/sleep';
-import {monotonicNow} from '../../domain/clock';
 import {isClosed, type Content} from '../../domain/content';
 import {toFailure} from '../../domain/failure';
 import {measureOf} from '../../domain/planning/figures';
@@ -15,7 +14,7 @@ import {stateStep} from '../content/contentEdits';
 import {confirmedContentOf} from '../content/planContentEdit';
 import {fetchTimeline} from '../content/timeline';
 import {runStep, type Intent, type IntentResult, type Step} from '../edit';
-import {wasEditedAfter} from '../edit/engine';
+import {editMark, wasEditedAfter} from '../edit/laterEdits';
 import {recordsOf} from '../records/recordStore';
 import type {Account} from '../scope';
 import {toastsOf} from '../toastStore';
@@ -45,7 +44,7 @@ async function undoWorkflows(
   seen: Entry & {content: Content},
   since: number,
 ) {
-  const undoneAt = monotonicNow();
+  const undoneAt = editMark();
   const runUnlessEdited = (step: Step) =>
     wasEditedAfter(account, step.target, undoneAt) || runStep(account, step);
 

@@ -31,6 +31,8 @@ interface DateChange {
 const dateStep = defineStep<DateChange, FieldChange>({
   target: ({change}) => fieldStep(change).target,
 
+  expected: ({change}) => fieldStep(change).kind.expected?.(change),
+
   expectItem: (item, {change: {field, value}}) =>
     withFieldValue(item, field.id, value),
 

@@ -1,11 +1,14 @@
+import {useEffect} from 'react';
 import {countOf} from '../../domain/text';
 import {useIsOnline} from '../../stores/deviceStore';
 import {summaryOf, type BulkReport} from '../../stores/edit/bulkRun';
 import {canRetry, useBulk} from '../../stores/edit/bulkStore';
+import {reportInterruptedEdits} from '../../stores/edit/interruptedEdits';
 import {
   useInterruptedRuns,
   type RunNote,
 } from '../../stores/edit/interruptedRuns';
+import {useAccount} from '../../stores/scope';
 import {FailureSheet} from '../common';
 
 function Failures({report}: {report: BulkReport}) {
@@ -57,8 +60,12 @@ function Interruption({note}: {note: RunNote}) {
   );
 }
 
-/** What a bulk run could not do, over whichever screen is open. */
-export function BulkReports() {
+/** What a bulk run could not do, and what the last launch left open, over whichever screen shows. */
+export function EditReports() {
+  const account = useAccount();
+  useEffect(() => {
+    reportInterruptedEdits(account);
+  }, [account]);
   const report = useBulk(state => state.report);
   const note = useInterruptedRuns(({interrupted}) => interrupted[0]);
   if (report) {
