@@ -1,4 +1,3 @@
-import {scaleThreshold} from 'd3-scale';
 import {
   addDays,
   dayOf,
@@ -35,6 +34,21 @@ export interface BurnUp {
 const MIN_DAYS = 7;
 const MAX_POINTS = 60;
 
+/** How many of the ascending `ends` have passed at `time`, by binary search. */
+function countPassed(ends: number[], time: number): number {
+  let low = 0;
+  let high = ends.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (time < (ends[middle] ?? Infinity)) {
+      high = middle;
+    } else {
+      low = middle + 1;
+    }
+  }
+  return low;
+}
+
 function pointsOf(
   tally: Tally,
   measure: Measure,
@@ -47,7 +61,9 @@ function pointsOf(
   const ends = days.map(day =>
     day === today ? Infinity : startOfDay(addDays(day, 1)).getTime(),
   );
-  const changeAt = scaleThreshold(ends, [...changes, {scope: 0, done: 0}]);
+  const afterLastDay = {scope: 0, done: 0};
+  const changeAt = (time: number) =>
+    changes[countPassed(ends, time)] ?? afterLastDay;
 
   entriesIn(tally).forEach(entry => {
     const weight = weightOf(entry, measure);

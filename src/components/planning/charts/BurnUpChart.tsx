@@ -1,11 +1,16 @@
-import {scaleLinear} from 'd3-scale';
-import {area, curveStepBefore, line} from 'd3-shape';
 import {Circle, G, Line, Path} from 'react-native-svg';
 import {daysBetween, shortDay, type Day} from '../../../domain/calendar';
 import type {BurnUp, BurnUpPoint} from '../../../domain/planning/burnUp';
 import {useColors, useIsWide} from '../../../theme';
 import {figureText, progressText} from '../wording';
 import {Chart, ChartLabel} from './Chart';
+import {
+  linearScale,
+  pathThrough,
+  stepsThrough,
+  ticksUpTo,
+  type Point,
+} from './geometry';
 
 const MARGIN = {top: 18, right: 5, bottom: 20};
 const DIGIT_WIDTH = 7;
@@ -43,11 +48,11 @@ function Plot({
   const colors = useColors();
   const latest = points.at(-1) ?? {day: firstDay, scope: 0, done: 0};
   const floor = height - MARGIN.bottom;
-  const y = scaleLinear([0, latest.scope || 1], [floor, MARGIN.top]);
-  const ticks = y.ticks(3).filter(Number.isInteger);
+  const y = linearScale(latest.scope, floor, MARGIN.top);
+  const ticks = ticksUpTo(latest.scope || 1);
   const left = figureText(ticks.at(-1) ?? 0).length * DIGIT_WIDTH + 8;
   const right = width - MARGIN.right;
-  const x = scaleLinear([0, daysBetween(firstDay, lastDay)], [left, right]);
+  const x = linearScale(daysBetween(firstDay, lastDay), left, right);
   const xOf = ({day}: BurnUpPoint) => x(daysBetween(firstDay, day));
   const doneY = ({done}: BurnUpPoint) => y(done);
   const scopeY = ({scope}: BurnUpPoint) => y(scope);
@@ -58,7 +63,10 @@ function Plot({
     ? ({x: tip - 6, textAnchor: 'end'} as const)
     : {x: tip + 8};
   const isCloseToScope = doneY(latest) - scopeY(latest) < LABEL_HEIGHT + 4;
-  const scopeLine = line(xOf, scopeY).curve(curveStepBefore);
+  const doneLine = points.map((point): Point => [xOf(point), doneY(point)]);
+  const scopeLine = [...points, {...latest, day: lastDay}].map(
+    (point): Point => [xOf(point), scopeY(point)],
+  );
 
   return (
     <>
@@ -87,18 +95,18 @@ function Plot({
         />
       )}
       <Path
-        d={area(xOf, floor, doneY)(points) ?? ''}
+        d={pathThrough([[left, floor], ...doneLine, [tip, floor]])}
         fill={colors.brand}
         fillOpacity={0.18}
       />
       <G fill="none" strokeLinejoin="round" strokeLinecap="round">
         <Path
-          d={scopeLine([...points, {...latest, day: lastDay}]) ?? ''}
+          d={stepsThrough(scopeLine)}
           stroke={colors['ink-soft']}
           strokeWidth={1.5}
         />
         <Path
-          d={line(xOf, doneY)(points) ?? ''}
+          d={pathThrough(doneLine)}
           stroke={colors.brand}
           strokeWidth={2.5}
         />

@@ -1,4 +1,3 @@
-import {scaleBand, scaleLinear} from 'd3-scale';
 import {View} from 'react-native';
 import {G, Rect} from 'react-native-svg';
 import type {Sprint} from '../../../domain/planning/sprints';
@@ -6,6 +5,7 @@ import {useColors, useIsWide} from '../../../theme';
 import {PINNED_TEXT_SCALE, Pressable, Text} from '../../common';
 import {figureText} from '../wording';
 import {Chart, ChartLabel} from './Chart';
+import {linearScale} from './geometry';
 
 const LABEL_HEIGHT = 18;
 const MAX_BAR_WIDTH = 64;
@@ -21,17 +21,13 @@ export function VelocityChart({sprints, onPress}: VelocityChartProps) {
   const colors = useColors();
   const height = useIsWide() ? 140 : 96;
   const most = Math.max(...sprints.map(({done}) => done));
-  const y = scaleLinear(
-    [0, most || 1],
-    [height - MIN_BAR_HEIGHT, LABEL_HEIGHT],
-  );
+  const y = linearScale(most, height - MIN_BAR_HEIGHT, LABEL_HEIGHT);
 
   function bars(width: number) {
-    const ids = sprints.map(({iteration}) => iteration.id);
-    const x = scaleBand(ids, [0, width]);
-    const barWidth = Math.min(MAX_BAR_WIDTH, x.bandwidth() * 0.68);
-    return sprints.map(({iteration: {id}, done}) => {
-      const middle = (x(id) ?? 0) + x.bandwidth() / 2;
+    const slotWidth = width / sprints.length;
+    const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * 0.68);
+    return sprints.map(({iteration: {id}, done}, index) => {
+      const middle = (index + 0.5) * slotWidth;
       return (
         <G key={id}>
           <Rect
