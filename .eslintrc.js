@@ -97,6 +97,13 @@ module.exports = {
           {name: 'URLSearchParams', message: 'Incomplete in React Native.'},
           {name: 'crypto', message: 'Hermes has none.'},
         ],
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: 'ExportAllDeclaration[exportKind!="type"]',
+            message: 'Name the exports, so that each file loads on first use.',
+          },
+        ],
       },
     },
     {

@@ -1,3 +1,17 @@
-export * from './tints';
-export * from './tokens';
-export * from './useTheme';
+export {avatarColorOf, optionColors, tintOf} from './tints';
+export {
+  floatingShadow,
+  fonts,
+  palettes,
+  textSizes,
+  type ColorName,
+  type Scheme,
+} from './tokens';
+export {
+  isWindowWide,
+  useColors,
+  useIsWide,
+  useOptionColors,
+  useScheme,
+  WideContext,
+} from './useTheme';

@@ -1,8 +1,8 @@
-export * from './AccountRow';
-export * from './MissingOrganization';
-export * from './OtherAccount';
-export * from './SignInButtons';
-export * from './SignInChoice';
-export * from './TokenEntry';
-export * from './UserCode';
-export * from './Welcome';
+export {AccountRow, SwitchAccountRow} from './AccountRow';
+export {MissingOrganization} from './MissingOrganization';
+export {OtherAccount} from './OtherAccount';
+export {SignInButtons} from './SignInButtons';
+export {SignInChoice} from './SignInChoice';
+export {TokenEntry} from './TokenEntry';
+export {UserCode} from './UserCode';
+export {Welcome} from './Welcome';

@@ -1,47 +1,62 @@
-export * from './ActionSheet';
-export * from './Avatar';
-export * from './Badge';
-export * from './Button';
-export * from './Card';
-export * from './CheckMark';
-export * from './Chip';
-export * from './ConfirmDialog';
-export * from './direction';
-export * from './DiscardDialog';
-export * from './DoubleTapGuard';
-export * from './DropdownButton';
-export * from './EmptyState';
-export * from './Fact';
-export * from './FailureSheet';
-export * from './Icon';
-export * from './IconButton';
+export {ActionSheet, type SheetAction} from './ActionSheet';
+export {Avatar, Avatars} from './Avatar';
+export {
+  Badge,
+  LabelBadge,
+  LabelDot,
+  OptionBadge,
+  OptionDot,
+  StateBadge,
+} from './Badge';
+export {Button, ButtonRow, type Action, type ButtonProps} from './Button';
+export {Card, CardSlice, SectionLabel, sliceFrame} from './Card';
+export {CheckMark} from './CheckMark';
+export {Chip, type ChipProps} from './Chip';
+export {ConfirmDialog} from './ConfirmDialog';
+export {isRightToLeft} from './direction';
+export {DiscardDialog, LeaveDialog} from './DiscardDialog';
+export {DoubleTapGuard, useDoubleTapGuard} from './DoubleTapGuard';
+export {DropdownButton} from './DropdownButton';
+export {EmptyState, ErrorState} from './EmptyState';
+export {Fact, type FactProps} from './Fact';
+export {FailureSheet} from './FailureSheet';
+export {Icon} from './Icon';
+export {IconButton, type IconButtonProps} from './IconButton';
 export type {IconName} from './icons';
-export * from './Input';
-export * from './keyboard/AboveKeyboard';
+export type {InputProps} from './Input';
+export {AboveKeyboard} from './keyboard/AboveKeyboard';
 export {AccessoryHost} from './keyboard/Accessory';
-export * from './keyboard/FormScrollView';
-export * from './keyboard/useKeyboard';
-export * from './Mark';
-export * from './Notice';
+export {
+  FieldFocusContext,
+  FormScrollView,
+  type InputRef,
+} from './keyboard/FormScrollView';
+export {
+  useFreeHeight,
+  useIsCramped,
+  useIsKeyboardOpen,
+} from './keyboard/useKeyboard';
+export {Mark} from './Mark';
+export {FailureNotice, Notice} from './Notice';
 export {covered, OverlayHost, useLayer} from './Overlay';
-export * from './Picker';
-export * from './PickerRow';
-export * from './Portal';
-export * from './Pressable';
-export * from './ProgressBar';
-export * from './Row';
-export * from './SearchField';
-export * from './Segmented';
-export * from './Sheet';
-export * from './Skeleton';
-export * from './Spinner';
-export * from './SwitchRow';
-export * from './Text';
-export * from './TextField';
-export * from './useAnnouncement';
-export * from './useBackButton';
-export * from './useIsMounted';
-export * from './useIsScreenFocused';
-export * from './useLatest';
-export * from './useNow';
-export * from './usePresence';
+export {matchingOptions, Picker, type PickerProps} from './Picker';
+export {PickerRow, type PickerOption} from './PickerRow';
+export {Portal} from './Portal';
+export {Pressable} from './Pressable';
+export {ProgressBar} from './ProgressBar';
+export {Row, ROW_FRAME} from './Row';
+export {SearchField} from './SearchField';
+export {Segmented} from './Segmented';
+export {Sheet} from './Sheet';
+export {Skeleton} from './Skeleton';
+export {Spinner} from './Spinner';
+export {SwitchRow} from './SwitchRow';
+export {MAX_TEXT_SCALE, PINNED_TEXT_SCALE, Text, type Tone} from './Text';
+export {TextField, type TextFieldProps} from './TextField';
+export {useAnnouncement} from './useAnnouncement';
+export {useBackButton} from './useBackButton';
+export {useIsMounted} from './useIsMounted';
+export {CoveredContext, useIsScreenFocused} from './useIsScreenFocused';
+export {useLatest} from './useLatest';
+export {useNow} from './useNow';
+export {usePresence} from './usePresence';

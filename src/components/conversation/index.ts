@@ -1,7 +1,7 @@
-export * from './CommentBox';
-export * from './ConversationRowView';
+export {CommentBox} from './CommentBox';
+export {ConversationRowView} from './ConversationRowView';
 export type {ConversationRow} from './conversationRows';
-export * from './Reactions';
-export * from './SuggestingField';
-export * from './useConversation';
-export * from './verdictStyles';
+export {ReactButton, ReactionChips} from './Reactions';
+export {SuggestingField} from './SuggestingField';
+export {useConversation} from './useConversation';
+export {VERDICT_STYLES} from './verdictStyles';

@@ -1,2 +1,2 @@
-export * from './IssueForm';
-export * from './TemplateList';
+export {IssueForm} from './IssueForm';
+export {BLANK_ISSUE, TemplateList} from './TemplateList';

@@ -1,13 +1,37 @@
-export * from './AccessNotice';
-export * from './clearance';
-export * from './FloatingButton';
-export * from './OfflineBanner';
-export * from './pane';
-export * from './ResourceView';
-export * from './revealRow';
-export * from './router';
-export * from './Screen';
-export * from './ScreenBoundary';
-export * from './Toasts';
-export * from './TopBar';
-export * from './UpdatedAgo';
+export {AccessNotice} from './AccessNotice';
+export {useHasBottomBar, useObstacle} from './clearance';
+export {CLEAR_OF_BUTTON, FloatingButton} from './FloatingButton';
+export {OfflineBanner} from './OfflineBanner';
+export {
+  PaneFrameContext,
+  TakenWidthContext,
+  usePaneFrame,
+  useScreenWidth,
+} from './pane';
+export {
+  IncompleteNotice,
+  ResourceAge,
+  ResourceNotice,
+  ResourcePlaceholder,
+  ResourceView,
+  usePullToRefresh,
+} from './ResourceView';
+export {revealRow} from './revealRow';
+export {
+  RouterContext,
+  useRouter,
+  type Router,
+  type ScreenProps,
+} from './router';
+export {
+  BottomBar,
+  COLUMN,
+  PAGE_LIST,
+  SafeFrame,
+  Screen,
+  ScrollBody,
+} from './Screen';
+export {ScreenBoundary} from './ScreenBoundary';
+export {Toasts} from './Toasts';
+export {AppShortcuts, TopBar, type TopBarProps} from './TopBar';
+export {UpdatedAgo} from './UpdatedAgo';

@@ -1,1 +1,1 @@
-export * from './LicenceList';
+export {LicenceList} from './LicenceList';

@@ -1,5 +1,5 @@
-export * from './IncomingLink';
-export * from './useAccountOffer';
-export * from './useLinkedRow';
-export * from './useOpenTarget';
-export * from './useSideItem';
+export {IncomingLink} from './IncomingLink';
+export {useAccountOffer} from './useAccountOffer';
+export {useLinkedRow} from './useLinkedRow';
+export {useOpenInBrowser, useOpenOutside, useOpenTarget} from './useOpenTarget';
+export {useSideItem} from './useSideItem';

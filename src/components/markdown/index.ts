@@ -1,7 +1,7 @@
 export {ScrollerContext, type Scroller} from './anchors';
-export * from './codeColors';
+export {CODE_COLORS} from './codeColors';
 export {SuggestionContext} from './context';
-export * from './Disclosure';
-export * from './Markdown';
-export * from './OpenOnGitHub';
-export * from './useOpenLink';
+export {Disclosure} from './Disclosure';
+export {Markdown} from './Markdown';
+export {OpenOnGitHub} from './OpenOnGitHub';
+export {useOpenLink} from './useOpenLink';

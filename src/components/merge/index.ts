@@ -1,2 +1,2 @@
-export * from './MergeBox';
-export * from './WriteButton';
+export {MergeBox} from './MergeBox';
+export {WriteButton} from './WriteButton';

@@ -1,3 +1,3 @@
-export * from './DirectoryList';
-export * from './FollowStar';
-export * from './ProjectPicker';
+export {DirectoryList} from './DirectoryList';
+export {FollowStar} from './FollowStar';
+export {DirectoryPicker, ProjectPicker} from './ProjectPicker';

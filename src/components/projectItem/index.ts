@@ -1,3 +1,3 @@
-export * from './ArchivedItems';
-export * from './ArchivedItemsRow';
-export * from './RestoreBar';
+export {ArchivedItems} from './ArchivedItems';
+export {ArchivedItemsRow} from './ArchivedItemsRow';
+export {RestoreBar} from './RestoreBar';

@@ -1,6 +1,6 @@
-export * from './AddSprint';
-export * from './BackupNotices';
-export * from './FieldsSection';
-export * from './NewProjectButton';
-export * from './projectSections';
-export * from './ProjectSettingsButton';
+export {AddSprint} from './AddSprint';
+export {BackupNotices} from './BackupNotices';
+export {FieldsSection} from './FieldsSection';
+export {NewProjectButton} from './NewProjectButton';
+export {DetailsSection, ManageSection} from './projectSections';
+export {ProjectSettingsButton} from './ProjectSettingsButton';

@@ -1,3 +1,3 @@
-export * from './ProjectView';
-export * from './savedViews/SavedViewList';
+export {ProjectView} from './ProjectView';
+export {SavedViewList} from './savedViews/SavedViewList';
 export {AfterClaim} from './savedViews/AfterClaim';

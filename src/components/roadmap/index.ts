@@ -1,3 +1,3 @@
-export * from './DatesSheet';
-export * from './ShiftItemSheet';
-export * from './ShiftSheet';
+export {DatesSheet} from './DatesSheet';
+export {ShiftItemSheet, useShiftableEntries} from './ShiftItemSheet';
+export {ShiftSheet} from './ShiftSheet';

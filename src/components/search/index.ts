@@ -1,4 +1,4 @@
-export * from './ResultList';
-export * from './searchRows';
-export * from './useOpenResult';
-export * from './useSearch';
+export {ResultList} from './ResultList';
+export {directResultOf, ON_GITHUB} from './searchRows';
+export {useOpenResult} from './useOpenResult';
+export {useSearch} from './useSearch';

@@ -1,1 +1,1 @@
-export * from './ConflictNotice';
+export {ConflictNotice} from './ConflictNotice';

@@ -3,7 +3,7 @@ import type {ActivityEvent} from './activity';
 import type {Comment} from './comment';
 import type {Thread} from './threads';
 
-export * from './comment';
+export {VERDICTS, type Comment, type CommentRef, type Verdict} from './comment';
 
 /** What keeps the viewer from commenting and reviewing. */
 export type ConversationLock = 'locked' | 'archived';

@@ -1,2 +1,2 @@
-export * from './ItemDetail';
-export * from './TopBarActions';
+export {ItemDetail} from './ItemDetail';
+export {TopBarActions} from './TopBarActions';

@@ -1,6 +1,8 @@
-export * from './ContentIcon';
-export * from './ContentList';
-export * from './ContentRow';
-export * from './ContentSummary';
-export * from './IssueFacts';
-export * from './PullRequestFacts';
+export {ContentIcon, contentLookOf} from './ContentIcon';
+export {ContentList} from './ContentList';
+export {ContentSummary} from './ContentSummary';
+export {
+  CHECK_FACTS,
+  hasPullRequestFacts,
+  PullRequestFacts,
+} from './PullRequestFacts';

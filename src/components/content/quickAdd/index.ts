@@ -1,2 +1,2 @@
-export * from './KeptTitle';
-export * from './TitleForm';
+export {KeptTitle, type TitleStatus} from './KeptTitle';
+export {TitleForm} from './TitleForm';

@@ -1,4 +1,4 @@
 export type {RelationRow} from './relationRows';
-export * from './RelationRowView';
-export * from './SubIssueForm';
-export * from './useRelations';
+export {RelationRowView} from './RelationRowView';
+export {SubIssueForm} from './SubIssueForm';
+export {useRelations} from './useRelations';

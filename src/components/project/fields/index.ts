@@ -1,3 +1,3 @@
-export * from './FieldValuePicker';
-export * from './ShiftChips';
+export {FieldValuePicker} from './FieldValuePicker';
+export {ShiftChips} from './ShiftChips';
 export {DATE_INPUT} from './TypedValueSheet';

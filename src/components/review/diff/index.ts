@@ -1,2 +1,2 @@
-export * from './DiffList';
-export * from './DiffStat';
+export {DiffList} from './DiffList';
+export {DiffStat} from './DiffStat';

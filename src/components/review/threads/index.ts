@@ -1,3 +1,3 @@
-export * from './DraftCard';
-export * from './DraftSheet';
-export * from './ThreadView';
+export {DraftCard} from './DraftCard';
+export {DraftSheet} from './DraftSheet';
+export {ThreadOutline, ThreadView} from './ThreadView';
