@@ -6,6 +6,7 @@ import {
   ResourcePlaceholder,
   Screen,
   usePullToRefresh,
+  WIDE_PAGE,
   type ScreenProps,
 } from '../components/layout';
 import {
@@ -18,7 +19,7 @@ import {disabledText, unlessOffline} from '../domain/disabledReason';
 import {useProjectDisabledReason} from '../stores/edit/disabledReasons';
 import {useProjectItems} from '../stores/projectItem/sync/projectItems';
 import {projectSettings} from '../stores/projectSetup/projectSettings';
-import {useResource} from '../stores/resource';
+import {useResource, useWithCompanion} from '../stores/resource';
 import {useIsWide} from '../theme';
 
 export function ProjectSettingsScreen({route}: ScreenProps<'ProjectSettings'>) {
@@ -31,16 +32,7 @@ export function ProjectSettingsScreen({route}: ScreenProps<'ProjectSettings'>) {
   const reason = unlessOffline(useProjectDisabledReason(project));
   const isWide = useIsWide();
   const column = isWide ? 'flex-1 gap-4' : 'gap-4';
-  const resource = {
-    ...fields,
-    failure:
-      fields.failure ??
-      (settings.failure?.kind === 'offline' ? undefined : settings.failure),
-    refresh() {
-      fields.refresh();
-      settings.refresh();
-    },
-  };
+  const resource = useWithCompanion(fields, settings);
   const refreshControl = usePullToRefresh(resource);
 
   return (
@@ -52,7 +44,7 @@ export function ProjectSettingsScreen({route}: ScreenProps<'ProjectSettings'>) {
           <ResourceNotice resource={resource} />
           <FormScrollView
             refreshControl={refreshControl}
-            contentClassName="w-full max-w-[1280px] gap-3 self-center px-4 pb-6 pt-3">
+            contentClassName={`${WIDE_PAGE} gap-3 px-4 pb-6 pt-3`}>
             {reason && <Notice title={disabledText(reason)} />}
             <BackupNotices projectId={projectId} />
             <View className={isWide ? 'flex-row gap-4' : 'gap-4'}>

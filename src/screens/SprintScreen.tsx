@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {EmptyState} from '../components/common';
 import {
+  ResourceAge,
   ResourceView,
   Screen,
-  UpdatedAgo,
   type ScreenProps,
 } from '../components/layout';
 import {
@@ -17,7 +17,6 @@ import {
   Velocity,
 } from '../components/planning';
 import {scheduleText, type Sprint} from '../domain/planning/sprints';
-import {useIsOnline} from '../stores/deviceStore';
 import {usePlanning} from '../stores/planning/usePlanning';
 
 /** Follows the sprint by its first day, should adding another give every sprint a new id. */
@@ -36,7 +35,6 @@ function useChosenSprint(firstId: string, sprints: Sprint[] = []) {
 
 export function SprintScreen({route: {params}}: ScreenProps<'Sprint'>) {
   const resource = usePlanning(params.projectId);
-  const isCurrent = useIsOnline() && !resource.failure;
   const {data} = resource;
   const {sprint, choose} = useChosenSprint(params.iterationId, data?.sprints);
   const shown = data && sprint && {planning: data, sprint};
@@ -45,14 +43,13 @@ export function SprintScreen({route: {params}}: ScreenProps<'Sprint'>) {
     <Screen
       title={sprint?.iteration.title ?? 'Sprint'}
       subtitle={
-        <UpdatedAgo
+        <ResourceAge
+          resource={resource}
+          onlyIfStale
           prefix={
             partialText(data) ??
             (data && sprint && scheduleText(sprint, data.today))
           }
-          at={isCurrent ? undefined : resource.fetchedAt}
-          isRefreshing={resource.isRefreshing}
-          onRefresh={resource.refresh}
         />
       }
       actions={data && <MeasureButton planning={data} />}

@@ -1,8 +1,8 @@
 import {
+  ResourceAge,
   ResourceNotice,
   ResourcePlaceholder,
   Screen,
-  UpdatedAgo,
   useRouter,
   type ScreenProps,
 } from '../components/layout';
@@ -12,7 +12,6 @@ import {
   TriageActions,
   TriageBody,
 } from '../components/triage';
-import {useIsOnline} from '../stores/deviceStore';
 import {usePlanning, type Planning} from '../stores/planning/usePlanning';
 import type {LiveResource} from '../stores/resource';
 import {useTriage} from '../stores/triage/useTriage';
@@ -25,7 +24,6 @@ function LoadedTriage({
   planning: Planning;
 }) {
   const triage = useTriage(planning);
-  const isCurrent = useIsOnline() && !resource.failure;
   function refresh() {
     resource.refresh();
     triage.outside.refresh();
@@ -34,11 +32,10 @@ function LoadedTriage({
     <Screen
       title="Triage"
       subtitle={
-        <UpdatedAgo
+        <ResourceAge
+          resource={{...resource, refresh}}
+          onlyIfStale
           prefix={positionText(triage)}
-          at={isCurrent ? undefined : resource.fetchedAt}
-          isRefreshing={resource.isRefreshing}
-          onRefresh={refresh}
         />
       }
       onClose={useRouter().goBack}

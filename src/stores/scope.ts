@@ -5,6 +5,7 @@ import type {Credentials} from '../api/http';
 import type {Access} from '../domain/auth/scopes';
 import type {TokenSource} from '../domain/auth/token';
 import type {Person} from '../domain/content';
+import {weakMemoize} from '../domain/memo';
 import type {Services} from '../native/services';
 import type {Cache} from '../storage/cache';
 
@@ -76,16 +77,7 @@ export const useServices = (): Services => useScope(AppContext).services;
 export const useAccount = (): Account => useScope(AccountContext);
 
 /** One value for each scope, made on first use. */
-export function perScope<Scope extends object, Value>(
-  create: (scope: Scope) => Value,
-): (scope: Scope) => Value {
-  const values = new WeakMap<Scope, Value>();
-  return scope => {
-    const value = values.get(scope) ?? create(scope);
-    values.set(scope, value);
-    return value;
-  };
-}
+export const perScope = weakMemoize;
 
 interface ScopedStore<Scope, State> {
   <Selected>(selector: (state: State) => Selected): Selected;

@@ -12,6 +12,8 @@ export {Button, ButtonRow, type Action, type ButtonProps} from './Button';
 export {Card, CardSlice, SectionLabel, sliceFrame} from './Card';
 export {CheckMark} from './CheckMark';
 export {Chip, type ChipProps} from './Chip';
+export {ChipRow} from './ChipRow';
+export {ChoiceChips, type ChipChoice} from './ChoiceChips';
 export {ConfirmDialog} from './ConfirmDialog';
 export {isRightToLeft} from './direction';
 export {DiscardDialog, LeaveDialog} from './DiscardDialog';

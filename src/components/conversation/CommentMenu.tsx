@@ -14,7 +14,8 @@ import {useConversationDisabledReason} from '../../stores/edit/disabledReasons';
 import {useIsPending} from '../../stores/edit/editStore';
 import {loaderOf} from '../../stores/resource';
 import {quoteInThread} from '../../stores/review/threads';
-import {useAccount, useServices} from '../../stores/scope';
+import {useAccount} from '../../stores/scope';
+import {useSharing} from '../../stores/useSharing';
 import {
   ActionSheet,
   ConfirmDialog,
@@ -41,7 +42,7 @@ function CommentActions({
   onClose,
 }: CommentMenuProps & {title: string; onDelete(): void; onClose(): void}) {
   const account = useAccount();
-  const {clipboard} = useServices();
+  const sharing = useSharing();
   const openLink = useOpenLink();
   const unsavedEdit = useCommentEdit(contentId);
   const disabledReason = useConversationDisabledReason(
@@ -67,7 +68,7 @@ function CommentActions({
     comment.body !== '' && {
       label: 'Copy text',
       icon: 'copy',
-      onPress: () => clipboard.copy(comment.body),
+      onPress: () => sharing.copy(comment.body),
     },
     {
       label: 'Open on GitHub',

@@ -103,11 +103,13 @@ export function ResourceView<Data>({
 export function ResourceAge({
   resource,
   prefix,
-}: ResourceProps & {prefix?: string}) {
+  onlyIfStale,
+}: ResourceProps & {prefix?: string; onlyIfStale?: boolean}) {
+  const isCurrent = useIsOnline() && !resource.failure;
   return (
     <UpdatedAgo
       prefix={prefix}
-      at={resource.fetchedAt}
+      at={onlyIfStale && isCurrent ? undefined : resource.fetchedAt}
       isRefreshing={resource.isRefreshing}
       onRefresh={resource.refresh}
     />

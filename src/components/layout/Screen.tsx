@@ -97,6 +97,9 @@ export function Screen({children, bottomBar, ...topBar}: ScreenFrameProps) {
 /** The page's margins. It fills a narrow window, and is centred in a wide one. */
 export const COLUMN = 'w-full max-w-[900px] self-center px-4';
 
+/** The same without margins, for a page that has columns side by side when wide. */
+export const WIDE_PAGE = 'w-full max-w-[1280px] self-center';
+
 /** The props of a FlashList that fills a screen. */
 export const PAGE_LIST = {
   CellRendererComponent: ListCell,

@@ -30,6 +30,7 @@ export {
   SafeFrame,
   Screen,
   ScrollBody,
+  WIDE_PAGE,
 } from './Screen';
 export {ScreenBoundary} from './ScreenBoundary';
 export {Toasts} from './Toasts';

@@ -4,7 +4,7 @@ import type {Gap, Planning} from '../../stores/planning/usePlanning';
 import type {LiveResource} from '../../stores/resource';
 import {useIsWide} from '../../theme';
 import {FormScrollView, Notice} from '../common';
-import {usePullToRefresh} from '../layout';
+import {usePullToRefresh, WIDE_PAGE} from '../layout';
 import {Held, useStaggeredRender} from '../projectView/layouts/staggeredRender';
 
 const GAP_TEXTS: Record<Exclude<Gap, 'opening'>, string> = {
@@ -50,7 +50,7 @@ export function PlanningBody({
   return (
     <FormScrollView
       refreshControl={usePullToRefresh(resource)}
-      contentClassName="w-full max-w-[1280px] gap-3 self-center px-4 pb-6 pt-3">
+      contentClassName={`${WIDE_PAGE} gap-3 px-4 pb-6 pt-3`}>
       <PartialNotice gap={resource.data?.gap} />
       <View className={isWide ? 'flex-row gap-4' : 'gap-3'}>
         <View className={column}>

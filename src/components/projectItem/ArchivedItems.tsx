@@ -7,7 +7,7 @@ import type {useArchivedItems} from '../../stores/projectItem/archivedItems';
 import {useFilterContext, useMatches} from '../../stores/projectView/matches';
 import {useSelection} from '../../stores/projectView/selectionStore';
 import {EmptyState, Notice, SearchField} from '../common';
-import {usePullToRefresh} from '../layout';
+import {usePullToRefresh, WIDE_PAGE} from '../layout';
 import {QueryNotices} from '../projectView/filter/QueryNotices';
 import {ArchivedList} from './ArchivedList';
 
@@ -50,7 +50,7 @@ export function ArchivedItems({
   const {matches, remote} = found;
 
   return (
-    <View className="w-full max-w-[1280px] flex-1 self-center">
+    <View className={`${WIDE_PAGE} flex-1`}>
       <View className="gap-2 px-4 py-2.5">
         {resource.data?.isUnsupported && (
           <Notice

@@ -6,7 +6,7 @@ import {useSignIn} from '../../stores/auth/signInStore';
 import {useAccount} from '../../stores/scope';
 import {AccountRow, SwitchAccountRow} from '../auth';
 import {Card, ConfirmDialog, Row, SectionLabel} from '../common';
-import {useOpenLink} from '../markdown';
+import {useOpenInBrowser} from '../links';
 
 export function AccountSection() {
   const account = useAccount();
@@ -15,10 +15,10 @@ export function AccountSection() {
   const hasOthers = otherAccounts.length > 0;
   const addAccount = useSignIn(state => state.addAccount);
   const signOut = useSession(state => state.signOut);
-  const openLink = useOpenLink();
+  const openInBrowser = useOpenInBrowser();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const reviewAccess = () => openLink({url: tokenSettingsUrl(tokenSource)});
+  const reviewAccess = () => openInBrowser(tokenSettingsUrl(tokenSource));
 
   return (
     <>

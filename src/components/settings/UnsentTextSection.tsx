@@ -1,9 +1,8 @@
 import {useState} from 'react';
 import {unsentTextsIn, type UnsentText} from '../../domain/unsentText';
 import {useRecords} from '../../stores/records/recordStore';
-import {useServices} from '../../stores/scope';
-import {useToasts} from '../../stores/toastStore';
 import {useUnsentText} from '../../stores/unsentTextStore';
+import {useSharing} from '../../stores/useSharing';
 import {
   Button,
   ButtonRow,
@@ -36,15 +35,13 @@ function UnsentSheet({
   subject,
   onClose,
 }: UnsentSheetProps) {
-  const {clipboard} = useServices();
+  const sharing = useSharing();
   const keep = useUnsentText(state => state.keep);
-  const showToast = useToasts(state => state.show);
   const [isAsking, setIsAsking] = useState(false);
 
   function copy() {
-    clipboard.copy(text);
+    sharing.copy(text);
     onClose();
-    showToast({message: 'Text copied'});
   }
 
   return (

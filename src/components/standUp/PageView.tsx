@@ -8,7 +8,7 @@ import {
 import type {LiveResource} from '../../stores/resource';
 import {useIsWide} from '../../theme';
 import {CardSlice, SectionLabel, Text, useNow} from '../common';
-import {usePullToRefresh} from '../layout';
+import {usePullToRefresh, WIDE_PAGE} from '../layout';
 import {TopicRow} from './TopicRow';
 
 const WIDE_COLUMNS: SectionName[][] = [
@@ -61,7 +61,7 @@ function TopicList({
 /** One person's part of a stand-up. A wide window sets its sections side by side. */
 export function PageView(props: PageProps) {
   return (
-    <View className="w-full max-w-[1280px] flex-1 flex-row self-center px-2">
+    <View className={`${WIDE_PAGE} flex-1 flex-row px-2`}>
       {(useIsWide() ? WIDE_COLUMNS : [SECTIONS]).map(names => (
         <View key={names[0]} className="flex-1">
           <TopicList {...props} names={names} />

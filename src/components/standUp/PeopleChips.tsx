@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import type {StandUpPage} from '../../domain/standUp/pages';
-import {Avatar} from '../common';
-import {ChoiceChips} from '../projectView/filter/ChoiceChips';
+import {Avatar, ChoiceChips} from '../common';
+import {WIDE_PAGE} from '../layout';
 
 interface PeopleChipsProps {
   pages: StandUpPage[];
@@ -22,7 +22,7 @@ export function PeopleChips({pages, page, onChange}: PeopleChipsProps) {
     onPress: () => onChange(name),
   }));
   return (
-    <View className="w-full max-w-[1280px] self-center pt-1.5">
+    <View className={`${WIDE_PAGE} pt-1.5`}>
       <ChoiceChips label="People" choices={choices} />
     </View>
   );

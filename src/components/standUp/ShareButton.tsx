@@ -1,9 +1,7 @@
 import {useState} from 'react';
-import {toFailure} from '../../domain/failure';
 import type {StandUpPage} from '../../domain/standUp/pages';
 import {standUpMarkdown} from '../../domain/standUp/wording';
-import {useServices} from '../../stores/scope';
-import {useToasts} from '../../stores/toastStore';
+import {useSharing} from '../../stores/useSharing';
 import {ActionSheet, IconButton} from '../common';
 
 interface ShareButtonProps {
@@ -19,21 +17,12 @@ export function ShareButton({
   page,
   since,
 }: ShareButtonProps) {
-  const {sharing, clipboard} = useServices();
-  const showToast = useToasts(state => state.show);
-  const showFailure = useToasts(state => state.showFailure);
+  const sharing = useSharing();
   const [isOpen, setIsOpen] = useState(false);
   const textOf = (shared: StandUpPage[]) =>
     standUpMarkdown(projectTitle, shared, since, Date.now());
   const share = (shared: StandUpPage[]) =>
-    sharing
-      .share({title: `Stand-up: ${projectTitle}`, text: textOf(shared)})
-      .catch(error => showFailure(toFailure(error)));
-
-  function copy() {
-    clipboard.copy(textOf(pages));
-    showToast({message: 'Stand-up copied'});
-  }
+    sharing.share({title: `Stand-up: ${projectTitle}`, text: textOf(shared)});
 
   return (
     <>
@@ -53,7 +42,11 @@ export function ShareButton({
               icon: 'user',
               onPress: () => share([page]),
             },
-            {label: 'Copy all pages', icon: 'copy', onPress: copy},
+            {
+              label: 'Copy all pages',
+              icon: 'copy',
+              onPress: () => sharing.copy(textOf(pages), 'Stand-up'),
+            },
           ]}
           onClose={() => setIsOpen(false)}
         />

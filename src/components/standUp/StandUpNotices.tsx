@@ -4,6 +4,7 @@ import {withCommas} from '../../domain/text';
 import {useIsOnline} from '../../stores/deviceStore';
 import type {Gap} from '../../stores/planning/usePlanning';
 import {Notice} from '../common';
+import {WIDE_PAGE} from '../layout';
 import {PartialNotice} from '../planning/PlanningBody';
 
 interface StandUpNoticesProps {
@@ -21,7 +22,7 @@ export function StandUpNotices({
   const needsConnection = !useIsOnline() && lacksHistory;
   const hasUnreadPulls = pullCount > MAX_PULLS_READ;
   return (gap && gap !== 'opening') || needsConnection || hasUnreadPulls ? (
-    <View className="w-full max-w-[1280px] gap-2 self-center px-4 pt-3">
+    <View className={`${WIDE_PAGE} gap-2 px-4 pt-3`}>
       <PartialNotice gap={gap} />
       {needsConnection ? (
         <Notice

@@ -7,11 +7,12 @@ import type {StatusUpdate} from '../../domain/statusUpdate';
 import {useIsPending} from '../../stores/edit';
 import {useProjectDisabledReason} from '../../stores/edit/disabledReasons';
 import {useProject} from '../../stores/records/recordStore';
-import {useAccount, useServices} from '../../stores/scope';
+import {useAccount} from '../../stores/scope';
 import {unsavedUpdateEdits} from '../../stores/statusUpdate/unsentUpdates';
 import {removeUpdate} from '../../stores/statusUpdate/updateEdits';
 import {useToday} from '../../stores/todayStore';
 import {useUnsent} from '../../stores/unsentKind';
+import {useSharing} from '../../stores/useSharing';
 import {
   ActionSheet,
   Card,
@@ -35,7 +36,7 @@ function UpdateMenu({
   onEdit,
 }: UpdateProps & {onEdit(): void}) {
   const account = useAccount();
-  const {clipboard} = useServices();
+  const sharing = useSharing();
   const reason = useProjectDisabledReason(useProject(projectId));
   const isRemoving = useIsPending(update.id, 'removal');
   const [sheet, setSheet] = useState<'actions' | 'delete'>();
@@ -59,7 +60,7 @@ function UpdateMenu({
               label: 'Copy text',
               icon: 'copy',
               disabled: !body,
-              onPress: () => clipboard.copy(body),
+              onPress: () => sharing.copy(body),
             },
             {...access, label: 'Edit', icon: 'pencil', onPress: onEdit},
             {

@@ -2,8 +2,13 @@ import {useState, type ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {disabledText, type DisabledReason} from '../../domain/disabledReason';
 import {useIsWide} from '../../theme';
-import {Chip, IconButton, SectionLabel, type ChipProps} from '../common';
-import {ChipRow} from '../projectView/filter/ChipRow';
+import {
+  Chip,
+  ChipRow,
+  IconButton,
+  SectionLabel,
+  type ChipProps,
+} from '../common';
 
 /** In a lower window each section keeps to one line, so that all of them show at once. */
 const HEIGHT_TO_WRAP = 800;

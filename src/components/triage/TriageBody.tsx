@@ -12,7 +12,7 @@ import {
   useDoubleTapGuard,
 } from '../common';
 import {ContentIcon} from '../content/list';
-import {ScrollBody} from '../layout';
+import {ScrollBody, WIDE_PAGE} from '../layout';
 import {QueryNotices} from '../projectView/filter/QueryNotices';
 import {CandidateCard} from './CandidateCard';
 import {Choices} from './Choices';
@@ -71,7 +71,7 @@ export function TriageBody({triage}: {triage: Triage}) {
   );
   const choices = <Choices triage={triage} candidate={current} usual={usual} />;
   return isWide ? (
-    <View className="w-full max-w-[1280px] flex-1 flex-row self-center">
+    <View className={`${WIDE_PAGE} flex-1 flex-row`}>
       <View className="flex-1">
         <ScrollBody ref={scroller}>
           {reading}

@@ -1,6 +1,12 @@
 import * as v from 'valibot';
 import {isClosed, type Person} from '../content';
-import type {Entry, FieldOption, Project, ProjectField} from '../project';
+import {
+  closedAtOf,
+  type Entry,
+  type FieldOption,
+  type Project,
+  type ProjectField,
+} from '../project';
 import {statusFieldOf} from '../project/fields';
 import {choiceIdOf, numberOf} from '../project/fieldValues';
 import {weightFieldOf, type WeightChoice} from '../project/weight';
@@ -64,12 +70,9 @@ export function finishedAtOf(
   entry: Entry,
   measure: Measure,
 ): string | undefined {
-  const {content} = entry;
-  if (progressOf(entry, measure) !== 'finished') {
-    return undefined;
-  }
-  const closedAt = content && isClosed(content) ? content.closedAt : undefined;
-  return closedAt ?? setAtOf(entry, measure.statusField);
+  return progressOf(entry, measure) === 'finished'
+    ? (closedAtOf(entry) ?? setAtOf(entry, measure.statusField))
+    : undefined;
 }
 
 /** A missing or negative value counts 0. */
@@ -82,7 +85,7 @@ export const totalWeightOf = (entries: readonly Entry[], measure: Measure) =>
   entries.reduce((total, entry) => total + weightOf(entry, measure), 0);
 
 /** Teams archive what is done, so that still counts. What they archive unfinished, they gave up. */
-export const isInScope = (
+const isInScope = (
   entry: Entry,
   measure: Measure,
   progress = progressOf(entry, measure),

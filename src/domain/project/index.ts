@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type {Content} from '../content';
+import {isClosed, type Content} from '../content';
 
 export type OptionColor =
   'GRAY' | 'BLUE' | 'GREEN' | 'YELLOW' | 'ORANGE' | 'RED' | 'PINK' | 'PURPLE';
@@ -146,6 +146,9 @@ export const lastUpdateOf = ({item, content}: Entry): string =>
   content && content.updatedAt > item.updatedAt
     ? content.updatedAt
     : item.updatedAt;
+
+export const closedAtOf = ({content}: Entry) =>
+  content && isClosed(content) ? content.closedAt : undefined;
 
 export const titleOf = ({item, content}: Entry): string =>
   content?.title ??

@@ -1,7 +1,7 @@
 import {addDays, startOfDay, type Day} from '../calendar';
 import {isClosed, type Content, type Person} from '../content';
 import {weakMemoize, memoize} from '../memo';
-import {lastUpdateOf, type Entry} from '../project';
+import {closedAtOf, lastUpdateOf, type Entry} from '../project';
 import {isBlocked, isOverdue} from '../projectItem/attention';
 import {sortedByName} from '../text';
 import {readDay, readRange, TAKES_DAYS, type Span} from './ranges';
@@ -155,9 +155,7 @@ export const CONTENT_SUBJECTS = new Map<string, Subject>(
     updated,
     'last-updated': untouched,
     created: stamped(({content}) => content?.createdAt),
-    closed: stamped(({content}) =>
-      content && isClosed(content) ? content.closedAt : undefined,
-    ),
+    closed: stamped(closedAtOf),
     reason: oneOf(({content}) => content?.stateReason !== undefined, {
       completed: ({content}) => content?.stateReason === 'completed',
       'not planned': ({content}) => content?.stateReason === 'not_planned',

@@ -19,7 +19,7 @@ export interface Term {
   fieldOf?(project: Project): ProjectField | undefined;
 }
 
-export interface TermToken extends Term {
+interface TermToken extends Term {
   /** Where the term starts in the query, after any minus. */
   start: number;
   /** Where the last value starts in the query. */

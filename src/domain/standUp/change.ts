@@ -1,8 +1,8 @@
 import type {Content} from '../content';
 import type {Measure} from '../planning/figures';
-import type {Entry} from '../project';
+import {closedAtOf, type Entry} from '../project';
 import {statusOf} from '../project/fieldValues';
-import {closedAtOf, isSince, type Timeline} from './history';
+import {isSince, type Timeline} from './history';
 
 /** What happened to an item. A part that GitHub has no record of is absent. */
 export interface Change {

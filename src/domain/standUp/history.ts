@@ -1,12 +1,12 @@
 import {isClosed, type Person} from '../content';
 import {union} from '../lists';
 import {openPullsOf} from '../planning/inProgress';
-import type {Entry, ProjectField} from '../project';
+import {closedAtOf, type Entry, type ProjectField} from '../project';
 import {isBlocked} from '../projectItem/attention';
 
 export type Actor = Omit<Person, 'id'>;
 
-export interface StatusEvent {
+interface StatusEvent {
   at: string;
   by?: string;
   /** Names as they were then. Empty for no status. */
@@ -48,9 +48,6 @@ export const isSince = (
   time: string | undefined,
   since: number,
 ): time is string => time !== undefined && Date.parse(time) >= since;
-
-export const closedAtOf = ({content}: Entry) =>
-  content && isClosed(content) ? content.closedAt : undefined;
 
 /** The latest time at which it may have moved or closed. A cleared status leaves no time of its own. */
 function changedAtOf(entry: Entry, statusField?: ProjectField) {

@@ -5,7 +5,6 @@ import {
   disabledText,
   type DisabledReason,
 } from '../../../domain/disabledReason';
-import {toFailure} from '../../../domain/failure';
 import {
   closeAsDuplicate,
   closeContent,
@@ -16,8 +15,8 @@ import {useProjectDisabledReason} from '../../../stores/edit/disabledReasons';
 import {useIsPending} from '../../../stores/edit/editStore';
 import {useDraftHome} from '../../../stores/projectItem/memberEntries';
 import {convertDraft} from '../../../stores/projectItem/membershipEdits';
-import {useAccount, useServices, type Account} from '../../../stores/scope';
-import {useToasts} from '../../../stores/toastStore';
+import {useAccount, type Account} from '../../../stores/scope';
+import {useSharing} from '../../../stores/useSharing';
 import {
   ActionSheet,
   IconButton,
@@ -82,9 +81,7 @@ const disabledBy = (
 export function ItemMenu({content}: {content: Content}) {
   const {openScreen} = useRouter();
   const account = useAccount();
-  const {clipboard, sharing} = useServices();
-  const toast = useToasts(state => state.show);
-  const showFailure = useToasts(state => state.showFailure);
+  const sharing = useSharing();
   const [step, setStep] = useState<
     'menu' | 'convert' | 'shift' | 'duplicate'
   >();
@@ -125,19 +122,13 @@ export function ItemMenu({content}: {content: Content}) {
     label: 'Share',
     icon: 'share',
     disabled: !url,
-    onPress: () =>
-      sharing
-        .share({title: content.title, url: url ?? ''})
-        .catch(error => showFailure(toFailure(error))),
+    onPress: () => sharing.share({title: content.title, url: url ?? ''}),
   };
   const copyLink: SheetAction = {
     label: 'Copy link',
     icon: 'link',
     disabled: !url,
-    onPress() {
-      clipboard.copy(url ?? '');
-      toast({message: 'Link copied'});
-    },
+    onPress: () => sharing.copy(url ?? '', 'Link'),
   };
 
   return (

@@ -1,9 +1,9 @@
 import {View} from 'react-native';
 import type {Sprint} from '../../../domain/planning/sprints';
 import type {Planning} from '../../../stores/planning/usePlanning';
-import {IconButton} from '../../common';
+import {ChoiceChips, IconButton} from '../../common';
+import {WIDE_PAGE} from '../../layout';
 import {AddSprint} from '../../projectSetup';
-import {ChoiceChips} from '../../projectView/filter/ChoiceChips';
 
 const NEXT_CHIP_WIDTH = 150;
 
@@ -15,7 +15,7 @@ interface SprintChipsProps {
 
 export function SprintChips({planning, sprint, onChange}: SprintChipsProps) {
   return (
-    <View className="w-full max-w-[1280px] self-center pt-1.5">
+    <View className={`${WIDE_PAGE} pt-1.5`}>
       <ChoiceChips
         label="Sprints"
         peek={NEXT_CHIP_WIDTH}

@@ -2,8 +2,7 @@ import {activeChoices} from '../../../domain/projectView/summary';
 import {EMPTY_FILTER} from '../../../domain/projectView/viewConfig';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {useViewStates} from '../../../stores/projectView/viewStateStore';
-import {Button, Chip} from '../../common';
-import {ChipRow} from './ChipRow';
+import {Button, Chip, ChipRow} from '../../common';
 
 export function FilterChips({view}: {view: ItemView}) {
   const {scope, projects} = view;

@@ -1,8 +1,7 @@
 import type {ViewScope} from '../../../domain/projectView/viewConfig';
 import type {Suggestion} from '../../../domain/query/suggestions';
 import {useViewStates} from '../../../stores/projectView/viewStateStore';
-import {Chip} from '../../common';
-import {ChipRow} from './ChipRow';
+import {Chip, ChipRow} from '../../common';
 
 interface SuggestionsProps {
   scope: ViewScope;

@@ -3,9 +3,13 @@ import {useMemo, useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {suggest} from '../../../domain/query/suggestions';
 import type {ItemView} from '../../../stores/projectView/itemView';
-import {IconButton, useFreeHeight, useIsCramped} from '../../common';
+import {
+  ChoiceChips,
+  IconButton,
+  useFreeHeight,
+  useIsCramped,
+} from '../../common';
 import {useScreenWidth} from '../../layout';
-import {ChoiceChips} from '../filter/ChoiceChips';
 import {FilterChips} from '../filter/FilterChips';
 import {Suggestions} from '../filter/Suggestions';
 import {LAYOUT_PARTS} from '../layouts';

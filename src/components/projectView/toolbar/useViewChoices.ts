@@ -5,7 +5,7 @@ import {nameKey} from '../../../domain/text';
 import {useViewsByName} from '../../../stores/preferences/savedViewsStore';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {useViewStates} from '../../../stores/projectView/viewStateStore';
-import type {ChipChoice} from '../filter/ChoiceChips';
+import type {ChipChoice} from '../../common';
 
 const ALL_ITEMS = 'All items';
 

@@ -6,8 +6,9 @@ import {
   type ReactNode,
 } from 'react';
 import {View, type ScrollView} from 'react-native';
-import {Chip, type IconName} from '../../common';
+import {Chip} from './Chip';
 import {ChipRow} from './ChipRow';
+import type {IconName} from './icons';
 
 /** How much shows beyond the chosen chip, so that the next one stays in reach. */
 const PEEK = 56;
