@@ -13,6 +13,10 @@ import {Navigation} from './Navigation';
 /** While more access is being asked for, Sign-in covers the app, so that it ends where it began. */
 function SignedIn({account}: {account: Account}) {
   const isAsking = useSignIn(state => state.step.name !== 'welcome');
+  const refreshViewer = useSession(state => state.refreshViewer);
+  useEffect(() => {
+    refreshViewer();
+  }, [refreshViewer]);
   return (
     <>
       <View className="flex-1" {...covered(isAsking)}>

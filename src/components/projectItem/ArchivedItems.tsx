@@ -2,9 +2,8 @@ import {useCallback, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {measureOf} from '../../domain/planning/figures';
 import type {Project} from '../../domain/project';
-import {EMPTY_FILTER} from '../../domain/projectView/viewConfig';
 import type {useArchivedItems} from '../../stores/projectItem/archivedItems';
-import {useFilterContext, useMatches} from '../../stores/projectView/matches';
+import {useTypedMatches} from '../../stores/projectView/matches';
 import {useSelection} from '../../stores/projectView/selectionStore';
 import {EmptyState, Notice, SearchField} from '../common';
 import {usePullToRefresh, WIDE_PAGE} from '../layout';
@@ -40,13 +39,7 @@ export function ArchivedItems({
       ),
     [entries],
   );
-  const found = useMatches(
-    newestFirst,
-    useMemo(() => ({...EMPTY_FILTER, query, isTyped: true}), [query]),
-    useFilterContext(project),
-    query !== '',
-    {keepsClosed: true},
-  );
+  const found = useTypedMatches(project, newestFirst, query);
   const {matches, remote} = found;
 
   return (

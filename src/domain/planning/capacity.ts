@@ -6,7 +6,7 @@ import {readTyped} from '../project/typedValues';
 import {entriesIn, loadsOf} from './figures';
 import type {Sprint} from './sprints';
 
-/** What a person can take on in a sprint, with exceptions by iteration id. */
+/** What a person can take on in a sprint, with exceptions by `keysOf` their sprint. */
 export const CapacitySchema = v.object({
   usual: v.optional(v.number()),
   exceptions: v.record(v.string(), v.number()),
@@ -15,10 +15,17 @@ export type Capacity = v.InferOutput<typeof CapacitySchema>;
 
 export const NO_CAPACITY: Capacity = {exceptions: {}};
 
-export const capacityIn = (
-  {usual, exceptions}: Capacity,
-  {iteration}: Sprint,
-) => exceptions[iteration.id] ?? usual;
+// Adding a sprint can give all of them new ids, so its first day and title find it too.
+const keysOf = ({iteration: {id, startDate, title}}: Sprint) => [
+  id,
+  `${startDate} ${title}`,
+];
+
+export const exceptionIn = ({exceptions}: Capacity, sprint: Sprint) =>
+  keysOf(sprint).flatMap(key => exceptions[key] ?? [])[0];
+
+export const capacityIn = (capacity: Capacity, sprint: Sprint) =>
+  exceptionIn(capacity, sprint) ?? capacity.usual;
 
 export interface CapacityChange {
   /** Undefined clears it. */
@@ -28,13 +35,15 @@ export interface CapacityChange {
 
 export function withCapacity(
   capacity: Capacity,
-  {iteration}: Sprint,
+  sprint: Sprint,
   {amount, isException}: CapacityChange,
 ): Capacity {
   const exceptions = {...capacity.exceptions};
-  delete exceptions[iteration.id];
-  if (isException && amount !== undefined) {
-    exceptions[iteration.id] = amount;
+  for (const key of keysOf(sprint)) {
+    delete exceptions[key];
+    if (isException && amount !== undefined) {
+      exceptions[key] = amount;
+    }
   }
   return {usual: isException ? capacity.usual : amount, exceptions};
 }

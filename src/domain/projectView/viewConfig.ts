@@ -73,7 +73,7 @@ const FilterSchema = v.object({
   updated: v.optional(v.picklist(UPDATE_PERIODS), 'any'),
   /** The query is as the person left it, so its last value may be unfinished. */
   isTyped: v.optional(v.boolean()),
-  /** Those in the query that came from a view on GitHub, and that only GitHub can evaluate. */
+  /** Those in the query that came from GitHub, which is asked about any that the app can't evaluate. */
   githubQualifiers: v.optional(v.array(v.string())),
   /** What its names stood for when it was saved: see renames.ts. */
   idsByName: v.optional(v.record(v.string(), v.array(v.string()))),

@@ -4,6 +4,7 @@ import {iterationFieldOf} from '../project/fields';
 import {CONTENT_SUBJECTS} from './contentSubjects';
 import {fieldSubject} from './fieldSubjects';
 import {qualifierOf, type Subject} from './subject';
+import {tokenize} from './tokens';
 
 /** GitHub's column names work as qualifiers too. */
 const ALIASES = new Map([
@@ -24,6 +25,18 @@ export const REMOTE_QUALIFIERS = [
 
 export const asksForPresence = (qualifier: string): boolean =>
   qualifier === 'has' || qualifier === 'no';
+
+/** All that a query uses, also after `has:` and `no:`. */
+export const qualifiersIn = (query: string): string[] =>
+  tokenize(query).flatMap(token => {
+    if (token.kind !== 'term' || !token.qualifier) {
+      return [];
+    }
+    const qualifier = qualifierOf(token.qualifier);
+    return asksForPresence(qualifier)
+      ? token.values.map(({text}) => qualifierOf(text))
+      : qualifier;
+  });
 
 const fieldsByQualifier = weakMemoize(
   (fields: Project['fields']) =>

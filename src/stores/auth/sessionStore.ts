@@ -1,7 +1,11 @@
 import pLimit from 'p-limit';
+import {shallow} from 'zustand/shallow';
+import {fetchViewer} from '../../api/github/auth/viewer';
 import {accountLabel, type Identity} from '../../domain/auth/identity';
 import type {TokenSource} from '../../domain/auth/token';
+import {isRecent} from '../../domain/clock';
 import {toFailure, type Failure} from '../../domain/failure';
+import {outcomeOf} from '../../domain/outcome';
 import {unusedCacheFile} from '../../storage/cacheFiles';
 import {
   accountKeyOf,
@@ -38,7 +42,11 @@ interface SessionState {
   switchTo(key: string): Promise<void>;
   /** Signs the account on screen out, and shows the next. */
   signOut(): Promise<void>;
+  /** Takes up a new login or picture, since a session can last for years. */
+  refreshViewer(): Promise<void>;
 }
+
+const VIEWER_TRUSTED_MS = 24 * 60 * 60_000;
 
 export const useSession = defineStore<SessionState>(app => (set, get) => {
   const vault = createSessionVault(app.services);
@@ -180,6 +188,20 @@ export const useSession = defineStore<SessionState>(app => (set, get) => {
         announceSwitch();
         // At worst, the next launch opens the earlier account.
         await save().catch(() => {});
+      }
+    },
+
+    async refreshViewer() {
+      const {account} = get();
+      const signedInAt = sessions.get(account?.key ?? '')?.createdAt ?? '';
+      if (!account || isRecent(Date.parse(signedInAt), VIEWER_TRUSTED_MS)) {
+        return;
+      }
+      const found = await outcomeOf(fetchViewer(account.github));
+      if (found.ok && !shallow(found.value, account.viewer)) {
+        // The account and its session share this object.
+        Object.assign(account.viewer, found.value);
+        await outcomeOf(save());
       }
     },
 

@@ -5,6 +5,7 @@ import type {ProjectTarget} from '../../domain/links/linkTarget';
 import type {Project} from '../../domain/project';
 import {arrangementOf} from '../../domain/projectView/arrangement';
 import {EMPTY_FILTER, viewConfigOf} from '../../domain/projectView/viewConfig';
+import {qualifiersIn} from '../../domain/query/qualifiers';
 import {nameKey} from '../../domain/text';
 import {useAllProjects} from '../project/openedProjects';
 import {projectFields, useKnownProjects} from '../project/projectFields';
@@ -77,7 +78,11 @@ export function showLinkedView(
     showGitHubView(scope, view?.id);
   } else {
     // A search would narrow the view's filter, where GitHub replaces it.
-    const filter = {...EMPTY_FILTER, query};
+    const filter = {
+      ...EMPTY_FILTER,
+      query,
+      githubQualifiers: qualifiersIn(query),
+    };
     showGitHubView(scope, undefined);
     update(
       scope,

@@ -6,7 +6,7 @@ import {
   type FilterContext,
   type Selection,
 } from '../../domain/projectView/filtering';
-import type {Filter} from '../../domain/projectView/viewConfig';
+import {EMPTY_FILTER, type Filter} from '../../domain/projectView/viewConfig';
 import type {Problem} from '../../domain/query/compile';
 import {anticipate, completeValue} from '../../domain/query/suggestions';
 import {searchableText} from '../../domain/query/words';
@@ -90,3 +90,17 @@ export function useMatches(
     [selection, compiled, remote],
   );
 }
+
+/** For a search box outside the project's view, which "Show closed items" doesn't apply to. */
+export const useTypedMatches = (
+  project: Project,
+  entries: readonly Entry[],
+  query: string,
+): Matches =>
+  useMatches(
+    entries,
+    useMemo(() => ({...EMPTY_FILTER, query, isTyped: true}), [query]),
+    useFilterContext(project),
+    query !== '',
+    {keepsClosed: true},
+  );

@@ -3,17 +3,13 @@ import {View} from 'react-native';
 import {excessOf} from '../../../domain/planning/capacity';
 import {totalWeightOf} from '../../../domain/planning/figures';
 import {backlogOf, velocityOf} from '../../../domain/planning/sprints';
-import {EMPTY_FILTER} from '../../../domain/projectView/viewConfig';
 import {countOf} from '../../../domain/text';
 import {moveToIteration} from '../../../stores/planning/sprintEdits';
-import type {Planning} from '../../../stores/planning/usePlanning';
-import {
-  useFilterContext,
-  useMatches,
-} from '../../../stores/projectView/matches';
+import {useTypedMatches} from '../../../stores/projectView/matches';
 import {useAccount} from '../../../stores/scope';
-import {Button, Notice, SearchField, Sheet, Text} from '../../common';
+import {Button, SearchField, Sheet, Text} from '../../common';
 import {BulkProgress} from '../../projectView/actions/BulkProgress';
+import {QueryNotices} from '../../projectView/filter/QueryNotices';
 import {EntryList} from '../EntryList';
 import {LoadBar} from '../LoadBar';
 import {figureText, loadText} from '../wording';
@@ -21,13 +17,6 @@ import type {SprintProps, SprintSheetProps} from './types';
 import {useLoads} from './useLoads';
 import {useSheetSelection} from './useSheetSelection';
 import {useSprintRun} from './useSprintRun';
-
-function useBacklog({project, total, sprints}: Planning, query: string) {
-  const backlog = useMemo(() => backlogOf(total, sprints), [total, sprints]);
-  const filter = useMemo(() => ({...EMPTY_FILTER, query}), [query]);
-  const context = useFilterContext(project);
-  return {backlog, ...useMatches(backlog, filter, context, query !== '')};
-}
 
 /** The sprint's scope with the ticked items, against the team's capacity and velocity. */
 function RunningTotal({added, ...props}: SprintProps & {added: number}) {
@@ -65,10 +54,11 @@ function RunningTotal({added, ...props}: SprintProps & {added: number}) {
 }
 
 export function AddItemsSheet({planning, sprint, onClose}: SprintSheetProps) {
-  const {project, measure} = planning;
+  const {project, measure, total, sprints} = planning;
   const account = useAccount();
   const [query, setQuery] = useState('');
-  const {backlog, matches, problems} = useBacklog(planning, query);
+  const backlog = useMemo(() => backlogOf(total, sprints), [total, sprints]);
+  const found = useTypedMatches(project, backlog, query);
   const selection = useSheetSelection(backlog);
   const {run, isRunning, access} = useSprintRun(project);
   const ticked = selection.entries;
@@ -111,12 +101,12 @@ export function AddItemsSheet({planning, sprint, onClose}: SprintSheetProps) {
           value={query}
           onChangeText={setQuery}
         />
-        {problems[0] && <Notice tone="caution" {...problems[0]} />}
+        <QueryNotices found={found} />
       </View>
       {/* A steady height keeps the search box still while results come and go. */}
       <View className="h-[480px] shrink">
         <EntryList
-          sections={[{data: matches}]}
+          sections={[{data: found.matches}]}
           measure={measure}
           selection={selection}
           emptyText={

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import type {Person} from '../../../domain/content';
 import {
   capacityIn,
+  exceptionIn,
   readCapacity,
   withCapacity,
 } from '../../../domain/planning/capacity';
@@ -22,7 +23,7 @@ export function CapacitySheet({
   const capacity = capacities.of(person);
   const [typed, setTyped] = useState(`${capacityIn(capacity, sprint) ?? ''}`);
   const [isException, setIsException] = useState(
-    iteration.id in capacity.exceptions,
+    exceptionIn(capacity, sprint) !== undefined,
   );
   const [refused, setRefused] = useState<string>();
   const {amount, problem} = readCapacity(typed);
