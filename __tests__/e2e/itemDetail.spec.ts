@@ -23,8 +23,10 @@ test('opens at once from what the row knows, and fills in the rest', async ({
 test('reads offline after a visit, with every edit disabled', async ({
   app,
   detail,
+  github,
   page,
 }) => {
+  github.fail('ReadPlainDetails', 'internal', {times: Infinity});
   await app.signIn();
   await detail.open(STALL_TITLE);
   await detail.choose('Status', 'Todo');

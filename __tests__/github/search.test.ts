@@ -34,6 +34,9 @@ test('an issue is found by its number at once, and by its words soon', async () 
   );
   const others = ['is:issue', 'is:pr'].map(it => `${scopes} ${title} ${it}`);
   expect(
-    (await searchContent(github, others[1], {first: 1}, others)).otherTotals,
-  ).toEqual([1, 0]);
+    (await searchContent(github, others[1], {first: 1}, others)).others,
+  ).toEqual([
+    {total: 1, newestUpdate: expect.stringMatching(/^\d{4}-/)},
+    {total: 0, newestUpdate: ''},
+  ]);
 });

@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {useCallback, useEffect} from 'react';
 import {View} from 'react-native';
 import {MissingOrganization} from '../components/auth';
 import {EmptyState} from '../components/common';
@@ -21,6 +21,7 @@ import {
 import type {Content} from '../domain/content';
 import {BUCKETS, type MyWorkBucket, type MyWorkList} from '../domain/myWork';
 import {withCommas} from '../domain/text';
+import {keepDescriptionsSaved} from '../stores/myWork/descriptions';
 import {mentions, NEWEST_MENTIONS} from '../stores/myWork/mentions';
 import {myWork, useMyWorkIds} from '../stores/myWork/myWork';
 import {workItems} from '../stores/myWork/workItems';
@@ -46,10 +47,12 @@ function extentOf({data, isPartial}: ResourceState<MyWorkList>) {
 }
 
 export function MyWorkScreen() {
-  const {privateRepositories, readProjects} = useAccount().access;
+  const account = useAccount();
+  const {privateRepositories, readProjects} = account.access;
   const bucket = usePlace(({place}) => place.bucket);
   // All three load with the screen, so each is there offline and at a tap.
   const refreshLists = usePrefetch(myWork, BUCKETS);
+  useEffect(() => keepDescriptionsSaved(account), [account]);
   const list = useResource(myWork, bucket);
   const contentIds = useMyWorkIds(bucket, list.data);
   const hasRows = contentIds.length > 0;

@@ -1,6 +1,7 @@
 import {memoize} from '../domain/memo';
 import type {Services} from '../native/services';
-import {createCacheFile} from './cache';
+import {openCache} from './cache';
+import {createCacheFile} from './cache/file';
 
 /** Version 1.0.0's only file, so its successor is rebuilt in place. */
 export const FIRST_CACHE_FILE = 'cache.sqlite';
@@ -33,7 +34,7 @@ export function createCacheFiles({
     erase,
 
     open(name: string, accountKey: string, signal: AbortSignal) {
-      const cache = fileNamed(name).openFor(accountKey, signal);
+      const cache = openCache(fileNamed(name), accountKey, signal);
       if (name !== FIRST_CACHE_FILE) {
         // After any erasing under way, which would take the mark with it.
         cache

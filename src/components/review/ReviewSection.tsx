@@ -101,6 +101,9 @@ export function ReviewSection({content}: {content: Content}) {
           />
         )}
       </Card>
+      {cause?.kind === 'offline' && (
+        <Text tone="ink-faint">Offline — no saved checks or reviews</Text>
+      )}
       <ReviewButton
         key={id}
         content={content}

@@ -20,6 +20,8 @@ export interface Detail {
   /** Missing for a deleted account. */
   author?: Omit<Person, 'id'>;
   createdAt: string;
+  /** The content's stamp when this was read. */
+  updatedAt: string;
   /** A draft takes none. */
   reactions?: Reactions;
   rights: Partial<Record<Right, boolean>>;

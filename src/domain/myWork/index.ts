@@ -22,6 +22,11 @@ export interface Listing {
   newestUpdate: string;
 }
 
+export type ListingSummary = Omit<Listing, 'ids'>;
+
+export const hasChangedSince = (earlier: Listing, now: ListingSummary) =>
+  now.total !== earlier.total || now.newestUpdate > earlier.newestUpdate;
+
 export interface MyWorkList {
   /** The listing with all that is known better. */
   contentIds: string[];

@@ -25,6 +25,7 @@ export function fetchContent(
 export const contentDetail = defineResource<string, Detail>({
   name: 'contentDetail',
   holds: (_, contentId) => ({contentIds: [contentId]}),
+  updatedAt: ({updatedAt}) => updatedAt,
   async fetch(contentId, {account, github, put}) {
     try {
       const {content, detail} = await fetchContent(account, contentId, github);

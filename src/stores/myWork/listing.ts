@@ -7,6 +7,7 @@ import {
   BUCKETS,
   completedFrom,
   type Listing,
+  type ListingSummary,
   type MyWorkBucket,
   type MyWorkList,
 } from '../../domain/myWork';
@@ -28,8 +29,8 @@ const REREAD_AFTER_MS = 6 * 60 * 60_000;
 const queryOf = (bucket: MyWorkBucket) =>
   `${QUALIFIERS[bucket]} archived:false sort:updated-desc`;
 
-/** Only the list on screen refreshes by itself, while the counts of all show. */
-const bucketsToCount = (bucket: MyWorkBucket, context: Context) =>
+/** Only the list on screen refreshes by itself, so it looks out for changes in the others. */
+const bucketsToCheck = (bucket: MyWorkBucket, context: Context) =>
   context.reason === 'background' && context.visibleKeys().includes(bucket)
     ? BUCKETS.filter(other => other !== bucket)
     : [];
@@ -51,13 +52,13 @@ export async function readListing(
   bucket: MyWorkBucket,
   context: Context,
   onProgress: (soFar: Listing) => void,
-  onCounted: (other: MyWorkBucket, total?: number) => void,
+  onOther: (other: MyWorkBucket, summary?: ListingSummary) => void,
 ) {
   const {github, previous, put} = context;
   const sized = createPageSizer(PAGE_SIZE);
   const rows: Content[] = [];
   for (let after: string | undefined; ;) {
-    const others = after ? [] : bucketsToCount(bucket, context);
+    const others = after ? [] : bucketsToCheck(bucket, context);
     const page = await sized(
       first =>
         searchContent(
@@ -69,7 +70,7 @@ export async function readListing(
       !after && trustedListing(context) ? NEWEST_ROWS : PAGE_SIZE,
     );
     put({contents: page.nodes});
-    others.forEach((other, index) => onCounted(other, page.otherTotals[index]));
+    others.forEach((other, index) => onOther(other, page.others[index]));
     rows.push(...page.nodes);
     const readIds = union(rows.map(({id}) => id));
     const newestUpdate = rows[0]?.updatedAt ?? '';

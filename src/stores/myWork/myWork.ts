@@ -6,9 +6,11 @@ import {lastOfEach, union} from '../../domain/lists';
 import {
   canBelong,
   corrected,
+  hasChangedSince,
   SEARCH_LIMIT,
   type Correction,
   type Listing,
+  type ListingSummary,
   type MyWorkBucket,
   type MyWorkList,
 } from '../../domain/myWork';
@@ -104,7 +106,7 @@ export const myWork = defineResource<MyWorkBucket, MyWorkList>({
       soFar =>
         soFar.ids.length > shownIds.length &&
         publish(listOf(soFar, recent.reduce(corrected, soFar.ids))),
-      (other, total) => reloadIfMiscounted(account, other, total),
+      (other, summary) => reloadIfChanged(account, other, summary),
     );
     const corrections = await validCorrections(
       bucket,
@@ -133,13 +135,15 @@ export const myWork = defineResource<MyWorkBucket, MyWorkList>({
   },
 });
 
-function reloadIfMiscounted(
+function reloadIfChanged(
   account: Account,
   bucket: MyWorkBucket,
-  total?: number,
+  summary?: ListingSummary,
 ): void {
   const {watchers, state, load} = loaderOf(account, myWork, bucket);
-  if (watchers.mounted > 0 && total !== state().data?.listing.total) {
+  const listing = state().data?.listing;
+  const isCurrent = listing && summary && !hasChangedSince(listing, summary);
+  if (watchers.mounted > 0 && !isCurrent) {
     load('background');
   }
 }

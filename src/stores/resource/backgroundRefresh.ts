@@ -13,8 +13,8 @@ export function refreshInBackground(
   function tick(): void {
     const interval = refreshInterval(account.github.pointsLeft());
     const stale = loaders().filter(
-      ({watchers, work, msSinceTried}) =>
-        watchers.visible > 0 && !work() && msSinceTried() > FRESH_MS,
+      ({watchers, readUnderWay, msSinceTried}) =>
+        watchers.visible > 0 && !readUnderWay() && msSinceTried() > FRESH_MS,
     );
     if (
       useDevice.of(account.app).getState().isForeground &&

@@ -9,7 +9,7 @@ import {
 import {useShallow} from 'zustand/react/shallow';
 import {useAccount} from '../scope';
 import {loaderOf, watchResource} from './registry';
-import {idOf, stateIn, useResourceStates} from './stateStore';
+import {AT_REST, idOf, stateIn, useResourceStates} from './stateStore';
 import type {LoadReason, Resource, ResourceState} from './types';
 
 /** Whether the surrounding screen is the one in view. The navigators provide it. */
@@ -18,8 +18,6 @@ export const VisibilityContext = createContext(true);
 export interface LiveResource<Data> extends ResourceState<Data> {
   refresh(): void;
 }
-
-const UNASKED: ResourceState<never> = {isLoading: false, isRefreshing: false};
 
 /** Several keys of one resource, each loading by itself. Keys are compared by value. */
 export function useResources<Key, Data>(
@@ -83,7 +81,7 @@ export function useResource<Key, Data>(
     resource,
     key === undefined ? [] : [key],
   );
-  const state = states[0] ?? UNASKED;
+  const state = states[0] ?? AT_REST;
   return useMemo(() => ({...state, refresh}), [state, refresh]);
 }
 

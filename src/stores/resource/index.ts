@@ -11,8 +11,9 @@ export {
   VisibilityContext,
   type LiveResource,
 } from './hooks';
-export {loaderOf, watchResource} from './registry';
+export {loaderOf, prefillResource, watchResource} from './registry';
 export {rowsInView, useRowInView, watchRow} from './rowsInView';
+export {idOf, onLoaded} from './stateStore';
 export type {FetchContext, ResourceState} from './types';
 
 export const defineResource = <Key, Data>(resource: Resource<Key, Data>) =>

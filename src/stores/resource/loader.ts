@@ -1,34 +1,16 @@
-import {readerWith} from '../../api/github/transport/reader';
 import type {Priority} from '../../api/github/transport/readQueue';
-import {throwIfCancelled} from '../../api/sleep';
 import {monotonicNow} from '../../domain/clock';
-import {
-  Failure,
-  isAccessBlocked,
-  isNoAccess,
-  toFailure,
-} from '../../domain/failure';
+import {Failure, isNoAccess, toFailure} from '../../domain/failure';
 import {useDevice} from '../deviceStore';
-import {recordsOf} from '../records/recordStore';
 import type {Account} from '../scope';
-import {restoreRecords, type RecordRefs} from './recordRefs';
+import {createFetchContext} from './fetchContext';
+import {createHeldState} from './heldState';
 import {saveProcessing} from './savedProcessing';
-import {fromSaved, toSaved} from './savedState';
-import {idOf, stateIn, useResourceStates} from './stateStore';
-import {FRESH_MS, REFRESH_MS, retryDelay} from './timing';
-import type {LoadReason, Resource, ResourceState} from './types';
-
-const AT_REST = {isLoading: false, isRefreshing: false};
+import {AT_REST, idOf} from './stateStore';
+import {isDue, retryDelay} from './timing';
+import type {LoaderPeers, LoadReason, Resource, ResourceState} from './types';
 
 export type Loader<Data> = ReturnType<typeof createLoader<unknown, Data>>;
-
-/** What a loader needs from the account's other loaders. */
-export interface LoaderPeers {
-  visibleKeysOf(resourceName: string): unknown[];
-  whenRestored(resourceName: string): Promise<unknown>;
-  /** Frees those of the records that no loader holds. */
-  release(recordRefs: RecordRefs): void;
-}
 
 /** Loads one key of one resource: the cache first, then one fetch at a time. */
 export function createLoader<Key, Data>(
@@ -37,82 +19,65 @@ export function createLoader<Key, Data>(
   key: Key,
   peers: LoaderPeers,
 ) {
-  const {cache} = account;
-  const {
-    isCached = true,
-    isBulky = false,
-    isPinned,
-    staleAfterMs = FRESH_MS,
-  } = resource;
-  const id = idOf(resource, key);
-  const states = useResourceStates.of(account);
-  const records = recordsOf(account);
+  const {name, isBulky = false, staleAfterMs} = resource;
+  const held = createHeldState(account, resource, key, peers);
+  const {state, show, store} = held;
   const watchers = {mounted: 0, visible: 0};
   let restored: Promise<void> | undefined;
+  let isRestored = false;
   let running: {life: AbortController; done: Promise<void>} | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let succeededAt = -Infinity;
   let triedAt = monotonicNow();
-  let fruitlessTries = 0;
-  let isRestoring = false;
-  let isClosed = false;
+  let succeededAt = -Infinity;
+  let changedAt = -Infinity;
+  let failuresInARow = 0;
 
-  const state = () => stateIn<Data>(states.getState(), id);
-  const isMissing = () => state().data === undefined || !!state().isPartial;
-  const recordRefsOf = (data: Data | undefined): RecordRefs =>
-    (data !== undefined && resource.holds?.(data, key)) || {};
+  const hasData = () => state().data !== undefined;
+  const isMissing = () => !hasData() || !!state().isPartial;
+  const activeRun = () => (running?.life.signal.aborted ? undefined : running);
+  const restore = () =>
+    (restored ??= held.restore().finally(() => (isRestored = true)));
 
-  function show(changes: Partial<ResourceState<Data>>): void {
-    if (!isClosed) {
-      states.setState({[id]: {...state(), ...changes}});
-    }
+  /** The data loads again when it is next opened. */
+  function expire(): void {
+    succeededAt = -Infinity;
   }
 
-  function store(data: Data, changes: Partial<ResourceState<Data>> = {}): void {
-    const next = {fetchedAt: Date.now(), ...state(), data, ...changes};
-    const isWholeAndNew = !next.isPartial && data !== state().data;
-    show(next);
-    if (isCached && (isWholeAndNew || !resource.isCachedOnce)) {
-      const holds = recordRefsOf(data);
-      records.refillCache();
-      cache.write('resource', {id, holds, isPinned, ...toSaved(next)});
-    }
+  function cancel(): void {
+    clearTimeout(retryTimer);
+    running?.life.abort();
   }
 
-  async function restore(): Promise<void> {
-    isRestoring = true;
-    const [saved] = isCached ? await cache.read('resource', [id]) : [];
-    if (saved) {
-      const kept = fromSaved<Data>(saved);
-      await restoreRecords(account, recordRefsOf(kept.data), () => show(kept));
+  function priority(isScreenful: boolean): Priority {
+    if (watchers.visible === 0 || !state().isLoading) {
+      return isBulky || watchers.mounted > 0 ? 'background' : 'interactive';
     }
-    isRestoring = false;
+    if (isBulky) {
+      return isScreenful ? 'screenful' : 'visible';
+    }
+    return 'interactive';
   }
 
-  function priority(ifBulky: Priority): Priority {
-    if (watchers.visible > 0 && state().isLoading) {
-      return isBulky ? ifBulky : 'interactive';
-    }
-    return isBulky || watchers.mounted > 0 ? 'background' : 'interactive';
+  function onProgress(data: Data, notice?: Failure): void {
+    failuresInARow = 0;
+    saveProcessing(account);
+    store(data, {notice, isPartial: true});
   }
 
-  function forget(): void {
-    const held = recordRefsOf(state().data);
-    states.setState({[id]: AT_REST});
-    cache.remove('resource', id);
-    if (held.wholeProjectId) {
-      peers.release(held);
-      cache.removeItemsOf(held.wholeProjectId);
-    }
+  function onComplete(data: Data, notice?: Failure): void {
+    succeededAt = changedAt = monotonicNow();
+    store(data, {...AT_REST, fetchedAt: Date.now(), notice, isPartial: false});
   }
 
-  function fail(failure: Failure): void {
+  function onFailure(failure: Failure): void {
+    expire();
     if (isNoAccess(failure)) {
-      forget();
+      changedAt = monotonicNow();
+      held.forget();
     }
     show({...AT_REST, failure});
     const canResume = isBulky && !!state().isPartial;
-    const delay = retryDelay(failure, canResume, fruitlessTries++);
+    const delay = retryDelay(failure, canResume, failuresInARow++);
     if (delay) {
       retryTimer = setTimeout(
         () => watchers.mounted > 0 && load('open'),
@@ -122,61 +87,24 @@ export function createLoader<Key, Data>(
   }
 
   async function fetch(reason: LoadReason, life: AbortController) {
-    const {signal} = life;
-    const asOf = records.mark();
-    const {data: previous, notice: previousNotice} = state();
-    let notice: Failure | undefined;
-    const whileWanted =
-      <Value>(apply: (value: Value) => void) =>
-      (value: Value) => {
-        throwIfCancelled(signal);
-        apply(value);
-      };
-    const publish = whileWanted((data: Data) => {
-      fruitlessTries = 0;
-      saveProcessing(account);
-      store(data, {notice, isPartial: true});
+    const context = createFetchContext({
+      account,
+      reason,
+      signal: life.signal,
+      previous: state().data,
+      previousNotice: state().notice,
+      visibleKeys: () => peers.visibleKeysOf(name),
+      priority,
+      onProgress,
+      onComplete,
     });
-    const complete = whileWanted((data: Data) => {
-      succeededAt = monotonicNow();
-      const fetchedAt = Date.now();
-      store(data, {...AT_REST, fetchedAt, notice, isPartial: false});
-    });
-    const readerAt = (ifBulky: Priority) =>
-      readerWith(
-        account.github,
-        {signal, priority: () => priority(ifBulky)},
-        cause => (notice = cause),
-      );
-
-    show({
-      isLoading: true,
-      isRefreshing: reason === 'pull',
-      failure: undefined,
-    });
+    const isRefreshing = reason === 'pull';
+    show({isLoading: true, isRefreshing, failure: undefined});
     try {
-      complete(
-        await resource.fetch(key, {
-          account,
-          signal,
-          reason,
-          previous,
-          previousNotice,
-          publish,
-          complete,
-          visibleKeys: () => peers.visibleKeysOf(resource.name),
-          notice: () => notice,
-          isAnyWithheld: () => !!notice && isAccessBlocked(notice),
-          keepNotice: () => (notice ??= previousNotice),
-          put: whileWanted(fetched => records.put(fetched, asOf)),
-          github: readerAt('visible'),
-          screenful: readerAt('screenful'),
-        }),
-      );
+      context.complete(await resource.fetch(key, context));
     } catch (error) {
-      if (!signal.aborted) {
-        expire();
-        fail(toFailure(error));
+      if (!life.signal.aborted) {
+        onFailure(toFailure(error));
       }
     } finally {
       // Also ends the requests that ran beside one that failed.
@@ -184,54 +112,27 @@ export function createLoader<Key, Data>(
     }
   }
 
-  const activeRun = () => (running?.life.signal.aborted ? undefined : running);
-
-  /** The data loads again when it is next opened. */
-  function expire(): void {
-    succeededAt = -Infinity;
+  function begin(reason: LoadReason): void {
+    cancel();
+    if (useDevice.of(account.app).getState().isOnline) {
+      const life = new AbortController();
+      running = {life, done: fetch(reason, life)};
+    } else {
+      expire();
+      const failure = hasData() ? undefined : new Failure('offline');
+      show({...AT_REST, failure});
+    }
   }
 
-  function isDue(reason: LoadReason): boolean {
-    const age = monotonicNow() - succeededAt;
-    if (reason !== 'background') {
-      return reason !== 'open' || age >= staleAfterMs;
-    }
-    const lastsUntilNextRefresh = age + REFRESH_MS < staleAfterMs;
-    return (
-      isMissing() || !(account.github.isBudgetLow() || lastsUntilNextRefresh)
-    );
-  }
-
-  async function load(reason: LoadReason): Promise<ResourceState<Data>> {
-    await (restored ??= restore());
-    if (isBulky && !isMissing()) {
-      // Refreshes that start together can share their requests.
-      await peers.whenRestored(resource.name);
-    }
-    const startsOver =
-      reason === 'changed' || (reason === 'pull' && !state().isRefreshing);
-    const begins = !isClosed && (activeRun() ? startsOver : isDue(reason));
-    if (begins || reason === 'background') {
-      triedAt = monotonicNow();
-    }
-    if (begins) {
-      clearTimeout(retryTimer);
-      running?.life.abort();
-      if (useDevice.of(account.app).getState().isOnline) {
-        const life = new AbortController();
-        running = {life, done: fetch(reason, life)};
-      } else {
-        expire();
-        const hasData = state().data !== undefined;
-        show({
-          ...AT_REST,
-          failure: hasData ? undefined : new Failure('offline'),
+  const shouldBegin = (reason: LoadReason) =>
+    activeRun()
+      ? reason === 'changed' || (reason === 'pull' && !state().isRefreshing)
+      : isDue(reason, {
+          ageMs: monotonicNow() - succeededAt,
+          staleAfterMs,
+          isMissing: isMissing(),
+          isBudgetLow: account.github.isBudgetLow(),
         });
-      }
-    }
-    await finished();
-    return state();
-  }
 
   async function finished(): Promise<void> {
     for (let run = activeRun(); run; run = activeRun()) {
@@ -239,9 +140,26 @@ export function createLoader<Key, Data>(
     }
   }
 
+  async function load(reason: LoadReason): Promise<ResourceState<Data>> {
+    await restore();
+    if (isBulky && !isMissing()) {
+      // Refreshes that start together can share their requests.
+      await peers.whenRestored(name);
+    }
+    const begins = !held.isClosed() && shouldBegin(reason);
+    if (begins || reason === 'background') {
+      triedAt = monotonicNow();
+    }
+    if (begins) {
+      begin(reason);
+    }
+    await finished();
+    return state();
+  }
+
   return {
-    id,
-    name: resource.name,
+    id: idOf(resource, key),
+    name,
     key,
     watchers,
     isBulky,
@@ -252,13 +170,15 @@ export function createLoader<Key, Data>(
     finished,
     whenRestored: () => restored,
     msSinceTried: () => monotonicNow() - triedAt,
-    /** A read under way, which counts on records that `recordRefs` may not name yet. */
-    work: () => (isRestoring ? restored : activeRun()?.done),
-    recordRefs: () => recordRefsOf(state().data),
+    /** A read of the cache or of GitHub. It counts on records that `recordRefs` may not name yet. */
+    readUnderWay: () => (isRestored ? activeRun()?.done : restored),
+    recordRefs: () => held.recordRefs(),
 
+    /** Applies what an edit changed. Without data, there is nothing to change. */
     async update(change: (data: Data) => Data): Promise<void> {
-      if (state().data === undefined) {
-        await (restored ??= restore());
+      changedAt = monotonicNow();
+      if (!hasData()) {
+        await restore();
       }
       const {data} = state();
       if (data !== undefined) {
@@ -270,10 +190,18 @@ export function createLoader<Key, Data>(
       }
     },
 
+    /** Takes data that another load asked for, unless it is older or would replace what a screen shows. */
+    async prefill(data: Data, askedAt: number): Promise<void> {
+      await restore();
+      if (changedAt < askedAt && !(watchers.mounted > 0 && hasData())) {
+        expire();
+        store(data, {fetchedAt: Date.now()});
+      }
+    },
+
     close(): void {
-      isClosed = true;
-      clearTimeout(retryTimer);
-      running?.life.abort();
+      held.close();
+      cancel();
     },
   };
 }

@@ -1,5 +1,5 @@
 import {union} from '../../domain/lists';
-import type {RecordRefs} from '../../storage/cache';
+import type {RecordRefs} from '../../storage/cache/format';
 import {recordsOf, type RecordState} from '../records/recordStore';
 import type {Account} from '../scope';
 

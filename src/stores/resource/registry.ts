@@ -2,11 +2,12 @@ import {recordsOf} from '../records/recordStore';
 import {onEnd, perScope, type Account} from '../scope';
 import {refreshInBackground} from './backgroundRefresh';
 import {keepCachePruned} from './cachePruning';
-import {createLoader, type Loader, type LoaderPeers} from './loader';
+import {createLoader, type Loader} from './loader';
 import {recordIdsIn, type RecordRefs} from './recordRefs';
 import {restoreProcessing} from './savedProcessing';
+import {saveState} from './savedState';
 import {idOf, useResourceStates} from './stateStore';
-import type {Resource} from './types';
+import type {LoaderPeers, Resource} from './types';
 
 /** How many unused loaders stay in memory, so that going back is quick. */
 const IDLE_KEPT = {bulky: 2, small: 60};
@@ -17,7 +18,8 @@ const registryOf = perScope((account: Account) => {
   const loaders = new Map<string, Loader<unknown>>();
   const all = () => [...loaders.values()];
 
-  const workUnderWay = () => all().flatMap(loader => loader.work() ?? []);
+  const readsUnderWay = () =>
+    all().flatMap(loader => loader.readUnderWay() ?? []);
 
   function release(recordRefs: RecordRefs): void {
     const records = recordsOf(account);
@@ -39,8 +41,8 @@ const registryOf = perScope((account: Account) => {
     const remaining = {...states.getState()};
     delete remaining[loader.id];
     states.setState(remaining, true);
-    while (workUnderWay().length > 0) {
-      await Promise.all(workUnderWay());
+    while (readsUnderWay().length > 0) {
+      await Promise.all(readsUnderWay());
     }
     release(recordRefs);
   }
@@ -107,4 +109,23 @@ export function watchResource<Key, Data>(
     // A screen that only changed its visibility is watching again by then.
     Promise.resolve().then(registryOf(account).evictIdle);
   };
+}
+
+/**
+ * Saves data that was read ahead of need, by a request made at `askedAt` in
+ * monotonic time. It takes no memory until its key is opened.
+ */
+export function prefillResource<Key, Data>(
+  account: Account,
+  resource: Resource<Key, Data>,
+  key: NoInfer<Key>,
+  data: NoInfer<Data>,
+  askedAt: number,
+): void {
+  const loader = registryOf(account).loaders.get(idOf(resource, key));
+  if (loader) {
+    loader.prefill(data, askedAt);
+  } else {
+    saveState(account, resource, key, {data, fetchedAt: Date.now()});
+  }
 }

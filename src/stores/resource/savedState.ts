@@ -1,36 +1,52 @@
 import {Failure} from '../../domain/failure';
-import type {SavedResource} from '../../storage/cache';
-import type {ResourceState} from './types';
+import {recordsOf} from '../records/recordStore';
+import type {Account} from '../scope';
+import {idOf} from './stateStore';
+import type {Resource, ResourceState} from './types';
 
-type Kept<Data> = Pick<
+/** The part of a resource's state that outlasts a relaunch. */
+type SavedState<Data> = {data: Data} & Pick<
   ResourceState<Data>,
-  'data' | 'fetchedAt' | 'isPartial' | 'notice'
+  'fetchedAt' | 'isPartial' | 'notice'
 >;
 
-export const toSaved = <Data>({
-  data,
-  fetchedAt,
-  isPartial,
-  notice,
-}: Kept<Data>) => ({
-  data,
-  fetchedAt,
-  isPartial,
-  notice: notice && {
-    kind: notice.kind,
-    message: notice.message,
-    facts: notice.facts,
-  },
-});
+export function saveState<Key, Data>(
+  account: Account,
+  resource: Resource<Key, Data>,
+  key: Key,
+  {data, fetchedAt, isPartial, notice}: SavedState<Data>,
+): void {
+  recordsOf(account).refillCache();
+  account.cache.write('resource', {
+    id: idOf(resource, key),
+    holds: resource.holds?.(data, key),
+    updatedAt: resource.updatedAt?.(data),
+    isPinned: resource.isPinned,
+    data,
+    fetchedAt,
+    isPartial,
+    notice: notice && {
+      kind: notice.kind,
+      message: notice.message,
+      facts: notice.facts,
+    },
+  });
+}
 
-export const fromSaved = <Data>({
-  data,
-  fetchedAt,
-  isPartial,
-  notice,
-}: SavedResource): Kept<Data> => ({
-  data: data as Data,
-  fetchedAt,
-  isPartial,
-  notice: notice && new Failure(notice.kind, notice.message, notice.facts),
-});
+export async function readSavedState<Key, Data>(
+  {cache}: Account,
+  resource: Resource<Key, Data>,
+  key: Key,
+): Promise<SavedState<Data> | undefined> {
+  const [saved] = await cache.read('resource', [idOf(resource, key)]);
+  if (!saved) {
+    return undefined;
+  }
+  const {data, fetchedAt, isPartial, notice} = saved;
+  return {
+    data: data as Data,
+    fetchedAt,
+    isPartial,
+    notice: notice && new Failure(notice.kind, notice.message, notice.facts),
+  };
+}

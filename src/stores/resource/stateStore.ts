@@ -1,10 +1,8 @@
-import {defineAccountStore} from '../scope';
+import {defineAccountStore, type Account} from '../scope';
 import type {Resource, ResourceState} from './types';
 
-const NOT_LOADED: ResourceState<never> = {
-  isLoading: true,
-  isRefreshing: false,
-};
+export const AT_REST = {isLoading: false, isRefreshing: false};
+const NOT_LOADED: ResourceState<never> = {...AT_REST, isLoading: true};
 
 type States = Record<string, ResourceState<unknown>>;
 
@@ -17,3 +15,22 @@ export const idOf = <Key, Data>(
 
 export const stateIn = <Data>(states: States, id: string) =>
   (states[id] ?? NOT_LOADED) as ResourceState<Data>;
+
+/** Tells of each load of the keys that ends without a failure, until the returned function is called. */
+export function onLoaded<Key, Data>(
+  account: Account,
+  resource: Resource<Key, Data>,
+  keys: readonly NoInfer<Key>[],
+  listener: () => void,
+): () => void {
+  const ids = keys.map(key => idOf(resource, key));
+  return useResourceStates.of(account).subscribe((states, before) => {
+    const hasLoaded = (id: string) =>
+      before[id]?.isLoading &&
+      states[id]?.isLoading === false &&
+      !states[id].failure;
+    if (ids.some(hasLoaded)) {
+      listener();
+    }
+  });
+}

@@ -60,6 +60,8 @@ export interface Resource<Key, Data> {
   fetch(key: Key, context: FetchContext<Data>): Promise<Data>;
   /** Held records are restored with the data, and stay in memory while it does. */
   holds?(data: Data, key: Key): RecordRefs;
+  /** GitHub's stamp on the data, for `cache.readStamps`. */
+  updatedAt?(data: Data): string;
   /** Default true. */
   isCached?: boolean;
   /** For megabytes in one entry: it is cached only when it is whole and new. */
@@ -70,4 +72,12 @@ export interface Resource<Key, Data> {
   staleAfterMs?: number;
   /** It takes many pages: they queue behind small reads, and fewer stay in memory. */
   isBulky?: boolean;
+}
+
+/** What a loader needs from the account's other loaders. */
+export interface LoaderPeers {
+  visibleKeysOf(resourceName: string): unknown[];
+  whenRestored(resourceName: string): Promise<unknown>;
+  /** Frees those of the records that no loader holds. */
+  release(recordRefs: RecordRefs): void;
 }

@@ -3,11 +3,10 @@ fragment AuthorRow on Actor {
   avatarUrl(size: 96) @include(if: true)
 }
 
-fragment IssueDetail on Issue {
+fragment PlainIssueDetail on Issue {
   ...IssueRow
   ...CountedReactions
   body
-  bodyHTML @include(if: true)
   author {
     ...AuthorRow
   }
@@ -26,11 +25,15 @@ fragment IssueDetail on Issue {
   viewerCanType @include(if: true)
 }
 
-fragment PullRequestDetail on PullRequest {
+fragment IssueDetail on Issue {
+  ...PlainIssueDetail
+  bodyHTML @include(if: true)
+}
+
+fragment PlainPullRequestDetail on PullRequest {
   ...PullRequestRow
   ...CountedReactions
   body
-  bodyHTML @include(if: true)
   author {
     ...AuthorRow
   }
@@ -43,6 +46,11 @@ fragment PullRequestDetail on PullRequest {
   viewerCanReopen @include(if: true)
   viewerCanAssign @include(if: true)
   viewerCanLabel @include(if: true)
+}
+
+fragment PullRequestDetail on PullRequest {
+  ...PlainPullRequestDetail
+  bodyHTML @include(if: true)
 }
 
 fragment DraftDetail on DraftIssue {
@@ -64,6 +72,14 @@ query ReadDetail($id: ID!) {
     __typename
     ...IssueDetail
     ...PullRequestDetail
+  }
+}
+
+query ReadPlainDetails($ids: [ID!]!) {
+  nodes(ids: $ids) {
+    __typename
+    ...PlainIssueDetail
+    ...PlainPullRequestDetail
   }
 }
 

@@ -10,6 +10,7 @@ import {toContent, WRITING_ROLES} from './content';
 import {
   ReadDetailDocument,
   ReadDraftDetailDocument,
+  ReadPlainDetailsDocument,
   UpdateDraftDocument,
   UpdateIssueDocument,
   UpdatePullRequestDocument,
@@ -62,6 +63,7 @@ export const toSnapshot = (row: DetailRow): ContentSnapshot => ({
     bodyHTML: row.bodyHTML ?? '',
     author: row.author ?? undefined,
     createdAt: row.createdAt,
+    updatedAt: row.updatedAt,
     reactions: 'reactionGroups' in row ? toReactions(row) : undefined,
     rights: rightsOf(row),
     isRepositoryArchived: 'repository' in row && !!row.repository.isArchived,
@@ -85,6 +87,21 @@ export async function fetchContentSnapshot(
   return answer.data.node?.__typename === 'DraftIssue'
     ? fetchContentSnapshot(github, id, 'draft')
     : toSnapshot(nodeOfType(answer, 'Issue', 'PullRequest'));
+}
+
+/** They cost one point. */
+export const SNAPSHOTS_A_REQUEST = 25;
+
+/**
+ * Issues and pull requests without GitHub's HTML. That is several times the size
+ * of the text, and the addresses that it gives private images expire in minutes.
+ */
+export async function fetchPlainSnapshots(
+  github: Reader,
+  ids: string[],
+): Promise<ContentSnapshot[]> {
+  const {data} = await github.query(ReadPlainDetailsDocument, {ids});
+  return nodesOfType(data.nodes, 'Issue', 'PullRequest').map(toSnapshot);
 }
 
 interface ChangeReply {

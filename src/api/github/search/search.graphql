@@ -1,3 +1,16 @@
+fragment SearchSummary on SearchResultItemConnection {
+  issueCount
+  nodes {
+    __typename
+    ... on Issue {
+      updatedAt
+    }
+    ... on PullRequest {
+      updatedAt
+    }
+  }
+}
+
 query SearchContent(
   $query: String!
   $first: Int!
@@ -20,11 +33,11 @@ query SearchContent(
   }
   second: search(type: ISSUE, query: $secondQuery, first: 1)
     @include(if: $countsOthers) {
-    issueCount
+    ...SearchSummary
   }
   third: search(type: ISSUE, query: $thirdQuery, first: 1)
     @include(if: $countsOthers) {
-    issueCount
+    ...SearchSummary
   }
 }
 

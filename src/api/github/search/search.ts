@@ -1,5 +1,6 @@
 import type {Content} from '../../../domain/content';
 import {chunksOf} from '../../../domain/lists';
+import type {ListingSummary} from '../../../domain/myWork';
 import {ownerAndName} from '../../../domain/repository';
 import {toContent} from '../content/content';
 import {nodesOfType} from '../transport/answer';
@@ -9,16 +10,23 @@ import {
   NumberInRepositoriesDocument,
   NumberInRepositoryDocument,
   SearchContentDocument,
+  type SearchSummaryFragment,
 } from './generated/search';
 
 interface SearchPage extends Page<Content> {
   nodes: Content[];
   /** Can exceed the 1,000 results that GitHub lists. */
   total: number;
-  otherTotals: (number | undefined)[];
+  others: (ListingSummary | undefined)[];
 }
 
-/** Two other queries can be counted along, at no cost in points. */
+const toSummary = (found: SearchSummaryFragment): ListingSummary => ({
+  total: found.issueCount,
+  newestUpdate:
+    nodesOfType(nodesOf(found), 'Issue', 'PullRequest')[0]?.updatedAt ?? '',
+});
+
+/** Two other queries can be summed up along with it, at no cost in points. */
 export async function searchContent(
   github: Reader,
   query: string,
@@ -35,7 +43,7 @@ export async function searchContent(
     nodes: nodesOfType(nodesOf(search), 'Issue', 'PullRequest').map(toContent),
     pageInfo: search.pageInfo,
     total: search.issueCount,
-    otherTotals: [second?.issueCount, third?.issueCount],
+    others: [second, third].map(found => found && toSummary(found)),
   };
 }
 

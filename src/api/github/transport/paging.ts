@@ -73,6 +73,23 @@ export function createPageSizer(largest = LARGEST_PAGE) {
   };
 }
 
+export type PageSizer = ReturnType<typeof createPageSizer>;
+
+/** Reads by id, one request after another, each as large as the sizer allows. */
+export async function inChunks(
+  ids: string[],
+  sized: PageSizer,
+  read: (chunk: string[]) => Promise<unknown>,
+): Promise<void> {
+  for (let rest = ids; rest.length > 0;) {
+    const unread = rest;
+    rest = await sized(async size => {
+      await read(unread.slice(0, size));
+      return unread.slice(size);
+    }, unread.length);
+  }
+}
+
 interface PagingOptions<Node> {
   after?: string;
   pageSize?: number;

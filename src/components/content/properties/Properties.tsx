@@ -6,7 +6,7 @@ import {useMemberEntries} from '../../../stores/projectItem/memberEntries';
 import {memberships} from '../../../stores/projectItem/memberships';
 import {useResource} from '../../../stores/resource';
 import {useAccount} from '../../../stores/scope';
-import {Button, SectionLabel, Skeleton} from '../../common';
+import {Button, SectionLabel, Skeleton, Text} from '../../common';
 import {AccessNotice} from '../../layout';
 import {AddToProject} from './AddToProject';
 import {DetailsCard} from './DetailsCard';
@@ -26,7 +26,7 @@ function AccessRequest() {
 }
 
 function ProjectCards({content}: {content: Content}) {
-  const {data, isLoading} = useResource(memberships, content.id);
+  const {data, failure, isLoading} = useResource(memberships, content.id);
   const entries = useMemberEntries(content.id);
   const issueValues = data?.issueValues ?? [];
   const projects = entries.map(({project}) => project);
@@ -53,6 +53,12 @@ function ProjectCards({content}: {content: Content}) {
           issueValues={issueValues}
         />
       ))}
+      {failure?.kind === 'offline' && entries.length === 0 && (
+        <>
+          <SectionLabel>Projects</SectionLabel>
+          <Text tone="ink-faint">Offline — no saved project fields</Text>
+        </>
+      )}
       {content.kind !== 'draft' && (
         <AddToProject contentId={content.id} entries={entries}>
           {control => (

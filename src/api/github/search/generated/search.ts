@@ -32,6 +32,14 @@ export type StatusState =
   | 'PENDING'
   | 'SUCCESS';
 
+export type SearchSummaryFragment = { issueCount: number, nodes: Array<
+    | { __typename: 'App' | 'Discussion' | 'MarketplaceListing' | 'Organization' | 'Repository' | 'User' }
+    | (
+      { updatedAt: string }
+      & { __typename: 'Issue' | 'PullRequest' }
+    )
+   | null> | null };
+
 export type SearchContentQueryVariables = Exact<{
   query: string;
   first: number;
@@ -58,7 +66,19 @@ export type SearchContentQuery = { search: { issueCount: number, pageInfo: { has
           ) | null> | null }, labels: { nodes: Array<{ id: string, name: string, color: string } | null> | null } | null, statusCheckRollup?: { state: StatusState } | null }
         & { __typename: 'PullRequest' }
       )
-     | null> | null }, second?: { issueCount: number }, third?: { issueCount: number } };
+     | null> | null }, second?: { issueCount: number, nodes: Array<
+      | { __typename: 'App' | 'Discussion' | 'MarketplaceListing' | 'Organization' | 'Repository' | 'User' }
+      | (
+        { updatedAt: string }
+        & { __typename: 'Issue' | 'PullRequest' }
+      )
+     | null> | null }, third?: { issueCount: number, nodes: Array<
+      | { __typename: 'App' | 'Discussion' | 'MarketplaceListing' | 'Organization' | 'Repository' | 'User' }
+      | (
+        { updatedAt: string }
+        & { __typename: 'Issue' | 'PullRequest' }
+      )
+     | null> | null } };
 
 export type NumberInRepositoriesQueryVariables = Exact<{
   ids: Array<string | number> | string | number;
@@ -127,7 +147,20 @@ export type NumberInRepositoryQuery = { repository: { issueOrPullRequest:
       )
      | null } | null };
 
-
+export const SearchSummaryFragmentDoc = gql`
+    fragment SearchSummary on SearchResultItemConnection {
+  issueCount
+  nodes {
+    __typename
+    ... on Issue {
+      updatedAt
+    }
+    ... on PullRequest {
+      updatedAt
+    }
+  }
+}
+    ` as unknown as DocumentNode<SearchSummaryFragment, unknown>;
 export const SearchContentDocument = gql`
     query SearchContent($query: String!, $first: Int!, $after: String, $countsOthers: Boolean! = false, $secondQuery: String! = "", $thirdQuery: String! = "") {
   search(type: ISSUE, query: $query, first: $first, after: $after) {
@@ -143,15 +176,16 @@ export const SearchContentDocument = gql`
     }
   }
   second: search(type: ISSUE, query: $secondQuery, first: 1) @include(if: $countsOthers) {
-    issueCount
+    ...SearchSummary
   }
   third: search(type: ISSUE, query: $thirdQuery, first: 1) @include(if: $countsOthers) {
-    issueCount
+    ...SearchSummary
   }
 }
     ${IssueRowFragmentDoc}
 ${AssigneeRowFragmentDoc}
-${PullRequestRowFragmentDoc}` as unknown as DocumentNode<SearchContentQuery, SearchContentQueryVariables>;
+${PullRequestRowFragmentDoc}
+${SearchSummaryFragmentDoc}` as unknown as DocumentNode<SearchContentQuery, SearchContentQueryVariables>;
 export const NumberInRepositoriesDocument = gql`
     query NumberInRepositories($ids: [ID!]!, $number: Int!) {
   nodes(ids: $ids) {

@@ -1,4 +1,4 @@
-import type {Database, SqlStatement} from '../native/database';
+import type {Database, SqlStatement} from '../../native/database';
 
 /** Of JSON, counted in characters. */
 export const CACHE_CAP = 50_000_000;
@@ -54,7 +54,8 @@ const OLDEST_FIRST = `
          length(json) + coalesce(size, 0) AS size
   FROM entries LEFT JOIN project_sizes
     ON project_id = json ->> '$.holds.wholeProjectId'
-  WHERE kind = 'resource' ORDER BY entries.rowid`;
+  WHERE kind = 'resource' AND id NOT IN (${heldAs('resourceIds')})
+  ORDER BY entries.rowid`;
 
 const BYTES_IN_USE = `
   SELECT (page_count - freelist_count) * page_size AS size
