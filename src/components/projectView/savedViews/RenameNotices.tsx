@@ -41,7 +41,7 @@ export function RenameNotices({
       <Notice
         tone="caution"
         title={rename}
-        detail="Something else here has that name too, so this view still goes by the old one."
+        detail="Something else has that name too, so it would find more."
         action={{
           label: 'Use the new name',
           onPress: () => mendFilter(scope, follow),
