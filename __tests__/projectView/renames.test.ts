@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {
   lostNames,
   unfollowedRenames,
@@ -213,4 +214,55 @@ test('a name is called lost only if no id can tell what became of it', () => {
   expect(lostNames({...EMPTY_FILTER, query: '-label:docs'}, now)).toEqual([
     'No item has the label “docs”',
   ]);
+});
+
+const QUERIES = [
+  'status:Done',
+  '-status:Done,"In work"',
+  'status:"In review" OR sprint:"Lap 1"',
+  'sprint:>"Lap 1"',
+  '-sprint:"Lap 1".."Lap 2"',
+  'no:size sprint:<="Lap 2"',
+  {status: [{name: 'Done'}], iteration: [{name: 'Lap 3'}]},
+];
+
+/** Each gets a new name, another's, or its own again. */
+const anyRenaming = (names, fresh) =>
+  fc.oneof(
+    fc.constant({}),
+    fc
+      .shuffledSubarray([...names, ...fresh], {minLength: names.length})
+      .map(now => Object.fromEntries(names.map((name, at) => [name, now[at]]))),
+  );
+const anyRenames = fc
+  .tuple(
+    anyRenaming(['In work', 'In review', 'Done'], ['Shipped']),
+    anyRenaming(['Lap 1', 'Lap 2', 'Lap 3'], ['A', 'B']),
+    anyRenaming(['Status', 'Size', 'Sprint'], ['Stage']),
+  )
+  .map(parts => Object.assign({}, ...parts));
+
+test('after any renames in two projects, a view finds the same or says why not', () => {
+  const before = [...inShop, ...inYard];
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...QUERIES),
+      anyRenames,
+      anyRenames,
+      (query, ofShop, ofYard) => {
+        const now = sourceOf([
+          ...renamed(inShop, ofShop),
+          ...renamed(inYard, ofYard),
+        ]);
+        const current = withCurrentNames(saved(query, before), now);
+        const {found, problems} = run(current, now);
+        const notices = [...problems, ...unfollowedRenames(current, now)];
+        expect(withCurrentNames(current, now)).toBe(current);
+        return (
+          notices.length > 0 || found === run(query, sourceOf(before)).found
+        );
+      },
+    ),
+    {seed: 14, numRuns: 300},
+  );
 });

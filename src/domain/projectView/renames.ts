@@ -50,8 +50,8 @@ function mentionsIn(filter: Filter): Mention[] {
  * present ones, and notes the ids behind them for the next time. With nothing
  * to change, it returns the same object.
  *
- * A new name that something else has too would find more than was meant, so by
- * default it is left for the person to decide: see `unfollowedRenames`.
+ * A name that something else has too would find more than was meant, so by
+ * default the filter is then left for the person to decide: see `unfollowedRenames`.
  */
 export function withCurrentNames(
   filter: Filter,
@@ -60,8 +60,11 @@ export function withCurrentNames(
 ): Filter {
   const {idsByName: known = {}} = filter;
   const history = nameHistory(known, source);
+  if (ifAmbiguous === 'ask' && mentionsIn(filter).some(history.isAmbiguous)) {
+    return filter;
+  }
   const wanted = renamedFilter(filter, (written, mention) =>
-    ifAmbiguous !== 'follow' && history.isAmbiguous(mention)
+    ifAmbiguous === 'forget' && history.isAmbiguous(mention)
       ? [written]
       : history.namesNow(written, mention),
   );
@@ -76,11 +79,13 @@ export function withCurrentNames(
     : current;
 }
 
-/** The renames that `withCurrentNames` left out, in words. */
+/** The renames that `withCurrentNames` left out, in words. An ambiguous one holds up the rest. */
 export function unfollowedRenames(filter: Filter, source: NameSource) {
-  const {newNamesOf} = nameHistory(filter.idsByName ?? {}, source);
+  const {newNamesOf, isAmbiguous} = nameHistory(filter.idsByName ?? {}, source);
+  const mentions = mentionsIn(filter);
+  const ambiguous = mentions.filter(isAmbiguous);
   return union(
-    mentionsIn(filter).flatMap(mention =>
+    (ambiguous.length > 0 ? ambiguous : mentions).flatMap(mention =>
       newNamesOf(mention).map(
         name =>
           `“${mention.value?.text ?? mention.qualifier}” was renamed “${name}”`,

@@ -1,5 +1,5 @@
 import type {Content} from '../content';
-import {lastOfEach, union} from '../lists';
+import {union} from '../lists';
 import {memoize, weakMemoize} from '../memo';
 import type {Entry, Project, ProjectField} from '../project';
 import {namedValuesOf} from '../project/fieldValues';
@@ -52,12 +52,24 @@ const CONTENT_NAMES = new Map<string, (content: Content) => Named[]>([
 const namesOnEntries = weakMemoize((entries: readonly Entry[]) =>
   memoize(qualifier => {
     const namesOf = CONTENT_NAMES.get(unaliased(qualifier));
-    const all =
-      namesOf &&
-      entries.flatMap(({content, project}) =>
-        content && !fieldIn(project, qualifier) ? namesOf(content) : [],
-      );
-    return lastOfEach(all ?? [], ({id, name}) => id + name);
+    if (!namesOf) {
+      return [];
+    }
+    const found: Named[] = [];
+    const namesById = memoize((): string[] => []);
+    function note(thing: Named) {
+      const names = namesById(thing.id);
+      if (!names.includes(thing.name)) {
+        names.push(thing.name);
+        found.push(thing);
+      }
+    }
+    const isBuiltIn = weakMemoize((it: Project) => !fieldIn(it, qualifier));
+    entries.forEach(
+      ({content, project}) =>
+        content && isBuiltIn(project) && namesOf(content).forEach(note),
+    );
+    return found;
   }),
 );
 
@@ -128,29 +140,45 @@ export function nameHistory(known: IdsByName, source: NameSource) {
         .map(({name}) => name),
     );
 
+  /** What to write in place of a name. A wildcard stays, for what it may match later. */
+  function namesNow(written: string, mention: Mention): string[] {
+    const renamed = renamedOf(mention);
+    const isOutOfUse =
+      renamed.length > 0 &&
+      !isWildcard(mention) &&
+      !meantBy(mention).some(stillAnswersTo(mention)) &&
+      knownIds(mention).every(id => renamed.some(it => it.id === id));
+    return isOutOfUse
+      ? union(renamed.map(({name}) => name))
+      : [written, ...newNamesOf(mention)];
+  }
+
   return {
     newNamesOf,
+    namesNow,
 
-    /** What to write in place of a name. A wildcard stays, for what it may match later. */
-    namesNow(written: string, mention: Mention): string[] {
-      const renamed = renamedOf(mention);
-      const isOutOfUse =
-        renamed.length > 0 &&
-        !isWildcard(mention) &&
-        !meantBy(mention).some(stillAnswersTo(mention)) &&
-        knownIds(mention).every(id => renamed.some(it => it.id === id));
-      return isOutOfUse
-        ? union(renamed.map(({name}) => name))
-        : [written, ...newNamesOf(mention)];
+    /** Whether following a rename would also find something that the filter never meant. */
+    isAmbiguous(mention: Mention): boolean {
+      const {qualifier, value} = mention;
+      const added = newNamesOf(mention);
+      if (added.length === 0) {
+        return false;
+      }
+      const names = isWildcard(mention)
+        ? added
+        : namesNow(value?.text ?? qualifier, mention);
+      // The value's field may have been renamed as well.
+      const qualifiers = namesNow(qualifier, {qualifier}).map(qualifierOf);
+      return names.some(name => {
+        const meant = union(
+          knownIds(mention),
+          knownIds(withName(mention, name)),
+        );
+        return qualifiers
+          .flatMap(it => idsOf(withName({...mention, qualifier: it}, name)))
+          .some(id => !meant.includes(id));
+      });
     },
-
-    /** Whether a new name would also find something that the filter never meant. */
-    isAmbiguous: (mention: Mention): boolean =>
-      newNamesOf(mention).some(name => {
-        const next = withName(mention, name);
-        const meant = union(knownIds(mention), knownIds(next));
-        return idsOf(next).some(id => !meant.includes(id));
-      }),
 
     /** Nothing answers to the name, and no id would reveal a rename. A transferred issue gets a new id. */
     isLost: (mention: Mention): boolean =>

@@ -41,7 +41,7 @@ export function RenameNotices({
       <Notice
         tone="caution"
         title={rename}
-        detail="Something else has that name too, so it would find more."
+        detail="Something else has one of these names too."
         action={{
           label: 'Use the new name',
           onPress: () => mendFilter(scope, follow),
