@@ -1,5 +1,5 @@
 import {startGitHub} from '../../dev/github';
-import {expect, test} from '../support/browser';
+import {expect, freshTest, test} from '../support/browser';
 
 const MIRAS = 'Uploads stall when the network changes mid-transfer';
 const RAVIS = 'Grease the winch';
@@ -7,51 +7,50 @@ const RAVIS = 'Grease the winch';
 const switchTo = (page, login) =>
   page.getByRole('button', {name: `Switch to ${login}`}).tap();
 
-test('a second account is added, switched from offline, signed out and revoked', async ({
-  app,
-  github,
-  page,
-}) => {
-  github.addIssue('orbit/app', {title: RAVIS, assignees: ['ravi']});
-  async function addRavi() {
-    await app.button('Settings').tap();
-    await app.button('Add account').tap();
-    await app.button('Sign in').tap();
-    await app.approve({login: 'ravi'});
+freshTest(
+  'a second account is added, switched from offline, signed out and revoked',
+  async ({app, github, page}) => {
+    github.addIssue('orbit/app', {title: RAVIS, assignees: ['ravi']});
+    async function addRavi() {
+      await app.button('Settings').tap();
+      await app.button('Add account').tap();
+      await app.button('Sign in').tap();
+      await app.approve({login: 'ravi'});
+      await expect(app.text(RAVIS)).toBeVisible();
+    }
+    await app.signIn();
+    await expect(app.text(MIRAS)).toBeVisible();
+    await addRavi();
+
+    await app.goOffline();
+    await app.relaunch();
     await expect(app.text(RAVIS)).toBeVisible();
-  }
-  await app.signIn();
-  await expect(app.text(MIRAS)).toBeVisible();
-  await addRavi();
+    await app.button('Settings').tap();
+    await app.expectAccessible();
+    await switchTo(page, 'mira');
+    await expect(app.text(MIRAS)).toBeVisible();
+    await expect(app.text(RAVIS)).toBeHidden();
 
-  await app.goOffline();
-  await app.relaunch();
-  await expect(app.text(RAVIS)).toBeVisible();
-  await app.button('Settings').tap();
-  await app.expectAccessible();
-  await switchTo(page, 'mira');
-  await expect(app.text(MIRAS)).toBeVisible();
-  await expect(app.text(RAVIS)).toBeHidden();
+    await app.button('Settings').tap();
+    await switchTo(page, 'ravi');
+    await app.button('Settings').tap();
+    await app.button('Sign out').tap();
+    await page
+      .getByRole('alertdialog', {name: 'Sign out of ravi?'})
+      .getByRole('button', {name: 'Sign out'})
+      .tap();
+    await expect(app.text(MIRAS)).toBeVisible();
 
-  await app.button('Settings').tap();
-  await switchTo(page, 'ravi');
-  await app.button('Settings').tap();
-  await app.button('Sign out').tap();
-  await page
-    .getByRole('alertdialog', {name: 'Sign out of ravi?'})
-    .getByRole('button', {name: 'Sign out'})
-    .tap();
-  await expect(app.text(MIRAS)).toBeVisible();
-
-  await app.goOnline();
-  await addRavi();
-  github.revokeTokens();
-  await page.reload();
-  await expect(app.text('GitHub ended your session')).toBeVisible();
-  await expect(page.getByRole('button', {name: 'Switch to'})).toHaveText(
-    /mira/,
-  );
-});
+    await app.goOnline();
+    await addRavi();
+    github.revokeTokens();
+    await page.reload();
+    await expect(app.text('GitHub ended your session')).toBeVisible();
+    await expect(page.getByRole('button', {name: 'Switch to'})).toHaveText(
+      /mira/,
+    );
+  },
+);
 
 test('another host’s link offers that account, and opens there', async ({
   app,

@@ -1,8 +1,8 @@
 import {startPreviewService} from '../../dev/service/previewService';
 import {startServiceStandIn} from '../../dev/service/standIn';
-import {expect, test} from '../support/browser';
+import {expect, freshTest, test} from '../support/browser';
 
-const withRealService = test.extend({
+const withRealService = freshTest.extend({
   serviceUrl: async ({github}, provide) => {
     const service = await startPreviewService(github.url, github.now);
     await provide(service.url);
@@ -84,7 +84,7 @@ withRealService(
   },
 );
 
-withStandIn(
+withStandIn.extend({fresh: true})(
   'a store that hangs can be cancelled, and one that refuses says so',
   async ({app, service}) => {
     await app.signIn({search: '?store=hang'});

@@ -1,4 +1,4 @@
-import {expect, TABLET, test} from '../support/browser';
+import {expect, freshTest, TABLET, test} from '../support/browser';
 import {STALL_TITLE} from '../support/sample';
 
 const RESUME_TITLE = 'Resume uploads after a network change';
@@ -172,27 +172,25 @@ test('a failed read keeps the row’s facts and can be retried; a deleted issue 
   await expect(app.heading('No access')).toBeVisible();
 });
 
-test('Share and Open on GitHub hand over the issue’s address', async ({
-  app,
-  detail,
-  github,
-  page,
-}) => {
-  const address = `${github.url}/orbit/app/issues/412`;
-  await page.addInitScript(() => {
-    navigator.share = async link => Object.assign(window, {shared: link});
-  });
-  await app.signIn();
-  await detail.open(STALL_TITLE);
-  await detail.act('Share');
-  expect(await page.evaluate('shared')).toEqual({
-    title: STALL_TITLE,
-    url: address,
-  });
-  const opened = page.context().waitForEvent('page');
-  await app.button('Open on GitHub').click();
-  await expect(await opened).toHaveURL(address);
-});
+freshTest(
+  'Share and Open on GitHub hand over the issue’s address',
+  async ({app, detail, github, page}) => {
+    const address = `${github.url}/orbit/app/issues/412`;
+    await page.addInitScript(() => {
+      navigator.share = async link => Object.assign(window, {shared: link});
+    });
+    await app.signIn();
+    await detail.open(STALL_TITLE);
+    await detail.act('Share');
+    expect(await page.evaluate('shared')).toEqual({
+      title: STALL_TITLE,
+      url: address,
+    });
+    const opened = page.context().waitForEvent('page');
+    await app.button('Open on GitHub').click();
+    await expect(await opened).toHaveURL(address);
+  },
+);
 
 test.describe('on a tablet', () => {
   test.use(TABLET);

@@ -102,7 +102,6 @@ test('a lock says why there is no reviewing', async ({app, github, page}) => {
 test.describe('in a wide window', () => {
   test.use({
     viewport: {width: 1180, height: 820},
-    screen: {width: 1180, height: 820},
     colorScheme: 'dark',
   });
 

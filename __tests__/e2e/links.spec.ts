@@ -1,4 +1,4 @@
-import {expect, TABLET, test} from '../support/browser';
+import {expect, freshTest, TABLET, test} from '../support/browser';
 
 const UPLOADS = 'Uploads stall when the network changes mid-transfer';
 const DRAFT = 'Sketch the onboarding checklist';
@@ -146,83 +146,80 @@ test('a colleague’s project opens from a pasted link, is listed, and can be fo
   await expect(result(page, /\d+ items?/)).toHaveText([/^Garden/]);
 });
 
-test('a link waits for sign-in, reaches a comment or the files, and only navigates', async ({
-  app,
-  github,
-  page,
-}) => {
-  const writes = watchWrites(page);
-  const comments = Array.from({length: 30}, (_, index) =>
-    github.addComment('orbit/app#412', `Remark ${index}.`, 'ravi'),
-  );
-  const host = github.url.replace('http://', '');
-  await app.open(
-    `#laneway://${host}/orbit/app/issues/412#issuecomment-${comments[20].databaseId}`,
-  );
-  await app.button('Sign in').tap();
-  await app.approve({leadsTo: 'orbit/app #412'});
-  await expect(app.text('Remark 20.')).toBeInViewport();
-  await expect(page.getByTestId('linked-comment')).toBeInViewport();
+freshTest(
+  'a link waits for sign-in, reaches a comment or the files, and only navigates',
+  async ({app, github, page}) => {
+    const writes = watchWrites(page);
+    const comments = Array.from({length: 30}, (_, index) =>
+      github.addComment('orbit/app#412', `Remark ${index}.`, 'ravi'),
+    );
+    const host = github.url.replace('http://', '');
+    await app.open(
+      `#laneway://${host}/orbit/app/issues/412#issuecomment-${comments[20].databaseId}`,
+    );
+    await app.button('Sign in').tap();
+    await app.approve({leadsTo: 'orbit/app #412'});
+    await expect(app.text('Remark 20.')).toBeInViewport();
+    await expect(page.getByTestId('linked-comment')).toBeInViewport();
 
-  await app.open(shared(`${github.url}/orbit/api/pull/91/files`));
-  await expect(app.button(/^Line 2, added: import/)).toBeVisible();
-  await app.button('Back').tap();
-  await expect(app.heading('Paginate the audit log endpoint')).toBeVisible();
+    await app.open(shared(`${github.url}/orbit/api/pull/91/files`));
+    await expect(app.button(/^Line 2, added: import/)).toBeVisible();
+    await app.button('Back').tap();
+    await expect(app.heading('Paginate the audit log endpoint')).toBeVisible();
 
-  const elsewhere = [];
-  await page.context().route('https://git.example/**', route => {
-    elsewhere.push(route.request().headers());
-    return route.fulfill({body: 'Elsewhere'});
-  });
-  await app.open(shared('https://git.example/orbit/app/issues/412'));
-  await expect(app.text('You aren’t signed in to git.example.')).toBeVisible();
-  expect(elsewhere).toEqual([]);
-  const opened = page.context().waitForEvent('page');
-  await app.button('Open in browser').tap();
-  await expect(await opened).toHaveURL(
-    'https://git.example/orbit/app/issues/412',
-  );
-  expect(elsewhere[0]).not.toHaveProperty('authorization');
-  expect(writes).toEqual([]);
-});
+    const elsewhere = [];
+    await page.context().route('https://git.example/**', route => {
+      elsewhere.push(route.request().headers());
+      return route.fulfill({body: 'Elsewhere'});
+    });
+    await app.open(shared('https://git.example/orbit/app/issues/412'));
+    await expect(
+      app.text('You aren’t signed in to git.example.'),
+    ).toBeVisible();
+    expect(elsewhere).toEqual([]);
+    const opened = page.context().waitForEvent('page');
+    await app.button('Open in browser').tap();
+    await expect(await opened).toHaveURL(
+      'https://git.example/orbit/app/issues/412',
+    );
+    expect(elsewhere[0]).not.toHaveProperty('authorization');
+    expect(writes).toEqual([]);
+  },
+);
 
 test.describe('in a wide window', () => {
   test.use(TABLET);
 
-  test('a project’s link brings its view, filter and side-pane item, at a cold start and from a body', async ({
-    app,
-    detail,
-    find,
-    github,
-    items,
-    page,
-  }) => {
-    const {databaseId} = github.item('Orbit 2.0', DRAFT);
-    github.issue('orbit/app#412').body =
-      `See [the plan](${viewUrl(github, 'Bugs')}?filterQuery=is%3Adraft&pane=issue&itemId=${databaseId}).`;
-    await app.signIn();
-    await app.openProject('Side projects');
-    await app.relaunchInPlace();
-    await expect(app.heading('Side projects')).toBeVisible();
+  freshTest(
+    'a project’s link brings its view, filter and side-pane item, at a cold start and from a body',
+    async ({app, detail, find, github, items, page}) => {
+      const {databaseId} = github.item('Orbit 2.0', DRAFT);
+      github.issue('orbit/app#412').body =
+        `See [the plan](${viewUrl(github, 'Bugs')}?filterQuery=is%3Adraft&pane=issue&itemId=${databaseId}).`;
+      await app.signIn();
+      await app.openProject('Side projects');
+      await app.relaunchInPlace();
+      await expect(app.heading('Side projects')).toBeVisible();
 
-    await page.goto('about:blank');
-    await app.open(
-      shared(`${viewUrl(github, 'Bugs')}?pane=issue&issue=orbit%7Capp%7C412`),
-    );
-    await expect(app.heading('Orbit 2.0')).toBeVisible();
-    await expect(find.chip('Bugs')).toBeChecked();
-    await expect(detail.pane).toContainText(UPLOADS);
+      await page.goto('about:blank');
+      await app.open(
+        shared(`${viewUrl(github, 'Bugs')}?pane=issue&issue=orbit%7Capp%7C412`),
+      );
+      await expect(app.heading('Orbit 2.0')).toBeVisible();
+      await expect(find.chip('Bugs')).toBeChecked();
+      await expect(detail.pane).toContainText(UPLOADS);
 
-    await app.text('the plan').tap();
-    await expect(find.box).toHaveValue('is:draft');
-    await expect(items.row(DRAFT)).toBeAttached();
-    await expect(detail.pane).toContainText(DRAFT);
-    await app.button('Close').tap();
-    await app.openTab('My Work');
-    await app.openTab('Projects');
-    await expect(find.box).toBeVisible();
-    await expect(detail.pane).toBeHidden();
-  });
+      await app.text('the plan').tap();
+      await expect(find.box).toHaveValue('is:draft');
+      await expect(items.row(DRAFT)).toBeAttached();
+      await expect(detail.pane).toContainText(DRAFT);
+      await app.button('Close').tap();
+      await app.openTab('My Work');
+      await app.openTab('Projects');
+      await expect(find.box).toBeVisible();
+      await expect(detail.pane).toBeHidden();
+    },
+  );
 });
 
 test('a link to an item that has left its project says so', async ({

@@ -1,4 +1,4 @@
-import {expect, TABLET, test} from '../support/browser';
+import {expect, freshTest, TABLET, test} from '../support/browser';
 import {pointIn} from '../support/browser/items';
 import {addShed, SHED} from '../support/shed';
 
@@ -14,29 +14,27 @@ async function doubleTap(page, target, result) {
   await page.clock.resume();
 }
 
-test('the second tap of a double tap presses nothing that the first one opened', async ({
-  app,
-  items,
-  github,
-  page,
-}) => {
-  const shed = addShed(github);
-  await page.clock.install();
-  await app.signIn();
-  await app.openProject(SHED);
+freshTest(
+  'the second tap of a double tap presses nothing that the first one opened',
+  async ({app, items, github, page}) => {
+    const shed = addShed(github);
+    await page.clock.install();
+    await app.signIn();
+    await app.openProject(SHED);
 
-  await items.select('Oil the hinge');
-  await doubleTap(page, app.button('Set status…'), app.button('Clear'));
-  await items.choose('Done');
-  await expect(app.toast('1 of 1 updated')).toBeVisible();
-  expect(shed.value('Oil the hinge')).toBe('Done');
+    await items.select('Oil the hinge');
+    await doubleTap(page, app.button('Set status…'), app.button('Clear'));
+    await items.choose('Done');
+    await expect(app.toast('1 of 1 updated')).toBeVisible();
+    expect(shed.value('Oil the hinge')).toBe('Done');
 
-  await items.row('Trim the wick').tap();
-  await expect(app.heading('Trim the wick')).toBeVisible();
-  await doubleTap(page, app.button('Back'), app.heading(SHED));
-  await items.row('Sharpen the saw').tap();
-  await expect(app.heading('Sharpen the saw')).toBeVisible();
-});
+    await items.row('Trim the wick').tap();
+    await expect(app.heading('Trim the wick')).toBeVisible();
+    await doubleTap(page, app.button('Back'), app.heading(SHED));
+    await items.row('Sharpen the saw').tap();
+    await expect(app.heading('Sharpen the saw')).toBeVisible();
+  },
+);
 
 test('a save that ends after going back says so, and opens nothing', async ({
   app,

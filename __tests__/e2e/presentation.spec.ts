@@ -1,5 +1,5 @@
 /* eslint-env browser */
-import {expect, test} from '../support/browser';
+import {expect, freshTest, test} from '../support/browser';
 import {addAwkwardNames, ARABIC_TITLE} from '../support/tour/awkwardNames';
 
 /** Runs in the page. Notes where the next sheet ends as it first appears. Its top moves as it fills. */
@@ -14,7 +14,7 @@ for (const [reducedMotion, behaviour, rises] of [
   ['no-preference', 'a sheet rises into place', true],
   ['reduce', 'under reduced motion, a sheet appears in its place', false],
 ]) {
-  test(behaviour, async ({app, page}) => {
+  freshTest(behaviour, async ({app, page}) => {
     await page.emulateMedia({reducedMotion});
     await app.signIn();
     await app.button('Settings').click();

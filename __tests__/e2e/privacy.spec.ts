@@ -1,8 +1,8 @@
 import {startServiceStandIn} from '../../dev/service/standIn';
-import {expect, test as base} from '../support/browser';
+import {expect, freshTest} from '../support/browser';
 import {storedByBrowser} from '../support/browser/storage';
 
-const test = base.extend({
+const test = freshTest.extend({
   service: async ({github}, provide) => {
     const service = await startServiceStandIn(github);
     await provide(service);
@@ -127,7 +127,7 @@ test('a whole journey reaches GitHub alone, uploads no preference and leaks no t
   });
   const {requests, logs} = record(context);
 
-  await app.signIn();
+  await app.signInByCode();
   for (const part of [readAndComment, review, followAndPlan, visitSettings]) {
     await part({app, page, find, items, github});
   }

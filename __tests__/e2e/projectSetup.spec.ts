@@ -1,5 +1,5 @@
 import {DAY, toDay} from '../../dev/github/world/time';
-import {expect, test} from '../support/browser';
+import {expect, freshTest, test} from '../support/browser';
 import {addShed, SHED, TITLES} from '../support/shed';
 
 async function openFromOverview(app, name) {
@@ -121,20 +121,19 @@ async function startAddingSprint(app, github, listReplacement) {
   return inSprint;
 }
 
-test('Close sprint offers Add sprint, and a launch puts back what a kill left wiped', async ({
-  page,
-  app,
-  github,
-}) => {
-  const inSprint = await startAddingSprint(app, github, 'dropsValues');
-  const reply = github.hold('UpdateField');
-  await app.button('Add').tap();
-  await reply.arrived;
-  await page.reload();
-  reply.release();
-  expect(inSprint()).toEqual([]);
-  await expect.poll(inSprint, {timeout: 30_000}).toEqual(TITLES);
-});
+freshTest(
+  'Close sprint offers Add sprint, and a launch puts back what a kill left wiped',
+  async ({page, app, github}) => {
+    const inSprint = await startAddingSprint(app, github, 'dropsValues');
+    const reply = github.hold('UpdateField');
+    await app.button('Add').tap();
+    await reply.arrived;
+    await page.reload();
+    reply.release();
+    expect(inSprint()).toEqual([]);
+    await expect.poll(inSprint, {timeout: 30_000}).toEqual(TITLES);
+  },
+);
 
 test('Close sprint outlasts new ids, and values that GitHub won’t take back can be given up', async ({
   app,

@@ -1,4 +1,4 @@
-import {expect, TABLET, test} from '../support/browser';
+import {expect, freshTest, TABLET, test} from '../support/browser';
 import {addShed, SHED, TITLES} from '../support/shed';
 
 const SECTIONS = [
@@ -81,40 +81,40 @@ test('rows show while later pages are on their way, and few are ever mounted', a
   expect(await items.all().count()).toBeLessThanOrEqual(60);
 });
 
-test('offline, a visited project shows its saved items and disables every edit', async ({
-  app,
-  items,
-  github,
-  page,
-}) => {
-  addShed(github);
-  await app.signIn();
-  await app.openProject(SHED);
-  await expect(items.all()).toHaveCount(5);
-  await app.button('Back').click();
-  await app.goOffline();
-  await app.openProject('Roadmap');
-  await expect(app.heading('Offline — no saved data')).toBeVisible();
+freshTest(
+  'offline, a visited project shows its saved items and disables every edit',
+  async ({app, items, github, page}) => {
+    addShed(github);
+    await app.signIn();
+    await app.openProject(SHED);
+    await expect(items.all()).toHaveCount(5);
+    await app.button('Back').click();
+    await app.goOffline();
+    await app.openProject('Roadmap');
+    await expect(app.heading('Offline — no saved data')).toBeVisible();
 
-  await page.clock.setFixedTime(Date.now() + 2 * 3_600_000);
-  await app.relaunch();
-  await app.openProject(SHED);
+    await page.clock.setFixedTime(Date.now() + 2 * 3_600_000);
+    await app.relaunch();
+    await app.openProject(SHED);
 
-  await expect(items.all()).toHaveCount(5);
-  await expect(app.text('mira · 5 items · Updated 2 hours ago')).toBeVisible();
-  await expect(app.text('Editing needs a connection')).toBeVisible();
-  for (const name of ['Add', 'Select', 'Quick add to Todo']) {
-    await expect(app.button(name)).toBeDisabled();
-  }
-  await items.hold('Oil the hinge');
-  await expect(app.sheet('Move to…')).toContainText(
-    'Editing needs a connection',
-  );
-  await expect(page.getByRole('radio', {name: 'Done'})).toBeDisabled();
+    await expect(items.all()).toHaveCount(5);
+    await expect(
+      app.text('mira · 5 items · Updated 2 hours ago'),
+    ).toBeVisible();
+    await expect(app.text('Editing needs a connection')).toBeVisible();
+    for (const name of ['Add', 'Select', 'Quick add to Todo']) {
+      await expect(app.button(name)).toBeDisabled();
+    }
+    await items.hold('Oil the hinge');
+    await expect(app.sheet('Move to…')).toContainText(
+      'Editing needs a connection',
+    );
+    await expect(page.getByRole('radio', {name: 'Done'})).toBeDisabled();
 
-  await app.goOnline();
-  await expect(page.getByRole('radio', {name: 'Done'})).toBeEnabled();
-});
+    await app.goOnline();
+    await expect(page.getByRole('radio', {name: 'Done'})).toBeEnabled();
+  },
+);
 
 test('a read-only project says so and offers no edit', async ({
   app,

@@ -1,9 +1,9 @@
 import {addBarn, BARN, DOORS, FRAME, PAINT, ROOF} from '../support/barn';
-import {test as base, expect, PHONE, TABLET} from '../support/browser';
+import {expect, freshTest, PHONE, TABLET} from '../support/browser';
 import {fingerOf, pointIn} from '../support/browser/items';
 import {driveRoadmap} from '../support/browser/roadmap';
 
-const test = base.extend({
+const test = freshTest.extend({
   now: ['2031-01-15T12:00Z', {option: true}],
   roadmap: ({page, app}, provide) => provide(driveRoadmap(page, app)),
   barn: async ({page, github, now}, provide) => {

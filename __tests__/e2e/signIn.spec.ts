@@ -1,4 +1,4 @@
-import {expect, test} from '../support/browser';
+import {expect, freshTest, test} from '../support/browser';
 
 const codeOn = page => page.getByTestId('user-code');
 
@@ -44,8 +44,8 @@ test.describe('at GitHub’s own polling interval', () => {
   });
 });
 
-test('a relaunch stays signed in', async ({app}) => {
-  await app.signIn();
+freshTest('a relaunch stays signed in', async ({app}) => {
+  await app.signInByCode();
   await app.relaunchInPlace();
   await expect(app.heading('My Work')).toBeVisible();
 });

@@ -16,6 +16,7 @@ const test = base.extend({
 // No name resolves, so a request that a route misses goes nowhere.
 const {args, ...usualLaunch} = launchOptions();
 test.use({
+  fresh: true,
   launchOptions: {
     ...usualLaunch,
     args: [

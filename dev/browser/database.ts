@@ -2,7 +2,9 @@
 import type {DB} from '@op-engineering/op-sqlite';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import {createDatabase, type Database} from '../../src/native/database';
+import {keyValueStore} from '../../src/native/keyValueStore';
 import {createMemoryDatabase} from '../memoryDatabase';
+import {aroundCalls} from './aroundCalls';
 
 // The library's web build cannot delete its file.
 async function dropTables(connection: DB) {
@@ -19,24 +21,21 @@ async function dropTables(connection: DB) {
 
 let callsUnderWay = 0;
 
-/** Marks the page while SQLite works, so that a test can let it finish before reloading. */
-function marked<Result>(call: Promise<Result>): Promise<Result> {
+/** Marks the page while a database works, so that a test can let it finish before quitting. */
+function marked<Result>(call: () => Promise<Result>): Promise<Result> {
   const count = (step: number) => {
     callsUnderWay += step;
     document.body.toggleAttribute('data-database-busy', callsUnderWay > 0);
   };
   count(1);
-  return call.finally(() => count(-1));
+  return call().finally(() => count(-1));
 }
 
-export function openFileDatabase(name: string): Database {
-  const file = createDatabase(name, dropTables);
-  return {
-    query: (sql, params) => marked(file.query(sql, params)),
-    transact: statements => marked(file.transact(statements)),
-    erase: () => marked(file.erase()),
-  };
-}
+export const openFileDatabase = (name: string): Database =>
+  aroundCalls(createDatabase(name, dropTables), marked);
+
+/** It is in IndexedDB, whose open transactions a reload aborts. */
+export const markedKeyValueStore = aroundCalls(keyValueStore, marked);
 
 export const openMemoryDatabase = () =>
   createMemoryDatabase(async () => {

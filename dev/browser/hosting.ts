@@ -3,10 +3,15 @@ import {hostAt} from '../../src/api/github/transport/host';
 import type {Addresses} from '../../src/native/services';
 import {ADDRESSES_PATH, OAUTH_PATHS} from './paths';
 
-/** Serves the preview on loopback, tells it its addresses and relays its sign-in. */
+/**
+ * Serves the preview on loopback, tells it its addresses and relays its sign-in.
+ * The addresses are read at each request, so they can be changed.
+ */
 export function hosting(addresses: Addresses, port: number): Plugin {
   const relay = {
-    target: hostAt(addresses.githubUrl).webUrl,
+    get target() {
+      return hostAt(addresses.githubUrl).webUrl;
+    },
     changeOrigin: true,
     // Other local servers' cookies come along too, and are none of GitHub's business.
     headers: {cookie: ''},

@@ -1,11 +1,8 @@
 import axios from 'axios';
-import {createRoot} from 'react-dom/client';
-import {App} from '../../App';
-import type {Addresses} from '../../src/native/services';
+import {createDevice} from './device';
 import {keepHeldTouches} from './heldTouches';
 import './page.css';
-import {ADDRESSES_PATH, OAUTH_PATHS} from './paths';
-import {browserServices} from './services';
+import {NO_LAUNCH, OAUTH_PATHS} from './paths';
 
 axios.interceptors.request.use(request => ({
   ...request,
@@ -28,8 +25,9 @@ window.addEventListener(
 
 keepHeldTouches();
 
-axios.get<Addresses>(ADDRESSES_PATH).then(({data: addresses}) => {
-  createRoot(document.getElementById('root')!).render(
-    <App services={browserServices(addresses)} />,
-  );
-});
+const device = createDevice(document.getElementById('root')!);
+// For the browser tests.
+Object.assign(window, {device});
+if (location.search !== NO_LAUNCH) {
+  device.launch();
+}

@@ -1,10 +1,9 @@
 import {clipboard} from '../../src/native/clipboard';
-import {keyValueStore} from '../../src/native/keyValueStore';
 import {lifecycle} from '../../src/native/lifecycle';
 import type {Addresses, Services} from '../../src/native/services';
 import {createFakeBilling} from '../billing/fakeBilling';
 import {DateInput} from './DateInput';
-import {createStorage} from './storage';
+import type {Storage} from './storage';
 
 const browser: Services['browser'] = {
   async open(url) {
@@ -49,10 +48,12 @@ const links: Services['links'] = {
   },
 };
 
-export const browserServices = (addresses: Addresses): Services => ({
+export const browserServices = (
+  addresses: Addresses,
+  storage: Storage,
+): Services => ({
   addresses,
-  ...createStorage(),
-  keyValueStore,
+  ...storage,
   connectivity,
   lifecycle,
   links,
@@ -62,7 +63,7 @@ export const browserServices = (addresses: Addresses): Services => ({
   haptics: {play() {}},
   DatePicker: DateInput,
   billing: createFakeBilling(
-    keyValueStore,
+    storage.keyValueStore,
     new URLSearchParams(location.search).get('store'),
   ),
 });

@@ -3,9 +3,18 @@ import {memoize} from '../../src/domain/memo';
 import type {Database} from '../../src/native/database';
 import type {Services} from '../../src/native/services';
 import {FIRST_CACHE_FILE} from '../../src/storage/cacheFiles';
-import {openFileDatabase, openMemoryDatabase} from './database';
+import {
+  markedKeyValueStore as keyValueStore,
+  openFileDatabase,
+  openMemoryDatabase,
+} from './database';
 
 const SECRET_KEY = 'laneway-keychain';
+
+export type Storage = Pick<
+  Services,
+  'secureStore' | 'keyValueStore' | 'openDatabase'
+>;
 
 interface StoredSession {
   webUrl: string;
@@ -16,11 +25,13 @@ interface StoredSession {
  * Any page later served on this port can read what the browser stored. So a
  * real host's token stays in this tab's session storage, and its cache in memory.
  */
-export function createStorage(): Pick<
-  Services,
-  'secureStore' | 'openDatabase'
-> {
-  const fileNamed = memoize(openFileDatabase);
+export function createStorage(): Storage & {erase(): Promise<void>} {
+  const files: Database[] = [];
+  const fileNamed = memoize(name => {
+    const file = openFileDatabase(name);
+    files.push(file);
+    return file;
+  });
   // A name never leaves it, as the real host's last writes may still be queued.
   const inMemory = new Map<string, Database>();
   const databaseNamed = (name: string) => inMemory.get(name) ?? fileNamed(name);
@@ -78,5 +89,14 @@ export function createStorage(): Pick<
       transact: statements => databaseNamed(name).transact(statements),
       erase: () => databaseNamed(name).erase(),
     }),
+    keyValueStore,
+    async erase() {
+      clear();
+      const keys = await keyValueStore.getAllKeys();
+      await Promise.all([
+        ...keys.map(key => keyValueStore.removeItem(key)),
+        ...[...files, ...inMemory.values()].map(database => database.erase()),
+      ]);
+    },
   };
 }

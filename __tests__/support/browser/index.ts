@@ -1,10 +1,11 @@
-import {test as base, expect} from '@playwright/test';
+import {expect} from '@playwright/test';
 import {servePreview} from '../../../dev/browser/preview';
 import {startGitHub} from '../../../dev/github';
 import {driveApp} from './driver';
 import {driveFinding} from './finding';
 import {driveDetail} from './itemDetail';
 import {driveItems} from './items';
+import {test as base} from './pages';
 
 export {expect};
 export {PHONE, TABLET} from '../../../dev/browser/chromium';
@@ -28,25 +29,39 @@ export const test = base.extend({
   /** Whatever is left in here when a test ends fails it. */
   consoleErrors: async ({page}, provide) => {
     const errors = [];
-    page.on('pageerror', error => errors.push(error.stack ?? error.message));
-    page.on('console', message => {
+    const onError = error => errors.push(error.stack ?? error.message);
+    function onMessage(message) {
       if (message.type() === 'error' && !NETWORK_NOISE.test(message.text())) {
         errors.push(message.text());
       }
-    });
+    }
+    page.on('pageerror', onError).on('console', onMessage);
     await provide(errors);
+    page.off('pageerror', onError).off('console', onMessage);
     expect(errors).toEqual([]);
   },
 
-  app: async ({page, github, serviceUrl, consoleErrors: _watched}, provide) => {
-    const preview = await servePreview({
+  preview: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, provide) => {
+      const addresses = {githubUrl: 'http://127.0.0.1'};
+      const {url, stop} = await servePreview(addresses);
+      await provide({url, addresses});
+      await stop();
+    },
+    {scope: 'worker'},
+  ],
+
+  app: (
+    {page, sharesPage, preview, github, serviceUrl, consoleErrors: _watched},
+    provide,
+  ) => {
+    Object.assign(preview.addresses, {
       clientId: github.clientId,
       githubUrl: github.url,
       serviceUrl,
     });
-    await provide(driveApp(page, github, preview.url));
-    await page.context().unrouteAll({behavior: 'ignoreErrors'});
-    await preview.stop();
+    return provide(driveApp(page, github, preview.url, sharesPage));
   },
 
   items: ({page, app}, provide) => provide(driveItems(page, app)),
@@ -54,3 +69,6 @@ export const test = base.extend({
     provide(driveFinding(page, app, items)),
   detail: ({page, app}, provide) => provide(driveDetail(page, app)),
 });
+
+/** For a test that reloads or leaves its page, sets its clock, or changes it in another lasting way. */
+export const freshTest = test.extend({fresh: true});

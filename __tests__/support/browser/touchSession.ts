@@ -10,6 +10,11 @@ export async function touchSessionOf(page) {
 
 /** With a second session attached, a page that is reloaded offline believes itself online. */
 export async function endTouchSession(page) {
-  await sessions.get(page)?.detach();
+  const session = sessions.get(page);
+  // It is refused unless a finger is down.
+  await session
+    ?.send('Input.dispatchTouchEvent', {type: 'touchCancel', touchPoints: []})
+    .catch(() => {});
+  await session?.detach();
   sessions.delete(page);
 }
