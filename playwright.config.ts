@@ -1,11 +1,16 @@
 import {defineConfig} from '@playwright/test';
 import {launchOptions, PHONE} from './dev/browser/chromium';
 
+// A test ends before the slowest compiler pays off, and the next one needs the same code.
+const ENGINE_FLAGS =
+  '--no-turbofan --no-flush-bytecode --min-semi-space-size=32';
+
 export default defineConfig({
   testDir: '__tests__/e2e',
   globalSetup: './__tests__/support/browser/globalSetup.ts',
   fullyParallel: true,
-  workers: '75%',
+  // Tests spend a third of their time waiting for holds, frames and replies.
+  workers: '150%',
   // A test that needs its retry is reported as flaky.
   retries: process.env.CI ? 1 : 0,
   forbidOnly: Boolean(process.env.CI),
@@ -16,7 +21,7 @@ export default defineConfig({
     ...PHONE,
     actionTimeout: 20_000,
     contextOptions: {reducedMotion: 'reduce'},
-    launchOptions: launchOptions(),
+    launchOptions: launchOptions(`--js-flags=${ENGINE_FLAGS}`),
     // A page that was reloaded offline no longer counts as local by itself.
     permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
     screenshot: 'only-on-failure',

@@ -1,8 +1,8 @@
 import {startServiceStandIn} from '../../dev/service/standIn';
-import {expect, freshTest} from '../support/browser';
+import {expect, test as base} from '../support/browser';
 import {storedByBrowser} from '../support/browser/storage';
 
-const test = freshTest.extend({
+const test = base.extend({
   service: async ({github}, provide) => {
     const service = await startServiceStandIn(github);
     await provide(service);
@@ -10,6 +10,7 @@ const test = freshTest.extend({
   },
   serviceUrl: ({service}, provide) => provide(service.url),
 });
+const freshTest = test.extend({fresh: true});
 
 const TITLE = 'Lamp flickers at dusk';
 const OUTSIDE_CONTENT = [
@@ -103,64 +104,59 @@ async function visitSettings({app, page}) {
   await expect(app.button('Connect')).toBeEnabled();
 }
 
-test('a whole journey reaches GitHub alone, uploads no preference and leaks no token', async ({
-  app,
-  context,
-  find,
-  items,
-  github,
-  page,
-  service,
-}) => {
-  test.slow();
-  const issue = github.addIssue('orbit/app', {
-    title: TITLE,
-    body: OUTSIDE_CONTENT,
-    assignees: ['mira'],
-  });
-  github.addComment(issue, OUTSIDE_CONTENT, 'ravi');
-  github.addPullRequest('orbit/app', {
-    title: 'Trim the wick',
-    author: 'ravi',
-    reviewers: ['mira'],
-    files: [{path: 'wick.ts', patch: '@@ -1 +1 @@\n-long\n+short'}],
-  });
-  const {requests, logs} = record(context);
+freshTest(
+  'a whole journey reaches GitHub alone, uploads no preference and leaks no token',
+  async ({app, context, find, items, github, page, service}) => {
+    test.slow();
+    const issue = github.addIssue('orbit/app', {
+      title: TITLE,
+      body: OUTSIDE_CONTENT,
+      assignees: ['mira'],
+    });
+    github.addComment(issue, OUTSIDE_CONTENT, 'ravi');
+    github.addPullRequest('orbit/app', {
+      title: 'Trim the wick',
+      author: 'ravi',
+      reviewers: ['mira'],
+      files: [{path: 'wick.ts', patch: '@@ -1 +1 @@\n-long\n+short'}],
+    });
+    const {requests, logs} = record(context);
 
-  await app.signInByCode();
-  for (const part of [readAndComment, review, followAndPlan, visitSettings]) {
-    await part({app, page, find, items, github});
-  }
-  const stored = await storedOutsideKeychain({app, page});
+    await app.signInByCode();
+    for (const part of [readAndComment, review, followAndPlan, visitSettings]) {
+      await part({app, page, find, items, github});
+    }
+    const stored = await storedOutsideKeychain({app, page});
 
-  const sent = requests.filter(({url}) => url.startsWith('http'));
-  const urlsWhere = isWrong => sent.filter(isWrong).map(({url}) => url);
-  expect(new Set(sent.map(({origin}) => origin))).toEqual(
-    new Set([app.url, github.url]),
-  );
-  expect(service.calls).toEqual([]);
-  expect(urlsWhere(one => PREFERENCES.test(JSON.stringify(one)))).toEqual([]);
-  expect(
-    urlsWhere(({url, body, headers: {authorization, ...others}}) =>
-      ANY_TOKEN.test(
-        JSON.stringify([
-          url,
-          others,
-          url.endsWith('/login/oauth/access_token') || body,
-          url.startsWith(`${github.url}/api/`) || authorization,
-        ]),
+    const sent = requests.filter(({url}) => url.startsWith('http'));
+    const urlsWhere = isWrong => sent.filter(isWrong).map(({url}) => url);
+    expect(new Set(sent.map(({origin}) => origin))).toEqual(
+      new Set([app.url, github.url]),
+    );
+    expect(service.calls).toEqual([]);
+    expect(urlsWhere(one => PREFERENCES.test(JSON.stringify(one)))).toEqual([]);
+    expect(
+      urlsWhere(({url, body, headers: {authorization, ...others}}) =>
+        ANY_TOKEN.test(
+          JSON.stringify([
+            url,
+            others,
+            url.endsWith('/login/oauth/access_token') || body,
+            url.startsWith(`${github.url}/api/`) || authorization,
+          ]),
+        ),
       ),
-    ),
-  ).toEqual([]);
-  expect(logs.join()).not.toMatch(ANY_TOKEN);
-  expect(stored.match(ANY_TOKEN)).toBeNull();
+    ).toEqual([]);
+    expect(logs.join()).not.toMatch(ANY_TOKEN);
+    expect(stored.match(ANY_TOKEN)).toBeNull();
 
-  // The checks did look at the cache, the preferences and a token.
-  expect([TITLE, 'Zebra watch'].filter(text => !stored.includes(text))).toEqual(
-    [],
-  );
-  expect(urlsWhere(({body}) => ANY_TOKEN.test(body))).toHaveLength(1);
-});
+    // The checks did look at the cache, the preferences and a token.
+    expect(
+      [TITLE, 'Zebra watch'].filter(text => !stored.includes(text)),
+    ).toEqual([]);
+    expect(urlsWhere(({body}) => ANY_TOKEN.test(body))).toHaveLength(1);
+  },
+);
 
 test('a preview of unsent text loads no outside image', async ({
   app,

@@ -14,17 +14,12 @@ const test = base.extend({
 });
 
 // No name resolves, so a request that a route misses goes nowhere.
-const {args, ...usualLaunch} = launchOptions();
 test.use({
   fresh: true,
-  launchOptions: {
-    ...usualLaunch,
-    args: [
-      ...args,
-      '--no-proxy-server',
-      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
-    ],
-  },
+  launchOptions: launchOptions(
+    '--no-proxy-server',
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+  ),
 });
 
 const ASSIGNED = 'Uploads stall when the network';

@@ -27,8 +27,8 @@ function findChromium(): string {
   return found;
 }
 
-export const launchOptions = () => ({
+export const launchOptions = (...moreArgs: string[]) => ({
   executablePath: findChromium(),
   // Phones don't hint their fonts, and hinting changes where lines break.
-  args: ['--font-render-hinting=none', '--disable-gpu'],
+  args: ['--font-render-hinting=none', '--disable-gpu', ...moreArgs],
 });

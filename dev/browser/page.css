@@ -69,6 +69,13 @@ textarea {
   field-sizing: content;
 }
 
+/* A spinner is drawn 60 times a second for as long as it turns. */
+@media (prefers-reduced-motion) {
+  [role='progressbar'] * {
+    animation: none !important;
+  }
+}
+
 input[type='date'] {
   min-height: 48px;
   padding: 0 12px;

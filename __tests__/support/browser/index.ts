@@ -42,7 +42,6 @@ export const test = base.extend({
   },
 
   preview: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const addresses = {githubUrl: 'http://127.0.0.1'};
       const {url, stop} = await servePreview(addresses);

@@ -26,6 +26,9 @@ async function wipe(page) {
   });
   expect(hasRealClock, 'Only a `freshTest` may set the clock').toBe(true);
   page.removeAllListeners('request');
+  for (const event of ['request', 'console', 'weberror']) {
+    context.removeAllListeners(event);
+  }
   await Promise.all([
     endTouchSession(page),
     page.mouse.up().then(() => page.mouse.move(-1, -1)),
