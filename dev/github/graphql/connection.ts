@@ -83,11 +83,13 @@ export function paginate(all: unknown[], args: PageArgs) {
     totalCount: rows.length,
     filteredCount: rows.length,
     pageCount: page.length,
-    pageInfo: {
-      hasPreviousPage: start > 0,
-      hasNextPage: end < rows.length,
-      startCursor: cursorAt(start),
-      endCursor: cursorAt(end - 1),
+    get pageInfo() {
+      return {
+        hasPreviousPage: start > 0,
+        hasNextPage: end < rows.length,
+        startCursor: cursorAt(start),
+        endCursor: cursorAt(end - 1),
+      };
     },
     nodes: page,
     get edges() {

@@ -1,7 +1,6 @@
 import {
   getNamedType,
   GraphQLError,
-  isLeafType,
   responsePathAsArray,
   type GraphQLFieldResolver,
   type GraphQLResolveInfo,
@@ -59,19 +58,21 @@ function lookUp(
     : source[fieldName];
 }
 
+const resultName = ({returnType}: GraphQLResolveInfo) =>
+  getNamedType(returnType).name;
+
 function shape(
   value: unknown,
   args: Fields,
   call: Call,
   info: GraphQLResolveInfo,
 ) {
-  const type = getNamedType(info.returnType);
-  if (isLeafType(type) || value === null) {
-    return type.name === 'DateTime' && typeof value === 'number'
+  if (typeof value !== 'object' || value === null) {
+    return typeof value === 'number' && resultName(info) === 'DateTime'
       ? toStamp(value)
       : value;
   }
-  if (type.name.endsWith('Connection')) {
+  if (resultName(info).endsWith('Connection')) {
     const {rows, ...extras} = isRecord(value) ? value : {rows: value};
     const visible = (rows as unknown[]).filter(row => isListed(call, row));
     return Object.assign(paginate(visible, args), extras);

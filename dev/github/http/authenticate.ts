@@ -30,13 +30,12 @@ export const authenticate =
 
 /** Adds the caller's scopes and budget to a reply, unless a fault has given its own. */
 export const reportBudget =
-  ({tokens, limits, world}: Host): MiddlewareHandler<HostEnv> =>
+  ({tokens, limits}: Host): MiddlewareHandler<HostEnv> =>
   async (c, next) => {
     const token = tokens.live(bearerOf(c));
     await next();
     if (token && c.res.status !== 401 && c.res.status < 500) {
       const headers = {
-        date: new Date(world.settings.clock()).toUTCString(),
         'x-oauth-scopes': token.scopes.join(', '),
         ...limits.headers(
           token.user,
@@ -44,7 +43,7 @@ export const reportBudget =
         ),
       };
       for (const [name, value] of Object.entries(headers)) {
-        c.header(name, c.res.headers.get(name) ?? String(value));
+        c.res.headers.set(name, c.res.headers.get(name) ?? String(value));
       }
     }
   };

@@ -142,9 +142,11 @@ export const graphqlRoute =
         began + Math.min(request.processing, TIME_LIMIT) - Date.now(),
       );
     }
-    const reply = {data, errors: errors?.map(toWire)};
-    request.replyBytes = Buffer.byteLength(JSON.stringify(reply));
+    const reply = JSON.stringify({data, errors: errors?.map(toWire)});
+    request.replyBytes = Buffer.byteLength(reply);
     return request.processing > TIME_LIMIT
       ? badGateway()
-      : Response.json(reply, {headers: signOnHeader(tally)});
+      : new Response(reply, {
+          headers: {'content-type': 'application/json', ...signOnHeader(tally)},
+        });
   };

@@ -65,7 +65,7 @@ export function logRequests({
     requests.splice(0, requests.length - world.settings.logSize);
     c.set('logged', logged);
     await next();
-    c.header('date', new Date(world.now()).toUTCString());
+    c.res.headers.set('date', new Date(world.now()).toUTCString());
     inFlight--;
     logged.endedAt = Date.now();
     logged.status ??= c.res.status;

@@ -1,4 +1,4 @@
-import {createHash} from 'node:crypto';
+import {hash} from 'node:crypto';
 import type {Settings} from '../settings';
 import {Clock} from './clock';
 import {Lag} from './lag';
@@ -25,8 +25,7 @@ const ID_PREFIXES: Record<string, string> = {
   ProjectV2StatusUpdate: 'PVTSU',
 };
 
-export const digest = (text: string) =>
-  createHash('sha1').update(text).digest('hex');
+export const digest = (text: string) => hash('sha1', text);
 
 /** Everything that exists on one GitHub host. Ids repeat from run to run. */
 export class World {

@@ -11,7 +11,8 @@ import {isWritable, KIND_NAMES} from '../../world/projects';
 import {usersAssignedTo} from './shared';
 
 function optionParts(options: Option[], value: Value) {
-  const chosen = options.filter(({id}) => [value].flat().includes(id));
+  const ids = Array.isArray(value) ? value : [value];
+  const chosen = options.filter(({id}) => ids.includes(id));
   return {
     ...chosen[0],
     optionId: chosen[0]?.id,
@@ -58,7 +59,7 @@ function ownValueNode(
 /** The values that GitHub derives from an item's content. */
 function derivedValueNode({content}: Item, field: Field) {
   const node = (kind: string, key: string, value: object | null) =>
-    [value ?? []].flat().length > 0
+    (Array.isArray(value) ? value.length > 0 : value)
       ? {__typename: `ProjectV2ItemField${kind}Value`, field, [key]: value}
       : undefined;
   const issuable = content.__typename === 'DraftIssue' ? null : content;
