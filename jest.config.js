@@ -1,20 +1,33 @@
-const swc = ['@swc/jest', {jsc: {target: 'es2022'}}];
-// Every other package is transformed, since many ship as ES modules only.
-const transformIgnorePatterns = ['node_modules/sql.js/'];
+const {availableParallelism} = require('node:os');
 
-/** These need React Native's Babel preset, which is too slow for the rest. */
-const NATIVE_PACKAGES = 'react-native|@react-navigation|flash-list|nativewind';
+const SUPPORT = '<rootDir>/__tests__/support';
 
-const inNode = {
-  testEnvironment: 'node',
-  // Globals are slow in Jest's sandbox, and GraphQL reads this one for every field.
-  sandboxInjectedGlobals: ['Symbol'],
-  transform: {'\\.m?[jt]sx?$': swc},
-  transformIgnorePatterns,
+const swc = jsc => [
+  '@swc/jest',
+  {jsc: {target: 'es2022', ...jsc}, sourceMaps: true, inputSourceMap: false},
+];
+
+/** As React Native's and NativeWind's Babel presets treat JSX and class fields. */
+const likeBabel = {
+  react: {runtime: 'automatic', importSource: 'react-native-css-interop'},
+  useDefineForClassFields: false,
 };
+const flow = {syntax: 'flow', jsx: true, enums: true, components: true};
+
+const common = {
+  testEnvironment: `${SUPPORT}/worker/environment.js`,
+  setupFiles: [`${SUPPORT}/worker/setup.js`],
+  // The rest are transformed, since many packages ship as ES modules only.
+  transformIgnorePatterns: ['node_modules/.*(/cjs/|/commonjs/|\\.cjs$)'],
+};
+
+const inNode = {...common, transform: {'\\.m?[jt]sx?$': swc()}};
 
 module.exports = {
   testTimeout: 60_000,
+  // Many tests wait on a socket or a timer, and the main process has little to do.
+  maxWorkers: availableParallelism() + 1,
+  testSequencer: `${SUPPORT}/worker/sequencer.js`,
   projects: [
     {
       ...inNode,
@@ -26,21 +39,28 @@ module.exports = {
       ...inNode,
       displayName: 'server',
       testMatch: ['<rootDir>/__tests__/server/*.test.ts'],
-      globalSetup: '<rootDir>/__tests__/support/service/requirePostgres.ts',
+      globalSetup: `${SUPPORT}/service/requirePostgres.ts`,
     },
     {
+      ...common,
       displayName: 'native',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
-      resolver: 'react-native-reanimated/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
-      setupFilesAfterEnv: ['<rootDir>/__tests__/support/native/setup.js'],
-      transform: {
-        [`node_modules/(?!.*(${NATIVE_PACKAGES})).*\\.m?js$`]: swc,
-        '\\.(mjs|jsx)$': 'babel-jest',
-        '\\.css$': '<rootDir>/__tests__/support/native/stylesheet.js',
+      testEnvironmentOptions: {
+        customExportConditions: ['require', 'react-native'],
       },
-      transformIgnorePatterns,
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: [
+        ...common.setupFiles,
+        'react-native-gesture-handler/jestSetup',
+      ],
+      setupFilesAfterEnv: [`${SUPPORT}/native/setup.js`],
+      transform: {
+        // The app goes through Babel, as for a phone. That is too slow for the rest.
+        'node_modules/.*\\.m?jsx?$': swc({parser: flow, transform: likeBabel}),
+        '/dev/(github|billing|service)/.*\\.ts$': swc(),
+        '\\.css$': `${SUPPORT}/native/stylesheet.js`,
+      },
     },
   ],
 };

@@ -1,5 +1,6 @@
 const {execFileSync} = require('node:child_process');
-const {randomUUID} = require('node:crypto');
+const {createHash} = require('node:crypto');
+const {readdirSync, statSync} = require('node:fs');
 const {
   cssToReactNativeRuntimeOptions,
 } = require('nativewind/dist/metro/common');
@@ -9,8 +10,17 @@ const {
 
 /** A Jest transform that compiles the stylesheet as Metro does for a device. */
 module.exports = {
-  // The result depends on every class name in the source, so it is never reused.
-  getCacheKey: () => randomUUID(),
+  // The result depends on the theme, and on every class name in the source.
+  getCacheKey(source) {
+    const stamps = [
+      __filename,
+      'package-lock.json',
+      'tailwind.config.js',
+      'App.tsx',
+      ...readdirSync('src', {recursive: true}).map(name => `src/${name}`),
+    ].map(file => statSync(file).mtimeMs);
+    return createHash('sha1').update(`${source}${stamps}`).digest('hex');
+  },
 
   process(_source, file) {
     const css = execFileSync(

@@ -15,6 +15,7 @@ import {
   type OperationDefinitionNode,
   type SelectionNode,
 } from 'graphql';
+import {cached} from './cache';
 import {githubSchema} from './documents';
 import {apiError} from './errors';
 
@@ -178,22 +179,17 @@ function weigh(
     );
 }
 
-const knownWeights = new WeakMap<
-  OperationDefinitionNode,
-  Map<string, Weight>
->();
-
 /** Weighing walks every branch of `Node`, and no text among the variables changes the result. */
 function weighOnce(scope: Scope, operation: OperationDefinitionNode): Weight {
   const root = githubSchema().getRootType(operation.operation);
-  const known = knownWeights.get(operation) ?? new Map<string, Weight>();
   const sizes = JSON.stringify(scope.variables, (_, value) =>
     typeof value === 'string' ? '' : value,
   );
+  const known = cached(operation, () => new Map<string, Weight>());
   const weight =
     known.get(sizes) ??
     (root ? weigh(scope, root, operation.selectionSet.selections) : FREE);
-  knownWeights.set(operation, known.set(sizes, weight));
+  known.set(sizes, weight);
   return weight;
 }
 

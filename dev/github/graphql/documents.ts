@@ -8,9 +8,9 @@ import {
   parse,
   validate,
   type DocumentNode,
-  type GraphQLSchema,
   type IntrospectionQuery,
 } from 'graphql';
+import {cached} from './cache';
 
 // The package's entry point would build a second copy of the schema on import.
 const SCHEMA_FILE = path.join(
@@ -21,19 +21,15 @@ const SCHEMA_FILE = path.join(
 export const readIntrospection = (): IntrospectionQuery =>
   JSON.parse(readFileSync(SCHEMA_FILE, 'utf8'));
 
-let schema: GraphQLSchema | undefined;
-
-export function githubSchema() {
-  schema ??= buildClientSchema(readIntrospection(), {assumeValid: true});
-  return schema;
-}
+export const githubSchema = () =>
+  cached('schema', () =>
+    buildClientSchema(readIntrospection(), {assumeValid: true}),
+  );
 
 interface Checked {
   document?: DocumentNode;
   errors: readonly GraphQLError[];
 }
-
-const checked = new Map<string, Checked>();
 
 function check(query: string): Checked {
   try {
@@ -48,8 +44,7 @@ function check(query: string): Checked {
 }
 
 export function readDocument(query: string, operationName?: string) {
-  const result = checked.get(query) ?? check(query);
-  checked.set(query, result);
+  const result = cached(`document ${query}`, () => check(query));
   return {
     ...result,
     operation:

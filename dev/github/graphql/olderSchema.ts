@@ -9,19 +9,10 @@ import {
   type DocumentNode,
   type GraphQLSchema,
 } from 'graphql';
+import {cached} from './cache';
 import {githubSchema, readIntrospection} from './documents';
 
-const smallerSchemas = new Map<string, GraphQLSchema>();
-
-/** Input fields are really taken out, so that variables and introspection agree. */
-export function schemaWithoutInputs(absent: string[]): GraphQLSchema {
-  const inputs = absent.filter(name =>
-    isInputObjectType(githubSchema().getType(name.replace(/\..*/, ''))),
-  );
-  const known = inputs[0] ? smallerSchemas.get(inputs.join()) : githubSchema();
-  if (known) {
-    return known;
-  }
+function buildWithout(inputs: string[]) {
   const {__schema} = readIntrospection();
   const types = __schema.types.map(type =>
     type.kind === 'INPUT_OBJECT'
@@ -33,12 +24,20 @@ export function schemaWithoutInputs(absent: string[]): GraphQLSchema {
         }
       : type,
   );
-  const schema = buildClientSchema(
+  return buildClientSchema(
     {__schema: {...__schema, types}},
     {assumeValid: true},
   );
-  smallerSchemas.set(inputs.join(), schema);
-  return schema;
+}
+
+/** Input fields are really taken out, so that variables and introspection agree. */
+export function schemaWithoutInputs(absent: string[]): GraphQLSchema {
+  const inputs = absent.filter(name =>
+    isInputObjectType(githubSchema().getType(name.replace(/\..*/, ''))),
+  );
+  return inputs.length > 0
+    ? cached(`schema without ${inputs}`, () => buildWithout(inputs))
+    : githubSchema();
 }
 
 /** What a host without these types, fields and arguments says to an operation. */

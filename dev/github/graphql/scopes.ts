@@ -8,14 +8,13 @@ import {
   type FieldNode,
 } from 'graphql';
 import {hasScope, type Token} from '../oauth/tokens';
+import {cached} from './cache';
 import {githubSchema} from './documents';
 
 interface Need {
   node: FieldNode;
   scope: string;
 }
-
-const needsByDocument = new WeakMap<DocumentNode, Need[]>();
 
 function scopeFor(parent: string, field: string, result: string) {
   if (field === '__typename') {
@@ -58,8 +57,7 @@ function needsOf(document: DocumentNode) {
 
 /** GitHub checks the text of a query, so even a branch that nothing takes can fail it. */
 export function scopeErrors(document: DocumentNode, token: Token) {
-  const needs = needsByDocument.get(document) ?? needsOf(document);
-  needsByDocument.set(document, needs);
+  const needs = cached(document, () => needsOf(document));
   const granted = token.scopes.map(scope => `'${scope}'`).join(', ');
   return needs
     .filter(({scope}) => !hasScope(token, scope))
