@@ -10,11 +10,29 @@ const variablesOf = palette =>
     return [`--${name}`, `${r} ${g} ${b}`];
   });
 
+// Each sets variables on every element, used or not, which slows restyling. Use `style` instead.
+const PLUGINS_WITH_VARIABLES = [
+  'backdropFilter',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+  'touchAction',
+  'transform',
+];
+
 module.exports = {
   content: {relative: true, files: ['./App.tsx', './src/**/*.tsx']},
   presets: [require('nativewind/preset')],
-  // `font-semibold` names a family here; a weight on top would be faked.
-  corePlugins: {fontWeight: false},
+  corePlugins: {
+    ...Object.fromEntries(PLUGINS_WITH_VARIABLES.map(name => [name, false])),
+    // `font-semibold` names a family here; a weight on top would be faked.
+    fontWeight: false,
+  },
   theme: {
     colors: {
       transparent: 'transparent',

@@ -14,8 +14,6 @@ const appStyles = loadConfig(inProject('tailwind.config.js'));
 const previewStyles = {
   ...appStyles,
   content: appStyles.content.files.map(inProject),
-  // Otherwise Tailwind sets 50 variables on every node, which slows each restyle.
-  experimental: {optimizeUniversalDefaults: true},
 };
 
 const checks = {bundlerTimings: false};
