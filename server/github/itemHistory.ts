@@ -2,6 +2,7 @@ import {nodesOf} from '../../src/api/github/transport/paging';
 import type {Reader} from '../../src/api/github/transport/reader';
 import {isInconclusive} from '../../src/domain/failure';
 import type {ProjectField} from '../../src/domain/project';
+import {WORKFLOW_LOGIN} from '../../src/domain/standUp/change';
 import type {ItemHistory, PullHistory, StatusChange} from '../worker/decide';
 import {
   AutomationItemDocument,
@@ -11,8 +12,6 @@ import {
 } from './generated/itemHistory';
 import {statusFieldIn} from './projects';
 
-// GitHub is reported to leave `wasAutomated` false, so the actor counts too.
-const WORKFLOW_ACTOR = 'github-project-automation';
 // A value and its timeline entry are stamped separately.
 const STAMP_DRIFT_MS = 10_000;
 const PARTIAL_HISTORY_WINDOW_MS = 60 * 60_000;
@@ -77,7 +76,8 @@ function statusChangesOf(
 ): StatusChange[] {
   const changes = events.map(event => ({
     at: Date.parse(event.createdAt),
-    byWorkflow: event.wasAutomated || event.actor?.login === WORKFLOW_ACTOR,
+    // GitHub is reported to leave `wasAutomated` false, so the actor counts too.
+    byWorkflow: event.wasAutomated || event.actor?.login === WORKFLOW_LOGIN,
   }));
   if (!value) {
     return changes;

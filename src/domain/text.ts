@@ -90,3 +90,7 @@ export const withCommas = (count: number): string =>
 /** "1 item", "5,000 items". */
 export const countOf = (count: number, noun: string): string =>
   `${withCommas(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+/** Keeps the type exact, as for the values of GitHub's enums. */
+export const lowerCased = <Text extends string>(text: Text) =>
+  text.toLowerCase() as Lowercase<Text>;

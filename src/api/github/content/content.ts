@@ -4,6 +4,7 @@ import type {
   ContentState,
   Person,
 } from '../../../domain/content';
+import {lowerCased} from '../../../domain/text';
 import {nodesOf} from '../transport/paging';
 import type {
   AssigneeRowFragment,
@@ -24,11 +25,6 @@ export const CHECK_STATES: Record<StatusState, CheckState> = {
   PENDING: 'running',
   EXPECTED: 'running',
 };
-
-export const WRITING_ROLES = ['WRITE', 'MAINTAIN', 'ADMIN'];
-
-export const lowerCased = <Text extends string>(text: Text) =>
-  text.toLowerCase() as Lowercase<Text>;
 
 const pullState = (state: PullRequestState, isDraft: boolean): ContentState =>
   state === 'OPEN' && isDraft ? 'draft' : lowerCased(state);

@@ -2,11 +2,12 @@ import type {Content, ContentKind} from '../../../domain/content';
 import type {Detail} from '../../../domain/content/detail';
 import type {ItemText} from '../../../domain/content/itemText';
 import {toReactions} from '../conversation/reactions';
+import {hasTriageRole, hasWriteRole} from '../repository/roles';
 import {confirmed, nodeOfType, nodesOfType} from '../transport/answer';
 import type {GitHubClient, Operation} from '../transport/client';
 import {nodesOf} from '../transport/paging';
 import type {Reader} from '../transport/reader';
-import {toContent, WRITING_ROLES} from './content';
+import {toContent} from './content';
 import {
   ReadDetailDocument,
   ReadDraftDetailDocument,
@@ -34,9 +35,8 @@ function rightsOf(row: DetailRow): Detail['rights'] {
     return {text: mayEdit, assignees: mayEdit};
   }
   // A role grants these by itself. The flags add authors' rights and custom roles.
-  const role = row.repository.viewerPermission ?? '';
-  const mayWrite = WRITING_ROLES.includes(role);
-  const mayTriage = mayWrite || role === 'TRIAGE';
+  const mayWrite = hasWriteRole(row.repository);
+  const mayTriage = hasTriageRole(row.repository);
   const labels = mayTriage || row.viewerCanLabel;
   const common = {
     text: mayWrite || row.viewerCanUpdate,

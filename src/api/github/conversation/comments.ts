@@ -1,6 +1,6 @@
 import type {Comment, CommentRef, Verdict} from '../../../domain/conversation';
 import {Failure, toFailure} from '../../../domain/failure';
-import {lowerCased} from '../content/content';
+import {lowerCased} from '../../../domain/text';
 import {confirmed, nodeOfType} from '../transport/answer';
 import type {GitHubClient, Operation} from '../transport/client';
 import type {Reader} from '../transport/reader';
@@ -66,9 +66,9 @@ export const toComment = (node: CommentFragment): Comment => ({
 });
 
 /** A review begun on the web shows only to its author, until it is submitted. */
-export const isSubmitted = (node: CommentFragment): boolean =>
-  node.__typename === 'IssueComment' ||
-  ('state' in node ? node.state : node.lineCommentState) !== 'PENDING';
+export const isSubmitted = (
+  node: IssueCommentPartsFragment | ReviewPartsFragment,
+): boolean => node.__typename === 'IssueComment' || node.state !== 'PENDING';
 
 export async function fetchComment(
   github: Reader,

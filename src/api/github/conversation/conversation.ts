@@ -3,7 +3,7 @@ import type {
   Conversation,
   Comment,
 } from '../../../domain/conversation';
-import {WRITING_ROLES} from '../content/content';
+import {hasWriteRole} from '../repository/roles';
 import {nodeOfType, nodesOfType, withoutHoles} from '../transport/answer';
 import {allPages, nodesOf} from '../transport/paging';
 import type {Reader} from '../transport/reader';
@@ -27,8 +27,7 @@ export function conversationLockOf({
   if (repository.isArchived) {
     return 'archived';
   }
-  const mayPass = WRITING_ROLES.includes(repository.viewerPermission ?? '');
-  return locked && !mayPass ? 'locked' : undefined;
+  return locked && !hasWriteRole(repository) ? 'locked' : undefined;
 }
 
 export async function fetchConversation(

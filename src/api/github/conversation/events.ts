@@ -4,7 +4,7 @@ import type {
   Happening,
 } from '../../../domain/conversation/activity';
 import {WORKFLOW_LOGIN} from '../../../domain/standUp/change';
-import {lowerCased} from '../content/content';
+import {lowerCased} from '../../../domain/text';
 import type {
   EventRowFragment,
   EventTargetFragment,

@@ -3,10 +3,9 @@ import type {
   ReactionKind,
   Reactions,
 } from '../../../domain/conversation/reactions';
-import {chunksOf} from '../../../domain/lists';
 import {confirmed} from '../transport/answer';
 import type {GitHubClient} from '../transport/client';
-import {LARGEST_PAGE} from '../transport/paging';
+import {fetchNodes} from '../transport/nodes';
 import type {Reader} from '../transport/reader';
 import {
   AddReactionDocument,
@@ -33,19 +32,13 @@ export const toReactions = ({
 /** By the id of an issue, a pull request or any comment. */
 export async function fetchReactions(
   github: Reader,
-  subjectIds: string[],
+  ids: string[],
 ): Promise<Map<string, Reactions>> {
-  const answers = await Promise.all(
-    chunksOf(subjectIds, LARGEST_PAGE).map(ids =>
-      github.query(ReadReactionsDocument, {ids}),
-    ),
-  );
+  const nodes = await fetchNodes(github, ReadReactionsDocument, {ids});
   return new Map(
-    answers
-      .flatMap(({data}) => data.nodes)
-      .flatMap(node =>
-        node && 'reactionGroups' in node ? [[node.id, toReactions(node)]] : [],
-      ),
+    nodes.flatMap(node =>
+      node && 'reactionGroups' in node ? [[node.id, toReactions(node)]] : [],
+    ),
   );
 }
 

@@ -2,7 +2,7 @@ import type {Comment, Conversation} from '../../../domain/conversation';
 import type {FullThread, Thread} from '../../../domain/conversation/threads';
 import {parsePatch} from '../../../domain/review/diff';
 import {excerptOf} from '../../../domain/review/place';
-import {lowerCased} from '../content/content';
+import {lowerCased} from '../../../domain/text';
 import {confirmed, nodeOfType, withoutHoles} from '../transport/answer';
 import type {GitHubClient} from '../transport/client';
 import {allPages, nodesOf, withRemainingPages} from '../transport/paging';

@@ -6,6 +6,7 @@ import {
 } from '../../../domain/issueTemplate/readFolder';
 import {ownerAndName} from '../../../domain/repository';
 import {sleep} from '../../sleep';
+import {hasTriageRole} from '../repository/roles';
 import {required} from '../transport/answer';
 import type {Reader} from '../transport/reader';
 import {
@@ -42,12 +43,12 @@ export async function fetchFilingRules(
   const parts = [];
   for (const file of inherits ? filesIn(defaults) : own) {
     parts.push(readFile(file));
-    // The person is typing a title meanwhile.
+    // Parsing is slow, so it yields between files: a title is being typed meanwhile.
     await sleep(0);
   }
   return {
     ...folderOf(parts),
-    canTriage: (repository.viewerPermission ?? 'READ') !== 'READ',
+    canTriage: hasTriageRole(repository),
     takesIssueType: repository.isInOrganization,
   };
 }

@@ -27,14 +27,14 @@ export async function fetchHeadBranch(
   if (!headRef) {
     return undefined;
   }
-  const [user] = [
+  const [openPull] = [
     ...nodesOf(headRef.associatedPullRequests),
     ...nodesOf(headRef.repository.pullRequests),
   ];
   return {
     id: headRef.id,
     hasLaterCommits: headRef.target?.oid !== headRefOid,
-    usedBy: user?.number,
+    usedBy: openPull?.number,
   };
 }
 

@@ -7,8 +7,9 @@ import {
   type MergeMethod,
   type MergeStatus,
 } from '../../../domain/merge';
-import {lowerCased, WRITING_ROLES} from '../content/content';
+import {lowerCased} from '../../../domain/text';
 import {toSnapshot, type ContentSnapshot} from '../content/detail';
+import {hasWriteRole} from '../repository/roles';
 import {reviewedCommitIn} from '../review/reviewedCommit';
 import {nodeOfType, nodesOfType} from '../transport/answer';
 import {nodesOf} from '../transport/paging';
@@ -138,9 +139,7 @@ export function toMergeStatus(pull: MergeRowFragment): MergeStatus {
     reviewedCommit: reviewedCommitOf(pull),
     rights: {
       merge:
-        WRITING_ROLES.includes(repository.viewerPermission ?? '') &&
-        !repository.isArchived &&
-        !isPushRestricted,
+        hasWriteRole(repository) && !repository.isArchived && !isPushRestricted,
       setDraft: !!pull.viewerCanUpdate,
       updateBranch: !!pull.viewerCanUpdateBranch,
       enableAutoMerge: !!pull.viewerCanEnableAutoMerge,

@@ -1,8 +1,8 @@
-import {chunksOf} from '../../../domain/lists';
 import type {Project} from '../../../domain/project';
 import {withDistinctNames} from '../../../domain/project/duplicateNames';
 import type {ProjectStamp} from '../../../domain/projectItem/syncStrategy';
 import {nodeOfType, nodesOfType, required} from '../transport/answer';
+import {fetchNodes} from '../transport/nodes';
 import {
   LARGEST_PAGE,
   NO_NODES,
@@ -47,16 +47,10 @@ export async function fetchProject(
 /** Those of the projects that the viewer can read. */
 export async function fetchReadableIds(
   github: Reader,
-  projectIds: string[],
+  ids: string[],
 ): Promise<string[]> {
-  const answers = await Promise.all(
-    chunksOf(projectIds, LARGEST_PAGE).map(ids =>
-      github.query(ProbeDocument, {ids}),
-    ),
-  );
-  return answers
-    .flatMap(({data}) => nodesOfType(data.nodes, 'ProjectV2'))
-    .map(({id}) => id);
+  const nodes = await fetchNodes(github, ProbeDocument, {ids});
+  return nodesOfType(nodes, 'ProjectV2').map(({id}) => id);
 }
 
 /** The cheapest look at whether a project changed: one point for a hundred asked together. */

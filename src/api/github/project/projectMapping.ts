@@ -4,7 +4,7 @@ import type {
   ProjectField,
   ProjectSummary,
 } from '../../../domain/project';
-import {lowerCased} from '../content/content';
+import {lowerCased} from '../../../domain/text';
 import {nodesOf} from '../transport/paging';
 import type {
   FieldRowFragment,

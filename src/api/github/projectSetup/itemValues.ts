@@ -11,7 +11,7 @@ import {
 } from './generated/itemValues';
 
 /** Throws on partial data, since a value that wasn't read can't be restored. Deleted items are fine. */
-function whole<Data>(answer: Answer<Data>): Answer<Data> {
+function requireWhole<Data>(answer: Answer<Data>): Answer<Data> {
   const hole =
     answer.omission ?? answer.failures.find(({kind}) => kind !== 'notFound');
   if (hole) {
@@ -27,7 +27,7 @@ export async function fetchAllItemIds(
 ): Promise<string[]> {
   const rows = await allPages(async page => {
     const answer = await github.query(AllItemIdsDocument, {id, ...page});
-    return nodeOfType(whole(answer), 'ProjectV2').items;
+    return nodeOfType(requireWhole(answer), 'ProjectV2').items;
   });
   return rows.map(row => row.id);
 }
@@ -40,7 +40,9 @@ export async function fetchItemValues(
 ): Promise<ItemValue[]> {
   const pages = await Promise.all(
     chunksOf(itemIds, LARGEST_PAGE).map(async ids => {
-      const {data} = whole(await github.query(ValuesOfItemsDocument, {ids}));
+      const {data} = requireWhole(
+        await github.query(ValuesOfItemsDocument, {ids}),
+      );
       return nodesOfType(data.nodes, 'ProjectV2Item').map(row => ({
         id: row.id,
         value: choiceIdsOf(

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {Failure, toFailure} from '../../../domain/failure';
+import {ownerAndName} from '../../../domain/repository';
 import {
   linesOf,
   type ChangedFile,
@@ -121,10 +122,8 @@ export async function fetchFileLines(
   github: Reader,
   {repository, commit, path}: FileVersion,
 ): Promise<string[]> {
-  const [owner = '', name = ''] = repository.split('/');
   const answer = await github.query(FileTextDocument, {
-    owner,
-    name,
+    ...ownerAndName(repository),
     expression: `${commit}:${path}`,
   });
   const [blob] = nodesOfType([answer.data.repository?.object], 'Blob');

@@ -63,7 +63,7 @@ function identityOf(row: CheckRowFragment): string {
 const runOrderOf = (row: CheckRowFragment) =>
   (row.__typename === 'CheckRun' && row.databaseId) || Number.MAX_SAFE_INTEGER;
 
-export interface LatestChecks {
+interface LatestChecks {
   /** The pull request's. */
   id: string;
   checks: Check[];

@@ -1,8 +1,10 @@
 import type {Content} from '../../../domain/content';
 import {lastOfEach} from '../../../domain/lists';
 import type {Reviewer, ReviewSummary} from '../../../domain/review';
-import {lowerCased, toContent, WRITING_ROLES} from '../content/content';
+import {lowerCased} from '../../../domain/text';
+import {toContent} from '../content/content';
 import {toMergeStatus} from '../merge/status';
+import {hasTriageRole, hasWriteRole} from '../repository/roles';
 import {nodeOfType, nodesOfType} from '../transport/answer';
 import {nodesOf} from '../transport/paging';
 import type {Reader} from '../transport/reader';
@@ -42,8 +44,7 @@ export async function fetchReviewSummary(
       isBot: person.__typename === 'Bot',
     })),
   ];
-  const {viewerPermission, isArchived} = pull.repository;
-  const role = (!isArchived && viewerPermission) || 'READ';
+  const {repository} = pull;
   return {
     content: toContent(pull),
     summary: {
@@ -54,8 +55,8 @@ export async function fetchReviewSummary(
       reviewers: lastOfEach(stances, ({person}) => person?.login),
       requestedTeams: nodesOfType(requested, 'Team', 'EnterpriseTeam').length,
       isOwn: pull.viewerDidAuthor,
-      mayRequestReviews: ['TRIAGE', ...WRITING_ROLES].includes(role),
-      mayRerun: WRITING_ROLES.includes(role),
+      mayRequestReviews: !repository.isArchived && hasTriageRole(repository),
+      mayRerun: !repository.isArchived && hasWriteRole(repository),
     },
   };
 }

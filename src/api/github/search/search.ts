@@ -1,10 +1,10 @@
 import type {Content} from '../../../domain/content';
-import {chunksOf} from '../../../domain/lists';
 import type {ListingSummary} from '../../../domain/myWork';
 import {ownerAndName} from '../../../domain/repository';
 import {toContent} from '../content/content';
 import {nodesOfType} from '../transport/answer';
-import {LARGEST_PAGE, nodesOf, type Page} from '../transport/paging';
+import {fetchNodes} from '../transport/nodes';
+import {nodesOf, type Page} from '../transport/paging';
 import type {Reader} from '../transport/reader';
 import {
   NumberInRepositoriesDocument,
@@ -77,14 +77,13 @@ export async function fetchNumberInRepositories(
   repositoryIds: string[],
   number: number,
 ): Promise<Content[]> {
-  const answers = await Promise.all(
-    chunksOf(repositoryIds, LARGEST_PAGE).map(ids =>
-      github.query(NumberInRepositoriesDocument, {ids, number}),
-    ),
+  const nodes = await fetchNodes(github, NumberInRepositoriesDocument, {
+    ids: repositoryIds,
+    number,
+  });
+  return nodesOfType(nodes, 'Repository').flatMap(
+    ({issueOrPullRequest: row}) => (row ? toContent(row) : []),
   );
-  return answers
-    .flatMap(({data}) => nodesOfType(data.nodes, 'Repository'))
-    .flatMap(({issueOrPullRequest: row}) => (row ? toContent(row) : []));
 }
 
 /** Empty if the repository has no such number. */

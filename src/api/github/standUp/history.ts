@@ -1,9 +1,9 @@
-import {chunksOf, union} from '../../../domain/lists';
+import {union} from '../../../domain/lists';
 import type {ReviewWait, Timeline} from '../../../domain/standUp/history';
 import {toAssignee} from '../content/content';
 import {nodesOfType} from '../transport/answer';
-import type {Operation} from '../transport/client';
-import {LARGEST_PAGE, nodesOf} from '../transport/paging';
+import {fetchNodes} from '../transport/nodes';
+import {nodesOf} from '../transport/paging';
 import type {Reader} from '../transport/reader';
 import {
   ReviewWaitsDocument,
@@ -11,23 +11,12 @@ import {
   StandUpTimelinesDocument,
 } from './generated/history';
 
-async function fetchNodes<Node>(
-  github: Reader,
-  operation: Operation<{nodes: Node[]}, {ids: string | string[]}>,
-  allIds: string[],
-) {
-  const answers = await Promise.all(
-    chunksOf(allIds, LARGEST_PAGE).map(ids => github.query(operation, {ids})),
-  );
-  return answers.flatMap(({data}) => data.nodes);
-}
-
 /** By the id of an issue or pull request. */
 export async function fetchTimelines(
   github: Reader,
   ids: string[],
 ): Promise<Map<string, Timeline>> {
-  const nodes = await fetchNodes(github, StandUpTimelinesDocument, ids);
+  const nodes = await fetchNodes(github, StandUpTimelinesDocument, {ids});
   return new Map(
     nodesOfType(nodes, 'Issue', 'PullRequest').map(node => {
       const isIssue = node.__typename === 'Issue';
@@ -64,7 +53,7 @@ export async function fetchReviewWaits(
   github: Reader,
   ids: string[],
 ): Promise<Map<string, ReviewWait>> {
-  const nodes = await fetchNodes(github, ReviewWaitsDocument, ids);
+  const nodes = await fetchNodes(github, ReviewWaitsDocument, {ids});
   return new Map(
     nodesOfType(nodes, 'PullRequest').map(pull => {
       const reviewers = union(nodesOf(pull.reviewRequests).map(reviewerOf));
@@ -87,7 +76,7 @@ export async function fetchBlockerReferences(
   github: Reader,
   ids: string[],
 ): Promise<Map<string, string[]>> {
-  const nodes = await fetchNodes(github, StandUpBlockersDocument, ids);
+  const nodes = await fetchNodes(github, StandUpBlockersDocument, {ids});
   return new Map(
     nodesOfType(nodes, 'Issue').map(issue => [
       issue.id,
