@@ -1,4 +1,9 @@
+const path = require('node:path');
 const {assertUsable, readBuildSettings} = require('./scripts/buildSettings');
+
+const isOurs = file => Boolean(file?.startsWith(path.join(__dirname, 'src')));
+const isNativePackage = file =>
+  /node_modules.*(react-native|@react-navigation|flash-list)/.test(file);
 
 module.exports = api => {
   const settings = readBuildSettings();
@@ -17,6 +22,15 @@ module.exports = api => {
       {
         test: file => file === require.resolve('./index.js'),
         plugins: [['transform-define', inlined]],
+      },
+      // Less bytecode for each module. These hold for code that never loops over a module's exports.
+      {test: isNativePackage, assumptions: {enumerableModuleMeta: true}},
+      {
+        test: isOurs,
+        assumptions: {
+          enumerableModuleMeta: true,
+          noIncompleteNsImportDetection: true,
+        },
       },
     ],
   };

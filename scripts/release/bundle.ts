@@ -5,8 +5,7 @@ import {run} from './run';
 export const PLATFORMS = ['android', 'ios'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 
-/** Stops growth by accident. The benchmark holds the lower target. */
-export const BYTECODE_LIMIT = 7_000_000;
+export const BYTECODE_LIMIT = 6_500_000;
 export const OUTPUT_FOLDER = 'build/release';
 
 interface Bundle {
