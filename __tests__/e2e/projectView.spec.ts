@@ -61,7 +61,7 @@ test('rows show while later pages are on their way, and few are ever mounted', a
   github.addLargeProject(600);
   await app.signIn();
   await app.openTab('Projects');
-  const laterPage = github.hold('Hydrate');
+  const laterPage = github.hold('Sweep');
   await app.openProject('Backlog of 600');
 
   await expect(items.all().first()).toBeVisible();

@@ -159,7 +159,7 @@ test('results are called partial until the project has loaded', async ({
 }) => {
   github.addLargeProject(300);
   await app.signIn();
-  const rest = github.hold('Hydrate');
+  const rest = github.hold('Sweep');
   await app.openProject('Backlog of 300');
   await find.search('is:issue');
   await expect(app.text('Results are partial')).toBeVisible();

@@ -12,6 +12,7 @@ import {
 } from '../../src/api/github/projectItem/itemChanges';
 import {
   fetchItemsById,
+  fetchItemsPage,
   fetchStampsPage,
 } from '../../src/api/github/projectItem/items';
 import {searchMemberships} from '../../src/api/github/projectItem/memberships';
@@ -69,14 +70,17 @@ assumption('Both ends', async () => {
   for (const title of ['Two', 'Three', 'Four']) {
     await addDraftIssue(github, {projectId: project.id, title, body: ''});
   }
-  const page = range => fetchStampsPage(github, project.id, range);
-  const idsIn = (...pages) =>
-    pages.flatMap(({nodes}) => nodes.map(({id}) => id));
+  const list = (from, size) => fetchStampsPage(github, project.id, from, size);
+  const read = from => fetchItemsPage(github, project.id, from, 1);
+  const idsIn = (...pages) => pages.flatMap(({ids}) => ids);
   await onceCaughtUp(async () => {
-    const [first, last] = [await page({first: 1}), await page({last: 1})];
-    const second = await page({first: 1, after: first.pageInfo.endCursor});
-    const third = await page({last: 1, before: last.pageInfo.startCursor});
-    const whole = idsIn(await page({first: 10}));
+    const [first, last] = [
+      await list({}, 1),
+      await list({isBackward: true}, 1),
+    ];
+    const second = await read({cursor: first.next});
+    const third = await read({isBackward: true, cursor: last.next});
+    const whole = idsIn(await list({}, 10));
     expect(whole).toHaveLength(4);
     expect(idsIn(first, second, third, last)).toEqual(whole);
   });

@@ -83,7 +83,7 @@ test('a new issue is found again, and adding it twice gives one item', async () 
       [item.id],
     );
     expect(
-      await fetchItemsPage(github, project.id, {first: 5, query: issue.title}),
+      await fetchItemsPage(github, project.id, {query: issue.title}, 5),
     ).toMatchObject({items: [{id: item.id}]});
   });
 });
@@ -120,7 +120,7 @@ test('an item is put first, archived, restored and removed', async () => {
   await updateItemPosition(github, draft, null);
   await onceCaughtUp(async () =>
     expect(
-      (await fetchItemsPage(github, project.id, {first: 1})).items,
+      (await fetchItemsPage(github, project.id, {}, 1)).items,
     ).toMatchObject([{id: draft.id}]),
   );
   for (const archived of [true, false]) {

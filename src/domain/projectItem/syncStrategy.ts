@@ -54,20 +54,22 @@ export interface ProjectSync {
  */
 export type Strategy = 'nothing' | 'changes' | 'sweep' | 'reread';
 
-export interface Situation {
+/** What a refresh learns from GitHub as it goes. */
+export interface Findings {
+  stamp: ProjectStamp;
+  changes: ChangesFound;
+}
+
+export interface Situation extends Partial<Findings> {
   now: number;
   reason: 'open' | 'pull' | 'changed' | 'background';
   /** It is one of few on screen, or has a good share of the rows in view. */
   isProminent: boolean;
   /** Rows were missing from the last answers. */
   hasHoles: boolean;
-  /** On GitHub. A pull doesn't wait for it. */
-  stamp?: ProjectStamp;
-  /** Missing until the recent changes have been read. */
-  changes?: ChangesFound;
 }
 
-export interface ChangesFound {
+interface ChangesFound {
   /** How many items are held with them. */
   heldCount: number;
   /** Their list is whole, and known to include edits of field values. */
@@ -103,45 +105,69 @@ export function checkpointsOf(
 const restAfter = (tookMs = 0) =>
   tookMs < LONG_SWEEP_MS ? 0 : Math.min(8 * tookMs, LONGEST_REST_MS);
 
-/** The cheapest way to bring a fully loaded project up to date. */
-export function chooseStrategy(
-  {checked, listed, readInFullAt}: ProjectSync,
-  {now, reason, isProminent, hasHoles, stamp, changes}: Situation,
-): Strategy {
-  const isAtStamp = (point?: Checkpoint) =>
-    point !== undefined &&
-    point.updatedAt === stamp?.updatedAt &&
-    point.itemCount === stamp.itemCount;
-  const stands = (point?: Checkpoint) =>
-    isAtStamp(point) && isRecent(point?.at, point?.validForMs ?? 0, now);
+const hasSameStamp = (point: Checkpoint | undefined, {stamp}: Situation) =>
+  point !== undefined &&
+  point.updatedAt === stamp?.updatedAt &&
+  point.itemCount === stamp.itemCount;
 
-  const isRereadDue =
-    reason === 'open' &&
+const isValid = (point: Checkpoint | undefined, situation: Situation) =>
+  hasSameStamp(point, situation) &&
+  isRecent(point?.at, point?.validForMs ?? 0, situation.now);
+
+function needsReread(
+  {readInFullAt}: ProjectSync,
+  {now, reason, isProminent, stamp}: Situation,
+): boolean {
+  const isDue =
     (stamp?.itemCount ?? 0) <= LARGE_PROJECT &&
     !isRecent(readInFullAt, REREAD_AFTER_MS, now);
-  if (isProminent && (reason === 'pull' || isRereadDue)) {
+  return isProminent && (reason === 'pull' || (reason === 'open' && isDue));
+}
+
+/** Whether rows may be missing or outdated, even with the changes that were found. */
+function areRowsInDoubt({checked, listed}: ProjectSync, situation: Situation) {
+  const {stamp, changes} = situation;
+  if (!changes) {
+    return false;
+  }
+  const isLongUnchanged =
+    hasSameStamp(checked, situation) &&
+    checked?.validForMs === STAMP_TRUSTED_MS;
+  const isExplained =
+    changes.isDependable &&
+    (changes.explainsStamp || hasSameStamp(listed, situation));
+  return (
+    changes.heldCount !== stamp?.itemCount || !(isLongUnchanged || isExplained)
+  );
+}
+
+function needsSweep(sync: ProjectSync, situation: Situation): boolean {
+  const {listed} = sync;
+  const {now, reason, isProminent, hasHoles} = situation;
+  if (!hasHoles && isValid(listed, situation)) {
+    return false;
+  }
+  if (isProminent || hasHoles) {
+    const isResting = isRecent(listed?.at, restAfter(listed?.tookMs), now);
+    return !(reason === 'background' && isResting);
+  }
+  // With few rows in view, its order can wait.
+  return (
+    areRowsInDoubt(sync, situation) ||
+    !isRecent(listed?.at, LIST_AGAIN_AFTER_MS, now)
+  );
+}
+
+/** The cheapest way to bring a fully loaded project up to date. */
+export function chooseStrategy(
+  sync: ProjectSync,
+  situation: Situation,
+): Strategy {
+  if (needsReread(sync, situation)) {
     return 'reread';
   }
-
-  if (isProminent || hasHoles) {
-    const isResting =
-      reason === 'background' &&
-      isRecent(listed?.at, restAfter(listed?.tookMs), now);
-    if (!isResting && (hasHoles || !stands(listed))) {
-      return 'sweep';
-    }
-  } else if (!stands(listed)) {
-    // A project with few rows in view is swept only for missing or outdated rows, not for its order.
-    const isUnchanged =
-      isAtStamp(checked) && checked?.validForMs === STAMP_TRUSTED_MS;
-    const isAccountedFor = (found: ChangesFound) =>
-      found.heldCount === stamp?.itemCount &&
-      (isUnchanged ||
-        (found.isDependable && (found.explainsStamp || isAtStamp(listed))));
-    const isOld = !isRecent(listed?.at, LIST_AGAIN_AFTER_MS, now);
-    if (isOld || (changes && !isAccountedFor(changes))) {
-      return 'sweep';
-    }
+  if (needsSweep(sync, situation)) {
+    return 'sweep';
   }
-  return stands(checked) ? 'nothing' : 'changes';
+  return isValid(sync.checked, situation) ? 'nothing' : 'changes';
 }

@@ -6,7 +6,7 @@ import {useArchivedEntries} from '../records/entries';
 import {recordsOf} from '../records/recordStore';
 import {defineResource, loaderOf, useResource} from '../resource';
 import type {Account} from '../scope';
-import {itemLoadsOf} from './sync/itemLoads';
+import {projectRowsOf} from './sync/projectRows';
 import {rereadItems} from './sync/reread';
 
 export interface ArchivedItems {
@@ -28,7 +28,7 @@ export const archivedItems = defineResource<string, ArchivedItems>({
 
   async fetch(projectId, context) {
     const {account, github, previous, reason, publish} = context;
-    const loads = itemLoadsOf(projectId, context);
+    const rows = projectRowsOf(projectId, context);
     const sized = createPageSizer();
     const held = () =>
       [...recordsOf(account).items.values()].filter(
@@ -49,9 +49,9 @@ export const archivedItems = defineResource<string, ArchivedItems>({
         return {itemIds: heldIds(), isUnsupported: true};
       }
       page.stamps.forEach(({id}) => listed.add(id));
-      await loads.hydrate(
+      await rows.readById(
         page.stamps
-          .filter(stamp => loads.isOutdated(stamp, {archived: true}))
+          .filter(stamp => rows.isOutdated(stamp, {archived: true}))
           .map(({id}) => id),
       );
       if (trustsCount && page.total === held().length) {

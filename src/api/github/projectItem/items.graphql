@@ -81,22 +81,34 @@ fragment ItemRow on ProjectV2Item {
   }
 }
 
-fragment ItemRows on ProjectV2ItemConnection {
+fragment ItemPaging on ProjectV2ItemConnection {
   totalCount
   pageInfo {
     hasNextPage
     endCursor
+    hasPreviousPage
+    startCursor
   }
+}
+
+fragment ItemRows on ProjectV2ItemConnection {
+  ...ItemPaging
   nodes {
     ...ItemRow
   }
 }
 
-query ItemsPage($id: ID!, $first: Int!, $after: String) {
+query ItemsPage(
+  $id: ID!
+  $first: Int
+  $after: String
+  $last: Int
+  $before: String
+) {
   node(id: $id) {
     __typename
     ... on ProjectV2 {
-      items(first: $first, after: $after) {
+      items(first: $first, after: $after, last: $last, before: $before) {
         ...ItemRows
       }
     }
@@ -106,7 +118,7 @@ query ItemsPage($id: ID!, $first: Int!, $after: String) {
 # Apart from the other, as older Enterprise Servers take no `query`.
 query FilteredItemsPage(
   $id: ID!
-  $first: Int!
+  $first: Int
   $after: String
   $query: String!
 ) {
@@ -154,13 +166,7 @@ query Sweep(
     __typename
     ... on ProjectV2 {
       items(first: $first, after: $after, last: $last, before: $before) {
-        totalCount
-        pageInfo {
-          hasNextPage
-          endCursor
-          hasPreviousPage
-          startCursor
-        }
+        ...ItemPaging
         nodes {
           ...ItemStamp
         }

@@ -5,40 +5,50 @@ import {
   nodeOfType,
   nodesOfType,
 } from '../transport/answer';
-import {nextCursor, nodesOf} from '../transport/paging';
+import {nextCursor, nodesOf, rangeAt, type Position} from '../transport/paging';
 import type {Reader} from '../transport/reader';
 import {
   FilteredItemsPageDocument,
   HydrateDocument,
   ItemsPageDocument,
   SweepDocument,
+  type ItemPagingFragment,
 } from './generated/items';
 import {toItemRecords, type ItemRecords} from './itemMapping';
+import type {ListedPage} from './walk';
 
 export interface FetchedItems extends ItemRecords {
   isAnyWithheld: boolean;
 }
 
-interface ItemsPage extends FetchedItems {
-  total: number;
-  next?: string;
+function toListedPage(
+  page: ItemPagingFragment & {nodes?: ({id: string} | null)[] | null},
+  {isBackward}: Position,
+): ListedPage {
+  const {hasPreviousPage, startCursor} = page.pageInfo;
+  const previousCursor = (hasPreviousPage && startCursor) || undefined;
+  return {
+    ids: nodesOf(page).map(({id}) => id),
+    total: page.totalCount,
+    next: isBackward ? previousCursor : nextCursor(page),
+  };
 }
 
 export async function fetchItemsPage(
   github: Reader,
   projectId: string,
-  {query, ...range}: {first: number; after?: string; query?: string},
-): Promise<ItemsPage> {
-  const page = {id: projectId, ...range};
+  {query, ...from}: Position & {query?: string},
+  size: number,
+): Promise<ListedPage & FetchedItems> {
+  const page = {id: projectId, ...rangeAt(from, size)};
   const answer = await (query
     ? github.query(FilteredItemsPageDocument, {...page, query})
     : github.query(ItemsPageDocument, page));
   const {items} = nodeOfType(answer, 'ProjectV2');
   return {
+    ...toListedPage(items, from),
     ...toItemRecords(projectId, nodesOf(items)),
     isAnyWithheld: isAnyWithheld(answer),
-    total: items.totalCount,
-    next: nextCursor(items),
   };
 }
 
@@ -69,15 +79,15 @@ export async function fetchItemsById(
   };
 }
 
-type StampRange =
-  {first: number; after?: string} | {last: number; before?: string};
-
 /** A page of ids and timestamps: a quarter of the time and points of full rows. */
 export async function fetchStampsPage(
   github: Reader,
   projectId: string,
-  range: StampRange,
+  from: Position,
+  size: number,
 ) {
-  const answer = await github.query(SweepDocument, {id: projectId, ...range});
-  return nodeOfType(answer, 'ProjectV2').items;
+  const page = {id: projectId, ...rangeAt(from, size)};
+  const answer = await github.query(SweepDocument, page);
+  const {items} = nodeOfType(answer, 'ProjectV2');
+  return {...toListedPage(items, from), stamps: nodesOf(items)};
 }

@@ -1,10 +1,11 @@
 import {predecessorIn} from '../../../domain/lists';
 import type {ProjectItem} from '../../../domain/project';
-import {LARGEST_PAGE, nextCursor, nodesOf} from '../transport/paging';
+import {LARGEST_PAGE} from '../transport/paging';
 import type {Reader} from '../transport/reader';
 import {fetchStampsPage} from './items';
+import {createWalk} from './walk';
 
-const MAX_PAGES = 10;
+const REACH = 10 * LARGEST_PAGE;
 
 /**
  * The id that GitHub lists before the item's, or null at the top. Only the
@@ -16,28 +17,18 @@ export async function fetchPredecessor(
   {id, projectId}: ProjectItem,
   expectedOrder: readonly string[],
 ): Promise<string | null | undefined> {
-  const isFromEnd = expectedOrder.indexOf(id) > expectedOrder.length / 2;
-  let listed: string[] = [];
-  let cursor: string | undefined;
+  const isBackward = expectedOrder.indexOf(id) > expectedOrder.length / 2;
+  const walk = createWalk({isBackward});
 
-  for (let count = 0; count < MAX_PAGES; count += 1) {
-    const page = await fetchStampsPage(
-      github,
-      projectId,
-      isFromEnd
-        ? {last: LARGEST_PAGE, before: cursor}
-        : {first: LARGEST_PAGE, after: cursor},
-    );
-    const ids = nodesOf(page).map(stamp => stamp.id);
-    const {hasPreviousPage, startCursor} = page.pageInfo;
-    listed = isFromEnd ? [...ids, ...listed] : [...listed, ...ids];
-    cursor = isFromEnd
-      ? (hasPreviousPage && startCursor) || undefined
-      : nextCursor(page);
-    const found = predecessorIn(listed, id);
-    if (!cursor || (isFromEnd ? found : found !== undefined)) {
-      return found;
-    }
+  function predecessor() {
+    const found = predecessorIn(walk.ids, id);
+    const isOnNextPage = found === null && isBackward && !walk.hasEnded;
+    return isOnNextPage ? undefined : found;
   }
-  return undefined;
+
+  await walk.advance(
+    () => (predecessor() === undefined ? REACH : 0),
+    from => fetchStampsPage(github, projectId, from, LARGEST_PAGE),
+  );
+  return predecessor();
 }

@@ -22,6 +22,15 @@ export const nodesOf = <Node>(connection?: Nodes<Node> | null): Node[] =>
 export const nextCursor = ({pageInfo}: Page<unknown>): string | undefined =>
   (pageInfo.hasNextPage && pageInfo.endCursor) || undefined;
 
+/** Where a page starts. Without a cursor, that is the list's first row or, backward, its last. */
+export interface Position {
+  cursor?: string;
+  isBackward?: boolean;
+}
+
+export const rangeAt = ({cursor, isBackward}: Position, size: number) =>
+  isBackward ? {last: size, before: cursor} : {first: size, after: cursor};
+
 /** Whether a read that failed this way may succeed with a smaller page. */
 export const mayBeTooLarge = ({kind}: Failure): boolean =>
   ['timeout', 'tooHeavy', 'server'].includes(kind);

@@ -1,20 +1,25 @@
-import {LARGEST_PAGE} from '../../../api/github/transport/paging';
+import {createWalk, type Walk} from '../../../api/github/projectItem/walk';
 import {toFailure} from '../../../domain/failure';
+import {union} from '../../../domain/lists';
 import {
-  LARGE_PROJECT,
-  type ProjectSync,
+  FIRST_ROWS,
+  planFirstLoad,
+} from '../../../domain/projectItem/firstLoadPlan';
+import type {
+  Checkpoint,
+  ProjectSync,
 } from '../../../domain/projectItem/syncStrategy';
 import {projectDirectory, projectIn} from '../../project/projectDirectory';
 import {recordsOf} from '../../records/recordStore';
 import {loaderOf, type FetchContext} from '../../resource';
 import type {Account} from '../../scope';
-import {itemLoadsOf} from './itemLoads';
-import {applyRecentChanges, listRecentChanges} from './recentChanges';
-import {checkpointsFromNow, refreshProject} from './refresh';
+import {checkpointsFromNow} from './checkpoints';
+import {projectRowsOf} from './projectRows';
+import {readAll} from './readAll';
+import {readRecentChanges} from './recentChanges';
+import {refreshProject} from './refresh';
 
 type Context = FetchContext<ProjectSync>;
-
-const FIRST_ROWS = 20;
 
 function knownItemCount(account: Account, projectId: string) {
   const directory = loaderOf(account, projectDirectory, null).state().data;
@@ -22,70 +27,70 @@ function knownItemCount(account: Account, projectId: string) {
   return (held ?? projectIn(directory, projectId))?.itemCount;
 }
 
+const progressOf = ({cursor, ids}: Walk, checked: Checkpoint): ProjectSync => ({
+  isComplete: false,
+  checked,
+  resume: cursor ? {after: cursor, count: union(ids).length} : undefined,
+});
+
 async function loadFromStart(
   projectId: string,
   context: Context,
 ): Promise<ProjectSync> {
   const {account, screenful, publish} = context;
-  const loads = itemLoadsOf(projectId, context);
+  const rows = projectRowsOf(projectId, context);
   const checkpointsAt = checkpointsFromNow(account);
-  let progress: ProjectSync = {isComplete: false};
-  const advance = (step: Partial<ProjectSync>) => {
-    progress = {...progress, ...step};
-    // Rows can't be drawn without the project's fields.
-    return progress.checked && publish(progress);
-  };
-  function notePage(ids: string[], after: string): void {
-    loads.putFirst(ids);
-    advance({resume: {after, count: ids.length}});
+  const head = createWalk();
+  let checked: Checkpoint | undefined;
+  // Rows can't be drawn without the project's fields, which come with its stamp.
+  const showProgress = () => checked && publish(progressOf(head, checked));
+
+  async function readFirstRows(): Promise<void> {
+    await head.advance(
+      () => FIRST_ROWS,
+      (from, size) => rows.readPage(from, size, screenful),
+    );
+    rows.putFirst(head.ids);
+    showProgress();
   }
 
-  const fields = loads.readFields(screenful);
-  const firstRows = loads.readPage({}, FIRST_ROWS, screenful);
-  async function readTheRest() {
-    const count =
-      knownItemCount(account, projectId) ?? (await fields).itemCount;
-    // For a large project, the processing limit leaves nothing to gain from more lanes.
-    if (count > FIRST_ROWS + LARGEST_PAGE && count <= LARGE_PROJECT) {
-      return loads.sweep(count, {firstRows});
-    }
-    const {ids, next} = await firstRows;
-    return next
-      ? loads.pageThrough({ids, after: next}, notePage)
-      : loads.reconcile(ids);
+  async function readFields() {
+    const project = await rows.readFields(screenful);
+    checked = checkpointsAt(project).checked;
+    showProgress();
+    return project;
   }
-  const [project] = await Promise.all([
-    fields,
-    fields.then(stamp => advance({checked: checkpointsAt(stamp).checked})),
-    firstRows.then(({ids, next}) => next && notePage(ids, next)),
-    readTheRest(),
-  ]);
-  const {checked, listed} = checkpointsAt(project);
-  return {isComplete: true, checked, listed, readInFullAt: listed.at};
+
+  const firstRows = readFirstRows();
+  const fields = readFields();
+
+  async function readTheRest(): Promise<void> {
+    const plan = planFirstLoad(
+      knownItemCount(account, projectId) ?? (await fields).itemCount,
+    );
+    await readAll(rows, {plan, head, firstRows, onProgress: showProgress});
+  }
+
+  const [project] = await Promise.all([fields, firstRows, readTheRest()]);
+  const reached = checkpointsAt(project);
+  return {isComplete: true, ...reached, readInFullAt: reached.listed.at};
 }
 
-/** Plain pages, so that each one that arrives is progress that stays. */
+/** On one lane, so that each page that arrives is progress that stays. */
 async function resumeLoad(
   projectId: string,
   {resume, checked}: Required<Pick<ProjectSync, 'resume' | 'checked'>>,
   context: Context,
 ): Promise<ProjectSync> {
-  const loads = itemLoadsOf(projectId, context);
+  const rows = projectRowsOf(projectId, context);
+  const head = createWalk({
+    ids: rows.order().slice(0, resume.count),
+    cursor: resume.after,
+  });
+  const onProgress = () => context.publish(progressOf(head, checked));
   await Promise.all([
-    loads.pageThrough(
-      {ids: loads.order().slice(0, resume.count), after: resume.after},
-      (ids, after) => {
-        loads.putFirst(ids);
-        context.publish({
-          isComplete: false,
-          checked,
-          resume: {after, count: ids.length},
-        });
-      },
-    ),
-    listRecentChanges(projectId, checked, context).then(recent =>
-      applyRecentChanges(recent, checked, loads, context),
-    ),
+    readAll(rows, {head, onProgress}),
+    readRecentChanges(projectId, checked, rows, context),
   ]);
   const loaded = {isComplete: true, checked, readInFullAt: checked.at};
   context.complete(loaded);

@@ -3,36 +3,35 @@ import {
   fetchRecentChanges,
   type RecentChanges,
 } from '../../../api/github/projectItem/recentChanges';
-import {isWorthSplitting} from '../../../api/github/transport/paging';
+import {
+  isWorthSplitting,
+  LARGEST_PAGE,
+} from '../../../api/github/transport/paging';
+import {readerWith} from '../../../api/github/transport/reader';
 import {toFailure} from '../../../domain/failure';
 import {
   explainsStamp,
-  MAX_LAG_MS,
   type Checkpoint,
-  type ChangesFound,
+  type Findings,
 } from '../../../domain/projectItem/syncStrategy';
 import {recordsOf} from '../../records/recordStore';
 import type {FetchContext} from '../../resource';
 import {perScope, type Account} from '../../scope';
-import type {ItemLoads} from './itemLoads';
+import {rereadFrom} from './checkpoints';
+import {rereadRowsInView} from './onScreen';
+import type {ProjectRows} from './projectRows';
 
 type Context = Pick<FetchContext<unknown>, 'account' | 'screenful' | 'put'>;
 
 /** Until a host has been seen to do it, its `updated:` isn't trusted to find edits of field values. */
 const hostFilterOf = perScope((_: Account) => ({findsValueEdits: false}));
 
-/** By GitHub's clock: what was stamped from then on may have been missed at the checkpoint. */
-export const rereadFrom = ({github}: Account, checkpoint?: Checkpoint) =>
-  github.toGitHubTime(Math.min(checkpoint?.at ?? Infinity, Date.now())) -
-  MAX_LAG_MS;
-
-export async function listRecentChanges(
+async function listRecentChanges(
   projectId: string,
-  checked: Checkpoint | undefined,
-  {account, screenful}: Context,
+  since: number,
+  {screenful}: Context,
 ): Promise<RecentChanges> {
   try {
-    const since = rereadFrom(account, checked);
     return await fetchRecentChanges(screenful, projectId, since);
   } catch (error) {
     const failure = toFailure(error);
@@ -45,21 +44,39 @@ export async function listRecentChanges(
   }
 }
 
-/** Reads the rows that differ, and tells how much that accounts for. */
-export async function applyRecentChanges(
-  {project, stamps, isWhole, hasValueOnlyEdit}: RecentChanges,
+/** Reads the rows that changed since the checkpoint, and those in view. Tells how much that accounts for. */
+export async function readRecentChanges(
+  projectId: string,
   checked: Checkpoint | undefined,
-  loads: ItemLoads,
-  {account, put}: Context,
-): Promise<ChangesFound> {
+  rows: ProjectRows,
+  context: Context,
+): Promise<Findings> {
+  const {account, screenful, put} = context;
+  const since = rereadFrom(account, checked);
+  const {project, stamps, isWhole, hasValueOnlyEdit} = await listRecentChanges(
+    projectId,
+    since,
+    context,
+  );
   const filter = hostFilterOf(account);
   filter.findsValueEdits ||= hasValueOnlyEdit;
-  const views = recordsOf(account).projects.get(project.id)?.views ?? [];
+  const views = recordsOf(account).projects.get(projectId)?.views ?? [];
   put({projects: [{...project, views}]});
-  await loads.hydrateChanged(stamps, rereadFrom(account, checked));
+
+  // The answer has shown how far this device's clock is off.
+  const ids = rows.pickChanged(stamps, rereadFrom(account, checked));
+  const withOtherProjects = readerWith(screenful, {shareUpTo: LARGEST_PAGE});
+  await Promise.all([
+    ids.length > 0 &&
+      rows.readById(ids, withOtherProjects).then(() => rows.append(ids)),
+    rereadRowsInView(projectId, context),
+  ]);
   return {
-    heldCount: loads.unarchivedIds().length,
-    isDependable: isWhole && filter.findsValueEdits,
-    explainsStamp: explainsStamp(stamps, project),
+    stamp: project,
+    changes: {
+      heldCount: rows.unarchivedIds().length,
+      isDependable: isWhole && filter.findsValueEdits,
+      explainsStamp: explainsStamp(stamps, project),
+    },
   };
 }

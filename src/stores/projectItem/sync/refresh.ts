@@ -1,99 +1,66 @@
-import {fetchContentRows} from '../../../api/github/content/contentRows';
 import {fetchProjectStamp} from '../../../api/github/project/project';
 import {LARGEST_PAGE} from '../../../api/github/transport/paging';
 import {isAccessBlocked, isInconclusive} from '../../../domain/failure';
-import {union} from '../../../domain/lists';
 import {
-  checkpointsOf,
   chooseStrategy,
-  type ProjectStamp,
+  type Findings,
   type ProjectSync,
-  type Situation,
 } from '../../../domain/projectItem/syncStrategy';
-import {recordsOf} from '../../records/recordStore';
-import {rowsInView, type FetchContext} from '../../resource';
-import type {Account} from '../../scope';
-import {itemLoadsOf} from './itemLoads';
-import {
-  applyRecentChanges,
-  rereadFrom,
-  listRecentChanges,
-} from './recentChanges';
+import type {FetchContext} from '../../resource';
+import {checkpointsFromNow, rereadFrom} from './checkpoints';
+import {isProminent, rereadRowsInView} from './onScreen';
+import {projectRowsOf} from './projectRows';
+import {readAll} from './readAll';
+import {readRecentChanges} from './recentChanges';
+import {sweep} from './sweep';
 
-type Context = FetchContext<ProjectSync>;
-
-const FEW_PROJECTS = 5;
-const PROMINENT_SHARE = 1 / 4;
-
-/** Gives the checkpoints of a read that begins now, once it has ended. */
-export function checkpointsFromNow({github}: Account) {
-  const at = Date.now();
-  return (stamp: ProjectStamp, isStampExplained?: boolean) =>
-    checkpointsOf(
-      stamp,
-      {at, atOnGitHub: github.toGitHubTime(at), tookMs: Date.now() - at},
-      isStampExplained,
-    );
-}
-
-function isProminent(projectId: string, context: Context): boolean {
-  const shownIds = context.visibleKeys();
-  const rows = rowsInView(context.account);
-  const rowCountIn = (ids: unknown[]) =>
-    rows.filter(row => ids.includes(row.projectId)).length;
-  return (
-    shownIds.length <= FEW_PROJECTS ||
-    rowCountIn([projectId]) / rowCountIn(shownIds) >= PROMINENT_SHARE
-  );
-}
-
-async function rereadRowsInView(
-  projectId: string,
-  {account, screenful, put}: Context,
-): Promise<void> {
-  const {contents} = recordsOf(account);
-  const ids = rowsInView(account)
-    .flatMap(row => (row.projectId === projectId && row.contentId) || [])
-    .filter(id => contents.get(id)?.kind !== 'draft');
-  put(await fetchContentRows(screenful, union(ids)));
-}
-
-/** Brings a fully loaded project up to date, in the way that `chooseStrategy` says. */
+/** Brings a fully loaded project up to date. `chooseStrategy` is asked again with each finding. */
 export async function refreshProject(
   projectId: string,
   previous: ProjectSync,
-  context: Context,
+  context: FetchContext<ProjectSync>,
 ): Promise<ProjectSync> {
   const {account, reason, previousNotice: hole} = context;
-  const {checked, listed} = previous;
-  const loads = itemLoadsOf(projectId, context);
+  const {checked, listed = checked} = previous;
+  const rows = projectRowsOf(projectId, context);
+  const count = rows.unarchivedIds().length;
   const checkpointsAt = checkpointsFromNow(account);
-  const choose = (learnt?: Pick<Situation, 'stamp' | 'changes'>) =>
+
+  const choose = (findings?: Partial<Findings>) =>
     chooseStrategy(previous, {
-      ...learnt,
+      ...findings,
       reason,
       now: Date.now(),
       isProminent: isProminent(projectId, context),
       hasHoles: !!hole && (isInconclusive(hole) || isAccessBlocked(hole)),
     });
+  const reached = ({stamp, changes}: Findings) =>
+    checkpointsAt(stamp, changes.explainsStamp);
 
-  async function readChanges() {
-    const recent = await listRecentChanges(projectId, checked, context);
-    const [changes] = await Promise.all([
-      applyRecentChanges(recent, checked, loads, context),
-      rereadRowsInView(projectId, context),
+  const readChanges = () =>
+    readRecentChanges(projectId, checked, rows, context);
+  const sweepWithFields = () =>
+    Promise.all([
+      sweep(rows, count, rereadFrom(account, listed)),
+      rows.readFields(),
     ]);
-    return {stamp: recent.project, changes};
+
+  async function rereadBehindTheScenes(findings: Findings) {
+    const swept = {...previous, ...reached(findings)};
+    context.complete(swept);
+    await readAll(rows);
+    return {...swept, readInFullAt: Date.now()};
   }
 
-  const count = loads.unarchivedIds().length;
-  const sweep = () =>
-    Promise.all([
-      loads.sweep(count, {
-        rereadFrom: rereadFrom(account, listed ?? checked),
-      }),
-      loads.readFields(),
-    ]);
+  // A pull that will read everything needn't wait for one step to choose the next.
+  if (reason === 'pull' && choose() === 'reread') {
+    if (count <= LARGEST_PAGE) {
+      const [stamp] = await Promise.all([rows.readFields(), readAll(rows)]);
+      return {...previous, ...checkpointsAt(stamp), readInFullAt: Date.now()};
+    }
+    const [findings] = await Promise.all([readChanges(), sweepWithFields()]);
+    return rereadBehindTheScenes(findings);
+  }
 
   // Of several projects, one request tells which have changed at all.
   if (reason !== 'pull' && context.visibleKeys().length > 1) {
@@ -105,31 +72,17 @@ export async function refreshProject(
     }
   }
 
-  const sweepsAtOnce = reason === 'pull' && choose() === 'reread';
-  if (sweepsAtOnce && count <= LARGEST_PAGE) {
-    const [stamp] = await Promise.all([
-      loads.readFields(),
-      loads.pageThrough(),
-    ]);
-    return {...previous, ...checkpointsAt(stamp), readInFullAt: Date.now()};
+  const findings = await readChanges();
+  switch (choose(findings)) {
+    case 'nothing':
+    case 'changes':
+      context.keepNotice();
+      return {...previous, checked: reached(findings).checked};
+    case 'sweep':
+      await sweepWithFields();
+      return {...previous, ...reached(findings)};
+    case 'reread':
+      await sweepWithFields();
+      return rereadBehindTheScenes(findings);
   }
-
-  const [learnt] = await Promise.all([readChanges(), sweepsAtOnce && sweep()]);
-  const strategy = sweepsAtOnce ? 'reread' : choose(learnt);
-  const reached = () =>
-    checkpointsAt(learnt.stamp, learnt.changes.explainsStamp);
-  if (strategy === 'nothing' || strategy === 'changes') {
-    context.keepNotice();
-    return {...previous, checked: reached().checked};
-  }
-  if (!sweepsAtOnce) {
-    await sweep();
-  }
-  const swept = {...previous, ...reached()};
-  if (strategy === 'sweep') {
-    return swept;
-  }
-  context.complete(swept);
-  await loads.pageThrough();
-  return {...swept, readInFullAt: Date.now()};
 }

@@ -6,7 +6,7 @@ import {union} from '../../../domain/lists';
 import type {ProjectItem} from '../../../domain/project';
 import {recordsOf} from '../../records/recordStore';
 import type {Account} from '../../scope';
-import {itemLoadsOf} from './itemLoads';
+import {projectRowsOf} from './projectRows';
 
 // GitHub's workflows act within five seconds of a change.
 export const WORKFLOW_DELAY_MS = 6_000;
@@ -18,15 +18,15 @@ export const stepReaderOf = ({github}: Account) =>
 async function rereadIn(account: Account, projectId: string, ids: string[]) {
   const records = recordsOf(account);
   const asOf = records.mark();
-  const loads = itemLoadsOf(projectId, {
+  const rows = projectRowsOf(projectId, {
     account,
     github: stepReaderOf(account),
     signal: account.signal,
     put: found => records.put(found, asOf),
   });
-  await loads.hydrate(ids);
+  await rows.readById(ids);
   if (records.orders.has(projectId)) {
-    loads.dropGone();
+    rows.dropGone();
   }
 }
 

@@ -1,14 +1,14 @@
-import {LARGEST_PAGE} from '../../../api/github/transport/paging';
+import {createWalk} from '../../../api/github/projectItem/walk';
 import {LARGE_PROJECT} from '../../../domain/projectItem/syncStrategy';
 import {approximateQuery} from '../../../domain/projectView/approximateQuery';
 import type {ItemView} from '../../projectView/itemView';
 import {defineResource, useResources} from '../../resource';
 import {useDebouncedValue} from '../../useDebouncedValue';
-import {itemLoadsOf} from './itemLoads';
 import type {ProjectItems} from './projectItems';
+import {projectRowsOf} from './projectRows';
 
 /** These reads skip the queue, so they must fit in the processing time that the first load leaves. */
-const MOST_PAGES = 3;
+const MOST_ROWS = 300;
 
 /** Puts a filter's rows into the record store. Its data is how many. */
 export const viewItems = defineResource<
@@ -20,15 +20,14 @@ export const viewItems = defineResource<
   staleAfterMs: Infinity,
 
   async fetch({projectId, query}, context) {
-    const loads = itemLoadsOf(projectId, context);
-    let count = 0;
-    let after: string | undefined;
-    do {
-      const {ids, next} = await loads.readPage({query, after});
-      count += ids.length;
-      after = next;
-    } while (after && count < MOST_PAGES * LARGEST_PAGE);
-    return count;
+    const rows = projectRowsOf(projectId, context);
+    const walk = createWalk();
+    await walk.advance(
+      () => MOST_ROWS,
+      (from, size) => rows.readPage({...from, query}, size),
+      () => rows.append(walk.ids),
+    );
+    return walk.ids.length;
   },
 });
 

@@ -198,7 +198,9 @@ export type ItemRowFragment = { id: string, fullDatabaseId?: string | null, type
       )
      | null> | null } };
 
-export type ItemRowsFragment = { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, fullDatabaseId?: string | null, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
+export type ItemPagingFragment = { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null, hasPreviousPage: boolean, startCursor: string | null } };
+
+export type ItemRowsFragment = { totalCount: number, nodes: Array<{ id: string, fullDatabaseId?: string | null, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
       | (
         { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
         & { __typename: 'DraftIssue' }
@@ -268,12 +270,14 @@ export type ItemRowsFragment = { totalCount: number, pageInfo: { hasNextPage: bo
            | null }
           & { __typename: 'ProjectV2ItemIssueFieldValue' }
         )
-       | null> | null } } | null> | null };
+       | null> | null } } | null> | null, pageInfo: { hasNextPage: boolean, endCursor: string | null, hasPreviousPage: boolean, startCursor: string | null } };
 
 export type ItemsPageQueryVariables = Exact<{
   id: string | number;
-  first: number;
+  first?: number | null | undefined;
   after?: string | null | undefined;
+  last?: number | null | undefined;
+  before?: string | null | undefined;
 }>;
 
 
@@ -294,7 +298,7 @@ export type ItemsPageQuery = { node:
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { items: { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, fullDatabaseId?: string | null, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
+      { items: { totalCount: number, nodes: Array<{ id: string, fullDatabaseId?: string | null, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
             | (
               { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
               & { __typename: 'DraftIssue' }
@@ -364,14 +368,14 @@ export type ItemsPageQuery = { node:
                  | null }
                 & { __typename: 'ProjectV2ItemIssueFieldValue' }
               )
-             | null> | null } } | null> | null } }
+             | null> | null } } | null> | null, pageInfo: { hasNextPage: boolean, endCursor: string | null, hasPreviousPage: boolean, startCursor: string | null } } }
       & { __typename: 'ProjectV2' }
     )
    | null };
 
 export type FilteredItemsPageQueryVariables = Exact<{
   id: string | number;
-  first: number;
+  first?: number | null | undefined;
   after?: string | null | undefined;
   query: string;
 }>;
@@ -394,7 +398,7 @@ export type FilteredItemsPageQuery = { node:
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { items: { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, fullDatabaseId?: string | null, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
+      { items: { totalCount: number, nodes: Array<{ id: string, fullDatabaseId?: string | null, type: ProjectV2ItemType, isArchived: boolean, createdAt: string, updatedAt: string, content:
             | (
               { id: string, title: string, createdAt: string, updatedAt: string, assignees: { nodes: Array<{ id: string, login: string, avatarUrl?: string } | null> | null } }
               & { __typename: 'DraftIssue' }
@@ -464,7 +468,7 @@ export type FilteredItemsPageQuery = { node:
                  | null }
                 & { __typename: 'ProjectV2ItemIssueFieldValue' }
               )
-             | null> | null } } | null> | null } }
+             | null> | null } } | null> | null, pageInfo: { hasNextPage: boolean, endCursor: string | null, hasPreviousPage: boolean, startCursor: string | null } } }
       & { __typename: 'ProjectV2' }
     )
    | null };
@@ -594,11 +598,22 @@ export type SweepQuery = { node:
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { items: { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null, hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ id: string, updatedAt: string, content: { updatedAt: string } | null } | null> | null } }
+      { items: { totalCount: number, nodes: Array<{ id: string, updatedAt: string, content: { updatedAt: string } | null } | null> | null, pageInfo: { hasNextPage: boolean, endCursor: string | null, hasPreviousPage: boolean, startCursor: string | null } } }
       & { __typename: 'ProjectV2' }
     )
    | null };
 
+export const ItemPagingFragmentDoc = gql`
+    fragment ItemPaging on ProjectV2ItemConnection {
+  totalCount
+  pageInfo {
+    hasNextPage
+    endCursor
+    hasPreviousPage
+    startCursor
+  }
+}
+    ` as unknown as DocumentNode<ItemPagingFragment, unknown>;
 export const FieldIdFragmentDoc = gql`
     fragment FieldId on ProjectV2FieldCommon {
   id
@@ -688,11 +703,7 @@ export const ItemRowFragmentDoc = gql`
     ` as unknown as DocumentNode<ItemRowFragment, unknown>;
 export const ItemRowsFragmentDoc = gql`
     fragment ItemRows on ProjectV2ItemConnection {
-  totalCount
-  pageInfo {
-    hasNextPage
-    endCursor
-  }
+  ...ItemPaging
   nodes {
     ...ItemRow
   }
@@ -716,17 +727,18 @@ export const ItemStampFragmentDoc = gql`
 }
     ` as unknown as DocumentNode<ItemStampFragment, unknown>;
 export const ItemsPageDocument = gql`
-    query ItemsPage($id: ID!, $first: Int!, $after: String) {
+    query ItemsPage($id: ID!, $first: Int, $after: String, $last: Int, $before: String) {
   node(id: $id) {
     __typename
     ... on ProjectV2 {
-      items(first: $first, after: $after) {
+      items(first: $first, after: $after, last: $last, before: $before) {
         ...ItemRows
       }
     }
   }
 }
     ${ItemRowsFragmentDoc}
+${ItemPagingFragmentDoc}
 ${ItemRowFragmentDoc}
 ${ItemValuesFragmentDoc}
 ${FieldIdFragmentDoc}
@@ -737,7 +749,7 @@ ${PullRequestRowFragmentDoc}
 ${DraftRowFragmentDoc}
 ${PersonRowFragmentDoc}` as unknown as DocumentNode<ItemsPageQuery, ItemsPageQueryVariables>;
 export const FilteredItemsPageDocument = gql`
-    query FilteredItemsPage($id: ID!, $first: Int!, $after: String, $query: String!) {
+    query FilteredItemsPage($id: ID!, $first: Int, $after: String, $query: String!) {
   node(id: $id) {
     __typename
     ... on ProjectV2 {
@@ -748,6 +760,7 @@ export const FilteredItemsPageDocument = gql`
   }
 }
     ${ItemRowsFragmentDoc}
+${ItemPagingFragmentDoc}
 ${ItemRowFragmentDoc}
 ${ItemValuesFragmentDoc}
 ${FieldIdFragmentDoc}
@@ -779,13 +792,7 @@ export const SweepDocument = gql`
     __typename
     ... on ProjectV2 {
       items(first: $first, after: $after, last: $last, before: $before) {
-        totalCount
-        pageInfo {
-          hasNextPage
-          endCursor
-          hasPreviousPage
-          startCursor
-        }
+        ...ItemPaging
         nodes {
           ...ItemStamp
         }
@@ -793,4 +800,5 @@ export const SweepDocument = gql`
     }
   }
 }
-    ${ItemStampFragmentDoc}` as unknown as DocumentNode<SweepQuery, SweepQueryVariables>;
+    ${ItemPagingFragmentDoc}
+${ItemStampFragmentDoc}` as unknown as DocumentNode<SweepQuery, SweepQueryVariables>;
