@@ -1,3 +1,4 @@
+const {readFileSync} = require('node:fs');
 const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 const {withNativeWind} = require('nativewind/metro');
@@ -14,8 +15,11 @@ const nonInlinedRequires = [
 ];
 
 const config = mergeConfig(getDefaultConfig(__dirname), {
-  // Babel inlines the settings, so a change to them must miss Metro's cache.
-  cacheVersion: JSON.stringify(readBuildSettings()),
+  // Metro's cache would not notice a change to Babel's configuration, or to the settings that it inlines.
+  cacheVersion: JSON.stringify([
+    readFileSync(require.resolve('./babel.config.js'), 'utf8'),
+    readBuildSettings(),
+  ]),
   transformer: {
     getTransformOptions: async () => ({
       transform: {inlineRequires: true, nonInlinedRequires},
