@@ -1,8 +1,8 @@
 import {nodesOf} from '../../src/api/github/transport/paging';
 import type {Reader} from '../../src/api/github/transport/reader';
+import {WORKFLOW_LOGIN} from '../../src/domain/content';
 import {isInconclusive} from '../../src/domain/failure';
 import type {ProjectField} from '../../src/domain/project';
-import {WORKFLOW_LOGIN} from '../../src/domain/standUp/change';
 import type {ItemHistory, PullHistory, StatusChange} from '../worker/decide';
 import {
   AutomationItemDocument,

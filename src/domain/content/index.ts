@@ -91,6 +91,9 @@ export const referenceOf = ({repository, number}: Content): string =>
 export const loginOf = (person?: Pick<Person, 'login'> | null): string =>
   person?.login ?? 'ghost';
 
+/** The actor of a project's built-in workflows. */
+export const WORKFLOW_LOGIN = 'github-project-automation';
+
 export const KIND_LABELS: Record<ContentKind, string> = {
   issue: 'Issue',
   pull_request: 'Pull request',

@@ -1,8 +1,7 @@
-import {isClosed, type Content} from '../content';
+import {isClosed, WORKFLOW_LOGIN, type Content} from '../content';
 import {measureOf} from '../planning/figures';
 import type {Entry, ProjectItem} from '../project';
 import {choiceIdOf, choiceValue, isSameValue} from '../project/fieldValues';
-import {WORKFLOW_LOGIN} from '../standUp/change';
 import {isSince, type Timeline} from '../standUp/history';
 import type {FieldChange} from './itemChange';
 

@@ -1,4 +1,4 @@
-import type {Content} from '../content';
+import {WORKFLOW_LOGIN, type Content} from '../content';
 import type {Measure} from '../planning/figures';
 import {closedAtOf, type Entry} from '../project';
 import {statusOf} from '../project/fieldValues';
@@ -15,7 +15,6 @@ export interface Change {
 }
 
 const NO_STATUS = 'No status';
-export const WORKFLOW_LOGIN = 'github-project-automation';
 
 /** An event and the value that it set are stamped apart. */
 const SAME_MOMENT_MS = 60_000;

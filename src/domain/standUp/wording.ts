@@ -1,5 +1,6 @@
 import moment from 'moment';
 import {dayOf, daysBetween, shortDay} from '../calendar';
+import {WORKFLOW_LOGIN} from '../content';
 import {
   escapeMarkdown,
   joinBlocks,
@@ -8,7 +9,7 @@ import {
 } from '../markdown/writing';
 import {capitalized, countOf} from '../text';
 import {shortTimeAgo} from '../timeAgo';
-import {WORKFLOW_LOGIN, type Change} from './change';
+import {type Change} from './change';
 import {sectionsIn, type Concern, type StandUpPage, type Topic} from './pages';
 
 const clockText = (at: string | number, now: number) =>

@@ -4,10 +4,10 @@ import {
   convertDraftToIssue,
   deleteProjectItem,
 } from '../../api/github/projectItem/memberships';
+import {WORKFLOW_LOGIN} from '../../domain/content';
 import {Failure} from '../../domain/failure';
 import type {Entry, ProjectItem} from '../../domain/project';
 import {statusFieldOf} from '../../domain/project/fields';
-import {WORKFLOW_LOGIN} from '../../domain/standUp/change';
 import {fetchTimeline} from '../content/timeline';
 import {
   defineStep,

@@ -1,9 +1,8 @@
-import {loginOf} from '../../../domain/content';
+import {loginOf, WORKFLOW_LOGIN} from '../../../domain/content';
 import type {
   ActivityEvent,
   Happening,
 } from '../../../domain/conversation/activity';
-import {WORKFLOW_LOGIN} from '../../../domain/standUp/change';
 import {lowerCased} from '../../../domain/text';
 import type {
   EventRowFragment,
