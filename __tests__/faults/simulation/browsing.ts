@@ -1,16 +1,22 @@
 import {EMPTY_FILTER} from '../../../src/domain/projectView/viewConfig';
 import {loaderOf} from '../../../src/stores/resource';
 import {allContents} from './model';
-import {itemScreen, myWorkScreen, projectsScreen} from './screens';
+import {
+  itemScreen,
+  myWorkScreen,
+  projectsScreen,
+  updatesScreen,
+} from './screens';
 
 /** The few that everyone works on, so that edits collide. */
 export const busyContents = run =>
   allContents(run).filter(({title}) => !title.startsWith('Pot'));
 
-export const listScreens = ({projects, repository}) => [
+export const listScreens = ({projects, repository, small}) => [
   ...projects.map(project => projectsScreen([project])),
   myWorkScreen(repository, 'assigned'),
   myWorkScreen(repository, 'review_requested'),
+  updatesScreen(small),
 ];
 
 /** One change of a preference at a time, as the person waits to see it. */
@@ -38,7 +44,7 @@ export const browsing = {
 
   openItem(run) {
     const {phone, pick, issues, pulls} = run;
-    const content = pick([pick(busyContents(run)), issues[0], pulls[0]]);
+    const content = pick([pick(busyContents(run)), issues[0], pick(pulls)]);
     run.opened.add(content);
     phone.show(phone.screens[0], itemScreen(content));
   },

@@ -38,6 +38,7 @@ const itemCells = (item, place) => [
 
 const contentCells = ({title, body, assignees, labels = [], ...content}) => [
   ['closed', content.state === 'CLOSED' || null],
+  ['merged', content.state === 'MERGED' ? content.headRefOid : null],
   ['milestone', content.milestone?.title],
   ['issueType', content.issueType?.name],
   ['parent', content.parent?.id],
@@ -97,9 +98,12 @@ export function createCellReader({github, projects, repository}) {
         subjectOf(content.id),
         unchanged(content) ?? new Map(contentCells(content)),
       );
-      for (const {id, body} of commentsOn(content)) {
-        held.set(id, new Map(membersOf('text', marksIn(body))));
-      }
+    }
+    for (const {id, body} of [
+      ...[...contents].flatMap(commentsOn),
+      ...projects.flatMap(({statusUpdates}) => statusUpdates),
+    ]) {
+      held.set(id, new Map(membersOf('text', marksIn(body))));
     }
     last = {held, at: github.now()};
     return held;

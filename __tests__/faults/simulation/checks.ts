@@ -1,7 +1,8 @@
 import {unsavedEditOf} from '../../../src/stores/content/unsavedEdits';
 import {preferencesShown} from './browsing';
 import {allContents, wordsIn} from './model';
-import {commentsOn, shownValue} from './screens';
+import {commentsOn, isPublished, lineCommentsOn, shownValue} from './screens';
+import {changedLineAfter} from './stage';
 
 const repeatsIn = list =>
   list.length === new Set(list).size
@@ -21,14 +22,19 @@ export function expectSameAsGitHub({phone, github}) {
 
 export function expectNothingTwice(run) {
   const contents = allContents(run);
+  const made = [
+    ...contents,
+    ...contents.flatMap(lineCommentsOn),
+    ...run.small.statusUpdates,
+  ];
   expectNone(
     'Created twice',
-    repeatsIn(wordsIn(contents.map(({title, body}) => [title, body]))),
+    repeatsIn(wordsIn(made.map(({title, body}) => [title, body]))),
   );
   expectNone(
     'Posted twice',
     contents.flatMap(content =>
-      repeatsIn(commentsOn(content).map(({body}) => body)),
+      repeatsIn(commentsOn(content).flatMap(({body}) => body || [])),
     ),
   );
   expectNone(
@@ -37,8 +43,22 @@ export function expectNothingTwice(run) {
   );
 }
 
-export const expectGitHubAsAsked = ({model}) =>
+export function expectGitHubAsAsked({model, pulls}) {
   expectNone('Not as asked', model.ledger.faults());
+  expectNone(
+    'Arrived in the wrong place',
+    [...model.words.keys()].filter(word => model.words.get(word).isAstray),
+  );
+  expectNone(
+    'Published on the wrong line',
+    pulls.flatMap(({threads, oids}) =>
+      threads
+        .filter(({line, oid}) => line !== changedLineAfter(oids.indexOf(oid)))
+        .flatMap(({comments}) => comments.filter(isPublished))
+        .map(({body}) => body),
+    ),
+  );
+}
 
 /** The item in view leads to its unsaved edit, also if that was typed while it was a draft. */
 export function expectEditInReach({phone}, key) {
@@ -84,10 +104,11 @@ export function expectOnlyOwnText({model, phone}) {
 
 export function expectNoTextGone({model, phone}) {
   const kept = wordsIn(
-    Object.values(phone.unsent().values).map(({title, body, text}) => [
+    Object.values(phone.unsent().values).map(({title, body, text, edited}) => [
       title,
       body,
       text,
+      edited,
     ]),
   );
   expectNone(

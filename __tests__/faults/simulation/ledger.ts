@@ -131,6 +131,9 @@ export function createLedger(stage) {
       at: Date.now(),
       since: changes.length,
     }));
+    for (const ask of own.flatMap(({cell}) => asksFor(cell))) {
+      ask.isLoose ||= ask.givesWay && isOpen(ask);
+    }
     asks.push(...own);
     return {
       end: told => own.forEach(ask => end(ask, told)),
@@ -248,10 +251,13 @@ export function createLedger(stage) {
       );
     },
 
-    /** Takes pairs of a cell and its wanted value. `writesWhole`: GitHub takes that set or text only whole. */
-    ask: (wishes, {writesWhole} = {}) =>
+    /**
+     * Takes pairs of a cell and its wanted value. `writesWhole`: GitHub takes that set or
+     * text only whole. `givesWay`: another ask, made while this one is open, replaces it.
+     */
+    ask: (wishes, options) =>
       begin(
-        wishes.map(([cell, value]) => ({cell, values: [value], writesWhole})),
+        wishes.map(([cell, value]) => ({cell, values: [value], ...options})),
       ),
 
     /** Whether the person is still waiting for that cell to get a value. */

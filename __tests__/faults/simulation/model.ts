@@ -1,5 +1,5 @@
 import {createLedger} from './ledger';
-import {commentsOn} from './screens';
+import {commentsOn, lineCommentsOn} from './screens';
 
 const WORD = /word\d+x/g;
 /** How long the app may take to store text once storage works again. */
@@ -16,6 +16,17 @@ export const allContents = ({repository, projects}) => [
   ]),
 ];
 
+/** Everything on GitHub that has a title or a body. */
+export const allTexts = stage => [
+  ...allContents(stage).flatMap(content => [
+    content,
+    ...commentsOn(content),
+    ...lineCommentsOn(content),
+    ...(content.mergedWith ? [{title: content.mergedWith.commitHeadline}] : []),
+  ]),
+  ...stage.projects.flatMap(({statusUpdates}) => statusUpdates),
+];
+
 /** What the person has done, and may therefore count on. */
 export function createModel(stage) {
   const model = {
@@ -29,21 +40,28 @@ export function createModel(stage) {
     underWay: new Set(),
     storageFailedAt: 0,
 
-    /** `keep` puts the word into a field, and resolves when that is stored. */
-    type(keep) {
+    /**
+     * `keep` puts the word into a field, and resolves when that is stored.
+     * `belongsIn` tests what the word first reaches on GitHub.
+     */
+    type(keep, belongsIn = () => true) {
       const word = `word${model.words.size}x`;
-      const typed = {login: stage.phone.login, at: Date.now()};
+      const typed = {login: stage.phone.login, at: Date.now(), belongsIn};
       model.words.set(word, typed);
       keep(word)?.then(({ok}) => (typed.isStored = ok));
     },
 
     noteArrivals(words) {
-      const contents = allContents(stage);
-      const texts = [...contents, ...contents.flatMap(commentsOn)];
+      const texts = allTexts(stage);
       for (const word of words) {
-        model.words.get(word).hasArrived ||= texts.some(({title, body}) =>
+        const typed = model.words.get(word);
+        const text = texts.find(({title, body}) =>
           `${title} ${body}`.includes(word),
         );
+        if (text && !typed.hasArrived) {
+          typed.hasArrived = true;
+          typed.isAstray = !typed.belongsIn(text);
+        }
       }
     },
 

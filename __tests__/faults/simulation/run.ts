@@ -1,25 +1,24 @@
 import {dice} from '../../../dev/github/sample/dice';
 import {MINUTE, SECOND} from '../../../dev/github/world/time';
 import {contentDetail} from '../../../src/stores/content/contentDetail';
+import {reportInterruptedEdits} from '../../../src/stores/edit/interruptedEdits';
 import {browsing, listScreens, preferring} from './browsing';
 import * as checks from './checks';
 import {arranging} from './editing';
+import {contentOfKey, retrying, sendUnsent} from './forms';
 import {createModel} from './model';
+import {reporting, reportingSenders} from './reporting';
+import {reviewing, reviewingSenders} from './reviewing';
 import {scheduling} from './scheduling';
 import {itemScreen} from './screens';
 import {selecting} from './selecting';
+import {splitting, splittingSenders} from './splitting';
 import {addPlans, LONG_BACKLOG, setStage} from './stage';
 import {teammates} from './teammates';
 import {finish, pass} from './time';
 import {contentInView, triaging} from './triaging';
 import {interruptions, killAndReopen, mishaps, randomFate} from './troubles';
-import {
-  contentOfKey,
-  creating,
-  discussing,
-  retrying,
-  sendUnsent,
-} from './writing';
+import {creating, discussing, writingSenders} from './writing';
 
 const STEPS = 100;
 const PAUSES_MS = [0, 30, 300, 300, 1_000, 1_000, 3_000, 3_000, 20_000];
@@ -42,6 +41,12 @@ export async function beginRun(seed) {
     ...stage,
     ...random,
     model: createModel(stage),
+    senders: {
+      ...writingSenders,
+      ...reviewingSenders,
+      ...splittingSenders,
+      ...reportingSenders,
+    },
     opened: new Set(),
     changing: new Map(),
     // Some things happen far more often than others, so that rare pairs meet.
@@ -53,6 +58,7 @@ export async function beginRun(seed) {
       triaging,
       creating,
       discussing,
+      reviewing,
       teammates,
       {...mishaps, ...interruptions},
     ].map(group => pick(Object.keys(group))),
@@ -87,6 +93,7 @@ async function getIn(run) {
     }
   }
   await finish(phone.whenLoaded());
+  reportInterruptedEdits(phone.account);
   if (!phone.screen) {
     browsing.openProject(run);
   }
@@ -95,9 +102,11 @@ async function getIn(run) {
 /** What can happen next. A group that is named twice is twice as likely. */
 function possibilities(run) {
   const {phone} = run;
-  const {content} = phone.screen;
-  const hasItem =
-    content && phone.data(contentDetail, content.id) && contentInView(run);
+  const {content, updatesOf} = phone.screen;
+  const kind =
+    content &&
+    phone.data(contentDetail, content.id) &&
+    contentInView(run)?.kind;
   return [
     browsing,
     content ? {goBack: browsing.goBack} : {openItem: browsing.openItem},
@@ -118,9 +127,10 @@ function possibilities(run) {
           creating,
         ]
       : []),
-    ...(hasItem
-      ? [triaging, triaging, discussing, discussing, discussing]
-      : []),
+    ...(kind ? [triaging, triaging, discussing, discussing, discussing] : []),
+    ...(kind === 'pull_request' ? Array(8).fill(reviewing) : []),
+    ...(kind === 'issue' ? Array(3).fill(splitting) : []),
+    ...(updatesOf ? Array(8).fill(reporting) : []),
   ];
 }
 
@@ -163,6 +173,7 @@ export async function actUnderFaults(run) {
 /** The faults end, and the person touches nothing. */
 export async function settle(run) {
   tell(run, 'the faults end');
+  run.hasSettled = true;
   run.network.fateOf = () => randomFate(run, 0);
   await finish(Promise.all([...run.model.underWay].map(({done}) => done)));
   do {

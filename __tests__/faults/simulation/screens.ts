@@ -5,6 +5,8 @@ import {memberships} from '../../../src/stores/projectItem/memberships';
 import {projectSync} from '../../../src/stores/projectItem/sync/projectSync';
 import {entriesOf} from '../../../src/stores/records/entries';
 import {reviewSummary} from '../../../src/stores/review/review';
+import {reviewStatus} from '../../../src/stores/review/reviewStatus';
+import {statusUpdates} from '../../../src/stores/statusUpdate/statusUpdates';
 
 // A screen names what it loads, and words what the app shows and what GitHub has alike.
 
@@ -103,6 +105,20 @@ export const myWorkScreen = (repository, bucket) => ({
       .sort(),
 });
 
+const textLine = ({id, body}) => `${id} | ${body}`;
+
+export const updatesScreen = project => ({
+  name: `Status updates of ${project.title}`,
+  updatesOf: project,
+  loads: [[statusUpdates, project.id]],
+  shown: phone =>
+    phone
+      .data(statusUpdates, project.id)
+      ?.updates.map(({id, text}) => textLine({id, ...text}))
+      .sort(),
+  actual: () => project.statusUpdates.map(textLine).sort(),
+});
+
 /** From an issue, GitHub offers no way to another person's own projects. */
 const isFindable = (owner, login) => owner === 'kiln' || owner === login;
 
@@ -113,7 +129,7 @@ export const itemScreen = content => ({
     contentDetail,
     memberships,
     ...(isDraft(content) ? [] : [conversation]),
-    ...(isPull(content) ? [reviewSummary] : []),
+    ...(isPull(content) ? [reviewSummary, reviewStatus] : []),
   ].map(resource => [resource, content.id]),
 
   shown(phone) {
@@ -132,7 +148,11 @@ export const itemScreen = content => ({
           )
           .map(item => shownValues(item, projects.get(item.projectId)))
           .sort(),
-        ...comments.map(({id, body}) => `${id} | ${body}`),
+        ...comments.filter(it => it.kind !== 'line_comment').map(textLine),
+        ...comments
+          .filter(it => it.kind === 'line_comment')
+          .map(textLine)
+          .sort(),
       ]
     );
   },
@@ -146,10 +166,20 @@ export const itemScreen = content => ({
             .filter(({project}) => isFindable(project.owner.login, login))
             .map(item => actualValues(github, item))
             .sort(),
-          ...commentsOn(content).map(({id, body}) => `${id} | ${body}`),
+          ...commentsOn(content).map(textLine),
+          ...lineCommentsOn(content)
+            .filter(it => isPublished(it) || it.author.login === login)
+            .map(textLine)
+            .sort(),
         ]
       : undefined,
 });
 
 export const commentsOn = ({entries = []}) =>
-  entries.filter(entry => 'body' in entry);
+  entries.filter(entry => 'body' in entry && entry.state !== 'PENDING');
+
+export const lineCommentsOn = ({threads = []}) =>
+  threads.flatMap(({comments}) => comments);
+
+export const isPublished = ({pullRequestReview}) =>
+  pullRequestReview.state !== 'PENDING';

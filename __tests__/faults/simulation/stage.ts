@@ -38,6 +38,14 @@ const OWN_FIELDS = [
   },
 ];
 
+/** Each push moves the changed line one further down. */
+export const changedLineAfter = pushes => pushes + 2;
+
+export const fileAfter = pushes => ({
+  path: 'flue.ts',
+  patch: `@@ -1,2 +1,${changedLineAfter(pushes)} @@\n${'+brick\n'.repeat(pushes)} door\n-cold\n+hot`,
+});
+
 /** Four projects, so that some leave memory, which share a few issues and pull requests. */
 function addWorkspace(github, backlog) {
   LOGINS.slice(1).forEach(login => github.addUser(login));
@@ -62,6 +70,7 @@ function addWorkspace(github, backlog) {
       title,
       author: 'jonas',
       reviewers: ['mira', 'ravi'],
+      files: [fileAfter(0)],
     }),
   );
 
@@ -92,9 +101,10 @@ function addWorkspace(github, backlog) {
   return {repository, issues, pulls, projects, large, small, personal};
 }
 
-/** Dates to shift, parents to move to and comments to edit. */
-export function addPlans({github, issues, pulls}) {
+/** Dates to shift, parents to move to, and comments and an update to edit. */
+export function addPlans({github, issues, pulls, small}) {
   github.earlier(DAY, () => {
+    github.addStatusUpdate(small, {status: 'ON_TRACK', body: 'All well'});
     github.setParent(issues[1], issues[0]);
     github.setParent(issues[3], issues[2]);
     [...issues, ...pulls].forEach((issuable, index) => {

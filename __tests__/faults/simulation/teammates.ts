@@ -1,9 +1,10 @@
 import {itemOnGitHub, pickNearEnds} from './asking';
 import {busyContents} from './browsing';
-import {commentsOn, isDraft} from './screens';
+import {commentsOn, isDraft, isPull} from './screens';
 import {
   CLAYS,
   DAYS,
+  fileAfter,
   FIRINGS,
   LABELS,
   LOGINS,
@@ -27,6 +28,9 @@ export function reword(run, content) {
 
 export const rewordComment = (run, comment) =>
   run.github.editComment(comment, withNote(run, comment.body));
+
+export const rewordUpdate = (run, update) =>
+  run.github.editStatusUpdate(update, {body: withNote(run, update.body)});
 
 const isAtOrBelow = (issue, other) =>
   Boolean(issue) && (issue === other || isAtOrBelow(issue.parent, other));
@@ -87,6 +91,10 @@ export const theirEdits = {
   theyComment: onIssuable(({github}, issuable) =>
     github.addComment(issuable, `Comment ${issuable.entries.length}`, 'jonas'),
   ),
+  theyPush: ({github}, {content}) =>
+    isPull(content) &&
+    content.state === 'OPEN' &&
+    github.pushCommit(content, [fileAfter(content.oids.length)]),
   theyEditComment(run, {content}) {
     const [first] = commentsOn(content);
     return first && rewordComment(run, first);
