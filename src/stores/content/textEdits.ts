@@ -2,7 +2,11 @@ import {
   updateContent,
   type ContentSnapshot,
 } from '../../api/github/content/detail';
-import {isSameText, type ItemText} from '../../domain/content/itemText';
+import {
+  cleanTitle,
+  isSameText,
+  type ItemText,
+} from '../../domain/content/itemText';
 import type {Task} from '../../domain/markdown/nodes';
 import {toggleTask} from '../../domain/markdown/tasks';
 import {mergeEdit, type TextEdit} from '../../domain/textEdit/merge';
@@ -60,8 +64,11 @@ async function fetchContentIdOf(account: Account, itemId: string) {
 export async function saveEdit(
   account: Account,
   contentId: string,
-  edit: ItemTextEdit,
+  {base, edited}: ItemTextEdit,
 ): ReturnType<typeof saveText> {
+  const title =
+    edited.title === base.title ? base.title : cleanTitle(edited.title);
+  const edit = {base, edited: {...edited, title}};
   const kept = unsavedEditOf(account, contentId);
   const typed = kept.get() ?? edit.edited;
   const draftItemId = kept.get()?.draftItemId;
