@@ -30,6 +30,15 @@ function prefer({model, phone, changing}, key, value, change) {
     .finally(() => changing.delete(key));
 }
 
+function openContent({phone, opened}, content) {
+  opened.add(content);
+  phone.show(phone.screens[0], itemScreen(content));
+}
+
+export const openPull = run => openContent(run, run.pick(run.pulls));
+
+export const openUpdates = ({phone, small}) => phone.show(updatesScreen(small));
+
 export const browsing = {
   openList: run => run.phone.show(run.pick(listScreens(run))),
 
@@ -43,10 +52,8 @@ export const browsing = {
   },
 
   openItem(run) {
-    const {phone, pick, issues, pulls} = run;
-    const content = pick([pick(busyContents(run)), issues[0], pick(pulls)]);
-    run.opened.add(content);
-    phone.show(phone.screens[0], itemScreen(content));
+    const {pick, issues, pulls} = run;
+    openContent(run, pick([pick(busyContents(run)), issues[0], pulls[0]]));
   },
 
   goBack: ({phone}) => phone.show(phone.screens[0]),

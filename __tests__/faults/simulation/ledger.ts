@@ -66,10 +66,11 @@ export function createLedger(stage) {
       theirChanges(cell, ask.since).length > 0);
 
   /** GitHub has no conditional write, so a change between reading a whole value and writing it is lost. */
-  const lostRace = ({cell, sentAt}) =>
+  const lostRace = ({cell, sentAt, ask: covering}) =>
     asks.some(
       ask =>
         ask.writesWhole &&
+        ask !== covering &&
         wasOpenAt(ask, sentAt) &&
         wholeOf(ask.cell) === wholeOf(cell) &&
         theirChanges(cell, ask.since).length > 0,
@@ -111,7 +112,7 @@ export function createLedger(stage) {
       ) {
         faults.push(`${cell} went from ${from} to ${to} unasked`);
       }
-      changes.push({...change, isShifted});
+      changes.push({...change, isShifted, hasLostRace: lostRace(change)});
     }
   }
 
@@ -229,8 +230,9 @@ export function createLedger(stage) {
       : `${cell} is ${value}, though ${saved.values[0]} was asked for last and reported as saved`;
   }
 
-  const checkRefusal = ({cell, to, ask}) =>
+  const checkRefusal = ({cell, to, ask, hasLostRace}) =>
     ask?.told === 'refused' &&
+    !hasLostRace &&
     asksFor(cell).every(
       ({told, values}) => told === 'refused' || values?.includes(to) === false,
     )

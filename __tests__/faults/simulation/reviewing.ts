@@ -110,7 +110,7 @@ export const reviewing = {
     const {id} = run.phone.screen.content;
     const key = `mergeMessage/${id}/squash`;
     const {values, keep} = run.phone.unsent();
-    if (key in values || run.roll(2)) {
+    if (key in values || run.roll(3)) {
       return undefined;
     }
     pushSoon(run, id);

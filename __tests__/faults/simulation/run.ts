@@ -2,7 +2,13 @@ import {dice} from '../../../dev/github/sample/dice';
 import {MINUTE, SECOND} from '../../../dev/github/world/time';
 import {contentDetail} from '../../../src/stores/content/contentDetail';
 import {reportInterruptedEdits} from '../../../src/stores/edit/interruptedEdits';
-import {browsing, listScreens, preferring} from './browsing';
+import {
+  browsing,
+  listScreens,
+  openPull,
+  openUpdates,
+  preferring,
+} from './browsing';
 import * as checks from './checks';
 import {arranging} from './editing';
 import {contentOfKey, retrying, sendUnsent} from './forms';
@@ -17,7 +23,13 @@ import {addPlans, LONG_BACKLOG, setStage} from './stage';
 import {teammates} from './teammates';
 import {finish, pass} from './time';
 import {contentInView, triaging} from './triaging';
-import {interruptions, killAndReopen, mishaps, randomFate} from './troubles';
+import {
+  fitFor,
+  interruptions,
+  killAndReopen,
+  mishaps,
+  randomFate,
+} from './troubles';
 import {creating, discussing, writingSenders} from './writing';
 
 const STEPS = 100;
@@ -62,6 +74,8 @@ export async function beginRun(seed) {
       teammates,
       {...mishaps, ...interruptions},
     ].map(group => pick(Object.keys(group))),
+    // Some runs keep returning to one screen, since its writes take several steps.
+    openFavourite: pick([openPull, openPull, openUpdates, ...Array(5)]),
     noteCount: 0,
     failures: [],
     story: [],
@@ -131,6 +145,9 @@ function possibilities(run) {
     ...(kind === 'pull_request' ? Array(8).fill(reviewing) : []),
     ...(kind === 'issue' ? Array(3).fill(splitting) : []),
     ...(updatesOf ? Array(8).fill(reporting) : []),
+    ...(run.openFavourite && kind !== 'pull_request' && !updatesOf
+      ? Array(5).fill({openFavourite: run.openFavourite})
+      : []),
   ];
 }
 
@@ -163,7 +180,8 @@ async function step(run) {
 
 export async function actUnderFaults(run) {
   const percentSpoiled = run.pick([5, 15, 35]);
-  run.network.fateOf = () => randomFate(run, percentSpoiled);
+  run.network.fateOf = request =>
+    fitFor(request, randomFate(run, percentSpoiled));
   await getIn(run);
   for (let count = 0; count < STEPS; count += 1) {
     await step(run);

@@ -40,6 +40,12 @@ export const randomFate = (run, percentSpoiled) => ({
   ...(run.roll(100) < percentSpoiled && run.pick(FATES)(run)),
 });
 
+/** REST answers have no list of errors, and so no holes. */
+export const fitFor = ({url}, fate) =>
+  url.includes('/repos/') && (fate.fault === 'internal' || fate.fault?.at)
+    ? {...fate, fault: 'badGateway'}
+    : fate;
+
 export async function killAndReopen(run) {
   const {phone, device, model} = run;
   model.noteKill();
