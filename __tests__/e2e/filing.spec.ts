@@ -177,4 +177,11 @@ test('an issue and a quick draft take the filter’s values, and the toolbar wri
   expect(
     github.item(PROJECT, 'Sweep').content.assignees.map(({login}) => login),
   ).toEqual(['mira']);
+
+  await search.fill('label:bug status:todo ');
+  await field(page, 'Draft title').fill('Dust');
+  await app.button('Add draft').click();
+  await expect(app.toast('Added, but the filter hides it')).toBeVisible();
+  await page.getByRole('log').getByRole('button', {name: 'Open'}).click();
+  await expect(app.heading('Dust')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import {SECOND} from '../../dev/github/world/time';
+import {closeContent} from '../../src/stores/content/contentEdits';
 import {createItem, unsavedItems} from '../../src/stores/content/createItem';
 import {setLabels} from '../../src/stores/content/listEdits';
 import {
@@ -11,6 +12,7 @@ import {
   sendQuickDraft,
 } from '../../src/stores/projectView/quickAddStore';
 import {finish, pass} from '../faults/simulation/time';
+import {openPull} from '../merge/fixtures';
 import {REFUSAL} from '../support/requests';
 import {openShed} from './fixtures';
 
@@ -88,4 +90,15 @@ test('a project’s README that was typed on after an unconfirmed save outlasts 
 
   expect(shed.project.readme).toBe('Tools and seeds');
   expect(slot.get()).toBeUndefined();
+});
+
+test('closing a pull request whose merge got there first says so', async () => {
+  const {pull, content, merge, run} = await openPull();
+  const seen = content();
+  await merge();
+
+  const {failure} = await run(closeContent, seen);
+
+  expect(pull.state).toBe('MERGED');
+  expect(failure.message).toBe('It has been merged meanwhile.');
 });

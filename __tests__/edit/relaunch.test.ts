@@ -125,6 +125,38 @@ test('nothing is said of an unconfirmed edit that a later one replaced, or of a 
   expect(stage.shed.value(ISSUE)).toBe('Done');
 });
 
+test('a move that was on its way at a kill doesn’t land on top of one made after it', async () => {
+  const stage = await openShed();
+  const fates = [{upMs: 8 * SECOND}];
+  stage.network.fateOf = () => fates.pop();
+  stage.move(HINGE, 'Done');
+  await pass(SECOND);
+  const told = await relaunch(stage);
+  await stage.open();
+
+  await finish(stage.move(HINGE, 'Doing'));
+  await pass(30 * SECOND);
+
+  expect(stage.shed.value(HINGE)).toBe('Doing');
+  expect(told).toEqual([expect.stringMatching(/^Moved to Doing/)]);
+});
+
+test('nor does one that was on its way at a sign-out', async () => {
+  const {phone, network, shed, move, open} = await openShed();
+  const fates = [{upMs: 8 * SECOND}];
+  network.fateOf = () => fates.pop();
+  move(HINGE, 'Done');
+  await pass(SECOND);
+  await finish(phone.session().signOut());
+  await phone.signIn();
+  await open();
+
+  await finish(move(HINGE, 'Doing'));
+  await pass(30 * SECOND);
+
+  expect(shed.value(HINGE)).toBe('Doing');
+});
+
 test('a place, which can’t be read by id, is said to be unconfirmed still', async () => {
   const stage = await openShed();
   const {phone, entry} = stage;
@@ -133,7 +165,7 @@ test('a place, which can’t be read by id, is said to be unconfirmed still', as
   await pass(SECOND);
 
   expect(await toldAfterRelaunch(stage)).toEqual([
-    `GitHub never confirmed your last change | ${HINGE}`,
+    `GitHub never confirmed your last change of place | ${HINGE}`,
   ]);
 });
 

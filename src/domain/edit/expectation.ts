@@ -34,6 +34,8 @@ export const ExpectationSchema = v.variant('of', [
     values: v.array(v.string()),
     areAbsent: v.optional(v.boolean()),
   }),
+  /** A text is merged as it is sent, and a place shows only in a list that lags. */
+  v.object({of: v.literal('unverifiable'), name: v.string()}),
 ]);
 export type Expectation = v.InferOutput<typeof ExpectationSchema>;
 

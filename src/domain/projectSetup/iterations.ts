@@ -6,7 +6,7 @@ import {nameKey} from '../text';
 const WEEK = 7;
 
 /** An iteration that GitHub hasn't given an id yet has an empty one. */
-export const NEW_ID = '';
+const NEW_ID = '';
 
 /** "Sprint 09" is followed by "Sprint 10". */
 function titleAfter(title: string): string {

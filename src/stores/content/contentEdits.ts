@@ -148,6 +148,9 @@ export const stateStep: ContentStep<StateChange> = defineStep({
     if (stateOf(content) === state && !edit.original) {
       const fresh = await refreshContent(account, content);
       content = fresh.content;
+      if (content.state === 'merged') {
+        throw new Failure('rejected', 'It has been merged meanwhile.');
+      }
       if (stateOf(content) === state) {
         return nothingToSend(fresh);
       }

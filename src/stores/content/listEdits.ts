@@ -162,17 +162,7 @@ export function listChangeSteps(
     .map(listStep);
 }
 
-/** The steps from the list that the person saw to the one that they want. */
-export const listSteps = <List extends ListName>(
-  seen: Content,
-  list: List,
-  wanted: Content[List],
-): Step[] =>
-  listChangeSteps(seen, list, {
-    added: except<Member>(wanted, seen[list]),
-    removed: except<Member>(seen[list], wanted),
-  });
-
+/** Goes from the list that the person saw to the one that they want. */
 const setList =
   <List extends ListName>(list: List) =>
   async (
@@ -181,7 +171,10 @@ const setList =
     wanted: Content[List],
   ): Promise<Outcome> => {
     const asked = askedContent(pendingStepsOf(account), seen);
-    const steps = listSteps(asked, list, wanted);
+    const steps = listChangeSteps(asked, list, {
+      added: except<Member>(wanted, asked[list]),
+      removed: except<Member>(asked[list], wanted),
+    });
     return toOutcome(await runIntent(account, {steps}));
   };
 

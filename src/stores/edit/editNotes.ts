@@ -6,8 +6,12 @@ import {defineLaunchNotes} from './launchNotes';
 import type {Step} from './step';
 
 const EditNoteSchema = v.object({
-  target: v.object({id: v.string(), aspect: v.string()}),
-  title: v.string(),
+  target: v.object({
+    id: v.string(),
+    aspect: v.string(),
+    sharedValue: v.optional(v.string()),
+  }),
+  title: v.optional(v.string()),
   expected: v.optional(ExpectationSchema),
   /** The person was told that it is unconfirmed. Otherwise it was still pending. */
   wasReported: v.boolean(),
@@ -35,11 +39,11 @@ export function noteOpenStep(
   wasReported = false,
 ): () => void {
   const {note} = editNotesOf(account);
-  const {id, aspect} = step.target;
-  const target = {id, aspect};
+  const {id, aspect, sharedValue} = step.target;
+  const target = {id, aspect, sharedValue};
   const title = subjectOf(account, step);
   const expected = step.kind.expected?.(step.data);
-  if (title && (expected || wasReported)) {
+  if (expected || (title && wasReported)) {
     note(target, {target, title, expected, wasReported});
   }
   return () => note(target, undefined);

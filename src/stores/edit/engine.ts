@@ -34,7 +34,7 @@ async function planStep(account: Account, step: Step) {
   };
   throwIfCancelled(account.signal);
   throwIfOffline();
-  await waitOutCutWrite(account, step);
+  await waitOutCutWrite(account, step.target);
   throwIfOffline();
   return step.kind.plan(account, step.data);
 }
@@ -47,12 +47,12 @@ async function sendStep(
   planned: PlannedStep<unknown>,
 ): Promise<Outcome<unknown>> {
   const sent = await outcomeOf(planned.send(github));
+  // GitHub has finished with a request that it answered, if only with an error.
+  if (!sent.ok && ['unreachable', 'cancelled'].includes(sent.failure.kind)) {
+    noteCutWrite(account, step.target);
+  }
   if (sent.ok || !isInconclusive(sent.failure)) {
     return sent;
-  }
-  // GitHub has finished with a request that it answered, if only with an error.
-  if (sent.failure.kind === 'unreachable') {
-    noteCutWrite(account, step);
   }
   const looking = lookForWrite(
     account,

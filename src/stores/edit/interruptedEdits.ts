@@ -13,19 +13,21 @@ import {perScope, type Account} from '../scope';
 import {toastsOf} from '../toastStore';
 import {editNotesOf, type EditNote} from './editNotes';
 import {wasEditedAfter} from './laterEdits';
+import {noteCutWrite} from './lateWrites';
 import {targetKey} from './step';
 import {showVerdict, waitForRecheck} from './unconfirmed';
 
 /** Leaves time to read each toast, since only three show at once. */
 const BETWEEN_VERDICTS_MS = 3_000;
 
-/** Undefined for a step that says nothing of what to expect. */
+/** Undefined if that can't be told. */
 async function isOnGitHub(
   {github}: Account,
   {target: {id}, expected}: EditNote,
 ): Promise<boolean | undefined> {
   switch (expected?.of) {
     case undefined:
+    case 'unverifiable':
       return undefined;
     case 'field': {
       const {items} = await fetchItemsById(github, expected.projectId, [id]);
@@ -96,6 +98,7 @@ function announce(account: Account, note: EditNote, isSaved?: boolean) {
 async function report(account: Account) {
   const notes = editNotesOf(account);
   const left = await notes.left;
+  left.forEach(({target}) => noteCutWrite(account, target));
   const keyOf = ({target}: EditNote) => targetKey(target);
   for (const last of lastOfEach(left, keyOf)) {
     const isSaved = await verdictOf(account, last);

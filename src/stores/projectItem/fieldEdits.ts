@@ -163,7 +163,7 @@ export const fieldStep: StepMaker<FieldChange, FieldChange> = defineStep({
 });
 
 /** Sets an organization's field that none of the issue's projects shows. */
-export const issueFieldStep: StepMaker<IssueFieldChange, IssueFieldChange> =
+const issueFieldStep: StepMaker<IssueFieldChange, IssueFieldChange> =
   defineStep({
     target: ({issueId, field}) => ({id: issueId, aspect: field.id}),
 

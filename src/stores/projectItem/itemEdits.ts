@@ -83,6 +83,8 @@ export const positionStep: StepMaker<Placing, true> = defineStep({
     sharedValue: `${item.projectId} order`,
   }),
 
+  expected: () => ({of: 'unverifiable', name: 'place'}),
+
   expectOrder: (ids, {item, afterId}) => placeAfter(ids, item.id, afterId),
 
   async plan(account, {item, afterId, onlyIf, formerOrder}) {

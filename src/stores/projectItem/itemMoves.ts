@@ -36,10 +36,7 @@ export const useIsOrderComplete = (projectId: string): boolean =>
   useHeldState(projectSync, projectId).data?.isComplete ?? false;
 
 /** The steps that put an entry in a group. */
-export function groupSteps(
-  account: Account,
-  {change, contentMove}: MovePlan,
-): Step[] {
+function groupSteps(account: Account, {change, contentMove}: MovePlan): Step[] {
   switch (contentMove?.by) {
     case undefined:
       return change ? [itemStep(change)] : [];

@@ -46,6 +46,7 @@ export function rewriteText<Held, Part extends string>(
 ): Promise<Outcome<Held>> {
   const rewriteStep = defineStep({
     target: () => holder.target,
+    expected: () => ({of: 'unverifiable', name: 'text'}),
     async plan(): Promise<PlannedStep<Held>> {
       const held = await holder.fetch();
       await holder.store(held);

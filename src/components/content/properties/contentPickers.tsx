@@ -11,7 +11,7 @@ import {useProjectEntries} from '../../../stores/records/entries';
 import {useAccount} from '../../../stores/scope';
 import {PropertyPicker} from './PropertyPicker';
 
-export interface ContentPickerProps {
+interface ContentPickerProps {
   content: Content;
   onClose(): void;
 }
@@ -40,7 +40,7 @@ function useAssigneeSource(content: Content) {
   );
 }
 
-export function AssigneePicker({content, onClose}: ContentPickerProps) {
+function AssigneePicker({content, onClose}: ContentPickerProps) {
   const account = useAccount();
   const seen = useOpenedWith(content);
   const {repositoryId, colleagues} = useAssigneeSource(content);
@@ -57,7 +57,7 @@ export function AssigneePicker({content, onClose}: ContentPickerProps) {
   );
 }
 
-export function LabelPicker({content, onClose}: ContentPickerProps) {
+function LabelPicker({content, onClose}: ContentPickerProps) {
   const account = useAccount();
   const seen = useOpenedWith(content);
   return (
@@ -72,7 +72,7 @@ export function LabelPicker({content, onClose}: ContentPickerProps) {
   );
 }
 
-export function MilestonePicker({content, onClose}: ContentPickerProps) {
+function MilestonePicker({content, onClose}: ContentPickerProps) {
   const account = useAccount();
   const {milestone} = useOpenedWith(content);
   return (
@@ -87,7 +87,7 @@ export function MilestonePicker({content, onClose}: ContentPickerProps) {
   );
 }
 
-export function IssueTypePicker({content, onClose}: ContentPickerProps) {
+function IssueTypePicker({content, onClose}: ContentPickerProps) {
   const account = useAccount();
   const {issueType} = useOpenedWith(content);
   return (

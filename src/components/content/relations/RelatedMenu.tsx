@@ -40,8 +40,8 @@ interface RelatedMenuProps {
   ids: string[];
 }
 
-export function RelatedMenu({ids, ...tie}: RelatedMenuProps) {
-  const {issue, relation, other} = tie;
+export function RelatedMenu({ids, ...link}: RelatedMenuProps) {
+  const {issue, relation, other} = link;
   const account = useAccount();
   const [isOpen, setIsOpen] = useState(false);
   const obstacle = disabledText(useContentDisabledReason(issue, 'relations'));
@@ -60,7 +60,7 @@ export function RelatedMenu({ids, ...tie}: RelatedMenuProps) {
   const removal: SheetAction = {
     label: REMOVALS[relation],
     icon: 'unlink',
-    onPress: () => setRelated(account, tie, false),
+    onPress: () => setRelated(account, link, false),
   };
   return (
     <>
