@@ -4,6 +4,7 @@ import {
 } from '../../src/domain/markdown/images';
 import {textOf} from '../../src/domain/markdown/nodes';
 import {parseMarkdown} from '../../src/domain/markdown/parse';
+import {finish} from '../../src/domain/slices';
 import {all, GITHUB, shownText} from './fixtures';
 
 const linksOf = body =>
@@ -108,7 +109,7 @@ describe('images', () => {
   const ID = '0a1b2c3d-4e5f-4a6b-8c7d-9e0f1a2b3c4d';
   const addresses = (body, html) =>
     all('picture', body).map(picture =>
-      imageAddress(picture, readRenderedImages(html), GITHUB),
+      imageAddress(picture, finish(readRenderedImages(html)), GITHUB),
     );
 
   test('from other hosts load through the proxy, also in a table', () => {

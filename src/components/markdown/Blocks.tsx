@@ -1,10 +1,10 @@
 import {
   memo,
+  startTransition,
   useContext,
   useEffect,
   useMemo,
   useState,
-  useTransition,
 } from 'react';
 import {View} from 'react-native';
 import {holdsAnchor} from '../../domain/markdown/anchors';
@@ -14,6 +14,7 @@ import {Button} from '../common';
 import {AnchorTarget, PendingJumpContext} from './anchors';
 import {Callout} from './Callout';
 import {CodeBlock} from './CodeBlock';
+import {IsReadingContext} from './context';
 import {Disclosure} from './Disclosure';
 import {displayWith} from './display';
 import {ListEntryView} from './ListEntryView';
@@ -68,6 +69,7 @@ function DetailsView({node}: {node: Details}) {
 // In nodes. The first portion holds several phone screens of prose.
 const FIRST_PORTION = 400;
 const NEXT_PORTION = 1_000;
+const MOUNTED_AT_ONCE = 100;
 
 interface BlocksProps {
   blocks: Block[];
@@ -80,33 +82,41 @@ export const Blocks = memo(function BlockPortions({
   blocks,
   onReadAll,
 }: BlocksProps) {
-  const [budget, setBudget] = useState(FIRST_PORTION);
-  const [isGrowing, startGrowing] = useTransition();
-  const portion = useMemo(() => takePortion(blocks, budget), [blocks, budget]);
+  const isReading = useContext(IsReadingContext);
+  const [wanted, setWanted] = useState(FIRST_PORTION);
+  const [drawn, setDrawn] = useState(MOUNTED_AT_ONCE);
+  const portion = useMemo(() => takePortion(blocks, drawn), [blocks, drawn]);
   const holdsTarget = useHoldsJumpTarget(blocks);
   const hidesTarget = !useHoldsJumpTarget(portion.blocks) && holdsTarget;
+  const isGrowing = portion.hasMore && (drawn < wanted || hidesTarget);
   useEffect(() => {
-    if (hidesTarget) {
-      startGrowing(() => setBudget(budget + NEXT_PORTION));
+    if (isGrowing) {
+      // One step a frame, or several would be laid out together.
+      const frame = requestAnimationFrame(() =>
+        startTransition(() => setDrawn(drawn + MOUNTED_AT_ONCE)),
+      );
+      return () => cancelAnimationFrame(frame);
     }
-  }, [hidesTarget, budget]);
+  }, [isGrowing, drawn]);
 
-  function grow() {
-    setBudget(budget + NEXT_PORTION);
+  function showMore() {
+    setWanted(Math.max(wanted, drawn) + NEXT_PORTION);
     onReadAll?.();
   }
 
+  const isBusy = isGrowing || (isReading && !!onReadAll);
+  const isOpening = isBusy && drawn < wanted && wanted === FIRST_PORTION;
   return (
     <View className="gap-2.5">
       <Display blocks={portion.blocks} />
-      {(portion.hasMore || onReadAll) && (
+      {(portion.hasMore || onReadAll) && !isOpening && (
         <Button
           label="Show more"
           icon="chevron-down"
           variant="secondary"
           compact
-          busy={isGrowing}
-          onPress={() => startGrowing(grow)}
+          busy={isBusy}
+          onPress={showMore}
         />
       )}
     </View>

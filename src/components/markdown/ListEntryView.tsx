@@ -3,16 +3,22 @@ import {useContext, useState, type PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {textOf, type ListEntry, type Task} from '../../domain/markdown/nodes';
 import {CheckMark, isRightToLeft, Pressable, Spinner, Text} from '../common';
-import {MarkdownContext} from './context';
+import {IsReadingContext, MarkdownContext} from './context';
 
 function TaskBox({task, label}: {task: Task; label: string}) {
   const {onToggleTask} = useContext(MarkdownContext);
-  const [isPending, setIsPending] = useState(false);
+  const isReading = useContext(IsReadingContext);
+  const [stage, setStage] = useState<'saving' | 'answered'>();
+  const isPending = stage !== undefined;
+  // A long body shows its old ticks until the new one is read.
+  if (stage === 'answered' && !isReading) {
+    setStage(undefined);
+  }
 
   async function toggle() {
-    setIsPending(true);
+    setStage('saving');
     await onToggleTask?.(task);
-    setIsPending(false);
+    setStage('answered');
   }
 
   return (

@@ -1,15 +1,17 @@
-import {memo, useCallback, useDeferredValue, useMemo, useState} from 'react';
+import {memo, useCallback, useMemo, useState} from 'react';
 import {holdsAnchor} from '../../domain/markdown/anchors';
-import {readRenderedImages} from '../../domain/markdown/images';
-import {parseMarkdown} from '../../domain/markdown/parse';
+import {readMarkdown} from '../../domain/markdown/parse';
+import {runInSlices} from '../../domain/slices';
 import {useAccount} from '../../stores/scope';
 import {AnchorTarget, JumpContext, PendingJumpContext} from './anchors';
 import {Blocks} from './Blocks';
 import {
-  RenderedImagesContext,
+  IsReadingContext,
   MarkdownContext,
+  RenderedImagesContext,
   type MarkdownContextValue,
 } from './context';
+import {useBlocks, useRenderedImages} from './useBody';
 
 interface MarkdownProps extends MarkdownContextValue {
   source: string;
@@ -18,11 +20,6 @@ interface MarkdownProps extends MarkdownContextValue {
   /** "owner/name" */
   repository?: string;
 }
-
-/** In characters. The rest of a longer body is read when it is asked for. */
-const FIRST_READ = 10_000;
-/** A screenful of a long body, so that its screen can open before the rest is drawn. */
-const FIRST_GLANCE = 2_000;
 
 /** The anchor of the body as a whole. */
 const START = '#';
@@ -36,17 +33,12 @@ export const Markdown = memo(function MarkdownBody({
   onToggleTask,
 }: MarkdownProps) {
   const githubUrl = useAccount().webUrl;
-  const [wanted, setWanted] = useState(FIRST_READ);
-  const readAll = useCallback(() => setWanted(Infinity), []);
-  const limit = useDeferredValue(
-    wanted,
-    source.length > FIRST_READ ? FIRST_GLANCE : undefined,
+  const origin = useMemo(
+    () => ({githubUrl, repository}),
+    [githubUrl, repository],
   );
-  const {blocks, hasMore} = useMemo(
-    () => parseMarkdown(source, {githubUrl, repository}, limit),
-    [source, githubUrl, repository, limit],
-  );
-  const images = useMemo(() => readRenderedImages(bodyHTML), [bodyHTML]);
+  const {blocks, hasMore, isReading, readAll} = useBlocks(source, origin);
+  const images = useRenderedImages(bodyHTML);
   const markdownContext = useMemo(
     () => ({url, onImageExpired, onToggleTask}),
     [url, onImageExpired, onToggleTask],
@@ -61,18 +53,20 @@ export const Markdown = memo(function MarkdownBody({
     [anchor],
   );
   const jumpTo = useCallback(
-    (name: string) => {
-      if (holdsAnchor(parseMarkdown(source, {githubUrl}).blocks, name)) {
-        readAll();
-        setAnchor(name);
-        return true;
-      }
-      // As in a browser, these lead to the top when nothing has their name.
-      const isTop = name === '' || name === 'top';
-      setAnchor(isTop ? START : undefined);
-      return isTop;
+    (name: string, onMissing: () => void) => {
+      runInSlices(readMarkdown(source, origin), whole => {
+        if (holdsAnchor(whole.blocks, name)) {
+          readAll();
+          setAnchor(name);
+        } else if (name === '' || name === 'top') {
+          // As in a browser, these lead to the top when nothing has their name.
+          setAnchor(START);
+        } else {
+          onMissing();
+        }
+      });
     },
-    [source, githubUrl, readAll],
+    [source, origin, readAll],
   );
 
   return (
@@ -81,10 +75,12 @@ export const Markdown = memo(function MarkdownBody({
         <JumpContext value={jumpTo}>
           <PendingJumpContext value={pendingJump}>
             <AnchorTarget anchors={[START]}>
-              <Blocks
-                blocks={blocks}
-                onReadAll={hasMore ? readAll : undefined}
-              />
+              <IsReadingContext value={isReading}>
+                <Blocks
+                  blocks={blocks}
+                  onReadAll={hasMore ? readAll : undefined}
+                />
+              </IsReadingContext>
             </AnchorTarget>
           </PendingJumpContext>
         </JumpContext>

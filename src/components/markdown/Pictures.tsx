@@ -139,7 +139,11 @@ function LoadingPicture({node, address}: {node: Picture; address: string}) {
 
 export function PictureView({node}: {node: Picture}) {
   const rendered = useContext(RenderedImagesContext);
-  const address = imageAddress(node, rendered, useAccount().webUrl);
+  const {webUrl} = useAccount();
+  if (!rendered) {
+    return <AltText alt={node.alt} />;
+  }
+  const address = imageAddress(node, rendered, webUrl);
   const written = node.source?.url ?? '';
   return address ? (
     <LoadingPicture key={written} node={node} address={address} />

@@ -15,9 +15,9 @@ export const ScrollerContext = createContext<() => Scroller | null | undefined>(
   () => undefined,
 );
 
-/** Goes to an anchor of the surrounding body. False if there is no such anchor. */
-export const JumpContext = createContext<(anchor: string) => boolean>(
-  () => false,
+/** Goes to an anchor of the surrounding body. */
+export const JumpContext = createContext(
+  (_anchor: string, onMissing: () => void) => onMissing(),
 );
 
 /** A jump under way. Whatever hides its anchor opens, and the anchor then ends it. */

@@ -12,7 +12,14 @@ export interface MarkdownContextValue {
 }
 
 export const MarkdownContext = createContext<MarkdownContextValue>({});
-export const RenderedImagesContext = createContext<RenderedImage[]>([]);
+
+/** Undefined until they are read. */
+export const RenderedImagesContext = createContext<RenderedImage[] | undefined>(
+  [],
+);
+
+/** True while what shows is about to be replaced: by more of the body, or by a newer one. */
+export const IsReadingContext = createContext(false);
 
 /** Draws a `suggestion` fence, where the lines that it replaces are known. */
 export const SuggestionContext = createContext<

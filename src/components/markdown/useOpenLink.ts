@@ -16,9 +16,9 @@ export function useOpenLink(): (link: Link) => void {
         openTarget(target);
       } else if (anchor === undefined) {
         openOutside(url);
-      } else if (!jumpTo(anchor) && page) {
+      } else {
         // GitHub's page has more anchors than this body, such as each comment's.
-        openOutside(page + url);
+        jumpTo(anchor, () => page && openOutside(page + url));
       }
     },
     [openOutside, openTarget, jumpTo, page],

@@ -1,7 +1,9 @@
+import type {Work} from '../slices';
 import {createAnchorNamer} from './anchors';
 import {Flow, type Inherited} from './flow';
 import {findElements, rawTextOf, type Element, type HtmlNode} from './html';
 import {inherit} from './inheritance';
+import {piecesOf} from './limits';
 import {resolveLink} from './links';
 import {ALERT_KINDS} from './nodes';
 import type {Block, ListEntry, Origin, Picture, Task} from './nodes';
@@ -24,13 +26,14 @@ const hasTag = (node: HtmlNode, tag: string): node is Element =>
 
 /**
  * Turns HTML into the few blocks that the app draws. Like GitHub's sanitizer,
- * it drops every other tag and attribute and keeps the text.
+ * it drops every other tag and attribute and keeps the text. A node gets its
+ * key before its children do, so keys stay the same as more of a body is read.
  */
 export function toBlocks(
   html: HtmlNode[],
   origin: Origin,
   taskOf: (entry: Element) => Task | undefined,
-): Block[] {
+): Work<Block[]> {
   let keys = 0;
   let pictures = 0;
   const anchorsOf = createAnchorNamer();
@@ -38,55 +41,77 @@ export function toBlocks(
   const nextKey = () => String(keys++);
   const leaf = () => ({key: nextKey(), children: []});
 
-  function readAll(nodes: HtmlNode[], inherited: Inherited): Block[] {
+  function* readAll(nodes: HtmlNode[], inherited: Inherited): Work<Block[]> {
     const flow = new Flow(nextKey, waitingAnchors);
-    nodes.forEach(node => pour(node, inherited, flow));
+    yield* addAll(nodes, inherited, flow);
     flow.endParagraph();
     return flow.blocks;
   }
 
-  function pour(node: HtmlNode, outer: Inherited, flow: Flow) {
-    if (typeof node === 'string') {
-      const text = node.replace(/[ \t\r\n]+/g, ' ');
-      readProse(text, outer.marks, origin).forEach(r => flow.addText(r, outer));
-      return;
+  function* addAll(
+    nodes: HtmlNode[],
+    outer: Inherited,
+    flow: Flow,
+  ): Work<void> {
+    for (const node of nodes) {
+      if (typeof node === 'string') {
+        for (const text of piecesOf(node.replace(/[ \t\r\n]+/g, ' '))) {
+          const runs = readProse(text, outer.marks, origin);
+          runs.forEach(run => flow.addText(run, outer));
+          yield;
+        }
+      } else {
+        yield* addElement(node, outer, flow);
+        yield;
+      }
     }
+  }
+
+  function* addElement(
+    node: Element,
+    outer: Inherited,
+    flow: Flow,
+  ): Work<void> {
     const isParagraph = PARAGRAPH_TAG.test(node.tag);
     if (isParagraph) {
       flow.endParagraph();
     }
     anchorsOf(node).forEach(anchor => flow.addAnchor(anchor));
     const inherited = inherit(node, outer, origin);
-    const block = readBlock(node, inherited);
+    const block = yield* readBlock(node, inherited);
     if (block) {
       flow.addBlock(block);
     } else if (node.tag === 'table') {
-      pourTable(node, inherited, flow);
+      yield* addTable(node, inherited, flow);
     } else if (node.tag === 'br') {
       flow.addLineBreak(inherited);
     } else if (node.tag === 'img') {
       flow.addPicture(readPicture(node, outer), outer);
-    } else if (node.tag === 'video') {
-      const link = resolveLink(node.attributes.src, origin);
-      flow.addText({content: 'Video', marks: {link}}, inherited);
-      node.children.forEach(child => pour(child, inherited, flow));
-    } else if (isParagraph) {
-      node.children.forEach(child => pour(child, inherited, flow));
-      flow.endParagraph();
     } else {
-      node.children.forEach(child => pour(child, inherited, flow));
+      if (node.tag === 'video') {
+        const link = resolveLink(node.attributes.src, origin);
+        flow.addText({content: 'Video', marks: {link}}, inherited);
+      }
+      yield* addAll(node.children, inherited, flow);
+      if (isParagraph) {
+        flow.endParagraph();
+      }
     }
   }
 
-  function pourTable(node: Element, inherited: Inherited, flow: Flow) {
-    outsideCells(node).forEach(child => pour(child, inherited, flow));
-    const table = readTable(node, cell => readAll([cell], inherited), nextKey);
+  function* addTable(node: Element, inherited: Inherited, flow: Flow) {
+    yield* addAll(outsideCells(node), inherited, flow);
+    const readCell = (cell: Element) => readAll([cell], inherited);
+    const table = yield* readTable(node, readCell, nextKey());
     if (table.width > 0) {
       flow.addBlock(table);
     }
   }
 
-  function readBlock(node: Element, inherited: Inherited): Block | undefined {
+  function* readBlock(
+    node: Element,
+    inherited: Inherited,
+  ): Work<Block | undefined> {
     switch (node.tag) {
       case 'hr':
         return {type: 'divider', ...leaf()};
@@ -94,22 +119,26 @@ export function toBlocks(
         return readCode(node);
       case 'ul':
       case 'ol':
-        return readList(node, inherited);
+        return yield* readList(node, inherited);
       case 'details':
-        return readDetails(node, inherited);
+        return yield* readDetails(node, inherited);
       case 'blockquote':
       case 'div':
-        return readQuote(node, inherited);
+        return yield* readQuote(node, inherited);
     }
   }
 
-  function readQuote(node: Element, inherited: Inherited): Block | undefined {
+  function* readQuote(
+    node: Element,
+    inherited: Inherited,
+  ): Work<Block | undefined> {
     const alert = ALERT_KINDS.find(kind =>
       node.attributes.class?.endsWith(`markdown-alert-${kind}`),
     );
     if (alert || node.tag === 'blockquote') {
-      const children = readAll(node.children, inherited);
-      return {type: 'quote', key: nextKey(), children, alert};
+      const key = nextKey();
+      const children = yield* readAll(node.children, inherited);
+      return {type: 'quote', key, children, alert};
     }
   }
 
@@ -124,22 +153,24 @@ export function toBlocks(
     };
   }
 
-  function readList(list: Element, inherited: Inherited): Block {
+  function* readList(list: Element, inherited: Inherited): Work<Block> {
     const start = parseInt(list.attributes.start ?? '1', 10) || 0;
     const bullet = BULLETS[inherited.listDepth - 1] ?? '▪';
-    const children = list.children
-      .filter(node => !isBlank(node))
-      .map((node, index): ListEntry => ({
+    const key = nextKey();
+    const children: ListEntry[] = [];
+    for (const node of list.children.filter(child => !isBlank(child))) {
+      children.push({
         type: 'entry',
         key: nextKey(),
-        marker: list.tag === 'ol' ? `${start + index}.` : bullet,
+        marker: list.tag === 'ol' ? `${start + children.length}.` : bullet,
         task: hasTag(node, 'li') ? taskOf(node) : undefined,
-        children: readAll([node], inherited),
-      }));
-    return {type: 'list', key: nextKey(), children};
+        children: yield* readAll([node], inherited),
+      });
+    }
+    return {type: 'list', key, children};
   }
 
-  function readDetails(details: Element, inherited: Inherited): Block {
+  function* readDetails(details: Element, inherited: Inherited): Work<Block> {
     const summary = details.children.find(node => hasTag(node, 'summary'));
     const title = summary && rawTextOf(summary).replace(/\s+/g, ' ').trim();
     const rest = details.children.filter(node => node !== summary);
@@ -148,7 +179,7 @@ export function toBlocks(
       ...leaf(),
       summary: withEmoji(title || 'Details'),
       startsOpen: 'open' in details.attributes,
-      body: readAll(rest, inherited),
+      body: yield* readAll(rest, inherited),
     };
   }
 

@@ -1,28 +1,10 @@
 import {alert} from '@mdit/plugin-alert';
-import {footnote} from '@mdit/plugin-footnote';
 import {tex} from '@mdit/plugin-tex';
-import MarkdownIt, {type StateBlock, type Token} from 'markdown-it';
+import MarkdownIt, {type Env, type Token} from 'markdown-it';
 import {autolinkLength} from './autolinks';
+import {githubFootnotes} from './footnotes';
+import {limitBlocks} from './limits';
 import {githubStrikethrough} from './strikethrough';
-
-/** Eight lists or sixteen quotes. Any deeper leaves no room for text. */
-const MAX_LEVEL = 16;
-
-/** Reads deeper lines as plain paragraphs, where markdown-it would drop them. */
-function flattenDeepLine(state: StateBlock, line: number): boolean {
-  if (state.level <= MAX_LEVEL) {
-    return false;
-  }
-  state.line = line + 1;
-  state.push('deep_line_open', 'p', 1);
-  Object.assign(state.push('inline', '', 0), {
-    content: state.getLines(line, line + 1, state.blkIndent, false).trim(),
-    map: [line, line + 1],
-    children: [],
-  });
-  state.push('deep_line_close', 'p', -1);
-  return true;
-}
 
 function mathAsSource(formula: string, isBlock: boolean): string {
   const source = markdownIt.utils.escapeHtml(formula);
@@ -51,29 +33,34 @@ markdownIt
   .use(alert, {titleRenderer: () => ''})
   .use(tex, {render: mathAsSource})
   .use(githubStrikethrough)
-  .use(footnote)
-  // GitHub has no ^[inline notes], and they would swallow patterns like ^[a-z].
-  .disable('footnoteInline');
+  .use(githubFootnotes)
+  .use(limitBlocks);
 markdownIt.linkify
   .set({fuzzyEmail: false})
   .add('//', null)
   .add('http:', BARE_ADDRESS)
   .add('https:', BARE_ADDRESS);
-markdownIt.block.ruler.before('table', 'deep_line', flattenDeepLine);
-markdownIt.renderer.rules.footnote_anchor = () => '';
-markdownIt.renderer.rules.footnote_ref = (tokens, index) => {
-  const number = Number(tokens[index]?.meta?.id) + 1;
-  return `<sup><a href="#footnote${number}">${number}</a></sup>`;
-};
 // Every address passes resolveLink later, which keeps the text of a refused one.
 markdownIt.validateLink = () => true;
 
-type BlockFilter = (blocks: Token[]) => Token[];
-
-markdownIt.core.ruler.after('block', 'filter_blocks', state => {
-  state.tokens = (state.env.filter as BlockFilter)(state.tokens);
+// markdown-it finds blocks and then reads their text, in one call. This comes between the two.
+markdownIt.core.ruler.before('inline', 'swap_blocks', state => {
+  state.tokens = (state.env.swap as (found: Token[]) => Token[])(state.tokens);
 });
 
-/** Only the blocks that `filter` returns go through the slower, inline half. */
-export const tokenize = (source: string, filter: BlockFilter): Token[] =>
-  markdownIt.parse(source, {filter});
+/** The quicker half of reading Markdown: the blocks, with their text unread, and the links that they define. */
+export function findBlocks(source: string) {
+  let tokens: Token[] = [];
+  const definitions: Env = {
+    swap(found: Token[]) {
+      tokens = found;
+      return [];
+    },
+  };
+  markdownIt.parse(source, definitions);
+  return {tokens, definitions};
+}
+
+/** The slower half, for as many of those tokens as there is time for. */
+export const renderBlocks = (tokens: Token[], definitions: Env) =>
+  markdownIt.render('', {...definitions, swap: () => tokens});

@@ -24,17 +24,18 @@ export interface CodeRun {
 }
 
 // Grammars slow down sharply on pasted logs and minified files.
-const MAX_LENGTH = 8_000;
+export const MAX_COLOURED_LENGTH = 8_000;
 const MAX_LINE_LENGTH = 300;
 
 /** A grammar's time can grow with the square of its input, so it gets no more than this at once. */
 const PIECE_LENGTH = 600;
 
-/** Pieces slower than this may take the allowance between them in each period. */
-const SLOW = {pieceMs: 10, allowanceMs: 80, periodMs: 1_000};
+/** Colouring may take this long at a stretch, and earns back a share of the time that it rests. */
+const ALLOWANCE_MS = 90;
+const EARNED_BY_RESTING = 0.5;
 
 export const canHighlight = (code: string, language: string): boolean =>
-  code.length <= MAX_LENGTH &&
+  code.length <= MAX_COLOURED_LENGTH &&
   hasGrammar(language) &&
   code.split('\n').every(line => line.length <= MAX_LINE_LENGTH);
 
@@ -52,20 +53,19 @@ function runsOf(token: TokenStream, role?: CodeRole): CodeRun[] {
   return runsOf(token.content, own ?? role);
 }
 
-let period = {start: -Infinity, slowMs: 0};
+let allowance = {leftMs: ALLOWANCE_MS, at: 0};
 
 /** Undefined while the allowance is spent. */
 function withinAllowance<Result>(work: () => Result): Result | undefined {
   const start = monotonicNow();
-  if (start - period.start > SLOW.periodMs) {
-    period = {start, slowMs: 0};
-  }
-  if (period.slowMs > SLOW.allowanceMs) {
+  const earned = (start - allowance.at) * EARNED_BY_RESTING;
+  const leftMs = Math.min(allowance.leftMs + earned, ALLOWANCE_MS);
+  if (leftMs <= 0) {
     return undefined;
   }
   const result = work();
-  const spent = monotonicNow() - start;
-  period.slowMs += spent > SLOW.pieceMs ? spent : 0;
+  const at = monotonicNow();
+  allowance = {leftMs: Math.max(leftMs - (at - start), -ALLOWANCE_MS), at};
   return result;
 }
 
@@ -101,14 +101,14 @@ function colourPiece(
   }
   // A piece or a hunk can begin in the middle of a comment.
   const opening = INSIDE_BLOCK_COMMENT.test(first) ? ['/*'] : [];
-  const tokens = withinAllowance(() =>
-    tokenize([...opening, ...lines].join('\n')),
+  const runs = withinAllowance(() =>
+    runsOf(tokenize([...opening, ...lines].join('\n'))),
   );
-  if (!tokens) {
+  if (!runs) {
     return undefined;
   }
   const coloured: CodeRun[][] = [[]];
-  for (const {text, role} of runsOf(tokens)) {
+  for (const {text, role} of runs) {
     text.split('\n').forEach((part, index) => {
       if (index > 0) {
         coloured.push([]);

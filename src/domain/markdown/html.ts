@@ -1,4 +1,6 @@
 import {Parser, type Handler, type ParserOptions} from 'htmlparser2';
+import type {Work} from '../slices';
+import {PIECE_LENGTH} from './limits';
 
 export interface Element {
   tag: string;
@@ -13,10 +15,10 @@ const MAX_DEPTH = 32;
 const MAX_PARSED_DEPTH = 500;
 
 /** Gives nothing for HTML that is nested too deeply to be read in good time. */
-export function parseHtml(
+export function* parseHtml(
   html: string,
   options?: ParserOptions,
-): HtmlNode[] | undefined {
+): Work<HtmlNode[] | undefined> {
   const top: HtmlNode[] = [];
   const open: Element[] = [];
   const siblings = () =>
@@ -38,8 +40,15 @@ export function parseHtml(
     },
   };
   const parser = new Parser(handler, options);
-  parser.end(html);
-  return open.length > MAX_PARSED_DEPTH ? undefined : top;
+  for (let start = 0; start < html.length; start += PIECE_LENGTH) {
+    parser.write(html.slice(start, start + PIECE_LENGTH));
+    if (open.length > MAX_PARSED_DEPTH) {
+      return undefined;
+    }
+    yield;
+  }
+  parser.end();
+  return top;
 }
 
 export const rawTextOf = (node: HtmlNode): string =>

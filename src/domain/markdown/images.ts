@@ -1,4 +1,5 @@
 import {parseWebAddress} from '../address';
+import type {Work} from '../slices';
 import {findElements, parseHtml} from './html';
 import type {Picture} from './nodes';
 
@@ -9,8 +10,8 @@ export interface RenderedImage {
   proxied?: string;
 }
 
-export function readRenderedImages(bodyHTML = ''): RenderedImage[] {
-  const nodes = bodyHTML.includes('<img') ? parseHtml(bodyHTML) : undefined;
+export function* readRenderedImages(bodyHTML = ''): Work<RenderedImage[]> {
+  const nodes = bodyHTML.includes('<img') ? yield* parseHtml(bodyHTML) : [];
   return findElements(nodes ?? [], 'img')
     .filter(({attributes}) => attributes.class !== 'emoji')
     .map(({attributes}) => ({

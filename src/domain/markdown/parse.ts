@@ -1,20 +1,15 @@
 import type {Token} from 'markdown-it';
+import {finish, type Work} from '../slices';
 import {toBlocks} from './blocks';
-import {markdownIt, tokenize} from './dialect';
+import {findBlocks} from './dialect';
 import {parseHtml} from './html';
 import type {Origin} from './nodes';
 import type {Portion} from './portion';
-import {locateTasks, type LocatedTask} from './taskSyntax';
+import {renderHtml, TOKEN_COST} from './render';
+import {locateTasks} from './taskSyntax';
 
 /** No body can forge this, since markdown-it replaces every NUL in its input. */
 const TASK_ATTRIBUTE = '\0task';
-
-/** GitHub shows these tags as text, because they would swallow what follows. */
-const DISALLOWED_TAG =
-  /<(?=\/?(?:title|textarea|style|xmp|iframe|noembed|noframes|script|plaintext)[\s/>])/gi;
-
-/** Reading a token takes about as long as reading this many characters. */
-const TOKEN_COST = 8;
 
 /** The first blocks, as far as `limit` characters. Code costs next to nothing. */
 function leadingBlocks(blocks: Token[], limit: number) {
@@ -37,33 +32,38 @@ function leadingBlocks(blocks: Token[], limit: number) {
  * Reads a body the way GitHub does: Markdown to HTML, then HTML to what is safe.
  * With a limit, it reads only about that many characters.
  */
-export function parseMarkdown(
+export function* readMarkdown(
   source: string,
   origin: Origin,
   limit = Infinity,
-): Portion {
-  let tasks: LocatedTask[] = [];
-  let hasMore = false;
-  const tokens = tokenize(source, blocks => {
-    tasks = locateTasks(source, blocks);
-    tasks.forEach(({item, inline}, index) => {
-      item.attrSet(TASK_ATTRIBUTE, index);
-      inline.content = inline.content.slice('[ ]'.length);
-    });
-    const {kept, isCut} = leadingBlocks(blocks, limit);
-    hasMore = isCut;
-    return kept;
+): Work<Portion> {
+  const {tokens, definitions} = findBlocks(source);
+  yield;
+  const tasks = locateTasks(source, tokens);
+  tasks.forEach(({item, inline}, index) => {
+    item.attrSet(TASK_ATTRIBUTE, index);
+    inline.content = inline.content.slice('[ ]'.length);
   });
-  // Footnotes belong at the real end.
-  const notesAt = tokens.findIndex(({type}) => type === 'footnote_block_open');
-  const shown = hasMore && notesAt >= 0 ? tokens.slice(0, notesAt) : tokens;
-  const html = markdownIt.renderer
-    .render(shown, markdownIt.options, {})
-    .replace(DISALLOWED_TAG, '&lt;');
-  const blocks = toBlocks(
-    parseHtml(html) ?? [{tag: 'pre', attributes: {}, children: [source]}],
+  yield;
+  const {kept, isCut} = leadingBlocks(tokens, limit);
+  const html = yield* parseHtml(yield* renderHtml(kept, definitions, isCut));
+  const blocks = yield* toBlocks(
+    html ?? [{tag: 'pre', attributes: {}, children: [source]}],
     origin,
     entry => tasks[Number(entry.attributes[TASK_ATTRIBUTE])]?.task,
   );
-  return {blocks, hasMore};
+  return {blocks, hasMore: isCut};
+}
+
+/** The same without a pause, for a short text or a low limit. */
+export const parseMarkdown = (...args: Parameters<typeof readMarkdown>) =>
+  finish(readMarkdown(...args));
+
+const GLANCE_LENGTH = 3_000;
+
+/** A screenful, read as if the body ended there. Links that are defined later show as written. */
+export function readGlance(source: string, origin: Origin): Portion {
+  const start = source.slice(0, GLANCE_LENGTH);
+  const {blocks, hasMore} = parseMarkdown(start, origin, GLANCE_LENGTH);
+  return {blocks, hasMore: hasMore || start !== source};
 }

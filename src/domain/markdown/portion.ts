@@ -1,12 +1,12 @@
-import {canHighlight} from './highlight';
+import {canHighlight, MAX_COLOURED_LENGTH} from './highlight';
 import type {Block, Code, MarkdownNode, Span} from './nodes';
 
 /** How much text takes about as long to draw as one node does. */
 const charactersPerUnit = (node: Span | Code) =>
   node.type === 'code' && canHighlight(node.content, node.language) ? 20 : 40;
 
-/** Text shorter than this is never cut in the middle. */
-const MIN_CUT = 2_000;
+/** Shorter text is never cut. So code is coloured once, and long code not at all. */
+const MIN_CUT = {span: 2_000, code: MAX_COLOURED_LENGTH + 1};
 
 export interface Portion {
   blocks: Block[];
@@ -39,7 +39,8 @@ export function takePortion(blocks: Block[], budget: number): Portion {
     left--;
     if (node.type === 'span' || node.type === 'code') {
       const rate = charactersPerUnit(node);
-      const content = node.content.slice(0, Math.max(left * rate, MIN_CUT));
+      const end = Math.max(left * rate, MIN_CUT[node.type]);
+      const content = node.content.slice(0, end);
       left -= content.length / rate;
       hasMore = content.length < node.content.length;
       return hasMore

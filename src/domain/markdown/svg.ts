@@ -1,3 +1,4 @@
+import {finish} from '../slices';
 import {findElements, parseHtml, type Element, type HtmlNode} from './html';
 import {isSafeAttribute} from './svgValues';
 
@@ -93,7 +94,8 @@ const countShapes = (shape: SvgShape | string): number =>
 /** The plain shapes and text of an SVG, such as a badge. Its images, links and scripts are left out. */
 export function readSvg(text: string): SvgDrawing | undefined {
   const nodes =
-    (text.length <= MAX_LENGTH && parseHtml(text, {xmlMode: true})) || [];
+    (text.length <= MAX_LENGTH && finish(parseHtml(text, {xmlMode: true}))) ||
+    [];
   const [root] = shapesOf(nodes, []);
   if (
     typeof root !== 'object' ||

@@ -1,5 +1,6 @@
+import type {Work} from '../slices';
 import {findElements, type Element, type HtmlNode} from './html';
-import {textOf, type Block, type Table} from './nodes';
+import {textOf, type Block, type Table, type TableRow} from './nodes';
 
 // Native layout has no tables, so columns are sized from their text, in points.
 const CHARACTER_WIDTH = 9;
@@ -73,37 +74,34 @@ export const outsideCells = ({tag, children}: Element): HtmlNode[] =>
       return {...node, children: outsideCells(node)};
     });
 
-export function readTable(
+export function* readTable(
   table: Element,
-  readCell: (cell: Element) => Block[],
-  nextKey: () => string,
-): Table {
+  readCell: (cell: Element) => Work<Block[]>,
+  key: string,
+): Work<Table> {
+  const rows = placeCells(table);
   const widths: number[] = [];
-  const rows = placeCells(table).map(slots =>
-    slots.map(({cell, column, span}) => {
-      const children = cell ? readCell(cell) : [];
-      const wanted = children.reduce((w, b) => Math.max(w, widthOf(b)), 0);
-      for (let index = column; index < column + span; index++) {
-        widths[index] = Math.max(widths[index] ?? MIN_WIDTH, wanted / span);
-      }
-      return {children, column, span, isHeader: cell?.tag === 'th'};
-    }),
-  );
+  const contents = new Map<Slot, Block[]>();
+  for (const slot of rows.flat()) {
+    const {cell, column, span} = slot;
+    const blocks = cell ? yield* readCell(cell) : [];
+    const wanted = blocks.reduce((w, b) => Math.max(w, widthOf(b)), 0);
+    for (let index = column; index < column + span; index++) {
+      widths[index] = Math.max(widths[index] ?? MIN_WIDTH, wanted / span);
+    }
+    contents.set(slot, blocks);
+  }
   const width = sum(widths);
-  return {
-    type: 'table',
-    key: nextKey(),
-    width,
-    children: rows.map(cells => ({
-      type: 'row',
-      key: nextKey(),
-      children: cells.map(({children, column, span, isHeader}) => ({
-        type: 'cell',
-        key: nextKey(),
-        share: sum(widths.slice(column, column + span)) / width,
-        children,
-        isHeader,
-      })),
+  const children = rows.map((slots, row): TableRow => ({
+    type: 'row',
+    key: `${key}.${row}`,
+    children: slots.map(slot => ({
+      type: 'cell',
+      key: `${key}.${row}.${slot.column}`,
+      share: sum(widths.slice(slot.column, slot.column + slot.span)) / width,
+      children: contents.get(slot)!,
+      isHeader: slot.cell?.tag === 'th',
     })),
-  };
+  }));
+  return {type: 'table', key, width, children};
 }

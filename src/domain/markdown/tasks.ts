@@ -1,18 +1,11 @@
 import {diffArrays} from 'diff/lib/diff/array.js';
 import {isSameBody} from '../content/itemText';
 import {Failure} from '../failure';
-import {tokenize} from './dialect';
+import {findBlocks} from './dialect';
 import type {Task} from './nodes';
 import {locateTasks, type LocatedTask} from './taskSyntax';
 
-function tasksIn(body: string): LocatedTask[] {
-  let tasks: LocatedTask[] = [];
-  tokenize(body, blocks => {
-    tasks = locateTasks(body, blocks);
-    return [];
-  });
-  return tasks;
-}
+const tasksIn = (body: string) => locateTasks(body, findBlocks(body).tokens);
 
 const withTick = (body: string, offset: number, isChecked: boolean) =>
   body.slice(0, offset) + (isChecked ? 'x' : ' ') + body.slice(offset + 1);

@@ -1,4 +1,6 @@
 import * as v from 'valibot';
+import {codeBlock, joinBlocks} from '../markdown/writing';
+import {weakMemoize} from '../memo';
 import {parsePatch, type ChangedFile, type DiffLine} from './diff';
 import {hunksOf} from './hunks';
 
@@ -91,15 +93,21 @@ export const excerptLines = ({excerpt}: Pick<Place, 'excerpt'>): DiffLine[] =>
 /** A place, or without a line, a whole file. */
 export type Extent = Omit<Place, 'line'> & {line?: number};
 
+const linesByNumber = weakMemoize((file: ChangedFile) => {
+  const left = new Map<number | undefined, DiffLine>();
+  const right = new Map<number | undefined, DiffLine>();
+  for (const line of hunksOf(file).flatMap(({lines}) => lines)) {
+    left.set(line.oldNumber, line);
+    right.set(line.newNumber, line);
+  }
+  return {left, right};
+});
+
 /** The place's last line in a file, if it reads as it did. */
 export function lineAt(file: ChangedFile, place: Place): DiffLine | undefined {
   const text = excerptLines(place).at(-1)?.text;
-  for (const {lines} of hunksOf(file)) {
-    const found = lines.find(line => isAt(line, place));
-    if (found) {
-      return text === undefined || found.text === text ? found : undefined;
-    }
-  }
+  const found = linesByNumber(file)[place.side].get(place.line);
+  return text === undefined || found?.text === text ? found : undefined;
 }
 
 /** The new file's lines that a suggestion here replaces. Undefined where GitHub takes none. */
@@ -147,16 +155,6 @@ export const lineNumbersOf = ({start, line}: Pick<Extent, 'start' | 'line'>) =>
 export const placeText = (place: Extent) =>
   [place.path, lineNumbersOf(place)].filter(Boolean).join(':');
 
-/** Adds a suggestion that starts as the lines themselves, in a fence that none of them can close. */
-export function withSuggestion(text: string, lines: string[]): string {
-  const code = lines.join('\n');
-  const longest = Math.max(
-    2,
-    ...(code.match(/`+/g) ?? []).map(run => run.length),
-  );
-  const fence = '`'.repeat(longest + 1);
-  return `${text.trimEnd()}\n\n${fence}suggestion\n${code}\n${fence}`.replace(
-    /^\n+/,
-    '',
-  );
-}
+/** Adds a suggestion that starts as the lines themselves. */
+export const withSuggestion = (text: string, lines: string[]): string =>
+  joinBlocks([text.trimEnd(), codeBlock(lines.join('\n'), 'suggestion')]);

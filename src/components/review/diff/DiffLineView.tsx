@@ -1,11 +1,11 @@
-import {memo, useDeferredValue} from 'react';
+import {memo, useDeferredValue, useState} from 'react';
 import {Text as NativeText, StyleSheet, View} from 'react-native';
 import type {DiffLine} from '../../../domain/review/diff';
 import type {Hunk} from '../../../domain/review/hunks';
 import {runsOfLine, type DiffRun} from '../../../domain/review/lineRuns';
 import {countOf} from '../../../domain/text';
 import {fonts, textSizes, useColors} from '../../../theme';
-import {isRightToLeft, MAX_TEXT_SCALE, Pressable} from '../../common';
+import {Button, isRightToLeft, MAX_TEXT_SCALE, Pressable} from '../../common';
 import {CODE_COLORS} from '../../markdown';
 
 const LOOKS = {
@@ -53,7 +53,7 @@ interface CodeProps {
 }
 
 // Styles, not classes: a screenful has hundreds of these nodes, and each class costs a lookup.
-function Code({hunk, line, numbers = ''}: CodeProps) {
+const Code = memo(function LineCode({hunk, line, numbers = ''}: CodeProps) {
   const colors = useColors();
   // A new row is first drawn plain, so that opening a diff is several short tasks.
   const hasTime = useDeferredValue(true, false);
@@ -91,15 +91,34 @@ function Code({hunk, line, numbers = ''}: CodeProps) {
       </NativeText>
     </>
   );
-}
+});
 
-/** A few lines that can't be tapped. */
+const LINES_AT_ONCE = 50;
+
+/** Lines that can't be tapped, such as a comment's own or a suggestion's. */
 export function DiffLines({hunk}: {hunk: Hunk}) {
-  return hunk.lines.map((line, index) => (
-    <View key={index} className={`flex-row px-2 py-0.5 ${lookOf(line).ground}`}>
-      <Code hunk={hunk} line={line} />
-    </View>
-  ));
+  const [count, setCount] = useState(LINES_AT_ONCE);
+  const next = Math.min(hunk.lines.length - count, LINES_AT_ONCE);
+  return (
+    <>
+      {hunk.lines.slice(0, count).map((line, index) => (
+        <View
+          key={index}
+          className={`flex-row px-2 py-0.5 ${lookOf(line).ground}`}>
+          <Code hunk={hunk} line={line} />
+        </View>
+      ))}
+      {next > 0 && (
+        <Button
+          label={`Show ${countOf(next, 'more line')}`}
+          icon="chevron-down"
+          variant="plain"
+          compact
+          onPress={() => setCount(count + next)}
+        />
+      )}
+    </>
+  );
 }
 
 export interface LineActions {

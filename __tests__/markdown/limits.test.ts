@@ -1,0 +1,86 @@
+import {textOf} from '../../src/domain/markdown/nodes';
+import {
+  parseMarkdown,
+  readGlance,
+  readMarkdown,
+} from '../../src/domain/markdown/parse';
+import {toggleTask} from '../../src/domain/markdown/tasks';
+import {runInSlices} from '../../src/domain/slices';
+import {all, flatten, GITHUB, read, shownText} from './fixtures';
+
+const origin = {githubUrl: GITHUB};
+
+describe('a body with too many blocks', () => {
+  test.each([
+    ['list items', '- a\n'.repeat(16_000), 16_000],
+    ['table cells', `b|c\n-|-\n${'a|a\n'.repeat(16_000)}`, 32_000],
+    ['quoted lines', `> > a\n${'a\n'.repeat(29_999)}`, 30_000],
+    ['items in a note', `[^n]:\n${'    - b\n'.repeat(8_000)}\na`, 1],
+  ])('of %s ends in plain text, and loses none', (_, body, count) => {
+    const blocks = read(body);
+    expect(blocks.at(-1).type).toBe('code');
+    expect(blocks.map(textOf).join('').match(/a/g)).toHaveLength(count);
+  });
+
+  test('still has boxes that tick their own line', () => {
+    const body = '- [ ] a\n'.repeat(8_000);
+    const entries = all('entry', body).filter(({task}) => task);
+    expect(entries.length).toBeGreaterThan(1_500);
+    expect(toggleTask(body, entries[1_500].task).indexOf('- [x]')).toBe(12_000);
+  });
+});
+
+describe('a long paragraph', () => {
+  test('keeps its lines, marks and references to its end', () => {
+    const body = 'A **bold** step, see #7\n'.repeat(1_000);
+    const spans = all('span', body);
+    expect(spans.filter(({marks}) => marks.bold)).toHaveLength(1_000);
+    expect(spans.filter(({marks}) => marks.link)).toHaveLength(1_000);
+    expect(shownText(body)).toBe(body.replaceAll('**', '').trim());
+  });
+
+  test('keeps a link whose address is 10,000 characters', () => {
+    const url = `https://example.test/#${'aB_-9'.repeat(2_000)}`;
+    expect(all('span', `[Try it](${url})`)).toMatchObject([
+      {content: 'Try it', marks: {link: {url}}},
+    ]);
+  });
+});
+
+test('footnotes are numbered as they are cited, however far apart', () => {
+  const body = `a[^y]\n\n${'filler\n\n'.repeat(500)}b[^x][^y][^none]\n\n[^x]: X[^z]\n[^y]: Y\n[^z]: Z\n[^w]: W`;
+  expect(shownText(body).replaceAll('filler\n', '')).toBe(
+    'a¹\nb²¹[^none]\n\nY\nX³\nZ',
+  );
+});
+
+test('a glance is all of a short body, and says when there is more', () => {
+  const short = '[a][b]\n\n[b]: https://example.test';
+  expect(readGlance(short, origin)).toEqual(parseMarkdown(short, origin));
+  expect(readGlance(`\`\`\`\n${'a'.repeat(5_000)}`, origin).hasMore).toBe(true);
+});
+
+test.each([
+  ['list', '> - **a** b\n'.repeat(500)],
+  ['table', `a|b\n-|-\n${'c|d\n'.repeat(500)}`],
+])('a %s keeps its keys as more of it is read', (_, body) => {
+  const keysOf = ({blocks}) =>
+    flatten(blocks)
+      .slice(0, 50)
+      .map(({key}) => key);
+  expect(keysOf(readGlance(body, origin))).toEqual(
+    keysOf(parseMarkdown(body, origin)),
+  );
+});
+
+test('reading in slices gives the same blocks, unless it is cancelled', async () => {
+  const body = '- [a](https://example.test) &amp; `b`\n'.repeat(1_500);
+  const onCancelled = jest.fn();
+  runInSlices(readMarkdown('a', origin), onCancelled)();
+  expect(
+    await new Promise(resolve =>
+      runInSlices(readMarkdown(body, origin), resolve),
+    ),
+  ).toEqual(parseMarkdown(body, origin));
+  expect(onCancelled).not.toHaveBeenCalled();
+});
