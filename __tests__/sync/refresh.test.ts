@@ -5,6 +5,7 @@ import {
 } from '../../src/stores/project/projectDirectory';
 import {changeItem} from '../../src/stores/projectItem/itemEdits';
 import {itemCountOf} from '../../src/stores/projectItem/sync/itemCount';
+import {entriesOf} from '../../src/stores/records/entries';
 import {watchResource, watchRow} from '../../src/stores/resource';
 import {latestCheckState} from '../../src/stores/review/checks';
 import {expectSameAsGitHub} from '../faults/simulation/checks';
@@ -233,6 +234,10 @@ test('a project’s count follows an archiving while GitHub’s lags', async () 
   const listed = projectIn(phone.data(projectDirectory, null), small.id);
   expect([
     listed.itemCount,
-    itemCountOf(listed, stateOf(stage, small), phone.records()),
+    itemCountOf(
+      listed,
+      stateOf(stage, small),
+      entriesOf(phone.records(), [small.id]).length,
+    ),
   ]).toEqual([7, 6]);
 });

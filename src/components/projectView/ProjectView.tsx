@@ -32,6 +32,7 @@ import {NoMatches} from './filter/NoMatches';
 import {ItemControlsContext} from './itemsContext';
 import {ItemsHeader} from './ItemsHeader';
 import {LAYOUT_PARTS} from './layouts';
+import {PacedLayout} from './layouts/pacing';
 import {ProjectNotices} from './ProjectNotices';
 import {Toolbar, useIsToolbarOnTop} from './toolbar/Toolbar';
 import {useScreenControls} from './useScreenControls';
@@ -152,18 +153,20 @@ export function ProjectView({
           <>
             {!controls.isSelecting && <ItemsHeader view={view} items={items} />}
             {isBrowsing && <UnsentDraftsNotice groups={view.groups} />}
-            {hasNoMatches ? (
-              <NoMatches view={view} />
-            ) : (
-              <Items
-                view={view}
-                refreshControl={refreshControl}
-                revealedId={modes.revealedId}
-                isComplete={items.isComplete}
-                quickAdd={quickAdd}
-                quickAddKey={addingTo?.key}
-              />
-            )}
+            <PacedLayout view={view}>
+              {hasNoMatches ? (
+                <NoMatches view={view} />
+              ) : (
+                <Items
+                  view={view}
+                  refreshControl={refreshControl}
+                  revealedId={modes.revealedId}
+                  isComplete={items.isComplete}
+                  quickAdd={quickAdd}
+                  quickAddKey={addingTo?.key}
+                />
+              )}
+            </PacedLayout>
             {isBrowsing && <AddButton view={view} />}
           </>
         ) : (

@@ -24,6 +24,14 @@ function inAskedOrder(steps: readonly Step[], entries: Entry[]): Entry[] {
     .flatMap(id => byId.get(id) ?? []);
 }
 
+function matchesAmong(entries: Entry[], {matches}: ItemView): Entry[] {
+  if (matches.length === entries.length) {
+    return entries;
+  }
+  const matchIds = new Set(matches.map(({item}) => item.id));
+  return entries.filter(({item}) => matchIds.has(item.id));
+}
+
 /** The view as it will be once the steps are done. Entries that they don't change keep their identity. */
 export function askedView(steps: readonly Step[], view: ItemView): ItemView {
   const ids = new Set<string | undefined>(
@@ -50,8 +58,7 @@ export function askedView(steps: readonly Step[], view: ItemView): ItemView {
         ),
       )
     : changed;
-  const matchIds = new Set(view.matches.map(({item}) => item.id));
-  const matches = entries.filter(({item}) => matchIds.has(item.id));
+  const matches = matchesAmong(entries, view);
   // A group that is losing its last entry stays until GitHub confirms that.
   const regroup = (confirmed: Group[], grouping: Grouping) =>
     lastOfEach(

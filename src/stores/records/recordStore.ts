@@ -42,7 +42,7 @@ export interface RecordState {
   /** Writes every record again if the cache has lost some. */
   refillCache(): void;
   /** Frees memory. The cache keeps the records. */
-  release(recordIds: Iterable<string>, orderIds?: Iterable<string>): void;
+  release(recordIds: ReadonlySet<string>, orderIds?: string[]): void;
 }
 
 export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
@@ -208,6 +208,9 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
     },
 
     release(recordIds, orderIds = []) {
+      if (recordIds.size + orderIds.length === 0) {
+        return;
+      }
       for (const id of recordIds) {
         [projects, items, beneath, contents, knownAsOf].forEach(held =>
           held.delete(id),

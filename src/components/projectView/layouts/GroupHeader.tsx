@@ -28,6 +28,7 @@ import {
   Text,
 } from '../../common';
 import {useItemControls} from '../itemsContext';
+import {paced} from './pacing';
 
 interface GroupProps {
   group: Group;
@@ -145,7 +146,7 @@ interface GroupHeaderProps extends GroupActionProps {
 }
 
 /** The header of a group that folds. */
-export function GroupHeader({
+export const GroupHeader = paced(function Header({
   group,
   isCollapsed,
   onToggle,
@@ -175,4 +176,4 @@ export function GroupHeader({
       <GroupAction group={group} hasQuickAdd={hasQuickAdd} />
     </View>
   );
-}
+});

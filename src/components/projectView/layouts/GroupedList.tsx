@@ -4,28 +4,23 @@ import {
   type FlashListRef,
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
-import {
-  cloneElement,
-  memo,
-  useCallback,
-  useMemo,
-  useRef,
-  type ReactElement,
-} from 'react';
+import {memo, useCallback, useMemo, useRef, type ReactElement} from 'react';
 import {View} from 'react-native';
+import Animated from 'react-native-reanimated';
 import type {Group} from '../../../domain/projectView/grouping';
 import {useIsWide} from '../../../theme';
-import {EmptyState, Spinner} from '../../common';
-import {CLEAR_OF_BUTTON, PAGE_LIST} from '../../layout';
+import {EmptyState} from '../../common';
+import {CLEAR_OF_BUTTON, COLUMN, PAGE_LIST} from '../../layout';
 import {GroupHeader} from './GroupHeader';
+import {usePacedRows} from './pacing';
 import {listModelOf, type EntryRow, type ListRow} from './rowModel';
-import {Deferred, useStaggeredRender} from './staggeredRender';
 import type {ItemLayoutProps} from './types';
+import {usePinnedPull, type WindowStyle} from './usePinnedPull';
 import {useScrollPosition} from './useScrollPosition';
 import {useStickyHeaders} from './useStickyHeaders';
 
-/** FlashList's default on phones, which it doesn't return to by itself. */
-const DRAW_DISTANCE = 250;
+/** Three rows, since each has many cells or a bar. */
+const WIDE_DRAW_DISTANCE = 132;
 
 const NO_ITEMS = (
   <EmptyState
@@ -35,28 +30,26 @@ const NO_ITEMS = (
   />
 );
 
-const SPINNER = (
-  <View className="mt-3 self-center rounded-full border border-line bg-card p-2">
-    <Spinner label="Refreshing" tone="brand-ink" />
-  </View>
-);
-const ABOVE_THE_LIST = {progressViewOffset: -200};
-
 const keyOf = (row: ListRow) => row.key;
 const typeOf = (row: ListRow) => row.type;
 
-/** Its functions must keep their identity, or every row is drawn again. */
+/** `renderEntry` and `windowStyle` must keep their identity, or every row is drawn again. */
 interface GroupedListProps extends ItemLayoutProps {
   isComplete: boolean;
   /** The view's groups, unless given. */
   groups?: readonly Group[];
   renderEntry(row: EntryRow): ReactElement;
-  /** Places a group's header or the empty state within the list's width. */
-  renderFrame(content: ReactElement): ReactElement;
-  /** It is wider than the window, and its headers are bands. */
-  scrollsSideways?: boolean;
-  drawDistance?: number;
+  /** For a list that is wider than the window. Its headers are then bands. */
+  windowStyle?: WindowStyle;
 }
+
+/** Places a group's header or the empty state within the window. */
+const framed = (content: ReactElement, windowStyle: WindowStyle) =>
+  windowStyle ? (
+    <Animated.View style={windowStyle}>{content}</Animated.View>
+  ) : (
+    <View className={`${COLUMN} bg-page`}>{content}</View>
+  );
 
 const Rows = memo(function GroupedRows({
   view,
@@ -65,9 +58,7 @@ const Rows = memo(function GroupedRows({
   refreshControl,
   isComplete,
   renderEntry,
-  renderFrame,
-  scrollsSideways,
-  drawDistance,
+  windowStyle,
 }: GroupedListProps) {
   const {collapsed, toggleGroup} = view;
   const {rows, headerIndices} = useMemo(
@@ -76,6 +67,8 @@ const Rows = memo(function GroupedRows({
   );
   const list = useRef<FlashListRef<ListRow>>(null);
   const {togglerOf, noteOffset} = useStickyHeaders(list, toggleGroup);
+  const paceAt = usePacedRows(rows);
+  const {pull, spinner} = usePinnedPull(refreshControl, windowStyle);
   useScrollToTop(list);
   useScrollPosition(list, {view, rows, keyOf, revealedId});
 
@@ -88,72 +81,50 @@ const Rows = memo(function GroupedRows({
       const toggle = togglerOf(info);
       return !toggle
         ? null
-        : renderFrame(
+        : framed(
             <GroupHeader
               group={row.group}
               isCollapsed={row.isCollapsed}
-              isBand={scrollsSideways}
+              isBand={Boolean(windowStyle)}
               onToggle={toggle}
             />,
+            windowStyle,
           );
     },
-    [togglerOf, renderEntry, renderFrame, scrollsSideways],
+    [togglerOf, renderEntry, windowStyle],
   );
 
   return (
-    <FlashList
-      {...PAGE_LIST}
-      ref={list}
-      testID="item-list"
-      data={rows}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
-      renderItem={renderRow}
-      drawDistance={drawDistance}
-      stickyHeaderIndices={headerIndices}
-      onScroll={({nativeEvent}) => noteOffset(nativeEvent.contentOffset.y)}
-      contentContainerStyle={CLEAR_OF_BUTTON}
-      refreshControl={refreshControl}
-      ListFooterComponent={
-        view.totalCount === 0 && isComplete ? renderFrame(NO_ITEMS) : undefined
-      }
-    />
+    <View className="flex-1">
+      <FlashList
+        {...PAGE_LIST}
+        ref={list}
+        testID="item-list"
+        data={rows}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        renderItem={renderRow}
+        drawDistance={windowStyle ? WIDE_DRAW_DISTANCE : undefined}
+        stickyHeaderIndices={headerIndices}
+        onScroll={({nativeEvent: {contentOffset}}) => {
+          paceAt(contentOffset.y);
+          noteOffset(contentOffset.y);
+        }}
+        contentContainerStyle={CLEAR_OF_BUTTON}
+        refreshControl={pull}
+        ListFooterComponent={
+          view.totalCount === 0 && isComplete
+            ? framed(NO_ITEMS, windowStyle)
+            : undefined
+        }
+      />
+      {spinner}
+    </View>
   );
 });
 
-/**
- * Rows under headers that fold and stay in view. Finding the rows, drawing
- * those in view and drawing ahead take a task each.
- */
-export function GroupedList({
-  drawDistance = DRAW_DISTANCE,
-  ...props
-}: GroupedListProps) {
-  const turn = useStaggeredRender(props.view.state, 2);
-  const {refreshControl, scrollsSideways, renderFrame} = props;
-  // The platform centres its spinner on the list's whole width, often out of sight.
-  const pull = useMemo(
-    () =>
-      refreshControl && scrollsSideways
-        ? cloneElement(refreshControl, ABOVE_THE_LIST)
-        : refreshControl,
-    [refreshControl, scrollsSideways],
-  );
-  return (
-    <View className="flex-1">
-      {/* Moving the tab bar resets a list's scroll position without telling it. */}
-      <Deferred key={String(useIsWide())} isDue={turn > 0}>
-        <Rows
-          {...props}
-          refreshControl={pull}
-          drawDistance={turn === 1 ? 0 : drawDistance}
-        />
-      </Deferred>
-      {scrollsSideways && pull?.props.refreshing && (
-        <View className="pointer-events-none absolute">
-          {renderFrame(SPINNER)}
-        </View>
-      )}
-    </View>
-  );
+/** Rows under headers that fold and stay in view. */
+export function GroupedList(props: GroupedListProps) {
+  // Moving the tab bar resets a list's scroll position without telling it.
+  return <Rows key={String(useIsWide())} {...props} />;
 }

@@ -17,21 +17,24 @@ export function useStaggeredRender(cause: unknown, last: number): number {
 
 interface DeferredProps {
   isDue: boolean;
+  /** Shown until it is first due. */
+  placeholder?: ReactNode;
   children: ReactNode;
 }
 
 /** Stays as it is until it is due, so that one task needn't redraw everything. */
 export const Held = memo(
-  ({isDue, children}: DeferredProps) => (isDue ? children : null),
+  ({isDue, placeholder, children}: DeferredProps) =>
+    isDue ? children : placeholder,
   (_, {isDue}) => !isDue,
 );
 
 /** `Held`, for the rows and headers of a view. */
-export function Deferred({isDue, children}: DeferredProps) {
+export function Deferred({children, ...held}: DeferredProps) {
   // Held too, or a filter that hides a field would first redraw the outgoing rows.
   const controls = useItemControls();
   return (
-    <Held isDue={isDue}>
+    <Held {...held}>
       <ItemControlsContext value={controls}>{children}</ItemControlsContext>
     </Held>
   );

@@ -1,7 +1,7 @@
 import {isRecent} from '../../../domain/clock';
 import type {ProjectSummary} from '../../../domain/project';
 import type {ProjectSync} from '../../../domain/projectItem/syncStrategy';
-import {useRecords, type RecordState} from '../../records/recordStore';
+import {useProjectEntries} from '../../records/entries';
 import {useHeldState, type ResourceState} from '../../resource';
 import {projectSync} from './projectSync';
 
@@ -10,21 +10,17 @@ const CURRENT_FOR_MS = 3 * 60_000;
 
 /** The directory's count trails edits, so a project that is loaded and current is counted instead. */
 export function itemCountOf(
-  {id, itemCount, updatedAt}: ProjectSummary,
+  {itemCount, updatedAt}: ProjectSummary,
   {data, fetchedAt}: ResourceState<ProjectSync>,
-  {orders, items}: RecordState,
+  heldCount: number,
 ): number {
   const isCurrent =
     isRecent(fetchedAt, CURRENT_FOR_MS) ||
     updatedAt <= (data?.checked?.updatedAt ?? '');
-  const order = data?.isComplete && isCurrent ? orders.get(id) : undefined;
-  return (
-    order?.filter(itemId => items.get(itemId)?.archived === false).length ??
-    itemCount
-  );
+  return data?.isComplete && isCurrent ? heldCount : itemCount;
 }
 
 export function useItemCount(project: ProjectSummary): number {
   const load = useHeldState(projectSync, project.id);
-  return useRecords(records => itemCountOf(project, load, records));
+  return itemCountOf(project, load, useProjectEntries(project.id).length);
 }

@@ -62,12 +62,11 @@ function Columns({
   const {scroller, offset, leading, scrollX, turnTo, noteScroll} =
     useColumnScroll({...layout, view}, geometry, width);
   const height = useRef(0);
-  // In lanes, a move shifts the cards below it to other rows, so that is staggered too.
-  const turn = useStaggeredRender(lanes ?? view.state, width / stride + 1);
+  // Each column has a list of its own to lay out, which takes a task.
+  const turn = useStaggeredRender(view.state, lanes ? 0 : width / stride);
   const range = {
     start: Math.max(0, leading - 1),
     end: Math.ceil(leading + width / stride + 0.5),
-    due: leading + turn,
   };
 
   const {gesture, drag} = useCardDrag(
@@ -153,19 +152,17 @@ function Columns({
               drag.store.getState().aim();
             }}>
             {lanes && !isPaged ? (
-              <Deferred isDue={turn > 0}>
-                <LaneGrid
-                  {...layout}
-                  columns={groups}
-                  headers={headers}
-                  lanes={lanes}
-                  range={range}
-                  geometry={geometry}
-                  width={width}
-                  offset={offset}
-                  drag={drag}
-                />
-              </Deferred>
+              <LaneGrid
+                {...layout}
+                columns={groups}
+                headers={headers}
+                lanes={lanes}
+                range={range}
+                geometry={geometry}
+                width={width}
+                offset={offset}
+                drag={drag}
+              />
             ) : (
               groups.map((group, index) => (
                 <View
@@ -173,7 +170,7 @@ function Columns({
                   className="h-full"
                   style={{width: stride}}>
                   {isMounted(group.key, index) && (
-                    <Deferred isDue={index < range.due}>
+                    <Deferred isDue={index <= leading + turn}>
                       {renderColumn(group, index)}
                     </Deferred>
                   )}

@@ -1,10 +1,10 @@
 import clsx from 'clsx';
-import {memo} from 'react';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 import type {Entry} from '../../../../domain/project';
 import {useIsPending} from '../../../../stores/edit';
 import {EntryButton} from '../../card/EntryButton';
+import {CARD_ROOM, paced} from '../pacing';
 import type {DragStore} from './dragStore';
 
 const FRAMES = {
@@ -14,7 +14,7 @@ const FRAMES = {
 };
 
 /** While it is dragged, a card is a gap: where it will land or, in swimlanes, where it came from. */
-export const BoardCard = memo(function Card({
+export const BoardCard = paced(function Card({
   entry,
   store,
   className,
@@ -47,4 +47,4 @@ export const BoardCard = memo(function Card({
       />
     </View>
   );
-});
+}, CARD_ROOM);

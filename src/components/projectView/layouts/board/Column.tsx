@@ -1,23 +1,20 @@
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import type {FlashListRef} from '@shopify/flash-list';
 import clsx from 'clsx';
-import {memo, useCallback, useMemo, useState, type ReactNode} from 'react';
+import {memo, useCallback, useMemo, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {useAnimatedRef, useScrollOffset} from 'react-native-reanimated';
+import {useAnimatedRef} from 'react-native-reanimated';
 import {useStore} from 'zustand';
 import type {Entry} from '../../../../domain/project';
 import type {Group} from '../../../../domain/projectView/grouping';
 import {Text} from '../../../common';
-import {CLEAR_OF_BUTTON, PAGE_LIST} from '../../../layout';
-import {useStaggeredRender} from '../staggeredRender';
+import {CLEAR_OF_BUTTON} from '../../../layout';
 import type {ItemLayoutProps} from '../types';
 import {useScrollPosition} from '../useScrollPosition';
 import {BoardCard} from './BoardCard';
 import {ColumnHeader} from './ColumnHeader';
 import {cardsOf, slotAt} from './columnModel';
-import {EdgeScroller} from './EdgeScroller';
+import {DropList} from './DropList';
 import type {CardDrag} from './useCardDrag';
-import {useOwnPull} from './useOwnPull';
-import {useSlotFinder} from './useSlotFinder';
 
 /** From a column's outer edge to its cards: its border, and their margin. */
 export const CARD_INSET = 11;
@@ -62,26 +59,23 @@ export const Column = memo(function CardColumn({
   revealedId,
   refreshControl,
 }: ColumnProps) {
-  const {store, pointer} = drag;
+  const {store} = drag;
   const cards = useCards(group, drag);
   const hovered = useStore(store, state =>
     state.hovered?.groupKey === group.key ? state.hovered : undefined,
   );
   const list = useAnimatedRef<FlashListRef<Entry>>();
-  const offset = useScrollOffset(list);
-  const [frame, setFrame] = useState({y: 0, height: 0});
   useScrollPosition(list, {view, rows: cards, keyOf, revealedId});
-  const onScroll = useSlotFinder(store, [group], frame, y => {
+
+  function findSlot(y: number) {
     const liftedId = store.getState().lifted?.entry.item.id;
     const frames = cards.flatMap(
       (_, row) => list.current?.getLayout(row) ?? [],
     );
     const gapIndex = cards.findIndex(({item}) => item.id === liftedId);
     return {index: slotAt(y, frames, gapIndex)};
-  });
+  }
 
-  // A column mounts in mid-scroll, so its first cards take a task each.
-  const turn = useStaggeredRender(group.key, 3);
   const renderCard = useCallback(
     ({item}: {item: Entry}) => (
       <BoardCard entry={item} store={store} className="mx-2.5" />
@@ -101,35 +95,22 @@ export const Column = memo(function CardColumn({
       <View className="min-h-2.5 pl-3.5">
         {header && <ColumnHeader group={header} />}
       </View>
-      <View
-        className="flex-1"
-        onLayout={({nativeEvent}) => setFrame(nativeEvent.layout)}>
-        <FlashList
-          {...PAGE_LIST}
-          ref={list}
-          data={turn < cards.length ? cards.slice(0, turn + 1) : cards}
-          keyExtractor={keyOf}
-          renderItem={renderCard}
-          drawDistance={DRAW_DISTANCE}
-          onScroll={onScroll}
-          contentContainerStyle={footer ? undefined : CLEAR_OF_BUTTON}
-          refreshControl={useOwnPull(refreshControl)}
-          ListEmptyComponent={NO_CARDS}
-        />
-      </View>
+      <DropList
+        list={list}
+        columns={[group]}
+        drag={drag}
+        findSlot={findSlot}
+        data={cards}
+        keyExtractor={keyOf}
+        renderItem={renderCard}
+        drawDistance={DRAW_DISTANCE}
+        contentContainerStyle={footer ? undefined : CLEAR_OF_BUTTON}
+        refreshControl={refreshControl}
+        ListEmptyComponent={NO_CARDS}
+      />
       {footer ? (
         <View className="border-t border-line px-2.5 py-3">{footer}</View>
       ) : null}
-      {hovered && (
-        <EdgeScroller
-          scroller={list}
-          offset={offset}
-          pointer={pointer}
-          axis="y"
-          start={frame.y}
-          end={frame.y + frame.height}
-        />
-      )}
     </View>
   );
 });

@@ -6,8 +6,9 @@ import {
   spokenTitleOf,
   useSumText,
 } from '../GroupHeader';
+import {paced} from '../pacing';
 
-export function ColumnHeader({group}: {group: Group}) {
+export const ColumnHeader = paced(function Header({group}: {group: Group}) {
   return (
     <View className="min-h-11 flex-row items-center justify-between">
       <View
@@ -21,4 +22,4 @@ export function ColumnHeader({group}: {group: Group}) {
       <GroupAction group={group} />
     </View>
   );
-}
+});

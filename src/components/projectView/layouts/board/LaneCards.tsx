@@ -12,11 +12,10 @@ import type {CardsRow} from './laneModel';
 
 const CARDS_PER_TASK = 2;
 
-/** Columns from `start` up to `end` are mounted. Those from `due` on wait for a later task. */
+/** Columns from `start` up to `end` are mounted. */
 export interface ColumnRange {
   start: number;
   end: number;
-  due: number;
 }
 
 /** The row above which the dragged card would land. It still takes up its own. */
@@ -94,7 +93,7 @@ interface LaneCardsProps {
 export function LaneCards({
   row: {key: rowKey, lane, cells, index},
   columns,
-  range: {start, end, due},
+  range: {start, end},
   geometry: {stride, gutter, margin},
   height,
   store,
@@ -104,19 +103,17 @@ export function LaneCards({
   const drawn = start + (turn + 1) * CARDS_PER_TASK;
   // Until it is whole, a recycled row hides its old cards and shifts no other row.
   const unfinished: ViewStyle | undefined =
-    drawn < Math.min(start + mounted.length, due)
+    drawn < start + mounted.length
       ? {width: margin + drawn * stride, height, overflow: 'hidden'}
       : undefined;
   // Without a height, the list would mount every row whose cards are out of view.
-  const hasCards = cells
-    .slice(start, Math.min(end, due))
-    .some(cell => cell[index]);
+  const hasCards = cells.slice(start, end).some(cell => cell[index]);
   return (
     <View
       className={hasCards ? 'min-h-11 flex-row' : 'min-h-28 flex-row'}
       style={{paddingLeft: margin + start * stride, ...unfinished}}>
       {mounted.map(({key, title}, offset) => (
-        <Deferred key={key} isDue={start + offset < Math.min(drawn, due)}>
+        <Deferred key={key} isDue={start + offset < drawn}>
           <CardSlot
             store={store}
             groupKey={key}

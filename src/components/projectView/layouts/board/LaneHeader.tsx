@@ -1,11 +1,11 @@
 import clsx from 'clsx';
-import type {ComponentProps} from 'react';
 import {View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {useStore} from 'zustand';
 import type {Group} from '../../../../domain/projectView/grouping';
 import {cellAt, type Grid} from '../../../../domain/projectView/swimlanes';
 import {GroupHeader} from '../GroupHeader';
+import type {WindowStyle} from '../usePinnedPull';
 import type {BoardGeometry} from './columnModel';
 import type {DragStore} from './dragStore';
 import type {HeaderRow} from './laneModel';
@@ -16,8 +16,7 @@ export interface LaneHeaderProps {
   confirmed: Grid;
   columns: readonly Group[];
   geometry: BoardGeometry;
-  /** Keeps the title in the window while the columns scroll sideways. */
-  titleStyle?: ComponentProps<typeof Animated.View>['style'];
+  windowStyle?: WindowStyle;
   store: DragStore;
   onToggle(): void;
 }
@@ -28,7 +27,7 @@ export function LaneHeader({
   confirmed,
   columns,
   geometry: {stride, gutter, margin},
-  titleStyle,
+  windowStyle,
   store,
   onToggle,
 }: LaneHeaderProps) {
@@ -45,7 +44,7 @@ export function LaneHeader({
   const place = columns.findIndex(({key}) => key === hovered?.groupKey);
   return (
     <View className="border-t border-line bg-panel">
-      <Animated.View style={titleStyle}>
+      <Animated.View style={windowStyle}>
         <GroupHeader
           group={counted}
           isCollapsed={isCollapsed}

@@ -1,25 +1,17 @@
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItemInfo,
-} from '@shopify/flash-list';
-import {memo, useMemo, useState} from 'react';
-import {View} from 'react-native';
-import {useAnimatedRef, useScrollOffset} from 'react-native-reanimated';
-import {useStore} from 'zustand';
+import type {FlashListRef, ListRenderItemInfo} from '@shopify/flash-list';
+import {memo, useMemo} from 'react';
+import {useAnimatedRef} from 'react-native-reanimated';
 import type {Group} from '../../../../domain/projectView/grouping';
-import {CLEAR_OF_BUTTON, PAGE_LIST} from '../../../layout';
+import {CLEAR_OF_BUTTON} from '../../../layout';
 import type {ItemLayoutProps} from '../types';
 import {useScrollPosition} from '../useScrollPosition';
 import {useStickyHeaders} from '../useStickyHeaders';
 import {isSameCell} from './dragStore';
-import {EdgeScroller} from './EdgeScroller';
+import {DropList} from './DropList';
 import {LaneCards, type ColumnRange} from './LaneCards';
 import {LaneHeader, type LaneHeaderProps} from './LaneHeader';
 import {laneModelOf, laneSlotAt, rowHolding, type LaneRow} from './laneModel';
 import type {CardDrag} from './useCardDrag';
-import {useOwnPull} from './useOwnPull';
-import {useSlotFinder} from './useSlotFinder';
 
 /** About one row, since each has several cards. */
 const DRAW_DISTANCE = 100;
@@ -30,11 +22,10 @@ const typeOf = (row: LaneRow) => row.type;
 export interface LaneListProps
   extends
     ItemLayoutProps,
-    Pick<LaneHeaderProps, 'columns' | 'geometry' | 'titleStyle'> {
+    Pick<LaneHeaderProps, 'columns' | 'geometry' | 'windowStyle'> {
   /** Like the columns, with the moves that are pending. */
   lanes: readonly Group[];
   range: ColumnRange;
-  maxCardRows?: number;
   drag: CardDrag;
 }
 
@@ -44,24 +35,19 @@ export const LaneList = memo(function Lanes({
   lanes,
   columns,
   range,
-  maxCardRows,
   geometry,
-  titleStyle,
-  drag: {store, pointer},
+  windowStyle,
+  drag,
   revealedId,
   refreshControl,
 }: LaneListProps) {
+  const {store} = drag;
   const {rows, headerIndices} = useMemo(
-    () => laneModelOf(lanes, columns, view.collapsed, maxCardRows),
-    [lanes, columns, view.collapsed, maxCardRows],
+    () => laneModelOf(lanes, columns, view.collapsed),
+    [lanes, columns, view.collapsed],
   );
   const list = useAnimatedRef<FlashListRef<LaneRow>>();
-  const offset = useScrollOffset(list);
-  const [frame, setFrame] = useState({y: 0, height: 0});
   const {togglerOf, noteOffset} = useStickyHeaders(list, view.toggleGroup);
-  const isHovered = useStore(store, ({hovered}) =>
-    columns.some(({key}) => key === hovered?.groupKey),
-  );
 
   const revealedRow = useMemo(
     () => revealedId && rowHolding(rows, revealedId),
@@ -74,7 +60,7 @@ export const LaneList = memo(function Lanes({
     revealedId,
   });
 
-  const onScroll = useSlotFinder(store, columns, frame, (y, groupKey) => {
+  function findSlot(y: number, groupKey: string) {
     const {laneKey, index} = laneSlotAt(y, rows, row =>
       list.current?.getLayout(row),
     );
@@ -86,7 +72,7 @@ export const LaneList = memo(function Lanes({
       index > lifted.index
       ? {laneKey, index: index - 1}
       : {laneKey, index};
-  });
+  }
 
   function renderRow(info: ListRenderItemInfo<LaneRow>) {
     const row = info.item;
@@ -101,43 +87,29 @@ export const LaneList = memo(function Lanes({
         {...board}
         row={row}
         confirmed={view}
-        titleStyle={titleStyle}
+        windowStyle={windowStyle}
         onToggle={toggle}
       />
     ) : null;
   }
 
   return (
-    <View
-      className="flex-1"
-      onLayout={({nativeEvent}) => setFrame(nativeEvent.layout)}>
-      <FlashList
-        {...PAGE_LIST}
-        ref={list}
-        testID="lanes"
-        data={rows}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        renderItem={renderRow}
-        drawDistance={DRAW_DISTANCE}
-        stickyHeaderIndices={headerIndices}
-        onScroll={event => {
-          noteOffset(event.nativeEvent.contentOffset.y);
-          onScroll(event);
-        }}
-        contentContainerStyle={CLEAR_OF_BUTTON}
-        refreshControl={useOwnPull(refreshControl)}
-      />
-      {isHovered && (
-        <EdgeScroller
-          scroller={list}
-          offset={offset}
-          pointer={pointer}
-          axis="y"
-          start={frame.y}
-          end={frame.y + frame.height}
-        />
-      )}
-    </View>
+    <DropList
+      list={list}
+      columns={columns}
+      drag={drag}
+      findSlot={findSlot}
+      windowStyle={windowStyle}
+      onOffset={noteOffset}
+      testID="lanes"
+      data={rows}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={renderRow}
+      drawDistance={DRAW_DISTANCE}
+      stickyHeaderIndices={headerIndices}
+      contentContainerStyle={CLEAR_OF_BUTTON}
+      refreshControl={refreshControl}
+    />
   );
 });

@@ -2,11 +2,10 @@ import {useDeferredValue, useMemo} from 'react';
 import {View} from 'react-native';
 import {useAnimatedStyle, type SharedValue} from 'react-native-reanimated';
 import type {Group} from '../../../../domain/projectView/grouping';
-import {useStaggeredRender} from '../staggeredRender';
 import {ColumnHeader} from './ColumnHeader';
 import {LaneList, type LaneListProps} from './LaneList';
 
-const ONE_COLUMN = {start: 0, end: 1, due: 1};
+const ONE_COLUMN = {start: 0, end: 1};
 
 /** One column's share of every lane, as a page of a phone's board. */
 export function LanePage({
@@ -14,16 +13,9 @@ export function LanePage({
   ...list
 }: Omit<LaneListProps, 'columns' | 'range'> & {group: Group}) {
   const columns = useMemo(() => [group], [group]);
-  // A page mounts in mid-scroll, so its first cards take a task each.
-  const turn = useStaggeredRender(group.key, 5);
   return (
     <View role="region" aria-label={group.title} className="flex-1">
-      <LaneList
-        {...list}
-        columns={columns}
-        range={ONE_COLUMN}
-        maxCardRows={turn}
-      />
+      <LaneList {...list} columns={columns} range={ONE_COLUMN} />
     </View>
   );
 }
@@ -38,12 +30,11 @@ interface LaneGridProps extends LaneListProps {
 /** Lanes across all columns, under the columns' headers. */
 export function LaneGrid({headers, width, offset, ...list}: LaneGridProps) {
   const {stride, gutter, margin} = list.geometry;
-  const {start, end, due} = list.range;
+  const {start, end} = list.range;
   // A column that comes near adds a card to every row, which React can then draw in slices.
   const range = {
     start: useDeferredValue(start),
     end: useDeferredValue(end),
-    due,
   };
   const pinned = useAnimatedStyle(() => ({
     transform: [{translateX: offset.get()}],
@@ -59,7 +50,7 @@ export function LaneGrid({headers, width, offset, ...list}: LaneGridProps) {
           </View>
         ))}
       </View>
-      <LaneList {...list} range={range} titleStyle={[{width}, pinned]} />
+      <LaneList {...list} range={range} windowStyle={[{width}, pinned]} />
     </View>
   );
 }

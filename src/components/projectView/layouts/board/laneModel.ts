@@ -23,12 +23,11 @@ export interface CardsRow {
 
 export type LaneRow = HeaderRow | CardsRow;
 
-/** Flattens the lanes, so that one virtualized list can draw them all, or their first rows of cards. */
+/** Flattens the lanes, so that one virtualized list can draw them all. */
 export function laneModelOf(
   lanes: readonly Group[],
   columns: readonly Group[],
   collapsed: Record<string, boolean>,
-  maxCardRows = Infinity,
 ) {
   const rows: LaneRow[] = [];
   const headerIndices: number[] = [];
@@ -42,9 +41,6 @@ export function laneModelOf(
     headerIndices.push(rows.length);
     rows.push({type: 'header', key, lane, isCollapsed, showsCards: depth > 0});
     for (let index = 0; index < depth; index += 1) {
-      if (rows.length - headerIndices.length >= maxCardRows) {
-        return {rows, headerIndices};
-      }
       rows.push({type: 'cards', key: `${index} ${key}`, lane, cells, index});
     }
   }

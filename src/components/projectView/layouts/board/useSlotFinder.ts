@@ -1,12 +1,11 @@
 import {useLayoutEffect, useRef} from 'react';
-import type {NativeScrollEvent, NativeSyntheticEvent} from 'react-native';
 import type {Group} from '../../../../domain/projectView/grouping';
 import type {CardFrame} from './columnModel';
 import type {DragStore, Slot} from './dragStore';
 
 /**
  * Tells the drag which slot of a list's columns is under the finger, given where
- * on the board that list is. Returns the list's `onScroll`.
+ * on the board that list is. Tell the returned function how far the list has scrolled.
  */
 export function useSlotFinder(
   store: DragStore,
@@ -27,8 +26,8 @@ export function useSlotFinder(
     return () => columns.forEach(({key}) => slotFinders.delete(key));
   });
 
-  return ({nativeEvent}: NativeSyntheticEvent<NativeScrollEvent>) => {
-    scrollY.current = nativeEvent.contentOffset.y;
+  return (offset: number) => {
+    scrollY.current = offset;
     store.getState().aim();
   };
 }

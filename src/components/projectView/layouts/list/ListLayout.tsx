@@ -1,13 +1,13 @@
-import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {sliceFrame} from '../../../common';
 import {COLUMN} from '../../../layout';
 import {EntryButton} from '../../card/EntryButton';
 import {GroupedList} from '../GroupedList';
+import {CARD_ROOM, paced} from '../pacing';
 import type {EntryRow} from '../rowModel';
 import type {LayoutProps} from '../types';
 
-const Row = memo(function ListRow({
+const Row = paced(function ListRow({
   entry,
   first,
   last,
@@ -17,30 +17,12 @@ const Row = memo(function ListRow({
       <EntryButton entry={entry} className={sliceFrame(first, last)} />
     </View>
   );
-});
+}, CARD_ROOM);
 
 const renderEntry = ({entry, first, last}: EntryRow) => (
   <Row entry={entry} first={first} last={last} />
 );
 
-const renderFrame = (content: ReactElement) => (
-  <View className={`${COLUMN} bg-page`}>{content}</View>
+export const ListLayout = (props: LayoutProps) => (
+  <GroupedList {...props} renderEntry={renderEntry} />
 );
-
-export function ListLayout({
-  view,
-  refreshControl,
-  revealedId,
-  isComplete,
-}: LayoutProps) {
-  return (
-    <GroupedList
-      view={view}
-      refreshControl={refreshControl}
-      revealedId={revealedId}
-      isComplete={isComplete}
-      renderEntry={renderEntry}
-      renderFrame={renderFrame}
-    />
-  );
-}

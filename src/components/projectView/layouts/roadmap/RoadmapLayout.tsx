@@ -1,6 +1,5 @@
-import {useCallback, useMemo, useState, type ReactElement} from 'react';
+import {useMemo, useState} from 'react';
 import {ScrollView, View} from 'react-native';
-import Animated from 'react-native-reanimated';
 import {weakMemoize} from '../../../../domain/memo';
 import type {Entry, Project} from '../../../../domain/project';
 import type {ViewScope} from '../../../../domain/projectView/viewConfig';
@@ -27,9 +26,6 @@ import {RoadmapRow} from './RoadmapRow';
 import {TimelineHeader} from './TimelineHeader';
 import {createBarDrag} from './barDrag';
 import {useTimelineScroll} from './useTimelineScroll';
-
-/** Three rows. */
-const DRAW_DISTANCE = 132;
 
 /** Two fifths of a phone, and less of anything wider. */
 const titleWidthIn = (width: number) =>
@@ -61,13 +57,8 @@ function DatesEditor({scope, entry, onClose}: DatesEditorProps) {
   ) : null;
 }
 
-function Chart({
-  view,
-  refreshControl,
-  revealedId,
-  isComplete,
-  width,
-}: LayoutProps & {width: number}) {
+function Chart({width, ...layout}: LayoutProps & {width: number}) {
+  const {view} = layout;
   const {scope, projects, entries} = view;
   const {today} = view.context;
   const {scopeKey} = useItemControls();
@@ -92,10 +83,8 @@ function Chart({
     [projects, dateFields],
   );
   const milestones = useMemo(() => milestoneMarksOf(entries), [entries]);
-  const renderFrame = useCallback(
-    (content: ReactElement) => (
-      <Animated.View style={[{width}, scroll.pinned]}>{content}</Animated.View>
-    ),
+  const windowStyle = useMemo(
+    () => [{width}, scroll.pinned],
     [width, scroll.pinned],
   );
 
@@ -124,14 +113,9 @@ function Chart({
           <View className="flex-1">
             {entries.length > 0 && <MarkerLines milestones={milestones} />}
             <GroupedList
-              view={view}
-              refreshControl={refreshControl}
-              revealedId={revealedId}
-              isComplete={isComplete}
+              {...layout}
               renderEntry={renderEntry}
-              renderFrame={renderFrame}
-              drawDistance={DRAW_DISTANCE}
-              scrollsSideways
+              windowStyle={windowStyle}
             />
           </View>
         </View>

@@ -1,7 +1,10 @@
 import clsx from 'clsx';
-import {memo} from 'react';
 import {View} from 'react-native';
-import {titleOf, type Entry} from '../../../../domain/project';
+import {
+  titleOf,
+  type Entry,
+  type ProjectItem,
+} from '../../../../domain/project';
 import {spanOf, spanText} from '../../../../domain/roadmap/span';
 import {extentOf} from '../../../../domain/roadmap/timeline';
 import {useAskedItem} from '../../../../stores/edit';
@@ -10,6 +13,7 @@ import {Avatars, CheckMark, Icon, Pressable, Spinner} from '../../../common';
 import {EntryTitle} from '../../card/EntryTitle';
 import {useEntryPress} from '../../card/useEntryPress';
 import {useItemControls} from '../../itemsContext';
+import {paced} from '../pacing';
 import {Bar} from './Bar';
 import {Pinned} from './Pinned';
 import {useRoadmap} from './roadmapContext';
@@ -18,12 +22,17 @@ import {JumpButton, SetDatesButton} from './RowButtons';
 /** The title column's width from which it also shows assignees. */
 const ROOMY_TITLE = 200;
 
-export const RoadmapRow = memo(function Row({entry}: {entry: Entry}) {
+interface RowProps {
+  entry: Entry;
+  /** With the dates that GitHub has yet to confirm. */
+  item: ProjectItem;
+}
+
+const Row = paced(function TitleAndBar({entry, item}: RowProps) {
   const {isSelecting} = useItemControls();
   const {timeline, width, titleWidth, fieldsOf, editDates} = useRoadmap();
   const {press, isPending, isSelected} = useEntryPress(entry);
   const disabledReason = useProjectDisabledReason(entry.project);
-  const item = useAskedItem(entry.item);
   const fields = fieldsOf(entry.project);
   const span = fields && spanOf(item, fields);
   const bar = span && {
@@ -76,3 +85,7 @@ export const RoadmapRow = memo(function Row({entry}: {entry: Entry}) {
     </View>
   );
 });
+
+export function RoadmapRow({entry}: {entry: Entry}) {
+  return <Row entry={entry} item={useAskedItem(entry.item)} />;
+}

@@ -1,12 +1,6 @@
-import {
-  useCallback,
-  useMemo,
-  useState,
-  type ComponentRef,
-  type ReactElement,
-} from 'react';
+import {useCallback, useMemo, useState, type ComponentRef} from 'react';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
-import Animated, {
+import {
   useAnimatedRef,
   useAnimatedStyle,
   useScrollOffset,
@@ -30,16 +24,8 @@ import {
 import {TableHeader} from './TableHeader';
 import {TableRow} from './TableRow';
 
-/** Three rows, since each has many cells. */
-const DRAW_DISTANCE = 132;
-
-function Grid({
-  view,
-  refreshControl,
-  revealedId,
-  isComplete,
-  width,
-}: LayoutProps & {width: number}) {
+function Grid({width, ...layout}: LayoutProps & {width: number}) {
+  const {view} = layout;
   const {fields, projects} = useItemControls().look;
   const textScale = Math.min(
     Math.max(useWindowDimensions().fontScale, 1),
@@ -83,12 +69,7 @@ function Grid({
     ),
     [depths],
   );
-  const renderFrame = useCallback(
-    (content: ReactElement) => (
-      <Animated.View style={[{width}, pinned]}>{content}</Animated.View>
-    ),
-    [width, pinned],
-  );
+  const windowStyle = useMemo(() => [{width}, pinned], [width, pinned]);
 
   return (
     <TableContext value={table}>
@@ -113,15 +94,10 @@ function Grid({
           />
           <ColumnsContext value={columns}>
             <GroupedList
-              view={view}
+              {...layout}
               groups={groups}
-              refreshControl={refreshControl}
-              revealedId={revealedId}
-              isComplete={isComplete}
               renderEntry={renderEntry}
-              renderFrame={renderFrame}
-              drawDistance={DRAW_DISTANCE}
-              scrollsSideways
+              windowStyle={windowStyle}
             />
           </ColumnsContext>
         </View>

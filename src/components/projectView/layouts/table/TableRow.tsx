@@ -11,7 +11,9 @@ import {EntryIcon} from '../../card/EntryIcon';
 import {EntryTitle} from '../../card/EntryTitle';
 import {useEntryPress} from '../../card/useEntryPress';
 import {useItemControls} from '../../itemsContext';
+import {paced} from '../pacing';
 import {Cell} from './Cell';
+import type {Column} from './columnModel';
 import {ColumnsContext, useTable} from './tableContext';
 import {TitleColumn} from './TitleColumn';
 
@@ -43,13 +45,12 @@ function Cells({entry, onSelect}: {entry: Entry; onSelect?(): void}) {
   );
 }
 
-export const TableRow = memo(function Row({
-  entry,
-  depth,
-}: {
+interface RowProps {
   entry: Entry;
   depth: number;
-}) {
+}
+
+const Row = memo(function TitleAndCells({entry, depth}: RowProps) {
   const {isSelecting} = useItemControls();
   const {titleWidth} = useTable();
   const {press, isPending, isSelected} = useEntryPress(entry);
@@ -81,3 +82,16 @@ export const TableRow = memo(function Row({
     </View>
   );
 });
+
+// The columns wait with the row, or other fields would redraw every row's cells at once.
+const PacedRow = paced(
+  ({columns, ...row}: RowProps & {columns: readonly Column[]}) => (
+    <ColumnsContext value={columns}>
+      <Row {...row} />
+    </ColumnsContext>
+  ),
+);
+
+export function TableRow(row: RowProps) {
+  return <PacedRow {...row} columns={useContext(ColumnsContext)} />;
+}

@@ -1,0 +1,83 @@
+import {useLayoutState} from '@shopify/flash-list';
+import {
+  createContext,
+  memo,
+  useContext,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type ComponentType,
+  type PropsWithChildren,
+} from 'react';
+import {View} from 'react-native';
+import {usePendingSteps} from '../../../stores/edit';
+import type {ItemView} from '../../../stores/projectView/itemView';
+import {useDebouncedValue} from '../../../stores/useDebouncedValue';
+import {useItemControls} from '../itemsContext';
+import {createPacer} from './pacer';
+import {Deferred, useStaggeredRender} from './staggeredRender';
+
+const PacerContext = createContext(createPacer());
+
+/** Surrounds a view's layout. One task finds the groups, and the next begins to draw them. */
+export function PacedLayout({
+  view: {groups, state},
+  children,
+}: PropsWithChildren<{view: ItemView}>) {
+  const [pacer] = useState(createPacer);
+  const cause = useMemo(() => [groups, state], [groups, state]);
+  const turn = useStaggeredRender(cause, 1);
+  // Edits don't wait, or a card would jump back as its move is confirmed.
+  const isEditing = usePendingSteps().length > 0;
+  const wasEditing = useDebouncedValue(isEditing, 0);
+  return (
+    <PacerContext value={pacer}>
+      <Deferred isDue={turn > 0 || isEditing || wasEditing}>
+        {children}
+      </Deferred>
+    </PacerContext>
+  );
+}
+
+/**
+ * Paces a list's rows whenever all of them may be redrawn: for other rows, another
+ * look, or a jump to the top. Tell the returned function how far the list has scrolled.
+ */
+export function usePacedRows(rows: readonly unknown[]) {
+  const pacer = useContext(PacerContext);
+  const controls = useItemControls();
+  const [seen, setSeen] = useState<unknown[]>([]);
+  if (seen[0] !== rows || seen[1] !== controls) {
+    setSeen([rows, controls]);
+    pacer.begin();
+  }
+  return (offset: number) => offset <= 0 && pacer.begin();
+}
+
+/**
+ * `memo` for a row, card or header. When the task has no time left, it stays as it
+ * was until a later one. A new one meanwhile takes up `roomHeight`.
+ */
+export function paced<Props extends object>(
+  Row: ComponentType<Props>,
+  roomHeight = 44,
+) {
+  const room = <View style={{height: roomHeight}} />;
+  return memo(function Paced(props: Props) {
+    const pacer = useContext(PacerContext);
+    // Unlike `useState`, this has the list measure the row before it is painted.
+    const [tries, setTries] = useLayoutState(0);
+    const isDue = pacer.hasTime();
+    useLayoutEffect(() =>
+      isDue ? undefined : pacer.wait(() => setTries(tries + 1)),
+    );
+    return (
+      <Deferred isDue={isDue} placeholder={room}>
+        <Row {...props} />
+      </Deferred>
+    );
+  });
+}
+
+/** On the tall side, since a list mounts as many rows as fit. */
+export const CARD_ROOM = 200;
