@@ -12,7 +12,10 @@ import {
   TriageActions,
   TriageBody,
 } from '../components/triage';
-import {usePlanning, type Planning} from '../stores/planning/usePlanning';
+import {
+  usePlannedItems,
+  type PlannedItems,
+} from '../stores/planning/usePlanning';
 import type {LiveResource} from '../stores/resource';
 import {useTriage} from '../stores/triage/useTriage';
 
@@ -20,8 +23,8 @@ function LoadedTriage({
   resource,
   planning,
 }: {
-  resource: LiveResource<Planning>;
-  planning: Planning;
+  resource: LiveResource<PlannedItems>;
+  planning: PlannedItems;
 }) {
   const triage = useTriage(planning);
   function refresh() {
@@ -52,7 +55,7 @@ function LoadedTriage({
 }
 
 export function TriageScreen({route}: ScreenProps<'Triage'>) {
-  const resource = usePlanning(route.params.projectId);
+  const resource = usePlannedItems(route.params.projectId);
   const {goBack} = useRouter();
   return resource.data ? (
     <LoadedTriage resource={resource} planning={resource.data} />

@@ -1,12 +1,8 @@
-import {useMemo} from 'react';
 import {choiceName} from '../../domain/content/detail';
 import type {DisabledReason} from '../../domain/disabledReason';
 import {toggled, union} from '../../domain/lists';
-import {entriesIn, loadsOf} from '../../domain/planning/figures';
-import {isUnderWay} from '../../domain/planning/sprints';
 import type {FieldValue, ProjectField} from '../../domain/project';
 import {
-  choiceIdOf,
   choiceIdsOf,
   choiceValue,
   namedValuesOf,
@@ -24,12 +20,12 @@ import {
   type Members,
   type Picks,
 } from '../../domain/triage/picks';
-import type {Planning} from '../../stores/planning/usePlanning';
+import type {PlannedItems} from '../../stores/planning/usePlanning';
 import {Avatar, LabelDot, OptionDot} from '../common';
 import {PropertyPicker} from '../content/properties';
-import {figureText} from '../planning/wording';
 import {FieldValuePicker} from '../project/fields';
 import {ChoiceSection} from './ChoiceSection';
+import {useLoads} from './useLoads';
 
 interface SectionProps {
   candidate: Candidate;
@@ -124,34 +120,11 @@ function listControls<List extends ListName>(
   };
 }
 
-/** In the sprint chosen for the item, or the one under way. Without either, all that is unfinished. */
-function useLoads(
-  {sprints, total, measure}: Planning,
-  {candidate, picks}: SectionProps,
-) {
-  const sprint =
-    sprints.find(
-      ({field, iteration}) =>
-        iteration.id === choiceIdOf(pickedValue(picks, candidate, field)),
-    ) ?? sprints.find(isUnderWay);
-  return useMemo(() => {
-    const loads = loadsOf(
-      sprint ? entriesIn(sprint) : total.unfinished,
-      measure,
-    );
-    return {
-      note: sprint ? `load in ${sprint.iteration.title}` : 'unfinished work',
-      of: (id: string) =>
-        figureText(loads.find(({person}) => person?.id === id)?.scope ?? 0),
-    };
-  }, [sprint, total, measure]);
-}
-
 export function AssigneeSection({
   planning,
   usual,
   ...props
-}: SectionProps & {planning: Planning; usual: Members['assignees'][]}) {
+}: SectionProps & {planning: PlannedItems; usual: Members['assignees'][]}) {
   const {kind, repository} = props.candidate.content;
   const isOffered = ({isBot}: Members['assignees']) =>
     !isBot || kind !== 'draft';
@@ -160,7 +133,7 @@ export function AssigneeSection({
     'assignees',
     usual.filter(isOffered),
   );
-  const loads = useLoads(planning, props);
+  const loads = useLoads(planning, props.candidate, props.picks);
   return (
     <ChoiceSection
       name="Assignees"

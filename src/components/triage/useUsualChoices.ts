@@ -6,7 +6,7 @@ import {
   usualChoiceIds,
   usualLabels,
 } from '../../domain/triage/usualChoices';
-import type {Planning} from '../../stores/planning/usePlanning';
+import type {PlannedItems} from '../../stores/planning/usePlanning';
 import {useAccount} from '../../stores/scope';
 
 const MAX_CHIPS = 6;
@@ -14,7 +14,7 @@ const MAX_CHIPS = 6;
 export type UsualChoices = ReturnType<typeof useUsualChoices>;
 
 /** Counted once the items have loaded, so that chips keep their places from one item to the next. */
-export function useUsualChoices({project, entries, gap, today}: Planning) {
+export function useUsualChoices({project, entries, gap, today}: PlannedItems) {
   const {viewer} = useAccount();
   const [counted, setCounted] = useState({entries, gap});
   if (counted.gap !== gap) {

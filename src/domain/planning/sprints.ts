@@ -21,7 +21,7 @@ export interface Sprint extends Tally {
 
 const VELOCITY_SPRINTS = 5;
 
-function timingOf(iteration: Iteration, today: Day): Sprint['timing'] {
+export function timingOf(iteration: Iteration, today: Day): Sprint['timing'] {
   if (iteration.startDate > today) {
     return 'future';
   }

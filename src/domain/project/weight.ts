@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {fold, nameKey, withCommas} from '../text';
 import type {Entry, Project, ProjectField} from '.';
-import {numberOf} from './fieldValues';
+import {numberReaderOf} from './fieldValues';
 
 /** Without a field, each item counts 1. */
 export const WeightChoiceSchema = v.object({fieldId: v.optional(v.string())});
@@ -38,10 +38,10 @@ export interface Sum {
 /** One sum for each name, so that one project's hours aren't added to another's points. */
 export function sumsOf(entries: readonly Entry[], fields: WeightFields): Sum[] {
   const totals = new Map<ProjectField, number>();
-  entries.forEach(({item}) => {
-    const field = fields[item.projectId];
+  entries.forEach(({item, project}) => {
+    const field = fields[project.id];
     if (field) {
-      const weight = numberOf(item.fieldValues[field.id]) ?? 0;
+      const weight = numberReaderOf(field.id)(item);
       totals.set(field, (totals.get(field) ?? 0) + weight);
     }
   });

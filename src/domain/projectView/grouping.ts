@@ -15,7 +15,7 @@ import {
   unsetTitle,
 } from '../project/duplicateNames';
 import {iterationFieldOf, statusFieldOf} from '../project/fields';
-import {choiceIdOf} from '../project/fieldValues';
+import {choiceReaderOf} from '../project/fieldValues';
 import {nameKey, sortedByName} from '../text';
 import {fieldFor, type ContentPart, type Grouping} from './viewConfig';
 
@@ -157,28 +157,27 @@ function groupByField(
   day: Day,
 ): Group[] {
   const groups: Group[] = [];
-  const routes = new Map<string, {fieldId: string; to: Map<string, Group>}>();
+  const finders = new Map<string, (entry: Entry) => Group | undefined>();
   const titleOf = iterationTitlesAmong(
     projects.flatMap(it => groupingFieldOf(it, grouping)?.iterations ?? []),
   );
   for (const project of projects) {
     const field = groupingFieldOf(project, grouping);
     if (field) {
-      const to = mergeSlots(
+      const bySlot = mergeSlots(
         groups,
         grouping,
         project.id,
         slotsOf(field, titleOf),
       );
-      routes.set(project.id, {fieldId: field.id, to});
+      const choiceOf = choiceReaderOf(field.id);
+      finders.set(project.id, ({item}) => bySlot.get(choiceOf(item)));
     }
   }
 
   const unset = unsetGroup(grouping, groups);
   entries.forEach(entry => {
-    const route = routes.get(entry.project.id);
-    const value = route && entry.item.fieldValues[route.fieldId];
-    const group = route?.to.get(choiceIdOf(value) ?? '');
+    const group = finders.get(entry.project.id)?.(entry);
     (group ?? unset).entries.push(entry);
   });
 

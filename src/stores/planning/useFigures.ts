@@ -15,13 +15,18 @@ import {useDoneChoices} from '../preferences/doneStatusStore';
 import {useWeightChoices} from '../preferences/weightsStore';
 import {useToday} from '../todayStore';
 
-/** A project with its figures. */
-export interface Figures {
+/** A project's items, and what they are measured by. */
+export interface MeasuredItems {
   project: Project;
   measure: Measure;
   today: Day;
   /** Every item by position, then the archived ones. */
   entries: Entry[];
+  unarchived: Entry[];
+  archived: Entry[];
+}
+
+export interface Figures {
   total: Tally;
   /** Empty without an iteration field. */
   sprints: Sprint[];
@@ -49,43 +54,48 @@ function useBasis(project: Project | undefined, entries: Entry[]) {
   );
 }
 
-const useCounts = (basis: ReturnType<typeof useBasis>, entries: Entry[]) =>
-  useMemo(() => {
-    if (!basis) {
-      return undefined;
-    }
-    const {project, measure, today} = basis;
-    const field = iterationFieldOf(project);
-    return {
-      total: tallyOf(entries, measure),
-      sprints: field ? sprintsOf(entries, field, measure, today) : [],
-    };
-  }, [basis, entries]);
-
-/** The archive is counted apart, so that its arrival doesn't recount the rest, nor an edit the archive. */
-export function useFigures(
+export function useMeasuredItems(
   project: Project | undefined,
   unarchived: Entry[],
   archived = NO_ENTRIES,
-): Figures | undefined {
+): MeasuredItems | undefined {
   const entries = useMemo(
     () => unarchived.concat(archived),
     [unarchived, archived],
   );
   const basis = useBasis(project, entries);
-  const counts = useCounts(basis, unarchived);
-  const archive = useCounts(basis, archived);
+  return useMemo(
+    () => basis && {...basis, entries, unarchived, archived},
+    [basis, entries, unarchived, archived],
+  );
+}
+
+function useCounts(items: MeasuredItems | undefined, entries = NO_ENTRIES) {
+  const {project, measure, today} = items ?? {};
+  return useMemo(() => {
+    if (!project || !measure || !today) {
+      return undefined;
+    }
+    const field = iterationFieldOf(project);
+    return {
+      total: tallyOf(entries, measure),
+      sprints: field ? sprintsOf(entries, field, measure, today) : [],
+    };
+  }, [project, measure, today, entries]);
+}
+
+/** The archive is counted apart, so that its arrival doesn't recount the rest, nor an edit the archive. */
+export function useFigures(items?: MeasuredItems): Figures | undefined {
+  const counts = useCounts(items, items?.unarchived);
+  const archive = useCounts(items, items?.archived);
   return useMemo(
     () =>
-      basis &&
       counts && {
-        ...basis,
-        entries,
         total: withArchived(counts.total, archive?.total),
         sprints: counts.sprints.map((sprint, index) =>
           withArchived(sprint, archive?.sprints[index]),
         ),
       },
-    [basis, entries, counts, archive],
+    [counts, archive],
   );
 }

@@ -4,18 +4,25 @@ import {useProjectItems} from '../projectItem/sync/projectItems';
 import {useRecords} from '../records/recordStore';
 import {useWithCompanion, type LiveResource} from '../resource';
 import {useCurrentBlockers} from './useCurrentBlockers';
-import {useFigures, type Figures} from './useFigures';
+import {
+  useFigures,
+  useMeasuredItems,
+  type Figures,
+  type MeasuredItems,
+} from './useFigures';
 
 /** Why figures are partial. `opening` lasts for one read of the cache or of GitHub. */
 export type Gap =
   'opening' | 'loading' | 'items' | 'archive' | 'archiveUnsupported';
 
-export interface Planning extends Figures {
+export interface PlannedItems extends MeasuredItems {
   gap?: Gap;
 }
 
-/** A project's figures from the cache at once, kept up to date with its items. */
-export function usePlanning(projectId: string): LiveResource<Planning> {
+export interface Planning extends PlannedItems, Figures {}
+
+/** All of a project's items, the archived ones too, without the cost of counting them. */
+export function usePlannedItems(projectId: string): LiveResource<PlannedItems> {
   const items = useProjectItems([projectId]);
   const archive = useArchivedItems(projectId);
   const [project] = items.projects;
@@ -56,15 +63,27 @@ export function usePlanning(projectId: string): LiveResource<Planning> {
   if (!hasOpened && gap !== 'opening') {
     setHasOpened(true);
   }
-  const figures = useFigures(
+  const measured = useMeasuredItems(
     project,
     items.entries,
     hasOpened ? archive.entries : undefined,
   );
 
-  const data = useMemo(() => figures && {...figures, gap}, [figures, gap]);
+  const data = useMemo(() => measured && {...measured, gap}, [measured, gap]);
   return useWithCompanion(
     {...items.resource, data, notice: items.loads[0]?.notice},
     archive.resource,
   );
+}
+
+/** A project's figures from the cache at once, kept up to date with its items. */
+export function usePlanning(projectId: string): LiveResource<Planning> {
+  const resource = usePlannedItems(projectId);
+  const items = resource.data;
+  const figures = useFigures(items);
+  const data = useMemo(
+    () => items && figures && {...items, ...figures},
+    [items, figures],
+  );
+  return {...resource, data};
 }

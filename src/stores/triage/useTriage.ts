@@ -6,7 +6,7 @@ import {union} from '../../domain/lists';
 import type {Filter} from '../../domain/projectView/viewConfig';
 import {firstFilterOf, type Candidate} from '../../domain/triage';
 import {contentDetail} from '../content/contentDetail';
-import type {Planning} from '../planning/usePlanning';
+import type {PlannedItems} from '../planning/usePlanning';
 import {useFilterContext, useMatches} from '../projectView/matches';
 import {useProjectEntries} from '../records/entries';
 import {useContent, useRecords} from '../records/recordStore';
@@ -19,7 +19,7 @@ import {createTriage} from './triageStore';
 const LOW_QUEUE = 10;
 
 /** The unarchived items that a filter lets through: at first, the untriaged ones. */
-export function useTriageMatches({project}: Planning, chosen?: Filter) {
+export function useTriageMatches({project}: PlannedItems, chosen?: Filter) {
   const entries = useProjectEntries(project.id);
   const context = useFilterContext(project);
   const filter = useMemo(
@@ -34,7 +34,7 @@ export function useTriageMatches({project}: Planning, chosen?: Filter) {
   };
 }
 
-function useOutsideIssues({project, entries, gap}: Planning) {
+function useOutsideIssues({project, entries, gap}: PlannedItems) {
   const hasAllItems = gap !== 'loading' && gap !== 'items';
   const {pages, ...controls} = usePages(
     outsideIssues,
@@ -65,7 +65,7 @@ function useOutsideIssues({project, entries, gap}: Planning) {
 export type Triage = ReturnType<typeof useTriage>;
 
 /** A triage session: its queue, the current item and its actions. */
-export function useTriage(planning: Planning) {
+export function useTriage(planning: PlannedItems) {
   const account = useAccount();
   const state = useStore(useMemo(() => createTriage(account), [account]));
   const {front, history, show, restart} = state;

@@ -7,13 +7,21 @@ import {
 import {memo, useCallback, useMemo, useRef, type ReactElement} from 'react';
 import {View} from 'react-native';
 import Animated from 'react-native-reanimated';
+import type {Entry} from '../../../domain/project';
 import type {Group} from '../../../domain/projectView/grouping';
 import {useIsWide} from '../../../theme';
 import {EmptyState} from '../../common';
 import {CLEAR_OF_BUTTON, COLUMN, PAGE_LIST} from '../../layout';
 import {GroupHeader} from './GroupHeader';
 import {usePacedRows} from './pacing';
-import {listModelOf, type EntryRow, type ListRow} from './rowModel';
+import {
+  edgesAt,
+  isHeader,
+  listModelOf,
+  rowKeyOf,
+  type ListRow,
+  type RowEdges,
+} from './rowModel';
 import type {ItemLayoutProps} from './types';
 import {usePinnedPull, type WindowStyle} from './usePinnedPull';
 import {useScrollPosition} from './useScrollPosition';
@@ -30,15 +38,14 @@ const NO_ITEMS = (
   />
 );
 
-const keyOf = (row: ListRow) => row.key;
-const typeOf = (row: ListRow) => row.type;
+const typeOf = (row: ListRow) => (isHeader(row) ? 'header' : 'entry');
 
 /** `renderEntry` and `windowStyle` must keep their identity, or every row is drawn again. */
 interface GroupedListProps extends ItemLayoutProps {
   isComplete: boolean;
   /** The view's groups, unless given. */
   groups?: readonly Group[];
-  renderEntry(row: EntryRow): ReactElement;
+  renderEntry(entry: Entry, edges: RowEdges): ReactElement;
   /** For a list that is wider than the window. Its headers are then bands. */
   windowStyle?: WindowStyle;
 }
@@ -70,15 +77,15 @@ const Rows = memo(function GroupedRows({
   const paceAt = usePacedRows(rows);
   const {pull, spinner} = usePinnedPull(refreshControl, windowStyle);
   useScrollToTop(list);
-  useScrollPosition(list, {view, rows, keyOf, revealedId});
+  useScrollPosition(list, {view, rows, keyOf: rowKeyOf, revealedId});
 
   const renderRow = useCallback(
     (info: ListRenderItemInfo<ListRow>) => {
       const row = info.item;
-      if (row.type === 'entry') {
-        return renderEntry(row);
+      if (!isHeader(row)) {
+        return renderEntry(row, edgesAt(rows, info.index));
       }
-      const toggle = togglerOf(info);
+      const toggle = togglerOf(row.group.key, info);
       return !toggle
         ? null
         : framed(
@@ -91,7 +98,7 @@ const Rows = memo(function GroupedRows({
             windowStyle,
           );
     },
-    [togglerOf, renderEntry, windowStyle],
+    [rows, togglerOf, renderEntry, windowStyle],
   );
 
   return (
@@ -101,7 +108,7 @@ const Rows = memo(function GroupedRows({
         ref={list}
         testID="item-list"
         data={rows}
-        keyExtractor={keyOf}
+        keyExtractor={rowKeyOf}
         getItemType={typeOf}
         renderItem={renderRow}
         drawDistance={windowStyle ? WIDE_DRAW_DISTANCE : undefined}

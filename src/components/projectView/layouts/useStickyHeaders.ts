@@ -2,7 +2,7 @@ import type {FlashListRef, ListRenderItemInfo} from '@shopify/flash-list';
 import {useCallback, useState, type RefObject} from 'react';
 
 /** For a list whose headers fold and stay in view. Tell `noteOffset` how far it has scrolled. */
-export function useStickyHeaders<Row extends {key: string}>(
+export function useStickyHeaders<Row>(
   list: RefObject<FlashListRef<Row> | null>,
   toggleGroup: (key: string) => void,
 ) {
@@ -10,7 +10,7 @@ export function useStickyHeaders<Row extends {key: string}>(
 
   /** Undefined for the pinned copy of a header that is still in its place. */
   const togglerOf = useCallback(
-    ({item, index, target}: ListRenderItemInfo<Row>) => {
+    (key: string, {index, target}: ListRenderItemInfo<Row>) => {
       const isPinned = target === 'StickyHeader';
       const toggle = () => {
         // Folding from deep inside a section would otherwise end far below it.
@@ -20,7 +20,7 @@ export function useStickyHeaders<Row extends {key: string}>(
             animated: false,
           });
         }
-        toggleGroup(item.key);
+        toggleGroup(key);
       };
       return isPinned && !isScrolled ? undefined : toggle;
     },

@@ -81,7 +81,7 @@ export const LaneList = memo(function Lanes({
       const height = list.current?.getLayout(info.index)?.height;
       return <LaneCards {...board} row={row} range={range} height={height} />;
     }
-    const toggle = togglerOf(info);
+    const toggle = togglerOf(row.key, info);
     return toggle ? (
       <LaneHeader
         {...board}

@@ -1,17 +1,18 @@
 import {View} from 'react-native';
+import type {Entry} from '../../../../domain/project';
 import {sliceFrame} from '../../../common';
 import {COLUMN} from '../../../layout';
 import {EntryButton} from '../../card/EntryButton';
 import {GroupedList} from '../GroupedList';
 import {CARD_ROOM, paced} from '../pacing';
-import type {EntryRow} from '../rowModel';
+import type {RowEdges} from '../rowModel';
 import type {LayoutProps} from '../types';
 
 const Row = paced(function ListRow({
   entry,
   first,
   last,
-}: Pick<EntryRow, 'entry' | 'first' | 'last'>) {
+}: RowEdges & {entry: Entry}) {
   return (
     <View className={COLUMN}>
       <EntryButton entry={entry} className={sliceFrame(first, last)} />
@@ -19,8 +20,8 @@ const Row = paced(function ListRow({
   );
 }, CARD_ROOM);
 
-const renderEntry = ({entry, first, last}: EntryRow) => (
-  <Row entry={entry} first={first} last={last} />
+const renderEntry = (entry: Entry, edges: RowEdges) => (
+  <Row entry={entry} {...edges} />
 );
 
 export const ListLayout = (props: LayoutProps) => (

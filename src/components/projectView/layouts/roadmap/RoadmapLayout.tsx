@@ -18,7 +18,6 @@ import {DatesSheet, ShiftSheet} from '../../../roadmap';
 import {useItemControls} from '../../itemsContext';
 import {GroupedList} from '../GroupedList';
 import {Measured} from '../Measured';
-import type {EntryRow} from '../rowModel';
 import type {LayoutProps} from '../types';
 import {MarkerLines} from './MarkerLines';
 import {RoadmapContext, useRoadmap, type Roadmap} from './roadmapContext';
@@ -31,7 +30,7 @@ import {useTimelineScroll} from './useTimelineScroll';
 const titleWidthIn = (width: number) =>
   Math.round(Math.min(width * 0.4, 80 + width * 0.2));
 
-const renderEntry = ({entry}: EntryRow) => <RoadmapRow entry={entry} />;
+const renderEntry = (entry: Entry) => <RoadmapRow entry={entry} />;
 
 interface DatesEditorProps {
   scope: ViewScope;

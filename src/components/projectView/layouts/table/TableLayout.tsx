@@ -6,12 +6,12 @@ import {
   useScrollOffset,
 } from 'react-native-reanimated';
 import {isSameList} from '../../../../domain/lists';
+import type {Entry} from '../../../../domain/project';
 import {nestSubIssues} from '../../../../domain/projectView/nesting';
 import {MAX_TEXT_SCALE} from '../../../common';
 import {useItemControls} from '../../itemsContext';
 import {GroupedList} from '../GroupedList';
 import {Measured} from '../Measured';
-import type {EntryRow} from '../rowModel';
 import type {LayoutProps} from '../types';
 import {CellPicker} from './CellPicker';
 import {columnsAt, tableGeometryOf} from './columnModel';
@@ -64,8 +64,8 @@ function Grid({width, ...layout}: LayoutProps & {width: number}) {
     edited && view.entries.find(({item}) => item.id === edited.itemId);
 
   const renderEntry = useCallback(
-    ({entry, key}: EntryRow) => (
-      <TableRow entry={entry} depth={depths.get(key) ?? 0} />
+    (entry: Entry) => (
+      <TableRow entry={entry} depth={depths.get(entry.item.id) ?? 0} />
     ),
     [depths],
   );
