@@ -17,6 +17,7 @@ import {
 import {iterationFieldOf, statusFieldOf} from '../project/fields';
 import {choiceReaderOf} from '../project/fieldValues';
 import {nameKey, sortedByName} from '../text';
+import {choicesOf, mergeChoices} from './fieldGroups';
 import {fieldFor, type ContentPart, type Grouping} from './viewConfig';
 
 /** A section of the list, or a column or swimlane of the board. */
@@ -94,62 +95,6 @@ const unsetGroup = (grouping: Grouping, others: Group[] = []): Group => ({
   isUnset: true,
 });
 
-interface Slot extends Pick<Group, 'title' | 'color' | 'iteration'> {
-  id: string;
-  value: FieldValue;
-}
-
-const slotsOf = (
-  {options, iterations}: ProjectField,
-  titleOf: (iteration: Iteration) => string,
-): Slot[] => [
-  ...options.map(({id, name, color}) => ({
-    id,
-    title: name,
-    color,
-    value: {type: 'single_select' as const, optionId: id},
-  })),
-  ...iterations.map(iteration => ({
-    id: iteration.id,
-    title: titleOf(iteration),
-    iteration,
-    value: {type: 'iteration' as const, iterationId: iteration.id},
-  })),
-];
-
-/**
- * Merges one project's options into `groups` by name, and gives each option's
- * group. A new name goes before the next known one, to keep the project's order.
- */
-function mergeSlots(
-  groups: Group[],
-  grouping: Grouping,
-  projectId: string,
-  slots: Slot[],
-): Map<string, Group> {
-  const known = new Map(groups.map(group => [group.key, group]));
-  const namesakes = new Map<string, number>();
-  const bySlot = new Map<string, Group>();
-  const unplaced: Group[] = [];
-
-  for (const {id, title, value, color, iteration} of slots) {
-    const name = nameKey(title);
-    const count = (namesakes.get(name) ?? 0) + 1;
-    namesakes.set(name, count);
-    const fresh = newGroup(grouping, `${count}/${name}`, title);
-    const group = known.get(fresh.key) ?? {...fresh, color, iteration};
-    if (known.has(group.key)) {
-      groups.splice(groups.indexOf(group), 0, ...unplaced.splice(0));
-    } else {
-      unplaced.push(group);
-    }
-    group.values[projectId] = value;
-    bySlot.set(id, group);
-  }
-  groups.push(...unplaced);
-  return bySlot;
-}
-
 function groupByField(
   entries: readonly Entry[],
   projects: readonly Project[],
@@ -164,14 +109,14 @@ function groupByField(
   for (const project of projects) {
     const field = groupingFieldOf(project, grouping);
     if (field) {
-      const bySlot = mergeSlots(
+      const byChoice = mergeChoices(
         groups,
-        grouping,
+        (key, title) => newGroup(grouping, key, title),
         project.id,
-        slotsOf(field, titleOf),
+        choicesOf(field, titleOf),
       );
       const choiceOf = choiceReaderOf(field.id);
-      finders.set(project.id, ({item}) => bySlot.get(choiceOf(item)));
+      finders.set(project.id, ({item}) => byChoice.get(choiceOf(item)));
     }
   }
 

@@ -95,7 +95,7 @@ export const EMPTY_FILTER: Filter = {
 };
 
 /** Parts of an issue or pull request that items can be grouped and sorted by. */
-export const CONTENT_PARTS = [
+const CONTENT_PARTS = [
   'assignee',
   'milestone',
   'repository',
@@ -158,7 +158,7 @@ const ShownFieldSchema = v.union([
 export type ShownField = v.InferOutput<typeof ShownFieldSchema>;
 
 /** The date or iteration fields at which an item starts and ends. */
-export const DateFieldChoiceSchema = v.object({
+const DateFieldChoiceSchema = v.object({
   start: NamedRefSchema,
   target: NamedRefSchema,
 });
