@@ -1,7 +1,10 @@
 import {SECOND} from '../../dev/github/world/time';
+import {dateFieldsOf} from '../../src/domain/roadmap/dateFields';
+import {planShift} from '../../src/domain/roadmap/shift';
 import {closeContent} from '../../src/stores/content/contentEdits';
 import {createItem, unsavedItems} from '../../src/stores/content/createItem';
 import {setLabels} from '../../src/stores/content/listEdits';
+import {askedItem, pendingStepsOf} from '../../src/stores/edit';
 import {
   saveProjectTexts,
   unsavedProjectEdits,
@@ -11,6 +14,10 @@ import {
   quickDrafts,
   sendQuickDraft,
 } from '../../src/stores/projectView/quickAddStore';
+import {saveDates} from '../../src/stores/roadmap/dateEdits';
+import {lastToast} from '../faults/simulation/asking';
+import {projectsScreen} from '../faults/simulation/screens';
+import {DAYS, setStage} from '../faults/simulation/stage';
 import {finish, pass} from '../faults/simulation/time';
 import {openPull} from '../merge/fixtures';
 import {REFUSAL} from '../support/requests';
@@ -101,4 +108,47 @@ test('closing a pull request whose merge got there first says so', async () => {
 
   expect(pull.state).toBe('MERGED');
   expect(failure.message).toBe('It has been merged meanwhile.');
+});
+
+test('finishing a new issue leaves its item in the archive', async () => {
+  const {github, phone, shed, repository} = await openShed();
+  const save = () =>
+    createItem(phone.account, unsavedItems.at(phone.account, 'form'), {
+      projectId: shed.project.id,
+      repository: {id: repository.id, nameWithOwner: repository.nameWithOwner},
+      title: 'Sweep',
+      body: '',
+      properties: {labels: [{name: 'bug'}]},
+    });
+  github.fail('AddLabels', REFUSAL);
+  await finish(save());
+  const item = shed.item('Sweep');
+  github.setArchived(item, true);
+
+  expect((await finish(save())).ok).toBe(true);
+
+  expect(item.isArchived).toBe(true);
+  expect(item.content.labels).toMatchObject([{name: 'bug'}]);
+});
+
+test('Undo of a drag brings back no date that only an earlier, refused drag asked for', async () => {
+  const {github, phone, small} = await setStage();
+  const [held] = small.items;
+  github.setValue(held, 'Target', DAYS[1]);
+  phone.show(projectsScreen([small]));
+  await pass(SECOND);
+  const [entry] = phone.entries();
+  function drag(days) {
+    const item = askedItem(pendingStepsOf(phone.account), entry.item);
+    const fields = dateFieldsOf(entry.project);
+    const plan = planShift({...entry, item}, fields, days, 'whole');
+    return saveDates(phone.account, plan);
+  }
+  github.fail('SetFieldValue', REFUSAL);
+  await finish(Promise.all([drag(3), drag(-3)]));
+
+  await finish(lastToast(phone).action?.run());
+
+  expect(lastToast(phone).message).toMatch(/^Moved/);
+  expect(github.fieldValue(held, 'Target')).toBe(DAYS[1]);
 });

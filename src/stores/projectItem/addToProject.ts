@@ -105,10 +105,13 @@ export const addStep: StepMaker<Addition, Added> = defineStep({
         }
       },
       followUps: ({items = []}) =>
-        items.flatMap(item => [
-          ...(item.archived ? [archiveStep({item, archived: false})] : []),
-          ...(stepsFor?.(item) ?? []),
-        ]),
+        items
+          // A retry leaves alone a new item that someone has archived since the first try.
+          .filter(item => !(isNew && item.archived))
+          .flatMap(item => [
+            ...(item.archived ? [archiveStep({item, archived: false})] : []),
+            ...(stepsFor?.(item) ?? []),
+          ]),
       // Undo of the follow-up puts a restored item back in the archive.
       inverseOf: ({wasPresent, items: [item] = []}: Added) =>
         item &&

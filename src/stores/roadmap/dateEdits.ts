@@ -24,6 +24,9 @@ interface DateChange {
   seen?: FieldValue;
 }
 
+/** The changes that were planned while GitHub had the value that they start from. Only those can be undone. */
+const reversible = new WeakSet<FieldChange>();
+
 /**
  * A field's step that goes from one value to another, never "a week on". So a retry
  * can't shift twice, and a date that a colleague has changed is left alone.
@@ -39,7 +42,9 @@ const dateStep = defineStep<DateChange, FieldChange>({
   async plan(account, {change, seen}) {
     const {field, value} = change;
     const current = await fetchFieldValue(account, change);
-    if (!isSameValue(current, seen) && !isSameValue(current, value)) {
+    if (isSameValue(current, seen)) {
+      reversible.add(change);
+    } else if (!isSameValue(current, value)) {
       await storeFieldValue(account, {...change, value: current});
       throw new Failure(
         'changedSince',
@@ -48,7 +53,9 @@ const dateStep = defineStep<DateChange, FieldChange>({
     }
     return {
       ...(await fieldStep(change).kind.plan(account, change)),
-      inverse: fieldStep({...change, value: seen, onlyIf: {value}}),
+      inverse: reversible.has(change)
+        ? fieldStep({...change, value: seen, onlyIf: {value}})
+        : undefined,
     };
   },
 });
