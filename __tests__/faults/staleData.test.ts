@@ -1,5 +1,5 @@
 import {MINUTE, SECOND} from '../../dev/github/world/time';
-import {changeItem} from '../../src/stores/projectItem/itemEdits';
+import {changeItem} from '../support/changeItem';
 import {expectSameAsGitHub} from './simulation/checks';
 import {myWorkScreen, projectsScreen} from './simulation/screens';
 import {LONG_BACKLOG, setStage} from './simulation/stage';

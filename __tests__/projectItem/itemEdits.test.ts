@@ -2,7 +2,8 @@ import {ALL_WORKFLOWS} from '../../dev/github';
 import {runStep} from '../../src/stores/edit';
 import {runBulk} from '../../src/stores/edit/bulkStore';
 import {intentOf} from '../../src/stores/projectItem/bulkIntents';
-import {changeItem, positionStep} from '../../src/stores/projectItem/itemEdits';
+import {positionStep} from '../../src/stores/projectItem/itemEdits';
+import {changeItem} from '../support/changeItem';
 import {eventually, signedIn} from '../support/app';
 import {expectSameAsGitHub} from './fixtures';
 

@@ -1,5 +1,5 @@
 import {correctMyWork, myWork} from '../../src/stores/myWork/myWork';
-import {changeItem} from '../../src/stores/projectItem/itemEdits';
+import {changeItem} from '../support/changeItem';
 import {signedIn} from '../support/app';
 import {addShed, SHED} from '../support/shed';
 import {expectSameAsGitHub} from './fixtures';

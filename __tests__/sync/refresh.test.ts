@@ -3,11 +3,11 @@ import {
   projectDirectory,
   projectIn,
 } from '../../src/stores/project/projectDirectory';
-import {changeItem} from '../../src/stores/projectItem/itemEdits';
 import {itemCountOf} from '../../src/stores/projectItem/sync/itemCount';
 import {entriesOf} from '../../src/stores/records/entries';
 import {watchResource, watchRow} from '../../src/stores/resource';
 import {latestCheckState} from '../../src/stores/review/checks';
+import {changeItem} from '../support/changeItem';
 import {expectSameAsGitHub} from '../faults/simulation/checks';
 import {myWorkScreen} from '../faults/simulation/screens';
 import {LONG_BACKLOG, setStage} from '../faults/simulation/stage';

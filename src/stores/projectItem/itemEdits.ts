@@ -13,7 +13,7 @@ import type {
 } from '../../domain/projectItem/itemChange';
 import type {Position} from '../../domain/projectItem/slots';
 import {MAX_LAG_MS} from '../../domain/projectItem/syncStrategy';
-import {defineStep, runStep, type Step, type StepMaker} from '../edit';
+import {defineStep, type Step, type StepMaker} from '../edit';
 import {recordsOf} from '../records/recordStore';
 import {perScope, type Account} from '../scope';
 import {fieldStep} from './fieldEdits';
@@ -149,7 +149,3 @@ export const positionStep: StepMaker<Placing, true> = defineStep({
 
 export const itemStep = (change: ItemChange): Step =>
   'field' in change ? fieldStep(change) : archiveStep(change);
-
-/** Sets a field, archives or unarchives, and toasts a failure. */
-export const changeItem = (account: Account, change: ItemChange) =>
-  runStep(account, itemStep(change));
