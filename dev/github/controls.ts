@@ -38,14 +38,9 @@ import {
 import * as items from './world/items';
 import {runPendingMerges} from './world/merging';
 import type {Issuable, User} from './world/model';
-import {
-  addField,
-  addIssueField,
-  addProject,
-  addView,
-  deleteOption,
-  deleteProject,
-} from './world/projects';
+import {addField, addIssueField, deleteOption} from './world/fields';
+import {addProject, deleteProject} from './world/projects';
+import {addView} from './world/views';
 import * as pulls from './world/pulls';
 import {addReaction} from './world/reactions';
 import * as statusUpdates from './world/statusUpdates';

@@ -16,10 +16,6 @@ export interface Settings {
   deviceCodeLifetime: number;
   /** Seconds that a token lasts; null gives lasting tokens with no refresh token. */
   tokenLifetime: number | null;
-  /** Seconds that a signed image address lasts. */
-  imageLifetime: number;
-  /** Points an hour for each user. */
-  hourlyPoints: number;
   secondaryLimits: boolean;
   /** Leaves issue fields out of an item's values, as GitHub is reported to at times. */
   omitsIssueFieldValues: boolean;
@@ -49,8 +45,6 @@ export const DEFAULT_SETTINGS: Settings = {
   deviceInterval: 5,
   deviceCodeLifetime: 900,
   tokenLifetime: 28_800,
-  imageLifetime: 300,
-  hourlyPoints: 5000,
   secondaryLimits: true,
   omitsIssueFieldValues: false,
   statusEvents: 'whole',

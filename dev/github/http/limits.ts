@@ -11,6 +11,8 @@ export interface Budget {
   resetAt: number;
 }
 
+const HOURLY_POINTS = 5000;
+
 const CREATES_CONTENT =
   /^(create|convert|addComment|addProjectV2DraftIssue|addPullRequestReview)/;
 
@@ -51,8 +53,11 @@ export class Limits {
     const now = this.world.now();
     let budget = this.budgets.get(key);
     if (!budget || budget.resetAt <= now) {
-      const limit = this.world.settings.hourlyPoints;
-      budget = {limit, remaining: limit, resetAt: now - (now % SECOND) + HOUR};
+      budget = {
+        limit: HOURLY_POINTS,
+        remaining: HOURLY_POINTS,
+        resetAt: now - (now % SECOND) + HOUR,
+      };
       this.budgets.set(key, budget);
     }
     return budget;

@@ -2,6 +2,7 @@ import {Hono, type MiddlewareHandler} from 'hono';
 import {disabledReason, canSee} from '../graphql/access';
 import type {Host, HostEnv} from '../host';
 import {appWithId} from '../oauth/tokens';
+import {ownerByLogin} from '../world/find';
 import type {Owner, Repository} from '../world/model';
 import {grantedRole} from '../world/roles';
 import {toStamp} from '../world/time';
@@ -10,6 +11,7 @@ import {authenticate} from './authenticate';
 import {diffRoutes} from './diffRoutes';
 import {pageOf} from './paging';
 import {notFound, restError} from './replies';
+import {callerOf} from './restAccess';
 import {reviewRoutes} from './reviewRoutes';
 
 const accountJson = (
@@ -102,16 +104,15 @@ export function restRoutes(host: Host) {
       return c.body(null, 204);
     })
     .get('/users/:login', c => {
-      const owner = world.owners.get(c.req.param('login').toLowerCase());
+      const owner = ownerByLogin(world, c.req.param('login'));
       return owner ? c.json(accountJson(world, owner)) : notFound();
     })
     .use(authenticate(host), spendRequest(host))
     .get('/user', c => c.json(accountJson(world, c.get('token').user)))
     .get('/user/repos', c => {
-      const token = c.get('token');
-      const caller = {world, token, viewer: token.user};
+      const caller = callerOf(world, c);
       const repositories = [...world.repositories.values()]
-        .filter(one => grantedRole(token.user, one) !== 'NONE')
+        .filter(one => grantedRole(caller.viewer, one) !== 'NONE')
         .filter(one => canSee(caller, one) && !disabledReason(caller, one))
         .sort((a, b) => a.updatedAt - b.updatedAt)
         .reverse();

@@ -1,5 +1,5 @@
 import {Hono, type Context} from 'hono';
-import {canSee, disabledReason, may} from '../graphql/access';
+import {may} from '../graphql/access';
 import type {Host, HostEnv} from '../host';
 import {changeContent, recordEvent} from '../world/changes';
 import {addCheckRun, checkRunsOf, workflowRunIdOf} from '../world/checks';
@@ -8,6 +8,7 @@ import {pullsOf} from '../world/merging';
 import type {PullRequest, Repository, Role} from '../world/model';
 import {collaborators} from '../world/roles';
 import {notFound, restError} from './replies';
+import {callerOf, inRepository, type RepositoryHandler} from './restAccess';
 
 const namesIn = (list: unknown) =>
   Array.isArray(list) ? list.map(String) : [];
@@ -23,24 +24,12 @@ const jobsOf = (pull: PullRequest, runId: number) => [
 
 /** Review requests and reruns, under /repos/:owner/:name. */
 export function reviewRoutes({world}: Host) {
-  const asAtLeast =
-    (
-      role: Role,
-      answer: (c: Context<HostEnv>, repository: Repository) => Response,
-    ) =>
-    (c: Context<HostEnv>) => {
-      const {owner, name} = c.req.param();
-      const token = c.get('token');
-      const caller = {world, token, viewer: token.user};
-      const found = world.repositories.get(`${owner}/${name}`.toLowerCase());
-      if (!found || !canSee(caller, found)) {
-        return notFound();
-      }
-      const refusal = disabledReason(caller, found);
-      return refusal || !may(caller, found, role)
-        ? restError(403, refusal?.message ?? 'Must have push access.')
-        : answer(c, found);
-    };
+  const asAtLeast = (role: Role, answer: RepositoryHandler) =>
+    inRepository(world, (c, repository) =>
+      may(callerOf(world, c), repository, role)
+        ? answer(c, repository)
+        : restError(403, 'Must have push access.'),
+    );
 
   function changeRequests(c: Context<HostEnv>, repository: Repository) {
     const pull = repository.issuables.get(Number(c.req.param('number')));

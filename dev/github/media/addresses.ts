@@ -1,5 +1,7 @@
-import {SECOND} from '../world/time';
+import {MINUTE} from '../world/time';
 import {digest, type World} from '../world/world';
+
+const SIGNATURE_LIFETIME = 5 * MINUTE;
 
 export const signatureFor = (text: string) => digest(`stand-in ${text}`);
 
@@ -12,7 +14,7 @@ export const proxiedUrl = (world: World, url: string) =>
 
 export function signedUrl(world: World, uuid: string) {
   const file = `1001-${uuid}.png`;
-  const expiresAt = world.now() + world.settings.imageLifetime * SECOND;
+  const expiresAt = world.now() + SIGNATURE_LIFETIME;
   return `${world.origin}/private-user-images/${file}?jwt=${expiresAt}.${signatureFor(file + expiresAt)}`;
 }
 

@@ -6,7 +6,7 @@ import {
   addTeam,
   addUser,
 } from '../world/accounts';
-import {addIssueField} from '../world/projects';
+import {addIssueField} from '../world/fields';
 import type {World} from '../world/world';
 import {inDays} from './calendar';
 

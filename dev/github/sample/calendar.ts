@@ -1,4 +1,4 @@
-import type {FieldSeed} from '../world/projects';
+import type {FieldSeed} from '../world/fields';
 import {DAY, toDay} from '../world/time';
 import type {World} from '../world/world';
 

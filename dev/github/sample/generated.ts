@@ -4,7 +4,8 @@ import type {Ref} from '../world/find';
 import {addIssue} from '../world/issuables';
 import {addDraft, addItem, type ValuesSeed} from '../world/items';
 import type {Field, Owner, Project, Repository} from '../world/model';
-import {addProject, addView} from '../world/projects';
+import {addProject} from '../world/projects';
+import {addView} from '../world/views';
 import {addPullRequest} from '../world/pulls';
 import {DAY, HOUR} from '../world/time';
 import type {World} from '../world/world';
@@ -156,7 +157,7 @@ export function fillProject(
   const home = find.repository(
     world,
     repository ??
-      world.repositories.get(backlog.toLowerCase()) ??
+      find.repositoryByName(world, backlog) ??
       addRepository(world, backlog),
   );
   const random = dice(seed);

@@ -1,6 +1,7 @@
 import {addIssue} from '../world/issuables';
 import {addDraft, addItem, type ValuesSeed} from '../world/items';
-import {addProject, addView} from '../world/projects';
+import {addProject} from '../world/projects';
+import {addView} from '../world/views';
 import {DAY, HOUR} from '../world/time';
 import {DEFAULT_WORKFLOWS} from '../world/workflows';
 import type {World} from '../world/world';

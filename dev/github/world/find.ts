@@ -61,10 +61,10 @@ const finder =
     );
   };
 
-const ownerByLogin = (world: World, login: string) =>
+export const ownerByLogin = (world: World, login: string) =>
   world.owners.get(login.toLowerCase());
 
-const repositoryByName = (world: World, name: string) =>
+export const repositoryByName = (world: World, name: string) =>
   world.repositories.get(name.toLowerCase());
 
 export const allIssuables = (world: World) =>

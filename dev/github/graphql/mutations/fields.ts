@@ -1,6 +1,6 @@
 import {sameName} from '../../world/find';
 import type {Field, Iteration, Option, WritableKind} from '../../world/model';
-import {addField} from '../../world/projects';
+import {addField, keepOnlyChoices} from '../../world/fields';
 import type {World} from '../../world/world';
 import {load} from '../access';
 import type {Mutations} from '../context';
@@ -44,7 +44,7 @@ function validLists(dataType: Field['dataType'], input: ListsInput) {
   return {options, iterations};
 }
 
-/** A choice that comes without its id is a new one. Items lose the old one, and their stamps stay. */
+/** A choice that comes without its id is a new one. Items lose the old one. */
 function replaceLists(
   world: World,
   field: Field,
@@ -62,17 +62,11 @@ function replaceLists(
     .map(withId)
     .sort((a, b) => a.startDate.localeCompare(b.startDate));
 
-  const kept = listReplacement === 'dropsValues' ? [] : idsOf();
-  for (const {values} of field.project.items) {
-    const held = values.get(field);
-    const ids = kept.filter(id => [held?.value].flat().includes(id));
-    if (ids.length === 0) {
-      values.delete(field);
-    } else if (Array.isArray(held?.value)) {
-      values.set(field, {...held, value: ids});
-    }
-  }
-  field.project.updatedAt = world.now();
+  keepOnlyChoices(
+    world,
+    field,
+    listReplacement === 'dropsValues' ? [] : idsOf(),
+  );
 }
 
 export const fieldMutations: Mutations = {

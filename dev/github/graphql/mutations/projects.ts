@@ -1,6 +1,7 @@
 import {addDraft} from '../../world/items';
 import type {Field, Owner, Project, View} from '../../world/model';
-import {addProject, addView, deleteProject} from '../../world/projects';
+import {addProject, deleteProject} from '../../world/projects';
+import {addView} from '../../world/views';
 import {ALL_WORKFLOWS} from '../../world/workflows';
 import {demand, load} from '../access';
 import type {Call, Mutations} from '../context';

@@ -5,7 +5,7 @@ import type {
   Value,
   WritableKind,
 } from '../../world/model';
-import {isWritable} from '../../world/projects';
+import {isWritable} from '../../world/fields';
 import {toDay} from '../../world/time';
 import {storeIssueValue, storeValue} from '../../world/values';
 import {demand, load} from '../access';

@@ -3,7 +3,7 @@ import type {Caller} from '../context';
 import {reviewDecision, reviewsOf} from '../../world/conversations';
 import {referenceTo, sameName} from '../../world/find';
 import type {Field, Item, Project} from '../../world/model';
-import {isWritable} from '../../world/projects';
+import {isWritable} from '../../world/fields';
 import {DAY, hasEnded} from '../../world/time';
 import {shownValue, storedValue} from '../../world/values';
 import {compile, rangeTest, wordsOf, type Term, type Test} from './syntax';

@@ -1,4 +1,4 @@
-import {allIssuables} from '../../world/find';
+import {repositoryByName, allIssuables} from '../../world/find';
 import type * as Model from '../../world/model';
 import {grantedRole} from '../../world/roles';
 import {canSee, isOmitted} from '../access';
@@ -51,7 +51,7 @@ const ownerFields: Resolvers<Model.Owner> = {
       `a ProjectV2 with the number ${number}`,
     ),
   repository: ({login}, {name}: {name: string}, {world}) =>
-    world.repositories.get(`${login}/${name}`.toLowerCase()),
+    repositoryByName(world, `${login}/${name}`),
   repositories: (owner, args: RepositoryArgs, {world, viewer}) =>
     [...world.repositories.values()].filter(
       repository =>

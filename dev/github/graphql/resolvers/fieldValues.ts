@@ -7,7 +7,7 @@ import type {
   StoredValue,
   Value,
 } from '../../world/model';
-import {isWritable, KIND_NAMES} from '../../world/projects';
+import {isWritable, KIND_NAMES} from '../../world/fields';
 import {usersAssignedTo} from './shared';
 
 function optionParts(options: Option[], value: Value) {

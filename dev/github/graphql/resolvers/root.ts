@@ -1,3 +1,4 @@
+import {ownerByLogin, repositoryByName} from '../../world/find';
 import {searchRepositories, searchIssuables} from '../query/search';
 import {disabledReason, canSee} from '../access';
 import type {Call, Resolvers} from '../context';
@@ -13,9 +14,6 @@ function nodeWithId(id: string, call: Call) {
     : unknownId(id);
 }
 
-const ownerNamed = (login: string, {world}: Call) =>
-  world.owners.get(login.toLowerCase());
-
 export const Query: Resolvers<object> = {
   viewer: (_, __, {viewer}) => viewer,
   rateLimit: (_, __, {rateLimit}) => rateLimit,
@@ -23,25 +21,23 @@ export const Query: Resolvers<object> = {
   nodes: (_, {ids}: {ids: string[]}, call) =>
     ids.map(id => nodeWithId(id, call)),
   repositoryOwner: (_, {login}: {login: string}, call) =>
-    ownerNamed(login, call),
+    ownerByLogin(call.world, login),
   user: (_, {login}: {login: string}, call) => {
-    const owner = ownerNamed(login, call);
+    const owner = ownerByLogin(call.world, login);
     return orUnresolved(
       owner?.__typename === 'User' && owner,
       `a User with the login of '${login}'`,
     );
   },
   organization: (_, {login}: {login: string}, call) => {
-    const owner = ownerNamed(login, call);
+    const owner = ownerByLogin(call.world, login);
     return orUnresolved(
       owner?.__typename === 'Organization' && owner,
       `an Organization with the login of '${login}'`,
     );
   },
   repository: (_, {owner, name}: {owner: string; name: string}, call) => {
-    const repository = call.world.repositories.get(
-      `${owner}/${name}`.toLowerCase(),
-    );
+    const repository = repositoryByName(call.world, `${owner}/${name}`);
     return orUnresolved(
       repository && canSee(call, repository) && repository,
       `a Repository with the name '${owner}/${name}'`,
@@ -52,9 +48,7 @@ export const Query: Resolvers<object> = {
     const [, name = '', number] =
       /^\/([^/]+\/[^/]+)(?:\/?$|\/(?:issues|pull)\/(\d+))/.exec(pathname) ?? [];
     const repository =
-      origin === world.origin
-        ? world.repositories.get(name.toLowerCase())
-        : undefined;
+      origin === world.origin ? repositoryByName(world, name) : undefined;
     return number ? repository?.issuables.get(Number(number)) : repository;
   },
   search: (_, {query, type}: {query: string; type: string}, call) => {
