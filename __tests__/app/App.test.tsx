@@ -4,8 +4,7 @@ import {signedIn, stopAfterTest} from '../support/app';
 import {createDevice} from '../support/device';
 import {renderApp} from '../support/native/app';
 import {press} from '../support/native/phone';
-
-const ASSIGNED = 'Uploads stall when the network changes mid-transfer';
+import {STALL_TITLE} from '../support/sample';
 
 test('a fresh install signs in by device code, shows its work and projects, and signs out', async () => {
   const github = stopAfterTest(await startGitHub({deviceInterval: 0.1}));
@@ -20,7 +19,7 @@ test('a fresh install signs in by device code, shows its work and projects, and 
   );
   github.approveDevice(device.clipboard.copy.mock.calls[0][0]);
 
-  expect(await screen.findByText(ASSIGNED)).toHaveStyle({
+  expect(await screen.findByText(STALL_TITLE)).toHaveStyle({
     fontFamily: 'Inter-Medium',
     fontSize: 15,
     lineHeight: 21,
@@ -45,5 +44,5 @@ test('a locked keychain offers a retry and signs nobody out', async () => {
 
   device.secureStore.fault = undefined;
   await press('Retry');
-  expect(await screen.findByText(ASSIGNED)).toBeOnTheScreen();
+  expect(await screen.findByText(STALL_TITLE)).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import {
   setItemField,
 } from '../../src/stores/projectItem/fieldEdits';
 import {signedIn} from '../support/app';
-import {REFUSAL} from '../support/requests';
+import {isWrite, REFUSAL} from '../support/requests';
 import {STALL} from '../support/sample';
 import {openDetail} from './fixtures';
 
@@ -67,7 +67,7 @@ describe.each([
   test(`keeps its value when GitHub refuses ${expected}, and can be cleared`, async () => {
     const {phone, github, page, field, set, stored} = await opened(name);
     const before = page.item().fieldValues[field.id];
-    github.fail(({kind}) => kind === 'mutation', REFUSAL);
+    github.fail(isWrite, REFUSAL);
     await set(valueFor(field));
     expect(page.item().fieldValues[field.id]).toEqual(before);
     expect(phone.toasts()).toEqual(['No access. Not today.']);
@@ -84,11 +84,9 @@ test('assigning an iteration leaves the list of iterations alone', async () => {
   expect(github.field('Orbit 2.0', 'Iteration').iterations).toMatchObject(
     field.iterations,
   );
-  expect(
-    github
-      .requestsFor(({kind}) => kind === 'mutation')
-      .flatMap(({fields}) => fields),
-  ).toEqual(['updateProjectV2ItemFieldValue']);
+  expect(github.requestsFor(isWrite).flatMap(({fields}) => fields)).toEqual([
+    'updateProjectV2ItemFieldValue',
+  ]);
 });
 
 test('an issue field that the item omits is read from the issue, and written there', async () => {

@@ -7,7 +7,7 @@ import {
 import {memberships} from '../../src/stores/projectItem/memberships';
 import {signedIn} from '../support/app';
 import {preferencesOn} from '../support/preferences';
-import {REFUSAL} from '../support/requests';
+import {isWrite, REFUSAL} from '../support/requests';
 import {SKETCH, STALL} from '../support/sample';
 import {openDetail} from './fixtures';
 
@@ -133,7 +133,7 @@ describe('adding and removing', () => {
   ])('%s that GitHub refuses changes nothing', async (_, act) => {
     const phone = await signedIn();
     const page = await openDetail(phone, STALL);
-    phone.github.fail(({kind}) => kind === 'mutation', REFUSAL);
+    phone.github.fail(isWrite, REFUSAL);
     await act(phone, page);
     expect(page.projectTitles()).toEqual(['Orbit 2.0']);
     expect(phone.toasts()).toEqual(['No access. Not today.']);

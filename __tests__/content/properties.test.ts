@@ -7,7 +7,7 @@ import {
 import {setAssignees, setLabels} from '../../src/stores/content/listEdits';
 import {myWork} from '../../src/stores/myWork/myWork';
 import {eventually, signedIn} from '../support/app';
-import {inputsSent, REFUSAL} from '../support/requests';
+import {isWrite, inputsSent, REFUSAL} from '../support/requests';
 import {RESUME, SKETCH, STALL} from '../support/sample';
 import {openDetail} from './fixtures';
 
@@ -16,7 +16,6 @@ const labelNames = ({labels}) => labels.map(({name}) => name).sort();
 const milestoneTitle = ({milestone}) => milestone?.title;
 const typeName = ({issueType}) => issueType?.name ?? issueType ?? undefined;
 const standing = ({state}) => state.toLowerCase();
-const isMutation = ({kind}) => kind === 'mutation';
 
 const assign =
   (...names) =>
@@ -121,7 +120,7 @@ describe.each([
   test('changes nothing and says why when GitHub refuses', async () => {
     const {phone, github, page, make} = await opened(name);
     const before = page.content();
-    github.fail(isMutation, REFUSAL);
+    github.fail(isWrite, REFUSAL);
     expect((await make(edit)).ok).toBe(false);
     expect(page.content()).toEqual(before);
     expect(phone.toasts()).toEqual(['No access. Not today.']);

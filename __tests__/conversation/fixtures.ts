@@ -7,7 +7,7 @@ import {
 import {signedIn} from '../support/app';
 
 /** An issue or pull request on the stand-in, as one phone sees and writes to it. */
-export function threadOn(phone, issuable) {
+function threadOn(phone, issuable) {
   const post = kind => ({kind, contentId: issuable.id});
   const thread = {
     phone,

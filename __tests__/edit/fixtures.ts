@@ -8,9 +8,10 @@ import {toastsOf} from '../../src/stores/toastStore';
 import {setStage} from '../faults/simulation/stage';
 import {finish} from '../faults/simulation/time';
 import {addShed} from '../support/shed';
+import {isWrite} from '../support/requests';
 
+export {isWrite};
 export const HINGE = 'Oil the hinge';
-export const isWrite = ({kind}) => kind === 'mutation';
 
 /** The shed's five drafts and three issues, open on a phone on virtual time, 700 ms from GitHub. */
 export async function openShed(settings) {

@@ -6,8 +6,7 @@ import {useBulk} from '../../src/stores/edit/bulkStore';
 import {intentOf} from '../../src/stores/projectItem/bulkIntents';
 import {useToasts} from '../../src/stores/toastStore';
 import {eventually, signedIn} from '../support/app';
-
-const isWrite = ({kind}) => kind === 'mutation';
+import {isWrite} from '../support/requests';
 
 async function withNails(count) {
   const phone = await signedIn({sample: false});

@@ -12,17 +12,22 @@ const layOutUntil = label =>
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   });
 
-test('a search is narrowed in the sheet, saved as a view and deleted again', async () => {
-  const {app, device} = await signedIn();
+async function openProject() {
+  const {app, device, github} = await signedIn();
   app.stop();
   await renderApp(device);
   await press('Projects', 'tab');
   await fireEvent.press(await screen.findByText('Orbit 2.0'));
+  return github;
+}
 
-  await fireEvent.changeText(
-    await screen.findByLabelText('Search items'),
-    'status:doing',
-  );
+const search = async text =>
+  fireEvent.changeText(await screen.findByLabelText('Search items'), text);
+
+test('a search is narrowed in the sheet, saved as a view and deleted again', async () => {
+  await openProject();
+
+  await search('status:doing');
   await press('Filter');
   await press('Pull request', 'checkbox');
   expect(await screen.findByText('1 of 34 items matches')).toBeOnTheScreen();
@@ -42,15 +47,8 @@ test('a search is narrowed in the sheet, saved as a view and deleted again', asy
 });
 
 test('a cell of the table changes its field', async () => {
-  const {app, device, github} = await signedIn();
-  app.stop();
-  await renderApp(device);
-  await press('Projects', 'tab');
-  await fireEvent.press(await screen.findByText('Orbit 2.0'));
-  await fireEvent.changeText(
-    await screen.findByLabelText('Search items'),
-    '#412',
-  );
+  const github = await openProject();
+  await search('#412');
   await press('Table', 'tab');
   await fireEvent(await screen.findByTestId('table-window'), 'layout', {
     nativeEvent: {layout: {width: 390, height: 600}},
@@ -66,11 +64,7 @@ test('a cell of the table changes its field', async () => {
 });
 
 test('a pull spins one column of a board, and a swipe goes back only from the edge', async () => {
-  const {app, device, github} = await signedIn();
-  app.stop();
-  await renderApp(device);
-  await press('Projects', 'tab');
-  await fireEvent.press(await screen.findByText('Orbit 2.0'));
+  const github = await openProject();
   await press('Board', 'tab');
   await layOutUntil('Doing');
   const pullOf = name =>
@@ -90,15 +84,8 @@ test('a pull spins one column of a board, and a swipe goes back only from the ed
 });
 
 test('a screen reader moves a card to another swimlane', async () => {
-  const {app, device, github} = await signedIn();
-  app.stop();
-  await renderApp(device);
-  await press('Projects', 'tab');
-  await fireEvent.press(await screen.findByText('Orbit 2.0'));
-  await fireEvent.changeText(
-    await screen.findByLabelText('Search items'),
-    '#418',
-  );
+  const github = await openProject();
+  await search('#418');
   await press('Board', 'tab');
   await press('Group and sort');
   await press(/^Swimlanes/);

@@ -2,7 +2,7 @@ export const SET_VALUE = 'updateProjectV2ItemFieldValue';
 
 export const REFUSAL = {type: 'FORBIDDEN', message: 'Not today.'};
 
+export const isWrite = ({kind}) => kind === 'mutation';
+
 export const inputsSent = github =>
-  github
-    .requestsFor(({kind}) => kind === 'mutation')
-    .map(({variables}) => variables.input);
+  github.requestsFor(isWrite).map(({variables}) => variables.input);
