@@ -19,6 +19,7 @@ export {isRightToLeft} from './direction';
 export {DiscardDialog, LeaveDialog} from './DiscardDialog';
 export {DoubleTapGuard, useDoubleTapGuard} from './DoubleTapGuard';
 export {DropdownButton} from './DropdownButton';
+export {EmptySection} from './EmptySection';
 export {EmptyState, ErrorState} from './EmptyState';
 export {Fact, type FactProps} from './Fact';
 export {FailureSheet} from './FailureSheet';

@@ -6,7 +6,14 @@ import {conversation} from '../../stores/conversation/conversation';
 import {useIsOnline} from '../../stores/deviceStore';
 import {loaderOf} from '../../stores/resource';
 import {useAccount} from '../../stores/scope';
-import {CardSlice, FailureNotice, SectionLabel, Spinner, Text} from '../common';
+import {
+  CardSlice,
+  EmptySection,
+  FailureNotice,
+  SectionLabel,
+  Spinner,
+  Text,
+} from '../common';
 import {ThreadView} from '../review/threads';
 import {CommentView} from './CommentView';
 import type {ConversationRow} from './conversationRows';
@@ -34,16 +41,11 @@ function ConversationEnd({
   const unsaved = isEmpty
     ? 'Offline — no saved comments'
     : 'Offline — later comments aren’t saved';
+  const line = isComplete ? 'No comments yet' : unsaved;
   return (
-    <View className="items-center rounded-lg border border-dashed border-line-bold p-4">
-      {isComplete || !isOnline ? (
-        <Text size="footnote" tone="ink-faint">
-          {isComplete ? 'No comments yet' : unsaved}
-        </Text>
-      ) : (
-        <Spinner label="Loading comments" />
-      )}
-    </View>
+    <EmptySection>
+      {isComplete || !isOnline ? line : <Spinner label="Loading comments" />}
+    </EmptySection>
   );
 }
 

@@ -6,7 +6,7 @@ import {useResource} from '../../stores/resource';
 import {useFileCount} from '../../stores/review/changes';
 import {reviewSummary} from '../../stores/review/review';
 import {useAccount} from '../../stores/scope';
-import {Card, FailureNotice, Row, Spinner, Text} from '../common';
+import {Card, EmptySection, FailureNotice, Row, Spinner, Text} from '../common';
 import {useRouter} from '../layout';
 import {MergeBox} from '../merge';
 import {ChecksRow} from './ChecksRow';
@@ -102,7 +102,7 @@ export function ReviewSection({content}: {content: Content}) {
         )}
       </Card>
       {cause?.kind === 'offline' && (
-        <Text tone="ink-faint">Offline — no saved checks or reviews</Text>
+        <EmptySection>Offline — no saved checks or reviews</EmptySection>
       )}
       <ReviewButton
         key={id}

@@ -17,10 +17,12 @@ export interface FirstLoadPlan {
   hasMiddle: boolean;
 }
 
+export const ONE_LANE: FirstLoadPlan = {tail: 0, hasMiddle: false};
+
 export function planFirstLoad(count: number): FirstLoadPlan {
   // For a large project, GitHub's processing limit leaves nothing to gain from more lanes.
   if (count <= FIRST_ROWS || count > LARGE_PROJECT) {
-    return {tail: 0, hasMiddle: false};
+    return ONE_LANE;
   }
   if (count <= TWO_LANES_UP_TO) {
     const tail = Math.min(count - FIRST_ROWS, Math.ceil(count / 2));

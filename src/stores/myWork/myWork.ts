@@ -1,6 +1,4 @@
 import {useShallow} from 'zustand/react/shallow';
-import {fetchContentRows} from '../../api/github/content/contentRows';
-import {fetchReviewSummary} from '../../api/github/review/review';
 import {isRecent} from '../../domain/clock';
 import {lastOfEach, union} from '../../domain/lists';
 import {
@@ -15,17 +13,10 @@ import {
   type MyWorkList,
 } from '../../domain/myWork';
 import {recordsOf, useRecords} from '../records/recordStore';
-import {
-  defineResource,
-  loaderOf,
-  rowsInView,
-  useHeldState,
-  type FetchContext,
-} from '../resource';
+import {defineResource, loaderOf, useHeldState} from '../resource';
 import {useAccount, type Account} from '../scope';
 import {readListing} from './listing';
-
-type Context = FetchContext<MyWorkList>;
+import {checkById, validCorrections} from './searchLag';
 
 const SEARCH_LAG_MS = 120_000;
 
@@ -52,33 +43,6 @@ export function useMyWorkCount(bucket: MyWorkBucket): number | undefined {
   return data && (isPartial ? data.listing.total : length + data.beyondLimit);
 }
 
-async function isReviewRequested({account, github}: Context, id: string) {
-  const found = await fetchReviewSummary(github, id).catch(() => undefined);
-  return found?.summary.reviewers.some(
-    ({person, stance}) =>
-      stance === 'requested' && person?.login === account.viewer.login,
-  );
-}
-
-/** A row says whether it was reopened or assigned again, but not whether its review is wanted again. */
-async function validCorrections(
-  bucket: MyWorkBucket,
-  corrections: Correction[],
-  {ids}: Listing,
-  context: Context,
-): Promise<Correction[]> {
-  const areOvertaken = await Promise.all(
-    corrections.map(
-      ({contentId, belongs}) =>
-        !belongs &&
-        ids.includes(contentId) &&
-        (bucket !== 'review_requested' ||
-          isReviewRequested(context, contentId)),
-    ),
-  );
-  return corrections.filter((_, index) => !areOvertaken[index]);
-}
-
 export const myWork = defineResource<MyWorkBucket, MyWorkList>({
   name: 'myWork',
   isPinned: true,
@@ -87,7 +51,7 @@ export const myWork = defineResource<MyWorkBucket, MyWorkList>({
   }),
 
   async fetch(bucket, context) {
-    const {account, github, previous, put, publish} = context;
+    const {account, previous, publish} = context;
     const shownIds = previous?.contentIds ?? [];
     const recent = (previous?.corrections ?? []).filter(({madeAt}) =>
       isRecent(madeAt, SEARCH_LAG_MS),
@@ -115,22 +79,7 @@ export const myWork = defineResource<MyWorkBucket, MyWorkList>({
       context,
     );
     const ids = corrections.reduce(corrected, listing.ids);
-
-    const missedIds = context.isAnyWithheld()
-      ? shownIds.filter(id => !ids.includes(id))
-      : [];
-    const doubtedIds = [...rowsInView(account), ...corrections]
-      .flatMap(({contentId}) => contentId ?? [])
-      .filter(id => ids.includes(id) && !readIds.includes(id));
-    const found = await fetchContentRows(github, union(doubtedIds, missedIds));
-    put(found);
-    // What can't be read by id either is withheld for now, and keeps its row.
-    const withheldIds = missedIds.filter(
-      id => !found.contents.some(content => content.id === id),
-    );
-    const keptIds = union(ids, withheldIds).filter(
-      id => !found.goneIds.includes(id),
-    );
+    const keptIds = await checkById(ids, readIds, corrections, context);
     return {...listOf(listing, keptIds, corrections), readInFullAt};
   },
 });

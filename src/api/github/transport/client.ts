@@ -1,24 +1,11 @@
 import pLimit from 'p-limit';
 import {monotonicNow} from '../../../domain/clock';
 import {Failure, isInconclusive, toFailure} from '../../../domain/failure';
-import {
-  sendAuthorized,
-  type Credentials,
-  type HttpReply,
-  type HttpRequest,
-} from '../../http';
+import type {HttpReply, HttpRequest} from '../../http';
 import {isTopLevel, type Answer} from './answer';
-import {
-  clockErrorOf,
-  graphqlFailure,
-  httpFailure,
-  omissionIn,
-  type GitHubError,
-} from './failures';
-import type {GitHubHost} from './host';
+import {createConnection, type ConnectionParts} from './connection';
 import {createLimits} from './limits';
 import type {Operation, Query} from './operation';
-import {createOptionalFieldGuard, type Reply} from './optionalFieldGuard';
 import {MAX_WORK_MS} from './processingMeter';
 import {createReadQueue, type ReadOptions} from './readQueue';
 import {withSharing} from './sharedReads';
@@ -27,13 +14,9 @@ export type {Operation};
 
 export type GitHubClient = ReturnType<typeof createGitHubClient>;
 
-interface ClientParts {
-  host: GitHubHost;
-  credentials: Credentials;
+interface ClientParts extends ConnectionParts {
   /** Cancels every request that has no signal of its own. */
   signal?: AbortSignal;
-  /** GitHub refused the token, and renewing didn't help. */
-  onUnauthorized?(): void;
 }
 
 const THROTTLED_TRIES = 3;
@@ -53,67 +36,17 @@ async function againIfThrottled<Result>(
   }
 }
 
+/** Queues reads, sends writes in order, and keeps both within GitHub's limits. */
 export function createGitHubClient(parts: ClientParts) {
   const limits = createLimits();
   const reads = createReadQueue();
-  const guardOptionalFields = createOptionalFieldGuard();
+  const {execute, requestRest, toGitHubTime} = createConnection(
+    parts,
+    limits.noteBudget,
+  );
   const inTurn = pLimit(1);
-  let clockError = 0;
   // The run or session before this one may have ended in the middle of a write.
   let unansweredAt = monotonicNow();
-
-  async function request(outgoing: HttpRequest): Promise<HttpReply> {
-    const reply = await sendAuthorized(parts.credentials, outgoing);
-    clockError = clockErrorOf(reply);
-    if (outgoing.url === parts.host.graphqlUrl) {
-      limits.noteBudget(reply);
-    }
-    if (reply.status < 300) {
-      return reply;
-    }
-    const failure = httpFailure(reply);
-    if (failure.kind === 'unauthorized') {
-      parts.onUnauthorized?.();
-    }
-    throw failure;
-  }
-
-  async function post<Data>(
-    query: string,
-    variables: unknown,
-    signal?: AbortSignal,
-  ): Promise<Reply<Data>> {
-    const operationName = /(?:query|mutation) (\w+)/.exec(query)?.[1];
-    const reply = await request({
-      method: 'POST',
-      url: parts.host.graphqlUrl,
-      body: {query, operationName, variables},
-      signal,
-    });
-    const {data, errors} = (reply.body ?? {}) as {
-      data?: Data | null;
-      errors?: GitHubError[] | null;
-    };
-    const failures = (errors ?? []).map(error =>
-      graphqlFailure(error, reply, data),
-    );
-    return {data, failures, omission: omissionIn(reply)};
-  }
-
-  async function execute<Data, Variables>(
-    operation: Operation<Data, Variables>,
-    variables: Variables,
-    signal?: AbortSignal,
-  ): Promise<Answer<Data>> {
-    const {data, failures, omission} = await guardOptionalFields(
-      operation.toString(),
-      text => post<Data>(text, variables, signal),
-    );
-    if (!data) {
-      throw failures[0] ?? new Failure('server');
-    }
-    return {data, failures, omission};
-  }
 
   /** Records what a refusal says about the limits. */
   function recordRateLimit(failure: Failure): Failure {
@@ -195,22 +128,13 @@ export function createGitHubClient(parts: ClientParts) {
       return {data, failures: failures.map(recordRateLimit)};
     });
 
-  const requestRest = (path: string, outgoing: Omit<HttpRequest, 'url'>) =>
-    request({
-      url: parts.host.restUrl + path,
-      headers: {Accept: 'application/vnd.github+json'},
-      ...outgoing,
-    });
-
   return {
     host: parts.host,
     isBudgetLow: limits.isBudgetLow,
     pointsLeft: limits.pointsLeft,
     processing: reads.processing,
+    toGitHubTime,
     write,
-
-    /** Turns a time by this device's clock into one comparable with GitHub's stamps. */
-    toGitHubTime: (time: number) => time - clockError,
 
     /** Until then, in monotonic time, a write that got no answer may still take effect. */
     inDoubtUntil: () => unansweredAt + MAX_WORK_MS,

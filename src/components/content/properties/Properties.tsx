@@ -6,7 +6,7 @@ import {useMemberEntries} from '../../../stores/projectItem/memberEntries';
 import {memberships} from '../../../stores/projectItem/memberships';
 import {useResource} from '../../../stores/resource';
 import {useAccount} from '../../../stores/scope';
-import {Button, SectionLabel, Skeleton, Text} from '../../common';
+import {Button, EmptySection, SectionLabel, Skeleton} from '../../common';
 import {AccessNotice} from '../../layout';
 import {AddToProject} from './AddToProject';
 import {DetailsCard} from './DetailsCard';
@@ -56,7 +56,7 @@ function ProjectCards({content}: {content: Content}) {
       {failure?.kind === 'offline' && entries.length === 0 && (
         <>
           <SectionLabel>Projects</SectionLabel>
-          <Text tone="ink-faint">Offline — no saved project fields</Text>
+          <EmptySection>Offline — no saved project fields</EmptySection>
         </>
       )}
       {content.kind !== 'draft' && (

@@ -1,14 +1,15 @@
 import {createWalk, type Walk} from '../../../api/github/projectItem/walk';
 import type {Position} from '../../../api/github/transport/paging';
 import {union} from '../../../domain/lists';
-import type {FirstLoadPlan} from '../../../domain/projectItem/firstLoadPlan';
+import {
+  ONE_LANE,
+  type FirstLoadPlan,
+} from '../../../domain/projectItem/firstLoadPlan';
 import type {ItemStamp} from '../../../domain/projectItem/syncStrategy';
 import type {ProjectRows} from './projectRows';
 import {sweep} from './sweep';
 
-const ONE_LANE: FirstLoadPlan = {tail: 0, hasMiddle: false};
-
-/** The size that was planned for may be old, and a later one would hide a removal behind the walk. */
+/** The plan's size may be old. With the latest, a walk would stop a row short after one that it passed was removed. */
 const sizeAtStartOf = ({totals}: Walk) => totals[0] ?? Infinity;
 
 interface Options {
