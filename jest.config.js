@@ -26,7 +26,7 @@ const inNode = {...common, transform: {'\\.m?[jt]sx?$': swc()}};
 module.exports = {
   testTimeout: 60_000,
   // Many tests wait on a socket or a timer, and the main process has little to do.
-  maxWorkers: availableParallelism() + 1,
+  maxWorkers: availableParallelism() + 2,
   testSequencer: `${SUPPORT}/worker/sequencer.js`,
   projects: [
     {

@@ -2,6 +2,7 @@ import {failureLine} from '../../src/domain/failureText';
 import {createItem, unsavedItems} from '../../src/stores/content/createItem';
 import {useUnsentText} from '../../src/stores/unsentTextStore';
 import {launch, signedIn} from '../support/app';
+import {test} from '../support/virtualTime';
 
 const PROJECT = 'Orbit 2.0';
 const TITLE = 'Oil the hinge';

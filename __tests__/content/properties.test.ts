@@ -9,6 +9,7 @@ import {myWork} from '../../src/stores/myWork/myWork';
 import {eventually, signedIn} from '../support/app';
 import {isWrite, inputsSent, REFUSAL} from '../support/requests';
 import {RESUME, SKETCH, STALL} from '../support/sample';
+import {test} from '../support/virtualTime';
 import {openDetail} from './fixtures';
 
 const logins = ({assignees}) => assignees.map(({login}) => login);

@@ -1,4 +1,5 @@
 import {REFUSAL} from '../support/requests';
+import {test} from '../support/virtualTime';
 import {issueThread} from './fixtures';
 
 /** The comment arrives, but neither its reply nor the check for it does. */

@@ -4,6 +4,7 @@ import {
 } from '../../src/api/github/projectItem/creation';
 import {updateItemPosition} from '../../src/api/github/projectItem/itemChanges';
 import {signedIn} from '../support/app';
+import {test} from '../support/virtualTime';
 
 async function busyProject(conflicts) {
   const {github, account} = await signedIn();

@@ -5,6 +5,7 @@ import {intentOf} from '../../src/stores/projectItem/bulkIntents';
 import {positionStep} from '../../src/stores/projectItem/itemEdits';
 import {changeItem} from '../support/changeItem';
 import {eventually, signedIn} from '../support/app';
+import {test} from '../support/virtualTime';
 import {expectSameAsGitHub} from './fixtures';
 
 const PROJECT = 'Orbit 2.0';

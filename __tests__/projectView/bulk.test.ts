@@ -7,6 +7,7 @@ import {intentOf} from '../../src/stores/projectItem/bulkIntents';
 import {useToasts} from '../../src/stores/toastStore';
 import {eventually, signedIn} from '../support/app';
 import {isWrite} from '../support/requests';
+import {test} from '../support/virtualTime';
 
 async function withNails(count) {
   const phone = await signedIn({sample: false});

@@ -128,8 +128,10 @@ test('SIGTERM to `npm run server` lets a move finish, even when repeated, and fr
   await write.arrived;
 
   const exitCode = server.stop('SIGTERM');
+  // A connection that is kept alive would be served until the grace runs out.
+  const headers = {Connection: 'close'};
   await eventually(() =>
-    expect(fetch(`${server.url}/health`)).rejects.toThrow(),
+    expect(fetch(`${server.url}/health`, {headers})).rejects.toThrow(),
   );
   process.kill(server.pid, 'SIGTERM');
   write.release();

@@ -1,13 +1,9 @@
 import {startGitHub} from '../../dev/github';
-
-const running = [];
-
-afterEach(() => Promise.all(running.splice(0).map(github => github.stop())));
+import {stopAfterTest} from '../support/running';
 
 /** A fresh stand-in, and ways to call it that share no code with the app. */
 export async function start(options = {}) {
-  const github = await startGitHub(options);
-  running.push(github);
+  const github = stopAfterTest(await startGitHub(options));
 
   const callerWith = ({accessToken}) => {
     const request = (path, init = {}) =>

@@ -79,7 +79,11 @@ test('only advanced search understands alternatives in parentheses', async () =>
 });
 
 test('a lagging list shows each write later, while reads by id are current', async () => {
-  const {github, filter, read} = await startFinding({listLag: 2000});
+  const now = Date.now();
+  const {github, filter, read} = await startFinding({
+    listLag: 2000,
+    clock: () => now,
+  });
   const added = github.addItem('Orbit 2.0', 'orbit/app#435', {Status: 'Doing'});
   github.advance(1000);
   github.setValue(github.item('Orbit 2.0', 'orbit/app#412'), 'Status', 'Done');

@@ -1,5 +1,3 @@
-import {setTimeout as pause} from 'node:timers/promises';
-import {startGitHub} from '../../dev/github';
 import {useSession} from '../../src/stores/auth/sessionStore';
 import {projectSync} from '../../src/stores/projectItem/sync/projectSync';
 import {entriesOf} from '../../src/stores/records/entries';
@@ -8,19 +6,11 @@ import {loaderOf, watchResource} from '../../src/stores/resource';
 import {createApp} from '../../src/stores/scope';
 import {useToasts} from '../../src/stores/toastStore';
 import {createDevice} from './device';
+import {stopAfterTest} from './running';
 import {issueSession} from './session';
+import {pause, startStandIn} from './virtualTime';
 
-const running = [];
-afterEach(async () => {
-  for (const part of running.splice(0).reverse()) {
-    await part.stop();
-  }
-});
-
-export function stopAfterTest(part) {
-  running.push(part);
-  return part;
-}
+export {stopAfterTest};
 
 /** Repeats a check until it passes. */
 export async function eventually(check, patienceMs = 30_000) {
@@ -92,7 +82,7 @@ export async function launch(github, device = createDevice(github)) {
 
 /** A fresh stand-in, and a phone signed in to it. Both stop after the test. */
 export async function signedIn({login, scopes, ...githubOptions} = {}) {
-  const phone = await launch(stopAfterTest(await startGitHub(githubOptions)));
+  const phone = await launch(await startStandIn(githubOptions));
   await phone.signIn({login, scopes});
   return phone;
 }

@@ -6,7 +6,7 @@ import {memoize} from '../../src/domain/memo';
 import {FIRST_CACHE_FILE} from '../../src/storage/cacheFiles';
 
 let engine;
-const loadEngine = () =>
+export const loadSqlite = () =>
   (engine ??= initSqlJs({
     wasmBinary: readFileSync(require.resolve('sql.js/dist/sql-wasm.wasm')),
   }));
@@ -67,7 +67,7 @@ function createSwitch() {
 export function createDevice(github, {serviceUrl} = {}) {
   const keyValueStore = createKeyValueStore();
   const openDatabase = memoize(() =>
-    breakable(createMemoryDatabase(loadEngine)),
+    breakable(createMemoryDatabase(loadSqlite)),
   );
   return {
     addresses: {clientId: github.clientId, githubUrl: github.url, serviceUrl},

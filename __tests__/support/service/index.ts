@@ -8,7 +8,7 @@ import {createLog} from '../../../server/log';
 import {takeTurn} from '../../../server/worker/turn';
 import {ROUTES} from '../../../src/api/automation/contract';
 import {WRITE_PAUSE_MS} from '../../../src/api/github/transport/batch';
-import {stopAfterTest} from '../app';
+import {stopAfterTest} from '../running';
 
 export const EVERY_EVENT = {
   opened: 'Started',
