@@ -25,11 +25,13 @@ const SYNTAXES = {
 };
 const ANIMATION_LIBRARY =
   /react-native-(reanimated|worklets|gesture-handler|keyboard-controller)/;
+// Reanimated's own web build needs no plug-in, and would take half of the build's time.
+const BUILT_ON_WORKLETS = /react-native-(gesture-handler|keyboard-controller)/;
 const WORKLET = /['"]worklet['"]|useAnimated|useDerivedValue/;
 
 const hasWorklets = (filename, code) =>
   filename.includes('/node_modules/')
-    ? ANIMATION_LIBRARY.test(path.dirname(filename)) && WORKLET.test(code)
+    ? BUILT_ON_WORKLETS.test(path.dirname(filename)) && WORKLET.test(code)
     : ANIMATION_LIBRARY.test(code) || WORKLET.test(code);
 
 /** Worklets need their Babel plug-in, and Vite runs no Babel of its own. */
