@@ -225,7 +225,7 @@ test('a long list of labels searches and pages, keeping what was ticked', async 
   await option('area 205').click();
   await app.button('Apply').click();
   await expect(detail.property('Labels')).toHaveAccessibleName(
-    'Labels, bug, P1, area 205, area 329',
+    'Labels, bug, P1, area 329, area 205',
   );
   expect(
     github

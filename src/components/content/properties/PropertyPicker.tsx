@@ -116,7 +116,11 @@ export function PropertyPicker<Name extends Property>({
       search={{value: typed, onChange: search}}
       clearLabel={canClear ? 'Clear' : undefined}
       onPick={names =>
-        onPick(known.filter(choice => names.includes(choiceName(choice))))
+        onPick(
+          names.flatMap(name =>
+            known.filter(choice => choiceName(choice) === name),
+          ),
+        )
       }
     />
   );
