@@ -1,8 +1,21 @@
+/* eslint-env browser */
 import {expect, TABLET, test} from '../support/browser';
 import {pointIn} from '../support/browser/items';
 import {addShed, SHED, TITLES} from '../support/shed';
 
 const [HINGE, WICK, SAW, DOOR, ROOF] = TITLES;
+
+/** Runs in the page. Collects each place where the element is from now on. */
+function watchTop(element) {
+  const tops = new Set();
+  const note = () => tops.add(element.getBoundingClientRect().top);
+  note();
+  new MutationObserver(note).observe(element.closest('[data-testid=lanes]'), {
+    subtree: true,
+    attributes: true,
+  });
+  return tops;
+}
 
 async function openLanes({app, github, items}) {
   const shed = addShed(github);
@@ -105,6 +118,28 @@ test.describe('on a tablet', () => {
     await items.row('Sweep').tap();
     await expect(app.heading('Sweep')).toBeVisible();
     await expect(items.row('Sweep')).toBeInViewport({ratio: 1});
+  });
+
+  test('lanes stand still while GitHub confirms a drop', async ({
+    app,
+    github,
+    items,
+    page,
+  }) => {
+    const shed = await openLanes({app, github, items});
+    const reply = github.hold('updateProjectV2ItemFieldValue');
+    await items.hold(HINGE);
+    await items.choose('Done');
+    await expect(items.cell('Done', 'Plan').getByLabel('Saving')).toBeVisible();
+    const hand = await items.lift(WICK);
+    await hand.moveOver(items.row(ROOF));
+    const tops = await items.section('Build').evaluateHandle(watchTop);
+
+    reply.release();
+    await expect(page.getByLabel('Saving')).toHaveCount(0);
+    expect(await tops.evaluate(seen => [...seen])).toHaveLength(1);
+    await hand.drop();
+    await expect.poll(() => shed.cellOf(WICK)).toBe('Doing, Build');
   });
 
   test('a sprint’s column has room for its name and its sum', async ({
