@@ -1,6 +1,6 @@
 import {startPreviewService} from '../../dev/service/previewService';
-import {startServiceStandIn} from '../../dev/service/standIn';
-import {expect, freshTest, test} from '../support/browser';
+import {expect, freshTest} from '../support/browser';
+import {test as withStandIn} from '../support/browser/service';
 
 const withRealService = freshTest.extend({
   serviceUrl: async ({github}, provide) => {
@@ -8,15 +8,6 @@ const withRealService = freshTest.extend({
     await provide(service.url);
     await service.stop();
   },
-});
-
-const withStandIn = test.extend({
-  service: async ({github}, provide) => {
-    const service = await startServiceStandIn(github);
-    await provide(service);
-    await service.stop();
-  },
-  serviceUrl: ({service}, provide) => provide(service.url),
 });
 
 async function openFromSettings(app, row) {
@@ -84,7 +75,7 @@ withRealService(
   },
 );
 
-withStandIn.extend({fresh: true})(
+withStandIn(
   'a store that hangs can be cancelled, and one that refuses says so',
   async ({app, service}) => {
     await app.signIn({search: '?store=hang'});

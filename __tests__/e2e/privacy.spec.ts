@@ -1,15 +1,7 @@
-import {startServiceStandIn} from '../../dev/service/standIn';
-import {expect, test as base} from '../support/browser';
+import {expect} from '../support/browser';
+import {test} from '../support/browser/service';
 import {storedByBrowser} from '../support/browser/storage';
 
-const test = base.extend({
-  service: async ({github}, provide) => {
-    const service = await startServiceStandIn(github);
-    await provide(service);
-    await service.stop();
-  },
-  serviceUrl: ({service}, provide) => provide(service.url),
-});
 const freshTest = test.extend({fresh: true});
 
 const TITLE = 'Lamp flickers at dusk';

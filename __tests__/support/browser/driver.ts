@@ -73,7 +73,9 @@ export function driveApp(page, github, url, sharesPage) {
     /** Waits until the app has asked GitHub nothing for a second. */
     whenIdle: () =>
       expect
-        .poll(() => Date.now() - github.requests.at(-1).startedAt)
+        .poll(
+          () => Date.now() - (github.requests.at(-1)?.startedAt ?? Infinity),
+        )
         .toBeGreaterThan(1_000),
 
     refresh: () =>

@@ -33,6 +33,7 @@ export function driveLaunches(page, url, sharesPage) {
     }
     await page.evaluate(
       async ([address, stored]) => {
+        window.device.kill();
         history.replaceState(null, '', address);
         if (stored) {
           await window.device.storeSession(stored);
@@ -46,8 +47,9 @@ export function driveLaunches(page, url, sharesPage) {
   return {
     openWith: (session, search) => launchInPage(search, session),
 
+    /** A link after a `#` goes to the running app, if there is one. */
     open: (search = '') =>
-      sharesPage && !hasLaunched
+      sharesPage && !(hasLaunched && search.startsWith('#'))
         ? launchInPage(search)
         : page.goto(`${url}/${search}`),
 

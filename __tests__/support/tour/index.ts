@@ -1,5 +1,5 @@
-import {startServiceStandIn} from '../../../dev/service/standIn';
-import {expect, test as base} from '../browser';
+import {expect} from '../browser';
+import {test as base} from '../browser/service';
 import {addAwkwardNames} from './awkwardNames';
 import {FIELD_LEGS} from './fieldLegs';
 import {LEGS as SCREEN_LEGS} from './legs';
@@ -41,13 +41,6 @@ function stepsOf(page, app, inspect) {
 }
 
 export const test = base.extend({
-  service: async ({github}, provide) => {
-    const service = await startServiceStandIn(github);
-    await provide(service);
-    await service.stop();
-  },
-  serviceUrl: ({service}, provide) => provide(service.url),
-
   /** Walks a leg of the tour, and awaits `inspect` at each stop. */
   walk: ({page, app, github, service}, provide) => {
     addAwkwardNames(github);
