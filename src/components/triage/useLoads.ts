@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import {entriesIn, loadsOf, tallyOf} from '../../domain/planning/figures';
 import {isUnderWay, sprintsOf, timingOf} from '../../domain/planning/sprints';
 import {iterationFieldOf} from '../../domain/project/fields';
-import {choiceIdOf} from '../../domain/project/fieldValues';
+import {choiceIdOf, choiceReaderOf} from '../../domain/project/fieldValues';
 import type {Candidate} from '../../domain/triage';
 import {pickedValue, type Picks} from '../../domain/triage/picks';
 import type {PlannedItems} from '../../stores/planning/usePlanning';
@@ -21,7 +21,10 @@ function sprintIn(
   const iterations = field.iterations.filter(
     it => it.id === pickedId || timingOf(it, today) === 'current',
   );
-  const sprints = sprintsOf(entries, {...field, iterations}, measure, today);
+  const ids = new Set(iterations.map(({id}) => id));
+  const iterationIdOf = choiceReaderOf(field.id);
+  const members = entries.filter(({item}) => ids.has(iterationIdOf(item)));
+  const sprints = sprintsOf(members, {...field, iterations}, measure, today);
   return (
     sprints.find(({iteration}) => iteration.id === pickedId) ??
     sprints.find(isUnderWay)
@@ -34,10 +37,13 @@ export function useLoads(
   candidate: Candidate,
   picks: Picks,
 ) {
-  // A task late, so that a save doesn't wait for the count.
-  const counted = useDebouncedValue(items, 0);
   const field = iterationFieldOf(items.project);
-  const pickedId = field && choiceIdOf(pickedValue(picks, candidate, field));
+  // Both a task late, so that a tap or a save doesn't wait for the count.
+  const counted = useDebouncedValue(items, 0);
+  const pickedId = useDebouncedValue(
+    field && choiceIdOf(pickedValue(picks, candidate, field)),
+    0,
+  );
   return useMemo(() => {
     const {entries, measure} = counted;
     const sprint = sprintIn(counted, pickedId);

@@ -1,4 +1,5 @@
 import {useMemo} from 'react';
+import {weakMemoize} from '../../domain/memo';
 import type {Entry, Project} from '../../domain/project';
 import {
   compileFilter,
@@ -81,9 +82,17 @@ export function useMatches(
     [filter, query, context, answers, unanswered],
   );
 
+  // So that an edit retests only its item. A typed filter changes too often to gain by it.
+  const test = useMemo(
+    () =>
+      compiled.test && !filter.isTyped
+        ? weakMemoize(compiled.test)
+        : compiled.test,
+    [compiled, filter.isTyped],
+  );
   const selection = useMemo(
-    () => selectEntries(entries, compiled, showClosed),
-    [entries, compiled, showClosed],
+    () => selectEntries(entries, {...compiled, test}, showClosed),
+    [entries, compiled, test, showClosed],
   );
   return useMemo(
     () => ({...selection, problems: compiled.problems, remote}),

@@ -50,8 +50,9 @@ export function toItem(
   row: ItemValuesFragment,
   contentId: string | undefined,
 ): ProjectItem {
-  const fieldValues: ProjectItem['fieldValues'] = {};
-  const setAt: ProjectItem['setAt'] = {};
+  // Dictionaries, since `{}` leaves a hidden class to collect for each combination of fields.
+  const fieldValues: ProjectItem['fieldValues'] = Object.create(null);
+  const setAt: Record<string, string> = Object.create(null);
   for (const valueRow of nodesOf(row.fieldValues)) {
     const value = toFieldValue(valueRow);
     if (value && 'field' in valueRow && valueRow.field) {

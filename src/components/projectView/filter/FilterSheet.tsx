@@ -26,10 +26,14 @@ import {
   Sheet,
   Text,
 } from '../../common';
+import {useStaggeredRender} from '../layouts/staggeredRender';
 import {CriterionRow} from './CriterionRow';
 import {QueryNotices} from './QueryNotices';
 import {UpdatedRow} from './UpdatedRow';
 import type {FilterSource} from './types';
+
+/** Further fields are out of sight as the sheet opens, and are drawn a task later. */
+const FIRST_FIELDS = 2;
 
 interface ToggleChipsProps<Value> {
   title: string;
@@ -114,7 +118,11 @@ export function FilterSheet({
       onPick={choices => change(choosing(draft, criterion, choices))}
     />
   );
-  const fields = fieldCriteria(view.projects, scope);
+  const turn = useStaggeredRender(undefined, 1);
+  const fields = fieldCriteria(view.projects, scope).slice(
+    0,
+    turn === 0 ? FIRST_FIELDS : undefined,
+  );
 
   const footer = (
     <>

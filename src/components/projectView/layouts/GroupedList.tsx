@@ -22,6 +22,7 @@ import {
   type ListRow,
   type RowEdges,
 } from './rowModel';
+import {useStaggeredRender} from './staggeredRender';
 import type {ItemLayoutProps} from './types';
 import {usePinnedPull, type WindowStyle} from './usePinnedPull';
 import {useScrollPosition} from './useScrollPosition';
@@ -132,6 +133,10 @@ const Rows = memo(function GroupedRows({
 
 /** Rows under headers that fold and stay in view. */
 export function GroupedList(props: GroupedListProps) {
+  // A table's or roadmap's own frame takes the first task.
+  if (useStaggeredRender(undefined, 1) === 0 && props.windowStyle) {
+    return null;
+  }
   // Moving the tab bar resets a list's scroll position without telling it.
   return <Rows key={String(useIsWide())} {...props} />;
 }

@@ -3,6 +3,7 @@ import {memo, useMemo} from 'react';
 import {useAnimatedRef} from 'react-native-reanimated';
 import type {Group} from '../../../../domain/projectView/grouping';
 import {CLEAR_OF_BUTTON} from '../../../layout';
+import {Deferred, useStaggeredRender} from '../staggeredRender';
 import type {ItemLayoutProps} from '../types';
 import {useScrollPosition} from '../useScrollPosition';
 import {useStickyHeaders} from '../useStickyHeaders';
@@ -29,8 +30,7 @@ export interface LaneListProps
   drag: CardDrag;
 }
 
-/** Swimlanes across the given columns, which scroll as one. */
-export const LaneList = memo(function Lanes({
+const Lanes = memo(function LaneRows({
   view,
   lanes,
   columns,
@@ -113,3 +113,14 @@ export const LaneList = memo(function Lanes({
     />
   );
 });
+
+/** Swimlanes across the given columns, which scroll as one. */
+export function LaneList(props: LaneListProps) {
+  // A drop's own task regroups all cards by column and by lane, which is enough for one.
+  const turn = useStaggeredRender(props.lanes, 1);
+  return (
+    <Deferred isDue={turn > 0}>
+      <Lanes {...props} />
+    </Deferred>
+  );
+}

@@ -2,7 +2,6 @@ import {useDeferredValue, useMemo} from 'react';
 import {View} from 'react-native';
 import {useAnimatedStyle, type SharedValue} from 'react-native-reanimated';
 import type {Group} from '../../../../domain/projectView/grouping';
-import {useStaggeredRender} from '../staggeredRender';
 import {ColumnHeader} from './ColumnHeader';
 import {LaneList, type LaneListProps} from './LaneList';
 
@@ -37,8 +36,6 @@ export function LaneGrid({headers, width, offset, ...list}: LaneGridProps) {
     start: useDeferredValue(start),
     end: useDeferredValue(end),
   };
-  // The board that this one replaces is taken down in the first task.
-  const showsLanes = useStaggeredRender(undefined, 1) > 0;
   const pinned = useAnimatedStyle(() => ({
     transform: [{translateX: offset.get()}],
   }));
@@ -53,9 +50,7 @@ export function LaneGrid({headers, width, offset, ...list}: LaneGridProps) {
           </View>
         ))}
       </View>
-      {showsLanes && (
-        <LaneList {...list} range={range} windowStyle={[{width}, pinned]} />
-      )}
+      <LaneList {...list} range={range} windowStyle={[{width}, pinned]} />
     </View>
   );
 }
