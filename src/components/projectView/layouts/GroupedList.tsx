@@ -133,10 +133,11 @@ const Rows = memo(function GroupedRows({
 
 /** Rows under headers that fold and stay in view. */
 export function GroupedList(props: GroupedListProps) {
+  const isWide = useIsWide();
   // A table's or roadmap's own frame takes the first task.
   if (useStaggeredRender(undefined, 1) === 0 && props.windowStyle) {
     return null;
   }
   // Moving the tab bar resets a list's scroll position without telling it.
-  return <Rows key={String(useIsWide())} {...props} />;
+  return <Rows key={String(isWide)} {...props} />;
 }
