@@ -21,6 +21,9 @@ test('My Work’s items read offline without a visit, say what isn’t saved, an
     reviewers: ['mira'],
   });
   await app.signIn();
+  await expect
+    .poll(() => github.requestsFor('ReadPlainDetails')[0]?.endedAt)
+    .toBeDefined();
   await app.whenIdle();
   await app.goOffline();
   await app.relaunch();
