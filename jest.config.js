@@ -56,6 +56,8 @@ module.exports = {
       ],
       setupFilesAfterEnv: [`${SUPPORT}/native/setup.js`],
       transform: {
+        // These components' worklets need Reanimated's Babel plugin.
+        'react-native-gesture-handler/.*/Reanimated.*\\.js$': 'babel-jest',
         // The app goes through Babel, as for a phone. That is too slow for the rest.
         'node_modules/.*\\.m?jsx?$': swc({parser: flow, transform: likeBabel}),
         '/dev/(github|billing|service)/.*\\.ts$': swc(),

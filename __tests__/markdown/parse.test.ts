@@ -3,6 +3,9 @@ import {highlight} from '../../src/domain/markdown/highlight';
 import {textOf} from '../../src/domain/markdown/nodes';
 import {all, flatten, read, shownText} from './fixtures';
 
+// Colouring has an allowance of time, which a busy machine would use up.
+jest.useFakeTimers();
+
 test('a template comment is hidden in prose and shown in a fence', () => {
   const body = '<!-- say what broke -->\nLamp flickers';
   expect(shownText(body)).toBe('Lamp flickers');

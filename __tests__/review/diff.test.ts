@@ -8,6 +8,9 @@ import {
   withSuggestion,
 } from '../../src/domain/review/place';
 
+// Colouring has an allowance of time, which a busy machine would use up.
+jest.useFakeTimers();
+
 const fileOf = (...lines) => ({
   path: 'lamp.ts',
   patch: ['@@ -1 +1 @@', ...lines].join('\n'),

@@ -1,15 +1,14 @@
 import {act, renderHook} from '@testing-library/react-native';
-import {Appearance} from 'react-native';
 
 test('a render between a change of theme and its event doesn’t lose the change', async () => {
   // As in Chromium, the event comes only if nobody has read the new value yet.
   const system = {scheme: 'light', lastRead: 'light', listeners: []};
-  jest
-    .spyOn(Appearance, 'getColorScheme')
-    .mockImplementation(() => (system.lastRead = system.scheme));
-  jest.spyOn(Appearance, 'addChangeListener').mockImplementation(listener => {
-    system.listeners.push(listener);
-    return {remove() {}};
+  jest.spyOn(require('react-native'), 'Appearance', 'get').mockReturnValue({
+    getColorScheme: () => (system.lastRead = system.scheme),
+    addChangeListener(listener) {
+      system.listeners.push(listener);
+      return {remove() {}};
+    },
   });
   // The theme starts listening as it loads.
   const {useScheme} = require('../../src/theme/useTheme');
