@@ -105,7 +105,7 @@ export const Blocks = memo(function BlockPortions({
   }
 
   const isBusy = isGrowing || (isReading && !!onReadAll);
-  const isOpening = isBusy && drawn < wanted && wanted === FIRST_PORTION;
+  const isOpening = isGrowing && drawn < FIRST_PORTION;
   return (
     <View className="gap-2.5">
       <Display blocks={portion.blocks} />

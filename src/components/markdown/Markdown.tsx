@@ -11,6 +11,7 @@ import {
   RenderedImagesContext,
   type MarkdownContextValue,
 } from './context';
+import {TextOutline} from './TextOutline';
 import {useBlocks, useRenderedImages} from './useBody';
 
 interface MarkdownProps extends MarkdownContextValue {
@@ -69,6 +70,10 @@ export const Markdown = memo(function MarkdownBody({
     [source, origin, readAll],
   );
 
+  if (!blocks) {
+    // It is tall, so that a list doesn't mount rows which the text will push out of sight.
+    return <TextOutline label="Loading the text" paragraphs={6} />;
+  }
   return (
     <MarkdownContext value={markdownContext}>
       <RenderedImagesContext value={images}>

@@ -4,4 +4,5 @@ export {SuggestionContext} from './context';
 export {Disclosure} from './Disclosure';
 export {Markdown} from './Markdown';
 export {OpenOnGitHub} from './OpenOnGitHub';
+export {TextOutline} from './TextOutline';
 export {useOpenLink} from './useOpenLink';

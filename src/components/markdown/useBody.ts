@@ -1,26 +1,24 @@
 import {useCallback, useMemo, useState} from 'react';
 import {readRenderedImages} from '../../domain/markdown/images';
 import type {Origin} from '../../domain/markdown/nodes';
-import {readGlance, readMarkdown} from '../../domain/markdown/parse';
+import {parseIfShort, readMarkdown} from '../../domain/markdown/parse';
 import {finish} from '../../domain/slices';
 import {useSlicedResult} from './useSlicedResult';
 
 /** In characters. The rest of a longer body is read when it is asked for. */
 const FIRST_READ = 10_000;
 
-/** A body's blocks: a screenful at once, and more a moment later. */
+/** A body's blocks. A long one has none for its first few frames. */
 export function useBlocks(source: string, origin: Origin) {
   const [limit, setLimit] = useState(FIRST_READ);
   const readAll = useCallback(() => setLimit(Infinity), []);
-  const glance = useMemo(() => readGlance(source, origin), [source, origin]);
+  const atOnce = useMemo(() => parseIfShort(source, origin), [source, origin]);
   const read = useCallback(
     () => readMarkdown(source, origin, limit),
     [source, origin, limit],
   );
-  const {result = glance, isWorking} = useSlicedResult(
-    glance.hasMore ? read : undefined,
-  );
-  return {...result, isReading: isWorking, readAll};
+  const {result, isWorking} = useSlicedResult(atOnce ? undefined : read);
+  return {...(atOnce ?? result), isReading: isWorking, readAll};
 }
 
 const SHORT_HTML = 5_000;

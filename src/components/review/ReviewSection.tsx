@@ -48,10 +48,7 @@ export function ReviewSection({content}: {content: Content}) {
           }
           icon="file-diff"
           tone="ink"
-          // Covering a long conversation is too much to add to the tap's own task.
-          onPress={() =>
-            setTimeout(() => openScreen('Files', {contentId: id}), 0)
-          }>
+          onPress={() => openScreen('Files', {contentId: id})}>
           {summary ? (
             <View className="items-end">
               {/* GitHub counts 0 for some large pull requests. */}

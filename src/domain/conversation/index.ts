@@ -1,4 +1,6 @@
 import {isSameBody} from '../content/itemText';
+import {lastOfEach} from '../lists';
+import {joinBlocks} from '../markdown/writing';
 import type {ActivityEvent} from './activity';
 import type {Comment} from './comment';
 import type {Thread} from './threads';
@@ -29,15 +31,10 @@ export const readsAlike = (one: string, other: string): boolean =>
 
 /** Adds a quotation to a reply that may already be begun. */
 export const withQuote = (reply: string, quoted: string): string =>
-  `${reply.trimEnd()}\n\n> ${trimBody(quoted).replace(/\r?\n/g, '\n> ')}\n\n`.replace(
-    /^\n+/,
-    '',
-  );
+  joinBlocks([
+    reply.trimEnd(),
+    `> ${trimBody(quoted).replace(/\r?\n/g, '\n> ')}\n\n`,
+  ]);
 
-export const withComment = (
-  comments: Comment[],
-  comment: Comment,
-): Comment[] =>
-  comments.some(({id}) => id === comment.id)
-    ? comments.map(known => (known.id === comment.id ? comment : known))
-    : [...comments, comment];
+export const withComment = (comments: Comment[], comment: Comment): Comment[] =>
+  lastOfEach([...comments, comment], ({id}) => id);

@@ -59,11 +59,13 @@ export function* readMarkdown(
 export const parseMarkdown = (...args: Parameters<typeof readMarkdown>) =>
   finish(readMarkdown(...args));
 
-const GLANCE_LENGTH = 3_000;
+const SHORT_LENGTH = 2_000;
 
-/** A screenful, read as if the body ended there. Links that are defined later show as written. */
-export function readGlance(source: string, origin: Origin): Portion {
-  const start = source.slice(0, GLANCE_LENGTH);
-  const {blocks, hasMore} = parseMarkdown(start, origin, GLANCE_LENGTH);
-  return {blocks, hasMore: hasMore || start !== source};
+/** Gives nothing for a body that is too long to be read during a render. */
+export function parseIfShort(source: string, origin: Origin) {
+  const portion =
+    source.length <= SHORT_LENGTH &&
+    // A short table can still have thousands of cells.
+    parseMarkdown(source, origin, 2 * SHORT_LENGTH);
+  return portion && !portion.hasMore ? portion : undefined;
 }

@@ -6,6 +6,7 @@ import {
 } from '../../domain/conversation';
 import {Failure} from '../../domain/failure';
 import {union, without} from '../../domain/lists';
+import {joinBlocks} from '../../domain/markdown/writing';
 import {outcomeOf, valueOrThrow, type Outcome} from '../../domain/outcome';
 import {placeText} from '../../domain/review/place';
 import type {
@@ -167,15 +168,11 @@ export async function moveToSummary(
   {id, value}: KeptDraft,
 ) {
   const post = summaryOf(pullRequestId);
-  const text = [
+  const text = joinBlocks([
     unsentPost(account, post).text.trimEnd(),
     `On \`${placeText(value.place)}\`:`,
     value.text,
-  ];
-  const kept = await setPostText(
-    account,
-    post,
-    text.filter(Boolean).join('\n\n'),
-  );
+  ]);
+  const kept = await setPostText(account, post, text);
   return kept.ok ? draftComments.at(account, id).discard() : kept;
 }

@@ -13,7 +13,7 @@ import {useAccount, type Account} from '../scope';
 const PRIVACY_WAIT_MS = 3_000;
 
 /** Privacy is asked for each draft and never cached. Without an answer, every repository counts as private. */
-export async function prepareDraft(
+async function prepareDraft(
   account: Account,
   source: DraftSource,
 ): Promise<UpdateText> {

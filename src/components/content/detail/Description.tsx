@@ -1,5 +1,4 @@
 import {useCallback} from 'react';
-import {View} from 'react-native';
 import type {Content} from '../../../domain/content';
 import type {Task} from '../../../domain/markdown/nodes';
 import {contentDetail} from '../../../stores/content/contentDetail';
@@ -8,22 +7,8 @@ import {toggleContentTask} from '../../../stores/content/textEdits';
 import {loaderOf, useResource} from '../../../stores/resource';
 import {useAccount} from '../../../stores/scope';
 import {Text} from '../../common';
-import {Markdown} from '../../markdown';
+import {Markdown, TextOutline} from '../../markdown';
 import {usePageUrl} from './usePageUrl';
-
-function TextOutline() {
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Loading the description"
-      className="gap-3 py-1.5">
-      <View className="h-3 w-full rounded-full bg-pressed" />
-      <View className="h-3 w-11/12 rounded-full bg-pressed" />
-      <View className="h-3 w-3/5 rounded-full bg-pressed" />
-    </View>
-  );
-}
 
 export function Description({content}: {content: Content}) {
   const {id, repository} = content;
@@ -48,7 +33,7 @@ export function Description({content}: {content: Content}) {
           : 'The description couldn’t be loaded'}
       </Text>
     ) : (
-      <TextOutline />
+      <TextOutline label="Loading the description" />
     );
   }
   return data.body.trim() ? (

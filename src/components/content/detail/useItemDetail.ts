@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import type {Content} from '../../../domain/content';
 import type {Detail} from '../../../domain/content/detail';
 import {contentDetail} from '../../../stores/content/contentDetail';
@@ -11,6 +11,8 @@ import {useRelations, type RelationRow} from '../relations';
 const SECTION_ROWS = (
   ['heading', 'properties', 'description', 'review'] as const
 ).map(type => ({key: type, type}));
+
+const FIRST_ROWS = SECTION_ROWS.slice(0, 1);
 
 export type DetailRow =
   (typeof SECTION_ROWS)[number] | RelationRow | ConversationRow;
@@ -27,7 +29,7 @@ export function useItemDetail(
   const relations = useRelations(content);
   const conversation = useConversation(content, projects.data?.statusEvents);
 
-  const rows = useMemo(
+  const latestRows = useMemo(
     () => [
       ...SECTION_ROWS.filter(
         ({type}) => withProperties || type !== 'properties',
@@ -37,6 +39,8 @@ export function useItemDetail(
     ],
     [withProperties, relations.rows, conversation.rows],
   );
+  // Rows are drawn in a task of their own, not in the tap's or in the one that brings their data.
+  const rows = useDeferredValue(latestRows, FIRST_ROWS);
 
   const reads = [detail, projects, relations.read];
   const whole = {

@@ -95,7 +95,11 @@ function DraftMenu({
       {open === 'confirmation' && (
         <ConfirmDialog
           title="Delete this comment?"
-          message="It hasn’t been sent."
+          message={
+            value.sentText
+              ? 'It may have reached your pending review on GitHub, and would stay there.'
+              : 'It hasn’t been sent.'
+          }
           confirmLabel="Delete"
           destructive
           onConfirm={slot.discard}

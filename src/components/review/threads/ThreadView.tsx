@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import {useState} from 'react';
+import {startTransition, useState} from 'react';
 import {View} from 'react-native';
 import {loginOf, type Content} from '../../../domain/content';
 import {
@@ -24,6 +24,7 @@ interface ThreadProps extends FullThread {
 
 /** A thread is one row of its list, so a long one starts with only its last replies. */
 const REPLIES_AT_FIRST = 5;
+const REPLIES_A_TAP = 20;
 
 const USUAL_HEIGHTS = {bar: 48, comment: 100};
 
@@ -72,10 +73,9 @@ function ThreadHeader({
 }
 
 function ThreadComments({content, thread, comments}: ThreadProps) {
-  const [isWhole, setIsWhole] = useState(false);
-  const hiddenCount = isWhole
-    ? 0
-    : Math.max(0, comments.length - 1 - REPLIES_AT_FIRST);
+  const [replies, setReplies] = useState(REPLIES_AT_FIRST);
+  const hiddenCount = Math.max(0, comments.length - 1 - replies);
+  const nextCount = Math.min(hiddenCount, REPLIES_A_TAP);
   const shown = comments.filter(
     (_, index) => index === 0 || index > hiddenCount,
   );
@@ -92,10 +92,12 @@ function ThreadComments({content, thread, comments}: ThreadProps) {
           />
           {index === 0 && hiddenCount > 0 && (
             <Button
-              label={`Show ${countOf(hiddenCount, 'earlier comment')}`}
+              label={`Show ${countOf(nextCount, 'earlier comment')}`}
               variant="plain"
               compact
-              onPress={() => setIsWhole(true)}
+              onPress={() =>
+                startTransition(() => setReplies(replies + REPLIES_A_TAP))
+              }
             />
           )}
         </View>
