@@ -32,11 +32,7 @@ export const changeComments = (
   account: Account,
   contentId: string,
   change: (comments: Comment[]) => Comment[],
-) =>
-  loaderOf(account, conversation, contentId).update(data => ({
-    ...data,
-    comments: change(data.comments),
-  }));
+) => loaderOf(account, conversation, contentId).updatePart('comments', change);
 
 export const showComment = (
   account: Account,

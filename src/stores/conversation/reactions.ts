@@ -28,10 +28,10 @@ const storeReactions = (
   reactions: Reactions,
 ) =>
   subjectId === contentId
-    ? loaderOf(account, contentDetail, contentId).update(detail => ({
-        ...detail,
-        reactions,
-      }))
+    ? loaderOf(account, contentDetail, contentId).updatePart(
+        'reactions',
+        () => reactions,
+      )
     : changeComments(account, contentId, comments =>
         comments.map(comment =>
           comment.id === subjectId ? {...comment, reactions} : comment,

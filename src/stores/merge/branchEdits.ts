@@ -41,9 +41,9 @@ const deletionStep: StepMaker<{id: string; name: string}, true> = defineStep({
   async plan(account, {id, name}) {
     const read = () => fetchHeadBranch(account.github, id, name);
     const apply = () =>
-      loaderOf(account, reviewSummary, id).update(summary => ({
-        ...summary,
-        merge: {...summary.merge, hasHeadBranch: false},
+      loaderOf(account, reviewSummary, id).updatePart('merge', merge => ({
+        ...merge,
+        hasHeadBranch: false,
       }));
     const branch = await read();
     if (!branch) {

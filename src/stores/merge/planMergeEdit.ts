@@ -23,10 +23,10 @@ async function storeMergeSnapshot(account: Account, snapshot: MergeSnapshot) {
   const {content, merge} = snapshot;
   await Promise.all([
     storeContentSnapshot(account, snapshot),
-    loaderOf(account, reviewSummary, content.id).update(summary => ({
-      ...summary,
-      merge,
-    })),
+    loaderOf(account, reviewSummary, content.id).updatePart(
+      'merge',
+      () => merge,
+    ),
   ]);
   if (content.state === 'merged') {
     await placeInMyWork(account, snapshot);

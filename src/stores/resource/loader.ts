@@ -190,6 +190,14 @@ export function createLoader<Key, Data>(
       }
     },
 
+    /** The same, for one member of the data. */
+    updatePart<Part extends keyof Data>(
+      part: Part,
+      change: (value: Data[Part]) => Data[Part],
+    ): Promise<void> {
+      return this.update(data => ({...data, [part]: change(data[part])}));
+    },
+
     /** Takes data that another load asked for, unless it is older or would replace what a screen shows. */
     async prefill(data: Data, askedAt: number): Promise<void> {
       await restore();

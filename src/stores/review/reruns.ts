@@ -21,10 +21,10 @@ const rerunStep: StepMaker<{content: Content; runId: number}, true> =
           ? {...check, state: 'running'}
           : check;
       async function apply() {
-        await loaderOf(account, reviewSummary, id).update(summary => ({
-          ...summary,
-          checks: summary.checks?.map(restarted),
-        }));
+        await loaderOf(account, reviewSummary, id).updatePart(
+          'checks',
+          checks => checks?.map(restarted),
+        );
         rereadSummarySoon(account, id);
       }
 

@@ -36,12 +36,13 @@ const changeThread = (
   {pullRequestId, threadId}: ThreadRef,
   changesTo: (thread: Thread) => Partial<Thread>,
 ) =>
-  loaderOf(account, conversation, pullRequestId).update(data => ({
-    ...data,
-    threads: data.threads.map(thread =>
-      thread.id === threadId ? {...thread, ...changesTo(thread)} : thread,
-    ),
-  }));
+  loaderOf(account, conversation, pullRequestId).updatePart(
+    'threads',
+    threads =>
+      threads.map(thread =>
+        thread.id === threadId ? {...thread, ...changesTo(thread)} : thread,
+      ),
+  );
 
 const resolutionStep = defineStep<
   ThreadRef & {isResolved: boolean},

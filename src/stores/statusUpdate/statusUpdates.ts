@@ -24,22 +24,12 @@ export const statusUpdates = defineResource<string, StatusUpdates>({
   },
 });
 
-const changeUpdates = (
-  account: Account,
-  projectId: string,
-  change: (updates: StatusUpdate[]) => StatusUpdate[],
-) =>
-  loaderOf(account, statusUpdates, projectId).update(data => ({
-    ...data,
-    updates: change(data.updates),
-  }));
-
 export const showUpdate = (
   account: Account,
   projectId: string,
   update: StatusUpdate,
 ) =>
-  changeUpdates(account, projectId, updates =>
+  loaderOf(account, statusUpdates, projectId).updatePart('updates', updates =>
     updates.some(({id}) => id === update.id)
       ? lastOfEach([...updates, update], ({id}) => id)
       : [update, ...updates],
@@ -50,6 +40,6 @@ export const dropUpdate = (
   projectId: string,
   updateId: string,
 ) =>
-  changeUpdates(account, projectId, updates =>
+  loaderOf(account, statusUpdates, projectId).updatePart('updates', updates =>
     updates.filter(({id}) => id !== updateId),
   );
