@@ -77,12 +77,11 @@ test.each([
 
 test('reading in slices gives the same blocks, unless it is cancelled', async () => {
   const body = '- [a](https://example.test) &amp; `b`\n'.repeat(1_500);
-  const onCancelled = jest.fn();
-  runInSlices(readMarkdown('a', origin), onCancelled)();
-  expect(
-    await new Promise(resolve =>
-      runInSlices(readMarkdown(body, origin), resolve),
-    ),
-  ).toEqual(parseMarkdown(body, origin));
-  expect(onCancelled).not.toHaveBeenCalled();
+  const controller = new AbortController();
+  const cancelled = runInSlices(readMarkdown(body, origin), controller.signal);
+  controller.abort();
+  await expect(cancelled).rejects.toThrow('cancelled');
+  expect(await runInSlices(readMarkdown(body, origin))).toEqual(
+    parseMarkdown(body, origin),
+  );
 });

@@ -14,22 +14,22 @@ export function finish<Result>(work: Work<Result>): Result {
   return step.value;
 }
 
-/** Runs it in short tasks, between which touches are handled. Returns a way to cancel. */
-export function runInSlices<Result>(
+/** Runs it in short tasks, between which touches are handled. Rejects once `signal` aborts. */
+export async function runInSlices<Result>(
   work: Work<Result>,
-  onDone: (result: Result) => void,
-): () => void {
-  let timer = setTimeout(function runSlice() {
+  signal?: AbortSignal,
+): Promise<Result> {
+  for (;;) {
+    await new Promise<void>(resolve => setTimeout(resolve, 0));
+    if (signal?.aborted) {
+      throw new Error('The work was cancelled.');
+    }
     const end = monotonicNow() + SLICE_MS;
-    let step = work.next();
-    while (!step.done && monotonicNow() < end) {
-      step = work.next();
-    }
-    if (step.done) {
-      onDone(step.value);
-    } else {
-      timer = setTimeout(runSlice, 0);
-    }
-  }, 0);
-  return () => clearTimeout(timer);
+    do {
+      const step = work.next();
+      if (step.done) {
+        return step.value;
+      }
+    } while (monotonicNow() < end);
+  }
 }

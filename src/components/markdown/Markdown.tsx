@@ -54,18 +54,17 @@ export const Markdown = memo(function MarkdownBody({
     [anchor],
   );
   const jumpTo = useCallback(
-    (name: string, onMissing: () => void) => {
-      runInSlices(readMarkdown(source, origin), whole => {
-        if (holdsAnchor(whole.blocks, name)) {
-          readAll();
-          setAnchor(name);
-        } else if (name === '' || name === 'top') {
-          // As in a browser, these lead to the top when nothing has their name.
-          setAnchor(START);
-        } else {
-          onMissing();
-        }
-      });
+    async (name: string, onMissing: () => void) => {
+      const whole = await runInSlices(readMarkdown(source, origin));
+      if (holdsAnchor(whole.blocks, name)) {
+        readAll();
+        setAnchor(name);
+      } else if (name === '' || name === 'top') {
+        // As in a browser, these lead to the top when nothing has their name.
+        setAnchor(START);
+      } else {
+        onMissing();
+      }
     },
     [source, origin, readAll],
   );

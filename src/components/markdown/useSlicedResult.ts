@@ -10,13 +10,22 @@ export function useSlicedResult<Result>(begin?: () => Work<Result>) {
   if (done && !begin) {
     setDone(undefined);
   }
-  useEffect(
-    () =>
-      begin &&
-      runInSlices(begin(), result =>
-        startTransition(() => setDone({begin, result})),
-      ),
-    [begin],
-  );
+  useEffect(() => {
+    if (!begin) {
+      return;
+    }
+    const controller = new AbortController();
+    const {signal} = controller;
+    runInSlices(begin(), signal).then(
+      result => startTransition(() => setDone({begin, result})),
+      // Thrown in an update, an error reaches the screen's boundary.
+      error =>
+        signal.aborted ||
+        setDone(() => {
+          throw error;
+        }),
+    );
+    return () => controller.abort();
+  }, [begin]);
   return {result: done?.result, isWorking: done?.begin !== begin};
 }

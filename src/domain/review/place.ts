@@ -48,11 +48,23 @@ const isAt = (line: DiffLine, ref: LineRef) =>
   (ref.side === 'left' ? line.oldNumber : line.newNumber) === ref.line;
 
 /** `lines` end at the place. */
-export function excerptOf(lines: DiffLine[], start?: LineRef): string {
+function excerptOf(lines: DiffLine[], start?: LineRef): string {
   const code = lines.filter(isCode);
   const from = start ? code.findIndex(line => isAt(line, start)) : -1;
   const count = Math.max(EXCERPT_LINES, from < 0 ? 0 : code.length - from);
   return code.slice(-count).map(patchLineOf).join('\n');
+}
+
+/** GitHub gives a comment's whole hunk up to its line, which in a new file can be thousands. */
+export function excerptOfHunk(hunk: string, start?: LineRef): string {
+  // Only a range needs line numbers. "No newline" notes can stand among the last lines.
+  const needed = start
+    ? hunk
+    : hunk
+        .split('\n')
+        .slice(-2 * EXCERPT_LINES)
+        .join('\n');
+  return excerptOf(parsePatch(needed), start);
 }
 
 /** Undefined unless both ends are in one hunk of the file, since GitHub can lose other comments silently. */

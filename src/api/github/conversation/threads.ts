@@ -1,7 +1,6 @@
 import type {Comment, Conversation} from '../../../domain/conversation';
 import type {FullThread, Thread} from '../../../domain/conversation/threads';
-import {parsePatch} from '../../../domain/review/diff';
-import {excerptOf} from '../../../domain/review/place';
+import {excerptOfHunk} from '../../../domain/review/place';
 import {lowerCased} from '../../../domain/text';
 import {confirmed, nodeOfType, withoutHoles} from '../transport/answer';
 import type {GitHubClient} from '../transport/client';
@@ -45,9 +44,7 @@ function toThread(row: ThreadRowFragment, commentIds: string[]): Thread {
     line,
     start,
     currentLine: row.line ?? undefined,
-    excerpt: opening?.diffHunk
-      ? excerptOf(parsePatch(opening.diffHunk), start)
-      : '',
+    excerpt: opening?.diffHunk ? excerptOfHunk(opening.diffHunk, start) : '',
     isOutdated: row.isOutdated,
     canReply: row.viewerCanReply,
     ...toResolution(row),
