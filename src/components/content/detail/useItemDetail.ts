@@ -1,10 +1,11 @@
-import {useDeferredValue, useMemo} from 'react';
+import {useMemo} from 'react';
 import type {Content} from '../../../domain/content';
 import type {Detail} from '../../../domain/content/detail';
 import {contentDetail} from '../../../stores/content/contentDetail';
 import {memberships} from '../../../stores/projectItem/memberships';
 import {useResource, type LiveResource} from '../../../stores/resource';
 import {useAccount} from '../../../stores/scope';
+import {useDebouncedValue} from '../../../stores/useDebouncedValue';
 import {useConversation, type ConversationRow} from '../../conversation';
 import {useRelations, type RelationRow} from '../relations';
 
@@ -40,7 +41,7 @@ export function useItemDetail(
     [withProperties, relations.rows, conversation.rows],
   );
   // Rows are drawn in a task of their own, not in the tap's or in the one that brings their data.
-  const rows = useDeferredValue(latestRows, FIRST_ROWS);
+  const rows = useDebouncedValue(latestRows, 0, FIRST_ROWS);
 
   const reads = [detail, projects, relations.read];
   const whole = {

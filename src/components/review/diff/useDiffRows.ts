@@ -1,4 +1,4 @@
-import {useCallback, useDeferredValue, useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import type {Content} from '../../../domain/content';
 import {fullThreads} from '../../../domain/conversation/threads';
 import type {ChangedFile} from '../../../domain/review/diff';
@@ -10,6 +10,7 @@ import {useDrafts} from '../../../stores/review/draftComments';
 import {viewedPaths} from '../../../stores/review/viewedFiles';
 import {useAccount} from '../../../stores/scope';
 import {toastsOf} from '../../../stores/toastStore';
+import {useDebouncedValue} from '../../../stores/useDebouncedValue';
 import {diffRows, GAP_STEP, type NoteRow, type OpenedFile} from './diffRows';
 
 function useNotes(pullRequestId: string): NoteRow[] {
@@ -47,8 +48,8 @@ export function useDiffRows({content, commit, files, isSplit}: ShownDiff) {
   const account = useAccount();
   const repository = content.repository?.nameWithOwner ?? '';
   // Rows are built in a task of their own, not in the one that brings their data.
-  const notes = useDeferredValue(useNotes(content.id));
-  const paths = useDeferredValue(useResource(viewedPaths, content.id).data);
+  const notes = useDebouncedValue(useNotes(content.id), 0);
+  const paths = useDebouncedValue(useResource(viewedPaths, content.id).data, 0);
   const viewed = useMemo(() => new Set(paths), [paths]);
   const foldedAtFirst = useMemo(() => pathsFoldedAtFirst(files), [files]);
   const [chosen, setChosen] = useState(new Map<string, boolean>());
