@@ -1,6 +1,7 @@
 import {saveEdit} from '../../src/stores/content/textEdits';
-import {isWrite, openShed} from '../edit/fixtures';
+import {openShed} from '../edit/fixtures';
 import {finish} from '../faults/simulation/time';
+import {isWrite} from '../support/requests';
 
 test('an edited title that was pasted with line ends is saved as one line, and found after a lost reply', async () => {
   const {github, phone, shed} = await openShed();

@@ -7,7 +7,8 @@ import {
   propertyIntent,
 } from '../../src/stores/projectItem/bulkIntents';
 import {finish, pass} from '../faults/simulation/time';
-import {HINGE, isWrite, openShed} from './fixtures';
+import {isWrite} from '../support/requests';
+import {HINGE, openShed} from './fixtures';
 
 const ISSUES = ['Ask mira', 'Ask ravi', 'Ask jonas'];
 

@@ -10,7 +10,6 @@ import {finish} from '../faults/simulation/time';
 import {addShed} from '../support/shed';
 import {isWrite} from '../support/requests';
 
-export {isWrite};
 export const HINGE = 'Oil the hinge';
 
 /** The shed's five drafts and three issues, open on a phone on virtual time, 700 ms from GitHub. */

@@ -1,6 +1,7 @@
 import {moveEntry} from '../../src/stores/projectItem/itemMoves';
 import {finish} from '../faults/simulation/time';
-import {HINGE, isWrite, openShed} from './fixtures';
+import {isWrite} from '../support/requests';
+import {HINGE, openShed} from './fixtures';
 
 const MIRA = 'Ask mira';
 

@@ -17,7 +17,8 @@ import {
 } from '../../src/stores/projectItem/membershipEdits';
 import {useToasts} from '../../src/stores/toastStore';
 import {finish, pass} from '../faults/simulation/time';
-import {HINGE, isWrite, openShed} from './fixtures';
+import {isWrite} from '../support/requests';
+import {HINGE, openShed} from './fixtures';
 
 const ISSUE = 'Ask ravi';
 const NEVER = {upMs: 3_000_000};

@@ -8,8 +8,8 @@ import {addAllToProject} from '../../src/stores/projectItem/addToProject';
 import {moveEntry} from '../../src/stores/projectItem/itemMoves';
 import {loaderOf} from '../../src/stores/resource';
 import {finish, pass} from '../faults/simulation/time';
-import {REFUSAL} from '../support/requests';
-import {HINGE, isWrite, openShed} from './fixtures';
+import {isWrite, REFUSAL} from '../support/requests';
+import {HINGE, openShed} from './fixtures';
 
 const MAY_HAVE =
   'GitHub can’t be reached. It may have gone through. Laneway will check again.';

@@ -10,8 +10,8 @@ import {
   positionStep,
 } from '../../src/stores/projectItem/itemEdits';
 import {moveEntry} from '../../src/stores/projectItem/itemMoves';
-import {HINGE, isWrite, openShed} from '../edit/fixtures';
-import {REFUSAL} from '../support/requests';
+import {HINGE, openShed} from '../edit/fixtures';
+import {isWrite, REFUSAL} from '../support/requests';
 import {finish, pass} from './simulation/time';
 
 test('a bulk removal takes away a label and an assignee that the app doesn’t show yet', async () => {

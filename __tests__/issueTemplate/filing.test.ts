@@ -1,9 +1,9 @@
 import {createItem, unsavedItems} from '../../src/stores/content/createItem';
 import {filingRules} from '../../src/stores/issueTemplate/filingRules';
 import {loaderOf} from '../../src/stores/resource';
-import {isWrite, openShed} from '../edit/fixtures';
+import {openShed} from '../edit/fixtures';
 import {finish, pass} from '../faults/simulation/time';
-import {REFUSAL} from '../support/requests';
+import {isWrite, REFUSAL} from '../support/requests';
 
 const FOLDER = '.github/ISSUE_TEMPLATE';
 

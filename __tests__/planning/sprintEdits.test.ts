@@ -13,9 +13,9 @@ import {projectSync} from '../../src/stores/projectItem/sync/projectSync';
 import {archivedEntriesOf} from '../../src/stores/records/entries';
 import {loaderOf} from '../../src/stores/resource';
 import {toastsOf} from '../../src/stores/toastStore';
-import {isWrite} from '../edit/fixtures';
 import {setStage} from '../faults/simulation/stage';
 import {finish, pass} from '../faults/simulation/time';
+import {isWrite} from '../support/requests';
 
 /** A sprint of drafts worth 2 each, so many of each kind. */
 async function openSprint({open = 3, done = 2, archived = 1}, settings) {

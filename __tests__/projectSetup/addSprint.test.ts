@@ -1,7 +1,7 @@
 import {nextIteration} from '../../src/domain/projectSetup/iterations';
 import {restoreBackups} from '../../src/stores/projectSetup/valueBackups';
-import {isWrite} from '../edit/fixtures';
 import {finish, pass} from '../faults/simulation/time';
+import {isWrite} from '../support/requests';
 import {openFiring} from './fixtures';
 
 const THREE = ['Sprint 1', 'Sprint 2', 'Sprint 3'];

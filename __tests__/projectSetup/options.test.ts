@@ -2,8 +2,8 @@ import {
   describeOptionsEdit,
   mergeOptions,
 } from '../../src/domain/projectSetup/options';
-import {isWrite} from '../edit/fixtures';
 import {finish} from '../faults/simulation/time';
+import {isWrite} from '../support/requests';
 import {openFiring} from './fixtures';
 
 /** A letter an option. "b:Bee" is renamed, and "+n" new. */

@@ -10,8 +10,8 @@ import {
 } from '../../src/stores/projectSetup/projectSettings';
 import {loaderOf} from '../../src/stores/resource';
 import {toastsOf} from '../../src/stores/toastStore';
-import {isWrite} from '../edit/fixtures';
 import {finish} from '../faults/simulation/time';
+import {isWrite} from '../support/requests';
 import {openFiring} from './fixtures';
 
 const loadDirectory = phone =>

@@ -7,11 +7,10 @@ import {projectSync} from '../../src/stores/projectItem/sync/projectSync';
 import {loaderOf} from '../../src/stores/resource';
 import {saveAllDates, saveDates} from '../../src/stores/roadmap/dateEdits';
 import {toastsOf} from '../../src/stores/toastStore';
-import {isWrite} from '../edit/fixtures';
 import {setStage} from '../faults/simulation/stage';
 import {finish, pass} from '../faults/simulation/time';
 import {addBarn, FRAME, ROOF} from '../support/barn';
-import {REFUSAL} from '../support/requests';
+import {isWrite, REFUSAL} from '../support/requests';
 
 const PLANNED = ['2031-01-13', '2031-01-22'];
 const A_WEEK_LATE = ['2031-01-20', '2031-01-29'];

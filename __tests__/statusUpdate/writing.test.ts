@@ -10,8 +10,9 @@ import {
   removeUpdate,
   saveUpdateEdit,
 } from '../../src/stores/statusUpdate/updateEdits';
-import {isWrite, openShed} from '../edit/fixtures';
+import {openShed} from '../edit/fixtures';
 import {finish, pass} from '../faults/simulation/time';
+import {isWrite} from '../support/requests';
 
 const TEXT = {
   status: 'On track',

@@ -11,8 +11,9 @@ import {
 import {loaderOf} from '../../src/stores/resource';
 import {outsideIssues} from '../../src/stores/triage/outsideIssues';
 import {createTriage, lastPicksFor} from '../../src/stores/triage/triageStore';
-import {HINGE, isWrite, openShed} from '../edit/fixtures';
+import {HINGE, openShed} from '../edit/fixtures';
 import {finish, pass} from '../faults/simulation/time';
+import {isWrite} from '../support/requests';
 
 async function openTriage() {
   const opened = await openShed();
