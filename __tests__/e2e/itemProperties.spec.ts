@@ -208,6 +208,8 @@ test('a long list of labels searches and pages, keeping what was ticked', async 
 }) => {
   for (let number = 100; number < 330; number += 1) {
     github.addLabel('orbit/app', `area ${number}`);
+    // An issue lists its labels by age, so no two may be made at the same moment.
+    github.advance(1_000);
   }
   const option = name => detail.sheet.getByRole('checkbox', {name});
   await app.signIn();
@@ -225,7 +227,7 @@ test('a long list of labels searches and pages, keeping what was ticked', async 
   await option('area 205').click();
   await app.button('Apply').click();
   await expect(detail.property('Labels')).toHaveAccessibleName(
-    'Labels, bug, P1, area 329, area 205',
+    'Labels, bug, P1, area 205, area 329',
   );
   expect(
     github

@@ -116,11 +116,7 @@ export function PropertyPicker<Name extends Property>({
       search={{value: typed, onChange: search}}
       clearLabel={canClear ? 'Clear' : undefined}
       onPick={names =>
-        onPick(
-          names.flatMap(name =>
-            known.filter(choice => choiceName(choice) === name),
-          ),
-        )
+        onPick(known.filter(choice => names.includes(choiceName(choice))))
       }
     />
   );
