@@ -23,12 +23,14 @@ module.exports = api => {
         test: file => file === require.resolve('./index.js'),
         plugins: [['transform-define', inlined]],
       },
-      // Less bytecode for each module. These hold for code that never loops over a module's exports.
+      // Less bytecode for each module. These hold for code that neither loops over
+      // a module's exports nor counts an async function's parameters.
       {test: isNativePackage, assumptions: {enumerableModuleMeta: true}},
       {
         test: isOurs,
         assumptions: {
           enumerableModuleMeta: true,
+          ignoreFunctionLength: true,
           noIncompleteNsImportDetection: true,
         },
       },

@@ -4,14 +4,15 @@ const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 const {withNativeWind} = require('nativewind/metro');
 const {readBuildSettings} = require('./scripts/buildSettings');
 
-// Metro's own list, and NativeWind's JSX runtime in place of React's.
-// Inlined, that would cost a call to `require` for every element drawn.
 const nonInlinedRequires = [
+  // Metro's own list.
   'react',
   'react/jsx-dev-runtime',
   'react/jsx-runtime',
   'react-native',
+  // Inlined, these would cost a call to `require` for every element drawn, and every default import.
   'react-native-css-interop/jsx-runtime',
+  'metro:babel-runtime/helpers/interopRequireDefault',
 ];
 
 const config = mergeConfig(getDefaultConfig(__dirname), {
