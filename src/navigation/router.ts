@@ -20,6 +20,13 @@ function isShowing(name: string, params: object | undefined): boolean {
   );
 }
 
+/** A double tap opens one screen, not two. */
+function pushOnce(name: string, params: object | undefined): void {
+  if (!isShowing(name, params)) {
+    navigationRef.dispatch(StackActions.push(name, params));
+  }
+}
+
 /** How many screens cover the tabs. */
 const depth = () => navigationRef.getRootState()?.index;
 const currentKey = () => navigationRef.getCurrentRoute()?.key;
@@ -59,11 +66,12 @@ export function createRouter(app: AppScope): Router {
           screen: 'ProjectsTab',
           params: {screen: name, params, initial: false, pop: true},
         });
+      case 'Files':
+        // Covering a long conversation is too much to add to the tap's own task.
+        setTimeout(() => pushOnce(name, params), 0);
+        return;
       default:
-        // A double tap opens one screen, not two.
-        if (!isShowing(name, params)) {
-          navigationRef.dispatch(StackActions.push(name, params));
-        }
+        return pushOnce(name, params);
     }
   }
 
