@@ -48,7 +48,7 @@ const CONTENT_NAMES = new Map<string, (content: Content) => Named[]>([
   ],
 ]);
 
-// A rename changes no issue's timestamp, so rows read before and after it give one id two names.
+// Rows cached before and after a rename give one id two names, until a read settles it.
 const namesOnEntries = weakMemoize((entries: readonly Entry[]) =>
   memoize(qualifier => {
     const namesOf = CONTENT_NAMES.get(unaliased(qualifier));

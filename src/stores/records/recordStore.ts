@@ -1,10 +1,15 @@
 import {isRecent} from '../../domain/clock';
 import type {Content} from '../../domain/content';
+import {
+  withSharedNames,
+  type CurrentName,
+} from '../../domain/content/sharedNames';
 import {isSameList, union} from '../../domain/lists';
 import type {Project, ProjectItem, Records} from '../../domain/project';
 import {MAX_LAG_MS} from '../../domain/projectItem/syncStrategy';
 import {defineAccountStore, type Account} from '../scope';
 import {openRemovedItems} from './removedItems';
+import {createSharedNames} from './sharedNames';
 
 type ItemEffect = (item: ProjectItem) => ProjectItem;
 
@@ -24,6 +29,8 @@ export interface RecordState {
   mark(): number;
   /** Stores and caches records from GitHub, unless something later than `asOf` is known. */
   put(records: Records, asOf?: number): void;
+  /** Gives every held row the names of labels and the like that a read shows. `put` does so by itself. */
+  learnNames<Result>(asOf: number, read: (note: CurrentName) => Result): Result;
   /** Stores and caches what GitHub confirmed without sending the item back. */
   amendItem(item: ProjectItem, effect: ItemEffect): void;
   /** Whether GitHub's lists may still show the item as it was before an edit. */
@@ -62,6 +69,7 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
   const mark = () => (clock += 1);
   const announce = () => set(({revision}) => ({revision: revision + 1}));
   const confirmedItem = (id: string) => beneath.get(id) ?? items.get(id);
+  const names = createSharedNames(mark);
 
   function showItem(confirmed: ProjectItem): void {
     const {id} = confirmed;
@@ -95,10 +103,38 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
     });
   }
 
+  function storeContent(content: Content): void {
+    contents.set(content.id, content);
+    cache.write('content', content);
+  }
+
+  const learnNames: RecordState['learnNames'] = (asOf, read) => {
+    let isAnyRenamed = false;
+    const result = read(names.ofRead(asOf, () => (isAnyRenamed = true)));
+    if (isAnyRenamed) {
+      for (const held of contents.values()) {
+        const renewed = withSharedNames(held, names.ofHeld);
+        if (renewed !== held) {
+          storeContent(renewed);
+        }
+      }
+      announce();
+    }
+    return result;
+  };
+
+  const changedContents = (read: Content[] = [], asOf: number) =>
+    learnNames(asOf, note => {
+      const renewed = read.map(content => withSharedNames(content, note));
+      const changed = changedRecords(renewed, id => contents.get(id), asOf);
+      changed.forEach(it => it.subIssues && note(it.id, 'title', it.title));
+      return changed;
+    });
+
   function put(records: Records, asOf = mark()): void {
     const fresh = {
       projects: changedRecords(records.projects, id => projects.get(id), asOf),
-      contents: changedRecords(records.contents, id => contents.get(id), asOf),
+      contents: changedContents(records.contents, asOf),
       items: changedRecords(
         records.items?.filter(({id}) => !removed.has(id)),
         confirmedItem,
@@ -113,10 +149,7 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
       projects.set(project.id, project);
       cache.write('project', project);
     }
-    for (const content of fresh.contents) {
-      contents.set(content.id, content);
-      cache.write('content', content);
-    }
+    fresh.contents.forEach(storeContent);
     for (const item of fresh.items) {
       showItem(item);
       cache.write('item', item);
@@ -143,6 +176,7 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
     orders,
     mark,
     put,
+    learnNames,
     confirmedItem,
 
     amendItem(item, effect) {
@@ -187,7 +221,10 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
 
     adopt(records, cachedOrders = []) {
       fillGaps(projects, records.projects);
-      fillGaps(contents, records.contents);
+      fillGaps(
+        contents,
+        records.contents?.map(it => withSharedNames(it, names.ofHeld)),
+      );
       fillGaps(items, records.items);
       cachedOrders
         .filter(({id}) => !orders.has(id))

@@ -12,14 +12,31 @@ import {
 } from '../../domain/content/detail';
 import {Failure} from '../../domain/failure';
 import {nameKey} from '../../domain/text';
+import {recordsOf} from '../records/recordStore';
 import {defineResource, loaderOf, usePages, useResource} from '../resource';
 import type {Account} from '../scope';
 import {useDebouncedValue} from '../useDebouncedValue';
 
+const NAME_MEMBERS = {
+  assignees: 'login',
+  labels: 'name',
+  milestone: 'title',
+  issueType: 'name',
+};
+
 const choicePage = defineResource<ChoiceRequest, ChoicePage>({
   name: 'choicePage',
   isCached: false,
-  fetch: (request, {github}) => fetchChoices(github, request),
+  async fetch(request, {account, github}) {
+    const {mark, learnNames} = recordsOf(account);
+    const asOf = mark();
+    const page = await fetchChoices(github, request);
+    const member = NAME_MEMBERS[request.property];
+    learnNames(asOf, note =>
+      page.choices.forEach(it => note(it.id, member, choiceName(it))),
+    );
+    return page;
+  },
 });
 
 const NOUNS = {
