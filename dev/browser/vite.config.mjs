@@ -64,12 +64,29 @@ const wasmAddress = {
       : null,
 };
 
+const GRAMMAR_REQUIRE = /require\(('prismjs\/[^']+')\)/g;
+
+/** Unlike a build, the dev server has no `require`. It imports Prism's grammars at once, in the order written. */
+const grammarImports = {
+  name: 'grammar-imports',
+  apply: 'serve',
+  enforce: 'pre',
+  transform: {
+    filter: {id: /markdown\/grammars\.ts$/},
+    handler: code =>
+      code.replace(GRAMMAR_REQUIRE, 'undefined') +
+      [...code.matchAll(GRAMMAR_REQUIRE)]
+        .map(([, name]) => `import ${name};`)
+        .join(''),
+  },
+};
+
 export default defineConfig(({mode}) => ({
   root: import.meta.dirname,
   envDir: false,
   logLevel: 'warn',
   clearScreen: false,
-  plugins: [worklets],
+  plugins: [worklets, grammarImports],
   define: {global: 'globalThis', __DEV__: String(mode !== 'production')},
   resolve: {
     extensions,
