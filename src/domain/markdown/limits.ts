@@ -60,9 +60,9 @@ export function limitBlocks({block}: MarkdownIt): void {
 
 export const PIECE_LENGTH = 4_000;
 
-/** It goes on to the end of the line, or else of the word, or else of what may be a long address. */
+/** It goes on to the end of the line, or else of a tag or link, or of the word, or of what may be a long address. */
 const PIECE = new RegExp(
-  `[^]{1,${PIECE_LENGTH}}(?:.{0,1000}\\n|\\S{0,200}\\s|[^\\s[<*\`~$\\\\]{0,12000})`,
+  `[^]{1,${PIECE_LENGTH}}(?:.{0,1000}\\n|.{0,1000}?[>)][,.;]? |\\S{0,200}\\s|[^\\s[<*\`~$\\\\]{0,12000})`,
   'g',
 );
 

@@ -11,11 +11,17 @@ import {locateTasks} from './taskSyntax';
 /** No body can forge this, since markdown-it replaces every NUL in its input. */
 const TASK_ATTRIBUTE = '\0task';
 
-/** The first blocks, as far as `limit` characters. Code costs next to nothing. */
+/** Bots keep their state in these, often tens of kilobytes of it. */
+const isHiddenComment = (html: string) =>
+  html.startsWith('<!--') && html.indexOf('-->') === html.length - '-->'.length;
+
+/** The first blocks, as far as `limit` characters. Code and hidden comments cost next to nothing. */
 function leadingBlocks(blocks: Token[], limit: number) {
   let left = limit;
   for (const [index, token] of blocks.entries()) {
-    const isMarkup = token.type === 'inline' || token.type === 'html_block';
+    const isMarkup =
+      token.type === 'inline' ||
+      (token.type === 'html_block' && !isHiddenComment(token.content.trim()));
     if (left < 0 && token.nesting !== -1 && token.type !== 'inline') {
       return {kept: blocks.slice(0, index), isCut: true};
     }
@@ -46,7 +52,9 @@ export function* readMarkdown(
   });
   yield;
   const {kept, isCut} = leadingBlocks(tokens, limit);
-  const html = yield* parseHtml(yield* renderHtml(kept, definitions, isCut));
+  const html = yield* parseHtml(
+    yield* renderHtml(tokens, definitions, isCut ? kept : undefined),
+  );
   const blocks = yield* toBlocks(
     html ?? [{tag: 'pre', attributes: {}, children: [source]}],
     origin,

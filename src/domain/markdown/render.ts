@@ -37,16 +37,16 @@ function* render(tokens: Token[], definitions: Env): Work<string> {
   return html + renderBlocks(batch, definitions);
 }
 
-/** The HTML of a body's blocks. Footnotes belong at its real end, so a cut body has none. */
+/** The HTML of a body, or of its `start` alone. That cites footnotes, but leaves them for the real end. */
 export function* renderHtml(
   tokens: Token[],
   definitions: Env,
-  isCut: boolean,
+  start?: Token[],
 ): Work<string> {
   const {text, notes} = liftFootnotes(tokens);
   const withNotes = {...definitions, notes};
-  let html = yield* render(text, withNotes);
-  if (notes.numbers.size > 0 && !isCut) {
+  let html = yield* render(start ? liftFootnotes(start).text : text, withNotes);
+  if (notes.numbers.size > 0 && !start) {
     html += '<hr><ol>';
     // The map grows as one note cites another.
     for (const [label, number] of notes.numbers) {
