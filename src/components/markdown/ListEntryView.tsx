@@ -1,26 +1,16 @@
 import clsx from 'clsx';
-import {useContext, useState, type PropsWithChildren} from 'react';
+import {useContext, type PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {textOf, type ListEntry, type Task} from '../../domain/markdown/nodes';
 import {CheckMark, isRightToLeft, Pressable, Spinner, Text} from '../common';
-import {IsReadingContext, MarkdownContext} from './context';
+import {MarkdownContext, SavingTasksContext} from './context';
 
 function TaskBox({task, label}: {task: Task; label: string}) {
   const {onToggleTask} = useContext(MarkdownContext);
-  const isReading = useContext(IsReadingContext);
-  const [stage, setStage] = useState<'saving' | 'answered'>();
-  const isPending = stage !== undefined;
-  // A long body shows its old ticks until the new one is read.
-  if (stage === 'answered' && !isReading) {
-    setStage(undefined);
-  }
-
-  async function toggle() {
-    setStage('saving');
-    await onToggleTask?.(task);
-    setStage('answered');
-  }
-
+  const isPending = useContext(SavingTasksContext).some(
+    ({text, occurrence}) =>
+      text === task.text && occurrence === task.occurrence,
+  );
   return (
     <Pressable
       role="checkbox"
@@ -28,7 +18,7 @@ function TaskBox({task, label}: {task: Task; label: string}) {
       aria-checked={task.checked}
       aria-busy={isPending}
       disabled={!onToggleTask || isPending}
-      onPress={toggle}
+      onPress={() => onToggleTask?.(task)}
       hitSlop={4}
       className="z-10 -ml-2.5 -mr-1.5 h-9 w-11 items-start justify-center pl-2.5 active:opacity-60">
       {isPending ? (

@@ -9,10 +9,12 @@ import {
   IsReadingContext,
   MarkdownContext,
   RenderedImagesContext,
+  SavingTasksContext,
   type MarkdownContextValue,
 } from './context';
 import {TextOutline} from './TextOutline';
 import {useBlocks, useRenderedImages} from './useBody';
+import {useSavingTasks} from './useSavingTasks';
 
 interface MarkdownProps extends MarkdownContextValue {
   source: string;
@@ -40,9 +42,10 @@ export const Markdown = memo(function MarkdownBody({
   );
   const {blocks, hasMore, isReading, readAll} = useBlocks(source, origin);
   const images = useRenderedImages(bodyHTML);
+  const {saving, toggle} = useSavingTasks(onToggleTask, isReading);
   const markdownContext = useMemo(
-    () => ({url, onImageExpired, onToggleTask}),
-    [url, onImageExpired, onToggleTask],
+    () => ({url, onImageExpired, onToggleTask: toggle}),
+    [url, onImageExpired, toggle],
   );
 
   const [anchor, setAnchor] = useState<string>();
@@ -80,10 +83,12 @@ export const Markdown = memo(function MarkdownBody({
           <PendingJumpContext value={pendingJump}>
             <AnchorTarget anchors={[START]}>
               <IsReadingContext value={isReading}>
-                <Blocks
-                  blocks={blocks}
-                  onReadAll={hasMore ? readAll : undefined}
-                />
+                <SavingTasksContext value={saving}>
+                  <Blocks
+                    blocks={blocks}
+                    onReadAll={hasMore ? readAll : undefined}
+                  />
+                </SavingTasksContext>
               </IsReadingContext>
             </AnchorTarget>
           </PendingJumpContext>

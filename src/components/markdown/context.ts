@@ -13,6 +13,9 @@ export interface MarkdownContextValue {
 
 export const MarkdownContext = createContext<MarkdownContextValue>({});
 
+/** The tasks whose tick is being saved. */
+export const SavingTasksContext = createContext<Task[]>([]);
+
 /** Undefined until they are read. */
 export const RenderedImagesContext = createContext<RenderedImage[] | undefined>(
   [],
