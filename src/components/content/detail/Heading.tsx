@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {loginOf, type Content, type StateReason} from '../../../domain/content';
 import type {Detail} from '../../../domain/content/detail';
+import {isBlocked} from '../../../domain/projectItem/attention';
 import {timeAgo} from '../../../domain/timeAgo';
 import {contentDetail} from '../../../stores/content/contentDetail';
 import {useResource} from '../../../stores/resource';
@@ -18,7 +19,7 @@ import {ItemMenu} from './ItemMenu';
 import {UnsavedEditNotice} from './UnsavedEditNotice';
 import {usePageUrl} from './usePageUrl';
 
-const SET_ASIDE: Partial<Record<StateReason, string>> = {
+const CLOSING_LABELS: Partial<Record<StateReason, string>> = {
   not_planned: 'Closed as not planned',
   duplicate: 'Closed as duplicate',
 };
@@ -44,11 +45,12 @@ function Byline({
 }
 
 export function Heading({content}: {content: Content}) {
-  const {id, kind, title, state, stateReason, blockedBy} = content;
+  const {id, kind, title, state, stateReason} = content;
   const detail = useResource(contentDetail, id).data;
   const url = usePageUrl(content);
   const openLink = useOpenLink();
-  const setAside = state === 'closed' && stateReason && SET_ASIDE[stateReason];
+  const closedAs =
+    state === 'closed' && stateReason && CLOSING_LABELS[stateReason];
   return (
     <View className="pt-4">
       <UnsavedEditNotice contentId={id} />
@@ -62,14 +64,12 @@ export function Heading({content}: {content: Content}) {
       </Text>
       <View className="-mr-2.5 flex-row items-center">
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1.5 py-2">
-          {setAside ? (
-            <Badge label={setAside} />
+          {closedAs ? (
+            <Badge label={closedAs} />
           ) : (
             <StateBadge state={state} kind={kind} />
           )}
-          {state === 'open' && blockedBy ? (
-            <Badge label="Blocked" tone="bad" />
-          ) : null}
+          {isBlocked({content}) && <Badge label="Blocked" tone="bad" />}
           {detail && (
             <Byline
               detail={detail}

@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import {View} from 'react-native';
 import {referenceOf, type Content} from '../../../domain/content';
 import type {Relation} from '../../../domain/content/detail';
+import {isBlocked} from '../../../domain/projectItem/attention';
 import {Avatars, Fact, Pressable, Text} from '../../common';
 import {useRouter} from '../../layout';
 import {
@@ -11,6 +12,7 @@ import {
   hasPullRequestFacts,
   PullRequestFacts,
 } from '../list';
+import {BLOCKED} from '../list/blockedFact';
 import {RelatedMenu} from './RelatedMenu';
 
 /** One line where it can be, since an issue may have a hundred. */
@@ -27,9 +29,7 @@ function SubIssueSummary({parent, child}: {parent: Content; child: Content}) {
             {referenceOf(child)}
           </Text>
         )}
-        {child.state === 'open' && child.blockedBy ? (
-          <Fact icon="ban" label="Blocked" tone="bad" />
-        ) : null}
+        {isBlocked({content: child}) && <Fact {...BLOCKED} />}
       </View>
       <Avatars people={child.assignees} />
     </View>
