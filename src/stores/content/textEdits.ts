@@ -13,7 +13,11 @@ import {mergeEdit, type TextEdit} from '../../domain/textEdit/merge';
 import {rereadItems} from '../projectItem/sync/reread';
 import {recordsOf} from '../records/recordStore';
 import type {Account} from '../scope';
-import {rewriteText, type TextHolder} from '../textEdit/rewrite';
+import {
+  discardIfSaved,
+  rewriteText,
+  type TextHolder,
+} from '../textEdit/rewrite';
 import {storeContentSnapshot, fetchContent} from './contentDetail';
 import {unsavedEditOf} from './unsavedEdits';
 
@@ -86,4 +90,16 @@ export async function saveEdit(
     }
   }
   return outcome;
+}
+
+export async function discardEditIfSaved(account: Account, contentId: string) {
+  const slot = unsavedEditOf(account, contentId);
+  const kept = slot.get();
+  return (
+    kept &&
+    discardIfSaved(account, holderOf(account, contentId), slot, {
+      base: kept.base,
+      edited: {title: cleanTitle(kept.title), body: kept.body},
+    })
+  );
 }

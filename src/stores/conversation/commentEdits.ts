@@ -15,7 +15,11 @@ import {defineStep, runStep} from '../edit';
 import {inTurn} from '../edit/queues';
 import {trueIfGone} from '../edit/step';
 import type {Account} from '../scope';
-import {rewriteText, type TextHolder} from '../textEdit/rewrite';
+import {
+  discardIfSaved,
+  rewriteText,
+  type TextHolder,
+} from '../textEdit/rewrite';
 import {dropComment, showComment} from './conversation';
 import {unsavedCommentEdits} from './unsavedCommentEdit';
 
@@ -55,6 +59,24 @@ export function saveCommentEdit(
     present => mergeEdit(edit, present),
     {isQuiet: true, onSaved},
   );
+}
+
+export async function discardCommentEditIfSaved(
+  account: Account,
+  commentId: string,
+) {
+  const kept = unsavedCommentEdits
+    .list(account)
+    .find(({value}) => value.id === commentId);
+  if (kept) {
+    const {id: contentId, value} = kept;
+    return discardIfSaved(
+      account,
+      holderOf(account, contentId, value),
+      unsavedCommentEdits.at(account, contentId),
+      {base: {body: value.base}, edited: {body: trimBody(value.text)}},
+    );
+  }
 }
 
 export const toggleCommentTask = (

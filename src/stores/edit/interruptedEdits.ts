@@ -8,6 +8,8 @@ import {isNoAccess} from '../../domain/failure';
 import {lastOfEach} from '../../domain/lists';
 import {outcomeOf} from '../../domain/outcome';
 import {isSameValue} from '../../domain/project/fieldValues';
+import {discardEditIfSaved} from '../content/textEdits';
+import {discardCommentEditIfSaved} from '../conversation/commentEdits';
 import {useDevice} from '../deviceStore';
 import {perScope, type Account} from '../scope';
 import {toastsOf} from '../toastStore';
@@ -22,13 +24,20 @@ const BETWEEN_VERDICTS_MS = 3_000;
 
 /** Undefined if that can't be told. */
 async function isOnGitHub(
-  {github}: Account,
+  account: Account,
   {target: {id}, expected}: EditNote,
 ): Promise<boolean | undefined> {
+  const {github} = account;
   switch (expected?.of) {
     case undefined:
-    case 'unverifiable':
       return undefined;
+    case 'unverifiable':
+      // The note holds no text, but an editor's kept copy can show that it arrived.
+      return (
+        (await discardEditIfSaved(account, id)) ||
+        (await discardCommentEditIfSaved(account, id)) ||
+        undefined
+      );
     case 'field': {
       const {items} = await fetchItemsById(github, expected.projectId, [id]);
       const values = items[0]?.fieldValues;

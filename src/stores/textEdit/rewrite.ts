@@ -13,6 +13,7 @@ import {
   type EditTarget,
   type PlannedStep,
 } from '../edit';
+import {inTurn} from '../edit/queues';
 import type {Account} from '../scope';
 import type {UnsentSlot} from '../unsentKind';
 
@@ -93,5 +94,26 @@ export function saveKeptEdit<Held, Part extends string>(
   return rewriteText(account, holder, present => mergeEdit(edit, present), {
     isQuiet: true,
     onSaved,
+  });
+}
+
+/** After a save that a kill cut off: whether GitHub has the edit. If so, its kept copy goes. */
+export function discardIfSaved<Held, Part extends string, Kept>(
+  account: Account,
+  holder: TextHolder<Held, Part>,
+  slot: UnsentSlot<Kept>,
+  {base, edited}: TextEdit<Part>,
+): Promise<boolean> {
+  const change = changedParts(base, edited);
+  const typed = JSON.stringify(slot.get());
+  return inTurn(account, holder.target, async () => {
+    const held = await holder.fetch();
+    await holder.store(held);
+    const isSaved =
+      !isEmpty(change) && isEmpty(changedParts(holder.textOf(held), change));
+    if (isSaved && JSON.stringify(slot.get()) === typed) {
+      await slot.discard();
+    }
+    return isSaved;
   });
 }
