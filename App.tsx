@@ -7,6 +7,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import {DoubleTapGuard} from './src/components/common';
 import {ScreenBoundary} from './src/components/layout';
 import type {Services} from './src/native/services';
 import {SessionGate} from './src/navigation/SessionGate';
@@ -29,7 +30,9 @@ export function App({services}: {services: Services}) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ScreenBoundary>
-            <AppContext value={app}>{app && <SessionGate />}</AppContext>
+            <DoubleTapGuard>
+              <AppContext value={app}>{app && <SessionGate />}</AppContext>
+            </DoubleTapGuard>
           </ScreenBoundary>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -5,7 +5,7 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import {useEffect, useMemo, useState} from 'react';
-import {DoubleTapGuard, OverlayHost} from '../components/common';
+import {OverlayHost} from '../components/common';
 import {RouterContext, Toasts} from '../components/layout';
 import {IncomingLink} from '../components/links';
 import {usePane} from '../stores/navigation/paneStore';
@@ -80,12 +80,10 @@ export function Navigation() {
       }}
       documentTitle={{enabled: false}}>
       <RouterContext value={router}>
-        <DoubleTapGuard>
-          <OverlayHost renderAbove={renderToasts}>
-            <RootStack />
-            {isReady && <IncomingLink />}
-          </OverlayHost>
-        </DoubleTapGuard>
+        <OverlayHost renderAbove={renderToasts}>
+          <RootStack />
+          {isReady && <IncomingLink />}
+        </OverlayHost>
       </RouterContext>
     </NavigationContainer>
   );
