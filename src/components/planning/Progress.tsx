@@ -28,7 +28,7 @@ function Progress({title, tally, measure, children}: ProgressProps) {
           role="button"
           aria-label={summary}
           onPress={() => setListed('all')}
-          className="min-h-11 shrink flex-row flex-wrap content-center items-baseline gap-x-1.5 active:opacity-60">
+          className="min-h-11 shrink flex-row flex-wrap content-center items-baseline gap-x-1.5 py-2 active:opacity-60">
           <Text size="title" font="bold">
             {progressText(tally)}
           </Text>

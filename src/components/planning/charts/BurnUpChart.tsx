@@ -52,21 +52,30 @@ function Plot({
   const ticks = ticksUpTo(latest.scope || 1);
   const left = figureText(ticks.at(-1) ?? 0).length * DIGIT_WIDTH + 8;
   const right = width - MARGIN.right;
-  const x = linearScale(daysBetween(firstDay, lastDay), left, right);
-  const xOf = ({day}: BurnUpPoint) => x(daysBetween(firstDay, day));
+  // Counted from the right, which is where a sprint of one day has its point.
+  const x = linearScale(daysBetween(firstDay, lastDay), right, left);
+  const xOf = ({day}: BurnUpPoint) => x(daysBetween(day, lastDay));
   const doneY = ({done}: BurnUpPoint) => y(done);
   const scopeY = ({scope}: BurnUpPoint) => y(scope);
 
   const tip = xOf(latest);
   const hasRoomLeft = tip - left > LABEL_WIDTH;
+  const scopeText = `Scope ${figureText(latest.scope)}`;
+  const aboveScope = scopeY(latest) - 6;
+  // Without room under the scope's line, "Done" goes over it, to the left of "Scope".
+  const fitsUnderScope = doneY(latest) - scopeY(latest) >= LABEL_HEIGHT + 4;
+  const labelLimit = fitsUnderScope
+    ? right
+    : right - (scopeText.length + 1) * DIGIT_WIDTH;
   const tipLabel = hasRoomLeft
-    ? ({x: tip - 6, textAnchor: 'end'} as const)
+    ? ({x: Math.min(tip - 6, labelLimit), textAnchor: 'end'} as const)
     : {x: tip + 8};
-  const isCloseToScope = doneY(latest) - scopeY(latest) < LABEL_HEIGHT + 4;
   const doneLine = points.map((point): Point => [xOf(point), doneY(point)]);
-  const scopeLine = [...points, {...latest, day: lastDay}].map(
-    (point): Point => [xOf(point), scopeY(point)],
-  );
+  const scopeLine: Point[] = [
+    [left, scopeY(points[0] ?? latest)],
+    ...points.map((point): Point => [xOf(point), scopeY(point)]),
+    [right, scopeY(latest)],
+  ];
 
   return (
     <>
@@ -114,17 +123,14 @@ function Plot({
       <Circle cx={tip} cy={doneY(latest)} r={4} fill={colors.brand} />
       <ChartLabel
         x={right}
-        y={scopeY(latest) - 6}
+        y={aboveScope}
         textAnchor="end"
         fill={colors['ink-soft']}>
-        {`Scope ${figureText(latest.scope)}`}
+        {scopeText}
       </ChartLabel>
       <ChartLabel
         {...tipLabel}
-        y={Math.min(
-          floor - 4,
-          doneY(latest) + (isCloseToScope ? LABEL_HEIGHT + 4 : -8),
-        )}
+        y={fitsUnderScope ? doneY(latest) - 8 : aboveScope}
         fill={colors['brand-ink']}>
         {`Done ${figureText(latest.done)}`}
       </ChartLabel>
