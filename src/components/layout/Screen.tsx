@@ -5,7 +5,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsWide} from '../../theme';
 import {
@@ -107,6 +107,7 @@ export const PAGE_LIST = {
   keyboardShouldPersistTaps: 'handled',
   // Left on, rows that arrive at the top would land out of sight.
   maintainVisibleContentPosition: {disabled: true},
+  stickyHeaderConfig: {useNativeDriver: Platform.OS !== 'web'},
 } as const;
 
 export function ScrollBody({
