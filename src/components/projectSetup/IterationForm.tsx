@@ -1,22 +1,13 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {lastDayOf} from '../../domain/calendar';
-import type {Iteration, ProjectField} from '../../domain/project';
-import {dateOf} from '../../domain/project/fieldValues';
+import type {Iteration} from '../../domain/project';
 import {iterationProblems} from '../../domain/projectSetup/iterations';
 import {countOf} from '../../domain/text';
 import {Card, Chip, Notice, Row, TextField} from '../common';
-import {FieldValuePicker} from '../project/fields';
+import {DayRow} from '../project/fields';
 
 const USUAL_LENGTHS = [7, 14, 21, 28];
-
-const START: ProjectField = {
-  id: 'start',
-  name: 'First day',
-  type: 'date',
-  options: [],
-  iterations: [],
-};
 
 const lengthText = (days: number) =>
   days % 7 === 0 ? countOf(days / 7, 'week') : countOf(days, 'day');
@@ -38,7 +29,6 @@ export function IterationForm({
   const [lengths] = useState(() =>
     [...new Set([...USUAL_LENGTHS, iteration.duration])].sort((a, b) => a - b),
   );
-  const [isPickingDay, setIsPickingDay] = useState(false);
   const problems = iterationProblems(iteration, others);
   const change = (part: Partial<Iteration>) =>
     onChange({...iteration, ...part});
@@ -64,22 +54,14 @@ export function IterationForm({
         ))}
       </View>
       <Card>
-        <Row
-          label={START.name}
-          value={startDate}
-          onPress={() => setIsPickingDay(true)}
+        <DayRow
+          label="First day"
+          day={startDate}
+          onChange={day => change({startDate: day ?? startDate})}
         />
         <Row label="Last day" value={lastDayOf(iteration)} />
       </Card>
       {problems.days && <Notice tone="bad" title={problems.days} />}
-      {isPickingDay && (
-        <FieldValuePicker
-          field={START}
-          value={{type: 'date', date: startDate}}
-          onPick={value => change({startDate: dateOf(value) ?? startDate})}
-          onClose={() => setIsPickingDay(false)}
-        />
-      )}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {shallow} from 'zustand/shallow';
 import type {Project} from '../../domain/project';
 import {isSameUpdate, type UpdateText} from '../../domain/statusUpdate';
 import {conflictOf, rebaseEdit} from '../../domain/textEdit/merge';
@@ -42,7 +43,8 @@ export function EditUpdateForm({
 
   function change(changes: Partial<UpdateText>) {
     const next = {...edited, ...changes};
-    if (isSameUpdate(next, base) && next.body === base.body) {
+    // Compared exactly, or a space typed at the end would vanish.
+    if (shallow(next, base)) {
       discard();
     } else {
       slot.keep({base, edited: next});
@@ -50,11 +52,7 @@ export function EditUpdateForm({
   }
 
   const save = (wanted = edit) =>
-    follow(
-      saveUpdateEdit(account, project.id, updateId, wanted),
-      goBack,
-      () => undefined,
-    );
+    follow(saveUpdateEdit(account, project.id, updateId, wanted), goBack);
 
   return (
     <UpdateForm

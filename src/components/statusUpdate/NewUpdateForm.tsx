@@ -20,7 +20,7 @@ import {COLUMN, Screen, useRouter} from '../layout';
 import {EditUpdateForm} from './EditUpdateForm';
 import {UpdateForm} from './UpdateForm';
 
-const noteOn = ({gap}: Planning) =>
+const draftNoteOf = ({gap}: Planning) =>
   `Drafted from ${gap ? 'the items loaded so far' : 'the project’s items'}. Those of private repositories are bare links, since not every reader may see them.`;
 
 interface NewUpdateFormProps {
@@ -103,14 +103,14 @@ export function NewUpdateForm({
       heading="New update"
       project={project}
       text={text}
-      note={draft?.body && noteOn(planning)}
+      note={draft?.body && draftNoteOf(planning)}
       isSaving={isSaving}
       failure={failure}
       notice={kept?.attempt && !isSaving && <Notice {...UNCONFIRMED_TRY} />}
       onChange={changes =>
         slot.keep({...slot.get(), text: {...text, ...changes}})
       }
-      onSave={() => follow(post(text), goBack, () => undefined)}
+      onSave={() => follow(post(text), goBack)}
       onDiscard={kept && discard}
     />
   );

@@ -1,9 +1,7 @@
-import {useState} from 'react';
 import {View} from 'react-native';
-import {dateOf} from '../../domain/project/fieldValues';
 import {UPDATE_STATUSES, type UpdateText} from '../../domain/statusUpdate';
-import {Card, Chip, Notice, OptionDot, Row} from '../common';
-import {FieldValuePicker} from '../project/fields';
+import {Card, Chip, Notice, OptionDot} from '../common';
+import {DayRow} from '../project/fields';
 
 export const PART_LABELS: Record<keyof UpdateText, string> = {
   status: 'Status',
@@ -22,7 +20,6 @@ export interface UpdateFieldsProps {
 
 /** An update's status and dates. */
 export function UpdateFields({text, isSaving, onChange}: UpdateFieldsProps) {
-  const [picked, setPicked] = useState<(typeof DATE_PARTS)[number]>();
   return (
     <View className="gap-2">
       <View
@@ -42,12 +39,12 @@ export function UpdateFields({text, isSaving, onChange}: UpdateFieldsProps) {
       </View>
       <Card>
         {DATE_PARTS.map(part => (
-          <Row
+          <DayRow
             key={part}
             label={PART_LABELS[part]}
-            value={text[part] || 'None'}
+            day={text[part]}
             disabled={isSaving}
-            onPress={() => setPicked(part)}
+            onChange={day => onChange({[part]: day ?? ''})}
           />
         ))}
       </Card>
@@ -55,20 +52,6 @@ export function UpdateFields({text, isSaving, onChange}: UpdateFieldsProps) {
         <Notice
           tone="caution"
           title="The target date is before the start date"
-        />
-      )}
-      {picked && (
-        <FieldValuePicker
-          field={{
-            id: picked,
-            name: PART_LABELS[picked],
-            type: 'date',
-            options: [],
-            iterations: [],
-          }}
-          value={text[picked] ? {type: 'date', date: text[picked]} : undefined}
-          onPick={value => onChange({[picked]: dateOf(value) ?? ''})}
-          onClose={() => setPicked(undefined)}
         />
       )}
     </View>

@@ -6,10 +6,11 @@ import type {Failure} from '../../domain/failure';
 import type {Project} from '../../domain/project';
 import {useProjectDisabledReason} from '../../stores/edit/disabledReasons';
 import {useIsWide} from '../../theme';
-import {Button, Text} from '../common';
+import {Text} from '../common';
 import {BodyField} from '../content/editor/BodyField';
 import {DiscardButton} from '../content/editor/DiscardButton';
 import {EditorNotices} from '../content/editor/EditorNotices';
+import {SaveButton} from '../content/editor/SaveButton';
 import {COLUMN, Screen, ScrollBody} from '../layout';
 import {UpdateFields, type UpdateFieldsProps} from './UpdateFields';
 
@@ -52,14 +53,11 @@ export function UpdateForm({
       title={heading}
       subtitle={project.title}
       actions={
-        <Button
-          label="Save"
-          compact
-          disabled={isUnchanged || Boolean(obstacle)}
-          busy={isSaving}
-          hint={obstacle}
-          onPress={onSave}
-          className="mr-[3px] min-w-[72px]"
+        <SaveButton
+          isReady={!isUnchanged}
+          isSaving={isSaving}
+          obstacle={obstacle}
+          onSave={onSave}
         />
       }>
       <EditorNotices disabledReason={reason} failure={failure} />

@@ -29,7 +29,7 @@ export interface DraftSource {
   total: Tally;
   sprints: readonly Sprint[];
   previous?: StatusUpdate;
-  /** Given, what is finished is this sprint's work rather than the latest. */
+  /** With one, Finished lists that sprint's items, whenever they were finished. */
   closedSprint?: Sprint;
 }
 
@@ -110,9 +110,10 @@ function summaryOf({
   const weights = (closedSprint ? [tally.done] : [tally.done, tally.scope])
     .map(it => weightText(it))
     .join(' of ');
-  return escapeMarkdown(
-    `${sprint ? `${sprint.iteration.title}: ` : ''}${items} finished${weightField && tally.scope > 0 ? ` (${weightField.name} ${weights})` : ''}.`,
-  );
+  const lead = sprint ? `${sprint.iteration.title}: ` : '';
+  const byWeight =
+    weightField && tally.scope > 0 ? ` (${weightField.name} ${weights})` : '';
+  return escapeMarkdown(`${lead}${items} finished${byWeight}.`);
 }
 
 /** The repositories whose items a draft would name. */

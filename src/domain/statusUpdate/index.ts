@@ -49,8 +49,9 @@ export const isSameUpdate = (one: UpdateText, other: UpdateText): boolean =>
 export const UpdateAttemptSchema = v.object({
   text: UpdateTextSchema,
   login: v.string(),
-  /** When the newest update before it was posted, and those that were posted then. */
+  /** When the update before it was posted. */
   since: v.string(),
+  /** The updates of that very second, which their time can't tell from this one. */
   earlierIds: v.array(v.string()),
 });
 export type UpdateAttempt = v.InferOutput<typeof UpdateAttemptSchema>;

@@ -58,7 +58,7 @@ export function EditItemForm({
   }
 
   const save = (wanted = edit) =>
-    follow(saveEdit(account, content.id, wanted), goBack, () => undefined);
+    follow(saveEdit(account, content.id, wanted), goBack);
 
   return (
     <EditorFrame

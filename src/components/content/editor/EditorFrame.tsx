@@ -10,11 +10,12 @@ import {
   type DisabledReason,
 } from '../../../domain/disabledReason';
 import {useIsWide} from '../../../theme';
-import {Button, TextField} from '../../common';
+import {TextField} from '../../common';
 import {Screen, ScrollBody} from '../../layout';
 import {ScrollerContext, type Scroller} from '../../markdown';
 import {BodyField} from './BodyField';
 import {DiscardButton} from './DiscardButton';
+import {SaveButton} from './SaveButton';
 
 interface EditorFrameProps {
   heading: string;
@@ -77,14 +78,11 @@ export function EditorFrame({
       title={heading}
       subtitle={subtitle}
       actions={
-        <Button
-          label="Save"
-          compact
-          busy={isSaving}
-          disabled={!isReady || Boolean(obstacle)}
-          hint={obstacle}
-          onPress={onSave}
-          className="mr-[3px] min-w-[72px]"
+        <SaveButton
+          isReady={isReady}
+          isSaving={isSaving}
+          obstacle={obstacle}
+          onSave={onSave}
         />
       }>
       {notices}

@@ -19,7 +19,7 @@ export function useSaving() {
   async function follow<Value>(
     saving: Promise<Outcome<Value>>,
     onSaved: (value: Value) => void,
-    leftUndone: (value: Value) => string | undefined,
+    leftUndone?: (value: Value) => string | undefined,
   ) {
     Keyboard.dismiss();
     setFailure(undefined);
@@ -34,7 +34,7 @@ export function useSaving() {
       const report = isStillOpen ? setFailure : showFailure;
       report(outcome.failure);
     } else if (!hasFollowed.current) {
-      showToast({message: leftUndone(outcome.value) ?? 'Saved to GitHub'});
+      showToast({message: leftUndone?.(outcome.value) ?? 'Saved to GitHub'});
     }
   }
 

@@ -35,6 +35,11 @@ const INPUTS: Record<TypedFieldType, InputProps> = {
   date: DATE_INPUT,
 };
 
+interface TypedValueSheetProps extends Omit<FieldValuePickerProps, 'field'> {
+  type: TypedFieldType;
+  field: {name: string};
+}
+
 export function TypedValueSheet({
   type,
   field,
@@ -46,7 +51,7 @@ export function TypedValueSheet({
   keepsTypedText,
   notice,
   busy,
-}: FieldValuePickerProps & {type: TypedFieldType}) {
+}: TypedValueSheetProps) {
   const [typed, setTyped] = useState(
     typedTextOf(value) || (type === 'date' ? today() : ''),
   );
