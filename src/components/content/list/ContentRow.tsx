@@ -45,6 +45,7 @@ export const ContentRow = memo(function PressableContent({
   return (
     <Pressable
       role="button"
+      recyclingKey={content.id}
       onPress={() => onPress(content)}
       aria-expanded={isOpen || undefined}
       className={clsx(

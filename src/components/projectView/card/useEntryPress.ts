@@ -57,6 +57,7 @@ export function useEntryPress(entry: Entry, isDraggable = false) {
     accessibilityActions: SPOKEN_ACTIONS,
     onAccessibilityAction: () => offerMove(entry),
     testID: 'item',
+    recyclingKey: item.id,
     onPress,
     delayLongPress: HOLD_MS,
     // Also given for a drag, whose release would otherwise count as a tap.

@@ -57,6 +57,7 @@ export function Bar({
               aria-label={`Dates, ${label}`}
               aria-busy={isPending}
               testID="bar"
+              recyclingKey={entry.item.id}
               onPress={() => wasJustDropped() || onPress()}
               onHoverIn={() => setIsHovered(true)}
               onHoverOut={() => setIsHovered(false)}

@@ -66,6 +66,7 @@ const Row = paced(function TitleAndBar({entry, item}: RowProps) {
         {bar && <JumpButton {...bar} onBeyondReach={pressDates} />}
         {fields && !bar && entry.content && (
           <SetDatesButton
+            itemId={item.id}
             disabledReason={disabledReason}
             onPress={pressDates}
           />

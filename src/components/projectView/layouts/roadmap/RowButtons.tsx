@@ -62,11 +62,16 @@ export function JumpButton({extent, label, onBeyondReach}: JumpButtonProps) {
 }
 
 interface SetDatesButtonProps {
+  itemId: string;
   disabledReason?: DisabledReason;
   onPress(): void;
 }
 
-export function SetDatesButton({disabledReason, onPress}: SetDatesButtonProps) {
+export function SetDatesButton({
+  itemId,
+  disabledReason,
+  onPress,
+}: SetDatesButtonProps) {
   const {titleWidth} = useRoadmap();
   return (
     <Pressable
@@ -74,6 +79,7 @@ export function SetDatesButton({disabledReason, onPress}: SetDatesButtonProps) {
       aria-label="Set dates"
       accessibilityHint={disabledText(disabledReason)}
       disabled={Boolean(disabledReason)}
+      recyclingKey={itemId}
       onPress={onPress}
       style={[WHOLE, {left: titleWidth, width: BUTTON_WIDTH}]}
       className="absolute inset-y-0 select-none items-start justify-center px-2 active:opacity-60">

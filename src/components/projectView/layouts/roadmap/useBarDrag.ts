@@ -66,6 +66,7 @@ export function useBarDrag(
   const {offset} = scroll;
   const {dayWidth} = timeline;
   const droppedAt = useRef(-Infinity);
+  const touchedId = useRef<string>(undefined);
   const latest = useLatest(model);
   const itemId = model.entry.item.id;
   const {start, target} = isOpen ? gripLimitsOf(model) : NO_GRIPS;
@@ -81,8 +82,16 @@ export function useBarDrag(
   );
 
   const config = useMemo<PanGestureConfig>(() => {
+    function noteTouch() {
+      touchedId.current = latest.current.entry.item.id;
+    }
+
     function pickUp(x: number, scrolled: number) {
       const bar = latest.current;
+      // The row may have been recycled during the hold.
+      if (bar.entry.item.id !== touchedId.current) {
+        return;
+      }
       const fingerX = bar.extent.left - REACH + x - scrolled;
       haptics.play('lift');
       store.setState({
@@ -123,6 +132,7 @@ export function useBarDrag(
       onBegin: ({x, absoluteX, pointerType, handlerTag}) => {
         'worklet';
         touch.set({x, absoluteX});
+        scheduleOnRN(noteTouch);
         if (
           pointerType === PointerType.MOUSE ||
           gripAt(x, {start, target}) !== 'whole'

@@ -39,6 +39,7 @@ export const Cell = memo(function TableCell({
       aria-label={`${label}, ${text || 'None'}${isMissed ? ', overdue' : ''}`}
       accessibilityHint={disabledText(disabledReason)}
       disabled={Boolean(disabledReason) || !isEditable(entry, field)}
+      recyclingKey={entry.item.id}
       onPress={() => onPress({itemId: entry.item.id, field})}
       style={[WHOLE, {left, width}]}
       className="absolute inset-y-0 select-none flex-row items-center gap-1.5 border-r border-line pl-4 pr-2 active:bg-pressed">

@@ -1,0 +1,54 @@
+import {today} from '../../src/domain/calendar';
+import {expect, test} from '../support/browser';
+import {fingerOf, pointIn} from '../support/browser/items';
+import {driveRoadmap} from '../support/browser/roadmap';
+
+test('a touch that began on one item does nothing to the item that takes over its row', async ({
+  page,
+  app,
+  github,
+  items,
+  find,
+}) => {
+  const roadmap = driveRoadmap(page, app);
+  const project = github.addProject({
+    title: 'Porch',
+    fields: ['Start', 'Target'].map(name => ({name, type: 'DATE'})),
+  });
+  const drafts = ['Rail', 'Step'].map(title =>
+    github.addDraft(project, {title}, {Start: today(), Target: today()}),
+  );
+  const starts = () => drafts.map(it => github.fieldValue(it, 'Start'));
+  const [start] = starts();
+  await app.signIn();
+  await app.openProject('Porch');
+  const finger = await fingerOf(page);
+
+  async function touchAndSwap(target) {
+    await find.box.fill('Rail');
+    await find.expectRows('Rail');
+    const point = await pointIn(target);
+    await finger.down(point);
+    await find.box.fill('Step');
+    await find.expectRows('Step');
+    return point;
+  }
+
+  await app.openTab('Table');
+  await touchAndSwap(app.button('Assignees, None'));
+  await finger.up();
+
+  // A picker would cover the switch.
+  await app.openTab('Roadmap');
+  const {x, y} = await touchAndSwap(roadmap.bar('Rail'));
+  // Long enough to lift a bar.
+  await page.waitForTimeout(400);
+  await finger.moveTo({x: x + 50, y});
+  await finger.up();
+
+  await find.box.fill('Rail');
+  await expect(items.row('Step')).toBeHidden();
+  await roadmap.drag('Rail', 2);
+  await expect.poll(() => starts()[0]).not.toBe(start);
+  expect(starts()[1]).toBe(start);
+});
