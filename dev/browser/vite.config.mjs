@@ -100,8 +100,8 @@ export default defineConfig(({mode}) => ({
     rolldownOptions: {checks},
   },
   optimizeDeps: {
-    // Whatever the scan misses would reload the page on the first visit.
-    include: ['nativewind/jsx-dev-runtime'],
+    // The scan misses what compiled JSX imports, and finding it later reloads the page.
+    include: ['nativewind', 'nativewind/jsx-dev-runtime'],
     exclude: ['@op-engineering/op-sqlite', '@sqlite.org/sqlite-wasm'],
     rolldownOptions: {resolve: {extensions}, moduleTypes, plugins: [worklets]},
   },
