@@ -38,16 +38,16 @@ const NOTHING: UnsentPost = {text: ''};
 
 export const postKey = ({kind, contentId}: Post) => `${kind}/${contentId}`;
 
-const UNSENT = {
+export const unsentPosts = {
   comment: defineUnsent({name: 'comment', schema: UnsentPost}),
   review: defineUnsent({name: 'review', schema: UnsentPost}),
 };
 
 const slotOf = (account: Account, {kind, contentId}: Post) =>
-  UNSENT[kind].at(account, contentId);
+  unsentPosts[kind].at(account, contentId);
 
 export const usePostText = ({kind, contentId}: Post): string =>
-  useUnsent(UNSENT[kind], contentId)?.text ?? '';
+  useUnsent(unsentPosts[kind], contentId)?.text ?? '';
 
 export const unsentPost = (account: Account, post: Post): UnsentPost =>
   slotOf(account, post).get() ?? NOTHING;

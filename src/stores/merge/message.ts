@@ -21,7 +21,7 @@ const proposedMessage = defineResource<
   fetch: ({id, method}, {github}) => fetchMergeMessage(github, id, method),
 });
 
-const unsentMessages = defineUnsent({
+export const unsentMessages = defineUnsent({
   name: 'mergeMessage',
   schema: v.partial(v.object({title: v.string(), body: v.string()})),
 });

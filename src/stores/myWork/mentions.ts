@@ -39,7 +39,7 @@ export const mentions = defineResource<{after?: string}, MentionsPage>({
   },
 });
 
-const useSeenMentions = defineAccountPreference({
+export const useSeenMentions = defineAccountPreference({
   name: 'seenMentions',
   schema: v.array(v.string()),
 });

@@ -19,7 +19,7 @@ import {useProjectOutlines} from './projectFields';
 const MAX_KEPT = 10;
 
 /** By project id, when a link last opened it. GitHub can't list what others have shared. */
-const useOpened = defineAccountPreference({
+export const useOpenedTimes = defineAccountPreference({
   name: 'openedProjects',
   schema: v.string(),
 });
@@ -30,7 +30,7 @@ export async function noteOpened(account: Account, projectId: string) {
   ) {
     return;
   }
-  const opened = useOpened.of(account).getState;
+  const opened = useOpenedTimes.of(account).getState;
   await opened().save(projectId, new Date().toISOString());
   const followedIds = await followedIdsOf(account);
   const dropped = sortedByName(Object.entries(opened().values), ([, at]) => at)
@@ -43,7 +43,7 @@ export async function noteOpened(account: Account, projectId: string) {
 export function useOpenedProjects(
   directory: ProjectDirectory | undefined,
 ): ProjectSummary[] {
-  const ids = useOpened(
+  const ids = useOpenedTimes(
     useShallow(({values}) =>
       Object.keys(values).filter(id => directory && !projectIn(directory, id)),
     ),

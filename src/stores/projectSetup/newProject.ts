@@ -24,7 +24,7 @@ export const projectOwners = defineResource<null, ProjectOwner[]>({
 });
 
 /** By owner id: a request for a new project that may have succeeded. */
-const attempts = defineUnsent({
+export const projectAttempts = defineUnsent({
   name: 'newProject',
   schema: v.object({title: v.string(), lastNumber: v.number()}),
 });
@@ -34,7 +34,7 @@ const newProjectStep: StepMaker<NewProject, ProjectSummary> = defineStep({
 
   async plan(account, wanted) {
     const {owner, title} = wanted;
-    const slot = attempts.at(account, owner.id);
+    const slot = projectAttempts.at(account, owner.id);
     const list = () => fetchOwnerProjects(account.github, owner);
     const findAfter = async (number: number) =>
       (await list()).find(it => it.number > number && it.title === title);

@@ -23,7 +23,7 @@ const UnsentReply = v.object({
 type UnsentReply = v.InferOutput<typeof UnsentReply>;
 
 /** By the id of a thread. */
-const unsentReplies = defineUnsent({name: 'reply', schema: UnsentReply});
+export const unsentReplies = defineUnsent({name: 'reply', schema: UnsentReply});
 
 export const unsentReply = (account: Account, threadId: string): UnsentReply =>
   unsentReplies.at(account, threadId).get() ?? {text: ''};
