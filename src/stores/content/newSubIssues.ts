@@ -11,17 +11,12 @@ import {union} from '../../domain/lists';
 import {defineStep, nothingToSend, runStep} from '../edit';
 import {lookForWrite, sendNoted, singleFlight} from '../edit/sendOnce';
 import {addStep} from '../projectItem/addToProject';
-import {loaderOf} from '../resource';
 import {defineAccountStore, type Account} from '../scope';
 import {defineUnsent, useUnsentList, type UnsentSlot} from '../unsentKind';
 import {findNewIssue, lastNumberIn} from './attempts';
-import {
-  contentDetail,
-  fetchContent,
-  storeContentSnapshot,
-} from './contentDetail';
+import {fetchContent, storeContentSnapshot} from './contentDetail';
 import {parentStep} from './parentEdits';
-import {storeRelated} from './relations';
+import {rereadParent, storeRelated} from './relations';
 
 const NewSubIssueSchema = v.object({
   title: v.string(),
@@ -84,7 +79,7 @@ const newSubIssueStep = defineStep<
         await (latest && finishing.followUps(child).length > 0
           ? slot.keep({...latest, issueId: child.content.id})
           : slot.discard());
-        loaderOf(account, contentDetail, parent.id).load('changed');
+        rereadParent(account, parent.id);
       },
       followUps: ({content}: ContentSnapshot) => [
         // GitHub drops parts of a new issue without a word. Linking it then says why.

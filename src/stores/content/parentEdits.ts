@@ -8,9 +8,8 @@ import {defineStep, nothingToSend, type StepMaker} from '../edit';
 import {recordsOf} from '../records/recordStore';
 import {loaderOf} from '../resource';
 import type {Account} from '../scope';
-import {contentDetail} from './contentDetail';
 import {planContentEdit, refreshContent} from './planContentEdit';
-import {relations, storeRelated} from './relations';
+import {relations, rereadParent, storeRelated} from './relations';
 import {subIssueMoveStep} from './subIssueMoves';
 
 interface ParentEdit {
@@ -39,9 +38,7 @@ async function storeFamily(
   await storeRelated(account, id, 'parent', () => (parent ? [parent.id] : []));
   parentIds
     .filter(parentId => recordsOf(account).contents.has(parentId))
-    .forEach(parentId =>
-      loaderOf(account, contentDetail, parentId).load('changed'),
-    );
+    .forEach(parentId => rereadParent(account, parentId));
   // The new parent's row may never have been read.
   const own = loaderOf(account, relations, id);
   if (parent && own.state().data) {
