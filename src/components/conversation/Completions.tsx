@@ -1,4 +1,4 @@
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {
   rankCompletions,
   type CompletionPrefix,
@@ -7,6 +7,7 @@ import {completions} from '../../stores/conversation/completions';
 import {useResources} from '../../stores/resource';
 import {useDebouncedValue} from '../../stores/useDebouncedValue';
 import {Avatar, Pressable, Text} from '../common';
+import {Toolbar} from './Toolbar';
 
 const MAX_SHOWN = 8;
 
@@ -30,13 +31,8 @@ export function Completions({repository, prefix, onPick}: CompletionsProps) {
   ).slice(0, MAX_SHOWN);
 
   return offers.length === 0 ? null : (
-    <ScrollView
-      horizontal
-      role="toolbar"
+    <Toolbar
       aria-label="Suggestions"
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      className="shrink-0 grow-0 border-t border-line bg-panel"
       contentContainerClassName="gap-1.5 px-4 py-0.5">
       {offers.map(({value, detail, avatarUrl}) => (
         <Pressable
@@ -60,6 +56,6 @@ export function Completions({repository, prefix, onPick}: CompletionsProps) {
           </View>
         </Pressable>
       ))}
-    </ScrollView>
+    </Toolbar>
   );
 }

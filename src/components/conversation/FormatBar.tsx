@@ -1,6 +1,6 @@
-import {ScrollView} from 'react-native';
 import {FORMATS, type Format} from '../../domain/markdown/formatting';
 import {IconButton, useIsCramped, type IconName} from '../common';
+import {Toolbar} from './Toolbar';
 
 const BUTTONS: {label: string; icon: IconName; format: Format}[] = [
   {label: 'Bold', icon: 'bold', format: FORMATS.bold},
@@ -17,13 +17,8 @@ const BUTTONS: {label: string; icon: IconName; format: Format}[] = [
 /** Markdown's marks, which a phone's keyboard hides. It gives way where only a strip is free. */
 export function FormatBar({onFormat}: {onFormat(format: Format): void}) {
   return useIsCramped() ? null : (
-    <ScrollView
-      horizontal
-      role="toolbar"
+    <Toolbar
       aria-label="Formatting"
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      className="shrink-0 grow-0 border-t border-line bg-panel"
       contentContainerClassName="grow justify-center py-0.5">
       {BUTTONS.map(({format, ...button}) => (
         <IconButton
@@ -33,6 +28,6 @@ export function FormatBar({onFormat}: {onFormat(format: Format): void}) {
           onPress={() => onFormat(format)}
         />
       ))}
-    </ScrollView>
+    </Toolbar>
   );
 }
