@@ -3,7 +3,15 @@ import {expect, test} from '../support/browser';
 import {fingerOf, pointIn} from '../support/browser/items';
 import {driveRoadmap} from '../support/browser/roadmap';
 
-test('a touch that began on one item does nothing to the item that takes over its row', async ({
+/** Runs in the page. */
+function countOverlaps(rows) {
+  const boxes = rows.map(row => row.getBoundingClientRect());
+  return boxes.filter(({top}) =>
+    boxes.some(other => other.top < top && top < other.bottom),
+  ).length;
+}
+
+test('rows that are drawn late keep their lines, and a touch does nothing to the item that takes over its row', async ({
   page,
   app,
   github,
@@ -18,6 +26,7 @@ test('a touch that began on one item does nothing to the item that takes over it
   const drafts = ['Rail', 'Step'].map(title =>
     github.addDraft(project, {title}, {Start: today(), Target: today()}),
   );
+  github.fillProject(project, 12);
   const starts = () => drafts.map(it => github.fieldValue(it, 'Start'));
   const [start] = starts();
   await app.signIn();
@@ -35,6 +44,9 @@ test('a touch that began on one item does nothing to the item that takes over it
   }
 
   await app.openTab('Table');
+  const rows = page.getByTestId('table').getByRole('group');
+  await expect(rows.nth(8)).toBeVisible();
+  await expect.poll(() => rows.evaluateAll(countOverlaps)).toBe(0);
   await touchAndSwap(app.button('Assignees, None'));
   await finger.up();
 

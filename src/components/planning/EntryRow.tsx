@@ -45,6 +45,7 @@ export const EntryRow = memo(function PlannedEntry({
       aria-checked={checked}
       disabled={!onToggle && !content}
       testID="item"
+      recyclingKey={entry.item.id}
       onPress={() =>
         onToggle
           ? onToggle(item.id)

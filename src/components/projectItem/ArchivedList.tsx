@@ -69,7 +69,7 @@ export function ArchivedList({
                 onToggle={selection?.toggle}
               />
             </View>
-            {!selection && <RestoreButton entry={entry} />}
+            {!selection && <RestoreButton key={entry.item.id} entry={entry} />}
           </CardSlice>
         </View>
       )}

@@ -28,7 +28,7 @@ import {
   Text,
 } from '../../common';
 import {useItemControls} from '../itemsContext';
-import {paced} from './pacing';
+import {paced, RULED_ROOM} from './pacing';
 
 interface GroupProps {
   group: Group;
@@ -176,4 +176,4 @@ export const GroupHeader = paced(function Header({
       <GroupAction group={group} hasQuickAdd={hasQuickAdd} />
     </View>
   );
-});
+}, RULED_ROOM);

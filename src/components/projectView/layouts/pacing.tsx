@@ -81,3 +81,6 @@ export function paced<Props extends object>(
 
 /** On the tall side, since a list mounts as many rows as fit. */
 export const CARD_ROOM = 200;
+
+/** A row with its line. FlashList ignores a change of one pixel, so with 44 the next row would cover the line. */
+export const RULED_ROOM = 45;

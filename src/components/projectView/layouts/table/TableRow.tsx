@@ -11,7 +11,7 @@ import {EntryIcon} from '../../card/EntryIcon';
 import {EntryTitle} from '../../card/EntryTitle';
 import {useEntryPress} from '../../card/useEntryPress';
 import {useItemControls} from '../../itemsContext';
-import {paced} from '../pacing';
+import {paced, RULED_ROOM} from '../pacing';
 import {Cell} from './Cell';
 import type {Column} from './columnModel';
 import {ColumnsContext, useTable} from './tableContext';
@@ -90,6 +90,7 @@ const PacedRow = paced(
       <Row {...row} />
     </ColumnsContext>
   ),
+  RULED_ROOM,
 );
 
 export function TableRow(row: RowProps) {
