@@ -1,3 +1,8 @@
+import {
+  lostNames,
+  withCurrentNames,
+} from '../../src/domain/projectView/renames';
+import {EMPTY_FILTER} from '../../src/domain/projectView/viewConfig';
 import {contentDetail} from '../../src/stores/content/contentDetail';
 import {lookUpChoice} from '../../src/stores/repository/choices';
 import {restoreRecords} from '../../src/stores/resource';
@@ -55,6 +60,23 @@ test('what one read shows renamed is renamed on every row, and in the cache', as
     url: expect.stringContaining(`/orbit/lights/issues/${kiln.number}`),
     parent: {title: 'Beacon', repository: 'orbit/lights'},
   });
+});
+
+test('a saved wildcard that has followed a rename isn’t reported lost', async () => {
+  const {phone, shop, hinge} = await withSiblings();
+  const source = () => ({
+    projects: [phone.records().projects.get(shop.id)],
+    entries: phone.entries(shop),
+  });
+  const typed = {...EMPTY_FILTER, query: 'label:bug*'};
+  const saved = withCurrentNames(typed, source());
+  hinge.labels[0].name = 'defect';
+  await phone.open(contentDetail, hinge.id);
+
+  const followed = withCurrentNames(saved, source());
+  expect(followed.query).toBe('label:bug*,defect');
+  expect(lostNames(followed, source())).toEqual([]);
+  expect(lostNames(typed, source())).toEqual(['No item has the label “bug*”']);
 });
 
 test('a picker’s choices and a parent’s own page are reads too', async () => {

@@ -1,5 +1,10 @@
 import {union} from '../lists';
-import {nameHistory, type Mention, type NameSource} from '../query/names';
+import {
+  isWildcard,
+  nameHistory,
+  type Mention,
+  type NameSource,
+} from '../query/names';
 import {isTooLong} from '../query/parse';
 import {fieldIn, unaliased} from '../query/qualifiers';
 import {renamedQuery, type Rename} from '../query/renaming';
@@ -105,9 +110,15 @@ const CONTENT_NOUNS = new Map([
 
 /** The labels, people and the like that may have been renamed unnoticed, in words. */
 export function lostNames(filter: Filter, source: NameSource) {
-  const {isLost} = nameHistory(filter.idsByName ?? {}, source);
+  const history = nameHistory(filter.idsByName ?? {}, source);
+  const mentions = mentionsIn(filter).filter(({value}) => value);
+  const isAnyFound = ({qualifier}: Mention) =>
+    mentions.some(it => it.qualifier === qualifier && !history.isLost(it));
+  // A wildcard stays beside the new name of all that it matched.
+  const isLost = (mention: Mention) =>
+    history.isLost(mention) && !(isWildcard(mention) && isAnyFound(mention));
   return union(
-    mentionsIn(filter).flatMap(mention => {
+    mentions.flatMap(mention => {
       const {qualifier, value, within} = mention;
       const noun = CONTENT_NOUNS.get(unaliased(qualifier));
       const isField = source.projects.some(it => fieldIn(it, qualifier));

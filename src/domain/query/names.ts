@@ -108,7 +108,7 @@ const withName = (mention: Mention, name: string): Mention =>
     ? {...mention, value: {...mention.value, text: name}}
     : {qualifier: qualifierOf(name)};
 
-const isWildcard = ({value}: Mention) =>
+export const isWildcard = ({value}: Mention) =>
   !value?.isLiteral && value?.text.includes('*');
 
 /** Compares the ids that a filter's names stood for with what those are called now. */
