@@ -21,6 +21,7 @@ function recordingQueue() {
 test('four reads run at once, and what is on screen goes next', async () => {
   const {reads, read} = recordingQueue();
   [...'abcde'].forEach(name => read(name, 'background', 100));
+  await jest.advanceTimersByTimeAsync(1);
   read('page', 'visible', 100);
   read('tap', 'interactive', 100);
 
@@ -29,6 +30,16 @@ test('four reads run at once, and what is on screen goes next', async () => {
   await jest.runAllTimersAsync();
 
   expect(reads.slice(4).map(({name}) => name)).toEqual(['tap', 'page', 'e']);
+});
+
+test('of reads that are asked for together, the most urgent starts first', async () => {
+  const {reads, read} = recordingQueue();
+  read('page', 'visible', 100);
+  read('changes', 'screenful', 100);
+
+  await jest.runAllTimersAsync();
+
+  expect(reads.map(({name}) => name)).toEqual(['changes', 'page']);
 });
 
 test('no minute holds more than 60 seconds of processing', async () => {

@@ -8,6 +8,7 @@ import {
   fetchReadableIds,
 } from '../../src/api/github/project/project';
 import {fetchProjectReadme} from '../../src/api/github/project/readme';
+import {fetchItemContents} from '../../src/api/github/projectItem/items';
 import {fetchRecentChanges} from '../../src/api/github/projectItem/recentChanges';
 import {setUpScratch} from './support/scratch';
 import {onceCaughtUp} from './support/waiting';
@@ -44,6 +45,9 @@ test('a new project has a status field and a view, and is listed with its count'
     ).toMatchObject({stamps: [{id: item.id}], isWhole: true});
   });
   expect(await fetchReadableIds(github, [project.id])).toEqual([project.id]);
+  expect(await fetchItemContents(github, [item.id])).toMatchObject([
+    {id: item.id, content: {id: issue.id}},
+  ]);
   expect(await fetchContentRows(github, [issue.id])).toMatchObject({
     contents: [{id: issue.id}],
     goneIds: [],

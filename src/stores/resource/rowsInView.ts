@@ -3,6 +3,8 @@ import {perScope, useAccount, type Account} from '../scope';
 
 /** A mounted row. A `ProjectItem` can be passed as it is. */
 export interface RowInView {
+  /** Its project item's. */
+  id?: string;
   contentId?: string;
   projectId?: string;
 }
@@ -12,8 +14,9 @@ const rowsOf = perScope((_: Account) => new Set<RowInView>());
 export const rowsInView = (account: Account) => [...rowsOf(account)];
 
 /** Counts a row as in view until the returned function is called. */
-export function watchRow(account: Account, {contentId, projectId}: RowInView) {
-  const row = {contentId, projectId};
+export function watchRow(account: Account, shown: RowInView) {
+  // A copy, as one item may be mounted twice.
+  const row = {...shown};
   rowsOf(account).add(row);
   return () => {
     rowsOf(account).delete(row);
@@ -24,10 +27,10 @@ export function watchRow(account: Account, {contentId, projectId}: RowInView) {
  * For each row or card of a virtualized layout. Checks, blockers and linked pull
  * requests change without a timestamp, so every refresh rereads the mounted rows.
  */
-export function useRowInView({contentId, projectId}: RowInView): void {
+export function useRowInView({id, contentId, projectId}: RowInView): void {
   const account = useAccount();
   useEffect(
-    () => watchRow(account, {contentId, projectId}),
-    [account, contentId, projectId],
+    () => watchRow(account, {id, contentId, projectId}),
+    [account, id, contentId, projectId],
   );
 }

@@ -6,7 +6,7 @@ import {toContent} from './content';
 import {ContentRowsDocument} from './generated/contentRows';
 
 /** Check rollups time out on longer lists. */
-const ROWS_A_REQUEST = 50;
+export const ROWS_A_REQUEST = 50;
 
 /** Issues and pull requests by id, which is current even while lists and search lag. */
 export async function fetchContentRows(

@@ -155,6 +155,21 @@ fragment ItemStamp on ProjectV2Item {
   }
 }
 
+query ItemContents($ids: [ID!]!) {
+  nodes(ids: $ids) {
+    __typename
+    ... on ProjectV2Item {
+      id
+      updatedAt
+      content {
+        ...IssueRow
+        ...PullRequestRow
+        ...DraftRow
+      }
+    }
+  }
+}
+
 query Sweep(
   $id: ID!
   $first: Int

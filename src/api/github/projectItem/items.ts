@@ -1,4 +1,7 @@
 import {isAccessBlocked} from '../../../domain/failure';
+import {chunksOf} from '../../../domain/lists';
+import {toContent} from '../content/content';
+import {ROWS_A_REQUEST} from '../content/contentRows';
 import {
   goneIdsIn,
   isAnyWithheld,
@@ -10,6 +13,7 @@ import type {Reader} from '../transport/reader';
 import {
   FilteredItemsPageDocument,
   HydrateDocument,
+  ItemContentsDocument,
   ItemsPageDocument,
   SweepDocument,
   type ItemPagingFragment,
@@ -77,6 +81,18 @@ export async function fetchItemsById(
     isAnyWithheld: isAnyWithheld(answer),
     goneIds: goneIdsIn(answer, ids),
   };
+}
+
+/** Items' stamps and contents by id, without the field values that make a read slow. */
+export async function fetchItemContents(github: Reader, itemIds: string[]) {
+  const answers = await Promise.all(
+    chunksOf(itemIds, ROWS_A_REQUEST).map(ids =>
+      github.query(ItemContentsDocument, {ids}, {shareUpTo: ROWS_A_REQUEST}),
+    ),
+  );
+  return answers
+    .flatMap(({data}) => nodesOfType(data.nodes, 'ProjectV2Item'))
+    .map(row => ({...row, content: row.content && toContent(row.content)}));
 }
 
 /** A page of ids and timestamps: a quarter of the time and points of full rows. */

@@ -104,7 +104,8 @@ export function createReadQueue() {
       };
       signal?.addEventListener('abort', cancel);
       waiting.add(read);
-      startNext();
+      // Reads that are asked for together then start by priority.
+      Promise.resolve().then(startNext);
     });
   }
 

@@ -1,7 +1,11 @@
-import {fetchContentRows} from '../../../api/github/content/contentRows';
+import {fetchItemContents} from '../../../api/github/projectItem/items';
+import {readerWith} from '../../../api/github/transport/reader';
 import {union} from '../../../domain/lists';
+import type {ItemStamp} from '../../../domain/projectItem/syncStrategy';
 import {recordsOf} from '../../records/recordStore';
 import {rowsInView, type FetchContext} from '../../resource';
+import type {Account} from '../../scope';
+import {IN_ONE_REQUEST, type ProjectRows} from './projectRows';
 
 type Context = Pick<
   FetchContext<unknown>,
@@ -22,14 +26,30 @@ export function isProminent(projectId: string, context: Context): boolean {
   );
 }
 
-/** For what changes without a stamp: checks, blockers and linked pull requests. */
+export const itemIdsInView = (account: Account, projectId: string): string[] =>
+  union(
+    rowsInView(account).flatMap(
+      row => (row.projectId === projectId && row.id) || [],
+    ),
+  );
+
+/**
+ * Rereads contents, whose checks, blockers and linked pull requests change without
+ * a stamp, and then the items that differ. Neither waits for a list of the project.
+ */
 export async function rereadRowsInView(
   projectId: string,
+  rows: ProjectRows,
   {account, screenful, put}: Omit<Context, 'visibleKeys'>,
 ): Promise<void> {
-  const {contents} = recordsOf(account);
-  const ids = rowsInView(account)
-    .flatMap(row => (row.projectId === projectId && row.contentId) || [])
-    .filter(id => contents.get(id)?.kind !== 'draft');
-  put(await fetchContentRows(screenful, union(ids)));
+  const {items} = recordsOf(account);
+  const ids = itemIdsInView(account, projectId);
+  const found = await fetchItemContents(screenful, ids);
+  const differs = (row: ItemStamp) => rows.isOutdated(row, items.get(row.id));
+  // The others' contents come with their values: an issue field's edit moves only the content's stamp.
+  put({contents: found.flatMap(row => (!differs(row) && row.content) || [])});
+  await rows.readById(
+    rows.pickChanged(found.filter(differs)),
+    readerWith(screenful, IN_ONE_REQUEST),
+  );
 }

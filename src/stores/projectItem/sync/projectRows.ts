@@ -8,6 +8,7 @@ import {
 import {
   createPageSizer,
   inChunks,
+  LARGEST_PAGE,
   type Position,
 } from '../../../api/github/transport/paging';
 import {throwIfCancelled} from '../../../api/sleep';
@@ -24,6 +25,9 @@ import {withOwnChanges} from './localOrder';
 
 /** What a project's last load learnt about page sizes holds for its next. */
 const pageSizersOf = perScope((_: Account) => memoize(() => createPageSizer()));
+
+/** For reads by id that come moments apart. */
+export const IN_ONE_REQUEST = {shareUpTo: LARGEST_PAGE, gatherMs: 10};
 
 type Context = Pick<
   FetchContext<unknown>,

@@ -18,7 +18,7 @@ import {recordsOf} from '../../records/recordStore';
 import type {FetchContext} from '../../resource';
 import {perScope, type Account} from '../../scope';
 import {rereadFrom} from './checkpoints';
-import {rereadRowsInView} from './onScreen';
+import {itemIdsInView, rereadRowsInView} from './onScreen';
 import type {ProjectRows} from './projectRows';
 
 type Context = Pick<FetchContext<unknown>, 'account' | 'screenful' | 'put'>;
@@ -44,13 +44,12 @@ async function listRecentChanges(
   }
 }
 
-/** Reads the rows that changed since the checkpoint, and those in view. Tells how much that accounts for. */
-export async function readRecentChanges(
+async function readListedChanges(
   projectId: string,
   checked: Checkpoint | undefined,
   rows: ProjectRows,
   context: Context,
-): Promise<Findings> {
+) {
   const {account, screenful, put} = context;
   const since = rereadFrom(account, checked);
   const {project, stamps, isWhole, hasValueOnlyEdit} = await listRecentChanges(
@@ -66,16 +65,34 @@ export async function readRecentChanges(
   // The answer has shown how far this device's clock is off.
   const ids = rows.pickChanged(stamps, rereadFrom(account, checked));
   const withOtherProjects = readerWith(screenful, {shareUpTo: LARGEST_PAGE});
-  await Promise.all([
-    ids.length > 0 &&
-      rows.readById(ids, withOtherProjects).then(() => rows.append(ids)),
-    rereadRowsInView(projectId, context),
+  if (ids.length > 0) {
+    await rows.readById(ids, withOtherProjects);
+    rows.append(ids);
+  }
+  return {project, stamps, isWhole};
+}
+
+/** Reads the rows that changed since the checkpoint, and those in view. Tells how much that accounts for. */
+export async function readRecentChanges(
+  projectId: string,
+  checked: Checkpoint | undefined,
+  rows: ProjectRows,
+  context: Context,
+): Promise<Findings> {
+  const {account} = context;
+  const listed = readListedChanges(projectId, checked, rows, context);
+  const rereadInView = () => rereadRowsInView(projectId, rows, context);
+  // A screen that is just opening has drawn no rows yet.
+  const hasRows = itemIdsInView(account, projectId).length > 0;
+  const [{project, stamps, isWhole}] = await Promise.all([
+    listed,
+    hasRows ? rereadInView() : listed.then(rereadInView),
   ]);
   return {
     stamp: project,
     changes: {
       heldCount: rows.unarchivedIds().length,
-      isDependable: isWhole && filter.findsValueEdits,
+      isDependable: isWhole && hostFilterOf(account).findsValueEdits,
       explainsStamp: explainsStamp(stamps, project),
     },
   };

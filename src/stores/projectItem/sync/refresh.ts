@@ -39,11 +39,8 @@ export async function refreshProject(
 
   const readChanges = () =>
     readRecentChanges(projectId, checked, rows, context);
-  const sweepWithFields = () =>
-    Promise.all([
-      sweep(rows, count, rereadFrom(account, listed)),
-      rows.readFields(),
-    ]);
+  const sweepAll = () => sweep(rows, count, rereadFrom(account, listed));
+  const sweepWithFields = () => Promise.all([sweepAll(), rows.readFields()]);
 
   async function rereadBehindTheScenes(findings: Findings) {
     const swept = {...previous, ...reached(findings)};
@@ -58,7 +55,13 @@ export async function refreshProject(
       const [stamp] = await Promise.all([rows.readFields(), readAll(rows)]);
       return {...previous, ...checkpointsAt(stamp), readInFullAt: Date.now()};
     }
-    const [findings] = await Promise.all([readChanges(), sweepWithFields()]);
+    // The changes bring the fields too, so the views can wait for a free lane.
+    const changes = readChanges();
+    const [findings] = await Promise.all([
+      changes,
+      sweepAll(),
+      changes.then(() => rows.readFields()),
+    ]);
     return rereadBehindTheScenes(findings);
   }
 
@@ -66,7 +69,7 @@ export async function refreshProject(
   if (reason !== 'pull' && context.visibleKeys().length > 1) {
     const stamp = await fetchProjectStamp(context.screenful, projectId);
     if (choose({stamp}) === 'nothing') {
-      await rereadRowsInView(projectId, context);
+      await rereadRowsInView(projectId, rows, context);
       context.keepNotice();
       return previous;
     }

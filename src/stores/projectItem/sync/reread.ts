@@ -1,19 +1,18 @@
 import {required} from '../../../api/github/transport/answer';
-import {LARGEST_PAGE} from '../../../api/github/transport/paging';
 import {readerWith} from '../../../api/github/transport/reader';
 import {sleep} from '../../../api/sleep';
 import {union} from '../../../domain/lists';
 import type {ProjectItem} from '../../../domain/project';
 import {recordsOf} from '../../records/recordStore';
 import type {Account} from '../../scope';
-import {projectRowsOf} from './projectRows';
+import {IN_ONE_REQUEST, projectRowsOf} from './projectRows';
 
 // GitHub's workflows act within five seconds of a change.
 export const WORKFLOW_DELAY_MS = 6_000;
 
 /** The steps of a bulk run read by id within moments of each other, and so share a request. */
 export const stepReaderOf = ({github}: Account) =>
-  readerWith(github, {shareUpTo: LARGEST_PAGE, gatherMs: 10});
+  readerWith(github, IN_ONE_REQUEST);
 
 async function rereadIn(account: Account, projectId: string, ids: string[]) {
   const records = recordsOf(account);
