@@ -7,16 +7,15 @@ export function chunksOf<Value>(
   );
 }
 
-/** The ids with one of them moved behind another, or to the top by null. */
-export function placeAfter(
-  ids: readonly string[],
-  movedId: string,
-  afterId: string | null,
-): string[] {
-  const others = ids.filter(id => id !== movedId);
-  const index =
-    afterId === null ? 0 : others.indexOf(afterId) + 1 || others.length;
-  others.splice(index, 0, movedId);
+/** The values with one moved behind another: to the top by null, and to the end if the other isn't there. */
+export function placeAfter<Value>(
+  values: readonly Value[],
+  moved: Value,
+  after: Value | null | undefined,
+): Value[] {
+  const others = without(values, moved);
+  const behind = others.findIndex(value => value === after) + 1;
+  others.splice(after === null ? 0 : behind || others.length, 0, moved);
   return others;
 }
 

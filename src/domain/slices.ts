@@ -3,7 +3,8 @@ import {monotonicNow} from './clock';
 /** A long computation, which yields wherever it may be paused. */
 export type Work<Result> = Generator<void, Result, void>;
 
-const SLICE_MS = 8;
+/** One task's share of a long job. */
+export const SLICE_MS = 8;
 
 /** Runs it to its end now. */
 export function finish<Result>(work: Work<Result>): Result {

@@ -13,6 +13,8 @@ import {Spinner} from './Spinner';
 import {Text} from './Text';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
+/** What the height of a searchable list holds. */
+const ROWS_IN_VIEW = 9;
 
 export interface PickerProps {
   title: string;
@@ -124,7 +126,7 @@ export function Picker({
         <FlatList
           data={shown}
           keyExtractor={option => option.id}
-          initialNumToRender={16}
+          initialNumToRender={ROWS_IN_VIEW}
           windowSize={5}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"

@@ -53,6 +53,7 @@ export {Segmented} from './Segmented';
 export {Sheet} from './Sheet';
 export {Skeleton} from './Skeleton';
 export {Spinner} from './Spinner';
+export {Held, useStaggeredRender, type HeldProps} from './staggeredRender';
 export {SwitchRow} from './SwitchRow';
 export {MAX_TEXT_SCALE, PINNED_TEXT_SCALE, Text, type Tone} from './Text';
 export {TextField, type TextFieldProps} from './TextField';

@@ -3,9 +3,8 @@ import {View} from 'react-native';
 import type {Gap, Planning} from '../../stores/planning/usePlanning';
 import type {LiveResource} from '../../stores/resource';
 import {useIsWide} from '../../theme';
-import {FormScrollView, Notice} from '../common';
+import {FormScrollView, Held, Notice, useStaggeredRender} from '../common';
 import {usePullToRefresh, WIDE_PAGE} from '../layout';
-import {Held, useStaggeredRender} from '../projectView/layouts/staggeredRender';
 
 const GAP_TEXTS: Record<Exclude<Gap, 'opening'>, string> = {
   loading: 'Items are still loading.',

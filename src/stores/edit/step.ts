@@ -3,6 +3,7 @@ import type {Content} from '../../domain/content';
 import type {Expectation} from '../../domain/edit/expectation';
 import {toFailure, type Failure} from '../../domain/failure';
 import type {ProjectItem} from '../../domain/project';
+import type {Position} from '../../domain/projectItem/slots';
 import type {Account} from '../scope';
 
 /** A record, and the part of it that a step changes: a field's id, "labels", … */
@@ -50,7 +51,7 @@ export interface StepKind<Data, Value> {
   /** The target as it will be. Pickers and moves start from these. */
   expectItem?(item: ProjectItem, data: Data): ProjectItem;
   expectContent?(content: Content, data: Data): Content;
-  expectOrder?(itemIds: string[], data: Data): string[];
+  expectPosition?(data: Data): Position;
   /** What the next launch checks, if the app closes before the step has a verdict. */
   expected?(data: Data): Expectation | undefined;
   /** Whether every screen shows `expectItem` before GitHub confirms. For status only. */

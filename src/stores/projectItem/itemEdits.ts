@@ -85,7 +85,7 @@ export const positionStep: StepMaker<Placing, true> = defineStep({
 
   expected: () => ({of: 'unverifiable', name: 'place'}),
 
-  expectOrder: (ids, {item, afterId}) => placeAfter(ids, item.id, afterId),
+  expectPosition: ({afterId}) => ({afterId}),
 
   async plan(account, {item, afterId, onlyIf, formerOrder}) {
     const formerPlaces = formerPlacesOf(account);

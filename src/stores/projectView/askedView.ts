@@ -1,7 +1,11 @@
 import {useMemo} from 'react';
-import {lastOfEach} from '../../domain/lists';
+import {lastOfEach, placeAfter} from '../../domain/lists';
 import type {Entry} from '../../domain/project';
-import {groupEntries, type Group} from '../../domain/projectView/grouping';
+import {
+  groupEntries,
+  reusingUnchanged,
+  type Group,
+} from '../../domain/projectView/grouping';
 import type {Grouping} from '../../domain/projectView/viewConfig';
 import {askedContent, askedItem, usePendingSteps, type Step} from '../edit';
 import type {ItemView} from './itemView';
@@ -14,14 +18,16 @@ const askedEntry = (steps: readonly Step[], entry: Entry): Entry => ({
 
 /** One project's entries, in the order that the steps will give them. */
 function inAskedOrder(steps: readonly Step[], entries: Entry[]): Entry[] {
-  const byId = new Map(entries.map(entry => [entry.item.id, entry]));
-  return steps
-    .filter(({target}) => byId.has(target.id))
-    .reduce(
-      (ids, {kind, data}) => kind.expectOrder?.(ids, data) ?? ids,
-      [...byId.keys()],
-    )
-    .flatMap(id => byId.get(id) ?? []);
+  const find = (id: string) => entries.find(({item}) => item.id === id);
+  return steps.reduce((ordered, {kind, data, target}) => {
+    const position = kind.expectPosition?.(data);
+    const moved = position && find(target.id);
+    if (!moved) {
+      return ordered;
+    }
+    const {afterId} = position;
+    return placeAfter(ordered, moved, afterId === null ? null : find(afterId));
+  }, entries);
 }
 
 function matchesAmong(entries: Entry[], {matches}: ItemView): Entry[] {
@@ -32,7 +38,7 @@ function matchesAmong(entries: Entry[], {matches}: ItemView): Entry[] {
   return entries.filter(({item}) => matchIds.has(item.id));
 }
 
-/** The view as it will be once the steps are done. Entries that they don't change keep their identity. */
+/** The view as it will be once the steps are done. Entries and groups that they don't change keep their identity. */
 export function askedView(steps: readonly Step[], view: ItemView): ItemView {
   const ids = new Set<string | undefined>(
     steps
@@ -40,7 +46,7 @@ export function askedView(steps: readonly Step[], view: ItemView): ItemView {
       .map(({target}) => target.id),
   );
   const reorders =
-    view.sort.length === 0 && steps.some(({kind}) => kind.expectOrder);
+    view.sort.length === 0 && steps.some(({kind}) => kind.expectPosition);
   if (ids.size === 0 && !reorders) {
     return view;
   }
@@ -61,12 +67,15 @@ export function askedView(steps: readonly Step[], view: ItemView): ItemView {
   const matches = matchesAmong(entries, view);
   // A group that is losing its last entry stays until GitHub confirms that.
   const regroup = (confirmed: Group[], grouping: Grouping) =>
-    lastOfEach(
-      [
-        ...confirmed.map(group => ({...group, entries: []})),
-        ...groupEntries(matches, view.projects, grouping),
-      ],
-      ({key}) => key,
+    reusingUnchanged(
+      lastOfEach(
+        [
+          ...confirmed.map(group => ({...group, entries: []})),
+          ...groupEntries(matches, view.projects, grouping),
+        ],
+        ({key}) => key,
+      ),
+      confirmed,
     );
   return {
     ...view,
@@ -77,7 +86,7 @@ export function askedView(steps: readonly Step[], view: ItemView): ItemView {
   };
 }
 
-/** What a move starts from, and where a dropped card waits for GitHub. */
+/** What a move starts from. */
 export function useAskedView(view: ItemView): ItemView {
   const steps = usePendingSteps();
   return useMemo(() => askedView(steps, view), [steps, view]);

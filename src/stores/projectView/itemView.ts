@@ -5,10 +5,18 @@ import {
   criteriaCountOf,
   type FilterContext,
 } from '../../domain/projectView/filtering';
-import {groupEntries, type Group} from '../../domain/projectView/grouping';
+import {
+  groupEntries,
+  reusingUnchanged,
+  type Group,
+} from '../../domain/projectView/grouping';
 import {sortEntries} from '../../domain/projectView/sorting';
 import {sumFieldsOf} from '../../domain/projectView/sums';
-import type {ViewScope, WindowSize} from '../../domain/projectView/viewConfig';
+import type {
+  Grouping,
+  ViewScope,
+  WindowSize,
+} from '../../domain/projectView/viewConfig';
 import {useWeightFields} from '../preferences/weightsStore';
 import {useDebouncedValue} from '../useDebouncedValue';
 import {useFilterContext, useMatches, type Matches} from './matches';
@@ -46,6 +54,23 @@ function useSteadyScope(given: ViewScope): ViewScope {
   );
 }
 
+/** None without a grouping. */
+function useGroups(
+  entries: readonly Entry[],
+  grouping: Grouping | undefined,
+  {projects, today}: FilterContext,
+): Group[] {
+  const regroup = useMemo(() => {
+    let groups: Group[] = [];
+    return (latest: readonly Entry[]) => {
+      const found = grouping && groupEntries(latest, projects, grouping, today);
+      groups = reusingUnchanged(found ?? [], groups);
+      return groups;
+    };
+  }, [projects, grouping, today]);
+  return useMemo(() => regroup(entries), [regroup, entries]);
+}
+
 /** Each step is kept until its own inputs change, so typing never sorts again. */
 export function useItemView(
   givenScope: ViewScope,
@@ -72,24 +97,18 @@ export function useItemView(
   const arrangement = useArrangement(scope, state, projects, size);
   const {grouping, sort} = arrangement;
   const context = useFilterContext(projects, arrangement.githubView?.filter);
-  const {today} = context;
 
   const entries = useMemo(
     () => sortEntries(inPosition, projects, sort),
     [inPosition, projects, sort],
   );
   const found = useMatches(entries, state.filter, context, state.isTyping);
-  const groups = useMemo(
-    () => groupEntries(found.matches, projects, grouping, today),
-    [found.matches, projects, grouping, today],
-  );
+  const groups = useGroups(found.matches, grouping, context);
 
   const swimlanes =
     arrangement.layout === 'board' ? arrangement.swimlanes : undefined;
-  const lanes = useMemo(
-    () => swimlanes && groupEntries(found.matches, projects, swimlanes, today),
-    [found.matches, projects, swimlanes, today],
-  );
+  const laneGroups = useGroups(found.matches, swimlanes, context);
+  const lanes = swimlanes && laneGroups;
 
   const toggle = useViewStates(all => all.toggleGroup);
   const toggleGroup = useCallback(

@@ -1,7 +1,18 @@
 import {useEffect} from 'react';
+import {chunksOf} from '../../domain/lists';
 import type {Entry} from '../../domain/project';
+import {runInSlices, type Work} from '../../domain/slices';
 
-const SLICE = 1_000;
+type Compute = (entry: Entry) => unknown;
+
+const ENTRIES_A_STEP = 100;
+
+function* computeAll(entries: readonly Entry[], compute: Compute): Work<void> {
+  for (const chunk of chunksOf(entries, ENTRIES_A_STEP)) {
+    chunk.forEach(compute);
+    yield;
+  }
+}
 
 /**
  * Warms a memoized function's cache, a slice at a time. Without a JIT,
@@ -9,19 +20,16 @@ const SLICE = 1_000;
  */
 export function usePrecompute(
   entries: readonly Entry[],
-  compute: ((entry: Entry) => unknown) | undefined,
+  compute: Compute | undefined,
 ): void {
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    function goOnFrom(start: number) {
-      if (compute && start < entries.length) {
-        timer = setTimeout(() => {
-          entries.slice(start, start + SLICE).forEach(compute);
-          goOnFrom(start + SLICE);
-        }, 0);
-      }
+    if (compute) {
+      const controller = new AbortController();
+      // Whatever isn't computed here is computed when it is needed.
+      runInSlices(computeAll(entries, compute), controller.signal).catch(
+        () => {},
+      );
+      return () => controller.abort();
     }
-    goOnFrom(0);
-    return () => clearTimeout(timer);
   }, [entries, compute]);
 }

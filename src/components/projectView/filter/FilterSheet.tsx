@@ -25,8 +25,8 @@ import {
   SectionLabel,
   Sheet,
   Text,
+  useStaggeredRender,
 } from '../../common';
-import {useStaggeredRender} from '../layouts/staggeredRender';
 import {CriterionRow} from './CriterionRow';
 import {QueryNotices} from './QueryNotices';
 import {UpdatedRow} from './UpdatedRow';

@@ -10,7 +10,7 @@ import Animated from 'react-native-reanimated';
 import type {Entry} from '../../../domain/project';
 import type {Group} from '../../../domain/projectView/grouping';
 import {useIsWide} from '../../../theme';
-import {EmptyState} from '../../common';
+import {EmptyState, useStaggeredRender} from '../../common';
 import {CLEAR_OF_BUTTON, COLUMN, PAGE_LIST} from '../../layout';
 import {GroupHeader} from './GroupHeader';
 import {usePacedRows} from './pacing';
@@ -22,7 +22,6 @@ import {
   type ListRow,
   type RowEdges,
 } from './rowModel';
-import {useStaggeredRender} from './staggeredRender';
 import type {ItemLayoutProps} from './types';
 import {usePinnedPull, type WindowStyle} from './usePinnedPull';
 import {useScrollPosition} from './useScrollPosition';
@@ -68,7 +67,7 @@ const Rows = memo(function GroupedRows({
   renderEntry,
   windowStyle,
 }: GroupedListProps) {
-  const {collapsed, toggleGroup} = view;
+  const {state, collapsed, toggleGroup} = view;
   const {rows, headerIndices} = useMemo(
     () => listModelOf(groups, collapsed),
     [groups, collapsed],
@@ -78,7 +77,7 @@ const Rows = memo(function GroupedRows({
   const paceAt = usePacedRows(rows);
   const {pull, spinner} = usePinnedPull(refreshControl, windowStyle);
   useScrollToTop(list);
-  useScrollPosition(list, {view, rows, keyOf: rowKeyOf, revealedId});
+  useScrollPosition(list, {state, rows, keyOf: rowKeyOf, revealedId});
 
   const renderRow = useCallback(
     (info: ListRenderItemInfo<ListRow>) => {

@@ -1,7 +1,5 @@
 import {monotonicNow} from '../../../domain/clock';
-
-/** For rendering. Committing and laying out then take about as long again. */
-const SLICE_MS = 8;
+import {SLICE_MS} from '../../../domain/slices';
 
 /** Spreads the drawing of rows over tasks, from `begin` until none is waiting. */
 export function createPacer() {

@@ -10,14 +10,29 @@ import {
   type PropsWithChildren,
 } from 'react';
 import {View} from 'react-native';
-import {usePendingSteps} from '../../../stores/edit';
+import {usePendingSteps, type Step} from '../../../stores/edit';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {useDebouncedValue} from '../../../stores/useDebouncedValue';
-import {useItemControls} from '../itemsContext';
+import {Held, useStaggeredRender, type HeldProps} from '../../common';
+import {ItemControlsContext, useItemControls} from '../itemsContext';
 import {createPacer} from './pacer';
-import {Deferred, useStaggeredRender} from './staggeredRender';
 
 const PacerContext = createContext(createPacer());
+const StepsContext = createContext<readonly Step[]>([]);
+
+/** The pending steps that go with the view as drawn. With newer ones, a card would jump back as its move is confirmed. */
+export const useDrawnSteps = () => useContext(StepsContext);
+
+/** `Held`, for the rows and headers of a view. */
+export function Deferred({children, ...held}: HeldProps) {
+  // Held too, or a filter that hides a field would first redraw the outgoing rows.
+  const controls = useItemControls();
+  return (
+    <Held {...held}>
+      <ItemControlsContext value={controls}>{children}</ItemControlsContext>
+    </Held>
+  );
+}
 
 /** Surrounds a view's layout. One task finds the groups, and the next begins to draw them. */
 export function PacedLayout({
@@ -27,13 +42,14 @@ export function PacedLayout({
   const [pacer] = useState(createPacer);
   const cause = useMemo(() => [groups, state], [groups, state]);
   const turn = useStaggeredRender(cause, 1);
-  // Edits don't wait, or a card would jump back as its move is confirmed.
-  const isEditing = usePendingSteps().length > 0;
-  const wasEditing = useDebouncedValue(isEditing, 0);
+  const steps = usePendingSteps();
+  const formerSteps = useDebouncedValue(steps, 0);
+  // A new edit doesn't wait, or a dropped card would jump back.
+  const hasNewEdit = steps.some(step => !formerSteps.includes(step));
   return (
     <PacerContext value={pacer}>
-      <Deferred isDue={turn > 0 || isEditing || wasEditing}>
-        {children}
+      <Deferred isDue={turn > 0 || hasNewEdit}>
+        <StepsContext value={steps}>{children}</StepsContext>
       </Deferred>
     </PacerContext>
   );

@@ -1,10 +1,10 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef, type RefObject} from 'react';
-import type {ItemView} from '../../../stores/projectView/itemView';
+import type {ViewState} from '../../../stores/projectView/viewStateStore';
 import {revealRow} from '../../layout';
 
 interface Place<Row> {
-  view: Pick<ItemView, 'state'>;
+  state: ViewState;
   rows: readonly Row[];
   keyOf(row: Row): string;
   revealedId?: string;
@@ -13,9 +13,9 @@ interface Place<Row> {
 /** Scrolls a list to its top when it answers a new question, and to an item just added or stepped to. */
 export function useScrollPosition<Row>(
   list: RefObject<FlashListRef<Row> | null>,
-  {view, rows, keyOf, revealedId}: Place<Row>,
+  {state, rows, keyOf, revealedId}: Place<Row>,
 ): void {
-  const {filter, grouping, swimlanes, sort, githubViewId} = view.state;
+  const {filter, grouping, swimlanes, sort, githubViewId} = state;
   useEffect(() => {
     list.current?.scrollToTop({animated: false});
   }, [list, filter, grouping, swimlanes, sort, githubViewId]);

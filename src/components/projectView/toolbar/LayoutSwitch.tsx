@@ -1,4 +1,5 @@
 import clsx from 'clsx';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {groupingFits} from '../../../domain/projectView/grouping';
 import {LAYOUTS, type Layout} from '../../../domain/projectView/viewConfig';
@@ -11,8 +12,12 @@ import {LAYOUT_PARTS} from '../layouts';
 
 const BY_STATUS = {by: 'status'} as const;
 
-export function LayoutSwitch({view}: {view: ItemView}) {
-  const {scope, projects, grouping} = view;
+export const LayoutSwitch = memo(function Tabs({
+  scope,
+  projects,
+  grouping,
+  layout: chosen,
+}: Pick<ItemView, 'scope' | 'projects' | 'grouping' | 'layout'>) {
   const size = useIsWide() ? 'wide' : 'narrow';
   const update = useViewStates(state => state.update);
   const chooseLayout = useViewStates(state => state.chooseLayout);
@@ -33,7 +38,7 @@ export function LayoutSwitch({view}: {view: ItemView}) {
       className="mr-[3px] flex-row px-px">
       <View className="absolute inset-x-0 inset-y-[3px] rounded-md border border-line bg-panel" />
       {LAYOUTS.filter(layout => hasBoard || layout !== 'board').map(layout => {
-        const isChosen = layout === view.layout;
+        const isChosen = layout === chosen;
         return (
           <Pressable
             key={layout}
@@ -57,4 +62,4 @@ export function LayoutSwitch({view}: {view: ItemView}) {
       })}
     </View>
   );
-}
+});

@@ -3,19 +3,14 @@ import {useMemo, useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {suggest} from '../../../domain/query/suggestions';
 import type {ItemView} from '../../../stores/projectView/itemView';
-import {
-  ChoiceChips,
-  IconButton,
-  useFreeHeight,
-  useIsCramped,
-} from '../../common';
+import {IconButton, useFreeHeight, useIsCramped} from '../../common';
 import {useScreenWidth} from '../../layout';
 import {FilterChips} from '../filter/FilterChips';
 import {Suggestions} from '../filter/Suggestions';
 import {LAYOUT_PARTS} from '../layouts';
 import {ArrangeSheet} from './ArrangeSheet';
 import {LayoutSwitch} from './LayoutSwitch';
-import {useViewChoices} from './useViewChoices';
+import {ViewChips} from './ViewChips';
 import {ViewNotices} from './ViewNotices';
 
 /** In less room, the views get a line of their own. */
@@ -29,7 +24,6 @@ const TWO_LINE_HEIGHT = 420;
 function Chips({view}: {view: ItemView}) {
   const {scope, context, entries} = view;
   const {isTyping, filter} = view.state;
-  const choices = useViewChoices(view);
   const suggestions = useMemo(
     () => (isTyping ? suggest(filter.query, {...context, entries}) : []),
     [isTyping, filter.query, context, entries],
@@ -37,7 +31,13 @@ function Chips({view}: {view: ItemView}) {
   return suggestions.length > 0 ? (
     <Suggestions scope={scope} suggestions={suggestions} />
   ) : (
-    <ChoiceChips label="Views" choices={choices} />
+    <ViewChips
+      scope={scope}
+      projects={view.projects}
+      state={view.state}
+      githubView={view.githubView}
+      isFiltered={view.isFiltered}
+    />
   );
 }
 
@@ -66,7 +66,12 @@ export function ViewBar({view, isLoading}: ViewBarProps) {
             'flex-row flex-wrap items-center gap-x-0.5 pl-4 pr-[13px]',
             hidesSwitch ? 'hidden' : 'flex',
           )}>
-          <LayoutSwitch view={view} />
+          <LayoutSwitch
+            scope={view.scope}
+            projects={view.projects}
+            grouping={view.grouping}
+            layout={view.layout}
+          />
           <IconButton
             icon="sliders-horizontal"
             label="Group and sort"

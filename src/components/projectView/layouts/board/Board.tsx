@@ -9,11 +9,12 @@ import {
 import {useProjectDisabledReasonOf} from '../../../../stores/edit/disabledReasons';
 import {useDisplay} from '../../../../stores/preferences/displayStore';
 import {moveEntry} from '../../../../stores/projectItem/itemMoves';
-import {useAskedView} from '../../../../stores/projectView/askedView';
+import {askedView} from '../../../../stores/projectView/askedView';
 import {useAccount, useServices} from '../../../../stores/scope';
+import {useStaggeredRender} from '../../../common';
 import {useItemControls} from '../../itemsContext';
+import {Deferred, useDrawnSteps} from '../pacing';
 import type {ItemLayoutProps} from '../types';
-import {useStaggeredRender, Deferred} from '../staggeredRender';
 import {CARD_INSET, Column} from './Column';
 import {pagedGeometryOf, wideGeometryOf} from './columnModel';
 import {ColumnTabs} from './ColumnTabs';
@@ -41,7 +42,11 @@ function Columns({
   quickAddKey,
   ...layout
 }: BoardProps & {width: number}) {
-  const view = useAskedView(layout.view);
+  const steps = useDrawnSteps();
+  const view = useMemo(
+    () => askedView(steps, layout.view),
+    [steps, layout.view],
+  );
   const {groups, lanes} = view;
   const headers = groups.map(
     group => layout.view.groups.find(({key}) => key === group.key) ?? group,
@@ -112,7 +117,9 @@ function Columns({
         className={isPaged ? 'flex-1 pb-2' : 'flex-1 pb-4'}
         style={{paddingHorizontal: gutter}}>
         <Column
-          {...layout}
+          state={view.state}
+          revealedId={layout.revealedId}
+          refreshControl={layout.refreshControl}
           group={group}
           drag={drag}
           header={isPaged ? undefined : headers[index]}

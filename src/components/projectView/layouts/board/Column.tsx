@@ -6,6 +6,7 @@ import {useAnimatedRef} from 'react-native-reanimated';
 import {useStore} from 'zustand';
 import type {Entry} from '../../../../domain/project';
 import type {Group} from '../../../../domain/projectView/grouping';
+import type {ViewState} from '../../../../stores/projectView/viewStateStore';
 import {Text} from '../../../common';
 import {CLEAR_OF_BUTTON} from '../../../layout';
 import type {ItemLayoutProps} from '../types';
@@ -41,7 +42,9 @@ function useCards(group: Group, {store}: CardDrag): Entry[] {
   return useMemo(() => cardsOf(group, gap), [group, gap]);
 }
 
-interface ColumnProps extends ItemLayoutProps {
+interface ColumnProps extends Omit<ItemLayoutProps, 'view'> {
+  /** Not the whole view, which changes with every column's cards. */
+  state: ViewState;
   /** With the moves that are pending. */
   group: Group;
   /** Without them, for its count. A paged board has its headers elsewhere. */
@@ -51,7 +54,7 @@ interface ColumnProps extends ItemLayoutProps {
 }
 
 export const Column = memo(function CardColumn({
-  view,
+  state,
   group,
   drag,
   header,
@@ -61,11 +64,11 @@ export const Column = memo(function CardColumn({
 }: ColumnProps) {
   const {store} = drag;
   const cards = useCards(group, drag);
-  const hovered = useStore(store, state =>
-    state.hovered?.groupKey === group.key ? state.hovered : undefined,
+  const hovered = useStore(store, ({hovered: cell}) =>
+    cell?.groupKey === group.key ? cell : undefined,
   );
   const list = useAnimatedRef<FlashListRef<Entry>>();
-  useScrollPosition(list, {view, rows: cards, keyOf, revealedId});
+  useScrollPosition(list, {state, rows: cards, keyOf, revealedId});
 
   function findSlot(y: number) {
     const liftedId = store.getState().lifted?.entry.item.id;

@@ -2,8 +2,9 @@ import type {FlashListRef, ListRenderItemInfo} from '@shopify/flash-list';
 import {memo, useMemo} from 'react';
 import {useAnimatedRef} from 'react-native-reanimated';
 import type {Group} from '../../../../domain/projectView/grouping';
+import {useStaggeredRender} from '../../../common';
 import {CLEAR_OF_BUTTON} from '../../../layout';
-import {Deferred, useStaggeredRender} from '../staggeredRender';
+import {Deferred} from '../pacing';
 import type {ItemLayoutProps} from '../types';
 import {useScrollPosition} from '../useScrollPosition';
 import {useStickyHeaders} from '../useStickyHeaders';
@@ -54,7 +55,7 @@ const Lanes = memo(function LaneRows({
     [rows, revealedId],
   );
   useScrollPosition(list, {
-    view,
+    state: view.state,
     rows,
     keyOf: row => (row === revealedRow && revealedId) || row.key,
     revealedId,

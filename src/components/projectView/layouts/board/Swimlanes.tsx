@@ -32,13 +32,11 @@ export function LaneGrid({headers, width, offset, ...list}: LaneGridProps) {
   const {stride, gutter, margin} = list.geometry;
   const {start, end} = list.range;
   // A column that comes near adds a card to every row, which React can then draw in slices.
-  const range = {
-    start: useDeferredValue(start),
-    end: useDeferredValue(end),
-  };
+  const range = useDeferredValue(useMemo(() => ({start, end}), [start, end]));
   const pinned = useAnimatedStyle(() => ({
     transform: [{translateX: offset.get()}],
   }));
+  const windowStyle = useMemo(() => [{width}, pinned], [width, pinned]);
   return (
     <View
       className="h-full"
@@ -50,7 +48,7 @@ export function LaneGrid({headers, width, offset, ...list}: LaneGridProps) {
           </View>
         ))}
       </View>
-      <LaneList {...list} range={range} windowStyle={[{width}, pinned]} />
+      <LaneList {...list} range={range} windowStyle={windowStyle} />
     </View>
   );
 }

@@ -9,6 +9,7 @@ import {spanOf, spanText} from '../../../../domain/roadmap/span';
 import {extentOf} from '../../../../domain/roadmap/timeline';
 import {useAskedItem} from '../../../../stores/edit';
 import {useProjectDisabledReason} from '../../../../stores/edit/disabledReasons';
+import {useItem} from '../../../../stores/records/recordStore';
 import {Avatars, CheckMark, Icon, Pressable, Spinner} from '../../../common';
 import {EntryTitle} from '../../card/EntryTitle';
 import {useEntryPress} from '../../card/useEntryPress';
@@ -26,9 +27,10 @@ interface RowProps {
   entry: Entry;
   /** With the dates that GitHub has yet to confirm. */
   item: ProjectItem;
+  isConfirmed: boolean;
 }
 
-const Row = paced(function TitleAndBar({entry, item}: RowProps) {
+const Row = paced(function TitleAndBar({entry, item, isConfirmed}: RowProps) {
   const {isSelecting} = useItemControls();
   const {timeline, width, titleWidth, fieldsOf, editDates} = useRoadmap();
   const {press, isPending, isSelected} = useEntryPress(entry);
@@ -79,7 +81,7 @@ const Row = paced(function TitleAndBar({entry, item}: RowProps) {
           fields={fields}
           isDraggable={!disabledReason && !isSelecting}
           isOpen={isSelected && !isSelecting}
-          isPending={item !== entry.item}
+          isPending={!isConfirmed}
           onPress={pressDates}
         />
       )}
@@ -88,5 +90,8 @@ const Row = paced(function TitleAndBar({entry, item}: RowProps) {
 });
 
 export function RoadmapRow({entry}: {entry: Entry}) {
-  return <Row entry={entry} item={useAskedItem(entry.item)} />;
+  // The entry lags a task, in which a bar would jump back as its move is confirmed.
+  const confirmed = useItem(entry.item.id) ?? entry.item;
+  const asked = useAskedItem(confirmed);
+  return <Row entry={entry} item={asked} isConfirmed={asked === confirmed} />;
 }

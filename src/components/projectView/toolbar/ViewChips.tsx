@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {GitHubView} from '../../../domain/project';
 import {isSameFilter} from '../../../domain/projectView/filtering';
 import {scopeKey, type SavedView} from '../../../domain/projectView/viewConfig';
@@ -5,7 +6,7 @@ import {nameKey} from '../../../domain/text';
 import {useViewsByName} from '../../../stores/preferences/savedViewsStore';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {useViewStates} from '../../../stores/projectView/viewStateStore';
-import type {ChipChoice} from '../../common';
+import {ChoiceChips, type ChipChoice} from '../../common';
 
 const ALL_ITEMS = 'All items';
 
@@ -25,13 +26,16 @@ const repeatsAllItems = (view: GitHubView) =>
   nameKey(view.groupBy?.name ?? 'status') === 'status';
 
 /** All items, the project's views on GitHub, then the ones saved here. */
-export function useViewChoices({
+export const ViewChips = memo(function Views({
   scope,
   projects,
   state: shown,
   githubView,
   isFiltered,
-}: ItemView): ChipChoice[] {
+}: Pick<
+  ItemView,
+  'scope' | 'projects' | 'state' | 'githubView' | 'isFiltered'
+>) {
   const showGitHubView = useViewStates(state => state.showGitHubView);
   const showSavedView = useViewStates(state => state.showSavedView);
   const savedViews = useViewsByName().filter(
@@ -41,7 +45,7 @@ export function useViewChoices({
   const isShown = ({id, filter}: SavedView) =>
     id === shown.savedViewId && isSameFilter(filter, shown.filter);
 
-  return [
+  const choices: ChipChoice[] = [
     {
       id: ALL_ITEMS,
       label: ALL_ITEMS,
@@ -64,4 +68,5 @@ export function useViewChoices({
       onPress: () => showSavedView(saved),
     })),
   ];
-}
+  return <ChoiceChips label="Views" choices={choices} />;
+});

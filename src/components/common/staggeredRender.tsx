@@ -1,5 +1,4 @@
 import {memo, useEffect, useState, type ReactNode} from 'react';
-import {ItemControlsContext, useItemControls} from '../itemsContext';
 
 /** Counts from 0, a step in each task, and anew for each cause. The last turn is Infinity. */
 export function useStaggeredRender(cause: unknown, last: number): number {
@@ -15,7 +14,7 @@ export function useStaggeredRender(cause: unknown, last: number): number {
   return turn;
 }
 
-interface DeferredProps {
+export interface HeldProps {
   isDue: boolean;
   /** Shown until it is first due. */
   placeholder?: ReactNode;
@@ -24,18 +23,7 @@ interface DeferredProps {
 
 /** Stays as it is until it is due, so that one task needn't redraw everything. */
 export const Held = memo(
-  ({isDue, placeholder, children}: DeferredProps) =>
+  ({isDue, placeholder, children}: HeldProps) =>
     isDue ? children : placeholder,
   (_, {isDue}) => !isDue,
 );
-
-/** `Held`, for the rows and headers of a view. */
-export function Deferred({children, ...held}: DeferredProps) {
-  // Held too, or a filter that hides a field would first redraw the outgoing rows.
-  const controls = useItemControls();
-  return (
-    <Held {...held}>
-      <ItemControlsContext value={controls}>{children}</ItemControlsContext>
-    </Held>
-  );
-}
