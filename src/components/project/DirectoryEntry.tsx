@@ -21,9 +21,12 @@ function summaryOf({
     .join(' · ');
 }
 
+/** Apart from the row, since every edit in the project renders it again. */
+const Summary = ({project}: {project: ProjectSummary}) =>
+  summaryOf({...project, itemCount: useItemCount(project)});
+
 export function DirectoryEntry({project}: {project: ProjectSummary}) {
   const {openScreen} = useRouter();
-  const itemCount = useItemCount(project);
   // The star lies over the row, since a button may not hold another.
   return (
     <View className="justify-center">
@@ -46,7 +49,7 @@ export function DirectoryEntry({project}: {project: ProjectSummary}) {
             {project.title}
           </Text>
           <Text size="caption" tone="ink-faint">
-            {summaryOf({...project, itemCount})}
+            <Summary project={project} />
           </Text>
         </View>
       </Pressable>

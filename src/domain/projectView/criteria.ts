@@ -87,10 +87,12 @@ export const picksOf = (
     ...filter.fields.map(({field, choices}) => ({criterion: field, choices})),
   ].filter(({choices}) => choices.length > 0);
 
+const NO_CHOICES: Choice[] = [];
+
 export const choicesIn = (filter: Filter, criterion: Criterion): Choice[] =>
   typeof criterion === 'object'
     ? (filter.fields.find(({field}) => isReferredTo(criterion, field))
-        ?.choices ?? [])
+        ?.choices ?? NO_CHOICES)
     : filter[criterion];
 
 /** The change to a filter that gives a criterion these choices. */

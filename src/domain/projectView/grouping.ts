@@ -1,6 +1,5 @@
 import {lastDayOf, today, type Day} from '../calendar';
 import type {Content} from '../content';
-import {isSameList} from '../lists';
 import {memoize} from '../memo';
 import type {
   Entry,
@@ -223,16 +222,4 @@ export function groupEntries(
     default:
       return groupByContent(entries, grouping.by);
   }
-}
-
-/** Swaps in each former group that has the same entries, so that it isn't summed or drawn again. */
-export function reusingUnchanged(
-  groups: readonly Group[],
-  former: readonly Group[],
-): Group[] {
-  const byKey = new Map(former.map(group => [group.key, group]));
-  return groups.map(group => {
-    const old = byKey.get(group.key);
-    return old && isSameList(old.entries, group.entries) ? old : group;
-  });
 }

@@ -1,11 +1,8 @@
 import {useMemo} from 'react';
 import {lastOfEach, placeAfter} from '../../domain/lists';
 import type {Entry} from '../../domain/project';
-import {
-  groupEntries,
-  reusingUnchanged,
-  type Group,
-} from '../../domain/projectView/grouping';
+import {groupEntries, type Group} from '../../domain/projectView/grouping';
+import {regroup} from '../../domain/projectView/regrouping';
 import type {Grouping} from '../../domain/projectView/viewConfig';
 import {askedContent, askedItem, usePendingSteps, type Step} from '../edit';
 import type {ItemView} from './itemView';
@@ -65,24 +62,24 @@ export function askedView(steps: readonly Step[], view: ItemView): ItemView {
       )
     : changed;
   const matches = matchesAmong(entries, view);
-  // A group that is losing its last entry stays until GitHub confirms that.
-  const regroup = (confirmed: Group[], grouping: Grouping) =>
-    reusingUnchanged(
-      lastOfEach(
-        [
-          ...confirmed.map(group => ({...group, entries: []})),
-          ...groupEntries(matches, view.projects, grouping),
-        ],
-        ({key}) => key,
-      ),
-      confirmed,
+  const askedGroups = (groups: Group[], grouping: Grouping) =>
+    lastOfEach(
+      [
+        // A group that is losing its last entry stays until GitHub confirms that.
+        ...groups.map(group => ({...group, entries: []})),
+        ...regroup({entries: view.matches, groups}, matches, some =>
+          groupEntries(some, view.projects, grouping),
+        ),
+      ],
+      ({key}) => key,
     );
   return {
     ...view,
     entries,
     matches,
-    groups: regroup(view.groups, view.grouping),
-    lanes: view.lanes && view.swimlanes && regroup(view.lanes, view.swimlanes),
+    groups: askedGroups(view.groups, view.grouping),
+    lanes:
+      view.lanes && view.swimlanes && askedGroups(view.lanes, view.swimlanes),
   };
 }
 

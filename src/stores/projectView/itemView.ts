@@ -5,11 +5,8 @@ import {
   criteriaCountOf,
   type FilterContext,
 } from '../../domain/projectView/filtering';
-import {
-  groupEntries,
-  reusingUnchanged,
-  type Group,
-} from '../../domain/projectView/grouping';
+import {groupEntries, type Group} from '../../domain/projectView/grouping';
+import {regroup, type Grouped} from '../../domain/projectView/regrouping';
 import {sortEntries} from '../../domain/projectView/sorting';
 import {sumFieldsOf} from '../../domain/projectView/sums';
 import type {
@@ -60,15 +57,16 @@ function useGroups(
   grouping: Grouping | undefined,
   {projects, today}: FilterContext,
 ): Group[] {
-  const regroup = useMemo(() => {
-    let groups: Group[] = [];
+  const groupsOf = useMemo(() => {
+    const group = (some: readonly Entry[]) =>
+      grouping ? groupEntries(some, projects, grouping, today) : [];
+    let last: Grouped = {entries: [], groups: []};
     return (latest: readonly Entry[]) => {
-      const found = grouping && groupEntries(latest, projects, grouping, today);
-      groups = reusingUnchanged(found ?? [], groups);
-      return groups;
+      last = {entries: latest, groups: regroup(last, latest, group)};
+      return last.groups;
     };
   }, [projects, grouping, today]);
-  return useMemo(() => regroup(entries), [regroup, entries]);
+  return useMemo(() => groupsOf(entries), [groupsOf, entries]);
 }
 
 /** Each step is kept until its own inputs change, so typing never sorts again. */

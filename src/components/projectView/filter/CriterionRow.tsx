@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {choiceKey} from '../../../domain/projectView/choices';
 import {
   criterionLabel,
@@ -13,7 +13,7 @@ interface CriterionRowProps {
   view: FilterSource;
   criterion: Criterion;
   chosen: Choice[];
-  onPick(choices: Choice[]): void;
+  onPick(criterion: Criterion, choices: Choice[]): void;
 }
 
 function ChosenBadges({view, criterion, chosen}: CriterionRowProps) {
@@ -36,7 +36,9 @@ function ChosenBadges({view, criterion, chosen}: CriterionRowProps) {
   });
 }
 
-export function CriterionRow(props: CriterionRowProps) {
+export const CriterionRow = memo(function RowAndPicker(
+  props: CriterionRowProps,
+) {
   const [isPicking, setIsPicking] = useState(false);
   const isAny = props.chosen.length === 0;
   return (
@@ -48,8 +50,12 @@ export function CriterionRow(props: CriterionRowProps) {
         {!isAny && <ChosenBadges {...props} />}
       </Row>
       {isPicking && (
-        <ChoicePicker {...props} onClose={() => setIsPicking(false)} />
+        <ChoicePicker
+          {...props}
+          onPick={choices => props.onPick(props.criterion, choices)}
+          onClose={() => setIsPicking(false)}
+        />
       )}
     </>
   );
-}
+});

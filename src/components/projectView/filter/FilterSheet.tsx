@@ -1,4 +1,10 @@
-import {useDeferredValue, useState} from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 import {View} from 'react-native';
 import {KIND_LABELS} from '../../../domain/content';
 import {
@@ -11,6 +17,7 @@ import {
   CRITERIA,
   EMPTY_FILTER,
   FLAGS,
+  type Choice,
   type Filter,
 } from '../../../domain/projectView/viewConfig';
 import {anticipate} from '../../../domain/query/suggestions';
@@ -32,8 +39,14 @@ import {QueryNotices} from './QueryNotices';
 import {UpdatedRow} from './UpdatedRow';
 import type {FilterSource} from './types';
 
-/** Further fields are out of sight as the sheet opens, and are drawn a task later. */
 const FIRST_FIELDS = 2;
+const FIELDS_PER_TASK = 8;
+
+/** Most fields are out of sight as the sheet opens, and are drawn afterwards. */
+function FieldsCard({rows}: {rows: ReactNode[]}) {
+  const turn = useStaggeredRender(undefined, rows.length / FIELDS_PER_TASK);
+  return <Card>{rows.slice(0, FIRST_FIELDS + turn * FIELDS_PER_TASK)}</Card>;
+}
 
 interface ToggleChipsProps<Value> {
   title: string;
@@ -109,19 +122,26 @@ export function FilterSheet({
     onClose();
   };
 
+  const pick = useCallback(
+    (criterion: Criterion, choices: Choice[]) =>
+      setDraft(current => ({
+        ...current,
+        ...choosing(current, criterion, choices),
+      })),
+    [],
+  );
   const rowFor = (criterion: Criterion) => (
     <CriterionRow
       key={JSON.stringify(criterion)}
       view={view}
       criterion={criterion}
       chosen={choicesIn(draft, criterion)}
-      onPick={choices => change(choosing(draft, criterion, choices))}
+      onPick={pick}
     />
   );
-  const turn = useStaggeredRender(undefined, 1);
-  const fields = fieldCriteria(view.projects, scope).slice(
-    0,
-    turn === 0 ? FIRST_FIELDS : undefined,
+  const fields = useMemo(
+    () => fieldCriteria(view.projects, scope),
+    [view.projects, scope],
   );
 
   const footer = (
@@ -197,7 +217,7 @@ export function FilterSheet({
       {fields.length > 0 && (
         <>
           <SectionLabel>Fields</SectionLabel>
-          <Card>{fields.map(rowFor)}</Card>
+          <FieldsCard rows={fields.map(rowFor)} />
         </>
       )}
     </Sheet>

@@ -5,18 +5,23 @@ import {SLICE_MS} from '../../../domain/slices';
 export function createPacer() {
   const waiting = new Set<() => void>();
   let isPacing = false;
-  let sliceEnd: number | undefined;
+  let hasDrawn = false;
+  let sliceEnd = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function nextSlice(): void {
-    timer = sliceEnd = undefined;
+    timer = undefined;
+    hasDrawn = false;
     isPacing = waiting.size > 0;
     waiting.forEach(retry => retry());
   }
 
   function begin(): void {
     isPacing = true;
-    timer ??= setTimeout(nextSlice, 0);
+    if (timer === undefined) {
+      sliceEnd = monotonicNow() + SLICE_MS;
+      timer = setTimeout(nextSlice, 0);
+    }
   }
 
   return {
@@ -28,8 +33,9 @@ export function createPacer() {
         return true;
       }
       begin();
-      const now = monotonicNow();
-      return now < (sliceEnd ??= now + SLICE_MS);
+      const isFirst = !hasDrawn;
+      hasDrawn = true;
+      return isFirst || monotonicNow() < sliceEnd;
     },
 
     /** Calls `retry` as the next slice starts, unless the returned function is called first. */
