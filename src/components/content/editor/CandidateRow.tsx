@@ -44,6 +44,7 @@ export const CandidateRow = memo(function Candidate({
           role="checkbox"
           aria-checked={isChosen || isPresent}
           disabled={disabled || isPresent}
+          recyclingKey={id}
           onPress={() => onToggle(content)}
           className={clsx(
             'flex-row gap-3 px-3.5 py-3 active:bg-pressed',
