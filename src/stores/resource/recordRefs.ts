@@ -1,4 +1,4 @@
-import {union} from '../../domain/lists';
+import {chunksOf, union} from '../../domain/lists';
 import type {RecordRefs} from '../../storage/cache/format';
 import {recordsOf, type RecordState} from '../records/recordStore';
 import type {Account} from '../scope';
@@ -9,6 +9,8 @@ export type {RecordRefs};
 const FIRST_CHUNK = 100;
 // Each step regroups all before it, so even steps would cost the square of the size.
 const GROWTH = 3;
+// Each has its shared names checked, which for thousands would make a long task.
+const CONTENTS_AT_ONCE = 1_000;
 
 const itemIdsIn = (
   {orders}: RecordState,
@@ -50,6 +52,12 @@ export async function restoreRecords(
     ...lists: (readonly string[])[]
   ) => union(...lists).filter(id => !held.has(id));
 
+  async function restoreContents(ids: readonly string[]) {
+    for (const chunk of chunksOf(ids, CONTENTS_AT_ONCE)) {
+      records.adopt({contents: await cache.read('content', chunk)});
+    }
+  }
+
   async function restore(itemIds: readonly string[], more: RecordRefs = {}) {
     const items = await cache.read('item', absent(records.items, itemIds));
     const all = [
@@ -58,17 +66,16 @@ export async function restoreRecords(
     ];
     const contentIds = all.flatMap(item => item.contentId ?? []);
     const projectIds = all.map(item => item.projectId);
-    const [contents, projects] = await Promise.all([
-      cache.read(
-        'content',
-        absent(records.contents, contentIds, more.contentIds ?? []),
-      ),
+    const [projects] = await Promise.all([
       cache.read(
         'project',
         absent(records.projects, projectIds, projectIdsIn(more)),
       ),
+      restoreContents(
+        absent(records.contents, contentIds, more.contentIds ?? []),
+      ),
     ]);
-    records.adopt({items, contents, projects});
+    records.adopt({items, projects});
   }
 
   if (recordRefs.wholeProjectId) {
