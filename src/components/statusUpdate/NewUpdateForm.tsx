@@ -12,6 +12,7 @@ import {postUpdate} from '../../stores/statusUpdate/postUpdate';
 import type {StatusUpdates} from '../../stores/statusUpdate/statusUpdates';
 import {unsentUpdates} from '../../stores/statusUpdate/unsentUpdates';
 import {useUpdateDraft} from '../../stores/statusUpdate/useUpdateDraft';
+import {useToasts} from '../../stores/toastStore';
 import {useUnsent} from '../../stores/unsentKind';
 import {Notice, Skeleton} from '../common';
 import {UNCONFIRMED_TRY} from '../content/editor/EditorNotices';
@@ -38,6 +39,7 @@ export function NewUpdateForm({
   const updates = resource.data?.updates ?? [];
   const {goBack} = useRouter();
   const account = useAccount();
+  const showToast = useToasts(state => state.show);
   const slot = unsentUpdates.at(account, project.id);
   const kept = useUnsent(unsentUpdates, project.id);
   const {failure, follow, dismissFailure} = useSaving();
@@ -68,6 +70,14 @@ export function NewUpdateForm({
     const outcome = await postUpdate(account, project.id, wanted, attempt);
     setSending(outcome.ok ? wanted : undefined);
     return outcome;
+  }
+
+  function leave() {
+    goBack();
+    // Unlike the other ways here, Close sprint doesn't show the new update.
+    if (closedSprintId) {
+      showToast({message: 'Update posted'});
+    }
   }
 
   function discard() {
@@ -110,7 +120,7 @@ export function NewUpdateForm({
       onChange={changes =>
         slot.keep({...slot.get(), text: {...text, ...changes}})
       }
-      onSave={() => follow(post(text), goBack)}
+      onSave={() => follow(post(text), leave)}
       onDiscard={kept && discard}
     />
   );
