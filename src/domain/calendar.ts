@@ -1,5 +1,5 @@
 import moment from 'moment';
-import {memoize} from './memo';
+import {memoize, weakMemoize} from './memo';
 import type {Iteration, ProjectField} from './project';
 
 /** A calendar day, YYYY-MM-DD. It has no time zone, and compares as text. */
@@ -46,8 +46,9 @@ export function dayRangeText(first: Day, last: Day, now: Day): string {
     : `${from} – ${share(7) ? to.replace(/^\S+ /, '') : to}`;
 }
 
-export const lastDayOf = ({startDate, duration}: Iteration): Day =>
-  addDays(startDate, duration - 1);
+export const lastDayOf = weakMemoize(({startDate, duration}: Iteration): Day =>
+  addDays(startDate, duration - 1),
+);
 
 export const daysOf = (iteration: Iteration): string =>
   `${iteration.startDate} to ${lastDayOf(iteration)}`;

@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import {useLayoutEffect, type ReactNode} from 'react';
+import {useDeferredValue, useLayoutEffect, type ReactNode} from 'react';
 import {Animated, Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsWide} from '../../theme';
@@ -60,6 +60,8 @@ function SheetLayer({
   const margin = useFreeHeight() < MIN_HEIGHT_FOR_MARGIN ? 0 : MARGIN;
   const drag = useDragToDismiss(onClose);
   useBackButton(onClose, isTop);
+  // The tap's task finds what the sheet offers. React then draws it in slices, as its fade begins.
+  const isDrawn = useDeferredValue(true, false);
 
   const rise = presence.interpolate({
     inputRange: [0, 1],
@@ -96,69 +98,71 @@ function SheetLayer({
               transform: [{translateY: rise}, {translateY: drag.offset}],
             },
           ]}>
-          <View
-            role={role}
-            aria-modal
-            aria-label={title}
-            onAccessibilityEscape={onClose}
-            className={clsx(
-              'shrink overflow-hidden border-line-bold bg-panel',
-              isCramped && 'grow',
-              isCentred && 'rounded-xl border',
-              isDraggable && '-mx-px rounded-t-xl border-x border-t',
-            )}
-            style={[
-              !isCentred && {paddingBottom: insets.bottom},
-              isCramped && {
-                paddingLeft: insets.left,
-                paddingRight: insets.right,
-              },
-            ]}>
-            <AccessoryHost>
-              <View className={isCramped ? 'flex-1 flex-row' : 'shrink'}>
-                <View
-                  {...(isDraggable && drag.handlers)}
-                  className={isCramped ? 'w-1/4 pt-1' : 'pt-2'}>
-                  {isDraggable && (
-                    <View className="h-1 w-9 self-center rounded-full bg-line-bold" />
-                  )}
-                  <SheetHeader
-                    title={title}
-                    subtitle={subtitle}
-                    isBeside={isCramped}
-                    onClose={isAlert ? undefined : onClose}
-                  />
-                </View>
-                <View className={isCramped ? 'flex-1 pt-1' : 'shrink'}>
-                  {scroll ? (
-                    <FormScrollView
+          {isDrawn && (
+            <View
+              role={role}
+              aria-modal
+              aria-label={title}
+              onAccessibilityEscape={onClose}
+              className={clsx(
+                'shrink overflow-hidden border-line-bold bg-panel',
+                isCramped && 'grow',
+                isCentred && 'rounded-xl border',
+                isDraggable && '-mx-px rounded-t-xl border-x border-t',
+              )}
+              style={[
+                !isCentred && {paddingBottom: insets.bottom},
+                isCramped && {
+                  paddingLeft: insets.left,
+                  paddingRight: insets.right,
+                },
+              ]}>
+              <AccessoryHost>
+                <View className={isCramped ? 'flex-1 flex-row' : 'shrink'}>
+                  <View
+                    {...(isDraggable && drag.handlers)}
+                    className={isCramped ? 'w-1/4 pt-1' : 'pt-2'}>
+                    {isDraggable && (
+                      <View className="h-1 w-9 self-center rounded-full bg-line-bold" />
+                    )}
+                    <SheetHeader
+                      title={title}
+                      subtitle={subtitle}
+                      isBeside={isCramped}
+                      onClose={isAlert ? undefined : onClose}
+                    />
+                  </View>
+                  <View className={isCramped ? 'flex-1 pt-1' : 'shrink'}>
+                    {scroll ? (
+                      <FormScrollView
+                        alwaysBounceVertical={false}
+                        className="grow-0"
+                        contentClassName="px-4 pb-4 pt-1">
+                        {children}
+                      </FormScrollView>
+                    ) : (
+                      children
+                    )}
+                  </View>
+                  {footer ? (
+                    <ScrollView
+                      scrollEnabled={isCramped}
                       alwaysBounceVertical={false}
-                      className="grow-0"
-                      contentClassName="px-4 pb-4 pt-1">
-                      {children}
-                    </FormScrollView>
-                  ) : (
-                    children
-                  )}
+                      keyboardShouldPersistTaps="handled"
+                      className={clsx('shrink-0 grow-0', isCramped && 'w-1/4')}>
+                      <View
+                        className={clsx(
+                          'gap-2 pr-4 pt-2',
+                          isCramped ? 'pb-2' : 'pb-4 pl-4',
+                        )}>
+                        {footer}
+                      </View>
+                    </ScrollView>
+                  ) : null}
                 </View>
-                {footer ? (
-                  <ScrollView
-                    scrollEnabled={isCramped}
-                    alwaysBounceVertical={false}
-                    keyboardShouldPersistTaps="handled"
-                    className={clsx('shrink-0 grow-0', isCramped && 'w-1/4')}>
-                    <View
-                      className={clsx(
-                        'gap-2 pr-4 pt-2',
-                        isCramped ? 'pb-2' : 'pb-4 pl-4',
-                      )}>
-                      {footer}
-                    </View>
-                  </ScrollView>
-                ) : null}
-              </View>
-            </AccessoryHost>
-          </View>
+              </AccessoryHost>
+            </View>
+          )}
         </Animated.View>
       </View>
     </>
