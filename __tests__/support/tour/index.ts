@@ -15,6 +15,13 @@ function stepsOf(page, app, inspect) {
       if (awaitedText) {
         await expect(app.text(awaitedText).first()).toBeVisible();
       }
+      // A sheet is drawn a moment after its scrim.
+      await expect(
+        page
+          .locator('[data-testid=scrim]')
+          .locator('../..')
+          .filter({hasNot: page.locator('[aria-modal]')}),
+      ).toHaveCount(0);
       await base.step(name, () => inspect(name));
     },
 

@@ -13,7 +13,7 @@ import type {ItemLayoutProps} from '../types';
 import {useScrollPosition} from '../useScrollPosition';
 import {BoardCard} from './BoardCard';
 import {ColumnHeader} from './ColumnHeader';
-import {cardsOf, slotAt} from './columnModel';
+import {cardsOf, slotAt, type CardFrame} from './columnModel';
 import {DropList} from './DropList';
 import type {CardDrag} from './useCardDrag';
 
@@ -72,10 +72,18 @@ export const Column = memo(function CardColumn({
 
   function findSlot(y: number) {
     const liftedId = store.getState().lifted?.entry.item.id;
-    const frames = cards.flatMap(
-      (_, row) => list.current?.getLayout(row) ?? [],
-    );
-    const gapIndex = cards.findIndex(({item}) => item.id === liftedId);
+    // Only down to the finger, since this runs at its every move.
+    const frames: CardFrame[] = [];
+    while (frames.length < cards.length) {
+      const frame = list.current?.getLayout(frames.length);
+      if (!frame || frame.y > y) {
+        break;
+      }
+      frames.push(frame);
+    }
+    const gapIndex = cards
+      .slice(0, frames.length)
+      .findIndex(({item}) => item.id === liftedId);
     return {index: slotAt(y, frames, gapIndex)};
   }
 
