@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import {entriesIn, loadsOf, tallyOf} from '../../domain/planning/figures';
 import {isUnderWay, sprintsOf, timingOf} from '../../domain/planning/sprints';
 import {iterationFieldOf} from '../../domain/project/fields';
-import {choiceIdOf, choiceReaderOf} from '../../domain/project/fieldValues';
+import {choiceIdOf} from '../../domain/project/fieldValues';
 import type {Candidate} from '../../domain/triage';
 import {pickedValue, type Picks} from '../../domain/triage/picks';
 import type {PlannedItems} from '../../stores/planning/usePlanning';
@@ -22,8 +22,9 @@ function sprintIn(
     it => it.id === pickedId || timingOf(it, today) === 'current',
   );
   const ids = new Set(iterations.map(({id}) => id));
-  const iterationIdOf = choiceReaderOf(field.id);
-  const members = entries.filter(({item}) => ids.has(iterationIdOf(item)));
+  const members = entries.filter(({item}) =>
+    ids.has(choiceIdOf(item.fieldValues[field.id]) ?? ''),
+  );
   const sprints = sprintsOf(members, {...field, iterations}, measure, today);
   return (
     sprints.find(({iteration}) => iteration.id === pickedId) ??

@@ -1,4 +1,3 @@
-import {memoize, weakMemoize} from '../memo';
 import type {
   Entry,
   FieldOption,
@@ -6,7 +5,6 @@ import type {
   FieldValue,
   Project,
   ProjectField,
-  ProjectItem,
 } from '.';
 import {startFieldOf, statusFieldOf, targetFieldOf} from './fields';
 import {typedTextOf} from './typedValues';
@@ -120,21 +118,3 @@ export function pickedIn(field: ProjectField, value?: FieldValue) {
   const ids = choiceIdsOf(value);
   return namedValuesOf(field).filter(({id}) => ids.includes(id));
 }
-
-/**
- * For passes over all items. Items differ in which fields they have, so engines can't
- * cache the lookup of one, and remembering each item's value is several times quicker.
- */
-export const choiceReaderOf = memoize(fieldId => {
-  const oneCopyOf = memoize(id => id);
-  return weakMemoize(({fieldValues}: ProjectItem) =>
-    oneCopyOf(choiceIdOf(fieldValues[fieldId]) ?? ''),
-  );
-});
-
-/** The same for a number field, where no value counts 0. */
-export const numberReaderOf = memoize(fieldId =>
-  weakMemoize(
-    ({fieldValues}: ProjectItem) => numberOf(fieldValues[fieldId]) ?? 0,
-  ),
-);

@@ -96,10 +96,10 @@ export interface ProjectItem {
   /** Missing when the item is redacted or GitHub could not give its content. */
   contentId?: string;
   archived: boolean;
-  /** By field id. Unset fields are absent. */
-  fieldValues: Record<string, FieldValue>;
+  /** By field id. An unset field may have a key, but has no value. */
+  fieldValues: Record<string, FieldValue | undefined>;
   /** By field id, when a single select or an iteration was last set. Issue fields have no such time. */
-  setAt?: Record<string, string>;
+  setAt?: Record<string, string | undefined>;
   /** When it was added to the project. */
   createdAt: string;
   updatedAt: string;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {fold, nameKey, withCommas} from '../text';
 import type {Entry, Project, ProjectField} from '.';
-import {numberReaderOf} from './fieldValues';
+import {numberOf} from './fieldValues';
 
 /** Without a field, each item counts 1. */
 export const WeightChoiceSchema = v.object({fieldId: v.optional(v.string())});
@@ -41,7 +41,7 @@ export function sumsOf(entries: readonly Entry[], fields: WeightFields): Sum[] {
   entries.forEach(({item, project}) => {
     const field = fields[project.id];
     if (field) {
-      const weight = numberReaderOf(field.id)(item);
+      const weight = numberOf(item.fieldValues[field.id]) ?? 0;
       totals.set(field, (totals.get(field) ?? 0) + weight);
     }
   });

@@ -15,7 +15,7 @@ import {
   unsetTitle,
 } from '../project/duplicateNames';
 import {iterationFieldOf, statusFieldOf} from '../project/fields';
-import {choiceReaderOf} from '../project/fieldValues';
+import {choiceIdOf} from '../project/fieldValues';
 import {nameKey, sortedByName} from '../text';
 import {choicesOf, mergeChoices} from './fieldGroups';
 import {fieldFor, type ContentPart, type Grouping} from './viewConfig';
@@ -115,8 +115,9 @@ function groupByField(
         project.id,
         choicesOf(field, titleOf),
       );
-      const choiceOf = choiceReaderOf(field.id);
-      finders.set(project.id, ({item}) => byChoice.get(choiceOf(item)));
+      finders.set(project.id, ({item}) =>
+        byChoice.get(choiceIdOf(item.fieldValues[field.id]) ?? ''),
+      );
     }
   }
 

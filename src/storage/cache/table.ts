@@ -1,5 +1,6 @@
 import type {Content} from '../../domain/content';
 import type {ProjectItem} from '../../domain/project';
+import {compactContents, compactItems} from '../../domain/project/compact';
 import {searchTextOf} from '../../domain/search/searchText';
 import type {Database, SqlStatement} from '../../native/database';
 import type {Cached, Change, Kind, Stamp} from './format';
@@ -70,11 +71,19 @@ const withIds = (kind: Kind, ids: string[]): SqlStatement => [
   [kind, JSON.stringify(ids)],
 ];
 
-export const selectByIds = <K extends Kind>(
+const COMPACTORS: {[K in Kind]?: (values: Cached[K][]) => Cached[K][]} = {
+  item: compactItems,
+  content: compactContents,
+};
+
+export async function selectByIds<K extends Kind>(
   database: Database,
   kind: K,
   ids: string[],
-) => select<Cached[K]>(database, withIds(kind, ids));
+): Promise<Cached[K][]> {
+  const values = await select<Cached[K]>(database, withIds(kind, ids));
+  return COMPACTORS[kind]?.(values) ?? values;
+}
 
 export const selectStamps = (database: Database, kind: Kind, ids: string[]) =>
   select<Stamp>(

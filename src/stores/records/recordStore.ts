@@ -6,6 +6,7 @@ import {
 } from '../../domain/content/sharedNames';
 import {isSameList, union} from '../../domain/lists';
 import type {Project, ProjectItem, Records} from '../../domain/project';
+import {compactContents, compactItems} from '../../domain/project/compact';
 import {MAX_LAG_MS} from '../../domain/projectItem/syncStrategy';
 import {defineAccountStore, type Account} from '../scope';
 import {openRemovedItems} from './removedItems';
@@ -123,7 +124,7 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
     return result;
   };
 
-  const changedContents = (read: Content[] = [], asOf: number) =>
+  const changedContents = (read: Content[], asOf: number) =>
     learnNames(asOf, note => {
       const renewed = read.map(content => withSharedNames(content, note));
       const changed = changedRecords(renewed, id => contents.get(id), asOf);
@@ -134,9 +135,9 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
   function put(records: Records, asOf = mark()): void {
     const fresh = {
       projects: changedRecords(records.projects, id => projects.get(id), asOf),
-      contents: changedContents(records.contents, asOf),
+      contents: changedContents(compactContents(records.contents ?? []), asOf),
       items: changedRecords(
-        records.items?.filter(({id}) => !removed.has(id)),
+        compactItems(records.items?.filter(({id}) => !removed.has(id)) ?? []),
         confirmedItem,
         asOf,
         // A list read later may lag behind this read. An amended item's stamp is out of date.
