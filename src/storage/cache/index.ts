@@ -18,7 +18,8 @@ import {
 } from './table';
 import {createWriteQueue} from './writeQueue';
 
-const ROWS_PER_QUERY = 1_000;
+/** One task parses and compacts this many. */
+const ROWS_PER_QUERY = 500;
 
 /** One account's cache. Nothing here rejects: a fault reads as a miss. */
 export interface Cache {
