@@ -33,11 +33,11 @@ test('rows that are drawn late keep their lines, and a touch does nothing to the
   await app.openProject('Porch');
   const finger = await fingerOf(page);
 
-  async function touchAndSwap(target) {
+  async function touchAndSwap(target, touch) {
     await find.box.fill('Rail');
     await find.expectRows('Rail');
     const point = await pointIn(target);
-    await finger.down(point);
+    await touch(point);
     await find.box.fill('Step');
     await find.expectRows('Step');
     return point;
@@ -47,15 +47,18 @@ test('rows that are drawn late keep their lines, and a touch does nothing to the
   const rows = page.getByTestId('table').getByRole('group');
   await expect(rows.nth(8)).toBeVisible();
   await expect.poll(() => rows.evaluateAll(countOverlaps)).toBe(0);
-  await touchAndSwap(app.button('Assignees, None'));
-  await finger.up();
+  // As on a phone, a mouse's press stays with its element. Chromium aims a finger's anew.
+  await touchAndSwap(app.button('Assignees, None'), ({x, y}) =>
+    page.mouse.move(x, y).then(() => page.mouse.down()),
+  );
+  await page.mouse.up();
 
   // A picker would cover the switch.
   await app.openTab('Roadmap');
-  const {x, y} = await touchAndSwap(roadmap.bar('Rail'));
+  const grip = await touchAndSwap(roadmap.bar('Rail'), finger.down);
   // Long enough to lift a bar.
   await page.waitForTimeout(400);
-  await finger.moveTo({x: x + 50, y});
+  await finger.moveTo({...grip, x: grip.x + 50});
   await finger.up();
 
   await find.box.fill('Rail');
