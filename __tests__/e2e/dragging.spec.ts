@@ -1,7 +1,14 @@
-import {expect, TABLET, test} from '../support/browser';
+import {
+  expect,
+  TABLET,
+  test as withSample,
+  WITHOUT_SAMPLE,
+} from '../support/browser';
 import {fingerOf, pointIn} from '../support/browser/items';
 import {SET_VALUE} from '../support/requests';
 import {addShed, SHED, TITLES} from '../support/shed';
+
+const test = withSample.extend(WITHOUT_SAMPLE);
 
 const SET_POSITION = 'updateProjectV2ItemPosition';
 
@@ -210,30 +217,28 @@ test.describe('on a tablet', () => {
     expect(github.requestsFor(SET_POSITION)).toEqual([]);
   });
 
-  test('a swipe scrolls a column and a tap opens a card, neither lifting it', async ({
-    app,
-    items,
-    github,
-    page,
-  }) => {
-    await app.signIn();
-    await app.openProject('Orbit 2.0');
-    const first = items.row('Thumbnail cache with a size cap');
-    await expect(app.heading('Done, 20 items')).toBeVisible();
-    await expect(first).toBeInViewport();
+  withSample(
+    'a swipe scrolls a column and a tap opens a card, neither lifting it',
+    async ({app, items, github, page}) => {
+      await app.signIn();
+      await app.openProject('Orbit 2.0');
+      const first = items.row('Thumbnail cache with a size cap');
+      await expect(app.heading('Done, 20 items')).toBeVisible();
+      await expect(first).toBeInViewport();
 
-    const finger = await fingerOf(page);
-    const [from, to] = await Promise.all(
-      [0.9, 0.2].map(share => pointIn(items.column('Done'), share)),
-    );
-    await Promise.all([finger.down(from), finger.moveTo(to)]);
-    await finger.up();
-    await expect(first).not.toBeInViewport();
+      const finger = await fingerOf(page);
+      const [from, to] = await Promise.all(
+        [0.9, 0.2].map(share => pointIn(items.column('Done'), share)),
+      );
+      await Promise.all([finger.down(from), finger.moveTo(to)]);
+      await finger.up();
+      await expect(first).not.toBeInViewport();
 
-    await items.row('Tablet split view').click();
-    await expect(app.heading('orbit/app #398')).toBeVisible();
-    expect(github.requestsFor(({kind}) => kind === 'mutation')).toEqual([]);
-  });
+      await items.row('Tablet split view').click();
+      await expect(app.heading('orbit/app #398')).toBeVisible();
+      expect(github.requestsFor(({kind}) => kind === 'mutation')).toEqual([]);
+    },
+  );
 
   test('offline, holding a card says why it can’t move', async ({
     app,
@@ -257,38 +262,36 @@ test.describe('on a tablet', () => {
   });
 });
 
-test('a phone keeps a project as a board, one column a page, and turns pages under a dragged card', async ({
-  app,
-  items,
-  github,
-  page,
-}) => {
-  const shed = addShed(github);
-  const tab = name => page.getByRole('tab', {name});
-  await app.signIn();
-  await app.openProject(SHED);
-  await items.showAsBoard();
-  await expect(items.column('Todo')).toBeInViewport({ratio: 1});
-  await expect(items.column('Doing')).not.toBeInViewport();
-  await app.expectAccessible();
+withSample(
+  'a phone keeps a project as a board, one column a page, and turns pages under a dragged card',
+  async ({app, items, github, page}) => {
+    const shed = addShed(github);
+    const tab = name => page.getByRole('tab', {name});
+    await app.signIn();
+    await app.openProject(SHED);
+    await items.showAsBoard();
+    await expect(items.column('Todo')).toBeInViewport({ratio: 1});
+    await expect(items.column('Doing')).not.toBeInViewport();
+    await app.expectAccessible();
 
-  await tab('Doing').tap();
-  await expect(items.column('Doing')).toBeInViewport({ratio: 1});
-  const hand = await items.lift('Paint the door');
-  await hand.moveTo({x: 385, y: 400});
-  await expect(items.column('No status')).toBeInViewport({ratio: 1});
-  await hand.drop();
+    await tab('Doing').tap();
+    await expect(items.column('Doing')).toBeInViewport({ratio: 1});
+    const hand = await items.lift('Paint the door');
+    await hand.moveTo({x: 385, y: 400});
+    await expect(items.column('No status')).toBeInViewport({ratio: 1});
+    await hand.drop();
 
-  await expect(tab('No status, 1 item')).toHaveAttribute(
-    'aria-selected',
-    'true',
-  );
-  await expect.poll(() => shed.value('Paint the door')).toBeNull();
+    await expect(tab('No status, 1 item')).toHaveAttribute(
+      'aria-selected',
+      'true',
+    );
+    await expect.poll(() => shed.value('Paint the door')).toBeNull();
 
-  await app.relaunch();
-  await app.openProject(SHED);
-  await expect(items.column('Todo')).toBeVisible();
-  await app.button('Back').click();
-  await app.openProject('Orbit 2.0');
-  await expect(items.section('Todo')).toBeVisible();
-});
+    await app.relaunch();
+    await app.openProject(SHED);
+    await expect(items.column('Todo')).toBeVisible();
+    await app.button('Back').click();
+    await app.openProject('Orbit 2.0');
+    await expect(items.section('Todo')).toBeVisible();
+  },
+);

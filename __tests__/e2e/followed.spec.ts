@@ -1,5 +1,12 @@
-import {expect, TABLET, test} from '../support/browser';
+import {
+  expect,
+  TABLET,
+  test as withSample,
+  WITHOUT_SAMPLE,
+} from '../support/browser';
 import {addShed, SHED} from '../support/shed';
+
+const test = withSample.extend(WITHOUT_SAMPLE);
 
 /** Its first status has the id of the shed's "Todo", and it has no "Doing". */
 function addGarden(github) {
@@ -41,32 +48,35 @@ test('Followed asks to follow projects, then merges their items and tags each', 
   await app.expectAccessible();
 });
 
-test('a bulk move writes each project’s own option, and says where there is none', async ({
-  app,
-  items,
-  github,
-}) => {
-  const shed = addShed(github);
-  const garden = addGarden(github);
-  await app.signIn();
-  await items.follow(SHED, 'Garden', 'Community wishlist');
-  await app.openTab('Followed');
-  await expect(app.button('Todo, 6 items')).toBeVisible();
+withSample(
+  'a bulk move writes each project’s own option, and says where there is none',
+  async ({app, items, github}) => {
+    const shed = addShed(github);
+    const garden = addGarden(github);
+    await app.signIn();
+    await items.follow(SHED, 'Garden', 'Community wishlist');
+    await app.openTab('Followed');
+    await expect(app.button('Todo, 6 items')).toBeVisible();
 
-  await items.select('Oil the hinge', 'Stake the beans', 'Show drinking water');
-  await app.button('Set status…').click();
-  await items.choose('Sown');
+    await items.select(
+      'Oil the hinge',
+      'Stake the beans',
+      'Show drinking water',
+    );
+    await app.button('Set status…').click();
+    await items.choose('Sown');
 
-  await expect(app.toast('1 of 3 updated')).toBeVisible();
-  const failures = app.sheet('1 of 3 updated');
-  await expect(failures).toContainText('Shed has no Status “Sown”.');
-  await expect(failures).toContainText(
-    'You can view this project but not edit it',
-  );
-  await expect(app.button('Retry')).toBeHidden();
-  expect(garden.status()).toBe('Sown');
-  expect(shed.value('Oil the hinge')).toBe('Todo');
-});
+    await expect(app.toast('1 of 3 updated')).toBeVisible();
+    const failures = app.sheet('1 of 3 updated');
+    await expect(failures).toContainText('Shed has no Status “Sown”.');
+    await expect(failures).toContainText(
+      'You can view this project but not edit it',
+    );
+    await expect(app.button('Retry')).toBeHidden();
+    expect(garden.status()).toBe('Sown');
+    expect(shed.value('Oil the hinge')).toBe('Todo');
+  },
+);
 
 test('a slow project holds up no other, and a lost one is unfollowed from its notice', async ({
   app,

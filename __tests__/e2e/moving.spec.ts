@@ -1,7 +1,9 @@
-import {expect, test} from '../support/browser';
+import {expect, test, WITHOUT_SAMPLE} from '../support/browser';
 import {fingerOf, pointIn} from '../support/browser/items';
 import {SET_VALUE} from '../support/requests';
 import {addShed, SHED, TITLES} from '../support/shed';
+
+test.use(WITHOUT_SAMPLE);
 
 test('holding a row sets its status at once, and it stays after a relaunch', async ({
   app,

@@ -1,99 +1,104 @@
 import {DAY, toDay} from '../../dev/github/world/time';
-import {expect, freshTest, test} from '../support/browser';
+import {
+  expect,
+  freshTest,
+  test as withSample,
+  WITHOUT_SAMPLE,
+} from '../support/browser';
 import {addShed, SHED, TITLES} from '../support/shed';
+
+const test = withSample.extend(WITHOUT_SAMPLE);
 
 async function openFromOverview(app, name) {
   await app.button('Overview').tap();
   await app.button(name).tap();
 }
 
-test('a lead creates a project, gives it fields and sprints, renames, closes and copies it', async ({
-  page,
-  app,
-  find,
-  github,
-}) => {
-  const box = name => page.getByRole('textbox', {name, exact: true});
-  const submit = name => app.sheet(name).getByRole('button', {name}).tap();
-  github.settings.listReplacement = 'ignoresIds';
-  await app.signIn();
-  await app.openTab('Projects');
-  await app.button('New project').tap();
-  await box('Title').fill('Pottery');
-  await find.row('Owner').tap();
-  await page.getByRole('radio', {name: 'orbit'}).tap();
-  await app.button('Create project').tap();
-  await expect(app.heading('Pottery')).toBeVisible();
-  const project = github.project('Pottery');
-  expect(project.owner.login).toBe('orbit');
-  await openFromOverview(app, 'Project settings');
+withSample(
+  'a lead creates a project, gives it fields and sprints, renames, closes and copies it',
+  async ({page, app, find, github}) => {
+    const box = name => page.getByRole('textbox', {name, exact: true});
+    const submit = name => app.sheet(name).getByRole('button', {name}).tap();
+    github.settings.listReplacement = 'ignoresIds';
+    await app.signIn();
+    await app.openTab('Projects');
+    await app.button('New project').tap();
+    await box('Title').fill('Pottery');
+    await find.row('Owner').tap();
+    await page.getByRole('radio', {name: 'orbit'}).tap();
+    await app.button('Create project').tap();
+    await expect(app.heading('Pottery')).toBeVisible();
+    const project = github.project('Pottery');
+    expect(project.owner.login).toBe('orbit');
+    await openFromOverview(app, 'Project settings');
 
-  await app.button('Add field').tap();
-  await box('Name').fill('Priority');
-  await find.chip('Single select').tap();
-  await app.button('Add option').tap();
-  await box('Option 1').fill('High');
-  await app.expectAccessible();
-  await submit('Add field');
-  await expect(find.row('Priority')).toContainText('High');
+    await app.button('Add field').tap();
+    await box('Name').fill('Priority');
+    await find.chip('Single select').tap();
+    await app.button('Add option').tap();
+    await box('Option 1').fill('High');
+    await app.expectAccessible();
+    await submit('Add field');
+    await expect(find.row('Priority')).toContainText('High');
 
-  const item = github.addDraft(project, {title: 'Jugs'}, {Status: 'Todo'});
-  for (const title of ['Sprint 1', 'Sprint 2']) {
-    await app.button('Add sprint').tap();
-    await expect(box('Title')).toHaveValue(title);
-    await submit('Add sprint');
-    await app.button('Add').tap();
-    await expect(app.toast(`Added ${title}`)).toBeVisible();
-    if (title === 'Sprint 1') {
-      github.setValue(item, 'Sprint', title);
+    const item = github.addDraft(project, {title: 'Jugs'}, {Status: 'Todo'});
+    for (const title of ['Sprint 1', 'Sprint 2']) {
+      await app.button('Add sprint').tap();
+      await expect(box('Title')).toHaveValue(title);
+      await submit('Add sprint');
+      await app.button('Add').tap();
+      await expect(app.toast(`Added ${title}`)).toBeVisible();
+      if (title === 'Sprint 1') {
+        github.setValue(item, 'Sprint', title);
+      }
     }
-  }
-  expect(github.fieldValue(item, 'Sprint')).toBe('Sprint 1');
+    expect(github.fieldValue(item, 'Sprint')).toBe('Sprint 1');
 
-  await find.row('Status').tap();
-  await box('Option 1').fill('Next');
-  await app.button('Move Next down').tap();
-  await app.button('Colour of Next').tap();
-  await page.getByRole('radio', {name: 'Pink'}).tap();
-  await app.button('Save').tap();
-  await expect(app.text('Rename “Todo” to “Next”')).toBeVisible();
-  await app.button('Change').tap();
-  await expect(app.toast('Saved Status')).toBeVisible();
-  expect(github.field(project, 'Status').options[1]).toMatchObject({
-    name: 'Next',
-    color: 'PINK',
-  });
-  expect(github.fieldValue(item, 'Status')).toBe('Next');
+    await find.row('Status').tap();
+    await box('Option 1').fill('Next');
+    await app.button('Move Next down').tap();
+    await app.button('Colour of Next').tap();
+    await page.getByRole('radio', {name: 'Pink'}).tap();
+    await app.button('Save').tap();
+    await expect(app.text('Rename “Todo” to “Next”')).toBeVisible();
+    await app.button('Change').tap();
+    await expect(app.toast('Saved Status')).toBeVisible();
+    expect(github.field(project, 'Status').options[1]).toMatchObject({
+      name: 'Next',
+      color: 'PINK',
+    });
+    expect(github.fieldValue(item, 'Status')).toBe('Next');
 
-  await find.row('Title').tap();
-  await box('Title').fill('Raku');
-  await box('Description').fill('Fired fast');
-  await app.button('Save').tap();
-  await expect(find.row('Description')).toContainText('Fired fast');
-  await app.button('Close project').tap();
-  await page
-    .getByRole('alertdialog')
-    .getByRole('button', {name: 'Close project'})
-    .tap();
-  await expect(app.button('Reopen project')).toBeVisible();
-  expect(project).toMatchObject({title: 'Raku', closed: true});
+    await find.row('Title').tap();
+    await box('Title').fill('Raku');
+    await box('Description').fill('Fired fast');
+    await app.button('Save').tap();
+    await expect(find.row('Description')).toContainText('Fired fast');
+    await app.button('Close project').tap();
+    await page
+      .getByRole('alertdialog')
+      .getByRole('button', {name: 'Close project'})
+      .tap();
+    await expect(app.button('Reopen project')).toBeVisible();
+    expect(project).toMatchObject({title: 'Raku', closed: true});
 
-  await app.goOffline();
-  for (const name of [
-    'Title',
-    'Status',
-    'Add field',
-    'Add sprint',
-    'Make a copy',
-    'Reopen',
-  ]) {
-    await expect(find.row(name)).toBeDisabled();
-  }
-  await app.goOnline();
-  await app.button('Make a copy').tap();
-  await app.button('Create project').tap();
-  await expect(app.heading('Copy of Raku')).toBeVisible();
-});
+    await app.goOffline();
+    for (const name of [
+      'Title',
+      'Status',
+      'Add field',
+      'Add sprint',
+      'Make a copy',
+      'Reopen',
+    ]) {
+      await expect(find.row(name)).toBeDisabled();
+    }
+    await app.goOnline();
+    await app.button('Make a copy').tap();
+    await app.button('Create project').tap();
+    await expect(app.heading('Copy of Raku')).toBeVisible();
+  },
+);
 
 /** Puts the shed's items in one sprint, and goes from Close sprint to Add sprint's confirmation. */
 async function startAddingSprint(app, github, listReplacement) {

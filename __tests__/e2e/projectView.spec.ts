@@ -1,5 +1,12 @@
-import {expect, freshTest, TABLET, test} from '../support/browser';
+import {
+  expect,
+  TABLET,
+  test as withSample,
+  WITHOUT_SAMPLE,
+} from '../support/browser';
 import {addShed, SHED, TITLES} from '../support/shed';
+
+const test = withSample.extend(WITHOUT_SAMPLE);
 
 const SECTIONS = [
   'Todo, 3 items',
@@ -31,26 +38,24 @@ test('a phone shows a section for each status and "No status", and folds them', 
   await expect(app.button('Edit')).toBeVisible();
 });
 
-test('items that GitHub hides or can’t describe keep a row, and search still works', async ({
-  app,
-  items,
-  github,
-  page,
-}) => {
-  const {project} = addShed(github);
-  github.addRepository('ravi/secret');
-  github.addItem(project, github.addIssue('ravi/secret', {title: 'Hidden'}));
-  github.addItem(project, 'orbit/app#420').contentMissing = true;
-  await app.signIn();
-  await app.openProject(SHED);
+withSample(
+  'items that GitHub hides or can’t describe keep a row, and search still works',
+  async ({app, items, github, page}) => {
+    const {project} = addShed(github);
+    github.addRepository('ravi/secret');
+    github.addItem(project, github.addIssue('ravi/secret', {title: 'Hidden'}));
+    github.addItem(project, 'orbit/app#420').contentMissing = true;
+    await app.signIn();
+    await app.openProject(SHED);
 
-  await expect(items.row('No access')).toBeVisible();
-  await expect(items.row('Item unavailable')).toBeVisible();
-  await expect(items.all()).toHaveCount(7);
+    await expect(items.row('No access')).toBeVisible();
+    await expect(items.row('Item unavailable')).toBeVisible();
+    await expect(items.all()).toHaveCount(7);
 
-  await page.getByPlaceholder('Search items').fill('wick');
-  await expect(items.all()).toHaveText([/Trim the wick/]);
-});
+    await page.getByPlaceholder('Search items').fill('wick');
+    await expect(items.all()).toHaveText([/Trim the wick/]);
+  },
+);
 
 test('rows show while later pages are on their way, and few are ever mounted', async ({
   app,
@@ -81,9 +86,9 @@ test('rows show while later pages are on their way, and few are ever mounted', a
   expect(await items.all().count()).toBeLessThanOrEqual(60);
 });
 
-freshTest(
+withSample(
   'offline, a visited project shows its saved items and disables every edit',
-  async ({app, items, github, page}) => {
+  async ({app, items, github, page, setDate}) => {
     addShed(github);
     await app.signIn();
     await app.openProject(SHED);
@@ -93,7 +98,7 @@ freshTest(
     await app.openProject('Roadmap');
     await expect(app.heading('Offline — no saved data')).toBeVisible();
 
-    await page.clock.setFixedTime(Date.now() + 2 * 3_600_000);
+    await setDate(Date.now() + 2 * 3_600_000);
     await app.relaunch();
     await app.openProject(SHED);
 
@@ -116,37 +121,36 @@ freshTest(
   },
 );
 
-test('a read-only project says so and offers no edit', async ({
-  app,
-  items,
-  page,
-}) => {
-  await app.signIn();
-  await app.openProject('Community wishlist');
+withSample(
+  'a read-only project says so and offers no edit',
+  async ({app, items, page}) => {
+    await app.signIn();
+    await app.openProject('Community wishlist');
 
-  await expect(
-    app.text('You can view this project but not edit it'),
-  ).toBeVisible();
-  await expect(app.button('Add')).toBeDisabled();
-  await expect(app.button('Select')).toBeDisabled();
-  await items.hold('Show drinking water on trails');
-  await expect(page.getByRole('radio', {name: 'Done'})).toBeDisabled();
-  await expect(app.button('Down')).toBeDisabled();
-});
+    await expect(
+      app.text('You can view this project but not edit it'),
+    ).toBeVisible();
+    await expect(app.button('Add')).toBeDisabled();
+    await expect(app.button('Select')).toBeDisabled();
+    await items.hold('Show drinking water on trails');
+    await expect(page.getByRole('radio', {name: 'Done'})).toBeDisabled();
+    await expect(app.button('Down')).toBeDisabled();
+  },
+);
 
-test('a sign-in that may only read projects offers to grant the rest', async ({
-  app,
-  items,
-}) => {
-  await app.signIn({scopes: ['repo', 'read:project', 'read:org']});
-  await app.openProject('Side projects');
+withSample(
+  'a sign-in that may only read projects offers to grant the rest',
+  async ({app, items}) => {
+    await app.signIn({scopes: ['repo', 'read:project', 'read:org']});
+    await app.openProject('Side projects');
 
-  await expect(items.row('Export a hike as GPX')).toBeVisible();
-  await expect(app.text('Editing needs project access')).toBeVisible();
-  await expect(app.button('Add')).toBeDisabled();
-  await app.button('Grant project access').click();
-  await expect(app.button('Open verification page')).toBeVisible();
-});
+    await expect(items.row('Export a hike as GPX')).toBeVisible();
+    await expect(app.text('Editing needs project access')).toBeVisible();
+    await expect(app.button('Add')).toBeDisabled();
+    await app.button('Grant project access').click();
+    await expect(app.button('Open verification page')).toBeVisible();
+  },
+);
 
 test('a failed refresh keeps the items, and a lost project shows "No access"', async ({
   app,
@@ -218,19 +222,18 @@ test.describe('on a tablet', () => {
     ).toBeInViewport();
   });
 
-  test('a project without Status is one list until another field groups it', async ({
-    app,
-    items,
-    page,
-  }) => {
-    await app.signIn();
-    await app.openProject('Reading list');
-    await expect.poll(items.headers).toEqual(['All items, 4 items']);
-    await expect(page.getByRole('region')).toHaveCount(0);
+  withSample(
+    'a project without Status is one list until another field groups it',
+    async ({app, items, page}) => {
+      await app.signIn();
+      await app.openProject('Reading list');
+      await expect.poll(items.headers).toEqual(['All items, 4 items']);
+      await expect(page.getByRole('region')).toHaveCount(0);
 
-    await items.arrange('Group by', 'Topic');
-    await expect(items.column('Design')).toContainText(
-      'Type sizes on small screens',
-    );
-  });
+      await items.arrange('Group by', 'Topic');
+      await expect(items.column('Design')).toContainText(
+        'Type sizes on small screens',
+      );
+    },
+  );
 });

@@ -1,5 +1,7 @@
-import {expect, TABLET, test} from '../support/browser';
+import {expect, TABLET, test, WITHOUT_SAMPLE} from '../support/browser';
 import {addShed, SHED} from '../support/shed';
+
+test.use(WITHOUT_SAMPLE);
 
 const ADD_DRAFT = 'addProjectV2DraftIssue';
 

@@ -1,5 +1,5 @@
 import {dice} from '../../dev/github/sample/dice';
-import {expect, TABLET, test} from '../support/browser';
+import {expect, TABLET, test, WITHOUT_SAMPLE} from '../support/browser';
 import {pointIn} from '../support/browser/items';
 import {seedsFrom} from '../support/seeds';
 import {addShed, SHED} from '../support/shed';
@@ -208,7 +208,7 @@ async function expectGitHubToAgree(run) {
   }
 }
 
-test.use(TABLET);
+test.use({...TABLET, ...WITHOUT_SAMPLE});
 
 for (const seed of seedsFrom(process.env.BOARD_SEEDS ?? '1-2')) {
   test(`after random holds, drags, quick adds and regroupings, GitHub has the board that was made (seed ${seed})`, async ({

@@ -1,13 +1,20 @@
 import {addBarn, BARN, DOORS, FRAME, PAINT, ROOF} from '../support/barn';
-import {expect, freshTest, PHONE, TABLET} from '../support/browser';
+import {
+  expect,
+  PHONE,
+  TABLET,
+  test as base,
+  WITHOUT_SAMPLE,
+} from '../support/browser';
 import {fingerOf, pointIn} from '../support/browser/items';
 import {driveRoadmap} from '../support/browser/roadmap';
 
-const test = freshTest.extend({
+const test = base.extend({
+  ...WITHOUT_SAMPLE,
   now: ['2031-01-15T12:00Z', {option: true}],
   roadmap: ({page, app}, provide) => provide(driveRoadmap(page, app)),
-  barn: async ({page, github, now}, provide) => {
-    await page.clock.setSystemTime(now);
+  barn: async ({github, now, setDate}, provide) => {
+    await setDate(now);
     const barn = addBarn(github);
     github.addView(barn.project, {name: 'Plan', layout: 'ROADMAP_LAYOUT'});
     await provide(barn);
@@ -245,6 +252,7 @@ test('Followed moves each item in its own fields, keeps chosen ones, and reads o
   await app.relaunch();
   await app.openTab('Followed');
   await roadmap.expectDates(SOW, 'Jan 16 – 22');
+  await expect(roadmap.row(PAINT).getByLabel('Set dates')).toBeDisabled();
   await find.search('frame');
   await find.expectRows(FRAME);
   await roadmap.expectDates(FRAME, 'Jan 22');

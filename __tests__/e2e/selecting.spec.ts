@@ -1,5 +1,12 @@
-import {expect, TABLET, test} from '../support/browser';
+import {
+  expect,
+  TABLET,
+  test as withSample,
+  WITHOUT_SAMPLE,
+} from '../support/browser';
 import {addShed, SHED, TITLES} from '../support/shed';
+
+const test = withSample.extend(WITHOUT_SAMPLE);
 
 const THREE = TITLES.slice(1, 4);
 
@@ -112,30 +119,28 @@ test('"Select all" stops at 50, and Cancel keeps the rest selected', async ({
 test.describe('on a tablet', () => {
   test.use(TABLET);
 
-  test('a sprint’s unfinished items roll over in a few taps', async ({
-    app,
-    items,
-    github,
-    page,
-  }) => {
-    const inSprint = title =>
-      github
-        .project('Orbit 2.0')
-        .items.filter(item => github.fieldValue(item, 'Iteration') === title);
-    await app.signIn();
-    await app.openProject('Orbit 2.0');
-    await items.arrange('Group by', 'Iteration');
-    await page.getByPlaceholder('Search items').fill('is:open ');
+  withSample(
+    'a sprint’s unfinished items roll over in a few taps',
+    async ({app, items, github, page}) => {
+      const inSprint = title =>
+        github
+          .project('Orbit 2.0')
+          .items.filter(item => github.fieldValue(item, 'Iteration') === title);
+      await app.signIn();
+      await app.openProject('Orbit 2.0');
+      await items.arrange('Group by', 'Iteration');
+      await page.getByPlaceholder('Search items').fill('is:open ');
 
-    await items.select();
-    await app.button('Select all in Sprint 14').click();
-    await app.button('More actions').click();
-    await app.button('Set Iteration…').click();
-    await items.choose('Sprint 15');
+      await items.select();
+      await app.button('Select all in Sprint 14').click();
+      await app.button('More actions').click();
+      await app.button('Set Iteration…').click();
+      await items.choose('Sprint 15');
 
-    await expect(app.toast('4 of 4 updated')).toBeVisible();
-    await expect(app.heading('Sprint 15, 6 items')).toBeVisible();
-    expect(inSprint('Sprint 14')).toHaveLength(0);
-    expect(inSprint('Sprint 15')).toHaveLength(6);
-  });
+      await expect(app.toast('4 of 4 updated')).toBeVisible();
+      await expect(app.heading('Sprint 15, 6 items')).toBeVisible();
+      expect(inSprint('Sprint 14')).toHaveLength(0);
+      expect(inSprint('Sprint 15')).toHaveLength(6);
+    },
+  );
 });

@@ -1,7 +1,14 @@
 /* eslint-env browser */
-import {expect, TABLET, test} from '../support/browser';
+import {
+  expect,
+  TABLET,
+  test as withSample,
+  WITHOUT_SAMPLE,
+} from '../support/browser';
 import {pointIn} from '../support/browser/items';
 import {addShed, SHED, TITLES} from '../support/shed';
+
+const test = withSample.extend(WITHOUT_SAMPLE);
 
 const [HINGE, WICK, SAW, DOOR, ROOF] = TITLES;
 
@@ -139,58 +146,60 @@ test.describe('on a tablet', () => {
     expect(await tops.evaluate(seen => [...seen])).toHaveLength(1);
   });
 
-  test('a sprint’s column has room for its name and its sum', async ({
-    app,
-    items,
-  }) => {
-    await app.signIn();
-    await app.openProject('Orbit 2.0');
-    await items.arrange('Group by', 'Iteration');
-    const header = items.column('Sprint 14').getByRole('heading');
-    for (const text of ['Sprint 14', 'Current', /^Estimate \d/]) {
-      const cutOff = await header
-        .getByText(text)
-        .evaluate(it => it.scrollWidth - it.clientWidth);
-      expect(cutOff).toBe(0);
-    }
-  });
+  withSample(
+    'a sprint’s column has room for its name and its sum',
+    async ({app, items}) => {
+      await app.signIn();
+      await app.openProject('Orbit 2.0');
+      await items.arrange('Group by', 'Iteration');
+      const header = items.column('Sprint 14').getByRole('heading');
+      for (const text of ['Sprint 14', 'Current', /^Estimate \d/]) {
+        const cutOff = await header
+          .getByText(text)
+          .evaluate(it => it.scrollWidth - it.clientWidth);
+        expect(cutOff).toBe(0);
+      }
+    },
+  );
 
-  test('a view brings its lanes from GitHub, a card reaches a milestone that has none, and Followed has lanes too', async ({
-    app,
-    find,
-    github,
-    items,
-  }) => {
-    github.addView('Orbit 2.0', {
-      name: 'Releases',
-      layout: 'BOARD_LAYOUT',
-      columnsBy: 'Status',
-      groupBy: 'Milestone',
-      filter: 'status:Doing',
-    });
-    github.addIssue('orbit/app', {title: 'Elsewhere', milestone: 'Someday'});
-    await app.signIn();
-    await items.follow('Orbit 2.0', 'Side projects');
-    await app.openProject('Orbit 2.0');
-    await find.chip('Releases').tap();
+  withSample(
+    'a view brings its lanes from GitHub, a card reaches a milestone that has none, and Followed has lanes too',
+    async ({app, find, github, items}) => {
+      github.addView('Orbit 2.0', {
+        name: 'Releases',
+        layout: 'BOARD_LAYOUT',
+        columnsBy: 'Status',
+        groupBy: 'Milestone',
+        filter: 'status:Doing',
+      });
+      github.addIssue('orbit/app', {title: 'Elsewhere', milestone: 'Someday'});
+      await app.signIn();
+      await items.follow('Orbit 2.0', 'Side projects');
+      await app.openProject('Orbit 2.0');
+      await find.chip('Releases').tap();
 
-    await items.hold('Uploads stall');
-    await app.button('Another milestone…').tap();
-    await items.choose('Someday');
-    await expect(items.cell('Doing', 'Someday')).toContainText('Uploads stall');
-    await expect
-      .poll(() => github.issue('orbit/app#412').milestone.title)
-      .toBe('Someday');
+      await items.hold('Uploads stall');
+      await app.button('Another milestone…').tap();
+      await items.choose('Someday');
+      await expect(items.cell('Doing', 'Someday')).toContainText(
+        'Uploads stall',
+      );
+      await expect
+        .poll(() => github.issue('orbit/app#412').milestone.title)
+        .toBe('Someday');
 
-    await app.openTab('Followed');
-    await find.search('status:doing');
-    await items.arrange('Swimlanes', 'Project');
-    const hand = await items.lift('Uploads stall');
-    await hand.moveOver(items.cell('Todo', 'Side projects'));
-    await hand.drop();
-    await expect(app.toast('Items can’t move between projects.')).toBeVisible();
-    expect(
-      github.fieldValue(github.issue('orbit/app#412').items[0], 'Status'),
-    ).toBe('Doing');
-  });
+      await app.openTab('Followed');
+      await find.search('status:doing');
+      await items.arrange('Swimlanes', 'Project');
+      const hand = await items.lift('Uploads stall');
+      await hand.moveOver(items.cell('Todo', 'Side projects'));
+      await hand.drop();
+      await expect(
+        app.toast('Items can’t move between projects.'),
+      ).toBeVisible();
+      expect(
+        github.fieldValue(github.issue('orbit/app#412').items[0], 'Status'),
+      ).toBe('Doing');
+    },
+  );
 });

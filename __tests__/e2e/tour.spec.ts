@@ -15,13 +15,16 @@ for (const [subject, leg] of Object.entries(LEGS)) {
     walk,
   }) => {
     test.slow();
+    const windows = [...WINDOWS];
     await walk(leg, async () => {
-      for (const {viewport, colorScheme} of WINDOWS) {
+      for (const {viewport, colorScheme} of windows) {
         await page.setViewportSize(viewport);
         await page.emulateMedia({colorScheme});
         await expect.poll(() => page.evaluate(findLayoutFaults)).toEqual([]);
         await app.expectAccessible();
       }
+      // A change of scheme redraws everything, so the next stop begins in this one.
+      windows.reverse();
       await page.setViewportSize(PHONE.viewport);
       await expectFieldsAboveKeyboard(page);
     });

@@ -1,5 +1,4 @@
 import {expect} from '@playwright/test';
-import {servePreview} from '../../../dev/browser/preview';
 import {startGitHub} from '../../../dev/github';
 import {driveApp} from './driver';
 import {driveFinding} from './finding';
@@ -9,6 +8,9 @@ import {test as base} from './pages';
 
 export {expect};
 export {PHONE, TABLET} from '../../../dev/browser/chromium';
+
+/** For tests that bring their own projects: the app then has less to load and draw. */
+export const WITHOUT_SAMPLE = {githubOptions: {sample: false}};
 
 // Chromium logs every refused or dropped request, and tests cause many on purpose.
 const NETWORK_NOISE = /^Failed to load resource|blocked by CORS policy/;
@@ -41,16 +43,6 @@ export const test = base.extend({
     expect(errors).toEqual([]);
   },
 
-  preview: [
-    async ({}, provide) => {
-      const addresses = {githubUrl: 'http://127.0.0.1'};
-      const {url, stop} = await servePreview(addresses);
-      await provide({url, addresses});
-      await stop();
-    },
-    {scope: 'worker'},
-  ],
-
   app: (
     {page, sharesPage, preview, github, serviceUrl, consoleErrors: _watched},
     provide,
@@ -69,5 +61,5 @@ export const test = base.extend({
   detail: ({page, app}, provide) => provide(driveDetail(page, app)),
 });
 
-/** For a test that reloads or leaves its page, sets its clock, or changes it in another lasting way. */
+/** For a test that reloads or leaves its page, uses `page.clock`, or changes it in another lasting way. */
 export const freshTest = test.extend({fresh: true});

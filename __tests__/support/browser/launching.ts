@@ -2,7 +2,7 @@
 import {expect} from '@playwright/test';
 import {NO_LAUNCH} from '../../../dev/browser/paths';
 import {FIRST_CACHE_FILE} from '../../../src/storage/cacheFiles';
-import {endTouchSession} from './touchSession';
+import {cancelTouch, endTouchSession} from './touchSession';
 
 export const storageIdle = page =>
   expect(page.locator('[data-database-busy]')).toHaveCount(0);
@@ -22,15 +22,20 @@ export function sessionOn(github, approval) {
   };
 }
 
+/** Gives the page the app's code, unless it has that. */
+export async function loadApp(page, url) {
+  if (!page.url().startsWith(url)) {
+    await page.goto(`${url}/${NO_LAUNCH}`);
+  }
+}
+
 /** Launches the app inside a shared page, and by loading any other. */
 export function driveLaunches(page, url, sharesPage) {
   let hasLaunched = false;
 
   async function launchInPage(search, session) {
     hasLaunched = true;
-    if (!page.url().startsWith(url)) {
-      await page.goto(`${url}/${NO_LAUNCH}`);
-    }
+    await loadApp(page, url);
     await page.evaluate(
       async ([address, stored]) => {
         window.device.kill();
@@ -55,13 +60,14 @@ export function driveLaunches(page, url, sharesPage) {
 
     async relaunch() {
       await storageIdle(page);
-      await endTouchSession(page);
       if (sharesPage) {
+        await cancelTouch(page);
         await page.evaluate(() => {
           window.device.kill();
           return window.device.launch();
         });
       } else {
+        await endTouchSession(page);
         await page.reload();
       }
     },

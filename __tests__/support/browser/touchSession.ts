@@ -8,13 +8,19 @@ export async function touchSessionOf(page) {
   return sessions.get(page);
 }
 
-/** With a second session attached, a page that is reloaded offline believes itself online. */
-export async function endTouchSession(page) {
-  const session = sessions.get(page);
-  // It is refused unless a finger is down.
-  await session
+/** It is refused unless a finger is down. */
+export const cancelTouch = page =>
+  sessions
+    .get(page)
     ?.send('Input.dispatchTouchEvent', {type: 'touchCancel', touchPoints: []})
     .catch(() => {});
-  await session?.detach();
+
+/**
+ * With a second session attached, a page that is reloaded offline believes itself
+ * online. So does one that such a session leaves, until it is reloaded.
+ */
+export async function endTouchSession(page) {
+  await cancelTouch(page);
+  await sessions.get(page)?.detach();
   sessions.delete(page);
 }
