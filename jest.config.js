@@ -1,5 +1,3 @@
-const {availableParallelism} = require('node:os');
-
 const SUPPORT = '<rootDir>/__tests__/support';
 
 const swc = jsc => [
@@ -25,8 +23,9 @@ const inNode = {...common, transform: {'\\.m?[jt]sx?$': swc()}};
 
 module.exports = {
   testTimeout: 60_000,
-  // Many tests wait on a socket or a timer, and the main process has little to do.
-  maxWorkers: availableParallelism() + 2,
+  // Each worker warms up on its own, and Playwright's run beside them.
+  maxWorkers: '75%',
+  workerIdleMemoryLimit: '1500MB',
   testSequencer: `${SUPPORT}/worker/sequencer.js`,
   projects: [
     {
@@ -60,7 +59,8 @@ module.exports = {
         'react-native-gesture-handler/.*/Reanimated.*\\.js$': 'babel-jest',
         // The app goes through Babel, as for a phone. That is too slow for the rest.
         'node_modules/.*\\.m?jsx?$': swc({parser: flow, transform: likeBabel}),
-        '/dev/(github|billing|service)/.*\\.ts$': swc(),
+        'node_modules/.*\\.tsx?$': swc({transform: likeBabel}),
+        '/(dev/(github|billing|service)|generated)/.*\\.ts$': swc(),
         '\\.css$': `${SUPPORT}/native/stylesheet.js`,
       },
     },

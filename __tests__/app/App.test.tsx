@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {startGitHub} from '../../dev/github';
+import {withService} from '../automation/fixtures';
 import {signedIn, stopAfterTest} from '../support/app';
 import {createDevice} from '../support/device';
 import {renderApp} from '../support/native/app';
@@ -45,4 +46,28 @@ test('a locked keychain offers a retry and signs nobody out', async () => {
   device.secureStore.fault = undefined;
   await press('Retry');
   expect(await screen.findByText(STALL_TITLE)).toBeOnTheScreen();
+});
+
+test('on a phone, Connect leads through the paywall and GitHub to a first rule', async () => {
+  const {github, service, device, phone} = await withService();
+  github.addProject({title: 'Lamps', statuses: ['Todo', 'Shipped']});
+  phone.app.stop();
+  await renderApp(device);
+
+  for (const button of [
+    'Settings',
+    /^Automation/,
+    'Connect',
+    'Subscribe',
+    'Continue',
+    'Connect',
+    /^Add project/,
+  ]) {
+    await press(button);
+  }
+  await press('Lamps', 'radio');
+  await press(/^Use suggestions/);
+
+  expect(await screen.findByLabelText('Merged: Shipped')).toBeOnTheScreen();
+  expect(service.link.rules).toMatchObject([{event: 'merged'}]);
 });

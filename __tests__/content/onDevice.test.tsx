@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {SystemDatePicker} from '../../src/native/datePicker';
 import {signedIn} from '../support/app';
 import {renderApp} from '../support/native/app';
@@ -22,4 +22,62 @@ test('a day chosen in the system’s calendar, however late in that day, reaches
   expect(
     github.fieldValue(github.item('Orbit 2.0', STALL), 'Target date'),
   ).toBe('2031-12-31');
+});
+
+// Unlike a browser, a device throws on text that stands outside a Text.
+test('every kind of Markdown draws with native components, and takes a comment', async () => {
+  const {app, device, github} = await signedIn();
+  const showcase = github.issue('orbit/app#429');
+  github.edit(showcase, {assignees: ['mira']});
+  app.stop();
+  await renderApp(device);
+  await fireEvent.press(await screen.findByText(showcase.title));
+
+  expect(await screen.findByText('500 workspaces')).toHaveStyle({
+    fontFamily: 'Inter-SemiBold',
+  });
+  expect(screen.getByText('not')).toHaveStyle({
+    fontFamily: 'System',
+    fontStyle: 'italic',
+  });
+  expect(screen.getByText('everyone')).toHaveStyle({
+    textDecorationLine: 'line-through',
+  });
+  await press('If something goes wrong');
+  await press('@lena', 'link');
+  expect(device.browser.open).toHaveBeenCalledWith(`${github.url}/lena`);
+
+  await fireEvent.changeText(
+    screen.getByLabelText('Add a comment'),
+    'This one is for you, @rav',
+  );
+  await press(/^@ravi/);
+  await press('Comment');
+  // The body mentions him too.
+  await waitFor(() =>
+    expect(screen.getAllByRole('link', {name: '@ravi'})).toHaveLength(2),
+  );
+  expect(github.comments(showcase).at(-1).body).toBe(
+    'This one is for you, @ravi',
+  );
+});
+
+test('a diff and its threads draw with native components, and a line takes a suggestion', async () => {
+  const {app, device, github} = await signedIn();
+  const pull = github.pull('orbit/api#91');
+  app.stop();
+  await renderApp(device);
+  await press(/Review requests/, 'tab');
+  await fireEvent.press(await screen.findByText(pull.title));
+  await press(/^Files changed/);
+  await press(/^Line 2, added: import/);
+  await press('Suggest');
+  await press('Add to review');
+  await press('Review changes');
+  await screen.findByText(/^As of commit/);
+  await press('Approve');
+  await waitFor(() =>
+    expect(github.reviews(pull).at(-1).state).toBe('APPROVED'),
+  );
+  expect(pull.threads[1].comments[0].body).toMatch(/^```suggestion\nimport/);
 });

@@ -3,6 +3,12 @@ const {ModernFakeTimers} = require('@jest/fake-timers');
 const {TestEnvironment} = require('jest-environment-node');
 const {ModuleMocker} = require('jest-mock');
 
+// Outside production, GraphQL looks for a second copy of itself at every check of a type.
+const {NODE_ENV} = process.env;
+process.env.NODE_ENV = 'production';
+require('graphql');
+process.env.NODE_ENV = NODE_ENV;
+
 /** What outlives a test file, since it belongs to the process that runs many. */
 const jestWorker = {require, graphqlCache: new Map()};
 

@@ -10,12 +10,13 @@ import type {
 import {isWritable, KIND_NAMES} from '../../world/fields';
 import {usersAssignedTo} from './shared';
 
+// No object here begins with a spread: V8 would give each a shape of its own.
 function optionParts(options: Option[], value: Value) {
   const ids = Array.isArray(value) ? value : [value];
   const chosen = options.filter(({id}) => ids.includes(id));
   return {
-    ...chosen[0],
     optionId: chosen[0]?.id,
+    ...chosen[0],
     options: chosen,
     value: chosen.map(({name}) => name).join(', '),
   };
@@ -26,12 +27,12 @@ export function issueValueNode(issue: Issue, field: IssueField) {
   return value === undefined
     ? undefined
     : {
+        field,
         ...(field.dataType.endsWith('_SELECT')
           ? optionParts(field.options, value)
           : {value}),
         __typename: `${field.__typename}Value`,
         id: `IFV_${issue.databaseId}_${field.databaseId}`,
-        field,
       };
 }
 
@@ -42,13 +43,13 @@ function ownValueNode(
   {value, ...stamps}: StoredValue,
 ) {
   return {
+    field,
+    item,
     ...(kind.endsWith('Select') && optionParts(field.options, value)),
     ...field.iterations.find(({id}) => id === value),
     ...stamps,
     __typename: `ProjectV2ItemField${kind}Value`,
     id: `PVTFV_${item.databaseId}_${field.databaseId}`,
-    field,
-    item,
     text: value,
     number: value,
     date: value,

@@ -1,0 +1,17 @@
+#!/bin/sh
+# Runs Jest beside Playwright, since each alone leaves cores idle as it starts and ends.
+report=$(mktemp)
+trap 'rm -f "$report"' EXIT
+
+# No core is free for V8's helper threads, so they get less to do.
+run() {
+  node --single-threaded-gc --max-semi-space-size=64 --no-turbo-inlining "$@"
+}
+
+run node_modules/.bin/jest >"$report" 2>&1 &
+run node_modules/.bin/playwright test
+status=$?
+
+wait $! || status=$?
+cat "$report"
+exit $status
