@@ -1,4 +1,4 @@
-import {createPacer} from '../../src/components/projectView/layouts/pacer';
+import {createPacer} from '../../src/components/layout/pacer';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

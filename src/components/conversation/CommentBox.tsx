@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {Keyboard, View} from 'react-native';
 import type {Content} from '../../domain/content';
 import {bodyProblem} from '../../domain/content/itemText';
@@ -101,7 +101,10 @@ function NewComment({
 }
 
 /** Writes a new comment, or edits the one that was chosen for it. */
-export function CommentBox({content, onPosted}: CommentBoxProps) {
+export const CommentBox = memo(function NewOrEdited({
+  content,
+  onPosted,
+}: CommentBoxProps) {
   const isLoaded = useUnsentText(state => state.isLoaded);
   const unsavedEdit = useCommentEdit(content.id);
   const disabledReason = useConversationDisabledReason(
@@ -124,4 +127,4 @@ export function CommentBox({content, onPosted}: CommentBoxProps) {
       onPosted={onPosted}
     />
   );
-}
+});

@@ -1,4 +1,3 @@
-import {useDeferredValue} from 'react';
 import {View} from 'react-native';
 import type {Content} from '../../domain/content';
 import {commentsOf} from '../../domain/conversation/threads';
@@ -51,11 +50,6 @@ function ConversationEnd({
 }
 
 export function ConversationRowView({row, content}: RowProps) {
-  // The list mounts a screenful of rows in one task, so comments follow a moment later.
-  const hasTime = useDeferredValue(true, row.type !== 'comment');
-  if (!hasTime) {
-    return <View className="h-28" />;
-  }
   switch (row.type) {
     case 'conversationLabel':
       return (

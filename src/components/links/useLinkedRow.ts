@@ -1,5 +1,11 @@
 import type {FlashListRef} from '@shopify/flash-list';
-import {useEffect, useEffectEvent, useRef, type RefObject} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type RefObject,
+} from 'react';
 import {monotonicNow} from '../../domain/clock';
 
 /** How long the rows above may still be loading, and so pushing it away. */
@@ -41,9 +47,9 @@ export function useLinkedRow<Row>(
   return {
     onContentSizeChange: scroll,
     onScrollBeginDrag: () => (held.current.until = -Infinity),
-    scrollToEnd() {
+    scrollToEnd: useCallback(() => {
       held.current = {target: 'end', until: monotonicNow() + SETTLING_MS};
-      scroll();
-    },
+      list.current?.scrollToEnd({animated: false});
+    }, [list]),
   };
 }

@@ -1,5 +1,9 @@
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {memo, useCallback, useRef} from 'react';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import {memo, useCallback, useRef, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {KIND_LABELS, referenceOf, type Content} from '../../../domain/content';
 import {commentsOf} from '../../../domain/conversation/threads';
@@ -10,6 +14,8 @@ import {CommentBox, ConversationRowView} from '../../conversation';
 import {
   BottomBar,
   COLUMN,
+  createPacer,
+  NewRow,
   PAGE_LIST,
   ResourceAge,
   ResourceNotice,
@@ -27,6 +33,8 @@ import {Heading} from './Heading';
 import {TopBarActions} from './TopBarActions';
 import {useAddingSubIssues} from './useAddingSubIssues';
 import {useItemDetail, type DetailRow} from './useItemDetail';
+
+const ROW_ROOM = 112;
 
 /** What fits a narrow top bar, by whether it has previous and next. */
 const MAX_TITLE_LENGTH = {alone: 22, stepping: 16};
@@ -124,6 +132,31 @@ export const ItemDetail = memo(function ItemPage({
     () => list.current?.getNativeScrollRef() as unknown as Scroller | undefined,
     [],
   );
+  const refreshControl = usePullToRefresh(whole);
+  const [pacer] = useState(createPacer);
+  const renderRow = useCallback<ListRenderItem<DetailRow>>(
+    ({item, index}) => (
+      <NewRow pacer={pacer} roomHeight={ROW_ROOM}>
+        <View className={COLUMN}>
+          {index === linkedIndex && (
+            <View
+              testID="linked-comment"
+              className="absolute inset-y-3 left-1.5 w-1 rounded-full bg-brand"
+            />
+          )}
+          <ScrollerContext value={scrollerOf}>
+            <DetailRowView
+              row={item}
+              content={content}
+              projectId={projectId}
+              onAddSubIssue={adding.start}
+            />
+          </ScrollerContext>
+        </View>
+      </NewRow>
+    ),
+    [pacer, linkedIndex, scrollerOf, content, projectId, adding.start],
+  );
   return (
     <Screen
       title={title}
@@ -132,34 +165,21 @@ export const ItemDetail = memo(function ItemPage({
       <View className="flex-1 flex-row">
         <View className="flex-1">
           <ResourceNotice resource={whole} />
-          <FlashList
-            {...PAGE_LIST}
-            {...linkedRow}
-            ref={list}
-            onLayout={adding.onListLayout}
-            data={rows}
-            keyExtractor={row => row.key}
-            getItemType={row => row.type}
-            refreshControl={usePullToRefresh(whole)}
-            renderItem={({item, index}) => (
-              <View className={COLUMN}>
-                {index === linkedIndex && (
-                  <View
-                    testID="linked-comment"
-                    className="absolute inset-y-3 left-1.5 w-1 rounded-full bg-brand"
-                  />
-                )}
-                <ScrollerContext value={scrollerOf}>
-                  <DetailRowView
-                    row={item}
-                    content={content}
-                    projectId={projectId}
-                    onAddSubIssue={adding.start}
-                  />
-                </ScrollerContext>
-              </View>
-            )}
-          />
+          {rows.length === 0 ? (
+            <View className="flex-1" />
+          ) : (
+            <FlashList
+              {...PAGE_LIST}
+              {...linkedRow}
+              ref={list}
+              onLayout={adding.onListLayout}
+              data={rows}
+              keyExtractor={row => row.key}
+              getItemType={row => row.type}
+              refreshControl={refreshControl}
+              renderItem={renderRow}
+            />
+          )}
           {content.kind !== 'draft' && (
             <BottomBar>
               {adding.isOn ? (

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {Content} from '../../../domain/content';
 import {disabledText} from '../../../domain/disabledReason';
 import {useContentDisabledReason} from '../../../stores/content/disabledReasons';
@@ -49,7 +50,10 @@ interface TopBarActionsProps {
   steps?: Steps;
 }
 
-export function TopBarActions({content, steps}: TopBarActionsProps) {
+export const TopBarActions = memo(function Actions({
+  content,
+  steps,
+}: TopBarActionsProps) {
   const pane = usePaneFrame();
   return (
     <>
@@ -64,4 +68,4 @@ export function TopBarActions({content, steps}: TopBarActionsProps) {
       {content && <EditButton content={content} />}
     </>
   );
-}
+});

@@ -13,8 +13,6 @@ const SECTION_ROWS = (
   ['heading', 'properties', 'description', 'review'] as const
 ).map(type => ({key: type, type}));
 
-const FIRST_ROWS = SECTION_ROWS.slice(0, 1);
-
 export type DetailRow =
   (typeof SECTION_ROWS)[number] | RelationRow | ConversationRow;
 
@@ -41,7 +39,7 @@ export function useItemDetail(
     [withProperties, relations.rows, conversation.rows],
   );
   // Rows are drawn in a task of their own, not in the tap's or in the one that brings their data.
-  const rows = useDebouncedValue(latestRows, 0, FIRST_ROWS);
+  const rows = useDebouncedValue(latestRows, 0, []);
 
   const reads = [detail, projects, relations.read];
   const whole = {

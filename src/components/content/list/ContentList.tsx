@@ -3,20 +3,37 @@ import {
   FlashList,
   type FlashListProps,
   type FlashListRef,
+  type ListRenderItem,
 } from '@shopify/flash-list';
-import {useCallback, useEffect, useEffectEvent, useRef} from 'react';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import {View} from 'react-native';
 import {itemParamsOf, useItemList} from '../../../stores/navigation/itemLists';
 import {useIsRowOpen, usePane} from '../../../stores/navigation/paneStore';
 import {useContent} from '../../../stores/records/recordStore';
 import {useRowInView} from '../../../stores/resource';
 import {CardSlice} from '../../common';
-import {COLUMN, PAGE_LIST, revealRow, useRouter} from '../../layout';
+import {
+  COLUMN,
+  createPacer,
+  NewRow,
+  PAGE_LIST,
+  revealRow,
+  useRouter,
+} from '../../layout';
 import {ContentRow, type ContentRowProps} from './ContentRow';
 
 type RowFacts = Pick<ContentRowProps, 'renderFacts'>;
 
-function ListedContent({
+const ROW_ROOM = 120;
+
+const ListedContent = memo(function RowInCard({
   id,
   listKey,
   renderFacts,
@@ -47,7 +64,7 @@ function ListedContent({
       </CardSlice>
     </View>
   ) : null;
-}
+});
 
 interface ContentListProps
   extends
@@ -89,6 +106,23 @@ export function ContentList({
   });
   useEffect(() => reveal(steppedKey), [steppedKey]);
 
+  const [pacer] = useState(createPacer);
+  const lastId = contentIds.at(-1);
+  const renderRow = useCallback<ListRenderItem<string>>(
+    ({item, index}) => (
+      <NewRow pacer={pacer} roomHeight={ROW_ROOM}>
+        <ListedContent
+          id={item}
+          listKey={listKey}
+          renderFacts={renderFacts}
+          first={index === 0}
+          last={item === lastId}
+        />
+      </NewRow>
+    ),
+    [pacer, listKey, renderFacts, lastId],
+  );
+
   return (
     <FlashList
       {...PAGE_LIST}
@@ -96,15 +130,7 @@ export function ContentList({
       ref={list}
       data={contentIds}
       keyExtractor={id => id}
-      renderItem={({item, index}) => (
-        <ListedContent
-          id={item}
-          listKey={listKey}
-          renderFacts={renderFacts}
-          first={index === 0}
-          last={index === contentIds.length - 1}
-        />
-      )}
+      renderItem={renderRow}
     />
   );
 }

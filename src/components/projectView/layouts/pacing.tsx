@@ -1,9 +1,7 @@
-import {useLayoutState} from '@shopify/flash-list';
 import {
   createContext,
   memo,
   useContext,
-  useLayoutEffect,
   useMemo,
   useState,
   type ComponentType,
@@ -14,8 +12,8 @@ import {usePendingSteps, type Step} from '../../../stores/edit';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {useDebouncedValue} from '../../../stores/useDebouncedValue';
 import {Held, useStaggeredRender, type HeldProps} from '../../common';
+import {createPacer, useIsRowDue} from '../../layout';
 import {ItemControlsContext, useItemControls} from '../itemsContext';
-import {createPacer} from './pacer';
 
 const PacerContext = createContext(createPacer());
 const StepsContext = createContext<readonly Step[]>([]);
@@ -80,13 +78,7 @@ export function paced<Props extends object>(
 ) {
   const room = <View style={{height: roomHeight}} />;
   return memo(function Paced(props: Props) {
-    const pacer = useContext(PacerContext);
-    // Unlike `useState`, this has the list measure the row before it is painted.
-    const [tries, setTries] = useLayoutState(0);
-    const isDue = pacer.hasTime();
-    useLayoutEffect(() =>
-      isDue ? undefined : pacer.wait(() => setTries(tries + 1)),
-    );
+    const isDue = useIsRowDue(useContext(PacerContext));
     return (
       <Deferred isDue={isDue} placeholder={room}>
         <Row {...props} />

@@ -53,11 +53,14 @@ interface CodeProps {
 }
 
 // Styles, not classes: a screenful has hundreds of these nodes, and each class costs a lookup.
-const Code = memo(function LineCode({hunk, line, numbers = ''}: CodeProps) {
+const Code = memo(function LineCode({
+  hunk,
+  line,
+  numbers = '',
+  isPlain,
+}: CodeProps & {isPlain?: boolean}) {
   const colors = useColors();
-  // A new row is first drawn plain, so that opening a diff is several short tasks.
-  const hasTime = useDeferredValue(true, false);
-  const runs = hasTime ? runsOfLine(hunk, line) : [{text: line.text}];
+  const runs = isPlain ? [{text: line.text}] : runsOfLine(hunk, line);
   const {sign, color} = lookOf(line);
   const indent = /^[ \t]*/.exec(line.text)![0].slice(0, MAX_HANGING_INDENT);
   const excess = line.text.length - MAX_LINE_LENGTH;
@@ -98,6 +101,8 @@ const LINES_AT_ONCE = 50;
 /** Lines that can't be tapped, such as a comment's own or a suggestion's. */
 export function DiffLines({hunk}: {hunk: Hunk}) {
   const [count, setCount] = useState(LINES_AT_ONCE);
+  // So many lines are too much to colour in the task that mounts them.
+  const isPlain = useDeferredValue(false, true);
   const next = Math.min(hunk.lines.length - count, LINES_AT_ONCE);
   return (
     <>
@@ -105,7 +110,7 @@ export function DiffLines({hunk}: {hunk: Hunk}) {
         <View
           key={index}
           className={`flex-row px-2 py-0.5 ${lookOf(line).ground}`}>
-          <Code hunk={hunk} line={line} />
+          <Code hunk={hunk} line={line} isPlain={isPlain} />
         </View>
       ))}
       {next > 0 && (

@@ -9,9 +9,9 @@ import {whyNoPatch, type ChangedFile} from '../../../domain/review/diff';
 import {setViewed} from '../../../stores/review/viewedFiles';
 import {useAccount} from '../../../stores/scope';
 import {Notice, SectionLabel, Text} from '../../common';
-import {PAGE_LIST} from '../../layout';
+import {createPacer, NewRow, PAGE_LIST} from '../../layout';
 import {OpenOnGitHub} from '../../markdown';
-import {DraftCard, DraftSheet, ThreadOutline, ThreadView} from '../threads';
+import {DraftCard, DraftSheet, ThreadView} from '../threads';
 import type {DiffRow} from './diffRows';
 import {FileHeader} from './FileHeader';
 import {FileListSheet} from './FileListSheet';
@@ -30,6 +30,10 @@ interface DiffListProps
   /** Given while the file list is open. */
   onCloseFileList?(): void;
 }
+
+/** More than the tallest screen holds. */
+const FIRST_ROWS = 100;
+const ROW_ROOM = 100;
 
 const keyOf = ({key}: DiffRow) => key;
 const typeOf = ({type}: DiffRow) => type;
@@ -56,12 +60,15 @@ export function DiffList({
     isComparison: files !== ownFiles,
     whyNoComments,
   });
-  // FlashList draws its first screenful in one task, so threads wait until that is done.
+  // FlashList lays out every row in each of the rounds that fill its first screen.
   const [isLoaded, setIsLoaded] = useState(false);
-  const drawsThreads = useDeferredValue(isLoaded);
+  const listed = useMemo(
+    () => (isLoaded ? rows : rows.slice(0, FIRST_ROWS)),
+    [rows, isLoaded],
+  );
   const headers = useMemo(
-    () => rows.flatMap(({type}, index) => (type === 'file' ? index : [])),
-    [rows],
+    () => listed.flatMap(({type}, index) => (type === 'file' ? index : [])),
+    [listed],
   );
 
   const fold = useCallback(
@@ -112,7 +119,7 @@ export function DiffList({
   }
 
   const renderRow = useCallback(
-    ({item: row}: {item: DiffRow}) => {
+    (row: DiffRow) => {
       switch (row.type) {
         case 'file':
           return (
@@ -142,16 +149,12 @@ export function DiffList({
         case 'thread':
           return (
             <NoteFrame key={row.key} column={row.column}>
-              {drawsThreads ? (
-                <ThreadView
-                  content={content}
-                  thread={row.thread}
-                  comments={row.comments}
-                  isAtLine={row.isAtLine}
-                />
-              ) : (
-                <ThreadOutline thread={row.thread} comments={row.comments} />
-              )}
+              <ThreadView
+                content={content}
+                thread={row.thread}
+                comments={row.comments}
+                isAtLine={row.isAtLine}
+              />
             </NoteFrame>
           );
         case 'draft':
@@ -185,7 +188,6 @@ export function DiffList({
       anchor,
       commit,
       content,
-      drawsThreads,
       fold,
       mark,
       openGap,
@@ -196,6 +198,7 @@ export function DiffList({
     ],
   );
 
+  const [pacer] = useState(createPacer);
   // Building the rows and laying them out are a task each.
   const isBuilt = useDeferredValue(true, false);
   // Every keystroke in a comment renders this component, and must not render the list.
@@ -204,8 +207,15 @@ export function DiffList({
       <FlashList
         {...PAGE_LIST}
         ref={list}
-        data={rows}
-        renderItem={renderRow}
+        data={listed}
+        renderItem={({item, index}) => (
+          // Further on, a row that waited would push away the file that was jumped to.
+          <NewRow
+            pacer={index < FIRST_ROWS ? pacer : undefined}
+            roomHeight={ROW_ROOM}>
+            {renderRow(item)}
+          </NewRow>
+        )}
         keyExtractor={keyOf}
         getItemType={typeOf}
         stickyHeaderIndices={headers}
@@ -213,7 +223,7 @@ export function DiffList({
         onLoad={() => setIsLoaded(true)}
       />
     ),
-    [rows, renderRow, headers, refreshControl],
+    [listed, pacer, renderRow, headers, refreshControl],
   );
 
   return (

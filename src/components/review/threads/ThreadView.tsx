@@ -26,19 +26,8 @@ interface ThreadProps extends FullThread {
 const REPLIES_AT_FIRST = 5;
 const REPLIES_A_TAP = 20;
 
-const USUAL_HEIGHTS = {bar: 48, comment: 100};
-
 const isFoldedAtFirst = ({thread, comments}: FullThread) =>
   thread.isResolved || (thread.isOutdated && !comments[0]?.isPending);
-
-/** Keeps about as much room as the thread will take. */
-export function ThreadOutline(props: FullThread) {
-  const {bar, comment} = USUAL_HEIGHTS;
-  const count = isFoldedAtFirst(props)
-    ? 0
-    : Math.min(props.comments.length, 1 + REPLIES_AT_FIRST);
-  return <View style={{height: bar + count * comment}} />;
-}
 
 function ThreadHeader({
   thread,

@@ -1,3 +1,3 @@
 export {DraftCard} from './DraftCard';
 export {DraftSheet} from './DraftSheet';
-export {ThreadOutline, ThreadView} from './ThreadView';
+export {ThreadView} from './ThreadView';

@@ -1,5 +1,7 @@
-import {monotonicNow} from '../../../domain/clock';
-import {SLICE_MS} from '../../../domain/slices';
+import {monotonicNow} from '../../domain/clock';
+import {SLICE_MS} from '../../domain/slices';
+
+export type Pacer = ReturnType<typeof createPacer>;
 
 /** Spreads the drawing of rows over tasks, from `begin` until none is waiting. */
 export function createPacer() {

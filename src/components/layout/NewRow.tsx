@@ -1,0 +1,34 @@
+import {useLayoutState} from '@shopify/flash-list';
+import {useLayoutEffect, useRef, type PropsWithChildren} from 'react';
+import {View} from 'react-native';
+import type {Pacer} from './pacer';
+
+/** Whether a list's row may draw in this task. If not, it renders again in a later one. */
+export function useIsRowDue(pacer: Pacer | undefined): boolean {
+  // Unlike `useState`, this has the list measure the row before it is painted.
+  const [tries, setTries] = useLayoutState(0);
+  const isDue = pacer?.hasTime() ?? true;
+  useLayoutEffect(() =>
+    isDue ? undefined : pacer?.wait(() => setTries(tries + 1)),
+  );
+  return isDue;
+}
+
+interface NewRowProps extends PropsWithChildren {
+  /** The list's own. */
+  pacer: Pacer | undefined;
+  /** What the row takes up while it waits. */
+  roomHeight: number;
+}
+
+/** Paces a row's first drawing, since FlashList mounts a screenful in one task. A recycled row doesn't wait. */
+export function NewRow({pacer, roomHeight, children}: NewRowProps) {
+  const isDrawn = useRef(false);
+  const awaited = isDrawn.current ? undefined : pacer;
+  awaited?.begin();
+  const isDue = useIsRowDue(awaited);
+  useLayoutEffect(() => {
+    isDrawn.current = isDue;
+  }, [isDue]);
+  return isDue ? children : <View style={{height: roomHeight}} />;
+}
