@@ -1,7 +1,7 @@
 import {isRecent} from '../../domain/clock';
 import type {Content} from '../../domain/content';
 import {
-  withSharedNames,
+  createNameRenewer,
   type CurrentName,
 } from '../../domain/content/sharedNames';
 import {isSameList, union} from '../../domain/lists';
@@ -113,8 +113,9 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
     let isAnyRenamed = false;
     const result = read(names.ofRead(asOf, () => (isAnyRenamed = true)));
     if (isAnyRenamed) {
+      const renew = createNameRenewer(names.ofHeld);
       for (const held of contents.values()) {
-        const renewed = withSharedNames(held, names.ofHeld);
+        const renewed = renew(held);
         if (renewed !== held) {
           storeContent(renewed);
         }
@@ -126,7 +127,7 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
 
   const changedContents = (read: Content[], asOf: number) =>
     learnNames(asOf, note => {
-      const renewed = read.map(content => withSharedNames(content, note));
+      const renewed = read.map(createNameRenewer(note));
       const changed = changedRecords(renewed, id => contents.get(id), asOf);
       changed.forEach(it => it.subIssues && note(it.id, 'title', it.title));
       return changed;
@@ -224,7 +225,7 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
       fillGaps(projects, records.projects);
       fillGaps(
         contents,
-        records.contents?.map(it => withSharedNames(it, names.ofHeld)),
+        records.contents?.map(createNameRenewer(names.ofHeld)),
       );
       fillGaps(items, records.items);
       cachedOrders
