@@ -4,6 +4,12 @@ import {unsavedEdits} from '../../src/stores/content/unsavedEdits';
 import {saveCommentEdit} from '../../src/stores/conversation/commentEdits';
 import {unsavedCommentEdits} from '../../src/stores/conversation/unsavedCommentEdit';
 import {reportInterruptedEdits} from '../../src/stores/edit/interruptedEdits';
+import {
+  saveProjectTexts,
+  unsavedProjectEdits,
+} from '../../src/stores/projectSetup/projectSettings';
+import {unsavedUpdateEdits} from '../../src/stores/statusUpdate/unsentUpdates';
+import {saveUpdateEdit} from '../../src/stores/statusUpdate/updateEdits';
 import {finish, pass} from '../faults/simulation/time';
 import {isWrite} from '../support/requests';
 import {openShed} from './fixtures';
@@ -11,10 +17,34 @@ import {openShed} from './fixtures';
 const ISSUE = 'Ask ravi';
 
 function editDescription({phone: {account}, github}, id) {
-  const base = {title: ISSUE, body: github.issue(id).body};
-  const edited = {title: ISSUE, body: 'Mine'};
+  const {title, body} = github.issue(id);
+  const base = {title, body};
+  const edited = {title, body: 'Mine'};
   unsavedEdits.at(account, id).keep({...edited, base});
   saveEdit(account, id, {base, edited});
+}
+
+function editUnderOddTitle(stage, id) {
+  stage.github.edit(id, {title: ' Ask\travi'});
+  editDescription(stage, id);
+}
+
+function editUpdate({phone: {account}, github, shed: {project}}) {
+  const {id} = github.addStatusUpdate(project, {
+    status: 'ON_TRACK',
+    body: 'Old',
+  });
+  const base = {status: 'On track', startDate: '', targetDate: '', body: 'Old'};
+  const edit = {base, edited: {...base, body: 'Mine\n'}};
+  unsavedUpdateEdits.at(account, id).keep(edit);
+  saveUpdateEdit(account, project.id, id, edit);
+}
+
+function editProject({phone: {account}, shed: {project}}) {
+  const base = {title: project.title, description: '', readme: ''};
+  const edit = {base, edited: {...base, title: ' Mine'}};
+  unsavedProjectEdits.at(account, project.id).keep(edit);
+  saveProjectTexts(account, project.id, edit);
 }
 
 function editComment({phone: {account}, github}, id) {
@@ -42,7 +72,10 @@ async function killDuring(save, {arrives}) {
 
 describe.each([
   ['description', editDescription, unsavedEdits],
+  ['description under an untidy title', editUnderOddTitle, unsavedEdits],
   ['comment', editComment, unsavedCommentEdits],
+  ['status update', editUpdate, unsavedUpdateEdits],
+  ['project’s title', editProject, unsavedProjectEdits],
 ])('a %s that was being saved at a kill', (_, save, kept) => {
   test('is no longer unsaved if it arrived, and raises no alarm', async () => {
     const {phone, toasts} = await killDuring(save, {arrives: true});

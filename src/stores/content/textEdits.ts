@@ -64,15 +64,20 @@ async function fetchContentIdOf(account: Account, itemId: string) {
   return recordsOf(account).items.get(itemId)?.contentId;
 }
 
+/** A title that wasn't edited stays as GitHub has it. */
+function asSent({base, edited}: ItemTextEdit): ItemTextEdit {
+  const title =
+    edited.title === base.title ? base.title : cleanTitle(edited.title);
+  return {base, edited: {title, body: edited.body}};
+}
+
 /** Saves the editor's text, and discards the kept copy only once GitHub has it. */
 export async function saveEdit(
   account: Account,
   contentId: string,
-  {base, edited}: ItemTextEdit,
+  wanted: ItemTextEdit,
 ): ReturnType<typeof saveText> {
-  const title =
-    edited.title === base.title ? base.title : cleanTitle(edited.title);
-  const edit = {base, edited: {...edited, title}};
+  const edit = asSent(wanted);
   const kept = unsavedEditOf(account, contentId);
   const typed = kept.get() ?? edit.edited;
   const draftItemId = kept.get()?.draftItemId;
@@ -97,9 +102,11 @@ export async function discardEditIfSaved(account: Account, contentId: string) {
   const kept = slot.get();
   return (
     kept &&
-    discardIfSaved(account, holderOf(account, contentId), slot, {
-      base: kept.base,
-      edited: {title: cleanTitle(kept.title), body: kept.body},
-    })
+    discardIfSaved(
+      account,
+      holderOf(account, contentId),
+      slot,
+      asSent({base: kept.base, edited: kept}),
+    )
   );
 }

@@ -11,8 +11,11 @@ import {isSameValue} from '../../domain/project/fieldValues';
 import {discardEditIfSaved} from '../content/textEdits';
 import {discardCommentEditIfSaved} from '../conversation/commentEdits';
 import {useDevice} from '../deviceStore';
+import {discardProjectEditIfSaved} from '../projectSetup/projectSettings';
 import {perScope, type Account} from '../scope';
+import {discardUpdateEditIfSaved} from '../statusUpdate/updateEdits';
 import {toastsOf} from '../toastStore';
+import {unsentTextOf} from '../unsentTextStore';
 import {editNotesOf, type EditNote} from './editNotes';
 import {wasEditedAfter} from './laterEdits';
 import {noteCutWrite} from './lateWrites';
@@ -21,6 +24,17 @@ import {showVerdict, waitForRecheck} from './unconfirmed';
 
 /** Leaves time to read each toast, since only three show at once. */
 const BETWEEN_VERDICTS_MS = 3_000;
+
+/** A note holds no text, but an editor's kept copy can show that it arrived. */
+async function discardKeptTextIfSaved(account: Account, id: string) {
+  await unsentTextOf(account).whenLoaded;
+  return (
+    (await discardEditIfSaved(account, id)) ||
+    (await discardCommentEditIfSaved(account, id)) ||
+    (await discardUpdateEditIfSaved(account, id)) ||
+    discardProjectEditIfSaved(account, id)
+  );
+}
 
 /** Undefined if that can't be told. */
 async function isOnGitHub(
@@ -32,12 +46,7 @@ async function isOnGitHub(
     case undefined:
       return undefined;
     case 'unverifiable':
-      // The note holds no text, but an editor's kept copy can show that it arrived.
-      return (
-        (await discardEditIfSaved(account, id)) ||
-        (await discardCommentEditIfSaved(account, id)) ||
-        undefined
-      );
+      return (await discardKeptTextIfSaved(account, id)) || undefined;
     case 'field': {
       const {items} = await fetchItemsById(github, expected.projectId, [id]);
       const values = items[0]?.fieldValues;

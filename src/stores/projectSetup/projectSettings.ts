@@ -12,7 +12,11 @@ import {projectReadme} from '../project/projectReadme';
 import {recordsOf} from '../records/recordStore';
 import {defineResource, loaderOf} from '../resource';
 import type {Account} from '../scope';
-import {saveKeptEdit} from '../textEdit/rewrite';
+import {
+  discardIfSaved,
+  saveKeptEdit,
+  type TextHolder,
+} from '../textEdit/rewrite';
 import {defineUnsent} from '../unsentKind';
 
 /** By project id. */
@@ -63,24 +67,42 @@ async function storeSettings(
   ]);
 }
 
+const holderOf = (
+  account: Account,
+  projectId: string,
+): TextHolder<ProjectSettings, ProjectPart> => ({
+  target: {id: projectId, aspect: 'text'},
+  fetch: () => fetchProjectSettings(account.github, projectId),
+  textOf: projectTextsOf,
+  send: (github, _, change) => updateProject(github, projectId, change),
+  store: settings => storeSettings(account, projectId, settings),
+});
+
+const asSent = ({base, edited}: TextEdit<ProjectPart>) => ({
+  base,
+  edited: {...edited, title: edited.title.trim()},
+});
+
 /** Fails with a `TextConflict` if someone else changed the same part. */
 export const saveProjectTexts = (
   account: Account,
   projectId: string,
-  {base, edited}: TextEdit<ProjectPart>,
+  edit: TextEdit<ProjectPart>,
 ) =>
-  saveKeptEdit<ProjectSettings, ProjectPart>(
+  saveKeptEdit(
     account,
-    {
-      target: {id: projectId, aspect: 'text'},
-      fetch: () => fetchProjectSettings(account.github, projectId),
-      textOf: projectTextsOf,
-      send: (github, _, change) => updateProject(github, projectId, change),
-      store: settings => storeSettings(account, projectId, settings),
-    },
+    holderOf(account, projectId),
     unsavedProjectEdits.at(account, projectId),
-    {base, edited: {...edited, title: edited.title.trim()}},
+    asSent(edit),
   );
+
+export async function discardProjectEditIfSaved(account: Account, id: string) {
+  const slot = unsavedProjectEdits.at(account, id);
+  const kept = slot.get();
+  return (
+    kept && discardIfSaved(account, holderOf(account, id), slot, asSent(kept))
+  );
+}
 
 const closedStep: StepMaker<{id: string; closed: boolean}, ProjectSettings> =
   defineStep({
