@@ -45,6 +45,7 @@ export async function rereadRowsInView(
   const {items} = recordsOf(account);
   const ids = itemIdsInView(account, projectId);
   const found = await fetchItemContents(screenful, ids);
+  // Archived rows can be in view too, so each is taken to be listed as it is held.
   const differs = (row: ItemStamp) => rows.isOutdated(row, items.get(row.id));
   // The others' contents come with their values: an issue field's edit moves only the content's stamp.
   put({contents: found.flatMap(row => (!differs(row) && row.content) || [])});
