@@ -1,4 +1,4 @@
-import {useLayoutState} from '@shopify/flash-list';
+import {useFlashListContext, useLayoutState} from '@shopify/flash-list';
 import {useLayoutEffect, useRef, type PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import type {Pacer} from './pacer';
@@ -16,15 +16,20 @@ export function useIsRowDue(pacer: Pacer | undefined): boolean {
 
 interface NewRowProps extends PropsWithChildren {
   /** The list's own. */
-  pacer: Pacer | undefined;
+  pacer: Pacer;
   /** What the row takes up while it waits. */
   roomHeight: number;
 }
 
-/** Paces a row's first drawing, since FlashList mounts a screenful in one task. A recycled row doesn't wait. */
+/**
+ * Paces a row's first drawing, since FlashList mounts a screenful in one task. A recycled
+ * row doesn't wait. Nor does one in a scrolled list, where it would push away what is in view.
+ */
 export function NewRow({pacer, roomHeight, children}: NewRowProps) {
   const isDrawn = useRef(false);
-  const awaited = isDrawn.current ? undefined : pacer;
+  const list = useFlashListContext()?.getRef();
+  const mayWait = !isDrawn.current && (list?.getFirstVisibleIndex() ?? 0) <= 0;
+  const awaited = mayWait ? pacer : undefined;
   awaited?.begin();
   const isDue = useIsRowDue(awaited);
   useLayoutEffect(() => {

@@ -199,6 +199,14 @@ export function DiffList({
   );
 
   const [pacer] = useState(createPacer);
+  const renderItem = useCallback(
+    ({item}: {item: DiffRow}) => (
+      <NewRow pacer={pacer} roomHeight={ROW_ROOM}>
+        {renderRow(item)}
+      </NewRow>
+    ),
+    [pacer, renderRow],
+  );
   // Building the rows and laying them out are a task each.
   const isBuilt = useDeferredValue(true, false);
   // Every keystroke in a comment renders this component, and must not render the list.
@@ -208,14 +216,7 @@ export function DiffList({
         {...PAGE_LIST}
         ref={list}
         data={listed}
-        renderItem={({item, index}) => (
-          // Further on, a row that waited would push away the file that was jumped to.
-          <NewRow
-            pacer={index < FIRST_ROWS ? pacer : undefined}
-            roomHeight={ROW_ROOM}>
-            {renderRow(item)}
-          </NewRow>
-        )}
+        renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={typeOf}
         stickyHeaderIndices={headers}
@@ -223,7 +224,7 @@ export function DiffList({
         onLoad={() => setIsLoaded(true)}
       />
     ),
-    [listed, pacer, renderRow, headers, refreshControl],
+    [listed, renderItem, headers, refreshControl],
   );
 
   return (
