@@ -28,12 +28,25 @@ function draw(pacer, count, costMs) {
   return counts;
 }
 
+function pacerAtRest() {
+  const pacer = createPacer();
+  pacer.begin();
+  jest.runOnlyPendingTimers();
+  return pacer;
+}
+
+test('a new list draws no row in the task that mounts it', () => {
+  const pacer = createPacer();
+  pacer.begin();
+  expect(draw(pacer, 7, 3)).toEqual([0, 3, 3, 1]);
+});
+
 test.each([
   ['quick rows are drawn at once', 0, [7]],
   ['others are spread over tasks', 3, [3, 3, 1]],
   ['a slow device still draws one in each task', 40, [1, 1, 1, 1, 1, 1, 1]],
 ])('after a change, %s', (_, costMs, counts) => {
-  const pacer = createPacer();
+  const pacer = pacerAtRest();
   pacer.begin();
   expect(draw(pacer, 7, costMs)).toEqual(counts);
 });

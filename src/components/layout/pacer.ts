@@ -7,13 +7,16 @@ export type Pacer = ReturnType<typeof createPacer>;
 export function createPacer() {
   const waiting = new Set<() => void>();
   let isPacing = false;
-  let hasDrawn = false;
+  // The list's own mounting fills the first slice.
+  let hasDrawn = true;
+  let sliceMs = 0;
   let sliceEnd = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function nextSlice(): void {
     timer = undefined;
     hasDrawn = false;
+    sliceMs = SLICE_MS;
     isPacing = waiting.size > 0;
     waiting.forEach(retry => retry());
   }
@@ -21,7 +24,7 @@ export function createPacer() {
   function begin(): void {
     isPacing = true;
     if (timer === undefined) {
-      sliceEnd = monotonicNow() + SLICE_MS;
+      sliceEnd = monotonicNow() + sliceMs;
       timer = setTimeout(nextSlice, 0);
     }
   }
@@ -29,7 +32,7 @@ export function createPacer() {
   return {
     begin,
 
-    /** Always true for a slice's first row, however slow the device. */
+    /** Always true for a later slice's first row, however slow the device. */
     hasTime(): boolean {
       if (!isPacing) {
         return true;
