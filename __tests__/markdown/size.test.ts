@@ -38,6 +38,12 @@ describe('a huge body', () => {
     expect(whole.hasMore).toBe(false);
     expect(whole.blocks[0]).toBe(blocks[0]);
   });
+
+  test('of pictures shows some dozens in a portion', () => {
+    const blocks = read('![Shot](https://example.test/a.png)\n\n'.repeat(500));
+    const shown = flatten(takePortion(blocks, 400).blocks);
+    expect(shown.filter(({type}) => type === 'picture')).toHaveLength(45);
+  });
 });
 
 test('cells span no further than a table’s first 50 columns, and none is lost', () => {

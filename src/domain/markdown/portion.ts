@@ -8,6 +8,9 @@ const charactersPerUnit = (node: Span | Code) =>
 /** Shorter text is never cut. So code is coloured once, and long code not at all. */
 const MIN_CUT = {span: 2_000, code: MAX_COLOURED_LENGTH + 1};
 
+/** A picture has a frame, a label and a download, and all pictures start theirs at once. */
+const PICTURE_UNITS = 8;
+
 export interface Portion {
   blocks: Block[];
   hasMore: boolean;
@@ -36,7 +39,7 @@ export function takePortion(blocks: Block[], budget: number): Portion {
   }
 
   function take<Node extends MarkdownNode>(node: Node): Node {
-    left--;
+    left -= node.type === 'picture' ? PICTURE_UNITS : 1;
     if (node.type === 'span' || node.type === 'code') {
       const rate = charactersPerUnit(node);
       const end = Math.max(left * rate, MIN_CUT[node.type]);
