@@ -114,6 +114,26 @@ test('a slower, earlier read doesn’t bring the old name back, but a later one 
   expect(labels()).toEqual(['bug', 'bug', 'bug']);
 });
 
+test('nor does it when the later read was the first to show the label', async () => {
+  const {phone, github, hinge, wick} = await withSiblings();
+  const label = github.addLabel(hinge.repository, 'brass');
+  [hinge, wick].forEach(issue => (issue.labels = [label]));
+  const held = github.hold(({variables}) =>
+    JSON.stringify(variables).includes(wick.id),
+  );
+  const slow = phone.open(contentDetail, wick.id);
+  await held.arrived;
+
+  label.name = 'bronze';
+  await phone.open(contentDetail, hinge.id);
+  held.release();
+  await slow;
+  expect([hinge, wick].map(it => labelOn(phone, it))).toEqual([
+    'bronze',
+    'bronze',
+  ]);
+});
+
 test.each([
   ['after', true],
   ['before', false],

@@ -5,7 +5,7 @@ interface Known {
   value: unknown;
   /** `split`: cached rows disagree, and only a read can tell which are right. */
   source: 'read' | 'cache' | 'split';
-  /** When a rename was noticed. A read that began before can't take it back. */
+  /** When a read first showed this name. A read that began before can't take it back. */
   changedAt?: number;
 }
 
@@ -31,7 +31,7 @@ export function createSharedNames(mark: () => number) {
     (id, member, value) => {
       const known = knownBy(member).get(id);
       if (!known) {
-        knownBy(member).set(id, {value, source: 'read'});
+        knownBy(member).set(id, {value, source: 'read', changedAt: asOf});
       } else if (asOf < (known.changedAt ?? 0)) {
         return known.value as typeof value;
       } else if (known.value !== value || known.source === 'split') {
