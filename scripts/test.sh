@@ -1,5 +1,10 @@
 #!/bin/sh
 # Runs Jest beside Playwright, since each alone leaves cores idle as it starts and ends.
+if [ $# -gt 0 ]; then
+  echo 'npm test runs everything. For one file, use `npx jest` or `npx playwright test`.' >&2
+  exit 2
+fi
+
 report=$(mktemp)
 trap 'rm -f "$report"' EXIT
 
