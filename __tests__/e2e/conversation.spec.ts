@@ -174,3 +174,28 @@ test('a comment posted below others with images ends up in view', async ({
   await expect(page.getByRole('img', {name: 'Hinge 11'}).first()).toBeVisible();
   await expect(comment(page, 'Oiled')).toBeInViewport({ratio: 1});
 });
+
+test('a colleague’s edit further up leaves the comment that is being read in place', async ({
+  app,
+  detail,
+  github,
+  page,
+}) => {
+  for (let n = 0; n < 30; n += 1) {
+    github.addComment(issue, `Squeak ${n}.`, 'ravi');
+  }
+  await open(app);
+  const read = comment(page, 'Squeak 15.');
+  await detail.scrollTo(read);
+  await read.scrollIntoViewIfNeeded();
+  await app.whenIdle();
+  const {y} = await read.boundingBox();
+
+  github.edit(issue, {body: 'It got worse.\n\n'.repeat(30)}, 'ravi');
+  github.editComment(github.comments(issue)[15], 'Squeak 15. Creak.');
+  await app.refresh();
+  await expect(read).toContainText('Creak.');
+  await app.whenIdle();
+  await expect(read).toBeInViewport();
+  expect(Math.abs((await read.boundingBox()).y - y)).toBeLessThan(2);
+});

@@ -110,6 +110,12 @@ export const PAGE_LIST = {
   stickyHeaderConfig: {useNativeDriver: Platform.OS !== 'web'},
 } as const;
 
+/** The same for a page whose first row stays first. What is in view keeps its place as rows above it grow. */
+export const READING_LIST = {
+  ...PAGE_LIST,
+  maintainVisibleContentPosition: {disabled: false},
+} as const;
+
 export function ScrollBody({
   children,
   className,

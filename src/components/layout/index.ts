@@ -29,6 +29,7 @@ export {
   BottomBar,
   COLUMN,
   PAGE_LIST,
+  READING_LIST,
   SafeFrame,
   Screen,
   ScrollBody,

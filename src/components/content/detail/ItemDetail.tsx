@@ -16,7 +16,7 @@ import {
   COLUMN,
   createPacer,
   NewRow,
-  PAGE_LIST,
+  READING_LIST,
   ResourceAge,
   ResourceNotice,
   Screen,
@@ -169,7 +169,7 @@ export const ItemDetail = memo(function ItemPage({
             <View className="flex-1" />
           ) : (
             <FlashList
-              {...PAGE_LIST}
+              {...READING_LIST}
               {...linkedRow}
               ref={list}
               onLayout={adding.onListLayout}

@@ -9,7 +9,7 @@ import {whyNoPatch, type ChangedFile} from '../../../domain/review/diff';
 import {setViewed} from '../../../stores/review/viewedFiles';
 import {useAccount} from '../../../stores/scope';
 import {Notice, SectionLabel, Text} from '../../common';
-import {createPacer, NewRow, PAGE_LIST} from '../../layout';
+import {createPacer, NewRow, READING_LIST} from '../../layout';
 import {OpenOnGitHub} from '../../markdown';
 import {DraftCard, DraftSheet, ThreadView} from '../threads';
 import type {DiffRow} from './diffRows';
@@ -213,7 +213,7 @@ export function DiffList({
   const flashList = useMemo(
     () => (
       <FlashList
-        {...PAGE_LIST}
+        {...READING_LIST}
         ref={list}
         data={listed}
         renderItem={renderItem}
