@@ -244,3 +244,33 @@ test('in Followed, a cell edits the field of its row’s own project', async ({
   expect(targetIn('Roadmap')).toBe('2031-05-04');
   expect(targetIn(PROJECT)).toBeFalsy();
 });
+
+test('taps that come before the table is redrawn all count', async ({
+  app,
+  find,
+  page,
+}) => {
+  const tapInOneTask = (targets, times = 1) =>
+    targets.evaluateAll(
+      (all, count) =>
+        all.flatMap(it => Array(count).fill(it)).forEach(it => it.click()),
+      times,
+    );
+  await app.signIn();
+  await app.openProject(PROJECT);
+  await app.openTab('Table');
+
+  const title = driveTable(page).header('Title');
+  await expect(title).toBeVisible();
+  await tapInOneTask(title, 2);
+  await expect(title).toHaveAccessibleName('Title, sorted descending');
+
+  await app.button('Filter').tap();
+  await find.chip('Blocked').tap();
+  await find.chip('Overdue').tap();
+  await app.button('Apply').tap();
+  const removers = page.getByRole('button', {name: /^Remove/});
+  await expect(removers).toHaveCount(2);
+  await tapInOneTask(removers);
+  await expect(removers).toHaveCount(0);
+});

@@ -29,6 +29,11 @@ export interface ViewState extends Partial<ViewConfig> {
 interface ViewStates {
   byScope: Record<string, ViewState>;
   update(scope: ViewScope, changes: Partial<ViewState>): void;
+  /** For a change that builds on the state, which is drawn later than a quick second tap comes. */
+  amend(
+    scope: ViewScope,
+    changesTo: (state: ViewState) => Partial<ViewState>,
+  ): void;
   changeFilter(scope: ViewScope, changes: Partial<Filter>): void;
   clearFilter(scope: ViewScope): void;
   /** The scope, or its view from GitHub, also opens in it from now on. */
@@ -57,6 +62,8 @@ export const useViewStates = defineAccountStore<ViewStates>(
     return {
       byScope: {},
       update,
+
+      amend: (scope, changesTo) => update(scope, changesTo(current(scope))),
 
       changeFilter: (scope, changes) =>
         update(scope, {filter: {...current(scope).filter, ...changes}}),

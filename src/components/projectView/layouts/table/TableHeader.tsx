@@ -27,7 +27,7 @@ interface HeadingProps extends Sorting {
 }
 
 function Heading({scope, sort, label, subject, width}: HeadingProps) {
-  const update = useViewStates(state => state.update);
+  const amend = useViewStates(state => state.amend);
   const sorted = subject && directionBy(sort, subject);
   const direction = sorted && DIRECTIONS[sorted];
   return (
@@ -36,7 +36,10 @@ function Heading({scope, sort, label, subject, width}: HeadingProps) {
       aria-label={direction ? `${label}, sorted ${direction.name}` : label}
       accessibilityHint={subject && 'Sorts by this column'}
       disabled={!subject}
-      onPress={() => subject && update(scope, {sort: nextSort(sort, subject)})}
+      onPress={() =>
+        subject &&
+        amend(scope, state => ({sort: nextSort(state.sort ?? sort, subject)}))
+      }
       style={{width}}
       className="min-h-11 flex-row items-center gap-1.5 border-r border-line bg-page pl-4 pr-2 active:bg-pressed">
       <Text
