@@ -161,6 +161,41 @@ test.describe('on a tablet', () => {
     expect(shed.titlesIn('Doing')).toEqual(['Paint the door', 'Mend the roof']);
   });
 
+  test('a card that a colleague moves stays in hand with one gap, and one that they archive is let go with a word', async ({
+    app,
+    items,
+    github,
+    page,
+  }) => {
+    const shed = addShed(github);
+    await app.signIn();
+    await app.openProject(SHED);
+
+    const hand = await items.lift('Oil the hinge');
+    await hand.moveOver(items.row('Mend the roof'), 0.1);
+    github.setValue(shed.item('Oil the hinge'), 'Status', 'Done');
+    await app.refreshByItself();
+    await expect(app.heading('Done, 1 item')).toBeVisible();
+    await expect(items.column('Done')).toContainText('No items');
+    await expect(page.getByTestId('gap')).toHaveCount(1);
+    await hand.drop();
+    await expect(app.toast('Moved to Doing')).toBeVisible();
+    expect(shed.titlesIn('Doing')).toEqual([
+      'Paint the door',
+      'Oil the hinge',
+      'Mend the roof',
+    ]);
+
+    const next = await items.lift('Trim the wick');
+    await next.moveOver(items.column('Done'));
+    github.setArchived(shed.item('Trim the wick'), true);
+    await app.refreshByItself();
+    await expect(app.toast('nothing was moved')).toBeVisible();
+    await expect(page.getByTestId('lifted-card')).toBeHidden();
+    await next.drop();
+    expect(shed.value('Trim the wick')).toBe('Todo');
+  });
+
   test('a reordered card waits where it was dropped, and goes back when GitHub refuses', async ({
     app,
     items,

@@ -171,6 +171,26 @@ test('a swipe over a bar scrolls, a bar held at the edge travels, and a mouse ne
   expect(barn.dates(FRAME)).toEqual(['2031-01-13', '2031-01-22']);
 });
 
+test('a bar that a refresh takes from under the finger says that nothing moved', async ({
+  app,
+  github,
+  roadmap,
+  barn,
+}) => {
+  await app.signIn();
+  await app.openProject(BARN);
+  await app.openTab('Roadmap');
+  const dates = barn.dates(FRAME);
+
+  const hand = await roadmap.lift(FRAME);
+  await hand.moveBy(3);
+  github.setArchived(github.item(barn.project, FRAME), true);
+  await app.refreshByItself();
+  await expect(app.toast('nothing was moved')).toBeVisible();
+  await hand.drop();
+  expect(barn.dates(FRAME)).toEqual(dates);
+});
+
 test.describe('on a tablet', () => {
   test.use(TABLET);
 

@@ -71,6 +71,24 @@ test('a drag that the system cancels, that began on no card or that ends off the
   });
 });
 
+test('a card in hand follows the board, so leaving it shows the card where it is by then', () => {
+  const {store, groups} = withBoard();
+  const {touch, lift, aim, follow} = store.getState();
+
+  touch({itemId: 'b', grip: at(0, 0)});
+  lift();
+  aim(at(0, 0));
+  groups[1].entries.unshift(groups[0].entries.pop());
+  follow();
+  expect(store.getState()).toMatchObject({
+    lifted: {groupKey: groups[1].key, index: 0, touchedKey: groups[0].key},
+    gap: {groupKey: groups[0].key, index: 0},
+  });
+
+  aim(at(0, -1));
+  expect(store.getState().gap).toMatchObject({groupKey: groups[1].key});
+});
+
 test('a drop names a column only if the card isn’t in it by then', () => {
   const {store, groups, moves, drag} = withBoard();
   const {touch, lift, aim, release} = store.getState();

@@ -9,6 +9,7 @@ export function driveApp(page, github, url, sharesPage) {
     address.origin === url && !address.pathname.startsWith('/login/');
   const launches = driveLaunches(page, url, sharesPage);
 
+  const age = page.getByRole('button', {name: /Updated .*(ago|now)$/});
   const app = {
     url,
 
@@ -78,8 +79,10 @@ export function driveApp(page, github, url, sharesPage) {
         )
         .toBeGreaterThan(1_000),
 
-    refresh: () =>
-      page.getByRole('button', {name: /Updated .*(ago|now)$/}).click(),
+    refresh: () => age.click(),
+
+    /** Without a pointer, which would end a drag. */
+    refreshByItself: () => age.dispatchEvent('click'),
 
     /** An installed app starts without a network, so its own files stay in reach. */
     async goOffline() {

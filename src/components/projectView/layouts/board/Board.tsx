@@ -10,6 +10,7 @@ import {useProjectDisabledReasonOf} from '../../../../stores/edit/disabledReason
 import {useDisplay} from '../../../../stores/preferences/displayStore';
 import {moveEntry} from '../../../../stores/projectItem/itemMoves';
 import {askedView} from '../../../../stores/projectView/askedView';
+import {announceLostDrag} from '../../../../stores/projectView/lostDrag';
 import {useAccount, useServices} from '../../../../stores/scope';
 import {useStaggeredRender} from '../../../common';
 import {useItemControls} from '../../itemsContext';
@@ -85,6 +86,7 @@ function Columns({
         x >= 0 && x <= width && y >= 0 && y <= height.current,
       canMove: ({project}) => !disabledReasonOf(project),
       move: (entry, move) => moveEntry(account, entry, move),
+      announceLoss: entry => announceLostDrag(account, entry),
     },
     {
       enabled: !isSelecting,
@@ -95,12 +97,12 @@ function Columns({
     drag.store,
     state => state.hovered !== undefined || state.isOutside,
   );
-  const originKey = useStore(drag.store, state => state.lifted?.groupKey);
+  const touchedKey = useStore(drag.store, state => state.lifted?.touchedKey);
 
   // A column that holds the touch or the keyboard stays, however far away.
   const isMounted = (key: string, index: number) =>
     (index >= range.start && index < range.end) ||
-    key === originKey ||
+    key === touchedKey ||
     key === quickAddKey;
 
   const renderColumn = (group: Group, index: number) =>

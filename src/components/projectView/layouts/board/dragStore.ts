@@ -54,11 +54,12 @@ export interface DragSetting {
   canMove(entry: Entry): boolean;
   offerMove(entry: Entry): void;
   move(entry: Entry, move: Move): void;
+  announceLoss(entry: Entry): void;
 }
 
 export interface DragState {
-  /** The card in hand, and where on it the finger is. */
-  lifted?: DropPosition & {grip: Point};
+  /** The card in hand, where on it the finger is, and the column that it was lifted from. */
+  lifted?: DropPosition & {grip: Point; touchedKey: string};
   /** Where it would land. Over a column that can't take it, that is where it came from. */
   gap?: DropPosition;
   hovered?: CellAddress & {isRefused: boolean};
@@ -71,6 +72,8 @@ export interface DragState {
   lift(): void;
   /** Without a point, the board has scrolled under the last one. */
   aim(point?: Point): void;
+  /** The board has changed, perhaps the card in hand too. */
+  follow(): void;
   release(how: 'dropped' | 'held' | 'cancelled'): void;
 }
 
@@ -143,7 +146,14 @@ export const createDragStore = (setting: () => DragSetting) =>
         if (setting().canMove(origin.entry)) {
           lastSlots = undefined;
           setting().haptics.play('lift');
-          set({lifted: {...origin, grip: touched.grip}, gap: origin});
+          set({
+            lifted: {
+              ...origin,
+              grip: touched.grip,
+              touchedKey: origin.groupKey,
+            },
+            gap: origin,
+          });
         } else {
           setting().offerMove(origin.entry);
         }
@@ -186,6 +196,24 @@ export const createDragStore = (setting: () => DragSetting) =>
         if (!isSameCell(aimed, gap) || aimed.index !== gap?.index) {
           set({gap: aimed});
         }
+      },
+
+      follow() {
+        const {lifted, gap, hovered, release} = get();
+        if (!lifted) {
+          return;
+        }
+        const origin = positionOf(lifted.entry.item.id);
+        if (!origin) {
+          release('cancelled');
+          setting().announceLoss(lifted.entry);
+          return;
+        }
+        const isAimed = gap && hovered && !hovered.isRefused;
+        set({
+          lifted: {...lifted, ...origin},
+          gap: isAimed ? {...gap, entry: origin.entry} : origin,
+        });
       },
 
       release(how) {

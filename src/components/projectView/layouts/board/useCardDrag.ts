@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useLayoutEffect, useMemo, useState} from 'react';
 import {
   usePanGesture,
   type PanGestureConfig,
@@ -32,7 +32,8 @@ export function useCardDrag(
 ) {
   const latest = useLatest(setting);
   const [store] = useState(() => createDragStore(() => latest.current));
-  const {lift, aim, release} = store.getState();
+  const {lift, aim, follow, release} = store.getState();
+  useLayoutEffect(follow, [follow, setting.view]);
   const pointer = useSharedValue<Point>({x: 0, y: 0});
   const hasMoved = useSharedValue(false);
 

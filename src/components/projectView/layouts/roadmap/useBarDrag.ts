@@ -13,6 +13,7 @@ import {
   planShift,
   type Grip,
 } from '../../../../domain/roadmap/shift';
+import {announceLostDrag} from '../../../../stores/projectView/lostDrag';
 import {saveDates} from '../../../../stores/roadmap/dateEdits';
 import {useAccount, useServices} from '../../../../stores/scope';
 import {useLatest} from '../../../common';
@@ -74,11 +75,13 @@ export function useBarDrag(
   // A refresh may take the row away from under the finger.
   useEffect(
     () => () => {
-      if (store.getState().lift?.entry.item.id === itemId) {
+      const {lift} = store.getState();
+      if (lift?.entry.item.id === itemId) {
         store.setState(AT_REST);
+        announceLostDrag(account, lift.entry);
       }
     },
-    [store, itemId],
+    [account, store, itemId],
   );
 
   const config = useMemo<PanGestureConfig>(() => {
