@@ -103,7 +103,8 @@ test('badges and GIFs show, and a screenshot opens full screen to zoom', async (
   const {width, height} = page.viewportSize();
   await expect.poll(() => widthOf(shown)).toBe(width);
   await app.expectAccessible();
-  await page.mouse.dblclick(width / 2, height / 2, {delay: 30});
+  // Unlike the bare mouse, this waits out the guard against a double tap.
+  await app.sheet('queue').dblclick({delay: 30});
   await expect.poll(() => widthOf(shown)).toBe(width * 2.5);
 
   // A drag stops at the picture's edge.
