@@ -4,7 +4,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 /** Draws rows that take `costMs` each, and gives how many each task drew. */
-function draw(pacer, count, costMs) {
+function draw(pacer, count, costMs, layoutMs = 0) {
   let drawn = 0;
   function drawRow() {
     if (pacer.hasTime()) {
@@ -23,6 +23,7 @@ function draw(pacer, count, costMs) {
     drawn = 0;
     woken.splice(0).forEach(row => row());
     counts.push(drawn);
+    jest.setSystemTime(Date.now() + layoutMs);
     jest.runOnlyPendingTimers();
   }
   return counts;
@@ -56,4 +57,12 @@ test('once a change is drawn, rows that scroll into view never wait', () => {
   pacer.begin();
   draw(pacer, 7, 3);
   expect(draw(pacer, 7, 40)).toEqual([7]);
+});
+
+test('slices grow while each layout is a long task anyway, and shrink again', () => {
+  const pacer = pacerAtRest();
+  pacer.begin();
+  expect(draw(pacer, 11, 8, 60)).toEqual([1, 1, 1, 4, 4]);
+  pacer.begin();
+  expect(draw(pacer, 6, 8)).toEqual([4, 1, 1]);
 });

@@ -3,6 +3,12 @@ import {SLICE_MS} from '../../domain/slices';
 
 export type Pacer = ReturnType<typeof createPacer>;
 
+// Each slice ends with a layout of the whole list. On a device where that alone fills a
+// task, thin slices would nearly double the wait for the last row, so they grow.
+const SLOW_LAYOUT_MS = 40;
+const SLOW_SLICES = 3;
+const THICK_SLICE_MS = 4 * SLICE_MS;
+
 /** Spreads the drawing of rows over tasks, from `begin` until none is waiting. */
 export function createPacer() {
   const waiting = new Set<() => void>();
@@ -11,13 +17,18 @@ export function createPacer() {
   let hasDrawn = true;
   let sliceMs = 0;
   let sliceEnd = 0;
+  let slowInARow = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function nextSlice(): void {
     timer = undefined;
     hasDrawn = false;
-    sliceMs = SLICE_MS;
     isPacing = waiting.size > 0;
+    if (isPacing) {
+      const wasSlow = monotonicNow() - sliceEnd > SLOW_LAYOUT_MS;
+      slowInARow = wasSlow ? slowInARow + 1 : 0;
+    }
+    sliceMs = slowInARow < SLOW_SLICES ? SLICE_MS : THICK_SLICE_MS;
     waiting.forEach(retry => retry());
   }
 
