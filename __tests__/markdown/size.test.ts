@@ -81,6 +81,11 @@ describe('reading only the start of a body', () => {
     expect([textOf(blocks[0]).length, hasMore]).toEqual([1_000, true]);
   });
 
+  test('cuts code that is thick with markup', () => {
+    const {blocks, hasMore} = startOf('```\n' + 'a<'.repeat(30_000));
+    expect([textOf(blocks[0]).length, hasMore]).toEqual([2_000, true]);
+  });
+
   test('goes past a long log', () => {
     const log = '```\n' + 'line\n'.repeat(10_000) + '```';
     const {blocks, hasMore} = startOf(

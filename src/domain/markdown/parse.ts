@@ -15,21 +15,32 @@ const TASK_ATTRIBUTE = '\0task';
 const isHiddenComment = (html: string) =>
   html.startsWith('<!--') && html.indexOf('-->') === html.length - '-->'.length;
 
-/** The first blocks, as far as `limit` characters. Code and hidden comments cost next to nothing. */
+/** What one of the token's characters costs to read, against one of prose. */
+function rateOf({type, content}: Token): number {
+  if (type === 'fence' || type === 'code_block') {
+    // Only what becomes an entity takes time.
+    return (content.match(/[<>&"]/g)?.length ?? 0) / (content.length || 1);
+  }
+  const isMarkup =
+    type === 'inline' ||
+    (type === 'html_block' && !isHiddenComment(content.trim()));
+  return isMarkup ? 1 : 0;
+}
+
+/** The first blocks, as far as `limit` characters of prose or their worth. */
 function leadingBlocks(blocks: Token[], limit: number) {
   let left = limit;
   for (const [index, token] of blocks.entries()) {
-    const isMarkup =
-      token.type === 'inline' ||
-      (token.type === 'html_block' && !isHiddenComment(token.content.trim()));
     if (left < 0 && token.nesting !== -1 && token.type !== 'inline') {
       return {kept: blocks.slice(0, index), isCut: true};
     }
-    if (isMarkup && token.content.length > limit) {
-      token.content = token.content.slice(0, limit);
+    const rate = rateOf(token);
+    const cost = rate * token.content.length;
+    if (cost > limit) {
+      token.content = token.content.slice(0, limit / rate);
       return {kept: blocks.slice(0, index + 1), isCut: true};
     }
-    left -= TOKEN_COST + (isMarkup ? token.content.length : 0);
+    left -= TOKEN_COST + cost;
   }
   return {kept: blocks, isCut: false};
 }
