@@ -34,6 +34,14 @@ test('changed words are marked among the colours, unless the whole line is new',
   ).toEqual([]);
 });
 
+test.each([
+  [49, ['b']],
+  [50, []],
+])('after %i words and spaces each, the marks are %j', (count, marks) => {
+  const start = 'a '.repeat(count);
+  expect(marksIn(runsOf(`-${start}a`, `+${start}b`)[1])).toEqual(marks);
+});
+
 test('a hunk that begins inside a comment is coloured as one, to its end', () => {
   const [inside, , after] = runsOf('  * if lit', '  */', '+if (lit) {}');
   expect(inside).toEqual([{text: ' * if lit', role: 'comment'}]);

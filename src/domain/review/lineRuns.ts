@@ -11,6 +11,7 @@ export interface DiffRun extends CodeRun {
 
 /** Lines that are longer or differ more than this get no marks: they would be slow, and no help. */
 const MAX_COMPARED_LENGTH = 300;
+const MAX_COMPARED_WORDS = 100;
 const MAX_CHANGED_WORDS = 24;
 const MIN_SHARED = 0.5;
 
@@ -24,9 +25,11 @@ function compareWords(line: DiffLine, other: DiffLine): DiffRun[] | undefined {
   }
   const isAdded = line.kind === 'added';
   const [old, next] = isAdded ? [other, line] : [line, other];
-  const parts = diffArrays(wordsOf(old.text), wordsOf(next.text), {
-    maxEditLength: MAX_CHANGED_WORDS,
-  })
+  const [oldWords, words] = [wordsOf(old.text), wordsOf(next.text)];
+  if (Math.max(oldWords.length, words.length) > MAX_COMPARED_WORDS) {
+    return undefined;
+  }
+  const parts = diffArrays(oldWords, words, {maxEditLength: MAX_CHANGED_WORDS})
     ?.filter(({added, removed}) => !(isAdded ? removed : added))
     .map(({value, added, removed}) => ({
       text: value.join(''),
