@@ -66,8 +66,9 @@ export function createRouter(app: AppScope): Router {
           screen: 'ProjectsTab',
           params: {screen: name, params, initial: false, pop: true},
         });
+      case 'Item':
       case 'Files':
-        // Covering a long conversation is too much to add to the tap's own task.
+        // Mounting one and covering a long list is too much to add to the tap's own task.
         setTimeout(() => pushOnce(name, params), 0);
         return;
       default:
