@@ -132,6 +132,7 @@ test.describe('on a tablet', () => {
     app,
     github,
     items,
+    page,
   }) => {
     // The first column is then shorter than its lane.
     const shed = await openLanes({app, github, items}, [HINGE, WICK]);
@@ -139,9 +140,13 @@ test.describe('on a tablet', () => {
     const hand = await items.lift(SAW);
     await hand.moveOver(items.row(DOOR), 0.2);
     const tops = await items.section('Build').evaluateHandle(watchTop);
+    // On a slow device, some cards wait for a later task.
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Emulation.setCPUThrottlingRate', {rate: 8});
 
     await hand.drop();
     await expect(app.toast('Moved to Doing')).toBeVisible();
+    await devTools.send('Emulation.setCPUThrottlingRate', {rate: 1});
     expect(shed.cellOf(SAW)).toBe('Doing, Plan');
     expect(await tops.evaluate(seen => [...seen])).toHaveLength(1);
   });

@@ -68,6 +68,13 @@ export function usePacedRows(rows: readonly unknown[]) {
   return (offset: number) => offset <= 0 && pacer.begin();
 }
 
+/** The room that a waiting card may take, where others beside it have set that. */
+export const RoomContext = createContext<number | undefined>(undefined);
+
+function Room({height}: {height: number}) {
+  return <View style={{height: useContext(RoomContext) ?? height}} />;
+}
+
 /**
  * `memo` for a row, card or header. When the task has no time left, it stays as it
  * was until a later one. A new one meanwhile takes up `roomHeight`.
@@ -76,7 +83,7 @@ export function paced<Props extends object>(
   Row: ComponentType<Props>,
   roomHeight = 44,
 ) {
-  const room = <View style={{height: roomHeight}} />;
+  const room = <Room height={roomHeight} />;
   return memo(function Paced(props: Props) {
     const isDue = useIsRowDue(useContext(PacerContext));
     return (

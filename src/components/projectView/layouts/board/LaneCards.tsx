@@ -5,13 +5,16 @@ import {useStore} from 'zustand';
 import type {Entry} from '../../../../domain/project';
 import type {Group} from '../../../../domain/projectView/grouping';
 import {useStaggeredRender} from '../../../common';
-import {Deferred} from '../pacing';
+import {Deferred, RoomContext} from '../pacing';
 import {BoardCard} from './BoardCard';
 import type {BoardGeometry} from './columnModel';
 import {isSameCell, type DragState, type DragStore} from './dragStore';
 import type {CardsRow} from './laneModel';
 
 const CARDS_PER_TASK = 2;
+
+/** Above the cards of a lane's row. */
+const paddingAt = (index: number) => (index === 0 ? 10 : 0);
 
 /** Columns from `start` up to `end` are mounted. */
 export interface ColumnRange {
@@ -61,9 +64,12 @@ const CardSlot = memo(function Slot(slot: SlotProps) {
       role="group"
       aria-label={label}
       aria-hidden={!entry}
-      style={{width: stride, paddingHorizontal: gutter}}
+      style={{
+        width: stride,
+        paddingHorizontal: gutter,
+        paddingTop: paddingAt(index),
+      }}
       className={clsx(
-        index === 0 ? 'pt-2.5' : 'pt-0',
         !mark && 'bg-transparent',
         mark && (mark === 'refused' ? 'bg-bad-tint' : 'bg-brand-tint'),
       )}>
@@ -113,20 +119,22 @@ export function LaneCards({
     <View
       className={hasCards ? 'min-h-11 flex-row' : 'min-h-28 flex-row'}
       style={{paddingLeft: margin + start * stride, ...unfinished}}>
-      {mounted.map(({key, title}, offset) => (
-        <Deferred key={key} isDue={start + offset < drawn}>
-          <CardSlot
-            store={store}
-            groupKey={key}
-            laneKey={lane.key}
-            index={index}
-            label={`${title}, ${lane.title}`}
-            entry={cells[start + offset]?.[index]}
-            stride={stride}
-            gutter={gutter}
-          />
-        </Deferred>
-      ))}
+      <RoomContext value={height && height - paddingAt(index)}>
+        {mounted.map(({key, title}, offset) => (
+          <Deferred key={key} isDue={start + offset < drawn}>
+            <CardSlot
+              store={store}
+              groupKey={key}
+              laneKey={lane.key}
+              index={index}
+              label={`${title}, ${lane.title}`}
+              entry={cells[start + offset]?.[index]}
+              stride={stride}
+              gutter={gutter}
+            />
+          </Deferred>
+        ))}
+      </RoomContext>
     </View>
   );
 }
