@@ -230,8 +230,9 @@ export function createLedger(stage) {
       : `${cell} is ${value}, though ${saved.values[0]} was asked for last and reported as saved`;
   }
 
-  const checkRefusal = ({cell, to, ask, hasLostRace}) =>
+  const checkRefusal = ({cell, to, ask, isShifted, hasLostRace}) =>
     ask?.told === 'refused' &&
+    !isShifted &&
     !hasLostRace &&
     asksFor(cell).every(
       ({told, values}) => told === 'refused' || values?.includes(to) === false,
