@@ -230,3 +230,18 @@ test.describe('with more work than GitHub’s search lists', () => {
     await expect.poll(titleAtCentre).toBe(before);
   });
 });
+
+test('of two rows tapped in one moment, only one opens', async ({
+  app,
+  page,
+}) => {
+  await app.signIn();
+  await page.getByRole('tab', {name: /Review requests/}).tap();
+  const rows = page.getByRole('button', {
+    name: /Paginate the audit log|Two-pane layout/,
+  });
+  await expect(rows).toHaveCount(2);
+  await rows.evaluateAll(both => both.forEach(row => row.click()));
+  await app.button('Back').tap();
+  await expect(page.getByRole('tab', {name: /Review requests/})).toBeVisible();
+});

@@ -42,6 +42,8 @@ export function closeStrayPane(app: AppScope): void {
 
 export function createRouter(app: AppScope): Router {
   const pane = usePane.of(app).getState;
+  /** A second tap that comes before it takes its place. */
+  let comingPush: ReturnType<typeof setTimeout> | undefined;
 
   function showTab(tab: NavigatorScreenParams<TabRoutes>): void {
     pane().close();
@@ -49,6 +51,7 @@ export function createRouter(app: AppScope): Router {
   }
 
   function openScreen(...[name, params]: Destination): void {
+    clearTimeout(comingPush);
     if (name === 'Item' && depth() === 0 && isWindowWide()) {
       return pane().open(params, currentKey());
     }
@@ -69,7 +72,7 @@ export function createRouter(app: AppScope): Router {
       case 'Item':
       case 'Files':
         // Mounting one and covering a long list is too much to add to the tap's own task.
-        setTimeout(() => pushOnce(name, params), 0);
+        comingPush = setTimeout(() => pushOnce(name, params), 0);
         return;
       default:
         return pushOnce(name, params);
@@ -90,6 +93,7 @@ export function createRouter(app: AppScope): Router {
     stepTo: params => navigationRef.setParams(params),
     currentScreen: () => navigationRef.getCurrentRoute()?.name,
     goBack() {
+      clearTimeout(comingPush);
       if (canGoBack()) {
         navigationRef.goBack();
       }
