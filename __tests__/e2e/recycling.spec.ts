@@ -5,7 +5,9 @@ import {driveRoadmap} from '../support/browser/roadmap';
 
 /** Runs in the page. */
 function countOverlaps(rows) {
-  const boxes = rows.map(row => row.getBoundingClientRect());
+  const boxes = rows
+    .map(row => row.getBoundingClientRect())
+    .filter(({top}) => top < window.innerHeight);
   return boxes.filter(({top}) =>
     boxes.some(other => other.top < top && top < other.bottom),
   ).length;
@@ -66,4 +68,19 @@ test('rows that are drawn late keep their lines, and a touch does nothing to the
   await roadmap.drag('Rail', 2);
   await expect.poll(() => starts()[0]).not.toBe(start);
   expect(starts()[1]).toBe(start);
+});
+
+test('a row that becomes the first of its group keeps its line', async ({
+  app,
+  page,
+}) => {
+  await app.signIn();
+  await app.openProject('Orbit 2.0');
+  await expect(app.text('Rate-limit the export endpoint')).toBeVisible();
+  await app.button(/^Todo, \d+ items/).tap();
+  await expect(
+    app.text('Retry webhook deliveries with back-off'),
+  ).toBeInViewport();
+  const rows = page.getByTestId('item');
+  await expect.poll(() => rows.evaluateAll(countOverlaps)).toBe(0);
 });

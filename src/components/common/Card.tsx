@@ -35,7 +35,8 @@ interface CardSliceProps extends BoxProps {
 export const sliceFrame = (first: boolean, last: boolean) =>
   clsx(
     'border-x border-b border-line',
-    first && 'rounded-t-lg border-t',
+    // With its margin it is two points taller. FlashList overlooks one, and the next row would cover the line.
+    first && 'mt-px rounded-t-lg border-t',
     last && 'rounded-b-lg',
   );
 

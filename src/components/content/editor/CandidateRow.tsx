@@ -35,11 +35,8 @@ export const CandidateRow = memo(function Candidate({
 }: CandidateRowProps) {
   const content = useContent(id);
   return content ? (
-    <View className={COLUMN}>
-      <CardSlice
-        first={first}
-        last={last}
-        className={first ? 'mt-2' : undefined}>
+    <View className={clsx(COLUMN, first && 'pt-2')}>
+      <CardSlice first={first} last={last}>
         <Pressable
           role="checkbox"
           aria-checked={isChosen || isPresent}

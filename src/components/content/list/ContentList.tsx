@@ -5,6 +5,7 @@ import {
   type FlashListRef,
   type ListRenderItem,
 } from '@shopify/flash-list';
+import clsx from 'clsx';
 import {
   memo,
   useCallback,
@@ -53,8 +54,8 @@ const ListedContent = memo(function RowInCard({
     [openScreen, listKey, id],
   );
   return content ? (
-    <View className={COLUMN}>
-      <CardSlice {...edges} className={edges.first ? 'mt-3' : undefined}>
+    <View className={clsx(COLUMN, edges.first && 'pt-3')}>
+      <CardSlice {...edges}>
         <ContentRow
           content={content}
           isOpen={isOpen}
