@@ -52,7 +52,7 @@ async function draw(page: Page, github: GitHub) {
   await tap('button', 'Back');
 
   await tap('tab', 'Review requests');
-  await page.getByText('Paginate the audit log').waitFor();
+  await page.getByText('Checks failed').waitFor();
   const myWork = await inBothThemes();
 
   await tap('button', /Two-pane layout/);
