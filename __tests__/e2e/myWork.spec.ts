@@ -241,7 +241,7 @@ test('of two rows tapped in one moment, only one opens', async ({
     name: /Paginate the audit log|Two-pane layout/,
   });
   await expect(rows).toHaveCount(2);
-  await rows.evaluateAll(both => both.forEach(row => row.click()));
+  await rows.evaluateAll(both => both.forEach(it => it.click()));
   await app.button('Back').tap();
   await expect(page.getByRole('tab', {name: /Review requests/})).toBeVisible();
 });
