@@ -28,6 +28,26 @@ describe('quick add', () => {
     };
   }
 
+  test('Retry asks before it makes a draft again that has left the project', async () => {
+    const {github, phone, shed, add} = await withQuickAdd();
+    github.fail('SetFieldValue', REFUSAL);
+    await finish(add());
+    github.removeItem(shed.project.items.at(-1));
+    const retry = answers =>
+      finish(
+        sendQuickDraft(
+          phone.account,
+          quickDrafts.list(phone.account)[0],
+          answers,
+        ),
+      );
+
+    expect(questionIn((await retry()).failure)).toBe('resend');
+    expect(shed.titles()).not.toContain('Sweep');
+    await retry({mayResend: true});
+    expect(shed.value('Sweep')).toBe('Done');
+  });
+
   test.each(['AddDraft', 'SetFieldValue'])(
     'after a refused %s, Retry makes one draft with the value first chosen',
     async operation => {

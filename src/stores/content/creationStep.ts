@@ -78,11 +78,13 @@ async function findEarlier(
     throw ask('firstTry', `“${earlier.title}” was created in ${destination}.`);
   }
   // A repository's list of issues is current. A project's list can lag by minutes.
-  if (!made && !earlier.repository && !earlier.itemId && !mayResend) {
+  if (!made && !earlier.repository && !mayResend) {
     const destination = await destinationOf(account, earlier);
     throw ask(
       'resend',
-      `GitHub never confirmed the first try and doesn’t list the draft in ${destination}, but its lists can lag by minutes.`,
+      earlier.itemId
+        ? `The first try made the draft, but it has left ${destination}, perhaps as an issue.`
+        : `GitHub never confirmed the first try and doesn’t list the draft in ${destination}, but its lists can lag by minutes.`,
     );
   }
   return made;
