@@ -4,10 +4,10 @@ import {fingerOf, pointIn} from '../support/browser/items';
 import {driveRoadmap} from '../support/browser/roadmap';
 
 /** Runs in the page. */
-function countOverlaps(rows) {
+function countOverlaps(rows, above = Infinity) {
   const boxes = rows
     .map(row => row.getBoundingClientRect())
-    .filter(({top}) => top < window.innerHeight);
+    .filter(({top}) => top < above);
   return boxes.filter(({top}) =>
     boxes.some(other => other.top < top && top < other.bottom),
   ).length;
@@ -82,5 +82,6 @@ test('a row that becomes the first of its group keeps its line', async ({
     app.text('Retry webhook deliveries with back-off'),
   ).toBeInViewport();
   const rows = page.getByTestId('item');
-  await expect.poll(() => rows.evaluateAll(countOverlaps)).toBe(0);
+  const {height} = page.viewportSize();
+  await expect.poll(() => rows.evaluateAll(countOverlaps, height)).toBe(0);
 });
