@@ -60,7 +60,7 @@ function SheetLayer({
   const margin = useFreeHeight() < MIN_HEIGHT_FOR_MARGIN ? 0 : MARGIN;
   const drag = useDragToDismiss(onClose);
   useBackButton(onClose, isTop);
-  // The tap's task finds what the sheet offers. React then draws it in slices, as its fade begins.
+  // The tap's task finds what the sheet offers. React then draws it in slices, and it fades in.
   const isDrawn = useDeferredValue(true, false);
 
   const rise = presence.interpolate({

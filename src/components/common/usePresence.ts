@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useDeferredValue, useEffect, useEffectEvent, useState} from 'react';
 import {Animated, Easing, Platform} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 
@@ -16,10 +16,15 @@ export function usePresence(
   const isStill = useReducedMotion();
   const [presence] = useState(() => new Animated.Value(isStill ? 1 : 0));
   const finish = useEffectEvent(() => isLeaving && onGone?.());
+  // A sheet's content is deferred, and on a slow device would miss its own entrance.
+  const isDrawn = useDeferredValue(true, false);
 
   useEffect(() => {
     if (isStill) {
       finish();
+      return;
+    }
+    if (!isDrawn) {
       return;
     }
     const animation = Animated.timing(presence, {
@@ -28,7 +33,7 @@ export function usePresence(
     });
     animation.start(({finished}) => finished && finish());
     return () => animation.stop();
-  }, [isLeaving, isStill, presence]);
+  }, [isDrawn, isLeaving, isStill, presence]);
 
   return presence;
 }
