@@ -84,7 +84,10 @@ test.describe('in a loaded project', () => {
 
     await app.button('Group and sort').tap();
     await find.choose('Sort by', 'Estimate');
-    await page.getByRole('tab', {name: 'Descending'}).tap();
+    const descending = page.getByRole('tab', {name: 'Descending'});
+    await descending.tap();
+    // The choice shows a task later, and a scan meanwhile mixes old colours with new.
+    await expect(descending).toHaveAttribute('aria-selected', 'true');
     await app.expectAccessible();
     await app.button('Done').tap();
     await find.expectRows(
