@@ -2,7 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {createRef} from 'react';
 import {Text} from 'react-native';
-import {NewRow} from '../../src/components/layout';
+import {NewRow} from '../../src/components/layout/NewRow';
 
 const ROWS = Array.from({length: 200}, (_, index) => `Row ${index}`);
 

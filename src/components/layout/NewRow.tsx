@@ -1,7 +1,17 @@
-import {useFlashListContext, useLayoutState} from '@shopify/flash-list';
-import {useLayoutEffect, useRef, type PropsWithChildren} from 'react';
+import {
+  useFlashListContext,
+  useLayoutState,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import {
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 import {View} from 'react-native';
-import type {Pacer} from './pacer';
+import {createPacer, type Pacer} from './pacer';
 
 /** Whether a list's row may draw in this task. If not, it renders again in a later one. */
 export function useIsRowDue(pacer: Pacer | undefined): boolean {
@@ -36,4 +46,20 @@ export function NewRow({pacer, roomHeight, children}: NewRowProps) {
     isDrawn.current = isDue;
   }, [isDue]);
   return isDue ? children : <View style={{height: roomHeight}} />;
+}
+
+/** Makes each of a list's rows a `NewRow`. Keep `render` stable. */
+export function useNewRows<Row>(
+  render: ListRenderItem<Row>,
+  roomHeight: number,
+) {
+  const [pacer] = useState(createPacer);
+  return useCallback<ListRenderItem<Row>>(
+    info => (
+      <NewRow pacer={pacer} roomHeight={roomHeight}>
+        {render(info)}
+      </NewRow>
+    ),
+    [pacer, render, roomHeight],
+  );
 }

@@ -1,7 +1,7 @@
 export {AccessNotice} from './AccessNotice';
 export {useHasBottomBar, useObstacle} from './clearance';
 export {CLEAR_OF_BUTTON, FloatingButton} from './FloatingButton';
-export {NewRow, useIsRowDue} from './NewRow';
+export {useIsRowDue, useNewRows} from './NewRow';
 export {OfflineBanner} from './OfflineBanner';
 export {createPacer} from './pacer';
 export {

@@ -3,7 +3,7 @@ import {
   type FlashListRef,
   type ListRenderItem,
 } from '@shopify/flash-list';
-import {memo, useCallback, useRef, useState} from 'react';
+import {memo, useCallback, useRef} from 'react';
 import {ScrollView, View} from 'react-native';
 import {KIND_LABELS, referenceOf, type Content} from '../../../domain/content';
 import {commentsOf} from '../../../domain/conversation/threads';
@@ -14,12 +14,11 @@ import {CommentBox, ConversationRowView} from '../../conversation';
 import {
   BottomBar,
   COLUMN,
-  createPacer,
-  NewRow,
   READING_LIST,
   ResourceAge,
   ResourceNotice,
   Screen,
+  useNewRows,
   usePullToRefresh,
 } from '../../layout';
 import {useLinkedRow} from '../../links';
@@ -133,30 +132,28 @@ export const ItemDetail = memo(function ItemPage({
     [],
   );
   const refreshControl = usePullToRefresh(whole);
-  const [pacer] = useState(createPacer);
   const renderRow = useCallback<ListRenderItem<DetailRow>>(
     ({item, index}) => (
-      <NewRow pacer={pacer} roomHeight={ROW_ROOM}>
-        <View className={COLUMN}>
-          {index === linkedIndex && (
-            <View
-              testID="linked-comment"
-              className="absolute inset-y-3 left-1.5 w-1 rounded-full bg-brand"
-            />
-          )}
-          <ScrollerContext value={scrollerOf}>
-            <DetailRowView
-              row={item}
-              content={content}
-              projectId={projectId}
-              onAddSubIssue={adding.start}
-            />
-          </ScrollerContext>
-        </View>
-      </NewRow>
+      <View className={COLUMN}>
+        {index === linkedIndex && (
+          <View
+            testID="linked-comment"
+            className="absolute inset-y-3 left-1.5 w-1 rounded-full bg-brand"
+          />
+        )}
+        <ScrollerContext value={scrollerOf}>
+          <DetailRowView
+            row={item}
+            content={content}
+            projectId={projectId}
+            onAddSubIssue={adding.start}
+          />
+        </ScrollerContext>
+      </View>
     ),
-    [pacer, linkedIndex, scrollerOf, content, projectId, adding.start],
+    [linkedIndex, scrollerOf, content, projectId, adding.start],
   );
+  const renderItem = useNewRows(renderRow, ROW_ROOM);
   return (
     <Screen
       title={title}
@@ -177,7 +174,7 @@ export const ItemDetail = memo(function ItemPage({
               keyExtractor={row => row.key}
               getItemType={row => row.type}
               refreshControl={refreshControl}
-              renderItem={renderRow}
+              renderItem={renderItem}
             />
           )}
           {content.kind !== 'draft' && (

@@ -6,14 +6,7 @@ import {
   type ListRenderItem,
 } from '@shopify/flash-list';
 import clsx from 'clsx';
-import {
-  memo,
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-} from 'react';
+import {memo, useCallback, useEffect, useEffectEvent, useRef} from 'react';
 import {View} from 'react-native';
 import {itemParamsOf, useItemList} from '../../../stores/navigation/itemLists';
 import {useIsRowOpen, usePane} from '../../../stores/navigation/paneStore';
@@ -22,10 +15,9 @@ import {useRowInView} from '../../../stores/resource';
 import {CardSlice} from '../../common';
 import {
   COLUMN,
-  createPacer,
-  NewRow,
   PAGE_LIST,
   revealRow,
+  useNewRows,
   useRouter,
 } from '../../layout';
 import {ContentRow, type ContentRowProps} from './ContentRow';
@@ -107,22 +99,20 @@ export function ContentList({
   });
   useEffect(() => reveal(steppedKey), [steppedKey]);
 
-  const [pacer] = useState(createPacer);
   const lastId = contentIds.at(-1);
   const renderRow = useCallback<ListRenderItem<string>>(
     ({item, index}) => (
-      <NewRow pacer={pacer} roomHeight={ROW_ROOM}>
-        <ListedContent
-          id={item}
-          listKey={listKey}
-          renderFacts={renderFacts}
-          first={index === 0}
-          last={item === lastId}
-        />
-      </NewRow>
+      <ListedContent
+        id={item}
+        listKey={listKey}
+        renderFacts={renderFacts}
+        first={index === 0}
+        last={item === lastId}
+      />
     ),
-    [pacer, listKey, renderFacts, lastId],
+    [listKey, renderFacts, lastId],
   );
+  const renderItem = useNewRows(renderRow, ROW_ROOM);
 
   return (
     <FlashList
@@ -131,7 +121,7 @@ export function ContentList({
       ref={list}
       data={contentIds}
       keyExtractor={id => id}
-      renderItem={renderRow}
+      renderItem={renderItem}
     />
   );
 }

@@ -9,7 +9,7 @@ import {whyNoPatch, type ChangedFile} from '../../../domain/review/diff';
 import {setViewed} from '../../../stores/review/viewedFiles';
 import {useAccount} from '../../../stores/scope';
 import {Notice, SectionLabel, Text} from '../../common';
-import {createPacer, NewRow, READING_LIST} from '../../layout';
+import {READING_LIST, useNewRows} from '../../layout';
 import {OpenOnGitHub} from '../../markdown';
 import {DraftCard, DraftSheet, ThreadView} from '../threads';
 import type {DiffRow} from './diffRows';
@@ -119,7 +119,7 @@ export function DiffList({
   }
 
   const renderRow = useCallback(
-    (row: DiffRow) => {
+    ({item: row}: {item: DiffRow}) => {
       switch (row.type) {
         case 'file':
           return (
@@ -198,15 +198,7 @@ export function DiffList({
     ],
   );
 
-  const [pacer] = useState(createPacer);
-  const renderItem = useCallback(
-    ({item}: {item: DiffRow}) => (
-      <NewRow pacer={pacer} roomHeight={ROW_ROOM}>
-        {renderRow(item)}
-      </NewRow>
-    ),
-    [pacer, renderRow],
-  );
+  const renderItem = useNewRows(renderRow, ROW_ROOM);
   // Building the rows and laying them out are a task each.
   const isBuilt = useDeferredValue(true, false);
   // Every keystroke in a comment renders this component, and must not render the list.
