@@ -237,9 +237,7 @@ test('of two rows tapped in one moment, only one opens', async ({
 }) => {
   await app.signIn();
   await page.getByRole('tab', {name: /Review requests/}).tap();
-  const rows = page.getByRole('button', {
-    name: /Paginate the audit log|Two-pane layout/,
-  });
+  const rows = row(page, /Paginate the audit log|Two-pane layout/);
   await expect(rows).toHaveCount(2);
   await rows.evaluateAll(both => both.forEach(it => it.click()));
   await app.button('Back').tap();
