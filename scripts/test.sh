@@ -13,8 +13,9 @@ run() {
   node --single-threaded-gc --max-semi-space-size=64 --no-turbo-inlining "$@"
 }
 
-run node_modules/.bin/jest >"$report" 2>&1 &
-run node_modules/.bin/playwright test
+# Playwright's report is short unless a test failed, so no failure scrolls out of sight.
+run node_modules/.bin/playwright test --reporter dot >"$report" 2>&1 &
+run node_modules/.bin/jest
 status=$?
 
 wait $! || status=$?
