@@ -53,6 +53,9 @@ export const lastDayOf = weakMemoize(({startDate, duration}: Iteration): Day =>
 export const daysOf = (iteration: Iteration): string =>
   `${iteration.startDate} to ${lastDayOf(iteration)}`;
 
+export const isUnderWay = (iteration: Iteration, day: Day): boolean =>
+  iteration.startDate <= day && day <= lastDayOf(iteration);
+
 export type IterationTiming = 'previous' | 'current' | 'next';
 
 /** During a break, or after the last iteration, none is current. */

@@ -1,13 +1,12 @@
-import {daysOf, iterationAt, lastDayOf, today} from '../../../domain/calendar';
+import {daysOf, isUnderWay, lastDayOf, today} from '../../../domain/calendar';
 import type {Iteration, ProjectField} from '../../../domain/project';
 import {choiceValue, pickedIn} from '../../../domain/project/fieldValues';
 import {OptionDot, Picker, type PickerOption} from '../../common';
 import type {FieldValuePickerProps} from './types';
 
-/** The current and coming iterations, then past ones from the latest back. */
+/** The current and coming iterations, then past ones from the latest back. A field merged from several projects can have several current ones. */
 function iterationsOf(field: ProjectField): PickerOption[] {
   const day = today();
-  const current = iterationAt(field, 'current', day);
   const isPast = (iteration: Iteration) => lastDayOf(iteration) < day;
   const option = (iteration: Iteration, timing: string) => ({
     id: iteration.id,
@@ -18,7 +17,7 @@ function iterationsOf(field: ProjectField): PickerOption[] {
     ...field.iterations
       .filter(iteration => !isPast(iteration))
       .map(iteration =>
-        option(iteration, iteration === current ? 'Current' : 'Planned'),
+        option(iteration, isUnderWay(iteration, day) ? 'Current' : 'Planned'),
       ),
     ...field.iterations
       .filter(isPast)

@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import {useMemo} from 'react';
 import {View} from 'react-native';
-import {lastDayOf} from '../../../domain/calendar';
+import {isUnderWay} from '../../../domain/calendar';
 import {disabledText} from '../../../domain/disabledReason';
 import {weakMemoize} from '../../../domain/memo';
 import type {Entry, Iteration} from '../../../domain/project';
@@ -39,9 +39,7 @@ export const spokenTitleOf = ({title, entries}: Group) =>
 
 function CurrentBadge({iteration}: {iteration: Iteration}) {
   const today = useToday(state => state.day);
-  const isCurrent =
-    iteration.startDate <= today && today <= lastDayOf(iteration);
-  return isCurrent ? (
+  return isUnderWay(iteration, today) ? (
     <View className="shrink-0">
       <Badge label="Current" tone="brand-ink" />
     </View>
