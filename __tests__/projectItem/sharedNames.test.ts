@@ -69,11 +69,11 @@ test('a saved wildcard that has followed a rename isn’t reported lost', async 
     entries: phone.entries(shop),
   });
   const typed = {...EMPTY_FILTER, query: 'label:bug*'};
-  const saved = withCurrentNames(typed, source());
+  const saved = withCurrentNames({filter: typed}, source());
   hinge.labels[0].name = 'defect';
   await phone.open(contentDetail, hinge.id);
 
-  const followed = withCurrentNames(saved, source());
+  const followed = withCurrentNames(saved, source()).filter;
   expect(followed.query).toBe('label:bug*,defect');
   expect(lostNames(followed, source())).toEqual([]);
   expect(lostNames(typed, source())).toEqual(['No item has the label “bug*”']);

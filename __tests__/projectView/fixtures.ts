@@ -2,6 +2,7 @@ import {
   compileFilter,
   selectEntries,
 } from '../../src/domain/projectView/filtering';
+import {withCurrentNames} from '../../src/domain/projectView/renames';
 import {EMPTY_FILTER} from '../../src/domain/projectView/viewConfig';
 
 export const TODAY = '2027-03-10';
@@ -204,3 +205,6 @@ export function run(
   const selection = selectEntries(entries, compiled, showClosed);
   return {...compiled, ...selection, found: namesOf(selection.matches)};
 }
+
+export const currentFilter = (filter, now, ifAmbiguous) =>
+  withCurrentNames({filter}, now, ifAmbiguous).filter;

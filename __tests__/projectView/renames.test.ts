@@ -5,8 +5,17 @@ import {
   withCurrentNames,
 } from '../../src/domain/projectView/renames';
 import {filterToSave} from '../../src/domain/projectView/savedFilter';
+import {summarizeView} from '../../src/domain/projectView/summary';
 import {EMPTY_FILTER} from '../../src/domain/projectView/viewConfig';
-import {entry, laps, projectWith, run, select, source} from './fixtures';
+import {
+  currentFilter,
+  entry,
+  laps,
+  projectWith,
+  run,
+  select,
+  source,
+} from './fixtures';
 
 const STARTS = ['2027-03-01', '2027-03-08', '2027-03-15'];
 
@@ -78,14 +87,14 @@ const renamed = (entries, names) =>
 
 function expectFollowed(filter, before, after) {
   const now = sourceOf(after);
-  const current = withCurrentNames(filter, now);
+  const current = currentFilter(filter, now);
   expect(run(current, now)).toMatchObject({
     found: run(filter, sourceOf(before)).found,
     problems: [],
   });
-  expect(withCurrentNames(current, now)).toBe(current);
+  expect(currentFilter(current, now)).toBe(current);
   expect([
-    ...unfollowedRenames(current, now),
+    ...unfollowedRenames({filter: current}, now),
     ...lostNames(current, now),
   ]).toEqual([]);
   return current;
@@ -145,7 +154,7 @@ test.each([
 ])('%j keeps its rows while only some are read again', (filter, names) => {
   const [first, ...stale] = inShop;
   const halfway = [...renamed([first], names), ...stale];
-  let current = withCurrentNames(saved(filter), sourceOf(halfway));
+  let current = currentFilter(saved(filter), sourceOf(halfway));
   expect(run(current, sourceOf(halfway)).found).toBe(
     run(filter, sourceOf(inShop)).found,
   );
@@ -166,18 +175,18 @@ test('a new name that something else has too is put to the person', () => {
   ]);
   const filter = saved('status:"In review"', [...inShop, ...inYard]);
 
-  const current = withCurrentNames(filter, now);
+  const current = currentFilter(filter, now);
 
   expect(current).toBe(filter);
-  expect(unfollowedRenames(current, now)).toEqual([
+  expect(unfollowedRenames({filter: current}, now)).toEqual([
     '“In review” was renamed “Done”',
   ]);
-  const followed = withCurrentNames(current, now, 'follow');
+  const followed = currentFilter(current, now, 'follow');
   expect(followed.query).toBe('status:"In review",Done');
-  expect(unfollowedRenames(followed, now)).toEqual([]);
+  expect(unfollowedRenames({filter: followed}, now)).toEqual([]);
   const savedAgain = filterToSave(current, now);
   expect(savedAgain.query).toBe(filter.query);
-  expect(unfollowedRenames(savedAgain, now)).toEqual([]);
+  expect(unfollowedRenames({filter: savedAgain}, now)).toEqual([]);
 });
 
 test.each([
@@ -195,11 +204,8 @@ test.each([
   'a rename that the filter has no room for is named (%#)',
   (filter, names, notice) => {
     const now = sourceOf([...renamed(inShop, names), ...inYard]);
-    const current = withCurrentNames(
-      saved(filter, [...inShop, ...inYard]),
-      now,
-    );
-    expect(unfollowedRenames(current, now)).toEqual([notice]);
+    const current = currentFilter(saved(filter, [...inShop, ...inYard]), now);
+    expect(unfollowedRenames({filter: current}, now)).toEqual([notice]);
     expect(run(current, now).problems).toEqual([]);
   },
 );
@@ -214,6 +220,77 @@ test('a name is called lost only if no id can tell what became of it', () => {
   expect(lostNames({...EMPTY_FILTER, query: '-label:docs'}, now)).toEqual([
     'No item has the label “docs”',
   ]);
+});
+
+describe('a view that is arranged by the names of fields', () => {
+  const both = [...inShop, ...inYard];
+  const by = name => ({by: 'field', field: {name}});
+  const arrangedBy = (size, sprint) => ({
+    grouping: by(size),
+    swimlanes: by(sprint),
+    sort: [
+      {...by(size), direction: 'desc'},
+      {by: 'title', direction: 'asc'},
+    ],
+    shownFields: [{by: 'label'}, by(size), by(sprint)],
+    sum: by(size),
+    dateFields: {start: {name: sprint}, target: {name: sprint}},
+  });
+  const opened = (arrangement, entries = both) =>
+    withCurrentNames(
+      {...arrangement, filter: saved('-status:Done', entries)},
+      sourceOf(entries),
+    );
+
+  test('names a rename in one project, and follows it once the other has too', () => {
+    const names = {Size: 'Effort', Sprint: 'Cycle'};
+    const halfway = sourceOf([...renamed(inShop, names), ...inYard]);
+    const view = withCurrentNames(
+      opened(arrangedBy('Size', 'Sprint')),
+      halfway,
+    );
+    expect(view).toMatchObject(arrangedBy('Size', 'Sprint'));
+    expect(unfollowedRenames(view, halfway)).toEqual([
+      '“size” was renamed “Effort”',
+      '“sprint” was renamed “Cycle”',
+    ]);
+
+    const now = sourceOf(renamed(both, names));
+    const current = withCurrentNames(view, now);
+    expect(current).toMatchObject(arrangedBy('Effort', 'Cycle'));
+    expect(unfollowedRenames(current, now)).toEqual([]);
+    expect(withCurrentNames(current, now)).toBe(current);
+  });
+
+  test('follows a field that was called Iteration', () => {
+    const view = opened(
+      arrangedBy('Size', 'Iteration'),
+      renamed(both, {Sprint: 'Iteration'}),
+    );
+    expect(withCurrentNames(view, sourceOf(both))).toMatchObject(
+      arrangedBy('Size', 'Sprint'),
+    );
+  });
+
+  test('shows a field once when it takes the name that another project uses', () => {
+    const view = opened({shownFields: [by('Effort'), by('Size')]}, [
+      ...renamed(inShop, {Size: 'Effort'}),
+      ...inYard,
+    ]);
+    const now = sourceOf(renamed(both, {Done: 'Shipped'}));
+    expect(withCurrentNames(view, now)).toMatchObject({
+      shownFields: [by('Size')],
+      filter: {query: '-status:Shipped'},
+    });
+  });
+});
+
+test('a view’s summary calls its fields what they are called now', () => {
+  const size = {by: 'field', field: {id: 'shop-field-Size', name: 'Effort'}};
+  const view = {filter: EMPTY_FILTER, grouping: size, sort: [size]};
+  expect(summarizeView(view, [shop])).toBe(
+    'All items · Grouped by Size · Sorted by Size',
+  );
 });
 
 const QUERIES = [
@@ -254,10 +331,13 @@ test('after any renames in two projects, a view finds the same or says why not',
           ...renamed(inShop, ofShop),
           ...renamed(inYard, ofYard),
         ]);
-        const current = withCurrentNames(saved(query, before), now);
+        const current = currentFilter(saved(query, before), now);
         const {found, problems} = run(current, now);
-        const notices = [...problems, ...unfollowedRenames(current, now)];
-        expect(withCurrentNames(current, now)).toBe(current);
+        const notices = [
+          ...problems,
+          ...unfollowedRenames({filter: current}, now),
+        ];
+        expect(currentFilter(current, now)).toBe(current);
         return (
           notices.length > 0 || found === run(query, sourceOf(before)).found
         );

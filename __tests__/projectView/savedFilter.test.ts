@@ -1,8 +1,8 @@
 import {freeViewName} from '../../src/domain/projectView/names';
-import {withCurrentNames} from '../../src/domain/projectView/renames';
 import {filterToSave} from '../../src/domain/projectView/savedFilter';
 import {EMPTY_FILTER} from '../../src/domain/projectView/viewConfig';
 import {
+  currentFilter,
   entry,
   items,
   projectWith,
@@ -62,14 +62,14 @@ test.each([
 ])('%j finds the same after the renaming %j', (filter, names, query) => {
   const entries = renamed(items, names);
 
-  const current = withCurrentNames(saved(filter), sourceOf(entries));
+  const current = currentFilter(saved(filter), sourceOf(entries));
 
   expect(current.query).toBe(query);
   expect(run(current, {entries})).toMatchObject({
     found: run(filter).found,
     problems: [],
   });
-  expect(withCurrentNames(current, sourceOf(entries))).toBe(current);
+  expect(currentFilter(current, sourceOf(entries))).toBe(current);
 });
 
 test.each([
@@ -87,7 +87,7 @@ test.each([
   const before = [...items, ...others];
   const entries = [...renamed(items, names), ...others];
 
-  const current = withCurrentNames(saved({query}, before), sourceOf(entries));
+  const current = currentFilter(saved({query}, before), sourceOf(entries));
 
   expect(run(current, {entries}).found).toBe(
     run(query, {entries: before}).found,
@@ -95,12 +95,12 @@ test.each([
 });
 
 test('a label is followed though no item had it for a while', () => {
-  const meanwhile = withCurrentNames(saved({query: 'label:bug'}), {
+  const meanwhile = currentFilter(saved({query: 'label:bug'}), {
     projects: [workshop],
     entries: [],
   });
   const entries = renamed(items, {bug: 'defect'});
-  expect(withCurrentNames(meanwhile, sourceOf(entries)).query).toBe(
+  expect(currentFilter(meanwhile, sourceOf(entries)).query).toBe(
     'label:defect',
   );
 });

@@ -10,9 +10,10 @@ import {fieldIn, unaliased} from '../query/qualifiers';
 import {renamedQuery, type Rename} from '../query/renaming';
 import {qualifierOf} from '../query/subject';
 import {distinctByName} from '../text';
+import {withRenamedFields} from './arrangedFields';
 import {choiceKey} from './choices';
 import {choosing, picksOf} from './criteria';
-import type {Filter} from './viewConfig';
+import type {Filter, FilteredView} from './viewConfig';
 
 function renamedFilter(filter: Filter, rename: Rename): Filter {
   const renamed = {...filter, query: renamedQuery(filter.query, rename)};
@@ -41,9 +42,17 @@ function renamedFilter(filter: Filter, rename: Rename): Filter {
   return renamed;
 }
 
-function mentionsIn(filter: Filter): Mention[] {
+const renamedView = <View extends FilteredView>(
+  view: View,
+  rename: Rename,
+): View => ({
+  ...withRenamedFields(view, rename),
+  filter: renamedFilter(view.filter, rename),
+});
+
+function mentionsIn(view: FilteredView): Mention[] {
   const mentions: Mention[] = [];
-  renamedFilter(filter, (written, mention) => {
+  renamedView(view, (written, mention) => {
     mentions.push(mention);
     return [written];
   });
@@ -51,44 +60,54 @@ function mentionsIn(filter: Filter): Mention[] {
 }
 
 /**
- * A filter goes by names, which GitHub lets people change. This gives it the
+ * A view goes by names, which GitHub lets people change. This gives it the
  * present ones, and notes the ids behind them for the next time. With nothing
  * to change, it returns the same object.
  *
- * A name that something else has too would find more than was meant, so by
- * default the filter is then left for the person to decide: see `unfollowedRenames`.
+ * In a filter, a name that something else has too would find more than was meant, so by
+ * default the view is then left for the person to decide: see `unfollowedRenames`.
  */
-export function withCurrentNames(
-  filter: Filter,
+export function withCurrentNames<View extends FilteredView>(
+  view: View,
   source: NameSource,
   ifAmbiguous: 'ask' | 'follow' | 'forget' = 'ask',
-): Filter {
+): View {
+  const {filter} = view;
   const {idsByName: known = {}} = filter;
   const history = nameHistory(known, source);
-  if (ifAmbiguous === 'ask' && mentionsIn(filter).some(history.isAmbiguous)) {
-    return filter;
+  if (ifAmbiguous === 'ask' && mentionsIn({filter}).some(history.isAmbiguous)) {
+    return view;
   }
-  const wanted = renamedFilter(filter, (written, mention) =>
+  const wanted = renamedView(view, (written, mention) =>
     ifAmbiguous === 'forget' && history.isAmbiguous(mention)
       ? [written]
       : history.namesNow(written, mention),
   );
-  const renamed = isTooLong(wanted.query) ? filter : wanted;
+  const renamed = isTooLong(wanted.filter.query) ? view : wanted;
   const current = {
     ...renamed,
-    idsByName: history.idsByName(mentionsIn(renamed), ifAmbiguous !== 'forget'),
+    filter: {
+      ...renamed.filter,
+      idsByName: history.idsByName(
+        mentionsIn(renamed),
+        ifAmbiguous !== 'forget',
+      ),
+    },
   };
   return JSON.stringify(current) ===
-    JSON.stringify({...filter, idsByName: known})
-    ? filter
+    JSON.stringify({...view, filter: {...filter, idsByName: known}})
+    ? view
     : current;
 }
 
 /** The renames that `withCurrentNames` left out, in words. An ambiguous one holds up the rest. */
-export function unfollowedRenames(filter: Filter, source: NameSource) {
-  const {newNamesOf, isAmbiguous} = nameHistory(filter.idsByName ?? {}, source);
-  const mentions = mentionsIn(filter);
-  const ambiguous = mentions.filter(isAmbiguous);
+export function unfollowedRenames(view: FilteredView, source: NameSource) {
+  const {newNamesOf, isAmbiguous} = nameHistory(
+    view.filter.idsByName ?? {},
+    source,
+  );
+  const mentions = mentionsIn(view);
+  const ambiguous = mentionsIn({filter: view.filter}).filter(isAmbiguous);
   return union(
     (ambiguous.length > 0 ? ambiguous : mentions).flatMap(mention =>
       newNamesOf(mention).map(
@@ -111,7 +130,7 @@ const CONTENT_NOUNS = new Map([
 /** The labels, people and the like that may have been renamed unnoticed, in words. */
 export function lostNames(filter: Filter, source: NameSource) {
   const history = nameHistory(filter.idsByName ?? {}, source);
-  const mentions = mentionsIn(filter).filter(({value}) => value);
+  const mentions = mentionsIn({filter}).filter(({value}) => value);
   const isAnyFound = ({qualifier}: Mention) =>
     mentions.some(it => it.qualifier === qualifier && !history.isLost(it));
   // A wildcard stays beside the new name of all that it matched.

@@ -14,16 +14,13 @@ export function filterToSave(
 ): Filter {
   const {isTyped, query, ...picks} = filter;
   const {questions} = compileFilter(filter, source);
-  return withCurrentNames(
-    {
-      ...picks,
-      query: joinQueries(
-        source.viewQuery ?? '',
-        isTyped ? completeValue(query, source) : query,
-      ),
-      githubQualifiers: union(questions.map(qualifierIn)),
-    },
-    source,
-    'forget',
-  );
+  const whole = {
+    ...picks,
+    query: joinQueries(
+      source.viewQuery ?? '',
+      isTyped ? completeValue(query, source) : query,
+    ),
+    githubQualifiers: union(questions.map(qualifierIn)),
+  };
+  return withCurrentNames({filter: whole}, source, 'forget').filter;
 }

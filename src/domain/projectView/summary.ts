@@ -3,7 +3,12 @@ import {KIND_LABELS} from '../content';
 import {without} from '../lists';
 import type {Project} from '../project';
 import {capitalized} from '../text';
-import {arrangementLabel, missingFields} from './arrangement';
+import {
+  arrangementLabel,
+  asNamedNow,
+  missingFields,
+  type Arrangeable,
+} from './arrangement';
 import {choiceKey, choiceName, describeAbsence, goneChoices} from './choices';
 import {choosing, criterionLabel, PERIODS, picksOf} from './criteria';
 import {compileFilter} from './filtering';
@@ -65,13 +70,15 @@ export function summarizeView(
 ): string {
   const query = filter.query.trim();
   const conditions = activeChoices(filter, projects).map(({label}) => label);
+  const labelOf = (way: Arrangeable) =>
+    arrangementLabel(asNamedNow(way, projects) ?? way);
   return [
     ...conditions,
     query ? `“${query}”` : conditions.length === 0 && 'All items',
     !['status', 'none'].includes(grouping.by) &&
-      `Grouped by ${arrangementLabel(grouping)}`,
-    swimlanes && `Swimlanes by ${arrangementLabel(swimlanes)}`,
-    sort.length > 0 && `Sorted by ${sort.map(arrangementLabel).join(', ')}`,
+      `Grouped by ${labelOf(grouping)}`,
+    swimlanes && `Swimlanes by ${labelOf(swimlanes)}`,
+    sort.length > 0 && `Sorted by ${sort.map(labelOf).join(', ')}`,
   ]
     .filter(Boolean)
     .join(' · ');

@@ -75,7 +75,7 @@ const FilterSchema = v.object({
   isTyped: v.optional(v.boolean()),
   /** Those in the query that came from GitHub, which is asked about any that the app can't evaluate. */
   githubQualifiers: v.optional(v.array(v.string())),
-  /** What its names stood for when it was saved: see renames.ts. */
+  /** What the view's names stood for when it was saved: see renames.ts. */
   idsByName: v.optional(v.record(v.string(), v.array(v.string()))),
 });
 export type Filter = v.InferOutput<typeof FilterSchema>;
@@ -207,6 +207,9 @@ const ViewConfigSchema = v.object({
   ...LocalSettingsSchema.entries,
 });
 export type ViewConfig = v.InferOutput<typeof ViewConfigSchema>;
+
+/** A filter, with as much of an arrangement as has been chosen. */
+export type FilteredView = Partial<ViewConfig> & Pick<ViewConfig, 'filter'>;
 
 /** The config alone, out of something that holds more. */
 export const viewConfigOf = (view: ViewConfig): ViewConfig =>

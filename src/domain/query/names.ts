@@ -14,15 +14,15 @@ export interface NameSource {
   entries: readonly Entry[];
 }
 
-/** A name in a filter: a field's or, with a value, that of an option, a label or the like. */
+/** A name in a view: a field's or, with a value, that of an option, a label or the like. */
 export interface Mention {
   qualifier: string;
   value?: Value;
-  /** Set where the name is only a part of a range, or of a plain word. */
-  within?: 'range' | 'word';
+  /** Set where the name is only a part of a range or of a plain word, or is that of a field to group, sort or show. */
+  within?: 'range' | 'word' | 'arrangement';
 }
 
-/** By `status:` or `label:bug`. Several repositories or projects can share a name. */
+/** By `status:`, `label:bug` or, in an arrangement, `priority`. Several repositories or projects can share a name. */
 export type IdsByName = Record<string, string[]>;
 
 interface Named {
@@ -95,18 +95,26 @@ function candidatesFor(
 
 /** What answers to a mention now. */
 function matchesOf(mention: Mention, {projects, entries}: NameSource): Named[] {
-  const fields = projects.flatMap(it => fieldIn(it, mention.qualifier) ?? []);
+  const {qualifier, within} = mention;
+  const fields = projects
+    .flatMap(it => fieldIn(it, qualifier) ?? [])
+    // Only in a filter does "iteration" stand for a field of another name.
+    .filter(
+      it => within !== 'arrangement' || qualifierOf(it.name) === qualifier,
+    );
   const matches = mention.value ? byName(mention.value) : () => true;
   return candidatesFor(mention, fields, entries).filter(it => matches(it.name));
 }
 
 const keyOf = ({qualifier, value, within}: Mention) =>
-  `${qualifier}:${within === 'range' ? '..' : ''}${fold(value?.text ?? '')}`;
+  within === 'arrangement'
+    ? qualifier
+    : `${qualifier}:${within === 'range' ? '..' : ''}${fold(value?.text ?? '')}`;
 
 const withName = (mention: Mention, name: string): Mention =>
   mention.value
     ? {...mention, value: {...mention.value, text: name}}
-    : {qualifier: qualifierOf(name)};
+    : {...mention, qualifier: qualifierOf(name)};
 
 export const isWildcard = ({value}: Mention) =>
   !value?.isLiteral && value?.text.includes('*');
@@ -119,10 +127,12 @@ export function nameHistory(known: IdsByName, source: NameSource) {
     matchesOf(mention, source).map(({id}) => id);
 
   /** What a mention stood for, as far as that is loaded. */
-  const meantBy = (mention: Mention) =>
-    candidatesFor(mention, fields, source.entries).filter(({id}) =>
-      knownIds(mention).includes(id),
+  function meantBy(mention: Mention) {
+    const ids = knownIds(mention);
+    return candidatesFor(mention, fields, source.entries).filter(({id}) =>
+      ids.includes(id),
     );
+  }
 
   function stillAnswersTo(mention: Mention): (thing: Named) => boolean {
     const matches = mention.value && byName(mention.value);

@@ -84,7 +84,11 @@ export function useArrangement(
     () => wantedFields?.flatMap(field => asNamedNow(field, projects) ?? []),
     [wantedFields, projects],
   );
-  const sort = state.sort ?? githubView?.sort ?? UNSORTED;
+  const wantedSort = state.sort ?? githubView?.sort ?? UNSORTED;
+  const sort = useMemo(
+    () => wantedSort.map(rule => asNamedNow(rule, projects) ?? rule),
+    [wantedSort, projects],
+  );
   const layout =
     wantsBoard && grouping.by === 'none' ? 'list' : layoutBySize[size];
 

@@ -10,22 +10,17 @@ export function useCurrentNames(
   state: ViewState,
   {projects, entries}: NameSource,
 ): ViewState {
-  const mendFilter = useViewStates(all => all.mendFilter);
-  const filter = useMemo(
+  const mendView = useViewStates(all => all.mendView);
+  const current = useMemo(
     () =>
-      state.savedViewId
-        ? withCurrentNames(state.filter, {projects, entries})
-        : state.filter,
-    [state.savedViewId, state.filter, projects, entries],
+      state.savedViewId ? withCurrentNames(state, {projects, entries}) : state,
+    [state, projects, entries],
   );
-  const isBehind = filter !== state.filter && !state.isTyping;
+  const isBehind = current !== state && !state.isTyping;
   useEffect(() => {
     if (isBehind) {
-      mendFilter(scope, stale => withCurrentNames(stale, {projects, entries}));
+      mendView(scope, stale => withCurrentNames(stale, {projects, entries}));
     }
-  }, [isBehind, filter, mendFilter, scope, projects, entries]);
-  return useMemo(
-    () => (filter === state.filter ? state : {...state, filter}),
-    [state, filter],
-  );
+  }, [isBehind, current, mendView, scope, projects, entries]);
+  return current;
 }

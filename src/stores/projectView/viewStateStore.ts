@@ -3,9 +3,9 @@ import {
   scopeKey,
   viewConfigOf,
   type Filter,
+  type FilteredView,
   type LayoutChoice,
   type SavedView,
-  type ViewConfig,
   type ViewScope,
 } from '../../domain/projectView/viewConfig';
 import {layoutKey, useLastLayouts} from '../preferences/layoutsStore';
@@ -16,8 +16,7 @@ import {defineAccountStore} from '../scope';
  * How one project, or Followed, is being looked at. What isn't chosen here comes
  * from GitHub's view, or else from the device's settings.
  */
-export interface ViewState extends Partial<ViewConfig> {
-  filter: Filter;
+export interface ViewState extends FilteredView {
   githubViewId?: string;
   savedViewId?: string;
   /** By group key. */
@@ -42,8 +41,11 @@ interface ViewStates {
   /** Starts afresh from one of the project's views, or from all its items. */
   showGitHubView(scope: ViewScope, githubViewId: string | undefined): void;
   showSavedView(view: SavedView): void;
-  /** Changes the filter, and that of the saved view that it came from. */
-  mendFilter(scope: ViewScope, mend: (filter: Filter) => Filter): Promise<void>;
+  /** Changes what is shown, and the saved view that it came from. */
+  mendView(
+    scope: ViewScope,
+    mend: (view: FilteredView) => FilteredView,
+  ): Promise<void>;
 }
 
 const FRESH: ViewState = {filter: EMPTY_FILTER, collapsed: {}, isTyping: false};
@@ -97,16 +99,16 @@ export const useViewStates = defineAccountStore<ViewStates>(
           savedViewId: view.id,
         }),
 
-      async mendFilter(scope, mend) {
-        const {filter, savedViewId} = current(scope);
-        const mended = mend(filter);
-        if (mended !== filter) {
-          update(scope, {filter: mended});
+      async mendView(scope, mend) {
+        const state = current(scope);
+        const mended = mend(state);
+        if (mended !== state) {
+          update(scope, mended);
         }
-        const saved = savedViewsOf(account).values[savedViewId ?? ''];
-        const stored = saved && mend(saved.filter);
-        if (stored && stored !== saved.filter) {
-          await saveView(account, {...saved, filter: stored});
+        const saved = savedViewsOf(account).values[state.savedViewId ?? ''];
+        const stored = saved && mend(saved);
+        if (stored && stored !== saved) {
+          await saveView(account, {...saved, ...stored});
         }
       },
     };

@@ -4,7 +4,7 @@ import {
   unfollowedRenames,
   withCurrentNames,
 } from '../../../domain/projectView/renames';
-import type {Filter} from '../../../domain/projectView/viewConfig';
+import type {FilteredView} from '../../../domain/projectView/viewConfig';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {useViewStates} from '../../../stores/projectView/viewStateStore';
 import {Notice} from '../../common';
@@ -17,24 +17,23 @@ export function RenameNotices({
   view: ItemView;
   className: string;
 }) {
-  const {filter} = state;
-  const mendFilter = useViewStates(all => all.mendFilter);
+  const mendView = useViewStates(all => all.mendView);
   const [[rename], [lost]] = useMemo(
     () => [
-      unfollowedRenames(filter, {projects, entries}),
-      lostNames(filter, {projects, entries}),
+      unfollowedRenames(state, {projects, entries}),
+      lostNames(state.filter, {projects, entries}),
     ],
-    [filter, projects, entries],
+    [state, projects, entries],
   );
-  const follow = (stale: Filter) =>
+  const follow = (stale: FilteredView) =>
     withCurrentNames(stale, {projects, entries}, 'follow');
 
   if (rename) {
-    return follow(filter) === filter ? (
+    return follow(state) === state ? (
       <Notice
         tone="caution"
         title={rename}
-        detail="This view still goes by the old name. Change its filter and save it again."
+        detail="This view still goes by the old name. Change the view and save it again."
         className={className}
       />
     ) : (
@@ -44,14 +43,14 @@ export function RenameNotices({
         detail="Something else has one of these names too."
         action={{
           label: 'Use the new name',
-          onPress: () => mendFilter(scope, follow),
+          onPress: () => mendView(scope, follow),
         }}
         className={className}
       />
     );
   }
   // What the person has typed since opening the view isn't part of it.
-  return lost && !filter.isTyped ? (
+  return lost && !state.filter.isTyped ? (
     <Notice
       title={lost}
       detail="It may have been renamed, moved or deleted on GitHub."

@@ -28,10 +28,7 @@ function describe(
   outlines: (Project | 'gone' | undefined)[],
 ) {
   const projects = outlines.filter(it => typeof it === 'object');
-  const view = {
-    ...saved,
-    filter: withCurrentNames(saved.filter, {projects, entries: []}),
-  };
+  const view = withCurrentNames(saved, {projects, entries: []});
   const canJudge = projects.length > 0 && !outlines.includes(undefined);
   const flaws = canJudge ? viewFlaws(view, projects) : [];
   const summary = summarizeView(view, projects);

@@ -26,9 +26,11 @@ const CAUSES = {
 function GoneNotice({view, gone}: {view: ItemView; gone: GoneChoice}) {
   const {criterion, noun, choice, namesake} = gone;
   const [isPicking, setIsPicking] = useState(false);
-  const mendFilter = useViewStates(state => state.mendFilter);
+  const mendView = useViewStates(state => state.mendView);
   const replace = (choices: Choice[]) =>
-    mendFilter(view.scope, filter => withReplacement(filter, gone, choices));
+    mendView(view.scope, ({filter}) => ({
+      filter: withReplacement(filter, gone, choices),
+    }));
   return (
     <>
       <Notice

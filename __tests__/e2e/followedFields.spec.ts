@@ -1,0 +1,76 @@
+import {addDays, today} from '../../src/domain/calendar';
+import {expect, test, WITHOUT_SAMPLE} from '../support/browser';
+
+test.use(WITHOUT_SAMPLE);
+
+/** A project with one item, whose lap began that many days ago. */
+function addPlot(github, title, daysAgo, values) {
+  const iterations = [{title: 'Lap 1', startDate: addDays(today(), -daysAgo)}];
+  const project = github.addProject({
+    title,
+    fields: [
+      {name: 'Lap', type: 'ITERATION', iterations},
+      {name: 'Soil', type: 'SINGLE_SELECT', options: ['Clay', 'Sand']},
+      {name: 'Rows', type: 'NUMBER'},
+    ],
+  });
+  github.addDraft(project, {title: `Dig the ${title}`}, values);
+}
+
+test.beforeEach(async ({app, items, github}) => {
+  addPlot(github, 'Field', 3, {Soil: 'Sand', Rows: 4});
+  addPlot(github, 'Garden', 6, {Soil: 'Clay', Rows: 2});
+  await app.signIn();
+  await items.follow('Field', 'Garden');
+  await app.openTab('Followed');
+  await expect(items.all()).toHaveCount(2);
+});
+
+test('each project’s running iteration is offered as current', async ({
+  app,
+  items,
+  page,
+}) => {
+  await items.select('Dig the Field', 'Dig the Garden');
+  await app.button('More actions').tap();
+  await app.button('Set Lap…').tap();
+
+  await expect(page.getByRole('radio')).toContainText(['Current', 'Current']);
+});
+
+test('a saved view keeps its grouping when the field is renamed', async ({
+  app,
+  items,
+  find,
+  github,
+}) => {
+  await items.arrange('Group by', 'Soil');
+  await find.saveView('By soil');
+
+  github.field('Field', 'Soil').name = 'Ground';
+  await app.refresh();
+  await expect(app.text('“soil” was renamed “Ground”')).toBeVisible();
+
+  github.field('Garden', 'Soil').name = 'Ground';
+  await app.relaunchInPlace();
+  await expect
+    .poll(items.headers)
+    .toEqual(['Clay, 1 item', 'Sand, 1 item', 'No Ground, 0 items']);
+  await app.button('Saved Views').tap();
+  await expect(find.row('By soil')).toContainText('Grouped by Ground');
+});
+
+test('a project’s sort takes its field’s new name', async ({
+  app,
+  items,
+  find,
+  github,
+}) => {
+  await app.openProject('Garden');
+  await items.arrange('Sort by', 'Rows');
+  github.field('Garden', 'Rows').name = 'Beds';
+  await app.refresh();
+
+  await app.button('Group and sort').tap();
+  await expect(find.row('Sort by')).toContainText('Beds');
+});
