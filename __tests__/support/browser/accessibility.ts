@@ -1,5 +1,6 @@
 /* eslint-env browser */
 import {expect} from '@playwright/test';
+import {whenDrawn} from './time';
 
 /** What these find is at most moderate, and they look at every element. */
 const MILD_RULES = ['region', 'aria-allowed-role', 'aria-deprecated-role'];
@@ -20,5 +21,6 @@ export async function expectAccessible(page) {
   if (await page.evaluate(() => !window.axe)) {
     await page.addScriptTag({path: require.resolve('axe-core/axe.min.js')});
   }
+  await whenDrawn(page);
   expect(await page.evaluate(findSeriousViolations, MILD_RULES)).toEqual([]);
 }

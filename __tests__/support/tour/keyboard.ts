@@ -1,5 +1,6 @@
 /* eslint-env browser */
 import {expect} from '@playwright/test';
+import {whenDrawn} from '../browser/time';
 
 /** Windows less their keyboards: a phone, the smallest phone, and a phone on its side. */
 export const ABOVE_KEYBOARD = [
@@ -40,11 +41,8 @@ function findTypingFaults(field) {
 
 /** Focuses each text field in reach, and shrinks the window as a keyboard would. */
 export async function expectFieldsAboveKeyboard(page) {
-  // A resize just before may still replace the fields, on the next frame.
-  await page.evaluate(async () => {
-    await new Promise(requestAnimationFrame);
-    await new Promise(resolve => requestIdleCallback(resolve, {timeout: 300}));
-  });
+  // A resize just before may still replace the fields.
+  await whenDrawn(page);
   const whole = page.viewportSize();
   const tabs = page.getByRole('tablist', {name: 'Sections'});
   for (const field of await page.getByRole('textbox').elementHandles()) {
@@ -55,10 +53,12 @@ export async function expectFieldsAboveKeyboard(page) {
     await field.focus();
     for (const {width, height} of ABOVE_KEYBOARD) {
       await page.setViewportSize({width, height});
+      await whenDrawn(page);
       if (await tabs.isVisible()) {
         // A keyboard covers the tab bar.
         const covered = (await tabs.boundingBox()).height;
         await page.setViewportSize({width, height: height + covered});
+        await whenDrawn(page);
       }
       await expect.poll(() => field.evaluate(findTypingFaults)).toEqual([]);
     }
