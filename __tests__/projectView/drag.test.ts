@@ -1,4 +1,7 @@
-import {createDragStore} from '../../src/components/projectView/layouts/board/dragStore';
+import {
+  createDragStore,
+  isGap,
+} from '../../src/components/projectView/layouts/board/dragStore';
 import {groupEntries} from '../../src/domain/projectView/grouping';
 import {entryOf, projectOf, selectOf} from './boardFixtures';
 
@@ -6,7 +9,7 @@ const SIZE = 100;
 const at = (column, row) => ({x: column * SIZE + 10, y: row * SIZE + 10});
 
 /** Cards a and b in Todo, c in Done. */
-function withBoard() {
+function withBoard(moveEnd = Promise.resolve()) {
   const shed = projectOf('Shed', [
     selectOf('status', 'Status', ['Todo', 'Done']),
   ]);
@@ -29,6 +32,7 @@ function withBoard() {
     canMove: () => true,
     move({item}, {group, position}) {
       moves.push([item.id, group?.title, position?.afterId]);
+      return moveEnd;
     },
   }));
   for (const group of groups) {
@@ -106,4 +110,22 @@ test('a drop names a column only if the card isn’t in it by then', () => {
     ['b', undefined, null],
     ['b', 'Todo', null],
   ]);
+});
+
+test('a dropped card stays a gap where it came from, and nowhere else, until its move ends', async () => {
+  let endMove;
+  const moveEnd = new Promise(resolve => (endMove = resolve));
+  const {store, groups, drag} = withBoard(moveEnd);
+  const isGapAt = (itemId, column, index) =>
+    isGap(store.getState(), itemId, {groupKey: groups[column].key, index});
+
+  drag('a', at(1, 0));
+  expect(isGapAt('a', 0, 0)).toBe(true);
+  expect(isGapAt('b', 0, 0)).toBe(false);
+  expect(isGapAt('a', 0, 1)).toBe(false);
+  expect(isGapAt('a', 1, 0)).toBe(false);
+
+  endMove();
+  await moveEnd;
+  expect(isGapAt('a', 0, 0)).toBe(false);
 });

@@ -1,7 +1,13 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import {signedIn} from '../support/app';
 import {renderApp} from '../support/native/app';
 import {FRAME, press, viewsOf} from '../support/native/phone';
+import {isWrite} from '../support/requests';
 
 /** The board draws no column until it is told its width. */
 const layOutUntil = label =>
@@ -83,7 +89,7 @@ test('a pull spins one column of a board, and a swipe goes back only from the ed
   expect(String(project.props.fullScreenSwipeEnabled)).toBe('false');
 });
 
-test('a screen reader moves a card to another swimlane', async () => {
+test('a screen reader moves a card to another swimlane, whose count shows as pending meanwhile', async () => {
   const github = await openProject();
   await search('#418');
   await press('Board', 'tab');
@@ -94,9 +100,20 @@ test('a screen reader moves a card to another swimlane', async () => {
   await layOutUntil('Medium, 1 item');
 
   await fireEvent(await screen.findByTestId('item'), 'accessibilityAction');
+  const write = github.hold(isWrite);
   await press('Low', 'radio');
 
+  const isPending = name =>
+    screen
+      .getAllByRole('button', {name})
+      .some(band => within(band).queryByLabelText('Saving'));
+  await waitFor(() => expect(isPending('Low, 0 items')).toBe(true));
+  expect(isPending('Medium, 1 item')).toBe(true);
+  expect(isPending('High, 0 items')).toBe(false);
+
+  write.release();
   await screen.findByRole('button', {name: 'Low, 1 item'});
+  expect(isPending('Low, 1 item')).toBe(false);
   expect(
     github.fieldValue(github.item('Orbit 2.0', 'orbit/app#418'), 'Priority'),
   ).toBe('Low');

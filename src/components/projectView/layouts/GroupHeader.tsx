@@ -25,6 +25,7 @@ import {
   IconButton,
   OptionDot,
   Pressable,
+  Spinner,
   Text,
 } from '../../common';
 import {useItemControls} from '../itemsContext';
@@ -141,6 +142,8 @@ interface GroupHeaderProps extends GroupActionProps {
   onToggle(): void;
   /** Drawn as a tinted strip from edge to edge. */
   isBand?: boolean;
+  /** Its count waits for GitHub to confirm a move. */
+  isPending?: boolean;
 }
 
 /** The header of a group that folds. */
@@ -149,6 +152,7 @@ export const GroupHeader = paced(function Header({
   isCollapsed,
   onToggle,
   isBand,
+  isPending,
   hasQuickAdd,
 }: GroupHeaderProps) {
   return (
@@ -170,6 +174,7 @@ export const GroupHeader = paced(function Header({
           tone="ink-faint"
         />
         <GroupTitle group={group} />
+        {isPending && <Spinner label="Saving" tone="brand-ink" />}
       </Pressable>
       <GroupAction group={group} hasQuickAdd={hasQuickAdd} />
     </View>

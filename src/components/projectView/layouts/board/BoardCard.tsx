@@ -5,7 +5,7 @@ import type {Entry} from '../../../../domain/project';
 import {useIsPending} from '../../../../stores/edit';
 import {EntryButton} from '../../card/EntryButton';
 import {CARD_ROOM, paced} from '../pacing';
-import type {DragStore} from './dragStore';
+import {isGap, type DragStore, type Place} from './dragStore';
 
 const FRAMES = {
   resting: 'border-solid border-line bg-card',
@@ -17,17 +17,20 @@ const FRAMES = {
 export const BoardCard = paced(function Card({
   entry,
   store,
+  place,
   className,
 }: {
   entry: Entry;
   store: DragStore;
+  /** In swimlanes. */
+  place?: Place;
   className?: string;
 }) {
   const {id, contentId} = entry.item;
-  const isLifted = useStore(store, ({lifted}) => lifted?.entry.item.id === id);
+  const isAway = useStore(store, state => isGap(state, id, place));
   const isContentPending = useIsPending(contentId);
   const isPending = useIsPending(id) || isContentPending;
-  const phase = isLifted ? 'gap' : isPending ? 'pending' : 'resting';
+  const phase = isAway ? 'gap' : isPending ? 'pending' : 'resting';
   return (
     <View
       testID={phase === 'gap' ? 'gap' : undefined}

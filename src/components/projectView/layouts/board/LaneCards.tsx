@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import {memo} from 'react';
+import {memo, useMemo} from 'react';
 import {View, type ViewStyle} from 'react-native';
 import {useStore} from 'zustand';
 import type {Entry} from '../../../../domain/project';
@@ -57,7 +57,11 @@ function markOf(state: DragState, slot: SlotProps) {
 
 /** A line marks where a card would land, since a gap would shift the lanes under the finger. */
 const CardSlot = memo(function Slot(slot: SlotProps) {
-  const {store, index, label, entry, stride, gutter} = slot;
+  const {store, groupKey, laneKey, index, label, entry, stride, gutter} = slot;
+  const place = useMemo(
+    () => ({groupKey, laneKey, index}),
+    [groupKey, laneKey, index],
+  );
   const mark = useStore(store, state => markOf(state, slot));
   return (
     <View
@@ -76,7 +80,7 @@ const CardSlot = memo(function Slot(slot: SlotProps) {
       {mark === 'above' && (
         <View testID="drop-line" className="-mt-1.5 mb-1 h-0.5 bg-brand" />
       )}
-      {entry && <BoardCard entry={entry} store={store} />}
+      {entry && <BoardCard entry={entry} store={store} place={place} />}
       {mark === 'below' && (
         <View
           testID="drop-line"

@@ -23,7 +23,7 @@ export interface LaneHeaderProps {
 
 /** A lane's band. Where the lane shows no cards, the band itself takes a drop. */
 export function LaneHeader({
-  row: {lane, isCollapsed, showsCards},
+  row: {lane, isCollapsed, showsCards, count},
   confirmed,
   columns,
   geometry: {stride, gutter, margin},
@@ -48,6 +48,7 @@ export function LaneHeader({
         <GroupHeader
           group={counted}
           isCollapsed={isCollapsed}
+          isPending={count !== counted.entries.length}
           isBand
           hasQuickAdd={false}
           onToggle={onToggle}

@@ -32,6 +32,8 @@ interface CardTouch {
 
 type CellAddress = Pick<DropPosition, 'groupKey' | 'laneKey'>;
 
+export type Place = Omit<DropPosition, 'entry'>;
+
 /** Without an index, as over a folded lane, the card keeps its position. */
 export type Slot = Partial<Pick<DropPosition, 'laneKey' | 'index'>>;
 
@@ -53,7 +55,7 @@ export interface DragSetting {
   contains(point: Point): boolean;
   canMove(entry: Entry): boolean;
   offerMove(entry: Entry): void;
-  move(entry: Entry, move: Move): void;
+  move(entry: Entry, move: Move): Promise<void>;
   announceLoss(entry: Entry): void;
 }
 
@@ -63,6 +65,8 @@ export interface DragState {
   /** Where it would land. Over a column that can't take it, that is where it came from. */
   gap?: DropPosition;
   hovered?: CellAddress & {isRefused: boolean};
+  /** Where the last dropped card came from, until its move ends. Swimlanes take some tasks to draw it elsewhere. */
+  vacated?: DropPosition;
   /** The finger has left the board, so letting go cancels. */
   isOutside: boolean;
   /** For each mounted column, the slot at a height on the board. */
@@ -76,6 +80,17 @@ export interface DragState {
   follow(): void;
   release(how: 'dropped' | 'held' | 'cancelled'): void;
 }
+
+/** Whether an item's card is drawn as a gap. In swimlanes, give its place too. */
+export const isGap = (
+  {lifted, vacated}: DragState,
+  itemId: string,
+  place?: Place,
+): boolean =>
+  lifted?.entry.item.id === itemId ||
+  (vacated?.entry.item.id === itemId &&
+    isSameCell(vacated, place) &&
+    vacated.index === place?.index);
 
 export type DragStore = ReturnType<typeof createDragStore>;
 
@@ -115,19 +130,23 @@ export const createDragStore = (setting: () => DragSetting) =>
     }
 
     /** Goes by the board as it is now, since a refresh may have changed it under the finger. */
-    function drop(gap: DropPosition, target: CellAddress) {
+    async function drop(gap: DropPosition, target: CellAddress) {
       const origin = positionOf(gap.entry.item.id);
       const cell = cellAt(setting().view, target.groupKey, target.laneKey);
       if (!origin || !cell) {
         return;
       }
       const {entry} = origin;
-      setting().move(entry, {
+      set({vacated: origin});
+      await setting().move(entry, {
         ...moveBetween(origin, cell),
         position: isSameCell(gap, target)
           ? positionFor(slotsIn(cell, entry), gap.index)
           : undefined,
       });
+      if (get().vacated === origin) {
+        set({vacated: undefined});
+      }
     }
 
     return {
@@ -223,6 +242,7 @@ export const createDragStore = (setting: () => DragSetting) =>
           lifted: undefined,
           gap: undefined,
           hovered: undefined,
+          vacated: undefined,
           isOutside: false,
         });
         if (lifted && how === 'held') {

@@ -10,6 +10,8 @@ export interface HeaderRow {
   lane: Group;
   isCollapsed: boolean;
   showsCards: boolean;
+  /** Of the lane's cards in these columns, folded or not. */
+  count: number;
 }
 
 /** The cards at one index of a lane's cells, side by side. */
@@ -39,7 +41,15 @@ export function laneModelOf(
       ? 0
       : Math.max(...cells.map(({length}) => length));
     headerIndices.push(rows.length);
-    rows.push({type: 'header', key, lane, isCollapsed, showsCards: depth > 0});
+    const count = cells.reduce((sum, {length}) => sum + length, 0);
+    rows.push({
+      type: 'header',
+      key,
+      lane,
+      isCollapsed,
+      showsCards: depth > 0,
+      count,
+    });
     for (let index = 0; index < depth; index += 1) {
       rows.push({type: 'cards', key: `${index} ${key}`, lane, cells, index});
     }
