@@ -1,5 +1,6 @@
 import {
   inEarlierOrder,
+  inNewOrder,
   listedItemsOf,
 } from '../../src/domain/navigation/stepping';
 
@@ -15,6 +16,15 @@ test.each([
   ['the list comes back', 'b', 'abc', 'b', 'abc'],
 ])('the order when %s', (_, earlier, present, openKey, expected) => {
   expect(inEarlierOrder(listOf(earlier), listOf(present), openKey)).toEqual(
+    listOf(expected),
+  );
+});
+
+test.each([
+  ['has the open item', 'dcba', 'dcba'],
+  ['lacks it', 'dc', 'bdc'],
+])('the order of a rearranged list that %s', (_, present, expected) => {
+  expect(inNewOrder(listOf('abcd'), listOf(present), 'b')).toEqual(
     listOf(expected),
   );
 });

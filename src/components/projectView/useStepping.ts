@@ -9,7 +9,16 @@ import type {ItemView} from '../../stores/projectView/itemView';
 
 /** Lets previous and next go through the items as they are drawn, and keeps each in sight. */
 export function useStepping(
-  {scope, layout, groups, lanes, collapsed}: ItemView,
+  {
+    scope,
+    layout,
+    grouping,
+    swimlanes,
+    sort,
+    groups,
+    lanes,
+    collapsed,
+  }: ItemView,
   reveal: (itemId: string) => void,
 ): void {
   const read = useCallback(() => {
@@ -32,7 +41,11 @@ export function useStepping(
       layout === 'table' ? nestSubIssues(unfolded).groups : unfolded,
     );
   }, [layout, groups, lanes, collapsed]);
-  useItemList(scopeKey(scope), read);
+  useItemList(
+    scopeKey(scope),
+    read,
+    JSON.stringify([layout, grouping, swimlanes, sort]),
+  );
 
   const steppedKey = usePane(pane => pane.steppedKey);
   useEffect(() => {

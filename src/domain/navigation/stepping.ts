@@ -44,3 +44,15 @@ export function inEarlierOrder(
   }
   return [leading, ...runs.values()].flat();
 }
+
+/** The list as the person has rearranged it. An open item that it lacks goes first. */
+export function inNewOrder(
+  earlier: readonly ListedItem[],
+  present: readonly ListedItem[],
+  openKey: string | undefined,
+): readonly ListedItem[] {
+  const isOpen = ({key}: ListedItem) => key === openKey;
+  return present.some(isOpen)
+    ? present
+    : [...earlier.filter(isOpen), ...present];
+}

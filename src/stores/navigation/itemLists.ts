@@ -1,6 +1,7 @@
 import {useEffect, useMemo, useState} from 'react';
 import {
   inEarlierOrder,
+  inNewOrder,
   type ListedItem,
 } from '../../domain/navigation/stepping';
 import type {ItemParams, ListRow} from '../../domain/routes';
@@ -8,23 +9,34 @@ import {defineStore} from '../scope';
 
 type ReadList = () => readonly ListedItem[];
 
+interface Offer {
+  read: ReadList;
+  /** Changes when the person puts the list in another order. */
+  arrangement?: string;
+}
+
 interface ItemLists {
-  lists: Record<string, ReadList | undefined>;
-  offer(list: string, read: ReadList | undefined): void;
+  lists: Record<string, Offer | undefined>;
+  offer(list: string, offered: Offer | undefined): void;
 }
 
 const useItemLists = defineStore<ItemLists>(() => set => ({
   lists: {},
-  offer: (list, read) => set(({lists}) => ({lists: {...lists, [list]: read}})),
+  offer: (list, offered) =>
+    set(({lists}) => ({lists: {...lists, [list]: offered}})),
 }));
 
 /** Lets an item opened from this list step through it. `read` runs only while one is open. */
-export function useItemList(list: string, read: ReadList): void {
+export function useItemList(
+  list: string,
+  read: ReadList,
+  arrangement?: string,
+): void {
   const offer = useItemLists(state => state.offer);
   useEffect(() => {
-    offer(list, read);
+    offer(list, {read, arrangement});
     return () => offer(list, undefined);
-  }, [offer, list, read]);
+  }, [offer, list, read, arrangement]);
 }
 
 export const itemParamsOf = (
@@ -42,12 +54,20 @@ export interface Steps {
 
 /** Where a row stands in its list. Undefined if there is nowhere to step. */
 export function useSteps(row: ListRow | undefined): Steps | undefined {
-  const read = useItemLists(({lists}) => row && lists[row.list]);
+  const {read, arrangement} =
+    useItemLists(({lists}) => row && lists[row.list]) ?? {};
   const present = useMemo(() => read?.() ?? [], [read]);
   const key = row?.key;
-  const [held, setHeld] = useState({present, key, order: present});
+  const [held, setHeld] = useState({present, key, arrangement, order: present});
   if (held.present !== present || held.key !== key) {
-    setHeld({present, key, order: inEarlierOrder(held.order, present, key)});
+    const reorder =
+      held.arrangement === arrangement ? inEarlierOrder : inNewOrder;
+    setHeld({
+      present,
+      key,
+      arrangement,
+      order: reorder(held.order, present, key),
+    });
   }
 
   const {order} = held;
