@@ -173,6 +173,15 @@ describe('mistakes', () => {
     expect(run(query)).toMatchObject({found: '', problems: [{title}]});
   });
 
+  test('an option that only a project elsewhere has is said not to be here', () => {
+    expect(run('status:Sown').problems).toEqual([
+      {
+        title: 'Unknown value “Sown”',
+        detail: expect.stringContaining('that a project here has'),
+      },
+    ]);
+  });
+
   test('a title that looks like a qualifier is still found', () => {
     expect(run('fix: brass').found).toBe('Polish');
   });

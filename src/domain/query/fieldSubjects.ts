@@ -118,7 +118,7 @@ function guidance({type, options, iterations}: ProjectField) {
       return {takes: 'a number such as 3, >=2.5 or 1..5', values: []};
     default:
       return {
-        takes: 'the name of an option, in quotes if it has spaces',
+        takes: 'an option that a project here has, in quotes if it has spaces',
         values: options.map(({name}) => name),
       };
   }
