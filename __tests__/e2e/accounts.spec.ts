@@ -43,8 +43,10 @@ freshTest(
 
     await app.goOnline();
     await addRavi();
+    // Left running, the app might notice before it is launched again.
+    await page.goto('about:blank');
     github.revokeTokens();
-    await page.reload();
+    await app.open();
     await expect(app.text('GitHub ended your session')).toBeVisible();
     await expect(page.getByRole('button', {name: 'Switch to'})).toHaveText(
       /mira/,
