@@ -237,6 +237,7 @@ test('a list that a search shortens in mid-scroll doesn’t throw', async ({
 
 test('a half-typed value keeps its hits, a refresh renews every answer, and a board shows where the hit is', async ({
   app,
+  detail,
   find,
   github,
   items,
@@ -247,7 +248,7 @@ test('a half-typed value keeps its hits, a refresh renews every answer, and a bo
 
   await find.search('progress label:enh');
   await expect(find.box).not.toBeFocused();
-  await items.row('Show progress').tap();
+  await detail.open('Show progress for large folders');
   await app.button('Back').tap();
   await find.expectRows('Show progress');
 
