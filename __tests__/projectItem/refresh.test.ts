@@ -67,6 +67,22 @@ test('a pull also finds changes that move no timestamp', async () => {
   );
 });
 
+test('a lagging list does not take back a change that shares its stamp with the one before', async () => {
+  const {phone, github, project} = await opened(20);
+  const [item] = project.items;
+  github.setValue(item, 'Status', 'Todo');
+  const {updatedAt} = item;
+  github.settings.listLag = Infinity;
+  github.setValue(item, 'Status', 'In review');
+  item.updatedAt = updatedAt;
+  await phone.refreshProject(project, 'background');
+  expectSameAsGitHub(phone, project);
+
+  await phone.refreshProject(project, 'pull');
+
+  expectSameAsGitHub(phone, project);
+});
+
 test('reconnecting refreshes', async () => {
   const {phone, github, project} = await opened(10);
   phone.device.connectivity.set(false);

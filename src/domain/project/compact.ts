@@ -59,7 +59,7 @@ const createPoolById = <Part extends {id: string}>() =>
 
 /**
  * Copies each of the records with the keys of them all, so that they have one
- * hidden class. Sorted, since the record store compares items as JSON.
+ * hidden class. Sorted, for `isSameRecord`.
  */
 function uniformCopier<Value>(
   records: ByField<Value>[],
@@ -78,6 +78,10 @@ function uniformCopier<Value>(
     return copy;
   };
 }
+
+/** Items must have been compacted, which puts their fields in order. */
+export const isSameRecord = (one: unknown, other: unknown): boolean =>
+  JSON.stringify(one) === JSON.stringify(other);
 
 export function compactItems(items: ProjectItem[]): ProjectItem[] {
   const text = memoize(it => it);

@@ -6,7 +6,11 @@ import {
 } from '../../domain/content/sharedNames';
 import {isSameList, union} from '../../domain/lists';
 import type {Project, ProjectItem, Records} from '../../domain/project';
-import {compactContents, compactItems} from '../../domain/project/compact';
+import {
+  compactContents,
+  compactItems,
+  isSameRecord,
+} from '../../domain/project/compact';
 import {MAX_LAG_MS} from '../../domain/projectItem/syncStrategy';
 import {defineAccountStore, type Account} from '../scope';
 import {openRemovedItems} from './removedItems';
@@ -100,7 +104,7 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
         return false;
       }
       knownAsOf.set(record.id, Math.max(asOf, latest));
-      return !known || JSON.stringify(known) !== JSON.stringify(record);
+      return !known || !isSameRecord(known, record);
     });
   }
 

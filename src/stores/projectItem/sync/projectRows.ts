@@ -16,11 +16,13 @@ import {monotonicNow} from '../../../domain/clock';
 import {union} from '../../../domain/lists';
 import {memoize} from '../../../domain/memo';
 import type {ProjectItem} from '../../../domain/project';
+import {compactItems, isSameRecord} from '../../../domain/project/compact';
 import type {ItemStamp} from '../../../domain/projectItem/syncStrategy';
 import {withWithheldParts} from '../../../domain/projectItem/withheld';
 import {recordsOf} from '../../records/recordStore';
 import type {FetchContext} from '../../resource';
 import {perScope, type Account} from '../../scope';
+import {rereadFrom} from './checkpoints';
 import {withOwnChanges} from './localOrder';
 
 /** What a project's last load learnt about page sizes holds for its next. */
@@ -97,6 +99,19 @@ export function projectRowsOf(
     );
   }
 
+  /** Two changes in one second share a stamp, so a lagging list can show the first after a read by id showed the second. */
+  function contradictingIds(listed: ProjectItem[]): string[] {
+    const since = rereadFrom(account);
+    const tied = listed.filter(
+      ({id, updatedAt}) =>
+        records.confirmedItem(id)?.updatedAt === updatedAt &&
+        Date.parse(updatedAt) >= since,
+    );
+    return compactItems(tied)
+      .filter(it => !isSameRecord(it, records.confirmedItem(it.id)))
+      .map(({id}) => id);
+  }
+
   return {
     order,
     unarchivedIds,
@@ -127,21 +142,24 @@ export function projectRowsOf(
         size => fetchItemsPage(reader, projectId, from, size),
         wanted,
       );
-      // The list may not show an edit made here yet.
-      const items = page.items.filter(({id}) => !records.wasJustAmended(id));
-      putItems({...page, items});
-      await readById(page.ids.filter(records.wasJustAmended), reader);
+      const doubted = new Set([
+        // The list may not show an edit made here yet.
+        ...page.ids.filter(records.wasJustAmended),
+        ...contradictingIds(page.items),
+      ]);
+      putItems({...page, items: page.items.filter(({id}) => !doubted.has(id))});
+      await readById([...doubted], reader);
       return page;
     },
 
     /**
      * Picks the rows whose stamps differ, each once a load. Those stamped since
-     * `rereadFrom` count too, as two changes in one second share a stamp.
+     * `doubtFrom` count too, as two changes in one second share a stamp.
      */
-    pickChanged(stamps: ItemStamp[], rereadFrom = Infinity): string[] {
+    pickChanged(stamps: ItemStamp[], doubtFrom = Infinity): string[] {
       const isRecent = ({updatedAt, content}: ItemStamp) =>
-        Date.parse(updatedAt) >= rereadFrom ||
-        Date.parse(content?.updatedAt ?? '') >= rereadFrom;
+        Date.parse(updatedAt) >= doubtFrom ||
+        Date.parse(content?.updatedAt ?? '') >= doubtFrom;
       const ids = stamps
         .filter(it => !pickedIds.has(it.id) && (isOutdated(it) || isRecent(it)))
         .map(({id}) => id);
