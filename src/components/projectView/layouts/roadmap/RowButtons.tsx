@@ -54,7 +54,7 @@ export function JumpButton({extent, label, onBeyondReach}: JumpButtonProps) {
         tone="ink-faint"
         numberOfLines={1}
         maxFontSizeMultiplier={PINNED_TEXT_SCALE}
-        className="shrink">
+        className="shrink bg-page">
         {label}
       </Text>
     </Pressable>
