@@ -121,7 +121,7 @@ test.describe('on a tablet', () => {
 
     await app.button('Save view').tap();
     await page.getByRole('textbox', {name: 'Name'}).fill('Chores');
-    await page.setViewportSize(PORTRAIT);
+    await app.resize(PORTRAIT);
     await app.button('Save').tap();
     await expect(app.toast('Saved “Chores”')).toBeVisible();
     await expect(items.section('Todo')).toBeVisible();
@@ -130,7 +130,7 @@ test.describe('on a tablet', () => {
     await app.button('All properties').tap();
     await app.button('Notes, None').tap();
     await page.getByRole('textbox', {name: 'Notes'}).fill('The top one');
-    await page.setViewportSize(TABLET.viewport);
+    await app.resize(TABLET.viewport);
     await app.button('Save').tap();
     // The panel leaves the list a moment after it has appeared beside it.
     await expect(

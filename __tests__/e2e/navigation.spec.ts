@@ -115,7 +115,7 @@ test.describe('in a wide window', () => {
     await expect.poll(paneWidth).toBe(PORTRAIT.width);
     await expect(items.all()).toHaveCount(0);
     await page.keyboard.type('ought');
-    await page.setViewportSize(TABLET.viewport);
+    await app.resize(TABLET.viewport);
     await app.button('Expand').tap();
     await expect.poll(paneWidth).toBe(TABLET.viewport.width);
     await app.button('Collapse').tap();

@@ -164,7 +164,7 @@ const ACTIONS = {
     const laneField = run.field === 'Status' ? 'Phase' : 'Status';
     await expectGitHubToAgree(run);
     // Tall enough for every lane to be in view.
-    await page.setViewportSize({...TABLET.viewport, height: 1500});
+    await app.resize({...TABLET.viewport, height: 1500});
     await items.arrange('Swimlanes', laneField);
     const cells = cellsOnGitHub(run, laneField);
     for (let left = 3; left > 0; left -= 1) {

@@ -206,7 +206,7 @@ test('a view brings its layout and fields, and a saved view keeps a choice of it
 
   await table.cell(UPLOADS, 'Notes').tap();
   await page.getByRole('textbox', {name: 'Notes'}).fill('Four reports');
-  await page.setViewportSize(PHONE.viewport);
+  await app.resize(PHONE.viewport);
   await app.button('Save').tap();
   await expect(row).toContainText('Four reports');
   await expect(find.chip('Reports')).toBeInViewport();

@@ -51,7 +51,7 @@ test('layouts are remembered apart for narrow and wide windows, and a saved view
   await app.openProject('Orbit 2.0');
   await find.saveView('Plain');
   await items.showAsBoard();
-  await page.setViewportSize(TABLET.viewport);
+  await app.resize(TABLET.viewport);
   await app.openTab('List');
 
   await app.relaunch();

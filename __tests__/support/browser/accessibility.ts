@@ -1,6 +1,6 @@
 /* eslint-env browser */
 import {expect} from '@playwright/test';
-import {whenDrawn} from './time';
+import {whenDrawn} from './drawing';
 
 /** What these find is at most moderate, and they look at every element. */
 const MILD_RULES = ['region', 'aria-allowed-role', 'aria-deprecated-role'];

@@ -1,6 +1,7 @@
 import {expect} from '@playwright/test';
 import {expectAccessible} from './accessibility';
 import {driveLaunches, sessionOn, storageIdle} from './launching';
+import {pressedOnceDrawn, whenDrawn} from './drawing';
 
 /** What a person does to the app as a whole, rather than on one screen. */
 export function driveApp(page, github, url, sharesPage) {
@@ -13,7 +14,8 @@ export function driveApp(page, github, url, sharesPage) {
   const app = {
     url,
 
-    button: name => page.getByRole('button', {name, exact: true}),
+    button: name =>
+      pressedOnceDrawn(page.getByRole('button', {name, exact: true})),
     heading: name => page.getByRole('heading', {name, exact: true}),
     sheet: name => page.getByRole('dialog', {name, exact: true}),
     /** Covered screens stay in the page, so plain text is matched where it shows. */
@@ -51,6 +53,9 @@ export function driveApp(page, github, url, sharesPage) {
       await app.relaunchInPlace();
       await app.openTab('My Work');
     },
+
+    resize: viewport =>
+      page.setViewportSize(viewport).then(() => whenDrawn(page)),
 
     openTab: name => page.getByRole('tab', {name, exact: true}).click(),
 

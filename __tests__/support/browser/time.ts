@@ -25,10 +25,3 @@ export function setDate(time) {
 export function resetDate() {
   window.Date = Date.prototype.constructor;
 }
-
-/** Waits until the page has heard of a change, such as a new size, and has drawn it. */
-export const whenDrawn = page =>
-  page.evaluate(async () => {
-    await new Promise(requestAnimationFrame);
-    await new Promise(resolve => requestIdleCallback(resolve, {timeout: 300}));
-  });

@@ -1,5 +1,6 @@
 import {expect} from '../browser';
 import {test as base} from '../browser/service';
+import {pressedOnceDrawn} from '../browser/drawing';
 import {addAwkwardNames} from './awkwardNames';
 import {FIELD_LEGS} from './fieldLegs';
 import {LEGS as SCREEN_LEGS} from './legs';
@@ -9,7 +10,7 @@ export const LEGS = {...SCREEN_LEGS, ...FIELD_LEGS};
 function stepsOf(page, app, inspect) {
   const button = name => page.getByRole('button', {name}).first();
   const steps = {
-    tap: name => button(name).click(),
+    tap: name => pressedOnceDrawn(button(name)).click(),
 
     async stop(name, awaitedText) {
       if (awaitedText) {

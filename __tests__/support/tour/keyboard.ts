@@ -1,6 +1,6 @@
 /* eslint-env browser */
 import {expect} from '@playwright/test';
-import {whenDrawn} from '../browser/time';
+import {whenDrawn} from '../browser/drawing';
 
 /** Windows less their keyboards: a phone, the smallest phone, and a phone on its side. */
 export const ABOVE_KEYBOARD = [
@@ -64,5 +64,6 @@ export async function expectFieldsAboveKeyboard(page) {
     }
     await field.evaluate(element => element.blur());
     await page.setViewportSize(whole);
+    await whenDrawn(page);
   }
 }
