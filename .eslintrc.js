@@ -110,6 +110,12 @@ module.exports = {
       files: ['server/**', 'dev/**', 'scripts/**', 'bench/**', '__tests__/**'],
       env: {node: true},
     },
+    // No type check would find a missing name in these.
+    {
+      files: ['__tests__/**'],
+      env: {es2020: true},
+      rules: {'no-undef': 'error'},
+    },
     restrictImports(['./index.js'], ['native']),
     restrictImports(['./App.tsx'], ['navigation', ...LAYERS['src/navigation']]),
     ...Object.entries(LAYERS).map(([layer, allowed]) =>

@@ -1,3 +1,4 @@
+/* eslint-env browser */
 import {addBarn, BARN, FRAME} from '../support/barn';
 import {expect, freshTest as test, TABLET} from '../support/browser';
 import {driveRoadmap} from '../support/browser/roadmap';

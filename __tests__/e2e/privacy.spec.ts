@@ -1,3 +1,4 @@
+/* eslint-env browser */
 import {expect} from '../support/browser';
 import {test} from '../support/browser/service';
 import {storedByBrowser} from '../support/browser/storage';

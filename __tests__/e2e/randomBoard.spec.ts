@@ -160,7 +160,7 @@ const ACTIONS = {
   },
 
   async dragInLanes(run) {
-    const {page, items} = run;
+    const {app, page, items} = run;
     const laneField = run.field === 'Status' ? 'Phase' : 'Status';
     await expectGitHubToAgree(run);
     // Tall enough for every lane to be in view.

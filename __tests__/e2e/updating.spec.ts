@@ -1,3 +1,4 @@
+/* eslint-env browser */
 import {storedByRelease} from '../storage/fixtures';
 import {expect, freshTest, PHONE, TABLET, test} from '../support/browser';
 

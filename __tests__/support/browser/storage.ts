@@ -1,3 +1,4 @@
+/* eslint-env browser */
 import {ADDRESSES_PATH} from '../../../dev/browser/paths';
 
 /** All that another page on the preview's port can read, as one text. */
