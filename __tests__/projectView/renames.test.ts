@@ -262,15 +262,18 @@ describe('a view that is arranged by the names of fields', () => {
     expect(withCurrentNames(current, now)).toBe(current);
   });
 
-  test('follows a field that was called Iteration', () => {
-    const view = opened(
-      arrangedBy('Size', 'Iteration'),
-      renamed(both, {Sprint: 'Iteration'}),
-    );
-    expect(withCurrentNames(view, sourceOf(both))).toMatchObject(
-      arrangedBy('Size', 'Sprint'),
-    );
-  });
+  test.each(['Iteration', 'Constructor'])(
+    'follows a field that was called %s',
+    name => {
+      const view = opened(
+        arrangedBy('Size', name),
+        renamed(both, {Sprint: name}),
+      );
+      expect(withCurrentNames(view, sourceOf(both))).toMatchObject(
+        arrangedBy('Size', 'Sprint'),
+      );
+    },
+  );
 
   test('shows a field once when it takes the name that another project uses', () => {
     const view = opened({shownFields: [by('Effort'), by('Size')]}, [

@@ -22,7 +22,7 @@ export interface Mention {
   within?: 'range' | 'word' | 'arrangement';
 }
 
-/** By `status:`, `label:bug` or, in an arrangement, `priority`. Several repositories or projects can share a name. */
+/** By `status:`, `label:bug` or, in an arrangement, `by priority`. Several repositories or projects can share a name. */
 export type IdsByName = Record<string, string[]>;
 
 interface Named {
@@ -106,9 +106,10 @@ function matchesOf(mention: Mention, {projects, entries}: NameSource): Named[] {
   return candidatesFor(mention, fields, entries).filter(it => matches(it.name));
 }
 
+/** Never a bare name, which could be one that every object has, such as `constructor`. */
 const keyOf = ({qualifier, value, within}: Mention) =>
   within === 'arrangement'
-    ? qualifier
+    ? `by ${qualifier}`
     : `${qualifier}:${within === 'range' ? '..' : ''}${fold(value?.text ?? '')}`;
 
 const withName = (mention: Mention, name: string): Mention =>
