@@ -116,16 +116,19 @@ test('a dropped card stays a gap where it came from, and nowhere else, until its
   let endMove;
   const moveEnd = new Promise(resolve => (endMove = resolve));
   const {store, groups, drag} = withBoard(moveEnd);
-  const isGapAt = (itemId, column, index) =>
-    isGap(store.getState(), itemId, {groupKey: groups[column].key, index});
+  const [a, b] = groups[0].entries;
+  const isGapAt = (entry, column, index) =>
+    isGap(store.getState(), entry, {groupKey: groups[column].key, index});
 
   drag('a', at(1, 0));
-  expect(isGapAt('a', 0, 0)).toBe(true);
-  expect(isGapAt('b', 0, 0)).toBe(false);
-  expect(isGapAt('a', 0, 1)).toBe(false);
-  expect(isGapAt('a', 1, 0)).toBe(false);
+  expect(isGapAt(a, 0, 0)).toBe(true);
+  expect(isGapAt(b, 0, 0)).toBe(false);
+  expect(isGapAt(a, 0, 1)).toBe(false);
+  expect(isGapAt(a, 1, 0)).toBe(false);
+  const broughtBack = {...a, item: {...a.item}};
+  expect(isGapAt(broughtBack, 0, 0)).toBe(false);
 
   endMove();
   await moveEnd;
-  expect(isGapAt('a', 0, 0)).toBe(false);
+  expect(isGapAt(a, 0, 0)).toBe(false);
 });

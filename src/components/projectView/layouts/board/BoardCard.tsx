@@ -27,7 +27,7 @@ export const BoardCard = paced(function Card({
   className?: string;
 }) {
   const {id, contentId} = entry.item;
-  const isAway = useStore(store, state => isGap(state, id, place));
+  const isAway = useStore(store, state => isGap(state, entry, place));
   const isContentPending = useIsPending(contentId);
   const isPending = useIsPending(id) || isContentPending;
   const phase = isAway ? 'gap' : isPending ? 'pending' : 'resting';

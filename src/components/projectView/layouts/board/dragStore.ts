@@ -81,14 +81,15 @@ export interface DragState {
   release(how: 'dropped' | 'held' | 'cancelled'): void;
 }
 
-/** Whether an item's card is drawn as a gap. In swimlanes, give its place too. */
+/** Whether a card is drawn as a gap. In swimlanes, give its place too. */
 export const isGap = (
   {lifted, vacated}: DragState,
-  itemId: string,
+  entry: Entry,
   place?: Place,
 ): boolean =>
-  lifted?.entry.item.id === itemId ||
-  (vacated?.entry.item.id === itemId &&
+  lifted?.entry.item.id === entry.item.id ||
+  // A card that another edit has brought back has a new entry.
+  (vacated?.entry === entry &&
     isSameCell(vacated, place) &&
     vacated.index === place?.index);
 
