@@ -38,6 +38,16 @@ test('each project’s running iteration is offered as current', async ({
   await expect(page.getByRole('radio')).toContainText(['Current', 'Current']);
 });
 
+test('a shift across projects names each item’s', async ({app, items}) => {
+  await items.select('Dig the Field', 'Dig the Garden');
+  await app.button('More actions').tap();
+  await app.button('Shift by…').tap();
+
+  await expect(app.sheet('Shift by…')).toContainText(
+    /Dig the FieldField · .*Dig the GardenGarden · /,
+  );
+});
+
 test('a saved view keeps its grouping when the field is renamed', async ({
   app,
   items,

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {today} from '../../domain/calendar';
 import {disabledText} from '../../domain/disabledReason';
 import {titleOf, type Entry} from '../../domain/project';
+import {titleAmong} from '../../domain/project/duplicateNames';
 import type {ViewScope} from '../../domain/projectView/viewConfig';
 import {dateFieldsOf} from '../../domain/roadmap/dateFields';
 import {
@@ -39,6 +40,7 @@ function previewOf({before, after, writes, refusal}: DatePlan) {
 }
 
 function Preview({plans}: {plans: DatePlan[]}) {
+  const projects = [...new Set(plans.map(({entry}) => entry.project))];
   return (
     <View className="-mt-3">
       <SectionLabel>Preview</SectionLabel>
@@ -51,6 +53,8 @@ function Preview({plans}: {plans: DatePlan[]}) {
             <Text
               size="caption"
               tone={plan.writes.length > 0 ? 'brand-ink' : 'ink-faint'}>
+              {projects.length > 1 &&
+                `${titleAmong(plan.entry.project, projects)} · `}
               {previewOf(plan)}
             </Text>
           </View>
