@@ -274,3 +274,23 @@ test('taps that come before the table is redrawn all count', async ({
   await tapInOneTask(removers);
   await expect(removers).toHaveCount(0);
 });
+
+test('long labels leave room for the count of the rest', async ({
+  app,
+  github,
+  page,
+}) => {
+  const labels = ['a', 'b', 'c'].map(it => `${it} label with a very long name`);
+  const title = 'Wears three labels';
+  github.addItem(PROJECT, github.addIssue('orbit/app', {title, labels}));
+  github.addView(PROJECT, {name: 'Tags', fields: ['Labels']});
+  await page.setViewportSize(TABLET.viewport);
+  await app.signIn();
+  await app.openProject(PROJECT);
+  await page.getByRole('checkbox', {name: 'Tags'}).tap();
+  await app.openTab('Table');
+  await page.getByPlaceholder('Search items').fill(title);
+
+  const count = driveTable(page).cell(title, 'Labels').getByText('+1');
+  expect(await count.evaluate(it => it.scrollWidth - it.clientWidth)).toBe(0);
+});

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import {memo} from 'react';
 import {View} from 'react-native';
 import type {ContentKind, ContentState, Label} from '../../domain/content';
@@ -18,6 +19,8 @@ interface BadgeProps {
   /** Any colour, in place of a tone. It is adjusted until it reads. */
   color?: string;
   optionColor?: OptionColor;
+  /** Keeps its width where its neighbours are cut short. */
+  isRigid?: boolean;
 }
 
 export const Badge = memo(function Pill({
@@ -25,6 +28,7 @@ export const Badge = memo(function Pill({
   tone = 'ink-faint',
   color,
   optionColor,
+  isRigid,
 }: BadgeProps) {
   const scheme = useScheme();
   const hue = optionColor ? optionColors[scheme][optionColor] : color;
@@ -34,7 +38,10 @@ export const Badge = memo(function Pill({
       size="caption"
       font="medium"
       numberOfLines={1}
-      className="max-w-full shrink overflow-hidden rounded-full px-2 py-0.5"
+      className={clsx(
+        'max-w-full overflow-hidden rounded-full px-2 py-0.5',
+        isRigid ? 'shrink-0' : 'shrink',
+      )}
       style={{color: tint.text, backgroundColor: tint.background}}>
       {label}
     </Text>

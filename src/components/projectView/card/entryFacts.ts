@@ -18,7 +18,7 @@ const MAX_TAGS = 4;
 /** The first few, then "+2". */
 export const firstTags = (tags: Tag[], max: number): Tag[] =>
   tags.length > max
-    ? [...tags.slice(0, max), {label: `+${tags.length - max}`}]
+    ? [...tags.slice(0, max), {label: `+${tags.length - max}`, isRigid: true}]
     : tags;
 
 function fieldFact(

@@ -16,6 +16,7 @@ export interface Tag {
   label: string;
   color?: string;
   optionColor?: OptionColor;
+  isRigid?: boolean;
 }
 
 /** What an item holds in one field, for a row, a card or a cell. */

@@ -41,9 +41,7 @@ export const spokenTitleOf = ({title, entries}: Group) =>
 function CurrentBadge({iteration}: {iteration: Iteration}) {
   const today = useToday(state => state.day);
   return isUnderWay(iteration, today) ? (
-    <View className="shrink-0">
-      <Badge label="Current" tone="brand-ink" />
-    </View>
+    <Badge label="Current" tone="brand-ink" isRigid />
   ) : null;
 }
 
