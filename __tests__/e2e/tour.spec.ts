@@ -25,8 +25,8 @@ for (const [subject, leg] of Object.entries(LEGS)) {
       }
       // A change of scheme redraws everything, so the next stop begins in this one.
       windows.reverse();
-      await page.setViewportSize(PHONE.viewport);
-      await expectFieldsAboveKeyboard(page);
+      await app.resize(PHONE.viewport);
+      await expectFieldsAboveKeyboard(app, page);
     });
   });
 }

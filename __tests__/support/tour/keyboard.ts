@@ -1,6 +1,5 @@
 /* eslint-env browser */
 import {expect} from '@playwright/test';
-import {whenDrawn} from '../browser/drawing';
 
 /** Windows less their keyboards: a phone, the smallest phone, and a phone on its side. */
 export const ABOVE_KEYBOARD = [
@@ -40,9 +39,7 @@ function findTypingFaults(field) {
 }
 
 /** Focuses each text field in reach, and shrinks the window as a keyboard would. */
-export async function expectFieldsAboveKeyboard(page) {
-  // A resize just before may still replace the fields.
-  await whenDrawn(page);
+export async function expectFieldsAboveKeyboard(app, page) {
   const whole = page.viewportSize();
   const tabs = page.getByRole('tablist', {name: 'Sections'});
   for (const field of await page.getByRole('textbox').elementHandles()) {
@@ -52,18 +49,15 @@ export async function expectFieldsAboveKeyboard(page) {
     }
     await field.focus();
     for (const {width, height} of ABOVE_KEYBOARD) {
-      await page.setViewportSize({width, height});
-      await whenDrawn(page);
+      await app.resize({width, height});
       if (await tabs.isVisible()) {
         // A keyboard covers the tab bar.
         const covered = (await tabs.boundingBox()).height;
-        await page.setViewportSize({width, height: height + covered});
-        await whenDrawn(page);
+        await app.resize({width, height: height + covered});
       }
       await expect.poll(() => field.evaluate(findTypingFaults)).toEqual([]);
     }
     await field.evaluate(element => element.blur());
-    await page.setViewportSize(whole);
-    await whenDrawn(page);
+    await app.resize(whole);
   }
 }
