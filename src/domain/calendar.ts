@@ -70,7 +70,7 @@ export function iterationAt(
   const begun = iterations.filter(({startDate}) => startDate <= day).reverse();
   return begun.find(iteration =>
     timing === 'current'
-      ? lastDayOf(iteration) >= day
+      ? isUnderWay(iteration, day)
       : lastDayOf(iteration) < day,
   );
 }
