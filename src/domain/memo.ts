@@ -22,3 +22,17 @@ export const weakMemoize = <Key extends object, Value>(
 /** Computes once for each text, for as long as the returned function lives. */
 export const memoize = <Value>(compute: (text: string) => Value) =>
   memoizeIn(new Map<string, Value>(), compute);
+
+/**
+ * Remembers one result, for a key that is often replaced. In a WeakMap, each
+ * result that refers to its key would stay until a full collection.
+ */
+export function memoizeLast<Key, Value>(compute: (key: Key) => Value) {
+  let last: {key: Key; value: Value} | undefined;
+  return (key: Key): Value => {
+    if (!last || last.key !== key) {
+      last = {key, value: compute(key)};
+    }
+    return last.value;
+  };
+}

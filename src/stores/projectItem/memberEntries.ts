@@ -1,15 +1,15 @@
 import {useEffect, useMemo} from 'react';
 import {useShallow} from 'zustand/react/shallow';
 import type {Content} from '../../domain/content';
-import {weakMemoize, memoize} from '../../domain/memo';
+import {memoize} from '../../domain/memo';
 import type {Entry, ProjectItem} from '../../domain/project';
 import {sortedByName} from '../../domain/text';
-import {useRecords, type RecordState} from '../records/recordStore';
+import {perRevision, useRecords} from '../records/recordStore';
 import {useAccount} from '../scope';
 import {knownItemsOfContent} from './heldItems';
 
 /** The content's unarchived items in memory, sought once for each state of the store. */
-const itemsOfContent = weakMemoize(({items}: RecordState) =>
+const itemsOfContent = perRevision(({items}) =>
   memoize(contentId => {
     const held: ProjectItem[] = [];
     items.forEach(item => {

@@ -1,8 +1,8 @@
 import {createContext, useContext, useMemo} from 'react';
 import {isSameList} from '../../domain/lists';
-import {memoize, weakMemoize} from '../../domain/memo';
+import {memoize} from '../../domain/memo';
 import type {Entry, Project, ProjectItem} from '../../domain/project';
-import {useRecords, type RecordState} from './recordStore';
+import {perRevision, useRecords, type RecordState} from './recordStore';
 
 type HeldRecords = Pick<
   RecordState,
@@ -63,7 +63,7 @@ export const PausedContext = createContext(false);
 
 /** The same array until one of its entries changes. */
 function useStableEntries<Key>(
-  find: (records: HeldRecords, key: Key) => Entry[],
+  find: (records: RecordState, key: Key) => Entry[],
   key: Key,
 ): Entry[] {
   const isPaused = useContext(PausedContext);
@@ -83,11 +83,11 @@ function useStableEntries<Key>(
 }
 
 /** Stacked screens list the same projects, and share one pass for each state of the store. */
-const listsOf = weakMemoize((records: HeldRecords) =>
+const listsOf = perRevision(records =>
   memoize(joinedIds => entriesOf(records, joinedIds.split(' '))),
 );
 
-const sharedEntriesOf: typeof entriesOf = (records, projectIds) =>
+const sharedEntriesOf = (records: RecordState, projectIds: readonly string[]) =>
   listsOf(records)(projectIds.join(' '));
 
 /** Keep `projectIds` stable. */

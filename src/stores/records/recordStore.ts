@@ -5,6 +5,7 @@ import {
   type CurrentName,
 } from '../../domain/content/sharedNames';
 import {isSameList, union} from '../../domain/lists';
+import {memoizeLast, weakMemoize} from '../../domain/memo';
 import type {Project, ProjectItem, Records} from '../../domain/project';
 import {
   compactContents,
@@ -269,6 +270,12 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
 
 export const recordsOf = (account: Account): RecordState =>
   useRecords.of(account).getState();
+
+/** Computes once for each state of an account's records. */
+export function perRevision<Value>(compute: (records: RecordState) => Value) {
+  const forAccount = weakMemoize(() => memoizeLast(compute));
+  return (records: RecordState) => forAccount(records.items)(records);
+}
 
 export const useProject = (id?: string) =>
   useRecords(({projects}) => (id ? projects.get(id) : undefined));
