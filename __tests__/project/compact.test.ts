@@ -12,18 +12,18 @@ test('values that only look alike stay apart', () => {
     item('q', {f: {type: 'iteration', iterationId: '5'}}),
   ];
 
-  const compacted = compactItems(items);
+  const compacted = compactItems(structuredClone(items));
 
   expect(compacted).toEqual(items);
   expect(Object.keys(compacted[3].fieldValues)).toEqual(['f']);
 });
 
 test('an item has the same JSON whatever it came with', () => {
-  const one = item('p', {b: option('x'), a: option('y')});
+  const one = () => item('p', {b: option('x'), a: option('y')});
   const other = item('p', {c: option('x'), a: option('x'), b: option('x')});
 
-  expect(JSON.stringify(compactItems([other, one])[1])).toBe(
-    JSON.stringify(compactItems([one])[0]),
+  expect(JSON.stringify(compactItems([other, one()])[1])).toBe(
+    JSON.stringify(compactItems([one()])[0]),
   );
 });
 
@@ -34,7 +34,7 @@ test('rows that disagree about a label or a person keep their own', () => {
     {labels: [], assignees: [{id: 'U', avatarUrl: 'a.png'}]},
   ];
 
-  expect(compactContents(contents)).toEqual(contents);
+  expect(compactContents(structuredClone(contents))).toEqual(contents);
 });
 
 test('held rows share their parts, from GitHub and from the cache', async () => {

@@ -1,6 +1,7 @@
 // Parsed rows repeat the same options, dates, labels and people, each as an
 // object of its own. At 10,000 items that is most of the heap, and garbage
-// collection pauses grow with it. These copies are equal, but share their parts.
+// collection pauses grow with it. Compacting swaps those parts for equal, shared
+// ones. It works in place: discarded originals would leave holes among the records.
 import type {Content, Label, Milestone, Person, Repository} from '../content';
 import {memoize} from '../memo';
 import type {FieldValue, ProjectItem} from '.';
@@ -101,13 +102,12 @@ export function compactItems(items: ProjectItem[]): ProjectItem[] {
   });
   return items.map(item => {
     const {copyValues, copyTimes} = copiersOf(item.projectId);
-    return {
-      ...item,
+    return Object.assign(item, {
       projectId: text(item.projectId),
       fieldValues: copyValues(item.fieldValues),
       setAt: item.setAt && copyTimes(item.setAt),
       createdAt: text(item.createdAt),
-    };
+    });
   });
 }
 
@@ -116,11 +116,12 @@ export function compactContents(contents: Content[]): Content[] {
   const label = createPoolById<Label>();
   const repository = createPoolById<Repository>();
   const milestone = createPoolById<Milestone>();
-  return contents.map(content => ({
-    ...content,
-    assignees: content.assignees.map(person),
-    labels: content.labels.map(label),
-    repository: content.repository && repository(content.repository),
-    milestone: content.milestone && milestone(content.milestone),
-  }));
+  return contents.map(content =>
+    Object.assign(content, {
+      assignees: content.assignees.map(person),
+      labels: content.labels.map(label),
+      repository: content.repository && repository(content.repository),
+      milestone: content.milestone && milestone(content.milestone),
+    }),
+  );
 }

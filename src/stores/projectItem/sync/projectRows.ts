@@ -5,6 +5,7 @@ import {
   fetchItemsPage,
   fetchStampsPage,
 } from '../../../api/github/projectItem/items';
+import type {ListedPage} from '../../../api/github/projectItem/walk';
 import {
   createPageSizer,
   inChunks,
@@ -137,19 +138,19 @@ export function projectRowsOf(
       from: Position & {query?: string},
       wanted: number,
       reader = github,
-    ) {
-      const page = await sizedForRows(
+    ): Promise<ListedPage> {
+      const {ids, total, next, ...read} = await sizedForRows(
         size => fetchItemsPage(reader, projectId, from, size),
         wanted,
       );
       const doubted = new Set([
         // The list may not show an edit made here yet.
-        ...page.ids.filter(records.wasJustAmended),
-        ...contradictingIds(page.items),
+        ...ids.filter(records.wasJustAmended),
+        ...contradictingIds(read.items),
       ]);
-      putItems({...page, items: page.items.filter(({id}) => !doubted.has(id))});
+      putItems({...read, items: read.items.filter(({id}) => !doubted.has(id))});
       await readById([...doubted], reader);
-      return page;
+      return {ids, total, next};
     },
 
     /**
