@@ -25,11 +25,11 @@ async function openBarn(dateType, addMore = () => {}) {
   await finish(loaderOf(phone.account, projectSync, id).load('open'));
 
   const entry = title => phone.entries().find(it => it.content.title === title);
-  function plan(title, days) {
+  function plan(title, days, grip) {
     const {item, project} = entry(title);
     const asked = askedItem(pendingStepsOf(phone.account), item);
     const fields = dateFieldsOf(project);
-    return planShift({...entry(title), item: asked}, fields, days);
+    return planShift({...entry(title), item: asked}, fields, days, grip);
   }
   return {
     github,
@@ -37,7 +37,7 @@ async function openBarn(dateType, addMore = () => {}) {
     barn,
     entry,
     plan,
-    shift: (title, days) => saveDates(phone.account, plan(title, days)),
+    shift: (...how) => saveDates(phone.account, plan(...how)),
     toast: () => toastsOf(phone.app).toasts.at(-1),
   };
 }
@@ -85,6 +85,46 @@ describe.each(['DATE', 'ISSUE_FIELD'])('with %s fields', dateType => {
 
     expect(barn.dates(FRAME)).toEqual(['2031-01-25', '2031-01-29']);
     expect(toast().message).toMatch(/^Not undone/);
+  });
+
+  test('one end neither moves nor moves back once a colleague has changed the other', async () => {
+    const {barn, shift, toast} = await openBarn(dateType);
+    barn.set(FRAME, 'Start date', '2031-01-20');
+
+    await finish(shift(FRAME, -7, 'target'));
+    expect(barn.dates(FRAME)).toEqual(['2031-01-20', '2031-01-22']);
+    expect(toast().message).toBe(
+      'Not saved. Start date is 2031-01-20 on GitHub now.',
+    );
+
+    await finish(shift(FRAME, 7, 'target'));
+    barn.set(FRAME, 'Start date', '2031-01-25');
+    await finish(toast().action.run());
+    expect(barn.dates(FRAME)).toEqual(['2031-01-25', '2031-01-29']);
+    expect(toast().message).toMatch(/^Not undone/);
+  });
+
+  test('one end doesn’t build on a lost move of the other', async () => {
+    const {github, barn, shift} = await openBarn(dateType);
+    github.fail(isWrite, 'drop');
+
+    await finish(
+      Promise.all([shift(FRAME, -10, 'start'), shift(FRAME, -14, 'target')]),
+    );
+
+    expect(barn.dates(FRAME)).toEqual(PLANNED);
+  });
+
+  test('both ends move in quick succession, and the last moves back', async () => {
+    const {barn, shift, toast} = await openBarn(dateType);
+
+    await finish(
+      Promise.all([shift(FRAME, 7, 'start'), shift(FRAME, 7, 'target')]),
+    );
+    expect(barn.dates(FRAME)).toEqual(A_WEEK_LATE);
+
+    await finish(toast().action.run());
+    expect(barn.dates(FRAME)).toEqual(['2031-01-20', '2031-01-22']);
   });
 
   test('a retry after a lost reply shifts nothing twice, and can be undone', async () => {

@@ -28,6 +28,8 @@ export interface DatePlan {
   /** As the person saw it. */
   entry: Entry;
   writes: FieldWrite[];
+  /** Where only one end is written, the other's field. */
+  keptField?: ProjectField;
   before?: Span;
   after?: Span;
   refusal?: string;
@@ -60,7 +62,14 @@ export function planDates(
     item,
   );
   const [before, after] = [item, changed].map(it => spanOf(it, fields));
-  return {entry, writes, before, after};
+  const unwritten = ENDS.map(end => fields[end]).filter(
+    ({id}) => !writes.some(({field}) => field.id === id),
+  );
+  const keptField =
+    unwritten.length === 1
+      ? unwritten.find(field => !field.issueFieldId || item.type === 'issue')
+      : undefined;
+  return {entry, writes, keptField, before, after};
 }
 
 /** That day, or the iteration whose end is nearest to it. On a tie the item stays in its own. */

@@ -6,7 +6,7 @@ import {isSameValue, valueText} from '../../domain/project/fieldValues';
 import type {FieldChange} from '../../domain/projectItem/itemChange';
 import type {DatePlan} from '../../domain/roadmap/shift';
 import {spanText} from '../../domain/roadmap/span';
-import {defineStep, runIntent, toastWithUndo} from '../edit';
+import {defineStep, runIntent, toastWithUndo, type StepMaker} from '../edit';
 import type {BulkIntent, BulkOptions} from '../edit/bulkRun';
 import {runBulk} from '../edit/bulkStore';
 import {entryIntent} from '../projectItem/bulkIntents';
@@ -22,6 +22,28 @@ interface DateChange {
   change: FieldChange;
   /** The value that the new one was worked out from. */
   seen?: FieldValue;
+  /** The bar's other end, which must still have this value, or the two could cross. */
+  kept?: FieldChange;
+  isUndo?: boolean;
+}
+
+/** GitHub's value. One that is neither the seen nor the wanted is shown, and refuses the change. */
+async function fetchUnchanged(
+  account: Account,
+  {change, seen, isUndo}: DateChange,
+) {
+  const {field, value} = change;
+  const current = await fetchFieldValue(account, change);
+  if (!isSameValue(current, seen) && !isSameValue(current, value)) {
+    await storeFieldValue(account, {...change, value: current});
+    throw new Failure(
+      'changedSince',
+      isUndo
+        ? undefined
+        : `${field.name} is ${valueText(field, current) || 'empty'} on GitHub now.`,
+    );
+  }
+  return current;
 }
 
 /** The changes that were planned while GitHub had the value that they start from. Only those can be undone. */
@@ -31,7 +53,7 @@ const reversible = new WeakSet<FieldChange>();
  * A field's step that goes from one value to another, never "a week on". So a retry
  * can't shift twice, and a date that a colleague has changed is left alone.
  */
-const dateStep = defineStep<DateChange, FieldChange>({
+const dateStep: StepMaker<DateChange, FieldChange> = defineStep({
   target: ({change}) => fieldStep(change).target,
 
   expected: ({change}) => fieldStep(change).kind.expected?.(change),
@@ -39,31 +61,48 @@ const dateStep = defineStep<DateChange, FieldChange>({
   expectItem: (item, {change: {field, value}}) =>
     withFieldValue(item, field.id, value),
 
-  async plan(account, {change, seen}) {
-    const {field, value} = change;
-    const current = await fetchFieldValue(account, change);
+  async plan(account, asked) {
+    const {change, seen, kept} = asked;
+    const [current] = await Promise.all([
+      fetchUnchanged(account, asked),
+      kept &&
+        fetchUnchanged(account, {...asked, change: kept, seen: kept.value}),
+    ]);
     if (isSameValue(current, seen)) {
       reversible.add(change);
-    } else if (!isSameValue(current, value)) {
-      await storeFieldValue(account, {...change, value: current});
-      throw new Failure(
-        'changedSince',
-        `${field.name} is ${valueText(field, current) || 'empty'} on GitHub now.`,
-      );
     }
     return {
       ...(await fieldStep(change).kind.plan(account, change)),
       inverse: reversible.has(change)
-        ? fieldStep({...change, value: seen, onlyIf: {value}})
+        ? dateStep({
+            change: {...change, value: seen},
+            seen: change.value,
+            kept,
+            isUndo: true,
+          })
         : undefined,
     };
   },
 });
 
-function datesIntent({entry, writes, refusal}: DatePlan): BulkIntent {
+function datesIntent({
+  entry,
+  writes,
+  keptField,
+  refusal,
+}: DatePlan): BulkIntent {
   const {item} = entry;
+  const kept = keptField && {
+    item,
+    field: keptField,
+    value: item.fieldValues[keptField.id],
+  };
   const steps = writes.map(({field, value}) =>
-    dateStep({change: {item, field, value}, seen: item.fieldValues[field.id]}),
+    dateStep({
+      change: {item, field, value},
+      seen: item.fieldValues[field.id],
+      kept,
+    }),
   );
   return {...entryIntent(entry, steps, refusal), isOneRequest: true};
 }
