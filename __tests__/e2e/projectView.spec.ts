@@ -38,6 +38,54 @@ test('a phone shows a section for each status and "No status", and folds them', 
   await expect(app.button('Edit')).toBeVisible();
 });
 
+test('a search shows its hits in folded groups, has folds of its own, and leaves the others as they were', async ({
+  app,
+  find,
+  items,
+  github,
+}) => {
+  const [HINGE, WICK, SAW, DOOR, ROOF] = TITLES;
+  addShed(github);
+  await app.signIn();
+  await app.openProject(SHED);
+  await items.fold('Todo');
+  await find.expectRows(DOOR, ROOF);
+
+  await find.search('the');
+  await find.expectRows(...TITLES);
+  await items.fold('Doing');
+  await find.expectRows(HINGE, WICK, SAW);
+  await find.search('the roof');
+  await find.expectRows(ROOF);
+
+  await app.relaunchInPlace();
+  await find.expectRows(ROOF);
+  await find.search('');
+  await find.expectRows(DOOR, ROOF);
+});
+
+test('a saved view’s own query keeps its folds', async ({
+  app,
+  find,
+  items,
+  github,
+}) => {
+  const [HINGE, , , DOOR, ROOF] = TITLES;
+  addShed(github);
+  await app.signIn();
+  await app.openProject(SHED);
+  await find.search('phase:Plan');
+  await find.saveView('Plans');
+  await items.fold('Todo');
+
+  await find.search('phase:Plan hinge');
+  await find.expectRows(HINGE);
+  await find.search('phase:Plan');
+  await find.expectRows(DOOR, ROOF);
+  await app.relaunchInPlace();
+  await find.expectRows(DOOR, ROOF);
+});
+
 withSample(
   'items that GitHub hides or can’t describe keep a row, and search still works',
   async ({app, items, github, page}) => {

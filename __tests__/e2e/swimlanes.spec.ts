@@ -79,6 +79,22 @@ test('on a phone each column has its lanes, between which a drag or the sheet mo
   ).toEqual([WICK, DOOR, HINGE]);
 });
 
+test('a search shows its hit in a folded lane', async ({
+  app,
+  find,
+  github,
+  items,
+}) => {
+  await openLanes({app, github, items});
+  await items.column('Todo').getByRole('button', {name: /^Plan/}).tap();
+  await expect(items.row(WICK)).toBeHidden();
+
+  await find.search('wick');
+  await expect(items.row(WICK)).toBeInViewport();
+  await find.search('');
+  await expect(items.row(WICK)).toBeHidden();
+});
+
 test.describe('on a tablet', () => {
   test.use(TABLET);
 

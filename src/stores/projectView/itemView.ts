@@ -1,4 +1,4 @@
-import {useCallback, useMemo} from 'react';
+import {useMemo} from 'react';
 import type {Entry, Project} from '../../domain/project';
 import type {WeightFields} from '../../domain/project/weight';
 import {
@@ -19,11 +19,12 @@ import {useDebouncedValue} from '../useDebouncedValue';
 import {useFilterContext, useMatches, type Matches} from './matches';
 import {useArrangement, type Arrangement} from './useArrangement';
 import {useCurrentNames} from './useCurrentNames';
+import {useFolds, type Folds} from './useFolds';
 import {useLocalSettings} from './useLocalSettings';
 import {useViewStates, viewStateIn, type ViewState} from './viewStateStore';
 
 /** A scope's items as they are shown: sorted, filtered and grouped. */
-export interface ItemView extends Matches, Arrangement {
+export interface ItemView extends Matches, Arrangement, Folds {
   scope: ViewScope;
   projects: readonly Project[];
   /** All of them, whether they match or not. */
@@ -39,8 +40,6 @@ export interface ItemView extends Matches, Arrangement {
   totalCount: number;
   isFiltered: boolean;
   criteriaCount: number;
-  collapsed: ViewState['collapsed'];
-  toggleGroup(key: string): void;
 }
 
 function useSteadyScope(given: ViewScope): ViewScope {
@@ -108,11 +107,7 @@ export function useItemView(
   const laneGroups = useGroups(found.matches, swimlanes, context);
   const lanes = swimlanes && laneGroups;
 
-  const toggle = useViewStates(all => all.toggleGroup);
-  const toggleGroup = useCallback(
-    (key: string) => toggle(scope, key),
-    [toggle, scope],
-  );
+  const {collapsed, toggleGroup} = useFolds(scope, state);
 
   return useMemo(() => {
     const criteriaCount = criteriaCountOf(state.filter);
@@ -134,7 +129,7 @@ export function useItemView(
         criteriaCount || state.filter.query.trim() || context.viewQuery,
       ),
       criteriaCount,
-      collapsed: state.collapsed,
+      collapsed,
       toggleGroup,
     };
   }, [
@@ -148,6 +143,7 @@ export function useItemView(
     lanes,
     weightFields,
     sumFields,
+    collapsed,
     toggleGroup,
   ]);
 }

@@ -14,7 +14,6 @@ import {useProjectDisabledReasonOf} from '../../../stores/edit/disabledReasons';
 import type {ItemView} from '../../../stores/projectView/itemView';
 import {quickAdd, quickTitles} from '../../../stores/projectView/quickAddStore';
 import {usePresetOf} from '../../../stores/projectView/usePresetOf';
-import {useViewStates} from '../../../stores/projectView/viewStateStore';
 import {useAccount} from '../../../stores/scope';
 import {useUnsentString} from '../../../stores/unsentKind';
 import {Chip} from '../../common';
@@ -66,7 +65,6 @@ export function QuickAdd({view, group, onAdded, onClose}: QuickAddProps) {
   const {scopeKey, disabledReason, look} = useItemControls();
   const disabledReasonOf = useProjectDisabledReasonOf();
   const account = useAccount();
-  const updateView = useViewStates(state => state.update);
   const [title, setTitle] = useUnsentString(quickTitles, scopeKey);
   const [chosenId, setChosenId] = useState<string>();
   const [isChoosing, setIsChoosing] = useState(false);
@@ -86,9 +84,9 @@ export function QuickAdd({view, group, onAdded, onClose}: QuickAddProps) {
   async function add(projectId: string, entered: string) {
     const draft = {projectId, title: entered};
     const adding = quickAdd(account, scopeKey, group, draft, fromFilter);
-    updateView(view.scope, {
-      collapsed: {...view.collapsed, [group.key]: false},
-    });
+    if (view.collapsed[group.key]) {
+      view.toggleGroup(group.key);
+    }
     const outcome = await adding;
     if (outcome.ok && outcome.value.item) {
       onAdded(outcome.value.item.id);
