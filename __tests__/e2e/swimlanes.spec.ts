@@ -145,6 +145,34 @@ test.describe('on a tablet', () => {
     await expect(items.row('Sweep')).toBeInViewport({ratio: 1});
   });
 
+  test('lanes that trade cards have a spinner until GitHub confirms', async ({
+    app,
+    github,
+    items,
+  }) => {
+    await openLanes({app, github, items});
+    const spinnerIn = lane => items.section(lane).getByLabel('Saving');
+    const write = github.hold('updateProjectV2ItemFieldValue');
+
+    await items.hold(HINGE);
+    await items.choose('Build');
+    await write.arrived;
+    const other = github.hold('updateProjectV2ItemFieldValue');
+    await items.hold(ROOF);
+    await items.choose('Plan');
+    await expect(items.cell('Doing', 'Plan').getByText(ROOF)).toBeVisible();
+    await expect(spinnerIn('Plan')).toBeVisible();
+    await expect(spinnerIn('Build')).toBeVisible();
+    await expect(spinnerIn('No Phase')).toBeHidden();
+    await expect(items.all().getByLabel('Saving')).toHaveCount(2);
+
+    write.release();
+    await other.arrived;
+    other.release();
+    await expect(spinnerIn('Plan')).toBeHidden();
+    await expect(spinnerIn('Build')).toBeHidden();
+  });
+
   test('lanes stand still through a drop that adds no row', async ({
     app,
     github,

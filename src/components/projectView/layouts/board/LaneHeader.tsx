@@ -8,7 +8,7 @@ import {GroupHeader} from '../GroupHeader';
 import type {WindowStyle} from '../usePinnedPull';
 import type {BoardGeometry} from './columnModel';
 import type {DragStore} from './dragStore';
-import type {HeaderRow} from './laneModel';
+import {holdsJust, type HeaderRow} from './laneModel';
 
 export interface LaneHeaderProps {
   row: HeaderRow;
@@ -23,7 +23,7 @@ export interface LaneHeaderProps {
 
 /** A lane's band. Where the lane shows no cards, the band itself takes a drop. */
 export function LaneHeader({
-  row: {lane, isCollapsed, showsCards, count},
+  row,
   confirmed,
   columns,
   geometry: {stride, gutter, margin},
@@ -31,11 +31,13 @@ export function LaneHeader({
   store,
   onToggle,
 }: LaneHeaderProps) {
+  const {lane, isCollapsed, showsCards} = row;
   const pageKey = columns.length === 1 ? columns[0]?.key : undefined;
   const share = pageKey
     ? cellAt(confirmed, pageKey, lane.key)
     : confirmed.lanes?.find(({key}) => key === lane.key);
   const counted = {...lane, entries: share?.entries ?? []};
+  const isPending = share !== lane && !holdsJust(row, counted.entries);
   const hovered = useStore(store, state =>
     !showsCards && state.hovered?.laneKey === lane.key
       ? state.hovered
@@ -48,7 +50,7 @@ export function LaneHeader({
         <GroupHeader
           group={counted}
           isCollapsed={isCollapsed}
-          isPending={count !== counted.entries.length}
+          isPending={isPending}
           isBand
           hasQuickAdd={false}
           onToggle={onToggle}

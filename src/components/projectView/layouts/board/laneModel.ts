@@ -10,8 +10,8 @@ export interface HeaderRow {
   lane: Group;
   isCollapsed: boolean;
   showsCards: boolean;
-  /** Of the lane's cards in these columns, folded or not. */
-  count: number;
+  /** The lane's cards in each column, folded or not. */
+  cells: Entry[][];
 }
 
 /** The cards at one index of a lane's cells, side by side. */
@@ -41,20 +41,29 @@ export function laneModelOf(
       ? 0
       : Math.max(...cells.map(({length}) => length));
     headerIndices.push(rows.length);
-    const count = cells.reduce((sum, {length}) => sum + length, 0);
     rows.push({
       type: 'header',
       key,
       lane,
       isCollapsed,
       showsCards: depth > 0,
-      count,
+      cells,
     });
     for (let index = 0; index < depth; index += 1) {
       rows.push({type: 'cards', key: `${index} ${key}`, lane, cells, index});
     }
   }
   return {rows, headerIndices};
+}
+
+/** Whether a lane has just these cards. Their count can't tell, since two moves may cancel out. */
+export function holdsJust({cells}: HeaderRow, entries: readonly Entry[]) {
+  const count = cells.reduce((sum, {length}) => sum + length, 0);
+  if (count !== entries.length) {
+    return false;
+  }
+  const ids = new Set(entries.map(({item}) => item.id));
+  return cells.every(cell => cell.every(({item}) => ids.has(item.id)));
 }
 
 export const rowHolding = (rows: readonly LaneRow[], itemId: string) =>
