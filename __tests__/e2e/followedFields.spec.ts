@@ -70,6 +70,32 @@ test('a saved view keeps its grouping when the field is renamed', async ({
   await expect(find.row('By soil')).toContainText('Grouped by Ground');
 });
 
+test('an arrangement that isn’t saved follows a renamed field too, and the search stays as typed', async ({
+  app,
+  items,
+  find,
+  github,
+}) => {
+  await items.arrange('Group by', 'Soil');
+  await items.arrange('Sort by', 'Rows');
+  await find.search('dig');
+  await app.relaunchInPlace();
+  await expect(items.section('Clay')).toBeVisible();
+
+  for (const project of ['Field', 'Garden']) {
+    github.field(project, 'Soil').name = 'Ground';
+    github.field(project, 'Rows').name = 'Beds';
+  }
+  await app.refresh();
+
+  await expect
+    .poll(items.headers)
+    .toEqual(['Clay, 1 item', 'Sand, 1 item', 'No Ground, 0 items']);
+  await expect(find.box).toHaveValue('dig');
+  await app.button('Group and sort').tap();
+  await expect(find.row('Sort by')).toContainText('Beds');
+});
+
 test('a project’s sort takes its field’s new name', async ({
   app,
   items,

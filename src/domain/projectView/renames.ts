@@ -13,7 +13,7 @@ import {distinctByName} from '../text';
 import {withRenamedFields} from './arrangedFields';
 import {choiceKey} from './choices';
 import {choosing, picksOf} from './criteria';
-import type {Filter, FilteredView} from './viewConfig';
+import {EMPTY_FILTER, type Filter, type FilteredView} from './viewConfig';
 
 function renamedFilter(filter: Filter, rename: Rename): Filter {
   const renamed = {...filter, query: renamedQuery(filter.query, rename)};
@@ -98,6 +98,21 @@ export function withCurrentNames<View extends FilteredView>(
     JSON.stringify({...view, filter: {...filter, idsByName: known}})
     ? view
     : current;
+}
+
+/** The same for the arrangement alone. An unsaved filter stays as the person wrote it. */
+export function withCurrentArrangement<View extends FilteredView>(
+  view: View,
+  source: NameSource,
+): View {
+  const {filter} = view;
+  const bare = {
+    ...view,
+    filter: {...EMPTY_FILTER, idsByName: filter.idsByName},
+  };
+  const current = withCurrentNames(bare, source);
+  const {idsByName} = current.filter;
+  return current === bare ? view : {...current, filter: {...filter, idsByName}};
 }
 
 /** The renames that `withCurrentNames` left out, in words. An ambiguous one holds up the rest. */

@@ -1,10 +1,16 @@
 import {useEffect, useMemo} from 'react';
 import type {NameSource} from '../../domain/query/names';
-import {withCurrentNames} from '../../domain/projectView/renames';
+import {
+  withCurrentArrangement,
+  withCurrentNames,
+} from '../../domain/projectView/renames';
 import type {ViewScope} from '../../domain/projectView/viewConfig';
 import {useViewStates, type ViewState} from './viewStateStore';
 
-/** Keeps an open saved view, and its stored copy, in step with what is renamed on GitHub. */
+const followerOf = (isSaved: boolean) =>
+  isSaved ? withCurrentNames : withCurrentArrangement;
+
+/** Keeps what is shown, and the saved view that it came from, in step with what is renamed on GitHub. */
 export function useCurrentNames(
   scope: ViewScope,
   state: ViewState,
@@ -12,14 +18,15 @@ export function useCurrentNames(
 ): ViewState {
   const mendView = useViewStates(all => all.mendView);
   const current = useMemo(
-    () =>
-      state.savedViewId ? withCurrentNames(state, {projects, entries}) : state,
+    () => followerOf(Boolean(state.savedViewId))(state, {projects, entries}),
     [state, projects, entries],
   );
   const isBehind = current !== state && !state.isTyping;
   useEffect(() => {
     if (isBehind) {
-      mendView(scope, stale => withCurrentNames(stale, {projects, entries}));
+      mendView(scope, (stale, isSaved) =>
+        followerOf(isSaved)(stale, {projects, entries}),
+      );
     }
   }, [isBehind, current, mendView, scope, projects, entries]);
   return current;

@@ -44,7 +44,7 @@ interface ViewStates {
   /** Changes what is shown, and the saved view that it came from. */
   mendView(
     scope: ViewScope,
-    mend: (view: FilteredView) => FilteredView,
+    mend: (view: FilteredView, isSaved: boolean) => FilteredView,
   ): Promise<void>;
 }
 
@@ -101,12 +101,12 @@ export const useViewStates = defineAccountStore<ViewStates>(
 
       async mendView(scope, mend) {
         const state = current(scope);
-        const mended = mend(state);
+        const mended = mend(state, Boolean(state.savedViewId));
         if (mended !== state) {
           update(scope, mended);
         }
         const saved = savedViewsOf(account).values[state.savedViewId ?? ''];
-        const stored = saved && mend(saved);
+        const stored = saved && mend(saved, true);
         if (stored && stored !== saved) {
           await saveView(account, {...saved, ...stored});
         }
