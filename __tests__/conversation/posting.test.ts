@@ -67,6 +67,25 @@ describe('when it is unknown whether a comment arrived', () => {
     expect([thread.onGitHub(), thread.unsent()]).toEqual([['Once'], '']);
   });
 
+  test('one that a colleague has added to since is not posted again', async () => {
+    const thread = await issueThread();
+    (await sendUnconfirmed(thread, 'Once'))();
+    const [posted] = thread.github.comments(thread.issuable);
+    thread.github.editComment(posted, 'Once\r\n\r\nEdit: see the log');
+    expect((await thread.send()).ok).toBe(true);
+    expect([thread.onGitHub().length, thread.unsent()]).toEqual([1, '']);
+  });
+
+  test('a longer one written elsewhere is not taken for it', async () => {
+    const thread = await issueThread();
+    thread.github.fail('addComment', 'drop');
+    await thread.type('Once');
+    expect((await thread.send()).ok).toBe(false);
+    thread.github.addComment(thread.issuable, 'Once more', 'mira');
+    expect((await thread.send()).ok).toBe(true);
+    expect(thread.onGitHub()).toEqual(['Once more', 'Once']);
+  });
+
   test('text that was changed since is neither sent unasked nor lost', async () => {
     const thread = await issueThread();
     (await sendUnconfirmed(thread, 'Teh hinge'))();

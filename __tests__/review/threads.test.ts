@@ -55,6 +55,17 @@ test('the next launch finds an unconfirmed reply, and empties its box', async ()
   expect(unsentReply(next.account, held.id)).toEqual({text: ''});
 });
 
+test('an unconfirmed reply that a colleague has added to is not made again', async () => {
+  const {github, account, held, reply} = await openThread();
+  cutOffAfter(github, 'addPullRequestReviewThreadReply');
+  await reply('Soot');
+  github.clearFaults();
+  github.editComment(held.comments[1], 'Soot, mostly');
+  expect((await reply('Soot')).ok).toBe(true);
+  expect(held.comments.map(({body}) => body)).toEqual(['Why?', 'Soot, mostly']);
+  expect(unsentReply(account, held.id)).toEqual({text: ''});
+});
+
 test('a reply that GitHub puts into a pending review shows as pending', async () => {
   const {github, pull, reply} = await openThread();
   github.addReview(pull, {by: 'mira', state: 'PENDING'});

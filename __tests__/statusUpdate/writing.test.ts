@@ -107,6 +107,34 @@ test('reading the list finds the update that arrived, and keeps later words as a
   ]);
 });
 
+describe('when a colleague has added to an update whose reply was lost', () => {
+  const THEIRS = `${TEXT.body} The door is next.`;
+
+  test('it is not posted again, and their words stay', async () => {
+    const {github, project, phone, post, cutAfterWrite, bodies, unsent} =
+      await setUp();
+    await cutAfterWrite(post());
+    await finish(phone.relaunch());
+    await finish(phone.whenLoaded());
+    github.editStatusUpdate(project.statusUpdates[0], {body: THEIRS});
+    phone.setOnline(true);
+
+    expect((await finish(post())).ok).toBe(true);
+
+    expect([bodies(), unsent().get()]).toEqual([[THEIRS], undefined]);
+  });
+
+  test('words typed since then ask before they replace theirs', async () => {
+    const {github, project, post, bodies, retyped} = await setUpAfterCut();
+    github.editStatusUpdate(project.statusUpdates[0], {body: THEIRS});
+
+    const {failure} = await finish(post(retyped));
+
+    expect(conflictOf(failure).theirs.body).toBe(THEIRS);
+    expect(bodies()).toEqual([THEIRS]);
+  });
+});
+
 test('an edit keeps a colleague’s change to another part, and asks about the same part', async () => {
   const {github, project, post, edit} = await setUp();
   await finish(post());

@@ -40,9 +40,16 @@ export function titleProblem(title: string): string | undefined {
 export const bodyProblem = (body: string, what = 'A description') =>
   excessIn(body, MAX_BODY_LENGTH, what);
 
+const withPlainEnds = (body: string) => body.replaceAll('\r\n', '\n');
+
 /** Text fields rewrite line endings by themselves, which is no edit. */
 export const isSameBody = (a: string, b: string): boolean =>
-  a.replaceAll('\r\n', '\n') === b.replaceAll('\r\n', '\n');
+  withPlainEnds(a) === withPlainEnds(b);
+
+/** Whether a body is the original, perhaps with something added before or after it. */
+export const extendsBody = (body: string, original: string): boolean =>
+  original.trim() !== '' &&
+  withPlainEnds(body).includes(withPlainEnds(original).trim());
 
 export const isSameText = (a: ItemText, b: ItemText): boolean =>
   cleanTitle(a.title) === cleanTitle(b.title) && isSameBody(a.body, b.body);

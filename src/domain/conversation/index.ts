@@ -1,4 +1,4 @@
-import {isSameBody} from '../content/itemText';
+import {extendsBody, isSameBody} from '../content/itemText';
 import {lastOfEach} from '../lists';
 import {joinBlocks} from '../markdown/writing';
 import type {ActivityEvent} from './activity';
@@ -28,6 +28,10 @@ export const trimBody = (text: string): string =>
 /** GitHub may trim what it is sent. */
 export const readsAlike = (one: string, other: string): boolean =>
   isSameBody(one.trim(), other.trim());
+
+/** Whether a comment has the text that was sent, to which someone may have added since. */
+export const saysAllOf = ({body, isEdited}: Comment, sent: string): boolean =>
+  readsAlike(body, sent) || (isEdited && extendsBody(body, sent));
 
 /** Adds a quotation to a reply that may already be begun. */
 export const withQuote = (reply: string, quoted: string): string =>

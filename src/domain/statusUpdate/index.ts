@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type {Person} from '../content';
+import {extendsBody} from '../content/itemText';
 import {trimBody} from '../conversation';
 import {changedParts} from '../textEdit/merge';
 
@@ -68,6 +69,7 @@ export function attemptAfter(
   return {text, login, since, earlierIds};
 }
 
+/** The update that an attempt made, also if a colleague has since added to it or changed its status or dates. */
 export const findPosted = (
   updates: readonly StatusUpdate[],
   attempt: UpdateAttempt,
@@ -77,5 +79,6 @@ export const findPosted = (
       author?.login === attempt.login &&
       createdAt >= attempt.since &&
       !attempt.earlierIds.includes(id) &&
-      isSameUpdate(text, attempt.text),
+      (isSameUpdate(text, attempt.text) ||
+        extendsBody(text.body, attempt.text.body)),
   );

@@ -14,6 +14,7 @@ import {conversation, showComment} from './conversation';
 import {lateArrivalOf, setLateArrival} from './lateArrivals';
 import {
   changePost,
+  couldComeOf,
   findArrival,
   markArrivedPosts,
   markPosted,
@@ -74,14 +75,14 @@ const postStep: StepMaker<Posting, Comment> = defineStep({
 
     // If an earlier attempt has just been confirmed, the box is empty and a retry has nothing to send.
     const late = lateArrivalOf(account, postKey(post));
-    if (late && saysTheSame(late, {...words, body: body || late.body})) {
+    if (late && couldComeOf(late, {...words, body: body || late.body})) {
       return nothingToSend(late);
     }
 
     const earlier = unsentPost(account, post).attempt;
     const arrived =
       earlier && (await lookForWrite(account, () => lookFor(earlier)));
-    if (arrived && !saysTheSame(arrived, words)) {
+    if (arrived && !saysTheSame(earlier, words)) {
       await apply(arrived);
       throw new Failure(
         'rejected',
@@ -97,7 +98,7 @@ const postStep: StepMaker<Posting, Comment> = defineStep({
       ...words,
       since,
       twinIds: (known?.comments ?? [])
-        .filter(comment => comment.isOwn && saysTheSame(comment, words))
+        .filter(comment => couldComeOf(comment, words))
         .map(({id}) => id),
     };
     return {

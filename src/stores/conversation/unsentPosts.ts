@@ -1,5 +1,10 @@
 import * as v from 'valibot';
-import {readsAlike, VERDICTS, type Comment} from '../../domain/conversation';
+import {
+  readsAlike,
+  saysAllOf,
+  VERDICTS,
+  type Comment,
+} from '../../domain/conversation';
 import {correctMyWork} from '../myWork/myWork';
 import {loaderOf} from '../resource';
 import {reviewSummary} from '../review/review';
@@ -80,17 +85,23 @@ export function useLateArrival(post: Post) {
 
 type Words = Pick<Comment, 'body' | 'verdict' | 'commit'>;
 
+const hasSameVerdict = (one: Words, other: Words) =>
+  one.verdict === other.verdict && one.commit === other.commit;
+
 export const saysTheSame = (one: Words, other: Words): boolean =>
-  one.verdict === other.verdict &&
-  one.commit === other.commit &&
-  readsAlike(one.body, other.body);
+  hasSameVerdict(one, other) && readsAlike(one.body, other.body);
+
+/** Whether sending these words could have made the comment. */
+export const couldComeOf = (comment: Comment, words: Words): boolean =>
+  comment.isOwn &&
+  hasSameVerdict(comment, words) &&
+  saysAllOf(comment, words.body);
 
 export const findArrival = (comments: Comment[], attempt: PostAttempt) =>
   comments.find(
     comment =>
-      comment.isOwn &&
       comment.kind !== 'line_comment' &&
-      saysTheSame(comment, attempt) &&
+      couldComeOf(comment, attempt) &&
       Date.parse(comment.createdAt) >= Date.parse(attempt.since) &&
       !attempt.twinIds.includes(comment.id),
   );
@@ -102,9 +113,9 @@ export async function markPosted(
   arrived: Comment,
 ) {
   const {kind, contentId} = post;
-  const {text} = unsentPost(account, post);
+  const {text, attempt = arrived} = unsentPost(account, post);
   await changePost(account, post, {
-    text: readsAlike(text, arrived.body) ? '' : text,
+    text: readsAlike(text, attempt.body) ? '' : text,
     attempt: undefined,
   });
   if (kind === 'review') {

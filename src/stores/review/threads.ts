@@ -89,7 +89,7 @@ const replyStep = defineStep<ThreadRef & {body: string}, Comment>({
       (await lookForWrite(account, async () =>
         findReply(await readComments(), earlier),
       ));
-    if (arrived && !readsAlike(arrived.body, body)) {
+    if (arrived && !readsAlike(earlier.body, body)) {
       await apply(arrived);
       throw new Failure(
         'rejected',

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import {
   readsAlike,
+  saysAllOf,
   type Comment,
   type Conversation,
 } from '../../domain/conversation';
@@ -48,7 +49,7 @@ export const findReply = (
   comments.find(
     comment =>
       comment.isOwn &&
-      readsAlike(comment.body, body) &&
+      saysAllOf(comment, body) &&
       !earlierIds.includes(comment.id),
   );
 
@@ -58,9 +59,9 @@ export function markReplied(
   threadId: string,
   reply: Comment,
 ) {
-  const {text} = unsentReply(account, threadId);
+  const {text, attempt = reply} = unsentReply(account, threadId);
   return changeReply(account, threadId, {
-    text: readsAlike(text, reply.body) ? '' : text,
+    text: readsAlike(text, attempt.body) ? '' : text,
     attempt: undefined,
   });
 }

@@ -84,9 +84,10 @@ export const postUpdate = (
       postStep({projectId, text, earlier}),
       {isQuiet: true},
     );
-    return earlier && outcome.ok && !isSameUpdate(outcome.value.text, text)
+    const isRetyped = earlier && !isSameUpdate(earlier.text, text);
+    return isRetyped && outcome.ok && !isSameUpdate(outcome.value.text, text)
       ? saveUpdateEdit(account, projectId, outcome.value.id, {
-          base: outcome.value.text,
+          base: earlier.text,
           edited: text,
         })
       : outcome;

@@ -36,7 +36,7 @@ export async function markUpdatePosted(
   if (text && attempt && !isSameUpdate(text, attempt.text)) {
     await unsavedUpdateEdits
       .at(account, posted.id)
-      .keep({base: posted.text, edited: text});
+      .keep({base: attempt.text, edited: text});
   }
   await slot.discard();
 }
