@@ -192,6 +192,24 @@ test('a comment edited after its reply was lost is corrected, not doubled, by th
   expect(review.drafts()).toEqual([]);
 });
 
+test('a comment is not doubled when the reply to its correction is lost as well', async () => {
+  const review = await startReview();
+  const slot = await review.comment('short', 'How shrot?');
+  const seen = await review.status();
+  async function sendAndRetype(mutation, text) {
+    cutOffAfter(review.github, mutation);
+    expect((await review.send('approved', seen)).ok).toBe(false);
+    review.github.clearFaults();
+    await slot.keep({...slot.get(), text});
+  }
+  await sendAndRetype('addPullRequestReview', 'How short?');
+  await sendAndRetype('updatePullRequestReviewComment', 'Why so short?');
+  const next = await review.relaunch();
+  await next.send('approved');
+  expect(next.reviews()).toEqual([['APPROVED', 'Why so short?']]);
+  expect(next.drafts()).toEqual([]);
+});
+
 test('discarding removes the review from the device and from GitHub', async () => {
   const review = await startReview();
   beginOnWeb(review);

@@ -12,18 +12,23 @@ export const DraftComment = v.object({
   isAdded: v.boolean(),
   /** The text as it was sent, if that may have reached GitHub. */
   sentText: v.optional(v.string()),
+  /** The comment that it became, once a correction may have changed that one's text. */
+  commentId: v.optional(v.string()),
 });
 export type DraftComment = v.InferOutput<typeof DraftComment>;
 
 /** The person's comments with a sent draft's words and line number, each with its commit. */
-const copiesOf = ({place, sentText}: DraftComment, threads: FullThread[]) =>
+const copiesOf = (
+  {place, sentText, commentId}: DraftComment,
+  threads: FullThread[],
+) =>
   threads.flatMap(({thread, comments: [comment]}) =>
     sentText &&
     comment?.isOwn &&
     thread.path === place.path &&
     thread.side === place.side &&
     thread.line === place.line &&
-    readsAlike(comment.body, sentText)
+    (comment.id === commentId || readsAlike(comment.body, sentText))
       ? {comment, commit: thread.commit}
       : [],
   );

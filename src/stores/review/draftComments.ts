@@ -1,6 +1,7 @@
 import {readsAlike, type Conversation} from '../../domain/conversation';
 import {fullThreads} from '../../domain/conversation/threads';
 import {arrivalOf, DraftComment} from '../../domain/review/draftComment';
+import {unchanged} from '../../storage/format';
 import type {Account} from '../scope';
 import {defineUnsent, useUnsentList} from '../unsentKind';
 import {unsentTextOf} from '../unsentTextStore';
@@ -9,6 +10,7 @@ import {unsentTextOf} from '../unsentTextStore';
 export const draftComments = defineUnsent({
   name: 'lineComment',
   schema: DraftComment,
+  migrations: {2: unchanged},
 });
 
 export interface KeptDraft {

@@ -8,6 +8,7 @@ import {
 } from '../../api/github/review/pendingReview';
 import type {GitHubClient} from '../../api/github/transport/client';
 import {readerWith} from '../../api/github/transport/reader';
+import type {Comment} from '../../domain/conversation';
 import {fullThreads, type FullThread} from '../../domain/conversation/threads';
 import {DONE, valueOrThrow} from '../../domain/outcome';
 import {arrivalOf, misplacedCopyOf} from '../../domain/review/draftComment';
@@ -96,6 +97,20 @@ async function removeMisplaced(
   }
 }
 
+/** Gives the comment that a draft became the draft's later words. */
+async function correct(
+  account: Account,
+  pullRequestId: string,
+  {id, value}: KeptDraft,
+  comment: Comment,
+) {
+  const slot = draftComments.at(account, id);
+  valueOrThrow(await slot.keep({...value, commentId: comment.id}));
+  const edit = {base: {body: comment.body}, edited: {body: value.text}};
+  valueOrThrow(await saveCommentEdit(account, pullRequestId, comment, edit));
+  await slot.discard();
+}
+
 /** Finds out what became of drafts whose reply never came. One that was edited since is corrected on GitHub. */
 export async function confirmSentDrafts(
   account: Account,
@@ -108,14 +123,10 @@ export async function confirmSentDrafts(
   await lookForWrite(account, async () => {
     const threads = await readThreads(account, pullRequestId);
     await removeMisplaced(account, pullRequestId, threads);
-    for (const {id, value} of sentDrafts(account, pullRequestId)) {
-      const arrived = arrivalOf(value, threads);
+    for (const draft of sentDrafts(account, pullRequestId)) {
+      const arrived = arrivalOf(draft.value, threads);
       if (arrived) {
-        const edit = {base: {body: arrived.body}, edited: {body: value.text}};
-        valueOrThrow(
-          await saveCommentEdit(account, pullRequestId, arrived, edit),
-        );
-        await draftComments.at(account, id).discard();
+        await correct(account, pullRequestId, draft, arrived);
       }
     }
     return areAllConfirmed();
