@@ -21,6 +21,24 @@ export function fetchContent(
   return fetchContentSnapshot(github, contentId, known?.kind);
 }
 
+/**
+ * A write's reply, or the content read afresh if a read changed it meanwhile under
+ * the reply's stamp. Stamps count whole seconds, so either may be the later.
+ */
+export async function replyOrNewer(
+  account: Account,
+  contentId: string,
+  sending: Promise<ContentSnapshot>,
+): Promise<ContentSnapshot> {
+  const {contents} = recordsOf(account);
+  const before = contents.get(contentId);
+  const reply = await sending;
+  const held = contents.get(contentId);
+  return held !== before && held?.updatedAt === reply.content.updatedAt
+    ? fetchContent(account, contentId).catch(() => reply)
+    : reply;
+}
+
 /** Body, author and rights, by content id. Loading it renews the row as well. */
 export const contentDetail = defineResource<string, Detail>({
   name: 'contentDetail',

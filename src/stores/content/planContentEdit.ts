@@ -5,7 +5,11 @@ import {Failure} from '../../domain/failure';
 import type {PlannedStep, Step} from '../edit';
 import {recordsOf} from '../records/recordStore';
 import type {Account} from '../scope';
-import {fetchContent, storeContentSnapshot} from './contentDetail';
+import {
+  fetchContent,
+  replyOrNewer,
+  storeContentSnapshot,
+} from './contentDetail';
 
 interface ContentEdit {
   send(github: GitHubClient): Promise<ContentSnapshot>;
@@ -45,15 +49,17 @@ export function planContentEdit(
     return undefined;
   }
 
+  async function sendWhole(github: GitHubClient) {
+    const applied = await ifApplied(await send(github));
+    if (!applied) {
+      // GitHub drops some changes without an error, such as an assignee who lost access.
+      throw new Failure('rejected', 'GitHub left out a part of this change.');
+    }
+    return applied;
+  }
+
   return {
-    async send(github) {
-      const applied = await ifApplied(await send(github));
-      if (!applied) {
-        // GitHub drops some changes without an error, such as an assignee who lost access.
-        throw new Failure('rejected', 'GitHub left out a part of this change.');
-      }
-      return applied;
-    },
+    send: github => replyOrNewer(account, id, sendWhole(github)),
     readBack: async () => ifApplied(await fetchContent(account, id)),
     apply,
     inverse,

@@ -18,7 +18,11 @@ import {
   rewriteText,
   type TextHolder,
 } from '../textEdit/rewrite';
-import {storeContentSnapshot, fetchContent} from './contentDetail';
+import {
+  fetchContent,
+  replyOrNewer,
+  storeContentSnapshot,
+} from './contentDetail';
 import {unsavedEditOf} from './unsavedEdits';
 
 type ItemTextEdit = TextEdit<keyof ItemText>;
@@ -30,7 +34,8 @@ const holderOf = (
   target: {id: contentId, aspect: 'text'},
   fetch: () => fetchContent(account, contentId),
   textOf: ({content, detail}) => ({title: content.title, body: detail.body}),
-  send: (github, {content}, change) => updateContent(github, content, change),
+  send: (github, {content}, change) =>
+    replyOrNewer(account, contentId, updateContent(github, content, change)),
   store: snapshot => storeContentSnapshot(account, snapshot),
 });
 
