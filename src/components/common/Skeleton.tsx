@@ -7,9 +7,12 @@ const TITLE_WIDTHS = ['w-4/5', 'w-3/5', 'w-11/12', 'w-2/3'];
 /** The outline of a card of rows that are still on their way. */
 export function Skeleton({
   rows = 4,
+  isShort,
   className,
 }: {
   rows?: number;
+  /** Each row has one line. */
+  isShort?: boolean;
   className?: string;
 }) {
   return (
@@ -20,15 +23,17 @@ export function Skeleton({
       className={className}>
       <Card>
         {Array.from({length: rows}, (_, row) => (
-          <View key={row} className="gap-3 p-3.5">
-            <View className="h-2.5 w-1/3 rounded-full bg-pressed" />
+          <View key={row} className="min-h-12 justify-center gap-3 p-3.5">
+            {!isShort && (
+              <View className="h-2.5 w-1/3 rounded-full bg-pressed" />
+            )}
             <View
               className={clsx(
                 'h-3.5 rounded-full bg-pressed',
                 TITLE_WIDTHS[row % TITLE_WIDTHS.length],
               )}
             />
-            <View className="h-3 w-1/5 rounded-full bg-pressed" />
+            {!isShort && <View className="h-3 w-1/5 rounded-full bg-pressed" />}
           </View>
         ))}
       </Card>

@@ -7,10 +7,11 @@ import {useResource} from '../../stores/resource';
 import {reviewSummary} from '../../stores/review/review';
 import {conversationRows} from './conversationRows';
 
-/** The rows under an issue or pull request. Drafts have none. */
+/** The rows under an issue or pull request. Drafts have none. While they may move, they show as loading. */
 export function useConversation(
   content: Content | undefined,
-  statusEvents?: ActivityEvent[],
+  statusEvents: ActivityEvent[] | undefined,
+  mayMove: boolean,
 ) {
   const id = content?.kind === 'draft' ? undefined : content?.id;
   const {
@@ -24,9 +25,11 @@ export function useConversation(
     content?.kind === 'pull_request' ? id : undefined,
   );
   useFreshActivity(id ? content : undefined);
+  const shown = mayMove ? undefined : data;
+  const cause = mayMove ? undefined : (failure ?? notice);
   const rows = useMemo(
-    () => (id ? conversationRows(data, failure ?? notice, statusEvents) : []),
-    [id, data, failure, notice, statusEvents],
+    () => (id ? conversationRows(shown, cause, statusEvents) : []),
+    [id, shown, cause, statusEvents],
   );
   const refresh = useCallback(() => {
     refreshComments();

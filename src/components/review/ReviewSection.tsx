@@ -6,7 +6,15 @@ import {useResource} from '../../stores/resource';
 import {useFileCount} from '../../stores/review/changes';
 import {reviewSummary} from '../../stores/review/review';
 import {useAccount} from '../../stores/scope';
-import {Card, EmptySection, FailureNotice, Row, Spinner, Text} from '../common';
+import {
+  Card,
+  EmptySection,
+  FailureNotice,
+  Row,
+  Skeleton,
+  Spinner,
+  Text,
+} from '../common';
 import {useRouter} from '../layout';
 import {MergeBox} from '../merge';
 import {ChecksRow} from './ChecksRow';
@@ -14,8 +22,16 @@ import {DiffStat} from './diff';
 import {ReviewButton} from './ReviewButton';
 import {ReviewersRow} from './ReviewersRow';
 
+interface ReviewSectionProps {
+  content: Content;
+  /** What is above may still push it, so it is only an outline. */
+  mayMove: boolean;
+  /** Its first answer is still to come, so only its first row is in place. */
+  mayGrow: boolean;
+}
+
 /** A pull request's changes, checks, reviewers and merge. Nothing for other items. */
-export function ReviewSection({content}: {content: Content}) {
+export function ReviewSection({content, mayMove, mayGrow}: ReviewSectionProps) {
   const {openScreen} = useRouter();
   const {viewer} = useAccount();
   const id = content.kind === 'pull_request' ? content.id : undefined;
@@ -30,6 +46,9 @@ export function ReviewSection({content}: {content: Content}) {
   const cause = failure ?? notice;
   if (!id) {
     return null;
+  }
+  if (mayMove) {
+    return <Skeleton isShort className="pt-4" />;
   }
   const isAsked = requestedLogins(summary?.reviewers ?? []).includes(
     viewer.login,
@@ -66,13 +85,12 @@ export function ReviewSection({content}: {content: Content}) {
             isLoading && <Spinner />
           )}
         </Row>
-        {summary && !summary.checks && (
+        {summary && !summary.checks && (content.checks || !isLoading) && (
           <Row
             label="Checks"
+            value={isLoading ? 'Waiting for GitHub' : undefined}
             detail={
-              isLoading
-                ? 'Waiting for GitHub'
-                : 'They couldn’t be read. Tap to try again.'
+              isLoading ? undefined : 'They couldn’t be read. Tap to try again.'
             }
             icon={isLoading ? 'clock' : 'triangle-alert'}
             trailingIcon="refresh-cw"
@@ -101,11 +119,15 @@ export function ReviewSection({content}: {content: Content}) {
       {cause?.kind === 'offline' && (
         <EmptySection>Offline — no saved checks or reviews</EmptySection>
       )}
-      <ReviewButton
-        key={id}
-        content={content}
-        variant={isAsked ? undefined : 'secondary'}
-      />
+      {mayGrow ? (
+        <Skeleton rows={3} isShort />
+      ) : (
+        <ReviewButton
+          key={id}
+          content={content}
+          variant={isAsked ? undefined : 'secondary'}
+        />
+      )}
     </View>
   );
 }

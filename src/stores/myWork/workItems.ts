@@ -5,7 +5,7 @@ import {
   fetchWorkItems,
 } from '../../api/github/myWork/workItems';
 import {chunksOf, union} from '../../domain/lists';
-import type {MyWorkBucket} from '../../domain/myWork';
+import {BUCKETS, type MyWorkBucket} from '../../domain/myWork';
 import {hasUnknownStatus} from '../../domain/myWork/projectFacts';
 import type {Entry, ProjectItem} from '../../domain/project';
 import {projectFields} from '../project/projectFields';
@@ -18,6 +18,7 @@ import {
   rowsInView,
   useHeldState,
 } from '../resource';
+import {idOf, stateIn, useResourceStates} from '../resource/stateStore';
 import {useAccount, type Account} from '../scope';
 import {myWork} from './myWork';
 
@@ -76,6 +77,17 @@ export const workItems = defineResource<MyWorkBucket, WorkItems>({
     );
   },
 });
+
+/** Whether one of the lists has found the content in no project. */
+export function useIsInNoProject(contentId: string): boolean {
+  return useResourceStates(states =>
+    BUCKETS.some(
+      bucket =>
+        stateIn<WorkItems>(states, idOf(workItems, bucket)).data?.[contentId]
+          ?.length === 0,
+    ),
+  );
+}
 
 /** A row's projects. A row that is new, or newly in view, has them read. */
 export function useWorkEntries(

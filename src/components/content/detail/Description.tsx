@@ -10,7 +10,13 @@ import {Text} from '../../common';
 import {Markdown, TextOutline} from '../../markdown';
 import {usePageUrl} from './usePageUrl';
 
-export function Description({content}: {content: Content}) {
+interface DescriptionProps {
+  content: Content;
+  /** What is above may still push it, so no box can be ticked yet. */
+  mayMove?: boolean;
+}
+
+export function Description({content, mayMove}: DescriptionProps) {
   const {id, repository} = content;
   const account = useAccount();
   const {data, failure} = useResource(contentDetail, id);
@@ -43,7 +49,7 @@ export function Description({content}: {content: Content}) {
       repository={repository?.nameWithOwner}
       url={url}
       onImageExpired={reload}
-      onToggleTask={disabledReason ? undefined : tick}
+      onToggleTask={disabledReason || mayMove ? undefined : tick}
     />
   ) : (
     <Text tone="ink-faint">No description</Text>

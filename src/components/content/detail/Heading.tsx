@@ -32,15 +32,15 @@ function Byline({
   verb: string;
 }) {
   return (
-    <View className="shrink flex-row items-center gap-1.5">
+    <>
       <Avatar person={author} />
-      <Text size="footnote" tone="ink-faint" className="shrink">
+      <Text size="footnote" tone="ink-faint" className="-my-1 shrink">
         <Text size="footnote" font="medium" tone="ink-soft">
           {loginOf(author)}
         </Text>
         {` ${verb} ${timeAgo(createdAt, useNow())}`}
       </Text>
-    </View>
+    </>
   );
 }
 
@@ -70,12 +70,15 @@ export function Heading({content}: {content: Content}) {
             <StateBadge state={state} kind={kind} />
           )}
           {isBlocked({content}) && <Badge label="Blocked" tone="bad" />}
-          {detail && (
-            <Byline
-              detail={detail}
-              verb={kind === 'draft' ? 'added' : 'opened'}
-            />
-          )}
+          {/* The byline comes late, so the badges alone decide which line it gets. */}
+          <View className="min-h-5 min-w-[184px] flex-1 flex-row items-center gap-1.5">
+            {detail && (
+              <Byline
+                detail={detail}
+                verb={kind === 'draft' ? 'added' : 'opened'}
+              />
+            )}
+          </View>
         </View>
         {url ? (
           <IconButton

@@ -75,14 +75,26 @@ const DetailRowView = memo(function AnyRow({
     case 'description':
       return (
         <>
-          <Description content={content} />
-          <DescriptionReactions contentId={content.id} />
+          <Description content={content} mayMove={row.mayMove} />
+          {!row.mayMove && <DescriptionReactions contentId={content.id} />}
         </>
       );
     case 'review':
-      return <ReviewSection content={content} />;
+      return (
+        <ReviewSection
+          content={content}
+          mayMove={row.mayMove}
+          mayGrow={row.mayGrow}
+        />
+      );
     case 'properties':
-      return <PropertyChips content={content} projectId={projectId} />;
+      return (
+        <PropertyChips
+          content={content}
+          projectId={projectId}
+          mayGrow={row.mayGrow}
+        />
+      );
     case 'relationLabel':
     case 'related':
     case 'newSubIssues':
@@ -169,6 +181,7 @@ export const ItemDetail = memo(function ItemPage({
               {...READING_LIST}
               {...linkedRow}
               ref={list}
+              testID="item-page"
               onLayout={adding.onListLayout}
               data={rows}
               keyExtractor={row => row.key}

@@ -1,20 +1,59 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import type {Content} from '../../../domain/content';
 import type {Detail} from '../../../domain/content/detail';
 import {contentDetail} from '../../../stores/content/contentDetail';
+import {relations as relatedIds} from '../../../stores/content/relations';
+import {useIsInNoProject} from '../../../stores/myWork/workItems';
+import {useMemberEntries} from '../../../stores/projectItem/memberEntries';
 import {memberships} from '../../../stores/projectItem/memberships';
 import {useResource, type LiveResource} from '../../../stores/resource';
+import {reviewSummary} from '../../../stores/review/review';
 import {useAccount} from '../../../stores/scope';
 import {useDebouncedValue} from '../../../stores/useDebouncedValue';
 import {useConversation, type ConversationRow} from '../../conversation';
 import {useRelations, type RelationRow} from '../relations';
 
-const SECTION_ROWS = (
-  ['heading', 'properties', 'description', 'review'] as const
-).map(type => ({key: type, type}));
+const SECTIONS = ['heading', 'properties', 'description', 'review'] as const;
 
-export type DetailRow =
-  (typeof SECTION_ROWS)[number] | RelationRow | ConversationRow;
+interface SectionRow {
+  key: string;
+  type: (typeof SECTIONS)[number];
+  /** A section above it is still to arrive. */
+  mayMove: boolean;
+  /** It is still to arrive itself, or may move. */
+  mayGrow: boolean;
+}
+
+export type DetailRow = SectionRow | RelationRow | ConversationRow;
+
+const isAwaited = ({data, isLoading}: LiveResource<unknown>) =>
+  isLoading && !data;
+
+/**
+ * How many sections from the top have had their first answer or failure. The next
+ * one's height is unknown, so a control below it would move under the finger.
+ */
+function useArrivedCount({id, kind}: Content, areProjectsAwaited: boolean) {
+  const hasProject = useMemberEntries(id).length > 0;
+  const hasNoProject = useIsInNoProject(id);
+  // Each of `SECTIONS`, the relations, and the end.
+  const latest = [
+    false,
+    areProjectsAwaited && !hasProject && !hasNoProject,
+    isAwaited(useResource(contentDetail, id)),
+    isAwaited(
+      useResource(reviewSummary, kind === 'pull_request' ? id : undefined),
+    ),
+    isAwaited(useResource(relatedIds, kind === 'draft' ? undefined : id)),
+    true,
+  ].indexOf(true);
+  // A retry after a failure takes nothing off the page.
+  const [count, setCount] = useState(latest);
+  if (latest > count) {
+    setCount(latest);
+  }
+  return count;
+}
 
 /** The screen's rows, and its several reads summed up as one. */
 export function useItemDetail(
@@ -25,18 +64,35 @@ export function useItemDetail(
   const {readProjects} = useAccount().access;
   const detail = useResource(contentDetail, id);
   const projects = useResource(memberships, readProjects ? id : undefined);
-  const relations = useRelations(content);
-  const conversation = useConversation(content, projects.data?.statusEvents);
+  const arrived = useArrivedCount(
+    content,
+    withProperties && isAwaited(projects),
+  );
+  const mayMove = arrived <= SECTIONS.length;
+  const relations = useRelations(content, mayMove);
+  const conversation = useConversation(
+    content,
+    projects.data?.statusEvents,
+    mayMove,
+  );
+  const sections = useMemo(
+    () =>
+      SECTIONS.map((type, index) => ({
+        key: type,
+        type,
+        mayMove: arrived < index,
+        mayGrow: arrived <= index,
+      })),
+    [arrived],
+  );
 
   const latestRows = useMemo(
     () => [
-      ...SECTION_ROWS.filter(
-        ({type}) => withProperties || type !== 'properties',
-      ),
+      ...sections.filter(({type}) => withProperties || type !== 'properties'),
       ...relations.rows,
       ...conversation.rows,
     ],
-    [withProperties, relations.rows, conversation.rows],
+    [sections, withProperties, relations.rows, conversation.rows],
   );
   // Rows are drawn in a task of their own, not in the tap's or in the one that brings their data.
   const rows = useDebouncedValue(latestRows, 0, []);

@@ -19,6 +19,8 @@ interface PropertyChipsProps {
   content: Content;
   /** The project that the person came from. */
   projectId?: string;
+  /** Its projects are still to come, and a status of any width would push the other chips. */
+  mayGrow?: boolean;
 }
 
 const NO_STATUS = {label: 'Status', icon: 'plus', variant: 'dashed'} as const;
@@ -31,6 +33,7 @@ const leadingEntryOf = (entries: Entry[], projectId?: string) =>
 function Chips({
   content,
   projectId,
+  mayGrow,
   onUnfold,
 }: PropertyChipsProps & {onUnfold(): void}) {
   const {readProjects} = useAccount().access;
@@ -66,6 +69,9 @@ function Chips({
       onPress={onUnfold}
     />
   );
+  if (mayGrow) {
+    return missingStatus;
+  }
   return (
     <>
       {membership ? <StatusChip {...membership} /> : missingStatus}
@@ -104,12 +110,14 @@ export function PropertyChips(props: PropertyChipsProps) {
         {!isUnfolded && (
           <Chips {...props} onUnfold={() => setIsUnfolded(true)} />
         )}
-        <Chip
-          label="All properties"
-          variant="dashed"
-          expanded={isUnfolded}
-          onPress={() => setIsUnfolded(!isUnfolded)}
-        />
+        {(isUnfolded || !props.mayGrow) && (
+          <Chip
+            label="All properties"
+            variant="dashed"
+            expanded={isUnfolded}
+            onPress={() => setIsUnfolded(!isUnfolded)}
+          />
+        )}
       </View>
       {isUnfolded && (
         <View className="-mt-2 pb-2">

@@ -1,6 +1,12 @@
 import {View} from 'react-native';
 import type {Content} from '../../../domain/content';
-import {CardSlice, ProgressBar, SectionLabel, Text} from '../../common';
+import {
+  CardSlice,
+  ProgressBar,
+  SectionLabel,
+  Skeleton,
+  Text,
+} from '../../common';
 import {NewSubIssues} from './NewSubIssues';
 import {RelatedRow} from './RelatedRow';
 import {RelationButtons} from './RelationButtons';
@@ -36,10 +42,15 @@ export function RelationRowView({
   switch (row.type) {
     case 'relationLabel':
       return (
-        <View className="flex-row items-end justify-between">
-          <SectionLabel className="shrink">{row.title}</SectionLabel>
-          {row.progress && <Progress {...row.progress} />}
-        </View>
+        <>
+          <View className="flex-row items-end justify-between">
+            <SectionLabel className="shrink">{row.title}</SectionLabel>
+            {row.progress && <Progress {...row.progress} />}
+          </View>
+          {row.outlines && (
+            <Skeleton rows={row.outlines} isShort={row.key === 'subIssues'} />
+          )}
+        </>
       );
     case 'related':
       return (

@@ -2,7 +2,13 @@ import type {Content} from '../../../domain/content';
 import type {Relation, Relations} from '../../../domain/content/detail';
 
 export type RelationRow = {key: string} & (
-  | {type: 'relationLabel'; title: string; progress?: Content['subIssues']}
+  | {
+      type: 'relationLabel';
+      title: string;
+      progress?: Content['subIssues'];
+      /** How many rows to hold a place for. */
+      outlines?: number;
+    }
   | {
       type: 'related';
       relation: Relation;
@@ -34,11 +40,20 @@ const titlesFor = ({kind}: Content): [Relation, string][] => [
   ['blocking', 'Blocking'],
 ];
 
+/** A screenful. */
+const MAX_OUTLINES = 15;
+
+interface RowOptions {
+  isEditable: boolean;
+  keptTitles: number;
+  mayMove: boolean;
+}
+
 export function relationRows(
   subject: Content,
   relations: Relations,
   known: readonly Content[],
-  {isEditable, keptTitles}: {isEditable: boolean; keptTitles: number},
+  {isEditable, keptTitles, mayMove}: RowOptions,
 ): RelationRow[] {
   const byId = new Map(known.map(content => [content.id, content]));
   const rows = titlesFor(subject).flatMap(
@@ -47,6 +62,14 @@ export function relationRows(
       const contents = ids.flatMap(id => byId.get(id) ?? []);
       const isSubIssues = relation === 'subIssues';
       const progress = isSubIssues ? subject.subIssues : undefined;
+      if (mayMove) {
+        const onRow =
+          relation === 'blockedBy' ? subject.blockedBy : progress?.total;
+        const outlines = Math.min(ids.length || (onRow ?? 0), MAX_OUTLINES);
+        return outlines > 0
+          ? [{key: relation, type: 'relationLabel', title, progress, outlines}]
+          : [];
+      }
       const isEmpty = contents.length === 0;
       if (isEmpty && !progress && !(isSubIssues && keptTitles > 0)) {
         return [];
@@ -78,7 +101,7 @@ export function relationRows(
     },
   );
   const hasSubIssues = rows.some(({key}) => key === 'subIssues');
-  return isEditable
+  return isEditable && !mayMove
     ? [...rows, {key: 'relationButtons', type: 'relationButtons', hasSubIssues}]
     : rows;
 }

@@ -11,8 +11,8 @@ import {useResource} from '../../../stores/resource';
 import {useUnsentCount} from '../../../stores/unsentKind';
 import {relationRows, relationsOnRow} from './relationRows';
 
-/** The rows of what a content is tied to, and their read. Drafts have none. */
-export function useRelations(content: Content) {
+/** The rows of what a content is tied to, and their read. Drafts have none. While they may move, they are outlines. */
+export function useRelations(content: Content, mayMove: boolean) {
   const {id, kind} = content;
   const read = useResource(relations, kind === 'draft' ? undefined : id);
   const detail = useResource(contentDetail, id).data;
@@ -32,8 +32,9 @@ export function useRelations(content: Content) {
     ),
   );
   const rows = useMemo(
-    () => relationRows(content, ids, related, {isEditable, keptTitles}),
-    [content, ids, related, isEditable, keptTitles],
+    () =>
+      relationRows(content, ids, related, {isEditable, keptTitles, mayMove}),
+    [content, ids, related, isEditable, keptTitles, mayMove],
   );
   return {rows, read};
 }
