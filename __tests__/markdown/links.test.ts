@@ -89,6 +89,7 @@ test.each([
   ['[x](#logs-1)\n\n# Logs\n# LOGS', 'LOGS'],
   ['[x](#user-content-End)\n\n<a name="end"></a>\n\n> Bye', 'Bye'],
   ['[x](#deep)\n\n<details>\n\n# Deep\n</details>', 'Deep'],
+  ['[x](#-größe_2-हिन्दी)\n\n# 👩‍💻 Größe_2: «हिन्दी»', '👩‍💻 Größe_2: «हिन्दी»'],
   ['x[^why]\n\n[^why]: Because', 'Because'],
 ])('the link in %j leads to %j', (body, text) => {
   const [{anchor}] = linksOf(body);

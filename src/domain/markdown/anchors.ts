@@ -6,12 +6,13 @@ import type {Link, MarkdownNode} from './nodes';
 const normalized = (name: string) =>
   name.toLowerCase().replace(/^user-content-/, '');
 
+// The parser's own tables, since Babel would spell `\p{L}` out over 12 KB.
+const {P, S, Z, Cc, Cf} = markdownIt.utils.lib.ucmicro;
+const SIGNS = [P, S, Z, Cc, Cf].map(({source}) => source).join('|');
+const NOT_IN_SLUGS = new RegExp(`(?![_ -])(?:${SIGNS})`, 'g');
+
 const slugOf = (heading: string) =>
-  heading
-    .trim()
-    .toLowerCase()
-    .replace(/[^\p{L}\p{M}\p{N}_ -]/gu, '')
-    .replaceAll(' ', '-');
+  heading.trim().toLowerCase().replace(NOT_IN_SLUGS, '').replaceAll(' ', '-');
 
 /** A link such as "#steps", to a place in the same body. */
 export const anchorLink = (href = ''): Link | undefined =>
