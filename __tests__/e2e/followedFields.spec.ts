@@ -96,6 +96,33 @@ test('an arrangement that isn’t saved follows a renamed field too, and the sea
   await expect(find.row('Sort by')).toContainText('Beds');
 });
 
+test('showing another field keeps the list’s place, and a new sort doesn’t', async ({
+  app,
+  items,
+  find,
+  github,
+  page,
+}) => {
+  for (let row = 1; row <= 40; row += 1) {
+    github.addDraft('Field', {title: `Sow row ${row}`}, {Rows: row});
+  }
+  await app.refresh();
+  await items.row('Sow row 2').first().hover();
+  await page.mouse.wheel(0, 1_500);
+  await expect(items.row('Dig the Field')).not.toBeInViewport();
+
+  await app.button('Group and sort').tap();
+  await find.row('Fields').tap();
+  await find.chip('Rows').tap();
+  await app.button('Apply').tap();
+  await app.button('Done').tap();
+  await expect(items.all().first()).toContainText('Rows');
+  await expect(items.row('Dig the Field')).not.toBeInViewport();
+
+  await items.arrange('Sort by', 'Title');
+  await expect(items.row('Dig the Field')).toBeInViewport();
+});
+
 test('a project’s sort takes its field’s new name', async ({
   app,
   items,

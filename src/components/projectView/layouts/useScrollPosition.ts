@@ -10,15 +10,22 @@ interface Place<Row> {
   revealedId?: string;
 }
 
+/** The ids that a view notes for its names, such as a shown field's, are no part of it. */
+function questionOf(state: ViewState): string {
+  const {grouping, swimlanes, sort, githubViewId} = state;
+  const filter = {...state.filter, idsByName: undefined};
+  return JSON.stringify([filter, grouping, swimlanes, sort, githubViewId]);
+}
+
 /** Scrolls a list to its top when it answers a new question, and to an item just added or stepped to. */
 export function useScrollPosition<Row>(
   list: RefObject<FlashListRef<Row> | null>,
   {state, rows, keyOf, revealedId}: Place<Row>,
 ): void {
-  const {filter, grouping, swimlanes, sort, githubViewId} = state;
+  const question = questionOf(state);
   useEffect(() => {
     list.current?.scrollToTop({animated: false});
-  }, [list, filter, grouping, swimlanes, sort, githubViewId]);
+  }, [list, question]);
 
   const lastRevealed = useRef(revealedId);
   useEffect(() => {
