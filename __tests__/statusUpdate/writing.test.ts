@@ -124,6 +124,18 @@ describe('when a colleague has added to an update whose reply was lost', () => {
     expect([bodies(), unsent().get()]).toEqual([[THEIRS], undefined]);
   });
 
+  test('nor is one that had only a status', async () => {
+    const {github, project, phone, post, cutAfterWrite, bodies} = await setUp();
+    const wordless = {...TEXT, body: ''};
+    await cutAfterWrite(post(wordless));
+    github.editStatusUpdate(project.statusUpdates[0], {body: THEIRS});
+    phone.setOnline(true);
+
+    expect((await finish(post(wordless))).ok).toBe(true);
+
+    expect(bodies()).toEqual([THEIRS]);
+  });
+
   test('words typed since then ask before they replace theirs', async () => {
     const {github, project, post, bodies, retyped} = await setUpAfterCut();
     github.editStatusUpdate(project.statusUpdates[0], {body: THEIRS});

@@ -69,6 +69,12 @@ export function attemptAfter(
   return {text, login, since, earlierIds};
 }
 
+/** An update without words is known by its status and dates. */
+const couldComeOf = (text: UpdateText, sent: UpdateText): boolean =>
+  sent.body === ''
+    ? isSameUpdate({...text, body: ''}, sent)
+    : extendsBody(text.body, sent.body);
+
 /** The update that an attempt made, also if a colleague has since added to it or changed its status or dates. */
 export const findPosted = (
   updates: readonly StatusUpdate[],
@@ -79,6 +85,5 @@ export const findPosted = (
       author?.login === attempt.login &&
       createdAt >= attempt.since &&
       !attempt.earlierIds.includes(id) &&
-      (isSameUpdate(text, attempt.text) ||
-        extendsBody(text.body, attempt.text.body)),
+      couldComeOf(text, attempt.text),
   );
