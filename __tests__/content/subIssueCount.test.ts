@@ -18,3 +18,19 @@ test('a colleague’s sub-issue is listed once the parent counts it', async () =
   const titleOf = id => phone.records().contents.get(id).title;
   expect(lists.state().data.subIssues.map(titleOf)).toEqual(['Theirs', 'Mine']);
 });
+
+test('a dozen sub-issues and the other relations are read for one point', async () => {
+  const {github, phone, repository, entry} = await openShed();
+  const parent = entry('Ask ravi').content.id;
+  for (let count = 0; count < 12; count += 1) {
+    github.addIssue(repository, {title: `Part ${count}`, parent});
+  }
+
+  const {data} = await finish(
+    loaderOf(phone.account, relations, parent).load('open'),
+  );
+
+  expect(data.subIssues).toHaveLength(12);
+  const reads = github.requestsFor('ReadRelations');
+  expect(reads.map(({points}) => points)).toEqual([1]);
+});

@@ -15,7 +15,8 @@ const RELATIONS: Relation[] = [
   'blockedBy',
   'blocking',
 ];
-const FIRST_PAGE = {first: 15};
+/** The most that costs one point. */
+const FIRST_PAGE = {first: 12};
 
 export async function fetchRelations(
   github: Reader,
