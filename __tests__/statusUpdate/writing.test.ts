@@ -77,6 +77,25 @@ test('an earlier update with the same words isn’t taken for one that was lost'
   expect(bodies()).toHaveLength(2);
 });
 
+test.each([TEXT.body, ''])(
+  'a longer update from elsewhere isn’t taken for one of “%s” that was lost',
+  async body => {
+    const {github, project, post, bodies} = await setUp();
+    const longer = `${TEXT.body} So is the door.`;
+    github.fail(isWrite, 'drop');
+    expect((await finish(post({...TEXT, body}))).ok).toBe(false);
+    github.addStatusUpdate(project, {
+      status: 'ON_TRACK',
+      targetDate: TEXT.targetDate,
+      body: longer,
+    });
+
+    expect((await finish(post({...TEXT, body}))).ok).toBe(true);
+
+    expect(bodies().map(text => text ?? '')).toEqual([longer, body]);
+  },
+);
+
 async function setUpAfterCut() {
   const stage = await setUp();
   const {phone, post, cutAfterWrite, unsent} = stage;
@@ -110,13 +129,18 @@ test('reading the list finds the update that arrived, and keeps later words as a
 describe('when a colleague has added to an update whose reply was lost', () => {
   const THEIRS = `${TEXT.body} The door is next.`;
 
+  async function addTo(github, project) {
+    await pass(1_000);
+    github.editStatusUpdate(project.statusUpdates[0], {body: THEIRS});
+  }
+
   test('it is not posted again, and their words stay', async () => {
     const {github, project, phone, post, cutAfterWrite, bodies, unsent} =
       await setUp();
     await cutAfterWrite(post());
     await finish(phone.relaunch());
     await finish(phone.whenLoaded());
-    github.editStatusUpdate(project.statusUpdates[0], {body: THEIRS});
+    await addTo(github, project);
     phone.setOnline(true);
 
     expect((await finish(post())).ok).toBe(true);
@@ -128,7 +152,7 @@ describe('when a colleague has added to an update whose reply was lost', () => {
     const {github, project, phone, post, cutAfterWrite, bodies} = await setUp();
     const wordless = {...TEXT, body: ''};
     await cutAfterWrite(post(wordless));
-    github.editStatusUpdate(project.statusUpdates[0], {body: THEIRS});
+    await addTo(github, project);
     phone.setOnline(true);
 
     expect((await finish(post(wordless))).ok).toBe(true);
@@ -138,7 +162,7 @@ describe('when a colleague has added to an update whose reply was lost', () => {
 
   test('words typed since then ask before they replace theirs', async () => {
     const {github, project, post, bodies, retyped} = await setUpAfterCut();
-    github.editStatusUpdate(project.statusUpdates[0], {body: THEIRS});
+    await addTo(github, project);
 
     const {failure} = await finish(post(retyped));
 

@@ -49,8 +49,10 @@ export const reporting = {
     }
     const {key, get, keep} = unsavedUpdateEdits.at(phone.account, shown.id);
     const kept = get() ?? {base: shown.text, edited: shown.text};
-    if (run.roll(2)) {
-      rewordUpdate(run, small.statusUpdates[0]);
+    const [first] = small.statusUpdates;
+    // No person edits a post in the second of its making, and no stamp would show it.
+    if (run.roll(2) && run.github.now() - first.createdAt >= 1_000) {
+      rewordUpdate(run, first);
     }
     return write(run, key, word =>
       keep({...kept, edited: withWord(kept.edited, word)}),

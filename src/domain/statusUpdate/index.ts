@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 import type {Person} from '../content';
-import {extendsBody} from '../content/itemText';
-import {trimBody} from '../conversation';
+import {saysAllOf, trimBody} from '../conversation';
 import {changedParts} from '../textEdit/merge';
 
 /** By GitHub's names for them. */
@@ -33,6 +32,7 @@ export interface StatusUpdate {
   id: string;
   author?: Omit<Person, 'id'>;
   createdAt: string;
+  isEdited: boolean;
   text: UpdateText;
   /** Only where it has images. */
   bodyHTML?: string;
@@ -70,10 +70,10 @@ export function attemptAfter(
 }
 
 /** An update without words is known by its status and dates. */
-const couldComeOf = (text: UpdateText, sent: UpdateText): boolean =>
+const couldComeOf = ({text, isEdited}: StatusUpdate, sent: UpdateText) =>
   sent.body === ''
-    ? isSameUpdate({...text, body: ''}, sent)
-    : extendsBody(text.body, sent.body);
+    ? isSameUpdate(isEdited ? {...text, body: ''} : text, sent)
+    : saysAllOf({body: text.body, isEdited}, sent.body);
 
 /** The update that an attempt made, also if a colleague has since added to it or changed its status or dates. */
 export const findPosted = (
@@ -81,9 +81,9 @@ export const findPosted = (
   attempt: UpdateAttempt,
 ) =>
   updates.find(
-    ({id, author, createdAt, text}) =>
-      author?.login === attempt.login &&
-      createdAt >= attempt.since &&
-      !attempt.earlierIds.includes(id) &&
-      couldComeOf(text, attempt.text),
+    update =>
+      update.author?.login === attempt.login &&
+      update.createdAt >= attempt.since &&
+      !attempt.earlierIds.includes(update.id) &&
+      couldComeOf(update, attempt.text),
   );

@@ -6,6 +6,7 @@ fragment StatusUpdateRow on ProjectV2StatusUpdate {
   body
   bodyHTML @include(if: true)
   createdAt
+  updatedAt
   creator {
     ...AuthorRow
   }

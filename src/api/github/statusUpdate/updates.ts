@@ -28,6 +28,7 @@ const toStatusUpdate = (row: StatusUpdateRowFragment): StatusUpdate => ({
   id: row.id,
   author: row.creator ?? undefined,
   createdAt: row.createdAt,
+  isEdited: row.updatedAt !== row.createdAt,
   bodyHTML: row.bodyHTML?.includes('<img') ? row.bodyHTML : undefined,
   text: {
     status: row.status ? UPDATE_STATUSES[row.status].name : '',

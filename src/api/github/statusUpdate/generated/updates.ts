@@ -30,7 +30,7 @@ export type UpdateProjectV2StatusUpdateInput = {
   targetDate?: string | null | undefined;
 };
 
-export type StatusUpdateRowFragment = { id: string, status: ProjectV2StatusUpdateStatus | null, startDate: string | null, targetDate: string | null, body: string | null, bodyHTML?: string | null, createdAt: string, creator: { login: string, avatarUrl?: string } | null };
+export type StatusUpdateRowFragment = { id: string, status: ProjectV2StatusUpdateStatus | null, startDate: string | null, targetDate: string | null, body: string | null, bodyHTML?: string | null, createdAt: string, updatedAt: string, creator: { login: string, avatarUrl?: string } | null };
 
 export type StatusUpdatesQueryVariables = Exact<{
   id: string | number;
@@ -56,7 +56,7 @@ export type StatusUpdatesQuery = { node:
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { statusUpdates?: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, status: ProjectV2StatusUpdateStatus | null, startDate: string | null, targetDate: string | null, body: string | null, bodyHTML?: string | null, createdAt: string, creator: { login: string, avatarUrl?: string } | null } | null> | null } }
+      { statusUpdates?: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, status: ProjectV2StatusUpdateStatus | null, startDate: string | null, targetDate: string | null, body: string | null, bodyHTML?: string | null, createdAt: string, updatedAt: string, creator: { login: string, avatarUrl?: string } | null } | null> | null } }
       & { __typename: 'ProjectV2' }
     )
    | null };
@@ -83,7 +83,7 @@ export type OneStatusUpdateQuery = { node:
     | { __typename: 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'Tag' | 'Team' | 'TeamAddMemberAuditEntry' | 'TeamAddRepositoryAuditEntry' | 'TeamChangeParentTeamAuditEntry' | 'TeamRemoveMemberAuditEntry' | 'TeamRemoveRepositoryAuditEntry' | 'Topic' | 'TransferredEvent' | 'Tree' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'User' }
     | { __typename: 'UserBlockedEvent' | 'UserContentEdit' | 'UserList' | 'UserNamespaceRepository' | 'UserStatus' | 'VerifiableDomain' | 'Workflow' | 'WorkflowRun' | 'WorkflowRunFile' }
     | (
-      { id: string, status: ProjectV2StatusUpdateStatus | null, startDate: string | null, targetDate: string | null, body: string | null, bodyHTML?: string | null, createdAt: string, creator: { login: string, avatarUrl?: string } | null }
+      { id: string, status: ProjectV2StatusUpdateStatus | null, startDate: string | null, targetDate: string | null, body: string | null, bodyHTML?: string | null, createdAt: string, updatedAt: string, creator: { login: string, avatarUrl?: string } | null }
       & { __typename: 'ProjectV2StatusUpdate' }
     )
    | null };
@@ -93,14 +93,14 @@ export type CreateStatusUpdateMutationVariables = Exact<{
 }>;
 
 
-export type CreateStatusUpdateMutation = { result: { statusUpdate: { id: string, status: ProjectV2StatusUpdateStatus | null, startDate: string | null, targetDate: string | null, body: string | null, bodyHTML?: string | null, createdAt: string, creator: { login: string, avatarUrl?: string } | null } | null } | null };
+export type CreateStatusUpdateMutation = { result: { statusUpdate: { id: string, status: ProjectV2StatusUpdateStatus | null, startDate: string | null, targetDate: string | null, body: string | null, bodyHTML?: string | null, createdAt: string, updatedAt: string, creator: { login: string, avatarUrl?: string } | null } | null } | null };
 
 export type EditStatusUpdateMutationVariables = Exact<{
   input: UpdateProjectV2StatusUpdateInput;
 }>;
 
 
-export type EditStatusUpdateMutation = { result: { statusUpdate: { id: string, status: ProjectV2StatusUpdateStatus | null, startDate: string | null, targetDate: string | null, body: string | null, bodyHTML?: string | null, createdAt: string, creator: { login: string, avatarUrl?: string } | null } | null } | null };
+export type EditStatusUpdateMutation = { result: { statusUpdate: { id: string, status: ProjectV2StatusUpdateStatus | null, startDate: string | null, targetDate: string | null, body: string | null, bodyHTML?: string | null, createdAt: string, updatedAt: string, creator: { login: string, avatarUrl?: string } | null } | null } | null };
 
 export type DeleteStatusUpdateMutationVariables = Exact<{
   id: string | number;
@@ -118,6 +118,7 @@ export const StatusUpdateRowFragmentDoc = gql`
   body
   bodyHTML @include(if: true)
   createdAt
+  updatedAt
   creator {
     ...AuthorRow
   }
