@@ -1,6 +1,7 @@
 import {MINUTE, SECOND} from '../../dev/github/world/time';
 import {setAssignees, setLabels} from '../../src/stores/content/listEdits';
 import {saveText} from '../../src/stores/content/textEdits';
+import {setItemField} from '../../src/stores/projectItem/fieldEdits';
 import {useRecords} from '../../src/stores/records/recordStore';
 import {expectSameAsGitHub} from '../faults/simulation/checks';
 import {myWorkScreen, projectsScreen} from '../faults/simulation/screens';
@@ -132,6 +133,32 @@ describe.each(Object.keys(SCREENS))('in %s', screen => {
       expect(scene.shownUnderOneStamp()).toEqual([values[1]]);
     },
   );
+});
+
+test('the late reply to a change of a field hides a colleague’s for seconds at most', async () => {
+  const {stage} = await watching('a project', 'title');
+  const {github, phone, small} = stage;
+  const [{id}] = small.items;
+  const held = () => phone.records().items.get(id);
+  const field = phone
+    .records()
+    .projects.get(small.id)
+    .fields.find(({name}) => name === 'Estimate');
+  const reply = github.hold(({kind}) => kind === 'mutation');
+  const edit = setItemField(phone.account, {
+    item: held(),
+    field,
+    value: {type: 'number', number: 3},
+  });
+  await finish(reply.arrived);
+  github.setValue(small.items[0], 'Estimate', 8, 'jonas');
+  await load(stage, 'pull');
+
+  reply.release();
+
+  expect(await finish(edit)).toMatchObject({ok: true});
+  await pass(7 * SECOND);
+  expect(held().fieldValues[field.id].number).toBe(8);
 });
 
 test.each([
