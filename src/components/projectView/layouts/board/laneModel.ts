@@ -58,9 +58,11 @@ export function laneModelOf(
 
 /** Whether a lane has just these cards. Their count can't tell, since two moves may cancel out. */
 export function holdsJust({cells}: HeaderRow, entries: readonly Entry[]) {
-  const count = cells.reduce((sum, {length}) => sum + length, 0);
-  if (count !== entries.length) {
+  if (cells.reduce((sum, {length}) => sum + length, 0) !== entries.length) {
     return false;
+  }
+  if (cells[0] === entries) {
+    return true;
   }
   const ids = new Set(entries.map(({item}) => item.id));
   return cells.every(cell => cell.every(({item}) => ids.has(item.id)));
