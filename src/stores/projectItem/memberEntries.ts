@@ -29,6 +29,13 @@ export const useDraftHome = (content?: Content): ProjectItem | undefined =>
       : undefined,
   );
 
+export const useIsInHeldProject = (contentId: string): boolean =>
+  useRecords(records =>
+    itemsOfContent(records)(contentId).some(({projectId}) =>
+      records.projects.has(projectId),
+    ),
+  );
+
 /** By project title. Keep `items` stable. */
 export function useEntriesOfItems(items: ProjectItem[]): Entry[] {
   const projects = useRecords(

@@ -2,16 +2,16 @@ import {useMemo, useState} from 'react';
 import type {Content} from '../../../domain/content';
 import type {Detail} from '../../../domain/content/detail';
 import {contentDetail} from '../../../stores/content/contentDetail';
-import {relations as relatedIds} from '../../../stores/content/relations';
+import {relations} from '../../../stores/content/relations';
 import {useIsInNoProject} from '../../../stores/myWork/workItems';
-import {useMemberEntries} from '../../../stores/projectItem/memberEntries';
+import {useIsInHeldProject} from '../../../stores/projectItem/memberEntries';
 import {memberships} from '../../../stores/projectItem/memberships';
 import {useResource, type LiveResource} from '../../../stores/resource';
 import {reviewSummary} from '../../../stores/review/review';
 import {useAccount} from '../../../stores/scope';
 import {useDebouncedValue} from '../../../stores/useDebouncedValue';
 import {useConversation, type ConversationRow} from '../../conversation';
-import {useRelations, type RelationRow} from '../relations';
+import {useRelationRows, type RelationRow} from '../relations';
 
 const SECTIONS = ['heading', 'properties', 'description', 'review'] as const;
 
@@ -33,20 +33,8 @@ const isAwaited = ({data, isLoading}: LiveResource<unknown>) =>
  * How many sections from the top have had their first answer or failure. The next
  * one's height is unknown, so a control below it would move under the finger.
  */
-function useArrivedCount({id, kind}: Content, areProjectsAwaited: boolean) {
-  const hasProject = useMemberEntries(id).length > 0;
-  const hasNoProject = useIsInNoProject(id);
-  // Each of `SECTIONS`, the relations, and the end.
-  const latest = [
-    false,
-    areProjectsAwaited && !hasProject && !hasNoProject,
-    isAwaited(useResource(contentDetail, id)),
-    isAwaited(
-      useResource(reviewSummary, kind === 'pull_request' ? id : undefined),
-    ),
-    isAwaited(useResource(relatedIds, kind === 'draft' ? undefined : id)),
-    true,
-  ].indexOf(true);
+function useArrivedCount(areAwaited: boolean[]) {
+  const latest = [...areAwaited, true].indexOf(true);
   // A retry after a failure takes nothing off the page.
   const [count, setCount] = useState(latest);
   if (latest > count) {
@@ -60,16 +48,29 @@ export function useItemDetail(
   content: Content,
   {withProperties}: {withProperties: boolean},
 ): {rows: DetailRow[]; whole: LiveResource<Detail>} {
-  const {id} = content;
+  const {id, kind} = content;
   const {readProjects} = useAccount().access;
   const detail = useResource(contentDetail, id);
   const projects = useResource(memberships, readProjects ? id : undefined);
-  const arrived = useArrivedCount(
-    content,
-    withProperties && isAwaited(projects),
+  const review = useResource(
+    reviewSummary,
+    kind === 'pull_request' ? id : undefined,
   );
+  const related = useResource(relations, kind === 'draft' ? undefined : id);
+  const hasProject = useIsInHeldProject(id);
+  const hasNoProject = useIsInNoProject(id);
+  // Each of `SECTIONS`, then the relations.
+  const arrived = useArrivedCount([
+    false,
+    withProperties && isAwaited(projects) && !hasProject && !hasNoProject,
+    ...[detail, review, related].map(isAwaited),
+  ]);
   const mayMove = arrived <= SECTIONS.length;
-  const relations = useRelations(content, mayMove);
+  const relationRows = useRelationRows(content, {
+    relatedIds: related.data,
+    detail: detail.data,
+    mayMove,
+  });
   const conversation = useConversation(
     content,
     projects.data?.statusEvents,
@@ -89,15 +90,15 @@ export function useItemDetail(
   const latestRows = useMemo(
     () => [
       ...sections.filter(({type}) => withProperties || type !== 'properties'),
-      ...relations.rows,
+      ...relationRows,
       ...conversation.rows,
     ],
-    [sections, withProperties, relations.rows, conversation.rows],
+    [sections, withProperties, relationRows, conversation.rows],
   );
   // Rows are drawn in a task of their own, not in the tap's or in the one that brings their data.
   const rows = useDebouncedValue(latestRows, 0, []);
 
-  const reads = [detail, projects, relations.read];
+  const reads = [detail, projects, related];
   const whole = {
     ...detail,
     failure: reads.find(({failure}) => failure && failure.kind !== 'offline')

@@ -1,28 +1,34 @@
 import {useMemo} from 'react';
 import {useShallow} from 'zustand/react/shallow';
 import type {Content} from '../../../domain/content';
+import type {Detail, Relations} from '../../../domain/content/detail';
 import {unlessOffline} from '../../../domain/disabledReason';
-import {contentDetail} from '../../../stores/content/contentDetail';
 import {useContentDisabledReason} from '../../../stores/content/disabledReasons';
 import {newSubIssues} from '../../../stores/content/newSubIssues';
-import {relations} from '../../../stores/content/relations';
 import {useRecords} from '../../../stores/records/recordStore';
-import {useResource} from '../../../stores/resource';
 import {useUnsentCount} from '../../../stores/unsentKind';
 import {relationRows, relationsOnRow} from './relationRows';
 
-/** The rows of what a content is tied to, and their read. Drafts have none. While they may move, they are outlines. */
-export function useRelations(content: Content, mayMove: boolean) {
+interface Known {
+  relatedIds?: Relations;
+  detail?: Detail;
+  /** The rows are outlines for that long. */
+  mayMove: boolean;
+}
+
+/** The rows of what a content is tied to. Drafts have none. */
+export function useRelationRows(
+  content: Content,
+  {relatedIds, detail, mayMove}: Known,
+) {
   const {id, kind} = content;
-  const read = useResource(relations, kind === 'draft' ? undefined : id);
-  const detail = useResource(contentDetail, id).data;
   const refusal = unlessOffline(useContentDisabledReason(content, 'relations'));
   const isEditable = kind === 'issue' && !refusal && !detail?.lacksSubIssues;
   const keptTitles = useUnsentCount(newSubIssues, `${id}/`);
 
   const ids = useMemo(
-    () => read.data ?? relationsOnRow(content),
-    [read.data, content],
+    () => relatedIds ?? relationsOnRow(content),
+    [relatedIds, content],
   );
   const related = useRecords(
     useShallow(({contents}) =>
@@ -31,10 +37,9 @@ export function useRelations(content: Content, mayMove: boolean) {
         .flatMap(relatedId => contents.get(relatedId) ?? []),
     ),
   );
-  const rows = useMemo(
+  return useMemo(
     () =>
       relationRows(content, ids, related, {isEditable, keptTitles, mayMove}),
     [content, ids, related, isEditable, keptTitles, mayMove],
   );
-  return {rows, read};
 }
