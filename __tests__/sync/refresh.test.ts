@@ -9,7 +9,7 @@ import {watchResource, watchRow} from '../../src/stores/resource';
 import {latestCheckState} from '../../src/stores/review/checks';
 import {changeItem} from '../support/changeItem';
 import {expectSameAsGitHub} from '../faults/simulation/checks';
-import {myWorkScreen} from '../faults/simulation/screens';
+import {myWorkScreen, projectsScreen} from '../faults/simulation/screens';
 import {LONG_BACKLOG, setStage} from '../faults/simulation/stage';
 import {delay, finish, pass} from '../faults/simulation/time';
 import {load, open, openProjects, pointsSpent, stateOf} from './fixtures';
@@ -93,6 +93,56 @@ describe('among twelve projects', () => {
     expectSameAsGitHub(stage);
     expect(stage.github.requestsFor('Sweep')).toHaveLength(1);
     expect(pointsSpent(stage)).toBeLessThanOrEqual(7);
+  });
+
+  describe.each([
+    ['an item', () => ({loads: []})],
+    ['one of them', ({projects}) => projectsScreen([projects[0]])],
+  ])('left for %s', (_, nextScreen) => {
+    const leave = stage =>
+      stage.phone.show(stage.phone.screen, nextScreen(stage));
+    const readInFull = ({github, projects}) =>
+      ['Sweep', 'ItemsPage']
+        .flatMap(operation => github.requestsFor(operation))
+        .filter(({variables}) => variables.id !== projects[0].id);
+
+    test.each([
+      ['minutes', MINUTE],
+      ['a day', 25 * HOUR],
+    ])(
+      'while they refresh after %s, no more are read in full',
+      async (__, away) => {
+        const stage = await opened();
+        const {github, phone} = stage;
+        const {screen} = phone;
+        moveOneInEach(stage);
+        phone.show(screen, {loads: []});
+        await jest.advanceTimersByTimeAsync(away);
+        const reply = github.hold(({operation}) => operation === 'Probe');
+        phone.show(screen);
+        await finish(reply.arrived);
+
+        leave(stage);
+        reply.release();
+        await pass(10 * SECOND);
+
+        // A day's age is reason enough to list them.
+        expect(readInFull(stage)).toHaveLength(away > HOUR ? 11 : 0);
+      },
+    );
+
+    test('before their refresh begins, no more are swept', async () => {
+      const stage = await opened();
+      moveOneInEach(stage);
+      await pass(MINUTE);
+
+      stage.phone.show(stage.phone.screen);
+      leave(stage);
+      await pass(10 * SECOND);
+
+      expect(stage.github.requestsFor('RecentChanges')).not.toEqual([]);
+      expect(readInFull(stage)).toEqual([]);
+    });
   });
 
   test.each([

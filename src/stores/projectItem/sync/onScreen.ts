@@ -7,22 +7,23 @@ import {rowsInView, type FetchContext} from '../../resource';
 import type {Account} from '../../scope';
 import {IN_ONE_REQUEST, type ProjectRows} from './projectRows';
 
-type Context = Pick<
-  FetchContext<unknown>,
-  'account' | 'screenful' | 'put' | 'visibleKeys'
->;
+type Context = Pick<FetchContext<unknown>, 'account' | 'screenful' | 'put'>;
 
 const FEW_PROJECTS = 5;
 const PROMINENT_SHARE = 1 / 4;
 
-export function isProminent(projectId: string, context: Context): boolean {
-  const shownIds = context.visibleKeys();
-  const rows = rowsInView(context.account);
+export function isProminent(
+  account: Account,
+  projectId: string,
+  shownIds: unknown[],
+): boolean {
+  const rows = rowsInView(account);
   const rowCountIn = (ids: unknown[]) =>
     rows.filter(row => ids.includes(row.projectId)).length;
   return (
-    shownIds.length <= FEW_PROJECTS ||
-    rowCountIn([projectId]) / rowCountIn(shownIds) >= PROMINENT_SHARE
+    shownIds.includes(projectId) &&
+    (shownIds.length <= FEW_PROJECTS ||
+      rowCountIn([projectId]) / rowCountIn(shownIds) >= PROMINENT_SHARE)
   );
 }
 
@@ -40,7 +41,7 @@ export const itemIdsInView = (account: Account, projectId: string): string[] =>
 export async function rereadRowsInView(
   projectId: string,
   rows: ProjectRows,
-  {account, screenful, put}: Omit<Context, 'visibleKeys'>,
+  {account, screenful, put}: Context,
 ): Promise<void> {
   const {items} = recordsOf(account);
   const ids = itemIdsInView(account, projectId);

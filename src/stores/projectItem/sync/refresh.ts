@@ -25,13 +25,15 @@ export async function refreshProject(
   const rows = projectRowsOf(projectId, context);
   const count = rows.unarchivedIds().length;
   const checkpointsAt = checkpointsFromNow(account);
+  // Taken now, so that leaving the screen doesn't change the strategy halfway.
+  const shownIds = context.visibleKeys();
 
   const choose = (findings?: Partial<Findings>) =>
     chooseStrategy(previous, {
       ...findings,
       reason,
       now: Date.now(),
-      isProminent: isProminent(projectId, context),
+      isProminent: isProminent(account, projectId, shownIds),
       hasHoles: !!hole && (isInconclusive(hole) || isAccessBlocked(hole)),
     });
   const reached = ({stamp, changes}: Findings) =>
@@ -66,7 +68,7 @@ export async function refreshProject(
   }
 
   // Of several projects, one request tells which have changed at all.
-  if (reason !== 'pull' && context.visibleKeys().length > 1) {
+  if (reason !== 'pull' && shownIds.length > 1) {
     const stamp = await fetchProjectStamp(context.screenful, projectId);
     if (choose({stamp}) === 'nothing') {
       await rereadRowsInView(projectId, rows, context);
