@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {SystemDatePicker} from '../../src/native/datePicker';
 import {signedIn} from '../support/app';
 import {renderApp} from '../support/native/app';
@@ -22,6 +22,32 @@ test('a day chosen in the system’s calendar, however late in that day, reaches
   expect(
     github.fieldValue(github.item('Orbit 2.0', STALL), 'Target date'),
   ).toBe('2031-12-31');
+});
+
+test('a new item’s form takes nothing more while its kept text is being erased', async () => {
+  const {app, device} = await signedIn();
+  app.stop();
+  let erase;
+  const removeItem = key =>
+    key.startsWith('unsent/')
+      ? new Promise(resolve => (erase = resolve))
+      : device.keyValueStore.removeItem(key);
+  await renderApp({
+    ...device,
+    keyValueStore: {...device.keyValueStore, removeItem},
+  });
+  await press('Projects', 'tab');
+  await press(/^Orbit 2\.0/);
+  await press('Add');
+  await press('New draft');
+  await fireEvent.changeText(await screen.findByLabelText('Title'), 'Too dim');
+
+  await press('Save');
+
+  await waitFor(() => expect(erase).toBeDefined());
+  expect(screen.getByLabelText('Title')).toHaveProp('readOnly', true);
+  await act(async () => erase());
+  await screen.findByRole('heading', {name: 'Too dim'});
 });
 
 // Unlike a browser, a device throws on text that stands outside a Text.

@@ -89,6 +89,7 @@ test('an issue is filed in a typed repository, and handed to Copilot', async ({
   await page.getByRole('radio', {name: 'lena/lamp'}).click();
   await page.getByRole('textbox', {name: 'Title'}).fill('Too dim');
   await app.button('Save').click();
+  await expect(app.heading('Too dim')).toBeVisible();
 
   await detail.toggle('Assignees', 'Copilot');
   await detail.expectValue('Assignees', 'Copilot');

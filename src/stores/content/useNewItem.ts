@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {
   combined,
   hasProperties,
@@ -63,6 +64,9 @@ export function useNewItem({mode, projectId, preset}: NewItemParams) {
   const isAppliedByGitHub =
     rules.data?.canTriage === false && typeof template?.body === 'string';
 
+  // Creating outlasts its edit, since the kept text is erased afterwards.
+  const [isCreating, setIsCreating] = useState(false);
+
   const change = (changes: Partial<NewItem>) =>
     slot.keep({...typed, attempt, ...changes});
 
@@ -86,7 +90,7 @@ export function useNewItem({mode, projectId, preset}: NewItemParams) {
       hasProperties(templateProperties(template)),
     hasPreset: hasProperties(fromFilter),
     isBegun: Boolean(attempt || typed.title || typed.body || typed.editor),
-    isSaving: useIsPending(slot.key),
+    isSaving: useIsPending(slot.key) || isCreating,
     disabledReason: useDisabledReason(
       typed.projectId ? projectReason : undefined,
     ),
@@ -94,8 +98,9 @@ export function useNewItem({mode, projectId, preset}: NewItemParams) {
     pick: (changes: NewProperties) =>
       change({editor: {...typed.editor, picked: overridden(picked, changes)}}),
     discard: slot.discard,
-    create: (answers?: CreationAnswers) =>
-      createItem(
+    create(answers?: CreationAnswers) {
+      setIsCreating(true);
+      return createItem(
         account,
         slot,
         {
@@ -107,7 +112,8 @@ export function useNewItem({mode, projectId, preset}: NewItemParams) {
           formProjects: template?.projects,
         },
         answers,
-      ),
+      ).finally(() => setIsCreating(false));
+    },
   };
 }
 
