@@ -33,3 +33,15 @@ test.each([
     ]);
   },
 );
+
+test('a pull on a project of one page shows an edit in view while GitHub’s lists lag', async () => {
+  const stage = await setStage({listLag: 3 * MINUTE});
+  const {github, phone, small} = stage;
+  await openProjects(stage, small);
+  phone.entries().forEach(({item}) => watchRow(phone.account, item));
+  github.setValue(small.items[0], 'Estimate', 21);
+
+  await load(stage, 'pull');
+
+  expectSameAsGitHub(stage);
+});

@@ -54,7 +54,11 @@ export async function refreshProject(
   // A pull that will read everything needn't wait for one step to choose the next.
   if (reason === 'pull' && choose() === 'reread') {
     if (count <= LARGEST_PAGE) {
-      const [stamp] = await Promise.all([rows.readFields(), readAll(rows)]);
+      const [stamp] = await Promise.all([
+        rows.readFields(),
+        readAll(rows),
+        rereadRowsInView(projectId, rows, context),
+      ]);
       return {...previous, ...checkpointsAt(stamp), readInFullAt: Date.now()};
     }
     // The changes bring the fields too, so the views can wait for a free lane.
