@@ -167,6 +167,7 @@ test('a failed read keeps the row’s facts and can be retried; a deleted issue 
   await app.button('Retry').click();
   await expect(app.text('Switching from Wi-Fi')).toBeVisible();
 
+  await app.whenIdle();
   github.deleteIssue('orbit/app#412');
   await app.refresh();
   await expect(app.heading('No access')).toBeVisible();

@@ -3,15 +3,13 @@ import {expect, test} from '../support/browser';
 test('projects are listed by owner with their item counts, closed ones folded away', async ({
   app,
   page,
+  detail,
 }) => {
   await app.signIn();
   await app.openTab('Projects');
-  await expect(page.getByRole('heading')).toHaveText([
-    'Projects',
-    'Personal',
-    'open-atlas',
-    'orbit',
-  ]);
+  await expect
+    .poll(() => detail.textsFromTop(page.getByRole('heading')))
+    .toEqual(['Projects', 'Personal', 'open-atlas', 'orbit']);
   await expect(app.button('Reading list 4 items')).toBeVisible();
   await expect(
     app.button('Community wishlist 4 items · Read-only'),

@@ -10,6 +10,7 @@ export function driveFinding(page, app, items) {
     async search(query) {
       await find.box.fill(query);
       await find.box.press('Enter');
+      await expect(find.box).not.toBeFocused();
     },
 
     /** Ticks values of one criterion in the open Filter sheet. */

@@ -2,6 +2,7 @@
 import {expect} from '@playwright/test';
 import {NO_LAUNCH} from '../../../dev/browser/paths';
 import {FIRST_CACHE_FILE} from '../../../src/storage/cacheFiles';
+import {whenDrawn} from './drawing';
 import {cancelTouch, endTouchSession} from './touchSession';
 
 export const storageIdle = page =>
@@ -59,6 +60,8 @@ export function driveLaunches(page, url, sharesPage) {
         : page.goto(`${url}/${search}`),
 
     async relaunch() {
+      // What was just done may have yet to begin its write.
+      await whenDrawn(page);
       await storageIdle(page);
       if (sharesPage) {
         await cancelTouch(page);
