@@ -69,6 +69,21 @@ test('a failed row follows a rerun within one refresh, and keeps its state while
   expect(onRow()).toBe('passed');
 });
 
+test('a colleague’s edit of one item renews that entry alone', async () => {
+  const stage = await setStage();
+  const {github, phone, small} = stage;
+  await openProjects(stage, small);
+  const before = phone.entries();
+  await pass(MINUTE);
+  github.setValue(small.items[1], 'Estimate', 21);
+
+  await pass(2 * MINUTE);
+
+  expectSameAsGitHub(stage);
+  const renewed = phone.entries().filter(entry => !before.includes(entry));
+  expect(renewed.map(({item}) => item.id)).toEqual([small.items[1].id]);
+});
+
 describe('among twelve projects', () => {
   async function opened(settings) {
     const stage = await setStage(settings);

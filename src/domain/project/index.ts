@@ -81,6 +81,7 @@ export interface ProjectSummary {
   updatedAt: string;
 }
 
+/** The record store renews its `updatedAt` only along with another part. */
 export interface Project extends ProjectSummary {
   fields: ProjectField[];
   views: GitHubView[];

@@ -90,7 +90,7 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
 
   /** Those of the records that are neither outdated nor already held. */
   function changedRecords<Fresh extends {id: string; updatedAt: string}>(
-    records: Fresh[] = [],
+    records: Fresh[],
     held: (id: string) => Fresh | undefined,
     asOf: number,
     isSurelyNewer?: (record: Fresh, known: Fresh) => boolean,
@@ -138,9 +138,16 @@ export const useRecords = defineAccountStore<RecordState>(({cache}) => set => {
       return changed;
     });
 
+  // Any edit of an item stamps its project, whose new record would renew every entry and row.
+  const changedProjects = (read: Project[], asOf: number) =>
+    changedRecords(read, id => projects.get(id), asOf).filter(project => {
+      const held = projects.get(project.id);
+      return !isSameRecord(held, {...project, updatedAt: held?.updatedAt});
+    });
+
   function put(records: Records, asOf = mark()): void {
     const fresh = {
-      projects: changedRecords(records.projects, id => projects.get(id), asOf),
+      projects: changedProjects(records.projects ?? [], asOf),
       contents: changedContents(compactContents(records.contents ?? []), asOf),
       items: changedRecords(
         compactItems(records.items?.filter(({id}) => !removed.has(id)) ?? []),

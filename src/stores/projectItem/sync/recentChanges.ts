@@ -8,7 +8,6 @@ import {
   LARGEST_PAGE,
 } from '../../../api/github/transport/paging';
 import {readerWith} from '../../../api/github/transport/reader';
-import {sleep} from '../../../api/sleep';
 import {toFailure} from '../../../domain/failure';
 import {
   explainsStamp,
@@ -60,23 +59,14 @@ async function readListedChanges(
   );
   const filter = hostFilterOf(account);
   filter.findsValueEdits ||= hasValueOnlyEdit;
-  function putProject() {
-    const views = recordsOf(account).projects.get(projectId)?.views ?? [];
-    put({projects: [{...project, views}]});
-  }
+  const views = recordsOf(account).projects.get(projectId)?.views ?? [];
+  put({projects: [{...project, views}]});
 
   // The answer has shown how far this device's clock is off.
   const ids = rows.pickChanged(stamps, rereadFrom(account, checked));
-  const withOtherProjects = readerWith(screenful, {shareUpTo: LARGEST_PAGE});
   if (ids.length > 0) {
-    // A new project record redraws the whole view, so the request leaves first.
-    await Promise.all([
-      rows.readById(ids, withOtherProjects),
-      sleep(0).then(putProject),
-    ]);
+    await rows.readById(ids, readerWith(screenful, {shareUpTo: LARGEST_PAGE}));
     rows.append(ids);
-  } else {
-    putProject();
   }
   return {project, stamps, isWhole};
 }
