@@ -20,7 +20,9 @@ export function gql(
   ...fragments: unknown[]
 ): Document {
   const needed = (fragments as Document[]).flatMap(one => one.definitions);
-  const definitions = [text.join('').trim(), ...new Set(needed)];
+  // Requests aren't compressed, so their indentation would be sent in full.
+  const own = text.join('').replace(/^ +/gm, '').trim();
+  const definitions = [own, ...new Set(needed)];
   return {definitions, toString: () => definitions.join('\n')};
 }
 
