@@ -171,6 +171,29 @@ test('a swipe over a bar scrolls, a bar held at the edge travels, and a mouse ne
   expect(barn.dates(FRAME)).toEqual(['2031-01-13', '2031-01-22']);
 });
 
+test('a tap straight after a drop opens the bar’s new dates', async ({
+  page,
+  app,
+  roadmap,
+  barn,
+}) => {
+  await app.signIn();
+  await app.openProject(barn.project.title);
+  await app.openTab('Roadmap');
+  const finger = await fingerOf(page);
+  const middle = await pointIn(roadmap.bar(FRAME));
+
+  const hand = await roadmap.lift(FRAME);
+  await hand.moveBy(2);
+  await finger.up();
+  await finger.down(middle);
+  await finger.up();
+
+  await expect(app.sheet('Dates').getByRole('textbox').first()).toHaveValue(
+    '2031-01-15',
+  );
+});
+
 test('a bar that a refresh takes from under the finger says that nothing moved', async ({
   app,
   github,

@@ -87,6 +87,8 @@ export function useBarDrag(
   const config = useMemo<PanGestureConfig>(() => {
     function noteTouch() {
       touchedId.current = latest.current.entry.item.id;
+      // The press that follows is this touch's, however soon after a drop.
+      droppedAt.current = -Infinity;
     }
 
     function pickUp(x: number, scrolled: number) {
