@@ -68,7 +68,7 @@ describe.each(['DATE', 'ISSUE_FIELD'])('with %s fields', dateType => {
 
     await finish(shift(FRAME, 7));
     expect(toast().message).toBe(
-      'Not saved. Target date is 2031-02-10 on GitHub now.',
+      'Not saved. Target date is Feb 10, 2031 on GitHub now.',
     );
     expect(barn.dates(FRAME)).toEqual(['2031-01-13', '2031-02-10']);
 
@@ -94,7 +94,7 @@ describe.each(['DATE', 'ISSUE_FIELD'])('with %s fields', dateType => {
     await finish(shift(FRAME, -7, 'target'));
     expect(barn.dates(FRAME)).toEqual(['2031-01-20', '2031-01-22']);
     expect(toast().message).toBe(
-      'Not saved. Start date is 2031-01-20 on GitHub now.',
+      'Not saved. Start date is Jan 20, 2031 on GitHub now.',
     );
 
     await finish(shift(FRAME, 7, 'target'));

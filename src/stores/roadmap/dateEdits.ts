@@ -1,8 +1,8 @@
-import {today} from '../../domain/calendar';
+import {shortDay, today} from '../../domain/calendar';
 import {Failure} from '../../domain/failure';
 import {failureLine} from '../../domain/failureText';
 import {withFieldValue, type FieldValue} from '../../domain/project';
-import {isSameValue, valueText} from '../../domain/project/fieldValues';
+import {dateOf, isSameValue, valueText} from '../../domain/project/fieldValues';
 import type {FieldChange} from '../../domain/projectItem/itemChange';
 import type {DatePlan} from '../../domain/roadmap/shift';
 import {spanText} from '../../domain/roadmap/span';
@@ -36,11 +36,11 @@ async function fetchUnchanged(
   const current = await fetchFieldValue(account, change);
   if (!isSameValue(current, seen) && !isSameValue(current, value)) {
     await storeFieldValue(account, {...change, value: current});
+    const day = dateOf(current);
+    const text = day ? shortDay(day, today()) : valueText(field, current);
     throw new Failure(
       'changedSince',
-      isUndo
-        ? undefined
-        : `${field.name} is ${valueText(field, current) || 'empty'} on GitHub now.`,
+      isUndo ? undefined : `${field.name} is ${text || 'empty'} on GitHub now.`,
     );
   }
   return current;
