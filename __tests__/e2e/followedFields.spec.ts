@@ -96,6 +96,34 @@ test('an arrangement that isn’t saved follows a renamed field too, and the sea
   await expect(find.row('Sort by')).toContainText('Beds');
 });
 
+for (const place of ['Followed', 'Garden']) {
+  test(`a group in ${place} stays folded when its field is renamed`, async ({
+    app,
+    items,
+    github,
+  }) => {
+    if (place === 'Garden') {
+      await app.openProject(place);
+    }
+    await items.arrange('Group by', 'Soil');
+    await items.fold('Clay');
+    await expect(items.row('Dig the Garden')).toBeHidden();
+
+    for (const project of ['Field', 'Garden']) {
+      github.field(project, 'Soil').name = 'Ground';
+    }
+    await app.refresh();
+
+    await expect.poll(items.headers).toContain('No Ground, 0 items');
+    await expect(items.section('Clay')).toHaveAttribute(
+      'aria-expanded',
+      'false',
+    );
+    await items.fold('Clay');
+    await expect(items.row('Dig the Garden')).toBeVisible();
+  });
+}
+
 test('showing another field keeps the list’s place, and a new sort doesn’t', async ({
   app,
   items,

@@ -2,10 +2,16 @@ import type {Rename} from '../query/renaming';
 import {qualifierOf} from '../query/subject';
 import {distinctByName} from '../text';
 import {arrangementKey, type Arrangeable} from './arrangement';
+import {fieldNameIn} from './grouping';
 import type {NamedRef, ViewConfig} from './viewConfig';
 
-/** Renames the fields that a view is arranged by and knows by name alone. With none to rename, it returns the same object. */
-export function withRenamedFields<View extends Partial<ViewConfig>>(
+interface Arranged extends Partial<ViewConfig> {
+  /** By group key, which begins with the field's name. */
+  collapsed?: Record<string, boolean>;
+}
+
+/** Renames the fields that a view is arranged or folded by and knows by name alone. With none to rename, it returns the same object. */
+export function withRenamedFields<View extends Arranged>(
   view: View,
   rename: Rename,
 ): View {
@@ -22,6 +28,13 @@ export function withRenamedFields<View extends Partial<ViewConfig>>(
   }
   const renamedWay = <Way extends Arrangeable>(way: Way): Way =>
     way.by === 'field' ? {...way, field: renamedRef(way.field)} : way;
+  function renamedFold([key, isFolded]: [string, boolean]) {
+    const name = fieldNameIn(key);
+    return [
+      name ? renamedRef({name}).name + key.slice(name.length) : key,
+      isFolded,
+    ];
+  }
 
   const {grouping, swimlanes, sort, shownFields, sum, dateFields} = view;
   const renamed = {
@@ -37,6 +50,9 @@ export function withRenamedFields<View extends Partial<ViewConfig>>(
       start: renamedRef(dateFields.start),
       target: renamedRef(dateFields.target),
     },
+    collapsed:
+      view.collapsed &&
+      Object.fromEntries(Object.entries(view.collapsed).map(renamedFold)),
   };
   return isChanged ? renamed : view;
 }

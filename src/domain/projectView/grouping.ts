@@ -18,7 +18,12 @@ import {iterationFieldOf, statusFieldOf} from '../project/fields';
 import {choiceIdOf} from '../project/fieldValues';
 import {nameKey, sortedByName} from '../text';
 import {choicesOf, mergeChoices} from './fieldGroups';
-import {fieldFor, type ContentPart, type Grouping} from './viewConfig';
+import {
+  BUILT_IN_GROUPINGS,
+  fieldFor,
+  type ContentPart,
+  type Grouping,
+} from './viewConfig';
 
 /** A section of the list, or a column or swimlane of the board. */
 export interface Group {
@@ -82,6 +87,12 @@ const newGroup = (grouping: Grouping, key: string, title: string): Group => ({
   isUnset: false,
   values: {},
 });
+
+/** The name of the field in a group's key. A built-in grouping has none. */
+export function fieldNameIn(groupKey: string): string | undefined {
+  const [, noun] = /^(.+?)\/(?:\d*\/|$)/.exec(groupKey) ?? [];
+  return BUILT_IN_GROUPINGS.some(by => by === noun) ? undefined : noun;
+}
 
 const unsetGroup = (grouping: Grouping, others: Group[] = []): Group => ({
   ...newGroup(

@@ -121,7 +121,9 @@ export function unfollowedRenames(view: FilteredView, source: NameSource) {
     view.filter.idsByName ?? {},
     source,
   );
-  const mentions = mentionsIn(view);
+  // A fold is worth no notice.
+  const unfolded = {...view, collapsed: undefined};
+  const mentions = mentionsIn(unfolded);
   const ambiguous = mentionsIn({filter: view.filter}).filter(isAmbiguous);
   return union(
     (ambiguous.length > 0 ? ambiguous : mentions).flatMap(mention =>
