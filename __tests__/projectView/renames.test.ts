@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {groupEntries} from '../../src/domain/projectView/grouping';
 import {
   lostNames,
   unfollowedRenames,
@@ -274,6 +275,29 @@ describe('a view that is arranged by the names of fields', () => {
       );
     },
   );
+
+  test('moves the folds of a renamed field, and no others', () => {
+    const foldsOf = (grouping, entries) =>
+      groupEntries(entries, sourceOf(entries).projects, grouping).map(
+        ({key}) => [key, true],
+      );
+    const folded = (name, entries) => ({
+      collapsed: Object.fromEntries(
+        [by(name), {by: 'status'}, {by: 'repository'}].flatMap(it =>
+          foldsOf(it, entries),
+        ),
+      ),
+    });
+    const before = renamed(both, {Size: 'Size/effort'});
+    const after = renamed(both, {Size: 'Effort', Status: 'Stage'});
+    const view = opened(folded('Size/effort', before), before);
+
+    const halfway = sourceOf([...inShop, ...before.slice(inShop.length)]);
+    expect(unfollowedRenames(view, halfway)).toEqual([]);
+    expect(withCurrentNames(view, sourceOf(after)).collapsed).toEqual(
+      folded('Effort', renamed(both, {Size: 'Effort'})).collapsed,
+    );
+  });
 
   test('shows a field once when it takes the name that another project uses', () => {
     const view = opened({shownFields: [by('Effort'), by('Size')]}, [
