@@ -96,6 +96,38 @@ test('an arrangement that isn’t saved follows a renamed field too, and the sea
   await expect(find.row('Sort by')).toContainText('Beds');
 });
 
+test('a sum, date fields and a picked filter that aren’t saved follow renamed fields', async ({
+  app,
+  items,
+  find,
+  github,
+  page,
+}) => {
+  for (const project of ['Field', 'Garden']) {
+    github.addField(project, {name: 'Sown', type: 'DATE'});
+  }
+  await app.refresh();
+  await app.openTab('Roadmap');
+  await items.arrange('Sum', 'Rows');
+  await items.arrange('Start field', 'Sown');
+  await find.filterBy('Soil', 'Clay');
+  await expect(items.all()).toHaveCount(1);
+
+  for (const project of ['Field', 'Garden']) {
+    github.field(project, 'Soil').name = 'Ground';
+    github.field(project, 'Rows').name = 'Beds';
+    github.field(project, 'Sown').name = 'Planted';
+  }
+  await app.relaunchInPlace();
+  await app.refresh();
+
+  await expect(page.getByRole('button', {name: /Ground.*Clay/})).toBeVisible();
+  await expect(items.all()).toHaveText([/Dig the Garden/]);
+  await app.button('Group and sort').tap();
+  await expect(find.row('Sum')).toContainText('Beds');
+  await expect(find.row('Start field')).toContainText('Planted');
+});
+
 for (const place of ['Followed', 'Garden']) {
   test(`a group in ${place} stays folded when its field is renamed`, async ({
     app,

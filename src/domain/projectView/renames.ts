@@ -100,7 +100,7 @@ export function withCurrentNames<View extends FilteredView>(
     : current;
 }
 
-/** The same for the arrangement alone. An unsaved filter stays as the person wrote it. */
+/** The same for an unsaved view's arrangement and picked fields. Its search stays as the person wrote it. */
 export function withCurrentArrangement<View extends FilteredView>(
   view: View,
   source: NameSource,
@@ -108,11 +108,18 @@ export function withCurrentArrangement<View extends FilteredView>(
   const {filter} = view;
   const bare = {
     ...view,
-    filter: {...EMPTY_FILTER, idsByName: filter.idsByName},
+    filter: {
+      ...EMPTY_FILTER,
+      fields: filter.fields,
+      idsByName: filter.idsByName,
+    },
   };
-  const current = withCurrentNames(bare, source);
-  const {idsByName} = current.filter;
-  return current === bare ? view : {...current, filter: {...filter, idsByName}};
+  // No notice would ask, and the filter's chips show what it has become.
+  const current = withCurrentNames(bare, source, 'follow');
+  const {fields, idsByName} = current.filter;
+  return current === bare
+    ? view
+    : {...current, filter: {...filter, fields, idsByName}};
 }
 
 /** The renames that `withCurrentNames` left out, in words. An ambiguous one holds up the rest. */

@@ -5,7 +5,8 @@ import {
   withCurrentNames,
 } from '../../domain/projectView/renames';
 import type {ViewScope} from '../../domain/projectView/viewConfig';
-import {useViewStates, type ViewState} from './viewStateStore';
+import {useLocalSettings} from './useLocalSettings';
+import {useViewStates, withSettings, type ViewState} from './viewStateStore';
 
 const followerOf = (isSaved: boolean) =>
   isSaved ? withCurrentNames : withCurrentArrangement;
@@ -17,10 +18,15 @@ export function useCurrentNames(
   {projects, entries}: NameSource,
 ): ViewState {
   const mendView = useViewStates(all => all.mendView);
-  const current = useMemo(
-    () => followerOf(Boolean(state.savedViewId))(state, {projects, entries}),
-    [state, projects, entries],
-  );
+  const {sum, dateFields} = useLocalSettings(scope);
+  const current = useMemo(() => {
+    const view = withSettings(state, {sum, dateFields});
+    const named = followerOf(Boolean(state.savedViewId))(view, {
+      projects,
+      entries,
+    });
+    return named === view ? state : named;
+  }, [state, sum, dateFields, projects, entries]);
   const isBehind = current !== state && !state.isTyping;
   useEffect(() => {
     if (isBehind) {

@@ -5,11 +5,13 @@ import {
   type Filter,
   type FilteredView,
   type LayoutChoice,
+  type LocalSettings,
   type SavedView,
   type ViewScope,
 } from '../../domain/projectView/viewConfig';
 import {layoutKey, useLastLayouts} from '../preferences/layoutsStore';
 import {savedViewsOf, saveView} from '../preferences/savedViewsStore';
+import {useLastSettings} from '../preferences/viewSettingsStore';
 import {defineAccountStore} from '../scope';
 
 /**
@@ -41,7 +43,7 @@ interface ViewStates {
   /** Starts afresh from one of the project's views, or from all its items. */
   showGitHubView(scope: ViewScope, githubViewId: string | undefined): void;
   showSavedView(view: SavedView): void;
-  /** Changes what is shown, and the saved view that it came from. */
+  /** Changes what is shown, and the saved view or remembered settings that it came from. */
   mendView(
     scope: ViewScope,
     mend: (view: FilteredView, isSaved: boolean) => FilteredView,
@@ -52,6 +54,12 @@ const FRESH: ViewState = {filter: EMPTY_FILTER, collapsed: {}, isTyping: false};
 
 export const viewStateIn = ({byScope}: ViewStates, scope: ViewScope) =>
   byScope[scopeKey(scope)] ?? FRESH;
+
+/** Unless it is saved, a view's sum and date fields are kept apart from its state. */
+export const withSettings = (
+  state: ViewState,
+  {sum, dateFields}: LocalSettings = {},
+): ViewState => (state.savedViewId ? state : {...state, sum, dateFields});
 
 export const useViewStates = defineAccountStore<ViewStates>(
   account => (set, get) => {
@@ -100,10 +108,19 @@ export const useViewStates = defineAccountStore<ViewStates>(
         }),
 
       async mendView(scope, mend) {
-        const state = current(scope);
+        const {values, save} = useLastSettings.of(account).getState();
+        const key = layoutKey(scope, current(scope).githubViewId);
+        const state = withSettings(current(scope), values[key]);
         const mended = mend(state, Boolean(state.savedViewId));
         if (mended !== state) {
           update(scope, mended);
+        }
+        const {sum, dateFields} = mended;
+        if (
+          !state.savedViewId &&
+          (sum !== state.sum || dateFields !== state.dateFields)
+        ) {
+          await save(key, {...values[key], sum, dateFields});
         }
         const saved = savedViewsOf(account).values[state.savedViewId ?? ''];
         const stored = saved && mend(saved, true);
