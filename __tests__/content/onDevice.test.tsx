@@ -24,7 +24,7 @@ test('a day chosen in the system’s calendar, however late in that day, reaches
   ).toBe('2031-12-31');
 });
 
-test('a new item’s form takes nothing more while its kept text is being erased', async () => {
+test('a new item’s form stays as it was saved while its kept text is being erased', async () => {
   const {app, device} = await signedIn();
   app.stop();
   let erase;
@@ -46,6 +46,7 @@ test('a new item’s form takes nothing more while its kept text is being erased
 
   await waitFor(() => expect(erase).toBeDefined());
   expect(screen.getByLabelText('Title')).toHaveProp('readOnly', true);
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Too dim');
   await act(async () => erase());
   await screen.findByRole('heading', {name: 'Too dim'});
 });

@@ -8,7 +8,11 @@ import {
   settableOnIssue,
   templateProperties,
 } from '../../domain/content/newProperties';
-import type {NewItem, NewProperties} from '../../domain/content/unsaved';
+import type {
+  NewItem,
+  NewProperties,
+  UnsavedItem,
+} from '../../domain/content/unsaved';
 import type {NewItemParams} from '../../domain/routes';
 import {
   useDisabledReason,
@@ -30,7 +34,10 @@ export function useNewItem({mode, projectId, preset}: NewItemParams) {
   const id = `${mode}/${projectId ?? ''}`;
   const isIssue = mode === 'issue';
   const slot = unsavedItems.at(account, id);
-  const {attempt, ...typed} = useUnsent(unsavedItems, id) ?? {
+  // Creating outlasts its edit, and erases the kept text before the form closes.
+  const [creating, setCreating] = useState<UnsavedItem>();
+  const kept = useUnsent(unsavedItems, id) ?? creating;
+  const {attempt, ...typed} = kept ?? {
     projectId,
     title: '',
     body: '',
@@ -64,9 +71,6 @@ export function useNewItem({mode, projectId, preset}: NewItemParams) {
   const isAppliedByGitHub =
     rules.data?.canTriage === false && typeof template?.body === 'string';
 
-  // Creating outlasts its edit, since the kept text is erased afterwards.
-  const [isCreating, setIsCreating] = useState(false);
-
   const change = (changes: Partial<NewItem>) =>
     slot.keep({...typed, attempt, ...changes});
 
@@ -90,7 +94,7 @@ export function useNewItem({mode, projectId, preset}: NewItemParams) {
       hasProperties(templateProperties(template)),
     hasPreset: hasProperties(fromFilter),
     isBegun: Boolean(attempt || typed.title || typed.body || typed.editor),
-    isSaving: useIsPending(slot.key) || isCreating,
+    isSaving: useIsPending(slot.key) || creating !== undefined,
     disabledReason: useDisabledReason(
       typed.projectId ? projectReason : undefined,
     ),
@@ -99,7 +103,7 @@ export function useNewItem({mode, projectId, preset}: NewItemParams) {
       change({editor: {...typed.editor, picked: overridden(picked, changes)}}),
     discard: slot.discard,
     create(answers?: CreationAnswers) {
-      setIsCreating(true);
+      setCreating(typed);
       return createItem(
         account,
         slot,
@@ -112,7 +116,7 @@ export function useNewItem({mode, projectId, preset}: NewItemParams) {
           formProjects: template?.projects,
         },
         answers,
-      ).finally(() => setIsCreating(false));
+      ).finally(() => setCreating(undefined));
     },
   };
 }
