@@ -77,22 +77,25 @@ test('an earlier update with the same words isn’t taken for one that was lost'
   expect(bodies()).toHaveLength(2);
 });
 
-test.each([TEXT.body, ''])(
-  'a longer update from elsewhere isn’t taken for one of “%s” that was lost',
-  async body => {
+test.each([
+  ['more words', TEXT.body, {body: `${TEXT.body} So is the door.`}],
+  ['words where it had none', '', {body: TEXT.body}],
+  ['another status', TEXT.body, {body: TEXT.body, status: 'AT_RISK'}],
+])(
+  'an update from elsewhere with %s isn’t taken for one that was lost',
+  async (_, body, elsewhere) => {
     const {github, project, post, bodies} = await setUp();
-    const longer = `${TEXT.body} So is the door.`;
     github.fail(isWrite, 'drop');
     expect((await finish(post({...TEXT, body}))).ok).toBe(false);
     github.addStatusUpdate(project, {
       status: 'ON_TRACK',
       targetDate: TEXT.targetDate,
-      body: longer,
+      ...elsewhere,
     });
 
     expect((await finish(post({...TEXT, body}))).ok).toBe(true);
 
-    expect(bodies().map(text => text ?? '')).toEqual([longer, body]);
+    expect(bodies().map(text => text ?? '')).toEqual([elsewhere.body, body]);
   },
 );
 

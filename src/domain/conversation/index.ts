@@ -29,11 +29,9 @@ export const trimBody = (text: string): string =>
 export const readsAlike = (one: string, other: string): boolean =>
   isSameBody(one.trim(), other.trim());
 
-/** Whether a post has the text that was sent, to which someone may have added since. */
-export const saysAllOf = (
-  {body, isEdited}: Pick<Comment, 'body' | 'isEdited'>,
-  sent: string,
-): boolean => readsAlike(body, sent) || (isEdited && extendsBody(body, sent));
+/** Whether a comment has the text that was sent, to which someone may have added since. */
+export const saysAllOf = ({body, isEdited}: Comment, sent: string): boolean =>
+  readsAlike(body, sent) || (isEdited && extendsBody(body, sent));
 
 /** Adds a quotation to a reply that may already be begun. */
 export const withQuote = (reply: string, quoted: string): string =>

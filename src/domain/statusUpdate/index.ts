@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type {Person} from '../content';
-import {saysAllOf, trimBody} from '../conversation';
+import {extendsBody} from '../content/itemText';
+import {readsAlike, trimBody} from '../conversation';
 import {changedParts} from '../textEdit/merge';
 
 /** By GitHub's names for them. */
@@ -69,11 +70,13 @@ export function attemptAfter(
   return {text, login, since, earlierIds};
 }
 
-/** An update without words is known by its status and dates. */
-const couldComeOf = ({text, isEdited}: StatusUpdate, sent: UpdateText) =>
-  sent.body === ''
-    ? isSameUpdate(isEdited ? {...text, body: ''} : text, sent)
-    : saysAllOf({body: text.body, isEdited}, sent.body);
+function couldComeOf({text, isEdited}: StatusUpdate, sent: UpdateText) {
+  const hasSameStatusAndDates = isSameUpdate({...text, body: sent.body}, sent);
+  if (!isEdited) {
+    return hasSameStatusAndDates && readsAlike(text.body, sent.body);
+  }
+  return sent.body ? extendsBody(text.body, sent.body) : hasSameStatusAndDates;
+}
 
 /** The update that an attempt made, also if a colleague has since added to it or changed its status or dates. */
 export const findPosted = (
