@@ -103,7 +103,10 @@ test('an issue that My Work found in no project doesn’t wait for its projects'
   await detail.expectValue('Assignees', 'mira');
   await expect(app.button('Link an issue')).toBeEnabled();
   await expect(app.button('Status')).toHaveAttribute('aria-busy', 'true');
+  const place = await detail.property('Assignees').boundingBox();
   reply.release();
+  await expect(app.button('Status')).not.toHaveAttribute('aria-busy', 'true');
+  expect(await detail.property('Assignees').boundingBox()).toEqual(place);
 });
 
 test.describe('in the pane', () => {

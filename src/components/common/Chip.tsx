@@ -71,7 +71,14 @@ export function Chip({
           disabled && variant !== 'value' && 'opacity-40',
         )}>
         {icon && !pending && <Icon name={icon} size={14} tone={tone} />}
-        {pending ? <Spinner /> : leading}
+        {pending ? (
+          // As wide as the icon that it stands in for, so that no neighbour moves.
+          <View className={clsx(icon && 'w-3.5 items-center')}>
+            <Spinner />
+          </View>
+        ) : (
+          leading
+        )}
         {label ? (
           <Text
             size="footnote"
