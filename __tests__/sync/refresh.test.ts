@@ -227,6 +227,46 @@ describe('among twelve projects', () => {
     expectSameAsGitHub(stage);
   });
 
+  describe('changed moments before a refresh', () => {
+    async function refreshed(change, reason, settings) {
+      const stage = await opened(settings);
+      moveOneInEach(stage);
+      await pass(10 * MINUTE);
+      stage.github.requests.length = 0;
+      change(stage);
+      await pass(2 * SECOND);
+      await load(stage, reason);
+      return stage;
+    }
+    const reorder = ({github, projects}) =>
+      github.moveItem(projects[6].items.at(-1), null);
+
+    test('none out of sight is swept for an edit that the lists don’t show yet', async () => {
+      const stage = await refreshed(
+        ({github, projects}) =>
+          projects
+            .slice(1)
+            .forEach(({items}) => github.setValue(items[4], 'Estimate', 34)),
+        'background',
+        {listLag: 8 * SECOND},
+      );
+      await pass(2 * MINUTE);
+
+      expectSameAsGitHub(stage);
+      expect(stage.github.requestsFor('Sweep')).toEqual([]);
+    });
+
+    test('a new order arrives with the next one', async () => {
+      const stage = await refreshed(reorder, 'background');
+      await pass(2 * MINUTE);
+      expectSameAsGitHub(stage);
+    });
+
+    test('a new order arrives at once on a pull', async () => {
+      expectSameAsGitHub(await refreshed(reorder, 'pull'));
+    });
+  });
+
   test('one that is out of reach fails alone', async () => {
     const stage = await opened();
     const [gone] = stage.projects.splice(4, 1);

@@ -75,6 +75,8 @@ interface ChangesFound {
   /** Their list is whole, and known to include edits of field values. */
   isDependable: boolean;
   explainsStamp: boolean;
+  /** The project changed so lately that no list can be expected to show it. */
+  isStampNew: boolean;
 }
 
 /** Whether an item's change is the project's latest. If not, the list lags or the order changed. */
@@ -126,16 +128,18 @@ function needsReread(
 
 /** Whether rows may be missing or outdated, even with the changes that were found. */
 function areRowsInDoubt({checked, listed}: ProjectSync, situation: Situation) {
-  const {stamp, changes} = situation;
+  const {stamp, changes, reason} = situation;
   if (!changes) {
     return false;
   }
   const isLongUnchanged =
     hasSameStamp(checked, situation) &&
     checked?.validForMs === STAMP_TRUSTED_MS;
+  // A sweep would lag as well. The next refresh looks into the stamp again.
+  const canWait = changes.isStampNew && reason !== 'pull';
   const isExplained =
     changes.isDependable &&
-    (changes.explainsStamp || hasSameStamp(listed, situation));
+    (changes.explainsStamp || canWait || hasSameStamp(listed, situation));
   return (
     changes.heldCount !== stamp?.itemCount || !(isLongUnchanged || isExplained)
   );

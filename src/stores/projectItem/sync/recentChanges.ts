@@ -11,6 +11,7 @@ import {readerWith} from '../../../api/github/transport/reader';
 import {toFailure} from '../../../domain/failure';
 import {
   explainsStamp,
+  USUAL_LAG_MS,
   type Checkpoint,
   type Findings,
 } from '../../../domain/projectItem/syncStrategy';
@@ -79,6 +80,7 @@ export async function readRecentChanges(
   context: Context,
 ): Promise<Findings> {
   const {account} = context;
+  const askedAt = Date.now();
   const listed = readListedChanges(projectId, checked, rows, context);
   const rereadInView = () => rereadRowsInView(projectId, rows, context);
   // A screen that is just opening has drawn no rows yet.
@@ -93,6 +95,9 @@ export async function readRecentChanges(
       heldCount: rows.unarchivedIds().length,
       isDependable: isWhole && hostFilterOf(account).findsValueEdits,
       explainsStamp: explainsStamp(stamps, project),
+      isStampNew:
+        Date.parse(project.updatedAt) >
+        account.github.toGitHubTime(askedAt) - USUAL_LAG_MS,
     },
   };
 }
