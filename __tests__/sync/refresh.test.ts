@@ -1,4 +1,4 @@
-import {HOUR, MINUTE, SECOND} from '../../dev/github/world/time';
+import {DAY, HOUR, MINUTE, SECOND} from '../../dev/github/world/time';
 import {
   projectDirectory,
   projectIn,
@@ -266,6 +266,35 @@ describe('among twelve projects', () => {
       expectSameAsGitHub(await refreshed(reorder, 'pull'));
     });
   });
+
+  test.each([
+    [3, 0],
+    [8, 1],
+  ])(
+    'launched %i days after the filter found a field’s edit, a new title takes %i sweeps',
+    async (days, count) => {
+      const stage = await opened({tokenLifetime: 30 * DAY});
+      const {github, phone, projects} = stage;
+      const {screen} = phone;
+      moveOneInEach(stage);
+      await pass(2 * MINUTE);
+      // The first of these launches finds those edits for the last time.
+      for (const away of [3 * DAY, days * DAY]) {
+        await finish(phone.account.cache.flushed());
+        phone.kill();
+        await jest.advanceTimersByTimeAsync(away);
+        await phone.launch();
+        await open(stage, screen);
+      }
+      github.requests.length = 0;
+
+      github.edit(projects[7].items[5].content, {title: 'A later change'});
+      await pass(2 * MINUTE);
+
+      expectSameAsGitHub(stage);
+      expect(github.requestsFor('Sweep')).toHaveLength(count);
+    },
+  );
 
   test('one that is out of reach fails alone', async () => {
     const stage = await opened();

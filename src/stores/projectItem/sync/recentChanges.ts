@@ -17,15 +17,12 @@ import {
 } from '../../../domain/projectItem/syncStrategy';
 import {recordsOf} from '../../records/recordStore';
 import type {FetchContext} from '../../resource';
-import {perScope, type Account} from '../../scope';
 import {rereadFrom} from './checkpoints';
+import {filterProofOf} from './filterProof';
 import {itemIdsInView, rereadRowsInView} from './onScreen';
 import type {ProjectRows} from './projectRows';
 
 type Context = Pick<FetchContext<unknown>, 'account' | 'screenful' | 'put'>;
-
-/** Until a host has been seen to do it, its `updated:` isn't trusted to find edits of field values. */
-const hostFilterOf = perScope((_: Account) => ({findsValueEdits: false}));
 
 async function listRecentChanges(
   projectId: string,
@@ -58,8 +55,9 @@ async function readListedChanges(
     since,
     context,
   );
-  const filter = hostFilterOf(account);
-  filter.findsValueEdits ||= hasValueOnlyEdit;
+  if (hasValueOnlyEdit) {
+    filterProofOf(account).renew();
+  }
   const views = recordsOf(account).projects.get(projectId)?.views ?? [];
   put({projects: [{...project, views}]});
 
@@ -81,6 +79,7 @@ export async function readRecentChanges(
 ): Promise<Findings> {
   const {account} = context;
   const askedAt = Date.now();
+  const filterProof = filterProofOf(account);
   const listed = readListedChanges(projectId, checked, rows, context);
   const rereadInView = () => rereadRowsInView(projectId, rows, context);
   // A screen that is just opening has drawn no rows yet.
@@ -93,7 +92,7 @@ export async function readRecentChanges(
     stamp: project,
     changes: {
       heldCount: rows.unarchivedIds().length,
-      isDependable: isWhole && hostFilterOf(account).findsValueEdits,
+      isDependable: isWhole && filterProof.holds(),
       explainsStamp: explainsStamp(stamps, project),
       isStampNew:
         Date.parse(project.updatedAt) >
