@@ -310,6 +310,53 @@ describe('among twelve projects', () => {
   });
 });
 
+describe('when twelve long projects are due for a sweep', () => {
+  const PAGES = 4;
+
+  async function sweeping() {
+    const stage = await setStage();
+    const {github, phone} = stage;
+    const projects = Array.from({length: 12}, (_, seed) =>
+      github.addLargeProject(PAGES * 100, {seed}),
+    );
+    await openProjects(stage, ...projects);
+    const {screen} = phone;
+    phone.show(screen, {loads: []});
+    await jest.advanceTimersByTimeAsync(7 * HOUR);
+    github.settings.paced = true;
+    github.requests.length = 0;
+    phone.show(screen);
+    return {...stage, projects};
+  }
+
+  test('a gap in the signal repeats only a few', async () => {
+    const {github, phone} = await sweeping();
+    await pass(7 * SECOND);
+
+    phone.setOnline(false);
+    await pass(SECOND);
+    phone.setOnline(true);
+    await pass(MINUTE);
+
+    const {length} = github.requestsFor('Sweep');
+    expect(length).toBeGreaterThan(12 * PAGES);
+    expect(length).toBeLessThanOrEqual(15 * PAGES);
+  });
+
+  test('one that is opened goes ahead of the others', async () => {
+    const stage = await sweeping();
+    const {github, phone, projects} = stage;
+    const last = projects.at(-1);
+    github.removeItem(last.items[200]);
+    await pass(2 * SECOND);
+
+    phone.show(phone.screen, projectsScreen([last]));
+    await pass(4 * SECOND);
+
+    expectSameAsGitHub(stage);
+  });
+});
+
 test('on a pull, edited values show within a second, ahead of the sweep', async () => {
   const stage = await setStage();
   const project = stage.github.addLargeProject(600);

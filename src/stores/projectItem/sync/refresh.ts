@@ -13,6 +13,7 @@ import {projectRowsOf} from './projectRows';
 import {readAll} from './readAll';
 import {readRecentChanges} from './recentChanges';
 import {sweep} from './sweep';
+import {sweepInTurn} from './sweepTurns';
 
 /** Brings a fully loaded project up to date. `chooseStrategy` is asked again with each finding. */
 export async function refreshProject(
@@ -42,7 +43,10 @@ export async function refreshProject(
   const readChanges = () =>
     readRecentChanges(projectId, checked, rows, context);
   const sweepAll = () => sweep(rows, count, rereadFrom(account, listed));
-  const sweepWithFields = () => Promise.all([sweepAll(), rows.readFields()]);
+  const sweepWithFields = () =>
+    sweepInTurn({projectId, count}, context, () =>
+      Promise.all([sweepAll(), rows.readFields()]),
+    );
 
   async function rereadBehindTheScenes(findings: Findings) {
     const swept = {...previous, ...reached(findings)};
