@@ -296,6 +296,24 @@ describe('among twelve projects', () => {
     },
   );
 
+  test('a sweep rereads the edits since the last one in one request', async () => {
+    const stage = await opened();
+    const {github, phone, projects} = stage;
+    const long = github.addLargeProject(400);
+    await openProjects(stage, ...projects, long);
+    const edited = [50, 150, 250, 350].map(index => long.items[index]);
+    edited.forEach(item => github.setValue(item, 'Estimate', 21));
+    await pass(40 * MINUTE);
+    github.requests.length = 0;
+
+    phone.show(phone.screen, projectsScreen([long]));
+    await pass(2 * MINUTE);
+
+    expect(github.requestsFor('Hydrate')).toMatchObject([
+      {variables: {ids: expect.arrayContaining(edited.map(({id}) => id))}},
+    ]);
+  });
+
   test('one that is out of reach fails alone', async () => {
     const stage = await opened();
     const [gone] = stage.projects.splice(4, 1);

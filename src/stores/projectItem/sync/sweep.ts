@@ -5,7 +5,8 @@ import {
   type Position,
 } from '../../../api/github/transport/paging';
 import {READ_LANES} from '../../../api/github/transport/readQueue';
-import {union} from '../../../domain/lists';
+import {chunksOf, union} from '../../../domain/lists';
+import type {ItemStamp} from '../../../domain/projectItem/syncStrategy';
 import type {ProjectRows} from './projectRows';
 
 /** Lists every id and stamp, from both ends at once, and reads in full only the rows that changed. */
@@ -18,17 +19,21 @@ export async function sweep(
   const back = createWalk({isBackward: true});
   const inSpareLane = pLimit(READ_LANES - 2);
   const reads: Promise<void>[] = [];
+  const stamps: ItemStamp[] = [];
   let total = expectedCount;
+
+  function readSoon(ids: string[]): void {
+    const read = inSpareLane(() => rows.readById(ids));
+    // Awaited below, unless the listing fails first.
+    read.catch(() => {});
+    reads.push(read);
+  }
 
   async function list(from: Position, size: number) {
     const page = await rows.listPage(from, size);
     total = page.total;
-    const read = inSpareLane(() =>
-      rows.readById(rows.pickChanged(page.stamps, rereadFrom)),
-    );
-    // Awaited below, unless the listing fails first.
-    read.catch(() => {});
-    reads.push(read);
+    stamps.push(...page.stamps);
+    readSoon(rows.pickChanged(page.stamps));
     return page;
   }
 
@@ -44,6 +49,9 @@ export async function sweep(
   await front.advance(() => (listed().length === total ? 0 : Infinity), list);
 
   inSpareLane.concurrency = READ_LANES;
+  // Rows that are only in doubt seldom differ, so those of all pages share requests.
+  const doubted = rows.pickChanged(stamps, rereadFrom);
+  chunksOf(doubted, LARGEST_PAGE).forEach(readSoon);
   await Promise.all(reads);
   await rows.reconcile(listed());
 }
