@@ -314,6 +314,23 @@ describe('among twelve projects', () => {
     ]);
   });
 
+  test.each([
+    [1, 3],
+    [3, 15],
+  ])(
+    'a shared request that meets %i bad gateways takes %i in all',
+    async (times, count) => {
+      const stage = await opened();
+      moveOneInEach(stage);
+      stage.github.fail('Probe', 'badGateway', {times});
+
+      await load(stage, 'background');
+
+      expectSameAsGitHub(stage);
+      expect(stage.github.requestsFor('Probe')).toHaveLength(count);
+    },
+  );
+
   test('one that is out of reach fails alone', async () => {
     const stage = await opened();
     const [gone] = stage.projects.splice(4, 1);

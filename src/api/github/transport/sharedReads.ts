@@ -1,4 +1,5 @@
 import {Failure, toFailure} from '../../../domain/failure';
+import {chunksOf} from '../../../domain/lists';
 import {sleep, throwIfCancelled} from '../../sleep';
 import type {Answer} from './answer';
 import type {Query} from './operation';
@@ -49,7 +50,12 @@ function jointOptions(asks: Ask[]): ReadOptions {
   };
 }
 
-async function sendTogether(asks: Ask[], send: Send): Promise<void> {
+/** A failure may have been a passing one, so halves are tried before each asks alone. */
+async function sendTogether(
+  asks: Ask[],
+  send: Send,
+  retrySize = Math.ceil(asks.length / 2),
+): Promise<void> {
   try {
     const answer = await send(
       asks.flatMap(({ids}) => ids),
@@ -63,7 +69,8 @@ async function sendTogether(asks: Ask[], send: Send): Promise<void> {
   } catch (error) {
     const failure = toFailure(error);
     if (asks.length > 1 && isWorthSplitting(failure)) {
-      await Promise.all(asks.map(ask => sendTogether([ask], send)));
+      const parts = chunksOf(asks, retrySize);
+      await Promise.all(parts.map(part => sendTogether(part, send, 1)));
     } else {
       asks.forEach(({reject}) => reject(failure));
     }
