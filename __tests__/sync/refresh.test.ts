@@ -331,6 +331,27 @@ describe('among twelve projects', () => {
     },
   );
 
+  test.each([
+    ['passes', 1, ({github}) => github.requestsFor('ProjectMeta').length === 0],
+    ['lasts', 12, () => true],
+  ])(
+    'when a fault of the filter %s, edits arrive with %i sweeps',
+    async (_, count, isFaulty) => {
+      const stage = await opened();
+      moveOneInEach(stage);
+      stage.github.fail(
+        ({operation}) => operation === 'RecentChanges' && isFaulty(stage),
+        'badGateway',
+        {times: Infinity},
+      );
+
+      await pass(2 * MINUTE);
+
+      expectSameAsGitHub(stage);
+      expect(stage.github.requestsFor('Sweep')).toHaveLength(count);
+    },
+  );
+
   test('one that is out of reach fails alone', async () => {
     const stage = await opened();
     const [gone] = stage.projects.splice(4, 1);

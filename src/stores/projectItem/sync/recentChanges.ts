@@ -22,13 +22,18 @@ import {filterProofOf} from './filterProof';
 import {itemIdsInView, rereadRowsInView} from './onScreen';
 import type {ProjectRows} from './projectRows';
 
-type Context = Pick<FetchContext<unknown>, 'account' | 'screenful' | 'put'>;
+type Context = Pick<
+  FetchContext<unknown>,
+  'account' | 'screenful' | 'put' | 'visibleKeys'
+>;
 
 async function listRecentChanges(
   projectId: string,
   since: number,
-  {screenful}: Context,
+  context: Context,
+  mayRetry = context.visibleKeys().length > 1,
 ): Promise<RecentChanges> {
+  const {screenful} = context;
   try {
     return await fetchRecentChanges(screenful, projectId, since);
   } catch (error) {
@@ -36,8 +41,12 @@ async function listRecentChanges(
     if (failure.kind !== 'rejected' && !isWorthSplitting(failure)) {
       throw error;
     }
-    // Older Enterprise Servers can't filter items. A sweep finds the same changes.
     const project = await fetchProject(screenful, projectId);
+    // GitHub answers again, and a passing fault shouldn't sweep every project.
+    if (mayRetry && failure.kind !== 'rejected') {
+      return listRecentChanges(projectId, since, context, false);
+    }
+    // Older Enterprise Servers can't filter items. A sweep finds the same changes.
     return {project, stamps: [], isWhole: false, hasValueOnlyEdit: false};
   }
 }
