@@ -1,4 +1,4 @@
-import {HOUR, MINUTE, SECOND} from '../../dev/github/world/time';
+import {DAY, HOUR, MINUTE, SECOND} from '../../dev/github/world/time';
 import {
   projectDirectory,
   projectIn,
@@ -227,6 +227,131 @@ describe('among twelve projects', () => {
     expectSameAsGitHub(stage);
   });
 
+  describe('changed moments before a refresh', () => {
+    async function refreshed(change, reason, settings) {
+      const stage = await opened(settings);
+      moveOneInEach(stage);
+      await pass(10 * MINUTE);
+      stage.github.requests.length = 0;
+      change(stage);
+      await pass(2 * SECOND);
+      await load(stage, reason);
+      return stage;
+    }
+    const reorder = ({github, projects}) =>
+      github.moveItem(projects[6].items.at(-1), null);
+
+    test('none out of sight is swept for an edit that the lists don’t show yet', async () => {
+      const stage = await refreshed(
+        ({github, projects}) =>
+          projects
+            .slice(1)
+            .forEach(({items}) => github.setValue(items[4], 'Estimate', 34)),
+        'background',
+        {listLag: 8 * SECOND},
+      );
+      await pass(2 * MINUTE);
+
+      expectSameAsGitHub(stage);
+      expect(stage.github.requestsFor('Sweep')).toEqual([]);
+    });
+
+    test('a new order arrives with the next one', async () => {
+      const stage = await refreshed(reorder, 'background');
+      await pass(2 * MINUTE);
+      expectSameAsGitHub(stage);
+    });
+
+    test('a new order arrives at once on a pull', async () => {
+      expectSameAsGitHub(await refreshed(reorder, 'pull'));
+    });
+  });
+
+  test.each([
+    [3, 0],
+    [8, 1],
+  ])(
+    'launched %i days after the filter found a field’s edit, a new title takes %i sweeps',
+    async (days, count) => {
+      const stage = await opened({tokenLifetime: 30 * DAY});
+      const {github, phone, projects} = stage;
+      const {screen} = phone;
+      moveOneInEach(stage);
+      await pass(2 * MINUTE);
+      // The first of these launches finds those edits for the last time.
+      for (const away of [3 * DAY, days * DAY]) {
+        await finish(phone.account.cache.flushed());
+        phone.kill();
+        await jest.advanceTimersByTimeAsync(away);
+        await phone.launch();
+        await open(stage, screen);
+      }
+      github.requests.length = 0;
+
+      github.edit(projects[7].items[5].content, {title: 'A later change'});
+      await pass(2 * MINUTE);
+
+      expectSameAsGitHub(stage);
+      expect(github.requestsFor('Sweep')).toHaveLength(count);
+    },
+  );
+
+  test('a sweep rereads the edits since the last one in one request', async () => {
+    const stage = await opened();
+    const {github, phone, projects} = stage;
+    const long = github.addLargeProject(400);
+    await openProjects(stage, ...projects, long);
+    const edited = [50, 150, 250, 350].map(index => long.items[index]);
+    edited.forEach(item => github.setValue(item, 'Estimate', 21));
+    await pass(40 * MINUTE);
+    github.requests.length = 0;
+
+    phone.show(phone.screen, projectsScreen([long]));
+    await pass(2 * MINUTE);
+
+    expect(github.requestsFor('Hydrate')).toMatchObject([
+      {variables: {ids: expect.arrayContaining(edited.map(({id}) => id))}},
+    ]);
+  });
+
+  test.each([
+    [1, 3],
+    [3, 15],
+  ])(
+    'a shared request that meets %i bad gateways takes %i in all',
+    async (times, count) => {
+      const stage = await opened();
+      moveOneInEach(stage);
+      stage.github.fail('Probe', 'badGateway', {times});
+
+      await load(stage, 'background');
+
+      expectSameAsGitHub(stage);
+      expect(stage.github.requestsFor('Probe')).toHaveLength(count);
+    },
+  );
+
+  test.each([
+    ['passes', 1, ({github}) => github.requestsFor('ProjectMeta').length === 0],
+    ['lasts', 12, () => true],
+  ])(
+    'when a fault of the filter %s, edits arrive with %i sweeps',
+    async (_, count, isFaulty) => {
+      const stage = await opened();
+      moveOneInEach(stage);
+      stage.github.fail(
+        ({operation}) => operation === 'RecentChanges' && isFaulty(stage),
+        'badGateway',
+        {times: Infinity},
+      );
+
+      await pass(2 * MINUTE);
+
+      expectSameAsGitHub(stage);
+      expect(stage.github.requestsFor('Sweep')).toHaveLength(count);
+    },
+  );
+
   test('one that is out of reach fails alone', async () => {
     const stage = await opened();
     const [gone] = stage.projects.splice(4, 1);
@@ -238,6 +363,53 @@ describe('among twelve projects', () => {
     expect(stage.projects.filter(one => stateOf(stage, one).failure)).toEqual(
       [],
     );
+  });
+});
+
+describe('when twelve long projects are due for a sweep', () => {
+  const PAGES = 4;
+
+  async function sweeping() {
+    const stage = await setStage();
+    const {github, phone} = stage;
+    const projects = Array.from({length: 12}, (_, seed) =>
+      github.addLargeProject(PAGES * 100, {seed}),
+    );
+    await openProjects(stage, ...projects);
+    const {screen} = phone;
+    phone.show(screen, {loads: []});
+    await jest.advanceTimersByTimeAsync(7 * HOUR);
+    github.settings.paced = true;
+    github.requests.length = 0;
+    phone.show(screen);
+    return {...stage, projects};
+  }
+
+  test('a gap in the signal repeats only a few', async () => {
+    const {github, phone} = await sweeping();
+    await pass(7 * SECOND);
+
+    phone.setOnline(false);
+    await pass(SECOND);
+    phone.setOnline(true);
+    await pass(MINUTE);
+
+    const {length} = github.requestsFor('Sweep');
+    expect(length).toBeGreaterThan(12 * PAGES);
+    expect(length).toBeLessThanOrEqual(15 * PAGES);
+  });
+
+  test('one that is opened goes ahead of the others', async () => {
+    const stage = await sweeping();
+    const {github, phone, projects} = stage;
+    const last = projects.at(-1);
+    github.removeItem(last.items[200]);
+    await pass(2 * SECOND);
+
+    phone.show(phone.screen, projectsScreen([last]));
+    await pass(4 * SECOND);
+
+    expectSameAsGitHub(stage);
   });
 });
 

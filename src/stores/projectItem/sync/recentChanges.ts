@@ -11,26 +11,29 @@ import {readerWith} from '../../../api/github/transport/reader';
 import {toFailure} from '../../../domain/failure';
 import {
   explainsStamp,
+  USUAL_LAG_MS,
   type Checkpoint,
   type Findings,
 } from '../../../domain/projectItem/syncStrategy';
 import {recordsOf} from '../../records/recordStore';
 import type {FetchContext} from '../../resource';
-import {perScope, type Account} from '../../scope';
 import {rereadFrom} from './checkpoints';
+import {filterProofOf} from './filterProof';
 import {itemIdsInView, rereadRowsInView} from './onScreen';
 import type {ProjectRows} from './projectRows';
 
-type Context = Pick<FetchContext<unknown>, 'account' | 'screenful' | 'put'>;
-
-/** Until a host has been seen to do it, its `updated:` isn't trusted to find edits of field values. */
-const hostFilterOf = perScope((_: Account) => ({findsValueEdits: false}));
+type Context = Pick<
+  FetchContext<unknown>,
+  'account' | 'screenful' | 'put' | 'visibleKeys'
+>;
 
 async function listRecentChanges(
   projectId: string,
   since: number,
-  {screenful}: Context,
+  context: Context,
+  mayRetry = context.visibleKeys().length > 1,
 ): Promise<RecentChanges> {
+  const {screenful} = context;
   try {
     return await fetchRecentChanges(screenful, projectId, since);
   } catch (error) {
@@ -38,8 +41,12 @@ async function listRecentChanges(
     if (failure.kind !== 'rejected' && !isWorthSplitting(failure)) {
       throw error;
     }
-    // Older Enterprise Servers can't filter items. A sweep finds the same changes.
     const project = await fetchProject(screenful, projectId);
+    // GitHub answers again, and a passing fault shouldn't sweep every project.
+    if (mayRetry && failure.kind !== 'rejected') {
+      return listRecentChanges(projectId, since, context, false);
+    }
+    // Older Enterprise Servers can't filter items. A sweep finds the same changes.
     return {project, stamps: [], isWhole: false, hasValueOnlyEdit: false};
   }
 }
@@ -57,8 +64,9 @@ async function readListedChanges(
     since,
     context,
   );
-  const filter = hostFilterOf(account);
-  filter.findsValueEdits ||= hasValueOnlyEdit;
+  if (hasValueOnlyEdit) {
+    filterProofOf(account).renew();
+  }
   const views = recordsOf(account).projects.get(projectId)?.views ?? [];
   put({projects: [{...project, views}]});
 
@@ -79,6 +87,8 @@ export async function readRecentChanges(
   context: Context,
 ): Promise<Findings> {
   const {account} = context;
+  const askedAt = Date.now();
+  const filterProof = filterProofOf(account);
   const listed = readListedChanges(projectId, checked, rows, context);
   const rereadInView = () => rereadRowsInView(projectId, rows, context);
   // A screen that is just opening has drawn no rows yet.
@@ -91,8 +101,11 @@ export async function readRecentChanges(
     stamp: project,
     changes: {
       heldCount: rows.unarchivedIds().length,
-      isDependable: isWhole && hostFilterOf(account).findsValueEdits,
+      isDependable: isWhole && filterProof.holds(),
       explainsStamp: explainsStamp(stamps, project),
+      isStampNew:
+        Date.parse(project.updatedAt) >
+        account.github.toGitHubTime(askedAt) - USUAL_LAG_MS,
     },
   };
 }
