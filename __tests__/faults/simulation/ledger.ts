@@ -224,7 +224,8 @@ export function createLedger(stage) {
       all
         .filter(mayStand)
         .some(({values}) => values?.includes(value) ?? true) ||
-      theirChanges(cell, saved.since).some(({to}) => to === value);
+      theirChanges(cell, saved.since).some(({to}) => to === value) ||
+      changesOf(cell, saved.since).some(it => it.isShifted && it.to === value);
     return isExplained
       ? []
       : `${cell} is ${value}, though ${saved.values[0]} was asked for last and reported as saved`;
