@@ -110,6 +110,35 @@ describe('among twelve projects', () => {
     expect(pointsSpent(stage)).toBeLessThanOrEqual(7);
   });
 
+  test.each([
+    ['during', 0],
+    ['just after', 10 * SECOND],
+  ])(
+    'one that is opened %s their refresh shows an order that a later edit hid',
+    async (_, wait) => {
+      const stage = await opened({paced: true});
+      const {github, phone, projects} = stage;
+      const {screen} = phone;
+      const {items} = projects[6];
+      moveOneInEach(stage);
+      await pass(2 * MINUTE);
+      phone.show(screen, {loads: []});
+      github.moveItem(items.at(-1), null);
+      await pass(MINUTE);
+      github.setValue(items[2], 'Estimate', 34);
+      await pass(MINUTE);
+      phone.show(screen);
+      await pass(100 + wait);
+
+      phone.show(screen, projectsScreen([projects[6]]));
+      await pass(10 * SECOND);
+
+      expect(phone.entries().map(({item}) => item.id)).toEqual(
+        projects[6].items.map(({id}) => id),
+      );
+    },
+  );
+
   describe.each([
     ['an item', () => ({loads: []})],
     ['one of them', ({projects}) => projectsScreen([projects[0]])],

@@ -35,6 +35,7 @@ export function createLoader<Key, Data>(
   const hasData = () => state().data !== undefined;
   const isMissing = () => !hasData() || !!state().isPartial;
   const activeRun = () => (running?.life.signal.aborted ? undefined : running);
+  const visibleKeys = () => peers.visibleKeysOf(name);
   const restore = () =>
     (restored ??= held.restore().finally(() => (isRestored = true)));
 
@@ -93,7 +94,7 @@ export function createLoader<Key, Data>(
       signal: life.signal,
       previous: state().data,
       previousNotice: state().notice,
-      visibleKeys: () => peers.visibleKeysOf(name),
+      visibleKeys,
       priority,
       onProgress,
       onComplete,
@@ -140,6 +141,16 @@ export function createLoader<Key, Data>(
     }
   }
 
+  function isLacking() {
+    const {data, failure} = state();
+    return (
+      !held.isClosed() &&
+      !failure &&
+      data !== undefined &&
+      resource.isLacking?.(data, key, {account, visibleKeys})
+    );
+  }
+
   async function load(reason: LoadReason): Promise<ResourceState<Data>> {
     await restore();
     if (isBulky && !isMissing()) {
@@ -154,6 +165,10 @@ export function createLoader<Key, Data>(
       begin(reason);
     }
     await finished();
+    if (reason === 'open' && !begins && isLacking()) {
+      expire();
+      return load(reason);
+    }
     return state();
   }
 

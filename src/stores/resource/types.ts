@@ -70,6 +70,12 @@ export interface Resource<Key, Data> {
   isPinned?: boolean;
   /** Default 30 s. With Infinity, only a failure or a request loads it again. */
   staleAfterMs?: number;
+  /** Whether a load for another screen left out what this one needs. Opening then loads again, however fresh. */
+  isLacking?(
+    data: Data,
+    key: Key,
+    screen: Pick<FetchContext<Data>, 'account' | 'visibleKeys'>,
+  ): boolean;
   /** It takes many pages: they queue behind small reads, and fewer stay in memory. */
   isBulky?: boolean;
 }

@@ -4,6 +4,7 @@ import {defineResource} from '../../resource';
 import type {Account} from '../../scope';
 import {keepArchived} from '../archivedItems';
 import {loadProject} from './firstLoad';
+import {isProminent} from './onScreen';
 import {refreshProject} from './refresh';
 
 /** False if the cache lost a part of what it once held. */
@@ -21,6 +22,11 @@ export const projectSync = defineResource<string, ProjectSync>({
   name: 'projectSync',
   isBulky: true,
   holds: (_, wholeProjectId) => ({wholeProjectId}),
+
+  // Among many projects, its order could wait.
+  isLacking: ({checked, listed = checked}, projectId, {account, visibleKeys}) =>
+    listed?.updatedAt !== checked?.updatedAt &&
+    isProminent(account, projectId, visibleKeys()),
 
   fetch(projectId, context) {
     const {account, previous} = context;
