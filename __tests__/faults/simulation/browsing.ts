@@ -79,9 +79,11 @@ export const preferring = {
   },
 
   saveView(run) {
+    const id = `view-${run.roll(3)}`;
     const view = {
-      id: `view-${run.roll(3)}`,
-      name: `View ${run.roll(1000)}`,
+      id,
+      // The app would number a name that another view has.
+      name: `${id}, take ${run.roll(1000)}`,
       scope: {kind: 'followed'},
       layout: {},
       filter: EMPTY_FILTER,
