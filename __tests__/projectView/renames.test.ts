@@ -299,6 +299,22 @@ describe('a view that is arranged by the names of fields', () => {
     );
   });
 
+  test('moves the folds of a field whose name ends in a slash and digits', () => {
+    const [before, after] = ['Q1/2027', 'Q2/2027'].map(name => {
+      const entries = renamed(both, {Size: name});
+      const {projects} = sourceOf(entries);
+      const groups = groupEntries(entries, projects, by(name));
+      const collapsed = Object.fromEntries(groups.map(it => [it.key, true]));
+      return {entries, collapsed};
+    });
+
+    const view = opened({collapsed: before.collapsed}, before.entries);
+
+    expect(withCurrentNames(view, sourceOf(after.entries)).collapsed).toEqual(
+      after.collapsed,
+    );
+  });
+
   test('shows a field once when it takes the name that another project uses', () => {
     const view = opened({shownFields: [by('Effort'), by('Size')]}, [
       ...renamed(inShop, {Size: 'Effort'}),

@@ -2,7 +2,7 @@ import type {Rename} from '../query/renaming';
 import {qualifierOf} from '../query/subject';
 import {distinctByName} from '../text';
 import {arrangementKey, type Arrangeable} from './arrangement';
-import {fieldNameIn} from './grouping';
+import {fieldNamesIn} from './grouping';
 import type {NamedRef, ViewConfig} from './viewConfig';
 
 interface Arranged extends Partial<ViewConfig> {
@@ -29,11 +29,10 @@ export function withRenamedFields<View extends Arranged>(
   const renamedWay = <Way extends Arrangeable>(way: Way): Way =>
     way.by === 'field' ? {...way, field: renamedRef(way.field)} : way;
   function renamedFold([key, isFolded]: [string, boolean]) {
-    const name = fieldNameIn(key);
-    return [
-      name ? renamedRef({name}).name + key.slice(name.length) : key,
-      isFolded,
-    ];
+    const keys = fieldNamesIn(key).map(
+      name => renamedRef({name}).name + key.slice(name.length),
+    );
+    return [keys.find(it => it !== key) ?? key, isFolded];
   }
 
   const {grouping, swimlanes, sort, shownFields, sum, dateFields} = view;

@@ -88,10 +88,12 @@ const newGroup = (grouping: Grouping, key: string, title: string): Group => ({
   values: {},
 });
 
-/** The name of the field in a group's key. A built-in grouping has none. */
-export function fieldNameIn(groupKey: string): string | undefined {
-  const [, noun] = /^(.+?)\/(?:\d*\/|$)/.exec(groupKey) ?? [];
-  return BUILT_IN_GROUPINGS.some(by => by === noun) ? undefined : noun;
+/** What the field in a group's key may be called, since "Q1/2027" has no clear end. A built-in grouping has none. */
+export function fieldNamesIn(groupKey: string): string[] {
+  const nouns = [...groupKey.matchAll(/\/(?=\d*\/|$)/g)].map(({index}) =>
+    groupKey.slice(0, index),
+  );
+  return BUILT_IN_GROUPINGS.some(by => by === nouns[0]) ? [] : nouns;
 }
 
 const unsetGroup = (grouping: Grouping, others: Group[] = []): Group => ({
