@@ -103,6 +103,8 @@ test('an issue that My Work found in no project doesn’t wait for its projects'
   await detail.expectValue('Assignees', 'mira');
   await expect(app.button('Link an issue')).toBeEnabled();
   await expect(app.button('Status')).toHaveAttribute('aria-busy', 'true');
+  const spinner = app.button('Status').getByRole('progressbar');
+  expect((await spinner.boundingBox()).width).toBeCloseTo(14);
   const place = await detail.property('Assignees').boundingBox();
   reply.release();
   await expect(app.button('Status')).not.toHaveAttribute('aria-busy', 'true');

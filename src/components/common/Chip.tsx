@@ -7,6 +7,13 @@ import {Pressable} from './Pressable';
 import {Spinner} from './Spinner';
 import {Text} from './Text';
 
+/** iOS has no spinner under 20 points, so it is scaled to an icon's 14. */
+const AS_ICON = {
+  width: 14,
+  alignItems: 'center',
+  transform: [{scale: 14 / 20}],
+} as const;
+
 export interface ChipProps {
   label: string;
   'aria-label'?: string;
@@ -73,7 +80,7 @@ export function Chip({
         {icon && !pending && <Icon name={icon} size={14} tone={tone} />}
         {pending ? (
           // As wide as the icon that it stands in for, so that no neighbour moves.
-          <View className={clsx(icon && 'w-3.5 items-center')}>
+          <View style={icon && AS_ICON}>
             <Spinner />
           </View>
         ) : (
