@@ -1,4 +1,10 @@
-import {addDays, dayOf, isDay, startOfDay} from '../../src/domain/calendar';
+import {
+  addDays,
+  dayOf,
+  dayRangeText,
+  isDay,
+  startOfDay,
+} from '../../src/domain/calendar';
 import {startFieldOf, targetFieldOf} from '../../src/domain/project/fields';
 
 test('days add up across months, leap days and years', () => {
@@ -32,4 +38,13 @@ test.each([
   ];
   expect(startFieldOf({fields})?.name).toBe(start);
   expect(targetFieldOf({fields})?.name).toBe(target);
+});
+
+test.each([
+  ['2031-01-17', '2031-02-05', 'Jan 17 – Feb 5'],
+  ['2031-12-28', '2032-01-03', 'Dec 28 – Jan 3, 2032'],
+  ['2031-01-17', '2032-02-05', 'Jan 17, 2031 – Feb 5, 2032'],
+  ['2032-01-17', '2032-02-05', 'Jan 17 – Feb 5, 2032'],
+])('in 2031, %s to %s reads “%s”', (first, last, text) => {
+  expect(dayRangeText(first, last, '2031-01-15')).toBe(text);
 });

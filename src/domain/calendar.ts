@@ -39,7 +39,9 @@ export const shortDay = (day: Day, now: Day): string =>
 /** "Jan 4 – 22" or "Jan 28 – Feb 3", with any year that isn't this one. */
 export function dayRangeText(first: Day, last: Day, now: Day): string {
   const share = (length: number) => last.startsWith(first.slice(0, length));
-  const from = share(4) ? monthAndDay(first) : shortDay(first, now);
+  // Without its first year, a range of 13 months would read as one month.
+  const implied = daysBetween(first, last) >= 365 ? last : now;
+  const from = share(4) ? monthAndDay(first) : shortDay(first, implied);
   const to = shortDay(last, now);
   return first === last
     ? to
