@@ -8,6 +8,7 @@ import {
   LARGEST_PAGE,
 } from '../../../api/github/transport/paging';
 import {readerWith} from '../../../api/github/transport/reader';
+import {sleep} from '../../../api/sleep';
 import {toFailure} from '../../../domain/failure';
 import {
   explainsStamp,
@@ -67,14 +68,22 @@ async function readListedChanges(
   if (hasValueOnlyEdit) {
     filterProofOf(account).renew();
   }
-  const views = recordsOf(account).projects.get(projectId)?.views ?? [];
-  put({projects: [{...project, views}]});
+  function putProject() {
+    const views = recordsOf(account).projects.get(projectId)?.views ?? [];
+    put({projects: [{...project, views}]});
+  }
 
   // The answer has shown how far this device's clock is off.
   const ids = rows.pickChanged(stamps, rereadFrom(account, checked));
   if (ids.length > 0) {
-    await rows.readById(ids, readerWith(screenful, {shareUpTo: LARGEST_PAGE}));
+    // A new count of items redraws the whole view, so the request leaves first.
+    await Promise.all([
+      rows.readById(ids, readerWith(screenful, {shareUpTo: LARGEST_PAGE})),
+      sleep(0).then(putProject),
+    ]);
     rows.append(ids);
+  } else {
+    putProject();
   }
   return {project, stamps, isWhole};
 }
