@@ -22,7 +22,7 @@ export const isDay = (text: string): boolean =>
 export const addDays = (day: Day, days: number): Day =>
   moment.utc(day, DAY_FORMAT).add(days, 'days').format(DAY_FORMAT);
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 /** Negative if `to` comes first. A day alone is parsed as UTC, which has no clock changes. */
 export const daysBetween = (from: Day, to: Day): number =>

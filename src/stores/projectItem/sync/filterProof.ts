@@ -1,8 +1,8 @@
+import {DAY_MS} from '../../../domain/calendar';
 import {isRecent} from '../../../domain/clock';
 import {perScope, type Account} from '../../scope';
 
 const CACHE_ID = 'filterProof';
-const DAY_MS = 24 * 60 * 60_000;
 const TRUSTED_MS = 7 * DAY_MS;
 
 /** Until a host has been seen to do it, its `updated:` isn't trusted to find edits of field values. */
